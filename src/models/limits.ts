@@ -1,0 +1,9 @@
+/** Limits that the app checks before sending and the server enforces. */
+export const LIMITS = {
+  fileBytes: 26_214_400,
+  unpackedBytes: 209_715_200,
+  importRows: 500_000,
+  batchRows: 2_000,
+  jsonBytes: 1_048_576,
+  pageRows: 500,
+} as const;

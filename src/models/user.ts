@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+import { email, id, instant, text } from './fields';
+import { ROLES } from './roles';
+
+export const user = z.object({
+  id,
+  email,
+  name: text(),
+  role: z.enum(ROLES),
+  departmentId: z.nullable(id),
+  studentNo: z.nullable(text(40)),
+  active: z.boolean(),
+  createdAt: instant,
+});
+export type User = z.output<typeof user>;
+
+/** No composition rules. The server also refuses common passwords. */
+export const newPassword = z
+  .string()
+  .check(z.minLength(12, 'Use at least 12 characters. A few words make a good password.'), z.maxLength(128));
