@@ -1,0 +1,185 @@
+@use 'breakpoints';
+
+@mixin ionic-colour($name, $token) {
+  --ion-color-#{$name}: var(--#{$token});
+  --ion-color-#{$name}-rgb: var(--#{$token}-rgb);
+  --ion-color-#{$name}-contrast: var(--sheet);
+  --ion-color-#{$name}-contrast-rgb: var(--sheet-rgb);
+  --ion-color-#{$name}-shade: var(--#{$token});
+  --ion-color-#{$name}-tint: var(--#{$token});
+}
+
+:root {
+  --ion-font-family: var(--sans);
+  --ion-dynamic-font: initial;
+  --ion-background-color: var(--paper);
+  --ion-background-color-rgb: var(--paper-rgb);
+  --ion-text-color: var(--ink);
+  --ion-text-color-rgb: var(--ink-rgb);
+  --ion-border-color: var(--rule);
+  --ion-item-background: var(--sheet);
+  --ion-item-border-color: var(--rule);
+  --ion-card-background: var(--sheet);
+  --ion-overlay-background-color: var(--sheet);
+  --ion-toolbar-background: var(--paper);
+  --ion-toolbar-color: var(--ink);
+  --ion-toolbar-border-color: var(--rule);
+  --ion-tab-bar-background: var(--sheet);
+  --ion-tab-bar-border-color: var(--rule);
+  --ion-tab-bar-color: var(--ink-soft);
+  --ion-tab-bar-color-selected: var(--accent);
+  --ion-placeholder-color: var(--ink-soft);
+
+  @include ionic-colour(primary, accent);
+  @include ionic-colour(secondary, info);
+  @include ionic-colour(success, good);
+  @include ionic-colour(warning, warn);
+  @include ionic-colour(danger, bad);
+  @include ionic-colour(medium, ink-soft);
+  @include ionic-colour(dark, ink);
+
+  @for $step from 1 through 19 {
+    --ion-background-color-step-#{$step * 50}: color-mix(in srgb, var(--ink) #{$step * 5%}, var(--paper));
+    --ion-text-color-step-#{$step * 50}: color-mix(in srgb, var(--paper) #{$step * 5%}, var(--ink));
+  }
+}
+
+html ion-header.header-md,
+html ion-footer.footer-md {
+  box-shadow: none;
+}
+
+ion-icon {
+  flex: none;
+}
+
+html ion-button {
+  --border-radius: var(--radius);
+  --border-width: 1px;
+  --box-shadow: none;
+
+  min-block-size: var(--target);
+  margin: 0;
+  font-size: var(--text-body);
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+html ion-toast {
+  --background: var(--ink);
+  --color: var(--paper);
+  --button-color: var(--paper);
+  --border-radius: var(--radius);
+  --box-shadow: var(--float);
+  --max-width: 480px;
+
+  font-size: var(--text-body);
+
+  &::part(button) {
+    min-block-size: var(--target);
+    text-transform: none;
+  }
+
+  // Clear of the tab bar.
+  @include breakpoints.phone {
+    translate: 0 -60px;
+  }
+}
+
+html ion-action-sheet {
+  --background: var(--sheet);
+  --button-color: var(--ink);
+
+  .action-sheet-destructive {
+    --button-color: var(--bad);
+    color: var(--bad);
+  }
+}
+
+html ion-popover {
+  --background: var(--sheet);
+  --box-shadow: var(--float);
+  --width: max-content;
+  --min-width: 200px;
+  --max-width: calc(100vw - 24px);
+
+  &::part(content) {
+    border: var(--hairline);
+    border-radius: var(--radius);
+  }
+}
+
+// As tall as its content: a sheet from the bottom of a phone, and a dialog at a desk.
+html ion-modal.dialog {
+  --width: 100%;
+  --height: auto;
+  --background: var(--sheet);
+  --border-radius: 12px 12px 0 0;
+  --box-shadow: var(--float) !important;
+  --backdrop-opacity: 0.45 !important;
+  --dialog-height: calc(100dvh - 24px - var(--ion-safe-area-top, 0px));
+
+  align-items: flex-end;
+
+  > .ion-page {
+    position: relative;
+    max-block-size: var(--dialog-height);
+    contain: none;
+  }
+
+  @media (min-width: 768px) {
+    --width: min(34rem, 100vw - 48px);
+    --border-radius: var(--radius);
+    --dialog-height: calc(100dvh - 64px);
+
+    align-items: center;
+
+    &.wide {
+      --width: min(52rem, 100vw - 48px);
+    }
+  }
+}
+
+.dialog-head {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  min-block-size: 60px;
+  padding-block: 8px;
+  padding-inline: 20px 8px;
+  border-block-end: var(--hairline);
+  flex: none;
+
+  h2 {
+    min-inline-size: 0;
+  }
+}
+
+.dialog-body {
+  min-block-size: 0;
+  padding: 20px;
+  overflow-y: auto;
+  overscroll-behavior: contain;
+}
+
+.dialog-foot {
+  display: flex;
+  flex: none;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 8px;
+  padding: 12px 20px calc(12px + var(--ion-safe-area-bottom, 0px));
+  border-block-start: var(--hairline);
+
+  &:empty {
+    display: none;
+  }
+
+  @media (max-width: 767.98px) {
+    > .button {
+      flex: 1 1 auto;
+    }
+  }
+}

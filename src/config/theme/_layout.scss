@@ -1,0 +1,206 @@
+@use 'breakpoints';
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-inline-size: 0;
+
+  &.tight {
+    gap: 4px;
+  }
+  &.snug {
+    gap: 8px;
+  }
+  &.loose {
+    gap: 24px;
+  }
+}
+
+.cluster {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+
+  > * {
+    min-inline-size: 0;
+  }
+  &.between {
+    justify-content: space-between;
+  }
+  &.end {
+    justify-content: flex-end;
+  }
+}
+
+.grow {
+  flex: 1 1 0;
+  min-inline-size: 0;
+}
+
+.narrow {
+  inline-size: 100%;
+  max-inline-size: 40rem;
+}
+
+// As many equal columns as fit.
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--least, 20rem), 100%), 1fr));
+  align-items: start;
+  gap: 16px;
+
+  > * {
+    min-inline-size: 0;
+  }
+  &.fields {
+    --least: 11rem;
+  }
+}
+
+// A list beside its detail, or with `aside` a main part beside a narrow one.
+.split {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 16px;
+
+  @include breakpoints.desk {
+    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+    gap: 24px;
+
+    &.aside {
+      grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
+    }
+  }
+}
+
+.sheet {
+  min-inline-size: 0;
+  padding: 16px;
+  border: var(--hairline);
+  border-radius: var(--radius);
+  background: var(--sheet);
+
+  &.flush,
+  &.rows,
+  &.figures {
+    padding: 0;
+    overflow: clip;
+  }
+}
+
+.sheet-head {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+  min-block-size: 52px;
+  padding: 4px 16px;
+  border-block-end: var(--hairline);
+}
+
+.rows {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+
+  > * + * {
+    border-block-start: var(--hairline);
+  }
+  > .sheet-head + * {
+    border-block-start: 0;
+  }
+}
+
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 12px;
+  inline-size: 100%;
+  min-block-size: 52px;
+  padding: 10px 16px;
+  color: inherit;
+  text-align: start;
+  text-decoration: none;
+
+  > .grow {
+    flex-basis: 8rem;
+  }
+}
+
+:where(button).row {
+  border-width: 0;
+  background: none;
+}
+
+a.row,
+button.row,
+label.row {
+  outline-offset: -2px;
+  cursor: pointer;
+
+  &:active {
+    background: var(--wash);
+  }
+
+  @media (hover: hover) {
+    &:hover {
+      background: var(--wash);
+    }
+  }
+
+  &[aria-current]:not([aria-current='false']) {
+    background: var(--accent-tint);
+    box-shadow: inset 3px 0 var(--accent);
+  }
+}
+
+// Each figure draws the rules on its own two sides, and the sheet clips the outermost.
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+
+  > * {
+    flex: 1 1 8.5rem;
+    padding: 12px 16px;
+    box-shadow:
+      -1px 0 var(--rule),
+      0 -1px var(--rule);
+  }
+}
+
+.facts {
+  display: grid;
+  grid-template-columns: fit-content(45%) minmax(0, 1fr);
+
+  dt,
+  dd {
+    padding-block: 8px;
+    overflow-wrap: anywhere;
+  }
+  dt {
+    padding-inline-end: 24px;
+    color: var(--ink-soft);
+    overflow-wrap: break-word;
+  }
+  dt:not(:first-of-type),
+  dd:not(:first-of-type) {
+    border-block-start: var(--hairline);
+  }
+}
+
+.phone-only {
+  @include breakpoints.desk {
+    display: none !important;
+  }
+}
+
+.desk-only {
+  @include breakpoints.phone {
+    display: none !important;
+  }
+}

@@ -1,0 +1,52 @@
+.print-only {
+  display: none;
+}
+
+// Ionic pins the app to the viewport, which would print as one clipped page.
+@media print {
+  html,
+  body,
+  ion-app,
+  ion-split-pane,
+  ion-tabs,
+  .tabs-inner,
+  ion-router-outlet,
+  .ion-page,
+  ion-content {
+    position: static !important;
+    display: block !important;
+    block-size: auto !important;
+    max-block-size: none !important;
+    overflow: visible !important;
+    background: none !important;
+    transform: none !important;
+    contain: none !important;
+  }
+
+  ion-content::part(scroll) {
+    position: static;
+    overflow: visible;
+  }
+  ion-content::part(background) {
+    display: none;
+  }
+
+  .ion-page.ion-page-hidden,
+  ion-menu,
+  ion-tab-bar,
+  ion-header,
+  ion-toast,
+  ion-refresher,
+  .button,
+  .no-print {
+    display: none !important;
+  }
+
+  .print-only {
+    display: block;
+  }
+  tr,
+  .row {
+    break-inside: avoid;
+  }
+}

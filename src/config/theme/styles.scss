@@ -1,0 +1,11 @@
+@use '@ionic/angular/css/core.css';
+@use '@ionic/angular/css/structure.css';
+@use 'fonts';
+@use 'tokens';
+@use 'base';
+@use 'ionic';
+@use 'layout';
+@use 'tables';
+@use 'buttons';
+@use 'controls';
+@use 'print';
