@@ -1,0 +1,92 @@
+import { setImmediate as pause } from 'node:timers/promises';
+import { LIMITS } from '#models/limits';
+import { tooLarge } from '#models/refusal';
+import { cellText, quoted } from '#models/sheets/cells';
+import { byFit, type Column, type Columns, findHeader } from '#models/sheets/columns';
+import { type Grid, Sheet, tooManyRows, unusable } from '#models/sheets/sheet';
+import { isBlank, readTable, type Table } from '#models/sheets/table';
+import { readCsv } from './csv';
+import { readXlsx } from './xlsx';
+import { isZip } from './zip';
+
+export interface ReadOptions {
+  /** How to read the columns that were not declared, into each row's `others`. Without it they are left out. */
+  otherColumns?: Column;
+  /** Read every worksheet that has the required columns, and not only the first. */
+  everyWorksheet?: boolean;
+  /** The name that problems carry, when the import has several files. */
+  file?: string;
+  /** A file with headings and no rows is usable. */
+  mayBeEmpty?: boolean;
+}
+
+/** Begins both an .xls workbook and an .xlsx workbook that has a password. */
+const COMPOUND_FILE = Buffer.from('d0cf11e0', 'hex');
+
+async function gridsOf(bytes: Uint8Array, columns: Columns): Promise<Grid[]> {
+  if (bytes.length > LIMITS.fileBytes)
+    throw tooLarge(`A file may be at most ${LIMITS.fileBytes / 2 ** 20} MB. Split it.`);
+  if (COMPOUND_FILE.equals(bytes.subarray(0, COMPOUND_FILE.length))) {
+    throw unusable('This is an old .xls workbook, or one with a password. Save it as .xlsx, without a password.');
+  }
+  return isZip(bytes) ? readXlsx(bytes) : [await readCsv(bytes, columns)];
+}
+
+function missingColumns(columns: Columns, nearest: Table | undefined): Error {
+  const required = Object.keys(columns).filter((key) => columns[key]?.required);
+  if (!nearest)
+    return unusable(`No row of headings was found. Add one that names the columns: ${required.join(', ')}.`);
+  const { grid, header } = nearest;
+  const lacks = header.missing.map((key) => `no ${columns[key]?.label ?? key} column`).join(' and ');
+  const headings = (grid.rows[header.index] ?? []).map(cellText).filter(Boolean);
+  const listed = headings.slice(0, 12).map(quoted).join(', ');
+  return unusable(`There is ${lacks}. The headings in row ${header.index + 1} are ${listed}.`);
+}
+
+/**
+ * Reads a CSV file or an .xlsx workbook into the declared columns. A row with an unreadable cell becomes a problem.
+ * A file that is unusable as a whole is refused with 422, and one beyond a limit with 413.
+ */
+export async function readSheet<Key extends string>(
+  bytes: Uint8Array,
+  columns: Columns<Key>,
+  { otherColumns, everyWorksheet, file, mayBeEmpty }: ReadOptions = {},
+): Promise<Sheet<Key>> {
+  const grids = (await gridsOf(bytes, columns)).filter(({ rows }) => !rows.every(isBlank));
+  if (grids.length === 0) throw unusable('This file is empty.');
+  const tables = grids.flatMap((grid): Table[] => {
+    const header = findHeader(grid.rows, columns);
+    return header ? [{ grid, header, file }] : [];
+  });
+  const complete = tables.filter(({ header }) => header.missing.length === 0);
+  if (complete.length === 0) throw missingColumns(columns, tables.sort((a, b) => byFit(a.header, b.header))[0]);
+
+  const chosen = everyWorksheet ? complete : complete.slice(0, 1);
+  let rowCount = 0;
+  for (const { grid, header } of chosen) {
+    rowCount += grid.rows.reduce(
+      (sum, cells, index) => sum + Number(index > header.index && cells.some((cell) => cell !== '')),
+      0,
+    );
+  }
+  if (rowCount > LIMITS.importRows) throw tooManyRows();
+
+  const sheet = new Sheet<Key>();
+  for (const table of chosen) {
+    const steps = readTable(
+      sheet,
+      chosen.length > 1 ? { ...table, file: table.grid.name } : table,
+      columns,
+      otherColumns,
+    );
+    while (!steps.next().done) await pause();
+  }
+  if (!mayBeEmpty && sheet.rows.length + sheet.problems.length === 0)
+    throw unusable('This file has headings but no rows.');
+
+  const names = (list: Grid[]): string => list.map(({ name = '' }) => quoted(name)).join(', ');
+  const read = chosen.map(({ grid }) => grid);
+  const skipped = grids.filter((grid) => !read.includes(grid));
+  if (skipped.length > 0) sheet.notes.unshift(`Worksheets read: ${names(read)}. Left out: ${names(skipped)}.`);
+  return sheet;
+}

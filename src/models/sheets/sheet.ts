@@ -1,0 +1,56 @@
+import type { Findings, Problem } from '../import-report';
+import { LIMITS } from '../limits';
+import { invalid, type Refusal, tooLarge } from '../refusal';
+import type { Cell } from './cells';
+
+/** The cells of a CSV file or a worksheet. `rows[0]` is row 1. */
+export interface Grid {
+  /** A worksheet's name. */
+  name?: string;
+  /** A CSV file's field separator. */
+  separator?: string;
+  rows: Cell[][];
+}
+
+export interface Place {
+  row: number;
+  file?: string;
+}
+
+export interface SheetRow<Key extends string> extends Place {
+  /** '' for a blank cell, and for a column that the file lacks. */
+  cells: Record<Key, string>;
+  /** With `otherColumns`: the remaining cells, by their headings. */
+  others?: Map<string, string>;
+}
+
+/** The readable rows of a file. An import adds its own problems and notes, and replies with `reportOf`. */
+export class Sheet<Key extends string> implements Findings {
+  readonly rows: SheetRow<Key>[] = [];
+  readonly problems: Problem[] = [];
+  readonly notes: string[] = [];
+  /** The columns that the file has, each as it spells the heading. */
+  readonly headings: Partial<Record<Key, string>> = {};
+
+  reject({ row, file }: Place, column: Key | undefined, message: string): void {
+    this.problems.push({ row, message, file, column: column && (this.headings[column] ?? column) });
+  }
+}
+
+/** Nothing in the file can be imported. */
+export function unusable(message: string): Refusal {
+  return invalid({ file: message }, 'unusable_file');
+}
+
+export function tooManyRows(): Refusal {
+  return tooLarge(`An import takes at most ${LIMITS.importRows.toLocaleString('en')} rows. Split the file.`);
+}
+
+/** Blank cells count too, since they take memory all the same. */
+export const MOST_CELLS = 12_000_000;
+
+export function tooManyCells(): Refusal {
+  return tooLarge(
+    `An import takes at most ${MOST_CELLS.toLocaleString('en')} cells. Delete the columns that it does not need.`,
+  );
+}
