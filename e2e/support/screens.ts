@@ -1,0 +1,29 @@
+import { expect, type Page } from '@playwright/test';
+
+export const PHONE = { width: 360, height: 740 };
+export const DESK = { width: 1280, height: 800 };
+
+/** Signs in through the screen, then opens `path` if one is given. */
+export async function signIn(page: Page, person: { email: string; password: string }, path?: string): Promise<void> {
+  if (!page.url().includes('/sign-in')) await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: /^e-?mail/i }).fill(person.email);
+  await page.getByRole('textbox', { name: /^password/i }).fill(person.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page).not.toHaveURL(/\/sign-in/);
+  if (path) await page.goto(path);
+}
+
+/** Waits until the service worker controls the page and holds every file of the app. Needs the production build. */
+export async function waitForPrecache(page: Page): Promise<void> {
+  const missing = () =>
+    page.evaluate(async () => {
+      if (!navigator.serviceWorker.controller) return ['the service worker'];
+      const manifest = await (await fetch('/ngsw.json?ngsw-bypass')).json();
+      const urls: string[] = manifest.assetGroups
+        .filter((group) => group.installMode === 'prefetch')
+        .flatMap((group) => group.urls);
+      const saved = await Promise.all(urls.map((url) => caches.match(url, { ignoreVary: true })));
+      return urls.filter((_, index) => !saved[index]);
+    });
+  await expect.poll(missing, { timeout: 60_000, intervals: [250] }).toEqual([]);
+}

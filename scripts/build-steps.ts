@@ -1,0 +1,54 @@
+import { chmod, readFile, rm, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { bundle, workerEntries } from './bundle.mjs';
+import { report, run, SetupError } from './commands.mjs';
+import { installSqlite } from './install.mjs';
+import { filesIn, whenChanged } from './stamps';
+
+export type AppConfiguration = 'production' | 'development';
+
+const SHARED_INPUTS = ['package-lock.json', 'tsconfig.json', 'scripts/build-steps.ts'];
+const APP_INPUTS = ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json', '.browserslistrc'];
+const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|wasm)$/;
+
+export function buildServer(): Promise<void> {
+  const output = 'dist/server/main.js';
+  const inputs = [...SHARED_INPUTS, 'package.json', 'scripts/bundle.mjs', 'server', 'src/models'];
+  return whenChanged({ stamp: '.cache/server.stamp', inputs, output }, async () => {
+    await rm('dist/server', { recursive: true, force: true });
+    await bundle({ main: 'server/main.ts', ...workerEntries() }, 'dist/server', {
+      banner: { js: '#!/usr/bin/env node' },
+    });
+    await chmod(output, 0o755);
+  });
+}
+
+/** The server sends these as they are, and so spends nothing on compression. */
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+export function buildApp(configuration: AppConfiguration): Promise<void> {
+  const inputs = [...SHARED_INPUTS, ...APP_INPUTS];
+  const step = { stamp: '.cache/app.stamp', inputs, output: 'dist/app/index.html', variant: configuration };
+  return whenChanged(step, async () => {
+    report(`Building the app (${configuration})…`);
+    const ng = ['node_modules/@angular/cli/bin/ng.js', 'build', 'app', '--configuration', configuration];
+    const { ok, output } = await run(process.execPath, [...ng, '--no-progress'], { stdio: 'pipe' });
+    if (!ok) throw new SetupError(`${output}\nThe app could not be built.`);
+    // The table of a hundred chunks would bury the set-up link; warnings follow it.
+    if (output.includes('▲')) report(output.slice(output.indexOf('▲')));
+    if (configuration === 'development') return;
+    const files = filesIn('dist/app').filter((file) => COMPRESSIBLE.test(file));
+    await Promise.all(files.map(precompress));
+  });
+}
+
+/** Lets every step end before reporting a failure, so that no compiler is left running. */
+export async function buildAll(configuration: AppConfiguration): Promise<void> {
+  const outcomes = await Promise.allSettled([installSqlite(), buildServer(), buildApp(configuration)]);
+  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+}

@@ -1,0 +1,105 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export interface ServerOptions {
+  env?: Record<string, string>;
+  /** Serve the sample campus instead of an empty one. */
+  demo?: boolean;
+}
+
+const START_TIMEOUT_MS = 120_000;
+
+// Nothing else is inherited, so that no setting meant for a real campus can reach this server.
+const INHERITED = /^(PATH|SYSTEMROOT|TEMP|TMP|TMPDIR|LD_LIBRARY_PATH)$/i;
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** The built server as a process of its own, on a throwaway folder. For browser tests, benchmarks and drills. */
+export class ServerProcess {
+  readonly dataDir = mkdtempSync(join(tmpdir(), 'campus-test-'));
+  readonly setupToken = crypto.randomUUID();
+  readonly url: string;
+  /** All that it has printed. */
+  output = '';
+  private child: ChildProcess | undefined;
+
+  private constructor(
+    readonly port: number,
+    private readonly options: ServerOptions,
+  ) {
+    this.url = `http://127.0.0.1:${port}`;
+  }
+
+  static async launch(options: ServerOptions = {}): Promise<ServerProcess> {
+    const server = new ServerProcess(await freePort(), options);
+    try {
+      await server.start();
+    } catch (error) {
+      await server.dispose();
+      throw error;
+    }
+    return server;
+  }
+
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
+  get running(): boolean {
+    return this.child?.exitCode === null && this.child.signalCode === null;
+  }
+
+  /** Starts it again after `stop`, on the same port and data. */
+  async start(): Promise<void> {
+    if (this.running) return;
+    const port = String(this.port);
+    const env = {
+      ...Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name))),
+      PORT: port,
+      DATA_DIR: this.dataDir,
+      SETUP_TOKEN: this.setupToken,
+      ...this.options.env,
+    };
+    const args = this.options.demo ? ['demo', '--port', port, '--dir', this.dataDir] : [];
+    this.child = spawn(process.execPath, ['dist/server/main.js', ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+    for (const stream of [this.child.stdout, this.child.stderr]) {
+      stream?.setEncoding('utf8').on('data', (text: string) => (this.output += text));
+    }
+
+    const deadline = Date.now() + START_TIMEOUT_MS;
+    while (!(await this.isHealthy())) {
+      if (!this.running || Date.now() > deadline) throw new Error(`The server did not start:\n${this.output}`);
+      await sleep(40);
+    }
+  }
+
+  /** Abrupt by default, as when a connection is lost. */
+  async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
+    if (!this.child || !this.running) return;
+    const closed = once(this.child, 'close');
+    this.child.kill(signal);
+    await closed;
+  }
+
+  async dispose(): Promise<void> {
+    await this.stop();
+    rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  private async isHealthy(): Promise<boolean> {
+    const reply = await fetch(`${this.url}/api/health`, { signal: AbortSignal.timeout(5000) }).catch(() => undefined);
+    await reply?.body?.cancel();
+    return reply?.ok ?? false;
+  }
+}

@@ -1,0 +1,32 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  cacheDir: '.cache/vite',
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{server,src/models,scripts,bench}/**/*.test.ts'],
+          globalSetup: 'scripts/vitest/bundle-workers.ts',
+        },
+      },
+      {
+        extends: true,
+        esbuild: { tsconfigRaw: { compilerOptions: { experimentalDecorators: true } } },
+        test: {
+          name: 'app',
+          environment: 'jsdom',
+          include: ['src/**/*.test.ts'],
+          exclude: ['src/models/**'],
+          setupFiles: 'scripts/vitest/angular.testing.ts',
+          // Ionic's modules import folders and files without extensions, which Node.js cannot resolve.
+          server: { deps: { inline: [/@ionic\//, /ionicons/] } },
+        },
+      },
+    ],
+  },
+});
