@@ -1,0 +1,10 @@
+// Puts back the look that the app last applied, so that a dark theme never starts with a white flash.
+// A file of its own, because the content security policy allows no inline script.
+{
+  const { theme = 'system', textScale = 1, accent = 'forest' } = JSON.parse(localStorage.getItem('campus.look')) ?? {};
+  const root = document.documentElement;
+  const dark = theme === 'system' ? matchMedia('(prefers-color-scheme: dark)').matches : theme === 'dark';
+  root.classList.toggle('dark', dark);
+  root.dataset.accent = accent;
+  root.style.setProperty('--text-scale', textScale);
+}

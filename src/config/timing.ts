@@ -1,0 +1,15 @@
+export const TIMING = {
+  /** A request with no progress for this long counts as offline. */
+  silenceMs: 15_000,
+  /** How long a form waits for the server before it says that the write is queued. */
+  formWaitMs: 4_000,
+  /** Changes made by other people are gathered for this long, so that a burst causes one refresh. */
+  gatherChangesMs: 300,
+  /** How long a repeat of an unanswered online write counts as a retry of it. */
+  retryWindowMs: 600_000,
+} as const;
+
+/** Doubles from a second up to `mostMs`, with jitter, so that a campus does not retry in step. */
+export function backOffMs(failures: number, mostMs: number): number {
+  return Math.min(1000 * 2 ** (failures - 1), mostMs) * (0.5 + Math.random() / 2);
+}

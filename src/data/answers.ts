@@ -1,0 +1,117 @@
+import { inject, Injectable } from '@angular/core';
+import { Subject } from 'rxjs';
+import { requestFor, type Route } from '#models/contract';
+import { Refusal } from '#models/refusal';
+import type { Tag } from '#models/tags';
+import type { Read } from '../storage/outbox-store';
+import { SavedAnswers } from '../storage/saved-answers';
+import { Changes, touches } from './changes';
+import { Credentials } from './credentials';
+import { Identity } from './identity';
+import { Transport } from './transport';
+
+const MOST_IN_MEMORY = 200;
+
+export function readOf(route: Route, input: object): Read {
+  // With its defaults filled in, a prefetch of `{}` and a screen's `{ limit: 50 }` share one saved answer.
+  const key = requestFor(route, route.input.safeParse(input).data ?? input).url;
+  // Each keystroke of a search is a read, and would crowd out what is needed offline.
+  const keep = route.offline !== 'cache' ? 'nowhere' : /[?&]q=/.test(key) ? 'memory' : 'device';
+  return { key, url: requestFor(route, input).url, isPublic: route.roles === 'public', keep };
+}
+
+export function withdrawsAccess(error: unknown): boolean {
+  return error instanceof Refusal && (error.status === 403 || error.status === 404);
+}
+
+/** The one path for reads: it fetches an answer, keeps it, and hands it to every screen that shows it. */
+@Injectable({ providedIn: 'root' })
+export class Answers {
+  private readonly transport = inject(Transport);
+  private readonly credentials = inject(Credentials);
+  private readonly identity = inject(Identity);
+  private readonly changes = inject(Changes);
+  private readonly saved = inject(SavedAnswers);
+  private readonly memory = new Map<string, unknown>();
+  private readonly underWay = new Map<string, { changeCount: number; answer: Promise<unknown> }>();
+  /** For reads with a request still out: which of its requests was the latest to be answered, and with what. */
+  private readonly races = new Map<string, { started: number; running: number; settled: number; data?: unknown }>();
+  private readonly fresh = new Subject<{ key: string; data: unknown }>();
+
+  readonly arrivals = this.fresh.asObservable();
+  /** Each open query, which gives its read while it is on screen. */
+  readonly watchers = new Set<{ tags: readonly Tag[]; showing: () => Read | undefined }>();
+
+  constructor() {
+    this.identity.ended.subscribe(() => this.memory.clear());
+  }
+
+  onScreen(tags: readonly Tag[]): Read[] {
+    return [...this.watchers].flatMap((watcher) => (touches({ tags }, watcher.tags) && watcher.showing()) || []);
+  }
+
+  inMemory(read: Read): unknown {
+    return this.memory.get(this.slotOf(read));
+  }
+
+  async onDevice(read: Read): Promise<unknown> {
+    const owner = this.identity.owner();
+    return owner && read.keep === 'device' ? this.saved.get(owner, read.key) : undefined;
+  }
+
+  /** Joins a request that is under way, unless something has changed since it began. */
+  refresh(read: Read): Promise<unknown> {
+    const slot = this.slotOf(read);
+    const earlier = this.underWay.get(slot);
+    if (earlier?.changeCount === this.changes.count) return earlier.answer;
+    const answer: Promise<unknown> = this.fetch(read, slot).finally(() => {
+      if (this.underWay.get(slot)?.answer === answer) this.underWay.delete(slot);
+    });
+    this.underWay.set(slot, { changeCount: this.changes.count, answer });
+    return answer;
+  }
+
+  private async fetch(read: Read, slot: string): Promise<unknown> {
+    const owner = this.identity.owner();
+    const race = this.races.get(slot) ?? { started: 0, running: 0, settled: 0 };
+    this.races.set(slot, race);
+    const turn = ++race.started;
+    race.running++;
+    const stillCounts = (): boolean => turn > race.settled && owner === this.identity.owner();
+    try {
+      const request = { method: 'GET', url: read.url };
+      const { body } = await (read.isPublic
+        ? this.transport.exchange(request)
+        : this.credentials.exchangeAs(owner, request));
+      if (!stillCounts()) return race.data;
+      Object.assign(race, { settled: turn, data: body });
+      this.keep(owner, read, body);
+      return body;
+    } catch (error) {
+      if (withdrawsAccess(error) && stillCounts()) {
+        Object.assign(race, { settled: turn, data: undefined });
+        this.memory.delete(slot);
+        if (owner) void this.saved.remove(owner, read.key);
+      }
+      throw error;
+    } finally {
+      if (--race.running === 0) this.races.delete(slot);
+    }
+  }
+
+  private keep(owner: string | null, read: Read, data: unknown): void {
+    if (read.keep !== 'nowhere') {
+      const slot = this.slotOf(read);
+      this.memory.delete(slot);
+      this.memory.set(slot, data);
+      const [oldest] = this.memory.keys();
+      if (oldest && this.memory.size > MOST_IN_MEMORY) this.memory.delete(oldest);
+    }
+    if (owner && read.keep === 'device') void this.saved.set(owner, read.key, data);
+    this.fresh.next({ key: read.key, data });
+  }
+
+  private slotOf(read: Read): string {
+    return `${this.identity.owner()} ${read.key}`;
+  }
+}

@@ -1,0 +1,93 @@
+import { HttpClient, HttpErrorResponse, HttpEventType, HttpResponse, type HttpEvent } from '@angular/common/http';
+import { inject, Injectable } from '@angular/core';
+import { filter, firstValueFrom, fromEvent, NEVER, takeUntil, tap, timeout } from 'rxjs';
+import { Refusal, type FieldErrors } from '#models/refusal';
+import { apiUrl } from '../config/server';
+import { TIMING } from '../config/timing';
+import { Connection } from './connection';
+import { Offline } from './offline';
+
+export interface Transfer {
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  /** Aborting rejects with the signal's reason. */
+  signal?: AbortSignal;
+}
+
+export interface Request extends Transfer {
+  method: string;
+  /** Below `/api`. */
+  url: string;
+  body?: object;
+  idempotencyKey?: string;
+  wantsFile?: boolean;
+}
+
+/** One HTTP exchange, which ends in a reply, a `Refusal` or `Offline`. */
+@Injectable({ providedIn: 'root' })
+export class Transport {
+  private readonly http = inject(HttpClient);
+  private readonly connection = inject(Connection);
+
+  async exchange(request: Request): Promise<HttpResponse<unknown>> {
+    request.signal?.throwIfAborted();
+    try {
+      const response = await this.send(request);
+      if (!isOurs(response, request)) throw new Offline();
+      this.connection.serverAnswers.set(true);
+      return response;
+    } catch (error) {
+      request.signal?.throwIfAborted();
+      const refusal = await refusalIn(error);
+      this.connection.serverAnswers.set(refusal !== undefined);
+      throw refusal ?? new Offline();
+    }
+  }
+
+  private send({
+    method,
+    url,
+    body,
+    idempotencyKey,
+    wantsFile,
+    onProgress,
+    signal,
+  }: Request): Promise<HttpResponse<unknown>> {
+    const watched = wantsFile ? HttpEventType.DownloadProgress : HttpEventType.UploadProgress;
+    const report = (event: HttpEvent<unknown>): void => {
+      if (event.type === watched && event.total) onProgress?.(event.loaded / event.total);
+    };
+    const events = this.http.request(method, apiUrl(url), {
+      body,
+      // Without the bypass, the service worker answers a failed call with a 504 of its own.
+      headers: { 'ngsw-bypass': 'true', ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) },
+      observe: 'events',
+      reportProgress: true,
+      responseType: wantsFile ? 'blob' : 'json',
+    });
+    return firstValueFrom(
+      events.pipe(
+        timeout({ each: TIMING.silenceMs }),
+        takeUntil(signal ? fromEvent(signal, 'abort') : NEVER),
+        tap(report),
+        filter((event) => event instanceof HttpResponse),
+      ),
+    );
+  }
+}
+
+function isOurs({ status, headers }: HttpResponse<unknown>, { wantsFile }: Request): boolean {
+  const isJson = headers.get('Content-Type')?.startsWith('application/json') ?? false;
+  return wantsFile ? headers.has('Content-Disposition') : isJson || status === 204;
+}
+
+async function refusalIn(error: unknown): Promise<Refusal | undefined> {
+  if (!(error instanceof HttpErrorResponse) || error.status < 400) return undefined;
+  const body: unknown =
+    error.error instanceof Blob ? await new Response(error.error).json().catch(() => null) : error.error;
+  const { code, message, fields } = (body ?? {}) as { code?: unknown; message?: unknown; fields?: FieldErrors };
+  if (typeof code !== 'string' || typeof message !== 'string') return undefined;
+  // Our server saying that another service is down, such as `stripe_unreachable`, is proof that we are online.
+  if (error.status >= 500 && !code.endsWith('_unreachable')) return undefined;
+  return new Refusal(error.status, code, message, fields, Number(error.headers.get('Retry-After')) || undefined);
+}

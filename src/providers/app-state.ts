@@ -1,0 +1,13 @@
+import { Injectable, signal } from '@angular/core';
+import { App } from '@capacitor/app';
+
+/** Whether the app is in front: false in a background tab, or while the phone shows another app. */
+@Injectable({ providedIn: 'root' })
+export class AppState {
+  private readonly state = signal(!document.hidden);
+  readonly inFront = this.state.asReadonly();
+
+  constructor() {
+    void App.addListener('appStateChange', ({ isActive }) => this.state.set(isActive));
+  }
+}

@@ -1,0 +1,37 @@
+import { Injectable } from '@angular/core';
+import type { SignedIn } from '#models/auth.api';
+import type { Accent } from '#models/institution';
+import type { Preferences } from '#models/preferences';
+
+export type Account = Pick<SignedIn, 'user' | 'campusId' | 'institution' | 'mustChangePassword'>;
+
+interface Notes {
+  account: Account;
+  /** Also read by `public/first-paint.js`. */
+  look: Pick<Preferences, 'theme' | 'textScale'> & { accent: Accent };
+  /** Someone signed out, and the server has not heard of it yet. */
+  revocationDue: true;
+  /** By a hash of the e-mail address, so that a shared phone holds no list of who used it. */
+  deviceTokens: Record<string, string>;
+}
+
+const PREFIX = 'campus.';
+
+/** The few small facts that are needed before the first paint, and so must be read without waiting. */
+@Injectable({ providedIn: 'root' })
+export class DeviceNotes {
+  get<Name extends keyof Notes>(name: Name): Notes[Name] | null {
+    return JSON.parse(localStorage.getItem(PREFIX + name) ?? 'null') as Notes[Name] | null;
+  }
+
+  set<Name extends keyof Notes>(name: Name, value: Notes[Name] | null): void {
+    if (value === null) localStorage.removeItem(PREFIX + name);
+    else localStorage.setItem(PREFIX + name, JSON.stringify(value));
+  }
+
+  whenAnotherTabChanges(name: keyof Notes, listener: () => void): void {
+    addEventListener('storage', ({ key }) => {
+      if (key === null || key === PREFIX + name) listener();
+    });
+  }
+}

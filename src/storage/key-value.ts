@@ -1,0 +1,30 @@
+import { Injectable } from '@angular/core';
+
+export interface KeyValue {
+  get<T>(key: string): Promise<T | null>;
+  set(key: string, value: unknown): Promise<unknown>;
+  remove(key: string): Promise<unknown>;
+  keys(): Promise<string[]>;
+  clear(): Promise<void>;
+}
+
+/** `answers` and `downloads` are wiped when a sign-in ends; `outbox` stays for the same person's next one. */
+export type Area = 'answers' | 'downloads' | 'outbox';
+
+/** Opens the device's storage for one owner: a person on a campus. */
+@Injectable({ providedIn: 'root' })
+export class Stores {
+  private readonly opened = new Map<string, Promise<KeyValue>>();
+
+  open(owner: string, area: Area): Promise<KeyValue> {
+    const name = `campus.${owner}.${area}`;
+    const store = this.opened.get(name) ?? this.create(name);
+    this.opened.set(name, store);
+    return store;
+  }
+
+  private async create(name: string): Promise<KeyValue> {
+    const { Storage } = await import('@ionic/storage');
+    return new Storage({ name }).create();
+  }
+}
