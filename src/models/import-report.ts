@@ -11,12 +11,16 @@ const problem = z.object({
 });
 export type Problem = z.output<typeof problem>;
 
+const counts = { created: z.number(), updated: z.number(), unchanged: z.number() };
+
 /** The reply of every import, whether previewed or applied. */
 export const importReport = z.object({
   applied: z.boolean(),
-  created: z.number(),
-  updated: z.number(),
-  unchanged: z.number(),
+  ...counts,
+  /** The counts by kind of record, when a file holds several. */
+  parts: z.optional(z.array(z.object({ name: z.string(), ...counts }))),
+  /** What the first updated rows overwrite. */
+  changes: z.array(problem),
   /** The first `MOST_PROBLEMS` of `problemCount`. A row with a problem is left out, and the others are imported. */
   problems: z.array(problem),
   problemCount: z.number(),
@@ -31,15 +35,33 @@ export const applying = { apply: z._default(z.boolean(), false) };
 
 export const MOST_PROBLEMS = 1000;
 
+const MOST_CHANGES = 200;
+
 export interface Findings {
   problems: Problem[];
+  changes?: Problem[];
   notes: string[];
 }
 
-export function reportOf(applied: boolean, counts: Counts, { problems, notes }: Findings): ImportReport {
+export function reportOf(
+  applied: boolean,
+  { created, updated, unchanged }: Counts,
+  ...found: Findings[]
+): ImportReport {
+  const problems = found.flatMap((each) => inReadingOrder(each.problems));
+  return {
+    applied,
+    created,
+    updated,
+    unchanged,
+    changes: found.flatMap((each) => each.changes ?? []).slice(0, MOST_CHANGES),
+    problems: problems.slice(0, MOST_PROBLEMS),
+    problemCount: problems.length,
+    notes: found.flatMap((each) => each.notes),
+  };
+}
+
+function inReadingOrder(problems: Problem[]): Problem[] {
   const files = [...new Set(problems.map(({ file }) => file))];
-  const inOrder = problems.toSorted((a, b) => files.indexOf(a.file) - files.indexOf(b.file) || a.row - b.row);
-  const { created, updated, unchanged } = counts;
-  const listed = inOrder.slice(0, MOST_PROBLEMS);
-  return { applied, created, updated, unchanged, problems: listed, problemCount: problems.length, notes };
+  return problems.toSorted((a, b) => files.indexOf(a.file) - files.indexOf(b.file) || a.row - b.row);
 }

@@ -39,7 +39,7 @@ function occursMoreThan(most: number, character: string, bytes: Uint8Array): boo
 /** In `a, "b, c"` the quotes are meant to open the field, though a space comes first. */
 function withoutSpaceBeforeQuotes(text: string, separator: string): string {
   if (!text.includes(`${separator} "`)) return text;
-  return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+  return text.replace(new RegExp(`("[^"]*")|([${separator}]) +(?=")`, 'g'), '$1$2');
 }
 
 function parse(text: string, delimiter: string): Promise<string[][]> {
@@ -72,6 +72,6 @@ export async function readCsv(bytes: Uint8Array, columns: Columns): Promise<Grid
   const text = whole.slice(sepLine.length);
   if (!text.trim()) throw unusable('This file is empty.');
   const separator = declared ?? separatorOf(text, columns);
-  if (occursMoreThan(MOST_CELLS, separator, bytes)) throw tooManyCells();
+  if (occursMoreThan(MOST_CELLS, separator, bytes) || occursMoreThan(MOST_CELLS, '"', bytes)) throw tooManyCells();
   return { separator, rows: await parse(withoutSpaceBeforeQuotes(text, separator), separator) };
 }

@@ -10,6 +10,7 @@ import { MOST_CELLS, tooManyCells, tooManyRows } from '#models/sheets/sheet';
 export type Display = (value: string) => string;
 
 const PIECE_BYTES = 1_048_576;
+const MOST_ROWS = LIMITS.importRows + HEADER_SEARCH_ROWS;
 const LAST_SPREADSHEET_ROW = 1_048_576;
 const BUILT_IN_FORMATS: [string, string][] = [
   ['9', '0%'],
@@ -45,6 +46,11 @@ export class WorksheetRewriter {
   constructor(private readonly displays: (Display | undefined)[]) {}
 
   async rewrite(xml: Buffer): Promise<Buffer> {
+    // A look at the last value refuses most overlong worksheets without a pass over all of them.
+    const lastValue = Math.max(...['</v>', '</is>'].map((tag) => xml.subarray(-PIECE_BYTES).lastIndexOf(tag)));
+    const lastRow = [...xml.subarray(-PIECE_BYTES).toString('latin1', 0, lastValue).matchAll(ROW)].at(-1)?.[1];
+    if (Number(lastRow) > MOST_ROWS) throw tooManyRows();
+
     const pieces: Buffer[] = [];
     let [height, width] = [0, 0];
     const rewriteCell = (cell: string, tag: string, attributes: string, content: string, value?: string): string => {
@@ -69,7 +75,7 @@ export class WorksheetRewriter {
       // One letter beyond Latin-1 would double the memory that the whole worksheet takes as a string.
       const narrow = piece.replace(/[^\0-\xff]/gu, (letter) => escapeLetter(letter));
       pieces.push(Buffer.from(narrow.replace(FILLED_CELL, rewriteCell)));
-      if (this.rows + height > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
+      if (this.rows + height > MOST_ROWS) throw tooManyRows();
       if (this.cells + height * width > MOST_CELLS) throw tooManyCells();
       start = end;
     }

@@ -1,49 +1,51 @@
-import { zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
+import { once } from 'node:events';
+import { setImmediate as pause } from 'node:timers/promises';
+import { deserialize } from 'node:v8';
+import pLimit from 'p-limit';
 import type { Cell } from '#models/sheets/cells';
 import { type Grid, unusable } from '#models/sheets/sheet';
+import { startWorker } from '../worker-threads';
 import { attribute, displaysOf, WorksheetRewriter } from './worksheet-xml';
+import type { ParsedWorksheet } from './xlsx.worker';
 import { unzip } from './zip';
 
 const WORKBOOK = 'xl/workbook.xml';
-/** A time without a date is stored on the spreadsheet's day zero, in 1899 or 1904. */
-const FIRST_REAL_YEAR = 1905;
+/** A large workbook takes hundreds of megabytes while it is parsed. */
+const oneAtATime = pLimit(1);
 
-function toCell(value: unknown): Cell {
-  if (typeof value === 'number') return value;
-  if (!(value instanceof Date)) return String(value ?? '');
-  const moment = new Date(Math.round(value.getTime() / 1000) * 1000);
-  if (Number.isNaN(moment.getTime())) return '#NUM!';
-  const [date = '', time = ''] = moment.toISOString().slice(0, 16).split('T');
-  if (moment.getUTCFullYear() < FIRST_REAL_YEAR) return time;
-  return time === '00:00' ? date : `${date} ${time}`;
-}
-
-async function prepare(bytes: Uint8Array): Promise<{ zip: Uint8Array; hidden: boolean[] }> {
-  const parts = await unzip(bytes, (path) => /^xl\/.*\.(xml|rels)$/.test(path));
-  const workbook = parts.get(WORKBOOK)?.toString();
-  if (!workbook) throw unusable('This is not a CSV file or an .xlsx workbook. Save the sheet as one of those.');
-  const rewriter = new WorksheetRewriter(displaysOf(parts.get('xl/styles.xml')?.toString() ?? ''));
-  for (const [path, xml] of parts) if (xml.includes('sheetData')) parts.set(path, await rewriter.rewrite(xml));
-  const sheets = Array.from(workbook.matchAll(/<(?:\w+:)?sheet\s[^<>]*>/g), ([tag]) => attribute(tag, 'state'));
-  return {
-    zip: zipSync(Object.fromEntries(parts), { level: 0 }),
-    hidden: sheets.map((state) => /hidden/i.test(state ?? '')),
-  };
+async function parseInWorker(parts: Map<string, Buffer>): Promise<ParsedWorksheet[]> {
+  // Small buffers share Node's pool, which cannot be handed over.
+  const ownMemory = [...parts.values()].filter((part) => part.length > Buffer.poolSize);
+  const worker = startWorker('xlsx', {
+    workerData: { parts: Object.fromEntries(parts) },
+    transferList: ownMemory.map((part) => part.buffer as ArrayBuffer),
+    resourceLimits: { maxOldGenerationSizeMb: 512 },
+  });
+  const [worksheets] = await once(worker, 'message');
+  return worksheets as ParsedWorksheet[];
 }
 
 /** The worksheets that a person sees on opening the workbook. */
 export async function readXlsx(bytes: Uint8Array): Promise<Grid[]> {
-  const { zip, hidden } = await prepare(bytes);
-  const worksheets = await readWorkbook(zip.buffer as ArrayBuffer, { trim: false }).catch(() => {
+  const parts = await unzip(bytes, (path) => /^xl\/.*\.(xml|rels)$/.test(path));
+  const workbook = parts.get(WORKBOOK)?.toString();
+  if (!workbook) throw unusable('This is not a CSV file or an .xlsx workbook. Save the sheet as one of those.');
+  const states = Array.from(workbook.matchAll(/<(?:\w+:)?sheet\s[^<>]*>/g), ([tag]) => attribute(tag, 'state') ?? '');
+
+  const rewriter = new WorksheetRewriter(displaysOf(parts.get('xl/styles.xml')?.toString() ?? ''));
+  for (const [path, xml] of parts) if (xml.includes('sheetData')) parts.set(path, await rewriter.rewrite(xml));
+  const worksheets = await oneAtATime(parseInWorker, parts).catch(() => {
     throw unusable('This workbook cannot be read. Open it in your spreadsheet and save it again as .xlsx or CSV.');
   });
-  return worksheets
-    .filter((_, index) => !hidden[index])
-    .map(({ sheet, data }) => {
-      // In place, since a second copy of a large worksheet would not fit in memory.
-      const rows = data as unknown[][];
-      for (const cells of rows) cells.forEach((value, position) => (cells[position] = toCell(value)));
-      return { name: sheet, rows: rows as Cell[][] };
-    });
+
+  const grids: Grid[] = [];
+  for (const { name, batches } of worksheets.filter((_, index) => !/hidden/i.test(states[index] ?? ''))) {
+    const rows: Cell[][] = [];
+    for (const batch of batches) {
+      rows.push(...(deserialize(batch) as Cell[][]));
+      await pause();
+    }
+    grids.push({ name, rows });
+  }
+  return grids;
 }

@@ -1,35 +1,37 @@
-import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import { constants, crc32, inflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
 import { LIMITS } from '#models/limits';
 import { Refusal, tooLarge } from '#models/refusal';
 import { unusable } from '#models/sheets/sheet';
 
 const MOST_ENTRIES = 2000;
+const inflate = promisify(inflateRaw);
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
 }
 
 async function unpack(bytes: Uint8Array, wanted: (path: string) => boolean): Promise<Map<string, Buffer>> {
-  const open = promisify<Buffer, yauzl.Options, yauzl.ZipFile>(yauzl.fromBuffer);
-  const zip = await open(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {});
+  const archive = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const zip = await yauzl.fromBufferPromise(archive, { lazyEntries: true });
   if (zip.entryCount > MOST_ENTRIES) throw tooLarge(`A ZIP or a workbook may hold at most ${MOST_ENTRIES} files.`);
   const entries: yauzl.Entry[] = [];
-  await new Promise((resolve, reject) => {
-    zip.on('entry', (entry: yauzl.Entry) => entries.push(entry));
-    zip.on('end', resolve).on('error', reject);
-  });
-
-  // The stated sizes can be trusted: yauzl stops an entry as soon as it outgrows its own.
+  for await (const entry of zip.eachEntry()) entries.push(entry);
   if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > LIMITS.unpackedBytes) {
     throw tooLarge(`This file is larger than ${LIMITS.unpackedBytes / 2 ** 20} MB once unpacked. Split it.`);
   }
-  const read = promisify<yauzl.Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip));
   const files = new Map<string, Buffer>();
   for (const entry of entries.filter(({ fileName }) => wanted(fileName))) {
     if (entry.isEncrypted()) throw unusable('This ZIP is protected by a password. Save it without one.');
-    files.set(entry.fileName, await buffer(await read(entry)));
+    const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
+    const packed = archive.subarray(fileDataStart, fileDataStart + entry.compressedSize);
+    // In one piece, and no further than the stated size, which the limit above relies on.
+    const room = entry.uncompressedSize + constants.Z_MIN_CHUNK;
+    const stored = entry.compressionMethod === 0;
+    const content = stored ? Buffer.from(packed) : await inflate(packed, { chunkSize: room, maxOutputLength: room });
+    if (crc32(content) !== entry.crc32) throw new Error('Wrong checksum');
+    files.set(entry.fileName, content);
   }
   return files;
 }

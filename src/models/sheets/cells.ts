@@ -12,7 +12,8 @@ export type Reading = string | Unreadable;
 export const FORMULA_START = /^'*[=+\-@\t\r]/;
 
 const PLAIN = /^[!-&(-<>-~](?: ?[!-~])*$/;
-const LONGEST_PLAIN = 500;
+/** More than any field takes. Cleaning stops there, so that a runaway cell costs nothing. */
+const LONGEST_CELL = 10_000;
 const INVISIBLE = /[\0\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const ERROR_VALUE = /^(#(N\/A|NV|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR|WERT|BEZUG)!|NAME\?)|#{3,}|Err:\d{3})$/i;
 const SPREADSHEET_DIGITS = 15;
@@ -22,7 +23,8 @@ export function cellText(cell: Cell | undefined): string {
   // Spreadsheets show 15 digits. The rest is noise from binary fractions, as in 0.30000000000000004.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(SPREADSHEET_DIGITS)));
   if (!cell) return '';
-  if (cell.length < LONGEST_PLAIN && PLAIN.test(cell)) return cell;
+  if (cell.length > LONGEST_CELL) return cell.slice(0, LONGEST_CELL + 1);
+  if (PLAIN.test(cell)) return cell;
   const text = cell.replace(INVISIBLE, '').trim();
   const unguarded = text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
   // ="00731" is how some systems keep Excel from dropping the zeros.
@@ -44,6 +46,7 @@ export function quoted(text: string): string {
 
 /** What no column accepts. */
 export function damageIn(text: string): Unreadable | undefined {
+  if (text.length > LONGEST_CELL) return new Unreadable('The cell holds too much text.');
   if (ERROR_VALUE.test(text)) return new Unreadable(`The cell holds the spreadsheet error ${text}. Type its value.`);
   if (/[\p{Cc}\ufffd]/u.test(text)) return new Unreadable('The cell holds an unreadable character. Type it again.');
   return undefined;

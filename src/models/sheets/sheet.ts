@@ -28,12 +28,31 @@ export interface SheetRow<Key extends string> extends Place {
 export class Sheet<Key extends string> implements Findings {
   readonly rows: SheetRow<Key>[] = [];
   readonly problems: Problem[] = [];
+  readonly changes: Problem[] = [];
   readonly notes: string[] = [];
   /** The columns that the file has, each as it spells the heading. */
   readonly headings: Partial<Record<Key, string>> = {};
+  private readonly remarks = new Map<string, { index: number; first: string; others: number }>();
 
   reject({ row, file }: Place, column: Key | undefined, message: string): void {
     this.problems.push({ row, message, file, column: column && (this.headings[column] ?? column) });
+  }
+
+  /** Shows in the preview what an update overwrites. */
+  change({ row, file }: Place, message: string): void {
+    this.changes.push({ row, message, file });
+  }
+
+  /** A note that is given once, however many rows it concerns. */
+  remark({ row, file }: Place, note: string): void {
+    const remark = this.remarks.get(note) ?? {
+      index: this.notes.length,
+      first: `${file ? `${file}, ` : ''}row ${row}`,
+      others: -1,
+    };
+    this.remarks.set(note, remark);
+    remark.others++;
+    this.notes[remark.index] = `${note} (${remark.first}${remark.others > 0 ? ` and ${remark.others} more` : ''}).`;
   }
 }
 
