@@ -1,0 +1,60 @@
+import type { Institution } from '#models/institution';
+
+/** All values are text, already formatted for the reader. */
+export interface PdfDocument {
+  institution: Pick<Institution, 'name' | 'accent'>;
+  title: string;
+  /** Such as an invoice number. It stands beside the title and at the foot of every page. */
+  reference?: string;
+  stamp?: { text: string; tone: Tone };
+  blocks: Block[];
+}
+
+export type Tone = 'good' | 'warn' | 'bad' | 'info';
+
+export type Block = Facts | Table | Totals | Note | Qr | Signatures;
+
+export interface Labelled {
+  label: string;
+  value: string;
+}
+
+/** Set three to a row. */
+export interface Facts {
+  kind: 'facts';
+  facts: Labelled[];
+}
+
+/** Columns take the width that their text needs, and line up across tables with the same column headings. */
+export interface Table {
+  kind: 'table';
+  heading?: string;
+  columns: { heading: string; figures?: boolean }[];
+  rows: string[][];
+  /** Kept on the page of the last row. */
+  totals?: Labelled[];
+}
+
+/** The last one is the total proper, and sits under a double rule. */
+export interface Totals {
+  kind: 'totals';
+  totals: Labelled[];
+}
+
+export interface Note {
+  kind: 'note';
+  heading?: string;
+  text: string;
+}
+
+export interface Qr {
+  kind: 'qr';
+  value: string;
+  caption: string;
+}
+
+/** Lines to sign on. */
+export interface Signatures {
+  kind: 'signatures';
+  labels: string[];
+}

@@ -1,0 +1,67 @@
+import { encode } from 'uqr';
+import type { Facts, Note, Qr, Signatures } from './document';
+import { heightOf, type Pages } from './pages';
+import { INK_SOFT, PAGE, TEXT } from './style';
+
+const GUTTER = 16;
+const THIRD = (PAGE.width - 2 * GUTTER) / 3;
+const QR_SIZE = 96;
+const SIGNING_ROOM = 36;
+
+/** Calls `draw` for each row of three, with each item's place across the page. */
+function inThirds<T>(pages: Pages, items: T[], draw: (row: { item: T; x: number }[]) => void): void {
+  for (let first = 0; first < items.length; first += 3) {
+    if (first > 0) pages.y += 8;
+    draw(items.slice(first, first + 3).map((item, column) => ({ item, x: PAGE.left + column * (THIRD + GUTTER) })));
+  }
+}
+
+export function drawFacts(pages: Pages, { facts }: Facts): void {
+  inThirds(pages, facts, (row) => {
+    const cells = row.map(({ item, x }) => {
+      const label = pages.cell(item.label, TEXT.label, x, THIRD);
+      return { ...label, lines: [...label.lines, ...pages.typesetter.lines(item.value, TEXT.strong, THIRD)] };
+    });
+    pages.keepTogether(heightOf(cells));
+    pages.write(cells);
+  });
+}
+
+export function drawNote(pages: Pages, { heading, text }: Note): void {
+  const note = pages.cell(text, heading ? TEXT.body : TEXT.soft);
+  if (heading) note.lines.unshift(...pages.typesetter.lines(heading, TEXT.heading, PAGE.width));
+  pages.keepTogether(heightOf([note]));
+  pages.write([note]);
+}
+
+export function drawSignatures(pages: Pages, { labels }: Signatures): void {
+  inThirds(pages, labels, (row) => {
+    const cells = row.map(({ item, x }) => pages.cell(item, TEXT.label, x, THIRD));
+    pages.keepTogether(SIGNING_ROOM + heightOf(cells));
+    pages.y += SIGNING_ROOM - 3;
+    for (const { x } of row) pages.rule(INK_SOFT, x, x + THIRD);
+    pages.y += 3;
+    pages.write(cells);
+  });
+}
+
+export function drawQr(pages: Pages, { value, caption }: Qr): void {
+  // The gaps around the block are the code's quiet zone.
+  const { data, size } = encode(value, { ecc: 'M', border: 0 });
+  const text = pages.cell(caption, TEXT.soft, PAGE.left + QR_SIZE + GUTTER, PAGE.width - QR_SIZE - GUTTER);
+  const height = Math.max(QR_SIZE, heightOf([text]));
+  pages.keepTogether(height);
+
+  // One path, so that no seams show between the squares.
+  const squares = data.flatMap((row, y) => row.flatMap((dark, x) => (dark ? `${x} ${y} 1 1 re` : [])));
+  pages.pdf
+    .save()
+    .translate(PAGE.left, pages.y)
+    .scale(QR_SIZE / size);
+  pages.pdf.addContent(squares.join('\n')).fill('black').restore();
+
+  const margin = (height - heightOf([text])) / 2;
+  pages.y += margin;
+  pages.write([text]);
+  pages.y += margin;
+}

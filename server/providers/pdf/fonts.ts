@@ -1,0 +1,124 @@
+import { type Font, type GlyphRun, create } from 'fontkit';
+import { LRUCache } from 'lru-cache';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import type { Family } from './style';
+
+/** Each family lists its faces in order of preference. */
+export type Fonts = Record<Family, [Face, ...Face[]]>;
+
+type Shaped = Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'>;
+
+/** pdfkit has no option for direction, but hands features on to the font. */
+export const RIGHT_TO_LEFT = 'rtla';
+
+/**
+ * Figures are tabular. The rest keeps text as typed when it is copied or searched: viewers misread optional ligatures
+ * and letters built from parts, and take Arabic kerning for spaces.
+ */
+function featuresFor(word: string): Record<string, boolean> {
+  if (/\p{Script=Latin}/u.test(word)) return { tnum: true, liga: false, ccmp: /\p{M}/u.test(word) };
+  return /\p{Script=Arabic}/u.test(word) ? { tnum: true, liga: false, kern: false } : { tnum: true };
+}
+
+/** A parsed font that remembers the words it has shaped, since shaping is most of the cost of a page. */
+export class Face {
+  /** What pdfkit embeds: the same font, shaping through the cache. */
+  readonly embeddable: Font;
+  private readonly words = new LRUCache<string, Shaped>({ maxSize: 50_000, sizeCalculation: (_, key) => key.length });
+
+  constructor(private readonly font: Font) {
+    const layout = (text: string, features: string[] = []): Shaped =>
+      this.shape(text, features.includes(RIGHT_TO_LEFT));
+    // Bound to the real font, whose tables would otherwise be parsed a second time.
+    this.embeddable = new Proxy(font, {
+      get: (_, name) => {
+        const value: unknown = name === 'layout' ? layout : Reflect.get(font, name);
+        return typeof value === 'function' ? value.bind(font) : value;
+      },
+    });
+  }
+
+  covers(text: string): boolean {
+    for (const character of text) if (!this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return false;
+    return true;
+  }
+
+  /** At a size of one point. */
+  widthOf(text: string, rtl: boolean): number {
+    return this.shapeWords(text, rtl).reduce((sum, word) => sum + word.advanceWidth, 0) / this.font.unitsPerEm;
+  }
+
+  private shape(text: string, rtl: boolean): Shaped {
+    const shaped: Shaped = { glyphs: [], positions: [], advanceWidth: 0 };
+    for (const word of this.shapeWords(text, rtl)) {
+      shaped.glyphs.push(...word.glyphs);
+      // Copied, because pdfkit scales them in place.
+      for (const position of word.positions) shaped.positions.push({ ...position });
+      shaped.advanceWidth += word.advanceWidth;
+    }
+    return shaped;
+  }
+
+  /** From left to right. */
+  private shapeWords(text: string, rtl: boolean): Shaped[] {
+    const direction = rtl ? 'rtl' : 'ltr';
+    const words = (text.match(/ |[^ ]+/g) ?? []).map((word) => {
+      const known = this.words.get(direction + word);
+      if (known) return known;
+      const { glyphs, positions, advanceWidth } = this.font.layout(word, featuresFor(word), null, null, direction);
+      const shaped = { glyphs, positions, advanceWidth };
+      this.words.set(direction + word, shaped);
+      return shaped;
+    });
+    return rtl ? words.reverse() : words;
+  }
+}
+
+function openFace(path: string): Face {
+  const opened = create(readFileSync(path));
+  const font = 'fonts' in opened ? opened.fonts[0] : opened;
+  if (!font) throw new Error('It holds no font.');
+  // Tables are read on first use, so a damaged file would otherwise fail some later document.
+  const subset = font.createSubset();
+  for (const glyph of font.layout('a').glyphs) subset.includeGlyph(glyph.id);
+  subset.encode();
+  return new Face(font);
+}
+
+function bundledFace(folder: string, name: string, weight: string): Face {
+  return openFace(
+    createRequire(import.meta.url).resolve(`@expo-google-fonts/${folder}/${weight}/${name}_${weight}.ttf`),
+  );
+}
+
+function operatorFaces(folder: string, warn: (message: string) => void): Face[] {
+  const names = existsSync(folder) ? readdirSync(folder).filter((name) => /\.(ttf|otf|ttc)$/i.test(name)) : [];
+  return names.sort().flatMap((name) => {
+    try {
+      return openFace(join(folder, name));
+    } catch (error) {
+      warn(`The font ${join(folder, name)} cannot be used. ${String(error)}`);
+      return [];
+    }
+  });
+}
+
+export function loadFonts(operatorFolder: string, warn: (message: string) => void): Fonts {
+  const extra = operatorFaces(operatorFolder, warn);
+  const sans = (weight: string): Fonts[Family] => [
+    bundledFace('noto-sans', 'NotoSans', weight),
+    // Plex has a glyph for each letter, so its text can be copied and searched. Noto sets the dots apart, which spoils
+    // that, but has the letters of more languages.
+    bundledFace('ibm-plex-sans-arabic', 'IBMPlexSansArabic', weight),
+    bundledFace('noto-sans-arabic', 'NotoSansArabic', weight),
+    ...extra,
+  ];
+  const bold = sans('600SemiBold');
+  return {
+    regular: sans('400Regular'),
+    bold,
+    serif: [bundledFace('source-serif-4', 'SourceSerif4', '600SemiBold'), ...bold],
+  };
+}
