@@ -13,13 +13,17 @@ type Shaped = Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'>;
 /** pdfkit has no option for direction, but hands features on to the font. */
 export const RIGHT_TO_LEFT = 'rtla';
 
+/** The one ligature that Arabic cannot do without. */
+const LAM_ALEF = /\u0644\p{M}*[\u0622\u0623\u0625\u0627\u0671]/u;
+
 /**
  * Figures are tabular. The rest keeps text as typed when it is copied or searched: viewers misread optional ligatures
  * and letters built from parts, and take Arabic kerning for spaces.
  */
 function featuresFor(word: string): Record<string, boolean> {
   if (/\p{Script=Latin}/u.test(word)) return { tnum: true, liga: false, ccmp: /\p{M}/u.test(word) };
-  return /\p{Script=Arabic}/u.test(word) ? { tnum: true, liga: false, kern: false } : { tnum: true };
+  if (!/\p{Script=Arabic}/u.test(word)) return { tnum: true };
+  return { tnum: true, liga: false, kern: false, rlig: LAM_ALEF.test(word) };
 }
 
 /** A parsed font that remembers the words it has shaped, since shaping is most of the cost of a page. */
