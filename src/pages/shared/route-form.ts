@@ -1,0 +1,184 @@
+import { computed, inject, signal, type Signal } from '@angular/core';
+import type { FormGroup } from '@angular/forms';
+import type { Input, Parsed, Reply, Route } from '#models/contract';
+import { Refusal, fieldErrors, type FieldErrors } from '#models/refusal';
+import { Api } from '../../data/api';
+import { Feedback } from './feedback';
+import { groupFor, overlaid, withBlanksSettled, type Values } from './form-values';
+import { problemText } from './problem-text';
+import { UnsavedWork } from './unsaved-work';
+
+export interface FormOptions<R extends Route, Fields> {
+  /** Each field with its starting value. */
+  fields: Fields;
+  /** The route used after `edit(record)`. It is given the record's `id`. */
+  update?: Route;
+  /** Builds the route's input where it is more than the fields. */
+  input?: (value: Fields) => object;
+  /** Rules that the route's input does not hold, such as a repeated password. */
+  check?: (value: Fields) => FieldErrors | undefined;
+  /** In place of calling the route, as to queue the write. */
+  send?: (input: Parsed<R>) => Promise<unknown>;
+  /** The toast on success. */
+  done?: string | ((reply: Reply<R>) => string);
+  after?: (reply: Reply<R>) => unknown;
+  askBeforeLeaving?: boolean;
+}
+
+type Loose<Fields> = { [Name in keyof Fields]?: unknown };
+
+/** What the form's views need, whatever its route. */
+export type AnyForm = Omit<RouteForm<Route, object>, 'open' | 'edit' | 'reset' | 'patch'>;
+
+function concerns(field: string, path: string): boolean {
+  return path === field || path.startsWith(`${field}.`);
+}
+
+/** A reactive form that is checked by its route's own input rules, and shows the server's refusal at the field. */
+export class RouteForm<R extends Route, Fields extends object> {
+  private readonly api = inject(Api);
+  private readonly feedback = inject(Feedback);
+  private readonly start = signal<Values>({});
+  private readonly current = signal<Values>({});
+  private readonly attempted = signal(false);
+  private readonly refused = signal<FieldErrors>({});
+  private readonly failure = signal('');
+  /** The fields on screen, each with any text that it could not turn into a value. */
+  private readonly shown = signal<ReadonlyMap<string, Signal<string | undefined>>>(new Map());
+  private fixed: object = {};
+
+  readonly group: FormGroup;
+  readonly value = this.current.asReadonly() as Signal<Fields>;
+  readonly busy = signal(false);
+  readonly isOpen = signal(false);
+  readonly editingId = signal<string | undefined>(undefined);
+  /** Counts fresh starts, so that fields can drop half-typed text. */
+  readonly resets = signal(0);
+  readonly dirty = computed(() => JSON.stringify(this.current()) !== JSON.stringify(this.start()));
+  readonly errors = computed<FieldErrors>(() => ({
+    ...this.refused(),
+    ...(this.attempted() ? this.checked().errors : {}),
+  }));
+
+  /** What went wrong that belongs to no field on screen. */
+  readonly problem = computed(() => {
+    const fields = [...this.shown().keys()];
+    const stray = Object.entries(this.errors()).find(([path]) => !fields.some((field) => concerns(field, path)));
+    return this.failure() || stray?.[1];
+  });
+
+  constructor(
+    private readonly createRoute: R,
+    private readonly options: FormOptions<R, Fields>,
+  ) {
+    this.group = groupFor(options.fields as Values);
+    this.group.valueChanges.subscribe(() => this.current.set(this.group.getRawValue()));
+    this.reset();
+    if (options.askBeforeLeaving !== false) inject(UnsavedWork).watch(this);
+  }
+
+  /** Starts afresh from these values. `fixed` is sent with the fields, such as the id in the route's path. */
+  reset(values: Loose<Fields> = {}, fixed: object = {}): void {
+    this.fixed = fixed;
+    this.editingId.set(undefined);
+    this.start.set(overlaid(this.options.fields as Values, values));
+    this.discard();
+  }
+
+  open(values: Loose<Fields> = {}, fixed: object = {}): void {
+    this.reset(values, fixed);
+    this.isOpen.set(true);
+  }
+
+  edit(record: Loose<Fields> & { id: string }): void {
+    this.open(record, { id: record.id });
+    this.editingId.set(record.id);
+  }
+
+  patch(values: Partial<Fields>): void {
+    this.group.patchValue(values);
+  }
+
+  discard(): void {
+    this.attempted.set(false);
+    this.refused.set({});
+    this.failure.set('');
+    this.group.reset(this.start());
+    this.resets.update((count) => count + 1);
+  }
+
+  /** Whether it was saved. */
+  async submit(): Promise<boolean> {
+    if (this.busy()) return false;
+    this.attempted.set(true);
+    this.refused.set({});
+    this.failure.set('');
+    const { input, errors } = this.checked();
+    if (Object.keys(errors).length > 0) return false;
+
+    this.busy.set(true);
+    try {
+      const { send, done, after } = this.options;
+      const sent = this.current();
+      const reply = (await (send?.(input as Parsed<R>) ??
+        this.api.call(this.route(), input as Input<Route>))) as Reply<R>;
+      this.start.set(sent);
+      this.attempted.set(false);
+      this.isOpen.set(false);
+      if (done) void this.feedback.toast(typeof done === 'string' ? done : done(reply));
+      await after?.(reply);
+      return true;
+    } catch (error) {
+      if (error instanceof Refusal && error.fields) this.refused.set(error.fields);
+      else this.failure.set(problemText(error));
+      return false;
+    } finally {
+      this.busy.set(false);
+    }
+  }
+
+  errorAt(field: string): string | undefined {
+    return Object.entries(this.errors()).find(([path]) => concerns(field, path))?.[1];
+  }
+
+  /** For fields: takes what was typed, and drops what the server said of the value before. */
+  enter(field: string, value: unknown): void {
+    const control = this.group.get(field);
+    if (!control) throw new Error(`The form has no field named ${field}`);
+    control.setValue(value);
+    this.refused.update((errors) =>
+      Object.fromEntries(Object.entries(errors).filter(([path]) => !concerns(field, path))),
+    );
+  }
+
+  /** For fields: says that one is on screen, until the returned function is called. */
+  attach(field: string, unreadable: Signal<string | undefined>): () => void {
+    this.shown.update((fields) => new Map(fields).set(field, unreadable));
+    return () => this.shown.update((fields) => new Map([...fields].filter(([, other]) => other !== unreadable)));
+  }
+
+  private route(): Route {
+    return (this.editingId() && this.options.update) || this.createRoute;
+  }
+
+  private checked(): { input: unknown; errors: FieldErrors } {
+    const route = this.route();
+    const values = { ...this.fixed, ...(this.options.input?.(this.value()) ?? this.current()) };
+    const result = route.input.safeParse(
+      withBlanksSettled(route.input, values, route.method === 'PATCH' ? this.start() : undefined),
+    );
+    const errors = { ...(result.error && fieldErrors(result.error)), ...this.options.check?.(this.value()) };
+    for (const [field, unreadable] of this.shown()) {
+      const problem = unreadable();
+      if (problem) errors[field] = problem;
+    }
+    return { input: result.data, errors };
+  }
+}
+
+export function routeForm<R extends Route, Fields extends object>(
+  route: R,
+  options: FormOptions<R, Fields>,
+): RouteForm<R, Fields> {
+  return new RouteForm(route, options);
+}

@@ -1,0 +1,43 @@
+import { DestroyRef, Injectable, inject } from '@angular/core';
+import type { CanActivateChildFn } from '@angular/router';
+import { Feedback } from './feedback';
+
+export interface Draft {
+  dirty(): boolean;
+  discard(): void;
+}
+
+/** Knows what has been typed and not saved, and asks before it is lost. */
+@Injectable({ providedIn: 'root' })
+export class UnsavedWork {
+  private readonly feedback = inject(Feedback);
+  private readonly drafts = new Set<Draft>();
+
+  constructor() {
+    addEventListener('beforeunload', (event) => {
+      if ([...this.drafts].some((draft) => draft.dirty())) event.preventDefault();
+    });
+  }
+
+  /** Watches a draft for as long as the calling component lives. */
+  watch(draft: Draft, owner = inject(DestroyRef)): void {
+    this.drafts.add(draft);
+    owner.onDestroy(() => this.drafts.delete(draft));
+  }
+
+  async mayDiscard(drafts: Iterable<Draft> = this.drafts): Promise<boolean> {
+    const dirty = [...drafts].filter((draft) => draft.dirty());
+    if (dirty.length === 0) return true;
+    const agreed = await this.feedback.confirm({
+      title: 'Discard what you typed?',
+      message: 'It has not been saved.',
+      action: 'Discard',
+      cancel: 'Keep editing',
+      danger: true,
+    });
+    if (agreed) dirty.forEach((draft) => draft.discard());
+    return agreed;
+  }
+}
+
+export const unsavedWorkGuard: CanActivateChildFn = () => inject(UnsavedWork).mayDiscard();

@@ -1,0 +1,111 @@
+import { Injectable, computed, inject } from '@angular/core';
+import { formatMoney, type DecimalMark } from '#models/money';
+import { wallClockAt } from '#models/wall-clock';
+import { Session } from './session';
+
+const DATE_STYLES = {
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  short: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const TIME: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Dates, numbers and money in the device's locale, and in the institution's time zone and currency. */
+@Injectable({ providedIn: 'root' })
+export class Formats {
+  private readonly session = inject(Session);
+  private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
+  private readonly numberFormats = new Map<string, Intl.NumberFormat>();
+  private readonly relativeFormat = new Intl.RelativeTimeFormat('en', { numeric: 'auto' });
+  private readonly locale = new Intl.NumberFormat().resolvedOptions().locale;
+
+  readonly decimalMark: DecimalMark = (0.5).toLocaleString(this.locale).includes(',') ? ',' : '.';
+  readonly timeZone = computed(() => this.session.institution()?.timeZone ?? 'UTC');
+  readonly currency = computed(() => this.session.institution()?.currency ?? 'USD');
+
+  /** The institution's calendar date at an instant, as `YYYY-MM-DD`. */
+  dateOf(instant: string | number): string {
+    return wallClockAt(instant, this.timeZone()).slice(0, 10);
+  }
+
+  today(): string {
+    return this.dateOf(Date.now());
+  }
+
+  /** Takes an instant, a plain date or a month. */
+  day(value: string, style: DateStyle = 'medium'): string {
+    return this.dateFormat(value, DATE_STYLES[style]).format(new Date(value));
+  }
+
+  dayRange(from: string, to: string, style: DateStyle = 'medium'): string {
+    return this.dateFormat(from, DATE_STYLES[style]).formatRange(new Date(from), new Date(to));
+  }
+
+  /** Takes an instant or a wall-clock `HH:mm`. */
+  time(value: string): string {
+    return this.dateFormat(value, TIME).format(new Date(value.length === 5 ? `2000-01-01T${value}Z` : value));
+  }
+
+  dateTime(instant: string, style: DateStyle = 'medium'): string {
+    return `${this.day(instant, style)}, ${this.time(instant)}`;
+  }
+
+  /** "5 minutes ago", "tomorrow", "in 3 days"; beyond a month, the date. */
+  relative(value: string): string {
+    const isInstant = value.includes('T');
+    const ahead = Date.parse(value) - Date.now();
+    if (isInstant && Math.abs(ahead) < MINUTE_MS) return 'just now';
+    if (isInstant && Math.abs(ahead) < HOUR_MS)
+      return this.relativeFormat.format(Math.trunc(ahead / MINUTE_MS), 'minute');
+    const days = (Date.parse(isInstant ? this.dateOf(value) : value) - Date.parse(this.today())) / DAY_MS;
+    if (isInstant && days === 0) return this.relativeFormat.format(Math.trunc(ahead / HOUR_MS), 'hour');
+    return Math.abs(days) <= 30 ? this.relativeFormat.format(days, 'day') : this.day(value);
+  }
+
+  /** With exactly `decimals` decimals, or else as many as it has, up to two. */
+  decimal(value: number, decimals?: number): string {
+    return this.numberFormat({ minimumFractionDigits: decimals, maximumFractionDigits: decimals ?? 2 }).format(value);
+  }
+
+  /** Takes a figure out of 100. */
+  percentage(value: number, decimals = 1): string {
+    return `${this.decimal(value, decimals)}%`;
+  }
+
+  money(minorUnits: number, currency = this.currency()): string {
+    return formatMoney(minorUnits, currency, this.locale);
+  }
+
+  bytes(size: number): string {
+    if (size < 1024) return `${size} B`;
+    const power = Math.min(3, Math.floor(Math.log2(size) / 10));
+    const figure = this.numberFormat({ maximumFractionDigits: power > 1 ? 1 : 0 }).format(size / 1024 ** power);
+    return `${figure} ${['kB', 'MB', 'GB'][power - 1]}`;
+  }
+
+  private dateFormat(value: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    // A plain date belongs to no zone. It is parsed as UTC, so it must be shown as UTC.
+    const zoned = { ...options, timeZone: value.includes('T') ? this.timeZone() : 'UTC' };
+    return kept(this.dateFormats, zoned, () => new Intl.DateTimeFormat(this.locale, zoned));
+  }
+
+  private numberFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
+    return kept(this.numberFormats, options, () => new Intl.NumberFormat(this.locale, options));
+  }
+}
+
+/** Building an `Intl` format costs far more than using one. */
+function kept<Format>(formats: Map<string, Format>, options: object, build: () => Format): Format {
+  const key = JSON.stringify(options);
+  const format = formats.get(key) ?? build();
+  formats.set(key, format);
+  return format;
+}
