@@ -1,0 +1,18 @@
+export const MINUTE = 60;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** In seconds. */
+export const LIFETIMES = {
+  accessToken: 15 * MINUTE,
+  idleSignIn: 30 * DAY,
+  signIn: 90 * DAY,
+  /** How long a replaced refresh token still works, for a phone that lost the reply. */
+  refreshGrace: MINUTE,
+  resetLink: HOUR,
+  invitation: 30 * DAY,
+  temporaryPassword: 30 * DAY,
+  /** Longer than a sign-in, since a queued write may wait out a vacation. */
+  idempotencyReceipt: 120 * DAY,
+  failedAttempts: DAY,
+} as const;

@@ -1,0 +1,81 @@
+import { resolve } from 'node:path';
+import * as z from 'zod/mini';
+import { address, allOrNone, readVariables, wholeNumber, type Environment } from './environment';
+import { OperatorError } from './operator-error';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+export interface Settings {
+  host: string;
+  port: number;
+  /** An origin, with no slash at the end. */
+  publicUrl: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  tls: { certFile: string; keyFile: string } | undefined;
+  /** The addresses of the proxies whose forwarded headers are believed. */
+  trustProxy: string | false;
+  setupToken: string | undefined;
+  requestsPerMinute: number;
+  logLevel: (typeof LOG_LEVELS)[number];
+  fontsDir: string | undefined;
+  mail: { smtpUrl: string; from: string } | undefined;
+  /** Only the demo command sets this; no variable does. */
+  demo: boolean;
+}
+
+const optionalText = z.optional(z.string());
+
+export function readSettings(environment: Environment): Settings {
+  const given = readVariables(environment, {
+    HOST: z._default(z.string(), '127.0.0.1'),
+    PORT: z._default(wholeNumber(1, 65_535), 8080),
+    PUBLIC_URL: z.optional(address('https', 'http')),
+    DATA_DIR: z._default(z.string(), './campus-data'),
+    DATABASE_URL: z.optional(address('postgres', 'postgresql')),
+    TLS_CERT: optionalText,
+    TLS_KEY: optionalText,
+    TRUST_PROXY: optionalText,
+    SETUP_TOKEN: optionalText,
+    RATE_LIMIT: z._default(wholeNumber(1, 1e12), 1200),
+    LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`), 'info'),
+    FONTS_DIR: optionalText,
+    SMTP_URL: z.optional(address('smtp', 'smtps')),
+    MAIL_FROM: optionalText,
+  });
+  const tls = allOrNone({ TLS_CERT: given.TLS_CERT, TLS_KEY: given.TLS_KEY });
+  const mail = given.SMTP_URL ? allOrNone({ SMTP_URL: given.SMTP_URL, MAIL_FROM: given.MAIL_FROM }) : undefined;
+  return {
+    host: given.HOST,
+    port: given.PORT,
+    publicUrl: originOf(given.PUBLIC_URL ?? `${tls ? 'https' : 'http'}://${reachableHost(given.HOST)}:${given.PORT}`),
+    dataDir: resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    tls: tls && { certFile: tls.TLS_CERT, keyFile: tls.TLS_KEY },
+    trustProxy: proxiesFrom(given.TRUST_PROXY),
+    setupToken: given.SETUP_TOKEN,
+    requestsPerMinute: given.RATE_LIMIT,
+    logLevel: given.LOG_LEVEL,
+    fontsDir: given.FONTS_DIR,
+    mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
+    demo: false,
+  };
+}
+
+function reachableHost(host: string): string {
+  if (host === '0.0.0.0' || host === '::') return 'localhost';
+  return host.includes(':') ? `[${host}]` : host;
+}
+
+function originOf(url: string): string {
+  if (!URL.canParse(url)) throw new OperatorError('HOST must be a host name or an IP address.');
+  const { origin, pathname } = new URL(url);
+  if (pathname !== '/') throw new OperatorError('PUBLIC_URL must have no path: the portal needs a host of its own.');
+  return origin;
+}
+
+/** `true` means a proxy on this machine or its private network. Trusting anyone would let a client name its own address. */
+function proxiesFrom(value: string | undefined): Settings['trustProxy'] {
+  if (value === undefined || value === 'false' || value === '0') return false;
+  return value === 'true' || value === '1' ? 'loopback,uniquelocal' : value;
+}

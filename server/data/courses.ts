@@ -1,0 +1,107 @@
+import type { Selectable } from 'kysely';
+import type { Parsed } from '#models/contract';
+import { codeKey, type Course } from '#models/course';
+import type { coursesApi } from '#models/courses.api';
+import type { Page } from '#models/fields';
+import { fold } from '#models/search';
+import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
+import { matches, paged } from './paging';
+import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
+
+export type CourseRow = Omit<Selectable<Tables['courses']>, 'codeKey' | 'search'>;
+
+const COURSE_COLUMNS = ['courses.id', 'code', 'title', 'termId', 'credits', 'archived'] as const;
+
+/** The row check behind every route on a course: undefined unless the viewer takes, teaches or administers it. */
+export function findOwnCourse(viewer: Viewer, id: string): Promise<CourseRow | undefined> {
+  return viewer.db
+    .selectFrom('courses')
+    .select(COURSE_COLUMNS)
+    .where('id', '=', id)
+    .where(inOwnCourse(viewer, 'courses.id'))
+    .executeTakeFirst();
+}
+
+export async function listCourses(
+  viewer: Viewer,
+  filter: Partial<Parsed<typeof coursesApi.list>> & { id?: string; limit: number; offset: number },
+): Promise<Page<Course>> {
+  const { db, today } = viewer;
+  const courses = db
+    .selectFrom('courses')
+    .innerJoin('terms', 'terms.id', 'courses.termId')
+    .select([...COURSE_COLUMNS, 'terms.name as termName', 'terms.start as termStart', 'terms.end as termEnd'])
+    .select((eb) =>
+      eb
+        .selectFrom('enrolments')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('courseId', '=', 'courses.id')
+        .where(stillEnrolled(today))
+        .$asScalar()
+        .as('studentCount'),
+    )
+    .where(inOwnCourse(viewer, 'courses.id'))
+    .where((eb) => eb.and({ 'courses.id': filter.id, termId: filter.termId, archived: filter.archived }))
+    .where(matches(filter.q, 'courses.search'))
+    .orderBy('terms.start', 'desc')
+    .orderBy('codeKey')
+    .orderBy('courses.id');
+  const { items, total } = await paged(courses, filter);
+  const teachers = await db
+    .selectFrom('courseFaculty')
+    .innerJoin('users', 'users.id', 'courseFaculty.userId')
+    .select(['courseId', 'id', 'name'])
+    .where(
+      'courseId',
+      'in',
+      items.map(({ id }) => id),
+    )
+    .orderBy('search')
+    .execute();
+  const withFaculty = items.map((course) => {
+    const faculty = teachers.filter(({ courseId }) => courseId === course.id);
+    return { ...course, faculty, facultyIds: faculty.map(({ id }) => id) };
+  });
+  return { items: withFaculty, total };
+}
+
+export async function findCourse(viewer: Viewer, id: string): Promise<Course | undefined> {
+  return (await listCourses(viewer, { id, limit: 2, offset: 0 })).items[0];
+}
+
+export function findCourseCoded(db: Db, termId: string, code: string): Promise<CourseRow | undefined> {
+  return db
+    .selectFrom('courses')
+    .select(COURSE_COLUMNS)
+    .where('termId', '=', termId)
+    .where('codeKey', '=', codeKey(code))
+    .executeTakeFirst();
+}
+
+export function withCourseKeys<Row extends Pick<CourseRow, 'code' | 'title'>>(
+  course: Row,
+): Row & { codeKey: string; search: string } {
+  return { ...course, codeKey: codeKey(course.code), search: fold(course.code, course.title) };
+}
+
+export async function insertCourse(db: Db, course: Omit<CourseRow, 'id'>): Promise<string> {
+  return (await db.insertInto('courses').values(withCourseKeys(course)).returning('id').executeTakeFirstOrThrow()).id;
+}
+
+export async function updateCourse(db: Db, { id, ...course }: CourseRow): Promise<void> {
+  await db.updateTable('courses').set(withCourseKeys(course)).where('id', '=', id).execute();
+}
+
+export async function deleteCourse(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('courses').where('id', '=', id).execute();
+}
+
+export async function setCourseFaculty(db: Db, courseId: string, userIds: string[]): Promise<void> {
+  await db.deleteFrom('courseFaculty').where('courseId', '=', courseId).execute();
+  if (userIds.length > 0)
+    await db
+      .insertInto('courseFaculty')
+      .values(userIds.map((userId) => ({ courseId, userId })))
+      .execute();
+}

@@ -1,0 +1,28 @@
+import { sql, type Insertable } from 'kysely';
+import type { Recipients } from '#models/recipients';
+import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
+import { peopleAmong } from './recipients';
+
+/** Gives the notice's id, or undefined when one with its `onceKey` has been sent before. */
+export async function insertNotice(
+  db: Db,
+  notice: Insertable<Tables['notices']>,
+  recipients: Recipients,
+  today: string,
+): Promise<string | undefined> {
+  const inserted = await db
+    .insertInto('notices')
+    .values(notice)
+    .onConflict((conflict) => conflict.column('onceKey').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) return undefined;
+  const noticeId = sql<string>`cast(${inserted.id} as bigint)`.as('noticeId');
+  await db
+    .insertInto('inbox')
+    .columns(['userId', 'noticeId'])
+    .expression(peopleAmong(db, recipients, today).select(['users.id', noticeId]))
+    .execute();
+  return inserted.id;
+}

@@ -1,0 +1,32 @@
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Page, Paging } from '#models/fields';
+import { searchWords } from '#models/search';
+
+/** Every word of `q` occurs in one of the folded columns. True when there is nothing to search for. */
+export function matches(q: string | undefined, ...columns: string[]): Expression<SqlBool> {
+  const tests = searchWords(q).map((word) => {
+    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
+    const inAny = columns.map((column) => sql`${sql.ref(column)} like ${pattern} escape '!'`);
+    return sql`(${sql.join(inAny, sql` or `)})`;
+  });
+  return tests.length === 0 ? sql<SqlBool>`true` : sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
+
+/** One page of a query, which must be fully ordered. It counts the rest only when the page does not show the end. */
+export async function paged<Db, Table extends keyof Db, Row>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  { limit, offset }: Paging,
+): Promise<Page<Row>> {
+  const items = (await query.limit(limit).offset(offset).execute()) as Row[];
+  if (items.length < limit && (items.length > 0 || offset === 0)) return { items, total: offset + items.length };
+
+  // Counted by a window, so that a grouped query counts its groups.
+  const counting = query
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql<number>`count(*) over ()`.as('total'));
+  const grouped = query.toOperationNode().groupBy !== undefined;
+  const counter = grouped ? counting.limit(1) : counting.clearSelect().select(sql<number>`count(*)`.as('total'));
+  const [count] = (await counter.execute()) as { total: number }[];
+  return { items, total: count?.total ?? 0 };
+}

@@ -1,0 +1,17 @@
+import type { Preferences } from '#models/preferences';
+import type { Db } from '../storage/database';
+
+/** Only what the person has chosen, so that a changed default reaches everyone else. */
+export async function findChosenPreferences(db: Db, userId: string): Promise<Partial<Preferences>> {
+  const row = await db.selectFrom('preferences').select('json').where('userId', '=', userId).executeTakeFirst();
+  return row ? (JSON.parse(row.json) as Partial<Preferences>) : {};
+}
+
+export async function saveChosenPreferences(db: Db, userId: string, chosen: Partial<Preferences>): Promise<void> {
+  const json = JSON.stringify(chosen);
+  await db
+    .insertInto('preferences')
+    .values({ userId, json })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ json }))
+    .execute();
+}

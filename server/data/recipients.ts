@@ -1,0 +1,30 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Recipients } from '#models/recipients';
+import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
+import { stillEnrolled } from './scopes';
+
+/** The active people among the recipients, as a query that has yet to select its columns. */
+export function peopleAmong(
+  db: Db,
+  recipients: Recipients,
+  today: string,
+): SelectQueryBuilder<Tables, 'users', object> {
+  const people = db.selectFrom('users').where('users.active', '=', true);
+  if ('roles' in recipients) return people.where('users.role', 'in', recipients.roles);
+  if ('userIds' in recipients) return people.where('users.id', 'in', recipients.userIds);
+
+  const { courseId, only } = recipients;
+  const faculty = db.selectFrom('courseFaculty').select('userId as id').where('courseId', '=', courseId);
+  const students = db
+    .selectFrom('enrolments')
+    .select('studentId as id')
+    .where('courseId', '=', courseId)
+    .where(stillEnrolled(today));
+  if (only === 'faculty') return people.where('users.id', 'in', faculty);
+  return people.where('users.id', 'in', only === 'student' ? students : students.unionAll(faculty));
+}
+
+export async function recipientIds(db: Db, recipients: Recipients, today: string): Promise<string[]> {
+  return (await peopleAmong(db, recipients, today).select('users.id').execute()).map(({ id }) => id);
+}

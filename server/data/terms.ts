@@ -1,0 +1,47 @@
+import type { Term } from '#models/course';
+import type { Page, Paging } from '#models/fields';
+import { fold } from '#models/search';
+import type { Db } from '../storage/database';
+import { matches, paged } from './paging';
+
+const TERM_COLUMNS = ['id', 'name', 'start', 'end'] as const;
+
+export function listTerms(db: Db, paging: Paging): Promise<Page<Term & { courseCount: number }>> {
+  const terms = db
+    .selectFrom('terms')
+    .leftJoin('courses', 'courses.termId', 'terms.id')
+    .select((eb) => ['terms.id', 'name', 'start', 'end', eb.fn.count<number>('courses.id').as('courseCount')])
+    .where(matches(paging.q, 'terms.search'))
+    .groupBy('terms.id')
+    .orderBy('start', 'desc')
+    .orderBy('terms.id');
+  return paged(terms, paging);
+}
+
+export function findTerm(db: Db, id: string): Promise<Term | undefined> {
+  return db.selectFrom('terms').select(TERM_COLUMNS).where('id', '=', id).executeTakeFirst();
+}
+
+export function findTermNamed(db: Db, name: string): Promise<Term | undefined> {
+  return db.selectFrom('terms').select(TERM_COLUMNS).where('search', '=', fold(name)).executeTakeFirst();
+}
+
+export function insertTerm(db: Db, term: Omit<Term, 'id'>): Promise<Term> {
+  return db
+    .insertInto('terms')
+    .values({ ...term, search: fold(term.name) })
+    .returning(TERM_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateTerm(db: Db, { id, ...term }: Term): Promise<void> {
+  await db
+    .updateTable('terms')
+    .set({ ...term, search: fold(term.name) })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function deleteTerm(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('terms').where('id', '=', id).execute();
+}

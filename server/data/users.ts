@@ -1,0 +1,89 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Parsed } from '#models/contract';
+import type { Page } from '#models/fields';
+import type { peopleApi, Person } from '#models/people.api';
+import { STAFF, type Role } from '#models/roles';
+import { fold } from '#models/search';
+import type { User } from '#models/user';
+import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
+import { matches, paged } from './paging';
+
+export const USER_COLUMNS = [
+  'users.id',
+  'users.email',
+  'users.name',
+  'users.role',
+  'users.departmentId',
+  'users.studentNo',
+  'users.active',
+  'users.createdAt',
+] as const;
+
+export type NewUser = Omit<Insertable<Tables['users']>, 'search' | 'createdAt' | 'active'> & { active?: boolean };
+
+export function userSearchText({ name, studentNo, email }: Pick<NewUser, 'name' | 'studentNo' | 'email'>): string {
+  return fold(name, studentNo, email);
+}
+
+export function insertUser(db: Db, user: NewUser, now: string): Promise<User> {
+  return db
+    .insertInto('users')
+    .values({ active: true, ...user, search: userSearchText(user), createdAt: now })
+    .returning(['id', 'email', 'name', 'role', 'departmentId', 'studentNo', 'active', 'createdAt'])
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateUser(db: Db, before: User, changes: Updateable<Tables['users']>): Promise<void> {
+  const search = userSearchText({ ...before, ...changes });
+  await db
+    .updateTable('users')
+    .set({ ...changes, search })
+    .where('id', '=', before.id)
+    .execute();
+}
+
+export async function deleteUser(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
+}
+
+export function findUser(db: Db, column: 'id' | 'email' | 'studentNo', value: string): Promise<User | undefined> {
+  return db.selectFrom('users').select(USER_COLUMNS).where(column, '=', value).executeTakeFirst();
+}
+
+const PASSWORD_STATE = sql<Person['passwordState']>`case when "passwordHash" is null then 'none'
+  when "temporaryUntil" is null then 'chosen' else 'temporary' end`;
+
+export function listPeople(db: Db, filter: Parsed<typeof peopleApi.list> & { id?: string }): Promise<Page<Person>> {
+  const { id, role, staff, active, hasPassword, departmentId, cohortId, q } = filter;
+  let people = db
+    .selectFrom('users')
+    .leftJoin('departments', 'departments.id', 'users.departmentId')
+    .leftJoin('cohorts', 'cohorts.id', 'users.cohortId')
+    .select([...USER_COLUMNS, 'cohortId', 'departments.name as departmentName', 'cohorts.name as cohortName'])
+    .select(PASSWORD_STATE.as('passwordState'))
+    .where((eb) => eb.and({ 'users.id': id, role, active, departmentId, cohortId }))
+    .where(matches(q, 'users.search'));
+  if (staff !== undefined) people = people.where('role', staff ? 'in' : 'not in', STAFF);
+  if (hasPassword !== undefined) people = people.where('passwordHash', hasPassword ? 'is not' : 'is', null);
+  return paged(people.orderBy('users.search').orderBy('users.id'), filter);
+}
+
+export async function findPerson(db: Db, id: string): Promise<Person | undefined> {
+  return (await listPeople(db, { id, limit: 2, offset: 0 })).items[0];
+}
+
+/** Those of `ids` that are people in one of these roles. */
+export async function idsWithRole(db: Db, ids: readonly string[], roles: readonly Role[]): Promise<string[]> {
+  const rows = await db.selectFrom('users').select('id').where('id', 'in', ids).where('role', 'in', roles).execute();
+  return rows.map(({ id }) => id);
+}
+
+export function listUninvited(db: Db, ids: string[] | undefined): Promise<User[]> {
+  const people = db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('active', '=', true)
+    .where('passwordHash', 'is', null);
+  return (ids ? people.where('id', 'in', ids) : people).orderBy('search').execute();
+}

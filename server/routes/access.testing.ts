@@ -1,0 +1,18 @@
+import type { Route } from '#models/contract';
+import type { Campus } from '../campus.testing';
+import type { Person } from '../services/demo/stage';
+
+/** Written by hand, never derived from the contracts, so that the test cannot approve the code's own mistake. */
+export interface AccessTable {
+  /** `'GET /courses/:id': 'student faculty admin'`, or `'anyone'` for a route without sign-in. */
+  routes: Record<string, string>;
+  /** Routes that someone who must first secure their account may still use. */
+  whileRestricted?: string[];
+  /** Routes with an id in the path whose record belongs to nobody, such as a job opening. */
+  unowned?: string[];
+  /**
+   * Makes records, and gives valid requests for them by someone of an allowed role who does not own them. Each must
+   * answer 404. Every route with an id in its path that a student or lecturer may use needs one, unless `unowned`.
+   */
+  strangers?(campus: Campus): Promise<[stranger: Person, route: Route, input: object, file?: File][]>;
+}

@@ -1,0 +1,18 @@
+import type { AccessTable } from '../access.testing';
+
+export const access: AccessTable = {
+  routes: {
+    'GET /campus': 'anyone',
+    'POST /setup': 'anyone',
+    'POST /auth/login': 'anyone',
+    'POST /auth/refresh': 'anyone',
+    'POST /auth/reset': 'anyone',
+    'POST /auth/set-password': 'anyone',
+    'POST /auth/logout': 'anyone',
+    'POST /auth/change-password': 'student faculty admin',
+    'GET /me': 'student faculty admin',
+    'GET /preferences': 'student faculty admin',
+    'PUT /preferences': 'student faculty admin',
+  },
+  whileRestricted: ['POST /auth/change-password'],
+};

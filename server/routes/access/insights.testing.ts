@@ -1,0 +1,3 @@
+import type { AccessTable } from '../access.testing';
+
+export const access: AccessTable = { routes: {} };

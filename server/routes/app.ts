@@ -1,0 +1,87 @@
+import { readFileSync } from 'node:fs';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { LIMITS } from '#models/limits';
+import { notFound } from '#models/refusal';
+import { findCampus } from '../data/institution';
+import type { Runtime } from '../services/runtime';
+import { AREAS } from './areas';
+import { sendError } from './errors';
+import { mountEventStream } from './event-stream';
+import { createGate } from './gate';
+import { mountEndpoint } from './mount';
+import { openApiDocument } from './openapi';
+import { mountWebApp } from './web-app';
+
+/** The origins of the iOS and Android apps. The web app is served from here, and needs none. */
+const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+/** A transfer may be as slow as it likes while it moves. Longer than the event stream's heartbeat. */
+const SILENT_CONNECTION_MS = 120_000;
+const MOST_USERS_COUNTED = 100_000;
+
+export async function createApp(runtime: Runtime, webAppFolder?: string): Promise<FastifyInstance> {
+  const { settings } = runtime;
+  const app = Fastify({
+    loggerInstance: runtime.log as FastifyBaseLogger,
+    // A line per request would hold addresses, and so tokens and searches. Refusals and failures are logged instead.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: (error, request, reply) => void sendError(error, request, reply),
+    https: settings.tls ? { cert: readFileSync(settings.tls.certFile), key: readFileSync(settings.tls.keyFile) } : null,
+  }) as FastifyInstance;
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
+  await app.register((api) => mountApi(api, runtime), { prefix: '/api' });
+  if (webAppFolder) await app.register((web) => mountWebApp(web, settings, webAppFolder));
+  return app;
+}
+
+async function mountApi(api: FastifyInstance, runtime: Runtime): Promise<void> {
+  await api.register(cors, {
+    origin: PHONE_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    allowedHeaders: ['authorization', 'content-type', 'idempotency-key', 'ngsw-bypass'],
+    exposedHeaders: ['content-disposition', 'retry-after'],
+    maxAge: 7200,
+  });
+  await api.register(cookie, { hook: false });
+  await api.register(multipart, {
+    throwFileSizeLimit: false,
+    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1000 },
+  });
+  await api.register(rateLimit, { global: false, cache: MOST_USERS_COUNTED });
+  acceptEmptyJsonBodies(api);
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
+
+  const gate = createGate(api, runtime);
+  const endpoints = AREAS.flatMap((area) => area.endpoints);
+  for (const endpoint of endpoints) mountEndpoint(api, runtime, gate, endpoint);
+  for (const area of AREAS) await api.register(async (own) => area.mount?.(own, runtime));
+  mountEventStream(api, runtime, gate);
+
+  api.get('/health', async () => ({ status: 'ok', setUp: (await findCampus(runtime.database)) !== undefined }));
+  let document: string | undefined;
+  api.get('/openapi.json', (_, reply) => {
+    document ??= JSON.stringify(openApiDocument(endpoints.map(({ route }) => route)));
+    return reply.type('application/json; charset=utf-8').send(document);
+  });
+}
+
+/** Many clients send the JSON content type on every request, with or without a body. */
+function acceptEmptyJsonBodies(api: FastifyInstance): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeContentTypeParser(['application/json', 'text/plain']);
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    if (text === '') done(null, {});
+    else void parse(request, text, done);
+  });
+}

@@ -1,0 +1,29 @@
+import type { FastifyInstance } from 'fastify';
+import type { Api, Route } from '#models/contract';
+import type { Settings } from '../config/settings';
+import type { Context, Tx } from '../services/context';
+import type { Handlers } from '../services/handlers';
+import type { Job } from '../services/jobs';
+import type { Runtime } from '../services/runtime';
+
+export interface Endpoint {
+  route: Route;
+  handler:
+    | ((context: Context | Tx, input: object) => Promise<unknown>)
+    | { staged: (context: Context, input: object) => Promise<unknown> };
+}
+
+/** What one part of the product adds to the server. */
+export interface Area {
+  endpoints: Endpoint[];
+  jobs?: Job<never>[];
+  /** For the rare route that no contract can describe, such as a webhook with a signed body. */
+  mount?(app: FastifyInstance, runtime: Runtime): void;
+  /** Outside addresses that the app may use, by content security policy directive, such as `script-src`. */
+  contentSources?(settings: Settings): Record<string, string[]>;
+}
+
+/** Pairs routes with their handlers. A route without one fails to compile. */
+export function serve<A extends Api>(api: A, handlers: NoInfer<Handlers<A>>): Endpoint[] {
+  return Object.entries(api).map(([name, route]) => ({ route, handler: handlers[name] as Endpoint['handler'] }));
+}

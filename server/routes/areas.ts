@@ -1,0 +1,34 @@
+import type { Area } from './area';
+import { accounts } from './areas/accounts';
+import { attendance } from './areas/attendance';
+import { coursework } from './areas/coursework';
+import { exams } from './areas/exams';
+import { fees } from './areas/fees';
+import { hr } from './areas/hr';
+import { imports } from './areas/imports';
+import { insights } from './areas/insights';
+import { messages } from './areas/messages';
+import { operations } from './areas/operations';
+import { people } from './areas/people';
+import { results } from './areas/results';
+import { security } from './areas/security';
+import { timetable } from './areas/timetable';
+import { timetabler } from './areas/timetabler';
+
+export const AREAS: Area[] = [
+  accounts,
+  people,
+  imports,
+  timetable,
+  attendance,
+  coursework,
+  exams,
+  results,
+  timetabler,
+  fees,
+  hr,
+  messages,
+  insights,
+  security,
+  operations,
+];

@@ -1,0 +1,12 @@
+import { authApi } from '#models/auth.api';
+import { preferencesApi } from '#models/preferences.api';
+import { authHandlers } from '../../services/auth';
+import { forgetExpired } from '../../services/housekeeping';
+import { mailPasswordLink } from '../../services/password-links';
+import { preferencesHandlers } from '../../services/preferences';
+import { serve, type Area } from '../area';
+
+export const accounts: Area = {
+  endpoints: [...serve(authApi, authHandlers), ...serve(preferencesApi, preferencesHandlers)],
+  jobs: [mailPasswordLink, forgetExpired],
+};

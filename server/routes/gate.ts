@@ -1,0 +1,38 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Route } from '#models/contract';
+import { Refusal, tooManyRequests } from '#models/refusal';
+import type { SignIn } from '../data/sign-ins';
+import type { Runtime } from '../services/runtime';
+import { authenticate } from '../services/sign-ins';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: { signIn: SignIn; expiresInMs: number } | null;
+  }
+}
+
+export type Gate = (route: Pick<Route, 'roles' | 'whileRestricted'>) => (request: FastifyRequest) => Promise<void>;
+
+/** Gives each route its check of sign-in, rate and role. It runs before the body is read. */
+export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
+  app.decorateRequest('caller', null);
+  const countRequest = app.createRateLimit({
+    max: runtime.settings.requestsPerMinute,
+    timeWindow: 60_000,
+    keyGenerator: (request) => request.caller?.signIn.user.id ?? '',
+  });
+
+  return ({ roles, whileRestricted }) =>
+    async (request) => {
+      if (roles === 'public') return;
+      request.caller = await authenticate(runtime, request.headers.authorization?.replace(/^bearer /i, '') ?? '');
+      const { user, mustChangePassword } = request.caller.signIn;
+      const rate = await countRequest(request);
+      if (!rate.isAllowed && rate.isExceeded)
+        throw tooManyRequests('Too many requests. Wait a moment.', rate.ttlInSeconds);
+      if (mustChangePassword && !whileRestricted) {
+        throw new Refusal(403, 'must_change_password', 'Choose a new password to continue.');
+      }
+      if (!roles.includes(user.role)) throw new Refusal(403, 'forbidden', 'Your role cannot do this.');
+    };
+}

@@ -1,0 +1,93 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Route } from '#models/contract';
+import { findStoredReply } from '../data/receipts';
+import { digest } from '../providers/tokens';
+import { systemContext, type Context, type PublicContext } from '../services/context';
+import { Download } from '../services/handlers';
+import type { Runtime } from '../services/runtime';
+import { dateIn } from '../services/time';
+import { AlreadyDone, commit } from '../services/transaction';
+import type { Endpoint } from './area';
+import { HttpExchange } from './exchange';
+import type { Gate } from './gate';
+import { inputReader } from './input';
+import { replyWriter, sendDownload, sendJson } from './output';
+
+export function mountEndpoint(app: FastifyInstance, runtime: Runtime, gate: Gate, endpoint: Endpoint): void {
+  const { route } = endpoint;
+  const readInput = inputReader(route);
+  const writeReply = replyWriter(route);
+  const status = route.status ?? 200;
+
+  app.route({
+    method: route.method,
+    url: route.path,
+    onRequest: gate(route),
+    async handler(request, reply) {
+      const context = await contextFor(runtime, route, request, reply);
+      context.receipt = receiptFor(route, request, writeReply);
+      try {
+        const answer = await run(endpoint, context as Context, readInput(request));
+        return await (answer instanceof Download
+          ? sendDownload(reply, answer)
+          : sendJson(reply, status, writeReply(answer)));
+      } catch (error) {
+        if (error instanceof AlreadyDone) return sendJson(reply, status, error.reply);
+        // A repeat gets its first success, even where the same input would now be refused.
+        const stored = context.receipt && (await findStoredReply(context.db, context.receipt.key));
+        if (stored === undefined) throw error;
+        return sendJson(reply, status, stored);
+      }
+    },
+  });
+}
+
+async function run({ route, handler }: Endpoint, context: Context, input: object): Promise<unknown> {
+  if (typeof handler === 'function') {
+    return route.method === 'GET' ? handler(context, input) : commit(context, (tx) => handler(tx, input));
+  }
+  // What a staged handler does before its commit must not happen twice either.
+  const stored = context.receipt && (await findStoredReply(context.db, context.receipt.key));
+  if (stored !== undefined) throw new AlreadyDone(stored);
+  return handler.staged(context, input);
+}
+
+async function contextFor(
+  runtime: Runtime,
+  { tags }: Route,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<PublicContext | Context> {
+  const http = new HttpExchange(request, reply, runtime.settings.publicUrl.startsWith('https:'));
+  if (!request.caller) return { ...(await systemContext(runtime)), tags, http };
+  const { id: signInId, user, institution } = request.caller.signIn;
+  const now = runtime.clock();
+  return {
+    runtime,
+    db: runtime.database,
+    now,
+    today: dateIn(institution.timeZone, now),
+    institution,
+    user,
+    signInId,
+    tags,
+    http,
+  };
+}
+
+function receiptFor(route: Route, request: FastifyRequest, writeReply: (reply: unknown) => string): Context['receipt'] {
+  const key = request.headers['idempotency-key'];
+  if (!key || !request.caller || route.method === 'GET') return undefined;
+  const { secrets } = route;
+  return {
+    key: {
+      userId: request.caller.signIn.user.id,
+      requestHash: digest(`${route.method} ${request.url} ${String(key)}`),
+    },
+    serialize(reply) {
+      const json = writeReply(reply);
+      if (!secrets) return json;
+      return JSON.stringify(JSON.parse(json), (field, value: unknown) => (secrets.includes(field) ? undefined : value));
+    },
+  };
+}

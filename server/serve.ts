@@ -1,0 +1,64 @@
+import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
+import { OperatorError } from './config/operator-error';
+import type { Settings } from './config/settings';
+import { createLog } from './providers/log';
+import { createApp } from './routes/app';
+import { AREAS } from './routes/areas';
+import { JobWorker } from './services/job-worker';
+import { openRuntime, type Runtime } from './services/runtime';
+
+export interface Server {
+  runtime: Runtime;
+  app: FastifyInstance;
+  jobs: JobWorker;
+  /** Lets requests and jobs in progress finish first. */
+  close(): Promise<void>;
+}
+
+const SHUTDOWN_GRACE_MS = 15_000;
+
+export const BUILT_WEB_APP = fileURLToPath(new URL('../app', import.meta.url));
+
+/** Everything short of listening and running jobs. */
+export async function openServer(
+  settings: Settings,
+  options: { webApp?: string; clock?: () => string } = {},
+): Promise<Server> {
+  const runtime = await openRuntime(settings, createLog(settings), options.clock);
+  const app = await createApp(runtime, options.webApp);
+  const jobs = new JobWorker(
+    runtime,
+    AREAS.flatMap((area) => area.jobs ?? []),
+  );
+  const close = async (): Promise<void> => {
+    await Promise.all([app.close(), jobs.stop()]);
+    await runtime.close();
+  };
+  return { runtime, app, jobs, close };
+}
+
+export async function serveUntilStopped(server: Server): Promise<void> {
+  const { host, port } = server.runtime.settings;
+  try {
+    // Room for everyone who reconnects at once after a restart.
+    await server.app.listen({ host, port, backlog: 4096 });
+  } catch (error) {
+    await server.close();
+    const busy = (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
+    throw new OperatorError(
+      busy
+        ? `Port ${port} is in use. Stop the other program, or set PORT.`
+        : `Cannot listen on ${host}:${port}. Check HOST and PORT.`,
+    );
+  }
+  await server.jobs.start();
+
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS);
+      stopping ??= server.close().then(() => process.exit(0));
+    });
+  }
+}

@@ -1,0 +1,27 @@
+import { appendToAuditLog } from '../data/audit';
+import type { SystemTx } from './context';
+
+export interface AuditEntry {
+  /** The kind of record and what happened to it, such as `invoice.void`. */
+  action: `${string}.${string}`;
+  recordId?: string;
+  /** The person whom it concerns. */
+  personId?: string;
+  /** One line for an administrator to read, such as "Voided invoice INV-000012". */
+  summary: string;
+  /** Values before and after, or a reason. Never a password or a token. */
+  details?: object;
+}
+
+export function audit(tx: SystemTx, entries: AuditEntry | AuditEntry[]): Promise<void> {
+  const rows = [entries].flat().map(({ action, recordId = null, personId = null, summary, details }) => ({
+    at: tx.now,
+    actorId: tx.user?.id ?? null,
+    action,
+    recordId,
+    personId,
+    summary,
+    details: details ? JSON.stringify(details) : null,
+  }));
+  return appendToAuditLog(tx.db, rows);
+}

@@ -1,0 +1,93 @@
+import type { coursesApi } from '#models/courses.api';
+import { found, invalid } from '#models/refusal';
+import { STAFF } from '#models/roles';
+import { courseContents } from '../data/course-contents';
+import {
+  deleteCourse,
+  findCourse,
+  findCourseCoded,
+  findOwnCourse,
+  insertCourse,
+  listCourses,
+  setCourseFaculty,
+  updateCourse,
+  type CourseRow,
+} from '../data/courses';
+import { enrolledStudentIds } from '../data/enrolments';
+import { findTerm } from '../data/terms';
+import { findUser, idsWithRole } from '../data/users';
+import { audit } from './audit';
+import type { Tx } from './context';
+import { enrolStudents } from './enrolments';
+import type { Handlers } from './handlers';
+import { tell } from './transaction';
+
+async function checkPlaceInTerm(
+  { db }: Tx,
+  { termId, code }: Pick<CourseRow, 'termId' | 'code'>,
+  ownId?: string,
+): Promise<void> {
+  const term = await findTerm(db, termId);
+  if (!term) throw invalid({ termId: 'Choose a term from the list.' });
+  const other = await findCourseCoded(db, termId, code);
+  if (other && other.id !== ownId)
+    throw invalid({ code: `${other.title} already has this code in ${term.name}.` }, 'duplicate');
+}
+
+async function assignFaculty(tx: Tx, courseId: string, facultyIds: string[]): Promise<void> {
+  const staff = await idsWithRole(tx.db, facultyIds, STAFF);
+  if (staff.length < facultyIds.length) throw invalid({ facultyIds: 'Only staff can teach a course.' });
+  await setCourseFaculty(tx.db, courseId, staff);
+}
+
+export const coursesHandlers: Handlers<typeof coursesApi> = {
+  async list(context, { personId, ...filter }) {
+    if (!personId || context.user.role !== 'admin') return listCourses(context, filter);
+    const { role } = found(await findUser(context.db, 'id', personId), 'person');
+    return listCourses({ ...context, user: { id: personId, role: role === 'student' ? role : 'faculty' } }, filter);
+  },
+
+  async read(context, { id }) {
+    const course = found(await findCourse(context, id), 'course');
+    const studentIds = context.user.role === 'student' ? undefined : await enrolledStudentIds(context, id);
+    return { ...course, studentIds, ...(await courseContents(context.db, id)) };
+  },
+
+  async create(tx, { facultyIds = [], studentIds = [], ...course }) {
+    await checkPlaceInTerm(tx, course);
+    const id = await insertCourse(tx.db, { ...course, archived: false });
+    await assignFaculty(tx, id, facultyIds);
+    await enrolStudents(tx, id, studentIds, null);
+    await audit(tx, {
+      action: 'course.create',
+      recordId: id,
+      summary: `Added ${course.code}`,
+      details: { facultyIds },
+    });
+    tell(tx, { courseId: id });
+    return { ...found(await findCourse(tx, id), 'course'), studentIds };
+  },
+
+  async update(tx, { id, facultyIds, ...changes }) {
+    const course = { ...found(await findOwnCourse(tx, id), 'course'), ...changes };
+    await checkPlaceInTerm(tx, course, id);
+    await updateCourse(tx.db, course);
+    if (facultyIds) await assignFaculty(tx, id, facultyIds);
+    await audit(tx, {
+      action: 'course.update',
+      recordId: id,
+      summary: `Edited ${course.code}`,
+      details: { ...changes, facultyIds },
+    });
+    tell(tx, { courseId: id });
+    return found(await findCourse(tx, id), 'course');
+  },
+
+  async remove(tx, { id }) {
+    const { code, facultyIds } = found(await findCourse(tx, id), 'course');
+    tell(tx, { userIds: [...facultyIds, ...(await enrolledStudentIds(tx, id))] });
+    await deleteCourse(tx.db, id);
+    await audit(tx, { action: 'course.delete', recordId: id, summary: `Deleted ${code}` });
+    return {};
+  },
+};

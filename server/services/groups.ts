@@ -1,0 +1,57 @@
+import type { GroupKind, groupsApi } from '#models/groups.api';
+import { found, invalid } from '#models/refusal';
+import { ROLES, STUDENT } from '#models/roles';
+import {
+  deleteGroup,
+  findGroup,
+  findGroupNamed,
+  insertGroup,
+  listGroups,
+  moveIntoGroup,
+  renameGroup,
+} from '../data/groups';
+import { idsWithRole } from '../data/users';
+import type { Tx } from './context';
+import type { Handlers } from './handlers';
+
+const SINGULAR: Record<GroupKind, string> = { departments: 'department', cohorts: 'cohort' };
+
+async function checkNameIsFree({ db }: Tx, kind: GroupKind, name: string, ownId?: string): Promise<void> {
+  const other = await findGroupNamed(db, kind, name);
+  if (other && other.id !== ownId)
+    throw invalid({ name: `There is already a ${SINGULAR[kind]} named ${other.name}.` }, 'duplicate');
+}
+
+export const groupsHandlers: Handlers<typeof groupsApi> = {
+  list: ({ db }, { kind, ...paging }) => listGroups(db, kind, paging),
+
+  async create(tx, { kind, name }) {
+    await checkNameIsFree(tx, kind, name);
+    return insertGroup(tx.db, kind, name);
+  },
+
+  async rename(tx, { kind, id, name }) {
+    found(await findGroup(tx.db, kind, id), SINGULAR[kind]);
+    await checkNameIsFree(tx, kind, name, id);
+    await renameGroup(tx.db, kind, { id, name });
+    return { id, name };
+  },
+
+  async remove({ db }, { kind, id }) {
+    found(await findGroup(db, kind, id), SINGULAR[kind]);
+    await deleteGroup(db, kind, id);
+    return {};
+  },
+
+  async addMembers({ db }, { kind, id, userIds }) {
+    found(await findGroup(db, kind, id), SINGULAR[kind]);
+    const eligible = await idsWithRole(db, userIds, kind === 'cohorts' ? STUDENT : ROLES);
+    if (eligible.length < userIds.length) {
+      throw invalid({
+        userIds: kind === 'cohorts' ? 'Only students can be in a cohort.' : 'One of these people no longer exists.',
+      });
+    }
+    await moveIntoGroup(db, kind, id, eligible);
+    return { moved: eligible.length };
+  },
+};

@@ -1,0 +1,22 @@
+import type { institutionApi } from '#models/institution.api';
+import { invalid } from '#models/refusal';
+import { ROLES } from '#models/roles';
+import { updateInstitution } from '../data/institution';
+import { audit } from './audit';
+import type { Handlers } from './handlers';
+import { isKnownTimeZone } from './time';
+import { tell } from './transaction';
+
+export const institutionHandlers: Handlers<typeof institutionApi> = {
+  async update(tx, institution) {
+    if (!isKnownTimeZone(institution.timeZone)) throw invalid({ timeZone: 'Choose a time zone from the list.' });
+    await updateInstitution(tx.db, institution);
+    await audit(tx, {
+      action: 'institution.update',
+      summary: "Changed the institution's details",
+      details: { from: tx.institution, to: institution },
+    });
+    tell(tx, { roles: ROLES });
+    return institution;
+  },
+};

@@ -1,0 +1,158 @@
+import type { Parsed } from '#models/contract';
+import type { peopleApi, Person } from '#models/people.api';
+import { conflict, found, invalid } from '#models/refusal';
+import { ADMIN, ROLE_LABELS } from '#models/roles';
+import { listCourses } from '../data/courses';
+import { deletePasswordLinksOf } from '../data/credentials';
+import { findGroup } from '../data/groups';
+import { lockName } from '../data/locks';
+import { recipientIds } from '../data/recipients';
+import { deleteSignInsOf } from '../data/sign-ins';
+import {
+  deleteUser,
+  findPerson,
+  findUser,
+  insertUser,
+  listPeople,
+  listUninvited,
+  updateUser,
+  type NewUser,
+} from '../data/users';
+import { audit } from './audit';
+import type { Tx } from './context';
+import type { Handlers } from './handlers';
+import { enqueue } from './jobs';
+import { createPasswordLinks, mailPasswordLink } from './password-links';
+import { replacePassword, temporaryPassword } from './passwords';
+import { commit, tell } from './transaction';
+
+type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;
+
+async function checkDetails({ db }: Tx, details: NewUser, ownId?: string): Promise<void> {
+  for (const field of ['email', 'studentNo'] as const) {
+    const value = details[field];
+    const holder = value && (await findUser(db, field, value));
+    if (holder && holder.id !== ownId) throw invalid({ [field]: `${holder.name} already has ${value}.` }, 'duplicate');
+  }
+  if (details.departmentId && !(await findGroup(db, 'departments', details.departmentId))) {
+    throw invalid({ departmentId: 'That department no longer exists.' });
+  }
+  if (!details.cohortId) return;
+  if (details.role !== 'student') throw invalid({ cohortId: 'Only a student can be in a cohort.' });
+  if (!(await findGroup(db, 'cohorts', details.cohortId))) throw invalid({ cohortId: 'That cohort no longer exists.' });
+}
+
+export async function addPerson(tx: Tx, details: NewUser): Promise<Person> {
+  await checkDetails(tx, details);
+  const { id, name, role } = await insertUser(tx.db, details, tx.now);
+  await audit(tx, {
+    action: 'user.create',
+    recordId: id,
+    personId: id,
+    summary: `Added ${name} (${ROLE_LABELS[role]})`,
+  });
+  return found(await findPerson(tx.db, id), 'person');
+}
+
+async function keepAnAdministrator(tx: Tx, leaving: Person, field: string): Promise<void> {
+  if (leaving.role !== 'admin' || !leaving.active) return;
+  await lockName(tx.db, 'administrators');
+  const others = (await recipientIds(tx.db, { roles: ADMIN }, tx.today)).filter((id) => id !== leaving.id);
+  if (others.length === 0)
+    throw invalid({ [field]: 'This is the last active administrator. Add another first.' }, 'last_admin');
+}
+
+async function checkChangeOfStanding(tx: Tx, before: Person, { role = before.role, active }: Changes): Promise<void> {
+  if (active === false || role !== before.role)
+    await keepAnAdministrator(tx, before, active === false ? 'active' : 'role');
+  if ((role === 'student') === (before.role === 'student')) return;
+  const asMember = { ...tx, user: { id: before.id, role: before.role === 'student' ? 'student' : 'faculty' } } as const;
+  const { items } = await listCourses(asMember, { archived: false, limit: 1, offset: 0 });
+  const running = items.find(({ termEnd }) => termEnd >= tx.today);
+  if (running)
+    throw invalid({ role: `Take ${before.name} off ${running.code} and their other current courses first.` });
+}
+
+export const peopleHandlers: Handlers<typeof peopleApi> = {
+  list: ({ db }, filter) => listPeople(db, filter),
+  read: async ({ db }, { id }) => found(await findPerson(db, id), 'person'),
+
+  create: {
+    async staged(context, { invite, ...details }) {
+      const password = invite ? undefined : await temporaryPassword(context);
+      return commit(context, async (tx) => ({
+        ...(await addPerson(tx, { ...details, ...password?.stored })),
+        temporaryPassword: password?.plain,
+      }));
+    },
+  },
+
+  async update(tx, { id, ...given }) {
+    const before = found(await findPerson(tx.db, id), 'person');
+    const changes: Changes = given.role && given.role !== 'student' ? { cohortId: null, ...given } : given;
+    await checkDetails(tx, { ...before, ...changes }, id);
+    await checkChangeOfStanding(tx, before, changes);
+    await updateUser(tx.db, before, changes);
+    // Sign-ins are kept while the account is inactive, so that its devices can be told why they are refused.
+    if (changes.active && !before.active) await deleteSignInsOf(tx.db, id);
+    if (changes.email && changes.email !== before.email) await deletePasswordLinksOf(tx.db, id);
+
+    const changed = (Object.keys(changes) as (keyof Changes)[]).filter((field) => changes[field] !== before[field]);
+    const details = Object.fromEntries(changed.map((field) => [field, { from: before[field], to: changes[field] }]));
+    const verb = changed.includes('active') ? (changes.active ? 'Reactivated' : 'Deactivated') : 'Edited';
+    if (changed.length > 0)
+      await audit(tx, {
+        action: 'user.update',
+        recordId: id,
+        personId: id,
+        summary: `${verb} ${before.name}`,
+        details,
+      });
+    tell(tx, { userIds: [id] });
+    return found(await findPerson(tx.db, id), 'person');
+  },
+
+  async remove(tx, { id }) {
+    const person = found(await findPerson(tx.db, id), 'person');
+    if (person.passwordState === 'chosen')
+      throw conflict('has_history', `${person.name} has used this account. Deactivate it instead.`);
+    await keepAnAdministrator(tx, person, 'id');
+    await deleteUser(tx.db, id);
+    await audit(tx, { action: 'user.delete', recordId: id, personId: id, summary: `Deleted ${person.name}` });
+    return {};
+  },
+
+  issueTemporaryPassword: {
+    async staged(context, { id }) {
+      const { name } = found(await findUser(context.db, 'id', id), 'person');
+      const password = await temporaryPassword(context);
+      return commit(context, async (tx) => {
+        await replacePassword(tx, id, password.stored);
+        await audit(tx, {
+          action: 'password.temporary',
+          personId: id,
+          summary: `Issued a temporary password to ${name}`,
+        });
+        return { temporaryPassword: password.plain };
+      });
+    },
+  },
+
+  async invite(tx, { by, userIds }) {
+    if (by === 'mail' && !tx.runtime.settings.mail)
+      throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
+    const people = await listUninvited(tx.db, userIds);
+    await audit(tx, { action: 'user.invite', summary: `Made ${people.length} invitations, by ${by}` });
+    if (by === 'mail') {
+      const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));
+      await enqueue(tx, mailPasswordLink, payloads, { onceKey: ({ email }) => email });
+      return { invited: people.length, links: [] };
+    }
+    const links = await createPasswordLinks(
+      tx,
+      people.map(({ id }) => id),
+      'invitation',
+    );
+    return { invited: people.length, links: people.map((person, index) => ({ ...person, link: links[index] })) };
+  },
+};

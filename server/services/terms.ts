@@ -1,0 +1,32 @@
+import { found, invalid } from '#models/refusal';
+import type { termsApi } from '#models/terms.api';
+import { deleteTerm, findTerm, findTermNamed, insertTerm, listTerms, updateTerm } from '../data/terms';
+import type { Tx } from './context';
+import type { Handlers } from './handlers';
+
+async function checkNameIsFree({ db }: Tx, name: string, ownId?: string): Promise<void> {
+  const other = await findTermNamed(db, name);
+  if (other && other.id !== ownId) throw invalid({ name: `There is already a term named ${other.name}.` }, 'duplicate');
+}
+
+export const termsHandlers: Handlers<typeof termsApi> = {
+  list: ({ db }, paging) => listTerms(db, paging),
+
+  async create(tx, term) {
+    await checkNameIsFree(tx, term.name);
+    return insertTerm(tx.db, term);
+  },
+
+  async update(tx, term) {
+    found(await findTerm(tx.db, term.id), 'term');
+    await checkNameIsFree(tx, term.name, term.id);
+    await updateTerm(tx.db, term);
+    return term;
+  },
+
+  async remove({ db }, { id }) {
+    found(await findTerm(db, id), 'term');
+    await deleteTerm(db, id);
+    return {};
+  },
+};

@@ -1,0 +1,30 @@
+import type { CoreTables } from './tables/core';
+import type { PeopleTables } from './tables/people';
+import type { TimetableTables } from './tables/timetable';
+import type { AttendanceTables } from './tables/attendance';
+import type { CourseworkTables } from './tables/coursework';
+import type { ExamsTables } from './tables/exams';
+import type { ResultsTables } from './tables/results';
+import type { TimetablerTables } from './tables/timetabler';
+import type { FeesTables } from './tables/fees';
+import type { HrTables } from './tables/hr';
+import type { MessagesTables } from './tables/messages';
+import type { SecurityTables } from './tables/security';
+import type { OperationsTables } from './tables/operations';
+
+/** Ids are strings, instants are ISO 8601 in UTC, and dates are `YYYY-MM-DD`, just as in the API. */
+export interface Tables
+  extends
+    CoreTables,
+    PeopleTables,
+    TimetableTables,
+    AttendanceTables,
+    CourseworkTables,
+    ExamsTables,
+    ResultsTables,
+    TimetablerTables,
+    FeesTables,
+    HrTables,
+    MessagesTables,
+    SecurityTables,
+    OperationsTables {}

@@ -1,0 +1,59 @@
+import type { Generated } from 'kysely';
+import type { Accent } from '#models/institution';
+import type { Topic } from '#models/topics';
+
+export interface CoreTables {
+  migrations: { name: string };
+  /** In the database, so that every process shares them and a backup holds them. */
+  secrets: { name: string; value: string };
+  /** One row, with id 1, once the campus is set up. */
+  institution: { id: string; campusId: string; name: string; timeZone: string; currency: string; accent: Accent };
+  signIns: {
+    id: Generated<string>;
+    userId: string;
+    proofHash: string;
+    /** Counts the refreshes. Only the newest refresh token is good. */
+    generation: number;
+    userAgent: string;
+    createdAt: string;
+    refreshedAt: string;
+  };
+  passwordLinks: { tokenHash: string; userId: string; expiresAt: string };
+  throttles: { key: string; failures: number; lastFailedAt: string };
+  preferences: { userId: string; json: string };
+  receipts: { userId: string; requestHash: string; reply: string; createdAt: string };
+  auditLog: {
+    id: Generated<string>;
+    at: string;
+    /** Null when the server acted by itself. No foreign key: the log outlives what it names. */
+    actorId: string | null;
+    action: string;
+    recordId: string | null;
+    /** The person whom the change concerns. */
+    personId: string | null;
+    summary: string;
+    details: string | null;
+  };
+  jobs: {
+    id: Generated<string>;
+    kind: string;
+    payload: string;
+    /** While a job with this key waits, another is not added. */
+    onceKey: string | null;
+    /** When it is due; while it runs, when its lease ends; null once it has failed for good. */
+    runAt: string | null;
+    attempts: number;
+    lastError: string | null;
+    createdAt: string;
+  };
+  notices: {
+    id: Generated<string>;
+    topic: Topic;
+    title: string;
+    body: string;
+    link: string;
+    onceKey: string | null;
+    createdAt: string;
+  };
+  inbox: { userId: string; noticeId: string; readAt: string | null };
+}

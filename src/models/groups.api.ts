@@ -1,0 +1,59 @@
+import * as z from 'zod/mini';
+import type { Api } from './contract';
+import { id, ids, nothing, pageOf, paging, text } from './fields';
+import { ADMIN, STAFF } from './roles';
+
+/** Departments and cohorts are both a name with members, and a person is in at most one of each. */
+export const GROUP_KINDS = ['departments', 'cohorts'] as const;
+export type GroupKind = (typeof GROUP_KINDS)[number];
+
+const kind = z.enum(GROUP_KINDS);
+const name = text(120);
+const group = z.object({ id, name });
+const write = { roles: ADMIN, offline: 'queue', tags: ['people'] } as const;
+
+export const groupsApi = {
+  list: {
+    method: 'GET',
+    path: '/groups/:kind',
+    summary: 'Departments or cohorts, by name',
+    roles: STAFF,
+    offline: 'cache',
+    tags: ['people'],
+    input: z.object({ kind, ...paging }),
+    reply: pageOf(z.extend(group, { memberCount: z.number() })),
+  },
+  create: {
+    ...write,
+    method: 'POST',
+    path: '/groups/:kind',
+    summary: 'Add a department or cohort',
+    status: 201,
+    input: z.object({ kind, name }),
+    reply: group,
+  },
+  rename: {
+    ...write,
+    method: 'PUT',
+    path: '/groups/:kind/:id',
+    summary: 'Rename it',
+    input: z.object({ kind, id, name }),
+    reply: group,
+  },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/groups/:kind/:id',
+    summary: 'Delete one that is empty',
+    input: z.object({ kind, id }),
+    reply: nothing,
+  },
+  addMembers: {
+    ...write,
+    method: 'POST',
+    path: '/groups/:kind/:id/members',
+    summary: 'Move people into it; a cohort takes only students',
+    input: z.object({ kind, id, userIds: ids() }),
+    reply: z.object({ moved: z.number() }),
+  },
+} satisfies Api;

@@ -1,0 +1,101 @@
+import * as z from 'zod/mini';
+import type { Api } from './contract';
+import { byId, id, ids, nothing, pageOf, paging } from './fields';
+import { ADMIN, ROLES } from './roles';
+import { user } from './user';
+
+export const person = z.extend(user, {
+  cohortId: z.nullable(id),
+  cohortName: z.nullable(z.string()),
+  departmentName: z.nullable(z.string()),
+  /** `none` until an invitation is accepted or a temporary password is issued. */
+  passwordState: z.enum(['none', 'temporary', 'chosen']),
+});
+export type Person = z.output<typeof person>;
+
+const details = z.object({
+  email: user.shape.email,
+  name: user.shape.name,
+  role: user.shape.role,
+  studentNo: z.optional(user.shape.studentNo),
+  departmentId: z.nullish(id),
+  cohortId: z.nullish(id),
+});
+
+const read = { method: 'GET', roles: ADMIN, offline: 'cache', tags: ['people'] } as const;
+const withCredentials = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['people'] } as const;
+
+export const peopleApi = {
+  list: {
+    ...read,
+    path: '/users',
+    summary: 'People, by name',
+    input: z.object({
+      ...paging,
+      role: z.optional(z.enum(ROLES)),
+      staff: z.optional(z.boolean()),
+      active: z.optional(z.boolean()),
+      hasPassword: z.optional(z.boolean()),
+      departmentId: z.optional(id),
+      cohortId: z.optional(id),
+    }),
+    reply: pageOf(person),
+  },
+  read: { ...read, path: '/users/:id', summary: 'One person', input: byId, reply: person },
+  create: {
+    ...withCredentials,
+    path: '/users',
+    summary: 'Add a person, with a temporary password that is shown once, or with none if they are to be invited',
+    status: 201,
+    secrets: ['temporaryPassword'],
+    input: z.extend(details, { invite: z.optional(z.boolean()) }),
+    reply: z.extend(person, { temporaryPassword: z.optional(z.string()) }),
+  },
+  update: {
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: 'Edit, deactivate or reactivate a person',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: z.extend(z.partial(details), { id, active: z.optional(z.boolean()) }),
+    reply: person,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/users/:id',
+    summary: 'Delete a person who was added by mistake and has no history',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: byId,
+    reply: nothing,
+  },
+  issueTemporaryPassword: {
+    ...withCredentials,
+    path: '/users/:id/temporary-password',
+    summary: "Replace a person's password with a temporary one, and end their sign-ins",
+    secrets: ['temporaryPassword'],
+    input: byId,
+    reply: z.object({ temporaryPassword: z.optional(z.string()) }),
+  },
+  invite: {
+    ...withCredentials,
+    path: '/invitations',
+    summary: 'Mail invitations, or get their links to print; without `userIds`, for everyone who has no password',
+    secrets: ['link'],
+    input: z.object({ by: z.enum(['mail', 'link']), userIds: z.optional(ids(50_000)) }),
+    reply: z.object({
+      invited: z.number(),
+      links: z.array(
+        z.object({
+          id,
+          name: z.string(),
+          email: z.string(),
+          studentNo: z.nullable(z.string()),
+          link: z.optional(z.string()),
+        }),
+      ),
+    }),
+  },
+} satisfies Api;
