@@ -55,6 +55,11 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', NO_BARRELS, NO_CLOCK] },
   },
   {
+    // Its inner loops index typed arrays, where a fallback on each read costs speed.
+    files: ['src/models/timetabler/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
     files: ['src/**/*.ts'],
     ignores: ['src/models/**'],
     extends: [angular.configs.tsRecommended],

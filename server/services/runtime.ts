@@ -1,7 +1,9 @@
 import { EventEmitter } from 'node:events';
+import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
 import { sharedSecret } from '../data/secrets';
+import { PdfRenderer } from '../providers/pdf/renderer';
 import { createTokenSigner, randomToken, type Signer } from '../providers/tokens';
 import { openDatabase, type Db } from '../storage/database';
 import { migrate } from '../storage/migrate';
@@ -15,6 +17,7 @@ export interface Runtime {
   log: Logger;
   signer: Signer;
   live: LiveEvents;
+  pdf: PdfRenderer;
   /** Emits `job` when one has been queued. */
   wake: EventEmitter;
   /** The present instant. Tests and the demo's history supply their own. */
@@ -37,7 +40,8 @@ export async function openRuntime(settings: Settings, log: Logger, clock = syste
     const live = await openLiveEvents({ database, settings, log, signer });
     releases.push(() => live.close());
     const onClose = (release: () => unknown): void => void releases.push(release);
-    return { settings, database, log, signer, live, wake: new EventEmitter(), clock, onClose, close };
+    const pdf = new PdfRenderer(join(settings.dataDir, 'fonts'), (message) => log.warn(message));
+    return { settings, database, log, signer, live, pdf, wake: new EventEmitter(), clock, onClose, close };
   } catch (error) {
     await close();
     throw error;
