@@ -81,6 +81,12 @@ html ion-toast {
     text-transform: none;
   }
 
+  // It has no button, and must not block what is beneath it.
+  &.passing::part(wrapper),
+  &.passing::part(container) {
+    pointer-events: none;
+  }
+
   // Clear of the tab bar.
   @include breakpoints.phone {
     translate: 0 -60px;
@@ -135,6 +141,10 @@ html ion-modal.dialog {
 
     align-items: center;
 
+    &.question {
+      --width: min(28rem, 100vw - 48px);
+    }
+
     &.wide {
       --width: min(52rem, 100vw - 48px);
     }
@@ -162,6 +172,10 @@ html ion-modal.dialog {
   padding: 20px;
   overflow-y: auto;
   overscroll-behavior: contain;
+
+  > * {
+    flex: none;
+  }
 }
 
 .dialog-foot {

@@ -204,3 +204,16 @@ label.row {
     display: none !important;
   }
 }
+
+.floating {
+  border: var(--hairline);
+  border-radius: var(--radius);
+  background: var(--sheet);
+  box-shadow: var(--float);
+  overflow: clip;
+}
+
+// Above Ionic's dialogs, in browsers that have no top layer for menus.
+html .cdk-overlay-container {
+  z-index: 50000;
+}

@@ -1,4 +1,8 @@
 import { Injectable, Injector, inject } from '@angular/core';
+import type { Input, Reply, Route } from '#models/contract';
+import { Api } from '../../data/api';
+import type { SendOptions } from '../../data/outbox';
+import type { Outcome } from '../../data/outbox-sender';
 import { problemText } from './problem-text';
 import type { Question } from './question';
 
@@ -6,6 +10,11 @@ export interface RunOptions<Result> {
   confirm?: Question;
   /** The toast on success. */
   done?: string | ((result: Result) => string);
+}
+
+export interface WriteOptions<R extends Route> extends RunOptions<Reply<R>> {
+  /** For a queued route: how the outbox names and sends it. The label is the route's summary unless given. */
+  queue?: Partial<SendOptions<R>>;
 }
 
 /** Questions and toasts. Their code loads on first use, which keeps it off the sign-in screen. */
@@ -45,12 +54,43 @@ export class Feedback {
     if (confirm && !(await this.confirm(confirm))) return undefined;
     try {
       const result = await action();
-      if (done) void this.toast(typeof done === 'string' ? done : done(result));
+      this.announce(done, result);
       return result;
     } catch (error) {
       void this.toast(problemText(error), 'bad');
       return undefined;
     }
+  }
+
+  /** `run` for one write. Undefined if it failed or was not confirmed. */
+  write<R extends Route>(
+    route: R,
+    input: Input<R>,
+    options: WriteOptions<R> = {},
+  ): Promise<Outcome<Reply<R>> | undefined> {
+    return this.run(() => this.deliver(route, input, options), { confirm: options.confirm });
+  }
+
+  /** Sends a write as its route says, at once or through the outbox, and toasts the outcome. Throws its refusal. */
+  async deliver<R extends Route>(
+    route: R,
+    input: Input<R>,
+    { done, queue }: WriteOptions<R>,
+  ): Promise<Outcome<Reply<R>>> {
+    let outcome: Outcome<Reply<R>>;
+    if (route.offline === 'queue') {
+      const { Outbox } = await import('../../data/outbox');
+      outcome = await this.injector.get(Outbox).send(route, input, { label: route.summary, ...queue });
+    } else {
+      outcome = { state: 'sent', reply: await this.injector.get(Api).call(route, input) };
+    }
+    if (outcome.state === 'queued') void this.toast('Saved on this device. It will be sent when you are connected.');
+    else this.announce(done, outcome.reply);
+    return outcome;
+  }
+
+  announce<Result>(done: RunOptions<Result>['done'], result: Result): void {
+    if (done) void this.toast(typeof done === 'string' ? done : done(result));
   }
 
   private async ask(question: Question, reasonLabel?: string): Promise<string | undefined> {

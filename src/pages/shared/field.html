@@ -76,7 +76,8 @@
           [attr.aria-invalid]="invalid"
           [attr.aria-describedby]="notes"
           (input)="typed(box)"
-          (blur)="box.validity.badInput && typed(box)"
+          (focus)="left.set(false)"
+          (blur)="leave(box)"
         />
         @if (type() === 'password') {
           <button

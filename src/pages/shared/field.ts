@@ -75,9 +75,14 @@ export class Field<Value = unknown> {
 
   private readonly formats = inject(Formats);
   protected readonly binding = bindToForm(this.name, this.value);
+  /** Why the typed text is no value. */
+  readonly unreadable = this.binding.unreadable;
   protected readonly revealed = signal(false);
+  protected readonly left = signal(false);
   protected readonly kind = computed(() => inputKind(this.type()));
-  protected readonly shownError = computed(() => this.error() ?? this.binding.error());
+  protected readonly shownError = computed(
+    () => this.error() ?? this.binding.error() ?? (this.left() ? this.unreadable() : undefined),
+  );
   protected readonly chosen = computed(() => this.options().findIndex((option) => option.value === this.value()));
 
   protected readonly context = computed<FieldContext>(() => ({
@@ -106,6 +111,11 @@ export class Field<Value = unknown> {
     this.text.set(box.value);
     // A half-filled date box reports no text at all.
     this.binding.enter(value as Value, box.validity.badInput ? 'Finish this, or clear it.' : problem);
+  }
+
+  protected leave(box: HTMLInputElement): void {
+    if (box.validity.badInput || this.unreadable()) this.typed(box);
+    this.left.set(true);
   }
 
   protected choose(index: string): void {

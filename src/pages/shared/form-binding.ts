@@ -10,6 +10,7 @@ export interface FormBinding<Value> {
   /** Unique on the page, for `for` and `aria-describedby`. */
   id: string;
   error: Signal<string | undefined>;
+  unreadable: Signal<string | undefined>;
   /** Changes whenever the form starts afresh. */
   resets: Signal<number>;
   /** `unreadable` says why what was typed is no value, and stops the form from being sent. */
@@ -45,7 +46,8 @@ export function bindToForm<Value>(name: Signal<string | undefined>, value: Writa
 
   return {
     id: `field-${++bindings}`,
-    error: computed(() => (form() ? form()?.errorAt(name() ?? '') : unreadable())),
+    error: computed(() => form()?.errorAt(name() ?? '')),
+    unreadable,
     resets,
     enter(entered, problem): void {
       unreadable.set(problem);

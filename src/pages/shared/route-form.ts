@@ -2,7 +2,8 @@ import { computed, inject, signal, type Signal } from '@angular/core';
 import type { FormGroup } from '@angular/forms';
 import type { Input, Parsed, Reply, Route } from '#models/contract';
 import { Refusal, fieldErrors, type FieldErrors } from '#models/refusal';
-import { Api } from '../../data/api';
+import type { SendOptions } from '../../data/outbox';
+import type { Outcome } from '../../data/outbox-sender';
 import { Feedback } from './feedback';
 import { groupFor, overlaid, withBlanksSettled, type Values } from './form-values';
 import { problemText } from './problem-text';
@@ -17,11 +18,15 @@ export interface FormOptions<R extends Route, Fields> {
   input?: (value: Fields) => object;
   /** Rules that the route's input does not hold, such as a repeated password. */
   check?: (value: Fields) => FieldErrors | undefined;
-  /** In place of calling the route, as to queue the write. */
+  /** For a queued route: how the outbox names and sends it. */
+  queue?: (value: Fields) => Partial<SendOptions<R>>;
+  /** In place of sending it to the route. */
   send?: (input: Parsed<R>) => Promise<unknown>;
   /** The toast on success. */
   done?: string | ((reply: Reply<R>) => string);
   after?: (reply: Reply<R>) => unknown;
+  /** In place of `after`, when the write is waiting in the outbox. */
+  queued?: () => unknown;
   askBeforeLeaving?: boolean;
 }
 
@@ -36,7 +41,6 @@ function concerns(field: string, path: string): boolean {
 
 /** A reactive form that is checked by its route's own input rules, and shows the server's refusal at the field. */
 export class RouteForm<R extends Route, Fields extends object> {
-  private readonly api = inject(Api);
   private readonly feedback = inject(Feedback);
   private readonly start = signal<Values>({});
   private readonly current = signal<Values>({});
@@ -118,15 +122,12 @@ export class RouteForm<R extends Route, Fields extends object> {
 
     this.busy.set(true);
     try {
-      const { send, done, after } = this.options;
       const sent = this.current();
-      const reply = (await (send?.(input as Parsed<R>) ??
-        this.api.call(this.route(), input as Input<Route>))) as Reply<R>;
+      const outcome = await this.deliver(input as Parsed<R>);
       this.start.set(sent);
       this.attempted.set(false);
       this.isOpen.set(false);
-      if (done) void this.feedback.toast(typeof done === 'string' ? done : done(reply));
-      await after?.(reply);
+      await (outcome.state === 'queued' ? this.options.queued?.() : this.options.after?.(outcome.reply));
       return true;
     } catch (error) {
       if (error instanceof Refusal && error.fields) this.refused.set(error.fields);
@@ -155,6 +156,15 @@ export class RouteForm<R extends Route, Fields extends object> {
   attach(field: string, unreadable: Signal<string | undefined>): () => void {
     this.shown.update((fields) => new Map(fields).set(field, unreadable));
     return () => this.shown.update((fields) => new Map([...fields].filter(([, other]) => other !== unreadable)));
+  }
+
+  private async deliver(input: Parsed<R>): Promise<Outcome<Reply<R>>> {
+    const { send, done, queue } = this.options;
+    if (!send)
+      return this.feedback.deliver(this.route() as R, input as Input<R>, { done, queue: queue?.(this.value()) });
+    const reply = (await send(input)) as Reply<R>;
+    this.feedback.announce(done, reply);
+    return { state: 'sent', reply };
   }
 
   private route(): Route {

@@ -1,0 +1,91 @@
+<div class="tools no-print">
+  @if (hasSearch() && (total() > 0 || isFiltered() || !reply())) {
+    <app-search-box [label]="'Search ' + nouns()" [value]="search()" (valueChange)="narrowBy({ q: $event || null })" />
+  }
+  @for (filter of filters(); track filter.name) {
+    <select
+      #menu
+      class="control"
+      [attr.aria-label]="filter.label"
+      [class.active]="chosen(filter)"
+      (change)="choose(filter, menu.value)"
+    >
+      @if (filter.all !== false) {
+        <option value="" [selected]="!chosen(filter)">{{ filter.all ?? 'Any ' + filter.label.toLowerCase() }}</option>
+      }
+      @for (option of filter.options; track option.value) {
+        <option [value]="option.value" [selected]="'' + option.value === chosen(filter)">{{ option.label }}</option>
+      }
+    </select>
+  }
+  <ng-content select="[listTools]" />
+</div>
+
+<ng-content />
+
+<div class="sheet flush" [attr.aria-busy]="query().loading()">
+  @if (!reply()) {
+    <app-state [of]="query()" />
+  } @else if (items().length > 0) {
+    <app-list-rows
+      [items]="items()"
+      [columns]="columns()"
+      [label]="nouns()"
+      [keyOf]="keyOf()"
+      [nameOf]="nameOf()"
+      [link]="link()"
+      [open]="open()"
+      [actions]="actions()"
+      [current]="current()"
+      [selection]="bulk().length > 0 ? selection : undefined"
+    />
+  } @else if (isFiltered()) {
+    <app-empty
+      role="status"
+      text="Check the spelling, or try fewer filters."
+      [heading]="'No ' + nouns() + ' match'"
+      [icon]="searchIcon"
+    >
+      <button type="button" class="button" (click)="clearFilters()">Clear search and filters</button>
+    </app-empty>
+  } @else {
+    <app-empty [heading]="emptyHeading() ?? 'No ' + nouns() + ' yet'" [text]="emptyText()">
+      @if (createLabel()) {
+        <button type="button" class="button" (click)="create.emit()">{{ createLabel() }}</button>
+      }
+      <ng-content select="[listEmpty]" />
+    </app-empty>
+  }
+</div>
+
+@if (items().length > 0 || page() > 1) {
+  <div class="cluster between">
+    <p class="soft small" role="status">{{ reply() ? summary() : '' }}</p>
+    @if (page() > 1 || items().length < total()) {
+      <div class="cluster no-print">
+        <button type="button" class="button" [disabled]="page() === 1" (click)="turnTo(page() - 1)">Previous</button>
+        <button
+          type="button"
+          class="button"
+          [disabled]="offset() + items().length >= total()"
+          (click)="turnTo(page() + 1)"
+        >
+          Next
+        </button>
+      </div>
+    }
+  </div>
+}
+
+@if (selection.items().length; as count) {
+  <div class="bulk floating cluster no-print" role="group" aria-label="Selected rows">
+    <strong role="status">{{ count.toLocaleString('en') }} selected</strong>
+    @if (count < total()) {
+      <span class="quiet"><app-action-button [action]="selectAll()" /></span>
+    }
+    <button type="button" class="button plain clear" (click)="selection.clear()">Clear</button>
+    @for (action of bulkActions(); track action.label) {
+      <app-action-button [action]="action" />
+    }
+  </div>
+}

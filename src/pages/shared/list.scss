@@ -1,0 +1,54 @@
+:host {
+  scroll-margin-block-start: 8px;
+}
+
+.tools {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-end;
+  gap: 8px;
+  margin-block-end: 4px;
+
+  &:empty {
+    display: none;
+  }
+}
+
+app-search-box {
+  flex: 100 1 16rem;
+}
+
+select {
+  flex: 1 1 8.5rem;
+  inline-size: 8.5rem;
+
+  &.active {
+    border-color: var(--accent);
+    background-color: var(--accent-tint);
+  }
+
+  @media (min-width: 768px) {
+    flex: 0 1 auto;
+    inline-size: auto;
+    max-inline-size: 14rem;
+  }
+}
+
+[aria-busy='true'] app-list-rows {
+  opacity: 0.6;
+  transition: opacity 0s 0.2s;
+}
+
+.bulk {
+  position: sticky;
+  z-index: 2;
+  inset-block-end: 8px;
+  padding: 8px 12px;
+}
+
+.quiet {
+  --edge: transparent;
+}
+.clear {
+  margin-inline-end: auto;
+}

@@ -1,0 +1,58 @@
+<ion-header class="ion-no-border" role="none" [class.ruled]="scrolledPastTitle()">
+  <ion-toolbar>
+    <div class="bar">
+      @if (back(); as address) {
+        <ion-back-button text="Back" [defaultHref]="address" [icon]="backIcon" />
+      }
+      @if (scrolledPastTitle()) {
+        <span class="name serif" aria-hidden="true">{{ heading() }}</span>
+      } @else {
+        <span class="name serif campus">
+          @if (!back()) {
+            <span class="phone-only">{{ institution()?.name }}</span>
+          }
+        </span>
+      }
+      @for (tool of tools; track tool) {
+        <ng-container *ngComponentOutlet="tool" />
+      }
+    </div>
+  </ion-toolbar>
+</ion-header>
+
+<ion-content [scrollY]="!fill()">
+  @if (!fill()) {
+    <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)"><ion-refresher-content /></ion-refresher>
+  }
+  <div class="column stack" [class.reading]="narrow()" [class.fill]="fill()">
+    <div class="masthead">
+      <div class="titles">
+        <div class="cluster">
+          <h1 #title>
+            @if (heading()) {
+              {{ heading() }}
+            } @else {
+              <span class="visually-hidden">Loading</span>&nbsp;
+            }
+          </h1>
+          <ng-content select="[pageStatus]" />
+        </div>
+        @if (subheading()) {
+          <p class="soft">{{ subheading() }}</p>
+        }
+      </div>
+      <div class="actions cluster no-print">
+        <ng-content select="[pageActions]" />
+        @for (action of placed().buttons; track action.label) {
+          <app-action-button [action]="action" />
+        }
+        @if (placed().menu.length > 0) {
+          <app-action-menu [actions]="placed().menu" />
+        }
+      </div>
+    </div>
+    <ng-content />
+  </div>
+</ion-content>
+
+<div class="foot no-print"><ng-content select="[pageFooter]" /></div>

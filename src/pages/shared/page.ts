@@ -1,0 +1,111 @@
+import { NgComponentOutlet } from '@angular/common';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  afterRenderEffect,
+  booleanAttribute,
+  computed,
+  effect,
+  inject,
+  input,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { Title } from '@angular/platform-browser';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonRefresher } from '@ionic/angular/ion-refresher';
+import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
+import { IonBackButton } from '@ionic/angular/ion-back-button';
+import { IonToolbar } from '@ionic/angular/ion-toolbar';
+import { chevronBack } from 'ionicons/icons';
+import { Changes } from '../../data/changes';
+import { injectPresence } from '../../data/on-screen';
+import { Session } from '../../services/session';
+import { shownActions, type Action } from './action';
+import { ActionButton } from './action-button';
+import { ActionMenu } from './action-menu';
+import { HEADER_TOOLS } from './header-tools';
+import { injectWiderThan } from './width';
+
+const REFRESH_SHOWN_MS = 600;
+
+/** The frame of every signed-in screen: header, heading, actions and the scrolling column. */
+@Component({
+  selector: 'app-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    ActionButton,
+    ActionMenu,
+    IonBackButton,
+    IonContent,
+    IonHeader,
+    IonRefresher,
+    IonRefresherContent,
+    IonToolbar,
+    NgComponentOutlet,
+  ],
+  host: { class: 'ion-page' },
+  templateUrl: './page.html',
+  styleUrl: './page.scss',
+})
+export class Page {
+  readonly heading = input.required<string | undefined>();
+  readonly subheading = input<string>();
+  /** Where Back leads when there is no history, as after following a link. */
+  readonly back = input<string>();
+  readonly actions = input<readonly Action[]>([]);
+  /** A reading column, for forms and text. */
+  readonly narrow = input(false, { transform: booleanAttribute });
+  /** The content fills the height and scrolls by itself, as a virtual list does. */
+  readonly fill = input(false, { transform: booleanAttribute });
+
+  private readonly changes = inject(Changes);
+  private readonly isWide = injectWiderThan(44);
+  private readonly title = viewChild.required<ElementRef<Element>>('title');
+  protected readonly institution = inject(Session).institution;
+  protected readonly tools = inject(HEADER_TOOLS, { optional: true }) ?? [];
+  protected readonly backIcon = chevronBack;
+  protected readonly scrolledPastTitle = signal(false);
+
+  /** What does not fit goes in the menu: a phone has room for one button. */
+  protected readonly placed = computed(() => {
+    const all = shownActions(this.actions());
+    const wanted = [
+      ...all.filter(({ primary }) => primary),
+      ...all.filter(({ primary, danger }) => !primary && !danger),
+    ];
+    const buttons = all.length === 1 ? all : wanted.slice(0, this.isWide() ? 3 : 1);
+    return {
+      buttons: [...buttons.filter(({ primary }) => !primary), ...buttons.filter(({ primary }) => primary)],
+      menu: all.filter((action) => !buttons.includes(action)),
+    };
+  });
+
+  constructor() {
+    const documentTitle = inject(Title);
+    const { isOnScreen, returns } = injectPresence();
+    const nameDocument = (): void => {
+      const name = [this.heading(), this.institution()?.name].filter(Boolean).join(' · ');
+      if (isOnScreen()) documentTitle.setTitle(name);
+    };
+    effect(nameDocument);
+    returns.pipe(takeUntilDestroyed()).subscribe(nameDocument);
+
+    afterRenderEffect((onCleanup) => {
+      const observer = new IntersectionObserver((entries) => {
+        const last = entries.at(-1);
+        this.scrolledPastTitle.set(!!last && !last.isIntersecting && last.boundingClientRect.height > 0);
+      });
+      observer.observe(this.title().nativeElement);
+      onCleanup(() => observer.disconnect());
+    });
+  }
+
+  protected refresh(refresher: IonRefresher): void {
+    this.changes.announce({ tags: 'all', own: true });
+    setTimeout(() => void refresher.complete(), REFRESH_SHOWN_MS);
+  }
+}

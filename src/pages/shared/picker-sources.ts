@@ -1,0 +1,34 @@
+import type { Course } from '#models/course';
+import { coursesApi, enrolmentsApi, type Enrolment } from '#models/courses.api';
+import { peopleApi, type Person } from '#models/people.api';
+import type { PickerSource } from './picker-source';
+
+export const PEOPLE: PickerSource<Person> = {
+  search: peopleApi.list,
+  get: peopleApi.read,
+  where: { active: true },
+  prompt: 'Search by name or e-mail',
+  describe: ({ id, name, studentNo, email }) => ({ id, label: name, detail: studentNo ?? email }),
+};
+
+export const STUDENTS: PickerSource<Person> = {
+  ...PEOPLE,
+  where: { active: true, role: 'student' },
+  prompt: 'Search by name or number',
+};
+export const FACULTY: PickerSource<Person> = { ...PEOPLE, where: { active: true, role: 'faculty' } };
+export const EMPLOYEES: PickerSource<Person> = { ...PEOPLE, where: { active: true, staff: true } };
+
+/** One course's students, which faculty may search too. It needs `[where]="{ id: courseId }"`. */
+export const ROSTER: PickerSource<Enrolment> = {
+  search: enrolmentsApi.list,
+  prompt: STUDENTS.prompt,
+  describe: ({ studentId, name, studentNo, email }) => ({ id: studentId, label: name, detail: studentNo ?? email }),
+};
+
+export const COURSES: PickerSource<Course> = {
+  search: coursesApi.list,
+  get: coursesApi.read,
+  prompt: 'Search by code or title',
+  describe: ({ id, code, title, termName }) => ({ id, label: `${code} ${title}`, detail: termName }),
+};

@@ -1,0 +1,131 @@
+import { CdkConnectedOverlay } from '@angular/cdk/overlay';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  booleanAttribute,
+  computed,
+  input,
+  linkedSignal,
+  model,
+  output,
+  signal,
+} from '@angular/core';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { close } from 'ionicons/icons';
+import { debounceTime } from 'rxjs';
+import type { Page } from '#models/fields';
+import { bindToForm } from './form-binding';
+import { lateQuery } from './late-query';
+import { PickedName } from './picked-name';
+import type { Choice, PickerSource } from './picker-source';
+
+const SHOWN_MATCHES = 20;
+const TYPING_PAUSE_MS = 150;
+
+/** Finds people or courses by typing. Its value is an id, or with `multiple` a list of ids. */
+@Component({
+  selector: 'app-picker',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [CdkConnectedOverlay, IonIcon, PickedName],
+  host: { class: 'field', '[attr.name]': 'null' },
+  templateUrl: './picker.html',
+  styleUrl: './picker.scss',
+})
+export class Picker<Item, Value extends string | readonly string[] | null | undefined = string | null> {
+  readonly label = input.required<string>();
+  readonly source = input.required<PickerSource<Item>>();
+  /** Narrows the search, as `{ termId }` does. */
+  readonly where = input<object>({});
+  readonly name = input<string>();
+  readonly value = model<Value>(null as Value);
+  readonly hint = input<string>();
+  readonly multiple = input(false, { transform: booleanAttribute });
+  readonly optional = input(false, { transform: booleanAttribute });
+  readonly hideLabel = input(false, { transform: booleanAttribute });
+  readonly picked = output<Item>();
+
+  protected readonly binding = bindToForm(this.name, this.value);
+  protected readonly closeIcon = close;
+  protected readonly isOpen = signal(false);
+  protected readonly text = linkedSignal({ source: this.binding.resets, computation: () => '' });
+  protected readonly known = new Map<string, Choice>();
+  private readonly search = toSignal(toObservable(this.text).pipe(debounceTime(TYPING_PAUSE_MS)), { initialValue: '' });
+
+  protected readonly ids = computed(() => [this.value() ?? []].flat().filter(Boolean) as string[]);
+  protected readonly query = lateQuery(
+    () => this.source().search,
+    () =>
+      this.isOpen()
+        ? { ...this.source().where, ...this.where(), q: this.search().trim(), limit: SHOWN_MATCHES }
+        : undefined,
+  );
+  protected readonly found = computed(() => this.query().data() as Page<Item> | undefined);
+  protected readonly isCurrent = computed(() => this.text() === this.search() && !this.query().loading());
+  protected readonly matches = computed(() =>
+    (this.found()?.items ?? [])
+      .map((item) => ({ item, ...this.source().describe(item) }))
+      .filter(({ id }) => !this.ids().includes(id)),
+  );
+  protected readonly active = linkedSignal({ source: this.matches, computation: () => 0 });
+
+  protected readonly status = computed(() => {
+    const found = this.found();
+    if (!found)
+      return this.query().offline() ? 'Connect to continue.' : (this.query().error()?.message ?? 'Searching…');
+    if (this.matches().length === 0) return this.text() ? 'Nothing matches.' : 'Nothing to choose from.';
+    return found.total > found.items.length ? `Type to search all ${found.total.toLocaleString('en')}.` : '';
+  });
+
+  protected type(text: string): void {
+    this.text.set(text);
+    this.isOpen.set(true);
+  }
+
+  protected leave(): void {
+    this.isOpen.set(false);
+    // Typed and never chosen: sending the form now would silently leave that person out.
+    this.binding.enter(
+      this.value(),
+      this.text().trim() ? 'Choose a match from the list, or clear the search.' : undefined,
+    );
+  }
+
+  protected pick(item: Item): void {
+    const choice = this.source().describe(item);
+    this.known.set(choice.id, choice);
+    this.text.set('');
+    this.isOpen.set(false);
+    this.enter([...this.ids(), choice.id]);
+    this.picked.emit(item);
+  }
+
+  protected remove(id: string, box: HTMLInputElement): void {
+    this.enter(this.ids().filter((other) => other !== id));
+    box.focus();
+  }
+
+  protected press(event: KeyboardEvent): void {
+    const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
+    if (step) {
+      const count = this.matches().length;
+      if (this.isOpen() && count > 0) this.active.update((index) => (index + step + count) % count);
+      this.isOpen.set(true);
+      document.getElementById(`${this.binding.id}-${this.active()}`)?.scrollIntoView({ block: 'nearest' });
+    } else if (event.key === 'Enter' && this.isOpen()) {
+      const match = this.matches()[this.active()];
+      // Until the answer for this text has come, the first match is somebody else.
+      if (match && this.isCurrent()) this.pick(match.item);
+    } else if (event.key === 'Escape' && this.isOpen()) {
+      this.isOpen.set(false);
+    } else {
+      return;
+    }
+    event.preventDefault();
+    event.stopPropagation();
+  }
+
+  private enter(ids: readonly string[]): void {
+    this.binding.enter((this.multiple() ? ids : (ids.at(-1) ?? null)) as Value);
+  }
+}
