@@ -1,4 +1,4 @@
-import { provideBrowserGlobalErrorListeners } from '@angular/core';
+import { isDevMode, provideBrowserGlobalErrorListeners } from '@angular/core';
 import { bootstrapApplication } from '@angular/platform-browser';
 import { provideRouter, RouteReuseStrategy, withComponentInputBinding } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
@@ -8,13 +8,21 @@ import { provideApiHttp } from './data/http';
 import { Root } from './pages/root';
 import { routes } from './pages/routes';
 
-void bootstrapApplication(Root, {
-  providers: [
-    provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({ useSetInputAPI: true, animated: !matchMedia('(prefers-reduced-motion: reduce)').matches }),
-    provideRouter(routes, withComponentInputBinding()),
-    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
-    provideApiHttp(),
-    provideServiceWorker('ngsw-worker.js', { registrationStrategy: 'registerWithDelay:1000' }),
-  ],
-});
+if (isSecureContext) {
+  void bootstrapApplication(Root, {
+    providers: [
+      provideBrowserGlobalErrorListeners(),
+      provideIonicAngular({
+        useSetInputAPI: true,
+        focusManagerPriority: ['heading', 'content'],
+        animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+      }),
+      provideRouter(routes, withComponentInputBinding()),
+      { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+      provideApiHttp(),
+      provideServiceWorker('ngsw-worker.js', { enabled: !isDevMode(), registrationStrategy: 'registerWithDelay:1000' }),
+    ],
+  });
+} else {
+  void import('./pages/auth/insecure').then(({ InsecurePage }) => bootstrapApplication(InsecurePage));
+}

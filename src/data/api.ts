@@ -19,8 +19,8 @@ export class Api {
   /** By address, the last write whose reply never came. The server may have applied it. */
   private readonly unanswered = new Map<string, { content: string; key: string; until: number }>();
 
-  async call<R extends Route>(route: R, input: Input<R>): Promise<Reply<R>> {
-    const request = { method: route.method, ...requestFor(route, input) };
+  async call<R extends Route>(route: R, input: Input<R>, transfer: Transfer = {}): Promise<Reply<R>> {
+    const request = { method: route.method, ...requestFor(route, input), ...transfer };
     return (await this.perform(route, request, JSON.stringify(request.body ?? null))).body as Reply<R>;
   }
 

@@ -6,7 +6,7 @@ import { DeviceNotes, type Account } from '../storage/device-notes';
 
 export type Ending = 'signed-out' | 'expired' | 'inactive';
 
-const RENEW_EARLY_MS = 5_000;
+const RENEW_EARLY_MS = 30_000;
 
 function ownerOf(account: Account | null): string | null {
   return account && `${account.campusId}.${account.user.id}`;
@@ -47,10 +47,9 @@ export class Identity {
 
   adopt({ accessToken, user, campusId, institution, mustChangePassword }: SignedIn): void {
     this.remember({ user, campusId, institution, mustChangePassword }, 'signed-out');
-    // Counted from now by the token's lifetime, because the device's clock may be far from the server's.
-    const { exp, iat } = new JwtHelperService().decodeToken<{ exp?: number; iat?: number }>(accessToken) ?? {};
-    const lifeMs = exp && iat ? (exp - iat) * 1000 : Infinity;
-    this.token = { value: accessToken, renewAt: Date.now() + Math.max(lifeMs - RENEW_EARLY_MS, RENEW_EARLY_MS) };
+    const renewAt = (new JwtHelperService().getTokenExpirationDate(accessToken)?.getTime() ?? 0) - RENEW_EARLY_MS;
+    // To a device whose clock runs ahead, every new token looks spent. It has to wait for the server's 401.
+    this.token = { value: accessToken, renewAt: renewAt > Date.now() + RENEW_EARLY_MS ? renewAt : Infinity };
   }
 
   update(change: Partial<Account>): void {

@@ -12,6 +12,8 @@ export interface Transfer {
   onProgress?: (fraction: number) => void;
   /** Aborting rejects with the signal's reason. */
   signal?: AbortSignal;
+  /** For work that the server takes longer than usual to answer, such as a large import. */
+  silenceMs?: number;
 }
 
 export interface Request extends Transfer {
@@ -52,6 +54,7 @@ export class Transport {
     wantsFile,
     onProgress,
     signal,
+    silenceMs = TIMING.silenceMs,
   }: Request): Promise<HttpResponse<unknown>> {
     const watched = wantsFile ? HttpEventType.DownloadProgress : HttpEventType.UploadProgress;
     const report = (event: HttpEvent<unknown>): void => {
@@ -67,7 +70,7 @@ export class Transport {
     });
     return firstValueFrom(
       events.pipe(
-        timeout({ each: TIMING.silenceMs }),
+        timeout({ each: silenceMs }),
         takeUntil(signal ? fromEvent(signal, 'abort') : NEVER),
         tap(report),
         filter((event) => event instanceof HttpResponse),

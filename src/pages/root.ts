@@ -1,6 +1,40 @@
-import { Component } from '@angular/core';
-import { RouterOutlet } from '@angular/router';
+import { Component, effect, inject, untracked } from '@angular/core';
+import { Router, RouterOutlet } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
+import { Identity } from '../data/identity';
+import { Look } from '../services/look';
+import { Session } from '../services/session';
+import { wayIn } from './auth/guards';
 
+const OVERLAYS = 'ion-modal, ion-popover, ion-alert, ion-action-sheet, ion-toast';
+
+/** A plain outlet, so that leaving the shell destroys it and every page that it kept. */
 @Component({ selector: 'app-root', imports: [IonApp, RouterOutlet], template: `<ion-app><router-outlet /></ion-app>` })
-export class Root {}
+export class Root {
+  private readonly router = inject(Router);
+  private readonly session = inject(Session);
+
+  constructor() {
+    inject(Look);
+    const identity = inject(Identity);
+    let before: string | null = null;
+    effect(() => {
+      const owner = this.session.mustChangePassword() ? 'restricted' : identity.owner();
+      const now = owner && `${owner} ${this.session.role()}`;
+      const was = before;
+      before = now;
+      if (was && was !== now) untracked(() => this.leave(was.startsWith('restricted')));
+    });
+  }
+
+  /** Takes the last person's screens away, however their sign-in ended or changed. */
+  private leave(wasRestricted: boolean): void {
+    for (const overlay of document.querySelectorAll<HTMLIonModalElement>(OVERLAYS)) {
+      overlay.canDismiss = true;
+      void overlay.dismiss();
+    }
+    const target = wayIn(this.session, this.router, this.router.navigated ? this.router.url : location.pathname);
+    if (target !== true) void this.router.navigateByUrl(target, { replaceUrl: true });
+    else if (!wasRestricted) location.reload();
+  }
+}

@@ -1,3 +1,28 @@
 import type { Routes } from '@angular/router';
+import { isSignedIn, isSignedOut, mayEnterShell } from './auth/guards';
+import { SignInPage } from './auth/sign-in';
+import { verifyRoutes } from './verify/routes';
 
-export const routes: Routes = [];
+export const routes: Routes = [
+  // Not lazy, so that the build's budget for the first load covers it.
+  { path: 'sign-in', title: 'Sign in', canActivate: [isSignedOut], component: SignInPage },
+  { path: 'setup', title: 'Set up', loadComponent: () => import('./auth/setup').then((m) => m.SetupPage) },
+  { path: 'reset', title: 'Reset password', loadComponent: () => import('./auth/reset').then((m) => m.ResetPage) },
+  {
+    path: 'set-password',
+    title: 'Choose a password',
+    loadComponent: () => import('./auth/set-password').then((m) => m.SetPasswordPage),
+  },
+  {
+    path: 'change-password',
+    title: 'Change password',
+    canActivate: [isSignedIn],
+    loadComponent: () => import('./auth/change-password').then((m) => m.ChangePasswordPage),
+  },
+  ...verifyRoutes,
+  {
+    path: '',
+    canMatch: [mayEnterShell],
+    loadChildren: () => import('./signed-in-routes').then((m) => m.signedInRoutes),
+  },
+];

@@ -1,0 +1,128 @@
+import { ElementRef, Injector, runInInjectionContext, signal } from '@angular/core';
+import { TestBed } from '@angular/core/testing';
+import fc from 'fast-check';
+import { beforeEach, expect, test } from 'vitest';
+import * as z from 'zod/mini';
+import { paging } from '#models/fields';
+import { Changes } from './changes';
+import { Bench, refuse, withFakeClock } from './engine.testing';
+import { query } from './query';
+
+const route = {
+  method: 'GET',
+  path: '/notes/:id',
+  summary: '',
+  roles: ['faculty'],
+  offline: 'cache',
+  tags: ['courses'],
+  input: z.object({ id: z.string(), ...paging }),
+  reply: z.any(),
+} as const;
+
+let bench: Bench;
+const open = (input = () => ({ id: '1' }) as any, other = {}) =>
+  TestBed.runInInjectionContext(() => query({ ...route, ...other }, input));
+const announce = (tag: any = 'courses') => TestBed.inject(Changes).announce({ tags: [tag], own: false });
+
+beforeEach(withFakeClock);
+beforeEach(() => {
+  bench = new Bench();
+  bench.signIn('1');
+  bench.answer = ({ path }) => ({ path });
+});
+
+test('the saved answer shows after an offline restart, whether or not defaults are spelled out', async () => {
+  open();
+  await bench.settle();
+  bench.restart();
+  bench.reachable = false;
+  const notes = open(() => ({ id: '1', limit: 50, offset: 0 }));
+  await bench.settle();
+  expect([notes.data(), notes.loading(), notes.offline()]).toEqual([{ path: '/notes/1' }, false, true]);
+});
+
+test('an online-only answer is kept nowhere', async () => {
+  const first = open(undefined, { offline: 'online' });
+  await bench.settle();
+  expect(first.data()).toBeDefined();
+  expect(open(undefined, { offline: 'online' }).data()).toBeUndefined();
+  expect(bench.disk.get('campus.1.answers')).toBeUndefined();
+});
+
+test("the next person is not shown the last one's answer", async () => {
+  const notes = open();
+  await bench.settle();
+  bench.reachable = false;
+  bench.signIn('2');
+  expect(notes.data()).toBeUndefined();
+  await bench.settle();
+  expect(notes.data()).toBeUndefined();
+});
+
+test('losing access drops the saved answer', async () => {
+  const notes = open();
+  await bench.settle();
+  bench.answer = () => Promise.reject(refuse(404, 'not_found'));
+  await notes.reload();
+  await bench.settle();
+  expect([notes.data(), notes.error()?.status]).toEqual([undefined, 404]);
+  expect(bench.disk.get('campus.1.answers')?.size).toBe(0);
+});
+
+test('a search keeps the page before on screen, but another record does not', async () => {
+  const input = signal<object>({ id: '1' });
+  const notes = open(input);
+  await bench.settle();
+  input.set({ id: '1', q: 'a' });
+  expect([notes.data(), notes.loading()]).toEqual([{ path: '/notes/1' }, true]);
+  input.set({ id: '2' });
+  expect(notes.data()).toBeUndefined();
+});
+
+test('in whatever order replies arrive, an older one never replaces a newer', async () => {
+  const property = fc.asyncProperty(fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 }), async (order) => {
+    bench = new Bench();
+    bench.signIn('1');
+    const replies: ((body: unknown) => void)[] = [];
+    bench.answer = () => new Promise((resolve) => replies.push(resolve));
+    const notes = open();
+    await bench.settle();
+    while (replies.length < 4) {
+      announce();
+      await bench.settle(400);
+    }
+    let newest = -1;
+    for (const version of order) {
+      replies[version]({ version });
+      await bench.settle();
+      newest = Math.max(newest, version);
+      expect(notes.data()).toEqual({ version: newest });
+    }
+    expect([...bench.disk.get('campus.1.answers')!.values()]).toMatchObject([{ data: { version: 3 } }]);
+  });
+  await fc.assert(property, { seed: 20270105, numRuns: 24 });
+});
+
+test('a burst of changes causes one refresh, and a hidden page waits until it is back', async () => {
+  const page = document.body.appendChild(document.createElement('div'));
+  const providers = [{ provide: ElementRef, useValue: new ElementRef(page) }];
+  runInInjectionContext(Injector.create({ providers, parent: TestBed.inject(Injector) }), () =>
+    query(route, () => ({ id: '1' })),
+  );
+  await bench.settle();
+  announce('fees');
+  await bench.settle(1_000);
+  expect(bench.calls).toHaveLength(1);
+  for (let count = 0; count < 20; count++) announce();
+  await bench.settle(1_000);
+  expect(bench.calls).toHaveLength(2);
+
+  page.className = 'ion-page-hidden';
+  announce();
+  await bench.settle(1_000);
+  expect(bench.calls).toHaveLength(2);
+  page.className = '';
+  page.dispatchEvent(new Event('ionViewWillEnter'));
+  await bench.settle();
+  expect(bench.calls).toHaveLength(3);
+});

@@ -1,0 +1,60 @@
+import { Component, inject, signal } from '@angular/core';
+import { Router, RouterLink, type UrlTree } from '@angular/router';
+import { Connection } from '../../data/connection';
+import { Outbox, type Pending } from '../../data/outbox';
+import { OutboxSender } from '../../data/outbox-sender';
+import type { Route } from '#models/contract';
+import { Empty } from '../shared/empty';
+import { Feedback } from '../shared/feedback';
+import { DateTimePipe } from '../shared/format-pipes';
+import { Page } from '../shared/page';
+
+@Component({
+  selector: 'app-outbox',
+  imports: [DateTimePipe, Empty, Page, RouterLink],
+  templateUrl: './outbox.html',
+  styles: `
+    ul {
+      max-block-size: 14rem;
+      margin: 0;
+      padding: 0;
+      overflow-y: auto;
+      list-style: none;
+    }
+    .row > .grow {
+      flex-basis: 14rem;
+    }
+  `,
+})
+export class OutboxPage {
+  private readonly router = inject(Router);
+  private readonly feedback = inject(Feedback);
+  private readonly sender = inject(OutboxSender);
+  protected readonly outbox = inject(Outbox);
+  protected readonly online = inject(Connection).online;
+  protected readonly sending = signal(false);
+
+  protected formFor(editLink: string, id: string): UrlTree {
+    const link = this.router.parseUrl(editLink);
+    link.queryParams = { ...link.queryParams, entry: id };
+    return link;
+  }
+
+  protected async sendNow(): Promise<void> {
+    this.sending.set(true);
+    await this.sender.flush().finally(() => this.sending.set(false));
+    if (this.outbox.unsent().length > 0)
+      await this.feedback.toast('The server did not answer. Your work is kept and will be sent.');
+  }
+
+  protected discard({ id, label }: Pending<Route>): void {
+    void this.feedback.run(() => this.outbox.discard(id), {
+      confirm: {
+        title: 'Discard this change?',
+        message: `“${label}” will be removed from this device for good.`,
+        action: 'Discard',
+        danger: true,
+      },
+    });
+  }
+}

@@ -1,0 +1,55 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { ROLE_LABELS } from '#models/roles';
+import { Outbox } from '../../data/outbox';
+import { Session } from '../../services/session';
+import { Feedback } from '../shared/feedback';
+
+@Component({
+  selector: 'app-account-section',
+  imports: [RouterLink],
+  template: `
+    <section class="sheet rows">
+      <div class="sheet-head"><h2>Account</h2></div>
+      @if (session.user(); as user) {
+        <div class="row">
+          <dl class="facts grow">
+            <dt>Name</dt>
+            <dd>{{ user.name }}</dd>
+            <dt>E-mail</dt>
+            <dd>{{ user.email }}</dd>
+            <dt>Role</dt>
+            <dd>{{ roleLabels[user.role] }}</dd>
+            @if (user.studentNo) {
+              <dt>Student number</dt>
+              <dd>{{ user.studentNo }}</dd>
+            }
+          </dl>
+        </div>
+      }
+      <div class="row">
+        <a class="button" routerLink="/change-password">Change password</a>
+        <button type="button" class="button danger" (click)="signOut()">Sign out</button>
+      </div>
+    </section>
+  `,
+})
+export class AccountSection {
+  private readonly outbox = inject(Outbox);
+  private readonly feedback = inject(Feedback);
+  protected readonly session = inject(Session);
+  protected readonly roleLabels = ROLE_LABELS;
+
+  protected async signOut(): Promise<void> {
+    const count = this.outbox.unsent().length + this.outbox.needsAttention().length;
+    const warning = {
+      title: `Sign out with ${count} unsent ${count === 1 ? 'change' : 'changes'}?`,
+      message:
+        'Unsent work waits on this device until you sign in here again. Nobody else who signs in can see or send it.',
+      action: 'Sign out',
+      cancel: 'Stay signed in',
+      danger: true,
+    };
+    if (count === 0 || (await this.feedback.confirm(warning))) await this.session.signOut();
+  }
+}

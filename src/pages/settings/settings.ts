@@ -1,0 +1,24 @@
+import { Component } from '@angular/core';
+import { Page } from '../shared/page';
+import { AccountSection } from './account';
+import { AppearanceSection } from './appearance';
+import { TilesSection } from './tiles';
+
+@Component({
+  selector: 'app-settings',
+  imports: [AccountSection, AppearanceSection, Page, TilesSection],
+  template: `
+    <app-page heading="Settings">
+      <div class="columns">
+        <div class="stack">
+          <app-appearance-section />
+          <app-tiles-section />
+        </div>
+        <div class="stack">
+          <app-account-section />
+        </div>
+      </div>
+    </app-page>
+  `,
+})
+export class SettingsPage {}

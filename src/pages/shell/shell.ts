@@ -1,0 +1,35 @@
+import { Component, inject } from '@angular/core';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { BACKGROUND_SERVICES } from '../../services/background';
+import { Prefetcher } from '../../services/prefetcher';
+import { SideMenu } from './side-menu';
+import { SyncBanner } from './sync-banner';
+import { TabBar } from './tab-bar';
+
+/** The frame around every signed-in screen. */
+@Component({
+  selector: 'app-shell',
+  imports: [IonRouterOutlet, SideMenu, SyncBanner, TabBar],
+  host: { '[attr.data-offline-ready]': 'prefetcher.ready()' },
+  template: `
+    <button type="button" class="button primary skip desk-only" (click)="skipTo(pages)">Skip to content</button>
+    <app-side-menu class="desk-only" />
+    <div class="column">
+      <app-sync-banner />
+      <div #pages class="pages" tabindex="-1"><ion-router-outlet /></div>
+      <app-tab-bar class="phone-only" />
+    </div>
+  `,
+  styleUrl: './shell.scss',
+})
+export class Shell {
+  protected readonly prefetcher = inject(Prefetcher);
+
+  constructor() {
+    for (const service of BACKGROUND_SERVICES) inject(service);
+  }
+
+  protected skipTo(pages: HTMLElement): void {
+    pages.focus();
+  }
+}

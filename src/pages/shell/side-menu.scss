@@ -1,0 +1,71 @@
+nav {
+  display: flex;
+  flex-direction: column;
+  inline-size: 15rem;
+  block-size: 100%;
+  padding-block: var(--ion-safe-area-top, 0) var(--ion-safe-area-bottom, 0);
+  border-inline-end: var(--hairline);
+  background: var(--sheet);
+}
+
+.institution {
+  margin-inline: 20px;
+  padding-block: 20px 16px;
+  border-block-end: 3px double var(--rule);
+  font-size: var(--text-large);
+}
+
+.sections {
+  flex: 1;
+  padding-block: 8px 16px;
+  overflow-y: auto;
+  scrollbar-width: thin;
+}
+
+.eyebrow {
+  padding: 12px 20px 2px;
+}
+
+a {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-block-size: var(--target);
+  padding: 4px 20px;
+  color: var(--ink);
+  text-decoration: none;
+  outline-offset: -2px;
+
+  // A mouse is exact, and an administrator's menu is long.
+  @media (pointer: fine) {
+    min-block-size: 32px;
+  }
+
+  &:hover,
+  &:active {
+    background: var(--wash);
+  }
+
+  &[aria-current] {
+    background: var(--accent-tint);
+    box-shadow: inset 3px 0 var(--accent);
+    color: var(--accent);
+    font-weight: 600;
+  }
+
+  &:not([aria-current]) ion-icon {
+    color: var(--ink-soft);
+  }
+}
+
+ion-icon {
+  font-size: var(--text-large);
+}
+
+.person {
+  flex-direction: column;
+  align-items: stretch;
+  gap: 0;
+  padding-block: 10px;
+  border-block-start: var(--hairline);
+}

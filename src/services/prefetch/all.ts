@@ -1,0 +1,46 @@
+import { announcementsPrefetch } from './announcements';
+import { assignmentsPrefetch } from './assignments';
+import { attendancePrefetch } from './attendance';
+import { coursesPrefetch } from './courses';
+import { developmentPrefetch } from './development';
+import { earlyWarningPrefetch } from './early-warning';
+import { examsPrefetch } from './exams';
+import { feesPrefetch } from './fees';
+import { homePrefetch } from './home';
+import { importsPrefetch } from './imports';
+import { leavePrefetch } from './leave';
+import { notificationsPrefetch } from './notifications';
+import { operationsPrefetch } from './operations';
+import { payrollPrefetch } from './payroll';
+import { peoplePrefetch } from './people';
+import { recruitmentPrefetch } from './recruitment';
+import { reportsPrefetch } from './reports';
+import { resultsPrefetch } from './results';
+import { securityPrefetch } from './security';
+import { timetablePrefetch } from './timetable';
+import { timetablerPrefetch } from './timetabler';
+import type { Prefetch } from './step';
+
+export const PREFETCH: Prefetch[] = [
+  ...homePrefetch,
+  ...peoplePrefetch,
+  ...coursesPrefetch,
+  ...importsPrefetch,
+  ...timetablePrefetch,
+  ...attendancePrefetch,
+  ...assignmentsPrefetch,
+  ...examsPrefetch,
+  ...timetablerPrefetch,
+  ...resultsPrefetch,
+  ...feesPrefetch,
+  ...leavePrefetch,
+  ...payrollPrefetch,
+  ...recruitmentPrefetch,
+  ...developmentPrefetch,
+  ...announcementsPrefetch,
+  ...notificationsPrefetch,
+  ...reportsPrefetch,
+  ...earlyWarningPrefetch,
+  ...operationsPrefetch,
+  ...securityPrefetch,
+];

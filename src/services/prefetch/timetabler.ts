@@ -1,0 +1,3 @@
+import type { Prefetch } from './step';
+
+export const timetablerPrefetch: Prefetch[] = [];

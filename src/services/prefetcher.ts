@@ -1,0 +1,93 @@
+import { effect, inject, Injectable, signal, untracked } from '@angular/core';
+import pLimit from 'p-limit';
+import type { Input, Reply, Route } from '#models/contract';
+import type { Tag } from '#models/tags';
+import { Answers, readOf, withdrawsAccess } from '../data/answers';
+import { Changes, touches, type Change } from '../data/changes';
+import { Identity } from '../data/identity';
+import { Offline } from '../data/offline';
+import { PREFETCH } from './prefetch/all';
+import { Session } from './session';
+
+/** The screen that is opening goes first. */
+const AFTER_SIGN_IN_MS = 400;
+const AFTER_OWN_CHANGE_MS = 2_000;
+/** Long, because one register or announcement reaches every phone on the campus. */
+const AFTER_OTHERS_CHANGE_MS = 60_000;
+
+/** Keeps the answers that a role needs offline saved and reasonably fresh. */
+@Injectable({ providedIn: 'root' })
+export class Prefetcher {
+  private readonly answers = inject(Answers);
+  private readonly identity = inject(Identity);
+  private readonly session = inject(Session);
+  private readonly limit = pLimit(3);
+  private readonly oneRunAtATime = pLimit(1);
+  /** The reads that were saved, and that no change has touched since. */
+  private readonly upToDate = new Map<string, readonly Tag[]>();
+  private readonly complete = signal(false);
+  private next: { at: number; timer: ReturnType<typeof setTimeout> } | undefined;
+  private wasCutShort = false;
+
+  /** Everything was saved at least once since the app started. */
+  readonly ready = this.complete.asReadonly();
+
+  constructor() {
+    effect(() => {
+      const owner = this.identity.owner();
+      this.upToDate.clear();
+      this.complete.set(false);
+      if (owner && !this.session.mustChangePassword()) untracked(() => this.runWithin(AFTER_SIGN_IN_MS));
+    });
+    inject(Changes).stream.subscribe((change) => this.noteChange(change));
+  }
+
+  private noteChange(change: Change): void {
+    const touched = [...this.upToDate].filter(([, tags]) => touches(change, tags));
+    for (const [key] of touched) this.upToDate.delete(key);
+    if (this.wasCutShort && change.tags === 'all') this.runWithin(AFTER_SIGN_IN_MS);
+    else if (touched.length > 0)
+      this.runWithin(change.own ? AFTER_OWN_CHANGE_MS : AFTER_OTHERS_CHANGE_MS * (0.5 + Math.random()));
+  }
+
+  private runWithin(delayMs: number): void {
+    const at = performance.now() + delayMs;
+    if (this.next && this.next.at <= at) return;
+    clearTimeout(this.next?.timer);
+    const timer = setTimeout(() => {
+      this.next = undefined;
+      void this.oneRunAtATime(() => this.run());
+    }, delayMs);
+    this.next = { at, timer };
+  }
+
+  private async run(): Promise<void> {
+    const owner = this.identity.owner();
+    const user = this.session.user();
+    if (!user) return;
+    this.wasCutShort = false;
+    const steps = PREFETCH.filter(({ roles }) => roles.includes(user.role));
+    await Promise.allSettled(
+      steps.map((step) => step.run((route, input) => this.limit(() => this.save(owner, route, input)), user)),
+    );
+    if (owner !== this.identity.owner()) return;
+    if (this.wasCutShort) this.runWithin(AFTER_OTHERS_CHANGE_MS);
+    else this.complete.set(true);
+  }
+
+  private async save<R extends Route>(owner: string | null, route: R, input: Input<R>): Promise<Reply<R>> {
+    if (owner !== this.identity.owner()) throw new Offline();
+    const read = readOf(route, input);
+    const saved = this.upToDate.has(read.key) && (this.answers.inMemory(read) ?? (await this.answers.onDevice(read)));
+    if (saved) return saved as Reply<R>;
+    this.upToDate.set(read.key, route.tags);
+    try {
+      return (await this.answers.refresh(read)) as Reply<R>;
+    } catch (error) {
+      if (withdrawsAccess(error)) throw error;
+      this.upToDate.delete(read.key);
+      this.wasCutShort = true;
+      throw error;
+    }
+  }
+}
