@@ -12,6 +12,7 @@ import { createHrTables } from './migrations/010-hr';
 import { createMessagesTables } from './migrations/011-messages';
 import { createSecurityTables } from './migrations/012-security';
 import { createOperationsTables } from './migrations/013-operations';
+import { createImportsTables } from './migrations/014-imports';
 
 /** In order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   '011-messages': createMessagesTables,
   '012-security': createSecurityTables,
   '013-operations': createOperationsTables,
+  '014-imports': createImportsTables,
 };

@@ -16,8 +16,8 @@ export interface ReadOptions {
   everyWorksheet?: boolean;
   /** The name that problems carry, when the import has several files. */
   file?: string;
-  /** A file with headings and no rows is usable. */
-  mayBeEmpty?: boolean;
+  /** One CSV file of an exchange format. Its ZIP has been measured, it may have no rows, and unused columns are usual. */
+  standardFormat?: boolean;
 }
 
 /** Begins both an .xls workbook and an .xlsx workbook that has a password. */
@@ -50,9 +50,11 @@ function missingColumns(columns: Columns, nearest: Table | undefined): Error {
 export async function readSheet<Key extends string>(
   bytes: Uint8Array,
   columns: Columns<Key>,
-  { otherColumns, everyWorksheet, file, mayBeEmpty }: ReadOptions = {},
+  { otherColumns, everyWorksheet, file, standardFormat }: ReadOptions = {},
 ): Promise<Sheet<Key>> {
-  const grids = (await gridsOf(bytes, columns)).filter(({ rows }) => !rows.every(isBlank));
+  const grids = (standardFormat ? [await readCsv(bytes, columns)] : await gridsOf(bytes, columns)).filter(
+    ({ rows }) => !rows.every(isBlank),
+  );
   if (grids.length === 0) throw unusable('This file is empty.');
   const tables = grids.flatMap((grid): Table[] => {
     const header = findHeader(grid.rows, columns);
@@ -81,9 +83,10 @@ export async function readSheet<Key extends string>(
     );
     while (!steps.next().done) await pause();
   }
-  if (!mayBeEmpty && sheet.rows.length + sheet.problems.length === 0)
+  if (!standardFormat && sheet.rows.length + sheet.problems.length === 0)
     throw unusable('This file has headings but no rows.');
 
+  if (standardFormat) sheet.notes.length = 0;
   const names = (list: Grid[]): string => list.map(({ name = '' }) => quoted(name)).join(', ');
   const read = chosen.map(({ grid }) => grid);
   const skipped = grids.filter((grid) => !read.includes(grid));

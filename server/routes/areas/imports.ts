@@ -1,3 +1,5 @@
-import type { Area } from '../area';
+import { importsApi } from '#models/imports.api';
+import { importHandlers } from '../../services/imports/imports';
+import { type Area, serve } from '../area';
 
-export const imports: Area = { endpoints: [] };
+export const imports: Area = { endpoints: serve(importsApi, importHandlers) };

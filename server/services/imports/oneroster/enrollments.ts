@@ -1,0 +1,83 @@
+import type { Counts } from '#models/import-report';
+import { ROLE_LABELS } from '#models/roles';
+import { quoted } from '#models/sheets/cells';
+import { inChunks } from '../../../data/bulk';
+import type { Context } from '../../context';
+import { addDays } from '../../time';
+import { archivedMessage } from '../courses';
+import { EnrolmentList, type ListedEnrolment } from '../enrolments';
+import { type Course, noCounts, type Person, type Roster } from '../roster';
+import type { OneRosterSheets } from './read';
+import { roleOf } from './users';
+
+type EnrollmentSheet = OneRosterSheets['enrollments'];
+
+/** One person in one class, who may be listed once for each of its terms. */
+function merged(earlier: ListedEnrolment | undefined, later: ListedEnrolment): ListedEnrolment {
+  if (!earlier || earlier.removed) return later;
+  if (later.removed) return earlier;
+  const from = earlier.from && later.from && (earlier.from < later.from ? earlier.from : later.from);
+  const to = earlier.to && later.to && (earlier.to > later.to ? earlier.to : later.to);
+  return { ...earlier, from, to };
+}
+
+function planPosts(roster: Roster, sheet: EnrollmentSheet, posts: EnrolmentList): Counts {
+  const counts = noCounts();
+  for (const { at, course, student: teacher, removed } of posts.all()) {
+    const teaches = course.faculty.has(teacher);
+    if (removed && teaches) {
+      roster.endedPosts.push({ course, teacher });
+      sheet.change(at, `${teacher.email} no longer teaches ${course.code}`);
+      counts.updated++;
+    } else if (teaches) counts.unchanged++;
+    else if (removed) continue;
+    else if (course.archived) sheet.reject(at, undefined, archivedMessage(course));
+    else {
+      roster.addPost(course, teacher);
+      counts.created++;
+    }
+  }
+  return counts;
+}
+
+export async function planEnrollments(
+  { db, today }: Context,
+  roster: Roster,
+  sheet: EnrollmentSheet,
+  known: { people: Map<string, Person>; courses: Map<string, Course> },
+): Promise<{ enrolments: Counts; posts: Counts }> {
+  const lists = { student: new EnrolmentList(), faculty: new EnrolmentList() };
+  const yesterday = addDays(today, -1);
+
+  const place = (row: EnrollmentSheet['rows'][number]): void => {
+    const { classSourcedId, userSourcedId, beginDate, endDate, status } = row.cells;
+    const [course, person] = [known.courses.get(classSourcedId), known.people.get(userSourcedId)];
+    const removed = status === 'tobedeleted';
+    if (removed && !(course && person)) return;
+    if (!course)
+      return sheet.reject(row, 'classSourcedId', `The class ${quoted(classSourcedId)} has not been imported.`);
+    const role = row.cells.role ? roleOf(row.cells.role) : person?.role;
+    if (!person && (role === null || role === 'admin'))
+      return sheet.remark(row, 'Only students and teachers join a course');
+    if (!person)
+      return sheet.reject(row, 'userSourcedId', `The person ${quoted(userSourcedId)} has not been imported.`);
+    if (role !== person.role || role === 'admin') {
+      const own = ROLE_LABELS[person.role].toLowerCase();
+      return sheet.reject(
+        row,
+        'role',
+        `${person.email} has the role ${own}, but this row says ${quoted(row.cells.role)}.`,
+      );
+    }
+    if (endDate && endDate < beginDate)
+      return sheet.reject(row, 'endDate', `It would end on ${endDate}, before it begins.`);
+
+    // Dates that merely span the term are not a late start or a withdrawal.
+    const from = beginDate > course.term.start ? beginDate : null;
+    const lastDay = endDate && endDate < course.term.end ? endDate : null;
+    const to = removed && !(lastDay && lastDay < today) ? yesterday : lastDay;
+    lists[role].set(merged(lists[role].get(course, person), { at: row, course, student: person, from, to, removed }));
+  };
+  await inChunks(sheet.rows, async (rows) => rows.forEach(place));
+  return { enrolments: await lists.student.plan(db, roster, sheet), posts: planPosts(roster, sheet, lists.faculty) };
+}

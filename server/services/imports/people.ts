@@ -1,0 +1,125 @@
+import { text } from '#models/fields';
+import type { Counts } from '#models/import-report';
+import { type Role, ROLE_LABELS } from '#models/roles';
+import { quoted } from '#models/sheets/cells';
+import type { Place, Sheet } from '#models/sheets/sheet';
+import { inChunks } from '../../data/bulk';
+import type { PEOPLE_COLUMNS } from './columns';
+import { noCounts, type Outcome, type Person, type Roster } from './roster';
+
+export interface PersonRow {
+  email: string;
+  name: string;
+  role: Role;
+  /** Blank ones leave what is stored. */
+  studentNo: string;
+  department?: string;
+  cohort?: string;
+  /** The source system has disabled the account. */
+  disabled?: boolean;
+}
+
+type PeopleSheet = Pick<Sheet<'email' | 'role' | 'studentNo'>, 'reject' | 'remark' | 'change'>;
+
+const NAME = text();
+const withoutLeadingZeros = (studentNo: string): string => studentNo.replace(/^0+/, '');
+
+/** Takes the people of one file into the roster. The e-mail address says who a row is about. */
+export class PeoplePlanner {
+  private readonly rowOf = new Map<string, number>();
+
+  constructor(
+    private readonly roster: Roster,
+    private readonly sheet: PeopleSheet,
+  ) {}
+
+  place(at: Place, row: PersonRow): Outcome | undefined {
+    const person = this.roster.people.get(row.email);
+    const fault = this.faultIn(row, person);
+    if (fault) return void this.sheet.reject(at, ...fault);
+    this.rowOf.set(row.email, at.row);
+
+    const isStudent = row.role === 'student';
+    if (!isStudent && (row.studentNo || row.cohort)) this.sheet.remark(at, 'Faculty get no student number or cohort');
+    const fields = {
+      name: row.name,
+      studentNo: (isStudent && row.studentNo) || (person?.studentNo ?? null),
+      department: row.department ? this.roster.group('departments', row.department) : person?.department,
+      cohort: isStudent && row.cohort ? this.roster.group('cohorts', row.cohort) : person?.cohort,
+    };
+    if (!person) {
+      this.roster.addPerson({ email: row.email, role: row.role, active: !row.disabled, ...fields });
+      if (row.disabled) this.sheet.remark(at, 'Disabled accounts are imported as deactivated');
+      return 'created';
+    }
+
+    const changes = [
+      describeChange('name', person.name.normalize('NFC'), fields.name),
+      describeChange('student number', person.studentNo, fields.studentNo),
+      describeChange('department', person.department?.name, fields.department?.name),
+      describeChange('cohort', person.cohort?.name, fields.cohort?.name),
+      row.disabled && person.active ? 'deactivated' : '',
+    ].filter(Boolean);
+    if (!row.disabled && !person.active) this.sheet.remark(at, 'Deactivated people stay so until you reactivate them');
+    if (changes.length === 0) return 'unchanged';
+
+    if (row.disabled && person.active) this.roster.deactivated.push(person);
+    this.roster.addPerson(Object.assign(person, fields, { active: person.active && !row.disabled }));
+    this.roster.changedPeople.set(person, `${person.email}: ${changes.join('; ')}`);
+    this.sheet.change(at, `${person.email}: ${changes.join('; ')}`);
+    return 'updated';
+  }
+
+  private faultIn(
+    row: PersonRow,
+    person: Person | undefined,
+  ): ['email' | 'role' | 'studentNo' | undefined, string] | undefined {
+    const { email, name, role, studentNo } = row;
+    if (role === 'admin' || person?.role === 'admin') {
+      return ['role', `An import never creates or changes an administrator. Manage ${email} under People.`];
+    }
+    if (this.rowOf.has(email)) return ['email', `${email} is already in row ${this.rowOf.get(email)}.`];
+    if (person && person.role !== role) {
+      const current = ROLE_LABELS[person.role].toLowerCase();
+      return ['role', `${email} has the role ${current}, and an import never changes a role. Change it under People.`];
+    }
+    const nameFault = name ? NAME.safeParse(name).error?.issues[0]?.message : 'The name is missing.';
+    if (nameFault) return [undefined, name ? `The name ${quoted(name)}: ${nameFault}` : nameFault];
+    if (role !== 'student' || !studentNo || studentNo === person?.studentNo) return undefined;
+
+    const holder = this.roster.byStudentNo.get(studentNo);
+    if (holder) return ['studentNo', `The student number ${quoted(studentNo)} belongs to ${holder.email}.`];
+    if (person?.studentNo && withoutLeadingZeros(person.studentNo) === studentNo) {
+      return [
+        'studentNo',
+        `${quoted(studentNo)} has lost the leading zeros of ${quoted(person.studentNo)}. Format the column as text.`,
+      ];
+    }
+    return undefined;
+  }
+}
+
+/** Empty when nothing changes. */
+export function describeChange(
+  field: string,
+  before: string | null | undefined,
+  after: string | null | undefined,
+): string {
+  if (!after || before === after) return '';
+  return before ? `${field} from ${quoted(before)} to ${quoted(after)}` : `${field} set to ${quoted(after)}`;
+}
+
+export async function planPeople(roster: Roster, sheet: Sheet<keyof typeof PEOPLE_COLUMNS>): Promise<Counts> {
+  const counts = noCounts();
+  const planner = new PeoplePlanner(roster, sheet);
+  // Beside a surname, a column headed "Name" may hold the given name alone.
+  const fullName = ({ name, givenName, familyName }: (typeof sheet.rows)[number]['cells']): string =>
+    name.toLowerCase().includes(familyName.toLowerCase()) && name ? name : `${givenName || name} ${familyName}`.trim();
+  await inChunks(sheet.rows, async (rows) => {
+    for (const row of rows) {
+      const outcome = planner.place(row, { ...row.cells, name: fullName(row.cells), role: row.cells.role as Role });
+      if (outcome) counts[outcome]++;
+    }
+  });
+  return counts;
+}

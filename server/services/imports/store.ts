@@ -1,0 +1,117 @@
+import { codeKey } from '#models/course';
+import { fold } from '#models/search';
+import {
+  addTeachingPosts,
+  deactivatePeople,
+  insertRecords,
+  type NewRow,
+  removeTeachingPosts,
+  saveEnrolments,
+  saveOneRosterIds,
+  updateCourses,
+  updatePeople,
+} from '../../data/imports';
+import { userSearchText } from '../../data/users';
+import { audit, type AuditEntry } from '../audit';
+import type { Tx } from '../context';
+import type { Course, Person, Post, Roster } from './roster';
+
+interface Draft {
+  id?: string;
+}
+
+export function unsaved<Item extends Draft>(items: Iterable<Item>): Item[] {
+  return [...items].filter(({ id }) => id === undefined);
+}
+
+function idOf({ id }: Draft): string {
+  if (id === undefined) throw new Error('A record was referred to before it was stored.');
+  return id;
+}
+
+function personRow(
+  { email, name, role, studentNo, active, department, cohort }: Person,
+  createdAt: string,
+): NewRow<'users'> {
+  const groups = { departmentId: department?.id ?? null, cohortId: cohort?.id ?? null };
+  return {
+    email,
+    name,
+    role,
+    studentNo,
+    active,
+    ...groups,
+    search: userSearchText({ name, studentNo, email }),
+    createdAt,
+  };
+}
+
+function courseRow({ term, code, title, credits, archived }: Course): NewRow<'courses'> {
+  return { termId: idOf(term), code, codeKey: codeKey(code), title, credits, archived, search: fold(code, title) };
+}
+
+const postRow = ({ course, teacher }: Post): NewRow<'courseFaculty'> => ({
+  courseId: idOf(course),
+  userId: idOf(teacher),
+});
+
+/** Writes what the import changes, each kind of record after those that it refers to. */
+export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
+  const { db, now } = tx;
+  const insert = async <Table extends Parameters<typeof insertRecords>[1], Item extends Draft>(
+    table: Table,
+    items: Iterable<Item>,
+    toRow: (item: Item) => NewRow<Table>,
+  ): Promise<void> => {
+    const fresh = unsaved(items);
+    const ids = await insertRecords(db, table, fresh.map(toRow));
+    fresh.forEach((item, index) => (item.id = ids[index]));
+  };
+
+  for (const table of ['departments', 'cohorts'] as const) {
+    await insert(table, roster[table].values(), ({ name }) => ({ name, search: fold(name) }));
+  }
+  await insert('terms', roster.terms.values(), ({ name, start, end }) => ({ name, start, end, search: fold(name) }));
+  await insert('users', roster.people.values(), (person) => personRow(person, now));
+  await insert('courses', roster.courses(), courseRow);
+
+  await updatePeople(
+    db,
+    Array.from(roster.changedPeople.keys(), (person) => ({ id: idOf(person), ...personRow(person, now) })),
+  );
+  await updateCourses(
+    db,
+    Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), ...courseRow(course) })),
+  );
+  await deactivatePeople(db, roster.deactivated.map(idOf));
+  await removeTeachingPosts(db, roster.endedPosts.map(postRow));
+  await addTeachingPosts(db, roster.newPosts.map(postRow));
+  await saveEnrolments(
+    db,
+    roster.enrolments.map(({ course, student, from, to }) => ({
+      courseId: idOf(course),
+      studentId: idOf(student),
+      from,
+      to,
+    })),
+  );
+  await saveOneRosterIds(
+    db,
+    Array.from(roster.userSources, ([source, person]) => ({ source, userId: idOf(person) })),
+    Array.from(roster.classSources, ([source, course]) => ({ source, courseId: idOf(course) })),
+  );
+
+  await audit(tx, [
+    ...Array.from(roster.changedPeople, ([{ id }, change]): AuditEntry => ({
+      action: 'user.import',
+      recordId: id,
+      personId: id,
+      summary: `Import changed ${change}`,
+    })),
+    ...Array.from(roster.changedCourses, ([{ id }, change]): AuditEntry => ({
+      action: 'course.import',
+      recordId: id,
+      summary: `Import changed ${change}`,
+    })),
+  ]);
+}
