@@ -1,3 +1,9 @@
 import type { Routes } from '@angular/router';
+import { ADMIN, ROLES } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const coursesRoutes: Routes = [];
+export const coursesRoutes: Routes = [
+  screen('courses', 'Courses', ROLES, () => import('./courses').then((m) => m.CoursesPage)),
+  screen('courses/:id', 'Course', ROLES, () => import('./course').then((m) => m.CoursePage)),
+  screen('terms', 'Terms', ADMIN, () => import('./terms').then((m) => m.TermsPage)),
+];

@@ -1,0 +1,58 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { coursesApi } from '#models/courses.api';
+import { termOptions } from '../shared/choices';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { Notice } from '../shared/notice';
+import { Picker } from '../shared/picker';
+import { EMPLOYEES } from '../shared/picker-sources';
+import { routeForm } from '../shared/route-form';
+
+@Component({
+  selector: 'app-course-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, FormDialog, Notice, Picker, RouterLink],
+  template: `
+    <app-form-dialog heading="Add a course" editHeading="Edit course" action="Add course" [form]="form">
+      @if (terms().length === 0) {
+        <app-notice tone="warn"
+          >A course needs a term.<a noticeAction class="button" routerLink="/terms">Add a term</a></app-notice
+        >
+      }
+      <app-field name="title" label="Title" />
+      <div class="columns fields">
+        <app-field name="code" label="Code" hint="Each section has its own." />
+        <app-field name="credits" label="Credits" type="number" />
+      </div>
+      <app-field name="termId" label="Term" type="select" [options]="terms()" />
+      <app-picker name="facultyIds" label="Teaching staff" multiple optional [source]="employees" />
+    </app-form-dialog>
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+  `,
+})
+export class CourseForm {
+  private readonly router = inject(Router);
+  protected readonly terms = termOptions();
+  protected readonly employees = EMPLOYEES;
+
+  readonly form = routeForm(coursesApi.create, {
+    update: coursesApi.update,
+    fields: { title: '', code: '', credits: null as number | null, termId: '', facultyIds: [] as string[] },
+    queue: ({ code }) => ({ label: `Course ${code}` }),
+    done: ({ code }) => `${code} saved`,
+    after: ({ id }) => this.showIfNew(id),
+  });
+
+  add(termId?: string): void {
+    this.form.open({ termId: termId ?? this.terms()[0]?.value });
+  }
+
+  private showIfNew(id: string): void {
+    if (!this.form.editingId()) void this.router.navigate(['/courses', id], { queryParams: { tab: 'roster' } });
+  }
+}

@@ -1,0 +1,113 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { NavController } from '@ionic/angular/nav-controller';
+import { coursesApi, type CourseDetail } from '#models/courses.api';
+import { counted } from '#models/plural';
+import { query } from '../../data/query';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { Feedback } from '../shared/feedback';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+import { Tabs, type Tab } from '../shared/tabs';
+import { AssignmentsTab } from './assignments-tab';
+import { ClassesTab } from './classes-tab';
+import { CourseForm } from './course-form';
+import { MaterialsTab } from './materials-tab';
+import { RosterTab } from './roster-tab';
+
+@Component({
+  selector: 'app-course',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AssignmentsTab, ClassesTab, CourseForm, MaterialsTab, Page, RosterTab, Stamp, State, Tabs],
+  template: `
+    <app-page back="/courses" [heading]="course.data()?.title ?? 'Course'" [subheading]="facts()" [actions]="actions()">
+      @if (course.data()?.archived) {
+        <app-stamp pageStatus>Archived</app-stamp>
+      }
+      <app-state [of]="course" />
+      @if (course.data(); as course) {
+        <app-tabs #sections [tabs]="tabs">
+          @switch (sections.current()) {
+            @case ('materials') {
+              <app-materials-tab [course]="course" />
+            }
+            @case ('assignments') {
+              <app-assignments-tab [course]="course" />
+            }
+            @case ('classes') {
+              <app-classes-tab [course]="course" />
+            }
+            @case ('roster') {
+              <app-roster-tab [course]="course" />
+            }
+          }
+        </app-tabs>
+      }
+      @if (role === 'admin') {
+        <app-course-form />
+      }
+    </app-page>
+  `,
+})
+export class CoursePage {
+  readonly id = input.required<string>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly navigation = inject(NavController);
+  private readonly editor = viewChild(CourseForm);
+  protected readonly role = inject(Session).role();
+  protected readonly course = query(coursesApi.read, () => ({ id: this.id() }));
+
+  protected readonly tabs: Tab[] = [
+    { id: 'materials', label: 'Materials' },
+    { id: 'assignments', label: 'Assignments' },
+    { id: 'classes', label: 'Classes' },
+    { id: 'roster', label: 'Roster', hidden: this.role === 'student' },
+  ];
+
+  protected readonly facts = computed(() => {
+    const course = this.course.data();
+    if (!course) return undefined;
+    const teachers = course.faculty.map(({ name }) => name).join(', ');
+    return [course.code, course.termName, counted(course.credits, 'credit'), teachers].filter(Boolean).join(' · ');
+  });
+
+  protected readonly actions = computed<Action[]>(() => {
+    const course = this.course.data();
+    if (!course || this.role !== 'admin') return [];
+    return [
+      { label: 'Edit course', run: () => this.editor()?.form.edit(course) },
+      { label: 'Restore', hidden: !course.archived, run: () => this.setArchived(course, false) },
+      { label: 'Archive', hidden: course.archived, run: () => this.setArchived(course, true) },
+      { label: 'Delete', danger: true, run: () => this.remove(course) },
+    ];
+  });
+
+  private setArchived({ id, code, studentCount }: CourseDetail, archived: boolean): Promise<unknown> {
+    const message = `It moves to the archived courses of its staff and ${counted(studentCount, 'student')}. Its records stay, and you can restore it.`;
+    return this.feedback.write(
+      coursesApi.update,
+      { id, archived },
+      {
+        confirm: archived ? { title: `Archive ${code}?`, message, action: 'Archive' } : undefined,
+        queue: { label: `${archived ? 'Archive' : 'Restore'} ${code}` },
+        done: `${code} ${archived ? 'archived' : 'restored'}`,
+      },
+    );
+  }
+
+  private async remove({ id, code, studentCount }: CourseDetail): Promise<void> {
+    const message = `Its ${counted(studentCount, 'enrolment')} go with it. A course that has attendance, work or marks cannot be deleted; archive it instead.`;
+    const outcome = await this.feedback.write(
+      coursesApi.remove,
+      { id },
+      {
+        confirm: { title: `Delete ${code}?`, message, action: 'Delete', danger: true },
+        queue: { label: `Delete ${code}` },
+        done: `${code} deleted`,
+      },
+    );
+    if (outcome) await this.navigation.navigateBack('/courses');
+  }
+}

@@ -1,0 +1,103 @@
+import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { add } from 'ionicons/icons';
+import type { Course } from '#models/course';
+import { coursesApi } from '#models/courses.api';
+import { query } from '../../data/query';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { termOptions } from '../shared/choices';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type Filter } from '../shared/list';
+import { Page } from '../shared/page';
+import { urlParam } from '../shared/url-params';
+import { CourseForm } from './course-form';
+
+const EMPTY_TEXT = {
+  student: 'Your courses appear here once the college has enrolled you.',
+  faculty: 'A course appears here once an administrator adds you to its teaching staff.',
+  admin: 'Add one here, or import them all from a spreadsheet.',
+};
+
+/** Few enough to take in at a glance, without search or filters. */
+const A_HANDFUL = 8;
+
+@Component({
+  selector: 'app-courses',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [CourseForm, FORMAT_PIPES, LIST, Page],
+  template: `
+    <app-page [heading]="archived() ? 'Archived courses' : 'Courses'" [actions]="actions()">
+      <app-list
+        #list
+        [noun]="archived() ? 'archived course' : 'course'"
+        [route]="route"
+        [input]="{ archived: archived() }"
+        [filters]="hasTools() ? filters() : []"
+        [searchable]="hasTools()"
+        [link]="link"
+        [emptyText]="archived() ? 'A finished course is kept here, with its records.' : emptyText"
+        [createLabel]="isAdmin && !archived() ? 'Add the first course' : undefined"
+        (create)="add()"
+      >
+        <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
+        <ng-template appColumn="Code" [of]="list" let-course
+          ><span class="nowrap">{{ course.code }}</span></ng-template
+        >
+        <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
+        <ng-template appColumn="Taught by" [kind]="role === 'student' ? 'detail' : 'desk'" [of]="list" let-course>{{
+          teachers(course)
+        }}</ng-template>
+        @if (role === 'student') {
+          <ng-template appColumn="Credits" kind="number" labelled [of]="list" let-course>{{
+            course.credits | decimal
+          }}</ng-template>
+        } @else {
+          <ng-template appColumn="Students" kind="number" labelled [of]="list" let-course>{{
+            course.studentCount | decimal
+          }}</ng-template>
+        }
+      </app-list>
+      <div>
+        <button type="button" class="button plain" (click)="archivedParam.set(archived() ? null : 'true')">
+          {{ archived() ? 'Show current courses' : 'Show archived courses' }}
+        </button>
+      </div>
+      @if (isAdmin) {
+        <app-course-form />
+      }
+    </app-page>
+  `,
+})
+export class CoursesPage {
+  private readonly editor = viewChild(CourseForm);
+  private readonly terms = termOptions();
+  private readonly termId = urlParam('termId');
+  private readonly search = urlParam('q');
+  protected readonly role = inject(Session).role() ?? 'student';
+  protected readonly isAdmin = this.role === 'admin';
+  protected readonly route = coursesApi.list;
+  protected readonly emptyText = EMPTY_TEXT[this.role];
+  protected readonly archivedParam = urlParam('archived');
+  protected readonly archived = computed(() => this.archivedParam() === 'true');
+  protected readonly filters = computed<Filter[]>(() => [{ name: 'termId', label: 'Term', options: this.terms() }]);
+  private readonly own = query(coursesApi.list, () => (this.isAdmin ? undefined : { archived: this.archived() }));
+
+  protected readonly hasTools = computed(
+    () => this.isAdmin || !!this.termId() || !!this.search() || (this.own.data()?.total ?? 0) > A_HANDFUL,
+  );
+
+  protected readonly actions = computed<Action[]>(() => [
+    { label: 'Import', link: '/import', queryParams: { kind: 'courses' }, hidden: !this.isAdmin },
+    { label: 'Add a course', icon: add, primary: true, run: () => this.add(), hidden: !this.isAdmin },
+  ]);
+
+  protected readonly link = ({ id }: Course): string => `/courses/${id}`;
+
+  protected teachers({ faculty }: Course): string {
+    return faculty.map(({ name }) => name).join(', ');
+  }
+
+  protected add(): void {
+    this.editor()?.add(this.termId());
+  }
+}

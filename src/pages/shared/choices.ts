@@ -1,0 +1,18 @@
+import { computed, type Signal } from '@angular/core';
+import { groupsApi, type GroupKind } from '#models/groups.api';
+import { LIMITS } from '#models/limits';
+import { termsApi } from '#models/terms.api';
+import { query } from '../../data/query';
+import { namedOptions, type Option } from './field-types';
+
+/** Every term, the latest first, for a select or a filter. */
+export function termOptions(): Signal<Option[]> {
+  const terms = query(termsApi.list, () => ({ limit: LIMITS.pageRows }));
+  return computed(() => namedOptions(terms.data()?.items));
+}
+
+/** Every department or cohort. Only staff may ask, so `wanted` can hold the request back. */
+export function groupOptions(kind: GroupKind, wanted = (): boolean => true): Signal<Option[]> {
+  const groups = query(groupsApi.list, () => (wanted() ? { kind, limit: LIMITS.pageRows } : undefined));
+  return computed(() => namedOptions(groups.data()?.items));
+}
