@@ -36,3 +36,8 @@ export function inOwnCourse({ user, today }: Omit<Viewer, 'db'>, column: string)
 export function ownedBy({ user }: Pick<Viewer, 'user'>, column: string): Expression<SqlBool> {
   return user.role === 'admin' ? EVERY_ROW : sql<SqlBool>`${sql.ref(column)} = ${user.id}`;
 }
+
+/** A person as a member of their own courses, which for an administrator are only those that they teach. */
+export function asMember({ id, role }: Caller): Caller {
+  return { id, role: role === 'admin' ? 'faculty' : role };
+}

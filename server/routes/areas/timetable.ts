@@ -1,3 +1,17 @@
-import type { Area } from '../area';
+import { calendarApi, holidaysApi, newTermApi, patternsApi, timetableApi } from '#models/timetable.api';
+import { calendarHandlers } from '../../services/calendar-feed';
+import { holidaysHandlers } from '../../services/holidays';
+import { newTermHandlers } from '../../services/new-term';
+import { patternsHandlers } from '../../services/patterns';
+import { timetableHandlers } from '../../services/timetable';
+import { serve, type Area } from '../area';
 
-export const timetable: Area = { endpoints: [] };
+export const timetable: Area = {
+  endpoints: [
+    ...serve(timetableApi, timetableHandlers),
+    ...serve(patternsApi, patternsHandlers),
+    ...serve(holidaysApi, holidaysHandlers),
+    ...serve(calendarApi, calendarHandlers),
+    ...serve(newTermApi, newTermHandlers),
+  ],
+};

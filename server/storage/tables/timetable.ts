@@ -1,6 +1,18 @@
 import type { Generated } from 'kysely';
 
 export interface TimetableTables {
+  /** A class that meets every week, in the institution's wall-clock time. */
+  patterns: {
+    id: Generated<string>;
+    courseId: string;
+    /** 1 is Monday. */
+    weekday: number;
+    startTime: string;
+    endTime: string;
+    room: string | null;
+    from: string;
+    to: string;
+  };
   sessions: {
     id: Generated<string>;
     courseId: string;
@@ -10,5 +22,12 @@ export interface TimetableTables {
     day: string;
     room: string | null;
     cancelled: boolean;
+    /** Why it was moved or cancelled. */
+    note: string | null;
+    patternId: string | null;
+    /** The date that its pattern gave it, which stays when the class is moved. */
+    patternDay: string | null;
   };
+  holidays: { id: Generated<string>; name: string; from: string; to: string };
+  calendarFeeds: { userId: string; tokenHash: string; createdAt: string };
 }

@@ -1,0 +1,36 @@
+import type { DateSpan } from '#models/days';
+import type { Pattern } from '#models/timetable';
+import type { Db } from '../storage/database';
+import { inChunks } from './bulk';
+import { inOwnCourse, type Viewer } from './scopes';
+
+export function listPatterns(db: Db, of: { courseIds: string[] } | DateSpan): Promise<Pattern[]> {
+  const patterns = db.selectFrom('patterns').selectAll().orderBy('weekday').orderBy('startTime').orderBy('id');
+  if ('courseIds' in of) return patterns.where('courseId', 'in', of.courseIds).execute();
+  return patterns.where('from', '<=', of.to).where('to', '>=', of.from).execute();
+}
+
+export function findOwnPattern(viewer: Viewer, id: string): Promise<Pattern | undefined> {
+  return viewer.db
+    .selectFrom('patterns')
+    .selectAll()
+    .where('id', '=', id)
+    .where(inOwnCourse(viewer, 'patterns.courseId'))
+    .executeTakeFirst();
+}
+
+export async function insertPatterns(db: Db, patterns: Omit<Pattern, 'id'>[]): Promise<Pattern[]> {
+  const inserted: Pattern[] = [];
+  await inChunks(patterns, async (chunk) =>
+    inserted.push(...(await db.insertInto('patterns').values(chunk).returningAll().execute())),
+  );
+  return inserted;
+}
+
+export async function updatePattern(db: Db, { id, ...pattern }: Pattern): Promise<void> {
+  await db.updateTable('patterns').set(pattern).where('id', '=', id).execute();
+}
+
+export async function deletePattern(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('patterns').where('id', '=', id).execute();
+}

@@ -1,0 +1,102 @@
+import type { Insertable, Updateable } from 'kysely';
+import type { DateSpan } from '#models/days';
+import type { ScheduledClass } from '#models/timetable';
+import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
+import { inChunks } from './bulk';
+import { inOwnCourse, type Viewer } from './scopes';
+
+export type NewSession = Insertable<Tables['sessions']>;
+
+const CLASS_COLUMNS = [
+  'sessions.id',
+  'courseId',
+  'start',
+  'end',
+  'day',
+  'room',
+  'cancelled',
+  'note',
+  'patternId',
+  'code',
+  'title',
+] as const;
+
+export function findOwnSession(viewer: Viewer, id: string): Promise<ScheduledClass | undefined> {
+  return viewer.db
+    .selectFrom('sessions')
+    .innerJoin('courses', 'courses.id', 'sessions.courseId')
+    .select(CLASS_COLUMNS)
+    .where('sessions.id', '=', id)
+    .where(inOwnCourse(viewer, 'sessions.courseId'))
+    .executeTakeFirst();
+}
+
+/** The viewer's classes on those days, cancelled ones too, in order. */
+export function listClasses(viewer: Viewer, { from, to }: DateSpan, courseId?: string): Promise<ScheduledClass[]> {
+  return viewer.db
+    .selectFrom('sessions')
+    .innerJoin('courses', 'courses.id', 'sessions.courseId')
+    .select(CLASS_COLUMNS)
+    .where('day', '>=', from)
+    .where('day', '<=', to)
+    .where((eb) => eb.and(courseId ? { courseId } : { archived: false }))
+    .where(inOwnCourse(viewer, 'sessions.courseId'))
+    .orderBy('start')
+    .orderBy('sessions.id')
+    .execute();
+}
+
+/** Everyone's classes that take place on those days. */
+export function listClassesOn(db: Db, days: string[]): Promise<ScheduledClass[]> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('courses', 'courses.id', 'sessions.courseId')
+    .select(CLASS_COLUMNS)
+    .where('day', 'in', days)
+    .where('cancelled', '=', false)
+    .where('archived', '=', false)
+    .orderBy('start')
+    .orderBy('sessions.id')
+    .execute();
+}
+
+export async function insertSession(db: Db, session: NewSession): Promise<string> {
+  return (await db.insertInto('sessions').values(session).returning('id').executeTakeFirstOrThrow()).id;
+}
+
+/** A pattern's day that already has its class is left alone. */
+export function insertPatternSessions(db: Db, sessions: NewSession[]): Promise<void> {
+  return inChunks(sessions, (chunk) =>
+    db
+      .insertInto('sessions')
+      .values(chunk)
+      .onConflict((conflict) => conflict.columns(['patternId', 'patternDay']).doNothing())
+      .execute(),
+  );
+}
+
+export async function updateSession(db: Db, id: string, changes: Updateable<Tables['sessions']>): Promise<void> {
+  await db.updateTable('sessions').set(changes).where('id', '=', id).execute();
+}
+
+export async function deleteSessions(db: Db, ids: string[]): Promise<void> {
+  await db.deleteFrom('sessions').where('id', 'in', ids).execute();
+}
+
+export interface PatternSession {
+  id: string;
+  courseId: string;
+  day: string;
+  start: string;
+  end: string;
+  room: string | null;
+  patternDay: string | null;
+}
+
+/** Classes that came from a pattern and have no marks, so that changing the timetable may remove them. */
+export function listUnmarkedPatternSessions(db: Db, of: { patternId: string } | DateSpan): Promise<PatternSession[]> {
+  const sessions = db.selectFrom('sessions').select(['id', 'courseId', 'day', 'start', 'end', 'room', 'patternDay']);
+  if ('patternId' in of) return sessions.where('patternId', '=', of.patternId).execute();
+  return sessions.where('patternId', 'is not', null).where('day', '>=', of.from).where('day', '<=', of.to).execute();
+}

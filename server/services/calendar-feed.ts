@@ -1,0 +1,52 @@
+import { addDays } from '#models/days';
+import { found } from '#models/refusal';
+import { LONGEST_SPAN_DAYS } from '#models/timetable';
+import type { calendarApi } from '#models/timetable.api';
+import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../data/calendar-feeds';
+import { asMember, type Viewer } from '../data/scopes';
+import { listClasses } from '../data/sessions';
+import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../providers/calendar';
+import { digest, randomToken } from '../providers/tokens';
+import type { PublicContext } from './context';
+import { Download, type Handlers } from './handlers';
+import { RECENT_DAYS } from './timetable';
+
+async function eventsOf(context: PublicContext, viewer: Viewer): Promise<CalendarEvent[]> {
+  const { publicUrl } = context.runtime.settings;
+  const { host } = new URL(publicUrl);
+  const span = { from: addDays(context.today, -RECENT_DAYS), to: addDays(context.today, LONGEST_SPAN_DAYS) };
+  const classes = (await listClasses(viewer, span)).map((session) => ({
+    ...session,
+    uid: `class-${session.id}@${host}`,
+    title: `${session.code} ${session.title}`,
+    location: session.room,
+    description: session.note,
+    url: `${publicUrl}/courses/${session.courseId}`,
+  }));
+  return classes;
+}
+
+export const calendarHandlers: Handlers<typeof calendarApi> = {
+  status: async ({ db, user }) => ({ createdAt: await findFeedCreatedAt(db, user.id) }),
+
+  async create({ db, user, now, runtime }) {
+    const token = randomToken();
+    await saveFeed(db, { userId: user.id, tokenHash: digest(token), createdAt: now });
+    return { url: `${runtime.settings.publicUrl}/api/calendar/${token}/campus.ics` };
+  },
+
+  async revoke({ db, user }) {
+    await deleteFeed(db, user.id);
+    return {};
+  },
+
+  async feed(context, { token }) {
+    const owner = found(await findFeedOwner(context.db, digest(token)), 'calendar');
+    const events = await eventsOf(context, { ...context, user: asMember(owner) });
+    return new Download(
+      'campus.ics',
+      CALENDAR_TYPE,
+      await writeCalendar(context.institution.name, events, context.now),
+    );
+  },
+};
