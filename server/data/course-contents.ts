@@ -51,6 +51,6 @@ export async function courseContents(
   return {
     materials: materials.map((material) => ({ ...material, fileUrl: `/api/files/${material.fileId}` })),
     sessions: await selectSessions(db, { courseId }),
-    assignments: await selectAssignments(db, { courseId }),
+    assignments: (await selectAssignments(db, { courseId })).map((row) => ({ ...row, maxMarks: row.maxMarks / 100 })),
   };
 }

@@ -17,6 +17,30 @@ export interface CourseworkTables {
     title: string;
     brief: string;
     dueAt: string;
+    /** In hundredths. */
     maxMarks: number;
+    search: string;
+    createdAt: string;
+  };
+  /** One student's own due time. It counts only while it is later than the assignment's. */
+  extensions: { assignmentId: string; studentId: string; dueAt: string };
+  submissions: {
+    id: Generated<string>;
+    assignmentId: string;
+    studentId: string;
+    /** Counted from 1 for each student. */
+    version: number;
+    /** The version that counts. */
+    newest: boolean;
+    text: string | null;
+    fileId: string | null;
+    /** When the server received it. Lateness is derived from this, so a later extension puts it right. */
+    submittedAt: string;
+    /** When Submit was pressed, by the device's own clock. */
+    deviceTime: string | null;
+    /** In hundredths, and null until it is graded. */
+    marks: number | null;
+    feedback: string | null;
+    gradedAt: string | null;
   };
 }
