@@ -3,6 +3,8 @@ export const TIMING = {
   silenceMs: 15_000,
   /** How long a form waits for the server before it says that the write is queued. */
   formWaitMs: 4_000,
+  /** The same, once the server is known not to answer. */
+  offlineFormWaitMs: 500,
   /** Changes made by other people are gathered for this long, so that a burst causes one refresh. */
   gatherChangesMs: 300,
   /** How long a repeat of an unanswered online write counts as a retry of it. */

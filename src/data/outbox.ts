@@ -4,6 +4,7 @@ import { fieldErrors, invalid, Refusal } from '#models/refusal';
 import { TIMING } from '../config/timing';
 import { OutboxStore, type BatchRows, type Entry } from '../storage/outbox-store';
 import { Answers } from './answers';
+import { Connection } from './connection';
 import { checkSize } from './files';
 import { Identity } from './identity';
 import { OutboxEntries } from './outbox-entries';
@@ -40,6 +41,7 @@ export class Outbox {
   private readonly store = inject(OutboxStore);
   private readonly identity = inject(Identity);
   private readonly answers = inject(Answers);
+  private readonly connection = inject(Connection);
   private lastOrder = 0;
 
   readonly loaded = this.entries.loaded;
@@ -59,7 +61,10 @@ export class Outbox {
       };
       const waitAgain = (): void => {
         clearTimeout(timer);
-        timer = setTimeout(() => settle({ state: 'queued' }), TIMING.formWaitMs);
+        timer = setTimeout(
+          () => settle({ state: 'queued' }),
+          this.connection.online() ? TIMING.formWaitMs : TIMING.offlineFormWaitMs,
+        );
       };
       const onProgress = (fraction: number): void => {
         waitAgain();

@@ -76,14 +76,13 @@ export function query<R extends Route>(route: R, input: () => Input<R> | undefin
     if (data !== undefined && target() === wanted && state().loading) state.set({ data, loading: false });
   }
 
-  async function reload(): Promise<void> {
+  async function refresh(): Promise<void> {
     const wanted = target();
     clearTimeout(timer);
     timer = undefined;
     isStale = false;
     if (!wanted) return;
     const turn = ++lastTurn;
-    if (state().failure && state().data === undefined) state.set({ loading: true });
     const saved = state().loading ? showSaved(wanted) : undefined;
     try {
       await answers.refresh(wanted.read);
@@ -96,8 +95,13 @@ export function query<R extends Route>(route: R, input: () => Input<R> | undefin
     }
   }
 
+  function reload(): Promise<void> {
+    if (state().failure && state().data === undefined) state.set({ loading: true });
+    return refresh();
+  }
+
   function refreshIfDue(): void {
-    if (isStale && isOnScreen()) void reload();
+    if (isStale && isOnScreen()) void refresh();
   }
 
   function refreshIn(delayMs: number): void {
@@ -128,7 +132,7 @@ export function query<R extends Route>(route: R, input: () => Input<R> | undefin
   effect(() => {
     target();
     started = true;
-    untracked(() => void reload());
+    untracked(() => void refresh());
   });
 
   const watcher = { tags: route.tags, showing: () => (started && isOnScreen() ? target()?.read : undefined) };

@@ -1,11 +1,13 @@
 import { Component, effect, inject, untracked } from '@angular/core';
-import { Router, RouterOutlet } from '@angular/router';
+import { NavigationError, Router, RouterOutlet } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { Identity } from '../data/identity';
 import { Look } from '../services/look';
 import { Session } from '../services/session';
 import { wayIn } from './auth/guards';
+import { Feedback } from './shared/feedback';
 
+const NOT_LOADED = 'That screen could not be loaded. Check your connection, then reload the app.';
 const OVERLAYS = 'ion-modal, ion-popover, ion-alert, ion-action-sheet, ion-toast';
 
 /** A plain outlet, so that leaving the shell destroys it and every page that it kept. */
@@ -16,6 +18,11 @@ export class Root {
 
   constructor() {
     inject(Look);
+    const feedback = inject(Feedback);
+    this.router.events.subscribe((event) => {
+      if (event instanceof NavigationError) void feedback.toast(NOT_LOADED, 'bad');
+    });
+
     const identity = inject(Identity);
     let before: string | null = null;
     effect(() => {

@@ -1,12 +1,14 @@
 import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import pLimit from 'p-limit';
 import type { Input, Reply, Route } from '#models/contract';
+import { Refusal } from '#models/refusal';
 import type { Tag } from '#models/tags';
-import { Answers, readOf, withdrawsAccess } from '../data/answers';
+import { Answers, readOf } from '../data/answers';
 import { Changes, touches, type Change } from '../data/changes';
 import { Identity } from '../data/identity';
 import { Offline } from '../data/offline';
 import { PREFETCH } from './prefetch/all';
+import type { Save } from './prefetch/step';
 import { Session } from './session';
 
 /** The screen that is opening goes first. */
@@ -14,6 +16,10 @@ const AFTER_SIGN_IN_MS = 400;
 const AFTER_OWN_CHANGE_MS = 2_000;
 /** Long, because one register or announcement reaches every phone on the campus. */
 const AFTER_OTHERS_CHANGE_MS = 60_000;
+
+function reportIfFault(error: unknown): void {
+  if (!(error instanceof Refusal || error instanceof Offline)) console.error(error);
+}
 
 /** Keeps the answers that a role needs offline saved and reasonably fresh. */
 @Injectable({ providedIn: 'root' })
@@ -67,9 +73,15 @@ export class Prefetcher {
     if (!user) return;
     this.wasCutShort = false;
     const steps = PREFETCH.filter(({ roles }) => roles.includes(user.role));
-    await Promise.allSettled(
-      steps.map((step) => step.run((route, input) => this.limit(() => this.save(owner, route, input)), user)),
-    );
+    const saves: Promise<unknown>[] = [];
+    const save: Save = (route, input) => {
+      const saving = this.limit(() => this.save(owner, route, input));
+      saves.push(saving);
+      return saving;
+    };
+    await Promise.all(steps.map((step) => step.run(save, user).catch(reportIfFault)));
+    // A step gives up at its first failure, while its other reads go on.
+    await Promise.allSettled(saves);
     if (owner !== this.identity.owner()) return;
     if (this.wasCutShort) this.runWithin(AFTER_OTHERS_CHANGE_MS);
     else this.complete.set(true);
@@ -84,7 +96,7 @@ export class Prefetcher {
     try {
       return (await this.answers.refresh(read)) as Reply<R>;
     } catch (error) {
-      if (withdrawsAccess(error)) throw error;
+      if (error instanceof Refusal && error.status !== 429) throw error;
       this.upToDate.delete(read.key);
       this.wasCutShort = true;
       throw error;

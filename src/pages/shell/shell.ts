@@ -27,6 +27,12 @@ export class Shell {
 
   constructor() {
     for (const service of BACKGROUND_SERVICES) inject(service);
+    // Feedback loads these on first use, which may be offline, before the service worker has saved the app.
+    void Promise.allSettled([
+      import('../shared/question-dialog'),
+      import('@ionic/angular/toast-controller'),
+      import('../../data/outbox'),
+    ]);
   }
 
   protected skipTo(pages: HTMLElement): void {
