@@ -1,4 +1,5 @@
-.button {
+// Ionic gives its own buttons this class too.
+.button:where(:not(ion-button, ion-back-button, ion-menu-button)) {
   --tone: var(--accent);
 
   display: inline-flex;
@@ -86,6 +87,7 @@
 // Joined buttons, of which the chosen one has aria-pressed or aria-checked.
 .segments {
   display: inline-flex;
+  inline-size: fit-content;
   max-inline-size: 100%;
 
   > .button {

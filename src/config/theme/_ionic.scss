@@ -1,5 +1,3 @@
-@use 'breakpoints';
-
 @mixin ionic-colour($name, $token) {
   --ion-color-#{$name}: var(--#{$token});
   --ion-color-#{$name}-rgb: var(--#{$token}-rgb);
@@ -85,11 +83,6 @@ html ion-toast {
   &.passing::part(wrapper),
   &.passing::part(container) {
     pointer-events: none;
-  }
-
-  // Clear of the tab bar.
-  @include breakpoints.phone {
-    translate: 0 -60px;
   }
 }
 

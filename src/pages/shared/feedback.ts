@@ -27,6 +27,8 @@ export class Feedback {
     const { ToastController } = await import('@ionic/angular/toast-controller');
     const toast = await this.injector.get(ToastController).create({
       message,
+      // The foot of the screen holds the tabs, and a page's or a dialog's main button.
+      position: 'top',
       duration: tone === 'bad' ? 10_000 : 3_500,
       color: tone === 'bad' ? 'danger' : undefined,
       cssClass: tone === 'bad' ? undefined : 'passing',

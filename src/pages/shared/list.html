@@ -84,8 +84,11 @@
       <span class="quiet"><app-action-button [action]="selectAll()" /></span>
     }
     <button type="button" class="button plain clear" (click)="selection.clear()">Clear</button>
-    @for (action of bulkActions(); track action.label) {
-      <app-action-button [action]="action" />
-    }
+    <app-action-bar
+      menuLabel="More actions for the selection"
+      [actions]="bulkActions()"
+      [room]="isWide() ? 4 : 2"
+      [showsDanger]="true"
+    />
   </div>
 }

@@ -15,7 +15,7 @@
 }
 
 app-search-box {
-  flex: 100 1 16rem;
+  flex: 100 1 12rem;
 }
 
 select {

@@ -18,6 +18,7 @@ import { LIMITS } from '#models/limits';
 import { counted, pluralOf } from '#models/plural';
 import { Api } from '../../data/api';
 import type { Action } from './action';
+import { ActionBar } from './action-bar';
 import { ActionButton } from './action-button';
 import { Column } from './column';
 import { Empty } from './empty';
@@ -28,6 +29,7 @@ import { SearchBox } from './search-box';
 import { Selection } from './selection';
 import { State } from './state';
 import { injectUrlParams } from './url-params';
+import { injectWiderThan } from './width';
 
 export type ItemOf<R extends Route> = Reply<R> extends { items: readonly (infer Item)[] } ? Item : never;
 
@@ -58,7 +60,7 @@ function fieldOf(item: unknown, ...names: string[]): unknown {
 @Component({
   selector: 'app-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, Empty, ListRows, SearchBox, State],
+  imports: [ActionBar, ActionButton, Empty, ListRows, SearchBox, State],
   host: { class: 'stack snug' },
   templateUrl: './list.html',
   styleUrl: './list.scss',
@@ -97,6 +99,7 @@ export class List<R extends Route> {
   private readonly params = injectUrlParams();
   private readonly element = inject<ElementRef<Element>>(ElementRef).nativeElement;
   protected readonly columns = contentChildren<Column<ItemOf<R>>>(Column);
+  protected readonly isWide = injectWiderThan(42);
   protected readonly searchIcon = searchOutline;
   protected readonly nouns = computed(() => this.plural() ?? pluralOf(this.noun()));
   protected readonly search = computed(() => this.param('q') ?? '');

@@ -21,7 +21,7 @@
 </ion-header>
 
 <ion-content [scrollY]="!fill()">
-  @if (!fill()) {
+  @if (isTouch && !fill()) {
     <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)"><ion-refresher-content /></ion-refresher>
   }
   <div class="column stack" [class.reading]="narrow()" [class.fill]="fill()">
@@ -43,11 +43,8 @@
       </div>
       <div class="actions cluster no-print">
         <ng-content select="[pageActions]" />
-        @for (action of placed().buttons; track action.label) {
-          <app-action-button [action]="action" />
-        }
-        @if (placed().menu.length > 0) {
-          <app-action-menu [actions]="placed().menu" />
+        @if (actions().length > 0) {
+          <app-action-bar [actions]="actions()" [room]="isWide() ? 3 : 1" />
         }
       </div>
     </div>

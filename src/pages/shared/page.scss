@@ -100,7 +100,7 @@ h1 {
   }
 }
 
-.actions:empty,
+.actions:not(:has(> :not([hidden]))),
 .foot:empty {
   display: none;
 }

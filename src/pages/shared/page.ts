@@ -5,7 +5,6 @@ import {
   ElementRef,
   afterRenderEffect,
   booleanAttribute,
-  computed,
   effect,
   inject,
   input,
@@ -24,9 +23,8 @@ import { chevronBack } from 'ionicons/icons';
 import { Changes } from '../../data/changes';
 import { injectPresence } from '../../data/on-screen';
 import { Session } from '../../services/session';
-import { shownActions, type Action } from './action';
-import { ActionButton } from './action-button';
-import { ActionMenu } from './action-menu';
+import type { Action } from './action';
+import { ActionBar } from './action-bar';
 import { HEADER_TOOLS } from './header-tools';
 import { injectWiderThan } from './width';
 
@@ -37,8 +35,7 @@ const REFRESH_SHOWN_MS = 600;
   selector: 'app-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    ActionButton,
-    ActionMenu,
+    ActionBar,
     IonBackButton,
     IonContent,
     IonHeader,
@@ -63,26 +60,14 @@ export class Page {
   readonly fill = input(false, { transform: booleanAttribute });
 
   private readonly changes = inject(Changes);
-  private readonly isWide = injectWiderThan(44);
+  protected readonly isWide = injectWiderThan(44);
   private readonly title = viewChild.required<ElementRef<Element>>('title');
   protected readonly institution = inject(Session).institution;
   protected readonly tools = inject(HEADER_TOOLS, { optional: true }) ?? [];
+  /** With a mouse, selecting text would pull the page. */
+  protected readonly isTouch = matchMedia('(pointer: coarse)').matches;
   protected readonly backIcon = chevronBack;
   protected readonly scrolledPastTitle = signal(false);
-
-  /** What does not fit goes in the menu: a phone has room for one button. */
-  protected readonly placed = computed(() => {
-    const all = shownActions(this.actions());
-    const wanted = [
-      ...all.filter(({ primary }) => primary),
-      ...all.filter(({ primary, danger }) => !primary && !danger),
-    ];
-    const buttons = all.length === 1 ? all : wanted.slice(0, this.isWide() ? 3 : 1);
-    return {
-      buttons: [...buttons.filter(({ primary }) => !primary), ...buttons.filter(({ primary }) => primary)],
-      menu: all.filter((action) => !buttons.includes(action)),
-    };
-  });
 
   constructor() {
     const documentTitle = inject(Title);
