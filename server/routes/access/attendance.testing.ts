@@ -1,3 +1,38 @@
+import { attendanceApi, registerApi } from '#models/attendance.api';
+import { checkInApi } from '#models/check-in.api';
+import { teaching } from '../../services/attendance.testing';
 import type { AccessTable } from '../access.testing';
 
-export const access: AccessTable = { routes: {} };
+export const access: AccessTable = {
+  routes: {
+    'POST /sync/attendance': 'faculty admin',
+    'GET /sessions/:id/attendance': 'faculty admin',
+    'GET /sessions/:id/attendance/:studentId': 'faculty admin',
+    'GET /courses/:id/attendance': 'faculty admin',
+    'GET /courses/:id/attendance/export': 'faculty admin',
+    'GET /attendance/classes': 'faculty admin',
+    'GET /attendance/courses': 'faculty admin',
+    'GET /attendance/below': 'faculty admin',
+    'GET /attendance/summary': 'student',
+    'GET /attendance/summary/:id': 'student',
+    'GET /sessions/:id/check-in': 'faculty admin',
+    'PUT /sessions/:id/check-in': 'faculty admin',
+    'POST /sessions/:id/check-in/close': 'faculty admin',
+    'POST /check-in': 'student',
+  },
+  async strangers(campus) {
+    const [student, lecturer] = [await campus.person('student'), await campus.person('faculty')];
+    const { course, students, addClass } = await teaching(campus, 1);
+    const id = await addClass();
+    return [
+      [lecturer, registerApi.read, { id }],
+      [lecturer, registerApi.history, { id, studentId: students[0].id }],
+      [lecturer, registerApi.book, { id: course.id }],
+      [lecturer, registerApi.export, { id: course.id }],
+      [lecturer, checkInApi.show, { id }],
+      [lecturer, checkInApi.open, { id }],
+      [lecturer, checkInApi.close, { id }],
+      [student, attendanceApi.own, { id: course.id }],
+    ];
+  },
+};

@@ -1,3 +1,13 @@
-import type { Area } from '../area';
+import { attendanceApi, registerApi } from '#models/attendance.api';
+import { checkInApi } from '#models/check-in.api';
+import { attendanceHandlers, registerHandlers } from '../../services/attendance';
+import { checkInHandlers } from '../../services/check-in';
+import { serve, type Area } from '../area';
 
-export const attendance: Area = { endpoints: [] };
+export const attendance: Area = {
+  endpoints: [
+    ...serve(registerApi, registerHandlers),
+    ...serve(attendanceApi, attendanceHandlers),
+    ...serve(checkInApi, checkInHandlers),
+  ],
+};

@@ -1,0 +1,58 @@
+import { sql, type RawBuilder } from 'kysely';
+import { STATUSES, type Status } from '#models/attendance';
+import type { Db } from '../storage/database';
+import { prepared } from '../storage/prepared';
+import type { Tables } from '../storage/tables';
+import { integerAt, jsonRows } from './json-rows';
+import { lockRow } from './locks';
+
+export type TallyRow = Tables['attendanceTallies'];
+
+const TALLY_COLUMNS = ['courseId', 'studentId', ...STATUSES] as const;
+
+const add = prepared((db, { json }: { json: string }) =>
+  db
+    .insertInto('attendanceTallies')
+    .columns(TALLY_COLUMNS)
+    .expression(
+      db
+        .selectFrom(jsonRows(db, json))
+        .select(TALLY_COLUMNS.map((name, index) => integerAt(index).as(name)))
+        .where(sql.lit(true)),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['courseId', 'studentId']).doUpdateSet({
+        present: sql`"attendanceTallies".present + excluded.present`,
+        late: sql`"attendanceTallies".late + excluded.late`,
+        absent: sql`"attendanceTallies".absent + excluded.absent`,
+      }),
+    ),
+);
+
+/** Each student and course may occur once. A difference may be negative. */
+export async function addToTallies(db: Db, differences: TallyRow[]): Promise<void> {
+  if (differences.length === 0) return;
+  await add(db, { json: JSON.stringify(differences.map((row) => TALLY_COLUMNS.map((name) => row[name]))) });
+}
+
+export const talliesAmong = prepared((db, { courseIds, studentIds }: { courseIds: string[]; studentIds: string[] }) =>
+  db
+    .selectFrom('attendanceTallies')
+    .select(TALLY_COLUMNS)
+    .where('courseId', 'in', courseIds)
+    .where('studentId', 'in', studentIds),
+);
+
+/** Counts a course's marks afresh. Call it in the same transaction after cancelling or restoring any of its classes. */
+export async function recountAttendance(db: Db, courseId: string): Promise<void> {
+  const count = (status: Status): RawBuilder<number> => sql`(
+    select count(*) from sessions cross join attendance
+    where sessions."courseId" = "attendanceTallies"."courseId" and not cancelled
+      and "sessionId" = sessions.id and attendance."studentId" = "attendanceTallies"."studentId" and status = ${status})`;
+  await lockRow(db, 'courses', courseId);
+  await db
+    .updateTable('attendanceTallies')
+    .set({ present: count('present'), late: count('late'), absent: count('absent') })
+    .where('courseId', '=', courseId)
+    .execute();
+}

@@ -1,0 +1,59 @@
+import * as z from 'zod/mini';
+import { standingOf, tallyOf, type Standing, type Status } from './attendance';
+import { date, id, instant } from './fields';
+
+export const classSession = z.object({
+  id,
+  start: instant,
+  end: instant,
+  day: date,
+  room: z.nullable(z.string()),
+  cancelled: z.boolean(),
+});
+
+/** A course's whole attendance, small enough to keep on a phone so that any of its registers opens offline. */
+export const book = z.object({
+  courseId: id,
+  code: z.string(),
+  title: z.string(),
+  students: z.array(
+    z.object({
+      id,
+      name: z.string(),
+      studentNo: z.nullable(z.string()),
+      active: z.boolean(),
+      from: z.nullable(date),
+      to: z.nullable(date),
+    }),
+  ),
+  /** `marks` has a letter for each student in order (P, L, A, or - if unmarked), and is empty if nobody is marked. */
+  sessions: z.array(z.extend(classSession, { marks: z.string() })),
+});
+export type Book = z.output<typeof book>;
+export type BookStudent = Book['students'][number];
+export type BookSession = Book['sessions'][number];
+
+export const LETTERS: Record<Status, string> = { present: 'P', late: 'L', absent: 'A' };
+export const UNMARKED = '-';
+const BY_LETTER: Record<string, Status> = { P: 'present', L: 'late', A: 'absent' };
+
+export function statusIn({ marks }: BookSession, studentIndex: number): Status | null {
+  return BY_LETTER[marks.charAt(studentIndex)] ?? null;
+}
+
+export function coversDay({ from, to }: Pick<BookStudent, 'from' | 'to'>, day: string): boolean {
+  return (from === null || from <= day) && (to === null || to >= day);
+}
+
+/** Whoever has a mark stays on that register, whatever has become of their enrolment. */
+export function isOnRegister(
+  student: Pick<BookStudent, 'active' | 'from' | 'to'>,
+  day: string,
+  status: Status | null,
+): boolean {
+  return status !== null || (student.active && coversDay(student, day));
+}
+
+export function standingIn({ sessions }: Book, studentIndex: number): Standing {
+  return standingOf(tallyOf(sessions.map((session) => (session.cancelled ? null : statusIn(session, studentIndex)))));
+}

@@ -1,0 +1,39 @@
+import type { Status } from './attendance';
+
+/** `closing` is an absence filled in when a check-in closed. */
+export const SOURCES = ['register', 'check-in', 'closing'] as const;
+export type Source = (typeof SOURCES)[number];
+
+/** Times are milliseconds since 1970. */
+export interface Mark {
+  /** Null clears the row. */
+  status: Status | null;
+  source: Source;
+  markedBy: string;
+  /** By the server's clock. */
+  markedMs: number;
+  /** By the clock of the device that made it. With `markedBy` and `status`, this identifies a repeat. */
+  deviceMs: number;
+}
+
+/** The longest that a request can be under way, and so the most that it can distort a corrected time. */
+const LONGEST_TRANSIT_MS = 15_000;
+
+/** A device's time by the server's clock, never later than its arrival. */
+export function correctedMs(deviceMs: number, sentMs: number, receivedMs: number): number {
+  return Math.min(deviceMs + receivedMs - sentMs, receivedMs);
+}
+
+export function isSameMark(a: Mark, b: Mark): boolean {
+  return a.deviceMs === b.deviceMs && a.markedBy === b.markedBy && a.status === b.status && a.source === b.source;
+}
+
+/** Whether a mark from the register replaces the one that stands. */
+export function replaces(arriving: Mark, standing: Mark): boolean {
+  // These only fill gaps, and there was no gap if a lecturer's mark was still on its way.
+  if (standing.source !== 'register') return true;
+  // A slow request makes its marks look newer, which must not reorder two marks made on one device.
+  const drift = arriving.markedMs - arriving.deviceMs - (standing.markedMs - standing.deviceMs);
+  const sharesClock = arriving.markedBy === standing.markedBy && Math.abs(drift) < LONGEST_TRANSIT_MS;
+  return sharesClock ? arriving.deviceMs >= standing.deviceMs : arriving.markedMs >= standing.markedMs;
+}
