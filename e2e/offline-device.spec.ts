@@ -121,28 +121,25 @@ test('a sign-out made offline warns of unsent work, is revoked on reconnecting, 
   await expect.poll(() => first.api.call(preferencesApi.read, {})).toMatchObject({ theme: 'dark' });
 });
 
-test('a queued write that is refused later needs attention until it is discarded', async ({
+test('a queued write that is refused after a restart needs attention until it is discarded', async ({
   page,
-  context,
   campus,
 }) => {
-  await signIn(page, campus.admin, '/outbox');
-  await expect(page.getByText('Everything is sent')).toBeVisible();
-  await page.getByRole('link', { name: 'Settings', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Dark' })).toBeVisible();
-  await context.setOffline(true);
+  await signIn(page, campus.admin, '/settings');
+  let refuses = false;
+  await page.route('**/api/preferences', (route) => {
+    if (route.request().method() !== 'PUT') return route.fallback();
+    return refuses
+      ? route.fulfill({ status: 422, json: { code: 'invalid', message: 'That theme is retired.' } })
+      : route.abort();
+  });
   await press(page, 'Dark');
   await expect(page.getByRole('link', { name: '1 unsent' })).toBeVisible();
-  await page.route('**/api/preferences', (route) =>
-    route.request().method() === 'PUT'
-      ? route.fulfill({ status: 422, json: { code: 'invalid', message: 'That theme is retired.' } })
-      : route.fallback(),
-  );
-  await context.setOffline(false);
+  await page.reload();
+  refuses = true;
 
   await page.getByRole('link', { name: '1 needs attention' }).click();
   await expect(page.locator('html')).not.toHaveClass(/\bdark\b/);
-  await page.reload();
   await expect(page.getByRole('article', { name: 'Change of settings' })).toContainText('That theme is retired.');
   await press(page, 'Discard');
   await page.locator('ion-modal').getByRole('button', { name: 'Discard' }).click();

@@ -4,6 +4,7 @@ import { TestBed } from '@angular/core/testing';
 import pLimit from 'p-limit';
 import { defer } from 'rxjs';
 import { vi } from 'vitest';
+import type { SignedIn } from '#models/auth.api';
 import { DeviceNetwork } from '../providers/network';
 import { Tabs } from '../providers/tabs';
 import { Stores } from '../storage/key-value';
@@ -13,7 +14,7 @@ import { Identity } from './identity';
 export interface Call {
   method: string;
   path: string;
-  body: any;
+  body: Record<string, unknown>;
   key: string | null;
   userId: string | undefined;
 }
@@ -31,7 +32,7 @@ export function signedIn(userId: string) {
     campusId: 'campus',
     institution: { name: 'Harbour College', timeZone: 'UTC', currency: 'USD', accent: 'forest' },
     user: { id: userId, email: `user${userId}@college.test`, name: `User ${userId}`, role: 'faculty' },
-  } as any;
+  } as SignedIn;
 }
 
 /** A device whose storage outlives the app, facing a server that the test scripts. */
@@ -80,7 +81,7 @@ export class Bench {
     return this.calls.filter((call) => call.path.startsWith(path));
   }
 
-  private async serve(request: HttpRequest<unknown>) {
+  private async serve(request: HttpRequest<Call['body']>) {
     if (!this.reachable) throw noNetwork();
     const claims = request.headers.get('Authorization')?.split('.')[1];
     const call = {

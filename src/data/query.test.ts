@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { paging } from '#models/fields';
+import type { Tag } from '#models/tags';
 import { Changes } from './changes';
 import { Bench, refuse, withFakeClock } from './engine.testing';
 import { query } from './query';
@@ -20,9 +21,9 @@ const route = {
 } as const;
 
 let bench: Bench;
-const open = (input = () => ({ id: '1' }) as any, other = {}) =>
+const open = (input: () => object = () => ({ id: '1' }), other = {}) =>
   TestBed.runInInjectionContext(() => query({ ...route, ...other }, input));
-const announce = (tag: any = 'courses') => TestBed.inject(Changes).announce({ tags: [tag], own: false });
+const announce = (tag: Tag = 'courses') => TestBed.inject(Changes).announce({ tags: [tag], own: false });
 
 beforeEach(withFakeClock);
 beforeEach(() => {

@@ -21,7 +21,7 @@
           @if (entry.editLink; as link) {
             <a class="button" [routerLink]="formFor(link, entry.id)">Edit</a>
           }
-          <button type="button" class="button plain danger" (click)="discard(entry)">Discard</button>
+          <button type="button" class="button danger" (click)="discard(entry)">Discard</button>
         </article>
       }
     </section>
@@ -41,7 +41,7 @@
               Made {{ entry.queuedAt | dateTime }}{{ entry.file ? ', with ' + entry.file.name : '' }}
             </p>
           </div>
-          <button type="button" class="button plain danger" (click)="discard(entry)">Discard</button>
+          <button type="button" class="button danger" (click)="discard(entry)">Discard</button>
         </article>
       }
     </section>

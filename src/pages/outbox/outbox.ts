@@ -22,7 +22,7 @@ import { Page } from '../shared/page';
       list-style: none;
     }
     .row > .grow {
-      flex-basis: 14rem;
+      flex-basis: 12rem;
     }
   `,
 })

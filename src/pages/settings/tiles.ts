@@ -11,7 +11,7 @@ import { Feedback } from '../shared/feedback';
   selector: 'app-tiles-section',
   imports: [CdkDrag, CdkDragHandle, CdkDropList, IonIcon],
   template: `
-    <section class="sheet flush">
+    <section class="sheet flush" (mousedown)="keepFromPage($event)" (touchstart)="keepFromPage($event)">
       <div class="sheet-head">
         <h2 id="tiles-heading">Home tiles</h2>
         <span class="soft small">Tick to show; drag or use the arrows to order</span>
@@ -69,6 +69,9 @@ import { Feedback } from '../shared/feedback';
       padding-inline-end: 4px;
       background: var(--sheet);
     }
+    .sheet-head {
+      padding-block: 12px;
+    }
     .handle {
       cursor: grab;
     }
@@ -105,6 +108,11 @@ export class TilesSection {
 
   protected toggle(tile: Tile): void {
     this.save(this.shown().includes(tile) ? this.shown().filter((other) => other !== tile) : [...this.shown(), tile]);
+  }
+
+  /** The page would take a drag downwards for a pull to refresh. */
+  protected keepFromPage(event: Event): void {
+    if ((event.target as Element).closest('.handle')) event.stopPropagation();
   }
 
   /** A row loses the keyboard's focus when it is moved in the document. */

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable } from '@angular/core';
+import { afterRenderEffect, computed, ElementRef, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { filter, map } from 'rxjs';
@@ -39,4 +39,14 @@ export class Menu {
     );
     return counts.reduce((sum, count) => sum + count, 0);
   }
+}
+
+/** For a menu that scrolls. */
+export function keepCurrentLinkInView(): void {
+  const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  const menu = inject(Menu);
+  afterRenderEffect(() => {
+    menu.path();
+    host.querySelector('[aria-current="page"]')?.scrollIntoView({ inline: 'center', block: 'nearest' });
+  });
 }

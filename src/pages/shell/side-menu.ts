@@ -5,7 +5,7 @@ import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { ROLE_LABELS } from '#models/roles';
 import { Session } from '../../services/session';
 import { Count } from './count';
-import { Menu } from './menu';
+import { keepCurrentLinkInView, Menu } from './menu';
 
 @Component({
   selector: 'app-side-menu',
@@ -47,4 +47,8 @@ export class SideMenu {
   protected readonly session = inject(Session);
   protected readonly menu = inject(Menu);
   protected readonly roleLabels = ROLE_LABELS;
+
+  constructor() {
+    keepCurrentLinkInView();
+  }
 }

@@ -36,7 +36,7 @@ const WORTH_MENTIONING_AFTER_MS = 2_000;
       border-block-end: var(--hairline);
       background: color-mix(in srgb, var(--warn) 12%, var(--sheet));
       color: var(--warn);
-      font-size: var(--text-small);
+      font-size: min(var(--text-small), 4.6vw);
       font-weight: 600;
     }
     p,

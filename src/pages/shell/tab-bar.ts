@@ -1,10 +1,10 @@
-import { afterRenderEffect, Component, computed, ElementRef, inject } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { ellipsisHorizontal } from 'ionicons/icons';
 import { Count } from './count';
-import { Menu } from './menu';
+import { keepCurrentLinkInView, Menu } from './menu';
 
 /** A phone's tabs, and above them the open tab's screens. They are links, since each has an address of its own. */
 @Component({
@@ -62,10 +62,6 @@ export class TabBar {
   ]);
 
   constructor() {
-    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    afterRenderEffect(() => {
-      this.menu.path();
-      host.querySelector('.siblings [aria-current]')?.scrollIntoView({ inline: 'center', block: 'nearest' });
-    });
+    keepCurrentLinkInView();
   }
 }
