@@ -18,3 +18,9 @@ export async function lockName(db: Db, name: string): Promise<void> {
   if (engineOf(db) === 'sqlite') return;
   await sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`.execute(db);
 }
+
+/** Keeps a row from changing until this transaction ends, without making others that do the same wait. */
+export async function shareRow(db: Db, table: TableWithId, id: string): Promise<void> {
+  if (engineOf(db) === 'sqlite') return;
+  await sql`select 1 from ${sql.table(table)} where id = ${id} for share`.execute(db);
+}

@@ -21,7 +21,9 @@ export const exam = z.object({
 });
 export type Exam = z.output<typeof exam>;
 
-const positiveMarks = z.number().check(z.gt(0), z.lte(10_000), z.multipleOf(0.01, 'Use at most two decimals.'));
+const positiveMarks = z
+  .number()
+  .check(z.gte(0.01, 'Enter more than 0.'), z.lte(10_000), z.multipleOf(0.01, 'Use at most two decimals.'));
 
 export const paper = z.object({
   id,

@@ -1,3 +1,19 @@
-import type { Area } from '../area';
+import { documentsApi } from '#models/documents.api';
+import { examFormsApi } from '#models/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams.api';
+import { documentsHandlers } from '../../services/documents/verify';
+import { examsHandlers } from '../../services/exams/exams';
+import { formReminders } from '../../services/exams/form-reminders';
+import { examFormsHandlers } from '../../services/exams/forms';
+import { papersHandlers } from '../../services/exams/papers';
+import { serve, type Area } from '../area';
 
-export const exams: Area = { endpoints: [] };
+export const exams: Area = {
+  endpoints: [
+    ...serve(examsApi, examsHandlers),
+    ...serve(papersApi, papersHandlers),
+    ...serve(examFormsApi, examFormsHandlers),
+    ...serve(documentsApi, documentsHandlers),
+  ],
+  jobs: [formReminders],
+};

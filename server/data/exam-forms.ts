@@ -1,0 +1,207 @@
+import { sql } from 'kysely';
+import type { ExamForm, FormStatus } from '#models/exam';
+import type { ListedForm } from '#models/exam-forms.api';
+import type { Page, Paging } from '#models/fields';
+import type { Db } from '../storage/database';
+import { inChunks } from './bulk';
+import { chosenPapers, type Entry } from './candidates';
+import { matches, paged } from './paging';
+import { enrolledForPapers } from './sitters';
+
+const FORM_COLUMNS = ['examForms.id', 'examId', 'studentId', 'status', 'reason', 'submittedAt'] as const;
+
+export interface Decision {
+  status: FormStatus;
+  reason: string;
+  decidedAt: string | null;
+  decidedBy: string | null;
+}
+
+async function withPapers<Form extends { id: string }>(
+  db: Db,
+  today: string,
+  forms: Form[],
+): Promise<(Form & Pick<ListedForm, 'paperIds' | 'courseCodes'>)[]> {
+  const chosen = new Map(
+    forms.map((form) => [form.id, { ...form, paperIds: [] as string[], courseCodes: [] as string[] }]),
+  );
+  const rows = await chosenPapers(db, today)
+    .innerJoin('courses', 'courses.id', 'papers.courseId')
+    .select(['formId', 'paperId', 'code'])
+    .where('formId', 'in', [...chosen.keys()])
+    .orderBy('codeKey')
+    .orderBy('paperId')
+    .execute();
+  for (const { formId, paperId, code } of rows) {
+    const form = chosen.get(formId);
+    form?.paperIds.push(paperId);
+    if (form?.courseCodes.at(-1) !== code) form?.courseCodes.push(code);
+  }
+  return [...chosen.values()];
+}
+
+export async function findForm(
+  db: Db,
+  today: string,
+  examId: string,
+  studentId: string,
+): Promise<ExamForm | undefined> {
+  const forms = await db
+    .selectFrom('examForms')
+    .select(FORM_COLUMNS)
+    .where((eb) => eb.and({ examId, studentId }))
+    .execute();
+  return forms.length > 0 ? (await withPapers(db, today, forms))[0] : undefined;
+}
+
+export async function listForms(
+  db: Db,
+  today: string,
+  examId: string,
+  { status, studentIds, ...paging }: Paging & { status?: FormStatus; studentIds?: string[] },
+): Promise<Page<Omit<ListedForm, 'warnings'>>> {
+  const forms = db
+    .selectFrom('examForms')
+    .innerJoin('users', 'users.id', 'examForms.studentId')
+    .select([...FORM_COLUMNS, 'name', 'studentNo'])
+    .where((eb) => eb.and({ examId, status }))
+    .$if(studentIds !== undefined, (query) => query.where('studentId', 'in', studentIds ?? []))
+    .where(matches(paging.q, 'search'))
+    .orderBy('search')
+    .orderBy('studentId');
+  const { items, total } = await paged(forms, paging);
+  return { items: await withPapers(db, today, items), total };
+}
+
+export function countForms(
+  db: Db,
+  examIds: string[],
+): Promise<{ examId: string; status: FormStatus; count: number }[]> {
+  return db
+    .selectFrom('examForms')
+    .select((eb) => ['examId', 'status', eb.fn.countAll<number>().as('count')])
+    .where('examId', 'in', examIds)
+    .groupBy(['examId', 'status'])
+    .execute();
+}
+
+/** Forms that an administrator can still decide, by exam. */
+export function formsWaiting(db: Db): Promise<{ examId: string; count: number }[]> {
+  return db
+    .selectFrom('examForms')
+    .innerJoin('exams', 'exams.id', 'examForms.examId')
+    .select((eb) => ['examId', eb.fn.countAll<number>().as('count')])
+    .where('examForms.status', '=', 'submitted')
+    .where('exams.status', '<>', 'published')
+    .groupBy('examId')
+    .orderBy('examId')
+    .execute();
+}
+
+export async function ownFormStatuses(db: Db, studentId: string): Promise<Map<string, FormStatus>> {
+  const forms = await db
+    .selectFrom('examForms')
+    .select(['examId', 'status'])
+    .where('studentId', '=', studentId)
+    .execute();
+  return new Map(forms.map(({ examId, status }) => [examId, status]));
+}
+
+/** A new form, or a changed one, which waits for a decision again. */
+export async function saveForm(db: Db, form: Omit<ExamForm, 'id' | 'status' | 'reason'>): Promise<ExamForm> {
+  const { examId, studentId, submittedAt, paperIds } = form;
+  const waiting = { status: 'submitted' as const, reason: '', submittedAt, decidedAt: null, decidedBy: null };
+  const { id } = await db
+    .insertInto('examForms')
+    .values({ examId, studentId, ...waiting })
+    .onConflict((conflict) => conflict.columns(['examId', 'studentId']).doUpdateSet(waiting))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db.deleteFrom('formPapers').where('formId', '=', id).execute();
+  await db
+    .insertInto('formPapers')
+    .values(paperIds.map((paperId) => ({ formId: id, paperId })))
+    .execute();
+  return { ...form, ...waiting, id };
+}
+
+export function formsAmong(db: Db, examId: string, ids: string[]): Promise<Pick<ExamForm, 'studentId' | 'status'>[]> {
+  return db
+    .selectFrom('examForms')
+    .select(['studentId', 'status'])
+    .where('examId', '=', examId)
+    .where('id', 'in', ids)
+    .execute();
+}
+
+export async function decideForms(db: Db, examId: string, studentIds: string[], decision: Decision): Promise<void> {
+  await db
+    .updateTable('examForms')
+    .set(decision)
+    .where('examId', '=', examId)
+    .where('studentId', 'in', studentIds)
+    .execute();
+}
+
+/** Gives these students an accepted form with every ordinary paper of their courses. Answers whose form changed. */
+export async function registerStudents(
+  db: Db,
+  today: string,
+  examId: string,
+  studentIds: string[],
+  decision: Decision & { decidedAt: string },
+): Promise<string[]> {
+  const changed = new Set<string>();
+  await inChunks(studentIds, async (chunk) => {
+    const accepted = await db
+      .insertInto('examForms')
+      .values(chunk.map((studentId) => ({ examId, studentId, submittedAt: decision.decidedAt, ...decision })))
+      .onConflict((conflict) =>
+        conflict.columns(['examId', 'studentId']).doUpdateSet(decision).where('examForms.status', '=', 'submitted'),
+      )
+      .returning('studentId')
+      .execute();
+    for (const { studentId } of accepted) changed.add(studentId);
+
+    const missing = enrolledForPapers(db, today)
+      .innerJoin('examForms', 'examForms.studentId', 'enrolments.studentId')
+      .where('examForms.examId', '=', examId)
+      .where('examForms.studentId', 'in', chunk)
+      .where('papers.examId', '=', examId)
+      .where('retake', '=', false)
+      .where(
+        sql<boolean>`not exists (select 1 from "formPapers" where "formId" = "examForms".id and "paperId" = papers.id)`,
+      );
+    if (accepted.length < chunk.length) {
+      for (const { studentId } of await missing.select('examForms.studentId').distinct().execute())
+        changed.add(studentId);
+    }
+    await db
+      .insertInto('formPapers')
+      .columns(['formId', 'paperId'])
+      .expression(missing.select(['examForms.id as formId', 'papers.id as paperId']))
+      .execute();
+  });
+  return [...changed];
+}
+
+/** Adds papers to forms that exist. Answers whose form changed. */
+export async function addToForms(db: Db, examId: string, entries: Entry[]): Promise<string[]> {
+  const changed: string[] = [];
+  await inChunks(entries, async (chunk) => {
+    const students = chunk.map(({ studentId }) => studentId);
+    const forms = db.selectFrom('examForms').select(['id', 'studentId']).where('examId', '=', examId);
+    const formOf = new Map(
+      (await forms.where('studentId', 'in', students).execute()).map(({ id, studentId }) => [studentId, id]),
+    );
+    const added = await db
+      .insertInto('formPapers')
+      .values(chunk.map(({ paperId, studentId }) => ({ paperId, formId: formOf.get(studentId) as string })))
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('formId')
+      .execute();
+    const grown = new Set(added.map(({ formId }) => formId));
+    changed.push(...students.filter((studentId) => grown.has(formOf.get(studentId) as string)));
+  });
+  return changed;
+}

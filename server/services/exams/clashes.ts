@@ -1,0 +1,86 @@
+import { overlappingPairs, paperEnd, paperLabel, type Exam, type Paper } from '#models/exam';
+import type { Clash } from '#models/exams.api';
+import type { Page } from '#models/fields';
+import { found } from '#models/refusal';
+import { otherPapersBetween } from '../../data/exam-schedule';
+import { findExam } from '../../data/exams';
+import { namedStudents, type Sitters } from '../../data/sitters';
+import type { SystemContext } from '../context';
+import { addSeconds } from '../time';
+import { expectedSitters } from './sitters';
+
+const MOST_CLASHES_NAMED = 50;
+const MOST_STUDENTS_NAMED = 30;
+const LONGEST_PAPER_SECONDS = 12 * 3600;
+
+export type ClashReport = Page<Clash> & { studentCount: number };
+
+/** The papers of other exams, such as a resit, that are held in the same period, with who sits them. */
+export async function neighbours(
+  context: SystemContext,
+  examId: string,
+  from: string,
+  to: string,
+): Promise<{ papers: Paper[]; sitters: Sitters }> {
+  const papers = await otherPapersBetween(context.db, examId, addSeconds(from, -LONGEST_PAPER_SECONDS), to);
+  const sitters: Sitters = new Map();
+  for (const id of new Set(papers.map((paper) => paper.examId))) {
+    const exam = found(await findExam(context.db, id), 'exam');
+    const own = papers.filter((paper) => paper.examId === id);
+    for (const [paperId, students] of await expectedSitters(context, exam, own)) sitters.set(paperId, students);
+  }
+  return { papers, sitters };
+}
+
+export function papersByStudent<Sat extends { id: string }>(papers: Sat[], sitters: Sitters): Map<string, Sat[]> {
+  const byStudent = new Map<string, Sat[]>();
+  for (const paper of papers) {
+    for (const studentId of sitters.get(paper.id) ?? []) {
+      const own = byStudent.get(studentId);
+      if (own) own.push(paper);
+      else byStudent.set(studentId, [paper]);
+    }
+  }
+  return byStudent;
+}
+
+/** Names the students who would sit two papers at once, if the exam's papers had the dates given. */
+export async function findClashes(
+  context: SystemContext,
+  exam: Exam,
+  papers: Paper[],
+  known?: Sitters,
+): Promise<ClashReport> {
+  const dated = papers.flatMap(({ date, ...paper }) => (date ? [{ ...paper, date }] : []));
+  const [first, last] = [dated.map(({ date }) => date).sort()[0], dated.map(paperEnd).sort().at(-1)];
+  if (!first || !last) return { items: [], total: 0, studentCount: 0 };
+  const others = await neighbours(context, exam.id, first, last);
+  const sitters = new Map([...(known ?? (await expectedSitters(context, exam, dated))), ...others.sitters]);
+
+  const clashes = new Map<string, { pair: Paper[]; studentIds: string[] }>();
+  const affected = new Set<string>();
+  for (const [studentId, own] of papersByStudent([...dated, ...others.papers], sitters)) {
+    for (const pair of overlappingPairs(own)) {
+      if (pair.every(({ examId }) => examId !== exam.id)) continue;
+      const key = `${pair[0].id} ${pair[1].id}`;
+      if (!clashes.has(key)) clashes.set(key, { pair, studentIds: [] });
+      clashes.get(key)?.studentIds.push(studentId);
+      affected.add(studentId);
+    }
+  }
+
+  const largest = [...clashes.values()]
+    .sort((a, b) => b.studentIds.length - a.studentIds.length)
+    .slice(0, MOST_CLASHES_NAMED);
+  const named = largest.map(({ studentIds }) => new Set(studentIds.slice(0, MOST_STUDENTS_NAMED)));
+  const students = await namedStudents(
+    context.db,
+    named.flatMap((ids) => [...ids]),
+  );
+  const items = largest.map(({ pair, studentIds }, index) => ({
+    papers: pair.map((paper) => paperLabel(paper) + (paper.examId === exam.id ? '' : ' (another exam)')),
+    studentCount: studentIds.length,
+    students: students.filter(({ id }) => named[index]?.has(id)),
+  }));
+  return { items, total: clashes.size, studentCount: affected.size };
+}

@@ -1,0 +1,36 @@
+import type { Input } from '#models/contract';
+import type { ExamStatus } from '#models/exam';
+import { examFormsApi } from '#models/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams.api';
+import type { Campus } from '../../campus.testing';
+import { addSeconds } from '../time';
+
+type PaperInput = Partial<Input<typeof papersApi.create>> & { courseId: string };
+
+/** An exam whose forms are open, with papers on successive days. From `evaluating` on, everyone enrolled is registered. */
+export async function examWith(
+  { admin, term, clock }: Campus,
+  inputs: PaperInput[],
+  status: Exclude<ExamStatus, 'published'> = 'scheduled',
+  details: Partial<Input<typeof examsApi.create>> = {},
+) {
+  const day = (offset: number) => addSeconds(clock.now(), offset * 86_400);
+  const exam = await admin.call(examsApi.create, {
+    name: 'Finals',
+    termId: term.id,
+    formOpen: day(-1),
+    formClose: day(5),
+    ...details,
+  });
+  const { id } = exam;
+  const papers = [];
+  for (const [index, input] of inputs.entries()) {
+    papers.push(await admin.call(papersApi.create, { id, date: day(10 + index), maxMarks: 100, ...input }));
+  }
+  if (status !== 'draft') await admin.call(examsApi.setStatus, { id, status: 'scheduled' });
+  if (status === 'evaluating') {
+    await admin.call(examFormsApi.registerEnrolled, { id });
+    await admin.call(examsApi.setStatus, { id, status });
+  }
+  return { ...exam, status, papers, paperIds: papers.map((paper) => paper.id) };
+}

@@ -1,0 +1,165 @@
+import { addDays } from '#models/days';
+import { nextStatus, type Exam } from '#models/exam';
+import type { ExamDetail, examsApi } from '#models/exams.api';
+import { counted } from '#models/plural';
+import { conflict, found, invalid } from '#models/refusal';
+import { ROLES } from '#models/roles';
+import { candidateCounts } from '../../data/candidates';
+import { countForms, findForm, formsWaiting, ownFormStatuses } from '../../data/exam-forms';
+import { papersBetween } from '../../data/exam-schedule';
+import {
+  deleteExam,
+  findExam,
+  findOwnExam,
+  insertExam,
+  listExams,
+  paperSpans,
+  setExamStatus,
+  updateExam,
+} from '../../data/exams';
+import { lockRow } from '../../data/locks';
+import { ownPapersOf, papersOf, teacherIds } from '../../data/papers';
+import { findTerm } from '../../data/terms';
+import { audit } from '../audit';
+import type { Context, SystemTx, Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { publishExam } from '../publishing';
+import { describeInstant, instantAt } from '../time';
+import { tell } from '../transaction';
+import { findClashes } from './clashes';
+import { everyoneIn, expectedSitters, papersOpenTo } from './sitters';
+
+const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
+const DAYS_AHEAD = 730;
+
+/** The exam, held until the transaction ends, for a change that publication rules out. */
+export async function lockUnpublishedExam({ db }: SystemTx, id: string): Promise<Exam> {
+  await lockRow(db, 'exams', id);
+  const exam = found(await findExam(db, id), 'exam');
+  if (exam.status === 'published') throw conflict('published', 'This exam has been published, so it cannot change.');
+  return exam;
+}
+
+async function announceSchedule(tx: Tx, exam: Exam): Promise<void> {
+  const papers = await papersOf(tx.db, exam.id);
+  const notice = { topic: 'exams', title: `${exam.name} is scheduled`, link: `/exams/${exam.id}` } as const;
+  const [opens, closes] = [exam.formOpen, exam.formClose].map((at) => describeInstant(tx.institution.timeZone, at));
+  const body = `Exam forms are taken from ${opens} until ${closes}.`;
+  await notify(tx, { ...notice, body, to: { userIds: everyoneIn(await expectedSitters(tx, exam, papers)) } });
+  await notify(tx, {
+    ...notice,
+    to: {
+      userIds: await teacherIds(
+        tx.db,
+        papers.map(({ courseId }) => courseId),
+      ),
+    },
+  });
+}
+
+async function openMarking(tx: Tx, exam: Exam): Promise<void> {
+  const papers = await papersOf(tx.db, exam.id);
+  const undated = papers.filter(({ date }) => !date).length;
+  if (undated > 0)
+    throw conflict(
+      'undated_papers',
+      `Give every paper a time first. ${counted(undated, 'paper has', 'papers have')} none.`,
+    );
+  const userIds = await teacherIds(
+    tx.db,
+    papers.map(({ courseId }) => courseId),
+  );
+  await notify(tx, { to: { userIds }, topic: 'exams', title: `Marks can be entered for ${exam.name}`, link: '/marks' });
+}
+
+async function staffDetail(context: Context, exam: Exam): Promise<ExamDetail> {
+  const papers = await ownPapersOf(context, exam.id);
+  const counts = await candidateCounts(
+    context.db,
+    context.today,
+    papers.map(({ id }) => id),
+  );
+  const detail = {
+    ...exam,
+    form: null,
+    papers: papers.map((paper) => ({ ...paper, candidateCount: counts.get(paper.id) ?? 0 })),
+  };
+  if (context.user.role !== 'admin') return detail;
+  const formCounts = { submitted: 0, accepted: 0, rejected: 0 };
+  for (const { status, count } of await countForms(context.db, [exam.id])) formCounts[status] = count;
+  return { ...detail, formCounts };
+}
+
+export const examsHandlers: Handlers<typeof examsApi> = {
+  async list(context, filter) {
+    const { db, user } = context;
+    const { items, total } = await listExams(context, filter);
+    const spans = await paperSpans(
+      context,
+      items.map(({ id }) => id),
+    );
+    const ownForms = user.role === 'student' ? await ownFormStatuses(db, user.id) : undefined;
+    const waiting = user.role === 'admin' ? await formsWaiting(db) : [];
+    const summaries = items.map((exam) => ({
+      ...exam,
+      ...(spans.get(exam.id) ?? NO_PAPERS),
+      formStatus: ownForms?.get(exam.id) ?? null,
+      formsWaiting: waiting.find(({ examId }) => examId === exam.id)?.count ?? 0,
+    }));
+    return { items: summaries, total };
+  },
+
+  async read(context, { id }) {
+    const exam = found(await findOwnExam(context, id), 'exam');
+    if (context.user.role !== 'student') return staffDetail(context, exam);
+    const form = (await findForm(context.db, context.today, id, context.user.id)) ?? null;
+    return { ...exam, form, papers: await papersOpenTo(context, id, form?.paperIds) };
+  },
+
+  async schedule(context, { from = context.today, to = addDays(from, DAYS_AHEAD) }) {
+    const { timeZone } = context.institution;
+    const items = await papersBetween(context, instantAt(timeZone, from), instantAt(timeZone, addDays(to, 1)));
+    return { items, total: items.length };
+  },
+
+  async clashes(context, { id }) {
+    return findClashes(context, found(await findExam(context.db, id), 'exam'), await papersOf(context.db, id));
+  },
+
+  async create(tx, details) {
+    if (!(await findTerm(tx.db, details.termId))) throw invalid({ termId: 'Choose a term from the list.' });
+    return found(await findExam(tx.db, await insertExam(tx.db, details)), 'exam');
+  },
+
+  async update(tx, { id, ...details }) {
+    const exam = await lockUnpublishedExam(tx, id);
+    await updateExam(tx.db, id, details);
+    if (exam.status !== 'draft') tell(tx, { roles: ROLES });
+    return { ...exam, ...details };
+  },
+
+  async remove(tx, { id }) {
+    const exam = await lockUnpublishedExam(tx, id);
+    if ((await countForms(tx.db, [id])).length > 0)
+      throw conflict('has_forms', 'This exam has forms, so it cannot be deleted.');
+    await deleteExam(tx.db, id);
+    await audit(tx, { action: 'exam.delete', recordId: id, summary: `Deleted ${exam.name}` });
+    if (exam.status !== 'draft') tell(tx, { roles: ROLES });
+    return {};
+  },
+
+  async setStatus(tx, { id, status }) {
+    const exam = await lockUnpublishedExam(tx, id);
+    const next = nextStatus(exam.status);
+    if (status !== next) throw conflict('wrong_status', `This exam is ${exam.status}, so its next status is ${next}.`);
+    if (status === 'published') await publishExam(tx, exam);
+    else {
+      await setExamStatus(tx.db, id, status, tx.now);
+      await (status === 'scheduled' ? announceSchedule : openMarking)(tx, { ...exam, status });
+    }
+    await audit(tx, { action: `exam.${status}`, recordId: id, summary: `Moved ${exam.name} to ${status}` });
+    tell(tx, { roles: ROLES }, ['exams']);
+    return found(await findExam(tx.db, id), 'exam');
+  },
+};

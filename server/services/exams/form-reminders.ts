@@ -1,0 +1,33 @@
+import { examsTakingForms } from '../../data/exams';
+import { papersOf } from '../../data/papers';
+import { studentsWithForms } from '../../data/sitters';
+import type { Job } from '../jobs';
+import { notify } from '../notify';
+import { describeInstant, secondsBetween } from '../time';
+import { transact } from '../transaction';
+import { entitledSitters, everyoneIn } from './sitters';
+
+const LAST_CALL_SECONDS = 48 * 3600;
+
+/** Tells those who have not sent a form, once, that the window is about to close. A new closing time tells them again. */
+export const formReminders: Job = {
+  kind: 'exam-form-reminders',
+  everySeconds: 3600,
+  async run(context) {
+    for (const exam of await examsTakingForms(context.db, context.now)) {
+      if (secondsBetween(context.now, exam.formClose) > LAST_CALL_SECONDS) continue;
+      const sent = await studentsWithForms(context.db, exam.id);
+      const entitled = everyoneIn(await entitledSitters(context, await papersOf(context.db, exam.id)));
+      await transact(context, (tx) =>
+        notify(tx, {
+          to: { userIds: entitled.filter((id) => !sent.has(id)) },
+          topic: 'exams',
+          title: `Send your form for ${exam.name}`,
+          body: `Forms close on ${describeInstant(context.institution.timeZone, exam.formClose)}.`,
+          link: `/exams/${exam.id}/form`,
+          onceKey: `exam-form:${exam.id}:${exam.formClose}`,
+        }),
+      );
+    }
+  },
+};

@@ -1,0 +1,173 @@
+import { formWindow, isBeingPlanned, type Exam } from '#models/exam';
+import type { examFormsApi } from '#models/exam-forms.api';
+import { counted } from '#models/plural';
+import { conflict, found, invalid } from '#models/refusal';
+import {
+  addToForms,
+  decideForms,
+  findForm,
+  formsAmong,
+  listForms,
+  registerStudents,
+  saveForm,
+  type Decision,
+} from '../../data/exam-forms';
+import { findExam, findOwnExam } from '../../data/exams';
+import { shareRow } from '../../data/locks';
+import { papersOf } from '../../data/papers';
+import { studentsWithForms } from '../../data/sitters';
+import { audit } from '../audit';
+import type { Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { describeInstant } from '../time';
+import { tell } from '../transaction';
+import { lockUnpublishedExam } from './exams';
+import { NO_WARNINGS, warningsFor } from './form-warnings';
+import { hallTicket, hallTicketPdf } from './hall-ticket';
+import { entitledSitters, everyoneIn, papersOpenTo } from './sitters';
+
+type Verdict = 'accepted' | 'rejected';
+
+function checkWindow({ now, institution }: Tx, exam: Exam): void {
+  const window = formWindow(exam, now);
+  if (window === 'open') return;
+  const opens = `Forms open on ${describeInstant(institution.timeZone, exam.formOpen)}.`;
+  throw invalid({ paperIds: window === 'closed' ? 'Forms for this exam have closed.' : opens }, 'form_closed');
+}
+
+const decisionOf = ({ now, user }: Tx, status: Verdict, reason = ''): Decision & { decidedAt: string } => ({
+  status,
+  reason,
+  decidedAt: now,
+  decidedBy: user.id,
+});
+
+async function announce(tx: Tx, exam: Exam, userIds: string[], status: Verdict, body = ''): Promise<void> {
+  if (exam.status === 'draft') return;
+  const [title, screen] =
+    status === 'accepted'
+      ? [`Your hall ticket for ${exam.name} is ready`, 'ticket']
+      : [`Your form for ${exam.name} was not accepted`, 'form'];
+  await notify(tx, { to: { userIds }, topic: 'exams', title, body, link: `/exams/${exam.id}/${screen}` });
+  tell(tx, { roles: ['faculty'] });
+}
+
+async function decide(
+  tx: Tx,
+  exam: Exam,
+  studentIds: string[],
+  status: Verdict,
+  reason = '',
+): Promise<{ decided: number }> {
+  await decideForms(tx.db, exam.id, studentIds, decisionOf(tx, status, reason));
+  const summary = `${status === 'accepted' ? 'Accepted' : 'Rejected'} the form for ${exam.name}`;
+  const entry = {
+    action: `exam-form.${status}`,
+    recordId: exam.id,
+    summary,
+    details: reason ? { reason } : undefined,
+  } as const;
+  await audit(
+    tx,
+    studentIds.map((personId) => ({ ...entry, personId })),
+  );
+  await announce(tx, exam, studentIds, status, reason);
+  return { decided: studentIds.length };
+}
+
+export const examFormsHandlers: Handlers<typeof examFormsApi> = {
+  async submit(tx, { id, paperIds }) {
+    await shareRow(tx.db, 'exams', id);
+    checkWindow(tx, found(await findOwnExam(tx, id), 'exam'));
+    const before = await findForm(tx.db, tx.today, id, tx.user.id);
+    const open = new Set((await papersOpenTo(tx, id, before?.paperIds)).map((paper) => paper.id));
+    if (!paperIds.every((paperId) => open.has(paperId)))
+      throw invalid({ paperIds: 'Choose only papers that you may sit.' });
+    const unchanged =
+      before?.paperIds.length === paperIds.length && before.paperIds.every((paperId) => paperIds.includes(paperId));
+    if (unchanged && before.status !== 'rejected') return before;
+    return saveForm(tx.db, { examId: id, studentId: tx.user.id, paperIds, submittedAt: tx.now });
+  },
+
+  async warnings(context, { id }) {
+    const exam = found(await findOwnExam(context, id), 'exam');
+    return (await warningsFor(context, exam, [context.user.id])).get(context.user.id) ?? NO_WARNINGS;
+  },
+
+  async list(context, { id, warned, ...filter }) {
+    const { db, today } = context;
+    const exam = found(await findExam(db, id), 'exam');
+    const everyone = warned
+      ? await warningsFor(context, exam, [...(await studentsWithForms(db, id, filter.status))])
+      : undefined;
+    const { items, total } = await listForms(db, today, id, {
+      ...filter,
+      studentIds: everyone && [...everyone.keys()],
+    });
+    const warnings =
+      everyone ??
+      (await warningsFor(
+        context,
+        exam,
+        items.map(({ studentId }) => studentId),
+      ));
+    return { items: items.map((form) => ({ ...form, warnings: warnings.get(form.studentId) ?? NO_WARNINGS })), total };
+  },
+
+  async decide(tx, { id, formIds, status, reason }) {
+    const exam = await lockUnpublishedExam(tx, id);
+    const forms = await formsAmong(tx.db, id, formIds);
+    if (forms.length < formIds.length) throw invalid({ formIds: 'Choose forms of this exam.' });
+    const changing = forms.filter((form) => form.status !== status);
+    if (!isBeingPlanned(exam) && changing.some((form) => form.status === 'accepted')) {
+      throw conflict('marking_started', 'Marking has started, so an accepted form stays. Withhold the marks instead.');
+    }
+    return decide(
+      tx,
+      exam,
+      changing.map(({ studentId }) => studentId),
+      status,
+      reason,
+    );
+  },
+
+  async acceptClear(tx, { id }) {
+    const exam = await lockUnpublishedExam(tx, id);
+    const waiting = [...(await studentsWithForms(tx.db, id, 'submitted'))];
+    const warned = await warningsFor(tx, exam, waiting);
+    return decide(
+      tx,
+      exam,
+      waiting.filter((studentId) => !warned.has(studentId)),
+      'accepted',
+    );
+  },
+
+  async registerEnrolled(tx, { id }) {
+    const exam = await lockUnpublishedExam(tx, id);
+    const papers = await papersOf(tx.db, id);
+    const sitters = await entitledSitters(tx, papers);
+    const rejected = await studentsWithForms(tx.db, id, 'rejected');
+    const everyone = everyoneIn(sitters);
+    const students = everyone.filter((studentId) => !rejected.has(studentId));
+    const retakes = papers
+      .filter(({ retake }) => retake)
+      .flatMap(({ id: paperId }) => (sitters.get(paperId) ?? []).map((studentId) => ({ paperId, studentId })))
+      .filter(({ studentId }) => !rejected.has(studentId));
+    const changed = new Set([
+      ...(await registerStudents(tx.db, tx.today, id, students, decisionOf(tx, 'accepted'))),
+      ...(await addToForms(tx.db, id, retakes)),
+    ]);
+    await audit(tx, {
+      action: 'exam.register',
+      recordId: id,
+      summary: `Registered ${counted(changed.size, 'student')} for ${exam.name}`,
+    });
+    await announce(tx, exam, [...changed], 'accepted');
+    return { registered: changed.size, leftRejected: everyone.length - students.length };
+  },
+
+  ticket: hallTicket,
+  ticketPdf: hallTicketPdf,
+};

@@ -1,0 +1,58 @@
+import type { IssuedDocument } from '#models/document';
+import { describeDuration, paperLabel } from '#models/exam';
+import { found, invalid } from '#models/refusal';
+import type { Subject } from '../../data/documents';
+import { findForm } from '../../data/exam-forms';
+import { findExam } from '../../data/exams';
+import { ownPapersOf } from '../../data/papers';
+import { findUser } from '../../data/users';
+import type { Context } from '../context';
+import { documentPdf, issueDocument, type Drafter } from '../documents/issue';
+import type { Download } from '../handlers';
+import { describeInstant } from '../time';
+
+const NOT_KNOWN = 'To be announced';
+
+export const draftHallTicket: Drafter = async ({ db, today, institution }, { studentId, examId }) => {
+  const exam = examId && (await findExam(db, examId));
+  if (!exam || exam.status === 'draft') return undefined;
+  const form = await findForm(db, today, exam.id, studentId);
+  const student = await findUser(db, 'id', studentId);
+  if (!student?.active || form?.status !== 'accepted' || form.paperIds.length === 0) return undefined;
+
+  const papers = await ownPapersOf({ db, today, user: student }, exam.id);
+  const rows = papers
+    .filter(({ id }) => form.paperIds.includes(id))
+    .map((paper) => [
+      paperLabel(paper) + (paper.retake ? ', retake' : ''),
+      paper.date ? describeInstant(institution.timeZone, paper.date) : NOT_KNOWN,
+      describeDuration(paper.durationMinutes),
+      paper.room || NOT_KNOWN,
+    ]);
+  const facts = [
+    { label: 'Candidate', value: student.name },
+    ...(student.studentNo ? [{ label: 'Student number', value: student.studentNo }] : []),
+    { label: 'Exam', value: `${exam.name}, ${exam.termName}` },
+  ];
+  const columns = ['Paper', 'Starts', 'Length', 'Room'].map((heading) => ({ heading }));
+  return { facts, tables: [{ columns, rows }], totals: [] };
+};
+
+export async function hallTicket(context: Context, input: { id: string; studentId?: string }): Promise<IssuedDocument> {
+  const { user } = context;
+  if (user.role === 'admin' && !input.studentId) throw invalid({ studentId: 'Choose a student.' });
+  const subject: Subject = { kind: 'hall-ticket', studentId: input.studentId ?? user.id, examId: input.id };
+  const allowed = user.role === 'admin' || subject.studentId === user.id;
+  return issueDocument(
+    context,
+    subject,
+    found(allowed ? await draftHallTicket(context, subject) : null, 'hall ticket'),
+  );
+}
+
+export async function hallTicketPdf(context: Context, input: { id: string; studentId?: string }): Promise<Download> {
+  return documentPdf(context, await hallTicket(context, input), 'Hall ticket.pdf', [
+    { kind: 'note', text: 'Bring this ticket, printed or on your phone, and proof of who you are to every paper.' },
+    { kind: 'signatures', labels: ['Candidate', 'Invigilator'] },
+  ]);
+}

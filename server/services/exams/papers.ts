@@ -1,0 +1,145 @@
+import { MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exam';
+import type { papersApi } from '#models/exams.api';
+import { counted } from '#models/plural';
+import { found, invalid } from '#models/refusal';
+import { ROLES } from '#models/roles';
+import { fold } from '#models/search';
+import { findOwnCourse } from '../../data/courses';
+import {
+  deletePaper,
+  findPaper,
+  insertPapers,
+  liveCourseIds,
+  papersOf,
+  teacherIds,
+  updatePaper,
+  type PaperDetails,
+} from '../../data/papers';
+import { audit } from '../audit';
+import type { Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { describeInstant } from '../time';
+import { tell } from '../transaction';
+import { lockUnpublishedExam } from './exams';
+import { everyoneIn, expectedSitters } from './sitters';
+
+function checkRoomFor(papers: number): void {
+  if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });
+}
+
+function checkHasTime(exam: Exam, { date }: Pick<PaperDetails, 'date'>): void {
+  if (exam.status === 'evaluating' && !date) throw invalid({ date: 'Marking has started, so a paper needs its time.' });
+}
+
+/** A course's papers must differ in name or in time, or nobody could tell them apart. */
+function checkIsDistinct(paper: PaperDetails & { courseId: string }, others: Paper[]): void {
+  const twin = others.find(
+    ({ courseId, name, date }) => courseId === paper.courseId && fold(name) === fold(paper.name) && date === paper.date,
+  );
+  if (twin)
+    throw invalid({ name: `${paperLabel(twin)} is in this exam already. Give this paper its own name.` }, 'duplicate');
+}
+
+async function lockPaper(tx: Tx, id: string): Promise<{ exam: Exam; paper: Paper }> {
+  const exam = await lockUnpublishedExam(tx, found(await findPaper(tx.db, id), 'paper').examId);
+  return { exam, paper: found(await findPaper(tx.db, id), 'paper') };
+}
+
+/** Tells the students and lecturers of these papers, once the exam is on their schedule and until it has been sat. */
+export async function announcePapers(tx: Tx, exam: Exam, papers: Paper[], title: string, body?: string): Promise<void> {
+  if (exam.status !== 'scheduled' || papers.length === 0) return;
+  const students = everyoneIn(await expectedSitters(tx, exam, papers));
+  const teachers = await teacherIds(
+    tx.db,
+    papers.map(({ courseId }) => courseId),
+  );
+  await notify(tx, {
+    to: { userIds: [...students, ...teachers] },
+    topic: 'exams',
+    title,
+    body,
+    link: `/exams/${exam.id}`,
+  });
+}
+
+function whenAndWhere({ institution }: Tx, { date, room }: Paper): string {
+  return [date ? describeInstant(institution.timeZone, date) : 'Time to be announced', room].filter(Boolean).join(', ');
+}
+
+export const papersHandlers: Handlers<typeof papersApi> = {
+  async create(tx, { id: examId, ...details }) {
+    const exam = await lockUnpublishedExam(tx, examId);
+    if (!(await findOwnCourse(tx, details.courseId))) throw invalid({ courseId: 'Choose a course from the list.' });
+    const others = await papersOf(tx.db, examId);
+    checkRoomFor(others.length + 1);
+    checkHasTime(exam, details);
+    checkIsDistinct(details, others);
+    const [id = ''] = await insertPapers(tx.db, [{ ...details, examId }]);
+    const paper = found(await findPaper(tx.db, id), 'paper');
+    await announcePapers(
+      tx,
+      exam,
+      [paper],
+      `${paperLabel(paper)} has been added to ${exam.name}`,
+      whenAndWhere(tx, paper),
+    );
+    tell(tx, { courseId: paper.courseId });
+    return paper;
+  },
+
+  async createForTerm(tx, { id: examId, ...sitting }) {
+    const exam = await lockUnpublishedExam(tx, examId);
+    const blank = { ...sitting, examId, name: '', date: null, room: '', weight: null, retake: false };
+    checkHasTime(exam, blank);
+    const others = await papersOf(tx.db, examId);
+    const covered = new Set(others.map(({ courseId }) => courseId));
+    const courseIds = (await liveCourseIds(tx.db, exam.termId)).filter((id) => !covered.has(id));
+    checkRoomFor(others.length + courseIds.length);
+    const added = new Set(
+      await insertPapers(
+        tx.db,
+        courseIds.map((courseId) => ({ ...blank, courseId })),
+      ),
+    );
+    const papers = (await papersOf(tx.db, examId)).filter(({ id }) => added.has(id));
+    await announcePapers(tx, exam, papers, `Papers have been added to ${exam.name}`);
+    if (exam.status !== 'draft') tell(tx, { roles: ROLES });
+    return { added: added.size };
+  },
+
+  async update(tx, { id, ...details }) {
+    const { exam, paper: before } = await lockPaper(tx, id);
+    const paper = { ...before, ...details };
+    checkHasTime(exam, paper);
+    checkIsDistinct(
+      paper,
+      (await papersOf(tx.db, exam.id)).filter((other) => other.id !== id),
+    );
+    await updatePaper(tx.db, id, details);
+    await audit(tx, {
+      action: 'paper.update',
+      recordId: id,
+      summary: `Edited ${paperLabel(paper)}`,
+      details: { before, after: details },
+    });
+    if ((['date', 'room', 'durationMinutes'] as const).some((field) => paper[field] !== before[field])) {
+      await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has a new time or room`, whenAndWhere(tx, paper));
+    }
+    tell(tx, { courseId: paper.courseId });
+    return paper;
+  },
+
+  async remove(tx, { id }) {
+    const { exam, paper } = await lockPaper(tx, id);
+    await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has been removed from ${exam.name}`);
+    await deletePaper(tx.db, id);
+    await audit(tx, {
+      action: 'paper.delete',
+      recordId: id,
+      summary: `Deleted ${paperLabel(paper)} from ${exam.name}`,
+    });
+    tell(tx, { courseId: paper.courseId });
+    return {};
+  },
+};
