@@ -1,7 +1,8 @@
 import type { Type } from '@angular/core';
+import { OfflineMaterials } from './offline-materials';
 import { UserPreferences } from './preferences';
 import { Prefetcher } from './prefetcher';
 import { Sync } from './sync';
 
 /** Started by the shell after the first sign-in. They outlive it, so each follows `Session.user`. */
-export const BACKGROUND_SERVICES: Type<unknown>[] = [Sync, Prefetcher, UserPreferences];
+export const BACKGROUND_SERVICES: Type<unknown>[] = [Sync, Prefetcher, UserPreferences, OfflineMaterials];

@@ -1,0 +1,82 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  linkedSignal,
+  resource,
+  signal,
+} from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { add, downloadOutline, remove, shareOutline } from 'ionicons/icons';
+import { previewOf } from '#models/file-rules';
+import type { StoredFile } from '#models/files.api';
+import { Offline } from '../../data/offline';
+import { DeviceShare } from '../../providers/share';
+import { Downloads } from '../../services/downloads';
+import { Feedback } from './feedback';
+import { BytesPipe } from './format-pipes';
+import { Meter } from './meter';
+import { PdfView } from './pdf-view';
+import { problemText } from './problem-text';
+
+/** More than this makes a phone's layout crawl. */
+const SHOWN_TEXT_BYTES = 300_000;
+const ZOOM = { least: 1, most: 3, step: 0.5 };
+
+/** Shows a PDF, a picture or text in place, and shares or saves any file. Nothing in a file is ever run or framed. */
+@Component({
+  selector: 'app-file-view',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [BytesPipe, IonIcon, Meter, PdfView],
+  templateUrl: './file-view.html',
+  styleUrl: './file-view.scss',
+})
+export class FileView {
+  readonly file = input.required<StoredFile>();
+
+  private readonly downloads = inject(Downloads);
+  private readonly feedback = inject(Feedback);
+  private readonly stable = computed(() => this.file(), { equal: (a, b) => a.id === b.id });
+
+  protected readonly device = inject(DeviceShare);
+  protected readonly icons = { add, remove, save: this.device.hasSheet ? shareOutline : downloadOutline };
+  protected readonly zoomRange = ZOOM;
+  protected readonly zoom = linkedSignal({ source: this.stable, computation: () => ZOOM.least });
+  protected readonly progress = signal<number | null>(null);
+  protected readonly preview = linkedSignal(() => previewOf(this.stable().mimeType));
+  protected readonly address = signal('');
+
+  protected readonly content = resource({
+    params: this.stable,
+    loader: async ({ params: file, abortSignal: signal }) => {
+      this.progress.set(null);
+      const bytes = await this.downloads.open(file, { signal, onProgress: (fraction) => this.progress.set(fraction) });
+      const text = previewOf(file.mimeType) === 'text' ? await bytes.slice(0, SHOWN_TEXT_BYTES).text() : '';
+      return { bytes, text, isCut: text !== '' && bytes.size > SHOWN_TEXT_BYTES };
+    },
+  });
+  protected readonly loaded = computed(() => (this.content.hasValue() ? this.content.value() : undefined));
+  protected readonly problem = computed(() => {
+    const error = this.content.error();
+    if (!error) return undefined;
+    return error instanceof Offline
+      ? { heading: 'Not available offline.', text: 'This file is not saved on this device. Connect to open it.' }
+      : { heading: 'This file could not be opened', text: problemText(error) };
+  });
+
+  constructor() {
+    effect((onCleanup) => {
+      const picture = this.preview() === 'image' && this.loaded()?.bytes;
+      const address = picture ? URL.createObjectURL(picture) : '';
+      this.address.set(address);
+      onCleanup(() => URL.revokeObjectURL(address));
+    });
+  }
+
+  protected save(bytes: File): void {
+    void this.feedback.run(() => this.device.share(bytes));
+  }
+}

@@ -1,0 +1,61 @@
+import { Injectable } from '@angular/core';
+import { Capacitor } from '@capacitor/core';
+import { Directory, Filesystem } from '@capacitor/filesystem';
+
+/** `kept` is private and left out of cloud backups. `shared` is the cache, the only place that Android shares from. */
+export type Place = 'kept' | 'shared';
+
+const DIRECTORIES: Record<Place, Directory> = { kept: Directory.LibraryNoCloud, shared: Directory.Cache };
+/** Bytes cross to a phone as base64 text, so a large file goes in parts. */
+const PART_BYTES = 3 * 262_144;
+
+function base64Of(part: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = (): void => resolve((reader.result as string).replace(/^.*,/, ''));
+    reader.onerror = (): void => reject(reader.error ?? new Error('The file could not be read'));
+    reader.readAsDataURL(part);
+  });
+}
+
+/** Files on a phone's disk, or in a browser's database. */
+@Injectable({ providedIn: 'root' })
+export class DeviceFiles {
+  /** Gives the file's address on the device. If it cannot be written whole, it throws and leaves nothing. */
+  async write(place: Place, path: string, bytes: Blob): Promise<string> {
+    const at = { directory: DIRECTORIES[place], path };
+    try {
+      const inParts = Capacitor.isNativePlatform();
+      const { uri } = await Filesystem.writeFile({ ...at, data: inParts ? '' : bytes, recursive: true });
+      for (let start = 0; inParts && start < bytes.size; start += PART_BYTES)
+        await Filesystem.appendFile({ ...at, data: await base64Of(bytes.slice(start, start + PART_BYTES)) });
+      // In a browser the write resolves before it commits, and a full disk shows only on reading back.
+      if ((await Filesystem.stat(at)).size !== bytes.size) throw new Error(`${path} was not written whole`);
+      return uri;
+    } catch (error) {
+      await this.remove(place, path);
+      throw error;
+    }
+  }
+
+  /** Undefined if it is not there: the system may clear an app's files when space runs low. */
+  async read(place: Place, path: string): Promise<Blob | undefined> {
+    const at = { directory: DIRECTORIES[place], path };
+    try {
+      if (!Capacitor.isNativePlatform()) return (await Filesystem.readFile(at)).data as Blob;
+      const response = await fetch(Capacitor.convertFileSrc((await Filesystem.stat(at)).uri));
+      return await response.blob();
+    } catch {
+      return undefined;
+    }
+  }
+
+  /** The plugin rejects when there is nothing to remove, which is no fault here. */
+  async remove(place: Place, path: string): Promise<void> {
+    await Filesystem.deleteFile({ directory: DIRECTORIES[place], path }).catch(() => undefined);
+  }
+
+  async removeFolder(place: Place, path: string): Promise<void> {
+    await Filesystem.rmdir({ directory: DIRECTORIES[place], path, recursive: true }).catch(() => undefined);
+  }
+}
