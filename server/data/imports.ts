@@ -28,19 +28,15 @@ export function enrolmentsIn(db: Db, courseIds: string[]): Promise<Row<'enrolmen
 
 type Keyed = 'departments' | 'cohorts' | 'terms' | 'courses' | 'users';
 
-/** Gives the new ids in the order of the rows. */
+/** Takes one chunk, and gives the new ids in the order of the rows. */
 export async function insertRecords<Table extends Keyed>(
   db: Db,
   table: Table,
   rows: NewRow<Table>[],
 ): Promise<string[]> {
-  const ids: string[] = [];
-  await inChunks(rows, async (chunk) => {
-    const inserted = await db.insertInto(table).values(chunk).returning('id').execute();
-    // Neither engine promises the order of returned rows, but both number new rows in the order given.
-    ids.push(...inserted.map(({ id }) => id).sort((a, b) => Number(a) - Number(b)));
-  });
-  return ids;
+  const inserted = await db.insertInto(table).values(rows).returning('id').execute();
+  // Neither engine promises the order of returned rows, but both number new rows in the order given.
+  return inserted.map(({ id }) => id).sort((a, b) => Number(a) - Number(b));
 }
 
 /** Each row's person exists, so the insert always becomes an update: one statement for many different values. */

@@ -1,14 +1,13 @@
 import { setImmediate as pause } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { LIMITS } from '#models/limits';
 import { byFit, type Columns, findHeader, HEADER_SEARCH_ROWS } from '#models/sheets/columns';
-import { type Grid, MOST_CELLS, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
+import { type Grid, MOST_CELLS, MOST_ROWS, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 65_536;
 const CHUNK_LENGTH = 262_144;
 /** Room for a blank line after every row. Rows themselves are counted once they are parsed. */
-const MOST_LINES = 2 * (LIMITS.importRows + HEADER_SEARCH_ROWS);
+const MOST_LINES = 2 * MOST_ROWS;
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -44,6 +43,7 @@ function withoutSpaceBeforeQuotes(text: string, separator: string): string {
 
 function parse(text: string, delimiter: string): Promise<string[][]> {
   const rows: string[][] = [];
+  let filled = 0;
   return new Promise((resolve, reject) => {
     const onChunk = ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
       // An error beyond `data` is in a row that the chunk cut short, and which the next chunk reads again.
@@ -56,6 +56,11 @@ function parse(text: string, delimiter: string): Promise<string[][]> {
         return parser.abort();
       }
       for (const cells of data) rows.push(cells);
+      filled += data.filter((cells) => cells.some(Boolean)).length;
+      if (filled > MOST_ROWS) {
+        reject(tooManyRows());
+        return parser.abort();
+      }
       parser.pause();
       void pause().then(() => parser.resume());
     };

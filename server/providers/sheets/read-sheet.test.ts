@@ -51,6 +51,13 @@ describe('a CSV file', () => {
     expect(column(sheet, 'studentNo')).toEqual(['007']);
   });
 
+  test('keeps a student number as text, and refuses one that was formatted as a number', async () => {
+    const numbers = ['００７', 'n/a', '123 456', '10,731', '10\u00a0731', '731.0'];
+    const sheet = await read(`email;name;studentNo\n${numbers.map((number) => `a@x.edu;A;${number}`).join('\n')}`);
+    expect(column(sheet, 'studentNo')).toEqual(['007', '', '123 456']);
+    expect(sheet.problems.map(({ row }) => row)).toEqual([5, 6, 7]);
+  });
+
   test('lets one date or number decide how the others are read', async () => {
     const sheet = await read(
       'email;name;start;pay\na@x.edu;A;03/04/2027;1.234\nb@x.edu;B;13/04/2027;12,50 €\nc@x.edu;C;;Absent',

@@ -1,8 +1,6 @@
 import { setImmediate as pause } from 'node:timers/promises';
-import { LIMITS } from '#models/limits';
 import { cellText } from '#models/sheets/cells';
-import { HEADER_SEARCH_ROWS } from '#models/sheets/columns';
-import { MOST_CELLS, tooManyCells, tooManyRows } from '#models/sheets/sheet';
+import { MOST_CELLS, MOST_ROWS, tooManyCells, tooManyRows } from '#models/sheets/sheet';
 
 // read-excel-file turns error cells into blanks, ignores number formats, and fills a rectangle out to the farthest cell
 // however large. So each worksheet is measured first, and cells that it would misread are rewritten as the text shown.
@@ -10,7 +8,6 @@ import { MOST_CELLS, tooManyCells, tooManyRows } from '#models/sheets/sheet';
 export type Display = (value: string) => string;
 
 const PIECE_BYTES = 1_048_576;
-const MOST_ROWS = LIMITS.importRows + HEADER_SEARCH_ROWS;
 const LAST_SPREADSHEET_ROW = 1_048_576;
 const BUILT_IN_FORMATS: [string, string][] = [
   ['9', '0%'],

@@ -3,7 +3,7 @@ import { email, text } from '#models/fields';
 import type { SheetKind } from '#models/imports.api';
 import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
-import { addDays } from '../time';
+import { addDays } from '#models/days';
 
 const EMAIL_HEADINGS = ['email address', 'mail', 'email id', 'student email', 'college email', 'work email'];
 const TERM_HEADINGS = ['term name', 'semester', 'academic term', 'session', 'trimester'];
@@ -39,7 +39,6 @@ export const PEOPLE_COLUMNS = {
 
 export const COURSE_COLUMNS = {
   code: {
-    type: 'code',
     required: true,
     label: 'course code',
     synonyms: [...CODE_HEADINGS, 'course'],
@@ -54,7 +53,7 @@ export const COURSE_COLUMNS = {
   credits: {
     type: 'decimal',
     required: true,
-    label: 'credits',
+
     synonyms: ['credit', 'credit hours', 'credit points', 'ects', 'units'],
   },
   faculty: {
@@ -80,7 +79,6 @@ export const ENROLMENT_COLUMNS = {
   student: { type: 'code', required: true, synonyms: [...STUDENT_NO_HEADINGS, 'email', ...EMAIL_HEADINGS] },
   // "Course" comes late, so that "Course code" wins over a "Course" that holds the title.
   courseCode: {
-    type: 'code',
     required: true,
     label: 'course',
     synonyms: [...CODE_HEADINGS, 'code', 'course', 'module'],

@@ -137,8 +137,8 @@ export class Roster {
 
   /** The department or cohort of that name, made if there is none. */
   group(table: 'departments' | 'cohorts', name: string): Group {
-    const group = this[table].get(fold(name)) ?? { name };
-    this[table].set(fold(name), group);
+    const group = this[table].get(fold(name)) ?? this[table].get(fold(name.replace(/\.$/, ''))) ?? { name };
+    if (!group.id) this[table].set(fold(group.name), group);
     return group;
   }
 }

@@ -1,5 +1,6 @@
 import { codeKey } from '#models/course';
 import { fold } from '#models/search';
+import { inChunks } from '../../data/bulk';
 import {
   addTeachingPosts,
   deactivatePeople,
@@ -63,9 +64,10 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
     items: Iterable<Item>,
     toRow: (item: Item) => NewRow<Table>,
   ): Promise<void> => {
-    const fresh = unsaved(items);
-    const ids = await insertRecords(db, table, fresh.map(toRow));
-    fresh.forEach((item, index) => (item.id = ids[index]));
+    await inChunks(unsaved(items), async (fresh) => {
+      const ids = await insertRecords(db, table, fresh.map(toRow));
+      fresh.forEach((item, index) => (item.id = ids[index]));
+    });
   };
 
   for (const table of ['departments', 'cohorts'] as const) {

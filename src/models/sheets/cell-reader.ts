@@ -31,7 +31,7 @@ export class CellReader {
       if (!text) return '';
       const word = words.size > 0 ? words.get(foldWord(text) || text) : undefined;
       const reading = damageIn(text) ?? word ?? this.read(column, text, cell);
-      if (!column.rule || word || reading instanceof Unreadable) return reading;
+      if (!column.rule || word || !reading || reading instanceof Unreadable) return reading;
       const checked = column.rule.safeParse(reading);
       return checked.data ?? new Unreadable(`${quoted(text)}: ${checked.error?.issues[0]?.message}`);
     };

@@ -52,9 +52,14 @@ export function damageIn(text: string): Unreadable | undefined {
   return undefined;
 }
 
+/** 1.23E+11, 731.0 and 10,731. An ordinary space is not among the separators, since some colleges write one. */
+const SHOWN_AS_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d+\.0|[1-9]\d{0,2}([.,\u00a0\u202f]\d{3})+)$/i;
+const STANDS_FOR_BLANK = /^(n\/a|na|nan|null|none|[-–—]+)$/i;
+
 export function readCode(text: string, cell: Cell): Reading {
+  if (STANDS_FOR_BLANK.test(text)) return '';
   const rounded = typeof cell === 'number' && Math.abs(cell) >= 10 ** SPREADSHEET_DIGITS;
-  if (!rounded && !/^(\d([.,]\d+)?E\+\d+|\d+\.0)$/i.test(text)) return text;
+  if (!rounded && !SHOWN_AS_NUMBER.test(String(cell).trim())) return text.normalize('NFKC');
   return new Unreadable(
     `${quoted(text)} was changed into a number by a spreadsheet. Format the column as text and enter it again.`,
   );

@@ -2,6 +2,7 @@ import type { Findings, Problem } from '../import-report';
 import { LIMITS } from '../limits';
 import { invalid, type Refusal, tooLarge } from '../refusal';
 import type { Cell } from './cells';
+import { HEADER_SEARCH_ROWS } from './columns';
 
 /** The cells of a CSV file or a worksheet. `rows[0]` is row 1. */
 export interface Grid {
@@ -60,6 +61,9 @@ export class Sheet<Key extends string> implements Findings {
 export function unusable(message: string): Refusal {
   return invalid({ file: message }, 'unusable_file');
 }
+
+/** With the headings and what stands above them. */
+export const MOST_ROWS = LIMITS.importRows + HEADER_SEARCH_ROWS;
 
 export function tooManyRows(): Refusal {
   return tooLarge(`An import takes at most ${LIMITS.importRows.toLocaleString('en')} rows. Split the file.`);

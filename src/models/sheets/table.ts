@@ -1,3 +1,4 @@
+import { MOST_PROBLEMS } from '../import-report';
 import { CellReader } from './cell-reader';
 import { type Cell, cellText, foldWord, quoted, Unreadable } from './cells';
 import { type Column, columnLetters, type Columns, type Header } from './columns';
@@ -23,8 +24,9 @@ const FOOTER =
 const MOST_FOOTER_ROWS = 10;
 const ROWS_PER_STEP = 2000;
 
+/** A rule drawn with dashes is as good as blank. */
 export function isBlank(cells: readonly Cell[]): boolean {
-  return cells.every((cell) => !cellText(cell));
+  return cells.every((cell) => /^[-–—]*$/.test(cellText(cell)));
 }
 
 function fieldsOf({ grid, header }: Table, columns: Columns, otherColumns: Column | undefined): Field[] {
@@ -119,12 +121,14 @@ export function* readTable<Key extends string>(
     for (const { key, column, heading, position, read } of readers) {
       let value = read(cells[position]);
       if (!value && column.required === true && !(column.unless && header.positions.has(column.unless))) {
-        value = new Unreadable(`The ${column.label ?? key} is missing.`);
+        value = new Unreadable(`This row has no ${column.label ?? key}.`);
       }
       if (value instanceof Unreadable)
         sheet.problems.push({ row: row.row, message: value.message, file, column: heading });
       else if (key) row.cells[key as Key] = value;
       else (row.others ??= new Map()).set(heading, value);
+      // Beyond those that are listed, one problem a row is enough, and millions would fill the memory.
+      if (value instanceof Unreadable && sheet.problems.length > MOST_PROBLEMS) break;
     }
     if (sheet.problems.length === problemsBefore) sheet.rows.push(row);
   }

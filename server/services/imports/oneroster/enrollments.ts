@@ -3,7 +3,7 @@ import { ROLE_LABELS } from '#models/roles';
 import { quoted } from '#models/sheets/cells';
 import { inChunks } from '../../../data/bulk';
 import type { Context } from '../../context';
-import { addDays } from '../../time';
+import { addDays } from '#models/days';
 import { archivedMessage } from '../courses';
 import { EnrolmentList, type ListedEnrolment } from '../enrolments';
 import { type Course, noCounts, type Person, type Roster } from '../roster';

@@ -1,0 +1,64 @@
+@let file = run.file();
+@let report = run.report();
+@let working = run.working();
+
+@if (run.failure(); as failure) {
+  <app-notice tone="bad" [heading]="failure.mayRetry ? undefined : 'Nothing was imported'">
+    {{ failure.message }}
+    @if (failure.mayRetry) {
+      <button noticeAction type="button" class="button" (click)="send(failure.applying)">Try again</button>
+    }
+  </app-notice>
+}
+
+@if (!file || !(report || working)) {
+  <div class="drop stack snug" [class.over]="dragging()">
+    <ion-icon [icon]="uploadIcon" aria-hidden="true" />
+    <p class="strong">{{ prompt() }}</p>
+    <p class="soft">
+      @if (online()) {
+        <span class="desk-only">Drop it here, or choose it. </span>You will see a preview before anything is stored.
+      } @else {
+        Connect to continue.
+      }
+    </p>
+    <div class="cluster">
+      <button type="button" class="button primary" [disabled]="!online()" (click)="pick()">Choose a file</button>
+      <ng-content select="[importTemplate]" />
+    </div>
+  </div>
+  <ng-content />
+} @else {
+  <div class="sheet stack snug">
+    <div class="cluster between">
+      <div class="stack tight summary" role="status">
+        <span class="soft small">{{ file.name }} · {{ file.size | bytes }}</span>
+        <h2>{{ headline() }}</h2>
+      </div>
+      <div class="cluster">
+        @if (working === 'preview') {
+          <button type="button" class="button" (click)="run.reset()">Cancel</button>
+        } @else if (!working) {
+          <button type="button" class="button" (click)="pick()">Choose another file</button>
+          @if (report?.applied || toStore() === 0) {
+            @for (action of next(); track action.label) {
+              <app-action-button [action]="action" />
+            }
+          } @else {
+            <button type="button" class="button primary" (click)="send(true)">
+              Import {{ toStore() | counted: noun() }}
+            </button>
+          }
+        }
+      </div>
+    </div>
+    @if (working) {
+      <app-meter [label]="headline()" [value]="run.percent()" />
+    }
+  </div>
+  @if (report) {
+    <app-import-findings [report]="report" [attr.aria-busy]="!!working">
+      <ng-content select="[importChoice]" />
+    </app-import-findings>
+  }
+}
