@@ -19,11 +19,11 @@ export class Annealer {
   private readonly board: Board;
   private readonly chains: Chains;
   private readonly sweepsPerTurn: number;
-  private latecomers: Latecomer[] = [];
 
   constructor(
     graph: ConflictGraph,
     private readonly cooling: Cooling,
+    private readonly latecomers: readonly Latecomer[],
     random: Random,
   ) {
     this.board = new Board(graph);
@@ -31,13 +31,9 @@ export class Annealer {
     this.sweepsPerTurn = Math.max(FEWEST_SWEEPS, Math.round((graph.paperCount * graph.slotCount) / CHOICES_PER_SWEEP));
   }
 
-  allowCrowding(crowding: number): void {
-    this.latecomers = this.cooling.latecomers(crowding);
-  }
-
-  /** One turn at a steady temperature. Null if a paper that is due finds no room. */
+  /** One turn at a steady temperature. Null if a paper that is due finds no seats. */
   turn(slots: ArrayLike<number>, temperature: number): Replica | null {
-    const present = Int32Array.from(slots);
+    const present = new Int32Array(slots);
     for (const late of this.latecomers) if (late.temperature < temperature) present[late.paper] = NO_SLOT;
     this.board.load(present);
     if (!this.admit(temperature, temperature)) return null;
@@ -46,7 +42,7 @@ export class Annealer {
     return { slots: present, meanCost };
   }
 
-  /** Cools quickly from the given temperature to a finished timetable. Null if a paper finds no room. */
+  /** Cools quickly from the given temperature to a finished timetable. Null if a paper finds no seats. */
   quench(slots: ArrayLike<number>, from: number): Timetable | null {
     const { board, chains } = this;
     const sweeps = Math.ceil((this.sweepsPerTurn * QUENCH_TURNS) / QUENCH_STEPS);

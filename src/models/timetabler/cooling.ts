@@ -36,10 +36,10 @@ export class Cooling {
 
   /**
    * The papers to leave out at first, in the order in which they join. While the search is hot a light paper only
-   * wanders about, which wastes time and blocks the heavy ones. It can wait if it will have fewer than `crowding`
-   * neighbours for each slot when it joins: up to 1 there is sure to be a slot without a clash, and at 2 it is likely.
+   * wanders about, which wastes time and blocks the heavy ones. It can wait if it will have fewer neighbours
+   * than there are slots when it joins, for then it is sure of a slot without a clash, though not of seats.
    */
-  latecomers(crowding: number): Latecomer[] {
+  latecomers(): Latecomer[] {
     const { graph, weights } = this;
     const degrees = weights.map((_, paper) => neighboursOf(graph, paper).length);
     const staying = [...weights.keys()]
@@ -48,7 +48,7 @@ export class Cooling {
     const late: Latecomer[] = [];
     let temperature = 0;
     for (;;) {
-      const index = staying.findIndex((paper) => degrees[paper]! < crowding * graph.slotCount);
+      const index = staying.findIndex((paper) => degrees[paper]! < graph.slotCount);
       if (index < 0) break;
       const paper = staying.splice(index, 1)[0]!;
       temperature = Math.max(temperature, JOINING_PER_WEIGHT * this.dearest * weights[paper]!);

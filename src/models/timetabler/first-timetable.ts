@@ -10,7 +10,7 @@ export interface Attempt {
   shutOut: number[];
 }
 
-/** Tries to place every paper, for at most `stepsPerPaper` each. It always gives every paper one go. */
+/** Tries to place every paper, for at most `stepsPerPaper` each. Those that fit without force are always placed. */
 export function placePapers(
   graph: ConflictGraph,
   random: Random,
@@ -18,13 +18,13 @@ export function placePapers(
   giveUp: () => boolean,
 ): Attempt {
   const placement = new Placement(graph, random);
-  const { waiting, shutOut } = placement;
-  const snapshot = (): Attempt => ({ slots: placement.slots.slice(), unplaced: [...shutOut, ...waiting], shutOut });
+  const { stuck, shutOut } = placement;
+  const snapshot = (): Attempt => ({ slots: placement.slots.slice(), unplaced: [...shutOut, ...stuck], shutOut });
   let best = snapshot();
-  for (let pass = 0; pass < stepsPerPaper && waiting.length > 0 && (pass === 0 || !giveUp()); pass++) {
-    for (let step = 0; step < graph.paperCount && waiting.length > 0; step++) {
-      placement.placeNext();
-      if (shutOut.length + waiting.length < best.unplaced.length) best = snapshot();
+  for (let pass = 0; pass < stepsPerPaper && stuck.length > 0 && !giveUp(); pass++) {
+    for (let step = 0; step < graph.paperCount && stuck.length > 0; step++) {
+      placement.force();
+      if (shutOut.length + stuck.length < best.unplaced.length) best = snapshot();
     }
   }
   return best;

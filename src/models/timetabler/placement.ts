@@ -2,6 +2,7 @@ import { type ConflictGraph, neighboursOf } from './graph';
 import { NO_SLOT } from './problem';
 import type { Random } from './random';
 
+/** Blurs the choice of a slot to force, so that near ties do not always fall the same way. */
 const NOISE = 0.5;
 
 /**
@@ -11,9 +12,11 @@ const NOISE = 0.5;
  */
 export class Placement {
   readonly slots: Int32Array;
-  readonly waiting: number[] = [];
+  /** Papers that found no open slot. */
+  readonly stuck: number[] = [];
   /** Papers that the pins and seats alone keep out of every slot, so that no search can place them. */
   readonly shutOut: number[] = [];
+  private readonly waiting: number[] = [];
   private readonly members: Set<number>[];
   private readonly seatsLeft: Int32Array;
   /** By `paper * slotCount + slot`: the summed priority of the paper's neighbours in that slot. */
@@ -45,16 +48,27 @@ export class Placement {
       const hasHope = this.members.some((_, option) => this.mayEnter(paper, option));
       (hasHope ? this.waiting : this.shutOut).push(paper);
     });
+    this.settle();
   }
 
-  /** Places one waiting paper, which may leave others waiting. */
-  placeNext(): void {
-    const paper = this.takeMostConstrained();
+  /** Forces one stuck paper in, and settles those that it turns out. */
+  force(): void {
+    const paper = this.stuck.splice(this.random.below(this.stuck.length), 1)[0]!;
     const slot = this.easiestSlot(paper);
-    const displaced = this.displacedBy(paper, slot);
-    for (const other of displaced) this.turnOut(other);
-    if (displaced.length > 0) this.priority[paper]!++;
+    for (const other of this.displacedBy(paper, slot)) this.turnOut(other);
+    this.priority[paper]!++;
     this.place(paper, slot);
+    this.settle();
+  }
+
+  /** Places every waiting paper that has an open slot, and leaves the rest stuck. */
+  private settle(): void {
+    while (this.waiting.length > 0) {
+      const paper = this.takeMostConstrained();
+      const slot = this.firstOpenSlot(paper);
+      if (slot === NO_SLOT) this.stuck.push(paper);
+      else this.place(paper, slot);
+    }
   }
 
   private takeMostConstrained(): number {
@@ -68,7 +82,14 @@ export class Placement {
     return this.waiting.splice(chosen, 1)[0]!;
   }
 
-  /** The first slot that is open, as packing early keeps the later ones free; or else the cheapest to force. */
+  /** Packing the early slots keeps the later ones free. */
+  private firstOpenSlot(paper: number): number {
+    const { slotCount, candidates } = this.graph;
+    return this.seatsLeft.findIndex(
+      (left, slot) => candidates[paper]! <= left && this.resistance[paper * slotCount + slot] === 0,
+    );
+  }
+
   private easiestSlot(paper: number): number {
     const { slotCount, candidates } = this.graph;
     let [chosen, lowest] = [NO_SLOT, Infinity];
@@ -78,7 +99,6 @@ export class Placement {
         candidates[paper]! <= this.seatsLeft[slot]!
           ? this.resistance[paper * slotCount + slot]!
           : this.displacedBy(paper, slot).reduce((sum, other) => sum + this.priority[other]!, 0);
-      if (effort === 0) return slot;
       const blurred = effort * (1 + NOISE * this.random.fraction());
       if (blurred < lowest) [chosen, lowest] = [slot, blurred];
     }

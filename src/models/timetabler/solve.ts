@@ -7,8 +7,8 @@ import { type SearchControl, Spread } from './spread';
 
 export type Solution = { kind: 'found'; timetable: Timetable } | { kind: 'blocked'; obstacles: Obstacles };
 
-/** Most problems need a step or two for each paper. Where none can succeed, a few more still find who is in the way. */
-const STEPS_PER_PAPER = { quick: 20, thorough: 5000 };
+/** Most problems need hardly any. Where none can succeed, a few still find who is in the way. */
+const STEPS_PER_PAPER = { quick: 3, thorough: 5000 };
 /** The rest is kept for working out how many slots would do. */
 const MOST_PROGRESS_PLACING = 0.6;
 

@@ -16,43 +16,42 @@ export interface SearchControl {
 
 const ROUNDS = 500;
 const MOST_REPLICAS = 400;
+/** With the most replicas, more rounds than this add nothing, so a small problem finishes early. */
+const MOST_ROUNDS_PER_PAPER = 25;
 /** Searches keep apart at first, so that they do not all settle on the same early choices. */
 const EXCHANGE_FROM = 0.4;
 const ROUNDS_PER_EXCHANGE = 10;
 /** Finishing a copy now and then keeps a good timetable at hand, for a twenty-fifth of the work. */
 const TURNS_PER_QUENCH = 25 * QUENCH_TURNS;
-/** If the latecomers find no room, the search begins again with fewer of them, and at last with none. */
-const CROWDINGS = [2, 1, 0];
 
 /** Spreads each student's papers apart by population annealing, starting from a clash-free timetable. */
 export class Spread {
   best: Timetable;
   private readonly cooling: Cooling;
-  private readonly annealer: Annealer;
+  private readonly withEveryPaper: Annealer;
 
   constructor(
-    graph: ConflictGraph,
+    private readonly graph: ConflictGraph,
     first: ArrayLike<number>,
     private readonly random: Random,
     private readonly control: SearchControl,
   ) {
     this.cooling = new Cooling(graph);
-    this.annealer = new Annealer(graph, this.cooling, random);
-    this.best = this.annealer.appraise(first);
+    this.withEveryPaper = new Annealer(graph, this.cooling, [], random);
+    this.best = this.withEveryPaper.appraise(first);
     control.onBetter?.(this.best);
   }
 
   run(): void {
-    this.consider(this.annealer.quench(this.best.slots, this.cooling.at(0.5)));
-    for (const crowding of CROWDINGS) {
-      this.annealer.allowCrowding(crowding);
-      if (this.anneal()) return;
-    }
+    const { graph, cooling, random, withEveryPaper } = this;
+    this.consider(withEveryPaper.quench(this.best.slots, cooling.at(0.5)));
+    const finished = this.anneal(new Annealer(graph, cooling, cooling.latecomers(), random));
+    if (!finished) this.anneal(withEveryPaper);
   }
 
-  /** False if every replica died for lack of room. */
-  private anneal(): boolean {
-    const { annealer, cooling, control, random } = this;
+  /** False if every replica died because a latecomer found no seats. */
+  private anneal(annealer: Annealer): boolean {
+    const { graph, cooling, control, random } = this;
     const start = control.progress();
     if (start >= 1) return true;
     const used = (): number => (control.progress() - start) / (1 - start);
@@ -77,8 +76,7 @@ export class Spread {
         this.consider(annealer.quench(fittest(replicas).slots, temperature));
         turns = 0;
       }
-      // A small problem has no use for the whole allowance, and finishes early.
-      stage = Math.max(used(), stage + (size === MOST_REPLICAS ? 1 / ROUNDS : 0));
+      stage = Math.max(used(), stage + (size === MOST_REPLICAS ? 1 / (MOST_ROUNDS_PER_PAPER * graph.paperCount) : 0));
     }
     this.consider(annealer.quench(fittest(replicas).slots, temperature));
     return true;
