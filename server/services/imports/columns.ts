@@ -23,7 +23,6 @@ export const PEOPLE_COLUMNS = {
   givenName: { synonyms: ['first name', 'forename', 'given names', 'forenames', 'first'] },
   familyName: { synonyms: ['last name', 'surname', 'last'] },
   role: {
-    type: 'choice',
     required: true,
     synonyms: ['user role', 'user type', 'account type', 'type'],
     words: {

@@ -54,6 +54,7 @@ export class EnrolmentList {
         counts.created++;
       } else if (to !== null && (storedTo === null || (listed.removed && to < storedTo))) {
         sheet.change(at, `${student.email} leaves ${course.code} after ${to}`);
+        roster.withdrawals.push(listed);
         counts.updated++;
       } else {
         if (to === null && storedTo !== null)

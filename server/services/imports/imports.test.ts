@@ -52,10 +52,11 @@ test('people: good rows go in, and no row touches an administrator, a role or a 
      Bob,Ray,bob@x.edu,student,732,
      New,Twice,NEW@x.edu,student,,
      Cy,Taken,cy@x.edu,student,00731,
-     Gone,Away,gone@x.edu,faculty,,`,
+     Gone,Away,gone@x.edu,faculty,,
+     Di,Chef,di@x.edu,cook,,`,
   );
-  expect(report).toMatchObject({ created: 1, updated: 1, unchanged: 1, problemCount: 6 });
-  expect(where(report)).toEqual(['4 Role', '5 Role', '6 Role', '7 Roll No', '8 Email', '9 Roll No']);
+  expect(report).toMatchObject({ created: 1, updated: 1, unchanged: 1, problemCount: 7 });
+  expect(where(report)).toEqual(['4 Role', '5 Role', '6 Role', '7 Roll No', '8 Email', '9 Roll No', '11 Role']);
   expect(report.changes).toEqual([{ row: 2, message: 'ann@x.edu: name from “Ann” to “Ann Lee”' }]);
   expect(await everyone(campus)).toMatchObject([
     { name: 'Ann Lee', studentNo: '00731' },

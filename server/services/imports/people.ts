@@ -1,6 +1,6 @@
 import { text } from '#models/fields';
 import type { Counts } from '#models/import-report';
-import { type Role, ROLE_LABELS } from '#models/roles';
+import { type Role, ROLE_LABELS, ROLES } from '#models/roles';
 import { quoted } from '#models/sheets/cells';
 import type { Place, Sheet } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';
@@ -117,7 +117,9 @@ export async function planPeople(roster: Roster, sheet: Sheet<keyof typeof PEOPL
     name.toLowerCase().includes(familyName.toLowerCase()) && name ? name : `${givenName || name} ${familyName}`.trim();
   await inChunks(sheet.rows, async (rows) => {
     for (const row of rows) {
-      const outcome = planner.place(row, { ...row.cells, name: fullName(row.cells), role: row.cells.role as Role });
+      const role = ROLES.find((known) => known === row.cells.role);
+      if (!role) sheet.reject(row, 'role', `${quoted(row.cells.role)} is not a role. Write student or faculty.`);
+      const outcome = role && planner.place(row, { ...row.cells, name: fullName(row.cells), role });
       if (outcome) counts[outcome]++;
     }
   });

@@ -80,6 +80,8 @@ export class Roster {
   readonly endedPosts: Post[] = [];
   /** New and changed ones. */
   readonly enrolments: Enrolment[] = [];
+  /** Those of `enrolments` that were stored before, and now end. */
+  readonly withdrawals: Enrolment[] = [];
   /** New and changed ones, by OneRoster's `sourcedId`. */
   readonly userSources = new Map<string, Person>();
   readonly classSources = new Map<string, Course>();

@@ -103,17 +103,30 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
     Array.from(roster.classSources, ([source, course]) => ({ source, courseId: idOf(course) })),
   );
 
-  await audit(tx, [
-    ...Array.from(roster.changedPeople, ([{ id }, change]): AuditEntry => ({
-      action: 'user.import',
-      recordId: id,
-      personId: id,
-      summary: `Import changed ${change}`,
-    })),
-    ...Array.from(roster.changedCourses, ([{ id }, change]): AuditEntry => ({
-      action: 'course.import',
-      recordId: id,
-      summary: `Import changed ${change}`,
-    })),
-  ]);
+  await audit(tx, auditEntries(roster));
+}
+
+/** One for each record that was overwritten or ended. New records are covered by the entry for the whole import. */
+function auditEntries({ changedPeople, changedCourses, withdrawals, endedPosts }: Roster): AuditEntry[] {
+  const entry = (
+    action: AuditEntry['action'],
+    record: Draft,
+    person: Draft | undefined,
+    summary: string,
+  ): AuditEntry => ({
+    action,
+    recordId: record.id,
+    personId: person?.id,
+    summary: `By import, ${summary}`,
+  });
+  return [
+    ...Array.from(changedPeople, ([person, change]) => entry('user.update', person, person, change)),
+    ...Array.from(changedCourses, ([course, change]) => entry('course.update', course, undefined, change)),
+    ...withdrawals.map(({ course, student, to }) =>
+      entry('enrolment.withdraw', course, student, `withdrawn from ${course.code} after ${to}`),
+    ),
+    ...endedPosts.map(({ course, teacher }) =>
+      entry('course.update', course, teacher, `${teacher.name} no longer teaches ${course.code}`),
+    ),
+  ];
 }

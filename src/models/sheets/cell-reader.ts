@@ -1,7 +1,8 @@
+import type { DecimalMark } from '../money';
 import { type Cell, cellText, damageIn, foldWord, quoted, readCode, type Reading, Unreadable } from './cells';
 import type { Column } from './columns';
 import { type DateOrder, dateOrderOf, readDate, readTime } from './dates';
-import { type DecimalMark, decimalMarkOf, type NumberStyle, readDecimal } from './decimals';
+import { decimalMarkOf, type NumberStyle, readDecimal } from './decimals';
 
 const POINT: NumberStyle = { proven: new Set(['.']), commaSeparated: false };
 

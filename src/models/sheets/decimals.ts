@@ -1,7 +1,6 @@
 import { CURRENCIES } from '../currency';
+import { type DecimalMark, plainDecimal } from '../money';
 import { quoted, type Reading, Unreadable } from './cells';
-
-export type DecimalMark = '.' | ',';
 
 export interface NumberStyle {
   /** Every decimal mark that the sheet's other numbers prove. */
@@ -15,11 +14,6 @@ const AMOUNT = new RegExp(
   `^([+-]?) ?(?:${CURRENCY} ?)?(-?)([\\d.,' ]*\\d)(?:[eE]([+-]?\\d\\d?))?(?: ?${CURRENCY})?(-?)$`,
   'u',
 );
-// Groups of two are Indian: 12,34,567.
-const WITH_MARK: Record<DecimalMark, RegExp> = {
-  '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
-  ',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
-};
 const LONGEST_NUMBER = 60;
 
 /** Exact decimal text without needless zeros. Digits are moved, never multiplied. */
@@ -33,34 +27,43 @@ function decimalText(negative: boolean, whole: string, fraction: string, exponen
   return negative && size !== '0' ? `-${size}` : size;
 }
 
-/** What the text means with each decimal mark, where it means anything. */
-function meanings(text: string): Partial<Record<DecimalMark, string>> {
-  if (text.length > LONGEST_NUMBER) return {};
-  const plain = text.normalize('NFKC').replace(/[−–]/g, '-').replaceAll('’', "'");
-  const match = AMOUNT.exec(plain.replace(/^\((.+)\)$/, '-$1'));
-  if (!match) return {};
-  const [, sign, innerSign, digits = '', exponent, lastSign] = match;
-  const signs = `${sign}${innerSign}${lastSign}`;
-  if (signs.length > 1) return {};
-  const meaning = (mark: DecimalMark): string | undefined => {
-    const [, whole, fraction = ''] = WITH_MARK[mark].exec(digits) ?? [];
-    if (whole === undefined || (exponent && /\D/.test(whole))) return undefined;
-    return decimalText(signs === '-', whole.replace(/\D/g, ''), fraction, Number(exponent ?? 0));
-  };
-  return { '.': meaning('.'), ',': meaning(',') };
+interface Amount {
+  negative: boolean;
+  /** With their separators. */
+  digits: string;
+  exponent: number;
 }
 
-/** The decimal mark that this one number proves, as 12,5 and 1,234.50 do. */
+/** Takes off what a spreadsheet puts around the digits: a currency, brackets or a sign on either side, an exponent. */
+function amountIn(text: string): Amount | undefined {
+  if (text.length > LONGEST_NUMBER) return undefined;
+  const plain = text.normalize('NFKC').replace(/[−–]/g, '-').replaceAll('’', "'");
+  const [, sign, innerSign, digits, exponent, lastSign] = AMOUNT.exec(plain.replace(/^\((.+)\)$/, '-$1')) ?? [];
+  const signs = `${sign}${innerSign}${lastSign}`;
+  return digits && signs.length <= 1 ? { negative: signs === '-', digits, exponent: Number(exponent ?? 0) } : undefined;
+}
+
+function valueOf(amount: Amount | undefined, mark: DecimalMark): string | undefined {
+  const read = amount && plainDecimal(amount.digits, mark);
+  if (!read || 'problem' in read) return undefined;
+  const [whole = '', fraction = ''] = read.decimal.split('.');
+  return decimalText(amount.negative, whole, fraction, amount.exponent);
+}
+
+/** The decimal mark that this one number proves, as 12,5 and 1,234,567 do. */
 export function decimalMarkOf(text: string): DecimalMark | undefined {
-  const { '.': withPoint, ',': withComma } = meanings(text);
-  if (!withPoint === !withComma) return undefined;
-  return withPoint ? '.' : ',';
+  const digits = amountIn(text)?.digits ?? '';
+  const lastMark = digits.match(/[.,]/g)?.at(-1);
+  const read = lastMark && plainDecimal(digits);
+  if (!read || 'problem' in read) return undefined;
+  return read.decimal.includes('.') === (lastMark === '.') ? '.' : ',';
 }
 
 export function readDecimal(text: string, places: number, { proven, commaSeparated }: NumberStyle): Reading {
-  const { '.': withPoint, ',': withComma } = meanings(text);
-  let value = withPoint ?? withComma;
-  if (withPoint && withComma && withPoint !== withComma) {
+  const amount = amountIn(text);
+  const [withPoint, withComma] = [valueOf(amount, '.'), valueOf(amount, ',')];
+  let value = withPoint;
+  if (withPoint !== withComma) {
     // 45,000 in a column of two places and 1.250 in a column of three each have only one likely meaning.
     const likelyPoint = commaSeparated && proven.size === 0 && text.includes(places < 3 ? ',' : '.');
     if (proven.size !== 1 && !likelyPoint) {

@@ -89,6 +89,8 @@ test('a delta deactivates, withdraws and ends a post, and deletes no history', a
   expect(await enrolments(campus)).toMatchObject([{ to: '2030-09-30' }, { to: '2030-09-30' }]);
   expect(await campus.db.selectFrom('courseFaculty').selectAll().execute()).toEqual([]);
   expect(await importFile(campus, 'oneroster', delta)).toMatchObject({ created: 0, updated: 0 });
+  const log = await campus.db.selectFrom('auditLog').select('action').where('summary', 'like', 'By import%').execute();
+  expect(log).toHaveLength(4);
 });
 
 test('next year’s term of the same name is another term', async () => {

@@ -31,8 +31,6 @@
   </div>
 }
 
-<ng-content />
-
 @if (it.notes.length > 0) {
   <section class="sheet stack snug" aria-label="Notes">
     <h3>Notes</h3>

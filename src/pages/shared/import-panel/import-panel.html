@@ -35,7 +35,7 @@
         <span class="soft small">{{ file.name }} · {{ file.size | bytes }}</span>
         <h2>{{ headline() }}</h2>
       </div>
-      <div class="cluster">
+      <div class="cluster actions">
         @if (working === 'preview') {
           <button type="button" class="button" (click)="run.reset()">Cancel</button>
         } @else if (!working) {
@@ -57,8 +57,7 @@
     }
   </div>
   @if (report) {
-    <app-import-findings [report]="report" [attr.aria-busy]="!!working">
-      <ng-content select="[importChoice]" />
-    </app-import-findings>
+    <ng-content select="[importChoice]" />
+    <app-import-findings [report]="report" [attr.aria-busy]="!!working" />
   }
 }

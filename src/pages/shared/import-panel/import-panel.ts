@@ -69,6 +69,12 @@ export const SHEET_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx'];
       flex: 1 1 14rem;
       overflow-wrap: anywhere;
     }
+    @media (max-width: 575px) {
+      .actions {
+        display: grid;
+        inline-size: 100%;
+      }
+    }
     [aria-busy='true'] {
       opacity: 0.5;
     }

@@ -18,7 +18,7 @@ const FIRST_ROWS = 10;
       <ul class="rows">
         @for (line of shown(); track $index) {
           <li class="row">
-            <span class="place small">
+            <span class="place small" [class.in-file]="line.file">
               <span class="strong">{{ line.file ? line.file + ', row' : 'Row' }} {{ line.row }}</span>
               @if (line.column) {
                 <span class="soft"> · {{ line.column }}</span>
@@ -44,8 +44,14 @@ const FIRST_ROWS = 10;
       gap: 0 16px;
       overflow-wrap: anywhere;
     }
+    .sheet-head {
+      padding-block: 10px;
+    }
     .place {
-      flex: 0 1 16rem;
+      flex: 0 1 10rem;
+    }
+    .place.in-file {
+      flex-basis: 17rem;
     }
     .message {
       flex: 1 1 18rem;
