@@ -31,6 +31,17 @@ export async function enrolledStudentIds({ db, today }: Omit<Viewer, 'user'>, co
   return (await rows.orderBy('studentId').execute()).map(({ studentId }) => studentId);
 }
 
+/** The cohort's active students who have never been in the course, so that a withdrawal is not undone. */
+export async function cohortNewcomerIds(db: Db, cohortId: string, courseId: string): Promise<string[]> {
+  const rows = db
+    .selectFrom('users')
+    .select('id')
+    .where('cohortId', '=', cohortId)
+    .where('active', '=', true)
+    .where('id', 'not in', db.selectFrom('enrolments').select('studentId').where('courseId', '=', courseId));
+  return (await rows.execute()).map(({ id }) => id);
+}
+
 /** Gives those who were not enrolled before. One who had withdrawn comes back with their first starting day. */
 export async function enrol(db: Db, courseId: string, studentIds: string[], from: string | null): Promise<string[]> {
   const added: string[] = [];
@@ -48,11 +59,17 @@ export async function enrol(db: Db, courseId: string, studentIds: string[], from
   return added;
 }
 
-export async function withdraw(db: Db, courseId: string, studentIds: string[], to: string): Promise<string[]> {
+export async function withdraw(
+  { db, today }: Viewer,
+  courseId: string,
+  studentIds: string[],
+  to: string,
+): Promise<string[]> {
   const rows = db
     .updateTable('enrolments')
     .set({ to })
     .where('courseId', '=', courseId)
-    .where('studentId', 'in', studentIds);
+    .where('studentId', 'in', studentIds)
+    .where(stillEnrolled(today));
   return (await rows.returning('studentId').execute()).map(({ studentId }) => studentId);
 }

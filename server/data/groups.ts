@@ -54,6 +54,15 @@ export async function moveIntoGroup(db: Db, kind: GroupKind, id: string, userIds
   await db.updateTable('users').set(MEMBER_COLUMN[kind], id).where('id', 'in', userIds).execute();
 }
 
+export async function moveOutOfGroup(db: Db, kind: GroupKind, id: string, userIds: string[]): Promise<number> {
+  const members = db
+    .updateTable('users')
+    .set(MEMBER_COLUMN[kind], null)
+    .where(MEMBER_COLUMN[kind], '=', id)
+    .where('id', 'in', userIds);
+  return (await members.returning('id').execute()).length;
+}
+
 /** Its active students. */
 export async function cohortMemberIds(db: Db, cohortId: string): Promise<string[]> {
   const members = db.selectFrom('users').select('id').where('cohortId', '=', cohortId).where('active', '=', true);

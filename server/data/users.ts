@@ -43,6 +43,17 @@ export async function updateUser(db: Db, before: User, changes: Updateable<Table
     .execute();
 }
 
+/** Gives those who were active. */
+export function deactivateUsers(db: Db, ids: string[]): Promise<Pick<User, 'id' | 'name'>[]> {
+  return db
+    .updateTable('users')
+    .set({ active: false })
+    .where('id', 'in', ids)
+    .where('active', '=', true)
+    .returning(['id', 'name'])
+    .execute();
+}
+
 export async function deleteUser(db: Db, id: string): Promise<void> {
   await db.deleteFrom('users').where('id', '=', id).execute();
 }

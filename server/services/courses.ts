@@ -70,6 +70,8 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
 
   async update(tx, { id, facultyIds, ...changes }) {
     const course = { ...found(await findOwnCourse(tx, id), 'course'), ...changes };
+    // Those who are taken off the course must be told as well.
+    tell(tx, { userIds: (await findCourse(tx, id))?.facultyIds ?? [] });
     await checkPlaceInTerm(tx, course, id);
     await updateCourse(tx.db, course);
     if (facultyIds) await assignFaculty(tx, id, facultyIds);

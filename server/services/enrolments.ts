@@ -2,8 +2,7 @@ import type { enrolmentsApi } from '#models/courses.api';
 import { found, invalid } from '#models/refusal';
 import { STUDENT } from '#models/roles';
 import { findOwnCourse } from '../data/courses';
-import { enrol, listEnrolments, withdraw } from '../data/enrolments';
-import { cohortMemberIds } from '../data/groups';
+import { cohortNewcomerIds, enrol, listEnrolments, withdraw } from '../data/enrolments';
 import { idsWithRole } from '../data/users';
 import { audit } from './audit';
 import type { Tx } from './context';
@@ -31,7 +30,7 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
   async add(tx, { id, studentIds = [], cohortId, from }) {
     const { code } = found(await findOwnCourse(tx, id), 'course');
     if (!cohortId && studentIds.length === 0) throw invalid({ studentIds: 'Choose students or a cohort.' });
-    const cohort = cohortId ? await cohortMemberIds(tx.db, cohortId) : [];
+    const cohort = cohortId ? await cohortNewcomerIds(tx.db, cohortId, id) : [];
     const added = await enrolStudents(tx, id, [...new Set([...studentIds, ...cohort])], from ?? null);
     await audit(
       tx,
@@ -50,7 +49,7 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
   async withdraw(tx, { id, studentIds, to }) {
     const { code } = found(await findOwnCourse(tx, id), 'course');
     const lastDay = to ?? addDays(tx.today, -1);
-    const gone = await withdraw(tx.db, id, studentIds, lastDay);
+    const gone = await withdraw(tx, id, studentIds, lastDay);
     const entry = {
       action: 'enrolment.withdraw',
       recordId: id,

@@ -1,4 +1,4 @@
-import type { GroupKind, groupsApi } from '#models/groups.api';
+import { GROUP_NOUNS, type GroupKind, type groupsApi } from '#models/groups.api';
 import { found, invalid } from '#models/refusal';
 import { ROLES, STUDENT } from '#models/roles';
 import {
@@ -8,22 +8,22 @@ import {
   insertGroup,
   listGroups,
   moveIntoGroup,
+  moveOutOfGroup,
   renameGroup,
 } from '../data/groups';
 import { idsWithRole } from '../data/users';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 
-const SINGULAR: Record<GroupKind, string> = { departments: 'department', cohorts: 'cohort' };
-
 async function checkNameIsFree({ db }: Tx, kind: GroupKind, name: string, ownId?: string): Promise<void> {
   const other = await findGroupNamed(db, kind, name);
   if (other && other.id !== ownId)
-    throw invalid({ name: `There is already a ${SINGULAR[kind]} named ${other.name}.` }, 'duplicate');
+    throw invalid({ name: `There is already a ${GROUP_NOUNS[kind]} named ${other.name}.` }, 'duplicate');
 }
 
 export const groupsHandlers: Handlers<typeof groupsApi> = {
   list: ({ db }, { kind, ...paging }) => listGroups(db, kind, paging),
+  read: async ({ db }, { kind, id }) => found(await findGroup(db, kind, id), GROUP_NOUNS[kind]),
 
   async create(tx, { kind, name }) {
     await checkNameIsFree(tx, kind, name);
@@ -31,20 +31,20 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
   },
 
   async rename(tx, { kind, id, name }) {
-    found(await findGroup(tx.db, kind, id), SINGULAR[kind]);
+    found(await findGroup(tx.db, kind, id), GROUP_NOUNS[kind]);
     await checkNameIsFree(tx, kind, name, id);
     await renameGroup(tx.db, kind, { id, name });
     return { id, name };
   },
 
   async remove({ db }, { kind, id }) {
-    found(await findGroup(db, kind, id), SINGULAR[kind]);
+    found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
     await deleteGroup(db, kind, id);
     return {};
   },
 
   async addMembers({ db }, { kind, id, userIds }) {
-    found(await findGroup(db, kind, id), SINGULAR[kind]);
+    found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
     const eligible = await idsWithRole(db, userIds, kind === 'cohorts' ? STUDENT : ROLES);
     if (eligible.length < userIds.length) {
       throw invalid({
@@ -53,5 +53,10 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
     }
     await moveIntoGroup(db, kind, id, eligible);
     return { moved: eligible.length };
+  },
+
+  async removeMembers({ db }, { kind, id, userIds }) {
+    found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
+    return { removed: await moveOutOfGroup(db, kind, id, userIds) };
   },
 };

@@ -9,9 +9,11 @@ import { lockName } from '../data/locks';
 import { recipientIds } from '../data/recipients';
 import { deleteSignInsOf } from '../data/sign-ins';
 import {
+  deactivateUsers,
   deleteUser,
   findPerson,
   findUser,
+  idsWithRole,
   insertUser,
   listPeople,
   listUninvited,
@@ -110,6 +112,25 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
       });
     tell(tx, { userIds: [id] });
     return found(await findPerson(tx.db, id), 'person');
+  },
+
+  async deactivate(tx, { userIds }) {
+    if ((await idsWithRole(tx.db, userIds, ADMIN)).length > 0)
+      throw invalid({ userIds: 'Deactivate administrators one at a time, from their own page.' });
+    const people = await deactivateUsers(tx.db, userIds);
+    const details = { active: { from: true, to: false } };
+    await audit(
+      tx,
+      people.map(({ id, name }) => ({
+        action: 'user.update' as const,
+        recordId: id,
+        personId: id,
+        summary: `Deactivated ${name}`,
+        details,
+      })),
+    );
+    tell(tx, { userIds: people.map(({ id }) => id) });
+    return { deactivated: people.length };
   },
 
   async remove(tx, { id }) {

@@ -1,8 +1,10 @@
 import { found, invalid } from '#models/refusal';
+import { ROLES } from '#models/roles';
 import type { termsApi } from '#models/terms.api';
 import { deleteTerm, findTerm, findTermNamed, insertTerm, listTerms, updateTerm } from '../data/terms';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
+import { tell } from './transaction';
 
 async function checkNameIsFree({ db }: Tx, name: string, ownId?: string): Promise<void> {
   const other = await findTermNamed(db, name);
@@ -21,6 +23,7 @@ export const termsHandlers: Handlers<typeof termsApi> = {
     found(await findTerm(tx.db, term.id), 'term');
     await checkNameIsFree(tx, term.name, term.id);
     await updateTerm(tx.db, term);
+    tell(tx, { roles: ROLES });
     return term;
   },
 

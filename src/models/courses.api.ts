@@ -3,8 +3,7 @@ import type { Api } from './contract';
 import { course } from './course';
 import { byId, date, id, ids, instant, nothing, pageOf, paging } from './fields';
 import { ADMIN, ROLES, STAFF } from './roles';
-
-const MOST_STUDENTS = 50_000;
+import { MOST_PEOPLE } from './user';
 
 const details = z.object({
   code: course.shape.code,
@@ -84,7 +83,7 @@ export const coursesApi = {
     path: '/courses',
     summary: 'Add a course',
     status: 201,
-    input: z.extend(details, { studentIds: z.optional(ids(MOST_STUDENTS)) }),
+    input: z.extend(details, { studentIds: z.optional(ids(MOST_PEOPLE)) }),
     reply: courseWithStudents,
   },
   update: {
@@ -122,7 +121,7 @@ export const enrolmentsApi = {
     path: '/courses/:id/enrolments',
     summary: 'Enrol students or a whole cohort, from the start of term or a later day',
     status: 201,
-    input: z.object({ id, studentIds: z.optional(ids(MOST_STUDENTS)), cohortId: z.nullish(id), from: z.nullish(date) }),
+    input: z.object({ id, studentIds: z.optional(ids(MOST_PEOPLE)), cohortId: z.nullish(id), from: z.nullish(date) }),
     reply: z.object({ enrolled: z.number() }),
   },
   withdraw: {
@@ -130,7 +129,7 @@ export const enrolmentsApi = {
     method: 'POST',
     path: '/courses/:id/withdrawals',
     summary: 'Withdraw students, at once or after their last day `to`; their records stay',
-    input: z.object({ id, studentIds: ids(), to: z.nullish(date) }),
+    input: z.object({ id, studentIds: ids(MOST_PEOPLE), to: z.nullish(date) }),
     reply: z.object({ withdrawn: z.number() }),
   },
 } satisfies Api;

@@ -2,10 +2,13 @@ import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { id, ids, nothing, pageOf, paging, text } from './fields';
 import { ADMIN, STAFF } from './roles';
+import { MOST_PEOPLE } from './user';
 
 /** Departments and cohorts are both a name with members, and a person is in at most one of each. */
 export const GROUP_KINDS = ['departments', 'cohorts'] as const;
 export type GroupKind = (typeof GROUP_KINDS)[number];
+
+export const GROUP_NOUNS: Record<GroupKind, string> = { departments: 'department', cohorts: 'cohort' };
 
 const kind = z.enum(GROUP_KINDS);
 const name = text(120);
@@ -22,6 +25,16 @@ export const groupsApi = {
     tags: ['people'],
     input: z.object({ kind, ...paging }),
     reply: pageOf(z.extend(group, { memberCount: z.number() })),
+  },
+  read: {
+    method: 'GET',
+    path: '/groups/:kind/:id',
+    summary: 'One department or cohort',
+    roles: ADMIN,
+    offline: 'cache',
+    tags: ['people'],
+    input: z.object({ kind, id }),
+    reply: group,
   },
   create: {
     ...write,
@@ -53,7 +66,15 @@ export const groupsApi = {
     method: 'POST',
     path: '/groups/:kind/:id/members',
     summary: 'Move people into it; a cohort takes only students',
-    input: z.object({ kind, id, userIds: ids() }),
+    input: z.object({ kind, id, userIds: ids(MOST_PEOPLE).check(z.minLength(1, 'Choose at least one person.')) }),
     reply: z.object({ moved: z.number() }),
+  },
+  removeMembers: {
+    ...write,
+    method: 'POST',
+    path: '/groups/:kind/:id/removals',
+    summary: 'Take people out of it',
+    input: z.object({ kind, id, userIds: ids(MOST_PEOPLE) }),
+    reply: z.object({ removed: z.number() }),
   },
 } satisfies Api;

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { byId, id, ids, nothing, pageOf, paging } from './fields';
 import { ADMIN, ROLES } from './roles';
-import { user } from './user';
+import { MOST_PEOPLE, user } from './user';
 
 export const person = z.extend(user, {
   cohortId: z.nullable(id),
@@ -61,6 +61,16 @@ export const peopleApi = {
     input: z.extend(z.partial(details), { id, active: z.optional(z.boolean()) }),
     reply: person,
   },
+  deactivate: {
+    method: 'POST',
+    path: '/deactivations',
+    summary: 'Deactivate many students or faculty at once, such as a class that has graduated',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: z.object({ userIds: ids(MOST_PEOPLE) }),
+    reply: z.object({ deactivated: z.number() }),
+  },
   remove: {
     method: 'DELETE',
     path: '/users/:id',
@@ -84,7 +94,7 @@ export const peopleApi = {
     path: '/invitations',
     summary: 'Mail invitations, or get their links to print; without `userIds`, for everyone who has no password',
     secrets: ['link'],
-    input: z.object({ by: z.enum(['mail', 'link']), userIds: z.optional(ids(50_000)) }),
+    input: z.object({ by: z.enum(['mail', 'link']), userIds: z.optional(ids(MOST_PEOPLE)) }),
     reply: z.object({
       invited: z.number(),
       links: z.array(

@@ -14,6 +14,9 @@ export const user = z.object({
 });
 export type User = z.output<typeof user>;
 
+/** In one bulk action: a whole campus, and still well within a request's size limit. */
+export const MOST_PEOPLE = 50_000;
+
 /** No composition rules. The server also refuses common passwords. */
 export const newPassword = z
   .string()

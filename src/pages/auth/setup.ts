@@ -1,11 +1,11 @@
 import { Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/auth.api';
-import { CURRENCIES } from '#models/currency';
 import { Api } from '../../data/api';
 import { Session } from '../../services/session';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
+import { currencyOptions, timeZoneOptions } from '../shared/institution-options';
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
 import { linkToken } from './link-token';
@@ -63,14 +63,8 @@ export class SetupPage {
 
   protected readonly token = linkToken();
   protected readonly passwordHint = PASSWORD_HINT;
-  protected readonly timeZones = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC', OWN_ZONE])]
-    .sort()
-    .map((value) => ({ value, label: value.replaceAll('_', ' ') }));
-  private readonly currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
-  protected readonly currencies = CURRENCIES.map((value) => ({
-    value,
-    label: `${value} – ${this.currencyNames.of(value)}`,
-  }));
+  protected readonly timeZones = timeZoneOptions(OWN_ZONE);
+  protected readonly currencies = currencyOptions();
 
   protected readonly form = routeForm(authApi.setup, {
     fields: {

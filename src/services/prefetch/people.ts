@@ -1,3 +1,19 @@
+import { GROUP_KINDS, groupsApi } from '#models/groups.api';
+import { LIMITS } from '#models/limits';
+import { peopleApi } from '#models/people.api';
+import { ADMIN } from '#models/roles';
 import type { Prefetch } from './step';
 
-export const peoplePrefetch: Prefetch[] = [];
+export const peoplePrefetch: Prefetch[] = [
+  { roles: ADMIN, run: (save) => save(peopleApi.list, {}) },
+  {
+    roles: ADMIN,
+    run: (save) =>
+      Promise.all(
+        GROUP_KINDS.flatMap((kind) => [
+          save(groupsApi.list, { kind }),
+          save(groupsApi.list, { kind, limit: LIMITS.pageRows }),
+        ]),
+      ),
+  },
+];

@@ -1,0 +1,22 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Person } from '#models/people.api';
+import { Stamp } from '../shared/stamp';
+
+/** Marks an account that is not in ordinary use. */
+@Component({
+  selector: 'app-account-stamp',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Stamp],
+  template: `
+    @if (!person().active) {
+      <app-stamp tone="bad">Deactivated</app-stamp>
+    } @else if (person().passwordState === 'none') {
+      <app-stamp>No password</app-stamp>
+    } @else if (person().passwordState === 'temporary') {
+      <app-stamp tone="warn">Temporary password</app-stamp>
+    }
+  `,
+})
+export class AccountStamp {
+  readonly person = input.required<Person>();
+}

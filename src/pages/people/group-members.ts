@@ -1,0 +1,84 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
+import { peopleApi, type Person } from '#models/people.api';
+import { counted } from '#models/plural';
+import { Feedback } from '../shared/feedback';
+import { FormDialog } from '../shared/form-dialog';
+import { LIST, type BulkAction } from '../shared/list';
+import { Picker } from '../shared/picker';
+import { PEOPLE, STUDENTS } from '../shared/picker-sources';
+import { routeForm } from '../shared/route-form';
+import { AccountStamp } from './account-stamp';
+
+@Component({
+  selector: 'app-group-members',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AccountStamp, FormDialog, LIST, Picker],
+  template: `
+    <app-list
+      #list
+      noun="member"
+      prefix="member-"
+      emptyText="Add people here, or tick them under People and move them."
+      [route]="route"
+      [input]="isCohort() ? { cohortId: group().id } : { departmentId: group().id }"
+      [link]="link"
+      [bulk]="bulk()"
+    >
+      <button listTools type="button" class="button" (click)="form.open()">Add members</button>
+      <ng-template appColumn="Name" [of]="list" let-person>{{ person.name }}</ng-template>
+      <ng-template appColumn="Number or e-mail" [of]="list" let-person>{{
+        person.studentNo ?? person.email
+      }}</ng-template>
+      <ng-template appColumn="Account" kind="end" [of]="list" let-person
+        ><app-account-stamp [person]="person"
+      /></ng-template>
+    </app-list>
+
+    <app-form-dialog action="Add" [heading]="'Add to ' + group().name" [form]="form">
+      <app-picker
+        name="userIds"
+        multiple
+        [label]="isCohort() ? 'Students' : 'People'"
+        [hint]="'Anyone in another ' + noun() + ' moves to this one.'"
+        [source]="source()"
+      />
+    </app-form-dialog>
+  `,
+})
+export class GroupMembers {
+  readonly kind = input.required<GroupKind>();
+  readonly group = input.required<{ id: string; name: string }>();
+
+  private readonly feedback = inject(Feedback);
+  protected readonly route = peopleApi.list;
+  protected readonly isCohort = computed(() => this.kind() === 'cohorts');
+  protected readonly noun = computed(() => GROUP_NOUNS[this.kind()]);
+  protected readonly source = computed(() => (this.isCohort() ? STUDENTS : PEOPLE));
+  protected readonly link = ({ id }: Person): string => `/people/${id}`;
+
+  protected readonly form = routeForm(groupsApi.addMembers, {
+    fields: { userIds: [] as string[] },
+    input: ({ userIds }) => ({ kind: this.kind(), id: this.group().id, userIds }),
+    queue: () => ({ label: `New members of ${this.group().name}`, record: this.kind() }),
+    done: ({ moved }) => `${counted(moved, 'person')} added`,
+  });
+
+  protected readonly bulk = computed<BulkAction<Person>[]>(() => [
+    { label: `Remove from ${this.noun()}`, danger: true, run: (people) => this.remove(people) },
+  ]);
+
+  private remove(people: Person[]): Promise<unknown> {
+    const { id, name } = this.group();
+    const title = `Remove ${counted(people.length, 'person')} from ${name}`;
+    return this.feedback.write(
+      groupsApi.removeMembers,
+      { kind: this.kind(), id, userIds: people.map((person) => person.id) },
+      {
+        confirm: { title: `${title}?`, message: 'Their accounts and enrolments stay.', action: 'Remove', danger: true },
+        queue: { label: title, record: this.kind() },
+        done: ({ removed }) => `${counted(removed, 'person')} removed`,
+      },
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import { Injectable, inject, signal } from '@angular/core';
+import { Router } from '@angular/router';
+import type { Reply } from '#models/contract';
+import { peopleApi } from '#models/people.api';
+import { counted } from '#models/plural';
+import { Api } from '../../data/api';
+import { Session } from '../../services/session';
+import { Feedback } from '../shared/feedback';
+
+export type Slip = Reply<typeof peopleApi.invite>['links'][number];
+
+const NOBODY = 'Nobody here needs an invitation: they have a password, or are deactivated';
+
+/** Invites these people or, without ids, everyone who has no password. Each method throws its refusal. */
+@Injectable({ providedIn: 'root' })
+export class Invitations {
+  private readonly api = inject(Api);
+  private readonly feedback = inject(Feedback);
+  private readonly router = inject(Router);
+
+  /** The links last made for printing. Each opens an account, so they are held in memory only. */
+  readonly slips = signal<Slip[]>([]);
+
+  constructor() {
+    inject(Session).whenEnded(async () => this.slips.set([]));
+  }
+
+  async mail(userIds?: string[]): Promise<number> {
+    const { invited } = await this.api.call(peopleApi.invite, { by: 'mail', userIds });
+    void this.feedback.toast(invited ? `Sending ${counted(invited, 'invitation')}` : NOBODY);
+    return invited;
+  }
+
+  async links(userIds?: string[]): Promise<Slip[]> {
+    const make = (): Promise<Reply<typeof peopleApi.invite>> =>
+      this.api.call(peopleApi.invite, { by: 'link', userIds });
+    const { links } = await make();
+    // The repeat of a request whose reply was lost comes without its secrets.
+    return links.every(({ link }) => link) ? links : (await make()).links;
+  }
+
+  async print(userIds?: string[]): Promise<number> {
+    this.slips.set(await this.links(userIds));
+    if (this.slips().length > 0) await this.router.navigateByUrl('/people/invitations');
+    else void this.feedback.toast(NOBODY);
+    return this.slips().length;
+  }
+}

@@ -1,0 +1,116 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
+import { add } from 'ionicons/icons';
+import { groupsApi, type GroupKind } from '#models/groups.api';
+import { peopleApi, type Person } from '#models/people.api';
+import { counted } from '#models/plural';
+import { ROLE_LABELS } from '#models/roles';
+import type { Action } from '../shared/action';
+import { groupOptions } from '../shared/choices';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { optionsOf } from '../shared/field-types';
+import { FormDialog } from '../shared/form-dialog';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, List, type BulkAction, type Filter } from '../shared/list';
+import { Page } from '../shared/page';
+import { routeForm } from '../shared/route-form';
+import { urlParam } from '../shared/url-params';
+import { AccountStamp } from './account-stamp';
+import { Invitations } from './invitations';
+import { InviteDialog } from './invite-dialog';
+import { PersonEditor } from './person-editor';
+
+const STANDINGS = [
+  { value: true, label: 'Active' },
+  { value: false, label: 'Deactivated' },
+];
+
+function idsOf(people: Person[]): string[] {
+  return people.map(({ id }) => id);
+}
+
+@Component({
+  selector: 'app-people',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AccountStamp, Field, FormDialog, FORMAT_PIPES, InviteDialog, LIST, Page, PersonEditor],
+  templateUrl: './people.html',
+})
+export class PeoplePage {
+  private readonly feedback = inject(Feedback);
+  private readonly invitations = inject(Invitations);
+  private readonly editor = viewChild.required(PersonEditor);
+  private readonly list = viewChild.required(List);
+  protected readonly route = peopleApi.list;
+  protected readonly roleLabels = ROLE_LABELS;
+  protected readonly groups = { cohorts: groupOptions('cohorts'), departments: groupOptions('departments') };
+  protected readonly groupLabels = { cohorts: 'Cohort', departments: 'Department' };
+  protected readonly inviting = urlParam('invite');
+  protected readonly moving = signal({ kind: 'cohorts' as GroupKind, count: 0 });
+
+  protected readonly filters = computed<Filter[]>(() =>
+    [
+      { name: 'role', label: 'Role', options: optionsOf(ROLE_LABELS) },
+      { name: 'cohortId', label: 'Cohort', options: this.groups.cohorts() },
+      { name: 'departmentId', label: 'Department', options: this.groups.departments() },
+      { name: 'active', label: 'Status', options: STANDINGS },
+    ].filter(({ options }) => options.length > 0),
+  );
+
+  protected readonly moveForm = routeForm(groupsApi.addMembers, {
+    fields: { id: '' },
+    done: ({ moved }) => `${counted(moved, 'person')} moved`,
+    after: () => this.list().selection.clear(),
+    queued: () => this.list().selection.clear(),
+  });
+
+  protected readonly actions: Action[] = [
+    { label: 'Import', link: '/import', queryParams: { kind: 'people' } },
+    { label: 'Invite', run: () => this.inviting.set('1') },
+    { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
+  ];
+
+  protected readonly bulk: BulkAction<Person>[] = [
+    { label: 'Mail invitations', run: (people) => this.mail(people) },
+    { label: 'Print invitations', run: (people) => this.feedback.run(() => this.invitations.print(idsOf(people))) },
+    { label: 'Move to a cohort', run: (people) => this.move('cohorts', people) },
+    { label: 'Move to a department', run: (people) => this.move('departments', people) },
+    { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
+  ];
+
+  protected readonly link = ({ id }: Person): string => `/people/${id}`;
+  protected readonly rowActions = (person: Person): Action[] => this.editor().actionsFor(person);
+
+  private mail(people: Person[]): Promise<unknown> {
+    const waiting = people.filter(({ active, passwordState }) => active && passwordState === 'none').length;
+    const confirm = {
+      title: `Mail ${counted(waiting, 'invitation')}?`,
+      message: 'Only those who have no password get one.',
+      action: 'Send',
+    };
+    return this.feedback.run(() => this.invitations.mail(idsOf(people)), {
+      confirm: waiting > 0 ? confirm : undefined,
+    });
+  }
+
+  private move(kind: GroupKind, people: Person[]): void {
+    this.moving.set({ kind, count: people.length });
+    this.moveForm.open({}, { kind, userIds: idsOf(people) });
+  }
+
+  private deactivate(people: Person[]): Promise<unknown> {
+    const message = 'They are signed out at once and cannot sign in. Their records stay.';
+    return this.feedback.write(
+      peopleApi.deactivate,
+      { userIds: idsOf(people) },
+      {
+        confirm: {
+          title: `Deactivate ${counted(people.length, 'person')}?`,
+          message,
+          action: 'Deactivate',
+          danger: true,
+        },
+        done: ({ deactivated }) => `${counted(deactivated, 'person')} deactivated`,
+      },
+    );
+  }
+}

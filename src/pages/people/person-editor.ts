@@ -1,0 +1,132 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import type { Reply } from '#models/contract';
+import { peopleApi, type Person } from '#models/people.api';
+import { ROLE_LABELS, type Role } from '#models/roles';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { groupOptions } from '../shared/choices';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { optionsOf, type Option } from '../shared/field-types';
+import { FormDialog } from '../shared/form-dialog';
+import { routeForm } from '../shared/route-form';
+import { Handover } from './handover';
+
+const WAYS_IN: Option[] = [
+  { value: false, label: 'A temporary password' },
+  { value: true, label: 'An invitation link' },
+];
+
+/** Everything that can be done to one person's account, for the list and for the person's page. */
+@Component({
+  selector: 'app-person-editor',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, FormDialog, Handover],
+  template: `
+    <app-form-dialog heading="Add a person" editHeading="Edit person" action="Add person" [form]="form">
+      <app-field name="name" label="Full name" />
+      <app-field name="email" label="E-mail" type="email" hint="They sign in with it." />
+      <div class="columns fields">
+        <app-field name="role" label="Role" type="select" [options]="roles" />
+        <app-field name="departmentId" label="Department" type="select" optional [options]="departments()" />
+      </div>
+      @if (form.value().role === 'student') {
+        <div class="columns fields">
+          <app-field name="studentNo" label="Student number" optional />
+          <app-field name="cohortId" label="Cohort" type="select" optional [options]="cohorts()" />
+        </div>
+      }
+      @if (!form.editingId()) {
+        <app-field name="invite" label="First sign-in" type="select" [options]="waysIn" />
+      }
+    </app-form-dialog>
+    <app-handover />
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+  `,
+})
+export class PersonEditor {
+  private readonly feedback = inject(Feedback);
+  private readonly user = inject(Session).user;
+  private readonly handover = viewChild.required(Handover);
+  protected readonly roles = optionsOf(ROLE_LABELS);
+  protected readonly waysIn = WAYS_IN;
+  protected readonly departments = groupOptions('departments');
+  protected readonly cohorts = groupOptions('cohorts');
+
+  readonly form = routeForm(peopleApi.create, {
+    update: peopleApi.update,
+    fields: {
+      name: '',
+      email: '',
+      role: 'student' as Role,
+      departmentId: null,
+      studentNo: '',
+      cohortId: null,
+      invite: false,
+    },
+    input: ({ studentNo, cohortId, ...others }) =>
+      others.role === 'student' ? { ...others, studentNo, cohortId } : others,
+    after: (person) => this.afterSaving(person),
+  });
+
+  actionsFor(person: Person, afterDeleting?: () => unknown): Action[] {
+    const isSelf = person.id === this.user()?.id;
+    return [
+      { label: 'Edit', run: () => this.form.edit(person) },
+      {
+        label: 'Invite',
+        hidden: !person.active || person.passwordState !== 'none',
+        run: () => this.handover().invite(person),
+      },
+      {
+        label: 'Issue a temporary password',
+        hidden: !person.active || isSelf,
+        run: () => this.handover().issuePassword(person),
+      },
+      { label: 'Reactivate', hidden: person.active, run: () => this.setActive(person, true) },
+      { label: 'Deactivate', danger: true, hidden: !person.active || isSelf, run: () => this.setActive(person, false) },
+      {
+        label: 'Delete',
+        danger: true,
+        hidden: person.passwordState === 'chosen',
+        run: async () => (await this.remove(person)) && afterDeleting?.(),
+      },
+    ];
+  }
+
+  private afterSaving({ temporaryPassword: password, ...person }: Reply<typeof peopleApi.create>): void {
+    if (this.form.editingId()) void this.feedback.toast(`${person.name} saved`);
+    else if (password) this.handover().show({ person, password });
+    else if (person.passwordState === 'none') void this.handover().invite(person);
+    else void this.handover().issuePassword(person);
+  }
+
+  private setActive({ id, name }: Person, active: boolean): Promise<unknown> {
+    const message = 'They are signed out at once and cannot sign in. Their records stay, and you can reactivate them.';
+    return this.feedback.write(
+      peopleApi.update,
+      { id, active },
+      {
+        confirm: active ? undefined : { title: `Deactivate ${name}?`, message, action: 'Deactivate', danger: true },
+        done: `${name} ${active ? 'reactivated' : 'deactivated'}`,
+      },
+    );
+  }
+
+  private remove({ id, name }: Person): Promise<unknown> {
+    const message =
+      'This is for an account added by mistake, and cannot be undone. Someone who has records can only be deactivated.';
+    return this.feedback.write(
+      peopleApi.remove,
+      { id },
+      {
+        confirm: { title: `Delete ${name}?`, message, action: 'Delete', danger: true },
+        done: `${name} deleted`,
+      },
+    );
+  }
+}

@@ -1,0 +1,68 @@
+<app-page back="/people" [heading]="person.data()?.name ?? 'Person'" [actions]="actions()">
+  @if (person.data(); as person) {
+    <app-account-stamp pageStatus [person]="person" />
+  }
+  <app-state [of]="person" />
+  @if (person.data(); as person) {
+    @let isStudent = person.role === 'student';
+    <div class="split">
+      <div class="stack">
+        <dl class="sheet facts">
+          <dt>Role</dt>
+          <dd>{{ roleLabels[person.role] }}</dd>
+          <dt>E-mail</dt>
+          <dd>{{ person.email }}</dd>
+          @if (isStudent) {
+            <dt>Student number</dt>
+            <dd>{{ person.studentNo ?? '–' }}</dd>
+            <dt>Cohort</dt>
+            <dd>{{ person.cohortName ?? '–' }}</dd>
+          }
+          <dt>Department</dt>
+          <dd>{{ person.departmentName ?? '–' }}</dd>
+          <dt>Added</dt>
+          <dd>{{ person.createdAt | day }}</dd>
+        </dl>
+        <nav class="cluster" aria-label="Their records">
+          @if (isStudent) {
+            <a class="button" [routerLink]="['/records', person.id]">Academic record</a>
+            <a class="button" routerLink="/fees" [queryParams]="{ studentId: person.id }">Invoices</a>
+          }
+          <a class="button" routerLink="/audit" [queryParams]="{ personId: person.id }">Audit log</a>
+        </nav>
+      </div>
+
+      <section class="stack snug">
+        <div class="cluster between">
+          <h2>{{ isStudent ? 'Enrolled in' : 'Teaches' }}</h2>
+          @if (isStudent && person.active) {
+            <button type="button" class="button primary" (click)="enrolForm.open()">Enrol in a course</button>
+          }
+        </div>
+        <app-list
+          #list
+          noun="course"
+          emptyHeading="No courses"
+          [emptyText]="
+            isStudent
+              ? 'They are not enrolled in any course.'
+              : 'Add them to a course’s teaching staff from its own page.'
+          "
+          [route]="coursesRoute"
+          [input]="{ personId: person.id }"
+          [searchable]="false"
+          [link]="courseLink"
+        >
+          <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
+          <ng-template appColumn="Code" [of]="list" let-course>{{ course.code }}</ng-template>
+          <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
+        </app-list>
+      </section>
+    </div>
+  }
+
+  <app-person-editor />
+  <app-form-dialog action="Enrol" heading="Enrol in a course" [form]="enrolForm">
+    <app-picker name="id" label="Course" [source]="courses" />
+  </app-form-dialog>
+</app-page>
