@@ -28,7 +28,7 @@ const selectMaterials = prepared((db, { courseId }: OfCourse) =>
 const selectSessions = prepared((db, { courseId }: OfCourse) =>
   db
     .selectFrom('sessions')
-    .select(['id', 'courseId', 'start', 'end', 'room', 'cancelled'])
+    .select(['id', 'courseId', 'start', 'end', 'day', 'room', 'cancelled', 'note', 'patternId'])
     .where('courseId', '=', courseId)
     .orderBy('start')
     .orderBy('id'),

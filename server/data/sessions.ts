@@ -96,7 +96,12 @@ export interface PatternSession {
 
 /** Classes that came from a pattern and have no marks, so that changing the timetable may remove them. */
 export function listUnmarkedPatternSessions(db: Db, of: { patternId: string } | DateSpan): Promise<PatternSession[]> {
-  const sessions = db.selectFrom('sessions').select(['id', 'courseId', 'day', 'start', 'end', 'room', 'patternDay']);
+  const sessions = db
+    .selectFrom('sessions')
+    .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'patternDay'])
+    .where((eb) =>
+      eb.not(eb.exists(eb.selectFrom('attendance').select('sessionId').whereRef('sessionId', '=', 'sessions.id'))),
+    );
   if ('patternId' in of) return sessions.where('patternId', '=', of.patternId).execute();
   return sessions.where('patternId', 'is not', null).where('day', '>=', of.from).where('day', '<=', of.to).execute();
 }

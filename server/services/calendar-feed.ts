@@ -1,15 +1,16 @@
 import { addDays } from '#models/days';
+import { paperEnd, paperLabel } from '#models/exam';
 import { found } from '#models/refusal';
-import { LONGEST_SPAN_DAYS } from '#models/timetable';
+import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable';
 import type { calendarApi } from '#models/timetable.api';
 import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../data/calendar-feeds';
+import { papersBetween } from '../data/exam-schedule';
 import { asMember, type Viewer } from '../data/scopes';
 import { listClasses } from '../data/sessions';
 import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../providers/calendar';
 import { digest, randomToken } from '../providers/tokens';
 import type { PublicContext } from './context';
 import { Download, type Handlers } from './handlers';
-import { RECENT_DAYS } from './timetable';
 
 async function eventsOf(context: PublicContext, viewer: Viewer): Promise<CalendarEvent[]> {
   const { publicUrl } = context.runtime.settings;
@@ -23,7 +24,15 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     description: session.note,
     url: `${publicUrl}/courses/${session.courseId}`,
   }));
-  return classes;
+  const papers = (await papersBetween(viewer, span.from, span.to)).map((paper) => ({
+    uid: `paper-${paper.id}@${host}`,
+    title: `${paper.examName}: ${paperLabel(paper)}`,
+    start: paper.date,
+    end: paperEnd(paper),
+    location: paper.room,
+    url: `${publicUrl}/exams/${paper.examId}`,
+  }));
+  return [...classes, ...papers];
 }
 
 export const calendarHandlers: Handlers<typeof calendarApi> = {

@@ -1,7 +1,7 @@
 import type { Reply } from '#models/contract';
 import { WEEKDAYS } from '#models/days';
 import { found, invalid } from '#models/refusal';
-import type { Pattern } from '#models/timetable';
+import { sameWeeklySlot, type Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
 import { findCourse, findOwnCourse } from '../data/courses';
 import { lockRow } from '../data/locks';
@@ -11,7 +11,8 @@ import { findClashes } from './clashes';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { notify } from './notify';
-import { importTimetable, timetableTemplate } from './timetable-import';
+import { importTimetable } from './timetable-import';
+import { timetableTemplate } from './timetable-sheet';
 import { tell } from './transaction';
 import { meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
 
@@ -21,12 +22,7 @@ const describe = ({ weekday, startTime, room }: Omit<Pattern, 'id'>): string =>
 async function checkIsNew(tx: Tx, pattern: Omit<Pattern, 'id'>, ownId?: string): Promise<void> {
   await lockRow(tx.db, 'courses', pattern.courseId);
   const twin = (await listPatterns(tx.db, { courseIds: [pattern.courseId] })).find(
-    ({ id, weekday, startTime, from, to }) =>
-      id !== ownId &&
-      weekday === pattern.weekday &&
-      startTime === pattern.startTime &&
-      from <= pattern.to &&
-      to >= pattern.from,
+    (other) => other.id !== ownId && sameWeeklySlot(other, pattern),
   );
   if (twin) throw invalid({ startTime: `This course already meets on ${describe(twin)}.` }, 'duplicate');
 }

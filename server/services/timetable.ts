@@ -2,8 +2,9 @@ import type { Reply } from '#models/contract';
 import { addDays, mondayOf } from '#models/days';
 import { conflict, found } from '#models/refusal';
 import { fold, matchesWords, searchWords } from '#models/search';
-import { LONGEST_SPAN_DAYS, type ScheduledClass } from '#models/timetable';
+import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable';
 import type { timetableApi } from '#models/timetable.api';
+import { recountAttendance } from '../data/attendance-tallies';
 import { findCourse, findOwnCourse } from '../data/courses';
 import { listHolidays } from '../data/holidays';
 import { lockRow } from '../data/locks';
@@ -18,9 +19,6 @@ import { notify } from './notify';
 import { dateIn, describeInstant } from './time';
 import { tell } from './transaction';
 import { meetingPlanner, spanWithin } from './weekly-classes';
-
-/** How far back a person's timetable reaches when no dates are asked for. The app keeps it for use offline. */
-export const RECENT_DAYS = 70;
 
 async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
   const session = found(await findOwnSession(tx, id), 'class');
@@ -98,6 +96,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     if (before.cancelled === cancelled) return before;
     const after = { ...before, cancelled, note };
     await updateSession(tx.db, id, { cancelled, note });
+    await recountAttendance(tx.db, before.courseId);
     await announceChange(
       tx,
       before,

@@ -4,6 +4,7 @@ import { course } from './course';
 import { byId, date, id, ids, instant, nothing, pageOf, paging } from './fields';
 import { ADMIN, ROLES, STAFF } from './roles';
 import { MOST_PEOPLE } from './user';
+import { classSession } from './timetable';
 
 const details = z.object({
   code: course.shape.code,
@@ -31,9 +32,7 @@ export const courseDetail = z.extend(courseWithStudents, {
       createdAt: instant,
     }),
   ),
-  sessions: z.array(
-    z.object({ id, courseId: id, start: instant, end: instant, room: z.nullable(z.string()), cancelled: z.boolean() }),
-  ),
+  sessions: z.array(classSession),
   assignments: z.array(z.object({ id, courseId: id, title: z.string(), dueAt: instant, maxMarks: z.number() })),
 });
 export type CourseDetail = z.output<typeof courseDetail>;

@@ -43,6 +43,9 @@ export type Clash = z.output<typeof clash>;
 /** The longest that a pattern or a holiday may run, and the widest view of a timetable. */
 export const LONGEST_SPAN_DAYS = 400;
 
+/** How far back a person's timetable reaches when no dates are asked for. */
+export const RECENT_DAYS = 70;
+
 /** The dates on which a weekly class meets. */
 export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: readonly DateSpan[]): string[] {
   const days: string[] = [];
@@ -56,4 +59,9 @@ export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: re
 /** A class that starts as another ends does not overlap it. */
 export function overlaps(a: Pick<ClassSession, 'start' | 'end'>, b: Pick<ClassSession, 'start' | 'end'>): boolean {
   return a.start < b.end && b.start < a.end;
+}
+
+/** Two patterns of one course that would put it in the same slot of some week. */
+export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): boolean {
+  return a.weekday === b.weekday && a.startTime === b.startTime && a.from <= b.to && b.from <= a.to;
 }

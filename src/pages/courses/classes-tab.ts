@@ -1,26 +1,63 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { CourseDetail } from '#models/courses.api';
+import { Formats } from '../../services/formats';
+import { Session } from '../../services/session';
+import { ClassEditor } from '../shared/class-editor';
+import { ClassRow } from '../shared/class-row';
 import { Empty } from '../shared/empty';
 import { FORMAT_PIPES } from '../shared/format-pipes';
+import { urlParam } from '../shared/url-params';
+import { WeeklyClasses } from './weekly-classes';
 
 @Component({
   selector: 'app-classes-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Empty, FORMAT_PIPES],
+  imports: [ClassEditor, ClassRow, Empty, FORMAT_PIPES, WeeklyClasses],
   host: { class: 'stack' },
   template: `
-    <div class="sheet rows">
-      @for (item of course().sessions; track item.id) {
-        <div class="row">
-          <span class="grow strong">{{ item.start | dateTime: 'weekday' }}</span
-          ><span class="soft">{{ item.room }}</span>
-        </div>
-      } @empty {
-        <app-empty heading="No classes yet" />
+    @if (isStaff) {
+      <app-weekly-classes [course]="course()" />
+    }
+    <div class="cluster between">
+      <div class="segments" role="group" aria-label="Which classes">
+        <button type="button" class="button" [attr.aria-pressed]="!showsPast()" (click)="when.set(null)">Coming</button>
+        <button type="button" class="button" [attr.aria-pressed]="showsPast()" (click)="when.set('past')">Past</button>
+      </div>
+      @if (isStaff) {
+        <button type="button" class="button" (click)="editor.add(course())">Add one class</button>
       }
     </div>
+    <div class="sheet flush">
+      @for (session of shown(); track session.id) {
+        <app-class-row
+          [session]="session"
+          [heading]="session.start | day: 'weekday'"
+          [detail]="session.room"
+          [link]="isStaff && !session.cancelled ? '/sessions/' + session.id + '/register' : undefined"
+          [actions]="isStaff ? editor.actionsFor(session) : []"
+        />
+      } @empty {
+        <app-empty
+          [heading]="showsPast() ? 'No classes have been held' : 'No classes are scheduled'"
+          text="Classes appear here once they are on the timetable."
+        />
+      }
+    </div>
+    <app-class-editor #editor />
   `,
 })
 export class ClassesTab {
   readonly course = input.required<CourseDetail>();
+  private readonly today = inject(Formats).today();
+  protected readonly isStaff = inject(Session).role() !== 'student';
+  protected readonly when = urlParam('when');
+  protected readonly showsPast = computed(() => this.when() === 'past');
+
+  protected readonly shown = computed(() => {
+    const { sessions, code } = this.course();
+    const chosen = sessions
+      .filter(({ day }) => day < this.today === this.showsPast())
+      .map((session) => ({ ...session, code }));
+    return this.showsPast() ? chosen.reverse() : chosen;
+  });
 }

@@ -6,4 +6,5 @@ export const coursesRoutes: Routes = [
   screen('courses', 'Courses', ROLES, () => import('./courses').then((m) => m.CoursesPage)),
   screen('courses/:id', 'Course', ROLES, () => import('./course').then((m) => m.CoursePage)),
   screen('terms', 'Terms', ADMIN, () => import('./terms').then((m) => m.TermsPage)),
+  screen('terms/:id/copy', 'Copy courses', ADMIN, () => import('./copy-courses').then((m) => m.CopyCoursesPage)),
 ];

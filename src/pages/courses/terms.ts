@@ -73,6 +73,7 @@ export class TermsPage {
 
   protected readonly rowActions = (term: ItemOf<typeof termsApi.list>): Action[] => [
     { label: 'Edit', run: () => this.form.edit(term) },
+    { label: 'Copy courses into it', link: `/terms/${term.id}/copy` },
     { label: 'Delete', danger: true, hidden: term.courseCount > 0, run: () => this.remove(term) },
   ];
 

@@ -1,3 +1,11 @@
 import type { Routes } from '@angular/router';
+import { ADMIN, ROLES } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const timetableRoutes: Routes = [];
+export const timetableRoutes: Routes = [
+  screen('timetable', 'Timetable', ROLES, () => import('./timetable').then((m) => m.TimetablePage)),
+  screen('timetable/holidays', 'Holidays', ADMIN, () => import('./holidays').then((m) => m.HolidaysPage)),
+  screen('timetable/import', 'Import the timetable', ADMIN, () =>
+    import('./import').then((m) => m.TimetableImportPage),
+  ),
+];

@@ -1,3 +1,11 @@
+import { timetableApi } from '#models/timetable.api';
 import type { Prefetch } from './step';
 
-export const timetablePrefetch: Prefetch[] = [];
+export const timetablePrefetch: Prefetch[] = [
+  {
+    roles: ['student', 'faculty'],
+    async run(save) {
+      await save(timetableApi.list, {});
+    },
+  },
+];

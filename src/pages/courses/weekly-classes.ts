@@ -1,0 +1,114 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { Course } from '#models/course';
+import { WEEKDAYS } from '#models/days';
+import type { Pattern } from '#models/timetable';
+import { patternsApi } from '#models/timetable.api';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import type { Action } from '../shared/action';
+import { ActionMenu } from '../shared/action-menu';
+import { ClashWarning } from '../shared/clash-warning';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { routeForm } from '../shared/route-form';
+
+@Component({
+  selector: 'app-weekly-classes',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ActionMenu, ClashWarning, Field, FormDialog, FORMAT_PIPES],
+  template: `
+    <section class="sheet rows">
+      <div class="sheet-head">
+        <h2>Every week</h2>
+        <button type="button" class="button plain" (click)="add()">Add a weekly class</button>
+      </div>
+      @for (pattern of patterns.data()?.items; track pattern.id) {
+        <div class="row">
+          <span class="grow stack tight">
+            <span class="strong">{{ describe(pattern) }} – {{ pattern.endTime | time }}</span>
+            <span class="small soft"
+              >{{ pattern.room ?? 'No room yet' }} · {{ formats.dayRange(pattern.from, pattern.to) }}</span
+            >
+          </span>
+          <app-action-menu [actions]="actionsFor(pattern)" [label]="'Change ' + describe(pattern)" />
+        </div>
+      } @empty {
+        <p class="row soft">A weekly class fills the term with classes, and skips holidays.</p>
+      }
+    </section>
+
+    <app-form-dialog
+      heading="Add a weekly class"
+      editHeading="Change a weekly class"
+      action="Add to the timetable"
+      [form]="form"
+    >
+      @if (form.editingId()) {
+        <p class="soft">The change applies from now on, and students are told. Past classes stay as they were.</p>
+      }
+      <app-field name="weekday" label="Day" type="select" [options]="weekdays" />
+      <div class="columns fields">
+        <app-field name="startTime" label="Starts" type="time" />
+        <app-field name="endTime" label="Ends" type="time" />
+      </div>
+      <app-field name="room" label="Room" optional />
+      <div class="columns fields">
+        <app-field name="from" label="From" type="date" />
+        <app-field name="to" label="Until" type="date" />
+      </div>
+      <app-clash-warning [plan]="plan()" />
+    </app-form-dialog>
+  `,
+})
+export class WeeklyClasses {
+  readonly course = input.required<Course>();
+  private readonly feedback = inject(Feedback);
+  protected readonly formats = inject(Formats);
+  protected readonly patterns = query(patternsApi.list, () => ({ id: this.course().id }));
+  protected readonly weekdays = WEEKDAYS.map((label, index) => ({ value: String(index + 1), label }));
+
+  protected readonly form = routeForm(patternsApi.create, {
+    update: patternsApi.update,
+    fields: { weekday: '1', startTime: '', endTime: '', room: '', from: '', to: '' },
+    input: (value) => ({ ...value, weekday: Number(value.weekday) }),
+    queue: () => ({ label: `Weekly class of ${this.course().code}` }),
+    done: 'Timetable saved',
+  });
+
+  protected readonly plan = computed(() => {
+    const value = this.form.value();
+    return { ...value, weekday: Number(value.weekday), id: this.course().id, patternId: this.form.editingId() };
+  });
+
+  protected add(): void {
+    const { id, termStart, termEnd } = this.course();
+    this.form.open({ from: termStart, to: termEnd }, { id });
+  }
+
+  protected describe({ weekday, startTime }: Pattern): string {
+    return `${WEEKDAYS[weekday - 1] ?? ''}s, ${this.formats.time(startTime)}`;
+  }
+
+  protected actionsFor(pattern: Pattern): Action[] {
+    const name = this.describe(pattern);
+    const stop = {
+      confirm: {
+        title: `Stop the class on ${name}?`,
+        message: 'Its coming classes are removed, and students are told. Past classes stay.',
+        action: 'Stop it',
+        danger: true,
+      },
+      queue: { label: `Stop ${this.course().code} on ${name}` },
+      done: 'Weekly class stopped',
+    };
+    return [
+      {
+        label: 'Change',
+        run: () => this.form.edit({ ...pattern, weekday: String(pattern.weekday), room: pattern.room ?? '' }),
+      },
+      { label: 'Stop', danger: true, run: () => this.feedback.write(patternsApi.remove, { id: pattern.id }, stop) },
+    ];
+  }
+}

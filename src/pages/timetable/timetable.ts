@@ -1,0 +1,104 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { chevronBack, chevronForward } from 'ionicons/icons';
+import { addDays, covers, mondayOf } from '#models/days';
+import { date } from '#models/fields';
+import { RECENT_DAYS, type ScheduledClass } from '#models/timetable';
+import { timetableApi } from '#models/timetable.api';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { ClassEditor } from '../shared/class-editor';
+import { ClassRow } from '../shared/class-row';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Page } from '../shared/page';
+import { Picker } from '../shared/picker';
+import { PEOPLE } from '../shared/picker-sources';
+import { SearchBox } from '../shared/search-box';
+import { State } from '../shared/state';
+import { urlParam } from '../shared/url-params';
+import { CalendarLink } from './calendar-link';
+
+/** A whole campus can have hundreds of classes a day. */
+const MOST_IN_A_WEEK_COLUMN = 12;
+const MOST_IN_A_DAY = 200;
+
+@Component({
+  selector: 'app-timetable',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [CalendarLink, ClassEditor, ClassRow, FORMAT_PIPES, IonIcon, Page, Picker, RouterLink, SearchBox, State],
+  templateUrl: './timetable.html',
+  styleUrl: './timetable.scss',
+})
+export class TimetablePage {
+  private readonly role = inject(Session).role();
+  private readonly dayParam = urlParam('day');
+  protected readonly formats = inject(Formats);
+  protected readonly viewParam = urlParam('view');
+  protected readonly personId = urlParam('personId');
+  protected readonly search = urlParam('q');
+  protected readonly isAdmin = this.role === 'admin';
+  protected readonly isStaff = this.role !== 'student';
+  protected readonly icons = { chevronBack, chevronForward };
+  protected readonly people = PEOPLE;
+  protected readonly calendarOpen = signal(false);
+
+  protected readonly today = this.formats.today();
+  protected readonly day = computed(() => date.safeParse(this.dayParam()).data ?? this.today);
+  protected readonly isWeek = computed(() => this.viewParam() !== 'day');
+  private readonly week = computed(() => ({ from: mondayOf(this.day()), to: addDays(mondayOf(this.day()), 6) }));
+
+  // One answer holds a person's whole timetable, so that any week of it opens offline.
+  protected readonly timetable = query(timetableApi.list, () => {
+    if (this.isAdmin) return { ...this.week(), personId: this.personId(), q: this.search() };
+    return this.week().from < addDays(this.today, -RECENT_DAYS) ? this.week() : {};
+  });
+
+  protected readonly title = computed(() =>
+    this.isWeek() ? this.formats.dayRange(this.week().from, this.week().to) : this.formats.day(this.day(), 'long'),
+  );
+
+  protected readonly days = computed(() => {
+    const { items = [], holidays = [] } = this.timetable.data() ?? {};
+    const most = this.isWeek() ? MOST_IN_A_WEEK_COLUMN : MOST_IN_A_DAY;
+    const dates = this.isWeek()
+      ? [0, 1, 2, 3, 4, 5, 6].map((offset) => addDays(this.week().from, offset))
+      : [this.day()];
+    return dates
+      .map((day) => {
+        const classes = items.filter((item) => item.day === day);
+        return {
+          day,
+          classes: classes.slice(0, most),
+          more: classes.length - most,
+          holiday: holidays.find((holiday) => covers(holiday, day)),
+        };
+      })
+      .filter(({ classes }, index) => index < 5 || classes.length > 0);
+  });
+
+  protected readonly actions: Action[] = [
+    { label: 'Add to my calendar', hidden: this.isAdmin, run: () => this.calendarOpen.set(true) },
+    { label: 'Holidays', hidden: !this.isAdmin, link: '/timetable/holidays' },
+    { label: 'Import', hidden: !this.isAdmin, link: '/timetable/import' },
+  ];
+
+  protected step(direction: number): void {
+    this.show(addDays(this.day(), direction * (this.isWeek() ? 7 : 1)));
+  }
+
+  protected show(day: string): void {
+    this.dayParam.set(day === this.today ? null : day);
+  }
+
+  protected linkTo({ id, courseId, cancelled }: ScheduledClass): string {
+    return this.isStaff && !cancelled ? `/sessions/${id}/register` : `/courses/${courseId}`;
+  }
+
+  protected isRunning({ start, end }: ScheduledClass): boolean {
+    const now = new Date().toISOString();
+    return start <= now && now < end;
+  }
+}
