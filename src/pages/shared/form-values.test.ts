@@ -1,0 +1,22 @@
+import '@angular/compiler';
+import { expect, test } from 'vitest';
+import * as z from 'zod/mini';
+import { date, paragraph, text } from '#models/fields';
+import { withBlanksSettled } from './form-values';
+
+test('an empty field is sent as whatever its rule takes', () => {
+  const rules = z.object({
+    day: z.nullish(date),
+    note: paragraph(9),
+    room: z.optional(text()),
+    inner: z.object({ to: z.optional(date) }),
+  });
+  const settled = withBlanksSettled(rules, { day: '', note: null, room: ' ', inner: { to: '' } });
+  expect(rules.parse(settled)).toEqual({ day: null, note: '', inner: {} });
+});
+
+test('clearing a required field of a partial update is an error, not a silent no-change', () => {
+  const rules = z.object({ name: z.optional(text()), room: z.optional(text()) });
+  const result = rules.safeParse(withBlanksSettled(rules, { name: '', room: '' }, { name: 'Ada', room: '' }));
+  expect(result.error?.issues).toMatchObject([{ path: ['name'], message: 'This is required.' }]);
+});
