@@ -1,5 +1,5 @@
 import { STATUS_LABELS } from '#models/attendance';
-import { standingIn, statusIn, type Book } from '#models/attendance-book';
+import { standingIn, statusIn, takenIn, type Book } from '#models/attendance-book';
 import type { attendanceApi, registerApi } from '#models/attendance.api';
 import type { Page } from '#models/fields';
 import { found } from '#models/refusal';
@@ -27,7 +27,7 @@ function whole<Item>(items: Item[]): Page<Item> {
 }
 
 function bookAsCsv(book: Book, timeZone: string): string {
-  const taken = book.sessions.filter(({ marks, cancelled }) => marks && !cancelled);
+  const taken = takenIn(book);
   const times = taken.map(({ start }) => wallClockAt(start, timeZone).replace('T', ' '));
   const rows = book.students.map(({ name, studentNo }, index) => {
     const { attended, held, percent } = standingIn(book, index);

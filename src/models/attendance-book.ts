@@ -1,15 +1,17 @@
 import * as z from 'zod/mini';
 import { standingOf, tallyOf, type Standing, type Status } from './attendance';
-import { date, id, instant } from './fields';
+import { date, id } from './fields';
+import { classSession } from './timetable';
 
-export const classSession = z.object({
-  id,
-  start: instant,
-  end: instant,
-  day: date,
-  room: z.nullable(z.string()),
-  cancelled: z.boolean(),
+export const classTime = z.pick(classSession, {
+  id: true,
+  start: true,
+  end: true,
+  day: true,
+  room: true,
+  cancelled: true,
 });
+export type ClassTime = z.output<typeof classTime>;
 
 /** A course's whole attendance, small enough to keep on a phone so that any of its registers opens offline. */
 export const book = z.object({
@@ -27,13 +29,12 @@ export const book = z.object({
     }),
   ),
   /** `marks` has a letter for each student in order (P, L, A, or - if unmarked), and is empty if nobody is marked. */
-  sessions: z.array(z.extend(classSession, { marks: z.string() })),
+  sessions: z.array(z.extend(classTime, { marks: z.string() })),
 });
 export type Book = z.output<typeof book>;
 export type BookStudent = Book['students'][number];
 export type BookSession = Book['sessions'][number];
 
-export const LETTERS: Record<Status, string> = { present: 'P', late: 'L', absent: 'A' };
 export const UNMARKED = '-';
 const BY_LETTER: Record<string, Status> = { P: 'present', L: 'late', A: 'absent' };
 
@@ -56,4 +57,9 @@ export function isOnRegister(
 
 export function standingIn({ sessions }: Book, studentIndex: number): Standing {
   return standingOf(tallyOf(sessions.map((session) => (session.cancelled ? null : statusIn(session, studentIndex)))));
+}
+
+/** The classes that count: not cancelled, and with at least one mark. */
+export function takenIn({ sessions }: Book): BookSession[] {
+  return sessions.filter(({ marks, cancelled }) => marks && !cancelled);
 }

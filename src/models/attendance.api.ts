@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { STATUSES } from './attendance';
-import { book, classSession } from './attendance-book';
+import { book, classTime } from './attendance-book';
 import { SOURCES } from './attendance-marks';
 import type { Api } from './contract';
 import { byId, id, instant, nothing, pageOf, paging } from './fields';
@@ -89,7 +89,7 @@ export const registerApi = {
     summary: 'The classes of the current courses that the caller teaches, with how many students are marked',
     roles: STAFF,
     input: nothing,
-    reply: pageOf(z.extend(classSession, { ...courseName, marked: z.number() })),
+    reply: pageOf(z.extend(classTime, { ...courseName, marked: z.number() })),
   },
 } satisfies Api;
 
@@ -121,7 +121,7 @@ export const attendanceApi = {
     summary: "A student's mark in each class of one course",
     roles: STUDENT,
     input: byId,
-    reply: pageOf(z.extend(classSession, { status })),
+    reply: pageOf(z.extend(classTime, { status })),
   },
   courses: {
     ...read,

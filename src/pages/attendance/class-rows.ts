@@ -1,0 +1,58 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { ClassTime } from '#models/attendance-book';
+import { registerApi } from '#models/attendance.api';
+import { Outbox } from '../../data/outbox';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Stamp } from '../shared/stamp';
+
+export type ClassRow = ClassTime & { marked: number; code?: string; title?: string };
+
+/** Classes as links to their registers, each with how far it has been taken. */
+@Component({
+  selector: 'app-class-rows',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FORMAT_PIPES, RouterLink, Stamp],
+  host: { class: 'sheet rows', role: 'region', '[attr.aria-label]': 'heading()', '[hidden]': 'classes().length === 0' },
+  styles: ':host { display: block; }',
+  template: `
+    <div class="sheet-head">
+      <h2>{{ heading() }}</h2>
+    </div>
+    @for (session of classes(); track session.id) {
+      <a class="row" [routerLink]="['/sessions', session.id, 'register']">
+        <span class="grow stack tight">
+          @if (session.title) {
+            <span class="strong">{{ session.code }} {{ session.title }}</span>
+          }
+          <span [class.soft]="session.title">
+            {{ session.start | day: 'weekday' }}, {{ session.start | time
+            }}{{ session.room ? ' · ' + session.room : '' }}
+          </span>
+        </span>
+        @if (session.cancelled) {
+          <app-stamp>Cancelled</app-stamp>
+        } @else if (pendingIds().has(session.id)) {
+          <app-stamp tone="info">Pending</app-stamp>
+        } @else if (session.marked > 0) {
+          <app-stamp tone="good">{{ session.marked | decimal }} marked</app-stamp>
+        } @else if (hasBegun(session)) {
+          <app-stamp tone="warn">Not taken</app-stamp>
+        }
+      </a>
+    }
+  `,
+})
+export class ClassRows {
+  readonly heading = input.required<string>();
+  readonly classes = input.required<readonly ClassRow[]>();
+
+  private readonly batches = inject(Outbox).pending(registerApi.sync);
+  protected readonly pendingIds = computed(
+    () => new Set(this.batches().map(({ input }) => input.records[0]?.sessionId)),
+  );
+
+  protected hasBegun({ start }: ClassRow): boolean {
+    return Date.parse(start) <= Date.now();
+  }
+}

@@ -1,0 +1,111 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { downloadOutline } from 'ionicons/icons';
+import { pooled, THRESHOLD_PERCENT } from '#models/attendance';
+import { standingIn, takenIn, UNMARKED } from '#models/attendance-book';
+import { registerApi } from '#models/attendance.api';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import type { Action } from '../shared/action';
+import { injectDownload } from '../shared/download-button';
+import { Empty } from '../shared/empty';
+import { Figure } from '../shared/figure';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Page } from '../shared/page';
+import { State } from '../shared/state';
+import { Tabs, type Tab } from '../shared/tabs';
+import { ClassRows } from './class-rows';
+import { Grid, type GridStudent } from './grid';
+
+@Component({
+  selector: 'app-course-book',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ClassRows, Empty, Figure, FORMAT_PIPES, Grid, Page, RouterLink, State, Tabs],
+  template: `
+    <app-page
+      back="/attendance"
+      [heading]="book.data()?.title ?? 'Attendance'"
+      [subheading]="book.data()?.code"
+      [actions]="actions()"
+    >
+      <app-state [of]="book" />
+      @if (book.data(); as book) {
+        @if (book.sessions.length === 0) {
+          <app-empty class="sheet" heading="No classes yet" text="Add the course's classes, and each has a register.">
+            <a class="button" [routerLink]="['/courses', id()]" [queryParams]="{ tab: 'classes' }">Open the course</a>
+          </app-empty>
+        } @else {
+          <div class="sheet figures">
+            <app-figure label="Attendance" [value]="percent() | percentage"
+              >{{ taken() | counted: 'register' }} taken</app-figure
+            >
+            <app-figure
+              [label]="'Below ' + threshold + '%'"
+              [tone]="below() ? 'bad' : 'neutral'"
+              [value]="below() | decimal"
+            >
+              of {{ staying().length | counted: 'student' }}
+            </app-figure>
+          </div>
+          <app-tabs #tabs [tabs]="sections()">
+            @if (tabs.current() === 'students') {
+              <app-attendance-grid [book]="book" [students]="students()" />
+            } @else {
+              <div class="columns">
+                <app-class-rows heading="So far" [classes]="classes().past" />
+                <app-class-rows heading="Still to come" [classes]="classes().coming" />
+              </div>
+            }
+          </app-tabs>
+        }
+      }
+    </app-page>
+  `,
+})
+export class CourseBookPage {
+  readonly id = input.required<string>();
+
+  private readonly formats = inject(Formats);
+  private readonly download = injectDownload();
+  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly book = query(registerApi.book, () => ({ id: this.id() }));
+
+  protected readonly students = computed((): GridStudent[] => {
+    const [book, today] = [this.book.data(), this.formats.today()];
+    const all = book?.students.map((student, index) => {
+      const hasLeft = !student.active || (student.to !== null && student.to < today);
+      return { student, index, hasLeft, ...standingIn(book, index) };
+    });
+    return all?.filter(({ hasLeft, held }) => !hasLeft || held > 0) ?? [];
+  });
+  protected readonly staying = computed(() => this.students().filter(({ hasLeft }) => !hasLeft));
+  protected readonly below = computed(() => this.staying().filter(({ flagged }) => flagged).length);
+  protected readonly percent = computed(() => pooled(this.students()).percent);
+
+  protected readonly classes = computed(() => {
+    const today = this.formats.today();
+    const all = (this.book.data()?.sessions ?? []).map((session) => ({
+      ...session,
+      marked: session.marks.replaceAll(UNMARKED, '').length,
+    }));
+    return { past: all.filter(({ day }) => day <= today).reverse(), coming: all.filter(({ day }) => day > today) };
+  });
+  protected readonly taken = computed(() => {
+    const book = this.book.data();
+    return book ? takenIn(book).length : 0;
+  });
+
+  protected readonly sections = computed((): Tab[] => [
+    { id: 'students', label: 'Students', hidden: this.taken() === 0 },
+    { id: 'registers', label: 'Registers' },
+  ]);
+
+  protected readonly actions = computed((): Action[] => [
+    {
+      label: 'Export CSV',
+      icon: downloadOutline,
+      hidden: this.taken() === 0,
+      run: () => this.download(registerApi.export, { id: this.id() }),
+    },
+  ]);
+}

@@ -1,0 +1,71 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { attendanceApi } from '#models/attendance.api';
+import { query } from '../../data/query';
+import { Empty } from '../shared/empty';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+import { StandingView } from './standing';
+import { StatusStamp } from './status-stamp';
+
+@Component({
+  selector: 'app-own-course',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Empty, FORMAT_PIPES, Page, Stamp, StandingView, State, StatusStamp],
+  template: `
+    <app-page back="/attendance" narrow [heading]="course()?.title ?? 'Attendance'" [subheading]="course()?.code">
+      @if (course(); as course) {
+        <app-standing class="sheet" [course]="course">
+          <p class="strong">{{ course.present }} present, {{ course.late }} late, {{ course.absent }} absent</p>
+        </app-standing>
+      }
+      <app-state [of]="classes" />
+      @if (classes.data()?.total === 0) {
+        <app-empty class="sheet" heading="No classes yet" text="They show here once they are on the timetable." />
+      }
+      @for (group of groups(); track group.name) {
+        <section class="sheet rows">
+          <div class="sheet-head">
+            <h2>{{ group.name }}</h2>
+          </div>
+          @for (session of group.sessions; track session.id) {
+            <div class="row">
+              <span class="grow">
+                {{ session.start | day: 'weekday' }}
+                <span class="soft nowrap">{{ session.start | time }}</span>
+              </span>
+              @if (session.cancelled) {
+                <app-stamp>Cancelled</app-stamp>
+              } @else if (group.isPast) {
+                <app-status-stamp [status]="session.status" />
+              } @else {
+                <span class="soft">{{ session.room }}</span>
+              }
+            </div>
+          }
+        </section>
+      }
+      @if (groups().length > 0) {
+        <p class="soft small">Late counts as attended. Cancelled and unmarked classes do not count.</p>
+      }
+    </app-page>
+  `,
+})
+export class OwnCoursePage {
+  readonly id = input.required<string>();
+
+  private readonly summary = query(attendanceApi.summary, () => ({}));
+  protected readonly classes = query(attendanceApi.own, () => ({ id: this.id() }));
+  protected readonly course = computed(() => this.summary.data()?.items.find(({ courseId }) => courseId === this.id()));
+
+  protected readonly groups = computed(() => {
+    const all = this.classes.data()?.items ?? [];
+    const now = new Date().toISOString();
+    const coming = all.filter(({ end, status }) => end > now && !status);
+    return [
+      { name: 'So far', isPast: true, sessions: all.filter((session) => !coming.includes(session)).reverse() },
+      { name: 'Still to come', isPast: false, sessions: coming },
+    ].filter(({ sessions }) => sessions.length > 0);
+  });
+}

@@ -1,0 +1,165 @@
+import { computed, effect, inject, signal, untracked, type Signal } from '@angular/core';
+import { tallyOf, type Status } from '#models/attendance';
+import { isOnRegister, statusIn } from '#models/attendance-book';
+import { registerApi } from '#models/attendance.api';
+import { LIMITS } from '#models/limits';
+import { Outbox, type Pending } from '../../data/outbox';
+import { query } from '../../data/query';
+import { RegisterDrafts, type RegisterDraft } from '../../data/register-drafts';
+import { Formats } from '../../services/formats';
+import { Feedback } from '../shared/feedback';
+
+type Batch = Pending<typeof registerApi.sync>;
+
+/** One class's marks as the lecturer sees them: the saved ones, under those in the outbox, under those just tapped. */
+export class RegisterMarks {
+  private readonly outbox = inject(Outbox);
+  private readonly drafts = inject(RegisterDrafts);
+  private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
+  private readonly batches = this.outbox.pending(registerApi.sync);
+  private readonly draft = signal<RegisterDraft>(new Map());
+  private readonly record = computed(() => `register ${this.sessionId()}`);
+  private readonly ownBatches = computed(() => this.batches().filter(({ record }) => record === this.record()));
+
+  // The lecturer's saved list of classes leads to the course's saved book, so no class needs to have been opened before.
+  private readonly classes = query(registerApi.classes, () => ({}));
+  private readonly listed = computed(() => this.classes.data()?.items.find(({ id }) => id === this.sessionId()));
+  private readonly unlisted = query(registerApi.read, () =>
+    this.classes.loading() || this.listed() ? undefined : { id: this.sessionId() },
+  );
+  private readonly courseId = computed(() => (this.listed() ?? this.unlisted.data())?.courseId);
+
+  readonly book = query(registerApi.book, () => {
+    const id = this.courseId();
+    return id ? { id } : undefined;
+  });
+  readonly session = computed(() => this.book.data()?.sessions.find(({ id }) => id === this.sessionId()));
+  /** The read to explain while there is no book. */
+  readonly awaited = computed(() => (this.courseId() ? this.book : this.unlisted));
+
+  /** Without the taps that have not been saved. */
+  readonly saved = computed(() => {
+    const [session, students] = [this.session(), this.book.data()?.students ?? []];
+    const statuses = new Map(students.map(({ id }, index) => [id, session ? statusIn(session, index) : null]));
+    for (const { input } of this.ownBatches())
+      for (const mark of input.records) statuses.set(mark.studentId, mark.status);
+    return statuses;
+  });
+
+  readonly students = computed(() => {
+    const [day, saved] = [this.session()?.day ?? '', this.saved()];
+    return (
+      this.book.data()?.students.filter((student) => isOnRegister(student, day, saved.get(student.id) ?? null)) ?? []
+    );
+  });
+
+  readonly pendingIds = computed(() => {
+    const queued = this.ownBatches().filter(({ state }) => state === 'queued');
+    return new Set(queued.flatMap(({ input }) => input.records.map(({ studentId }) => studentId)));
+  });
+
+  /** Batches with marks that were refused, or that lost to later ones. */
+  readonly setbacks = computed(
+    () => this.outbox.needsAttention().filter(({ record }) => record === this.record()) as Batch[],
+  );
+
+  readonly changes = computed(() => {
+    const saved = this.saved();
+    return [...this.draft()].filter(
+      ([studentId, { status }]) => saved.has(studentId) && saved.get(studentId) !== status,
+    );
+  });
+  readonly dirty = computed(() => this.changes().length > 0);
+
+  readonly counts = computed(() => {
+    const all = this.students().length;
+    const tally = tallyOf(this.students().map(({ id }) => this.statusOf(id)));
+    return { ...tally, all, unmarked: all - tally.present - tally.late - tally.absent };
+  });
+
+  constructor(readonly sessionId: Signal<string>) {
+    effect(() => {
+      const id = this.sessionId();
+      untracked(() => {
+        this.draft.set(new Map());
+        void this.drafts.read(id).then((kept) => this.draft.update((tapped) => new Map([...kept, ...tapped])));
+      });
+    });
+  }
+
+  statusOf(studentId: string): Status | null {
+    const tapped = this.draft().get(studentId);
+    return tapped ? tapped.status : (this.saved().get(studentId) ?? null);
+  }
+
+  /** Only rows that change are stamped, so that saving never renews an old mark. */
+  mark(marks: readonly { studentId: string; status: Status | null }[]): void {
+    const [draft, markedAt] = [new Map(this.draft()), new Date().toISOString()];
+    for (const { studentId, status } of marks) {
+      if (status === this.saved().get(studentId)) draft.delete(studentId);
+      else if (status !== this.statusOf(studentId)) draft.set(studentId, { status, markedAt });
+    }
+    this.keep(draft);
+  }
+
+  markRest(status: Status): void {
+    this.mark(this.students().flatMap(({ id }) => (this.statusOf(id) ? [] : [{ studentId: id, status }])));
+  }
+
+  clearAll(): void {
+    this.mark(this.students().map(({ id }) => ({ studentId: id, status: null })));
+  }
+
+  discard(): void {
+    this.keep(new Map());
+  }
+
+  /** Whether the marks are safe, on the server or in the outbox. */
+  async save(): Promise<boolean> {
+    const [tapped, sessionId] = [this.draft(), this.sessionId()];
+    const records = this.changes().map(([studentId, mark]) => ({ sessionId, studentId, ...mark }));
+    const names = new Map(this.book.data()?.students.map(({ id, name }) => [id, name]));
+    const label = `Register for ${this.book.data()?.code}, ${this.formats.dateTime(this.session()?.start ?? '', 'short')}`;
+
+    for (let first = 0; first < records.length; first += LIMITS.batchRows) {
+      const batch = records.slice(first, first + LIMITS.batchRows);
+      const named = Object.fromEntries(batch.map(({ studentId }) => [studentId, names.get(studentId) ?? '']));
+      const outcome = await this.feedback.write(
+        registerApi.sync,
+        { sentAt: new Date().toISOString(), records: batch },
+        {
+          done: ({ results }) =>
+            results.every((row) => row.outcome === 'saved') ? 'Register saved' : 'Some marks were not saved',
+          queue: {
+            label,
+            record: this.record(),
+            editLink: `/sessions/${sessionId}/register`,
+            restamp: 'sentAt',
+            rows: { field: 'records', key: 'studentId', names: named },
+          },
+        },
+      );
+      if (!outcome) return false;
+    }
+    // The lecturer may have gone on tapping meanwhile.
+    this.keep(new Map([...this.draft()].filter(([studentId, mark]) => tapped.get(studentId) !== mark)));
+    return true;
+  }
+
+  /** Taps a batch's marks afresh, which makes them the latest. */
+  async markAgain(batch: Batch): Promise<void> {
+    const listed = new Set(this.students().map(({ id }) => id));
+    this.mark(batch.input.records.filter(({ studentId }) => listed.has(studentId)));
+    await this.dismiss(batch);
+  }
+
+  dismiss({ id }: Batch): Promise<void> {
+    return this.outbox.discard(id);
+  }
+
+  private keep(draft: RegisterDraft): void {
+    this.draft.set(draft);
+    void this.drafts.keep(this.sessionId(), draft);
+  }
+}

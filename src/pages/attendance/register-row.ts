@@ -1,0 +1,114 @@
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance';
+import type { BookStudent } from '#models/attendance-book';
+import { Stamp } from '../shared/stamp';
+import { toneColour } from '../shared/tone';
+import { STATUS_TONES } from './status-stamp';
+
+const CHOICES = STATUSES.map((status) => ({
+  status,
+  label: STATUS_LABELS[status],
+  colour: toneColour(STATUS_TONES[status]),
+}));
+
+@Component({
+  selector: 'app-register-row',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Stamp],
+  host: { role: 'group', '[attr.aria-label]': 'student().name', '(keydown)': 'press($event)' },
+  template: `
+    <button type="button" class="who" aria-haspopup="dialog" (click)="opened.emit()">
+      <span class="name">{{ student().name }}</span>
+      <span class="soft small nowrap">
+        {{ student().studentNo }}
+        @if (pending()) {
+          <app-stamp tone="info">Pending</app-stamp>
+        }
+      </span>
+    </button>
+    <div class="segments">
+      @for (choice of choices; track choice.status) {
+        <button
+          type="button"
+          class="button"
+          [style.--tone]="choice.colour"
+          [disabled]="locked()"
+          [attr.aria-label]="choice.label"
+          [attr.aria-pressed]="status() === choice.status"
+          (click)="marked.emit(choice.status)"
+        >
+          {{ wide() ? choice.label : choice.label[0] }}
+        </button>
+      }
+    </div>
+  `,
+  styles: `
+    :host {
+      display: flex;
+      align-items: center;
+      block-size: 4rem;
+      padding-inline-end: 8px;
+      border-block-start: var(--hairline);
+      contain: layout style;
+    }
+    :host(:has(:focus-visible)) {
+      background: var(--wash);
+    }
+    .who {
+      display: grid;
+      flex: 1;
+      align-content: center;
+      min-inline-size: 0;
+      block-size: 100%;
+      padding: 0 8px 0 12px;
+      overflow: hidden;
+      border: 0;
+      background: none;
+      color: inherit;
+      line-height: 1.25;
+      text-align: start;
+      outline-offset: -2px;
+      cursor: pointer;
+    }
+    .who:active {
+      background: var(--wash);
+    }
+    .name {
+      display: -webkit-box;
+      overflow: hidden;
+      font-weight: 600;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 2;
+    }
+    .segments {
+      flex: none;
+    }
+    .button[aria-pressed='false'] {
+      color: var(--ink-soft);
+    }
+  `,
+})
+export class RegisterRow {
+  readonly student = input.required<BookStudent>();
+  readonly status = input.required<Status | null>();
+  readonly pending = input(false);
+  readonly locked = input(false);
+  readonly wide = input(false);
+  readonly marked = output<Status>();
+  readonly opened = output();
+
+  protected readonly choices = CHOICES;
+
+  /** P, L or A marks the student and moves on, and the arrows only move. */
+  protected press(event: KeyboardEvent): void {
+    if (event.ctrlKey || event.metaKey || event.altKey) return;
+    const status = this.locked() ? undefined : STATUSES.find((name) => name[0] === event.key.toLowerCase());
+    if (!status && event.key !== 'ArrowDown' && event.key !== 'ArrowUp') return;
+    event.preventDefault();
+    if (status) this.marked.emit(status);
+    const row = event.currentTarget as Element;
+    const next = event.key === 'ArrowUp' ? row.previousElementSibling : row.nextElementSibling;
+    next?.querySelector('button')?.focus({ preventScroll: true });
+    next?.scrollIntoView({ block: 'nearest' });
+  }
+}

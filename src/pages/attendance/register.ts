@@ -1,0 +1,134 @@
+import { ScrollingModule } from '@angular/cdk/scrolling';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { qrCodeOutline } from 'ionicons/icons';
+import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance';
+import type { BookStudent } from '#models/attendance-book';
+import { Formats } from '../../services/formats';
+import type { Action } from '../shared/action';
+import { Empty } from '../shared/empty';
+import { Feedback } from '../shared/feedback';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import { SearchBox } from '../shared/search-box';
+import { State } from '../shared/state';
+import { UnsavedWork } from '../shared/unsaved-work';
+import { injectWiderThan } from '../shared/width';
+import { CheckInDialog } from './check-in-dialog';
+import { MarkHistory } from './mark-history';
+import { RegisterMarks } from './register-marks';
+import { RegisterRow } from './register-row';
+import { studentsMatching } from './student-search';
+
+const ROW_REM = 4;
+const SHOWN_REASONS = 5;
+
+@Component({
+  selector: 'app-register',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    CheckInDialog,
+    Empty,
+    FORMAT_PIPES,
+    MarkHistory,
+    Notice,
+    Page,
+    RegisterRow,
+    ScrollingModule,
+    SearchBox,
+    State,
+  ],
+  templateUrl: './register.html',
+  styleUrl: './register.scss',
+})
+export class RegisterPage {
+  readonly id = input.required<string>();
+  readonly q = input<string>();
+
+  private readonly formats = inject(Formats);
+  private readonly feedback = inject(Feedback);
+  private readonly checkIn = viewChild(CheckInDialog);
+  protected readonly marks = new RegisterMarks(computed(() => this.id()));
+  protected readonly isWide = injectWiderThan(36);
+  protected readonly rowPixels = ROW_REM * parseFloat(getComputedStyle(document.documentElement).fontSize);
+  protected readonly shownReasons = SHOWN_REASONS;
+  protected readonly search = linkedSignal(() => this.q() ?? '');
+  protected readonly only = signal<Status | 'unmarked' | undefined>(undefined);
+  protected readonly isSaving = signal(false);
+  protected readonly kinds = [
+    ...STATUSES.map((id) => ({ id, label: STATUS_LABELS[id] })),
+    { id: 'unmarked' as const, label: 'Unmarked' },
+  ];
+
+  protected readonly when = computed(() => {
+    const session = this.marks.session();
+    return session && [this.formats.dateTime(session.start, 'weekday'), session.room].filter(Boolean).join(' · ');
+  });
+  protected readonly isOnLaterDay = computed(() => (this.marks.session()?.day ?? '') > this.formats.today());
+
+  protected readonly rows = computed(() => {
+    const only = this.only();
+    const students = this.marks.students().filter(studentsMatching(this.search()));
+    // Taps are not tracked: a row that left the list at once would put another student under the finger.
+    return only
+      ? untracked(() => students.filter(({ id }) => (this.marks.statusOf(id) ?? 'unmarked') === only))
+      : students;
+  });
+
+  private readonly hasMarks = computed(() => this.marks.counts().unmarked < this.marks.counts().all);
+  protected readonly actions = computed((): Action[] => {
+    const [courseId, session] = [this.marks.book.data()?.courseId, this.marks.session()];
+    if (!session) return [];
+    return [
+      {
+        label: this.checkIn()?.open() ? 'Show code' : 'Check-in',
+        icon: qrCodeOutline,
+        hidden: session.cancelled,
+        run: () => this.checkIn()?.show(),
+      },
+      { label: 'All classes', link: `/attendance/${courseId}` },
+      {
+        label: 'Clear all marks',
+        danger: true,
+        hidden: session.cancelled || !this.hasMarks(),
+        run: () => this.clearAll(),
+      },
+    ];
+  });
+
+  constructor() {
+    inject(UnsavedWork).watch(this.marks);
+  }
+
+  protected idOf(_: number, { id }: BookStudent): string {
+    return id;
+  }
+
+  protected showEveryone(): void {
+    this.search.set('');
+    this.only.set(undefined);
+  }
+
+  protected async save(): Promise<void> {
+    if (this.isSaving()) return;
+    this.isSaving.set(true);
+    await this.marks.save();
+    this.isSaving.set(false);
+  }
+
+  private async clearAll(): Promise<void> {
+    const message = 'For a register taken in the wrong class. Once you save, this class counts for nobody.';
+    if (await this.feedback.confirm({ title: 'Clear all marks?', message, action: 'Clear', danger: true }))
+      this.marks.clearAll();
+  }
+}
