@@ -32,7 +32,11 @@ test('an administrator mends a sheet of people, then imports courses and enrolme
 
   await choose(page, 'people.csv', people.replace('haddad@', 'haddad@example.edu'));
   await page.getByRole('button', { name: 'Import 1 person' }).click();
-  await expect(page.getByRole('link', { name: 'Invite people' })).toBeVisible();
+  await page.getByRole('link', { name: 'Invite people' }).click();
+  await expect(page.getByRole('dialog', { name: 'Invite people' })).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).first().click();
+  await expect(page).toHaveURL(/people$/);
+  await page.goBack();
   await page.getByRole('link', { name: 'Import courses' }).click();
 
   const download = page.waitForEvent('download');

@@ -18,6 +18,13 @@ const COLUMNS = {
 const read = (file, options?) => readSheet(typeof file === 'string' ? strToU8(file) : file, COLUMNS, options);
 const column = (sheet, key) => sheet.rows.map(({ cells }) => cells[key]);
 
+/** A small ZIP whose directory states another unpacked size. */
+function zipStating(size: number) {
+  const zip = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(100_000) }));
+  zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + 24);
+  return zip;
+}
+
 describe('a CSV file', () => {
   test.each([
     ['a BOM and CRLF', '\ufeffemail,name\r\nz@x.edu,"Test, Zoë"\r\n', 2],
@@ -135,6 +142,9 @@ test.each([
   ['Latin-1 text', () => Buffer.from('email,name\na@x.edu,Zoë', 'latin1'), 422, 'CSV UTF-8'],
   ['an .xls workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 422, '.xls'],
   ['half a workbook', () => workbook({ A: [['email']] }).subarray(0, 300), 422, 'damaged'],
+  ['too much inside', () => zipStating(209_715_201), 413, '200 MB once unpacked'],
+  ['more inside than it states', () => zipStating(100), 422, 'damaged'],
+  ['more than 25 MB', () => new Uint8Array(26_214_401), 413, '25 MB'],
   ['another kind of ZIP', () => zipSync({ 'a.txt': strToU8('a') }), 422, 'not a CSV file'],
   ['too many rows', () => `email,name\n${'a,b\n'.repeat(500_001)}`, 413, '500,000 rows'],
   [
