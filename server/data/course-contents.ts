@@ -1,29 +1,12 @@
 import type { CourseDetail } from '#models/courses.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
+import { withPlainMarks } from './assignments';
+import { materialsOf } from './materials';
 
 interface OfCourse {
   courseId: string;
 }
-
-const selectMaterials = prepared((db, { courseId }: OfCourse) =>
-  db
-    .selectFrom('materials')
-    .innerJoin('files', 'files.id', 'materials.fileId')
-    .select([
-      'materials.id',
-      'courseId',
-      'title',
-      'fileId',
-      'name',
-      'mimeType',
-      'sizeBytes',
-      'uploadedBy',
-      'materials.createdAt',
-    ])
-    .where('courseId', '=', courseId)
-    .orderBy('materials.id', 'desc'),
-);
 
 const selectSessions = prepared((db, { courseId }: OfCourse) =>
   db
@@ -47,10 +30,9 @@ export async function courseContents(
   db: Db,
   courseId: string,
 ): Promise<Pick<CourseDetail, 'materials' | 'sessions' | 'assignments'>> {
-  const materials = await selectMaterials(db, { courseId });
   return {
-    materials: materials.map((material) => ({ ...material, fileUrl: `/api/files/${material.fileId}` })),
+    materials: await materialsOf(db, courseId),
     sessions: await selectSessions(db, { courseId }),
-    assignments: (await selectAssignments(db, { courseId })).map((row) => ({ ...row, maxMarks: row.maxMarks / 100 })),
+    assignments: (await selectAssignments(db, { courseId })).map(withPlainMarks),
   };
 }

@@ -7,6 +7,10 @@ import { inOwnCourse, ownedBy, type Viewer } from './scopes';
 
 const FILE_COLUMNS = ['id', 'name', 'mimeType', 'sizeBytes'] as const;
 
+export function fileUrlOf(id: string): string {
+  return `/api/files/${id}`;
+}
+
 export function insertFile(db: Db, file: Insertable<Tables['files']>): Promise<StoredFile> {
   return db.insertInto('files').values(file).returning(FILE_COLUMNS).executeTakeFirstOrThrow();
 }

@@ -1,13 +1,8 @@
 import type { HttpResponse } from '@angular/common/http';
-import { LIMITS } from '#models/limits';
-import { tooLarge } from '#models/refusal';
-
-export function checkSize(file: File): void {
-  if (file.size > LIMITS.fileBytes) throw tooLarge(`${file.name} is larger than 25 MB. Choose a smaller file.`);
-}
+import { checkFileSize } from '#models/file-rules';
 
 export function formWith(file: File): FormData {
-  checkSize(file);
+  checkFileSize(file);
   const form = new FormData();
   form.append('file', file, file.name);
   return form;

@@ -1,11 +1,11 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { requestFor, type Input, type Reply, type Route } from '#models/contract';
+import { checkFileSize } from '#models/file-rules';
 import { fieldErrors, invalid, Refusal } from '#models/refusal';
 import { TIMING } from '../config/timing';
 import { OutboxStore, type BatchRows, type Entry } from '../storage/outbox-store';
 import { Answers } from './answers';
 import { Connection } from './connection';
-import { checkSize } from './files';
 import { Identity } from './identity';
 import { OutboxEntries } from './outbox-entries';
 import { OutboxSender, type Outcome } from './outbox-sender';
@@ -113,7 +113,7 @@ export class Outbox {
     // Checked now, so that offline the mistake shows in the form and not hours later.
     const { error } = route.input.safeParse(attach ? { ...input, [attach.field]: '1' } : input);
     if (error) throw invalid(fieldErrors(error));
-    if (attach) checkSize(attach.file);
+    if (attach) checkFileSize(attach.file);
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1, (this.entries.all().at(-1)?.order ?? 0) + 1);
     return {
       id: crypto.randomUUID(),

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { course } from './course';
 import { byId, date, id, ids, instant, nothing, pageOf, paging } from './fields';
+import { material } from './materials.api';
 import { ADMIN, ROLES, STAFF } from './roles';
 import { MOST_PEOPLE } from './user';
 import { classSession } from './timetable';
@@ -18,20 +19,7 @@ const details = z.object({
 const courseWithStudents = z.extend(course, { studentIds: z.optional(z.array(id)) });
 
 export const courseDetail = z.extend(courseWithStudents, {
-  materials: z.array(
-    z.object({
-      id,
-      courseId: id,
-      title: z.string(),
-      fileId: id,
-      fileUrl: z.string(),
-      name: z.string(),
-      mimeType: z.string(),
-      sizeBytes: z.number(),
-      uploadedBy: id,
-      createdAt: instant,
-    }),
-  ),
+  materials: z.array(material),
   sessions: z.array(classSession),
   assignments: z.array(z.object({ id, courseId: id, title: z.string(), dueAt: instant, maxMarks: z.number() })),
 });

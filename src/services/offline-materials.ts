@@ -2,6 +2,7 @@ import { computed, effect, inject, Injectable, signal, untracked } from '@angula
 import pLimit from 'p-limit';
 import { coursesApi, type CourseDetail } from '#models/courses.api';
 import { filesApi } from '#models/files.api';
+import type { Material } from '#models/materials.api';
 import { Refusal } from '#models/refusal';
 import { Answers, readOf, withdrawsAccess } from '../data/answers';
 import { Api } from '../data/api';
@@ -12,7 +13,6 @@ import { Session } from './session';
 
 export type { SavedMaterial };
 type Course = Pick<CourseDetail, 'id' | 'code' | 'materials'>;
-type Material = CourseDetail['materials'][number];
 
 function entryFor(course: Course, { id, fileId, title, sizeBytes }: Material): SavedMaterial {
   return { id, fileId, title, sizeBytes, courseId: course.id, courseCode: course.code };

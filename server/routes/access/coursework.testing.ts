@@ -1,17 +1,71 @@
+import { assignmentsApi, submissionsApi } from '#models/assignments.api';
 import { filesApi } from '#models/files.api';
+import { materialsApi } from '#models/materials.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
     'POST /files': 'student faculty admin',
     'GET /files/:id': 'student faculty admin',
+    'POST /courses/:id/materials': 'faculty admin',
+    'PATCH /materials/:id': 'faculty admin',
+    'DELETE /materials/:id': 'faculty admin',
+    'GET /assignments': 'student faculty admin',
+    'GET /assignments/:id': 'student faculty admin',
+    'POST /courses/:id/assignments': 'faculty admin',
+    'PATCH /assignments/:id': 'faculty admin',
+    'DELETE /assignments/:id': 'faculty admin',
+    'GET /assignments/:id/students': 'faculty admin',
+    'PUT /assignments/:id/students/:studentId/extension': 'faculty admin',
+    'DELETE /assignments/:id/students/:studentId/extension': 'faculty admin',
+    'GET /assignments/:id/marks': 'faculty admin',
+    'POST /assignments/:id/submissions': 'student',
+    'GET /assignments/:id/submissions': 'student faculty admin',
+    'GET /assignments/:id/students/:studentId/submissions': 'faculty admin',
+    'PUT /submissions/:id/grade': 'faculty admin',
+    'DELETE /submissions/:id/grade': 'faculty admin',
   },
   async strangers(campus) {
-    const [student, lecturer] = [await campus.person('student'), await campus.person('faculty')];
-    const file = await campus.admin.call(filesApi.upload, {}, { file: new File(['Notes'], 'notes.txt') });
+    const [student, author, classmate] = await campus.people('student', 3);
+    const [lecturer, teacher] = await campus.people('faculty', 2);
+    const course = await campus.course({ faculty: [teacher], students: [author, classmate] });
+    const upload = (person) => person.call(filesApi.upload, {}, { file: new File(['Notes'], 'notes.txt') });
+    const [notes, essay, loose, own] = [
+      await upload(teacher),
+      await upload(author),
+      await upload(author),
+      await upload(lecturer),
+    ];
+    const material = await teacher.call(materialsApi.add, { id: course.id, title: 'Notes', fileId: notes.id });
+    const details = { title: 'Essay', brief: '', dueAt: '2030-01-01T00:00:00Z', maxMarks: 10 };
+    const { id } = await teacher.call(assignmentsApi.create, { id: course.id, ...details });
+    const submission = await author.call(submissionsApi.submit, { id, fileId: essay.id });
+    const ofAuthor = { id, studentId: author.id };
     return [
-      [student, filesApi.download, { id: file.id }],
-      [lecturer, filesApi.download, { id: file.id }],
+      [student, filesApi.download, { id: notes.id }],
+      [lecturer, filesApi.download, { id: notes.id }],
+      [classmate, filesApi.download, { id: essay.id }],
+      [lecturer, filesApi.download, { id: essay.id }],
+      [teacher, filesApi.download, { id: loose.id }],
+      [lecturer, materialsApi.add, { id: course.id, title: 'Mine', fileId: own.id }],
+      [lecturer, materialsApi.rename, { id: material.id, title: 'Mine' }],
+      [lecturer, materialsApi.remove, { id: material.id }],
+      [student, assignmentsApi.read, { id }],
+      [lecturer, assignmentsApi.read, { id }],
+      [lecturer, assignmentsApi.create, { id: course.id, ...details }],
+      [lecturer, assignmentsApi.update, { id, title: 'Mine' }],
+      [lecturer, assignmentsApi.remove, { id }],
+      [lecturer, assignmentsApi.students, { id }],
+      [lecturer, assignmentsApi.extend, { ...ofAuthor, dueAt: '2030-02-01T00:00:00Z' }],
+      [teacher, assignmentsApi.extend, { id, studentId: student.id, dueAt: '2030-02-01T00:00:00Z' }],
+      [lecturer, assignmentsApi.removeExtension, ofAuthor],
+      [lecturer, assignmentsApi.exportMarks, { id }],
+      [student, submissionsApi.submit, { id, text: 'Mine' }],
+      [student, submissionsApi.list, { id }],
+      [lecturer, submissionsApi.list, { id }],
+      [lecturer, submissionsApi.versions, ofAuthor],
+      [lecturer, submissionsApi.grade, { id: submission.id, marks: 1 }],
+      [lecturer, submissionsApi.removeGrade, { id: submission.id }],
     ];
   },
 };

@@ -70,6 +70,9 @@ export async function createCourseworkTables(db: Db): Promise<void> {
       feedback: 'text?',
       text: 'text?',
     },
-    { unique: [['assignmentId', 'studentId', 'version']], index: [['studentId'], ['fileId']] },
+    {
+      unique: [['assignmentId', 'studentId', 'version']],
+      index: [['assignmentId', 'newest', 'marks'], ['studentId'], ['fileId']],
+    },
   );
 }
