@@ -3,9 +3,13 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 const CHUNK_ROWS = 500;
 
 /** Runs `work` on 500 rows at a time. Awaiting SQLite never yields, so other requests get a turn between chunks. */
-export async function inChunks<Row>(rows: readonly Row[], work: (chunk: Row[]) => Promise<unknown>): Promise<void> {
-  for (let start = 0; start < rows.length; start += CHUNK_ROWS) {
+export async function inChunks<Row>(
+  rows: readonly Row[],
+  work: (chunk: Row[]) => Promise<unknown>,
+  size = CHUNK_ROWS,
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += size) {
     if (start > 0) await yieldToOthers();
-    await work(rows.slice(start, start + CHUNK_ROWS));
+    await work(rows.slice(start, start + size));
   }
 }

@@ -1,3 +1,44 @@
+import { marksApi } from '#models/marks.api';
+import { resultsApi, revisionsApi } from '#models/results.api';
+import { markedExam, publishedExam } from '../../services/results/results.testing';
 import type { AccessTable } from '../access.testing';
 
-export const access: AccessTable = { routes: {} };
+export const access: AccessTable = {
+  routes: {
+    'GET /papers': 'faculty admin',
+    'GET /papers/:id/marks': 'faculty admin',
+    'PUT /papers/:id/marks': 'faculty admin',
+    'GET /papers/:id/sheet': 'faculty admin',
+    'POST /papers/:id/sheet': 'faculty admin',
+    'GET /exams/:id/readiness': 'admin',
+    'GET /exams/:id/candidates': 'admin',
+    'GET /exams/:id/preview/:studentId': 'admin',
+    'GET /results': 'student faculty admin',
+    'GET /reports/results': 'admin',
+    'GET /transcript': 'student admin',
+    'GET /transcript/pdf': 'student admin',
+    'GET /re-evaluations': 'admin',
+    'POST /papers/:id/re-evaluation': 'student',
+    'DELETE /papers/:id/re-evaluation': 'student',
+    'POST /re-evaluations/:id/uphold': 'admin',
+    'POST /papers/:id/revisions': 'admin',
+  },
+  async strangers(campus) {
+    const [student, candidate] = await campus.people('student', 2);
+    const lecturer = await campus.person('faculty');
+    const course = await campus.course({ students: [candidate] });
+    const [published] = (await publishedExam(campus, [candidate], [{ courseId: course.id, marks: [50] }])).paperIds;
+    await candidate.call(revisionsApi.request, { id: published, reason: 'Page 4 was not marked.' });
+    const [id] = (await markedExam(campus, [], [{ courseId: course.id }])).paperIds;
+    return [
+      [lecturer, marksApi.grid, { id }],
+      [lecturer, marksApi.save, { id, marks: [{ studentId: candidate.id, marks: 1, was: null }] }],
+      [lecturer, marksApi.sheet, { id }],
+      [lecturer, marksApi.import, { id }, new File([`student,marks\n${candidate.user.studentNo},1`], 'marks.csv')],
+      [student, revisionsApi.request, { id: published, reason: 'Please look again.' }],
+      [student, revisionsApi.withdraw, { id: published }],
+      [student, resultsApi.transcript, { studentId: candidate.id }],
+      [student, resultsApi.transcriptPdf, { studentId: candidate.id }],
+    ];
+  },
+};

@@ -6,14 +6,15 @@ import { audit } from '../audit';
 import type { SystemContext } from '../context';
 import { draftHallTicket } from '../exams/hall-ticket';
 import type { Handlers } from '../handlers';
+import { draftTranscript } from '../results/transcript';
 import { tell } from '../transaction';
 import type { Drafter } from './issue';
 
-const DRAFTERS: Partial<Record<DocumentKind, Drafter>> = { 'hall-ticket': draftHallTicket };
+const DRAFTERS: Record<DocumentKind, Drafter> = { 'hall-ticket': draftHallTicket, transcript: draftTranscript };
 
 /** Judged against the records at each check, so no change to them can leave a stale document looking valid. */
 async function standingOf(context: SystemContext, document: DocumentRow): Promise<Standing> {
-  const current = document.revokedAt ? undefined : await DRAFTERS[document.kind]?.(context, document);
+  const current = document.revokedAt ? undefined : await DRAFTERS[document.kind](context, document);
   if (!current) return 'revoked';
   return JSON.stringify(current) === document.statement ? 'valid' : 'superseded';
 }

@@ -24,7 +24,7 @@ import { audit } from '../audit';
 import type { Context, SystemTx, Tx } from '../context';
 import type { Handlers } from '../handlers';
 import { notify } from '../notify';
-import { publishExam } from '../publishing';
+import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../time';
 import { tell } from '../transaction';
 import { findClashes } from './clashes';

@@ -5,6 +5,7 @@ import { found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { fold } from '#models/search';
 import { findOwnCourse } from '../../data/courses';
+import { highestMark } from '../../data/marks';
 import {
   deletePaper,
   findPaper,
@@ -116,6 +117,8 @@ export const papersHandlers: Handlers<typeof papersApi> = {
       paper,
       (await papersOf(tx.db, exam.id)).filter((other) => other.id !== id),
     );
+    const highest = await highestMark(tx.db, id);
+    if (paper.maxMarks < highest) throw invalid({ maxMarks: `A candidate already has ${highest}.` });
     await updatePaper(tx.db, id, details);
     await audit(tx, {
       action: 'paper.update',

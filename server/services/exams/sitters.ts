@@ -2,7 +2,7 @@ import { formWindow, type Exam, type Paper } from '#models/exam';
 import { ownPapersOf } from '../../data/papers';
 import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/sitters';
 import type { Context, SystemContext } from '../context';
-import { passedCourses } from '../passed-courses';
+import { passedCourses } from '../results/passed-courses';
 
 const idsOf = (papers: Paper[]): string[] => papers.map(({ id }) => id);
 

@@ -1,0 +1,91 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Parsed } from '#models/contract';
+import type { Page } from '#models/fields';
+import type { MarkedPaper, marksApi } from '#models/marks.api';
+import type { Db } from '../storage/database';
+import { prepared } from '../storage/prepared';
+import type { Tables } from '../storage/tables';
+import { matches, paged } from './paging';
+import { inOwnCourse, type Viewer } from './scopes';
+
+type Papers<Row> = SelectQueryBuilder<Tables, 'papers' | 'courses' | 'exams' | 'terms', Row>;
+
+/** The columns of a `PaperHeading`. `maxMarks` is still in hundredths: see `withMaxMarks`. */
+export const PAPER_HEADING = [
+  'papers.id as paperId',
+  'papers.examId',
+  'exams.name as examName',
+  'terms.name as termName',
+  'courses.code as courseCode',
+  'courses.title as courseTitle',
+  'papers.name',
+  'papers.maxMarks',
+] as const;
+
+export function withMaxMarks<Row extends { maxMarks: number }>(row: Row): Row {
+  return { ...row, maxMarks: row.maxMarks / 100 };
+}
+
+/** Papers with their course, their exam and its term. */
+export function papersInFull(db: Db): Papers<object> {
+  return db
+    .selectFrom('papers')
+    .innerJoin('courses', 'courses.id', 'papers.courseId')
+    .innerJoin('exams', 'exams.id', 'papers.examId')
+    .innerJoin('terms', 'terms.id', 'exams.termId');
+}
+
+function selectPapers(db: Db): Papers<MarkedPaper> {
+  return papersInFull(db).select(PAPER_HEADING).select('exams.status');
+}
+
+export type TaughtPaper = MarkedPaper & { courseId: string };
+
+const paperAndTeacher = prepared((db, { id, userId }: { id: string; userId: string }) =>
+  selectPapers(db)
+    .leftJoin('courseFaculty', (join) =>
+      join.onRef('courseFaculty.courseId', '=', 'courses.id').on('courseFaculty.userId', '=', userId),
+    )
+    .select(['papers.courseId', 'courseFaculty.userId as teacherId'])
+    .where('papers.id', '=', id),
+);
+
+/** A paper that the viewer teaches, once its exam has left draft, or administers. */
+export async function findTaughtPaper({ db, user }: Viewer, id: string): Promise<TaughtPaper | undefined> {
+  const [paper] = await paperAndTeacher(db, { id, userId: user.id });
+  const allowed = paper && (user.role === 'admin' || (paper.teacherId !== null && paper.status !== 'draft'));
+  return allowed ? withMaxMarks(paper) : undefined;
+}
+
+export interface PaperFilter {
+  termId?: string;
+  examId?: string;
+  status?: 'evaluating' | 'published';
+  q?: string;
+}
+
+function papersMatching(db: Db, { termId, examId, status, q }: PaperFilter): Papers<MarkedPaper> {
+  return selectPapers(db)
+    .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'exams.status': status }))
+    .where(matches(q, 'courses.search', 'exams.search'))
+    .orderBy('exams.status')
+    .orderBy('terms.start', 'desc')
+    .orderBy('exams.id', 'desc')
+    .orderBy('codeKey')
+    .orderBy('papers.id');
+}
+
+export async function allPapers(db: Db, filter: PaperFilter): Promise<MarkedPaper[]> {
+  return (await papersMatching(db, filter).execute()).map(withMaxMarks);
+}
+
+export async function listMarkedPapers(
+  viewer: Viewer,
+  filter: Parsed<typeof marksApi.papers>,
+): Promise<Page<MarkedPaper>> {
+  const papers = papersMatching(viewer.db, filter)
+    .where('exams.status', 'in', ['evaluating', 'published'])
+    .where(inOwnCourse(viewer, 'papers.courseId'));
+  const { items, total } = await paged(papers, filter);
+  return { items: items.map(withMaxMarks), total };
+}

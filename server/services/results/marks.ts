@@ -1,0 +1,62 @@
+import { paperLabel } from '#models/exam';
+import { describeMark, fieldsOf, markOf, markProblem, type Mark } from '#models/mark';
+import type { GridRow, MarkChange, MarkOutcome, marksApi } from '#models/marks.api';
+import { found, invalid } from '#models/refusal';
+import { withDistributions } from '../../data/distributions';
+import { findTaughtPaper, listMarkedPapers } from '../../data/marked-papers';
+import { candidatesAmong, sheetRows } from '../../data/marks';
+import type { Handlers } from '../handlers';
+import { downloadSheet, importSheet } from './marks-sheet';
+import { lockForMarking, storeMarks, type NewMark } from './marking';
+
+function checkRange(changes: MarkChange[], maxMarks: number): void {
+  const problems = changes.flatMap(({ marks }, index) => {
+    const problem = markProblem(marks, maxMarks);
+    return problem ? [[`marks.${index}.marks`, problem] as const] : [];
+  });
+  if (problems.length > 0) throw invalid(Object.fromEntries(problems));
+}
+
+export const marksHandlers: Handlers<typeof marksApi> = {
+  async papers(context, filter) {
+    const { items, total } = await listMarkedPapers(context, filter);
+    return { items: await withDistributions(context, items), total };
+  },
+
+  async grid(context, { id }) {
+    const paper = found(await findTaughtPaper(context, id), 'paper');
+    const items = await sheetRows(context.db, context.today, paper);
+    return { paper, items, total: items.length };
+  },
+
+  async save(tx, { id, marks: changes }) {
+    const paper = await lockForMarking(tx, id);
+    checkRange(changes, paper.maxMarks);
+    const rows = await candidatesAmong(
+      tx.db,
+      tx.today,
+      id,
+      changes.map(({ studentId }) => studentId),
+    );
+    const candidates = new Map<string, GridRow>(rows.map((row) => [row.studentId, row]));
+    const accepted = new Map<string, NewMark>();
+
+    const results = changes.map(({ studentId, marks, was }): MarkOutcome => {
+      const candidate = candidates.get(studentId);
+      if (!candidate) return { studentId, outcome: 'refused', message: `Not a candidate in ${paperLabel(paper)}.` };
+      const earlier = accepted.get(studentId);
+      const current: Mark = earlier ? earlier.to : markOf(candidate);
+      if (current !== was && current !== marks) {
+        const message = `Someone saved ${describeMark(current)} first, so your ${describeMark(marks)} was not saved.`;
+        return { studentId, outcome: 'conflict', message, current: fieldsOf(current) };
+      }
+      accepted.set(studentId, { candidate, to: marks });
+      return { studentId, outcome: 'saved' };
+    });
+    await storeMarks(tx, paper, [...accepted.values()], 'save');
+    return { results };
+  },
+
+  sheet: downloadSheet,
+  import: importSheet,
+};

@@ -1,0 +1,119 @@
+import { classAverageOf, pooled } from '#models/distribution';
+import { paperLabel, type Exam } from '#models/exam';
+import { groupBy } from '#models/group-by';
+import { markOf } from '#models/mark';
+import { counted } from '#models/plural';
+import { conflict, found } from '#models/refusal';
+import type { PaperFigures, publishingApi } from '#models/results.api';
+import { fold, matchesWords, searchWords } from '#models/search';
+import { withDistributions } from '../../data/distributions';
+import { countForms } from '../../data/exam-forms';
+import { findExam, setExamStatus } from '../../data/exams';
+import { allPapers } from '../../data/marked-papers';
+import { writeMarks } from '../../data/marks';
+import { candidatePaperIds, freezePapers, listCandidates, takeStock, type StrayMark } from '../../data/publishing';
+import { provisionalResults } from '../../data/results';
+import { audit } from '../audit';
+import type { Context, Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { tell } from '../transaction';
+import { asResultList } from './results';
+
+const idsOf = (papers: PaperFigures[]): string[] => papers.map(({ paperId }) => paperId);
+
+async function figuresOf(context: Context, examId: string): Promise<PaperFigures[]> {
+  return withDistributions(context, await allPapers(context.db, { examId }));
+}
+
+function checkNoBlanks(papers: PaperFigures[]): void {
+  const [first, ...others] = papers.filter(({ blank }) => blank > 0);
+  if (!first) return;
+  const where = paperLabel(first) + (others.length > 0 ? ` and ${counted(others.length, 'other paper')}` : '');
+  const blanks = counted(pooled(papers).blank, 'mark is', 'marks are');
+  throw conflict('blank_marks', `${blanks} still blank, in ${where}. Enter a mark, AB or WH for every candidate.`);
+}
+
+/** A student who left after being marked gets no result. The audit log keeps what they had been given. */
+async function leaveOut(tx: Tx, exam: Exam, strays: StrayMark[]): Promise<void> {
+  for (const [paperId, marks] of groupBy(strays, (stray) => stray.paperId))
+    await writeMarks(
+      tx.db,
+      paperId,
+      marks.map(({ studentId }) => ({ studentId, to: null })),
+    );
+  await audit(
+    tx,
+    strays.map((stray) => ({
+      action: 'marks.leave-out' as const,
+      recordId: stray.paperId,
+      personId: stray.studentId,
+      summary: `Left a mark out of ${exam.name}, as the student is no longer a candidate`,
+      details: { mark: markOf(stray) },
+    })),
+  );
+}
+
+/** The step from evaluating to published. The exam's row is locked, and the caller audits the step. */
+export async function publishExam(tx: Tx, exam: Exam): Promise<void> {
+  const papers = await figuresOf(tx, exam.id);
+  checkNoBlanks(papers);
+  const { studentIds, strays } = await takeStock(tx.db, tx.today, idsOf(papers));
+  await leaveOut(tx, exam, strays);
+  await freezePapers(tx.db, exam.id, new Map(papers.map((paper) => [paper.paperId, classAverageOf(paper)])));
+  await setExamStatus(tx.db, exam.id, 'published', tx.now);
+  await notify(tx, {
+    to: { userIds: studentIds },
+    topic: 'results',
+    title: `Your results for ${exam.name} are out`,
+    link: `/results?examId=${exam.id}`,
+  });
+  tell(tx, { roles: ['faculty'] });
+}
+
+export const publishingHandlers: Handlers<typeof publishingApi> = {
+  async readiness(context, { id, q, limit, offset }) {
+    const { db, today } = context;
+    const exam = found(await findExam(db, id), 'exam');
+    const papers = await figuresOf(context, id);
+    const { studentIds, strays } = await takeStock(db, today, idsOf(papers));
+    const words = searchWords(q);
+    const listed = papers
+      .filter((paper) => matchesWords(fold(paperLabel(paper)), words))
+      .sort((a, b) => Math.sign(b.blank) - Math.sign(a.blank));
+    return {
+      exam,
+      items: listed.slice(offset, offset + limit),
+      total: listed.length,
+      overall: pooled(papers),
+      studentCount: studentIds.length,
+      formsWaiting: (await countForms(db, [id])).find(({ status }) => status === 'submitted')?.count ?? 0,
+      leftOut: exam.status === 'published' ? 0 : strays.length,
+    };
+  },
+
+  async candidates({ db, today }, filter) {
+    found(await findExam(db, filter.id), 'exam');
+    return listCandidates(db, today, filter);
+  },
+
+  async preview(context, { id, studentId }) {
+    const { db, today } = context;
+    const exam = found(await findExam(db, id), 'exam');
+    const results = await provisionalResults(db, studentId, id);
+    if (exam.status === 'published') return asResultList(results);
+
+    const own = await candidatePaperIds(db, today, id, studentId);
+    const papers = (await allPapers(db, { examId: id })).filter(({ paperId }) => own.includes(paperId));
+    const figures = await withDistributions(context, papers);
+    const list = asResultList(
+      results.flatMap((result) => {
+        const paper = figures.find(({ paperId }) => paperId === result.paperId);
+        return paper ? [{ ...result, classAverage: classAverageOf(paper) }] : [];
+      }),
+    );
+    // A GPA of only the papers that are marked so far would mislead.
+    if (list.total === papers.length) return list;
+    return { ...list, total: papers.length, gpa: null, exams: list.exams?.map((each) => ({ ...each, gpa: null })) };
+  },
+};

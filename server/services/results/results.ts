@@ -1,0 +1,50 @@
+import { attemptsOf, countingAttempts, examsOf } from '#models/academic-record';
+import { pooled } from '#models/distribution';
+import { paperTitle } from '#models/exam';
+import { gpaOf, GRADES } from '#models/grades';
+import type { Result } from '#models/result';
+import type { PaperFigures, ResultList, resultsApi } from '#models/results.api';
+import { withDistributions } from '../../data/distributions';
+import { allPapers } from '../../data/marked-papers';
+import { listResults, publishedResults } from '../../data/results';
+import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
+import { Download, type Handlers } from '../handlers';
+import { transcript, transcriptPdf } from './transcript';
+
+/** One student's results with their GPA, which over several exams is the cumulative one. */
+export function asResultList(items: Result[]): ResultList {
+  const attempts = attemptsOf(items);
+  return { items, total: items.length, gpa: gpaOf(countingAttempts(attempts)), exams: examsOf(attempts) };
+}
+
+function reportCsv(papers: PaperFigures[]): Download {
+  const headings = ['Term', 'Exam', 'Course code', 'Paper', 'Out of', 'Candidates', 'Sat', 'Average', 'Pass rate (%)'];
+  const rows = papers.map((paper) => [
+    ...[paper.termName, paper.examName, paper.courseCode, paperTitle(paper)],
+    ...[paper.maxMarks, paper.candidates, paper.sat, paper.average, paper.passRate],
+    ...[...GRADES.map((grade) => paper.bands[grade]), paper.bands.AB, paper.bands.WH],
+  ]);
+  return new Download(
+    'Results distribution.csv',
+    CSV_TYPE,
+    writeCsv([...headings, ...GRADES, 'Absent', 'Withheld'], rows),
+  );
+}
+
+export const resultsHandlers: Handlers<typeof resultsApi> = {
+  async list(context, filter) {
+    const { db, user } = context;
+    if (user.role !== 'student') return listResults(context, filter);
+    return asResultList(await publishedResults(db, user.id, filter.examId));
+  },
+
+  async report(context, { cohortId, format, limit, offset, ...filter }) {
+    const published = await allPapers(context.db, { ...filter, status: 'published' });
+    const papers = (await withDistributions(context, published, cohortId)).filter(({ candidates }) => candidates > 0);
+    if (format === 'csv') return reportCsv(papers);
+    return { items: papers.slice(offset, offset + limit), total: papers.length, overall: pooled(papers) };
+  },
+
+  transcript,
+  transcriptPdf,
+};

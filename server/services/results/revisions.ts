@@ -1,0 +1,112 @@
+import { classAverageOf } from '#models/distribution';
+import { paperLabel } from '#models/exam';
+import { describeMark, markOf, markProblem } from '#models/mark';
+import { conflict, found, invalid } from '#models/refusal';
+import type { PaperHeading, Result } from '#models/result';
+import type { revisionsApi } from '#models/results.api';
+import { ADMIN } from '#models/roles';
+import { withDistributions } from '../../data/distributions';
+import { lockRow } from '../../data/locks';
+import { findTaughtPaper } from '../../data/marked-papers';
+import { setClassAverage } from '../../data/publishing';
+import { findPublishedResult } from '../../data/results';
+import {
+  answerRequest,
+  deleteRequest,
+  findRequest,
+  insertRequest,
+  listRequests,
+  reviseMark,
+} from '../../data/revisions';
+import { audit } from '../audit';
+import type { Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { tell } from '../transaction';
+
+async function lockResult({ db }: Tx, paperId: string, studentId: string): Promise<Result> {
+  await lockRow(db, 'papers', paperId);
+  return found(await findPublishedResult(db, paperId, studentId), 'published result');
+}
+
+function checkIsWaiting({ reEvaluation }: Result): void {
+  if (found(reEvaluation, 'request') !== 'pending') throw conflict('not_pending', 'This request has been answered.');
+}
+
+function tellStudent(tx: Tx, of: PaperHeading & { studentId: string }, title: string, body: string): Promise<void> {
+  return notify(tx, {
+    to: { userIds: [of.studentId] },
+    topic: 'results',
+    title,
+    body,
+    link: `/results?examId=${of.examId}`,
+  });
+}
+
+export const revisionsHandlers: Handlers<typeof revisionsApi> = {
+  requests: ({ db }, filter) => listRequests(db, filter),
+
+  async request(tx, { id: paperId, reason }) {
+    const studentId = tx.user.id;
+    const result = await lockResult(tx, paperId, studentId);
+    if (result.code === 'WH') throw conflict('withheld', 'This result is withheld. Ask the exam office about it.');
+    if (result.reEvaluation) throw invalid({ reason: 'You have already asked about this paper.' }, 'duplicate');
+    const id = await insertRequest(tx.db, { paperId, studentId, reason, requestedAt: tx.now, status: 'pending' });
+    await notify(tx, {
+      to: { roles: ADMIN },
+      topic: 'exams',
+      title: `Students have asked for re-evaluation in ${result.examName}`,
+      link: '/re-evaluations',
+      // Result day brings hundreds.
+      onceKey: `re-evaluation:${result.examId}:${tx.today}`,
+    });
+    return found(await findRequest(tx.db, id), 'request');
+  },
+
+  async withdraw(tx, { id }) {
+    const result = await lockResult(tx, id, tx.user.id);
+    checkIsWaiting(result);
+    await deleteRequest(tx.db, result);
+    return {};
+  },
+
+  async uphold(tx, { id, reason }) {
+    const { paperId, studentId } = found(await findRequest(tx.db, id), 'request');
+    const result = await lockResult(tx, paperId, studentId);
+    checkIsWaiting(result);
+    await answerRequest(tx.db, result, 'upheld', reason);
+    await audit(tx, {
+      action: 'marks.uphold',
+      recordId: paperId,
+      personId: studentId,
+      summary: `Kept the mark in ${paperLabel(result)} after re-evaluation`,
+      details: { reason },
+    });
+    await tellStudent(tx, result, `Your re-evaluation in ${paperLabel(result)} has been answered`, reason);
+    return {};
+  },
+
+  async revise(tx, { id, studentId, marks, was, reason }) {
+    const result = await lockResult(tx, id, studentId);
+    const from = markOf(result);
+    if (from !== was) throw conflict('stale', `This mark has since been changed to ${describeMark(from)}.`);
+    const problem = marks === from ? 'That is the mark already.' : markProblem(marks, result.maxMarks);
+    if (problem) throw invalid({ marks: problem });
+
+    await reviseMark(tx.db, result, marks, reason);
+    await answerRequest(tx.db, result, 'revised', reason);
+    const paper = found(await findTaughtPaper(tx, id), 'paper');
+    for (const figures of await withDistributions(tx, [paper]))
+      await setClassAverage(tx.db, id, classAverageOf(figures));
+    await audit(tx, {
+      action: 'marks.revise',
+      recordId: id,
+      personId: studentId,
+      summary: `Revised a mark in ${paperLabel(result)}, ${result.examName}, from ${from} to ${marks}`,
+      details: { from, to: marks, reason },
+    });
+    await tellStudent(tx, result, `Your result in ${paperLabel(result)} has been revised`, reason);
+    tell(tx, { courseId: paper.courseId, only: 'faculty' });
+    return {};
+  },
+};

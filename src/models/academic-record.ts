@@ -1,0 +1,124 @@
+import * as z from 'zod/mini';
+import { codeKey } from './course';
+import { id, instant } from './fields';
+import { combinedPercent, gpaOf, gradedAt, isPass } from './grades';
+import { groupBy } from './group-by';
+import { hundredths, markFields } from './mark';
+import { gradedFields, type ExamResult, type Result } from './result';
+
+/** One course in one exam: its papers together. */
+const attempt = z.object({
+  examId: id,
+  examName: z.string(),
+  termName: z.string(),
+  courseCode: z.string(),
+  courseTitle: z.string(),
+  date: instant,
+  credits: z.number(),
+  paperCount: z.number(),
+  percent: z.nullable(z.number()),
+  code: markFields.code,
+  ...gradedFields,
+  retake: z.boolean(),
+});
+export type Attempt = z.output<typeof attempt>;
+
+const standing = { creditsAttempted: z.number(), creditsEarned: z.number() };
+
+export const academicRecord = z.object({
+  terms: z.array(
+    z.object({
+      name: z.string(),
+      /** `counts` says whether it is in the cumulative GPA. */
+      attempts: z.array(z.extend(attempt, { counts: z.boolean() })),
+      gpa: z.nullable(z.number()),
+      ...standing,
+    }),
+  ),
+  cumulativeGpa: z.nullable(z.number()),
+  ...standing,
+});
+export type AcademicRecord = z.output<typeof academicRecord>;
+
+function attemptOf(papers: [Result, ...Result[]]): Attempt {
+  const { examId, examName, termName, courseCode, courseTitle, credits, date } = papers.at(-1) ?? papers[0];
+  const percent = combinedPercent(papers);
+  const absent = papers.every(({ code }) => code === 'AB');
+  const code = papers.some((paper) => paper.code === 'WH') ? 'WH' : absent ? 'AB' : null;
+  const { grade, gradePoint } = gradedAt(percent);
+  const [paperCount, retake] = [papers.length, papers.some((paper) => paper.retake)];
+  return {
+    examId,
+    examName,
+    termName,
+    courseCode,
+    courseTitle,
+    credits,
+    date,
+    paperCount,
+    percent,
+    code,
+    grade,
+    gradePoint,
+    retake,
+  };
+}
+
+function inOrderSat(a: Pick<Result, 'date' | 'examId'>, b: Pick<Result, 'date' | 'examId'>): number {
+  return a.date === b.date ? Number(a.examId) - Number(b.examId) : a.date < b.date ? -1 : 1;
+}
+
+/** One student's attempts, the earliest first. The same code in another term is the same course. */
+export function attemptsOf(results: readonly Result[]): Attempt[] {
+  const courses = groupBy(results.toSorted(inOrderSat), ({ examId, courseCode }) => `${examId} ${codeKey(courseCode)}`);
+  return Array.from(courses.values(), attemptOf).sort(inOrderSat);
+}
+
+/** For each course, the latest attempt that was sat. An absence counts only when there is no other. */
+export function countingAttempts(attempts: readonly Attempt[]): Attempt[] {
+  const courses = groupBy(attempts, ({ courseCode }) => codeKey(courseCode));
+  return Array.from(courses.values(), (all) => all.findLast(({ code }) => code !== 'AB') ?? all.at(-1) ?? all[0]);
+}
+
+/** Each exam with its GPA, the earliest first. */
+export function examsOf(attempts: readonly Attempt[]): ExamResult[] {
+  return Array.from(
+    groupBy(attempts, ({ examId }) => examId),
+    ([examId, courses]) => ({
+      id: examId,
+      name: courses[0].examName,
+      termName: courses[0].termName,
+      gpa: gpaOf(courses),
+    }),
+  );
+}
+
+function creditsOf(courses: readonly Attempt[]): Pick<AcademicRecord, keyof typeof standing> {
+  const sum = (some: readonly Attempt[]): number =>
+    some.reduce((all, { credits }) => all + hundredths(credits), 0) / 100;
+  return { creditsAttempted: sum(courses), creditsEarned: sum(courses.filter(isPass)) };
+}
+
+/** An attempt is listed under the term of its exam. A term's figures are as they stood when it ended. */
+export function recordOf(results: readonly Result[]): AcademicRecord {
+  const attempts = attemptsOf(results);
+  const counting = countingAttempts(attempts);
+  const followsFailure = (later: Attempt): boolean =>
+    attempts
+      .slice(0, attempts.indexOf(later))
+      .some(({ courseCode, grade }) => grade === 'F' && codeKey(courseCode) === codeKey(later.courseCode));
+
+  const terms = Array.from(
+    groupBy(attempts, ({ termName }) => termName),
+    ([name, inTerm]) => {
+      const courses = countingAttempts(inTerm);
+      const listed = inTerm.map((each) => ({
+        ...each,
+        retake: each.retake || followsFailure(each),
+        counts: counting.includes(each),
+      }));
+      return { name, attempts: listed, gpa: gpaOf(courses), ...creditsOf(courses) };
+    },
+  );
+  return { terms, cumulativeGpa: gpaOf(counting), ...creditsOf(counting) };
+}
