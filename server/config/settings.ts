@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { address, allOrNone, readVariables, wholeNumber, type Environment } from './environment';
 import { OperatorError } from './operator-error';
+import { readStripeSettings, type StripeSettings } from './stripe';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
@@ -20,6 +21,7 @@ export interface Settings {
   logLevel: (typeof LOG_LEVELS)[number];
   fontsDir: string | undefined;
   mail: { smtpUrl: string; from: string } | undefined;
+  stripe: StripeSettings | undefined;
   /** Only the demo command sets this; no variable does. */
   demo: boolean;
 }
@@ -58,6 +60,7 @@ export function readSettings(environment: Environment): Settings {
     logLevel: given.LOG_LEVEL,
     fontsDir: given.FONTS_DIR,
     mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
+    stripe: readStripeSettings(environment),
     demo: false,
   };
 }
