@@ -1,7 +1,10 @@
+import type { Insertable } from 'kysely';
 import { deadlineOf, isLate, type Submission, type SubmissionSummary } from '#models/assignment';
 import type { Page, Paging } from '#models/fields';
 import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
 import { inHundredths } from './assignments';
+import { inChunks } from './bulk';
 import { filesById, fileUrlOf } from './files';
 import { matches, paged } from './paging';
 
@@ -89,6 +92,10 @@ export async function insertVersion(
       .returning('id')
       .executeTakeFirstOrThrow()
   ).id;
+}
+
+export function insertSubmissions(db: Db, rows: Insertable<Tables['submissions']>[]): Promise<void> {
+  return inChunks(rows, (chunk) => db.insertInto('submissions').values(chunk).execute());
 }
 
 export async function setGrade(

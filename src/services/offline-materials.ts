@@ -87,7 +87,15 @@ export class OfflineMaterials {
 
   async keepCourse(course: Course): Promise<void> {
     await this.follow(course.id, true);
-    await Promise.all(course.materials.map((material) => this.keep(course, material)));
+    try {
+      await Promise.all(course.materials.map((material) => this.keep(course, material)));
+    } catch (error) {
+      if (!(error instanceof Refusal && error.code === 'device_full')) throw error;
+      // Fetching the rest, now and after every refresh, would only spend the person's data.
+      for (const { id } of course.materials) this.endTransfer(id);
+      await this.follow(course.id, false);
+      throw error;
+    }
   }
 
   async dropCourse(courseId: string): Promise<void> {

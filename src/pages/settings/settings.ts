@@ -2,11 +2,12 @@ import { Component } from '@angular/core';
 import { Page } from '../shared/page';
 import { AccountSection } from './account';
 import { AppearanceSection } from './appearance';
+import { DownloadsSection } from './downloads';
 import { TilesSection } from './tiles';
 
 @Component({
   selector: 'app-settings',
-  imports: [AccountSection, AppearanceSection, Page, TilesSection],
+  imports: [AccountSection, AppearanceSection, DownloadsSection, Page, TilesSection],
   template: `
     <app-page heading="Settings">
       <div class="columns">
@@ -16,6 +17,7 @@ import { TilesSection } from './tiles';
         </div>
         <div class="stack">
           <app-account-section />
+          <app-downloads-section />
         </div>
       </div>
     </app-page>

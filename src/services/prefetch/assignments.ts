@@ -1,3 +1,23 @@
+import { assignmentsApi } from '#models/assignments.api';
+import { coursesApi } from '#models/courses.api';
 import type { Prefetch } from './step';
 
-export const assignmentsPrefetch: Prefetch[] = [];
+export const assignmentsPrefetch: Prefetch[] = [
+  {
+    roles: ['student', 'faculty'],
+    async run(save, { role }) {
+      const now = new Date().toISOString();
+      const [assignments, courses] = await Promise.all([save(assignmentsApi.list, {}), save(coursesApi.list, {})]);
+      const running = courses.items.filter(({ termEnd }) => termEnd >= now.slice(0, 10));
+      const live = assignments.items.filter(({ submission, counts, dueAt }) =>
+        counts ? counts.toGrade > 0 || dueAt > now : submission?.status !== 'graded',
+      );
+      await Promise.all([
+        save(assignmentsApi.list, { status: role === 'student' ? 'due' : 'submitted' }),
+        ...running.map(({ id }) => save(assignmentsApi.list, { courseId: id })),
+        ...live.map(({ id }) => save(assignmentsApi.read, { id })),
+        ...live.filter(({ counts }) => counts).map(({ id }) => save(assignmentsApi.students, { id })),
+      ]);
+    },
+  },
+];

@@ -1,0 +1,27 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { AssignmentForm } from '../shared/assignment-form';
+import { AssignmentList } from '../shared/assignment-list';
+import { Page } from '../shared/page';
+
+@Component({
+  selector: 'app-assignments',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AssignmentForm, AssignmentList, Page],
+  template: `
+    <app-page heading="Assignments" [actions]="actions">
+      <app-assignment-list (create)="editor()?.open()" />
+      @if (isStaff) {
+        <app-assignment-form />
+      }
+    </app-page>
+  `,
+})
+export class AssignmentsPage {
+  protected readonly editor = viewChild(AssignmentForm);
+  protected readonly isStaff = inject(Session).role() !== 'student';
+  protected readonly actions: Action[] = this.isStaff
+    ? [{ label: 'Set an assignment', primary: true, run: () => this.editor()?.open() }]
+    : [];
+}

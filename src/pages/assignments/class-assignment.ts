@@ -1,0 +1,123 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { NavController } from '@ionic/angular/nav-controller';
+import type { Assignment } from '#models/assignment';
+import { assignmentsApi } from '#models/assignments.api';
+import { query } from '../../data/query';
+import type { Action } from '../shared/action';
+import { AssignmentForm } from '../shared/assignment-form';
+import { injectDownload } from '../shared/download-button';
+import { Feedback } from '../shared/feedback';
+import { Figure } from '../shared/figure';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LinkedText } from '../shared/linked-text';
+import { Page } from '../shared/page';
+import { State } from '../shared/state';
+import { ClassList } from './class-list';
+import { classWork, needsGrading } from './class-work';
+
+/** An assignment as staff see it: how the class stands. */
+@Component({
+  selector: 'app-class-assignment',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AssignmentForm, ClassList, Figure, FORMAT_PIPES, LinkedText, Page, State],
+  template: `
+    @let it = assignment.data();
+    <app-page
+      back="/assignments"
+      [heading]="it?.title ?? 'Assignment'"
+      [subheading]="it && it.courseCode + ' ' + it.courseTitle"
+      [actions]="actions()"
+    >
+      <app-state [of]="assignment" />
+      @if (it) {
+        <div class="sheet figures">
+          <app-figure label="Due" [value]="it.dueAt | day: 'weekday'"
+            >{{ it.dueAt | time }} · {{ it.dueAt | relative }}</app-figure
+          >
+          @if (work.query.data()) {
+            <app-figure label="Submitted" [value]="tally().submitted | decimal"
+              >of {{ work.rows().length | counted: 'student' }}</app-figure
+            >
+            <app-figure label="To grade" [value]="tally().toGrade | decimal" />
+            <app-figure label="Average" [value]="tally().average | decimal: 1"
+              >out of {{ it.maxMarks | decimal }}</app-figure
+            >
+          }
+        </div>
+        @if (it.brief) {
+          <details class="sheet">
+            <summary class="strong">Brief</summary>
+            <app-linked-text [text]="it.brief" />
+          </details>
+        }
+        <app-state [of]="work.query" />
+        @if (work.query.data()) {
+          <app-class-list [assignment]="it" [rows]="work.rows()" />
+        }
+      }
+      <app-assignment-form />
+    </app-page>
+  `,
+  styles: `
+    details.sheet {
+      padding-block: 0;
+    }
+    details[open] {
+      padding-block-end: 16px;
+    }
+    summary {
+      align-content: center;
+      min-block-size: var(--target);
+      cursor: pointer;
+    }
+  `,
+})
+export class ClassAssignmentPage {
+  readonly id = input.required<string>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly navigation = inject(NavController);
+  private readonly download = injectDownload();
+  private readonly editor = viewChild.required(AssignmentForm);
+  protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
+  protected readonly work = classWork(this.id);
+
+  protected readonly tally = computed(() => {
+    const rows = this.work.rows();
+    const marks = rows.flatMap(({ submission }) => submission?.marks ?? []);
+    const toGrade = rows.filter(needsGrading).length;
+    const average = marks.length > 0 ? marks.reduce((sum, each) => sum + each) / marks.length : null;
+    return { submitted: marks.length + toGrade, toGrade, average };
+  });
+
+  protected readonly actions = computed<Action[]>(() => {
+    const assignment = this.assignment.data();
+    if (!assignment) return [];
+    const { id } = assignment;
+    const next = this.work.rows().find(needsGrading);
+    return [
+      {
+        label: 'Start grading',
+        primary: true,
+        hidden: !next,
+        link: `/assignments/${id}/grade`,
+        queryParams: { student: next?.studentId },
+      },
+      { label: 'Edit', run: () => this.editor().form.edit(assignment) },
+      { label: 'Export marks', run: () => this.download(assignmentsApi.exportMarks, { id }) },
+      { label: 'Delete', danger: true, hidden: this.tally().submitted > 0, run: () => this.remove(assignment) },
+    ];
+  });
+
+  private async remove({ id, title }: Assignment): Promise<void> {
+    const confirm = {
+      title: `Delete ${title}?`,
+      message: 'Nobody has submitted work for it.',
+      action: 'Delete',
+      danger: true,
+    };
+    const options = { confirm, queue: { label: `Delete ${title}` }, done: 'Assignment deleted' };
+    if (await this.feedback.write(assignmentsApi.remove, { id }, options))
+      await this.navigation.navigateBack('/assignments');
+  }
+}

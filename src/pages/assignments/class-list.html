@@ -1,0 +1,62 @@
+<app-tabs label="Students" [tabs]="tabs()">
+  @if (rows().length > 0) {
+    <app-search-box label="Search students" [(value)]="search" />
+  }
+  <div class="sheet rows">
+    @for (row of shown(); track row.studentId) {
+      <div class="student">
+        <a
+          class="row"
+          [routerLink]="row.submission ? ['/assignments', assignment().id, 'grade'] : null"
+          [queryParams]="{ student: row.studentId }"
+        >
+          <span class="grow stack tight">
+            <span
+              ><bdi class="strong">{{ row.name }}</bdi
+              >&ensp;<span class="soft small">{{ row.studentNo }}</span></span
+            >
+            @if (row.submission; as submission) {
+              <span class="soft small">
+                {{ submission.submittedAt | dateTime: 'short'
+                }}{{ submission.version > 1 ? ' · version ' + submission.version : ''
+                }}{{ row.withdrawn ? ' · has left the course' : '' }}
+              </span>
+            }
+            @if (row.extended) {
+              <span class="info small">Extended to {{ row.dueAt | dateTime: 'short' }}</span>
+            }
+          </span>
+          <app-work-stamps [work]="row" [unsent]="row.unsent" />
+          @if (row.submission?.status === 'graded') {
+            <span class="marks strong">{{ row.submission?.marks | decimal }}</span>
+          }
+        </a>
+        <app-action-menu [label]="'Actions for ' + row.name" [actions]="row.actions" />
+      </div>
+    } @empty {
+      @if (rows().length === 0) {
+        <app-empty heading="No students yet" text="They appear here once an administrator enrols them." />
+      } @else {
+        <app-empty
+          role="status"
+          heading="Nobody here"
+          [text]="search() ? 'No student matches your search.' : 'Choose All to see the whole class.'"
+        />
+      }
+    }
+  </div>
+  @if (matching().length > shown().length) {
+    <button type="button" class="button" (click)="showMore()">
+      Show more ({{ matching().length - shown().length | decimal }} left)
+    </button>
+  }
+</app-tabs>
+
+<app-form-dialog action="Save extension" [heading]="'Extension for ' + student()?.name" [form]="extension">
+  <app-field
+    name="dueAt"
+    label="Their due time"
+    type="instant"
+    [hint]="'The rest of the class is due ' + (assignment().dueAt | dateTime) + '.'"
+  />
+</app-form-dialog>

@@ -1,0 +1,105 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { Assignment } from '#models/assignment';
+import { assignmentsApi } from '#models/assignments.api';
+import { fold, searchWords } from '#models/search';
+import type { Action } from '../shared/action';
+import { ActionMenu } from '../shared/action-menu';
+import { Empty } from '../shared/empty';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { routeForm } from '../shared/route-form';
+import { SearchBox } from '../shared/search-box';
+import { Tabs, type Tab } from '../shared/tabs';
+import { urlParam } from '../shared/url-params';
+import { WorkStamps } from '../shared/work-stamps';
+import { needsGrading, type ClassRow } from './class-work';
+
+const VIEWS: (Tab & { has: (row: ClassRow) => boolean })[] = [
+  { id: 'all', label: 'All', has: () => true },
+  { id: 'ungraded', label: 'To grade', has: needsGrading },
+  { id: 'missing', label: 'Not submitted', has: ({ submission }) => !submission },
+];
+const ROWS_AT_A_TIME = 100;
+
+/** Who has and has not submitted, with each student's extension. */
+@Component({
+  selector: 'app-class-list',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ActionMenu, Empty, Field, FormDialog, FORMAT_PIPES, RouterLink, SearchBox, Tabs, WorkStamps],
+  templateUrl: './class-list.html',
+  styles: `
+    .student {
+      display: flex;
+      align-items: center;
+      padding-inline-end: 4px;
+    }
+    .student > .row {
+      flex: 1 1 0;
+      min-inline-size: 0;
+      padding-inline-end: 4px;
+    }
+    .marks {
+      min-inline-size: 2.25rem;
+      font-variant-numeric: tabular-nums;
+      text-align: end;
+    }
+  `,
+})
+export class ClassList {
+  readonly assignment = input.required<Assignment>();
+  readonly rows = input.required<ClassRow[]>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly view = urlParam('tab');
+  protected readonly search = signal('');
+  protected readonly student = signal<ClassRow | undefined>(undefined);
+  protected readonly tabs = computed(() =>
+    VIEWS.map((view) => ({ ...view, count: this.rows().filter(view.has).length })),
+  );
+  protected readonly matching = computed(() => {
+    const view = VIEWS.find(({ id }) => id === this.view());
+    const words = searchWords(this.search());
+    return this.rows().filter(
+      (row) => (view?.has(row) ?? true) && words.every((word) => fold(row.name, row.studentNo ?? '').includes(word)),
+    );
+  });
+  protected readonly room = linkedSignal({ source: this.view, computation: () => ROWS_AT_A_TIME });
+  protected readonly shown = computed(() =>
+    this.matching()
+      .slice(0, this.room())
+      .map((row) => ({ ...row, actions: this.actionsFor(row) })),
+  );
+
+  protected readonly extension = routeForm(assignmentsApi.extend, {
+    fields: { dueAt: null as string | null },
+    queue: () => ({ label: `Extension of ${this.assignment().title} for ${this.student()?.name}` }),
+    done: 'Extension saved',
+  });
+
+  protected showMore(): void {
+    this.room.update((rows) => rows + ROWS_AT_A_TIME);
+  }
+
+  private actionsFor(row: ClassRow): Action[] {
+    const input = { id: this.assignment().id, studentId: row.studentId };
+    const removal = { queue: { label: `Remove the extension for ${row.name}` }, done: 'Extension removed' };
+    return [
+      {
+        label: row.extended ? 'Change extension' : 'Give an extension',
+        run: (): void => {
+          this.student.set(row);
+          this.extension.open({ dueAt: row.dueAt }, input);
+        },
+      },
+      {
+        label: 'Remove extension',
+        danger: true,
+        hidden: !row.extended,
+        run: () => this.feedback.write(assignmentsApi.removeExtension, input, removal),
+      },
+    ];
+  }
+}

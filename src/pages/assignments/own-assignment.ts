@@ -1,0 +1,39 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { assignmentsApi, submissionsApi } from '#models/assignments.api';
+import { Outbox } from '../../data/outbox';
+import { query } from '../../data/query';
+import { Figure } from '../shared/figure';
+import { FileLink } from '../shared/file-link';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LinkedText } from '../shared/linked-text';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+import { WorkStamps } from '../shared/work-stamps';
+import { SubmitForm } from './submit-form';
+
+/** An assignment as its student sees it. */
+@Component({
+  selector: 'app-own-assignment',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Figure, FileLink, FORMAT_PIPES, LinkedText, Page, Stamp, State, SubmitForm, WorkStamps],
+  templateUrl: './own-assignment.html',
+  styles: 'summary { align-content: center; min-block-size: var(--target); cursor: pointer; }',
+})
+export class OwnAssignmentPage {
+  readonly id = input.required<string>();
+
+  private readonly pending = inject(Outbox).pending(submissionsApi.submit);
+  protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
+
+  /** The newest first, until the server's answer shows them. */
+  protected readonly waiting = computed(() => {
+    const received = this.assignment.data()?.versions ?? [];
+    return this.pending()
+      .filter(
+        ({ input }) => input.id === this.id() && !received.some(({ deviceTime }) => deviceTime === input.deviceTime),
+      )
+      .reverse();
+  });
+  protected readonly isUnsent = computed(() => this.waiting().some(({ state }) => state === 'queued'));
+}
