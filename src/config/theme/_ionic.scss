@@ -157,6 +157,7 @@ html ion-modal.dialog {
 
   h2 {
     min-inline-size: 0;
+    padding-block: 8px;
   }
 }
 

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Person } from '#models/people.api';
 import { Stamp } from '../shared/stamp';
 
-/** Marks an account that is not in ordinary use. */
+/** Marks an account that is not in ordinary use. For one that is, it shows its content. */
 @Component({
   selector: 'app-account-stamp',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -14,6 +14,8 @@ import { Stamp } from '../shared/stamp';
       <app-stamp>No password</app-stamp>
     } @else if (person().passwordState === 'temporary') {
       <app-stamp tone="warn">Temporary password</app-stamp>
+    } @else {
+      <ng-content />
     }
   `,
 })

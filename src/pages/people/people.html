@@ -18,11 +18,13 @@
     <ng-template appColumn="E-mail" kind="desk" [of]="list" let-person
       ><span class="soft">{{ person.email }}</span></ng-template
     >
-    <ng-template appColumn="Account" [of]="list" let-person><app-account-stamp [person]="person" /></ng-template>
+    <ng-template appColumn="Account" [of]="list" let-person
+      ><app-account-stamp [person]="person"><span class="soft desk-only">Active</span></app-account-stamp></ng-template
+    >
   </app-list>
 
   <app-person-editor />
-  <app-invite-dialog [open]="!!inviting()" (openChange)="$event || inviting.set(null)" />
+  <app-invite-dialog [(open)]="inviting" />
   <app-form-dialog action="Move" [heading]="'Move ' + (moving().count | counted: 'person')" [form]="moveForm">
     <app-field
       name="id"

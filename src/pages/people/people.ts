@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
 import { groupsApi, type GroupKind } from '#models/groups.api';
 import { peopleApi, type Person } from '#models/people.api';
@@ -44,7 +44,7 @@ export class PeoplePage {
   protected readonly roleLabels = ROLE_LABELS;
   protected readonly groups = { cohorts: groupOptions('cohorts'), departments: groupOptions('departments') };
   protected readonly groupLabels = { cohorts: 'Cohort', departments: 'Department' };
-  protected readonly inviting = urlParam('invite');
+  protected readonly inviting = signal(false);
   protected readonly moving = signal({ kind: 'cohorts' as GroupKind, count: 0 });
 
   protected readonly filters = computed<Filter[]>(() =>
@@ -65,7 +65,7 @@ export class PeoplePage {
 
   protected readonly actions: Action[] = [
     { label: 'Import', link: '/import', queryParams: { kind: 'people' } },
-    { label: 'Invite', run: () => this.inviting.set('1') },
+    { label: 'Invite', run: () => this.inviting.set(true) },
     { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
   ];
 
@@ -79,6 +79,15 @@ export class PeoplePage {
 
   protected readonly link = ({ id }: Person): string => `/people/${id}`;
   protected readonly rowActions = (person: Person): Action[] => this.editor().actionsFor(person);
+
+  constructor() {
+    const asked = urlParam('invite');
+    effect(() => {
+      if (!asked()) return;
+      this.inviting.set(true);
+      asked.set(null);
+    });
+  }
 
   private mail(people: Person[]): Promise<unknown> {
     const waiting = people.filter(({ active, passwordState }) => active && passwordState === 'none').length;

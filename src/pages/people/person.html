@@ -1,4 +1,9 @@
-<app-page back="/people" [heading]="person.data()?.name ?? 'Person'" [actions]="actions()">
+<app-page
+  back="/people"
+  [heading]="person.data()?.name ?? 'Person'"
+  [subheading]="person.data()?.email"
+  [actions]="actions()"
+>
   @if (person.data(); as person) {
     <app-account-stamp pageStatus [person]="person" />
   }
@@ -10,8 +15,6 @@
         <dl class="sheet facts">
           <dt>Role</dt>
           <dd>{{ roleLabels[person.role] }}</dd>
-          <dt>E-mail</dt>
-          <dd>{{ person.email }}</dd>
           @if (isStudent) {
             <dt>Student number</dt>
             <dd>{{ person.studentNo ?? '–' }}</dd>

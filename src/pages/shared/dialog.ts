@@ -5,10 +5,7 @@ import { GuardsCheckEnd, Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonModal } from '@ionic/angular/ion-modal';
 import { close } from 'ionicons/icons';
-
-function pathOf(url: string): string | undefined {
-  return url.split(/[?#]/)[0];
-}
+import { pathOf } from './url-params';
 
 /** A sheet on a phone and a dialog at a desk. Buttons marked `dialogActions` stay in view at its foot. */
 @Component({

@@ -87,7 +87,7 @@
     <app-action-bar
       menuLabel="More actions for the selection"
       [actions]="bulkActions()"
-      [room]="isWide() ? 4 : 2"
+      [room]="isWide() ? 3 : bulk().length > 2 ? 1 : 2"
       [showsDanger]="true"
     />
   </div>

@@ -52,4 +52,4 @@
   </div>
 </ion-content>
 
-<div class="foot no-print"><ng-content select="[pageFooter]" /></div>
+<div class="foot no-print" role="region" aria-label="Page actions"><ng-content select="[pageFooter]" /></div>

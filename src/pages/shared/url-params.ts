@@ -1,4 +1,4 @@
-import { computed, inject, type Signal } from '@angular/core';
+import { computed, inject, untracked, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { ActivatedRoute, Router } from '@angular/router';
 
@@ -8,16 +8,24 @@ export interface UrlParams {
   set(values: Record<string, string | null>, others?: 'merge' | 'replace'): void;
 }
 
+export function pathOf(url: string): string | undefined {
+  return url.split(/[?#]/)[0];
+}
+
 export function injectUrlParams(): UrlParams {
   const router = inject(Router);
-  const params = toSignal(inject(ActivatedRoute).queryParamMap);
+  const route = inject(ActivatedRoute);
+  const params = toSignal(route.queryParamMap);
   return {
     get: (name) => params()?.get(name) ?? undefined,
     set(values, others = 'merge'): void {
-      const address = router.parseUrl(router.url);
+      const address = router.parseUrl(untracked(router.currentNavigation)?.extractedUrl.toString() ?? router.url);
+      // A search that was still being typed must not follow the person to the next screen, or call them back.
+      const ownPath = `/${route.snapshot.pathFromRoot.flatMap(({ url }) => url).join('/')}`;
+      if (pathOf(address.toString()) !== ownPath) return;
       const merged = { ...(others === 'merge' ? address.queryParams : {}), ...values };
       address.queryParams = Object.fromEntries(Object.entries(merged).filter(([, value]) => value !== null));
-      void router.navigateByUrl(address, { replaceUrl: true });
+      void untracked(() => router.navigateByUrl(address, { replaceUrl: true }));
     },
   };
 }
