@@ -1,3 +1,5 @@
-import type { Area } from '../area';
+import { leaveApi } from '#models/leave.api';
+import { leaveHandlers } from '../../services/leave';
+import { serve, type Area } from '../area';
 
-export const hr: Area = { endpoints: [] };
+export const hr: Area = { endpoints: [...serve(leaveApi, leaveHandlers)] };
