@@ -5,6 +5,8 @@ html {
 }
 
 body {
+  // Unlike a media query's, a container query's rem follows the text size.
+  container: screen / inline-size;
   font-size: var(--text-body);
   line-height: 1.45;
   overflow-wrap: break-word;

@@ -127,6 +127,13 @@ html ion-modal.dialog {
     contain: none;
   }
 
+  // Room for a picker's matches.
+  @media (max-width: 767.98px) {
+    > .ion-page:has(app-picker) {
+      min-block-size: min(30rem, var(--dialog-height));
+    }
+  }
+
   @media (min-width: 768px) {
     --width: min(34rem, 100vw - 48px);
     --border-radius: var(--radius);
@@ -162,6 +169,7 @@ html ion-modal.dialog {
 }
 
 .dialog-body {
+  flex: 1 1 auto;
   min-block-size: 0;
   padding: 20px;
   overflow-y: auto;

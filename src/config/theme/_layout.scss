@@ -191,6 +191,18 @@ label.row {
   dd:not(:first-of-type) {
     border-block-start: var(--hairline);
   }
+
+  @container screen (max-width: 19rem) {
+    grid-template-columns: minmax(0, 1fr);
+
+    dt {
+      padding-block-end: 0;
+    }
+    dt + dd:not(:only-child) {
+      padding-block-start: 0;
+      border-block-start: 0;
+    }
+  }
 }
 
 .phone-only {

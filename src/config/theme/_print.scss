@@ -4,6 +4,14 @@
 
 // Ionic pins the app to the viewport, which would print as one clipped page.
 @media print {
+  @page {
+    margin: 12mm;
+  }
+
+  body {
+    container: none;
+  }
+
   html,
   body,
   ion-app,

@@ -2,7 +2,12 @@
   @if (hasSearch() && (total() > 0 || isFiltered() || !reply())) {
     <app-search-box [label]="'Search ' + nouns()" [value]="search()" (valueChange)="narrowBy({ q: $event || null })" />
   }
-  @for (filter of filters(); track filter.name) {
+  @if (foldsFilters()) {
+    <button type="button" class="button" [attr.aria-expanded]="unfolded()" (click)="unfolded.set(!unfolded())">
+      Filters
+    </button>
+  }
+  @for (filter of shownFilters(); track filter.name) {
     <select
       #menu
       class="control"

@@ -8,6 +8,7 @@ import {
   inject,
   input,
   output,
+  signal,
   untracked,
 } from '@angular/core';
 import { searchOutline } from 'ionicons/icons';
@@ -110,6 +111,13 @@ export class List<R extends Route> {
   );
   protected readonly hasSearch = computed(
     () => this.searchable() && 'q' in (this.route().input as unknown as z.ZodMiniObject).shape,
+  );
+
+  protected readonly unfolded = signal(false);
+  protected readonly foldsFilters = computed(() => !this.isWide() && this.filters().length > 2);
+  /** A filter that is in force is never folded away. */
+  protected readonly shownFilters = computed(() =>
+    this.filters().filter((filter) => !this.foldsFilters() || this.unfolded() || this.chosen(filter)),
   );
 
   /** The route's input for every matching row, as an export needs it. */

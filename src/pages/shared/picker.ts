@@ -2,6 +2,7 @@ import { CdkConnectedOverlay } from '@angular/cdk/overlay';
 import {
   ChangeDetectionStrategy,
   Component,
+  afterRenderEffect,
   booleanAttribute,
   computed,
   input,
@@ -9,6 +10,7 @@ import {
   model,
   output,
   signal,
+  viewChild,
 } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -50,6 +52,7 @@ export class Picker<Item, Value extends string | readonly string[] | null | unde
   protected readonly isOpen = signal(false);
   protected readonly text = linkedSignal({ source: this.binding.resets, computation: () => '' });
   protected readonly known = new Map<string, Choice>();
+  private readonly overlay = viewChild.required(CdkConnectedOverlay);
   private readonly search = toSignal(toObservable(this.text).pipe(debounceTime(TYPING_PAUSE_MS)), { initialValue: '' });
 
   protected readonly ids = computed(() => [this.value() ?? []].flat().filter(Boolean) as string[]);
@@ -76,6 +79,14 @@ export class Picker<Item, Value extends string | readonly string[] | null | unde
     if (this.matches().length === 0) return this.text() ? 'Nothing matches.' : 'Nothing to choose from.';
     return found.total > found.items.length ? `Type to search all ${found.total.toLocaleString('en')}.` : '';
   });
+
+  constructor() {
+    // The list opens before its matches arrive, and may then no longer fit below the field.
+    afterRenderEffect(() => {
+      this.matches();
+      if (this.isOpen()) this.overlay().overlayRef?.updatePosition();
+    });
+  }
 
   protected type(text: string): void {
     this.text.set(text);

@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  afterRenderEffect,
+  computed,
+  input,
+  viewChild,
+} from '@angular/core';
 import { injectUrlParams } from './url-params';
 
 export interface Tab {
@@ -14,7 +22,7 @@ export interface Tab {
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <div role="tablist" class="no-print" [attr.aria-label]="label()">
+    <div #strip role="tablist" class="no-print" [attr.aria-label]="label()">
       @for (tab of shown(); track tab.id) {
         @let isCurrent = tab.id === current();
         <button
@@ -22,7 +30,7 @@ export interface Tab {
           role="tab"
           [attr.aria-selected]="isCurrent"
           [tabIndex]="isCurrent ? 0 : -1"
-          (click)="choose(tab, $event)"
+          (click)="choose(tab)"
           (keydown)="move($event, $index)"
         >
           {{ tab.label }}
@@ -36,6 +44,7 @@ export interface Tab {
   `,
   styles: `
     [role='tablist'] {
+      position: relative;
       display: flex;
       flex: none;
       overflow-x: auto;
@@ -79,6 +88,7 @@ export class Tabs {
   readonly tabs = input<readonly Tab[]>([]);
   readonly label = input('Sections');
 
+  private readonly strip = viewChild.required<ElementRef<HTMLElement>>('strip');
   private readonly params = injectUrlParams();
   protected readonly shown = computed(() => this.tabs().filter(({ hidden }) => !hidden));
   protected readonly chosen = computed(
@@ -87,10 +97,17 @@ export class Tabs {
 
   readonly current = computed(() => this.chosen()?.id);
 
-  protected choose({ id }: Tab, { currentTarget }: Event): void {
+  constructor() {
+    afterRenderEffect(() => {
+      const strip = this.strip().nativeElement;
+      const tab = strip.children[this.shown().findIndex(({ id }) => id === this.current())] as HTMLElement | undefined;
+      if (tab) strip.scrollLeft = tab.offsetLeft - (strip.clientWidth - tab.offsetWidth) / 2;
+    });
+  }
+
+  protected choose({ id }: Tab): void {
     // One tab's search and filters mean nothing to the next.
     this.params.set({ tab: id }, 'replace');
-    (currentTarget as Element).scrollIntoView({ block: 'nearest', inline: 'nearest' });
   }
 
   protected move(event: KeyboardEvent, from: number): void {
