@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { address, allOrNone, readVariables, wholeNumber, type Environment } from './environment';
 import { OperatorError } from './operator-error';
 import { readStripeSettings, type StripeSettings } from './stripe';
+import { readPushSettings, type PushSettings } from './push';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
@@ -22,6 +23,7 @@ export interface Settings {
   fontsDir: string | undefined;
   mail: { smtpUrl: string; from: string } | undefined;
   stripe: StripeSettings | undefined;
+  push: PushSettings | undefined;
   /** Only the demo command sets this; no variable does. */
   demo: boolean;
 }
@@ -61,6 +63,7 @@ export function readSettings(environment: Environment): Settings {
     fontsDir: given.FONTS_DIR,
     mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
     stripe: readStripeSettings(environment),
+    push: readPushSettings(environment),
     demo: false,
   };
 }

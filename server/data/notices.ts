@@ -26,3 +26,11 @@ export async function insertNotice(
     .execute();
   return inserted.id;
 }
+
+export async function retitleNotice(db: Db, onceKey: string, title: string): Promise<void> {
+  await db.updateTable('notices').set({ title }).where('onceKey', '=', onceKey).execute();
+}
+
+export async function deleteNotice(db: Db, onceKey: string): Promise<void> {
+  await db.deleteFrom('notices').where('onceKey', '=', onceKey).execute();
+}

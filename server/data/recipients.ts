@@ -28,3 +28,8 @@ export function peopleAmong(
 export async function recipientIds(db: Db, recipients: Recipients, today: string): Promise<string[]> {
   return (await peopleAmong(db, recipients, today).select('users.id').execute()).map(({ id }) => id);
 }
+
+export async function countRecipients(db: Db, recipients: Recipients, today: string): Promise<number> {
+  const counting = peopleAmong(db, recipients, today).select((eb) => eb.fn.countAll<number>().as('count'));
+  return (await counting.executeTakeFirstOrThrow()).count;
+}

@@ -9,6 +9,7 @@ import { asMember, type Viewer } from '../data/scopes';
 import { listClasses } from '../data/sessions';
 import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../providers/calendar';
 import { digest, randomToken } from '../providers/tokens';
+import { dueDatesFrom } from './assignment-lists';
 import type { PublicContext } from './context';
 import { Download, type Handlers } from './handlers';
 
@@ -32,7 +33,14 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     location: paper.room,
     url: `${publicUrl}/exams/${paper.examId}`,
   }));
-  return [...classes, ...papers];
+  const deadlines = (await dueDatesFrom(viewer, span.from)).map(({ id, title, courseCode, dueAt }) => ({
+    uid: `assignment-${id}@${host}`,
+    title: `Due: ${title} (${courseCode})`,
+    start: dueAt,
+    end: dueAt,
+    url: `${publicUrl}/assignments/${id}`,
+  }));
+  return [...classes, ...papers, ...deadlines];
 }
 
 export const calendarHandlers: Handlers<typeof calendarApi> = {

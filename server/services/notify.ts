@@ -2,6 +2,7 @@ import type { Recipients } from '#models/recipients';
 import type { Topic } from '#models/topics';
 import { insertNotice } from '../data/notices';
 import type { SystemTx } from './context';
+import { queuePush } from './push';
 import { tell } from './transaction';
 
 export interface Notice {
@@ -22,5 +23,7 @@ export async function notify(tx: SystemTx, { to, body = '', onceKey, ...notice }
   if ('userIds' in to && to.userIds.length === 0) return;
   const row = { ...notice, body, onceKey: onceKey ?? null, createdAt: tx.now };
   const noticeId = await insertNotice(tx.db, row, to, tx.today);
-  if (noticeId) tell(tx, to, [...tx.tags, 'notifications']);
+  if (!noticeId) return;
+  tell(tx, to, [...tx.tags, 'notifications']);
+  await queuePush(tx, noticeId);
 }

@@ -1,10 +1,12 @@
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
+import { assignmentsApi } from '#models/assignments.api';
 import { coursesApi } from '#models/courses.api';
 import { peopleApi } from '#models/people.api';
 import { termsApi } from '#models/terms.api';
 import { calendarApi, holidaysApi, newTermApi, patternsApi, timetableApi } from '#models/timetable.api';
 import { useCampus } from '../campus.testing';
+import { examWith } from './exams/exams.testing';
 
 // The term runs from 9 January to 9 May 2027. Warsaw's clocks go forward on 28 March.
 const campus = useCampus({ now: '2027-03-10T12:00:00Z', institution: { timeZone: 'Europe/Warsaw' } });
@@ -155,6 +157,14 @@ test('an independent parser reads the calendar feed, until it is revoked', async
     end: '2027-03-15T09:00:00Z',
     room: 'Hall; A',
   });
+  await lecturer.call(assignmentsApi.create, {
+    id,
+    title: 'Essay',
+    brief: 'Write',
+    dueAt: '2027-03-20T22:59:00Z',
+    maxMarks: 10,
+  });
+  await examWith(campus, [{ courseId: id, maxMarks: 50, date: '2027-04-20T07:00:00Z' }], 'scheduled');
   const fetchFeed = (url: string) => campus.app.inject(new URL(url).pathname);
   const { url } = await student.call(calendarApi.create, {});
 
@@ -163,6 +173,8 @@ test('an independent parser reads the calendar feed, until it is revoked', async
     .map((part) => new ICAL.Event(part));
   expect(events.map(({ summary, location, startDate }) => [summary, location, startDate.toString()])).toEqual([
     [`ÉT1 Commas, semicolons; and ${'a long title '.repeat(8)}end`, 'Hall; A', '2027-03-15T08:00:00Z'],
+    [expect.stringContaining(': ÉT1 Commas'), null, '2027-04-20T07:00:00Z'],
+    ['Due: Essay (ÉT1)', null, '2027-03-20T22:59:00Z'],
   ]);
 
   const replaced = await student.call(calendarApi.create, {});

@@ -11,6 +11,7 @@ import { feesRoutes } from './fees/routes';
 import { homeRoutes } from './home/routes';
 import { importsRoutes } from './imports/routes';
 import { leaveRoutes } from './leave/routes';
+import { Bell } from './notifications/bell';
 import { notificationsRoutes } from './notifications/routes';
 import { operationsRoutes } from './operations/routes';
 import { outboxRoutes } from './outbox/routes';
@@ -35,7 +36,7 @@ export const signedInRoutes: Routes = [
     path: '',
     component: Shell,
     canActivateChild: [unsavedWorkGuard],
-    providers: [{ provide: HEADER_TOOLS, useValue: [] }],
+    providers: [{ provide: HEADER_TOOLS, useValue: [Bell] }],
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'home' },
       ...homeRoutes,

@@ -26,6 +26,7 @@ export class Session {
   private readonly stores = inject(Stores);
   private readonly network = inject(DeviceNetwork);
   private readonly ending = signal<Ending | null>(null);
+  private readonly entries = signal(0);
   private readonly wipes: Wipe[] = [
     async (owner) => (await this.stores.open(owner, 'answers')).clear(),
     async (owner) => (await this.stores.open(owner, 'downloads')).clear(),
@@ -37,6 +38,8 @@ export class Session {
   readonly role = computed(() => this.user()?.role ?? null);
   readonly institution = computed(() => this.identity.account()?.institution ?? null);
   readonly mustChangePassword = computed(() => this.identity.account()?.mustChangePassword ?? false);
+  /** Goes up with each new sign-in, also one that replaces the same person's. */
+  readonly signInCount = this.entries.asReadonly();
   /** Why the last sign-in ended, until the next one. */
   readonly endedBecause = this.ending.asReadonly();
 
@@ -65,6 +68,7 @@ export class Session {
     await this.wiping;
     const { user, deviceToken } = await this.credentials.signIn(call);
     this.ending.set(null);
+    this.entries.update((count) => count + 1);
     this.notes.set('deviceTokens', { ...this.notes.get('deviceTokens'), [await fingerprint(user.email)]: deviceToken });
   }
 

@@ -1,3 +1,14 @@
-import type { Area } from '../area';
+import { announcementsApi } from '#models/announcements.api';
+import { notificationsApi } from '#models/notifications.api';
+import { announcementsHandlers } from '../../services/announcements';
+import { notificationsHandlers } from '../../services/notifications';
+import { sendPush } from '../../services/push';
+import { serve, type Area } from '../area';
 
-export const messages: Area = { endpoints: [] };
+const FIREBASE_HOSTS = ['https://firebaseinstallations.googleapis.com', 'https://fcmregistrations.googleapis.com'];
+
+export const messages: Area = {
+  endpoints: [...serve(announcementsApi, announcementsHandlers), ...serve(notificationsApi, notificationsHandlers)],
+  jobs: [sendPush],
+  contentSources: ({ push }) => ({ 'connect-src': push?.web ? FIREBASE_HOSTS : [] }),
+};

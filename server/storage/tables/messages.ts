@@ -1,1 +1,23 @@
-export interface MessagesTables {}
+import type { Generated } from 'kysely';
+import type { Audience } from '#models/announcement';
+import type { Platform } from '#models/notifications.api';
+import type { Role } from '#models/roles';
+
+export interface MessagesTables {
+  announcements: {
+    id: Generated<string>;
+    authorId: string;
+    title: string;
+    body: string;
+    audienceType: Audience['type'];
+    audienceRole: Role | null;
+    courseId: string | null;
+    pinned: boolean;
+    search: string;
+    createdAt: string;
+    editedAt: string | null;
+    withdrawnAt: string | null;
+  };
+  /** A push token belongs to a sign-in and goes with it, so nothing reaches a phone after sign-out. */
+  devices: { id: Generated<string>; signInId: string; userId: string; token: string; platform: Platform };
+}

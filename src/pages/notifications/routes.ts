@@ -1,3 +1,7 @@
 import type { Routes } from '@angular/router';
+import { ROLES } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const notificationsRoutes: Routes = [];
+export const notificationsRoutes: Routes = [
+  screen('notifications', 'Notifications', ROLES, () => import('./notifications').then((m) => m.NotificationsPage)),
+];

@@ -3,11 +3,12 @@ import { Page } from '../shared/page';
 import { AccountSection } from './account';
 import { AppearanceSection } from './appearance';
 import { DownloadsSection } from './downloads';
+import { NotificationsSection } from './notifications';
 import { TilesSection } from './tiles';
 
 @Component({
   selector: 'app-settings',
-  imports: [AccountSection, AppearanceSection, DownloadsSection, Page, TilesSection],
+  imports: [AccountSection, AppearanceSection, DownloadsSection, NotificationsSection, Page, TilesSection],
   template: `
     <app-page heading="Settings">
       <div class="columns">
@@ -18,6 +19,7 @@ import { TilesSection } from './tiles';
         <div class="stack">
           <app-account-section />
           <app-downloads-section />
+          <app-notifications-section />
         </div>
       </div>
     </app-page>

@@ -9,7 +9,6 @@ import { feesPrefetch } from './fees';
 import { homePrefetch } from './home';
 import { importsPrefetch } from './imports';
 import { leavePrefetch } from './leave';
-import { notificationsPrefetch } from './notifications';
 import { operationsPrefetch } from './operations';
 import { payrollPrefetch } from './payroll';
 import { peoplePrefetch } from './people';
@@ -38,7 +37,6 @@ export const PREFETCH: Prefetch[] = [
   ...recruitmentPrefetch,
   ...developmentPrefetch,
   ...announcementsPrefetch,
-  ...notificationsPrefetch,
   ...reportsPrefetch,
   ...earlyWarningPrefetch,
   ...operationsPrefetch,

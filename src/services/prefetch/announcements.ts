@@ -1,3 +1,12 @@
+import { announcementsApi } from '#models/announcements.api';
+import { ROLES } from '#models/roles';
 import type { Prefetch } from './step';
 
-export const announcementsPrefetch: Prefetch[] = [];
+export const announcementsPrefetch: Prefetch[] = [
+  {
+    roles: ROLES,
+    async run(save) {
+      await save(announcementsApi.list, {});
+    },
+  },
+];

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+import { announcementsApi } from '#models/announcements.api';
+import { preferencesApi } from '#models/preferences.api';
+import { test } from './support/fixtures';
+import { PHONE, signIn } from './support/screens';
+
+test('an announcement reaches an open phone, is read there, and can be withdrawn', async ({
+  page,
+  newPage,
+  campus,
+}) => {
+  const [lecturer, student] = [await campus.person('faculty'), await campus.person('student')];
+  await campus.course({ faculty: [lecturer], students: [student], title: 'Optics' });
+  const phone = await newPage({ viewport: PHONE });
+  await signIn(phone, student, '/notifications');
+  await expect(phone.getByText('No notifications yet')).toBeVisible();
+
+  await signIn(page, lecturer, '/announcements');
+  await page.getByRole('button', { name: 'Write', exact: true }).click();
+  await page.getByLabel('Title').fill('Lab <b>moved</b>');
+  await page.getByLabel('Message').fill('See https://college.example/lab for the map.');
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(page.getByText('Choose a course.')).toBeVisible();
+  await page.getByRole('combobox', { name: 'Course' }).fill('opt');
+  await page.getByRole('option', { name: /Optics/ }).click();
+  await page.getByRole('button', { name: 'Post to 2 people' }).click();
+
+  await expect(phone.getByRole('link', { name: 'Notifications, 1 unread' })).toBeVisible();
+  await phone.getByRole('button', { name: 'Lab <b>moved</b>' }).click();
+  await expect(phone.getByRole('link', { name: 'https://college.example/lab' })).toBeVisible();
+  await expect(phone.getByRole('link', { name: 'Notifications', exact: true })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Withdraw' }).click();
+  await page.locator('ion-modal').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(phone.getByRole('link', { name: 'https://college.example/lab' })).toBeHidden();
+});
+
+test('with notifications blocked, Settings says so, and topics are still saved', async ({ page, campus }) => {
+  const student = await campus.person('student');
+  await campus.admin.api.call(announcementsApi.create, { title: 'Hello', body: 'Text', audience: { type: 'all' } });
+  await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
+  await signIn(page, student, '/settings');
+  await expect(page.getByText('Notifications are blocked on this device')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Notifications, 1 unread' }).first()).toBeVisible();
+
+  await page.getByRole('group', { name: 'Notifications' }).getByLabel('Announcements').uncheck();
+  await expect
+    .poll(async () => (await student.api.call(preferencesApi.read, {})).topics)
+    .not.toContain('announcements');
+});

@@ -1,0 +1,92 @@
+import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import { ROLE_AUDIENCES, type Announcement } from '#models/announcement';
+import type { Page, Paging } from '#models/fields';
+import type { Role } from '#models/roles';
+import type { Db } from '../storage/database';
+import { prepared } from '../storage/prepared';
+import type { Tables } from '../storage/tables';
+import { matches, paged } from './paging';
+import { inOwnCourse, type Viewer } from './scopes';
+
+type Row = Omit<Selectable<Tables['announcements']>, 'search' | 'withdrawnAt'> & {
+  authorName: string;
+  code: string | null;
+};
+
+function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', Row> {
+  const { db, user } = viewer;
+  return db
+    .selectFrom('announcements')
+    .select([
+      'announcements.id',
+      'authorId',
+      'announcements.title',
+      'body',
+      'audienceType',
+      'audienceRole',
+      'courseId',
+      'pinned',
+      'announcements.createdAt',
+      'editedAt',
+    ])
+    .select((eb) => [
+      eb.selectFrom('users').select('name').whereRef('users.id', '=', 'authorId').$asScalar().as('authorName'),
+      eb.selectFrom('courses').select('code').whereRef('courses.id', '=', 'courseId').as('code'),
+    ])
+    .where('withdrawnAt', 'is', null)
+    .where((eb) =>
+      eb.or([
+        eb('audienceType', '=', 'all'),
+        eb('audienceRole', '=', user.role),
+        eb('authorId', '=', user.id),
+        inOwnCourse(viewer, 'announcements.courseId'),
+      ]),
+    )
+    .orderBy('pinned', 'desc')
+    .orderBy('announcements.id', 'desc');
+}
+
+function asAnnouncement({ audienceType: type, audienceRole, courseId, code, ...row }: Row): Announcement {
+  const audienceName = code ?? (audienceRole ? ROLE_AUDIENCES[audienceRole] : 'Everyone');
+  return { ...row, audience: { type, value: audienceRole ?? courseId }, audienceName };
+}
+
+export async function listAnnouncements(viewer: Viewer, paging: Paging): Promise<Page<Announcement>> {
+  const { items, total } = await paged(visibleTo(viewer).where(matches(paging.q, 'announcements.search')), paging);
+  return { items: items.map(asAnnouncement), total };
+}
+
+const selectFirstFor = (
+  role: Role,
+): ((db: Db, values: { id: string; today: string; limit: number }) => Promise<Row[]>) =>
+  prepared((db, { id, today, limit }: { id: string; today: string; limit: number }) =>
+    visibleTo({ db, today, user: { id, role } }).limit(limit),
+  );
+
+const SELECT_FIRST = {
+  student: selectFirstFor('student'),
+  faculty: selectFirstFor('faculty'),
+  admin: selectFirstFor('admin'),
+};
+
+/** The head of the viewer's list, for the dashboard. */
+export async function firstAnnouncements({ db, user, today }: Viewer, limit: number): Promise<Announcement[]> {
+  return (await SELECT_FIRST[user.role](db, { id: user.id, today, limit })).map(asAnnouncement);
+}
+
+export async function findAnnouncement(viewer: Viewer, id: string): Promise<Announcement | undefined> {
+  const row = await visibleTo(viewer).where('announcements.id', '=', id).executeTakeFirst();
+  return row && asAnnouncement(row);
+}
+
+export async function insertAnnouncement(db: Db, announcement: Insertable<Tables['announcements']>): Promise<string> {
+  return (await db.insertInto('announcements').values(announcement).returning('id').executeTakeFirstOrThrow()).id;
+}
+
+export async function updateAnnouncement(
+  db: Db,
+  id: string,
+  changes: Updateable<Tables['announcements']>,
+): Promise<void> {
+  await db.updateTable('announcements').set(changes).where('id', '=', id).execute();
+}

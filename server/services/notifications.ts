@@ -1,0 +1,23 @@
+import type { notificationsApi } from '#models/notifications.api';
+import { bindDevice } from '../data/devices';
+import { listInbox, markRead } from '../data/inbox';
+import type { Handlers } from './handlers';
+
+export const notificationsHandlers: Handlers<typeof notificationsApi> = {
+  list: ({ db, user }, filter) => listInbox(db, user.id, filter),
+
+  async markRead({ db, user, now }, { id, andEarlier = false }) {
+    await markRead(db, user.id, id, andEarlier, now);
+    return {};
+  },
+
+  async pushSettings({ runtime }) {
+    const { push } = runtime.settings;
+    return { enabled: push !== undefined, web: push?.web ?? null };
+  },
+
+  async registerDevice({ db, user, signInId }, device) {
+    await bindDevice(db, { ...device, signInId, userId: user.id });
+    return {};
+  },
+};

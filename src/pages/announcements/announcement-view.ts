@@ -1,0 +1,80 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { mayEdit, type Announcement } from '#models/announcement';
+import { announcementsApi } from '#models/announcements.api';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { ActionButton } from '../shared/action-button';
+import { Feedback } from '../shared/feedback';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LinkedText } from '../shared/linked-text';
+import { Composer } from './composer';
+
+@Component({
+  selector: 'app-announcement-view',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ActionButton, Composer, FORMAT_PIPES, LinkedText],
+  template: `
+    @let item = announcement();
+    <article class="sheet stack">
+      <div class="stack tight">
+        <ng-content />
+        <p class="soft small">
+          {{ item.authorName }} to {{ item.audienceName }} · {{ item.createdAt | dateTime }}
+          @if (item.editedAt) {
+            · edited {{ item.editedAt | relative }}
+          }
+        </p>
+      </div>
+      <app-linked-text [text]="item.body" />
+      @if (isEditable()) {
+        <div class="cluster">
+          <button type="button" class="button" (click)="composer.edit(item)">Edit</button>
+          <app-action-button [action]="pin()" />
+          <app-action-button [action]="withdraw" />
+        </div>
+        <app-announcement-composer #composer />
+      }
+    </article>
+  `,
+})
+export class AnnouncementView {
+  readonly announcement = input.required<Announcement>();
+  readonly withdrawn = output();
+  private readonly feedback = inject(Feedback);
+  private readonly user = inject(Session).user;
+
+  protected readonly isEditable = computed(() => {
+    const user = this.user();
+    return user !== null && mayEdit(user, this.announcement());
+  });
+
+  protected readonly pin = computed<Action>(() => {
+    const { id, title, pinned } = this.announcement();
+    const label = pinned ? 'Unpin' : 'Pin';
+    return {
+      label,
+      run: () =>
+        this.feedback.write(
+          announcementsApi.update,
+          { id, pinned: !pinned },
+          { queue: { label: `${label} “${title}”` } },
+        ),
+    };
+  });
+
+  protected readonly withdraw: Action = {
+    label: 'Withdraw',
+    danger: true,
+    run: async () => {
+      const { id, title } = this.announcement();
+      const confirm = {
+        title: `Withdraw “${title}”?`,
+        message: 'It disappears for everyone, and cannot be put back.',
+        action: 'Withdraw',
+        danger: true,
+      };
+      const options = { confirm, done: 'Announcement withdrawn', queue: { label: `Withdraw “${title}”` } };
+      if (await this.feedback.write(announcementsApi.withdraw, { id }, options)) this.withdrawn.emit();
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { Router } from '@angular/router';
+import { add } from 'ionicons/icons';
+import type { Announcement } from '#models/announcement';
+import { announcementsApi } from '#models/announcements.api';
+import { Outbox } from '../../data/outbox';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type List } from '../shared/list';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { injectUrlParams } from '../shared/url-params';
+import { injectWiderThan } from '../shared/width';
+import { AnnouncementView } from './announcement-view';
+import { Composer } from './composer';
+
+@Component({
+  selector: 'app-announcements',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AnnouncementView, Composer, FORMAT_PIPES, LIST, Notice, Page, Stamp],
+  template: `
+    <app-page heading="Announcements" [actions]="actions">
+      @for (waiting of unsent(); track waiting.id) {
+        @if (waiting.state === 'queued') {
+          <app-notice tone="warn" heading="Not sent yet"
+            >“{{ waiting.input.title }}” is posted when you are back online.</app-notice
+          >
+        }
+      }
+      <div [class.split]="isWide()">
+        <app-list
+          #list
+          noun="announcement"
+          emptyText="News from the college and your courses appears here."
+          [createLabel]="mayPost ? 'Write the first one' : undefined"
+          [route]="route"
+          [open]="open"
+          [current]="beside()?.id"
+          (create)="compose()"
+        >
+          <ng-template appColumn="Title" [of]="list" let-item>{{ item.title }}</ng-template>
+          <ng-template appColumn="To" [of]="list" let-item>{{ item.audienceName }}</ng-template>
+          <ng-template appColumn="Posted" [of]="list" let-item>{{ item.createdAt | relative }}</ng-template>
+          <ng-template appColumn="Pinned" kind="end" [of]="list" let-item>
+            @if (item.pinned) {
+              <app-stamp tone="info">Pinned</app-stamp>
+            }
+          </ng-template>
+        </app-list>
+        @if (beside(); as announcement) {
+          <app-announcement-view [announcement]="announcement"
+            ><h2>{{ announcement.title }}</h2></app-announcement-view
+          >
+        }
+      </div>
+      @if (mayPost) {
+        <app-announcement-composer [entry]="entry()" />
+      }
+    </app-page>
+  `,
+  styles: 'app-list:only-child { grid-column: 1 / -1; }',
+})
+export class AnnouncementsPage {
+  readonly entry = input<string>();
+  private readonly router = inject(Router);
+  private readonly params = injectUrlParams();
+  private readonly list = viewChild<List<typeof announcementsApi.list>>('list');
+  private readonly composer = viewChild(Composer);
+  protected readonly route = announcementsApi.list;
+  protected readonly mayPost = inject(Session).role() !== 'student';
+  protected readonly isWide = injectWiderThan(62);
+  protected readonly unsent = inject(Outbox).pending(announcementsApi.create);
+  protected readonly actions: Action[] = [
+    { label: 'Write', icon: add, primary: true, hidden: !this.mayPost, run: () => this.compose() },
+  ];
+
+  protected readonly open = ({ id }: Announcement): unknown =>
+    this.isWide() ? this.params.set({ open: id }) : this.router.navigate(['/announcements', id]);
+
+  /** The one shown beside the list, where there is room. */
+  protected readonly beside = computed(() => {
+    const items = this.isWide() ? (this.list()?.items() ?? []) : [];
+    return items.find(({ id }) => id === this.params.get('open')) ?? items[0];
+  });
+
+  protected compose(): void {
+    this.composer()?.compose();
+  }
+}

@@ -1,0 +1,93 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
+import { recipientsOf, ROLE_AUDIENCES, type Announcement, type Audience } from '#models/announcement';
+import { announcementsApi } from '#models/announcements.api';
+import { counted } from '#models/plural';
+import { Outbox } from '../../data/outbox';
+import { query } from '../../data/query';
+import { Field } from '../shared/field';
+import { optionsOf } from '../shared/field-types';
+import { FormDialog } from '../shared/form-dialog';
+import { Picker } from '../shared/picker';
+import { COURSES } from '../shared/picker-sources';
+import { routeForm } from '../shared/route-form';
+
+function audienceOf({ to, courseId }: { to: string; courseId: string | null }): Audience {
+  if (to === 'course') return { type: to, value: courseId };
+  return to === 'all' ? { type: to } : { type: 'role', value: to };
+}
+
+@Component({
+  selector: 'app-announcement-composer',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, FormDialog, Picker],
+  template: `
+    <app-form-dialog
+      heading="New announcement"
+      editHeading="Edit announcement"
+      wide
+      [action]="postLabel()"
+      [form]="form"
+    >
+      @if (!form.editingId()) {
+        <app-field name="to" label="To" type="select" [options]="audiences" />
+        @if (form.value().to === 'course') {
+          <app-picker name="courseId" label="Course" [source]="courses" />
+        }
+      }
+      <app-field
+        name="title"
+        label="Title"
+        hint="It may show on a locked phone, so keep marks and amounts out of it."
+      />
+      <app-field
+        name="body"
+        label="Message"
+        type="multiline"
+        hint="Plain text. Web addresses become links."
+        [rows]="7"
+      />
+      <app-field name="pinned" label="Pin to the top" type="checkbox" />
+    </app-form-dialog>
+  `,
+})
+export class Composer {
+  /** A refused announcement in the outbox, to open for editing. */
+  readonly entry = input<string>();
+  private readonly outbox = inject(Outbox);
+  protected readonly courses = COURSES;
+  protected readonly audiences = optionsOf({ course: 'One course', ...ROLE_AUDIENCES, all: 'Everyone' });
+
+  protected readonly form = routeForm(announcementsApi.create, {
+    update: announcementsApi.update,
+    fields: { to: 'course', courseId: null as string | null, title: '', body: '', pinned: false },
+    input: (value) => ({ ...value, audience: audienceOf(value) }),
+    check: ({ to, courseId }) => (to === 'course' && !courseId ? { courseId: 'Choose a course.' } : undefined),
+    queue: ({ title }) => ({ label: `Announcement “${title}”`, editLink: '/announcements', replaces: this.entry() }),
+    done: 'Announcement saved',
+  });
+
+  private readonly recipients = query(announcementsApi.countRecipients, () => {
+    const audience = audienceOf(this.form.value());
+    return this.form.isOpen() && !this.form.editingId() && recipientsOf(audience) ? audience : undefined;
+  });
+
+  protected readonly postLabel = computed(() => {
+    const count = this.recipients.data()?.count;
+    return count === undefined ? 'Post' : `Post to ${counted(count, 'person')}`;
+  });
+
+  constructor() {
+    effect(() => {
+      const refused = this.outbox.refused(announcementsApi.create, this.entry())?.input;
+      if (refused) untracked(() => this.form.open(refused));
+    });
+  }
+
+  compose(): void {
+    this.form.open();
+  }
+
+  edit(announcement: Announcement): void {
+    this.form.edit({ ...announcement, to: 'all' });
+  }
+}

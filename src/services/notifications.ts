@@ -1,0 +1,43 @@
+import { computed, effect, inject, Injectable, untracked } from '@angular/core';
+import { notificationsApi, type Notification } from '#models/notifications.api';
+import { Outbox } from '../data/outbox';
+import { query } from '../data/query';
+import { Badges } from './badges';
+import { Session } from './session';
+
+/** The signed-in person's unread notifications, with what they have read on this device and not yet sent. */
+@Injectable({ providedIn: 'root' })
+export class Notifications {
+  private readonly session = inject(Session);
+  private readonly outbox = inject(Outbox);
+  private readonly latest = query(notificationsApi.list, () => (this.session.mustChangePassword() ? undefined : {}));
+  private readonly readHere = this.outbox.pending(notificationsApi.markRead);
+
+  readonly unread = computed(() => {
+    const { items = [], unread = 0 } = this.latest.data() ?? {};
+    const stillUnread = items.filter((item) => this.isUnread(item)).length;
+    const readAll = this.readHere().some(({ input }) => input.andEarlier);
+    return readAll ? stillUnread : unread - (items.filter(({ readAt }) => !readAt).length - stillUnread);
+  });
+
+  constructor() {
+    const badges = inject(Badges);
+    effect(() => {
+      const count = this.unread();
+      untracked(() => badges.set('/notifications', count));
+    });
+  }
+
+  isUnread({ id, readAt }: Notification): boolean {
+    return !readAt && !this.readHere().some(({ input }) => input.id === id || (input.andEarlier && +input.id > +id));
+  }
+
+  async markRead(id: string, andEarlier = false): Promise<void> {
+    await this.outbox.send(notificationsApi.markRead, { id, andEarlier }, { label: 'Mark as read' });
+  }
+
+  async markAllRead(): Promise<void> {
+    const newest = this.latest.data()?.items[0];
+    if (newest) await this.markRead(newest.id, true);
+  }
+}
