@@ -87,7 +87,7 @@ const SECTIONS: Section[] = [
     tabIcon: schoolOutline,
     screens: [
       { label: 'Schedule', path: '/exams', icon: timeOutline, roles: ROLES },
-      { label: 'Marks', path: '/marks', icon: gridOutline, roles: STAFF, also: ['/papers'] },
+      { label: 'Marks', path: '/marks', icon: gridOutline, roles: STAFF, also: ['/papers', '/results'] },
       { label: 'Results', path: '/results', icon: ribbonOutline, roles: STUDENT },
       { label: 'Academic record', path: '/transcript', icon: documentTextOutline, roles: STUDENT },
       { label: 'Re-evaluations', path: '/re-evaluations', icon: repeatOutline, roles: ADMIN },

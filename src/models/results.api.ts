@@ -50,6 +50,8 @@ export const resultsApi = {
       ...scope,
       paperId: z.optional(id),
       studentId: z.optional(id),
+      /** Searches as the report does, where `q` also searches students. */
+      papers: paging.q,
       band: z.optional(z.enum(BANDS)),
       published: z.optional(z.boolean()),
     }),

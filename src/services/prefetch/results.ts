@@ -1,3 +1,18 @@
+import { marksApi } from '#models/marks.api';
+import { resultsApi } from '#models/results.api';
 import type { Prefetch } from './step';
 
-export const resultsPrefetch: Prefetch[] = [];
+export const resultsPrefetch: Prefetch[] = [
+  {
+    roles: ['student'],
+    run: (save) => Promise.all([save(resultsApi.list, {}), save(resultsApi.transcript, {})]),
+  },
+  {
+    roles: ['faculty'],
+    async run(save) {
+      const { items } = await save(marksApi.papers, {});
+      const beingMarked = items.filter(({ status }) => status === 'evaluating');
+      await Promise.all(beingMarked.map(({ paperId }) => save(marksApi.grid, { id: paperId })));
+    },
+  },
+];

@@ -1,0 +1,16 @@
+import { computed, type Signal } from '@angular/core';
+import type { ExamStatus } from '#models/exam';
+import { examsApi } from '#models/exams.api';
+import { LIMITS } from '#models/limits';
+import { query } from '../../data/query';
+import type { Option } from '../shared/field-types';
+
+/** The caller's exams of these statuses, the latest first, for a filter. */
+export function examOptions(...statuses: ExamStatus[]): Signal<Option[]> {
+  const exams = query(examsApi.list, () => ({ limit: LIMITS.pageRows }));
+  return computed(() =>
+    (exams.data()?.items ?? [])
+      .filter(({ status }) => statuses.includes(status))
+      .map(({ id, name, termName }) => ({ value: id, label: `${name}, ${termName}` })),
+  );
+}

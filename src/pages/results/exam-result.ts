@@ -1,0 +1,61 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { attemptsOf } from '#models/academic-record';
+import { paperTitle } from '#models/exam';
+import { isPass } from '#models/grades';
+import { hundredths } from '#models/mark';
+import { strengthsSentence, type Result } from '#models/result';
+import type { Action } from '../shared/action';
+import { ActionMenu } from '../shared/action-menu';
+import { Figure } from '../shared/figure';
+import { CountedPipe, DecimalPipe } from '../shared/format-pipes';
+import { Meter } from '../shared/meter';
+import { Stamp } from '../shared/stamp';
+import { GpaPipe, MarkPipe } from './result-pipes';
+
+/** One student's results in one exam. An administrator's preview is this same view. */
+@Component({
+  selector: 'app-exam-result',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ActionMenu, CountedPipe, DecimalPipe, Figure, GpaPipe, MarkPipe, Meter, Stamp],
+  host: { class: 'stack' },
+  templateUrl: './exam-result.html',
+  styles: `
+    .paper {
+      gap: 6px 12px;
+      padding-block: 12px;
+    }
+    .paper > .grow {
+      flex-basis: 6rem;
+      overflow-wrap: anywhere;
+    }
+    .grade {
+      min-inline-size: 1.5em;
+      font-size: var(--text-title);
+      text-align: end;
+    }
+    .below {
+      flex: 1 0 100%;
+      min-inline-size: 0;
+      overflow-wrap: anywhere;
+    }
+    app-action-menu {
+      margin-inline: -8px -12px;
+    }
+  `,
+})
+export class ExamResultView {
+  readonly results = input.required<readonly Result[]>();
+  readonly gpa = input.required<number | null>();
+  readonly actions = input<(result: Result) => Action[]>();
+
+  protected readonly title = paperTitle;
+  protected readonly courses = computed(() => attemptsOf(this.results()));
+  protected readonly passed = computed(() => this.courses().filter(isPass).length);
+  protected readonly combined = computed(() => this.courses().filter(({ paperCount }) => paperCount > 1));
+  protected readonly isWithheld = computed(() => this.results().some(({ code }) => code === 'WH'));
+  protected readonly sentence = computed(() => strengthsSentence(this.results()));
+
+  protected lead({ marks, classAverage }: Result): number {
+    return (hundredths(marks ?? 0) - hundredths(classAverage ?? 0)) / 100;
+  }
+}

@@ -1,0 +1,19 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Distribution } from '#models/distribution';
+import { BANDS } from '#models/grades';
+import { Chart } from '../shared/chart';
+
+@Component({
+  selector: 'app-grade-chart',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Chart],
+  template: '<app-chart heading="Grades" category="Grade" [labels]="bands" [series]="series()" />',
+})
+export class GradeChart {
+  readonly of = input.required<Distribution>();
+
+  protected readonly bands = BANDS;
+  protected readonly series = computed(() => [
+    { label: 'Results', values: BANDS.map((band) => this.of().bands[band]) },
+  ]);
+}

@@ -1,0 +1,67 @@
+import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, input } from '@angular/core';
+import { gradedMark } from '#models/grades';
+import { fieldsOf, MARK_CODE_LABELS } from '#models/mark';
+import type { GridRow } from '#models/marks.api';
+import { MarkBook } from './mark-book';
+
+@Component({
+  selector: 'app-mark-row',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'listitem' },
+  template: `
+    @let student = row();
+    <label class="student" [for]="'mark-' + student.studentId">
+      <span class="name" dir="auto">{{ student.studentName }}</span>
+      <span class="student-no soft small">{{ student.studentNo }}</span>
+    </label>
+    <input
+      #box
+      class="control"
+      inputmode="decimal"
+      enterkeyhint="next"
+      autocomplete="off"
+      maxlength="12"
+      [id]="'mark-' + student.studentId"
+      [attr.data-student]="student.studentId"
+      [attr.aria-invalid]="cell().state === 'invalid'"
+      [attr.aria-describedby]="'state-' + student.studentId"
+      [readOnly]="!book.isOpen()"
+      [value]="cell().text"
+      (input)="book.type([[student, box.value]])"
+      (focus)="box.select()"
+      (blur)="book.commit()"
+    />
+    <span class="outcome" [id]="'state-' + student.studentId">
+      <span class="grade strong" [class.bad]="grade() === 'F'">{{ grade() }}</span>
+      <span class="state small" [class]="status().tone">{{ status().text }}</span>
+    </span>
+  `,
+  styleUrl: './mark-row.scss',
+})
+export class MarkRow {
+  readonly row = input.required<GridRow>();
+
+  protected readonly book = inject(MarkBook);
+  protected readonly cell = computed(() => this.book.cell(this.row()));
+
+  protected readonly grade = computed(() => {
+    const { mark, state } = this.cell();
+    if (state === 'typing' || state === 'invalid') return '';
+    if (typeof mark === 'string') return MARK_CODE_LABELS[mark];
+    return gradedMark(fieldsOf(mark), this.book.paper()?.maxMarks ?? 1).grade;
+  });
+
+  protected readonly status = computed(() => {
+    const { state, mark, mine } = this.cell();
+    if (state === 'invalid') return { text: 'Not saved', tone: 'bad' };
+    if (state === 'disputed') return { text: `Yours: ${mine ?? 'blank'}`, tone: 'bad' };
+    if (state === 'unsent') return { text: 'Pending', tone: 'warn' };
+    if (state === 'typing' || !this.book.isOpen()) return { text: '', tone: 'soft' };
+    return mark === null ? { text: 'Blank', tone: 'soft' } : { text: 'Saved', tone: 'good' };
+  });
+
+  constructor() {
+    // A row that is scrolled out of the list is removed without losing the focus first.
+    inject(DestroyRef).onDestroy(() => this.cell().state === 'typing' && queueMicrotask(() => this.book.commit()));
+  }
+}

@@ -1,0 +1,100 @@
+@let paper = book.paper();
+@let total = book.rows().length;
+
+<app-page
+  back="/marks"
+  fill
+  narrow
+  [heading]="heading()"
+  [subheading]="paper && paper.examName + ', ' + paper.termName"
+  [actions]="actions()"
+>
+  <app-state [of]="book.grid" />
+
+  @if (paper) {
+    @if (book.disputes().size; as count) {
+      <app-notice tone="bad" [heading]="(count | counted: 'mark was' : 'marks were') + ' not saved'">
+        @for (dispute of firstDisputes(); track dispute.row.studentId) {
+          <p>
+            {{ dispute.row.studentName }}: {{ describe(dispute.saved) }} is saved, and you entered
+            {{ describe(dispute.mine) }}.
+          </p>
+        }
+        @if (count > firstDisputes().length) {
+          <p>The others are marked in the list.</p>
+        }
+        <span noticeAction class="cluster">
+          <button type="button" class="button" (click)="book.settleDisputes('saved')">Keep saved</button>
+          <button type="button" class="button" [hidden]="!book.isOpen()" (click)="book.settleDisputes('mine')">
+            Use mine
+          </button>
+        </span>
+      </app-notice>
+    } @else if (paper.status === 'published') {
+      <app-notice>These results are published. Only an administrator's revision can change a mark.</app-notice>
+    } @else if (!book.isOpen()) {
+      <app-notice>Marks can be entered once an administrator starts the marking of this exam.</app-notice>
+    }
+
+    @if (total > 0) {
+      <div class="tools cluster">
+        <app-search-box class="grow" label="Find a student" [(value)]="search" />
+        @if (book.isOpen() && book.blankCount() > 0) {
+          <button type="button" class="button" (click)="goTo(isBlank)">Next blank</button>
+        }
+      </div>
+    }
+
+    @if (rows().length > 0) {
+      <app-mark-grid class="grow" [rows]="rows()" />
+    } @else if (total > 0) {
+      <app-empty role="status" heading="No students match" text="Check the name or number." [icon]="searchIcon" />
+    } @else {
+      <app-empty heading="No candidates" text="Students appear here once their exam forms have been accepted." />
+    }
+  }
+
+  @if (book.isOpen() && total > 0) {
+    <div pageFooter class="foot cluster between">
+      <p class="small" role="status">
+        @if (firstInvalid(); as invalid) {
+          <button type="button" class="problem bad" (click)="goTo(isInvalid)">
+            {{ invalid.name }}: {{ invalid.problem }}
+          </button>
+        } @else {
+          <span class="strong">{{ total - book.blankCount() | decimal }} of {{ total | decimal }} marked</span>
+          @if (book.unsentCount(); as unsent) {
+            · <span class="warn">{{ unsent | decimal }} waiting to be sent</span>
+          }
+          <span class="soft desk-only"> · Enter and arrows move. Type AB or WH, or paste a column.</span>
+        }
+      </p>
+      @if (grid(); as grid) {
+        <!-- A phone's number pad has no letters, and on some no Enter. These keys leave it open. -->
+        <div
+          class="keys"
+          role="group"
+          aria-label="Current student"
+          [hidden]="!grid.current()"
+          (mousedown)="$event.preventDefault()"
+        >
+          <button type="button" class="button" (click)="grid.enter('AB')">Absent</button>
+          <button type="button" class="button" (click)="grid.enter('WH')">Withheld</button>
+          <button type="button" class="button primary" (click)="grid.move(1)">Next</button>
+        </div>
+      }
+    </div>
+  }
+
+  <app-dialog heading="Import marks" wide [(open)]="importing">
+    @if (importing()) {
+      <app-import-panel noun="mark" [route]="api.import" [input]="{ id: id() }" [next]="afterImport">
+        <app-download-button importTemplate label="Download sheet" [route]="api.sheet" [input]="{ id: id() }" />
+        <p class="soft">
+          The sheet needs a column of student numbers or e-mail addresses, and a column of marks. Write AB for absent
+          and WH for withheld. An empty cell keeps the mark that is saved.
+        </p>
+      </app-import-panel>
+    }
+  </app-dialog>
+</app-page>

@@ -1,0 +1,48 @@
+@use '../../../config/theme/breakpoints';
+
+app-notice {
+  flex: none;
+}
+
+.foot {
+  max-inline-size: 44rem;
+  row-gap: 4px;
+
+  > p {
+    flex: 1 1 14rem;
+  }
+}
+
+.problem {
+  padding: 0;
+  border: 0;
+  background: none;
+  font-weight: 600;
+  text-align: start;
+  text-decoration: underline;
+  cursor: pointer;
+}
+
+.keys {
+  display: flex;
+  gap: 8px;
+
+  @include breakpoints.phone {
+    flex: 1 1 18rem;
+
+    > * {
+      flex: 1;
+      padding-inline: 4px;
+    }
+  }
+}
+
+// With a phone's keyboard open, the room goes to the rows.
+@media (max-height: 560px) {
+  :host:has(app-mark-grid:focus-within) {
+    .tools,
+    ::ng-deep .masthead {
+      display: none;
+    }
+  }
+}

@@ -1,0 +1,84 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import type { ReEvaluationStatus } from '#models/result';
+import { revisionsApi, type ReEvaluation } from '#models/results.api';
+import type { Action } from '../shared/action';
+import { Feedback } from '../shared/feedback';
+import { optionsOf } from '../shared/field-types';
+import { RelativePipe } from '../shared/format-pipes';
+import { LIST, type Filter } from '../shared/list';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { MarkPipe, PaperLabelPipe } from './result-pipes';
+import { RevisionDialog } from './revision-dialog';
+
+const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
+  pending: 'Waiting',
+  revised: 'Revised',
+  upheld: 'Mark kept',
+};
+
+@Component({
+  selector: 'app-re-evaluations',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp],
+  template: `
+    <app-page heading="Re-evaluations">
+      <app-list
+        #list
+        noun="request"
+        emptyHeading="No requests are waiting"
+        emptyText="Students ask from their results. To change a mark that nobody has asked about, open the student's record."
+        [route]="api.requests"
+        [filters]="filters"
+        [open]="open"
+        [actions]="actions"
+        [nameOf]="nameOf"
+      >
+        <ng-template appColumn="Student" [of]="list" let-request>
+          {{ request.studentName }} <span class="soft small">{{ request.studentNo }}</span>
+        </ng-template>
+        <ng-template appColumn="Paper" [of]="list" let-request>{{ request | paperLabel }}</ng-template>
+        <ng-template appColumn="Mark" kind="number" [of]="list" let-request>{{ request | mark }}</ng-template>
+        <ng-template appColumn="Request" [of]="list" let-request>
+          {{ request.reason }}
+          @if (request.answer) {
+            <p class="soft">
+              <app-stamp>{{ labels[request.status] }}</app-stamp> {{ request.answer }}
+            </p>
+          }
+        </ng-template>
+        <ng-template appColumn="Asked" [of]="list" let-request>
+          <span class="nowrap">{{ request.requestedAt | relative }}</span>
+        </ng-template>
+      </app-list>
+      <app-revision-dialog />
+    </app-page>
+  `,
+})
+export class ReEvaluationsPage {
+  private readonly feedback = inject(Feedback);
+  private readonly dialog = viewChild.required(RevisionDialog);
+  protected readonly api = revisionsApi;
+  protected readonly labels = STATUS_LABELS;
+  protected readonly filters: Filter[] = [
+    { name: 'status', label: 'Status', options: optionsOf(STATUS_LABELS), initial: 'pending', all: false },
+  ];
+  protected readonly nameOf = ({ studentName }: ReEvaluation): string => studentName;
+  protected readonly open = (request: ReEvaluation): void => this.dialog().open(request);
+  protected readonly actions = (request: ReEvaluation): Action[] => [
+    { label: 'Revise the mark', run: () => this.open(request) },
+    { label: 'Keep the mark', hidden: request.status !== 'pending', run: () => this.uphold(request) },
+    { label: 'Open the record', link: `/records/${request.studentId}` },
+  ];
+
+  private async uphold({ id, studentName, courseCode }: ReEvaluation): Promise<void> {
+    const title = `Keep ${studentName}'s mark in ${courseCode}?`;
+    const reason = await this.feedback.askReason({
+      title,
+      message: 'The student is notified, and sees your reason.',
+      action: 'Keep the mark',
+    });
+    const queue = { label: `Answer to ${studentName}, ${courseCode}` };
+    if (reason) await this.feedback.write(revisionsApi.uphold, { id, reason }, { done: 'Mark kept', queue });
+  }
+}

@@ -1,0 +1,53 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { documentTextOutline, downloadOutline } from 'ionicons/icons';
+import { resultsApi } from '#models/results.api';
+import { query } from '../../data/query';
+import type { Action } from '../shared/action';
+import { injectDownload } from '../shared/download-button';
+import { Empty } from '../shared/empty';
+import { Figure } from '../shared/figure';
+import { CountedPipe, DecimalPipe } from '../shared/format-pipes';
+import { IssuedDocuments } from '../shared/issued-documents';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+import { GpaPipe } from './result-pipes';
+
+@Component({
+  selector: 'app-record',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [CountedPipe, DecimalPipe, Empty, Figure, GpaPipe, IssuedDocuments, Page, Stamp, State],
+  templateUrl: './record.html',
+  styles: `
+    .grade {
+      min-inline-size: 1.75em;
+      font-size: var(--text-large);
+      text-align: end;
+    }
+    .grow {
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class RecordPage {
+  /** The student, when an administrator is looking. */
+  readonly id = input<string>();
+
+  private readonly download = injectDownload();
+  protected readonly record = query(resultsApi.transcript, () => ({ studentId: this.id() }));
+  protected readonly icon = documentTextOutline;
+
+  protected readonly actions = computed<Action[]>(() => {
+    const [studentId, hidden] = [this.id(), !this.record.data()?.terms.length];
+    return [
+      {
+        label: 'Download transcript',
+        icon: downloadOutline,
+        primary: true,
+        hidden,
+        run: () => this.download(resultsApi.transcriptPdf, { studentId }),
+      },
+      { label: 'Revise a mark', hidden: hidden || !studentId, link: '/results', queryParams: { studentId } },
+    ];
+  });
+}

@@ -1,0 +1,89 @@
+import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
+import { RouterLink, type Params } from '@angular/router';
+import { downloadOutline } from 'ionicons/icons';
+import { BANDS, type Band } from '#models/grades';
+import { resultsApi, type PaperFigures } from '#models/results.api';
+import type { Action } from '../shared/action';
+import { groupOptions, termOptions } from '../shared/choices';
+import { injectDownload } from '../shared/download-button';
+import { Figure } from '../shared/figure';
+import { CountedPipe, DecimalPipe, PercentagePipe } from '../shared/format-pipes';
+import { LIST, List, type Filter } from '../shared/list';
+import { Page } from '../shared/page';
+import { examOptions } from './exam-options';
+import { GradeBar } from './grade-bar';
+import { GradeChart } from './grade-chart';
+import { PaperLabelPipe } from './result-pipes';
+
+@Component({
+  selector: 'app-results-report',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    CountedPipe,
+    DecimalPipe,
+    Figure,
+    GradeBar,
+    GradeChart,
+    LIST,
+    Page,
+    PaperLabelPipe,
+    PercentagePipe,
+    RouterLink,
+  ],
+  templateUrl: './report.html',
+  styles: `
+    .bands {
+      display: grid;
+      grid-template-columns: repeat(3, 1fr);
+    }
+    .bands a {
+      flex-direction: column;
+      gap: 0;
+      padding-inline: 4px;
+      box-shadow:
+        -1px 0 var(--rule),
+        0 -1px var(--rule);
+    }
+    .bands .number {
+      color: var(--accent);
+      font-weight: 600;
+    }
+  `,
+})
+export class ResultsReportPage {
+  private readonly download = injectDownload();
+  private readonly list = viewChild<List<typeof resultsApi.report>>(List);
+  private readonly terms = termOptions();
+  private readonly exams = examOptions('published');
+  private readonly cohorts = groupOptions('cohorts');
+  protected readonly api = resultsApi;
+  protected readonly bands = BANDS;
+
+  protected readonly filters = computed<Filter[]>(() => [
+    { name: 'termId', label: 'Term', options: this.terms() },
+    { name: 'examId', label: 'Exam', options: this.exams() },
+    { name: 'cohortId', label: 'Cohort', options: this.cohorts() },
+  ]);
+
+  protected readonly actions: Action[] = [
+    {
+      label: 'Export CSV',
+      icon: downloadOutline,
+      primary: true,
+      run: () => this.download(resultsApi.report, { ...this.list()?.matching(), format: 'csv' }),
+    },
+  ];
+
+  protected readonly keyOf = ({ paperId }: PaperFigures): string => paperId;
+
+  protected readonly link = ({ paperId }: PaperFigures): string => {
+    const cohortId = this.list()?.matching().cohortId;
+    return `/results?paperId=${paperId}${cohortId ? `&cohortId=${cohortId}` : ''}`;
+  };
+
+  /** The list of the students behind one band, under the same filters. */
+  protected studentsIn(band: Band): Params {
+    const { q: papers, ...filters } = this.list()?.matching() ?? {};
+    return { ...filters, papers, band };
+  }
+}

@@ -1,0 +1,122 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { ribbonOutline } from 'ionicons/icons';
+import { paperLabel } from '#models/exam';
+import type { Result } from '#models/result';
+import { resultsApi, revisionsApi } from '#models/results.api';
+import { Outbox } from '../../data/outbox';
+import { query } from '../../data/query';
+import type { Action } from '../shared/action';
+import { Chart } from '../shared/chart';
+import { Empty } from '../shared/empty';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import { routeForm } from '../shared/route-form';
+import { State } from '../shared/state';
+import { urlParam } from '../shared/url-params';
+import { ExamResultView } from './exam-result';
+import { GpaPipe, MarkPipe, PaperLabelPipe } from './result-pipes';
+
+@Component({
+  selector: 'app-results',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    Chart,
+    Empty,
+    ExamResultView,
+    Field,
+    FormDialog,
+    GpaPipe,
+    MarkPipe,
+    Notice,
+    Page,
+    PaperLabelPipe,
+    RouterLink,
+    State,
+  ],
+  templateUrl: './results.html',
+})
+export class ResultsPage {
+  /** A refused request that is to be edited. */
+  readonly entry = input<string>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly outbox = inject(Outbox);
+  private readonly requests = this.outbox.pending(revisionsApi.request);
+  private readonly withdrawals = this.outbox.pending(revisionsApi.withdraw);
+  protected readonly examId = urlParam('examId');
+  protected readonly results = query(resultsApi.list, () => ({}));
+  protected readonly icon = ribbonOutline;
+  protected readonly disputed = signal<Result | undefined>(undefined);
+
+  protected readonly exams = computed(() => this.results.data()?.exams ?? []);
+  protected readonly asked = computed(() => this.exams().find(({ id }) => id === this.examId()));
+  protected readonly exam = computed(() => this.asked() ?? this.exams().at(-1));
+  protected readonly labels = computed(() => this.exams().map(({ name, termName }) => `${name}, ${termName}`));
+  protected readonly options = computed(() =>
+    this.exams()
+      .map(({ id }, index) => ({ value: id, label: this.labels()[index] ?? '' }))
+      .reverse(),
+  );
+  protected readonly trend = computed(() => [{ label: 'GPA', values: this.exams().map(({ gpa }) => gpa) }]);
+
+  protected readonly shown = computed(() =>
+    (this.results.data()?.items ?? [])
+      .filter(({ examId }) => examId === this.exam()?.id)
+      .map((result) => this.withUnsent(result)),
+  );
+
+  protected readonly form = routeForm(revisionsApi.request, {
+    fields: { reason: '' },
+    done: 'Your request has been sent',
+    queue: () => {
+      const result = this.disputed();
+      const label = `Re-evaluation of ${result && paperLabel(result)}`;
+      return { label, editLink: '/results', replaces: this.entry() };
+    },
+  });
+
+  protected readonly actions = (result: Result): Action[] => [
+    result.reEvaluation === 'pending'
+      ? { label: 'Withdraw the request', run: () => this.withdraw(result) }
+      : {
+          label: 'Ask for re-evaluation',
+          disabled: result.reEvaluation !== null || result.code === 'WH',
+          run: () => this.ask(result),
+        },
+  ];
+
+  constructor() {
+    const refused = computed(() => this.outbox.refused(revisionsApi.request, this.entry())?.input);
+    effect(() => {
+      const result = this.results.data()?.items.find(({ paperId }) => paperId === refused()?.id);
+      if (result && !untracked(this.disputed)) untracked(() => this.ask(result, refused()?.reason));
+    });
+  }
+
+  private withUnsent(result: Result): Result {
+    const latest = (entries: { input: { id: string }; order: number }[]): number =>
+      entries.findLast(({ input: { id } }) => id === result.paperId)?.order ?? 0;
+    const [asked, withdrawn] = [latest(this.requests()), latest(this.withdrawals())];
+    return asked === withdrawn ? result : { ...result, reEvaluation: asked > withdrawn ? 'pending' : null };
+  }
+
+  private ask(result: Result, reason = ''): void {
+    this.disputed.set(result);
+    this.form.open({ reason }, { id: result.paperId });
+  }
+
+  private withdraw(result: Result): Promise<unknown> {
+    return this.feedback.write(
+      revisionsApi.withdraw,
+      { id: result.paperId },
+      {
+        confirm: { title: `Withdraw your request for ${paperLabel(result)}?`, action: 'Withdraw' },
+        done: 'Request withdrawn',
+      },
+    );
+  }
+}

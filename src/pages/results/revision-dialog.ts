@@ -1,0 +1,75 @@
+import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/core';
+import { paperLabel } from '#models/exam';
+import { markOf, readMark, type MarkFields, type TypedMark } from '#models/mark';
+import type { PaperHeading } from '#models/result';
+import { revisionsApi } from '#models/results.api';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { routeForm } from '../shared/route-form';
+import { MarkPipe, PaperLabelPipe } from './result-pipes';
+
+/** `reason` is the student's, when they have asked for re-evaluation. */
+type Revisable = PaperHeading & MarkFields & { studentId: string; studentName?: string; reason?: string };
+
+@Component({
+  selector: 'app-revision-dialog',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, FormDialog, MarkPipe, PaperLabelPipe],
+  template: `
+    <app-form-dialog heading="Revise a mark" action="Record revision" [form]="form">
+      @if (subject(); as result) {
+        <dl class="facts">
+          <dt>Student</dt>
+          <dd>{{ result.studentName }}</dd>
+          <dt>Paper</dt>
+          <dd>{{ result | paperLabel }}, {{ result.examName }}</dd>
+          <dt>Mark now</dt>
+          <dd>{{ result | mark }}</dd>
+          @if (result.reason) {
+            <dt>Request</dt>
+            <dd class="prose">{{ result.reason }}</dd>
+          }
+        </dl>
+      }
+      <app-field name="marks" label="New mark" [hint]="hint()" />
+      <app-field
+        name="reason"
+        type="multiline"
+        label="Reason"
+        hint="The student is notified, and sees this."
+        [rows]="3"
+      />
+    </app-form-dialog>
+  `,
+  styles: ':host { display: contents; }',
+})
+export class RevisionDialog {
+  protected readonly subject = signal<Revisable | undefined>(undefined);
+  protected readonly hint = computed(() => `From 0 to ${this.subject()?.maxMarks}, AB for absent or WH for withheld.`);
+
+  protected readonly form = routeForm(revisionsApi.revise, {
+    fields: { marks: '', reason: '' },
+    input: ({ marks, reason }) => {
+      const typed = this.read(marks);
+      return { reason, marks: typed.problem === undefined ? typed.mark : null };
+    },
+    check: ({ marks }) => {
+      const { problem } = this.read(marks);
+      return problem ? { marks: problem } : undefined;
+    },
+    queue: () => {
+      const result = this.subject();
+      return { label: `Revision for ${result?.studentName}, ${result && paperLabel(result)}` };
+    },
+    done: 'Revision recorded',
+  });
+
+  open(result: Revisable): void {
+    this.subject.set(result);
+    this.form.open({}, { id: result.paperId, studentId: result.studentId, was: markOf(result) });
+  }
+
+  private read(text: string): TypedMark {
+    return readMark(text, this.subject()?.maxMarks ?? 0);
+  }
+}
