@@ -10,19 +10,26 @@ import { PushHint } from '../shared/push-hint';
   selector: 'app-notifications-section',
   imports: [PushHint],
   template: `
-    <section class="sheet stack snug">
-      <h2 id="topics-heading">Notifications</h2>
-      <app-push-hint />
-      <p class="soft">Choose what is pushed to your devices. The list in the app always has everything.</p>
-      <div role="group" aria-labelledby="topics-heading">
-        @for (topic of topics(); track topic) {
-          <div>
-            <label class="check">
-              <input #box type="checkbox" [checked]="chosen().includes(topic)" (change)="choose(topic, box.checked)" />
-              {{ details[topic].label }}
-            </label>
-          </div>
-        }
+    <section class="sheet flush">
+      <div class="sheet-head"><h2 id="topics-heading">Notifications</h2></div>
+      <div class="stack snug" style="padding: 16px">
+        <app-push-hint />
+        <p class="soft">Choose what is pushed to your devices. The list in the app always has everything.</p>
+        <div role="group" aria-labelledby="topics-heading">
+          @for (topic of topics(); track topic) {
+            <div>
+              <label class="check">
+                <input
+                  #box
+                  type="checkbox"
+                  [checked]="chosen().includes(topic)"
+                  (change)="choose(topic, box.checked)"
+                />
+                {{ details[topic].label }}
+              </label>
+            </div>
+          }
+        </div>
       </div>
     </section>
   `,
