@@ -149,7 +149,7 @@ test('a register is searched, typed, kept through a reload, and shown in the gri
   await signIn(page, lecturer, `/sessions/${id}/register`);
   await choice(page, NAMES[0], 'Late').focus();
   await page.keyboard.type('lp');
-  await page.getByRole('searchbox').fill('chloe');
+  await page.getByRole('searchbox').pressSequentially('chloe', { delay: 100 });
   await expect(row(page, NAMES[0])).toBeHidden();
   await expect(row(page, NAMES[2])).toBeVisible();
 

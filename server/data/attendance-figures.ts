@@ -1,8 +1,9 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { currentFrom, standingOf, STATUSES, THRESHOLD_PERCENT } from '#models/attendance';
+import { currentFrom, standingOf, STATUSES } from '#models/attendance';
 import type { attendanceApi } from '#models/attendance.api';
 import type { Reply } from '#models/contract';
 import type { Paging } from '#models/fields';
+import { IS_BELOW } from '../storage/below-threshold';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
@@ -15,9 +16,6 @@ export interface AttendanceScope {
 }
 
 type Tallies = SelectQueryBuilder<Tables, 'attendanceTallies' | 'enrolments' | 'users', object>;
-
-/** `isFlagged` in integers: the percentage rounds to less than the threshold. */
-const IS_BELOW = sql<SqlBool>`2000 * (present + late) < ${sql.lit(THRESHOLD_PERCENT * 20 - 1)} * (present + late + absent)`;
 
 const selectTermEnds = prepared((db) => db.selectFrom('terms').select('end'));
 
@@ -41,16 +39,16 @@ async function inScope(viewer: Viewer, column: string, scope: AttendanceScope): 
   return sql<SqlBool>`${sql.ref(column)} in ${courses}`;
 }
 
-/** The tallies of students who are still on their course. */
-function liveTallies({ db, today }: Viewer): Tallies {
+/** Flagged students who are still on their course. Cross joins make SQLite start from the few flagged rows. */
+function shortfalls({ db, today }: Viewer): Tallies {
   return db
     .selectFrom('attendanceTallies')
-    .innerJoin('enrolments', (join) =>
-      join
-        .onRef('enrolments.courseId', '=', 'attendanceTallies.courseId')
-        .onRef('enrolments.studentId', '=', 'attendanceTallies.studentId'),
-    )
-    .innerJoin('users', 'users.id', 'attendanceTallies.studentId')
+    .crossJoin('enrolments')
+    .crossJoin('users')
+    .where(IS_BELOW)
+    .whereRef('enrolments.courseId', '=', 'attendanceTallies.courseId')
+    .whereRef('enrolments.studentId', '=', 'attendanceTallies.studentId')
+    .whereRef('users.id', '=', 'attendanceTallies.studentId')
     .where(stillEnrolled(today))
     .where('active', '=', true);
 }
@@ -62,7 +60,7 @@ export async function attendanceByCourse(
 ): Promise<Reply<typeof attendanceApi.courses>> {
   const { db, today } = viewer;
   const count = sql<number>`count(*)`.as('count');
-  const below = liveTallies(viewer)
+  const below = shortfalls(viewer)
     .select(count)
     .where(sql<SqlBool>`"attendanceTallies"."courseId" = courses.id`);
   const students = db
@@ -79,10 +77,7 @@ export async function attendanceByCourse(
           where "courseId" = courses.id)`.as(status),
       ),
     )
-    .select([
-      students.where(stillEnrolled(today)).$asScalar().as('students'),
-      below.where(IS_BELOW).$asScalar().as('below'),
-    ])
+    .select([students.where(stillEnrolled(today)).$asScalar().as('students'), below.$asScalar().as('below')])
     .where(await inScope(viewer, 'courses.id', filter))
     .where(matches(filter.q, 'courses.search'))
     .orderBy('codeKey')
@@ -96,9 +91,9 @@ export async function countBelowThreshold(
   viewer: Viewer,
   filter: AttendanceScope & { q?: string } = {},
 ): Promise<{ students: number; total: number }> {
-  return liveTallies(viewer)
+  return shortfalls(viewer)
     .select([sql<number>`count(distinct users.id)`.as('students'), sql<number>`count(*)`.as('total')])
-    .where(IS_BELOW)
+
     .where(await inScope(viewer, 'attendanceTallies.courseId', filter))
     .where(matches(filter.q, 'users.search'))
     .executeTakeFirstOrThrow();
@@ -108,11 +103,12 @@ export async function listBelowThreshold(
   viewer: Viewer,
   filter: AttendanceScope & Paging,
 ): Promise<Reply<typeof attendanceApi.below>> {
-  const rows = await liveTallies(viewer)
-    .innerJoin('courses', 'courses.id', 'attendanceTallies.courseId')
+  const rows = await shortfalls(viewer)
+    .crossJoin('courses')
+    .whereRef('courses.id', '=', 'attendanceTallies.courseId')
     .select(['users.id as studentId', 'name', 'studentNo', 'courses.id as courseId', 'code', 'title'])
     .select(['present', 'late', 'absent'])
-    .where(IS_BELOW)
+
     .where(await inScope(viewer, 'attendanceTallies.courseId', filter))
     .where(matches(filter.q, 'users.search'))
     .orderBy(sql`10000 * (present + late) / (present + late + absent)`)

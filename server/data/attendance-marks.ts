@@ -11,11 +11,6 @@ export type ClassRow = Pick<Selectable<Tables['sessions']>, 'id' | 'courseId' | 
   title: string;
 };
 
-interface Rows {
-  sessionIds: string[];
-  studentIds: string[];
-}
-
 const MARK_COLUMNS = ['sessionId', 'studentId', 'status', 'source', 'markedBy', 'markedMs', 'deviceMs'] as const;
 
 const selectClasses = prepared((db, { ids, userId }: { ids: string[]; userId: string }) =>
@@ -56,14 +51,23 @@ export const enrolmentsAmong = prepared(
       .where('studentId', 'in', studentIds),
 );
 
-function selectMarks(table: 'attendance' | 'pastAttendance'): (db: Db, rows: Rows) => Promise<MarkRow[]> {
-  return prepared((db, { sessionIds, studentIds }: Rows) =>
-    db.selectFrom(table).select(MARK_COLUMNS).where('sessionId', 'in', sessionIds).where('studentId', 'in', studentIds),
-  );
-}
+export const standingMarks = prepared(
+  (db, { sessionIds, studentIds }: { sessionIds: string[]; studentIds: string[] }) =>
+    db
+      .selectFrom('attendance')
+      .select(MARK_COLUMNS)
+      .where('sessionId', 'in', sessionIds)
+      .where('studentId', 'in', studentIds),
+);
 
-export const standingMarks = selectMarks('attendance');
-export const pastMarks = selectMarks('pastAttendance');
+/** Found by the device's time, so that a long history costs nothing. */
+export const pastMarksMadeAt = prepared((db, { sessionIds, times }: { sessionIds: string[]; times: number[] }) =>
+  db
+    .selectFrom('pastAttendance')
+    .select(MARK_COLUMNS)
+    .where('sessionId', 'in', sessionIds)
+    .where('deviceMs', 'in', times),
+);
 
 function insertMarks(table: 'attendance' | 'pastAttendance'): (db: Db, marks: MarkRow[]) => Promise<void> {
   const insert = prepared((db, { json }: { json: string }) =>
@@ -103,9 +107,14 @@ export async function markHistory(
   sessionId: string,
   studentId: string,
 ): Promise<(MarkRow & { markerName: string })[]> {
-  const row = { sessionIds: [sessionId], studentIds: [studentId] };
-  const past = (await pastMarks(db, row)).sort((a, b) => b.markedMs - a.markedMs || b.deviceMs - a.deviceMs);
-  const marks = [...(await standingMarks(db, row)), ...past];
+  const past = await db
+    .selectFrom('pastAttendance')
+    .select(MARK_COLUMNS)
+    .where((eb) => eb.and({ sessionId, studentId }))
+    .orderBy('markedMs', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+  const marks = [...(await standingMarks(db, { sessionIds: [sessionId], studentIds: [studentId] })), ...past];
   const markerIds = marks.map(({ markedBy }) => markedBy);
   const markers = await db.selectFrom('users').select(['id', 'name']).where('id', 'in', markerIds).execute();
   const names = new Map(markers.map(({ id, name }) => [id, name]));

@@ -8,7 +8,7 @@ import {
   findTaughtClasses,
   insertPastMarks,
   lockCoursesOf,
-  pastMarks,
+  pastMarksMadeAt,
   standingMarks,
   type ClassRow,
   type MarkRow,
@@ -99,12 +99,13 @@ async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {
   const studentIds = [...new Set(records.map(({ studentId }) => studentId))];
   await lockCoursesOf(tx.db, asked);
   const classes = await findTaughtClasses(tx, asked);
-  const rows = { sessionIds: classes.map(({ id }) => id), studentIds };
+  const sessionIds = classes.map(({ id }) => id);
   const enrolments = await enrolmentsAmong(tx.db, { courseIds: classes.map(({ courseId }) => courseId), studentIds });
-  const standing = await standingMarks(tx.db, rows);
+  const standing = await standingMarks(tx.db, { sessionIds, studentIds });
 
   const past = new Map<string, MarkRow[]>();
-  for (const mark of standing.length > 0 ? await pastMarks(tx.db, rows) : []) {
+  const times = standing.length > 0 ? [...new Set(records.map(({ markedAt }) => Date.parse(markedAt)))] : [];
+  for (const mark of times.length > 0 ? await pastMarksMadeAt(tx.db, { sessionIds, times }) : []) {
     if (!past.get(rowOf(mark))?.push(mark)) past.set(rowOf(mark), [mark]);
   }
   return {

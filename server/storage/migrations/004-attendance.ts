@@ -1,3 +1,4 @@
+import { IS_BELOW } from '../below-threshold';
 import type { Db } from '../database';
 import { createTable } from '../schema';
 
@@ -14,7 +15,7 @@ const MARK = {
 
 export async function createAttendanceTables(db: Db): Promise<void> {
   await createTable(db, 'attendance', MARK, { primaryKey: ['sessionId', 'studentId'] });
-  await createTable(db, 'pastAttendance', { id: 'key', ...MARK }, { index: [['sessionId', 'studentId']] });
+  await createTable(db, 'pastAttendance', { id: 'key', ...MARK }, { index: [['sessionId', 'deviceMs']] });
   await createTable(
     db,
     'attendanceTallies',
@@ -27,6 +28,12 @@ export async function createAttendanceTables(db: Db): Promise<void> {
     },
     { primaryKey: ['courseId', 'studentId'], index: [['studentId']] },
   );
+  await db.schema
+    .createIndex('attendanceTallies_below')
+    .on('attendanceTallies')
+    .columns(['courseId', 'studentId', 'present', 'late', 'absent'])
+    .where(IS_BELOW)
+    .execute();
   await createTable(
     db,
     'checkIns',

@@ -1,3 +1,9 @@
+@if (open()) {
+  <app-notice>
+    Check-in is open.
+    <button noticeAction type="button" class="button" (click)="show()">Show the code</button>
+  </app-notice>
+}
 <app-dialog wide [heading]="'Check in to ' + marks().book.data()?.code" [(open)]="isShown">
   @let counts = marks().counts();
   @if (checkIn.offline()) {
@@ -8,7 +14,7 @@
     <div class="show cluster">
       <app-qr-code label="Check-in link" [value]="open.link" />
       <div class="words stack tight">
-        <p>Scan this, or open Attendance › Check in and type</p>
+        <p>Scan, or type in Attendance › Check in</p>
         <p class="code serif nowrap" role="timer" aria-label="Check-in code">
           {{ open.code.slice(0, 3) }} {{ open.code.slice(3) }}
         </p>

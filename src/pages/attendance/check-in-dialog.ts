@@ -24,7 +24,7 @@ const LEAST_WAIT_MS = 250;
       display: contents;
     }
     .show {
-      --qr-size: min(26rem, 38vh);
+      --qr-size: min(26rem, 46vh, 62vw);
 
       justify-content: center;
       gap: 12px 32px;
@@ -52,7 +52,7 @@ export class CheckInDialog {
   protected readonly choices = ['present', 'late'] as const;
   protected readonly codeSeconds = CODE_SECONDS;
 
-  readonly open = computed(() => this.checkIn.data()?.open);
+  protected readonly open = computed(() => this.checkIn.data()?.open);
 
   constructor() {
     effect((onCleanup) => {

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import type { ClassTime } from '#models/attendance-book';
 import { registerApi } from '#models/attendance.api';
 import { Outbox } from '../../data/outbox';
+import { Formats } from '../../services/formats';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Stamp } from '../shared/stamp';
 
@@ -14,14 +15,21 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [FORMAT_PIPES, RouterLink, Stamp],
   host: { class: 'sheet rows', role: 'region', '[attr.aria-label]': 'heading()', '[hidden]': 'classes().length === 0' },
-  styles: ':host { display: block; }',
+  styles: `
+    :host {
+      display: block;
+    }
+    .row > .what {
+      flex-basis: 11rem;
+    }
+  `,
   template: `
     <div class="sheet-head">
       <h2>{{ heading() }}</h2>
     </div>
     @for (session of classes(); track session.id) {
       <a class="row" [routerLink]="['/sessions', session.id, 'register']">
-        <span class="grow stack tight">
+        <span class="what grow stack tight">
           @if (session.title) {
             <span class="strong">{{ session.code }} {{ session.title }}</span>
           }
@@ -36,7 +44,9 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
           <app-stamp tone="info">Pending</app-stamp>
         } @else if (session.marked > 0) {
           <app-stamp tone="good">{{ session.marked | decimal }} marked</app-stamp>
-        } @else if (hasBegun(session)) {
+        } @else if (session.day === today()) {
+          <span class="button">Take register</span>
+        } @else if (session.day < today()) {
           <app-stamp tone="warn">Not taken</app-stamp>
         }
       </a>
@@ -47,12 +57,11 @@ export class ClassRows {
   readonly heading = input.required<string>();
   readonly classes = input.required<readonly ClassRow[]>();
 
+  private readonly formats = inject(Formats);
   private readonly batches = inject(Outbox).pending(registerApi.sync);
+  /** Read again whenever the classes change. */
+  protected readonly today = computed(() => this.classes() && this.formats.today());
   protected readonly pendingIds = computed(
     () => new Set(this.batches().map(({ input }) => input.records[0]?.sessionId)),
   );
-
-  protected hasBegun({ start }: ClassRow): boolean {
-    return Date.parse(start) <= Date.now();
-  }
 }

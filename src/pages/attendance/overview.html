@@ -36,8 +36,8 @@
           <ng-template appColumn="Students" kind="desk" [of]="courses" let-course>{{
             course.students | decimal
           }}</ng-template>
-          <ng-template [appColumn]="'Below ' + threshold + '%'" [of]="courses" labelled let-course>
-            <span [class.bad]="course.below > 0">{{ course.below | counted: 'student' }}</span>
+          <ng-template [appColumn]="'Below ' + threshold + '%'" [of]="courses" let-course>
+            <span [class.bad]="course.below > 0">{{ course.below | counted: 'student' }} below</span>
           </ng-template>
           <ng-template appColumn="Against the threshold" kind="desk" [of]="courses" let-course>
             <app-meter

@@ -54,6 +54,8 @@ export class RegisterMarks {
     );
   });
 
+  private readonly listedIds = computed(() => new Set(this.students().map(({ id }) => id)));
+
   readonly pendingIds = computed(() => {
     const queued = this.ownBatches().filter(({ state }) => state === 'queued');
     return new Set(queued.flatMap(({ input }) => input.records.map(({ studentId }) => studentId)));
@@ -65,16 +67,22 @@ export class RegisterMarks {
   );
 
   readonly changes = computed(() => {
-    const saved = this.saved();
+    const [saved, listed] = [this.saved(), this.listedIds()];
     return [...this.draft()].filter(
-      ([studentId, { status }]) => saved.has(studentId) && saved.get(studentId) !== status,
+      ([studentId, { status }]) => listed.has(studentId) && saved.get(studentId) !== status,
     );
   });
   readonly dirty = computed(() => this.changes().length > 0);
 
+  private readonly savedTally = computed(() => tallyOf(this.saved().values()));
   readonly counts = computed(() => {
     const all = this.students().length;
-    const tally = tallyOf(this.students().map(({ id }) => this.statusOf(id)));
+    const [tally, saved] = [{ ...this.savedTally() }, this.saved()];
+    for (const [studentId, { status }] of this.changes()) {
+      const before = saved.get(studentId);
+      if (before) tally[before]--;
+      if (status) tally[status]++;
+    }
     return { ...tally, all, unmarked: all - tally.present - tally.late - tally.absent };
   });
 
@@ -95,16 +103,17 @@ export class RegisterMarks {
 
   /** Only rows that change are stamped, so that saving never renews an old mark. */
   mark(marks: readonly { studentId: string; status: Status | null }[]): void {
-    const [draft, markedAt] = [new Map(this.draft()), new Date().toISOString()];
+    const [draft, saved, markedAt] = [new Map(this.draft()), this.saved(), new Date().toISOString()];
     for (const { studentId, status } of marks) {
-      if (status === this.saved().get(studentId)) draft.delete(studentId);
-      else if (status !== this.statusOf(studentId)) draft.set(studentId, { status, markedAt });
+      if (status === saved.get(studentId)) draft.delete(studentId);
+      else if (status !== draft.get(studentId)?.status) draft.set(studentId, { status, markedAt });
     }
     this.keep(draft);
   }
 
   markRest(status: Status): void {
-    this.mark(this.students().flatMap(({ id }) => (this.statusOf(id) ? [] : [{ studentId: id, status }])));
+    const rest = this.students().filter(({ id }) => !this.statusOf(id));
+    this.mark(rest.map(({ id }) => ({ studentId: id, status })));
   }
 
   clearAll(): void {
@@ -149,8 +158,7 @@ export class RegisterMarks {
 
   /** Taps a batch's marks afresh, which makes them the latest. */
   async markAgain(batch: Batch): Promise<void> {
-    const listed = new Set(this.students().map(({ id }) => id));
-    this.mark(batch.input.records.filter(({ studentId }) => listed.has(studentId)));
+    this.mark(batch.input.records);
     await this.dismiss(batch);
   }
 

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
-import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance';
+import { STATUS_LABELS, STATUSES, type Standing, type Status } from '#models/attendance';
 import type { BookStudent } from '#models/attendance-book';
+import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Stamp } from '../shared/stamp';
 import { toneColour } from '../shared/tone';
 import { STATUS_TONES } from './status-stamp';
@@ -14,7 +15,7 @@ const CHOICES = STATUSES.map((status) => ({
 @Component({
   selector: 'app-register-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Stamp],
+  imports: [FORMAT_PIPES, Stamp],
   host: { role: 'group', '[attr.aria-label]': 'student().name', '(keydown)': 'press($event)' },
   template: `
     <button type="button" class="who" aria-haspopup="dialog" (click)="opened.emit()">
@@ -41,22 +42,28 @@ const CHOICES = STATUSES.map((status) => ({
         </button>
       }
     </div>
+    @if (standing(); as standing) {
+      @if (standing.held > 0) {
+        <p class="standing nowrap">
+          <span class="soft small">{{ standing.attended }} of {{ standing.held }} so far</span>
+          <span class="strong" [class.bad]="standing.flagged">{{ standing.percent | percentage }}</span>
+        </p>
+      }
+    }
   `,
   styles: `
     :host {
       display: flex;
       align-items: center;
-      block-size: 4rem;
+
       padding-inline-end: 8px;
       border-block-start: var(--hairline);
-      contain: layout style;
+      contain: strict;
     }
-    :host(:has(:focus-visible)) {
-      background: var(--wash);
-    }
+
     .who {
       display: grid;
-      flex: 1;
+      flex: 0 1 22rem;
       align-content: center;
       min-inline-size: 0;
       block-size: 100%;
@@ -83,6 +90,14 @@ const CHOICES = STATUSES.map((status) => ({
     .segments {
       flex: none;
     }
+    .standing {
+      display: flex;
+      flex: 1 0 6rem;
+      flex-direction: column-reverse;
+      padding-inline: 8px;
+      line-height: 1.25;
+      text-align: end;
+    }
     .button[aria-pressed='false'] {
       color: var(--ink-soft);
     }
@@ -94,6 +109,7 @@ export class RegisterRow {
   readonly pending = input(false);
   readonly locked = input(false);
   readonly wide = input(false);
+  readonly standing = input<Standing>();
   readonly marked = output<Status>();
   readonly opened = output();
 

@@ -33,6 +33,8 @@
           >
         }
 
+        <app-check-in-dialog [marks]="marks" />
+
         <div class="find">
           <div class="kinds" role="group" aria-label="Show only">
             @for (kind of kinds; track kind.id) {
@@ -52,14 +54,20 @@
       </div>
 
       <div class="sheet flush" [hidden]="rows().length === 0">
-        <cdk-virtual-scroll-viewport [itemSize]="rowPixels" [minBufferPx]="3 * rowPixels" [maxBufferPx]="6 * rowPixels">
+        <cdk-virtual-scroll-viewport
+          [itemSize]="rowPixels()"
+          [minBufferPx]="3 * rowPixels()"
+          [maxBufferPx]="6 * rowPixels()"
+        >
           <app-register-row
             *cdkVirtualFor="let student of rows(); trackBy: idOf"
+            [style.block-size.px]="rowPixels()"
             [student]="student"
             [status]="marks.statusOf(student.id)"
             [pending]="marks.pendingIds().has(student.id)"
             [locked]="session.cancelled"
             [wide]="isWide()"
+            [standing]="standings()?.get(student.id)"
             (marked)="marks.mark([{ studentId: student.id, status: $event }])"
             (opened)="history.show(book, session, student)"
           />
@@ -73,17 +81,16 @@
         </app-empty>
       }
     </div>
-    <app-check-in-dialog [marks]="marks" />
   }
   <app-mark-history #history />
 
   @if (session && !session.cancelled && counts.all > 0) {
     <div pageFooter class="footer">
-      <p class="state small" role="status">
+      <p class="state small" role="status" [class.beside]="counts.unmarked === 0">
         @if (marks.dirty()) {
           <span class="strong">{{ marks.changes().length | counted: 'change' }} to save.</span>
         } @else if (marks.pendingIds().size; as pending) {
-          <span class="strong info">{{ pending | counted: 'mark' }} pending, kept on this device.</span>
+          <span class="strong info">{{ pending | counted: 'mark' }} pending.</span>
         } @else if (counts.unmarked < counts.all) {
           <span class="strong good">Saved.</span>
         }

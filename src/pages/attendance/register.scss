@@ -1,7 +1,9 @@
 .scroller {
   min-block-size: 0;
   margin: -8px -4px -12px;
-  padding: 4px 4px 12px;
+  padding: 8px 4px 12px;
+  border-block-start: var(--hairline);
+  contain: strict;
   overflow: hidden auto;
 }
 
@@ -84,4 +86,8 @@ cdk-virtual-scroll-viewport {
 
 .state {
   flex: 99 1 18rem;
+}
+
+.state.beside {
+  flex-basis: 8rem;
 }

@@ -12,8 +12,9 @@ import {
 } from '@angular/core';
 import { qrCodeOutline } from 'ionicons/icons';
 import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance';
-import type { BookStudent } from '#models/attendance-book';
+import { standingIn, type BookStudent } from '#models/attendance-book';
 import { Formats } from '../../services/formats';
+import { UserPreferences } from '../../services/preferences';
 import type { Action } from '../shared/action';
 import { Empty } from '../shared/empty';
 import { Feedback } from '../shared/feedback';
@@ -32,6 +33,12 @@ import { studentsMatching } from './student-search';
 
 const ROW_REM = 4;
 const SHOWN_REASONS = 5;
+
+/** The browser's own text size, before the app's text scale. */
+function unscaledRemPixels(): number {
+  const root = getComputedStyle(document.documentElement);
+  return parseFloat(root.fontSize) / (Number(root.getPropertyValue('--text-scale')) || 1);
+}
 
 @Component({
   selector: 'app-register',
@@ -56,11 +63,15 @@ export class RegisterPage {
   readonly q = input<string>();
 
   private readonly formats = inject(Formats);
+  private readonly preferences = inject(UserPreferences);
+  private readonly remPixels = unscaledRemPixels();
   private readonly feedback = inject(Feedback);
   private readonly checkIn = viewChild(CheckInDialog);
   protected readonly marks = new RegisterMarks(computed(() => this.id()));
   protected readonly isWide = injectWiderThan(36);
-  protected readonly rowPixels = ROW_REM * parseFloat(getComputedStyle(document.documentElement).fontSize);
+  protected readonly rowPixels = computed(() =>
+    Math.round(ROW_REM * this.remPixels * this.preferences.current().textScale),
+  );
   protected readonly shownReasons = SHOWN_REASONS;
   protected readonly search = linkedSignal(() => this.q() ?? '');
   protected readonly only = signal<Status | 'unmarked' | undefined>(undefined);
@@ -72,7 +83,8 @@ export class RegisterPage {
 
   protected readonly when = computed(() => {
     const session = this.marks.session();
-    return session && [this.formats.dateTime(session.start, 'weekday'), session.room].filter(Boolean).join(' · ');
+    const room = this.isWide() && session?.room;
+    return session && [this.formats.dateTime(session.start, 'weekday'), room].filter(Boolean).join(' · ');
   });
   protected readonly isOnLaterDay = computed(() => (this.marks.session()?.day ?? '') > this.formats.today());
 
@@ -85,14 +97,20 @@ export class RegisterPage {
       : students;
   });
 
+  /** Each student's figure over the whole course, where there is room for it. */
+  protected readonly standings = computed(() => {
+    const book = this.isWide() ? this.marks.book.data() : undefined;
+    return book && new Map(book.students.map(({ id }, index) => [id, standingIn(book, index)]));
+  });
+
   private readonly hasMarks = computed(() => this.marks.counts().unmarked < this.marks.counts().all);
   protected readonly actions = computed((): Action[] => {
     const [courseId, session] = [this.marks.book.data()?.courseId, this.marks.session()];
     if (!session) return [];
     return [
       {
-        label: this.checkIn()?.open() ? 'Show code' : 'Check-in',
-        icon: qrCodeOutline,
+        label: 'Check-in',
+        icon: this.isWide() ? qrCodeOutline : undefined,
         hidden: session.cancelled,
         run: () => this.checkIn()?.show(),
       },
