@@ -26,6 +26,8 @@ export class DeviceFiles {
     const at = { directory: DIRECTORIES[place], path };
     try {
       const inParts = Capacitor.isNativePlatform();
+      // A browser that is not asked may evict the site's storage when space runs low.
+      if (!inParts) void navigator.storage.persist();
       const { uri } = await Filesystem.writeFile({ ...at, data: inParts ? '' : bytes, recursive: true });
       for (let start = 0; inParts && start < bytes.size; start += PART_BYTES)
         await Filesystem.appendFile({ ...at, data: await base64Of(bytes.slice(start, start + PART_BYTES)) });

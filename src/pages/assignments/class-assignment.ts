@@ -31,7 +31,7 @@ import { classWork, needsGrading } from './class-work';
       <app-state [of]="assignment" />
       @if (it) {
         <div class="sheet figures">
-          <app-figure label="Due" [value]="it.dueAt | day: 'weekday'"
+          <app-figure label="Due" [value]="it.dueAt | day: 'short'"
             >{{ it.dueAt | time }} · {{ it.dueAt | relative }}</app-figure
           >
           @if (work.query.data()) {
@@ -46,7 +46,7 @@ import { classWork, needsGrading } from './class-work';
         </div>
         @if (it.brief) {
           <details class="sheet">
-            <summary class="strong">Brief</summary>
+            <summary>Brief</summary>
             <app-linked-text [text]="it.brief" />
           </details>
         }
@@ -64,11 +64,6 @@ import { classWork, needsGrading } from './class-work';
     }
     details[open] {
       padding-block-end: 16px;
-    }
-    summary {
-      align-content: center;
-      min-block-size: var(--target);
-      cursor: pointer;
     }
   `,
 })

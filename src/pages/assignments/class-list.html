@@ -11,17 +11,8 @@
           [queryParams]="{ student: row.studentId }"
         >
           <span class="grow stack tight">
-            <span
-              ><bdi class="strong">{{ row.name }}</bdi
-              >&ensp;<span class="soft small">{{ row.studentNo }}</span></span
-            >
-            @if (row.submission; as submission) {
-              <span class="soft small">
-                {{ submission.submittedAt | dateTime: 'short'
-                }}{{ submission.version > 1 ? ' · version ' + submission.version : ''
-                }}{{ row.withdrawn ? ' · has left the course' : '' }}
-              </span>
-            }
+            <span class="strong">{{ row.name }}</span>
+            <span class="soft small">{{ row.facts }}</span>
             @if (row.extended) {
               <span class="info small">Extended to {{ row.dueAt | dateTime: 'short' }}</span>
             }

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import type { Assignment } from '#models/assignment';
 import { assignmentsApi } from '#models/assignments.api';
 import { fold, searchWords } from '#models/search';
+import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
 import { ActionMenu } from '../shared/action-menu';
 import { Empty } from '../shared/empty';
@@ -38,10 +39,18 @@ const ROWS_AT_A_TIME = 100;
     }
     .student > .row {
       flex: 1 1 0;
+      flex-wrap: nowrap;
       min-inline-size: 0;
       padding-inline-end: 4px;
     }
+    .student .grow {
+      flex: 1 0 45%;
+    }
+    app-work-stamps {
+      justify-content: flex-end;
+    }
     .marks {
+      flex: none;
       min-inline-size: 2.25rem;
       font-variant-numeric: tabular-nums;
       text-align: end;
@@ -53,6 +62,7 @@ export class ClassList {
   readonly rows = input.required<ClassRow[]>();
 
   private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
   private readonly view = urlParam('tab');
   protected readonly search = signal('');
   protected readonly student = signal<ClassRow | undefined>(undefined);
@@ -70,7 +80,7 @@ export class ClassList {
   protected readonly shown = computed(() =>
     this.matching()
       .slice(0, this.room())
-      .map((row) => ({ ...row, actions: this.actionsFor(row) })),
+      .map((row) => ({ ...row, facts: this.factsOf(row), actions: this.actionsFor(row) })),
   );
 
   protected readonly extension = routeForm(assignmentsApi.extend, {
@@ -81,6 +91,12 @@ export class ClassList {
 
   protected showMore(): void {
     this.room.update((rows) => rows + ROWS_AT_A_TIME);
+  }
+
+  private factsOf({ studentNo, submission, withdrawn }: ClassRow): string {
+    const received = submission && this.formats.dateTime(submission.submittedAt, 'short');
+    const version = submission && submission.version > 1 && `version ${submission.version}`;
+    return [studentNo, received, version, withdrawn && 'has left the course'].filter(Boolean).join(' · ');
   }
 
   private actionsFor(row: ClassRow): Action[] {

@@ -36,7 +36,7 @@ const NOTABLE_DELAY_MS = 120_000;
   templateUrl: './grading-desk.html',
   styles: `
     app-file-view {
-      --view-height: max(20rem, 100dvh - 14rem);
+      --view-height: max(20rem, 100dvh - 10rem);
     }
     .marking {
       position: sticky;
@@ -106,6 +106,7 @@ export class GradingDesk {
     });
     const element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     afterNextRender(() => {
+      void element.closest('ion-content')?.scrollToTop();
       // On a touch screen the keyboard would cover the work before it has been read.
       if (!matchMedia('(pointer: coarse)').matches)
         element.querySelector<HTMLElement>('input[name="marks"]')?.focus({ preventScroll: true });

@@ -13,7 +13,7 @@
     @let versions = it.versions ?? [];
     @let graded = versions[0]?.status === 'graded' ? versions[0] : undefined;
     <div class="sheet figures">
-      <app-figure [label]="it.extended ? 'Due, with your extension' : 'Due'" [value]="it.dueAt | day: 'weekday'">
+      <app-figure [label]="it.extended ? 'Due, with your extension' : 'Due'" [value]="it.dueAt | day: 'short'">
         {{ it.dueAt | time }} · {{ it.dueAt | relative }}
       </app-figure>
       <app-figure label="Marks" [value]="graded?.marks | decimal">out of {{ it.maxMarks | decimal }}</app-figure>
@@ -60,7 +60,7 @@
             <details class="grow" [open]="$first">
               <summary>
                 <strong>Version {{ version.version }}</strong>
-                <span class="soft"> · received {{ version.submittedAt | dateTime }}&ensp;</span>
+                <span class="soft"> · received {{ version.submittedAt | dateTime }} </span>
                 @if (!$first) {
                   <app-stamp>Replaced</app-stamp>
                 }

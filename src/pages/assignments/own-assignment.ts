@@ -18,7 +18,7 @@ import { SubmitForm } from './submit-form';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Figure, FileLink, FORMAT_PIPES, LinkedText, Page, Stamp, State, SubmitForm, WorkStamps],
   templateUrl: './own-assignment.html',
-  styles: 'summary { align-content: center; min-block-size: var(--target); cursor: pointer; }',
+  styles: 'summary { padding-block: 8px; min-block-size: var(--target); } summary .soft { font-weight: 400; }',
 })
 export class OwnAssignmentPage {
   readonly id = input.required<string>();

@@ -4,9 +4,7 @@
   <div class="cluster between">
     <label class="check">
       <input type="checkbox" role="switch" [checked]="isFollowed()" (change)="toggleCourse()" />
-      <span
-        >Keep all offline <span class="soft nowrap">· {{ totalBytes() | bytes }}</span></span
-      >
+      Keep all offline
     </label>
     @if (isStaff) {
       <button type="button" class="button primary" (click)="forms()?.adding?.open()">Add a material</button>
@@ -37,9 +35,11 @@
             <app-meter label="Downloading" [value]="fraction" [max]="1" />
           }
           <span class="soft small">
-            {{ material.sizeBytes | bytes }} · {{ material.createdAt | day }}
+            {{ material.sizeBytes | bytes }} ·
             @if (isSaved) {
-              · <span class="good nowrap">Available offline</span>
+              <span class="good nowrap">Available offline</span>
+            } @else {
+              {{ material.createdAt | day }}
             }
           </span>
         </span>
@@ -81,6 +81,10 @@
     }
   }
 </div>
+
+@if (course().materials.length; as count) {
+  <p class="soft small">{{ count | counted: 'material' }}, {{ totalBytes() | bytes }}</p>
+}
 
 <app-file-viewer #viewer />
 @if (isStaff) {

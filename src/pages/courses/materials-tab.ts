@@ -43,7 +43,8 @@ const SEARCH_FROM = 10;
     }
     .kind {
       flex: none;
-      inline-size: 2.75rem;
+      inline-size: 2.5rem;
+      text-transform: uppercase;
     }
     .button[aria-checked='true'] {
       --tone: var(--accent);

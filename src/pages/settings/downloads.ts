@@ -13,9 +13,6 @@ import { FORMAT_PIPES } from '../shared/format-pipes';
     <section class="sheet rows">
       <div class="sheet-head">
         <h2>Downloaded for offline</h2>
-        @if (materials().length > 0) {
-          <span class="soft">{{ materials().length | counted: 'file' }}, {{ offline.totalBytes() | bytes }}</span>
-        }
       </div>
       @for (material of materials(); track material.id) {
         <div class="row">
@@ -37,6 +34,9 @@ import { FORMAT_PIPES } from '../shared/format-pipes';
       }
       @if (materials().length > 0) {
         <div class="row">
+          <span class="grow strong"
+            >{{ materials().length | counted: 'file' }}, {{ offline.totalBytes() | bytes }}</span
+          >
           <button type="button" class="button danger" (click)="clear()">Clear downloads</button>
         </div>
       }

@@ -11,7 +11,7 @@
       class="button icon"
       aria-label="Zoom out"
       [disabled]="zoom() <= zoomRange.least"
-      (click)="zoom.set(zoom() - zoomRange.step)"
+      (click)="zoomBy(-zoomRange.step, stage)"
     >
       <ion-icon [icon]="icons.remove" aria-hidden="true" />
     </button>
@@ -20,7 +20,7 @@
       class="button icon"
       aria-label="Zoom in"
       [disabled]="zoom() >= zoomRange.most"
-      (click)="zoom.set(zoom() + zoomRange.step)"
+      (click)="zoomBy(zoomRange.step, stage)"
     >
       <ion-icon [icon]="icons.add" aria-hidden="true" />
     </button>
@@ -37,7 +37,7 @@
   }
 </div>
 
-<div class="stage" data-scrolls role="region" tabindex="0" [attr.aria-label]="file().name">
+<div #stage class="stage" data-scrolls role="region" tabindex="0" [attr.aria-label]="file().name">
   @if (shown) {
     @switch (preview()) {
       @case ('pdf') {

@@ -1,6 +1,8 @@
 import {
   ChangeDetectionStrategy,
   Component,
+  Injector,
+  afterNextRender,
   computed,
   effect,
   inject,
@@ -39,6 +41,7 @@ export class FileView {
 
   private readonly downloads = inject(Downloads);
   private readonly feedback = inject(Feedback);
+  private readonly injector = inject(Injector);
   private readonly stable = computed(() => this.file(), { equal: (a, b) => a.id === b.id });
 
   protected readonly device = inject(DeviceShare);
@@ -74,6 +77,13 @@ export class FileView {
       this.address.set(address);
       onCleanup(() => URL.revokeObjectURL(address));
     });
+  }
+
+  /** Keeps the reader's place: the page at the top stays there. */
+  protected zoomBy(step: number, stage: HTMLElement): void {
+    const place = stage.scrollTop / stage.scrollHeight;
+    this.zoom.update((zoom) => zoom + step);
+    afterNextRender(() => (stage.scrollTop = place * stage.scrollHeight), { injector: this.injector });
   }
 
   protected save(bytes: File): void {
