@@ -66,9 +66,5 @@
         [icon]="icon"
       />
     }
-
-    @if (id(); as studentId) {
-      <app-issued-documents [studentId]="studentId" />
-    }
   }
 </app-page>
