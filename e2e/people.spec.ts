@@ -147,3 +147,17 @@ test('a cohort is filled and enrolled, a student is withdrawn, and the accent is
   await press(page, 'Save');
   await expect(page.locator('html')).toHaveAttribute('data-accent', 'plum');
 });
+
+test('a term added offline is shown as waiting, and is sent on reconnecting', async ({ page, context, campus }) => {
+  await signIn(page, campus.admin);
+  await open(page, 'Terms');
+  await press(page, 'Add the first term');
+  await fill(page, 'Name', 'Summer');
+  await fill(page, 'First day', dayFromToday(100));
+  await fill(page, 'Last day', dayFromToday(160));
+  await context.setOffline(true);
+  await press(page, 'Add term');
+  await expect(page.getByRole('status').filter({ hasText: 'Not sent yet' })).toContainText('Term Summer');
+  await context.setOffline(false);
+  await expect(page.getByRole('row', { name: /Summer.*Upcoming/ })).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { termOptions } from '../shared/choices';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { urlParam } from '../shared/url-params';
 import { CourseForm } from './course-form';
 
@@ -24,13 +25,14 @@ const A_HANDFUL = 8;
 @Component({
   selector: 'app-courses',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CourseForm, FORMAT_PIPES, LIST, Page],
+  imports: [CourseForm, FORMAT_PIPES, LIST, Page, UnsentNotice],
   template: `
     <app-page [heading]="archived() ? 'Archived courses' : 'Courses'" [actions]="actions()">
+      <app-unsent-notice [api]="api" />
       <app-list
         #list
         [noun]="archived() ? 'archived course' : 'course'"
-        [route]="route"
+        [route]="api.list"
         [input]="{ archived: archived() }"
         [filters]="hasTools() ? filters() : []"
         [searchable]="hasTools()"
@@ -48,7 +50,7 @@ const A_HANDFUL = 8;
           teachers(course)
         }}</ng-template>
         @if (role === 'student') {
-          <ng-template appColumn="Credits" kind="number" labelled [of]="list" let-course>{{
+          <ng-template appColumn="Credits" kind="desk" [of]="list" let-course>{{
             course.credits | decimal
           }}</ng-template>
         } @else {
@@ -75,7 +77,7 @@ export class CoursesPage {
   private readonly search = urlParam('q');
   protected readonly role = inject(Session).role() ?? 'student';
   protected readonly isAdmin = this.role === 'admin';
-  protected readonly route = coursesApi.list;
+  protected readonly api = coursesApi;
   protected readonly emptyText = EMPTY_TEXT[this.role];
   protected readonly archivedParam = urlParam('archived');
   protected readonly archived = computed(() => this.archivedParam() === 'true');

@@ -3,7 +3,7 @@
   noun="student"
   emptyHeading="Nobody is enrolled yet"
   [emptyText]="isAdmin ? 'Enrol students one by one, or a whole cohort at once.' : 'An administrator enrols students.'"
-  [route]="route"
+  [route]="api.list"
   [input]="{ id: course().id }"
   [filters]="filters"
   [link]="link"
@@ -27,6 +27,7 @@
       <app-stamp>From {{ student.from | day: 'short' }}</app-stamp>
     }
   </ng-template>
+  <app-unsent-notice [api]="api" />
 </app-list>
 
 @if (isAdmin) {

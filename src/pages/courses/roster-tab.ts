@@ -13,6 +13,7 @@ import { Picker } from '../shared/picker';
 import { STUDENTS } from '../shared/picker-sources';
 import { routeForm } from '../shared/route-form';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { urlParam } from '../shared/url-params';
 
 function named(students: readonly Enrolment[]): string {
@@ -22,7 +23,7 @@ function named(students: readonly Enrolment[]): string {
 @Component({
   selector: 'app-roster-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, Stamp],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, Stamp, UnsentNotice],
   templateUrl: './roster-tab.html',
 })
 export class RosterTab {
@@ -33,7 +34,7 @@ export class RosterTab {
   private readonly withdrawnParam = urlParam('withdrawn');
   private readonly showsWithdrawn = computed(() => this.withdrawnParam() === 'true');
   protected readonly isAdmin = inject(Session).role() === 'admin';
-  protected readonly route = enrolmentsApi.list;
+  protected readonly api = enrolmentsApi;
   protected readonly students = STUDENTS;
   protected readonly cohorts = groupOptions('cohorts', () => this.isAdmin);
   protected readonly leaving = signal('');

@@ -12,19 +12,21 @@ import { LIST, type ItemOf } from '../shared/list';
 import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 
 @Component({
   selector: 'app-terms',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Page, Stamp],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Page, Stamp, UnsentNotice],
   template: `
     <app-page heading="Terms" [actions]="actions">
+      <app-unsent-notice [api]="api" />
       <app-list
         #list
         noun="term"
         emptyText="Every course belongs to a term, so start here."
         createLabel="Add the first term"
-        [route]="route"
+        [route]="api.list"
         [link]="link"
         [actions]="rowActions"
         (create)="form.open()"
@@ -57,7 +59,7 @@ export class TermsPage {
   private readonly feedback = inject(Feedback);
   protected readonly formats = inject(Formats);
   protected readonly today = this.formats.today();
-  protected readonly route = termsApi.list;
+  protected readonly api = termsApi;
 
   protected readonly form = routeForm(termsApi.create, {
     update: termsApi.update,

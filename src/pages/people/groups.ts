@@ -11,6 +11,7 @@ import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type ItemOf } from '../shared/list';
 import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { injectUrlParams } from '../shared/url-params';
 import { injectWiderThan } from '../shared/width';
 import { GroupMembers } from './group-members';
@@ -33,15 +34,16 @@ const WORDING = {
 @Component({
   selector: 'app-groups',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, GroupMembers, LIST, Page],
+  imports: [Field, FormDialog, FORMAT_PIPES, GroupMembers, LIST, Page, UnsentNotice],
   template: `
     <app-page [heading]="wording().heading" [actions]="actions()">
       @let shown = chosen();
+      <app-unsent-notice [api]="api" />
       <div [class.split]="shown">
         <app-list
           #list
           [noun]="noun()"
-          [route]="route"
+          [route]="api.list"
           [input]="{ kind: kind() }"
           [link]="isWide() ? undefined : link"
           [open]="choose"
@@ -83,7 +85,7 @@ export class GroupsPage {
   private readonly feedback = inject(Feedback);
   private readonly params = injectUrlParams();
   protected readonly isWide = injectWiderThan(62);
-  protected readonly route = groupsApi.list;
+  protected readonly api = groupsApi;
   protected readonly noun = computed(() => GROUP_NOUNS[this.kind()]);
   protected readonly wording = computed(() => WORDING[this.kind()]);
 

@@ -23,6 +23,15 @@ export class Feedback {
   private readonly injector = inject(Injector);
   private shown?: HTMLIonToastElement;
 
+  /** Loads that code ahead of need, in case the connection drops before the app is fully saved on the device. */
+  async preload(): Promise<void> {
+    await Promise.allSettled([
+      import('@ionic/angular/toast-controller'),
+      import('./question-dialog'),
+      import('../../data/outbox'),
+    ]);
+  }
+
   async toast(message: string, tone: 'plain' | 'bad' = 'plain'): Promise<void> {
     const { ToastController } = await import('@ionic/angular/toast-controller');
     const toast = await this.injector.get(ToastController).create({

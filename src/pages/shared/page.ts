@@ -1,8 +1,8 @@
 import { NgComponentOutlet } from '@angular/common';
+import type { ElementRef } from '@angular/core';
 import {
   ChangeDetectionStrategy,
   Component,
-  ElementRef,
   afterRenderEffect,
   booleanAttribute,
   effect,
@@ -25,6 +25,7 @@ import { injectPresence } from '../../data/on-screen';
 import { Session } from '../../services/session';
 import type { Action } from './action';
 import { ActionBar } from './action-bar';
+import { Feedback } from './feedback';
 import { HEADER_TOOLS } from './header-tools';
 import { injectWiderThan } from './width';
 
@@ -70,6 +71,8 @@ export class Page {
   protected readonly scrolledPastTitle = signal(false);
 
   constructor() {
+    void inject(Feedback).preload();
+
     const documentTitle = inject(Title);
     const { isOnScreen, returns } = injectPresence();
     const nameDocument = (): void => {
