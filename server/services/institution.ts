@@ -2,6 +2,7 @@ import type { institutionApi } from '#models/institution.api';
 import { invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { updateInstitution } from '../data/institution';
+import { hasInvoices } from '../data/invoices';
 import { audit } from './audit';
 import type { Handlers } from './handlers';
 import { isKnownTimeZone } from './time';
@@ -10,6 +11,9 @@ import { tell } from './transaction';
 export const institutionHandlers: Handlers<typeof institutionApi> = {
   async update(tx, institution) {
     if (!isKnownTimeZone(institution.timeZone)) throw invalid({ timeZone: 'Choose a time zone from the list.' });
+    if (institution.currency !== tx.institution.currency && (await hasInvoices(tx.db))) {
+      throw invalid({ currency: `There are invoices in ${tx.institution.currency}, so the currency cannot change.` });
+    }
     await updateInstitution(tx.db, institution);
     await audit(tx, {
       action: 'institution.update',

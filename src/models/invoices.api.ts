@@ -114,6 +114,7 @@ export const feeRunsApi = {
     reply: pageOf(
       z.extend(feePlan, {
         id,
+        discounts: z.array(z.object({ label: z.string(), amount: z.number(), studentIds: z.array(id) })),
         cohortName: z.string(),
         createdAt: instant,
         invoices: z.number(),

@@ -72,11 +72,12 @@ async function createPaymentTables(db: Db): Promise<void> {
       refunded: 'integer',
       reversed: 'integer',
       dispute: 'text?',
+      search: 'text?',
       createdAt: 'text',
     },
     {
       unique: [['processorRef'], ['receiptNumber']],
-      index: [['invoiceId', 'status'], ['receivedOn'], ['surplus'], ['dispute']],
+      index: [['invoiceId', 'status'], ['receivedOn'], ['receivedAt'], ['surplus'], ['dispute']],
     },
   );
   await createTable(

@@ -38,7 +38,12 @@ export interface FeesTables {
     reminded: 'before' | 'after' | null;
     createdAt: string;
   };
-  payments: Omit<Payment, 'id'> & { id: Generated<string>; receivedOn: string | null; recordedBy: string | null };
+  payments: Omit<Payment, 'id'> & {
+    id: Generated<string>;
+    receivedOn: string | null;
+    recordedBy: string | null;
+    search: string | null;
+  };
   refunds: Omit<Refund, 'id'> & {
     id: Generated<string>;
     /** Stored before Stripe is called, so that a repeat cannot refund twice. */

@@ -1,0 +1,97 @@
+import type Stripe from 'stripe';
+import type { Payment, Refund } from '#models/payment';
+
+/** Amounts in these shapes are in Stripe's units. */
+export interface Intent {
+  ref: string;
+  /** `waiting` is for the payer: to give a card, or to pass the bank's check. */
+  status: 'waiting' | 'processing' | 'succeeded' | 'cancelled';
+  amountReceived: number;
+  currency: string;
+  clientSecret: string;
+  failure: string | undefined;
+}
+
+export interface CardRefund {
+  ref: string;
+  /** Missing when the refund was made in Stripe's dashboard. */
+  requestKey: string | undefined;
+  amount: number;
+  status: Refund['status'];
+  failure: string | null;
+}
+
+export interface Dispute {
+  amount: number;
+  outcome: NonNullable<Payment['dispute']>;
+}
+
+/** Either an intent as it stood, or word that a payment has been refunded or disputed. */
+export interface CardEvent {
+  ref: string;
+  intent?: Intent;
+  changedIntentRef?: string;
+}
+
+export const INTENT_EVENTS = [
+  'payment_intent.succeeded',
+  'payment_intent.payment_failed',
+  'payment_intent.processing',
+  'payment_intent.canceled',
+];
+export const AFTERMATH_EVENTS = [
+  'charge.refunded',
+  'refund.updated',
+  'refund.failed',
+  'charge.dispute.created',
+  'charge.dispute.closed',
+];
+
+const INTENT_STATUSES: Record<string, Intent['status']> = {
+  processing: 'processing',
+  succeeded: 'succeeded',
+  canceled: 'cancelled',
+};
+const REFUND_STATUSES: Record<string, CardRefund['status']> = {
+  succeeded: 'succeeded',
+  failed: 'failed',
+  canceled: 'failed',
+};
+const DISPUTE_OUTCOMES: Record<string, Dispute['outcome']> = {
+  lost: 'lost',
+  won: 'won',
+  warning_closed: 'won',
+  prevented: 'won',
+};
+
+export function intentFrom(intent: Stripe.PaymentIntent): Intent {
+  return {
+    ref: intent.id,
+    status: INTENT_STATUSES[intent.status] ?? 'waiting',
+    amountReceived: intent.amount_received,
+    currency: intent.currency.toUpperCase(),
+    clientSecret: intent.client_secret ?? '',
+    failure: intent.last_payment_error ? (intent.last_payment_error.message ?? 'The card was declined.') : undefined,
+  };
+}
+
+export function refundFrom({ id, metadata, amount, status, failure_reason }: Stripe.Refund): CardRefund {
+  return {
+    ref: id,
+    requestKey: metadata?.['request'],
+    amount,
+    status: REFUND_STATUSES[status ?? ''] ?? 'pending',
+    failure: failure_reason?.replaceAll('_', ' ') ?? null,
+  };
+}
+
+export function disputeFrom({ amount, status }: Stripe.Dispute): Dispute {
+  return { amount, outcome: DISPUTE_OUTCOMES[status] ?? 'open' };
+}
+
+export function eventFrom({ id: ref, type, data }: Stripe.Event): CardEvent {
+  if (INTENT_EVENTS.includes(type)) return { ref, intent: intentFrom(data.object as Stripe.PaymentIntent) };
+  if (!AFTERMATH_EVENTS.includes(type)) return { ref };
+  const { payment_intent: intent } = data.object as Stripe.Charge | Stripe.Refund | Stripe.Dispute;
+  return { ref, changedIntentRef: typeof intent === 'string' ? intent : intent?.id };
+}

@@ -1,0 +1,79 @@
+import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, FIGURES, NO_COHORT, sumFigures } from '#models/collection';
+import type { CollectionReport, CollectionScope, Figures } from '#models/collection';
+import { daysBetween } from '#models/days';
+import type { collectionApi } from '#models/invoices.api';
+import { moneyText, sumAmounts } from '#models/money';
+import { invalid } from '#models/refusal';
+import { cohortNames, collectionRows, debtsByDueDate, type FiguresRow } from '../../data/collection';
+import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
+import type { SystemContext } from '../context';
+import { Download, type Handlers } from '../handlers';
+
+function sumsBy(rows: FiguresRow[], keyOf: (row: FiguresRow) => string): Map<string, Figures> {
+  const sums = new Map<string, Figures>();
+  for (const row of rows) sums.set(keyOf(row), sumFigures([sums.get(keyOf(row)) ?? {}, row]));
+  return sums;
+}
+
+/** A month with nothing in it still has its place on the chart. */
+function monthsSpanning(months: string[]): string[] {
+  const counts = months.map((month) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1);
+  const first = Math.min(...counts);
+  const length = Math.max(0, Math.max(...counts) - first + 1);
+  return Array.from({ length }, (_, index) =>
+    new Date(Date.UTC(Math.floor(first / 12), (first % 12) + index)).toISOString().slice(0, 7),
+  );
+}
+
+export async function collectionFigures(
+  { db, today, institution }: SystemContext,
+  scope: CollectionScope,
+): Promise<CollectionReport> {
+  const rows = await collectionRows(db, scope);
+  const debts = await debtsByDueDate(db, scope);
+  const byMonth = sumsBy(rows, ({ day }) => day?.slice(0, 7) ?? '');
+  const byCohort = sumsBy(rows, ({ cohortId }) => cohortId ?? NO_COHORT);
+  const cohorts = [...(await cohortNames(db)), { id: NO_COHORT, name: 'No cohort' }];
+  return {
+    currency: institution.currency,
+    totals: sumFigures(rows),
+    months: monthsSpanning([...byMonth.keys()]).map((month) => ({ month, ...(byMonth.get(month) ?? sumFigures([])) })),
+    cohorts: cohorts.flatMap(({ id, name }) => {
+      const figures = byCohort.get(id);
+      return figures ? [{ cohortId: id, name, ...figures }] : [];
+    }),
+    ageing: AGES.map((age) => {
+      const band = debts.filter(({ dueDate }) => ageOf(daysBetween(dueDate, today)) === age);
+      return {
+        age,
+        amount: sumAmounts(band.map(({ amount }) => amount)),
+        count: sumAmounts(band.map(({ count }) => count)),
+      };
+    }),
+  };
+}
+
+function csvOf({ currency, months, cohorts, ageing }: CollectionReport, by: 'month' | 'cohort' | 'age'): string {
+  if (by === 'age') {
+    const rows = ageing.map(({ age, count, amount }) => [
+      AGE_BANDS[age].label,
+      count,
+      moneyText(amount, currency),
+      currency,
+    ]);
+    return writeCsv(['Age', 'Invoices', 'Outstanding', 'Currency'], rows);
+  }
+  const named = by === 'month' ? months.map((row) => ({ ...row, name: row.month })) : cohorts;
+  return writeCsv(
+    [by === 'month' ? 'Month' : 'Cohort', ...FIGURES.map((figure) => FIGURE_LABELS[figure]), 'Currency'],
+    named.map((row) => [row.name, ...FIGURES.map((figure) => moneyText(row[figure], currency)), currency]),
+  );
+}
+
+export const collectionHandlers: Handlers<typeof collectionApi> = {
+  async report(context, { format, by, ...scope }) {
+    if (scope.from && scope.to && scope.from > scope.to) throw invalid({ to: 'The last month is before the first.' });
+    const report = await collectionFigures(context, scope);
+    return format === 'csv' ? new Download(`fees-by-${by}-${context.today}.csv`, CSV_TYPE, csvOf(report, by)) : report;
+  },
+};

@@ -1,0 +1,139 @@
+import { allows, INVOICE_LABELS, type Invoice, type InvoiceAction } from '#models/invoice';
+import { formatMoney, sumAmounts } from '#models/money';
+import { heldOf, METHOD_LABELS, settles, type Payment } from '#models/payment';
+import { conflict, found } from '#models/refusal';
+import { ADMIN } from '#models/roles';
+import { fold } from '#models/search';
+import { findLiveIntent, updateIntent } from '../../data/card-intents';
+import { takeNumber } from '../../data/fee-numbers';
+import { findInvoice, updateInvoice } from '../../data/invoices';
+import { lockRow } from '../../data/locks';
+import { findPayment, paymentsOf, updatePayment } from '../../data/payments';
+import { refundsOf } from '../../data/refunds';
+import { audit, type AuditEntry } from '../audit';
+import type { SystemTx } from '../context';
+import { notify } from '../notify';
+import { tell } from '../transaction';
+
+const ONLY: Record<InvoiceAction, string> = {
+  edit: 'only a draft can be edited',
+  issue: 'only a draft can be issued',
+  void: 'it cannot be voided',
+  extend: 'its due date cannot be extended',
+  pay: 'it cannot be paid',
+};
+
+export function checkAllows({ status }: Invoice, action: InvoiceAction): void {
+  if (allows(status, action)) return;
+  const state = status === 'draft' ? 'a draft' : INVOICE_LABELS[status].toLowerCase();
+  const advice = status === 'overdue' && action === 'void' ? ' Extend its due date first.' : '';
+  throw conflict(`invoice_${status}`, `This invoice is ${state}, so ${ONLY[action]}.${advice}`);
+}
+
+/** Every change to an invoice, its payments or their refunds starts here, so they happen one at a time. */
+export async function lockInvoice(tx: SystemTx, id: string, action?: InvoiceAction): Promise<Invoice> {
+  await lockRow(tx.db, 'invoices', id);
+  const invoice = found(await findInvoice(tx, id), 'invoice');
+  if (action) checkAllows(invoice, action);
+  return invoice;
+}
+
+export async function lockPayment(tx: SystemTx, id: string): Promise<{ invoice: Invoice; payment: Payment }> {
+  const read = async (): Promise<Payment> => found(await findPayment(tx.db, 'id', id), 'payment');
+  const invoice = await lockInvoice(tx, (await read()).invoiceId);
+  return { invoice, payment: await read() };
+}
+
+/** Refreshes the screens that show this invoice. */
+export function tellOf(tx: SystemTx, { studentId }: Invoice): void {
+  tell(tx, { userIds: [studentId] }, ['fees']);
+  tell(tx, { roles: ADMIN }, ['fees']);
+}
+
+export function auditInvoice(
+  tx: SystemTx,
+  invoice: Invoice,
+  entry: Omit<AuditEntry, 'recordId' | 'personId'>,
+): Promise<void> {
+  tellOf(tx, invoice);
+  return audit(tx, { ...entry, recordId: invoice.id, personId: invoice.studentId });
+}
+
+export function notifyAbout(
+  tx: SystemTx,
+  invoice: Invoice,
+  who: 'student' | 'admins',
+  notice: { title: string; body: string; onceKey?: string },
+): Promise<void> {
+  const to = who === 'student' ? { userIds: [invoice.studentId] } : { roles: ADMIN };
+  return notify(tx, { ...notice, to, topic: 'fees', link: `/invoices/${invoice.id}` });
+}
+
+/** The card check finds it at its next turn, and cancels it at Stripe. */
+export async function retireLiveIntent(tx: SystemTx, invoiceId: string): Promise<void> {
+  const intent = await findLiveIntent(tx.db, invoiceId);
+  if (intent) await updateIntent(tx.db, intent.id, { live: null, checkAt: tx.now });
+}
+
+/** Money has arrived. It pays the invoice, or, if that needs no paying, it is owed back. */
+export async function receive(tx: SystemTx, invoice: Invoice, payment: Payment): Promise<void> {
+  const surplus = !allows(invoice.status, 'pay');
+  const receiptNumber = await takeNumber(tx.db, 'receipt');
+  await updatePayment(tx.db, payment.id, {
+    status: 'succeeded',
+    failure: null,
+    receiptNumber,
+    receivedAt: tx.now,
+    receivedOn: tx.today,
+    surplus,
+    search: fold(`${receiptNumber} ${payment.reference ?? payment.processorRef ?? ''}`),
+  });
+  const what = `${formatMoney(payment.amount, invoice.currency)} by ${METHOD_LABELS[payment.method].toLowerCase()}`;
+  await auditInvoice(tx, invoice, {
+    action: 'payment.receive',
+    summary: `Received ${what} for ${invoice.number}, receipt ${receiptNumber}`,
+  });
+  if (surplus) {
+    const body = `${what} arrived for ${invoice.number}, which was already ${invoice.status}.`;
+    await notifyAbout(tx, invoice, 'admins', { title: 'A payment is to be refunded', body });
+    await notifyAbout(tx, invoice, 'student', { title: 'You are owed a refund', body });
+    return;
+  }
+  await updateInvoice(tx.db, invoice.id, { state: 'paid', paidAt: tx.now });
+  await retireLiveIntent(tx, invoice.id);
+  await notifyAbout(tx, invoice, 'student', {
+    title: 'Payment received',
+    body: `${what} for ${invoice.title}. Your receipt is ready.`,
+  });
+}
+
+/** The money has gone back by itself. Its invoice reopens, unless a second payment is there to take its place. */
+export async function reverse(
+  tx: SystemTx,
+  invoice: Invoice,
+  payment: Payment,
+  amount: number,
+  reason: string,
+): Promise<void> {
+  await updatePayment(tx.db, payment.id, { status: 'failed', failure: reason, reversed: amount, surplus: true });
+  await auditInvoice(tx, invoice, {
+    action: 'payment.reverse',
+    summary: `Reversed ${formatMoney(amount, invoice.currency)} of receipt ${payment.receiptNumber}`,
+    details: { reason },
+  });
+  if (!settles(payment)) return;
+  const spare = (await paymentsOf(tx.db, invoice.id)).find((other) => heldOf(other) === invoice.total);
+  if (spare) return updatePayment(tx.db, spare.id, { surplus: false });
+  await updateInvoice(tx.db, invoice.id, { state: 'issued', paidAt: null });
+  await notifyAbout(tx, invoice, 'student', {
+    title: 'A payment was reversed',
+    body: `${invoice.number} is unpaid again: ${reason}`,
+  });
+}
+
+export async function recountRefunds(tx: SystemTx, payment: Payment): Promise<void> {
+  const standing = (await refundsOf(tx.db, payment.id)).filter(({ status }) => status !== 'failed');
+  const refunded = sumAmounts(standing.map(({ amount }) => amount));
+  const status = refunded >= payment.amount ? 'refunded' : 'succeeded';
+  await updatePayment(tx.db, payment.id, { refunded, status: payment.reversed > 0 ? 'failed' : status });
+}

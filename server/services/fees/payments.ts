@@ -1,0 +1,62 @@
+import type { paymentsApi, waysToPayApi } from '#models/payments.api';
+import { conflict, found } from '#models/refusal';
+import { STUDENT } from '#models/roles';
+import { paymentInstructions, setPaymentInstructions } from '../../data/fee-settings';
+import { findInvoice } from '../../data/invoices';
+import { dayTotals, findListedPayment, insertPayment, listPayments } from '../../data/payments';
+import { audit } from '../audit';
+import type { Handlers } from '../handlers';
+import { enqueue } from '../jobs';
+import { tell } from '../transaction';
+import { checkCardsNow } from './card-checks';
+import { receiptPdf } from './documents';
+import { lockInvoice, lockPayment, receive, reverse } from './ledger';
+import { cardSetup } from './stripe';
+
+export const paymentsHandlers: Handlers<typeof paymentsApi> = {
+  list: listPayments,
+  dayTotals: async ({ db }, { day }) => ({ items: await dayTotals(db, day) }),
+
+  async record(tx, { id, method, reference }) {
+    const invoice = await lockInvoice(tx, id, 'pay');
+    const payment = await insertPayment(tx.db, {
+      invoiceId: id,
+      method,
+      reference: reference || null,
+      amount: invoice.total,
+      status: 'pending',
+      recordedBy: tx.user.id,
+      createdAt: tx.now,
+    });
+    await receive(tx, invoice, payment);
+    // In the background, so that the desk never waits for Stripe.
+    if (tx.runtime.settings.stripe) await enqueue(tx, checkCardsNow, [undefined]);
+    return found(await findListedPayment(tx, payment.id), 'payment');
+  },
+
+  async reverse(tx, { id, reason }) {
+    const { invoice, payment } = await lockPayment(tx, id);
+    if (payment.method === 'card')
+      throw conflict('card_payment', 'A card payment cannot be reversed here. Refund it instead.');
+    if (payment.reversed > 0) throw conflict('already_reversed', 'This payment has been reversed already.');
+    await reverse(tx, invoice, payment, payment.amount, reason);
+    return {};
+  },
+
+  async receipt(context, { id }) {
+    const payment = found(await findListedPayment(context, id), 'payment');
+    return receiptPdf(context, found(await findInvoice(context, payment.invoiceId), 'invoice'), payment);
+  },
+};
+
+export const waysToPayHandlers: Handlers<typeof waysToPayApi> = {
+  read: async (context) => ({ instructions: await paymentInstructions(context.db), card: cardSetup(context) }),
+
+  async update(tx, { instructions }) {
+    const details = { from: await paymentInstructions(tx.db), to: instructions };
+    await setPaymentInstructions(tx.db, instructions);
+    await audit(tx, { action: 'fees.instructions', summary: 'Changed the payment instructions', details });
+    tell(tx, { roles: STUDENT });
+    return { instructions };
+  },
+};

@@ -1,0 +1,28 @@
+import { addDays } from '#models/days';
+import { HOUR } from '../../config/lifetimes';
+import { claimReminders } from '../../data/invoices';
+import type { Job } from '../jobs';
+import { notify } from '../notify';
+import { describeDate } from '../time';
+import { transact } from '../transaction';
+
+const REMINDERS = [
+  { when: 'before', dueWithinDays: 3, title: 'Fees are due soon', verb: 'is', link: '/fees' },
+  { when: 'after', dueWithinDays: -1, title: 'Fees are overdue', verb: 'was', link: '/fees?status=overdue' },
+] as const;
+
+export const feeReminders: Job = {
+  kind: 'fees.remind',
+  everySeconds: HOUR,
+  run: (context) =>
+    transact({ ...context, tags: ['fees' as const] }, async (tx) => {
+      for (const { when, dueWithinDays, title, verb, link } of REMINDERS) {
+        const due = await claimReminders(tx.db, tx.today, when, addDays(tx.today, dueWithinDays));
+        for (const date of new Set(due.map(({ dueDate }) => dueDate))) {
+          const userIds = due.filter(({ dueDate }) => dueDate === date).map(({ studentId }) => studentId);
+          const body = `An invoice ${verb} due on ${describeDate(date)}.`;
+          await notify(tx, { to: { userIds }, topic: 'fees', title, body, link });
+        }
+      }
+    }),
+};

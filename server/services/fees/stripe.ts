@@ -1,0 +1,23 @@
+import type { CardSetup } from '#models/payments.api';
+import { conflict } from '#models/refusal';
+import type { Settings } from '../../config/settings';
+import { takesCards } from '../../providers/stripe/amounts';
+import { StripeClient } from '../../providers/stripe/client';
+import type { SystemContext } from '../context';
+import { perRuntime } from '../runtime';
+
+export const stripeOf = perRuntime(({ settings, log }) => {
+  if (!settings.stripe) throw conflict('cards_not_set_up', 'Card payments are not set up here.');
+  return new StripeClient(settings.stripe, (facts, message) => log.warn(facts, message));
+});
+
+/** No setting gives a normal start the stand-in's card sheet: only the demo command does. */
+export function standInOrigin({ demo, stripe }: Settings): string | undefined {
+  return demo ? stripe?.apiUrl : undefined;
+}
+
+export function cardSetup({ runtime: { settings }, institution }: SystemContext): CardSetup | null {
+  if (!settings.stripe || !takesCards(institution.currency)) return null;
+  const standIn = standInOrigin(settings);
+  return { publishableKey: settings.stripe.publishableKey, standInSheet: standIn && `${standIn}/card-sheet.js` };
+}
