@@ -1,9 +1,11 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Paper } from '#models/exam';
+import type { Page, Paging } from '#models/fields';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
 import { notWithdrawn } from './candidates';
+import { matches, paged } from './paging';
 import { inOwnCourse, type Viewer } from './scopes';
 
 export type PaperDetails = Omit<Paper, 'id' | 'examId' | 'courseId' | 'courseCode' | 'courseTitle'>;
@@ -47,6 +49,12 @@ export async function findPaper(db: Db, id: string): Promise<Paper | undefined> 
 
 export async function papersOf(db: Db, examId: string): Promise<Paper[]> {
   return (await selectPapers(db).where('examId', '=', examId).execute()).map(asPaper);
+}
+
+export async function listPapers(db: Db, examId: string, paging: Paging): Promise<Page<Paper>> {
+  const papers = selectPapers(db).where('examId', '=', examId).where(matches(paging.q, 'courses.search'));
+  const { items, total } = await paged(papers, paging);
+  return { items: items.map(asPaper), total };
 }
 
 export async function ownPapersOf(viewer: Viewer, examId: string): Promise<Paper[]> {

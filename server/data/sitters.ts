@@ -1,4 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Tally } from '#models/attendance';
 import type { FormStatus } from '#models/exam';
 import type { NamedStudent } from '#models/exams.api';
 import type { Db } from '../storage/database';
@@ -52,4 +53,37 @@ export async function studentsWithForms(db: Db, examId: string, status?: FormSta
 /** By name. */
 export function namedStudents(db: Db, ids: string[]): Promise<NamedStudent[]> {
   return db.selectFrom('users').select(['id', 'name', 'studentNo']).where('id', 'in', ids).orderBy('search').execute();
+}
+
+/** These students' attendance in the courses of an exam's ordinary papers, where they have missed any class. */
+export function attendanceOfSitters(
+  db: Db,
+  today: string,
+  examId: string,
+  studentIds: string[],
+): Promise<(Tally & { studentId: string; courseId: string; courseCode: string })[]> {
+  return db
+    .selectFrom('enrolments')
+    .innerJoin('attendanceTallies as tallies', (join) =>
+      join
+        .onRef('tallies.courseId', '=', 'enrolments.courseId')
+        .onRef('tallies.studentId', '=', 'enrolments.studentId'),
+    )
+    .innerJoin('courses', 'courses.id', 'enrolments.courseId')
+    .select(['tallies.studentId', 'tallies.courseId', 'code as courseCode', 'present', 'late', 'absent'])
+    .where('enrolments.studentId', 'in', studentIds)
+    .where('absent', '>', 0)
+    .where(notWithdrawn(today))
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('papers')
+          .select('papers.id')
+          .whereRef('papers.courseId', '=', 'courses.id')
+          .where('examId', '=', examId)
+          .where('retake', '=', false),
+      ),
+    )
+    .orderBy('codeKey')
+    .execute();
 }

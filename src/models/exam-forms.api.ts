@@ -61,7 +61,7 @@ export const examFormsApi = {
     input: z
       .object({
         id,
-        formIds: ids().check(z.minLength(1, 'Choose at least one form.')),
+        formIds: ids(50_000).check(z.minLength(1, 'Choose at least one form.')),
         status: z.enum(['accepted', 'rejected']),
         reason: z._default(paragraph(500), ''),
       })

@@ -126,3 +126,8 @@ export function overlappingPairs<Timed extends Pick<Paper, 'date' | 'durationMin
   }
   return pairs;
 }
+
+/** "Asha Rao (00731)". */
+export function studentLabel({ name, studentNo }: { name: string; studentNo: string | null }): string {
+  return studentNo ? `${name} (${studentNo})` : name;
+}

@@ -33,7 +33,7 @@ const examSummary = z.extend(exam, {
 export type ExamSummary = z.output<typeof examSummary>;
 
 const examDetail = z.extend(exam, {
-  /** Those that a student may sit, those that a lecturer teaches, or all. Students are given no count. */
+  /** Those that a student may sit, those that a lecturer teaches, or all. Only a lecturer's have a count. */
   papers: z.array(z.extend(paper, { candidateCount: z.optional(z.number()) })),
   form: z.nullable(examForm),
   formCounts: z.optional(z.object({ submitted: z.number(), accepted: z.number(), rejected: z.number() })),
@@ -119,6 +119,14 @@ export const examsApi = {
 const paperWrite = { ...write, tags: ['exams', 'marks'] } as const;
 
 export const papersApi = {
+  list: {
+    ...read,
+    path: '/exams/:id/papers',
+    summary: "An exam's papers in the order in which they are sat, with their numbers of candidates",
+    roles: ADMIN,
+    input: z.object({ id, ...paging }),
+    reply: pageOf(z.extend(paper, { candidateCount: z.number() })),
+  },
   create: {
     ...paperWrite,
     method: 'POST',

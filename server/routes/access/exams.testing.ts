@@ -13,6 +13,7 @@ export const access: AccessTable = {
     'PUT /exams/:id': 'admin',
     'DELETE /exams/:id': 'admin',
     'POST /exams/:id/status': 'admin',
+    'GET /exams/:id/papers': 'admin',
     'POST /exams/:id/papers': 'admin',
     'POST /exams/:id/term-papers': 'admin',
     'PUT /papers/:id': 'admin',

@@ -1,3 +1,6 @@
-import type { Area } from '../area';
+import { timetablerApi } from '#models/timetabler.api';
+import { timetableSearch } from '../../services/timetabler/search-job';
+import { timetablerHandlers } from '../../services/timetabler/timetabler';
+import { serve, type Area } from '../area';
 
-export const timetabler: Area = { endpoints: [] };
+export const timetabler: Area = { endpoints: serve(timetablerApi, timetablerHandlers), jobs: [timetableSearch] };

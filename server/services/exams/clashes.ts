@@ -13,7 +13,7 @@ const MOST_CLASHES_NAMED = 50;
 const MOST_STUDENTS_NAMED = 30;
 const LONGEST_PAPER_SECONDS = 12 * 3600;
 
-export type ClashReport = Page<Clash> & { studentCount: number };
+export type ClashReport = Page<Clash> & { studentCount: number; paperIds: Set<string> };
 
 /** The papers of other exams, such as a resit, that are held in the same period, with who sits them. */
 export async function neighbours(
@@ -53,7 +53,7 @@ export async function findClashes(
 ): Promise<ClashReport> {
   const dated = papers.flatMap(({ date, ...paper }) => (date ? [{ ...paper, date }] : []));
   const [first, last] = [dated.map(({ date }) => date).sort()[0], dated.map(paperEnd).sort().at(-1)];
-  if (!first || !last) return { items: [], total: 0, studentCount: 0 };
+  if (!first || !last) return { items: [], total: 0, studentCount: 0, paperIds: new Set() };
   const others = await neighbours(context, exam.id, first, last);
   const sitters = new Map([...(known ?? (await expectedSitters(context, exam, dated))), ...others.sitters]);
 
@@ -82,5 +82,6 @@ export async function findClashes(
     studentCount: studentIds.length,
     students: students.filter(({ id }) => named[index]?.has(id)),
   }));
-  return { items, total: clashes.size, studentCount: affected.size };
+  const paperIds = new Set([...clashes.values()].flatMap(({ pair }) => pair.map(({ id }) => id)));
+  return { items, total: clashes.size, studentCount: affected.size, paperIds };
 }

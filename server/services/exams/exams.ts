@@ -4,7 +4,6 @@ import type { ExamDetail, examsApi } from '#models/exams.api';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
-import { candidateCounts } from '../../data/candidates';
 import { countForms, findForm, formsWaiting, ownFormStatuses } from '../../data/exam-forms';
 import { papersBetween } from '../../data/exam-schedule';
 import {
@@ -28,7 +27,7 @@ import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../time';
 import { tell } from '../transaction';
 import { findClashes } from './clashes';
-import { everyoneIn, expectedSitters, papersOpenTo } from './sitters';
+import { everyoneIn, expectedSitters, papersOpenTo, withCandidateCounts } from './sitters';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
 const DAYS_AHEAD = 730;
@@ -75,20 +74,11 @@ async function openMarking(tx: Tx, exam: Exam): Promise<void> {
 
 async function staffDetail(context: Context, exam: Exam): Promise<ExamDetail> {
   const papers = await ownPapersOf(context, exam.id);
-  const counts = await candidateCounts(
-    context.db,
-    context.today,
-    papers.map(({ id }) => id),
-  );
-  const detail = {
-    ...exam,
-    form: null,
-    papers: papers.map((paper) => ({ ...paper, candidateCount: counts.get(paper.id) ?? 0 })),
-  };
-  if (context.user.role !== 'admin') return detail;
+  if (context.user.role === 'faculty')
+    return { ...exam, form: null, papers: await withCandidateCounts(context, papers) };
   const formCounts = { submitted: 0, accepted: 0, rejected: 0 };
   for (const { status, count } of await countForms(context.db, [exam.id])) formCounts[status] = count;
-  return { ...detail, formCounts };
+  return { ...exam, form: null, papers, formCounts };
 }
 
 export const examsHandlers: Handlers<typeof examsApi> = {

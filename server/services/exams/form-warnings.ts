@@ -1,13 +1,28 @@
+import { standingOf } from '#models/attendance';
 import type { Exam, FormWarnings } from '#models/exam';
+import { inChunks } from '../../data/bulk';
+import { attendanceOfSitters } from '../../data/sitters';
 import type { SystemContext } from '../context';
 
-export const NO_WARNINGS: FormWarnings = { lowAttendance: [], overdueFees: 0 };
+export const noWarnings = (): FormWarnings => ({ lowAttendance: [], overdueFees: 0 });
 
 /** The warnings of those among these students who have any. */
-export function warningsFor(
-  _context: SystemContext,
-  _exam: Exam,
-  _studentIds: string[],
+export async function warningsFor(
+  { db, today }: SystemContext,
+  exam: Exam,
+  studentIds: string[],
 ): Promise<Map<string, FormWarnings>> {
-  return Promise.resolve(new Map<string, FormWarnings>());
+  const warnings = new Map<string, FormWarnings>();
+  const of = (studentId: string): FormWarnings => {
+    const own = warnings.get(studentId) ?? noWarnings();
+    warnings.set(studentId, own);
+    return own;
+  };
+  await inChunks(studentIds, async (chunk) => {
+    for (const course of await attendanceOfSitters(db, today, exam.id, chunk)) {
+      const { flagged, percent } = standingOf(course);
+      if (flagged) of(course.studentId).lowAttendance.push({ ...course, percent: percent ?? 0 });
+    }
+  });
+  return warnings;
 }

@@ -23,7 +23,7 @@ import { notify } from '../notify';
 import { describeInstant } from '../time';
 import { tell } from '../transaction';
 import { lockUnpublishedExam } from './exams';
-import { NO_WARNINGS, warningsFor } from './form-warnings';
+import { noWarnings, warningsFor } from './form-warnings';
 import { hallTicket, hallTicketPdf } from './hall-ticket';
 import { entitledSitters, everyoneIn, papersOpenTo } from './sitters';
 
@@ -92,7 +92,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
 
   async warnings(context, { id }) {
     const exam = found(await findOwnExam(context, id), 'exam');
-    return (await warningsFor(context, exam, [context.user.id])).get(context.user.id) ?? NO_WARNINGS;
+    return (await warningsFor(context, exam, [context.user.id])).get(context.user.id) ?? noWarnings();
   },
 
   async list(context, { id, warned, ...filter }) {
@@ -112,7 +112,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
         exam,
         items.map(({ studentId }) => studentId),
       ));
-    return { items: items.map((form) => ({ ...form, warnings: warnings.get(form.studentId) ?? NO_WARNINGS })), total };
+    return { items: items.map((form) => ({ ...form, warnings: warnings.get(form.studentId) ?? noWarnings() })), total };
   },
 
   async decide(tx, { id, formIds, status, reason }) {

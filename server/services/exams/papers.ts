@@ -6,10 +6,12 @@ import { ROLES } from '#models/roles';
 import { fold } from '#models/search';
 import { findOwnCourse } from '../../data/courses';
 import { highestMark } from '../../data/marks';
+import { findExam } from '../../data/exams';
 import {
   deletePaper,
   findPaper,
   insertPapers,
+  listPapers,
   liveCourseIds,
   papersOf,
   teacherIds,
@@ -23,7 +25,7 @@ import { notify } from '../notify';
 import { describeInstant } from '../time';
 import { tell } from '../transaction';
 import { lockUnpublishedExam } from './exams';
-import { everyoneIn, expectedSitters } from './sitters';
+import { everyoneIn, expectedSitters, withCandidateCounts } from './sitters';
 
 function checkRoomFor(papers: number): void {
   if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });
@@ -69,6 +71,12 @@ function whenAndWhere({ institution }: Tx, { date, room }: Paper): string {
 }
 
 export const papersHandlers: Handlers<typeof papersApi> = {
+  async list(context, { id, ...paging }) {
+    found(await findExam(context.db, id), 'exam');
+    const { items, total } = await listPapers(context.db, id, paging);
+    return { items: await withCandidateCounts(context, items), total };
+  },
+
   async create(tx, { id: examId, ...details }) {
     const exam = await lockUnpublishedExam(tx, examId);
     if (!(await findOwnCourse(tx, details.courseId))) throw invalid({ courseId: 'Choose a course from the list.' });

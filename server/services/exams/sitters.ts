@@ -1,4 +1,5 @@
 import { formWindow, type Exam, type Paper } from '#models/exam';
+import { candidateCounts } from '../../data/candidates';
 import { ownPapersOf } from '../../data/papers';
 import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/sitters';
 import type { Context, SystemContext } from '../context';
@@ -44,6 +45,14 @@ export async function expectedSitters(context: SystemContext, exam: Exam, papers
     sitters.set(paperId, [...(sitters.get(paperId) ?? []), ...entitled.filter((id) => !withForms.has(id))]);
   }
   return sitters;
+}
+
+export async function withCandidateCounts(
+  { db, today }: SystemContext,
+  papers: Paper[],
+): Promise<(Paper & { candidateCount: number })[]> {
+  const counts = await candidateCounts(db, today, idsOf(papers));
+  return papers.map((paper) => ({ ...paper, candidateCount: counts.get(paper.id) ?? 0 }));
 }
 
 export function everyoneIn(sitters: Sitters): string[] {

@@ -1,3 +1,5 @@
 import type { Routes } from '@angular/router';
 
-export const verifyRoutes: Routes = [];
+export const verifyRoutes: Routes = [
+  { path: 'verify/:token', title: 'Document check', loadComponent: () => import('./verify').then((m) => m.VerifyPage) },
+];

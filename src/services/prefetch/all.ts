@@ -17,7 +17,6 @@ import { reportsPrefetch } from './reports';
 import { resultsPrefetch } from './results';
 import { securityPrefetch } from './security';
 import { timetablePrefetch } from './timetable';
-import { timetablerPrefetch } from './timetabler';
 import type { Prefetch } from './step';
 
 export const PREFETCH: Prefetch[] = [
@@ -29,7 +28,6 @@ export const PREFETCH: Prefetch[] = [
   ...attendancePrefetch,
   ...assignmentsPrefetch,
   ...examsPrefetch,
-  ...timetablerPrefetch,
   ...resultsPrefetch,
   ...feesPrefetch,
   ...leavePrefetch,

@@ -1,3 +1,19 @@
+import { examFormsApi } from '#models/exam-forms.api';
+import { examsApi } from '#models/exams.api';
 import type { Prefetch } from './step';
 
-export const examsPrefetch: Prefetch[] = [];
+export const examsPrefetch: Prefetch[] = [
+  { roles: ['admin'], run: (save) => save(examsApi.list, {}) },
+  {
+    roles: ['student', 'faculty'],
+    async run(save) {
+      const [{ items }] = await Promise.all([save(examsApi.list, {}), save(examsApi.schedule, {})]);
+      const unfinished = items.filter(({ status }) => status !== 'published');
+      const admitted = unfinished.filter(({ formStatus }) => formStatus === 'accepted');
+      await Promise.all([
+        ...unfinished.map(({ id }) => save(examsApi.read, { id })),
+        ...admitted.map(({ id }) => save(examFormsApi.ticket, { id })),
+      ]);
+    },
+  },
+];

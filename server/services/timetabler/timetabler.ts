@@ -1,0 +1,176 @@
+import { isBeingPlanned, type Exam, type Paper } from '#models/exam';
+import { counted } from '#models/plural';
+import { conflict, found, invalid } from '#models/refusal';
+import { ROLES } from '#models/roles';
+import type { Preview, timetablerApi } from '#models/timetabler.api';
+import { findExam } from '../../data/exams';
+import { findPaper, setPaperDates } from '../../data/papers';
+import { findRun, replaceRun, updateRun, type Placements, type StoredRun } from '../../data/timetabler-runs';
+import { audit } from '../audit';
+import type { SystemContext, Tx } from '../context';
+import { findClashes } from '../exams/clashes';
+import { lockUnpublishedExam } from '../exams/exams';
+import { announcePapers } from '../exams/papers';
+import type { Handlers } from '../handlers';
+import { enqueue } from '../jobs';
+import { tell } from '../transaction';
+import { checkPlan } from './check-plan';
+import { timetableSearch } from './search-job';
+import { busyElsewhere, crowdingAt, readSituation, type Situation } from './situation';
+
+type Proposal = StoredRun & { placements: Placements };
+
+async function lockPlannedExam(tx: Tx, id: string): Promise<Exam> {
+  const exam = await lockUnpublishedExam(tx, id);
+  if (!isBeingPlanned(exam)) throw conflict('marking_started', 'Marking has started, so the timetable is final.');
+  return exam;
+}
+
+async function findProposal({ db }: SystemContext, examId: string, id: string): Promise<Proposal> {
+  const { placements, ...run } = found(await findRun(db, { examId, id }), 'timetable');
+  if (!placements || run.state === 'searching')
+    throw conflict('no_timetable', 'This search has not ended with a timetable.');
+  return { ...run, placements };
+}
+
+/** The papers with their proposed times. One that was added after the search has none. */
+function proposedPapers({ papers, slots }: Situation, { placements }: Proposal): Paper[] {
+  return papers.map((paper) => ({ ...paper, date: slots[placements[paper.id] ?? -1]?.start ?? null }));
+}
+
+async function previewOf(context: SystemContext, exam: Exam, run: Proposal, situation: Situation): Promise<Preview> {
+  const proposed = proposedPapers(situation, run);
+  const clashes = await findClashes(context, exam, proposed, situation.sitters);
+  const papers = situation.papers.map(({ id, date }, place) => ({
+    id,
+    slot: run.placements[id] ?? null,
+    candidates: situation.sitters.get(id)?.length ?? 0,
+    clashes: clashes.paperIds.has(id),
+    moves: proposed[place]?.date !== date,
+  }));
+  const slots = situation.slots.map((slot, place) => ({
+    ...slot,
+    used: papers.reduce((sum, paper) => sum + (paper.slot === place ? paper.candidates : 0), 0),
+  }));
+  const dates = situation.papers.map(({ date }) => date);
+  return {
+    runId: run.id,
+    papers,
+    slots,
+    clashes,
+    studentCount: situation.students.length,
+    proposed: crowdingAt(
+      situation,
+      proposed.map(({ date }) => date),
+    ),
+    current: dates.some(Boolean) ? crowdingAt(situation, dates) : null,
+  };
+}
+
+/** Forms may have come in since the administrator looked, so what they agreed to is compared with what is true now. */
+function checkAgreed(
+  { papers, slots, clashes }: Preview,
+  agreed: { clashingStudents: number; overfullSlots: number },
+  now: string,
+): void {
+  const unplaced = papers.filter(({ slot }) => slot === null).length;
+  if (unplaced > 0) throw conflict('unplaced_papers', `${counted(unplaced, 'paper has', 'papers have')} no slot yet.`);
+  if (papers.some(({ slot, moves }) => moves && (slots[slot ?? 0]?.start ?? now) < now)) {
+    throw conflict('slots_passed', 'Some of these slots have passed. Search again with later days.');
+  }
+  if (clashes.studentCount > agreed.clashingStudents) {
+    throw conflict(
+      'clashes',
+      `${counted(clashes.studentCount, 'student')} would have two papers at once. Look at the preview again.`,
+    );
+  }
+  const overfull = slots.filter(({ used, seats }) => used > (seats ?? Infinity)).length;
+  if (overfull > agreed.overfullSlots) {
+    throw conflict('overfull', `${counted(overfull, 'slot')} would have too few seats. Look at the preview again.`);
+  }
+}
+
+export const timetablerHandlers: Handlers<typeof timetablerApi> = {
+  async progress({ db }, { id }) {
+    found(await findExam(db, id), 'exam');
+    return { run: (await findRun(db, { examId: id })) ?? null };
+  },
+
+  async preview(context, { id, runId }) {
+    const exam = found(await findExam(context.db, id), 'exam');
+    const run = await findProposal(context, id, runId);
+    return previewOf(context, exam, run, await readSituation(context, exam, run.plan));
+  },
+
+  async options(context, { id, runId, paperId }) {
+    const exam = found(await findExam(context.db, id), 'exam');
+    const run = await findProposal(context, id, runId);
+    const { papers, sitters, slots } = await readSituation(context, exam, run.plan);
+    const { durationMinutes } = found(
+      papers.find((paper) => paper.id === paperId),
+      'paper',
+    );
+    const busy = await busyElsewhere(context, id, slots, durationMinutes);
+    for (const [otherId, students] of sitters) {
+      const then = otherId === paperId ? undefined : busy[run.placements[otherId] ?? -1];
+      for (const studentId of students) then?.add(studentId);
+    }
+    const own = sitters.get(paperId) ?? [];
+    return { clashing: busy.map((then) => own.filter((studentId) => then.has(studentId)).length) };
+  },
+
+  async start(tx, { id, ...plan }) {
+    checkPlan(await readSituation(tx, await lockPlannedExam(tx, id), plan), plan, tx.now);
+    const runId = await replaceRun(tx.db, id, plan);
+    await enqueue(tx, timetableSearch, [{ runId }]);
+    return { id: runId, plan, state: 'searching', progress: 0, crowding: null, blockage: null };
+  },
+
+  async stop({ db }, { id, runId }) {
+    const run = found(await findRun(db, { examId: id, id: runId }), 'search');
+    if (run.state === 'searching') await updateRun(db, run, { state: run.placements ? 'found' : 'stopped' });
+    return {};
+  },
+
+  async move(tx, { id, runId, paperId, slot }) {
+    await lockPlannedExam(tx, id);
+    const run = await findProposal(tx, id, runId);
+    const paper = await findPaper(tx.db, paperId);
+    found(paper?.examId === id ? paper : null, 'paper');
+    if (slot >= run.plan.days.length * run.plan.sittings.length) throw invalid({ slot: 'Choose one of the slots.' });
+    const state = run.state === 'applied' ? 'found' : run.state;
+    await updateRun(tx.db, run, { state, placements: { ...run.placements, [paperId]: slot } });
+    return {};
+  },
+
+  async apply(tx, { id, runId, ...agreed }) {
+    const exam = await lockPlannedExam(tx, id);
+    const run = await findProposal(tx, id, runId);
+    const situation = await readSituation(tx, exam, run.plan);
+    const preview = await previewOf(tx, exam, run, situation);
+    checkAgreed(preview, agreed, tx.now);
+
+    const moved = proposedPapers(situation, run).filter((_, place) => preview.papers[place]?.moves);
+    for (const { start } of situation.slots) {
+      const paperIds = moved.filter(({ date }) => date === start).map((paper) => paper.id);
+      if (paperIds.length > 0) await setPaperDates(tx.db, paperIds, start);
+    }
+    await updateRun(tx.db, run, { state: 'applied' });
+    const summary = `Applied a timetable that moved ${counted(moved.length, 'paper')} of ${exam.name}`;
+    await audit(tx, {
+      action: 'exam.timetable',
+      recordId: id,
+      summary,
+      details: { clashingStudents: preview.clashes.studentCount },
+    });
+    await announcePapers(
+      tx,
+      exam,
+      moved,
+      `Your timetable for ${exam.name} has changed`,
+      'Check the time of each paper. Printed hall tickets must be printed again.',
+    );
+    if (exam.status !== 'draft') tell(tx, { roles: ROLES }, ['exams']);
+    return { moved: moved.length };
+  },
+};

@@ -1,0 +1,64 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { NavController } from '@ionic/angular/nav-controller';
+import { THRESHOLD_PERCENT } from '#models/attendance';
+import { formWindow } from '#models/exam';
+import { examFormsApi } from '#models/exam-forms.api';
+import { examsApi } from '#models/exams.api';
+import { Connection } from '../../data/connection';
+import { query } from '../../data/query';
+import { RouteFormView } from '../shared/form';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import { routeForm } from '../shared/route-form';
+import { State } from '../shared/state';
+import { FormNotice } from './form-notice';
+import { OverlapNotice } from './overlap-notice';
+import { PaperLine } from './paper-line';
+
+@Component({
+  selector: 'app-exam-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FORMAT_PIPES, FormNotice, Notice, OverlapNotice, Page, PaperLine, RouteFormView, RouterLink, State],
+  templateUrl: './exam-form.html',
+})
+export class ExamFormPage {
+  readonly id = input.required<string>();
+
+  private readonly navigation = inject(NavController);
+  protected readonly online = inject(Connection).online;
+  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
+  protected readonly warnings = query(examFormsApi.warnings, () => ({ id: this.id() }));
+
+  protected readonly form = routeForm(examFormsApi.submit, {
+    fields: { paperIds: [] as string[] },
+    input: (): object => ({ id: this.id(), paperIds: this.chosen().map(({ id }) => id) }),
+    done: ({ status }) => (status === 'accepted' ? 'Your form is unchanged' : 'Form submitted'),
+    after: () => this.navigation.navigateBack(`/exams/${this.id()}`),
+  });
+
+  protected readonly isOpen = computed(() => {
+    const exam = this.exam.data();
+    return !!exam && formWindow(exam, new Date().toISOString()) === 'open';
+  });
+  protected readonly chosen = computed(() =>
+    (this.exam.data()?.papers ?? []).filter(({ id }) => this.form.value().paperIds.includes(id)),
+  );
+
+  constructor() {
+    effect(() => {
+      const exam = this.exam.data();
+      if (!exam || untracked(this.form.dirty)) return;
+      // A retake is the student's own choice, so it starts unticked.
+      const paperIds = exam.form?.paperIds ?? exam.papers.filter(({ retake }) => !retake).map(({ id }) => id);
+      untracked(() => this.form.reset({ paperIds }));
+    });
+  }
+
+  protected tick(paperId: string, isTicked: boolean): void {
+    const others = this.form.value().paperIds.filter((id) => id !== paperId);
+    this.form.enter('paperIds', isTicked ? [...others, paperId] : others);
+  }
+}

@@ -1,0 +1,122 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { NavController } from '@ionic/angular/nav-controller';
+import { isBeingPlanned, type ExamStatus } from '#models/exam';
+import { examsApi, type ExamDetail } from '#models/exams.api';
+import { counted } from '#models/plural';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import type { Action } from '../shared/action';
+import { ClashList } from '../shared/clash-list';
+import { Empty } from '../shared/empty';
+import { Feedback } from '../shared/feedback';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import type { Question } from '../shared/question';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+import { Tabs, type Tab } from '../shared/tabs';
+import { ExamEditor } from './exam-editor';
+import { FormsTab } from './forms-tab';
+import { markingQuestion, scheduleQuestion } from './next-step';
+import { PapersTab } from './papers-tab';
+import { EXAM_STAMPS } from './stamps';
+
+/** An exam as an administrator runs it. */
+@Component({
+  selector: 'app-exam-office',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    ClashList,
+    Empty,
+    ExamEditor,
+    FORMAT_PIPES,
+    FormsTab,
+    Notice,
+    Page,
+    PapersTab,
+    RouterLink,
+    Stamp,
+    State,
+    Tabs,
+  ],
+  templateUrl: './exam-office.html',
+})
+export class ExamOfficePage {
+  readonly id = input.required<string>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
+  private readonly navigation = inject(NavController);
+  private readonly editor = viewChild.required(ExamEditor);
+  protected readonly stamps = EXAM_STAMPS;
+  protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
+
+  private readonly isPlanned = computed(() => isBeingPlanned(this.exam.data() ?? { status: 'published' }));
+  protected readonly clashes = query(examsApi.clashes, () => (this.isPlanned() ? { id: this.id() } : undefined));
+  protected readonly studentsWithClashes = computed(() => (this.isPlanned() && this.clashes.data()?.studentCount) || 0);
+  protected readonly undated = computed(() => this.exam.data()?.papers.filter(({ date }) => !date).length);
+
+  protected readonly facts = computed(() => {
+    const exam = this.exam.data();
+    return (
+      exam &&
+      `${exam.termName} · Forms from ${this.formats.dateTime(exam.formOpen, 'short')} to ${this.formats.dateTime(exam.formClose, 'short')}`
+    );
+  });
+
+  protected readonly tabs = computed<Tab[]>(() => {
+    const exam = this.exam.data();
+    return [
+      { id: 'papers', label: 'Papers', count: exam?.papers.length },
+      {
+        id: 'forms',
+        label: 'Forms',
+        count: Object.values(exam?.formCounts ?? {}).reduce((sum, count) => sum + count, 0),
+      },
+      { id: 'clashes', label: 'Clashes', count: this.clashes.data()?.total, hidden: !this.isPlanned() },
+    ];
+  });
+
+  protected readonly actions = computed<Action[]>(() => {
+    const exam = this.exam.data();
+    if (!exam) return [];
+    const { id, status, papers } = exam;
+    const steps: Record<ExamStatus, Action> = {
+      draft: {
+        label: 'Schedule',
+        run: () => this.moveTo('scheduled', scheduleQuestion(exam, this.studentsWithClashes())),
+      },
+      scheduled: { label: 'Start marking', run: () => this.moveTo('evaluating', markingQuestion(exam)) },
+      evaluating: { label: 'Review and publish', link: `/exams/${id}/publish` },
+      published: { label: 'See results', link: `/exams/${id}/publish` },
+    };
+    return [
+      { ...steps[status], primary: true, hidden: papers.length === 0 && isBeingPlanned(exam) },
+      { label: 'Timetabler', hidden: !isBeingPlanned(exam) || papers.length === 0, link: `/exams/${id}/timetabler` },
+      { label: 'Edit exam', hidden: status === 'published', run: () => this.editor().form.edit(exam) },
+      {
+        label: 'Delete',
+        danger: true,
+        hidden: status === 'published' || Object.values(exam.formCounts ?? {}).some(Boolean),
+        run: () => this.remove(exam),
+      },
+    ];
+  });
+
+  private moveTo(status: ExamStatus, confirm: Question): Promise<unknown> {
+    const done = status === 'scheduled' ? 'Exam scheduled' : 'Marking has started';
+    return this.feedback.write(examsApi.setStatus, { id: this.id(), status }, { confirm, done });
+  }
+
+  private async remove({ id, name, papers }: ExamDetail): Promise<void> {
+    const confirm = {
+      title: `Delete ${name} and its ${counted(papers.length, 'paper')}?`,
+      action: 'Delete',
+      danger: true,
+    };
+    const options = { confirm, queue: { label: `Delete ${name}` }, done: 'Exam deleted' };
+    if (await this.feedback.write(examsApi.remove, { id }, options)) await this.navigation.navigateBack('/exams');
+  }
+}

@@ -1,0 +1,63 @@
+import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { EXAM_STATUSES, formWindow } from '#models/exam';
+import { examsApi, type ExamSummary } from '#models/exams.api';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type Filter } from '../shared/list';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { ExamEditor } from './exam-editor';
+import { OverlapNotice } from './overlap-notice';
+import { PaperLine } from './paper-line';
+import { EXAM_STAMPS, studentStamp, type StampText } from './stamps';
+
+@Component({
+  selector: 'app-exams',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ExamEditor, FORMAT_PIPES, LIST, Notice, OverlapNotice, Page, PaperLine, RouterLink, Stamp],
+  templateUrl: './exams.html',
+})
+export class ExamsPage {
+  private readonly formats = inject(Formats);
+  protected readonly editor = viewChild(ExamEditor);
+  protected readonly role = inject(Session).role();
+  protected readonly isAdmin = this.role === 'admin';
+  protected readonly route = examsApi.list;
+
+  private readonly schedule = query(examsApi.schedule, () => (this.isAdmin ? undefined : {}));
+  /** The saved schedule may be days old. */
+  protected readonly upcoming = computed(() =>
+    (this.schedule.data()?.items ?? []).filter(({ date }) => this.formats.dateOf(date) >= this.formats.today()),
+  );
+
+  protected readonly actions: Action[] = [
+    { label: 'Add an exam', primary: true, hidden: !this.isAdmin, run: () => this.editor()?.add() },
+  ];
+  protected readonly filters: Filter[] = this.isAdmin
+    ? [
+        {
+          name: 'status',
+          label: 'Status',
+          options: EXAM_STATUSES.map((value) => ({ value, label: EXAM_STAMPS[value].label })),
+        },
+      ]
+    : [];
+  protected readonly link = ({ id }: ExamSummary): string => `/exams/${id}`;
+
+  protected stamp(exam: ExamSummary): StampText {
+    return this.role === 'student' ? studentStamp(exam, exam.formStatus) : EXAM_STAMPS[exam.status];
+  }
+
+  protected needsForm(exam: ExamSummary): boolean {
+    return this.role === 'student' && !exam.formStatus && formWindow(exam, new Date().toISOString()) === 'open';
+  }
+
+  protected dates({ firstPaper, lastPaper }: ExamSummary): string {
+    return firstPaper && lastPaper ? this.formats.dayRange(firstPaper, lastPaper) : 'No dates yet';
+  }
+}

@@ -1,0 +1,54 @@
+@if (exam().formCounts; as counts) {
+  <div class="sheet figures">
+    <app-figure label="To decide" [tone]="counts.submitted ? 'warn' : 'neutral'" [value]="counts.submitted | decimal" />
+    <app-figure label="Accepted" [value]="counts.accepted | decimal">
+      @if (counts.rejected) {
+        {{ counts.rejected | decimal }} rejected
+      }
+    </app-figure>
+  </div>
+  @if (!isPublished() && exam().papers.length > 0) {
+    <div class="cluster">
+      @if (counts.submitted) {
+        <app-action-button [action]="acceptClear" />
+      }
+      <app-action-button [action]="register" />
+    </div>
+  }
+}
+
+<app-list
+  #list
+  noun="form"
+  emptyText="Students send theirs while the exam is scheduled and forms are open. Or register everyone enrolled."
+  [route]="route"
+  [input]="{ id: exam().id }"
+  [filters]="filters"
+  [actions]="rowActions"
+  [bulk]="isPublished() ? [] : bulk"
+>
+  <ng-template appColumn="Student" [of]="list" let-form>{{ form.name }}</ng-template>
+  <ng-template appColumn="Number" [of]="list" let-form>{{ form.studentNo }}</ng-template>
+  <ng-template appColumn="Papers" [of]="list" let-form
+    ><span class="small">{{ form.courseCodes.join(', ') }}</span></ng-template
+  >
+  <ng-template appColumn="Warnings and notes" [of]="list" let-form>
+    @if (form.warnings.lowAttendance.length > 0) {
+      <div class="warn small">
+        Attendance:
+        @for (course of form.warnings.lowAttendance; track course.courseId) {
+          {{ course.courseCode }}&nbsp;{{ course.percent | percentage }}{{ $last ? '' : ',' }}
+        }
+      </div>
+    }
+    @if (form.warnings.overdueFees) {
+      <div class="warn small">Fees overdue: {{ form.warnings.overdueFees | money }}</div>
+    }
+    @if (form.reason) {
+      <div class="soft small">{{ form.reason }}</div>
+    }
+  </ng-template>
+  <ng-template appColumn="Status" kind="end" [of]="list" let-form>
+    <app-stamp [tone]="stamps[form.status].tone">{{ stamps[form.status].label }}</app-stamp>
+  </ng-template>
+</app-list>

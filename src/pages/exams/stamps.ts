@@ -1,0 +1,30 @@
+import { formWindow, type Exam, type ExamStatus, type FormStatus } from '#models/exam';
+import type { Tone } from '../shared/tone';
+
+export interface StampText {
+  label: string;
+  tone: Tone;
+}
+
+export const EXAM_STAMPS: Record<ExamStatus, StampText> = {
+  draft: { label: 'Draft', tone: 'neutral' },
+  scheduled: { label: 'Scheduled', tone: 'info' },
+  evaluating: { label: 'Evaluating', tone: 'warn' },
+  published: { label: 'Published', tone: 'good' },
+};
+
+export const FORM_STAMPS: Record<FormStatus, StampText> = {
+  submitted: { label: 'Submitted', tone: 'info' },
+  accepted: { label: 'Accepted', tone: 'good' },
+  rejected: { label: 'Rejected', tone: 'bad' },
+};
+
+/** What matters to a student: their form until the exam has been sat, and then their results. */
+export function studentStamp(exam: Exam, form: FormStatus | null): StampText {
+  if (exam.status === 'published') return { label: 'Results out', tone: 'good' };
+  if (exam.status === 'evaluating') return { label: 'Being marked', tone: 'neutral' };
+  if (form) return { ...FORM_STAMPS[form], label: `Form ${form}` };
+  const window = formWindow(exam, new Date().toISOString());
+  if (window === 'not-yet') return EXAM_STAMPS.scheduled;
+  return window === 'open' ? { label: 'Form to send', tone: 'warn' } : { label: 'No form sent', tone: 'bad' };
+}

@@ -1,0 +1,41 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { studentLabel } from '#models/exam';
+import type { Clash } from '#models/exams.api';
+import { FORMAT_PIPES } from './format-pipes';
+import { Stamp } from './stamp';
+
+/** Pairs of papers that are sat at once, with the students who have both. */
+@Component({
+  selector: 'app-clash-list',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FORMAT_PIPES, Stamp],
+  template: `
+    <ul class="sheet rows" aria-label="Clashes">
+      @for (clash of clashes().items; track $index) {
+        <li class="row">
+          <strong class="grow">{{ clash.papers.join(' and ') }}</strong>
+          <app-stamp tone="bad">{{ clash.studentCount | counted: 'student' }}</app-stamp>
+          <p class="soft small">{{ names(clash) }}</p>
+        </li>
+      }
+      @if (clashes().total - clashes().items.length; as more) {
+        <li class="row soft">And {{ more | counted: 'smaller clash' }}.</li>
+      }
+    </ul>
+  `,
+  styles: `
+    p {
+      flex-basis: 100%;
+    }
+  `,
+})
+export class ClashList {
+  readonly clashes = input.required<{ items: Clash[]; total: number }>();
+
+  protected names({ students, studentCount }: Clash): string {
+    const names = students.map(studentLabel).join(', ');
+    return studentCount > students.length
+      ? `${names} and ${(studentCount - students.length).toLocaleString()} more`
+      : names;
+  }
+}
