@@ -6,5 +6,5 @@ export const TIMETABLER = {
   /** Students counted once for each paper that they sit. */
   mostSittings: 500_000,
   /** How many papers or students one sentence names. */
-  mostNamed: 12,
+  mostNamed: 8,
 } as const;

@@ -3,11 +3,6 @@ import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { stillEnrolled } from './scopes';
 
-export interface Entry {
-  paperId: string;
-  studentId: string;
-}
-
 /** For a query on `enrolments`: the student is still on the course, or stayed until its term ended. */
 export function notWithdrawn(today: string): Expression<SqlBool> {
   return sql<SqlBool>`(${stillEnrolled(today)} or enrolments."to" >= (select its."end" from terms as its

@@ -3,14 +3,16 @@ import type { ExamForm, FormStatus } from '#models/exam';
 import type { ListedForm } from '#models/exam-forms.api';
 import type { Page, Paging } from '#models/fields';
 import type { Db } from '../storage/database';
+import { prepared } from '../storage/prepared';
 import { inChunks } from './bulk';
-import { chosenPapers, type Entry } from './candidates';
+import { chosenPapers } from './candidates';
+import { integerAt, jsonRows } from './json-rows';
 import { matches, paged } from './paging';
-import { enrolledForPapers } from './sitters';
+import type { Viewer } from './scopes';
 
 const FORM_COLUMNS = ['examForms.id', 'examId', 'studentId', 'status', 'reason', 'submittedAt'] as const;
 
-export interface Decision {
+interface Decision {
   status: FormStatus;
   reason: string;
   decidedAt: string | null;
@@ -98,15 +100,6 @@ export function formsWaiting(db: Db): Promise<{ examId: string; count: number }[
     .execute();
 }
 
-export async function ownFormStatuses(db: Db, studentId: string): Promise<Map<string, FormStatus>> {
-  const forms = await db
-    .selectFrom('examForms')
-    .select(['examId', 'status'])
-    .where('studentId', '=', studentId)
-    .execute();
-  return new Map(forms.map(({ examId, status }) => [examId, status]));
-}
-
 /** A new form, or a changed one, which waits for a decision again. */
 export async function saveForm(db: Db, form: Omit<ExamForm, 'id' | 'status' | 'reason'>): Promise<ExamForm> {
   const { examId, studentId, submittedAt, paperIds } = form;
@@ -143,65 +136,62 @@ export async function decideForms(db: Db, examId: string, studentIds: string[], 
     .execute();
 }
 
-/** Gives these students an accepted form with every ordinary paper of their courses. Answers whose form changed. */
-export async function registerStudents(
-  db: Db,
-  today: string,
-  examId: string,
-  studentIds: string[],
-  decision: Decision & { decidedAt: string },
-): Promise<string[]> {
-  const changed = new Set<string>();
-  await inChunks(studentIds, async (chunk) => {
-    const accepted = await db
+const acceptForms = prepared(
+  (db, { json, examId, now, adminId }: { json: string; examId: string; now: string; adminId: string }) => {
+    const decision = { status: 'accepted' as const, reason: '', decidedAt: now, decidedBy: adminId };
+    const row = [
+      integerAt(0),
+      sql`cast(${examId} as bigint)`,
+      sql`'accepted'`,
+      sql`''`,
+      sql`${now}`,
+      sql`${now}`,
+      sql`cast(${adminId} as bigint)`,
+    ];
+    return db
       .insertInto('examForms')
-      .values(chunk.map((studentId) => ({ examId, studentId, submittedAt: decision.decidedAt, ...decision })))
+      .columns(['studentId', 'examId', 'status', 'reason', 'submittedAt', 'decidedAt', 'decidedBy'])
+      .expression(sql`select ${sql.join(row)} from ${jsonRows(db, json)} where true`)
       .onConflict((conflict) =>
         conflict.columns(['examId', 'studentId']).doUpdateSet(decision).where('examForms.status', '=', 'submitted'),
       )
-      .returning('studentId')
-      .execute();
-    for (const { studentId } of accepted) changed.add(studentId);
+      .returning('id');
+  },
+);
 
-    const missing = enrolledForPapers(db, today)
-      .innerJoin('examForms', 'examForms.studentId', 'enrolments.studentId')
-      .where('examForms.examId', '=', examId)
-      .where('examForms.studentId', 'in', chunk)
-      .where('papers.examId', '=', examId)
-      .where('retake', '=', false)
-      .where(
-        sql<boolean>`not exists (select 1 from "formPapers" where "formId" = "examForms".id and "paperId" = papers.id)`,
-      );
-    if (accepted.length < chunk.length) {
-      for (const { studentId } of await missing.select('examForms.studentId').distinct().execute())
-        changed.add(studentId);
-    }
-    await db
-      .insertInto('formPapers')
-      .columns(['formId', 'paperId'])
-      .expression(missing.select(['examForms.id as formId', 'papers.id as paperId']))
-      .execute();
-  });
-  return [...changed];
-}
+const addPapers = prepared((db, { json }: { json: string }) =>
+  db
+    .insertInto('formPapers')
+    .columns(['formId', 'paperId'])
+    .expression(sql`select ${integerAt(0)}, ${integerAt(1)} from ${jsonRows(db, json)} where true`)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('formId'),
+);
 
-/** Adds papers to forms that exist. Answers whose form changed. */
-export async function addToForms(db: Db, examId: string, entries: Entry[]): Promise<string[]> {
+/** Gives each of these students an accepted form that has these papers. Answers whose form changed. */
+export async function registerStudents(
+  { db, user, now }: Pick<Viewer, 'db' | 'user'> & { now: string },
+  examId: string,
+  papersOf: Map<string, { id: string }[]>,
+): Promise<string[]> {
   const changed: string[] = [];
-  await inChunks(entries, async (chunk) => {
-    const students = chunk.map(({ studentId }) => studentId);
-    const forms = db.selectFrom('examForms').select(['id', 'studentId']).where('examId', '=', examId);
-    const formOf = new Map(
-      (await forms.where('studentId', 'in', students).execute()).map(({ id, studentId }) => [studentId, id]),
-    );
-    const added = await db
-      .insertInto('formPapers')
-      .values(chunk.map(({ paperId, studentId }) => ({ paperId, formId: formOf.get(studentId) as string })))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('formId')
+  await inChunks([...papersOf.keys()], async (chunk) => {
+    const accepted = await acceptForms(db, {
+      json: JSON.stringify(chunk.map((id) => [id])),
+      examId,
+      now,
+      adminId: user.id,
+    });
+    const forms = await db
+      .selectFrom('examForms')
+      .select(['id', 'studentId'])
+      .where('examId', '=', examId)
+      .where('studentId', 'in', chunk)
       .execute();
-    const grown = new Set(added.map(({ formId }) => formId));
-    changed.push(...students.filter((studentId) => grown.has(formOf.get(studentId) as string)));
+    const entries = forms.flatMap((form) => (papersOf.get(form.studentId) ?? []).map((paper) => [form.id, paper.id]));
+    const added = await addPapers(db, { json: JSON.stringify(entries) });
+    const formIds = new Set([...accepted.map(({ id }) => id), ...added.map(({ formId }) => formId)]);
+    changed.push(...forms.filter(({ id }) => formIds.has(id)).map(({ studentId }) => studentId));
   });
   return changed;
 }

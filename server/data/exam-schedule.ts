@@ -1,6 +1,8 @@
+import type { Nullable, SelectQueryBuilder } from 'kysely';
 import type { Paper, ScheduledPaper } from '#models/exam';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
+import type { Tables } from '../storage/tables';
 import { asPaper, concerns, selectPapers } from './papers';
 import type { Viewer } from './scopes';
 
@@ -11,14 +13,25 @@ interface Span {
   until: string;
 }
 
+type WithForm = Omit<Tables, 'examForms' | 'formPapers'> & {
+  [Name in 'examForms' | 'formPapers']: Nullable<Tables[Name]>;
+};
+
+function withOwnForm(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<WithForm, 'papers' | 'courses' | 'examForms' | 'formPapers', Paper> {
+  return selectPapers(db)
+    .leftJoin('examForms', (join) =>
+      join.onRef('examForms.examId', '=', 'papers.examId').on('examForms.studentId', '=', userId),
+    )
+    .leftJoin('formPapers', (join) => join.onRef('formId', '=', 'examForms.id').onRef('paperId', '=', 'papers.id'));
+}
+
 const selectFor = (role: 'student' | 'faculty'): ((db: Db, span: Span) => Promise<ScheduledPaper[]>) =>
   prepared((db, { userId, today, from, until }: Span) =>
-    selectPapers(db)
+    withOwnForm(db, userId)
       .innerJoin('exams', 'exams.id', 'papers.examId')
-      .leftJoin('examForms', (join) =>
-        join.onRef('examForms.examId', '=', 'exams.id').on('examForms.studentId', '=', userId),
-      )
-      .leftJoin('formPapers', (join) => join.onRef('formId', '=', 'examForms.id').onRef('paperId', '=', 'papers.id'))
       .select(['exams.name as examName', 'examForms.status as formStatus'])
       .where(concerns({ user: { id: userId, role }, today }))
       .where('exams.status', '<>', 'draft')
@@ -49,6 +62,15 @@ export async function papersBetween(
   if (user.role === 'admin') return [];
   return (await SELECT[user.role](db, { userId: user.id, today, from, until })).map(asPaper);
 }
+
+/** Every paper of a student's courses, with their form for its exam, if any, and whether the paper is on it. */
+export const papersAndForms = prepared((db, { userId, today }: Pick<Span, 'userId' | 'today'>) =>
+  withOwnForm(db, userId)
+    .clearSelect()
+    .clearOrderBy()
+    .select(['papers.id', 'papers.examId', 'papers.courseId', 'retake', 'examForms.status as formStatus', 'formId'])
+    .where(concerns({ user: { id: userId, role: 'student' }, today })),
+);
 
 /** The papers of other exams that start between two instants, both included. */
 export async function otherPapersBetween(db: Db, examId: string, from: string, to: string): Promise<Paper[]> {

@@ -1,4 +1,11 @@
-import { sql, type Expression, type Insertable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type Insertable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Parsed } from '#models/contract';
 import type { Exam, ExamStatus } from '#models/exam';
 import type { ExamSummary, examsApi } from '#models/exams.api';
@@ -18,10 +25,14 @@ function selectExams(db: Db): SelectQueryBuilder<Tables, 'exams' | 'terms', Exam
     .select(['formOpen', 'formClose', 'exams.status', 'publishedAt']);
 }
 
+function among(viewer: Viewer, paperIds?: string[]): Expression<SqlBool> {
+  return paperIds ? expressionBuilder<Tables, 'papers'>()('papers.id', 'in', paperIds) : concerns(viewer);
+}
+
 /** Administrators see every exam. Others see one that has left draft and has a paper in a course of theirs. */
-function visibleTo(viewer: Viewer): Expression<SqlBool> {
+function visibleTo(viewer: Viewer, paperIds?: string[]): Expression<SqlBool> {
   if (viewer.user.role === 'admin') return sql<SqlBool>`true`;
-  return sql<SqlBool>`(exams.status <> 'draft' and exams.id in (select "examId" from papers where ${concerns(viewer)}))`;
+  return sql<SqlBool>`(exams.status <> 'draft' and exams.id in (select "examId" from papers where ${among(viewer, paperIds)}))`;
 }
 
 export function findExam(db: Db, id: string): Promise<Exam | undefined> {
@@ -32,9 +43,14 @@ export function findOwnExam(viewer: Viewer, id: string): Promise<Exam | undefine
   return selectExams(viewer.db).where('exams.id', '=', id).where(visibleTo(viewer)).executeTakeFirst();
 }
 
-export function listExams(viewer: Viewer, filter: Parsed<typeof examsApi.list>): Promise<Page<Exam>> {
+/** `paperIds` narrows the viewer's papers further, to those that a student sits or may sit. */
+export function listExams(
+  viewer: Viewer,
+  filter: Parsed<typeof examsApi.list>,
+  paperIds?: string[],
+): Promise<Page<Exam>> {
   const exams = selectExams(viewer.db)
-    .where(visibleTo(viewer))
+    .where(visibleTo(viewer, paperIds))
     .where((eb) => eb.and({ termId: filter.termId, 'exams.status': filter.status }))
     .where(matches(filter.q, 'exams.search', 'terms.search'))
     .orderBy('terms.start', 'desc')
@@ -45,7 +61,11 @@ export function listExams(viewer: Viewer, filter: Parsed<typeof examsApi.list>):
 
 type PaperSpan = Pick<ExamSummary, 'paperCount' | 'firstPaper' | 'lastPaper'>;
 
-export async function paperSpans(viewer: Viewer, examIds: string[]): Promise<Map<string, PaperSpan>> {
+export async function paperSpans(
+  viewer: Viewer,
+  examIds: string[],
+  paperIds?: string[],
+): Promise<Map<string, PaperSpan>> {
   const rows = await viewer.db
     .selectFrom('papers')
     .select(({ fn }) => [
@@ -55,7 +75,7 @@ export async function paperSpans(viewer: Viewer, examIds: string[]): Promise<Map
       fn.max('date').as('lastPaper'),
     ])
     .where('examId', 'in', examIds)
-    .where(concerns(viewer))
+    .where(among(viewer, paperIds))
     .groupBy('examId')
     .execute();
   return new Map(rows.map(({ examId, ...span }) => [examId, span]));

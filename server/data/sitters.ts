@@ -1,9 +1,10 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Tally } from '#models/attendance';
 import type { FormStatus } from '#models/exam';
 import type { NamedStudent } from '#models/exams.api';
 import type { Db } from '../storage/database';
-import type { Tables } from '../storage/tables';
+
+import { inChunks } from './bulk';
 import { chosenPapers, notWithdrawn } from './candidates';
 
 /** The students of each paper, by the paper's id. */
@@ -12,34 +13,35 @@ export type Sitters = Map<string, string[]>;
 // One row a paper, not one a student: a large exam has over 100,000 of those.
 const studentList = sql<string>`string_agg(cast(enrolments."studentId" as text), ',')`.as('students');
 
-const asSitters = (rows: { id: string; students: string }[]): Sitters =>
-  new Map(rows.map(({ id, students }) => [id, students.split(',')]));
+const PAPERS_AT_A_TIME = 100;
 
-/** Each paper with each active student of its course. */
-export function enrolledForPapers(
-  db: Db,
-  today: string,
-): SelectQueryBuilder<Tables, 'papers' | 'enrolments' | 'users', object> {
-  return db
+async function readSitters(
+  paperIds: string[],
+  read: (chunk: string[]) => Promise<{ id: string; students: string }[]>,
+): Promise<Sitters> {
+  const sitters: Sitters = new Map();
+  const readChunk = async (chunk: string[]): Promise<void> => {
+    for (const { id, students } of await read(chunk)) sitters.set(id, students.split(','));
+  };
+  await inChunks(paperIds, readChunk, PAPERS_AT_A_TIME);
+  return sitters;
+}
+
+/** The active students of each paper's course. */
+export function enrolledSitters(db: Db, today: string, paperIds: string[]): Promise<Sitters> {
+  const rows = db
     .selectFrom('papers')
     .innerJoin('enrolments', 'enrolments.courseId', 'papers.courseId')
     .innerJoin('users', 'users.id', 'enrolments.studentId')
+    .select(['papers.id', studentList])
     .where('users.active', '=', true)
     .where(notWithdrawn(today));
+  return readSitters(paperIds, (chunk) => rows.where('papers.id', 'in', chunk).groupBy('papers.id').execute());
 }
 
-export async function enrolledSitters(db: Db, today: string, paperIds: string[]): Promise<Sitters> {
-  const rows = enrolledForPapers(db, today).select(['papers.id', studentList]).where('papers.id', 'in', paperIds);
-  return asSitters(await rows.groupBy('papers.id').execute());
-}
-
-/** From forms that are accepted or still waiting. */
-export async function formSitters(db: Db, today: string, paperIds: string[]): Promise<Sitters> {
-  const rows = chosenPapers(db, today)
-    .select(['papers.id', studentList])
-    .where('papers.id', 'in', paperIds)
-    .where('examForms.status', '<>', 'rejected');
-  return asSitters(await rows.groupBy('papers.id').execute());
+export function formSitters(db: Db, today: string, paperIds: string[], statuses: FormStatus[]): Promise<Sitters> {
+  const rows = chosenPapers(db, today).select(['papers.id', studentList]).where('examForms.status', 'in', statuses);
+  return readSitters(paperIds, (chunk) => rows.where('papers.id', 'in', chunk).groupBy('papers.id').execute());
 }
 
 export async function studentsWithForms(db: Db, examId: string, status?: FormStatus): Promise<Set<string>> {

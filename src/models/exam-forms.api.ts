@@ -20,7 +20,7 @@ const ticket = {
   input: z.object({ id, studentId: z.optional(id) }),
   reply: issuedDocument,
 } as const;
-const decision = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['exams', 'marks'] } as const;
+const decision = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['exams', 'papers', 'marks'] } as const;
 
 export const examFormsApi = {
   submit: {

@@ -52,7 +52,7 @@ export const clash = z.object({
 export type Clash = z.output<typeof clash>;
 
 const read = { method: 'GET', roles: ROLES, offline: 'cache', tags: ['exams', 'courses'] } as const;
-const write = { roles: ADMIN, offline: 'queue', tags: ['exams'] } as const;
+const write = { roles: ADMIN, offline: 'queue', tags: ['exams', 'papers'] } as const;
 
 export const examsApi = {
   list: {
@@ -76,6 +76,8 @@ export const examsApi = {
     path: '/exams/:id/clashes',
     summary: 'The students who have two papers at once, the largest clashes first',
     roles: ADMIN,
+    // Costly, so it is not read again for each form that arrives.
+    tags: ['papers', 'courses'],
     input: byId,
     reply: z.extend(pageOf(clash), { studentCount: z.number() }),
   },
@@ -116,7 +118,7 @@ export const examsApi = {
   },
 } satisfies Api;
 
-const paperWrite = { ...write, tags: ['exams', 'marks'] } as const;
+const paperWrite = { ...write, tags: ['exams', 'papers', 'marks'] } as const;
 
 export const papersApi = {
   list: {

@@ -12,6 +12,7 @@ export type Tag =
   | 'materials'
   | 'assignments'
   | 'exams'
+  | 'papers'
   | 'timetabler'
   | 'marks'
   | 'results'

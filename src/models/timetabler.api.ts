@@ -46,8 +46,8 @@ export type Preview = z.output<typeof preview>;
 
 const ofRun = { id, runId: id };
 // The search reports under its own tag alone, so that the costly preview is not read again every second.
-const read = { method: 'GET', roles: ADMIN, offline: 'online', tags: ['exams'] } as const;
-const write = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['timetabler', 'exams'] } as const;
+const read = { method: 'GET', roles: ADMIN, offline: 'online', tags: ['papers', 'courses'] } as const;
+const write = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['timetabler', 'papers'] } as const;
 
 export const timetablerApi = {
   progress: {
@@ -98,6 +98,7 @@ export const timetablerApi = {
   apply: {
     ...write,
     path: '/exams/:id/timetabler/:runId/apply',
+    tags: [...write.tags, 'exams'],
     summary:
       'Give the papers their proposed times. Clashes and overfull slots are refused unless their numbers are given',
     input: z.object({ ...ofRun, clashingStudents: z._default(z.int(), 0), overfullSlots: z._default(z.int(), 0) }),

@@ -2,15 +2,16 @@ import { overlappingPairs, paperEnd, paperLabel, type Exam, type Paper } from '#
 import type { Clash } from '#models/exams.api';
 import type { Page } from '#models/fields';
 import { found } from '#models/refusal';
+import { inChunks } from '../../data/bulk';
 import { otherPapersBetween } from '../../data/exam-schedule';
 import { findExam } from '../../data/exams';
 import { namedStudents, type Sitters } from '../../data/sitters';
 import type { SystemContext } from '../context';
 import { addSeconds } from '../time';
-import { expectedSitters } from './sitters';
+import { expectedSitters, papersByStudent } from './sitters';
 
 const MOST_CLASHES_NAMED = 50;
-const MOST_STUDENTS_NAMED = 30;
+const MOST_STUDENTS_NAMED = 100;
 const LONGEST_PAPER_SECONDS = 12 * 3600;
 
 export type ClashReport = Page<Clash> & { studentCount: number; paperIds: Set<string> };
@@ -32,18 +33,6 @@ export async function neighbours(
   return { papers, sitters };
 }
 
-export function papersByStudent<Sat extends { id: string }>(papers: Sat[], sitters: Sitters): Map<string, Sat[]> {
-  const byStudent = new Map<string, Sat[]>();
-  for (const paper of papers) {
-    for (const studentId of sitters.get(paper.id) ?? []) {
-      const own = byStudent.get(studentId);
-      if (own) own.push(paper);
-      else byStudent.set(studentId, [paper]);
-    }
-  }
-  return byStudent;
-}
-
 /** Names the students who would sit two papers at once, if the exam's papers had the dates given. */
 export async function findClashes(
   context: SystemContext,
@@ -59,7 +48,7 @@ export async function findClashes(
 
   const clashes = new Map<string, { pair: Paper[]; studentIds: string[] }>();
   const affected = new Set<string>();
-  for (const [studentId, own] of papersByStudent([...dated, ...others.papers], sitters)) {
+  const noteClashes = ([studentId, own]: [string, Paper[]]): void => {
     for (const pair of overlappingPairs(own)) {
       if (pair.every(({ examId }) => examId !== exam.id)) continue;
       const key = `${pair[0].id} ${pair[1].id}`;
@@ -67,7 +56,10 @@ export async function findClashes(
       clashes.get(key)?.studentIds.push(studentId);
       affected.add(studentId);
     }
-  }
+  };
+  await inChunks([...papersByStudent([...dated, ...others.papers], sitters)], async (chunk) =>
+    chunk.forEach(noteClashes),
+  );
 
   const largest = [...clashes.values()]
     .sort((a, b) => b.studentIds.length - a.studentIds.length)

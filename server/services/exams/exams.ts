@@ -4,7 +4,7 @@ import type { ExamDetail, examsApi } from '#models/exams.api';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
-import { countForms, findForm, formsWaiting, ownFormStatuses } from '../../data/exam-forms';
+import { countForms, findForm, formsWaiting } from '../../data/exam-forms';
 import { papersBetween } from '../../data/exam-schedule';
 import {
   deleteExam,
@@ -27,7 +27,7 @@ import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../time';
 import { tell } from '../transaction';
 import { findClashes } from './clashes';
-import { everyoneIn, expectedSitters, papersOpenTo, withCandidateCounts } from './sitters';
+import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, withCandidateCounts } from './sitters';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
 const DAYS_AHEAD = 730;
@@ -84,17 +84,19 @@ async function staffDetail(context: Context, exam: Exam): Promise<ExamDetail> {
 export const examsHandlers: Handlers<typeof examsApi> = {
   async list(context, filter) {
     const { db, user } = context;
-    const { items, total } = await listExams(context, filter);
+    const sittings = user.role === 'student' ? await ownSittings(context) : undefined;
+    const paperIds = sittings?.map(({ id }) => id);
+    const { items, total } = await listExams(context, filter, paperIds);
     const spans = await paperSpans(
       context,
       items.map(({ id }) => id),
+      paperIds,
     );
-    const ownForms = user.role === 'student' ? await ownFormStatuses(db, user.id) : undefined;
     const waiting = user.role === 'admin' ? await formsWaiting(db) : [];
     const summaries = items.map((exam) => ({
       ...exam,
       ...(spans.get(exam.id) ?? NO_PAPERS),
-      formStatus: ownForms?.get(exam.id) ?? null,
+      formStatus: sittings?.find(({ examId }) => examId === exam.id)?.formStatus ?? null,
       formsWaiting: waiting.find(({ examId }) => examId === exam.id)?.count ?? 0,
     }));
     return { items: summaries, total };

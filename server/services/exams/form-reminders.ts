@@ -7,15 +7,17 @@ import { describeInstant, secondsBetween } from '../time';
 import { transact } from '../transaction';
 import { entitledSitters, everyoneIn } from './sitters';
 
+const JUST_OPENED_SECONDS = 12 * 3600;
 const LAST_CALL_SECONDS = 48 * 3600;
 
-/** Tells those who have not sent a form, once, that the window is about to close. A new closing time tells them again. */
+/** Tells those without a form once as the window opens, and once as it is about to close. A new time tells them again. */
 export const formReminders: Job = {
   kind: 'exam-form-reminders',
   everySeconds: 3600,
   async run(context) {
     for (const exam of await examsTakingForms(context.db, context.now)) {
-      if (secondsBetween(context.now, exam.formClose) > LAST_CALL_SECONDS) continue;
+      const isLastCall = secondsBetween(context.now, exam.formClose) <= LAST_CALL_SECONDS;
+      if (!isLastCall && secondsBetween(exam.formOpen, context.now) > JUST_OPENED_SECONDS) continue;
       const sent = await studentsWithForms(context.db, exam.id);
       const entitled = everyoneIn(await entitledSitters(context, await papersOf(context.db, exam.id)));
       await transact(context, (tx) =>
@@ -25,7 +27,7 @@ export const formReminders: Job = {
           title: `Send your form for ${exam.name}`,
           body: `Forms close on ${describeInstant(context.institution.timeZone, exam.formClose)}.`,
           link: `/exams/${exam.id}/form`,
-          onceKey: `exam-form:${exam.id}:${exam.formClose}`,
+          onceKey: `exam-form:${exam.id}:${isLastCall ? exam.formClose : exam.formOpen}`,
         }),
       );
     }

@@ -1,5 +1,6 @@
 import { standingOf } from '#models/attendance';
 import type { Exam, FormWarnings } from '#models/exam';
+import { overdueFees } from '../../data/balances';
 import { inChunks } from '../../data/bulk';
 import { attendanceOfSitters } from '../../data/sitters';
 import type { SystemContext } from '../context';
@@ -23,6 +24,7 @@ export async function warningsFor(
       const { flagged, percent } = standingOf(course);
       if (flagged) of(course.studentId).lowAttendance.push({ ...course, percent: percent ?? 0 });
     }
+    for (const [studentId, overdue] of await overdueFees(db, chunk, today)) of(studentId).overdueFees = overdue;
   });
   return warnings;
 }

@@ -2,16 +2,7 @@ import { formWindow, isBeingPlanned, type Exam } from '#models/exam';
 import type { examFormsApi } from '#models/exam-forms.api';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
-import {
-  addToForms,
-  decideForms,
-  findForm,
-  formsAmong,
-  listForms,
-  registerStudents,
-  saveForm,
-  type Decision,
-} from '../../data/exam-forms';
+import { decideForms, findForm, formsAmong, listForms, registerStudents, saveForm } from '../../data/exam-forms';
 import { findExam, findOwnExam } from '../../data/exams';
 import { shareRow } from '../../data/locks';
 import { papersOf } from '../../data/papers';
@@ -25,7 +16,7 @@ import { tell } from '../transaction';
 import { lockUnpublishedExam } from './exams';
 import { noWarnings, warningsFor } from './form-warnings';
 import { hallTicket, hallTicketPdf } from './hall-ticket';
-import { entitledSitters, everyoneIn, papersOpenTo } from './sitters';
+import { entitledSitters, papersByStudent, papersOpenTo } from './sitters';
 
 type Verdict = 'accepted' | 'rejected';
 
@@ -35,13 +26,6 @@ function checkWindow({ now, institution }: Tx, exam: Exam): void {
   const opens = `Forms open on ${describeInstant(institution.timeZone, exam.formOpen)}.`;
   throw invalid({ paperIds: window === 'closed' ? 'Forms for this exam have closed.' : opens }, 'form_closed');
 }
-
-const decisionOf = ({ now, user }: Tx, status: Verdict, reason = ''): Decision & { decidedAt: string } => ({
-  status,
-  reason,
-  decidedAt: now,
-  decidedBy: user.id,
-});
 
 async function announce(tx: Tx, exam: Exam, userIds: string[], status: Verdict, body = ''): Promise<void> {
   if (exam.status === 'draft') return;
@@ -60,7 +44,7 @@ async function decide(
   status: Verdict,
   reason = '',
 ): Promise<{ decided: number }> {
-  await decideForms(tx.db, exam.id, studentIds, decisionOf(tx, status, reason));
+  await decideForms(tx.db, exam.id, studentIds, { status, reason, decidedAt: tx.now, decidedBy: tx.user.id });
   const summary = `${status === 'accepted' ? 'Accepted' : 'Rejected'} the form for ${exam.name}`;
   const entry = {
     action: `exam-form.${status}`,
@@ -147,25 +131,17 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
   async registerEnrolled(tx, { id }) {
     const exam = await lockUnpublishedExam(tx, id);
     const papers = await papersOf(tx.db, id);
-    const sitters = await entitledSitters(tx, papers);
-    const rejected = await studentsWithForms(tx.db, id, 'rejected');
-    const everyone = everyoneIn(sitters);
-    const students = everyone.filter((studentId) => !rejected.has(studentId));
-    const retakes = papers
-      .filter(({ retake }) => retake)
-      .flatMap(({ id: paperId }) => (sitters.get(paperId) ?? []).map((studentId) => ({ paperId, studentId })))
-      .filter(({ studentId }) => !rejected.has(studentId));
-    const changed = new Set([
-      ...(await registerStudents(tx.db, tx.today, id, students, decisionOf(tx, 'accepted'))),
-      ...(await addToForms(tx.db, id, retakes)),
-    ]);
+    const entitled = papersByStudent(papers, await entitledSitters(tx, papers));
+    const everyone = entitled.size;
+    for (const studentId of await studentsWithForms(tx.db, id, 'rejected')) entitled.delete(studentId);
+    const changed = await registerStudents(tx, id, entitled);
     await audit(tx, {
       action: 'exam.register',
       recordId: id,
-      summary: `Registered ${counted(changed.size, 'student')} for ${exam.name}`,
+      summary: `Registered ${counted(changed.length, 'student')} for ${exam.name}`,
     });
-    await announce(tx, exam, [...changed], 'accepted');
-    return { registered: changed.size, leftRejected: everyone.length - students.length };
+    await announce(tx, exam, changed, 'accepted');
+    return { registered: changed.length, leftRejected: everyone - entitled.size };
   },
 
   ticket: hallTicket,

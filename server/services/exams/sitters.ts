@@ -1,18 +1,21 @@
-import { formWindow, type Exam, type Paper } from '#models/exam';
+import { FORM_STATUSES, formWindow, type Exam, type Paper } from '#models/exam';
 import { candidateCounts } from '../../data/candidates';
+import { papersAndForms } from '../../data/exam-schedule';
 import { ownPapersOf } from '../../data/papers';
 import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/sitters';
 import type { Context, SystemContext } from '../context';
 import { passedCourses } from '../results/passed-courses';
+
+type Sitting = Pick<Paper, 'courseId' | 'retake'>;
 
 const idsOf = (papers: Paper[]): string[] => papers.map(({ id }) => id);
 
 /** Tells whether a student of a paper's course may sit it: a retake is not for those who have passed. */
 async function entitlement(
   { db }: SystemContext,
-  papers: Paper[],
+  papers: Sitting[],
   onlyStudentId?: string,
-): Promise<(paper: Paper, studentId: string) => boolean> {
+): Promise<(paper: Sitting, studentId: string) => boolean> {
   const courseIds = papers.filter(({ retake }) => retake).map(({ courseId }) => courseId);
   const passes = courseIds.length > 0 ? await passedCourses(db, courseIds, onlyStudentId) : [];
   const passed = new Set(passes.map(({ courseId, studentId }) => `${courseId} ${studentId}`));
@@ -24,6 +27,18 @@ export async function papersOpenTo(context: Context, examId: string, chosenIds: 
   const papers = await ownPapersOf(context, examId);
   const maySit = await entitlement(context, papers, context.user.id);
   return papers.filter((paper) => chosenIds.includes(paper.id) || maySit(paper, context.user.id));
+}
+
+/** Over all exams: the papers on the caller's forms and, in exams for which they have none, those that they may sit. */
+export async function ownSittings(context: Context): Promise<Awaited<ReturnType<typeof papersAndForms>>> {
+  const { db, user, today } = context;
+  const papers = await papersAndForms(db, { userId: user.id, today });
+  const maySit = await entitlement(
+    context,
+    papers.filter(({ formStatus }) => !formStatus),
+    user.id,
+  );
+  return papers.filter((paper) => (paper.formStatus ? paper.formId : maySit(paper, user.id)));
 }
 
 /** Everyone who may sit each paper. */
@@ -39,8 +54,11 @@ export async function entitledSitters(context: SystemContext, papers: Paper[]): 
  */
 export async function expectedSitters(context: SystemContext, exam: Exam, papers: Paper[]): Promise<Sitters> {
   const withForms = await studentsWithForms(context.db, exam.id);
-  const sitters = await formSitters(context.db, context.today, idsOf(papers));
-  if (withForms.size > 0 && formWindow(exam, context.now) === 'closed') return sitters;
+  const isClosed = formWindow(exam, context.now) === 'closed';
+  // A rejected form can be sent again until the window closes.
+  const statuses = FORM_STATUSES.filter((status) => !isClosed || status !== 'rejected');
+  const sitters = await formSitters(context.db, context.today, idsOf(papers), statuses);
+  if (withForms.size > 0 && isClosed) return sitters;
   for (const [paperId, entitled] of await entitledSitters(context, papers)) {
     sitters.set(paperId, [...(sitters.get(paperId) ?? []), ...entitled.filter((id) => !withForms.has(id))]);
   }
@@ -53,6 +71,18 @@ export async function withCandidateCounts(
 ): Promise<(Paper & { candidateCount: number })[]> {
   const counts = await candidateCounts(db, today, idsOf(papers));
   return papers.map((paper) => ({ ...paper, candidateCount: counts.get(paper.id) ?? 0 }));
+}
+
+export function papersByStudent<Sat extends { id: string }>(papers: Sat[], sitters: Sitters): Map<string, Sat[]> {
+  const byStudent = new Map<string, Sat[]>();
+  for (const paper of papers) {
+    for (const studentId of sitters.get(paper.id) ?? []) {
+      const own = byStudent.get(studentId);
+      if (own) own.push(paper);
+      else byStudent.set(studentId, [paper]);
+    }
+  }
+  return byStudent;
 }
 
 export function everyoneIn(sitters: Sitters): string[] {

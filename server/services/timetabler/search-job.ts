@@ -12,7 +12,7 @@ import { crowdingAt, problemOf, readSituation, type Situation } from './situatio
 
 /** False once the run has been stopped or replaced, by this process or another. */
 function report(context: JobContext, run: StoredRun, changes: RunChanges): Promise<boolean> {
-  const tags: Tag[] = changes.state ? ['timetabler', 'exams'] : ['timetabler'];
+  const tags: Tag[] = changes.state ? ['timetabler', 'papers'] : ['timetabler'];
   return transact(context, (tx) => {
     tell(tx, { roles: ADMIN }, tags);
     return updateRun(tx.db, run, changes);

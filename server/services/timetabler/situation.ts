@@ -13,8 +13,8 @@ import type { TimetableProblem } from '#models/timetabler/problem';
 import { papersOf } from '../../data/papers';
 import type { Sitters } from '../../data/sitters';
 import type { SystemContext } from '../context';
-import { neighbours, papersByStudent } from '../exams/clashes';
-import { expectedSitters } from '../exams/sitters';
+import { neighbours } from '../exams/clashes';
+import { expectedSitters, papersByStudent } from '../exams/sitters';
 import { addSeconds, dateIn, instantAt } from '../time';
 
 export type TimedSlot = Slot & { start: string };

@@ -29,7 +29,7 @@
           @if (warnings.overdueFees > 0) {
             <app-notice tone="warn" heading="{{ warnings.overdueFees | money }} of fees is overdue">
               You can still send the form, and the exam office will see this.
-              <a noticeAction class="button" routerLink="/fees">Open fees</a>
+              <a noticeAction class="button" routerLink="/fees" [queryParams]="{ status: 'overdue' }">Open fees</a>
             </app-notice>
           }
         }

@@ -83,6 +83,7 @@ export class ExamOfficePage {
     const exam = this.exam.data();
     if (!exam) return [];
     const { id, status, papers } = exam;
+    const hasBegun = papers.some(({ date }) => date && date <= new Date().toISOString());
     const steps: Record<ExamStatus, Action> = {
       draft: {
         label: 'Schedule',
@@ -93,8 +94,12 @@ export class ExamOfficePage {
       published: { label: 'See results', link: `/exams/${id}/publish` },
     };
     return [
-      { ...steps[status], primary: true, hidden: papers.length === 0 && isBeingPlanned(exam) },
       { label: 'Timetabler', hidden: !isBeingPlanned(exam) || papers.length === 0, link: `/exams/${id}/timetabler` },
+      {
+        ...steps[status],
+        primary: status !== 'scheduled' || hasBegun,
+        hidden: papers.length === 0 && isBeingPlanned(exam),
+      },
       { label: 'Edit exam', hidden: status === 'published', run: () => this.editor().form.edit(exam) },
       {
         label: 'Delete',

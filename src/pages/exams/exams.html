@@ -1,11 +1,9 @@
 <app-page heading="Exams" [actions]="actions">
-  @for (exam of list.items(); track exam.id) {
-    @if (needsForm(exam)) {
-      <app-notice tone="warn" [heading]="'Send your form for ' + exam.name">
-        Forms close on {{ exam.formClose | dateTime }}.
-        <a noticeAction class="button primary" [routerLink]="['/exams', exam.id, 'form']">Fill in the form</a>
-      </app-notice>
-    }
+  @for (exam of formsToSend(); track exam.id) {
+    <app-notice tone="warn" [heading]="'Send your form for ' + exam.name">
+      Forms close on {{ exam.formClose | dateTime }}.
+      <a noticeAction class="button primary" [routerLink]="['/exams', exam.id, 'form']">Fill in the form</a>
+    </app-notice>
   }
   @if (role === 'student') {
     <app-overlap-notice [papers]="upcoming()" />

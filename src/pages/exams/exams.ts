@@ -35,6 +35,13 @@ export class ExamsPage {
     (this.schedule.data()?.items ?? []).filter(({ date }) => this.formats.dateOf(date) >= this.formats.today()),
   );
 
+  private readonly exams = query(examsApi.list, () => (this.role === 'student' ? {} : undefined));
+  protected readonly formsToSend = computed(() =>
+    (this.exams.data()?.items ?? []).filter(
+      (exam) => !exam.formStatus && formWindow(exam, new Date().toISOString()) === 'open',
+    ),
+  );
+
   protected readonly actions: Action[] = [
     { label: 'Add an exam', primary: true, hidden: !this.isAdmin, run: () => this.editor()?.add() },
   ];
@@ -51,10 +58,6 @@ export class ExamsPage {
 
   protected stamp(exam: ExamSummary): StampText {
     return this.role === 'student' ? studentStamp(exam, exam.formStatus) : EXAM_STAMPS[exam.status];
-  }
-
-  protected needsForm(exam: ExamSummary): boolean {
-    return this.role === 'student' && !exam.formStatus && formWindow(exam, new Date().toISOString()) === 'open';
   }
 
   protected dates({ firstPaper, lastPaper }: ExamSummary): string {

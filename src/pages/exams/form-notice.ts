@@ -21,7 +21,7 @@ export class FormNotice {
     const { form, formOpen, formClose } = this.exam();
     const window = formWindow(this.exam(), new Date().toISOString());
     const closes = this.formats.dateTime(formClose);
-    const change = window === 'open' ? ` You can change it until ${closes}.` : '';
+    const change = window === 'open' ? ` You can change the form until ${closes}.` : '';
     switch (form?.status) {
       case 'accepted':
         return { tone: 'good', heading: 'Your form has been accepted', text: `Your hall ticket is ready.${change}` };

@@ -1,20 +1,18 @@
 @if (exam().formCounts; as counts) {
-  <div class="sheet figures">
-    <app-figure label="To decide" [tone]="counts.submitted ? 'warn' : 'neutral'" [value]="counts.submitted | decimal" />
-    <app-figure label="Accepted" [value]="counts.accepted | decimal">
-      @if (counts.rejected) {
-        {{ counts.rejected | decimal }} rejected
-      }
-    </app-figure>
+  <div class="cluster between">
+    <p>
+      <strong [class.warn]="counts.submitted">{{ counts.submitted | decimal }} to decide</strong>
+      <span class="soft"> · {{ counts.accepted | decimal }} accepted · {{ counts.rejected | decimal }} rejected</span>
+    </p>
+    @if (!isPublished() && exam().papers.length > 0) {
+      <div class="cluster">
+        @if (counts.submitted) {
+          <app-action-button [action]="acceptClear" />
+        }
+        <app-action-button [action]="register" />
+      </div>
+    }
   </div>
-  @if (!isPublished() && exam().papers.length > 0) {
-    <div class="cluster">
-      @if (counts.submitted) {
-        <app-action-button [action]="acceptClear" />
-      }
-      <app-action-button [action]="register" />
-    </div>
-  }
 }
 
 <app-list

@@ -6,7 +6,7 @@ import { counted } from '#models/plural';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
 import { Feedback } from '../shared/feedback';
-import { Figure } from '../shared/figure';
+
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type BulkAction, type Filter } from '../shared/list';
 import { Stamp } from '../shared/stamp';
@@ -18,7 +18,7 @@ const whose = (forms: ListedForm[]): string =>
 @Component({
   selector: 'app-forms-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, Figure, FORMAT_PIPES, LIST, Stamp],
+  imports: [ActionButton, FORMAT_PIPES, LIST, Stamp],
   host: { class: 'stack' },
   templateUrl: './forms-tab.html',
 })
@@ -38,7 +38,7 @@ export class FormsTab {
     {
       name: 'warned',
       label: 'Warnings',
-      all: 'With or without warnings',
+      all: 'Everyone',
       options: [{ value: true, label: 'With warnings' }],
     },
   ];

@@ -1,4 +1,4 @@
-import { formWindow, type Exam, type ExamStatus, type FormStatus } from '#models/exam';
+import { formWindow, isBeingPlanned, type Exam, type ExamStatus, type FormStatus } from '#models/exam';
 import type { Tone } from '../shared/tone';
 
 export interface StampText {
@@ -21,6 +21,7 @@ export const FORM_STAMPS: Record<FormStatus, StampText> = {
 
 /** What matters to a student: their form until the exam has been sat, and then their results. */
 export function studentStamp(exam: Exam, form: FormStatus | null): StampText {
+  if (!isBeingPlanned(exam) && form !== 'accepted') return { label: 'Not registered', tone: 'neutral' };
   if (exam.status === 'published') return { label: 'Results out', tone: 'good' };
   if (exam.status === 'evaluating') return { label: 'Being marked', tone: 'neutral' };
   if (form) return { ...FORM_STAMPS[form], label: `Form ${form}` };

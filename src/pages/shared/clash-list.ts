@@ -15,7 +15,14 @@ import { Stamp } from './stamp';
         <li class="row">
           <strong class="grow">{{ clash.papers.join(' and ') }}</strong>
           <app-stamp tone="bad">{{ clash.studentCount | counted: 'student' }}</app-stamp>
-          <p class="soft small">{{ names(clash) }}</p>
+          @if (clash.studentCount > few) {
+            <details class="names small">
+              <summary>Who they are</summary>
+              <p class="soft">{{ names(clash) }}</p>
+            </details>
+          } @else {
+            <p class="names soft small">{{ names(clash) }}</p>
+          }
         </li>
       }
       @if (clashes().total - clashes().items.length; as more) {
@@ -24,13 +31,21 @@ import { Stamp } from './stamp';
     </ul>
   `,
   styles: `
-    p {
+    .names {
       flex-basis: 100%;
+    }
+    summary {
+      margin-block: -10px;
+      padding-block: 12px;
+      color: var(--accent);
+      cursor: pointer;
     }
   `,
 })
 export class ClashList {
   readonly clashes = input.required<{ items: Clash[]; total: number }>();
+
+  protected readonly few = 4;
 
   protected names({ students, studentCount }: Clash): string {
     const names = students.map(studentLabel).join(', ');

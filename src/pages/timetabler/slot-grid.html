@@ -29,7 +29,7 @@
               <span>{{ slot.used ? (slot.used | counted: 'seat') : 'Free' }}</span>
             }
           </p>
-          @if (slot.seats !== null) {
+          @if (slot.seats !== null && slot.used > 0) {
             <app-meter
               label="Seats used"
               [tone]="isOverfull ? 'bad' : 'neutral'"

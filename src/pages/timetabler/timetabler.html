@@ -46,9 +46,6 @@
             "
           >
             <div class="stack tight">
-              @for (cause of run.blockage.causes; track cause) {
-                <p>{{ cause }}</p>
-              }
               <p class="strong">
                 @if (run.blockage.slotsNeeded; as needed) {
                   {{ needed | counted: 'slot' }} would do, and you gave {{ outcome.preview.slots.length }}.
@@ -57,6 +54,9 @@
                 }
                 Below is the closest timetable.
               </p>
+              @for (cause of run.blockage.causes; track cause) {
+                <p>{{ cause }}</p>
+              }
             </div>
           </app-notice>
         } @else if (outcome.faults) {

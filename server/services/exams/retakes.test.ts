@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { examFormsApi } from '#models/exam-forms.api';
+import { examsApi } from '#models/exams.api';
+import { startCampus } from '../../campus.testing';
+import { publishedExam } from '../results/results.testing';
+import { examWith } from './exams.testing';
+
+test('a retake is open to those who failed or were absent, and they count in clashes and registration', async () => {
+  const campus = await startCampus();
+  const students = await campus.people('student', 3);
+  const [passed, failed] = students;
+  const [earlier, current] = [await campus.course({ students }), await campus.course({ students })];
+  await publishedExam(campus, students, [{ courseId: earlier.id, marks: [40, 39.99, 'AB'] }]);
+  const date = new Date(Date.now() + 40 * 86_400_000).toISOString();
+  const { id, paperIds } = await examWith(campus, [
+    { courseId: earlier.id, retake: true, date },
+    { courseId: current.id, date },
+  ]);
+
+  const resits = await examWith(campus, [{ courseId: earlier.id, retake: true }], 'scheduled', { name: 'Resits' });
+  const listed = async (student) => (await student.call(examsApi.list, { status: 'scheduled' })).items;
+  expect(await listed(passed)).toMatchObject([{ id, paperCount: 1 }]);
+  expect(await listed(failed)).toMatchObject([{ id: resits.id }, { id, paperCount: 2 }]);
+  expect((await passed.call(examsApi.read, { id })).papers).toMatchObject([{ retake: false }]);
+  expect((await passed.send(examFormsApi.submit, { id, paperIds })).status).toBe(422);
+  expect((await failed.send(examFormsApi.submit, { id, paperIds })).status).toBe(201);
+  expect((await campus.admin.call(examsApi.clashes, { id })).studentCount).toBe(2);
+
+  await campus.admin.call(examFormsApi.registerEnrolled, { id });
+  const { items } = await campus.admin.call(examFormsApi.list, { id });
+  expect(items.map((form) => form.paperIds.length)).toEqual([1, 2, 2]);
+});
