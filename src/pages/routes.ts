@@ -19,6 +19,7 @@ export const routes: Routes = [
     canActivate: [isSignedIn],
     loadComponent: () => import('./auth/change-password').then((m) => m.ChangePasswordPage),
   },
+  { path: 'pay', title: 'Pay an invoice', loadComponent: () => import('./fees/pay-link').then((m) => m.PayLinkPage) },
   ...verifyRoutes,
   {
     path: '',

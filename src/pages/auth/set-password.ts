@@ -6,7 +6,7 @@ import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
-import { linkToken } from './link-token';
+import { linkToken } from '../shared/link-token';
 import { PASSWORD_HINT } from './password-hint';
 
 /** Where a reset link and an invitation both lead. */

@@ -8,7 +8,7 @@ import { RouteFormView } from '../shared/form';
 import { currencyOptions, timeZoneOptions } from '../shared/institution-options';
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
-import { linkToken } from './link-token';
+import { linkToken } from '../shared/link-token';
 import { PASSWORD_HINT } from './password-hint';
 
 const OWN_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;

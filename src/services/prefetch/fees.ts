@@ -1,3 +1,24 @@
+import { invoicesApi } from '#models/invoices.api';
+import { paymentsApi, refundsApi, waysToPayApi } from '#models/payments.api';
+import { ADMIN, STUDENT } from '#models/roles';
 import type { Prefetch } from './step';
 
-export const feesPrefetch: Prefetch[] = [];
+export const feesPrefetch: Prefetch[] = [
+  {
+    roles: STUDENT,
+    async run(save) {
+      const { items } = await save(invoicesApi.list, {});
+      const saveInvoice = async (id: string): Promise<void> => {
+        const { payments } = await save(invoicesApi.read, { id });
+        if (payments.some(({ refunded }) => refunded > 0)) await save(refundsApi.list, { invoiceId: id });
+      };
+      await Promise.all([
+        save(invoicesApi.balance, {}),
+        save(paymentsApi.list, {}),
+        save(waysToPayApi.read, {}),
+        ...items.map(({ id }) => saveInvoice(id)),
+      ]);
+    },
+  },
+  { roles: ADMIN, run: (save) => Promise.all([save(invoicesApi.list, {}), save(invoicesApi.balance, {})]) },
+];

@@ -3,7 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { ActivatedRoute } from '@angular/router';
 import { map } from 'rxjs';
 
-/** The token of a set-up, reset or invitation link. It follows the `#`, so it reaches no server log. */
+/** The token of a set-up, reset, invitation or pay link. It follows the `#`, so it reaches no server log. */
 export function linkToken(): Signal<string | null> {
   const tokens = inject(ActivatedRoute).fragment.pipe(
     map((fragment) => new URLSearchParams(fragment ?? '').get('token')),

@@ -1,0 +1,95 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { AGE_BANDS, FIGURE_LABELS, FIGURES, NO_COHORT, type CollectionScope } from '#models/collection';
+import { collectionApi } from '#models/invoices.api';
+import { query } from '../../data/query';
+import type { Series } from '../../providers/charts';
+import { Formats } from '../../services/formats';
+import { Chart } from '../shared/chart';
+import { groupOptions } from '../shared/choices';
+import { DownloadButton } from '../shared/download-button';
+import { Empty } from '../shared/empty';
+import { Field } from '../shared/field';
+import { Figure } from '../shared/figure';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Meter } from '../shared/meter';
+import { Page } from '../shared/page';
+import { State } from '../shared/state';
+import { urlParam } from '../shared/url-params';
+import { FiguresTable, type FiguresRow } from './figures-table';
+
+const COLOURS = { billed: 'edge', collected: 'accent', refunded: 'info', outstanding: 'warn' } as const;
+
+function seriesOf(rows: FiguresRow[], ...figures: (keyof typeof COLOURS)[]): Series[] {
+  return figures.map((figure) => ({
+    label: FIGURE_LABELS[figure],
+    values: rows.map((row) => row[figure]),
+    colour: COLOURS[figure],
+  }));
+}
+
+@Component({
+  selector: 'app-collection',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Page, State, Empty, Field, Figure, Chart, Meter, DownloadButton, FiguresTable, RouterLink, FORMAT_PIPES],
+  templateUrl: './collection.html',
+})
+export class CollectionPage {
+  private readonly formats = inject(Formats);
+  private readonly cohortOptions = groupOptions('cohorts');
+  protected readonly route = collectionApi.report;
+  protected readonly figures = FIGURES;
+  protected readonly labels = FIGURE_LABELS;
+  protected readonly from = urlParam('from');
+  protected readonly to = urlParam('to');
+  protected readonly cohortId = urlParam('cohortId');
+  protected readonly cohortChoices = computed(() => [
+    { value: '', label: 'All cohorts' },
+    ...this.cohortOptions(),
+    { value: NO_COHORT, label: 'No cohort' },
+  ]);
+  protected readonly scope = computed((): CollectionScope => ({
+    from: this.from(),
+    to: this.to(),
+    cohortId: this.cohortId(),
+  }));
+  protected readonly isFiltered = computed(() => Object.values(this.scope()).some(Boolean));
+  protected readonly report = query(collectionApi.report, this.scope);
+
+  protected readonly months = computed((): FiguresRow[] =>
+    (this.report.data()?.months ?? []).map(({ month, ...figures }) => ({
+      ...figures,
+      name: this.formats.day(month, 'shortMonth'),
+      scope: { ...this.scope(), from: month, to: month },
+    })),
+  );
+  protected readonly cohorts = computed((): FiguresRow[] =>
+    (this.report.data()?.cohorts ?? []).map(({ cohortId, ...row }) => ({
+      ...row,
+      scope: { ...this.scope(), cohortId },
+    })),
+  );
+  protected readonly ageing = computed(() => {
+    const { ageing = [], totals } = this.report.data() ?? {};
+    return ageing.map((band) => ({
+      ...band,
+      label: AGE_BANDS[band.age].label,
+      share: totals?.outstanding ? (100 * band.amount) / totals.outstanding : 0,
+      behind: { ...this.scope(), age: band.age },
+    }));
+  });
+  protected readonly charts = computed(() => ({
+    months: {
+      labels: this.months().map(({ name }) => name),
+      series: seriesOf(this.months(), 'billed', 'collected', 'refunded'),
+    },
+    cohorts: {
+      labels: this.cohorts().map(({ name }) => name),
+      series: seriesOf(this.cohorts(), 'collected', 'outstanding'),
+    },
+  }));
+
+  protected csvBy<By extends 'month' | 'cohort' | 'age'>(by: By): CollectionScope & { format: 'csv'; by: By } {
+    return { ...this.scope(), format: 'csv', by };
+  }
+}

@@ -1,0 +1,77 @@
+import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { invoicesApi } from '#models/invoices.api';
+import { query } from '../../data/query';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { Figure } from '../shared/figure';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Page } from '../shared/page';
+import { Tabs } from '../shared/tabs';
+import { urlParam } from '../shared/url-params';
+import { InstructionsForm } from './instructions-form';
+import { InvoiceForm } from './invoice-form';
+import { InvoiceList } from './invoice-list';
+import { PaymentList } from './payment-list';
+
+@Component({
+  selector: 'app-fees',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Page, Figure, Tabs, InvoiceList, PaymentList, InvoiceForm, InstructionsForm, FORMAT_PIPES],
+  template: `
+    <app-page heading="Fees" [actions]="isAdmin ? actions : []">
+      @let owed = balance.data();
+      <div class="sheet figures">
+        <app-figure [label]="balanceLabel()" [value]="owed?.balance | money">
+          @if (owed?.unpaidCount === 0) {
+            Nothing to pay
+          } @else if (owed) {
+            {{ owed.unpaidCount | counted: 'unpaid invoice' }}
+          }
+        </app-figure>
+        @if (owed?.overdue) {
+          <app-figure label="Overdue" tone="bad" [value]="owed?.overdue | money">
+            {{ owed?.overdueCount | counted: 'invoice' }}
+          </app-figure>
+        } @else if (owed?.nextDueDate; as due) {
+          <app-figure label="Next due" [value]="due | day: 'short'">{{ due | relative }}</app-figure>
+        }
+      </div>
+      <app-tabs #tabs [tabs]="sections">
+        @if (tabs.current() === 'payments') {
+          <app-payment-list />
+        } @else {
+          <app-invoice-list (create)="create()" />
+        }
+      </app-tabs>
+      @if (isAdmin) {
+        <app-invoice-form correctsUnsent />
+        <app-instructions-form />
+      }
+    </app-page>
+  `,
+})
+export class FeesPage {
+  private readonly invoiceForm = viewChild(InvoiceForm);
+  private readonly instructionsForm = viewChild(InstructionsForm);
+  private readonly studentId = urlParam('studentId');
+
+  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly balance = query(invoicesApi.balance, () => ({ studentId: this.studentId() }));
+  protected readonly balanceLabel = computed(() => {
+    if (!this.isAdmin) return 'Balance';
+    return this.studentId() ? 'This student owes' : 'All students owe';
+  });
+  protected readonly sections = [
+    { id: 'invoices', label: 'Invoices' },
+    { id: 'payments', label: 'Payments' },
+  ];
+  protected readonly actions: Action[] = [
+    { label: 'New invoice', primary: true, run: () => this.create() },
+    { label: 'Bill a cohort', link: '/fee-runs/new' },
+    { label: 'Payment instructions', run: () => this.instructionsForm()?.open() },
+  ];
+
+  protected create(): void {
+    this.invoiceForm()?.open(this.studentId());
+  }
+}

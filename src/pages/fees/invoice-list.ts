@@ -1,0 +1,135 @@
+import { ChangeDetectionStrategy, Component, computed, inject, output } from '@angular/core';
+import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/collection';
+import type { Parsed } from '#models/contract';
+import { INVOICE_LABELS, titleFrom, totalOf, type Invoice } from '#models/invoice';
+import { invoicesApi } from '#models/invoices.api';
+import { Outbox } from '../../data/outbox';
+import { Formats } from '../../services/formats';
+import { Session } from '../../services/session';
+import { groupOptions } from '../shared/choices';
+import { optionsOf } from '../shared/field-types';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type Filter } from '../shared/list';
+import { Notice } from '../shared/notice';
+import { Picker } from '../shared/picker';
+import { STUDENTS } from '../shared/picker-sources';
+import { injectUrlParams } from '../shared/url-params';
+import { FeeStamp } from './stamps';
+
+/** Set by links from other screens. */
+const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
+
+@Component({
+  selector: 'app-invoice-list',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LIST, Notice, Picker, FeeStamp, FORMAT_PIPES],
+  template: `
+    <app-list
+      #list
+      noun="invoice"
+      [route]="route"
+      [input]="fixed()"
+      [filters]="filters()"
+      [searchable]="isAdmin"
+      [link]="link"
+      [emptyHeading]="isNarrowed() ? 'No invoices here' : undefined"
+      [emptyText]="
+        isAdmin
+          ? 'Invoice one student, or bill a whole cohort at once.'
+          : 'Invoices from your college will appear here.'
+      "
+      [createLabel]="isAdmin ? 'New invoice' : undefined"
+      (create)="create.emit()"
+    >
+      @if (isAdmin) {
+        <app-picker
+          listTools
+          label="Student"
+          hideLabel
+          [source]="students"
+          [value]="fixed().studentId ?? null"
+          (valueChange)="choose($event)"
+        />
+      }
+      @if (linkedText(); as text) {
+        <app-notice
+          >{{ text
+          }}<button noticeAction type="button" class="button plain" (click)="showAll()">Show all</button></app-notice
+        >
+      }
+      @for (entry of unsent(); track entry.id) {
+        <app-notice tone="warn" heading="Not sent yet">
+          {{ titleFrom(entry.input.items) }}, {{ totalOf(entry.input.items) | money }}
+        </app-notice>
+      }
+      @if (isAdmin) {
+        <ng-template appColumn="Student" [of]="list" let-invoice>{{ invoice.studentName }}</ng-template>
+      }
+      <ng-template appColumn="For" [of]="list" let-invoice>{{ invoice.title }}</ng-template>
+      <ng-template appColumn="Number" kind="desk" [of]="list" let-invoice
+        ><span class="nowrap">{{ invoice.number ?? '–' }}</span></ng-template
+      >
+      <ng-template appColumn="Due" labelled [of]="list" let-invoice
+        ><span class="nowrap">{{ invoice.dueDate | day }}</span></ng-template
+      >
+      <ng-template appColumn="Total" kind="number" [of]="list" let-invoice>{{
+        invoice.total | money: invoice.currency
+      }}</ng-template>
+      <ng-template appColumn="Status" kind="end" [of]="list" let-invoice><app-fee-stamp [of]="invoice" /></ng-template>
+    </app-list>
+  `,
+  styles: 'app-picker { flex: 1 1 13rem; }',
+})
+export class InvoiceList {
+  readonly create = output();
+
+  private readonly params = injectUrlParams();
+  private readonly formats = inject(Formats);
+  protected readonly isAdmin = inject(Session).role() === 'admin';
+  private readonly cohorts = groupOptions('cohorts', () => this.isAdmin);
+  protected readonly route = invoicesApi.list;
+  protected readonly students = { ...STUDENTS, where: { role: 'student' }, prompt: 'Any student' };
+  protected readonly unsent = inject(Outbox).pending(invoicesApi.create);
+  protected readonly titleFrom = titleFrom;
+  protected readonly totalOf = totalOf;
+  protected readonly link = ({ id }: Invoice): string => `/invoices/${id}`;
+
+  protected readonly fixed = computed((): Partial<Parsed<typeof invoicesApi.list>> =>
+    Object.fromEntries([...LINKED, 'studentId'].map((name) => [name, this.params.get(name)])),
+  );
+  protected readonly isNarrowed = computed(() => Object.values(this.fixed()).some(Boolean));
+
+  protected readonly filters = computed((): Filter[] => {
+    const statuses = optionsOf({ unpaid: 'Unpaid', ...INVOICE_LABELS });
+    const status = {
+      name: 'status',
+      label: 'Status',
+      options: statuses.filter(({ value }) => this.isAdmin || value !== 'draft'),
+    };
+    const cohort = {
+      name: 'cohortId',
+      label: 'Cohort',
+      options: [...this.cohorts(), { value: NO_COHORT, label: 'No cohort' }],
+    };
+    return this.isAdmin ? [status, cohort] : [status];
+  });
+
+  protected readonly linkedText = computed(() => {
+    const { figure, age, from, to, runId } = this.fixed();
+    if (runId) return 'The invoices of one fee run.';
+    const name = age ? AGE_BANDS[age]?.label : figure && FIGURE_LABELS[figure];
+    const [first, last] = [from, to].map((month) =>
+      Date.parse(month ?? '') ? this.formats.day(month ?? '', 'month') : '',
+    );
+    const months = first && first === last ? ` in ${first}` : `${first && ` from ${first}`}${last && ` up to ${last}`}`;
+    return name && `The invoices behind “${name}”${months}.`;
+  });
+
+  protected choose(studentId: string | null): void {
+    this.params.set({ studentId, page: null });
+  }
+
+  protected showAll(): void {
+    this.params.set({}, 'replace');
+  }
+}

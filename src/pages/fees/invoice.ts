@@ -1,0 +1,148 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { shareOutline } from 'ionicons/icons';
+import { allows, type InvoiceDetail } from '#models/invoice';
+import { invoicesApi } from '#models/invoices.api';
+import { Outbox } from '../../data/outbox';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { injectDownload } from '../shared/download-button';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Notice } from '../shared/notice';
+import { Page } from '../shared/page';
+import { routeForm } from '../shared/route-form';
+import { State } from '../shared/state';
+import { Confirming } from './confirming';
+import { InvoiceForm } from './invoice-form';
+import { PayPanel } from './pay-panel';
+import { PaymentHistory } from './payment-history';
+import { FeeStamp } from './stamps';
+
+@Component({
+  selector: 'app-invoice',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    Page,
+    State,
+    Notice,
+    FormDialog,
+    Field,
+    RouterLink,
+    FeeStamp,
+    Confirming,
+    PayPanel,
+    PaymentHistory,
+    InvoiceForm,
+    FORMAT_PIPES,
+  ],
+  templateUrl: './invoice.html',
+})
+export class InvoicePage {
+  readonly id = input.required<string>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
+  private readonly download = injectDownload();
+  private readonly draftForm = viewChild(InvoiceForm);
+  private readonly edits = inject(Outbox).pending(invoicesApi.update);
+
+  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly invoice = query(invoicesApi.read, () => ({ id: this.id() }));
+  protected readonly isPayable = computed(() => allows(this.invoice.data()?.status ?? 'draft', 'pay'));
+  protected readonly isPaying = linkedSignal({ source: this.isPayable, computation: () => false });
+  protected readonly unsentEdit = computed(
+    () =>
+      this.edits()
+        .filter(({ input }) => input.id === this.id())
+        .at(-1)?.input,
+  );
+  protected readonly extension = routeForm(invoicesApi.extend, {
+    fields: { dueDate: '', reason: '' },
+    done: 'Due date extended',
+  });
+
+  protected readonly actions = computed((): Action[] => {
+    const invoice = this.invoice.data();
+    if (!invoice) return [];
+    const { id, status } = invoice;
+    return [
+      {
+        label: 'Receipt',
+        icon: shareOutline,
+        primary: true,
+        hidden: status !== 'paid',
+        run: () => this.download(invoicesApi.receipt, { id }),
+      },
+      ...(this.isAdmin ? this.officeActions(invoice) : [this.payAction(invoice)]),
+      { label: 'Invoice PDF', run: () => this.download(invoicesApi.pdf, { id }) },
+    ];
+  });
+
+  private payAction({ confirming }: InvoiceDetail): Action {
+    const hidden = !this.isPayable() || this.isPaying();
+    return { label: 'Pay', primary: true, hidden, disabled: confirming, run: () => this.isPaying.set(true) };
+  }
+
+  private officeActions(invoice: InvoiceDetail): Action[] {
+    const { id, status, studentId, dueDate } = invoice;
+    return [
+      {
+        label: 'Issue',
+        primary: true,
+        hidden: !allows(status, 'issue'),
+        disabled: !!this.unsentEdit(),
+        run: () => this.issue(invoice),
+      },
+      {
+        label: 'Edit',
+        hidden: !allows(status, 'edit'),
+        run: () => this.draftForm()?.form.edit(this.unsentEdit() ?? invoice),
+      },
+      {
+        label: 'Record a payment',
+        primary: true,
+        hidden: !this.isPayable(),
+        link: '/cashier',
+        queryParams: { studentId, invoiceId: id },
+      },
+      {
+        label: 'Extend due date',
+        hidden: !allows(status, 'extend'),
+        run: () => this.extension.open({ dueDate }, { id }),
+      },
+      { label: 'Void', danger: true, hidden: !allows(status, 'void'), run: () => this.cancel(invoice) },
+    ];
+  }
+
+  private issue({ id, total, currency, studentName, dueDate }: InvoiceDetail): Promise<unknown> {
+    const title = `Issue ${this.formats.money(total, currency)} to ${studentName}?`;
+    const late = dueDate < this.formats.today() ? ' Its due date has passed, so it will be overdue at once.' : '';
+    const confirm = {
+      title,
+      message: `They will be told, and its lines can no longer change.${late}`,
+      action: 'Issue',
+    };
+    return this.feedback.write(invoicesApi.issue, { id }, { confirm, done: ({ number }) => `Issued as ${number}` });
+  }
+
+  private async cancel({ id, number }: InvoiceDetail): Promise<void> {
+    const question = {
+      title: `Void ${number ?? 'this draft'}?`,
+      message: 'This cannot be undone.',
+      action: 'Void',
+      danger: true,
+    };
+    const reason = number ? await this.feedback.askReason(question) : '';
+    if (reason === undefined) return;
+    await this.feedback.write(
+      invoicesApi.void,
+      { id, reason },
+      { confirm: number ? undefined : question, done: 'Invoice voided' },
+    );
+  }
+}

@@ -1,0 +1,74 @@
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import type { Invoice } from '#models/invoice';
+import { cardsApi, waysToPayApi } from '#models/payments.api';
+import { Api } from '../../data/api';
+import { query } from '../../data/query';
+import { SystemBrowser } from '../../providers/system-browser';
+import type { Action } from '../shared/action';
+import { ActionButton } from '../shared/action-button';
+import { Feedback } from '../shared/feedback';
+import { MoneyPipe } from '../shared/format-pipes';
+import { LinkedText } from '../shared/linked-text';
+import { State } from '../shared/state';
+import { CardForm } from './card-form';
+
+@Component({
+  selector: 'app-pay-panel',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ActionButton, CardForm, LinkedText, State, MoneyPipe],
+  host: { class: 'sheet stack' },
+  template: `
+    @let bill = invoice();
+    <div class="cluster between">
+      <h2>{{ ways.data()?.card ? 'Pay by card' : 'How to pay' }}</h2>
+      <button type="button" class="button plain" (click)="closed.emit()">Close</button>
+    </div>
+    <app-state [of]="ways" />
+    @if (ways.data(); as ways) {
+      @if (ways.card; as card) {
+        <app-card-form
+          [setup]="card"
+          [payable]="{ id: bill.id }"
+          [amount]="bill.total | money: bill.currency"
+          (sent)="closed.emit()"
+        />
+        @if (browser.isOffered) {
+          <app-action-button [action]="inBrowser" />
+        }
+        @if (ways.instructions) {
+          <div class="stack tight small soft">
+            <h3 class="eyebrow">Other ways to pay</h3>
+            <app-linked-text [text]="ways.instructions" />
+          </div>
+        }
+      } @else {
+        <app-linked-text
+          [text]="ways.instructions || 'Pay at your college’s fees office. Card payments are not taken here.'"
+        />
+        <p>
+          Quote <strong>{{ bill.number }}</strong> and pay <strong>{{ bill.total | money: bill.currency }}</strong> in
+          full.
+        </p>
+      }
+    }
+  `,
+})
+export class PayPanel {
+  readonly invoice = input.required<Invoice>();
+  readonly closed = output();
+
+  private readonly api = inject(Api);
+  private readonly feedback = inject(Feedback);
+  protected readonly browser = inject(SystemBrowser);
+  protected readonly ways = query(waysToPayApi.read, () => ({}));
+
+  protected readonly inBrowser: Action = {
+    label: 'Pay in the browser instead',
+    run: () =>
+      this.feedback.run(async () => {
+        const { url = '' } = await this.api.call(cardsApi.link, { id: this.invoice().id });
+        await this.browser.open(url);
+        this.closed.emit();
+      }),
+  };
+}

@@ -1,0 +1,95 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import type { InvoiceDetail } from '#models/invoice';
+import { heldOf, METHOD_LABELS, type Payment } from '#models/payment';
+import { paymentsApi, refundsApi } from '#models/payments.api';
+import { query } from '../../data/query';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { ActionMenu } from '../shared/action-menu';
+import { injectDownload } from '../shared/download-button';
+import { Feedback } from '../shared/feedback';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { RefundForm } from './refund-form';
+import { FeeStamp } from './stamps';
+
+@Component({
+  selector: 'app-payment-history',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ActionMenu, FeeStamp, RefundForm, FORMAT_PIPES],
+  template: `
+    @let currency = invoice().currency;
+    <section class="sheet rows">
+      <div class="sheet-head"><h2>Payments</h2></div>
+      @for (row of rows(); track row.payment.id) {
+        @let payment = row.payment;
+        <div class="row">
+          <div class="grow">
+            <p class="strong">{{ payment.amount | money: currency }} · {{ labels[payment.method] }}</p>
+            <p class="soft small">{{ payment.receivedAt ?? payment.createdAt | dateTime }}</p>
+            <p class="soft small">{{ row.references }}</p>
+            @if (payment.failure) {
+              <p class="bad small">{{ payment.failure }}</p>
+            }
+          </div>
+          <app-fee-stamp [of]="payment" />
+          @if (payment.receiptNumber) {
+            <app-action-menu [label]="'Actions for ' + payment.receiptNumber" [actions]="row.actions" />
+          }
+        </div>
+      }
+      @for (refund of refunds.data()?.items; track refund.id) {
+        <div class="row">
+          <div class="grow">
+            <p class="strong">{{ -refund.amount | money: currency }} · {{ labels[refund.method] }}</p>
+            <p class="soft small">{{ refund.refundedOn | day }} · {{ refund.reason }}</p>
+            @if (refund.failure) {
+              <p class="bad small">{{ refund.failure }}</p>
+            }
+          </div>
+          <app-fee-stamp [of]="refund" />
+        </div>
+      }
+    </section>
+    @if (isAdmin) {
+      <app-refund-form />
+    }
+  `,
+})
+export class PaymentHistory {
+  readonly invoice = input.required<InvoiceDetail>();
+
+  private readonly feedback = inject(Feedback);
+  private readonly download = injectDownload();
+  private readonly refundForm = viewChild(RefundForm);
+  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly labels = METHOD_LABELS;
+  protected readonly refunds = query(refundsApi.list, () => ({ invoiceId: this.invoice().id }));
+  protected readonly rows = computed(() =>
+    this.invoice().payments.map((payment) => ({
+      payment,
+      references: [payment.receiptNumber, payment.reference].filter(Boolean).join(' · '),
+      actions: this.actionsFor(payment),
+    })),
+  );
+
+  private actionsFor(payment: Payment): Action[] {
+    const mayRefund = this.isAdmin && heldOf(payment) > 0 && payment.dispute !== 'open';
+    const mayReverse = this.isAdmin && payment.method !== 'card' && payment.reversed === 0;
+    return [
+      { label: 'Receipt', run: () => this.download(paymentsApi.receipt, { id: payment.id }) },
+      { label: 'Refund', hidden: !mayRefund, run: () => this.refundForm()?.open(payment) },
+      { label: 'Bounced or mistaken', danger: true, hidden: !mayReverse, run: () => this.reverse(payment) },
+    ];
+  }
+
+  private async reverse({ id, receiptNumber }: Payment): Promise<void> {
+    const reason = await this.feedback.askReason({
+      title: `Reverse ${receiptNumber}?`,
+      message:
+        'For money that never reached you. The invoice becomes unpaid again, and the student is told the reason.',
+      action: 'Reverse',
+      danger: true,
+    });
+    if (reason) await this.feedback.write(paymentsApi.reverse, { id, reason }, { done: 'Payment reversed' });
+  }
+}

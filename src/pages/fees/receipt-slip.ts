@@ -1,0 +1,64 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { METHOD_LABELS, type ListedPayment } from '#models/payment';
+import { paymentsApi } from '#models/payments.api';
+import { DeviceShare } from '../../providers/share';
+import { Session } from '../../services/session';
+import { DownloadButton } from '../shared/download-button';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { FeeStamp } from './stamps';
+
+/** At a desk it prints at once. A phone's web view cannot print, so there the PDF goes to the share sheet, which can. */
+@Component({
+  selector: 'app-receipt-slip',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [DownloadButton, FeeStamp, FORMAT_PIPES],
+  host: { class: 'stack' },
+  template: `
+    @let paid = payment();
+    <article class="sheet stack snug" aria-label="Receipt">
+      <div class="cluster between">
+        <h3 class="serif">{{ institution()?.name }}</h3>
+        <app-fee-stamp [of]="paid" />
+      </div>
+      <dl class="facts">
+        <dt>Receipt</dt>
+        <dd>{{ paid.receiptNumber }}</dd>
+        <dt>Student</dt>
+        <dd>{{ paid.studentName }} {{ paid.studentNo }}</dd>
+        <dt>For</dt>
+        <dd>{{ paid.invoiceNumber }}, {{ paid.title }}</dd>
+        <dt>Paid by</dt>
+        <dd>{{ labels[paid.method] }} {{ paid.reference }}</dd>
+        <dt>Received</dt>
+        <dd>{{ paid.receivedAt | dateTime }}, by {{ paid.cashierName }}</dd>
+      </dl>
+      <p class="total">
+        <span>Total received</span><span>{{ paid.amount | money }}</span>
+      </p>
+    </article>
+    <div class="cluster no-print">
+      @if (!shares) {
+        <button type="button" class="button primary" (click)="print()">Print receipt</button>
+      }
+      <app-download-button
+        [label]="shares ? 'Print or share' : 'PDF'"
+        [primary]="shares"
+        [route]="route"
+        [input]="{ id: paid.id }"
+      />
+      <ng-content />
+    </div>
+  `,
+})
+export class ReceiptSlip {
+  readonly payment = input.required<ListedPayment>();
+
+  protected readonly institution = inject(Session).institution;
+  protected readonly shares = inject(DeviceShare).hasSheet;
+  protected readonly labels = METHOD_LABELS;
+  protected readonly route = paymentsApi.receipt;
+
+  protected print(): void {
+    window.print();
+  }
+}

@@ -1,0 +1,70 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { heldOf, METHOD_LABELS, type Payment, type Refund } from '#models/payment';
+import { refundsApi } from '#models/payments.api';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { optionsOf } from '../shared/field-types';
+import { FormDialog } from '../shared/form-dialog';
+import { MoneyPipe } from '../shared/format-pipes';
+import { routeForm } from '../shared/route-form';
+
+const OUTCOMES: Record<Refund['status'], string> = {
+  succeeded: 'Refund made',
+  pending: 'The refund is recorded, and is waiting for Stripe.',
+  failed: 'The refund failed.',
+};
+
+@Component({
+  selector: 'app-refund-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FormDialog, Field, MoneyPipe],
+  template: `
+    @let entered = form.value();
+    <app-form-dialog
+      danger
+      [heading]="'Refund ' + payment()?.receiptNumber"
+      [action]="'Refund ' + (entered.amount | money)"
+      [form]="form"
+    >
+      <app-field
+        name="amount"
+        label="Amount"
+        type="money"
+        [hint]="'At most ' + (held() | money) + '. The invoice stays as it is.'"
+      />
+      <app-field
+        name="method"
+        label="Refund by"
+        type="select"
+        [options]="methods()"
+        [hint]="
+          entered.method === 'card'
+            ? 'Stripe sends it back to the card.'
+            : 'You hand it over or send it yourself. This records it.'
+        "
+      />
+      <app-field name="reason" label="Reason" hint="The student sees this." />
+    </app-form-dialog>
+  `,
+  styles: ':host { display: contents; }',
+})
+export class RefundForm {
+  private readonly feedback = inject(Feedback);
+  protected readonly payment = signal<Payment | undefined>(undefined);
+  protected readonly held = signal(0);
+  protected readonly methods = computed(() =>
+    optionsOf(METHOD_LABELS).filter(({ value }) => value !== 'card' || this.payment()?.method === 'card'),
+  );
+  protected readonly form = routeForm(refundsApi.create, {
+    fields: { amount: null as number | null, method: 'cash', reason: '' },
+    after: ({ status, failure }) =>
+      this.feedback.toast(`${OUTCOMES[status]} ${failure ?? ''}`, status === 'failed' ? 'bad' : 'plain'),
+  });
+
+  open(payment: Payment): void {
+    this.payment.set(payment);
+    this.held.set(heldOf(payment));
+    const reason = payment.surplus ? 'Paid when nothing was owed' : '';
+    this.form.open({ amount: this.held(), method: payment.method, reason }, { id: payment.id });
+  }
+}

@@ -1,0 +1,100 @@
+import { ChangeDetectionStrategy, Component, computed, inject, output, signal } from '@angular/core';
+import type { FeePlan } from '#models/fee-run';
+import { feeRunsApi, type Billing } from '#models/invoices.api';
+import { counted } from '#models/plural';
+import type { Action } from '../shared/action';
+import { ActionButton } from '../shared/action-button';
+import { Dialog } from '../shared/dialog';
+import { Feedback } from '../shared/feedback';
+import { Figure } from '../shared/figure';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Notice } from '../shared/notice';
+
+@Component({
+  selector: 'app-run-preview',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Dialog, ActionButton, Figure, Notice, FORMAT_PIPES],
+  template: `
+    <app-dialog [heading]="shown()?.plan?.name ?? ''" [(open)]="isOpen">
+      @if (shown()?.billing; as billing) {
+        <div class="sheet figures">
+          <app-figure label="Students" [value]="billing.students | decimal" />
+          <app-figure label="Total" [value]="billing.total | money" />
+        </div>
+        @if (billing.alreadyBilled > 0) {
+          <app-notice
+            >This run has billed {{ billing.alreadyBilled | counted: 'student' }} already. Nobody is billed
+            twice.</app-notice
+          >
+        }
+        @if (billing.students > 0) {
+          <table class="table">
+            <thead>
+              <tr>
+                <th scope="col">Due</th>
+                <th scope="col" class="number">Each, before discounts</th>
+              </tr>
+            </thead>
+            <tbody>
+              @for (part of billing.instalments; track $index) {
+                <tr>
+                  <td>{{ part.dueDate | day }}</td>
+                  <td class="number">{{ part.total | money }}</td>
+                </tr>
+              }
+            </tbody>
+          </table>
+          <table class="table">
+            <thead>
+              <tr>
+                <th scope="col">Student</th>
+                <th scope="col" class="number">Pays in all</th>
+              </tr>
+            </thead>
+            <tbody>
+              @for (student of billing.sample; track $index) {
+                <tr>
+                  <td>
+                    {{ student.name }} <span class="soft">{{ student.studentNo }}</span>
+                  </td>
+                  <td class="number">{{ student.total | money }}</td>
+                </tr>
+              }
+              @if (billing.students - billing.sample.length; as others) {
+                <tr>
+                  <td colspan="2" class="soft">and {{ others | decimal }} more</td>
+                </tr>
+              }
+            </tbody>
+          </table>
+        }
+      }
+      <app-action-button dialogActions [action]="action()" />
+    </app-dialog>
+  `,
+  styles: ':host { display: contents; } .sheet { flex: none; }',
+})
+export class RunPreview {
+  readonly billed = output();
+
+  private readonly feedback = inject(Feedback);
+  protected readonly isOpen = signal(false);
+  protected readonly shown = signal<{ plan: FeePlan; billing: Billing } | undefined>(undefined);
+  protected readonly action = computed((): Action => {
+    const { plan, billing } = this.shown() ?? {};
+    const label = `Issue ${counted(billing?.invoices ?? 0, 'invoice')}`;
+    return { label, primary: true, disabled: !billing?.invoices, run: () => plan && this.run(plan) };
+  });
+
+  show(plan: FeePlan, billing: Billing): void {
+    this.shown.set({ plan, billing });
+    this.isOpen.set(true);
+  }
+
+  private async run(plan: FeePlan): Promise<void> {
+    const done = ({ invoices }: Billing): string => `Issued ${counted(invoices, 'invoice')}`;
+    if (!(await this.feedback.write(feeRunsApi.run, plan, { done }))) return;
+    this.isOpen.set(false);
+    this.billed.emit();
+  }
+}

@@ -1,0 +1,48 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/invoice';
+import { heldOf, type Payment, type Refund } from '#models/payment';
+import { Stamp } from '../shared/stamp';
+import type { Tone } from '../shared/tone';
+
+type Mark = [label: string, tone: Tone];
+
+const INVOICE_TONES: Record<InvoiceStatus, Tone> = {
+  draft: 'neutral',
+  issued: 'info',
+  overdue: 'bad',
+  paid: 'good',
+  void: 'neutral',
+};
+const REFUND_MARKS: Record<Refund['status'], Mark> = {
+  pending: ['On its way', 'warn'],
+  succeeded: ['Refunded', 'info'],
+  failed: ['Failed', 'bad'],
+};
+
+function paymentMark(payment: Payment): Mark {
+  if (payment.status === 'pending') return ['Confirming', 'warn'];
+  if (payment.dispute === 'open') return ['Disputed', 'bad'];
+  if (payment.surplus && heldOf(payment) > 0) return ['To refund', 'warn'];
+  if (payment.reversed > 0) return [payment.dispute ? 'Dispute lost' : 'Reversed', 'bad'];
+  if (payment.status === 'failed') return ['Failed', 'bad'];
+  if (payment.refunded > 0) return [payment.status === 'refunded' ? 'Refunded' : 'Part refunded', 'info'];
+  return [payment.dispute ? 'Dispute won' : 'Received', 'good'];
+}
+
+/** The state of an invoice, a payment or a refund. */
+@Component({
+  selector: 'app-fee-stamp',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Stamp],
+  template: '<app-stamp [tone]="mark()[1]">{{ mark()[0] }}</app-stamp>',
+})
+export class FeeStamp {
+  readonly of = input.required<Invoice | Payment | Refund>();
+
+  protected readonly mark = computed((): Mark => {
+    const record = this.of();
+    if ('paymentId' in record) return REFUND_MARKS[record.status];
+    if ('surplus' in record) return paymentMark(record);
+    return record.confirming ? ['Confirming', 'warn'] : [INVOICE_LABELS[record.status], INVOICE_TONES[record.status]];
+  });
+}

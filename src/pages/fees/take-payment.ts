@@ -1,0 +1,77 @@
+import { ChangeDetectionStrategy, Component, computed, linkedSignal } from '@angular/core';
+import { invoicesApi } from '#models/invoices.api';
+import { DESK_METHODS, METHOD_LABELS, type DeskMethod, type ListedPayment } from '#models/payment';
+import { paymentsApi } from '#models/payments.api';
+import { query } from '../../data/query';
+import { Empty } from '../shared/empty';
+import { Field } from '../shared/field';
+import { RouteFormView } from '../shared/form';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Notice } from '../shared/notice';
+import { Picker } from '../shared/picker';
+import { STUDENTS } from '../shared/picker-sources';
+import { routeForm, type RouteForm } from '../shared/route-form';
+import { State } from '../shared/state';
+import { injectUrlParams } from '../shared/url-params';
+import { ReceiptSlip } from './receipt-slip';
+import { FeeStamp } from './stamps';
+
+@Component({
+  selector: 'app-take-payment',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Picker, State, Empty, Notice, RouteFormView, Field, FeeStamp, ReceiptSlip, FORMAT_PIPES],
+  host: { class: 'stack narrow' },
+  templateUrl: './take-payment.html',
+})
+export class TakePayment {
+  protected readonly params = injectUrlParams();
+  /** Someone who has left may still come in to settle a debt. */
+  protected readonly students = { ...STUDENTS, where: { role: 'student' } };
+  protected readonly methods = DESK_METHODS;
+  protected readonly labels = METHOD_LABELS;
+  protected readonly studentId = computed(() => this.params.get('studentId'));
+  protected readonly receipt = linkedSignal({
+    source: this.studentId,
+    computation: (): ListedPayment | undefined => undefined,
+  });
+  protected readonly unpaid = query(invoicesApi.list, () => {
+    const studentId = this.studentId();
+    return studentId ? { studentId, status: 'unpaid' as const } : undefined;
+  });
+
+  /** The one that was asked for, or else the one due first. It never moves to another by itself, under the cashier's hand. */
+  protected readonly chosenId = linkedSignal({
+    source: () => ({
+      asked: this.params.get('invoiceId'),
+      first: this.unpaid.data()?.items[0],
+      receipt: this.receipt(),
+    }),
+    computation: ({ asked, first, receipt }, previous): string | undefined => {
+      const isSameVisit =
+        previous?.source.first?.studentId === first?.studentId &&
+        previous?.source.receipt === receipt &&
+        previous?.source.asked === asked;
+      return (isSameVisit ? previous?.value : undefined) ?? asked ?? first?.id;
+    },
+  });
+  protected readonly chosen = computed(() => this.unpaid.data()?.items.find(({ id }) => id === this.chosenId()));
+
+  protected readonly form: RouteForm<typeof paymentsApi.record, { method: DeskMethod; reference: string }> = routeForm(
+    paymentsApi.record,
+    {
+      fields: { method: 'cash' as DeskMethod, reference: '' },
+      input: (value) => ({ ...value, id: this.chosenId() }),
+      askBeforeLeaving: false,
+      after: (payment) => {
+        this.receipt.set(payment);
+        this.params.set({ invoiceId: null });
+        this.form.reset();
+      },
+    },
+  );
+
+  protected serve(studentId: string | null): void {
+    this.form.reset();
+    this.params.set({ studentId, invoiceId: null });
+  }
+}
