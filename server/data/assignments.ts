@@ -3,6 +3,7 @@ import type { Assignment, AssignmentSummary } from '#models/assignment';
 import type { assignmentsApi } from '#models/assignments.api';
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
+import { hundredths } from '#models/mark';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
@@ -22,10 +23,6 @@ export const ASSIGNMENT_COLUMNS = [
   'assignments.dueAt',
   'assignments.maxMarks',
 ] as const;
-
-export function inHundredths(marks: number): number {
-  return Math.round(marks * 100);
-}
 
 export function withPlainMarks<Row extends { maxMarks: number }>(row: Row): Row {
   return { ...row, maxMarks: row.maxMarks / 100 };
@@ -121,7 +118,7 @@ export async function setAssignmentsDueFrom(viewer: Viewer, from: string): Promi
 }
 
 function stored({ title, brief, dueAt, maxMarks }: Details): Details & { search: string } {
-  return { title, brief, dueAt, maxMarks: inHundredths(maxMarks), search: fold(title) };
+  return { title, brief, dueAt, maxMarks: hundredths(maxMarks), search: fold(title) };
 }
 
 export async function insertAssignment(db: Db, courseId: string, details: Details, createdAt: string): Promise<string> {

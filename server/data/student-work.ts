@@ -105,7 +105,7 @@ export async function classWork(
   });
 }
 
-export interface Unsubmitted {
+interface Unsubmitted {
   id: string;
   title: string;
   courseCode: string;

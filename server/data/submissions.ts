@@ -1,12 +1,14 @@
 import type { Insertable } from 'kysely';
 import { deadlineOf, isLate, type Submission, type SubmissionSummary } from '#models/assignment';
 import type { Page, Paging } from '#models/fields';
+import { hundredths } from '#models/mark';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
-import { inHundredths } from './assignments';
 import { inChunks } from './bulk';
 import { filesById, fileUrlOf } from './files';
 import { matches, paged } from './paging';
+
+export type NewSubmission = Insertable<Tables['submissions']>;
 
 export function standingOf(
   { submittedAt, marks }: { submittedAt: string; marks: number | null },
@@ -94,7 +96,7 @@ export async function insertVersion(
   ).id;
 }
 
-export function insertSubmissions(db: Db, rows: Insertable<Tables['submissions']>[]): Promise<void> {
+export function insertSubmissions(db: Db, rows: NewSubmission[]): Promise<void> {
   return inChunks(rows, (chunk) => db.insertInto('submissions').values(chunk).execute());
 }
 
@@ -104,7 +106,7 @@ export async function setGrade(
   { marks, feedback }: Pick<Submission, 'marks' | 'feedback'>,
   now: string,
 ): Promise<void> {
-  const grade = marks === null ? { marks, gradedAt: null } : { marks: inHundredths(marks), gradedAt: now };
+  const grade = marks === null ? { marks, gradedAt: null } : { marks: hundredths(marks), gradedAt: now };
   await db
     .updateTable('submissions')
     .set({ ...grade, feedback })

@@ -1,7 +1,8 @@
 import type { Assignment } from '#models/assignment';
+import { groupBy } from '#models/group-by';
 import type { Recipients } from '#models/recipients';
 import { DAY, MINUTE } from '../config/lifetimes';
-import { unsubmittedBetween, type Unsubmitted } from '../data/student-work';
+import { unsubmittedBetween } from '../data/student-work';
 import type { SystemTx } from './context';
 import type { Job } from './jobs';
 import { notify } from './notify';
@@ -33,17 +34,14 @@ export const remindOfDeadlines: Job = {
   kind: 'assignments.remind',
   everySeconds: 15 * MINUTE,
   async run(context) {
-    const reminders = new Map<string, { subject: Unsubmitted; userIds: string[] }>();
-    for (const subject of await unsubmittedBetween(context, context.now, addSeconds(context.now, DAY))) {
-      const onceKey = `assignment-due:${subject.id}:${subject.dueAt}:${subject.extended ? subject.studentId : 'class'}`;
-      const reminder = reminders.get(onceKey) ?? { subject, userIds: [] };
-      reminder.userIds.push(subject.studentId);
-      reminders.set(onceKey, reminder);
-    }
+    const reminders = groupBy(
+      await unsubmittedBetween(context, context.now, addSeconds(context.now, DAY)),
+      ({ id, dueAt, extended, studentId }) => `assignment-due:${id}:${dueAt}:${extended ? studentId : 'class'}`,
+    );
     if (reminders.size === 0) return;
     await transact(context, async (tx) => {
-      for (const [onceKey, { subject, userIds }] of reminders)
-        await notifyOf(tx, subject, 'Due soon', { userIds }, { onceKey });
+      for (const [onceKey, group] of reminders)
+        await notifyOf(tx, group[0], 'Due soon', { userIds: group.map(({ studentId }) => studentId) }, { onceKey });
     });
   },
 };

@@ -44,7 +44,7 @@ const ROWS_AT_A_TIME = 100;
       padding-inline-end: 4px;
     }
     .student .grow {
-      flex: 1 0 45%;
+      flex: 1 0 50%;
     }
     app-work-stamps {
       justify-content: flex-end;
