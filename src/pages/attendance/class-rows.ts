@@ -19,6 +19,9 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
     :host {
       display: block;
     }
+    .room {
+      display: inline-block;
+    }
     .row > .what {
       flex-basis: 11rem;
     }
@@ -34,8 +37,10 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
             <span class="strong">{{ session.code }} {{ session.title }}</span>
           }
           <span [class.soft]="session.title">
-            {{ session.start | day: 'weekday' }}, {{ session.start | time
-            }}{{ session.room ? ' · ' + session.room : '' }}
+            {{ session.start | day: 'weekday' }}, {{ session.start | time }}
+            @if (session.room) {
+              <span class="soft room">· {{ session.room }}</span>
+            }
           </span>
         </span>
         @if (session.cancelled) {

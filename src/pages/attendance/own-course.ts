@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { attendanceApi } from '#models/attendance.api';
 import { query } from '../../data/query';
 import { Empty } from '../shared/empty';
@@ -12,7 +13,7 @@ import { StatusStamp } from './status-stamp';
 @Component({
   selector: 'app-own-course',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Empty, FORMAT_PIPES, Page, Stamp, StandingView, State, StatusStamp],
+  imports: [Empty, FORMAT_PIPES, Page, RouterLink, Stamp, StandingView, State, StatusStamp],
   template: `
     <app-page back="/attendance" narrow [heading]="course()?.title ?? 'Attendance'" [subheading]="course()?.code">
       @if (course(); as course) {
@@ -48,6 +49,9 @@ import { StatusStamp } from './status-stamp';
       }
       @if (groups().length > 0) {
         <p class="soft small">Late counts as attended. Cancelled and unmarked classes do not count.</p>
+      }
+      @if (course()) {
+        <div><a class="button" [routerLink]="['/courses', id()]">Open the course</a></div>
       }
     </app-page>
   `,
