@@ -9,6 +9,10 @@ export const LIFETIMES = {
   signIn: 90 * DAY,
   /** How long a replaced refresh token still works, for a phone that lost the reply. */
   refreshGrace: MINUTE,
+  /** How long a new sign-in stands in for the password of someone who has none. */
+  freshSignIn: 10 * MINUTE,
+  signOnVisit: 15 * MINUTE,
+  signOnTicket: 5 * MINUTE,
   resetLink: HOUR,
   invitation: 30 * DAY,
   temporaryPassword: 30 * DAY,

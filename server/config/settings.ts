@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { address, allOrNone, readVariables, wholeNumber, type Environment } from './environment';
 import { OperatorError } from './operator-error';
+import { readSignOnSettings, type SignOnSettings } from './sign-on';
 import { readStripeSettings, type StripeSettings } from './stripe';
 import { readPushSettings, type PushSettings } from './push';
 
@@ -24,6 +25,7 @@ export interface Settings {
   mail: { smtpUrl: string; from: string } | undefined;
   stripe: StripeSettings | undefined;
   push: PushSettings | undefined;
+  signOn: SignOnSettings | undefined;
   /** Only the demo command sets this; no variable does. */
   demo: boolean;
 }
@@ -64,6 +66,7 @@ export function readSettings(environment: Environment): Settings {
     mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
     stripe: readStripeSettings(environment),
     push: readPushSettings(environment),
+    signOn: readSignOnSettings(environment),
     demo: false,
   };
 }

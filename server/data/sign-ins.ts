@@ -12,6 +12,7 @@ export interface SignIn extends Campus {
   startedAt: string;
   refreshedAt: string;
   mustChangePassword: boolean;
+  mustSetUpTwoStep: boolean;
   user: User;
 }
 
@@ -19,10 +20,13 @@ const selectSignIn = prepared((db, { proofHash }: { proofHash: string }) =>
   db
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
+    .leftJoin('twoStepRoles', 'twoStepRoles.requiredRole', 'users.role')
+    .leftJoin('twoSteps', 'twoSteps.userId', 'users.id')
     .crossJoin('institution')
     .select(USER_COLUMNS)
     .select(['signIns.id as signInId', 'generation', 'signIns.createdAt as startedAt', 'refreshedAt', 'temporaryUntil'])
     .select(['campusId', 'institution.name as institutionName', 'timeZone', 'currency', 'accent'])
+    .select(['requiredRole', 'twoSteps.since as twoStepSince'])
     .where('proofHash', '=', proofHash),
 );
 
@@ -37,10 +41,36 @@ export async function findSignIn(db: Db, proofHash: string): Promise<SignIn | un
     startedAt: row.startedAt,
     refreshedAt: row.refreshedAt,
     mustChangePassword: row.temporaryUntil !== null,
+    mustSetUpTwoStep: row.requiredRole !== null && row.twoStepSince === null,
     user: { id, email, name, role, departmentId, studentNo, active, createdAt },
     campusId: row.campusId,
     institution: { name: row.institutionName, timeZone: row.timeZone, currency: row.currency, accent: row.accent },
   };
+}
+
+/** Undefined once it has ended. */
+export async function signInStart(db: Db, id: string): Promise<string | undefined> {
+  return (await db.selectFrom('signIns').select('createdAt').where('id', '=', id).executeTakeFirst())?.createdAt;
+}
+
+const MOST_LISTED = 100;
+
+/** The most recently used first. */
+export function listSignIns(
+  db: Db,
+  userId: string,
+  { startedAfter, refreshedAfter }: { startedAfter: string; refreshedAfter: string },
+): Promise<{ id: string; userAgent: string; createdAt: string; refreshedAt: string }[]> {
+  return db
+    .selectFrom('signIns')
+    .select(['id', 'userAgent', 'createdAt', 'refreshedAt'])
+    .where('userId', '=', userId)
+    .where('createdAt', '>', startedAfter)
+    .where('refreshedAt', '>', refreshedAfter)
+    .orderBy('refreshedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MOST_LISTED)
+    .execute();
 }
 
 export async function insertSignIn(db: Db, signIn: Insertable<Tables['signIns']>): Promise<void> {
@@ -55,8 +85,15 @@ export async function deleteSignIn(db: Db, id: string): Promise<void> {
   await db.deleteFrom('signIns').where('id', '=', id).execute();
 }
 
-export async function deleteSignInsOf(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('signIns').where('userId', '=', userId).execute();
+/** False if that person has no such sign-in. */
+export async function deleteOwnSignIn(db: Db, userId: string, id: string): Promise<boolean> {
+  const own = db.deleteFrom('signIns').where('userId', '=', userId).where('id', '=', id);
+  return (await own.returning('id').execute()).length > 0;
+}
+
+export async function deleteSignInsOf(db: Db, userId: string, exceptId?: string): Promise<void> {
+  const all = db.deleteFrom('signIns').where('userId', '=', userId);
+  await (exceptId ? all.where('id', '!=', exceptId) : all).execute();
 }
 
 export async function deleteSignInsIdleSince(db: Db, instant: string): Promise<void> {

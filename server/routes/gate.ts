@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Route } from '#models/contract';
+import type { Restriction, Route } from '#models/contract';
 import { Refusal, tooManyRequests } from '#models/refusal';
 import type { SignIn } from '../data/sign-ins';
 import type { Runtime } from '../services/runtime';
@@ -10,6 +10,11 @@ declare module 'fastify' {
     caller: { signIn: SignIn; expiresInMs: number } | null;
   }
 }
+
+const DEMANDS: Record<Restriction, [code: string, message: string]> = {
+  password: ['must_change_password', 'Choose a new password to continue.'],
+  'two-step': ['must_set_up_two_step', 'Set up two-step codes to continue.'],
+};
 
 export type Gate = (route: Pick<Route, 'roles' | 'whileRestricted'>) => (request: FastifyRequest) => Promise<void>;
 
@@ -26,13 +31,12 @@ export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
     async (request) => {
       if (roles === 'public') return;
       request.caller = await authenticate(runtime, request.headers.authorization?.replace(/^bearer /i, '') ?? '');
-      const { user, mustChangePassword } = request.caller.signIn;
+      const { user, mustChangePassword, mustSetUpTwoStep } = request.caller.signIn;
       const rate = await countRequest(request);
       if (!rate.isAllowed && rate.isExceeded)
         throw tooManyRequests('Too many requests. Wait a moment.', rate.ttlInSeconds);
-      if (mustChangePassword && !whileRestricted) {
-        throw new Refusal(403, 'must_change_password', 'Choose a new password to continue.');
-      }
+      const restriction = mustChangePassword ? 'password' : mustSetUpTwoStep ? 'two-step' : undefined;
+      if (restriction && restriction !== whileRestricted) throw new Refusal(403, ...DEMANDS[restriction]);
       if (!roles.includes(user.role)) throw new Refusal(403, 'forbidden', 'Your role cannot do this.');
     };
 }

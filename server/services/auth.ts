@@ -6,10 +6,12 @@ import { lockRow } from '../data/locks';
 import { verifyPassword } from '../providers/passwords';
 import { digest, sameSecret } from '../providers/tokens';
 import { audit } from './audit';
+import { changeCredentials, checkOwnPassword } from './confirmation';
 import type { Handlers } from './handlers';
 import { requestPasswordReset } from './password-links';
 import { chosenPassword, replacePassword } from './passwords';
 import type { Runtime } from './runtime';
+import { checkSecondStep, spendSecondStep } from './second-step';
 import { setup } from './setup';
 import { accountInactive, deviceTokenFor, endSignIn, refreshSignIn, startSignIn } from './sign-ins';
 import { throttled } from './throttle';
@@ -19,11 +21,14 @@ const wrongCredentials = (): Refusal => new Refusal(401, 'wrong_credentials', 'T
 const deadLink = (): Refusal =>
   invalid({ token: 'This link has expired or has been used. Ask for a new one.' }, 'link_expired');
 
-/** A device that has signed in before has a count of its own, so strangers cannot shut it out. */
+/** Few, because each sign-in yields a device token, and someone who once knew the password may have saved many. */
+const KNOWN_DEVICE_COUNTS = 4;
+
+/** A device that has signed in before is counted apart, so strangers cannot shut it out. */
 function throttleName(runtime: Runtime, email: string, deviceToken = ''): string {
   const [device = ''] = deviceToken.split('.');
   const known = sameSecret(deviceToken, deviceTokenFor(runtime, email, device));
-  return `login ${email} ${known ? device : ''}`;
+  return `login ${email} ${known ? Number(device) % KNOWN_DEVICE_COUNTS : ''}`;
 }
 
 export const authHandlers: Handlers<typeof authApi> = {
@@ -31,11 +36,11 @@ export const authHandlers: Handlers<typeof authApi> = {
 
   async campus({ db, runtime: { settings } }) {
     const campus = (await findCampus(db)) ?? { campusId: null, institution: null };
-    return { ...campus, sendsMail: settings.mail !== undefined, demo: settings.demo };
+    return { ...campus, sendsMail: settings.mail !== undefined, signOn: settings.signOn?.name, demo: settings.demo };
   },
 
   login: {
-    async staged(context, { email, password, deviceToken, cookie }) {
+    async staged(context, { email, password, code, deviceToken, cookie }) {
       const account = await throttled(context, throttleName(context.runtime, email, deviceToken), async () => {
         const candidate = await findAccount(context.db, 'email', email);
         return (await verifyPassword(candidate?.passwordHash, password)) ? candidate : undefined;
@@ -49,11 +54,13 @@ export const authHandlers: Handlers<typeof authApi> = {
           'This temporary password has expired. Ask an administrator for another.',
         );
       }
+      await checkSecondStep(context, account.id, code);
       return transact(context, async (tx) => {
         // The password may have been reset while this one was being checked.
         await lockRow(tx.db, 'users', account.id);
         if ((await findAccount(tx.db, 'id', account.id))?.passwordHash !== account.passwordHash)
           throw wrongCredentials();
+        await spendSecondStep({ ...tx, user: account }, account.id, code);
         return startSignIn(tx, account.id, { cookie });
       });
     },
@@ -63,15 +70,12 @@ export const authHandlers: Handlers<typeof authApi> = {
 
   changePassword: {
     async staged(context, { currentPassword, newPassword, cookie }) {
-      const { db, user, institution } = context;
-      const isCurrent = await throttled(context, `change password ${user.id}`, async () =>
-        verifyPassword((await findAccount(db, 'id', user.id))?.passwordHash, currentPassword),
-      );
-      if (!isCurrent) throw invalid({ currentPassword: 'That is not your current password.' });
+      const { user, institution } = context;
+      await checkOwnPassword(context, currentPassword, 'currentPassword');
       if (newPassword === currentPassword)
         throw invalid({ newPassword: 'Choose a password other than the current one.' });
       const password = await chosenPassword(newPassword, user, institution.name);
-      return transact(context, async (tx) => {
+      return changeCredentials(context, async (tx) => {
         await replacePassword(tx, user.id, password);
         await audit(tx, { action: 'password.change', personId: user.id, summary: 'Changed their password' });
         return startSignIn(tx, user.id, { cookie });

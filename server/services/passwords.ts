@@ -3,11 +3,10 @@ import { invalid } from '#models/refusal';
 import type { User } from '#models/user';
 import { LIFETIMES } from '../config/lifetimes';
 import { deletePasswordLinksOf, savePassword, type Password } from '../data/credentials';
-import { deleteSignInsOf } from '../data/sign-ins';
 import { commonPasswordList, hashPassword, readableSecret } from '../providers/passwords';
 import type { SystemContext, SystemTx } from './context';
+import { endSignInsOf } from './sign-ins';
 import { addSeconds } from './time';
-import { tell } from './transaction';
 
 /** Checks and hashes a password that a person chose. A refusal is reported at `field`. */
 export async function chosenPassword(
@@ -32,6 +31,5 @@ export async function temporaryPassword({ now }: SystemContext): Promise<{ plain
 export async function replacePassword(tx: SystemTx, userId: string, password: Password): Promise<void> {
   await savePassword(tx.db, userId, password);
   await deletePasswordLinksOf(tx.db, userId);
-  await deleteSignInsOf(tx.db, userId);
-  tell(tx, { userIds: [userId] }, ['people']);
+  await endSignInsOf(tx, userId);
 }

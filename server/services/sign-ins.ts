@@ -1,13 +1,13 @@
 import type { SignedIn } from '#models/auth.api';
 import { Refusal } from '#models/refusal';
 import { LIFETIMES } from '../config/lifetimes';
-import { lockName } from '../data/locks';
-import { advanceSignIn, deleteSignIn, findSignIn, insertSignIn, type SignIn } from '../data/sign-ins';
+import { lockName, lockRow } from '../data/locks';
+import { advanceSignIn, deleteSignIn, deleteSignInsOf, findSignIn, insertSignIn, type SignIn } from '../data/sign-ins';
 import { digest, randomToken, sameSecret } from '../providers/tokens';
 import type { PublicContext, SystemContext, SystemTx, Tx } from './context';
 import type { Runtime } from './runtime';
 import { secondsBetween } from './time';
-import { transact } from './transaction';
+import { tell, transact } from './transaction';
 
 // A sign-in is a random secret that only its device holds. The refresh token carries the secret, the access token
 // its hash, and the database the hash of that. So neither a copy of the database nor an access token yields more.
@@ -95,6 +95,18 @@ export async function endSignIn(tx: Tx<PublicContext>, input: Delivery & { refre
   if (input.cookie) tx.http.setCookie(cookieName(tx), undefined, 0);
 }
 
+/** Has a person's open apps ask who they are, so that one whose sign-in has ended wipes its screens at once. */
+export function recheckSignIns(tx: SystemTx, userId: string): void {
+  tell(tx, { userIds: [userId] }, ['people']);
+}
+
+export async function endSignInsOf(tx: SystemTx, userId: string, exceptId?: string): Promise<void> {
+  // A change of password that is under way would otherwise start a sign-in that this never sees.
+  await lockRow(tx.db, 'users', userId);
+  await deleteSignInsOf(tx.db, userId, exceptId);
+  recheckSignIns(tx, userId);
+}
+
 function issueTokens(context: PublicContext, signIn: SignIn, secret: string, { cookie }: Delivery): SignedIn {
   const { runtime, http } = context;
   const { user, campusId, institution, mustChangePassword } = signIn;
@@ -105,6 +117,7 @@ function issueTokens(context: PublicContext, signIn: SignIn, secret: string, { c
     refreshToken: cookie ? undefined : refreshToken,
     deviceToken: deviceTokenFor(runtime, user.email, signIn.id),
     mustChangePassword,
+    mustSetUpTwoStep: signIn.mustSetUpTwoStep || undefined,
     user,
     campusId,
     institution,

@@ -33,6 +33,7 @@ export class Credentials {
         if (!(error instanceof Refusal) || this.identity.owner() !== owner) throw error;
         if (error.code === 'inactive' && error.status === 403) this.identity.end('inactive');
         if (error.code === 'must_change_password') this.identity.update({ mustChangePassword: true });
+        if (error.code === 'must_set_up_two_step') this.identity.update({ mustSetUpTwoStep: true });
         if (error.status !== 401 || isRetry) throw error;
         if (this.identity.accessToken() === token) this.identity.forgetAccessToken();
       }

@@ -45,8 +45,8 @@ export class Identity {
     this.token = null;
   }
 
-  adopt({ accessToken, user, campusId, institution, mustChangePassword }: SignedIn): void {
-    this.remember({ user, campusId, institution, mustChangePassword }, 'signed-out');
+  adopt({ accessToken, user, campusId, institution, mustChangePassword, mustSetUpTwoStep }: SignedIn): void {
+    this.remember({ user, campusId, institution, mustChangePassword, mustSetUpTwoStep }, 'signed-out');
     const renewAt = (new JwtHelperService().getTokenExpirationDate(accessToken)?.getTime() ?? 0) - RENEW_EARLY_MS;
     // To a device whose clock runs ahead, every new token looks spent. It has to wait for the server's 401.
     this.token = { value: accessToken, renewAt: renewAt > Date.now() + RENEW_EARLY_MS ? renewAt : Infinity };

@@ -8,7 +8,22 @@ import { newPassword, user } from './user';
 const typedPassword = z.string().check(z.minLength(1), z.maxLength(128));
 
 /** The browser app sets `cookie`, and gets its refresh token in an HttpOnly cookie instead of the reply. */
-const delivery = { cookie: z.optional(z.boolean()) };
+export const delivery = { cookie: z.optional(z.boolean()) };
+
+/** Asked again before a change to how someone signs in. Left out by those who have no password. */
+export const confirmation = { password: z.optional(typedPassword) };
+
+/** Six digits from an app, or a recovery code, however it was spaced or capitalised. */
+export const oneTimeCode = z.string().check(
+  z.maxLength(100),
+  z.overwrite((code) =>
+    code
+      .normalize('NFKC')
+      .replace(/[\s\p{Pd}]/gu, '')
+      .toLowerCase(),
+  ),
+  z.minLength(1),
+);
 
 export const signedIn = z.object({
   accessToken: z.string(),
@@ -16,6 +31,8 @@ export const signedIn = z.object({
   /** Sent back with later sign-ins to this account, so that a stranger's failures do not delay this device. */
   deviceToken: z.string(),
   mustChangePassword: z.boolean(),
+  /** Present while the person's role requires two-step codes and they have none. */
+  mustSetUpTwoStep: z.optional(z.boolean()),
   user,
   campusId: z.string(),
   institution,
@@ -37,6 +54,8 @@ export const authApi = {
       campusId: z.nullable(z.string()),
       institution: z.nullable(institution),
       sendsMail: z.boolean(),
+      /** The name of the single sign-on provider. */
+      signOn: z.optional(z.string()),
       demo: z.boolean(),
     }),
   },
@@ -45,13 +64,24 @@ export const authApi = {
     path: '/setup',
     summary: 'Create the institution and its first administrator',
     status: 201,
-    input: z.object({ token, institution, admin: z.object({ name: text(), email, password: newPassword }), ...delivery }),
+    input: z.object({
+      token,
+      institution,
+      admin: z.object({ name: text(), email, password: newPassword }),
+      ...delivery,
+    }),
   },
   login: {
     ...signInRoute,
     path: '/auth/login',
-    summary: 'Sign in',
-    input: z.object({ email, password: typedPassword, deviceToken: z.optional(token), ...delivery }),
+    summary: 'Sign in; answers 401 code_required if a two-step code is needed',
+    input: z.object({
+      email,
+      password: typedPassword,
+      code: z.optional(oneTimeCode),
+      deviceToken: z.optional(token),
+      ...delivery,
+    }),
   },
   refresh: {
     ...signInRoute,
@@ -64,7 +94,7 @@ export const authApi = {
     path: '/auth/change-password',
     summary: 'Change the password and end all other sign-ins',
     roles: ROLES,
-    whileRestricted: true,
+    whileRestricted: 'password',
     input: z.object({ currentPassword: typedPassword, newPassword, ...delivery }),
   },
   requestReset: {

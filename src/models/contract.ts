@@ -8,6 +8,9 @@ import type { Tag } from './tags';
  */
 export type Offline = 'cache' | 'queue' | 'online';
 
+/** What an account can be made to do before anything else: replace a temporary password, or set up two-step codes. */
+export type Restriction = 'password' | 'two-step';
+
 /** One HTTP route. It drives validation, the role gate, reply filtering, the OpenAPI document and the typed client. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -29,8 +32,8 @@ export interface Route {
   download?: string;
   /** Reply fields that are left out of the copy kept for a repeated `Idempotency-Key`. */
   secrets?: readonly string[];
-  /** Open to someone who must first secure their account, such as by replacing a temporary password. */
-  whileRestricted?: true;
+  /** Open to someone who can do nothing else until they have met this demand. */
+  whileRestricted?: Restriction;
 }
 
 export type Api = Record<string, Route>;

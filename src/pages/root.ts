@@ -26,7 +26,7 @@ export class Root {
     const identity = inject(Identity);
     let before: string | null = null;
     effect(() => {
-      const owner = this.session.mustChangePassword() ? 'restricted' : identity.owner();
+      const owner = this.session.restricted() ? 'restricted' : identity.owner();
       const now = owner && `${owner} ${this.session.role()}`;
       const was = before;
       before = now;

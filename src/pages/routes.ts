@@ -20,6 +20,13 @@ export const routes: Routes = [
     loadComponent: () => import('./auth/change-password').then((m) => m.ChangePasswordPage),
   },
   { path: 'pay', title: 'Pay an invoice', loadComponent: () => import('./fees/pay-link').then((m) => m.PayLinkPage) },
+  {
+    path: 'two-step',
+    title: 'Two-step codes',
+    canActivate: [isSignedIn],
+    loadComponent: () => import('./security/two-step-setup').then((m) => m.TwoStepSetupPage),
+  },
+  { path: 'sign-on', title: 'Single sign-on', loadComponent: () => import('./auth/sign-on').then((m) => m.SignOnPage) },
   ...verifyRoutes,
   {
     path: '',

@@ -10,4 +10,9 @@ export class AppState {
   constructor() {
     void App.addListener('appStateChange', ({ isActive }) => this.state.set(isActive));
   }
+
+  /** Hears of links that bring the phone app to the front. On the web there are none. */
+  whenOpenedByLink(listener: (url: string) => void): void {
+    void App.addListener('appUrlOpen', ({ url }) => listener(url));
+  }
 }

@@ -10,7 +10,7 @@ import { Session } from './session';
 export class Notifications {
   private readonly session = inject(Session);
   private readonly outbox = inject(Outbox);
-  private readonly latest = query(notificationsApi.list, () => (this.session.mustChangePassword() ? undefined : {}));
+  private readonly latest = query(notificationsApi.list, () => (this.session.restricted() ? undefined : {}));
   private readonly readHere = this.outbox.pending(notificationsApi.markRead);
 
   readonly unread = computed(() => {

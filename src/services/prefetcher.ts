@@ -43,7 +43,7 @@ export class Prefetcher {
       const owner = this.identity.owner();
       this.upToDate.clear();
       this.complete.set(false);
-      if (owner && !this.session.mustChangePassword()) untracked(() => this.runWithin(AFTER_SIGN_IN_MS));
+      if (owner && !this.session.restricted()) untracked(() => this.runWithin(AFTER_SIGN_IN_MS));
     });
     inject(Changes).stream.subscribe((change) => this.noteChange(change));
   }

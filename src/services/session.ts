@@ -40,6 +40,8 @@ export class Session {
   readonly mustChangePassword = computed(() => this.identity.account()?.mustChangePassword ?? false);
   /** Goes up with each new sign-in, also one that replaces the same person's. */
   readonly signInCount = this.entries.asReadonly();
+  /** Signed in, but refused everything until they have replaced their password or set up two-step codes. */
+  readonly restricted = computed(() => this.mustChangePassword() || Boolean(this.identity.account()?.mustSetUpTwoStep));
   /** Why the last sign-in ended, until the next one. */
   readonly endedBecause = this.ending.asReadonly();
 

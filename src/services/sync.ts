@@ -25,7 +25,7 @@ export class Sync {
   constructor() {
     let lastOwner: string | null = null;
     effect((onCleanup) => {
-      const owner = this.session.mustChangePassword() ? null : this.identity.owner();
+      const owner = this.session.restricted() ? null : this.identity.owner();
       const followsGap = owner === lastOwner;
       lastOwner = owner;
       if (!owner || !this.network.connected()) return;

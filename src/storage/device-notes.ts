@@ -3,7 +3,14 @@ import type { SignedIn } from '#models/auth.api';
 import type { Accent } from '#models/institution';
 import type { Preferences } from '#models/preferences';
 
-export type Account = Pick<SignedIn, 'user' | 'campusId' | 'institution' | 'mustChangePassword'>;
+export type Account = Pick<SignedIn, 'user' | 'campusId' | 'institution' | 'mustChangePassword' | 'mustSetUpTwoStep'>;
+
+export interface SignOnVisit {
+  purpose: 'sign-in' | 'link';
+  flow: string;
+  /** The screen to open afterwards. */
+  next: string;
+}
 
 interface Notes {
   account: Account;
@@ -13,6 +20,8 @@ interface Notes {
   revocationDue: true;
   /** By a hash of the e-mail address, so that a shared phone holds no list of who used it. */
   deviceTokens: Record<string, string>;
+  /** Here, since a phone may close the app while the provider's page is in front. */
+  signOnVisit: SignOnVisit;
 }
 
 const PREFIX = 'campus.';

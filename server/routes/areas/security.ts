@@ -1,3 +1,15 @@
-import type { Area } from '../area';
+import { securityApi } from '#models/security.api';
+import { signOnApi } from '#models/sign-on.api';
+import { twoStepApi } from '#models/two-step.api';
+import { securityHandlers } from '../../services/security';
+import { signOnHandlers } from '../../services/sign-on';
+import { twoStepHandlers } from '../../services/two-step';
+import { serve, type Area } from '../area';
 
-export const security: Area = { endpoints: [] };
+export const security: Area = {
+  endpoints: [
+    ...serve(securityApi, securityHandlers),
+    ...serve(twoStepApi, twoStepHandlers),
+    ...serve(signOnApi, signOnHandlers),
+  ],
+};

@@ -39,7 +39,7 @@ import { PASSWORD_HINT } from './password-hint';
       @if (isForced) {
         <button type="button" class="button plain" (click)="session.signOut()">Sign out</button>
       } @else {
-        <a class="button plain" routerLink="/settings">Cancel</a>
+        <a class="button plain" [routerLink]="next() ?? '/settings'">Cancel</a>
       }
     </app-public-page>
   `,

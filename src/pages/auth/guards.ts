@@ -2,14 +2,15 @@ import { inject } from '@angular/core';
 import { Router, type CanActivateFn, type CanMatchFn, type UrlTree } from '@angular/router';
 import { Session } from '../../services/session';
 
-const NOT_WORTH_RETURNING_TO = /^\/(home|sign-in|change-password|set-password|setup|reset)?([?#]|$)/;
+const NOT_WORTH_RETURNING_TO = /^\/(home|sign-in|sign-on|two-step|change-password|set-password|setup|reset)?([?#]|$)/;
 
 /** True if the shell may be shown. Otherwise the screen that comes first, which then goes on to `wanted`. */
 export function wayIn(session: Session, router: Router, wanted: string): true | UrlTree {
-  if (session.user() && !session.mustChangePassword()) return true;
+  if (session.user() && !session.restricted()) return true;
   // After a sign-out the next person may be someone else, who should not land on the last one's page.
   const returns = session.endedBecause() !== 'signed-out' && !NOT_WORTH_RETURNING_TO.test(wanted);
-  return router.createUrlTree([session.user() ? '/change-password' : '/sign-in'], {
+  const demand = session.mustChangePassword() ? '/change-password' : '/two-step';
+  return router.createUrlTree([session.user() ? demand : '/sign-in'], {
     queryParams: returns ? { next: wanted } : {},
   });
 }

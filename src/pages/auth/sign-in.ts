@@ -1,18 +1,20 @@
-import { Component, effect, inject, input, untracked } from '@angular/core';
+import { Component, effect, inject, Injector, input, signal, untracked } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/auth.api';
 import { Session } from '../../services/session';
+import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { Notice } from '../shared/notice';
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
+import { CodeField, isCodeRequired } from './code-field';
 
 @Component({
   selector: 'app-sign-in',
-  imports: [Field, Notice, PublicPage, RouteFormView, RouterLink],
+  imports: [CodeField, Field, Notice, PublicPage, RouteFormView, RouterLink],
   template: `
-    <app-public-page #page heading="Sign in">
+    <app-public-page #page [heading]="needsCode() ? 'Enter your code' : 'Sign in'">
       @if (page.campus.data()?.institution === null) {
         <app-notice heading="This portal is not set up yet"
           >Open the set-up link that the server printed when it started.</app-notice
@@ -22,7 +24,7 @@ import { routeForm } from '../shared/route-form';
           >Use one of the sign-ins that were printed when it started.</app-notice
         >
       }
-      @if (!form.problem()) {
+      @if (!form.problem() && !needsCode()) {
         @switch (session.endedBecause()) {
           @case ('expired') {
             <app-notice>Your sign-in has ended. Sign in again to continue; any unsent work was kept.</app-notice>
@@ -35,20 +37,42 @@ import { routeForm } from '../shared/route-form';
         }
       }
       <form [appForm]="form" action="Sign in">
-        <app-field name="email" type="email" label="E-mail" autocomplete="username" />
-        <app-field name="password" type="password" label="Password" autocomplete="current-password" />
+        @if (needsCode()) {
+          <app-code-field />
+        } @else {
+          <app-field name="email" type="email" label="E-mail" autocomplete="username" />
+          <app-field name="password" type="password" label="Password" autocomplete="current-password" />
+        }
       </form>
-      <a class="button plain" routerLink="/reset">Forgot your password?</a>
+      @if (needsCode()) {
+        <button type="button" class="button plain" (click)="startOver()">Back to sign-in</button>
+      } @else {
+        @if (page.campus.data()?.signOn; as provider) {
+          <button type="button" class="button" [attr.aria-busy]="leaving()" (click)="signOn()">
+            Sign in with {{ provider }}
+          </button>
+        }
+        <a class="button plain" routerLink="/reset">Forgot your password?</a>
+      }
     </app-public-page>
   `,
 })
 export class SignInPage {
   readonly next = input<string>();
 
+  private readonly injector = inject(Injector);
+  private readonly feedback = inject(Feedback);
+  protected readonly needsCode = signal(false);
+  protected readonly leaving = signal(false);
   protected readonly session = inject(Session);
   protected readonly form = routeForm(authApi.login, {
-    fields: { email: '', password: '' },
-    send: (input) => this.session.signIn(input),
+    fields: { email: '', password: '', code: '' },
+    check: ({ code }) => (this.needsCode() && !code ? { code: 'Enter the code.' } : undefined),
+    send: (input) =>
+      this.session.signIn(input).catch((error: unknown) => {
+        if (!isCodeRequired(error)) throw error;
+        this.needsCode.set(true);
+      }),
     askBeforeLeaving: false,
   });
 
@@ -58,5 +82,19 @@ export class SignInPage {
     effect(() => {
       if (this.session.user()) untracked(() => void router.navigateByUrl(this.next() ?? '/home', { replaceUrl: true }));
     });
+  }
+
+  protected startOver(): void {
+    this.needsCode.set(false);
+    this.form.reset();
+  }
+
+  protected async signOn(): Promise<void> {
+    this.leaving.set(true);
+    await this.feedback.run(async () => {
+      const { SignOn } = await import('../../services/sign-on');
+      await this.injector.get(SignOn).leaveToSignIn(this.next() ?? '/home');
+    });
+    this.leaving.set(false);
   }
 }

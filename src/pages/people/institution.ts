@@ -3,6 +3,7 @@ import { ACCENTS, type Accent } from '#models/institution';
 import { institutionApi } from '#models/institution.api';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
+import { TwoStepPolicy } from './two-step-policy';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { currencyOptions, timeZoneOptions } from '../shared/institution-options';
@@ -13,7 +14,7 @@ import { routeForm } from '../shared/route-form';
 @Component({
   selector: 'app-institution',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, Notice, Page, RouteFormView],
+  imports: [Field, Notice, Page, RouteFormView, TwoStepPolicy],
   template: `
     <app-page heading="Institution" narrow>
       <form class="sheet" action="Save" [appForm]="form">
@@ -55,6 +56,7 @@ import { routeForm } from '../shared/route-form';
           </div>
         </fieldset>
       </form>
+      <app-two-step-policy />
     </app-page>
   `,
   styles: `

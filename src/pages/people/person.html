@@ -33,6 +33,7 @@
           }
           <a class="button" routerLink="/audit" [queryParams]="{ personId: person.id }">Audit log</a>
         </nav>
+        <app-person-security [person]="person" />
       </div>
 
       <section class="stack snug">

@@ -6,6 +6,7 @@ import { coursesApi, enrolmentsApi } from '#models/courses.api';
 import { peopleApi } from '#models/people.api';
 import { ROLE_LABELS } from '#models/roles';
 import { query } from '../../data/query';
+import { PersonSecurity } from './person-security';
 import { FormDialog } from '../shared/form-dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST } from '../shared/list';
@@ -20,7 +21,18 @@ import { PersonEditor } from './person-editor';
 @Component({
   selector: 'app-person',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AccountStamp, FormDialog, FORMAT_PIPES, LIST, Page, PersonEditor, Picker, RouterLink, State],
+  imports: [
+    AccountStamp,
+    FormDialog,
+    FORMAT_PIPES,
+    LIST,
+    Page,
+    PersonEditor,
+    PersonSecurity,
+    Picker,
+    RouterLink,
+    State,
+  ],
   templateUrl: './person.html',
 })
 export class PersonPage {

@@ -1,3 +1,7 @@
 import type { Routes } from '@angular/router';
+import { ROLES } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const securityRoutes: Routes = [];
+export const securityRoutes: Routes = [
+  screen('security', 'Security', ROLES, () => import('./security').then((m) => m.SecurityPage)),
+];

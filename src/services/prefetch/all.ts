@@ -15,7 +15,6 @@ import { peoplePrefetch } from './people';
 import { recruitmentPrefetch } from './recruitment';
 import { reportsPrefetch } from './reports';
 import { resultsPrefetch } from './results';
-import { securityPrefetch } from './security';
 import { timetablePrefetch } from './timetable';
 import type { Prefetch } from './step';
 
@@ -38,5 +37,4 @@ export const PREFETCH: Prefetch[] = [
   ...reportsPrefetch,
   ...earlyWarningPrefetch,
   ...operationsPrefetch,
-  ...securityPrefetch,
 ];

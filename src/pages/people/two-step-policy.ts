@@ -1,0 +1,67 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import type { Reply } from '#models/contract';
+import type { Role } from '#models/roles';
+import { twoStepApi } from '#models/two-step.api';
+import { query } from '../../data/query';
+import { Feedback } from '../shared/feedback';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+
+type RolePolicy = Reply<typeof twoStepApi.policy>['roles'][number];
+
+const GROUPS: Record<Role, string> = { student: 'Students', faculty: 'Faculty', admin: 'Administrators' };
+
+@Component({
+  selector: 'app-two-step-policy',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FORMAT_PIPES, Stamp, State],
+  template: `
+    <section class="sheet flush">
+      <div class="sheet-head"><h2>Two-step codes</h2></div>
+      <app-state [of]="policy" />
+      <ul class="rows">
+        @for (group of policy.data()?.roles; track group.role) {
+          <li class="row">
+            <div class="grow">
+              <p class="cluster">
+                {{ groups[group.role] }}
+                @if (group.required) {
+                  <app-stamp tone="good">Required</app-stamp>
+                }
+              </p>
+              <p class="soft small">{{ group.using | decimal }} of {{ group.people | decimal }} use them</p>
+            </div>
+            <button type="button" class="button" (click)="toggle(group)">
+              {{ group.required ? 'Make optional' : 'Require' }}
+              <span class="visually-hidden">for {{ groups[group.role] }}</span>
+            </button>
+          </li>
+        }
+      </ul>
+    </section>
+  `,
+})
+export class TwoStepPolicy {
+  private readonly feedback = inject(Feedback);
+  protected readonly groups = GROUPS;
+  protected readonly policy = query(twoStepApi.policy, () => ({}));
+
+  protected async toggle({ role, required, people, using }: RolePolicy): Promise<void> {
+    const others = (this.policy.data()?.roles ?? []).filter((group) => group.required && group.role !== role);
+    const roles = [...others.map((group) => group.role), ...(required ? [] : [role])];
+    const group = GROUPS[role].toLowerCase();
+    const confirm = required
+      ? {
+          title: `Make two-step codes optional for ${group}?`,
+          message: 'Those who use them keep them.',
+          action: 'Make optional',
+        }
+      : {
+          title: `Require two-step codes for ${group}?`,
+          message: `From now, anyone without them (${people - using} of ${people}) can do nothing else until they have set them up.`,
+          action: 'Require',
+        };
+    await this.feedback.write(twoStepApi.setPolicy, { roles }, { confirm, done: 'Saved' });
+  }
+}
