@@ -24,7 +24,7 @@ demoTest(
     await page.getByLabel('Last day').fill(firstDay);
     await press(page, 'Find a timetable');
     await expect(page.getByRole('alert')).toContainText(
-      /No clash-free timetable.*more papers than the 2 slots.*\d slots would do/s,
+      /No clash-free timetable.*\d slots would do.*more papers than the 2 slots/s,
       {
         timeout: 20_000,
       },

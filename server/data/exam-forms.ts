@@ -174,24 +174,15 @@ export async function registerStudents(
   examId: string,
   papersOf: Map<string, { id: string }[]>,
 ): Promise<string[]> {
-  const changed: string[] = [];
+  const changed = new Set<string>();
   await inChunks([...papersOf.keys()], async (chunk) => {
-    const accepted = await acceptForms(db, {
-      json: JSON.stringify(chunk.map((id) => [id])),
-      examId,
-      now,
-      adminId: user.id,
-    });
-    const forms = await db
-      .selectFrom('examForms')
-      .select(['id', 'studentId'])
-      .where('examId', '=', examId)
-      .where('studentId', 'in', chunk)
-      .execute();
-    const entries = forms.flatMap((form) => (papersOf.get(form.studentId) ?? []).map((paper) => [form.id, paper.id]));
-    const added = await addPapers(db, { json: JSON.stringify(entries) });
-    const formIds = new Set([...accepted.map(({ id }) => id), ...added.map(({ formId }) => formId)]);
-    changed.push(...forms.filter(({ id }) => formIds.has(id)).map(({ studentId }) => studentId));
+    const json = JSON.stringify(chunk.map((id) => [id]));
+    for (const { id } of await acceptForms(db, { json, examId, now, adminId: user.id })) changed.add(id);
   });
-  return changed;
+  const forms = await db.selectFrom('examForms').select(['id', 'studentId']).where('examId', '=', examId).execute();
+  await inChunks(forms, async (chunk) => {
+    const entries = chunk.flatMap((form) => (papersOf.get(form.studentId) ?? []).map((paper) => [form.id, paper.id]));
+    for (const { formId } of await addPapers(db, { json: JSON.stringify(entries) })) changed.add(formId);
+  });
+  return forms.filter(({ id }) => changed.has(id)).map(({ studentId }) => studentId);
 }

@@ -57,13 +57,12 @@ export function namedStudents(db: Db, ids: string[]): Promise<NamedStudent[]> {
   return db.selectFrom('users').select(['id', 'name', 'studentNo']).where('id', 'in', ids).orderBy('search').execute();
 }
 
-/** These students' attendance in the courses of an exam's ordinary papers, where they have missed any class. */
-export function attendanceOfSitters(
+/** These students' attendance in each course that they have not left, where they have missed any class. */
+export function attendanceWithAbsences(
   db: Db,
   today: string,
-  examId: string,
   studentIds: string[],
-): Promise<(Tally & { studentId: string; courseId: string; courseCode: string })[]> {
+): Promise<(Tally & { studentId: string; courseId: string })[]> {
   return db
     .selectFrom('enrolments')
     .innerJoin('attendanceTallies as tallies', (join) =>
@@ -71,21 +70,21 @@ export function attendanceOfSitters(
         .onRef('tallies.courseId', '=', 'enrolments.courseId')
         .onRef('tallies.studentId', '=', 'enrolments.studentId'),
     )
-    .innerJoin('courses', 'courses.id', 'enrolments.courseId')
-    .select(['tallies.studentId', 'tallies.courseId', 'code as courseCode', 'present', 'late', 'absent'])
+    .select(['tallies.studentId', 'tallies.courseId', 'present', 'late', 'absent'])
     .where('enrolments.studentId', 'in', studentIds)
     .where('absent', '>', 0)
     .where(notWithdrawn(today))
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('papers')
-          .select('papers.id')
-          .whereRef('papers.courseId', '=', 'courses.id')
-          .where('examId', '=', examId)
-          .where('retake', '=', false),
-      ),
-    )
-    .orderBy('codeKey')
     .execute();
+}
+
+/** The code of each of these courses that has an ordinary paper in the exam. */
+export async function examinedCodes(db: Db, examId: string, courseIds: string[]): Promise<Map<string, string>> {
+  const rows = await db
+    .selectFrom('papers')
+    .innerJoin('courses', 'courses.id', 'papers.courseId')
+    .select(['courseId', 'code'])
+    .where((eb) => eb.and({ examId, retake: false }))
+    .where('courseId', 'in', courseIds)
+    .execute();
+  return new Map(rows.map(({ courseId, code }) => [courseId, code]));
 }

@@ -2,8 +2,10 @@ import { standingOf } from '#models/attendance';
 import type { Exam, FormWarnings } from '#models/exam';
 import { overdueFees } from '../../data/balances';
 import { inChunks } from '../../data/bulk';
-import { attendanceOfSitters } from '../../data/sitters';
+import { attendanceWithAbsences, examinedCodes } from '../../data/sitters';
 import type { SystemContext } from '../context';
+
+const STUDENTS_AT_A_TIME = 2_000;
 
 export const noWarnings = (): FormWarnings => ({ lowAttendance: [], overdueFees: 0 });
 
@@ -19,12 +21,22 @@ export async function warningsFor(
     warnings.set(studentId, own);
     return own;
   };
-  await inChunks(studentIds, async (chunk) => {
-    for (const course of await attendanceOfSitters(db, today, exam.id, chunk)) {
-      const { flagged, percent } = standingOf(course);
-      if (flagged) of(course.studentId).lowAttendance.push({ ...course, percent: percent ?? 0 });
-    }
-    for (const [studentId, overdue] of await overdueFees(db, chunk, today)) of(studentId).overdueFees = overdue;
-  });
+  const low: { studentId: string; courseId: string; percent: number }[] = [];
+  await inChunks(
+    studentIds,
+    async (chunk) => {
+      for (const course of await attendanceWithAbsences(db, today, chunk)) {
+        const { flagged, percent } = standingOf(course);
+        if (flagged) low.push({ ...course, percent: percent ?? 0 });
+      }
+      for (const [studentId, overdue] of await overdueFees(db, chunk, today)) of(studentId).overdueFees = overdue;
+    },
+    STUDENTS_AT_A_TIME,
+  );
+  const codes = await examinedCodes(db, exam.id, [...new Set(low.map(({ courseId }) => courseId))]);
+  for (const course of low.sort((a, b) => a.percent - b.percent)) {
+    const courseCode = codes.get(course.courseId);
+    if (courseCode) of(course.studentId).lowAttendance.push({ ...course, courseCode });
+  }
   return warnings;
 }

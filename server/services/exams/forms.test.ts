@@ -3,7 +3,9 @@ import { enrolmentsApi } from '#models/courses.api';
 import { documentsApi } from '#models/documents.api';
 import { examFormsApi as api } from '#models/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams.api';
+import { invoicesApi } from '#models/invoices.api';
 import { useCampus } from '../../campus.testing';
+import { addToTallies } from '../../data/attendance-tallies';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 import { addSeconds } from '../time';
 import { examWith, noticesOf } from './exams.testing';
@@ -91,6 +93,33 @@ test('registering everyone fills in forms, leaves rejections and leavers alone, 
   expect(
     (await campus.admin.send(api.decide, { id, formIds: accepted, status: 'rejected', reason: 'Late' })).status,
   ).toBe(409);
+});
+
+test('low attendance and overdue fees warn the student and the office, and block nothing', async () => {
+  const { admin } = campus;
+  const { id, paperIds, students, courses } = await twoPapers(3);
+  const [absentee, debtor] = students;
+  const courseId = courses[0].id;
+  await addToTallies(campus.db, [
+    { courseId, studentId: absentee.id, present: 3, late: 1, absent: 4 },
+    { courseId, studentId: debtor.id, present: 3, late: 0, absent: 1 },
+  ]);
+  const invoice = await admin.call(invoicesApi.create, {
+    studentId: debtor.id,
+    items: [{ label: 'Tuition', amount: 5000 }],
+    dueDate: '2027-03-01',
+  });
+  await admin.call(invoicesApi.issue, { id: invoice.id });
+  campus.clock.set('2027-03-02T09:00:00Z');
+  for (const student of students) await student.call(api.submit, { id, paperIds });
+
+  const warnings = [
+    { lowAttendance: [{ courseId, courseCode: courses[0].code, percent: 50 }], overdueFees: 0 },
+    { lowAttendance: [], overdueFees: 5000 },
+  ];
+  expect([await absentee.call(api.warnings, { id }), await debtor.call(api.warnings, { id })]).toEqual(warnings);
+  expect((await admin.call(api.list, { id, warned: true })).items.map((form) => form.warnings)).toEqual(warnings);
+  expect(await admin.call(api.acceptClear, { id })).toEqual({ decided: 1 });
 });
 
 test('only those without a form are reminded, once', async () => {

@@ -42,7 +42,9 @@ export class SlotGrid {
     return this.preview().papers.flatMap((placement): PlacedPaper[] => {
       const paper = known.get(placement.id);
       const isPinned = pinnedSlots.get(placement.id) === placement.slot;
-      return paper ? [{ ...placement, code: paper.courseCode, label: paperLabel(paper), isPinned }] : [];
+      return paper
+        ? [{ ...placement, code: `${paper.courseCode} ${paper.name}`, label: paperLabel(paper), isPinned }]
+        : [];
     });
   });
 
