@@ -60,7 +60,7 @@ test('a college requires two-step codes; a lecturer sets them up, recovers, and 
   await field(laptop, 'Recovery code').fill(recoveryCode);
   await press(laptop, 'Sign in');
   await expect(laptop.getByText('9 left')).toBeVisible();
-  await press(laptop, 'Make new codes');
+  await press(laptop, 'New codes');
   await field(laptop, 'Password').fill(lecturer.password);
   await press(laptop, 'Make codes');
   await expect(laptop.getByRole('list', { name: 'Recovery codes' }).getByRole('listitem')).toHaveCount(10);

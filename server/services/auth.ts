@@ -9,7 +9,7 @@ import { audit } from './audit';
 import { changeCredentials, checkOwnPassword } from './confirmation';
 import type { Handlers } from './handlers';
 import { requestPasswordReset } from './password-links';
-import { chosenPassword, replacePassword } from './passwords';
+import { chosenPassword, replacePassword, resetPassword } from './passwords';
 import type { Runtime } from './runtime';
 import { checkSecondStep, spendSecondStep } from './second-step';
 import { setup } from './setup';
@@ -96,7 +96,7 @@ export const authHandlers: Handlers<typeof authApi> = {
       return transact({ ...context, user: owner }, async (tx) => {
         await lockRow(tx.db, 'users', owner.id);
         if (!(await findLinkOwner(tx.db, digest(token), tx.now))) throw deadLink();
-        await replacePassword(tx, owner.id, password);
+        await resetPassword(tx, owner.id, password);
         await audit(tx, { action: 'password.reset', personId: owner.id, summary: 'Set their password through a link' });
         return { email: owner.email };
       });

@@ -3,6 +3,7 @@ import { invalid } from '#models/refusal';
 import type { User } from '#models/user';
 import { LIFETIMES } from '../config/lifetimes';
 import { deletePasswordLinksOf, savePassword, type Password } from '../data/credentials';
+import { deleteSignOnLinksOf } from '../data/sign-on-links';
 import { commonPasswordList, hashPassword, readableSecret } from '../providers/passwords';
 import type { SystemContext, SystemTx } from './context';
 import { endSignInsOf } from './sign-ins';
@@ -32,4 +33,10 @@ export async function replacePassword(tx: SystemTx, userId: string, password: Pa
   await savePassword(tx.db, userId, password);
   await deletePasswordLinksOf(tx.db, userId);
   await endSignInsOf(tx, userId);
+}
+
+/** For a password that was lost or stolen. Whoever knew it could have linked a single sign-on account of their own. */
+export async function resetPassword(tx: SystemTx, userId: string, password: Password): Promise<void> {
+  await replacePassword(tx, userId, password);
+  await deleteSignOnLinksOf(tx.db, userId);
 }

@@ -25,7 +25,7 @@ import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { enqueue } from './jobs';
 import { createPasswordLinks, mailPasswordLink } from './password-links';
-import { replacePassword, temporaryPassword } from './passwords';
+import { resetPassword, temporaryPassword } from './passwords';
 import { commit, tell } from './transaction';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;
@@ -148,7 +148,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
       const { name } = found(await findUser(context.db, 'id', id), 'person');
       const password = await temporaryPassword(context);
       return commit(context, async (tx) => {
-        await replacePassword(tx, id, password.stored);
+        await resetPassword(tx, id, password.stored);
         await audit(tx, {
           action: 'password.temporary',
           personId: id,

@@ -81,6 +81,15 @@ test('without a verified address, linking needs the password and the same sign-i
   expect((await signOn(subject)).body.code).toBe('not_linked');
 });
 
+test('a password reset removes a link that was made with the old password', async () => {
+  const { person, subject } = await knownThere({}, { email: 'someone@elsewhere.example' });
+  await person.call(signOnApi.link, await arrival(subject, person.call(signOnApi.startLink, { password: PASSWORD })));
+  const { body: waitingTicket } = await verify(await arrival(subject));
+  await campus.admin.call(peopleApi.issueTemporaryPassword, { id: person.id });
+  expect((await campus.visitor.send(signOnApi.enter, waitingTicket)).body.code).toBe('sign_on_failed');
+  expect((await signOn(subject)).body.code).toBe('not_linked');
+});
+
 test("the provider's answer works once, in time, and only with the flow that asked for it", async () => {
   const { subject } = await knownThere();
   const [first, second, late] = [await arrival(subject), await arrival(subject), await arrival(subject)];

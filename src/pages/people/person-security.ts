@@ -54,7 +54,7 @@ import { State } from '../shared/state';
             }
           </div>
           @if (security.devices.length > 0 && isOther()) {
-            <button type="button" class="button" (click)="signOut()">Sign out everywhere</button>
+            <button type="button" class="button" (click)="signOut()">Sign them out</button>
           }
         </div>
       } @else {

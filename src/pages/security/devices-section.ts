@@ -21,7 +21,7 @@ const AFTERWARDS = 'Saved records are wiped there when it next connects. Unsent 
             <ion-icon class="soft" aria-hidden="true" [icon]="device.handheld ? icons.phone : icons.computer" />
             <div class="grow">
               <p>{{ device.name }}</p>
-              <p class="soft small">Signed in {{ device.signedInAt | dateTime }}</p>
+              <p class="soft small">Signed in {{ device.signedInAt | day }}</p>
               @if (!device.current) {
                 <p class="soft small">Last active {{ device.activeAt | relative }}</p>
               }

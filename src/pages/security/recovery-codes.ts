@@ -8,7 +8,7 @@ import { Feedback } from '../shared/feedback';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <p>If you lose your phone, each of these signs you in once. Keep them away from it. They are not shown again.</p>
+    <p>If you lose your phone, each of these signs you in once. Keep them somewhere else. They are not shown again.</p>
     <ul class="mono" aria-label="Recovery codes">
       @for (code of codes(); track code) {
         <li>{{ code }}</li>

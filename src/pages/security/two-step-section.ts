@@ -26,7 +26,7 @@ import { RecoveryCodes } from './recovery-codes';
             <p>Authenticator app</p>
             <p class="soft small">Since {{ twoStep.since | day }}</p>
           </div>
-          <a class="button" routerLink="/two-step">Move to a new app</a>
+          <a class="button" routerLink="/two-step">Change app</a>
         </div>
         <div class="row">
           <div class="grow">
@@ -35,7 +35,7 @@ import { RecoveryCodes } from './recovery-codes';
               {{ twoStep.recoveryCodesLeft }} left
             </p>
           </div>
-          <button type="button" class="button" (click)="renewal.open()">Make new codes</button>
+          <button type="button" class="button" (click)="renewal.open()">New codes</button>
         </div>
         <div class="row">
           @if (twoStep.required) {

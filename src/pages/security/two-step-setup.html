@@ -10,7 +10,7 @@
     @if (draft(); as draft) {
       <section class="stack snug">
         <h2>1. Add the portal to an authenticator app</h2>
-        <p class="soft">Scan this with any one, such as Google or Microsoft Authenticator, or a password manager.</p>
+        <p class="soft">Scan this with Google Authenticator, Microsoft Authenticator or a password manager.</p>
         <app-qr-code label="QR code for your authenticator app" [value]="draft.uri" />
         <a class="button phone-only" [href]="draft.uri">Open an app on this phone</a>
         <app-copyable label="Or type this key" [value]="inGroups(draft.key)" />

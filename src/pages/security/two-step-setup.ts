@@ -22,6 +22,7 @@ import { RecoveryCodes } from './recovery-codes';
   templateUrl: './two-step-setup.html',
   styles: `
     app-qr-code {
+      --qr-size: 224px;
       align-self: center;
     }
   `,
