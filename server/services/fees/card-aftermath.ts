@@ -43,10 +43,9 @@ async function applyRefund(
     summary: `The refund of ${what} failed`,
     details: { failure },
   });
-  await notifyAbout(tx, invoice, 'admins', {
-    title: 'A card refund failed',
-    body: `${what} did not reach the card. Refund it another way.`,
-  });
+  const notice = { title: 'A card refund failed', body: `${what} did not reach the card, and is still owed.` };
+  await notifyAbout(tx, invoice, 'admins', notice);
+  await notifyAbout(tx, invoice, 'student', notice);
 }
 
 async function applyRefunds(tx: SystemTx, paymentId: string, refunds: RefundNews[]): Promise<void> {

@@ -164,6 +164,11 @@ label.row {
   display: flex;
   flex-wrap: wrap;
 
+  // For sums of money: one size however long they are, and two to a row on a phone.
+  &.compact {
+    --text-figure: var(--text-title);
+  }
+
   > * {
     flex: 1 1 8.5rem;
     padding: 12px 16px;

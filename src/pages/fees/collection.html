@@ -6,12 +6,18 @@
   <div class="columns no-print" style="--least: 9.5rem">
     <app-field
       label="From"
-      type="month"
-      placeholder="YYYY-MM"
+      type="select"
+      [options]="monthChoices().from"
       [value]="from() ?? ''"
       (valueChange)="from.set($event)"
     />
-    <app-field label="To" type="month" placeholder="YYYY-MM" [value]="to() ?? ''" (valueChange)="to.set($event)" />
+    <app-field
+      label="To"
+      type="select"
+      [options]="monthChoices().to"
+      [value]="to() ?? ''"
+      (valueChange)="to.set($event)"
+    />
     <app-field
       label="Cohort"
       type="select"
@@ -35,7 +41,7 @@
         }}</a>
       </app-empty>
     } @else {
-      <div class="sheet figures">
+      <div class="sheet figures compact">
         @for (figure of figures; track figure) {
           <app-figure [label]="labels[figure]" [value]="data.totals[figure] | money" />
         }

@@ -55,6 +55,17 @@ export class CollectionPage {
   }));
   protected readonly isFiltered = computed(() => Object.values(this.scope()).some(Boolean));
   protected readonly report = query(collectionApi.report, this.scope);
+  private readonly everything = query(collectionApi.report, () => ({}));
+  protected readonly monthChoices = computed(() => {
+    const months = (this.everything.data()?.months ?? []).map(({ month }) => ({
+      value: month,
+      label: this.formats.day(month, 'shortMonth'),
+    }));
+    return {
+      from: [{ value: '', label: 'The start' }, ...months.filter(({ value }) => value <= (this.to() ?? value))],
+      to: [{ value: '', label: 'Today' }, ...months.filter(({ value }) => value >= (this.from() ?? value))],
+    };
+  });
 
   protected readonly months = computed((): FiguresRow[] =>
     (this.report.data()?.months ?? []).map(({ month, ...figures }) => ({

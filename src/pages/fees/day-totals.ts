@@ -22,7 +22,7 @@ import { PaymentList } from './payment-list';
     </div>
     <app-state [of]="totals" />
     @if (totals.data()?.items; as rows) {
-      <div class="sheet figures">
+      <div class="sheet figures compact">
         @for (method of byMethod(); track method.label) {
           <app-figure [label]="method.label" [value]="method.collected - method.refunded | money">
             @if (method.refunded) {

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { feeRunsApi } from '#models/invoices.api';
+import { Api } from '../../data/api';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type ItemOf } from '../shared/list';
 import { Page } from '../shared/page';
-import { Api } from '../../data/api';
 import { RunPreview } from './run-preview';
 
 type Run = ItemOf<typeof feeRunsApi.list>;
@@ -30,7 +30,7 @@ type Run = ItemOf<typeof feeRunsApi.list>;
         <ng-template appColumn="Cohort" [of]="list" let-run>{{ run.cohortName }}</ng-template>
         <ng-template appColumn="Date" kind="desk" [of]="list" let-run>{{ run.createdAt | day }}</ng-template>
         <ng-template appColumn="Invoices" kind="desk" [of]="list" let-run>{{ run.invoices | decimal }}</ng-template>
-        <ng-template appColumn="Billed" kind="number" [of]="list" let-run>{{ run.billed | money }}</ng-template>
+        <ng-template appColumn="Billed" kind="desk" [of]="list" let-run>{{ run.billed | money }}</ng-template>
         <ng-template appColumn="Outstanding" labelled [of]="list" let-run>{{ run.outstanding | money }}</ng-template>
         <ng-template appColumn="Newcomers" kind="end" [of]="list" let-run>
           @if (run.newcomers > 0) {

@@ -20,7 +20,7 @@ import { PaymentList } from './payment-list';
   template: `
     <app-page heading="Fees" [actions]="isAdmin ? actions : []">
       @let owed = balance.data();
-      <div class="sheet figures">
+      <div class="sheet figures compact">
         <app-figure [label]="balanceLabel()" [value]="owed?.balance | money">
           @if (owed?.unpaidCount === 0) {
             Nothing to pay

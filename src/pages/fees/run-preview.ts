@@ -17,7 +17,7 @@ import { Notice } from '../shared/notice';
   template: `
     <app-dialog [heading]="shown()?.plan?.name ?? ''" [(open)]="isOpen">
       @if (shown()?.billing; as billing) {
-        <div class="sheet figures">
+        <div class="sheet figures compact">
           <app-figure label="Students" [value]="billing.students | decimal" />
           <app-figure label="Total" [value]="billing.total | money" />
         </div>

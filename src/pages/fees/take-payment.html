@@ -57,7 +57,12 @@
       }
       <div class="segments" role="group" aria-label="Paid by">
         @for (choice of methods; track choice) {
-          <button type="button" [attr.aria-pressed]="choice === method" (click)="form.patch({ method: choice })">
+          <button
+            type="button"
+            class="button"
+            [attr.aria-pressed]="choice === method"
+            (click)="form.patch({ method: choice })"
+          >
             {{ labels[choice] }}
           </button>
         }

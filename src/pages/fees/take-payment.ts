@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, linkedSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, linkedSignal, untracked } from '@angular/core';
 import { invoicesApi } from '#models/invoices.api';
 import { DESK_METHODS, METHOD_LABELS, type DeskMethod, type ListedPayment } from '#models/payment';
 import { paymentsApi } from '#models/payments.api';
@@ -41,18 +41,10 @@ export class TakePayment {
 
   /** The one that was asked for, or else the one due first. It never moves to another by itself, under the cashier's hand. */
   protected readonly chosenId = linkedSignal({
-    source: () => ({
-      asked: this.params.get('invoiceId'),
-      first: this.unpaid.data()?.items[0],
-      receipt: this.receipt(),
-    }),
-    computation: ({ asked, first, receipt }, previous): string | undefined => {
-      const isSameVisit =
-        previous?.source.first?.studentId === first?.studentId &&
-        previous?.source.receipt === receipt &&
-        previous?.source.asked === asked;
-      return (isSameVisit ? previous?.value : undefined) ?? asked ?? first?.id;
-    },
+    source: computed(() =>
+      [this.studentId(), this.params.get('invoiceId'), this.receipt()?.id, !this.unpaid.data()].join(),
+    ),
+    computation: () => untracked(() => this.params.get('invoiceId') ?? this.unpaid.data()?.items[0]?.id),
   });
   protected readonly chosen = computed(() => this.unpaid.data()?.items.find(({ id }) => id === this.chosenId()));
 
