@@ -27,7 +27,8 @@ export function chosenPapers(db: Db, today: string): Entries {
 
 /** Who sits what: one row for each accepted student and paper. The caller filters it and selects its columns. */
 export function candidates(db: Db, today: string): Entries {
-  return chosenPapers(db, today).where('examForms.status', '=', 'accepted');
+  // Nearly every form is accepted. The empty string keeps SQLite from starting at the status index, and reading them all.
+  return chosenPapers(db, today).where(sql`${sql.ref('examForms.status')} || ''`, '=', 'accepted');
 }
 
 export async function candidateIds(db: Db, today: string, paperIds: string[]): Promise<string[]> {

@@ -3,10 +3,8 @@ import { groupBy } from '#models/group-by';
 import type { MarkedPaper } from '#models/marks.api';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
+import { PAPERS_AT_A_TIME } from './marked-papers';
 import { candidateMarks, MARK, withMarks } from './marks';
-
-/** Few enough that other requests wait only some milliseconds for each statement. */
-export const PAPERS_AT_A_TIME = 25;
 
 type Counts = (MarkCount & { paperId: string })[];
 

@@ -1,14 +1,18 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
+import type { Page, Paging } from '#models/fields';
 import type { MarkedPaper, marksApi } from '#models/marks.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
+import { inChunks } from './bulk';
 import { matches, paged } from './paging';
 import { inOwnCourse, type Viewer } from './scopes';
 
 type Papers<Row> = SelectQueryBuilder<Tables, 'papers' | 'courses' | 'exams' | 'terms', Row>;
+
+/** Few enough that other requests wait only some milliseconds for each statement. */
+export const PAPERS_AT_A_TIME = 50;
 
 /** The columns of a `PaperHeading`. `maxMarks` is still in hundredths: see `withMaxMarks`. */
 export const PAPER_HEADING = [
@@ -58,15 +62,24 @@ export async function findTaughtPaper({ db, user }: Viewer, id: string): Promise
 }
 
 export interface PaperFilter {
+  paperId?: string;
+  studentId?: string;
   termId?: string;
   examId?: string;
   status?: 'evaluating' | 'published';
   q?: string;
 }
 
-function papersMatching(db: Db, { termId, examId, status, q }: PaperFilter): Papers<MarkedPaper> {
+function papersMatching(
+  db: Db,
+  { paperId, studentId = '', termId, examId, status, q }: PaperFilter,
+): Papers<MarkedPaper> {
   return selectPapers(db)
     .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'exams.status': status }))
+    .where((eb) => eb.and({ 'papers.id': paperId }))
+    .$if(studentId !== '', (papers) =>
+      papers.where('papers.id', 'in', db.selectFrom('marks').select('paperId').where('studentId', '=', studentId)),
+    )
     .where(matches(q, 'courses.search', 'exams.search'))
     .orderBy('exams.status')
     .orderBy('terms.start', 'desc')
@@ -88,4 +101,27 @@ export async function listMarkedPapers(
     .where(inOwnCourse(viewer, 'papers.courseId'));
   const { items, total } = await paged(papers, filter);
   return { items: items.map(withMaxMarks), total };
+}
+
+/**
+ * One page of rows that belong to the viewer's papers. `rowsIn` is given a few papers at a time, and orders fully within
+ * them, so that counting a whole campus's marks holds up no other request.
+ */
+export async function pagedByPaper<Schema, Table extends keyof Schema, Row>(
+  viewer: Viewer,
+  filter: PaperFilter,
+  { limit, offset }: Paging,
+  rowsIn: (paperIds: string[]) => SelectQueryBuilder<Schema, Table, Row>,
+): Promise<Page<Row>> {
+  const papers = papersMatching(viewer.db, filter).where(inOwnCourse(viewer, 'papers.courseId'));
+  const paperIds = (await papers.clearSelect().select('papers.id').execute()).map(({ id }) => id);
+  const page: Page<Row> = { items: [], total: 0 };
+  const add = async (chunk: string[]): Promise<void> => {
+    const rest = { limit: limit - page.items.length, offset: Math.max(0, offset - page.total) };
+    const { items, total } = await paged(rowsIn(chunk), rest);
+    page.items.push(...items);
+    page.total += total;
+  };
+  await inChunks(paperIds, add, PAPERS_AT_A_TIME);
+  return page;
 }

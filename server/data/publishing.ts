@@ -4,10 +4,10 @@ import type { publishingApi } from '#models/results.api';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { candidates } from './candidates';
-import { PAPERS_AT_A_TIME } from './distributions';
-import { PAPER_HEADING, withMaxMarks } from './marked-papers';
+import { pagedByPaper, PAPER_HEADING, PAPERS_AT_A_TIME, withMaxMarks } from './marked-papers';
 import { candidateMarks, MARK, STUDENT, withMarks } from './marks';
-import { matches, paged } from './paging';
+import { matches } from './paging';
+import type { Viewer } from './scopes';
 
 export type StrayMark = MarkFields & { paperId: string; studentId: string };
 
@@ -38,23 +38,23 @@ export async function takeStock(
 }
 
 export async function listCandidates(
-  db: Db,
-  today: string,
+  viewer: Viewer,
   { id, only, ...paging }: Parsed<typeof publishingApi.candidates>,
 ): Promise<Reply<typeof publishingApi.candidates>> {
-  const rows = candidateMarks(db, today)
+  const rows = candidateMarks(viewer.db, viewer.today)
     .innerJoin('users', 'users.id', 'examForms.studentId')
     .innerJoin('courses', 'courses.id', 'papers.courseId')
     .innerJoin('exams', 'exams.id', 'papers.examId')
     .innerJoin('terms', 'terms.id', 'exams.termId')
     .select([...PAPER_HEADING, ...STUDENT, ...MARK])
-    .where('papers.examId', '=', id)
     .where((eb) => (only === 'blank' ? eb('marks.paperId', 'is', null) : eb.and({ 'marks.code': only })))
     .where(matches(paging.q, 'users.search', 'courses.search'))
-    .orderBy('papers.courseId')
+    .orderBy('codeKey')
     .orderBy('papers.id')
     .orderBy('users.search');
-  const { items, total } = await paged(rows, paging);
+  const { items, total } = await pagedByPaper(viewer, { examId: id }, paging, (ids) =>
+    rows.where('formPapers.paperId', 'in', ids),
+  );
   return { items: items.map((row) => withMarks(withMaxMarks(row))), total };
 }
 

@@ -7,10 +7,10 @@ import type { resultsApi } from '#models/results.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
-import { PAPER_HEADING, papersInFull } from './marked-papers';
+import { pagedByPaper, PAPER_HEADING, papersInFull } from './marked-papers';
 import { MARK } from './marks';
-import { matches, paged } from './paging';
-import { inOwnCourse, type Viewer } from './scopes';
+import { matches } from './paging';
+import type { Viewer } from './scopes';
 
 type Optional = 'publishedPapers' | 'reEvaluations';
 type Results = SelectQueryBuilder<
@@ -98,17 +98,16 @@ export async function listResults(viewer: Viewer, filter: Parsed<typeof resultsA
   const rows = selectResults(viewer.db)
     .innerJoin('users', 'users.id', 'marks.studentId')
     .select(['users.name as studentName', 'users.studentNo'])
-    .where(inOwnCourse(viewer, 'papers.courseId'))
-    .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'users.cohortId': cohortId }))
-    .where((eb) => eb.and({ 'papers.id': paperId, 'marks.studentId': studentId }))
-    .$if(published !== undefined, (all) => all.where(published ? PUBLISHED : sql<SqlBool>`not ${PUBLISHED}`))
+    .where((eb) => eb.and({ 'users.cohortId': cohortId, 'marks.studentId': studentId }))
     .where(inBand(filter.band))
-    .where(matches(filter.papers, 'courses.search', 'exams.search'))
     .where(matches(filter.q, 'users.search', 'courses.search'))
-    .orderBy('papers.examId', 'desc')
-    .orderBy('papers.courseId', 'desc')
-    .orderBy('papers.id', 'desc')
+    .orderBy('terms.start', 'desc')
+    .orderBy('exams.id', 'desc')
+    .orderBy('codeKey')
+    .orderBy('papers.id')
     .orderBy('users.search');
-  const { items, total } = await paged(rows, filter);
+  const status = published ? ('published' as const) : undefined;
+  const papers = { termId, examId, paperId, studentId, status, q: filter.papers };
+  const { items, total } = await pagedByPaper(viewer, papers, filter, (ids) => rows.where('marks.paperId', 'in', ids));
   return { items: items.map(asResult), total };
 }

@@ -50,6 +50,8 @@ export function percentOf(marks: number, maxMarks: number): number {
 /** A course's papers together, cut in the same way. An absence is 0. Null if any is withheld or blank. */
 export function combinedPercent(papers: readonly WeightedMark[]): number | null {
   if (papers.some(({ marks, code }) => marks === null && code !== 'AB')) return null;
+  const [first] = papers;
+  if (first && papers.length === 1) return percentOf(first.marks ?? 0, first.maxMarks);
   const exact = (value: number): bigint => BigInt(hundredths(value));
   let [earned, denominator, weights] = [0n, 1n, 0n];
   for (const { marks, maxMarks, weight } of papers) {

@@ -53,6 +53,7 @@ export const resultsApi = {
       /** Searches as the report does, where `q` also searches students. */
       papers: paging.q,
       band: z.optional(z.enum(BANDS)),
+      /** Leaves out marks that are not yet published. */
       published: z.optional(z.boolean()),
     }),
     reply: resultList,

@@ -42,6 +42,7 @@ export interface ChartSpec {
 }
 
 const COLOURS = ['accent', 'edge', 'warn', 'info', 'bad', 'good'];
+const SHORT_LINE = /\S.{0,8}(?=\s|$)|\S+/g;
 const POINTS = ['circle', 'rect', 'triangle', 'rectRot'] as const;
 
 /** Draws in the colours and text size that the canvas has now. Returns the function that clears it. */
@@ -52,7 +53,11 @@ export function drawChart(canvas: HTMLCanvasElement, spec: ChartSpec): () => voi
   Chart.defaults.color = token('ink-soft');
 
   const { stacked, min, max } = spec;
-  const categories = { stacked, grid: { display: false }, border: { color: token('edge') } };
+  // Long names under a chart go on several lines: turned sideways, they would take its room.
+  const lines = spec.labels.map((label) => label.match(SHORT_LINE) ?? [label]);
+  const wraps = !spec.horizontal && spec.kind === 'line' && lines.some(({ length }) => length > 2);
+  const ticks = wraps ? { maxRotation: 0, callback: (_: unknown, index: number) => lines[index] } : {};
+  const categories = { stacked, ticks, grid: { display: false }, border: { color: token('edge') } };
   const values = {
     stacked,
     min,

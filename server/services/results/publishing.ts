@@ -92,9 +92,9 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
     };
   },
 
-  async candidates({ db, today }, filter) {
-    found(await findExam(db, filter.id), 'exam');
-    return listCandidates(db, today, filter);
+  async candidates(context, filter) {
+    found(await findExam(context.db, filter.id), 'exam');
+    return listCandidates(context, filter);
   },
 
   async preview(context, { id, studentId }) {

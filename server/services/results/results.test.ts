@@ -7,6 +7,7 @@ import { BANDS } from '#models/grades';
 import { marksApi } from '#models/marks.api';
 import { publishingApi, resultsApi, revisionsApi } from '#models/results.api';
 import { useCampus } from '../../campus.testing';
+import { PAPERS_AT_A_TIME } from '../../data/marked-papers';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 import { AREAS } from '../../routes/areas';
 import { examWith } from '../exams/exams.testing';
@@ -198,3 +199,19 @@ test('each figure of the report equals the list of students behind it', async ()
   const csv = (await campus.admin.send(resultsApi.report, { examId, format: 'csv' })).bytes.toString();
   expect(csv).toContain(',50,10,8,27.5,75,1,1,1,1,1,1,2,1,1\r\n');
 });
+
+test('pages of results run on across many papers, without a gap or a repeat', async () => {
+  const { students, courseIds } = await classOf(2, 1);
+  const papers = Array.from({ length: PAPERS_AT_A_TIME + 3 }, (_, index) => ({
+    courseId: courseIds[0],
+    marks: [index, index + 0.5],
+  }));
+  const { id: examId } = await markedExam(campus, students, papers);
+  const seen = [];
+  for (let offset = 0; offset < 2 * papers.length; offset += 35) {
+    const { items, total } = await campus.admin.call(resultsApi.list, { examId, offset, limit: 35 });
+    expect(total).toBe(2 * papers.length);
+    seen.push(...items.map(({ marks }) => marks));
+  }
+  expect(seen).toEqual(papers.flatMap(({ marks }) => marks));
+}, 20_000);

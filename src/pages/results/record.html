@@ -66,5 +66,9 @@
         [icon]="icon"
       />
     }
+
+    @if (id(); as studentId) {
+      <app-issued-documents [studentId]="studentId" />
+    }
   }
 </app-page>

@@ -7,6 +7,7 @@ import { injectDownload } from '../shared/download-button';
 import { Empty } from '../shared/empty';
 import { Figure } from '../shared/figure';
 import { CountedPipe, DecimalPipe } from '../shared/format-pipes';
+import { IssuedDocuments } from '../shared/issued-documents';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
 import { State } from '../shared/state';
@@ -15,7 +16,7 @@ import { GpaPipe } from './result-pipes';
 @Component({
   selector: 'app-record',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CountedPipe, DecimalPipe, Empty, Figure, GpaPipe, Page, Stamp, State],
+  imports: [CountedPipe, DecimalPipe, Empty, Figure, GpaPipe, IssuedDocuments, Page, Stamp, State],
   templateUrl: './record.html',
   styles: `
     .grade {

@@ -14,9 +14,7 @@
         <app-figure label="Results" [value]="all.candidates | decimal"
           >In {{ list.total() | counted: 'paper' }}</app-figure
         >
-        <app-figure label="Pass rate" [value]="all.passRate | percentage"
-          >Of the {{ all.sat | decimal }} that were sat</app-figure
-        >
+        <app-figure label="Pass rate" [value]="all.passRate | percentage">Of {{ all.sat | decimal }} sat</app-figure>
       </div>
       <div class="split aside">
         <app-grade-chart [of]="all" />

@@ -4,10 +4,11 @@ import { BANDS } from '#models/grades';
 import { MARK_CODE_LABELS } from '#models/mark';
 import type { Result } from '#models/result';
 import { resultsApi } from '#models/results.api';
+import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { groupOptions } from '../shared/choices';
-import { LIST, List, type Filter } from '../shared/list';
+import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
 import { examOptions } from './exam-options';
@@ -63,7 +64,6 @@ export class ResultListPage {
 
   private readonly session = inject(Session);
   private readonly dialog = viewChild.required(RevisionDialog);
-  private readonly list = viewChild<List<typeof resultsApi.list>>(List);
   private readonly exams = examOptions('published');
   private readonly cohorts = groupOptions('cohorts');
   protected readonly api = resultsApi;
@@ -76,8 +76,13 @@ export class ResultListPage {
     published: true,
   }));
 
+  /** Any one of the results, for the name of what the address has fixed. */
+  private readonly sample = query(resultsApi.list, () =>
+    (this.paperId() ?? this.studentId() ?? this.termId()) ? { ...this.fixed(), limit: 1 } : undefined,
+  );
+
   protected readonly subject = computed(() => {
-    const first = this.list()?.items()[0];
+    const first = this.sample.data()?.items[0];
     if (first && this.paperId()) return `${paperLabel(first)}, ${first.examName}`;
     if (this.studentId()) return first?.studentName;
     return [this.termId() && first?.termName, this.papers() && `Papers matching “${this.papers()}”`]

@@ -66,7 +66,7 @@
           @if (book.unsentCount(); as unsent) {
             · <span class="warn">{{ unsent | decimal }} waiting to be sent</span>
           }
-          <span class="soft desk-only"> · Enter and arrows move. Type AB or WH, or paste a column.</span>
+          <span class="soft desk-only"> · Enter moves down. You can paste a column.</span>
         }
       </p>
       @if (grid(); as grid) {
