@@ -77,7 +77,10 @@ test('acceptance 3: 3 present, 1 late and 4 absent shows 50.0%, flagged', async 
     await markStudent(await addClass(-1 - index), status);
   for (let day = 1; day <= 9; day++) await addClass(day);
 
-  await signIn(page, student, '/attendance');
+  await signIn(page, student);
+  const tile = page.getByRole('region', { name: 'Attendance' });
+  await expect(tile).toContainText(/50\.0%.*is below 75%/);
+  await tile.click();
   const course = page.getByRole('link', { name: /Optics/ });
   await expect(course).toContainText('50.0%');
   await expect(course).toContainText('Below 75%');

@@ -1,11 +1,10 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import { ROLE_AUDIENCES, type Announcement } from '#models/announcement';
 import type { Page, Paging } from '#models/fields';
-import type { Role } from '#models/roles';
 import type { Db } from '../storage/database';
-import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
+import { preparedForViewer } from './prepared-for-viewer';
 import { inOwnCourse, type Viewer } from './scopes';
 
 type Row = Omit<Selectable<Tables['announcements']>, 'search' | 'withdrawnAt'> & {
@@ -56,22 +55,11 @@ export async function listAnnouncements(viewer: Viewer, paging: Paging): Promise
   return { items: items.map(asAnnouncement), total };
 }
 
-const selectFirstFor = (
-  role: Role,
-): ((db: Db, values: { id: string; today: string; limit: number }) => Promise<Row[]>) =>
-  prepared((db, { id, today, limit }: { id: string; today: string; limit: number }) =>
-    visibleTo({ db, today, user: { id, role } }).limit(limit),
-  );
-
-const SELECT_FIRST = {
-  student: selectFirstFor('student'),
-  faculty: selectFirstFor('faculty'),
-  admin: selectFirstFor('admin'),
-};
+const selectFirst = preparedForViewer((viewer, { limit }: { limit: number }) => visibleTo(viewer).limit(limit));
 
 /** The head of the viewer's list, for the dashboard. */
-export async function firstAnnouncements({ db, user, today }: Viewer, limit: number): Promise<Announcement[]> {
-  return (await SELECT_FIRST[user.role](db, { id: user.id, today, limit })).map(asAnnouncement);
+export async function firstAnnouncements(viewer: Viewer, limit: number): Promise<Announcement[]> {
+  return (await selectFirst(viewer, { limit })).map(asAnnouncement);
 }
 
 export async function findAnnouncement(viewer: Viewer, id: string): Promise<Announcement | undefined> {

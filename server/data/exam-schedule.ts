@@ -1,17 +1,12 @@
 import type { Nullable, SelectQueryBuilder } from 'kysely';
 import type { Paper, ScheduledPaper } from '#models/exam';
+import { LIMITS } from '#models/limits';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { asPaper, concerns, selectPapers } from './papers';
+import { preparedForViewer } from './prepared-for-viewer';
 import type { Viewer } from './scopes';
-
-interface Span {
-  userId: string;
-  today: string;
-  from: string;
-  until: string;
-}
 
 type WithForm = Omit<Tables, 'examForms' | 'formPapers'> & {
   [Name in 'examForms' | 'formPapers']: Nullable<Tables[Name]>;
@@ -28,16 +23,16 @@ function withOwnForm(
     .leftJoin('formPapers', (join) => join.onRef('formId', '=', 'examForms.id').onRef('paperId', '=', 'papers.id'));
 }
 
-const selectFor = (role: 'student' | 'faculty'): ((db: Db, span: Span) => Promise<ScheduledPaper[]>) =>
-  prepared((db, { userId, today, from, until }: Span) =>
-    withOwnForm(db, userId)
+const selectScheduled = preparedForViewer(
+  (viewer, { from, until, limit }: { from: string; until: string; limit: number }) =>
+    withOwnForm(viewer.db, viewer.user.id)
       .innerJoin('exams', 'exams.id', 'papers.examId')
       .select(['exams.name as examName', 'examForms.status as formStatus'])
-      .where(concerns({ user: { id: userId, role }, today }))
+      .where(concerns(viewer))
       .where('exams.status', '<>', 'draft')
       .where('date', '>=', from)
       .where('date', '<', until)
-      .$if(role === 'student', (query) =>
+      .$if(viewer.user.role === 'student', (query) =>
         query.where((eb) =>
           eb.or([
             eb('formId', 'is not', null).and('examForms.status', '<>', 'rejected'),
@@ -45,26 +40,26 @@ const selectFor = (role: 'student' | 'faculty'): ((db: Db, span: Span) => Promis
           ]),
         ),
       )
+      .limit(limit)
       .$narrowType<{ date: string }>(),
-  );
-
-const SELECT = { student: selectFor('student'), faculty: selectFor('faculty') };
+);
 
 /**
  * A person's papers that start from one instant and before another, in order. A student has those on their form or,
  * until they send one, the ordinary papers of their courses. Administrators have none.
  */
-export async function papersBetween(
-  { db, user, today }: Viewer,
-  from: string,
-  until: string,
-): Promise<ScheduledPaper[]> {
-  if (user.role === 'admin') return [];
-  return (await SELECT[user.role](db, { userId: user.id, today, from, until })).map(asPaper);
+export async function papersBetween(viewer: Viewer, from: string, until: string): Promise<ScheduledPaper[]> {
+  if (viewer.user.role === 'admin') return [];
+  return (await selectScheduled(viewer, { from, until, limit: LIMITS.batchRows })).map(asPaper);
+}
+
+/** The first of those papers after an instant. For an administrator, the college's next. */
+export async function nextPaper(viewer: Viewer, from: string): Promise<ScheduledPaper | undefined> {
+  return (await selectScheduled(viewer, { from, until: '9999', limit: 1 })).map(asPaper)[0];
 }
 
 /** Every paper of a student's courses, with their form for its exam, if any, and whether the paper is on it. */
-export const papersAndForms = prepared((db, { userId, today }: Pick<Span, 'userId' | 'today'>) =>
+export const papersAndForms = prepared((db, { userId, today }: { userId: string; today: string }) =>
   withOwnForm(db, userId)
     .clearSelect()
     .clearOrderBy()

@@ -1,9 +1,10 @@
-import type { Insertable, Updateable } from 'kysely';
+import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { DateSpan } from '#models/days';
 import type { ScheduledClass } from '#models/timetable';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
+import { preparedForViewer } from './prepared-for-viewer';
 import { inOwnCourse, type Viewer } from './scopes';
 
 export type NewSession = Insertable<Tables['sessions']>;
@@ -32,19 +33,29 @@ export function findOwnSession(viewer: Viewer, id: string): Promise<ScheduledCla
     .executeTakeFirst();
 }
 
-/** The viewer's classes on those days, cancelled ones too, in order. */
-export function listClasses(viewer: Viewer, { from, to }: DateSpan, courseId?: string): Promise<ScheduledClass[]> {
+function classesOn(
+  viewer: Viewer,
+  { from, to }: DateSpan,
+): SelectQueryBuilder<Tables, 'sessions' | 'courses', ScheduledClass> {
   return viewer.db
     .selectFrom('sessions')
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(CLASS_COLUMNS)
     .where('day', '>=', from)
     .where('day', '<=', to)
-    .where((eb) => eb.and(courseId ? { courseId } : { archived: false }))
     .where(inOwnCourse(viewer, 'sessions.courseId'))
     .orderBy('start')
-    .orderBy('sessions.id')
-    .execute();
+    .orderBy('sessions.id');
+}
+
+const selectOwnClasses = preparedForViewer((viewer, span: DateSpan) =>
+  classesOn(viewer, span).where('archived', '=', false),
+);
+
+/** The viewer's classes on those days, cancelled ones too, in order. */
+export function listClasses(viewer: Viewer, { from, to }: DateSpan, courseId?: string): Promise<ScheduledClass[]> {
+  if (!courseId) return selectOwnClasses(viewer, { from, to });
+  return classesOn(viewer, { from, to }).where('courseId', '=', courseId).execute();
 }
 
 /** Everyone's classes that take place on those days. */

@@ -1,3 +1,21 @@
+import { earlyWarningApi } from '#models/early-warning.api';
 import type { AccessTable } from '../access.testing';
 
-export const access: AccessTable = { routes: {} };
+export const access: AccessTable = {
+  routes: {
+    'GET /dashboard': 'student faculty admin',
+    'GET /reports/attendance': 'admin',
+    'GET /early-warning': 'faculty admin',
+    'POST /courses/:id/messages': 'faculty admin',
+  },
+  async strangers(campus) {
+    const [teacher, stranger] = await campus.people('faculty', 2);
+    const [student, outsider] = await campus.people('student', 2);
+    const { id } = await campus.course({ faculty: [teacher], students: [student] });
+    return [
+      [stranger, earlyWarningApi.list, { courseId: id }],
+      [stranger, earlyWarningApi.message, { id, studentId: student.id, body: 'Hello' }],
+      [teacher, earlyWarningApi.message, { id, studentId: outsider.id, body: 'Hello' }],
+    ];
+  },
+};

@@ -1,3 +1,15 @@
-import type { Area } from '../area';
+import { attendanceReportApi } from '#models/attendance-report.api';
+import { dashboardApi } from '#models/dashboard.api';
+import { earlyWarningApi } from '#models/early-warning.api';
+import { attendanceReportHandlers } from '../../services/attendance-report';
+import { dashboardHandlers } from '../../services/dashboard';
+import { earlyWarningHandlers } from '../../services/early-warning';
+import { serve, type Area } from '../area';
 
-export const insights: Area = { endpoints: [] };
+export const insights: Area = {
+  endpoints: [
+    ...serve(dashboardApi, dashboardHandlers),
+    ...serve(attendanceReportApi, attendanceReportHandlers),
+    ...serve(earlyWarningApi, earlyWarningHandlers),
+  ],
+};

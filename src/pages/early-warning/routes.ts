@@ -1,3 +1,7 @@
 import type { Routes } from '@angular/router';
+import { STAFF } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const earlyWarningRoutes: Routes = [];
+export const earlyWarningRoutes: Routes = [
+  screen('early-warning', 'Early warning', STAFF, () => import('./early-warning').then((m) => m.EarlyWarningPage)),
+];

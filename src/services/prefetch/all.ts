@@ -3,7 +3,6 @@ import { assignmentsPrefetch } from './assignments';
 import { attendancePrefetch } from './attendance';
 import { coursesPrefetch } from './courses';
 import { developmentPrefetch } from './development';
-import { earlyWarningPrefetch } from './early-warning';
 import { examsPrefetch } from './exams';
 import { feesPrefetch } from './fees';
 import { homePrefetch } from './home';
@@ -13,7 +12,6 @@ import { operationsPrefetch } from './operations';
 import { payrollPrefetch } from './payroll';
 import { peoplePrefetch } from './people';
 import { recruitmentPrefetch } from './recruitment';
-import { reportsPrefetch } from './reports';
 import { resultsPrefetch } from './results';
 import { timetablePrefetch } from './timetable';
 import type { Prefetch } from './step';
@@ -34,7 +32,5 @@ export const PREFETCH: Prefetch[] = [
   ...recruitmentPrefetch,
   ...developmentPrefetch,
   ...announcementsPrefetch,
-  ...reportsPrefetch,
-  ...earlyWarningPrefetch,
   ...operationsPrefetch,
 ];

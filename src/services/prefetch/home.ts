@@ -1,3 +1,12 @@
+import { dashboardApi } from '#models/dashboard.api';
 import type { Prefetch } from './step';
 
-export const homePrefetch: Prefetch[] = [];
+export const homePrefetch: Prefetch[] = [
+  {
+    // An administrator's depends on the whole campus, and is saved when it is opened.
+    roles: ['student', 'faculty'],
+    async run(save) {
+      await save(dashboardApi.read, {});
+    },
+  },
+];

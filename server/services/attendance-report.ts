@@ -1,0 +1,45 @@
+import { pooled, THRESHOLD_PERCENT } from '#models/attendance';
+import type { attendanceReportApi } from '#models/attendance-report.api';
+import { LIMITS } from '#models/limits';
+import { attendanceByCourse } from '../data/attendance-figures';
+import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
+import { Download, type Handlers } from './handlers';
+import { reporting } from './reporting';
+
+const HEADINGS = [
+  'Code',
+  'Course',
+  'Term',
+  'Students',
+  'Marks',
+  'Attended',
+  'Attendance %',
+  `Students below ${THRESHOLD_PERCENT}%`,
+];
+
+export const attendanceReportHandlers: Handlers<typeof attendanceReportApi> = {
+  async read(context, { format, limit, offset, ...filter }) {
+    const { items } = await attendanceByCourse(await reporting(context), {
+      ...filter,
+      limit: LIMITS.importRows,
+      offset: 0,
+    });
+    items.sort((a, b) => (a.percent ?? 101) - (b.percent ?? 101));
+    if (format === 'csv') {
+      const rows = items.map((row) => [
+        row.code,
+        row.title,
+        row.termName,
+        row.students,
+        row.held,
+        row.attended,
+        row.percent?.toFixed(1),
+        row.below,
+      ]);
+      return new Download(`attendance-${context.today}.csv`, CSV_TYPE, writeCsv(HEADINGS, rows));
+    }
+    const { percent, held } = pooled(items);
+    const coursesBelow = items.filter(({ flagged }) => flagged).length;
+    return { items: items.slice(offset, offset + limit), total: items.length, percent, held, coursesBelow };
+  },
+};

@@ -1,0 +1,78 @@
+import type { Dashboard, dashboardApi } from '#models/dashboard.api';
+import { paperLabel } from '#models/exam';
+import { TILES_BY_ROLE, type Tile } from '#models/tiles';
+import { firstAnnouncements } from '../data/announcements';
+import { countAwaitingGrading } from '../data/assignments';
+import { countBelowThreshold } from '../data/attendance-figures';
+import { remainingClasses, studentStanding } from '../data/attendance-student';
+import { balanceOf, collegeBalance } from '../data/balances';
+import { setupSteps } from '../data/dashboard';
+import { formsWaiting } from '../data/exam-forms';
+import { nextPaper } from '../data/exam-schedule';
+import { countOwnPendingLeave, countPendingLeave } from '../data/leave';
+import { listRequests } from '../data/revisions';
+import { listClasses } from '../data/sessions';
+import { listAssignments } from './assignment-lists';
+import type { Context } from './context';
+import { collectionFigures } from './fees/collection';
+import type { Handlers } from './handlers';
+import { reporting } from './reporting';
+
+const LINES_IN_A_TILE = 3;
+
+/** Each tile asks what its own screen asks, so the two cannot disagree. */
+const TILES: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } = {
+  classes: (context) => listClasses(context, { from: context.today, to: context.today }),
+
+  async assignments(context) {
+    const { items, total } = await listAssignments(context, { status: 'due', limit: LINES_IN_A_TILE, offset: 0 });
+    return { total, first: items };
+  },
+
+  async attendance(context) {
+    const { db, user, now } = context;
+    const { courses, overall } = await studentStanding(context, user.id);
+    const [weakest] = courses
+      .filter(({ current, held }) => current && held > 0)
+      .sort((a, b) => (a.percent ?? 0) - (b.percent ?? 0));
+    if (!weakest) return overall;
+    const [left] = await remainingClasses(db, { studentId: user.id, courseIds: [weakest.courseId], now });
+    return { ...overall, weakest: { ...weakest, remaining: left?.remaining ?? 0 } };
+  },
+
+  balance: ({ db, user, today }) => balanceOf(db, user.id, today),
+
+  async nextExam(context) {
+    const paper = await nextPaper(context, context.now);
+    return paper ? { ...paper, paper: paperLabel(paper) } : null;
+  },
+
+  grading: async (context) => ({ waiting: await countAwaitingGrading(context) }),
+  leave: async ({ db, user }) => ({ pending: await countOwnPendingLeave(db, user.id) }),
+
+  async collection(context) {
+    const month = context.today.slice(0, 7);
+    const { totals } = await collectionFigures(context, { from: month, to: month });
+    const { balance, overdue } = await collegeBalance(context.db, context.today);
+    return { month, collected: totals.collected, outstanding: balance, overdue };
+  },
+
+  approvals: async ({ db }) => ({
+    leave: await countPendingLeave(db),
+    forms: await formsWaiting(db),
+    reEvaluations: (await listRequests(db, { status: 'pending', limit: 1, offset: 0 })).total,
+  }),
+
+  lowAttendance: (context) => countBelowThreshold(context),
+  announcements: (context) => firstAnnouncements(context, LINES_IN_A_TILE),
+};
+
+export const dashboardHandlers: Handlers<typeof dashboardApi> = {
+  async read(request) {
+    const isAdmin = request.user.role === 'admin';
+    const context = isAdmin ? await reporting(request) : request;
+    const tiles: Partial<Record<Tile, unknown>> = {};
+    for (const tile of TILES_BY_ROLE[context.user.role]) tiles[tile] = await TILES[tile](context);
+    return { ...(tiles as Dashboard), today: context.today, setup: isAdmin ? await setupSteps(context.db) : undefined };
+  },
+};

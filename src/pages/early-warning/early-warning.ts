@@ -1,0 +1,117 @@
+import { ChangeDetectionStrategy, Component, signal, viewChild } from '@angular/core';
+import type { RiskLevel } from '#models/early-warning';
+import { earlyWarningApi, type Warning } from '#models/early-warning.api';
+import { Field } from '../shared/field';
+import { optionsOf } from '../shared/field-types';
+import { Figure } from '../shared/figure';
+import { FormDialog } from '../shared/form-dialog';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type Filter, type List } from '../shared/list';
+import { Page } from '../shared/page';
+import { Picker } from '../shared/picker';
+import { COURSES } from '../shared/picker-sources';
+import { routeForm } from '../shared/route-form';
+import { Stamp } from '../shared/stamp';
+import type { Tone } from '../shared/tone';
+import { urlParam } from '../shared/url-params';
+
+const LABELS: Record<RiskLevel, string> = { high: 'High', medium: 'Medium', low: 'Low', too_early: 'Too early to say' };
+const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good', too_early: 'neutral' };
+
+@Component({
+  selector: 'app-early-warning',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, Figure, FormDialog, FORMAT_PIPES, LIST, Page, Picker, Stamp],
+  template: `
+    <app-page
+      heading="Early warning"
+      subheading="From coursework and attendance only. It is a reason to talk, and decides nothing."
+    >
+      <app-list
+        #list
+        noun="warning"
+        [emptyHeading]="isTooEarly() ? 'Too early to say' : 'Nobody is at risk'"
+        [emptyText]="
+          isTooEarly()
+            ? 'It takes a marked or missed assignment, or four classes.'
+            : 'Students appear here when they miss work or classes.'
+        "
+        [route]="route"
+        [input]="{ courseId: courseId() }"
+        [filters]="filters"
+        [keyOf]="keyOf"
+        [open]="write"
+      >
+        <app-picker
+          listTools
+          class="grow"
+          label="Course"
+          hideLabel
+          [source]="courses"
+          [value]="courseId() ?? null"
+          (valueChange)="courseId.set($event)"
+        />
+        @if (list.reply()?.levels; as levels) {
+          <div class="sheet figures">
+            <app-figure label="High risk" [tone]="levels.high ? 'bad' : 'neutral'" [value]="levels.high | decimal" />
+            <app-figure label="Medium" [tone]="levels.medium ? 'warn' : 'neutral'" [value]="levels.medium | decimal" />
+            <app-figure label="Low" [value]="levels.low | decimal" />
+            <app-figure label="Too early to say" [value]="levels.too_early | decimal" />
+          </div>
+          <p class="soft small">A student counts once in each course. Choose one to send them a private message.</p>
+        }
+        <ng-template appColumn="Student" [of]="list" let-row>{{ row.name }}</ng-template>
+        <ng-template appColumn="Number" kind="desk" [of]="list" let-row>{{ row.studentNo }}</ng-template>
+        <ng-template appColumn="Course" [of]="list" let-row>{{ row.code }}</ng-template>
+        <ng-template appColumn="Why" [of]="list" let-row>{{ row.reasons.join('; ') }}</ng-template>
+        <ng-template appColumn="Contact" [of]="list" let-row>{{
+          row.messagedAt ? 'Messaged ' + (row.messagedAt | relative) : ''
+        }}</ng-template>
+        <ng-template appColumn="Risk" kind="end" [of]="list" let-row>
+          <app-stamp [tone]="tones[row.level]">{{ labels[row.level] }}</app-stamp>
+        </ng-template>
+      </app-list>
+
+      <app-form-dialog action="Send" [heading]="'Message ' + chosen()?.name" [form]="form">
+        @if (chosen()?.reasons?.length) {
+          <p class="soft">{{ chosen()?.code }}: {{ chosen()?.reasons?.join('; ') }}.</p>
+        }
+        <app-field
+          name="body"
+          label="Message"
+          type="multiline"
+          hint="Only they see it, as a notification from you. It says nothing of this list."
+        />
+      </app-form-dialog>
+    </app-page>
+  `,
+})
+export class EarlyWarningPage {
+  private readonly list = viewChild<List<typeof earlyWarningApi.list>>('list');
+  protected readonly route = earlyWarningApi.list;
+  protected readonly courses = COURSES;
+  protected readonly labels = LABELS;
+  protected readonly tones = TONES;
+  protected readonly courseId = urlParam('courseId');
+  protected readonly chosen = signal<Warning | undefined>(undefined);
+  protected readonly filters: Filter[] = [
+    { name: 'level', label: 'Risk', all: 'High and medium', options: optionsOf(LABELS) },
+  ];
+  protected readonly keyOf = ({ courseId, studentId }: Warning): string => `${courseId} ${studentId}`;
+
+  protected readonly form = routeForm(earlyWarningApi.message, {
+    fields: { body: '' },
+    queue: () => ({ label: `Message to ${this.chosen()?.name ?? ''}` }),
+    done: 'Message sent',
+    after: () => void this.list()?.query().reload(),
+  });
+
+  protected readonly write = (warning: Warning): void => {
+    this.chosen.set(warning);
+    this.form.open({}, { id: warning.courseId, studentId: warning.studentId });
+  };
+
+  protected isTooEarly(): boolean {
+    return this.list()?.reply()?.levels.low === 0;
+  }
+}

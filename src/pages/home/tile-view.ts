@@ -1,0 +1,50 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance';
+import type { Dashboard } from '#models/dashboard.api';
+import type { Tile } from '#models/tiles';
+import { Session } from '../../services/session';
+import { ClassRow } from '../shared/class-row';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Meter } from '../shared/meter';
+import { Stamp } from '../shared/stamp';
+import { TileFrame } from './tile';
+
+@Component({
+  selector: 'app-tile-view',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ClassRow, FORMAT_PIPES, Meter, RouterLink, Stamp, TileFrame],
+  templateUrl: './tile-view.html',
+  styleUrl: './tile-view.scss',
+})
+export class TileView {
+  readonly tile = input.required<Tile>();
+  readonly data = input.required<Dashboard>();
+  protected readonly isStudent = inject(Session).role() === 'student';
+  protected readonly threshold = THRESHOLD_PERCENT;
+
+  protected readonly forecast = computed(() => {
+    const course = this.data().attendance?.weakest;
+    const forecast = course && forecastOf(course.attended, course.held, course.remaining);
+    return forecast && describeForecast(forecast, course.remaining);
+  });
+
+  protected readonly approvals = computed(() => {
+    const { leave = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
+    const queues = [
+      { noun: 'leave request', count: leave, link: '/leave/approvals', params: {} },
+      ...forms.map(({ examId, count }) => ({
+        noun: 'exam form',
+        count,
+        link: `/exams/${examId}`,
+        params: { tab: 'forms', status: 'submitted' },
+      })),
+      { noun: 're-evaluation', count: reEvaluations, link: '/re-evaluations', params: {} },
+    ];
+    return queues.filter(({ count }) => count > 0);
+  });
+
+  protected isPast(instant: string): boolean {
+    return Date.parse(instant) <= Date.now();
+  }
+}
