@@ -16,6 +16,7 @@ import type { User } from '#models/user';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
+import { departmentName } from './staff';
 import { matches, paged } from './paging';
 import { ownedBy, type Viewer } from './scopes';
 
@@ -26,11 +27,7 @@ function visibleLeave(viewer: Viewer): SelectQueryBuilder<Tables, 'leaveRequests
     .selectAll('leaveRequests')
     .select((eb) => [
       'users.name as userName',
-      eb
-        .selectFrom('departments')
-        .select('departments.name')
-        .whereRef('departments.id', '=', 'users.departmentId')
-        .as('departmentName'),
+      departmentName('users.departmentId'),
       eb
         .selectFrom('users as decider')
         .select('decider.name')

@@ -33,6 +33,10 @@ export function describeDate(date: string): string {
   return moment.utc(date, 'YYYY-MM-DD', true).format('D MMM YYYY');
 }
 
+export function describeMonth(month: string): string {
+  return moment.utc(month, 'YYYY-MM', true).format('MMMM YYYY');
+}
+
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }

@@ -1,5 +1,22 @@
+import { developmentApi } from '#models/development.api';
 import { leaveApi } from '#models/leave.api';
+import { payrollApi, payslipsApi } from '#models/payroll.api';
+import { applicantsApi, openingsApi } from '#models/recruitment.api';
+import { applicantsHandlers } from '../../services/applicants';
+import { developmentHandlers } from '../../services/development';
 import { leaveHandlers } from '../../services/leave';
+import { openingsHandlers } from '../../services/openings';
+import { payslipsHandlers } from '../../services/payroll/payslips';
+import { payrollHandlers } from '../../services/payroll/runs';
 import { serve, type Area } from '../area';
 
-export const hr: Area = { endpoints: [...serve(leaveApi, leaveHandlers)] };
+export const hr: Area = {
+  endpoints: [
+    ...serve(leaveApi, leaveHandlers),
+    ...serve(payslipsApi, payslipsHandlers),
+    ...serve(payrollApi, payrollHandlers),
+    ...serve(openingsApi, openingsHandlers),
+    ...serve(applicantsApi, applicantsHandlers),
+    ...serve(developmentApi, developmentHandlers),
+  ],
+};

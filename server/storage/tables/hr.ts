@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
 import type { LeaveStatus, LeaveType } from '#models/leave-request';
+import type { Stage } from '#models/recruitment';
 
 export interface HrTables {
   leaveRequests: {
@@ -16,4 +17,51 @@ export interface HrTables {
     createdAt: string;
   };
   leaveAllowances: { type: LeaveType; days: number | null };
+  payslips: {
+    id: Generated<string>;
+    userId: string;
+    month: string;
+    currency: string;
+    gross: number;
+    deductions: number;
+    net: number;
+    /** JSON lists of `{label, amount}`. */
+    earningLines: string;
+    deductionLines: string;
+    releasedAt: string | null;
+    revision: number;
+    revisionReason: string;
+  };
+  openings: {
+    id: Generated<string>;
+    title: string;
+    search: string;
+    description: string;
+    departmentId: string | null;
+    closesAt: string;
+    /** Closed by an administrator, whatever its date. */
+    closed: boolean;
+  };
+  applicants: {
+    id: Generated<string>;
+    openingId: string;
+    userId: string | null;
+    name: string;
+    email: string;
+    statement: string;
+    fileId: string | null;
+    stage: Stage;
+    notes: string;
+    createdAt: string;
+  };
+  developmentEntries: {
+    id: Generated<string>;
+    userId: string;
+    title: string;
+    search: string;
+    /** Hundredths of an hour. */
+    hundredths: number;
+    date: string;
+    fileId: string | null;
+  };
 }

@@ -1,0 +1,136 @@
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Parsed } from '#models/contract';
+import type { Page } from '#models/fields';
+import type { AmountLine } from '#models/money';
+import type { payrollApi, payslipsApi } from '#models/payroll.api';
+import type { Pay, Payslip, PayTotals } from '#models/payslip';
+import type { Db } from '../storage/database';
+import type { Tables } from '../storage/tables';
+import { inChunks } from './bulk';
+import { matches, paged } from './paging';
+import type { Viewer } from './scopes';
+import { departmentName } from './staff';
+
+type Row = Selectable<Tables['payslips']> & Pick<Payslip, 'userName' | 'email' | 'departmentName'>;
+type Stored = Pick<Row, keyof Pay>;
+
+export type Draft = Pay & { userId: string };
+
+function storedPay({ gross, deductions, net, earningLines, deductionLines }: Pay): Stored {
+  return { gross, deductions, net, earningLines: JSON.stringify(earningLines), deductionLines: JSON.stringify(deductionLines) };
+}
+
+function payslipOf(row: Row): Payslip {
+  return {
+    ...row,
+    earningLines: JSON.parse(row.earningLines) as AmountLine[],
+    deductionLines: JSON.parse(row.deductionLines) as AmountLine[],
+    fileUrl: `/api/payslips/${row.id}/pdf`,
+  };
+}
+
+/** Administrators see all. Others see their own once released, and so does an administrator who asks for `mine`. */
+function visiblePayslips({ db, user }: Viewer, mine = false): SelectQueryBuilder<Tables, 'payslips' | 'users', Row> {
+  const all = db
+    .selectFrom('payslips')
+    .innerJoin('users', 'users.id', 'payslips.userId')
+    .selectAll('payslips')
+    .select(['users.name as userName', 'users.email', departmentName('users.departmentId')]);
+  if (user.role === 'admin' && !mine) return all;
+  return all.where('userId', '=', user.id).where('releasedAt', 'is not', null);
+}
+
+export async function findPayslip(viewer: Viewer, id: string): Promise<Payslip | undefined> {
+  const row = await visiblePayslips(viewer).where('payslips.id', '=', id).executeTakeFirst();
+  return row && payslipOf(row);
+}
+
+export async function listPayslips(viewer: Viewer, { month, userId, mine, ...paging }: Parsed<typeof payslipsApi.list>): Promise<Page<Payslip>> {
+  const query = visiblePayslips(viewer, mine)
+    .where((eb) => eb.and({ month, userId }))
+    .where(matches(paging.q, 'users.search'));
+  const { items, total } = await paged(query.orderBy('month', 'desc').orderBy('users.search'), paging);
+  return { items: items.map(payslipOf), total };
+}
+
+export async function payslipsOfMonth(viewer: Viewer, month: string | null): Promise<Payslip[]> {
+  if (!month) return [];
+  return (await visiblePayslips(viewer).where('month', '=', month).orderBy('users.search').execute()).map(payslipOf);
+}
+
+/** The latest earlier month that has payslips. */
+export async function monthOfRunBefore(db: Db, month: string): Promise<string | null> {
+  const earlier = db.selectFrom('payslips').select('month').where('month', '<', month);
+  return (await earlier.orderBy('month', 'desc').limit(1).executeTakeFirst())?.month ?? null;
+}
+
+export async function reviewPayslips(
+  viewer: Viewer,
+  { month, departmentId, show, ...paging }: Parsed<typeof payrollApi.review>,
+): Promise<Page<Payslip & { previousNet: number | null }>> {
+  const monthBefore = (await monthOfRunBefore(viewer.db, month)) ?? '';
+  let query = visiblePayslips(viewer)
+    .leftJoin('payslips as previous', (join) => join.onRef('previous.userId', '=', 'users.id').on('previous.month', '=', monthBefore))
+    .select('previous.net as previousNet')
+    .where((eb) => eb.and({ 'payslips.month': month, departmentId }))
+    .where(matches(paging.q, 'users.search'));
+  if (show === 'changed') {
+    query = query.where((eb) =>
+      eb('previous.id', 'is', null)
+        .or('previous.gross', '!=', eb.ref('payslips.gross'))
+        .or('previous.net', '!=', eb.ref('payslips.net')),
+    );
+  } else if (show) query = query.where('payslips.releasedAt', show === 'draft' ? 'is' : 'is not', null);
+  const { items, total } = await paged(query.orderBy('users.search'), paging);
+  return { items: items.map((row) => ({ ...payslipOf(row), previousNet: row.previousNet })), total };
+}
+
+/** The person's released payslips from January to the month before this one. */
+export function releasedEarlierInYear(db: Db, { userId, month }: Payslip): Promise<PayTotals[]> {
+  return db
+    .selectFrom('payslips')
+    .select(['gross', 'deductions', 'net'])
+    .where('userId', '=', userId)
+    .where('month', '>=', `${month.slice(0, 4)}-01`)
+    .where('month', '<', month)
+    .where('releasedAt', 'is not', null)
+    .execute();
+}
+
+export async function hasPayslips(db: Db): Promise<boolean> {
+  return (await db.selectFrom('payslips').select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** Makes or replaces unreleased payslips. A released one is never touched. */
+export function saveDrafts(db: Db, month: string, currency: string, drafts: readonly Draft[]): Promise<void> {
+  return inChunks(drafts, (chunk) =>
+    db
+      .insertInto('payslips')
+      .values(chunk.map((draft) => ({ ...storedPay(draft), userId: draft.userId, month, currency, revision: 0, revisionReason: '' })))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['userId', 'month'])
+          .doUpdateSet((eb) => ({
+            gross: eb.ref('excluded.gross'),
+            deductions: eb.ref('excluded.deductions'),
+            net: eb.ref('excluded.net'),
+            earningLines: eb.ref('excluded.earningLines'),
+            deductionLines: eb.ref('excluded.deductionLines'),
+          }))
+          .where('payslips.releasedAt', 'is', null),
+      )
+      .execute(),
+  );
+}
+
+export async function updatePayslip(db: Db, id: string, pay: Pay, revision?: Pick<Payslip, 'revision' | 'revisionReason'>): Promise<void> {
+  await db.updateTable('payslips').set({ ...storedPay(pay), ...revision }).where('id', '=', id).execute();
+}
+
+export async function releasePayslips(db: Db, ids: string[], releasedAt: string): Promise<void> {
+  await db.updateTable('payslips').set({ releasedAt }).where('id', 'in', ids).execute();
+}
+
+export async function deletePayslips(db: Db, ids: string[]): Promise<void> {
+  await db.deleteFrom('payslips').where('id', 'in', ids).execute();
+}

@@ -1,0 +1,77 @@
+import type { Opening } from '#models/recruitment';
+import type { openingsApi } from '#models/recruitment.api';
+import { conflict, found, invalid } from '#models/refusal';
+import { ADMIN, STAFF } from '#models/roles';
+import { fold } from '#models/search';
+import { findGroup } from '../data/groups';
+import { lockRow } from '../data/locks';
+import { deleteOpening, findApplicants, findOpening, insertApplicant, insertOpening, listOpenings, updateOpening } from '../data/recruitment';
+import type { Tx } from './context';
+import { ownUpload } from './files';
+import type { Handlers } from './handlers';
+import { notify } from './notify';
+import { describeDate } from './time';
+import { tell } from './transaction';
+
+export async function lockOpening(tx: Tx, id: string): Promise<Opening> {
+  await lockRow(tx.db, 'openings', id);
+  return found(await findOpening(tx, id), 'opening');
+}
+
+async function checkDepartment({ db }: Tx, departmentId: string | null | undefined): Promise<void> {
+  if (departmentId && !(await findGroup(db, 'departments', departmentId)))
+    throw invalid({ departmentId: 'That department no longer exists.' });
+}
+
+export const openingsHandlers: Handlers<typeof openingsApi> = {
+  list: listOpenings,
+
+  async read(context, { id }) {
+    const opening = found(await findOpening(context, id), 'opening');
+    const [own] = opening.ownStage ? await findApplicants(context.db, { openingId: id, userId: context.user.id }) : [];
+    return { ...opening, application: own ?? null };
+  },
+
+  async create(tx, post) {
+    if (post.closesAt < tx.today) throw invalid({ closesAt: 'Choose today or a later date.' });
+    await checkDepartment(tx, post.departmentId);
+    const id = await insertOpening(tx.db, { ...post, search: fold(post.title), closed: false });
+    await notify(tx, {
+      to: { roles: ['faculty'] },
+      topic: 'hr',
+      title: `New opening: ${post.title}`,
+      body: `Applications close on ${describeDate(post.closesAt)}.`,
+      link: `/openings/${id}`,
+    });
+    return found(await findOpening(tx, id), 'opening');
+  },
+
+  async update(tx, { id, status, ...changes }) {
+    const { title, closesAt } = { ...(await lockOpening(tx, id)), ...changes };
+    if (status === 'open' && closesAt < tx.today) throw invalid({ closesAt: 'To reopen it, choose today or a later closing date.' });
+    await checkDepartment(tx, changes.departmentId);
+    await updateOpening(tx.db, id, { ...changes, search: fold(title), closed: status && status === 'closed' });
+    tell(tx, { roles: STAFF });
+    return found(await findOpening(tx, id), 'opening');
+  },
+
+  async remove(tx, { id }) {
+    if ((await lockOpening(tx, id)).applicantCount) throw conflict('has_applicants', 'This opening has applicants. Close it instead.');
+    await deleteOpening(tx.db, id);
+    tell(tx, { roles: STAFF });
+    return {};
+  },
+
+  async apply(tx, { id: openingId, fileId, statement }) {
+    const { id: userId, name, email } = tx.user;
+    const opening = await lockOpening(tx, openingId);
+    if (opening.status === 'closed') throw invalid({ id: 'This opening has closed.' }, 'closed');
+    if (opening.ownStage ?? (await findApplicants(tx.db, { openingId, email })).length > 0)
+      throw invalid({ id: 'You have already applied for this opening.' }, 'duplicate');
+    const cv = await ownUpload(tx, fileId);
+    const application = { openingId, statement, stage: 'applied', createdAt: tx.now } as const;
+    const id = await insertApplicant(tx.db, { ...application, userId, name, email, fileId, notes: '' });
+    await notify(tx, { to: { roles: ADMIN }, topic: 'hr', title: `New application for ${opening.title}`, body: `From ${name}.`, link: `/openings/${openingId}` });
+    return { ...application, id, cv };
+  },
+};
