@@ -3,6 +3,7 @@ import { invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { updateInstitution } from '../data/institution';
 import { hasInvoices } from '../data/invoices';
+import { hasPayslips } from '../data/payslips';
 import { audit } from './audit';
 import type { Handlers } from './handlers';
 import { isKnownTimeZone } from './time';
@@ -11,8 +12,8 @@ import { tell } from './transaction';
 export const institutionHandlers: Handlers<typeof institutionApi> = {
   async update(tx, institution) {
     if (!isKnownTimeZone(institution.timeZone)) throw invalid({ timeZone: 'Choose a time zone from the list.' });
-    if (institution.currency !== tx.institution.currency && (await hasInvoices(tx.db))) {
-      throw invalid({ currency: `There are invoices in ${tx.institution.currency}, so the currency cannot change.` });
+    if (institution.currency !== tx.institution.currency && ((await hasInvoices(tx.db)) || (await hasPayslips(tx.db)))) {
+      throw invalid({ currency: `There are invoices or payslips in ${tx.institution.currency}, so the currency cannot change.` });
     }
     await updateInstitution(tx.db, institution);
     await audit(tx, {

@@ -1,3 +1,7 @@
 import type { Routes } from '@angular/router';
+import { STAFF } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const developmentRoutes: Routes = [];
+export const developmentRoutes: Routes = [
+  screen('development', 'Professional development', STAFF, () => import('./development').then((m) => m.DevelopmentPage)),
+];

@@ -2,9 +2,9 @@ import { Directive, TemplateRef, booleanAttribute, inject, input, type Signal } 
 
 /**
  * Where a column goes when the list is too narrow for a table. The first column is always the row's title.
- * `detail` joins the line under it, `end` and `number` go to the row's end, and `desk` is left out.
+ * `detail` joins the line under it, `end` and `number` go to the row's end, and the `desk` kinds are left out.
  */
-export type ColumnKind = 'detail' | 'end' | 'number' | 'desk';
+export type ColumnKind = 'detail' | 'end' | 'number' | 'desk' | 'desk-number';
 
 @Directive({ selector: 'ng-template[appColumn]' })
 export class Column<Item> {

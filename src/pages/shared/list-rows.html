@@ -44,7 +44,7 @@
             </th>
           }
           @for (column of columns(); track column) {
-            <th scope="col" [class.number]="column.kind() === 'number'">{{ column.heading() }}</th>
+            <th scope="col" [class.number]="column.kind().endsWith('number')">{{ column.heading() }}</th>
           }
           @if (actions()) {
             <th scope="col" class="slim"><span class="visually-hidden">Actions</span></th>
@@ -59,7 +59,7 @@
             }
             <td class="title"><ng-container *ngTemplateOutlet="title; context: { $implicit: row }" /></td>
             @for (column of others(); track column) {
-              <td [class.number]="column.kind() === 'number'">
+              <td [class.number]="column.kind().endsWith('number')">
                 <ng-container *ngTemplateOutlet="column.template; context: row" />
               </td>
             }

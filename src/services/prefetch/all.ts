@@ -9,7 +9,6 @@ import { homePrefetch } from './home';
 import { importsPrefetch } from './imports';
 import { leavePrefetch } from './leave';
 import { operationsPrefetch } from './operations';
-import { payrollPrefetch } from './payroll';
 import { peoplePrefetch } from './people';
 import { recruitmentPrefetch } from './recruitment';
 import { resultsPrefetch } from './results';
@@ -28,7 +27,6 @@ export const PREFETCH: Prefetch[] = [
   ...resultsPrefetch,
   ...feesPrefetch,
   ...leavePrefetch,
-  ...payrollPrefetch,
   ...recruitmentPrefetch,
   ...developmentPrefetch,
   ...announcementsPrefetch,

@@ -1,3 +1,7 @@
+import { developmentApi } from '#models/development.api';
+import { STAFF } from '#models/roles';
 import type { Prefetch } from './step';
 
-export const developmentPrefetch: Prefetch[] = [];
+export const developmentPrefetch: Prefetch[] = [
+  { roles: STAFF, run: (save) => Promise.all([save(developmentApi.list, { mine: true }), save(developmentApi.years, {})]) },
+];

@@ -1,3 +1,8 @@
+import { leaveApi } from '#models/leave.api';
+import { ADMIN, STAFF } from '#models/roles';
 import type { Prefetch } from './step';
 
-export const leavePrefetch: Prefetch[] = [];
+export const leavePrefetch: Prefetch[] = [
+  { roles: STAFF, run: (save) => Promise.all([save(leaveApi.list, { mine: true }), save(leaveApi.balance, {})]) },
+  { roles: ADMIN, run: (save) => save(leaveApi.approvals, {}) },
+];

@@ -1,0 +1,90 @@
+import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, Injector, signal } from '@angular/core';
+import { add } from 'ionicons/icons';
+import { developmentErrors } from '#models/development';
+import { developmentApi, type DevelopmentEntry } from '#models/development.api';
+import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
+import { Session } from '../../services/session';
+import type { Action } from '../shared/action';
+import { Attachment } from '../shared/attachment';
+import { Feedback } from '../shared/feedback';
+import { Field } from '../shared/field';
+import { Figure } from '../shared/figure';
+import { FileField } from '../shared/file-field';
+import { FileLink } from '../shared/file-link';
+import { FormDialog } from '../shared/form-dialog';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type Filter } from '../shared/list';
+import { Page } from '../shared/page';
+import { reopenRefused } from '../shared/refused-entry';
+import { routeForm } from '../shared/route-form';
+import { Tabs, type Tab } from '../shared/tabs';
+import { UnsentNotice } from '../shared/unsent-notice';
+import { urlParam } from '../shared/url-params';
+import { DevelopmentSummary } from './summary';
+
+@Component({
+  selector: 'app-development',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [DevelopmentSummary, Field, Figure, FileField, FileLink, FormDialog, FORMAT_PIPES, LIST, Page, Tabs, UnsentNotice],
+  templateUrl: './development.html',
+})
+export class DevelopmentPage {
+  private readonly injector = inject(Injector);
+  private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
+  private readonly totals = query(developmentApi.years, () => ({}));
+  protected readonly api = developmentApi;
+  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly tab = urlParam('tab');
+  protected readonly tabs: Tab[] = [
+    { id: 'mine', label: 'My entries' },
+    { id: 'staff', label: 'All staff' },
+  ];
+  protected readonly years = computed(() => this.totals.data()?.items ?? []);
+  protected readonly filters = computed<Filter[]>(() => [
+    { name: 'year', label: 'Year', options: this.years().map(({ year }) => ({ value: year, label: String(year) })) },
+  ]);
+  protected readonly editing = signal<DevelopmentEntry | undefined>(undefined);
+  protected readonly certificate = new Attachment();
+
+  protected readonly form = routeForm(developmentApi.create, {
+    update: developmentApi.update,
+    fields: { title: '', hours: null as number | null, date: '', fileId: null as string | null },
+    check: (entry) => developmentErrors(entry, this.formats.today()),
+    queue: ({ title }) => ({
+      label: title,
+      attach: this.certificate.unsent(),
+      editLink: this.editing() ? undefined : '/development',
+      replaces: this.replaced(),
+    }),
+    done: 'Entry saved',
+  });
+  private readonly replaced: () => string | undefined = reopenRefused(developmentApi.create, this.form.isOpen, (entry, file) => {
+    this.add(entry);
+    // The file field clears itself as the form opens.
+    if (file) afterNextRender(() => this.certificate.choose(file), { injector: this.injector });
+  });
+
+  protected readonly actions: Action[] = [{ label: 'Log an entry', icon: add, primary: true, run: () => this.add() }];
+
+  protected readonly actionsFor = (entry: DevelopmentEntry): Action[] => [
+    { label: 'Edit', run: () => this.edit(entry) },
+    { label: 'Delete', danger: true, run: () => this.remove(entry) },
+  ];
+
+  protected add(values: object = { date: this.formats.today() }): void {
+    this.editing.set(undefined);
+    this.form.open(values);
+  }
+
+  private edit(entry: DevelopmentEntry): void {
+    this.editing.set(entry);
+    this.form.edit({ ...entry, fileId: entry.certificate?.id ?? null });
+  }
+
+  private remove({ id, title }: DevelopmentEntry): Promise<unknown> {
+    const confirm = { title: `Delete ${title}?`, action: 'Delete', danger: true };
+    return this.feedback.write(developmentApi.remove, { id }, { confirm, done: 'Entry deleted', queue: { label: `Delete ${title}` } });
+  }
+}

@@ -1,0 +1,29 @@
+import { inject, Pipe, type PipeTransform } from '@angular/core';
+import type { DateSpan } from '#models/days';
+import { daysOver } from '#models/leave';
+import { LEAVE_TYPE_LABELS, type AllowanceUse, type LeaveType } from '#models/leave-request';
+import { counted } from '#models/plural';
+import { Formats } from '../../services/formats';
+
+@Pipe({ name: 'span' })
+export class SpanPipe implements PipeTransform {
+  private readonly formats = inject(Formats);
+
+  transform({ from, to }: DateSpan): string {
+    return this.formats.dayRange(from, to);
+  }
+}
+
+@Pipe({ name: 'leaveType' })
+export class LeaveTypePipe implements PipeTransform {
+  transform(type: LeaveType): string {
+    return LEAVE_TYPE_LABELS[type];
+  }
+}
+
+/** "9 of 8 days in 2027, 1 over the allowance". */
+export function describeUse(use: AllowanceUse): string {
+  if (use.allowed === null) return `${counted(use.used, 'day')} in ${use.year}`;
+  const over = daysOver(use) > 0 ? `, ${daysOver(use)} over the allowance` : '';
+  return `${use.used} of ${counted(use.allowed, 'day')} in ${use.year}${over}`;
+}

@@ -1,0 +1,78 @@
+import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
+import { LIMITS } from '#models/limits';
+import { payslipsApi } from '#models/payroll.api';
+import { query } from '../../data/query';
+import { DownloadButton } from '../shared/download-button';
+import { Empty } from '../shared/empty';
+import { Figure } from '../shared/figure';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
+import { State } from '../shared/state';
+import { urlParam } from '../shared/url-params';
+import { PayslipView } from './payslip-view';
+
+@Component({
+  selector: 'app-payslips',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [DownloadButton, Empty, Figure, FORMAT_PIPES, Page, PayslipView, Stamp, State],
+  template: `
+    <app-page heading="Payslips">
+      <app-state [of]="slips" />
+      @if (chosen(); as slip) {
+        <div class="split aside">
+          <div #top class="stack">
+            <section class="sheet stack">
+              <div class="cluster between">
+                <h2>{{ slip.month | month }}</h2>
+                <app-download-button label="Download PDF" primary [route]="api.pdf" [input]="{ id: slip.id }" />
+              </div>
+              <app-payslip-view [slip]="slip" />
+            </section>
+            <h2>Year to date, up to {{ slip.month | month }}</h2>
+            <app-state [of]="detail" />
+            @if (detail.data()?.yearToDate; as year) {
+              <div class="sheet figures">
+                <app-figure label="Gross pay" [value]="year.gross | money: slip.currency" />
+                <app-figure label="Deductions" [value]="year.deductions | money: slip.currency" />
+                <app-figure label="Net pay" [value]="year.net | money: slip.currency" />
+              </div>
+            }
+          </div>
+          <section class="sheet rows">
+            <div class="sheet-head"><h2>All payslips</h2><span class="soft small">Net pay</span></div>
+            @for (other of slips.data()?.items; track other.id) {
+              <button type="button" class="row" [attr.aria-current]="other.id === slip.id || null" (click)="show(other.id, top)">
+                <span class="grow">{{ other.month | month }}</span>
+                @if (other.revision > 0) {
+                  <app-stamp tone="info">Corrected</app-stamp>
+                }
+                <span class="number strong">{{ other.net | money: other.currency }}</span>
+              </button>
+            }
+          </section>
+        </div>
+      } @else if (slips.data()) {
+        <app-empty heading="No payslips yet" text="You are notified when one is released to you." />
+      }
+    </app-page>
+  `,
+})
+export class PayslipsPage {
+  private readonly chosenId = urlParam('slip');
+  protected readonly api = payslipsApi;
+  protected readonly slips = query(payslipsApi.list, () => ({ mine: true, limit: LIMITS.pageRows }));
+  protected readonly chosen = computed(() => {
+    const items = this.slips.data()?.items ?? [];
+    return items.find(({ id }) => id === this.chosenId()) ?? items.at(0);
+  });
+  protected readonly detail = query(payslipsApi.read, () => {
+    const id = this.chosen()?.id;
+    return id ? { id } : undefined;
+  });
+
+  protected show(id: string, top: HTMLElement): void {
+    this.chosenId.set(id);
+    top.firstElementChild?.scrollIntoView({ block: 'nearest' });
+  }
+}

@@ -1,0 +1,46 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { Router } from '@angular/router';
+import { openingsApi } from '#models/recruitment.api';
+import { groupOptions } from '../shared/choices';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { reopenRefused } from '../shared/refused-entry';
+import { routeForm } from '../shared/route-form';
+
+@Component({
+  selector: 'app-opening-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, FormDialog],
+  template: `
+    <app-form-dialog heading="Post an opening" editHeading="Edit opening" action="Post opening" [form]="form">
+      <app-field name="title" label="Title" />
+      <div class="columns fields">
+        <app-field name="departmentId" label="Department" type="select" optional [options]="departments()" />
+        <app-field name="closesAt" label="Closing date" type="date" hint="The last day to apply." />
+      </div>
+      <app-field name="description" label="Description" type="multiline" optional [rows]="8" />
+    </app-form-dialog>
+  `,
+  styles: ':host { display: contents; }',
+})
+export class OpeningForm {
+  private readonly router = inject(Router);
+  protected readonly departments = groupOptions('departments');
+
+  readonly form = routeForm(openingsApi.create, {
+    update: openingsApi.update,
+    fields: { title: '', departmentId: null, closesAt: '', description: '' },
+    queue: ({ title }) => ({ label: `Opening: ${title}`, editLink: this.editLink(), replaces: this.replaced() }),
+    done: 'Opening saved',
+    after: ({ id }) => this.show(id),
+  });
+  private readonly replaced: () => string | undefined = reopenRefused(openingsApi.create, this.form.isOpen, (post) => this.form.open(post));
+
+  private async show(id: string): Promise<void> {
+    if (!this.form.editingId()) await this.router.navigate(['/openings', id]);
+  }
+
+  private editLink(): string | undefined {
+    return this.form.editingId() ? undefined : '/openings';
+  }
+}
