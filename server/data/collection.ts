@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { NO_COHORT, type CollectionFigure, type CollectionScope, type Figures } from '#models/collection';
 import type { Db } from '../storage/database';
 
-export type FiguresRow = Partial<Figures> & { day: string | null; cohortId: string | null };
+type FiguresRow = Partial<Figures> & { day: string | null; cohortId: string | null };
 
 /** Days compare as text, so these bounds take in whole months, and leave out a null. */
 function within(column: string, { from = '1900-01', to = '2199-12' }: CollectionScope): Expression<SqlBool> {

@@ -63,7 +63,12 @@ function filtered({ db, user, today }: Viewer, filters: Filters): Invoices {
     if (most !== undefined) query = query.where('dueDate', '>=', addDays(today, -most));
   }
   const studentId = user.role === 'admin' ? filters.studentId : user.id;
-  return studentId ? ofStudent(query, studentId) : query.orderBy('invoices.id', 'desc');
+  if (studentId) return ofStudent(query, studentId);
+  // The oldest debts first, in the order of their index, so that a page needs no sort.
+  const isUnpaid = status === 'unpaid' || status === 'issued' || status === 'overdue';
+  return isUnpaid
+    ? query.orderBy('dueDate').orderBy('total').orderBy('invoices.id')
+    : query.orderBy('invoices.id', 'desc');
 }
 
 const selectOwn = prepared((db, { studentId, limit }: { studentId: string; limit: number }) =>

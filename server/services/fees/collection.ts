@@ -1,19 +1,15 @@
 import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, FIGURES, NO_COHORT, sumFigures } from '#models/collection';
-import type { CollectionReport, CollectionScope, Figures } from '#models/collection';
+import type { CollectionReport, CollectionScope } from '#models/collection';
 import { daysBetween } from '#models/days';
+import { groupBy } from '#models/group-by';
 import type { collectionApi } from '#models/invoices.api';
 import { moneyText, sumAmounts } from '#models/money';
 import { invalid } from '#models/refusal';
-import { cohortNames, collectionRows, debtsByDueDate, type FiguresRow } from '../../data/collection';
+import { cohortNames, collectionRows, debtsByDueDate } from '../../data/collection';
 import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
 import type { SystemContext } from '../context';
 import { Download, type Handlers } from '../handlers';
-
-function sumsBy(rows: FiguresRow[], keyOf: (row: FiguresRow) => string): Map<string, Figures> {
-  const sums = new Map<string, Figures>();
-  for (const row of rows) sums.set(keyOf(row), sumFigures([sums.get(keyOf(row)) ?? {}, row]));
-  return sums;
-}
+import { reporting } from '../reporting';
 
 /** A month with nothing in it still has its place on the chart. */
 function monthsSpanning(months: string[]): string[] {
@@ -31,16 +27,16 @@ export async function collectionFigures(
 ): Promise<CollectionReport> {
   const rows = await collectionRows(db, scope);
   const debts = await debtsByDueDate(db, scope);
-  const byMonth = sumsBy(rows, ({ day }) => day?.slice(0, 7) ?? '');
-  const byCohort = sumsBy(rows, ({ cohortId }) => cohortId ?? NO_COHORT);
+  const byMonth = groupBy(rows, ({ day }) => day?.slice(0, 7) ?? '');
+  const byCohort = groupBy(rows, ({ cohortId }) => cohortId ?? NO_COHORT);
   const cohorts = [...(await cohortNames(db)), { id: NO_COHORT, name: 'No cohort' }];
   return {
     currency: institution.currency,
     totals: sumFigures(rows),
-    months: monthsSpanning([...byMonth.keys()]).map((month) => ({ month, ...(byMonth.get(month) ?? sumFigures([])) })),
+    months: monthsSpanning([...byMonth.keys()]).map((month) => ({ month, ...sumFigures(byMonth.get(month) ?? []) })),
     cohorts: cohorts.flatMap(({ id, name }) => {
-      const figures = byCohort.get(id);
-      return figures ? [{ cohortId: id, name, ...figures }] : [];
+      const own = byCohort.get(id);
+      return own ? [{ cohortId: id, name, ...sumFigures(own) }] : [];
     }),
     ageing: AGES.map((age) => {
       const band = debts.filter(({ dueDate }) => ageOf(daysBetween(dueDate, today)) === age);
@@ -73,7 +69,7 @@ function csvOf({ currency, months, cohorts, ageing }: CollectionReport, by: 'mon
 export const collectionHandlers: Handlers<typeof collectionApi> = {
   async report(context, { format, by, ...scope }) {
     if (scope.from && scope.to && scope.from > scope.to) throw invalid({ to: 'The last month is before the first.' });
-    const report = await collectionFigures(context, scope);
+    const report = await collectionFigures(await reporting(context), scope);
     return format === 'csv' ? new Download(`fees-by-${by}-${context.today}.csv`, CSV_TYPE, csvOf(report, by)) : report;
   },
 };

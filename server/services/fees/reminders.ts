@@ -1,4 +1,5 @@
 import { addDays } from '#models/days';
+import { groupBy } from '#models/group-by';
 import { HOUR } from '../../config/lifetimes';
 import { claimReminders } from '../../data/invoices';
 import type { Job } from '../jobs';
@@ -18,8 +19,8 @@ export const feeReminders: Job = {
     transact({ ...context, tags: ['fees' as const] }, async (tx) => {
       for (const { when, dueWithinDays, title, verb, link } of REMINDERS) {
         const due = await claimReminders(tx.db, tx.today, when, addDays(tx.today, dueWithinDays));
-        for (const date of new Set(due.map(({ dueDate }) => dueDate))) {
-          const userIds = due.filter(({ dueDate }) => dueDate === date).map(({ studentId }) => studentId);
+        for (const [date, invoices] of groupBy(due, ({ dueDate }) => dueDate)) {
+          const userIds = invoices.map(({ studentId }) => studentId);
           const body = `An invoice ${verb} due on ${describeDate(date)}.`;
           await notify(tx, { to: { userIds }, topic: 'fees', title, body, link });
         }
