@@ -3,9 +3,10 @@ import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { markOf, type Mark } from '#models/mark';
 import { marksApi } from '#models/marks.api';
+import { resultsApi, revisionsApi } from '#models/results.api';
 import { dayFromToday, type Campus } from './support/campus';
 import { test } from './support/fixtures';
-import { PHONE, signIn } from './support/screens';
+import { PHONE, signIn, waitForPrecache } from './support/screens';
 
 /** An exam that is being marked, with a paper out of 100 for each course. */
 async function examOf({ admin: { api } }: Campus, courses: { id: string; termId: string }[]) {
@@ -165,13 +166,7 @@ test('marks are entered on a phone without a connection, and sent later', async 
   expect(await stored()).toEqual([80, 'AB', 'WH', null]);
 });
 
-test('a re-evaluation leads to a revision, which the record and the report show', async ({
-  page,
-  newPage,
-  campus,
-  context,
-  consoleErrors,
-}) => {
+test('a re-evaluation leads to a revision, which the record and the report show', async ({ page, newPage, campus }) => {
   const { student, exam } = await oneCandidate(campus);
   await campus.admin.api.call(examsApi.setStatus, { id: exam.id, status: 'published' });
   await signIn(page, student, '/results');
@@ -198,9 +193,35 @@ test('a re-evaluation leads to a revision, which the record and the report show'
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download transcript' }).click();
   expect((await download).suggestedFilename()).toBe('Transcript, Asha Rao.pdf');
+});
 
-  consoleErrors.allow(/ERR_INTERNET_DISCONNECTED/);
-  await context.setOffline(true);
-  await page.goBack();
-  await expect(page.getByText('Revised from 65')).toBeVisible();
+test('a request is answered by keeping the mark', async ({ page, campus }) => {
+  const { student, exam } = await oneCandidate(campus);
+  await campus.admin.api.call(examsApi.setStatus, { id: exam.id, status: 'published' });
+  await student.api.call(revisionsApi.request, { id: exam.paperIds[1], reason: 'Please add it up again.' });
+  await signIn(page, campus.admin, '/re-evaluations');
+  await page.getByRole('button', { name: /^Asha Rao/ }).click();
+  await page.getByLabel('Reason').fill('The total is right.');
+  await page.getByRole('button', { name: 'Keep the mark' }).click();
+  await expect(page.getByText('No requests are waiting')).toBeVisible();
+  const { items } = await student.api.call(resultsApi.list, {});
+  expect(items[1]).toMatchObject({ marks: 65, reEvaluationAnswer: 'The total is right.' });
+});
+
+test.describe('with the server stopped', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('results and the record open without having been visited', async ({ page, campus, server, consoleErrors }) => {
+    consoleErrors.allow(/Failed to load resource|net::ERR_/);
+    const { student, exam } = await oneCandidate(campus);
+    await campus.admin.api.call(examsApi.setStatus, { id: exam.id, status: 'published' });
+    await signIn(page, student);
+    await expect(page.locator('app-shell[data-offline-ready=true]')).toBeAttached();
+    await waitForPrecache(page);
+    await server.stop();
+    for (const path of [`/results?examId=${exam.id}`, '/transcript']) {
+      await page.goto(path);
+      await expect(page.locator('app-figure', { hasText: 'GPA' })).toContainText('9.0');
+    }
+  });
 });

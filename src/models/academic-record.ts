@@ -103,10 +103,12 @@ function creditsOf(courses: readonly Attempt[]): Pick<AcademicRecord, keyof type
 export function recordOf(results: readonly Result[]): AcademicRecord {
   const attempts = attemptsOf(results);
   const counting = countingAttempts(attempts);
+  // Within one term, a final exam after a failed mid-term is no retake.
   const followsFailure = (later: Attempt): boolean =>
     attempts
       .slice(0, attempts.indexOf(later))
-      .some(({ courseCode, grade }) => grade === 'F' && codeKey(courseCode) === codeKey(later.courseCode));
+      .filter(({ grade, termName }) => grade === 'F' && termName !== later.termName)
+      .some(({ courseCode }) => codeKey(courseCode) === codeKey(later.courseCode));
 
   const terms = Array.from(
     groupBy(attempts, ({ termName }) => termName),

@@ -7,6 +7,7 @@ import { describeMark, MARK_CODE_WORDS, markOf, readMark } from '#models/mark';
 import type { MarkedPaper, marksApi } from '#models/marks.api';
 import { counted } from '#models/plural';
 import { found } from '#models/refusal';
+import { fold } from '#models/search';
 import { quoted } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
@@ -62,6 +63,12 @@ function candidateFinder(candidates: SheetRow[], paper: MarkedPaper): (line: Lin
   };
 }
 
+/** Names are written in many ways, so one shared word is enough. None is what sorting a single column leaves. */
+function isSomeoneElse(name: string, { studentName }: SheetRow): boolean {
+  const words = fold(name).match(/[\p{L}\p{M}]{2,}/gu) ?? [];
+  return words.length > 0 && !words.some((word) => fold(studentName).includes(word));
+}
+
 function checkScale({ headings }: Sheet<Key>, { maxMarks }: MarkedPaper): void {
   const [, stated] = /(?:out of|max\w*\W*|\/)\s*(\d+(?:[.,]\d+)?)/i.exec(headings.marks ?? '') ?? [];
   if (stated && Number(stated.replace(',', '.')) !== maxMarks)
@@ -72,12 +79,17 @@ function readLines(sheet: Sheet<Key>, paper: MarkedPaper, candidates: SheetRow[]
   const candidateOf = candidateFinder(candidates, paper);
   return sheet.rows.flatMap((line) => {
     const reject = (key: Key, message: string): [] => (sheet.reject(line, key, message), []);
-    const { courseCode, marks, studentNo } = line.cells;
+    const { courseCode, marks, name, studentNo } = line.cells;
     if (courseCode && codeKey(courseCode) !== codeKey(paper.courseCode))
       return reject('courseCode', `This row is for ${courseCode}, and the paper is ${paper.courseCode}.`);
     const candidate = candidateOf(line);
     if (typeof candidate === 'string')
       return reject(studentNo || !sheet.headings.email ? 'studentNo' : 'email', candidate);
+    if (isSomeoneElse(name, candidate))
+      return reject(
+        'name',
+        `That candidate is ${candidate.studentName}, not ${quoted(name)}. Check that the rows line up.`,
+      );
     const typed = readMark(marks, paper.maxMarks);
     if (typed.problem !== undefined) return reject('marks', `${quoted(marks)}: ${typed.problem}`);
     return [{ line, candidate, to: typed.mark }];

@@ -4,6 +4,7 @@ import { papersApi } from '#models/exams.api';
 import { markOf, type Mark } from '#models/mark';
 import { marksApi } from '#models/marks.api';
 import { useCampus } from '../../campus.testing';
+import { workbook } from '../../providers/sheets/workbook.testing';
 import { examWith } from '../exams/exams.testing';
 import { markedExam } from './results.testing';
 
@@ -112,6 +113,21 @@ test('a doubtful sheet names its cause and stores nothing of it', async () => {
   expect(await problem(`student,marks\n${numbers[0]},101`)).toContain('from 0 to 100');
   expect(await problem(`student,course code,marks\n${numbers[0]},XY9,5`)).toContain('is for XY9');
   expect(await problem(`student,email,marks\n${numbers[0]},${students[1].user.email},5`)).toContain('whose number');
+  expect(await problem(`student,name,marks\n${numbers[0]},Zoë Silva,5`)).toContain('rows line up');
   await expect(upload(`student,Marks (out of 20)\n${numbers[0]},5`)).rejects.toThrow('out of 20');
   expect(await stored()).toEqual([null, null, null]);
+});
+
+test('a workbook with a title and an average under its rows imports like a clean sheet', async () => {
+  const { upload, stored, numbers } = await marking();
+  const rows = [
+    [numbers[0], 39.6],
+    [numbers[1], 0],
+    [numbers[2], 'Abs'],
+  ];
+  const file = workbook({
+    Marks: [['Finals, first marker'], [], ['Reg. No', 'Marks obtained'], ...rows, ['Average', 19.8]],
+  });
+  expect(await upload(file)).toMatchObject({ created: 3, problems: [] });
+  expect(await stored()).toEqual([39.6, 0, 'AB']);
 });

@@ -17,6 +17,7 @@ import { audit } from '../audit';
 import type { Context, Tx } from '../context';
 import type { Handlers } from '../handlers';
 import { notify } from '../notify';
+import { reporting } from '../reporting';
 import { tell } from '../transaction';
 import { asResultList } from './results';
 
@@ -73,9 +74,10 @@ export async function publishExam(tx: Tx, exam: Exam): Promise<void> {
 
 export const publishingHandlers: Handlers<typeof publishingApi> = {
   async readiness(context, { id, q, limit, offset }) {
-    const { db, today } = context;
+    const reader = await reporting(context);
+    const { db, today } = reader;
     const exam = found(await findExam(db, id), 'exam');
-    const papers = await figuresOf(context, id);
+    const papers = await figuresOf(reader, id);
     const { studentIds, strays } = await takeStock(db, today, idsOf(papers));
     const words = searchWords(q);
     const listed = papers
@@ -94,7 +96,7 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
 
   async candidates(context, filter) {
     found(await findExam(context.db, filter.id), 'exam');
-    return listCandidates(context, filter);
+    return listCandidates(await reporting(context), filter);
   },
 
   async preview(context, { id, studentId }) {

@@ -9,6 +9,7 @@ import { allPapers } from '../../data/marked-papers';
 import { listResults, publishedResults } from '../../data/results';
 import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
 import { Download, type Handlers } from '../handlers';
+import { reporting } from '../reporting';
 import { transcript, transcriptPdf } from './transcript';
 
 /** One student's results with their GPA, which over several exams is the cumulative one. */
@@ -34,13 +35,14 @@ function reportCsv(papers: PaperFigures[]): Download {
 export const resultsHandlers: Handlers<typeof resultsApi> = {
   async list(context, filter) {
     const { db, user } = context;
-    if (user.role !== 'student') return listResults(context, filter);
+    if (user.role !== 'student') return listResults(await reporting(context), filter);
     return asResultList(await publishedResults(db, user.id, filter.examId));
   },
 
   async report(context, { cohortId, format, limit, offset, ...filter }) {
-    const published = await allPapers(context.db, { ...filter, status: 'published' });
-    const papers = (await withDistributions(context, published, cohortId)).filter(({ candidates }) => candidates > 0);
+    const reader = await reporting(context);
+    const published = await allPapers(reader.db, { ...filter, status: 'published' });
+    const papers = (await withDistributions(reader, published, cohortId)).filter(({ candidates }) => candidates > 0);
     if (format === 'csv') return reportCsv(papers);
     return { items: papers.slice(offset, offset + limit), total: papers.length, overall: pooled(papers) };
   },

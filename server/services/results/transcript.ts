@@ -27,7 +27,7 @@ const GRADING =
 function tableOf({ name, attempts, gpa, creditsEarned }: Term): Statement['tables'][number] {
   const rows = attempts.map(({ courseCode, courseTitle, examName, retake, counts, ...result }) => [
     `${courseCode} ${courseTitle}`,
-    [examName, retake && 'retake', !counts && 'not counted'].filter(Boolean).join(', '),
+    [examName, retake && !/retake/i.test(examName) && 'retake', !counts && 'not counted'].filter(Boolean).join(', '),
     String(result.credits),
     result.code ?? `${result.percent}%`,
     result.grade ?? '–',

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal, viewChild } from '@angular/core';
 import type { ReEvaluationStatus } from '#models/result';
 import { revisionsApi, type ReEvaluation } from '#models/results.api';
 import type { Action } from '../shared/action';
@@ -51,7 +51,11 @@ const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
           <span class="nowrap">{{ request.requestedAt | relative }}</span>
         </ng-template>
       </app-list>
-      <app-revision-dialog />
+      <app-revision-dialog #revision>
+        @if (waiting(); as request) {
+          <button type="button" class="button" (click)="uphold(request, revision.close())">Keep the mark</button>
+        }
+      </app-revision-dialog>
     </app-page>
   `,
 })
@@ -64,20 +68,27 @@ export class ReEvaluationsPage {
     { name: 'status', label: 'Status', options: optionsOf(STATUS_LABELS), initial: 'pending', all: false },
   ];
   protected readonly nameOf = ({ studentName }: ReEvaluation): string => studentName;
-  protected readonly open = (request: ReEvaluation): void => this.dialog().open(request);
+  /** The request that is open, unless it has been answered. */
+  protected readonly waiting = signal<ReEvaluation | undefined>(undefined);
+  protected readonly open = (request: ReEvaluation): void => {
+    this.waiting.set(request.status === 'pending' ? request : undefined);
+    this.dialog().open(request);
+  };
   protected readonly actions = (request: ReEvaluation): Action[] => [
     { label: 'Revise the mark', run: () => this.open(request) },
     { label: 'Keep the mark', hidden: request.status !== 'pending', run: () => this.uphold(request) },
     { label: 'Open the record', link: `/records/${request.studentId}` },
   ];
 
-  private async uphold({ id, studentName, courseCode }: ReEvaluation): Promise<void> {
+  protected async uphold({ id, studentName, courseCode }: ReEvaluation, typedReason = ''): Promise<void> {
     const title = `Keep ${studentName}'s mark in ${courseCode}?`;
-    const reason = await this.feedback.askReason({
-      title,
-      message: 'The student is notified, and sees your reason.',
-      action: 'Keep the mark',
-    });
+    const reason =
+      typedReason ||
+      (await this.feedback.askReason({
+        title,
+        message: 'The student is notified, and sees your reason.',
+        action: 'Keep the mark',
+      }));
     const queue = { label: `Answer to ${studentName}, ${courseCode}` };
     if (reason) await this.feedback.write(revisionsApi.uphold, { id, reason }, { done: 'Mark kept', queue });
   }

@@ -11,6 +11,7 @@ import { MarkPipe, PaperLabelPipe } from './result-pipes';
 /** `reason` is the student's, when they have asked for re-evaluation. */
 type Revisable = PaperHeading & MarkFields & { studentId: string; studentName?: string; reason?: string };
 
+/** Its content is a further button at the foot. */
 @Component({
   selector: 'app-revision-dialog',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -39,6 +40,7 @@ type Revisable = PaperHeading & MarkFields & { studentId: string; studentName?: 
         hint="The student is notified, and sees this."
         [rows]="3"
       />
+      <ng-container formActions><ng-content /></ng-container>
     </app-form-dialog>
   `,
   styles: ':host { display: contents; }',
@@ -67,6 +69,14 @@ export class RevisionDialog {
   open(result: Revisable): void {
     this.subject.set(result);
     this.form.open({}, { id: result.paperId, studentId: result.studentId, was: markOf(result) });
+  }
+
+  /** Closes it, and gives the reason that had been typed. */
+  close(): string {
+    const { reason } = this.form.value();
+    this.form.discard();
+    this.form.isOpen.set(false);
+    return reason.trim();
   }
 
   private read(text: string): TypedMark {

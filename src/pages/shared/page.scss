@@ -77,10 +77,13 @@ ion-back-button {
   &.fill {
     block-size: 100%;
     padding-block-end: 12px;
+    // With large text on a small screen, not even the fixed parts may fit.
+    overflow-y: auto;
   }
 }
 
 .masthead {
+  flex: none;
   display: flex;
   flex-wrap: wrap;
   align-items: center;

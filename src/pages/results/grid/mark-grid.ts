@@ -37,7 +37,7 @@ const MOVES: Record<string, number> = { Enter: 1, ArrowDown: 1, ArrowUp: -1, Pag
   template: `
     <div class="head soft small strong" aria-hidden="true">
       <span>Student</span>
-      <span class="number nowrap">Out of {{ book.paper()?.maxMarks }}</span>
+      <span class="number">Out of {{ book.paper()?.maxMarks }}</span>
       <span>Grade</span>
     </div>
     <cdk-virtual-scroll-viewport
@@ -52,10 +52,11 @@ const MOVES: Record<string, number> = { Enter: 1, ArrowDown: 1, ArrowUp: -1, Pag
   `,
   styles: `
     :host {
-      --mark-columns: minmax(0, 1fr) min(4.75rem, 27vw) min(4.25rem, 25vw);
+      --mark-columns: minmax(0, 1fr) min(4.75rem, 24vw) min(4.25rem, 21vw);
 
       display: flex;
       flex-direction: column;
+      min-block-size: calc(2 * var(--row-height) + 2rem);
     }
     .head {
       display: grid;
@@ -64,6 +65,8 @@ const MOVES: Record<string, number> = { Enter: 1, ArrowDown: 1, ArrowUp: -1, Pag
       padding-block: 6px;
       padding-inline: 12px 8px;
       overflow: hidden;
+      font-size: min(var(--text-small), 4.25vw);
+      white-space: nowrap;
       background: var(--wash);
       scrollbar-gutter: stable;
     }
@@ -130,6 +133,8 @@ export class MarkGrid {
       box.select();
       box.parentElement?.scrollIntoView({ block: 'nearest' });
     } else if (triesLeft > 0) {
+      // Until that row exists, a key must not land in the cell that was left.
+      this.element.querySelector<HTMLElement>(':focus')?.blur();
       this.viewport().scrollToIndex(Math.max(0, index - 2));
       requestAnimationFrame(() => this.focus(index, triesLeft - 1));
     }

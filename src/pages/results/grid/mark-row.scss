@@ -33,6 +33,14 @@
   max-inline-size: 100%;
 }
 
+.outcome > * {
+  font-size: min(1em, 4.25vw);
+}
+
+.outcome > .state {
+  font-size: min(var(--text-small), 4.25vw);
+}
+
 input {
   padding-inline: 8px;
   font-variant-numeric: tabular-nums;

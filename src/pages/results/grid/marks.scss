@@ -4,6 +4,10 @@ app-notice {
   flex: none;
 }
 
+app-search-box.grow {
+  flex-basis: 9rem;
+}
+
 .foot {
   max-inline-size: 44rem;
   row-gap: 4px;
@@ -31,7 +35,8 @@ app-notice {
     flex: 1 1 18rem;
 
     > * {
-      flex: 1;
+      flex: 1 1 auto;
+      font-size: min(var(--text-body), 5.5vw);
       padding-inline: 4px;
     }
   }
