@@ -97,6 +97,12 @@ export class ServerProcess {
     rmSync(this.dataDir, { recursive: true, force: true });
   }
 
+  /** The same without waiting, for a process that is exiting. */
+  abandon(): void {
+    this.child?.kill('SIGKILL');
+    rmSync(this.dataDir, { recursive: true, force: true, maxRetries: 5 });
+  }
+
   private async isHealthy(): Promise<boolean> {
     const reply = await fetch(`${this.url}/api/health`, { signal: AbortSignal.timeout(5000) }).catch(() => undefined);
     await reply?.body?.cancel();
