@@ -30,13 +30,13 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
       <app-list
         #list
         noun="warning"
+        [route]="route"
         [emptyHeading]="isTooEarly() ? 'Too early to say' : 'Nobody is at risk'"
         [emptyText]="
           isTooEarly()
             ? 'It takes a marked or missed assignment, or four classes.'
             : 'Students appear here when they miss work or classes.'
         "
-        [route]="route"
         [input]="{ courseId: courseId() }"
         [filters]="filters"
         [keyOf]="keyOf"

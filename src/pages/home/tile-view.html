@@ -47,9 +47,10 @@
   @case ('attendance') {
     <app-tile tile="attendance" link="/attendance">
       @if (all.attendance; as own) {
+        @let isLow = (own.percent ?? threshold) < threshold;
         <div class="body stack snug">
           <p class="cluster between">
-            <span class="figure" [class.bad]="own.flagged">{{ own.percent | percentage }}</span>
+            <span class="figure" [class.bad]="isLow">{{ own.percent | percentage }}</span>
             @if (own.flagged) {
               <app-stamp tone="bad">{{ own.weakest?.code }} is below {{ threshold }}%</app-stamp>
             }
@@ -57,7 +58,7 @@
           @if (own.weakest; as weakest) {
             <app-meter
               label="Attendance in all courses"
-              [tone]="own.flagged ? 'bad' : 'good'"
+              [tone]="isLow ? 'bad' : 'good'"
               [value]="own.percent"
               [mark]="threshold"
             />

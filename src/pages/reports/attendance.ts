@@ -47,6 +47,7 @@ type Course = ItemOf<typeof attendanceReportApi.read>;
               category="Course"
               unit="percent"
               kind="bar"
+              horizontal
               [min]="0"
               [max]="100"
               [labels]="chart().labels"
