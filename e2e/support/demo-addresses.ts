@@ -1,0 +1,85 @@
+import type { Role } from '#models/roles';
+import type { Person } from './campus';
+import type { DemoCampus } from './demo-campus';
+
+type Row = Record<string, string | number | null>;
+/** The addresses to open for a route that needs more than its path. */
+export type Addresses = Record<string, string[]>;
+
+async function rows(person: Person, path: string): Promise<Row[]> {
+  return (await person.api.send<{ items: Row[] }>('GET', path)).items;
+}
+
+async function first(person: Person, path: string, suits: (row: Row) => unknown = () => true): Promise<Row> {
+  const row = (await rows(person, path)).find(suits);
+  if (!row) throw new Error(`The demo has nothing suitable at ${path} for ${person.role}`);
+  return row;
+}
+
+async function idAt(...query: Parameters<typeof first>): Promise<string> {
+  return String((await first(...query))['id']);
+}
+
+async function common(person: Person, { faculty, student }: DemoCampus): Promise<Addresses> {
+  const course = await idAt(person.role === 'admin' ? faculty : person, '/courses');
+  return {
+    '/**': ['/no-such-screen'],
+    '/announcements/:id': [`/announcements/${await idAt(person, '/announcements')}`],
+    '/courses/:id': [`/courses/${course}`],
+    '/attendance/:id': [`/attendance/${course}`],
+    '/exams/:id': [`/exams/${await idAt(person, '/exams?status=scheduled')}`],
+    '/invoices/:id': [`/invoices/${await idAt(student, '/invoices?status=unpaid')}`],
+  };
+}
+
+async function forStudent({ student }: DemoCampus): Promise<Addresses> {
+  return {
+    '/assignments/:id': [
+      `/assignments/${await idAt(student, '/assignments?status=due')}`,
+      `/assignments/${await idAt(student, '/assignments?status=graded')}`,
+    ],
+    '/exams/:id/form': [`/exams/${await idAt(student, '/exams?status=scheduled')}/form`],
+    '/exams/:id/ticket': [`/exams/${await ticketedExam(student)}/ticket`],
+  };
+}
+
+function ticketedExam(student: Person): Promise<string> {
+  return idAt(student, '/exams', (exam) => exam['formStatus'] === 'accepted');
+}
+
+async function forStaff({ faculty }: DemoCampus): Promise<Addresses> {
+  const assignment = await idAt(faculty, '/assignments?status=submitted');
+  return {
+    '/assignments/:id': [`/assignments/${assignment}`],
+    '/assignments/:id/grade': [`/assignments/${assignment}/grade`],
+    '/sessions/:id/register': [`/sessions/${await idAt(faculty, '/timetable', (row) => !row['cancelled'])}/register`],
+    '/papers/:id/marks': [`/papers/${await idAt(faculty, '/papers?status=evaluating')}/marks`],
+    '/openings/:id': [`/openings/${await idAt(faculty, '/openings')}`],
+  };
+}
+
+async function forAdmin({ admin, student }: DemoCampus): Promise<Addresses> {
+  return {
+    '/terms/:id/copy': [`/terms/${await idAt(admin, '/terms')}/copy`],
+    '/people/:id': [`/people/${student.id}`],
+    '/records/:id': [`/records/${student.id}`],
+    '/cohorts/:id': [`/cohorts/${await idAt(admin, '/groups/cohorts')}`],
+    '/departments/:id': [`/departments/${await idAt(admin, '/groups/departments')}`],
+    '/exams/:id/ticket': [`/exams/${await ticketedExam(student)}/ticket?studentId=${student.id}`],
+    '/exams/:id/timetabler': [`/exams/${await idAt(admin, '/exams?status=scheduled')}/timetabler`],
+    '/exams/:id/publish': [`/exams/${await idAt(admin, '/exams?status=evaluating')}/publish`],
+  };
+}
+
+export async function addressesFor(role: Role, demo: DemoCampus): Promise<Addresses> {
+  return {
+    ...(await common(demo[role], demo)),
+    ...(role === 'student' ? await forStudent(demo) : await forStaff(demo)),
+    ...(role === 'admin' && (await forAdmin(demo))),
+  };
+}
+
+export async function publicAddresses({ student }: DemoCampus): Promise<Addresses> {
+  const ticket = await student.api.send<{ token: string }>('GET', `/exams/${await ticketedExam(student)}/ticket`);
+  return { '/verify/:token': [`/verify/${ticket.token}`] };
+}
