@@ -1,13 +1,19 @@
+import { resolve } from 'node:path';
 import { program } from 'commander';
+import { counted } from '#models/plural';
 import { OperatorError } from './config/operator-error';
 import { readSettings } from './config/settings';
 import { VERSION } from './config/version';
 import { BUILT_WEB_APP, openServer, serveUntilStopped } from './serve';
 import { setupToken } from './services/setup';
+import type { BackupContents } from './storage/backup/format';
+import { claimEmbeddedDatabase } from './storage/embedded-lock';
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  const release = await claimEmbeddedDatabase(settings);
   const server = await openServer(settings, { webApp: BUILT_WEB_APP });
+  server.runtime.onClose(release);
   const token = await setupToken(server.runtime);
   await serveUntilStopped(server);
   console.log(`Campus Portal is running at ${settings.publicUrl}`);
@@ -16,6 +22,45 @@ async function serve(): Promise<void> {
     console.log(
       `Set up your institution with this one-time link:\n  ${settings.publicUrl}/setup#token=${encodeURIComponent(token)}`,
     );
+}
+
+/** Turns Ctrl-C into a failure, so that the command clears up after itself. A second one ends it at once. */
+function interruption(): AbortSignal {
+  const interrupted = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => interrupted.abort(new OperatorError('Interrupted. Nothing was kept.')));
+  return interrupted.signal;
+}
+
+function describe({ college, rows, files }: BackupContents): string {
+  return `${college} (${counted(rows, 'record')}, ${counted(files, 'upload')})`;
+}
+
+function warnOfMissing({ missingFiles }: BackupContents): void {
+  if (missingFiles === 0) return;
+  console.error(`campus-portal: the backup lacks ${counted(missingFiles, 'upload')} that the file store had lost.`);
+  process.exitCode = 2;
+}
+
+async function backup(file: string): Promise<void> {
+  const { backUp } = await import('./services/operations/backup');
+  const contents = await backUp(readSettings(process.env), resolve(file), interruption());
+  console.log(`Backed up ${describe(contents)} to ${resolve(file)}`);
+  warnOfMissing(contents);
+}
+
+async function restore(file: string): Promise<void> {
+  const { restoreBackup } = await import('./services/operations/restore');
+  const contents = await restoreBackup(readSettings(process.env), resolve(file), interruption());
+  console.log(`Restored ${describe(contents)} as it was at ${contents.takenAt}. Start the server to use it.`);
+  warnOfMissing(contents);
+}
+
+async function resetAdmin(email: string): Promise<void> {
+  const { resetAdministrator } = await import('./services/operations/reset-admin');
+  const { name, password } = await resetAdministrator(readSettings(process.env), email);
+  console.log(`${name} is signed out everywhere, and their two-step codes are off.`);
+  console.log(`Temporary password: ${password}`);
 }
 
 program
@@ -30,6 +75,24 @@ program
   .option('--port <number>', 'where to listen', process.env['PORT'] ?? '8081')
   .option('--dir <folder>', 'an empty folder for its data (default: a temporary one)')
   .action(async (options: { port: string; dir?: string }) => (await import('./demo')).serveDemo(options));
+
+program
+  .command('backup')
+  .argument('<file>', 'the archive to write, such as campus.tar.gz')
+  .description('save the records, uploads, fonts and secrets; safe while the server runs')
+  .action(backup);
+
+program
+  .command('restore')
+  .argument('<file>', 'an archive that backup wrote')
+  .description('fill an empty data folder or database from a backup')
+  .action(restore);
+
+program
+  .command('reset-admin')
+  .argument('<email>', "the administrator's address")
+  .description('give a locked-out administrator a temporary password')
+  .action(resetAdmin);
 
 try {
   await program.parseAsync();

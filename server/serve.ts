@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { OperatorError } from './config/operator-error';
@@ -7,6 +8,7 @@ import { createApp } from './routes/app';
 import { AREAS } from './routes/areas';
 import { JobWorker } from './services/job-worker';
 import { openRuntime, type Runtime } from './services/runtime';
+import { copyBeforeUpgrade } from './storage/embedded-copies';
 
 export interface Server {
   runtime: Runtime;
@@ -17,6 +19,7 @@ export interface Server {
 }
 
 const SHUTDOWN_GRACE_MS = 15_000;
+const HANG_UP_EVERY_MS = 100;
 
 export const BUILT_WEB_APP = fileURLToPath(new URL('../app', import.meta.url));
 
@@ -25,6 +28,7 @@ export async function openServer(
   settings: Settings,
   options: { webApp?: string; clock?: () => string } = {},
 ): Promise<Server> {
+  await copyBeforeUpgrade(settings);
   const runtime = await openRuntime(settings, createLog(settings), options.clock);
   const app = await createApp(runtime, options.webApp);
   const jobs = new JobWorker(
@@ -40,6 +44,7 @@ export async function openServer(
 
 export async function serveUntilStopped(server: Server): Promise<void> {
   const { host, port } = server.runtime.settings;
+  const hangUpIdle = watchConnections(server.app);
   try {
     // Room for everyone who reconnects at once after a restart.
     await server.app.listen({ host, port, backlog: 4096 });
@@ -57,8 +62,31 @@ export async function serveUntilStopped(server: Server): Promise<void> {
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS);
-      stopping ??= server.close().then(() => process.exit(0));
+      stopping ??= stop(server, hangUpIdle);
     });
   }
+}
+
+async function stop(server: Server, hangUpIdle: () => void): Promise<void> {
+  const { log } = server.runtime;
+  log.info('Stopping, once the requests and jobs in progress have finished');
+  setTimeout(() => {
+    log.warn('Stopped with work unfinished');
+    process.exit(1);
+  }, SHUTDOWN_GRACE_MS);
+  setInterval(hangUpIdle, HANG_UP_EVERY_MS);
+  await server.close();
+  process.exit(0);
+}
+
+/** Closing would otherwise wait for connections that are kept alive after their answer, or were opened in advance. */
+function watchConnections({ server }: FastifyInstance): () => void {
+  const open = new Set<Socket>();
+  for (const event of ['connection', 'secureConnection']) {
+    server.on(event, (socket: Socket) => open.add(socket.once('close', () => open.delete(socket))));
+  }
+  return () => {
+    server.closeIdleConnections();
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+  };
 }

@@ -1,7 +1,8 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { address, allOrNone, readVariables, wholeNumber, type Environment } from './environment';
 import { OperatorError } from './operator-error';
+import { readS3Settings, type S3Settings } from './s3';
 import { readSignOnSettings, type SignOnSettings } from './sign-on';
 import { readStripeSettings, type StripeSettings } from './stripe';
 import { readPushSettings, type PushSettings } from './push';
@@ -21,7 +22,9 @@ export interface Settings {
   setupToken: string | undefined;
   requestsPerMinute: number;
   logLevel: (typeof LOG_LEVELS)[number];
-  fontsDir: string | undefined;
+  fontsDir: string;
+  /** Holds the uploads, in place of the data folder. */
+  s3: S3Settings | undefined;
   mail: { smtpUrl: string; from: string } | undefined;
   stripe: StripeSettings | undefined;
   push: PushSettings | undefined;
@@ -62,7 +65,8 @@ export function readSettings(environment: Environment): Settings {
     setupToken: given.SETUP_TOKEN,
     requestsPerMinute: given.RATE_LIMIT,
     logLevel: given.LOG_LEVEL,
-    fontsDir: given.FONTS_DIR,
+    fontsDir: resolve(given.FONTS_DIR ?? join(given.DATA_DIR, 'fonts')),
+    s3: readS3Settings(environment),
     mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
     stripe: readStripeSettings(environment),
     push: readPushSettings(environment),

@@ -1,3 +1,5 @@
+import { auditKindOf } from '#models/audit';
+import { fold } from '#models/search';
 import { appendToAuditLog } from '../data/audit';
 import type { SystemTx } from './context';
 
@@ -13,14 +15,16 @@ export interface AuditEntry {
   details?: object;
 }
 
-export function audit(tx: SystemTx, entries: AuditEntry | AuditEntry[]): Promise<void> {
+export function audit(tx: Pick<SystemTx, 'db' | 'now' | 'user'>, entries: AuditEntry | AuditEntry[]): Promise<void> {
   const rows = [entries].flat().map(({ action, recordId = null, personId = null, summary, details }) => ({
     at: tx.now,
     actorId: tx.user?.id ?? null,
+    kind: auditKindOf(action),
     action,
     recordId,
     personId,
     summary,
+    search: fold(summary),
     details: details ? JSON.stringify(details) : null,
   }));
   return appendToAuditLog(tx.db, rows);

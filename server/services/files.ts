@@ -6,8 +6,7 @@ import { UPLOADS } from '../config/uploads';
 import { deleteUnattachedFiles, findReadableFile, findUpload, insertFile, unattachedBytes } from '../data/files';
 import { contentTypeOf, SAMPLE_BYTES } from '../providers/content-type';
 import { storageFailure } from '../storage/failures';
-import type { FileStore } from '../storage/file-store';
-import { FolderFileStore } from '../storage/folder-file-store';
+import { openFileStore } from '../storage/open-file-store';
 import { referrersTo } from '../storage/referrers';
 import type { Context, Tx } from './context';
 import { Download, type Handlers } from './handlers';
@@ -16,7 +15,7 @@ import { perRuntime } from './runtime';
 import { addSeconds } from './time';
 import { commit, transact } from './transaction';
 
-export const fileStoreOf = perRuntime(({ settings }): FileStore => new FolderFileStore(settings.dataDir));
+export const fileStoreOf = perRuntime(({ settings }) => openFileStore(settings));
 
 /**
  * Checks that the caller may attach this file: only its uploader can. Then store its id in an indexed column that

@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
 import { sharedSecret } from '../data/secrets';
@@ -40,7 +39,7 @@ export async function openRuntime(settings: Settings, log: Logger, clock = syste
     const live = await openLiveEvents({ database, settings, log, signer });
     releases.push(() => live.close());
     const onClose = (release: () => unknown): void => void releases.push(release);
-    const pdf = new PdfRenderer(join(settings.dataDir, 'fonts'), (message) => log.warn(message));
+    const pdf = new PdfRenderer(settings.fontsDir, (message) => log.warn(message));
     return { settings, database, log, signer, live, pdf, wake: new EventEmitter(), clock, onClose, close };
   } catch (error) {
     await close();

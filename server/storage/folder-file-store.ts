@@ -5,13 +5,13 @@ import type { FileStore } from './file-store';
 
 const READ_CHUNK_BYTES = 262_144;
 
-function unlessMissing(error: NodeJS.ErrnoException): undefined {
+export function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code === 'ENOENT') return undefined;
   throw error;
 }
 
 /** A rename is durable only once its folder has been synced. Windows cannot open a folder, and needs no sync. */
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());

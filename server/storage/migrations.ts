@@ -11,8 +11,7 @@ import { createFeesTables } from './migrations/009-fees';
 import { createHrTables } from './migrations/010-hr';
 import { createMessagesTables } from './migrations/011-messages';
 import { createSecurityTables } from './migrations/012-security';
-import { createOperationsTables } from './migrations/013-operations';
-import { createImportsTables } from './migrations/014-imports';
+import { createImportsTables } from './migrations/013-imports';
 
 /** In order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -28,6 +27,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   '010-hr': createHrTables,
   '011-messages': createMessagesTables,
   '012-security': createSecurityTables,
-  '013-operations': createOperationsTables,
-  '014-imports': createImportsTables,
+  '013-imports': createImportsTables,
 };

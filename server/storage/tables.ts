@@ -10,7 +10,6 @@ import type { FeesTables } from './tables/fees';
 import type { HrTables } from './tables/hr';
 import type { MessagesTables } from './tables/messages';
 import type { SecurityTables } from './tables/security';
-import type { OperationsTables } from './tables/operations';
 import type { ImportsTables } from './tables/imports';
 
 /** Ids are strings, instants are ISO 8601 in UTC, and dates are `YYYY-MM-DD`, just as in the API. */
@@ -28,5 +27,4 @@ export interface Tables
     HrTables,
     MessagesTables,
     SecurityTables,
-    ImportsTables,
-    OperationsTables {}
+    ImportsTables {}

@@ -97,5 +97,5 @@ export class Credentials {
 }
 
 function isFinal(error: unknown): error is Refusal {
-  return error instanceof Refusal && error.status !== 429;
+  return error instanceof Refusal && error.status !== 429 && error.status < 500;
 }

@@ -91,7 +91,7 @@ export function query<R extends Route>(route: R, input: () => Input<R> | undefin
       if (turn !== lastTurn || target() !== wanted) return;
       const { data, loading } = state();
       state.set({ data: loading || withdrawsAccess(failure) ? undefined : data, loading: false, failure });
-      if (!(failure instanceof Refusal) || failure.status === 429) refreshIn(TIMING.silenceMs);
+      if (!(failure instanceof Refusal) || failure.status === 429 || failure.status >= 500) refreshIn(TIMING.silenceMs);
     }
   }
 

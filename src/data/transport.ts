@@ -90,7 +90,7 @@ async function refusalIn(error: unknown): Promise<Refusal | undefined> {
     error.error instanceof Blob ? await new Response(error.error).json().catch(() => null) : error.error;
   const { code, message, fields } = (body ?? {}) as { code?: unknown; message?: unknown; fields?: FieldErrors };
   if (typeof code !== 'string' || typeof message !== 'string') return undefined;
-  // Our server saying that another service is down, such as `stripe_unreachable`, is proof that we are online.
-  if (error.status >= 500 && !code.endsWith('_unreachable')) return undefined;
+  // Our server saying that its disk is full, or that another service is down, is proof that we are online.
+  if (error.status >= 500 && code !== 'storage_full' && !code.endsWith('_unreachable')) return undefined;
   return new Refusal(error.status, code, message, fields, Number(error.headers.get('Retry-After')) || undefined);
 }

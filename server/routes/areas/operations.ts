@@ -1,3 +1,15 @@
-import type { Area } from '../area';
+import { auditApi, personExportApi, statusApi } from '#models/operations.api';
+import { auditHandlers } from '../../services/operations/audit-log';
+import { copyDaily } from '../../services/operations/daily-copy';
+import { personExportHandlers } from '../../services/operations/person-export';
+import { statusHandlers } from '../../services/operations/status';
+import { serve, type Area } from '../area';
 
-export const operations: Area = { endpoints: [] };
+export const operations: Area = {
+  endpoints: [
+    ...serve(auditApi, auditHandlers),
+    ...serve(statusApi, statusHandlers),
+    ...serve(personExportApi, personExportHandlers),
+  ],
+  jobs: [copyDaily],
+};

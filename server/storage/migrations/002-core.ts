@@ -83,13 +83,15 @@ async function createAuditLog(db: Db): Promise<void> {
       id: 'key',
       at: 'text',
       actorId: 'integer?',
+      kind: 'text',
       action: 'text',
       recordId: 'integer?',
       personId: 'integer?',
       summary: 'text',
+      search: 'text',
       details: 'text?',
     },
-    { index: [['action', 'recordId'], ['personId']] },
+    { index: [['at'], ['kind', 'at'], ['personId', 'at'], ['actorId', 'at']] },
   );
   const statements =
     engineOf(db) === 'sqlite'
@@ -99,7 +101,7 @@ async function createAuditLog(db: Db): Promise<void> {
              begin select raise(abort, 'The audit log is append-only'); end`,
         )
       : [
-          `create function refuse_audit_change() returns trigger language plpgsql
+          `create or replace function refuse_audit_change() returns trigger language plpgsql
            as $$ begin raise exception 'The audit log is append-only'; end $$`,
           `create trigger append_only before update or delete on "auditLog" execute function refuse_audit_change()`,
         ];

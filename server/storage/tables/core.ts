@@ -1,4 +1,5 @@
 import type { Generated } from 'kysely';
+import type { AuditKind } from '#models/audit';
 import type { Accent } from '#models/institution';
 import type { Topic } from '#models/topics';
 
@@ -27,11 +28,13 @@ export interface CoreTables {
     at: string;
     /** Null when the server acted by itself. No foreign key: the log outlives what it names. */
     actorId: string | null;
+    kind: AuditKind;
     action: string;
     recordId: string | null;
     /** The person whom the change concerns. */
     personId: string | null;
     summary: string;
+    search: string;
     details: string | null;
   };
   jobs: {

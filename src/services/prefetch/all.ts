@@ -8,7 +8,6 @@ import { feesPrefetch } from './fees';
 import { homePrefetch } from './home';
 import { importsPrefetch } from './imports';
 import { leavePrefetch } from './leave';
-import { operationsPrefetch } from './operations';
 import { peoplePrefetch } from './people';
 import { recruitmentPrefetch } from './recruitment';
 import { resultsPrefetch } from './results';
@@ -30,5 +29,4 @@ export const PREFETCH: Prefetch[] = [
   ...recruitmentPrefetch,
   ...developmentPrefetch,
   ...announcementsPrefetch,
-  ...operationsPrefetch,
 ];

@@ -1,0 +1,25 @@
+import { describeDetails, referencesIn } from '#models/audit-details';
+import { addDays } from '#models/days';
+import type { auditApi } from '#models/operations.api';
+import { found } from '#models/refusal';
+import { findAuditEntry, listAuditLog } from '../../data/audit';
+import { namesFor } from '../../data/record-names';
+import type { Handlers } from '../handlers';
+import { reporting } from '../reporting';
+import { describeDate, describeInstant, instantAt } from '../time';
+
+export const auditHandlers: Handlers<typeof auditApi> = {
+  async list(context, { from, to, ...filter }) {
+    const { timeZone } = context.institution;
+    const days = { since: from && instantAt(timeZone, from), before: to && instantAt(timeZone, addDays(to, 1)) };
+    return listAuditLog((await reporting(context)).db, { ...filter, ...days });
+  },
+
+  async read({ db, institution: { timeZone } }, { id }) {
+    const entry = found(await findAuditEntry(db, id), 'entry');
+    const details: unknown = JSON.parse(entry.details ?? '{}');
+    const nameOf = await namesFor(db, referencesIn(details));
+    const words = { nameOf, date: describeDate, instant: (instant: string) => describeInstant(timeZone, instant) };
+    return { ...entry, details: describeDetails(details, words) };
+  },
+};

@@ -1,0 +1,94 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { OperatorError } from '../../config/operator-error';
+import type { Settings } from '../../config/settings';
+import { VERSION } from '../../config/version';
+import { listStoredFiles } from '../../data/operations';
+import { ArchiveWriter, textEntry, type Entry } from '../../storage/backup/archive';
+import { MANIFEST, type BackupContents, type Manifest } from '../../storage/backup/format';
+import { lastIdOf, pagesOf } from '../../storage/backup/table-rows';
+import { tablesMadeBy } from '../../storage/blueprint';
+import { openDatabase, type Db } from '../../storage/database';
+import { unlessMissing } from '../../storage/folder-file-store';
+import { peekMigrations } from '../../storage/migrate';
+import { openFileStore } from '../../storage/open-file-store';
+import { writeWhole } from '../../storage/whole-file';
+import { audit } from '../audit';
+import { systemClock } from '../runtime';
+import { existingCampus } from './existing-campus';
+
+type StoredFiles = Awaited<ReturnType<typeof listStoredFiles>>;
+
+async function* records(tx: Db, contents: BackupContents): AsyncGenerator<Entry> {
+  const migrations = await peekMigrations(tx);
+  const tables = await tablesMadeBy(migrations);
+  const lastIds: Manifest['lastIds'] = {};
+  for (const { name, generatesIds } of tables) if (generatesIds) lastIds[name] = await lastIdOf(tx, name);
+  const { college, takenAt } = contents;
+  const manifest: Manifest = { product: 'campus-portal', version: VERSION, college, takenAt, migrations, lastIds };
+  yield textEntry(MANIFEST, JSON.stringify(manifest, null, 2));
+  for (const table of tables) {
+    let page = 0;
+    for await (const rows of pagesOf(tx, table)) {
+      contents.rows += rows.length;
+      yield textEntry(`tables/${table.name}/${++page}.json`, JSON.stringify(rows));
+    }
+  }
+}
+
+async function* fonts(folder: string): AsyncGenerator<Entry> {
+  for (const name of (await readdir(folder).catch(unlessMissing)) ?? []) {
+    const facts = await stat(join(folder, name));
+    if (facts.isFile()) yield { path: `fonts/${name}`, size: facts.size, bytes: createReadStream(join(folder, name)) };
+  }
+}
+
+async function* uploads(settings: Settings, files: StoredFiles, contents: BackupContents): AsyncGenerator<Entry> {
+  const store = openFileStore(settings);
+  for (const { storageKey, sizeBytes } of files) {
+    const bytes = await store.open(storageKey);
+    contents[bytes ? 'files' : 'missingFiles']++;
+    if (bytes) yield { path: `files/${storageKey}`, size: sizeBytes, bytes };
+  }
+}
+
+/**
+ * The records are read in one transaction, which holds up no writer. The uploads that they name are read after it:
+ * their bytes never change, and outlive their record by some hours.
+ */
+export async function backUp(settings: Settings, file: string, signal?: AbortSignal): Promise<BackupContents> {
+  const campus = await existingCampus(settings);
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
+  if (existsSync(file)) throw new OperatorError(`${file} exists already. Give the backup a new name.`);
+  const contents = { college: campus.name, takenAt: systemClock(), rows: 0, files: 0, missingFiles: 0 };
+
+  await writeWhole(file, async (partial) => {
+    const archive = new ArchiveWriter(partial, signal);
+    const reader = await openDatabase(settings, { readonly: true });
+    const files = await reader
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute(async (tx) => {
+        await archive.add(records(tx, contents), { compress: true });
+        return listStoredFiles(tx);
+      })
+      .finally(() => reader.destroy());
+    await archive.add(fonts(settings.fontsDir), { compress: true });
+    await archive.add(uploads(settings, files, contents), { compress: false });
+    await archive.seal();
+  });
+
+  // An older database is backed up as it stands, and this program cannot write to it.
+  if (campus.isCurrent) await recordBackup(settings, file, contents);
+  return contents;
+}
+
+async function recordBackup(settings: Settings, file: string, contents: BackupContents): Promise<void> {
+  const { takenAt, rows, files, missingFiles } = contents;
+  const db = await openDatabase(settings);
+  const details = { file, records: rows, uploads: files, missingUploads: missingFiles };
+  await audit({ db, now: takenAt, user: null }, { action: 'backup.create', summary: 'Took a backup', details }).finally(
+    () => db.destroy(),
+  );
+}

@@ -1,0 +1,12 @@
+import { DAY } from '../../config/lifetimes';
+import { findCampus } from '../../data/institution';
+import { copyEmbeddedDatabase } from '../../storage/embedded-copies';
+import type { Job } from '../jobs';
+
+export const copyDaily: Job = {
+  kind: 'database.copy',
+  everySeconds: DAY,
+  async run({ db, today, runtime: { settings } }) {
+    if (!settings.databaseUrl && (await findCampus(db))) await copyEmbeddedDatabase(settings.dataDir, 'daily', today);
+  },
+};

@@ -1,0 +1,64 @@
+import { Readable } from 'node:stream';
+import type { personExportApi } from '#models/operations.api';
+import { found } from '#models/refusal';
+import { filesToExport, readHoldings, type HeldRow } from '../../data/person-holdings';
+import { namesFor, type NameOf } from '../../data/record-names';
+import { findUser } from '../../data/users';
+import { writeZip, type ZipEntry } from '../../providers/write-zip';
+import { audit } from '../audit';
+import { fileStoreOf } from '../files';
+import { Download, type Handlers } from '../handlers';
+import { reporting } from '../reporting';
+
+const NOTES = [
+  'Times are in UTC. Money is in the smallest unit of its currency. Marks and hours are in hundredths.',
+  'Left out: passwords and other credentials, and anything about other people, such as the text of notifications.',
+  "Also left out, as not released to this person: unpublished marks, draft invoices, unreleased payslips and recruiters' notes.",
+];
+
+/** Columns that the database holds as JSON text. */
+const JSON_COLUMNS = ['json', 'items', 'earningLines', 'deductionLines'];
+
+function readable(row: HeldRow, nameOf: NameOf, section: string): HeldRow {
+  const fields = Object.entries(row).flatMap(([field, value]): [string, unknown][] => {
+    if (field.endsWith('Ms') && typeof value === 'number') return [[`${field.slice(0, -2)}At`, new Date(value)]];
+    if (typeof value !== 'string') return [[field, value]];
+    const isJson = JSON_COLUMNS.includes(field) || (section === 'issuedDocuments' && field === 'statement');
+    if (isJson) return [[field, JSON.parse(value)]];
+    const name = nameOf(field, value);
+    const own: [string, unknown] = [field, value];
+    return name === undefined ? [own] : [own, [field.slice(0, -2), name]];
+  });
+  return Object.fromEntries(fields);
+}
+
+export const personExportHandlers: Handlers<typeof personExportApi> = {
+  async download(context, { id }) {
+    const { runtime, institution, now } = context;
+    const person = found(await findUser(context.db, 'id', id), 'person');
+    const { db } = await reporting(context);
+    const sections = Object.entries(await readHoldings(db, id));
+    const references = sections
+      .flatMap(([, rows]) => rows.flatMap((row) => Object.entries(row)))
+      .filter((field): field is [string, string] => field[0].endsWith('Id') && typeof field[1] === 'string');
+    const nameOf = await namesFor(db, references);
+    const files = await filesToExport(
+      db,
+      references.filter(([field]) => field === 'fileId').map(([, fileId]) => fileId),
+    );
+    const records = sections.map(([section, rows]) => [section, rows.map((row) => readable(row, nameOf, section))]);
+    const data = { institution: institution.name, exportedAt: now, notes: NOTES, ...Object.fromEntries(records) };
+    await audit(context, { action: 'user.export', personId: id, summary: `Exported the data of ${person.name}` });
+
+    async function* entries(): AsyncGenerator<ZipEntry> {
+      yield { name: 'data.json', bytes: [Buffer.from(JSON.stringify(data, null, 2))], compress: true };
+      for (const file of files) {
+        const bytes = await fileStoreOf(runtime).open(file.storageKey);
+        const name = `files/${file.id} ${file.name}`;
+        yield bytes ? { name, bytes } : { name: `${name} (missing from the server)`, bytes: [] };
+      }
+    }
+    const zip = Readable.from(writeZip(entries()), { objectMode: false });
+    return new Download(`Personal data ${person.studentNo ?? person.name}.zip`, 'application/zip', zip);
+  },
+};

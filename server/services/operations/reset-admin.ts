@@ -1,0 +1,49 @@
+import { OperatorError } from '../../config/operator-error';
+import type { Settings } from '../../config/settings';
+import { lockRow } from '../../data/locks';
+import { clearAllFailures } from '../../data/operations';
+import { deleteTwoStep } from '../../data/two-step';
+import { findUser, listPeople, updateUser } from '../../data/users';
+import { createLog } from '../../providers/log';
+import type { Db } from '../../storage/database';
+import { audit } from '../audit';
+import { systemContext } from '../context';
+import { resetPassword, temporaryPassword } from '../passwords';
+import { openRuntime } from '../runtime';
+import { transact } from '../transaction';
+import { existingCampus } from './existing-campus';
+
+async function notAnAdministrator(db: Db, email: string): Promise<OperatorError> {
+  const { items } = await listPeople(db, { role: 'admin', limit: 10, offset: 0 });
+  return new OperatorError(`${email} is not an administrator. These are: ${items.map((one) => one.email).join(', ')}.`);
+}
+
+/** Takes away everything that could keep this administrator out. It never makes anyone an administrator. */
+export async function resetAdministrator(
+  settings: Settings,
+  email: string,
+): Promise<{ name: string; password: string }> {
+  // Migrating here would change the tables under an older server that is still running.
+  if (!(await existingCampus(settings)).isCurrent)
+    throw new OperatorError('This campus has not been upgraded yet. Start the server once, then try again.');
+  const runtime = await openRuntime(settings, createLog({ logLevel: 'silent' }));
+  try {
+    const context = await systemContext(runtime);
+    const admin = await findUser(context.db, 'email', email.trim().toLowerCase());
+    if (admin?.role !== 'admin') throw await notAnAdministrator(context.db, email);
+    const { plain, stored } = await temporaryPassword(context);
+    await transact(context, async (tx) => {
+      await lockRow(tx.db, 'users', admin.id);
+      await updateUser(tx.db, admin, { active: true });
+      await resetPassword(tx, admin.id, stored);
+      await deleteTwoStep(tx.db, admin.id);
+      // They are stored under digests, so one person's cannot be picked out.
+      await clearAllFailures(tx.db);
+      const summary = `Reset the sign-in of ${admin.name} from the command line`;
+      await audit(tx, { action: 'password.recover', personId: admin.id, summary });
+    });
+    return { name: admin.name, password: plain };
+  } finally {
+    await runtime.close();
+  }
+}

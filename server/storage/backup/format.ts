@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+
+/** An archive holds, in order: this, `tables/<name>/<page>.json`, `fonts/<name>`, `files/<key>`, and its seal. */
+export const MANIFEST = 'manifest.json';
+
+export const manifest = z.object({
+  product: z.literal('campus-portal'),
+  version: z.string(),
+  college: z.string(),
+  takenAt: z.string(),
+  migrations: z.array(z.string()),
+  /** The highest id ever given out, by table. */
+  lastIds: z.record(z.string(), z.int()),
+});
+export type Manifest = z.output<typeof manifest>;
+
+export interface BackupContents extends Pick<Manifest, 'college' | 'takenAt'> {
+  rows: number;
+  files: number;
+  /** Uploads that have a record and no bytes. */
+  missingFiles: number;
+}

@@ -1,3 +1,0 @@
-import type { Db } from '../database';
-
-export async function createOperationsTables(db: Db): Promise<void> {}
