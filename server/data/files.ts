@@ -49,7 +49,8 @@ export function findReadableFile(
     .select('submissions.id')
     .where('fileId', '=', id)
     .where(inOwnCourse(viewer, 'assignments.courseId'));
-  const holders = user.role === 'faculty' ? [material, submission] : [material];
+  const ownCv = db.selectFrom('applicants').select('id').where('fileId', '=', id).where('userId', '=', user.id);
+  const holders = user.role === 'faculty' ? [material, submission, ownCv] : [material];
   return db
     .selectFrom('files')
     .select([...FILE_COLUMNS, 'storageKey'])

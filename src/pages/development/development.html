@@ -1,4 +1,4 @@
-<app-page heading="Professional development" [actions]="actions">
+<app-page heading="Development" [actions]="actions">
   @if (isAdmin) {
     <app-tabs [tabs]="tabs" />
   }
@@ -8,7 +8,9 @@
     @if (years().length > 0) {
       <div class="sheet figures">
         @for (total of years(); track total.year) {
-          <app-figure [label]="'Hours in ' + total.year" [value]="total.hours | decimal">{{ total.entries | counted: 'entry' }}</app-figure>
+          <app-figure [label]="'Hours in ' + total.year" [value]="total.hours | decimal">{{
+            total.entries | counted: 'entry'
+          }}</app-figure>
         }
       </div>
     }
@@ -28,7 +30,7 @@
       <ng-template appColumn="Date" [of]="list" let-entry>{{ entry.date | day }}</ng-template>
       <ng-template appColumn="Certificate" [of]="list" let-entry>
         @if (entry.certificate) {
-          <app-file-link label="Certificate" [file]="entry.certificate" />
+          <app-file-link class="nowrap" label="Certificate" [file]="entry.certificate" />
         }
       </ng-template>
       <ng-template appColumn="Hours" kind="number" [of]="list" let-entry>{{ entry.hours | decimal }} h</ng-template>
@@ -40,6 +42,12 @@
       <app-field name="hours" label="Hours" type="number" />
       <app-field name="date" label="Date" type="date" />
     </div>
-    <app-file-field name="fileId" label="Certificate" optional [current]="editing()?.certificate" [attachment]="certificate" />
+    <app-file-field
+      name="fileId"
+      label="Certificate"
+      optional
+      [current]="editing()?.certificate"
+      [attachment]="certificate"
+    />
   </app-form-dialog>
 </app-page>

@@ -21,8 +21,16 @@ import { urlParam } from '../shared/url-params';
     <div class="cluster between">
       <app-stepper unit="year" [label]="'' + year()" (step)="chosenYear.set('' + (year() + $event))" />
       <div class="cluster">
-        <app-download-button label="Export departments" [route]="api.summary" [input]="{ year: year(), format: 'csv' }" />
-        <app-download-button label="Export people" [route]="api.summary" [input]="{ year: year(), format: 'csv', by: 'person' }" />
+        <app-download-button
+          label="Export departments"
+          [route]="api.summary"
+          [input]="{ year: year(), format: 'csv' }"
+        />
+        <app-download-button
+          label="Export people"
+          [route]="api.summary"
+          [input]="{ year: year(), format: 'csv', by: 'person' }"
+        />
       </div>
     </div>
     <app-state [of]="summary" />
@@ -55,12 +63,19 @@ import { urlParam } from '../shared/url-params';
         </table>
       </div>
     }
-    <app-list #list noun="entry" [emptyHeading]="'No entries in ' + year()" [route]="api.list" [input]="{ year: year() }" [filters]="filters()">
+    <app-list
+      #list
+      noun="entry"
+      [emptyHeading]="'No entries in ' + year()"
+      [route]="api.list"
+      [input]="{ year: year() }"
+      [filters]="filters()"
+    >
       <ng-template appColumn="Name" [of]="list" let-entry>{{ entry.userName }}</ng-template>
       <ng-template appColumn="Activity" [of]="list" let-entry>
         {{ entry.title }}
         @if (entry.certificate) {
-          <app-file-link label="Certificate" [file]="entry.certificate" />
+          <app-file-link class="nowrap" label="Certificate" [file]="entry.certificate" />
         }
       </ng-template>
       <ng-template appColumn="Date" [of]="list" let-entry>{{ entry.date | day }}</ng-template>
@@ -75,5 +90,7 @@ export class DevelopmentSummary {
   protected readonly chosenYear = urlParam('year');
   protected readonly year = computed(() => Number(this.chosenYear()) || this.thisYear);
   protected readonly summary = query(developmentApi.summary, () => ({ year: this.year() }));
-  protected readonly filters = computed<Filter[]>(() => [{ name: 'departmentId', label: 'Department', options: this.departments() }]);
+  protected readonly filters = computed<Filter[]>(() => [
+    { name: 'departmentId', label: 'Department', options: this.departments() },
+  ]);
 }

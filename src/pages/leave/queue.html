@@ -11,7 +11,9 @@
   [nameOf]="nameOf"
 >
   <ng-template appColumn="Name" [of]="list" let-request>{{ request.userName }}</ng-template>
-  <ng-template appColumn="Dates" [of]="list" let-request><span class="nowrap">{{ request | span }}</span></ng-template>
+  <ng-template appColumn="Dates" [of]="list" let-request
+    ><span class="nowrap">{{ request | span }}</span></ng-template
+  >
   <ng-template appColumn="Leave" [of]="list" let-request>
     {{ request.type | leaveType }}, {{ request.days | counted: 'day' }}
     @if (decided().get(request.id); as status) {
@@ -20,10 +22,12 @@
       <app-stamp tone="warn">Over allowance</app-stamp>
     }
   </ng-template>
-  <ng-template appColumn="Also away" labelled [of]="list" let-request>
-    <span [class.warn]="request.alsoAway.length > 0">{{ namesAway(request) }}</span>
+  <ng-template appColumn="Colleagues" [of]="list" let-request>
+    <span [class.warn]="request.alsoAway.length > 0">{{ namesAway(request) }} away</span>
   </ng-template>
-  <ng-template appColumn="Classes affected" labelled [of]="list" let-request>{{ request.classCount || 'None' }}</ng-template>
+  <ng-template appColumn="Classes affected" [of]="list" let-request>{{
+    request.classCount > 0 ? (request.classCount | counted: 'class') : 'No classes'
+  }}</ng-template>
 </app-list>
 
 <app-dialog [heading]="'Leave for ' + shown()?.userName" [(open)]="isOpen">
@@ -45,7 +49,9 @@
       <h3>Also away in {{ request.departmentName ?? 'their department' }}</h3>
       @for (absence of request.alsoAway; track absence.id) {
         <div class="cluster between">
-          <span>{{ absence.userName }} <span class="soft nowrap">{{ absence | span }}</span></span>
+          <span
+            >{{ absence.userName }} <span class="soft nowrap">{{ absence | span }}</span></span
+          >
           <app-leave-stamp [status]="absence.status" />
         </div>
       } @empty {

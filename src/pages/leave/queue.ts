@@ -61,20 +61,26 @@ export class ApprovalQueue {
 
   protected namesAway({ alsoAway }: AwaitingLeave): string {
     const names = [...new Set(alsoAway.map(({ userName }) => userName))];
-    return names.length > 2 ? counted(names.length, 'colleague') : names.join(', ') || 'Nobody';
+    return names.length > 2 ? counted(names.length, 'colleague') : names.join(', ') || 'Nobody else';
   }
 
   /** Empty for an approval, and undefined if the person backs out of a rejection. */
   private async noteFor(status: Verdict, what: string): Promise<string | undefined> {
     if (status === 'approved') return '';
-    return this.feedback.askReason({ title: `Reject ${what}?`, message: 'They are told your reason.', action: 'Reject', danger: true });
+    return this.feedback.askReason({
+      title: `Reject ${what}?`,
+      message: 'They are told your reason.',
+      action: 'Reject',
+      danger: true,
+    });
   }
 
   private async decide({ id, userName }: AwaitingLeave, status: Verdict): Promise<void> {
     const note = await this.noteFor(status, `the request of ${userName}`);
     if (note === undefined) return;
     const done = `Leave ${status} for ${userName}`;
-    if (await this.feedback.write(leaveApi.decide, { id, status, note }, { done, queue: { label: done } })) this.isOpen.set(false);
+    if (await this.feedback.write(leaveApi.decide, { id, status, note }, { done, queue: { label: done } }))
+      this.isOpen.set(false);
   }
 
   private async decideMany(requests: AwaitingLeave[], status: Verdict): Promise<unknown> {

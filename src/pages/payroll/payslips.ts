@@ -4,7 +4,6 @@ import { payslipsApi } from '#models/payroll.api';
 import { query } from '../../data/query';
 import { DownloadButton } from '../shared/download-button';
 import { Empty } from '../shared/empty';
-import { Figure } from '../shared/figure';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
@@ -15,7 +14,7 @@ import { PayslipView } from './payslip-view';
 @Component({
   selector: 'app-payslips',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DownloadButton, Empty, Figure, FORMAT_PIPES, Page, PayslipView, Stamp, State],
+  imports: [DownloadButton, Empty, FORMAT_PIPES, Page, PayslipView, Stamp, State],
   template: `
     <app-page heading="Payslips">
       <app-state [of]="slips" />
@@ -29,20 +28,34 @@ import { PayslipView } from './payslip-view';
               </div>
               <app-payslip-view [slip]="slip" />
             </section>
-            <h2>Year to date, up to {{ slip.month | month }}</h2>
             <app-state [of]="detail" />
             @if (detail.data()?.yearToDate; as year) {
-              <div class="sheet figures">
-                <app-figure label="Gross pay" [value]="year.gross | money: slip.currency" />
-                <app-figure label="Deductions" [value]="year.deductions | money: slip.currency" />
-                <app-figure label="Net pay" [value]="year.net | money: slip.currency" />
-              </div>
+              <section class="sheet rows">
+                <div class="sheet-head">
+                  <h2>Year to date</h2>
+                  <span class="soft small">Up to {{ slip.month | month }}</span>
+                </div>
+                @for (total of totals; track total.field) {
+                  <p class="row">
+                    <span class="grow">{{ total.label }}</span
+                    ><span class="number strong">{{ year[total.field] | money: slip.currency }}</span>
+                  </p>
+                }
+              </section>
             }
           </div>
           <section class="sheet rows">
-            <div class="sheet-head"><h2>All payslips</h2><span class="soft small">Net pay</span></div>
+            <div class="sheet-head">
+              <h2>All payslips</h2>
+              <span class="soft small">Net pay</span>
+            </div>
             @for (other of slips.data()?.items; track other.id) {
-              <button type="button" class="row" [attr.aria-current]="other.id === slip.id || null" (click)="show(other.id, top)">
+              <button
+                type="button"
+                class="row"
+                [attr.aria-current]="other.id === slip.id || null"
+                (click)="show(other.id, top)"
+              >
                 <span class="grow">{{ other.month | month }}</span>
                 @if (other.revision > 0) {
                   <app-stamp tone="info">Corrected</app-stamp>
@@ -61,6 +74,11 @@ import { PayslipView } from './payslip-view';
 export class PayslipsPage {
   private readonly chosenId = urlParam('slip');
   protected readonly api = payslipsApi;
+  protected readonly totals = [
+    { field: 'gross', label: 'Gross pay' },
+    { field: 'deductions', label: 'Deductions' },
+    { field: 'net', label: 'Net pay' },
+  ] as const;
   protected readonly slips = query(payslipsApi.list, () => ({ mine: true, limit: LIMITS.pageRows }));
   protected readonly chosen = computed(() => {
     const items = this.slips.data()?.items ?? [];

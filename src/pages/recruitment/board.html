@@ -16,7 +16,9 @@
           <article class="sheet card" cdkDrag [cdkDragData]="applicant" [cdkDragStartDelay]="{ touch: 350, mouse: 0 }">
             <button type="button" class="who" (click)="editor().edit(applicant)">
               <span class="strong">{{ applicant.name }}</span>
-              <span class="soft small gist">{{ applicant.notes || (applicant.userId ? 'Member of staff' : applicant.email) }}</span>
+              <span class="soft small gist">{{
+                applicant.notes || (applicant.userId ? 'Member of staff' : 'Outside applicant')
+              }}</span>
             </button>
             <div class="moves">
               @if (nextStage(applicant.stage); as next) {
