@@ -7,10 +7,10 @@ import { Figure } from '../shared/figure';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Page } from '../shared/page';
 import { Tabs } from '../shared/tabs';
-import { urlParam } from '../shared/url-params';
+import { injectUrlParams } from '../shared/url-params';
 import { InstructionsForm } from './instructions-form';
 import { InvoiceForm } from './invoice-form';
-import { InvoiceList } from './invoice-list';
+import { InvoiceList, LINKED } from './invoice-list';
 import { PaymentList } from './payment-list';
 
 @Component({
@@ -20,7 +20,7 @@ import { PaymentList } from './payment-list';
   template: `
     <app-page heading="Fees" [actions]="isAdmin ? actions : []">
       @let owed = balance.data();
-      <div class="sheet figures compact">
+      <div class="sheet figures compact" [hidden]="followsLink()">
         <app-figure [label]="balanceLabel()" [value]="owed?.balance | money">
           @if (owed?.unpaidCount === 0) {
             Nothing to pay
@@ -53,9 +53,12 @@ import { PaymentList } from './payment-list';
 export class FeesPage {
   private readonly invoiceForm = viewChild(InvoiceForm);
   private readonly instructionsForm = viewChild(InstructionsForm);
-  private readonly studentId = urlParam('studentId');
+  private readonly params = injectUrlParams();
+  private readonly studentId = computed(() => this.params.get('studentId'));
 
   protected readonly isAdmin = inject(Session).role() === 'admin';
+  /** The balance would be mistaken for the figure that led here. */
+  protected readonly followsLink = computed(() => LINKED.some((name) => this.params.get(name)));
   protected readonly balance = query(invoicesApi.balance, () => ({ studentId: this.studentId() }));
   protected readonly balanceLabel = computed(() => {
     if (!this.isAdmin) return 'Balance';

@@ -17,7 +17,7 @@ import { injectUrlParams } from '../shared/url-params';
 import { FeeStamp } from './stamps';
 
 /** Set by links from other screens. */
-const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
+export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
 
 @Component({
   selector: 'app-invoice-list',
