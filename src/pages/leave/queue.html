@@ -61,10 +61,10 @@
     <section class="stack snug">
       <h3>Classes affected</h3>
       @for (session of request.classes; track session.id) {
-        <div class="cluster between">
-          <span>{{ session.code }} {{ session.title }}</span>
-          <span class="soft nowrap">{{ session.start | day: 'weekday' }}, {{ session.start | time }}</span>
-        </div>
+        <p>
+          <span class="soft">{{ session.start | day: 'weekday' }}, {{ session.start | time }}</span> ·
+          {{ session.code }} {{ session.title }}
+        </p>
       } @empty {
         <p class="soft">They teach no class on these days.</p>
       }

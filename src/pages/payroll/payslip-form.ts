@@ -14,25 +14,41 @@ import { routeForm } from '../shared/route-form';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [AmountLines, Field, FormDialog, FORMAT_PIPES, Picker],
   template: `
-    <app-form-dialog action="Save payslip" [heading]="'Payslip for ' + (month() | month)" [editHeading]="editHeading()" [form]="form">
+    <app-form-dialog
+      action="Save payslip"
+      [heading]="'Payslip for ' + (month() | month)"
+      [editHeading]="editHeading()"
+      [form]="form"
+    >
       @if (!editing()) {
         <app-picker name="userId" label="Member of staff" [source]="employees" />
       }
       <app-amount-lines name="earningLines" label="Earnings" addLabel="Add an earning" totalLabel="Gross pay" />
-      <app-amount-lines name="deductionLines" label="Deductions" addLabel="Add a deduction" totalLabel="Total deductions" />
+      <app-amount-lines
+        name="deductionLines"
+        label="Deductions"
+        addLabel="Add a deduction"
+        totalLabel="Total deductions"
+      />
       @if (editing()?.releasedAt) {
-        <app-field name="reason" label="Reason for the correction" hint="They are notified, and see it on the payslip." />
+        <app-field
+          name="reason"
+          label="Reason for the correction"
+          hint="They are notified, and see it on the payslip."
+        />
       }
       <p formActions class="grow strong" role="status" [class.bad]="net() < 0">Net pay {{ net() | money }}</p>
     </app-form-dialog>
   `,
-  styles: ':host { display: contents; }',
+  styles: ':host { display: contents; } [formActions] { align-self: center; }',
 })
 export class PayslipForm {
   protected readonly employees = EMPLOYEES;
   protected readonly month = signal<string | undefined>(undefined);
   protected readonly editing = signal<Payslip | undefined>(undefined);
-  protected readonly editHeading = computed(() => `${this.editing()?.releasedAt ? 'Correct' : 'Edit'} the payslip of ${this.editing()?.userName}`);
+  protected readonly editHeading = computed(
+    () => `${this.editing()?.releasedAt ? 'Correct' : 'Edit'} the payslip of ${this.editing()?.userName}`,
+  );
 
   protected readonly form = routeForm(payslipsApi.create, {
     update: payslipsApi.update,
@@ -50,7 +66,8 @@ export class PayslipForm {
   });
 
   protected readonly net = computed(() => {
-    const typed = (lines: DraftLine[]): Payslip['earningLines'] => lines.map(({ label, amount }) => ({ label, amount: amount ?? 0 }));
+    const typed = (lines: DraftLine[]): Payslip['earningLines'] =>
+      lines.map(({ label, amount }) => ({ label, amount: amount ?? 0 }));
     const { earningLines, deductionLines } = this.form.value();
     return payOf({ earningLines: typed(earningLines), deductionLines: typed(deductionLines) }).net;
   });

@@ -7,7 +7,7 @@ import { Dialog } from '../shared/dialog';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { State } from '../shared/state';
-import { Invitations } from './invitations';
+import { Invitations } from '../shared/invitations';
 
 @Component({
   selector: 'app-invite-dialog',

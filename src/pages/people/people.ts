@@ -16,7 +16,7 @@ import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { urlParam } from '../shared/url-params';
 import { AccountStamp } from './account-stamp';
-import { Invitations } from './invitations';
+import { Invitations } from '../shared/invitations';
 import { InviteDialog } from './invite-dialog';
 import { PersonEditor } from './person-editor';
 

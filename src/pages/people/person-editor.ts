@@ -10,7 +10,7 @@ import { Field } from '../shared/field';
 import { optionsOf, type Option } from '../shared/field-types';
 import { FormDialog } from '../shared/form-dialog';
 import { routeForm } from '../shared/route-form';
-import { Handover } from './handover';
+import { Handover } from '../shared/handover';
 
 const WAYS_IN: Option[] = [
   { value: false, label: 'A temporary password' },

@@ -9,7 +9,7 @@ import { Field } from '../shared/field';
 import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { QrCode } from '../shared/qr-code';
-import { Invitations } from './invitations';
+import { Invitations } from '../shared/invitations';
 
 /** A browser cannot lay out thousands of QR codes at once. */
 const SLIPS_A_BATCH = 120;

@@ -3,7 +3,7 @@ import type { Reply } from '#models/contract';
 import type { Applicant, Opening } from '#models/recruitment';
 import { applicantsApi } from '#models/recruitment.api';
 import { ROLE_LABELS } from '#models/roles';
-import { Handover } from '../people/handover';
+import { Handover } from '../shared/handover';
 import { Attachment } from '../shared/attachment';
 import { groupOptions } from '../shared/choices';
 import { Field } from '../shared/field';
@@ -38,7 +38,14 @@ import { routeForm } from '../shared/route-form';
         </div>
         <app-file-field name="fileId" label="CV" optional [current]="applicant?.cv" [attachment]="cv" />
       }
-      <app-field name="notes" label="Private notes" type="multiline" optional hint="Only administrators can read them." [rows]="5" />
+      <app-field
+        name="notes"
+        label="Private notes"
+        type="multiline"
+        optional
+        hint="Only administrators can read them."
+        [rows]="5"
+      />
     </app-form-dialog>
 
     <app-form-dialog action="Create account" [heading]="'An account for ' + applicant?.name" [form]="account">

@@ -5,7 +5,7 @@ import { peopleApi } from '#models/people.api';
 import { counted } from '#models/plural';
 import { Api } from '../../data/api';
 import { Session } from '../../services/session';
-import { Feedback } from '../shared/feedback';
+import { Feedback } from './feedback';
 
 export type Slip = Reply<typeof peopleApi.invite>['links'][number];
 

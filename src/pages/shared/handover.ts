@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { peopleApi, type Person } from '#models/people.api';
 import { Api } from '../../data/api';
-import type { Action } from '../shared/action';
-import { ActionButton } from '../shared/action-button';
-import { Copyable } from '../shared/copyable';
-import { Dialog } from '../shared/dialog';
-import { Feedback } from '../shared/feedback';
-import { QrCode } from '../shared/qr-code';
+import type { Action } from './action';
+import { ActionButton } from './action-button';
+import { Copyable } from './copyable';
+import { Dialog } from './dialog';
+import { Feedback } from './feedback';
+import { QrCode } from './qr-code';
 import { Invitations } from './invitations';
 
 interface Secret {
