@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { coursesApi } from '#models/courses.api';
+import { addDays } from '#models/days';
 import type { Institution } from '#models/institution';
 import type { Role } from '#models/roles';
 import { termsApi } from '#models/terms.api';
@@ -8,7 +9,6 @@ import type { NewUser } from './data/users';
 import { openServer } from './serve';
 import { Actor } from './services/demo/actor';
 import { Stage, StageClock, type Person } from './services/demo/stage';
-import { addDays } from './services/time';
 import { scratchStorage } from './storage/scratch.testing';
 
 export const PASSWORD = 'quiet harbour kettle';

@@ -1,10 +1,12 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
+import * as z from 'zod/mini';
 import { authApi } from '#models/auth.api';
 import { coursesApi, enrolmentsApi } from '#models/courses.api';
 import { groupsApi } from '#models/groups.api';
 import { peopleApi } from '#models/people.api';
 import { preferencesApi } from '#models/preferences.api';
 import { startCampus, useCampus } from '../campus.testing';
+import { replyWriter } from './output';
 
 const campus = useCampus();
 const keyed = (key: string) => ({ headers: { 'idempotency-key': key } });
@@ -82,6 +84,11 @@ test('a reply holds only what its contract names', async () => {
   const course = await student.call(coursesApi.read, { id });
   expect(course).not.toHaveProperty('studentIds');
   expect(Object.keys(course.faculty[0])).toEqual(['id', 'name']);
+});
+
+test('a reply may use a rule with an exclusive bound', () => {
+  const write = replyWriter({ ...authApi.me, reply: z.object({ amount: z.int().check(z.gt(0)) }) });
+  expect(write({ amount: 5, hidden: true })).toBe('{"amount":5}');
 });
 
 test('each person has a rate limit of their own', async () => {

@@ -1,4 +1,5 @@
 import type { enrolmentsApi } from '#models/courses.api';
+import { addDays } from '#models/days';
 import { found, invalid } from '#models/refusal';
 import { STUDENT } from '#models/roles';
 import { findOwnCourse } from '../data/courses';
@@ -7,7 +8,6 @@ import { idsWithRole } from '../data/users';
 import { audit } from './audit';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
-import { addDays } from './time';
 import { tell } from './transaction';
 
 export async function enrolStudents(

@@ -4,10 +4,6 @@ export function addSeconds(instant: string, seconds: number): string {
   return new Date(Date.parse(instant) + seconds * 1000).toISOString();
 }
 
-export function addDays(date: string, days: number): string {
-  return addSeconds(date, days * 86_400).slice(0, 10);
-}
-
 export function secondsBetween(earlier: string, later: string): number {
   return (Date.parse(later) - Date.parse(earlier)) / 1000;
 }
