@@ -7,7 +7,7 @@ self.addEventListener('push', (event) => {
       body: notification.body,
       tag: data.id,
       data,
-      icon: '/icon.svg',
+      icon: '/icons/192.png',
     }),
   );
 });

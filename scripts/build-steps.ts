@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundle, workerEntries } from './bundle.mjs';
 import { report, run, SetupError } from './commands.mjs';
+import { checkFirstLoad } from './first-load';
 import { installSqlite } from './install.mjs';
 import { filesIn, whenChanged } from './stamps';
 
@@ -44,6 +45,7 @@ export function buildApp(configuration: AppConfiguration): Promise<void> {
     if (configuration === 'development') return;
     const files = filesIn('dist/app').filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));
+    await checkFirstLoad('dist/app');
   });
 }
 

@@ -10,6 +10,8 @@
     <meta name="theme-color" content="#f7f4ec" />
     <meta name="format-detection" content="telephone=no" />
     <link rel="icon" type="image/svg+xml" href="icon.svg" />
+    <link rel="apple-touch-icon" href="icons/apple-touch.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
     <script src="first-paint.js"></script>
   </head>
   <body>

@@ -7,22 +7,31 @@ import { provideIonicAngular } from '@ionic/angular/provide';
 import { provideApiHttp } from './data/http';
 import { Root } from './pages/root';
 import { routes } from './pages/routes';
+import { isPhoneApp } from './providers/platform';
 
-if (isSecureContext) {
-  void bootstrapApplication(Root, {
+async function start(): Promise<void> {
+  const phone = isPhoneApp() ? await (await import('./services/phone')).preparePhone() : [];
+  await bootstrapApplication(Root, {
     providers: [
       provideBrowserGlobalErrorListeners(),
       provideIonicAngular({
         useSetInputAPI: true,
         focusManagerPriority: ['heading', 'content'],
         animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+        // services/back-button.ts answers it instead.
+        hardwareBackButton: false,
       }),
       provideRouter(routes, withComponentInputBinding()),
       { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
       provideApiHttp(),
-      provideServiceWorker('ngsw-worker.js', { enabled: !isDevMode(), registrationStrategy: 'registerWithDelay:1000' }),
+      provideServiceWorker('ngsw-worker.js', {
+        enabled: !isDevMode() && !isPhoneApp(),
+        registrationStrategy: 'registerWithDelay:1000',
+      }),
+      phone,
     ],
   });
-} else {
-  void import('./pages/auth/insecure').then(({ InsecurePage }) => bootstrapApplication(InsecurePage));
 }
+
+if (isSecureContext) void start();
+else void import('./pages/auth/insecure').then(({ InsecurePage }) => bootstrapApplication(InsecurePage));

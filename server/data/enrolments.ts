@@ -3,7 +3,7 @@ import type { Page, Paging } from '#models/fields';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { matches, paged } from './paging';
-import { stillEnrolled, type Viewer } from './scopes';
+import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
 
 export function listEnrolments(
   { db, today }: Viewer,
@@ -19,6 +19,27 @@ export function listEnrolments(
     .where(matches(filter.q, 'search'))
     .orderBy('search')
     .orderBy('studentId');
+  return paged(enrolments, filter);
+}
+
+export function searchOwnStudents(
+  viewer: Viewer,
+  filter: Paging,
+): Promise<Page<Enrolment & { courseId: string; courseCode: string }>> {
+  const enrolments = viewer.db
+    .selectFrom('enrolments')
+    .innerJoin('users', 'users.id', 'enrolments.studentId')
+    .innerJoin('courses', 'courses.id', 'enrolments.courseId')
+    .innerJoin('terms', 'terms.id', 'courses.termId')
+    .select(['studentId', 'users.name', 'email', 'studentNo', 'active', 'from', 'to', 'courseId', 'code as courseCode'])
+    .where(inOwnCourse(viewer, 'enrolments.courseId'))
+    .where(stillEnrolled(viewer.today))
+    .where('archived', '=', false)
+    .where(matches(filter.q, 'users.search'))
+    .orderBy('terms.start', 'desc')
+    .orderBy('users.search')
+    .orderBy('studentId')
+    .orderBy('codeKey');
   return paged(enrolments, filter);
 }
 

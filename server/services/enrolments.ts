@@ -3,7 +3,7 @@ import { addDays } from '#models/days';
 import { found, invalid } from '#models/refusal';
 import { STUDENT } from '#models/roles';
 import { findOwnCourse } from '../data/courses';
-import { cohortNewcomerIds, enrol, listEnrolments, withdraw } from '../data/enrolments';
+import { cohortNewcomerIds, enrol, listEnrolments, searchOwnStudents, withdraw } from '../data/enrolments';
 import { idsWithRole } from '../data/users';
 import { audit } from './audit';
 import type { Tx } from './context';
@@ -26,6 +26,8 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
     found(await findOwnCourse(context, id), 'course');
     return listEnrolments(context, id, filter);
   },
+
+  search: searchOwnStudents,
 
   async add(tx, { id, studentIds = [], cohortId, from }) {
     const { code } = found(await findOwnCourse(tx, id), 'course');

@@ -23,6 +23,7 @@ import {
 import { audit } from './audit';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
+import { slipsPdf } from './invitation-slips';
 import { enqueue } from './jobs';
 import { createPasswordLinks, mailPasswordLink } from './password-links';
 import { resetPassword, temporaryPassword } from './passwords';
@@ -77,6 +78,7 @@ async function checkChangeOfStanding(tx: Tx, before: Person, { role = before.rol
 
 export const peopleHandlers: Handlers<typeof peopleApi> = {
   list: ({ db }, filter) => listPeople(db, filter),
+  slips: { staged: slipsPdf },
   read: async ({ db }, { id }) => found(await findPerson(db, id), 'person'),
 
   create: {

@@ -54,6 +54,7 @@ export class Credentials {
     // First, because the new refresh token takes the place of the one that is to be revoked.
     await this.revokeIfDue();
     const reply = await request(this.refreshToken.delivery);
+    await this.refreshToken.keep(reply.refreshToken);
     this.identity.adopt(reply);
     return reply;
   }
@@ -72,6 +73,7 @@ export class Credentials {
       } catch (error) {
         if (!isFinal(error)) throw error;
       }
+      await this.refreshToken.keep(undefined);
       this.notes.set('revocationDue', null);
     });
   }
@@ -82,6 +84,7 @@ export class Credentials {
     if (!owner || this.identity.accessToken()) return;
     try {
       const reply = (await this.present(authApi.refresh.path)) as SignedIn;
+      await this.refreshToken.keep(reply.refreshToken);
       this.identity.catchUp();
       // Someone who signed out while the reply was on its way stays signed out.
       if (this.identity.owner() === owner) this.identity.adopt(reply);

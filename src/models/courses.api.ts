@@ -102,6 +102,16 @@ export const enrolmentsApi = {
     input: z.object({ id, ...paging, withdrawn: z._default(z.boolean(), false) }),
     reply: pageOf(enrolment),
   },
+  search: {
+    method: 'GET',
+    path: '/enrolments',
+    summary: 'The students of the courses that the caller teaches, once for each course that is not archived',
+    roles: ['faculty'],
+    offline: 'cache',
+    tags: ['courses', 'people'],
+    input: z.object(paging),
+    reply: pageOf(z.extend(enrolment, { courseId: id, courseCode: z.string() })),
+  },
   add: {
     ...write,
     method: 'POST',

@@ -1,8 +1,11 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, id, ids, nothing, pageOf, paging } from './fields';
+import { byId, id, ids, nothing, pageOf, paging, text } from './fields';
 import { ADMIN, ROLES } from './roles';
 import { MOST_PEOPLE, user } from './user';
+
+/** Neither a browser nor a PDF should lay out thousands of QR codes at once. */
+export const SLIPS_A_BATCH = 120;
 
 export const person = z.extend(user, {
   cohortId: z.nullable(id),
@@ -107,5 +110,18 @@ export const peopleApi = {
         }),
       ),
     }),
+  },
+  slips: {
+    ...withCredentials,
+    path: '/invitations/slips',
+    summary: 'Lay out invitation links as a PDF, for a device that cannot print a page',
+    tags: [],
+    download: 'application/pdf',
+    input: z.object({
+      slips: z
+        .array(z.extend(z.pick(user, { name: true, email: true, studentNo: true }), { link: text(500) }))
+        .check(z.minLength(1), z.maxLength(SLIPS_A_BATCH)),
+    }),
+    reply: nothing,
   },
 } satisfies Api;

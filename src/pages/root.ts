@@ -2,6 +2,7 @@ import { Component, effect, inject, untracked } from '@angular/core';
 import { NavigationError, Router, RouterOutlet } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { Identity } from '../data/identity';
+import { Installer } from '../providers/installer';
 import { Look } from '../services/look';
 import { Session } from '../services/session';
 import { wayIn } from './auth/guards';
@@ -18,6 +19,7 @@ export class Root {
 
   constructor() {
     inject(Look);
+    inject(Installer);
     const feedback = inject(Feedback);
     this.router.events.subscribe((event) => {
       if (event instanceof NavigationError) void feedback.toast(NOT_LOADED, 'bad');

@@ -1,11 +1,19 @@
 import type { Routes } from '@angular/router';
-import { isSignedIn, isSignedOut, mayEnterShell } from './auth/guards';
+import { collegeIsChosen } from '../config/server';
+import { hasCollege, isSignedIn, isSignedOut, mayEnterShell } from './auth/guards';
 import { SignInPage } from './auth/sign-in';
 import { verifyRoutes } from './verify/routes';
 
 export const routes: Routes = [
   // Not lazy, so that the build's budget for the first load covers it.
-  { path: 'sign-in', title: 'Sign in', canActivate: [isSignedOut], component: SignInPage },
+  { path: 'sign-in', title: 'Sign in', canActivate: [hasCollege, isSignedOut], component: SignInPage },
+  {
+    path: 'college',
+    title: 'Find your college',
+    canMatch: [collegeIsChosen],
+    canActivate: [isSignedOut],
+    loadComponent: () => import('./auth/college').then((m) => m.CollegePage),
+  },
   { path: 'setup', title: 'Set up', loadComponent: () => import('./auth/setup').then((m) => m.SetupPage) },
   { path: 'reset', title: 'Reset password', loadComponent: () => import('./auth/reset').then((m) => m.ResetPage) },
   {

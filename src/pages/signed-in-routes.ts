@@ -20,6 +20,7 @@ import { peopleRoutes } from './people/routes';
 import { recruitmentRoutes } from './recruitment/routes';
 import { reportsRoutes } from './reports/routes';
 import { resultsRoutes } from './results/routes';
+import { SearchButton } from './search/search-button';
 import { securityRoutes } from './security/routes';
 import { settingsRoutes } from './settings/routes';
 import { timetableRoutes } from './timetable/routes';
@@ -36,7 +37,7 @@ export const signedInRoutes: Routes = [
     path: '',
     component: Shell,
     canActivateChild: [unsavedWorkGuard],
-    providers: [{ provide: HEADER_TOOLS, useValue: [Bell] }],
+    providers: [{ provide: HEADER_TOOLS, useValue: [SearchButton, Bell] }],
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'home' },
       ...homeRoutes,

@@ -15,4 +15,14 @@ export class AppState {
   whenOpenedByLink(listener: (url: string) => void): void {
     void App.addListener('appUrlOpen', ({ url }) => listener(url));
   }
+
+  /** Android's Back button or gesture, which then does nothing by itself. */
+  whenBackIsPressed(listener: () => void): void {
+    void App.addListener('backButton', listener);
+  }
+
+  /** Returns to Android's home screen. The app stays alive, so work that is being sent can finish. */
+  leave(): Promise<void> {
+    return App.minimizeApp();
+  }
 }

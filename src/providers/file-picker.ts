@@ -1,7 +1,7 @@
 import { Injectable } from '@angular/core';
-import { Capacitor } from '@capacitor/core';
 import { FilePicker } from '@capawesome/capacitor-file-picker';
 import { checkFileSize } from '#models/file-rules';
+import { isPhoneApp } from './platform';
 
 /** The device's own chooser of files. */
 @Injectable({ providedIn: 'root' })
@@ -11,7 +11,7 @@ export class DeviceFilePicker {
    * narrow a browser's list. Phones filter only by media type, and disagree on those, so they list every file.
    */
   async pick(extensions?: string[]): Promise<File | undefined> {
-    const types = Capacitor.isNativePlatform() ? undefined : extensions;
+    const types = isPhoneApp() ? undefined : extensions;
     const result = await FilePicker.pickFiles({ limit: 1, types }).catch((error: unknown) => {
       if (error instanceof Error && /cancell?ed/i.test(error.message)) return undefined;
       throw error;

@@ -1,6 +1,7 @@
 import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
-import { Directory, Filesystem } from '@capacitor/filesystem';
+import { Directory, Encoding, Filesystem } from '@capacitor/filesystem';
+import { isPhoneApp } from './platform';
 
 /** `kept` is private and left out of cloud backups. `shared` is the cache, the only place that Android shares from. */
 export type Place = 'kept' | 'shared';
@@ -8,6 +9,7 @@ export type Place = 'kept' | 'shared';
 const DIRECTORIES: Record<Place, Directory> = { kept: Directory.LibraryNoCloud, shared: Directory.Cache };
 /** Bytes cross to a phone as base64 text, so a large file goes in parts. */
 const PART_BYTES = 3 * 262_144;
+const NO_SUCH_FILE = 'OS-PLUG-FILE-0008';
 
 function base64Of(part: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -25,9 +27,7 @@ export class DeviceFiles {
   async write(place: Place, path: string, bytes: Blob): Promise<string> {
     const at = { directory: DIRECTORIES[place], path };
     try {
-      const inParts = Capacitor.isNativePlatform();
-      // A browser that is not asked may evict the site's storage when space runs low.
-      if (!inParts) void navigator.storage.persist();
+      const inParts = isPhoneApp();
       const { uri } = await Filesystem.writeFile({ ...at, data: inParts ? '' : bytes, recursive: true });
       for (let start = 0; inParts && start < bytes.size; start += PART_BYTES)
         await Filesystem.appendFile({ ...at, data: await base64Of(bytes.slice(start, start + PART_BYTES)) });
@@ -44,11 +44,33 @@ export class DeviceFiles {
   async read(place: Place, path: string): Promise<Blob | undefined> {
     const at = { directory: DIRECTORIES[place], path };
     try {
-      if (!Capacitor.isNativePlatform()) return (await Filesystem.readFile(at)).data as Blob;
+      if (!isPhoneApp()) return (await Filesystem.readFile(at)).data as Blob;
       const response = await fetch(Capacitor.convertFileSrc((await Filesystem.stat(at)).uri));
       return await response.blob();
     } catch {
       return undefined;
+    }
+  }
+
+  async writeText(path: string, data: string): Promise<void> {
+    await Filesystem.writeFile({ directory: DIRECTORIES.kept, path, data, encoding: Encoding.UTF8, recursive: true });
+  }
+
+  async readText(path: string): Promise<string> {
+    return (await Filesystem.readFile({ directory: DIRECTORIES.kept, path, encoding: Encoding.UTF8 })).data as string;
+  }
+
+  async rename(from: string, to: string): Promise<void> {
+    await Filesystem.rename({ directory: DIRECTORIES.kept, toDirectory: DIRECTORIES.kept, from, to });
+  }
+
+  /** The names in a kept folder on a phone. One that cannot be read throws: it must not pass for empty. */
+  async list(path: string): Promise<string[]> {
+    try {
+      return (await Filesystem.readdir({ directory: DIRECTORIES.kept, path })).files.map(({ name }) => name);
+    } catch (error) {
+      if ((error as { code?: string }).code === NO_SUCH_FILE) return [];
+      throw error;
     }
   }
 

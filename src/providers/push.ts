@@ -10,8 +10,6 @@ export type PushPermission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 @Injectable({ providedIn: 'root' })
 export class DevicePush {
   readonly platform = Capacitor.getPlatform() as Platform;
-  /** The notification that was tapped. In a browser, its service worker opens the link instead. */
-  readonly taps = new Subject<{ id: string; link: string }>();
   readonly tokenChanges = new Subject<void>();
   private started: Promise<void> | undefined;
 
@@ -21,6 +19,18 @@ export class DevicePush {
     const state =
       this.platform === 'web' ? Notification.permission : (await FirebaseMessaging.checkPermissions()).receive;
     return state === 'granted' || state === 'denied' ? state : 'unasked';
+  }
+
+  /**
+   * The plugin holds the tap that started the app until something listens, and listening needs neither Firebase nor a
+   * connection. In a browser, the service worker opens the link instead.
+   */
+  whenTapped(listener: (notification: { id: string; link: string }) => void): void {
+    if (this.platform === 'web') return;
+    void FirebaseMessaging.addListener('notificationActionPerformed', ({ notification }) => {
+      const { id, link } = (notification.data ?? {}) as { id?: string; link?: string };
+      if (id && link) listener({ id, link });
+    });
   }
 
   async ask(): Promise<void> {
@@ -38,12 +48,13 @@ export class DevicePush {
 
   /** Makes the token useless, and clears what is on the lock screen, for the next person on this device. */
   async forget(): Promise<void> {
+    if (this.platform !== 'web') await FirebaseMessaging.removeAllDeliveredNotifications();
     if (!this.started) return;
     if (this.platform === 'web') {
       for (const worker of await navigator.serviceWorker.getRegistrations()) {
         for (const shown of await worker.getNotifications()) shown.close();
       }
-    } else await FirebaseMessaging.removeAllDeliveredNotifications();
+    }
     await FirebaseMessaging.deleteToken();
   }
 
@@ -55,9 +66,5 @@ export class DevicePush {
     if (this.platform === 'android')
       await FirebaseMessaging.createChannel({ id: PUSH_CHANNEL, name: 'College updates' });
     await FirebaseMessaging.addListener('tokenReceived', () => this.tokenChanges.next());
-    await FirebaseMessaging.addListener('notificationActionPerformed', ({ notification }) => {
-      const { id, link } = (notification.data ?? {}) as { id?: string; link?: string };
-      if (id && link) this.taps.next({ id, link });
-    });
   }
 }

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
-import { Capacitor } from '@capacitor/core';
 import { Share } from '@capacitor/share';
 import { DeviceFiles } from './filesystem';
+import { isPhoneApp } from './platform';
 
 const FOLDER = 'shared';
 /** Long enough for a browser that asks where to save. */
@@ -16,11 +16,10 @@ function wasDismissed(error: unknown): boolean {
 export class DeviceShare {
   private readonly files = inject(DeviceFiles);
 
-  readonly hasSheet =
-    Capacitor.isNativePlatform() || ('canShare' in navigator && matchMedia('(pointer: coarse)').matches);
+  readonly hasSheet = isPhoneApp() || ('canShare' in navigator && matchMedia('(pointer: coarse)').matches);
 
   async share(file: File): Promise<void> {
-    if (Capacitor.isNativePlatform()) return this.shareFromPhone(file);
+    if (isPhoneApp()) return this.shareFromPhone(file);
     // The plugin drops files on the web, so the browser is asked directly.
     if (!this.hasSheet || !navigator.canShare({ files: [file] })) return save(file);
     // A browser also refuses when the tap was too long ago, as after a slow download.
@@ -29,7 +28,7 @@ export class DeviceShare {
 
   /** Removes the copies that were made for other apps to read. */
   async forget(): Promise<void> {
-    if (Capacitor.isNativePlatform()) await this.files.removeFolder('shared', FOLDER);
+    if (isPhoneApp()) await this.files.removeFolder('shared', FOLDER);
   }
 
   private async shareFromPhone(file: File): Promise<void> {

@@ -42,7 +42,7 @@ export class Push {
       if (this.settings.data() && online()) untracked(() => void this.register());
     });
     this.device.tokenChanges.subscribe(() => void this.register());
-    this.device.taps.subscribe(({ id, link }) => {
+    this.device.whenTapped(({ id, link }) => {
       void router.navigateByUrl(link);
       void notifications.markRead(id);
     });

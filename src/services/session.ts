@@ -78,7 +78,7 @@ export class Session {
   async signOut(): Promise<void> {
     this.credentials.signOut();
     void this.revoke();
-    await this.wiping;
+    await Promise.all([this.wiping, this.notes.saved()]);
   }
 
   private async revoke(failures = 0): Promise<void> {

@@ -2,6 +2,7 @@ import { Injectable } from '@angular/core';
 import type { SignedIn } from '#models/auth.api';
 import type { Accent } from '#models/institution';
 import type { Preferences } from '#models/preferences';
+import type { KeyValue } from './key-value';
 
 export type Account = Pick<SignedIn, 'user' | 'campusId' | 'institution' | 'mustChangePassword' | 'mustSetUpTwoStep'>;
 
@@ -14,6 +15,8 @@ export interface SignOnVisit {
 
 interface Notes {
   account: Account;
+  /** The origin of the server that a phone app was pointed at. */
+  college: string;
   /** Also read by `public/first-paint.js`. */
   look: Pick<Preferences, 'theme' | 'textScale'> & { accent: Accent };
   /** Someone signed out, and the server has not heard of it yet. */
@@ -26,16 +29,40 @@ interface Notes {
 
 const PREFIX = 'campus.';
 
+let phoneCopy: KeyValue | undefined;
+let copying: Promise<unknown> = Promise.resolve();
+
+/** A phone may evict its web view's storage, so there the notes are also a file, which is put back at each start. */
+export async function restoreNotes(store: KeyValue): Promise<void> {
+  const notes = await store.get<Record<string, string>>('all');
+  localStorage.clear();
+  for (const [key, value] of Object.entries(notes ?? {})) localStorage.setItem(key, value);
+  phoneCopy = store;
+}
+
+export function readNote<Name extends keyof Notes>(name: Name): Notes[Name] | null {
+  return JSON.parse(localStorage.getItem(PREFIX + name) ?? 'null') as Notes[Name] | null;
+}
+
 /** The few small facts that are needed before the first paint, and so must be read without waiting. */
 @Injectable({ providedIn: 'root' })
 export class DeviceNotes {
   get<Name extends keyof Notes>(name: Name): Notes[Name] | null {
-    return JSON.parse(localStorage.getItem(PREFIX + name) ?? 'null') as Notes[Name] | null;
+    return readNote(name);
   }
 
   set<Name extends keyof Notes>(name: Name, value: Notes[Name] | null): void {
     if (value === null) localStorage.removeItem(PREFIX + name);
     else localStorage.setItem(PREFIX + name, JSON.stringify(value));
+    if (!phoneCopy) return;
+    copying = phoneCopy.set('all', Object.fromEntries(Object.entries(localStorage)));
+    // Only a caller that waits for `saved` hears of a failure. The next change writes every note again.
+    copying.catch(() => undefined);
+  }
+
+  /** Settles once every change so far would survive the app being closed. */
+  async saved(): Promise<void> {
+    await copying;
   }
 
   whenAnotherTabChanges(name: keyof Notes, listener: () => void): void {

@@ -1,4 +1,5 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable, Injector } from '@angular/core';
+import { isPhoneApp } from '../providers/platform';
 
 export interface KeyValue {
   get<T>(key: string): Promise<T | null>;
@@ -14,6 +15,7 @@ export type Area = 'answers' | 'downloads' | 'outbox';
 /** Opens the device's storage for one owner: a person on a campus. */
 @Injectable({ providedIn: 'root' })
 export class Stores {
+  private readonly injector = inject(Injector);
   private readonly opened = new Map<string, Promise<KeyValue>>();
 
   open(owner: string, area: Area): Promise<KeyValue> {
@@ -24,6 +26,15 @@ export class Stores {
   }
 
   private async create(name: string): Promise<KeyValue> {
+    if (isPhoneApp()) {
+      const [{ FileStore }, { DeviceFiles }] = await Promise.all([
+        import('./file-store'),
+        import('../providers/filesystem'),
+      ]);
+      return FileStore.open(this.injector.get(DeviceFiles), name);
+    }
+    // A browser that is not asked may evict the site's storage when space runs low.
+    void navigator.storage.persist();
     const { Storage } = await import('@ionic/storage');
     return new Storage({ name }).create();
   }

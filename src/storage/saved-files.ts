@@ -43,8 +43,12 @@ export class SavedFiles {
 
   /** Without bytes, it only updates what is listed. */
   async put(owner: string, material: SavedMaterial, bytes?: Blob): Promise<void> {
-    if (bytes) await this.files.write('kept', pathOf(owner, material.id), bytes);
-    await (await this.stores.open(owner, 'downloads')).set(MATERIAL + material.id, material);
+    const store = await this.stores.open(owner, 'downloads');
+    if (bytes) {
+      await store.remove(MATERIAL + material.id);
+      await this.files.write('kept', pathOf(owner, material.id), bytes);
+    }
+    await store.set(MATERIAL + material.id, material);
   }
 
   async remove(owner: string, materialId: string): Promise<void> {

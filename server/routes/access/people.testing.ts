@@ -12,6 +12,8 @@ export const access: AccessTable = {
     'POST /users/:id/temporary-password': 'admin',
     'POST /deactivations': 'admin',
     'POST /invitations': 'admin',
+    'POST /invitations/slips': 'admin',
+    'GET /enrolments': 'faculty',
     'GET /groups/:kind': 'faculty admin',
     'GET /groups/:kind/:id': 'admin',
     'POST /groups/:kind/:id/removals': 'admin',

@@ -127,6 +127,14 @@ html ion-modal.dialog {
     contain: none;
   }
 
+  &.quick > .ion-page {
+    block-size: var(--dialog-height);
+
+    @media (min-width: 768px) {
+      block-size: 32rem;
+    }
+  }
+
   // Room for a picker's matches.
   @media (max-width: 767.98px) {
     > .ion-page:has(app-picker) {

@@ -1,5 +1,6 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn, type CanMatchFn, type UrlTree } from '@angular/router';
+import { needsCollege } from '../../config/server';
 import { Session } from '../../services/session';
 
 const NOT_WORTH_RETURNING_TO = /^\/(home|sign-in|sign-on|two-step|change-password|set-password|setup|reset)?([?#]|$)/;
@@ -19,6 +20,8 @@ export const mayEnterShell: CanMatchFn = () => {
   const router = inject(Router);
   return wayIn(inject(Session), router, router.currentNavigation()?.extractedUrl.toString() ?? '/');
 };
+
+export const hasCollege: CanActivateFn = () => !needsCollege() || inject(Router).parseUrl('/college');
 
 export const isSignedIn: CanActivateFn = () => inject(Session).user() !== null || inject(Router).parseUrl('/sign-in');
 

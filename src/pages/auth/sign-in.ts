@@ -1,6 +1,7 @@
 import { Component, effect, inject, Injector, input, signal, untracked } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/auth.api';
+import { collegeIsChosen, serverOrigin } from '../../config/server';
 import { Session } from '../../services/session';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';
@@ -53,6 +54,12 @@ import { CodeField, isCodeRequired } from './code-field';
           </button>
         }
         <a class="button plain" routerLink="/reset">Forgot your password?</a>
+        @if (chosenHost) {
+          <div class="cluster between">
+            <span class="soft small">{{ chosenHost }}</span>
+            <a class="button plain" routerLink="/college">Change college</a>
+          </div>
+        }
       }
     </app-public-page>
   `,
@@ -62,6 +69,7 @@ export class SignInPage {
 
   private readonly injector = inject(Injector);
   private readonly feedback = inject(Feedback);
+  protected readonly chosenHost = collegeIsChosen() ? new URL(serverOrigin()).host : undefined;
   protected readonly needsCode = signal(false);
   protected readonly leaving = signal(false);
   protected readonly session = inject(Session);

@@ -1,18 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { printOutline } from 'ionicons/icons';
+import { peopleApi, SLIPS_A_BATCH } from '#models/people.api';
 import { counted } from '#models/plural';
+import { DeviceShare } from '../../providers/share';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
+import { injectDownload } from '../shared/download-button';
 import { Empty } from '../shared/empty';
 import { Field } from '../shared/field';
 import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { QrCode } from '../shared/qr-code';
 import { Invitations } from '../shared/invitations';
-
-/** A browser cannot lay out thousands of QR codes at once. */
-const SLIPS_A_BATCH = 120;
 
 @Component({
   selector: 'app-slips',
@@ -90,6 +90,8 @@ const SLIPS_A_BATCH = 120;
   `,
 })
 export class SlipsPage {
+  private readonly download = injectDownload();
+  private readonly shares = inject(DeviceShare).hasSheet;
   protected readonly institution = inject(Session).institution;
   protected readonly slips = inject(Invitations).slips;
   protected readonly first = linkedSignal({ source: this.slips, computation: () => 0 });
@@ -107,6 +109,18 @@ export class SlipsPage {
   );
 
   protected readonly actions = computed<Action[]>(() => [
-    { label: 'Print', icon: printOutline, primary: true, hidden: this.slips().length === 0, run: () => print() },
+    {
+      label: this.shares ? 'Print or share' : 'Print',
+      icon: printOutline,
+      primary: true,
+      hidden: this.slips().length === 0,
+      run: () => this.print(),
+    },
   ]);
+
+  /** A phone's web view cannot print, and its share sheet can. */
+  private async print(): Promise<void> {
+    if (!this.shares) return window.print();
+    await this.download(peopleApi.slips, { slips: this.shown().map((slip) => ({ ...slip, link: slip.link ?? '' })) });
+  }
 }

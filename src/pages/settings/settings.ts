@@ -3,12 +3,21 @@ import { Page } from '../shared/page';
 import { AccountSection } from './account';
 import { AppearanceSection } from './appearance';
 import { DownloadsSection } from './downloads';
+import { InstallSection } from './install-section';
 import { NotificationsSection } from './notifications';
 import { TilesSection } from './tiles';
 
 @Component({
   selector: 'app-settings',
-  imports: [AccountSection, AppearanceSection, DownloadsSection, NotificationsSection, Page, TilesSection],
+  imports: [
+    AccountSection,
+    AppearanceSection,
+    DownloadsSection,
+    InstallSection,
+    NotificationsSection,
+    Page,
+    TilesSection,
+  ],
   template: `
     <app-page heading="Settings">
       <div class="columns">
@@ -20,6 +29,7 @@ import { TilesSection } from './tiles';
           <app-account-section />
           <app-downloads-section />
           <app-notifications-section />
+          <app-install-section />
         </div>
       </div>
     </app-page>

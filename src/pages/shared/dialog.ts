@@ -17,6 +17,8 @@ import { pathOf } from './url-params';
       #modal
       class="dialog"
       [class.wide]="wide()"
+      [class.quick]="quick()"
+      [animated]="!quick()"
       (willPresent)="name($event)"
       [isOpen]="open()"
       [canDismiss]="canDismiss"
@@ -45,6 +47,8 @@ export class Dialog {
   readonly open = model(false);
   readonly heading = input.required<string>();
   readonly wide = input(false, { transform: booleanAttribute });
+  /** For a dialog that is opened in order to type: it appears at once, at a steady height, with the keyboard up. */
+  readonly quick = input(false, { transform: booleanAttribute });
   /** Asked when the person closes it. */
   readonly mayClose = input<() => Promise<boolean>>();
 
@@ -68,7 +72,8 @@ export class Dialog {
   /** Not on a touch screen, where the keyboard would cover the form before it has been read. */
   protected focusFirstField({ target }: Event): void {
     const modal = target as HTMLElement;
-    if (matchMedia('(pointer: coarse)').matches || modal.querySelector('.dialog-body :focus')) return;
+    if ((matchMedia('(pointer: coarse)').matches && !this.quick()) || modal.querySelector('.dialog-body :focus'))
+      return;
     modal.querySelector<HTMLElement>('.dialog-body :is(input, select, textarea):enabled')?.focus();
   }
 }

@@ -1,5 +1,6 @@
 import { Component, computed, effect, inject, input } from '@angular/core';
 import { authApi } from '#models/auth.api';
+import { needsCollege } from '../../config/server';
 import { query } from '../../data/query';
 import { Look } from '../../services/look';
 import { Session } from '../../services/session';
@@ -49,7 +50,7 @@ export class PublicPage {
   readonly heading = input.required<string>();
 
   private readonly session = inject(Session);
-  readonly campus = query(authApi.campus, () => ({}));
+  readonly campus = query(authApi.campus, () => (needsCollege() ? undefined : {}));
   private readonly institution = computed(() => this.campus.data()?.institution ?? this.session.institution());
   protected readonly name = computed(() => this.institution()?.name ?? (this.campus.loading() ? '' : 'Welcome'));
 

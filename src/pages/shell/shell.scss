@@ -27,6 +27,11 @@
   --ion-safe-area-top: 0px;
 }
 
+// Above a keyboard, the form needs the room.
+:host-context(.typing) app-tab-bar {
+  display: none;
+}
+
 .skip {
   position: absolute;
   z-index: 10;

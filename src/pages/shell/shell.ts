@@ -2,6 +2,7 @@ import { Component, inject } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { BACKGROUND_SERVICES } from '../../services/background';
 import { Prefetcher } from '../../services/prefetcher';
+import { SearchDialog } from '../search/search-dialog';
 import { SideMenu } from './side-menu';
 import { SyncBanner } from './sync-banner';
 import { TabBar } from './tab-bar';
@@ -9,7 +10,7 @@ import { TabBar } from './tab-bar';
 /** The frame around every signed-in screen. */
 @Component({
   selector: 'app-shell',
-  imports: [IonRouterOutlet, SideMenu, SyncBanner, TabBar],
+  imports: [IonRouterOutlet, SearchDialog, SideMenu, SyncBanner, TabBar],
   host: { '[attr.data-offline-ready]': 'prefetcher.ready()' },
   template: `
     <button type="button" class="button primary skip desk-only" (click)="skipTo(pages)">Skip to content</button>
@@ -19,6 +20,7 @@ import { TabBar } from './tab-bar';
       <div #pages class="pages" tabindex="-1"><ion-router-outlet /></div>
       <app-tab-bar class="phone-only" />
     </div>
+    <app-search-dialog />
   `,
   styleUrl: './shell.scss',
 })

@@ -6,6 +6,8 @@ import { alertCircleOutline, cloudOfflineOutline, paperPlaneOutline } from 'ioni
 import { map, of, switchMap, timer } from 'rxjs';
 import { Connection } from '../../data/connection';
 import { Outbox } from '../../data/outbox';
+import { Updates } from '../../services/updates';
+import { UnsavedWork } from '../shared/unsaved-work';
 
 /** Every write passes through the outbox, and one that is sent at once should not make the page jump. */
 const WORTH_MENTIONING_AFTER_MS = 2_000;
@@ -13,7 +15,7 @@ const WORTH_MENTIONING_AFTER_MS = 2_000;
 @Component({
   selector: 'app-sync-banner',
   imports: [IonIcon, RouterLink],
-  host: { role: 'status', '[class.shown]': 'offline() || refused() || showUnsent()' },
+  host: { role: 'status', '[class.shown]': 'offline() || refused() || showUnsent() || updates.isReady()' },
   template: `
     @if (offline()) {
       <p><ion-icon [icon]="icons.offline" aria-hidden="true" />Offline – showing saved data</p>
@@ -24,6 +26,11 @@ const WORTH_MENTIONING_AFTER_MS = 2_000;
       </a>
     } @else if (showUnsent()) {
       <a routerLink="/outbox"><ion-icon [icon]="icons.unsent" aria-hidden="true" />{{ unsent() }} unsent</a>
+    }
+    @if (updates.isReady()) {
+      <p class="info">
+        A new version is ready<button type="button" class="button plain" (click)="update()">Update now</button>
+      </p>
     }
   `,
   styles: `
@@ -60,7 +67,9 @@ const WORTH_MENTIONING_AFTER_MS = 2_000;
 export class SyncBanner {
   private readonly connection = inject(Connection);
   private readonly outbox = inject(Outbox);
+  private readonly unsavedWork = inject(UnsavedWork);
 
+  protected readonly updates = inject(Updates);
   protected readonly icons = { offline: cloudOfflineOutline, refused: alertCircleOutline, unsent: paperPlaneOutline };
   protected readonly offline = computed(() => !this.connection.online());
   protected readonly refused = computed(() => this.outbox.needsAttention().length);
@@ -71,4 +80,9 @@ export class SyncBanner {
     ),
   );
   protected readonly showUnsent = computed(() => this.unsent() > 0 && (this.offline() || this.isSlow()));
+
+  /** Queued work is on the device, and outlives the reload. */
+  protected async update(): Promise<void> {
+    if (await this.unsavedWork.mayDiscard()) location.reload();
+  }
 }

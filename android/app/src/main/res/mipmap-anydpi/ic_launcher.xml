@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Drawn by scripts/icons.ts. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="48dp" android:height="48dp" android:viewportWidth="72" android:viewportHeight="72">
+    <path android:fillColor="#1d5c43" android:pathData="M0,0 H72 V72 H0 Z" />
+    <group android:translateX="4" android:translateY="4">
+        <path android:pathData="M13,25 L32,12 L51,25 Z M20,30 V41 M32,30 V41 M44,30 V41 M14,46.5 H50 M14,52 H50"
+            android:strokeColor="#f7f4ec" android:strokeWidth="3" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    </group>
+</vector>

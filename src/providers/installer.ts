@@ -1,0 +1,22 @@
+import { computed, Injectable, signal } from '@angular/core';
+
+type InstallOffer = Event & { prompt(): Promise<unknown> };
+
+/** The browser's offer to install the web app. It comes once, early, so this listens from the start. */
+@Injectable({ providedIn: 'root' })
+export class Installer {
+  private readonly offer = signal<InstallOffer | undefined>(undefined);
+
+  readonly isOffered = computed(() => this.offer() !== undefined);
+
+  constructor() {
+    addEventListener('beforeinstallprompt', (event) => this.offer.set(event as InstallOffer));
+    addEventListener('appinstalled', () => this.offer.set(undefined));
+  }
+
+  async install(): Promise<void> {
+    const offer = this.offer();
+    this.offer.set(undefined);
+    await offer?.prompt();
+  }
+}
