@@ -8,6 +8,8 @@ import type { S3Settings } from '../config/s3';
 import type { FileStore } from './file-store';
 import { FolderFileStore } from './folder-file-store';
 
+const ignore = (): void => undefined;
+
 async function connect({ region, endpoint, accessKeyId, secretAccessKey }: S3Settings): Promise<S3> {
   const sdk = await import('@aws-sdk/client-s3');
   return new sdk.S3({
@@ -22,6 +24,8 @@ async function connect({ region, endpoint, accessKeyId, secretAccessKey }: S3Set
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     maxAttempts: 2,
+    // Failures are thrown and logged as JSON. The SDK would also print some as plain text.
+    logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
     // A download holds its socket for as long as the slowest phone takes.
     requestHandler: {
       connectionTimeout: 3000,

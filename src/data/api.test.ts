@@ -81,3 +81,10 @@ test('a download takes its name from the server', async () => {
   bench.answer = () => new HttpResponse({ body: new Blob(['x'], { type: 'application/pdf' }), headers });
   expect(await TestBed.inject(Api).download(pay, {})).toMatchObject({ name: 'Łódź.pdf', type: 'application/pdf' });
 });
+
+test('a server whose disk is full says so in its own words, and is not taken for being offline', async () => {
+  bench.answer = () => Promise.reject(refuse(507, 'storage_full', 'The server is out of space.'));
+  await expect(call()).rejects.toThrow('The server is out of space.');
+  expect(TestBed.inject(Connection).serverAnswers()).toBe(true);
+  expect(TestBed.inject(Identity).owner()).toBeTruthy();
+});

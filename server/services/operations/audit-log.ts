@@ -1,5 +1,6 @@
 import { describeDetails, referencesIn } from '#models/audit-details';
 import { addDays } from '#models/days';
+import { formatMoney } from '#models/money';
 import type { auditApi } from '#models/operations.api';
 import { found } from '#models/refusal';
 import { findAuditEntry, listAuditLog } from '../../data/audit';
@@ -15,11 +16,16 @@ export const auditHandlers: Handlers<typeof auditApi> = {
     return listAuditLog((await reporting(context)).db, { ...filter, ...days });
   },
 
-  async read({ db, institution: { timeZone } }, { id }) {
+  async read({ db, institution: { timeZone, currency } }, { id }) {
     const entry = found(await findAuditEntry(db, id), 'entry');
     const details: unknown = JSON.parse(entry.details ?? '{}');
     const nameOf = await namesFor(db, referencesIn(details));
-    const words = { nameOf, date: describeDate, instant: (instant: string) => describeInstant(timeZone, instant) };
+    const words = {
+      nameOf,
+      date: describeDate,
+      instant: (instant: string) => describeInstant(timeZone, instant),
+      money: (amount: number) => formatMoney(amount, currency),
+    };
     return { ...entry, details: describeDetails(details, words) };
   },
 };

@@ -1,3 +1,8 @@
 import type { Routes } from '@angular/router';
+import { ADMIN } from '#models/roles';
+import { screen } from '../shared/screen';
 
-export const operationsRoutes: Routes = [];
+export const operationsRoutes: Routes = [
+  screen('audit', 'Audit log', ADMIN, () => import('./audit').then((m) => m.AuditPage)),
+  screen('status', 'Status', ADMIN, () => import('./status').then((m) => m.StatusPage)),
+];

@@ -32,6 +32,7 @@
             <a class="button" routerLink="/fees" [queryParams]="{ studentId: person.id }">Invoices</a>
           }
           <a class="button" routerLink="/audit" [queryParams]="{ personId: person.id }">Audit log</a>
+          <app-download-button label="Export their data" [route]="exportRoute" [input]="{ id: person.id }" />
         </nav>
         <app-person-security [person]="person" />
       </div>

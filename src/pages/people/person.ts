@@ -3,10 +3,12 @@ import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import type { Course } from '#models/course';
 import { coursesApi, enrolmentsApi } from '#models/courses.api';
+import { personExportApi } from '#models/operations.api';
 import { peopleApi } from '#models/people.api';
 import { ROLE_LABELS } from '#models/roles';
 import { query } from '../../data/query';
 import { PersonSecurity } from './person-security';
+import { DownloadButton } from '../shared/download-button';
 import { FormDialog } from '../shared/form-dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST } from '../shared/list';
@@ -23,6 +25,7 @@ import { PersonEditor } from './person-editor';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AccountStamp,
+    DownloadButton,
     FormDialog,
     FORMAT_PIPES,
     LIST,
@@ -43,6 +46,7 @@ export class PersonPage {
   protected readonly person = query(peopleApi.read, () => ({ id: this.id() }));
   protected readonly roleLabels = ROLE_LABELS;
   protected readonly coursesRoute = coursesApi.list;
+  protected readonly exportRoute = personExportApi.download;
   protected readonly courses = COURSES;
 
   protected readonly actions = computed(() => {

@@ -1,0 +1,56 @@
+import { ChangeDetectionStrategy, Component, computed, linkedSignal, signal } from '@angular/core';
+import { AUDIT_KINDS, auditKindLabel } from '#models/audit';
+import { date } from '#models/fields';
+import { auditApi, type AuditLine } from '#models/operations.api';
+import { Field } from '../shared/field';
+import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LIST, type Filter } from '../shared/list';
+import { Page } from '../shared/page';
+import { Picker } from '../shared/picker';
+import { PEOPLE } from '../shared/picker-sources';
+import { injectUrlParams, urlParam, type UrlParam } from '../shared/url-params';
+import { actorOf, AuditEntryDialog } from './audit-entry';
+
+@Component({
+  selector: 'app-audit',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AuditEntryDialog, Field, FORMAT_PIPES, LIST, Page, Picker],
+  templateUrl: './audit.html',
+})
+export class AuditPage {
+  private readonly params = injectUrlParams();
+  protected readonly api = auditApi;
+  /** The log also names people who have left. */
+  protected readonly everyone = { ...PEOPLE, where: {} };
+  protected readonly personId = urlParam('personId');
+  protected readonly actorId = urlParam('actorId');
+  protected readonly from = urlParam('from');
+  protected readonly to = urlParam('to');
+  protected readonly narrowing = computed(() => ({
+    personId: this.personId(),
+    actorId: this.actorId(),
+    from: this.from(),
+    to: this.to(),
+  }));
+  protected readonly isNarrowed = computed(() => Object.values(this.narrowing()).some(Boolean));
+  protected readonly unfolded = linkedSignal<boolean, boolean>({
+    source: this.isNarrowed,
+    computation: (isNarrowed, previous) => isNarrowed || (previous?.value ?? false),
+  });
+  protected readonly filters: Filter[] = [
+    { name: 'kind', label: 'Kind', options: AUDIT_KINDS.map((value) => ({ value, label: auditKindLabel(value) })) },
+  ];
+  protected readonly shownId = signal<string | undefined>(undefined);
+  protected readonly show = ({ id }: AuditLine): void => this.shownId.set(id);
+  protected readonly actorOf = actorOf;
+
+  /** A year that is still being typed, such as 0020, is not searched for. */
+  protected setDay(param: UrlParam, day: unknown): void {
+    if (!day) param.set(null);
+    else if (date.safeParse(day).success) param.set(day as string);
+  }
+
+  protected clear(): void {
+    this.params.set({}, 'replace');
+  }
+}
