@@ -14,7 +14,7 @@ import { routeForm } from '../shared/route-form';
   imports: [Field, PublicPage, RouteFormView, RouterLink],
   template: `
     <app-public-page heading="Find your college">
-      <p class="soft">Enter the address at which you open the portal in a browser, or paste any link to it.</p>
+      <p class="soft">Enter your portal's web address, or paste any link to it.</p>
       <form [appForm]="form" action="Continue">
         <app-field name="address" type="url" label="Portal address" placeholder="portal.college.edu" />
       </form>

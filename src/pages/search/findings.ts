@@ -82,8 +82,9 @@ export function injectFindings(text: Signal<string | undefined>): Findings {
         icon: personOutline,
         link: `/courses/${courseId}?tab=roster&q=${encodeURIComponent(studentNo ?? email)}`,
       }));
-    const byName = screens.filter(({ label }) => fits(label));
-    const byHeading = screens.filter(({ label, detail }) => !fits(label) && fits(detail, label));
+    const begins = (name: string): boolean => words.every((word) => ` ${fold(name)}`.includes(` ${word}`));
+    const byName = screens.filter(({ label }) => begins(label));
+    const byHeading = screens.filter(({ label, detail }) => !begins(label) && begins(`${detail} ${label}`));
     return [
       { heading: 'Screens', items: [...byName, ...byHeading] },
       { heading: 'Courses', items: distinct.filter(({ code, title }) => fits(code, title)).map(courseFinding) },

@@ -26,7 +26,11 @@ const PROMPTS = {
   selector: 'app-search-dialog',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Dialog, IonIcon],
-  host: { '(document:keydown.control.k)': 'toggle($event)', '(document:keydown.meta.k)': 'toggle($event)' },
+  host: {
+    '(document:keydown.control.k)': 'toggle($event)',
+    '(document:keydown.meta.k)': 'toggle($event)',
+    '(document:keydown)': 'catchEarlyKey($event)',
+  },
   templateUrl: './search-dialog.html',
   styleUrl: './search-dialog.scss',
 })
@@ -60,6 +64,16 @@ export class SearchDialog {
   protected toggle(event: Event): void {
     event.preventDefault();
     if (this.isOpen() || !document.querySelector('ion-modal.show-modal')) this.isOpen.update((open) => !open);
+  }
+
+  /** The dialog takes a few frames to get the focus, and a quick typist has begun by then. */
+  protected catchEarlyKey(event: KeyboardEvent): void {
+    const hasFocus = event.target instanceof Element && event.target.matches('ion-modal :is(input, button)');
+    if (!this.isOpen() || hasFocus || event.ctrlKey || event.metaKey) return;
+    if (event.key === 'Enter') this.enter();
+    else if (event.key.length === 1) this.text.update((text) => text + event.key);
+    else return;
+    event.preventDefault();
   }
 
   protected move(step: number, event: Event): void {
