@@ -172,3 +172,10 @@ export function screenAt(sections: Section[], path: string): Screen | undefined 
     .filter((screen) => [screen.path, ...(screen.also ?? [])].some((start) => `${path}/`.startsWith(`${start}/`)))
     .sort((a, b) => b.path.length - a.path.length)[0];
 }
+
+/** The tab that lists this screen among others. */
+export function tabAround(role: Role | null | undefined, path: string): Section | undefined {
+  return (role ? sectionsFor(role) : []).find(
+    ({ tabIcon, screens }) => tabIcon && screens.length > 1 && screens.some((screen) => screen.path === path),
+  );
+}

@@ -8,4 +8,5 @@
 @use 'tables';
 @use 'buttons';
 @use 'controls';
+@use 'strips';
 @use 'print';

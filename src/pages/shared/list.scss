@@ -15,7 +15,11 @@
 }
 
 app-search-box {
-  flex: 100 1 12rem;
+  flex: 1 1 9.5rem;
+
+  @media (min-width: 768px) {
+    flex-basis: 12rem;
+  }
 }
 
 select {

@@ -10,6 +10,7 @@ import {
   output,
   signal,
   untracked,
+  type OnInit,
 } from '@angular/core';
 import { searchOutline } from 'ionicons/icons';
 import type * as z from 'zod/mini';
@@ -66,7 +67,7 @@ function fieldOf(item: unknown, ...names: string[]): unknown {
   templateUrl: './list.html',
   styleUrl: './list.scss',
 })
-export class List<R extends Route> {
+export class List<R extends Route> implements OnInit {
   readonly route = input.required<R>();
   /** The part of the route's input that the page fixes. Null waits. */
   readonly input = input<Partial<Input<R>> | null>({});
@@ -113,8 +114,9 @@ export class List<R extends Route> {
     () => this.searchable() && 'q' in (this.route().input as unknown as z.ZodMiniObject).shape,
   );
 
+  private readonly hasInputs = signal(false);
   protected readonly unfolded = signal(false);
-  protected readonly foldsFilters = computed(() => !this.isWide() && this.filters().length > 2);
+  protected readonly foldsFilters = computed(() => !this.isWide() && this.filters().length + Number(this.hasSearch()) > 2);
   /** A filter that is in force is never folded away. */
   protected readonly shownFilters = computed(() =>
     this.filters().filter((filter) => !this.foldsFilters() || this.unfolded() || this.chosen(filter)),
@@ -133,7 +135,8 @@ export class List<R extends Route> {
   readonly query = lateQuery(this.route, () =>
     this.input() ? { ...this.matching(), offset: this.offset() || undefined } : undefined,
   );
-  readonly reply = computed(() => this.query().data());
+  /** A page may read this before the list has been given its inputs. */
+  readonly reply = computed(() => (this.hasInputs() ? this.query().data() : undefined));
   readonly items = computed(() => (this.reply() as Page<ItemOf<R>> | undefined)?.items ?? []);
   readonly total = computed(() => (this.reply() as Page<unknown> | undefined)?.total ?? this.items().length);
   readonly selection = new Selection<ItemOf<R>>((item) => this.keyOf()(item));
@@ -168,6 +171,10 @@ export class List<R extends Route> {
       const isPastTheEnd = this.page() > 1 && this.reply() && !this.query().loading() && this.items().length === 0;
       if (isPastTheEnd) untracked(() => this.turnTo(Math.min(this.page() - 1, Math.ceil(this.total() / PAGE_ROWS))));
     });
+  }
+
+  ngOnInit(): void {
+    this.hasInputs.set(true);
   }
 
   protected chosen(filter: Filter): string {

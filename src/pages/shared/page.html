@@ -1,10 +1,12 @@
-<ion-header class="ion-no-border" role="none" [class.ruled]="scrolledPastTitle()">
+<ion-header class="ion-no-border" role="region" aria-label="Toolbar" [class.ruled]="scrolledPastTitle() && !section()">
   <ion-toolbar>
     <div class="bar">
       @if (back(); as address) {
         <ion-back-button text="Back" [defaultHref]="address" [icon]="backIcon" />
       }
-      @if (scrolledPastTitle()) {
+      @if (section(); as section) {
+        <span class="name serif section">{{ section.heading }}</span>
+      } @else if (scrolledPastTitle()) {
         <span class="name serif" aria-hidden="true">{{ heading() }}</span>
       } @else {
         <span class="name serif campus">
@@ -18,6 +20,9 @@
       }
     </div>
   </ion-toolbar>
+  @if (section(); as section) {
+    <app-section-strip [section]="section" [path]="path" />
+  }
 </ion-header>
 
 <ion-content [scrollY]="!fill()">
@@ -25,10 +30,10 @@
     <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)"><ion-refresher-content /></ion-refresher>
   }
   <div class="column stack" [class.reading]="narrow()" [class.fill]="fill()">
-    <div class="masthead">
+    <div class="masthead" [class.bare]="section() && !subheading()">
       <div class="titles">
         <div class="cluster">
-          <h1 #title>
+          <h1 #title [class.visually-hidden]="section()">
             @if (heading()) {
               {{ heading() }}
             } @else {

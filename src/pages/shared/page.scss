@@ -62,6 +62,10 @@ ion-back-button {
   white-space: nowrap;
 }
 
+.section {
+  font-size: 1.375rem;
+}
+
 .campus {
   color: var(--accent);
 }
@@ -92,9 +96,38 @@ ion-back-button {
   min-block-size: var(--target);
 }
 
+// The subheading wraps before it pushes the actions onto a line of their own.
 .titles {
+  flex: 1 1 min-content;
   min-inline-size: 0;
   max-inline-size: 100%;
+
+  > .soft {
+    min-inline-size: min(9rem, 100%);
+  }
+}
+
+:host(.in-section) {
+  .column {
+    padding-block-start: 12px;
+  }
+  .masthead {
+    min-block-size: 0;
+  }
+}
+
+.bare {
+  .titles {
+    position: absolute;
+  }
+  &:not(:has(.actions > :not([hidden]))) {
+    position: absolute;
+  }
+  .actions,
+  app-action-bar,
+  .actions ::ng-deep .button:not(.icon) {
+    flex: 1 1 auto;
+  }
 }
 
 h1 {

@@ -5,6 +5,7 @@ import {
   Component,
   afterRenderEffect,
   booleanAttribute,
+  computed,
   effect,
   inject,
   input,
@@ -13,6 +14,7 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { Title } from '@angular/platform-browser';
+import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonRefresher } from '@ionic/angular/ion-refresher';
@@ -20,6 +22,7 @@ import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { chevronBack } from 'ionicons/icons';
+import { tabAround } from '../../config/navigation';
 import { Changes } from '../../data/changes';
 import { injectPresence } from '../../data/on-screen';
 import { Session } from '../../services/session';
@@ -27,7 +30,8 @@ import type { Action } from './action';
 import { ActionBar } from './action-bar';
 import { Feedback } from './feedback';
 import { HEADER_TOOLS } from './header-tools';
-import { injectWiderThan } from './width';
+import { SectionStrip } from './section-strip';
+import { injectIsDesk, injectWiderThan } from './width';
 
 const REFRESH_SHOWN_MS = 600;
 
@@ -44,8 +48,9 @@ const REFRESH_SHOWN_MS = 600;
     IonRefresherContent,
     IonToolbar,
     NgComponentOutlet,
+    SectionStrip,
   ],
-  host: { class: 'ion-page' },
+  host: { class: 'ion-page', '[class.in-section]': 'section()' },
   templateUrl: './page.html',
   styleUrl: './page.scss',
 })
@@ -69,6 +74,12 @@ export class Page {
   protected readonly isTouch = matchMedia('(pointer: coarse)').matches;
   protected readonly backIcon = chevronBack;
   protected readonly scrolledPastTitle = signal(false);
+
+  private readonly role = inject(Session).role;
+  private readonly isDesk = injectIsDesk();
+  protected readonly path = `/${inject(ActivatedRoute).snapshot.routeConfig?.path}`;
+  /** On a phone, a tab's own screens are headed by its name and a strip of them, in place of a heading each. */
+  protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.role(), this.path)));
 
   constructor() {
     void inject(Feedback).preload();

@@ -15,7 +15,7 @@ export interface Tab {
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <div #strip role="tablist" class="no-print" [attr.aria-label]="label()">
+    <div #strip role="tablist" class="strip no-print" [attr.aria-label]="label()">
       @for (tab of shown(); track tab.id) {
         @let isCurrent = tab.id === current();
         <button
@@ -35,47 +35,7 @@ export interface Tab {
     </div>
     <div role="tabpanel" class="stack" [attr.aria-label]="chosen()?.label"><ng-content /></div>
   `,
-  styles: `
-    [role='tablist'] {
-      position: relative;
-      display: flex;
-      flex: none;
-      overflow-x: auto;
-      box-shadow: inset 0 -1px var(--rule);
-      scrollbar-width: none;
-    }
-    button {
-      flex: none;
-      min-block-size: var(--target);
-      padding: 8px 16px;
-      border: 0;
-      background: none;
-      color: var(--ink-soft);
-      font-weight: 600;
-      outline-offset: -2px;
-      cursor: pointer;
-    }
-    button:hover {
-      color: var(--ink);
-    }
-    button:active {
-      background: var(--wash);
-    }
-    button[aria-selected='true'] {
-      box-shadow: inset 0 -2px var(--accent);
-      color: var(--accent);
-    }
-    .count {
-      font-weight: 400;
-      font-variant-numeric: tabular-nums;
-    }
-    @media (max-width: 575px) {
-      button {
-        flex: 1 0 auto;
-        padding-inline: 6px;
-      }
-    }
-  `,
+  styleUrl: './tabs.scss',
 })
 export class Tabs {
   readonly tabs = input<readonly Tab[]>([]);

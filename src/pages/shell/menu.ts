@@ -34,7 +34,8 @@ export class Menu {
   readonly tab = computed(() => this.tabs().find(({ screens }) => screens.some((each) => each === this.screen())));
 
   countOn(screens: Screen[]): number {
-    const counts = screens.map(({ path }) =>
+    // The bell on every page already shows how many notifications are unread.
+    const counts = screens.filter(({ path }) => path !== '/notifications').map(({ path }) =>
       path === '/outbox' ? this.outbox.needsAttention().length : this.badges.of(path),
     );
     return counts.reduce((sum, count) => sum + count, 0);
@@ -47,6 +48,6 @@ export function keepCurrentLinkInView(): void {
   const menu = inject(Menu);
   afterRenderEffect(() => {
     menu.path();
-    host.querySelector('[aria-current="page"]')?.scrollIntoView({ inline: 'center', block: 'nearest' });
+    host.querySelector('[aria-current="page"]')?.scrollIntoView({ block: 'nearest' });
   });
 }

@@ -23,10 +23,11 @@ nav {
 }
 
 .eyebrow {
-  padding: 12px 20px 2px;
+  padding: 10px 20px 0;
 }
 
-a {
+a,
+.fold {
   display: flex;
   align-items: center;
   gap: 12px;
@@ -36,9 +37,9 @@ a {
   text-decoration: none;
   outline-offset: -2px;
 
-  // A mouse is exact, and an administrator's menu is long.
+  // A mouse is exact.
   @media (pointer: fine) {
-    min-block-size: 32px;
+    min-block-size: 30px;
   }
 
   &:hover,
@@ -60,6 +61,29 @@ a {
 
 ion-icon {
   font-size: var(--text-large);
+}
+
+.fold {
+  inline-size: 100%;
+  padding-block: 9px;
+  border: 0;
+  border-block-start: var(--hairline);
+  background: none;
+  font: 600 1rem / 1.45 var(--serif);
+  text-align: start;
+  cursor: pointer;
+
+  ion-icon {
+    font-size: 0.875rem;
+  }
+  &[aria-expanded='true'] ion-icon {
+    rotate: 180deg;
+  }
+}
+
+[role='group']:has(a):has(.fold),
+[role='group']:first-child:has(+ * > .fold) {
+  padding-block-end: 8px;
 }
 
 .person {

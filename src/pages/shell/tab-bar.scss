@@ -23,33 +23,9 @@ a {
   }
 
   &[aria-current] {
+    box-shadow: inset 0 2px var(--accent);
     color: var(--accent);
     font-weight: 600;
-  }
-}
-
-.siblings {
-  overflow-x: auto;
-  scrollbar-width: none;
-
-  // A shade at each edge that hides more, covered by the sheet's colour once that end is reached.
-  background:
-    linear-gradient(var(--sheet) 0 0) left / 24px 100% no-repeat local,
-    linear-gradient(var(--sheet) 0 0) right / 24px 100% no-repeat local,
-    linear-gradient(to right, var(--rule), transparent) left / 24px 100% no-repeat,
-    linear-gradient(to left, var(--rule), transparent) right / 24px 100% no-repeat;
-
-  a {
-    flex: 1 0 auto;
-    gap: 4px;
-    min-block-size: var(--target);
-    padding-inline: 8px;
-    font-size: var(--text-small);
-
-    &[aria-current] {
-      background: var(--accent-tint);
-      box-shadow: inset 0 2px var(--accent);
-    }
   }
 }
 

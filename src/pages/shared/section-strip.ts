@@ -1,0 +1,53 @@
+import { Component, ElementRef, afterNextRender, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
+import type { Section } from '../../config/navigation';
+import { Badges } from '../../services/badges';
+import { Count } from './count';
+
+/** The screens of one of a phone's tabs. They are links, since each has an address of its own. */
+@Component({
+  selector: 'app-section-strip',
+  imports: [Count, IonRouterLinkWithHref, RouterLink],
+  template: `
+    <nav class="strip" [attr.aria-label]="section().heading">
+      @for (screen of section().screens; track screen.path) {
+        <a [routerLink]="screen.path" routerDirection="root" [attr.aria-current]="screen.path === path() ? 'page' : null">
+          {{ screen.label }} <app-count [value]="badges.of(screen.path)" />
+        </a>
+      }
+    </nav>
+  `,
+  styles: `
+    :host {
+      display: block;
+    }
+    nav {
+      padding-inline: calc(var(--gutter) - 8px);
+    }
+    a {
+      flex: 1 0 auto;
+      padding-inline: 8px;
+      font-size: 0.875rem;
+    }
+  `,
+})
+export class SectionStrip {
+  readonly section = input.required<Section>();
+  readonly path = input.required<string>();
+  protected readonly badges = inject(Badges);
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // Ionic lays a page out after it has rendered, so the strip has no width until it is first resized.
+    afterNextRender(() => {
+      const observer = new ResizeObserver(() => {
+        const [strip, link] = [host.querySelector('nav'), host.querySelector<HTMLElement>('[aria-current]')];
+        if (!strip?.clientWidth || !link) return;
+        strip.scrollLeft = link.offsetLeft - (strip.clientWidth - link.offsetWidth) / 2;
+        observer.disconnect();
+      });
+      observer.observe(host);
+    });
+  }
+}
