@@ -24,16 +24,21 @@ const USUAL_VIEW: Record<Role | 'visitor', View> = {
   visitor: { mode: 'ios', theme: 'dark', ...WIDE },
 };
 
-/** Empty is the right state for these. */
-const MAY_BE_EMPTY = ['/**', '/outbox'];
+/** These are rightly empty until somebody acts. */
+const MAY_BE_EMPTY = ['/**', '/outbox', '/people/invitations', '/exams/:id/timetabler'];
+/** These lead on to signing in, on a campus that is already set up. */
+const REDIRECTS = ['/setup', '/college'];
 /** Outside the shell, yet only for someone who is signed in. */
 const AFTER_SIGN_IN = ['/change-password', '/two-step'];
+
+const OPENS_A_DIALOG = /^\s*(Add|New|Request|Log|Edit|Record a|Write|Post|Set an|Check-in|Pay\s*$)/;
 
 async function inspect(walker: Walker, view: View, route: string, name: string): Promise<void> {
   const { page } = walker;
   const faults = [...(await accessFaults(page)), ...(await overflows(page))];
   if (!MAY_BE_EMPTY.includes(route)) faults.push(...(await emptyStates(page)).map((text) => `empty: ${text}`));
   if (FOLDER) {
+    await page.mouse.move(0, 0);
     await page.screenshot({ path: `${FOLDER}/${demoTest.info().title.replace(/\W+/g, '-')}/${name}.png` });
   } else {
     await walker.resize(CRAMPED);
@@ -45,7 +50,7 @@ async function inspect(walker: Walker, view: View, route: string, name: string):
 
 async function inspectDialog(walker: Walker, view: View, name: string): Promise<void> {
   const { page } = walker;
-  const opener = page.locator('app-page button', { hasText: /^\s*(Add|New|Request|Log|Edit|Record a|Write)\b/ });
+  const opener = page.locator('app-page button:not(.plain):enabled', { hasText: OPENS_A_DIALOG });
   if (!FOLDER || (await opener.filter({ visible: true }).count()) === 0) return;
   await opener.filter({ visible: true }).first().click();
   await walker.settled();
@@ -62,7 +67,8 @@ async function walk(walker: Walker, view: View, routes: string[], known: Address
     for (const [index, address] of addresses.entries()) {
       const name = `${route.replace(/\W+/g, '-').replace(/^-|-$/g, '') || 'not-found'}${index || ''}`;
       await walker.go(address);
-      await walker.resize(view);
+      if (FOLDER) await walker.resize(view);
+      if (!REDIRECTS.includes(route)) expect(new URL(walker.page.url()).pathname).toBe(address.replace(/[?#].*/, ''));
       await inspect(walker, view, route, name);
       await inspectDialog(walker, view, name);
       for (const [position, tab] of [...(await walker.page.getByRole('tab').all()).entries()].slice(1)) {

@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD, dayFromToday } from './support/campus';
 import { test } from './support/fixtures';
-import { PHONE, signIn } from './support/screens';
+import { openScreen, PHONE, signIn } from './support/screens';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const fill = (page: Page, label: string, text: string) => page.getByLabel(label, { exact: true }).fill(text);
-const open = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
 
 test('acceptance 1: a new student is enrolled, must change password, and sees the course', async ({
   page,
@@ -15,7 +13,7 @@ test('acceptance 1: a new student is enrolled, must change password, and sees th
 }) => {
   await signIn(page, campus.admin);
 
-  await open(page, 'Terms');
+  await openScreen(page, 'Terms');
   await press(page, 'Add the first term');
   await fill(page, 'Name', 'Spring');
   await fill(page, 'First day', dayFromToday(-10));
@@ -23,7 +21,7 @@ test('acceptance 1: a new student is enrolled, must change password, and sees th
   await press(page, 'Add term');
   await expect(page.getByRole('row', { name: /Spring.*Current/ })).toBeVisible();
 
-  await open(page, 'People');
+  await openScreen(page, 'People');
   await press(page, 'Add a person');
   await fill(page, 'Full name', 'Zoë Mensah');
   await fill(page, 'E-mail', 'Zoe@college.test');
@@ -32,7 +30,7 @@ test('acceptance 1: a new student is enrolled, must change password, and sees th
   const temporary = await page.getByRole('group', { name: 'Temporary password' }).locator('code').innerText();
   await press(page, 'Done');
 
-  await open(page, 'Courses');
+  await openScreen(page, 'Courses');
   await press(page, 'Add a course');
   await fill(page, 'Title', 'Marine Biology');
   await fill(page, 'Code', 'BI210');
@@ -57,7 +55,7 @@ test('acceptance 1: a new student is enrolled, must change password, and sees th
 
 test('a form shows each error at its field, and asks before losing what was typed', async ({ page, campus }) => {
   await signIn(page, campus.admin);
-  await open(page, 'People');
+  await openScreen(page, 'People');
   await press(page, 'Add a person');
   await fill(page, 'E-mail', campus.admin.email.toUpperCase());
   await press(page, 'Add person');
@@ -87,7 +85,7 @@ test('a list keeps its search in the address, and a bulk action reaches every pa
     await campus.admin.api.send('POST', '/users', student);
   }
   await signIn(page, campus.admin);
-  await open(page, 'People');
+  await openScreen(page, 'People');
   await page.getByRole('searchbox', { name: 'Search people' }).fill('nobody');
   await press(page, 'Clear search and filters');
   await page.getByRole('combobox', { name: 'Role' }).selectOption('Student');
@@ -121,7 +119,7 @@ test('a cohort is filled and enrolled, a student is withdrawn, and the accent is
   for (const name of ['Ines Brandt', 'Idris Nowak']) await campus.newcomer('student', { name });
   await signIn(page, campus.admin);
 
-  await open(page, 'Cohorts');
+  await openScreen(page, 'Cohorts');
   await press(page, 'Add the first cohort');
   await fill(page, 'Name', 'Year one');
   await page.keyboard.press('Enter');
@@ -142,7 +140,7 @@ test('a cohort is filled and enrolled, a student is withdrawn, and the accent is
   await press(page, 'Withdraw');
   await expect(page.getByRole('table').getByRole('link')).toHaveText(['Idris Nowak']);
 
-  await open(page, 'Institution');
+  await openScreen(page, 'Institution');
   await page.getByRole('radio', { name: 'plum' }).check();
   await press(page, 'Save');
   await expect(page.locator('html')).toHaveAttribute('data-accent', 'plum');
@@ -150,7 +148,7 @@ test('a cohort is filled and enrolled, a student is withdrawn, and the accent is
 
 test('a term added offline is shown as waiting, and is sent on reconnecting', async ({ page, context, campus }) => {
   await signIn(page, campus.admin);
-  await open(page, 'Terms');
+  await openScreen(page, 'Terms');
   await press(page, 'Add the first term');
   await fill(page, 'Name', 'Summer');
   await fill(page, 'First day', dayFromToday(100));

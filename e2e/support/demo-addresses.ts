@@ -49,11 +49,13 @@ function ticketedExam(student: Person): Promise<string> {
 
 async function forStaff({ faculty }: DemoCampus): Promise<Addresses> {
   const assignment = await idAt(faculty, '/assignments?status=submitted');
+  const { studentId } = await first(faculty, `/assignments/${assignment}/students`, (row) => row['submission']);
+  const { paperId } = await first(faculty, '/papers?status=evaluating');
   return {
     '/assignments/:id': [`/assignments/${assignment}`],
-    '/assignments/:id/grade': [`/assignments/${assignment}/grade`],
+    '/assignments/:id/grade': [`/assignments/${assignment}/grade?student=${studentId}`],
     '/sessions/:id/register': [`/sessions/${await idAt(faculty, '/timetable', (row) => !row['cancelled'])}/register`],
-    '/papers/:id/marks': [`/papers/${await idAt(faculty, '/papers?status=evaluating')}/marks`],
+    '/papers/:id/marks': [`/papers/${paperId}/marks`],
     '/openings/:id': [`/openings/${await idAt(faculty, '/openings')}`],
   };
 }
@@ -80,6 +82,12 @@ export async function addressesFor(role: Role, demo: DemoCampus): Promise<Addres
 }
 
 export async function publicAddresses({ student }: DemoCampus): Promise<Addresses> {
-  const ticket = await student.api.send<{ token: string }>('GET', `/exams/${await ticketedExam(student)}/ticket`);
-  return { '/verify/:token': [`/verify/${ticket.token}`] };
+  const ticket = await student.api.send<{ link: string }>('GET', `/exams/${await ticketedExam(student)}/ticket`);
+  const invoice = await idAt(student, '/invoices?status=unpaid');
+  const pay = new URL((await student.api.send<{ url: string }>('POST', `/invoices/${invoice}/pay-link`, {})).url);
+  return {
+    '/verify/:token': [new URL(ticket.link).pathname],
+    '/pay': [pay.pathname + pay.hash],
+    '/set-password': ['/set-password#token=checked-only-when-the-form-is-sent'],
+  };
 }

@@ -27,3 +27,16 @@ export async function waitForPrecache(page: Page): Promise<void> {
     });
   await expect.poll(missing, { timeout: 60_000, intervals: [250] }).toEqual([]);
 }
+
+/** Opens a screen from the side menu, unfolding its section if need be. */
+export async function openScreen(page: Page, name: string): Promise<void> {
+  const menu = page.getByRole('navigation', { name: 'Main' });
+  const link = menu.getByRole('link', { name, exact: true });
+  await expect(menu).toBeVisible();
+  for (const section of await menu.locator('button[aria-expanded]').all()) {
+    if (await link.isVisible()) break;
+    await section.click();
+    await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+  }
+  await link.click();
+}

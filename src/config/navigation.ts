@@ -26,6 +26,7 @@ import {
   paperPlaneOutline,
   peopleOutline,
   pulseOutline,
+  qrCodeOutline,
   readerOutline,
   receiptOutline,
   repeatOutline,
@@ -178,4 +179,17 @@ export function tabAround(role: Role | null | undefined, path: string): Section 
   return (role ? sectionsFor(role) : []).find(
     ({ tabIcon, screens }) => tabIcon && screens.length > 1 && screens.some((screen) => screen.path === path),
   );
+}
+
+const SHORTCUTS: Record<Role, string[]> = {
+  student: ['/timetable', '/check-in', '/results', '/assignments'],
+  faculty: ['/timetable', '/attendance', '/marks', '/leave'],
+  admin: ['/people', '/cashier', '/timetable', '/import'],
+};
+const CHECK_IN: Screen = { label: 'Check in', path: '/check-in', icon: qrCodeOutline, roles: STUDENT };
+
+/** The everyday screens that Home links to. */
+export function shortcutsFor(role: Role): Screen[] {
+  const screens = [...sectionsFor(role).flatMap((section) => section.screens), CHECK_IN];
+  return SHORTCUTS[role].flatMap((path) => screens.filter((screen) => screen.path === path));
 }

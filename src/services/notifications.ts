@@ -1,8 +1,7 @@
-import { computed, effect, inject, Injectable, untracked } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import { notificationsApi, type Notification } from '#models/notifications.api';
 import { Outbox } from '../data/outbox';
 import { query } from '../data/query';
-import { Badges } from './badges';
 import { Session } from './session';
 
 /** The signed-in person's unread notifications, with what they have read on this device and not yet sent. */
@@ -19,14 +18,6 @@ export class Notifications {
     const readAll = this.readHere().some(({ input }) => input.andEarlier);
     return readAll ? stillUnread : unread - (items.filter(({ readAt }) => !readAt).length - stillUnread);
   });
-
-  constructor() {
-    const badges = inject(Badges);
-    effect(() => {
-      const count = this.unread();
-      untracked(() => badges.set('/notifications', count));
-    });
-  }
 
   isUnread({ id, readAt }: Notification): boolean {
     return !readAt && !this.readHere().some(({ input }) => input.id === id || (input.andEarlier && +input.id > +id));

@@ -20,7 +20,7 @@ test('status moves one step forward, and only administrators see a draft', async
   await campus.admin.call(examsApi.setStatus, { id, status: 'scheduled' });
   expect((await student.call(examsApi.read, { id })).papers).toMatchObject([{ maxMarks: 39.6, weight: null }]);
   expect((await lecturer.call(examsApi.schedule, {})).items).toMatchObject([{ examName: 'Finals' }]);
-  expect(await noticesOf(campus, student)).toEqual(['Finals is scheduled']);
+  expect(await noticesOf(campus, student)).toEqual(['Exams scheduled: Finals']);
   for (const status of ['draft', 'scheduled'])
     expect((await campus.admin.send(examsApi.setStatus, { id, status })).status).toBe(409);
 });
@@ -59,7 +59,7 @@ test('a clash names the students who sit both papers, in one exam or in two', as
   await campus.admin.call(papersApi.update, { id: paperIds[1], date: '2027-04-01T11:00:00Z', maxMarks: 100 });
   expect((await clashes()).total).toBe(0);
   expect(await noticesOf(campus, both)).toContain('B1 Logic has a new time or room');
-  expect(await noticesOf(campus, one)).toEqual(['Finals is scheduled']);
+  expect(await noticesOf(campus, one)).toEqual(['Exams scheduled: Finals']);
 
   await examWith(campus, [{ courseId: b.id, date: '2027-04-01T08:00:00Z' }]);
   expect((await clashes()).items).toMatchObject([{ papers: ['B1 Logic (another exam)', 'A1 Optics'] }]);

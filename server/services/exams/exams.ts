@@ -42,7 +42,7 @@ export async function lockUnpublishedExam({ db }: SystemTx, id: string): Promise
 
 async function announceSchedule(tx: Tx, exam: Exam): Promise<void> {
   const papers = await papersOf(tx.db, exam.id);
-  const notice = { topic: 'exams', title: `${exam.name} is scheduled`, link: `/exams/${exam.id}` } as const;
+  const notice = { topic: 'exams', title: `Exams scheduled: ${exam.name}`, link: `/exams/${exam.id}` } as const;
   const [opens, closes] = [exam.formOpen, exam.formClose].map((at) => describeInstant(tx.institution.timeZone, at));
   const body = `Exam forms are taken from ${opens} until ${closes}.`;
   await notify(tx, { ...notice, body, to: { userIds: everyoneIn(await expectedSitters(tx, exam, papers)) } });

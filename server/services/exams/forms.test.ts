@@ -129,8 +129,8 @@ test('only those without a form are reminded, once', async () => {
     campus.clock.set(addSeconds(formClose, -3600 * hoursLeft));
     await campus.runJobs();
   }
-  expect(await noticesOf(campus, students[0])).toEqual(['Finals is scheduled']);
-  expect(await noticesOf(campus, students[1])).toEqual(['Finals is scheduled', 'Send your form for Finals']);
+  expect(await noticesOf(campus, students[0])).toEqual(['Exams scheduled: Finals']);
+  expect(await noticesOf(campus, students[1])).toEqual(['Exams scheduled: Finals', 'Send your form for Finals']);
 });
 
 test("a hall ticket's link confirms what it says, until the paper moves or the form is rejected", async () => {

@@ -51,7 +51,7 @@ test('it keeps pins, shows a move by hand, and applies no clash that was not agr
     DAYS.map((day) => `${day}T09:00:00.000Z`),
   );
   expect(await noticesOf(campus, busy)).toContain('Your timetable for Finals has changed');
-  expect(await noticesOf(campus, other)).toEqual(['Finals is scheduled']);
+  expect(await noticesOf(campus, other)).toEqual(['Exams scheduled: Finals']);
 });
 
 test('with too few slots it names who is in the way and how many would do, and forms count over enrolments', async () => {

@@ -98,8 +98,12 @@
   justify-content: space-between;
   gap: 4px 12px;
   min-block-size: 52px;
-  padding: 4px 16px;
+  padding: 10px 16px;
   border-block-end: var(--hairline);
+
+  .button {
+    margin-block: -6px;
+  }
 }
 
 .rows {
@@ -163,6 +167,10 @@ label.row {
 .figures {
   display: flex;
   flex-wrap: wrap;
+
+  @include breakpoints.phone {
+    --text-figure: 1.625rem;
+  }
 
   // For sums of money: one size however long they are, and two to a row on a phone.
   &.compact {

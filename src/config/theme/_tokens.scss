@@ -56,6 +56,8 @@ html {
   color-scheme: light;
 
   --on-accent: var(--sheet);
+  --band: var(--accent);
+  --on-band: var(--on-accent);
   --accent-tint: rgba(var(--accent-rgb), 0.09);
   --serif: 'Source Serif 4', georgia, serif;
   --sans: system-ui, -apple-system, 'Segoe UI', roboto, 'Noto Sans', sans-serif;
@@ -82,6 +84,10 @@ html {
 @media screen {
   html.dark {
     color-scheme: dark;
+
+    // The dark theme's accent is pale, and a whole band of it would glare.
+    --band: color-mix(in srgb, var(--accent) 22%, var(--paper));
+    --on-band: var(--ink);
 
     @include palette(2);
   }

@@ -3,14 +3,13 @@ import { Router } from '@angular/router';
 import { add } from 'ionicons/icons';
 import type { Announcement } from '#models/announcement';
 import { announcementsApi } from '#models/announcements.api';
-import { Outbox } from '../../data/outbox';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type List } from '../shared/list';
-import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { injectUrlParams } from '../shared/url-params';
 import { injectWiderThan } from '../shared/width';
 import { AnnouncementView } from './announcement-view';
@@ -19,23 +18,17 @@ import { Composer } from './composer';
 @Component({
   selector: 'app-announcements',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AnnouncementView, Composer, FORMAT_PIPES, LIST, Notice, Page, Stamp],
+  imports: [AnnouncementView, Composer, FORMAT_PIPES, LIST, Page, Stamp, UnsentNotice],
   template: `
     <app-page heading="Announcements" [actions]="actions">
-      @for (waiting of unsent(); track waiting.id) {
-        @if (waiting.state === 'queued') {
-          <app-notice tone="warn" heading="Not sent yet"
-            >“{{ waiting.input.title }}” is posted when you are back online.</app-notice
-          >
-        }
-      }
+      <app-unsent-notice [api]="api" />
       <div [class.split]="isWide()">
         <app-list
           #list
           noun="announcement"
           emptyText="News from the college and your courses appears here."
           [createLabel]="mayPost ? 'Write the first one' : undefined"
-          [route]="route"
+          [route]="api.list"
           [open]="open"
           [current]="beside()?.id"
           (create)="compose()"
@@ -68,10 +61,9 @@ export class AnnouncementsPage {
   private readonly params = injectUrlParams();
   private readonly list = viewChild<List<typeof announcementsApi.list>>('list');
   private readonly composer = viewChild(Composer);
-  protected readonly route = announcementsApi.list;
+  protected readonly api = announcementsApi;
   protected readonly mayPost = inject(Session).role() !== 'student';
   protected readonly isWide = injectWiderThan(62);
-  protected readonly unsent = inject(Outbox).pending(announcementsApi.create);
   protected readonly actions: Action[] = [
     { label: 'Write', icon: add, primary: true, hidden: !this.mayPost, run: () => this.compose() },
   ];

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { add } from 'ionicons/icons';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { AssignmentForm } from '../shared/assignment-form';
@@ -22,6 +23,6 @@ export class AssignmentsPage {
   protected readonly editor = viewChild(AssignmentForm);
   protected readonly isStaff = inject(Session).role() !== 'student';
   protected readonly actions: Action[] = this.isStaff
-    ? [{ label: 'Set an assignment', primary: true, run: () => this.editor()?.open() }]
+    ? [{ label: 'Set an assignment', icon: add, primary: true, run: () => this.editor()?.open() }]
     : [];
 }

@@ -23,7 +23,7 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
       display: inline-block;
     }
     .row > .what {
-      flex-basis: 11rem;
+      flex-basis: 8rem;
     }
   `,
   template: `
@@ -36,7 +36,7 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
           @if (session.title) {
             <span class="strong">{{ session.code }} {{ session.title }}</span>
           }
-          <span [class.soft]="session.title">
+          <span [class.soft]="session.title" [class.small]="session.title">
             {{ session.start | day: 'weekday' }}, {{ session.start | time }}
             @if (session.room) {
               <span class="soft room">· {{ session.room }}</span>

@@ -47,7 +47,12 @@ export class CopyCoursesPage {
     () => this.terms().find(({ value }) => value === this.id())?.label ?? 'this term',
   );
   protected readonly filters = computed<Filter[]>(() => [
-    { name: 'termId', label: 'Copy from', options: this.terms().filter(({ value }) => value !== this.id()) },
+    {
+      name: 'termId',
+      label: 'Copy from',
+      all: 'From any term',
+      options: this.terms().filter(({ value }) => value !== this.id()),
+    },
   ]);
   protected readonly bulk = [{ label: 'Copy', run: (courses: Course[]): Promise<unknown> => this.copy(courses) }];
 

@@ -44,8 +44,8 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
       >
         <app-picker
           listTools
-          class="grow"
           label="Course"
+          placeholder="Any course"
           hideLabel
           [source]="courses"
           [value]="courseId() ?? null"

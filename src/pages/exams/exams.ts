@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { add } from 'ionicons/icons';
 import { EXAM_STATUSES, formWindow } from '#models/exam';
 import { examsApi, type ExamSummary } from '#models/exams.api';
 import { query } from '../../data/query';
@@ -43,7 +44,7 @@ export class ExamsPage {
   );
 
   protected readonly actions: Action[] = [
-    { label: 'Add an exam', primary: true, hidden: !this.isAdmin, run: () => this.editor()?.add() },
+    { label: 'Add an exam', icon: add, primary: true, hidden: !this.isAdmin, run: () => this.editor()?.add() },
   ];
   protected readonly filters: Filter[] = this.isAdmin
     ? [

@@ -9,7 +9,7 @@ export interface StampText {
 export const EXAM_STAMPS: Record<ExamStatus, StampText> = {
   draft: { label: 'Draft', tone: 'neutral' },
   scheduled: { label: 'Scheduled', tone: 'info' },
-  evaluating: { label: 'Evaluating', tone: 'warn' },
+  evaluating: { label: 'Being marked', tone: 'warn' },
   published: { label: 'Published', tone: 'good' },
 };
 

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
+import { add } from 'ionicons/icons';
 import { feeRunsApi } from '#models/invoices.api';
 import { Api } from '../../data/api';
 import type { Action } from '../shared/action';
@@ -51,7 +52,7 @@ export class FeeRunsPage {
   private readonly feedback = inject(Feedback);
   protected readonly router = inject(Router);
   protected readonly route = feeRunsApi.list;
-  protected readonly actions: Action[] = [{ label: 'Bill a cohort', primary: true, link: '/fee-runs/new' }];
+  protected readonly actions: Action[] = [{ label: 'Bill a cohort', icon: add, primary: true, link: '/fee-runs/new' }];
   protected readonly open = ({ id }: Run): unknown => this.router.navigate(['/fees'], { queryParams: { runId: id } });
 
   protected billNewcomers(run: Run, preview: RunPreview): Promise<void> {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { add } from 'ionicons/icons';
 import { invoicesApi } from '#models/invoices.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
@@ -69,7 +70,7 @@ export class FeesPage {
     { id: 'payments', label: 'Payments' },
   ];
   protected readonly actions: Action[] = [
-    { label: 'New invoice', primary: true, run: () => this.create() },
+    { label: 'New invoice', icon: add, primary: true, run: () => this.create() },
     { label: 'Bill a cohort', link: '/fee-runs/new' },
     { label: 'Payment instructions', run: () => this.instructionsForm()?.open() },
   ];

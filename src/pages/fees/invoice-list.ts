@@ -1,9 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, output } from '@angular/core';
 import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/collection';
 import type { Parsed } from '#models/contract';
-import { INVOICE_LABELS, titleFrom, totalOf, type Invoice } from '#models/invoice';
+import { INVOICE_LABELS, type Invoice } from '#models/invoice';
 import { invoicesApi } from '#models/invoices.api';
-import { Outbox } from '../../data/outbox';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
 import { groupOptions } from '../shared/choices';
@@ -14,6 +13,7 @@ import { Notice } from '../shared/notice';
 import { Picker } from '../shared/picker';
 import { STUDENTS } from '../shared/picker-sources';
 import { injectUrlParams } from '../shared/url-params';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { FeeStamp } from './stamps';
 
 /** Set by links from other screens. */
@@ -22,12 +22,12 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
 @Component({
   selector: 'app-invoice-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, Notice, Picker, FeeStamp, FORMAT_PIPES],
+  imports: [LIST, Notice, Picker, FeeStamp, FORMAT_PIPES, UnsentNotice],
   template: `
     <app-list
       #list
       noun="invoice"
-      [route]="route"
+      [route]="api.list"
       [input]="fixed()"
       [filters]="filters()"
       [searchable]="isAdmin"
@@ -45,6 +45,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
         <app-picker
           listTools
           label="Student"
+          placeholder="Any student"
           hideLabel
           [source]="students"
           [value]="fixed().studentId ?? null"
@@ -57,11 +58,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
           }}<button noticeAction type="button" class="button plain" (click)="showAll()">Show all</button></app-notice
         >
       }
-      @for (entry of unsent(); track entry.id) {
-        <app-notice tone="warn" heading="Not sent yet">
-          {{ titleFrom(entry.input.items) }}, {{ totalOf(entry.input.items) | money }}
-        </app-notice>
-      }
+      <app-unsent-notice [api]="api" />
       @if (isAdmin) {
         <ng-template appColumn="Student" [of]="list" let-invoice>{{ invoice.studentName }}</ng-template>
       }
@@ -87,11 +84,8 @@ export class InvoiceList {
   private readonly formats = inject(Formats);
   protected readonly isAdmin = inject(Session).role() === 'admin';
   private readonly cohorts = groupOptions('cohorts', () => this.isAdmin);
-  protected readonly route = invoicesApi.list;
-  protected readonly students = { ...STUDENTS, where: { role: 'student' }, prompt: 'Any student' };
-  protected readonly unsent = inject(Outbox).pending(invoicesApi.create);
-  protected readonly titleFrom = titleFrom;
-  protected readonly totalOf = totalOf;
+  protected readonly students = { ...STUDENTS, where: { role: 'student' } };
+  protected readonly api = invoicesApi;
   protected readonly link = ({ id }: Invoice): string => `/invoices/${id}`;
 
   protected readonly fixed = computed((): Partial<Parsed<typeof invoicesApi.list>> =>

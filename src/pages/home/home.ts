@@ -11,19 +11,21 @@ import { Page } from '../shared/page';
 import { State } from '../shared/state';
 import { FirstSteps } from './first-steps';
 import { TileView } from './tile-view';
+import { UpNext } from './up-next';
 
 @Component({
   selector: 'app-home',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Empty, FirstSteps, Page, RouterLink, State, TileView],
+  imports: [Empty, FirstSteps, Page, RouterLink, State, TileView, UpNext],
   template: `
-    <app-page heading="Home" [subheading]="subheading()">
+    <app-page name="Home" [heading]="greeting()" [subheading]="subheading()">
       <app-state [of]="dashboard" />
       @if (data(); as data) {
         @if (data.setup; as done) {
           <app-first-steps [done]="done" />
         }
         @if (preferences.loaded()) {
+          <app-up-next [classes]="preferences.tiles().includes('classes') ? data.classes : undefined" />
           <div class="tiles">
             @for (tile of preferences.tiles(); track tile) {
               <app-tile-view [tile]="tile" [data]="data" />
@@ -37,10 +39,15 @@ import { TileView } from './tile-view';
     </app-page>
   `,
   styles: `
+    /* Columns rather than a grid, so that a short tile beside a tall one leaves no hole. */
     .tiles {
-      display: grid;
-      grid-template-columns: repeat(auto-fill, minmax(min(100%, 18rem), 1fr));
-      gap: 16px;
+      columns: 22rem 2;
+      column-gap: 16px;
+      margin-block-end: -16px;
+    }
+    app-tile-view {
+      padding-block-end: 16px;
+      break-inside: avoid;
     }
   `,
 })
@@ -61,6 +68,13 @@ export class HomePage {
     const saved = this.dashboard.data();
     if (!saved || !this.isOutdated()) return saved;
     return { ...saved, classes: this.timetable.data()?.items.filter(({ day }) => day === this.formats.today()) };
+  });
+
+  /** By the device's clock, and read again whenever the dashboard is. */
+  protected readonly greeting = computed(() => {
+    this.dashboard.data();
+    const hour = new Date().getHours();
+    return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening';
   });
 
   protected readonly subheading = computed(() => {

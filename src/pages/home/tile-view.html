@@ -109,7 +109,7 @@
   }
   @case ('grading') {
     <app-tile tile="grading" link="/assignments" [params]="all.grading?.waiting ? { status: 'submitted' } : undefined">
-      <div class="body stack tight">
+      <div class="body counted">
         <p class="figure">{{ all.grading?.waiting | decimal }}</p>
         <p class="soft">{{ all.grading?.waiting === 1 ? 'submission is' : 'submissions are' }} waiting for marks.</p>
       </div>
@@ -117,7 +117,7 @@
   }
   @case ('leave') {
     <app-tile tile="leave" link="/leave" [params]="all.leave?.pending ? { status: 'pending' } : undefined">
-      <div class="body stack tight">
+      <div class="body counted">
         <p class="figure">{{ all.leave?.pending | decimal }}</p>
         <p class="soft">of your requests {{ all.leave?.pending === 1 ? 'awaits' : 'await' }} a decision.</p>
       </div>
@@ -147,9 +147,10 @@
     <app-tile tile="approvals" [link]="first?.link ?? '/leave/approvals'" [params]="first?.params">
       <div class="lines rows">
         @for (queue of approvals(); track queue.link) {
-          <a class="row" [routerLink]="queue.link" [queryParams]="queue.params">{{
-            queue.count | counted: queue.noun
-          }}</a>
+          <a class="row" [routerLink]="queue.link" [queryParams]="queue.params">
+            <span class="grow">{{ queue.label }}</span>
+            <span class="number strong">{{ queue.count | decimal }}</span>
+          </a>
         }
       </div>
       @if (!first) {
@@ -159,7 +160,7 @@
   }
   @case ('lowAttendance') {
     <app-tile tile="lowAttendance" link="/attendance" [params]="{ tab: 'below' }">
-      <div class="body stack tight">
+      <div class="body counted">
         <p class="figure" [class.bad]="all.lowAttendance?.students">{{ all.lowAttendance?.students | decimal }}</p>
         <p class="soft">
           {{ all.lowAttendance?.students === 1 ? 'student falls' : 'students fall' }} short in at least one course.

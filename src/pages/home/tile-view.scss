@@ -7,6 +7,19 @@
   padding: 0 16px 16px;
 }
 
+.counted {
+  display: flex;
+  align-items: baseline;
+  gap: 12px;
+
+  .figure {
+    flex: none;
+  }
+  .soft {
+    min-inline-size: 0;
+  }
+}
+
 // Above the tile's own link, which covers the rest of it.
 .lines:has(*) {
   position: relative;

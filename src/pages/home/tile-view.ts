@@ -32,14 +32,14 @@ export class TileView {
   protected readonly approvals = computed(() => {
     const { leave = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
     const queues = [
-      { noun: 'leave request', count: leave, link: '/leave/approvals', params: {} },
+      { label: 'Leave requests', count: leave, link: '/leave/approvals', params: {} },
       ...forms.map(({ examId, count }) => ({
-        noun: 'exam form',
+        label: 'Exam forms',
         count,
         link: `/exams/${examId}`,
         params: { tab: 'forms', status: 'submitted' },
       })),
-      { noun: 're-evaluation', count: reEvaluations, link: '/re-evaluations', params: {} },
+      { label: 'Re-evaluations', count: reEvaluations, link: '/re-evaluations', params: {} },
     ];
     return queues.filter(({ count }) => count > 0);
   });

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { Router } from '@angular/router';
+import { add } from 'ionicons/icons';
 import { PATH_TO_HIRE, STAGE_LABELS, type Opening, type OpeningStatus } from '#models/recruitment';
 import { openingsApi } from '#models/recruitment.api';
 import { Outbox } from '../../data/outbox';
@@ -26,18 +27,34 @@ import { StageStamp } from './stage-stamp';
 @Component({
   selector: 'app-opening',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FileField, FileLink, FormDialog, FORMAT_PIPES, LinkedText, OpeningForm, Page, StageBoard, StageStamp, Stamp, State, UnsentNotice],
+  imports: [
+    Field,
+    FileField,
+    FileLink,
+    FormDialog,
+    FORMAT_PIPES,
+    LinkedText,
+    OpeningForm,
+    Page,
+    StageBoard,
+    StageStamp,
+    Stamp,
+    State,
+    UnsentNotice,
+  ],
   templateUrl: './opening.html',
   styles: `
     ol {
-      display: grid;
-      grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
+      display: flex;
+      flex-wrap: wrap;
+
       gap: 8px 4px;
       margin: 0;
       padding: 0;
       list-style: none;
     }
     li {
+      flex: 1 1 auto;
       padding-block-start: 4px;
       border-block-start: 4px solid var(--rule);
     }
@@ -79,7 +96,7 @@ export class OpeningPage {
     };
     if (!this.isAdmin) return [apply];
     return [
-      { label: 'Add an applicant', primary: true, run: () => this.board()?.editor().add() },
+      { label: 'Add an applicant', icon: add, primary: true, run: () => this.board()?.editor().add() },
       { label: 'Edit', run: () => this.editor()?.form.edit(opening) },
       { label: isOpen ? 'Close early' : 'Reopen', run: () => this.setStatus(opening, isOpen ? 'closed' : 'open') },
       apply,

@@ -14,8 +14,9 @@ import { Stamp } from './stamp';
   template: `
     @let class = session();
     <a [routerLink]="link() ?? null" [class.cancelled]="class.cancelled">
-      <span class="when small soft"
-        >{{ class.start | time }}<span class="until"> – {{ class.end | time }}</span></span
+      <span class="when small"
+        ><span class="strong">{{ class.start | time }}</span
+        ><span class="soft"><span class="visually-hidden"> to </span>{{ class.end | time }}</span></span
       >
       <span class="what">
         <span class="strong name">{{ heading() }}</span>
@@ -61,12 +62,16 @@ import { Stamp } from './stamp';
     }
     .when {
       flex: none;
-      inline-size: 8.5rem;
+      display: flex;
+      flex-direction: column;
+      gap: 3px;
+      min-inline-size: 2.5rem;
+      white-space: nowrap;
       font-variant-numeric: tabular-nums;
       padding-block-start: 0.125rem;
     }
     .what {
-      flex: 1 1 10rem;
+      flex: 1 1 9rem;
       min-inline-size: 0;
       display: flex;
       flex-direction: column;
@@ -87,12 +92,19 @@ import { Stamp } from './stamp';
       a {
         padding: 12px;
       }
+      .when {
+        flex-flow: row wrap;
+        inline-size: 100%;
+      }
+      .when .soft::before {
+        content: '– ' / '';
+      }
       app-action-menu {
         position: absolute;
         inset-inline-end: 0;
         inset-block-end: 0;
       }
-      a:has(+ app-action-menu) .soft:not(.when) {
+      a:has(+ app-action-menu) .what > .soft {
         padding-inline-end: 28px;
       }
     }

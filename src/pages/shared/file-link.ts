@@ -19,6 +19,7 @@ import { FileViewer } from './file-viewer';
   styles: `
     button {
       position: relative;
+      max-inline-size: calc(100% + 10px);
       margin-inline-start: -10px;
       text-align: start;
       overflow-wrap: anywhere;

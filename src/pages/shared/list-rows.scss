@@ -98,8 +98,16 @@ li {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 12px;
+  gap: 0 14px;
+  overflow-x: clip;
   overflow-wrap: anywhere;
+
+  // A dot stands in the gap before each detail. Before the first of a line, it is clipped away.
+  > span {
+    margin-inline-start: -14px;
+    padding-inline-start: 14px;
+    background: radial-gradient(circle at 7px 50%, currentcolor 1px, transparent 1.5px) 0 0 / 14px 100% no-repeat;
+  }
 }
 
 .ends {

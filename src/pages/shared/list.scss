@@ -22,6 +22,10 @@ app-search-box {
   }
 }
 
+.tools ::ng-deep > app-picker {
+  flex: 1 1 12rem;
+}
+
 select {
   flex: 1 1 8.5rem;
   inline-size: 8.5rem;

@@ -7,7 +7,7 @@
       @if (section(); as section) {
         <span class="name serif section">{{ section.heading }}</span>
       } @else if (scrolledPastTitle()) {
-        <span class="name serif" aria-hidden="true">{{ heading() }}</span>
+        <span class="name serif" aria-hidden="true">{{ name() ?? heading() }}</span>
       } @else {
         <span class="name serif campus">
           @if (!back()) {
@@ -17,6 +17,9 @@
       }
       @for (tool of tools; track tool) {
         <ng-container *ngComponentOutlet="tool" />
+      }
+      @if (section()) {
+        <app-action-menu [actions]="lesserActions()" />
       }
     </div>
   </ion-toolbar>
@@ -48,8 +51,8 @@
       </div>
       <div class="actions cluster no-print">
         <ng-content select="[pageActions]" />
-        @if (actions().length > 0) {
-          <app-action-bar [actions]="actions()" [room]="isWide() ? 3 : 1" />
+        @if (shownActions().length > 0) {
+          <app-action-bar [actions]="shownActions()" [room]="isWide() ? 3 : 1" />
         }
       </div>
     </div>

@@ -96,14 +96,24 @@ ion-back-button {
   min-block-size: var(--target);
 }
 
-// The subheading wraps before it pushes the actions onto a line of their own.
 .titles {
-  flex: 1 1 min-content;
+  flex: 999 1 auto;
   min-inline-size: 0;
   max-inline-size: 100%;
 
+  // It wraps before it pushes the actions onto a line of their own.
   > .soft {
-    min-inline-size: min(9rem, 100%);
+    min-inline-size: min(11rem, 100%);
+    contain: inline-size;
+  }
+}
+
+// On a line of their own, a phone's actions fill it.
+@media (max-width: 575px) {
+  .actions,
+  app-action-bar,
+  .actions ::ng-deep .button:not(.icon) {
+    flex: 1 1 auto;
   }
 }
 
@@ -122,11 +132,6 @@ ion-back-button {
   }
   &:not(:has(.actions > :not([hidden]))) {
     position: absolute;
-  }
-  .actions,
-  app-action-bar,
-  .actions ::ng-deep .button:not(.icon) {
-    flex: 1 1 auto;
   }
 }
 

@@ -28,6 +28,7 @@ import { injectPresence } from '../../data/on-screen';
 import { Session } from '../../services/session';
 import type { Action } from './action';
 import { ActionBar } from './action-bar';
+import { ActionMenu } from './action-menu';
 import { Feedback } from './feedback';
 import { HEADER_TOOLS } from './header-tools';
 import { SectionStrip } from './section-strip';
@@ -41,6 +42,7 @@ const REFRESH_SHOWN_MS = 600;
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     ActionBar,
+    ActionMenu,
     IonBackButton,
     IonContent,
     IonHeader,
@@ -56,6 +58,8 @@ const REFRESH_SHOWN_MS = 600;
 })
 export class Page {
   readonly heading = input.required<string | undefined>();
+  /** What the screen is called in the header and the browser's tab, where that is not its heading. */
+  readonly name = input<string>();
   readonly subheading = input<string>();
   /** Where Back leads when there is no history, as after following a link. */
   readonly back = input<string>();
@@ -80,6 +84,9 @@ export class Page {
   protected readonly path = `/${inject(ActivatedRoute).snapshot.routeConfig?.path}`;
   /** On a phone, a tab's own screens are headed by its name and a strip of them, in place of a heading each. */
   protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.role(), this.path)));
+  /** There, only the main action takes room from the content. The others go in the header's menu. */
+  protected readonly lesserActions = computed(() => this.actions().filter(({ primary }) => !primary));
+  protected readonly shownActions = computed(() => this.actions().filter(({ primary }) => primary || !this.section()));
 
   constructor() {
     void inject(Feedback).preload();
@@ -87,7 +94,7 @@ export class Page {
     const documentTitle = inject(Title);
     const { isOnScreen, returns } = injectPresence();
     const nameDocument = (): void => {
-      const name = [this.heading(), this.institution()?.name].filter(Boolean).join(' · ');
+      const name = [this.name() ?? this.heading(), this.institution()?.name].filter(Boolean).join(' · ');
       if (isOnScreen()) documentTitle.setTitle(name);
     };
     effect(nameDocument);

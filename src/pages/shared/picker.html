@@ -39,7 +39,7 @@
     [id]="id"
     [class.settled]="!multiple() && ids().length > 0 && !text()"
     [value]="text()"
-    [placeholder]="!multiple() && ids().length > 0 ? '' : source().prompt"
+    [placeholder]="!multiple() && ids().length > 0 ? '' : (placeholder() ?? source().prompt)"
     [attr.aria-expanded]="isOpen()"
     [attr.aria-controls]="isOpen() ? id + '-matches' : null"
     [attr.aria-activedescendant]="isOpen() && matches().length > 0 ? id + '-' + active() : null"

@@ -41,6 +41,8 @@ export class Picker<Item, Value extends string | readonly string[] | null | unde
   readonly where = input<object>({});
   readonly name = input<string>();
   readonly value = model<Value>(null as Value);
+  /** In place of the source's prompt. With `hideLabel` it must say what the field is for. */
+  readonly placeholder = input<string>();
   readonly hint = input<string>();
   readonly multiple = input(false, { transform: booleanAttribute });
   readonly optional = input(false, { transform: booleanAttribute });

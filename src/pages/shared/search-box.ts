@@ -2,6 +2,7 @@ import type { ElementRef } from '@angular/core';
 import { ChangeDetectionStrategy, Component, DestroyRef, effect, inject, input, model, viewChild } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { searchOutline } from 'ionicons/icons';
+import { injectWiderThan } from './width';
 
 /** Gives its text once typing pauses, or on Enter. */
 @Component({
@@ -17,7 +18,7 @@ import { searchOutline } from 'ionicons/icons';
       enterkeyhint="search"
       autocomplete="off"
       maxlength="200"
-      [placeholder]="label()"
+      [placeholder]="isWide() ? label() : 'Search'"
       [attr.aria-label]="label()"
       (input)="giveIn(pauseMs())"
       (keydown.enter)="giveIn(0)"
@@ -49,6 +50,7 @@ export class SearchBox {
   readonly value = model('');
   readonly pauseMs = input(200);
 
+  protected readonly isWide = injectWiderThan(14);
   protected readonly icon = searchOutline;
   private readonly box = viewChild.required<ElementRef<HTMLInputElement>>('box');
   private timer?: ReturnType<typeof setTimeout>;

@@ -2,18 +2,20 @@ import { Component, ElementRef, afterNextRender, inject, input } from '@angular/
 import { RouterLink } from '@angular/router';
 import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import type { Section } from '../../config/navigation';
-import { Badges } from '../../services/badges';
-import { Count } from './count';
 
 /** The screens of one of a phone's tabs. They are links, since each has an address of its own. */
 @Component({
   selector: 'app-section-strip',
-  imports: [Count, IonRouterLinkWithHref, RouterLink],
+  imports: [IonRouterLinkWithHref, RouterLink],
   template: `
     <nav class="strip" [attr.aria-label]="section().heading">
       @for (screen of section().screens; track screen.path) {
-        <a [routerLink]="screen.path" routerDirection="root" [attr.aria-current]="screen.path === path() ? 'page' : null">
-          {{ screen.label }} <app-count [value]="badges.of(screen.path)" />
+        <a
+          [routerLink]="screen.path"
+          routerDirection="root"
+          [attr.aria-current]="screen.path === path() ? 'page' : null"
+        >
+          {{ screen.label }}
         </a>
       }
     </nav>
@@ -23,19 +25,18 @@ import { Count } from './count';
       display: block;
     }
     nav {
-      padding-inline: calc(var(--gutter) - 8px);
+      padding-inline: calc(var(--gutter) - 6px);
     }
     a {
       flex: 1 0 auto;
-      padding-inline: 8px;
-      font-size: 0.875rem;
+      padding-inline: 6px;
+      font-size: var(--text-small);
     }
   `,
 })
 export class SectionStrip {
   readonly section = input.required<Section>();
   readonly path = input.required<string>();
-  protected readonly badges = inject(Badges);
 
   constructor() {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;

@@ -4,7 +4,6 @@ import { NavigationEnd, Router } from '@angular/router';
 import { filter, map } from 'rxjs';
 import { screenAt, sectionsFor, type Screen } from '../../config/navigation';
 import { Outbox } from '../../data/outbox';
-import { Badges } from '../../services/badges';
 import { Session } from '../../services/session';
 
 /** The signed-in role's screens, and which of them is open. */
@@ -12,7 +11,6 @@ import { Session } from '../../services/session';
 export class Menu {
   private readonly session = inject(Session);
   private readonly router = inject(Router);
-  private readonly badges = inject(Badges);
   private readonly outbox = inject(Outbox);
   private readonly url = toSignal(
     this.router.events.pipe(
@@ -33,12 +31,9 @@ export class Menu {
   /** Undefined under More. */
   readonly tab = computed(() => this.tabs().find(({ screens }) => screens.some((each) => each === this.screen())));
 
+  /** Refused work, which only its owner can put right. Unread notifications are counted on the bell. */
   countOn(screens: Screen[]): number {
-    // The bell on every page already shows how many notifications are unread.
-    const counts = screens.filter(({ path }) => path !== '/notifications').map(({ path }) =>
-      path === '/outbox' ? this.outbox.needsAttention().length : this.badges.of(path),
-    );
-    return counts.reduce((sum, count) => sum + count, 0);
+    return screens.some(({ path }) => path === '/outbox') ? this.outbox.needsAttention().length : 0;
   }
 }
 

@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronForward } from 'ionicons/icons';
 import { Page } from '../shared/page';
-import { Count } from '../shared/count';
+import { Count } from './count';
 import { Menu } from './menu';
 
 @Component({

@@ -6,7 +6,7 @@ import { chevronDown } from 'ionicons/icons';
 import { ROLE_LABELS } from '#models/roles';
 import type { Section } from '../../config/navigation';
 import { Session } from '../../services/session';
-import { Count } from '../shared/count';
+import { Count } from './count';
 import { keepCurrentLinkInView, Menu } from './menu';
 
 /** More links than this do not fit a laptop's screen. */
@@ -59,7 +59,9 @@ export class SideMenu {
   protected readonly menu = inject(Menu);
   protected readonly roleLabels = ROLE_LABELS;
   protected readonly chevron = chevronDown;
-  protected readonly folds = computed(() => this.menu.sections().flatMap(({ screens }) => screens).length > MOST_UNFOLDED);
+  protected readonly folds = computed(
+    () => this.menu.sections().flatMap(({ screens }) => screens).length > MOST_UNFOLDED,
+  );
 
   /** One section at a time: that of the open screen, until another is chosen. */
   private readonly unfolded = linkedSignal(() => {

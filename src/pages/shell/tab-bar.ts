@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { ellipsisHorizontal } from 'ionicons/icons';
-import { Count } from '../shared/count';
+import { Count } from './count';
 import { Menu } from './menu';
 
 /** A phone's tabs. They are links, since each has an address of its own. */

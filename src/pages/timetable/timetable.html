@@ -4,6 +4,7 @@
       <app-search-box label="Search by course or room" [value]="search() ?? ''" (valueChange)="search.set($event)" />
       <app-picker
         label="One person's timetable"
+        placeholder="Anyone's timetable"
         hideLabel
         [source]="people"
         [value]="personId() ?? null"
