@@ -86,9 +86,12 @@ export async function backUp(settings: Settings, file: string, signal?: AbortSig
 
 async function recordBackup(settings: Settings, file: string, contents: BackupContents): Promise<void> {
   const { takenAt, rows, files, missingFiles } = contents;
-  const db = await openDatabase(settings);
   const details = { file, records: rows, uploads: files, missingUploads: missingFiles };
-  await audit({ db, now: takenAt, user: null }, { action: 'backup.create', summary: 'Took a backup', details }).finally(
-    () => db.destroy(),
-  );
+  try {
+    const db = await openDatabase(settings);
+    const entry = { action: 'backup.create', summary: 'Took a backup', details } as const;
+    await audit({ db, now: takenAt, user: null }, entry).finally(() => db.destroy());
+  } catch (error) {
+    throw new OperatorError(`${file} is complete, but the audit log could not record it: ${(error as Error).message}`);
+  }
 }

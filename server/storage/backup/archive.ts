@@ -43,9 +43,11 @@ export class ArchiveWriter {
     await this.append([Buffer.alloc(2 * BLOCK)], true);
   }
 
-  private append(bytes: Entry['bytes'], compress: boolean): Promise<void> {
+  private async append(bytes: Entry['bytes'], compress: boolean): Promise<void> {
     const gzip = createGzip({ ...CHUNK, level: compress ? 1 : 0 });
-    return pipeline(bytes, gzip, createWriteStream(this.file, { flags: 'a' }), { signal: this.signal });
+    const written = pipeline(bytes, gzip, createWriteStream(this.file, { flags: 'a' }), { signal: this.signal });
+    // The pipeline's own error for an abort leaves out the reason.
+    await written.finally(() => this.signal?.throwIfAborted());
   }
 
   private async *encode(entries: AsyncIterable<Entry> | Entry[]): Bytes {
