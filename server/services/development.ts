@@ -4,7 +4,17 @@ import type { DepartmentTally, developmentApi, DevelopmentEntry } from '#models/
 import { groupBy } from '#models/group-by';
 import { found, invalid } from '#models/refusal';
 import { fold } from '#models/search';
-import { deleteEntry, insertEntry, listEntries, tallyByPerson, tallyByYear, updateEntry, type NewEntry, type Tally } from '../data/development';
+import { sumOf } from '#models/sum';
+import {
+  deleteEntry,
+  insertEntry,
+  listEntries,
+  tallyByPerson,
+  tallyByYear,
+  updateEntry,
+  type NewEntry,
+  type Tally,
+} from '../data/development';
 import { listStaff, type StaffMember } from '../data/staff';
 import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
 import type { Context, Tx } from './context';
@@ -17,7 +27,10 @@ async function ownEntry(tx: Tx, id: string): Promise<DevelopmentEntry> {
   return found((await listEntries(tx, { id, mine: true, limit: 2, offset: 0 })).items[0], 'entry');
 }
 
-async function checkedEntry(tx: Tx, { title, hours, date, fileId = null }: Parsed<typeof developmentApi.create>): Promise<NewEntry> {
+async function checkedEntry(
+  tx: Tx,
+  { title, hours, date, fileId = null }: Parsed<typeof developmentApi.create>,
+): Promise<NewEntry> {
   const errors = developmentErrors({ date }, tx.today);
   if (errors) throw invalid(errors);
   if (fileId) await ownUpload(tx, fileId);
@@ -38,8 +51,8 @@ function tallyOf(departmentId: string | null, name: string, people: Tally[]): De
     name,
     staff: people.length,
     participants: people.filter(({ entries }) => entries > 0).length,
-    entries: people.reduce((sum, { entries }) => sum + entries, 0),
-    hours: people.reduce((sum, { hundredths }) => sum + hundredths, 0) / 100,
+    entries: sumOf(people, ({ entries }) => entries),
+    hours: sumOf(people, ({ hundredths }) => hundredths) / 100,
   };
 }
 
@@ -48,7 +61,11 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
 
   async years({ db, user }) {
     const tallies = await tallyByYear(db, user.id);
-    const items = tallies.map(({ year, entries, hundredths }) => ({ year: Number(year), entries, hours: hundredths / 100 }));
+    const items = tallies.map(({ year, entries, hundredths }) => ({
+      year: Number(year),
+      entries,
+      hours: hundredths / 100,
+    }));
     return { items, total: items.length };
   },
 
@@ -64,11 +81,23 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
       by === 'person'
         ? writeCsv(
             ['Name', 'E-mail', 'Department', 'Entries', 'Hours'],
-            people.map((person) => [person.userName, person.email, person.departmentName, person.entries, person.hundredths / 100]),
+            people.map((person) => [
+              person.userName,
+              person.email,
+              person.departmentName,
+              person.entries,
+              person.hundredths / 100,
+            ]),
           )
         : writeCsv(
             ['Department', 'Staff', 'Took part', 'Entries', 'Hours'],
-            [...items, all].map(({ name, staff, participants, entries, hours }) => [name, staff, participants, entries, hours]),
+            [...items, all].map(({ name, staff, participants, entries, hours }) => [
+              name,
+              staff,
+              participants,
+              entries,
+              hours,
+            ]),
           );
     return new Download(`development-${year}-by-${by}.csv`, CSV_TYPE, csv);
   },

@@ -5,6 +5,7 @@ import { combinedPercent, gpaOf, gradedAt, isPass } from './grades';
 import { groupBy } from './group-by';
 import { hundredths, markFields } from './mark';
 import { gradedFields, type ExamResult, type Result } from './result';
+import { sumOf } from './sum';
 
 /** One course in one exam: its papers together. */
 const attempt = z.object({
@@ -94,8 +95,7 @@ export function examsOf(attempts: readonly Attempt[]): ExamResult[] {
 }
 
 function creditsOf(courses: readonly Attempt[]): Pick<AcademicRecord, keyof typeof standing> {
-  const sum = (some: readonly Attempt[]): number =>
-    some.reduce((all, { credits }) => all + hundredths(credits), 0) / 100;
+  const sum = (some: readonly Attempt[]): number => sumOf(some, ({ credits }) => hundredths(credits)) / 100;
   return { creditsAttempted: sum(courses), creditsEarned: sum(courses.filter(isPass)) };
 }
 

@@ -1,4 +1,5 @@
 import { counted } from './plural';
+import { sumOf } from './sum';
 
 export const STATUSES = ['present', 'late', 'absent'] as const;
 export type Status = (typeof STATUSES)[number];
@@ -42,8 +43,8 @@ export function standingOf({ present, late, absent }: Tally): Standing {
 
 /** All classes taken together. One flagged course flags the whole, however good the rest are. */
 export function pooled(courses: readonly Standing[]): Standing {
-  const attended = courses.reduce((sum, course) => sum + course.attended, 0);
-  const held = courses.reduce((sum, course) => sum + course.held, 0);
+  const attended = sumOf(courses, (course) => course.attended);
+  const held = sumOf(courses, (course) => course.held);
   return { held, attended, percent: percentOf(attended, held), flagged: courses.some(({ flagged }) => flagged) };
 }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { BANDS, dividedHalfUp, gradeAt, GRADES, percentOf, type Band } from './grades';
 import { hundredths, type MarkFields } from './mark';
+import { sumOf } from './sum';
 
 /** Below this, an average would give away the other students' marks. */
 const FEWEST_FOR_CLASS_AVERAGE = 5;
@@ -28,7 +29,7 @@ function bandsOf(count: (band: Band) => number): Record<Band, number> {
 }
 
 function summed(bands: Record<Band, number>, blank: number): Distribution {
-  const sat = GRADES.reduce((sum, grade) => sum + bands[grade], 0);
+  const sat = sumOf(GRADES, (grade) => bands[grade]);
   const passRate = sat === 0 ? null : dividedHalfUp((sat - bands.F) * 1000, sat) / 10;
   return { candidates: sat + bands.AB + bands.WH + blank, blank, sat, passRate, bands };
 }
@@ -46,10 +47,9 @@ export function distributionOf(counts: readonly MarkCount[], maxMarks: number): 
 }
 
 export function pooled(papers: readonly Distribution[]): Distribution {
-  const sum = (part: (paper: Distribution) => number): number => papers.reduce((all, paper) => all + part(paper), 0);
   return summed(
-    bandsOf((band) => sum(({ bands }) => bands[band])),
-    sum(({ blank }) => blank),
+    bandsOf((band) => sumOf(papers, ({ bands }) => bands[band])),
+    sumOf(papers, ({ blank }) => blank),
   );
 }
 

@@ -1,3 +1,5 @@
+import { sum } from './sum';
+
 /** One piece of coursework, as it stands for one student. Times are in any one unit, such as epoch milliseconds. */
 export interface CourseworkRecord {
   taskId: string;
@@ -179,8 +181,4 @@ function outOf(count: number, total: number): string {
 
 function percent(share: number): number {
   return Math.round(100 * share);
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

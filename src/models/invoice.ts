@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { date, id, instant, text } from './fields';
 import { MOST_AMOUNT, signedAmount, sumAmounts, type AmountLine } from './money';
 import { payment } from './payment';
+import { sumOf } from './sum';
 
 export const INVOICE_STATUSES = ['draft', 'issued', 'overdue', 'paid', 'void'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
@@ -44,7 +45,7 @@ export const invoiceLines = z.array(z.object({ label: text(120), amount: signedA
   z.maxLength(MOST_LINES),
   z.superRefine((lines, context) => {
     // A plain sum: the lines have not all passed their own checks yet.
-    const total = lines.reduce((sum, { amount }) => sum + amount, 0);
+    const total = sumOf(lines, ({ amount }) => amount);
     if (total < 0) context.addIssue('The discounts are more than the charges.');
     if (total > MOST_AMOUNT) context.addIssue('The total is too large.');
   }),

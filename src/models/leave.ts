@@ -3,6 +3,7 @@ import moment from 'moment';
 import type { DateSpan } from './days';
 import { LEAVE_TYPE_LABELS, type Allowances, type AllowanceUse, type HeldLeave, type LeaveType } from './leave-request';
 import type { FieldErrors } from './refusal';
+import { sumOf } from './sum';
 
 /** Three years: room for a sabbatical, while a mistyped year is caught. */
 export const MOST_LEAVE_DAYS = 1096;
@@ -39,7 +40,7 @@ export function daysWithin(span: DateSpan, period: DateSpan): number {
 }
 
 export function daysUsed(leave: readonly LeaveSpan[], type: LeaveType, year: number): number {
-  return leave.reduce((sum, span) => sum + (span.type === type ? daysWithin(span, yearSpan(year)) : 0), 0);
+  return sumOf(leave, (span) => (span.type === type ? daysWithin(span, yearSpan(year)) : 0));
 }
 
 /** For each year that the request touches, the days used once it is added to the person's other leave. */

@@ -4,6 +4,7 @@ import { coursesApi, type CourseDetail } from '#models/courses.api';
 import { filesApi } from '#models/files.api';
 import type { Material } from '#models/materials.api';
 import { Refusal } from '#models/refusal';
+import { sumOf } from '#models/sum';
 import { Answers, readOf, withdrawsAccess } from '../data/answers';
 import { Api } from '../data/api';
 import { Identity } from '../data/identity';
@@ -42,7 +43,7 @@ export class OfflineMaterials {
   /** From 0 to 1, for each material that is downloading or waiting its turn. */
   readonly progress = this.fractions.asReadonly();
   readonly courseIds = this.followed.asReadonly();
-  readonly totalBytes = computed(() => [...this.kept().values()].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
+  readonly totalBytes = computed(() => sumOf([...this.kept().values()], ({ sizeBytes }) => sizeBytes));
 
   constructor() {
     effect(() => {

@@ -1,3 +1,4 @@
+import { sumOf } from '#models/sum';
 import type { Labelled, Table } from './document';
 import { type Cell, heightOf, type Pages } from './pages';
 import { CELL_PADDING, INK, PAGE, RULE, TEXT, type TextStyle, WASH } from './style';
@@ -56,7 +57,7 @@ function totalRows(pages: Pages, totals: Labelled[]): Cell[][] {
 }
 
 function totalsHeight(rows: Cell[][]): number {
-  return rows.reduce((sum, cells) => sum + rowHeight(cells) + 2, 0);
+  return sumOf(rows, (cells) => rowHeight(cells) + 2);
 }
 
 export function drawTotals(pages: Pages, totals: Labelled[]): void {

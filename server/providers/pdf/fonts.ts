@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { sumOf } from '#models/sum';
 import type { Family } from './style';
 
 /** Each family lists its faces in order of preference. */
@@ -51,7 +52,7 @@ export class Face {
 
   /** At a size of one point. */
   widthOf(text: string, rtl: boolean): number {
-    return this.shapeWords(text, rtl).reduce((sum, word) => sum + word.advanceWidth, 0) / this.font.unitsPerEm;
+    return sumOf(this.shapeWords(text, rtl), (word) => word.advanceWidth) / this.font.unitsPerEm;
   }
 
   private shape(text: string, rtl: boolean): Shaped {

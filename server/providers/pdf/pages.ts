@@ -1,3 +1,4 @@
+import { sumOf } from '#models/sum';
 import { RIGHT_TO_LEFT } from './fonts';
 import { lineHeight, PAGE, type TextStyle } from './style';
 import type { Line, Typesetter } from './typesetter';
@@ -11,7 +12,7 @@ export interface Cell {
 }
 
 function sumOfHeights(lines: Line[]): number {
-  return lines.reduce((sum, line) => sum + lineHeight(line.style), 0);
+  return sumOf(lines, (line) => lineHeight(line.style));
 }
 
 export function heightOf(cells: Cell[]): number {

@@ -1,4 +1,5 @@
 import bidiFactory from 'bidi-js';
+import { sumOf } from '#models/sum';
 import type { Face, Fonts } from './fonts';
 import type { TextStyle } from './style';
 
@@ -115,7 +116,7 @@ export class Typesetter {
       ...run,
       width: run.face.widthOf(run.text, run.level % 2 === 1) * style.size,
     }));
-    return { runs, width: runs.reduce((sum, run) => sum + run.width, 0), style };
+    return { runs, width: sumOf(runs, (run) => run.width), style };
   }
 
   private runs(text: string, style: TextStyle, direction: Direction): Run[] {

@@ -4,6 +4,7 @@ import yauzl from 'yauzl';
 import { LIMITS } from '#models/limits';
 import { Refusal, tooLarge } from '#models/refusal';
 import { unusable } from '#models/sheets/sheet';
+import { sumOf } from '#models/sum';
 
 const MOST_ENTRIES = 2000;
 const inflate = promisify(inflateRaw);
@@ -18,7 +19,7 @@ async function unpack(bytes: Uint8Array, wanted: (path: string) => boolean): Pro
   if (zip.entryCount > MOST_ENTRIES) throw tooLarge(`A ZIP or a workbook may hold at most ${MOST_ENTRIES} files.`);
   const entries: yauzl.Entry[] = [];
   for await (const entry of zip.eachEntry()) entries.push(entry);
-  if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > LIMITS.unpackedBytes) {
+  if (sumOf(entries, (entry) => entry.uncompressedSize) > LIMITS.unpackedBytes) {
     throw tooLarge(`This file is larger than ${LIMITS.unpackedBytes / 2 ** 20} MB once unpacked. Split it.`);
   }
   const files = new Map<string, Buffer>();

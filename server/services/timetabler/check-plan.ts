@@ -2,6 +2,7 @@ import { describeDuration, paperLabel, type Paper } from '#models/exam';
 import type { ExamPlan } from '#models/exam-plan';
 import { counted } from '#models/plural';
 import { conflict, invalid } from '#models/refusal';
+import { sumOf } from '#models/sum';
 import { TIMETABLER } from '../../config/timetabler';
 import { secondsBetween } from '../time';
 import type { Situation } from './situation';
@@ -35,7 +36,7 @@ export function checkPlan(situation: Situation, plan: ExamPlan, now: string): vo
   const { papers, slots, students } = situation;
   if (papers.length === 0) throw conflict('no_papers', 'Add papers to this exam first.');
   if (slots.some(({ start }) => start < now)) throw invalid({ days: 'Choose days that are still to come.' });
-  if (students.reduce((sum, own) => sum + own.length, 0) > TIMETABLER.mostSittings) {
+  if (sumOf(students, (own) => own.length) > TIMETABLER.mostSittings) {
     throw conflict(
       'too_many_sittings',
       `The timetabler takes up to ${counted(TIMETABLER.mostSittings, 'sitting')}. Split this exam in two.`,

@@ -2,6 +2,7 @@ import { isBeingPlanned, type Exam, type Paper } from '#models/exam';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
+import { sumOf } from '#models/sum';
 import type { Preview, timetablerApi } from '#models/timetabler.api';
 import { findExam } from '../../data/exams';
 import { findPaper, setPaperDates } from '../../data/papers';
@@ -50,7 +51,7 @@ async function previewOf(context: SystemContext, exam: Exam, run: Proposal, situ
   }));
   const slots = situation.slots.map((slot, place) => ({
     ...slot,
-    used: papers.reduce((sum, paper) => sum + (paper.slot === place ? paper.candidates : 0), 0),
+    used: sumOf(papers, (paper) => (paper.slot === place ? paper.candidates : 0)),
   }));
   const dates = situation.papers.map(({ date }) => date);
   return {

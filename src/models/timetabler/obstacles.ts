@@ -1,3 +1,4 @@
+import { sum } from '../sum';
 import { type Attempt, placePapers } from './first-timetable';
 import { type ConflictGraph, neighboursOf } from './graph';
 import { NO_SLOT, type TimetableProblem } from './problem';
@@ -128,8 +129,4 @@ function largeClique(graph: ConflictGraph): number[] {
   return cliques
     .reduce((largest, clique) => (clique.length > largest.length ? clique : largest), [])
     .sort((a, b) => a - b);
-}
-
-function sum(values: Int32Array): number {
-  return values.reduce((total, value) => total + value, 0);
 }

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild 
 import { NavController } from '@ionic/angular/nav-controller';
 import type { Assignment } from '#models/assignment';
 import { assignmentsApi } from '#models/assignments.api';
+import { sum } from '#models/sum';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { AssignmentForm } from '../shared/assignment-form';
@@ -81,7 +82,7 @@ export class ClassAssignmentPage {
     const rows = this.work.rows();
     const marks = rows.flatMap(({ submission }) => submission?.marks ?? []);
     const toGrade = rows.filter(needsGrading).length;
-    const average = marks.length > 0 ? marks.reduce((sum, each) => sum + each) / marks.length : null;
+    const average = marks.length > 0 ? sum(marks) / marks.length : null;
     return { submitted: marks.length + toGrade, toGrade, average };
   });
 

@@ -4,6 +4,7 @@ import { checkmarkCircle, cloudDownloadOutline, stopCircleOutline } from 'ionico
 import type { CourseDetail } from '#models/courses.api';
 import { materialsApi, type Material } from '#models/materials.api';
 import { fold, searchWords } from '#models/search';
+import { sumOf } from '#models/sum';
 import { Offline } from '../../data/offline';
 import { Outbox } from '../../data/outbox';
 import { OfflineMaterials } from '../../services/offline-materials';
@@ -67,9 +68,7 @@ export class MaterialsTab {
   protected readonly search = signal('');
   protected readonly hasSearch = computed(() => this.course().materials.length >= SEARCH_FROM || !!this.search());
   protected readonly isFollowed = computed(() => this.offline.courseIds().includes(this.course().id));
-  protected readonly totalBytes = computed(() =>
-    this.course().materials.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
-  );
+  protected readonly totalBytes = computed(() => sumOf(this.course().materials, ({ sizeBytes }) => sizeBytes));
   protected readonly unsent = computed(() =>
     this.added().filter(({ state, input }) => state === 'queued' && input.id === this.course().id),
   );

@@ -4,6 +4,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { isBeingPlanned, type ExamStatus } from '#models/exam';
 import { examsApi, type ExamDetail } from '#models/exams.api';
 import { counted } from '#models/plural';
+import { sum } from '#models/sum';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
@@ -73,7 +74,7 @@ export class ExamOfficePage {
       {
         id: 'forms',
         label: 'Forms',
-        count: Object.values(exam?.formCounts ?? {}).reduce((sum, count) => sum + count, 0),
+        count: sum(Object.values(exam?.formCounts ?? {})),
       },
       { id: 'clashes', label: 'Clashes', count: this.clashes.data()?.total, hidden: !this.isPlanned() },
     ];
