@@ -3,6 +3,7 @@ import type { Assignment, AssignmentSummary } from '#models/assignment';
 import type { assignmentsApi } from '#models/assignments.api';
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
+import { idsOf } from '#models/ids';
 import { hundredths } from '#models/mark';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
@@ -69,10 +70,7 @@ export async function listSetAssignments(
     .orderBy('assignments.dueAt', 'desc')
     .orderBy('assignments.id');
   const { items, total } = await paged(assignments, filter);
-  const counts = await countWork(
-    viewer,
-    items.map(({ id }) => id),
-  );
+  const counts = await countWork(viewer, idsOf(items));
   return { items: items.map((row) => ({ ...withPlainMarks(row), counts: counts.get(row.id) })), total };
 }
 

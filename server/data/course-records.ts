@@ -1,3 +1,4 @@
+import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import { currentTermsFrom } from './attendance-figures';
 import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
@@ -59,7 +60,7 @@ export async function courseRecords({ db, today }: Viewer, courseIds: string[]):
     .select(['id', 'courseId', 'dueAt', 'maxMarks'])
     .where('courseId', 'in', courseIds)
     .execute();
-  const ids = assignments.map(({ id }) => id);
+  const ids = idsOf(assignments);
   const submissions = await db
     .selectFrom('submissions')
     .select(['assignmentId', 'studentId', 'submittedAt', 'marks'])

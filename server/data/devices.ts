@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import { idsOf } from '#models/ids';
 import type { Topic } from '#models/topics';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
@@ -27,7 +28,7 @@ export async function deleteDevices(db: Db, ids: string[]): Promise<void> {
 
 export async function recipientDeviceIds(db: Db, noticeId: string): Promise<string[]> {
   const devices = db.selectFrom('inbox').innerJoin('devices', 'devices.userId', 'inbox.userId').select('devices.id');
-  return (await devices.where('noticeId', '=', noticeId).execute()).map(({ id }) => id);
+  return idsOf(await devices.where('noticeId', '=', noticeId).execute());
 }
 
 export interface PushTarget {

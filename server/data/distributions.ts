@@ -36,9 +36,9 @@ export async function withDistributions<Paper extends MarkedPaper>(
   await inChunks(
     papers,
     async (chunk) => {
-      const idsOf = (published: boolean): string[] =>
+      const paperIdsWhere = (published: boolean): string[] =>
         chunk.filter(({ status }) => published === (status === 'published')).map(({ paperId }) => paperId);
-      const [done, open] = [idsOf(true), idsOf(false)];
+      const [done, open] = [paperIdsWhere(true), paperIdsWhere(false)];
       const rows = [
         ...(done.length > 0 ? await countPublished(db, done, cohortId) : []),
         ...(open.length > 0 ? await countCandidates(db, today, open) : []),

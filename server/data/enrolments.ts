@@ -1,5 +1,6 @@
 import type { Enrolment } from '#models/courses.api';
 import type { Page, Paging } from '#models/fields';
+import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { matches, paged } from './paging';
@@ -60,7 +61,7 @@ export async function cohortNewcomerIds(db: Db, cohortId: string, courseId: stri
     .where('cohortId', '=', cohortId)
     .where('active', '=', true)
     .where('id', 'not in', db.selectFrom('enrolments').select('studentId').where('courseId', '=', courseId));
-  return (await rows.execute()).map(({ id }) => id);
+  return idsOf(await rows.execute());
 }
 
 /** Gives those who were not enrolled before. One who had withdrawn comes back with their first starting day. */

@@ -1,5 +1,6 @@
 import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
 import type { StoredFile } from '#models/files.api';
+import { mapById } from '#models/ids';
 import type { Db } from '../storage/database';
 import type { Referrer } from '../storage/referrers';
 import type { Tables } from '../storage/tables';
@@ -29,7 +30,7 @@ export async function filesById(db: Db, ids: (string | null)[]): Promise<Map<str
   const known = ids.filter((id) => id !== null);
   if (known.length === 0) return new Map();
   const files = await db.selectFrom('files').select(FILE_COLUMNS).where('id', 'in', known).execute();
-  return new Map(files.map((file) => [file.id, file]));
+  return mapById(files);
 }
 
 /** Uploaders and administrators read any file. A kind of record with other readers adds them here. */

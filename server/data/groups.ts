@@ -1,5 +1,6 @@
 import type { Page, Paging } from '#models/fields';
 import type { GroupKind } from '#models/groups.api';
+import { idsOf } from '#models/ids';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
 import { matches, paged } from './paging';
@@ -66,5 +67,5 @@ export async function moveOutOfGroup(db: Db, kind: GroupKind, id: string, userId
 /** Its active students. */
 export async function cohortMemberIds(db: Db, cohortId: string): Promise<string[]> {
   const members = db.selectFrom('users').select('id').where('cohortId', '=', cohortId).where('active', '=', true);
-  return (await members.orderBy('search').execute()).map(({ id }) => id);
+  return idsOf(await members.orderBy('search').execute());
 }

@@ -1,4 +1,5 @@
 import { type Insertable, type Kysely, type Selectable, sql } from 'kysely';
+import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
@@ -36,7 +37,7 @@ export async function insertRecords<Table extends Keyed>(
 ): Promise<string[]> {
   const inserted = await db.insertInto(table).values(rows).returning('id').execute();
   // Neither engine promises the order of returned rows, but both number new rows in the order given.
-  return inserted.map(({ id }) => id).sort((a, b) => Number(a) - Number(b));
+  return idsOf(inserted).sort((a, b) => Number(a) - Number(b));
 }
 
 /** Each row's person exists, so the insert always becomes an update: one statement for many different values. */

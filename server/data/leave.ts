@@ -2,6 +2,7 @@ import type { Insertable, SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/contract';
 import type { DateSpan } from '#models/days';
 import type { Page } from '#models/fields';
+import { idsOf } from '#models/ids';
 import {
   HOLDING,
   LEAVE_TYPES,
@@ -93,7 +94,7 @@ export async function moveLeave(
   change: { status: LeaveStatus; decidedBy?: string; note?: string },
 ): Promise<string[]> {
   const update = db.updateTable('leaveRequests').set(change).where('id', 'in', ids).where('status', '=', was);
-  return (await update.returning('id').execute()).map(({ id }) => id);
+  return idsOf(await update.returning('id').execute());
 }
 
 export function listAbsences(db: Db, viewer: User, { from, to }: DateSpan, departmentId?: string): Promise<Absence[]> {

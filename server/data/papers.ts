@@ -1,6 +1,7 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Paper } from '#models/exam';
 import type { Page, Paging } from '#models/fields';
+import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
@@ -84,7 +85,7 @@ export async function deletePaper(db: Db, id: string): Promise<void> {
 
 export async function liveCourseIds(db: Db, termId: string): Promise<string[]> {
   const courses = db.selectFrom('courses').select('id').where('termId', '=', termId).where('archived', '=', false);
-  return (await courses.orderBy('codeKey').execute()).map(({ id }) => id);
+  return idsOf(await courses.orderBy('codeKey').execute());
 }
 
 export async function teacherIds(db: Db, courseIds: string[]): Promise<string[]> {

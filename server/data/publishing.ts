@@ -1,4 +1,5 @@
 import type { Parsed, Reply } from '#models/contract';
+import { idsOf } from '#models/ids';
 import { hundredths, type MarkFields } from '#models/mark';
 import type { publishingApi } from '#models/results.api';
 import type { Db } from '../storage/database';
@@ -86,5 +87,5 @@ export async function candidatePaperIds(db: Db, today: string, examId: string, s
   const papers = candidates(db, today)
     .select('papers.id')
     .where((eb) => eb.and({ 'examForms.examId': examId, 'examForms.studentId': studentId }));
-  return (await papers.execute()).map(({ id }) => id);
+  return idsOf(await papers.execute());
 }

@@ -1,4 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
+import { idsOf } from '#models/ids';
 import type { Recipients } from '#models/recipients';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
@@ -26,7 +27,7 @@ export function peopleAmong(
 }
 
 export async function recipientIds(db: Db, recipients: Recipients, today: string): Promise<string[]> {
-  return (await peopleAmong(db, recipients, today).select('users.id').execute()).map(({ id }) => id);
+  return idsOf(await peopleAmong(db, recipients, today).select('users.id').execute());
 }
 
 export async function countRecipients(db: Db, recipients: Recipients, today: string): Promise<number> {

@@ -1,3 +1,4 @@
+import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import type { CourseRow } from './courses';
 
@@ -32,5 +33,5 @@ export async function copyMaterials(db: Db, fromCourseId: string, courseId: stri
 
 export async function activeFacultyIds(db: Db, courseId: string): Promise<string[]> {
   const faculty = db.selectFrom('courseFaculty').innerJoin('users', 'users.id', 'courseFaculty.userId').select('id');
-  return (await faculty.where('courseId', '=', courseId).where('active', '=', true).execute()).map(({ id }) => id);
+  return idsOf(await faculty.where('courseId', '=', courseId).where('active', '=', true).execute());
 }

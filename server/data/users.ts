@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
+import { idsOf } from '#models/ids';
 import type { peopleApi, Person } from '#models/people.api';
 import { STAFF, type Role } from '#models/roles';
 import { fold } from '#models/search';
@@ -87,7 +88,7 @@ export async function findPerson(db: Db, id: string): Promise<Person | undefined
 /** Those of `ids` that are people in one of these roles. */
 export async function idsWithRole(db: Db, ids: readonly string[], roles: readonly Role[]): Promise<string[]> {
   const rows = await db.selectFrom('users').select('id').where('id', 'in', ids).where('role', 'in', roles).execute();
-  return rows.map(({ id }) => id);
+  return idsOf(rows);
 }
 
 export function listUninvited(db: Db, ids: string[] | undefined): Promise<User[]> {

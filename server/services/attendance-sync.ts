@@ -3,6 +3,7 @@ import { coversDay } from '#models/attendance-book';
 import { correctedMs, isSameMark, replaces } from '#models/attendance-marks';
 import type { registerApi } from '#models/attendance.api';
 import type { Parsed, Reply } from '#models/contract';
+import { idsOf, mapById } from '#models/ids';
 import {
   enrolmentsAmong,
   findTaughtClasses,
@@ -99,7 +100,7 @@ async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {
   const studentIds = [...new Set(records.map(({ studentId }) => studentId))];
   await lockCoursesOf(tx.db, asked);
   const classes = await findTaughtClasses(tx, asked);
-  const sessionIds = classes.map(({ id }) => id);
+  const sessionIds = idsOf(classes);
   const enrolments = await enrolmentsAmong(tx.db, { courseIds: classes.map(({ courseId }) => courseId), studentIds });
   const standing = await standingMarks(tx.db, { sessionIds, studentIds });
 
@@ -109,7 +110,7 @@ async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {
     if (!past.get(rowOf(mark))?.push(mark)) past.set(rowOf(mark), [mark]);
   }
   return {
-    classes: new Map(classes.map((session) => [session.id, session])),
+    classes: mapById(classes),
     enrolments: new Map(enrolments.map((row) => [keyOf(row.courseId, row.studentId), row])),
     standing: new Map(standing.map((mark) => [rowOf(mark), mark])),
     past,

@@ -1,4 +1,5 @@
 import { covers } from '#models/days';
+import { idsOf } from '#models/ids';
 import { found } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { fold, matchesWords, searchWords } from '#models/search';
@@ -24,10 +25,7 @@ export const holidaysHandlers: Handlers<typeof holidaysApi> = {
     const displaced = (await listUnmarkedPatternSessions(tx.db, holiday)).filter(
       ({ day, patternDay }) => day === patternDay,
     );
-    await deleteSessions(
-      tx.db,
-      displaced.map(({ id }) => id),
-    );
+    await deleteSessions(tx.db, idsOf(displaced));
     tell(tx, { roles: ROLES });
     if (displaced.some(({ start }) => start > tx.now)) {
       const days =

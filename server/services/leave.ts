@@ -1,4 +1,5 @@
 import { groupBy } from '#models/group-by';
+import { idsOf } from '#models/ids';
 import { describeSpan, leaveDays, leaveErrors, monthSpan, useOfAllowance } from '#models/leave';
 import type { LeaveRequest } from '#models/leave-request';
 import type { leaveApi } from '#models/leave.api';
@@ -64,7 +65,7 @@ async function decide(
   was: 'pending' | 'approved',
   { status, note }: Decision,
 ): Promise<number> {
-  const ids = requests.map(({ id }) => id);
+  const ids = idsOf(requests);
   const moved = new Set(await moveLeave(tx.db, ids, was, { status, note, decidedBy: tx.user.id }));
   const decided = requests.filter(({ id }) => moved.has(id));
   const [first] = decided;
@@ -107,7 +108,7 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
   async approvals(context, filter) {
     const { db } = context;
     const { items, total } = await listLeave(context, { ...filter, status: 'pending' }, 'asc');
-    const [ids, userIds] = [items.map(({ id }) => id), items.map(({ userId }) => userId)];
+    const [ids, userIds] = [idsOf(items), items.map(({ userId }) => userId)];
     const mayDecide = await decidableBy(context);
     const allowances = await findAllowances(db);
     const held = groupBy(await leaveHeldBy(db, { userIds }), ({ userId }) => userId);

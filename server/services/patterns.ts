@@ -1,5 +1,6 @@
 import type { Reply } from '#models/contract';
 import { WEEKDAYS } from '#models/days';
+import { idsOf } from '#models/ids';
 import { found, invalid } from '#models/refusal';
 import { sameWeeklySlot, type Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
@@ -78,10 +79,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     const pattern = found(await findOwnPattern(tx, id), 'weekly class');
     const { id: courseId, code } = found(await findOwnCourse(tx, pattern.courseId), 'course');
     const coming = (await listUnmarkedPatternSessions(tx.db, { patternId: id })).filter(({ start }) => start > tx.now);
-    await deleteSessions(
-      tx.db,
-      coming.map((session) => session.id),
-    );
+    await deleteSessions(tx.db, idsOf(coming));
     await deletePattern(tx.db, id);
     tell(tx, { courseId });
     if (coming.length > 0) {

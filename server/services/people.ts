@@ -1,4 +1,5 @@
 import type { Parsed } from '#models/contract';
+import { idsOf } from '#models/ids';
 import type { peopleApi, Person } from '#models/people.api';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, ROLE_LABELS } from '#models/roles';
@@ -131,7 +132,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
         details,
       })),
     );
-    tell(tx, { userIds: people.map(({ id }) => id) });
+    tell(tx, { userIds: idsOf(people) });
     return { deactivated: people.length };
   },
 
@@ -171,11 +172,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
       await enqueue(tx, mailPasswordLink, payloads, { onceKey: ({ email }) => email });
       return { invited: people.length, links: [] };
     }
-    const links = await createPasswordLinks(
-      tx,
-      people.map(({ id }) => id),
-      'invitation',
-    );
+    const links = await createPasswordLinks(tx, idsOf(people), 'invitation');
     return { invited: people.length, links: people.map((person, index) => ({ ...person, link: links[index] })) };
   },
 };

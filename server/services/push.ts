@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { idsOf } from '#models/ids';
 import type { Preferences } from '#models/preferences';
 import { HOUR } from '../config/lifetimes';
 import { deleteDevices, listPushTargets, recipientDeviceIds, type PushTarget } from '../data/devices';
@@ -51,15 +52,11 @@ export const sendPush: Job<Batch> = {
     const dead = outcomes.filter(({ kind }) => kind === 'deadToken');
     const delayed = outcomes.filter((outcome) => outcome.kind === 'retry');
     const mayRetry = secondsBetween(batch.since, context.now) < HOUR;
-    if (dead.length > 0)
-      await deleteDevices(
-        context.db,
-        dead.map(({ id }) => id),
-      );
+    if (dead.length > 0) await deleteDevices(context.db, idsOf(dead));
     if (delayed.length > 0 && mayRetry) {
       const backOff = FIRST_RETRY_SECONDS * 2 ** batch.retries * (1 + Math.random() / 2);
       const delaySeconds = Math.max(backOff, ...delayed.map(({ afterSeconds = 0 }) => afterSeconds));
-      const rest = { ...batch, deviceIds: delayed.map(({ id }) => id), retries: batch.retries + 1 };
+      const rest = { ...batch, deviceIds: idsOf(delayed), retries: batch.retries + 1 };
       await transact(context, (tx) => enqueue(tx, sendPush, [rest], { delaySeconds }));
     }
     const failure = outcomes.find((outcome) => outcome.kind === 'refused') ?? (mayRetry ? undefined : delayed[0]);

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { groupBy } from '#models/group-by';
+import { idsOf } from '#models/ids';
 import { reportOf, type ImportReport } from '#models/import-report';
 import { ROLES } from '#models/roles';
 import { sameWeeklySlot, type Pattern } from '#models/timetable';
@@ -39,7 +40,7 @@ async function planImport(
 ): Promise<{ steps: Step[]; report: ImportReport }> {
   const courses = await listTermCourses(context.db);
   const rows = withoutRepeats(sheet, timetableRows(sheet, courses, context.today));
-  const existing = await listPatterns(context.db, { courseIds: courses.map(({ id }) => id) });
+  const existing = await listPatterns(context.db, { courseIds: idsOf(courses) });
   const stored = groupBy(existing, ({ courseId }) => courseId);
 
   const steps = rows.flatMap((line): Step[] => {

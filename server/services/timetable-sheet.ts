@@ -2,6 +2,7 @@ import { codeKey } from '#models/course';
 import { WEEKDAYS } from '#models/days';
 import { text } from '#models/fields';
 import { groupBy } from '#models/group-by';
+import { idsOf } from '#models/ids';
 import { Refusal } from '#models/refusal';
 import { fold } from '#models/search';
 import type { Columns } from '#models/sheets/columns';
@@ -105,10 +106,7 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
 
 export const timetableTemplate: Handler<typeof patternsApi.template> = async ({ db, today }) => {
   const courses = (await listTermCourses(db)).filter(({ termEnd, archived }) => termEnd >= today && !archived);
-  const patterns = groupBy(
-    await listPatterns(db, { courseIds: courses.map(({ id }) => id) }),
-    ({ courseId }) => courseId,
-  );
+  const patterns = groupBy(await listPatterns(db, { courseIds: idsOf(courses) }), ({ courseId }) => courseId);
   const rows = courses.flatMap(
     ({ id, code, termName }) =>
       patterns

@@ -2,6 +2,7 @@ import { computed, effect, inject, Injectable, signal, untracked } from '@angula
 import pLimit from 'p-limit';
 import { coursesApi, type CourseDetail } from '#models/courses.api';
 import { filesApi } from '#models/files.api';
+import { mapById } from '#models/ids';
 import type { Material } from '#models/materials.api';
 import { Refusal } from '#models/refusal';
 import { sumOf } from '#models/sum';
@@ -115,7 +116,7 @@ export class OfflineMaterials {
   private async load(owner: string): Promise<void> {
     const { materials, courseIds } = await this.store.list(owner).catch(() => ({ materials: [], courseIds: [] }));
     if (owner !== this.identity.owner()) return;
-    this.kept.set(new Map(materials.map((material) => [material.id, material])));
+    this.kept.set(mapById(materials));
     this.followed.set(courseIds);
     for (const id of new Set([...courseIds, ...materials.map(({ courseId }) => courseId)]))
       this.answers.refresh(readOf(coursesApi.read, { id })).catch((error: unknown) => {

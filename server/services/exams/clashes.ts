@@ -1,6 +1,7 @@
 import { overlappingPairs, paperEnd, paperLabel, type Exam, type Paper } from '#models/exam';
 import type { Clash } from '#models/exams.api';
 import type { Page } from '#models/fields';
+import { idsOf } from '#models/ids';
 import { found } from '#models/refusal';
 import { inChunks } from '../../data/bulk';
 import { otherPapersBetween } from '../../data/exam-schedule';
@@ -74,6 +75,6 @@ export async function findClashes(
     studentCount: studentIds.length,
     students: students.filter(({ id }) => named[index]?.has(id)),
   }));
-  const paperIds = new Set([...clashes.values()].flatMap(({ pair }) => pair.map(({ id }) => id)));
+  const paperIds = new Set([...clashes.values()].flatMap(({ pair }) => idsOf(pair)));
   return { items, total: clashes.size, studentCount: affected.size, paperIds };
 }

@@ -1,6 +1,7 @@
 import { addDays } from '#models/days';
 import { nextStatus, type Exam } from '#models/exam';
 import type { ExamDetail, examsApi } from '#models/exams.api';
+import { idsOf } from '#models/ids';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
@@ -87,11 +88,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
     const sittings = user.role === 'student' ? await ownSittings(context) : undefined;
     const paperIds = sittings?.map(({ id }) => id);
     const { items, total } = await listExams(context, filter, paperIds);
-    const spans = await paperSpans(
-      context,
-      items.map(({ id }) => id),
-      paperIds,
-    );
+    const spans = await paperSpans(context, idsOf(items), paperIds);
     const waiting = user.role === 'admin' ? await formsWaiting(db) : [];
     const summaries = items.map((exam) => ({
       ...exam,

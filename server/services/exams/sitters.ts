@@ -1,4 +1,5 @@
 import { FORM_STATUSES, formWindow, type Exam, type Paper } from '#models/exam';
+import { idsOf } from '#models/ids';
 import { candidateCounts } from '../../data/candidates';
 import { papersAndForms } from '../../data/exam-schedule';
 import { ownPapersOf } from '../../data/papers';
@@ -7,8 +8,6 @@ import type { Context, SystemContext } from '../context';
 import { passedCourses } from '../results/passed-courses';
 
 type Sitting = Pick<Paper, 'courseId' | 'retake'>;
-
-const idsOf = (papers: Paper[]): string[] => papers.map(({ id }) => id);
 
 /** Tells whether a student of a paper's course may sit it: a retake is not for those who have passed. */
 async function entitlement(

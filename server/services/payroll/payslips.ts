@@ -1,8 +1,26 @@
+import { idsOf } from '#models/ids';
 import type { payslipsApi } from '#models/payroll.api';
-import { isSamePay, payErrors, payOf, sumPay, type GivenPay, type Pay, type Payslip, type PayTotals } from '#models/payslip';
+import {
+  isSamePay,
+  payErrors,
+  payOf,
+  sumPay,
+  type GivenPay,
+  type Pay,
+  type Payslip,
+  type PayTotals,
+} from '#models/payslip';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
-import { deletePayslips, findPayslip, listPayslips, releasedEarlierInYear, releasePayslips, saveDrafts, updatePayslip } from '../../data/payslips';
+import {
+  deletePayslips,
+  findPayslip,
+  listPayslips,
+  releasedEarlierInYear,
+  releasePayslips,
+  saveDrafts,
+  updatePayslip,
+} from '../../data/payslips';
 import { findPerson } from '../../data/users';
 import { payslipDocument } from '../../providers/pdf/payslip';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
@@ -31,7 +49,9 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
 
   async pdf(context, { id }) {
     const slip = await withYearToDate(context, id);
-    const bytes = await context.runtime.pdf.render(payslipDocument(context.institution, slip, describeMonth(slip.month)));
+    const bytes = await context.runtime.pdf.render(
+      payslipDocument(context.institution, slip, describeMonth(slip.month)),
+    );
     return new Download(`Payslip ${slip.month}.pdf`, PDF_TYPE, bytes);
   },
 
@@ -40,11 +60,19 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
     const person = await findPerson(tx.db, userId);
     if (!person || person.role === 'student') throw invalid({ userId: 'Choose a member of staff.' });
     await lockPayroll(tx);
-    const stored = async (): Promise<Payslip | undefined> => (await listPayslips(tx, { userId, month, limit: 2, offset: 0 })).items[0];
-    if (await stored()) throw invalid({ userId: `${person.name} already has a payslip for ${describeMonth(month)}.` }, 'duplicate');
+    const stored = async (): Promise<Payslip | undefined> =>
+      (await listPayslips(tx, { userId, month, limit: 2, offset: 0 })).items[0];
+    if (await stored())
+      throw invalid({ userId: `${person.name} already has a payslip for ${describeMonth(month)}.` }, 'duplicate');
     await saveDrafts(tx.db, month, tx.institution.currency, [{ userId, ...pay }]);
     const slip = found(await stored(), 'payslip');
-    await audit(tx, { action: 'payslip.create', recordId: slip.id, personId: userId, summary: `Made the ${titleOf(slip)}`, details: { to: pay } });
+    await audit(tx, {
+      action: 'payslip.create',
+      recordId: slip.id,
+      personId: userId,
+      summary: `Made the ${titleOf(slip)}`,
+      details: { to: pay },
+    });
     return slip;
   },
 
@@ -52,7 +80,11 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
     const pay = checkedPay(given);
     await lockPayroll(tx);
     const before = found(await findPayslip(tx, id), 'payslip');
-    const entry = { recordId: id, personId: before.userId, details: { from: amountsOf(before), to: pay, reason: reason || undefined } };
+    const entry = {
+      recordId: id,
+      personId: before.userId,
+      details: { from: amountsOf(before), to: pay, reason: reason || undefined },
+    };
     if (!before.releasedAt) {
       await updatePayslip(tx.db, id, pay);
       await audit(tx, { ...entry, action: 'payslip.update', summary: `Edited the ${titleOf(before)}` });
@@ -78,7 +110,13 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
     const slip = found(await findPayslip(tx, id), 'payslip');
     if (slip.releasedAt) throw conflict('released', 'A released payslip cannot be deleted. Correct it instead.');
     await deletePayslips(tx.db, [id]);
-    await audit(tx, { action: 'payslip.delete', recordId: id, personId: slip.userId, summary: `Deleted the ${titleOf(slip)}`, details: { from: amountsOf(slip) } });
+    await audit(tx, {
+      action: 'payslip.delete',
+      recordId: id,
+      personId: slip.userId,
+      summary: `Deleted the ${titleOf(slip)}`,
+      details: { from: amountsOf(slip) },
+    });
     return {};
   },
 
@@ -90,9 +128,13 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
       throw conflict('changed', 'The payslips have changed since you reviewed them. Check the totals again.');
     if (count === 0) return { count };
 
-    await releasePayslips(tx.db, drafts.map(({ id }) => id), tx.now);
+    await releasePayslips(tx.db, idsOf(drafts), tx.now);
     const period = describeMonth(month);
-    await audit(tx, { action: 'payroll.release', summary: `Released ${counted(count, 'payslip')} for ${period}`, details: totals });
+    await audit(tx, {
+      action: 'payroll.release',
+      summary: `Released ${counted(count, 'payslip')} for ${period}`,
+      details: totals,
+    });
     const userIds = drafts.map(({ userId }) => userId);
     await notify(tx, { to: { userIds }, topic: 'hr', title: `Your payslip for ${period} is ready`, link: '/payslips' });
     return { count };

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { idsOf } from '#models/ids';
 import type { payrollApi } from '#models/payroll.api';
 import { sumPay, type Payslip } from '#models/payslip';
 import { counted } from '#models/plural';
@@ -59,7 +60,7 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
     await lockPayroll(tx);
     const drafts = await draftsOf(tx, month);
     if (drafts.length === 0) return { count: 0 };
-    await deletePayslips(tx.db, drafts.map(({ id }) => id));
+    await deletePayslips(tx.db, idsOf(drafts));
     const summary = `Deleted ${counted(drafts.length, 'unreleased payslip')} for ${describeMonth(month)}`;
     await audit(tx, { action: 'payroll.discard', summary, details: sumPay(drafts) });
     return { count: drafts.length };
@@ -67,7 +68,10 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
 
   import: {
     async staged(context, { month, apply }) {
-      const source = await readPaySheet(await buffer((await context.http.upload()).stream), context.institution.currency);
+      const source = await readPaySheet(
+        await buffer((await context.http.upload()).stream),
+        context.institution.currency,
+      );
       if (!apply) return (await planRun(context, month, source, false)).report;
       return commit(context, async (tx) => {
         await lockPayroll(tx);

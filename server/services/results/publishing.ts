@@ -21,7 +21,7 @@ import { reporting } from '../reporting';
 import { tell } from '../transaction';
 import { asResultList } from './results';
 
-const idsOf = (papers: PaperFigures[]): string[] => papers.map(({ paperId }) => paperId);
+const paperIdsOf = (papers: PaperFigures[]): string[] => papers.map(({ paperId }) => paperId);
 
 async function figuresOf(context: Context, examId: string): Promise<PaperFigures[]> {
   return withDistributions(context, await allPapers(context.db, { examId }));
@@ -59,7 +59,7 @@ async function leaveOut(tx: Tx, exam: Exam, strays: StrayMark[]): Promise<void> 
 export async function publishExam(tx: Tx, exam: Exam): Promise<void> {
   const papers = await figuresOf(tx, exam.id);
   checkNoBlanks(papers);
-  const { studentIds, strays } = await takeStock(tx.db, tx.today, idsOf(papers));
+  const { studentIds, strays } = await takeStock(tx.db, tx.today, paperIdsOf(papers));
   await leaveOut(tx, exam, strays);
   await freezePapers(tx.db, exam.id, new Map(papers.map((paper) => [paper.paperId, classAverageOf(paper)])));
   await setExamStatus(tx.db, exam.id, 'published', tx.now);
@@ -78,7 +78,7 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
     const { db, today } = reader;
     const exam = found(await findExam(db, id), 'exam');
     const papers = await figuresOf(reader, id);
-    const { studentIds, strays } = await takeStock(db, today, idsOf(papers));
+    const { studentIds, strays } = await takeStock(db, today, paperIdsOf(papers));
     const words = searchWords(q);
     const listed = papers
       .filter((paper) => matchesWords(fold(paperLabel(paper)), words))

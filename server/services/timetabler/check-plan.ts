@@ -1,5 +1,6 @@
 import { describeDuration, paperLabel, type Paper } from '#models/exam';
 import type { ExamPlan } from '#models/exam-plan';
+import { mapById } from '#models/ids';
 import { counted } from '#models/plural';
 import { conflict, invalid } from '#models/refusal';
 import { sumOf } from '#models/sum';
@@ -21,7 +22,7 @@ function checkPapersFit({ papers, slots }: Situation): void {
 }
 
 function checkPins(papers: Paper[], { pins, days, sittings }: ExamPlan): void {
-  const unpinned = new Map(papers.map((paper) => [paper.id, paper]));
+  const unpinned = mapById(papers);
   for (const { paperId, day, time } of pins) {
     const paper = unpinned.get(paperId);
     if (!paper) throw invalid({ pins: 'Pin only papers of this exam, and each once.' });

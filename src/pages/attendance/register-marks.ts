@@ -2,6 +2,7 @@ import { computed, effect, inject, signal, untracked, type Signal } from '@angul
 import { tallyOf, type Status } from '#models/attendance';
 import { isOnRegister, statusIn } from '#models/attendance-book';
 import { registerApi } from '#models/attendance.api';
+import { idsOf } from '#models/ids';
 import { LIMITS } from '#models/limits';
 import { Outbox, type Pending } from '../../data/outbox';
 import { query } from '../../data/query';
@@ -54,7 +55,7 @@ export class RegisterMarks {
     );
   });
 
-  private readonly listedIds = computed(() => new Set(this.students().map(({ id }) => id)));
+  private readonly listedIds = computed(() => new Set(idsOf(this.students())));
 
   readonly pendingIds = computed(() => {
     const queued = this.ownBatches().filter(({ state }) => state === 'queued');

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, signal } f
 import { Router } from '@angular/router';
 import type { Course } from '#models/course';
 import { coursesApi } from '#models/courses.api';
+import { idsOf } from '#models/ids';
 import { counted } from '#models/plural';
 import { newTermApi } from '#models/timetable.api';
 import { termOptions } from '../shared/choices';
@@ -59,7 +60,7 @@ export class CopyCoursesPage {
   private async copy(courses: Course[]): Promise<unknown> {
     const outcome = await this.feedback.write(
       newTermApi.copyCourses,
-      { id: this.id(), courseIds: courses.map(({ id }) => id), keepFaculty: this.keepFaculty() === true },
+      { id: this.id(), courseIds: idsOf(courses), keepFaculty: this.keepFaculty() === true },
       {
         confirm: { title: `Copy ${counted(courses.length, 'course')} into ${this.termName()}?`, action: 'Copy' },
         done: ({ copied, alreadyThere }) =>

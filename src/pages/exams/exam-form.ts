@@ -5,6 +5,7 @@ import { THRESHOLD_PERCENT } from '#models/attendance';
 import { formWindow } from '#models/exam';
 import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi } from '#models/exams.api';
+import { idsOf } from '#models/ids';
 import { Connection } from '../../data/connection';
 import { query } from '../../data/query';
 import { RouteFormView } from '../shared/form';
@@ -34,7 +35,7 @@ export class ExamFormPage {
 
   protected readonly form = routeForm(examFormsApi.submit, {
     fields: { paperIds: [] as string[] },
-    input: (): object => ({ id: this.id(), paperIds: this.chosen().map(({ id }) => id) }),
+    input: (): object => ({ id: this.id(), paperIds: idsOf(this.chosen()) }),
     done: ({ status }) => (status === 'accepted' ? 'Your form is unchanged' : 'Form submitted'),
     after: () => this.navigation.navigateBack(`/exams/${this.id()}`),
   });

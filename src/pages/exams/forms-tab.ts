@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { FORM_STATUSES, isBeingPlanned } from '#models/exam';
 import { examFormsApi, type ListedForm } from '#models/exam-forms.api';
 import type { ExamDetail } from '#models/exams.api';
+import { idsOf } from '#models/ids';
 import { counted } from '#models/plural';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
@@ -110,7 +111,7 @@ export class FormsTab {
     const message = `${counted(warned, 'of them has', 'of them have')} a warning. The students are told, and get their hall tickets.`;
     return this.feedback.write(
       examFormsApi.decide,
-      { id: this.exam().id, formIds: forms.map(({ id }) => id), status: 'accepted' },
+      { id: this.exam().id, formIds: idsOf(forms), status: 'accepted' },
       {
         confirm: forms.length > 1 ? { title: `Accept ${whose(forms)}?`, message, action: 'Accept' } : undefined,
         done: ({ decided }) => `${counted(decided, 'form')} accepted`,
@@ -129,7 +130,7 @@ export class FormsTab {
     if (!reason) return undefined;
     return this.feedback.write(
       examFormsApi.decide,
-      { id: this.exam().id, formIds: forms.map(({ id }) => id), status: 'rejected', reason },
+      { id: this.exam().id, formIds: idsOf(forms), status: 'rejected', reason },
       { done: ({ decided }) => `${counted(decided, 'form')} rejected` },
     );
   }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { idsOf } from '#models/ids';
 import { daysOver } from '#models/leave';
 import { LEAVE_TYPE_LABELS } from '#models/leave-request';
 import { leaveApi, type AwaitingLeave } from '#models/leave.api';
@@ -89,7 +90,7 @@ export class ApprovalQueue {
     if (note === undefined) return undefined;
     return this.feedback.write(
       leaveApi.decideMany,
-      { ids: requests.map(({ id }) => id), status, note },
+      { ids: idsOf(requests), status, note },
       {
         confirm: status === 'approved' ? { title: `Approve ${what}?`, action: 'Approve' } : undefined,
         done: ({ decided, skipped }) =>

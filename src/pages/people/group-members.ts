@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
+import { idsOf } from '#models/ids';
 import { peopleApi, type Person } from '#models/people.api';
 import { counted } from '#models/plural';
 import { Feedback } from '../shared/feedback';
@@ -73,7 +74,7 @@ export class GroupMembers {
     const title = `Remove ${counted(people.length, 'person')} from ${name}`;
     return this.feedback.write(
       groupsApi.removeMembers,
-      { kind: this.kind(), id, userIds: people.map((person) => person.id) },
+      { kind: this.kind(), id, userIds: idsOf(people) },
       {
         confirm: { title: `${title}?`, message: 'Their accounts and enrolments stay.', action: 'Remove', danger: true },
         queue: { label: title, record: this.kind() },

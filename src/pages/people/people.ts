@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
 import { groupsApi, type GroupKind } from '#models/groups.api';
+import { idsOf } from '#models/ids';
 import { peopleApi, type Person } from '#models/people.api';
 import { counted } from '#models/plural';
 import { ROLE_LABELS } from '#models/roles';
@@ -24,10 +25,6 @@ const STANDINGS = [
   { value: true, label: 'Active' },
   { value: false, label: 'Deactivated' },
 ];
-
-function idsOf(people: Person[]): string[] {
-  return people.map(({ id }) => id);
-}
 
 @Component({
   selector: 'app-people',

@@ -4,6 +4,7 @@ import { bookOutline, personOutline } from 'ionicons/icons';
 import { debounceTime } from 'rxjs';
 import type { Course } from '#models/course';
 import { coursesApi, enrolmentsApi } from '#models/courses.api';
+import { mapById } from '#models/ids';
 import { peopleApi } from '#models/people.api';
 import { ROLE_LABELS } from '#models/roles';
 import { fold, matchesWords, searchWords } from '#models/search';
@@ -65,7 +66,7 @@ export function injectFindings(text: Signal<string | undefined>): Findings {
     if (words.length === 0) return [{ heading: 'Screens', items: screens }];
 
     const known = [...(savedCourses.data()?.items ?? []), ...(courses.data()?.items ?? [])];
-    const distinct = [...new Map(known.map((course) => [course.id, course])).values()];
+    const distinct = [...mapById(known).values()];
     const foundPeople = (people.data()?.items ?? [])
       .filter(({ name, email, studentNo }) => fits(name, email, studentNo))
       .map(({ id, name, email, studentNo, role, active }) => ({

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
 import { paperLabel, type Paper } from '#models/exam';
 import type { ExamPlan } from '#models/exam-plan';
+import { mapById } from '#models/ids';
 import { fold, matchesWords, searchWords } from '#models/search';
 import type { Preview } from '#models/timetabler.api';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -31,7 +32,7 @@ export class SlotGrid {
   protected readonly isLarge = computed(() => this.papers().length > FEW_PAPERS);
 
   private readonly placed = computed(() => {
-    const known = new Map(this.papers().map((paper) => [paper.id, paper]));
+    const known = mapById(this.papers());
     const { pins, days, sittings } = this.plan();
     const pinnedSlots = new Map(
       pins.map(({ paperId, day, time }) => [

@@ -1,10 +1,11 @@
+import { mapById } from '#models/ids';
 import type { Counts } from '#models/import-report';
 import type { RosterReport } from '#models/imports.api';
 import { sumOf } from '#models/sum';
 import { inChunks } from '../../../data/bulk';
 import { allRows } from '../../../data/imports';
 import type { Context } from '../../context';
-import { byId, type Course, type Person, type Roster } from '../roster';
+import type { Course, Person, Roster } from '../roster';
 import { ClassPlanner } from './classes';
 import { planEnrollments } from './enrollments';
 import type { OneRosterSet } from './read';
@@ -15,7 +16,7 @@ async function knownSources(
   { db }: Context,
   roster: Roster,
 ): Promise<{ people: Map<string, Person>; courses: Map<string, Course> }> {
-  const [peopleById, coursesById] = [byId(roster.people.values()), byId(roster.courses())];
+  const [peopleById, coursesById] = [mapById(roster.people.values()), mapById(roster.courses())];
   const known = { people: new Map<string, Person>(), courses: new Map<string, Course>() };
   for (const { source, userId } of await allRows(db, 'oneRosterUsers')) {
     const person = peopleById.get(userId);
