@@ -4,6 +4,7 @@ import type { Notification, notificationsApi } from '#models/notifications.api';
 import { fold, matchesWords, searchWords } from '#models/search';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
+import { pageFrom } from './paging';
 
 /** A search or a filter looks through this many, so that its cost does not grow with the years. */
 const MOST_SEARCHED = 1000;
@@ -40,7 +41,7 @@ export async function listInbox(
     (item) =>
       !(unread && item.readAt) && (!topic || item.topic === topic) && matchesWords(fold(item.title, item.body), words),
   );
-  return { items: matching.slice(offset, offset + limit), total: matching.length, unread: total - read };
+  return { ...pageFrom(matching, { limit, offset }), unread: total - read };
 }
 
 export async function markRead(

@@ -30,3 +30,13 @@ export async function paged<Db, Table extends keyof Db, Row>(
   const [count] = (await counter.execute()) as { total: number }[];
   return { items, total: count?.total ?? 0 };
 }
+
+/** One page of a list that was worked out in full. */
+export function pageFrom<Item>(all: readonly Item[], { limit, offset }: Paging): Page<Item> {
+  return { items: all.slice(offset, offset + limit), total: all.length };
+}
+
+/** A list that is never paged, in the shape of one that is. */
+export function wholeList<Item>(items: Item[]): Page<Item> {
+  return { items, total: items.length };
+}

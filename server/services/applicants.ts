@@ -2,6 +2,7 @@ import { STAGE_LABELS, type Applicant } from '#models/recruitment';
 import type { applicantsApi } from '#models/recruitment.api';
 import { conflict, found, invalid } from '#models/refusal';
 import { lockRow } from '../data/locks';
+import { wholeList } from '../data/paging';
 import { deleteApplicant, findApplicants, findOpening, insertApplicant, updateApplicant } from '../data/recruitment';
 import { findUser } from '../data/users';
 import { audit } from './audit';
@@ -37,7 +38,7 @@ export const applicantsHandlers: Handlers<typeof applicantsApi> = {
   async list(context, { id }) {
     found(await findOpening(context, id), 'opening');
     const items = othersThan(context, await findApplicants(context.db, { openingId: id }));
-    return { items, total: items.length };
+    return wholeList(items);
   },
 
   async create(tx, { id: openingId, ...details }) {
@@ -53,7 +54,8 @@ export const applicantsHandlers: Handlers<typeof applicantsApi> = {
     const { email = before.email, notes = before.notes, fileId } = changes;
     if (notesWere !== undefined && notesWere !== before.notes && notes !== before.notes)
       throw conflict('changed', 'Someone else has changed these notes. Copy your text, then open the applicant again.');
-    if (email !== before.email && before.userId) throw invalid({ email: 'This applicant has an account. Change the address under People.' });
+    if (email !== before.email && before.userId)
+      throw invalid({ email: 'This applicant has an account. Change the address under People.' });
     const userId = email === before.email ? undefined : await checkAddress(tx, before.openingId, email);
     if (fileId && fileId !== before.cv?.id) await ownUpload(tx, fileId);
     await updateApplicant(tx.db, id, { ...changes, notes, userId });

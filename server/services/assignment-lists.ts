@@ -2,6 +2,7 @@ import { byUrgency, type AssignmentSummary } from '#models/assignment';
 import type { Page } from '#models/fields';
 import { searchWords } from '#models/search';
 import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../data/assignments';
+import { pageFrom } from '../data/paging';
 import type { Viewer } from '../data/scopes';
 import { assignmentsOfStudent } from '../data/student-work';
 
@@ -20,7 +21,7 @@ export async function listAssignments(
     .filter((row) => !status || (row.submission?.status ?? 'due') === status)
     .filter((row) => words.every((word) => row.search.includes(word)))
     .sort(byUrgency(viewer.now));
-  return { items: matching.slice(offset, offset + limit), total: matching.length };
+  return pageFrom(matching, { limit, offset });
 }
 
 /** For the calendar feed: the viewer's deadlines from a date on. A student's include their extensions. */

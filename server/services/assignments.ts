@@ -14,6 +14,7 @@ import {
 } from '../data/assignments';
 import { findOwnCourse } from '../data/courses';
 import { lockRow } from '../data/locks';
+import { wholeList } from '../data/paging';
 import { classWork } from '../data/student-work';
 import { feedbackByStudent, listSubmissions, workReceived } from '../data/submissions';
 import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
@@ -105,7 +106,7 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
   async students(context, { id }) {
     found(await findAssignment(context, id), 'assignment');
     const items = await classWork(context, id);
-    return { items, total: items.length };
+    return wholeList(items);
   },
 
   async extend(tx, { id, studentId, dueAt }) {

@@ -2,6 +2,7 @@ import { pooled, THRESHOLD_PERCENT } from '#models/attendance';
 import type { attendanceReportApi } from '#models/attendance-report.api';
 import { LIMITS } from '#models/limits';
 import { attendanceByCourse } from '../data/attendance-figures';
+import { pageFrom } from '../data/paging';
 import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
 import { Download, type Handlers } from './handlers';
 import { reporting } from './reporting';
@@ -40,6 +41,6 @@ export const attendanceReportHandlers: Handlers<typeof attendanceReportApi> = {
     }
     const { percent, held } = pooled(items);
     const coursesBelow = items.filter(({ flagged }) => flagged).length;
-    return { items: items.slice(offset, offset + limit), total: items.length, percent, held, coursesBelow };
+    return { ...pageFrom(items, { limit, offset }), percent, held, coursesBelow };
   },
 };

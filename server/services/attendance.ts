@@ -9,6 +9,7 @@ import { attendanceByCourse, listBelowThreshold } from '../data/attendance-figur
 import { findTaughtClasses, markHistory, type ClassRow } from '../data/attendance-marks';
 import { ownMarks, remainingClasses, studentStanding } from '../data/attendance-student';
 import { findOwnCourse } from '../data/courses';
+import { wholeList } from '../data/paging';
 import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
 import { syncAttendance } from './attendance-sync';
 import type { Context } from './context';
@@ -23,7 +24,7 @@ async function ownBook(context: Context, id: string): Promise<Book> {
 }
 
 function whole<Item>(items: Item[]): Page<Item> {
-  return { items, total: items.length };
+  return wholeList(items);
 }
 
 function bookAsCsv(book: Book, timeZone: string): string {

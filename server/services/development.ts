@@ -15,6 +15,7 @@ import {
   type NewEntry,
   type Tally,
 } from '../data/development';
+import { wholeList } from '../data/paging';
 import { listStaff, type StaffMember } from '../data/staff';
 import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
 import type { Context, Tx } from './context';
@@ -66,7 +67,7 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
       entries,
       hours: hundredths / 100,
     }));
-    return { items, total: items.length };
+    return wholeList(items);
   },
 
   async summary(context, { year, format, by = 'department' }) {
@@ -75,7 +76,7 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
       .map(([id, members]) => tallyOf(id, members[0].departmentName ?? NO_DEPARTMENT, members))
       .sort((a, b) => Number(!a.departmentId) - Number(!b.departmentId) || a.name.localeCompare(b.name, 'en'));
     const all = tallyOf(null, 'Total', people);
-    if (!format) return { items, total: items.length, all };
+    if (!format) return { ...wholeList(items), all };
 
     const csv =
       by === 'person'

@@ -5,6 +5,7 @@ import { ROLES } from '#models/roles';
 import { fold, matchesWords, searchWords } from '#models/search';
 import type { holidaysApi } from '#models/timetable.api';
 import { deleteHoliday, insertHoliday, listHolidays } from '../data/holidays';
+import { pageFrom } from '../data/paging';
 import { listPatterns } from '../data/patterns';
 import { deleteSessions, listUnmarkedPatternSessions } from '../data/sessions';
 import type { Handlers } from './handlers';
@@ -16,7 +17,7 @@ import { scheduleClasses } from './weekly-classes';
 export const holidaysHandlers: Handlers<typeof holidaysApi> = {
   async list({ db }, { q, limit, offset }) {
     const holidays = (await listHolidays(db)).filter(({ name }) => matchesWords(fold(name), searchWords(q)));
-    return { items: holidays.slice(offset, offset + limit), total: holidays.length };
+    return pageFrom(holidays, { limit, offset });
   },
 
   async create(tx, details) {

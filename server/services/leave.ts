@@ -19,6 +19,7 @@ import {
   saveAllowances,
 } from '../data/leave';
 import { lockRow } from '../data/locks';
+import { wholeList } from '../data/paging';
 import { recipientIds } from '../data/recipients';
 import { audit, type AuditEntry } from './audit';
 import type { Context, Tx } from './context';
@@ -102,7 +103,7 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
 
   async calendar({ db, user }, { month, departmentId }) {
     const items = await listAbsences(db, user, monthSpan(month), departmentId);
-    return { items, total: items.length };
+    return wholeList(items);
   },
 
   async approvals(context, filter) {

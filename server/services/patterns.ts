@@ -6,6 +6,7 @@ import { sameWeeklySlot, type Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
 import { findCourse, findOwnCourse } from '../data/courses';
 import { lockRow } from '../data/locks';
+import { wholeList } from '../data/paging';
 import { deletePattern, findOwnPattern, insertPatterns, listPatterns } from '../data/patterns';
 import { deleteSessions, listUnmarkedPatternSessions } from '../data/sessions';
 import { findClashes } from './clashes';
@@ -41,7 +42,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   async list(context, { id }) {
     found(await findOwnCourse(context, id), 'course');
     const items = await listPatterns(context.db, { courseIds: [id] });
-    return { items, total: items.length };
+    return wholeList(items);
   },
 
   async create(tx, { id: courseId, room = null, ...weekly }) {

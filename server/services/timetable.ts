@@ -8,6 +8,7 @@ import { recountAttendance } from '../data/attendance-tallies';
 import { findCourse, findOwnCourse } from '../data/courses';
 import { listHolidays } from '../data/holidays';
 import { lockRow } from '../data/locks';
+import { wholeList } from '../data/paging';
 import { asMember } from '../data/scopes';
 import { deleteSessions, findOwnSession, insertSession, listClasses, updateSession } from '../data/sessions';
 import { findUser } from '../data/users';
@@ -60,7 +61,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
         ? classes.filter(({ code, title, room }) => matchesWords(fold(code, title, room), words))
         : classes;
     const holidays = (await listHolidays(db)).filter((holiday) => holiday.from <= to && holiday.to >= from);
-    return { items, total: items.length, holidays };
+    return { ...wholeList(items), holidays };
   },
 
   async clashes(context, { id: courseId, sessionId, patternId, room = null, ...weekly }) {

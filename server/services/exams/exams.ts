@@ -18,6 +18,7 @@ import {
   updateExam,
 } from '../../data/exams';
 import { lockRow } from '../../data/locks';
+import { wholeList } from '../../data/paging';
 import { ownPapersOf, papersOf, teacherIds } from '../../data/papers';
 import { findTerm } from '../../data/terms';
 import { audit } from '../audit';
@@ -109,7 +110,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
   async schedule(context, { from = context.today, to = addDays(from, DAYS_AHEAD) }) {
     const { timeZone } = context.institution;
     const items = await papersBetween(context, instantAt(timeZone, from), instantAt(timeZone, addDays(to, 1)));
-    return { items, total: items.length };
+    return wholeList(items);
   },
 
   async clashes(context, { id }) {

@@ -5,6 +5,7 @@ import { found, invalid } from '#models/refusal';
 import { withDistributions } from '../../data/distributions';
 import { findTaughtPaper, listMarkedPapers } from '../../data/marked-papers';
 import { candidatesAmong, sheetRows } from '../../data/marks';
+import { wholeList } from '../../data/paging';
 import type { Handlers } from '../handlers';
 import { downloadSheet, importSheet } from './marks-sheet';
 import { lockForMarking, storeMarks, type NewMark } from './marking';
@@ -26,7 +27,7 @@ export const marksHandlers: Handlers<typeof marksApi> = {
   async grid(context, { id }) {
     const paper = found(await findTaughtPaper(context, id), 'paper');
     const items = await sheetRows(context.db, context.today, paper);
-    return { paper, items, total: items.length };
+    return { paper, ...wholeList(items) };
   },
 
   async save(tx, { id, marks: changes }) {

@@ -11,6 +11,7 @@ import { countForms } from '../../data/exam-forms';
 import { findExam, setExamStatus } from '../../data/exams';
 import { allPapers } from '../../data/marked-papers';
 import { writeMarks } from '../../data/marks';
+import { pageFrom } from '../../data/paging';
 import { candidatePaperIds, freezePapers, listCandidates, takeStock, type StrayMark } from '../../data/publishing';
 import { provisionalResults } from '../../data/results';
 import { audit } from '../audit';
@@ -85,8 +86,7 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
       .sort((a, b) => Math.sign(b.blank) - Math.sign(a.blank));
     return {
       exam,
-      items: listed.slice(offset, offset + limit),
-      total: listed.length,
+      ...pageFrom(listed, { limit, offset }),
       overall: pooled(papers),
       studentCount: studentIds.length,
       formsWaiting: (await countForms(db, [id])).find(({ status }) => status === 'submitted')?.count ?? 0,

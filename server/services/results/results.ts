@@ -6,6 +6,7 @@ import type { Result } from '#models/result';
 import type { PaperFigures, ResultList, resultsApi } from '#models/results.api';
 import { withDistributions } from '../../data/distributions';
 import { allPapers } from '../../data/marked-papers';
+import { pageFrom, wholeList } from '../../data/paging';
 import { listResults, publishedResults } from '../../data/results';
 import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
 import { Download, type Handlers } from '../handlers';
@@ -15,7 +16,7 @@ import { transcript, transcriptPdf } from './transcript';
 /** One student's results with their GPA, which over several exams is the cumulative one. */
 export function asResultList(items: Result[]): ResultList {
   const attempts = attemptsOf(items);
-  return { items, total: items.length, gpa: gpaOf(countingAttempts(attempts)), exams: examsOf(attempts) };
+  return { ...wholeList(items), gpa: gpaOf(countingAttempts(attempts)), exams: examsOf(attempts) };
 }
 
 function reportCsv(papers: PaperFigures[]): Download {
@@ -44,7 +45,7 @@ export const resultsHandlers: Handlers<typeof resultsApi> = {
     const published = await allPapers(reader.db, { ...filter, status: 'published' });
     const papers = (await withDistributions(reader, published, cohortId)).filter(({ candidates }) => candidates > 0);
     if (format === 'csv') return reportCsv(papers);
-    return { items: papers.slice(offset, offset + limit), total: papers.length, overall: pooled(papers) };
+    return { ...pageFrom(papers, { limit, offset }), overall: pooled(papers) };
   },
 
   transcript,
