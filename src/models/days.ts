@@ -1,4 +1,6 @@
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'] as const;
 
@@ -27,4 +29,23 @@ export function mondayOf(date: string): string {
 
 export function covers({ from, to }: DateSpan, date: string): boolean {
   return from <= date && date <= to;
+}
+
+export function sharesADay(one: DateSpan, other: DateSpan): boolean {
+  return one.from <= other.to && other.from <= one.to;
+}
+
+export function yearSpan(year: number): DateSpan {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+/** `YYYY-MM`. */
+export function monthOf(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { MINUTE_MS } from './days';
 import { id, instant, paragraph, text } from './fields';
 
 export const EXAM_STATUSES = ['draft', 'scheduled', 'evaluating', 'published'] as const;
@@ -101,7 +102,7 @@ export function paperLabel(of: Pick<Paper, 'courseCode' | 'courseTitle' | 'name'
 }
 
 export function paperEnd({ date, durationMinutes }: { date: string; durationMinutes: number }): string {
-  return new Date(Date.parse(date) + durationMinutes * 60_000).toISOString();
+  return new Date(Date.parse(date) + durationMinutes * MINUTE_MS).toISOString();
 }
 
 /** "45 min", "2 h", "1 h 30 min". */
@@ -120,7 +121,7 @@ export function overlappingPairs<Timed extends Pick<Paper, 'date' | 'durationMin
   const pairs: [Timed, Timed][] = [];
   for (const [index, { item, start }] of timed.entries()) {
     for (const later of timed.slice(index + 1)) {
-      if (later.start >= start + item.durationMinutes * 60_000) break;
+      if (later.start >= start + item.durationMinutes * MINUTE_MS) break;
       pairs.push([item, later.item]);
     }
   }

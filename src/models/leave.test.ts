@@ -1,11 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays } from './days';
-import { leaveDays, monthSpan, overlaps, useOfAllowance } from './leave';
+import { addDays, sharesADay } from './days';
+import { leaveDays, monthSpan, useOfAllowance } from './leave';
 
 const span = fc
   .tuple(fc.nat(800), fc.nat(500))
-  .map(([start, length]) => ({ type: 'earned' as const, from: addDays('2027-01-01', start), to: addDays('2027-01-01', start + length), start, length }));
+  .map(([start, length]) => ({
+    type: 'earned' as const,
+    from: addDays('2027-01-01', start),
+    to: addDays('2027-01-01', start + length),
+    start,
+    length,
+  }));
 
 test('leave over New Year counts in each year', () => {
   const request = { type: 'earned', from: '2027-12-30', to: '2028-01-03' } as const;
@@ -26,7 +32,7 @@ test('days are inclusive, split exactly over years, and overlap only when one is
       expect(leaveDays(one)).toBe(one.length + 1);
       expect(useOfAllowance(one, [], {}).reduce((sum, { used }) => sum + used, 0)).toBe(one.length + 1);
       const shared = Math.min(one.start + one.length, other.start + other.length) - Math.max(one.start, other.start);
-      expect(overlaps(one, other)).toBe(shared >= 0);
+      expect(sharesADay(one, other)).toBe(shared >= 0);
     }),
     { seed: 6 },
   );

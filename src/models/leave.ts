@@ -1,6 +1,6 @@
 // Kept apart from the shapes in leave-request.ts, so that only the leave screens load moment.
 import moment from 'moment';
-import type { DateSpan } from './days';
+import { sharesADay, yearSpan, type DateSpan } from './days';
 import { LEAVE_TYPE_LABELS, type Allowances, type AllowanceUse, type HeldLeave, type LeaveType } from './leave-request';
 import type { FieldErrors } from './refusal';
 import { sumOf } from './sum';
@@ -19,20 +19,12 @@ export function leaveDays({ from, to }: DateSpan): number {
   return dayOf(to).diff(dayOf(from), 'days') + 1;
 }
 
-export function overlaps(one: DateSpan, other: DateSpan): boolean {
-  return one.from <= other.to && other.from <= one.to;
-}
-
-export function yearSpan(year: number): DateSpan {
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
-}
-
 export function monthSpan(month: string): DateSpan {
   return { from: `${month}-01`, to: `${month}-${dayOf(`${month}-01`).daysInMonth()}` };
 }
 
 export function daysWithin(span: DateSpan, period: DateSpan): number {
-  if (!overlaps(span, period)) return 0;
+  if (!sharesADay(span, period)) return 0;
   return leaveDays({
     from: span.from > period.from ? span.from : period.from,
     to: span.to < period.to ? span.to : period.to,
@@ -70,7 +62,7 @@ export function describeSpan({ from, to }: DateSpan): string {
 export function leaveErrors(span: DateSpan, held: readonly Omit<HeldLeave, 'id'>[]): FieldErrors | undefined {
   if (span.from > span.to) return { to: 'The last day cannot be before the first.' };
   if (leaveDays(span) > MOST_LEAVE_DAYS) return { to: 'One request covers at most three years. Check the year.' };
-  const clash = held.find((other) => overlaps(span, other));
+  const clash = held.find((other) => sharesADay(span, other));
   if (!clash) return undefined;
   const kind = `${clash.status} ${LEAVE_TYPE_LABELS[clash.type].toLowerCase()} leave`;
   return { from: `These dates overlap your ${kind} of ${describeSpan(clash)}.` };

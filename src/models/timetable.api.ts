@@ -1,12 +1,10 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { daysBetween } from './days';
+import { DAY_MS, daysBetween } from './days';
 import { byId, date, id, ids, instant, nothing, pageOf, paging, paragraph, token, wallClockTime } from './fields';
 import { applying, importReport } from './import-report';
 import { ADMIN, ROLES, STAFF } from './roles';
 import { clash, classSession, holiday, LONGEST_SPAN_DAYS, pattern, room, scheduledClass, weekday } from './timetable';
-
-const DAY_MS = 86_400_000;
 
 const lastsUpToADay = z.refine<{ start: string; end: string }>(
   ({ start, end }) => start < end && Date.parse(end) - Date.parse(start) <= DAY_MS,

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { addDays, covers, weekdayOf, type DateSpan } from './days';
+import { addDays, covers, sharesADay, weekdayOf, type DateSpan } from './days';
 import { date, id, instant, text, wallClockTime } from './fields';
 
 export const room = z.nullable(text(60));
@@ -63,5 +63,5 @@ export function overlaps(a: Pick<ClassSession, 'start' | 'end'>, b: Pick<ClassSe
 
 /** Two patterns of one course that would put it in the same slot of some week. */
 export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): boolean {
-  return a.weekday === b.weekday && a.startTime === b.startTime && a.from <= b.to && b.from <= a.to;
+  return a.weekday === b.weekday && a.startTime === b.startTime && sharesADay(a, b);
 }

@@ -1,4 +1,5 @@
 import { Injectable, computed, inject } from '@angular/core';
+import { daysBetween, HOUR_MS, MINUTE_MS } from '#models/days';
 import { formatMoney, type DecimalMark } from '#models/money';
 import { wallClockAt } from '#models/wall-clock';
 import { Session } from './session';
@@ -14,9 +15,6 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 const TIME: Intl.DateTimeFormatOptions = { timeStyle: 'short' };
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Dates, numbers and money in the device's locale, and in the institution's time zone and currency. */
 @Injectable({ providedIn: 'root' })
@@ -65,7 +63,7 @@ export class Formats {
     if (isInstant && Math.abs(ahead) < MINUTE_MS) return 'just now';
     if (isInstant && Math.abs(ahead) < HOUR_MS)
       return this.relativeFormat.format(Math.trunc(ahead / MINUTE_MS), 'minute');
-    const days = (Date.parse(isInstant ? this.dateOf(value) : value) - Date.parse(this.today())) / DAY_MS;
+    const days = daysBetween(this.today(), isInstant ? this.dateOf(value) : value);
     if (isInstant && days === 0) return this.relativeFormat.format(Math.trunc(ahead / HOUR_MS), 'hour');
     return Math.abs(days) <= 30 ? this.relativeFormat.format(days, 'day') : this.day(value);
   }

@@ -1,6 +1,6 @@
 import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, FIGURES, NO_COHORT, sumFigures } from '#models/collection';
 import type { CollectionReport, CollectionScope } from '#models/collection';
-import { daysBetween } from '#models/days';
+import { addMonths, daysBetween, monthOf } from '#models/days';
 import { groupBy } from '#models/group-by';
 import type { collectionApi } from '#models/invoices.api';
 import { moneyText, sumAmounts } from '#models/money';
@@ -13,12 +13,10 @@ import { reporting } from '../reporting';
 
 /** A month with nothing in it still has its place on the chart. */
 function monthsSpanning(months: string[]): string[] {
-  const counts = months.map((month) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1);
-  const first = Math.min(...counts);
-  const length = Math.max(0, Math.max(...counts) - first + 1);
-  return Array.from({ length }, (_, index) =>
-    new Date(Date.UTC(Math.floor(first / 12), (first % 12) + index)).toISOString().slice(0, 7),
-  );
+  const sorted = months.toSorted();
+  const all: string[] = [];
+  for (let month = sorted[0]; month && month <= (sorted.at(-1) ?? ''); month = addMonths(month, 1)) all.push(month);
+  return all;
 }
 
 export async function collectionFigures(
@@ -27,7 +25,7 @@ export async function collectionFigures(
 ): Promise<CollectionReport> {
   const rows = await collectionRows(db, scope);
   const debts = await debtsByDueDate(db, scope);
-  const byMonth = groupBy(rows, ({ day }) => day?.slice(0, 7) ?? '');
+  const byMonth = groupBy(rows, ({ day }) => monthOf(day ?? ''));
   const byCohort = groupBy(rows, ({ cohortId }) => cohortId ?? NO_COHORT);
   const cohorts = [...(await cohortNames(db)), { id: NO_COHORT, name: 'No cohort' }];
   return {

@@ -1,4 +1,4 @@
-import { daysBetween } from '#models/days';
+import { daysBetween, MINUTE_MS } from '#models/days';
 import { overlappingPairs, type Exam, type Paper } from '#models/exam';
 import {
   crowdingOf,
@@ -96,7 +96,7 @@ export function crowdingAt({ timeZone, papers, students }: Situation, starts: (s
   const periods = papers.map(({ durationMinutes }, place): Period | undefined => {
     const date = starts[place];
     if (!date) return undefined;
-    const start = Date.parse(date) / 60_000;
+    const start = Date.parse(date) / MINUTE_MS;
     return { start, end: start + durationMinutes, day: daysBetween('1970-01-01', dateIn(timeZone, date)) };
   });
   return crowdingOf(students, periods);

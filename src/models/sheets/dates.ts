@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '../days';
 import { quoted, type Reading, Unreadable } from './cells';
 
 export type DateOrder = 'day first' | 'month first';
@@ -11,7 +12,6 @@ const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
 const DAY_THEN_NAME = /^(?<day>\d\d?)(?:st|nd|rd|th|\.)?[ /-]?(?<month>[a-z]{3,9})\.?,?[ /-]?(?<year>\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^(?<month>[a-z]{3,9})\.?[ /-](?<day>\d\d?)(?:st|nd|rd|th)?(?:, ?|[ /-])(?<year>\d{4})$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 function datePart(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
@@ -72,7 +72,7 @@ const CLOCK = /^(?:\d{4}-\d\d-\d\d[t ])?(\d\d?)(?:[:.h]?(\d\d)(?::00(?:\.0+)?)?|
 export function readTime(text: string, isNumber: boolean): Reading {
   const notATime = new Unreadable(`${quoted(text)} is not a time of day. Write it like 09:30 or 14:00.`);
   if (/^0\.\d+$/.test(text) && (isNumber || text.length !== 4)) {
-    return new Date(Math.round(Number(text) * 1440) * 60_000).toISOString().slice(11, 16);
+    return new Date(Math.round(Number(text) * 1440) * MINUTE_MS).toISOString().slice(11, 16);
   }
   // A workbook stores a typed 9.30 as 9.3, which cannot be told from 9.3 hours.
   if (isNumber && text.includes('.')) return notATime;

@@ -1,5 +1,5 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { addDays } from '#models/days';
+import { addMonths, monthOf } from '#models/days';
 import { month as monthRule } from '#models/fields';
 import { Formats } from '../../services/formats';
 import { urlParam } from './url-params';
@@ -10,7 +10,7 @@ export type MonthParam = Signal<string> & { step(direction: 1 | -1): void };
 export function monthParam(): MonthParam {
   const formats = inject(Formats);
   const param = urlParam('month');
-  const month = computed(() => monthRule.safeParse(param()).data ?? formats.today().slice(0, 7));
-  const step = (direction: 1 | -1): void => param.set(addDays(`${month()}-15`, 30 * direction).slice(0, 7));
+  const month = computed(() => monthRule.safeParse(param()).data ?? monthOf(formats.today()));
+  const step = (direction: 1 | -1): void => param.set(addMonths(month(), direction));
   return Object.assign(month, { step });
 }
