@@ -95,8 +95,8 @@ export function examsOf(attempts: readonly Attempt[]): ExamResult[] {
 }
 
 function creditsOf(courses: readonly Attempt[]): Pick<AcademicRecord, keyof typeof standing> {
-  const sum = (some: readonly Attempt[]): number => sumOf(some, ({ credits }) => hundredths(credits)) / 100;
-  return { creditsAttempted: sum(courses), creditsEarned: sum(courses.filter(isPass)) };
+  const creditsIn = (some: readonly Attempt[]): number => sumOf(some, ({ credits }) => hundredths(credits)) / 100;
+  return { creditsAttempted: creditsIn(courses), creditsEarned: creditsIn(courses.filter(isPass)) };
 }
 
 /** An attempt is listed under the term of its exam. A term's figures are as they stood when it ended. */

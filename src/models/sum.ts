@@ -1,7 +1,9 @@
-export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((total, item) => total + valueOf(item), 0);
+export function sumOf<Item>(items: Iterable<Item>, valueOf: (item: Item) => number): number {
+  let total = 0;
+  for (const item of items) total += valueOf(item);
+  return total;
 }
 
-export function sum(values: readonly number[]): number {
+export function sum(values: Iterable<number>): number {
   return sumOf(values, (value) => value);
 }

@@ -44,7 +44,7 @@ export class OfflineMaterials {
   /** From 0 to 1, for each material that is downloading or waiting its turn. */
   readonly progress = this.fractions.asReadonly();
   readonly courseIds = this.followed.asReadonly();
-  readonly totalBytes = computed(() => sumOf([...this.kept().values()], ({ sizeBytes }) => sizeBytes));
+  readonly totalBytes = computed(() => sumOf(this.kept().values(), ({ sizeBytes }) => sizeBytes));
 
   constructor() {
     effect(() => {

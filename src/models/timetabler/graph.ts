@@ -1,3 +1,4 @@
+import { sum } from '../sum';
 import { NO_SLOT, type TimetableProblem } from './problem';
 
 /** A problem in the form that the search reads: papers are neighbours when a student sits both. */
@@ -65,5 +66,5 @@ export function neighboursOf(graph: ConflictGraph, paper: number): Int32Array {
 
 /** How much a paper's slot matters: its students' other papers, counted once for each student. */
 export function weightOf(graph: ConflictGraph, paper: number): number {
-  return graph.shared.subarray(graph.firstEdge[paper], graph.firstEdge[paper + 1]).reduce((sum, n) => sum + n, 0);
+  return sum(graph.shared.subarray(graph.firstEdge[paper], graph.firstEdge[paper + 1]));
 }

@@ -1,3 +1,4 @@
+import { sum } from '../sum';
 import type { Random } from './random';
 
 export interface Replica {
@@ -10,7 +11,7 @@ export interface Replica {
 export function resample(replicas: Replica[], size: number, pressure: number, random: Random): Replica[] {
   const lowest = fittest(replicas).meanCost;
   const shares = replicas.map(({ meanCost }) => Math.exp(pressure * (lowest - meanCost)));
-  const total = shares.reduce((sum, share) => sum + share);
+  const total = sum(shares);
   const drawn: Replica[] = [];
   let owed = random.fraction();
   replicas.forEach((replica, index) => {
