@@ -1,19 +1,27 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { currentFrom, describeForecast, forecastOf, isFlagged, percentOf, pooled, standingOf } from './attendance';
+import {
+  currentFrom,
+  describeForecast,
+  forecastOf,
+  isFlagged,
+  attendancePercent,
+  pooled,
+  standingOf,
+} from './attendance';
 
 const RUN = { seed: 75, numRuns: 2000 };
 const record = fc.record({ attended: fc.nat(80), absent: fc.nat(40), remaining: fc.integer({ min: 1, max: 80 }) });
 
 test('late counts as attended, and the figure is rounded half up', () => {
   expect(standingOf({ present: 3, late: 1, absent: 4 })).toEqual({ held: 8, attended: 4, percent: 50, flagged: true });
-  expect(percentOf(23, 80)).toBe(28.8);
-  expect(percentOf(2, 3)).toBe(66.7);
+  expect(attendancePercent(23, 80)).toBe(28.8);
+  expect(attendancePercent(2, 3)).toBe(66.7);
 });
 
 test('the flag follows the figure shown', () => {
-  expect([percentOf(1499, 2000), isFlagged(1499, 2000)]).toEqual([75, false]);
-  expect([percentOf(1498, 2000), isFlagged(1498, 2000)]).toEqual([74.9, true]);
+  expect([attendancePercent(1499, 2000), isFlagged(1499, 2000)]).toEqual([75, false]);
+  expect([attendancePercent(1498, 2000), isFlagged(1498, 2000)]).toEqual([74.9, true]);
   expect(standingOf({ present: 0, late: 0, absent: 0 })).toMatchObject({ percent: null, flagged: false });
 });
 

@@ -26,26 +26,31 @@ export function tallyOf(statuses: Iterable<Status | null>): Tally {
 }
 
 /** To one decimal, half up. Worked in integers, since 28.75 in floating point may round either way. */
-export function percentOf(attended: number, held: number): number | null {
+export function attendancePercent(attended: number, held: number): number | null {
   return held === 0 ? null : Math.floor((attended * 2000 + held) / (held * 2)) / 10;
 }
 
 /** Judged on the figure shown, so that nobody is flagged at "75.0%". */
 export function isFlagged(attended: number, held: number): boolean {
-  return (percentOf(attended, held) ?? THRESHOLD_PERCENT) < THRESHOLD_PERCENT;
+  return (attendancePercent(attended, held) ?? THRESHOLD_PERCENT) < THRESHOLD_PERCENT;
 }
 
 export function standingOf({ present, late, absent }: Tally): Standing {
   const attended = present + late;
   const held = attended + absent;
-  return { held, attended, percent: percentOf(attended, held), flagged: isFlagged(attended, held) };
+  return { held, attended, percent: attendancePercent(attended, held), flagged: isFlagged(attended, held) };
 }
 
 /** All classes taken together. One flagged course flags the whole, however good the rest are. */
 export function pooled(courses: readonly Standing[]): Standing {
   const attended = sumOf(courses, (course) => course.attended);
   const held = sumOf(courses, (course) => course.held);
-  return { held, attended, percent: percentOf(attended, held), flagged: courses.some(({ flagged }) => flagged) };
+  return {
+    held,
+    attended,
+    percent: attendancePercent(attended, held),
+    flagged: courses.some(({ flagged }) => flagged),
+  };
 }
 
 /** A term is current if it ends on or after this day: today, or the last term's end once all are over. */
@@ -65,7 +70,7 @@ export type Forecast =
 export function forecastOf(attended: number, held: number, remaining: number): Forecast | undefined {
   if (remaining === 0) return undefined;
   const [best, all] = [attended + remaining, held + remaining];
-  if (isFlagged(best, all)) return { kind: 'out-of-reach', bestPercent: percentOf(best, all) ?? 0 };
+  if (isFlagged(best, all)) return { kind: 'out-of-reach', bestPercent: attendancePercent(best, all) ?? 0 };
 
   let classes = 0;
   if (isFlagged(attended, held)) {

@@ -1,3 +1,6 @@
+import { attendancePercent } from './attendance';
+import { groupBy } from './group-by';
+import { counted } from './plural';
 import { sum } from './sum';
 
 /** One piece of coursework, as it stands for one student. Times are in any one unit, such as epoch milliseconds. */
@@ -63,10 +66,8 @@ interface Sign {
 /** Who in one course is likely to fail or drop out, from coursework and attendance alone. The highest risk is first. */
 export function earlyWarnings(students: readonly StudentRecord[], now: number): EarlyWarning[] {
   const known = students.map((student) => ({ student, records: knownAt(student, now) }));
-  const byTask = new Map<string, CourseworkRecord[]>();
-  for (const record of known.flatMap(({ records }) => records)) {
-    if (!byTask.get(record.taskId)?.push(record)) byTask.set(record.taskId, [record]);
-  }
+  const everyRecord = known.flatMap(({ records }) => records);
+  const byTask = groupBy(everyRecord, ({ taskId }) => taskId);
   const norms = new Map([...byTask].map(([taskId, records]) => [taskId, normOf(records)]));
   const warnings = known.map(({ student, records }) => {
     const tasks = records.map((record) => ({ ...record, norm: norms.get(record.taskId) ?? normOf([]) }));
@@ -157,8 +158,7 @@ function absence(attendance: StudentRecord['attendance']): Sign | null {
   const { attended, held } = attendance;
   return {
     points: (POINTS.absent * (USUAL_ATTENDANCE * held - attended)) / (held + DOUBT.sessions),
-    // To one decimal place, as the attendance screens show it.
-    reason: `attendance ${Math.round((1000 * attended) / held) / 10}%`,
+    reason: `attendance ${attendancePercent(attended, held)}%`,
   };
 }
 
@@ -176,7 +176,7 @@ function recentMean(latestFirst: number[]): number {
 }
 
 function outOf(count: number, total: number): string {
-  return `${count} of ${total} ${total === 1 ? 'assignment' : 'assignments'}`;
+  return `${count} of ${counted(total, 'assignment')}`;
 }
 
 function percent(share: number): number {

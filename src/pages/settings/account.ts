@@ -1,5 +1,6 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { counted } from '#models/plural';
 import { ROLE_LABELS } from '#models/roles';
 import { Outbox } from '../../data/outbox';
 import { Session } from '../../services/session';
@@ -43,7 +44,7 @@ export class AccountSection {
   protected async signOut(): Promise<void> {
     const count = this.outbox.unsent().length + this.outbox.needsAttention().length;
     const warning = {
-      title: `Sign out with ${count} unsent ${count === 1 ? 'change' : 'changes'}?`,
+      title: `Sign out with ${counted(count, 'unsent change')}?`,
       message:
         'Unsent work waits on this device until you sign in here again. Nobody else who signs in can see or send it.',
       action: 'Sign out',
