@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { currentFrom, pooled, standingOf, type Standing } from '#models/attendance';
+import { currentFrom, pooledStanding, standingOf, type Standing } from '#models/attendance';
 import { prepared } from '../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
 import { enrolledOn, stillEnrolled, type Viewer } from './scopes';
@@ -58,7 +58,7 @@ export async function studentStanding(
     const tally = { present: present ?? 0, late: late ?? 0, absent: absent ?? 0 };
     return { courseId, code, title, termName, current: end >= from, ...tally, ...standingOf(tally) };
   });
-  return { courses, overall: pooled(courses.filter(({ current }) => current)) };
+  return { courses, overall: pooledStanding(courses.filter(({ current }) => current)) };
 }
 
 /** For each course, the classes that the student can still attend: not over, not cancelled and not yet marked. */

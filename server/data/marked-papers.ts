@@ -39,14 +39,14 @@ export function papersInFull(db: Db): Papers<object> {
     .innerJoin('terms', 'terms.id', 'exams.termId');
 }
 
-function selectPapers(db: Db): Papers<MarkedPaper> {
+function selectMarkedPapers(db: Db): Papers<MarkedPaper> {
   return papersInFull(db).select(PAPER_HEADING).select('exams.status');
 }
 
 export type TaughtPaper = MarkedPaper & { courseId: string };
 
 const paperAndTeacher = prepared((db, { id, userId }: { id: string; userId: string }) =>
-  selectPapers(db)
+  selectMarkedPapers(db)
     .leftJoin('courseFaculty', (join) =>
       join.onRef('courseFaculty.courseId', '=', 'courses.id').on('courseFaculty.userId', '=', userId),
     )
@@ -74,7 +74,7 @@ function papersMatching(
   db: Db,
   { paperId, studentId = '', termId, examId, status, q }: PaperFilter,
 ): Papers<MarkedPaper> {
-  return selectPapers(db)
+  return selectMarkedPapers(db)
     .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'exams.status': status }))
     .where((eb) => eb.and({ 'papers.id': paperId }))
     .$if(studentId !== '', (papers) =>

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { assignmentsApi, submissionsApi } from '#models/assignments.api';
 import { coursesApi, enrolmentsApi } from '#models/courses.api';
 import { filesApi } from '#models/files.api';
-import { instantAt } from '#models/wall-clock';
+import { instantOfWallClock } from '#models/wall-clock';
 import { useCampus } from '../campus.testing';
 import { countAwaitingGrading } from '../data/assignments';
 import { dueDatesFrom } from './assignment-lists';
@@ -11,7 +11,7 @@ import { remindOfDeadlines } from './assignment-notices';
 import { systemContext } from './context';
 
 const START = '2026-10-25T12:00:00.000Z';
-const DUE = instantAt('2026-11-02T23:59', 'America/New_York');
+const DUE = instantOfWallClock('2026-11-02T23:59', 'America/New_York');
 const campus = useCampus({ institution: { timeZone: 'America/New_York' }, now: START });
 const viewer = async ({ user }) => ({ ...(await systemContext(campus.runtime)), user });
 

@@ -1,4 +1,4 @@
-import { pooled, THRESHOLD_PERCENT } from '#models/attendance';
+import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance';
 import type { attendanceReportApi } from '#models/attendance-report.api';
 import { LIMITS } from '#models/limits';
 import { attendanceByCourse } from '../data/attendance-figures';
@@ -39,7 +39,7 @@ export const attendanceReportHandlers: Handlers<typeof attendanceReportApi> = {
       ]);
       return new Download(`attendance-${context.today}.csv`, CSV_TYPE, writeCsv(HEADINGS, rows));
     }
-    const { percent, held } = pooled(items);
+    const { percent, held } = pooledStanding(items);
     const coursesBelow = items.filter(({ flagged }) => flagged).length;
     return { ...pageFrom(items, { limit, offset }), percent, held, coursesBelow };
   },

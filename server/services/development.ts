@@ -46,7 +46,7 @@ async function staffTallies({ db }: Context, year: number): Promise<(StaffMember
     .filter(({ active, entries }) => active || entries > 0);
 }
 
-function tallyOf(departmentId: string | null, name: string, people: Tally[]): DepartmentTally {
+function departmentTally(departmentId: string | null, name: string, people: Tally[]): DepartmentTally {
   return {
     departmentId,
     name,
@@ -73,9 +73,9 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
   async summary(context, { year, format, by = 'department' }) {
     const people = await staffTallies(context, year);
     const items = [...groupBy(people, ({ departmentId }) => departmentId)]
-      .map(([id, members]) => tallyOf(id, members[0].departmentName ?? NO_DEPARTMENT, members))
+      .map(([id, members]) => departmentTally(id, members[0].departmentName ?? NO_DEPARTMENT, members))
       .sort((a, b) => Number(!a.departmentId) - Number(!b.departmentId) || a.name.localeCompare(b.name, 'en'));
-    const all = tallyOf(null, 'Total', people);
+    const all = departmentTally(null, 'Total', people);
     if (!format) return { ...wholeList(items), all };
 
     const csv =

@@ -6,7 +6,7 @@ import {
   forecastOf,
   isFlagged,
   attendancePercent,
-  pooled,
+  pooledStanding,
   standingOf,
 } from './attendance';
 
@@ -27,7 +27,7 @@ test('the flag follows the figure shown', () => {
 
 test('one flagged course flags a good total', () => {
   const courses = [standingOf({ present: 18, late: 0, absent: 0 }), standingOf({ present: 1, late: 0, absent: 1 })];
-  expect(pooled(courses)).toEqual({ held: 20, attended: 19, percent: 95, flagged: true });
+  expect(pooledStanding(courses)).toEqual({ held: 20, attended: 19, percent: 95, flagged: true });
 });
 
 test('the last term stays current until another is added', () => {

@@ -42,7 +42,7 @@ export function standingOf({ present, late, absent }: Tally): Standing {
 }
 
 /** All classes taken together. One flagged course flags the whole, however good the rest are. */
-export function pooled(courses: readonly Standing[]): Standing {
+export function pooledStanding(courses: readonly Standing[]): Standing {
   const attended = sumOf(courses, (course) => course.attended);
   const held = sumOf(courses, (course) => course.held);
   return {

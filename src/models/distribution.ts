@@ -46,7 +46,7 @@ export function distributionOf(counts: readonly MarkCount[], maxMarks: number): 
   return { ...figures, average: figures.sat === 0 ? null : dividedHalfUp(total, figures.sat) / 100 };
 }
 
-export function pooled(papers: readonly Distribution[]): Distribution {
+export function pooledDistribution(papers: readonly Distribution[]): Distribution {
   return summed(
     bandsOf((band) => sumOf(papers, ({ bands }) => bands[band])),
     sumOf(papers, ({ blank }) => blank),

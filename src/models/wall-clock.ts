@@ -25,7 +25,7 @@ export function wallClockAt(instant: string | number, timeZone: string): string 
  * The instant at which a zone's clocks show `YYYY-MM-DDTHH:mm`. When they show it twice, as summer time ends, this
  * is the first; when they skip it, there is none.
  */
-export function instantAt(wallClock: string, timeZone: string): string | undefined {
+export function instantOfWallClock(wallClock: string, timeZone: string): string | undefined {
   const asUtc = Date.parse(`${wallClock}Z`);
   if (Number.isNaN(asUtc)) return undefined;
   const match = [asUtc - DAY_MS, asUtc + DAY_MS]

@@ -35,7 +35,7 @@ export async function neighbours(
 }
 
 /** Names the students who would sit two papers at once, if the exam's papers had the dates given. */
-export async function findClashes(
+export async function findPaperClashes(
   context: SystemContext,
   exam: Exam,
   papers: Paper[],

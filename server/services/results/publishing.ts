@@ -1,4 +1,4 @@
-import { classAverageOf, pooled } from '#models/distribution';
+import { classAverageOf, pooledDistribution } from '#models/distribution';
 import { paperLabel, type Exam } from '#models/exam';
 import { groupBy } from '#models/group-by';
 import { markOf } from '#models/mark';
@@ -32,7 +32,7 @@ function checkNoBlanks(papers: PaperFigures[]): void {
   const [first, ...others] = papers.filter(({ blank }) => blank > 0);
   if (!first) return;
   const where = paperLabel(first) + (others.length > 0 ? ` and ${counted(others.length, 'other paper')}` : '');
-  const blanks = counted(pooled(papers).blank, 'mark is', 'marks are');
+  const blanks = counted(pooledDistribution(papers).blank, 'mark is', 'marks are');
   throw conflict('blank_marks', `${blanks} still blank, in ${where}. Enter a mark, AB or WH for every candidate.`);
 }
 
@@ -87,7 +87,7 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
     return {
       exam,
       ...pageFrom(listed, { limit, offset }),
-      overall: pooled(papers),
+      overall: pooledDistribution(papers),
       studentCount: studentIds.length,
       formsWaiting: (await countForms(db, [id])).find(({ status }) => status === 'submitted')?.count ?? 0,
       leftOut: exam.status === 'published' ? 0 : strays.length,

@@ -1,5 +1,5 @@
 import { attemptsOf, countingAttempts, examsOf } from '#models/academic-record';
-import { pooled } from '#models/distribution';
+import { pooledDistribution } from '#models/distribution';
 import { paperTitle } from '#models/exam';
 import { gpaOf, GRADES } from '#models/grades';
 import type { Result } from '#models/result';
@@ -45,7 +45,7 @@ export const resultsHandlers: Handlers<typeof resultsApi> = {
     const published = await allPapers(reader.db, { ...filter, status: 'published' });
     const papers = (await withDistributions(reader, published, cohortId)).filter(({ candidates }) => candidates > 0);
     if (format === 'csv') return reportCsv(papers);
-    return { ...pageFrom(papers, { limit, offset }), overall: pooled(papers) };
+    return { ...pageFrom(papers, { limit, offset }), overall: pooledDistribution(papers) };
   },
 
   transcript,

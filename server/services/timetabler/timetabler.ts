@@ -9,7 +9,7 @@ import { findPaper, setPaperDates } from '../../data/papers';
 import { findRun, replaceRun, updateRun, type Placements, type StoredRun } from '../../data/timetabler-runs';
 import { audit } from '../audit';
 import type { SystemContext, Tx } from '../context';
-import { findClashes } from '../exams/clashes';
+import { findPaperClashes } from '../exams/clashes';
 import { lockUnpublishedExam } from '../exams/exams';
 import { announcePapers } from '../exams/papers';
 import type { Handlers } from '../handlers';
@@ -39,9 +39,9 @@ function proposedPapers({ papers, slots }: Situation, { placements }: Proposal):
   return papers.map((paper) => ({ ...paper, date: slots[placements[paper.id] ?? -1]?.start ?? null }));
 }
 
-async function previewOf(context: SystemContext, exam: Exam, run: Proposal, situation: Situation): Promise<Preview> {
+async function planPreview(context: SystemContext, exam: Exam, run: Proposal, situation: Situation): Promise<Preview> {
   const proposed = proposedPapers(situation, run);
-  const clashes = await findClashes(context, exam, proposed, situation.sitters);
+  const clashes = await findPaperClashes(context, exam, proposed, situation.sitters);
   const papers = situation.papers.map(({ id, date }, place) => ({
     id,
     slot: run.placements[id] ?? null,
@@ -100,7 +100,7 @@ export const timetablerHandlers: Handlers<typeof timetablerApi> = {
   async preview(context, { id, runId }) {
     const exam = found(await findExam(context.db, id), 'exam');
     const run = await findProposal(context, id, runId);
-    return previewOf(context, exam, run, await readSituation(context, exam, run.plan));
+    return planPreview(context, exam, run, await readSituation(context, exam, run.plan));
   },
 
   async options(context, { id, runId, paperId }) {
@@ -148,7 +148,7 @@ export const timetablerHandlers: Handlers<typeof timetablerApi> = {
     const exam = await lockPlannedExam(tx, id);
     const run = await findProposal(tx, id, runId);
     const situation = await readSituation(tx, exam, run.plan);
-    const preview = await previewOf(tx, exam, run, situation);
+    const preview = await planPreview(tx, exam, run, situation);
     checkAgreed(preview, agreed, tx.now);
 
     const moved = proposedPapers(situation, run).filter((_, place) => preview.papers[place]?.moves);

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
-import { pooled, THRESHOLD_PERCENT } from '#models/attendance';
+import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance';
 import { standingIn, takenIn, UNMARKED } from '#models/attendance-book';
 import { registerApi } from '#models/attendance.api';
 import { query } from '../../data/query';
@@ -80,7 +80,7 @@ export class CourseBookPage {
   });
   protected readonly staying = computed(() => this.students().filter(({ hasLeft }) => !hasLeft));
   protected readonly below = computed(() => this.staying().filter(({ flagged }) => flagged).length);
-  protected readonly percent = computed(() => pooled(this.students()).percent);
+  protected readonly percent = computed(() => pooledStanding(this.students()).percent);
 
   protected readonly classes = computed(() => {
     const today = this.formats.today();

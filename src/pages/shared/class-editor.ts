@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { weekdayOf } from '#models/days';
 import type { ClassSession } from '#models/timetable';
 import { timetableApi } from '#models/timetable.api';
-import { instantAt, wallClockAt } from '#models/wall-clock';
+import { instantOfWallClock, wallClockAt } from '#models/wall-clock';
 import { Formats } from '../../services/formats';
 import type { Action } from './action';
 import { ClashWarning } from './clash-warning';
@@ -117,6 +117,6 @@ export class ClassEditor {
   }
 
   private instant(day: string, time: string): string {
-    return (time && instantAt(`${day || this.formats.today()}T${time}`, this.formats.timeZone())) ?? time;
+    return (time && instantOfWallClock(`${day || this.formats.today()}T${time}`, this.formats.timeZone())) ?? time;
   }
 }

@@ -1,5 +1,5 @@
 import { moneyText, parseMoney, plainDecimal, type DecimalMark } from '#models/money';
-import { instantAt, wallClockAt } from '#models/wall-clock';
+import { instantOfWallClock, wallClockAt } from '#models/wall-clock';
 
 export interface Option {
   value: string | number | boolean | null;
@@ -64,7 +64,7 @@ const KINDS = {
     type: 'datetime-local',
     read(text, { timeZone }): Reading {
       if (!/^(19|2[01])\d\d-/.test(text)) return { value: null, problem: 'Check the year.' };
-      const value = instantAt(text.slice(0, 16), timeZone);
+      const value = instantOfWallClock(text.slice(0, 16), timeZone);
       return value ? { value } : { value: null, problem: 'The clocks skip that time. Choose another.' };
     },
     write: (value, { timeZone }): string => wallClockAt(value, timeZone),
