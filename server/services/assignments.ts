@@ -17,12 +17,12 @@ import { lockRow } from '../data/locks';
 import { wholeList } from '../data/paging';
 import { classWork } from '../data/student-work';
 import { feedbackByStudent, listSubmissions, workReceived } from '../data/submissions';
-import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
+import { writeCsv } from '../providers/sheets/write-csv';
 import { listAssignments } from './assignment-lists';
 import { notifyOf } from './assignment-notices';
 import { audit } from './audit';
 import type { Context, Tx } from './context';
-import { Download, type Handlers } from './handlers';
+import { csvDownload, type Handlers } from './handlers';
 import { tell } from './transaction';
 
 async function studentOn(context: Context, id: string, studentId: string): Promise<[Assignment, StudentWork]> {
@@ -154,6 +154,6 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
       maxMarks,
       feedback.get(student.studentId),
     ]);
-    return new Download(`${courseCode} ${title} marks.csv`, CSV_TYPE, writeCsv(headings, rows));
+    return csvDownload(`${courseCode} ${title} marks`, writeCsv(headings, rows));
   },
 };

@@ -3,8 +3,8 @@ import type { attendanceReportApi } from '#models/attendance-report.api';
 import { LIMITS } from '#models/limits';
 import { attendanceByCourse } from '../data/attendance-figures';
 import { pageFrom } from '../data/paging';
-import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
-import { Download, type Handlers } from './handlers';
+import { writeCsv } from '../providers/sheets/write-csv';
+import { csvDownload, type Handlers } from './handlers';
 import { reporting } from './reporting';
 
 const HEADINGS = [
@@ -37,7 +37,7 @@ export const attendanceReportHandlers: Handlers<typeof attendanceReportApi> = {
         row.percent?.toFixed(1),
         row.below,
       ]);
-      return new Download(`attendance-${context.today}.csv`, CSV_TYPE, writeCsv(HEADINGS, rows));
+      return csvDownload(`attendance-${context.today}`, writeCsv(HEADINGS, rows));
     }
     const { percent, held } = pooledStanding(items);
     const coursesBelow = items.filter(({ flagged }) => flagged).length;

@@ -10,10 +10,10 @@ import { findTaughtClasses, markHistory, type ClassRow } from '../data/attendanc
 import { ownMarks, remainingClasses, studentStanding } from '../data/attendance-student';
 import { findOwnCourse } from '../data/courses';
 import { wholeList } from '../data/paging';
-import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
+import { writeCsv } from '../providers/sheets/write-csv';
 import { syncAttendance } from './attendance-sync';
 import type { Context } from './context';
-import { Download, type Handlers } from './handlers';
+import { csvDownload, type Handlers } from './handlers';
 
 export async function taughtClass(context: Context, id: string): Promise<ClassRow> {
   return found((await findTaughtClasses(context, [id]))[0], 'class');
@@ -60,7 +60,7 @@ export const registerHandlers: Handlers<typeof registerApi> = {
 
   async export(context, { id }) {
     const book = await ownBook(context, id);
-    return new Download(`${book.code} attendance.csv`, CSV_TYPE, bookAsCsv(book, context.institution.timeZone));
+    return csvDownload(`${book.code} attendance`, bookAsCsv(book, context.institution.timeZone));
   },
 };
 

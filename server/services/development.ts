@@ -17,10 +17,10 @@ import {
 } from '../data/development';
 import { wholeList } from '../data/paging';
 import { listStaff, type StaffMember } from '../data/staff';
-import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
+import { writeCsv } from '../providers/sheets/write-csv';
 import type { Context, Tx } from './context';
 import { ownUpload } from './files';
-import { Download, type Handlers } from './handlers';
+import { csvDownload, type Handlers } from './handlers';
 
 const NO_DEPARTMENT = 'No department';
 
@@ -100,7 +100,7 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
               hours,
             ]),
           );
-    return new Download(`development-${year}-by-${by}.csv`, CSV_TYPE, csv);
+    return csvDownload(`development-${year}-by-${by}`, csv);
   },
 
   create: async (tx, details) => ownEntry(tx, await insertEntry(tx.db, await checkedEntry(tx, details))),

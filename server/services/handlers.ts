@@ -13,6 +13,11 @@ export class Download {
   ) {}
 }
 
+/** `name` is given without its ending. */
+export function csvDownload(name: string, csv: Download['body']): Download {
+  return new Download(`${name}.csv`, 'text/csv; charset=utf-8', csv);
+}
+
 type ContextFor<R extends Route> = R['roles'] extends 'public' ? PublicContext : Context;
 type Answer<R extends Route> = Promise<R extends { download: string } ? Reply<R> | Download : Reply<R>>;
 

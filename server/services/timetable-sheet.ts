@@ -11,8 +11,8 @@ import type { Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
 import { listPatterns } from '../data/patterns';
 import { listTermCourses, type TermCourse } from '../data/term-courses';
-import { CSV_TYPE, writeCsv } from '../providers/sheets/write-csv';
-import { Download, type Handler } from './handlers';
+import { writeCsv } from '../providers/sheets/write-csv';
+import { csvDownload, type Handler } from './handlers';
 import { spanWithin } from './weekly-classes';
 
 const DAY_WORDS = Object.fromEntries(
@@ -122,5 +122,5 @@ export const timetableTemplate: Handler<typeof patternsApi.template> = async ({ 
           weekly.to,
         ]) ?? [[code, termName, '', '', '', '', '', '']],
   );
-  return new Download('timetable.csv', CSV_TYPE, writeCsv(Object.keys(TIMETABLE_COLUMNS), rows));
+  return csvDownload('timetable', writeCsv(Object.keys(TIMETABLE_COLUMNS), rows));
 };

@@ -3,8 +3,6 @@ import { FORMULA_START } from '#models/sheets/cells';
 
 export type CsvValue = string | number | boolean | null | undefined;
 
-export const CSV_TYPE = 'text/csv; charset=utf-8';
-
 // Amounts arrive as exact text, and -12.50 must stay a number.
 const NEEDS_GUARD = new RegExp(`^(?!-\\d+(\\.\\d+)?$)${FORMULA_START.source}`);
 

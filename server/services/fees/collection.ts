@@ -6,9 +6,9 @@ import type { collectionApi } from '#models/invoices.api';
 import { moneyText, sumAmounts } from '#models/money';
 import { invalid } from '#models/refusal';
 import { cohortNames, collectionRows, debtsByDueDate } from '../../data/collection';
-import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
+import { writeCsv } from '../../providers/sheets/write-csv';
 import type { SystemContext } from '../context';
-import { Download, type Handlers } from '../handlers';
+import { csvDownload, type Handlers } from '../handlers';
 import { reporting } from '../reporting';
 
 /** A month with nothing in it still has its place on the chart. */
@@ -68,6 +68,6 @@ export const collectionHandlers: Handlers<typeof collectionApi> = {
   async report(context, { format, by, ...scope }) {
     if (scope.from && scope.to && scope.from > scope.to) throw invalid({ to: 'The last month is before the first.' });
     const report = await collectionFigures(await reporting(context), scope);
-    return format === 'csv' ? new Download(`fees-by-${by}-${context.today}.csv`, CSV_TYPE, csvOf(report, by)) : report;
+    return format === 'csv' ? csvDownload(`fees-by-${by}-${context.today}`, csvOf(report, by)) : report;
   },
 };

@@ -5,10 +5,10 @@ import { ROLES } from '#models/roles';
 import { quoted } from '#models/sheets/cells';
 import { lockName } from '../../data/locks';
 import { readSheet } from '../../providers/sheets/read-sheet';
-import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
+import { writeCsv } from '../../providers/sheets/write-csv';
 import { audit } from '../audit';
 import type { Context } from '../context';
-import { Download, type Handlers } from '../handlers';
+import { csvDownload, type Handlers } from '../handlers';
 import { commit, tell } from '../transaction';
 import { COURSE_COLUMNS, ENROLMENT_COLUMNS, PEOPLE_COLUMNS, templateRows } from './columns';
 import { planCourses } from './courses';
@@ -104,6 +104,6 @@ export const importHandlers: Handlers<typeof importsApi> = {
 
   async importTemplate({ today }, { kind }) {
     const [headings = [], ...examples] = templateRows(kind, today);
-    return new Download(`${kind}.csv`, CSV_TYPE, writeCsv(headings, examples));
+    return csvDownload(kind, writeCsv(headings, examples));
   },
 };

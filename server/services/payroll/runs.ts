@@ -6,10 +6,9 @@ import { counted } from '#models/plural';
 import { invalid } from '#models/refusal';
 import { deletePayslips, monthOfRunBefore, payslipsOfMonth, reviewPayslips } from '../../data/payslips';
 import { listStaff } from '../../data/staff';
-import { CSV_TYPE } from '../../providers/sheets/write-csv';
 import { audit } from '../audit';
 import type { Context } from '../context';
-import { Download, type Handlers } from '../handlers';
+import { csvDownload, type Handlers } from '../handlers';
 import { describeMonth } from '../time';
 import { commit } from '../transaction';
 import { draftsOf, lockPayroll, storeRun } from './changes';
@@ -84,13 +83,13 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
 
   async export(context, { month }) {
     const csv = runAsCsv(await payslipsOfMonth(context, month), context.institution.currency);
-    return new Download(`payroll-${month}.csv`, CSV_TYPE, csv);
+    return csvDownload(`payroll-${month}`, csv);
   },
 
   async template(context, { month }) {
     const { current, previous } = await runAndRunBefore(context, month);
     const staff = (await listStaff(context.db)).filter(({ active }) => active);
     const csv = templateCsv(staff, [...previous, ...current], context.institution.currency);
-    return new Download(`payroll-${month}-to-fill-in.csv`, CSV_TYPE, csv);
+    return csvDownload(`payroll-${month}-to-fill-in`, csv);
   },
 };

@@ -15,9 +15,9 @@ import { unusable, type Sheet, type SheetRow as Line } from '#models/sheets/shee
 import { findTaughtPaper } from '../../data/marked-papers';
 import { sheetRows, type SheetRow } from '../../data/marks';
 import { readSheet } from '../../providers/sheets/read-sheet';
-import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
+import { writeCsv } from '../../providers/sheets/write-csv';
 import type { Context } from '../context';
-import { Download, type Handler } from '../handlers';
+import { csvDownload, type Handler } from '../handlers';
 import { commit } from '../transaction';
 import { checkIsBeingMarked, lockForMarking, storeMarks, type NewMark } from './marking';
 
@@ -148,5 +148,5 @@ export const downloadSheet: Handler<typeof marksApi.sheet> = async (context, { i
     ['Student number', 'Name', 'E-mail', 'Course code', `Marks (out of ${paper.maxMarks})`],
     rows.map((row) => [row.studentNo, row.studentName, row.email, paper.courseCode, markOf(row)]),
   );
-  return new Download(`${paperLabel(paper)}, ${paper.examName}.csv`, CSV_TYPE, csv);
+  return csvDownload(`${paperLabel(paper)}, ${paper.examName}`, csv);
 };

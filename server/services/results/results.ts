@@ -8,8 +8,8 @@ import { withDistributions } from '../../data/distributions';
 import { allPapers } from '../../data/marked-papers';
 import { pageFrom, wholeList } from '../../data/paging';
 import { listResults, publishedResults } from '../../data/results';
-import { CSV_TYPE, writeCsv } from '../../providers/sheets/write-csv';
-import { Download, type Handlers } from '../handlers';
+import { writeCsv } from '../../providers/sheets/write-csv';
+import { csvDownload, Download, type Handlers } from '../handlers';
 import { reporting } from '../reporting';
 import { transcript, transcriptPdf } from './transcript';
 
@@ -26,11 +26,7 @@ function reportCsv(papers: PaperFigures[]): Download {
     ...[paper.maxMarks, paper.candidates, paper.sat, paper.average, paper.passRate],
     ...[...GRADES.map((grade) => paper.bands[grade]), paper.bands.AB, paper.bands.WH],
   ]);
-  return new Download(
-    'Results distribution.csv',
-    CSV_TYPE,
-    writeCsv([...headings, ...GRADES, 'Absent', 'Withheld'], rows),
-  );
+  return csvDownload('Results distribution', writeCsv([...headings, ...GRADES, 'Absent', 'Withheld'], rows));
 }
 
 export const resultsHandlers: Handlers<typeof resultsApi> = {
