@@ -8,6 +8,7 @@ import { hundredths } from '#models/mark';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
+import { withMaxMarks } from './max-marks';
 import { matches, paged } from './paging';
 import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
 
@@ -25,10 +26,6 @@ export const ASSIGNMENT_COLUMNS = [
   'assignments.maxMarks',
 ] as const;
 
-export function withPlainMarks<Row extends { maxMarks: number }>(row: Row): Row {
-  return { ...row, maxMarks: row.maxMarks / 100 };
-}
-
 function ownAssignments(viewer: Viewer): SelectQueryBuilder<Tables, 'assignments' | 'courses', object> {
   return viewer.db
     .selectFrom('assignments')
@@ -42,7 +39,7 @@ export async function findAssignment(viewer: Viewer, id: string): Promise<Assign
     .select([...ASSIGNMENT_COLUMNS, 'brief'])
     .where('assignments.id', '=', id);
   const row = await query.executeTakeFirst();
-  return row && withPlainMarks(row);
+  return row && withMaxMarks(row);
 }
 
 const HAS_WORK_TO_GRADE = sql<SqlBool>`exists (select 1 from submissions
@@ -71,7 +68,7 @@ export async function listSetAssignments(
     .orderBy('assignments.id');
   const { items, total } = await paged(assignments, filter);
   const counts = await countWork(viewer, idsOf(items));
-  return { items: items.map((row) => ({ ...withPlainMarks(row), counts: counts.get(row.id) })), total };
+  return { items: items.map((row) => ({ ...withMaxMarks(row), counts: counts.get(row.id) })), total };
 }
 
 async function countWork({ db, today }: Viewer, ids: string[]): Promise<Map<string, Counts>> {
@@ -112,7 +109,7 @@ export async function setAssignmentsDueFrom(viewer: Viewer, from: string): Promi
     .select(ASSIGNMENT_COLUMNS)
     .where('archived', '=', false)
     .where('dueAt', '>=', from);
-  return (await ahead.orderBy('dueAt').orderBy('assignments.id').execute()).map(withPlainMarks);
+  return (await ahead.orderBy('dueAt').orderBy('assignments.id').execute()).map(withMaxMarks);
 }
 
 function stored({ title, brief, dueAt, maxMarks }: Details): Details & { search: string } {

@@ -1,8 +1,8 @@
 import type { CourseDetail } from '#models/courses.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
-import { withPlainMarks } from './assignments';
 import { materialsOf } from './materials';
+import { withMaxMarks } from './max-marks';
 
 interface OfCourse {
   courseId: string;
@@ -33,6 +33,6 @@ export async function courseContents(
   return {
     materials: await materialsOf(db, courseId),
     sessions: await selectSessions(db, { courseId }),
-    assignments: (await selectAssignments(db, { courseId })).map(withPlainMarks),
+    assignments: (await selectAssignments(db, { courseId })).map(withMaxMarks),
   };
 }

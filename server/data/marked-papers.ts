@@ -6,6 +6,7 @@ import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
+import { withMaxMarks } from './max-marks';
 import { matches, paged } from './paging';
 import { inOwnCourse, type Viewer } from './scopes';
 
@@ -25,10 +26,6 @@ export const PAPER_HEADING = [
   'papers.name',
   'papers.maxMarks',
 ] as const;
-
-export function withMaxMarks<Row extends { maxMarks: number }>(row: Row): Row {
-  return { ...row, maxMarks: row.maxMarks / 100 };
-}
 
 /** Papers with their course, their exam and its term. */
 export function papersInFull(db: Db): Papers<object> {

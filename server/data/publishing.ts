@@ -5,8 +5,9 @@ import type { publishingApi } from '#models/results.api';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { candidates } from './candidates';
-import { pagedByPaper, PAPER_HEADING, PAPERS_AT_A_TIME, withMaxMarks } from './marked-papers';
+import { pagedByPaper, PAPER_HEADING, PAPERS_AT_A_TIME } from './marked-papers';
 import { candidateMarks, MARK, STUDENT, withMarks } from './marks';
+import { withMaxMarks } from './max-marks';
 import { matches } from './paging';
 import type { Viewer } from './scopes';
 

@@ -6,8 +6,9 @@ import type { Result } from '#models/result';
 import type { ReEvaluation, revisionsApi } from '#models/results.api';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
-import { PAPER_HEADING, papersInFull, withMaxMarks } from './marked-papers';
+import { PAPER_HEADING, papersInFull } from './marked-papers';
 import { MARK, storedMark, STUDENT, withMarks } from './marks';
+import { withMaxMarks } from './max-marks';
 import { matches, paged } from './paging';
 
 type Whose = Pick<Result, 'paperId' | 'studentId'>;

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { deadlineOf, type AssignmentSummary, type StudentWork } from '#models/assignment';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
-import { ASSIGNMENT_COLUMNS, withPlainMarks } from './assignments';
+import { ASSIGNMENT_COLUMNS } from './assignments';
+import { withMaxMarks } from './max-marks';
 import { stillEnrolled, type Viewer } from './scopes';
 import { standingOf } from './submissions';
 
@@ -80,7 +81,7 @@ export async function assignmentsOfStudent(
   return rows.map((row) => {
     const { id, courseId, courseCode, courseTitle, title, maxMarks, archived } = row;
     const search = `${row.search} ${row.courseSearch}`;
-    return withPlainMarks({ id, courseId, courseCode, courseTitle, title, maxMarks, archived, search, ...workIn(row) });
+    return withMaxMarks({ id, courseId, courseCode, courseTitle, title, maxMarks, archived, search, ...workIn(row) });
   });
 }
 

@@ -2,6 +2,7 @@ import type { Parsed } from '#models/contract';
 import { developmentErrors } from '#models/development';
 import type { DepartmentTally, developmentApi, DevelopmentEntry } from '#models/development.api';
 import { groupBy } from '#models/group-by';
+import { hundredths } from '#models/mark';
 import { found, invalid } from '#models/refusal';
 import { fold } from '#models/search';
 import { sumOf } from '#models/sum';
@@ -35,7 +36,7 @@ async function checkedEntry(
   const errors = developmentErrors({ date }, tx.today);
   if (errors) throw invalid(errors);
   if (fileId) await ownUpload(tx, fileId);
-  return { userId: tx.user.id, title, search: fold(title), hundredths: Math.round(hours * 100), date, fileId };
+  return { userId: tx.user.id, title, search: fold(title), hundredths: hundredths(hours), date, fileId };
 }
 
 /** Active staff, and any others who logged an entry in the year. */
