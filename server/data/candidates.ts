@@ -31,11 +31,6 @@ export function candidates(db: Db, today: string): Entries {
   return chosenPapers(db, today).where(sql`${sql.ref('examForms.status')} || ''`, '=', 'accepted');
 }
 
-export async function candidateIds(db: Db, today: string, paperIds: string[]): Promise<string[]> {
-  const rows = candidates(db, today).select('examForms.studentId').distinct().where('papers.id', 'in', paperIds);
-  return (await rows.execute()).map(({ studentId }) => studentId);
-}
-
 export async function candidateCounts(db: Db, today: string, paperIds: string[]): Promise<Map<string, number>> {
   const rows = await candidates(db, today)
     .select((eb) => ['formPapers.paperId', eb.fn.countAll<number>().as('count')])

@@ -1,6 +1,5 @@
 import type { Page, Paging } from '#models/fields';
 import type { GroupKind } from '#models/groups.api';
-import { idsOf } from '#models/ids';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
 import { matches, paged } from './paging';
@@ -62,10 +61,4 @@ export async function moveOutOfGroup(db: Db, kind: GroupKind, id: string, userId
     .where(MEMBER_COLUMN[kind], '=', id)
     .where('id', 'in', userIds);
   return (await members.returning('id').execute()).length;
-}
-
-/** Its active students. */
-export async function cohortMemberIds(db: Db, cohortId: string): Promise<string[]> {
-  const members = db.selectFrom('users').select('id').where('cohortId', '=', cohortId).where('active', '=', true);
-  return idsOf(await members.orderBy('search').execute());
 }

@@ -8,7 +8,7 @@ export interface Campus {
 }
 
 /** The id of the only row. */
-export const INSTITUTION_ID = '1';
+const INSTITUTION_ID = '1';
 
 const selectInstitution = prepared((db) =>
   db.selectFrom('institution').select(['campusId', 'name', 'timeZone', 'currency', 'accent']),

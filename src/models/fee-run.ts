@@ -38,7 +38,7 @@ export const feePlan = z.object({
 export type FeePlan = z.output<typeof feePlan>;
 
 /** Parts that sum exactly. The earlier ones carry the odd units. */
-export function splitEvenly(total: number, parts: number): number[] {
+function splitEvenly(total: number, parts: number): number[] {
   const odd = total % parts;
   return Array.from({ length: parts }, (_, index) => (total - odd) / parts + (index < odd ? 1 : 0));
 }

@@ -6,7 +6,7 @@ import type { FieldErrors } from './refusal';
 import { sumOf } from './sum';
 
 /** Three years: room for a sabbatical, while a mistyped year is caught. */
-export const MOST_LEAVE_DAYS = 1096;
+const MOST_LEAVE_DAYS = 1096;
 
 export type LeaveSpan = DateSpan & { type: LeaveType };
 
@@ -23,7 +23,7 @@ export function monthSpan(month: string): DateSpan {
   return { from: `${month}-01`, to: `${month}-${dayOf(`${month}-01`).daysInMonth()}` };
 }
 
-export function daysWithin(span: DateSpan, period: DateSpan): number {
+function daysWithin(span: DateSpan, period: DateSpan): number {
   if (!sharesADay(span, period)) return 0;
   return leaveDays({
     from: span.from > period.from ? span.from : period.from,

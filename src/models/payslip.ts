@@ -4,8 +4,8 @@ import { amount, MOST_AMOUNT, sumAmounts, type AmountLine } from './money';
 import type { FieldErrors } from './refusal';
 import { foldWord } from './sheets/cells';
 
-export const MOST_PAY_LINES = 40;
-export const LONGEST_PAY_LABEL = 80;
+const MOST_PAY_LINES = 40;
+const LONGEST_PAY_LABEL = 80;
 
 const lines = z.array(z.object({ label: text(LONGEST_PAY_LABEL), amount })).check(z.maxLength(MOST_PAY_LINES));
 
@@ -70,13 +70,15 @@ export function payOf(given: GivenPay): Pay {
 }
 
 export function payErrors(given: GivenPay): FieldErrors | undefined {
-  if (given.gross === undefined && given.earningLines.length === 0) return { gross: 'Give the gross pay, or at least one earning.' };
+  if (given.gross === undefined && given.earningLines.length === 0)
+    return { gross: 'Give the gross pay, or at least one earning.' };
   const pay = payOf(given);
   for (const { total, lines: field, noun } of SIDES) {
     if (new Set(given[field].map(({ label }) => lineKey(label))).size < given[field].length)
       return { [field]: `Give each ${noun} a name of its own.` };
     if (pay[total] > MOST_AMOUNT) return { [field]: 'That total is too large.' };
-    if ((given[total] ?? pay[total]) !== pay[total]) return { [total]: `The ${noun} lines do not add up to the ${total}.` };
+    if ((given[total] ?? pay[total]) !== pay[total])
+      return { [total]: `The ${noun} lines do not add up to the ${total}.` };
   }
   if (pay.net >= 0) return undefined;
   const field = given.deductionLines.length > 0 ? 'deductionLines' : 'deductions';
@@ -86,7 +88,10 @@ export function payErrors(given: GivenPay): FieldErrors | undefined {
 /** Whether two payslips say the same, whatever the order of their lines. A line of zero says nothing. */
 export function isSamePay(one: Pay, other: Pay): boolean {
   const wording = (given: AmountLine[]): string =>
-    given.flatMap((line) => (line.amount ? [`${lineKey(line.label)} ${line.amount}`] : [])).sort().join('\n');
+    given
+      .flatMap((line) => (line.amount ? [`${lineKey(line.label)} ${line.amount}`] : []))
+      .sort()
+      .join('\n');
   return SIDES.every((side) => wording(one[side.lines]) === wording(other[side.lines]));
 }
 

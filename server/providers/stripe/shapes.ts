@@ -33,7 +33,7 @@ export interface CardEvent {
   changedIntentRef?: string;
 }
 
-export const INTENT_EVENTS = [
+const INTENT_EVENTS = [
   'payment_intent.succeeded',
   'payment_intent.payment_failed',
   'payment_intent.processing',

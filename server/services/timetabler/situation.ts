@@ -30,7 +30,7 @@ export interface Situation {
   students: number[][];
 }
 
-export function timedSlots(timeZone: string, plan: ExamPlan): TimedSlot[] {
+function timedSlots(timeZone: string, plan: ExamPlan): TimedSlot[] {
   return slotsOf(plan).map((slot) => ({ ...slot, start: instantAt(timeZone, slot.day, slot.time) }));
 }
 

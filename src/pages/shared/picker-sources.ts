@@ -1,5 +1,5 @@
 import type { Course } from '#models/course';
-import { coursesApi, enrolmentsApi, type Enrolment } from '#models/courses.api';
+import { coursesApi } from '#models/courses.api';
 import { peopleApi, type Person } from '#models/people.api';
 import type { PickerSource } from './picker-source';
 
@@ -16,15 +16,7 @@ export const STUDENTS: PickerSource<Person> = {
   where: { active: true, role: 'student' },
   prompt: 'Search by name or number',
 };
-export const FACULTY: PickerSource<Person> = { ...PEOPLE, where: { active: true, role: 'faculty' } };
 export const EMPLOYEES: PickerSource<Person> = { ...PEOPLE, where: { active: true, staff: true } };
-
-/** One course's students, which faculty may search too. It needs `[where]="{ id: courseId }"`. */
-export const ROSTER: PickerSource<Enrolment> = {
-  search: enrolmentsApi.list,
-  prompt: STUDENTS.prompt,
-  describe: ({ studentId, name, studentNo, email }) => ({ id: studentId, label: name, detail: studentNo ?? email }),
-};
 
 export const COURSES: PickerSource<Course> = {
   search: coursesApi.list,

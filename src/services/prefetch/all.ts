@@ -6,7 +6,6 @@ import { developmentPrefetch } from './development';
 import { examsPrefetch } from './exams';
 import { feesPrefetch } from './fees';
 import { homePrefetch } from './home';
-import { importsPrefetch } from './imports';
 import { leavePrefetch } from './leave';
 import { peoplePrefetch } from './people';
 import { recruitmentPrefetch } from './recruitment';
@@ -18,7 +17,6 @@ export const PREFETCH: Prefetch[] = [
   ...homePrefetch,
   ...peoplePrefetch,
   ...coursesPrefetch,
-  ...importsPrefetch,
   ...timetablePrefetch,
   ...attendancePrefetch,
   ...assignmentsPrefetch,

@@ -1,3 +1,0 @@
-import type { Prefetch } from './step';
-
-export const importsPrefetch: Prefetch[] = [];
