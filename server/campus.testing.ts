@@ -4,11 +4,13 @@ import { addDays } from '#models/days';
 import type { Institution } from '#models/institution';
 import type { Role } from '#models/roles';
 import { termsApi } from '#models/terms.api';
+import type { Topic } from '#models/topics';
 import { readSettings } from './config/settings';
 import type { NewUser } from './data/users';
 import { openServer } from './serve';
 import { Actor } from './services/demo/actor';
 import { Stage, StageClock, type Person } from './services/demo/stage';
+import { addSeconds } from './services/time';
 import { scratchStorage } from './storage/scratch.testing';
 
 export const PASSWORD = 'quiet harbour kettle';
@@ -69,6 +71,13 @@ async function openCampus(options: CampusOptions = {}) {
     clock: stage.clock,
     db: server.runtime.database,
     runJobs: () => server.jobs.drain(),
+    later: (seconds: number) => stage.clock.set(addSeconds(stage.clock.now(), seconds)),
+    /** The titles of a person's notifications, the oldest first. */
+    async noticesOf({ id }: { id: string }, topic?: Topic) {
+      const inbox = server.runtime.database.selectFrom('inbox').innerJoin('notices', 'notices.id', 'inbox.noticeId');
+      const own = inbox.select('title').where((eb) => eb.and({ userId: id, topic }));
+      return (await own.orderBy('notices.id').execute()).map(({ title }) => title);
+    },
     withToken: (token: string) => new Actor(server.app, () => token),
     async people(role: Role, howMany: number) {
       const people: Person[] = [];

@@ -31,15 +31,8 @@ async function setEssay(classSize = 3) {
   return { lecturer, students, course, set, id: (await set()).id };
 }
 
-async function noticesOf({ id }) {
-  const notices = campus.db.selectFrom('inbox').innerJoin('notices', 'notices.id', 'inbox.noticeId').select('title');
-  const rows = await notices
-    .where('userId', '=', id)
-    .where('topic', '=', 'assignments')
-    .orderBy('notices.id')
-    .execute();
-  return rows.map(({ title }) => title.split(':')[0]);
-}
+const noticeKinds = async (person) =>
+  (await campus.noticesOf(person, 'assignments')).map((title) => title.split(':')[0]);
 
 test('due 23:59 in New York after the clocks change: 23:30 and the due time are on time, a second later is late', async () => {
   const { id, students } = await setEssay(1);
@@ -105,7 +98,7 @@ test('the newest version counts, until it is graded', async () => {
 
   await lecturer.call(submissionsApi.removeGrade, { id: final.id });
   expect(await student.call(submissionsApi.submit, { id, text: 'More' })).toMatchObject({ version: 3 });
-  expect(await noticesOf(student)).toEqual(['New assignment', 'Graded', 'Grade updated', 'Grade removed']);
+  expect(await noticeKinds(student)).toEqual(['New assignment', 'Graded', 'Grade updated', 'Grade removed']);
 });
 
 test('of a resubmission and a grade that arrive together, exactly one succeeds', async () => {
@@ -169,7 +162,7 @@ test('those who have not submitted are reminded once, a day before their own dea
       stopping: AbortSignal.any([]),
     });
     return Promise.all(
-      students.map(async (student) => (await noticesOf(student)).filter((news) => news === 'Due soon').length),
+      students.map(async (student) => (await noticeKinds(student)).filter((news) => news === 'Due soon').length),
     );
   };
   expect(await remindersAt('2026-11-02T04:00:00Z')).toEqual([0, 0, 0]);

@@ -5,12 +5,10 @@ import { peopleApi } from '#models/people.api';
 import { openStage, PASSWORD, startCampus, useCampus, type Campus } from '../campus.testing';
 import { hashPassword } from '../providers/passwords';
 import { startMailStandIn } from '../providers/stand-ins/mail';
-import { addSeconds } from './time';
 
 const ANOTHER = 'amber window thistle';
 const passwordHash = await hashPassword(PASSWORD);
 
-const later = (campus: Campus, seconds: number) => campus.clock.set(addSeconds(campus.clock.now(), seconds));
 const login = (campus: Campus, email: string, password = PASSWORD, more = {}) =>
   campus.visitor.send(authApi.login, { email, password, ...more });
 const refresh = (campus: Campus, refreshToken: string) => campus.visitor.send(authApi.refresh, { refreshToken });
@@ -119,28 +117,28 @@ describe('signing in', () => {
 
   test('an access token expires, and a replaced refresh token works only for a moment', async () => {
     const first = await signedInStudent(campus);
-    later(campus, 16 * 60);
+    campus.later(16 * 60);
     expect((await me(campus, first.accessToken)).status).toBe(401);
 
     await refresh(campus, first.refreshToken);
-    later(campus, 30);
+    campus.later(30);
     const retried = (await refresh(campus, first.refreshToken)).body;
     expect((await me(campus, retried.accessToken)).status).toBe(200);
 
-    later(campus, 120);
+    campus.later(120);
     expect((await refresh(campus, first.refreshToken)).status).toBe(401);
     expect((await refresh(campus, retried.refreshToken)).status).toBe(401);
   });
 
   test('a sign-in that is left unused ends', async () => {
     const { refreshToken } = await signedInStudent(campus);
-    later(campus, 31 * 86_400);
+    campus.later(31 * 86_400);
     expect((await refresh(campus, refreshToken)).status).toBe(401);
   });
 
   test("a stranger's failures delay strangers, but not a known device, and not for ever", async () => {
     const { email, deviceToken } = await signedInStudent(campus);
-    later(campus, 0);
+    campus.later(0);
     const guesses = await Promise.all(Array.from({ length: 8 }, (_, guess) => login(campus, email, `guess ${guess}`)));
     expect(guesses.map(({ status }) => status).sort()).toEqual([401, 401, 401, 401, 401, 429, 429, 429]);
 
@@ -148,7 +146,7 @@ describe('signing in', () => {
     expect(delayed.status).toBe(429);
     expect((await login(campus, email, PASSWORD, { deviceToken: '1.forged' })).status).toBe(429);
     expect((await login(campus, email, PASSWORD, { deviceToken })).status).toBe(200);
-    later(campus, Number(delayed.headers['retry-after']));
+    campus.later(Number(delayed.headers['retry-after']));
     expect((await login(campus, email)).status).toBe(200);
   });
 });
@@ -174,7 +172,7 @@ describe('mailed links', () => {
 
     await campus.visitor.call(authApi.requestReset, { email });
     await campus.runJobs();
-    later(campus, 3601);
+    campus.later(3601);
     expect((await campus.visitor.send(authApi.setPassword, { ...link, token: tokenIn(mail.received[1]) })).status).toBe(
       422,
     );

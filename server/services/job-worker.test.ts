@@ -17,7 +17,7 @@ async function queueWith(details) {
     context,
     add: (payloads, options?) => transact(context, (tx) => enqueue(tx, job, payloads, options)),
     async runAfter(seconds) {
-      campus.clock.set(addSeconds(campus.clock.now(), seconds));
+      campus.later(seconds);
       await new JobWorker(campus.runtime, [job]).drain();
       return job.run.mock.calls.map(([, payload]) => payload);
     },

@@ -6,7 +6,6 @@ import { preferencesApi } from '#models/preferences.api';
 import { startCampus, useCampus } from '../campus.testing';
 import { startFcmStandIn } from '../providers/stand-ins/fcm';
 import { openServer } from '../serve';
-import { addSeconds } from './time';
 
 const fcm = await startFcmStandIn();
 afterAll(fcm.close);
@@ -92,7 +91,7 @@ describe('push', () => {
     return { ...course, token, announce: () => post(course.lecturer, 'News', course.audience) };
   }
   async function deliveredAfter(seconds: number) {
-    campus.clock.set(addSeconds(campus.clock.now(), seconds));
+    campus.later(seconds);
     await campus.runJobs();
     return fcm.delivered.length;
   }

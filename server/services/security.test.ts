@@ -4,7 +4,6 @@ import { securityApi } from '#models/security.api';
 import { PASSWORD, useCampus } from '../campus.testing';
 import { insertUser } from '../data/users';
 import { hashPassword } from '../providers/passwords';
-import { later } from './two-step.testing';
 
 const campus = useCampus();
 const passwordHash = await hashPassword(PASSWORD);
@@ -51,7 +50,7 @@ test("an administrator ends one person's sign-ins, and lapsed ones are not liste
   const [person, bystander] = [await signedInOn(FIREFOX, FIREFOX), await signedInOn(FIREFOX)];
   await campus.admin.call(securityApi.endDevicesOf, { id: person.id });
   expect([await person.statuses(), await bystander.statuses()]).toEqual([[401, 401], [200]]);
-  later(campus, 31 * 86_400);
+  campus.later(31 * 86_400);
   expect((await campus.admin.call(securityApi.ofPerson, { id: bystander.id })).devices).toEqual([]);
 });
 
@@ -69,7 +68,7 @@ test('a change of password that is under way does not outlive being signed out',
 
 test('saved-up device tokens do not multiply the guesses that are allowed', async () => {
   const { email, devices } = await signedInOn(...Array(5).fill(FIREFOX));
-  later(campus, 0);
+  campus.later(0);
   const guess = async ({ reply: { deviceToken } }) =>
     (await campus.visitor.send(authApi.login, { email, password: 'a guess', deviceToken })).status;
   for (let attempt = 0; attempt < 5; attempt++) await guess(devices[0]);

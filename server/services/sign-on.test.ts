@@ -10,7 +10,7 @@ import { startOpenIdProvider } from '../providers/openid.testing';
 import { hashPassword } from '../providers/passwords';
 import { openServer } from '../serve';
 import { Actor } from './demo/actor';
-import { later, turnOnTwoStep } from './two-step.testing';
+import { turnOnTwoStep } from './two-step.testing';
 
 const PUBLIC_URL = 'http://127.0.0.1:8080';
 const provider = await startOpenIdProvider();
@@ -105,7 +105,7 @@ test("the provider's answer works once, in time, and only with the flow that ask
   expect((await verify(first)).status).toBe(200);
   expect((await verify(first)).body.code).toBe('sign_on_failed');
   expect((await verify(await arrival(''))).body.code).toBe('sign_on_declined');
-  later(campus, 16 * 60);
+  campus.later(16 * 60);
   expect((await verify(late)).body.code).toBe('sign_on_failed');
 });
 
@@ -128,7 +128,7 @@ test('two-step still applies, and a ticket works once and briefly', async () => 
   expect((await enter(ticket, code())).status).toBe(200);
   expect((await enter(ticket, code(30))).body.code).toBe('sign_on_failed');
   const stale = (await verify(await arrival(subject))).body.ticket;
-  later(campus, 301);
+  campus.later(301);
   expect((await enter(stale, code())).body.code).toBe('sign_on_failed');
 });
 
@@ -140,7 +140,7 @@ test("a newcomer's temporary password dies, and a fresh sign-in stands in for it
   const newcomer = campus.withToken(accessToken);
   await turnOnTwoStep(campus, newcomer);
   expect((await newcomer.send(signOnApi.unlink)).body.code).toBe('only_way_in');
-  later(campus, 11 * 60);
+  campus.later(11 * 60);
   expect((await newcomer.send(twoStepApi.turnOff)).body.code).toBe('stale_sign_in');
 });
 

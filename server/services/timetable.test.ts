@@ -18,16 +18,6 @@ async function taughtCourse(details = {}) {
   return { course, id: course.id, lecturer, student, classes };
 }
 
-const noticesOf = async ({ id }) =>
-  (
-    await campus.db
-      .selectFrom('inbox')
-      .innerJoin('notices', 'notices.id', 'noticeId')
-      .select('title')
-      .where('userId', '=', id)
-      .execute()
-  ).map(({ title }) => title);
-
 describe('a weekly class', () => {
   test('keeps its wall-clock time when the clocks change', async () => {
     const { id, lecturer, classes } = await taughtCourse();
@@ -84,7 +74,7 @@ describe('a weekly class', () => {
     const after = await classes();
     expect(after.map(({ room }) => room)).toEqual(['Old', 'New', 'By hand']);
     expect(after.map((session) => session.id)).toEqual(before.map((session) => session.id));
-    expect(await noticesOf(student)).toContain(`${course.code} now meets on Mondays at 09:00 in New`);
+    expect(await campus.noticesOf(student)).toContain(`${course.code} now meets on Mondays at 09:00 in New`);
 
     await lecturer.call(patternsApi.remove, { id: pattern.id });
     expect((await classes()).map(({ day }) => day)).toEqual(['2027-03-08']);
@@ -101,8 +91,8 @@ test('cancelling a class tells its students once, and nobody else', async () => 
   });
   await lecturer.call(timetableApi.cancelSession, { id: session.id });
   await lecturer.call(timetableApi.cancelSession, { id: session.id });
-  expect(await noticesOf(student)).toEqual([`${course.code} on Fri 12 Mar 2027, 09:00 is cancelled`]);
-  expect(await noticesOf(outsider)).toEqual([]);
+  expect(await campus.noticesOf(student)).toEqual([`${course.code} on Fri 12 Mar 2027, 09:00 is cancelled`]);
+  expect(await campus.noticesOf(outsider)).toEqual([]);
   expect((await student.call(timetableApi.list, {})).items).toMatchObject([{ id: session.id, cancelled: true }]);
   expect((await outsider.call(timetableApi.list, { personId: student.id })).items).toEqual([]);
 });

@@ -12,7 +12,7 @@ import { stepOfCode } from '../providers/totp';
 import { AREAS } from '../routes/areas';
 import { systemContext } from './context';
 import { createPasswordLinks } from './password-links';
-import { later, turnOnTwoStep } from './two-step.testing';
+import { turnOnTwoStep } from './two-step.testing';
 
 const campus = useCampus();
 const passwordHash = await hashPassword(PASSWORD);
@@ -74,7 +74,7 @@ test('signing in needs both factors, and a code works once, even when sent twice
   const both = await Promise.all([login(code()), login(code())]);
   expect(both.map(({ status }) => status).sort()).toEqual([200, 422]);
   expect((await login(code(30))).status).toBe(200);
-  later(campus, 120);
+  campus.later(120);
   expect((await login(code(-60))).body.code).toBe('wrong_code');
   expect((await login(code(-30))).status).toBe(200);
 });
@@ -84,7 +84,7 @@ test('wrong codes bring delays, which the right password does not clear and whic
   for (let attempt = 0; attempt < 5; attempt++) expect((await login('wrong')).status).toBe(422);
   await login();
   expect(await login(recoveryCodes[0])).toMatchObject({ status: 429, headers: { 'retry-after': '2' } });
-  later(campus, 2);
+  campus.later(2);
   expect((await login(recoveryCodes[0])).status).toBe(200);
 });
 

@@ -2,9 +2,6 @@ import { TOTP } from 'otpauth';
 import { twoStepApi } from '#models/two-step.api';
 import type { Campus } from '../campus.testing';
 import type { Actor } from './demo/actor';
-import { addSeconds } from './time';
-
-export const later = (campus: Campus, seconds: number) => campus.clock.set(addSeconds(campus.clock.now(), seconds));
 
 /** Leaves the clock held at a half-minute whose code has not been used. */
 export async function turnOnTwoStep(campus: Campus, person: Actor, password?: string) {
@@ -12,6 +9,6 @@ export async function turnOnTwoStep(campus: Campus, person: Actor, password?: st
   const code = (secondsAway = 0) =>
     new TOTP({ secret: key }).generate({ timestamp: Date.parse(campus.clock.now()) + secondsAway * 1000 });
   const { recoveryCodes } = await person.call(twoStepApi.turnOn, { key, code: code(), password });
-  later(campus, 30);
+  campus.later(30);
   return { code, recoveryCodes };
 }

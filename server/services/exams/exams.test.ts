@@ -4,7 +4,7 @@ import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { termsApi } from '#models/terms.api';
 import { useCampus } from '../../campus.testing';
-import { examWith, noticesOf } from './exams.testing';
+import { examWith } from './exams.testing';
 
 const campus = useCampus({ now: '2027-03-01T09:00:00Z' });
 
@@ -20,7 +20,7 @@ test('status moves one step forward, and only administrators see a draft', async
   await campus.admin.call(examsApi.setStatus, { id, status: 'scheduled' });
   expect((await student.call(examsApi.read, { id })).papers).toMatchObject([{ maxMarks: 39.6, weight: null }]);
   expect((await lecturer.call(examsApi.schedule, {})).items).toMatchObject([{ examName: 'Finals' }]);
-  expect(await noticesOf(campus, student)).toEqual(['Exams scheduled: Finals']);
+  expect(await campus.noticesOf(student)).toEqual(['Exams scheduled: Finals']);
   for (const status of ['draft', 'scheduled'])
     expect((await campus.admin.send(examsApi.setStatus, { id, status })).status).toBe(409);
 });
@@ -58,8 +58,8 @@ test('a clash names the students who sit both papers, in one exam or in two', as
 
   await campus.admin.call(papersApi.update, { id: paperIds[1], date: '2027-04-01T11:00:00Z', maxMarks: 100 });
   expect((await clashes()).total).toBe(0);
-  expect(await noticesOf(campus, both)).toContain('B1 Logic has a new time or room');
-  expect(await noticesOf(campus, one)).toEqual(['Exams scheduled: Finals']);
+  expect(await campus.noticesOf(both)).toContain('B1 Logic has a new time or room');
+  expect(await campus.noticesOf(one)).toEqual(['Exams scheduled: Finals']);
 
   await examWith(campus, [{ courseId: b.id, date: '2027-04-01T08:00:00Z' }]);
   expect((await clashes()).items).toMatchObject([{ papers: ['B1 Logic (another exam)', 'A1 Optics'] }]);

@@ -34,9 +34,3 @@ export async function examWith(
   }
   return { ...exam, status, papers, paperIds: papers.map((paper) => paper.id) };
 }
-
-/** The titles of a person's notifications, the oldest first. */
-export async function noticesOf({ db }: Campus, person: { id: string }) {
-  const inbox = db.selectFrom('inbox').innerJoin('notices', 'notices.id', 'inbox.noticeId').select('title');
-  return (await inbox.where('userId', '=', person.id).orderBy('notices.id').execute()).map(({ title }) => title);
-}

@@ -8,7 +8,7 @@ import { useCampus } from '../../campus.testing';
 import { addToTallies } from '../../data/attendance-tallies';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 import { addSeconds } from '../time';
-import { examWith, noticesOf } from './exams.testing';
+import { examWith } from './exams.testing';
 
 const NOW = '2027-03-01T09:00:00Z';
 const campus = useCampus({ now: NOW });
@@ -67,7 +67,7 @@ test('a rejection needs a reason, and a form that changes is decided again', asy
   expect(await campus.admin.call(api.acceptClear, { id })).toEqual({ decided: 1 });
   expect((await student.call(api.submit, { id, paperIds })).status).toBe('accepted');
   expect((await student.call(api.submit, { id, paperIds: [paperIds[0]] })).status).toBe('submitted');
-  expect((await noticesOf(campus, student)).slice(1)).toEqual([
+  expect((await campus.noticesOf(student)).slice(1)).toEqual([
     'Your form for Finals was not accepted',
     'Your hall ticket for Finals is ready',
   ]);
@@ -129,8 +129,8 @@ test('only those without a form are reminded, once', async () => {
     campus.clock.set(addSeconds(formClose, -3600 * hoursLeft));
     await campus.runJobs();
   }
-  expect(await noticesOf(campus, students[0])).toEqual(['Exams scheduled: Finals']);
-  expect(await noticesOf(campus, students[1])).toEqual(['Exams scheduled: Finals', 'Send your form for Finals']);
+  expect(await campus.noticesOf(students[0])).toEqual(['Exams scheduled: Finals']);
+  expect(await campus.noticesOf(students[1])).toEqual(['Exams scheduled: Finals', 'Send your form for Finals']);
 });
 
 test("a hall ticket's link confirms what it says, until the paper moves or the form is rejected", async () => {

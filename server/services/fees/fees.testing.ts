@@ -6,7 +6,6 @@ import { startCampus, useCampus, type Campus, type CampusOptions } from '../../c
 import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { signed, startStripeStandIn, type StripeStandIn } from '../../providers/stand-ins/stripe/server';
 import type { Person } from '../demo/stage';
-import { addSeconds } from '../time';
 
 export const today = (campus: Campus) => campus.clock.now().slice(0, 10);
 
@@ -18,7 +17,7 @@ export async function bill(campus: Campus, student: Person, amount = 50_000, due
 
 /** Moves the clock on, and runs the jobs that are then due. */
 export async function wait(campus: Campus, seconds: number) {
-  campus.clock.set(addSeconds(campus.clock.now(), seconds));
+  campus.later(seconds);
   await campus.runJobs();
 }
 

@@ -3,7 +3,7 @@ import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { timetablerApi as api } from '#models/timetabler.api';
 import { useCampus } from '../../campus.testing';
-import { examWith, noticesOf } from '../exams/exams.testing';
+import { examWith } from '../exams/exams.testing';
 
 const campus = useCampus({ now: '2027-03-01T09:00:00Z' });
 const DAYS = ['2027-04-05', '2027-04-06', '2027-04-07'];
@@ -50,8 +50,8 @@ test('it keeps pins, shows a move by hand, and applies no clash that was not agr
   expect((await busy.call(examsApi.schedule, {})).items.map(({ date }) => date)).toEqual(
     DAYS.map((day) => `${day}T09:00:00.000Z`),
   );
-  expect(await noticesOf(campus, busy)).toContain('Your timetable for Finals has changed');
-  expect(await noticesOf(campus, other)).toEqual(['Exams scheduled: Finals']);
+  expect(await campus.noticesOf(busy)).toContain('Your timetable for Finals has changed');
+  expect(await campus.noticesOf(other)).toEqual(['Exams scheduled: Finals']);
 });
 
 test('with too few slots it names who is in the way and how many would do, and forms count over enrolments', async () => {
