@@ -5,7 +5,7 @@ import { enrolmentsApi } from '#models/courses.api';
 import { timetableApi } from '#models/timetable.api';
 import type { Campus } from './support/campus';
 import { test } from './support/fixtures';
-import { PHONE, signIn, waitForPrecache } from './support/screens';
+import { PHONE, press, signIn, waitForPrecache } from './support/screens';
 
 const HOUR_MS = 3_600_000;
 const NAMES = ['Ada Byron', 'Ben Okri', 'Chloé Zhao'];
@@ -35,7 +35,6 @@ async function optics(campus: Campus) {
 const row = (page: Page, name: string) => page.getByRole('group', { name });
 const choice = (page: Page, name: string, status: string) =>
   row(page, name).getByRole('button', { name: status, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const pending = (page: Page) => page.getByRole('group').getByText('Pending');
 const reconnect = (page: Page) => page.evaluate(() => dispatchEvent(new Event('online')));
 

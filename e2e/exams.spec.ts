@@ -3,9 +3,8 @@ import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { dayFromToday } from './support/campus';
 import { test } from './support/fixtures';
-import { PHONE, signIn, waitForPrecache } from './support/screens';
+import { PHONE, pressLast, signIn, waitForPrecache } from './support/screens';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 const agree = (page: Page, name: string) => page.locator('app-question-dialog').getByRole('button', { name }).click();
 
 test('an exam goes from a draft, through a rejected and an accepted form, to a hall ticket that a stranger checks', async ({
@@ -17,46 +16,46 @@ test('an exam goes from a draft, through a rejected and an accepted form, to a h
   await campus.course({ code: 'PH1', title: 'Optics', students: [student] });
   await campus.course({ code: 'PH2', title: 'Waves', students: [student] });
   await signIn(page, campus.admin, '/exams');
-  await press(page, 'Add the first exam');
+  await pressLast(page, 'Add the first exam');
   await page.getByLabel('Name').fill('Finals');
   await page.getByLabel('Forms open').fill(`${dayFromToday(-1)}T09:00`);
   await page.getByLabel('Forms close').fill(`${dayFromToday(5)}T17:00`);
-  await press(page, 'Add exam');
-  await press(page, 'Add all courses');
-  await press(page, 'Add papers');
+  await pressLast(page, 'Add exam');
+  await pressLast(page, 'Add all courses');
+  await pressLast(page, 'Add papers');
   for (const paper of ['PH1 Optics', 'PH2 Waves']) {
-    await press(page, paper);
+    await pressLast(page, paper);
     await page.getByLabel('Starts').fill(`${dayFromToday(20)}T09:30`);
-    await press(page, 'Save');
+    await pressLast(page, 'Save');
     await expect(page.getByLabel('Length in minutes')).toBeHidden();
   }
   await page.getByRole('link', { name: 'See who' }).click();
   await expect(page.getByRole('list', { name: 'Clashes' })).toContainText('Zoë Müller');
-  await press(page, 'Schedule');
-  await press(page, 'Schedule with clashes');
+  await pressLast(page, 'Schedule');
+  await pressLast(page, 'Schedule with clashes');
 
   const phone = await newPage();
   await phone.setViewportSize(PHONE);
   await signIn(phone, student, '/exams');
   await phone.getByRole('link', { name: 'Fill in the form' }).click();
-  await press(phone, 'Submit form for 2 papers');
+  await pressLast(phone, 'Submit form for 2 papers');
   await expect(phone.getByText('Your form has been submitted').last()).toBeVisible();
 
   await page.getByRole('tab', { name: /Forms/ }).click();
   await page.getByRole('checkbox', { name: /Zoë Müller/ }).check();
-  await press(page, 'Reject');
+  await pressLast(page, 'Reject');
   await page.getByLabel('Reason').fill('Choose one of the two.');
-  await press(page, 'Reject');
+  await pressLast(page, 'Reject');
   await expect(phone.getByText('Choose one of the two.').last()).toBeVisible();
   await phone.getByRole('link', { name: 'Change form' }).click();
   await phone.getByRole('checkbox', { name: /Waves/ }).uncheck();
-  await press(phone, 'Submit form for 1 paper');
+  await pressLast(phone, 'Submit form for 1 paper');
 
-  await press(page, 'Accept all without warnings');
+  await pressLast(page, 'Accept all without warnings');
   await agree(page, 'Accept');
   await phone.getByRole('link', { name: 'Hall ticket' }).last().click();
   await expect(phone.getByRole('img', { name: /confirms this hall ticket/ })).toBeVisible();
-  const [download] = await Promise.all([phone.waitForEvent('download'), press(phone, 'Download PDF')]);
+  const [download] = await Promise.all([phone.waitForEvent('download'), pressLast(phone, 'Download PDF')]);
   expect(download.suggestedFilename()).toBe('Hall ticket.pdf');
 
   const [{ id }] = (await student.api.call(examsApi.list, {})).items;

@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { preferencesApi } from '#models/preferences.api';
 import { test } from './support/fixtures';
-import { signIn, waitForPrecache } from './support/screens';
+import { press, signIn, waitForPrecache } from './support/screens';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const tiles = (page: Page) => page.getByRole('list', { name: 'Home tiles' }).getByRole('listitem');
 const BANNER = 'Offline – showing saved data';
 

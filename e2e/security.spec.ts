@@ -4,10 +4,8 @@ import { signOnApi } from '#models/sign-on.api';
 import { twoStepApi } from '#models/two-step.api';
 import { startOpenIdProvider } from '../server/providers/openid.testing';
 import { test } from './support/fixtures';
-import { PHONE, signIn } from './support/screens';
+import { field, PHONE, press, signIn } from './support/screens';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const confirm = (page: Page, name: string) =>
   page.locator('ion-modal').getByRole('button', { name, exact: true }).click();
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });

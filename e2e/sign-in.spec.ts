@@ -3,10 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { type MailStandIn, startMailStandIn } from '../server/providers/stand-ins/mail';
 import { PASSWORD } from './support/campus';
 import { test } from './support/fixtures';
-import { PHONE, signIn } from './support/screens';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { field, PHONE, press, signIn } from './support/screens';
 
 test('the set-up link creates the campus and signs its administrator in, once', async ({ page, server }) => {
   await page.goto('/');
