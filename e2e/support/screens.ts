@@ -3,6 +3,14 @@ import { expect, type Page } from '@playwright/test';
 export const PHONE = { width: 360, height: 740 };
 export const DESK = { width: 1280, height: 800 };
 
+export const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+
+/** Where a dialog or a toolbar repeats a button of the page, this is the later one. */
+export const pressLast = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
 /** Signs in through the screen, then opens `path` if one is given. */
 export async function signIn(page: Page, person: { email: string; password: string }, path?: string): Promise<void> {
   if (!page.url().includes('/sign-in')) await page.goto('/sign-in');

@@ -28,7 +28,7 @@ import { notify } from '../notify';
 import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../time';
 import { tell } from '../transaction';
-import { findClashes } from './clashes';
+import { findPaperClashes } from './clashes';
 import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, withCandidateCounts } from './sitters';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
@@ -114,7 +114,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
   },
 
   async clashes(context, { id }) {
-    return findClashes(context, found(await findExam(context.db, id), 'exam'), await papersOf(context.db, id));
+    return findPaperClashes(context, found(await findExam(context.db, id), 'exam'), await papersOf(context.db, id));
   },
 
   async create(tx, details) {
