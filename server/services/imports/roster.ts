@@ -1,5 +1,4 @@
 import { codeKey } from '#models/course';
-import { mapById } from '#models/ids';
 import type { Counts } from '#models/import-report';
 import type { Role } from '#models/roles';
 import { fold } from '#models/search';
@@ -56,6 +55,10 @@ export type Outcome = keyof Counts;
 
 export const noCounts = (): Counts => ({ created: 0, updated: 0, unchanged: 0 });
 
+export function byId<Item extends { id?: string }>(items: Iterable<Item>): Map<string | null | undefined, Item> {
+  return new Map(Array.from(items, (item) => [item.id, item]));
+}
+
 /**
  * The campus's people and courses in memory, with what an import would change. A preview and a real import work it out
  * in the same way, and only the second stores it.
@@ -88,18 +91,18 @@ export class Roster {
     for (const table of ['departments', 'cohorts'] as const) {
       for (const { id, name } of await allRows(db, table)) roster[table].set(fold(name), { id, name });
     }
-    const [departments, cohorts] = [mapById(roster.departments.values()), mapById(roster.cohorts.values())];
+    const [departments, cohorts] = [byId(roster.departments.values()), byId(roster.cohorts.values())];
     for (const { id, email, name, role, studentNo, active, departmentId, cohortId } of await allPeople(db)) {
       const [department, cohort] = [departments.get(departmentId), cohorts.get(cohortId)];
       roster.addPerson({ id, email, name, role, studentNo, active, department, cohort });
     }
     for (const term of await allRows(db, 'terms')) roster.addTerm(term);
-    const terms = mapById(roster.terms.values());
+    const terms = byId(roster.terms.values());
     for (const { termId, ...course } of await allRows(db, 'courses')) {
       const term = terms.get(termId);
       if (term) roster.addCourse({ ...course, term });
     }
-    const [people, courses] = [mapById(roster.people.values()), mapById(roster.courses())];
+    const [people, courses] = [byId(roster.people.values()), byId(roster.courses())];
     for (const { courseId, userId } of await allRows(db, 'courseFaculty')) {
       const teacher = people.get(userId);
       if (teacher) courses.get(courseId)?.faculty.add(teacher);

@@ -1,5 +1,4 @@
 import { codeKey, course as courseShape } from '#models/course';
-import { monthOf } from '#models/days';
 import { invalid } from '#models/refusal';
 import { fold } from '#models/search';
 import { quoted } from '#models/sheets/cells';
@@ -87,7 +86,7 @@ export class ClassPlanner {
       // Every year has its "Fall", and last year's is another term.
       const namesake = byName.get(fold(title));
       const apart = namesake && (namesake.end < start || end < namesake.start);
-      const session = { name: apart ? `${title} (${monthOf(start)})` : title, start, end };
+      const session = { name: apart ? `${title} (${start.slice(0, 7)})` : title, start, end };
       if (!namesake) byName.set(fold(title), session);
       this.sessions.set(sourcedId, session);
     }

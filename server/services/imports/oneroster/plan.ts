@@ -1,11 +1,9 @@
-import { mapById } from '#models/ids';
 import type { Counts } from '#models/import-report';
 import type { RosterReport } from '#models/imports.api';
-import { sumOf } from '#models/sum';
 import { inChunks } from '../../../data/bulk';
 import { allRows } from '../../../data/imports';
 import type { Context } from '../../context';
-import type { Course, Person, Roster } from '../roster';
+import { byId, type Course, type Person, type Roster } from '../roster';
 import { ClassPlanner } from './classes';
 import { planEnrollments } from './enrollments';
 import type { OneRosterSet } from './read';
@@ -16,7 +14,7 @@ async function knownSources(
   { db }: Context,
   roster: Roster,
 ): Promise<{ people: Map<string, Person>; courses: Map<string, Course> }> {
-  const [peopleById, coursesById] = [mapById(roster.people.values()), mapById(roster.courses())];
+  const [peopleById, coursesById] = [byId(roster.people.values()), byId(roster.courses())];
   const known = { people: new Map<string, Person>(), courses: new Map<string, Course>() };
   for (const { source, userId } of await allRows(db, 'oneRosterUsers')) {
     const person = peopleById.get(userId);
@@ -49,11 +47,11 @@ export async function planOneRoster(
     { name: 'Enrolments', ...enrolments },
     { name: 'Teaching posts', ...posts },
   ];
-  const total = (outcome: keyof Counts): number => sumOf(parts, (part) => part[outcome]);
+  const sum = (outcome: keyof Counts): number => parts.reduce((total, part) => total + part[outcome], 0);
   return {
-    created: total('created'),
-    updated: total('updated'),
-    unchanged: total('unchanged'),
+    created: sum('created'),
+    updated: sum('updated'),
+    unchanged: sum('unchanged'),
     parts,
     termChoices: classes.termChoices,
   };
