@@ -61,3 +61,8 @@ export async function lastBackupAt(db: Db): Promise<string | null> {
   const backups = db.selectFrom('auditLog').where('kind', '=', 'server').where('action', '=', 'backup.create');
   return (await backups.select('at').orderBy('at', 'desc').limit(1).executeTakeFirst())?.at ?? null;
 }
+
+/** Whether the log names this person as having done anything. */
+export async function hasActed(db: Db, actorId: string): Promise<boolean> {
+  return (await db.selectFrom('auditLog').select('id').where('actorId', '=', actorId).limit(1).execute()).length > 0;
+}

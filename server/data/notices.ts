@@ -34,3 +34,11 @@ export async function retitleNotice(db: Db, onceKey: string, title: string): Pro
 export async function deleteNotice(db: Db, onceKey: string): Promise<void> {
   await db.deleteFrom('notices').where('onceKey', '=', onceKey).execute();
 }
+
+/** Those that open this address, or one below it. */
+export async function deleteNoticesLeadingTo(db: Db, link: string): Promise<void> {
+  await db
+    .deleteFrom('notices')
+    .where((eb) => eb('link', '=', link).or('link', 'like', `${link}/%`))
+    .execute();
+}

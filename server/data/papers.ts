@@ -89,6 +89,12 @@ export async function liveCourseIds(db: Db, termId: string): Promise<string[]> {
 }
 
 export async function teacherIds(db: Db, courseIds: string[]): Promise<string[]> {
-  const rows = db.selectFrom('courseFaculty').select('userId').distinct().where('courseId', 'in', courseIds);
+  const rows = db
+    .selectFrom('courseFaculty')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('userId')
+    .distinct()
+    .where('courseId', 'in', courseIds)
+    .where('role', '<>', 'student');
   return (await rows.execute()).map(({ userId }) => userId);
 }

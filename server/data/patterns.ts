@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { DateSpan } from '#models/days';
 import type { Pattern } from '#models/timetable';
 import type { Db } from '../storage/database';
@@ -27,8 +28,17 @@ export async function insertPatterns(db: Db, patterns: Omit<Pattern, 'id'>[]): P
   return inserted;
 }
 
-export async function updatePattern(db: Db, { id, ...pattern }: Pattern): Promise<void> {
-  await db.updateTable('patterns').set(pattern).where('id', '=', id).execute();
+/** Each exists, so the insert always becomes an update: one statement for many different values. */
+export function updatePatterns(db: Db, patterns: Pattern[]): Promise<void> {
+  const columns = ['weekday', 'startTime', 'endTime', 'room', 'from', 'to'];
+  const changes = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  return inChunks(patterns, (chunk) =>
+    db
+      .insertInto('patterns')
+      .values(chunk)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
+      .execute(),
+  );
 }
 
 export async function deletePattern(db: Db, id: string): Promise<void> {

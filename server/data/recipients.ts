@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { idsOf } from '#models/ids';
 import type { Recipients } from '#models/recipients';
 import type { Db } from '../storage/database';
@@ -16,12 +16,18 @@ export function peopleAmong(
   if ('userIds' in recipients) return people.where('users.id', 'in', recipients.userIds);
 
   const { courseId, only } = recipients;
-  const faculty = db.selectFrom('courseFaculty').select('userId as id').where('courseId', '=', courseId);
+  // Someone whose role has changed keeps their old courses as history, and is no longer a member of them.
+  const faculty = db
+    .selectFrom('courseFaculty')
+    .select('userId as id')
+    .where('courseId', '=', courseId)
+    .where(sql`(select role from users as member where member.id = "userId")`, '<>', 'student');
   const students = db
     .selectFrom('enrolments')
     .select('studentId as id')
     .where('courseId', '=', courseId)
-    .where(stillEnrolled(today));
+    .where(stillEnrolled(today))
+    .where(sql`(select role from users as member where member.id = "studentId")`, '=', 'student');
   if (only === 'faculty') return people.where('users.id', 'in', faculty);
   return people.where('users.id', 'in', only === 'student' ? students : students.unionAll(faculty));
 }

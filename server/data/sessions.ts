@@ -87,6 +87,31 @@ export function insertPatternSessions(db: Db, sessions: NewSession[]): Promise<v
   );
 }
 
+/** Gives the classes of these patterns and days a new time and room, and changes nothing else of them. */
+export function retimePatternSessions(db: Db, sessions: NewSession[]): Promise<void> {
+  return inChunks(sessions, (chunk) =>
+    db
+      .insertInto('sessions')
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict.columns(['patternId', 'patternDay']).doUpdateSet(({ ref }) => ({
+          start: ref('excluded.start'),
+          end: ref('excluded.end'),
+          room: ref('excluded.room'),
+        })),
+      )
+      .execute(),
+  );
+}
+
+export function listComingSessions(db: Db, now: string): Promise<{ id: string; start: string; day: string }[]> {
+  return db.selectFrom('sessions').select(['id', 'start', 'day']).where('start', '>', now).execute();
+}
+
+export async function setSessionDay(db: Db, ids: string[], day: string): Promise<void> {
+  await db.updateTable('sessions').set({ day }).where('id', 'in', ids).execute();
+}
+
 export async function updateSession(db: Db, id: string, changes: Updateable<Tables['sessions']>): Promise<void> {
   await db.updateTable('sessions').set(changes).where('id', '=', id).execute();
 }
@@ -102,17 +127,21 @@ export interface PatternSession {
   start: string;
   end: string;
   room: string | null;
+  patternId: string | null;
   patternDay: string | null;
 }
 
 /** Classes that came from a pattern and have no marks, so that changing the timetable may remove them. */
-export function listUnmarkedPatternSessions(db: Db, of: { patternId: string } | DateSpan): Promise<PatternSession[]> {
+export function listUnmarkedPatternSessions(
+  db: Db,
+  of: { patternIds: string[] } | DateSpan,
+): Promise<PatternSession[]> {
   const sessions = db
     .selectFrom('sessions')
-    .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'patternDay'])
+    .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'patternId', 'patternDay'])
     .where((eb) =>
       eb.not(eb.exists(eb.selectFrom('attendance').select('sessionId').whereRef('sessionId', '=', 'sessions.id'))),
     );
-  if ('patternId' in of) return sessions.where('patternId', '=', of.patternId).execute();
+  if ('patternIds' in of) return sessions.where('patternId', 'in', of.patternIds).execute();
   return sessions.where('patternId', 'is not', null).where('day', '>=', of.from).where('day', '<=', of.to).execute();
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Tally } from '#models/attendance';
 import type { FormStatus } from '#models/exam';
 import type { NamedStudent } from '#models/exams.api';
+import { STAFF } from '#models/roles';
 import type { Db } from '../storage/database';
 
 import { inChunks } from './bulk';
@@ -35,6 +36,7 @@ export function enrolledSitters(db: Db, today: string, paperIds: string[]): Prom
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select(['papers.id', studentList])
     .where('users.active', '=', true)
+    .where('users.role', 'not in', STAFF)
     .where(notWithdrawn(today));
   return readSitters(paperIds, (chunk) => rows.where('papers.id', 'in', chunk).groupBy('papers.id').execute());
 }

@@ -33,5 +33,7 @@ export async function copyMaterials(db: Db, fromCourseId: string, courseId: stri
 
 export async function activeFacultyIds(db: Db, courseId: string): Promise<string[]> {
   const faculty = db.selectFrom('courseFaculty').innerJoin('users', 'users.id', 'courseFaculty.userId').select('id');
-  return idsOf(await faculty.where('courseId', '=', courseId).where('active', '=', true).execute());
+  return idsOf(
+    await faculty.where('courseId', '=', courseId).where('active', '=', true).where('role', '<>', 'student').execute(),
+  );
 }

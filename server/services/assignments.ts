@@ -23,6 +23,7 @@ import { notifyOf } from './assignment-notices';
 import { audit } from './audit';
 import type { Context, Tx } from './context';
 import { csvDownload, type Handlers } from './handlers';
+import { withdrawNotices } from './notify';
 import { tell } from './transaction';
 
 async function studentOn(context: Context, id: string, studentId: string): Promise<[Assignment, StudentWork]> {
@@ -99,7 +100,7 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
       throw conflict('has_history', 'Students have submitted work for this assignment, so it cannot be deleted.');
     await deleteAssignment(tx.db, id);
     await audit(tx, { action: 'assignment.delete', recordId: id, summary: `Deleted the assignment ${title}` });
-    tell(tx, { courseId });
+    await withdrawNotices(tx, `/assignments/${id}`, { courseId });
     return {};
   },
 

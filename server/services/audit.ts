@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { auditKindOf } from '#models/audit';
 import { fold } from '#models/search';
 import { appendToAuditLog } from '../data/audit';
@@ -28,4 +29,15 @@ export function audit(tx: Pick<SystemTx, 'db' | 'now' | 'user'>, entries: AuditE
     details: details ? JSON.stringify(details) : null,
   }));
   return appendToAuditLog(tx.db, rows);
+}
+
+/** The `details` of an edit: each given field that differs, with its value before and after. */
+export function changedFields<Given extends object>(
+  before: { [Field in keyof Given]: unknown },
+  given: Given,
+): Record<string, { from: unknown; to: unknown }> {
+  const changes = Object.entries(given).map(
+    ([field, to]) => [field, { from: before[field as keyof Given], to }] as const,
+  );
+  return Object.fromEntries(changes.filter(([, { from, to }]) => to !== undefined && !isDeepStrictEqual(from, to)));
 }

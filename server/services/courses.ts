@@ -1,3 +1,4 @@
+import type { Term } from '#models/course';
 import type { coursesApi } from '#models/courses.api';
 import { found, invalid } from '#models/refusal';
 import { STAFF } from '#models/roles';
@@ -14,24 +15,27 @@ import {
   type CourseRow,
 } from '../data/courses';
 import { enrolledStudentIds } from '../data/enrolments';
+import { lockRow } from '../data/locks';
 import { findTerm } from '../data/terms';
 import { findUser, idsWithRole } from '../data/users';
-import { audit } from './audit';
+import { audit, changedFields } from './audit';
 import type { Tx } from './context';
 import { enrolStudents } from './enrolments';
 import type { Handlers } from './handlers';
 import { tell } from './transaction';
+import { followTerm } from './weekly-classes';
 
 async function checkPlaceInTerm(
   { db }: Tx,
   { termId, code }: Pick<CourseRow, 'termId' | 'code'>,
   ownId?: string,
-): Promise<void> {
+): Promise<Term> {
   const term = await findTerm(db, termId);
   if (!term) throw invalid({ termId: 'Choose a term from the list.' });
   const other = await findCourseCoded(db, termId, code);
   if (other && other.id !== ownId)
     throw invalid({ code: `${other.title} already has this code in ${term.name}.` }, 'duplicate');
+  return term;
 }
 
 async function assignFaculty(tx: Tx, courseId: string, facultyIds: string[]): Promise<void> {
@@ -69,17 +73,20 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
   },
 
   async update(tx, { id, facultyIds, ...changes }) {
+    await lockRow(tx.db, 'courses', id);
+    const before = found(await findCourse(tx, id), 'course');
     const course = { ...found(await findOwnCourse(tx, id), 'course'), ...changes };
     // Those who are taken off the course must be told as well.
-    tell(tx, { userIds: (await findCourse(tx, id))?.facultyIds ?? [] });
-    await checkPlaceInTerm(tx, course, id);
+    tell(tx, { userIds: before.facultyIds });
+    const term = await checkPlaceInTerm(tx, course, id);
     await updateCourse(tx.db, course);
+    if (term.id !== before.termId) await followTerm(tx, [id], { start: before.termStart, end: before.termEnd }, term);
     if (facultyIds) await assignFaculty(tx, id, facultyIds);
     await audit(tx, {
       action: 'course.update',
       recordId: id,
       summary: `Edited ${course.code}`,
-      details: { ...changes, facultyIds },
+      details: changedFields(before, { ...changes, facultyIds }),
     });
     tell(tx, { courseId: id });
     return found(await findCourse(tx, id), 'course');

@@ -1,6 +1,6 @@
 import type { Recipients } from '#models/recipients';
 import type { Topic } from '#models/topics';
-import { insertNotice } from '../data/notices';
+import { deleteNoticesLeadingTo, insertNotice } from '../data/notices';
 import type { SystemTx } from './context';
 import { queuePush } from './push';
 import { tell } from './transaction';
@@ -26,4 +26,10 @@ export async function notify(tx: SystemTx, { to, body = '', onceKey, ...notice }
   if (!noticeId) return;
   tell(tx, to, [...tx.tags, 'notifications']);
   await queuePush(tx, noticeId);
+}
+
+/** For a record that is deleted: takes back the notices that would now open nothing, and refreshes these people's screens. */
+export async function withdrawNotices(tx: SystemTx, link: string, from: Recipients): Promise<void> {
+  await deleteNoticesLeadingTo(tx.db, link);
+  tell(tx, from, [...tx.tags, 'notifications']);
 }

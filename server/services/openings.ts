@@ -5,11 +5,19 @@ import { ADMIN, STAFF } from '#models/roles';
 import { fold } from '#models/search';
 import { findGroup } from '../data/groups';
 import { lockRow } from '../data/locks';
-import { deleteOpening, findApplicants, findOpening, insertApplicant, insertOpening, listOpenings, updateOpening } from '../data/recruitment';
+import {
+  deleteOpening,
+  findApplicants,
+  findOpening,
+  insertApplicant,
+  insertOpening,
+  listOpenings,
+  updateOpening,
+} from '../data/recruitment';
 import type { Tx } from './context';
 import { ownUpload } from './files';
 import type { Handlers } from './handlers';
-import { notify } from './notify';
+import { notify, withdrawNotices } from './notify';
 import { describeDate } from './time';
 import { tell } from './transaction';
 
@@ -48,7 +56,8 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
 
   async update(tx, { id, status, ...changes }) {
     const { title, closesAt } = { ...(await lockOpening(tx, id)), ...changes };
-    if (status === 'open' && closesAt < tx.today) throw invalid({ closesAt: 'To reopen it, choose today or a later closing date.' });
+    if (status === 'open' && closesAt < tx.today)
+      throw invalid({ closesAt: 'To reopen it, choose today or a later closing date.' });
     await checkDepartment(tx, changes.departmentId);
     await updateOpening(tx.db, id, { ...changes, search: fold(title), closed: status && status === 'closed' });
     tell(tx, { roles: STAFF });
@@ -56,9 +65,10 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
   },
 
   async remove(tx, { id }) {
-    if ((await lockOpening(tx, id)).applicantCount) throw conflict('has_applicants', 'This opening has applicants. Close it instead.');
+    if ((await lockOpening(tx, id)).applicantCount)
+      throw conflict('has_applicants', 'This opening has applicants. Close it instead.');
     await deleteOpening(tx.db, id);
-    tell(tx, { roles: STAFF });
+    await withdrawNotices(tx, `/openings/${id}`, { roles: STAFF });
     return {};
   },
 
@@ -71,7 +81,13 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
     const cv = await ownUpload(tx, fileId);
     const application = { openingId, statement, stage: 'applied', createdAt: tx.now } as const;
     const id = await insertApplicant(tx.db, { ...application, userId, name, email, fileId, notes: '' });
-    await notify(tx, { to: { roles: ADMIN }, topic: 'hr', title: `New application for ${opening.title}`, body: `From ${name}.`, link: `/openings/${openingId}` });
+    await notify(tx, {
+      to: { roles: ADMIN },
+      topic: 'hr',
+      title: `New application for ${opening.title}`,
+      body: `From ${name}.`,
+      link: `/openings/${openingId}`,
+    });
     return { ...application, id, cv };
   },
 };

@@ -61,7 +61,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     const course = found(await findCourse(tx, courseId), 'course');
     const after = { ...weekly, ...spanWithin(course, weekly), room, courseId };
     await checkIsNew(tx, after, before.id);
-    await reschedule(tx, before, after);
+    await reschedule(tx, [{ before, after }]);
     tell(tx, { courseId });
     if (describe(before) !== describe(after)) {
       const title = `${course.code} now meets on ${describe(after)}`;
@@ -79,7 +79,9 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   async remove(tx, { id }) {
     const pattern = found(await findOwnPattern(tx, id), 'weekly class');
     const { id: courseId, code } = found(await findOwnCourse(tx, pattern.courseId), 'course');
-    const coming = (await listUnmarkedPatternSessions(tx.db, { patternId: id })).filter(({ start }) => start > tx.now);
+    const coming = (await listUnmarkedPatternSessions(tx.db, { patternIds: [id] })).filter(
+      ({ start }) => start > tx.now,
+    );
     await deleteSessions(tx.db, idsOf(coming));
     await deletePattern(tx.db, id);
     tell(tx, { courseId });

@@ -1,12 +1,14 @@
 import type { Parsed } from '#models/contract';
 import { idsOf } from '#models/ids';
 import type { peopleApi, Person } from '#models/people.api';
+import { LIMITS } from '#models/limits';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, ROLE_LABELS } from '#models/roles';
+import { hasActed } from '../data/audit';
 import { listCourses } from '../data/courses';
 import { deletePasswordLinksOf } from '../data/credentials';
 import { findGroup } from '../data/groups';
-import { lockName } from '../data/locks';
+import { lockName, lockRow } from '../data/locks';
 import { recipientIds } from '../data/recipients';
 import { deleteSignInsOf } from '../data/sign-ins';
 import {
@@ -21,7 +23,7 @@ import {
   updateUser,
   type NewUser,
 } from '../data/users';
-import { audit } from './audit';
+import { audit, changedFields } from './audit';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { slipsPdf } from './invitation-slips';
@@ -71,7 +73,7 @@ async function checkChangeOfStanding(tx: Tx, before: Person, { role = before.rol
     await keepAnAdministrator(tx, before, active === false ? 'active' : 'role');
   if ((role === 'student') === (before.role === 'student')) return;
   const asMember = { ...tx, user: { id: before.id, role: before.role === 'student' ? 'student' : 'faculty' } } as const;
-  const { items } = await listCourses(asMember, { archived: false, limit: 1, offset: 0 });
+  const { items } = await listCourses(asMember, { archived: false, limit: LIMITS.pageRows, offset: 0 });
   const running = items.find(({ termEnd }) => termEnd >= tx.today);
   if (running)
     throw invalid({ role: `Take ${before.name} off ${running.code} and their other current courses first.` });
@@ -93,6 +95,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
   },
 
   async update(tx, { id, ...given }) {
+    await lockRow(tx.db, 'users', id);
     const before = found(await findPerson(tx.db, id), 'person');
     const changes: Changes = given.role && given.role !== 'student' ? { cohortId: null, ...given } : given;
     await checkDetails(tx, { ...before, ...changes }, id);
@@ -102,10 +105,9 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     if (changes.active && !before.active) await deleteSignInsOf(tx.db, id);
     if (changes.email && changes.email !== before.email) await deletePasswordLinksOf(tx.db, id);
 
-    const changed = (Object.keys(changes) as (keyof Changes)[]).filter((field) => changes[field] !== before[field]);
-    const details = Object.fromEntries(changed.map((field) => [field, { from: before[field], to: changes[field] }]));
-    const verb = changed.includes('active') ? (changes.active ? 'Reactivated' : 'Deactivated') : 'Edited';
-    if (changed.length > 0)
+    const details = changedFields(before, changes);
+    const verb = 'active' in details ? (changes.active ? 'Reactivated' : 'Deactivated') : 'Edited';
+    if (Object.keys(details).length > 0)
       await audit(tx, {
         action: 'user.update',
         recordId: id,
@@ -138,7 +140,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
 
   async remove(tx, { id }) {
     const person = found(await findPerson(tx.db, id), 'person');
-    if (person.passwordState === 'chosen')
+    if (person.passwordState === 'chosen' || (await hasActed(tx.db, id)))
       throw conflict('has_history', `${person.name} has used this account. Deactivate it instead.`);
     await keepAnAdministrator(tx, person, 'id');
     await deleteUser(tx.db, id);

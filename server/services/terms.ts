@@ -1,10 +1,14 @@
 import { found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import type { termsApi } from '#models/terms.api';
+import { lockRow } from '../data/locks';
+import { liveCourseIds } from '../data/papers';
 import { deleteTerm, findTerm, findTermNamed, insertTerm, listTerms, updateTerm } from '../data/terms';
+import { audit } from './audit';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { tell } from './transaction';
+import { followTerm } from './weekly-classes';
 
 async function checkNameIsFree({ db }: Tx, name: string, ownId?: string): Promise<void> {
   const other = await findTermNamed(db, name);
@@ -20,9 +24,13 @@ export const termsHandlers: Handlers<typeof termsApi> = {
   },
 
   async update(tx, term) {
-    found(await findTerm(tx.db, term.id), 'term');
+    await lockRow(tx.db, 'terms', term.id);
+    const before = found(await findTerm(tx.db, term.id), 'term');
     await checkNameIsFree(tx, term.name, term.id);
     await updateTerm(tx.db, term);
+    await followTerm(tx, await liveCourseIds(tx.db, term.id), before, term);
+    const summary = `Edited the term ${term.name}`;
+    await audit(tx, { action: 'term.update', recordId: term.id, summary, details: { from: before, to: term } });
     tell(tx, { roles: ROLES });
     return term;
   },

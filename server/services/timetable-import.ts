@@ -80,7 +80,10 @@ export const importTimetable: Handler<typeof patternsApi.import> = {
     return commit(context, async (tx) => {
       await lockName(tx.db, 'timetable import');
       const { steps, report } = await planImport(tx, sheet, apply);
-      for (const { before, pattern } of steps) if (before) await reschedule(tx, before, { ...pattern, id: before.id });
+      const changed = steps.flatMap(({ before, pattern }) =>
+        before ? [{ before, after: { ...pattern, id: before.id } }] : [],
+      );
+      await reschedule(tx, changed);
       const added = steps.filter(({ before }) => !before).map(({ pattern }) => pattern);
       await scheduleClasses(tx, await insertPatterns(tx.db, added));
       await audit(tx, {

@@ -1,14 +1,30 @@
-import { daysBetween, type DateSpan } from '#models/days';
+import type { Term } from '#models/course';
+import { addDays, daysBetween, type DateSpan } from '#models/days';
+import { groupBy } from '#models/group-by';
+import { idsOf } from '#models/ids';
 import { invalid } from '#models/refusal';
 import { LONGEST_SPAN_DAYS, meetingDays, type Pattern } from '#models/timetable';
+import { inChunks } from '../data/bulk';
 import { listHolidays } from '../data/holidays';
-import { updatePattern } from '../data/patterns';
-import { deleteSessions, insertPatternSessions, listUnmarkedPatternSessions, updateSession } from '../data/sessions';
+import { listPatterns, updatePatterns } from '../data/patterns';
+import {
+  deleteSessions,
+  insertPatternSessions,
+  listComingSessions,
+  listUnmarkedPatternSessions,
+  retimePatternSessions,
+  setSessionDay,
+  type NewSession,
+} from '../data/sessions';
 import type { Meeting } from './clashes';
 import type { SystemContext, SystemTx } from './context';
-import { instantAt } from './time';
+import { dateIn, instantAt } from './time';
 
 export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
+type TermDates = Pick<Term, 'start' | 'end'>;
+
+const PATTERNS_AT_A_TIME = 100;
+const LAST_DAY = '9999-12-31';
 
 /** The given days, or else the term's. */
 export function spanWithin(
@@ -62,23 +78,73 @@ export async function scheduleClasses(
   await insertPatternSessions(tx.db, sessions);
 }
 
+export interface PatternChange {
+  before: Pattern;
+  after: Pattern;
+}
+
 /**
- * Changes a pattern from now on. A class that stays on its day keeps its id, so a register waiting on a phone still
- * finds it, and one that was moved by hand stays where it was put.
+ * Changes patterns from now on. A class that stays on its day keeps its id, so a register waiting on a phone still
+ * finds it, and one that was moved by hand stays where it was put. `formerZone` is the one that they were timed in.
  */
-export async function reschedule(tx: SystemTx, before: Pattern, after: Pattern): Promise<void> {
-  const meetingsOf = await meetingPlanner(tx);
-  const byDay = (pattern: Pattern): Map<string | null, Meeting> =>
-    new Map(meetingsOf(pattern).map((meeting) => [meeting.day, meeting]));
-  const [old, planned] = [byDay(before), byDay(after)];
-  const dropped: string[] = [];
-  for (const session of await listUnmarkedPatternSessions(tx.db, { patternId: before.id })) {
-    const [was, next] = [old.get(session.patternDay), planned.get(session.patternDay)];
-    if (session.start <= tx.now) continue;
-    if (!next) dropped.push(session.id);
-    else if (was?.start === session.start && was.room === session.room) await updateSession(tx.db, session.id, next);
-  }
-  await deleteSessions(tx.db, dropped);
-  await updatePattern(tx.db, after);
-  await scheduleClasses(tx, [after], ({ start }) => start > tx.now);
+export async function reschedule(
+  tx: SystemTx,
+  changes: PatternChange[],
+  formerZone = tx.institution.timeZone,
+): Promise<void> {
+  const formerly = await meetingPlanner({ ...tx, institution: { ...tx.institution, timeZone: formerZone } });
+  const henceforth = await meetingPlanner(tx);
+  const byDay = (meetings: Meeting[]): Map<string | null, Meeting> => new Map(meetings.map((one) => [one.day, one]));
+
+  await inChunks(
+    changes,
+    async (chunk) => {
+      const patternIds = chunk.map(({ before }) => before.id);
+      const stored = groupBy(await listUnmarkedPatternSessions(tx.db, { patternIds }), ({ patternId }) => patternId);
+      const dropped: string[] = [];
+      const retimed: NewSession[] = [];
+      for (const { before, after } of chunk) {
+        const [old, planned] = [byDay(formerly(before)), byDay(henceforth(after))];
+        for (const { id, ...session } of stored.get(before.id) ?? []) {
+          const [was, next] = [old.get(session.patternDay), planned.get(session.patternDay)];
+          if (session.start <= tx.now) continue;
+          if (!next) dropped.push(id);
+          else if (isSameMeeting(was, session) && !isSameMeeting(next, session))
+            retimed.push({ ...session, ...next, cancelled: false });
+        }
+      }
+      await deleteSessions(tx.db, dropped);
+      await retimePatternSessions(tx.db, retimed);
+    },
+    PATTERNS_AT_A_TIME,
+  );
+  const patterns = changes.map(({ after }) => after);
+  await updatePatterns(tx.db, patterns);
+  await scheduleClasses(tx, patterns, ({ start }) => start > tx.now);
+}
+
+function isSameMeeting(one: Meeting | undefined, other: Meeting): boolean {
+  return one?.start === other.start && one.end === other.end && one.room === other.room;
+}
+
+/** Weekly classes that began or ended with their term go on doing so when its dates change. */
+export async function followTerm(tx: SystemTx, courseIds: string[], was: TermDates, is: TermDates): Promise<void> {
+  const changes = (await listPatterns(tx.db, { courseIds })).flatMap((before) => {
+    const from = before.from === was.start ? is.start : before.from;
+    const to = before.to === was.end ? is.end : before.to;
+    const fits = from <= to && daysBetween(from, to) <= LONGEST_SPAN_DAYS;
+    return fits && (from !== before.from || to !== before.to) ? [{ before, after: { ...before, from, to } }] : [];
+  });
+  await reschedule(tx, changes);
+}
+
+/** Coming weekly classes keep their time on the clock. Any other coming class keeps its moment, and so may change its date. */
+export async function followZone(tx: SystemTx, formerZone: string): Promise<void> {
+  const patterns = await listPatterns(tx.db, { from: addDays(tx.today, -1), to: LAST_DAY });
+  const unchanged = patterns.map((pattern) => ({ before: pattern, after: pattern }));
+  await reschedule(tx, unchanged, formerZone);
+
+  const dayOf = ({ start }: { start: string }): string => dateIn(tx.institution.timeZone, start);
+  const misdated = (await listComingSessions(tx.db, tx.now)).filter((session) => session.day !== dayOf(session));
+  for (const [day, sessions] of groupBy(misdated, dayOf)) await setSessionDay(tx.db, idsOf(sessions), day);
 }

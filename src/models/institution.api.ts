@@ -9,7 +9,7 @@ export const institutionApi = {
     summary: "Change the institution's name, time zone, currency or accent",
     roles: ADMIN,
     offline: 'online',
-    tags: ['institution'],
+    tags: ['institution', 'timetable'],
     input: institution,
     reply: institution,
   },

@@ -9,7 +9,7 @@ const inOrder = z.refine<{ start: string; end: string }>(({ start, end }) => sta
   path: ['end'],
   error: 'The term cannot end before it starts.',
 });
-const write = { roles: ADMIN, offline: 'queue', tags: ['terms', 'courses'] } as const;
+const write = { roles: ADMIN, offline: 'queue', tags: ['terms', 'courses', 'timetable'] } as const;
 
 export const termsApi = {
   list: {

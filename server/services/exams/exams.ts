@@ -24,12 +24,12 @@ import { findTerm } from '../../data/terms';
 import { audit } from '../audit';
 import type { Context, SystemTx, Tx } from '../context';
 import type { Handlers } from '../handlers';
-import { notify } from '../notify';
+import { notify, withdrawNotices } from '../notify';
 import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../time';
 import { tell } from '../transaction';
 import { findPaperClashes } from './clashes';
-import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, withCandidateCounts } from './sitters';
+import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, peopleAt, withCandidateCounts } from './sitters';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
 const DAYS_AHEAD = 730;
@@ -133,9 +133,16 @@ export const examsHandlers: Handlers<typeof examsApi> = {
     const exam = await lockUnpublishedExam(tx, id);
     if ((await countForms(tx.db, [id])).length > 0)
       throw conflict('has_forms', 'This exam has forms, so it cannot be deleted.');
+    const concerned = exam.status === 'scheduled' ? await peopleAt(tx, exam, await papersOf(tx.db, id)) : [];
+    await notify(tx, {
+      to: { userIds: concerned },
+      topic: 'exams',
+      title: `${exam.name} has been cancelled`,
+      link: '/exams',
+    });
     await deleteExam(tx.db, id);
     await audit(tx, { action: 'exam.delete', recordId: id, summary: `Deleted ${exam.name}` });
-    if (exam.status !== 'draft') tell(tx, { roles: ROLES });
+    if (exam.status !== 'draft') await withdrawNotices(tx, `/exams/${id}`, { roles: ROLES });
     return {};
   },
 

@@ -14,7 +14,6 @@ import {
   listPapers,
   liveCourseIds,
   papersOf,
-  teacherIds,
   updatePaper,
   type PaperDetails,
 } from '../../data/papers';
@@ -25,7 +24,7 @@ import { notify } from '../notify';
 import { describeInstant } from '../time';
 import { tell } from '../transaction';
 import { lockUnpublishedExam } from './exams';
-import { everyoneIn, expectedSitters, withCandidateCounts } from './sitters';
+import { peopleAt, withCandidateCounts } from './sitters';
 
 function checkRoomFor(papers: number): void {
   if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });
@@ -50,20 +49,16 @@ async function lockPaper(tx: Tx, id: string): Promise<{ exam: Exam; paper: Paper
 }
 
 /** Tells the students and lecturers of these papers, once the exam is on their schedule and until it has been sat. */
-export async function announcePapers(tx: Tx, exam: Exam, papers: Paper[], title: string, body?: string): Promise<void> {
+export async function announcePapers(
+  tx: Tx,
+  exam: Exam,
+  papers: Paper[],
+  title: string,
+  body?: string,
+  link = `/exams/${exam.id}`,
+): Promise<void> {
   if (exam.status !== 'scheduled' || papers.length === 0) return;
-  const students = everyoneIn(await expectedSitters(tx, exam, papers));
-  const teachers = await teacherIds(
-    tx.db,
-    papers.map(({ courseId }) => courseId),
-  );
-  await notify(tx, {
-    to: { userIds: [...students, ...teachers] },
-    topic: 'exams',
-    title,
-    body,
-    link: `/exams/${exam.id}`,
-  });
+  await notify(tx, { to: { userIds: await peopleAt(tx, exam, papers) }, topic: 'exams', title, body, link });
 }
 
 function whenAndWhere({ institution }: Tx, { date, room }: Paper): string {
@@ -143,7 +138,8 @@ export const papersHandlers: Handlers<typeof papersApi> = {
 
   async remove(tx, { id }) {
     const { exam, paper } = await lockPaper(tx, id);
-    await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has been removed from ${exam.name}`);
+    // It may have been their only paper, and then the exam is no longer theirs to open.
+    await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has been removed from ${exam.name}`, '', '/exams');
     await deletePaper(tx.db, id);
     await audit(tx, {
       action: 'paper.delete',

@@ -2,7 +2,7 @@ import { FORM_STATUSES, formWindow, type Exam, type Paper } from '#models/exam';
 import { idsOf } from '#models/ids';
 import { candidateCounts } from '../../data/candidates';
 import { papersAndForms } from '../../data/exam-schedule';
-import { ownPapersOf } from '../../data/papers';
+import { ownPapersOf, teacherIds } from '../../data/papers';
 import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/sitters';
 import type { Context, SystemContext } from '../context';
 import { passedCourses } from '../results/passed-courses';
@@ -62,6 +62,12 @@ export async function expectedSitters(context: SystemContext, exam: Exam, papers
     sitters.set(paperId, [...(sitters.get(paperId) ?? []), ...entitled.filter((id) => !withForms.has(id))]);
   }
   return sitters;
+}
+
+/** The students who are expected at these papers, and their lecturers. */
+export async function peopleAt(context: SystemContext, exam: Exam, papers: Paper[]): Promise<string[]> {
+  const courseIds = papers.map(({ courseId }) => courseId);
+  return [...everyoneIn(await expectedSitters(context, exam, papers)), ...(await teacherIds(context.db, courseIds))];
 }
 
 export async function withCandidateCounts(

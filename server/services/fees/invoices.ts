@@ -7,6 +7,7 @@ import { balanceOf, collegeBalance } from '../../data/balances';
 import { takeNumber } from '../../data/fee-numbers';
 import { findInvoice, findPayer, insertInvoice, invoiceSearch, listInvoices, updateInvoice } from '../../data/invoices';
 import { paymentsOf } from '../../data/payments';
+import { changedFields } from '../audit';
 import type { Context, Tx } from '../context';
 import type { Handlers } from '../handlers';
 import { describeDate } from '../time';
@@ -50,12 +51,19 @@ export const invoicesHandlers: Handlers<typeof invoicesApi> = {
   async create(tx, draft) {
     const row = await draftRow(tx, draft);
     const { currency } = tx.institution;
-    return readInvoice(tx, await insertInvoice(tx.db, { ...row, currency, state: 'draft', createdAt: tx.now }));
+    const invoice = await readInvoice(
+      tx,
+      await insertInvoice(tx.db, { ...row, currency, state: 'draft', createdAt: tx.now }),
+    );
+    await auditInvoice(tx, invoice, { action: 'invoice.draft', summary: 'Drafted an invoice', details: { to: draft } });
+    return invoice;
   },
 
   async update(tx, { id, ...draft }) {
-    await lockInvoice(tx, id, 'edit');
+    const before = await lockInvoice(tx, id, 'edit');
     await updateInvoice(tx.db, id, await draftRow(tx, draft));
+    const details = changedFields(before, draft);
+    await auditInvoice(tx, before, { action: 'invoice.edit', summary: 'Edited a draft invoice', details });
     return readInvoice(tx, id);
   },
 

@@ -62,7 +62,9 @@ async function whoseRecord({ db, user }: Context, studentId: string | undefined)
   if (user.role === 'student') return found((studentId ?? user.id) === user.id ? user : null, 'record');
   if (!studentId) throw invalid({ studentId: 'Choose a student.' });
   const person = await findUser(db, 'id', studentId);
-  return found(person?.role === 'student' ? person : null, 'record');
+  // A graduate who has joined the staff keeps their record.
+  const hasRecord = person && (person.role === 'student' || (await publishedResults(db, person.id)).length > 0);
+  return found(hasRecord ? person : null, 'record');
 }
 
 export const transcript: Handler<typeof resultsApi.transcript> = async (context, { studentId }) => {

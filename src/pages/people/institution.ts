@@ -28,8 +28,8 @@ import { routeForm } from '../shared/route-form';
         />
         @if (form.value().timeZone !== formats.timeZone()) {
           <app-notice tone="warn"
-            >Classes and deadlines that are already set keep their moment, so the time shown for them
-            changes.</app-notice
+            >Weekly classes keep their time on the clock. Single classes, exam papers and deadlines keep their moment,
+            so the time shown for them changes.</app-notice
           >
         }
         <app-field
