@@ -44,6 +44,14 @@ export class Answers {
 
   constructor() {
     this.identity.ended.subscribe(() => this.memory.clear());
+    this.identity.roleChanged.subscribe((owner) => void this.startAfresh(owner));
+  }
+
+  /** What was saved under the old role may be more than the new one is allowed to see. */
+  private async startAfresh(owner: string): Promise<void> {
+    this.memory.clear();
+    await this.saved.clear(owner);
+    this.changes.announce({ tags: 'all', own: true });
   }
 
   onScreen(tags: readonly Tag[]): Read[] {

@@ -20,12 +20,15 @@ export class Identity {
     equal: (a, b) => JSON.stringify(a) === JSON.stringify(b),
   });
   private readonly endings = new Subject<{ owner: string; why: Ending }>();
+  private readonly roleChanges = new Subject<string>();
   private token: { value: string; renewAt: number } | null = null;
 
   readonly account = this.current.asReadonly();
   /** Names this person's storage on the device. */
   readonly owner = computed(() => ownerOf(this.current()));
   readonly ended = this.endings.asObservable();
+  /** Gives the owner, when the person who is signed in turns out to have another role. */
+  readonly roleChanged = this.roleChanges.asObservable();
 
   constructor() {
     this.notes.whenAnotherTabChanges('account', () => this.catchUp());
@@ -67,9 +70,12 @@ export class Identity {
   }
 
   private become(account: Account | null, why: Ending): void {
-    const owner = this.owner();
+    const [owner, role] = [this.owner(), this.current()?.user.role];
     this.current.set(account);
-    if (owner === this.owner()) return;
+    if (owner === this.owner()) {
+      if (owner && role !== account?.user.role) this.roleChanges.next(owner);
+      return;
+    }
     this.token = null;
     if (owner) this.endings.next({ owner, why });
   }

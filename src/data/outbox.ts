@@ -20,6 +20,8 @@ export interface SendOptions<R extends Route> {
   record?: string;
   /** The form that can edit it. It is opened with `?entry=<id>`. */
   editLink?: string;
+  /** What the form held, kept for that occasion. */
+  draft?: object;
   /** The refused entry that this one corrects. */
   replaces?: string;
   /** A field that is set to the device's time on every attempt. */
@@ -109,7 +111,7 @@ export class Outbox {
   }
 
   private entryFor<R extends Route>(route: R, input: Input<R>, options: SendOptions<R>): Entry {
-    const { label, record, editLink, restamp, rows, attach } = options;
+    const { label, record, editLink, draft, restamp, rows, attach } = options;
     // Checked now, so that offline the mistake shows in the form and not hours later.
     const { error } = route.input.safeParse(attach ? { ...input, [attach.field]: '1' } : input);
     if (error) throw invalid(fieldErrors(error));
@@ -125,6 +127,7 @@ export class Outbox {
       label,
       record: record ?? requestFor(route, input).url,
       editLink,
+      draft,
       restamp,
       rows,
       file: attach && { field: attach.field, name: attach.file.name, type: attach.file.type },

@@ -7,6 +7,7 @@ import { paging } from '#models/fields';
 import type { Tag } from '#models/tags';
 import { Changes } from './changes';
 import { Bench, refuse, withFakeClock } from './engine.testing';
+import { Identity } from './identity';
 import { query } from './query';
 
 const route = {
@@ -126,4 +127,19 @@ test('a burst of changes causes one refresh, and a hidden page waits until it is
   page.dispatchEvent(new Event('ionViewWillEnter'));
   await bench.settle();
   expect(bench.calls).toHaveLength(3);
+});
+
+test('what was saved under one role is gone under the next', async () => {
+  open();
+  await bench.settle();
+  bench.restart();
+  bench.reachable = false;
+  open(() => undefined);
+  const identity = TestBed.inject(Identity);
+  identity.update({ user: { ...identity.account()!.user, role: 'student' } });
+  await bench.settle();
+
+  const saved = open();
+  await bench.settle();
+  expect([saved.data(), saved.offline()]).toEqual([undefined, true]);
 });

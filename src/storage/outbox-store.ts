@@ -32,6 +32,8 @@ export interface Entry<Sent = Record<string, unknown>> {
   label: string;
   record: string;
   editLink?: string;
+  /** What its form held, to fill that form again. */
+  draft?: object;
   restamp?: string;
   rows?: BatchRows;
   file?: { field: string; name: string; type: string };

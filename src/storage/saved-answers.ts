@@ -30,6 +30,10 @@ export class SavedAnswers {
     await this.use(owner, (store) => store.remove(key));
   }
 
+  async clear(owner: string): Promise<void> {
+    await this.use(owner, (store) => store.clear());
+  }
+
   private use<T>(owner: string, work: (store: KeyValue) => Promise<T>): Promise<T | undefined> {
     return this.stores
       .open(owner, 'answers')

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { Router } from '@angular/router';
 import { add } from 'ionicons/icons';
 import type { Announcement } from '#models/announcement';
@@ -49,14 +49,13 @@ import { Composer } from './composer';
         }
       </div>
       @if (mayPost) {
-        <app-announcement-composer [entry]="entry()" />
+        <app-announcement-composer />
       }
     </app-page>
   `,
   styles: 'app-list:only-child { grid-column: 1 / -1; }',
 })
 export class AnnouncementsPage {
-  readonly entry = input<string>();
   private readonly router = inject(Router);
   private readonly params = injectUrlParams();
   private readonly list = viewChild<List<typeof announcementsApi.list>>('list');

@@ -1,8 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { recipientsOf, ROLE_AUDIENCES, type Announcement, type Audience } from '#models/announcement';
 import { announcementsApi } from '#models/announcements.api';
 import { counted } from '#models/plural';
-import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Field } from '../shared/field';
 import { optionsOf } from '../shared/field-types';
@@ -51,9 +50,6 @@ function audienceOf({ to, courseId }: { to: string; courseId: string | null }): 
   `,
 })
 export class Composer {
-  /** A refused announcement in the outbox, to open for editing. */
-  readonly entry = input<string>();
-  private readonly outbox = inject(Outbox);
   protected readonly courses = COURSES;
   protected readonly audiences = optionsOf({ course: 'One course', ...ROLE_AUDIENCES, all: 'Everyone' });
 
@@ -62,7 +58,7 @@ export class Composer {
     fields: { to: 'course', courseId: null as string | null, title: '', body: '', pinned: false },
     input: (value) => ({ ...value, audience: audienceOf(value) }),
     check: ({ to, courseId }) => (to === 'course' && !courseId ? { courseId: 'Choose a course.' } : undefined),
-    queue: ({ title }) => ({ label: `Announcement “${title}”`, editLink: '/announcements', replaces: this.entry() }),
+    queue: ({ title }) => ({ label: `Announcement “${title}”` }),
     done: 'Announcement saved',
   });
 
@@ -75,13 +71,6 @@ export class Composer {
     const count = this.recipients.data()?.count;
     return count === undefined ? 'Post' : `Post to ${counted(count, 'person')}`;
   });
-
-  constructor() {
-    effect(() => {
-      const refused = this.outbox.refused(announcementsApi.create, this.entry())?.input;
-      if (refused) untracked(() => this.form.open(refused));
-    });
-  }
 
   compose(): void {
     this.form.open();

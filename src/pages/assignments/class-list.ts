@@ -86,6 +86,7 @@ export class ClassList {
   protected readonly extension = routeForm(assignmentsApi.extend, {
     fields: { dueAt: null as string | null },
     queue: () => ({ label: `Extension of ${this.assignment().title} for ${this.student()?.name}` }),
+    about: [this.student],
     done: 'Extension saved',
   });
 

@@ -1,12 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { materialsApi } from '#models/materials.api';
-import { Outbox, type SendOptions } from '../../data/outbox';
 import { Attachment } from '../shared/attachment';
 import { Field } from '../shared/field';
 import { FileField } from '../shared/file-field';
 import { FormDialog } from '../shared/form-dialog';
 import { routeForm } from '../shared/route-form';
-import { urlParam } from '../shared/url-params';
 
 @Component({
   selector: 'app-material-forms',
@@ -32,22 +30,13 @@ import { urlParam } from '../shared/url-params';
 export class MaterialForms {
   readonly courseId = input.required<string>();
 
-  private readonly outbox = inject(Outbox);
-  private readonly entry = urlParam('entry');
-  private readonly refused = computed(() => this.outbox.refused(materialsApi.add, this.entry()), {
-    equal: (a, b) => a?.id === b?.id,
-  });
   protected readonly attachment = new Attachment();
 
   readonly adding = routeForm(materialsApi.add, {
     fields: { title: '', fileId: null as string | null },
     input: (value) => ({ ...value, id: this.courseId() }),
-    queue: ({ title }): SendOptions<typeof materialsApi.add> => ({
-      label: `Material: ${title}`,
-      attach: this.attachment.unsent(),
-      editLink: `/courses/${this.courseId()}`,
-      replaces: this.refused()?.id,
-    }),
+    queue: ({ title }) => ({ label: `Material: ${title}` }),
+    attachment: this.attachment,
     done: 'Material added',
   });
   readonly renaming = routeForm(materialsApi.rename, {
@@ -55,15 +44,6 @@ export class MaterialForms {
     queue: ({ title }) => ({ label: `Rename a material to ${title}` }),
     done: 'Material renamed',
   });
-
-  constructor() {
-    effect(() => {
-      const refused = this.refused();
-      if (!refused) return;
-      untracked(() => this.adding.open({ title: refused.input.title }));
-      void this.outbox.fileOf(refused).then((file) => this.attachment.choose(file));
-    });
-  }
 
   protected suggestTitle({ name }: File): void {
     if (!this.adding.value().title.trim()) this.adding.patch({ title: name.replace(/\.\w+$/, '').replace(/_+/g, ' ') });

@@ -52,6 +52,7 @@ export class RosterTab {
   protected readonly withdrawForm = routeForm(enrolmentsApi.withdraw, {
     fields: { to: '' },
     queue: () => ({ label: `Withdraw ${this.leaving()} from ${this.course().code}`, record: this.record() }),
+    about: [this.leaving],
     done: ({ withdrawn }) => `${counted(withdrawn, 'student')} withdrawn`,
     after: () => this.list().selection.clear(),
     queued: () => this.list().selection.clear(),

@@ -1,4 +1,4 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, Injector, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { add } from 'ionicons/icons';
 import { developmentErrors } from '#models/development';
 import { developmentApi, type DevelopmentEntry } from '#models/development.api';
@@ -16,7 +16,6 @@ import { FormDialog } from '../shared/form-dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
-import { reopenRefused } from '../shared/refused-entry';
 import { routeForm } from '../shared/route-form';
 import { Tabs, type Tab } from '../shared/tabs';
 import { UnsentNotice } from '../shared/unsent-notice';
@@ -26,11 +25,22 @@ import { DevelopmentSummary } from './summary';
 @Component({
   selector: 'app-development',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DevelopmentSummary, Field, Figure, FileField, FileLink, FormDialog, FORMAT_PIPES, LIST, Page, Tabs, UnsentNotice],
+  imports: [
+    DevelopmentSummary,
+    Field,
+    Figure,
+    FileField,
+    FileLink,
+    FormDialog,
+    FORMAT_PIPES,
+    LIST,
+    Page,
+    Tabs,
+    UnsentNotice,
+  ],
   templateUrl: './development.html',
 })
 export class DevelopmentPage {
-  private readonly injector = inject(Injector);
   private readonly feedback = inject(Feedback);
   private readonly formats = inject(Formats);
   private readonly totals = query(developmentApi.years, () => ({}));
@@ -52,18 +62,10 @@ export class DevelopmentPage {
     update: developmentApi.update,
     fields: { title: '', hours: null as number | null, date: '', fileId: null as string | null },
     check: (entry) => developmentErrors(entry, this.formats.today()),
-    queue: ({ title }) => ({
-      label: title,
-      attach: this.certificate.unsent(),
-      editLink: this.editing() ? undefined : '/development',
-      replaces: this.replaced(),
-    }),
+    queue: ({ title }) => ({ label: title }),
+    attachment: this.certificate,
+    about: [this.editing],
     done: 'Entry saved',
-  });
-  private readonly replaced: () => string | undefined = reopenRefused(developmentApi.create, this.form.isOpen, (entry, file) => {
-    this.add(entry);
-    // The file field clears itself as the form opens.
-    if (file) afterNextRender(() => this.certificate.choose(file), { injector: this.injector });
   });
 
   protected readonly actions: Action[] = [{ label: 'Log an entry', icon: add, primary: true, run: () => this.add() }];
@@ -73,9 +75,9 @@ export class DevelopmentPage {
     { label: 'Delete', danger: true, run: () => this.remove(entry) },
   ];
 
-  protected add(values: object = { date: this.formats.today() }): void {
+  protected add(): void {
     this.editing.set(undefined);
-    this.form.open(values);
+    this.form.open({ date: this.formats.today() });
   }
 
   private edit(entry: DevelopmentEntry): void {
@@ -85,6 +87,10 @@ export class DevelopmentPage {
 
   private remove({ id, title }: DevelopmentEntry): Promise<unknown> {
     const confirm = { title: `Delete ${title}?`, action: 'Delete', danger: true };
-    return this.feedback.write(developmentApi.remove, { id }, { confirm, done: 'Entry deleted', queue: { label: `Delete ${title}` } });
+    return this.feedback.write(
+      developmentApi.remove,
+      { id },
+      { confirm, done: 'Entry deleted', queue: { label: `Delete ${title}` } },
+    );
   }
 }

@@ -102,6 +102,7 @@ export class EarlyWarningPage {
   protected readonly form = routeForm(earlyWarningApi.message, {
     fields: { body: '' },
     queue: () => ({ label: `Message to ${this.chosen()?.name ?? ''}` }),
+    about: [this.chosen],
     done: 'Message sent',
     after: () => void this.list()?.query().reload(),
   });

@@ -45,7 +45,7 @@ import { PaymentList } from './payment-list';
         }
       </app-tabs>
       @if (isAdmin) {
-        <app-invoice-form correctsUnsent />
+        <app-invoice-form />
         <app-instructions-form />
       }
     </app-page>

@@ -10,7 +10,6 @@ import { optionsOf } from '../shared/field-types';
 import { FormDialog } from '../shared/form-dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Notice } from '../shared/notice';
-import { reopenRefused } from '../shared/refused-entry';
 import { routeForm } from '../shared/route-form';
 import { describeUse, LeaveTypePipe } from './wording';
 
@@ -33,7 +32,14 @@ import { describeUse, LeaveTypePipe } from './wording';
           {{ outlook.isOver ? 'You can still send it.' : '' }}
         </app-notice>
       }
-      <app-field name="reason" label="Reason" type="multiline" optional hint="Only administrators can read it." [rows]="3" />
+      <app-field
+        name="reason"
+        label="Reason"
+        type="multiline"
+        optional
+        hint="Only administrators can read it."
+        [rows]="3"
+      />
     </app-form-dialog>
   `,
   styles: ':host { display: contents; }',
@@ -50,7 +56,9 @@ export class RequestForm {
   /** The days that the person holds once the outbox has been sent. */
   private readonly held = computed(() => [
     ...(this.balance()?.held ?? []).filter(({ id }) => !this.cancelling().some(({ input }) => input.id === id)),
-    ...this.unsent().flatMap(({ state, input }) => (state === 'queued' ? [{ ...input, status: 'pending' as const }] : [])),
+    ...this.unsent().flatMap(({ state, input }) =>
+      state === 'queued' ? [{ ...input, status: 'pending' as const }] : [],
+    ),
   ]);
 
   readonly form = routeForm(leaveApi.create, {
@@ -59,12 +67,9 @@ export class RequestForm {
     queue: ({ type, from, to }) => ({
       label: `${LEAVE_TYPE_LABELS[type]} leave, ${this.formats.dayRange(from, to)}`,
       record: 'leave',
-      editLink: '/leave',
-      replaces: this.replaced(),
     }),
     done: 'Leave requested',
   });
-  private readonly replaced: () => string | undefined = reopenRefused(leaveApi.create, this.form.isOpen, (request) => this.form.open(request));
 
   /** Nothing while a date is missing or its year is half typed, nor while this very request is being sent. */
   private readonly request = computed(() => {
@@ -76,7 +81,9 @@ export class RequestForm {
     return request && Object.values(leaveErrors(request, this.held()) ?? {})[0];
   });
   /** After an attempt to send, the form shows the same words at the field. */
-  protected readonly warning = computed(() => ((this.form.errorAt('from') ?? this.form.errorAt('to')) ? undefined : this.problem()));
+  protected readonly warning = computed(() =>
+    (this.form.errorAt('from') ?? this.form.errorAt('to')) ? undefined : this.problem(),
+  );
   protected readonly outlook = computed(() => {
     const request = this.request();
     if (!request || this.problem()) return undefined;

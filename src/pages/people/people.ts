@@ -55,6 +55,7 @@ export class PeoplePage {
 
   protected readonly moveForm = routeForm(groupsApi.addMembers, {
     fields: { id: '' },
+    about: [this.moving],
     done: ({ moved }) => `${counted(moved, 'person')} moved`,
     after: () => this.list().selection.clear(),
     queued: () => this.list().selection.clear(),

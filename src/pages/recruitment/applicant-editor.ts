@@ -75,7 +75,9 @@ export class ApplicantEditor {
       const notesWere = this.current()?.notes;
       return value.notes === notesWere ? { ...value, notes: undefined } : { ...value, notesWere };
     },
-    queue: ({ name }) => ({ label: `Applicant: ${name}`, attach: this.cv.unsent() }),
+    queue: ({ name }) => ({ label: `Applicant: ${name}` }),
+    attachment: this.cv,
+    about: [this.current],
     done: 'Applicant saved',
   });
   protected readonly account = routeForm(applicantsApi.createAccount, {

@@ -4,7 +4,6 @@ import { openingsApi } from '#models/recruitment.api';
 import { groupOptions } from '../shared/choices';
 import { Field } from '../shared/field';
 import { FormDialog } from '../shared/form-dialog';
-import { reopenRefused } from '../shared/refused-entry';
 import { routeForm } from '../shared/route-form';
 
 @Component({
@@ -30,17 +29,12 @@ export class OpeningForm {
   readonly form = routeForm(openingsApi.create, {
     update: openingsApi.update,
     fields: { title: '', departmentId: null, closesAt: '', description: '' },
-    queue: ({ title }) => ({ label: `Opening: ${title}`, editLink: this.editLink(), replaces: this.replaced() }),
+    queue: ({ title }) => ({ label: `Opening: ${title}` }),
     done: 'Opening saved',
     after: ({ id }) => this.show(id),
   });
-  private readonly replaced: () => string | undefined = reopenRefused(openingsApi.create, this.form.isOpen, (post) => this.form.open(post));
 
   private async show(id: string): Promise<void> {
     if (!this.form.editingId()) await this.router.navigate(['/openings', id]);
-  }
-
-  private editLink(): string | undefined {
-    return this.form.editingId() ? undefined : '/openings';
   }
 }

@@ -80,7 +80,8 @@ export class OpeningPage {
   protected readonly cv = new Attachment();
   protected readonly form = routeForm(openingsApi.apply, {
     fields: { fileId: null as string | null, statement: '' },
-    queue: () => ({ label: `Application for ${this.opening.data()?.title}`, attach: this.cv.unsent() }),
+    queue: () => ({ label: `Application for ${this.opening.data()?.title}` }),
+    attachment: this.cv,
     done: 'Application sent',
   });
 

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { ribbonOutline } from 'ionicons/icons';
 import { paperLabel } from '#models/exam';
@@ -40,9 +40,6 @@ import { GpaPipe, MarkPipe, PaperLabelPipe } from './result-pipes';
   templateUrl: './results.html',
 })
 export class ResultsPage {
-  /** A refused request that is to be edited. */
-  readonly entry = input<string>();
-
   private readonly feedback = inject(Feedback);
   private readonly outbox = inject(Outbox);
   private readonly requests = this.outbox.pending(revisionsApi.request);
@@ -74,9 +71,9 @@ export class ResultsPage {
     done: 'Your request has been sent',
     queue: () => {
       const result = this.disputed();
-      const label = `Re-evaluation of ${result && paperLabel(result)}`;
-      return { label, editLink: '/results', replaces: this.entry() };
+      return { label: `Re-evaluation of ${result && paperLabel(result)}` };
     },
+    about: [this.disputed],
   });
 
   protected readonly actions = (result: Result): Action[] => [
@@ -89,14 +86,6 @@ export class ResultsPage {
         },
   ];
 
-  constructor() {
-    const refused = computed(() => this.outbox.refused(revisionsApi.request, this.entry())?.input);
-    effect(() => {
-      const result = this.results.data()?.items.find(({ paperId }) => paperId === refused()?.id);
-      if (result && !untracked(this.disputed)) untracked(() => this.ask(result, refused()?.reason));
-    });
-  }
-
   private withUnsent(result: Result): Result {
     const latest = (entries: { input: { id: string }; order: number }[]): number =>
       entries.findLast(({ input: { id } }) => id === result.paperId)?.order ?? 0;
@@ -104,9 +93,9 @@ export class ResultsPage {
     return asked === withdrawn ? result : { ...result, reEvaluation: asked > withdrawn ? 'pending' : null };
   }
 
-  private ask(result: Result, reason = ''): void {
+  private ask(result: Result): void {
     this.disputed.set(result);
-    this.form.open({ reason }, { id: result.paperId });
+    this.form.open({}, { id: result.paperId });
   }
 
   private withdraw(result: Result): Promise<unknown> {

@@ -63,6 +63,7 @@ export class RevisionDialog {
       const result = this.subject();
       return { label: `Revision for ${result?.studentName}, ${result && paperLabel(result)}` };
     },
+    about: [this.subject],
     done: 'Revision recorded',
   });
 

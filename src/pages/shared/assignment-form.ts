@@ -1,12 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { assignmentsApi } from '#models/assignments.api';
-import { Outbox } from '../../data/outbox';
 import { Field } from './field';
 import { FormDialog } from './form-dialog';
 import { Picker } from './picker';
 import { COURSES } from './picker-sources';
 import { routeForm } from './route-form';
-import { urlParam } from './url-params';
 
 /** Sets an assignment with `open()`, and edits one with `form.edit(assignment)`. */
 @Component({
@@ -32,10 +30,6 @@ export class AssignmentForm {
   /** Without it, the form asks for the course. */
   readonly courseId = input<string>();
 
-  private readonly outbox = inject(Outbox);
-  private readonly entry = urlParam('entry');
-  private readonly refusedNew = computed(() => this.outbox.refused(assignmentsApi.create, this.entry())?.input);
-  private readonly refusedEdit = computed(() => this.outbox.refused(assignmentsApi.update, this.entry())?.input);
   protected readonly courses = COURSES;
 
   readonly form = routeForm(assignmentsApi.create, {
@@ -47,20 +41,9 @@ export class AssignmentForm {
       dueAt: null as string | null,
       maxMarks: 100 as number | null,
     },
-    queue: ({ id, title }): object => ({
-      label: `Assignment: ${title}`,
-      editLink: this.form.editingId() ? `/assignments/${id}` : '/assignments',
-      replaces: this.refusedNew() || this.refusedEdit() ? this.entry() : undefined,
-    }),
+    queue: ({ title }) => ({ label: `Assignment: ${title}` }),
     done: 'Assignment saved',
   });
-
-  constructor() {
-    effect(() => {
-      const [created, edited] = [this.refusedNew(), this.refusedEdit()];
-      untracked(() => (edited ? this.form.edit(edited) : created && this.form.open(created)));
-    });
-  }
 
   open(): void {
     this.form.open({ id: this.courseId() });

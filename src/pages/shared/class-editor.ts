@@ -54,12 +54,14 @@ export class ClassEditor {
     }),
     check: ({ day }) => (day ? undefined : { day: 'Choose a date.' }),
     queue: ({ day }) => ({ label: `${this.course().code} class on ${this.formats.day(day)}` }),
+    about: [this.course],
     done: 'Class saved',
   });
 
   protected readonly cancellation = routeForm(timetableApi.cancelSession, {
     fields: { note: '' },
     queue: () => ({ label: this.cancelHeading() }),
+    about: [this.cancelHeading],
     done: 'Class cancelled',
   });
 

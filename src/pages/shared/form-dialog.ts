@@ -11,6 +11,7 @@ import { Dialog } from './dialog';
 import { submitOrShowError } from './form';
 import { FormHost } from './form-binding';
 import { Notice } from './notice';
+import { reopenRefused } from './refused-entry';
 import type { AnyForm } from './route-form';
 import { UnsavedWork } from './unsaved-work';
 
@@ -64,6 +65,10 @@ export class FormDialog implements FormHost {
 
   protected readonly mayClose = async (): Promise<boolean> =>
     !this.form().busy() && this.unsavedWork.mayDiscard([this.form()]);
+
+  constructor() {
+    reopenRefused(this.form);
+  }
 
   protected submit(event: Event, element: HTMLElement): void {
     event.preventDefault();

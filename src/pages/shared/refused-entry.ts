@@ -1,34 +1,37 @@
-import { computed, effect, inject, untracked } from '@angular/core';
-import type { Input, Route } from '#models/contract';
+import { afterNextRender, computed, effect, inject, Injector, untracked, type Signal } from '@angular/core';
 import { Outbox } from '../../data/outbox';
+import type { AnyForm } from './route-form';
 import { urlParam } from './url-params';
 
-/**
- * Reopens the refused outbox entry that `?entry=` names, as "Edit" under "Needs attention" asks.
- * Gives the id for the next write's `replaces`: the entry's while its form is open, and otherwise none.
- */
-export function reopenRefused<R extends Route>(
-  route: R,
-  isOpen: () => boolean,
-  open: (input: Input<R>, file: File | undefined) => void,
-): () => string | undefined {
+/** A page may hold the same form twice, and only one of them is to open. */
+const reopened = new Set<string>();
+
+/** Reopens the form on the refused outbox entry that `?entry=` names, as "Edit" under "Needs attention" asks. */
+export function reopenRefused(form: Signal<AnyForm>): void {
+  const injector = inject(Injector);
   const outbox = inject(Outbox);
   const param = urlParam('entry');
-  const entry = computed(() => outbox.refused(route, param()), { equal: (a, b) => a?.id === b?.id });
-  let reopened: string | undefined;
+  const refused = computed(() => outbox.needsAttention().find((entry) => entry.id === param() && form().made(entry)), {
+    equal: (a, b) => a?.id === b?.id,
+  });
+  let wasOpened = false;
 
-  effect(() => {
-    const refused = entry();
-    if (!refused) return;
+  effect((onCleanup) => {
+    const entry = refused();
+    if (!entry || reopened.has(entry.id)) return;
+    reopened.add(entry.id);
+    onCleanup(() => reopened.delete(entry.id));
     void untracked(async () => {
-      open(refused.input, refused.file && (await outbox.fileOf(refused)));
-      reopened = refused.id;
+      const file = entry.file && (await outbox.fileOf(entry));
+      form().reopen(entry);
+      wasOpened = true;
+      // A file field clears itself as its form opens.
+      if (file) afterNextRender(() => form().attachment?.choose(file), { injector });
     });
   });
   effect(() => {
-    if (isOpen() || !reopened) return;
-    reopened = undefined;
+    if (form().isOpen() || !wasOpened) return;
+    wasOpened = false;
     untracked(() => param.set(null));
   });
-  return () => reopened;
 }

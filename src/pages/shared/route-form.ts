@@ -1,9 +1,11 @@
-import { computed, inject, signal, type Signal } from '@angular/core';
+import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
 import type { FormGroup } from '@angular/forms';
+import { Router } from '@angular/router';
 import type { Input, Parsed, Reply, Route } from '#models/contract';
 import { Refusal, fieldErrors, type FieldErrors } from '#models/refusal';
-import type { SendOptions } from '../../data/outbox';
+import type { Pending, SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';
+import type { Attachment } from './attachment';
 import { Feedback } from './feedback';
 import { groupFor, overlaid, withBlanksSettled, type Values } from './form-values';
 import { problemText } from './problem-text';
@@ -20,6 +22,10 @@ export interface FormOptions<R extends Route, Fields> {
   check?: (value: Fields) => FieldErrors | undefined;
   /** For a queued route: how the outbox names and sends it. */
   queue?: (value: Fields) => Partial<SendOptions<R>>;
+  /** For a queued route: the file that goes through the outbox with it. */
+  attachment?: Attachment;
+  /** For a queued route: the page's signals that the form reads. They are put back when a refused write is edited. */
+  about?: WritableSignal<unknown>[];
   /** In place of sending it to the route. */
   send?: (input: Parsed<R>) => Promise<unknown>;
   /** The toast on success. */
@@ -28,6 +34,15 @@ export interface FormOptions<R extends Route, Fields> {
   /** In place of `after`, when the write is waiting in the outbox. */
   queued?: () => unknown;
   askBeforeLeaving?: boolean;
+}
+
+/** A dialog's form as it was when its write was queued. */
+interface Draft {
+  start: Values;
+  values: Values;
+  fixed: object;
+  editingId: string | undefined;
+  about: unknown[];
 }
 
 type Loose<Fields> = { [Name in keyof Fields]?: unknown };
@@ -42,6 +57,7 @@ function concerns(field: string, path: string): boolean {
 /** A reactive form that is checked by its route's own input rules, and shows the server's refusal at the field. */
 export class RouteForm<R extends Route, Fields extends object> {
   private readonly feedback = inject(Feedback);
+  private readonly router = inject(Router);
   private readonly start = signal<Values>({});
   private readonly current = signal<Values>({});
   private readonly attempted = signal(false);
@@ -50,6 +66,8 @@ export class RouteForm<R extends Route, Fields extends object> {
   /** The fields on screen, each with any text that it could not turn into a value. */
   private readonly shown = signal<ReadonlyMap<string, Signal<string | undefined>>>(new Map());
   private fixed: object = {};
+  /** The refused outbox entry that the form is correcting. */
+  private replaces: string | undefined;
 
   readonly group: FormGroup;
   readonly value = this.current.asReadonly() as Signal<Fields>;
@@ -84,6 +102,7 @@ export class RouteForm<R extends Route, Fields extends object> {
   /** Starts afresh from these values. `fixed` is sent with the fields, such as the id in the route's path. */
   reset(values: Loose<Fields> = {}, fixed: object = {}): void {
     this.fixed = fixed;
+    this.replaces = undefined;
     this.editingId.set(undefined);
     this.start.set(overlaid(this.options.fields as Values, values));
     this.discard();
@@ -97,6 +116,26 @@ export class RouteForm<R extends Route, Fields extends object> {
   edit(record: Loose<Fields> & { id: string }): void {
     this.open(record, { id: record.id });
     this.editingId.set(record.id);
+  }
+
+  get attachment(): Attachment | undefined {
+    return this.options.attachment;
+  }
+
+  /** Whether this outbox entry came from a form like this one. */
+  made({ route: { method, path }, draft }: Pending<Route>): boolean {
+    const routes = [this.createRoute, this.options.update];
+    return draft !== undefined && routes.some((route) => route?.method === method && route.path === path);
+  }
+
+  /** Opens it as it was when it made the entry. Saving then replaces that entry. */
+  reopen({ id, draft }: Pending<Route>): void {
+    const { start, values, fixed, editingId, about } = draft as Draft;
+    this.options.about?.forEach((held, index) => held.set(about[index]));
+    this.open(start as Loose<Fields>, fixed);
+    this.editingId.set(editingId);
+    this.group.patchValue(values);
+    this.replaces = id;
   }
 
   patch(values: Partial<Fields>): void {
@@ -159,12 +198,25 @@ export class RouteForm<R extends Route, Fields extends object> {
   }
 
   private async deliver(input: Parsed<R>): Promise<Outcome<Reply<R>>> {
-    const { send, done, queue } = this.options;
-    if (!send)
-      return this.feedback.deliver(this.route() as R, input as Input<R>, { done, queue: queue?.(this.value()) });
+    const { send, done } = this.options;
+    if (!send) return this.feedback.deliver(this.route() as R, input as Input<R>, { done, queue: this.queueing() });
     const reply = (await send(input)) as Reply<R>;
     this.feedback.announce(done, reply);
     return { state: 'sent', reply };
+  }
+
+  private queueing(): Partial<SendOptions<R>> | undefined {
+    const { queue, attachment, about = [] } = this.options;
+    if (!this.isOpen()) return queue?.(this.value());
+    const draft: Draft = {
+      start: this.start(),
+      values: this.current(),
+      fixed: this.fixed,
+      editingId: this.editingId(),
+      about: about.map((held) => held()),
+    };
+    const attach = attachment?.unsent<keyof Input<R> & string>();
+    return { draft, attach, editLink: this.router.url, replaces: this.replaces, ...queue?.(this.value()) };
   }
 
   private route(): Route {
