@@ -26,6 +26,9 @@ test('acceptance 8: leave that overlaps a pending request is rejected', async ({
       page.getByText('These dates overlap your pending casual leave of 3 Jun 2031 to 5 Jun 2031.'),
     ).toBeVisible();
   }
+  // The form stops it before it is sent, so the server is asked directly.
+  const overlapping = lecturer.api.call(leaveApi.create, { type: 'casual', from: '2031-06-04', to: '2031-06-06' });
+  await expect(overlapping).rejects.toThrow(/422.*overlap/);
   expect((await lecturer.api.call(leaveApi.list, {})).total).toBe(1);
   await fillLeave(page, 6, 7);
   await expect(page.getByText('Casual leave with this request: 5 days in 2031')).toBeVisible();
@@ -78,6 +81,9 @@ test('acceptance 9: a payslip with deductions above its gross is refused', async
   await page.getByLabel('Deductions, line 1: amount').fill('60000');
   await button(page, 'Save payslip').click();
   await expect(page.getByText('Net pay cannot be below zero')).toBeVisible();
+  // The form stops it before it is sent, so the server is asked directly.
+  const pay = { userId: lecturer.id, month: '2031-01', gross: 50_000, deductions: 60_000 };
+  await expect(campus.admin.api.call(payslipsApi.create, pay)).rejects.toThrow(/422.*below zero/);
   expect((await campus.admin.api.call(payslipsApi.list, {})).total).toBe(0);
 
   await page.getByLabel('Deductions, line 1: amount').fill('48999.55');
