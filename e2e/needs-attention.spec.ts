@@ -4,9 +4,8 @@ import { openingsApi } from '#models/recruitment.api';
 import { dayFromToday } from './support/campus';
 import { chooseFile, pdfWith } from './support/files';
 import { test } from './support/fixtures';
-import { signIn } from './support/screens';
+import { pressLast, signIn } from './support/screens';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 const cutOff = (page: Page) => page.route('**/api/**', (request) => request.abort());
 
 async function reconnectAndEdit(page: Page, reason: RegExp) {
@@ -25,18 +24,18 @@ async function expectNothingLeft(page: Page) {
 test('a refused edit comes back as an edit of the same record', async ({ page, campus }) => {
   const { id } = await campus.course();
   await signIn(page, campus.admin, `/courses/${id}`);
-  await press(page, 'Edit course');
+  await pressLast(page, 'Edit course');
   await page.getByLabel('Code').fill('PH200');
   await page.getByLabel('Title').fill('Waves');
   await cutOff(page);
-  await press(page, 'Save');
+  await pressLast(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
   await campus.course({ code: 'PH200' });
 
   await reconnectAndEdit(page, /already has this code/);
   await expect(page.getByLabel('Title')).toHaveValue('Waves');
   await page.getByLabel('Code').fill('PH201');
-  await press(page, 'Save');
+  await pressLast(page, 'Save');
   await expectNothingLeft(page);
   expect(await campus.admin.api.call(coursesApi.read, { id })).toMatchObject({ code: 'PH201', title: 'Waves' });
 });
@@ -45,11 +44,11 @@ test('a refused application comes back with its file', async ({ page, campus }) 
   const lecturer = await campus.person('faculty');
   const { id } = await campus.admin.api.call(openingsApi.create, { title: 'Dean', closesAt: dayFromToday(9) });
   await signIn(page, lecturer, `/openings/${id}`);
-  await press(page, 'Apply');
+  await pressLast(page, 'Apply');
   await cutOff(page);
   await chooseFile(page, 'cv.pdf', await pdfWith('My career'));
   await expect(page.getByRole('progressbar')).toBeHidden();
-  await press(page, 'Send application');
+  await pressLast(page, 'Send application');
   await expect(page.getByRole('dialog')).toBeHidden();
   await campus.admin.api.call(openingsApi.update, { id, status: 'closed' });
 
@@ -57,7 +56,7 @@ test('a refused application comes back with its file', async ({ page, campus }) 
   await campus.admin.api.call(openingsApi.update, { id, status: 'open' });
   await expect(page.getByText('cv.pdf')).toBeVisible();
   await expect(page.getByRole('progressbar')).toBeHidden();
-  await press(page, 'Send application');
+  await pressLast(page, 'Send application');
   await expectNothingLeft(page);
   expect((await lecturer.api.call(openingsApi.read, { id })).application).toMatchObject({ cv: { name: 'cv.pdf' } });
 });

@@ -1,8 +1,10 @@
+import { monthOf } from '#models/days';
 import { leaveApi } from '#models/leave.api';
 import { ADMIN, STAFF } from '#models/roles';
 import type { Prefetch } from './step';
 
 export const leavePrefetch: Prefetch[] = [
   { roles: STAFF, run: (save) => Promise.all([save(leaveApi.list, { mine: true }), save(leaveApi.balance, {})]) },
+  { roles: STAFF, run: (save) => save(leaveApi.calendar, { month: monthOf(new Date().toISOString()) }) },
   { roles: ADMIN, run: (save) => save(leaveApi.approvals, {}) },
 ];
