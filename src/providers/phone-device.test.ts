@@ -1,6 +1,7 @@
 import { newPhone, phone, phoneSays } from './on-a-phone.testing';
 import { TestBed } from '@angular/core/testing';
 import { expect, test, vi } from 'vitest';
+import { useChosenCollege } from '../config/server';
 import { RefreshToken } from '../storage/refresh-token';
 import { AppState } from './app-state';
 import { followKeyboard } from './keyboard';
@@ -49,7 +50,7 @@ test.each(['android', 'ios'] as const)('%s: the keyboard and the browser work, w
 
 test('the refresh token stays on this device and with its college; a broken Keystore means signing in again', async () => {
   const token = TestBed.inject(RefreshToken);
-  localStorage.setItem('campus.college', '"https://one.test"');
+  useChosenCollege('https://one.test');
   await token.keep('secret');
   expect([token.delivery, await token.proof()]).toEqual([{}, { refreshToken: 'secret' }]);
   const { KeychainAccess } = await import('@aparajita/capacitor-secure-storage');
@@ -57,7 +58,7 @@ test('the refresh token stays on this device and with its college; a broken Keys
     { data: 'secret', access: KeychainAccess.afterFirstUnlockThisDeviceOnly },
   ]);
 
-  localStorage.setItem('campus.college', '"https://two.test"');
+  useChosenCollege('https://two.test');
   expect(await token.proof()).toEqual({});
   await token.keep('other');
   phone.before = () => {

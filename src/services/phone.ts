@@ -1,7 +1,8 @@
 import { inject, provideEnvironmentInitializer, type EnvironmentProviders } from '@angular/core';
+import { useChosenCollege } from '../config/server';
 import { followKeyboard } from '../providers/keyboard';
 import { DeviceFiles } from '../providers/filesystem';
-import { restoreNotes } from '../storage/device-notes';
+import { readNote, restoreNotes } from '../storage/device-notes';
 import { FileStore } from '../storage/file-store';
 import { BackButton } from './back-button';
 import { SignOn } from './sign-on';
@@ -9,6 +10,7 @@ import { SignOn } from './sign-on';
 /** What the Android and iOS apps do before they start, and the services that only they run. */
 export async function preparePhone(): Promise<EnvironmentProviders> {
   await restoreNotes(await FileStore.open(new DeviceFiles(), 'notes'));
+  useChosenCollege(readNote('college'));
   void followKeyboard();
   return provideEnvironmentInitializer(() => {
     inject(BackButton);

@@ -8,10 +8,10 @@ import { mapById } from '#models/ids';
 import { peopleApi } from '#models/people.api';
 import { ROLE_LABELS } from '#models/roles';
 import { fold, matchesWords, searchWords } from '#models/search';
+import { sectionsFor } from '../../config/navigation';
 import { Connection } from '../../data/connection';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
-import { Menu } from '../shell/menu';
 
 export interface Finding {
   label: string;
@@ -43,7 +43,6 @@ function courseFinding({ id, code, title, termName }: Course): Finding {
 export function injectFindings(text: Signal<string | undefined>): Findings {
   const { role } = inject(Session);
   const { online } = inject(Connection);
-  const menu = inject(Menu);
   const typed = computed(() => text()?.trim() ?? '');
   const asked = toSignal(toObservable(typed).pipe(debounceTime(TYPING_PAUSE_MS)), { initialValue: '' });
   const request = computed(() => (asked() ? { q: asked(), limit: MOST_OF_A_KIND } : undefined));
@@ -58,11 +57,9 @@ export function injectFindings(text: Signal<string | undefined>): Findings {
     const words = searchWords(typed());
     // Answers to earlier text are sifted too, so that Enter never opens something that has stopped matching.
     const fits = (...parts: (string | null)[]): boolean => matchesWords(fold(...parts), words);
-    const screens = menu
-      .sections()
-      .flatMap(({ heading, screens }) =>
-        screens.map(({ label, icon, path }) => ({ label, detail: heading === label ? '' : heading, icon, link: path })),
-      );
+    const screens = sectionsFor(role() ?? 'student').flatMap(({ heading, screens }) =>
+      screens.map(({ label, icon, path }) => ({ label, detail: heading === label ? '' : heading, icon, link: path })),
+    );
     if (words.length === 0) return [{ heading: 'Screens', items: screens }];
 
     const known = [...(savedCourses.data()?.items ?? []), ...(courses.data()?.items ?? [])];
