@@ -59,3 +59,7 @@ export async function markRead(
     .where('readAt', 'is', null)
     .execute();
 }
+
+export async function emptyInbox(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('inbox').where('userId', '=', userId).execute();
+}

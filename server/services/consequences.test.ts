@@ -5,6 +5,7 @@ import { coursesApi } from '#models/courses.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { institutionApi } from '#models/institution.api';
 import { invoicesApi } from '#models/invoices.api';
+import { leaveApi } from '#models/leave.api';
 import { notificationsApi } from '#models/notifications.api';
 import { auditApi } from '#models/operations.api';
 import { peopleApi } from '#models/people.api';
@@ -75,6 +76,14 @@ describe('weekly classes', () => {
 });
 
 describe('a change of role', () => {
+  test('takes away what an administrator was told of other people', async () => {
+    const [clerk, lecturer] = [await campus.person('admin'), await campus.person('faculty')];
+    await lecturer.call(leaveApi.create, { type: 'sick', from: '2027-03-11', to: '2027-03-12' });
+    expect(await campus.noticesOf(clerk)).toHaveLength(1);
+    await campus.admin.call(peopleApi.update, { id: clerk.id, role: 'faculty' });
+    expect(await clerk.call(notificationsApi.list, {})).toMatchObject({ items: [], unread: 0 });
+  });
+
   test('is refused during a long course, even if a shorter one that began later is over', async () => {
     const student = await campus.person('student');
     const short = await addTerm('2027-02-01', '2027-02-28');

@@ -8,6 +8,7 @@ import { hasActed } from '../data/audit';
 import { listCourses } from '../data/courses';
 import { deletePasswordLinksOf } from '../data/credentials';
 import { findGroup } from '../data/groups';
+import { emptyInbox } from '../data/inbox';
 import { lockName, lockRow } from '../data/locks';
 import { recipientIds } from '../data/recipients';
 import { deleteSignInsOf } from '../data/sign-ins';
@@ -103,6 +104,8 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     await updateUser(tx.db, before, changes);
     // Sign-ins are kept while the account is inactive, so that its devices can be told why they are refused.
     if (changes.active && !before.active) await deleteSignInsOf(tx.db, id);
+    // An administrator's notices name other people's leave, payments and applications.
+    if (before.role === 'admin' && changes.role && changes.role !== 'admin') await emptyInbox(tx.db, id);
     if (changes.email && changes.email !== before.email) await deletePasswordLinksOf(tx.db, id);
 
     const details = changedFields(before, changes);
