@@ -1,7 +1,7 @@
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
 import type { Notification, notificationsApi } from '#models/notifications.api';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import { pageFrom } from './paging';
@@ -36,10 +36,9 @@ export async function listInbox(
   if (!q && !unread && !topic)
     return { items: await selectLatest(db, { userId, limit, offset }), total, unread: total - read };
 
-  const words = searchWords(q);
+  const fits = searchFor(q);
   const matching = (await selectLatest(db, { userId, limit: MOST_SEARCHED, offset: 0 })).filter(
-    (item) =>
-      !(unread && item.readAt) && (!topic || item.topic === topic) && matchesWords(fold(item.title, item.body), words),
+    (item) => !(unread && item.readAt) && (!topic || item.topic === topic) && fits(item.title, item.body),
   );
   return { ...pageFrom(matching, { limit, offset }), unread: total - read };
 }

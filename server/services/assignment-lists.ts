@@ -1,6 +1,6 @@
 import { byUrgency, type AssignmentSummary } from '#models/assignment';
 import type { Page } from '#models/fields';
-import { searchWords } from '#models/search';
+import { matchesWords, searchWords } from '#models/search';
 import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../data/assignments';
 import { pageFrom } from '../data/paging';
 import type { Viewer } from '../data/scopes';
@@ -19,7 +19,7 @@ export async function listAssignments(
   const matching = (await assignmentsOfStudent(viewer, status === 'due' ? viewer.today : undefined))
     .filter((row) => (courseId ? row.courseId === courseId : !row.archived))
     .filter((row) => !status || (row.submission?.status ?? 'due') === status)
-    .filter((row) => words.every((word) => row.search.includes(word)))
+    .filter((row) => matchesWords(row.search, words))
     .sort(byUrgency(viewer.now));
   return pageFrom(matching, { limit, offset });
 }

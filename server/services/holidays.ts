@@ -2,7 +2,7 @@ import { covers } from '#models/days';
 import { idsOf } from '#models/ids';
 import { found } from '#models/refusal';
 import { ROLES } from '#models/roles';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import type { holidaysApi } from '#models/timetable.api';
 import { deleteHoliday, insertHoliday, listHolidays } from '../data/holidays';
 import { pageFrom } from '../data/paging';
@@ -16,7 +16,8 @@ import { scheduleClasses } from './weekly-classes';
 
 export const holidaysHandlers: Handlers<typeof holidaysApi> = {
   async list({ db }, { q, limit, offset }) {
-    const holidays = (await listHolidays(db)).filter(({ name }) => matchesWords(fold(name), searchWords(q)));
+    const fits = searchFor(q);
+    const holidays = (await listHolidays(db)).filter(({ name }) => fits(name));
     return pageFrom(holidays, { limit, offset });
   },
 

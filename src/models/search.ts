@@ -21,3 +21,9 @@ export function searchWords(query: string | undefined): string[] {
 export function matchesWords(folded: string, words: readonly string[]): boolean {
   return words.every((word) => folded.includes(word));
 }
+
+/** Tells whether an item's texts, taken together, hold every word of the query. */
+export function searchFor(query: string | undefined): (...parts: (string | null | undefined)[]) => boolean {
+  const words = searchWords(query);
+  return (...parts) => words.length === 0 || matchesWords(fold(...parts), words);
+}

@@ -5,7 +5,7 @@ import { markOf } from '#models/mark';
 import { counted } from '#models/plural';
 import { conflict, found } from '#models/refusal';
 import type { PaperFigures, publishingApi } from '#models/results.api';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import { withDistributions } from '../../data/distributions';
 import { countForms } from '../../data/exam-forms';
 import { findExam, setExamStatus } from '../../data/exams';
@@ -80,9 +80,9 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
     const exam = found(await findExam(db, id), 'exam');
     const papers = await figuresOf(reader, id);
     const { studentIds, strays } = await takeStock(db, today, paperIdsOf(papers));
-    const words = searchWords(q);
+    const fits = searchFor(q);
     const listed = papers
-      .filter((paper) => matchesWords(fold(paperLabel(paper)), words))
+      .filter((paper) => fits(paperLabel(paper)))
       .sort((a, b) => Math.sign(b.blank) - Math.sign(a.blank));
     return {
       exam,

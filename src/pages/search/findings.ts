@@ -7,7 +7,7 @@ import { coursesApi, enrolmentsApi } from '#models/courses.api';
 import { mapById } from '#models/ids';
 import { peopleApi } from '#models/people.api';
 import { ROLE_LABELS } from '#models/roles';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { fold, searchFor, searchWords } from '#models/search';
 import { sectionsFor } from '../../config/navigation';
 import { Connection } from '../../data/connection';
 import { query } from '../../data/query';
@@ -56,7 +56,7 @@ export function injectFindings(text: Signal<string | undefined>): Findings {
   const groups = computed(() => {
     const words = searchWords(typed());
     // Answers to earlier text are sifted too, so that Enter never opens something that has stopped matching.
-    const fits = (...parts: (string | null)[]): boolean => matchesWords(fold(...parts), words);
+    const fits = searchFor(typed());
     const screens = sectionsFor(role() ?? 'student').flatMap(({ heading, screens }) =>
       screens.map(({ label, icon, path }) => ({ label, detail: heading === label ? '' : heading, icon, link: path })),
     );

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input, output, signal } f
 import { paperLabel, type Paper } from '#models/exam';
 import type { ExamPlan } from '#models/exam-plan';
 import { mapById } from '#models/ids';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import type { Preview } from '#models/timetabler.api';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Meter } from '../shared/meter';
@@ -52,8 +52,8 @@ export class SlotGrid {
   protected readonly unplaced = computed(() => this.placed().filter(({ slot }) => slot === null));
 
   protected readonly days = computed(() => {
-    const words = searchWords(this.search());
-    const shown = this.placed().filter(({ label }) => matchesWords(fold(label), words));
+    const fits = searchFor(this.search());
+    const shown = this.placed().filter(({ label }) => fits(label));
     const slots = this.preview().slots.map((slot, place) => ({
       ...slot,
       papers: shown.filter((paper) => paper.slot === place),
