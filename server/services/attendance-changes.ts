@@ -7,6 +7,7 @@ import {
   type Status,
   type Tally,
 } from '#models/attendance';
+import { groupBy } from '#models/group-by';
 import { counted } from '#models/plural';
 import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../data/attendance-marks';
 import { addToTallies, talliesAmong, type TallyRow } from '../data/attendance-tallies';
@@ -62,11 +63,8 @@ function auditEntriesOf(changes: MarkChange[]): AuditEntry[] {
   const nameOf = ({ code, day }: ClassRow): string => `${code} on ${describeDate(day)}`;
   const labelOf = (status: Status | null): string => (status ? STATUS_LABELS[status] : 'Unmarked').toLowerCase();
   const entries: AuditEntry[] = [];
-  const firstMarks = new Map<ClassRow, MarkRow[]>();
   for (const { session, before, after } of changes) {
-    if (!before) {
-      if (!firstMarks.get(session)?.push(after)) firstMarks.set(session, [after]);
-    } else if (before.status !== after.status) {
+    if (before && before.status !== after.status) {
       entries.push({
         action: 'attendance.change',
         recordId: session.id,
@@ -76,7 +74,9 @@ function auditEntriesOf(changes: MarkChange[]): AuditEntry[] {
       });
     }
   }
-  for (const [session, marks] of firstMarks) {
+  const firstMarks = changes.filter(({ before }) => !before);
+  for (const [session, inClass] of groupBy(firstMarks, (change) => change.session)) {
+    const marks = inClass.map(({ after }) => after);
     const isCheckIn = marks[0]?.source === 'check-in';
     entries.push({
       action: isCheckIn ? 'attendance.check-in' : 'attendance.mark',

@@ -3,6 +3,7 @@ import { coversDay } from '#models/attendance-book';
 import { correctedMs, isSameMark, replaces } from '#models/attendance-marks';
 import type { registerApi } from '#models/attendance.api';
 import type { Parsed, Reply } from '#models/contract';
+import { groupBy } from '#models/group-by';
 import { idsOf, mapById } from '#models/ids';
 import {
   enrolmentsAmong,
@@ -104,11 +105,8 @@ async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {
   const enrolments = await enrolmentsAmong(tx.db, { courseIds: classes.map(({ courseId }) => courseId), studentIds });
   const standing = await standingMarks(tx.db, { sessionIds, studentIds });
 
-  const past = new Map<string, MarkRow[]>();
   const times = standing.length > 0 ? [...new Set(records.map(({ markedAt }) => Date.parse(markedAt)))] : [];
-  for (const mark of times.length > 0 ? await pastMarksMadeAt(tx.db, { sessionIds, times }) : []) {
-    if (!past.get(rowOf(mark))?.push(mark)) past.set(rowOf(mark), [mark]);
-  }
+  const past = groupBy(times.length > 0 ? await pastMarksMadeAt(tx.db, { sessionIds, times }) : [], rowOf);
   return {
     classes: mapById(classes),
     enrolments: new Map(enrolments.map((row) => [keyOf(row.courseId, row.studentId), row])),
