@@ -2,10 +2,9 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Route } from '#models/contract';
 import { findStoredReply } from '../data/receipts';
 import { digest } from '../providers/tokens';
-import { systemContext, type Context, type PublicContext } from '../services/context';
+import { contextAt, systemContext, type Context, type PublicContext } from '../services/context';
 import { Download } from '../services/handlers';
 import type { Runtime } from '../services/runtime';
-import { dateIn } from '../services/time';
 import { AlreadyDone, commit } from '../services/transaction';
 import type { Endpoint } from './area';
 import { HttpExchange } from './exchange';
@@ -61,18 +60,7 @@ async function contextFor(
   const http = new HttpExchange(request, reply, runtime.settings.publicUrl.startsWith('https:'));
   if (!request.caller) return { ...(await systemContext(runtime)), tags, http };
   const { id: signInId, user, institution } = request.caller.signIn;
-  const now = runtime.clock();
-  return {
-    runtime,
-    db: runtime.database,
-    now,
-    today: dateIn(institution.timeZone, now),
-    institution,
-    user,
-    signInId,
-    tags,
-    http,
-  };
+  return Object.assign(contextAt(runtime, institution), { user, signInId, tags, http });
 }
 
 function receiptFor(route: Route, request: FastifyRequest, writeReply: (reply: unknown) => string): Context['receipt'] {

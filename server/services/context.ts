@@ -63,7 +63,10 @@ export type SystemTx = Tx<SystemContext>;
 const BEFORE_SETUP: Institution = { name: 'Campus Portal', timeZone: 'UTC', currency: 'USD', accent: 'forest' };
 
 export async function systemContext(runtime: Runtime): Promise<SystemContext> {
-  const institution = (await findCampus(runtime.database))?.institution ?? BEFORE_SETUP;
+  return contextAt(runtime, (await findCampus(runtime.database))?.institution ?? BEFORE_SETUP);
+}
+
+export function contextAt(runtime: Runtime, institution: Institution): SystemContext {
   const now = runtime.clock();
   return {
     runtime,
