@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { NO_COHORT, type CollectionFigure, type CollectionScope, type Figures } from '#models/collection';
 import type { Db } from '../storage/database';
+import { EVERY_ROW } from './scopes';
 
 type FiguresRow = Partial<Figures> & { day: string | null; cohortId: string | null };
 
@@ -10,7 +11,7 @@ function within(column: string, { from = '1900-01', to = '2199-12' }: Collection
 }
 
 export function inCohort(cohortId: string | undefined): Expression<SqlBool> {
-  if (!cohortId) return sql<SqlBool>`true`;
+  if (!cohortId) return EVERY_ROW;
   return cohortId === NO_COHORT
     ? sql<SqlBool>`invoices."cohortId" is null`
     : sql<SqlBool>`invoices."cohortId" = ${cohortId}`;

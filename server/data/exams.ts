@@ -15,7 +15,7 @@ import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
 import { concerns } from './papers';
-import type { Viewer } from './scopes';
+import { EVERY_ROW, type Viewer } from './scopes';
 
 function selectExams(db: Db): SelectQueryBuilder<Tables, 'exams' | 'terms', Exam> {
   return db
@@ -31,7 +31,7 @@ function among(viewer: Viewer, paperIds?: string[]): Expression<SqlBool> {
 
 /** Administrators see every exam. Others see one that has left draft and has a paper in a course of theirs. */
 function visibleTo(viewer: Viewer, paperIds?: string[]): Expression<SqlBool> {
-  if (viewer.user.role === 'admin') return sql<SqlBool>`true`;
+  if (viewer.user.role === 'admin') return EVERY_ROW;
   return sql<SqlBool>`(exams.status <> 'draft' and exams.id in (select "examId" from papers where ${among(viewer, paperIds)}))`;
 }
 

@@ -1,6 +1,7 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Page, Paging } from '#models/fields';
 import { searchWords } from '#models/search';
+import { EVERY_ROW } from './scopes';
 
 /** Every word of `q` occurs in one of the folded columns. True when there is nothing to search for. */
 export function matches(q: string | undefined, ...columns: string[]): Expression<SqlBool> {
@@ -9,7 +10,7 @@ export function matches(q: string | undefined, ...columns: string[]): Expression
     const inAny = columns.map((column) => sql`${sql.ref(column)} like ${pattern} escape '!'`);
     return sql`(${sql.join(inAny, sql` or `)})`;
   });
-  return tests.length === 0 ? sql<SqlBool>`true` : sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+  return tests.length === 0 ? EVERY_ROW : sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
 }
 
 /** One page of a query, which must be fully ordered. It counts the rest only when the page does not show the end. */

@@ -2,6 +2,7 @@ import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { Paper } from '#models/exam';
 import type { Page, Paging } from '#models/fields';
 import { idsOf } from '#models/ids';
+import { hundredths } from '#models/mark';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
@@ -38,8 +39,8 @@ export function asPaper<Row extends Paper>(row: Row): Row {
 function asRow<Details extends PaperDetails>(paper: Details): Details {
   return {
     ...paper,
-    maxMarks: Math.round(paper.maxMarks * 100),
-    weight: paper.weight && Math.round(paper.weight * 100),
+    maxMarks: hundredths(paper.maxMarks),
+    weight: paper.weight && hundredths(paper.weight),
   };
 }
 
@@ -88,7 +89,8 @@ export async function liveCourseIds(db: Db, termId: string): Promise<string[]> {
   return idsOf(await courses.orderBy('codeKey').execute());
 }
 
-export async function teacherIds(db: Db, courseIds: string[]): Promise<string[]> {
+export async function teacherIds(db: Db, papers: readonly Pick<Paper, 'courseId'>[]): Promise<string[]> {
+  const courseIds = papers.map(({ courseId }) => courseId);
   const rows = db
     .selectFrom('courseFaculty')
     .innerJoin('users', 'users.id', 'userId')

@@ -10,7 +10,7 @@ import type { Tables } from '../storage/tables';
 import { pagedByPaper, PAPER_HEADING, papersInFull } from './marked-papers';
 import { MARK } from './marks';
 import { matches } from './paging';
-import type { Viewer } from './scopes';
+import { EVERY_ROW, type Viewer } from './scopes';
 
 type Optional = 'publishedPapers' | 'reEvaluations';
 type Results = SelectQueryBuilder<
@@ -84,7 +84,7 @@ export function courseKeys(db: Db, courseIds: string[]): Promise<{ id: string; c
 }
 
 function inBand(band: Band | undefined): Expression<SqlBool> {
-  if (!band) return sql<SqlBool>`true`;
+  if (!band) return EVERY_ROW;
   if (band === 'AB' || band === 'WH') return sql<SqlBool>`marks.code = ${band}`;
   const { from, below } = gradeSpan(band);
   const reaches = (percent: number): Expression<SqlBool> =>

@@ -9,7 +9,7 @@ export interface Viewer {
   today: string;
 }
 
-const EVERY_ROW = sql<SqlBool>`true`;
+export const EVERY_ROW = sql<SqlBool>`true`;
 
 /** For a query on `enrolments`: the student has not left. One who starts later already sees the course. */
 export function stillEnrolled(today: string): Expression<SqlBool> {

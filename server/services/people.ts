@@ -11,6 +11,7 @@ import { findGroup } from '../data/groups';
 import { emptyInbox } from '../data/inbox';
 import { lockName, lockRow } from '../data/locks';
 import { recipientIds } from '../data/recipients';
+import { asMember } from '../data/scopes';
 import { deleteSignInsOf } from '../data/sign-ins';
 import {
   deactivateUsers,
@@ -73,8 +74,10 @@ async function checkChangeOfStanding(tx: Tx, before: Person, { role = before.rol
   if (active === false || role !== before.role)
     await keepAnAdministrator(tx, before, active === false ? 'active' : 'role');
   if ((role === 'student') === (before.role === 'student')) return;
-  const asMember = { ...tx, user: { id: before.id, role: before.role === 'student' ? 'student' : 'faculty' } } as const;
-  const { items } = await listCourses(asMember, { archived: false, limit: LIMITS.pageRows, offset: 0 });
+  const { items } = await listCourses(
+    { ...tx, user: asMember(before) },
+    { archived: false, limit: LIMITS.pageRows, offset: 0 },
+  );
   const running = items.find(({ termEnd }) => termEnd >= tx.today);
   if (running)
     throw invalid({ role: `Take ${before.name} off ${running.code} and their other current courses first.` });

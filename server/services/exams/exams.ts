@@ -51,10 +51,7 @@ async function announceSchedule(tx: Tx, exam: Exam): Promise<void> {
   await notify(tx, {
     ...notice,
     to: {
-      userIds: await teacherIds(
-        tx.db,
-        papers.map(({ courseId }) => courseId),
-      ),
+      userIds: await teacherIds(tx.db, papers),
     },
   });
 }
@@ -67,10 +64,7 @@ async function openMarking(tx: Tx, exam: Exam): Promise<void> {
       'undated_papers',
       `Give every paper a time first. ${counted(undated, 'paper has', 'papers have')} none.`,
     );
-  const userIds = await teacherIds(
-    tx.db,
-    papers.map(({ courseId }) => courseId),
-  );
+  const userIds = await teacherIds(tx.db, papers);
   await notify(tx, { to: { userIds }, topic: 'exams', title: `Marks can be entered for ${exam.name}`, link: '/marks' });
 }
 
