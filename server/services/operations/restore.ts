@@ -7,13 +7,13 @@ import type { Settings } from '../../config/settings';
 import { collegeAt, collegeIn, countRows } from '../../data/operations';
 import { checkArchive, readArchive, type Bytes } from '../../storage/backup/archive';
 import { MANIFEST, manifest, type BackupContents, type Manifest } from '../../storage/backup/format';
-import { emptyTable, insertPage, setLastId } from '../../storage/backup/table-rows';
-import { tablesMadeBy, type TableShape } from '../../storage/blueprint';
+import { makeTables } from '../../storage/backup/make-tables';
+import { insertPage, setLastId } from '../../storage/backup/table-rows';
 import { embeddedDatabaseFile, openDatabase, type Db } from '../../storage/database';
 import { claimEmbeddedDatabase, lockFile } from '../../storage/embedded-lock';
 import { storageFailure } from '../../storage/failures';
 import type { FileStore } from '../../storage/file-store';
-import { applyMigrations, changingSchema, peekMigrations } from '../../storage/migrate';
+import { applyMigrations, changingSchema } from '../../storage/migrate';
 import { MIGRATIONS } from '../../storage/migrations';
 import { openFileStore } from '../../storage/open-file-store';
 import { writeWhole } from '../../storage/whole-file';
@@ -54,19 +54,6 @@ async function prepareFolders({ dataDir, fontsDir }: Settings, undo: Undo): Prom
   for (const file of [lockFile(dataDir), database, `${database}-wal`, `${database}-shm`])
     if (!existsSync(file)) undo.push(() => rm(file));
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-}
-
-/** A server that was started here and never set up has left empty tables, which may be newer than the backup's. */
-async function makeTables(tx: Db, migrations: string[]): Promise<TableShape[]> {
-  const present = await peekMigrations(tx);
-  if (present.length > 0) {
-    for (const { name } of (await tablesMadeBy(present)).reverse()) await tx.schema.dropTable(name).execute();
-    await tx.deleteFrom('migrations').execute();
-  }
-  await applyMigrations(tx, migrations);
-  const tables = await tablesMadeBy(migrations);
-  for (const table of [...tables].reverse()) await emptyTable(tx, table);
-  return tables;
 }
 
 /** A college that moves to PostgreSQL keeps its file store. What is there already is neither replaced nor undone. */
