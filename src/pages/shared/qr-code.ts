@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { encode } from 'uqr';
+import { qrDrawing } from '../../providers/qr';
 
 /** Always black on white, which every scanner reads. Set `--qr-size` to resize it. */
 @Component({
@@ -28,9 +28,5 @@ export class QrCode {
   readonly value = input.required<string>();
   readonly label = input('QR code');
 
-  protected readonly code = computed(() => {
-    const { data, size } = encode(this.value(), { ecc: 'M', border: 4 });
-    const path = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
-    return { path, viewBox: `0 0 ${size} ${size}` };
-  });
+  protected readonly code = computed(() => qrDrawing(this.value()));
 }
