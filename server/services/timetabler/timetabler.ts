@@ -1,25 +1,22 @@
-import { isBeingPlanned, type Exam, type Paper } from '#models/exam';
+import { isBeingPlanned, type Exam } from '#models/exam';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
-import { sumOf } from '#models/sum';
-import type { Preview, timetablerApi } from '#models/timetabler.api';
+import type { timetablerApi } from '#models/timetabler.api';
 import { findExam } from '../../data/exams';
 import { findPaper, setPaperDates } from '../../data/papers';
-import { findRun, replaceRun, updateRun, type Placements, type StoredRun } from '../../data/timetabler-runs';
+import { findRun, replaceRun, updateRun } from '../../data/timetabler-runs';
 import { audit } from '../audit';
 import type { SystemContext, Tx } from '../context';
-import { findPaperClashes } from '../exams/clashes';
 import { lockUnpublishedExam } from '../exams/exams';
 import { announcePapers } from '../exams/papers';
 import type { Handlers } from '../handlers';
 import { enqueue } from '../jobs';
 import { tell } from '../transaction';
 import { checkPlan } from './check-plan';
+import { checkAgreed, planPreview, proposedPapers, type Proposal } from './preview';
 import { timetableSearch } from './search-job';
-import { busyElsewhere, crowdingAt, readSituation, type Situation } from './situation';
-
-type Proposal = StoredRun & { placements: Placements };
+import { busyElsewhere, readSituation } from './situation';
 
 async function lockPlannedExam(tx: Tx, id: string): Promise<Exam> {
   const exam = await lockUnpublishedExam(tx, id);
@@ -32,63 +29,6 @@ async function findProposal({ db }: SystemContext, examId: string, id: string): 
   if (!placements || run.state === 'searching')
     throw conflict('no_timetable', 'This search has not ended with a timetable.');
   return { ...run, placements };
-}
-
-/** The papers with their proposed times. One that was added after the search has none. */
-function proposedPapers({ papers, slots }: Situation, { placements }: Proposal): Paper[] {
-  return papers.map((paper) => ({ ...paper, date: slots[placements[paper.id] ?? -1]?.start ?? null }));
-}
-
-async function planPreview(context: SystemContext, exam: Exam, run: Proposal, situation: Situation): Promise<Preview> {
-  const proposed = proposedPapers(situation, run);
-  const clashes = await findPaperClashes(context, exam, proposed, situation.sitters);
-  const papers = situation.papers.map(({ id, date }, place) => ({
-    id,
-    slot: run.placements[id] ?? null,
-    candidates: situation.sitters.get(id)?.length ?? 0,
-    clashes: clashes.paperIds.has(id),
-    moves: proposed[place]?.date !== date,
-  }));
-  const slots = situation.slots.map((slot, place) => ({
-    ...slot,
-    used: sumOf(papers, (paper) => (paper.slot === place ? paper.candidates : 0)),
-  }));
-  const dates = situation.papers.map(({ date }) => date);
-  return {
-    runId: run.id,
-    papers,
-    slots,
-    clashes,
-    studentCount: situation.students.length,
-    proposed: crowdingAt(
-      situation,
-      proposed.map(({ date }) => date),
-    ),
-    current: dates.some(Boolean) ? crowdingAt(situation, dates) : null,
-  };
-}
-
-/** Forms may have come in since the administrator looked, so what they agreed to is compared with what is true now. */
-function checkAgreed(
-  { papers, slots, clashes }: Preview,
-  agreed: { clashingStudents: number; overfullSlots: number },
-  now: string,
-): void {
-  const unplaced = papers.filter(({ slot }) => slot === null).length;
-  if (unplaced > 0) throw conflict('unplaced_papers', `${counted(unplaced, 'paper has', 'papers have')} no slot yet.`);
-  if (papers.some(({ slot, moves }) => moves && (slots[slot ?? 0]?.start ?? now) < now)) {
-    throw conflict('slots_passed', 'Some of these slots have passed. Search again with later days.');
-  }
-  if (clashes.studentCount > agreed.clashingStudents) {
-    throw conflict(
-      'clashes',
-      `${counted(clashes.studentCount, 'student')} would have two papers at once. Look at the preview again.`,
-    );
-  }
-  const overfull = slots.filter(({ used, seats }) => used > (seats ?? Infinity)).length;
-  if (overfull > agreed.overfullSlots) {
-    throw conflict('overfull', `${counted(overfull, 'slot')} would have too few seats. Look at the preview again.`);
-  }
 }
 
 export const timetablerHandlers: Handlers<typeof timetablerApi> = {
