@@ -1,9 +1,8 @@
-import { stateOf, WORK_STATE_LABELS, type Assignment, type StudentWork } from '#models/assignment';
+import type { Assignment, StudentWork } from '#models/assignment';
 import type { assignmentsApi } from '#models/assignments.api';
 import { LIMITS } from '#models/limits';
 import type { Recipients } from '#models/recipients';
 import { conflict, found, invalid } from '#models/refusal';
-import { wallClockAt } from '#models/wall-clock';
 import {
   deleteAssignment,
   deleteExtension,
@@ -16,13 +15,13 @@ import { findOwnCourse } from '../data/courses';
 import { lockRow } from '../data/locks';
 import { wholeList } from '../data/paging';
 import { classWork } from '../data/student-work';
-import { feedbackByStudent, listSubmissions, workReceived } from '../data/submissions';
-import { writeCsv } from '../providers/sheets/write-csv';
+import { listSubmissions, workReceived } from '../data/submissions';
 import { listAssignments } from './assignment-lists';
+import { exportMarks } from './assignment-marks-csv';
 import { notifyOf } from './assignment-notices';
 import { audit } from './audit';
 import type { Context, Tx } from './context';
-import { csvDownload, type Handlers } from './handlers';
+import type { Handlers } from './handlers';
 import { withdrawNotices } from './notify';
 import { tell } from './transaction';
 
@@ -125,36 +124,8 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
     return {};
   },
 
-  async exportMarks(context, { id }) {
-    const { courseCode, title, maxMarks } = found(await findAssignment(context, id), 'assignment');
-    const feedback = await feedbackByStudent(context.db, id);
-    const local = (instant: string): string => wallClockAt(instant, context.institution.timeZone).replace('T', ' ');
-    const headings = [
-      'Student number',
-      'Name',
-      'E-mail',
-      'Status',
-      'Due',
-      'Submitted',
-      'Late',
-      'Version',
-      'Marks',
-      'Out of',
-      'Feedback',
-    ];
-    const rows = (await classWork(context, id)).map(({ submission, ...student }) => [
-      student.studentNo,
-      student.name,
-      student.email,
-      WORK_STATE_LABELS[stateOf({ ...student, submission }, context.now)],
-      local(student.dueAt),
-      submission && local(submission.submittedAt),
-      submission && (submission.late ? 'Yes' : 'No'),
-      submission?.version,
-      submission?.marks,
-      maxMarks,
-      feedback.get(student.studentId),
-    ]);
-    return csvDownload(`${courseCode} ${title} marks`, writeCsv(headings, rows));
-  },
+  exportMarks,
+};
+
+
 };
