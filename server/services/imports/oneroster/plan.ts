@@ -1,5 +1,6 @@
 import type { Counts } from '#models/import-report';
 import type { RosterReport } from '#models/imports.api';
+import { sumOf } from '#models/sum';
 import { inChunks } from '../../../data/bulk';
 import { allRows } from '../../../data/imports';
 import type { Context } from '../../context';
@@ -47,7 +48,7 @@ export async function planOneRoster(
     { name: 'Enrolments', ...enrolments },
     { name: 'Teaching posts', ...posts },
   ];
-  const sum = (outcome: keyof Counts): number => parts.reduce((total, part) => total + part[outcome], 0);
+  const sum = (outcome: keyof Counts): number => sumOf(parts, (part) => part[outcome]);
   return {
     created: sum('created'),
     updated: sum('updated'),
