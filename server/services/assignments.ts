@@ -126,6 +126,3 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
 
   exportMarks,
 };
-
-
-};

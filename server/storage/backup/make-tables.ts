@@ -1,7 +1,7 @@
-import { emptyTable } from './table-rows';
 import { tablesMadeBy, type TableShape } from '../blueprint';
 import type { Db } from '../database';
 import { applyMigrations, peekMigrations } from '../migrate';
+import { emptyTable } from './table-rows';
 
 /** A server that was started here and never set up has left empty tables, which may be newer than the backup's. */
 export async function makeTables(tx: Db, migrations: string[]): Promise<TableShape[]> {
