@@ -66,8 +66,7 @@ export async function expectedSitters(context: SystemContext, exam: Exam, papers
 
 /** The students who are expected at these papers, and their lecturers. */
 export async function peopleAt(context: SystemContext, exam: Exam, papers: Paper[]): Promise<string[]> {
-  const courseIds = papers.map(({ courseId }) => courseId);
-  return [...everyoneIn(await expectedSitters(context, exam, papers)), ...(await teacherIds(context.db, courseIds))];
+  return [...everyoneIn(await expectedSitters(context, exam, papers)), ...(await teacherIds(context.db, papers))];
 }
 
 export async function withCandidateCounts(
