@@ -1,8 +1,8 @@
+import { calendarApi } from '#models/calendar.api';
 import { addDays } from '#models/days';
 import { paperEnd, paperLabel } from '#models/exam';
 import { found } from '#models/refusal';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable';
-import type { calendarApi } from '#models/timetable.api';
 import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../data/calendar-feeds';
 import { papersBetween } from '../data/exam-schedule';
 import { asMember, type Viewer } from '../data/scopes';

@@ -1,6 +1,6 @@
+import { newTermApi } from '#models/new-term.api';
 import { found, invalid } from '#models/refusal';
 import type { Pattern } from '#models/timetable';
-import type { newTermApi } from '#models/timetable.api';
 import { insertCourse, setCourseFaculty } from '../data/courses';
 import { lockRow } from '../data/locks';
 import { insertPatterns, listPatterns } from '../data/patterns';

@@ -1,10 +1,12 @@
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { assignmentsApi } from '#models/assignments.api';
+import { calendarApi } from '#models/calendar.api';
 import { coursesApi } from '#models/courses.api';
+import { newTermApi } from '#models/new-term.api';
 import { peopleApi } from '#models/people.api';
 import { termsApi } from '#models/terms.api';
-import { calendarApi, holidaysApi, newTermApi, patternsApi, timetableApi } from '#models/timetable.api';
+import { holidaysApi, patternsApi, timetableApi } from '#models/timetable.api';
 import { useCampus } from '../campus.testing';
 import { examWith } from './exams/exams.testing';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { DAY_MS, daysBetween } from './days';
-import { byId, date, id, ids, instant, nothing, pageOf, paging, paragraph, token, wallClockTime } from './fields';
+import { byId, date, id, instant, nothing, pageOf, paging, paragraph, wallClockTime } from './fields';
 import { applying, importReport } from './import-report';
 import { ADMIN, ROLES, STAFF } from './roles';
 import { clash, classSession, holiday, LONGEST_SPAN_DAYS, pattern, room, scheduledClass, weekday } from './timetable';
@@ -185,59 +185,5 @@ export const holidaysApi = {
     roles: ADMIN,
     input: byId,
     reply: nothing,
-  },
-} satisfies Api;
-
-const ownFeed = {
-  path: '/calendar-feed',
-  roles: ROLES,
-  offline: 'online',
-  tags: ['security'],
-  input: nothing,
-} as const;
-
-export const calendarApi = {
-  status: {
-    ...ownFeed,
-    method: 'GET',
-    summary: 'When the caller made their calendar link, if they have one',
-    reply: z.object({ createdAt: z.nullable(instant) }),
-  },
-  create: {
-    ...ownFeed,
-    method: 'POST',
-    summary: 'Make a private calendar link, shown once; any earlier one stops working',
-    status: 201,
-    secrets: ['url'],
-    reply: z.object({ url: z.optional(z.string()) }),
-  },
-  revoke: { ...ownFeed, method: 'DELETE', summary: 'Turn the calendar link off', reply: nothing },
-  feed: {
-    ...read,
-    path: '/calendar/:token/campus.ics',
-    summary: 'Classes, due dates and exam papers, as iCalendar',
-    roles: 'public',
-    offline: 'online',
-    download: 'text/calendar',
-    input: z.object({ token }),
-    reply: nothing,
-  },
-} satisfies Api;
-
-export const newTermApi = {
-  copyCourses: {
-    method: 'POST',
-    path: '/terms/:id/copied-courses',
-    summary: "Copy courses into this term with their materials and weekly classes, and none of their students' records",
-    roles: ADMIN,
-    offline: 'online',
-    tags: ['courses', 'terms', 'timetable', 'materials'],
-    status: 201,
-    input: z.object({
-      id,
-      courseIds: ids(5000).check(z.minLength(1, 'Choose at least one course.')),
-      keepFaculty: z._default(z.boolean(), true),
-    }),
-    reply: z.object({ copied: z.number(), alreadyThere: z.array(z.string()) }),
   },
 } satisfies Api;

@@ -1,4 +1,6 @@
-import { calendarApi, holidaysApi, newTermApi, patternsApi, timetableApi } from '#models/timetable.api';
+import { calendarApi } from '#models/calendar.api';
+import { newTermApi } from '#models/new-term.api';
+import { holidaysApi, patternsApi, timetableApi } from '#models/timetable.api';
 import { calendarHandlers } from '../../services/calendar-feed';
 import { holidaysHandlers } from '../../services/holidays';
 import { newTermHandlers } from '../../services/new-term';
