@@ -52,7 +52,10 @@ export async function findClashes(
   return rivals.flatMap((rival) => clashesWith({ courseId, room: meetings[0]?.room ?? null }, rival, people));
 }
 
-/** The same warnings for many weekly classes, none of them stored yet: for each of `wanted`, against `all`. */
+/** Classes that all overlap would give millions. */
+const ENOUGH_WEEKLY_CLASHES = 10_000;
+
+/** The same warnings for many weekly classes, none of them stored yet: for each of `wanted` against `all`, until there are enough. */
 export async function findWeeklyClashes(
   { db, today }: SystemContext,
   wanted: Omit<Pattern, 'id'>[],
@@ -65,8 +68,10 @@ export async function findWeeklyClashes(
     today,
   );
   const clashes: Clash[][] = [];
+  let found = 0;
   await inChunks(wanted, async (chunk) => {
     for (const own of chunk) {
+      if (found >= ENOUGH_WEEKLY_CLASHES) return;
       const rivals = all.filter(
         (other) =>
           other !== own &&
@@ -78,11 +83,11 @@ export async function findWeeklyClashes(
       );
       const when = ({ courseId, weekday, startTime }: Omit<Pattern, 'id'>): string =>
         `${codes.get(courseId) ?? ''} on ${WEEKDAYS[weekday - 1] ?? ''}s at ${startTime}.`;
-      clashes.push(
-        rivals.flatMap((rival) =>
-          clashesWith(own, { courseId: rival.courseId, room: rival.room, when: when(rival) }, people),
-        ),
+      const warnings = rivals.flatMap((rival) =>
+        clashesWith(own, { courseId: rival.courseId, room: rival.room, when: when(rival) }, people),
       );
+      clashes.push(warnings);
+      found += warnings.length;
     }
   });
   return clashes;

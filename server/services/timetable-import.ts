@@ -1,7 +1,7 @@
-import { buffer } from 'node:stream/consumers';
 import { groupBy } from '#models/group-by';
 import { idsOf } from '#models/ids';
 import { reportOf, type ImportReport } from '#models/import-report';
+import { LIMITS } from '#models/limits';
 import { ROLES } from '#models/roles';
 import { sameWeeklySlot, type Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
@@ -13,6 +13,7 @@ import { audit } from './audit';
 import { findWeeklyClashes } from './clashes';
 import type { Context } from './context';
 import type { Handler } from './handlers';
+import { importInTurn } from './imports/in-turn';
 import { TIMETABLE_COLUMNS, timetableRows, type TimetableRow, type TimetableSheet } from './timetable-sheet';
 import { commit, tell } from './transaction';
 import { reschedule, scheduleClasses } from './weekly-classes';
@@ -64,7 +65,10 @@ async function planImport(
     (clashes[index] ?? []).map(({ message }) => `Row ${row} (${code}) clashes: ${message}`),
   );
   sheet.notes.push(...warnings.slice(0, MOST_WARNINGS));
-  if (warnings.length > MOST_WARNINGS) sheet.notes.push(`There are ${warnings.length - MOST_WARNINGS} more clashes.`);
+  if (warnings.length > MOST_WARNINGS)
+    sheet.notes.push(
+      `There are ${clashes.length < steps.length ? 'at least ' : ''}${warnings.length - MOST_WARNINGS} more clashes.`,
+    );
 
   const updated = steps.filter(({ before }) => before).length;
   return {
@@ -74,24 +78,25 @@ async function planImport(
 }
 
 export const importTimetable: Handler<typeof patternsApi.import> = {
-  async staged(context, { apply }) {
-    const sheet = await readSheet(await buffer((await context.http.upload()).stream), TIMETABLE_COLUMNS);
-    if (!apply) return (await planImport(context, sheet, apply)).report;
-    return commit(context, async (tx) => {
-      await lockName(tx.db, 'timetable import');
-      const { steps, report } = await planImport(tx, sheet, apply);
-      const changed = steps.flatMap(({ before, pattern }) =>
-        before ? [{ before, after: { ...pattern, id: before.id } }] : [],
-      );
-      await reschedule(tx, changed);
-      const added = steps.filter(({ before }) => !before).map(({ pattern }) => pattern);
-      await scheduleClasses(tx, await insertPatterns(tx.db, added));
-      await audit(tx, {
-        action: 'timetable.import',
-        summary: `Imported the timetable: ${report.created} added, ${report.updated} changed`,
+  staged: (context, { apply }) =>
+    importInTurn(context, async (bytes) => {
+      const sheet = await readSheet(bytes, TIMETABLE_COLUMNS, { mostRows: LIMITS.timetableRows });
+      if (!apply) return (await planImport(context, sheet, apply)).report;
+      return commit(context, async (tx) => {
+        await lockName(tx.db, 'timetable import');
+        const { steps, report } = await planImport(tx, sheet, apply);
+        const changed = steps.flatMap(({ before, pattern }) =>
+          before ? [{ before, after: { ...pattern, id: before.id } }] : [],
+        );
+        await reschedule(tx, changed);
+        const added = steps.filter(({ before }) => !before).map(({ pattern }) => pattern);
+        await scheduleClasses(tx, await insertPatterns(tx.db, added));
+        await audit(tx, {
+          action: 'timetable.import',
+          summary: `Imported the timetable: ${report.created} added, ${report.updated} changed`,
+        });
+        tell(tx, { roles: ROLES });
+        return report;
       });
-      tell(tx, { roles: ROLES });
-      return report;
-    });
-  },
+    }),
 };

@@ -191,3 +191,20 @@ test('a new term copies courses with their weekly classes and without their stud
     sessions: [{ day: '2027-10-06' }, { day: '2027-10-13' }],
   });
 });
+
+test('a sheet in which everything clashes stops counting the clashes, and an overlong one is refused', async () => {
+  await taughtCourse({ code: 'IM4' });
+  const send = (rows: string[]) =>
+    campus.admin.send(
+      patternsApi.import,
+      {},
+      { file: new File([['course,day,start,end,room', ...rows].join('\n')], 't.csv') },
+    );
+  const rows = Array.from(
+    { length: 200 },
+    (_, index) => `IM4,Sun,${10 + (index % 8)}:${10 + Math.floor(index / 8)},20:00,Hall`,
+  );
+
+  expect((await send(rows)).body.notes.at(-1)).toMatch(/^There are at least \d{4,5} more clashes/);
+  expect(await send(Array(20_001).fill(rows[0]))).toMatchObject({ status: 413 });
+});

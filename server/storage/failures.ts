@@ -4,7 +4,7 @@ export type StorageFailure = 'duplicate' | 'reference' | 'full' | 'unavailable';
 const CODES: [StorageFailure, RegExp][] = [
   ['duplicate', /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/],
   ['reference', /^(SQLITE_CONSTRAINT_FOREIGNKEY|23503|23001)$/],
-  ['full', /^(SQLITE_FULL|53100|ENOSPC|EDQUOT)$/],
+  ['full', /^(SQLITE_FULL|53100|ENOSPC|EDQUOT|EFBIG)$/],
   ['unavailable', /^(SQLITE_(BUSY|IOERR).*|08...|57P0.|53300|40P01|40001|ECONNREFUSED|ECONNRESET|EPIPE)$/],
 ];
 

@@ -34,12 +34,13 @@ export function ids(most: number = LIMITS.batchRows): z.ZodMiniArray<typeof id> 
   );
 }
 
-/** Text that may be empty and may span lines. PostgreSQL cannot store NUL, so it is refused on both engines. */
+/** Text that may be empty and may span lines. PostgreSQL cannot store NUL or half a surrogate pair, so both engines refuse them. */
 export function paragraph(most: number): z.ZodMiniString<string> {
   return z.string().check(
     z.trim(),
     z.maxLength(most),
     z.refine((value) => !value.includes('\0'), 'Remove the invisible NUL character.'),
+    z.refine((value) => !/\p{Cs}/u.test(value), 'This holds a broken character. Type it again.'),
   );
 }
 
@@ -57,7 +58,10 @@ export const email = z
     z.trim(),
     z.toLowerCase(),
     z.maxLength(254),
-    z.regex(/^[^\s\p{C}@,;:<>()[\]\\"]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, 'Enter an e-mail address, like name@college.edu.'),
+    z.regex(
+      /^[^\s\p{C}@,;:<>()[\]\\"]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u,
+      'Enter an e-mail address, like name@college.edu.',
+    ),
   );
 
 const inLivingYears = z.refine<string>((value) => value >= '1900' && value < '2200', 'Check the year.');

@@ -3,6 +3,8 @@ export const LIMITS = {
   fileBytes: 26_214_400,
   unpackedBytes: 209_715_200,
   importRows: 500_000,
+  /** Each weekly class becomes a term's worth of classes, and is compared with every other. */
+  timetableRows: 20_000,
   batchRows: 2_000,
   jsonBytes: 1_048_576,
   pageRows: 500,

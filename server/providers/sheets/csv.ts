@@ -1,25 +1,28 @@
+import { transcode } from 'node:buffer';
 import { setImmediate as pause } from 'node:timers/promises';
 import Papa from 'papaparse';
+import { LIMITS } from '#models/limits';
 import { byFit, type Columns, findHeader, HEADER_SEARCH_ROWS } from '#models/sheets/columns';
-import { type Grid, MOST_CELLS, MOST_ROWS, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
+import { type Grid, MOST_CELLS, rowsWithHeadings, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 65_536;
 const CHUNK_LENGTH = 262_144;
-/** Room for a blank line after every row. Rows themselves are counted once they are parsed. */
-const MOST_LINES = 2 * MOST_ROWS;
+/** Room for a blank line after every row. */
+const MOST_LINES = 2 * rowsWithHeadings(LIMITS.importRows);
+const [LINE_FEED, RETURN, QUOTE, DIGIT_ZERO, SEMICOLON, BAR] = [0x0a, 0x0d, 0x22, 0x30, 0x3b, 0x7c];
 
+/** Unlike a TextDecoder, this keeps a long text outside the heap, which a OneRoster set alone could fill. */
 function decode(bytes: Uint8Array): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return transcode(bytes, 'utf8', 'utf16le').toString('utf16le');
   } catch {
     throw unusable('This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as an .xlsx workbook.');
   }
 }
 
 /** Counting separators misleads where titles or decimal commas abound, so take the one that reveals the headings. */
-function separatorOf(text: string, columns: Columns): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+function separatorOf(sample: string, columns: Columns): string {
   const fits = SEPARATORS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS });
     const header = findHeader(data, columns);
@@ -35,48 +38,65 @@ function occursMoreThan(most: number, character: string, bytes: Uint8Array): boo
   return count > most;
 }
 
+/** The rows that hold a letter or a digit, counted without parsing, so that an overlong file is refused at once. */
+export function countRows(bytes: Uint8Array): number {
+  let [rows, isQuoted, isFilled] = [0, false, false];
+  for (let index = 0; index < bytes.length; index++) {
+    const byte = bytes[index] ?? 0;
+    if (byte >= DIGIT_ZERO) isFilled ||= byte !== SEMICOLON && byte !== BAR;
+    else if (byte === QUOTE) isQuoted = !isQuoted;
+    else if ((byte === LINE_FEED || byte === RETURN) && isFilled && !isQuoted) [rows, isFilled] = [rows + 1, false];
+  }
+  return rows + Number(isFilled);
+}
+
 /** In `a, "b, c"` the quotes are meant to open the field, though a space comes first. */
 function withoutSpaceBeforeQuotes(text: string, separator: string): string {
   if (!text.includes(`${separator} "`)) return text;
   return text.replace(new RegExp(`("[^"]*")|([${separator}]) +(?=")`, 'g'), '$1$2');
 }
 
-function parse(text: string, delimiter: string): Promise<string[][]> {
+/** A piece at a time, cut here: Papa's own chunks are copies, which their cells would keep on the heap. */
+async function parse(text: string, delimiter: string, mostRows: number): Promise<string[][]> {
   const rows: string[][] = [];
   let filled = 0;
-  return new Promise((resolve, reject) => {
-    const onChunk = ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
-      // An error beyond `data` is in a row that the chunk cut short, and which the next chunk reads again.
-      const broken = errors.find(({ row = 0 }) => row < data.length);
-      if (broken) {
-        const row = rows.length + (broken.row ?? 0) + 1;
-        reject(
-          unusable(`Row ${row} has a quotation mark that is not closed, so the rows after it cannot be told apart.`),
-        );
-        return parser.abort();
-      }
-      for (const cells of data) rows.push(cells);
-      filled += data.filter((cells) => cells.some(Boolean)).length;
-      if (filled > MOST_ROWS) {
-        reject(tooManyRows());
-        return parser.abort();
-      }
-      parser.pause();
-      void pause().then(() => parser.resume());
-    };
-    const config = { delimiter, newline: '\n', chunkSize: CHUNK_LENGTH, chunk: onChunk, complete: () => resolve(rows) };
-    Papa.parse<string[]>(text, config as Papa.ParseConfig<string[]>);
-  });
+  for (let start = 0, length = CHUNK_LENGTH; ; await pause()) {
+    const goesOn = start + length < text.length;
+    const parser = new Papa.Parser({ delimiter, newline: '\n' });
+    const { data, errors, meta } = parser.parse(text.slice(start, start + length), 0, goesOn) as Papa.ParseResult<string[]>;
+    // An error beyond `data` is in a row that the piece cut short, and which the next piece reads again.
+    const broken = errors.find(({ row = 0 }) => row < data.length);
+    if (broken) {
+      const row = rows.length + (broken.row ?? 0) + 1;
+      throw unusable(`Row ${row} has a quotation mark that is not closed, so the rows after it cannot be told apart.`);
+    }
+    for (const cells of data) rows.push(cells);
+    filled += data.filter((cells) => cells.some(Boolean)).length;
+    if (filled > rowsWithHeadings(mostRows)) throw tooManyRows(mostRows);
+    if (!goesOn) return rows;
+    start += meta.cursor;
+    length = data.length > 0 ? CHUNK_LENGTH : 2 * length;
+  }
 }
 
-export async function readCsv(bytes: Uint8Array, columns: Columns): Promise<Grid> {
-  if (occursMoreThan(MOST_LINES, '\n', bytes) || occursMoreThan(MOST_LINES, '\r', bytes)) throw tooManyRows();
-  const whole = decode(bytes).replace(/\r\n?/g, '\n');
+function tidied(bytes: Uint8Array, columns: Columns): { separator: string; text: string } {
+  // Line ends, separators and quotes are ASCII, so they are tidied a byte to a character, which takes half the memory.
+  const whole = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
+    .toString('latin1')
+    .replace(/^\xef\xbb\xbf/, '')
+    .replace(/\r\n?/g, '\n');
   // Excel obeys this line and does not show it, so it has no row number.
   const [sepLine = '', declared] = /^"?sep=([,;\t|:])"?[,;]*\n/i.exec(whole) ?? [];
   const text = whole.slice(sepLine.length);
   if (!text.trim()) throw unusable('This file is empty.');
-  const separator = declared ?? separatorOf(text, columns);
+  const separator = declared ?? separatorOf(Buffer.from(text.slice(0, SAMPLE_LENGTH), 'latin1').toString(), columns);
   if (occursMoreThan(MOST_CELLS, separator, bytes) || occursMoreThan(MOST_CELLS, '"', bytes)) throw tooManyCells();
-  return { separator, rows: await parse(withoutSpaceBeforeQuotes(text, separator), separator) };
+  return { separator, text: decode(Buffer.from(withoutSpaceBeforeQuotes(text, separator), 'latin1')) };
+}
+
+export async function readCsv(bytes: Uint8Array, columns: Columns, mostRows: number): Promise<Grid> {
+  if (occursMoreThan(MOST_LINES, '\n', bytes) || occursMoreThan(MOST_LINES, '\r', bytes)) throw tooManyRows(mostRows);
+  if (countRows(bytes) > rowsWithHeadings(mostRows)) throw tooManyRows(mostRows);
+  const { separator, text } = tidied(bytes, columns);
+  return { separator, rows: await parse(text, separator, mostRows) };
 }

@@ -146,6 +146,13 @@ test.each([
   ['more inside than it states', () => zipStating(100), 422, 'damaged'],
   ['more than 25 MB', () => new Uint8Array(26_214_401), 413, '25 MB'],
   ['another kind of ZIP', () => zipSync({ 'a.txt': strToU8('a') }), 422, 'not a CSV file'],
+  [
+    'a value in row 500,002',
+    () => workbook({ A: Object.assign([['email', 'name']], { 500_001: ['x'] }) }),
+    413,
+    '500,000 rows',
+  ],
+  ['a runaway cell', () => workbook({ A: [['x'.repeat(1_100_000)]] }), 413, 'A cell may hold'],
   ['too many rows', () => `email,name\n${'a,b\n'.repeat(500_001)}`, 413, '500,000 rows'],
   [
     'a far-off cell',

@@ -3,7 +3,7 @@ import { LIMITS } from '#models/limits';
 import { tooLarge } from '#models/refusal';
 import { cellText, quoted } from '#models/sheets/cells';
 import { byFit, type Column, type Columns, findHeader } from '#models/sheets/columns';
-import { type Grid, Sheet, tooManyRows, unusable } from '#models/sheets/sheet';
+import { type Grid, Sheet, unusable } from '#models/sheets/sheet';
 import { isBlank, readTable, type Table } from '#models/sheets/table';
 import { readCsv } from './csv';
 import { readXlsx } from './xlsx';
@@ -18,18 +18,20 @@ export interface ReadOptions {
   file?: string;
   /** One CSV file of an exchange format. Its ZIP has been measured, it may have no rows, and unused columns are usual. */
   standardFormat?: boolean;
+  /** A lower limit, for an import whose rows each make many records. */
+  mostRows?: number;
 }
 
 /** Begins both an .xls workbook and an .xlsx workbook that has a password. */
 const COMPOUND_FILE = Buffer.from('d0cf11e0', 'hex');
 
-async function gridsOf(bytes: Uint8Array, columns: Columns): Promise<Grid[]> {
+async function gridsOf(bytes: Uint8Array, columns: Columns, mostRows: number): Promise<Grid[]> {
   if (bytes.length > LIMITS.fileBytes)
     throw tooLarge(`A file may be at most ${LIMITS.fileBytes / 2 ** 20} MB. Split it.`);
   if (COMPOUND_FILE.equals(bytes.subarray(0, COMPOUND_FILE.length))) {
     throw unusable('This is an old .xls workbook, or one with a password. Save it as .xlsx, without a password.');
   }
-  return isZip(bytes) ? readXlsx(bytes) : [await readCsv(bytes, columns)];
+  return isZip(bytes) ? readXlsx(bytes, mostRows) : [await readCsv(bytes, columns, mostRows)];
 }
 
 function missingColumns(columns: Columns, nearest: Table | undefined): Error {
@@ -50,11 +52,11 @@ function missingColumns(columns: Columns, nearest: Table | undefined): Error {
 export async function readSheet<Key extends string>(
   bytes: Uint8Array,
   columns: Columns<Key>,
-  { otherColumns, everyWorksheet, file, standardFormat }: ReadOptions = {},
+  { otherColumns, everyWorksheet, file, standardFormat, mostRows = LIMITS.importRows }: ReadOptions = {},
 ): Promise<Sheet<Key>> {
-  const grids = (standardFormat ? [await readCsv(bytes, columns)] : await gridsOf(bytes, columns)).filter(
-    ({ rows }) => !rows.every(isBlank),
-  );
+  const grids = (
+    standardFormat ? [await readCsv(bytes, columns, mostRows)] : await gridsOf(bytes, columns, mostRows)
+  ).filter(({ rows }) => !rows.every(isBlank));
   if (grids.length === 0) throw unusable('This file is empty.');
   const tables = grids.flatMap((grid): Table[] => {
     const header = findHeader(grid.rows, columns);
@@ -64,15 +66,6 @@ export async function readSheet<Key extends string>(
   if (complete.length === 0) throw missingColumns(columns, tables.sort((a, b) => byFit(a.header, b.header))[0]);
 
   const chosen = everyWorksheet ? complete : complete.slice(0, 1);
-  let rowCount = 0;
-  for (const { grid, header } of chosen) {
-    rowCount += grid.rows.reduce(
-      (sum, cells, index) => sum + Number(index > header.index && cells.some((cell) => cell !== '')),
-      0,
-    );
-  }
-  if (rowCount > LIMITS.importRows) throw tooManyRows();
-
   const sheet = new Sheet<Key>();
   for (const table of chosen) {
     const steps = readTable(

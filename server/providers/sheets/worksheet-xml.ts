@@ -1,6 +1,6 @@
 import { setImmediate as pause } from 'node:timers/promises';
 import { cellText } from '#models/sheets/cells';
-import { MOST_CELLS, MOST_ROWS, tooManyCells, tooManyRows } from '#models/sheets/sheet';
+import { MOST_CELLS, rowsWithHeadings, tooManyCells, tooManyRows } from '#models/sheets/sheet';
 
 // read-excel-file turns error cells into blanks, ignores number formats, and fills a rectangle out to the farthest cell
 // however large. So each worksheet is measured first, and cells that it would misread are rewritten as the text shown.
@@ -40,13 +40,16 @@ export class WorksheetRewriter {
   private rows = 0;
   private cells = 0;
 
-  constructor(private readonly displays: (Display | undefined)[]) {}
+  constructor(
+    private readonly displays: (Display | undefined)[],
+    private readonly mostRows: number,
+  ) {}
 
   async rewrite(xml: Buffer): Promise<Buffer> {
     // A look at the last value refuses most overlong worksheets without a pass over all of them.
     const lastValue = Math.max(...['</v>', '</is>'].map((tag) => xml.subarray(-PIECE_BYTES).lastIndexOf(tag)));
     const lastRow = [...xml.subarray(-PIECE_BYTES).toString('latin1', 0, lastValue).matchAll(ROW)].at(-1)?.[1];
-    if (Number(lastRow) > MOST_ROWS) throw tooManyRows();
+    if (Number(lastRow) > rowsWithHeadings(this.mostRows)) throw tooManyRows(this.mostRows);
 
     const pieces: Buffer[] = [];
     let [height, width] = [0, 0];
@@ -68,11 +71,12 @@ export class WorksheetRewriter {
       const rowEnd = xml.indexOf('row>', start + PIECE_BYTES);
       const end = rowEnd < 0 ? xml.length : rowEnd + 'row>'.length;
       const piece = xml.toString('utf8', start, end);
-      for (const [, row] of piece.matchAll(ROW)) if (Number(row) > LAST_SPREADSHEET_ROW) throw tooManyRows();
+      for (const [, row] of piece.matchAll(ROW))
+        if (Number(row) > LAST_SPREADSHEET_ROW) throw tooManyRows(this.mostRows);
       // One letter beyond Latin-1 would double the memory that the whole worksheet takes as a string.
       const narrow = piece.replace(/[^\0-\xff]/gu, (letter) => escapeLetter(letter));
       pieces.push(Buffer.from(narrow.replace(FILLED_CELL, rewriteCell)));
-      if (this.rows + height > MOST_ROWS) throw tooManyRows();
+      if (this.rows + height > rowsWithHeadings(this.mostRows)) throw tooManyRows(this.mostRows);
       if (this.cells + height * width > MOST_CELLS) throw tooManyCells();
       start = end;
     }

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { type Counts, type Findings, reportOf } from '#models/import-report';
 import type { ImportKind, importsApi, RosterReport } from '#models/imports.api';
 import { ROLES } from '#models/roles';
@@ -9,6 +8,7 @@ import { writeCsv } from '../../providers/sheets/write-csv';
 import { audit } from '../audit';
 import type { Context } from '../context';
 import { csvDownload, type Handlers } from '../handlers';
+import { importInTurn } from './in-turn';
 import { commit, tell } from '../transaction';
 import { COURSE_COLUMNS, ENROLMENT_COLUMNS, PEOPLE_COLUMNS, templateRows } from './columns';
 import { planCourses } from './courses';
@@ -80,26 +80,26 @@ async function workOut(
 
 export const importHandlers: Handlers<typeof importsApi> = {
   importRoster: {
-    async staged(context, { kind, apply, term }) {
-      const { name, stream } = await context.http.upload();
-      const source = await READERS[kind](await buffer(stream), term);
-      if (!apply) return (await workOut(context, source, false)).report;
+    staged: (context, { kind, apply, term }) =>
+      importInTurn(context, async (bytes, name) => {
+        const source = await READERS[kind](bytes, term);
+        if (!apply) return (await workOut(context, source, false)).report;
 
-      return commit(context, async (tx) => {
-        await lockName(tx.db, 'roster import');
-        const { roster, report } = await workOut(tx, source, true);
-        await storeRoster(tx, roster);
-        const { created, updated, unchanged, problemCount } = report;
-        if (created + updated === 0) return report;
-        await audit(tx, {
-          action: `import.${kind}`,
-          summary: `Imported ${quoted(name)}: ${created} created, ${updated} updated`,
-          details: { created, updated, unchanged, problems: problemCount },
+        return commit(context, async (tx) => {
+          await lockName(tx.db, 'roster import');
+          const { roster, report } = await workOut(tx, source, true);
+          await storeRoster(tx, roster);
+          const { created, updated, unchanged, problemCount } = report;
+          if (created + updated === 0) return report;
+          await audit(tx, {
+            action: `import.${kind}`,
+            summary: `Imported ${quoted(name)}: ${created} created, ${updated} updated`,
+            details: { created, updated, unchanged, problems: problemCount },
+          });
+          if (kind !== 'people') tell(tx, { roles: ROLES }, ['courses', 'timetable', 'attendance']);
+          return report;
         });
-        if (kind !== 'people') tell(tx, { roles: ROLES }, ['courses', 'timetable', 'attendance']);
-        return report;
-      });
-    },
+      }),
   },
 
   async importTemplate({ today }, { kind }) {

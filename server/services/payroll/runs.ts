@@ -9,6 +9,7 @@ import { listStaff } from '../../data/staff';
 import { audit } from '../audit';
 import type { Context } from '../context';
 import { csvDownload, type Handlers } from '../handlers';
+import { importInTurn } from '../imports/in-turn';
 import { describeMonth } from '../time';
 import { commit } from '../transaction';
 import { draftsOf, lockPayroll, storeRun } from './changes';

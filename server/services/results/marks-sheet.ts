@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { codeKey } from '#models/course';
 import { paperLabel } from '#models/exam';
 import { groupBy } from '#models/group-by';
@@ -18,6 +17,7 @@ import { readSheet } from '../../providers/sheets/read-sheet';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import type { Context } from '../context';
 import { csvDownload, type Handler } from '../handlers';
+import { importInTurn } from '../imports/in-turn';
 import { commit } from '../transaction';
 import { checkIsBeingMarked, lockForMarking, storeMarks, type NewMark } from './marking';
 
@@ -126,19 +126,19 @@ async function plan(
 }
 
 export const importSheet: Handler<typeof marksApi.import> = {
-  async staged(context, { id, apply }) {
-    const bytes = await buffer((await context.http.upload()).stream);
-    const unlocked = found(await findTaughtPaper(context, id), 'paper');
-    checkIsBeingMarked(unlocked);
-    const sheet = await readSheet(bytes, COLUMNS);
-    if (!apply) return reportOf(apply, await plan(context, sheet, unlocked), sheet);
-    return commit(context, async (tx) => {
-      const paper = await lockForMarking(tx, id);
-      const planned = await plan(tx, sheet, paper);
-      await storeMarks(tx, paper, planned.marks, 'import');
-      return reportOf(apply, planned, sheet);
-    });
-  },
+  staged: (context, { id, apply }) =>
+    importInTurn(context, async (bytes) => {
+      const unlocked = found(await findTaughtPaper(context, id), 'paper');
+      checkIsBeingMarked(unlocked);
+      const sheet = await readSheet(bytes, COLUMNS);
+      if (!apply) return reportOf(apply, await plan(context, sheet, unlocked), sheet);
+      return commit(context, async (tx) => {
+        const paper = await lockForMarking(tx, id);
+        const planned = await plan(tx, sheet, paper);
+        await storeMarks(tx, paper, planned.marks, 'import');
+        return reportOf(apply, planned, sheet);
+      });
+    }),
 };
 
 export const downloadSheet: Handler<typeof marksApi.sheet> = async (context, { id }) => {

@@ -48,7 +48,8 @@ export function quoted(text: string): string {
 export function damageIn(text: string): Unreadable | undefined {
   if (text.length > LONGEST_CELL) return new Unreadable('The cell holds too much text.');
   if (ERROR_VALUE.test(text)) return new Unreadable(`The cell holds the spreadsheet error ${text}. Type its value.`);
-  if (/[\p{Cc}\ufffd]/u.test(text)) return new Unreadable('The cell holds an unreadable character. Type it again.');
+  if (/[\p{Cc}\p{Cs}\ufffd]/u.test(text))
+    return new Unreadable('The cell holds an unreadable character. Type it again.');
   return undefined;
 }
 

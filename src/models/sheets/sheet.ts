@@ -1,8 +1,6 @@
 import type { Findings, Problem } from '../import-report';
-import { LIMITS } from '../limits';
 import { invalid, type Refusal, tooLarge } from '../refusal';
 import type { Cell } from './cells';
-import { HEADER_SEARCH_ROWS } from './columns';
 
 /** The cells of a CSV file or a worksheet. `rows[0]` is row 1. */
 export interface Grid {
@@ -62,11 +60,13 @@ export function unusable(message: string): Refusal {
   return invalid({ file: message }, 'unusable_file');
 }
 
-/** With the headings and what stands above them. */
-export const MOST_ROWS = LIMITS.importRows + HEADER_SEARCH_ROWS;
+/** A title above the headings counts as a row, so that a file can be measured before it is read. */
+export function rowsWithHeadings(rows: number): number {
+  return rows + 1;
+}
 
-export function tooManyRows(): Refusal {
-  return tooLarge(`An import takes at most ${LIMITS.importRows.toLocaleString('en')} rows. Split the file.`);
+export function tooManyRows(most: number): Refusal {
+  return tooLarge(`This import takes at most ${most.toLocaleString('en')} rows. Split the file.`);
 }
 
 /** Blank cells count too, since they take memory all the same. */

@@ -5,6 +5,7 @@ import { LIMITS } from '#models/limits';
 import { Refusal } from '#models/refusal';
 import type { Columns } from '#models/sheets/columns';
 import { Sheet, tooManyRows, unusable } from '#models/sheets/sheet';
+import { countRows } from '../../../providers/sheets/csv';
 import { readSheet } from '../../../providers/sheets/read-sheet';
 import { isZip, unzip } from '../../../providers/sheets/zip';
 
@@ -95,9 +96,16 @@ export async function readOneRoster(bytes: Buffer): Promise<OneRosterSet> {
   const manifest = await readFile('manifest', files.get('manifest'));
   const properties = new Map(manifest.rows.map(({ cells }) => [cells['propertyName'], cells['value']?.toLowerCase()]));
 
+  const names = FILE_NAMES.filter((name) => name !== 'manifest');
+  const contents = names.flatMap((name) =>
+    properties.get(`file.${name}`) === 'absent' ? [] : (files.get(name) ?? []),
+  );
+  if (contents.reduce((rows, content) => rows + countRows(content) - 1, 0) > LIMITS.importRows)
+    throw tooManyRows(LIMITS.importRows);
+
   const sheets: Record<string, Sheet<string>> = { manifest };
   let rows = 0;
-  for (const name of FILE_NAMES.filter((each) => each !== 'manifest')) {
+  for (const name of names) {
     const mode = properties.get(`file.${name}`);
     if (!files.has(name) && (mode === 'bulk' || mode === 'delta')) {
       throw unusable(`manifest.csv lists ${name}.csv, but the ZIP does not hold it. Export the set again.`);
@@ -105,7 +113,7 @@ export async function readOneRoster(bytes: Buffer): Promise<OneRosterSet> {
     const sheet = await readFile(name, mode === 'absent' ? undefined : files.get(name));
     sheets[name] = sheet;
     rows += sheet.rows.length + sheet.problems.length;
-    if (rows > LIMITS.importRows) throw tooManyRows();
+    if (rows > LIMITS.importRows) throw tooManyRows(LIMITS.importRows);
   }
   if (!(['users', 'classes', 'enrollments'] as const).some((name) => files.has(name))) {
     throw unusable('This ZIP is not a OneRoster set: it has no users.csv, classes.csv or enrollments.csv.');
