@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { idsOf } from '#models/ids';
 import type { payrollApi } from '#models/payroll.api';
 import { sumPay, type Payslip } from '#models/payslip';
@@ -67,19 +66,17 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
   },
 
   import: {
-    async staged(context, { month, apply }) {
-      const source = await readPaySheet(
-        await buffer((await context.http.upload()).stream),
-        context.institution.currency,
-      );
-      if (!apply) return (await planRun(context, month, source, false)).report;
-      return commit(context, async (tx) => {
-        await lockPayroll(tx);
-        const { drafts, report } = await planRun(tx, month, source, true);
-        await storeRun(tx, month, 'Imported', drafts);
-        return report;
-      });
-    },
+    staged: (context, { month, apply }) =>
+      importInTurn(context, async (bytes) => {
+        const source = await readPaySheet(bytes, context.institution.currency);
+        if (!apply) return (await planRun(context, month, source, false)).report;
+        return commit(context, async (tx) => {
+          await lockPayroll(tx);
+          const { drafts, report } = await planRun(tx, month, source, true);
+          await storeRun(tx, month, 'Imported', drafts);
+          return report;
+        });
+      }),
   },
 
   async export(context, { month }) {
