@@ -26,8 +26,8 @@ const USUAL_VIEW: Record<Role | 'visitor', View> = {
 
 /** These are rightly empty until somebody acts. */
 const MAY_BE_EMPTY = ['/**', '/outbox', '/people/invitations', '/exams/:id/timetabler'];
-/** These lead on to signing in, on a campus that is already set up. */
-const REDIRECTS = ['/setup', '/college'];
+/** Only a phone is asked for its college; a browser is led on to sign in. */
+const REDIRECTS = ['/college'];
 /** Outside the shell, yet only for someone who is signed in. */
 const AFTER_SIGN_IN = ['/change-password', '/two-step'];
 

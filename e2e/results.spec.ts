@@ -135,7 +135,7 @@ test('a column is pasted, a bad mark stays in its cell, and a sheet is imported'
   await page.keyboard.press('Escape');
   await expect(cell('Dev')).toHaveValue('');
 
-  await page.getByRole('button', { name: 'Import sheet' }).click();
+  await page.getByRole('button', { name: 'Import a sheet' }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
   const buffer = Buffer.from(`Roll No;Mark\n${students[1].studentNo};45,5\n${students[3].studentNo};absent`);

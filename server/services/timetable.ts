@@ -85,7 +85,8 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     const changes = { start, end, room, note, day: dateIn(tx.institution.timeZone, start) };
     await updateSession(tx.db, id, changes);
     if (start !== before.start || end !== before.end || room !== before.room) {
-      const title = `${before.code} on ${whenAndWhere(tx, before)} has moved to ${whenAndWhere(tx, changes)}`;
+      const onlyRoom = room && start === before.start && end === before.end;
+      const title = `${before.code} on ${whenAndWhere(tx, before)} has moved to ${onlyRoom ? room : whenAndWhere(tx, changes)}`;
       await announceChange(tx, before, { ...before, ...changes }, title);
     }
     return withClashes(tx, id);

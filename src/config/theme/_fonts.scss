@@ -1,4 +1,12 @@
-// The package's per-subset sheets name no ranges, so a browser would fetch both files for every page.
+// The package's per-subset sheets name no ranges, so a browser would fetch every file for every page.
+@font-face {
+  font-family: 'Source Serif 4';
+  font-weight: 600;
+  font-display: swap;
+  src: url('@fontsource/source-serif-4/files/source-serif-4-vietnamese-600-normal.woff2') format('woff2');
+  unicode-range: U+1EA0-1EF9;
+}
+
 @font-face {
   font-family: 'Source Serif 4';
   font-weight: 600;

@@ -136,6 +136,25 @@
   }
 }
 
+// A checkbox stays beside its words.
+label.row:has(> input + :last-child) {
+  flex-wrap: nowrap;
+}
+
+// A row that can be pressed, with buttons of its own beside it.
+.row-with-tools {
+  display: flex;
+  align-items: center;
+  padding-inline-end: 4px;
+
+  > .row {
+    flex: 1 1 0;
+    flex-wrap: nowrap;
+    min-inline-size: 0;
+    padding-inline-end: 4px;
+  }
+}
+
 :where(button).row {
   border-width: 0;
   background: none;

@@ -4,7 +4,7 @@
   }
   <div class="sheet rows">
     @for (row of shown(); track row.studentId) {
-      <div class="student">
+      <div class="row-with-tools">
         <a
           class="row"
           [routerLink]="row.submission ? ['/assignments', assignment().id, 'grade'] : null"

@@ -32,18 +32,7 @@ const ROWS_AT_A_TIME = 100;
   imports: [ActionMenu, Empty, Field, FormDialog, FORMAT_PIPES, RouterLink, SearchBox, Tabs, WorkStamps],
   templateUrl: './class-list.html',
   styles: `
-    .student {
-      display: flex;
-      align-items: center;
-      padding-inline-end: 4px;
-    }
-    .student > .row {
-      flex: 1 1 0;
-      flex-wrap: nowrap;
-      min-inline-size: 0;
-      padding-inline-end: 4px;
-    }
-    .student .grow {
+    .row .grow {
       flex: 1 0 50%;
     }
     app-work-stamps {

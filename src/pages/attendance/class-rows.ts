@@ -23,7 +23,13 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
       display: inline-block;
     }
     .row > .what {
-      flex-basis: 8rem;
+      flex-grow: 999;
+    }
+    .row > .what:has(.strong) {
+      flex-basis: 12rem;
+    }
+    .button {
+      flex-grow: 1;
     }
   `,
   template: `

@@ -103,6 +103,7 @@ export class CourseBookPage {
   protected readonly actions = computed((): Action[] => [
     {
       label: 'Export CSV',
+      minor: true,
       icon: downloadOutline,
       hidden: this.taken() === 0,
       run: () => this.download(registerApi.export, { id: this.id() }),

@@ -26,7 +26,7 @@
     @let material = row.material;
     @let fraction = offline.progress().get(material.id);
     @let isSaved = offline.saved().has(material.id);
-    <div class="material">
+    <div class="row-with-tools">
       <button type="button" class="row" (click)="viewer.open(row.file, material.title)">
         <span class="kind eyebrow" aria-hidden="true">{{ row.kind }}</span>
         <span class="grow stack tight">

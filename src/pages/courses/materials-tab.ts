@@ -31,21 +31,18 @@ const SEARCH_FROM = 10;
   host: { class: 'stack snug' },
   templateUrl: './materials-tab.html',
   styles: `
-    .material {
-      display: flex;
-      align-items: center;
-      padding-inline-end: 4px;
-    }
-    .material > .row {
-      flex: 1 1 0;
-      flex-wrap: nowrap;
-      min-inline-size: 0;
+    .row {
       overflow-wrap: anywhere;
     }
     .kind {
       flex: none;
       inline-size: 2.5rem;
       text-transform: uppercase;
+    }
+    @container screen (max-width: 19rem) {
+      .kind {
+        display: none;
+      }
     }
     .button[aria-checked='true'] {
       --tone: var(--accent);

@@ -44,7 +44,7 @@ export class CollectionPage {
   protected readonly to = urlParam('to');
   protected readonly cohortId = urlParam('cohortId');
   protected readonly cohortChoices = computed(() => [
-    { value: '', label: 'All cohorts' },
+    { value: '', label: 'Any cohort' },
     ...this.cohortOptions(),
     { value: NO_COHORT, label: 'No cohort' },
   ]);

@@ -24,6 +24,13 @@
       <app-notice tone="good">Paid on {{ bill.paidAt | day }}. Thank you.</app-notice>
     }
 
+    @if (isPayable() && !isPaying()) {
+      <div class="sheet figures compact">
+        <app-figure label="To pay" [value]="bill.total | money: bill.currency" />
+        <app-figure label="Due" [tone]="bill.status === 'overdue' ? 'bad' : 'neutral'" [value]="bill.dueDate | day: 'short'">{{ bill.dueDate | relative }}</app-figure>
+      </div>
+    }
+
     <section class="sheet flush">
       <table class="table" aria-label="Items">
         <thead>

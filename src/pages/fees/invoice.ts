@@ -11,6 +11,7 @@ import type { Action } from '../shared/action';
 import { injectDownload } from '../shared/download-button';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';
+import { Figure } from '../shared/figure';
 import { FormDialog } from '../shared/form-dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Notice } from '../shared/notice';
@@ -32,6 +33,7 @@ import { FeeStamp } from './stamps';
     Notice,
     FormDialog,
     Field,
+    Figure,
     RouterLink,
     FeeStamp,
     Confirming,

@@ -45,6 +45,11 @@
         </label>
       }
     </section>
+  } @else {
+    <div class="sheet rows soft">
+      <h2 class="row">2. Record the payment</h2>
+      <h2 class="row">3. Hand over the receipt</h2>
+    </div>
   }
 
   @if (chosen(); as invoice) {

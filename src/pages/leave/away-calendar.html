@@ -2,7 +2,7 @@
   <app-stepper unit="month" [label]="month() | month" (step)="month.step($event)" />
   @if (isAdmin) {
     <select #menu class="control" aria-label="Department" (change)="departmentId.set(menu.value)">
-      <option value="">All departments</option>
+      <option value="">Any department</option>
       @for (option of departments(); track option.value) {
         <option [value]="option.value" [selected]="option.value === departmentId()">{{ option.label }}</option>
       }

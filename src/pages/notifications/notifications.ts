@@ -24,6 +24,7 @@ import { Stamp } from '../shared/stamp';
         #list
         noun="notification"
         emptyText="Results, deadlines and class changes appear here as they happen."
+        [asRows]="true"
         [route]="route"
         [filters]="filters"
         [open]="open"

@@ -47,7 +47,6 @@ export class PayrollPage {
     {
       name: 'show',
       label: 'Show',
-      all: 'All payslips',
       options: optionsOf({ changed: 'Changed or new', draft: 'Drafts', released: 'Released' }),
     },
     { name: 'departmentId', label: 'Department', options: this.departments() },

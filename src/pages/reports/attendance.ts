@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
+import { downloadOutline } from 'ionicons/icons';
 import { THRESHOLD_PERCENT } from '#models/attendance';
 import { attendanceReportApi } from '#models/attendance-report.api';
 import type { Action } from '../shared/action';
@@ -75,7 +76,7 @@ export class AttendanceReportPage {
   protected readonly route = attendanceReportApi.read;
   protected readonly threshold = THRESHOLD_PERCENT;
   protected readonly filters = computed<Filter[]>(() => [
-    { name: 'termId', label: 'Term', all: 'Current terms', options: this.terms() },
+    { name: 'termId', label: 'Term', all: 'Current term', options: this.terms() },
   ]);
   protected readonly keyOf = ({ courseId }: Course): string => courseId;
   protected readonly link = ({ courseId }: Course): string => `/attendance/${courseId}`;
@@ -89,6 +90,6 @@ export class AttendanceReportPage {
   });
 
   protected readonly actions: Action[] = [
-    { label: 'Export CSV', run: () => this.download(this.route, { ...this.list()?.matching(), format: 'csv' }) },
+    { label: 'Export CSV', icon: downloadOutline, primary: true, run: () => this.download(this.route, { ...this.list()?.matching(), format: 'csv' }) },
   ];
 }

@@ -69,8 +69,10 @@ import { Feedback } from '../shared/feedback';
       padding-inline-end: 4px;
       background: var(--sheet);
     }
-    .sheet-head {
-      padding-block: 12px;
+    @container screen (max-width: 19rem) {
+      .row > label {
+        flex-basis: 100%;
+      }
     }
     .handle {
       cursor: grab;

@@ -10,6 +10,8 @@ export interface Action {
   queryParams?: Params;
   /** The screen's one filled button. */
   primary?: boolean;
+  /** On a phone it goes in the menu, even when it is the first action. */
+  minor?: boolean;
   danger?: boolean;
   hidden?: boolean;
   disabled?: boolean;

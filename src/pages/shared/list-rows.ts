@@ -28,7 +28,9 @@ export class ListRows<Item> {
   readonly selection = input<Selection<Item>>();
 
   private readonly router = inject(Router);
-  protected readonly isTable = injectWiderThan(42);
+  readonly asRows = input(false);
+  private readonly isWide = injectWiderThan(42);
+  protected readonly isTable = computed(() => this.isWide() && !this.asRows());
   protected readonly others = computed(() => this.columns().slice(1));
   protected readonly details = computed(() => this.others().filter((column) => column.kind() === 'detail'));
   protected readonly ends = computed(() => this.others().filter((column) => ['end', 'number'].includes(column.kind())));

@@ -36,6 +36,7 @@
       [items]="items()"
       [columns]="columns()"
       [label]="nouns()"
+      [asRows]="asRows()"
       [keyOf]="keyOf()"
       [nameOf]="nameOf()"
       [link]="link()"

@@ -76,6 +76,8 @@ export class List<R extends Route> implements OnInit {
   readonly plural = input<string>();
   readonly filters = input<readonly Filter[]>([]);
   readonly searchable = input(true);
+  /** Never a table: for a feed, whose rows are read rather than compared. */
+  readonly asRows = input(false);
   readonly link = input<(item: ItemOf<R>) => string | undefined>();
   /** In place of `link`, for a row that opens a dialog or a detail beside the list. */
   readonly open = input<(item: ItemOf<R>) => unknown>();

@@ -15,11 +15,11 @@
           }
         </span>
       }
+      @if (lesserActions().length > 0) {
+        <app-action-menu [actions]="lesserActions()" />
+      }
       @for (tool of tools; track tool) {
         <ng-container *ngComponentOutlet="tool" />
-      }
-      @if (section()) {
-        <app-action-menu [actions]="lesserActions()" />
       }
     </div>
   </ion-toolbar>
@@ -51,8 +51,8 @@
       </div>
       <div class="actions cluster no-print">
         <ng-content select="[pageActions]" />
-        @if (shownActions().length > 0) {
-          <app-action-bar [actions]="shownActions()" [room]="isWide() ? 3 : 1" />
+        @if (mainActions().length > 0) {
+          <app-action-bar [actions]="mainActions()" />
         }
       </div>
     </div>

@@ -63,7 +63,7 @@ ion-back-button {
 }
 
 .section {
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 7vw);
 }
 
 .campus {
@@ -90,7 +90,7 @@ ion-back-button {
   flex: none;
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
+  align-items: start;
   justify-content: space-between;
   gap: 12px 16px;
   min-block-size: var(--target);
@@ -100,6 +100,11 @@ ion-back-button {
   flex: 999 1 auto;
   min-inline-size: 0;
   max-inline-size: 100%;
+
+  // A heading stands at the same height on every page, level with its buttons.
+  > .cluster:has(> h1:not(.visually-hidden)) {
+    min-block-size: var(--target);
+  }
 
   // It wraps before it pushes the actions onto a line of their own.
   > .soft {

@@ -26,7 +26,7 @@ import { tabAround } from '../../config/navigation';
 import { Changes } from '../../data/changes';
 import { injectPresence } from '../../data/on-screen';
 import { Session } from '../../services/session';
-import type { Action } from './action';
+import { shownActions, type Action } from './action';
 import { ActionBar } from './action-bar';
 import { ActionMenu } from './action-menu';
 import { Feedback } from './feedback';
@@ -70,7 +70,7 @@ export class Page {
   readonly fill = input(false, { transform: booleanAttribute });
 
   private readonly changes = inject(Changes);
-  protected readonly isWide = injectWiderThan(44);
+  private readonly isWide = injectWiderThan(44);
   private readonly title = viewChild.required<ElementRef<Element>>('title');
   protected readonly institution = inject(Session).institution;
   protected readonly tools = inject(HEADER_TOOLS, { optional: true }) ?? [];
@@ -84,9 +84,18 @@ export class Page {
   protected readonly path = `/${inject(ActivatedRoute).snapshot.routeConfig?.path}`;
   /** On a phone, a tab's own screens are headed by its name and a strip of them, in place of a heading each. */
   protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.role(), this.path)));
-  /** There, only the main action takes room from the content. The others go in the header's menu. */
-  protected readonly lesserActions = computed(() => this.actions().filter(({ primary }) => !primary));
-  protected readonly shownActions = computed(() => this.actions().filter(({ primary }) => primary || !this.section()));
+  private readonly isCompact = computed(() => !this.isWide() || !!this.section());
+  /** On a phone, one action at most takes room from the content. The others go in the header's menu. */
+  protected readonly mainActions = computed(() => {
+    const all = shownActions(this.actions());
+    if (!this.isCompact()) return all;
+    const standIn = this.section() ? undefined : all.find(({ danger, minor }) => !danger && !minor);
+    const main = all.find(({ primary }) => primary) ?? standIn;
+    return main ? [main] : [];
+  });
+  protected readonly lesserActions = computed(() =>
+    shownActions(this.actions()).filter((action) => !this.mainActions().includes(action)),
+  );
 
   constructor() {
     void inject(Feedback).preload();

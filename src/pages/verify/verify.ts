@@ -27,7 +27,8 @@ const VERDICTS: Record<Standing, { tone: Tone; heading: string; advice: string }
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Notice, PublicPage, State, StatementView],
   template: `
-    <app-public-page [heading]="verdict()?.title ?? 'Document check'">
+    <!-- It has no control, and must still scroll by keyboard. -->
+    <app-public-page tabindex="0" [heading]="verdict()?.title ?? 'Document check'">
       @if (verdict(); as verdict) {
         <app-notice [tone]="verdict.tone" [heading]="verdict.heading">
           {{ verdict.institution }} issued this on {{ verdict.issuedOn }}. {{ verdict.advice }}

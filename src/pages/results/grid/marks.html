@@ -38,7 +38,7 @@
 
     @if (total > 0) {
       <div class="tools cluster">
-        <app-search-box class="grow" label="Find a student" [(value)]="search" />
+        <app-search-box class="grow" label="Search students" [(value)]="search" />
         @if (book.isOpen() && book.blankCount() > 0) {
           <button type="button" class="button" (click)="goTo(isBlank)">Next blank</button>
         }

@@ -87,14 +87,14 @@ export class MarksPage {
     if (!paper) return [];
     const [id, isOpen] = [paper.paperId, this.book.isOpen()];
     return [
-      { label: 'Import sheet', icon: cloudUploadOutline, hidden: !isOpen, run: () => this.importing.set(true) },
+      { label: 'Import a sheet', minor: true, icon: cloudUploadOutline, hidden: !isOpen, run: () => this.importing.set(true) },
       {
         label: this.session.role() === 'admin' ? 'Results and revisions' : 'Results',
         hidden: paper.status !== 'published',
         link: '/results',
         queryParams: { paperId: id },
       },
-      { label: 'Download sheet', icon: downloadOutline, run: () => this.download(marksApi.sheet, { id }) },
+      { label: 'Download sheet', minor: true, icon: downloadOutline, run: () => this.download(marksApi.sheet, { id }) },
     ];
   });
 
