@@ -25,7 +25,7 @@ const USUAL_VIEW: Record<Role | 'visitor', View> = {
 };
 
 /** These are rightly empty until somebody acts. */
-const MAY_BE_EMPTY = ['/**', '/outbox', '/people/invitations', '/exams/:id/timetabler'];
+const MAY_BE_EMPTY = ['/**', '/outbox', '/status', '/people/invitations', '/exams/:id/timetabler'];
 /** Only a phone is asked for its college; a browser is led on to sign in. */
 const REDIRECTS = ['/college'];
 /** Outside the shell, yet only for someone who is signed in. */
@@ -35,15 +35,18 @@ const OPENS_A_DIALOG = /^\s*(Add|New|Request|Log|Edit|Record a|Write|Post|Set an
 
 async function inspect(walker: Walker, view: View, route: string, name: string): Promise<void> {
   const { page } = walker;
-  const faults = [...(await accessFaults(page)), ...(await overflows(page))];
+  const faults: string[] = [];
+  // Resizing is slow, so each screen starts at the size that the last one ended on.
+  const sizes = FOLDER ? [view] : page.viewportSize()?.width === view.width ? [view, CRAMPED] : [CRAMPED, view];
+  for (const size of sizes) {
+    await walker.resize(size);
+    faults.push(...(await overflows(page)));
+    if (size === view) faults.push(...(await accessFaults(page)));
+  }
   if (!MAY_BE_EMPTY.includes(route)) faults.push(...(await emptyStates(page)).map((text) => `empty: ${text}`));
   if (FOLDER) {
     await page.mouse.move(0, 0);
     await page.screenshot({ path: `${FOLDER}/${demoTest.info().title.replace(/\W+/g, '-')}/${name}.png` });
-  } else {
-    await walker.resize(CRAMPED);
-    faults.push(...(await overflows(page)).map((fault) => `at 320 px, ${fault}`));
-    await walker.resize(view);
   }
   expect.soft(faults, name).toEqual([]);
 }
@@ -67,7 +70,6 @@ async function walk(walker: Walker, view: View, routes: string[], known: Address
     for (const [index, address] of addresses.entries()) {
       const name = `${route.replace(/\W+/g, '-').replace(/^-|-$/g, '') || 'not-found'}${index || ''}`;
       await walker.go(address);
-      if (FOLDER) await walker.resize(view);
       if (!REDIRECTS.includes(route)) expect(new URL(walker.page.url()).pathname).toBe(address.replace(/[?#].*/, ''));
       await inspect(walker, view, route, name);
       await inspectDialog(walker, view, name);

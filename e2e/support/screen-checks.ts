@@ -50,9 +50,12 @@ export function overflows(page: Page): Promise<string[]> {
       }
     };
     visit(document.body, innerWidth);
-    return found.map(
-      (element) => `overflow: ${element.localName}.${element.className} "${element.textContent?.trim().slice(0, 40)}"`,
-    );
+    return found
+      .slice(0, 3)
+      .map(
+        ({ localName, className, textContent }) =>
+          `overflow at ${innerWidth} px: ${localName}.${className} "${textContent?.trim().slice(0, 40)}"`,
+      );
   });
 }
 

@@ -33,12 +33,15 @@ export class Walker {
   }
 
   async resize({ width, height, textScale }: Omit<View, 'mode' | 'theme'>): Promise<void> {
+    const wasScaled = await this.page.evaluate((scale) => {
+      const { style } = document.documentElement;
+      const before = style.getPropertyValue('--text-scale');
+      style.setProperty('--text-scale', scale);
+      return before === scale;
+    }, String(textScale));
+    if (wasScaled && this.page.viewportSize()?.width === width) return;
     await this.page.setViewportSize({ width, height });
-    await this.page.evaluate(
-      (scale) => document.documentElement.style.setProperty('--text-scale', `${scale}`),
-      textScale,
-    );
-    await this.painted();
+    if (!(await this.painted()) || this.pending.size > 0) await this.settled();
   }
 
   /** As the Back button would, so that Ionic drops the pages before it. */

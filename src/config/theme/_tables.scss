@@ -1,4 +1,5 @@
-.scroll-x {
+.scroll-x,
+.sheet.flush.scroll-x {
   position: relative;
   max-inline-size: 100%;
   overflow-x: auto;

@@ -35,6 +35,14 @@ const ROWS_AT_A_TIME = 100;
     .row .grow {
       flex: 1 0 50%;
     }
+    @container screen (max-width: 19rem) {
+      .row-with-tools > .row {
+        flex-wrap: wrap;
+      }
+      .row .grow {
+        flex-basis: 100%;
+      }
+    }
     app-work-stamps {
       justify-content: flex-end;
     }

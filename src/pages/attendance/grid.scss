@@ -2,10 +2,6 @@ app-search-box {
   flex-basis: 14rem;
 }
 
-.sheet.scroll-x {
-  overflow-x: auto;
-}
-
 .table {
   line-height: 1.25;
 

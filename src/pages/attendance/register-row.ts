@@ -111,6 +111,8 @@ export class RegisterRow {
   readonly wide = input(false);
   readonly standing = input<Standing>();
   readonly marked = output<Status>();
+  /** Arrows move between students, so Tab need not stop at every one on its way to Save. */
+  readonly tabbedOut = output<Event>();
   readonly opened = output();
 
   protected readonly choices = CHOICES;
@@ -118,6 +120,8 @@ export class RegisterRow {
   /** P, L or A marks the student and moves on, and the arrows only move. */
   protected press(event: KeyboardEvent): void {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
+    const isLastButton = event.target === (event.currentTarget as Element).querySelector('.segments > :last-child');
+    if (event.key === 'Tab' && !event.shiftKey && isLastButton) return this.tabbedOut.emit(event);
     const status = this.locked() ? undefined : STATUSES.find((name) => name[0] === event.key.toLowerCase());
     if (!status && event.key !== 'ArrowDown' && event.key !== 'ArrowUp') return;
     event.preventDefault();

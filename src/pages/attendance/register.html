@@ -69,6 +69,7 @@
             [wide]="isWide()"
             [standing]="standings()?.get(student.id)"
             (marked)="marks.mark([{ studentId: student.id, status: $event }])"
+            (tabbedOut)="focusFooter($event)"
             (opened)="history.show(book, session, student)"
           />
         </cdk-virtual-scroll-viewport>
@@ -85,7 +86,7 @@
   <app-mark-history #history />
 
   @if (session && !session.cancelled && counts.all > 0) {
-    <div pageFooter class="footer">
+    <div #footer pageFooter class="footer">
       <p class="state small" role="status" [class.beside]="counts.unmarked === 0">
         @if (marks.dirty()) {
           <span class="strong">{{ marks.changes().length | counted: 'change' }} to save.</span>
@@ -100,6 +101,7 @@
           <span class="soft"> {{ counts.unmarked | decimal }} unmarked, not absent.</span>
         }
       </p>
+      <span class="soft small desk-only">P, L or A marks a student; ↑ and ↓ move.</span>
       @if (counts.unmarked > 0) {
         <button type="button" class="button" (click)="marks.markRest('present')">
           {{ counts.unmarked === counts.all ? 'All present' : 'Rest present' }}

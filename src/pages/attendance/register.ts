@@ -9,6 +9,7 @@ import {
   signal,
   untracked,
   viewChild,
+  type ElementRef,
 } from '@angular/core';
 import { qrCodeOutline } from 'ionicons/icons';
 import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance';
@@ -75,6 +76,7 @@ export class RegisterPage {
   protected readonly shownReasons = SHOWN_REASONS;
   protected readonly search = linkedSignal(() => this.q() ?? '');
   protected readonly only = signal<Status | 'unmarked' | undefined>(undefined);
+  private readonly footer = viewChild<ElementRef<Element>>('footer');
   protected readonly isSaving = signal(false);
   protected readonly kinds = [
     ...STATUSES.map((id) => ({ id, label: STATUS_LABELS[id] })),
@@ -135,6 +137,13 @@ export class RegisterPage {
   protected showEveryone(): void {
     this.search.set('');
     this.only.set(undefined);
+  }
+
+  protected focusFooter(event: Event): void {
+    const button = this.footer()?.nativeElement.querySelector<HTMLElement>('button:enabled');
+    if (!button) return;
+    event.preventDefault();
+    button.focus();
   }
 
   protected async save(): Promise<void> {

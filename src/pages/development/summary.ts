@@ -35,7 +35,7 @@ import { urlParam } from '../shared/url-params';
     </div>
     <app-state [of]="summary" />
     @if (summary.data(); as summary) {
-      <div class="sheet scroll-x flush">
+      <div class="sheet scroll-x flush" tabindex="0" role="group" aria-label="By department">
         <table class="table">
           <thead>
             <tr>
