@@ -34,7 +34,7 @@ h3,
 }
 
 h1 {
-  font-size: var(--text-title);
+  font-size: min(var(--text-title), 9.5vw);
 }
 h2 {
   font-size: var(--text-large);

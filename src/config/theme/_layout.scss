@@ -83,6 +83,10 @@
   border-radius: var(--radius);
   background: var(--sheet);
 
+  &.facts {
+    padding-block: 8px;
+  }
+
   &.flush,
   &.rows,
   &.figures {
@@ -194,6 +198,10 @@ label.row {
   // For sums of money: one size however long they are, and two to a row on a phone.
   &.compact {
     --text-figure: var(--text-title);
+
+    @media (max-width: 575px) {
+      --text-figure: var(--text-large);
+    }
   }
 
   > * {

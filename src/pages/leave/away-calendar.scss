@@ -9,6 +9,7 @@ select {
 }
 
 .weekday {
+  font-size: min(var(--text-small), 4.4vw);
   padding: 8px 0;
   background: var(--wash);
   text-align: center;

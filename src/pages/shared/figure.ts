@@ -21,7 +21,7 @@ import { toneColour, type Tone } from './tone';
       font-variant-numeric: lining-nums tabular-nums;
     }
     .long {
-      font-size: min(var(--text-title), 8vw);
+      font-size: min(var(--text-title), var(--text-figure), 8vw);
       line-height: calc(1.25 * min(var(--text-figure), 11vw));
     }
     .note:empty {

@@ -15,7 +15,7 @@
 }
 
 app-search-box {
-  flex: 1 1 9.5rem;
+  flex: 100 1 9.5rem;
 
   @media (min-width: 768px) {
     flex-basis: 12rem;
@@ -26,8 +26,15 @@ app-search-box {
   flex: 1 1 12rem;
 }
 
+// On a phone a button that wraps fills its line.
+@media (max-width: 575px) {
+  .tools ::ng-deep > .button {
+    flex: 1 1 auto;
+  }
+}
+
 select {
-  flex: 1 1 8.5rem;
+  flex: 100 1 8.5rem;
   inline-size: 8.5rem;
 
   &.active {

@@ -26,6 +26,8 @@ input {
   background: none;
   text-overflow: ellipsis;
 
+  text-overflow: ellipsis;
+
   &::placeholder {
     color: var(--ink-soft);
   }

@@ -18,8 +18,11 @@ import { chevronBack, chevronForward } from 'ionicons/icons';
     </button>
   `,
   styles: `
+    :host {
+      flex-wrap: nowrap;
+    }
     h2 {
-      min-inline-size: 8.5em;
+      inline-size: 8.5em;
       text-align: center;
     }
   `,
