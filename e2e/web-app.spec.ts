@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { preferencesApi } from '#models/preferences.api';
 import { test } from './support/fixtures';
-import { PHONE, signIn, waitForPrecache } from './support/screens';
+import { openScreen, PHONE, signIn, waitForPrecache } from './support/screens';
 
 test('the web app can be installed, and its update loses neither queued work nor typed text', async ({
   device,
@@ -19,7 +19,7 @@ test('the web app can be installed, and its update loses neither queued work nor
   await context.route('**/api/preferences', (route) => route.abort());
   await page.getByRole('button', { name: 'Dark', exact: true }).click();
   await expect(page.getByRole('link', { name: '1 unsent' })).toBeVisible();
-  await page.getByRole('link', { name: 'Institution', exact: true }).click();
+  await openScreen(page, 'Institution');
   const name = page.getByRole('textbox', { name: /name/i }).first();
   await name.fill('Harbour University');
 
