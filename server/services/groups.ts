@@ -12,6 +12,7 @@ import {
   renameGroup,
 } from '../data/groups';
 import { idsWithRole } from '../data/users';
+import type { Db } from '../storage/database';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 
@@ -19,6 +20,11 @@ async function checkNameIsFree({ db }: Tx, kind: GroupKind, name: string, ownId?
   const other = await findGroupNamed(db, kind, name);
   if (other && other.id !== ownId)
     throw invalid({ name: `There is already a ${GROUP_NOUNS[kind]} named ${other.name}.` }, 'duplicate');
+}
+
+export async function checkDepartment(db: Db, departmentId: string | null | undefined): Promise<void> {
+  if (departmentId && !(await findGroup(db, 'departments', departmentId)))
+    throw invalid({ departmentId: 'That department no longer exists.' });
 }
 
 export const groupsHandlers: Handlers<typeof groupsApi> = {

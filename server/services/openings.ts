@@ -3,7 +3,6 @@ import type { openingsApi } from '#models/recruitment.api';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, STAFF } from '#models/roles';
 import { fold } from '#models/search';
-import { findGroup } from '../data/groups';
 import { lockRow } from '../data/locks';
 import {
   deleteOpening,
@@ -16,6 +15,7 @@ import {
 } from '../data/recruitment';
 import type { Tx } from './context';
 import { ownUpload } from './files';
+import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
 import { notify, withdrawNotices } from './notify';
 import { describeDate } from './time';
@@ -24,11 +24,6 @@ import { tell } from './transaction';
 export async function lockOpening(tx: Tx, id: string): Promise<Opening> {
   await lockRow(tx.db, 'openings', id);
   return found(await findOpening(tx, id), 'opening');
-}
-
-async function checkDepartment({ db }: Tx, departmentId: string | null | undefined): Promise<void> {
-  if (departmentId && !(await findGroup(db, 'departments', departmentId)))
-    throw invalid({ departmentId: 'That department no longer exists.' });
 }
 
 export const openingsHandlers: Handlers<typeof openingsApi> = {
@@ -42,7 +37,7 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
 
   async create(tx, post) {
     if (post.closesAt < tx.today) throw invalid({ closesAt: 'Choose today or a later date.' });
-    await checkDepartment(tx, post.departmentId);
+    await checkDepartment(tx.db, post.departmentId);
     const id = await insertOpening(tx.db, { ...post, search: fold(post.title), closed: false });
     await notify(tx, {
       to: { roles: ['faculty'] },
@@ -58,7 +53,7 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
     const { title, closesAt } = { ...(await lockOpening(tx, id)), ...changes };
     if (status === 'open' && closesAt < tx.today)
       throw invalid({ closesAt: 'To reopen it, choose today or a later closing date.' });
-    await checkDepartment(tx, changes.departmentId);
+    await checkDepartment(tx.db, changes.departmentId);
     await updateOpening(tx.db, id, { ...changes, search: fold(title), closed: status && status === 'closed' });
     tell(tx, { roles: STAFF });
     return found(await findOpening(tx, id), 'opening');

@@ -27,6 +27,7 @@ import {
 } from '../data/users';
 import { audit, changedFields } from './audit';
 import type { Tx } from './context';
+import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
 import { slipsPdf } from './invitation-slips';
 import { enqueue } from './jobs';
@@ -42,9 +43,7 @@ async function checkDetails({ db }: Tx, details: NewUser, ownId?: string): Promi
     const holder = value && (await findUser(db, field, value));
     if (holder && holder.id !== ownId) throw invalid({ [field]: `${holder.name} already has ${value}.` }, 'duplicate');
   }
-  if (details.departmentId && !(await findGroup(db, 'departments', details.departmentId))) {
-    throw invalid({ departmentId: 'That department no longer exists.' });
-  }
+  await checkDepartment(db, details.departmentId);
   if (!details.cohortId) return;
   if (details.role !== 'student') throw invalid({ cohortId: 'Only a student can be in a cohort.' });
   if (!(await findGroup(db, 'cohorts', details.cohortId))) throw invalid({ cohortId: 'That cohort no longer exists.' });
