@@ -1,6 +1,7 @@
 import { registerApi } from '#models/attendance.api';
 import { timetableApi } from '#models/timetable.api';
 import type { Campus } from '../campus.testing';
+import { DAY, HOUR } from '../config/lifetimes';
 import { addSeconds } from './time';
 
 /** A course with a lecturer and students, and ways to add its classes and mark them. */
@@ -13,11 +14,11 @@ export async function teaching(campus: Campus, howMany = 3) {
     students,
     course,
     async addClass(daysAhead = 0) {
-      const start = addSeconds(campus.clock.now(), daysAhead * 86_400);
+      const start = addSeconds(campus.clock.now(), daysAhead * DAY);
       const { id } = await campus.admin.call(timetableApi.createSession, {
         id: course.id,
         start,
-        end: addSeconds(start, 3600),
+        end: addSeconds(start, HOUR),
       });
       return id;
     },

@@ -27,6 +27,10 @@ export function mondayOf(date: string): string {
   return addDays(date, 1 - weekdayOf(date));
 }
 
+export function datesIn({ from, to }: DateSpan, most = Infinity): string[] {
+  return Array.from({ length: Math.min(daysBetween(from, to) + 1, most) }, (_, offset) => addDays(from, offset));
+}
+
 export function covers({ from, to }: DateSpan, date: string): boolean {
   return from <= date && date <= to;
 }

@@ -1,8 +1,9 @@
 import { effect, inject, Injectable, signal } from '@angular/core';
 import { SwUpdate } from '@angular/service-worker';
+import { HOUR_MS } from '#models/days';
 import { AppState } from '../providers/app-state';
 
-const CHECK_EVERY_MS = 3_600_000;
+const CHECK_EVERY_MS = HOUR_MS;
 
 /** Knows when the browser has saved a newer web app. It never reloads by itself: someone may be typing. */
 @Injectable({ providedIn: 'root' })

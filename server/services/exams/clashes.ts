@@ -3,6 +3,7 @@ import type { Clash } from '#models/exams.api';
 import type { Page } from '#models/fields';
 import { idsOf } from '#models/ids';
 import { found } from '#models/refusal';
+import { HOUR } from '../../config/lifetimes';
 import { inChunks } from '../../data/bulk';
 import { otherPapersBetween } from '../../data/exam-schedule';
 import { findExam } from '../../data/exams';
@@ -13,7 +14,7 @@ import { expectedSitters, papersByStudent } from './sitters';
 
 const MOST_CLASHES_NAMED = 50;
 const MOST_STUDENTS_NAMED = 100;
-const LONGEST_PAPER_SECONDS = 12 * 3600;
+const LONGEST_PAPER_SECONDS = 12 * HOUR;
 
 export type ClashReport = Page<Clash> & { studentCount: number; paperIds: Set<string> };
 

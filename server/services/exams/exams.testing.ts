@@ -3,6 +3,7 @@ import type { ExamStatus } from '#models/exam';
 import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import type { Campus } from '../../campus.testing';
+import { DAY } from '../../config/lifetimes';
 import { addSeconds } from '../time';
 
 type PaperInput = Partial<Input<typeof papersApi.create>> & { courseId: string };
@@ -14,7 +15,7 @@ export async function examWith(
   status: Exclude<ExamStatus, 'published'> = 'scheduled',
   details: Partial<Input<typeof examsApi.create>> = {},
 ) {
-  const day = (offset: number) => addSeconds(clock.now(), offset * 86_400);
+  const day = (offset: number) => addSeconds(clock.now(), offset * DAY);
   const exam = await admin.call(examsApi.create, {
     name: 'Finals',
     termId: term.id,

@@ -1,3 +1,4 @@
+import { HOUR } from '../../config/lifetimes';
 import { examsTakingForms } from '../../data/exams';
 import { papersOf } from '../../data/papers';
 import { studentsWithForms } from '../../data/sitters';
@@ -7,13 +8,13 @@ import { describeInstant, secondsBetween } from '../time';
 import { transact } from '../transaction';
 import { entitledSitters, everyoneIn } from './sitters';
 
-const JUST_OPENED_SECONDS = 12 * 3600;
-const LAST_CALL_SECONDS = 48 * 3600;
+const JUST_OPENED_SECONDS = 12 * HOUR;
+const LAST_CALL_SECONDS = 48 * HOUR;
 
 /** Tells those without a form once as the window opens, and once as it is about to close. A new time tells them again. */
 export const formReminders: Job = {
   kind: 'exam-form-reminders',
-  everySeconds: 3600,
+  everySeconds: HOUR,
   async run(context) {
     for (const exam of await examsTakingForms(context.db, context.now)) {
       const isLastCall = secondsBetween(context.now, exam.formClose) <= LAST_CALL_SECONDS;

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal } from '@angular/core';
-import { addDays, covers, weekdayOf, WEEKDAYS } from '#models/days';
-import { leaveDays, monthSpan } from '#models/leave';
+import { covers, datesIn, weekdayOf, WEEKDAYS } from '#models/days';
+import { monthSpan } from '#models/leave';
 import { leaveApi } from '#models/leave.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
@@ -28,17 +28,25 @@ export class AwayCalendar {
   protected readonly month = monthParam();
   protected readonly departmentId = urlParam('departmentId');
   protected readonly departments = groupOptions('departments', () => this.isAdmin);
-  protected readonly away = query(leaveApi.calendar, () => ({ month: this.month(), departmentId: this.departmentId() }));
+  protected readonly away = query(leaveApi.calendar, () => ({
+    month: this.month(),
+    departmentId: this.departmentId(),
+  }));
   protected readonly weekdays = WEEKDAYS.map((name) => name.slice(0, 3));
   protected readonly namesShown = 3;
-  protected readonly chosenDay = linkedSignal<string, string | undefined>({ source: this.month, computation: () => undefined });
-
-  protected readonly days = computed(() => {
-    const span = monthSpan(this.month());
-    return Array.from({ length: leaveDays(span) }, (_, index) => {
-      const date = addDays(span.from, index);
-      return { date, weekday: weekdayOf(date), away: this.away.data()?.items.filter((absence) => covers(absence, date)) ?? [] };
-    });
+  protected readonly chosenDay = linkedSignal<string, string | undefined>({
+    source: this.month,
+    computation: () => undefined,
   });
-  protected readonly listed = computed(() => this.days().find(({ date }) => date === this.chosenDay())?.away ?? this.away.data()?.items);
+
+  protected readonly days = computed(() =>
+    datesIn(monthSpan(this.month())).map((date) => ({
+      date,
+      weekday: weekdayOf(date),
+      away: this.away.data()?.items.filter((absence) => covers(absence, date)) ?? [],
+    })),
+  );
+  protected readonly listed = computed(
+    () => this.days().find(({ date }) => date === this.chosenDay())?.away ?? this.away.data()?.items,
+  );
 }

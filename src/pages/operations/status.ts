@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { HOUR_MS } from '#models/days';
 import { statusApi } from '#models/operations.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
@@ -11,7 +12,7 @@ import { FailedJobs } from './failed-jobs';
 import { StatusRow } from './status-row';
 
 /** A nightly backup has been missed by then. */
-const BACKUP_OVERDUE_MS = 36 * 3_600_000;
+const BACKUP_OVERDUE_MS = 36 * HOUR_MS;
 const LOW_SPACE_BYTES = 1024 ** 3;
 
 @Component({

@@ -1,13 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
-import { addDays, daysBetween, WEEKDAYS, weekdayOf } from '#models/days';
+import { datesIn, weekdayOf, WEEKDAYS } from '#models/days';
 import { bindToForm } from '../shared/form-binding';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 
 const MOST_DAYS_SHOWN = 98;
 
 export function daysFromTo(first: string | undefined, last: string | undefined): string[] {
-  const length = first && last ? Math.min(daysBetween(first, last) + 1, MOST_DAYS_SHOWN) : 0;
-  return Array.from({ length }, (_, offset) => addDays(first ?? '', offset));
+  return first && last ? datesIn({ from: first, to: last }, MOST_DAYS_SHOWN) : [];
 }
 
 /** The days of a period as a calendar, in which each can be switched on or off. */
