@@ -8,13 +8,16 @@ import { filesById, fileUrlOf } from './files';
 import { matches, paged } from './paging';
 import { ownedBy, type Viewer } from './scopes';
 
-export interface Tally {
+export interface HoursTally {
   entries: number;
   hundredths: number;
 }
 
 const YEAR = sql<string>`substr("date", 1, 4)`;
-const TALLY = [sql<number>`count(*)`.as('entries'), sql<number>`cast(sum(hundredths) as bigint)`.as('hundredths')] as const;
+const TALLY = [
+  sql<number>`count(*)`.as('entries'),
+  sql<number>`cast(sum(hundredths) as bigint)`.as('hundredths'),
+] as const;
 
 export async function listEntries(
   viewer: Viewer,
@@ -31,7 +34,10 @@ export async function listEntries(
     .orderBy('date', 'desc')
     .orderBy('developmentEntries.id', 'desc');
   const { items, total } = await paged(query, paging);
-  const files = await filesById(viewer.db, items.map(({ fileId }) => fileId));
+  const files = await filesById(
+    viewer.db,
+    items.map(({ fileId }) => fileId),
+  );
   return {
     total,
     items: items.map(({ hundredths, fileId, ...entry }) => ({
@@ -43,11 +49,17 @@ export async function listEntries(
   };
 }
 
-export function tallyByYear(db: Db, userId: string): Promise<(Tally & { year: string })[]> {
-  return db.selectFrom('developmentEntries').select([YEAR.as('year'), ...TALLY]).where('userId', '=', userId).groupBy(YEAR).orderBy(YEAR, 'desc').execute();
+export function tallyByYear(db: Db, userId: string): Promise<(HoursTally & { year: string })[]> {
+  return db
+    .selectFrom('developmentEntries')
+    .select([YEAR.as('year'), ...TALLY])
+    .where('userId', '=', userId)
+    .groupBy(YEAR)
+    .orderBy(YEAR, 'desc')
+    .execute();
 }
 
-export function tallyByPerson(db: Db, year: number): Promise<(Tally & { userId: string })[]> {
+export function tallyByPerson(db: Db, year: number): Promise<(HoursTally & { userId: string })[]> {
   return db
     .selectFrom('developmentEntries')
     .select(['userId', ...TALLY])

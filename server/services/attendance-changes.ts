@@ -17,7 +17,7 @@ import { notify } from './notify';
 import { describeDate } from './time';
 import { tell } from './transaction';
 
-export interface MarkChange {
+export interface AttendanceChange {
   session: ClassRow;
   before: MarkRow | undefined;
   after: MarkRow;
@@ -31,7 +31,7 @@ export function keyOf(ownerId: string, studentId: string): string {
 }
 
 /** The one way that marks are written. The courses must be locked, and each student and class may occur once. */
-export async function applyChanges(tx: Tx, changes: MarkChange[]): Promise<void> {
+export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise<void> {
   if (changes.length === 0) return;
   const differences = differencesOf(changes);
   const [replaced, marks] = [changes.flatMap(({ before }) => before ?? []), changes.map(({ after }) => after)];
@@ -46,7 +46,7 @@ export async function applyChanges(tx: Tx, changes: MarkChange[]): Promise<void>
   tell(tx, { userIds: marks.map(({ studentId }) => studentId) });
 }
 
-function differencesOf(changes: MarkChange[]): Map<string, TallyRow> {
+function differencesOf(changes: AttendanceChange[]): Map<string, TallyRow> {
   const differences = new Map<string, TallyRow>();
   for (const { session, before, after } of changes) {
     const key = keyOf(session.courseId, after.studentId);
@@ -59,7 +59,7 @@ function differencesOf(changes: MarkChange[]): Map<string, TallyRow> {
 }
 
 /** A line for each class's first marks, and one for each mark that was altered. */
-function auditEntriesOf(changes: MarkChange[]): AuditEntry[] {
+function auditEntriesOf(changes: AttendanceChange[]): AuditEntry[] {
   const nameOf = ({ code, day }: ClassRow): string => `${code} on ${describeDate(day)}`;
   const labelOf = (status: Status | null): string => (status ? STATUS_LABELS[status] : 'Unmarked').toLowerCase();
   const entries: AuditEntry[] = [];

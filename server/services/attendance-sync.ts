@@ -15,7 +15,7 @@ import {
   type ClassRow,
   type MarkRow,
 } from '../data/attendance-marks';
-import { applyChanges, keyOf, type MarkChange } from './attendance-changes';
+import { applyChanges, keyOf, type AttendanceChange } from './attendance-changes';
 import type { Tx } from './context';
 
 type Batch = Parsed<typeof registerApi.sync>;
@@ -35,7 +35,7 @@ const rowOf = ({ sessionId, studentId }: Pick<MarkRow, 'sessionId' | 'studentId'
 export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promise<{ results: Result[] }> {
   const known = await readKnown(tx, records);
   const [sentMs, receivedMs] = [Date.parse(sentAt), Date.parse(tx.now)];
-  const changes = new Map<string, MarkChange>();
+  const changes = new Map<string, AttendanceChange>();
   const losers: MarkRow[] = [];
 
   const refusals = records.map(({ sessionId, studentId, status, markedAt }) => {

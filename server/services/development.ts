@@ -14,7 +14,7 @@ import {
   tallyByYear,
   updateEntry,
   type NewEntry,
-  type Tally,
+  type HoursTally,
 } from '../data/development';
 import { wholeList } from '../data/paging';
 import { listStaff, type StaffMember } from '../data/staff';
@@ -40,14 +40,14 @@ async function checkedEntry(
 }
 
 /** Active staff, and any others who logged an entry in the year. */
-async function staffTallies({ db }: Context, year: number): Promise<(StaffMember & Tally)[]> {
+async function staffTallies({ db }: Context, year: number): Promise<(StaffMember & HoursTally)[]> {
   const tallies = new Map((await tallyByPerson(db, year)).map((tally) => [tally.userId, tally]));
   return (await listStaff(db))
     .map((person) => ({ ...person, entries: 0, hundredths: 0, ...tallies.get(person.userId) }))
     .filter(({ active, entries }) => active || entries > 0);
 }
 
-function departmentTally(departmentId: string | null, name: string, people: Tally[]): DepartmentTally {
+function departmentTally(departmentId: string | null, name: string, people: HoursTally[]): DepartmentTally {
   return {
     departmentId,
     name,

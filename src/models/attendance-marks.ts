@@ -5,7 +5,7 @@ export const SOURCES = ['register', 'check-in', 'closing'] as const;
 export type Source = (typeof SOURCES)[number];
 
 /** Times are milliseconds since 1970. */
-export interface Mark {
+export interface AttendanceMark {
   /** Null clears the row. */
   status: Status | null;
   source: Source;
@@ -24,12 +24,12 @@ export function correctedMs(deviceMs: number, sentMs: number, receivedMs: number
   return Math.min(deviceMs + receivedMs - sentMs, receivedMs);
 }
 
-export function isSameMark(a: Mark, b: Mark): boolean {
+export function isSameMark(a: AttendanceMark, b: AttendanceMark): boolean {
   return a.deviceMs === b.deviceMs && a.markedBy === b.markedBy && a.status === b.status && a.source === b.source;
 }
 
 /** Whether a mark from the register replaces the one that stands. */
-export function replaces(arriving: Mark, standing: Mark): boolean {
+export function replaces(arriving: AttendanceMark, standing: AttendanceMark): boolean {
   // These only fill gaps, and there was no gap if a lecturer's mark was still on its way.
   if (standing.source !== 'register') return true;
   // A slow request makes its marks look newer, which must not reorder two marks made on one device.

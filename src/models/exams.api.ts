@@ -49,7 +49,7 @@ export const clash = z.object({
   studentCount: z.number(),
   students: z.array(namedStudent),
 });
-export type Clash = z.output<typeof clash>;
+export type PaperClash = z.output<typeof clash>;
 
 const read = { method: 'GET', roles: ROLES, offline: 'cache', tags: ['exams', 'courses'] } as const;
 const write = { roles: ADMIN, offline: 'queue', tags: ['exams', 'papers'] } as const;

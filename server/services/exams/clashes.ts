@@ -1,5 +1,5 @@
 import { overlappingPairs, paperEnd, paperLabel, type Exam, type Paper } from '#models/exam';
-import type { Clash } from '#models/exams.api';
+import type { PaperClash } from '#models/exams.api';
 import type { Page } from '#models/fields';
 import { idsOf } from '#models/ids';
 import { found } from '#models/refusal';
@@ -16,7 +16,7 @@ const MOST_CLASHES_NAMED = 50;
 const MOST_STUDENTS_NAMED = 100;
 const LONGEST_PAPER_SECONDS = 12 * HOUR;
 
-export type ClashReport = Page<Clash> & { studentCount: number; paperIds: Set<string> };
+export type ClashReport = Page<PaperClash> & { studentCount: number; paperIds: Set<string> };
 
 /** The papers of other exams, such as a resit, that are held in the same period, with who sits them. */
 export async function neighbours(

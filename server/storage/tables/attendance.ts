@@ -1,8 +1,8 @@
 import type { Generated } from 'kysely';
 import type { Tally } from '#models/attendance';
-import type { Mark } from '#models/attendance-marks';
+import type { AttendanceMark } from '#models/attendance-marks';
 
-type MarkRow = Mark & { sessionId: string; studentId: string };
+type MarkRow = AttendanceMark & { sessionId: string; studentId: string };
 
 export interface AttendanceTables {
   /** The marks that stand. */

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { studentLabel } from '#models/exam';
-import type { Clash } from '#models/exams.api';
+import type { PaperClash } from '#models/exams.api';
 import { FORMAT_PIPES } from './format-pipes';
 import { Stamp } from './stamp';
 
@@ -43,11 +43,11 @@ import { Stamp } from './stamp';
   `,
 })
 export class ClashList {
-  readonly clashes = input.required<{ items: Clash[]; total: number }>();
+  readonly clashes = input.required<{ items: PaperClash[]; total: number }>();
 
   protected readonly few = 4;
 
-  protected names({ students, studentCount }: Clash): string {
+  protected names({ students, studentCount }: PaperClash): string {
     const names = students.map(studentLabel).join(', ');
     return studentCount > students.length
       ? `${names} and ${(studentCount - students.length).toLocaleString()} more`
