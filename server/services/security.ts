@@ -13,10 +13,7 @@ import type { Handlers } from './handlers';
 import { endSignInsOf, recheckSignIns } from './sign-ins';
 import { addSeconds } from './time';
 
-export async function accountSecurity(
-  { db, now, runtime, signInId }: Context,
-  userId: string,
-): Promise<AccountSecurity> {
+async function accountSecurity({ db, now, runtime, signInId }: Context, userId: string): Promise<AccountSecurity> {
   const account = found(await findAccount(db, 'id', userId), 'person');
   const { signOn } = runtime.settings;
   const link = signOn && (await findSignOnLink(db, signOn.issuer, 'userId', userId));

@@ -8,7 +8,7 @@ const MIGRATION_LOCK = 724_001;
 const CREATE_LEDGER = sql`create table if not exists migrations (name text primary key)`;
 
 /** The names of the migrations that this database has had. One from a newer program is refused. */
-export async function appliedMigrations(db: Db): Promise<string[]> {
+async function appliedMigrations(db: Db): Promise<string[]> {
   await exclusively(db, (tx) => CREATE_LEDGER.execute(tx));
   return readApplied(db);
 }

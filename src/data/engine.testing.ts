@@ -23,7 +23,7 @@ export const refuse = (status: number, code: string, message = code) =>
   new HttpErrorResponse({ status, error: { code, message } });
 export const noNetwork = () => new HttpErrorResponse({ status: 0 });
 
-export function signedIn(userId: string) {
+function signedIn(userId: string) {
   const claims = btoa(JSON.stringify({ sub: userId })).replaceAll('=', '');
   return {
     accessToken: `e30.${claims}.signature`,

@@ -6,8 +6,7 @@ export type CsvValue = string | number | boolean | null | undefined;
 // Amounts arrive as exact text, and -12.50 must stay a number.
 const NEEDS_GUARD = new RegExp(`^(?!-\\d+(\\.\\d+)?$)${FORMULA_START.source}`);
 
-/** Lines to follow `writeCsv`, for an export that is sent in pieces. */
-export function csvLines(rows: readonly (readonly CsvValue[])[]): string {
+function csvLines(rows: readonly (readonly CsvValue[])[]): string {
   return rows.length > 0 ? `${Papa.unparse(rows as CsvValue[][], { escapeFormulae: NEEDS_GUARD })}\r\n` : '';
 }
 

@@ -7,7 +7,7 @@ import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { signed, startStripeStandIn, type StripeStandIn } from '../../providers/stand-ins/stripe/server';
 import type { Person } from '../demo/stage';
 
-export const today = (campus: Campus) => campus.clock.now().slice(0, 10);
+const today = (campus: Campus) => campus.clock.now().slice(0, 10);
 
 export async function bill(campus: Campus, student: Person, amount = 50_000, dueDate = addDays(today(campus), 300)) {
   const items = [{ label: 'Tuition', amount }];
