@@ -1,16 +1,18 @@
 import { resolve } from 'node:path';
 import { program } from 'commander';
 import { counted } from '#models/plural';
+import { keepHeapSmall } from './config/heap';
 import { OperatorError } from './config/operator-error';
 import { readSettings } from './config/settings';
 import { VERSION } from './config/version';
-import { BUILT_WEB_APP, openServer, serveUntilStopped } from './serve';
-import { setupToken } from './services/setup';
 import type { BackupContents } from './storage/backup/format';
-import { claimEmbeddedDatabase } from './storage/embedded-lock';
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  keepHeapSmall();
+  const { BUILT_WEB_APP, openServer, serveUntilStopped } = await import('./serve');
+  const { setupToken } = await import('./services/setup');
+  const { claimEmbeddedDatabase } = await import('./storage/embedded-lock');
   const release = await claimEmbeddedDatabase(settings);
   const server = await openServer(settings, { webApp: BUILT_WEB_APP });
   server.runtime.onClose(release);

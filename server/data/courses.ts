@@ -1,34 +1,33 @@
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/contract';
 import { codeKey, type Course } from '#models/course';
 import type { coursesApi } from '#models/courses.api';
 import type { Page } from '#models/fields';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
+import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
+import { preparedForViewer } from './prepared-for-viewer';
 import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
 
 export type CourseRow = Omit<Selectable<Tables['courses']>, 'codeKey' | 'search'>;
 
 const COURSE_COLUMNS = ['courses.id', 'code', 'title', 'termId', 'credits', 'archived'] as const;
 
+const selectOwnRow = preparedForViewer((viewer, { id }: { id: string }) =>
+  viewer.db.selectFrom('courses').select(COURSE_COLUMNS).where('id', '=', id).where(inOwnCourse(viewer, 'courses.id')),
+);
+
 /** The row check behind every route on a course: undefined unless the viewer takes, teaches or administers it. */
-export function findOwnCourse(viewer: Viewer, id: string): Promise<CourseRow | undefined> {
-  return viewer.db
-    .selectFrom('courses')
-    .select(COURSE_COLUMNS)
-    .where('id', '=', id)
-    .where(inOwnCourse(viewer, 'courses.id'))
-    .executeTakeFirst();
+export async function findOwnCourse(viewer: Viewer, id: string): Promise<CourseRow | undefined> {
+  return (await selectOwnRow(viewer, { id }))[0];
 }
 
-export async function listCourses(
-  viewer: Viewer,
-  filter: Partial<Parsed<typeof coursesApi.list>> & { id?: string; limit: number; offset: number },
-): Promise<Page<Course>> {
-  const { db, today } = viewer;
-  const courses = db
+type WithoutFaculty = Omit<Course, 'faculty' | 'facultyIds'>;
+
+function ownCourses(viewer: Viewer): SelectQueryBuilder<Tables, 'courses' | 'terms', WithoutFaculty> {
+  return viewer.db
     .selectFrom('courses')
     .innerJoin('terms', 'terms.id', 'courses.termId')
     .select([...COURSE_COLUMNS, 'terms.name as termName', 'terms.start as termStart', 'terms.end as termEnd'])
@@ -37,37 +36,50 @@ export async function listCourses(
         .selectFrom('enrolments')
         .select(eb.fn.countAll<number>().as('count'))
         .whereRef('courseId', '=', 'courses.id')
-        .where(stillEnrolled(today))
+        .where(stillEnrolled(viewer.today))
         .$asScalar()
         .as('studentCount'),
     )
-    .where(inOwnCourse(viewer, 'courses.id'))
-    .where((eb) => eb.and({ 'courses.id': filter.id, termId: filter.termId, archived: filter.archived }))
+    .where(inOwnCourse(viewer, 'courses.id'));
+}
+
+const selectTeachers = prepared((db, { courseIds }: { courseIds: string[] }) =>
+  db
+    .selectFrom('courseFaculty')
+    .innerJoin('users', 'users.id', 'courseFaculty.userId')
+    .select(['courseId', 'id', 'name'])
+    .where('courseId', 'in', courseIds)
+    .orderBy('search'),
+);
+
+async function withFaculty(db: Db, courses: WithoutFaculty[]): Promise<Course[]> {
+  const teachers = await selectTeachers(db, { courseIds: courses.map(({ id }) => id) });
+  return courses.map((course) => {
+    const faculty = teachers.filter(({ courseId }) => courseId === course.id);
+    return { ...course, faculty, facultyIds: faculty.map(({ id }) => id) };
+  });
+}
+
+export async function listCourses(
+  viewer: Viewer,
+  filter: Partial<Parsed<typeof coursesApi.list>> & { limit: number; offset: number },
+): Promise<Page<Course>> {
+  const courses = ownCourses(viewer)
+    .where((eb) => eb.and({ termId: filter.termId, archived: filter.archived }))
     .where(matches(filter.q, 'courses.search'))
     .orderBy('terms.start', 'desc')
     .orderBy('codeKey')
     .orderBy('courses.id');
   const { items, total } = await paged(courses, filter);
-  const teachers = await db
-    .selectFrom('courseFaculty')
-    .innerJoin('users', 'users.id', 'courseFaculty.userId')
-    .select(['courseId', 'id', 'name'])
-    .where(
-      'courseId',
-      'in',
-      items.map(({ id }) => id),
-    )
-    .orderBy('search')
-    .execute();
-  const withFaculty = items.map((course) => {
-    const faculty = teachers.filter(({ courseId }) => courseId === course.id);
-    return { ...course, faculty, facultyIds: faculty.map(({ id }) => id) };
-  });
-  return { items: withFaculty, total };
+  return { items: await withFaculty(viewer.db, items), total };
 }
 
+const selectCourse = preparedForViewer((viewer, { id }: { id: string }) =>
+  ownCourses(viewer).where('courses.id', '=', id),
+);
+
 export async function findCourse(viewer: Viewer, id: string): Promise<Course | undefined> {
-  return (await listCourses(viewer, { id, limit: 2, offset: 0 })).items[0];
+  return (await withFaculty(viewer.db, await selectCourse(viewer, { id })))[0];
 }
 
 export function findCourseCoded(db: Db, termId: string, code: string): Promise<CourseRow | undefined> {

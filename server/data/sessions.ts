@@ -1,9 +1,10 @@
 import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
-import type { DateSpan } from '#models/days';
+import { addDays, type DateSpan } from '#models/days';
 import type { ScheduledClass } from '#models/timetable';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
+import { jsonRows, textAt } from './json-rows';
 import { preparedForViewer } from './prepared-for-viewer';
 import { inOwnCourse, type Viewer } from './scopes';
 
@@ -58,13 +59,25 @@ export function listClasses(viewer: Viewer, { from, to }: DateSpan, courseId?: s
   return classesOn(viewer, { from, to }).where('courseId', '=', courseId).execute();
 }
 
-/** Everyone's classes that take place on those days. */
-export function listClassesOn(db: Db, days: string[]): Promise<ScheduledClass[]> {
+/** Everyone's classes that take place during any of the meetings. One that starts as a meeting ends does not. */
+export function listClassesDuring(
+  db: Db,
+  meetings: Pick<ScheduledClass, 'day' | 'start' | 'end'>[],
+): Promise<ScheduledClass[]> {
+  // A class that began the evening before may still be running.
+  const spans = meetings.flatMap(({ day, start, end }) => [-1, 0, 1].map((step) => [addDays(day, step), start, end]));
+  const overlapping = db
+    .selectFrom(jsonRows(db, JSON.stringify(spans)))
+    .crossJoin('sessions')
+    .select('sessions.id')
+    .where('day', '=', textAt(0))
+    .where('start', '<', textAt(2))
+    .where('end', '>', textAt(1));
   return db
     .selectFrom('sessions')
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(CLASS_COLUMNS)
-    .where('day', 'in', days)
+    .where('sessions.id', 'in', overlapping)
     .where('cancelled', '=', false)
     .where('archived', '=', false)
     .orderBy('start')

@@ -54,7 +54,14 @@ function pairs(db: Db) {
     );
 }
 
-const selectOfStudent = prepared((db, { studentId, today, from }: { studentId: string; today: string; from: string }) =>
+interface OfStudent {
+  studentId: string;
+  today: string;
+  from: string;
+  onlyUnsubmitted: boolean;
+}
+
+const selectOfStudent = prepared((db, { studentId, today, from, onlyUnsubmitted }: OfStudent) =>
   pairs(db)
     .innerJoin('terms', 'terms.id', 'courses.termId')
     .select([
@@ -69,15 +76,16 @@ const selectOfStudent = prepared((db, { studentId, today, from }: { studentId: s
     .where((eb) =>
       eb.or([eb('terms.end', '>=', from), eb('assignments.dueAt', '>=', from), eb('extensions.dueAt', '>=', from)]),
     )
+    .where(sql<boolean>`(submissions.id is null or not ${onlyUnsubmitted})`)
     .orderBy('assignments.id'),
 );
 
 /** One student's assignments, by their own due times. `from` leaves out those whose term and deadline ended before that date. */
 export async function assignmentsOfStudent(
   { db, user, today }: Viewer,
-  from = '',
+  { from = '', onlyUnsubmitted = false } = {},
 ): Promise<(AssignmentSummary & { archived: boolean; search: string })[]> {
-  const rows = await selectOfStudent(db, { studentId: user.id, today, from });
+  const rows = await selectOfStudent(db, { studentId: user.id, today, from, onlyUnsubmitted });
   return rows.map((row) => {
     const { id, courseId, courseCode, courseTitle, title, maxMarks, archived } = row;
     const search = `${row.search} ${row.courseSearch}`;
@@ -115,18 +123,28 @@ interface Unsubmitted {
   extended: boolean;
 }
 
-/** Students who have submitted nothing for a deadline that falls between two instants. */
-export async function unsubmittedBetween(
-  { db, today }: Omit<Viewer, 'user'>,
-  from: string,
-  to: string,
-): Promise<Unsubmitted[]> {
+interface Span {
+  from: string;
+  to: string;
+}
+
+/** The assignments with a deadline, the class's or someone's own, between two instants. */
+export async function deadlinesBetween(db: Db, { from, to }: Span): Promise<string[]> {
   const nearing = db.selectFrom('assignments').select('id').where('dueAt', '>', from).where('dueAt', '<=', to);
   const extended = db
     .selectFrom('extensions')
     .select('assignmentId as id')
     .where('dueAt', '>', from)
     .where('dueAt', '<=', to);
+  return (await nearing.union(extended).execute()).map(({ id }) => id);
+}
+
+/** Students who have submitted nothing for these assignments, and whose deadline falls between two instants. */
+export async function unsubmittedOf(
+  { db, today }: Omit<Viewer, 'user'>,
+  assignmentIds: string[],
+  { from, to }: Span,
+): Promise<Unsubmitted[]> {
   const rows = await pairs(db)
     .select([
       'assignments.id',
@@ -136,7 +154,7 @@ export async function unsubmittedBetween(
       'assignments.dueAt',
       'extensions.dueAt as extendedTo',
     ])
-    .where('assignments.id', 'in', nearing.union(extended))
+    .where('assignments.id', 'in', assignmentIds)
     .where('archived', '=', false)
     .where('submissions.id', 'is', null)
     .where(stillEnrolled(today))

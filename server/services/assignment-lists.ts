@@ -16,7 +16,8 @@ export async function listAssignments(
   // A student has at most a few hundred, so one prepared statement and a filter here beat building a query each time.
   const { courseId, status, q, limit, offset } = filter;
   const words = searchWords(q);
-  const matching = (await assignmentsOfStudent(viewer, status === 'due' ? viewer.today : undefined))
+  const scope = status === 'due' ? { from: viewer.today, onlyUnsubmitted: true } : {};
+  const matching = (await assignmentsOfStudent(viewer, scope))
     .filter((row) => (courseId ? row.courseId === courseId : !row.archived))
     .filter((row) => !status || (row.submission?.status ?? 'due') === status)
     .filter((row) => matchesWords(row.search, words))
@@ -27,5 +28,5 @@ export async function listAssignments(
 /** For the calendar feed: the viewer's deadlines from a date on. A student's include their extensions. */
 export async function dueDatesFrom(viewer: Viewer, from: string): Promise<AssignmentSummary[]> {
   if (viewer.user.role !== 'student') return setAssignmentsDueFrom(viewer, from);
-  return (await assignmentsOfStudent(viewer, from)).filter(({ archived, dueAt }) => !archived && dueAt >= from);
+  return (await assignmentsOfStudent(viewer, { from })).filter(({ archived, dueAt }) => !archived && dueAt >= from);
 }

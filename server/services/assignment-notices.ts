@@ -2,12 +2,16 @@ import type { Assignment } from '#models/assignment';
 import { groupBy } from '#models/group-by';
 import type { Recipients } from '#models/recipients';
 import { DAY, MINUTE } from '../config/lifetimes';
-import { unsubmittedBetween } from '../data/student-work';
+import { inChunks } from '../data/bulk';
+import { deadlinesBetween, unsubmittedOf } from '../data/student-work';
 import type { SystemTx } from './context';
 import type { Job } from './jobs';
 import { notify } from './notify';
 import { addSeconds, describeInstant } from './time';
 import { transact } from './transaction';
+
+/** Other requests get a turn after so many. */
+const DEADLINES_AT_A_TIME = 10;
 
 type Subject = Pick<Assignment, 'id' | 'title' | 'courseCode' | 'dueAt'>;
 
@@ -34,14 +38,17 @@ export const remindOfDeadlines: Job = {
   kind: 'assignments.remind',
   everySeconds: 15 * MINUTE,
   async run(context) {
-    const reminders = groupBy(
-      await unsubmittedBetween(context, context.now, addSeconds(context.now, DAY)),
-      ({ id, dueAt, extended, studentId }) => `assignment-due:${id}:${dueAt}:${extended ? studentId : 'class'}`,
-    );
-    if (reminders.size === 0) return;
-    await transact(context, async (tx) => {
-      for (const [onceKey, group] of reminders)
-        await notifyOf(tx, group[0], 'Due soon', { userIds: group.map(({ studentId }) => studentId) }, { onceKey });
-    });
+    const day = { from: context.now, to: addSeconds(context.now, DAY) };
+    const remind = async (assignmentIds: string[]): Promise<void> => {
+      const reminders = groupBy(
+        await unsubmittedOf(context, assignmentIds, day),
+        ({ id, dueAt, extended, studentId }) => `assignment-due:${id}:${dueAt}:${extended ? studentId : 'class'}`,
+      );
+      await transact(context, async (tx) => {
+        for (const [onceKey, group] of reminders)
+          await notifyOf(tx, group[0], 'Due soon', { userIds: group.map(({ studentId }) => studentId) }, { onceKey });
+      });
+    };
+    await inChunks(await deadlinesBetween(context.db, day), remind, DEADLINES_AT_A_TIME);
   },
 };

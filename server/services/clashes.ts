@@ -1,8 +1,8 @@
-import { addDays, WEEKDAYS } from '#models/days';
+import { WEEKDAYS } from '#models/days';
 import { fold } from '#models/search';
-import { overlaps, type Clash, type Pattern, type ScheduledClass } from '#models/timetable';
+import type { Clash, Pattern, ScheduledClass } from '#models/timetable';
 import { inChunks } from '../data/bulk';
-import { listClassesOn } from '../data/sessions';
+import { listClassesDuring } from '../data/sessions';
 import { peopleByCourse, type CoursePeople } from '../data/shared-people';
 import type { SystemContext } from './context';
 import { describeInstant } from './time';
@@ -30,16 +30,9 @@ export async function findClashes(
   context: SystemContext,
   { courseId, meetings, sessionId, patternId }: Plan,
 ): Promise<Clash[]> {
-  // A class that began the evening before may still be running.
-  const days = meetings.flatMap(({ day }) => [addDays(day, -1), day, addDays(day, 1)]);
   const overlapping = new Map<string, { first: ScheduledClass; more: number }>();
-  for (const other of await listClassesOn(context.db, days)) {
-    if (
-      other.id === sessionId ||
-      other.patternId === patternId ||
-      !meetings.some((meeting) => overlaps(meeting, other))
-    )
-      continue;
+  for (const other of await listClassesDuring(context.db, meetings)) {
+    if (other.id === sessionId || other.patternId === patternId) continue;
     const key = `${other.courseId} ${other.room ?? ''}`;
     const seen = overlapping.get(key);
     overlapping.set(key, seen ? { ...seen, more: seen.more + 1 } : { first: other, more: 0 });

@@ -70,7 +70,7 @@ const TILES: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } 
 export const dashboardHandlers: Handlers<typeof dashboardApi> = {
   async read(request) {
     const isAdmin = request.user.role === 'admin';
-    const context = isAdmin ? await reporting(request) : request;
+    const context = await reporting(request);
     const tiles: Partial<Record<Tile, unknown>> = {};
     for (const tile of TILES_BY_ROLE[context.user.role]) tiles[tile] = await TILES[tile](context);
     return { ...(tiles as Dashboard), today: context.today, setup: isAdmin ? await setupSteps(context.db) : undefined };

@@ -58,14 +58,14 @@ function judge(
     const roster = new Map(rosters.get(courseId)?.map((student) => [student.studentId, student]));
     return earlyWarnings([...roster.values()].map(recordOf), Date.parse(now)).map((warning) => {
       const { name, studentNo, search } = found(roster.get(warning.studentId), 'student');
-      return { ...warning, name, studentNo, search, courseId, code };
+      return { name, studentNo, search, courseId, code, ...warning };
     });
   });
 }
 
 export const earlyWarningHandlers: Handlers<typeof earlyWarningApi> = {
   async list(request, { courseId, level, q, limit, offset }) {
-    const context = request.user.role === 'admin' && !courseId ? await reporting(request) : request;
+    const context = courseId ? request : await reporting(request);
     const courses = courseId
       ? [found(await findOwnCourse(context, courseId), 'course')]
       : await currentCourses(context);

@@ -12,7 +12,11 @@ const reportDatabase = perRuntime(async (runtime): Promise<Db> => {
   return db;
 });
 
-/** The same context for reads over the whole campus, which SQLite would otherwise run on the serving thread. */
+/**
+ * The same context for reads over the whole campus, which SQLite would otherwise run on the serving thread. Only an
+ * administrator sees that much, so anyone else keeps their own connection, and waits behind no report.
+ */
 export async function reporting<Context extends SystemContext>(context: Context): Promise<Context> {
+  if (context.user?.role !== 'admin') return context;
   return { ...context, db: await reportDatabase(context.runtime) };
 }

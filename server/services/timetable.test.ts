@@ -138,7 +138,7 @@ test('a sheet previews, imports its good rows once, and warns of clashes', async
   expect(await send(false, exported)).toMatchObject({ created: 0, updated: 0, problems: [] });
 });
 
-test('an independent parser reads the calendar feed, until it is revoked', async () => {
+test('a parser reads the calendar feed, until it is revoked', async () => {
   const { id, lecturer, student } = await taughtCourse({
     code: 'ÉT1',
     title: `Commas, semicolons; and ${'a long title '.repeat(8)}end`,

@@ -10,9 +10,10 @@ import {
   type QueryResult,
   type TransactionSettings,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { inList } from './in-list';
-import { rowReader } from './rows';
+import { rowReader, type RowReader } from './rows';
 
 const MOST_NAMED_STATEMENTS = 1000;
 /** Longer statements are multi-row inserts, whose text seldom repeats. */
@@ -49,13 +50,19 @@ function nameFor(sql: string): string | undefined {
   return statementNames.get(sql);
 }
 
+/** By the list of column names. */
+const readers = new LRUCache<string, RowReader>({
+  max: MOST_NAMED_STATEMENTS,
+  memoMethod: (names) => rowReader(names.split(',').map((name) => ({ name, isFlag: false }))),
+});
+
 class Connection implements DatabaseConnection {
   constructor(readonly client: pg.PoolClient) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
     const name = parameters.length > 0 ? nameFor(sql) : undefined;
     const result = await this.client.query({ name, text: sql, values: [...parameters], rowMode: 'array' });
-    const read = rowReader(result.fields.map((field) => ({ name: field.name, isFlag: false })));
+    const read = readers.memo(result.fields.map((field) => field.name).join());
     return { rows: result.rows.map(read) as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
 

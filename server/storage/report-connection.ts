@@ -6,7 +6,8 @@ import type { Db } from './database';
 import { sqliteDialect } from './sqlite-dialect';
 
 export type Question = Pick<CompiledQuery, 'sql' | 'parameters'>;
-export type Answer = { rows: unknown[] } | { failure: { message: string; code: string | undefined } };
+/** Rows travel as JSON, which is quicker to read than a structured clone. */
+export type Answer = { json: string } | { failure: { message: string; code: string | undefined } };
 
 /** The thread holds tens of megabytes, so it is let go between reports. */
 const IDLE_MS = 20_000;
@@ -46,7 +47,7 @@ class WorkerDriver extends DummyDriver {
     })) as [Answer];
     this.idle = setTimeout(() => void this.destroy(), IDLE_MS).unref();
     if ('failure' in answer) throw Object.assign(new Error(), answer.failure);
-    return { rows: answer.rows as Row[] };
+    return { rows: JSON.parse(answer.json) as Row[] };
   }
 }
 

@@ -6,7 +6,7 @@ const connection = new SqliteConnection(workerData as string, true);
 
 function answer(question: Question): Answer {
   try {
-    return { rows: connection.run(question).rows };
+    return { json: JSON.stringify(connection.run(question).rows) };
   } catch (error) {
     const { message, code } = error as Error & { code?: string };
     return { failure: { message, code } };

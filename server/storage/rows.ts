@@ -13,17 +13,11 @@ const KEY_NAME = /^id$|[a-z](Id|By)$/;
  * which holds on both engines and through any subquery.
  */
 export function rowReader(columns: ResultColumn[]): RowReader {
-  const fields = columns.map(({ name, isFlag }) => ({
-    name,
-    convert: isFlag ? Boolean : KEY_NAME.test(name) ? String : undefined,
-  }));
-  return (values) => {
-    const row: Record<string, unknown> = {};
-    let index = 0;
-    for (const { name, convert } of fields) {
-      const value = values[index++];
-      row[name] = convert && value !== null ? convert(value) : value;
-    }
-    return row;
-  };
+  const fields = columns.map(({ name, isFlag }, index) => {
+    const value = `values[${index}]`;
+    const converted = isFlag ? `Boolean(${value})` : KEY_NAME.test(name) ? `String(${value})` : undefined;
+    return `${JSON.stringify(name)}: ${converted ? `${value} === null ? null : ${converted}` : value}`;
+  });
+  // An object literal is several times quicker than adding columns in a loop. Only quoted column names enter the code.
+  return new Function('values', `return { ${fields.join(', ')} };`) as RowReader;
 }

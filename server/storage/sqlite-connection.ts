@@ -19,6 +19,8 @@ export class SqliteConnection {
 
   constructor(file: string, readonly: boolean) {
     this.handle = new Sqlite(file, { readonly, timeout: 10_000 });
+    // In kilobytes. The operating system holds the rest of the file's pages.
+    this.handle.pragma(`cache_size = -${readonly ? 1000 : 8000}`);
     if (readonly) return;
     this.handle.pragma('journal_mode = WAL');
     // WAL's default does not sync at commit, so a power cut could lose an acknowledged write.

@@ -8,6 +8,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
   type QueryResult,
 } from 'kysely';
 import { inList } from './in-list';
@@ -21,6 +22,13 @@ class Compiler extends SqliteQueryCompiler {
     this.append(`${list.negated ? ' not' : ''} in (select value from json_each(`);
     this.appendValue(list.values);
     this.append('))');
+  }
+
+  /** SQLite plans a statement afresh on every run if its limit is a bare parameter. */
+  protected override visitLimit(node: LimitNode): void {
+    this.append('limit cast(');
+    this.visitNode(node.limit);
+    this.append(' as integer)');
   }
 }
 

@@ -56,11 +56,6 @@ export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: re
   return days;
 }
 
-/** A class that starts as another ends does not overlap it. */
-export function overlaps(a: Pick<ClassSession, 'start' | 'end'>, b: Pick<ClassSession, 'start' | 'end'>): boolean {
-  return a.start < b.end && b.start < a.end;
-}
-
 /** Two patterns of one course that would put it in the same slot of some week. */
 export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): boolean {
   return a.weekday === b.weekday && a.startTime === b.startTime && sharesADay(a, b);

@@ -29,6 +29,7 @@ import { audit } from '../audit';
 import type { Context } from '../context';
 import type { Handlers } from '../handlers';
 import { notify } from '../notify';
+import { reporting } from '../reporting';
 
 const SAMPLE_SIZE = 8;
 
@@ -89,7 +90,7 @@ async function workOut(context: Context, plan: FeePlan): Promise<{ runId?: strin
 }
 
 export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
-  list: ({ db }, paging) => listFeeRuns(db, paging),
+  list: async (context, paging) => listFeeRuns((await reporting(context)).db, paging),
   preview: { staged: async (context, plan) => (await workOut(context, plan)).billing },
 
   async run(tx, plan) {

@@ -15,6 +15,7 @@ import { commit } from '../transaction';
 import { cancelBeforeVoiding } from './card-checks';
 import { invoicePdf, invoiceReceiptPdf } from './documents';
 import { auditInvoice, checkAllows, lockInvoice, notifyAbout, retireLiveIntent } from './ledger';
+import { reporting } from '../reporting';
 
 type Draft = Parsed<typeof invoicesApi.create>;
 type DraftRow = Omit<Draft, 'items'> & {
@@ -38,7 +39,7 @@ async function draftRow({ db }: Tx, { studentId, items, dueDate }: Draft): Promi
 }
 
 export const invoicesHandlers: Handlers<typeof invoicesApi> = {
-  list: listInvoices,
+  list: async (context, filters) => listInvoices(await reporting(context), filters),
   read: (context, { id }) => readInvoice(context, id),
   pdf: async (context, { id }) => invoicePdf(context, await readInvoice(context, id)),
   receipt: async (context, { id }) => invoiceReceiptPdf(context, await readInvoice(context, id)),

@@ -12,9 +12,10 @@ import { checkCardsNow } from './card-checks';
 import { receiptPdf } from './documents';
 import { lockInvoice, lockPayment, receive, reverse } from './ledger';
 import { cardSetup } from './stripe';
+import { reporting } from '../reporting';
 
 export const paymentsHandlers: Handlers<typeof paymentsApi> = {
-  list: listPayments,
+  list: async (context, filters) => listPayments(await reporting(context), filters),
   dayTotals: async ({ db }, { day }) => ({ items: await dayTotals(db, day) }),
 
   async record(tx, { id, method, reference }) {

@@ -34,7 +34,13 @@ export async function createTimetableTables(db: Db): Promise<void> {
       patternId: { references: 'patterns', optional: true, onDelete: 'set null' },
       patternDay: 'text?',
     },
-    { unique: [['patternId', 'patternDay']], index: [['courseId', 'day'], ['day']] },
+    {
+      unique: [['patternId', 'patternDay']],
+      index: [
+        ['courseId', 'day'],
+        ['day', 'start', 'end'],
+      ],
+    },
   );
   await createTable(db, 'holidays', { id: 'key', name: 'text', from: 'text', to: 'text' });
   await createTable(

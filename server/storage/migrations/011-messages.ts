@@ -19,7 +19,8 @@ export async function createMessagesTables(db: Db): Promise<void> {
       editedAt: 'text?',
       withdrawnAt: 'text?',
     },
-    { index: [['pinned', 'id']] },
+    // In the list's order, with all that says who may see one.
+    { index: [['pinned', 'id', 'audienceType', 'audienceRole', 'authorId', 'courseId', 'withdrawnAt']] },
   );
   await createTable(
     db,
