@@ -1,7 +1,7 @@
 import type { Reply } from '#models/contract';
 import { addDays, mondayOf } from '#models/days';
 import { conflict, found } from '#models/refusal';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable';
 import type { timetableApi } from '#models/timetable.api';
 import { recountAttendance } from '../data/attendance-tallies';
@@ -50,16 +50,13 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     const from = given.from ?? (wholeCampus ? mondayOf(today) : courseId ? '1900-01-01' : addDays(today, -RECENT_DAYS));
     const to = given.to ?? (wholeCampus ? addDays(from, 6) : addDays(today, LONGEST_SPAN_DAYS));
 
-    const words = searchWords(q);
+    const fits = searchFor(q);
     const classes = await listClasses(
       person ? { ...context, user: asMember(person) } : context,
       { from, to },
       courseId,
     );
-    const items =
-      words.length > 0
-        ? classes.filter(({ code, title, room }) => matchesWords(fold(code, title, room), words))
-        : classes;
+    const items = classes.filter(({ code, title, room }) => fits(code, title, room));
     const holidays = (await listHolidays(db)).filter((holiday) => holiday.from <= to && holiday.to >= from);
     return { ...wholeList(items), holidays };
   },

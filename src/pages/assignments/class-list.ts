@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSign
 import { RouterLink } from '@angular/router';
 import type { Assignment } from '#models/assignment';
 import { assignmentsApi } from '#models/assignments.api';
-import { fold, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
 import { ActionMenu } from '../shared/action-menu';
@@ -68,10 +68,8 @@ export class ClassList {
   );
   protected readonly matching = computed(() => {
     const view = VIEWS.find(({ id }) => id === this.view());
-    const words = searchWords(this.search());
-    return this.rows().filter(
-      (row) => (view?.has(row) ?? true) && words.every((word) => fold(row.name, row.studentNo ?? '').includes(word)),
-    );
+    const fits = searchFor(this.search());
+    return this.rows().filter((row) => (view?.has(row) ?? true) && fits(row.name, row.studentNo));
   });
   protected readonly room = linkedSignal({ source: this.view, computation: () => ROWS_AT_A_TIME });
   protected readonly shown = computed(() =>

@@ -3,7 +3,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmarkCircle, cloudDownloadOutline, stopCircleOutline } from 'ionicons/icons';
 import type { CourseDetail } from '#models/courses.api';
 import { materialsApi, type Material } from '#models/materials.api';
-import { fold, searchWords } from '#models/search';
+import { searchFor } from '#models/search';
 import { sumOf } from '#models/sum';
 import { Offline } from '../../data/offline';
 import { Outbox } from '../../data/outbox';
@@ -72,11 +72,11 @@ export class MaterialsTab {
 
   protected readonly rows = computed(() => {
     const titles = new Map(this.renamed().map(({ input }) => [input.id, input.title]));
-    const words = searchWords(this.search());
+    const fits = searchFor(this.search());
     return this.course()
       .materials.filter(({ id }) => !this.removed().some(({ input }) => input.id === id))
       .map((material) => ({ ...material, title: titles.get(material.id) ?? material.title }))
-      .filter(({ title, name }) => words.every((word) => fold(title, name).includes(word)))
+      .filter(({ title, name }) => fits(title, name))
       .map((material) => ({
         material,
         file: { ...material, id: material.fileId },
