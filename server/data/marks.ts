@@ -34,7 +34,7 @@ export function candidateMarks(db: Db, today: string): CandidateMarks {
   ) as CandidateMarks;
 }
 
-export type SheetRow = GridRow & { email: string };
+export type CandidateRow = GridRow & { email: string };
 
 const candidateRows = prepared((db, { paperId, today }: { paperId: string; today: string }) =>
   candidateMarks(db, today)
@@ -56,7 +56,7 @@ const publishedRows = prepared((db, { paperId }: { paperId: string }) =>
 );
 
 /** By student number, as scripts are bundled. Once published, it is whoever was given a result. */
-export async function sheetRows(db: Db, today: string, { paperId, status }: MarkedPaper): Promise<SheetRow[]> {
+export async function sheetRows(db: Db, today: string, { paperId, status }: MarkedPaper): Promise<CandidateRow[]> {
   const rows = await (status === 'published' ? publishedRows(db, { paperId }) : candidateRows(db, { paperId, today }));
   return rows.map(withMarks);
 }

@@ -12,7 +12,7 @@ import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
 import { unusable, type Sheet, type SheetRow as Line } from '#models/sheets/sheet';
 import { findTaughtPaper } from '../../data/marked-papers';
-import { sheetRows, type SheetRow } from '../../data/marks';
+import { sheetRows, type CandidateRow } from '../../data/marks';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import type { Context } from '../context';
@@ -45,7 +45,7 @@ type Key = keyof typeof COLUMNS;
 const withoutZeros = (studentNo: string): string => studentNo.replace(/^0+(?=\d+$)/, '');
 
 /** Gives a row's candidate, or says why there is none. The address decides, since spreadsheets damage numbers. */
-function candidateFinder(candidates: SheetRow[], paper: MarkedPaper): (line: Line<Key>) => SheetRow | string {
+function candidateFinder(candidates: CandidateRow[], paper: MarkedPaper): (line: Line<Key>) => CandidateRow | string {
   const byEmail = new Map(candidates.map((row) => [row.email, row]));
   const byNumber = new Map(candidates.map((row) => [row.studentNo, row]));
   const byDamagedNumber = new Map(candidates.map((row) => [withoutZeros(row.studentNo ?? ''), row]));
@@ -64,7 +64,7 @@ function candidateFinder(candidates: SheetRow[], paper: MarkedPaper): (line: Lin
 }
 
 /** Names are written in many ways, so one shared word is enough. None is what sorting a single column leaves. */
-function isSomeoneElse(name: string, { studentName }: SheetRow): boolean {
+function isSomeoneElse(name: string, { studentName }: CandidateRow): boolean {
   const words = fold(name).match(/[\p{L}\p{M}]{2,}/gu) ?? [];
   return words.length > 0 && !words.some((word) => fold(studentName).includes(word));
 }
@@ -75,7 +75,11 @@ function checkScale({ headings }: Sheet<Key>, { maxMarks }: MarkedPaper): void {
     throw unusable(`This sheet's marks are out of ${stated}, but the paper is out of ${maxMarks}.`);
 }
 
-function readLines(sheet: Sheet<Key>, paper: MarkedPaper, candidates: SheetRow[]): (NewMark & { line: Line<Key> })[] {
+function readLines(
+  sheet: Sheet<Key>,
+  paper: MarkedPaper,
+  candidates: CandidateRow[],
+): (NewMark & { line: Line<Key> })[] {
   const candidateOf = candidateFinder(candidates, paper);
   return sheet.rows.flatMap((line) => {
     const reject = (key: Key, message: string): [] => (sheet.reject(line, key, message), []);

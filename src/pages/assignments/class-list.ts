@@ -16,9 +16,9 @@ import { SearchBox } from '../shared/search-box';
 import { Tabs, type Tab } from '../shared/tabs';
 import { urlParam } from '../shared/url-params';
 import { WorkStamps } from '../shared/work-stamps';
-import { needsGrading, type ClassRow } from './class-work';
+import { needsGrading, type ShownWork } from './class-work';
 
-const VIEWS: (Tab & { has: (row: ClassRow) => boolean })[] = [
+const VIEWS: (Tab & { has: (row: ShownWork) => boolean })[] = [
   { id: 'all', label: 'All', has: () => true },
   { id: 'ungraded', label: 'To grade', has: needsGrading },
   { id: 'missing', label: 'Not submitted', has: ({ submission }) => !submission },
@@ -56,13 +56,13 @@ const ROWS_AT_A_TIME = 100;
 })
 export class ClassList {
   readonly assignment = input.required<Assignment>();
-  readonly rows = input.required<ClassRow[]>();
+  readonly rows = input.required<ShownWork[]>();
 
   private readonly feedback = inject(Feedback);
   private readonly formats = inject(Formats);
   private readonly view = urlParam('tab');
   protected readonly search = signal('');
-  protected readonly student = signal<ClassRow | undefined>(undefined);
+  protected readonly student = signal<ShownWork | undefined>(undefined);
   protected readonly tabs = computed(() =>
     VIEWS.map((view) => ({ ...view, count: this.rows().filter(view.has).length })),
   );
@@ -89,13 +89,13 @@ export class ClassList {
     this.room.update((rows) => rows + ROWS_AT_A_TIME);
   }
 
-  private factsOf({ studentNo, submission, withdrawn }: ClassRow): string {
+  private factsOf({ studentNo, submission, withdrawn }: ShownWork): string {
     const received = submission && this.formats.dateTime(submission.submittedAt, 'short');
     const version = submission && submission.version > 1 && `version ${submission.version}`;
     return [studentNo, received, version, withdrawn && 'has left the course'].filter(Boolean).join(' · ');
   }
 
-  private actionsFor(row: ClassRow): Action[] {
+  private actionsFor(row: ShownWork): Action[] {
     const input = { id: this.assignment().id, studentId: row.studentId };
     const removal = { queue: { label: `Remove the extension for ${row.name}` }, done: 'Extension removed' };
     return [

@@ -5,13 +5,13 @@ import type { Page } from '#models/fields';
 import { Outbox } from '../../data/outbox';
 import { query, type Query } from '../../data/query';
 
-export interface ClassRow extends StudentWork {
+export interface ShownWork extends StudentWork {
   /** A grade or an extension is waiting in the outbox. */
   unsent: boolean;
 }
 
 /** An assignment's class list, with the grades and extensions that are still in the outbox laid over it. */
-export function classWork(id: Signal<string>): { query: Query<Page<StudentWork>>; rows: Signal<ClassRow[]> } {
+export function classWork(id: Signal<string>): { query: Query<Page<StudentWork>>; rows: Signal<ShownWork[]> } {
   const outbox = inject(Outbox);
   const grades = outbox.pending(submissionsApi.grade);
   const extensions = outbox.pending(assignmentsApi.extend);
@@ -24,7 +24,7 @@ export function classWork(id: Signal<string>): { query: Query<Page<StudentWork>>
         .filter(({ input }) => input.id === id())
         .map((entry) => [entry.input.studentId, entry]),
     );
-    return (students.data()?.items ?? []).map((student): ClassRow => {
+    return (students.data()?.items ?? []).map((student): ShownWork => {
       const { submission, studentId } = student;
       const [grade, extension] = [submission && gradeOf.get(submission.id), extensionOf.get(studentId)];
       return {

@@ -11,7 +11,7 @@ import { State } from '../shared/state';
 import { UnsavedWork } from '../shared/unsaved-work';
 import { urlParam } from '../shared/url-params';
 import { WorkStamps } from '../shared/work-stamps';
-import { classWork, needsGrading, type ClassRow } from './class-work';
+import { classWork, needsGrading, type ShownWork } from './class-work';
 import { GradingDesk } from './grading-desk';
 
 /** Goes through an assignment's submissions, one student after another. */
@@ -34,7 +34,7 @@ export class GradingPage {
   protected readonly work = classWork(this.id);
   protected readonly queue = computed(() => this.work.rows().filter(({ submission }) => submission));
   protected readonly place = computed(() => this.queue().findIndex(({ studentId }) => studentId === this.studentId()));
-  protected readonly student = computed<ClassRow | undefined>(() => this.queue()[this.place()]);
+  protected readonly student = computed<ShownWork | undefined>(() => this.queue()[this.place()]);
   protected readonly versions = query(submissionsApi.versions, () => this.addressOf(this.student()));
   protected readonly toGrade = computed(() => this.queue().filter(needsGrading).length);
 
@@ -60,7 +60,7 @@ export class GradingPage {
     else void this.navigation.navigateBack(`/assignments/${this.id()}`);
   }
 
-  private addressOf(student: ClassRow | undefined): { id: string; studentId: string } | undefined {
+  private addressOf(student: ShownWork | undefined): { id: string; studentId: string } | undefined {
     return student && { id: this.id(), studentId: student.studentId };
   }
 }
