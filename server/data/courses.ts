@@ -3,6 +3,7 @@ import type { Parsed } from '#models/contract';
 import { codeKey, type Course } from '#models/course';
 import type { coursesApi } from '#models/courses.api';
 import type { Page } from '#models/fields';
+import { idsOf } from '#models/ids';
 import { fold } from '#models/search';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
@@ -53,10 +54,10 @@ const selectTeachers = prepared((db, { courseIds }: { courseIds: string[] }) =>
 );
 
 async function withFaculty(db: Db, courses: WithoutFaculty[]): Promise<Course[]> {
-  const teachers = await selectTeachers(db, { courseIds: courses.map(({ id }) => id) });
+  const teachers = await selectTeachers(db, { courseIds: idsOf(courses) });
   return courses.map((course) => {
     const faculty = teachers.filter(({ courseId }) => courseId === course.id);
-    return { ...course, faculty, facultyIds: faculty.map(({ id }) => id) };
+    return { ...course, faculty, facultyIds: idsOf(faculty) };
   });
 }
 

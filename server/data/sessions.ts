@@ -24,24 +24,21 @@ const CLASS_COLUMNS = [
   'title',
 ] as const;
 
+type Classes = SelectQueryBuilder<Tables, 'sessions' | 'courses', ScheduledClass>;
+
+function selectClasses(db: Db): Classes {
+  return db.selectFrom('sessions').innerJoin('courses', 'courses.id', 'sessions.courseId').select(CLASS_COLUMNS);
+}
+
 export function findOwnSession(viewer: Viewer, id: string): Promise<ScheduledClass | undefined> {
-  return viewer.db
-    .selectFrom('sessions')
-    .innerJoin('courses', 'courses.id', 'sessions.courseId')
-    .select(CLASS_COLUMNS)
+  return selectClasses(viewer.db)
     .where('sessions.id', '=', id)
     .where(inOwnCourse(viewer, 'sessions.courseId'))
     .executeTakeFirst();
 }
 
-function classesOn(
-  viewer: Viewer,
-  { from, to }: DateSpan,
-): SelectQueryBuilder<Tables, 'sessions' | 'courses', ScheduledClass> {
-  return viewer.db
-    .selectFrom('sessions')
-    .innerJoin('courses', 'courses.id', 'sessions.courseId')
-    .select(CLASS_COLUMNS)
+function classesOn(viewer: Viewer, { from, to }: DateSpan): Classes {
+  return selectClasses(viewer.db)
     .where('day', '>=', from)
     .where('day', '<=', to)
     .where(inOwnCourse(viewer, 'sessions.courseId'))
@@ -73,10 +70,7 @@ export function listClassesDuring(
     .where('day', '=', textAt(0))
     .where('start', '<', textAt(2))
     .where('end', '>', textAt(1));
-  return db
-    .selectFrom('sessions')
-    .innerJoin('courses', 'courses.id', 'sessions.courseId')
-    .select(CLASS_COLUMNS)
+  return selectClasses(db)
     .where('sessions.id', 'in', overlapping)
     .where('cancelled', '=', false)
     .where('archived', '=', false)

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { deadlineOf, type AssignmentSummary, type StudentWork } from '#models/assignment';
+import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import { ASSIGNMENT_COLUMNS } from './assignments';
@@ -136,7 +137,7 @@ export async function deadlinesBetween(db: Db, { from, to }: Span): Promise<stri
     .select('assignmentId as id')
     .where('dueAt', '>', from)
     .where('dueAt', '<=', to);
-  return (await nearing.union(extended).execute()).map(({ id }) => id);
+  return idsOf(await nearing.union(extended).execute());
 }
 
 /** Students who have submitted nothing for these assignments, and whose deadline falls between two instants. */

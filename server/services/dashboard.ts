@@ -1,4 +1,5 @@
 import type { Dashboard, dashboardApi } from '#models/dashboard.api';
+import { monthOf } from '#models/days';
 import { paperLabel } from '#models/exam';
 import { TILES_BY_ROLE, type Tile } from '#models/tiles';
 import { firstAnnouncements } from '../data/announcements';
@@ -51,7 +52,7 @@ const TILES: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } 
   leave: async ({ db, user }) => ({ pending: await countOwnPendingLeave(db, user.id) }),
 
   async collection(context) {
-    const month = context.today.slice(0, 7);
+    const month = monthOf(context.today);
     const { totals } = await collectionFigures(context, { from: month, to: month });
     const { balance, overdue } = await collegeBalance(context.db, context.today);
     return { month, collected: totals.collected, outstanding: balance, overdue };

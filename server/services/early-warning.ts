@@ -3,6 +3,7 @@ import { standingOf } from '#models/attendance';
 import { earlyWarnings, type StudentRecord } from '#models/early-warning';
 import type { earlyWarningApi, Warning } from '#models/early-warning.api';
 import { groupBy } from '#models/group-by';
+import { idsOf } from '#models/ids';
 import { found, notFound } from '#models/refusal';
 import { matchesWords, searchWords } from '#models/search';
 import { inChunks } from '../data/bulk';
@@ -74,14 +75,7 @@ export const earlyWarningHandlers: Handlers<typeof earlyWarningApi> = {
     const levels = { high: 0, medium: 0, low: 0, too_early: 0 };
     const listed: Judged[] = [];
     const judgeSome = async (some: typeof courses): Promise<void> => {
-      for (const warning of judge(
-        context,
-        some,
-        await courseRecords(
-          context,
-          some.map(({ id }) => id),
-        ),
-      )) {
+      for (const warning of judge(context, some, await courseRecords(context, idsOf(some)))) {
         levels[warning.level]++;
         if (wanted.includes(warning.level) && matchesWords(warning.search, words)) listed.push(warning);
       }

@@ -7,11 +7,13 @@ import {
   type FeePlan,
   type Instalment,
 } from '#models/fee-run';
+import { idsOf } from '#models/ids';
 import { totalOf } from '#models/invoice';
 import type { Billing, feeRunsApi } from '#models/invoices.api';
 import { formatMoney } from '#models/money';
 import { counted } from '#models/plural';
 import { invalid } from '#models/refusal';
+import { sumOf } from '#models/sum';
 import { takeNumbers } from '../../data/fee-numbers';
 import {
   billableMembers,
@@ -54,7 +56,7 @@ async function earlierRunId({ db, today }: Context, plan: FeePlan): Promise<stri
 }
 
 function checkDiscounts({ discounts }: FeePlan, members: Member[]): void {
-  const memberIds = new Set(members.map(({ id }) => id));
+  const memberIds = new Set(idsOf(members));
   const stray = discounts.findIndex(({ studentIds }) => studentIds.some((id) => !memberIds.has(id)));
   if (stray >= 0) throw invalid({ [`discounts.${stray}.studentIds`]: 'Choose only students of this cohort.' });
 }
@@ -81,7 +83,7 @@ async function workOut(context: Context, plan: FeePlan): Promise<{ runId?: strin
     if (totalOf(lines) < 0) throw invalid({ discounts: `The discounts for ${member.name} are more than the charges.` });
     return { ...member, total: totalOf(lines), instalments: instalmentsOf(plan.name, lines, dueDates) };
   });
-  const total = bills.reduce((sum, bill) => sum + bill.total, 0);
+  const total = sumOf(bills, (bill) => bill.total);
   if (!Number.isSafeInteger(total)) throw invalid({ items: 'The total for the cohort is too large.' });
 
   const sample = [...bills].sort((a, b) => a.total - b.total).slice(0, SAMPLE_SIZE);
@@ -116,7 +118,7 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
       details: { first: numberAt(0), last: numberAt(billing.invoices - 1) },
     });
     await notify(tx, {
-      to: { userIds: bills.map(({ id }) => id) },
+      to: { userIds: idsOf(bills) },
       topic: 'fees',
       title: plan.dueDates.length > 1 ? 'You have new invoices' : 'You have a new invoice',
       body: plan.name,
