@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { invalid, Refusal, tooLarge } from '#models/refusal';
+import { invalid, tooLarge, type Refusal } from '#models/refusal';
 import { LIMITS } from '#models/limits';
 import type { Exchange, Upload } from '../services/context';
 

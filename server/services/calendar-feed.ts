@@ -1,4 +1,4 @@
-import { calendarApi } from '#models/calendar.api';
+import type { calendarApi } from '#models/calendar.api';
 import { addDays } from '#models/days';
 import { paperEnd, paperLabel } from '#models/exam';
 import { found } from '#models/refusal';

@@ -1,4 +1,4 @@
-import { newTermApi } from '#models/new-term.api';
+import type { newTermApi } from '#models/new-term.api';
 import { found, invalid } from '#models/refusal';
 import type { Pattern } from '#models/timetable';
 import { insertCourse, setCourseFaculty } from '../data/courses';

@@ -9,7 +9,7 @@ import { allPapers } from '../../data/marked-papers';
 import { pageFrom, wholeList } from '../../data/paging';
 import { listResults, publishedResults } from '../../data/results';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import { csvDownload, Download, type Handlers } from '../handlers';
+import { csvDownload, type Download, type Handlers } from '../handlers';
 import { reporting } from '../reporting';
 import { transcript, transcriptPdf } from './transcript';
 
