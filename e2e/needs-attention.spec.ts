@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { assignmentsApi } from '#models/assignments.api';
 import { coursesApi } from '#models/courses.api';
 import { openingsApi } from '#models/recruitment.api';
 import { dayFromToday } from './support/campus';
@@ -59,4 +60,22 @@ test('a refused application comes back with its file', async ({ page, campus }) 
   await pressLast(page, 'Send application');
   await expectNothingLeft(page);
   expect((await lecturer.api.call(openingsApi.read, { id })).application).toMatchObject({ cv: { name: 'cv.pdf' } });
+});
+
+test('an answer can still be read when its assignment has been deleted', async ({ page, campus }) => {
+  const student = await campus.person('student');
+  const course = await campus.course({ students: [student] });
+  const essay = { id: course.id, title: 'Essay', brief: '', dueAt: `${dayFromToday(3)}T12:00:00Z`, maxMarks: 10 };
+  const { id } = await campus.admin.api.call(assignmentsApi.create, essay);
+  await signIn(page, student, `/assignments/${id}`);
+  await page.getByRole('textbox', { name: 'Your answer' }).fill('Light is a wave.');
+  await cutOff(page);
+  await pressLast(page, 'Submit');
+  await expect(page.getByText('Not sent yet').first()).toBeVisible();
+  await campus.admin.api.call(assignmentsApi.remove, { id });
+
+  await page.unroute('**/api/**');
+  await page.goto('/outbox');
+  await page.getByText('What you wrote').click();
+  await expect(page.getByText('Light is a wave.')).toBeVisible();
 });

@@ -14,6 +14,12 @@
                 <li>{{ reason }}</li>
               }
             </ul>
+            @if (writingIn(entry); as writing) {
+              <details>
+                <summary>What you wrote</summary>
+                <p class="prose">{{ writing }}</p>
+              </details>
+            }
             <p class="soft small">
               Made {{ entry.queuedAt | dateTime }}{{ entry.file ? ', with ' + entry.file.name : '' }}
             </p>

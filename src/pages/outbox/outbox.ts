@@ -9,6 +9,9 @@ import { Feedback } from '../shared/feedback';
 import { DateTimePipe } from '../shared/format-pipes';
 import { Page } from '../shared/page';
 
+/** The fields that hold someone's own writing, which must stay within reach when its record and form are gone. */
+const WRITING = ['text', 'body', 'brief', 'description', 'statement', 'feedback', 'notes', 'reason'];
+
 @Component({
   selector: 'app-outbox',
   imports: [DateTimePipe, Empty, Page, RouterLink],
@@ -20,6 +23,10 @@ import { Page } from '../shared/page';
       padding: 0;
       overflow-y: auto;
       list-style: none;
+    }
+    summary {
+      padding-block: 10px;
+      cursor: pointer;
     }
     .row > .grow {
       flex-basis: 12rem;
@@ -38,6 +45,11 @@ export class OutboxPage {
     const link = this.router.parseUrl(editLink);
     link.queryParams = { ...link.queryParams, entry: id };
     return link;
+  }
+
+  protected writingIn({ input }: Pending<Route>): string {
+    const fields = input as Record<string, unknown>;
+    return WRITING.flatMap((field) => fields[field] || []).join('\n\n');
   }
 
   protected async sendNow(): Promise<void> {
