@@ -26,9 +26,10 @@ test('an empty campus has quiet tiles, and a checklist that ticks itself', async
     people: false,
     courses: false,
     timetable: false,
+    invitations: false,
   });
   const student = await campus.person('student');
-  expect((await campus.admin.call(dashboardApi.read, {})).setup.people).toBe(true);
+  expect((await campus.admin.call(dashboardApi.read, {})).setup).toMatchObject({ people: true, invitations: true });
   expect(await student.call(dashboardApi.read, {})).toMatchObject({
     classes: [],
     attendance: { percent: null, flagged: false },

@@ -35,7 +35,13 @@ export const dashboard = z.partial(
       z.object({ id, title: z.string(), audienceName: z.string(), pinned: z.boolean(), createdAt: instant }),
     ),
     /** Not a tile: which first steps an administrator has taken. */
-    setup: z.object({ term: z.boolean(), people: z.boolean(), courses: z.boolean(), timetable: z.boolean() }),
+    setup: z.object({
+      term: z.boolean(),
+      people: z.boolean(),
+      courses: z.boolean(),
+      timetable: z.boolean(),
+      invitations: z.boolean(),
+    }),
   }),
 );
 export type Dashboard = z.output<typeof dashboard>;

@@ -1,13 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { add } from 'ionicons/icons';
 import type { Course } from '#models/course';
 import { coursesApi } from '#models/courses.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
-import { termOptions } from '../shared/choices';
+import { allTerms } from '../shared/choices';
+import { namedOptions } from '../shared/field-types';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';
+import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { UnsentNotice } from '../shared/unsent-notice';
 import { urlParam } from '../shared/url-params';
@@ -25,10 +28,16 @@ const A_HANDFUL = 8;
 @Component({
   selector: 'app-courses',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CourseForm, FORMAT_PIPES, LIST, Page, UnsentNotice],
+  imports: [CourseForm, FORMAT_PIPES, LIST, Notice, Page, RouterLink, UnsentNotice],
   template: `
     <app-page [heading]="archived() ? 'Archived courses' : 'Courses'" [actions]="actions()">
       <app-unsent-notice [api]="api" />
+      @if (termToFill(); as term) {
+        <app-notice heading="{{ term.name }} has no courses yet">
+          Copy them from another term, with their materials and weekly classes, or import new ones.
+          <a noticeAction class="button" [routerLink]="['/terms', term.id, 'copy']">Copy courses</a>
+        </app-notice>
+      }
       <app-list
         #list
         [noun]="archived() ? 'archived course' : 'course'"
@@ -72,7 +81,7 @@ const A_HANDFUL = 8;
 })
 export class CoursesPage {
   private readonly editor = viewChild(CourseForm);
-  private readonly terms = termOptions();
+  private readonly terms = allTerms();
   private readonly termId = urlParam('termId');
   private readonly search = urlParam('q');
   protected readonly role = inject(Session).role() ?? 'student';
@@ -81,15 +90,22 @@ export class CoursesPage {
   protected readonly emptyText = EMPTY_TEXT[this.role];
   protected readonly archivedParam = urlParam('archived');
   protected readonly archived = computed(() => this.archivedParam() === 'true');
-  protected readonly filters = computed<Filter[]>(() => [{ name: 'termId', label: 'Term', options: this.terms() }]);
+  protected readonly filters = computed<Filter[]>(() => [
+    { name: 'termId', label: 'Term', options: namedOptions(this.terms()) },
+  ]);
   private readonly own = query(coursesApi.list, () => (this.isAdmin ? undefined : { archived: this.archived() }));
+
+  protected readonly termToFill = computed(() => {
+    const canCopy = this.isAdmin && this.terms().some(({ courseCount }) => courseCount > 0);
+    return canCopy && this.terms().find(({ id, courseCount }) => id === this.termId() && courseCount === 0);
+  });
 
   protected readonly hasTools = computed(
     () => this.isAdmin || !!this.termId() || !!this.search() || (this.own.data()?.total ?? 0) > A_HANDFUL,
   );
 
   protected readonly actions = computed<Action[]>(() => [
-    { label: 'Import', link: '/import', queryParams: { kind: 'courses' }, hidden: !this.isAdmin },
+    { label: 'Import', link: '/import', queryParams: { tab: 'courses' }, hidden: !this.isAdmin },
     { label: 'Add a course', icon: add, primary: true, run: () => this.add(), hidden: !this.isAdmin },
   ]);
 

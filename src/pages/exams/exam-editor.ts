@@ -1,8 +1,10 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
 import { examsApi } from '#models/exams.api';
-import { termOptions } from '../shared/choices';
+import { Formats } from '../../services/formats';
+import { allTerms } from '../shared/choices';
 import { Field } from '../shared/field';
+import { namedOptions } from '../shared/field-types';
 import { FormDialog } from '../shared/form-dialog';
 import { routeForm } from '../shared/route-form';
 
@@ -15,7 +17,7 @@ import { routeForm } from '../shared/route-form';
     <app-form-dialog heading="Add an exam" editHeading="Edit exam" action="Add exam" [form]="form">
       <app-field name="name" label="Name" hint="Such as Final exams, or August resits." />
       @if (!form.editingId()) {
-        <app-field name="termId" label="Term" type="select" [options]="terms()" />
+        <app-field name="termId" label="Term" type="select" [options]="termOptions()" />
       }
       <app-field name="formOpen" label="Forms open" type="instant" />
       <app-field name="formClose" label="Forms close" type="instant" />
@@ -24,7 +26,9 @@ import { routeForm } from '../shared/route-form';
 })
 export class ExamEditor {
   private readonly navigation = inject(NavController);
-  protected readonly terms = termOptions();
+  private readonly formats = inject(Formats);
+  private readonly terms = allTerms();
+  protected readonly termOptions = computed(() => namedOptions(this.terms()));
 
   readonly form = routeForm(examsApi.create, {
     update: examsApi.update,
@@ -35,6 +39,8 @@ export class ExamEditor {
   });
 
   add(): void {
-    this.form.open({ termId: this.terms()[0]?.value ?? null });
+    // The next term is usually added before this one's exams are, and an exam's term cannot be changed.
+    const term = this.terms().find(({ start }) => start <= this.formats.today()) ?? this.terms().at(-1);
+    this.form.open({ termId: term?.id ?? null });
   }
 }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import type { Action } from '../shared/action';
 import { Page } from '../shared/page';
 import { Tabs } from '../shared/tabs';
 import { DayTotals } from './day-totals';
@@ -9,7 +10,7 @@ import { TakePayment } from './take-payment';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Page, Tabs, TakePayment, DayTotals],
   template: `
-    <app-page heading="Cash desk">
+    <app-page heading="Cash desk" [actions]="actions">
       <app-tabs #tabs [tabs]="sections">
         @if (tabs.current() === 'totals') {
           <app-day-totals />
@@ -21,6 +22,9 @@ import { TakePayment } from './take-payment';
   `,
 })
 export class CashierPage {
+  protected readonly actions: Action[] = [
+    { label: 'Find by invoice number', link: '/fees', queryParams: { status: 'unpaid' } },
+  ];
   protected readonly sections = [
     { id: 'take', label: 'Take a payment' },
     { id: 'totals', label: 'Daily total' },

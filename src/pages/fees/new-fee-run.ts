@@ -1,11 +1,14 @@
 import { ChangeDetectionStrategy, Component, inject, signal, viewChild } from '@angular/core';
-import { Router } from '@angular/router';
+import { Router, RouterLink } from '@angular/router';
+import { groupsApi } from '#models/groups.api';
 import { feeRunsApi } from '#models/invoices.api';
 import { Api } from '../../data/api';
+import { query } from '../../data/query';
 import { AmountLines, type DraftLine } from '../shared/amount-lines';
 import { groupOptions } from '../shared/choices';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
+import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { UnsavedWork } from '../shared/unsaved-work';
@@ -16,7 +19,7 @@ import { RunPreview } from './run-preview';
 @Component({
   selector: 'app-new-fee-run',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, RouteFormView, Field, AmountLines, DueDates, Discounts, RunPreview],
+  imports: [Page, Notice, RouterLink, RouteFormView, Field, AmountLines, DueDates, Discounts, RunPreview],
   template: `
     <app-page
       heading="Bill a cohort"
@@ -24,6 +27,13 @@ import { RunPreview } from './run-preview';
       back="/fee-runs"
       narrow
     >
+      @if (firstCohort.data()?.total === 0) {
+        <app-notice heading="There are no cohorts yet">
+          A cohort is a group of students, such as a year's intake. Make one, or import your people again with a cohort
+          column.
+          <a noticeAction class="button" routerLink="/cohorts">Open cohorts</a>
+        </app-notice>
+      }
       <form class="sheet" action="Preview" [appForm]="form">
         <div class="columns fields">
           <app-field name="cohortId" label="Cohort" type="select" [options]="cohorts()" />
@@ -44,6 +54,7 @@ export class NewFeeRunPage {
   /** The form counts a preview as saved, and it is not. */
   private readonly isOnlyPreviewed = signal(false);
   protected readonly cohorts = groupOptions('cohorts');
+  protected readonly firstCohort = query(groupsApi.list, () => ({ kind: 'cohorts' as const, limit: 1 }));
 
   protected readonly form = routeForm(feeRunsApi.preview, {
     fields: {

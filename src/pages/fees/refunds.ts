@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { heldOf, METHOD_LABELS, type Method } from '#models/payment';
 import { paymentsApi, refundsApi } from '#models/payments.api';
+import type { Action } from '../shared/action';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST } from '../shared/list';
 import { Page } from '../shared/page';
@@ -14,7 +15,7 @@ import { FeeStamp } from './stamps';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Page, Tabs, LIST, PaymentList, RefundForm, FeeStamp, FORMAT_PIPES],
   template: `
-    <app-page heading="Refunds" subheading="To refund any other payment, open its invoice.">
+    <app-page heading="Refunds" subheading="To refund any other payment, open its invoice." [actions]="actions">
       <app-tabs #tabs [tabs]="sections">
         @switch (tabs.current()) {
           @case ('made') {
@@ -81,6 +82,7 @@ export class RefundsPage {
   protected readonly heldOf = heldOf;
   protected readonly link = ({ invoiceId }: { invoiceId: string }): string => `/invoices/${invoiceId}`;
   protected readonly methodOf = ({ method }: { method: Method }): string => METHOD_LABELS[method];
+  protected readonly actions: Action[] = [{ label: 'Find a payment', link: '/fees', queryParams: { tab: 'payments' } }];
   protected readonly sections = [
     { id: 'owed', label: 'To refund' },
     { id: 'made', label: 'Refunded' },

@@ -10,7 +10,7 @@ const STEPS = [
     title: 'Bring in your people',
     text: 'Import students and faculty from a spreadsheet, or add them under People.',
     link: '/import',
-    params: { kind: 'people' },
+    params: {},
   },
   {
     key: 'courses',
@@ -25,6 +25,13 @@ const STEPS = [
     text: "Import it, or add weekly classes on each course's page.",
     link: '/timetable/import',
     params: {},
+  },
+  {
+    key: 'invitations',
+    title: 'Invite people to sign in',
+    text: 'Each gets a link for choosing a password, by e-mail or on a printed slip.',
+    link: '/people',
+    params: { invite: 1 },
   },
 ] as const;
 

@@ -60,7 +60,10 @@ export const GUIDES: Guide[] = [
       { name: 'course', holds: 'The course’s code' },
       { name: 'term', holds: 'The term’s name' },
     ],
-    next: [{ label: 'Open the courses', link: '/courses', primary: true }],
+    next: [
+      { label: 'Open the courses', link: '/courses' },
+      { label: 'Import the timetable', link: '/timetable/import', primary: true },
+    ],
   },
   {
     id: 'oneroster',

@@ -7,7 +7,7 @@ import { Dialog } from '../shared/dialog';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { State } from '../shared/state';
-import { Invitations } from '../shared/invitations';
+import { injectSendsMail, Invitations } from '../shared/invitations';
 
 @Component({
   selector: 'app-invite-dialog',
@@ -22,13 +22,20 @@ import { Invitations } from '../shared/invitations';
           and lets its owner choose a password.
         </p>
         <p class="soft">To invite only some of them, tick their rows in the list.</p>
+        @if (!sendsMail()) {
+          <p class="soft">
+            This server has no mail set up. Whoever runs it can add that, and invitations can then go by e-mail.
+          </p>
+        }
       } @else if (waiting.data()) {
         <p>Everyone has a password, so there is nobody to invite.</p>
       }
       <ng-container dialogActions>
         @if (count()) {
-          <app-action-button [action]="print" />
-          <app-action-button [action]="mail" />
+          <app-action-button [action]="print()" />
+          @if (sendsMail()) {
+            <app-action-button [action]="mail" />
+          }
         }
       </ng-container>
     </app-dialog>
@@ -49,10 +56,13 @@ export class InviteDialog {
   );
   protected readonly count = computed(() => this.waiting.data()?.total);
 
-  protected readonly print: Action = {
+  protected readonly sendsMail = injectSendsMail();
+
+  protected readonly print = computed((): Action => ({
     label: 'Print slips',
+    primary: !this.sendsMail(),
     run: () => this.feedback.run(() => this.invitations.print()),
-  };
+  }));
 
   protected readonly mail: Action = {
     label: 'Send by e-mail',

@@ -62,7 +62,7 @@ export class PeoplePage {
   });
 
   protected readonly actions: Action[] = [
-    { label: 'Import', link: '/import', queryParams: { kind: 'people' } },
+    { label: 'Import', link: '/import' },
     { label: 'Invite', run: () => this.inviting.set(true) },
     { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
   ];

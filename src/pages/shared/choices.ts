@@ -1,14 +1,21 @@
 import { computed, type Signal } from '@angular/core';
+import type { Reply } from '#models/contract';
 import { groupsApi, type GroupKind } from '#models/groups.api';
 import { LIMITS } from '#models/limits';
 import { termsApi } from '#models/terms.api';
 import { query } from '../../data/query';
 import { namedOptions, type Option } from './field-types';
 
-/** Every term, the latest first, for a select or a filter. */
-export function termOptions(): Signal<Option[]> {
+/** Every term, the latest first. */
+export function allTerms(): Signal<Reply<typeof termsApi.list>['items']> {
   const terms = query(termsApi.list, () => ({ limit: LIMITS.pageRows }));
-  return computed(() => namedOptions(terms.data()?.items));
+  return computed(() => terms.data()?.items ?? []);
+}
+
+/** The same for a select or a filter. */
+export function termOptions(): Signal<Option[]> {
+  const terms = allTerms();
+  return computed(() => namedOptions(terms()));
 }
 
 /** Every department or cohort. Only staff may ask, so `wanted` can hold the request back. */

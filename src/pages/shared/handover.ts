@@ -7,7 +7,7 @@ import { Copyable } from './copyable';
 import { Dialog } from './dialog';
 import { Feedback } from './feedback';
 import { QrCode } from './qr-code';
-import { Invitations } from './invitations';
+import { injectSendsMail, Invitations } from './invitations';
 
 interface Secret {
   person: Person;
@@ -35,7 +35,9 @@ interface Secret {
       }
       <ng-container dialogActions>
         @if (secret()?.link) {
-          <app-action-button [action]="mail" />
+          @if (sendsMail()) {
+            <app-action-button [action]="mail" />
+          }
         }
         <button type="button" class="button primary" (click)="open.set(false)">Done</button>
       </ng-container>
@@ -57,6 +59,7 @@ export class Handover {
   protected readonly secret = signal<Secret | undefined>(undefined);
   protected readonly open = signal(false);
 
+  protected readonly sendsMail = injectSendsMail();
   protected readonly mail: Action = {
     label: 'Send by e-mail',
     run: async () => {

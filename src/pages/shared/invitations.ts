@@ -1,15 +1,23 @@
-import { Injectable, inject, signal } from '@angular/core';
+import { Injectable, computed, inject, signal, type Signal } from '@angular/core';
 import { Router } from '@angular/router';
+import { authApi } from '#models/auth.api';
 import type { Reply } from '#models/contract';
 import { peopleApi } from '#models/people.api';
 import { counted } from '#models/plural';
 import { Api } from '../../data/api';
+import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import { Feedback } from './feedback';
 
 export type Slip = Reply<typeof peopleApi.invite>['links'][number];
 
 const NOBODY = 'Nobody here needs an invitation: they have a password, or are deactivated';
+
+/** True until the server is known to have no mail set up. */
+export function injectSendsMail(): Signal<boolean> {
+  const campus = query(authApi.campus, () => ({}));
+  return computed(() => campus.data()?.sendsMail !== false);
+}
 
 /** Invites these people or, without ids, everyone who has no password. Each method throws its refusal. */
 @Injectable({ providedIn: 'root' })

@@ -1,0 +1,63 @@
+import { expect, test } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { mkdir, rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { dayFromToday } from '../support/campus';
+import { openScreen, press, pressLast } from '../support/screens';
+import type { College } from './college';
+import { answer, follow, openTab, sees } from './gestures';
+
+async function command(dataDir: string, ...args: string[]) {
+  const options = { env: { DATA_DIR: dataDir } };
+  return (await promisify(execFile)(process.execPath, ['dist/server/main.js', ...args], options)).stdout;
+}
+
+export async function backUpAndRestore({ server, registrar }: College) {
+  const archive = test.info().outputPath('campus.tar.gz');
+  expect(await command(server.dataDir, 'backup', archive)).toMatch(/Backed up Harbour College .*1 upload/);
+
+  await server.stop();
+  await rm(server.dataDir, { recursive: true });
+  await mkdir(server.dataDir);
+  expect(await command(server.dataDir, 'restore', archive)).toContain('Restored Harbour College');
+  await server.start();
+
+  // A screen that has not been opened yet, so that what it shows cannot come from the device.
+  await registrar.reload();
+  await openScreen(registrar, 'Records');
+  await follow(registrar, 'Zoë Mensah');
+  await expect(registrar.locator('app-figure', { hasText: 'Cumulative GPA' })).toContainText('9.33');
+}
+
+export async function openNextTerm({ registrar, student }: College) {
+  await openScreen(registrar, 'Terms');
+  await press(registrar, 'Add a term');
+  await answer(registrar, 'Add term', {
+    Name: 'Second term',
+    'First day': dayFromToday(80),
+    'Last day': dayFromToday(160),
+  });
+  await follow(registrar, 'Second term');
+  await follow(registrar, 'Copy courses');
+  await registrar.getByRole('checkbox', { name: 'Select this page' }).check();
+  await press(registrar, 'Copy');
+  await answer(registrar, 'Copy');
+
+  await sees(registrar, '2 courses copied');
+  await expect(registrar.getByRole('row', { name: /Second term/ })).toHaveCount(2);
+  await follow(registrar, 'Optics');
+  await registrar.getByRole('tab', { name: 'Roster' }).click();
+  await pressLast(registrar, 'Enrol students');
+  await registrar.getByLabel('A whole cohort').selectOption('Year one');
+  await answer(registrar, 'Enrol');
+
+  await student.reload();
+  await openTab(student, 'Academics', 'Courses');
+  await follow(student.getByRole('listitem').filter({ hasText: 'Second term' }), 'Optics');
+  await student.getByText('Week 1 notes', { exact: true }).filter({ visible: true }).click();
+  await sees(student, 'Light bends at a boundary.');
+
+  await openScreen(registrar, 'Schedule');
+  await press(registrar, 'Add an exam');
+  await expect(registrar.locator('ion-modal').getByLabel('Term').locator(':checked')).toHaveText('First term');
+}
