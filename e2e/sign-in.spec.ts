@@ -1,5 +1,5 @@
 import { brotliCompressSync } from 'node:zlib';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { type MailStandIn, startMailStandIn } from '../server/providers/stand-ins/mail';
 import { PASSWORD } from './support/campus';
 import { test } from './support/fixtures';
