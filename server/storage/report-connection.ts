@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Worker } from 'node:worker_threads';
 import { DummyDriver, Kysely, type CompiledQuery, type DatabaseConnection, type QueryResult } from 'kysely';
 import pLimit from 'p-limit';
@@ -11,6 +12,9 @@ export type Answer = { json: string } | { failure: { message: string; code: stri
 
 /** The thread holds tens of megabytes, so it is let go between reports. */
 const IDLE_MS = 20_000;
+
+/** While requests keep the serving thread this busy, a report rests after each query, since its rows are handled there too. */
+const GIVE_WAY = { utilization: 0.9, forMs: 2, ms: 30 };
 
 class WorkerDriver extends DummyDriver {
   private readonly oneAtATime = pLimit(1);
@@ -40,11 +44,14 @@ class WorkerDriver extends DummyDriver {
   private async ask<Row>({ sql, parameters }: Question): Promise<QueryResult<Row>> {
     clearTimeout(this.idle);
     const worker = (this.worker ??= this.startWorker());
+    const asked = performance.eventLoopUtilization();
     worker.postMessage({ sql, parameters });
     const [answer] = (await once(worker, 'message').catch(async (error: unknown) => {
       await this.destroy();
       throw error;
     })) as [Answer];
+    const { utilization, active } = performance.eventLoopUtilization(asked);
+    if (utilization > GIVE_WAY.utilization && active > GIVE_WAY.forMs) await sleep(GIVE_WAY.ms);
     this.idle = setTimeout(() => void this.destroy(), IDLE_MS).unref();
     if ('failure' in answer) throw Object.assign(new Error(), answer.failure);
     return { rows: JSON.parse(answer.json) as Row[] };
