@@ -3,6 +3,7 @@ import { announcementsApi } from '#models/announcements.api';
 import { assignmentsApi } from '#models/assignments.api';
 import { attendanceReportApi } from '#models/attendance-report.api';
 import { attendanceApi } from '#models/attendance.api';
+import { peopleApi } from '#models/people.api';
 import { dashboardApi } from '#models/dashboard.api';
 import { earlyWarningApi } from '#models/early-warning.api';
 import { examsApi } from '#models/exams.api';
@@ -29,7 +30,9 @@ test('an empty campus has quiet tiles, and a checklist that ticks itself', async
     invitations: false,
   });
   const student = await campus.person('student');
-  expect((await campus.admin.call(dashboardApi.read, {})).setup).toMatchObject({ people: true, invitations: true });
+  expect((await campus.admin.call(dashboardApi.read, {})).setup).toMatchObject({ people: true, invitations: false });
+  await campus.admin.call(peopleApi.invite, { by: 'link' });
+  expect((await campus.admin.call(dashboardApi.read, {})).setup.invitations).toBe(true);
   expect(await student.call(dashboardApi.read, {})).toMatchObject({
     classes: [],
     attendance: { percent: null, flagged: false },
