@@ -1,7 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { examsApi } from '#models/exams.api';
 import { notificationsApi } from '#models/notifications.api';
 import { startCampus } from '../../campus.testing';
 import { startFcmStandIn } from '../../providers/stand-ins/fcm';
+import { examWith } from '../exams/exams.testing';
 import { markedExam } from './results.testing';
 
 test('with push down, each candidate has one notice, and later one push that holds no mark', async () => {
@@ -31,4 +33,14 @@ test('with push down, each candidate has one notice, and later one push that hol
   await campus.runJobs();
   expect(fcm.delivered).toMatchObject([{ token, data: { link: `/results?examId=${exam.id}` } }]);
   expect(JSON.stringify(fcm.delivered)).not.toContain('93.47');
+});
+
+test('an exam that nobody was registered for cannot be published', async () => {
+  const campus = await startCampus();
+  const course = await campus.course({ students: await campus.people('student', 2) });
+  const { id } = await examWith(campus, [{ courseId: course.id }]);
+  await campus.admin.call(examsApi.setStatus, { id, status: 'evaluating' });
+
+  await expect(campus.admin.call(examsApi.setStatus, { id, status: 'published' })).rejects.toThrow('no candidates');
+  expect((await campus.admin.call(examsApi.read, { id })).status).toBe('evaluating');
 });

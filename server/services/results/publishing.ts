@@ -61,6 +61,8 @@ export async function publishExam(tx: Tx, exam: Exam): Promise<void> {
   const papers = await figuresOf(tx, exam.id);
   checkNoBlanks(papers);
   const { studentIds, strays } = await takeStock(tx.db, tx.today, paperIdsOf(papers));
+  if (studentIds.length === 0)
+    throw conflict('no_candidates', 'This exam has no candidates. Accept or register them on its Forms tab first.');
   await leaveOut(tx, exam, strays);
   await freezePapers(tx.db, exam.id, new Map(papers.map((paper) => [paper.paperId, classAverageOf(paper)])));
   await setExamStatus(tx.db, exam.id, 'published', tx.now);

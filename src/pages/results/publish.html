@@ -26,6 +26,13 @@
             >See who</a
           >
         </app-notice>
+      } @else if (ready.studentCount === 0) {
+        <app-notice tone="warn" heading="This exam has no candidates">
+          Accept their forms, or register everyone enrolled. Lecturers can then enter marks.
+          <a noticeAction class="button" [routerLink]="['/exams', ready.exam.id]" [queryParams]="{ tab: 'forms' }"
+            >Open the forms</a
+          >
+        </app-notice>
       } @else {
         <app-notice tone="good" heading="Ready to publish"
           >No mark is blank. Students see nothing until you publish.</app-notice
