@@ -1,4 +1,4 @@
-import ICAL from 'ical.js';
+import ical from 'node-ical';
 import { describe, expect, test } from 'vitest';
 import { assignmentsApi } from '#models/assignments.api';
 import { calendarApi } from '#models/calendar.api';
@@ -160,10 +160,12 @@ test('a parser reads the calendar feed, until it is revoked', async () => {
   const fetchFeed = (url: string) => campus.app.inject(new URL(url).pathname);
   const { url } = await student.call(calendarApi.create, {});
 
-  const events = new ICAL.Component(ICAL.parse((await fetchFeed(url)).body))
-    .getAllSubcomponents('vevent')
-    .map((part) => new ICAL.Event(part));
-  expect(events.map(({ summary, location, startDate }) => [summary, location, startDate.toString()])).toEqual([
+  const events = Object.values(ical.sync.parseICS((await fetchFeed(url)).body)).filter(
+    (part) => part.type === 'VEVENT',
+  );
+  expect(
+    events.map(({ summary, location = null, start }) => [summary, location, start.toISOString().replace('.000', '')]),
+  ).toEqual([
     [`ÉT1 Commas, semicolons; and ${'a long title '.repeat(8)}end`, 'Hall; A', '2027-03-15T08:00:00Z'],
     [expect.stringContaining(': ÉT1 Commas'), null, '2027-04-20T07:00:00Z'],
     ['Due: Essay (ÉT1)', null, '2027-03-20T22:59:00Z'],
