@@ -1,9 +1,9 @@
 // Remakes the README's pictures in docs/screenshots from the demo campus.
 import { type Browser, chromium, type Page } from '@playwright/test';
-import { enterDemo } from '../e2e/support/demo-campus';
-import type { Person } from '../e2e/support/campus';
-import { signIn } from '../e2e/support/screens';
-import { Walker } from '../e2e/support/walker';
+import { enterDemo } from './support/demo-campus';
+import type { Person } from './support/campus';
+import { signIn } from './support/screens';
+import { Walker } from './support/walker';
 import { buildAll } from './build-steps';
 import { chromiumOptions } from './chromium';
 import { ServerProcess } from './server-process';
