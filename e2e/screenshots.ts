@@ -19,7 +19,15 @@ async function visit(
   viewport: typeof DESK,
   colorScheme: 'light' | 'dark' = 'light',
 ): Promise<Walker> {
-  const page = await browser.newPage({ baseURL, viewport, colorScheme, locale: 'en-GB', timezoneId: 'UTC', reducedMotion: 'reduce', serviceWorkers: 'block' });
+  const page = await browser.newPage({
+    baseURL,
+    viewport,
+    colorScheme,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+  });
   const walker = new Walker(page);
   await signIn(page, person);
   await walker.settled();
@@ -34,7 +42,9 @@ async function picture(walker: Walker, address: string, name?: string): Promise<
 
 async function saveStrip(page: Page, pictures: Buffer[], name: string): Promise<void> {
   const images = pictures.map((png) => `<img src="data:image/png;base64,${png.toString('base64')}">`);
-  await page.setContent(`<style>div { display: inline-flex; gap: 24px } img { border: 1px solid #85887c; border-radius: 16px }</style><div>${images.join('')}</div>`);
+  await page.setContent(
+    `<style>div { display: inline-flex; gap: 24px } img { border: 1px solid #85887c; border-radius: 16px }</style><div>${images.join('')}</div>`,
+  );
   await page.locator('div').screenshot({ path: `${FOLDER}/${name}.png`, omitBackground: true });
 }
 

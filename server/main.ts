@@ -11,7 +11,7 @@ async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   keepHeapSmall();
   const { BUILT_WEB_APP, openServer, serveUntilStopped } = await import('./serve');
-  const { setupToken } = await import('./services/setup');
+  const { setupToken } = await import('./services/accounts/setup');
   const { claimEmbeddedDatabase } = await import('./storage/embedded-lock');
   const release = await claimEmbeddedDatabase(settings);
   const server = await openServer(settings, { webApp: BUILT_WEB_APP });

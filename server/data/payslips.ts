@@ -17,7 +17,13 @@ type Stored = Pick<Row, keyof Pay>;
 export type Draft = Pay & { userId: string };
 
 function storedPay({ gross, deductions, net, earningLines, deductionLines }: Pay): Stored {
-  return { gross, deductions, net, earningLines: JSON.stringify(earningLines), deductionLines: JSON.stringify(deductionLines) };
+  return {
+    gross,
+    deductions,
+    net,
+    earningLines: JSON.stringify(earningLines),
+    deductionLines: JSON.stringify(deductionLines),
+  };
 }
 
 function payslipOf(row: Row): Payslip {
@@ -45,7 +51,10 @@ export async function findPayslip(viewer: Viewer, id: string): Promise<Payslip |
   return row && payslipOf(row);
 }
 
-export async function listPayslips(viewer: Viewer, { month, userId, mine, ...paging }: Parsed<typeof payslipsApi.list>): Promise<Page<Payslip>> {
+export async function listPayslips(
+  viewer: Viewer,
+  { month, userId, mine, ...paging }: Parsed<typeof payslipsApi.list>,
+): Promise<Page<Payslip>> {
   const query = visiblePayslips(viewer, mine)
     .where((eb) => eb.and({ month, userId }))
     .where(matches(paging.q, 'users.search'));
@@ -70,7 +79,9 @@ export async function reviewPayslips(
 ): Promise<Page<Payslip & { previousNet: number | null }>> {
   const monthBefore = (await monthOfRunBefore(viewer.db, month)) ?? '';
   let query = visiblePayslips(viewer)
-    .leftJoin('payslips as previous', (join) => join.onRef('previous.userId', '=', 'users.id').on('previous.month', '=', monthBefore))
+    .leftJoin('payslips as previous', (join) =>
+      join.onRef('previous.userId', '=', 'users.id').on('previous.month', '=', monthBefore),
+    )
     .select('previous.net as previousNet')
     .where((eb) => eb.and({ 'payslips.month': month, departmentId }))
     .where(matches(paging.q, 'users.search'));
@@ -106,7 +117,16 @@ export function saveDrafts(db: Db, month: string, currency: string, drafts: read
   return inChunks(drafts, (chunk) =>
     db
       .insertInto('payslips')
-      .values(chunk.map((draft) => ({ ...storedPay(draft), userId: draft.userId, month, currency, revision: 0, revisionReason: '' })))
+      .values(
+        chunk.map((draft) => ({
+          ...storedPay(draft),
+          userId: draft.userId,
+          month,
+          currency,
+          revision: 0,
+          revisionReason: '',
+        })),
+      )
       .onConflict((conflict) =>
         conflict
           .columns(['userId', 'month'])
@@ -123,8 +143,17 @@ export function saveDrafts(db: Db, month: string, currency: string, drafts: read
   );
 }
 
-export async function updatePayslip(db: Db, id: string, pay: Pay, revision?: Pick<Payslip, 'revision' | 'revisionReason'>): Promise<void> {
-  await db.updateTable('payslips').set({ ...storedPay(pay), ...revision }).where('id', '=', id).execute();
+export async function updatePayslip(
+  db: Db,
+  id: string,
+  pay: Pay,
+  revision?: Pick<Payslip, 'revision' | 'revisionReason'>,
+): Promise<void> {
+  await db
+    .updateTable('payslips')
+    .set({ ...storedPay(pay), ...revision })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function releasePayslips(db: Db, ids: string[], releasedAt: string): Promise<void> {

@@ -10,7 +10,8 @@ import { matches, paged } from './paging';
 import type { Viewer } from './scopes';
 import { departmentName } from './staff';
 
-type OpeningRow = Selectable<Tables['openings']> & Pick<Opening, 'departmentName' | 'ownStage'> & { applicants: number | null };
+type OpeningRow = Selectable<Tables['openings']> &
+  Pick<Opening, 'departmentName' | 'ownStage'> & { applicants: number | null };
 
 function openings({ db, user }: Viewer): SelectQueryBuilder<Tables, 'openings', OpeningRow> {
   return db
@@ -27,7 +28,11 @@ function openings({ db, user }: Viewer): SelectQueryBuilder<Tables, 'openings', 
 }
 
 function openingOf({ user, today }: Viewer, row: OpeningRow): Opening {
-  return { ...row, status: openingStatus(row, today), applicantCount: user.role === 'admin' ? (row.applicants ?? 0) : undefined };
+  return {
+    ...row,
+    status: openingStatus(row, today),
+    applicantCount: user.role === 'admin' ? (row.applicants ?? 0) : undefined,
+  };
 }
 
 export async function findOpening(viewer: Viewer, id: string): Promise<Opening | undefined> {
@@ -35,7 +40,10 @@ export async function findOpening(viewer: Viewer, id: string): Promise<Opening |
   return row && openingOf(viewer, row);
 }
 
-export async function listOpenings(viewer: Viewer, { status, departmentId, ...paging }: Parsed<typeof openingsApi.list>): Promise<Page<Opening>> {
+export async function listOpenings(
+  viewer: Viewer,
+  { status, departmentId, ...paging }: Parsed<typeof openingsApi.list>,
+): Promise<Page<Opening>> {
   const isClosed = sql<SqlBool>`(closed or "closesAt" < ${viewer.today})`;
   const query = openings(viewer)
     .where((eb) => eb.and({ departmentId }))
@@ -61,9 +69,20 @@ export async function deleteOpening(db: Db, id: string): Promise<void> {
 }
 
 /** With their notes, in the order in which they applied. */
-export async function findApplicants(db: Db, where: { id: string } | { openingId: string; userId?: string; email?: string }): Promise<Applicant[]> {
-  const rows = await db.selectFrom('applicants').selectAll().where((eb) => eb.and(where)).orderBy('id').execute();
-  const files = await filesById(db, rows.map(({ fileId }) => fileId));
+export async function findApplicants(
+  db: Db,
+  where: { id: string } | { openingId: string; userId?: string; email?: string },
+): Promise<Applicant[]> {
+  const rows = await db
+    .selectFrom('applicants')
+    .selectAll()
+    .where((eb) => eb.and(where))
+    .orderBy('id')
+    .execute();
+  const files = await filesById(
+    db,
+    rows.map(({ fileId }) => fileId),
+  );
   return rows.map((row) => ({ ...row, cv: files.get(row.fileId) ?? null }));
 }
 

@@ -2,7 +2,7 @@ import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import { ROLES } from '#models/roles';
 import type { Runtime } from '../services/runtime';
-import { signInEnded } from '../services/sign-ins';
+import { signInEnded } from '../services/accounts/sign-ins';
 import type { Gate } from './gate';
 
 /** Keeps proxies from closing a quiet stream. */

@@ -3,7 +3,7 @@ import type { Restriction, Route } from '#models/contract';
 import { Refusal, tooManyRequests } from '#models/refusal';
 import type { SignIn } from '../data/sign-ins';
 import type { Runtime } from '../services/runtime';
-import { authenticate } from '../services/sign-ins';
+import { authenticate } from '../services/accounts/sign-ins';
 
 declare module 'fastify' {
   interface FastifyRequest {

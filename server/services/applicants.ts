@@ -11,7 +11,7 @@ import { ownUpload } from './files';
 import type { Handlers } from './handlers';
 import { notify } from './notify';
 import { lockOpening } from './openings';
-import { temporaryPassword } from './passwords';
+import { temporaryPassword } from './accounts/passwords';
 import { addPerson } from './people';
 import { commit } from './transaction';
 

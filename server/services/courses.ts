@@ -23,7 +23,7 @@ import type { Tx } from './context';
 import { enrolStudents } from './enrolments';
 import type { Handlers } from './handlers';
 import { tell } from './transaction';
-import { followTerm } from './weekly-classes';
+import { followTerm } from './timetable/weekly-classes';
 
 async function checkPlaceInTerm(
   { db }: Tx,

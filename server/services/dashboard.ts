@@ -13,7 +13,7 @@ import { nextPaper } from '../data/exam-schedule';
 import { countOwnPendingLeave, countPendingLeave } from '../data/leave';
 import { listRequests } from '../data/revisions';
 import { listClasses } from '../data/sessions';
-import { listAssignments } from './assignment-lists';
+import { listAssignments } from './coursework/assignment-lists';
 import type { Context } from './context';
 import { collectionFigures } from './fees/collection';
 import type { Handlers } from './handlers';

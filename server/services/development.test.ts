@@ -10,7 +10,8 @@ test('entries are private, past and positive, and sum exactly by year and depart
   const entry = { title: 'First aid', hours: 0.1, date: '2027-05-20' };
   for (const wrong of [{ hours: 0 }, { hours: 0.001 }, { date: '2027-05-21' }])
     expect((await lecturer.send(developmentApi.create, { ...entry, ...wrong })).status).toBe(422);
-  for (const change of [{}, { hours: 0.2 }, { hours: 7, date: '2026-12-31' }]) await lecturer.call(developmentApi.create, { ...entry, ...change });
+  for (const change of [{}, { hours: 0.2 }, { hours: 7, date: '2026-12-31' }])
+    await lecturer.call(developmentApi.create, { ...entry, ...change });
 
   expect((await lecturer.call(developmentApi.years, {})).items).toEqual([
     { year: 2027, entries: 2, hours: 0.3 },
@@ -18,5 +19,7 @@ test('entries are private, past and positive, and sum exactly by year and depart
   ]);
   expect((await colleague.call(developmentApi.list, {})).total).toBe(0);
   expect((await admin.call(developmentApi.list, { year: 2027, departmentId })).total).toBe(2);
-  expect(String((await admin.send(developmentApi.summary, { year: 2027, format: 'csv' })).bytes)).toContain('Physics,2,1,2,0.3');
+  expect(String((await admin.send(developmentApi.summary, { year: 2027, format: 'csv' })).bytes)).toContain(
+    'Physics,2,1,2,0.3',
+  );
 });

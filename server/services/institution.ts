@@ -8,7 +8,7 @@ import { audit } from './audit';
 import type { Handlers } from './handlers';
 import { isKnownTimeZone } from './time';
 import { tell } from './transaction';
-import { followZone } from './weekly-classes';
+import { followZone } from './timetable/weekly-classes';
 
 export const institutionHandlers: Handlers<typeof institutionApi> = {
   async update(tx, institution) {

@@ -6,7 +6,12 @@ import { startCampus, useCampus } from '../campus.testing';
 import { countOwnPendingLeave, countPendingLeave } from '../data/leave';
 
 const campus = useCampus({ now: '2027-05-20T09:00:00Z' });
-const june = (from, to, type = 'casual') => ({ type, from: `2027-06-0${from}`, to: `2027-06-0${to}`, reason: 'Private' });
+const june = (from, to, type = 'casual') => ({
+  type,
+  from: `2027-06-0${from}`,
+  to: `2027-06-0${to}`,
+  reason: 'Private',
+});
 
 test('an overlap is refused by name, and a neighbouring request is not', async () => {
   const lecturer = await campus.person('faculty');
@@ -37,10 +42,15 @@ test('only pending leave is cancelled or decided, and a reversal frees its days'
   await lecturer.call(leaveApi.cancel, await lecturer.call(leaveApi.create, june(3, 5)));
   const { id } = await lecturer.call(leaveApi.create, june(3, 5));
   expect((await campus.admin.send(leaveApi.reverse, { id, reason: 'Early' })).status).toBe(409);
-  expect(await campus.admin.call(leaveApi.decide, { id, status: 'approved' })).toMatchObject({ decidedBy: campus.admin.id });
+  expect(await campus.admin.call(leaveApi.decide, { id, status: 'approved' })).toMatchObject({
+    decidedBy: campus.admin.id,
+  });
   expect((await lecturer.send(leaveApi.cancel, { id })).status).toBe(409);
   expect((await campus.admin.send(leaveApi.decide, { id, status: 'rejected' })).status).toBe(409);
-  expect(await campus.admin.call(leaveApi.reverse, { id, reason: 'Exams' })).toMatchObject({ status: 'rejected', note: 'Exams' });
+  expect(await campus.admin.call(leaveApi.reverse, { id, reason: 'Exams' })).toMatchObject({
+    status: 'rejected',
+    note: 'Exams',
+  });
   await lecturer.call(leaveApi.create, june(3, 5));
   expect(await campus.db.selectFrom('inbox').selectAll().where('userId', '=', lecturer.id).execute()).toHaveLength(2);
 });
@@ -51,17 +61,27 @@ test('an administrator decides their own request only when there is no other', a
   const other = await person('admin');
   const [own, theirs] = [await admin.call(leaveApi.create, june(2, 2)), await other.call(leaveApi.create, june(2, 2))];
   expect((await admin.send(leaveApi.decide, { id: own.id, status: 'approved' })).status).toBe(422);
-  expect(await admin.call(leaveApi.decideMany, { ids: [own.id, theirs.id], status: 'approved' })).toEqual({ decided: 1, skipped: 1 });
+  expect(await admin.call(leaveApi.decideMany, { ids: [own.id, theirs.id], status: 'approved' })).toEqual({
+    decided: 1,
+    skipped: 1,
+  });
   expect(await countPendingLeave(db)).toBe(1);
 });
 
 test('the queue shows colleagues, classes and the allowance; the calendar gives colleagues no reason', async () => {
   const { admin } = campus;
   const { id: departmentId } = await admin.call(groupsApi.create, { kind: 'departments', name: 'Physics' });
-  const [asker, colleague] = [await campus.person('faculty', { departmentId }), await campus.person('faculty', { departmentId })];
+  const [asker, colleague] = [
+    await campus.person('faculty', { departmentId }),
+    await campus.person('faculty', { departmentId }),
+  ];
   const course = await campus.course({ faculty: [asker] });
   for (const day of [4, 8])
-    await admin.call(timetableApi.createSession, { id: course.id, start: `2027-06-0${day}T09:00:00Z`, end: `2027-06-0${day}T10:00:00Z` });
+    await admin.call(timetableApi.createSession, {
+      id: course.id,
+      start: `2027-06-0${day}T09:00:00Z`,
+      end: `2027-06-0${day}T10:00:00Z`,
+    });
   await admin.call(leaveApi.setAllowances, { casual: 2 });
   const away = await colleague.call(leaveApi.create, june(5, 7, 'sick'));
   await admin.call(leaveApi.decide, { id: away.id, status: 'approved' });

@@ -31,8 +31,8 @@ import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
 import { slipsPdf } from './invitation-slips';
 import { enqueue } from './jobs';
-import { createPasswordLinks, mailPasswordLink } from './password-links';
-import { resetPassword, temporaryPassword } from './passwords';
+import { createPasswordLinks, mailPasswordLink } from './accounts/password-links';
+import { resetPassword, temporaryPassword } from './accounts/passwords';
 import { commit, tell } from './transaction';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;

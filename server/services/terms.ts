@@ -8,7 +8,7 @@ import { audit } from './audit';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { tell } from './transaction';
-import { followTerm } from './weekly-classes';
+import { followTerm } from './timetable/weekly-classes';
 
 async function checkNameIsFree({ db }: Tx, name: string, ownId?: string): Promise<void> {
   const other = await findTermNamed(db, name);

@@ -3,15 +3,13 @@ import { expect, test } from 'vitest';
 import { addDays, sharesADay } from './days';
 import { leaveDays, monthSpan, useOfAllowance } from './leave';
 
-const span = fc
-  .tuple(fc.nat(800), fc.nat(500))
-  .map(([start, length]) => ({
-    type: 'earned' as const,
-    from: addDays('2027-01-01', start),
-    to: addDays('2027-01-01', start + length),
-    start,
-    length,
-  }));
+const span = fc.tuple(fc.nat(800), fc.nat(500)).map(([start, length]) => ({
+  type: 'earned' as const,
+  from: addDays('2027-01-01', start),
+  to: addDays('2027-01-01', start + length),
+  start,
+  length,
+}));
 
 test('leave over New Year counts in each year', () => {
   const request = { type: 'earned', from: '2027-12-30', to: '2028-01-03' } as const;

@@ -37,7 +37,14 @@ export const payslipsApi = {
     input: byId,
     reply: z.extend(payslip, { yearToDate: payTotals }),
   },
-  pdf: { ...read, path: '/payslips/:id/pdf', summary: 'A payslip as a PDF', download: 'application/pdf', input: byId, reply: nothing },
+  pdf: {
+    ...read,
+    path: '/payslips/:id/pdf',
+    summary: 'A payslip as a PDF',
+    download: 'application/pdf',
+    input: byId,
+    reply: nothing,
+  },
   create: {
     ...write,
     path: '/payslips',
@@ -54,7 +61,14 @@ export const payslipsApi = {
     input: z.extend(givenPay, { id, reason: z._default(paragraph(500), '') }),
     reply: payslip,
   },
-  remove: { ...write, method: 'DELETE', path: '/payslips/:id', summary: 'Delete an unreleased payslip', input: byId, reply: nothing },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/payslips/:id',
+    summary: 'Delete an unreleased payslip',
+    input: byId,
+    reply: nothing,
+  },
   release: {
     ...write,
     path: '/payslips/release',
@@ -65,7 +79,14 @@ export const payslipsApi = {
 } satisfies Api;
 
 export const payrollApi = {
-  summary: { ...read, roles: ADMIN, path: '/payroll/:month', summary: "A month's totals", input: byMonth, reply: runSummary },
+  summary: {
+    ...read,
+    roles: ADMIN,
+    path: '/payroll/:month',
+    summary: "A month's totals",
+    input: byMonth,
+    reply: runSummary,
+  },
   review: {
     ...read,
     roles: ADMIN,

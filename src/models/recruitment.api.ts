@@ -5,7 +5,12 @@ import { peopleApi } from './people.api';
 import { applicant, application, opening, OPENING_STATUSES, STAGES } from './recruitment';
 import { ADMIN, STAFF } from './roles';
 
-const post = z.object({ title: text(), description: z._default(paragraph(10_000), ''), departmentId: z.nullish(id), closesAt: date });
+const post = z.object({
+  title: text(),
+  description: z._default(paragraph(10_000), ''),
+  departmentId: z.nullish(id),
+  closesAt: date,
+});
 const notes = paragraph(10_000);
 
 const read = { method: 'GET', roles: STAFF, offline: 'cache', tags: ['recruitment'] } as const;
@@ -32,10 +37,21 @@ export const openingsApi = {
     method: 'PATCH',
     path: '/openings/:id',
     summary: 'Edit, close or reopen an opening',
-    input: z.extend(z.partial(post), { id, description: z.optional(paragraph(10_000)), status: z.optional(z.enum(OPENING_STATUSES)) }),
+    input: z.extend(z.partial(post), {
+      id,
+      description: z.optional(paragraph(10_000)),
+      status: z.optional(z.enum(OPENING_STATUSES)),
+    }),
     reply: opening,
   },
-  remove: { ...write, method: 'DELETE', path: '/openings/:id', summary: 'Delete an opening that has no applicants', input: byId, reply: nothing },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/openings/:id',
+    summary: 'Delete an opening that has no applicants',
+    input: byId,
+    reply: nothing,
+  },
   apply: {
     ...write,
     roles: STAFF,
@@ -69,7 +85,9 @@ export const applicantsApi = {
     method: 'PATCH',
     path: '/applicants/:id',
     summary: 'Edit an applicant. With `notesWere`, new notes are refused if someone else has changed them',
-    input: z.extend(z.partial(z.object({ name: text(), email, fileId: z.nullable(id), notes, notesWere: notes })), { id }),
+    input: z.extend(z.partial(z.object({ name: text(), email, fileId: z.nullable(id), notes, notesWere: notes })), {
+      id,
+    }),
     reply: applicant,
   },
   move: {
@@ -80,7 +98,14 @@ export const applicantsApi = {
     input: z.object({ id, stage: z.enum(STAGES) }),
     reply: applicant,
   },
-  remove: { ...write, method: 'DELETE', path: '/applicants/:id', summary: 'Delete an outside applicant', input: byId, reply: nothing },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/applicants/:id',
+    summary: 'Delete an outside applicant',
+    input: byId,
+    reply: nothing,
+  },
   createAccount: {
     ...write,
     offline: 'online',

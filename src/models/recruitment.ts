@@ -24,7 +24,10 @@ export const OPENING_STATUSES = ['open', 'closed'] as const;
 export type OpeningStatus = (typeof OPENING_STATUSES)[number];
 
 /** An opening takes applications through its closing date, unless it was closed early. */
-export function openingStatus({ closed, closesAt }: { closed: boolean; closesAt: string }, today: string): OpeningStatus {
+export function openingStatus(
+  { closed, closesAt }: { closed: boolean; closesAt: string },
+  today: string,
+): OpeningStatus {
   return closed || closesAt < today ? 'closed' : 'open';
 }
 

@@ -3,7 +3,11 @@ import { formatMoney, type AmountLine } from '#models/money';
 import type { Payslip, PayTotals } from '#models/payslip';
 import type { Block, PdfDocument } from './document';
 
-export function payslipDocument(institution: Institution, slip: Payslip & { yearToDate: PayTotals }, period: string): PdfDocument {
+export function payslipDocument(
+  institution: Institution,
+  slip: Payslip & { yearToDate: PayTotals },
+  period: string,
+): PdfDocument {
   const money = (amount: number): string => formatMoney(amount, slip.currency);
   const table = (heading: string, lines: AmountLine[], total?: AmountLine): Block => ({
     kind: 'table',
@@ -17,7 +21,10 @@ export function payslipDocument(institution: Institution, slip: Payslip & { year
     { label: 'Department', value: slip.departmentName ?? '–' },
     { label: 'Month', value: period },
   ];
-  const blocks: Block[] = [{ kind: 'facts', facts }, table('Earnings', slip.earningLines, { label: 'Gross pay', amount: slip.gross })];
+  const blocks: Block[] = [
+    { kind: 'facts', facts },
+    table('Earnings', slip.earningLines, { label: 'Gross pay', amount: slip.gross }),
+  ];
   if (slip.deductionLines.length > 0)
     blocks.push(table('Deductions', slip.deductionLines, { label: 'Total deductions', amount: slip.deductions }));
   blocks.push(

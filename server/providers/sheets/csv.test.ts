@@ -24,7 +24,10 @@ test('an import may have a lower limit of its own', async () => {
 });
 
 test('a long file gives the same cells wherever its pieces are cut', async () => {
-  const rows = Array.from({ length: 40_000 }, (_, index) => [`Łucja ${index}`, index < 20_000 ? 'plain' : `a "b",\nc${index}`]);
+  const rows = Array.from({ length: 40_000 }, (_, index) => [
+    `Łucja ${index}`,
+    index < 20_000 ? 'plain' : `a "b",\nc${index}`,
+  ]);
   rows[30_000][1] = 'x\n'.repeat(300_000);
   const { rows: read } = await readCsv(Buffer.from(Papa.unparse(rows)), {}, 40_000);
   expect(JSON.stringify(read) === JSON.stringify(rows)).toBe(true);

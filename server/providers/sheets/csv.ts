@@ -63,7 +63,9 @@ async function parse(text: string, delimiter: string, mostRows: number): Promise
   for (let start = 0, length = CHUNK_LENGTH; ; await pause()) {
     const goesOn = start + length < text.length;
     const parser = new Papa.Parser({ delimiter, newline: '\n' });
-    const { data, errors, meta } = parser.parse(text.slice(start, start + length), 0, goesOn) as Papa.ParseResult<string[]>;
+    const { data, errors, meta } = parser.parse(text.slice(start, start + length), 0, goesOn) as Papa.ParseResult<
+      string[]
+    >;
     // An error beyond `data` is in a row that the piece cut short, and which the next piece reads again.
     const broken = errors.find(({ row = 0 }) => row < data.length);
     if (broken) {

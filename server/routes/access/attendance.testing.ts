@@ -1,6 +1,6 @@
 import { attendanceApi, registerApi } from '#models/attendance.api';
 import { checkInApi } from '#models/check-in.api';
-import { teaching } from '../../services/attendance.testing';
+import { teaching } from '../../services/attendance/attendance.testing';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

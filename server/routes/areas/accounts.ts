@@ -1,8 +1,8 @@
 import { authApi } from '#models/auth.api';
 import { preferencesApi } from '#models/preferences.api';
-import { authHandlers } from '../../services/auth';
+import { authHandlers } from '../../services/accounts/auth';
 import { forgetExpired } from '../../services/housekeeping';
-import { mailPasswordLink } from '../../services/password-links';
+import { mailPasswordLink } from '../../services/accounts/password-links';
 import { preferencesHandlers } from '../../services/preferences';
 import { serve, type Area } from '../area';
 

@@ -1,7 +1,7 @@
 import { attendanceApi, registerApi } from '#models/attendance.api';
 import { checkInApi } from '#models/check-in.api';
-import { attendanceHandlers, registerHandlers } from '../../services/attendance';
-import { checkInHandlers } from '../../services/check-in';
+import { attendanceHandlers, registerHandlers } from '../../services/attendance/attendance';
+import { checkInHandlers } from '../../services/attendance/check-in';
 import { serve, type Area } from '../area';
 
 export const attendance: Area = {

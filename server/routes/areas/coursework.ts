@@ -1,11 +1,11 @@
 import { assignmentsApi, submissionsApi } from '#models/assignments.api';
 import { filesApi } from '#models/files.api';
 import { materialsApi } from '#models/materials.api';
-import { remindOfDeadlines } from '../../services/assignment-notices';
-import { assignmentsHandlers } from '../../services/assignments';
+import { remindOfDeadlines } from '../../services/coursework/assignment-notices';
+import { assignmentsHandlers } from '../../services/coursework/assignments';
 import { filesHandlers, forgetUnattachedFiles, removeFileBytes } from '../../services/files';
-import { materialsHandlers } from '../../services/materials';
-import { submissionsHandlers } from '../../services/submissions';
+import { materialsHandlers } from '../../services/coursework/materials';
+import { submissionsHandlers } from '../../services/coursework/submissions';
 import { serve, type Area } from '../area';
 
 export const coursework: Area = {

@@ -1,7 +1,7 @@
 import { attendanceReportApi } from '#models/attendance-report.api';
 import { dashboardApi } from '#models/dashboard.api';
 import { earlyWarningApi } from '#models/early-warning.api';
-import { attendanceReportHandlers } from '../../services/attendance-report';
+import { attendanceReportHandlers } from '../../services/attendance/attendance-report';
 import { dashboardHandlers } from '../../services/dashboard';
 import { earlyWarningHandlers } from '../../services/early-warning';
 import { serve, type Area } from '../area';

@@ -1,9 +1,9 @@
 import { securityApi } from '#models/security.api';
 import { signOnApi } from '#models/sign-on.api';
 import { twoStepApi } from '#models/two-step.api';
-import { securityHandlers } from '../../services/security';
-import { signOnHandlers } from '../../services/sign-on';
-import { twoStepHandlers } from '../../services/two-step';
+import { securityHandlers } from '../../services/accounts/security';
+import { signOnHandlers } from '../../services/accounts/sign-on';
+import { twoStepHandlers } from '../../services/accounts/two-step';
 import { serve, type Area } from '../area';
 
 export const security: Area = {

@@ -1,11 +1,11 @@
 import { calendarApi } from '#models/calendar.api';
 import { newTermApi } from '#models/new-term.api';
 import { holidaysApi, patternsApi, timetableApi } from '#models/timetable.api';
-import { calendarHandlers } from '../../services/calendar-feed';
-import { holidaysHandlers } from '../../services/holidays';
-import { newTermHandlers } from '../../services/new-term';
-import { patternsHandlers } from '../../services/patterns';
-import { timetableHandlers } from '../../services/timetable';
+import { calendarHandlers } from '../../services/timetable/calendar-feed';
+import { holidaysHandlers } from '../../services/timetable/holidays';
+import { newTermHandlers } from '../../services/timetable/new-term';
+import { patternsHandlers } from '../../services/timetable/patterns';
+import { timetableHandlers } from '../../services/timetable/timetable';
 import { serve, type Area } from '../area';
 
 export const timetable: Area = {

@@ -6,7 +6,7 @@ import { peopleApi } from '#models/people.api';
 import { PASSWORD, startCampus } from '../../campus.testing';
 import { startMailStandIn } from '../../providers/stand-ins/mail';
 import { audit } from '../audit';
-import { turnOnTwoStep } from '../two-step.testing';
+import { turnOnTwoStep } from '../accounts/two-step.testing';
 import { emptyPlace } from './operations.testing';
 import { resetAdministrator } from './reset-admin';
 

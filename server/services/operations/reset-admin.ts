@@ -8,7 +8,7 @@ import { createLog } from '../../providers/log';
 import type { Db } from '../../storage/database';
 import { audit } from '../audit';
 import { systemContext } from '../context';
-import { resetPassword, temporaryPassword } from '../passwords';
+import { resetPassword, temporaryPassword } from '../accounts/passwords';
 import { openRuntime } from '../runtime';
 import { transact } from '../transaction';
 import { existingCampus } from './existing-campus';

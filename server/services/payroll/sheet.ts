@@ -2,7 +2,18 @@ import { exponentOf } from '#models/currency';
 import { groupBy } from '#models/group-by';
 import { reportOf, type ImportReport } from '#models/import-report';
 import { formatMoney, moneyText, type AmountLine } from '#models/money';
-import { givenPay, isSamePay, lineKey, payErrors, payOf, SIDES, sumPay, type Pay, type Payslip, type Side } from '#models/payslip';
+import {
+  givenPay,
+  isSamePay,
+  lineKey,
+  payErrors,
+  payOf,
+  SIDES,
+  sumPay,
+  type Pay,
+  type Payslip,
+  type Side,
+} from '#models/payslip';
 import { fieldErrors } from '#models/refusal';
 import { quoted } from '#models/sheets/cells';
 import { scaled } from '#models/sheets/decimals';
@@ -16,11 +27,18 @@ import { lineHeading, type PaySheet } from './sheet-columns';
 type Planned = Draft & { userName: string; replaces?: Payslip };
 
 /** The row's pay. Undefined if it has none, or has a problem, which the sheet is then told. */
-function payIn({ sheet, lineColumns }: PaySheet, row: SheetRow<string>, currency: string, before?: Pay): Pay | undefined {
+function payIn(
+  { sheet, lineColumns }: PaySheet,
+  row: SheetRow<string>,
+  currency: string,
+  before?: Pay,
+): Pay | undefined {
   const refuse = (column: string | undefined, message: string): undefined => void sheet.reject(row, column, message);
-  const amountIn = (key: string): number | undefined => (row.cells[key] ? scaled(row.cells[key], exponentOf(currency)) : undefined);
+  const amountIn = (key: string): number | undefined =>
+    row.cells[key] ? scaled(row.cells[key], exponentOf(currency)) : undefined;
   const amountKeys = ['gross', 'deductions', 'net', ...lineColumns.map(({ heading }) => heading)];
-  if (amountKeys.every((key) => amountIn(key) === undefined)) return void sheet.remark(row, 'Rows without amounts are skipped');
+  if (amountKeys.every((key) => amountIn(key) === undefined))
+    return void sheet.remark(row, 'Rows without amounts are skipped');
   const negative = amountKeys.find((key) => (amountIn(key) ?? 0) < 0);
   if (negative) return refuse(negative, 'Enter zero or more. Deductions are written without a minus sign.');
   const named = row.cells['currency']?.toUpperCase() ?? '';
@@ -35,16 +53,32 @@ function payIn({ sheet, lineColumns }: PaySheet, row: SheetRow<string>, currency
     const isBare = lines.length === 0 && before?.[side.total] === amountIn(side.total);
     return isBare && before ? before[side.lines] : lines;
   };
-  const read = givenPay.safeParse(Object.fromEntries(SIDES.flatMap((side) => [[side.total, amountIn(side.total)], [side.lines, linesOf(side)]])));
-  const [field, message] = Object.entries((read.success ? payErrors(read.data) : fieldErrors(read.error)) ?? {})[0] ?? [];
+  const read = givenPay.safeParse(
+    Object.fromEntries(
+      SIDES.flatMap((side) => [
+        [side.total, amountIn(side.total)],
+        [side.lines, linesOf(side)],
+      ]),
+    ),
+  );
+  const [field, message] =
+    Object.entries((read.success ? payErrors(read.data) : fieldErrors(read.error)) ?? {})[0] ?? [];
   if (!read.success || message) return refuse(field && sheet.headings[field] ? field : undefined, message ?? '');
 
   const pay = payOf(read.data);
   if ((amountIn('net') ?? pay.net) === pay.net) return pay;
-  return refuse('net', `Gross less deductions is ${formatMoney(pay.net, currency)}. Is an earning or a deduction missing?`);
+  return refuse(
+    'net',
+    `Gross less deductions is ${formatMoney(pay.net, currency)}. Is an earning or a deduction missing?`,
+  );
 }
 
-export async function planRun(context: Context, month: string, source: PaySheet, applied: boolean): Promise<{ drafts: Planned[]; report: ImportReport }> {
+export async function planRun(
+  context: Context,
+  month: string,
+  source: PaySheet,
+  applied: boolean,
+): Promise<{ drafts: Planned[]; report: ImportReport }> {
   const { sheet } = source;
   const { currency } = context.institution;
   const staff = new Map((await listStaff(context.db)).map((person) => [person.email, person]));
@@ -64,10 +98,19 @@ export async function planRun(context: Context, month: string, source: PaySheet,
     const pay = payIn(source, row, currency, replaces);
     if (!pay) continue;
     if (replaces && isSamePay(replaces, pay)) unchanged++;
-    else if (replaces?.releasedAt) sheet.reject(row, undefined, `The payslip of ${userName} has been released. Correct it under Payroll, with a reason.`);
+    else if (replaces?.releasedAt)
+      sheet.reject(
+        row,
+        undefined,
+        `The payslip of ${userName} has been released. Correct it under Payroll, with a reason.`,
+      );
     else {
       drafts.push({ ...pay, userId, userName, replaces });
-      if (replaces) sheet.change(row, `${userName}: net ${formatMoney(replaces.net, currency)} becomes ${formatMoney(pay.net, currency)}`);
+      if (replaces)
+        sheet.change(
+          row,
+          `${userName}: net ${formatMoney(replaces.net, currency)} becomes ${formatMoney(pay.net, currency)}`,
+        );
       if (!person.active) sheet.remark(row, 'The sheet pays someone who has been deactivated');
     }
   }
@@ -75,12 +118,20 @@ export async function planRun(context: Context, month: string, source: PaySheet,
   return { drafts, report: reportOf(applied, { created: drafts.length - updated, updated, unchanged }, sheet) };
 }
 
-const SAMPLE_LINES = payOf({ earningLines: [{ label: 'Basic pay', amount: 0 }], deductionLines: [{ label: 'Income tax', amount: 0 }] });
+const SAMPLE_LINES = payOf({
+  earningLines: [{ label: 'Basic pay', amount: 0 }],
+  deductionLines: [{ label: 'Income tax', amount: 0 }],
+});
 
 /** One column for each line that any of these payslips has. */
 function lineColumnsOf(slips: readonly Pay[], currency: string): { heading: string; cell(pay?: Pay): string }[] {
   return SIDES.flatMap((side) =>
-    [...groupBy(slips.flatMap((slip) => slip[side.lines]), ({ label }) => lineKey(label))].map(([, lines]) => {
+    [
+      ...groupBy(
+        slips.flatMap((slip) => slip[side.lines]),
+        ({ label }) => lineKey(label),
+      ),
+    ].map(([, lines]) => {
       const labels = new Set(lines.map(({ label }) => label));
       return {
         heading: lineHeading(side, lines[0].label),
@@ -101,18 +152,32 @@ export function runAsCsv(slips: Payslip[], currency: string): string {
   };
   const headings = ['E-mail', 'Name', 'Department', 'Month', 'Status', 'Currency'];
   const rows = slips.map((slip) => [
-    ...[slip.email, slip.userName, slip.departmentName, slip.month, slip.releasedAt ? 'Released' : 'Draft', slip.currency],
+    ...[
+      slip.email,
+      slip.userName,
+      slip.departmentName,
+      slip.month,
+      slip.releasedAt ? 'Released' : 'Draft',
+      slip.currency,
+    ],
     ...columns.map((column) => column.cell(slip)),
     ...totalsOf([slip]),
   ]);
   const total = ['Total', ...[...headings.slice(1), ...columns].map(() => ''), ...totalsOf(slips)];
-  return writeCsv([...headings, ...columns.map(({ heading }) => heading), 'Gross', 'Deductions', 'Net'], [...rows, total]);
+  return writeCsv(
+    [...headings, ...columns.map(({ heading }) => heading), 'Gross', 'Deductions', 'Net'],
+    [...rows, total],
+  );
 }
 
 /** It has lines and no totals, so that changing an amount takes one cell. A later payslip outranks an earlier one. */
 export function templateCsv(staff: StaffMember[], slips: Payslip[], currency: string): string {
   const latest = new Map(slips.map((slip) => [slip.userId, slip]));
   const columns = lineColumnsOf(slips.length > 0 ? [...latest.values()] : [SAMPLE_LINES], currency);
-  const rows = staff.map(({ userId, email, userName }) => [email, userName, ...columns.map((column) => column.cell(latest.get(userId)))]);
+  const rows = staff.map(({ userId, email, userName }) => [
+    email,
+    userName,
+    ...columns.map((column) => column.cell(latest.get(userId))),
+  ]);
   return writeCsv(['E-mail', 'Name', ...columns.map(({ heading }) => heading)], rows);
 }

@@ -44,8 +44,9 @@ import { StandingView } from './standing';
                 <a class="row" [routerLink]="['/attendance', course.courseId]">
                   <app-standing class="grow" [course]="course">
                     <p>
-                      <span class="strong">{{ course.title }}</span
-                      >&ngsp;<span class="soft nowrap">{{ course.code }}</span>
+                      <span class="strong">{{ course.title }}</span>&ngsp;<span class="soft nowrap">{{
+                        course.code
+                      }}</span>
                     </p>
                   </app-standing>
                 </a>

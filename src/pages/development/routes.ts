@@ -3,5 +3,7 @@ import { STAFF } from '#models/roles';
 import { screen } from '../shared/screen';
 
 export const developmentRoutes: Routes = [
-  screen('development', 'Professional development', STAFF, () => import('./development').then((m) => m.DevelopmentPage)),
+  screen('development', 'Professional development', STAFF, () =>
+    import('./development').then((m) => m.DevelopmentPage),
+  ),
 ];

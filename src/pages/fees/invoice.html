@@ -27,7 +27,12 @@
     @if (isPayable() && !isPaying()) {
       <div class="sheet figures compact">
         <app-figure label="To pay" [value]="bill.total | money: bill.currency" />
-        <app-figure label="Due" [tone]="bill.status === 'overdue' ? 'bad' : 'neutral'" [value]="bill.dueDate | day: 'short'">{{ bill.dueDate | relative }}</app-figure>
+        <app-figure
+          label="Due"
+          [tone]="bill.status === 'overdue' ? 'bad' : 'neutral'"
+          [value]="bill.dueDate | day: 'short'"
+          >{{ bill.dueDate | relative }}</app-figure
+        >
       </div>
     }
 
@@ -60,8 +65,9 @@
       @if (isAdmin) {
         <dt>Student</dt>
         <dd>
-          <a [routerLink]="['/people', bill.studentId]">{{ bill.studentName }}</a
-          >&ngsp;<span class="soft">{{ bill.studentNo }}</span>
+          <a [routerLink]="['/people', bill.studentId]">{{ bill.studentName }}</a>&ngsp;<span class="soft">{{
+            bill.studentNo
+          }}</span>
         </dd>
       }
       @if (bill.number) {

@@ -36,7 +36,13 @@ import { LeaveTypePipe } from './wording';
         <p class="soft">Days for each person in a calendar year. A request beyond it is flagged, not refused.</p>
         <div class="columns fields">
           @for (type of types; track type) {
-            <app-field type="number" optional placeholder="No allowance" [name]="type" [label]="(type | leaveType) + ' leave'" />
+            <app-field
+              type="number"
+              optional
+              placeholder="No allowance"
+              [name]="type"
+              [label]="(type | leaveType) + ' leave'"
+            />
           }
         </div>
       </app-form-dialog>
@@ -58,6 +64,10 @@ export class ApprovalsPage {
 
   /** Not before the stored allowances are known, or saving would clear them. */
   protected readonly actions = computed<Action[]>(() => [
-    { label: 'Allowances', disabled: !this.balance.data(), run: () => this.allowances.open(this.balance.data()?.allowances) },
+    {
+      label: 'Allowances',
+      disabled: !this.balance.data(),
+      run: () => this.allowances.open(this.balance.data()?.allowances),
+    },
   ]);
 }

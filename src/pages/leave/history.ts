@@ -34,7 +34,9 @@ import { LeaveTypePipe, SpanPipe } from './wording';
       @if (!mine()) {
         <ng-template appColumn="Name" [of]="list" let-request>{{ request.userName }}</ng-template>
       }
-      <ng-template appColumn="Dates" [of]="list" let-request><span class="nowrap">{{ request | span }}</span></ng-template>
+      <ng-template appColumn="Dates" [of]="list" let-request
+        ><span class="nowrap">{{ request | span }}</span></ng-template
+      >
       <ng-template appColumn="Leave" [of]="list" let-request>
         <span class="nowrap">{{ request.type | leaveType }}, {{ request.days | counted: 'day' }}</span>
       </ng-template>
@@ -60,8 +62,12 @@ export class LeaveHistory {
 
   private readonly feedback = inject(Feedback);
   private readonly formats = inject(Formats);
-  private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide].map((route) => inject(Outbox).pending(route));
-  protected readonly changing = computed(() => new Set(this.unsent.flatMap((entries) => entries().map(({ input }) => input.id))));
+  private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide].map((route) =>
+    inject(Outbox).pending(route),
+  );
+  protected readonly changing = computed(
+    () => new Set(this.unsent.flatMap((entries) => entries().map(({ input }) => input.id))),
+  );
   protected readonly api = leaveApi;
   protected readonly filters: Filter[] = [
     { name: 'status', label: 'Status', options: optionsOf(LEAVE_STATUS_LABELS) },
@@ -74,8 +80,18 @@ export class LeaveHistory {
   protected readonly actionsFor = (request: LeaveRequest): Action[] => {
     if (this.changing().has(request.id)) return [];
     return [
-      { label: 'Cancel request', danger: true, hidden: !this.mine() || request.status !== 'pending', run: () => this.cancel(request) },
-      { label: 'Reverse approval', danger: true, hidden: this.mine() || request.status !== 'approved', run: () => this.reverse(request) },
+      {
+        label: 'Cancel request',
+        danger: true,
+        hidden: !this.mine() || request.status !== 'pending',
+        run: () => this.cancel(request),
+      },
+      {
+        label: 'Reverse approval',
+        danger: true,
+        hidden: this.mine() || request.status !== 'approved',
+        run: () => this.reverse(request),
+      },
     ];
   };
 
@@ -96,7 +112,12 @@ export class LeaveHistory {
   private async reverse(request: LeaveRequest): Promise<void> {
     const name = this.nameOf(request);
     const message = 'The request becomes rejected, and they are told your reason.';
-    const reason = await this.feedback.askReason({ title: `Reverse the approval for ${name}?`, message, action: 'Reverse approval', danger: true });
+    const reason = await this.feedback.askReason({
+      title: `Reverse the approval for ${name}?`,
+      message,
+      action: 'Reverse approval',
+      danger: true,
+    });
     if (!reason) return;
     const options = { queue: { label: `Reverse leave, ${name}` }, done: 'Approval reversed' };
     await this.feedback.write(leaveApi.reverse, { id: request.id, reason }, options);

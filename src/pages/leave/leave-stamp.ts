@@ -13,5 +13,10 @@ export class LeaveStamp {
   readonly status = input.required<LeaveStatus>();
 
   protected readonly labels = LEAVE_STATUS_LABELS;
-  protected readonly tones: Record<LeaveStatus, Tone> = { pending: 'warn', approved: 'good', rejected: 'bad', cancelled: 'neutral' };
+  protected readonly tones: Record<LeaveStatus, Tone> = {
+    pending: 'warn',
+    approved: 'good',
+    rejected: 'bad',
+    cancelled: 'neutral',
+  };
 }

@@ -56,7 +56,9 @@ export class LeavePage {
     { id: 'requests', label: 'My requests' },
     { id: 'calendar', label: 'Who is away' },
   ];
-  protected readonly actions: Action[] = [{ label: 'Request leave', icon: add, primary: true, run: () => this.request().form.open() }];
+  protected readonly actions: Action[] = [
+    { label: 'Request leave', icon: add, primary: true, run: () => this.request().form.open() },
+  ];
 
   protected readonly uses = computed(() =>
     LEAVE_TYPES.map((type) => {

@@ -14,7 +14,12 @@ import { Page } from '../shared/page';
   template: `
     <app-page back="/payroll" [heading]="'Import payroll for ' + (month() | month)">
       <app-import-panel noun="payslip" [route]="api.import" [input]="{ month: month() }" [next]="next()">
-        <app-download-button importTemplate label="Download your staff to fill in" [route]="api.template" [input]="{ month: month() }" />
+        <app-download-button
+          importTemplate
+          label="Download your staff to fill in"
+          [route]="api.template"
+          [input]="{ month: month() }"
+        />
         <p>
           One row for each person, with their <strong>e-mail</strong>, and either <strong>gross</strong> and
           <strong>deductions</strong> or a column for each line, headed like <strong>Earning: Basic pay</strong> and

@@ -47,8 +47,12 @@
         {{ slip.previousNet === null ? 'New' : change(slip.net - slip.previousNet) }}
       </span>
     </ng-template>
-    <ng-template appColumn="Gross" kind="desk-number" [of]="list" let-slip>{{ slip.gross | money: slip.currency }}</ng-template>
-    <ng-template appColumn="Deductions" kind="desk-number" [of]="list" let-slip>{{ slip.deductions | money: slip.currency }}</ng-template>
+    <ng-template appColumn="Gross" kind="desk-number" [of]="list" let-slip>{{
+      slip.gross | money: slip.currency
+    }}</ng-template>
+    <ng-template appColumn="Deductions" kind="desk-number" [of]="list" let-slip>{{
+      slip.deductions | money: slip.currency
+    }}</ng-template>
     <ng-template appColumn="Net" kind="number" [of]="list" let-slip>{{ slip.net | money: slip.currency }}</ng-template>
     <ng-container listEmpty>
       @if (!copy().hidden) {

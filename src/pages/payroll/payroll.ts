@@ -28,7 +28,21 @@ const NAMES_SHOWN = 5;
 @Component({
   selector: 'app-payroll',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, Dialog, DownloadButton, Figure, FORMAT_PIPES, LIST, Notice, Page, PayslipForm, PayslipView, RouterLink, Stamp, Stepper],
+  imports: [
+    ActionButton,
+    Dialog,
+    DownloadButton,
+    Figure,
+    FORMAT_PIPES,
+    LIST,
+    Notice,
+    Page,
+    PayslipForm,
+    PayslipView,
+    RouterLink,
+    Stamp,
+    Stepper,
+  ],
   templateUrl: './payroll.html',
 })
 export class PayrollPage {
@@ -69,8 +83,18 @@ export class PayrollPage {
       { label: 'Add a payslip', primary: drafts.count === 0, run: () => this.form().add(month) },
       { label: 'Import a sheet', link: '/payroll/import', queryParams: { month } },
       { label: 'Export CSV', hidden: count === 0, run: () => this.download(payrollApi.export, { month }) },
-      { label: `Release ${counted(drafts.count, 'payslip')}`, primary: true, hidden: drafts.count === 0, run: () => this.release(month, drafts) },
-      { label: 'Delete all drafts', danger: true, hidden: drafts.count === 0, run: () => this.discard(month, drafts.count) },
+      {
+        label: `Release ${counted(drafts.count, 'payslip')}`,
+        primary: true,
+        hidden: drafts.count === 0,
+        run: () => this.release(month, drafts),
+      },
+      {
+        label: 'Delete all drafts',
+        danger: true,
+        hidden: drafts.count === 0,
+        run: () => this.discard(month, drafts.count),
+      },
     ];
   });
 
@@ -93,7 +117,9 @@ export class PayrollPage {
   }
 
   protected namesOf(missing: RunSummary['missing']): string {
-    const names = missing.slice(0, NAMES_SHOWN).map(({ userName, active }) => (active ? userName : `${userName} (left)`));
+    const names = missing
+      .slice(0, NAMES_SHOWN)
+      .map(({ userName, active }) => (active ? userName : `${userName} (left)`));
     return names.join(', ') + (missing.length > NAMES_SHOWN ? ` and ${missing.length - NAMES_SHOWN} more` : '');
   }
 
@@ -101,11 +127,20 @@ export class PayrollPage {
     const slips = counted(reviewed.count, 'payslip');
     const title = `Release ${slips} for ${this.formats.day(month, 'month')}?`;
     const message = `Net pay comes to ${this.formats.money(reviewed.net)}. Each person is notified, and any later change is a recorded correction.`;
-    return this.feedback.write(payslipsApi.release, { month, reviewed }, { confirm: { title, message, action: 'Release' }, done: `${slips} released` });
+    return this.feedback.write(
+      payslipsApi.release,
+      { month, reviewed },
+      { confirm: { title, message, action: 'Release' }, done: `${slips} released` },
+    );
   }
 
   private discard(month: string, count: number): Promise<unknown> {
-    const confirm = { title: `Delete ${counted(count, 'draft')}?`, message: 'Released payslips stay.', action: 'Delete', danger: true };
+    const confirm = {
+      title: `Delete ${counted(count, 'draft')}?`,
+      message: 'Released payslips stay.',
+      action: 'Delete',
+      danger: true,
+    };
     return this.feedback.write(payrollApi.discard, { month }, { confirm, done: 'Drafts deleted' });
   }
 

@@ -26,7 +26,9 @@ import { Notice } from '../shared/notice';
         </p>
       </section>
     }
-    <p class="total"><span>Net pay</span><span>{{ pay.net | money: pay.currency }}</span></p>
+    <p class="total">
+      <span>Net pay</span><span>{{ pay.net | money: pay.currency }}</span>
+    </p>
   `,
   styles: `
     .line {

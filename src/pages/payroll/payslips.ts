@@ -37,8 +37,9 @@ import { PayslipView } from './payslip-view';
                 </div>
                 @for (total of totals; track total.field) {
                   <p class="row">
-                    <span class="grow">{{ total.label }}</span
-                    ><span class="number strong">{{ year[total.field] | money: slip.currency }}</span>
+                    <span class="grow">{{ total.label }}</span><span class="number strong">{{
+                      year[total.field] | money: slip.currency
+                    }}</span>
                   </p>
                 }
               </section>

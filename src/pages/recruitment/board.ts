@@ -32,7 +32,10 @@ export class StageBoard {
 
   protected readonly columns = computed(() => {
     const moved = new Map(this.moves().map(({ input }) => [input.id, input.stage]));
-    const all = (this.applicants.data()?.items ?? []).map((each) => ({ ...each, stage: moved.get(each.id) ?? each.stage }));
+    const all = (this.applicants.data()?.items ?? []).map((each) => ({
+      ...each,
+      stage: moved.get(each.id) ?? each.stage,
+    }));
     return STAGES.map((stage) => ({ stage, applicants: all.filter((applicant) => applicant.stage === stage) }));
   });
 
@@ -49,12 +52,29 @@ export class StageBoard {
     const label = `${name} moved to ${STAGE_LABELS[stage]}`;
     // Staff are notified at once, so a slip of the hand must not send them a verdict.
     const isVerdict = userId && ['offered', 'hired', 'rejected'].includes(stage);
-    const confirm = { title: `Move ${name} to ${STAGE_LABELS[stage]}?`, message: 'They are notified at once.', action: 'Move' };
-    await this.feedback.write(applicantsApi.move, { id, stage }, { confirm: isVerdict ? confirm : undefined, done: label, queue: { label } });
+    const confirm = {
+      title: `Move ${name} to ${STAGE_LABELS[stage]}?`,
+      message: 'They are notified at once.',
+      action: 'Move',
+    };
+    await this.feedback.write(
+      applicantsApi.move,
+      { id, stage },
+      { confirm: isVerdict ? confirm : undefined, done: label, queue: { label } },
+    );
   }
 
   private remove({ id, name }: Applicant): Promise<unknown> {
-    const confirm = { title: `Delete ${name}?`, message: 'Their CV and your notes go too.', action: 'Delete', danger: true };
-    return this.feedback.write(applicantsApi.remove, { id }, { confirm, done: `${name} deleted`, queue: { label: `Delete ${name}` } });
+    const confirm = {
+      title: `Delete ${name}?`,
+      message: 'Their CV and your notes go too.',
+      action: 'Delete',
+      danger: true,
+    };
+    return this.feedback.write(
+      applicantsApi.remove,
+      { id },
+      { confirm, done: `${name} deleted`, queue: { label: `Delete ${name}` } },
+    );
   }
 }

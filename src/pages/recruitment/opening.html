@@ -1,7 +1,14 @@
 @let post = opening.data();
-<app-page back="/openings" [heading]="post?.title" [subheading]="post?.departmentName ?? undefined" [actions]="actions()">
+<app-page
+  back="/openings"
+  [heading]="post?.title"
+  [subheading]="post?.departmentName ?? undefined"
+  [actions]="actions()"
+>
   @if (post) {
-    <app-stamp pageStatus [tone]="post.status === 'open' ? 'good' : 'neutral'">{{ post.status === 'open' ? 'Open' : 'Closed' }}</app-stamp>
+    <app-stamp pageStatus [tone]="post.status === 'open' ? 'good' : 'neutral'">{{
+      post.status === 'open' ? 'Open' : 'Closed'
+    }}</app-stamp>
   }
   <app-state [of]="opening" />
   @if (post) {

@@ -33,15 +33,21 @@ import { StageStamp } from './stage-stamp';
       >
         <ng-template appColumn="Title" [of]="list" let-opening>{{ opening.title }}</ng-template>
         <ng-template appColumn="Department" [of]="list" let-opening>{{ opening.departmentName }}</ng-template>
-        <ng-template appColumn="Closing date" labelled [of]="list" let-opening>{{ opening.closesAt | day }}</ng-template>
+        <ng-template appColumn="Closing date" labelled [of]="list" let-opening>{{
+          opening.closesAt | day
+        }}</ng-template>
         @if (isAdmin) {
-          <ng-template appColumn="Applicants" labelled [of]="list" let-opening>{{ opening.applicantCount }}</ng-template>
+          <ng-template appColumn="Applicants" labelled [of]="list" let-opening>{{
+            opening.applicantCount
+          }}</ng-template>
         }
         <ng-template appColumn="Status" kind="end" [of]="list" let-opening>
           @if (opening.ownStage) {
             <app-stage-stamp [stage]="opening.ownStage" />
           } @else {
-            <app-stamp [tone]="opening.status === 'open' ? 'good' : 'neutral'">{{ opening.status === 'open' ? 'Open' : 'Closed' }}</app-stamp>
+            <app-stamp [tone]="opening.status === 'open' ? 'good' : 'neutral'">{{
+              opening.status === 'open' ? 'Open' : 'Closed'
+            }}</app-stamp>
           }
         </ng-template>
       </app-list>
@@ -61,7 +67,13 @@ export class OpeningsPage {
     { name: 'departmentId', label: 'Department', options: this.departments() },
   ]);
   protected readonly actions: Action[] = [
-    { label: 'Post an opening', icon: add, primary: true, hidden: !this.isAdmin, run: () => this.editor()?.form.open() },
+    {
+      label: 'Post an opening',
+      icon: add,
+      primary: true,
+      hidden: !this.isAdmin,
+      run: () => this.editor()?.form.open(),
+    },
   ];
   protected readonly linkTo = ({ id }: Opening): string => `/openings/${id}`;
 }

@@ -90,6 +90,11 @@ export class AttendanceReportPage {
   });
 
   protected readonly actions: Action[] = [
-    { label: 'Export CSV', icon: downloadOutline, primary: true, run: () => this.download(this.route, { ...this.list()?.matching(), format: 'csv' }) },
+    {
+      label: 'Export CSV',
+      icon: downloadOutline,
+      primary: true,
+      run: () => this.download(this.route, { ...this.list()?.matching(), format: 'csv' }),
+    },
   ];
 }

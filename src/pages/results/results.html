@@ -59,8 +59,7 @@
   <app-form-dialog heading="Ask for re-evaluation" action="Send request" [form]="form">
     @if (disputed(); as result) {
       <p>
-        <span class="strong">{{ result | paperLabel }}</span
-        >: {{ result | mark }}
+        <span class="strong">{{ result | paperLabel }}</span>: {{ result | mark }}
       </p>
     }
     <app-field

@@ -72,8 +72,7 @@ export interface DraftLine {
         </button>
       </div>
       <p class="total">
-        <span>{{ totalLabel() }}</span
-        ><span>{{ total() | money: currency() }}</span>
+        <span>{{ totalLabel() }}</span><span>{{ total() | money: currency() }}</span>
       </p>
     </fieldset>
   `,

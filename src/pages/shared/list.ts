@@ -118,7 +118,9 @@ export class List<R extends Route> implements OnInit {
 
   private readonly hasInputs = signal(false);
   protected readonly unfolded = signal(false);
-  protected readonly foldsFilters = computed(() => !this.isWide() && this.filters().length + Number(this.hasSearch()) > 2);
+  protected readonly foldsFilters = computed(
+    () => !this.isWide() && this.filters().length + Number(this.hasSearch()) > 2,
+  );
   /** A filter that is in force is never folded away. */
   protected readonly shownFilters = computed(() =>
     this.filters().filter((filter) => !this.foldsFilters() || this.unfolded() || this.chosen(filter)),

@@ -57,16 +57,14 @@ import { injectWiderThan } from './width';
         }
         @for (total of table.totals; track $index) {
           <p class="row cluster between strong subtotal">
-            <span>{{ total.label }}</span
-            ><span>{{ total.value }}</span>
+            <span>{{ total.label }}</span><span>{{ total.value }}</span>
           </p>
         }
       </section>
     }
     @for (total of of().totals; track $index) {
       <p class="cluster between" [class.total]="$last">
-        <span>{{ total.label }}</span
-        ><span>{{ total.value }}</span>
+        <span>{{ total.label }}</span><span>{{ total.value }}</span>
       </p>
     }
   `,

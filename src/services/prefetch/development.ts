@@ -3,5 +3,8 @@ import { STAFF } from '#models/roles';
 import type { Prefetch } from './step';
 
 export const developmentPrefetch: Prefetch[] = [
-  { roles: STAFF, run: (save) => Promise.all([save(developmentApi.list, { mine: true }), save(developmentApi.years, {})]) },
+  {
+    roles: STAFF,
+    run: (save) => Promise.all([save(developmentApi.list, { mine: true }), save(developmentApi.years, {})]),
+  },
 ];

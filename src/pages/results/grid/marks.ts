@@ -87,7 +87,13 @@ export class MarksPage {
     if (!paper) return [];
     const [id, isOpen] = [paper.paperId, this.book.isOpen()];
     return [
-      { label: 'Import a sheet', minor: true, icon: cloudUploadOutline, hidden: !isOpen, run: () => this.importing.set(true) },
+      {
+        label: 'Import a sheet',
+        minor: true,
+        icon: cloudUploadOutline,
+        hidden: !isOpen,
+        run: () => this.importing.set(true),
+      },
       {
         label: this.session.role() === 'admin' ? 'Results and revisions' : 'Results',
         hidden: paper.status !== 'published',

@@ -1,0 +1,66 @@
+import { found, notFound } from '#models/refusal';
+import type { AccountSecurity, securityApi } from '#models/security.api';
+import { LIFETIMES } from '../../config/lifetimes';
+import { findAccount } from '../../data/credentials';
+import { deleteOwnSignIn, listSignIns } from '../../data/sign-ins';
+import { findSignOnLink } from '../../data/sign-on-links';
+import { findTwoStep, recoveryCodeHashes, requiredRoles } from '../../data/two-step';
+import { findUser } from '../../data/users';
+import { describeDevice } from '../../providers/device-names';
+import { audit } from '../audit';
+import type { Context } from '../context';
+import type { Handlers } from '../handlers';
+import { endSignInsOf, recheckSignIns } from './sign-ins';
+import { addSeconds } from '../time';
+
+async function accountSecurity({ db, now, runtime, signInId }: Context, userId: string): Promise<AccountSecurity> {
+  const account = found(await findAccount(db, 'id', userId), 'person');
+  const { signOn } = runtime.settings;
+  const link = signOn && (await findSignOnLink(db, signOn.issuer, 'userId', userId));
+  const signIns = await listSignIns(db, userId, {
+    startedAfter: addSeconds(now, -LIFETIMES.signIn),
+    refreshedAfter: addSeconds(now, -LIFETIMES.idleSignIn),
+  });
+  const devices = (account.active ? signIns : []).map(({ id, userAgent, createdAt, refreshedAt }) => ({
+    id,
+    ...describeDevice(userAgent),
+    current: id === signInId,
+    signedInAt: createdAt,
+    activeAt: refreshedAt,
+  }));
+  return {
+    hasPassword: account.passwordHash !== null,
+    twoStep: {
+      since: (await findTwoStep(db, userId))?.since ?? null,
+      required: (await requiredRoles(db)).includes(account.role),
+      recoveryCodesLeft: (await recoveryCodeHashes(db, userId)).length,
+    },
+    signOn: signOn ? { provider: signOn.name, linkedAs: link?.label ?? null } : null,
+    devices: devices.sort((a, b) => Number(b.current) - Number(a.current)),
+  };
+}
+
+export const securityHandlers: Handlers<typeof securityApi> = {
+  own: (context) => accountSecurity(context, context.user.id),
+  ofPerson: (context, { id }) => accountSecurity(context, id),
+
+  async endDevice(tx, { id }) {
+    if (!(await deleteOwnSignIn(tx.db, tx.user.id, id))) throw notFound('sign-in');
+    recheckSignIns(tx, tx.user.id);
+    await audit(tx, { action: 'sign-in.end', personId: tx.user.id, summary: 'Signed one of their devices out' });
+    return {};
+  },
+
+  async endOtherDevices(tx) {
+    await endSignInsOf(tx, tx.user.id, tx.signInId);
+    await audit(tx, { action: 'sign-in.end', personId: tx.user.id, summary: 'Signed their other devices out' });
+    return {};
+  },
+
+  async endDevicesOf(tx, { id }) {
+    const { name } = found(await findUser(tx.db, 'id', id), 'person');
+    await endSignInsOf(tx, id);
+    await audit(tx, { action: 'sign-in.end', personId: id, summary: `Signed ${name} out everywhere` });
+    return {};
+  },
+};

@@ -1,0 +1,151 @@
+import type { SignedIn } from '#models/auth.api';
+import { Refusal } from '#models/refusal';
+import { LIFETIMES } from '../../config/lifetimes';
+import { lockName, lockRow } from '../../data/locks';
+import {
+  advanceSignIn,
+  deleteSignIn,
+  deleteSignInsOf,
+  findSignIn,
+  insertSignIn,
+  type SignIn,
+} from '../../data/sign-ins';
+import { digest, randomToken, sameSecret } from '../../providers/tokens';
+import type { PublicContext, SystemContext, SystemTx, Tx } from '../context';
+import type { Runtime } from '../runtime';
+import { secondsBetween } from '../time';
+import { tell, transact } from '../transaction';
+
+// A sign-in is a random secret that only its device holds. The refresh token carries the secret, the access token
+// its hash, and the database the hash of that. So neither a copy of the database nor an access token yields more.
+const proofOf = digest;
+const storedFormOf = (secret: string): string => digest(proofOf(secret));
+
+export const signInEnded = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in to continue.');
+export const accountInactive = (): Refusal =>
+  new Refusal(403, 'inactive', 'This account has been deactivated. Ask an administrator.');
+
+export interface Delivery {
+  cookie?: boolean;
+}
+
+/** Gives the new sign-in's secret. */
+export async function createSignIn(tx: SystemTx, userId: string, userAgent: string): Promise<string> {
+  const secret = randomToken();
+  const times = { createdAt: tx.now, refreshedAt: tx.now };
+  await insertSignIn(tx.db, { userId, proofHash: storedFormOf(secret), generation: 0, userAgent, ...times });
+  return secret;
+}
+
+export function accessTokenFor({ signer, clock }: Runtime, userId: string, secret: string): string {
+  const exp = Math.floor(Date.parse(clock()) / 1000) + LIFETIMES.accessToken;
+  return signer.signAccess({ sub: userId, proof: proofOf(secret), exp });
+}
+
+export function deviceTokenFor({ signer }: Runtime, email: string, device: string): string {
+  return `${device}.${signer.mac('device', `${email} ${device}`)}`;
+}
+
+export async function startSignIn(tx: Tx<PublicContext>, userId: string, delivery: Delivery): Promise<SignedIn> {
+  const secret = await createSignIn(tx, userId, tx.http.header('user-agent')?.slice(0, 300) ?? '');
+  const signIn = await findSignIn(tx.db, storedFormOf(secret));
+  if (!signIn) throw signInEnded();
+  tx.runtime.log.info({ userId }, 'Signed in');
+  return issueTokens(tx, signIn, secret, delivery);
+}
+
+/** The sign-in behind an access token, and when that token stops working. */
+export async function authenticate(runtime: Runtime, token: string): Promise<{ signIn: SignIn; expiresInMs: number }> {
+  const claims = runtime.signer.verifyAccess(token);
+  const expiresInMs = claims ? claims.exp * 1000 - Date.parse(runtime.clock()) : 0;
+  const signIn = claims && expiresInMs > 0 && (await findSignIn(runtime.database, digest(claims.proof)));
+  if (!signIn) throw signInEnded();
+  if (!signIn.user.active) throw accountInactive();
+  return { signIn, expiresInMs };
+}
+
+export async function refreshSignIn(
+  context: PublicContext,
+  input: Delivery & { refreshToken?: string },
+): Promise<SignedIn> {
+  const presented = readRefreshToken(context, input);
+  if (!presented) throw signInEnded();
+  const { secret, generation } = presented;
+
+  // The refusal is thrown after the transaction, so that ending the sign-in is not rolled back.
+  const renewed = await transact(context, async ({ db, now }) => {
+    await lockName(db, storedFormOf(secret));
+    const signIn = await findSignIn(db, storedFormOf(secret));
+    if (!signIn) return undefined;
+    if (!signIn.user.active) throw accountInactive();
+    const idle = secondsBetween(signIn.refreshedAt, now);
+    const alive = idle < LIFETIMES.idleSignIn && secondsBetween(signIn.startedAt, now) < LIFETIMES.signIn;
+    if (alive && generation === signIn.generation) {
+      await advanceSignIn(db, signIn.id, generation + 1, now);
+      return { ...signIn, generation: generation + 1 };
+    }
+    if (alive && generation === signIn.generation - 1 && idle <= LIFETIMES.refreshGrace) return signIn;
+    // Expired, or a token used twice, which may mean that it was copied.
+    await deleteSignIn(db, signIn.id);
+    return undefined;
+  });
+  if (!renewed) throw signInEnded();
+  return issueTokens(context, renewed, secret, input);
+}
+
+export async function endSignIn(tx: Tx<PublicContext>, input: Delivery & { refreshToken?: string }): Promise<void> {
+  const presented = readRefreshToken(tx, input);
+  const bearer = tx.runtime.signer.verifyAccess(tx.http.header('authorization')?.slice('Bearer '.length) ?? '');
+  const proof = presented ? proofOf(presented.secret) : bearer?.proof;
+  const signIn = proof && (await findSignIn(tx.db, digest(proof)));
+  if (signIn) await deleteSignIn(tx.db, signIn.id);
+  if (input.cookie) tx.http.setCookie(cookieName(tx), undefined, 0);
+}
+
+/** Has a person's open apps ask who they are, so that one whose sign-in has ended wipes its screens at once. */
+export function recheckSignIns(tx: SystemTx, userId: string): void {
+  tell(tx, { userIds: [userId] }, ['people']);
+}
+
+export async function endSignInsOf(tx: SystemTx, userId: string, exceptId?: string): Promise<void> {
+  // A change of password that is under way would otherwise start a sign-in that this never sees.
+  await lockRow(tx.db, 'users', userId);
+  await deleteSignInsOf(tx.db, userId, exceptId);
+  recheckSignIns(tx, userId);
+}
+
+function issueTokens(context: PublicContext, signIn: SignIn, secret: string, { cookie }: Delivery): SignedIn {
+  const { runtime, http } = context;
+  const { user, campusId, institution, mustChangePassword } = signIn;
+  const refreshToken = refreshTokenFor(runtime, secret, signIn.generation);
+  if (cookie) http.setCookie(cookieName(context), refreshToken, LIFETIMES.idleSignIn);
+  return {
+    accessToken: accessTokenFor(runtime, user.id, secret),
+    refreshToken: cookie ? undefined : refreshToken,
+    deviceToken: deviceTokenFor(runtime, user.email, signIn.id),
+    mustChangePassword,
+    mustSetUpTwoStep: signIn.mustSetUpTwoStep || undefined,
+    user,
+    campusId,
+    institution,
+  };
+}
+
+function refreshTokenFor({ signer }: Runtime, secret: string, generation: number): string {
+  return `${secret}.${generation}.${signer.mac('refresh', `${secret}.${generation}`)}`;
+}
+
+function readRefreshToken(
+  context: PublicContext,
+  { refreshToken, cookie }: Delivery & { refreshToken?: string },
+): { secret: string; generation: number } | undefined {
+  const token = refreshToken ?? (cookie ? context.http.cookie(cookieName(context)) : undefined) ?? '';
+  const [secret = '', generation] = token.split('.');
+  const genuine = sameSecret(token, refreshTokenFor(context.runtime, secret, Number(generation)));
+  return genuine ? { secret, generation: Number(generation) } : undefined;
+}
+
+/** Cookies ignore ports, so the demo and a real campus on one machine need different names. */
+function cookieName({ runtime }: SystemContext): string {
+  return `refresh-${runtime.signer.mac('cookie', '').slice(0, 8)}`;
+}

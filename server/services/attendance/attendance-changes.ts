@@ -1,0 +1,115 @@
+import {
+  isFlagged,
+  standingOf,
+  STATUS_LABELS,
+  tallyOf,
+  THRESHOLD_PERCENT,
+  type Status,
+  type Tally,
+} from '#models/attendance';
+import { groupBy } from '#models/group-by';
+import { counted } from '#models/plural';
+import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../../data/attendance-marks';
+import { addToTallies, talliesAmong, type TallyRow } from '../../data/attendance-tallies';
+import { audit, type AuditEntry } from '../audit';
+import type { Tx } from '../context';
+import { notify } from '../notify';
+import { describeDate } from '../time';
+import { tell } from '../transaction';
+
+export interface AttendanceChange {
+  session: ClassRow;
+  before: MarkRow | undefined;
+  after: MarkRow;
+}
+
+/** One early absence is not worth an alert. */
+const CLASSES_BEFORE_ALERT = 4;
+
+export function keyOf(ownerId: string, studentId: string): string {
+  return `${ownerId} ${studentId}`;
+}
+
+/** The one way that marks are written. The courses must be locked, and each student and class may occur once. */
+export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise<void> {
+  if (changes.length === 0) return;
+  const differences = differencesOf(changes);
+  const [replaced, marks] = [changes.flatMap(({ before }) => before ?? []), changes.map(({ after }) => after)];
+  await insertPastMarks(tx.db, replaced);
+  await upsertStandingMarks(tx.db, marks);
+  await addToTallies(tx.db, [...differences.values()]);
+  await audit(tx, auditEntriesOf(changes));
+
+  const courses = new Map(changes.map(({ session }) => [session.courseId, session]));
+  await alertNewlyFlagged(tx, courses, differences);
+  for (const courseId of courses.keys()) tell(tx, { courseId, only: 'faculty' });
+  tell(tx, { userIds: marks.map(({ studentId }) => studentId) });
+}
+
+function differencesOf(changes: AttendanceChange[]): Map<string, TallyRow> {
+  const differences = new Map<string, TallyRow>();
+  for (const { session, before, after } of changes) {
+    const key = keyOf(session.courseId, after.studentId);
+    const row = differences.get(key) ?? { courseId: session.courseId, studentId: after.studentId, ...tallyOf([]) };
+    if (before?.status) row[before.status]--;
+    if (after.status) row[after.status]++;
+    differences.set(key, row);
+  }
+  return differences;
+}
+
+/** A line for each class's first marks, and one for each mark that was altered. */
+function auditEntriesOf(changes: AttendanceChange[]): AuditEntry[] {
+  const nameOf = ({ code, day }: ClassRow): string => `${code} on ${describeDate(day)}`;
+  const labelOf = (status: Status | null): string => (status ? STATUS_LABELS[status] : 'Unmarked').toLowerCase();
+  const entries: AuditEntry[] = [];
+  for (const { session, before, after } of changes) {
+    if (before && before.status !== after.status) {
+      entries.push({
+        action: 'attendance.change',
+        recordId: session.id,
+        personId: after.studentId,
+        summary: `Changed ${labelOf(before.status)} to ${labelOf(after.status)} in ${nameOf(session)}`,
+        details: { from: before.status, to: after.status },
+      });
+    }
+  }
+  const firstMarks = changes.filter(({ before }) => !before);
+  for (const [session, inClass] of groupBy(firstMarks, (change) => change.session)) {
+    const marks = inClass.map(({ after }) => after);
+    const isCheckIn = marks[0]?.source === 'check-in';
+    entries.push({
+      action: isCheckIn ? 'attendance.check-in' : 'attendance.mark',
+      recordId: session.id,
+      personId: marks.length === 1 ? marks[0]?.studentId : undefined,
+      summary: `${isCheckIn ? 'Checked in to' : `Marked ${counted(marks.length, 'student')} in`} ${nameOf(session)}`,
+      details: tallyOf(marks.map(({ status }) => status)),
+    });
+  }
+  return entries;
+}
+
+async function alertNewlyFlagged(
+  tx: Tx,
+  courses: Map<string, ClassRow>,
+  differences: Map<string, TallyRow>,
+): Promise<void> {
+  const studentIds = [...differences.values()].filter(({ absent }) => absent > 0).map(({ studentId }) => studentId);
+  if (studentIds.length === 0) return;
+  const deservesAlert = (attended: number, held: number): boolean =>
+    held >= CLASSES_BEFORE_ALERT && isFlagged(attended, held);
+  const crossed = (await talliesAmong(tx.db, { courseIds: [...courses.keys()], studentIds })).filter((tally) => {
+    const added: Tally = differences.get(keyOf(tally.courseId, tally.studentId)) ?? tallyOf([]);
+    const [now, step] = [standingOf(tally), standingOf(added)];
+    return deservesAlert(now.attended, now.held) && !deservesAlert(now.attended - step.attended, now.held - step.held);
+  });
+  for (const { courseId, code } of courses.values()) {
+    await notify(tx, {
+      to: { userIds: crossed.filter((tally) => tally.courseId === courseId).map(({ studentId }) => studentId) },
+      topic: 'classes',
+      title: `Check your attendance in ${code}`,
+      body: `It has fallen below ${THRESHOLD_PERCENT}%. See how many classes would bring it back.`,
+      link: `/attendance/${courseId}`,
+    });
+  }
+}

@@ -1,0 +1,116 @@
+import { STATUS_LABELS } from '#models/attendance';
+import { coversDay } from '#models/attendance-book';
+import { correctedMs, isSameMark, replaces } from '#models/attendance-marks';
+import type { registerApi } from '#models/attendance.api';
+import type { Parsed, Reply } from '#models/contract';
+import { groupBy } from '#models/group-by';
+import { idsOf, mapById } from '#models/ids';
+import {
+  enrolmentsAmong,
+  findTaughtClasses,
+  insertPastMarks,
+  lockCoursesOf,
+  pastMarksMadeAt,
+  standingMarks,
+  type ClassRow,
+  type MarkRow,
+} from '../../data/attendance-marks';
+import { applyChanges, keyOf, type AttendanceChange } from './attendance-changes';
+import type { Tx } from '../context';
+
+type Batch = Parsed<typeof registerApi.sync>;
+type Result = Reply<typeof registerApi.sync>['results'][number];
+
+/** What the database holds about the rows of a batch. */
+interface Known {
+  classes: Map<string, ClassRow>;
+  enrolments: Map<string, { from: string | null; to: string | null }>;
+  standing: Map<string, MarkRow>;
+  past: Map<string, MarkRow[]>;
+}
+
+const rowOf = ({ sessionId, studentId }: Pick<MarkRow, 'sessionId' | 'studentId'>): string =>
+  keyOf(sessionId, studentId);
+
+export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promise<{ results: Result[] }> {
+  const known = await readKnown(tx, records);
+  const [sentMs, receivedMs] = [Date.parse(sentAt), Date.parse(tx.now)];
+  const changes = new Map<string, AttendanceChange>();
+  const losers: MarkRow[] = [];
+
+  const refusals = records.map(({ sessionId, studentId, status, markedAt }) => {
+    const session = known.classes.get(sessionId);
+    if (!session) return 'This class no longer exists, or is not one of yours.';
+    const key = keyOf(sessionId, studentId);
+    const stored = known.standing.get(key);
+    const refusal = refusalOf(session, known.enrolments.get(keyOf(session.courseId, studentId)), stored);
+    if (refusal) return refusal;
+
+    const deviceMs = Date.parse(markedAt);
+    const markedMs = correctedMs(deviceMs, sentMs, receivedMs);
+    const mark: MarkRow = {
+      sessionId,
+      studentId,
+      status,
+      source: 'register',
+      markedBy: tx.user.id,
+      markedMs,
+      deviceMs,
+    };
+    const standing = changes.get(key)?.after ?? stored;
+    // A repeat keeps the time that it was first given, so it changes nothing.
+    if (standing && [standing, ...(known.past.get(key) ?? [])].some((seen) => isSameMark(seen, mark))) return undefined;
+
+    if (standing && !replaces(mark, standing)) losers.push(mark);
+    else {
+      if (standing && standing !== stored) losers.push(standing);
+      changes.set(key, { session, before: stored, after: mark });
+    }
+    return undefined;
+  });
+
+  await insertPastMarks(tx.db, losers);
+  await applyChanges(tx, [...changes.values()]);
+
+  const results = records.map(({ sessionId, studentId, status }, index): Result => {
+    if (refusals[index]) return { sessionId, studentId, outcome: 'refused', message: refusals[index] };
+    const key = keyOf(sessionId, studentId);
+    const kept = (changes.get(key)?.after ?? known.standing.get(key))?.status;
+    // Losing to a mark that says the same is nothing to tell the lecturer of.
+    if (kept === status) return { sessionId, studentId, outcome: 'saved' };
+    const message = kept ? `A later mark, ${STATUS_LABELS[kept]}, was kept.` : 'The mark was cleared later.';
+    return { sessionId, studentId, outcome: 'superseded', message };
+  });
+  return { results };
+}
+
+function refusalOf(
+  session: ClassRow,
+  enrolment: { from: string | null; to: string | null } | undefined,
+  stored: MarkRow | undefined,
+): string | undefined {
+  if (session.cancelled) return 'This class was cancelled.';
+  if (!enrolment) return 'Not enrolled in this course.';
+  if (stored?.status || coversDay(enrolment, session.day)) return undefined;
+  const hasLeft = enrolment.to !== null && enrolment.to < session.day;
+  return hasLeft ? 'Withdrew from the course before this class.' : 'Joined the course after this class.';
+}
+
+async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {
+  const asked = [...new Set(records.map(({ sessionId }) => sessionId))];
+  const studentIds = [...new Set(records.map(({ studentId }) => studentId))];
+  await lockCoursesOf(tx.db, asked);
+  const classes = await findTaughtClasses(tx, asked);
+  const sessionIds = idsOf(classes);
+  const enrolments = await enrolmentsAmong(tx.db, { courseIds: classes.map(({ courseId }) => courseId), studentIds });
+  const standing = await standingMarks(tx.db, { sessionIds, studentIds });
+
+  const times = standing.length > 0 ? [...new Set(records.map(({ markedAt }) => Date.parse(markedAt)))] : [];
+  const past = groupBy(times.length > 0 ? await pastMarksMadeAt(tx.db, { sessionIds, times }) : [], rowOf);
+  return {
+    classes: mapById(classes),
+    enrolments: new Map(enrolments.map((row) => [keyOf(row.courseId, row.studentId), row])),
+    standing: new Map(standing.map((mark) => [rowOf(mark), mark])),
+    past,
+  };
+}

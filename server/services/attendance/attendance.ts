@@ -1,0 +1,85 @@
+import { STATUS_LABELS } from '#models/attendance';
+import { standingIn, statusIn, takenIn, type Book } from '#models/attendance-book';
+import type { attendanceApi, registerApi } from '#models/attendance.api';
+import type { Page } from '#models/fields';
+import { found } from '#models/refusal';
+import { wallClockAt } from '#models/wall-clock';
+import { readBook, registerRows, taughtClasses } from '../../data/attendance-book';
+import { attendanceByCourse, listBelowThreshold } from '../../data/attendance-figures';
+import { findTaughtClasses, markHistory, type ClassRow } from '../../data/attendance-marks';
+import { ownMarks, remainingClasses, studentStanding } from '../../data/attendance-student';
+import { findOwnCourse } from '../../data/courses';
+import { wholeList } from '../../data/paging';
+import { writeCsv } from '../../providers/sheets/write-csv';
+import { syncAttendance } from './attendance-sync';
+import type { Context } from '../context';
+import { csvDownload, type Handlers } from '../handlers';
+
+export async function taughtClass(context: Context, id: string): Promise<ClassRow> {
+  return found((await findTaughtClasses(context, [id]))[0], 'class');
+}
+
+async function ownBook(context: Context, id: string): Promise<Book> {
+  return readBook(context.db, found(await findOwnCourse(context, id), 'course'));
+}
+
+function whole<Item>(items: Item[]): Page<Item> {
+  return wholeList(items);
+}
+
+function bookAsCsv(book: Book, timeZone: string): string {
+  const taken = takenIn(book);
+  const times = taken.map(({ start }) => wallClockAt(start, timeZone).replace('T', ' '));
+  const rows = book.students.map(({ name, studentNo }, index) => {
+    const { attended, held, percent } = standingIn(book, index);
+    const marks = taken.map((session) => statusIn(session, index)).map((status) => status && STATUS_LABELS[status]);
+    return [studentNo, name, attended, held, percent?.toFixed(1), ...marks];
+  });
+  return writeCsv(['Student number', 'Name', 'Attended', 'Held', 'Percent', ...times], rows);
+}
+
+export const registerHandlers: Handlers<typeof registerApi> = {
+  sync: syncAttendance,
+  book: (context, { id }) => ownBook(context, id),
+  classes: async (context) => whole(await taughtClasses(context)),
+
+  async read(context, { id }) {
+    const session = await taughtClass(context, id);
+    const rows = (await registerRows(context.db, session)).map(({ studentId, name, studentNo, status, ...mark }) => {
+      const markedAt = status && mark.markedMs !== null ? new Date(mark.markedMs).toISOString() : null;
+      return { studentId, name, studentNo, status, markedBy: status && mark.markedBy, markedAt };
+    });
+    return { ...whole(rows), courseId: session.courseId };
+  },
+
+  async history(context, { id, studentId }) {
+    await taughtClass(context, id);
+    const marks = await markHistory(context.db, id, studentId);
+    return whole(marks.map((mark) => ({ ...mark, markedAt: new Date(mark.markedMs).toISOString() })));
+  },
+
+  async export(context, { id }) {
+    const book = await ownBook(context, id);
+    return csvDownload(`${book.code} attendance`, bookAsCsv(book, context.institution.timeZone));
+  },
+};
+
+export const attendanceHandlers: Handlers<typeof attendanceApi> = {
+  courses: attendanceByCourse,
+  below: listBelowThreshold,
+
+  async summary(context) {
+    const { db, user, now } = context;
+    const { courses, overall } = await studentStanding(context, user.id);
+    const courseIds = courses.filter(({ current }) => current).map(({ courseId }) => courseId);
+    const left = await remainingClasses(db, { studentId: user.id, courseIds, now });
+    const remaining = new Map(left.map((course) => [course.courseId, course.remaining]));
+    const items = courses.map((course) => ({ ...course, remaining: remaining.get(course.courseId) ?? 0 }));
+    return { ...whole(items), overall };
+  },
+
+  async own(context, { id }) {
+    found(await findOwnCourse(context, id), 'course');
+    return whole(await ownMarks(context.db, { studentId: context.user.id, courseId: id }));
+  },
+};

@@ -1,0 +1,32 @@
+import { byUrgency, type AssignmentSummary } from '#models/assignment';
+import type { Page } from '#models/fields';
+import { matchesWords, searchWords } from '#models/search';
+import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../../data/assignments';
+import { pageFrom } from '../../data/paging';
+import type { Viewer } from '../../data/scopes';
+import { assignmentsOfStudent } from '../../data/student-work';
+
+/** With `status: 'due'` it is a student's "Assignments due", and costs one prepared statement. */
+export async function listAssignments(
+  viewer: Viewer & { now: string },
+  filter: AssignmentFilter,
+): Promise<Page<AssignmentSummary>> {
+  if (viewer.user.role !== 'student') return listSetAssignments(viewer, filter);
+
+  // A student has at most a few hundred, so one prepared statement and a filter here beat building a query each time.
+  const { courseId, status, q, limit, offset } = filter;
+  const words = searchWords(q);
+  const scope = status === 'due' ? { from: viewer.today, onlyUnsubmitted: true } : {};
+  const matching = (await assignmentsOfStudent(viewer, scope))
+    .filter((row) => (courseId ? row.courseId === courseId : !row.archived))
+    .filter((row) => !status || (row.submission?.status ?? 'due') === status)
+    .filter((row) => matchesWords(row.search, words))
+    .sort(byUrgency(viewer.now));
+  return pageFrom(matching, { limit, offset });
+}
+
+/** For the calendar feed: the viewer's deadlines from a date on. A student's include their extensions. */
+export async function dueDatesFrom(viewer: Viewer, from: string): Promise<AssignmentSummary[]> {
+  if (viewer.user.role !== 'student') return setAssignmentsDueFrom(viewer, from);
+  return (await assignmentsOfStudent(viewer, { from })).filter(({ archived, dueAt }) => !archived && dueAt >= from);
+}

@@ -1,0 +1,43 @@
+import { stateOf, WORK_STATE_LABELS } from '#models/assignment';
+import type { assignmentsApi } from '#models/assignments.api';
+import { found } from '#models/refusal';
+import { wallClockAt } from '#models/wall-clock';
+import { findAssignment } from '../../data/assignments';
+import { classWork } from '../../data/student-work';
+import { feedbackByStudent } from '../../data/submissions';
+import { writeCsv } from '../../providers/sheets/write-csv';
+import { csvDownload, type Handler } from '../handlers';
+
+const HEADINGS = [
+  'Student number',
+  'Name',
+  'E-mail',
+  'Status',
+  'Due',
+  'Submitted',
+  'Late',
+  'Version',
+  'Marks',
+  'Out of',
+  'Feedback',
+];
+
+export const exportMarks: Handler<typeof assignmentsApi.exportMarks> = async (context, { id }) => {
+  const { courseCode, title, maxMarks } = found(await findAssignment(context, id), 'assignment');
+  const feedback = await feedbackByStudent(context.db, id);
+  const local = (instant: string): string => wallClockAt(instant, context.institution.timeZone).replace('T', ' ');
+  const rows = (await classWork(context, id)).map(({ submission, ...student }) => [
+    student.studentNo,
+    student.name,
+    student.email,
+    WORK_STATE_LABELS[stateOf({ ...student, submission }, context.now)],
+    local(student.dueAt),
+    submission && local(submission.submittedAt),
+    submission && (submission.late ? 'Yes' : 'No'),
+    submission?.version,
+    submission?.marks,
+    maxMarks,
+    feedback.get(student.studentId),
+  ]);
+  return csvDownload(`${courseCode} ${title} marks`, writeCsv(HEADINGS, rows));
+};

@@ -1,0 +1,38 @@
+import type { materialsApi } from '#models/materials.api';
+import { found } from '#models/refusal';
+import { findOwnCourse } from '../../data/courses';
+import { deleteMaterial, findMaterial, insertMaterial, renameMaterial } from '../../data/materials';
+import { audit } from '../audit';
+import { ownUpload } from '../files';
+import type { Handlers } from '../handlers';
+import { tell } from '../transaction';
+
+export const materialsHandlers: Handlers<typeof materialsApi> = {
+  async add(tx, { id: courseId, title, fileId }) {
+    found(await findOwnCourse(tx, courseId), 'course');
+    await ownUpload(tx, fileId);
+    const id = await insertMaterial(tx.db, { courseId, title, fileId, createdAt: tx.now });
+    tell(tx, { courseId });
+    return found(await findMaterial(tx, id), 'material');
+  },
+
+  async rename(tx, { id, title }) {
+    const material = found(await findMaterial(tx, id), 'material');
+    await renameMaterial(tx.db, id, title);
+    tell(tx, { courseId: material.courseId });
+    return { ...material, title };
+  },
+
+  async remove(tx, { id }) {
+    const { courseId, title, fileId } = found(await findMaterial(tx, id), 'material');
+    await deleteMaterial(tx.db, id);
+    await audit(tx, {
+      action: 'material.delete',
+      recordId: id,
+      summary: `Removed the material ${title}`,
+      details: { courseId, fileId },
+    });
+    tell(tx, { courseId });
+    return {};
+  },
+};

@@ -1,0 +1,69 @@
+import type { calendarApi } from '#models/calendar.api';
+import { addDays } from '#models/days';
+import { paperEnd, paperLabel } from '#models/exam';
+import { found } from '#models/refusal';
+import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable';
+import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/calendar-feeds';
+import { papersBetween } from '../../data/exam-schedule';
+import { asMember, type Viewer } from '../../data/scopes';
+import { listClasses } from '../../data/sessions';
+import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../../providers/calendar';
+import { digest, randomToken } from '../../providers/tokens';
+import { dueDatesFrom } from '../coursework/assignment-lists';
+import type { PublicContext } from '../context';
+import { Download, type Handlers } from '../handlers';
+
+async function eventsOf(context: PublicContext, viewer: Viewer): Promise<CalendarEvent[]> {
+  const { publicUrl } = context.runtime.settings;
+  const { host } = new URL(publicUrl);
+  const span = { from: addDays(context.today, -RECENT_DAYS), to: addDays(context.today, LONGEST_SPAN_DAYS) };
+  const classes = (await listClasses(viewer, span)).map((session) => ({
+    ...session,
+    uid: `class-${session.id}@${host}`,
+    title: `${session.code} ${session.title}`,
+    location: session.room,
+    description: session.note,
+    url: `${publicUrl}/courses/${session.courseId}`,
+  }));
+  const papers = (await papersBetween(viewer, span.from, span.to)).map((paper) => ({
+    uid: `paper-${paper.id}@${host}`,
+    title: `${paper.examName}: ${paperLabel(paper)}`,
+    start: paper.date,
+    end: paperEnd(paper),
+    location: paper.room,
+    url: `${publicUrl}/exams/${paper.examId}`,
+  }));
+  const deadlines = (await dueDatesFrom(viewer, span.from)).map(({ id, title, courseCode, dueAt }) => ({
+    uid: `assignment-${id}@${host}`,
+    title: `Due: ${title} (${courseCode})`,
+    start: dueAt,
+    end: dueAt,
+    url: `${publicUrl}/assignments/${id}`,
+  }));
+  return [...classes, ...papers, ...deadlines];
+}
+
+export const calendarHandlers: Handlers<typeof calendarApi> = {
+  status: async ({ db, user }) => ({ createdAt: await findFeedCreatedAt(db, user.id) }),
+
+  async create({ db, user, now, runtime }) {
+    const token = randomToken();
+    await saveFeed(db, { userId: user.id, tokenHash: digest(token), createdAt: now });
+    return { url: `${runtime.settings.publicUrl}/api/calendar/${token}/campus.ics` };
+  },
+
+  async revoke({ db, user }) {
+    await deleteFeed(db, user.id);
+    return {};
+  },
+
+  async feed(context, { token }) {
+    const owner = found(await findFeedOwner(context.db, digest(token)), 'calendar');
+    const events = await eventsOf(context, { ...context, user: asMember(owner) });
+    return new Download(
+      'campus.ics',
+      CALENDAR_TYPE,
+      await writeCalendar(context.institution.name, events, context.now),
+    );
+  },
+};

@@ -1,0 +1,94 @@
+import type { Reply } from '#models/contract';
+import { WEEKDAYS } from '#models/days';
+import { idsOf } from '#models/ids';
+import { found, invalid } from '#models/refusal';
+import { sameWeeklySlot, type Pattern } from '#models/timetable';
+import type { patternsApi } from '#models/timetable.api';
+import { findCourse, findOwnCourse } from '../../data/courses';
+import { lockRow } from '../../data/locks';
+import { wholeList } from '../../data/paging';
+import { deletePattern, findOwnPattern, insertPatterns, listPatterns } from '../../data/patterns';
+import { deleteSessions, listUnmarkedPatternSessions } from '../../data/sessions';
+import { findClashes } from './clashes';
+import type { Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { importTimetable } from './timetable-import';
+import { timetableTemplate } from './timetable-sheet';
+import { tell } from '../transaction';
+import { meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
+
+const describe = ({ weekday, startTime, room }: Omit<Pattern, 'id'>): string =>
+  `${WEEKDAYS[weekday - 1] ?? ''}s at ${startTime}${room ? ` in ${room}` : ''}`;
+
+async function checkIsNew(tx: Tx, pattern: Omit<Pattern, 'id'>, ownId?: string): Promise<void> {
+  await lockRow(tx.db, 'courses', pattern.courseId);
+  const twin = (await listPatterns(tx.db, { courseIds: [pattern.courseId] })).find(
+    (other) => other.id !== ownId && sameWeeklySlot(other, pattern),
+  );
+  if (twin) throw invalid({ startTime: `This course already meets on ${describe(twin)}.` }, 'duplicate');
+}
+
+async function withClashes(tx: Tx, pattern: Pattern): Promise<Reply<typeof patternsApi.create>> {
+  const meetings = (await meetingPlanner(tx))(pattern);
+  const clashes = await findClashes(tx, { courseId: pattern.courseId, patternId: pattern.id, meetings });
+  return { ...pattern, sessionCount: meetings.length, clashes };
+}
+
+export const patternsHandlers: Handlers<typeof patternsApi> = {
+  import: importTimetable,
+  template: timetableTemplate,
+
+  async list(context, { id }) {
+    found(await findOwnCourse(context, id), 'course');
+    const items = await listPatterns(context.db, { courseIds: [id] });
+    return wholeList(items);
+  },
+
+  async create(tx, { id: courseId, room = null, ...weekly }) {
+    const course = found(await findCourse(tx, courseId), 'course');
+    const details = { ...weekly, ...spanWithin(course, weekly), room, courseId };
+    await checkIsNew(tx, details);
+    const patterns = await insertPatterns(tx.db, [details]);
+    await scheduleClasses(tx, patterns);
+    tell(tx, { courseId });
+    return withClashes(tx, found(patterns[0], 'weekly class'));
+  },
+
+  async update(tx, { room = null, ...weekly }) {
+    const before = found(await findOwnPattern(tx, weekly.id), 'weekly class');
+    const { courseId } = before;
+    const course = found(await findCourse(tx, courseId), 'course');
+    const after = { ...weekly, ...spanWithin(course, weekly), room, courseId };
+    await checkIsNew(tx, after, before.id);
+    await reschedule(tx, [{ before, after }]);
+    tell(tx, { courseId });
+    if (describe(before) !== describe(after)) {
+      const title = `${course.code} now meets on ${describe(after)}`;
+      await notify(tx, {
+        to: { courseId, only: 'student' },
+        topic: 'classes',
+        title,
+        body: `It was ${describe(before)}.`,
+        link: '/timetable',
+      });
+    }
+    return withClashes(tx, after);
+  },
+
+  async remove(tx, { id }) {
+    const pattern = found(await findOwnPattern(tx, id), 'weekly class');
+    const { id: courseId, code } = found(await findOwnCourse(tx, pattern.courseId), 'course');
+    const coming = (await listUnmarkedPatternSessions(tx.db, { patternIds: [id] })).filter(
+      ({ start }) => start > tx.now,
+    );
+    await deleteSessions(tx.db, idsOf(coming));
+    await deletePattern(tx.db, id);
+    tell(tx, { courseId });
+    if (coming.length > 0) {
+      const title = `${code} no longer meets on ${describe(pattern)}`;
+      await notify(tx, { to: { courseId, only: 'student' }, topic: 'classes', title, link: '/timetable' });
+    }
+    return {};
+  },
+};

@@ -1,0 +1,115 @@
+import type { Reply } from '#models/contract';
+import { addDays, mondayOf } from '#models/days';
+import { conflict, found } from '#models/refusal';
+import { searchFor } from '#models/search';
+import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable';
+import type { timetableApi } from '#models/timetable.api';
+import { recountAttendance } from '../../data/attendance-tallies';
+import { findCourse, findOwnCourse } from '../../data/courses';
+import { listHolidays } from '../../data/holidays';
+import { lockRow } from '../../data/locks';
+import { wholeList } from '../../data/paging';
+import { asMember } from '../../data/scopes';
+import { deleteSessions, findOwnSession, insertSession, listClasses, updateSession } from '../../data/sessions';
+import { findUser } from '../../data/users';
+import { audit } from '../audit';
+import { findClashes } from './clashes';
+import type { Tx } from '../context';
+import type { Handlers } from '../handlers';
+import { notify } from '../notify';
+import { dateIn, describeInstant } from '../time';
+import { tell } from '../transaction';
+import { meetingPlanner, spanWithin } from './weekly-classes';
+
+async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
+  const session = found(await findOwnSession(tx, id), 'class');
+  const clashes = await findClashes(tx, { courseId: session.courseId, sessionId: id, meetings: [session] });
+  return { ...session, clashes };
+}
+
+function whenAndWhere({ institution }: Tx, { start, room }: Pick<ScheduledClass, 'start' | 'room'>): string {
+  return `${describeInstant(institution.timeZone, start)}${room ? ` in ${room}` : ''}`;
+}
+
+/** Nobody needs to hear of a correction to a class that is over. */
+async function announceChange(tx: Tx, before: ScheduledClass, after: ScheduledClass, title: string): Promise<void> {
+  const { id, courseId, note, day } = after;
+  await audit(tx, { action: 'session.change', recordId: id, summary: title, details: { note } });
+  tell(tx, { courseId });
+  if (before.end <= tx.now && after.end <= tx.now) return;
+  const to = tx.user.role === 'admin' ? { courseId } : ({ courseId, only: 'student' } as const);
+  await notify(tx, { to, topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` });
+}
+
+export const timetableHandlers: Handlers<typeof timetableApi> = {
+  async list(context, { personId, courseId, q, ...given }) {
+    const { db, user, today } = context;
+    const person = personId && user.role === 'admin' ? found(await findUser(db, 'id', personId), 'person') : undefined;
+    if (courseId) found(await findOwnCourse(context, courseId), 'course');
+    const wholeCampus = user.role === 'admin' && !person && !courseId;
+    const from = given.from ?? (wholeCampus ? mondayOf(today) : courseId ? '1900-01-01' : addDays(today, -RECENT_DAYS));
+    const to = given.to ?? (wholeCampus ? addDays(from, 6) : addDays(today, LONGEST_SPAN_DAYS));
+
+    const fits = searchFor(q);
+    const classes = await listClasses(
+      person ? { ...context, user: asMember(person) } : context,
+      { from, to },
+      courseId,
+    );
+    const items = classes.filter(({ code, title, room }) => fits(code, title, room));
+    const holidays = (await listHolidays(db)).filter((holiday) => holiday.from <= to && holiday.to >= from);
+    return { ...wholeList(items), holidays };
+  },
+
+  async clashes(context, { id: courseId, sessionId, patternId, room = null, ...weekly }) {
+    const course = found(await findCourse(context, courseId), 'course');
+    const meetings = (await meetingPlanner(context))({ ...weekly, ...spanWithin(course, weekly), room });
+    const clashes = await findClashes(context, { courseId, sessionId, patternId, meetings });
+    return { clashes };
+  },
+
+  async createSession(tx, { id: courseId, start, end, room = null }) {
+    found(await findOwnCourse(tx, courseId), 'course');
+    const day = dateIn(tx.institution.timeZone, start);
+    const id = await insertSession(tx.db, { courseId, start, end, day, room, cancelled: false });
+    tell(tx, { courseId });
+    return withClashes(tx, id);
+  },
+
+  async moveSession(tx, { id, start, end, room = null, note = null }) {
+    const before = found(await findOwnSession(tx, id), 'class');
+    if (before.cancelled) throw conflict('cancelled', 'This class is cancelled. Put it back before moving it.');
+    const changes = { start, end, room, note, day: dateIn(tx.institution.timeZone, start) };
+    await updateSession(tx.db, id, changes);
+    if (start !== before.start || end !== before.end || room !== before.room) {
+      const onlyRoom = room && start === before.start && end === before.end;
+      const title = `${before.code} on ${whenAndWhere(tx, before)} has moved to ${onlyRoom ? room : whenAndWhere(tx, changes)}`;
+      await announceChange(tx, before, { ...before, ...changes }, title);
+    }
+    return withClashes(tx, id);
+  },
+
+  async cancelSession(tx, { id, cancelled, note = null }) {
+    await lockRow(tx.db, 'sessions', id);
+    const before = found(await findOwnSession(tx, id), 'class');
+    if (before.cancelled === cancelled) return before;
+    const after = { ...before, cancelled, note };
+    await updateSession(tx.db, id, { cancelled, note });
+    await recountAttendance(tx.db, before.courseId);
+    await announceChange(
+      tx,
+      before,
+      after,
+      `${before.code} on ${whenAndWhere(tx, before)} is ${cancelled ? 'cancelled' : 'back on'}`,
+    );
+    return after;
+  },
+
+  async removeSession(tx, { id }) {
+    const session = found(await findOwnSession(tx, id), 'class');
+    if (session.patternId) throw conflict('weekly', 'This class is part of a weekly pattern. Cancel it instead.');
+    await deleteSessions(tx.db, [id]);
+    tell(tx, { courseId: session.courseId });
+    return {};
+  },
+};

@@ -1,0 +1,150 @@
+import type { Term } from '#models/course';
+import { addDays, daysBetween, type DateSpan } from '#models/days';
+import { groupBy } from '#models/group-by';
+import { idsOf } from '#models/ids';
+import { invalid } from '#models/refusal';
+import { LONGEST_SPAN_DAYS, meetingDays, type Pattern } from '#models/timetable';
+import { inChunks } from '../../data/bulk';
+import { listHolidays } from '../../data/holidays';
+import { listPatterns, updatePatterns } from '../../data/patterns';
+import {
+  deleteSessions,
+  insertPatternSessions,
+  listComingSessions,
+  listUnmarkedPatternSessions,
+  retimePatternSessions,
+  setSessionDay,
+  type NewSession,
+} from '../../data/sessions';
+import type { Meeting } from './clashes';
+import type { SystemContext, SystemTx } from '../context';
+import { dateIn, instantAt } from '../time';
+
+export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
+type TermDates = Pick<Term, 'start' | 'end'>;
+
+const PATTERNS_AT_A_TIME = 100;
+const LAST_DAY = '9999-12-31';
+
+/** The given days, or else the term's. */
+export function spanWithin(
+  term: { termStart: string; termEnd: string },
+  given: { from?: string | null; to?: string | null },
+): DateSpan {
+  const [from, to] = [given.from ?? term.termStart, given.to ?? term.termEnd];
+  if (from > to) throw invalid({ [given.from ? 'from' : 'to']: 'These dates leave no days in the term.' });
+  if (daysBetween(from, to) > LONGEST_SPAN_DAYS)
+    throw invalid({ to: `A weekly class can run for at most ${LONGEST_SPAN_DAYS} days.` });
+  return { from, to };
+}
+
+/** Gives a function from a weekly class to its meetings, which keep their wall-clock time when the clocks change. */
+export async function meetingPlanner({ db, institution }: SystemContext): Promise<(weekly: Weekly) => Meeting[]> {
+  const holidays = await listHolidays(db);
+  // A whole timetable has few distinct times, and converting one is slow.
+  const instants = new Map<string, string>();
+  const at = (day: string, time: string): string => {
+    const instant = instants.get(day + time) ?? instantAt(institution.timeZone, day, time);
+    instants.set(day + time, instant);
+    return instant;
+  };
+  return (weekly) =>
+    meetingDays(weekly, holidays).map((day) => ({
+      day,
+      start: at(day, weekly.startTime),
+      end: at(day, weekly.endTime),
+      room: weekly.room,
+    }));
+}
+
+/** Adds the classes that these patterns lack, among those that `wanted` accepts. */
+export async function scheduleClasses(
+  tx: SystemTx,
+  patterns: Pattern[],
+  wanted: (meeting: Meeting) => boolean = () => true,
+): Promise<void> {
+  const meetingsOf = await meetingPlanner(tx);
+  const sessions = patterns.flatMap((pattern) =>
+    meetingsOf(pattern)
+      .filter(wanted)
+      .map((meeting) => ({
+        ...meeting,
+        courseId: pattern.courseId,
+        cancelled: false,
+        patternId: pattern.id,
+        patternDay: meeting.day,
+      })),
+  );
+  await insertPatternSessions(tx.db, sessions);
+}
+
+export interface PatternChange {
+  before: Pattern;
+  after: Pattern;
+}
+
+/**
+ * Changes patterns from now on. A class that stays on its day keeps its id, so a register waiting on a phone still
+ * finds it, and one that was moved by hand stays where it was put. `formerZone` is the one that they were timed in.
+ */
+export async function reschedule(
+  tx: SystemTx,
+  changes: PatternChange[],
+  formerZone = tx.institution.timeZone,
+): Promise<void> {
+  const formerly = await meetingPlanner({ ...tx, institution: { ...tx.institution, timeZone: formerZone } });
+  const henceforth = await meetingPlanner(tx);
+  const byDay = (meetings: Meeting[]): Map<string | null, Meeting> => new Map(meetings.map((one) => [one.day, one]));
+
+  await inChunks(
+    changes,
+    async (chunk) => {
+      const patternIds = chunk.map(({ before }) => before.id);
+      const stored = groupBy(await listUnmarkedPatternSessions(tx.db, { patternIds }), ({ patternId }) => patternId);
+      const dropped: string[] = [];
+      const retimed: NewSession[] = [];
+      for (const { before, after } of chunk) {
+        const [old, planned] = [byDay(formerly(before)), byDay(henceforth(after))];
+        for (const { id, ...session } of stored.get(before.id) ?? []) {
+          const [was, next] = [old.get(session.patternDay), planned.get(session.patternDay)];
+          if (session.start <= tx.now) continue;
+          if (!next) dropped.push(id);
+          else if (isSameMeeting(was, session) && !isSameMeeting(next, session))
+            retimed.push({ ...session, ...next, cancelled: false });
+        }
+      }
+      await deleteSessions(tx.db, dropped);
+      await retimePatternSessions(tx.db, retimed);
+    },
+    PATTERNS_AT_A_TIME,
+  );
+  const patterns = changes.map(({ after }) => after);
+  await updatePatterns(tx.db, patterns);
+  await scheduleClasses(tx, patterns, ({ start }) => start > tx.now);
+}
+
+function isSameMeeting(one: Meeting | undefined, other: Meeting): boolean {
+  return one?.start === other.start && one.end === other.end && one.room === other.room;
+}
+
+/** Weekly classes that began or ended with their term go on doing so when its dates change. */
+export async function followTerm(tx: SystemTx, courseIds: string[], was: TermDates, is: TermDates): Promise<void> {
+  const changes = (await listPatterns(tx.db, { courseIds })).flatMap((before) => {
+    const from = before.from === was.start ? is.start : before.from;
+    const to = before.to === was.end ? is.end : before.to;
+    const fits = from <= to && daysBetween(from, to) <= LONGEST_SPAN_DAYS;
+    return fits && (from !== before.from || to !== before.to) ? [{ before, after: { ...before, from, to } }] : [];
+  });
+  await reschedule(tx, changes);
+}
+
+/** Coming weekly classes keep their time on the clock. Any other coming class keeps its moment, and so may change its date. */
+export async function followZone(tx: SystemTx, formerZone: string): Promise<void> {
+  const patterns = await listPatterns(tx.db, { from: addDays(tx.today, -1), to: LAST_DAY });
+  const unchanged = patterns.map((pattern) => ({ before: pattern, after: pattern }));
+  await reschedule(tx, unchanged, formerZone);
+
+  const dayOf = ({ start }: { start: string }): string => dateIn(tx.institution.timeZone, start);
+  const misdated = (await listComingSessions(tx.db, tx.now)).filter((session) => session.day !== dayOf(session));
+  for (const [day, sessions] of groupBy(misdated, dayOf)) await setSessionDay(tx.db, idsOf(sessions), day);
+}
