@@ -4,9 +4,9 @@ import { enterDemo } from './support/demo-campus';
 import type { Person } from './support/campus';
 import { signIn } from './support/screens';
 import { Walker } from './support/walker';
-import { buildAll } from './build-steps';
-import { chromiumOptions } from './chromium';
-import { ServerProcess } from './server-process';
+import { buildAll } from '../scripts/build-steps';
+import { chromiumOptions } from '../scripts/chromium';
+import { ServerProcess } from '../scripts/server-process';
 
 const FOLDER = 'docs/screenshots';
 const PHONE = { width: 375, height: 760 };

@@ -38,7 +38,9 @@ export function buildApp(configuration: AppConfiguration): Promise<void> {
   return whenChanged(step, async () => {
     report(`Building the app (${configuration})…`);
     const ng = ['node_modules/@angular/cli/bin/ng.js', 'build', 'app', '--configuration', configuration];
-    const { ok, output } = await run(process.execPath, [...ng, '--no-progress'], { stdio: 'pipe' });
+    // Merges the many small chunks that the first screens share, each of which costs a slow phone a fetch.
+    const env = { NG_BUILD_OPTIMIZE_CHUNKS: String(configuration === 'production') };
+    const { ok, output } = await run(process.execPath, [...ng, '--no-progress'], { stdio: 'pipe', env });
     if (!ok) throw new SetupError(`${output}\nThe app could not be built.`);
     // The table of a hundred chunks would bury the set-up link; warnings follow it.
     if (output.includes('▲')) report(output.slice(output.indexOf('▲')));

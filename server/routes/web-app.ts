@@ -6,7 +6,7 @@ import type { Settings } from '../config/settings';
 import { AREAS } from './areas';
 
 /** The build puts a hash of the content in these names, so they never change. */
-const FINGERPRINTED = /-[A-Z0-9]{8}\.\w+(\.br|\.gz)?$/;
+const FINGERPRINTED = /^(chunk|main|styles|media\/.+)-[\w-]{8}\.\w+$/;
 
 function contentSecurityPolicy(settings: Settings): Record<string, string[]> {
   const directives: Record<string, string[]> = {
