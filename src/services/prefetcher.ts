@@ -7,7 +7,6 @@ import { Answers, readOf } from '../data/answers';
 import { Changes, touches, type Change } from '../data/changes';
 import { Identity } from '../data/identity';
 import { Offline } from '../data/offline';
-import { PREFETCH } from './prefetch/all';
 import type { Save } from './prefetch/step';
 import { Session } from './session';
 
@@ -71,8 +70,10 @@ export class Prefetcher {
     const owner = this.identity.owner();
     const user = this.session.user();
     if (!user) return;
-    this.wasCutShort = false;
-    const steps = PREFETCH.filter(({ roles }) => roles.includes(user.role));
+    // Loaded only now: the steps bring in every area's contracts, which the first screen should not wait for.
+    const all = await import('./prefetch/all').catch(() => undefined);
+    this.wasCutShort = !all;
+    const steps = all?.PREFETCH.filter(({ roles }) => roles.includes(user.role)) ?? [];
     const saves: Promise<unknown>[] = [];
     const save: Save = (route, input) => {
       const saving = this.limit(() => this.save(owner, route, input));

@@ -46,6 +46,11 @@ export class Session {
   readonly endedBecause = this.ending.asReadonly();
 
   constructor() {
+    // Opening storage is slow on a cheap phone, so it starts while the first screen is still loading. A failure
+    // shows where a store is used.
+    const remembered = this.identity.owner();
+    if (remembered)
+      void Promise.allSettled([this.stores.open(remembered, 'answers'), this.stores.open(remembered, 'outbox')]);
     this.identity.ended.subscribe(({ owner, why }) => {
       this.ending.set(why);
       this.wiping = Promise.allSettled(this.wipes.map((wipe) => wipe(owner)));

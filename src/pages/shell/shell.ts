@@ -3,6 +3,7 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { BACKGROUND_SERVICES } from '../../services/background';
 import { Prefetcher } from '../../services/prefetcher';
 import { SearchDialog } from '../search/search-dialog';
+import { injectIsDesk } from '../shared/width';
 import { SideMenu } from './side-menu';
 import { SyncBanner } from './sync-banner';
 import { TabBar } from './tab-bar';
@@ -14,11 +15,15 @@ import { TabBar } from './tab-bar';
   host: { '[attr.data-offline-ready]': 'prefetcher.ready()' },
   template: `
     <button type="button" class="button primary skip desk-only" (click)="skipTo(pages)">Skip to content</button>
-    <app-side-menu class="desk-only" />
+    @if (isDesk()) {
+      <app-side-menu />
+    }
     <div class="column">
       <app-sync-banner />
       <div #pages class="pages" tabindex="-1"><ion-router-outlet /></div>
-      <app-tab-bar class="phone-only" />
+      @if (!isDesk()) {
+        <app-tab-bar />
+      }
     </div>
     <app-search-dialog />
   `,
@@ -26,6 +31,7 @@ import { TabBar } from './tab-bar';
 })
 export class Shell {
   protected readonly prefetcher = inject(Prefetcher);
+  protected readonly isDesk = injectIsDesk();
 
   constructor() {
     for (const service of BACKGROUND_SERVICES) inject(service);
