@@ -165,7 +165,8 @@ test('a register is searched, typed, kept through a reload, and shown in the gri
 
   await page.goto(`/attendance/${course.id}`);
   const download = page.waitForEvent('download');
-  await press(page, 'Export CSV');
+  await press(page, 'More actions');
+  await page.getByText('Export CSV').click();
   expect(readFileSync(await (await download).path(), 'utf8')).toContain('Chloé Zhao,0,1,0.0,Absent');
   await page.getByRole('row', { name: NAMES[0] }).getByRole('button', { name: 'Late' }).click();
   await expect(page.locator('ion-modal').getByRole('listitem')).toHaveText([/Lise Meitner.*Late/, /Amara.*Absent/]);

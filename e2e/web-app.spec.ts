@@ -62,8 +62,8 @@ test('pulling a page down with a finger refreshes it', async ({ newPage, campus 
   await expect(page.getByText('Optics')).toBeHidden();
 
   const screen = await page.context().newCDPSession(page);
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 100, y: 90 }] });
-  for (let y = 110; y < 600; y += 20)
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 100, y: 180 }] });
+  for (let y = 200; y < 660; y += 20)
     await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 100, y }] });
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(page.getByText('Optics')).toBeVisible({ timeout: 5000 });

@@ -6,7 +6,7 @@
     [filters]="filters()"
     [link]="link"
     [actions]="rowActions"
-    [bulk]="bulk"
+    [bulk]="bulk()"
   >
     <ng-template appColumn="Name" [of]="list" let-person>{{ person.name }}</ng-template>
     <ng-template appColumn="Role" [of]="list" let-person>{{ roleLabels[person.role] }}</ng-template>

@@ -17,7 +17,7 @@ import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { urlParam } from '../shared/url-params';
 import { AccountStamp } from './account-stamp';
-import { Invitations } from '../shared/invitations';
+import { injectSendsMail, Invitations } from '../shared/invitations';
 import { InviteDialog } from './invite-dialog';
 import { PersonEditor } from './person-editor';
 
@@ -67,13 +67,14 @@ export class PeoplePage {
     { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
   ];
 
-  protected readonly bulk: BulkAction<Person>[] = [
-    { label: 'Mail invitations', run: (people) => this.mail(people) },
+  private readonly sendsMail = injectSendsMail();
+  protected readonly bulk = computed<BulkAction<Person>[]>(() => [
+    ...(this.sendsMail() ? [{ label: 'Mail invitations', run: (people: Person[]) => this.mail(people) }] : []),
     { label: 'Print invitations', run: (people) => this.feedback.run(() => this.invitations.print(idsOf(people))) },
     { label: 'Move to a cohort', run: (people) => this.move('cohorts', people) },
     { label: 'Move to a department', run: (people) => this.move('departments', people) },
     { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
-  ];
+  ]);
 
   protected readonly link = ({ id }: Person): string => `/people/${id}`;
   protected readonly rowActions = (person: Person): Action[] => this.editor().actionsFor(person);

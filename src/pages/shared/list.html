@@ -48,7 +48,7 @@
   } @else if (isFiltered()) {
     <app-empty
       role="status"
-      text="Check the spelling, or try fewer filters."
+      [text]="search() ? 'Check the spelling, or try fewer filters.' : 'Try fewer filters.'"
       [heading]="'No ' + nouns() + ' match'"
       [icon]="searchIcon"
     >
