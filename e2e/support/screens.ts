@@ -3,8 +3,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 export const PHONE = { width: 360, height: 740 };
 export const DESK = { width: 1280, height: 800 };
 
-export const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true }).click();
+/** While one screen replaces another both are in the page, and a click would hold on to the one that is leaving. */
+export function arrived(within: Page | Locator): Promise<void> {
+  const page = 'page' in within ? within.page() : within;
+  return expect(page.locator('ion-router-outlet > .ion-page:not(.ion-page-hidden)').nth(1)).toBeHidden();
+}
+
+export async function press(within: Page | Locator, name: string | RegExp): Promise<void> {
+  await arrived(within);
+  await within.getByRole('button', { name, exact: true }).click();
+}
 
 /** Where a dialog or a toolbar repeats a button of the page, this is the later one. */
 export const pressLast = (page: Page, name: string | RegExp) =>

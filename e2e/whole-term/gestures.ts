@@ -1,10 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { press } from '../support/screens';
+import { arrived, press } from '../support/screens';
 
 type Name = string | RegExp;
 
-export function follow(within: Page | Locator, name: Name): Promise<void> {
-  return within.getByRole('link', { name }).first().click();
+export async function follow(within: Page | Locator, name: Name): Promise<void> {
+  await arrived(within);
+  await within.getByRole('link', { name }).first().click();
 }
 
 export async function fill(within: Page | Locator, fields: Record<string, string>): Promise<void> {
