@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { ExamForm, FormStatus } from '#models/exam';
 import type { ListedForm } from '#models/exam-forms.api';
 import type { Page, Paging } from '#models/fields';
@@ -129,4 +130,14 @@ export async function decideForms(db: Db, examId: string, studentIds: string[], 
     .where('examId', '=', examId)
     .where('studentId', 'in', studentIds)
     .execute();
+}
+
+/** Puts a paper on every form that has one of the others. */
+export async function addToFormsWith(db: Db, paperId: string, otherIds: string[]): Promise<void> {
+  const forms = db
+    .selectFrom('formPapers')
+    .select(['formId', sql<string>`cast(${paperId} as bigint)`.as('paperId')])
+    .distinct()
+    .where('paperId', 'in', otherIds);
+  await db.insertInto('formPapers').columns(['formId', 'paperId']).expression(forms).execute();
 }

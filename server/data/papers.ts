@@ -63,6 +63,27 @@ export async function ownPapersOf(viewer: Viewer, examId: string): Promise<Paper
   return (await selectPapers(viewer.db).where('examId', '=', examId).where(concerns(viewer)).execute()).map(asPaper);
 }
 
+/** The other exams with an ordinary paper in one course, in a term's courses or else in this exam's. */
+export function otherExamsOf(
+  db: Db,
+  examId: string,
+  { courseId, termId }: { courseId?: string; termId?: string },
+): Promise<{ name: string; courseCount: number }[]> {
+  const ordinary = db.selectFrom('papers').where('retake', '=', false);
+  return ordinary
+    .innerJoin('exams', 'exams.id', 'papers.examId')
+    .innerJoin('courses', 'courses.id', 'papers.courseId')
+    .select(({ fn }) => ['exams.name', fn.count<number>('courseId').distinct().as('courseCount')])
+    .where('examId', '<>', examId)
+    .where((eb) => eb.and({ courseId, 'courses.termId': termId }))
+    .$if(!courseId && !termId, (papers) =>
+      papers.where('courseId', 'in', ordinary.select('courseId').where('examId', '=', examId)),
+    )
+    .groupBy(['exams.id', 'exams.name'])
+    .orderBy('exams.id')
+    .execute();
+}
+
 export async function insertPapers(db: Db, papers: NewPaper[]): Promise<string[]> {
   const added: string[] = [];
   await inChunks(papers, async (chunk) => {

@@ -4,6 +4,7 @@ import { id, instant } from './fields';
 import { combinedPercent, gpaOf, gradedAt, isPass } from './grades';
 import { groupBy } from './group-by';
 import { hundredths, markFields } from './mark';
+import { listed } from './plural';
 import { gradedFields, type ExamResult, type Result } from './result';
 import { sumOf } from './sum';
 
@@ -65,7 +66,7 @@ function attemptOf(papers: [Result, ...Result[]]): Attempt {
   };
 }
 
-function inOrderSat(a: Pick<Result, 'date' | 'examId'>, b: Pick<Result, 'date' | 'examId'>): number {
+export function inOrderSat(a: Pick<Result, 'date' | 'examId'>, b: Pick<Result, 'date' | 'examId'>): number {
   return a.date === b.date ? Number(a.examId) - Number(b.examId) : a.date < b.date ? -1 : 1;
 }
 
@@ -79,6 +80,33 @@ export function attemptsOf(results: readonly Result[]): Attempt[] {
 export function countingAttempts(attempts: readonly Attempt[]): Attempt[] {
   const courses = groupBy(attempts, ({ courseCode }) => codeKey(courseCode));
   return Array.from(courses.values(), (all) => all.findLast(({ code }) => code !== 'AB') ?? all.at(-1) ?? all[0]);
+}
+
+/** The attempt at the same course that counts in place of this one, if another does. */
+export function countedInstead(attempts: readonly Attempt[], of: Attempt): Attempt | undefined {
+  const [counting] = countingAttempts(
+    attempts.filter(({ courseCode }) => codeKey(courseCode) === codeKey(of.courseCode)),
+  );
+  return counting === of ? undefined : counting;
+}
+
+/** Says where a result of this exam displaces another in the cumulative GPA, or is displaced. */
+export function replacementSentences(attempts: readonly Attempt[], examId: string): string[] {
+  const pairs = attempts.flatMap((dropped) => {
+    const kept = countedInstead(attempts, dropped);
+    return kept && [kept.examId, dropped.examId].includes(examId) ? [{ kept, dropped }] : [];
+  });
+  const byExams = groupBy(pairs, ({ kept, dropped }) => `${kept.examId} ${dropped.examId}`);
+  return Array.from(byExams.values(), (alike) => {
+    const { kept, dropped } = alike[0];
+    const codes = listed(alike.map((pair) => pair.kept.courseCode));
+    return `For ${codes}, your result in ${examBeside(kept, dropped)} counts in place of ${examBeside(dropped, kept)}.`;
+  });
+}
+
+/** An attempt's exam, with its term where that differs from the other's. */
+export function examBeside({ examName, termName }: Attempt, other: Pick<Attempt, 'termName'>): string {
+  return termName === other.termName ? examName : `${examName} (${termName})`;
 }
 
 /** Each exam with its GPA, the earliest first. */
@@ -114,12 +142,12 @@ export function recordOf(results: readonly Result[]): AcademicRecord {
     groupBy(attempts, ({ termName }) => termName),
     ([name, inTerm]) => {
       const courses = countingAttempts(inTerm);
-      const listed = inTerm.map((each) => ({
+      const shown = inTerm.map((each) => ({
         ...each,
         retake: each.retake || followsFailure(each),
         counts: counting.includes(each),
       }));
-      return { name, attempts: listed, gpa: gpaOf(courses), ...creditsOf(courses) };
+      return { name, attempts: shown, gpa: gpaOf(courses), ...creditsOf(courses) };
     },
   );
   return { terms, cumulativeGpa: gpaOf(counting), ...creditsOf(counting) };

@@ -23,7 +23,7 @@ export const documentsApi = {
     summary: 'The hall tickets and transcripts issued for a student, the latest first',
     roles: ADMIN,
     offline: 'cache',
-    tags: ['exams', 'results'],
+    tags: ['documents', 'exams', 'results'],
     input: z.object({ ...paging, studentId: id }),
     reply: pageOf(z.extend(heading, { id, examName: z.nullable(z.string()) })),
   },

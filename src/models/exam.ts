@@ -91,6 +91,16 @@ export function formWindow(of: Pick<Exam, 'status' | 'formOpen' | 'formClose'>, 
   return of.status === 'draft' || now < of.formOpen ? 'not-yet' : 'open';
 }
 
+/** Whether a student with this form, or with none, should send one now. */
+export function needsForm(of: Parameters<typeof formWindow>[0], form: FormStatus | null, now: string): boolean {
+  return (form === null || form === 'rejected') && formWindow(of, now) === 'open';
+}
+
+/** A course's papers make one grade, so whoever sits one of them sits them all. */
+export function areSatTogether(a: Pick<Paper, 'courseId' | 'retake'>, b: Pick<Paper, 'courseId' | 'retake'>): boolean {
+  return a.courseId === b.courseId && a.retake === b.retake;
+}
+
 /** "Databases", or "Databases (Practical)". */
 export function paperTitle({ courseTitle, name }: Pick<Paper, 'courseTitle' | 'name'>): string {
   return name ? `${courseTitle} (${name})` : courseTitle;

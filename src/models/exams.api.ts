@@ -129,6 +129,15 @@ export const papersApi = {
     input: z.object({ id, ...paging }),
     reply: pageOf(z.extend(paper, { candidateCount: z.number() })),
   },
+  otherExams: {
+    ...read,
+    path: '/exams/:id/other-exams',
+    summary: "The other exams of one course, of a term's courses or by default of this exam's, retakes aside",
+    roles: ADMIN,
+    tags: ['papers'],
+    input: z.object({ id, courseId: z.optional(id), termId: z.optional(id) }),
+    reply: pageOf(z.object({ name: z.string(), courseCount: z.number() })),
+  },
   create: {
     ...paperWrite,
     method: 'POST',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { recordOf } from './academic-record';
+import { attemptsOf, recordOf, replacementSentences } from './academic-record';
 import { classAverageOf, distributionOf } from './distribution';
 import { combinedPercent, describeGpa, gpaOf, GRADE_TABLE, gradedAt, gradedMark, GRADES } from './grades';
 import { fieldsOf, readMark, type Mark } from './mark';
@@ -85,6 +85,20 @@ test('the latest attempt that was sat counts, in whatever order results come', (
   expect(recordOf([sat(1, 'MA1', 4, 90), sat(2, 'MA1', 4, 45)]).cumulativeGpa).toBe(5);
   expect(recordOf([sat(1, 'MA1', 4, 'AB')]).cumulativeGpa).toBe(0);
   expect(recordOf([sat(1, 'MA1', 4, 90), sat(1, 'CS1', 4, 'WH')]).cumulativeGpa).toBeNull();
+});
+
+test('a student is told which result counts in place of which', () => {
+  const [midTerm, finals] = ['Mid-terms', 'Finals'].map((examName) => ({ examName, termName: 'Spring' }));
+  const attempts = attemptsOf([
+    ...['CS1', 'MA1', 'PH1'].map((code) => sat(1, code, 4, 90, midTerm)),
+    ...[sat(2, 'CS1', 4, 45, finals), sat(2, 'MA1', 4, 30, finals), sat(2, 'PH1', 4, 'AB', finals)],
+    sat(3, 'EN1', 2, 70),
+  ]);
+  expect(replacementSentences(attempts, '2')).toEqual([
+    'For CS1 and MA1, your result in Finals counts in place of Mid-terms.',
+    'For PH1, your result in Mid-terms counts in place of Finals.',
+  ]);
+  expect(replacementSentences(attempts, '3')).toEqual([]);
 });
 
 test('the class average leaves out absentees and needs five marks', () => {

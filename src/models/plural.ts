@@ -10,3 +10,8 @@ export function pluralOf(noun: string): string {
 export function counted(count: number, noun: string, plural = pluralOf(noun)): string {
   return `${grouped.format(count)} ${count === 1 ? noun : plural}`;
 }
+
+/** "A, B and C". */
+export function listed(words: readonly string[]): string {
+  return new Intl.ListFormat('en-GB').format(words);
+}

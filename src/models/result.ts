@@ -3,6 +3,7 @@ import { paperTitle } from './exam';
 import { id, instant } from './fields';
 import { GRADES, percentOf } from './grades';
 import { markFields } from './mark';
+import { listed } from './plural';
 
 export const RE_EVALUATION_STATUSES = ['pending', 'revised', 'upheld'] as const;
 export type ReEvaluationStatus = (typeof RE_EVALUATION_STATUSES)[number];
@@ -62,7 +63,7 @@ export function strengthsSentence(results: readonly Result[]): string | undefine
   if (best === worst) return undefined;
   const papersAt = (percent: number | undefined): string => {
     const titles = ranked.filter((paper) => paper.percent === percent).map(({ title }) => title);
-    return `${titles.length > 1 ? 'were' : 'was'} ${new Intl.ListFormat('en-GB').format(titles)} (${percent}%)`;
+    return `${titles.length > 1 ? 'were' : 'was'} ${listed(titles)} (${percent}%)`;
   };
   return `Your strongest ${papersAt(best)}, and your weakest ${papersAt(worst)}.`;
 }

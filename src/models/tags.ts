@@ -16,6 +16,7 @@ export type Tag =
   | 'timetabler'
   | 'marks'
   | 'results'
+  | 'documents'
   | 'fees'
   | 'leave'
   | 'payroll'

@@ -48,6 +48,15 @@ test("it saves what the person's role needs, and later only what has changed", a
   expect(paths()).toEqual(['/rosters/4', '/rosters/5']);
 });
 
+test("a person's own change is saved soon, also when the server's word of it comes first", async () => {
+  TestBed.inject(Prefetcher);
+  await bench.settle(1_000);
+  paths();
+  for (const own of [false, true]) TestBed.inject(Changes).announce({ tags: ['attendance'], own });
+  await bench.settle(3_000);
+  expect(paths()).toEqual(['/rosters/4', '/rosters/5']);
+});
+
 test('a run that was cut short is finished on reconnecting', async () => {
   bench.reachable = false;
   const prefetcher = TestBed.inject(Prefetcher);

@@ -51,7 +51,8 @@ export class Prefetcher {
     const touched = [...this.upToDate].filter(([, tags]) => touches(change, tags));
     for (const [key] of touched) this.upToDate.delete(key);
     if (this.wasCutShort && change.tags === 'all') this.runWithin(AFTER_SIGN_IN_MS);
-    else if (touched.length > 0)
+    // The server's word of a change can come before the reply to it, and has then marked its reads already.
+    else if (touched.length > 0 || (change.own && this.next))
       this.runWithin(change.own ? AFTER_OWN_CHANGE_MS : AFTER_OTHERS_CHANGE_MS * (0.5 + Math.random()));
   }
 

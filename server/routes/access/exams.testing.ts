@@ -14,6 +14,7 @@ export const access: AccessTable = {
     'DELETE /exams/:id': 'admin',
     'POST /exams/:id/status': 'admin',
     'GET /exams/:id/papers': 'admin',
+    'GET /exams/:id/other-exams': 'admin',
     'POST /exams/:id/papers': 'admin',
     'POST /exams/:id/term-papers': 'admin',
     'PUT /papers/:id': 'admin',

@@ -1,4 +1,5 @@
 import { DOCUMENT_TITLES, type IssuedDocument, type Statement } from '#models/document';
+import { ADMIN } from '#models/roles';
 import { findDocumentSaying, insertDocument, type Subject } from '../../data/documents';
 import { lockRow } from '../../data/locks';
 import type { Block } from '../../providers/pdf/document';
@@ -7,7 +8,7 @@ import { randomToken } from '../../providers/tokens';
 import type { SystemContext } from '../context';
 import { Download } from '../handlers';
 import { dateIn, describeDate } from '../time';
-import { transact } from '../transaction';
+import { tell, transact } from '../transaction';
 
 /**
  * What a document would say if it were issued now, or undefined when the student is no longer entitled to it.
@@ -24,7 +25,9 @@ export async function issueDocument(
   const text = JSON.stringify(statement);
   const { id, kind, issuedAt, token } =
     (await findDocumentSaying(context.db, subject, text)) ??
-    (await transact(context, async ({ db, now }) => {
+    (await transact(context, async (tx) => {
+      const { db, now } = tx;
+      tell(tx, { roles: ADMIN }, ['documents']);
       await lockRow(db, 'users', subject.studentId);
       const row = { ...subject, token: randomToken(), statement: text, issuedAt: now };
       return (await findDocumentSaying(db, subject, text)) ?? insertDocument(db, row);

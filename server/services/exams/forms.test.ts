@@ -173,3 +173,26 @@ test('a revoked document stays revoked, and its replacement has a new link', asy
   const { items } = await campus.admin.call(documentsApi.list, { studentId: student.id });
   expect(items.map(({ standing }) => standing)).toEqual(['valid', 'revoked']);
 });
+
+test("a course's papers are sat together, also one that is added after the form was accepted", async () => {
+  const { id, paperIds, students, courses } = await twoPapers(2);
+  const [both, other] = students;
+  await both.call(api.submit, { id, paperIds });
+  await other.call(api.submit, { id, paperIds: [paperIds[1]] });
+  await campus.admin.call(api.acceptClear, { id });
+  const details = { id, courseId: courses[0].id, name: 'Practical', maxMarks: 20 };
+  const practical = await campus.admin.call(papersApi.create, details);
+
+  const formOf = async (student) => (await student.call(examsApi.read, { id })).form;
+  expect(await formOf(both)).toMatchObject({ status: 'accepted', paperIds: expect.arrayContaining([practical.id]) });
+  expect((await formOf(other)).paperIds).toEqual([paperIds[1]]);
+  expect((await other.send(api.submit, { id, paperIds: [practical.id] })).body.fields.paperIds).toMatch(/one grade/);
+});
+
+test('a student who has sent a form is told of a paper that is added', async () => {
+  const { id, paperIds, student } = await twoPapers();
+  await student.call(api.submit, { id, paperIds });
+  const { id: courseId } = await campus.course({ code: 'LATE1', title: 'Optics', students: [student] });
+  await campus.admin.call(papersApi.create, { id, courseId, maxMarks: 20 });
+  expect(await campus.noticesOf(student)).toContain('LATE1 Optics has been added to Finals');
+});

@@ -1,4 +1,4 @@
-import { formWindow, isBeingPlanned, type Exam } from '#models/exam';
+import { areSatTogether, formWindow, isBeingPlanned, paperLabel, type Exam, type Paper } from '#models/exam';
 import type { examFormsApi } from '#models/exam-forms.api';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
@@ -26,6 +26,13 @@ function checkWindow({ now, institution }: Tx, exam: Exam): void {
   if (window === 'open') return;
   const opens = `Forms open on ${describeInstant(institution.timeZone, exam.formOpen)}.`;
   throw invalid({ paperIds: window === 'closed' ? 'Forms for this exam have closed.' : opens }, 'form_closed');
+}
+
+function checkChoice(open: Paper[], paperIds: string[]): void {
+  const chosen = open.filter(({ id }) => paperIds.includes(id));
+  if (chosen.length < paperIds.length) throw invalid({ paperIds: 'Choose only papers that you may sit.' });
+  const missing = open.find((paper) => !chosen.includes(paper) && chosen.some((other) => areSatTogether(paper, other)));
+  if (missing) throw invalid({ paperIds: `Choose ${paperLabel(missing)} too: a course's papers make one grade.` });
 }
 
 async function announce(tx: Tx, exam: Exam, userIds: string[], status: Verdict, body = ''): Promise<void> {
@@ -66,9 +73,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
     await shareRow(tx.db, 'exams', id);
     checkWindow(tx, found(await findOwnExam(tx, id), 'exam'));
     const before = await findForm(tx.db, tx.today, id, tx.user.id);
-    const open = new Set((await papersOpenTo(tx, id, before?.paperIds)).map((paper) => paper.id));
-    if (!paperIds.every((paperId) => open.has(paperId)))
-      throw invalid({ paperIds: 'Choose only papers that you may sit.' });
+    checkChoice(await papersOpenTo(tx, id, before?.paperIds), paperIds);
     const unchanged =
       before?.paperIds.length === paperIds.length && before.paperIds.every((paperId) => paperIds.includes(paperId));
     if (unchanged && before.status !== 'rejected') return before;

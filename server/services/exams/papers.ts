@@ -1,22 +1,27 @@
-import { MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exam';
+import { areSatTogether, MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exam';
 import type { papersApi } from '#models/exams.api';
+import { idsOf } from '#models/ids';
 import { counted } from '#models/plural';
 import { found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { fold } from '#models/search';
 import { findOwnCourse } from '../../data/courses';
-import { highestMark } from '../../data/marks';
+import { addToFormsWith } from '../../data/exam-forms';
 import { findExam } from '../../data/exams';
+import { highestMark } from '../../data/marks';
 import {
   deletePaper,
   findPaper,
   insertPapers,
   listPapers,
   liveCourseIds,
+  otherExamsOf,
   papersOf,
+  teacherIds,
   updatePaper,
   type PaperDetails,
 } from '../../data/papers';
+import { wholeList } from '../../data/paging';
 import { audit } from '../audit';
 import type { Tx } from '../context';
 import type { Handlers } from '../handlers';
@@ -24,7 +29,7 @@ import { notify } from '../notify';
 import { describeInstant } from '../time';
 import { tell } from '../transaction';
 import { lockUnpublishedExam } from './exams';
-import { peopleAt, withCandidateCounts } from './sitters';
+import { entitledSitters, everyoneIn, peopleAt, withCandidateCounts } from './sitters';
 
 function checkRoomFor(papers: number): void {
   if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });
@@ -61,6 +66,13 @@ export async function announcePapers(
   await notify(tx, { to: { userIds: await peopleAt(tx, exam, papers) }, topic: 'exams', title, body, link });
 }
 
+/** Tells all who may sit them, since a student who has sent a form may now need to change it. */
+async function announceAdded(tx: Tx, exam: Exam, papers: Paper[], title: string, body?: string): Promise<void> {
+  if (exam.status !== 'scheduled') return;
+  const userIds = [...everyoneIn(await entitledSitters(tx, papers)), ...(await teacherIds(tx.db, papers))];
+  await notify(tx, { to: { userIds }, topic: 'exams', title, body, link: `/exams/${exam.id}` });
+}
+
 function whenAndWhere({ institution }: Tx, { date, room }: Paper): string {
   return [date ? describeInstant(institution.timeZone, date) : 'Time to be announced', room].filter(Boolean).join(', ');
 }
@@ -72,6 +84,11 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     return { items: await withCandidateCounts(context, items), total };
   },
 
+  async otherExams({ db }, { id, ...courses }) {
+    found(await findExam(db, id), 'exam');
+    return wholeList(await otherExamsOf(db, id, courses));
+  },
+
   async create(tx, { id: examId, ...details }) {
     const exam = await lockUnpublishedExam(tx, examId);
     if (!(await findOwnCourse(tx, details.courseId))) throw invalid({ courseId: 'Choose a course from the list.' });
@@ -81,7 +98,8 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     checkIsDistinct(details, others);
     const [id = ''] = await insertPapers(tx.db, [{ ...details, examId }]);
     const paper = found(await findPaper(tx.db, id), 'paper');
-    await announcePapers(
+    await addToFormsWith(tx.db, id, idsOf(others.filter((other) => areSatTogether(other, paper))));
+    await announceAdded(
       tx,
       exam,
       [paper],
@@ -107,7 +125,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
       ),
     );
     const papers = (await papersOf(tx.db, examId)).filter(({ id }) => added.has(id));
-    await announcePapers(tx, exam, papers, `Papers have been added to ${exam.name}`);
+    await announceAdded(tx, exam, papers, `Papers have been added to ${exam.name}`);
     if (exam.status !== 'draft') tell(tx, { roles: ROLES });
     return { added: added.size };
   },

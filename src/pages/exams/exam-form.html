@@ -8,7 +8,7 @@
           <h2 id="papers-to-sit" class="sheet-head">Papers that you will sit</h2>
           @for (paper of exam.papers; track paper.id) {
             <label class="row check">
-              <input #box type="checkbox" [checked]="chosen().includes(paper)" (change)="tick(paper.id, box.checked)" />
+              <input #box type="checkbox" [checked]="chosen().includes(paper)" (change)="tick(paper, box.checked)" />
               <app-paper-line [paper]="paper" />
             </label>
           } @empty {
@@ -17,6 +17,11 @@
         </div>
 
         <app-overlap-notice [papers]="chosen()" />
+        @if (atStake(); as grades) {
+          <app-notice heading="This exam replaces earlier results">
+            You have {{ grades }}. What you get now takes its place in your cumulative GPA, even if it is lower.
+          </app-notice>
+        }
         @if (warnings.data(); as warnings) {
           @if (warnings.lowAttendance.length > 0) {
             <app-notice tone="warn" heading="Your attendance is below {{ threshold }}%">

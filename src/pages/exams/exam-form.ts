@@ -1,12 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
+import { attemptsOf, countingAttempts } from '#models/academic-record';
 import { THRESHOLD_PERCENT } from '#models/attendance';
-import { formWindow } from '#models/exam';
+import { codeKey } from '#models/course';
+import { areSatTogether, formWindow, type Paper } from '#models/exam';
 import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi } from '#models/exams.api';
+import { isPass } from '#models/grades';
 import { idsOf } from '#models/ids';
+import { listed } from '#models/plural';
+import { resultsApi } from '#models/results.api';
 import { Connection } from '../../data/connection';
+import { prefetched } from '../../data/prefetched';
 import { query } from '../../data/query';
 import { RouteFormView } from '../shared/form';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -48,6 +54,15 @@ export class ExamFormPage {
     (this.exam.data()?.papers ?? []).filter(({ id }) => this.form.value().paperIds.includes(id)),
   );
 
+  private readonly results = prefetched(resultsApi.list, {});
+  /** The passes that a result in the chosen papers would replace. */
+  protected readonly atStake = computed(() => {
+    const codes = new Set(this.chosen().map(({ courseCode }) => codeKey(courseCode)));
+    const passes = countingAttempts(attemptsOf(this.results()?.items ?? [])).filter(isPass);
+    const replaced = passes.filter(({ courseCode }) => codes.has(codeKey(courseCode)));
+    return listed(replaced.map(({ courseCode, grade }) => `${grade} in ${courseCode}`));
+  });
+
   constructor() {
     effect(() => {
       const exam = this.exam.data();
@@ -58,8 +73,10 @@ export class ExamFormPage {
     });
   }
 
-  protected tick(paperId: string, isTicked: boolean): void {
-    const others = this.form.value().paperIds.filter((id) => id !== paperId);
-    this.form.enter('paperIds', isTicked ? [...others, paperId] : others);
+  protected tick(ticked: Paper, isTicked: boolean): void {
+    const papers = (this.exam.data()?.papers ?? []).filter((paper) =>
+      areSatTogether(paper, ticked) ? isTicked : this.chosen().includes(paper),
+    );
+    this.form.enter('paperIds', idsOf(papers));
   }
 }

@@ -1,11 +1,6 @@
 <app-page heading="Exams" [actions]="actions">
-  @for (exam of formsToSend(); track exam.id) {
-    <app-notice tone="warn" [heading]="'Send your form for ' + exam.name">
-      Forms close on {{ exam.formClose | dateTime }}.
-      <a noticeAction class="button primary" [routerLink]="['/exams', exam.id, 'form']">Fill in the form</a>
-    </app-notice>
-  }
   @if (role === 'student') {
+    <app-forms-to-send />
     <app-overlap-notice [papers]="upcoming()" />
   }
 

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { add } from 'ionicons/icons';
-import { EXAM_STATUSES, formWindow } from '#models/exam';
+import { EXAM_STATUSES } from '#models/exam';
 import { examsApi, type ExamSummary } from '#models/exams.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { FORMAT_PIPES } from '../shared/format-pipes';
+import { FormsToSend } from '../shared/forms-to-send';
 import { LIST, type Filter } from '../shared/list';
-import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
 import { ExamEditor } from './exam-editor';
@@ -20,7 +20,7 @@ import { EXAM_STAMPS, studentStamp, type StampText } from './stamps';
 @Component({
   selector: 'app-exams',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ExamEditor, FORMAT_PIPES, LIST, Notice, OverlapNotice, Page, PaperLine, RouterLink, Stamp],
+  imports: [ExamEditor, FORMAT_PIPES, FormsToSend, LIST, OverlapNotice, Page, PaperLine, RouterLink, Stamp],
   templateUrl: './exams.html',
 })
 export class ExamsPage {
@@ -34,13 +34,6 @@ export class ExamsPage {
   /** The saved schedule may be days old. */
   protected readonly upcoming = computed(() =>
     (this.schedule.data()?.items ?? []).filter(({ date }) => this.formats.dateOf(date) >= this.formats.today()),
-  );
-
-  private readonly exams = query(examsApi.list, () => (this.role === 'student' ? {} : undefined));
-  protected readonly formsToSend = computed(() =>
-    (this.exams.data()?.items ?? []).filter(
-      (exam) => !exam.formStatus && formWindow(exam, new Date().toISOString()) === 'open',
-    ),
   );
 
   protected readonly actions: Action[] = [

@@ -54,6 +54,14 @@ import { PaperLine } from './paper-line';
             <p class="row soft">You have no paper to sit in this exam.</p>
           }
         </section>
+        @if (leftOff().length > 0) {
+          <section class="sheet rows">
+            <h2 class="sheet-head">Not on your form</h2>
+            @for (paper of leftOff(); track paper.id) {
+              <div class="row"><app-paper-line [paper]="paper" /></div>
+            }
+          </section>
+        }
       }
     </app-page>
   `,
@@ -69,6 +77,11 @@ export class OwnExamPage {
   protected readonly papers = computed(() => {
     const { papers = [], form } = this.exam.data() ?? {};
     return form ? papers.filter(({ id }) => form.paperIds.includes(id)) : papers;
+  });
+
+  protected readonly leftOff = computed(() => {
+    const exam = this.exam.data();
+    return exam?.status === 'scheduled' ? exam.papers.filter((paper) => !this.papers().includes(paper)) : [];
   });
 
   protected readonly actions = computed<Action[]>(() => {

@@ -45,6 +45,9 @@
 <app-form-dialog heading="Add a paper" action="Add paper" [editHeading]="'Edit ' + editing()?.courseCode" [form]="form">
   @if (!form.editingId()) {
     <app-picker name="courseId" label="Course" [source]="courses" (picked)="picked($event)" />
+    @if (!form.value().retake && form.value().courseId; as courseId) {
+      <app-second-exam-notice [examId]="exam().id" [courseId]="courseId" />
+    }
   }
   <div class="columns fields">
     <app-field name="date" label="Starts" type="instant" [optional]="isPlanned()" />
@@ -69,6 +72,9 @@
 
 <app-form-dialog heading="Add all courses" action="Add papers" [form]="termForm">
   <p>Each course of {{ exam().termName }} that has no paper in this exam gets one. Set their times afterwards.</p>
+  @if (termForm.isOpen()) {
+    <app-second-exam-notice [examId]="exam().id" [termId]="exam().termId" />
+  }
   <div class="columns fields">
     <app-field name="maxMarks" label="Maximum marks" type="number" />
     <app-field name="durationMinutes" label="Length in minutes" type="number" />

@@ -12,6 +12,7 @@ import { LIST, type ItemOf } from '../shared/list';
 import { Picker } from '../shared/picker';
 import { COURSES } from '../shared/picker-sources';
 import { routeForm } from '../shared/route-form';
+import { SecondExamNotice } from '../shared/second-exam-notice';
 import { Stamp } from '../shared/stamp';
 
 type ListedPaper = ItemOf<typeof papersApi.list>;
@@ -21,7 +22,7 @@ const USUAL_SITTING = { maxMarks: 100, durationMinutes: 120 };
 @Component({
   selector: 'app-papers-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, Stamp],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, SecondExamNotice, Stamp],
   templateUrl: './papers-tab.html',
 })
 export class PapersTab {

@@ -7,16 +7,18 @@ import { Formats } from '../../services/formats';
 import { UserPreferences } from '../../services/preferences';
 import { Session } from '../../services/session';
 import { Empty } from '../shared/empty';
+import { FormsToSend } from '../shared/forms-to-send';
 import { Page } from '../shared/page';
 import { State } from '../shared/state';
 import { FirstSteps } from './first-steps';
+import { PapersToMark } from './papers-to-mark';
 import { TileView } from './tile-view';
 import { UpNext } from './up-next';
 
 @Component({
   selector: 'app-home',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Empty, FirstSteps, Page, RouterLink, State, TileView, UpNext],
+  imports: [Empty, FirstSteps, FormsToSend, Page, PapersToMark, RouterLink, State, TileView, UpNext],
   template: `
     <app-page name="Home" [heading]="greeting()" [subheading]="subheading()">
       <app-state [of]="dashboard" />
@@ -26,6 +28,11 @@ import { UpNext } from './up-next';
         }
         @if (preferences.loaded()) {
           <app-up-next [classes]="preferences.tiles().includes('classes') ? data.classes : undefined" />
+          @if (session.role() === 'student') {
+            <app-forms-to-send />
+          } @else if (session.role() === 'faculty') {
+            <app-papers-to-mark />
+          }
           <div class="tiles">
             @for (tile of preferences.tiles(); track tile) {
               <app-tile-view [tile]="tile" [data]="data" />
@@ -53,7 +60,7 @@ import { UpNext } from './up-next';
 })
 export class HomePage {
   private readonly formats = inject(Formats);
-  private readonly session = inject(Session);
+  protected readonly session = inject(Session);
   protected readonly preferences = inject(UserPreferences);
   protected readonly dashboard = query(dashboardApi.read, () => ({}));
 

@@ -111,7 +111,7 @@
     <app-tile tile="grading" link="/assignments" [params]="all.grading?.waiting ? { status: 'submitted' } : undefined">
       <div class="body counted">
         <p class="figure">{{ all.grading?.waiting | decimal }}</p>
-        <p class="soft">{{ all.grading?.waiting === 1 ? 'submission is' : 'submissions are' }} waiting for marks.</p>
+        <p class="soft">{{ all.grading?.waiting === 1 ? 'submission is' : 'submissions are' }} waiting to be graded.</p>
       </div>
     </app-tile>
   }

@@ -51,6 +51,7 @@
           >
         </app-notice>
       }
+      <app-second-exam-notice [examId]="id()" />
       @if (ready.leftOut > 0) {
         <app-notice tone="warn"
           >{{ ready.leftOut | counted: 'mark' }} will be left out, because the student has since withdrawn.</app-notice

@@ -13,6 +13,7 @@ import { CountedPipe, DateTimePipe, DecimalPipe, PercentagePipe } from '../share
 import { LIST, type Filter, type ItemOf } from '../shared/list';
 import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
+import { SecondExamNotice } from '../shared/second-exam-notice';
 import { Stamp } from '../shared/stamp';
 import { State } from '../shared/state';
 import { Tabs, type Tab } from '../shared/tabs';
@@ -42,6 +43,7 @@ type Candidate = ItemOf<typeof publishingApi.candidates>;
     PaperLabelPipe,
     PercentagePipe,
     RouterLink,
+    SecondExamNotice,
     Stamp,
     State,
     Tabs,
@@ -77,7 +79,7 @@ export class PublishPage {
         label: 'Publish',
         primary: true,
         hidden: exam?.status !== 'evaluating',
-        disabled: overall?.blank !== 0,
+        disabled: !overall?.candidates || overall.blank > 0,
         run: () => this.publish(),
       },
       {

@@ -45,6 +45,9 @@
                       <app-stamp>Not counted</app-stamp>
                     }
                   </p>
+                  @if (instead(attempt); as exam) {
+                    <p class="small">The result in {{ exam }} counts instead.</p>
+                  }
                 </div>
                 <span class="number">{{ attempt.code ?? (attempt.percent | decimal) + '%' }}</span>
                 <span class="grade serif" [class.bad]="attempt.grade === 'F'">{{ attempt.grade ?? '–' }}</span>
@@ -55,8 +58,8 @@
       }
 
       <p class="soft small">
-        Each course counts once in the cumulative GPA, by the latest attempt that was sat. AB is absent, and WH is
-        withheld.
+        Each course counts once in the cumulative GPA, by the latest exam that was sat, even if an earlier one went
+        better. AB is absent, and WH is withheld.
       </p>
     } @else {
       <app-empty

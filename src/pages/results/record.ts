@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { documentTextOutline, downloadOutline } from 'ionicons/icons';
+import { countedInstead, examBeside, inOrderSat, type Attempt } from '#models/academic-record';
 import { resultsApi } from '#models/results.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
@@ -35,6 +36,10 @@ export class RecordPage {
 
   private readonly download = injectDownload();
   protected readonly record = query(resultsApi.transcript, () => ({ studentId: this.id() }));
+  /** Terms can overlap, as when a retake is held after the next has begun. */
+  private readonly attempts = computed(() =>
+    (this.record.data()?.terms ?? []).flatMap(({ attempts }) => attempts).sort(inOrderSat),
+  );
   protected readonly icon = documentTextOutline;
 
   protected readonly actions = computed<Action[]>(() => {
@@ -50,4 +55,10 @@ export class RecordPage {
       { label: 'Revise a mark', hidden: hidden || !studentId, link: '/results', queryParams: { studentId } },
     ];
   });
+
+  /** The exam whose result counts in place of this one. */
+  protected instead(attempt: Attempt): string | undefined {
+    const other = countedInstead(this.attempts(), attempt);
+    return other && examBeside(other, attempt);
+  }
 }

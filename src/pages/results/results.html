@@ -43,6 +43,9 @@
               >
               <span class="serif number">{{ all.gpa ?? null | gpa }}</span>
             </a>
+            @for (sentence of replacements(); track sentence) {
+              <p class="row small">{{ sentence }}</p>
+            }
           </div>
         </div>
       </div>

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { ribbonOutline } from 'ionicons/icons';
+import { attemptsOf, replacementSentences } from '#models/academic-record';
 import { paperLabel } from '#models/exam';
 import type { Result } from '#models/result';
 import { resultsApi, revisionsApi } from '#models/results.api';
@@ -59,6 +60,10 @@ export class ResultsPage {
       .reverse(),
   );
   protected readonly trend = computed(() => [{ label: 'GPA', values: this.exams().map(({ gpa }) => gpa) }]);
+
+  protected readonly replacements = computed(() =>
+    replacementSentences(attemptsOf(this.results.data()?.items ?? []), this.exam()?.id ?? ''),
+  );
 
   protected readonly shown = computed(() =>
     (this.results.data()?.items ?? [])

@@ -59,8 +59,7 @@ export class IssuedDocuments {
     const title = DOCUMENT_TITLES[document.kind].toLowerCase();
     const reason = await this.feedback.askReason({
       title: `Revoke this ${title}?`,
-      message:
-        'Every copy of it will be shown as revoked when its code is scanned. The student can get a new one, with a new code.',
+      message: `Every copy of it will be shown as revoked when its code is scanned. The student can get a new one, with a new code.${document.kind === 'hall-ticket' ? ' To bar them from the exam, reject their form.' : ''}`,
       action: 'Revoke',
       danger: true,
     });
