@@ -22,7 +22,10 @@ const LAM_ALEF = /\u0644\p{M}*[\u0622\u0623\u0625\u0627\u0671]/u;
  * and letters built from parts, and take Arabic kerning for spaces.
  */
 function featuresFor(word: string): Record<string, boolean> {
-  if (/\p{Script=Latin}/u.test(word)) return { tnum: true, liga: false, ccmp: /\p{M}/u.test(word) };
+  const hasMarks = /\p{M}/u.test(word);
+  // The tables that place marks take megabytes once they are read.
+  const marks = { ccmp: hasMarks, mark: hasMarks, mkmk: hasMarks };
+  if (/\p{Script=Latin}/u.test(word) || !/\p{L}/u.test(word)) return { tnum: true, liga: false, ...marks };
   if (!/\p{Script=Arabic}/u.test(word)) return { tnum: true };
   return { tnum: true, liga: false, kern: false, rlig: LAM_ALEF.test(word) };
 }
@@ -81,28 +84,33 @@ export class Face {
   }
 }
 
-function openFace(path: string): Face {
+function openFont(path: string): Font {
   const opened = create(readFileSync(path));
   const font = 'fonts' in opened ? opened.fonts[0] : opened;
   if (!font) throw new Error('It holds no font.');
-  // Tables are read on first use, so a damaged file would otherwise fail some later document.
+  return font;
+}
+
+/** Tables are read on first use, so a damaged file would otherwise fail some later document. */
+function checkedFace(path: string): Face {
+  const font = openFont(path);
   const subset = font.createSubset();
   for (const glyph of font.layout('a').glyphs) subset.includeGlyph(glyph.id);
   subset.encode();
   return new Face(font);
 }
 
+/** Not checked: the tables of scripts that no document uses would take memory for nothing. */
 function bundledFace(folder: string, name: string, weight: string): Face {
-  return openFace(
-    createRequire(import.meta.url).resolve(`@expo-google-fonts/${folder}/${weight}/${name}_${weight}.ttf`),
-  );
+  const path = createRequire(import.meta.url).resolve(`@expo-google-fonts/${folder}/${weight}/${name}_${weight}.ttf`);
+  return new Face(openFont(path));
 }
 
 function operatorFaces(folder: string, warn: (message: string) => void): Face[] {
   const names = existsSync(folder) ? readdirSync(folder).filter((name) => /\.(ttf|otf|ttc)$/i.test(name)) : [];
   return names.sort().flatMap((name) => {
     try {
-      return openFace(join(folder, name));
+      return checkedFace(join(folder, name));
     } catch (error) {
       warn(`The font ${join(folder, name)} cannot be used. ${String(error)}`);
       return [];

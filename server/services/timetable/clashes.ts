@@ -21,8 +21,8 @@ export interface Plan {
 interface Rival {
   courseId: string;
   room: string | null;
-  /** Ends a sentence, such as "CS201 on Mondays at 09:00." */
-  when: string;
+  /** Ends a sentence, such as "CS201 on Mondays at 09:00." Most rivals clash in nothing, and are never asked. */
+  when(): string;
 }
 
 /** A warning for every class on the timetable that wants the plan's room, a lecturer or students at the same time. */
@@ -38,10 +38,13 @@ export async function findClashes(
     overlapping.set(key, seen ? { ...seen, more: seen.more + 1 } : { first: other, more: 0 });
   }
   const rivals = [...overlapping.values()].map(({ first, more }) => ({
-    ...first,
-    when: `${first.code} on ${describeInstant(context.institution.timeZone, first.start)}${more > 0 ? ` and ${more} more` : ''}.`,
+    courseId: first.courseId,
+    room: first.room,
+    when: () =>
+      `${first.code} on ${describeInstant(context.institution.timeZone, first.start)}${more > 0 ? ` and ${more} more` : ''}.`,
   }));
-  const people = await peopleByCourse(context.db, [courseId, ...rivals.map((rival) => rival.courseId)], context.today);
+  const courseIds = [courseId, ...rivals.map((rival) => rival.courseId)];
+  const people = await peopleByCourse(context.db, courseIds, context.today, courseId);
   return rivals.flatMap((rival) => clashesWith({ courseId, room: meetings[0]?.room ?? null }, rival, people));
 }
 
@@ -77,7 +80,7 @@ export async function findWeeklyClashes(
       const when = ({ courseId, weekday, startTime }: Omit<Pattern, 'id'>): string =>
         `${codes.get(courseId) ?? ''} on ${WEEKDAYS[weekday - 1] ?? ''}s at ${startTime}.`;
       const warnings = rivals.flatMap((rival) =>
-        clashesWith(own, { courseId: rival.courseId, room: rival.room, when: when(rival) }, people),
+        clashesWith(own, { courseId: rival.courseId, room: rival.room, when: () => when(rival) }, people),
       );
       clashes.push(warnings);
       found += warnings.length;
@@ -92,18 +95,21 @@ function clashesWith(
   people: Map<string, CoursePeople>,
 ): Clash[] {
   const sameRoom = room !== null && rival.room !== null && fold(room) === fold(rival.room);
-  const forRoom: Clash[] = sameRoom ? [{ kind: 'room', message: `${room} is taken by ${rival.when}` }] : [];
-  return [...forRoom, ...peopleClashes(people.get(courseId), people.get(rival.courseId), rival.when)];
+  const forRoom: Clash[] = sameRoom ? [{ kind: 'room', message: `${room} is taken by ${rival.when()}` }] : [];
+  return [...forRoom, ...peopleClashes(people.get(courseId), people.get(rival.courseId), rival)];
 }
 
-function peopleClashes(own: CoursePeople | undefined, other: CoursePeople | undefined, when: string): Clash[] {
+function peopleClashes(own: CoursePeople | undefined, other: CoursePeople | undefined, rival: Rival): Clash[] {
   if (!own || !other) return [];
   const clashes = [...own.lecturers]
     .filter(([id]) => other.lecturers.has(id))
-    .map(([, name]): Clash => ({ kind: 'lecturer', message: `${name} teaches ${when}` }));
+    .map(([, name]): Clash => ({ kind: 'lecturer', message: `${name} teaches ${rival.when()}` }));
   let shared = 0;
   for (const id of own.students) if (other.students.has(id)) shared++;
   if (shared > 0)
-    clashes.push({ kind: 'students', message: `${shared} ${shared > 1 ? 'students have' : 'student has'} ${when}` });
+    clashes.push({
+      kind: 'students',
+      message: `${shared} ${shared > 1 ? 'students have' : 'student has'} ${rival.when()}`,
+    });
   return clashes;
 }
