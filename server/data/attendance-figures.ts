@@ -53,7 +53,7 @@ function shortfalls({ db, today }: Viewer): Tallies {
     .where('active', '=', true);
 }
 
-/** Each course's pooledStanding percentage. Marks of students who have since left count in it, but they are not `below`. */
+/** Each course's pooled percentage. Marks of students who have since left count in it, but they are not `below`. */
 export async function attendanceByCourse(
   viewer: Viewer,
   filter: AttendanceScope & Paging,

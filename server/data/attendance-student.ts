@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { currentFrom, pooledStanding, standingOf, type Standing } from '#models/attendance';
 import { prepared } from '../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
-import { enrolledOn, stillEnrolled, type Viewer } from './scopes';
+import { enrolmentTallies } from './attendance-tallies';
+import { enrolledOn, type Viewer } from './scopes';
 
 interface OfStudent {
   studentId: string;
@@ -21,25 +22,11 @@ export interface CourseStanding extends Standing {
 }
 
 const selectTallies = prepared((db, { studentId, today }: OfStudent) =>
-  db
-    .selectFrom('enrolments')
+  enrolmentTallies(db, today)
     .innerJoin('courses', 'courses.id', 'enrolments.courseId')
     .innerJoin('terms', 'terms.id', 'courses.termId')
-    .leftJoin('attendanceTallies as tally', (join) =>
-      join.onRef('tally.courseId', '=', 'enrolments.courseId').onRef('tally.studentId', '=', 'enrolments.studentId'),
-    )
-    .select([
-      'enrolments.courseId',
-      'code',
-      'title',
-      'terms.name as termName',
-      'terms.end',
-      'present',
-      'late',
-      'absent',
-    ])
+    .select(['code', 'title', 'terms.name as termName', 'terms.end'])
     .where('enrolments.studentId', '=', studentId)
-    .where(stillEnrolled(today))
     .where('archived', '=', false)
     .orderBy('terms.start', 'desc')
     .orderBy('codeKey')
@@ -55,7 +42,7 @@ export async function studentStanding(
   const termEnds = rows.map(({ end }) => end);
   const from = currentFrom(today, termEnds);
   const courses = rows.map(({ courseId, code, title, termName, end, present, late, absent }) => {
-    const tally = { present: present ?? 0, late: late ?? 0, absent: absent ?? 0 };
+    const tally = { present, late, absent };
     return { courseId, code, title, termName, current: end >= from, ...tally, ...standingOf(tally) };
   });
   return { courses, overall: pooledStanding(courses.filter(({ current }) => current)) };

@@ -1,10 +1,11 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { STATUSES, type Status } from '#models/attendance';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { integerAt, jsonRows } from './json-rows';
 import { lockRow } from './locks';
+import { stillEnrolled } from './scopes';
 
 export type TallyRow = Tables['attendanceTallies'];
 
@@ -33,6 +34,18 @@ const add = prepared((db, { json }: { json: string }) =>
 export async function addToTallies(db: Db, differences: TallyRow[]): Promise<void> {
   if (differences.length === 0) return;
   await add(db, { json: JSON.stringify(differences.map((row) => TALLY_COLUMNS.map((name) => row[name]))) });
+}
+
+/** Every enrolment that has not ended, with its tally: zeros until a register is taken. */
+export function enrolmentTallies(db: Db, today: string): SelectQueryBuilder<Tables, 'enrolments', TallyRow> {
+  return db
+    .selectFrom('enrolments')
+    .leftJoin('attendanceTallies as tally', (join) =>
+      join.onRef('tally.courseId', '=', 'enrolments.courseId').onRef('tally.studentId', '=', 'enrolments.studentId'),
+    )
+    .select(['enrolments.courseId', 'enrolments.studentId'])
+    .select(STATUSES.map((status) => sql<number>`coalesce(${sql.ref(status)}, 0)`.as(status)))
+    .where(stillEnrolled(today));
 }
 
 export const talliesAmong = prepared((db, { courseIds, studentIds }: { courseIds: string[]; studentIds: string[] }) =>

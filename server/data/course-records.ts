@@ -1,21 +1,12 @@
 import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import { currentTermsFrom } from './attendance-figures';
-import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
+import { enrolmentTallies, type TallyRow } from './attendance-tallies';
+import { inOwnCourse, type Viewer } from './scopes';
 
 /** All that early warning reads: coursework and attendance, and of the student only what is needed to name them. */
 export interface CourseRecords {
-  students: {
-    courseId: string;
-    studentId: string;
-    name: string;
-    studentNo: string | null;
-    search: string;
-    from: string | null;
-    present: number | null;
-    late: number | null;
-    absent: number | null;
-  }[];
+  students: (TallyRow & { name: string; studentNo: string | null; search: string; from: string | null })[];
   assignments: { id: string; courseId: string; dueAt: string; maxMarks: number }[];
   submissions: { assignmentId: string; studentId: string; submittedAt: string; marks: number | null }[];
   extensions: { assignmentId: string; studentId: string; dueAt: string }[];
@@ -34,25 +25,10 @@ export async function currentCourses(viewer: Viewer): Promise<{ id: string; code
 }
 
 export async function courseRecords({ db, today }: Viewer, courseIds: string[]): Promise<CourseRecords> {
-  const students = await db
-    .selectFrom('enrolments')
+  const students = await enrolmentTallies(db, today)
     .innerJoin('users', 'users.id', 'enrolments.studentId')
-    .leftJoin('attendanceTallies as tally', (join) =>
-      join.onRef('tally.courseId', '=', 'enrolments.courseId').onRef('tally.studentId', '=', 'enrolments.studentId'),
-    )
-    .select([
-      'enrolments.courseId',
-      'enrolments.studentId',
-      'name',
-      'studentNo',
-      'search',
-      'from',
-      'present',
-      'late',
-      'absent',
-    ])
+    .select(['name', 'studentNo', 'search', 'from'])
     .where('enrolments.courseId', 'in', courseIds)
-    .where(stillEnrolled(today))
     .where('active', '=', true)
     .execute();
   const assignments = await db

@@ -92,7 +92,7 @@ export function findCourseCoded(db: Db, termId: string, code: string): Promise<C
     .executeTakeFirst();
 }
 
-function withCourseKeys<Row extends Pick<CourseRow, 'code' | 'title'>>(
+export function withCourseKeys<Row extends Pick<CourseRow, 'code' | 'title'>>(
   course: Row,
 ): Row & { codeKey: string; search: string } {
   return { ...course, codeKey: codeKey(course.code), search: fold(course.code, course.title) };

@@ -1,6 +1,6 @@
 import type { Enrolment } from '#models/courses.api';
 import type { Page, Paging } from '#models/fields';
-import { idsOf } from '#models/ids';
+
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { matches, paged } from './paging';
@@ -53,30 +53,45 @@ export async function enrolledStudentIds({ db, today }: Omit<Viewer, 'user'>, co
   return (await rows.orderBy('studentId').execute()).map(({ studentId }) => studentId);
 }
 
-/** The cohort's active students who have never been in the course, so that a withdrawal is not undone. */
-export async function cohortNewcomerIds(db: Db, cohortId: string, courseId: string): Promise<string[]> {
-  const rows = db
-    .selectFrom('users')
-    .select('id')
-    .where('cohortId', '=', cohortId)
-    .where('active', '=', true)
-    .where('id', 'not in', db.selectFrom('enrolments').select('studentId').where('courseId', '=', courseId));
-  return idsOf(await rows.execute());
+export interface Seat {
+  courseId: string;
+  studentId: string;
 }
 
-/** Gives those who were not enrolled before. One who had withdrawn comes back with their first starting day. */
-export async function enrol(db: Db, courseId: string, studentIds: string[], from: string | null): Promise<string[]> {
-  const added: string[] = [];
-  await inChunks(studentIds, async (chunk) => {
+/** For each course, the cohort's active students who have never been in it, so that a withdrawal is not undone. */
+export function cohortNewcomers(db: Db, cohortId: string, courseIds: string[]): Promise<Seat[]> {
+  return db
+    .selectFrom(['users', 'courses'])
+    .select(['courses.id as courseId', 'users.id as studentId'])
+    .where('cohortId', '=', cohortId)
+    .where('active', '=', true)
+    .where('courses.id', 'in', courseIds)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('enrolments')
+            .select('studentId')
+            .whereRef('courseId', '=', 'courses.id')
+            .whereRef('studentId', '=', 'users.id'),
+        ),
+      ),
+    )
+    .execute();
+}
+
+/** Gives the seats that are new. A student who had withdrawn comes back with their first starting day. */
+export async function enrol(db: Db, seats: Seat[], from: string | null): Promise<Seat[]> {
+  const added: Seat[] = [];
+  await inChunks(seats, async (chunk) => {
     const rows = await db
       .insertInto('enrolments')
-      .values(chunk.map((studentId) => ({ courseId, studentId, from, to: null })))
+      .values(chunk.map((seat) => ({ ...seat, from, to: null })))
       .onConflict((conflict) =>
         conflict.columns(['courseId', 'studentId']).doUpdateSet({ to: null }).where('enrolments.to', 'is not', null),
       )
-      .returning('studentId')
+      .returning(['courseId', 'studentId'])
       .execute();
-    added.push(...rows.map(({ studentId }) => studentId));
+    added.push(...rows);
   });
   return added;
 }

@@ -30,6 +30,10 @@ export function findGroupNamed(db: Db, kind: GroupKind, name: string): Promise<G
   return db.selectFrom(kind).select(['id', 'name']).where('search', '=', fold(name)).executeTakeFirst();
 }
 
+export async function hasMembers(db: Db, kind: GroupKind, id: string): Promise<boolean> {
+  return !!(await db.selectFrom('users').select('id').where(MEMBER_COLUMN[kind], '=', id).limit(1).executeTakeFirst());
+}
+
 export function insertGroup(db: Db, kind: GroupKind, name: string): Promise<Group> {
   return db
     .insertInto(kind)

@@ -134,6 +134,7 @@ export interface PatternSession {
   start: string;
   end: string;
   room: string | null;
+  cancelled: boolean;
   patternId: string | null;
   patternDay: string | null;
 }
@@ -145,7 +146,7 @@ export function listUnmarkedPatternSessions(
 ): Promise<PatternSession[]> {
   const sessions = db
     .selectFrom('sessions')
-    .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'patternId', 'patternDay'])
+    .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'cancelled', 'patternId', 'patternDay'])
     .where((eb) =>
       eb.not(eb.exists(eb.selectFrom('attendance').select('sessionId').whereRef('sessionId', '=', 'sessions.id'))),
     );

@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
 import { idsOf } from '#models/ids';
@@ -63,26 +63,31 @@ export function findUser(db: Db, column: 'id' | 'email' | 'studentNo', value: st
   return db.selectFrom('users').select(USER_COLUMNS).where(column, '=', value).executeTakeFirst();
 }
 
-const PASSWORD_STATE = sql<Person['passwordState']>`case when "passwordHash" is null then 'none'
-  when "temporaryUntil" is null then 'chosen' else 'temporary' end`;
+/** A link to any other provider than `issuer`, the one in use, lets nobody in. */
+function passwordState(issuer = ''): RawBuilder<Person['passwordState']> {
+  return sql`case
+    when "passwordHash" is not null then (case when "temporaryUntil" is null then 'chosen' else 'temporary' end)
+    when exists (select 1 from "signOnLinks" where "userId" = users.id and issuer = ${issuer}) then 'sign-on'
+    else 'none' end`;
+}
 
-export function listPeople(db: Db, filter: Parsed<typeof peopleApi.list> & { id?: string }): Promise<Page<Person>> {
-  const { id, role, staff, active, hasPassword, departmentId, cohortId, q } = filter;
+export function listPeople(
+  db: Db,
+  filter: Parsed<typeof peopleApi.list> & { id?: string },
+  issuer?: string,
+): Promise<Page<Person>> {
+  const { id, role, staff, active, canSignIn, departmentId, cohortId, q } = filter;
   let people = db
     .selectFrom('users')
     .leftJoin('departments', 'departments.id', 'users.departmentId')
     .leftJoin('cohorts', 'cohorts.id', 'users.cohortId')
     .select([...USER_COLUMNS, 'cohortId', 'departments.name as departmentName', 'cohorts.name as cohortName'])
-    .select(PASSWORD_STATE.as('passwordState'))
+    .select(passwordState(issuer).as('passwordState'))
     .where((eb) => eb.and({ 'users.id': id, role, active, departmentId, cohortId }))
     .where(matches(q, 'users.search'));
   if (staff !== undefined) people = people.where('role', staff ? 'in' : 'not in', STAFF);
-  if (hasPassword !== undefined) people = people.where('passwordHash', hasPassword ? 'is not' : 'is', null);
+  if (canSignIn !== undefined) people = people.where(passwordState(issuer), canSignIn ? '<>' : '=', 'none');
   return paged(people.orderBy('users.search').orderBy('users.id'), filter);
-}
-
-export async function findPerson(db: Db, id: string): Promise<Person | undefined> {
-  return (await listPeople(db, { id, limit: 2, offset: 0 })).items[0];
 }
 
 /** Those of `ids` that are people in one of these roles. */
@@ -91,11 +96,11 @@ export async function idsWithRole(db: Db, ids: readonly string[], roles: readonl
   return idsOf(rows);
 }
 
-export function listUninvited(db: Db, ids: string[] | undefined): Promise<User[]> {
+export function listUninvited(db: Db, ids: string[] | undefined, issuer: string | undefined): Promise<User[]> {
   const people = db
     .selectFrom('users')
     .select(USER_COLUMNS)
     .where('active', '=', true)
-    .where('passwordHash', 'is', null);
+    .where(passwordState(issuer), '=', 'none');
   return (ids ? people.where('id', 'in', ids) : people).orderBy('search').execute();
 }

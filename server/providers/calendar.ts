@@ -3,7 +3,8 @@ export interface CalendarEvent {
   uid: string;
   title: string;
   start: string;
-  end: string;
+  /** None for a deadline: the standard wants an end that is later than the start. */
+  end?: string;
   location?: string | null;
   description?: string | null;
   url: string;
@@ -32,12 +33,9 @@ function eventOf(
   };
   const properties = [
     ...Object.entries(texts).flatMap(([name, text]) => (text ? [[name, {}, 'text', plain(text)]] : [])),
-    ...Object.entries({ dtstamp: now, dtstart: start, dtend: end }).map(([name, at]) => [
-      name,
-      {},
-      'date-time',
-      utc(at),
-    ]),
+    ...Object.entries({ dtstamp: now, dtstart: start, dtend: end }).flatMap(([name, at]) =>
+      at ? [[name, {}, 'date-time', utc(at)]] : [],
+    ),
     ['url', {}, 'uri', url],
   ];
   return ['vevent', properties, []];

@@ -62,6 +62,21 @@ test('enrolling a cohort again adds its newcomers, and does not undo a withdrawa
   expect(await campus.admin.call(enrolmentsApi.add, { id, studentIds: [leaves.id] })).toEqual({ enrolled: 1 });
 });
 
+test('a cohort joins several courses at once, each student once, and is kept while it has members', async () => {
+  const { id: cohortId } = await campus.admin.call(groupsApi.create, { kind: 'cohorts', name: 'Year two' });
+  const [one, other] = [await campus.person('student', { cohortId }), await campus.person('student', { cohortId })];
+  const courseIds = [(await campus.course({ students: [one] })).id, (await campus.course()).id];
+  const enrol = (ids: string[]) =>
+    campus.admin.send(enrolmentsApi.addToCourses, { courseIds: ids, cohortId, studentIds: [other.id] });
+  expect(await enrol([...courseIds, '999999'])).toMatchObject({ status: 422 });
+  expect((await enrol(courseIds)).body).toEqual({ enrolled: 3 });
+  for (const student of [one, other]) expect(await codesOf(student)).toHaveLength(2);
+  expect(await campus.admin.send(groupsApi.remove, { kind: 'cohorts', id: cohortId })).toMatchObject({
+    status: 409,
+    body: { code: 'has_members' },
+  });
+});
+
 test('a withdrawal keeps its date when repeated, and one dated today leaves the student in for the day', async () => {
   const [gone, going] = await campus.people('student', 2);
   const { id } = await campus.course({ students: [gone, going] });

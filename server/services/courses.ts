@@ -61,7 +61,7 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
     await checkPlaceInTerm(tx, course);
     const id = await insertCourse(tx.db, { ...course, archived: false });
     await assignFaculty(tx, id, facultyIds);
-    await enrolStudents(tx, id, studentIds, null);
+    await enrolStudents(tx, [id], { studentIds });
     await audit(tx, {
       action: 'course.create',
       recordId: id,

@@ -33,17 +33,10 @@ function judge(
   const rosters = groupBy(records.students, ({ courseId }) => courseId);
   const tasks = groupBy(records.assignments, ({ courseId }) => courseId);
 
-  const recordOf = ({
-    courseId,
-    studentId,
-    from,
-    present,
-    late,
-    absent,
-  }: CourseRecords['students'][number]): StudentRecord => ({
+  const recordOf = ({ courseId, studentId, from, ...tally }: CourseRecords['students'][number]): StudentRecord => ({
     studentId,
     joinedAt: from ? Date.parse(instantAt(institution.timeZone, from)) : undefined,
-    attendance: standingOf({ present: present ?? 0, late: late ?? 0, absent: absent ?? 0 }),
+    attendance: standingOf(tally),
     coursework: (tasks.get(courseId) ?? []).map(({ id, dueAt, maxMarks }) => {
       const work = submissions.get(`${id} ${studentId}`);
       return {

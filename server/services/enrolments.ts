@@ -1,24 +1,54 @@
+import type { Parsed } from '#models/contract';
 import type { enrolmentsApi } from '#models/courses.api';
 import { addDays } from '#models/days';
+import { idsOf, mapById } from '#models/ids';
 import { found, invalid } from '#models/refusal';
 import { STUDENT } from '#models/roles';
 import { findOwnCourse } from '../data/courses';
-import { cohortNewcomerIds, enrol, listEnrolments, searchOwnStudents, withdraw } from '../data/enrolments';
+import { cohortNewcomers, enrol, listEnrolments, searchOwnStudents, withdraw, type Seat } from '../data/enrolments';
+import { listTermCourses, type TermCourse } from '../data/term-courses';
 import { idsWithRole } from '../data/users';
 import { audit } from './audit';
 import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { tell } from './transaction';
 
+type Joiners = Omit<Parsed<typeof enrolmentsApi.add>, 'id'>;
+
 export async function enrolStudents(
-  tx: Tx,
-  courseId: string,
-  studentIds: string[],
-  from: string | null,
-): Promise<string[]> {
-  const students = await idsWithRole(tx.db, studentIds, STUDENT);
-  if (students.length < studentIds.length) throw invalid({ studentIds: 'Only students can be enrolled.' });
-  return enrol(tx.db, courseId, students, from);
+  { db }: Tx,
+  courseIds: string[],
+  { studentIds = [], cohortId, from }: Joiners,
+): Promise<Seat[]> {
+  const students = new Set(await idsWithRole(db, studentIds, STUDENT));
+  if (students.size < studentIds.length) throw invalid({ studentIds: 'Only students can be enrolled.' });
+  const named = courseIds.flatMap((courseId) => Array.from(students, (studentId) => ({ courseId, studentId })));
+  const cohort = cohortId ? await cohortNewcomers(db, cohortId, courseIds) : [];
+  return enrol(db, [...named, ...cohort.filter(({ studentId }) => !students.has(studentId))], from ?? null);
+}
+
+export async function chosenCourses({ db }: Tx, courseIds: string[]): Promise<TermCourse[]> {
+  const courses = await listTermCourses(db, { ids: courseIds });
+  if (courses.length < courseIds.length) throw invalid({ courseIds: 'One of these courses no longer exists.' });
+  return courses;
+}
+
+async function admit(tx: Tx, courses: { id: string; code: string }[], joiners: Joiners): Promise<{ enrolled: number }> {
+  if (!joiners.cohortId && !joiners.studentIds?.length) throw invalid({ studentIds: 'Choose students or a cohort.' });
+  const added = await enrolStudents(tx, idsOf(courses), joiners);
+  const byId = mapById(courses);
+  await audit(
+    tx,
+    added.map(({ courseId, studentId }) => ({
+      action: 'enrolment.add' as const,
+      recordId: courseId,
+      personId: studentId,
+      summary: `Enrolled in ${byId.get(courseId)?.code}`,
+    })),
+  );
+  for (const { id } of courses) tell(tx, { courseId: id, only: 'faculty' });
+  tell(tx, { userIds: [...new Set(added.map(({ studentId }) => studentId))] });
+  return { enrolled: added.length };
 }
 
 export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
@@ -29,24 +59,9 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
 
   search: searchOwnStudents,
 
-  async add(tx, { id, studentIds = [], cohortId, from }) {
-    const { code } = found(await findOwnCourse(tx, id), 'course');
-    if (!cohortId && studentIds.length === 0) throw invalid({ studentIds: 'Choose students or a cohort.' });
-    const cohort = cohortId ? await cohortNewcomerIds(tx.db, cohortId, id) : [];
-    const added = await enrolStudents(tx, id, [...new Set([...studentIds, ...cohort])], from ?? null);
-    await audit(
-      tx,
-      added.map((personId) => ({
-        action: 'enrolment.add' as const,
-        recordId: id,
-        personId,
-        summary: `Enrolled in ${code}`,
-      })),
-    );
-    tell(tx, { courseId: id, only: 'faculty' });
-    tell(tx, { userIds: added });
-    return { enrolled: added.length };
-  },
+  add: async (tx, { id, ...joiners }) => admit(tx, [found(await findOwnCourse(tx, id), 'course')], joiners),
+
+  addToCourses: async (tx, { courseIds, ...joiners }) => admit(tx, await chosenCourses(tx, courseIds), joiners),
 
   async withdraw(tx, { id, studentIds, to }) {
     const { code } = found(await findOwnCourse(tx, id), 'course');

@@ -1,10 +1,11 @@
 import { GROUP_NOUNS, type GroupKind, type groupsApi } from '#models/groups.api';
-import { found, invalid } from '#models/refusal';
+import { conflict, found, invalid } from '#models/refusal';
 import { ROLES, STUDENT } from '#models/roles';
 import {
   deleteGroup,
   findGroup,
   findGroupNamed,
+  hasMembers,
   insertGroup,
   listGroups,
   moveIntoGroup,
@@ -44,7 +45,9 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
   },
 
   async remove({ db }, { kind, id }) {
-    found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
+    const { name } = found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
+    if (await hasMembers(db, kind, id))
+      throw conflict('has_members', `${name} still has members, counting deactivated ones. Remove them from it first.`);
     await deleteGroup(db, kind, id);
     return {};
   },

@@ -2,6 +2,7 @@ import type { Parsed } from '#models/contract';
 import { idsOf } from '#models/ids';
 import type { peopleApi, Person } from '#models/people.api';
 import { LIMITS } from '#models/limits';
+import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, ROLE_LABELS } from '#models/roles';
 import { hasActed } from '../data/audit';
@@ -16,7 +17,6 @@ import { deleteSignInsOf } from '../data/sign-ins';
 import {
   deactivateUsers,
   deleteUser,
-  findPerson,
   findUser,
   idsWithRole,
   insertUser,
@@ -26,7 +26,7 @@ import {
   type NewUser,
 } from '../data/users';
 import { audit, changedFields } from './audit';
-import type { Tx } from './context';
+import type { SystemContext, Tx } from './context';
 import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
 import { slipsPdf } from './invitation-slips';
@@ -36,6 +36,12 @@ import { resetPassword, temporaryPassword } from './accounts/passwords';
 import { commit, tell } from './transaction';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;
+
+const issuerOf = ({ runtime }: SystemContext): string | undefined => runtime.settings.signOn?.issuer;
+
+async function readPerson(context: SystemContext, id: string): Promise<Person> {
+  return found((await listPeople(context.db, { id, limit: 2, offset: 0 }, issuerOf(context))).items[0], 'person');
+}
 
 async function checkDetails({ db }: Tx, details: NewUser, ownId?: string): Promise<void> {
   for (const field of ['email', 'studentNo'] as const) {
@@ -58,7 +64,7 @@ export async function addPerson(tx: Tx, details: NewUser): Promise<Person> {
     personId: id,
     summary: `Added ${name} (${ROLE_LABELS[role]})`,
   });
-  return found(await findPerson(tx.db, id), 'person');
+  return readPerson(tx, id);
 }
 
 async function keepAnAdministrator(tx: Tx, leaving: Person, field: string): Promise<void> {
@@ -83,9 +89,9 @@ async function checkChangeOfStanding(tx: Tx, before: Person, { role = before.rol
 }
 
 export const peopleHandlers: Handlers<typeof peopleApi> = {
-  list: ({ db }, filter) => listPeople(db, filter),
+  list: (context, filter) => listPeople(context.db, filter, issuerOf(context)),
   slips: { staged: slipsPdf },
-  read: async ({ db }, { id }) => found(await findPerson(db, id), 'person'),
+  read: (context, { id }) => readPerson(context, id),
 
   create: {
     async staged(context, { invite, ...details }) {
@@ -99,7 +105,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
 
   async update(tx, { id, ...given }) {
     await lockRow(tx.db, 'users', id);
-    const before = found(await findPerson(tx.db, id), 'person');
+    const before = await readPerson(tx, id);
     const changes: Changes = given.role && given.role !== 'student' ? { cohortId: null, ...given } : given;
     await checkDetails(tx, { ...before, ...changes }, id);
     await checkChangeOfStanding(tx, before, changes);
@@ -121,7 +127,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
         details,
       });
     tell(tx, { userIds: [id] });
-    return found(await findPerson(tx.db, id), 'person');
+    return readPerson(tx, id);
   },
 
   async deactivate(tx, { userIds }) {
@@ -144,7 +150,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
   },
 
   async remove(tx, { id }) {
-    const person = found(await findPerson(tx.db, id), 'person');
+    const person = await readPerson(tx, id);
     if (person.passwordState === 'chosen' || (await hasActed(tx.db, id)))
       throw conflict('has_history', `${person.name} has used this account. Deactivate it instead.`);
     await keepAnAdministrator(tx, person, 'id');
@@ -172,8 +178,8 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
   async invite(tx, { by, userIds }) {
     if (by === 'mail' && !tx.runtime.settings.mail)
       throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
-    const people = await listUninvited(tx.db, userIds);
-    await audit(tx, { action: 'user.invite', summary: `Made ${people.length} invitations, by ${by}` });
+    const people = await listUninvited(tx.db, userIds, issuerOf(tx));
+    await audit(tx, { action: 'user.invite', summary: `Made ${counted(people.length, 'invitation')}, by ${by}` });
     if (by === 'mail') {
       const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));
       await enqueue(tx, mailPasswordLink, payloads, { onceKey: ({ email }) => email });

@@ -36,6 +36,8 @@ export const enrolment = z.object({
 });
 export type Enrolment = z.output<typeof enrolment>;
 
+const joiners = { studentIds: z.optional(ids(MOST_PEOPLE)), cohortId: z.nullish(id), from: z.nullish(date) };
+
 const write = { roles: ADMIN, offline: 'queue', tags: ['courses', 'timetable', 'attendance'] } as const;
 
 export const coursesApi = {
@@ -118,7 +120,16 @@ export const enrolmentsApi = {
     path: '/courses/:id/enrolments',
     summary: 'Enrol students or a whole cohort, from the start of term or a later day',
     status: 201,
-    input: z.object({ id, studentIds: z.optional(ids(MOST_PEOPLE)), cohortId: z.nullish(id), from: z.nullish(date) }),
+    input: z.object({ id, ...joiners }),
+    reply: z.object({ enrolled: z.number() }),
+  },
+  addToCourses: {
+    ...write,
+    method: 'POST',
+    path: '/enrolments',
+    summary: 'The same for several courses at once; `enrolled` counts a student once for each course',
+    status: 201,
+    input: z.object({ courseIds: ids(20).check(z.minLength(1, 'Choose at least one course.')), ...joiners }),
     reply: z.object({ enrolled: z.number() }),
   },
   withdraw: {

@@ -11,8 +11,8 @@ export const person = z.extend(user, {
   cohortId: z.nullable(id),
   cohortName: z.nullable(z.string()),
   departmentName: z.nullable(z.string()),
-  /** `none` until an invitation is accepted or a temporary password is issued. */
-  passwordState: z.enum(['none', 'temporary', 'chosen']),
+  /** `none` until an invitation is accepted or a temporary password is issued. `sign-on` has none, and needs none. */
+  passwordState: z.enum(['none', 'temporary', 'chosen', 'sign-on']),
 });
 export type Person = z.output<typeof person>;
 
@@ -38,7 +38,7 @@ export const peopleApi = {
       role: z.optional(z.enum(ROLES)),
       staff: z.optional(z.boolean()),
       active: z.optional(z.boolean()),
-      hasPassword: z.optional(z.boolean()),
+      canSignIn: z.optional(z.boolean()),
       departmentId: z.optional(id),
       cohortId: z.optional(id),
     }),
@@ -95,7 +95,7 @@ export const peopleApi = {
   invite: {
     ...withCredentials,
     path: '/invitations',
-    summary: 'Mail invitations, or get their links to print; without `userIds`, for everyone who has no password',
+    summary: 'Mail invitations, or get their links to print; without `userIds`, for everyone who cannot sign in yet',
     secrets: ['link'],
     input: z.object({ by: z.enum(['mail', 'link']), userIds: z.optional(ids(MOST_PEOPLE)) }),
     reply: z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { addDays, covers, sharesADay, weekdayOf, type DateSpan } from './days';
+import { addDays, covers, daysBetween, mondayOf, WEEKDAYS, sharesADay, weekdayOf, type DateSpan } from './days';
 import { date, id, instant, text, wallClockTime } from './fields';
 
 export const room = z.nullable(text(60));
@@ -33,6 +33,7 @@ export const pattern = z.object({
   to: date,
 });
 export type Pattern = z.output<typeof pattern>;
+export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
 
 export const holiday = z.object({ id, name: text(120), from: date, to: date });
 export type Holiday = z.output<typeof holiday>;
@@ -59,4 +60,24 @@ export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: re
 /** Two patterns of one course that would put it in the same slot of some week. */
 export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): boolean {
   return a.weekday === b.weekday && a.startTime === b.startTime && sharesADay(a, b);
+}
+
+/**
+ * One course's weekly classes in another term. Together they fill it, and a class that began or ended part of the way
+ * through does so in the same week of term.
+ */
+export function carriedOver(classes: readonly Weekly[], formerStart: string, term: DateSpan): Weekly[] {
+  const shift = daysBetween(mondayOf(formerStart), mondayOf(term.from));
+  return classes.flatMap(({ weekday, startTime, endTime, room, ...span }) => {
+    const [from, to] = [addDays(span.from, shift), addDays(span.to, shift)];
+    const fromTheStart = from < term.from || classes.every((other) => span.from <= other.from);
+    const toTheEnd = to > term.to || classes.every((other) => span.to >= other.to);
+    const days = { from: fromTheStart ? term.from : from, to: toTheEnd ? term.to : to };
+    return days.from <= days.to ? [{ weekday, startTime, endTime, room, ...days }] : [];
+  });
+}
+
+/** As in "Mondays at 09:00 in Hall A". */
+export function describeWeekly({ weekday, startTime, room }: Pick<Weekly, 'weekday' | 'startTime' | 'room'>): string {
+  return `${WEEKDAYS[weekday - 1] ?? ''}s at ${startTime}${room ? ` in ${room}` : ''}`;
 }

@@ -14,6 +14,7 @@ export const access: AccessTable = {
     'POST /invitations': 'admin',
     'POST /invitations/slips': 'admin',
     'GET /enrolments': 'faculty',
+    'POST /enrolments': 'admin',
     'GET /groups/:kind': 'faculty admin',
     'GET /groups/:kind/:id': 'admin',
     'POST /groups/:kind/:id/removals': 'admin',

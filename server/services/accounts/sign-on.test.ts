@@ -144,6 +144,21 @@ test("a newcomer's temporary password dies, and a fresh sign-in stands in for it
   expect((await newcomer.send(twoStepApi.turnOff)).body.code).toBe('stale_sign_in');
 });
 
+test('someone who only uses single sign-on is not waiting for an invitation', async () => {
+  const { id, email } = await campus.admin.call(peopleApi.create, {
+    email: 'only@college.example',
+    name: 'Only Sign-on',
+    role: 'student',
+    invite: true,
+  });
+  const waiting = async () => (await campus.admin.call(peopleApi.list, { canSignIn: false, q: email })).total;
+  expect(await waiting()).toBe(1);
+  provider.accounts['only'] = { email, email_verified: true };
+  await signOn('only');
+  expect(await waiting()).toBe(0);
+  expect(await campus.admin.call(peopleApi.invite, { by: 'link', userIds: [id] })).toMatchObject({ invited: 0 });
+});
+
 test("another server finishes a phone's visit, and recovers from the provider being down", async () => {
   const { person, subject } = await knownThere();
   const other = await secondServer();

@@ -1,7 +1,6 @@
 import { STATUS_LABELS } from '#models/attendance';
 import { standingIn, statusIn, takenIn, type Book } from '#models/attendance-book';
 import type { attendanceApi, registerApi } from '#models/attendance.api';
-import type { Page } from '#models/fields';
 import { found } from '#models/refusal';
 import { wallClockAt } from '#models/wall-clock';
 import { readBook, registerRows, taughtClasses } from '../../data/attendance-book';
@@ -23,10 +22,6 @@ async function ownBook(context: Context, id: string): Promise<Book> {
   return readBook(context.db, found(await findOwnCourse(context, id), 'course'));
 }
 
-function whole<Item>(items: Item[]): Page<Item> {
-  return wholeList(items);
-}
-
 function bookAsCsv(book: Book, timeZone: string): string {
   const taken = takenIn(book);
   const times = taken.map(({ start }) => wallClockAt(start, timeZone).replace('T', ' '));
@@ -41,7 +36,7 @@ function bookAsCsv(book: Book, timeZone: string): string {
 export const registerHandlers: Handlers<typeof registerApi> = {
   sync: syncAttendance,
   book: (context, { id }) => ownBook(context, id),
-  classes: async (context) => whole(await taughtClasses(context)),
+  classes: async (context) => wholeList(await taughtClasses(context)),
 
   async read(context, { id }) {
     const session = await taughtClass(context, id);
@@ -49,13 +44,13 @@ export const registerHandlers: Handlers<typeof registerApi> = {
       const markedAt = status && mark.markedMs !== null ? new Date(mark.markedMs).toISOString() : null;
       return { studentId, name, studentNo, status, markedBy: status && mark.markedBy, markedAt };
     });
-    return { ...whole(rows), courseId: session.courseId };
+    return { ...wholeList(rows), courseId: session.courseId };
   },
 
   async history(context, { id, studentId }) {
     await taughtClass(context, id);
     const marks = await markHistory(context.db, id, studentId);
-    return whole(marks.map((mark) => ({ ...mark, markedAt: new Date(mark.markedMs).toISOString() })));
+    return wholeList(marks.map((mark) => ({ ...mark, markedAt: new Date(mark.markedMs).toISOString() })));
   },
 
   async export(context, { id }) {
@@ -75,11 +70,11 @@ export const attendanceHandlers: Handlers<typeof attendanceApi> = {
     const left = await remainingClasses(db, { studentId: user.id, courseIds, now });
     const remaining = new Map(left.map((course) => [course.courseId, course.remaining]));
     const items = courses.map((course) => ({ ...course, remaining: remaining.get(course.courseId) ?? 0 }));
-    return { ...whole(items), overall };
+    return { ...wholeList(items), overall };
   },
 
   async own(context, { id }) {
     found(await findOwnCourse(context, id), 'course');
-    return whole(await ownMarks(context.db, { studentId: context.user.id, courseId: id }));
+    return wholeList(await ownMarks(context.db, { studentId: context.user.id, courseId: id }));
   },
 };

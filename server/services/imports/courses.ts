@@ -114,7 +114,7 @@ class CoursePlanner {
   }
 }
 
-export function archivedMessage({ code }: Course): string {
+export function archivedMessage({ code }: Pick<Course, 'code'>): string {
   return `${code} is archived. Restore it on its own page first.`;
 }
 

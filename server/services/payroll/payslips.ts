@@ -21,7 +21,7 @@ import {
   saveDrafts,
   updatePayslip,
 } from '../../data/payslips';
-import { findPerson } from '../../data/users';
+import { findUser } from '../../data/users';
 import { payslipDocument } from '../../providers/pdf/payslip';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
 import { audit } from '../audit';
@@ -57,7 +57,7 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
 
   async create(tx, { userId, month, ...given }) {
     const pay = checkedPay(given);
-    const person = await findPerson(tx.db, userId);
+    const person = await findUser(tx.db, 'id', userId);
     if (!person || person.role === 'student') throw invalid({ userId: 'Choose a member of staff.' });
     await lockPayroll(tx);
     const stored = async (): Promise<Payslip | undefined> =>

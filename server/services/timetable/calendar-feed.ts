@@ -37,7 +37,6 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     uid: `assignment-${id}@${host}`,
     title: `Due: ${title} (${courseCode})`,
     start: dueAt,
-    end: dueAt,
     url: `${publicUrl}/assignments/${id}`,
   }));
   return [...classes, ...papers, ...deadlines];

@@ -1,6 +1,6 @@
-import { WEEKDAYS } from '#models/days';
+import { sharesADay } from '#models/days';
 import { fold } from '#models/search';
-import type { Clash, Pattern, ScheduledClass } from '#models/timetable';
+import { describeWeekly, type Clash, type Pattern, type ScheduledClass } from '#models/timetable';
 import { inChunks } from '../../data/bulk';
 import { listClassesDuring } from '../../data/sessions';
 import { peopleByCourse, type CoursePeople } from '../../data/shared-people';
@@ -74,11 +74,10 @@ export async function findWeeklyClashes(
           other.weekday === own.weekday &&
           other.startTime < own.endTime &&
           own.startTime < other.endTime &&
-          other.from <= own.to &&
-          own.from <= other.to,
+          sharesADay(own, other),
       );
-      const when = ({ courseId, weekday, startTime }: Omit<Pattern, 'id'>): string =>
-        `${codes.get(courseId) ?? ''} on ${WEEKDAYS[weekday - 1] ?? ''}s at ${startTime}.`;
+      const when = (rival: Omit<Pattern, 'id'>): string =>
+        `${codes.get(rival.courseId) ?? ''} on ${describeWeekly({ ...rival, room: null })}.`;
       const warnings = rivals.flatMap((rival) =>
         clashesWith(own, { courseId: rival.courseId, room: rival.room, when: () => when(rival) }, people),
       );

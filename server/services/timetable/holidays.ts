@@ -3,16 +3,24 @@ import { idsOf } from '#models/ids';
 import { found } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { searchFor } from '#models/search';
+import type { Holiday } from '#models/timetable';
 import type { holidaysApi } from '#models/timetable.api';
 import { deleteHoliday, insertHoliday, listHolidays } from '../../data/holidays';
 import { pageFrom } from '../../data/paging';
 import { listPatterns } from '../../data/patterns';
 import { deleteSessions, listUnmarkedPatternSessions } from '../../data/sessions';
+import type { Tx } from '../context';
 import type { Handlers } from '../handlers';
 import { notify } from '../notify';
 import { describeDate } from '../time';
 import { tell } from '../transaction';
 import { scheduleClasses } from './weekly-classes';
+
+function announce(tx: Tx, news: string, { name, from, to }: Holiday): Promise<void> {
+  const days = from === to ? `on ${describeDate(from)}` : `from ${describeDate(from)} to ${describeDate(to)}`;
+  const title = `${news} ${days}: ${name}`;
+  return notify(tx, { to: { roles: ['student', 'faculty'] }, topic: 'classes', title, link: `/timetable?day=${from}` });
+}
 
 export const holidaysHandlers: Handlers<typeof holidaysApi> = {
   async list({ db }, { q, limit, offset }) {
@@ -23,32 +31,22 @@ export const holidaysHandlers: Handlers<typeof holidaysApi> = {
 
   async create(tx, details) {
     const holiday = await insertHoliday(tx.db, details);
-    // A class that someone moved onto the holiday is there on purpose.
+    // A class that someone moved onto the holiday is there on purpose. One that is cancelled must stay so, should the holiday go.
     const displaced = (await listUnmarkedPatternSessions(tx.db, holiday)).filter(
-      ({ day, patternDay }) => day === patternDay,
+      ({ day, patternDay, cancelled }) => day === patternDay && !cancelled,
     );
     await deleteSessions(tx.db, idsOf(displaced));
     tell(tx, { roles: ROLES });
-    if (displaced.some(({ start }) => start > tx.now)) {
-      const days =
-        holiday.from === holiday.to
-          ? `on ${describeDate(holiday.from)}`
-          : `from ${describeDate(holiday.from)} to ${describeDate(holiday.to)}`;
-      const title = `No weekly classes ${days}: ${holiday.name}`;
-      await notify(tx, {
-        to: { roles: ['student', 'faculty'] },
-        topic: 'classes',
-        title,
-        link: `/timetable?day=${holiday.from}`,
-      });
-    }
+    if (displaced.some(({ start }) => start > tx.now)) await announce(tx, 'No weekly classes', holiday);
     return { ...holiday, removedSessions: displaced.length };
   },
 
   async remove(tx, { id }) {
     const holiday = found(await deleteHoliday(tx.db, id), 'holiday');
-    await scheduleClasses(tx, await listPatterns(tx.db, holiday), ({ day }) => covers(holiday, day));
+    const restored = await scheduleClasses(tx, await listPatterns(tx.db, holiday), ({ day }) => covers(holiday, day));
     tell(tx, { roles: ROLES });
+    if (restored.some(({ start }) => start > tx.now))
+      await announce(tx, 'Weekly classes are back', { ...holiday, name: `${holiday.name} is called off` });
     return {};
   },
 };

@@ -1,12 +1,14 @@
+import { groupBy } from '#models/group-by';
 import type { newTermApi } from '#models/new-term.api';
-import { found, invalid } from '#models/refusal';
-import type { Pattern } from '#models/timetable';
-import { insertCourse, setCourseFaculty } from '../../data/courses';
+import { counted } from '#models/plural';
+import { found } from '#models/refusal';
+import { carriedOver } from '#models/timetable';
 import { lockRow } from '../../data/locks';
 import { insertPatterns, listPatterns } from '../../data/patterns';
-import { activeFacultyIds, copyMaterials, listTermCourses } from '../../data/term-courses';
+import { copyCourses, copyFaculty, copyMaterials, listTermCourses } from '../../data/term-courses';
 import { findTerm } from '../../data/terms';
 import { audit } from '../audit';
+import { chosenCourses } from '../enrolments';
 import type { Handlers } from '../handlers';
 import { tell } from '../transaction';
 import { scheduleClasses, spanWithin } from './weekly-classes';
@@ -15,35 +17,34 @@ export const newTermHandlers: Handlers<typeof newTermApi> = {
   async copyCourses(tx, { id: termId, courseIds, keepFaculty }) {
     await lockRow(tx.db, 'terms', termId);
     const term = found(await findTerm(tx.db, termId), 'term');
-    const all = await listTermCourses(tx.db);
-    const chosen = new Set(courseIds);
-    const originals = all.filter(({ id }) => chosen.has(id));
-    if (originals.length < chosen.size) throw invalid({ courseIds: 'One of these courses no longer exists.' });
+    // Where a code is chosen from several terms, the latest is copied.
+    const chosen = [
+      ...new Map((await chosenCourses(tx, courseIds)).map((course) => [course.codeKey, course])).values(),
+    ];
+    const taken = new Set((await listTermCourses(tx.db, { termId })).map(({ codeKey }) => codeKey));
+    const originals = chosen.filter(({ codeKey }) => !taken.has(codeKey));
 
-    const taken = new Set(all.filter((course) => course.termId === termId).map(({ codeKey }) => codeKey));
-    const oldPatterns = await listPatterns(tx.db, { courseIds });
-    const patterns = new Map<string, Omit<Pattern, 'id'>>();
-    const alreadyThere: string[] = [];
-    for (const { id, code, codeKey, title, credits } of originals) {
-      if (taken.has(codeKey)) {
-        alreadyThere.push(code);
-        continue;
-      }
-      taken.add(codeKey);
-      const courseId = await insertCourse(tx.db, { code, title, credits, termId, archived: false });
-      if (keepFaculty) await setCourseFaculty(tx.db, courseId, await activeFacultyIds(tx.db, id));
-      await copyMaterials(tx.db, id, courseId, tx.now);
-      // Keyed by time, since two patterns that each ran for half a term would now be the same class.
-      for (const { weekday, startTime, endTime, room } of oldPatterns.filter((pattern) => pattern.courseId === id)) {
-        const span = spanWithin({ termStart: term.start, termEnd: term.end }, {});
-        patterns.set(`${courseId} ${weekday} ${startTime}`, { courseId, weekday, startTime, endTime, room, ...span });
-      }
+    const copies = await copyCourses(tx.db, originals, termId);
+    if (keepFaculty) await copyFaculty(tx.db, copies);
+    await copyMaterials(tx.db, copies, tx.now);
+
+    const weekly = groupBy(await listPatterns(tx.db, { courseIds: [...copies.keys()] }), ({ courseId }) => courseId);
+    const patterns = originals.flatMap(({ id, termStart }) => {
+      const [old, courseId] = [weekly.get(id), copies.get(id)];
+      if (!old || !courseId) return [];
+      const span = spanWithin({ termStart: term.start, termEnd: term.end }, {});
+      return carriedOver(old, termStart, span).map((pattern) => ({ ...pattern, courseId }));
+    });
+    await scheduleClasses(tx, await insertPatterns(tx.db, patterns));
+
+    if (copies.size > 0) {
+      const summary = `Copied ${counted(copies.size, 'course')} into ${term.name}`;
+      await audit(tx, { action: 'term.copy', recordId: termId, summary });
+      tell(tx, { roles: ['faculty'] });
     }
-    await scheduleClasses(tx, await insertPatterns(tx.db, [...patterns.values()]));
-
-    const copied = originals.length - alreadyThere.length;
-    await audit(tx, { action: 'term.copy', recordId: termId, summary: `Copied ${copied} courses into ${term.name}` });
-    tell(tx, { roles: ['faculty'] });
-    return { copied, alreadyThere };
+    return {
+      copied: copies.size,
+      alreadyThere: chosen.filter(({ codeKey }) => taken.has(codeKey)).map(({ code }) => code),
+    };
   },
 };

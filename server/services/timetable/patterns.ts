@@ -1,8 +1,7 @@
 import type { Reply } from '#models/contract';
-import { WEEKDAYS } from '#models/days';
 import { idsOf } from '#models/ids';
 import { found, invalid } from '#models/refusal';
-import { sameWeeklySlot, type Pattern } from '#models/timetable';
+import { describeWeekly, sameWeeklySlot, type Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
 import { findCourse, findOwnCourse } from '../../data/courses';
 import { lockRow } from '../../data/locks';
@@ -16,17 +15,14 @@ import { notify } from '../notify';
 import { importTimetable } from './timetable-import';
 import { timetableTemplate } from './timetable-sheet';
 import { tell } from '../transaction';
-import { meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
-
-const describe = ({ weekday, startTime, room }: Omit<Pattern, 'id'>): string =>
-  `${WEEKDAYS[weekday - 1] ?? ''}s at ${startTime}${room ? ` in ${room}` : ''}`;
+import { announceNewSlot, meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
 
 async function checkIsNew(tx: Tx, pattern: Omit<Pattern, 'id'>, ownId?: string): Promise<void> {
   await lockRow(tx.db, 'courses', pattern.courseId);
   const twin = (await listPatterns(tx.db, { courseIds: [pattern.courseId] })).find(
     (other) => other.id !== ownId && sameWeeklySlot(other, pattern),
   );
-  if (twin) throw invalid({ startTime: `This course already meets on ${describe(twin)}.` }, 'duplicate');
+  if (twin) throw invalid({ startTime: `This course already meets on ${describeWeekly(twin)}.` }, 'duplicate');
 }
 
 async function withClashes(tx: Tx, pattern: Pattern): Promise<Reply<typeof patternsApi.create>> {
@@ -63,16 +59,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     await checkIsNew(tx, after, before.id);
     await reschedule(tx, [{ before, after }]);
     tell(tx, { courseId });
-    if (describe(before) !== describe(after)) {
-      const title = `${course.code} now meets on ${describe(after)}`;
-      await notify(tx, {
-        to: { courseId, only: 'student' },
-        topic: 'classes',
-        title,
-        body: `It was ${describe(before)}.`,
-        link: '/timetable',
-      });
-    }
+    await announceNewSlot(tx, course.code, { before, after });
     return withClashes(tx, after);
   },
 
@@ -86,7 +73,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     await deletePattern(tx.db, id);
     tell(tx, { courseId });
     if (coming.length > 0) {
-      const title = `${code} no longer meets on ${describe(pattern)}`;
+      const title = `${code} no longer meets on ${describeWeekly(pattern)}`;
       await notify(tx, { to: { courseId, only: 'student' }, topic: 'classes', title, link: '/timetable' });
     }
     return {};

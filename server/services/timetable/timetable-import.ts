@@ -14,14 +14,15 @@ import { findWeeklyClashes } from './clashes';
 import type { Context } from '../context';
 import type { Handler } from '../handlers';
 import { importInTurn } from '../imports/in-turn';
+import { describeChange } from '../imports/people';
 import { TIMETABLE_COLUMNS, timetableRows, type TimetableRow, type TimetableSheet } from './timetable-sheet';
 import { commit, tell } from '../transaction';
-import { reschedule, scheduleClasses } from './weekly-classes';
+import { announceNewSlot, reschedule, scheduleClasses } from './weekly-classes';
 
 const MOST_WARNINGS = 100;
-const EDITABLE = ['endTime', 'room', 'from', 'to'] as const;
+const EDITABLE = { endTime: 'end', room: 'room', from: 'first day', to: 'last day' } as const;
 
-/** A row that adds a weekly class, or changes `before`. */
+/** A row that adds a weekly class, or is about the stored one in `before`. */
 type Step = TimetableRow & { before?: Pattern };
 
 function withoutRepeats(sheet: TimetableSheet, rows: TimetableRow[]): TimetableRow[] {
@@ -34,28 +35,47 @@ function withoutRepeats(sheet: TimetableSheet, rows: TimetableRow[]): TimetableR
   });
 }
 
+/** Each stored class belongs to one row at most, so two rows can split it into parts of the term. */
+function matchWithStored(sheet: TimetableSheet, rows: TimetableRow[], existing: Pattern[]): Step[] {
+  const unlisted = groupBy(
+    existing.toSorted((a, b) => a.from.localeCompare(b.from)),
+    ({ courseId }) => courseId,
+  );
+  const steps = rows.map((line): Step => {
+    const stored = unlisted.get(line.pattern.courseId) ?? [];
+    const index = stored.findIndex((pattern) => sameWeeklySlot(pattern, line.pattern));
+    const [before] = index < 0 ? [] : stored.splice(index, 1);
+    return before ? { ...line, before, pattern: { ...before, ...line.given } } : line;
+  });
+
+  return steps.filter((step) => {
+    const others: Pattern[] = unlisted.get(step.pattern.courseId) ?? [];
+    const twin = others.find((other) => sameWeeklySlot(other, step.pattern));
+    if (twin) {
+      sheet.reject(step, 'start', `${step.code} already meets at this time from ${twin.from} to ${twin.to}.`);
+    } else if (!step.before && others.length > 0) {
+      const cure = 'To move a class to another day or time, change it on the course’s Classes tab';
+      sheet.remark(step, `Some courses get a new weekly class, and also keep one that the file leaves out. ${cure}`);
+    }
+    return !twin;
+  });
+}
+
+function editsOf({ before, pattern }: Step): string[] {
+  const fields = Object.keys(EDITABLE) as (keyof typeof EDITABLE)[];
+  return fields.map((field) => describeChange(EDITABLE[field], before?.[field], pattern[field])).filter(Boolean);
+}
+
 async function planImport(
   context: Context,
   sheet: TimetableSheet,
   apply: boolean,
 ): Promise<{ steps: Step[]; report: ImportReport }> {
   const courses = await listTermCourses(context.db);
-  const rows = withoutRepeats(sheet, timetableRows(sheet, courses, context.today));
   const existing = await listPatterns(context.db, { courseIds: idsOf(courses) });
-  const stored = groupBy(existing, ({ courseId }) => courseId);
-
-  const steps = rows.flatMap((line): Step[] => {
-    const before = stored.get(line.pattern.courseId)?.find((pattern) => sameWeeklySlot(pattern, line.pattern));
-    if (!before) return [line];
-    const pattern = { ...before, ...line.given };
-    const edits = EDITABLE.filter((field) => before[field] !== pattern[field]);
-    if (edits.length === 0) return [];
-    sheet.change(
-      line,
-      `${line.code}: ${edits.map((field) => `${before[field] ?? 'no room'} becomes ${pattern[field] ?? ''}`).join('; ')}.`,
-    );
-    return [{ ...line, pattern, before }];
-  });
+  const rows = matchWithStored(sheet, withoutRepeats(sheet, timetableRows(sheet, courses, context.today)), existing);
+  const steps = rows.filter((step) => editsOf(step).length > 0);
+  for (const step of steps) if (step.before) sheet.change(step, `${step.code}: ${editsOf(step).join('; ')}`);
 
   const edited = new Set(steps.flatMap(({ before }) => before ?? []));
   const wanted = steps.map(({ pattern }) => pattern);
@@ -85,10 +105,12 @@ export const importTimetable: Handler<typeof patternsApi.import> = {
       return commit(context, async (tx) => {
         await lockName(tx.db, 'timetable import');
         const { steps, report } = await planImport(tx, sheet, apply);
-        const changed = steps.flatMap(({ before, pattern }) =>
-          before ? [{ before, after: { ...pattern, id: before.id } }] : [],
+        if (steps.length === 0) return report;
+        const changed = steps.flatMap(({ code, before, pattern }) =>
+          before ? [{ code, before, after: { ...pattern, id: before.id } }] : [],
         );
         await reschedule(tx, changed);
+        for (const change of changed) await announceNewSlot(tx, change.code, change);
         const added = steps.filter(({ before }) => !before).map(({ pattern }) => pattern);
         await scheduleClasses(tx, await insertPatterns(tx.db, added));
         await audit(tx, {

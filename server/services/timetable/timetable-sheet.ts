@@ -13,6 +13,7 @@ import { listPatterns } from '../../data/patterns';
 import { listTermCourses, type TermCourse } from '../../data/term-courses';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { csvDownload, type Handler } from '../handlers';
+import { archivedMessage } from '../imports/courses';
 import { spanWithin } from './weekly-classes';
 
 const DAY_WORDS = Object.fromEntries(
@@ -85,6 +86,7 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
     if (blank[0]) return reject(blank[0], `The ${blank[0]} is missing.`);
     const course = courseFor(byCode.get(codeKey(line.cells.course)) ?? [], line.cells, today);
     if (typeof course === 'string') return reject('course', course);
+    if (course.archived) return reject('course', archivedMessage(course));
     if (startTime >= endTime) return reject('end', `The class ends at ${endTime}, which is not after ${startTime}.`);
 
     const given = {
@@ -96,6 +98,8 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
     const weekday = WEEKDAYS.findIndex((name) => name === day) + 1;
     try {
       const pattern = { courseId: course.id, weekday, startTime, room: null, ...given, ...spanWithin(course, given) };
+      if (pattern.from < course.termStart || pattern.to > course.termEnd)
+        sheet.remark(line, 'Some classes fall outside their course’s term');
       return [{ row: line.row, code: course.code, pattern, given }];
     } catch (error) {
       if (error instanceof Refusal) return reject('lastDay', error.message);

@@ -58,6 +58,19 @@ describe('a weekly class', () => {
     expect(await days()).toEqual(['2027-04-03', '2027-04-10', '2027-04-17']);
   });
 
+  test('is announced when a holiday is called off, and stays cancelled if it was', async () => {
+    const { id, lecturer, student, classes } = await taughtCourse();
+    const days = { from: '2027-04-22', to: '2027-04-29' };
+    await lecturer.call(patternsApi.create, { id, weekday: 4, startTime: '09:00', endTime: '10:00', ...days });
+    await lecturer.call(timetableApi.cancelSession, { id: (await classes())[0].id });
+    const holiday = await campus.admin.call(holidaysApi.create, { name: 'Strike', ...days });
+    await campus.admin.call(holidaysApi.remove, { id: holiday.id });
+    expect(await classes()).toMatchObject([{ cancelled: true }, { cancelled: false }]);
+    expect(await campus.noticesOf(student)).toContainEqual(
+      expect.stringMatching(/^Weekly classes are back .*: Strike is called off$/),
+    );
+  });
+
   test('changes from now on, and leaves the past and a class moved by hand', async () => {
     const { id, lecturer, student, course, classes } = await taughtCourse();
     const weekly = {
@@ -138,6 +151,41 @@ test('a sheet previews, imports its good rows once, and warns of clashes', async
   expect(await send(false, exported)).toMatchObject({ created: 0, updated: 0, problems: [] });
 });
 
+describe('a sheet about stored weekly classes', () => {
+  const send = (...rows: string[]) =>
+    campus.admin.call(
+      patternsApi.import,
+      { apply: true },
+      { file: new File([['course,day,start,end,room,firstDay,lastDay', ...rows].join('\n')], 't.csv') },
+    );
+
+  test('splits one between two rooms, tells the students, and refuses a row that would overlap the other part', async () => {
+    const { student, classes } = await taughtCourse({ code: 'SP1' });
+    await send('SP1,Fri,08:00,09:00,Old,2027-03-12,2027-03-26');
+    const halves = ['SP1,Fri,08:00,09:00,East,2027-03-12,2027-03-19', 'SP1,Fri,08:00,09:00,West,2027-03-20,2027-03-26'];
+    expect(await send(...halves)).toMatchObject({ created: 1, updated: 1 });
+    expect(await send(...halves.toReversed())).toMatchObject({ unchanged: 2 });
+    expect(await campus.noticesOf(student)).toEqual(['SP1 now meets on Fridays at 08:00 in East']);
+    expect(await send('SP1,Fri,08:00,09:00,East,2027-03-12,2027-03-26')).toMatchObject({
+      updated: 0,
+      problems: [{ message: 'SP1 already meets at this time from 2027-03-20 to 2027-03-26.' }],
+    });
+    expect((await classes()).map(({ room }) => room)).toEqual(['East', 'East', 'West']);
+  });
+
+  test('says that a new time moves nothing, and leaves an archived course alone', async () => {
+    const { id } = await taughtCourse({ code: 'SP2' });
+    await send('SP2,Fri,06:00,07:00,,,');
+    expect((await send('SP2,Fri,07:00,08:00,,,')).notes).toEqual([
+      expect.stringContaining('also keep one that the file leaves out'),
+    ]);
+    await campus.admin.call(coursesApi.update, { id, archived: true });
+    expect((await send('SP2,Mon,07:00,08:00,,,')).problems).toMatchObject([
+      { message: expect.stringContaining('SP2 is archived') },
+    ]);
+  });
+});
+
 test('a parser reads the calendar feed, until it is revoked', async () => {
   const { id, lecturer, student } = await taughtCourse({
     code: 'ÉT1',
@@ -192,6 +240,27 @@ test('a new term copies courses with their weekly classes and without their stud
     studentIds: [],
     sessions: [{ day: '2027-10-06' }, { day: '2027-10-13' }],
   });
+});
+
+test('a new term takes the latest run of a code, with its parts in the same weeks of term', async () => {
+  const term = (name: string, start: string, end: string) => campus.admin.call(termsApi.create, { name, start, end });
+  const [first, second, third] = [
+    await term('T1', '2028-01-03', '2028-01-30'),
+    await term('T2', '2028-05-01', '2028-05-28'),
+    await term('T3', '2028-09-04', '2028-10-08'),
+  ];
+  const runIn = ({ id }, title: string) =>
+    campus.admin.call(coursesApi.create, { code: 'RUN1', title, termId: id, credits: 1 });
+  const [older, newer] = [await runIn(first, 'Older'), await runIn(second, 'Newer')];
+  const hour = { id: newer.id, startTime: '09:00', endTime: '10:00' };
+  await campus.admin.call(patternsApi.create, { ...hour, weekday: 1, to: '2028-05-14' });
+  await campus.admin.call(patternsApi.create, { ...hour, weekday: 2, from: '2028-05-15' });
+
+  await campus.admin.call(newTermApi.copyCourses, { id: third.id, courseIds: [older.id, newer.id] });
+  const { items } = await campus.admin.call(coursesApi.list, { termId: third.id });
+  expect(items).toMatchObject([{ title: 'Newer' }]);
+  const { sessions } = await campus.admin.call(coursesApi.read, { id: items[0].id });
+  expect(sessions.map(({ day }) => day.slice(5))).toEqual(['09-04', '09-11', '09-19', '09-26', '10-03']);
 });
 
 test('a sheet in which everything clashes stops counting the clashes, and an overlong one is refused', async () => {

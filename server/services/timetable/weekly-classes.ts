@@ -3,7 +3,7 @@ import { addDays, daysBetween, type DateSpan } from '#models/days';
 import { groupBy } from '#models/group-by';
 import { idsOf } from '#models/ids';
 import { invalid } from '#models/refusal';
-import { LONGEST_SPAN_DAYS, meetingDays, type Pattern } from '#models/timetable';
+import { describeWeekly, LONGEST_SPAN_DAYS, meetingDays, type Pattern, type Weekly } from '#models/timetable';
 import { inChunks } from '../../data/bulk';
 import { listHolidays } from '../../data/holidays';
 import { listPatterns, updatePatterns } from '../../data/patterns';
@@ -18,9 +18,9 @@ import {
 } from '../../data/sessions';
 import type { Meeting } from './clashes';
 import type { SystemContext, SystemTx } from '../context';
+import { notify } from '../notify';
 import { dateIn, instantAt } from '../time';
 
-export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
 type TermDates = Pick<Term, 'start' | 'end'>;
 
 const PATTERNS_AT_A_TIME = 100;
@@ -57,12 +57,12 @@ export async function meetingPlanner({ db, institution }: SystemContext): Promis
     }));
 }
 
-/** Adds the classes that these patterns lack, among those that `wanted` accepts. */
+/** Adds the classes that these patterns lack, among those that `wanted` accepts, and gives all that it accepted. */
 export async function scheduleClasses(
   tx: SystemTx,
   patterns: Pattern[],
   wanted: (meeting: Meeting) => boolean = () => true,
-): Promise<void> {
+): Promise<Meeting[]> {
   const meetingsOf = await meetingPlanner(tx);
   const sessions = patterns.flatMap((pattern) =>
     meetingsOf(pattern)
@@ -76,6 +76,7 @@ export async function scheduleClasses(
       })),
   );
   await insertPatternSessions(tx.db, sessions);
+  return sessions;
 }
 
 export interface PatternChange {
@@ -109,8 +110,7 @@ export async function reschedule(
           const [was, next] = [old.get(session.patternDay), planned.get(session.patternDay)];
           if (session.start <= tx.now) continue;
           if (!next) dropped.push(id);
-          else if (isSameMeeting(was, session) && !isSameMeeting(next, session))
-            retimed.push({ ...session, ...next, cancelled: false });
+          else if (isSameMeeting(was, session) && !isSameMeeting(next, session)) retimed.push({ ...session, ...next });
         }
       }
       await deleteSessions(tx.db, dropped);
@@ -121,6 +121,19 @@ export async function reschedule(
   const patterns = changes.map(({ after }) => after);
   await updatePatterns(tx.db, patterns);
   await scheduleClasses(tx, patterns, ({ start }) => start > tx.now);
+}
+
+/** Tells a course's students that a weekly class has a new day, time or room. */
+export async function announceNewSlot(tx: SystemTx, code: string, { before, after }: PatternChange): Promise<void> {
+  const [was, is] = [describeWeekly(before), describeWeekly(after)];
+  if (was === is || after.to < tx.today) return;
+  await notify(tx, {
+    to: { courseId: after.courseId, only: 'student' },
+    topic: 'classes',
+    title: `${code} now meets on ${is}`,
+    body: `It was ${was}.`,
+    link: '/timetable',
+  });
 }
 
 function isSameMeeting(one: Meeting | undefined, other: Meeting): boolean {

@@ -1,39 +1,48 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { Router } from '@angular/router';
+import { Router, RouterLink } from '@angular/router';
 import type { Course } from '#models/course';
 import { coursesApi } from '#models/courses.api';
 import { idsOf } from '#models/ids';
 import { newTermApi } from '#models/new-term.api';
 import { counted } from '#models/plural';
-import { termOptions } from '../shared/choices';
+import { allTerms } from '../shared/choices';
+import { Empty } from '../shared/empty';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';
+import { namedOptions } from '../shared/field-types';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
 
 @Component({
   selector: 'app-copy-courses',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, LIST, Page],
+  imports: [Empty, Field, LIST, Page, RouterLink],
   template: `
     <app-page
       back="/terms"
       [heading]="'Copy courses into ' + termName()"
       subheading="Tick the courses to run again. Materials and weekly classes come with them; students, marks and assignments do not."
     >
-      <app-field type="checkbox" label="Keep the same teaching staff" [(value)]="keepFaculty" />
-      <app-list
-        #list
-        noun="course"
-        emptyText="There are no earlier courses to copy."
-        [route]="route"
-        [filters]="filters()"
-        [bulk]="bulk"
-      >
-        <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
-        <ng-template appColumn="Code" [of]="list" let-course>{{ course.code }}</ng-template>
-        <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
-      </app-list>
+      @if (sources().length > 0) {
+        <app-field type="checkbox" label="Keep the same teaching staff" [(value)]="keepFaculty" />
+        <app-list
+          #list
+          noun="course"
+          emptyHeading="Every course of that term is archived"
+          emptyText="Choose Archived above to copy from them."
+          [route]="route"
+          [filters]="filters()"
+          [bulk]="bulk"
+        >
+          <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
+          <ng-template appColumn="Code" [of]="list" let-course>{{ course.code }}</ng-template>
+          <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
+        </app-list>
+      } @else if (term()) {
+        <app-empty class="sheet" heading="Nothing to copy" text="No other term has any courses.">
+          <a class="button" routerLink="/courses" [queryParams]="{ termId: id() }">Open this term's courses</a>
+        </app-empty>
+      }
     </app-page>
   `,
 })
@@ -41,20 +50,21 @@ export class CopyCoursesPage {
   readonly id = input.required<string>();
   private readonly feedback = inject(Feedback);
   private readonly router = inject(Router);
-  private readonly terms = termOptions();
+  private readonly terms = allTerms();
   protected readonly route = coursesApi.list;
   protected readonly keepFaculty = signal<unknown>(true);
-  protected readonly termName = computed(
-    () => this.terms().find(({ value }) => value === this.id())?.label ?? 'this term',
+  protected readonly term = computed(() => this.terms().find(({ id }) => id === this.id()));
+  protected readonly termName = computed(() => this.term()?.name ?? 'this term');
+  protected readonly sources = computed(() =>
+    this.terms().filter(({ id, courseCount }) => id !== this.id() && courseCount > 0),
   );
-  protected readonly filters = computed<Filter[]>(() => [
-    {
-      name: 'termId',
-      label: 'Copy from',
-      all: 'From any term',
-      options: this.terms().filter(({ value }) => value !== this.id()),
-    },
-  ]);
+  protected readonly filters = computed<Filter[]>(() => {
+    const previous = this.sources().find(({ start }) => start < (this.term()?.start ?? '')) ?? this.sources()[0];
+    return [
+      { name: 'termId', label: 'Copy from', all: false, initial: previous?.id, options: namedOptions(this.sources()) },
+      { name: 'archived', label: 'Archived', all: 'Not archived', options: [{ value: true, label: 'Archived' }] },
+    ];
+  });
   protected readonly bulk = [{ label: 'Copy', run: (courses: Course[]): Promise<unknown> => this.copy(courses) }];
 
   private async copy(courses: Course[]): Promise<unknown> {

@@ -10,11 +10,12 @@ import { Picker } from '../shared/picker';
 import { PEOPLE, STUDENTS } from '../shared/picker-sources';
 import { routeForm } from '../shared/route-form';
 import { AccountStamp } from './account-stamp';
+import { EnrolForm } from './enrol-form';
 
 @Component({
   selector: 'app-group-members',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AccountStamp, FormDialog, LIST, Picker],
+  imports: [AccountStamp, EnrolForm, FormDialog, LIST, Picker],
   template: `
     <app-list
       #list
@@ -27,6 +28,11 @@ import { AccountStamp } from './account-stamp';
       [bulk]="bulk()"
     >
       <button listTools type="button" class="button" (click)="form.open()">Add members</button>
+      @if (isCohort() && list.total() > 0) {
+        <button listTools type="button" class="button" (click)="enrolment.open(group().name, { cohortId: group().id })">
+          Enrol in courses
+        </button>
+      }
       <ng-template appColumn="Name" [of]="list" let-person>{{ person.name }}</ng-template>
       <ng-template appColumn="Number or e-mail" [of]="list" let-person>{{
         person.studentNo ?? person.email
@@ -45,6 +51,7 @@ import { AccountStamp } from './account-stamp';
         [source]="source()"
       />
     </app-form-dialog>
+    <app-enrol-form #enrolment />
   `,
 })
 export class GroupMembers {

@@ -28,7 +28,7 @@ import { injectSendsMail, Invitations } from '../shared/invitations';
           </p>
         }
       } @else if (waiting.data()) {
-        <p>Everyone has a password, so there is nobody to invite.</p>
+        <p>Everyone can sign in, so there is nobody to invite.</p>
       }
       <ng-container dialogActions>
         @if (count()) {
@@ -52,7 +52,7 @@ export class InviteDialog {
   private readonly feedback = inject(Feedback);
   private readonly invitations = inject(Invitations);
   protected readonly waiting = query(peopleApi.list, () =>
-    this.open() ? { active: true, hasPassword: false, limit: 1 } : undefined,
+    this.open() ? { active: true, canSignIn: false, limit: 1 } : undefined,
   );
   protected readonly count = computed(() => this.waiting.data()?.total);
 

@@ -92,7 +92,7 @@ export class PeoplePage {
     const waiting = people.filter(({ active, passwordState }) => active && passwordState === 'none').length;
     const confirm = {
       title: `Mail ${counted(waiting, 'invitation')}?`,
-      message: 'Only those who have no password get one.',
+      message: 'Only those who cannot sign in yet get one.',
       action: 'Send',
     };
     return this.feedback.run(() => this.invitations.mail(idsOf(people)), {

@@ -92,7 +92,7 @@ export class PersonEditor {
       {
         label: 'Delete',
         danger: true,
-        hidden: person.passwordState === 'chosen',
+        hidden: person.passwordState === 'chosen' || person.passwordState === 'sign-on',
         run: async () => (await this.remove(person)) && afterDeleting?.(),
       },
     ];

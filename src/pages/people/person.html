@@ -41,7 +41,13 @@
         <div class="cluster between">
           <h2>{{ isStudent ? 'Enrolled in' : 'Teaches' }}</h2>
           @if (isStudent && person.active) {
-            <button type="button" class="button primary" (click)="enrolForm.open()">Enrol in a course</button>
+            <button
+              type="button"
+              class="button primary"
+              (click)="enrolment.open(person.name, { studentIds: [person.id] })"
+            >
+              Enrol in courses
+            </button>
           }
         </div>
         <app-list
@@ -67,7 +73,5 @@
   }
 
   <app-person-editor />
-  <app-form-dialog action="Enrol" heading="Enrol in a course" [form]="enrolForm">
-    <app-picker name="id" label="Course" [source]="courses" />
-  </app-form-dialog>
+  <app-enrol-form #enrolment />
 </app-page>

@@ -11,7 +11,7 @@ import { Feedback } from './feedback';
 
 export type Slip = Reply<typeof peopleApi.invite>['links'][number];
 
-const NOBODY = 'Nobody here needs an invitation: they have a password, or are deactivated';
+const NOBODY = 'Nobody here needs an invitation: they can sign in already, or are deactivated';
 
 /** True until the server is known to have no mail set up. */
 export function injectSendsMail(): Signal<boolean> {
@@ -19,7 +19,7 @@ export function injectSendsMail(): Signal<boolean> {
   return computed(() => campus.data()?.sendsMail !== false);
 }
 
-/** Invites these people or, without ids, everyone who has no password. Each method throws its refusal. */
+/** Invites these people or, without ids, everyone who cannot sign in yet. Each method throws its refusal. */
 @Injectable({ providedIn: 'root' })
 export class Invitations {
   private readonly api = inject(Api);

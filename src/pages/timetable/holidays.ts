@@ -40,7 +40,8 @@ import { routeForm } from '../shared/route-form';
           <app-field name="to" label="Last day" type="date" optional />
         </div>
         <p class="soft">
-          Weekly classes on these days are taken off the timetable, unless their register has been taken.
+          Weekly classes on these days are taken off the timetable, unless their register has been taken. Everyone is
+          told.
         </p>
       </app-form-dialog>
     </app-page>
@@ -65,7 +66,7 @@ export class HolidaysPage {
   protected readonly rowActions = ({ id, name }: Holiday): Action[] => {
     const confirm = {
       title: `Delete ${name}?`,
-      message: 'Weekly classes go back on these days.',
+      message: 'Weekly classes go back on these days, and everyone is told.',
       action: 'Delete',
       danger: true,
     };

@@ -1,0 +1,44 @@
+import { ChangeDetectionStrategy, Component, signal } from '@angular/core';
+import { enrolmentsApi } from '#models/courses.api';
+import { counted } from '#models/plural';
+import { Field } from '../shared/field';
+import { FormDialog } from '../shared/form-dialog';
+import { Picker } from '../shared/picker';
+import { COURSES } from '../shared/picker-sources';
+import { routeForm } from '../shared/route-form';
+
+/** Enrols a student or a cohort in any number of courses. */
+@Component({
+  selector: 'app-enrol-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, FormDialog, Picker],
+  template: `
+    <app-form-dialog action="Enrol" [heading]="'Enrol ' + name()" [form]="form">
+      <app-picker name="courseIds" label="Courses" multiple [source]="courses" />
+      <app-field
+        name="from"
+        label="First day"
+        type="date"
+        optional
+        hint="For a late start. Otherwise, the start of term."
+      />
+    </app-form-dialog>
+  `,
+  styles: ':host { display: contents; }',
+})
+export class EnrolForm {
+  protected readonly name = signal('');
+  protected readonly courses = COURSES;
+
+  protected readonly form = routeForm(enrolmentsApi.addToCourses, {
+    fields: { courseIds: [] as string[], from: '' },
+    queue: () => ({ label: `Enrol ${this.name()}` }),
+    about: [this.name],
+    done: ({ enrolled }) => (enrolled ? `${counted(enrolled, 'enrolment')} added` : 'There was nothing new to enrol'),
+  });
+
+  open(name: string, who: { cohortId: string } | { studentIds: string[] }): void {
+    this.name.set(name);
+    this.form.open({}, who);
+  }
+}
