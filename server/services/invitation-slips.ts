@@ -12,7 +12,8 @@ export async function slipsPdf(
   const blocks = slips.map(({ name, email, studentNo, link }) => ({
     kind: 'qr' as const,
     value: link,
-    caption: `${name}\n${[studentNo, email].filter(Boolean).join(', ')}\nScan this to choose your password. It works once.\n${link}`,
+    heading: name,
+    caption: `${[studentNo, email].filter(Boolean).join(', ')}\nScan this to choose your password. It works once.\n${link}`,
   }));
   const pdf = await runtime.pdf.render({ institution, title: 'Invitations', blocks });
   return new Download('Invitations.pdf', PDF_TYPE, pdf);

@@ -6,6 +6,8 @@ export interface PdfDocument {
   title: string;
   /** Such as an invoice number. It stands beside the title and at the foot of every page. */
   reference?: string;
+  /** Whom it is about. It stands at the foot of every page, so that a loose page can be placed. */
+  person?: string;
   stamp?: { text: string; tone: Tone };
   blocks: Block[];
 }
@@ -50,6 +52,7 @@ export interface Note {
 export interface Qr {
   kind: 'qr';
   value: string;
+  heading?: string;
   caption: string;
 }
 

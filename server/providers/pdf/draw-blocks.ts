@@ -45,10 +45,11 @@ export function drawSignatures(pages: Pages, { labels }: Signatures): void {
   });
 }
 
-export function drawQr(pages: Pages, { value, caption }: Qr): void {
+export function drawQr(pages: Pages, { value, heading, caption }: Qr): void {
   // The gaps around the block are the code's quiet zone.
   const { data, size } = encode(value, { ecc: 'M', border: 0 });
   const text = pages.cell(caption, TEXT.soft, PAGE.left + QR_SIZE + GUTTER, PAGE.width - QR_SIZE - GUTTER);
+  if (heading) text.lines.unshift(...pages.typesetter.lines(heading, TEXT.heading, text.width));
   const height = Math.max(QR_SIZE, heightOf([text]));
   pages.keepTogether(height);
 

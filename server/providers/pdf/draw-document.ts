@@ -33,9 +33,9 @@ function drawMasthead(pages: Pages, { institution, title, reference = '', stamp 
   pages.doubleRule(accent);
 }
 
-function drawFooters(pages: Pages, { institution, title, reference }: PdfDocument): void {
+function drawFooters(pages: Pages, { institution, title, reference, person }: PdfDocument): void {
   const { count } = pages.pdf.bufferedPageRange();
-  const name = [institution.name, title, reference].filter(Boolean).join(' · ');
+  const name = [institution.name, title, reference, person].filter(Boolean).join(' · ');
   const source = pages.cell(name, TEXT.label, PAGE.left, PAGE.width - 80);
   for (let page = 0; page < count; page++) {
     pages.pdf.switchToPage(page);

@@ -1,7 +1,7 @@
 import type { Institution } from '#models/institution';
 import { formatMoney, type AmountLine } from '#models/money';
 import type { Payslip, PayTotals } from '#models/payslip';
-import type { Block, PdfDocument } from './document';
+import type { Block, Labelled, PdfDocument } from './document';
 
 export function payslipDocument(
   institution: Institution,
@@ -9,33 +9,30 @@ export function payslipDocument(
   period: string,
 ): PdfDocument {
   const money = (amount: number): string => formatMoney(amount, slip.currency);
-  const table = (heading: string, lines: AmountLine[], total?: AmountLine): Block => ({
+  const table = (heading: string, lines: AmountLine[]): Block => ({
     kind: 'table',
-    heading,
-    columns: [{ heading: 'Item' }, { heading: 'Amount', figures: true }],
+    columns: [{ heading }, { heading: 'Amount', figures: true }],
     rows: lines.map(({ label, amount }) => [label, money(amount)]),
-    totals: total && [{ label: total.label, value: money(total.amount) }],
   });
+  const totals = ({ gross, deductions, net }: PayTotals, suffix = ''): Labelled[] => [
+    { label: `Gross pay${suffix}`, value: money(gross) },
+    { label: `Deductions${suffix}`, value: money(deductions) },
+    { label: `Net pay${suffix}`, value: money(net) },
+  ];
   const facts = [
     { label: 'Employee', value: slip.userName },
-    { label: 'Department', value: slip.departmentName ?? '–' },
-    { label: 'Month', value: period },
+    { label: 'E-mail', value: slip.email },
+    ...(slip.departmentName ? [{ label: 'Department', value: slip.departmentName }] : []),
   ];
   const blocks: Block[] = [
     { kind: 'facts', facts },
-    table('Earnings', slip.earningLines, { label: 'Gross pay', amount: slip.gross }),
+    table('Earnings', slip.earningLines),
+    ...(slip.deductionLines.length > 0 ? [table('Deductions', slip.deductionLines)] : []),
+    { kind: 'totals', totals: totals(slip) },
+    { kind: 'facts', facts: totals(slip.yearToDate, ', year to date') },
   ];
-  if (slip.deductionLines.length > 0)
-    blocks.push(table('Deductions', slip.deductionLines, { label: 'Total deductions', amount: slip.deductions }));
-  blocks.push(
-    { kind: 'totals', totals: [{ label: 'Net pay', value: money(slip.net) }] },
-    table(`Year to date, up to ${period}`, [
-      { label: 'Gross pay', amount: slip.yearToDate.gross },
-      { label: 'Deductions', amount: slip.yearToDate.deductions },
-      { label: 'Net pay', amount: slip.yearToDate.net },
-    ]),
-  );
-  const document = { institution, title: 'Payslip', reference: period, blocks };
+
+  const document = { institution, title: 'Payslip', reference: period, person: slip.userName, blocks };
   if (!slip.releasedAt) return { ...document, stamp: { text: 'Draft', tone: 'warn' } };
   if (slip.revision === 0) return document;
   blocks.push({ kind: 'note', heading: 'Why it was corrected', text: slip.revisionReason });

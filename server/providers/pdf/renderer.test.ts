@@ -26,19 +26,20 @@ const runsOf = (text) => new Typesetter(fonts).lines(text, TEXT.body)[0].runs;
 test('every kind of block can be read back', async () => {
   const bytes = await renderer.render({
     ...heading,
+    person: 'Asha Rao',
     stamp: { text: 'Paid', tone: 'good' },
     blocks: [
       { kind: 'facts', facts: [{ label: 'Student', value: 'Asha Rao' }] },
       { kind: 'table', heading: 'Fees', columns, rows: [['Office (first) \\ fee', '₹1,20,000.00']] },
       { kind: 'totals', totals: [{ label: 'Total', value: '₹9.00' }] },
       { kind: 'note', heading: 'Terms', text: 'Keep this.' },
-      { kind: 'qr', value: 'https://college.test/verify/1', caption: 'Scan to check.' },
+      { kind: 'qr', value: 'https://college.test/verify/1', heading: 'Genuine?', caption: 'Scan to check.' },
       { kind: 'signatures', labels: ['Cashier'] },
     ],
   });
   expect(await pdfText(bytes)).toBe(
     'Harbour College R-7 Paid Receipt Student Asha Rao Fees Item Amount Office (first) \\ fee ₹1,20,000.00 Total ₹9.00 ' +
-      'Terms Keep this. Scan to check. Cashier Harbour College · Receipt · R-7 Page 1 of 1',
+      'Terms Keep this. Genuine? Scan to check. Cashier Harbour College · Receipt · R-7 · Asha Rao Page 1 of 1',
   );
 });
 

@@ -51,5 +51,6 @@ export async function documentPdf(
     ...closing,
   ];
   const reference = `Issued ${describeDate(dateIn(institution.timeZone, issuedAt))}`;
-  return new Download(fileName, PDF_TYPE, await runtime.pdf.render({ institution, title, reference, blocks }));
+  const person = statement.facts[0]?.value;
+  return new Download(fileName, PDF_TYPE, await runtime.pdf.render({ institution, title, reference, person, blocks }));
 }

@@ -52,7 +52,7 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
     const bytes = await context.runtime.pdf.render(
       payslipDocument(context.institution, slip, describeMonth(slip.month)),
     );
-    return new Download(`Payslip ${slip.month}.pdf`, PDF_TYPE, bytes);
+    return new Download(`Payslip ${slip.month}, ${slip.userName}.pdf`, PDF_TYPE, bytes);
   },
 
   async create(tx, { userId, month, ...given }) {
