@@ -62,9 +62,15 @@ test('leave asked for offline and refused later comes back editable', async ({ n
   await expect(page.getByText(/overlap your pending sick leave/)).toBeVisible();
   await page.getByRole('link', { name: 'Edit' }).click();
   await expect(page.getByLabel('Reason')).toHaveValue('A wedding');
-  await fillLeave(page, 6, 6);
+  await page.getByLabel('First day').fill('2031-06-08');
+  await expect(page.getByLabel('Last day')).toHaveValue('2031-06-08');
   await button(page, 'Send request').click();
   await expect(page.getByText('Casual, 1 day')).toBeVisible();
+  await button(page, /^Actions for .*8/).click();
+  await page.getByRole('menuitem', { name: 'Cancel request' }).click();
+  await expect(button(page, 'Keep it')).toBeVisible();
+  await button(page, 'Cancel request').click();
+  await expect(page.locator('app-leave-stamp').first()).toHaveText('Cancelled');
   await page.goto('/outbox');
   await expect(page.getByText('Everything is sent')).toBeVisible();
 });

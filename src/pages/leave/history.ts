@@ -101,7 +101,12 @@ export class LeaveHistory {
       leaveApi.cancel,
       { id: request.id },
       {
-        confirm: { title: `Cancel your request for ${name}?`, action: 'Cancel request', danger: true },
+        confirm: {
+          title: `Cancel your request for ${name}?`,
+          action: 'Cancel request',
+          cancel: 'Keep it',
+          danger: true,
+        },
         // In order with new requests, which may be for the days that this frees.
         queue: { label: `Cancel leave, ${name}`, record: 'leave' },
         done: 'Request cancelled',

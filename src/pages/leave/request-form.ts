@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Reply } from '#models/contract';
+import { date } from '#models/fields';
 import { daysOver, leaveDays, leaveErrors, useOfAllowance } from '#models/leave';
 import { LEAVE_TYPE_LABELS, type LeaveType } from '#models/leave-request';
 import { leaveApi } from '#models/leave.api';
@@ -21,7 +22,7 @@ import { describeUse, LeaveTypePipe } from './wording';
     <app-form-dialog heading="Request leave" action="Send request" [form]="form">
       <app-field name="type" label="Type" type="select" [options]="types" />
       <div class="columns fields">
-        <app-field name="from" label="First day" type="date" />
+        <app-field name="from" label="First day" type="date" (input)="followFirstDay()" />
         <app-field name="to" label="Last day" type="date" [min]="form.value().from" />
       </div>
       @if (warning(); as warning) {
@@ -51,6 +52,7 @@ export class RequestForm {
   private readonly outbox = inject(Outbox);
   private readonly unsent = this.outbox.pending(leaveApi.create);
   private readonly cancelling = this.outbox.pending(leaveApi.cancel);
+  private followed = '';
   protected readonly types = optionsOf(LEAVE_TYPE_LABELS);
 
   /** The days that the person holds once the outbox has been sent. */
@@ -90,4 +92,11 @@ export class RequestForm {
     const years = useOfAllowance(request, this.held(), this.balance()?.allowances ?? {});
     return { days: leaveDays(request), use: years.map(describeUse).join('; '), isOver: years.some(daysOver) };
   });
+
+  /** Most leave is for one day, so the last day follows the first until it is set to a later one. */
+  protected followFirstDay(): void {
+    const { from, to } = this.form.value();
+    if (!date.safeParse(from).success || (to > from && to !== this.followed)) return;
+    this.form.enter('to', (this.followed = from));
+  }
 }

@@ -21,9 +21,10 @@ export class LeaveTypePipe implements PipeTransform {
   }
 }
 
-/** "9 of 8 days in 2027, 1 over the allowance". */
+/** "7 of 8 days in 2027", or "9 days in 2027, 1 over the allowance of 8". */
 export function describeUse(use: AllowanceUse): string {
-  if (use.allowed === null) return `${counted(use.used, 'day')} in ${use.year}`;
-  const over = daysOver(use) > 0 ? `, ${daysOver(use)} over the allowance` : '';
-  return `${use.used} of ${counted(use.allowed, 'day')} in ${use.year}${over}`;
+  const used = `${counted(use.used, 'day')} in ${use.year}`;
+  if (use.allowed === null) return used;
+  if (daysOver(use) > 0) return `${used}, ${daysOver(use)} over the allowance of ${use.allowed}`;
+  return `${use.used} of ${counted(use.allowed, 'day')} in ${use.year}`;
 }

@@ -2,7 +2,7 @@
   <app-stepper unit="month" [label]="month() | month" (step)="month.step($event)" />
   @let run = summary.data();
   @if (run && run.count > 0) {
-    <div class="sheet figures">
+    <div class="sheet figures compact">
       <app-figure label="Payslips" [value]="run.count | decimal">
         {{ run.drafts.count > 0 ? (run.drafts.count | decimal) + ' not released' : 'All released' }}
       </app-figure>

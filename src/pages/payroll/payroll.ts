@@ -61,6 +61,7 @@ export class PayrollPage {
     {
       name: 'show',
       label: 'Show',
+      all: 'Any payslip',
       options: optionsOf({ changed: 'Changed or new', draft: 'Drafts', released: 'Released' }),
     },
     { name: 'departmentId', label: 'Department', options: this.departments() },

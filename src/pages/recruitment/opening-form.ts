@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
+import type { Opening } from '#models/recruitment';
 import { openingsApi } from '#models/recruitment.api';
 import { groupOptions } from '../shared/choices';
 import { Field } from '../shared/field';
@@ -33,6 +34,12 @@ export class OpeningForm {
     done: 'Opening saved',
     after: ({ id }) => this.show(id),
   });
+
+  /** For one whose closing date has passed: it needs a new one. */
+  reopen(opening: Opening): void {
+    this.form.open({ ...opening, closesAt: '' }, { id: opening.id, status: 'open' });
+    this.form.editingId.set(opening.id);
+  }
 
   private async show(id: string): Promise<void> {
     if (!this.form.editingId()) await this.router.navigate(['/openings', id]);

@@ -6,6 +6,7 @@ import { openingsApi } from '#models/recruitment.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
+import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
 import { Attachment } from '../shared/attachment';
 import { Feedback } from '../shared/feedback';
@@ -67,6 +68,7 @@ export class OpeningPage {
   readonly id = input.required<string>();
 
   private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
   private readonly router = inject(Router);
   private readonly editor = viewChild(OpeningForm);
   private readonly board = viewChild(StageBoard);
@@ -99,11 +101,18 @@ export class OpeningPage {
     return [
       { label: 'Add an applicant', icon: add, primary: true, run: () => this.board()?.editor().add() },
       { label: 'Edit', run: () => this.editor()?.form.edit(opening) },
-      { label: isOpen ? 'Close early' : 'Reopen', run: () => this.setStatus(opening, isOpen ? 'closed' : 'open') },
+      {
+        label: isOpen ? 'Close early' : 'Reopen',
+        run: () => (isOpen ? this.setStatus(opening, 'closed') : this.reopen(opening)),
+      },
       apply,
       { label: 'Delete', danger: true, hidden: !!opening.applicantCount, run: () => this.remove(opening) },
     ];
   });
+
+  private reopen(opening: Opening): unknown {
+    return opening.closesAt < this.formats.today() ? this.editor()?.reopen(opening) : this.setStatus(opening, 'open');
+  }
 
   private setStatus({ id, title }: Opening, status: OpeningStatus): Promise<unknown> {
     const done = `${title} is ${status}`;
