@@ -126,7 +126,7 @@ test('an invoice is drafted, issued, paid at the desk and refunded', async ({ pa
   ]);
 });
 
-test('a cohort is billed in instalments, then its newcomer, and the report leads to the invoices', async ({
+test('a cohort is billed in instalments, then its newcomer, the report leads to the invoices, and the run is voided', async ({
   page,
   campus,
 }) => {
@@ -168,4 +168,11 @@ test('a cohort is billed in instalments, then its newcomer, and the report leads
     .click();
   await expect(page.getByText('The invoices behind “Outstanding”.')).toBeVisible();
   await expect(page.getByRole('tabpanel').getByText('9 invoices')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Fee runs' }).click();
+  await page.getByRole('button', { name: 'Actions for Spring, Physics' }).click();
+  await page.getByRole('menuitem', { name: 'Void this run' }).click();
+  await page.getByLabel('Reason').fill('Wrong amount');
+  await page.getByRole('button', { name: 'Void', exact: true }).click();
+  await expect(page.getByText('Voided 9 invoices')).toBeVisible();
 });

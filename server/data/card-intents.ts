@@ -30,6 +30,16 @@ export async function updateIntent(db: Db, id: string, change: Updateable<Tables
   await db.updateTable('cardIntents').set(change).where('id', '=', id).where('checkAt', 'is not', null).execute();
 }
 
+/** The card check finds them at its next turn, and cancels them at Stripe. */
+export async function retireLiveIntents(db: Db, invoiceIds: readonly string[], now: string): Promise<void> {
+  await db
+    .updateTable('cardIntents')
+    .set({ live: null, checkAt: now })
+    .where('invoiceId', 'in', invoiceIds)
+    .where('live', '=', 1)
+    .execute();
+}
+
 /** Unless something has happened to the intent since it was read, which will have set a sooner check. */
 export async function postponeCheck(db: Db, { id, checkAt }: IntentRow, until: string): Promise<void> {
   await db

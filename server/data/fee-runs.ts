@@ -22,14 +22,15 @@ export function termsText({ items, dueDates, discounts }: Terms): string {
   return JSON.stringify({ items, dueDates, discounts });
 }
 
-export async function listFeeRuns(db: Db, paging: Paging): Promise<Reply<typeof feeRunsApi.list>> {
+export async function listFeeRuns(db: Db, today: string, paging: Paging): Promise<Reply<typeof feeRunsApi.list>> {
   const ofRun = sql`from invoices where "runId" = "feeRuns".id`;
   const runs = db
     .selectFrom('feeRuns')
     .innerJoin('cohorts', 'cohorts.id', 'cohortId')
-    .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'cohorts.name as cohortName', 'terms', 'createdAt'])
+    .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'cohorts.name as cohortName', 'terms', 'createdAt', 'voidedAt'])
     .select([
       sql<number>`(select count(*) ${ofRun})`.as('invoices'),
+      sql<number>`(select count(*) ${ofRun} and state = 'issued' and "dueDate" >= ${today})`.as('voidable'),
       sql<number>`(select coalesce(sum(total), 0) ${ofRun} and state <> 'void')`.as('billed'),
       sql<number>`(select coalesce(sum(case when state = 'issued' then total end), 0) ${ofRun})`.as('outstanding'),
       sql<number>`(select count(*) from users where users."cohortId" = cohorts.id and active and role = 'student'
@@ -41,10 +42,13 @@ export async function listFeeRuns(db: Db, paging: Paging): Promise<Reply<typeof 
   return { items: items.map(({ terms, ...run }) => ({ ...run, ...(JSON.parse(terms) as Terms) })), total };
 }
 
-export function findFeeRun(db: Db, { cohortId, name }: FeePlan): Promise<{ id: string; terms: string } | undefined> {
+export function findFeeRun(
+  db: Db,
+  { cohortId, name }: FeePlan,
+): Promise<{ id: string; terms: string; voidedAt: string | null } | undefined> {
   return db
     .selectFrom('feeRuns')
-    .select(['id', 'terms'])
+    .select(['id', 'terms', 'voidedAt'])
     .where('cohortId', '=', cohortId)
     .where('search', '=', fold(name))
     .executeTakeFirst();
@@ -53,6 +57,27 @@ export function findFeeRun(db: Db, { cohortId, name }: FeePlan): Promise<{ id: s
 export async function insertFeeRun(db: Db, plan: FeePlan, createdAt: string): Promise<string> {
   const row = { cohortId: plan.cohortId, name: plan.name, search: fold(plan.name), terms: termsText(plan), createdAt };
   return (await db.insertInto('feeRuns').values(row).returning('id').executeTakeFirstOrThrow()).id;
+}
+
+export function findRunById(db: Db, id: string): Promise<{ name: string; cohortId: string } | undefined> {
+  return db.selectFrom('feeRuns').select(['name', 'cohortId']).where('id', '=', id).executeTakeFirst();
+}
+
+/** Voids the run and those of its invoices that are issued and not overdue, and gives them. */
+export async function voidFeeRun(
+  db: Db,
+  id: string,
+  { today, now }: { today: string; now: string },
+): Promise<{ id: string; studentId: string; total: number }[]> {
+  await db.updateTable('feeRuns').set({ voidedAt: now }).where('id', '=', id).execute();
+  return db
+    .updateTable('invoices')
+    .set({ state: 'void' })
+    .where('runId', '=', id)
+    .where('state', '=', 'issued')
+    .where('dueDate', '>=', today)
+    .returning(['id', 'studentId', 'total'])
+    .execute();
 }
 
 export function billableMembers(db: Db, cohortId: string): Promise<Member[]> {

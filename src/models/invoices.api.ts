@@ -117,7 +117,10 @@ export const feeRunsApi = {
         discounts: z.array(z.object({ label: z.string(), amount: z.number(), studentIds: z.array(id) })),
         cohortName: z.string(),
         createdAt: instant,
+        voidedAt: z.nullable(instant),
         invoices: z.number(),
+        /** Those that are neither paid, overdue nor void. */
+        voidable: z.number(),
         billed: z.number(),
         outstanding: z.number(),
         newcomers: z.number(),
@@ -139,6 +142,13 @@ export const feeRunsApi = {
     status: 201,
     input: feePlan,
     reply: z.extend(billing, { id }),
+  },
+  void: {
+    ...feesWrite,
+    path: '/fee-runs/:id/void',
+    summary: "Void a run's issued invoices, and stop it billing newcomers. Paid and overdue ones stay",
+    input: z.object({ id, reason: text(500) }),
+    reply: z.object({ voided: z.number() }),
   },
 } satisfies Api;
 

@@ -27,6 +27,7 @@ export const access: AccessTable = {
     'PUT /fees/ways-to-pay': 'admin',
     'GET /fee-runs': 'admin',
     'POST /fee-runs': 'admin',
+    'POST /fee-runs/:id/void': 'admin',
     'POST /fee-runs/preview': 'admin',
     'GET /payments': 'student admin',
     'GET /payments/:id/receipt': 'student admin',

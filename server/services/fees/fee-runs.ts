@@ -12,17 +12,20 @@ import { totalOf } from '#models/invoice';
 import type { Billing, feeRunsApi } from '#models/invoices.api';
 import { formatMoney } from '#models/money';
 import { counted } from '#models/plural';
-import { invalid } from '#models/refusal';
+import { found, invalid } from '#models/refusal';
 import { sumOf } from '#models/sum';
+import { retireLiveIntents } from '../../data/card-intents';
 import { takeNumbers } from '../../data/fee-numbers';
 import {
   billableMembers,
   findFeeRun,
+  findRunById,
   insertFeeRun,
   insertRunInvoices,
   listFeeRuns,
   studentsBilledBy,
   termsText,
+  voidFeeRun,
   type Member,
 } from '../../data/fee-runs';
 import { findGroup } from '../../data/groups';
@@ -43,6 +46,8 @@ interface Bill extends Member {
 async function earlierRunId({ db, today }: Context, plan: FeePlan): Promise<string | undefined> {
   if (!(await findGroup(db, 'cohorts', plan.cohortId))) throw invalid({ cohortId: 'Choose a cohort.' });
   const earlier = await findFeeRun(db, plan);
+  if (earlier?.voidedAt)
+    throw invalid({ name: 'This cohort’s run of that name was voided. Choose another name.' }, 'duplicate');
   if (earlier && earlier.terms !== termsText(plan)) {
     throw invalid(
       { name: 'This cohort has a run of that name with other lines or dates. Choose another name.' },
@@ -92,7 +97,7 @@ async function workOut(context: Context, plan: FeePlan): Promise<{ runId?: strin
 }
 
 export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
-  list: async (context, paging) => listFeeRuns((await reporting(context)).db, paging),
+  list: async (context, paging) => listFeeRuns((await reporting(context)).db, context.today, paging),
   preview: { staged: async (context, plan) => (await workOut(context, plan)).billing },
 
   async run(tx, plan) {
@@ -125,5 +130,30 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
       link: '/fees',
     });
     return { ...billing, id: runId };
+  },
+
+  async void(tx, { id, reason }) {
+    const { name, cohortId } = found(await findRunById(tx.db, id), 'fee run');
+    await lockName(tx.db, `fee-run ${cohortId}`);
+    const voided = await voidFeeRun(tx.db, id, tx);
+    await retireLiveIntents(tx.db, idsOf(voided), tx.now);
+    const amount = formatMoney(
+      sumOf(voided, ({ total }) => total),
+      tx.institution.currency,
+    );
+    await audit(tx, {
+      action: 'feeRun.void',
+      recordId: id,
+      summary: `Voided ${counted(voided.length, 'invoice')} of ${name}, for ${amount}`,
+      details: { reason },
+    });
+    await notify(tx, {
+      to: { userIds: [...new Set(voided.map(({ studentId }) => studentId))] },
+      topic: 'fees',
+      title: 'An invoice was cancelled',
+      body: `You no longer need to pay ${name}, unless it is already overdue.`,
+      link: '/fees',
+    });
+    return { voided: voided.length };
   },
 };

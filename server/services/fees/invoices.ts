@@ -3,6 +3,7 @@ import { titleFrom, totalOf, type InvoiceDetail } from '#models/invoice';
 import type { invoicesApi } from '#models/invoices.api';
 import { formatMoney } from '#models/money';
 import { found, invalid } from '#models/refusal';
+import { retireLiveIntents } from '../../data/card-intents';
 import { balanceOf, collegeBalance } from '../../data/balances';
 import { takeNumber } from '../../data/fee-numbers';
 import { findInvoice, findPayer, insertInvoice, invoiceSearch, listInvoices, updateInvoice } from '../../data/invoices';
@@ -14,7 +15,7 @@ import { describeDate } from '../time';
 import { commit } from '../transaction';
 import { cancelBeforeVoiding } from './card-checks';
 import { invoicePdf, invoiceReceiptPdf } from './documents';
-import { auditInvoice, checkAllows, lockInvoice, notifyAbout, retireLiveIntent } from './ledger';
+import { auditInvoice, checkAllows, lockInvoice, notifyAbout } from './ledger';
 import { reporting } from '../reporting';
 
 type Draft = Parsed<typeof invoicesApi.create>;
@@ -92,7 +93,7 @@ export const invoicesHandlers: Handlers<typeof invoicesApi> = {
       return commit(context, async (tx) => {
         const invoice = await lockInvoice(tx, id, 'void');
         await updateInvoice(tx.db, id, { state: 'void' });
-        await retireLiveIntent(tx, id);
+        await retireLiveIntents(tx.db, [id], tx.now);
         const summary = `Voided ${invoice.number ?? 'a draft invoice'}`;
         await auditInvoice(tx, invoice, { action: 'invoice.void', summary, details: { reason } });
         if (invoice.number) {

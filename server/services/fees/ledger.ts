@@ -4,7 +4,7 @@ import { heldOf, METHOD_LABELS, settles, type Payment } from '#models/payment';
 import { conflict, found } from '#models/refusal';
 import { ADMIN } from '#models/roles';
 import { fold } from '#models/search';
-import { findLiveIntent, updateIntent } from '../../data/card-intents';
+import { retireLiveIntents } from '../../data/card-intents';
 import { takeNumber } from '../../data/fee-numbers';
 import { findInvoice, updateInvoice } from '../../data/invoices';
 import { lockRow } from '../../data/locks';
@@ -69,12 +69,6 @@ export function notifyAbout(
   return notify(tx, { ...notice, to, topic: 'fees', link: `/invoices/${invoice.id}` });
 }
 
-/** The card check finds it at its next turn, and cancels it at Stripe. */
-export async function retireLiveIntent(tx: SystemTx, invoiceId: string): Promise<void> {
-  const intent = await findLiveIntent(tx.db, invoiceId);
-  if (intent) await updateIntent(tx.db, intent.id, { live: null, checkAt: tx.now });
-}
-
 /** Money has arrived. It pays the invoice, or, if that needs no paying, it is owed back. */
 export async function receive(tx: SystemTx, invoice: Invoice, payment: Payment): Promise<void> {
   const surplus = !allows(invoice.status, 'pay');
@@ -100,7 +94,7 @@ export async function receive(tx: SystemTx, invoice: Invoice, payment: Payment):
     return;
   }
   await updateInvoice(tx.db, invoice.id, { state: 'paid', paidAt: tx.now });
-  await retireLiveIntent(tx, invoice.id);
+  await retireLiveIntents(tx.db, [invoice.id], tx.now);
   await notifyAbout(tx, invoice, 'student', {
     title: 'Payment received',
     body: `${what} for ${invoice.title}. Your receipt is ready.`,

@@ -13,7 +13,15 @@ async function createBillingTables(db: Db): Promise<void> {
   await createTable(
     db,
     'feeRuns',
-    { id: 'key', cohortId: { references: 'cohorts' }, name: 'text', search: 'text', terms: 'text', createdAt: 'text' },
+    {
+      id: 'key',
+      cohortId: { references: 'cohorts' },
+      name: 'text',
+      search: 'text',
+      terms: 'text',
+      createdAt: 'text',
+      voidedAt: 'text?',
+    },
     { unique: [['cohortId', 'search']] },
   );
   await createTable(

@@ -15,6 +15,7 @@ export interface FeesTables {
     /** JSON: the lines, due dates and discounts. */
     terms: string;
     createdAt: string;
+    voidedAt: string | null;
   };
   invoices: {
     id: Generated<string>;

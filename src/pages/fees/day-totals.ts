@@ -46,10 +46,10 @@ import { PaymentList } from './payment-list';
                 <tr>
                   <td>
                     {{ labels[row.method] }}, {{ row.cashierName ?? 'online' }}<br /><span class="soft small">{{
-                      row.count | counted: 'payment'
+                      row.count ? (row.count | counted: 'payment') : ''
                     }}</span>
                   </td>
-                  <td class="number">{{ row.collected | money }}</td>
+                  <td class="number">{{ row.collected || null | money }}</td>
                   <td class="number">{{ row.refunded || null | money }}</td>
                 </tr>
               }

@@ -2,12 +2,14 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { add } from 'ionicons/icons';
 import { feeRunsApi } from '#models/invoices.api';
+import { counted } from '#models/plural';
 import { Api } from '../../data/api';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type ItemOf } from '../shared/list';
 import { Page } from '../shared/page';
+import { Stamp } from '../shared/stamp';
 import { RunPreview } from './run-preview';
 
 type Run = ItemOf<typeof feeRunsApi.list>;
@@ -15,7 +17,7 @@ type Run = ItemOf<typeof feeRunsApi.list>;
 @Component({
   selector: 'app-fee-runs',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, LIST, RunPreview, FORMAT_PIPES],
+  imports: [Page, LIST, RunPreview, Stamp, FORMAT_PIPES],
   template: `
     <app-page heading="Fee runs" [actions]="actions">
       <app-list
@@ -25,16 +27,24 @@ type Run = ItemOf<typeof feeRunsApi.list>;
         createLabel="Bill a cohort"
         [route]="route"
         [open]="open"
+        [actions]="actionsFor"
+        [nameOf]="nameOf"
         (create)="router.navigateByUrl('/fee-runs/new')"
       >
         <ng-template appColumn="Name" [of]="list" let-run>{{ run.name }}</ng-template>
         <ng-template appColumn="Cohort" [of]="list" let-run>{{ run.cohortName }}</ng-template>
         <ng-template appColumn="Date" kind="desk" [of]="list" let-run>{{ run.createdAt | day }}</ng-template>
-        <ng-template appColumn="Invoices" kind="desk" [of]="list" let-run>{{ run.invoices | decimal }}</ng-template>
-        <ng-template appColumn="Billed" kind="desk" [of]="list" let-run>{{ run.billed | money }}</ng-template>
-        <ng-template appColumn="Outstanding" labelled [of]="list" let-run>{{ run.outstanding | money }}</ng-template>
+        <ng-template appColumn="Invoices" kind="desk-number" [of]="list" let-run>{{
+          run.invoices | decimal
+        }}</ng-template>
+        <ng-template appColumn="Billed" kind="desk-number" [of]="list" let-run>{{ run.billed | money }}</ng-template>
+        <ng-template appColumn="Outstanding" kind="number" [of]="list" let-run
+          >{{ run.outstanding | money }}<span class="phone-only soft small"> owed</span></ng-template
+        >
         <ng-template appColumn="Newcomers" kind="end" [of]="list" let-run>
-          @if (run.newcomers > 0) {
+          @if (run.voidedAt) {
+            <app-stamp>Void</app-stamp>
+          } @else if (run.newcomers > 0) {
             <button type="button" class="button" (click)="billNewcomers(run, preview)">
               Bill {{ run.newcomers | counted: 'newcomer' }}
             </button>
@@ -55,7 +65,25 @@ export class FeeRunsPage {
   protected readonly actions: Action[] = [{ label: 'Bill a cohort', icon: add, primary: true, link: '/fee-runs/new' }];
   protected readonly open = ({ id }: Run): unknown => this.router.navigate(['/fees'], { queryParams: { runId: id } });
 
+  protected readonly nameOf = ({ name, cohortName }: Run): string => `${name}, ${cohortName}`;
+  protected readonly actionsFor = (run: Run): Action[] => [
+    { label: 'Void this run', danger: true, hidden: run.voidable === 0, run: () => this.cancel(run) },
+  ];
+
   protected billNewcomers(run: Run, preview: RunPreview): Promise<void> {
     return this.feedback.run(async () => preview.show(run, await this.api.call(feeRunsApi.preview, run)));
+  }
+
+  private async cancel(run: Run): Promise<void> {
+    const others = run.invoices - run.voidable;
+    const kept = others > 0 ? ` It leaves ${counted(others, 'invoice')} already paid, overdue or void.` : '';
+    const reason = await this.feedback.askReason({
+      title: `Void ${counted(run.voidable, 'invoice')} of ${this.nameOf(run)}?`,
+      message: `The students are told, and this cannot be undone.${kept}`,
+      action: 'Void',
+      danger: true,
+    });
+    const done = ({ voided }: { voided: number }): string => `Voided ${counted(voided, 'invoice')}`;
+    if (reason) await this.feedback.write(feeRunsApi.void, { id: run.id, reason }, { done });
   }
 }

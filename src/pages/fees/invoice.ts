@@ -81,7 +81,7 @@ export class InvoicePage {
         run: () => this.download(invoicesApi.receipt, { id }),
       },
       ...(this.isAdmin ? this.officeActions(invoice) : [this.payAction(invoice)]),
-      { label: 'Invoice PDF', run: () => this.download(invoicesApi.pdf, { id }) },
+      { label: 'Invoice PDF', minor: true, run: () => this.download(invoicesApi.pdf, { id }) },
     ];
   });
 

@@ -27,6 +27,9 @@ import { FeeStamp } from './stamps';
             <p class="strong">{{ payment.amount | money: currency }} · {{ labels[payment.method] }}</p>
             <p class="soft small">{{ payment.receivedAt ?? payment.createdAt | dateTime }}</p>
             <p class="soft small">{{ row.references }}</p>
+            @if (isAdmin && payment.dispute === 'open') {
+              <p class="bad small">Answer it in Stripe’s dashboard. If it is lost, the invoice becomes unpaid.</p>
+            }
             @if (payment.failure) {
               <p class="bad small">{{ payment.failure }}</p>
             }
@@ -67,7 +70,9 @@ export class PaymentHistory {
   protected readonly rows = computed(() =>
     this.invoice().payments.map((payment) => ({
       payment,
-      references: [payment.receiptNumber, payment.reference].filter(Boolean).join(' · '),
+      references: [payment.receiptNumber, payment.reference ?? (this.isAdmin && payment.processorRef)]
+        .filter(Boolean)
+        .join(' · '),
       actions: this.actionsFor(payment),
     })),
   );
@@ -77,7 +82,7 @@ export class PaymentHistory {
     const mayReverse = this.isAdmin && payment.method !== 'card' && payment.reversed === 0;
     return [
       { label: 'Receipt', run: () => this.download(paymentsApi.receipt, { id: payment.id }) },
-      { label: 'Refund', hidden: !mayRefund, run: () => this.refundForm()?.open(payment) },
+      { label: 'Refund', hidden: !mayRefund, run: () => this.refundForm()?.open(payment, this.invoice().studentName) },
       { label: 'Bounced or mistaken', danger: true, hidden: !mayReverse, run: () => this.reverse(payment) },
     ];
   }

@@ -20,12 +20,7 @@ const OUTCOMES: Record<Refund['status'], string> = {
   imports: [FormDialog, Field, MoneyPipe],
   template: `
     @let entered = form.value();
-    <app-form-dialog
-      danger
-      [heading]="'Refund ' + payment()?.receiptNumber"
-      [action]="'Refund ' + (entered.amount | money)"
-      [form]="form"
-    >
+    <app-form-dialog danger [heading]="heading()" [action]="'Refund ' + (entered.amount | money)" [form]="form">
       <app-field
         name="amount"
         label="Amount"
@@ -51,6 +46,7 @@ const OUTCOMES: Record<Refund['status'], string> = {
 export class RefundForm {
   private readonly feedback = inject(Feedback);
   protected readonly payment = signal<Payment | undefined>(undefined);
+  protected readonly heading = signal('');
   protected readonly held = signal(0);
   protected readonly methods = computed(() =>
     optionsOf(METHOD_LABELS).filter(({ value }) => value !== 'card' || this.payment()?.method === 'card'),
@@ -61,7 +57,8 @@ export class RefundForm {
       this.feedback.toast(`${OUTCOMES[status]} ${failure ?? ''}`, status === 'failed' ? 'bad' : 'plain'),
   });
 
-  open(payment: Payment): void {
+  open(payment: Payment, studentName: string): void {
+    this.heading.set(`Refund ${payment.receiptNumber} to ${studentName}`);
     this.payment.set(payment);
     this.held.set(heldOf(payment));
     const reason = payment.surplus ? 'Paid when nothing was owed' : '';

@@ -66,7 +66,7 @@ import { FeeStamp } from './stamps';
                 heldOf(payment) | money
               }}</ng-template>
               <ng-template appColumn="Action" kind="end" [of]="owed" let-payment>
-                <button type="button" class="button" (click)="form.open(payment)">Refund</button>
+                <button type="button" class="button" (click)="form.open(payment, payment.studentName)">Refund</button>
               </ng-template>
             </app-list>
           }

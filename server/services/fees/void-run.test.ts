@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { groupsApi } from '#models/groups.api';
+import { feeRunsApi, invoicesApi } from '#models/invoices.api';
+import { notificationsApi } from '#models/notifications.api';
+import { cardsApi, paymentsApi } from '#models/payments.api';
+import { bill, startCardCampus, wait } from './fees.testing';
+
+test('voiding a run spares paid, overdue and other invoices, cancels open card payments, and ends the run', async () => {
+  const { campus, stripe } = await startCardCampus({ now: '2027-03-01T10:00:00Z' });
+  const { id: cohortId } = await campus.admin.call(groupsApi.create, { kind: 'cohorts', name: 'A' });
+  const [paid, paying] = [await campus.person('student', { cohortId }), await campus.person('student', { cohortId })];
+  const items = [{ label: 'Tuition', amount: 10_000 }];
+  const plan = { name: 'Spring', cohortId, items, dueDates: ['2027-03-01', '2027-04-01'] };
+  const { id } = await campus.admin.call(feeRunsApi.run, plan);
+  await bill(campus, paying);
+  const invoicesOf = async (student) => (await student.call(invoicesApi.list, {})).items;
+  for (const invoice of await invoicesOf(paid))
+    await campus.admin.call(paymentsApi.record, { id: invoice.id, method: 'cash' });
+
+  campus.clock.set('2027-03-02T10:00:00Z');
+  const { client_secret } = await paying.call(cardsApi.intent, { id: (await invoicesOf(paying))[1].id });
+  expect((await campus.admin.call(feeRunsApi.list, {})).items).toMatchObject([{ invoices: 4, voidable: 1 }]);
+  expect(await campus.admin.call(feeRunsApi.void, { id, reason: 'Wrong amount' })).toEqual({ voided: 1 });
+  await wait(campus, 15);
+
+  expect(stripe.account.intent(client_secret!).status).toBe('canceled');
+  expect((await invoicesOf(paying)).map(({ status }) => status)).toEqual(['overdue', 'issued', 'void']);
+  expect((await invoicesOf(paid)).map(({ status }) => status)).toEqual(['paid', 'paid']);
+  const wasTold = async (student) =>
+    (await student.call(notificationsApi.list, {})).items.some(({ title }) => title === 'An invoice was cancelled');
+  expect([await wasTold(paying), await wasTold(paid)]).toEqual([true, false]);
+  await campus.person('student', { cohortId });
+  expect((await campus.admin.send(feeRunsApi.run, plan)).body.fields.name).toContain('voided');
+});
