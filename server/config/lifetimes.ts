@@ -7,7 +7,7 @@ export const LIFETIMES = {
   accessToken: 15 * MINUTE,
   idleSignIn: 30 * DAY,
   signIn: 90 * DAY,
-  /** How long a replaced refresh token still works, for a phone that lost the reply. */
+  /** How long a replaced refresh token still works, for a client that lost the reply and named no attempt. */
   refreshGrace: MINUTE,
   /** How long a new sign-in stands in for the password of someone who has none. */
   freshSignIn: 10 * MINUTE,

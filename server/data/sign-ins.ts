@@ -77,8 +77,16 @@ export async function insertSignIn(db: Db, signIn: Insertable<Tables['signIns']>
   await db.insertInto('signIns').values(signIn).execute();
 }
 
-export async function advanceSignIn(db: Db, id: string, generation: number, now: string): Promise<void> {
-  await db.updateTable('signIns').set({ generation, refreshedAt: now }).where('id', '=', id).execute();
+export async function advanceSignIn(
+  db: Db,
+  id: string,
+  refresh: Pick<Tables['signIns'], 'generation' | 'attemptHash' | 'refreshedAt'>,
+): Promise<void> {
+  await db.updateTable('signIns').set(refresh).where('id', '=', id).execute();
+}
+
+export async function lastAttemptHash(db: Db, id: string): Promise<string | null | undefined> {
+  return (await db.selectFrom('signIns').select('attemptHash').where('id', '=', id).executeTakeFirst())?.attemptHash;
 }
 
 export async function deleteSignIn(db: Db, id: string): Promise<void> {

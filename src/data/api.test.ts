@@ -74,6 +74,20 @@ test('a refused refresh ends the sign-in, and an unanswered one does not', async
   expect(TestBed.inject(Identity).owner()).toBeNull();
 });
 
+test('a refresh whose reply was lost is repeated under the same attempt, also after a restart', async () => {
+  bench.restart();
+  bench.losesReplies = true;
+  await expect(call()).rejects.toBeInstanceOf(Offline);
+  bench.losesReplies = false;
+  for (let starts = 0; starts < 2; starts++) {
+    bench.restart();
+    await call();
+  }
+  const [lost, repeat, next] = bench.callsTo('/auth/refresh').map(({ body }) => body['attempt']);
+  expect(repeat).toBe(lost);
+  expect(next).not.toBe(lost);
+});
+
 test('a download takes its name from the server', async () => {
   const headers = new HttpHeaders({
     'Content-Disposition': `attachment; filename="_od_.pdf"; filename*=UTF-8''%C5%81%C3%B3d%C5%BA.pdf`,

@@ -83,8 +83,9 @@ export class Credentials {
     const owner = this.identity.owner();
     if (!owner || this.identity.accessToken()) return;
     try {
-      const reply = (await this.present(authApi.refresh.path)) as SignedIn;
+      const reply = (await this.present(authApi.refresh.path, await this.openAttempt())) as SignedIn;
       await this.refreshToken.keep(reply.refreshToken);
+      this.notes.set('refreshAttempt', null);
       this.identity.catchUp();
       // Someone who signed out while the reply was on its way stays signed out.
       if (this.identity.owner() === owner) this.identity.adopt(reply);
@@ -94,8 +95,17 @@ export class Credentials {
     }
   }
 
-  private async present(url: string): Promise<unknown> {
-    return (await this.transport.exchange({ method: 'POST', url, body: await this.refreshToken.proof() })).body;
+  private async openAttempt(): Promise<string> {
+    const attempt = this.notes.get('refreshAttempt') ?? crypto.randomUUID();
+    this.notes.set('refreshAttempt', attempt);
+    // A full phone must still be able to refresh.
+    await this.notes.saved().catch(() => undefined);
+    return attempt;
+  }
+
+  private async present(url: string, attempt?: string): Promise<unknown> {
+    const body = { ...(await this.refreshToken.proof()), ...(attempt && { attempt }) };
+    return (await this.transport.exchange({ method: 'POST', url, body })).body;
   }
 }
 

@@ -42,6 +42,7 @@ export class Bench {
   /** Whose refresh token the browser holds. */
   cookie: string | undefined;
   reachable = true;
+  losesReplies = false;
   /** Returns the reply's body, or throws. */
   answer: (call: Call) => unknown = () => ({});
 
@@ -92,6 +93,7 @@ export class Bench {
       userId: claims && JSON.parse(atob(claims)).sub,
     };
     this.calls.push(call);
+    if (this.losesReplies) throw noNetwork();
     if (call.path === '/auth/refresh' && !this.cookie) throw refuse(401, 'signed_out');
     const body = call.path === '/auth/refresh' ? signedIn(this.cookie!) : await this.answer(call);
     if (body instanceof HttpResponse) return body;

@@ -86,8 +86,8 @@ export const authApi = {
   refresh: {
     ...signInRoute,
     path: '/auth/refresh',
-    summary: 'Exchange a refresh token for new tokens',
-    input: z.object({ refreshToken: z.optional(token), ...delivery }),
+    summary: 'Exchange a refresh token for new tokens; after a lost reply, repeat it with the same random attempt',
+    input: z.object({ refreshToken: z.optional(token), attempt: z.optional(z.uuid()), ...delivery }),
   },
   changePassword: {
     ...signInRoute,

@@ -33,7 +33,8 @@ export class College {
     // The old server may be gone for good, which must not keep the person from leaving it.
     await this.credentials.revokeIfDue().catch(() => undefined);
     await this.refreshToken.keep(undefined);
-    for (const note of ['revocationDue', 'deviceTokens', 'signOnVisit'] as const) this.notes.set(note, null);
+    for (const note of ['revocationDue', 'refreshAttempt', 'deviceTokens', 'signOnVisit'] as const)
+      this.notes.set(note, null);
     this.notes.set('college', origin);
     await this.notes.saved();
   }

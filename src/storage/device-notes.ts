@@ -21,6 +21,8 @@ interface Notes {
   look: Pick<Preferences, 'theme' | 'textScale'> & { accent: Accent };
   /** Someone signed out, and the server has not heard of it yet. */
   revocationDue: true;
+  /** Names a refresh whose reply has yet to come, so that the server can tell its repeat from a stolen token. */
+  refreshAttempt: string;
   /** By a hash of the e-mail address, so that a shared phone holds no list of who used it. */
   deviceTokens: Record<string, string>;
   /** Here, since a phone may close the app while the provider's page is in front. */

@@ -11,7 +11,8 @@ const passwordHash = await hashPassword(PASSWORD);
 
 const login = (campus: Campus, email: string, password = PASSWORD, more = {}) =>
   campus.visitor.send(authApi.login, { email, password, ...more });
-const refresh = (campus: Campus, refreshToken: string) => campus.visitor.send(authApi.refresh, { refreshToken });
+const refresh = (campus: Campus, refreshToken: string, attempt?: string) =>
+  campus.visitor.send(authApi.refresh, { refreshToken, attempt });
 const me = (campus: Campus, token: string) => campus.withToken(token).send(authApi.me);
 
 async function signedInStudent(campus: Campus) {
@@ -129,6 +130,30 @@ describe('signing in', () => {
     expect((await refresh(campus, first.refreshToken)).status).toBe(401);
     expect((await refresh(campus, retried.refreshToken)).status).toBe(401);
   });
+
+  test('a refresh whose reply was lost can be repeated days later, until its successor is used', async () => {
+    const first = await signedInStudent(campus);
+    const attempt = crypto.randomUUID();
+    await refresh(campus, first.refreshToken, attempt);
+    campus.later(3 * 86_400);
+    const repeated = (await refresh(campus, first.refreshToken, attempt)).body;
+    const next = (await refresh(campus, repeated.refreshToken, crypto.randomUUID())).body;
+    expect((await me(campus, next.accessToken)).status).toBe(200);
+
+    expect((await refresh(campus, first.refreshToken, attempt)).status).toBe(401);
+    expect((await me(campus, next.accessToken)).status).toBe(401);
+  });
+
+  test.each([crypto.randomUUID(), undefined])(
+    'a copied refresh token is not taken for a repeat (%#)',
+    async (other) => {
+      const first = await signedInStudent(campus);
+      const next = (await refresh(campus, first.refreshToken, crypto.randomUUID())).body;
+      campus.later(120);
+      expect((await refresh(campus, first.refreshToken, other)).status).toBe(401);
+      expect((await me(campus, next.accessToken)).status).toBe(401);
+    },
+  );
 
   test('a sign-in that is left unused ends', async () => {
     const { refreshToken } = await signedInStudent(campus);

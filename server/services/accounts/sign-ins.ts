@@ -8,6 +8,7 @@ import {
   deleteSignInsOf,
   findSignIn,
   insertSignIn,
+  lastAttemptHash,
   type SignIn,
 } from '../../data/sign-ins';
 import { digest, randomToken, sameSecret } from '../../providers/tokens';
@@ -66,11 +67,12 @@ export async function authenticate(runtime: Runtime, token: string): Promise<{ s
 
 export async function refreshSignIn(
   context: PublicContext,
-  input: Delivery & { refreshToken?: string },
+  input: Delivery & { refreshToken?: string; attempt?: string },
 ): Promise<SignedIn> {
   const presented = readRefreshToken(context, input);
   if (!presented) throw signInEnded();
   const { secret, generation } = presented;
+  const attemptHash = input.attempt ? digest(input.attempt) : null;
 
   // The refusal is thrown after the transaction, so that ending the sign-in is not rolled back.
   const renewed = await transact(context, async ({ db, now }) => {
@@ -81,10 +83,14 @@ export async function refreshSignIn(
     const idle = secondsBetween(signIn.refreshedAt, now);
     const alive = idle < LIFETIMES.idleSignIn && secondsBetween(signIn.startedAt, now) < LIFETIMES.signIn;
     if (alive && generation === signIn.generation) {
-      await advanceSignIn(db, signIn.id, generation + 1, now);
+      await advanceSignIn(db, signIn.id, { generation: generation + 1, attemptHash, refreshedAt: now });
       return { ...signIn, generation: generation + 1 };
     }
-    if (alive && generation === signIn.generation - 1 && idle <= LIFETIMES.refreshGrace) return signIn;
+    if (alive && generation === signIn.generation - 1) {
+      // A device that lost the reply may be offline for hours. A copy of its token lacks the attempt, which came later.
+      const isRepeat = attemptHash !== null && attemptHash === (await lastAttemptHash(db, signIn.id));
+      if (isRepeat || idle <= LIFETIMES.refreshGrace) return signIn;
+    }
     // Expired, or a token used twice, which may mean that it was copied.
     await deleteSignIn(db, signIn.id);
     return undefined;

@@ -20,6 +20,7 @@ export async function createCoreTables(db: Db): Promise<void> {
       userId,
       proofHash: 'text',
       generation: 'integer',
+      attemptHash: 'text?',
       userAgent: 'text',
       createdAt: 'text',
       refreshedAt: 'text',

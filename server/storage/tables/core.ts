@@ -15,6 +15,8 @@ export interface CoreTables {
     proofHash: string;
     /** Counts the refreshes. Only the newest refresh token is good. */
     generation: number;
+    /** Of the random value that the device sent with the last refresh, by which a repeat of it is known. */
+    attemptHash: string | null;
     userAgent: string;
     createdAt: string;
     refreshedAt: string;
