@@ -8,6 +8,7 @@ import { SavedAnswers } from '../storage/saved-answers';
 import { Changes, touches } from './changes';
 import { Credentials } from './credentials';
 import { Identity } from './identity';
+import { Offline } from './offline';
 import { Transport } from './transport';
 
 const MOST_IN_MEMORY = 200;
@@ -91,6 +92,8 @@ export class Answers {
       const { body } = await (read.isPublic
         ? this.transport.exchange(request)
         : this.credentials.exchangeAs(owner, request));
+      // Its owner has signed out, or a later request has found that they may no longer read it.
+      if (owner !== this.identity.owner() || (!stillCounts() && race.data === undefined)) throw new Offline();
       if (!stillCounts()) return race.data;
       Object.assign(race, { settled: turn, data: body });
       this.keep(owner, read, body);

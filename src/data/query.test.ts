@@ -5,9 +5,11 @@ import { beforeEach, expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { paging } from '#models/fields';
 import type { Tag } from '#models/tags';
+import { Answers, readOf } from './answers';
 import { Changes } from './changes';
 import { Bench, refuse, withFakeClock } from './engine.testing';
 import { Identity } from './identity';
+import { Offline } from './offline';
 import { query } from './query';
 
 const route = {
@@ -142,4 +144,14 @@ test('what was saved under one role is gone under the next', async () => {
   const saved = open();
   await bench.settle();
   expect([saved.data(), saved.offline()]).toEqual([undefined, true]);
+});
+
+test('an answer that arrives after its owner has signed out is neither given nor kept', async () => {
+  bench.answer = () => {
+    TestBed.inject(Identity).end('signed-out');
+    return { secret: true };
+  };
+  await expect(TestBed.inject(Answers).refresh(readOf(route, { id: '1' }))).rejects.toBeInstanceOf(Offline);
+  await bench.settle();
+  expect(bench.disk.get('campus.1.answers')?.size ?? 0).toBe(0);
 });

@@ -96,10 +96,7 @@ export class Prefetcher {
     if (saved) return saved as Reply<R>;
     this.upToDate.set(read.key, route.tags);
     try {
-      const answer = await this.answers.refresh(read);
-      // An answer that arrives after its owner has signed out is dropped.
-      if (answer === undefined) throw new Offline();
-      return answer as Reply<R>;
+      return (await this.answers.refresh(read)) as Reply<R>;
     } catch (error) {
       if (error instanceof Refusal && error.status !== 429) throw error;
       this.upToDate.delete(read.key);
