@@ -62,7 +62,7 @@ test('a refused application comes back with its file', async ({ page, campus }) 
   expect((await lecturer.api.call(openingsApi.read, { id })).application).toMatchObject({ cv: { name: 'cv.pdf' } });
 });
 
-test('an answer can still be read when its assignment has been deleted', async ({ page, campus }) => {
+test('an answer and its file can still be had when its assignment has been deleted', async ({ page, campus }) => {
   const student = await campus.person('student');
   const course = await campus.course({ students: [student] });
   const essay = { id: course.id, title: 'Essay', brief: '', dueAt: `${dayFromToday(3)}T12:00:00Z`, maxMarks: 10 };
@@ -70,6 +70,8 @@ test('an answer can still be read when its assignment has been deleted', async (
   await signIn(page, student, `/assignments/${id}`);
   await page.getByRole('textbox', { name: 'Your answer' }).fill('Light is a wave.');
   await cutOff(page);
+  await chooseFile(page, 'essay.pdf', await pdfWith('Light'));
+  await expect(page.getByRole('progressbar')).toBeHidden();
   await pressLast(page, 'Submit');
   await expect(page.getByText('Not sent yet').first()).toBeVisible();
   await campus.admin.api.call(assignmentsApi.remove, { id });
@@ -78,4 +80,6 @@ test('an answer can still be read when its assignment has been deleted', async (
   await page.goto('/outbox');
   await page.getByText('What you wrote').click();
   await expect(page.getByText('Light is a wave.')).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent('download'), pressLast(page, 'Save the file')]);
+  expect(download.suggestedFilename()).toBe('essay.pdf');
 });

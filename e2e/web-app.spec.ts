@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { preferencesApi } from '#models/preferences.api';
 import { test } from './support/fixtures';
-import { openScreen, PHONE, signIn, waitForPrecache } from './support/screens';
+import { openScreen, PHONE, press, signIn, waitForPrecache } from './support/screens';
 
 test('the web app can be installed, and its update loses neither queued work nor typed text', async ({
   device,
@@ -15,6 +15,14 @@ test('the web app can be installed, and its update loses neither queued work nor
   const browser = await context.newCDPSession(page);
   expect(await browser.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
   expect(await page.evaluate('sessionStorage.askedToPersist')).toBe('true');
+  // Chromium makes no offer of its own without a window.
+  await page.evaluate(() => {
+    const prompt = async () => (sessionStorage.askedToInstall = true);
+    dispatchEvent(Object.assign(new Event('beforeinstallprompt'), { prompt }));
+  });
+  await press(page, 'Install');
+  await expect(page.getByText('Install the app')).toBeHidden();
+  expect(await page.evaluate('sessionStorage.askedToInstall')).toBe('true');
 
   await context.route('**/api/preferences', (route) => route.abort());
   await page.getByRole('button', { name: 'Dark', exact: true }).click();
@@ -67,4 +75,30 @@ test('pulling a page down with a finger refreshes it', async ({ newPage, campus 
     await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 100, y }] });
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(page.getByText('Optics')).toBeVisible({ timeout: 5000 });
+});
+
+test('on a phone, a toast stands clear of Back, the offline banner, the footer and the tabs', async ({
+  page,
+  campus,
+}) => {
+  const [lecturer, student] = await Promise.all([campus.person('faculty'), campus.person('student')]);
+  const course = await campus.course({ faculty: [lecturer], students: [student] });
+  const hour = { start: new Date(Date.now() - 3_600_000).toISOString(), end: new Date().toISOString() };
+  const session = await campus.admin.api.send('POST', `/courses/${course.id}/sessions`, hour);
+  await page.setViewportSize(PHONE);
+  await signIn(page, lecturer, `/sessions/${session.id}/register`);
+  await expect(page.locator('app-shell')).toHaveAttribute('data-offline-ready', 'true');
+  await page.route('**/api/**', (request) => request.abort());
+  await press(page, /^All present/);
+  await press(page, /^Save/);
+
+  await expect(page.getByText('Offline – showing saved data')).toBeVisible();
+  const [header, foot] = await Promise.all(
+    ['Toolbar', 'Page actions'].map((name) => page.getByRole('region', { name }).boundingBox()),
+  );
+  await expect(async () => {
+    const toast = await page.locator('ion-toast .toast-wrapper').boundingBox();
+    expect(toast.y).toBeGreaterThan(header.y + header.height);
+    expect(toast.y + toast.height).toBeLessThanOrEqual(foot.y);
+  }).toPass();
 });

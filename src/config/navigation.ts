@@ -181,6 +181,12 @@ export function tabAround(role: Role | null | undefined, path: string): Section 
   );
 }
 
+export function isUnderMore(role: Role | null | undefined, path: string): boolean {
+  return (role ? sectionsFor(role) : []).some(
+    ({ tabIcon, screens }) => !tabIcon && screens.some((screen) => screen.path === path),
+  );
+}
+
 const SHORTCUTS: Record<Role, string[]> = {
   student: ['/timetable', '/check-in', '/results', '/assignments'],
   faculty: ['/timetable', '/attendance', '/marks', '/leave'],

@@ -1,4 +1,5 @@
 import { computed, Injectable, signal } from '@angular/core';
+import { isPhoneApp } from './platform';
 
 type InstallOffer = Event & { prompt(): Promise<unknown> };
 
@@ -8,6 +9,9 @@ export class Installer {
   private readonly offer = signal<InstallOffer | undefined>(undefined);
 
   readonly isOffered = computed(() => this.offer() !== undefined);
+  /** An iPhone or iPad makes no offer. `standalone` exists only in Apple's browsers, and is true once installed. */
+  readonly isByHand =
+    !isPhoneApp() && (navigator as { standalone?: boolean }).standalone === false && navigator.maxTouchPoints > 0;
 
   constructor() {
     addEventListener('beforeinstallprompt', (event) => this.offer.set(event as InstallOffer));

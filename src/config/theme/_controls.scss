@@ -81,6 +81,11 @@ input[type='radio'] {
 
 .field-label {
   font-weight: 600;
+
+  .optional {
+    color: var(--ink-soft);
+    font-weight: 400;
+  }
 }
 
 .field-hint,

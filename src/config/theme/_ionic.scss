@@ -79,6 +79,10 @@ html ion-toast {
     text-transform: none;
   }
 
+  &.raised {
+    --ion-safe-area-bottom: 0px;
+  }
+
   // It has no button, and must not block what is beneath it.
   &.passing::part(wrapper),
   &.passing::part(container) {

@@ -138,6 +138,9 @@
   > .grow {
     flex-basis: 8rem;
   }
+  &:where(:has(> .button, > .segments)) {
+    row-gap: 8px;
+  }
 }
 
 // A checkbox stays beside its words.
@@ -180,10 +183,18 @@ label.row {
     }
   }
 
-  &[aria-current]:not([aria-current='false']) {
+  &[aria-current]:not([aria-current='false']),
+  &[aria-selected='true'] {
     background: var(--accent-tint);
     box-shadow: inset 3px 0 var(--accent);
   }
+}
+
+.row[role='option'] {
+  gap: 0 12px;
+  min-block-size: var(--target);
+  padding-block: 6px;
+  overflow-wrap: anywhere;
 }
 
 // Each figure draws the rules on its own two sides, and the sheet clips the outermost.

@@ -1,7 +1,3 @@
-.print-only {
-  display: none;
-}
-
 // Ionic pins the app to the viewport, which would print as one clipped page.
 @media print {
   @page {
@@ -50,9 +46,6 @@
     display: none !important;
   }
 
-  .print-only {
-    display: block;
-  }
   tr,
   .row {
     break-inside: avoid;

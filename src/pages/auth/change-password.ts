@@ -7,11 +7,11 @@ import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
-import { PASSWORD_HINT } from './password-hint';
+import { NewPasswordField } from './new-password-field';
 
 @Component({
   selector: 'app-change-password',
-  imports: [Field, PublicPage, RouteFormView, RouterLink],
+  imports: [Field, NewPasswordField, PublicPage, RouteFormView, RouterLink],
   template: `
     <app-public-page [heading]="isForced ? 'Choose your own password' : 'Change password'">
       <p>
@@ -28,13 +28,7 @@ import { PASSWORD_HINT } from './password-hint';
           [label]="isForced ? 'Temporary password' : 'Current password'"
           autocomplete="current-password"
         />
-        <app-field
-          name="newPassword"
-          type="password"
-          label="New password"
-          autocomplete="new-password"
-          [hint]="passwordHint"
-        />
+        <app-new-password-field />
       </form>
       @if (isForced) {
         <button type="button" class="button plain" (click)="session.signOut()">Sign out</button>
@@ -51,7 +45,6 @@ export class ChangePasswordPage {
   private readonly router = inject(Router);
   protected readonly session = inject(Session);
   protected readonly isForced = this.session.mustChangePassword();
-  protected readonly passwordHint = PASSWORD_HINT;
 
   protected readonly form = routeForm(authApi.changePassword, {
     fields: { currentPassword: '', newPassword: '' },

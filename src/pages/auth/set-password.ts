@@ -2,28 +2,21 @@ import { Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/auth.api';
 import { Session } from '../../services/session';
-import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
 import { linkToken } from '../shared/link-token';
-import { PASSWORD_HINT } from './password-hint';
+import { NewPasswordField } from './new-password-field';
 
 /** Where a reset link and an invitation both lead. */
 @Component({
   selector: 'app-set-password',
-  imports: [Field, PublicPage, RouteFormView, RouterLink],
+  imports: [NewPasswordField, PublicPage, RouteFormView, RouterLink],
   template: `
     <app-public-page heading="Choose a password">
       @if (token()) {
         <form [appForm]="form" action="Save and sign in">
-          <app-field
-            name="newPassword"
-            type="password"
-            label="New password"
-            autocomplete="new-password"
-            [hint]="passwordHint"
-          />
+          <app-new-password-field />
         </form>
       } @else {
         <p>This link is incomplete. Open the whole link from your e-mail or invitation.</p>
@@ -39,7 +32,6 @@ export class SetPasswordPage {
   private readonly router = inject(Router);
 
   protected readonly token = linkToken();
-  protected readonly passwordHint = PASSWORD_HINT;
   protected readonly form = routeForm(authApi.setPassword, {
     fields: { newPassword: '' },
     input: (fields) => ({ ...fields, token: this.token() }),

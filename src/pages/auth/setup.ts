@@ -9,13 +9,13 @@ import { currencyOptions, timeZoneOptions } from '../shared/institution-options'
 import { PublicPage } from '../shared/public-page';
 import { routeForm } from '../shared/route-form';
 import { linkToken } from '../shared/link-token';
-import { PASSWORD_HINT } from './password-hint';
+import { NewPasswordField } from './new-password-field';
 
 const OWN_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 @Component({
   selector: 'app-setup',
-  imports: [Field, PublicPage, RouteFormView, RouterLink],
+  imports: [Field, NewPasswordField, PublicPage, RouteFormView, RouterLink],
   template: `
     <app-public-page #page heading="Set up your campus">
       @if (page.campus.data()?.institution && !form.busy()) {
@@ -44,13 +44,7 @@ const OWN_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
           <h2>The first administrator</h2>
           <app-field name="admin.name" label="Your name" autocomplete="name" />
           <app-field name="admin.email" type="email" label="E-mail" autocomplete="username" />
-          <app-field
-            name="admin.password"
-            type="password"
-            label="Password"
-            autocomplete="new-password"
-            [hint]="passwordHint"
-          />
+          <app-new-password-field field="admin.password" label="Password" />
         </form>
       }
     </app-public-page>
@@ -62,7 +56,6 @@ export class SetupPage {
   private readonly router = inject(Router);
 
   protected readonly token = linkToken();
-  protected readonly passwordHint = PASSWORD_HINT;
   protected readonly timeZones = timeZoneOptions(OWN_ZONE);
   protected readonly currencies = currencyOptions();
 

@@ -24,6 +24,9 @@
               Made {{ entry.queuedAt | dateTime }}{{ entry.file ? ', with ' + entry.file.name : '' }}
             </p>
           </div>
+          @if (entry.file) {
+            <button type="button" class="button" (click)="saveFile(entry)">Save the file</button>
+          }
           @if (entry.editLink; as link) {
             <a class="button" [routerLink]="formFor(link, entry.id)">Edit</a>
           }

@@ -1,9 +1,10 @@
 import { Component, inject, signal } from '@angular/core';
 import { Router, RouterLink, type UrlTree } from '@angular/router';
+import type { Route } from '#models/contract';
 import { Connection } from '../../data/connection';
 import { Outbox, type Pending } from '../../data/outbox';
 import { OutboxSender } from '../../data/outbox-sender';
-import type { Route } from '#models/contract';
+import { DeviceShare } from '../../providers/share';
 import { Empty } from '../shared/empty';
 import { Feedback } from '../shared/feedback';
 import { DateTimePipe } from '../shared/format-pipes';
@@ -36,6 +37,7 @@ const WRITING = ['text', 'body', 'brief', 'description', 'statement', 'feedback'
 export class OutboxPage {
   private readonly router = inject(Router);
   private readonly feedback = inject(Feedback);
+  private readonly device = inject(DeviceShare);
   private readonly sender = inject(OutboxSender);
   protected readonly outbox = inject(Outbox);
   protected readonly online = inject(Connection).online;
@@ -50,6 +52,13 @@ export class OutboxPage {
   protected writingIn({ input }: Pending<Route>): string {
     const fields = input as Record<string, unknown>;
     return WRITING.flatMap((field) => fields[field] || []).join('\n\n');
+  }
+
+  /** This may be the only copy, and the record that it was meant for may be gone. */
+  protected async saveFile(entry: Pending<Route>): Promise<void> {
+    const file = await this.outbox.fileOf(entry);
+    if (file) await this.feedback.run(() => this.device.share(file));
+    else await this.feedback.toast('The file is no longer on this device.', 'bad');
   }
 
   protected async sendNow(): Promise<void> {

@@ -14,15 +14,7 @@
 }
 
 .row {
-  gap: 0 12px;
-  min-block-size: var(--target);
-  padding: 8px 20px;
-  overflow-wrap: anywhere;
-
-  &[aria-selected='true'] {
-    background: var(--accent-tint);
-    box-shadow: inset 3px 0 var(--accent);
-  }
+  padding-inline: 20px;
 }
 
 ion-icon {

@@ -22,13 +22,13 @@ import { TilesSection } from './tiles';
     <app-page heading="Settings">
       <div class="columns">
         <div class="stack">
+          <app-account-section />
           <app-appearance-section />
           <app-tiles-section />
         </div>
         <div class="stack">
-          <app-account-section />
-          <app-downloads-section />
           <app-notifications-section />
+          <app-downloads-section />
           <app-install-section />
         </div>
       </div>

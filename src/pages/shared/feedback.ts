@@ -5,6 +5,7 @@ import type { SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';
 import { problemText } from './problem-text';
 import type { Question } from './question';
+import type { ToastTone } from './toast';
 
 export interface RunOptions<Result> {
   confirm?: Question;
@@ -25,24 +26,12 @@ export class Feedback {
 
   /** Loads that code ahead of need, in case the connection drops before the app is fully saved on the device. */
   async preload(): Promise<void> {
-    await Promise.allSettled([
-      import('@ionic/angular/toast-controller'),
-      import('./question-dialog'),
-      import('../../data/outbox'),
-    ]);
+    await Promise.allSettled([import('./toast'), import('./question-dialog'), import('../../data/outbox')]);
   }
 
-  async toast(message: string, tone: 'plain' | 'bad' = 'plain'): Promise<void> {
-    const { ToastController } = await import('@ionic/angular/toast-controller');
-    const toast = await this.injector.get(ToastController).create({
-      message,
-      // The foot of the screen holds the tabs, and a page's or a dialog's main button.
-      position: 'top',
-      duration: tone === 'bad' ? 10_000 : 3_500,
-      color: tone === 'bad' ? 'danger' : undefined,
-      cssClass: tone === 'bad' ? undefined : 'passing',
-      buttons: tone === 'bad' ? [{ text: 'Dismiss', role: 'cancel' }] : [],
-    });
+  async toast(message: string, tone: ToastTone = 'plain'): Promise<void> {
+    const { createToast } = await import('./toast');
+    const toast = await createToast(this.injector, message, tone);
     void this.shown?.dismiss();
     this.shown = toast;
     await toast.present();

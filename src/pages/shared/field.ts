@@ -44,10 +44,6 @@ import { bindToForm } from './form-binding';
       font-variant-numeric: tabular-nums;
       text-align: end;
     }
-    .optional {
-      color: var(--ink-soft);
-      font-weight: 400;
-    }
   `,
 })
 export class Field<Value = unknown> {
@@ -77,7 +73,7 @@ export class Field<Value = unknown> {
   protected readonly binding = bindToForm(this.name, this.value);
   /** Why the typed text is no value. */
   readonly unreadable = this.binding.unreadable;
-  protected readonly revealed = signal(false);
+  protected readonly revealed = linkedSignal({ source: this.binding.resets, computation: () => false });
   protected readonly left = signal(false);
   protected readonly kind = computed(() => inputKind(this.type()));
   protected readonly shownError = computed(

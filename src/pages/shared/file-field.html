@@ -5,7 +5,7 @@
 <div class="field-label">
   <span [id]="id + '-label'">{{ label() }}</span>
   @if (optional()) {
-    <span class="optional soft small"> (optional)</span>
+    <span class="optional small"> (optional)</span>
   }
 </div>
 

@@ -40,9 +40,6 @@ const ID_TO_COME = '999999999999999';
       padding-inline: 12px 4px;
       overflow-wrap: anywhere;
     }
-    .optional {
-      font-weight: 400;
-    }
     .choose {
       border-style: dashed;
     }

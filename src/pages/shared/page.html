@@ -1,7 +1,7 @@
 <ion-header class="ion-no-border" role="region" aria-label="Toolbar" [class.ruled]="scrolledPastTitle() && !section()">
   <ion-toolbar>
     <div class="bar">
-      @if (back(); as address) {
+      @if (backTo(); as address) {
         <ion-back-button text="Back" [defaultHref]="address" [icon]="backIcon" />
       }
       @if (section(); as section) {
@@ -10,7 +10,7 @@
         <span class="name serif" aria-hidden="true">{{ name() ?? heading() }}</span>
       } @else {
         <span class="name serif campus">
-          @if (!back()) {
+          @if (!backTo()) {
             <span class="phone-only">{{ institution()?.name }}</span>
           }
         </span>

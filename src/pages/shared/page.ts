@@ -22,7 +22,7 @@ import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { chevronBack } from 'ionicons/icons';
-import { tabAround } from '../../config/navigation';
+import { isUnderMore, tabAround } from '../../config/navigation';
 import { Changes } from '../../data/changes';
 import { injectPresence } from '../../data/on-screen';
 import { Session } from '../../services/session';
@@ -84,6 +84,9 @@ export class Page {
   protected readonly path = `/${inject(ActivatedRoute).snapshot.routeConfig?.path}`;
   /** On a phone, a tab's own screens are headed by its name and a strip of them, in place of a heading each. */
   protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.role(), this.path)));
+  protected readonly backTo = computed(
+    () => this.back() ?? (!this.isDesk() && isUnderMore(this.role(), this.path) ? '/more' : undefined),
+  );
   private readonly isCompact = computed(() => !this.isWide() || !!this.section());
   /** On a phone, one action at most takes room from the content. The others go in the header's menu. */
   protected readonly mainActions = computed(() => {

@@ -1,8 +1,3 @@
-.optional {
-  color: var(--ink-soft);
-  font-weight: 400;
-}
-
 .control {
   position: relative;
   display: flex;
@@ -24,8 +19,6 @@ input {
   border: 0;
   outline: none;
   background: none;
-  text-overflow: ellipsis;
-
   text-overflow: ellipsis;
 
   &::placeholder {
@@ -73,14 +66,7 @@ input {
 }
 
 .row {
-  gap: 0 12px;
-  min-block-size: var(--target);
-  padding: 6px 12px;
-  overflow-wrap: anywhere;
-
-  &[aria-selected='true'] {
-    background: var(--accent-tint);
-  }
+  padding-inline: 12px;
 }
 
 [role='status'] {
