@@ -6,6 +6,7 @@ import { OperatorError } from './config/operator-error';
 import { readSettings } from './config/settings';
 import { VERSION } from './config/version';
 import type { BackupContents } from './storage/backup/format';
+import { storageFailure } from './storage/failures';
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -69,6 +70,7 @@ program
   .name('campus-portal')
   .description('Serves the portal. Settings come from environment variables: see docs/operations.md.')
   .version(VERSION)
+  .showHelpAfterError()
   .action(serve);
 
 program
@@ -96,11 +98,19 @@ program
   .description('give a locked-out administrator a temporary password')
   .action(resetAdmin);
 
+/** An error with a code comes from the system or the database, and its message says what is wrong. */
+function plainWords(error: unknown): string | undefined {
+  if (error instanceof OperatorError) return error.message;
+  if (!(error instanceof Error)) return undefined;
+  const cause = error.message || (error as NodeJS.ErrnoException).code;
+  if (storageFailure(error) === 'unavailable') return `The database cannot be reached: ${cause}`;
+  return 'code' in error ? cause : undefined;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  // An error with a code comes from the system or the database, and its message says what is wrong.
-  const isPlain = error instanceof OperatorError || (error instanceof Error && 'code' in error);
-  console.error(isPlain ? `campus-portal: ${error.message || String((error as NodeJS.ErrnoException).code)}` : error);
+  const words = plainWords(error);
+  console.error(words ? `campus-portal: ${words}` : error);
   process.exit(1);
 }

@@ -6,6 +6,7 @@ import { readS3Settings, type S3Settings } from './s3';
 import { readSignOnSettings, type SignOnSettings } from './sign-on';
 import { readStripeSettings, type StripeSettings } from './stripe';
 import { readPushSettings, type PushSettings } from './push';
+import type { TlsSettings } from './tls';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
@@ -16,7 +17,7 @@ export interface Settings {
   publicUrl: string;
   dataDir: string;
   databaseUrl: string | undefined;
-  tls: { certFile: string; keyFile: string } | undefined;
+  tls: TlsSettings | undefined;
   /** The addresses of the proxies whose forwarded headers are believed. */
   trustProxy: string | false;
   setupToken: string | undefined;
@@ -34,6 +35,9 @@ export interface Settings {
 }
 
 const optionalText = z.optional(z.string());
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .check(z.refine((range) => !range.endsWith('/0')));
 
 export function readSettings(environment: Environment): Settings {
   const given = readVariables(environment, {
@@ -90,5 +94,7 @@ function originOf(url: string): string {
 /** `true` means a proxy on this machine or its private network. Trusting anyone would let a client name its own address. */
 function proxiesFrom(value: string | undefined): Settings['trustProxy'] {
   if (value === undefined || value === 'false' || value === '0') return false;
-  return value === 'true' || value === '1' ? 'loopback,uniquelocal' : value;
+  if (value === 'true' || value === '1') return 'loopback,uniquelocal';
+  if (value.split(',').every((proxy) => proxyAddress.safeParse(proxy.trim()).success)) return value;
+  throw new OperatorError('TRUST_PROXY must be true, or addresses and ranges such as 10.0.0.5,192.168.0.0/24.');
 }

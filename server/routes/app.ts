@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
@@ -6,6 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { LIMITS } from '#models/limits';
 import { notFound } from '#models/refusal';
+import { readCertificate } from '../config/tls';
 import { findCampus } from '../data/institution';
 import type { Runtime } from '../services/runtime';
 import { AREAS } from './areas';
@@ -32,7 +32,7 @@ export async function createApp(runtime: Runtime, webAppFolder?: string): Promis
     connectionTimeout: SILENT_CONNECTION_MS,
     trustProxy: settings.trustProxy,
     frameworkErrors: (error, request, reply) => void sendError(error, request, reply),
-    https: settings.tls ? { cert: readFileSync(settings.tls.certFile), key: readFileSync(settings.tls.keyFile) } : null,
+    https: settings.tls ? readCertificate(settings.tls) : null,
   }) as FastifyInstance;
 
   app.setErrorHandler(sendError);

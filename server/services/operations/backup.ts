@@ -1,4 +1,4 @@
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, existsSync, statSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { OperatorError } from '../../config/operator-error';
@@ -60,6 +60,8 @@ async function* uploads(settings: Settings, files: StoredFiles, contents: Backup
 export async function backUp(settings: Settings, file: string, signal?: AbortSignal): Promise<BackupContents> {
   const campus = await existingCampus(settings);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
+  if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
+    throw new OperatorError(`${file} is a folder. Name the file to write, such as ${join(file, 'campus.tar.gz')}.`);
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Give the backup a new name.`);
   const contents = { college: campus.name, takenAt: systemClock(), rows: 0, files: 0, missingFiles: 0 };
 
