@@ -148,3 +148,11 @@ test("a character that no font has shows as its code and is reported, until the 
   );
   expect(warn).toHaveBeenLastCalledWith(expect.stringContaining('damaged.ttf cannot be used'));
 });
+
+test('an address too long for its place breaks after the @', async () => {
+  const bytes = await render({
+    kind: 'facts',
+    facts: [{ label: 'E-mail', value: 'maximilian.weiss@alderbrook.example' }],
+  });
+  expect(await pdfText(bytes)).toContain('maximilian.weiss@ alderbrook.example');
+});

@@ -29,6 +29,8 @@ const JOINERS = /[\u200c\u200d]/g;
 const MARKS = '(?:\\p{M}|\\u200c|\\u200d)*';
 /** A character with its accents and joiners, which no line break may part. */
 const CLUSTER = new RegExp(`.${MARKS}`, 'gu');
+/** Where a long name or address is best broken. */
+const JOINT = /(?<=[@/-])(?=[\p{L}\p{N}])/u;
 /** Letters join only within one face, so an Arabic word is taken whole. */
 const UNIT = new RegExp(`(?:(?=\\p{L})\\p{Script_Extensions=Arabic}${MARKS})+|.${MARKS}`, 'gu');
 const COMPLEX = /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{Script=Common}\p{Script=Inherited}]/u;
@@ -100,8 +102,11 @@ export class Typesetter {
       used = part ? used + needed : pieceWidth;
       part = part ? part + separator + piece : piece;
     };
+    const fits = (text: string): boolean => this.line(text, style, 'ltr').width <= width;
     for (const word of paragraph.split(' ')) {
-      const pieces = this.line(word, style, 'ltr').width > width ? (word.match(CLUSTER) ?? []) : [word];
+      const pieces = fits(word)
+        ? [word]
+        : word.split(JOINT).flatMap((part) => (fits(part) ? part : (part.match(CLUSTER) ?? [])));
       pieces.forEach((piece, index) => add(index === 0 ? ' ' : '', piece));
     }
     return [...parts, part];

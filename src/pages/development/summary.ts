@@ -72,13 +72,13 @@ import { urlParam } from '../shared/url-params';
       [filters]="filters()"
     >
       <ng-template appColumn="Name" [of]="list" let-entry>{{ entry.userName }}</ng-template>
-      <ng-template appColumn="Activity" [of]="list" let-entry>
-        {{ entry.title }}
+      <ng-template appColumn="Activity" [of]="list" let-entry>{{ entry.title }}</ng-template>
+      <ng-template appColumn="Date" [of]="list" let-entry>{{ entry.date | day }}</ng-template>
+      <ng-template appColumn="Certificate" [of]="list" let-entry>
         @if (entry.certificate) {
           <app-file-link class="nowrap" label="Certificate" [file]="entry.certificate" />
         }
       </ng-template>
-      <ng-template appColumn="Date" [of]="list" let-entry>{{ entry.date | day }}</ng-template>
       <ng-template appColumn="Hours" kind="number" [of]="list" let-entry>{{ entry.hours | decimal }} h</ng-template>
     </app-list>
   `,

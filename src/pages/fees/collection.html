@@ -1,7 +1,4 @@
-<app-page
-  heading="Fee collection"
-  subheading="Money is counted in the month that it moved. Choose a figure to see its invoices."
->
+<app-page heading="Fee collection" subheading="Money counts in the month that it moved.">
   <app-download-button pageActions primary label="Export CSV" [route]="route" [input]="csvBy('month')" />
   <div class="columns no-print" style="--least: 9.5rem">
     <app-field

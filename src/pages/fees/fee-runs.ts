@@ -32,15 +32,18 @@ type Run = ItemOf<typeof feeRunsApi.list>;
         (create)="router.navigateByUrl('/fee-runs/new')"
       >
         <ng-template appColumn="Name" [of]="list" let-run>{{ run.name }}</ng-template>
-        <ng-template appColumn="Cohort" [of]="list" let-run>{{ run.cohortName }}</ng-template>
+        <ng-template appColumn="Cohort" [of]="list" let-run>
+          {{ run.cohortName }}
+          <div class="phone-only">{{ run.outstanding | money }} outstanding</div></ng-template
+        >
         <ng-template appColumn="Date" kind="desk" [of]="list" let-run>{{ run.createdAt | day }}</ng-template>
         <ng-template appColumn="Invoices" kind="desk-number" [of]="list" let-run>{{
           run.invoices | decimal
         }}</ng-template>
         <ng-template appColumn="Billed" kind="desk-number" [of]="list" let-run>{{ run.billed | money }}</ng-template>
-        <ng-template appColumn="Outstanding" kind="number" [of]="list" let-run
-          >{{ run.outstanding | money }}<span class="phone-only soft small"> owed</span></ng-template
-        >
+        <ng-template appColumn="Outstanding" kind="desk-number" [of]="list" let-run>{{
+          run.outstanding | money
+        }}</ng-template>
         <ng-template appColumn="Newcomers" kind="end" [of]="list" let-run>
           @if (run.voidedAt) {
             <app-stamp>Void</app-stamp>

@@ -9,6 +9,7 @@ import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Page } from '../shared/page';
 import { Tabs } from '../shared/tabs';
 import { injectUrlParams } from '../shared/url-params';
+import { DueFigure } from './due-figure';
 import { InstructionsForm } from './instructions-form';
 import { InvoiceForm } from './invoice-form';
 import { InvoiceList, LINKED } from './invoice-list';
@@ -17,7 +18,7 @@ import { PaymentList } from './payment-list';
 @Component({
   selector: 'app-fees',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, Figure, Tabs, InvoiceList, PaymentList, InvoiceForm, InstructionsForm, FORMAT_PIPES],
+  imports: [Page, Figure, DueFigure, Tabs, InvoiceList, PaymentList, InvoiceForm, InstructionsForm, FORMAT_PIPES],
   template: `
     <app-page heading="Fees" [actions]="isAdmin ? actions : []">
       @let owed = balance.data();
@@ -34,7 +35,7 @@ import { PaymentList } from './payment-list';
             {{ owed?.overdueCount | counted: 'invoice' }}
           </app-figure>
         } @else if (owed?.nextDueDate; as due) {
-          <app-figure label="Next due" [value]="due | day: 'short'">{{ due | relative }}</app-figure>
+          <app-due-figure label="Next due" [date]="due" />
         }
       </div>
       <app-tabs #tabs [tabs]="sections">

@@ -27,12 +27,7 @@
     @if (isPayable() && !isPaying()) {
       <div class="sheet figures compact">
         <app-figure label="To pay" [value]="bill.total | money: bill.currency" />
-        <app-figure
-          label="Due"
-          [tone]="bill.status === 'overdue' ? 'bad' : 'neutral'"
-          [value]="bill.dueDate | day: 'short'"
-          >{{ bill.dueDate | relative }}</app-figure
-        >
+        <app-due-figure label="Due" [tone]="bill.status === 'overdue' ? 'bad' : 'neutral'" [date]="bill.dueDate" />
       </div>
     }
 

@@ -19,6 +19,7 @@ import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { State } from '../shared/state';
 import { Confirming } from './confirming';
+import { DueFigure } from './due-figure';
 import { InvoiceForm } from './invoice-form';
 import { PayPanel } from './pay-panel';
 import { PaymentHistory } from './payment-history';
@@ -34,6 +35,7 @@ import { FeeStamp } from './stamps';
     FormDialog,
     Field,
     Figure,
+    DueFigure,
     RouterLink,
     FeeStamp,
     Confirming,

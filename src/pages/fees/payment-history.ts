@@ -24,7 +24,10 @@ import { FeeStamp } from './stamps';
         @let payment = row.payment;
         <div class="row">
           <div class="grow">
-            <p class="strong">{{ payment.amount | money: currency }} · {{ labels[payment.method] }}</p>
+            <p class="cluster between">
+              <span class="strong">{{ payment.amount | money: currency }} · {{ labels[payment.method] }}</span
+              ><app-fee-stamp [of]="payment" />
+            </p>
             <p class="soft small">{{ payment.receivedAt ?? payment.createdAt | dateTime }}</p>
             <p class="soft small">{{ row.references }}</p>
             @if (isAdmin && payment.dispute === 'open') {
@@ -34,7 +37,6 @@ import { FeeStamp } from './stamps';
               <p class="bad small">{{ payment.failure }}</p>
             }
           </div>
-          <app-fee-stamp [of]="payment" />
           @if (payment.receiptNumber) {
             <app-action-menu [label]="'Actions for ' + payment.receiptNumber" [actions]="row.actions" />
           }
@@ -43,13 +45,15 @@ import { FeeStamp } from './stamps';
       @for (refund of refunds.data()?.items; track refund.id) {
         <div class="row">
           <div class="grow">
-            <p class="strong">{{ -refund.amount | money: currency }} · {{ labels[refund.method] }}</p>
+            <p class="cluster between">
+              <span class="strong">Refund of {{ refund.amount | money: currency }} · {{ labels[refund.method] }}</span
+              ><app-fee-stamp [of]="refund" />
+            </p>
             <p class="soft small">{{ refund.refundedOn | day }} · {{ refund.reason }}</p>
             @if (refund.failure) {
               <p class="bad small">{{ refund.failure }}</p>
             }
           </div>
-          <app-fee-stamp [of]="refund" />
         </div>
       }
     </section>
