@@ -36,7 +36,7 @@ test('an exam goes from a draft, through a rejected and an accepted form, to a h
 
   const phone = await newPage();
   await phone.setViewportSize(PHONE);
-  await signIn(phone, student, '/exams');
+  await signIn(phone, student);
   await phone.getByRole('link', { name: 'Fill in the form' }).click();
   await pressLast(phone, 'Submit form for 2 papers');
   await expect(phone.getByText('Your form has been submitted').last()).toBeVisible();
@@ -67,6 +67,19 @@ test('an exam goes from a draft, through a rejected and an accepted form, to a h
   await campus.admin.api.call(papersApi.update, { id: paperId, maxMarks: 100, room: 'Annexe' });
   await stranger.reload();
   await expect(stranger.getByText('Superseded')).toBeVisible();
+
+  await page.goto(`/records/${student.id}`);
+  await page
+    .getByRole('row', { name: /Superseded/ })
+    .getByRole('button')
+    .click();
+  await page.getByRole('menuitem', { name: 'Revoke' }).click();
+  await page.getByLabel('Reason').fill('Handed to someone else.');
+  await agree(page, 'Revoke');
+  await expect(page.getByRole('row', { name: /Revoked/ })).toBeVisible();
+  await stranger.reload();
+  await expect(stranger.getByText('Do not accept it.')).toBeVisible();
+  await expect(stranger.getByRole('main')).not.toContainText('Zoë Müller');
 });
 
 test('with the server gone, an unvisited hall ticket opens and the form asks for a connection', async ({

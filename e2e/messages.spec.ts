@@ -1,16 +1,17 @@
 import { expect } from '@playwright/test';
 import { announcementsApi } from '#models/announcements.api';
+import { earlyWarningApi } from '#models/early-warning.api';
 import { preferencesApi } from '#models/preferences.api';
 import { test } from './support/fixtures';
 import { PHONE, signIn } from './support/screens';
 
-test('an announcement reaches an open phone, is read there, and can be withdrawn', async ({
+test('an announcement reaches an open phone, is read there, and can be withdrawn; a private message opens in full', async ({
   page,
   newPage,
   campus,
 }) => {
   const [lecturer, student] = [await campus.person('faculty'), await campus.person('student')];
-  await campus.course({ faculty: [lecturer], students: [student], title: 'Optics' });
+  const { id } = await campus.course({ faculty: [lecturer], students: [student], title: 'Optics' });
   const phone = await newPage({ viewport: PHONE });
   await signIn(phone, student, '/notifications');
   await expect(phone.getByText('No notifications yet')).toBeVisible();
@@ -33,6 +34,12 @@ test('an announcement reaches an open phone, is read there, and can be withdrawn
   await page.getByRole('button', { name: 'Withdraw' }).click();
   await page.locator('ion-modal').getByRole('button', { name: 'Withdraw' }).click();
   await expect(phone.getByRole('link', { name: 'https://college.example/lab' })).toBeHidden();
+
+  const body = 'Shall we talk?\nBook at https://college.example/book';
+  await lecturer.api.call(earlyWarningApi.message, { id, studentId: student.id, body });
+  await phone.getByRole('link', { name: 'Notifications, 1 unread' }).click();
+  await phone.getByRole('button', { name: /^A message from/ }).click();
+  await expect(phone.getByRole('link', { name: 'https://college.example/book' })).toBeVisible();
 });
 
 test('with notifications blocked, Settings says so, and topics are still saved', async ({ page, campus }) => {

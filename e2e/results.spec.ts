@@ -38,12 +38,12 @@ async function oneCandidate(campus: Campus) {
   return { student, exam };
 }
 
-async function marking(campus: Campus, page: Page) {
+async function marking(campus: Campus, page: Page, from: 'grid' | 'home' = 'grid') {
   const lecturer = await campus.person('faculty');
   const students = [];
   for (const name of ['Cara', 'Abel', 'Bina', 'Dev']) students.push(await campus.newcomer('student', { name }));
   const [id] = (await examOf(campus, [await campus.course({ faculty: [lecturer], students })])).paperIds;
-  await signIn(page, lecturer, `/papers/${id}/marks`);
+  await signIn(page, lecturer, from === 'grid' ? `/papers/${id}/marks` : undefined);
   return {
     students,
     cell: (name: string) => page.getByRole('textbox', { name }),
@@ -121,8 +121,12 @@ test('a stale edit shows both marks, and the lecturer chooses', async ({ page, c
   expect((await stored())[0]).toBe(55);
 });
 
-test('a column is pasted, a bad mark stays in its cell, and a sheet is imported', async ({ page, campus }) => {
-  const { cell, row, stored, students } = await marking(campus, page);
+test('Home leads to the blanks; a column is pasted, a bad mark stays in its cell, and a sheet is imported', async ({
+  page,
+  campus,
+}) => {
+  const { cell, row, stored, students } = await marking(campus, page, 'home');
+  await page.locator('app-notice', { hasText: '4 exam marks to enter' }).getByRole('link').click();
   await cell('Cara').click();
   await cell('Cara').evaluate((box) => {
     const clipboardData = new DataTransfer();

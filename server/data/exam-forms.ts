@@ -84,14 +84,14 @@ export function countForms(
 }
 
 /** Forms that an administrator can still decide, by exam. */
-export function formsWaiting(db: Db): Promise<{ examId: string; count: number }[]> {
+export function formsWaiting(db: Db): Promise<{ examId: string; examName: string; count: number }[]> {
   return db
     .selectFrom('examForms')
     .innerJoin('exams', 'exams.id', 'examForms.examId')
-    .select((eb) => ['examId', eb.fn.countAll<number>().as('count')])
+    .select((eb) => ['examId', 'exams.name as examName', eb.fn.countAll<number>().as('count')])
     .where('examForms.status', '=', 'submitted')
     .where('exams.status', '<>', 'published')
-    .groupBy('examId')
+    .groupBy(['examId', 'exams.name'])
     .orderBy('examId')
     .execute();
 }

@@ -4,6 +4,7 @@ import { earlyWarnings, type StudentRecord } from '#models/early-warning';
 import type { earlyWarningApi, Warning } from '#models/early-warning.api';
 import { groupBy } from '#models/group-by';
 import { idsOf } from '#models/ids';
+import { MESSAGE_LINK } from '#models/notifications.api';
 import { found, notFound } from '#models/refusal';
 import { matchesWords, searchWords } from '#models/search';
 import { inChunks } from '../data/bulk';
@@ -100,7 +101,7 @@ export const earlyWarningHandlers: Handlers<typeof earlyWarningApi> = {
       summary: `Sent a private message about ${code}`,
     });
     const title = `A message from ${tx.user.name} about ${code}`;
-    await notify(tx, { to: { userIds: [studentId] }, topic: 'classes', title, body, link: '/notifications' });
+    await notify(tx, { to: { userIds: [studentId] }, topic: 'classes', title, body, link: MESSAGE_LINK });
     return {};
   },
 };

@@ -29,7 +29,11 @@ export const dashboard = z.partial(
     grading: z.object({ waiting: count }),
     leave: z.object({ pending: count }),
     collection: z.object({ month, collected: count, outstanding: count, overdue: count }),
-    approvals: z.object({ leave: count, reEvaluations: count, forms: z.array(z.object({ examId: id, count })) }),
+    approvals: z.object({
+      leave: count,
+      reEvaluations: count,
+      forms: z.array(z.object({ examId: id, examName: z.string(), count })),
+    }),
     lowAttendance: z.object({ students: count }),
     announcements: z.array(
       z.object({ id, title: z.string(), audienceName: z.string(), pinned: z.boolean(), createdAt: instant }),

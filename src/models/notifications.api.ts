@@ -22,6 +22,13 @@ export const notification = z.object({
 });
 export type Notification = z.output<typeof notification>;
 
+/** The link of a private message, which has no screen of its own. */
+export const MESSAGE_LINK = '/notifications';
+
+export function isMessage({ link }: Notification): boolean {
+  return link === MESSAGE_LINK;
+}
+
 /** Firebase's public settings for a web app. */
 export const webPush = z.object({
   apiKey: z.string(),

@@ -76,6 +76,8 @@ export const timetablerApi = {
     ...write,
     path: '/exams/:id/timetabler',
     summary: 'Search for a timetable, in place of any earlier search. No date changes until it is applied',
+    // Not `papers`, or the preview of the search that this replaces would be asked for again.
+    tags: ['timetabler'],
     status: 202,
     input: z.extend(examPlan, { id }),
     reply: run,

@@ -162,7 +162,7 @@ label.row:has(> input + :last-child) {
   }
 }
 
-:where(button).row {
+:where(button.row) {
   border-width: 0;
   background: none;
 }

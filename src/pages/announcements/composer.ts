@@ -59,7 +59,7 @@ export class Composer {
     input: (value) => ({ ...value, audience: audienceOf(value) }),
     check: ({ to, courseId }) => (to === 'course' && !courseId ? { courseId: 'Choose a course.' } : undefined),
     queue: ({ title }) => ({ label: `Announcement “${title}”` }),
-    done: 'Announcement saved',
+    done: (): string => (this.form.editingId() ? 'Announcement saved' : 'Announcement posted'),
   });
 
   private readonly recipients = query(announcementsApi.countRecipients, () => {

@@ -64,7 +64,7 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
         <ng-template appColumn="Number" kind="desk" [of]="list" let-row>{{ row.studentNo }}</ng-template>
         <ng-template appColumn="Course" [of]="list" let-row>{{ row.code }}</ng-template>
         <ng-template appColumn="Why" [of]="list" let-row>{{ row.reasons.join('; ') }}</ng-template>
-        <ng-template appColumn="Contact" [of]="list" let-row>{{
+        <ng-template appColumn="Contacted" [of]="list" let-row>{{
           row.messagedAt ? 'Messaged ' + (row.messagedAt | relative) : ''
         }}</ng-template>
         <ng-template appColumn="Risk" kind="end" [of]="list" let-row>
@@ -94,9 +94,7 @@ export class EarlyWarningPage {
   protected readonly tones = TONES;
   protected readonly courseId = urlParam('courseId');
   protected readonly chosen = signal<Warning | undefined>(undefined);
-  protected readonly filters: Filter[] = [
-    { name: 'level', label: 'Risk', all: 'High and medium', options: optionsOf(LABELS) },
-  ];
+  protected readonly filters: Filter[] = [{ name: 'level', label: 'Risk', all: 'At risk', options: optionsOf(LABELS) }];
   protected readonly keyOf = ({ courseId, studentId }: Warning): string => `${courseId} ${studentId}`;
 
   protected readonly form = routeForm(earlyWarningApi.message, {

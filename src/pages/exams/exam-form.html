@@ -17,11 +17,7 @@
         </div>
 
         <app-overlap-notice [papers]="chosen()" />
-        @if (atStake(); as grades) {
-          <app-notice heading="This exam replaces earlier results">
-            You have {{ grades }}. What you get now takes its place in your cumulative GPA, even if it is lower.
-          </app-notice>
-        }
+        <app-replacement-notice [papers]="chosen()" />
         @if (warnings.data(); as warnings) {
           @if (warnings.lowAttendance.length > 0) {
             <app-notice tone="warn" heading="Your attendance is below {{ threshold }}%">

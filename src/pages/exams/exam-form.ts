@@ -1,18 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { attemptsOf, countingAttempts } from '#models/academic-record';
 import { THRESHOLD_PERCENT } from '#models/attendance';
-import { codeKey } from '#models/course';
 import { areSatTogether, formWindow, type Paper } from '#models/exam';
 import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi } from '#models/exams.api';
-import { isPass } from '#models/grades';
 import { idsOf } from '#models/ids';
-import { listed } from '#models/plural';
-import { resultsApi } from '#models/results.api';
 import { Connection } from '../../data/connection';
-import { prefetched } from '../../data/prefetched';
 import { query } from '../../data/query';
 import { RouteFormView } from '../shared/form';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -23,11 +17,23 @@ import { State } from '../shared/state';
 import { FormNotice } from './form-notice';
 import { OverlapNotice } from './overlap-notice';
 import { PaperLine } from './paper-line';
+import { ReplacementNotice } from './replacement-notice';
 
 @Component({
   selector: 'app-exam-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, FormNotice, Notice, OverlapNotice, Page, PaperLine, RouteFormView, RouterLink, State],
+  imports: [
+    FORMAT_PIPES,
+    FormNotice,
+    Notice,
+    OverlapNotice,
+    Page,
+    PaperLine,
+    ReplacementNotice,
+    RouteFormView,
+    RouterLink,
+    State,
+  ],
   templateUrl: './exam-form.html',
 })
 export class ExamFormPage {
@@ -53,15 +59,6 @@ export class ExamFormPage {
   protected readonly chosen = computed(() =>
     (this.exam.data()?.papers ?? []).filter(({ id }) => this.form.value().paperIds.includes(id)),
   );
-
-  private readonly results = prefetched(resultsApi.list, {});
-  /** The passes that a result in the chosen papers would replace. */
-  protected readonly atStake = computed(() => {
-    const codes = new Set(this.chosen().map(({ courseCode }) => codeKey(courseCode)));
-    const passes = countingAttempts(attemptsOf(this.results()?.items ?? [])).filter(isPass);
-    const replaced = passes.filter(({ courseCode }) => codes.has(codeKey(courseCode)));
-    return listed(replaced.map(({ courseCode, grade }) => `${grade} in ${courseCode}`));
-  });
 
   constructor() {
     effect(() => {

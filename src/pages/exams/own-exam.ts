@@ -12,12 +12,13 @@ import { State } from '../shared/state';
 import { FormNotice } from './form-notice';
 import { OverlapNotice } from './overlap-notice';
 import { PaperLine } from './paper-line';
+import { ReplacementNotice } from './replacement-notice';
 
 /** An exam as one of its students or lecturers sees it. */
 @Component({
   selector: 'app-own-exam',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, FormNotice, Notice, OverlapNotice, Page, PaperLine, RouterLink, State],
+  imports: [FORMAT_PIPES, FormNotice, Notice, OverlapNotice, Page, PaperLine, ReplacementNotice, RouterLink, State],
   template: `
     <app-page
       back="/exams"
@@ -54,6 +55,9 @@ import { PaperLine } from './paper-line';
             <p class="row soft">You have no paper to sit in this exam.</p>
           }
         </section>
+        @if (isStudent && exam.status !== 'published') {
+          <app-replacement-notice [papers]="papers()" />
+        }
         @if (leftOff().length > 0) {
           <section class="sheet rows">
             <h2 class="sheet-head">Not on your form</h2>

@@ -77,7 +77,8 @@
       @if (all.balance; as fees) {
         <div class="body stack snug">
           <p class="cluster between">
-            <span class="figure">{{ fees.balance | money }}</span>
+            @let balance = fees.balance | money;
+            <span class="figure" [style.--characters]="balance.length">{{ balance }}</span>
             @if (fees.overdue > 0) {
               <app-stamp tone="bad">{{ fees.overdue | money }} overdue</app-stamp>
             }
@@ -127,7 +128,8 @@
     <app-tile tile="collection" link="/reports/fees">
       @if (all.collection; as fees) {
         <div class="body stack tight">
-          <p class="figure">{{ fees.collected | money }}</p>
+          @let collected = fees.collected | money;
+          <p class="figure" [style.--characters]="collected.length">{{ collected }}</p>
           <p class="soft">collected in {{ fees.month | month }}</p>
         </div>
         <div class="lines rows">

@@ -4,7 +4,10 @@
 }
 
 .body {
+  container-type: inline-size;
   padding: 0 16px 16px;
+  // Some browsers draw a container above the tile's link.
+  pointer-events: none;
 }
 
 .counted {
@@ -29,7 +32,8 @@
 
 .figure {
   font-family: var(--serif);
-  font-size: 2rem;
+  // A long amount shrinks to fit, rather than break between its digits.
+  font-size: min(2rem, 160cqi / var(--characters, 1));
   font-weight: 600;
   font-variant-numeric: lining-nums tabular-nums;
   line-height: 1.15;

@@ -33,8 +33,8 @@ export class TileView {
     const { leave = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
     const queues = [
       { label: 'Leave requests', count: leave, link: '/leave/approvals', params: {} },
-      ...forms.map(({ examId, count }) => ({
-        label: 'Exam forms',
+      ...forms.map(({ examId, examName, count }) => ({
+        label: `Forms for ${examName}`,
         count,
         link: `/exams/${examId}`,
         params: { tab: 'forms', status: 'submitted' },

@@ -28,6 +28,7 @@ import { TILE_LABELS, type Tile } from '#models/tiles';
       align-items: center;
       justify-content: space-between;
       min-block-size: 48px;
+      padding-block: 8px;
       padding-inline: 16px 12px;
       color: inherit;
       text-decoration: none;

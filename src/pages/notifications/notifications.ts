@@ -1,20 +1,24 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Router } from '@angular/router';
-import { notificationsApi, type Notification } from '#models/notifications.api';
+import { isMessage, notificationsApi, type Notification } from '#models/notifications.api';
 import { Notifications } from '../../services/notifications';
 import { Push } from '../../services/push';
 import type { Action } from '../shared/action';
+import { Dialog } from '../shared/dialog';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
+import { LinkedText } from '../shared/linked-text';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
 import { PushHint } from '../shared/push-hint';
 import { Stamp } from '../shared/stamp';
 
+const EXCERPT_LENGTH = 120;
+
 @Component({
   selector: 'app-notifications',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, LIST, Page, PushHint, Stamp],
+  imports: [Dialog, FORMAT_PIPES, LinkedText, LIST, Page, PushHint, Stamp],
   template: `
     <app-page heading="Notifications" narrow [actions]="actions()">
       @if (push.state() === 'unasked') {
@@ -32,7 +36,7 @@ import { Stamp } from '../shared/stamp';
         <ng-template appColumn="Notification" [of]="list" let-item>
           <span [style.font-weight]="notifications.isUnread(item) ? null : 400">{{ item.title }}</span>
         </ng-template>
-        <ng-template appColumn="Details" [of]="list" let-item>{{ item.body }}</ng-template>
+        <ng-template appColumn="Details" [of]="list" let-item>{{ excerpt(item) }}</ng-template>
         <ng-template appColumn="When" [of]="list" let-item
           ><span class="nowrap">{{ item.createdAt | relative }}</span></ng-template
         >
@@ -42,6 +46,12 @@ import { Stamp } from '../shared/stamp';
           }
         </ng-template>
       </app-list>
+      <app-dialog [heading]="message()?.title ?? ''" [(open)]="reading">
+        @if (message(); as message) {
+          <p class="soft small">{{ message.createdAt | dateTime }}</p>
+          <app-linked-text [text]="message.body" />
+        }
+      </app-dialog>
     </app-page>
   `,
 })
@@ -51,8 +61,10 @@ export class NotificationsPage {
   protected readonly notifications = inject(Notifications);
   protected readonly push = inject(Push);
   protected readonly route = notificationsApi.list;
+  protected readonly message = signal<Notification | undefined>(undefined);
+  protected readonly reading = signal(false);
   protected readonly filters: Filter[] = [
-    { name: 'unread', label: 'Show', all: 'All', options: [{ value: true, label: 'Unread' }] },
+    { name: 'unread', label: 'Status', options: [{ value: true, label: 'Unread' }] },
   ];
 
   protected readonly actions = computed<Action[]>(() => [
@@ -63,8 +75,15 @@ export class NotificationsPage {
     },
   ]);
 
-  protected readonly open = (item: Notification): Promise<unknown> => {
+  protected readonly open = (item: Notification): unknown => {
     if (this.notifications.isUnread(item)) void this.feedback.run(() => this.notifications.markRead(item.id));
-    return this.router.navigateByUrl(item.link);
+    if (!isMessage(item)) return this.router.navigateByUrl(item.link);
+    this.message.set(item);
+    return this.reading.set(true);
   };
+
+  protected excerpt(item: Notification): string {
+    if (!isMessage(item) || item.body.length <= EXCERPT_LENGTH) return item.body;
+    return `${item.body.slice(0, EXCERPT_LENGTH).replace(/\s+\S*$/, '')}…`;
+  }
 }

@@ -41,12 +41,9 @@
                     @if (attempt.retake) {
                       <app-stamp tone="info">Retake</app-stamp>
                     }
-                    @if (!attempt.counts) {
-                      <app-stamp>Not counted</app-stamp>
-                    }
                   </p>
                   @if (instead(attempt); as exam) {
-                    <p class="small">The result in {{ exam }} counts instead.</p>
+                    <p class="small"><app-stamp>Not counted</app-stamp> {{ exam }} counts instead</p>
                   }
                 </div>
                 <span class="number">{{ attempt.code ?? (attempt.percent | decimal) + '%' }}</span>

@@ -13,7 +13,11 @@ import { Stamp } from './stamp';
     <ul class="sheet rows" aria-label="Clashes">
       @for (clash of clashes().items; track $index) {
         <li class="row">
-          <strong class="grow">{{ clash.papers.join(' and ') }}</strong>
+          <div class="grow stack tight">
+            @for (paper of clash.papers; track $index) {
+              <strong>{{ paper }}</strong>
+            }
+          </div>
           <app-stamp tone="bad">{{ clash.studentCount | counted: 'student' }}</app-stamp>
           @if (clash.studentCount > few) {
             <details class="names small">

@@ -4,7 +4,7 @@ import { FORMAT_PIPES } from '../shared/format-pipes';
 
 const LINES: { figure: keyof Crowding; label: string }[] = [
   { figure: 'atOnce', label: 'Two papers at once' },
-  { figure: 'backToBack', label: `Papers back to back (within ${BACK_TO_BACK_MINUTES / 60} hours)` },
+  { figure: 'backToBack', label: `Papers back to back (within ${BACK_TO_BACK_MINUTES / 60}\u00a0h)` },
   { figure: 'oneDay', label: 'Two papers on one day' },
   { figure: 'nextDay', label: 'Papers two days running' },
 ];
@@ -20,7 +20,7 @@ const LINES: { figure: keyof Crowding; label: string }[] = [
           <tr>
             <th scope="col">Students with</th>
             @if (current()) {
-              <th scope="col" class="number">Current dates</th>
+              <th scope="col" class="number">Now</th>
             }
             <th scope="col" class="number">{{ heading() }}</th>
           </tr>

@@ -27,7 +27,9 @@ import type { PlacedPaper } from './slot-grid';
           <div class="sheet rows">
             @for (choice of choices(); track choice.start; let slot = $index) {
               <button type="button" class="row" [attr.aria-current]="slot === paper.slot" (click)="move(paper, slot)">
-                <span class="grow">{{ choice.start | dateTime: 'weekday' }}</span>
+                <span class="grow"
+                  >{{ choice.start | dateTime: 'weekday' }}{{ slot === paper.slot ? ' (as now)' : '' }}</span
+                >
                 <app-stamp [tone]="choice.problem ? 'bad' : 'good'">{{ choice.problem || 'No clash' }}</app-stamp>
               </button>
             }

@@ -45,7 +45,7 @@
                 : 'No clash-free timetable was found'
             "
           >
-            <div class="stack tight">
+            <div class="stack snug">
               <p class="strong">
                 @if (run.blockage.slotsNeeded; as needed) {
                   {{ needed | counted: 'slot' }} would do, and you gave {{ outcome.preview.slots.length }}.

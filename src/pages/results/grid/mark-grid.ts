@@ -13,13 +13,18 @@ import {
 import { LIMITS } from '#models/limits';
 import type { GridRow } from '#models/marks.api';
 import { counted } from '#models/plural';
-import { UserPreferences } from '../../../services/preferences';
 import { Feedback } from '../../shared/feedback';
 import { MarkBook } from './mark-book';
 import { MarkRow } from './mark-row';
 
-const ROW_PX = 50;
+const ROW_REM = 3.125;
+const LEAST_ROW_PX = 50;
 const MOVES: Record<string, number> = { Enter: 1, ArrowDown: 1, ArrowUp: -1, PageDown: 10, PageUp: -10 };
+
+/** Measured, since the device's own text size counts as well as the app's. */
+function rowPixels(): number {
+  return Math.max(LEAST_ROW_PX, Math.ceil(ROW_REM * parseFloat(getComputedStyle(document.documentElement).fontSize)));
+}
 
 /** The column of cells, of which only those near the screen exist. */
 @Component({
@@ -90,12 +95,11 @@ export class MarkGrid {
 
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly feedback = inject(Feedback);
-  private readonly preferences = inject(UserPreferences);
   private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
   private readonly currentId = signal<string | undefined>(undefined);
   private readonly index = computed(() => this.rows().findIndex(({ studentId }) => studentId === this.currentId()));
   protected readonly book = inject(MarkBook);
-  protected readonly rowHeight = computed(() => Math.ceil(ROW_PX * Math.max(1, this.preferences.current().textScale)));
+  protected readonly rowHeight = signal(rowPixels());
   protected readonly idOf = (_: number, { studentId }: GridRow): string => studentId;
 
   /** The row that has the focus, or had it last. */
@@ -104,6 +108,7 @@ export class MarkGrid {
   constructor() {
     // A keyboard, a notice or the page's own arrival changes the height without resizing the window.
     const observer = new ResizeObserver(() => {
+      this.rowHeight.set(rowPixels());
       this.viewport().checkViewportSize();
       this.element.querySelector('app-mark-row:focus-within')?.scrollIntoView({ block: 'nearest' });
     });

@@ -5,7 +5,7 @@ app-notice {
 }
 
 app-search-box.grow {
-  flex-basis: 9rem;
+  flex-basis: 5rem;
 }
 
 .foot {
