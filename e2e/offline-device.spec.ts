@@ -120,6 +120,15 @@ test('a sign-out made offline warns of unsent work, is revoked on reconnecting, 
   await expect.poll(() => first.api.call(preferencesApi.read, {})).toMatchObject({ theme: 'dark' });
 });
 
+test('a device that claims to have no network still syncs with a server that answers', async ({ page, campus }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await signIn(page, campus.admin, '/courses');
+  await expect(page.locator('app-shell')).toHaveAttribute('data-offline-ready', 'true');
+  await campus.course({ title: 'Optics' });
+  await expect(page.getByText('Optics')).toBeVisible();
+  await expect(page.getByText(BANNER)).toBeHidden();
+});
+
 test('a queued write that is refused after a restart needs attention until it is discarded', async ({
   page,
   campus,

@@ -99,6 +99,6 @@ test('a download takes its name from the server', async () => {
 test('a server whose disk is full says so in its own words, and is not taken for being offline', async () => {
   bench.answer = () => Promise.reject(refuse(507, 'storage_full', 'The server is out of space.'));
   await expect(call()).rejects.toThrow('The server is out of space.');
-  expect(TestBed.inject(Connection).serverAnswers()).toBe(true);
+  expect(TestBed.inject(Connection).online()).toBe(true);
   expect(TestBed.inject(Identity).owner()).toBeTruthy();
 });

@@ -1,10 +1,11 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { inject, Injectable, linkedSignal } from '@angular/core';
 import { DeviceNetwork } from '../providers/network';
 
 @Injectable({ providedIn: 'root' })
 export class Connection {
-  private readonly network = inject(DeviceNetwork);
-  /** Whether the last request was answered. */
-  readonly serverAnswers = signal(true);
-  readonly online = computed(() => this.network.connected() && this.serverAnswers());
+  /**
+   * Whether the last request was answered. The device's word counts only until the next one, since Android calls a
+   * network that reaches the campus but not the internet "disconnected".
+   */
+  readonly online = linkedSignal(inject(DeviceNetwork).connected);
 }

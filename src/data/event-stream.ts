@@ -35,7 +35,7 @@ export class EventStream {
     let watchdog = setTimeout(abort, TIMING.silenceMs);
     let opened = false;
     const heard = (): void => {
-      this.connection.serverAnswers.set(true);
+      this.connection.online.set(true);
       clearTimeout(watchdog);
       watchdog = setTimeout(abort, DEAD_AFTER_MS);
     };
@@ -47,7 +47,7 @@ export class EventStream {
       if (followsGap) this.changes.announce({ tags: 'all', own: false });
       await this.readEvents(body, heard);
     } catch {
-      if (!opened && !stop.aborted && owner === this.identity.owner()) this.connection.serverAnswers.set(false);
+      if (!opened && !stop.aborted && owner === this.identity.owner()) this.connection.online.set(false);
     } finally {
       clearTimeout(watchdog);
       stop.removeEventListener('abort', abort);
@@ -62,7 +62,7 @@ export class EventStream {
     if (response.ok && response.headers.get('Content-Type')?.startsWith('text/event-stream')) return response.body;
     // The renewal before the next attempt finds out whether the sign-in has ended.
     if (response.status === 401 || response.status === 403) this.identity.forgetAccessToken();
-    else if (response.status !== 429) this.connection.serverAnswers.set(false);
+    else if (response.status !== 429) this.connection.online.set(false);
     return null;
   }
 

@@ -36,12 +36,12 @@ export class Transport {
     try {
       const response = await this.send(request);
       if (!isOurs(response, request)) throw new Offline();
-      this.connection.serverAnswers.set(true);
+      this.connection.online.set(true);
       return response;
     } catch (error) {
       request.signal?.throwIfAborted();
       const refusal = await refusalIn(error);
-      this.connection.serverAnswers.set(refusal !== undefined);
+      this.connection.online.set(refusal !== undefined);
       throw refusal ?? new Offline();
     }
   }

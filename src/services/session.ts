@@ -56,7 +56,8 @@ export class Session {
       this.wiping = Promise.allSettled(this.wipes.map((wipe) => wipe(owner)));
     });
     effect(() => {
-      if (this.network.connected()) void this.revoke();
+      this.network.connected();
+      void this.revoke();
     });
   }
 

@@ -28,7 +28,9 @@ export class Sync {
       const owner = this.session.restricted() ? null : this.identity.owner();
       const followsGap = owner === lastOwner;
       lastOwner = owner;
-      if (!owner || !this.network.connected()) return;
+      // A change of network starts this again. Having none is only a hint, so the server is tried anyway.
+      this.network.connected();
+      if (!owner) return;
       untracked(() => void this.sender.flush());
       // A browser allows a site six connections, so tabs in the background must not each hold one.
       if (!this.app.inFront()) return;
