@@ -77,6 +77,16 @@ test('pulling a page down with a finger refreshes it', async ({ newPage, campus 
   await expect(page.getByText('Optics')).toBeVisible({ timeout: 5000 });
 });
 
+test('a text size that arrives after sign-in also changes the layout', async ({ page, campus }) => {
+  await campus.admin.api.call(preferencesApi.save, { textScale: 1.5 });
+  await page.setViewportSize(PHONE);
+  await page.goto('/sign-in?next=/more');
+  await signIn(page, campus.admin);
+  await expect(page.locator('html')).toHaveCSS('font-size', '24px');
+  await page.getByRole('link', { name: 'Settings' }).click();
+  await expect(page.locator('app-tiles-section label').first()).toHaveCSS('flex-basis', '100%');
+});
+
 test('on a phone, a toast stands clear of Back, the offline banner, the footer and the tabs', async ({
   page,
   campus,

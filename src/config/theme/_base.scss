@@ -12,6 +12,13 @@ body {
   overflow-wrap: break-word;
 }
 
+// Chromium tells a container of a new text size only once a query in rem has been put to it, so this asks from the start.
+@container screen (min-width: 1rem) {
+  app-root {
+    --asked: 1;
+  }
+}
+
 h1,
 h2,
 h3,
