@@ -69,7 +69,7 @@ html ion-toast {
   --color: var(--paper);
   --button-color: var(--paper);
   --border-radius: var(--radius);
-  --box-shadow: var(--float);
+  --box-shadow: none;
   --max-width: 480px;
 
   font-size: var(--text-body);
@@ -83,10 +83,12 @@ html ion-toast {
     --ion-safe-area-bottom: 0px;
   }
 
-  // It has no button, and must not block what is beneath it.
-  &.passing::part(wrapper),
-  &.passing::part(container) {
-    pointer-events: none;
+  // A mouse need not wait for it to go. A finger that taps it away must not press what it hides.
+  @media (hover: hover) {
+    &.passing::part(wrapper),
+    &.passing::part(container) {
+      pointer-events: none;
+    }
   }
 }
 

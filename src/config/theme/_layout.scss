@@ -203,7 +203,7 @@ label.row {
   flex-wrap: wrap;
 
   @include breakpoints.phone {
-    --text-figure: 1.625rem;
+    --text-figure: min(1.625rem, 10vw);
   }
 
   // For sums of money: one size however long they are, and two to a row on a phone.

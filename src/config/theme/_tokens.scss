@@ -65,7 +65,8 @@ html {
   --text-body: 0.9375rem;
   --text-large: 1.125rem;
   --text-title: 1.5rem;
-  --text-figure: 2rem;
+  // Capped, so that at the largest text size a sum of money still fits one line of a narrow phone.
+  --text-figure: min(2rem, 10vw);
   --radius: 6px;
   --target: 44px;
   --gutter: 16px;

@@ -1,6 +1,7 @@
 import { afterRenderEffect, Component, ElementRef, inject, signal } from '@angular/core';
 import { Refusal } from '#models/refusal';
 import { Field } from '../shared/field';
+import { FormHost } from '../shared/form-binding';
 
 export const isCodeRequired = (error: unknown): boolean => error instanceof Refusal && error.code === 'code_required';
 
@@ -26,13 +27,14 @@ export const isCodeRequired = (error: unknown): boolean => error instanceof Refu
       />
     }
     <div>
-      <button type="button" class="button plain" (click)="recovering.set(!recovering())">
+      <button type="button" class="button plain" (click)="switchKind()">
         {{ recovering() ? 'Use your authenticator app' : 'Use a recovery code' }}
       </button>
     </div>
   `,
 })
 export class CodeField {
+  private readonly host = inject(FormHost);
   protected readonly recovering = signal(false);
 
   constructor() {
@@ -41,5 +43,10 @@ export class CodeField {
       this.recovering();
       element.querySelector('input')?.focus();
     });
+  }
+
+  protected switchKind(): void {
+    this.recovering.update((recovering) => !recovering);
+    this.host.form().clear('code');
   }
 }

@@ -20,7 +20,7 @@ import { CodeField, isCodeRequired } from './code-field';
         <app-notice heading="This portal is not set up yet"
           >Open the set-up link that the server printed when it started.</app-notice
         >
-      } @else if (page.campus.data()?.demo) {
+      } @else if (page.campus.data()?.demo && !needsCode()) {
         <app-notice heading="This is a sample campus"
           >Use one of the sign-ins that were printed when it started.</app-notice
         >

@@ -14,18 +14,11 @@ import { Feedback } from '../shared/feedback';
       <div class="sheet-head"><h2>Account</h2></div>
       @if (session.user(); as user) {
         <div class="row">
-          <dl class="facts grow">
-            <dt>Name</dt>
-            <dd>{{ user.name }}</dd>
-            <dt>E-mail</dt>
-            <dd>{{ user.email }}</dd>
-            <dt>Role</dt>
-            <dd>{{ roleLabels[user.role] }}</dd>
-            @if (user.studentNo) {
-              <dt>Student number</dt>
-              <dd>{{ user.studentNo }}</dd>
-            }
-          </dl>
+          <div class="grow">
+            <p class="strong">{{ user.name }}</p>
+            <p class="soft small">{{ user.email }}</p>
+            <p class="soft small">{{ roleLabels[user.role] }}{{ user.studentNo ? ' · ' + user.studentNo : '' }}</p>
+          </div>
         </div>
       }
       <div class="row">

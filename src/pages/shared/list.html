@@ -89,7 +89,9 @@
     @if (count < total()) {
       <span class="quiet"><app-action-button [action]="selectAll()" /></span>
     }
-    <button type="button" class="button plain clear" (click)="selection.clear()">Clear</button>
+    <button type="button" class="button icon clear" aria-label="Clear" title="Clear" (click)="selection.clear()">
+      <ion-icon [icon]="clearIcon" aria-hidden="true" />
+    </button>
     <app-action-bar
       menuLabel="More actions for the selection"
       [actions]="bulkActions()"

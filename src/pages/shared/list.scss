@@ -58,6 +58,7 @@ select {
   position: sticky;
   z-index: 2;
   inset-block-end: 8px;
+  gap: 4px;
   padding: 8px 12px;
 }
 

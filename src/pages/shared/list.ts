@@ -12,7 +12,8 @@ import {
   untracked,
   type OnInit,
 } from '@angular/core';
-import { searchOutline } from 'ionicons/icons';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { close, searchOutline } from 'ionicons/icons';
 import type * as z from 'zod/mini';
 import type { Input, Reply, Route } from '#models/contract';
 import type { Page } from '#models/fields';
@@ -62,7 +63,7 @@ function fieldOf(item: unknown, ...names: string[]): unknown {
 @Component({
   selector: 'app-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionBar, ActionButton, Empty, ListRows, SearchBox, State],
+  imports: [ActionBar, ActionButton, Empty, IonIcon, ListRows, SearchBox, State],
   host: { class: 'stack snug' },
   templateUrl: './list.html',
   styleUrl: './list.scss',
@@ -105,6 +106,7 @@ export class List<R extends Route> implements OnInit {
   protected readonly columns = contentChildren<Column<ItemOf<R>>>(Column);
   protected readonly isWide = injectWiderThan(42);
   protected readonly searchIcon = searchOutline;
+  protected readonly clearIcon = close;
   protected readonly nouns = computed(() => this.plural() ?? pluralOf(this.noun()));
   protected readonly search = computed(() => this.param('q') ?? '');
   protected readonly page = computed(() => Math.max(1, Math.trunc(Number(this.param('page'))) || 1));

@@ -37,6 +37,7 @@ ion-toolbar {
 
 ion-back-button {
   --color: var(--accent);
+  --ion-toolbar-color: var(--accent);
   --border-radius: var(--radius);
   --min-height: var(--target);
   --icon-font-size: 20px;

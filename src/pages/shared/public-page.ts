@@ -24,7 +24,7 @@ import { Session } from '../../services/session';
     :host {
       position: absolute;
       inset: 0;
-      padding: calc(var(--ion-safe-area-top, 0px) + clamp(24px, 10vh, 96px)) 16px
+      padding: calc(var(--ion-safe-area-top, 0px) + clamp(24px, 10vmin, 96px)) 16px
         calc(var(--ion-safe-area-bottom, 0px) + 32px);
       overflow-y: auto;
     }

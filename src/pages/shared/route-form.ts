@@ -191,6 +191,12 @@ export class RouteForm<R extends Route, Fields extends object> {
     );
   }
 
+  /** Empties a field without calling it missing, until the form is sent again. */
+  clear(field: string): void {
+    this.attempted.set(false);
+    this.enter(field, '');
+  }
+
   /** For fields: says that one is on screen, until the returned function is called. */
   attach(field: string, unreadable: Signal<string | undefined>): () => void {
     this.shown.update((fields) => new Map(fields).set(field, unreadable));

@@ -3,13 +3,14 @@ import { ToastController } from '@ionic/angular/toast-controller';
 
 export type ToastTone = 'plain' | 'bad';
 
-/** What may stand at the foot of the screen: the tabs, a page's or a selection's buttons, and a dialog. */
-const BARS = 'app-tab-bar, app-page > .foot, app-list > .bulk, ion-modal > .ion-page, .dialog-foot';
+/** What may stand at the foot of the screen. An open dialog hides the page's bars. */
+const PAGE_BARS = 'app-tab-bar, app-page > .foot, app-list > .bulk';
+const DIALOG_BARS = 'ion-modal.show-modal:not(.overlay-hidden) :is(.ion-page, .dialog-foot)';
 const TOAST_ROOM_PX = 96;
 
 /** The lowest line that a toast can stand on without hiding a bar. */
 function floorAboveBars(): number {
-  return [...document.querySelectorAll(BARS)]
+  return [...document.querySelectorAll(document.querySelector(DIALOG_BARS) ? DIALOG_BARS : PAGE_BARS)]
     .map((bar) => bar.getBoundingClientRect())
     .filter(({ top }) => top > TOAST_ROOM_PX)
     .sort((a, b) => b.bottom - a.bottom)
@@ -31,6 +32,7 @@ export async function createToast(injector: Injector, message: string, tone: Toa
       ? { duration: 10_000, color: 'danger', buttons: [{ text: 'Dismiss', role: 'cancel' }] }
       : { duration: 3_500, cssClass: 'passing' }),
   });
+  if (tone === 'plain') toast.addEventListener('click', () => void toast.dismiss());
   keepAboveBars(toast);
   return toast;
 }
