@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundle, workerEntries } from './bundle.mjs';
 import { report, run, SetupError } from './commands.mjs';
+import { addCompileHints } from './compile-hints';
 import { checkFirstLoad } from './first-load';
 import { installSqlite } from './install.mjs';
 import { filesIn, whenChanged } from './stamps';
@@ -10,7 +11,7 @@ import { filesIn, whenChanged } from './stamps';
 export type AppConfiguration = 'production' | 'development';
 
 const SHARED_INPUTS = ['package-lock.json', 'tsconfig.json', 'scripts/build-steps.ts'];
-const APP_INPUTS = ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json', '.browserslistrc'];
+const APP_INPUTS = ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json'];
 const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|wasm)$/;
 
 export function buildServer(): Promise<void> {
@@ -33,7 +34,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 export function buildApp(configuration: AppConfiguration): Promise<void> {
-  const inputs = [...SHARED_INPUTS, ...APP_INPUTS];
+  const inputs = [...SHARED_INPUTS, ...APP_INPUTS, 'scripts/compile-hints.ts'];
   const step = { stamp: '.cache/app.stamp', inputs, output: 'dist/app/index.html', variant: configuration };
   return whenChanged(step, async () => {
     report(`Building the app (${configuration})…`);
@@ -45,6 +46,7 @@ export function buildApp(configuration: AppConfiguration): Promise<void> {
     // The table of a hundred chunks would bury the set-up link; warnings follow it.
     if (output.includes('▲')) report(output.slice(output.indexOf('▲')));
     if (configuration === 'development') return;
+    await addCompileHints('dist/app');
     const files = filesIn('dist/app').filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));
     await checkFirstLoad('dist/app');

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { Input, Reply, Route } from '#models/contract';
 import { Refusal } from '#models/refusal';
 import type { Tag } from '#models/tags';
+import { TIMING } from '../config/timing';
 import { Answers, readOf } from '../data/answers';
 import { Changes, touches, type Change } from '../data/changes';
 import { Identity } from '../data/identity';
@@ -10,8 +11,6 @@ import { Offline } from '../data/offline';
 import type { Save } from './prefetch/step';
 import { Session } from './session';
 
-/** The screen that is opening goes first. */
-const AFTER_SIGN_IN_MS = 400;
 const AFTER_OWN_CHANGE_MS = 2_000;
 /** Long, because one register or announcement reaches every phone on the campus. */
 const AFTER_OTHERS_CHANGE_MS = 60_000;
@@ -42,7 +41,7 @@ export class Prefetcher {
       const owner = this.identity.owner();
       this.upToDate.clear();
       this.complete.set(false);
-      if (owner && !this.session.restricted()) untracked(() => this.runWithin(AFTER_SIGN_IN_MS));
+      if (owner && !this.session.restricted()) untracked(() => this.runWithin(TIMING.firstScreenMs));
     });
     inject(Changes).stream.subscribe((change) => this.noteChange(change));
   }
@@ -50,7 +49,7 @@ export class Prefetcher {
   private noteChange(change: Change): void {
     const touched = [...this.upToDate].filter(([, tags]) => touches(change, tags));
     for (const [key] of touched) this.upToDate.delete(key);
-    if (this.wasCutShort && change.tags === 'all') this.runWithin(AFTER_SIGN_IN_MS);
+    if (this.wasCutShort && change.tags === 'all') this.runWithin(TIMING.firstScreenMs);
     // The server's word of a change can come before the reply to it, and has then marked its reads already.
     else if (touched.length > 0 || (change.own && this.next))
       this.runWithin(change.own ? AFTER_OWN_CHANGE_MS : AFTER_OTHERS_CHANGE_MS * (0.5 + Math.random()));

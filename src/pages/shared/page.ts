@@ -29,7 +29,6 @@ import { Session } from '../../services/session';
 import { shownActions, type Action } from './action';
 import { ActionBar } from './action-bar';
 import { ActionMenu } from './action-menu';
-import { Feedback } from './feedback';
 import { HEADER_TOOLS } from './header-tools';
 import { SectionStrip } from './section-strip';
 import { injectIsDesk, injectWiderThan } from './width';
@@ -101,8 +100,6 @@ export class Page {
   );
 
   constructor() {
-    void inject(Feedback).preload();
-
     const documentTitle = inject(Title);
     const { isOnScreen, returns } = injectPresence();
     const nameDocument = (): void => {

@@ -1,8 +1,10 @@
 import { Component, inject } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { TIMING } from '../../config/timing';
 import { BACKGROUND_SERVICES } from '../../services/background';
 import { Prefetcher } from '../../services/prefetcher';
 import { SearchDialog } from '../search/search-dialog';
+import { Feedback } from '../shared/feedback';
 import { injectIsDesk } from '../shared/width';
 import { SideMenu } from './side-menu';
 import { SyncBanner } from './sync-banner';
@@ -35,12 +37,8 @@ export class Shell {
 
   constructor() {
     for (const service of BACKGROUND_SERVICES) inject(service);
-    // Feedback loads these on first use, which may be offline, before the service worker has saved the app.
-    void Promise.allSettled([
-      import('../shared/question-dialog'),
-      import('@ionic/angular/toast-controller'),
-      import('../../data/outbox'),
-    ]);
+    const feedback = inject(Feedback);
+    setTimeout(() => void feedback.preload(), TIMING.firstScreenMs);
   }
 
   protected skipTo(pages: HTMLElement): void {
