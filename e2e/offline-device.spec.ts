@@ -150,6 +150,11 @@ test('a queued write that is refused after a restart needs attention until it is
   await expect(page.locator('html')).not.toHaveClass(/\bdark\b/);
   await expect(page.getByRole('article', { name: 'Change of settings' })).toContainText('That theme is retired.');
   await press(page, 'Discard');
+  await expect(page.getByText('Discard this change?')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Discard this change?')).toBeHidden();
+  await page.goForward();
+  await press(page, 'Discard');
   await page.locator('ion-modal').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('Everything is sent')).toBeVisible();
 });

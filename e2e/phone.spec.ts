@@ -89,6 +89,10 @@ test('Back closes dialogs, asks about typed text, goes up, then Home, and then l
   await press(page, 'Discard');
   await expect(page.locator('ion-modal.show-modal')).toHaveCount(0);
 
+  await press(page, 'Actions for Asha Verma');
+  await expect(page.getByRole('menu')).toBeVisible();
+  await back();
+  await expect(page.getByRole('menu')).toBeHidden();
   await page.getByRole('link', { name: /Asha Verma/ }).click();
   await heading(page, 'Asha Verma');
   for (const [path, title] of [

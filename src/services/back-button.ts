@@ -6,7 +6,8 @@ import { needsCollege } from '../config/server';
 import { AppState } from '../providers/app-state';
 import { Session } from './session';
 
-const OPEN_OVERLAYS = ':is(ion-modal, ion-popover, ion-alert, ion-action-sheet):not(.overlay-hidden)';
+const OPEN_DIALOGS = 'ion-modal:not(.overlay-hidden)';
+const OPEN_MENU_BUTTON = '[aria-haspopup="menu"][aria-expanded="true"]';
 const HEADER_BACK = 'ion-router-outlet > :not(.ion-page-hidden) ion-back-button';
 const PAGE_BENEATH = 'ion-router-outlet > .ion-page-hidden';
 
@@ -24,14 +25,16 @@ export class BackButton {
 
   /** Each step is one that the person could tap, so each asks before it loses typed text. */
   private async goBack(): Promise<void> {
-    const [overlay] = [...document.querySelectorAll<HTMLIonModalElement>(OPEN_OVERLAYS)].sort(
+    const [dialog] = [...document.querySelectorAll<HTMLIonModalElement>(OPEN_DIALOGS)].sort(
       (a, b) => Number(b.style.zIndex) - Number(a.style.zIndex),
     );
+    const menuButton = document.querySelector<HTMLElement>(OPEN_MENU_BUTTON);
     const headerBack = document.querySelector<HTMLElement>(HEADER_BACK);
     const path = this.router.url.replace(/[?#].*/, '');
     const start = this.session.user() ? '/home' : '/sign-in';
 
-    if (overlay) void overlay.dismiss(undefined, 'backdrop');
+    if (menuButton) menuButton.click();
+    else if (dialog) void dialog.dismiss(undefined, 'backdrop');
     else if (path === start || this.session.restricted() || needsCollege()) void this.app.leave();
     else if (headerBack) headerBack.click();
     else if (!this.isTab(path) && document.querySelector(PAGE_BENEATH)) await this.navigation.pop();

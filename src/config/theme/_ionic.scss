@@ -15,26 +15,13 @@
   --ion-text-color: var(--ink);
   --ion-text-color-rgb: var(--ink-rgb);
   --ion-border-color: var(--rule);
-  --ion-item-background: var(--sheet);
-  --ion-item-border-color: var(--rule);
-  --ion-card-background: var(--sheet);
   --ion-overlay-background-color: var(--sheet);
   --ion-toolbar-background: var(--paper);
   --ion-toolbar-color: var(--ink);
   --ion-toolbar-border-color: var(--rule);
-  --ion-tab-bar-background: var(--sheet);
-  --ion-tab-bar-border-color: var(--rule);
-  --ion-tab-bar-color: var(--ink-soft);
-  --ion-tab-bar-color-selected: var(--accent);
-  --ion-placeholder-color: var(--ink-soft);
 
   @include ionic-colour(primary, accent);
-  @include ionic-colour(secondary, info);
-  @include ionic-colour(success, good);
-  @include ionic-colour(warning, warn);
   @include ionic-colour(danger, bad);
-  @include ionic-colour(medium, ink-soft);
-  @include ionic-colour(dark, ink);
 
   @for $step from 1 through 19 {
     --ion-background-color-step-#{$step * 50}: color-mix(in srgb, var(--ink) #{$step * 5%}, var(--paper));
@@ -42,26 +29,12 @@
   }
 }
 
-html ion-header.header-md,
-html ion-footer.footer-md {
+html ion-header.header-md {
   box-shadow: none;
 }
 
 ion-icon {
   flex: none;
-}
-
-html ion-button {
-  --border-radius: var(--radius);
-  --border-width: 1px;
-  --box-shadow: none;
-
-  min-block-size: var(--target);
-  margin: 0;
-  font-size: var(--text-body);
-  font-weight: 600;
-  letter-spacing: 0;
-  text-transform: none;
 }
 
 html ion-toast {
@@ -89,29 +62,6 @@ html ion-toast {
     &.passing::part(container) {
       pointer-events: none;
     }
-  }
-}
-
-html ion-action-sheet {
-  --background: var(--sheet);
-  --button-color: var(--ink);
-
-  .action-sheet-destructive {
-    --button-color: var(--bad);
-    color: var(--bad);
-  }
-}
-
-html ion-popover {
-  --background: var(--sheet);
-  --box-shadow: var(--float);
-  --width: max-content;
-  --min-width: 200px;
-  --max-width: calc(100vw - 24px);
-
-  &::part(content) {
-    border: var(--hairline);
-    border-radius: var(--radius);
   }
 }
 

@@ -11,9 +11,6 @@
   html,
   body,
   ion-app,
-  ion-split-pane,
-  ion-tabs,
-  .tabs-inner,
   ion-router-outlet,
   .ion-page,
   ion-content {
@@ -36,8 +33,6 @@
   }
 
   .ion-page.ion-page-hidden,
-  ion-menu,
-  ion-tab-bar,
   ion-header,
   ion-toast,
   ion-refresher,

@@ -63,7 +63,12 @@ export async function askQuestion(
     backdropDismiss: !reasonLabel,
     htmlAttributes: { 'aria-label': question.title },
   });
+  const answer = modal.onDidDismiss<string>();
+  // The browser's Back would leave the question standing over another page.
+  const backOut = (): void => void modal.dismiss();
+  addEventListener('popstate', backOut);
   await modal.present();
-  const { data, role } = await modal.onDidDismiss<string>();
+  const { data, role } = await answer;
+  removeEventListener('popstate', backOut);
   return role === 'agreed' ? data : undefined;
 }
