@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { groupsApi } from '#models/groups.api';
 import { PASSWORD, dayFromToday } from './support/campus';
 import { test } from './support/fixtures';
 import { openScreen, PHONE, signIn } from './support/screens';
@@ -144,6 +145,38 @@ test('a cohort is filled and enrolled, a student is withdrawn, and the accent is
   await page.getByRole('radio', { name: 'plum' }).check();
   await press(page, 'Save');
   await expect(page.locator('html')).toHaveAttribute('data-accent', 'plum');
+});
+
+test('ticked people are moved and deactivated, staff aside, and their cohort joins two courses at once', async ({
+  page,
+  campus,
+}) => {
+  for (const title of ['Optics', 'Mechanics']) await campus.course({ title });
+  for (const name of ['Ines Brandt', 'Idris Nowak']) await campus.newcomer('student', { name });
+  await campus.admin.api.call(groupsApi.create, { kind: 'cohorts', name: 'Year one' });
+  const tickAll = () => page.getByRole('checkbox', { name: 'Select this page' }).check();
+  await signIn(page, campus.admin, '/people');
+
+  await tickAll();
+  await press(page, 'Move to a cohort');
+  await page.locator('ion-modal').getByLabel('Cohort').selectOption('Year one');
+  await press(page, 'Move');
+  await expect(page.getByText('2 people moved')).toBeVisible();
+
+  await openScreen(page, 'Cohorts');
+  await press(page, 'Enrol in courses');
+  for (const name of ['Optics', 'Mechanics']) {
+    await page.getByRole('combobox', { name: 'Courses' }).fill(name);
+    await page.getByRole('option', { name }).click();
+  }
+  await press(page, 'Enrol');
+  await expect(page.getByText('4 enrolments added')).toBeVisible();
+
+  await page.goto('/people');
+  await tickAll();
+  await press(page, 'Deactivate');
+  await page.locator('ion-modal').getByRole('button', { name: 'Deactivate' }).click();
+  await expect(page.getByRole('row', { name: /Deactivated/ })).toHaveCount(2);
 });
 
 test('a term added offline is shown as waiting, and is sent on reconnecting', async ({ page, context, campus }) => {

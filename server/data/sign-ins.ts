@@ -99,8 +99,8 @@ export async function deleteOwnSignIn(db: Db, userId: string, id: string): Promi
   return (await own.returning('id').execute()).length > 0;
 }
 
-export async function deleteSignInsOf(db: Db, userId: string, exceptId?: string): Promise<void> {
-  const all = db.deleteFrom('signIns').where('userId', '=', userId);
+export async function deleteSignInsOf(db: Db, userIds: string[], exceptId?: string): Promise<void> {
+  const all = db.deleteFrom('signIns').where('userId', 'in', userIds);
   await (exceptId ? all.where('id', '!=', exceptId) : all).execute();
 }
 

@@ -44,13 +44,13 @@ export async function updateUser(db: Db, before: User, changes: Updateable<Table
     .execute();
 }
 
-/** Gives those who were active. */
-export function deactivateUsers(db: Db, ids: string[]): Promise<Pick<User, 'id' | 'name'>[]> {
+/** Gives those whom it changes. */
+export function setUsersActive(db: Db, ids: string[], active: boolean): Promise<Pick<User, 'id' | 'name'>[]> {
   return db
     .updateTable('users')
-    .set({ active: false })
+    .set({ active })
     .where('id', 'in', ids)
-    .where('active', '=', true)
+    .where('active', '=', !active)
     .returning(['id', 'name'])
     .execute();
 }

@@ -58,6 +58,9 @@ test('a bulk deactivation takes effect at once, is audited, and never includes a
       .where('action', '=', 'user.update')
       .execute(),
   ).toHaveLength(2);
+
+  expect(await campus.admin.call(peopleApi.reactivate, { userIds })).toEqual({ reactivated: 2 });
+  expect(await people[0].send(termsApi.list, {})).toMatchObject({ status: 401 });
 });
 
 test('a mistake can be deleted, and an account that has been used cannot', async () => {

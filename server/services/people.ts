@@ -15,13 +15,13 @@ import { recipientIds } from '../data/recipients';
 import { asMember } from '../data/scopes';
 import { deleteSignInsOf } from '../data/sign-ins';
 import {
-  deactivateUsers,
   deleteUser,
   findUser,
   idsWithRole,
   insertUser,
   listPeople,
   listUninvited,
+  setUsersActive,
   updateUser,
   type NewUser,
 } from '../data/users';
@@ -88,6 +88,21 @@ async function checkChangeOfStanding(tx: Tx, before: Person, { role = before.rol
     throw invalid({ role: `Take ${before.name} off ${running.code} and their other current courses first.` });
 }
 
+async function setManyActive(tx: Tx, userIds: string[], active: boolean): Promise<number> {
+  const verb = active ? 'Reactivate' : 'Deactivate';
+  if ((await idsWithRole(tx.db, userIds, ADMIN)).length > 0)
+    throw invalid({ userIds: `${verb} administrators one at a time, from their own page.` });
+  const people = await setUsersActive(tx.db, userIds, active);
+  if (active) await deleteSignInsOf(tx.db, idsOf(people));
+  const entry = { action: 'user.update', details: { active: { from: !active, to: active } } } as const;
+  await audit(
+    tx,
+    people.map(({ id, name }) => ({ ...entry, recordId: id, personId: id, summary: `${verb}d ${name}` })),
+  );
+  tell(tx, { userIds: idsOf(people) });
+  return people.length;
+}
+
 export const peopleHandlers: Handlers<typeof peopleApi> = {
   list: (context, filter) => listPeople(context.db, filter, issuerOf(context)),
   slips: { staged: slipsPdf },
@@ -111,7 +126,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     await checkChangeOfStanding(tx, before, changes);
     await updateUser(tx.db, before, changes);
     // Sign-ins are kept while the account is inactive, so that its devices can be told why they are refused.
-    if (changes.active && !before.active) await deleteSignInsOf(tx.db, id);
+    if (changes.active && !before.active) await deleteSignInsOf(tx.db, [id]);
     // An administrator's notices name other people's leave, payments and applications.
     if (before.role === 'admin' && changes.role && changes.role !== 'admin') await emptyInbox(tx.db, id);
     if (changes.email && changes.email !== before.email) await deletePasswordLinksOf(tx.db, id);
@@ -130,24 +145,9 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     return readPerson(tx, id);
   },
 
-  async deactivate(tx, { userIds }) {
-    if ((await idsWithRole(tx.db, userIds, ADMIN)).length > 0)
-      throw invalid({ userIds: 'Deactivate administrators one at a time, from their own page.' });
-    const people = await deactivateUsers(tx.db, userIds);
-    const details = { active: { from: true, to: false } };
-    await audit(
-      tx,
-      people.map(({ id, name }) => ({
-        action: 'user.update' as const,
-        recordId: id,
-        personId: id,
-        summary: `Deactivated ${name}`,
-        details,
-      })),
-    );
-    tell(tx, { userIds: idsOf(people) });
-    return { deactivated: people.length };
-  },
+  deactivate: async (tx, { userIds }) => ({ deactivated: await setManyActive(tx, userIds, false) }),
+
+  reactivate: async (tx, { userIds }) => ({ reactivated: await setManyActive(tx, userIds, true) }),
 
   async remove(tx, { id }) {
     const person = await readPerson(tx, id);

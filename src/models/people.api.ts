@@ -74,6 +74,16 @@ export const peopleApi = {
     input: z.object({ userIds: ids(MOST_PEOPLE) }),
     reply: z.object({ deactivated: z.number() }),
   },
+  reactivate: {
+    method: 'POST',
+    path: '/reactivations',
+    summary: 'Reactivate many students or faculty at once',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: z.object({ userIds: ids(MOST_PEOPLE) }),
+    reply: z.object({ reactivated: z.number() }),
+  },
   remove: {
     method: 'DELETE',
     path: '/users/:id',

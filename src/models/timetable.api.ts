@@ -131,8 +131,8 @@ export const patternsApi = {
     ...write,
     method: 'DELETE',
     path: '/patterns/:id',
-    summary: 'Stop a weekly class; classes that are past or marked stay',
-    input: byId,
+    summary: 'Stop a weekly class; marked classes stay, and so do past ones unless `withPast` is set',
+    input: z.object({ id, withPast: z.optional(z.boolean()) }),
     reply: nothing,
   },
   import: {
@@ -174,7 +174,7 @@ export const holidaysApi = {
     summary: 'Add a holiday, which takes the unmarked weekly classes on it off the timetable',
     roles: ADMIN,
     status: 201,
-    input: z.omit(holiday, { id: true }).check(datesInOrder),
+    input: z.extend(z.omit(holiday, { id: true }), { to: z.nullish(date) }).check(datesInOrder),
     reply: z.extend(holiday, { removedSessions: z.number() }),
   },
   remove: {

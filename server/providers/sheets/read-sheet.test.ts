@@ -79,6 +79,12 @@ describe('a CSV file', () => {
     expect(problems[1].message).toContain('1.234 or 1234');
   });
 
+  test('reads a heading with full-width brackets, and leaves out a last line of dashes or backticks', async () => {
+    const columns = { email: COLUMNS.email, pay: COLUMNS.pay };
+    const sheet = await readSheet(strToU8('email,Pay（monthly）\nz@x.edu,12\n```\n'), columns);
+    expect([column(sheet, 'pay'), sheet.problems]).toEqual([['12'], []]);
+  });
+
   test('keeps undeclared columns on request', async () => {
     const { rows } = await read('email,name,Housing\na@x.edu,A,"$1,200.50"', { otherColumns: { type: 'decimal' } });
     expect(rows[0].others).toEqual(new Map([['Housing', '1200.5']]));

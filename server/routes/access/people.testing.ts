@@ -11,6 +11,7 @@ export const access: AccessTable = {
     'DELETE /users/:id': 'admin',
     'POST /users/:id/temporary-password': 'admin',
     'POST /deactivations': 'admin',
+    'POST /reactivations': 'admin',
     'POST /invitations': 'admin',
     'POST /invitations/slips': 'admin',
     'GET /enrolments': 'faculty',

@@ -116,7 +116,7 @@ export function recheckSignIns(tx: SystemTx, userId: string): void {
 export async function endSignInsOf(tx: SystemTx, userId: string, exceptId?: string): Promise<void> {
   // A change of password that is under way would otherwise start a sign-in that this never sees.
   await lockRow(tx.db, 'users', userId);
-  await deleteSignInsOf(tx.db, userId, exceptId);
+  await deleteSignInsOf(tx.db, [userId], exceptId);
   recheckSignIns(tx, userId);
 }
 

@@ -31,7 +31,7 @@ const COLUMNS = {
   },
   email: { synonyms: ['email address', 'student email', 'mail'] },
   name: { synonyms: ['student name', 'full name'] },
-  courseCode: { type: 'code', synonyms: ['module code', 'paper code'] },
+  courseCode: { synonyms: ['module code', 'paper code'] },
   marks: {
     type: 'decimal',
     required: 'heading',
@@ -70,7 +70,7 @@ function isSomeoneElse(name: string, { studentName }: CandidateRow): boolean {
 }
 
 function checkScale({ headings }: Sheet<Key>, { maxMarks }: MarkedPaper): void {
-  const [, stated] = /(?:out of|max\w*\W*|\/)\s*(\d+(?:[.,]\d+)?)/i.exec(headings.marks ?? '') ?? [];
+  const [, stated] = /(?:out of|max\w*\W*|\/)\s*(\d+(?:[.,]\d+)?)/i.exec(headings.marks?.normalize('NFKC') ?? '') ?? [];
   if (stated && Number(stated.replace(',', '.')) !== maxMarks)
     throw unusable(`This sheet's marks are out of ${stated}, but the paper is out of ${maxMarks}.`);
 }

@@ -29,8 +29,8 @@ export const holidaysHandlers: Handlers<typeof holidaysApi> = {
     return pageFrom(holidays, { limit, offset });
   },
 
-  async create(tx, details) {
-    const holiday = await insertHoliday(tx.db, details);
+  async create(tx, { name, from, to }) {
+    const holiday = await insertHoliday(tx.db, { name, from, to: to ?? from });
     // A class that someone moved onto the holiday is there on purpose. One that is cancelled must stay so, should the holiday go.
     const displaced = (await listUnmarkedPatternSessions(tx.db, holiday)).filter(
       ({ day, patternDay, cancelled }) => day === patternDay && !cancelled,

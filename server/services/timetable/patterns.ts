@@ -63,13 +63,12 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     return withClashes(tx, after);
   },
 
-  async remove(tx, { id }) {
+  async remove(tx, { id, withPast }) {
     const pattern = found(await findOwnPattern(tx, id), 'weekly class');
     const { id: courseId, code } = found(await findOwnCourse(tx, pattern.courseId), 'course');
-    const coming = (await listUnmarkedPatternSessions(tx.db, { patternIds: [id] })).filter(
-      ({ start }) => start > tx.now,
-    );
-    await deleteSessions(tx.db, idsOf(coming));
+    const unmarked = await listUnmarkedPatternSessions(tx.db, { patternIds: [id] });
+    const coming = unmarked.filter(({ start }) => start > tx.now);
+    await deleteSessions(tx.db, idsOf(withPast ? unmarked : coming));
     await deletePattern(tx.db, id);
     tell(tx, { courseId });
     if (coming.length > 0) {

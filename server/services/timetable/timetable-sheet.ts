@@ -5,7 +5,9 @@ import { groupBy } from '#models/group-by';
 import { idsOf } from '#models/ids';
 import { Refusal } from '#models/refusal';
 import { fold } from '#models/search';
+import { Unreadable } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
+import { readWeekdays } from '#models/sheets/dates';
 import type { Sheet } from '#models/sheets/sheet';
 import type { Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
@@ -16,29 +18,18 @@ import { csvDownload, type Handler } from '../handlers';
 import { archivedMessage } from '../imports/courses';
 import { spanWithin } from './weekly-classes';
 
-const DAY_WORDS = Object.fromEntries(
-  WEEKDAYS.map((name) => [
-    name,
-    [`${name}s`, ...[2, 3, 4, 5].map((length) => name.slice(0, length)), `${name.slice(0, 3)}s`],
-  ]),
-);
-
 export const TIMETABLE_COLUMNS = {
-  course: {
-    type: 'code',
-    required: true,
-    synonyms: ['course code', 'code', 'module', 'module code', 'class', 'section'],
-  },
+  course: { required: true, synonyms: ['course code', 'code', 'module', 'module code', 'class', 'section'] },
   term: { synonyms: ['semester', 'term name'] },
-  day: {
-    type: 'choice',
-    required: 'heading',
-    words: DAY_WORDS,
-    synonyms: ['weekday', 'day of week', 'day of the week'],
-  },
+  day: { required: 'heading', synonyms: ['days', 'weekday', 'day of week', 'day of the week'] },
   start: { type: 'time', required: 'heading', synonyms: ['start time', 'starts', 'begins', 'time from'] },
   end: { type: 'time', required: 'heading', synonyms: ['end time', 'ends', 'finish', 'time to'] },
-  room: { type: 'code', rule: text(60), synonyms: ['location', 'venue', 'classroom', 'hall'] },
+  // Not a `code`, which would refuse room 1.105 as a number that a spreadsheet has reformatted.
+  room: {
+    words: { '': ['-', 'n/a', 'none', 'tba', 'tbc'] },
+    rule: text(60),
+    synonyms: ['location', 'venue', 'classroom', 'hall'],
+  },
   firstDay: { type: 'date', synonyms: ['start date', 'first date', 'from date', 'from'] },
   lastDay: { type: 'date', synonyms: ['end date', 'last date', 'to date', 'until', 'to'] },
 } satisfies Columns;
@@ -61,14 +52,13 @@ function courseFor(
   { course, term }: { course: string; term: string },
   today: string,
 ): TermCourse | string {
-  const open = sameCode.filter(({ termEnd }) => termEnd >= today);
-  const [match, another] = term
-    ? sameCode.filter(({ termName }) => fold(termName) === fold(term))
-    : open.length > 0
-      ? open
-      : sameCode;
-  if (!match) return `There is no course ${course}${term ? ` in ${term}` : ''}.`;
-  return another ? `${course} runs in both ${match.termName} and ${another.termName}. Add a term column.` : match;
+  const [match, another] = sameCode.filter(({ termName, termEnd }) =>
+    term ? fold(termName) === fold(term) : termEnd >= today,
+  );
+  if (another) return `${course} runs in both ${match?.termName} and ${another.termName}. Add a term column.`;
+  if (match) return match.archived ? archivedMessage(match) : match;
+  if (term) return `There is no course ${course} in ${term}.`;
+  return sameCode.length > 0 ? `${course} runs only in terms that have ended.` : `There is no course ${course}.`;
 }
 
 /** The usable rows. The others are added to the sheet's problems. */
@@ -86,7 +76,8 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
     if (blank[0]) return reject(blank[0], `The ${blank[0]} is missing.`);
     const course = courseFor(byCode.get(codeKey(line.cells.course)) ?? [], line.cells, today);
     if (typeof course === 'string') return reject('course', course);
-    if (course.archived) return reject('course', archivedMessage(course));
+    const weekdays = readWeekdays(day);
+    if (weekdays instanceof Unreadable) return reject('day', weekdays.message);
     if (startTime >= endTime) return reject('end', `The class ends at ${endTime}, which is not after ${startTime}.`);
 
     const given = {
@@ -95,12 +86,13 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
       ...(firstDay && { from: firstDay }),
       ...(lastDay && { to: lastDay }),
     };
-    const weekday = WEEKDAYS.findIndex((name) => name === day) + 1;
+
     try {
-      const pattern = { courseId: course.id, weekday, startTime, room: null, ...given, ...spanWithin(course, given) };
+      const pattern = { courseId: course.id, startTime, room: null, ...given, ...spanWithin(course, given) };
       if (pattern.from < course.termStart || pattern.to > course.termEnd)
         sheet.remark(line, 'Some classes fall outside their course’s term');
-      return [{ row: line.row, code: course.code, pattern, given }];
+      if (!line.cells.term) sheet.remark(line, `Rows that name no term are taken to mean ${course.termName}`);
+      return weekdays.map((weekday) => ({ row: line.row, code: course.code, pattern: { ...pattern, weekday }, given }));
     } catch (error) {
       if (error instanceof Refusal) return reject('lastDay', error.message);
       throw error;

@@ -63,7 +63,10 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
 
   async clashes(context, { id: courseId, sessionId, patternId, room = null, ...weekly }) {
     const course = found(await findCourse(context, courseId), 'course');
-    const meetings = (await meetingPlanner(context))({ ...weekly, ...spanWithin(course, weekly), room });
+    const span = spanWithin(course, weekly);
+    // A single class may be put on a holiday, and can meet another there.
+    const meetingsOf = await meetingPlanner(context, { onHolidays: span.from === span.to });
+    const meetings = meetingsOf({ ...weekly, ...span, room });
     const clashes = await findClashes(context, { courseId, sessionId, patternId, meetings });
     return { clashes };
   },

@@ -39,8 +39,11 @@ export function spanWithin(
 }
 
 /** Gives a function from a weekly class to its meetings, which keep their wall-clock time when the clocks change. */
-export async function meetingPlanner({ db, institution }: SystemContext): Promise<(weekly: Weekly) => Meeting[]> {
-  const holidays = await listHolidays(db);
+export async function meetingPlanner(
+  { db, institution }: SystemContext,
+  { onHolidays = false } = {},
+): Promise<(weekly: Weekly) => Meeting[]> {
+  const holidays = onHolidays ? [] : await listHolidays(db);
   // A whole timetable has few distinct times, and converting one is slow.
   const instants = new Map<string, string>();
   const at = (day: string, time: string): string => {

@@ -56,7 +56,8 @@ export function findHeader(rows: readonly (readonly Cell[])[], columns: Columns)
     cells.forEach((cell, position) => {
       if (typeof cell !== 'string' || !cell || cell.length > LONGEST_HEADING) return;
       // "Marks (out of 50)" is the marks column.
-      const match = headings.get(foldWord(cell)) ?? headings.get(foldWord(cell.replace(/[([].*/s, '')));
+      const match =
+        headings.get(foldWord(cell)) ?? headings.get(foldWord(cell.normalize('NFKC').replace(/[([].*/s, '')));
       if (!match) return;
       const best = ranks.get(match.key) ?? Infinity;
       if (match.rank === best) positions.get(match.key)?.push(position);

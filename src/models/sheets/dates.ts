@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../days';
+import { DAY_MS, MINUTE_MS, WEEKDAYS } from '../days';
 import { quoted, type Reading, Unreadable } from './cells';
 
 export type DateOrder = 'day first' | 'month first';
@@ -64,6 +64,21 @@ export function readDate(text: string, proven: ReadonlySet<DateOrder>): Reading 
 
 function monthName(month: number): string {
   return (MONTHS[month - 1] ?? '').replace(/^./, (initial) => initial.toUpperCase());
+}
+
+/** Reads `Tuesday`, `Tues.`, `Mondays` and lists such as `Mon/Wed`, with Monday as 1. `Mon-Fri` could be two days or five. */
+export function readWeekdays(text: string): number[] | Unreadable {
+  const words = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .split(/(?:[\s,;/&+.]|\band\b)+/)
+    .filter(Boolean);
+  const days = words.map((word) => {
+    const stem = word.length > 3 ? word.replace(/s$/, '') : word;
+    return WEEKDAYS.findIndex((name) => stem.length > 1 && name.toLowerCase().startsWith(stem)) + 1;
+  });
+  if (days.length > 0 && !days.includes(0)) return [...new Set(days)];
+  return new Unreadable(`${quoted(text)} is not a day of the week. Write it like Monday, or Mon/Wed for two.`);
 }
 
 const CLOCK = /^(?:\d{4}-\d\d-\d\d[t ])?(\d\d?)(?:[:.h]?(\d\d)(?::00(?:\.0+)?)?|h)? ?(?:([ap])\.?m\.?)?$/;

@@ -62,7 +62,8 @@ function endOfData({ grid, header }: Table, fields: Field[]): number {
     const first = texts.find(Boolean);
     if (first === undefined) continue;
     // A course may be called "Total Quality", but its row is complete.
-    const complete = fields.every(({ column, position }) => !column.required || texts[position]);
+    const complete =
+      texts.filter(Boolean).length > 1 && fields.every(({ column, position }) => !column.required || texts[position]);
     const bareLabel = /^((grand|sub)?totals?|sum|average|mean)$/.test(foldWord(first));
     if (!FOOTER.test(first) || (complete && !bareLabel) || texts.some((text) => text.includes('@'))) break;
     footers++;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cellText, Unreadable } from './cells';
-import { readDate, readTime } from './dates';
+import { readDate, readTime, readWeekdays } from './dates';
 import { decimalMarkOf, readDecimal, scaled } from './decimals';
 
 const UNDECIDED = { proven: new Set<never>(), commaSeparated: false };
@@ -67,3 +67,15 @@ test('an amount comes back exactly, however its locale writes it', () => {
   });
   fc.assert(exact, { seed: 1, numRuns: 300 });
 });
+
+test.each([
+  ['Tuesday', [2]],
+  ['THURS.', [4]],
+  ['Weds', [3]],
+  ['Mondays and Fridays', [1, 5]],
+  ['Mo/We, Su', [1, 3, 7]],
+  ...['T', 'Mon-Fri', 'Funday', '/'].map((text) => [
+    text,
+    { message: expect.stringContaining('not a day of the week') },
+  ]),
+])('reads the weekdays in %s', (text, days) => expect(readWeekdays(text)).toEqual(days));

@@ -75,9 +75,12 @@ export class CoursePage {
 
   protected readonly actions = computed<Action[]>(() => {
     const course = this.course.data();
-    if (!course || this.role !== 'admin') return [];
+    if (!course) return [];
+    const attendance = { label: 'Attendance', minor: true, link: `/attendance/${course.id}` };
+    if (this.role !== 'admin') return [attendance];
     return [
       { label: 'Edit course', run: () => this.editor()?.form.edit(course) },
+      attendance,
       { label: 'Restore', hidden: !course.archived, run: () => this.setArchived(course, false) },
       { label: 'Archive', hidden: course.archived, run: () => this.setArchived(course, true) },
       { label: 'Delete', danger: true, run: () => this.remove(course) },

@@ -54,11 +54,11 @@ import { routeForm } from '../shared/route-form';
         <app-field name="endTime" label="Ends" type="time" />
       </div>
       <app-field name="room" label="Room" optional />
+      <app-clash-warning [plan]="plan()" />
       <div class="columns fields">
         <app-field name="from" label="From" type="date" />
         <app-field name="to" label="Until" type="date" />
       </div>
-      <app-clash-warning [plan]="plan()" />
     </app-form-dialog>
   `,
 })
@@ -103,12 +103,28 @@ export class WeeklyClasses {
       queue: { label: `Stop ${this.course().code} on ${name}` },
       done: 'Weekly class stopped',
     };
+    const remove = {
+      confirm: {
+        title: `Delete the class on ${name}?`,
+        message: 'This is for a mistake. Its past classes go too, unless their register has been taken.',
+        action: 'Delete',
+        danger: true,
+      },
+      queue: { label: `Delete ${this.course().code} on ${name}` },
+      done: 'Weekly class deleted',
+    };
     return [
       {
         label: 'Change',
         run: () => this.form.edit({ ...pattern, weekday: String(pattern.weekday), room: pattern.room ?? '' }),
       },
       { label: 'Stop', danger: true, run: () => this.feedback.write(patternsApi.remove, { id: pattern.id }, stop) },
+      {
+        label: 'Delete',
+        danger: true,
+        hidden: pattern.from > this.formats.today(),
+        run: () => this.feedback.write(patternsApi.remove, { id: pattern.id, withPast: true }, remove),
+      },
     ];
   }
 }

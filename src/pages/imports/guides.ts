@@ -1,5 +1,6 @@
 import type { ImportKind } from '#models/imports.api';
 import type { Action } from '../shared/action';
+import type { ImportPart } from '../shared/import-panel/import-guide';
 
 export interface Guide {
   id: ImportKind;
@@ -7,8 +8,7 @@ export interface Guide {
   noun: string;
   prompt: string;
   about: string;
-  /** Columns of a sheet, or files of a set. */
-  parts: { name: string; holds: string; optional?: true }[];
+  parts: ImportPart[];
   next: Action[];
 }
 

@@ -3,6 +3,7 @@ import { importsApi, type RosterReport } from '#models/imports.api';
 import { DownloadButton } from '../shared/download-button';
 import { Field } from '../shared/field';
 import type { Option } from '../shared/field-types';
+import { ImportGuide } from '../shared/import-panel/import-guide';
 import { ImportPanel, SHEET_EXTENSIONS } from '../shared/import-panel/import-panel';
 import type { Guide } from './guides';
 
@@ -10,7 +11,7 @@ import type { Guide } from './guides';
 @Component({
   selector: 'app-roster-import',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DownloadButton, Field, ImportPanel],
+  imports: [DownloadButton, Field, ImportGuide, ImportPanel],
   template: `
     @let it = guide();
     <app-import-panel
@@ -32,21 +33,9 @@ import type { Guide } from './guides';
           [input]="{ kind: it.id }"
         />
       }
-      <section class="sheet stack snug">
-        <h2>{{ it.id === 'oneroster' ? 'What is read' : 'Columns' }}</h2>
-        <p class="soft">{{ it.about }}</p>
-        <dl class="facts">
-          @for (part of it.parts; track part.name) {
-            <dt class="mono">{{ part.name }}</dt>
-            <dd>
-              {{ part.holds }}
-              @if (part.optional) {
-                <span class="soft"> (optional)</span>
-              }
-            </dd>
-          }
-        </dl>
-      </section>
+      <app-import-guide [heading]="it.id === 'oneroster' ? 'What is read' : 'Columns'" [parts]="it.parts">{{
+        it.about
+      }}</app-import-guide>
       @if (termOptions().length > 0) {
         <div importChoice class="sheet">
           <app-field

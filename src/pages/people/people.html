@@ -33,5 +33,8 @@
       [label]="groupLabels[moving().kind]"
       [options]="groups[moving().kind]()"
     />
+    @if (moving().leftOut; as leftOut) {
+      <p class="soft">Only students can be in a cohort, so this leaves out {{ leftOut | counted: 'person' }}.</p>
+    }
   </app-form-dialog>
 </app-page>

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { groupsApi, type GroupKind } from '#models/groups.api';
+import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
 import { idsOf } from '#models/ids';
 import { peopleApi, type Person } from '#models/people.api';
 import { counted } from '#models/plural';
@@ -42,7 +42,7 @@ export class PeoplePage {
   protected readonly groups = { cohorts: groupOptions('cohorts'), departments: groupOptions('departments') };
   protected readonly groupLabels = { cohorts: 'Cohort', departments: 'Department' };
   protected readonly inviting = signal(false);
-  protected readonly moving = signal({ kind: 'cohorts' as GroupKind, count: 0 });
+  protected readonly moving = signal({ kind: 'cohorts' as GroupKind, count: 0, leftOut: 0 });
 
   protected readonly filters = computed<Filter[]>(() =>
     [
@@ -67,13 +67,20 @@ export class PeoplePage {
     { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
   ];
 
+  private readonly status = urlParam('active');
   private readonly sendsMail = injectSendsMail();
   protected readonly bulk = computed<BulkAction<Person>[]>(() => [
     ...(this.sendsMail() ? [{ label: 'Mail invitations', run: (people: Person[]) => this.mail(people) }] : []),
     { label: 'Print invitations', run: (people) => this.feedback.run(() => this.invitations.print(idsOf(people))) },
-    { label: 'Move to a cohort', run: (people) => this.move('cohorts', people) },
-    { label: 'Move to a department', run: (people) => this.move('departments', people) },
-    { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
+    ...(['cohorts', 'departments'] as const)
+      .filter((kind) => this.groups[kind]().length > 0)
+      .map((kind) => ({
+        label: `Move to a ${GROUP_NOUNS[kind]}`,
+        run: (people: Person[]) => this.move(kind, people),
+      })),
+    this.status() === 'false'
+      ? { label: 'Reactivate', run: (people) => this.reactivate(people) }
+      : { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
   ]);
 
   protected readonly link = ({ id }: Person): string => `/people/${id}`;
@@ -100,25 +107,40 @@ export class PeoplePage {
     });
   }
 
-  private move(kind: GroupKind, people: Person[]): void {
-    this.moving.set({ kind, count: people.length });
+  private move(kind: GroupKind, ticked: Person[]): void {
+    const people = ticked.filter(({ role }) => kind === 'departments' || role === 'student');
+    if (people.length === 0) return void this.feedback.toast('Only students can be in a cohort', 'bad');
+    this.moving.set({ kind, count: people.length, leftOut: ticked.length - people.length });
     this.moveForm.open({}, { kind, userIds: idsOf(people) });
   }
 
-  private deactivate(people: Person[]): Promise<unknown> {
-    const message = 'They are signed out at once and cannot sign in. Their records stay.';
+  private async deactivate(ticked: Person[]): Promise<unknown> {
+    const people = ticked.filter(({ active, role }) => active && role !== 'admin');
+    const leftOut = people.length < ticked.length ? ' Administrators and those already deactivated are left out.' : '';
+    if (people.length === 0) return void this.feedback.toast(`There is nobody to deactivate.${leftOut}`, 'bad');
+    const confirm = {
+      title: `Deactivate ${counted(people.length, 'person')}?`,
+      message: `They are signed out at once and cannot sign in. Their records stay.${leftOut}`,
+      action: 'Deactivate',
+      danger: true,
+    };
     return this.feedback.write(
       peopleApi.deactivate,
       { userIds: idsOf(people) },
-      {
-        confirm: {
-          title: `Deactivate ${counted(people.length, 'person')}?`,
-          message,
-          action: 'Deactivate',
-          danger: true,
-        },
-        done: ({ deactivated }) => `${counted(deactivated, 'person')} deactivated`,
-      },
+      { confirm, done: ({ deactivated }) => `${counted(deactivated, 'person')} deactivated` },
+    );
+  }
+
+  private reactivate(people: Person[]): Promise<unknown> {
+    const confirm = {
+      title: `Reactivate ${counted(people.length, 'person')}?`,
+      message: 'They can sign in again, as they did before.',
+      action: 'Reactivate',
+    };
+    return this.feedback.write(
+      peopleApi.reactivate,
+      { userIds: idsOf(people) },
+      { confirm, done: ({ reactivated }) => `${counted(reactivated, 'person')} reactivated` },
     );
   }
 }

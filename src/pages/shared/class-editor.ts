@@ -26,10 +26,10 @@ type EditedClass = ClassSession & { code: string };
         <app-field name="end" label="Ends" type="time" />
       </div>
       <app-field name="room" label="Room" optional />
+      <app-clash-warning [plan]="plan()" />
       @if (form.editingId()) {
         <app-field name="note" label="Note to students" hint="They are told of the change either way." optional />
       }
-      <app-clash-warning [plan]="plan()" />
     </app-form-dialog>
 
     <app-form-dialog [heading]="cancelHeading()" action="Cancel the class" danger [form]="cancellation">

@@ -24,6 +24,7 @@ import { routeForm } from '../shared/route-form';
         emptyText="Weekly classes skip the days that you add here."
         createLabel="Add a holiday"
         [route]="route"
+        [link]="link"
         [actions]="rowActions"
         (create)="form.open()"
       >
@@ -54,7 +55,7 @@ export class HolidaysPage {
 
   protected readonly form = routeForm(holidaysApi.create, {
     fields: { name: '', from: '', to: '' },
-    input: (value) => ({ ...value, to: value.to || value.from }),
+
     queue: ({ name }) => ({ label: `Holiday ${name}` }),
     done: ({ name, removedSessions }) => `${name} added; ${counted(removedSessions, 'class')} taken off the timetable`,
   });
@@ -63,10 +64,12 @@ export class HolidaysPage {
     { label: 'Add a holiday', icon: add, primary: true, run: () => this.form.open() },
   ];
 
+  protected readonly link = ({ from }: Holiday): string => `/timetable?day=${from}`;
+
   protected readonly rowActions = ({ id, name }: Holiday): Action[] => {
     const confirm = {
       title: `Delete ${name}?`,
-      message: 'Weekly classes go back on these days, and everyone is told.',
+      message: 'Weekly classes go back on these days, at their usual time and place, and everyone is told.',
       action: 'Delete',
       danger: true,
     };

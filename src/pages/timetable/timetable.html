@@ -32,6 +32,14 @@
       >
         <ion-icon [icon]="icons.chevronForward" aria-hidden="true" />
       </button>
+      <input
+        #jump
+        class="control jump desk-only"
+        type="date"
+        aria-label="Go to a date"
+        [value]="day()"
+        (change)="show(jump.value)"
+      />
     </div>
     <div class="segments" role="group" aria-label="View">
       <button type="button" class="button" [attr.aria-pressed]="!isWeek()" (click)="viewParam.set('day')">Day</button>
@@ -39,7 +47,6 @@
     </div>
   </div>
   <h2 aria-live="polite">{{ title() }}</h2>
-
   <app-state [of]="timetable" />
   @if (timetable.data()) {
     <div class="sheet flush days" [class.week]="isWeek()">
@@ -86,7 +93,7 @@
         </section>
       }
     </div>
-    @if (isStaff && timetable.data()?.total === 0) {
+    @if (isStaff && timetable.data()?.total === 0 && !search() && !personId()) {
       <p class="soft">
         To fill the timetable, open one of the <a routerLink="/courses">courses</a> and add a weekly class under
         Classes.

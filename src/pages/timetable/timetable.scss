@@ -46,3 +46,7 @@
     }
   }
 }
+
+.jump {
+  inline-size: auto;
+}

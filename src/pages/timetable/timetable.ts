@@ -90,7 +90,8 @@ export class TimetablePage {
   }
 
   protected show(day: string): void {
-    this.dayParam.set(day === this.today ? null : day);
+    // A date that is still being typed passes through years such as 0020.
+    if (date.safeParse(day).success) this.dayParam.set(day === this.today ? null : day);
   }
 
   protected linkTo({ id, courseId, cancelled }: ScheduledClass): string {
