@@ -70,6 +70,10 @@ test('a form shows each error at its field, and asks before losing what was type
   await page.keyboard.press('Escape');
   await press(page, 'Keep editing');
   await expect(page.getByLabel('Full name')).toHaveValue('Second Amara');
+  await expect(page.getByText('Discard what you typed?')).toBeHidden();
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(page).toHaveURL(/\/people/);
   await page.goBack();
   await press(page, 'Discard');
   await expect(page).toHaveURL(/\/home/);

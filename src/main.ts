@@ -1,6 +1,6 @@
 import { isDevMode, provideBrowserGlobalErrorListeners } from '@angular/core';
 import { bootstrapApplication } from '@angular/platform-browser';
-import { provideRouter, RouteReuseStrategy, withComponentInputBinding } from '@angular/router';
+import { provideRouter, RouteReuseStrategy, withComponentInputBinding, withRouterConfig } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
@@ -21,7 +21,12 @@ async function start(): Promise<void> {
         // services/back-button.ts answers it instead.
         hardwareBackButton: false,
       }),
-      provideRouter(routes, withComponentInputBinding()),
+      // By default, answering Back with "Keep editing" would overwrite the page before in the history.
+      provideRouter(
+        routes,
+        withComponentInputBinding(),
+        withRouterConfig({ canceledNavigationResolution: 'computed' }),
+      ),
       { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
       provideApiHttp(),
       provideServiceWorker('ngsw-worker.js', {

@@ -22,8 +22,8 @@ import { TilesSection } from './tiles';
     <app-page heading="Settings">
       <div class="columns">
         <div class="stack">
-          <app-account-section />
           <app-appearance-section />
+          <app-account-section />
           <app-tiles-section />
         </div>
         <div class="stack">
