@@ -4,14 +4,16 @@ import { announcementsApi } from '#models/announcements.api';
 import { query } from '../../data/query';
 import { Page } from '../shared/page';
 import { State } from '../shared/state';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { AnnouncementView } from './announcement-view';
 
 @Component({
   selector: 'app-announcement',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AnnouncementView, Page, State],
+  imports: [AnnouncementView, Page, State, UnsentNotice],
   template: `
     <app-page back="/announcements" narrow [heading]="announcement()?.title">
+      <app-unsent-notice [api]="api" />
       @if (announcement(); as announcement) {
         <app-announcement-view [announcement]="announcement" (withdrawn)="router.navigate(['/announcements'])" />
       } @else {
@@ -22,6 +24,7 @@ import { AnnouncementView } from './announcement-view';
 })
 export class AnnouncementPage {
   readonly id = input.required<string>();
+  protected readonly api = announcementsApi;
   protected readonly router = inject(Router);
   // The saved list holds the latest ones whole, so they open offline without ever having been opened.
   protected readonly list = query(announcementsApi.list, () => ({}));

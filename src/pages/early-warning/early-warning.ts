@@ -13,6 +13,7 @@ import { COURSES } from '../shared/picker-sources';
 import { routeForm } from '../shared/route-form';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { urlParam } from '../shared/url-params';
 
 const LABELS: Record<RiskLevel, string> = { high: 'High', medium: 'Medium', low: 'Low', too_early: 'Too early to say' };
@@ -21,16 +22,17 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
 @Component({
   selector: 'app-early-warning',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, Figure, FormDialog, FORMAT_PIPES, LIST, Page, Picker, Stamp],
+  imports: [Field, Figure, FormDialog, FORMAT_PIPES, LIST, Page, Picker, Stamp, UnsentNotice],
   template: `
     <app-page
       heading="Early warning"
       subheading="From coursework and attendance only. It is a reason to talk, and decides nothing."
     >
+      <app-unsent-notice [api]="api" />
       <app-list
         #list
         noun="warning"
-        [route]="route"
+        [route]="api.list"
         [emptyHeading]="isTooEarly() ? 'Too early to say' : 'Nobody is at risk'"
         [emptyText]="
           isTooEarly()
@@ -88,7 +90,7 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
 })
 export class EarlyWarningPage {
   private readonly list = viewChild<List<typeof earlyWarningApi.list>>('list');
-  protected readonly route = earlyWarningApi.list;
+  protected readonly api = earlyWarningApi;
   protected readonly courses = COURSES;
   protected readonly labels = LABELS;
   protected readonly tones = TONES;

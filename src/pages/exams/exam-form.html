@@ -16,6 +16,9 @@
           }
         </div>
 
+        @if (hasLinkedPapers()) {
+          <p class="soft small">A course's papers make one grade, so they are chosen together.</p>
+        }
         <app-overlap-notice [papers]="chosen()" />
         <app-replacement-notice [papers]="chosen()" />
         @if (warnings.data(); as warnings) {

@@ -60,6 +60,11 @@ export class ExamFormPage {
     (this.exam.data()?.papers ?? []).filter(({ id }) => this.form.value().paperIds.includes(id)),
   );
 
+  protected readonly hasLinkedPapers = computed(() => {
+    const papers = this.exam.data()?.papers ?? [];
+    return papers.some((paper) => papers.some((other) => other !== paper && areSatTogether(paper, other)));
+  });
+
   constructor() {
     effect(() => {
       const exam = this.exam.data();

@@ -3,6 +3,8 @@
     <app-stamp pageStatus [tone]="stamps[exam.status].tone">{{ stamps[exam.status].label }}</app-stamp>
   }
   <app-state [of]="exam" />
+  <app-unsent-notice [api]="api" />
+
   @if (exam.data(); as exam) {
     @if (studentsWithClashes(); as count) {
       <app-notice tone="bad" heading="{{ count | counted: 'student has' : 'students have' }} two papers at once">

@@ -18,6 +18,7 @@ import type { Question } from '../shared/question';
 import { Stamp } from '../shared/stamp';
 import { State } from '../shared/state';
 import { Tabs, type Tab } from '../shared/tabs';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { ExamEditor } from './exam-editor';
 import { FormsTab } from './forms-tab';
 import { markingQuestion, scheduleQuestion } from './next-step';
@@ -41,6 +42,7 @@ import { EXAM_STAMPS } from './stamps';
     Stamp,
     State,
     Tabs,
+    UnsentNotice,
   ],
   templateUrl: './exam-office.html',
 })
@@ -51,6 +53,7 @@ export class ExamOfficePage {
   private readonly formats = inject(Formats);
   private readonly navigation = inject(NavController);
   private readonly editor = viewChild.required(ExamEditor);
+  protected readonly api = examsApi;
   protected readonly stamps = EXAM_STAMPS;
   protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
 

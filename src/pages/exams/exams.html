@@ -1,4 +1,5 @@
 <app-page heading="Exams" [actions]="actions">
+  <app-unsent-notice [api]="api" />
   @if (role === 'student') {
     <app-forms-to-send />
     <app-overlap-notice [papers]="upcoming()" />
@@ -25,7 +26,7 @@
   <app-list
     #list
     noun="exam"
-    [route]="route"
+    [route]="api.list"
     [filters]="filters"
     [searchable]="isAdmin"
     [link]="link"

@@ -12,6 +12,7 @@ import { FormsToSend } from '../shared/forms-to-send';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { ExamEditor } from './exam-editor';
 import { OverlapNotice } from './overlap-notice';
 import { PaperLine } from './paper-line';
@@ -20,15 +21,26 @@ import { EXAM_STAMPS, studentStamp, type StampText } from './stamps';
 @Component({
   selector: 'app-exams',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ExamEditor, FORMAT_PIPES, FormsToSend, LIST, OverlapNotice, Page, PaperLine, RouterLink, Stamp],
+  imports: [
+    ExamEditor,
+    FORMAT_PIPES,
+    FormsToSend,
+    LIST,
+    OverlapNotice,
+    Page,
+    PaperLine,
+    RouterLink,
+    Stamp,
+    UnsentNotice,
+  ],
   templateUrl: './exams.html',
 })
 export class ExamsPage {
   private readonly formats = inject(Formats);
+  protected readonly api = examsApi;
   protected readonly editor = viewChild(ExamEditor);
   protected readonly role = inject(Session).role();
   protected readonly isAdmin = this.role === 'admin';
-  protected readonly route = examsApi.list;
 
   private readonly schedule = query(examsApi.schedule, () => (this.isAdmin ? undefined : {}));
   /** The saved schedule may be days old. */

@@ -2,7 +2,7 @@
   #list
   noun="paper"
   emptyText="Add one for each of the term's courses in one step, or add them one by one."
-  [route]="route"
+  [route]="api.list"
   [input]="{ id: exam().id }"
   [nameOf]="label"
   [open]="isPlanned() ? open : undefined"
@@ -23,6 +23,7 @@
   @if (!isPublished()) {
     <button listTools type="button" class="button" (click)="add()">Add a paper</button>
   }
+  <app-unsent-notice [api]="api" />
   <ng-template appColumn="Paper" [of]="list" let-paper>
     {{ label(paper) }}
     @if (paper.retake) {

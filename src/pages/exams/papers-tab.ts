@@ -14,6 +14,7 @@ import { COURSES } from '../shared/picker-sources';
 import { routeForm } from '../shared/route-form';
 import { SecondExamNotice } from '../shared/second-exam-notice';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 
 type ListedPaper = ItemOf<typeof papersApi.list>;
 
@@ -22,14 +23,14 @@ const USUAL_SITTING = { maxMarks: 100, durationMinutes: 120 };
 @Component({
   selector: 'app-papers-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, SecondExamNotice, Stamp],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, SecondExamNotice, Stamp, UnsentNotice],
   templateUrl: './papers-tab.html',
 })
 export class PapersTab {
   readonly exam = input.required<ExamDetail>();
 
   private readonly feedback = inject(Feedback);
-  protected readonly route = papersApi.list;
+  protected readonly api = papersApi;
   protected readonly courses = COURSES;
   protected readonly label = paperLabel;
   protected readonly duration = describeDuration;

@@ -8,6 +8,7 @@ import { RelativePipe } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 import { RevisionDialog } from './revision-dialog';
 
@@ -20,9 +21,10 @@ const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
 @Component({
   selector: 'app-re-evaluations',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp],
+  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp, UnsentNotice],
   template: `
     <app-page heading="Re-evaluations">
+      <app-unsent-notice [api]="api" />
       <app-list
         #list
         noun="request"

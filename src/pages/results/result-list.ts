@@ -3,7 +3,7 @@ import { paperLabel } from '#models/exam';
 import { BANDS } from '#models/grades';
 import { MARK_CODE_LABELS } from '#models/mark';
 import type { Result } from '#models/result';
-import { resultsApi } from '#models/results.api';
+import { resultsApi, revisionsApi } from '#models/results.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
@@ -11,6 +11,7 @@ import { groupOptions } from '../shared/choices';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';
 import { Stamp } from '../shared/stamp';
+import { UnsentNotice } from '../shared/unsent-notice';
 import { examOptions } from './exam-options';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 import { RevisionDialog } from './revision-dialog';
@@ -22,9 +23,10 @@ const BAND_OPTIONS = BANDS.map((value) => ({ value, label: LABELS[value] ?? `Gra
 @Component({
   selector: 'app-result-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RevisionDialog, Stamp],
+  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RevisionDialog, Stamp, UnsentNotice],
   template: `
     <app-page heading="Published results" back="/marks" [subheading]="subject()">
+      <app-unsent-notice [api]="revisions" />
       <app-list
         #list
         noun="result"
@@ -67,6 +69,7 @@ export class ResultListPage {
   private readonly exams = examOptions('published');
   private readonly cohorts = groupOptions('cohorts');
   protected readonly api = resultsApi;
+  protected readonly revisions = revisionsApi;
   protected readonly isAdmin = computed(() => this.session.role() === 'admin');
   protected readonly fixed = computed(() => ({
     paperId: this.paperId(),

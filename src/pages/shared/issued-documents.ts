@@ -7,6 +7,7 @@ import { FORMAT_PIPES } from './format-pipes';
 import { LIST, type ItemOf } from './list';
 import { Stamp } from './stamp';
 import type { Tone } from './tone';
+import { UnsentNotice } from './unsent-notice';
 
 type Issued = ItemOf<typeof documentsApi.list>;
 
@@ -20,16 +21,17 @@ const STAMPS: Record<Standing, { label: string; tone: Tone }> = {
 @Component({
   selector: 'app-issued-documents',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, LIST, Stamp],
+  imports: [FORMAT_PIPES, LIST, Stamp, UnsentNotice],
   host: { class: 'stack snug no-print' },
   template: `
     <h2>Documents issued</h2>
+    <app-unsent-notice [api]="api" />
     <app-list
       #list
       noun="document"
       prefix="documents-"
       emptyText="A hall ticket or a transcript is listed here once it has been opened."
-      [route]="route"
+      [route]="api.list"
       [input]="{ studentId: studentId() }"
       [searchable]="false"
       [nameOf]="nameOf"
@@ -47,7 +49,7 @@ export class IssuedDocuments {
   readonly studentId = input.required<string>();
 
   private readonly feedback = inject(Feedback);
-  protected readonly route = documentsApi.list;
+  protected readonly api = documentsApi;
   protected readonly stamps = STAMPS;
   protected readonly nameOf = ({ kind, examName }: Issued): string =>
     DOCUMENT_TITLES[kind] + (examName ? ` for ${examName}` : '');
