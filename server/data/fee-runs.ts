@@ -30,7 +30,7 @@ export async function listFeeRuns(db: Db, today: string, paging: Paging): Promis
     .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'cohorts.name as cohortName', 'terms', 'createdAt', 'voidedAt'])
     .select([
       sql<number>`(select count(*) ${ofRun})`.as('invoices'),
-      sql<number>`(select count(*) ${ofRun} and state = 'issued' and "dueDate" >= ${today})`.as('voidable'),
+      sql<number>`(select count(*) filter (where state = 'issued' and "dueDate" >= ${today}) ${ofRun})`.as('voidable'),
       sql<number>`(select coalesce(sum(total), 0) ${ofRun} and state <> 'void')`.as('billed'),
       sql<number>`(select coalesce(sum(case when state = 'issued' then total end), 0) ${ofRun})`.as('outstanding'),
       sql<number>`(select count(*) from users where users."cohortId" = cohorts.id and active and role = 'student'

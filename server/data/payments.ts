@@ -12,14 +12,19 @@ import { ownedBy, type Viewer } from './scopes';
 type NewPayment = Omit<Insertable<Tables['payments']>, 'surplus' | 'refunded' | 'reversed'>;
 type DayTotal = Reply<typeof paymentsApi.dayTotals>['items'][number];
 
-function listed(db: Db): SelectQueryBuilder<Tables, 'payments' | 'invoices' | 'users', ListedPayment> {
+type Payments = SelectQueryBuilder<Tables, 'payments' | 'invoices' | 'users', ListedPayment>;
+
+/** Both joins always match. They are outer ones so that the database can leave them out of a count. */
+function listed(db: Db): Payments {
   return db
     .selectFrom('payments')
-    .innerJoin('invoices', 'invoices.id', 'invoiceId')
-    .innerJoin('users', 'users.id', 'studentId')
+    .leftJoin('invoices', 'invoices.id', 'invoiceId')
+    .leftJoin('users', 'users.id', 'studentId')
     .selectAll('payments')
     .select(['number as invoiceNumber', 'title', 'studentId', 'users.name as studentName', 'studentNo'])
-    .select(sql<string | null>`(select name from users as cashier where cashier.id = "recordedBy")`.as('cashierName'));
+    .select(
+      sql<string | null>`(select name from users as cashier where cashier.id = "recordedBy")`.as('cashierName'),
+    ) as Payments;
 }
 
 export function listPayments(viewer: Viewer, filters: Parsed<typeof paymentsApi.list>): Promise<Page<ListedPayment>> {
