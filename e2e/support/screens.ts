@@ -32,9 +32,13 @@ export async function signIn(page: Page, person: { email: string; password: stri
 
 /** Waits until the service worker controls the page and holds every file of the app. Needs the production build. */
 export async function waitForPrecache(page: Page): Promise<void> {
+  const workerState = () => page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
+  await expect.poll(workerState, { timeout: 60_000, intervals: [250] }).toBe('activated');
+  // A worker claims open pages once, and misses one that is loading at that moment.
+  if (!(await page.evaluate(() => !!navigator.serviceWorker.controller))) await page.reload();
+
   const missing = () =>
     page.evaluate(async () => {
-      if (!navigator.serviceWorker.controller) return ['the service worker'];
       const manifest = await (await fetch('/ngsw.json?ngsw-bypass')).json();
       const urls: string[] = manifest.assetGroups
         .filter((group) => group.installMode === 'prefetch')
