@@ -18,16 +18,15 @@ type Filters = Parsed<typeof invoicesApi.list>;
 type Row = Omit<Invoice, 'items' | 'status' | 'confirming'> & { items: string; state: InvoiceState; pending: number };
 type Invoices = SelectQueryBuilder<Tables, 'invoices' | 'users', Row>;
 
-/** Every invoice has its student. The join is an outer one so that the database can leave it out of a count. */
 function invoices(db: Db): Invoices {
   return db
     .selectFrom('invoices')
-    .leftJoin('users', 'users.id', 'invoices.studentId')
+    .innerJoin('users', 'users.id', 'invoices.studentId')
     .select(['invoices.id', 'number', 'title', 'studentId', 'users.name as studentName', 'studentNo'])
     .select(['items', 'total', 'currency', 'dueDate', 'state', 'issuedOn', 'paidAt'])
     .select(
       sql<number>`(select count(*) from payments where "invoiceId" = invoices.id and status = 'pending')`.as('pending'),
-    ) as Invoices;
+    );
 }
 
 function toInvoice({ pending, ...row }: Row, today: string): Invoice {

@@ -12,19 +12,14 @@ import { ownedBy, type Viewer } from './scopes';
 type NewPayment = Omit<Insertable<Tables['payments']>, 'surplus' | 'refunded' | 'reversed'>;
 type DayTotal = Reply<typeof paymentsApi.dayTotals>['items'][number];
 
-type Payments = SelectQueryBuilder<Tables, 'payments' | 'invoices' | 'users', ListedPayment>;
-
-/** Both joins always match. They are outer ones so that the database can leave them out of a count. */
-function listed(db: Db): Payments {
+function listed(db: Db): SelectQueryBuilder<Tables, 'payments' | 'invoices' | 'users', ListedPayment> {
   return db
     .selectFrom('payments')
-    .leftJoin('invoices', 'invoices.id', 'invoiceId')
-    .leftJoin('users', 'users.id', 'studentId')
+    .innerJoin('invoices', 'invoices.id', 'invoiceId')
+    .innerJoin('users', 'users.id', 'studentId')
     .selectAll('payments')
     .select(['number as invoiceNumber', 'title', 'studentId', 'users.name as studentName', 'studentNo'])
-    .select(
-      sql<string | null>`(select name from users as cashier where cashier.id = "recordedBy")`.as('cashierName'),
-    ) as Payments;
+    .select(sql<string | null>`(select name from users as cashier where cashier.id = "recordedBy")`.as('cashierName'));
 }
 
 export function listPayments(viewer: Viewer, filters: Parsed<typeof paymentsApi.list>): Promise<Page<ListedPayment>> {
