@@ -87,6 +87,22 @@ test('a text size that arrives after sign-in also changes the layout', async ({ 
   await expect(page.locator('app-tiles-section label').first()).toHaveCSS('flex-basis', '100%');
 });
 
+test('a tall dialog keeps clear of the status bar and the home bar', async ({ page, campus }) => {
+  await page.setViewportSize(PHONE);
+  await signIn(page, campus.admin, '/people');
+  await page.evaluate(() => {
+    for (const side of ['top', 'bottom'])
+      document.documentElement.style.setProperty(`--safe-area-inset-${side}`, '48px');
+  });
+  await press(page, 'Add a person');
+  await expect(page.getByLabel('Full name')).toBeFocused();
+  const [close, add] = await Promise.all(
+    ['Close', 'Add person'].map((name) => page.getByRole('button', { name, exact: true }).boundingBox()),
+  );
+  expect(close.y).toBeGreaterThanOrEqual(48);
+  expect(add.y + add.height).toBeLessThanOrEqual(PHONE.height - 48);
+});
+
 test('on a phone, a toast stands clear of Back, the offline banner, the footer and the tabs', async ({
   page,
   campus,
@@ -103,10 +119,10 @@ test('on a phone, a toast stands clear of Back, the offline banner, the footer a
   await press(page, /^Save/);
 
   await expect(page.getByText('Offline – showing saved data')).toBeVisible();
-  const [header, foot] = await Promise.all(
-    ['Toolbar', 'Page actions'].map((name) => page.getByRole('region', { name }).boundingBox()),
-  );
   await expect(async () => {
+    const [header, foot] = await Promise.all(
+      ['Toolbar', 'Page actions'].map((name) => page.getByRole('region', { name }).boundingBox()),
+    );
     const toast = await page.locator('ion-toast .toast-wrapper').boundingBox();
     expect(toast.y).toBeGreaterThan(header.y + header.height);
     expect(toast.y + toast.height).toBeLessThanOrEqual(foot.y);

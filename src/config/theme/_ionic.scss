@@ -8,6 +8,11 @@
 }
 
 :root {
+  // Ionic zeroes its own insets inside a dialog, so dialogs use these copies.
+  @each $side in top, right, bottom, left {
+    --inset-#{$side}: var(--ion-safe-area-#{$side}, 0px);
+  }
+
   --ion-font-family: var(--sans);
   --ion-dynamic-font: initial;
   --ion-background-color: var(--paper);
@@ -67,19 +72,20 @@ html ion-toast {
 
 // As tall as its content: a sheet from the bottom of a phone, and a dialog at a desk.
 html ion-modal.dialog {
-  --width: 100%;
+  --width: calc(100% - 2 * max(var(--inset-left), var(--inset-right)));
   --height: auto;
   --background: var(--sheet);
   --border-radius: 12px 12px 0 0;
   --box-shadow: var(--float) !important;
   --backdrop-opacity: 0.45 !important;
-  --dialog-height: calc(100dvh - 24px - var(--ion-safe-area-top, 0px));
+  --dialog-height: calc(100dvh - 24px - var(--inset-top));
 
   align-items: flex-end;
 
   > .ion-page {
     position: relative;
     max-block-size: var(--dialog-height);
+    padding-block-end: var(--inset-bottom);
     contain: none;
   }
 
@@ -102,6 +108,7 @@ html ion-modal.dialog {
     --width: min(34rem, 100vw - 48px);
     --border-radius: var(--radius);
     --dialog-height: calc(100dvh - 64px);
+    --inset-bottom: 0px;
 
     align-items: center;
 
@@ -150,7 +157,7 @@ html ion-modal.dialog {
   flex-wrap: wrap;
   justify-content: flex-end;
   gap: 8px;
-  padding: 12px 20px calc(12px + var(--ion-safe-area-bottom, 0px));
+  padding: 12px 20px;
   border-block-start: var(--hairline);
 
   &:empty {

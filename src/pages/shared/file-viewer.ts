@@ -22,7 +22,7 @@ import { FileView } from './file-view';
       display: contents;
     }
     app-file-view {
-      --view-height: calc(var(--dialog-height) - 72px);
+      --view-height: calc(var(--dialog-height) - 72px - var(--inset-bottom));
 
       flex: none;
       margin: -20px;

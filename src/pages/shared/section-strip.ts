@@ -23,6 +23,7 @@ import type { Section } from '../../config/navigation';
   styles: `
     :host {
       display: block;
+      padding-inline: var(--inset-left) var(--inset-right);
     }
     nav {
       padding-inline: calc(var(--gutter) - 6px);

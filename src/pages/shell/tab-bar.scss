@@ -5,6 +5,7 @@
 
 nav {
   display: flex;
+  padding-inline: var(--inset-left) var(--inset-right);
   border-block-start: var(--hairline);
 }
 
