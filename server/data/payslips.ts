@@ -1,4 +1,4 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
 import type { AmountLine } from '#models/money';
@@ -62,9 +62,41 @@ export async function listPayslips(
   return { items: items.map(payslipOf), total };
 }
 
-export async function payslipsOfMonth(viewer: Viewer, month: string | null): Promise<Payslip[]> {
-  if (!month) return [];
+export async function payslipsOfMonth(viewer: Viewer, month: string): Promise<Payslip[]> {
   return (await visiblePayslips(viewer).where('month', '=', month).orderBy('users.search').execute()).map(payslipOf);
+}
+
+export function totalsOfMonth(
+  db: Db,
+  month: string,
+): Promise<PayTotals & { count: number; draftCount: number; draftNet: number }> {
+  return db
+    .selectFrom('payslips')
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<number>`coalesce(sum(gross), 0)`.as('gross'),
+      sql<number>`coalesce(sum(deductions), 0)`.as('deductions'),
+      sql<number>`coalesce(sum(net), 0)`.as('net'),
+      sql<number>`count(*) filter (where "releasedAt" is null)`.as('draftCount'),
+      sql<number>`coalesce(sum(net) filter (where "releasedAt" is null), 0)`.as('draftNet'),
+    ])
+    .where('month', '=', month)
+    .executeTakeFirstOrThrow();
+}
+
+/** The payslips of `earlier` whose people have none in `month`, and whether those are still active staff. */
+export async function payslipsLeftOut(
+  viewer: Viewer,
+  month: string,
+  earlier: string,
+): Promise<(Payslip & { active: boolean })[]> {
+  const rows = await visiblePayslips(viewer)
+    .select(['users.active', 'users.role'])
+    .where('month', '=', earlier)
+    .where('userId', 'not in', viewer.db.selectFrom('payslips').select('userId').where('month', '=', month))
+    .orderBy('users.search')
+    .execute();
+  return rows.map(({ role, ...row }) => ({ ...payslipOf(row), active: row.active && role !== 'student' }));
 }
 
 /** The latest earlier month that has payslips. */

@@ -2,7 +2,9 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { Answer, Question } from './report-connection';
 import { SqliteConnection } from './sqlite-connection';
 
-const connection = new SqliteConnection(workerData as string, true);
+/** A report goes back to the same pages many times. */
+const CACHE_KB = 8000;
+const connection = new SqliteConnection(workerData as string, true, CACHE_KB);
 
 function answer(question: Question): Answer {
   try {

@@ -17,10 +17,10 @@ export class SqliteConnection {
     sizeCalculation: (_, sql) => sql.length,
   });
 
-  constructor(file: string, readonly: boolean) {
+  /** @param cacheKb Pages kept in this process. The operating system holds the rest of the file. */
+  constructor(file: string, readonly: boolean, cacheKb = readonly ? 1000 : 8000) {
     this.handle = new Sqlite(file, { readonly, timeout: 10_000 });
-    // In kilobytes. The operating system holds the rest of the file's pages.
-    this.handle.pragma(`cache_size = -${readonly ? 1000 : 8000}`);
+    this.handle.pragma(`cache_size = -${cacheKb}`);
     if (readonly) return;
     this.handle.pragma('journal_mode = WAL');
     // WAL's default does not sync at commit, so a power cut could lose an acknowledged write.

@@ -1,12 +1,18 @@
 import { idsOf } from '#models/ids';
 import type { payrollApi } from '#models/payroll.api';
-import { sumPay, type Payslip } from '#models/payslip';
+import { sumPay } from '#models/payslip';
 import { counted } from '#models/plural';
 import { invalid } from '#models/refusal';
-import { deletePayslips, monthOfRunBefore, payslipsOfMonth, reviewPayslips } from '../../data/payslips';
+import {
+  deletePayslips,
+  monthOfRunBefore,
+  payslipsLeftOut,
+  payslipsOfMonth,
+  reviewPayslips,
+  totalsOfMonth,
+} from '../../data/payslips';
 import { listStaff } from '../../data/staff';
 import { audit } from '../audit';
-import type { Context } from '../context';
 import { csvDownload, type Handlers } from '../handlers';
 import { importInTurn } from '../imports/in-turn';
 import { describeMonth } from '../time';
@@ -15,32 +21,16 @@ import { draftsOf, lockPayroll, storeRun } from './changes';
 import { planRun, runAsCsv, templateCsv } from './sheet';
 import { readPaySheet } from './sheet-columns';
 
-interface Runs {
-  current: Payslip[];
-  previous: Payslip[];
-  /** The previous run's payslips of people who have none in the current one. */
-  missing: (Payslip & { active: boolean })[];
-}
-
-async function runAndRunBefore(context: Context, month: string): Promise<Runs> {
-  const current = await payslipsOfMonth(context, month);
-  const previous = await payslipsOfMonth(context, await monthOfRunBefore(context.db, month));
-  const paid = new Set(current.map(({ userId }) => userId));
-  const active = new Set((await listStaff(context.db)).flatMap((person) => (person.active ? [person.userId] : [])));
-  const missing = previous.filter(({ userId }) => !paid.has(userId));
-  return { current, previous, missing: missing.map((slip) => ({ ...slip, active: active.has(slip.userId) })) };
-}
-
 export const payrollHandlers: Handlers<typeof payrollApi> = {
   async summary(context, { month }) {
-    const { current, previous, missing } = await runAndRunBefore(context, month);
-    const drafts = current.filter(({ releasedAt }) => !releasedAt);
+    const { db } = context;
+    const { draftCount, draftNet, ...totals } = await totalsOfMonth(db, month);
+    const earlier = await monthOfRunBefore(db, month);
     return {
-      ...sumPay(current),
-      count: current.length,
-      drafts: { count: drafts.length, net: sumPay(drafts).net },
-      previous: previous[0] ? { month: previous[0].month, net: sumPay(previous).net } : null,
-      missing,
+      ...totals,
+      drafts: { count: draftCount, net: draftNet },
+      previous: earlier ? { month: earlier, net: (await totalsOfMonth(db, earlier)).net } : null,
+      missing: earlier ? await payslipsLeftOut(context, month, earlier) : [],
     };
   },
 
@@ -48,9 +38,9 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
 
   async copy(tx, { month }) {
     await lockPayroll(tx);
-    const { previous, missing } = await runAndRunBefore(tx, month);
-    if (previous.length === 0) throw invalid({ month: 'No earlier month has payslips to copy.' });
-    const drafts = missing.filter(({ active }) => active);
+    const earlier = await monthOfRunBefore(tx.db, month);
+    if (!earlier) throw invalid({ month: 'No earlier month has payslips to copy.' });
+    const drafts = (await payslipsLeftOut(tx, month, earlier)).filter(({ active }) => active);
     await storeRun(tx, month, 'Copied', drafts);
     return { count: drafts.length };
   },
@@ -85,9 +75,11 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
   },
 
   async template(context, { month }) {
-    const { current, previous } = await runAndRunBefore(context, month);
+    const earlier = await monthOfRunBefore(context.db, month);
+    const leftOut = earlier ? await payslipsLeftOut(context, month, earlier) : [];
+    const slips = [...leftOut, ...(await payslipsOfMonth(context, month))];
     const staff = (await listStaff(context.db)).filter(({ active }) => active);
-    const csv = templateCsv(staff, [...previous, ...current], context.institution.currency);
+    const csv = templateCsv(staff, slips, context.institution.currency);
     return csvDownload(`payroll-${month}-to-fill-in`, csv);
   },
 };

@@ -170,10 +170,10 @@ export function runAsCsv(slips: Payslip[], currency: string): string {
   );
 }
 
-/** It has lines and no totals, so that changing an amount takes one cell. A later payslip outranks an earlier one. */
+/** It has lines and no totals, so that changing an amount takes one cell. `slips` holds each person's latest. */
 export function templateCsv(staff: StaffMember[], slips: Payslip[], currency: string): string {
   const latest = new Map(slips.map((slip) => [slip.userId, slip]));
-  const columns = lineColumnsOf(slips.length > 0 ? [...latest.values()] : [SAMPLE_LINES], currency);
+  const columns = lineColumnsOf(slips.length > 0 ? slips : [SAMPLE_LINES], currency);
   const rows = staff.map(({ userId, email, userName }) => [
     email,
     userName,
