@@ -83,7 +83,11 @@ demoTest(
   },
 );
 
-test('an invoice is drafted, issued, paid at the desk and refunded', async ({ page, newPage, campus }) => {
+test('an invoice is drafted, issued, paid at the desk and refunded, and the refund is reversed', async ({
+  page,
+  newPage,
+  campus,
+}) => {
   const student = await campus.person('student', { name: 'Zoe Quill' });
   await signIn(page, campus.admin, '/fees');
   const dialog = page.locator('ion-modal.show-modal');
@@ -124,6 +128,13 @@ test('an invoice is drafted, issued, paid at the desk and refunded', async ({ pa
   expect((await campus.admin.api.call(paymentsApi.list, {})).items).toMatchObject([
     { method: 'cheque', refunded: 20_000 },
   ]);
+
+  await page.getByRole('button', { name: /^Actions for the refund/ }).click();
+  await page.getByRole('menuitem', { name: 'Recorded by mistake' }).click();
+  await dialog.getByLabel('Reason').fill('Meant for another student');
+  await dialog.getByRole('button', { name: 'Reverse' }).click();
+  await expect(phone.getByText('Meant for another student', { exact: true })).toBeVisible();
+  await expect(phone.locator('app-fee-stamp').last()).toHaveText('Reversed');
 });
 
 test('a cohort is billed in instalments, then its newcomer, the report leads to the invoices, and the run is voided', async ({

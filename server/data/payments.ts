@@ -1,5 +1,5 @@
 import { sql, type Insertable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
-import type { Parsed, Reply } from '#models/contract';
+import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
 import type { ListedPayment, Payment } from '#models/payment';
 import type { paymentsApi } from '#models/payments.api';
@@ -9,8 +9,11 @@ import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
 import { ownedBy, type Viewer } from './scopes';
 
-type NewPayment = Omit<Insertable<Tables['payments']>, 'surplus' | 'refunded' | 'reversed'>;
-type DayTotal = Reply<typeof paymentsApi.dayTotals>['items'][number];
+type NewPayment = Omit<Insertable<Tables['payments']>, 'surplus' | 'refunded' | 'reversed' | 'stillOwed'>;
+
+/** As `owedBackOf`. The union lets each half use its index. */
+const OWED_BACK = sql<SqlBool>`(amount > refunded + reversed and payments.id in
+  (select id from payments where surplus = ${true} union select id from payments where "stillOwed" > 0))`;
 
 function listed(db: Db): SelectQueryBuilder<Tables, 'payments' | 'invoices' | 'users', ListedPayment> {
   return db
@@ -33,7 +36,7 @@ export function listPayments(viewer: Viewer, filters: Parsed<typeof paymentsApi.
   if (day) query = query.where('receivedOn', '=', day);
   if (method) query = query.where('method', '=', method);
   if (only === 'disputed') query = query.where('dispute', 'in', ['open', 'won', 'lost']);
-  if (only === 'to-refund') query = query.where('surplus', '=', true).where(sql<SqlBool>`amount > refunded + reversed`);
+  if (only === 'to-refund') query = query.where(OWED_BACK);
   return paged(query, filters);
 }
 
@@ -54,7 +57,7 @@ export function paymentsOf(db: Db, invoiceId: string): Promise<Payment[]> {
 }
 
 export function insertPayment(db: Db, payment: NewPayment): Promise<Payment> {
-  const untouched = { surplus: false, refunded: 0, reversed: 0 };
+  const untouched = { surplus: false, refunded: 0, reversed: 0, stillOwed: 0 };
   return db
     .insertInto('payments')
     .values({ ...payment, ...untouched })
@@ -68,25 +71,4 @@ export async function updatePayment(db: Db, id: string, change: Updateable<Table
 
 export async function hasCardPayments(db: Db): Promise<boolean> {
   return (await db.selectFrom('payments').select('id').where('processorRef', '>', '').limit(1).execute()).length > 0;
-}
-
-export function dayTotals(db: Db, day: string): Promise<DayTotal[]> {
-  const taken = db
-    .selectFrom('payments')
-    .select(['method', 'recordedBy', sql<number>`amount - reversed`.as('taken'), sql<number>`0`.as('given')])
-    .where('receivedOn', '=', day);
-  const given = db
-    .selectFrom('refunds')
-    .select(['method', 'recordedBy', sql<number>`0`.as('taken'), 'amount as given'])
-    .where('refundedOn', '=', day)
-    .where('status', '!=', 'failed');
-  return db
-    .selectFrom(taken.unionAll(given).as('moves'))
-    .leftJoin('users', 'users.id', 'recordedBy')
-    .select(['method', 'users.name as cashierName', sql<number>`count(*) filter (where taken > 0)`.as('count')])
-    .select([sql<number>`sum(taken)`.as('collected'), sql<number>`sum(given)`.as('refunded')])
-    .groupBy(['method', 'users.id', 'users.name'])
-    .orderBy('method')
-    .orderBy(sql`coalesce(users.name, '')`)
-    .execute();
 }

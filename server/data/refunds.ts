@@ -7,6 +7,7 @@ import { matches, paged } from './paging';
 import { ownedBy, type Viewer } from './scopes';
 
 export type RefundRow = Selectable<Tables['refunds']>;
+export type NewRefund = Insertable<Tables['refunds']>;
 
 export function listRefunds(
   viewer: Viewer,
@@ -29,7 +30,11 @@ export function refundsOf(db: Db, paymentId: string): Promise<RefundRow[]> {
   return db.selectFrom('refunds').selectAll().where('paymentId', '=', paymentId).orderBy('id').execute();
 }
 
-export function insertRefund(db: Db, refund: Insertable<Tables['refunds']>): Promise<RefundRow> {
+export function findRefund(db: Db, id: string): Promise<RefundRow | undefined> {
+  return db.selectFrom('refunds').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function insertRefund(db: Db, refund: NewRefund): Promise<RefundRow> {
   return db.insertInto('refunds').values(refund).returningAll().executeTakeFirstOrThrow();
 }
 

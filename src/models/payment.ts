@@ -32,6 +32,9 @@ export const payment = z.object({
   refunded: z.number(),
   /** Taken back by a bounced cheque, a lost dispute or a correction. */
   reversed: z.number(),
+  reversedOn: z.nullable(date),
+  /** Card refunds that failed, and that nobody has yet made again or withdrawn. */
+  stillOwed: z.number(),
   dispute: z.nullable(z.enum(['open', 'won', 'lost'])),
   createdAt: instant,
 });
@@ -52,6 +55,11 @@ export function heldOf({ receiptNumber, amount, refunded, reversed }: Payment): 
   return receiptNumber ? Math.max(0, amount - refunded - reversed) : 0;
 }
 
+/** What keeps a payment on the "To refund" list. */
+export function owedBackOf(payment: Payment): number {
+  return payment.surplus ? heldOf(payment) : Math.min(payment.stillOwed, heldOf(payment));
+}
+
 /** The payment that its invoice is paid by. */
 export function settles({ receiptNumber, surplus }: Payment): boolean {
   return receiptNumber !== null && !surplus;
@@ -64,8 +72,11 @@ export const refund = z.object({
   method: z.enum(METHODS),
   status: z.enum(['pending', 'succeeded', 'failed']),
   reason: z.string(),
+  /** Why it failed, or was reversed. */
   failure: z.nullable(z.string()),
   refundedOn: date,
+  /** The day on which it failed, or was reversed. */
+  reversedOn: z.nullable(date),
 });
 export type Refund = z.output<typeof refund>;
 
@@ -75,3 +86,17 @@ export const listedRefund = z.extend(refund, {
   studentName: z.string(),
 });
 export type ListedRefund = z.output<typeof listedRefund>;
+
+/** One method and cashier on one day. Nothing that happens on a later day changes `collected` or `refunded`. */
+export const dayTotal = z.object({
+  method: z.enum(METHODS),
+  cashierName: z.nullable(z.string()),
+  count: z.number(),
+  collected: z.number(),
+  refunded: z.number(),
+  /** Of `collected`, what bounced or was otherwise taken back on a later day. */
+  reversedSince: z.number(),
+  /** Of `refunded`, what failed or was reversed on a later day. */
+  unrefundedSince: z.number(),
+});
+export type DayTotal = z.output<typeof dayTotal>;

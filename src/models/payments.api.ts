@@ -4,7 +4,7 @@ import { byId, date, id, nothing, pageOf, paging, paragraph, text, token } from 
 import { invoice } from './invoice';
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { positiveAmount } from './money';
-import { DESK_METHODS, listedPayment, listedRefund, METHODS, refund } from './payment';
+import { dayTotal, DESK_METHODS, listedPayment, listedRefund, METHODS, refund } from './payment';
 import { ADMIN, STUDENT } from './roles';
 
 export const paymentsApi = {
@@ -42,17 +42,7 @@ export const paymentsApi = {
     path: '/fees/day-totals',
     summary: "One day's takings and refunds, by method and cashier",
     input: z.object({ day: date }),
-    reply: z.object({
-      items: z.array(
-        z.object({
-          method: z.enum(METHODS),
-          cashierName: z.nullable(z.string()),
-          count: z.number(),
-          collected: z.number(),
-          refunded: z.number(),
-        }),
-      ),
-    }),
+    reply: z.object({ items: z.array(dayTotal) }),
   },
 } satisfies Api;
 
@@ -71,6 +61,20 @@ export const refundsApi = {
     status: 201,
     input: z.object({ id, amount: positiveAmount, method: z.enum(METHODS), reason: text(500) }),
     reply: refund,
+  },
+  reverse: {
+    ...feesWrite,
+    path: '/refunds/:id/reverse',
+    summary: 'Take back a refund by hand that was recorded by mistake',
+    input: z.object({ id, reason: text(500) }),
+    reply: nothing,
+  },
+  withdraw: {
+    ...feesWrite,
+    path: '/payments/:id/withdraw-refund',
+    summary: "Record that a payment's failed card refunds are no longer owed",
+    input: z.object({ id, reason: text(500) }),
+    reply: nothing,
   },
 } satisfies Api;
 

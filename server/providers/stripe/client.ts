@@ -53,6 +53,7 @@ export class StripeClient {
     return this.call((stripe) => stripe.refunds.create(refund, { idempotencyKey: key })).then(refundFrom);
   }
 
+  /** The refunds come oldest first, so one that failed comes before the one that took its place. */
   aftermath(intentRef: string): Promise<{ refunds: CardRefund[]; disputes: Dispute[] }> {
     const wanted = { ...PAGE, payment_intent: intentRef };
     return this.call(async (stripe) => {
@@ -60,7 +61,7 @@ export class StripeClient {
         stripe.refunds.list(wanted).autoPagingToArray(ALL_PAGES),
         stripe.disputes.list(wanted),
       ]);
-      return { refunds: refunds.map(refundFrom), disputes: disputes.data.map(disputeFrom) };
+      return { refunds: refunds.map(refundFrom).reverse(), disputes: disputes.data.map(disputeFrom) };
     });
   }
 

@@ -33,6 +33,8 @@ export const access: AccessTable = {
     'GET /payments/:id/receipt': 'student admin',
     'POST /payments/:id/reverse': 'admin',
     'POST /payments/:id/refunds': 'admin',
+    'POST /payments/:id/withdraw-refund': 'admin',
+    'POST /refunds/:id/reverse': 'admin',
     'GET /refunds': 'student admin',
     'GET /reports/fees': 'admin',
   },

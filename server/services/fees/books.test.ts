@@ -20,6 +20,7 @@ const ACTS = [
   'bounce',
   'refund',
   'refund',
+  'unrefund',
   'dashboardRefund',
   'loseDispute',
   'deliver',
@@ -70,6 +71,11 @@ async function playOut(script) {
       const request = { id: payment?.id, amount: n + 1, method: payment?.method, reason: 'Agreed' };
       const { status } = await campus.admin.send(refundsApi.create, request);
       if (status === 201 && request.method !== 'card') deskMoney -= request.amount;
+    },
+    async unrefund() {
+      const [latest] = (await campus.admin.call(refundsApi.list, { invoiceId: id })).items;
+      const { status } = await campus.admin.send(refundsApi.reverse, { id: latest?.id, reason: 'A mistake' });
+      if (status === 200) deskMoney += latest.amount;
     },
     dashboardRefund: (n) => undisputed() && account.refund(undisputed()!.id, n + 1),
     loseDispute: () => undisputed() && account.closeDispute(account.dispute(undisputed()!.id), 'lost'),

@@ -3,14 +3,15 @@ import { formatMoney } from '#models/money';
 import type { Payment } from '#models/payment';
 import { findIntent } from '../../data/card-intents';
 import { findPayment, updatePayment } from '../../data/payments';
-import { insertRefund, refundsOf, updateRefund, type RefundRow } from '../../data/refunds';
+import { refundsOf, updateRefund, type RefundRow } from '../../data/refunds';
 import { fromStripeAmount, toStripeAmount } from '../../providers/stripe/amounts';
 import { wasRefused } from '../../providers/stripe/client';
 import type { CardRefund, Dispute } from '../../providers/stripe/shapes';
 import type { SystemContext, SystemTx } from '../context';
 import { transact } from '../transaction';
 import { askStripe, recordAnswer } from './card-checks';
-import { auditInvoice, lockPayment, notifyAbout, recountRefunds, reverse, tellOf } from './ledger';
+import { auditInvoice, lockPayment, notifyAbout, reverse, tellOf } from './ledger';
+import { enterRefund, strikeRefund } from './refund-ledger';
 import { stripeOf } from './stripe';
 
 type RefundNews = Omit<CardRefund, 'ref'> & { ref: string | null };
@@ -28,16 +29,16 @@ async function applyRefund(
   const { ref: processorRef, status, failure } = news;
   const amount = known?.amount ?? fromStripeAmount(news.amount, invoice.currency);
   const what = `${formatMoney(amount, invoice.currency)} of receipt ${payment.receiptNumber}`;
-  if (!known) {
-    const origin = { paymentId: payment.id, method: 'card', reason: 'Made in Stripe', refundedOn: tx.today } as const;
-    await insertRefund(tx.db, { ...origin, amount, status, failure, processorRef });
-    return auditInvoice(tx, invoice, { action: 'refund.import', summary: `Recorded a refund made in Stripe: ${what}` });
-  }
-  if (REFUND_ORDER.indexOf(status) < REFUND_ORDER.indexOf(known.status)) return;
-  await updateRefund(tx.db, known.id, { processorRef, status, failure });
-  if (status === known.status) return;
+  const origin = { paymentId: payment.id, method: 'card', reason: 'Made in Stripe', status: 'pending' } as const;
+  const refund = known ?? (await enterRefund(tx, { ...origin, amount }));
+  if (!known)
+    await auditInvoice(tx, invoice, { action: 'refund.import', summary: `Recorded a refund made in Stripe: ${what}` });
+  if (REFUND_ORDER.indexOf(status) < REFUND_ORDER.indexOf(refund.status)) return;
+  await updateRefund(tx.db, refund.id, { processorRef, status });
+  if (status === refund.status) return;
   tellOf(tx, invoice);
   if (status !== 'failed') return;
+  await strikeRefund(tx, refund, failure);
   await auditInvoice(tx, invoice, {
     action: 'refund.fail',
     summary: `The refund of ${what} failed`,
@@ -55,7 +56,6 @@ async function applyRefunds(tx: SystemTx, paymentId: string, refunds: RefundNews
     const known = rows.find((row) => row.requestKey === news.requestKey || (news.ref && row.processorRef === news.ref));
     await applyRefund(tx, invoice, payment, news, known);
   }
-  await recountRefunds(tx, payment);
 }
 
 async function applyDisputes(tx: SystemTx, paymentId: string, disputes: Dispute[]): Promise<void> {

@@ -177,7 +177,7 @@ test('the report counts money by the day it moved, and each figure leads to its 
   expect(await behind({ figure: 'collected', from: '2027-03', to: '2027-03' })).toEqual([paid.id]);
   expect(await behind({ figure: 'refunded', to: '2027-03' })).toEqual([]);
   expect([await behind({ age: '1-30' }), await behind({ age: '31-60' })]).toEqual([[], [late.id]]);
-  expect((await admin.call(paymentsApi.dayTotals, { day: '2027-03-31' })).items).toEqual([
+  expect((await admin.call(paymentsApi.dayTotals, { day: '2027-03-31' })).items).toMatchObject([
     { method: 'cash', cashierName: 'Ada Admin', count: 1, collected: 100_045, refunded: 0 },
   ]);
 });

@@ -1,5 +1,5 @@
 import { allows, INVOICE_LABELS, type Invoice, type InvoiceAction } from '#models/invoice';
-import { formatMoney, sumAmounts } from '#models/money';
+import { formatMoney } from '#models/money';
 import { heldOf, METHOD_LABELS, settles, type Payment } from '#models/payment';
 import { conflict, found } from '#models/refusal';
 import { ADMIN } from '#models/roles';
@@ -9,7 +9,6 @@ import { takeNumber } from '../../data/fee-numbers';
 import { findInvoice, updateInvoice } from '../../data/invoices';
 import { lockRow } from '../../data/locks';
 import { findPayment, paymentsOf, updatePayment } from '../../data/payments';
-import { refundsOf } from '../../data/refunds';
 import { audit, type AuditEntry } from '../audit';
 import type { SystemTx } from '../context';
 import { notify } from '../notify';
@@ -69,6 +68,11 @@ export function notifyAbout(
   return notify(tx, { ...notice, to, topic: 'fees', link: `/invoices/${invoice.id}` });
 }
 
+export async function markPaid(tx: SystemTx, { id }: Invoice): Promise<void> {
+  await updateInvoice(tx.db, id, { state: 'paid', paidAt: tx.now });
+  await retireLiveIntents(tx.db, [id], tx.now);
+}
+
 /** Money has arrived. It pays the invoice, or, if that needs no paying, it is owed back. */
 export async function receive(tx: SystemTx, invoice: Invoice, payment: Payment): Promise<void> {
   const surplus = !allows(invoice.status, 'pay');
@@ -93,8 +97,7 @@ export async function receive(tx: SystemTx, invoice: Invoice, payment: Payment):
     await notifyAbout(tx, invoice, 'student', { title: 'You are owed a refund', body });
     return;
   }
-  await updateInvoice(tx.db, invoice.id, { state: 'paid', paidAt: tx.now });
-  await retireLiveIntents(tx.db, [invoice.id], tx.now);
+  await markPaid(tx, invoice);
   await notifyAbout(tx, invoice, 'student', {
     title: 'Payment received',
     body: `${what} for ${invoice.title}. Your receipt is ready.`,
@@ -109,7 +112,13 @@ export async function reverse(
   amount: number,
   reason: string,
 ): Promise<void> {
-  await updatePayment(tx.db, payment.id, { status: 'failed', failure: reason, reversed: amount, surplus: true });
+  await updatePayment(tx.db, payment.id, {
+    status: 'failed',
+    failure: reason,
+    reversed: amount,
+    reversedOn: tx.today,
+    surplus: true,
+  });
   await auditInvoice(tx, invoice, {
     action: 'payment.reverse',
     summary: `Reversed ${formatMoney(amount, invoice.currency)} of receipt ${payment.receiptNumber}`,
@@ -117,17 +126,10 @@ export async function reverse(
   });
   if (!settles(payment)) return;
   const spare = (await paymentsOf(tx.db, invoice.id)).find((other) => heldOf(other) === invoice.total);
-  if (spare) return updatePayment(tx.db, spare.id, { surplus: false });
+  if (spare) return updatePayment(tx.db, spare.id, { surplus: false, stillOwed: 0 });
   await updateInvoice(tx.db, invoice.id, { state: 'issued', paidAt: null });
   await notifyAbout(tx, invoice, 'student', {
     title: 'A payment was reversed',
     body: `${invoice.number} is unpaid again: ${reason}`,
   });
-}
-
-export async function recountRefunds(tx: SystemTx, payment: Payment): Promise<void> {
-  const standing = (await refundsOf(tx.db, payment.id)).filter(({ status }) => status !== 'failed');
-  const refunded = sumAmounts(standing.map(({ amount }) => amount));
-  const status = refunded >= payment.amount ? 'refunded' : 'succeeded';
-  await updatePayment(tx.db, payment.id, { refunded, status: payment.reversed > 0 ? 'failed' : status });
 }

@@ -1,9 +1,10 @@
 import type { paymentsApi, waysToPayApi } from '#models/payments.api';
 import { conflict, found } from '#models/refusal';
 import { STUDENT } from '#models/roles';
+import { dayTotals } from '../../data/day-totals';
 import { paymentInstructions, setPaymentInstructions } from '../../data/fee-settings';
 import { findInvoice } from '../../data/invoices';
-import { dayTotals, findListedPayment, insertPayment, listPayments } from '../../data/payments';
+import { findListedPayment, insertPayment, listPayments } from '../../data/payments';
 import { audit } from '../audit';
 import type { Handlers } from '../handlers';
 import { enqueue } from '../jobs';

@@ -1,5 +1,6 @@
 import { afterEach, expect, test } from 'vitest';
-import { refundsApi } from '#models/payments.api';
+import { owedBackOf, settles } from '#models/payment';
+import { paymentsApi, refundsApi } from '#models/payments.api';
 import { useCardCampus, wait } from './fees.testing';
 
 const tools = useCardCampus();
@@ -7,13 +8,19 @@ afterEach(() => void (tools().stripe.outage = undefined));
 
 async function paidByCard() {
   const { campus, stripe, debtor, deliverLast } = tools();
-  const { id: invoiceId, pay, read } = await debtor(1000);
+  const { id: invoiceId, pay, read, student } = await debtor(1000);
   const intent = await pay();
   await deliverLast();
   const { id } = (await read()).payments[0];
   return {
+    id,
     intent,
+    student,
     read,
+    async owed() {
+      const { items } = await campus.admin.call(paymentsApi.list, { only: 'to-refund' });
+      return items.filter((payment) => payment.id === id).map(owedBackOf);
+    },
     refund: (amount: number) =>
       campus.admin.send(refundsApi.create, { id, amount, method: 'card', reason: 'Withdrew' }),
     refunds: async () => (await campus.admin.call(refundsApi.list, { invoiceId })).items,
@@ -41,14 +48,85 @@ test.each(['before', 'after'] as const)('a refund cut off %s Stripe acts is made
   expect(atStripe()).toHaveLength(1);
 });
 
-test('a refund that fails later is owed again', async () => {
+async function failAtStripe(refund) {
   const { campus, stripe, deliverLast } = tools();
-  const { refund, read, atStripe } = await paidByCard();
-  await refund(1000);
-  stripe.account.failRefund(atStripe()[0]);
+  stripe.account.failRefund(refund);
   await deliverLast();
   await campus.runJobs();
-  expect((await read()).payments).toMatchObject([{ status: 'succeeded', refunded: 0 }]);
+}
+
+test('a card refund that fails stays on the list to refund until other refunds cover it', async () => {
+  const { admin } = tools().campus;
+  const { id, refund, read, atStripe, owed } = await paidByCard();
+  const byHand = (amount) => admin.call(refundsApi.create, { id, amount, method: 'cash', reason: 'Agreed' });
+  await refund(300);
+  await byHand(200);
+  expect(await owed()).toEqual([]);
+  await failAtStripe(atStripe()[0]);
+  expect((await read()).payments).toMatchObject([{ status: 'succeeded', refunded: 200 }]);
+  expect(await owed()).toEqual([300]);
+
+  await refund(300);
+  expect(await owed()).toEqual([]);
+  await failAtStripe(atStripe()[1]);
+  expect(await owed()).toEqual([300]);
+  await byHand(100);
+  expect(await owed()).toEqual([200]);
+  const mistake = await byHand(500);
+  expect(await owed()).toEqual([]);
+  await admin.call(refundsApi.reverse, { id: mistake.id, reason: 'Wrong student' });
+  expect(await owed()).toEqual([200]);
+
+  await admin.call(refundsApi.withdraw, { id, reason: 'Enrolled again' });
+  await wait(tools().campus, 3601);
+  expect(await owed()).toEqual([]);
+  expect((await admin.send(refundsApi.withdraw, { id, reason: 'Again' })).status).toBe(409);
+  expect(await read()).toMatchObject({ status: 'paid', payments: [{ refunded: 300 }] });
+});
+
+test('a refund that fails in Stripe’s dashboard is owed, unless it was made again there', async () => {
+  const { campus, stripe } = tools();
+  const [forgotten, repeated] = [await paidByCard(), await paidByCard()];
+  for (const { intent, atStripe } of [forgotten, repeated]) {
+    stripe.account.refund(intent.id, 400);
+    stripe.account.failRefund(atStripe()[0]);
+  }
+  stripe.account.refund(repeated.intent.id, 400);
+  await wait(campus, 3601);
+  expect([await forgotten.owed(), await repeated.owed()]).toEqual([[400], []]);
+});
+
+test('a refund by hand is reversed once, and a card refund never', async () => {
+  const { campus } = tools();
+  const { id, refund, read, refunds, student } = await paidByCard();
+  const reverse = (refundId) => campus.admin.send(refundsApi.reverse, { id: refundId, reason: 'Wrong student' });
+  const mistake = await campus.admin.call(refundsApi.create, { id, amount: 1000, method: 'cash', reason: 'Left' });
+  const both = await Promise.all([reverse(mistake.id), reverse(mistake.id)]);
+  expect(both.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect((await read()).payments).toMatchObject([{ status: 'succeeded', refunded: 0, stillOwed: 0 }]);
+  expect(await refunds()).toMatchObject([{ status: 'failed', failure: 'Wrong student' }]);
+  expect(await campus.noticesOf(student)).toContain('A refund was reversed');
+  expect((await reverse((await refund(1000)).body.id)).status).toBe(409);
+});
+
+test('a second payment whose refund was a mistake takes the place of the cheque that bounced', async () => {
+  const { campus, debtor, deliverLast } = tools();
+  const { id, pay, read } = await debtor(1000);
+  await pay();
+  const cheque = await campus.admin.call(paymentsApi.record, { id, method: 'cheque' });
+  await deliverLast();
+  const card = (await read()).payments.find(({ surplus }) => surplus)!;
+  const mistake = await campus.admin.call(refundsApi.create, {
+    id: card.id,
+    amount: 1000,
+    method: 'cash',
+    reason: 'Twice',
+  });
+  await campus.admin.call(paymentsApi.reverse, { id: cheque.id, reason: 'Bounced' });
+  expect((await read()).status).toBe('issued');
+  await campus.admin.call(refundsApi.reverse, { id: mistake.id, reason: 'Never paid out' });
+  expect((await read()).status).toBe('paid');
+  expect((await read()).payments.filter(settles)).toMatchObject([{ id: card.id }]);
 });
 
 test.each([

@@ -1,10 +1,11 @@
+import { allows } from '#models/invoice';
 import { formatMoney } from '#models/money';
-import { heldOf, METHOD_LABELS, type Method, type Payment } from '#models/payment';
+import { heldOf, METHOD_LABELS, owedBackOf, type Method, type Payment } from '#models/payment';
 import type { refundsApi } from '#models/payments.api';
 import { conflict, found, invalid, Refusal } from '#models/refusal';
 import { MINUTE } from '../../config/lifetimes';
-import { findPayment } from '../../data/payments';
-import { insertRefund, listRefunds, refundsOf, type RefundRow } from '../../data/refunds';
+import { findPayment, updatePayment } from '../../data/payments';
+import { findRefund, listRefunds, refundsOf, type RefundRow } from '../../data/refunds';
 import { toStripeAmount } from '../../providers/stripe/amounts';
 import { randomToken } from '../../providers/tokens';
 import type { Tx } from '../context';
@@ -13,7 +14,8 @@ import { enqueue } from '../jobs';
 import { commit } from '../transaction';
 import { copyAftermath, sendRefund } from './card-aftermath';
 import { copyAftermathJob } from './card-events';
-import { auditInvoice, lockPayment, notifyAbout, recountRefunds } from './ledger';
+import { auditInvoice, lockPayment, markPaid, notifyAbout } from './ledger';
+import { enterRefund, strikeRefund } from './refund-ledger';
 
 interface Request {
   id: string;
@@ -40,16 +42,14 @@ async function recordRefund(tx: Tx, request: Request): Promise<RefundRow> {
   const progress = intentRef
     ? ({ status: 'pending', requestKey: randomToken() } as const)
     : ({ status: 'succeeded' } as const);
-  const refund = await insertRefund(tx.db, {
+  const refund = await enterRefund(tx, {
     paymentId,
     amount,
     method,
     reason,
-    refundedOn: tx.today,
     recordedBy: tx.user.id,
     ...progress,
   });
-  await recountRefunds(tx, payment);
   if (intentRef) await enqueue(tx, copyAftermathJob, [intentRef], { delaySeconds: MINUTE });
 
   const what = `${formatMoney(amount, invoice.currency)} by ${METHOD_LABELS[method].toLowerCase()}`;
@@ -80,5 +80,40 @@ export const refundsHandlers: Handlers<typeof refundsApi> = {
       });
       return (await refundsOf(context.db, request.id)).find(({ id }) => id === refund.id) ?? refund;
     },
+  },
+
+  async reverse(tx, { id, reason }) {
+    const read = async (): Promise<RefundRow> => found(await findRefund(tx.db, id), 'refund');
+    const { invoice } = await lockPayment(tx, (await read()).paymentId);
+    const refund = await read();
+    if (refund.method === 'card') throw conflict('card_refund', 'A refund to a card cannot be taken back.');
+    if (refund.status === 'failed') throw conflict('already_reversed', 'This refund has been reversed already.');
+    const payment = await strikeRefund(tx, refund, reason);
+    // But for the mistake, this second payment would have taken the place of the one that bounced.
+    if (allows(invoice.status, 'pay') && heldOf(payment) === invoice.total) {
+      await updatePayment(tx.db, payment.id, { surplus: false, stillOwed: 0 });
+      await markPaid(tx, invoice);
+    }
+    const what = `refund of ${formatMoney(refund.amount, invoice.currency)} of receipt ${payment.receiptNumber}`;
+    await auditInvoice(tx, invoice, { action: 'refund.reverse', summary: `Reversed the ${what}`, details: { reason } });
+    const body = `The ${what} was recorded by mistake: ${reason}`;
+    await notifyAbout(tx, invoice, 'student', { title: 'A refund was reversed', body });
+    return {};
+  },
+
+  async withdraw(tx, { id, reason }) {
+    const { invoice, payment } = await lockPayment(tx, id);
+    if (payment.surplus) throw conflict('surplus', 'This payment pays no invoice, so it is owed until it is refunded.');
+    if (owedBackOf(payment) === 0) throw conflict('nothing_owed', 'No refund of this payment is owed.');
+    await updatePayment(tx.db, id, { stillOwed: 0 });
+    const what = `failed refund of ${formatMoney(owedBackOf(payment), invoice.currency)} of receipt ${payment.receiptNumber}`;
+    await auditInvoice(tx, invoice, {
+      action: 'refund.withdraw',
+      summary: `Withdrew the ${what}`,
+      details: { reason },
+    });
+    const body = `The ${what} will not be sent again: ${reason}`;
+    await notifyAbout(tx, invoice, 'student', { title: 'A refund is no longer owed', body });
+    return {};
   },
 };

@@ -79,13 +79,15 @@ async function createPaymentTables(db: Db): Promise<void> {
       surplus: 'flag',
       refunded: 'integer',
       reversed: 'integer',
+      reversedOn: 'text?',
+      stillOwed: 'integer',
       dispute: 'text?',
       search: 'text?',
       createdAt: 'text',
     },
     {
       unique: [['processorRef'], ['receiptNumber']],
-      index: [['invoiceId', 'status'], ['receivedOn'], ['receivedAt'], ['surplus'], ['dispute']],
+      index: [['invoiceId', 'status'], ['receivedOn'], ['receivedAt'], ['surplus'], ['stillOwed'], ['dispute']],
     },
   );
   await createTable(
@@ -100,6 +102,8 @@ async function createPaymentTables(db: Db): Promise<void> {
       reason: 'text',
       failure: 'text?',
       refundedOn: 'text',
+      reversedOn: 'text?',
+      madeGood: 'integer',
       requestKey: 'text?',
       processorRef: 'text?',
       recordedBy: { references: 'users', optional: true },

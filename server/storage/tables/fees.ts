@@ -47,6 +47,8 @@ export interface FeesTables {
   };
   refunds: Omit<Refund, 'id'> & {
     id: Generated<string>;
+    /** How much of it took the place of a failed card refund, and is owed again if this one is reversed. */
+    madeGood: number;
     /** Stored before Stripe is called, so that a repeat cannot refund twice. */
     requestKey: string | null;
     processorRef: string | null;

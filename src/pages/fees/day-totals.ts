@@ -64,6 +64,24 @@ import { PaymentList } from './payment-list';
           </table>
         </div>
       }
+      @if (changesSince().length > 0) {
+        <section class="sheet rows">
+          <div class="sheet-head">
+            <h2>Reversed since</h2>
+            <span class="soft small">The totals above stay as they were at the end of the day.</span>
+          </div>
+          @for (change of changesSince(); track $index) {
+            <p class="row">
+              <span class="grow"
+                >{{ labels[change.method] }}, {{ change.cashierName ?? 'online' }}<br /><span class="soft small">{{
+                  change.what
+                }}</span></span
+              >
+              <span class="number">{{ change.amount | money }}</span>
+            </p>
+          }
+        </section>
+      }
       <app-payment-list emptyHeading="No payments on this day" [where]="{ day: day() }" />
     }
   `,
@@ -76,6 +94,14 @@ export class DayTotals {
   protected readonly totals = query(paymentsApi.dayTotals, () => ({ day: this.day() }));
   private readonly rows = computed(() => this.totals.data()?.items ?? []);
   protected readonly sum = computed(() => sumFigures(this.rows()));
+  protected readonly changesSince = computed(() =>
+    this.rows()
+      .flatMap((row) => [
+        { ...row, what: 'Taken, then bounced or reversed', amount: row.reversedSince },
+        { ...row, what: 'Refunded, then failed or reversed', amount: row.unrefundedSince },
+      ])
+      .filter(({ amount }) => amount > 0),
+  );
   protected readonly byMethod = computed(() =>
     METHODS.map((method) => ({
       label: METHOD_LABELS[method],

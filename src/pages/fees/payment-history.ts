@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import type { InvoiceDetail } from '#models/invoice';
-import { heldOf, METHOD_LABELS, type Payment } from '#models/payment';
+import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/payment';
 import { paymentsApi, refundsApi } from '#models/payments.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
@@ -11,6 +11,10 @@ import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { RefundForm } from './refund-form';
 import { FeeStamp } from './stamps';
+
+function failedRefundsOf(payment: Payment): number {
+  return payment.surplus ? 0 : owedBackOf(payment);
+}
 
 @Component({
   selector: 'app-payment-history',
@@ -33,6 +37,11 @@ import { FeeStamp } from './stamps';
             @if (isAdmin && payment.dispute === 'open') {
               <p class="bad small">Answer it in Stripe’s dashboard. If it is lost, the invoice becomes unpaid.</p>
             }
+            @if (row.failedRefunds) {
+              <p class="bad small">
+                A card refund failed, so {{ row.failedRefunds | money: currency }} is still owed back.
+              </p>
+            }
             @if (payment.failure) {
               <p class="bad small">{{ payment.failure }}</p>
             }
@@ -42,7 +51,8 @@ import { FeeStamp } from './stamps';
           }
         </div>
       }
-      @for (refund of refunds.data()?.items; track refund.id) {
+      @for (row of refundRows(); track row.refund.id) {
+        @let refund = row.refund;
         <div class="row">
           <div class="grow">
             <p class="cluster between">
@@ -54,6 +64,12 @@ import { FeeStamp } from './stamps';
               <p class="bad small">{{ refund.failure }}</p>
             }
           </div>
+          @if (row.actions.length > 0) {
+            <app-action-menu
+              [label]="'Actions for the refund of ' + (refund.amount | money: currency)"
+              [actions]="row.actions"
+            />
+          }
         </div>
       }
     </section>
@@ -70,23 +86,33 @@ export class PaymentHistory {
   private readonly refundForm = viewChild(RefundForm);
   protected readonly isAdmin = inject(Session).role() === 'admin';
   protected readonly labels = METHOD_LABELS;
-  protected readonly refunds = query(refundsApi.list, () => ({ invoiceId: this.invoice().id }));
+  private readonly refunds = query(refundsApi.list, () => ({ invoiceId: this.invoice().id }));
   protected readonly rows = computed(() =>
     this.invoice().payments.map((payment) => ({
       payment,
       references: [payment.receiptNumber, payment.reference ?? (this.isAdmin && payment.processorRef)]
         .filter(Boolean)
         .join(' · '),
+      failedRefunds: failedRefundsOf(payment),
       actions: this.actionsFor(payment),
     })),
+  );
+  protected readonly refundRows = computed(() =>
+    (this.refunds.data()?.items ?? []).map((refund) => {
+      const mayReverse = this.isAdmin && refund.method !== 'card' && refund.status === 'succeeded';
+      const reverse: Action = { label: 'Recorded by mistake', danger: true, run: () => this.reverseRefund(refund) };
+      return { refund, actions: mayReverse ? [reverse] : [] };
+    }),
   );
 
   private actionsFor(payment: Payment): Action[] {
     const mayRefund = this.isAdmin && heldOf(payment) > 0 && payment.dispute !== 'open';
     const mayReverse = this.isAdmin && payment.method !== 'card' && payment.reversed === 0;
+    const mayWithdraw = this.isAdmin && failedRefundsOf(payment) > 0;
     return [
       { label: 'Receipt', run: () => this.download(paymentsApi.receipt, { id: payment.id }) },
       { label: 'Refund', hidden: !mayRefund, run: () => this.refundForm()?.open(payment, this.invoice().studentName) },
+      { label: 'No longer owed', danger: true, hidden: !mayWithdraw, run: () => this.withdrawRefund(payment) },
       { label: 'Bounced or mistaken', danger: true, hidden: !mayReverse, run: () => this.reverse(payment) },
     ];
   }
@@ -100,5 +126,26 @@ export class PaymentHistory {
       danger: true,
     });
     if (reason) await this.feedback.write(paymentsApi.reverse, { id, reason }, { done: 'Payment reversed' });
+  }
+
+  private async reverseRefund({ id }: Refund): Promise<void> {
+    const reason = await this.feedback.askReason({
+      title: 'Reverse this refund?',
+      message: 'For a refund that was never paid out. It stays listed as reversed, and the student is told the reason.',
+      action: 'Reverse',
+      danger: true,
+    });
+    if (reason) await this.feedback.write(refundsApi.reverse, { id, reason }, { done: 'Refund reversed' });
+  }
+
+  private async withdrawRefund({ id }: Payment): Promise<void> {
+    const reason = await this.feedback.askReason({
+      title: 'Withdraw the failed refund?',
+      message:
+        'It leaves the “To refund” list, and the student is told the reason. If you paid it another way, record that with Refund instead.',
+      action: 'Withdraw',
+      danger: true,
+    });
+    if (reason) await this.feedback.write(refundsApi.withdraw, { id, reason }, { done: 'Refund withdrawn' });
   }
 }

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { heldOf, METHOD_LABELS, type Payment, type Refund } from '#models/payment';
+import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/payment';
 import { refundsApi } from '#models/payments.api';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';
@@ -11,7 +11,7 @@ import { routeForm } from '../shared/route-form';
 const OUTCOMES: Record<Refund['status'], string> = {
   succeeded: 'Refund made',
   pending: 'The refund is recorded, and is waiting for Stripe.',
-  failed: 'The refund failed.',
+  failed: 'The refund failed, and waits under “To refund”.',
 };
 
 @Component({
@@ -61,7 +61,9 @@ export class RefundForm {
     this.heading.set(`Refund ${payment.receiptNumber} to ${studentName}`);
     this.payment.set(payment);
     this.held.set(heldOf(payment));
-    const reason = payment.surplus ? 'Paid when nothing was owed' : '';
-    this.form.open({ amount: this.held(), method: payment.method, reason }, { id: payment.id });
+    const owed = owedBackOf(payment);
+    const whyOwed = payment.surplus ? 'Paid when nothing was owed' : 'In place of a card refund that failed';
+    const reason = owed ? whyOwed : '';
+    this.form.open({ amount: owed || this.held(), method: payment.method, reason }, { id: payment.id });
   }
 }

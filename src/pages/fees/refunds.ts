@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { heldOf, METHOD_LABELS, type Method } from '#models/payment';
+import { METHOD_LABELS, owedBackOf, type Method } from '#models/payment';
 import { paymentsApi, refundsApi } from '#models/payments.api';
 import type { Action } from '../shared/action';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -53,7 +53,7 @@ import { FeeStamp } from './stamps';
               #owed
               noun="payment"
               emptyHeading="Nothing to refund"
-              emptyText="Money that arrives for an invoice that is already paid or void waits here."
+              emptyText="A card refund that fails waits here. So does money that arrives for an invoice that is already paid or void."
               [route]="payments"
               [input]="{ only: 'to-refund' }"
               [link]="link"
@@ -63,7 +63,7 @@ import { FeeStamp } from './stamps';
               <ng-template appColumn="Received" [of]="owed" let-payment>{{ payment.receivedAt | day }}</ng-template>
               <ng-template appColumn="Method" kind="desk" [of]="owed" let-payment>{{ methodOf(payment) }}</ng-template>
               <ng-template appColumn="Owed back" kind="number" [of]="owed" let-payment>{{
-                heldOf(payment) | money
+                owedBackOf(payment) | money
               }}</ng-template>
               <ng-template appColumn="Action" kind="end" [of]="owed" let-payment>
                 <button type="button" class="button" (click)="form.open(payment, payment.studentName)">Refund</button>
@@ -79,7 +79,7 @@ import { FeeStamp } from './stamps';
 export class RefundsPage {
   protected readonly payments = paymentsApi.list;
   protected readonly refunds = refundsApi.list;
-  protected readonly heldOf = heldOf;
+  protected readonly owedBackOf = owedBackOf;
   protected readonly link = ({ invoiceId }: { invoiceId: string }): string => `/invoices/${invoiceId}`;
   protected readonly methodOf = ({ method }: { method: Method }): string => METHOD_LABELS[method];
   protected readonly actions: Action[] = [{ label: 'Find a payment', link: '/fees', queryParams: { tab: 'payments' } }];

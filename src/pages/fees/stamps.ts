@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/invoice';
-import { heldOf, type Payment, type Refund } from '#models/payment';
+import { owedBackOf, type Payment, type Refund } from '#models/payment';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';
 
@@ -19,10 +19,14 @@ const REFUND_MARKS: Record<Refund['status'], Mark> = {
   failed: ['Failed', 'bad'],
 };
 
+function refundMark({ method, status }: Refund): Mark {
+  return status === 'failed' && method !== 'card' ? ['Reversed', 'bad'] : REFUND_MARKS[status];
+}
+
 function paymentMark(payment: Payment): Mark {
   if (payment.status === 'pending') return ['Confirming', 'warn'];
   if (payment.dispute === 'open') return ['Disputed', 'bad'];
-  if (payment.surplus && heldOf(payment) > 0) return ['To refund', 'warn'];
+  if (owedBackOf(payment) > 0) return ['To refund', 'warn'];
   if (payment.reversed > 0) return [payment.dispute ? 'Dispute lost' : 'Reversed', 'bad'];
   if (payment.status === 'failed') return ['Failed', 'bad'];
   if (payment.refunded > 0) return [payment.status === 'refunded' ? 'Refunded' : 'Part refunded', 'info'];
@@ -41,7 +45,7 @@ export class FeeStamp {
 
   protected readonly mark = computed((): Mark => {
     const record = this.of();
-    if ('paymentId' in record) return REFUND_MARKS[record.status];
+    if ('paymentId' in record) return refundMark(record);
     if ('surplus' in record) return paymentMark(record);
     return record.confirming ? ['Confirming', 'warn'] : [INVOICE_LABELS[record.status], INVOICE_TONES[record.status]];
   });
