@@ -6,7 +6,7 @@ import { marksApi } from '#models/marks.api';
 import { resultsApi, revisionsApi } from '#models/results.api';
 import { dayFromToday, type Campus } from './support/campus';
 import { test } from './support/fixtures';
-import { PHONE, signIn, waitForPrecache } from './support/screens';
+import { PHONE, press, signIn, waitForPrecache } from './support/screens';
 
 /** An exam that is being marked, with a paper out of 100 for each course. */
 async function examOf({ admin: { api } }: Campus, courses: { id: string; termId: string }[]) {
@@ -88,6 +88,29 @@ test('acceptance 6: an exam that is being evaluated shows a student no marks', a
   await expect(page.locator('app-results')).not.toContainText(/95|65|A\+|GPA/);
   await page.goto('/transcript');
   await expect(page.getByText('Nothing on record yet')).toBeVisible();
+});
+
+test('after a sign-out, Back does not show the results that were open, online or offline', async ({
+  page,
+  context,
+  campus,
+}) => {
+  const { student, exam } = await oneCandidate(campus);
+  await campus.admin.api.call(examsApi.setStatus, { id: exam.id, status: 'published' });
+  await signIn(page, student, '/results');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Optics' })).toContainText('A+');
+  await page.getByRole('link', { name: 'Academic record' }).first().click();
+  await expect(page).toHaveURL('/transcript');
+  await page.getByRole('link', { name: 'Settings', exact: true }).click();
+  await press(page, 'Sign out');
+  await expect(page).toHaveURL('/sign-in');
+  for (const offline of [false, true]) {
+    await context.setOffline(offline);
+    await page.goBack();
+    await expect(page).toHaveURL('/sign-in');
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    expect(await page.content()).not.toMatch(/Asha|Optics/);
+  }
 });
 
 test('marks typed on a slow connection survive a reload, each on the right student', async ({ page, campus }) => {

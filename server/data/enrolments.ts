@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import type { Enrolment } from '#models/courses.api';
 import type { Page, Paging } from '#models/fields';
 
@@ -79,7 +80,9 @@ export function cohortNewcomers(db: Db, cohortId: string, courseIds: string[]): 
     .execute();
 }
 
-/** Gives the seats that are new. A student who had withdrawn comes back with their first starting day. */
+const STARTS_SOONER = sql<SqlBool>`excluded."from" < enrolments."from"`;
+
+/** Gives the seats that change. A known student's first day can only move earlier, so that no mark falls before it. */
 export async function enrol(db: Db, seats: Seat[], from: string | null): Promise<Seat[]> {
   const added: Seat[] = [];
   await inChunks(seats, async (chunk) => {
@@ -87,7 +90,13 @@ export async function enrol(db: Db, seats: Seat[], from: string | null): Promise
       .insertInto('enrolments')
       .values(chunk.map((seat) => ({ ...seat, from, to: null })))
       .onConflict((conflict) =>
-        conflict.columns(['courseId', 'studentId']).doUpdateSet({ to: null }).where('enrolments.to', 'is not', null),
+        conflict
+          .columns(['courseId', 'studentId'])
+          .doUpdateSet({
+            to: null,
+            from: sql`case when ${STARTS_SOONER} then excluded."from" else enrolments."from" end`,
+          })
+          .where((eb) => eb.or([eb('enrolments.to', 'is not', null), STARTS_SOONER])),
       )
       .returning(['courseId', 'studentId'])
       .execute();

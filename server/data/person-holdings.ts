@@ -47,7 +47,7 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'documents.studentId': { section: 'issuedDocuments' },
   'invoices.studentId': {
     section: 'invoices',
-    where: () => sql`state <> 'draft'`,
+    where: () => sql`"issuedOn" is not null`,
     children: {
       'payments.invoiceId': { section: 'payments', children: { 'refunds.paymentId': { section: 'refunds' } } },
     },

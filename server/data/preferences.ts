@@ -15,3 +15,8 @@ export async function saveChosenPreferences(db: Db, userId: string, chosen: Part
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({ json }))
     .execute();
 }
+
+/** Tiles that are left out of a choice are hidden, so one made for another role would hide this one's. */
+export async function forgetChosenTiles(db: Db, userId: string): Promise<void> {
+  await saveChosenPreferences(db, userId, { ...(await findChosenPreferences(db, userId)), tiles: undefined });
+}

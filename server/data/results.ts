@@ -30,7 +30,15 @@ function selectResults(db: Db): Results {
     .leftJoin('reEvaluations', (join) =>
       join.onRef('reEvaluations.studentId', '=', 'marks.studentId').onRef('reEvaluations.paperId', '=', 'papers.id'),
     )
-    .select([...PAPER_HEADING, ...MARK, 'marks.studentId', 'papers.date', 'papers.retake', 'papers.weight'])
+    .select([
+      ...PAPER_HEADING,
+      ...MARK,
+      'marks.studentId',
+      'papers.courseId',
+      'papers.date',
+      'papers.retake',
+      'papers.weight',
+    ])
     .select(['exams.publishedAt', 'classAverage', 'revisedFrom', 'revisionReason'])
     .select(['reEvaluations.status as reEvaluation', 'reEvaluations.answer as reEvaluationAnswer'])
     .select(({ fn }) => fn.coalesce('publishedPapers.credits', 'courses.credits').as('credits')) as unknown as Results;

@@ -111,6 +111,12 @@ export function retimePatternSessions(db: Db, sessions: NewSession[]): Promise<v
   );
 }
 
+/** The classes of these courses that belong to no pattern. */
+export function listSingleSessions(db: Db, courseIds: string[]): Promise<{ courseId: string; start: string }[]> {
+  const sessions = db.selectFrom('sessions').select(['courseId', 'start']);
+  return sessions.where('courseId', 'in', courseIds).where('patternId', 'is', null).execute();
+}
+
 export function listComingSessions(db: Db, now: string): Promise<{ id: string; start: string; day: string }[]> {
   return db.selectFrom('sessions').select(['id', 'start', 'day']).where('start', '>', now).execute();
 }

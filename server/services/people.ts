@@ -11,6 +11,7 @@ import { deletePasswordLinksOf } from '../data/credentials';
 import { findGroup } from '../data/groups';
 import { emptyInbox } from '../data/inbox';
 import { lockName, lockRow } from '../data/locks';
+import { forgetChosenTiles } from '../data/preferences';
 import { recipientIds } from '../data/recipients';
 import { asMember } from '../data/scopes';
 import { deleteSignInsOf } from '../data/sign-ins';
@@ -129,6 +130,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     if (changes.active && !before.active) await deleteSignInsOf(tx.db, [id]);
     // An administrator's notices name other people's leave, payments and applications.
     if (before.role === 'admin' && changes.role && changes.role !== 'admin') await emptyInbox(tx.db, id);
+    if (changes.role && changes.role !== before.role) await forgetChosenTiles(tx.db, id);
     if (changes.email && changes.email !== before.email) await deletePasswordLinksOf(tx.db, id);
 
     const details = changedFields(before, changes);

@@ -70,13 +70,16 @@ export function inOrderSat(a: Pick<Result, 'date' | 'examId'>, b: Pick<Result, '
   return a.date === b.date ? Number(a.examId) - Number(b.examId) : a.date < b.date ? -1 : 1;
 }
 
-/** One student's attempts, the earliest first. The same code in another term is the same course. */
+/** One student's attempts, the earliest first. Only papers that are sat together combine, so one exam can hold two. */
 export function attemptsOf(results: readonly Result[]): Attempt[] {
-  const courses = groupBy(results.toSorted(inOrderSat), ({ examId, courseCode }) => `${examId} ${codeKey(courseCode)}`);
+  const courses = groupBy(
+    results.toSorted(inOrderSat),
+    ({ examId, courseId, retake }) => `${examId} ${courseId} ${retake}`,
+  );
   return Array.from(courses.values(), attemptOf).sort(inOrderSat);
 }
 
-/** For each course, the latest attempt that was sat. An absence counts only when there is no other. */
+/** For each course code, the latest attempt that was sat. An absence counts only when there is no other. */
 export function countingAttempts(attempts: readonly Attempt[]): Attempt[] {
   const courses = groupBy(attempts, ({ courseCode }) => codeKey(courseCode));
   return Array.from(courses.values(), (all) => all.findLast(({ code }) => code !== 'AB') ?? all.at(-1) ?? all[0]);
@@ -104,8 +107,9 @@ export function replacementSentences(attempts: readonly Attempt[], examId: strin
   });
 }
 
-/** An attempt's exam, with its term where that differs from the other's. */
-export function examBeside({ examName, termName }: Attempt, other: Pick<Attempt, 'termName'>): string {
+/** An attempt's exam, with whatever tells it from the other's. */
+export function examBeside({ examId, examName, termName, retake }: Attempt, other: Attempt): string {
+  if (examId === other.examId) return `${examName} (${retake ? 'retake' : 'ordinary paper'})`;
   return termName === other.termName ? examName : `${examName} (${termName})`;
 }
 
@@ -117,7 +121,7 @@ export function examsOf(attempts: readonly Attempt[]): ExamResult[] {
       id: examId,
       name: courses[0].examName,
       termName: courses[0].termName,
-      gpa: gpaOf(courses),
+      gpa: gpaOf(countingAttempts(courses)),
     }),
   );
 }

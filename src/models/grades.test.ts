@@ -14,6 +14,7 @@ function sat(examId: number, courseCode: string, credits: number, mark: Mark, de
   return {
     examId: String(examId),
     ...names,
+    courseId: courseCode,
     courseCode,
     credits,
     date,

@@ -28,6 +28,7 @@ export const studentFields = { studentId: id, studentName: z.string(), studentNo
 /** One student's mark in one paper. */
 export const result = z.object({
   ...paperHeading,
+  courseId: id,
   studentId: id,
   /** For staff. */
   studentName: z.optional(z.string()),

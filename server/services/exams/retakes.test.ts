@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi } from '#models/exams.api';
+import { resultsApi } from '#models/results.api';
+import { termsApi } from '#models/terms.api';
 import { startCampus } from '../../campus.testing';
 import { publishedExam } from '../results/results.testing';
 import { examWith } from './exams.testing';
@@ -29,4 +31,26 @@ test('a retake is open to those who failed or were absent, and they count in cla
   await campus.admin.call(examFormsApi.registerEnrolled, { id });
   const { items } = await campus.admin.call(examFormsApi.list, { id });
   expect(items.map((form) => form.paperIds.length)).toEqual([1, 2, 2]);
+});
+
+test('a repeated course and its retake in one exam are two attempts, so missing one does not halve the other', async () => {
+  const campus = await startCampus();
+  const students = [await campus.person('student')];
+  const past = await campus.admin.call(termsApi.create, { name: 'Autumn', start: '2020-09-01', end: '2020-12-15' });
+  const failed = await campus.course({ code: 'CS101', students, termId: past.id });
+  const repeated = await campus.course({ code: 'CS101', students });
+  const sat = { courseId: failed.id, date: '2020-12-10T09:00:00Z', marks: [30] };
+  await publishedExam(campus, students, [sat], { termId: past.id });
+  const { id } = await publishedExam(campus, students, [
+    { courseId: repeated.id, marks: [80] },
+    { courseId: failed.id, retake: true, marks: ['AB'] },
+  ]);
+
+  expect(await students[0].call(resultsApi.list, { examId: id })).toMatchObject({ gpa: 9, exams: [{ gpa: 9 }] });
+  const { cumulativeGpa, creditsEarned, terms } = await students[0].call(resultsApi.transcript, {});
+  expect([cumulativeGpa, creditsEarned]).toEqual([9, 3]);
+  expect(terms[1].attempts).toMatchObject([
+    { grade: 'A', counts: true },
+    { code: 'AB', counts: false },
+  ]);
 });

@@ -1,6 +1,7 @@
 import { text } from '#models/fields';
 import type { Counts } from '#models/import-report';
 import { type Role, ROLE_LABELS, ROLES } from '#models/roles';
+import { fold } from '#models/search';
 import { quoted } from '#models/sheets/cells';
 import type { Place, Sheet } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';
@@ -23,6 +24,11 @@ type PeopleSheet = Pick<Sheet<'email' | 'role' | 'studentNo'>, 'reject' | 'remar
 
 const NAME = text();
 const withoutLeadingZeros = (studentNo: string): string => studentNo.replace(/^0+/, '');
+
+/** Colleges give out a leaver's address again, and whoever gets it must not inherit their results, fees or pay. */
+function isSuccessorOf(leaver: Person, { name, studentNo, disabled }: PersonRow): boolean {
+  return !leaver.active && !disabled && studentNo !== leaver.studentNo && fold(name) !== fold(leaver.name);
+}
 
 /** Takes the people of one file into the roster. The e-mail address says who a row is about. */
 export class PeoplePlanner {
@@ -85,6 +91,11 @@ export class PeoplePlanner {
     }
     const nameFault = name ? NAME.safeParse(name).error?.issues[0]?.message : 'The name is missing.';
     if (nameFault) return [undefined, name ? `The name ${quoted(name)}: ${nameFault}` : nameFault];
+    if (person && isSuccessorOf(person, row)) {
+      const cure =
+        'If this is someone new, change the old account’s address under People first; if not, reactivate it.';
+      return ['email', `${email} belongs to ${person.name}, who is deactivated. ${cure}`];
+    }
     if (role !== 'student' || !studentNo || studentNo === person?.studentNo) return undefined;
 
     const holder = this.roster.byStudentNo.get(studentNo);

@@ -11,6 +11,7 @@ import {
   deleteSessions,
   insertPatternSessions,
   listComingSessions,
+  listSingleSessions,
   listUnmarkedPatternSessions,
   retimePatternSessions,
   setSessionDay,
@@ -78,7 +79,13 @@ export async function scheduleClasses(
         patternDay: meeting.day,
       })),
   );
-  await insertPatternSessions(tx.db, sessions);
+  // Such as those that a stopped weekly class left behind, when it is added again.
+  const singles = await listSingleSessions(tx.db, [...new Set(patterns.map(({ courseId }) => courseId))]);
+  const taken = new Set(singles.map(({ courseId, start }) => `${courseId} ${start}`));
+  await insertPatternSessions(
+    tx.db,
+    sessions.filter(({ courseId, start }) => !taken.has(`${courseId} ${start}`)),
+  );
   return sessions;
 }
 
@@ -96,8 +103,10 @@ export async function reschedule(
   changes: PatternChange[],
   formerZone = tx.institution.timeZone,
 ): Promise<void> {
-  const formerly = await meetingPlanner({ ...tx, institution: { ...tx.institution, timeZone: formerZone } });
-  const henceforth = await meetingPlanner(tx);
+  // A class that a holiday left standing was moved or cancelled by hand, and must not be dropped for its day now.
+  const everyWeek = { onHolidays: true };
+  const formerly = await meetingPlanner({ ...tx, institution: { ...tx.institution, timeZone: formerZone } }, everyWeek);
+  const henceforth = await meetingPlanner(tx, everyWeek);
   const byDay = (meetings: Meeting[]): Map<string | null, Meeting> => new Map(meetings.map((one) => [one.day, one]));
 
   await inChunks(

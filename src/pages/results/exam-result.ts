@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { attemptsOf } from '#models/academic-record';
+import { attemptsOf, countingAttempts } from '#models/academic-record';
 import { paperTitle } from '#models/exam';
 import { isPass } from '#models/grades';
 import { hundredths } from '#models/mark';
@@ -49,7 +49,7 @@ export class ExamResultView {
   readonly actions = input<(result: Result) => Action[]>();
 
   protected readonly title = paperTitle;
-  protected readonly courses = computed(() => attemptsOf(this.results()));
+  protected readonly courses = computed(() => countingAttempts(attemptsOf(this.results())));
   protected readonly passed = computed(() => this.courses().filter(isPass).length);
   protected readonly combined = computed(() => this.courses().filter(({ paperCount }) => paperCount > 1));
   protected readonly isWithheld = computed(() => this.results().some(({ code }) => code === 'WH'));
