@@ -1,6 +1,5 @@
 import { Component, inject } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { TIMING } from '../../config/timing';
 import { BACKGROUND_SERVICES } from '../../services/background';
 import { Prefetcher } from '../../services/prefetcher';
 import { SearchDialog } from '../search/search-dialog';
@@ -37,8 +36,8 @@ export class Shell {
 
   constructor() {
     for (const service of BACKGROUND_SERVICES) inject(service);
-    const feedback = inject(Feedback);
-    setTimeout(() => void feedback.preload(), TIMING.firstScreenMs);
+    // Not put off with other background work: without this code, a write cannot be queued.
+    void inject(Feedback).preload();
   }
 
   protected skipTo(pages: HTMLElement): void {
