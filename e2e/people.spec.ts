@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { groupsApi } from '#models/groups.api';
 import { PASSWORD, dayFromToday } from './support/campus';
+import { peopleApi } from '#models/people.api';
 import { test } from './support/fixtures';
 import { openScreen, PHONE, signIn } from './support/screens';
 
@@ -195,4 +196,16 @@ test('a term added offline is shown as waiting, and is sent on reconnecting', as
   await expect(page.getByRole('status').filter({ hasText: 'Not sent yet' })).toContainText('Term Summer');
   await context.setOffline(false);
   await expect(page.getByRole('row', { name: /Summer.*Upcoming/ })).toBeVisible();
+});
+
+test('an edit leaves alone what a colleague changed while its form was open', async ({ page, campus }) => {
+  const { id } = await campus.newcomer('admin', { name: 'Noor Hadad' });
+  await signIn(page, campus.admin, `/people/${id}`);
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  const dialog = page.locator('ion-modal.show-modal');
+  await dialog.getByLabel(/^(Full name|Name)/).fill('Noor Haddad');
+  await campus.admin.api.call(peopleApi.update, { id, role: 'faculty' });
+  await dialog.getByRole('button', { name: /^Save/ }).click();
+  await expect(dialog).toBeHidden();
+  expect(await campus.admin.api.call(peopleApi.read, { id })).toMatchObject({ name: 'Noor Haddad', role: 'faculty' });
 });

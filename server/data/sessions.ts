@@ -129,7 +129,10 @@ export async function updateSession(db: Db, id: string, changes: Updateable<Tabl
   await db.updateTable('sessions').set(changes).where('id', '=', id).execute();
 }
 
+/** Marks that were cleared go with their class. One that stands keeps it, and fails the transaction. */
 export async function deleteSessions(db: Db, ids: string[]): Promise<void> {
+  await db.deleteFrom('attendance').where('sessionId', 'in', ids).where('status', 'is', null).execute();
+  await db.deleteFrom('pastAttendance').where('sessionId', 'in', ids).execute();
   await db.deleteFrom('sessions').where('id', 'in', ids).execute();
 }
 
@@ -154,7 +157,15 @@ export function listUnmarkedPatternSessions(
     .selectFrom('sessions')
     .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'cancelled', 'patternId', 'patternDay'])
     .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('attendance').select('sessionId').whereRef('sessionId', '=', 'sessions.id'))),
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('attendance')
+            .select('sessionId')
+            .whereRef('sessionId', '=', 'sessions.id')
+            .where('status', 'is not', null),
+        ),
+      ),
     );
   if ('patternIds' in of) return sessions.where('patternId', 'in', of.patternIds).execute();
   return sessions.where('patternId', 'is not', null).where('day', '>=', of.from).where('day', '<=', of.to).execute();

@@ -2,7 +2,7 @@ import '@angular/compiler';
 import { expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { date, paragraph, text } from '#models/fields';
-import { withBlanksSettled } from './form-values';
+import { withBlanksSettled, withoutUnedited } from './form-values';
 
 test('an empty field is sent as whatever its rule takes', () => {
   const rules = z.object({
@@ -19,4 +19,20 @@ test('clearing a required field of a partial update is an error, not a silent no
   const rules = z.object({ name: z.optional(text()), room: z.optional(text()) });
   const result = rules.safeParse(withBlanksSettled(rules, { name: '', room: '' }, { name: 'Ada', room: '' }));
   expect(result.error?.issues).toMatchObject([{ path: ['name'], message: 'This is required.' }]);
+});
+
+test('a partial update holds what was edited, what is required, and what is no field of the form', () => {
+  const rules = z.object({
+    title: text(),
+    room: z.optional(text()),
+    staff: z.optional(z.array(text())),
+    status: z.optional(text()),
+  });
+  const before = { title: 'Optics', room: 'A', staff: ['1'] };
+  const after = { ...before, room: 'B', staff: ['1'] };
+  expect(withoutUnedited(rules, { ...after, status: 'open' }, before, after)).toEqual({
+    title: 'Optics',
+    room: 'B',
+    status: 'open',
+  });
 });

@@ -49,3 +49,13 @@ export function withBlanksSettled(schema: z.ZodMiniType, values: Values, before?
   });
   return Object.fromEntries(entries);
 }
+
+/** For a partial update: leaves out what was not edited, so that it cannot undo what someone else has changed since. */
+export function withoutUnedited(schema: z.ZodMiniType, input: Values, before: Values, after: Values): Values {
+  const shape = (schema as Partial<z.ZodMiniObject>).shape ?? {};
+  const isUnedited = (name: string): boolean =>
+    name in before &&
+    (shape[name] as z.ZodMiniType | undefined)?.def.type === 'optional' &&
+    JSON.stringify(before[name]) === JSON.stringify(after[name]);
+  return Object.fromEntries(Object.entries(input).filter(([name]) => !isUnedited(name)));
+}

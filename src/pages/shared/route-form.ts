@@ -7,7 +7,7 @@ import type { Pending, SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';
 import type { Attachment } from './attachment';
 import { Feedback } from './feedback';
-import { groupFor, overlaid, withBlanksSettled, type Values } from './form-values';
+import { groupFor, overlaid, withBlanksSettled, withoutUnedited, type Values } from './form-values';
 import { problemText } from './problem-text';
 import { UnsavedWork } from './unsaved-work';
 
@@ -240,7 +240,8 @@ export class RouteForm<R extends Route, Fields extends object> {
       const problem = unreadable();
       if (problem) errors[field] = problem;
     }
-    return { input: result.data, errors };
+    if (route.method !== 'PATCH' || !result.data) return { input: result.data, errors };
+    return { input: withoutUnedited(route.input, result.data as Values, this.start(), this.current()), errors };
   }
 }
 

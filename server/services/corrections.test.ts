@@ -58,6 +58,31 @@ test('a weekly class that is stopped and added again does not double the classes
   expect(await classes()).toMatchObject([{ id: taken.id }, { id: untaken.id }, { day: '2027-03-15' }]);
 });
 
+test('a class whose register was taken by mistake and cleared follows the timetable again', async () => {
+  const { course, lecturer, mark, addClass } = await teaching(campus, 1);
+  const weekly = {
+    id: course.id,
+    weekday: 2,
+    startTime: '09:00',
+    endTime: '10:00',
+    from: '2027-03-16',
+    to: '2027-03-23',
+  };
+  const classes = async () => (await lecturer.call(timetableApi.list, { courseId: course.id })).items;
+  const pattern = await lecturer.call(patternsApi.create, weekly);
+  const [cleared, marked] = await classes();
+  const [single, markedSingle] = [await addClass(20), await addClass(21)];
+  for (const id of [cleared.id, marked.id, single, markedSingle]) await mark(id, ['present']);
+  for (const id of [cleared.id, single]) await mark(id, [null]);
+
+  await lecturer.call(patternsApi.update, { ...pattern, room: 'Hall' });
+  expect((await classes()).map(({ room }) => room)).toEqual(['Hall', null, null, null]);
+  await lecturer.call(patternsApi.remove, { id: pattern.id });
+  await lecturer.call(timetableApi.removeSession, { id: single });
+  expect((await lecturer.send(timetableApi.removeSession, { id: markedSingle })).status).toBe(409);
+  expect(await classes()).toMatchObject([{ id: marked.id }, { id: markedSingle }]);
+});
+
 test('a first day that was too late is put right by enrolling again, which never makes it later', async () => {
   const { course, addClass, statuses } = await teaching(campus, 0);
   const studentIds = [(await campus.person('student')).id];
