@@ -12,6 +12,8 @@ export type AppConfiguration = 'production' | 'development';
 
 const SHARED_INPUTS = ['package-lock.json', 'tsconfig.json', 'scripts/build-steps.ts'];
 const APP_INPUTS = ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json'];
+/** Hundreds of small modules, most of them unused. Loaded one by one, they cost a fifth of the start and 6 MB. */
+const BUNDLED_WITH_SERVER = ['kysely', 'zod'];
 const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|wasm)$/;
 
 export function buildServer(): Promise<void> {
@@ -19,8 +21,11 @@ export function buildServer(): Promise<void> {
   const inputs = [...SHARED_INPUTS, 'package.json', 'scripts/bundle.mjs', 'server', 'src/models'];
   return whenChanged({ stamp: '.cache/server.stamp', inputs, output }, async () => {
     await rm('dist/server', { recursive: true, force: true });
+    const { dependencies } = JSON.parse(await readFile('package.json', 'utf8')) as { dependencies: object };
     await bundle({ main: 'server/main.ts', ...workerEntries() }, 'dist/server', {
       banner: { js: '#!/usr/bin/env node' },
+      packages: 'bundle',
+      external: Object.keys(dependencies).filter((name) => !BUNDLED_WITH_SERVER.includes(name)),
     });
     await chmod(output, 0o755);
   });

@@ -7,7 +7,9 @@ const reportDatabase = perRuntime(async (runtime): Promise<Db> => {
   if (runtime.settings.databaseUrl) return runtime.database;
   const { openReportConnection } = await import('../storage/report-connection');
   const file = embeddedDatabaseFile(runtime.settings.dataDir);
-  const db = openReportConnection(file, () => startWorker('report-reader', { workerData: file }));
+  const db = openReportConnection(file, () =>
+    startWorker('report-reader', { workerData: file, resourceLimits: { maxYoungGenerationSizeMb: 3 } }),
+  );
   runtime.onClose(() => db.destroy());
   return db;
 });
