@@ -36,7 +36,7 @@ demoTest('acceptance 7: a declined card leaves the invoice issued, and a good on
   await page.getByRole('button', { name: 'Pay', exact: true }).click();
   await payWith(page, '4000 0000 0000 0002');
   await expect(page.getByRole('alert')).toHaveText('Your card was declined.');
-  await expect(page.locator('app-fee-stamp').first()).toHaveText('Issued');
+  await expect(page.locator('app-fee-stamp').first()).toHaveText('Unpaid');
 
   await payWith(page, '4242 4242 4242 4242');
   await expect(page.locator('app-fee-stamp').first()).toHaveText('Paid');

@@ -47,7 +47,7 @@ async function mountApi(api: FastifyInstance, runtime: Runtime): Promise<void> {
     origin: PHONE_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     allowedHeaders: ['authorization', 'content-type', 'idempotency-key', 'ngsw-bypass'],
-    exposedHeaders: ['content-disposition', 'retry-after'],
+    exposedHeaders: ['content-disposition', 'date', 'retry-after'],
     maxAge: 7200,
   });
   await api.register(cookie, { hook: false });

@@ -1,5 +1,6 @@
 import { TestBed } from '@angular/core/testing';
 import fc from 'fast-check';
+import { Subject } from 'rxjs';
 import { beforeEach, expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { Bench, noNetwork, refuse, withFakeClock } from './engine.testing';
@@ -40,6 +41,17 @@ test('a write made offline survives a restart and is sent once', async () => {
   await flush();
   expect(bench.callsTo('/notes').map(({ body }) => body)).toEqual([{ text: 'a' }]);
   expect(outbox().pending(write)()).toEqual([]);
+});
+
+test('a refusal that comes after its screen was left is kept for attention', async () => {
+  const left = new Subject<void>();
+  bench.answer = () => {
+    left.next();
+    throw refuse(409, 'published', 'The results are published.');
+  };
+  expect(await send({ id: '7' }, { waitUntil: left })).toEqual({ state: 'queued' });
+  await flush();
+  expect(outbox().needsAttention()).toMatchObject([{ reasons: ['The results are published.'] }]);
 });
 
 test('whatever is lost, refused or restarted, each accepted write applies once and in order for its record', async () => {

@@ -1,4 +1,5 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
+import type { Observable } from 'rxjs';
 import { requestFor, type Input, type Reply, type Route } from '#models/contract';
 import { checkFileSize } from '#models/file-rules';
 import { fieldErrors, invalid, Refusal } from '#models/refusal';
@@ -27,6 +28,8 @@ export interface SendOptions<R extends Route> {
   /** A field that is set to the device's time on every attempt. */
   restamp?: keyof Input<R> & string;
   rows?: BatchRows;
+  /** Ends the wait early, for a caller that can no longer show a refusal. It then goes to "Needs attention". */
+  waitUntil?: Observable<unknown>;
   /** Stored with the entry and uploaded first; its id goes in `field`. */
   attach?: { file: File; field: keyof Input<R> & string; onProgress?: (fraction: number) => void };
 }
@@ -75,6 +78,8 @@ export class Outbox {
       this.sender.waiters.set(entry.id, { settle, onProgress });
       waitAgain();
     });
+    const leaving = options.waitUntil?.subscribe(() => this.sender.waiters.get(entry.id)?.settle({ state: 'queued' }));
+
     try {
       await this.entries.add(owner, entry, options.attach?.file).catch(() => {
         throw new Refusal(507, 'device_full', 'This could not be saved on your device. Free some space and try again.');
@@ -85,6 +90,7 @@ export class Outbox {
       if (options.replaces) await this.entries.remove(owner, options.replaces);
       return outcome as Outcome<Reply<R>>;
     } finally {
+      leaving?.unsubscribe();
       clearTimeout(timer);
       this.sender.waiters.delete(entry.id);
     }

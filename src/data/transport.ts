@@ -4,6 +4,7 @@ import { filter, firstValueFrom, fromEvent, NEVER, takeUntil, tap, timeout } fro
 import { Refusal, type FieldErrors } from '#models/refusal';
 import { apiUrl } from '../config/server';
 import { TIMING } from '../config/timing';
+import { Clock } from './clock';
 import { Connection } from './connection';
 import { Offline } from './offline';
 
@@ -29,14 +30,18 @@ export interface Request extends Transfer {
 @Injectable({ providedIn: 'root' })
 export class Transport {
   private readonly http = inject(HttpClient);
+  private readonly clock = inject(Clock);
   private readonly connection = inject(Connection);
 
   async exchange(request: Request): Promise<HttpResponse<unknown>> {
     request.signal?.throwIfAborted();
+    const askedAtMs = Date.now();
     try {
       const response = await this.send(request);
       if (!isOurs(response, request)) throw new Offline();
       this.connection.online.set(true);
+      // A file may come from the browser's cache, with the date of its first download.
+      if (!request.wantsFile) this.clock.setBy(response.headers.get('Date'), askedAtMs);
       return response;
     } catch (error) {
       request.signal?.throwIfAborted();

@@ -2,6 +2,7 @@ import { Injectable, computed, inject } from '@angular/core';
 import { daysBetween, HOUR_MS, MINUTE_MS } from '#models/days';
 import { formatMoney, type DecimalMark } from '#models/money';
 import { wallClockAt } from '#models/wall-clock';
+import { Clock } from '../data/clock';
 import { Session } from './session';
 
 const DATE_STYLES = {
@@ -19,23 +20,27 @@ const TIME: Intl.DateTimeFormatOptions = { timeStyle: 'short' };
 /** Dates, numbers and money in the device's locale, and in the institution's time zone and currency. */
 @Injectable({ providedIn: 'root' })
 export class Formats {
+  private readonly clock = inject(Clock);
   private readonly session = inject(Session);
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
   private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly relativeFormat = new Intl.RelativeTimeFormat('en', { numeric: 'auto' });
+  private readonly deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   private readonly locale = new Intl.NumberFormat().resolvedOptions().locale;
 
   readonly decimalMark: DecimalMark = (0.5).toLocaleString(this.locale).includes(',') ? ',' : '.';
   readonly timeZone = computed(() => this.session.institution()?.timeZone ?? 'UTC');
   readonly currency = computed(() => this.session.institution()?.currency ?? 'USD');
+  readonly today = computed(() => this.dateOf(this.clock.now()));
 
   /** The institution's calendar date at an instant, as `YYYY-MM-DD`. */
   dateOf(instant: string | number): string {
     return wallClockAt(instant, this.timeZone()).slice(0, 10);
   }
 
-  today(): string {
-    return this.dateOf(Date.now());
+  /** Whether the device would give this instant another time of day than the institution does. */
+  isAwayAt(instant: string): boolean {
+    return wallClockAt(instant, this.deviceZone) !== wallClockAt(instant, this.timeZone());
   }
 
   /** Takes an instant, a plain date or a month. */
@@ -59,7 +64,7 @@ export class Formats {
   /** "5 minutes ago", "tomorrow", "in 3 days"; beyond a month, the date. */
   relative(value: string): string {
     const isInstant = value.includes('T');
-    const ahead = Date.parse(value) - Date.now();
+    const ahead = Date.parse(value) - Date.parse(this.clock.now());
     if (isInstant && Math.abs(ahead) < MINUTE_MS) return 'just now';
     if (isInstant && Math.abs(ahead) < HOUR_MS)
       return this.relativeFormat.format(Math.trunc(ahead / MINUTE_MS), 'minute');

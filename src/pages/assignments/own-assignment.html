@@ -14,7 +14,7 @@
     @let graded = versions[0]?.status === 'graded' ? versions[0] : undefined;
     <div class="sheet figures">
       <app-figure [label]="it.extended ? 'Due, with your extension' : 'Due'" [value]="it.dueAt | day: 'short'">
-        {{ it.dueAt | time }} · {{ it.dueAt | relative }}
+        {{ it.dueAt | time }}{{ formats.isAwayAt(it.dueAt) ? ' campus time' : '' }} · {{ it.dueAt | relative }}
       </app-figure>
       <app-figure label="Marks" [value]="graded?.marks | decimal">out of {{ it.maxMarks | decimal }}</app-figure>
     </div>

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { assignmentsApi, submissionsApi } from '#models/assignments.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
+import { Formats } from '../../services/formats';
 import { Figure } from '../shared/figure';
 import { FileLink } from '../shared/file-link';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -24,6 +25,7 @@ export class OwnAssignmentPage {
   readonly id = input.required<string>();
 
   private readonly pending = inject(Outbox).pending(submissionsApi.submit);
+  protected readonly formats = inject(Formats);
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
 
   /** The newest first, until the server's answer shows them. */

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
 import { isLate, type Assignment } from '#models/assignment';
 import { submissionsApi } from '#models/assignments.api';
+import { Clock } from '../../data/clock';
+import { Drafts } from '../../data/drafts';
 import { Outbox, type SendOptions } from '../../data/outbox';
 import { Attachment } from '../shared/attachment';
 import { Field } from '../shared/field';
@@ -52,6 +54,8 @@ export class SubmitForm {
   readonly assignment = input.required<Assignment>();
   readonly hasSubmitted = input.required<boolean>();
 
+  private readonly clock = inject(Clock);
+  private readonly drafts = inject(Drafts);
   private readonly outbox = inject(Outbox);
   private readonly unsavedWork = inject(UnsavedWork);
   private readonly entry = urlParam('entry');
@@ -59,6 +63,8 @@ export class SubmitForm {
     equal: (a, b) => a?.id === b?.id,
   });
   private readonly isRevising = signal(false);
+  private readonly draftKey = computed(() => `submission.${this.assignment().id}`);
+  private readonly hasLookedForDraft = signal(false);
 
   protected readonly attachment = new Attachment();
   protected readonly newest = computed(() => this.assignment().versions?.[0]);
@@ -86,10 +92,19 @@ export class SubmitForm {
       untracked(() => this.revise({ text: refused.input.text, fileId: refused.file ? null : refused.input.fileId }));
       if (refused.file) void this.outbox.fileOf(refused).then((file) => this.attachment.choose(file));
     });
+    effect(() => {
+      const key = this.draftKey();
+      untracked(() => void this.restoreDraft(key));
+    });
+    effect(() => {
+      // While it is being sent, the outbox holds it.
+      const text = this.form.dirty() && !this.form.busy() ? this.form.value().text : '';
+      if (this.hasLookedForDraft()) void this.drafts.keep(this.draftKey(), text || undefined);
+    });
   }
 
   protected isPastDue(): boolean {
-    return isLate(new Date().toISOString(), this.assignment().dueAt);
+    return isLate(this.clock.now(), this.assignment().dueAt);
   }
 
   protected revise(from: object | undefined = this.newest()): void {
@@ -99,6 +114,15 @@ export class SubmitForm {
 
   protected async cancel(): Promise<void> {
     if (await this.unsavedWork.mayDiscard([this.form])) this.close();
+  }
+
+  private async restoreDraft(key: string): Promise<void> {
+    const text = await this.drafts.read<string>(key);
+    if (text && !this.form.dirty() && !this.refused()) {
+      if (this.hasSubmitted()) this.revise();
+      this.form.patch({ text });
+    }
+    this.hasLookedForDraft.set(true);
   }
 
   private close(): void {

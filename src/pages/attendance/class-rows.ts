@@ -19,8 +19,10 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
     :host {
       display: block;
     }
-    .room {
-      display: inline-block;
+    .when {
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: 12px;
     }
     .row > .what {
       flex-grow: 999;
@@ -42,10 +44,10 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
           @if (session.title) {
             <span class="strong">{{ session.code }} {{ session.title }}</span>
           }
-          <span [class.soft]="session.title" [class.small]="session.title">
+          <span class="when" [class.soft]="session.title" [class.small]="session.title">
             {{ session.start | day: 'weekday' }}, {{ session.start | time }}
             @if (session.room) {
-              <span class="soft room">· {{ session.room }}</span>
+              <span class="soft">{{ session.room }}</span>
             }
           </span>
         </span>
@@ -68,10 +70,8 @@ export class ClassRows {
   readonly heading = input.required<string>();
   readonly classes = input.required<readonly ClassRow[]>();
 
-  private readonly formats = inject(Formats);
   private readonly batches = inject(Outbox).pending(registerApi.sync);
-  /** Read again whenever the classes change. */
-  protected readonly today = computed(() => this.classes() && this.formats.today());
+  protected readonly today = inject(Formats).today;
   protected readonly pendingIds = computed(
     () => new Set(this.batches().map(({ input }) => input.records[0]?.sessionId)),
   );

@@ -1,6 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { attendanceApi } from '#models/attendance.api';
+import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Empty } from '../shared/empty';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -59,13 +60,14 @@ import { StatusStamp } from './status-stamp';
 export class OwnCoursePage {
   readonly id = input.required<string>();
 
+  private readonly clock = inject(Clock);
   private readonly summary = query(attendanceApi.summary, () => ({}));
   protected readonly classes = query(attendanceApi.own, () => ({ id: this.id() }));
   protected readonly course = computed(() => this.summary.data()?.items.find(({ courseId }) => courseId === this.id()));
 
   protected readonly groups = computed(() => {
     const all = this.classes.data()?.items ?? [];
-    const now = new Date().toISOString();
+    const now = this.clock.now();
     const coming = all.filter(({ end, status }) => end > now && !status);
     return [
       { name: 'So far', isPast: true, sessions: all.filter((session) => !coming.includes(session)).reverse() },

@@ -4,18 +4,21 @@ import { isOnRegister, statusIn } from '#models/attendance-book';
 import { registerApi } from '#models/attendance.api';
 import { idsOf } from '#models/ids';
 import { LIMITS } from '#models/limits';
+import { Drafts } from '../../data/drafts';
 import { Outbox, type Pending } from '../../data/outbox';
 import { query } from '../../data/query';
-import { RegisterDrafts, type RegisterDraft } from '../../data/register-drafts';
 import { Formats } from '../../services/formats';
 import { Feedback } from '../shared/feedback';
 
+/** A student's mark that was tapped and not yet saved. */
+type Tap = { status: Status | null; markedAt: string };
+type RegisterDraft = ReadonlyMap<string, Tap>;
 type Batch = Pending<typeof registerApi.sync>;
 
 /** One class's marks as the lecturer sees them: the saved ones, under those in the outbox, under those just tapped. */
 export class RegisterMarks {
   private readonly outbox = inject(Outbox);
-  private readonly drafts = inject(RegisterDrafts);
+  private readonly drafts = inject(Drafts);
   private readonly feedback = inject(Feedback);
   private readonly formats = inject(Formats);
   private readonly batches = this.outbox.pending(registerApi.sync);
@@ -92,7 +95,9 @@ export class RegisterMarks {
       const id = this.sessionId();
       untracked(() => {
         this.draft.set(new Map());
-        void this.drafts.read(id).then((kept) => this.draft.update((tapped) => new Map([...kept, ...tapped])));
+        void this.drafts
+          .read<[string, Tap][]>(`register.${id}`)
+          .then((kept = []) => this.draft.update((tapped) => new Map([...kept, ...tapped])));
       });
     });
   }
@@ -169,6 +174,6 @@ export class RegisterMarks {
 
   private keep(draft: RegisterDraft): void {
     this.draft.set(draft);
-    void this.drafts.keep(this.sessionId(), draft);
+    void this.drafts.keep(`register.${this.sessionId()}`, draft.size > 0 ? [...draft] : undefined);
   }
 }

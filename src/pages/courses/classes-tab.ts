@@ -48,7 +48,7 @@ import { WeeklyClasses } from './weekly-classes';
 })
 export class ClassesTab {
   readonly course = input.required<CourseDetail>();
-  private readonly today = inject(Formats).today();
+  private readonly today = inject(Formats).today;
   protected readonly isStaff = inject(Session).role() !== 'student';
   protected readonly when = urlParam('when');
   protected readonly showsPast = computed(() => this.when() === 'past');
@@ -56,7 +56,7 @@ export class ClassesTab {
   protected readonly shown = computed(() => {
     const { sessions, code } = this.course();
     const chosen = sessions
-      .filter(({ day }) => day < this.today === this.showsPast())
+      .filter(({ day }) => day < this.today() === this.showsPast())
       .map((session) => ({ ...session, code }));
     return this.showsPast() ? chosen.reverse() : chosen;
   });

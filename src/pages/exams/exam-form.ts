@@ -6,6 +6,7 @@ import { areSatTogether, formWindow, type Paper } from '#models/exam';
 import { examFormsApi } from '#models/exam-forms.api';
 import { examsApi } from '#models/exams.api';
 import { idsOf } from '#models/ids';
+import { Clock } from '../../data/clock';
 import { Connection } from '../../data/connection';
 import { query } from '../../data/query';
 import { RouteFormView } from '../shared/form';
@@ -39,6 +40,7 @@ import { ReplacementNotice } from './replacement-notice';
 export class ExamFormPage {
   readonly id = input.required<string>();
 
+  private readonly clock = inject(Clock);
   private readonly navigation = inject(NavController);
   protected readonly online = inject(Connection).online;
   protected readonly threshold = THRESHOLD_PERCENT;
@@ -54,7 +56,7 @@ export class ExamFormPage {
 
   protected readonly isOpen = computed(() => {
     const exam = this.exam.data();
-    return !!exam && formWindow(exam, new Date().toISOString()) === 'open';
+    return !!exam && formWindow(exam, this.clock.now()) === 'open';
   });
   protected readonly chosen = computed(() =>
     (this.exam.data()?.papers ?? []).filter(({ id }) => this.form.value().paperIds.includes(id)),

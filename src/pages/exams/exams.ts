@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { add } from 'ionicons/icons';
 import { EXAM_STATUSES } from '#models/exam';
 import { examsApi, type ExamSummary } from '#models/exams.api';
+import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
@@ -36,6 +37,7 @@ import { EXAM_STAMPS, studentStamp, type StampText } from './stamps';
   templateUrl: './exams.html',
 })
 export class ExamsPage {
+  private readonly clock = inject(Clock);
   private readonly formats = inject(Formats);
   protected readonly api = examsApi;
   protected readonly editor = viewChild(ExamEditor);
@@ -63,7 +65,7 @@ export class ExamsPage {
   protected readonly link = ({ id }: ExamSummary): string => `/exams/${id}`;
 
   protected stamp(exam: ExamSummary): StampText {
-    return this.role === 'student' ? studentStamp(exam, exam.formStatus) : EXAM_STAMPS[exam.status];
+    return this.role === 'student' ? studentStamp(exam, exam.formStatus, this.clock.now()) : EXAM_STAMPS[exam.status];
   }
 
   protected dates({ firstPaper, lastPaper }: ExamSummary): string {

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { formWindow } from '#models/exam';
 import type { ExamDetail } from '#models/exams.api';
+import { Clock } from '../../data/clock';
 import { Formats } from '../../services/formats';
 import { Notice } from '../shared/notice';
 import type { Tone } from '../shared/tone';
@@ -15,11 +16,12 @@ import type { Tone } from '../shared/tone';
 export class FormNotice {
   readonly exam = input.required<ExamDetail>();
 
+  private readonly clock = inject(Clock);
   private readonly formats = inject(Formats);
 
   protected readonly words = computed((): { tone: Tone; heading: string; text: string } => {
     const { form, formOpen, formClose } = this.exam();
-    const window = formWindow(this.exam(), new Date().toISOString());
+    const window = formWindow(this.exam(), this.clock.now());
     const closes = this.formats.dateTime(formClose);
     const change = window === 'open' ? ` You can change the form until ${closes}.` : '';
     switch (form?.status) {

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import { formWindow, isBeingPlanned, paperLabel } from '#models/exam';
 import { examsApi } from '#models/exams.api';
+import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
@@ -73,6 +74,7 @@ import { ReplacementNotice } from './replacement-notice';
 export class OwnExamPage {
   readonly id = input.required<string>();
 
+  private readonly clock = inject(Clock);
   protected readonly isStudent = inject(Session).role() === 'student';
   protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
   protected readonly label = paperLabel;
@@ -103,7 +105,7 @@ export class OwnExamPage {
       {
         label: form ? 'Change form' : 'Fill in the form',
         primary: !isAccepted,
-        hidden: formWindow(exam, new Date().toISOString()) !== 'open' || exam.papers.length === 0,
+        hidden: formWindow(exam, this.clock.now()) !== 'open' || exam.papers.length === 0,
         link: `/exams/${id}/form`,
       },
     ];

@@ -20,12 +20,12 @@ export const FORM_STAMPS: Record<FormStatus, StampText> = {
 };
 
 /** What matters to a student: their form until the exam has been sat, and then their results. */
-export function studentStamp(exam: Exam, form: FormStatus | null): StampText {
+export function studentStamp(exam: Exam, form: FormStatus | null, now: string): StampText {
   if (!isBeingPlanned(exam) && form !== 'accepted') return { label: 'Not registered', tone: 'neutral' };
   if (exam.status === 'published') return { label: 'Results out', tone: 'good' };
   if (exam.status === 'evaluating') return { label: 'Being marked', tone: 'neutral' };
   if (form) return { ...FORM_STAMPS[form], label: `Form ${form}` };
-  const window = formWindow(exam, new Date().toISOString());
+  const window = formWindow(exam, now);
   if (window === 'not-yet') return EXAM_STAMPS.scheduled;
   return window === 'open' ? { label: 'Form to send', tone: 'warn' } : { label: 'No form sent', tone: 'bad' };
 }

@@ -98,7 +98,7 @@ export class InvoiceList {
     const status = {
       name: 'status',
       label: 'Status',
-      options: statuses.filter(({ value }) => this.isAdmin || value !== 'draft'),
+      options: statuses.filter(({ value }) => this.isAdmin || (value !== 'draft' && value !== 'issued')),
     };
     const cohort = {
       name: 'cohortId',

@@ -1,6 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/invoice';
 import { owedBackOf, type Payment, type Refund } from '#models/payment';
+import { Session } from '../../services/session';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';
 
@@ -43,10 +44,14 @@ function paymentMark(payment: Payment): Mark {
 export class FeeStamp {
   readonly of = input.required<Invoice | Payment | Refund>();
 
+  private readonly role = inject(Session).role;
   protected readonly mark = computed((): Mark => {
     const record = this.of();
     if ('paymentId' in record) return refundMark(record);
     if ('surplus' in record) return paymentMark(record);
-    return record.confirming ? ['Confirming', 'warn'] : [INVOICE_LABELS[record.status], INVOICE_TONES[record.status]];
+    if (record.confirming) return ['Confirming', 'warn'];
+    // "Issued" is the office's word, and does not tell a payer that there is something to do.
+    const label = record.status === 'issued' && this.role() !== 'admin' ? 'Unpaid' : INVOICE_LABELS[record.status];
+    return [label, INVOICE_TONES[record.status]];
   });
 }

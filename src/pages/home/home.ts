@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { RouterLink } from '@angular/router';
 import { dashboardApi } from '#models/dashboard.api';
 import { timetableApi } from '#models/timetable.api';
+import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { UserPreferences } from '../../services/preferences';
@@ -59,6 +60,7 @@ import { UpNext } from './up-next';
   `,
 })
 export class HomePage {
+  private readonly clock = inject(Clock);
   private readonly formats = inject(Formats);
   protected readonly session = inject(Session);
   protected readonly preferences = inject(UserPreferences);
@@ -77,10 +79,9 @@ export class HomePage {
     return { ...saved, classes: this.timetable.data()?.items.filter(({ day }) => day === this.formats.today()) };
   });
 
-  /** By the device's clock, and read again whenever the dashboard is. */
+  /** By the device's time zone, since that is where the person is. */
   protected readonly greeting = computed(() => {
-    this.dashboard.data();
-    const hour = new Date().getHours();
+    const hour = new Date(this.clock.now()).getHours();
     return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening';
   });
 

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance';
 import type { Dashboard } from '#models/dashboard.api';
 import type { Tile } from '#models/tiles';
+import { Clock } from '../../data/clock';
 import { Session } from '../../services/session';
 import { ClassRow } from '../shared/class-row';
 import { FORMAT_PIPES } from '../shared/format-pipes';
@@ -20,6 +21,7 @@ import { TileFrame } from './tile';
 export class TileView {
   readonly tile = input.required<Tile>();
   readonly data = input.required<Dashboard>();
+  private readonly clock = inject(Clock);
   protected readonly isStudent = inject(Session).role() === 'student';
   protected readonly threshold = THRESHOLD_PERCENT;
 
@@ -45,6 +47,6 @@ export class TileView {
   });
 
   protected isPast(instant: string): boolean {
-    return Date.parse(instant) <= Date.now();
+    return instant <= this.clock.now();
   }
 }

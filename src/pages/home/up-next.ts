@@ -1,10 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { interval, map } from 'rxjs';
 import type { Dashboard } from '#models/dashboard.api';
 import { shortcutsFor } from '../../config/navigation';
+import { Clock } from '../../data/clock';
 import { Session } from '../../services/session';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 
@@ -35,8 +34,9 @@ import { FORMAT_PIPES } from '../shared/format-pipes';
 export class UpNext {
   readonly classes = input<Dashboard['classes']>();
 
+  private readonly clock = inject(Clock);
   private readonly role = inject(Session).role();
-  private readonly now = toSignal(interval(30_000).pipe(map(() => Date.now())), { initialValue: Date.now() });
+  private readonly now = computed(() => Date.parse(this.clock.now()));
   protected readonly isStudent = this.role === 'student';
   protected readonly shortcuts = this.role ? shortcutsFor(this.role) : [];
   protected readonly next = computed(() =>

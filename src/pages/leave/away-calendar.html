@@ -20,7 +20,7 @@
         <button
           type="button"
           class="day"
-          [class.today]="day.date === today"
+          [class.today]="day.date === today()"
           [style.grid-column]="day.weekday"
           [attr.aria-label]="(day.date | day: 'long') + ': ' + day.away.length + ' away'"
           [attr.aria-pressed]="day.date === chosenDay()"

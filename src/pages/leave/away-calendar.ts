@@ -24,7 +24,7 @@ import { SpanPipe } from './wording';
 })
 export class AwayCalendar {
   protected readonly isAdmin = inject(Session).role() === 'admin';
-  protected readonly today = inject(Formats).today();
+  protected readonly today = inject(Formats).today;
   protected readonly month = monthParam();
   protected readonly departmentId = urlParam('departmentId');
   protected readonly departments = groupOptions('departments', () => this.isAdmin);

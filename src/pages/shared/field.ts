@@ -9,6 +9,7 @@ import {
   model,
   signal,
 } from '@angular/core';
+import { Clock } from '../../data/clock';
 import { Formats } from '../../services/formats';
 import { inputKind, readField, writeField, type FieldContext, type FieldType, type Option } from './field-types';
 import { bindToForm } from './form-binding';
@@ -69,6 +70,7 @@ export class Field<Value = unknown> {
   /** The number may be negative. A phone's decimal keypad has no minus sign. */
   readonly signed = input(false, { transform: booleanAttribute });
 
+  private readonly clock = inject(Clock);
   private readonly formats = inject(Formats);
   protected readonly binding = bindToForm(this.name, this.value);
   /** Why the typed text is no value. */
@@ -88,9 +90,9 @@ export class Field<Value = unknown> {
   }));
 
   protected readonly shownHint = computed(() => {
-    const { timeZone } = this.context();
-    const away = this.type() === 'instant' && timeZone !== new Intl.DateTimeFormat().resolvedOptions().timeZone;
-    return this.hint() ?? (away ? `Campus time (${timeZone.replaceAll('_', ' ')})` : undefined);
+    if (this.type() !== 'instant' || !this.formats.isAwayAt(String(this.value() || this.clock.now())))
+      return this.hint();
+    return `Campus time (${this.formats.timeZone().replaceAll('_', ' ')}). ${this.hint() ?? ''}`.trim();
   });
 
   /** What was typed stays as typed for as long as it means the value. */

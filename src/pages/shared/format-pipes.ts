@@ -1,4 +1,4 @@
-import { Pipe, inject, type PipeTransform } from '@angular/core';
+import { Pipe, computed, inject, type PipeTransform } from '@angular/core';
 import { counted } from '#models/plural';
 import { Formats, type DateStyle } from '../../services/formats';
 
@@ -35,12 +35,16 @@ export class DateTimePipe implements PipeTransform {
   }
 }
 
-@Pipe({ name: 'relative' })
+/** Impure, since its words change with the time. */
+@Pipe({ name: 'relative', pure: false })
 export class RelativePipe implements PipeTransform {
   private readonly formats = inject(Formats);
+  private last?: { value: Maybe<string>; text: () => string };
 
   transform(value: Maybe<string>): string {
-    return orDash(value, (known) => this.formats.relative(known));
+    if (!this.last || this.last.value !== value)
+      this.last = { value, text: computed(() => orDash(value, (known) => this.formats.relative(known))) };
+    return this.last.text();
   }
 }
 

@@ -1,7 +1,8 @@
-import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { needsForm } from '#models/exam';
 import { examsApi } from '#models/exams.api';
+import { Clock } from '../../data/clock';
 import { prefetched } from '../../data/prefetched';
 import { DateTimePipe } from './format-pipes';
 import { Notice } from './notice';
@@ -22,8 +23,9 @@ import { Notice } from './notice';
   `,
 })
 export class FormsToSend {
+  private readonly clock = inject(Clock);
   private readonly exams = prefetched(examsApi.list, {});
   protected readonly due = computed(() =>
-    (this.exams()?.items ?? []).filter((exam) => needsForm(exam, exam.formStatus, new Date().toISOString())),
+    (this.exams()?.items ?? []).filter((exam) => needsForm(exam, exam.formStatus, this.clock.now())),
   );
 }

@@ -68,6 +68,7 @@ export class RouteForm<R extends Route, Fields extends object> {
   private fixed: object = {};
   /** The refused outbox entry that the form is correcting. */
   private replaces: string | undefined;
+  private saving: Promise<unknown> = Promise.resolve();
 
   readonly group: FormGroup;
   readonly value = this.current.asReadonly() as Signal<Fields>;
@@ -162,7 +163,9 @@ export class RouteForm<R extends Route, Fields extends object> {
     this.busy.set(true);
     try {
       const sent = this.current();
-      const outcome = await this.deliver(input as Parsed<R>);
+      const delivery = this.deliver(input as Parsed<R>);
+      this.saving = Promise.allSettled([delivery]);
+      const outcome = await delivery;
       this.start.set(sent);
       this.attempted.set(false);
       this.isOpen.set(false);
@@ -175,6 +178,10 @@ export class RouteForm<R extends Route, Fields extends object> {
     } finally {
       this.busy.set(false);
     }
+  }
+
+  settle(): Promise<unknown> {
+    return this.saving;
   }
 
   errorAt(field: string): string | undefined {

@@ -5,6 +5,8 @@ import { Feedback } from './feedback';
 export interface Draft {
   dirty(): boolean;
   discard(): void;
+  /** Finishes what needs no question, such as a save that is under way. */
+  settle?(): unknown;
 }
 
 /** Knows what has been typed and not saved, and asks before it is lost. */
@@ -26,7 +28,10 @@ export class UnsavedWork {
   }
 
   async mayDiscard(drafts: Iterable<Draft> = this.drafts): Promise<boolean> {
-    const dirty = [...drafts].filter((draft) => draft.dirty());
+    const unsaved = [...drafts].filter((draft) => draft.dirty());
+    // What is on its way cannot be discarded, and its refusal needs the form to show it.
+    await Promise.all(unsaved.map((draft) => draft.settle?.()));
+    const dirty = unsaved.filter((draft) => draft.dirty());
     if (dirty.length === 0) return true;
     const agreed = await this.feedback.confirm({
       title: 'Discard what you typed?',

@@ -1,5 +1,6 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { stateOf, WORK_STATE_LABELS, type StudentWork, type WorkState } from '#models/assignment';
+import { Clock } from '../../data/clock';
 import { Stamp } from './stamp';
 import type { Tone } from './tone';
 
@@ -27,7 +28,8 @@ export class WorkStamps {
   /** A submission or a grade is waiting in the outbox. */
   readonly unsent = input(false);
 
+  private readonly clock = inject(Clock);
   protected readonly tones = TONES;
   protected readonly labels = WORK_STATE_LABELS;
-  protected readonly state = computed(() => stateOf(this.work(), new Date().toISOString()));
+  protected readonly state = computed(() => stateOf(this.work(), this.clock.now()));
 }

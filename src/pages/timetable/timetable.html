@@ -23,7 +23,7 @@
       >
         <ion-icon [icon]="icons.chevronBack" aria-hidden="true" />
       </button>
-      <button type="button" class="button" (click)="show(today)">Today</button>
+      <button type="button" class="button" (click)="show(today())">Today</button>
       <button
         type="button"
         class="button icon"
@@ -51,11 +51,11 @@
   @if (timetable.data()) {
     <div class="sheet flush days" [class.week]="isWeek()">
       @for (entry of days(); track entry.day) {
-        <section [class.today]="entry.day === today">
+        <section [class.today]="entry.day === today()">
           @if (isWeek()) {
             <h3>
               {{ entry.day | day: 'weekday' }}
-              @if (entry.day === today) {
+              @if (entry.day === today()) {
                 <span class="small">Today</span>
               }
             </h3>

@@ -6,6 +6,7 @@ import { addDays, covers, mondayOf } from '#models/days';
 import { date } from '#models/fields';
 import { RECENT_DAYS, type ScheduledClass } from '#models/timetable';
 import { timetableApi } from '#models/timetable.api';
+import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
@@ -33,6 +34,7 @@ const MOST_IN_A_DAY = 200;
   styleUrl: './timetable.scss',
 })
 export class TimetablePage {
+  private readonly clock = inject(Clock);
   private readonly role = inject(Session).role();
   private readonly dayParam = urlParam('day');
   protected readonly formats = inject(Formats);
@@ -45,15 +47,15 @@ export class TimetablePage {
   protected readonly people = PEOPLE;
   protected readonly calendarOpen = signal(false);
 
-  protected readonly today = this.formats.today();
-  protected readonly day = computed(() => date.safeParse(this.dayParam()).data ?? this.today);
+  protected readonly today = this.formats.today;
+  protected readonly day = computed(() => date.safeParse(this.dayParam()).data ?? this.today());
   protected readonly isWeek = computed(() => this.viewParam() !== 'day');
   private readonly week = computed(() => ({ from: mondayOf(this.day()), to: addDays(mondayOf(this.day()), 6) }));
 
   // One answer holds a person's whole timetable, so that any week of it opens offline.
   protected readonly timetable = query(timetableApi.list, () => {
     if (this.isAdmin) return { ...this.week(), personId: this.personId(), q: this.search() };
-    return this.week().from < addDays(this.today, -RECENT_DAYS) ? this.week() : {};
+    return this.week().from < addDays(this.today(), -RECENT_DAYS) ? this.week() : {};
   });
 
   protected readonly title = computed(() =>
@@ -91,7 +93,7 @@ export class TimetablePage {
 
   protected show(day: string): void {
     // A date that is still being typed passes through years such as 0020.
-    if (date.safeParse(day).success) this.dayParam.set(day === this.today ? null : day);
+    if (date.safeParse(day).success) this.dayParam.set(day === this.today() ? null : day);
   }
 
   protected linkTo({ id, courseId, cancelled }: ScheduledClass): string {
@@ -99,7 +101,7 @@ export class TimetablePage {
   }
 
   protected isRunning({ start, end }: ScheduledClass): boolean {
-    const now = new Date().toISOString();
+    const now = this.clock.now();
     return start <= now && now < end;
   }
 }

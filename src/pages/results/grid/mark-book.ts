@@ -1,4 +1,6 @@
 import { computed, inject, Injectable, signal, type Signal } from '@angular/core';
+import { NavigationEnd, Router } from '@angular/router';
+import { filter } from 'rxjs';
 import { paperLabel } from '#models/exam';
 import { markOf, readMark, type Mark } from '#models/mark';
 import { marksApi, type GridRow, type MarkChange } from '#models/marks.api';
@@ -42,6 +44,7 @@ function without<Value>(map: ReadonlyMap<string, Value>, gone: (key: string) => 
 export class MarkBook {
   private readonly outbox = inject(Outbox);
   private readonly formats = inject(Formats);
+  private readonly departures = inject(Router).events.pipe(filter((event) => event instanceof NavigationEnd));
   private readonly drafts = signal<ReadonlyMap<string, Draft>>(new Map());
   /** Changes in the moment between leaving a cell and reaching the outbox. */
   private readonly leaving = signal<readonly MarkChange[]>([]);
@@ -91,7 +94,12 @@ export class MarkBook {
   readonly blankCount = computed(() => this.rows().filter((row) => this.markOf(row) === null).length);
 
   constructor() {
-    inject(UnsavedWork).watch({ dirty: () => this.drafts().size > 0, discard: () => this.drafts.set(new Map()) });
+    inject(UnsavedWork).watch({
+      dirty: () => this.drafts().size > 0,
+      discard: () => this.drafts.set(new Map()),
+      // Back takes no focus from the cell, so nothing has saved it yet.
+      settle: () => this.commit(),
+    });
   }
 
   markOf(row: GridRow): Mark {
@@ -162,7 +170,11 @@ export class MarkBook {
     try {
       const [label, editLink] = [`Marks for ${paperLabel(paper)}`, `/papers/${paper.paperId}/marks`];
       const rows = { field: 'marks', key: 'studentId', names };
-      await this.outbox.send(marksApi.save, { id: paper.paperId, marks }, { label, editLink, rows });
+      await this.outbox.send(
+        marksApi.save,
+        { id: paper.paperId, marks },
+        { label, editLink, rows, waitUntil: this.departures },
+      );
       await this.dismiss(superseded, new Set(Object.keys(names)));
     } catch (error) {
       const problem = problemText(error);
