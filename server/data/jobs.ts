@@ -15,6 +15,16 @@ export function insertJobs(db: Db, jobs: Insertable<Tables['jobs']>[]): Promise<
   );
 }
 
+/** Makes the job with this `onceKey` fall due no later than `latest`. */
+export async function bringJobForward(db: Db, onceKey: string, latest: string): Promise<void> {
+  await db
+    .updateTable('jobs')
+    .set({ runAt: latest })
+    .where('onceKey', '=', onceKey)
+    .where('runAt', '>', latest)
+    .execute();
+}
+
 /** Takes the job that has been due longest. If its process dies, it falls due again when the lease ends. */
 export function leaseJob(db: Db, kinds: string[], now: string, leaseUntil: string): Promise<JobRow | undefined> {
   const due = db

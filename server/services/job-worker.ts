@@ -1,5 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { deleteJob, insertJobs, leaseJob, updateLeasedJob, type JobRow } from '../data/jobs';
+import { bringJobForward, deleteJob, insertJobs, type JobRow, leaseJob, updateLeasedJob } from '../data/jobs';
 import { systemContext } from './context';
 import type { Job } from './jobs';
 import type { Runtime } from './runtime';
@@ -58,12 +58,15 @@ export class JobWorker {
       .catch((err: unknown) => this.runtime.log.warn({ err }, 'The job queue could not be read'));
   };
 
-  private scheduleRecurring(): Promise<void> {
+  private async scheduleRecurring(): Promise<void> {
     const now = this.runtime.clock();
     const rows = this.jobs
       .filter((job) => job.everySeconds)
       .map(({ kind }) => ({ kind, payload: 'null', onceKey: kind, runAt: now, attempts: 0, createdAt: now }));
-    return insertJobs(this.runtime.database, rows);
+    await insertJobs(this.runtime.database, rows);
+    // A clock that was once set ahead would otherwise hold off reminders and daily copies until that date.
+    for (const { kind, everySeconds } of this.jobs)
+      if (everySeconds) await bringJobForward(this.runtime.database, kind, addSeconds(now, everySeconds));
   }
 
   private async fillLanes(): Promise<void> {
