@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { addDays, weekdayOf, WEEKDAYS } from '#models/days';
+import { timetableApi } from '#models/timetable.api';
 import { dayFromToday } from './support/campus';
 import { test } from './support/fixtures';
 import { PHONE, signIn } from './support/screens';
@@ -45,4 +46,24 @@ test('a lecturer timetables a course and cancels a class; the student sees it, o
   await phone.getByRole('button', { name: 'Next week' }).click();
   await expect(phone).toHaveURL(new RegExp(addDays(day, 7)));
   await expect(phone.getByRole('link', { name: /Optics.*Hall A$/ })).toBeVisible();
+});
+
+test('a new room leaves alone the time that a colleague set while its form was open', async ({ page, campus }) => {
+  const lecturer = await campus.person('faculty');
+  const course = await campus.course({ faculty: [lecturer], title: 'Optics' });
+  const [{ api }, day] = [campus.admin, dayFromToday(2)];
+  const times = (start: string, end: string) => ({ start: `${day}T${start}:00.000Z`, end: `${day}T${end}:00.000Z` });
+  const { id } = await api.call(timetableApi.createSession, { id: course.id, ...times('09:00', '10:00') });
+
+  await signIn(page, lecturer, `/timetable?day=${day}`);
+  await page.getByRole('button', { name: /^Change Optics/ }).click();
+  await page.getByText('Move or change room').click();
+  const dialog = page.locator('ion-modal.show-modal');
+  await dialog.getByLabel('Room').fill('Hall B');
+  await api.call(timetableApi.moveSession, { id, ...times('14:00', '15:00') });
+  await dialog.getByLabel('Room').press('Enter');
+  await expect(dialog).toBeHidden();
+  await expect
+    .poll(async () => (await api.call(timetableApi.list, { courseId: course.id })).items)
+    .toMatchObject([{ room: 'Hall B', ...times('14:00', '15:00') }]);
 });

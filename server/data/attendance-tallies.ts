@@ -1,10 +1,10 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { STATUSES, type Status } from '#models/attendance';
+import { IS_BELOW } from '../storage/below-threshold';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
 import { integerAt, jsonRows } from './json-rows';
-import { lockRow } from './locks';
 import { stillEnrolled } from './scopes';
 
 export type TallyRow = Tables['attendanceTallies'];
@@ -48,21 +48,16 @@ export function enrolmentTallies(db: Db, today: string): SelectQueryBuilder<Tabl
     .where(stillEnrolled(today));
 }
 
-export const talliesAmong = prepared((db, { courseIds, studentIds }: { courseIds: string[]; studentIds: string[] }) =>
-  db
-    .selectFrom('attendanceTallies')
-    .select(TALLY_COLUMNS)
-    .where('courseId', 'in', courseIds)
-    .where('studentId', 'in', studentIds),
+export const flaggedTallies = prepared((db, { courseIds }: { courseIds: string[] }) =>
+  db.selectFrom('attendanceTallies').select(TALLY_COLUMNS).where('courseId', 'in', courseIds).where(IS_BELOW),
 );
 
-/** Counts a course's marks afresh. Call it in the same transaction after cancelling or restoring any of its classes. */
+/** Counts a course's marks afresh. The course must be locked. */
 export async function recountAttendance(db: Db, courseId: string): Promise<void> {
   const count = (status: Status): RawBuilder<number> => sql`(
     select count(*) from sessions cross join attendance
     where sessions."courseId" = "attendanceTallies"."courseId" and not cancelled
       and "sessionId" = sessions.id and attendance."studentId" = "attendanceTallies"."studentId" and status = ${status})`;
-  await lockRow(db, 'courses', courseId);
   await db
     .updateTable('attendanceTallies')
     .set({ present: count('present'), late: count('late'), absent: count('absent') })

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { ExamForm, FormStatus } from '#models/exam';
 import type { ListedForm } from '#models/exam-forms.api';
 import type { Page, Paging } from '#models/fields';
@@ -132,12 +131,18 @@ export async function decideForms(db: Db, examId: string, studentIds: string[], 
     .execute();
 }
 
-/** Puts a paper on every form that has one of the others. */
-export async function addToFormsWith(db: Db, paperId: string, otherIds: string[]): Promise<void> {
-  const forms = db
-    .selectFrom('formPapers')
-    .select(['formId', sql<string>`cast(${paperId} as bigint)`.as('paperId')])
+/** Puts all of these papers on every form that has one of them. */
+export async function completeForms(db: Db, paperIds: string[]): Promise<void> {
+  const entries = db
+    .selectFrom(['formPapers', 'papers'])
+    .select(['formId', 'papers.id'])
     .distinct()
-    .where('paperId', 'in', otherIds);
-  await db.insertInto('formPapers').columns(['formId', 'paperId']).expression(forms).execute();
+    .where('paperId', 'in', paperIds)
+    .where('papers.id', 'in', paperIds);
+  await db
+    .insertInto('formPapers')
+    .columns(['formId', 'paperId'])
+    .expression(entries)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

@@ -1,7 +1,7 @@
-import type { institutionApi } from '#models/institution.api';
-import { invalid } from '#models/refusal';
+import { institutionApi } from '#models/institution.api';
+import { found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
-import { updateInstitution } from '../data/institution';
+import { findCampus, updateInstitution } from '../data/institution';
 import { hasInvoices } from '../data/invoices';
 import { hasPayslips } from '../data/payslips';
 import { audit } from './audit';
@@ -9,25 +9,26 @@ import type { Handlers } from './handlers';
 import { isKnownTimeZone } from './time';
 import { tell } from './transaction';
 import { followZone } from './timetable/weekly-classes';
+import { mergeEdit } from './merge-edit';
+import { lockName } from '../data/locks';
 
 export const institutionHandlers: Handlers<typeof institutionApi> = {
-  async update(tx, institution) {
+  async update(tx, edit) {
+    await lockName(tx.db, 'institution');
+    const before = found(await findCampus(tx.db), 'institution').institution;
+    const institution = mergeEdit(institutionApi.update, edit, before);
     if (!isKnownTimeZone(institution.timeZone)) throw invalid({ timeZone: 'Choose a time zone from the list.' });
-    if (
-      institution.currency !== tx.institution.currency &&
-      ((await hasInvoices(tx.db)) || (await hasPayslips(tx.db)))
-    ) {
+    if (institution.currency !== before.currency && ((await hasInvoices(tx.db)) || (await hasPayslips(tx.db)))) {
       throw invalid({
-        currency: `There are invoices or payslips in ${tx.institution.currency}, so the currency cannot change.`,
+        currency: `There are invoices or payslips in ${before.currency}, so the currency cannot change.`,
       });
     }
     await updateInstitution(tx.db, institution);
-    if (institution.timeZone !== tx.institution.timeZone)
-      await followZone({ ...tx, institution }, tx.institution.timeZone);
+    if (institution.timeZone !== before.timeZone) await followZone({ ...tx, institution }, before.timeZone);
     await audit(tx, {
       action: 'institution.update',
       summary: "Changed the institution's details",
-      details: { from: tx.institution, to: institution },
+      details: { from: before, to: institution },
     });
     tell(tx, { roles: ROLES });
     return institution;

@@ -2,7 +2,7 @@ import { groupBy } from '#models/group-by';
 import { idsOf } from '#models/ids';
 import { describeSpan, leaveDays, leaveErrors, monthSpan, useOfAllowance } from '#models/leave';
 import type { LeaveRequest } from '#models/leave-request';
-import type { leaveApi } from '#models/leave.api';
+import { leaveApi } from '#models/leave.api';
 import { counted } from '#models/plural';
 import { conflict, found, invalid, notFound } from '#models/refusal';
 import { ADMIN, STAFF } from '#models/roles';
@@ -18,7 +18,7 @@ import {
   moveLeave,
   saveAllowances,
 } from '../data/leave';
-import { lockRow } from '../data/locks';
+import { lockName, lockRow } from '../data/locks';
 import { wholeList } from '../data/paging';
 import { recipientIds } from '../data/recipients';
 import { audit, type AuditEntry } from './audit';
@@ -26,6 +26,7 @@ import type { Context, Tx } from './context';
 import type { Handlers } from './handlers';
 import { notify } from './notify';
 import { tell } from './transaction';
+import { mergeEdit } from './merge-edit';
 
 const CLASSES_LISTED = 20;
 
@@ -169,8 +170,11 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
     return { decided, skipped: ids.length - decided };
   },
 
-  async setAllowances(tx, allowances) {
-    const details = { from: await findAllowances(tx.db), to: allowances };
+  async setAllowances(tx, edit) {
+    await lockName(tx.db, 'leave allowances');
+    const before = await findAllowances(tx.db);
+    const allowances = mergeEdit(leaveApi.setAllowances, edit, before);
+    const details = { from: before, to: allowances };
     await saveAllowances(tx.db, allowances);
     await audit(tx, { action: 'leave.allowances', summary: 'Changed the yearly leave allowances', details });
     tell(tx, { roles: STAFF });

@@ -1,6 +1,6 @@
 import { found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
-import type { termsApi } from '#models/terms.api';
+import { termsApi } from '#models/terms.api';
 import { lockRow } from '../data/locks';
 import { liveCourseIds } from '../data/papers';
 import { deleteTerm, findTerm, findTermNamed, insertTerm, listTerms, updateTerm } from '../data/terms';
@@ -9,6 +9,7 @@ import type { Tx } from './context';
 import type { Handlers } from './handlers';
 import { tell } from './transaction';
 import { followTerm } from './timetable/weekly-classes';
+import { mergeEdit } from './merge-edit';
 
 async function checkNameIsFree({ db }: Tx, name: string, ownId?: string): Promise<void> {
   const other = await findTermNamed(db, name);
@@ -23,9 +24,10 @@ export const termsHandlers: Handlers<typeof termsApi> = {
     return insertTerm(tx.db, term);
   },
 
-  async update(tx, term) {
-    await lockRow(tx.db, 'terms', term.id);
-    const before = found(await findTerm(tx.db, term.id), 'term');
+  async update(tx, edit) {
+    await lockRow(tx.db, 'terms', edit.id);
+    const before = found(await findTerm(tx.db, edit.id), 'term');
+    const term = mergeEdit(termsApi.update, edit, before);
     await checkNameIsFree(tx, term.name, term.id);
     await updateTerm(tx.db, term);
     await followTerm(tx, await liveCourseIds(tx.db, term.id), before, term);

@@ -30,8 +30,8 @@ export function isSameMark(a: AttendanceMark, b: AttendanceMark): boolean {
 
 /** Whether a mark from the register replaces the one that stands. */
 export function replaces(arriving: AttendanceMark, standing: AttendanceMark): boolean {
-  // These only fill gaps, and there was no gap if a lecturer's mark was still on its way.
-  if (standing.source !== 'register') return true;
+  // These only fill gaps, and there was no gap if a lecturer's mark was still on its way. A clearing left one.
+  if (standing.source !== 'register') return arriving.status !== null || arriving.markedMs >= standing.markedMs;
   // A slow request makes its marks look newer, which must not reorder two marks made on one device.
   const drift = arriving.markedMs - arriving.deviceMs - (standing.markedMs - standing.deviceMs);
   const sharesClock = arriving.markedBy === standing.markedBy && Math.abs(drift) < LONGEST_TRANSIT_MS;

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { exam, examForm, paper, scheduledPaper } from './exam';
-import { byId, date, id, instant, nothing, pageOf, paging } from './fields';
+import { asOpened, byId, date, id, instant, nothing, pageOf, paging } from './fields';
 import { ADMIN, ROLES } from './roles';
 
 const examDetails = { name: exam.shape.name, formOpen: instant, formClose: instant };
@@ -95,7 +95,7 @@ export const examsApi = {
     method: 'PUT',
     path: '/exams/:id',
     summary: 'Rename an exam or move its form window',
-    input: z.object({ id, ...examDetails }).check(windowInOrder),
+    input: z.object({ id, ...examDetails, ...asOpened(examDetails) }).check(windowInOrder),
     reply: exam,
   },
   remove: {
@@ -161,7 +161,7 @@ export const papersApi = {
     method: 'PUT',
     path: '/papers/:id',
     summary: 'Edit a paper',
-    input: z.object({ id, ...paperDetails }),
+    input: z.object({ id, ...paperDetails, ...asOpened(paperDetails) }),
     reply: paper,
   },
   remove: {

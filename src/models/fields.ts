@@ -87,6 +87,13 @@ export const byId = z.object({ id });
 /** The input or reply of a route that has none. */
 export const nothing = z.object({});
 
+/** Spread into the input of a route that replaces a record: these fields as they were when the form was opened. */
+export function asOpened<Shape extends z.core.$ZodShape>(
+  fields: Shape,
+): { opened: z.ZodMiniOptional<z.ZodMiniObject<Shape>> } {
+  return { opened: z.optional(z.object(fields) as z.ZodMiniObject<Shape>) };
+}
+
 /** Spread into the input of every list. */
 export const paging = {
   limit: z._default(z.int().check(z.gte(1), z.lte(LIMITS.pageRows)), 50),

@@ -1,4 +1,6 @@
+import * as z from 'zod/mini';
 import type { Api } from './contract';
+import { asOpened } from './fields';
 import { institution } from './institution';
 import { ADMIN } from './roles';
 
@@ -10,7 +12,7 @@ export const institutionApi = {
     roles: ADMIN,
     offline: 'online',
     tags: ['institution', 'timetable'],
-    input: institution,
+    input: z.extend(institution, asOpened(institution.shape)),
     reply: institution,
   },
 } satisfies Api;

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { AGES, collectionReport, collectionScope, FIGURES } from './collection';
 import type { Api } from './contract';
 import { feePlan } from './fee-run';
-import { byId, date, id, instant, nothing, pageOf, paging, paragraph, text } from './fields';
+import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, text } from './fields';
 import { balance, invoice, invoiceDetail, invoiceLines, INVOICE_STATUSES } from './invoice';
 import { ADMIN } from './roles';
 
@@ -62,7 +62,7 @@ export const invoicesApi = {
     offline: 'queue',
     path: '/invoices/:id',
     summary: 'Edit a draft',
-    input: z.extend(draft, { id }),
+    input: z.extend(draft, { id, ...asOpened(draft.shape) }),
     reply: invoiceDetail,
   },
   issue: {

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, date, id, ids, instant, month, nothing, pageOf, paging, paragraph } from './fields';
+import { asOpened, byId, date, id, ids, instant, month, nothing, pageOf, paging, paragraph } from './fields';
 import {
   absence,
   allowances,
@@ -113,7 +113,7 @@ export const leaveApi = {
     roles: ADMIN,
     path: '/leave-allowances',
     summary: 'Set the yearly allowance of each type of leave',
-    input: allowances,
+    input: z.extend(allowances, asOpened(allowances.shape)),
     reply: allowances,
   },
 } satisfies Api;

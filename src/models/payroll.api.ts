@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, id, month, nothing, pageOf, paging, paragraph } from './fields';
+import { asOpened, byId, id, month, nothing, pageOf, paging, paragraph } from './fields';
 import { applying, importReport } from './import-report';
 import { givenPay, payslip, payTotals } from './payslip';
 import { ADMIN, STAFF } from './roles';
 
+const { earningLines, deductionLines } = givenPay.shape;
 const byMonth = z.object({ month });
 const count = z.object({ count: z.number() });
 
@@ -58,7 +59,11 @@ export const payslipsApi = {
     method: 'PUT',
     path: '/payslips/:id',
     summary: "Replace a payslip's amounts. After release this is a revision, and needs a reason",
-    input: z.extend(givenPay, { id, reason: z._default(paragraph(500), '') }),
+    input: z.extend(givenPay, {
+      id,
+      reason: z._default(paragraph(500), ''),
+      ...asOpened({ earningLines, deductionLines }),
+    }),
     reply: payslip,
   },
   remove: {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { term } from './course';
-import { byId, id, nothing, pageOf, paging } from './fields';
+import { asOpened, byId, id, nothing, pageOf, paging } from './fields';
 import { ADMIN, ROLES } from './roles';
 
 const details = { name: term.shape.name, start: term.shape.start, end: term.shape.end };
@@ -36,7 +36,7 @@ export const termsApi = {
     method: 'PUT',
     path: '/terms/:id',
     summary: 'Edit a term',
-    input: z.object({ id, ...details }).check(inOrder),
+    input: z.object({ id, ...details, ...asOpened(details) }).check(inOrder),
     reply: term,
   },
   remove: {

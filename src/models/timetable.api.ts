@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { DAY_MS, daysBetween } from './days';
-import { byId, date, id, instant, nothing, pageOf, paging, paragraph, wallClockTime } from './fields';
+import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, wallClockTime } from './fields';
 import { applying, importReport } from './import-report';
 import { ADMIN, ROLES, STAFF } from './roles';
 import { clash, classSession, holiday, LONGEST_SPAN_DAYS, pattern, room, scheduledClass, weekday } from './timetable';
@@ -19,10 +19,9 @@ const datesInOrder = z.refine<{ from?: string | null; to?: string | null }>(
   { path: ['to'], error: `The last day must be on or after the first, and within ${LONGEST_SPAN_DAYS} days of it.` },
 );
 
-const when = { id, start: instant, end: instant, room: z.optional(room) };
+const when = { start: instant, end: instant, room: z.optional(room) };
 const note = z.nullish(paragraph(300));
 const weekly = {
-  id,
   weekday,
   startTime: wallClockTime,
   endTime: wallClockTime,
@@ -62,7 +61,7 @@ export const timetableApi = {
     roles: STAFF,
     offline: 'online',
     input: z
-      .object({ ...weekly, sessionId: z.optional(id), patternId: z.optional(id) })
+      .object({ id, ...weekly, sessionId: z.optional(id), patternId: z.optional(id) })
       .check(timesInOrder, datesInOrder),
     reply: z.object({ clashes }),
   },
@@ -72,7 +71,7 @@ export const timetableApi = {
     path: '/courses/:id/sessions',
     summary: 'Add one class; clashes are warnings',
     status: 201,
-    input: z.object(when).check(lastsUpToADay),
+    input: z.object({ id, ...when }).check(lastsUpToADay),
     reply: placedSession,
   },
   moveSession: {
@@ -80,7 +79,7 @@ export const timetableApi = {
     method: 'PUT',
     path: '/sessions/:id',
     summary: 'Move a class, and tell its students',
-    input: z.object({ ...when, note }).check(lastsUpToADay),
+    input: z.object({ id, ...when, note, ...asOpened(when) }).check(lastsUpToADay),
     reply: placedSession,
   },
   cancelSession: {
@@ -116,7 +115,7 @@ export const patternsApi = {
     path: '/courses/:id/patterns',
     summary: 'Add a weekly class, by default for the whole term',
     status: 201,
-    input: z.object(weekly).check(timesInOrder, datesInOrder),
+    input: z.object({ id, ...weekly }).check(timesInOrder, datesInOrder),
     reply: placedPattern,
   },
   update: {
@@ -124,7 +123,7 @@ export const patternsApi = {
     method: 'PUT',
     path: '/patterns/:id',
     summary: 'Change a weekly class from now on; classes that are past or marked stay',
-    input: z.object(weekly).check(timesInOrder, datesInOrder),
+    input: z.object({ id, ...weekly, ...asOpened(weekly) }).check(timesInOrder, datesInOrder),
     reply: placedPattern,
   },
   remove: {

@@ -1,30 +1,19 @@
-import {
-  isFlagged,
-  standingOf,
-  STATUS_LABELS,
-  tallyOf,
-  THRESHOLD_PERCENT,
-  type Status,
-  type Tally,
-} from '#models/attendance';
+import { STATUS_LABELS, tallyOf, type Status } from '#models/attendance';
 import { groupBy } from '#models/group-by';
 import { counted } from '#models/plural';
 import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../../data/attendance-marks';
-import { addToTallies, talliesAmong, type TallyRow } from '../../data/attendance-tallies';
+import { addToTallies, type TallyRow } from '../../data/attendance-tallies';
 import { audit, type AuditEntry } from '../audit';
 import type { Tx } from '../context';
-import { notify } from '../notify';
 import { describeDate } from '../time';
 import { tell } from '../transaction';
+import { alertNewlyFlagged } from './attendance-alerts';
 
 export interface AttendanceChange {
   session: ClassRow;
   before: MarkRow | undefined;
   after: MarkRow;
 }
-
-/** One early absence is not worth an alert. */
-const CLASSES_BEFORE_ALERT = 4;
 
 export function keyOf(ownerId: string, studentId: string): string {
   return `${ownerId} ${studentId}`;
@@ -41,7 +30,9 @@ export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise
   await audit(tx, auditEntriesOf(changes));
 
   const courses = new Map(changes.map(({ session }) => [session.courseId, session]));
-  await alertNewlyFlagged(tx, courses, differences);
+  await alertNewlyFlagged(tx, [...courses.values()], ({ courseId, studentId }) =>
+    differences.get(keyOf(courseId, studentId)),
+  );
   for (const courseId of courses.keys()) tell(tx, { courseId, only: 'faculty' });
   tell(tx, { userIds: marks.map(({ studentId }) => studentId) });
 }
@@ -87,29 +78,4 @@ function auditEntriesOf(changes: AttendanceChange[]): AuditEntry[] {
     });
   }
   return entries;
-}
-
-async function alertNewlyFlagged(
-  tx: Tx,
-  courses: Map<string, ClassRow>,
-  differences: Map<string, TallyRow>,
-): Promise<void> {
-  const studentIds = [...differences.values()].filter(({ absent }) => absent > 0).map(({ studentId }) => studentId);
-  if (studentIds.length === 0) return;
-  const deservesAlert = (attended: number, held: number): boolean =>
-    held >= CLASSES_BEFORE_ALERT && isFlagged(attended, held);
-  const crossed = (await talliesAmong(tx.db, { courseIds: [...courses.keys()], studentIds })).filter((tally) => {
-    const added: Tally = differences.get(keyOf(tally.courseId, tally.studentId)) ?? tallyOf([]);
-    const [now, step] = [standingOf(tally), standingOf(added)];
-    return deservesAlert(now.attended, now.held) && !deservesAlert(now.attended - step.attended, now.held - step.held);
-  });
-  for (const { courseId, code } of courses.values()) {
-    await notify(tx, {
-      to: { userIds: crossed.filter((tally) => tally.courseId === courseId).map(({ studentId }) => studentId) },
-      topic: 'classes',
-      title: `Check your attendance in ${code}`,
-      body: `It has fallen below ${THRESHOLD_PERCENT}%. See how many classes would bring it back.`,
-      link: `/attendance/${courseId}`,
-    });
-  }
 }

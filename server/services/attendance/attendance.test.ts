@@ -118,3 +118,27 @@ test('the grid and its export hold each mark, and a name that looks like a formu
     '',
   ]);
 });
+
+test('a student who is below 75% on attending the fourth class is alerted, once', async () => {
+  const { students, course, addClass, mark } = await teaching(campus, 1);
+  const counts = [];
+  for (const status of ['absent', 'absent', 'present', 'present', 'absent']) {
+    await mark(await addClass(counts.length - 5), [status]);
+    counts.push((await campus.noticesOf(students[0], 'classes')).length);
+  }
+  expect(counts).toEqual([0, 0, 0, 1, 1]);
+  expect(await campus.noticesOf(students[0], 'classes')).toEqual([`Check your attendance in ${course.code}`]);
+});
+
+test.each(['cancelled', 'cleared'])('a student is alerted when a class that they attended is %s', async (how) => {
+  const { students, addClass, mark } = await teaching(campus, 1);
+  const ids: string[] = [];
+  for (const status of ['present', 'present', 'present', 'present', 'present', 'present', 'absent', 'absent']) {
+    ids.push(await addClass(ids.length - 9));
+    await mark(ids.at(-1), [status]);
+  }
+  expect(await campus.noticesOf(students[0], 'classes')).toEqual([]);
+  if (how === 'cancelled') await campus.admin.call(timetableApi.cancelSession, { id: ids[0] });
+  else await mark(ids[0], [null]);
+  expect(await campus.noticesOf(students[0], 'classes')).toHaveLength(1);
+});

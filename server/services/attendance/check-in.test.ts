@@ -81,3 +81,14 @@ test("a lecturer's marks that were still on their way replace what check-in fill
     { status: 'present', source: 'check-in', markerName: students[0].user.name },
   ]);
 });
+
+test("a row that a lecturer's phone cleared while offline keeps the check-in that came later", async () => {
+  const { students, id, mark, statuses, enter } = await opened(1);
+  campus.clock.set(at('09:00:10'));
+  await enter(students[0]);
+  campus.clock.set(at('09:20:00'));
+  await mark(id, [null], { markedAt: at('09:00:05'), sentAt: campus.clock.now() });
+  expect(await statuses(id)).toEqual(['present']);
+  await mark(id, [null]);
+  expect(await statuses(id)).toEqual([null]);
+});

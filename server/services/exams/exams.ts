@@ -1,6 +1,6 @@
 import { addDays } from '#models/days';
 import { nextStatus, type Exam } from '#models/exam';
-import type { ExamDetail, examsApi } from '#models/exams.api';
+import { type ExamDetail, examsApi } from '#models/exams.api';
 import { idsOf } from '#models/ids';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
@@ -30,6 +30,7 @@ import { describeInstant, instantAt } from '../time';
 import { tell } from '../transaction';
 import { findPaperClashes } from './clashes';
 import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, peopleAt, withCandidateCounts } from './sitters';
+import { mergeEdit } from '../merge-edit';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
 const DAYS_AHEAD = 730;
@@ -116,8 +117,9 @@ export const examsHandlers: Handlers<typeof examsApi> = {
     return found(await findExam(tx.db, await insertExam(tx.db, details)), 'exam');
   },
 
-  async update(tx, { id, ...details }) {
-    const exam = await lockUnpublishedExam(tx, id);
+  async update(tx, edit) {
+    const exam = await lockUnpublishedExam(tx, edit.id);
+    const { id, ...details } = mergeEdit(examsApi.update, edit, exam);
     await updateExam(tx.db, id, details);
     if (exam.status !== 'draft') tell(tx, { roles: ROLES });
     return { ...exam, ...details };

@@ -1,12 +1,12 @@
 import { areSatTogether, MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exam';
-import type { papersApi } from '#models/exams.api';
+import { papersApi } from '#models/exams.api';
 import { idsOf } from '#models/ids';
 import { counted } from '#models/plural';
 import { found, invalid } from '#models/refusal';
 import { ROLES } from '#models/roles';
 import { fold } from '#models/search';
 import { findOwnCourse } from '../../data/courses';
-import { addToFormsWith } from '../../data/exam-forms';
+import { completeForms } from '../../data/exam-forms';
 import { findExam } from '../../data/exams';
 import { highestMark } from '../../data/marks';
 import {
@@ -30,6 +30,7 @@ import { describeInstant } from '../time';
 import { tell } from '../transaction';
 import { lockUnpublishedExam } from './exams';
 import { entitledSitters, everyoneIn, peopleAt, withCandidateCounts } from './sitters';
+import { mergeEdit } from '../merge-edit';
 
 function checkRoomFor(papers: number): void {
   if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });
@@ -46,6 +47,11 @@ function checkIsDistinct(paper: PaperDetails & { courseId: string }, others: Pap
   );
   if (twin)
     throw invalid({ name: `${paperLabel(twin)} is in this exam already. Give this paper its own name.` }, 'duplicate');
+}
+
+/** Otherwise a student would be graded on only a part of the course. */
+function keepTogether({ db }: Tx, paper: Paper, others: Paper[]): Promise<void> {
+  return completeForms(db, idsOf([paper, ...others.filter((other) => areSatTogether(other, paper))]));
 }
 
 async function lockPaper(tx: Tx, id: string): Promise<{ exam: Exam; paper: Paper }> {
@@ -98,7 +104,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     checkIsDistinct(details, others);
     const [id = ''] = await insertPapers(tx.db, [{ ...details, examId }]);
     const paper = found(await findPaper(tx.db, id), 'paper');
-    await addToFormsWith(tx.db, id, idsOf(others.filter((other) => areSatTogether(other, paper))));
+    await keepTogether(tx, paper, others);
     await announceAdded(
       tx,
       exam,
@@ -130,17 +136,17 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     return { added: added.size };
   },
 
-  async update(tx, { id, ...details }) {
-    const { exam, paper: before } = await lockPaper(tx, id);
+  async update(tx, edit) {
+    const { exam, paper: before } = await lockPaper(tx, edit.id);
+    const { id, ...details } = mergeEdit(papersApi.update, edit, before);
     const paper = { ...before, ...details };
     checkHasTime(exam, paper);
-    checkIsDistinct(
-      paper,
-      (await papersOf(tx.db, exam.id)).filter((other) => other.id !== id),
-    );
+    const others = (await papersOf(tx.db, exam.id)).filter((other) => other.id !== id);
+    checkIsDistinct(paper, others);
     const highest = await highestMark(tx.db, id);
     if (paper.maxMarks < highest) throw invalid({ maxMarks: `A candidate already has ${highest}.` });
     await updatePaper(tx.db, id, details);
+    if (paper.retake !== before.retake) await keepTogether(tx, paper, others);
     await audit(tx, {
       action: 'paper.update',
       recordId: id,

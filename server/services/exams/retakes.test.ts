@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi } from '#models/exams.api';
+import { examsApi, papersApi } from '#models/exams.api';
 import { resultsApi } from '#models/results.api';
 import { termsApi } from '#models/terms.api';
 import { startCampus } from '../../campus.testing';
@@ -53,4 +53,20 @@ test('a repeated course and its retake in one exam are two attempts, so missing 
     { grade: 'A', counts: true },
     { code: 'AB', counts: false },
   ]);
+});
+
+test('a paper that was ticked as a retake by mistake joins its course on every form once it is corrected', async () => {
+  const campus = await startCampus();
+  const students = await campus.people('student', 2);
+  const { id: courseId } = await campus.course({ students });
+  const { id, papers, paperIds } = await examWith(campus, [
+    { courseId, name: 'Theory' },
+    { courseId, name: 'Practical', retake: true },
+  ]);
+  for (const [index, student] of students.entries())
+    await student.call(examFormsApi.submit, { id, paperIds: [paperIds[index]] });
+
+  await campus.admin.call(papersApi.update, { ...papers[1], retake: false });
+  const { items } = await campus.admin.call(examFormsApi.list, { id });
+  expect(items.map((form) => form.paperIds)).toEqual([paperIds, paperIds]);
 });

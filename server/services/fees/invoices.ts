@@ -1,6 +1,6 @@
 import type { Parsed } from '#models/contract';
 import { titleFrom, totalOf, type InvoiceDetail } from '#models/invoice';
-import type { invoicesApi } from '#models/invoices.api';
+import { invoicesApi } from '#models/invoices.api';
 import { formatMoney } from '#models/money';
 import { found, invalid } from '#models/refusal';
 import { retireLiveIntents } from '../../data/card-intents';
@@ -17,6 +17,7 @@ import { cancelBeforeVoiding } from './card-checks';
 import { invoicePdf, invoiceReceiptPdf } from './documents';
 import { auditInvoice, checkAllows, lockInvoice, notifyAbout } from './ledger';
 import { reporting } from '../reporting';
+import { mergeEdit } from '../merge-edit';
 
 type Draft = Parsed<typeof invoicesApi.create>;
 type DraftRow = Omit<Draft, 'items'> & {
@@ -61,8 +62,9 @@ export const invoicesHandlers: Handlers<typeof invoicesApi> = {
     return invoice;
   },
 
-  async update(tx, { id, ...draft }) {
-    const before = await lockInvoice(tx, id, 'edit');
+  async update(tx, edit) {
+    const before = await lockInvoice(tx, edit.id, 'edit');
+    const { id, ...draft } = mergeEdit(invoicesApi.update, edit, before);
     await updateInvoice(tx.db, id, await draftRow(tx, draft));
     const details = changedFields(before, draft);
     await auditInvoice(tx, before, { action: 'invoice.edit', summary: 'Edited a draft invoice', details });

@@ -1,5 +1,5 @@
 import { idsOf } from '#models/ids';
-import type { payslipsApi } from '#models/payroll.api';
+import { payslipsApi } from '#models/payroll.api';
 import {
   isSamePay,
   payErrors,
@@ -30,6 +30,7 @@ import { Download, type Handlers } from '../handlers';
 import { notify } from '../notify';
 import { describeMonth } from '../time';
 import { amountsOf, draftsOf, lockPayroll, titleOf } from './changes';
+import { mergeEdit } from '../merge-edit';
 
 function checkedPay(given: GivenPay): Pay {
   const errors = payErrors(given);
@@ -76,10 +77,11 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
     return slip;
   },
 
-  async update(tx, { id, reason, ...given }) {
-    const pay = checkedPay(given);
+  async update(tx, edit) {
     await lockPayroll(tx);
-    const before = found(await findPayslip(tx, id), 'payslip');
+    const before = found(await findPayslip(tx, edit.id), 'payslip');
+    const { id, reason, ...given } = mergeEdit(payslipsApi.update, edit, before);
+    const pay = checkedPay(given);
     const entry = {
       recordId: id,
       personId: before.userId,

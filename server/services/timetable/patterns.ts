@@ -2,7 +2,7 @@ import type { Reply } from '#models/contract';
 import { idsOf } from '#models/ids';
 import { found, invalid } from '#models/refusal';
 import { describeWeekly, sameWeeklySlot, type Pattern } from '#models/timetable';
-import type { patternsApi } from '#models/timetable.api';
+import { patternsApi } from '#models/timetable.api';
 import { findCourse, findOwnCourse } from '../../data/courses';
 import { lockRow } from '../../data/locks';
 import { wholeList } from '../../data/paging';
@@ -16,9 +16,15 @@ import { importTimetable } from './timetable-import';
 import { timetableTemplate } from './timetable-sheet';
 import { tell } from '../transaction';
 import { announceNewSlot, meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
+import { mergeEdit } from '../merge-edit';
+
+/** A course's weekly classes change one at a time: classes follow their pattern only from the times that it last had. */
+async function lockPattern(tx: Tx, id: string): Promise<Pattern> {
+  await lockRow(tx.db, 'courses', found(await findOwnPattern(tx, id), 'weekly class').courseId);
+  return found(await findOwnPattern(tx, id), 'weekly class');
+}
 
 async function checkIsNew(tx: Tx, pattern: Omit<Pattern, 'id'>, ownId?: string): Promise<void> {
-  await lockRow(tx.db, 'courses', pattern.courseId);
   const twin = (await listPatterns(tx.db, { courseIds: [pattern.courseId] })).find(
     (other) => other.id !== ownId && sameWeeklySlot(other, pattern),
   );
@@ -42,6 +48,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   },
 
   async create(tx, { id: courseId, room = null, ...weekly }) {
+    await lockRow(tx.db, 'courses', courseId);
     const course = found(await findCourse(tx, courseId), 'course');
     const details = { ...weekly, ...spanWithin(course, weekly), room, courseId };
     await checkIsNew(tx, details);
@@ -51,8 +58,9 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     return withClashes(tx, found(patterns[0], 'weekly class'));
   },
 
-  async update(tx, { room = null, ...weekly }) {
-    const before = found(await findOwnPattern(tx, weekly.id), 'weekly class');
+  async update(tx, edit) {
+    const before = await lockPattern(tx, edit.id);
+    const { room = null, ...weekly } = mergeEdit(patternsApi.update, edit, before);
     const { courseId } = before;
     const course = found(await findCourse(tx, courseId), 'course');
     const after = { ...weekly, ...spanWithin(course, weekly), room, courseId };
@@ -64,7 +72,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   },
 
   async remove(tx, { id, withPast }) {
-    const pattern = found(await findOwnPattern(tx, id), 'weekly class');
+    const pattern = await lockPattern(tx, id);
     const { id: courseId, code } = found(await findOwnCourse(tx, pattern.courseId), 'course');
     const unmarked = await listUnmarkedPatternSessions(tx.db, { patternIds: [id] });
     const coming = unmarked.filter(({ start }) => start > tx.now);

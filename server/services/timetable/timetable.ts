@@ -3,8 +3,7 @@ import { addDays, mondayOf } from '#models/days';
 import { conflict, found } from '#models/refusal';
 import { searchFor } from '#models/search';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable';
-import type { timetableApi } from '#models/timetable.api';
-import { recountAttendance } from '../../data/attendance-tallies';
+import { timetableApi } from '#models/timetable.api';
 import { findCourse, findOwnCourse } from '../../data/courses';
 import { listHolidays } from '../../data/holidays';
 import { lockRow } from '../../data/locks';
@@ -20,6 +19,8 @@ import { notify } from '../notify';
 import { dateIn, describeInstant } from '../time';
 import { tell } from '../transaction';
 import { meetingPlanner, spanWithin } from './weekly-classes';
+import { mergeEdit } from '../merge-edit';
+import { recountCourse } from '../attendance/attendance-alerts';
 
 async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
   const session = found(await findOwnSession(tx, id), 'class');
@@ -79,8 +80,10 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     return withClashes(tx, id);
   },
 
-  async moveSession(tx, { id, start, end, room = null, note = null }) {
-    const before = found(await findOwnSession(tx, id), 'class');
+  async moveSession(tx, edit) {
+    await lockRow(tx.db, 'sessions', edit.id);
+    const before = found(await findOwnSession(tx, edit.id), 'class');
+    const { id, start, end, room = null, note = null } = mergeEdit(timetableApi.moveSession, edit, before);
     if (before.cancelled) throw conflict('cancelled', 'This class is cancelled. Put it back before moving it.');
     const changes = { start, end, room, note, day: dateIn(tx.institution.timeZone, start) };
     await updateSession(tx.db, id, changes);
@@ -98,7 +101,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     if (before.cancelled === cancelled) return before;
     const after = { ...before, cancelled, note };
     await updateSession(tx.db, id, { cancelled, note });
-    await recountAttendance(tx.db, before.courseId);
+    await recountCourse(tx, before);
     await announceChange(
       tx,
       before,

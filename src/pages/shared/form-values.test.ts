@@ -1,8 +1,8 @@
 import '@angular/compiler';
 import { expect, test } from 'vitest';
 import * as z from 'zod/mini';
-import { date, paragraph, text } from '#models/fields';
-import { withBlanksSettled, withoutUnedited } from './form-values';
+import { asOpened, date, paragraph, text } from '#models/fields';
+import { withBlanksSettled, withOpened, withoutUnedited } from './form-values';
 
 test('an empty field is sent as whatever its rule takes', () => {
   const rules = z.object({
@@ -34,5 +34,15 @@ test('a partial update holds what was edited, what is required, and what is no f
     title: 'Optics',
     room: 'B',
     status: 'open',
+  });
+});
+
+test('a route that asks is sent the values that the form opened with, read as its input is', () => {
+  const fields = { name: text(), day: z.nullable(date) };
+  const [input, opened] = [{ name: 'Viva', day: null }, () => ({ name: 'Oral', day: '', other: 1 })];
+  expect(withOpened(z.object(fields), input, opened)).toEqual(input);
+  expect(withOpened(z.object({ ...fields, ...asOpened(fields) }), input, opened)).toEqual({
+    ...input,
+    opened: { name: 'Oral', day: null },
   });
 });

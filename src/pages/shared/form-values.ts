@@ -59,3 +59,9 @@ export function withoutUnedited(schema: z.ZodMiniType, input: Values, before: Va
     JSON.stringify(before[name]) === JSON.stringify(after[name]);
   return Object.fromEntries(Object.entries(input).filter(([name]) => !isUnedited(name)));
 }
+
+/** For a route that replaces a record: adds the values that the form opened with, so that the server can tell what was edited. */
+export function withOpened(schema: z.ZodMiniType, input: Values, opened: () => object): Values {
+  const rule = (schema as Partial<z.ZodMiniObject>).shape?.['opened'] as z.ZodMiniType | undefined;
+  return rule ? { ...input, opened: rule.safeParse(withBlanksSettled(rule, opened() as Values)).data } : input;
+}

@@ -7,7 +7,7 @@ import type { Pending, SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';
 import type { Attachment } from './attachment';
 import { Feedback } from './feedback';
-import { groupFor, overlaid, withBlanksSettled, withoutUnedited, type Values } from './form-values';
+import { groupFor, overlaid, type Values, withBlanksSettled, withOpened, withoutUnedited } from './form-values';
 import { problemText } from './problem-text';
 import { UnsavedWork } from './unsaved-work';
 
@@ -247,7 +247,11 @@ export class RouteForm<R extends Route, Fields extends object> {
       const problem = unreadable();
       if (problem) errors[field] = problem;
     }
-    if (route.method !== 'PATCH' || !result.data) return { input: result.data, errors };
+    if (!result.data) return { input: undefined, errors };
+    if (route.method !== 'PATCH') {
+      const opened = (): object => this.options.input?.(this.start() as Fields) ?? this.start();
+      return { input: withOpened(route.input, result.data as Values, opened), errors };
+    }
     return { input: withoutUnedited(route.input, result.data as Values, this.start(), this.current()), errors };
   }
 }

@@ -1,0 +1,101 @@
+import { expect, test } from 'vitest';
+import { authApi } from '#models/auth.api';
+import { examsApi, papersApi } from '#models/exams.api';
+import { institutionApi } from '#models/institution.api';
+import { invoicesApi } from '#models/invoices.api';
+import { leaveApi } from '#models/leave.api';
+import { payslipsApi } from '#models/payroll.api';
+import { termsApi } from '#models/terms.api';
+import { patternsApi, timetableApi } from '#models/timetable.api';
+import { useCampus } from '../campus.testing';
+import { examWith } from './exams/exams.testing';
+
+const campus = useCampus({ now: '2027-03-10T12:00:00Z' });
+
+/** What a form sends: the record as it was opened, with these edits. */
+const edited = (opened, edits) => ({ ...opened, ...edits, opened });
+const lines = (label, amount) => [{ label, amount }];
+const term = (name) => campus.admin.call(termsApi.create, { name, start: '2027-04-01', end: '2027-06-30' });
+const exam = async () => examWith(campus, [{ courseId: (await campus.course()).id }]);
+const pattern = async () =>
+  campus.admin.call(patternsApi.create, {
+    id: (await campus.course()).id,
+    weekday: 1,
+    startTime: '09:00',
+    endTime: '10:00',
+  });
+const session = async () =>
+  campus.admin.call(timetableApi.createSession, {
+    id: (await campus.course()).id,
+    start: '2027-04-02T09:00:00Z',
+    end: '2027-04-02T10:00:00Z',
+  });
+const invoice = async () =>
+  campus.admin.call(invoicesApi.create, {
+    studentId: (await campus.person('student')).id,
+    items: lines('Tuition', 900),
+    dueDate: '2027-04-01',
+  });
+async function payslip() {
+  const { id: userId } = await campus.person('faculty');
+  const { id, earningLines, deductionLines } = await campus.admin.call(payslipsApi.create, {
+    userId,
+    month: '2027-03',
+    gross: 5000,
+  });
+  return { id, earningLines, deductionLines };
+}
+
+test.each([
+  ['term', termsApi.update, () => term('Summer'), { end: '2027-07-15' }, { name: 'Summer term' }],
+  ['exam', examsApi.update, exam, { formClose: '2027-03-19T12:00:00.000Z' }, { name: 'March finals' }],
+  [
+    'paper',
+    papersApi.update,
+    async () => (await exam()).papers[0],
+    { date: '2027-03-25T09:00:00.000Z' },
+    { room: 'Hall' },
+  ],
+  ['weekly class', patternsApi.update, pattern, { weekday: 2 }, { room: 'Hall' }],
+  ['class', timetableApi.moveSession, session, { room: 'Hall' }, { end: '2027-04-02T11:00:00.000Z' }],
+  ['draft invoice', invoicesApi.update, invoice, { items: lines('Tuition', 700) }, { dueDate: '2027-05-01' }],
+  ['payslip', payslipsApi.update, payslip, { deductionLines: lines('Tax', 400) }, { earningLines: lines('Pay', 6000) }],
+  ['allowances', leaveApi.setAllowances, async () => ({ sick: null, casual: null }), { sick: 10 }, { casual: 8 }],
+  [
+    'institution',
+    institutionApi.update,
+    async () => (await campus.admin.call(authApi.me, {})).institution,
+    { name: 'New College' },
+    { accent: 'plum' },
+  ],
+])("%s: an edit keeps a colleague's change to another field", async (_, route, open, theirs, mine) => {
+  const opened = await open();
+  await campus.admin.call(route, edited(opened, theirs));
+  expect(await campus.admin.call(route, edited(opened, mine))).toMatchObject({ ...theirs, ...mine });
+});
+
+test('edits that do not fit together, or of the same lines, are refused and change nothing', async () => {
+  const { admin } = campus;
+  const autumn = await term('Autumn');
+  await admin.call(termsApi.update, edited(autumn, { start: '2027-06-01' }));
+  const refusal = { status: 409, body: { code: 'changed' } };
+  expect(await admin.send(termsApi.update, edited(autumn, { end: '2027-05-01' }))).toMatchObject(refusal);
+
+  const slip = await payslip();
+  await admin.call(payslipsApi.update, edited(slip, { earningLines: [...slip.earningLines, ...lines('Bonus', 300)] }));
+  expect(await admin.send(payslipsApi.update, edited(slip, { earningLines: lines('Pay', 6000) }))).toMatchObject(
+    refusal,
+  );
+  expect(await admin.call(payslipsApi.read, { id: slip.id })).toMatchObject({ gross: 5300 });
+});
+
+test('two changes of a weekly class at once leave its classes at the time that it shows', async () => {
+  const { admin } = campus;
+  const weekly = await pattern();
+  await Promise.all(
+    ['11:00', '12:00', '13:00'].map((endTime) => admin.call(patternsApi.update, { ...weekly, endTime })),
+  );
+  const [{ endTime }] = (await admin.call(patternsApi.list, { id: weekly.courseId })).items;
+  const { items } = await admin.call(timetableApi.list, { courseId: weekly.courseId, from: '2027-03-11' });
+  expect(new Set(items.map(({ end }) => end.slice(11, 16)))).toEqual(new Set([endTime]));
+});
