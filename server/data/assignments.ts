@@ -81,6 +81,7 @@ async function countWork({ db, today }: Viewer, ids: string[]): Promise<Map<stri
       sql<number>`(select count(*) ${newest} and marks is null)`.as('toGrade'),
       sql<number>`(select count(*) from enrolments
         where enrolments."courseId" = assignments."courseId" and ${stillEnrolled(today)}
+        and (select active from users where users.id = enrolments."studentId")
         and not exists (select 1 from submissions
           where submissions."assignmentId" = assignments.id and submissions."studentId" = enrolments."studentId"))`.as(
         'missing',

@@ -94,7 +94,7 @@ export async function assignmentsOfStudent(
   });
 }
 
-/** The course's students by name, and those who left after submitting; or only the one with `studentId`. */
+/** The course's students by name, and those who left or were deactivated after submitting; or only the one with `studentId`. */
 export async function classWork(
   { db, today }: Omit<Viewer, 'user'>,
   assignmentId: string,
@@ -105,7 +105,7 @@ export async function classWork(
     .select([...WORK_COLUMNS, 'assignments.dueAt', 'enrolments.studentId', 'name', 'email', 'studentNo', 'to'])
     .where('assignments.id', '=', assignmentId)
     .where((eb) => eb.and({ 'enrolments.studentId': studentId }))
-    .where((eb) => eb.or([stillEnrolled(today), eb('submissions.id', 'is not', null)]))
+    .where((eb) => eb.or([eb('active', '=', true).and(stillEnrolled(today)), eb('submissions.id', 'is not', null)]))
     .orderBy('users.search')
     .orderBy('users.id')
     .execute();

@@ -12,6 +12,7 @@ import type { Context, Tx } from './context';
 import type { Handlers } from './handlers';
 import { notify } from './notify';
 import { tell } from './transaction';
+import { lockRow } from '../data/locks';
 
 const noticeKey = (id: string): string => `announcement:${id}`;
 
@@ -24,6 +25,7 @@ async function addressed(context: Context, audience: Audience): Promise<Recipien
 
 /** Finds it for a change, and has its readers' screens refresh. */
 async function openForChange(tx: Tx, id: string): Promise<Announcement> {
+  await lockRow(tx.db, 'announcements', id);
   const announcement = await findAnnouncement(tx, id);
   if (!announcement || !mayEdit(tx.user, announcement)) throw notFound('announcement');
   tell(tx, found(recipientsOf(announcement.audience), 'audience'), ['announcements', 'notifications']);

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { announcementsApi } from '#models/announcements.api';
 import { authApi } from '#models/auth.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { institutionApi } from '#models/institution.api';
@@ -98,4 +99,12 @@ test('two changes of a weekly class at once leave its classes at the time that i
   const [{ endTime }] = (await admin.call(patternsApi.list, { id: weekly.courseId })).items;
   const { items } = await admin.call(timetableApi.list, { courseId: weekly.courseId, from: '2027-03-11' });
   expect(new Set(items.map(({ end }) => end.slice(11, 16)))).toEqual(new Set([endTime]));
+});
+
+test('pinning an announcement as it is reworded keeps both changes', async () => {
+  const { admin } = campus;
+  const { id } = await admin.call(announcementsApi.create, { title: 'Snow', body: 'Open', audience: { type: 'all' } });
+  const edits = [{ pinned: true }, { body: 'Closed' }, { title: 'Snow day' }];
+  await Promise.all(edits.map((edit) => admin.call(announcementsApi.update, { id, ...edit })));
+  expect(await admin.call(announcementsApi.read, { id })).toMatchObject(Object.assign({}, ...edits));
 });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { assignmentsApi, submissionsApi } from '#models/assignments.api';
 import { coursesApi, enrolmentsApi } from '#models/courses.api';
 import { filesApi } from '#models/files.api';
+import { peopleApi } from '#models/people.api';
 import { instantOfWallClock } from '#models/wall-clock';
 import { useCampus } from '../../campus.testing';
 import { countAwaitingGrading } from '../../data/assignments';
@@ -169,4 +170,14 @@ test('those who have not submitted are reminded once, a day before their own dea
   expect(await remindersAt('2026-11-02T05:00:00Z')).toEqual([0, 1, 0]);
   expect(await remindersAt('2026-11-02T06:00:00Z')).toEqual([0, 1, 0]);
   expect(await remindersAt('2026-11-05T06:00:00Z')).toEqual([0, 1, 1]);
+});
+
+test('a deactivated student is not missing, and stays listed only for work that they sent', async () => {
+  const { id, lecturer, students, course } = await setEssay(3);
+  await students[0].call(submissionsApi.submit, { id, text: 'Done' });
+  await campus.admin.call(peopleApi.deactivate, { userIds: [students[0].id, students[1].id] });
+  const { items } = await lecturer.call(assignmentsApi.students, { id });
+  expect(items.map(({ studentId }) => studentId)).toEqual([students[0].id, students[2].id]);
+  const listed = await lecturer.call(assignmentsApi.list, { courseId: course.id });
+  expect(listed.items).toMatchObject([{ counts: { submitted: 1, missing: 1 } }]);
 });
