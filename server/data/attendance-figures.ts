@@ -9,7 +9,7 @@ import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
 import { inOwnCourse, stillEnrolled, type Viewer } from './scopes';
 
-/** Without a term or a course, the current terms. */
+/** Without a term or a course, the current terms, less any that is yet to begin while another is running. */
 export interface AttendanceScope {
   termId?: string;
   courseId?: string;
@@ -26,6 +26,11 @@ export async function currentTermsFrom({ db, today }: Omit<Viewer, 'user'>): Pro
 
 async function inScope(viewer: Viewer, column: string, scope: AttendanceScope): Promise<Expression<SqlBool>> {
   const from = scope.termId || scope.courseId ? undefined : await currentTermsFrom(viewer);
+  const running = viewer.db
+    .selectFrom('terms')
+    .select('id')
+    .where('start', '<=', viewer.today)
+    .where('end', '>=', viewer.today);
   const courses = viewer.db
     .selectFrom('courses')
     .innerJoin('terms', 'terms.id', 'courses.termId')
@@ -34,7 +39,9 @@ async function inScope(viewer: Viewer, column: string, scope: AttendanceScope): 
     .where((eb) =>
       from === undefined
         ? eb.and({ termId: scope.termId, 'courses.id': scope.courseId })
-        : eb('terms.end', '>=', from).and('archived', '=', false),
+        : eb('terms.end', '>=', from)
+            .and('archived', '=', false)
+            .and(eb('terms.start', '<=', viewer.today).or(eb.not(eb.exists(running)))),
     );
   return sql<SqlBool>`${sql.ref(column)} in ${courses}`;
 }

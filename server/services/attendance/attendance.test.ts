@@ -100,6 +100,15 @@ test('a finished term is listed, and no longer flags anyone', async () => {
   expect((await lecturer.call(attendanceApi.below, { termId: term.id })).total).toBe(1);
 });
 
+test('next term’s courses stay out of the running term’s figures', async () => {
+  const { course, lecturer } = await teaching(campus, 1);
+  expect((await lecturer.call(attendanceApi.courses, {})).total).toBe(1);
+  const term = await campus.admin.call(termsApi.create, { name: 'Next', start: '2027-09-01', end: '2027-12-18' });
+  await campus.admin.call(coursesApi.update, { id: course.id, termId: term.id });
+  expect((await lecturer.call(attendanceApi.courses, {})).total).toBe(0);
+  expect((await lecturer.call(attendanceApi.courses, { termId: term.id })).total).toBe(1);
+});
+
 test('the grid and its export hold each mark, and a name that looks like a formula stays text', async () => {
   const { course, lecturer, addClass, mark } = await teaching(campus, 2);
   const odd = await campus.person('student', { name: '=1+1', studentNo: 'X1' });

@@ -37,7 +37,11 @@
             course.students | decimal
           }}</ng-template>
           <ng-template [appColumn]="'Below ' + threshold + '%'" [of]="courses" let-course>
-            <span [class.bad]="course.below > 0">{{ course.below | counted: 'student' }} below</span>
+            @if (course.percent === null) {
+              <span class="soft">No register yet</span>
+            } @else {
+              <span [class.bad]="course.below > 0">{{ course.below | counted: 'student' }} below</span>
+            }
           </ng-template>
           <ng-template appColumn="Against the threshold" kind="desk" [of]="courses" let-course>
             <app-meter
