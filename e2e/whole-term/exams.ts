@@ -35,7 +35,7 @@ export async function scheduleExam({ registrar }: College) {
   await answer(registrar, 'Apply');
   await sees(registrar, "This is the exam's timetable");
 
-  await press(registrar, 'Back');
+  await follow(registrar, 'Go to the exam');
   await press(registrar, 'Schedule');
   await answer(registrar, 'Schedule');
 }

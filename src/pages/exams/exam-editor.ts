@@ -19,7 +19,12 @@ import { routeForm } from '../shared/route-form';
       @if (!form.editingId()) {
         <app-field name="termId" label="Term" type="select" [options]="termOptions()" />
       }
-      <app-field name="formOpen" label="Forms open" type="instant" />
+      <app-field
+        name="formOpen"
+        label="Forms open"
+        type="instant"
+        hint="Students enter for their papers on an exam form, between these two times. You can also register everyone yourself."
+      />
       <app-field name="formClose" label="Forms close" type="instant" />
     </app-form-dialog>
   `,

@@ -71,15 +71,23 @@
             This is a preview. Press a paper to move it, and apply the timetable when you are happy with it.
           </app-notice>
         } @else {
-          <app-notice tone="good" heading="This is the exam's timetable"
-            >Every paper has the time shown here.</app-notice
-          >
+          <app-notice tone="good" heading="This is the exam's timetable">
+            Every paper has the time shown here.
+            @if (details.status === 'draft') {
+              Students and lecturers see nothing until you schedule the exam.
+            }
+            <a noticeAction class="button" [routerLink]="['/exams', id()]">Go to the exam</a>
+          </app-notice>
         }
 
         @if (outcome.clashingStudents) {
           <app-clash-list [clashes]="outcome.preview.clashes" />
         }
-        <app-crowding-table [proposed]="outcome.preview.proposed" [current]="outcome.preview.current" />
+        <app-crowding-table
+          [heading]="outcome.moves ? 'Proposed' : 'Now'"
+          [proposed]="outcome.preview.proposed"
+          [current]="outcome.moves ? outcome.preview.current : null"
+        />
         <h2>{{ details.papers.length | counted: 'paper' }} in {{ outcome.preview.slots.length | counted: 'slot' }}</h2>
         <app-slot-grid
           [preview]="outcome.preview"

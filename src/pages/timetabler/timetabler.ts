@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { isBeingPlanned } from '#models/exam';
 import { examsApi } from '#models/exams.api';
 import { counted } from '#models/plural';
@@ -33,6 +34,7 @@ const WITH_TIMETABLE: readonly Run['state'][] = ['found', 'blocked', 'applied'];
     Notice,
     Page,
     PlanEditor,
+    RouterLink,
     SlotGrid,
     State,
   ],
