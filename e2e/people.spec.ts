@@ -109,9 +109,9 @@ test('a list keeps its search in the address, and a bulk action reaches every pa
   await press(page, 'Print invitations');
   await expect(page.getByRole('img', { name: /^Invitation for/ })).toHaveCount(55);
 
-  await page.goto('/people?invite=1');
+  await page.goto('/people?q=s2&invite=1');
   await press(page, 'Print slips');
-  await expect(page.getByText('55 slips')).toBeVisible();
+  await expect(page.getByText('10 slips')).toBeVisible();
 
   const phone = await newPage({ viewport: PHONE });
   await phone.goto(await page.locator('code').first().innerText());

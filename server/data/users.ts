@@ -96,11 +96,16 @@ export async function idsWithRole(db: Db, ids: readonly string[], roles: readonl
   return idsOf(rows);
 }
 
-export function listUninvited(db: Db, ids: string[] | undefined, issuer: string | undefined): Promise<User[]> {
+export function listUninvited(
+  db: Db,
+  { userIds, q, role, departmentId, cohortId }: Parsed<typeof peopleApi.invite>,
+  issuer: string | undefined,
+): Promise<User[]> {
   const people = db
     .selectFrom('users')
     .select(USER_COLUMNS)
-    .where('active', '=', true)
+    .where((eb) => eb.and({ active: true, role, departmentId, cohortId }))
+    .where(matches(q, 'search'))
     .where(passwordState(issuer), '=', 'none');
-  return (ids ? people.where('id', 'in', ids) : people).orderBy('search').execute();
+  return (userIds ? people.where('id', 'in', userIds) : people).orderBy('search').execute();
 }

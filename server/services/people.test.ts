@@ -100,3 +100,16 @@ test('a cohort takes only students, gives up only its own, and is deleted only w
   await campus.admin.call(groupsApi.remove, { kind, id: a.id });
   expect((await campus.admin.call(groupsApi.list, { kind })).items).toMatchObject([{ name: 'B' }]);
 });
+
+test('an invitation to many is narrowed as the list of people is', async () => {
+  const cohort = await campus.admin.call(groupsApi.create, { kind: 'cohorts', name: 'Invited first' });
+  const department = await campus.admin.call(groupsApi.create, { kind: 'departments', name: 'Invited next' });
+  const member = await add('member@narrow.example', { cohortId: cohort.id });
+  const lecturer = await add('lecturer@narrow.example', { role: 'faculty', departmentId: department.id });
+  const other = await add('other@narrow.example');
+  const invited = async (narrowing) => (await campus.admin.call(peopleApi.invite, { by: 'link', ...narrowing })).links;
+
+  expect(await invited({ cohortId: cohort.id })).toMatchObject([{ id: member.id }]);
+  expect(await invited({ departmentId: department.id })).toMatchObject([{ id: lecturer.id }]);
+  expect(await invited({ q: 'narrow.example', role: 'student' })).toMatchObject([{ id: member.id }, { id: other.id }]);
+});

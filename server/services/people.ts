@@ -177,10 +177,11 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     },
   },
 
-  async invite(tx, { by, userIds }) {
+  async invite(tx, input) {
+    const { by } = input;
     if (by === 'mail' && !tx.runtime.settings.mail)
       throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
-    const people = await listUninvited(tx.db, userIds, issuerOf(tx));
+    const people = await listUninvited(tx.db, input, issuerOf(tx));
     await audit(tx, { action: 'user.invite', summary: `Made ${counted(people.length, 'invitation')}, by ${by}` });
     if (by === 'mail') {
       const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));

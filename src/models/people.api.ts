@@ -25,6 +25,15 @@ const details = z.object({
   cohortId: z.nullish(id),
 });
 
+/** What narrows the list of people, and with it an invitation to many. */
+const narrowing = z.object({
+  q: paging.q,
+  role: z.optional(z.enum(ROLES)),
+  departmentId: z.optional(id),
+  cohortId: z.optional(id),
+});
+export type PeopleNarrowing = z.output<typeof narrowing>;
+
 const read = { method: 'GET', roles: ADMIN, offline: 'cache', tags: ['people'] } as const;
 const withCredentials = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['people'] } as const;
 
@@ -33,14 +42,12 @@ export const peopleApi = {
     ...read,
     path: '/users',
     summary: 'People, by name',
-    input: z.object({
-      ...paging,
-      role: z.optional(z.enum(ROLES)),
+    input: z.extend(narrowing, {
+      limit: paging.limit,
+      offset: paging.offset,
       staff: z.optional(z.boolean()),
       active: z.optional(z.boolean()),
       canSignIn: z.optional(z.boolean()),
-      departmentId: z.optional(id),
-      cohortId: z.optional(id),
     }),
     reply: pageOf(person),
   },
@@ -105,9 +112,9 @@ export const peopleApi = {
   invite: {
     ...withCredentials,
     path: '/invitations',
-    summary: 'Mail invitations, or get their links to print; without `userIds`, for everyone who cannot sign in yet',
+    summary: 'Mail invitations, or get their links to print, for everyone who matches and cannot sign in yet',
     secrets: ['link'],
-    input: z.object({ by: z.enum(['mail', 'link']), userIds: z.optional(ids(MOST_PEOPLE)) }),
+    input: z.extend(narrowing, { by: z.enum(['mail', 'link']), userIds: z.optional(ids(MOST_PEOPLE)) }),
     reply: z.object({
       invited: z.number(),
       links: z.array(

@@ -29,7 +29,7 @@ export const GUIDES: Guide[] = [
       { name: 'role', holds: 'Student or faculty' },
       { name: 'studentNo', holds: 'Format the column as text to keep leading zeros', optional: true },
       { name: 'department', holds: 'Created if it is new', optional: true },
-      { name: 'cohort', holds: 'For students; created if it is new', optional: true },
+      { name: 'cohort', holds: 'For students; created if it is new. Fees are billed by cohort', optional: true },
     ],
     next: [nextImport('courses'), INVITE],
   },

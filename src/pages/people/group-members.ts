@@ -39,7 +39,9 @@ import { EnrolForm } from './enrol-form';
       }}</ng-template>
       <ng-template appColumn="Account" kind="end" [of]="list" let-person
         ><app-account-stamp [person]="person"
-      /></ng-template>
+          ><span class="soft desk-only">Active</span></app-account-stamp
+        ></ng-template
+      >
     </app-list>
 
     <app-form-dialog action="Add" [heading]="'Add to ' + group().name" [form]="form">

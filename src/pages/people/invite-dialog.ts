@@ -1,5 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, inject, model } from '@angular/core';
-import { peopleApi } from '#models/people.api';
+import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
+import { idsOf } from '#models/ids';
+import { peopleApi, type PeopleNarrowing, type Person } from '#models/people.api';
+import { ROLES } from '#models/roles';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
@@ -7,8 +9,10 @@ import { Dialog } from '../shared/dialog';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { State } from '../shared/state';
-import { injectSendsMail, Invitations } from '../shared/invitations';
+import { injectSendsMail, Invitations, needsInvitation, type Invitees } from '../shared/invitations';
+import { injectUrlParams } from '../shared/url-params';
 
+/** Invites whom the list behind it points at: the ticked rows or, with none, everyone its search and filters leave. */
 @Component({
   selector: 'app-invite-dialog',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -18,17 +22,21 @@ import { injectSendsMail, Invitations } from '../shared/invitations';
       <app-state [of]="waiting" />
       @if (count(); as count) {
         <p>
-          <strong>{{ count | counted: 'person' }}</strong> cannot sign in yet. An invitation is a link that works once,
-          and lets its owner choose a password.
+          <strong>{{ count | counted: 'person' }}</strong> {{ scope() }} cannot sign in yet. An invitation is a link
+          that works once, and lets its owner choose a password.
         </p>
-        <p class="soft">To invite only some of them, tick their rows in the list.</p>
+        @if (!scope()) {
+          <p class="soft">
+            To invite only some, such as the faculty or one cohort, first filter the list or tick rows.
+          </p>
+        }
         @if (!sendsMail()) {
           <p class="soft">
             This server has no mail set up. Whoever runs it can add that, and invitations can then go by e-mail.
           </p>
         }
-      } @else if (waiting.data()) {
-        <p>Everyone can sign in, so there is nobody to invite.</p>
+      } @else if (count() === 0) {
+        <p>Nobody {{ scope() }} needs an invitation.</p>
       }
       <ng-container dialogActions>
         @if (count()) {
@@ -48,27 +56,47 @@ import { injectSendsMail, Invitations } from '../shared/invitations';
 })
 export class InviteDialog {
   readonly open = model(false);
+  readonly ticked = input.required<Person[]>();
 
   private readonly feedback = inject(Feedback);
   private readonly invitations = inject(Invitations);
-  protected readonly waiting = query(peopleApi.list, () =>
-    this.open() ? { active: true, canSignIn: false, limit: 1 } : undefined,
+  private readonly params = injectUrlParams();
+  private readonly narrowing = computed((): PeopleNarrowing => ({
+    q: this.params.get('q'),
+    role: ROLES.find((role) => role === this.params.get('role')),
+    cohortId: this.params.get('cohortId'),
+    departmentId: this.params.get('departmentId'),
+  }));
+  private readonly invitees = computed((): Invitees =>
+    this.ticked().length > 0 ? { userIds: idsOf(this.ticked()) } : this.narrowing(),
   );
-  protected readonly count = computed(() => this.waiting.data()?.total);
+  protected readonly scope = computed(() => {
+    if (this.ticked().length > 0) return 'whom you ticked';
+    return Object.values(this.narrowing()).some(Boolean) || this.params.get('active') ? 'in the filtered list' : '';
+  });
+
+  protected readonly waiting = query(peopleApi.list, () =>
+    this.open() ? { ...this.narrowing(), active: true, canSignIn: false, limit: 1 } : undefined,
+  );
+  protected readonly count = computed(() => {
+    if (this.ticked().length > 0) return this.ticked().filter(needsInvitation).length;
+    const showsDeactivated = this.params.get('active') === 'false';
+    return showsDeactivated ? 0 : this.waiting.data()?.total;
+  });
 
   protected readonly sendsMail = injectSendsMail();
 
   protected readonly print = computed((): Action => ({
     label: 'Print slips',
     primary: !this.sendsMail(),
-    run: () => this.feedback.run(() => this.invitations.print()),
+    run: () => this.feedback.run(() => this.invitations.print(this.invitees())),
   }));
 
   protected readonly mail: Action = {
     label: 'Send by e-mail',
     primary: true,
     run: async () => {
-      if (await this.feedback.run(() => this.invitations.mail())) this.open.set(false);
+      if (await this.feedback.run(() => this.invitations.mail(this.invitees()))) this.open.set(false);
     },
   };
 }

@@ -24,7 +24,7 @@
   </app-list>
 
   <app-person-editor />
-  <app-invite-dialog [(open)]="inviting" />
+  <app-invite-dialog [ticked]="list.selection.items()" [(open)]="inviting" />
   <app-form-dialog action="Move" [heading]="'Move ' + (moving().count | counted: 'person')" [form]="moveForm">
     <app-field
       name="id"

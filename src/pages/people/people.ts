@@ -17,7 +17,7 @@ import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { urlParam } from '../shared/url-params';
 import { AccountStamp } from './account-stamp';
-import { injectSendsMail, Invitations } from '../shared/invitations';
+import { injectSendsMail, Invitations, needsInvitation } from '../shared/invitations';
 import { InviteDialog } from './invite-dialog';
 import { PersonEditor } from './person-editor';
 
@@ -71,7 +71,10 @@ export class PeoplePage {
   private readonly sendsMail = injectSendsMail();
   protected readonly bulk = computed<BulkAction<Person>[]>(() => [
     ...(this.sendsMail() ? [{ label: 'Mail invitations', run: (people: Person[]) => this.mail(people) }] : []),
-    { label: 'Print invitations', run: (people) => this.feedback.run(() => this.invitations.print(idsOf(people))) },
+    {
+      label: 'Print invitations',
+      run: (people) => this.feedback.run(() => this.invitations.print({ userIds: idsOf(people) })),
+    },
     ...(['cohorts', 'departments'] as const)
       .filter((kind) => this.groups[kind]().length > 0)
       .map((kind) => ({
@@ -96,13 +99,13 @@ export class PeoplePage {
   }
 
   private mail(people: Person[]): Promise<unknown> {
-    const waiting = people.filter(({ active, passwordState }) => active && passwordState === 'none').length;
+    const waiting = people.filter(needsInvitation).length;
     const confirm = {
       title: `Mail ${counted(waiting, 'invitation')}?`,
       message: 'Only those who cannot sign in yet get one.',
       action: 'Send',
     };
-    return this.feedback.run(() => this.invitations.mail(idsOf(people)), {
+    return this.feedback.run(() => this.invitations.mail({ userIds: idsOf(people) }), {
       confirm: waiting > 0 ? confirm : undefined,
     });
   }

@@ -64,7 +64,7 @@ export class Handover {
     label: 'Send by e-mail',
     run: async () => {
       const id = this.secret()?.person.id;
-      if (id && (await this.feedback.run(() => this.invitations.mail([id])))) this.open.set(false);
+      if (id && (await this.feedback.run(() => this.invitations.mail({ userIds: [id] })))) this.open.set(false);
     },
   };
 
@@ -89,7 +89,7 @@ export class Handover {
   }
 
   async invite(person: Person): Promise<void> {
-    const [slip] = (await this.feedback.run(() => this.invitations.links([person.id]))) ?? [];
+    const [slip] = (await this.feedback.run(() => this.invitations.links({ userIds: [person.id] }))) ?? [];
     if (slip) this.show({ person, link: slip.link });
   }
 }

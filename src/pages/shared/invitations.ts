@@ -2,7 +2,7 @@ import { Injectable, computed, inject, signal, type Signal } from '@angular/core
 import { Router } from '@angular/router';
 import { authApi } from '#models/auth.api';
 import type { Reply } from '#models/contract';
-import { peopleApi } from '#models/people.api';
+import { peopleApi, type PeopleNarrowing, type Person } from '#models/people.api';
 import { counted } from '#models/plural';
 import { Api } from '../../data/api';
 import { query } from '../../data/query';
@@ -11,7 +11,13 @@ import { Feedback } from './feedback';
 
 export type Slip = Reply<typeof peopleApi.invite>['links'][number];
 
+export type Invitees = PeopleNarrowing & { userIds?: string[] };
+
 const NOBODY = 'Nobody here needs an invitation: they can sign in already, or are deactivated';
+
+export function needsInvitation({ active, passwordState }: Person): boolean {
+  return active && passwordState === 'none';
+}
 
 /** True until the server is known to have no mail set up. */
 export function injectSendsMail(): Signal<boolean> {
@@ -19,7 +25,7 @@ export function injectSendsMail(): Signal<boolean> {
   return computed(() => campus.data()?.sendsMail !== false);
 }
 
-/** Invites these people or, without ids, everyone who cannot sign in yet. Each method throws its refusal. */
+/** Invites those of the invitees who cannot sign in yet. Each method throws its refusal. */
 @Injectable({ providedIn: 'root' })
 export class Invitations {
   private readonly api = inject(Api);
@@ -33,22 +39,22 @@ export class Invitations {
     inject(Session).whenEnded(async () => this.slips.set([]));
   }
 
-  async mail(userIds?: string[]): Promise<number> {
-    const { invited } = await this.api.call(peopleApi.invite, { by: 'mail', userIds });
+  async mail(invitees: Invitees): Promise<number> {
+    const { invited } = await this.api.call(peopleApi.invite, { by: 'mail', ...invitees });
     void this.feedback.toast(invited ? `Sending ${counted(invited, 'invitation')}` : NOBODY);
     return invited;
   }
 
-  async links(userIds?: string[]): Promise<Slip[]> {
+  async links(invitees: Invitees): Promise<Slip[]> {
     const make = (): Promise<Reply<typeof peopleApi.invite>> =>
-      this.api.call(peopleApi.invite, { by: 'link', userIds });
+      this.api.call(peopleApi.invite, { by: 'link', ...invitees });
     const { links } = await make();
     // The repeat of a request whose reply was lost comes without its secrets.
     return links.every(({ link }) => link) ? links : (await make()).links;
   }
 
-  async print(userIds?: string[]): Promise<number> {
-    this.slips.set(await this.links(userIds));
+  async print(invitees: Invitees): Promise<number> {
+    this.slips.set(await this.links(invitees));
     if (this.slips().length > 0) await this.router.navigateByUrl('/people/invitations');
     else void this.feedback.toast(NOBODY);
     return this.slips().length;
