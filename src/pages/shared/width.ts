@@ -2,14 +2,19 @@ import { DestroyRef, ElementRef, inject, signal, type Signal } from '@angular/co
 import { toSignal } from '@angular/core/rxjs-interop';
 import { fromEvent, map } from 'rxjs';
 
+/** As last measured. Measuring while a page is being built would restyle it, half made. */
+let remPixels: number | undefined;
+
+function measureRem(): number {
+  return (remPixels = parseFloat(getComputedStyle(document.documentElement).fontSize));
+}
+
 /** Whether the calling component is at least this many rem wide, so that larger text also gets the narrow layout. */
 export function injectWiderThan(rem: number): Signal<boolean> {
-  const fits = (pixels: number): boolean =>
-    pixels >= rem * parseFloat(getComputedStyle(document.documentElement).fontSize);
-  const isWide = signal(fits(innerWidth));
+  const isWide = signal(innerWidth >= rem * (remPixels ?? measureRem()));
   const observer = new ResizeObserver(([entry]) => {
     // A page beneath the current one is hidden, and measures nothing.
-    if (entry?.contentRect.width) isWide.set(fits(entry.contentRect.width));
+    if (entry?.contentRect.width) isWide.set(entry.contentRect.width >= rem * measureRem());
   });
   observer.observe(inject<ElementRef<Element>>(ElementRef).nativeElement);
   inject(DestroyRef).onDestroy(() => observer.disconnect());
