@@ -40,6 +40,9 @@ const ID_TO_COME = '999999999999999';
       padding-inline: 12px 4px;
       overflow-wrap: anywhere;
     }
+    app-meter {
+      margin-inline-end: 8px;
+    }
     .choose {
       border-style: dashed;
     }

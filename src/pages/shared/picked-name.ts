@@ -13,6 +13,9 @@ import type { Choice, PickerSource } from './picker-source';
       padding-block: 4px;
       overflow-wrap: anywhere;
     }
+    span {
+      display: inline-block;
+    }
   `,
 })
 export class PickedName<Item> {

@@ -5,6 +5,7 @@ import {
   afterRenderEffect,
   booleanAttribute,
   computed,
+  inject,
   input,
   linkedSignal,
   model,
@@ -17,6 +18,8 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { close } from 'ionicons/icons';
 import { debounceTime } from 'rxjs';
 import type { Page } from '#models/fields';
+import { searchFor } from '#models/search';
+import { Connection } from '../../data/connection';
 import { bindToForm } from './form-binding';
 import { lateQuery } from './late-query';
 import { PickedName } from './picked-name';
@@ -54,32 +57,45 @@ export class Picker<Item, Value extends string | readonly string[] | null | unde
   protected readonly isOpen = signal(false);
   protected readonly text = linkedSignal({ source: this.binding.resets, computation: () => '' });
   protected readonly known = new Map<string, Choice>();
+  private readonly online = inject(Connection).online;
   private readonly overlay = viewChild.required(CdkConnectedOverlay);
   private readonly search = toSignal(toObservable(this.text).pipe(debounceTime(TYPING_PAUSE_MS)), { initialValue: '' });
+  /** It holds until the next search, or one that the server fails on would be sent again and again. */
+  private readonly isOffline = linkedSignal<{ search: string; online: boolean }, boolean>({
+    source: () => ({ search: this.search(), online: this.online() }),
+    computation: ({ search, online }, before) => !online || (before?.source.search === search && before.value),
+  });
 
   protected readonly ids = computed(() => [this.value() ?? []].flat().filter(Boolean) as string[]);
   protected readonly query = lateQuery(
     () => this.source().search,
-    () =>
-      this.isOpen()
-        ? { ...this.source().where, ...this.where(), q: this.search().trim(), limit: SHOWN_MATCHES }
-        : undefined,
+    () => {
+      const [where, q] = [{ ...this.source().where, ...this.where() }, this.search().trim()];
+      if (!this.isOpen()) return undefined;
+      // The list's plain first page is the one that is saved on the device.
+      return q && !this.isOffline() ? { ...where, q, limit: SHOWN_MATCHES } : where;
+    },
   );
   protected readonly found = computed(() => this.query().data() as Page<Item> | undefined);
   protected readonly isCurrent = computed(() => this.text() === this.search() && !this.query().loading());
-  protected readonly matches = computed(() =>
-    (this.found()?.items ?? [])
+  protected readonly matches = computed(() => {
+    const fits = searchFor(this.isOffline() ? this.search() : '');
+    return (this.found()?.items ?? [])
       .map((item) => ({ item, ...this.source().describe(item) }))
-      .filter(({ id }) => !this.ids().includes(id)),
-  );
+      .filter(({ id, label, detail }) => !this.ids().includes(id) && fits(label, detail ?? ''))
+      .slice(0, SHOWN_MATCHES);
+  });
   protected readonly active = linkedSignal({ source: this.matches, computation: () => 0 });
 
   protected readonly status = computed(() => {
     const found = this.found();
     if (!found)
       return this.query().offline() ? 'Connect to continue.' : (this.query().error()?.message ?? 'Searching…');
+    const total = found.total.toLocaleString('en');
+    if (this.isOffline() && found.total > found.items.length) return `Connect to search all ${total}.`;
     if (this.matches().length === 0) return this.text() ? 'Nothing matches.' : 'Nothing to choose from.';
-    return found.total > found.items.length ? `Type to search all ${found.total.toLocaleString('en')}.` : '';
+    if (found.total <= SHOWN_MATCHES || (this.isOffline() && this.search())) return '';
+    return this.search() ? `${total} match. Keep typing to narrow them.` : `Type to search all ${total}.`;
   });
 
   constructor() {
