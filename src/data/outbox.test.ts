@@ -43,6 +43,28 @@ test('a write made offline survives a restart and is sent once', async () => {
   expect(outbox().pending(write)()).toEqual([]);
 });
 
+// Phones hold entries in this form, so it is spelled out here and never updated.
+test('an entry that 1.0.0 stored is sent whole, under its own key', async () => {
+  const stored = {
+    id: 'key-of-1.0.0',
+    order: 1,
+    queuedAt: '2027-01-05T09:00:00.000Z',
+    state: 'queued',
+    route: { method: 'PUT', path: '/notes/:id', tags: ['attendance'] },
+    input: { id: '7', text: 'a' },
+    label: 'Note',
+    record: '/notes/7',
+    shownIn: [],
+    reasons: [],
+  };
+  bench.disk.set('campus.1.outbox', new Map([['entry.key-of-1.0.0', stored]]));
+  bench.restart();
+  await flush();
+  expect(bench.callsTo('/notes')).toMatchObject([
+    { method: 'PUT', path: '/notes/7', body: { text: 'a' }, key: stored.id },
+  ]);
+});
+
 test('a refusal that comes after its screen was left is kept for attention', async () => {
   const left = new Subject<void>();
   bench.answer = () => {

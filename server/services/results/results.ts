@@ -19,14 +19,14 @@ export function asResultList(items: Result[]): ResultList {
   return { ...wholeList(items), gpa: gpaOf(countingAttempts(attempts)), exams: examsOf(attempts) };
 }
 
-function reportCsv(papers: PaperFigures[]): Download {
+function reportCsv(papers: PaperFigures[], today: string): Download {
   const headings = ['Term', 'Exam', 'Course code', 'Paper', 'Out of', 'Candidates', 'Sat', 'Average', 'Pass rate (%)'];
   const rows = papers.map((paper) => [
     ...[paper.termName, paper.examName, paper.courseCode, paperTitle(paper)],
     ...[paper.maxMarks, paper.candidates, paper.sat, paper.average, paper.passRate],
     ...[...GRADES.map((grade) => paper.bands[grade]), paper.bands.AB, paper.bands.WH],
   ]);
-  return csvDownload('Results distribution', writeCsv([...headings, ...GRADES, 'Absent', 'Withheld'], rows));
+  return csvDownload(`results-${today}`, writeCsv([...headings, ...GRADES, 'Absent', 'Withheld'], rows));
 }
 
 export const resultsHandlers: Handlers<typeof resultsApi> = {
@@ -40,7 +40,7 @@ export const resultsHandlers: Handlers<typeof resultsApi> = {
     const reader = await reporting(context);
     const published = await allPapers(reader.db, { ...filter, status: 'published' });
     const papers = (await withDistributions(reader, published, cohortId)).filter(({ candidates }) => candidates > 0);
-    if (format === 'csv') return reportCsv(papers);
+    if (format === 'csv') return reportCsv(papers, context.today);
     return { ...pageFrom(papers, { limit, offset }), overall: pooledDistribution(papers) };
   },
 
