@@ -8,3 +8,9 @@
   root.dataset.accent = accent;
   root.style.setProperty('--text-scale', textScale);
 }
+
+// The first use of Intl loads the locale's data, which is slow. The page has nothing else to do while the app loads.
+setTimeout(() => {
+  new Intl.NumberFormat('en').format(0);
+  new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', dateStyle: 'long' }).format(0);
+});

@@ -1,5 +1,5 @@
 import { isDevMode, provideBrowserGlobalErrorListeners } from '@angular/core';
-import { bootstrapApplication } from '@angular/platform-browser';
+import { bootstrapApplication, REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
 import { provideRouter, RouteReuseStrategy, withComponentInputBinding, withRouterConfig } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
@@ -28,6 +28,8 @@ async function start(): Promise<void> {
         withRouterConfig({ canceledNavigationResolution: 'computed' }),
       ),
       { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+      // Adding or removing a style sheet restyles the whole page, at every change of screen.
+      { provide: REMOVE_STYLES_ON_COMPONENT_DESTROY, useValue: false },
       provideApiHttp(),
       provideServiceWorker('ngsw-worker.js', {
         enabled: !isDevMode() && !isPhoneApp(),
