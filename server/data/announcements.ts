@@ -14,6 +14,13 @@ type Row = Omit<Selectable<Tables['announcements']>, 'search' | 'withdrawnAt'> &
 
 function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', Row> {
   const { db, user } = viewer;
+  const ids = db.selectFrom('announcements').select('id');
+  // A union, so that each part uses its index. One scan would pass every other course's announcements.
+  const addressed = ids
+    .where('audienceType', '=', 'all')
+    .unionAll(ids.where('audienceRole', '=', user.role))
+    .unionAll(ids.where('authorId', '=', user.id))
+    .unionAll(ids.where(inOwnCourse(viewer, 'announcements.courseId')));
   return db
     .selectFrom('announcements')
     .select([
@@ -33,14 +40,7 @@ function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', 
       eb.selectFrom('courses').select('code').whereRef('courses.id', '=', 'courseId').as('code'),
     ])
     .where('withdrawnAt', 'is', null)
-    .where((eb) =>
-      eb.or([
-        eb('audienceType', '=', 'all'),
-        eb('audienceRole', '=', user.role),
-        eb('authorId', '=', user.id),
-        inOwnCourse(viewer, 'announcements.courseId'),
-      ]),
-    )
+    .$if(user.role !== 'admin', (all) => all.where('announcements.id', 'in', addressed))
     .orderBy('pinned', 'desc')
     .orderBy('announcements.id', 'desc');
 }

@@ -33,13 +33,14 @@ export function collegeBalance(db: Db, today: string): Promise<Balance> {
 
 /** In minor units, by student. Those with nothing overdue are left out. */
 export async function overdueFees(db: Db, studentIds: readonly string[], today: string): Promise<Map<string, number>> {
+  // Not in `where`, which would have SQLite read every overdue invoice of the college.
+  const overdue = sql<number>`sum(total) filter (where state = 'issued' and "dueDate" < ${today})`;
   const rows = await db
     .selectFrom('invoices')
-    .select(['studentId', sql<number>`sum(total)`.as('overdue')])
+    .select(['studentId', overdue.as('overdue')])
     .where('studentId', 'in', studentIds)
-    .where('state', '=', 'issued')
-    .where('dueDate', '<', today)
     .groupBy('studentId')
+    .having(overdue, '>', 0)
     .execute();
-  return new Map(rows.map(({ studentId, overdue }) => [studentId, overdue]));
+  return new Map(rows.map((row) => [row.studentId, row.overdue]));
 }

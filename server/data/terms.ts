@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Term } from '#models/course';
 import type { Page, Paging } from '#models/fields';
 import { fold } from '#models/search';
@@ -9,10 +10,9 @@ const TERM_COLUMNS = ['id', 'name', 'start', 'end'] as const;
 export function listTerms(db: Db, paging: Paging): Promise<Page<Term & { courseCount: number }>> {
   const terms = db
     .selectFrom('terms')
-    .leftJoin('courses', 'courses.termId', 'terms.id')
-    .select((eb) => ['terms.id', 'name', 'start', 'end', eb.fn.count<number>('courses.id').as('courseCount')])
+    .select(TERM_COLUMNS)
+    .select(sql<number>`(select count(*) from courses where "termId" = terms.id)`.as('courseCount'))
     .where(matches(paging.q, 'terms.search'))
-    .groupBy('terms.id')
     .orderBy('start', 'desc')
     .orderBy('terms.id');
   return paged(terms, paging);

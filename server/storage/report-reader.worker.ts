@@ -3,7 +3,7 @@ import type { Answer, Question } from './report-connection';
 import { SqliteConnection } from './sqlite-connection';
 
 /** A report goes back to the same pages many times. */
-const CACHE_KB = 4000;
+const CACHE_KB = 8000;
 const connection = new SqliteConnection(workerData as string, true, CACHE_KB);
 
 function answer(question: Question): Answer {

@@ -19,8 +19,7 @@ export async function createMessagesTables(db: Db): Promise<void> {
       editedAt: 'text?',
       withdrawnAt: 'text?',
     },
-    // In the list's order, with all that says who may see one.
-    { index: [['pinned', 'id', 'audienceType', 'audienceRole', 'authorId', 'courseId', 'withdrawnAt']] },
+    { index: [['pinned'], ['audienceType'], ['audienceRole'], ['authorId'], ['courseId']] },
   );
   await createTable(
     db,

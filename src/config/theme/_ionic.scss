@@ -170,3 +170,15 @@ html ion-modal.dialog {
     }
   }
 }
+
+// Ionic turns off taps on a page in transition by an inherited property, which restyles all of it, twice. A cover is cheaper.
+ion-router-outlet > .ion-page[style*='pointer-events'] {
+  pointer-events: auto !important;
+
+  &::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+    z-index: 1000;
+  }
+}

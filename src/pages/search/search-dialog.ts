@@ -37,6 +37,11 @@ const PROMPTS = {
 export class SearchDialog {
   private readonly router = inject(Router);
   protected readonly isOpen = inject(Search).isOpen;
+  /** The dialog is made at its first use, since making it would slow every start. */
+  protected readonly wasOpened = linkedSignal<boolean, boolean>({
+    source: this.isOpen,
+    computation: (isOpen, previous) => isOpen || !!previous?.value,
+  });
   protected readonly prompt = PROMPTS[inject(Session).role() ?? 'student'];
   protected readonly text = linkedSignal({ source: this.isOpen, computation: () => '' });
   protected readonly found = injectFindings(computed(() => (this.isOpen() ? this.text() : undefined)));
