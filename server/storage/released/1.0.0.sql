@@ -150,7 +150,11 @@ CREATE INDEX "developmentEntries_userId_date" on "developmentEntries" ("userId",
 CREATE INDEX "developmentEntries_date" on "developmentEntries" ("date");
 CREATE INDEX "developmentEntries_fileId" on "developmentEntries" ("fileId");
 CREATE TABLE "announcements" ("id" INTEGER primary key autoincrement, "authorId" INTEGER not null references "users" ("id") on delete no action, "title" TEXT not null, "body" TEXT not null, "audienceType" TEXT not null, "audienceRole" TEXT, "courseId" INTEGER references "courses" ("id") on delete no action, "pinned" INT not null, "search" TEXT not null, "createdAt" TEXT not null, "editedAt" TEXT, "withdrawnAt" TEXT) strict;
-CREATE INDEX "announcements_pinned_id_audienceType_audienceRole_authorId_courseId_withdrawnAt" on "announcements" ("pinned", "id", "audienceType", "audienceRole", "authorId", "courseId", "withdrawnAt");
+CREATE INDEX "announcements_pinned" on "announcements" ("pinned");
+CREATE INDEX "announcements_audienceType" on "announcements" ("audienceType");
+CREATE INDEX "announcements_audienceRole" on "announcements" ("audienceRole");
+CREATE INDEX "announcements_authorId" on "announcements" ("authorId");
+CREATE INDEX "announcements_courseId" on "announcements" ("courseId");
 CREATE TABLE "devices" ("id" INTEGER primary key autoincrement, "signInId" INTEGER not null references "signIns" ("id") on delete cascade, "userId" INTEGER not null references "users" ("id") on delete cascade, "token" TEXT not null, "platform" TEXT not null) strict;
 CREATE UNIQUE INDEX "devices_token" on "devices" ("token");
 CREATE UNIQUE INDEX "devices_signInId" on "devices" ("signInId");
