@@ -36,7 +36,8 @@ export class JobWorker {
   /** Runs what is due until nothing is, for callers that do not start the worker. */
   async drain(): Promise<void> {
     await this.scheduleRecurring();
-    for (await this.fillLanes(); this.running.size > 0; await this.fillLanes()) await Promise.all(this.running.keys());
+    // Jobs may all end while the lanes are still being filled, so an empty lane does not mean an empty queue.
+    while ((await this.fillLanes()) > 0 || this.running.size > 0) await Promise.all(this.running.keys());
   }
 
   async stop(): Promise<void> {
@@ -69,7 +70,9 @@ export class JobWorker {
       if (everySeconds) await bringJobForward(this.runtime.database, kind, addSeconds(now, everySeconds));
   }
 
-  private async fillLanes(): Promise<void> {
+  /** Gives how many jobs it started. */
+  private async fillLanes(): Promise<number> {
+    let started = 0;
     while (!this.stopping.signal.aborted) {
       const busy = [...this.running.values()];
       const free = this.jobs.filter((job) => busy.filter((kind) => kind === job.kind).length < LANES_PER_KIND);
@@ -77,7 +80,7 @@ export class JobWorker {
       const kinds = free.map((job) => job.kind);
       const row = await leaseJob(this.runtime.database, kinds, now, addSeconds(now, LEASE_SECONDS));
       const job = free.find(({ kind }) => kind === row?.kind);
-      if (!row || !job) return;
+      if (!row || !job) break;
       const run: Promise<void> = this.run(job, row)
         .catch((err: unknown) => this.runtime.log.warn({ err, job: row.kind }, 'The outcome of a job was not recorded'))
         .finally(() => {
@@ -85,7 +88,9 @@ export class JobWorker {
           if (this.poll) this.wake();
         });
       this.running.set(run, row.kind);
+      started++;
     }
+    return started;
   }
 
   private async run(job: Job<never>, row: JobRow): Promise<void> {
