@@ -106,14 +106,18 @@ test('a lecturer sets an assignment, gives an extension, grades by keyboard and 
   await expect(page.getByText('A first try')).toBeVisible();
   await expect(marks).toBeFocused();
   await page.keyboard.type('9');
-  await ben.api.call(submissionsApi.submit, { id, text: 'A better try' });
+  const better = await ben.api.call(submissionsApi.submit, { id, text: 'A better try' });
   await expect(page.getByText('This version has been replaced.')).toBeVisible();
   await page.keyboard.press('Enter');
   await expect(page.getByText('Open the newest version to grade it.')).toBeVisible();
   await page.getByRole('button', { name: 'Open version 2' }).click();
   await expect(page.getByText('A better try')).toBeVisible();
   await marks.fill('14');
+  await campus.admin.api.call(submissionsApi.grade, { id: better.id, marks: 11 });
+  await expect(page.getByRole('button', { name: 'Remove grade' })).toBeVisible();
   await marks.press('Enter');
+  await expect(page.getByText('someone changed the marks to 11.')).toBeVisible();
+  await page.getByRole('button', { name: 'Replace' }).click();
 
   await expect(page.getByRole('tab', { name: 'To grade 0' })).toBeVisible();
   const download = page.waitForEvent('download');

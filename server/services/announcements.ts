@@ -1,5 +1,5 @@
 import { mayEdit, recipientsOf, type Announcement, type Audience } from '#models/announcement';
-import type { announcementsApi } from '#models/announcements.api';
+import { announcementsApi } from '#models/announcements.api';
 import type { Recipients } from '#models/recipients';
 import { found, notFound } from '#models/refusal';
 import { fold } from '#models/search';
@@ -10,6 +10,7 @@ import { countRecipients } from '../data/recipients';
 import { audit } from './audit';
 import type { Context, Tx } from './context';
 import type { Handlers } from './handlers';
+import { mergeEdit } from './merge-edit';
 import { notify } from './notify';
 import { tell } from './transaction';
 import { lockRow } from '../data/locks';
@@ -65,8 +66,9 @@ export const announcementsHandlers: Handlers<typeof announcementsApi> = {
     return found(await findAnnouncement(tx, id), 'announcement');
   },
 
-  async update(tx, { id, ...changes }) {
-    const before = await openForChange(tx, id);
+  async update(tx, edit) {
+    const before = await openForChange(tx, edit.id);
+    const { id, ...changes } = mergeEdit(tx, announcementsApi.update, edit, before);
     const { title, body, pinned } = { ...before, ...changes };
     const isReworded = title !== before.title || body !== before.body;
     const editedAt = isReworded ? tx.now : before.editedAt;

@@ -1,5 +1,5 @@
 import type { Term } from '#models/course';
-import type { coursesApi } from '#models/courses.api';
+import { coursesApi } from '#models/courses.api';
 import { found, invalid } from '#models/refusal';
 import { STAFF } from '#models/roles';
 import { courseContents } from '../data/course-contents';
@@ -16,12 +16,14 @@ import {
 } from '../data/courses';
 import { enrolledStudentIds } from '../data/enrolments';
 import { lockRow } from '../data/locks';
+import { asMember } from '../data/scopes';
 import { findTerm } from '../data/terms';
 import { findUser, idsWithRole } from '../data/users';
 import { audit, changedFields } from './audit';
 import type { Tx } from './context';
 import { enrolStudents } from './enrolments';
 import type { Handlers } from './handlers';
+import { mergeEdit } from './merge-edit';
 import { tell } from './transaction';
 import { followTerm } from './timetable/weekly-classes';
 
@@ -47,8 +49,8 @@ async function assignFaculty(tx: Tx, courseId: string, facultyIds: string[]): Pr
 export const coursesHandlers: Handlers<typeof coursesApi> = {
   async list(context, { personId, ...filter }) {
     if (!personId || context.user.role !== 'admin') return listCourses(context, filter);
-    const { role } = found(await findUser(context.db, 'id', personId), 'person');
-    return listCourses({ ...context, user: { id: personId, role: role === 'student' ? role : 'faculty' } }, filter);
+    const person = found(await findUser(context.db, 'id', personId), 'person');
+    return listCourses({ ...context, user: asMember(person) }, filter);
   },
 
   async read(context, { id }) {
@@ -72,9 +74,10 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
     return { ...found(await findCourse(tx, id), 'course'), studentIds };
   },
 
-  async update(tx, { id, facultyIds, ...changes }) {
-    await lockRow(tx.db, 'courses', id);
-    const before = found(await findCourse(tx, id), 'course');
+  async update(tx, edit) {
+    await lockRow(tx.db, 'courses', edit.id);
+    const before = found(await findCourse(tx, edit.id), 'course');
+    const { id, facultyIds, ...changes } = mergeEdit(tx, coursesApi.update, edit, before);
     const course = { ...found(await findOwnCourse(tx, id), 'course'), ...changes };
     // Those who are taken off the course must be told as well.
     tell(tx, { userIds: before.facultyIds });

@@ -1,11 +1,15 @@
 import { expect, test } from 'vitest';
 import { announcementsApi } from '#models/announcements.api';
+import { assignmentsApi, submissionsApi } from '#models/assignments.api';
 import { authApi } from '#models/auth.api';
+import { coursesApi } from '#models/courses.api';
 import { examsApi, papersApi } from '#models/exams.api';
 import { institutionApi } from '#models/institution.api';
 import { invoicesApi } from '#models/invoices.api';
 import { leaveApi } from '#models/leave.api';
+import { waysToPayApi } from '#models/payments.api';
 import { payslipsApi } from '#models/payroll.api';
+import { openingsApi } from '#models/recruitment.api';
 import { termsApi } from '#models/terms.api';
 import { patternsApi, timetableApi } from '#models/timetable.api';
 import { useCampus } from '../campus.testing';
@@ -46,6 +50,23 @@ async function payslip() {
   });
   return { id, earningLines, deductionLines };
 }
+
+const assignment = async (course?) =>
+  campus.admin.call(assignmentsApi.create, {
+    id: (course ?? (await campus.course())).id,
+    title: 'Essay',
+    brief: 'Write',
+    dueAt: '2027-04-01T12:00:00Z',
+    maxMarks: 20,
+  });
+async function submission() {
+  const student = await campus.person('student');
+  const { id } = await assignment(await campus.course({ students: [student] }));
+  return student.call(submissionsApi.submit, { id, text: 'Mine' });
+}
+const announcement = () =>
+  campus.admin.call(announcementsApi.create, { title: 'Snow', body: 'Open', audience: { type: 'all' } });
+const opening = () => campus.admin.call(openingsApi.create, { title: 'Tutor', closesAt: '2027-04-01' });
 
 test.each([
   ['term', termsApi.update, () => term('Summer'), { end: '2027-07-15' }, { name: 'Summer term' }],
@@ -90,6 +111,57 @@ test('edits that do not fit together, or of the same lines, are refused and chan
   expect(await admin.call(payslipsApi.read, { id: slip.id })).toMatchObject({ gross: 5300 });
 });
 
+test.each([
+  ['term', termsApi.update, () => term('Winter'), 'end', '2027-07-15', '2027-07-20', 'the end to 15 Jul 2027'],
+  ['paper', papersApi.update, async () => (await exam()).papers[0], 'room', 'Hall', 'Gym', 'the room to “Hall”'],
+  ['grade', submissionsApi.grade, submission, 'marks', 12.5, 9, 'the marks to 12.5'],
+  ['course', coursesApi.update, () => campus.course(), 'credits', 4, 2, 'the credits to 4'],
+  ['announcement', announcementsApi.update, announcement, 'body', 'Closed', 'Late start', 'the text to “Closed”'],
+  ['opening', openingsApi.update, opening, 'description', 'Part time', 'Full time', 'the description to “Part time”'],
+  [
+    'assignment',
+    assignmentsApi.update,
+    () => assignment(),
+    'dueAt',
+    '2027-04-02T12:00:00.000Z',
+    '2027-04-03T12:00:00.000Z',
+    'the due time to Fri 2 Apr 2027, 12:00',
+  ],
+  [
+    'ways to pay',
+    waysToPayApi.update,
+    () => campus.admin.call(waysToPayApi.read, {}),
+    'instructions',
+    'At the desk',
+    'By transfer',
+    'the instructions to “At the desk”',
+  ],
+])(
+  '%s: of two edits of one field the first stands, until the second editor has been told of it',
+  async (_, route, open, field, theirs, mine, told) => {
+    const { admin } = campus;
+    const opened = await open();
+    await admin.call(route, edited(opened, { [field]: theirs }));
+    expect(await admin.send(route, edited(opened, { [field]: mine }))).toMatchObject({
+      status: 409,
+      body: { code: 'changed', fields: { [field]: expect.stringContaining(told) } },
+    });
+    expect(await admin.call(route, edited(opened, { [field]: theirs }))).toMatchObject({ [field]: theirs });
+
+    const insisted = { ...opened, [field]: mine, opened: { ...opened, [field]: undefined } };
+    expect(await admin.call(route, insisted)).toMatchObject({ [field]: mine });
+  },
+);
+
+test('two administrators who each add a lecturer do not take off the other one', async () => {
+  const { admin } = campus;
+  const [{ id }, [one, other]] = [await campus.course(), await campus.people('faculty', 2)];
+  const opened = { facultyIds: [], title: 'As it was opened' };
+  await admin.call(coursesApi.update, { id, facultyIds: [one.id], opened });
+  expect(await admin.send(coursesApi.update, { id, facultyIds: [other.id], opened })).toMatchObject({ status: 409 });
+  expect(await admin.call(coursesApi.update, { id, credits: 5, opened })).toMatchObject({ facultyIds: [one.id] });
+});
+
 test('two changes of a weekly class at once leave its classes at the time that it shows', async () => {
   const { admin } = campus;
   const weekly = await pattern();
@@ -103,7 +175,7 @@ test('two changes of a weekly class at once leave its classes at the time that i
 
 test('pinning an announcement as it is reworded keeps both changes', async () => {
   const { admin } = campus;
-  const { id } = await admin.call(announcementsApi.create, { title: 'Snow', body: 'Open', audience: { type: 'all' } });
+  const { id } = await announcement();
   const edits = [{ pinned: true }, { body: 'Closed' }, { title: 'Snow day' }];
   await Promise.all(edits.map((edit) => admin.call(announcementsApi.update, { id, ...edit })));
   expect(await admin.call(announcementsApi.read, { id })).toMatchObject(Object.assign({}, ...edits));

@@ -16,7 +16,7 @@ export const institutionHandlers: Handlers<typeof institutionApi> = {
   async update(tx, edit) {
     await lockName(tx.db, 'institution');
     const before = found(await findCampus(tx.db), 'institution').institution;
-    const institution = mergeEdit(institutionApi.update, edit, before);
+    const institution = mergeEdit(tx, institutionApi.update, edit, before);
     if (!isKnownTimeZone(institution.timeZone)) throw invalid({ timeZone: 'Choose a time zone from the list.' });
     if (institution.currency !== before.currency && ((await hasInvoices(tx.db)) || (await hasPayslips(tx.db)))) {
       throw invalid({

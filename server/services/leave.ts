@@ -173,7 +173,7 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
   async setAllowances(tx, edit) {
     await lockName(tx.db, 'leave allowances');
     const before = await findAllowances(tx.db);
-    const allowances = mergeEdit(leaveApi.setAllowances, edit, before);
+    const allowances = mergeEdit(tx, leaveApi.setAllowances, edit, before);
     const details = { from: before, to: allowances };
     await saveAllowances(tx.db, allowances);
     await audit(tx, { action: 'leave.allowances', summary: 'Changed the yearly leave allowances', details });

@@ -1,28 +1,79 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Parsed, Route } from '#models/contract';
-import { conflict, type Refusal } from '#models/refusal';
+import { WEEKDAYS } from '#models/days';
+import { date, instant } from '#models/fields';
+import { listed } from '#models/plural';
+import { conflict, Refusal } from '#models/refusal';
+import { quoted } from '#models/sheets/cells';
+import type { SystemContext } from './context';
+import { describeDate, describeInstant } from './time';
 
 type Values = Record<string, unknown>;
 
+/** What people call the fields whose own names would not do. */
+const NOUNS: Record<string, string> = {
+  body: 'text',
+  casual: 'casual leave',
+  closesAt: 'closing date',
+  deductionLines: 'deductions',
+  dueAt: 'due time',
+  durationMinutes: 'length in minutes',
+  earned: 'earned leave',
+  earningLines: 'earnings',
+  facultyIds: 'lecturers',
+  formClose: 'closing of forms',
+  formOpen: 'opening of forms',
+  from: 'first day',
+  items: 'lines',
+  maxMarks: 'maximum marks',
+  other: 'other leave',
+  sick: 'sick leave',
+  to: 'last day',
+};
+
 const isSame = (one: unknown, other: unknown): boolean => isDeepStrictEqual(one ?? null, other ?? null);
 
-const changedMeanwhile = (): Refusal =>
-  conflict('changed', 'Someone else has changed this since you opened it. Note your changes, then open it again.');
+/** Such as "the room to “Hall A”". A list or an id is only named. */
+function fieldAndValue(field: string, value: unknown, timeZone: string): string {
+  const noun = `the ${NOUNS[field] ?? field.replace(/Id$/, '').replace(/[A-Z]/g, ' $&').toLowerCase()}`;
+  if (Array.isArray(value) || field.endsWith('Id')) return noun;
+  if (typeof value === 'number') return `${noun} to ${field === 'weekday' ? WEEKDAYS[value - 1] : value}`;
+  if (typeof value !== 'string' || value === '') return `${noun} to nothing`;
+  if (date.safeParse(value).success) return `${noun} to ${describeDate(value)}`;
+  return `${noun} to ${instant.safeParse(value).success ? describeInstant(timeZone, value) : quoted(value)}`;
+}
+
+function rivalEdits(fields: string[], current: Values, timeZone: string): Refusal {
+  const say = (some: string[]): string =>
+    `Since you opened this, someone changed ${listed(some.map((field) => fieldAndValue(field, current[field], timeZone)))}.`;
+  return new Refusal(409, 'changed', say(fields), Object.fromEntries(fields.map((field) => [field, say([field])])));
+}
 
 /**
- * A form sends a whole record, with the values that it was `opened` with. This gives the fields that were not edited
- * their `current` values, so that saving cannot undo a colleague's change. Read `current` under the record's lock.
+ * A form sends the values that it was `opened` with, so that saving cannot undo a colleague's change. Fields that were
+ * not edited get their `current` values, and one that both edited is refused. Read `current` under the record's lock.
  */
-export function mergeEdit<R extends Route>(route: R, input: Parsed<R>, current: object): Omit<Parsed<R>, 'opened'> {
+export function mergeEdit<R extends Route>(
+  { institution }: SystemContext,
+  route: R,
+  input: Parsed<R>,
+  current: object,
+): Omit<Parsed<R>, 'opened'> {
   const { opened = {}, ...merged } = input as Values & { opened?: Values };
+  const contested: string[] = [];
   for (const [field, was] of Object.entries(opened)) {
     const [mine, theirs] = [merged[field], (current as Values)[field]];
+    if (mine === undefined && route.method === 'PATCH') continue;
     if (isSame(mine, was)) merged[field] = theirs;
-    // A list is replaced whole, which would drop lines that its editor never saw.
-    else if (Array.isArray(mine) && !isSame(theirs, was) && !isSame(theirs, mine)) throw changedMeanwhile();
+    else if (!isSame(theirs, was) && !isSame(theirs, mine)) contested.push(field);
   }
+  if (contested.length > 0) throw rivalEdits(contested, current as Values, institution.timeZone);
+
   // Two edits can each be sound and yet not fit together, such as a later start and an earlier end.
   const { data } = route.input.safeParse(merged);
-  if (!data) throw changedMeanwhile();
-  return data as Parsed<R>;
+  if (data) return data as Parsed<R>;
+  throw conflict(
+    'changed',
+    'Someone else has changed this since you opened it. Note your changes, then open it again.',
+  );
 }

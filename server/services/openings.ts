@@ -1,5 +1,5 @@
 import type { Opening } from '#models/recruitment';
-import type { openingsApi } from '#models/recruitment.api';
+import { openingsApi } from '#models/recruitment.api';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, STAFF } from '#models/roles';
 import { fold } from '#models/search';
@@ -17,6 +17,7 @@ import type { Tx } from './context';
 import { ownUpload } from './files';
 import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
+import { mergeEdit } from './merge-edit';
 import { notify, withdrawNotices } from './notify';
 import { describeDate } from './time';
 import { tell } from './transaction';
@@ -49,8 +50,10 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
     return found(await findOpening(tx, id), 'opening');
   },
 
-  async update(tx, { id, status, ...changes }) {
-    const { title, closesAt } = { ...(await lockOpening(tx, id)), ...changes };
+  async update(tx, edit) {
+    const before = await lockOpening(tx, edit.id);
+    const { id, status, ...changes } = mergeEdit(tx, openingsApi.update, edit, before);
+    const { title, closesAt } = { ...before, ...changes };
     if (status === 'open' && closesAt < tx.today)
       throw invalid({ closesAt: 'To reopen it, choose today or a later closing date.' });
     await checkDepartment(tx.db, changes.departmentId);

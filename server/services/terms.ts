@@ -27,7 +27,7 @@ export const termsHandlers: Handlers<typeof termsApi> = {
   async update(tx, edit) {
     await lockRow(tx.db, 'terms', edit.id);
     const before = found(await findTerm(tx.db, edit.id), 'term');
-    const term = mergeEdit(termsApi.update, edit, before);
+    const term = mergeEdit(tx, termsApi.update, edit, before);
     await checkNameIsFree(tx, term.name, term.id);
     await updateTerm(tx.db, term);
     await followTerm(tx, await liveCourseIds(tx.db, term.id), before, term);

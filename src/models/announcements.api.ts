@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { announcement, audience, audienceFields, namesItsAudience } from './announcement';
 import type { Api } from './contract';
-import { byId, id, nothing, pageOf, paging } from './fields';
+import { asOpened, byId, id, nothing, pageOf, paging } from './fields';
 import { ROLES, STAFF } from './roles';
 
 const wording = z.object({
@@ -44,7 +44,7 @@ export const announcementsApi = {
     method: 'PATCH',
     path: '/announcements/:id',
     summary: 'Edit or pin an announcement; nobody is notified again',
-    input: z.extend(z.partial(wording), { id }),
+    input: z.extend(z.partial(wording), { id, ...asOpened(wording.shape) }),
     reply: announcement,
   },
   withdraw: {

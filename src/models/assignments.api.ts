@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { assignment, assignmentSummary, studentWork, submission } from './assignment';
 import type { Api } from './contract';
-import { byId, id, instant, nothing, pageOf, paging, paragraph, text } from './fields';
+import { asOpened, byId, id, instant, nothing, pageOf, paging, paragraph, text } from './fields';
 import { ROLES, STAFF, STUDENT } from './roles';
 
 const marks = z.number().check(z.gte(0), z.lte(10_000), z.multipleOf(0.01, 'Use at most two decimals.'));
+const feedback = z.nullish(paragraph(10_000));
 const details = z.object({ title: text(), brief: paragraph(20_000), dueAt: instant, maxMarks: marks.check(z.gt(0)) });
 const ofStudent = z.object({ id, studentId: id });
 
@@ -50,7 +51,7 @@ export const assignmentsApi = {
     method: 'PATCH',
     path: '/assignments/:id',
     summary: 'Edit an assignment; students are told of a new due time',
-    input: z.extend(z.partial(details), { id }),
+    input: z.extend(z.partial(details), { id, ...asOpened(details.shape) }),
     reply: assignment,
   },
   remove: {
@@ -136,7 +137,7 @@ export const submissionsApi = {
     method: 'PUT',
     path: '/submissions/:id/grade',
     summary: "Give or change the marks of a student's newest version",
-    input: z.object({ id, marks, feedback: z.nullish(paragraph(10_000)) }),
+    input: z.object({ id, marks, feedback, ...asOpened({ marks: z.nullable(marks), feedback }) }),
     reply: submission,
   },
   removeGrade: {

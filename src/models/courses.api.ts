@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
 import { course } from './course';
-import { byId, date, id, ids, instant, nothing, pageOf, paging } from './fields';
+import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging } from './fields';
 import { material } from './materials.api';
 import { ADMIN, ROLES, STAFF } from './roles';
 import { MOST_PEOPLE } from './user';
@@ -80,7 +80,7 @@ export const coursesApi = {
     method: 'PATCH',
     path: '/courses/:id',
     summary: 'Edit or archive a course, or change who teaches it',
-    input: z.extend(z.partial(details), { id, archived: z.optional(z.boolean()) }),
+    input: z.extend(z.partial(details), { id, archived: z.optional(z.boolean()), ...asOpened(details.shape) }),
     reply: course,
   },
   remove: {

@@ -87,11 +87,20 @@ export const byId = z.object({ id });
 /** The input or reply of a route that has none. */
 export const nothing = z.object({});
 
-/** Spread into the input of a route that replaces a record: these fields as they were when the form was opened. */
-export function asOpened<Shape extends z.core.$ZodShape>(
+type Opened<Shape> = { [Name in keyof Shape]: z.ZodMiniOptional<Extract<Shape[Name], z.core.$ZodType>> };
+
+/**
+ * Spread into the input of a route that edits a record: these fields as they were when the form was opened. One that is
+ * left out is saved whatever has become of it, so none takes a default.
+ */
+export function asOpened<Shape extends Record<string, z.ZodMiniType>>(
   fields: Shape,
-): { opened: z.ZodMiniOptional<z.ZodMiniObject<Shape>> } {
-  return { opened: z.optional(z.object(fields) as z.ZodMiniObject<Shape>) };
+): { opened: z.ZodMiniOptional<z.ZodMiniObject<Opened<Shape>>> } {
+  const rules = Object.entries(fields).map(([name, rule]) => [
+    name,
+    z.optional(rule instanceof z.ZodMiniDefault ? rule.def.innerType : rule),
+  ]);
+  return { opened: z.optional(z.object(Object.fromEntries(rules) as Opened<Shape>)) };
 }
 
 /** Spread into the input of every list. */

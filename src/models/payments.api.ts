@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, date, id, nothing, pageOf, paging, paragraph, text, token } from './fields';
+import { asOpened, byId, date, id, nothing, pageOf, paging, paragraph, text, token } from './fields';
 import { invoice } from './invoice';
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { positiveAmount } from './money';
@@ -101,7 +101,7 @@ export const waysToPayApi = {
     offline: 'queue',
     path: '/fees/ways-to-pay',
     summary: 'Change the payment instructions',
-    input: instructions,
+    input: z.extend(instructions, asOpened(instructions.shape)),
     reply: instructions,
   },
 } satisfies Api;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, date, email, id, nothing, pageOf, paging, paragraph, text } from './fields';
+import { asOpened, byId, date, email, id, nothing, pageOf, paging, paragraph, text } from './fields';
 import { peopleApi } from './people.api';
 import { applicant, application, opening, OPENING_STATUSES, STAGES } from './recruitment';
 import { ADMIN, STAFF } from './roles';
@@ -41,6 +41,7 @@ export const openingsApi = {
       id,
       description: z.optional(paragraph(10_000)),
       status: z.optional(z.enum(OPENING_STATUSES)),
+      ...asOpened(post.shape),
     }),
     reply: opening,
   },

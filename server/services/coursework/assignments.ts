@@ -1,5 +1,5 @@
 import type { Assignment, StudentWork } from '#models/assignment';
-import type { assignmentsApi } from '#models/assignments.api';
+import { assignmentsApi } from '#models/assignments.api';
 import { LIMITS } from '#models/limits';
 import type { Recipients } from '#models/recipients';
 import { conflict, found, invalid } from '#models/refusal';
@@ -16,6 +16,7 @@ import { lockRow } from '../../data/locks';
 import { wholeList } from '../../data/paging';
 import { classWork } from '../../data/student-work';
 import { listSubmissions, workReceived } from '../../data/submissions';
+import { mergeEdit } from '../merge-edit';
 import { listAssignments } from './assignment-lists';
 import { exportMarks } from './assignment-marks-csv';
 import { notifyOf } from './assignment-notices';
@@ -73,9 +74,10 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
     return assignment;
   },
 
-  async update(tx, { id, ...changes }) {
-    await lockRow(tx.db, 'assignments', id);
-    const before = found(await findAssignment(tx, id), 'assignment');
+  async update(tx, edit) {
+    await lockRow(tx.db, 'assignments', edit.id);
+    const before = found(await findAssignment(tx, edit.id), 'assignment');
+    const { id, ...changes } = mergeEdit(tx, assignmentsApi.update, edit, before);
     const assignment = { ...before, ...changes };
     const { highestMarks } = await workReceived(tx.db, id);
     if (highestMarks > assignment.maxMarks)

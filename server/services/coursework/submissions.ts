@@ -1,11 +1,12 @@
 import { marksProblem, type Submission } from '#models/assignment';
-import type { submissionsApi } from '#models/assignments.api';
+import { submissionsApi } from '#models/assignments.api';
 import { LIMITS } from '#models/limits';
 import { conflict, found, invalid } from '#models/refusal';
 import { findAssignment } from '../../data/assignments';
 import { lockName, lockRow } from '../../data/locks';
 import { classWork } from '../../data/student-work';
 import { findSubmission, insertVersion, listSubmissions, setGrade } from '../../data/submissions';
+import { mergeEdit } from '../merge-edit';
 import { notifyOf } from './assignment-notices';
 import { audit } from '../audit';
 import type { Tx } from '../context';
@@ -20,13 +21,18 @@ function lockWork({ db }: Tx, assignmentId: string, studentId: string): Promise<
   return lockName(db, `work ${assignmentId} ${studentId}`);
 }
 
-async function changeGrade(tx: Tx, id: string, grade: Pick<Submission, 'marks' | 'feedback'>): Promise<Submission> {
+async function changeGrade(
+  tx: Tx,
+  id: string,
+  gradeAfter: (before: Submission) => Pick<Submission, 'marks' | 'feedback'>,
+): Promise<Submission> {
   const { assignmentId, studentId } = found(await findSubmission(tx.db, id), 'submission');
   await lockRow(tx.db, 'assignments', assignmentId);
   const assignment = found(await findAssignment(tx, assignmentId), 'submission');
   await lockWork(tx, assignmentId, studentId);
   const before = found(await findSubmission(tx.db, id), 'submission');
   if (!before.newest) throw conflict('superseded', `${before.studentName} has sent a newer version. Grade that one.`);
+  const grade = gradeAfter(before);
   const problem = marksProblem(grade.marks ?? 0, assignment.maxMarks);
   if (problem) throw invalid({ marks: problem });
   if (grade.marks === before.marks && grade.feedback === before.feedback) return before;
@@ -85,7 +91,11 @@ export const submissionsHandlers: Handlers<typeof submissionsApi> = {
     return listSubmissions(context.db, { assignmentId, studentId }, { limit: LIMITS.pageRows, offset: 0 });
   },
 
-  grade: (tx, { id, marks, feedback }) => changeGrade(tx, id, { marks, feedback: feedback || null }),
+  grade: (tx, edit) =>
+    changeGrade(tx, edit.id, (before) => {
+      const { marks, feedback } = mergeEdit(tx, submissionsApi.grade, edit, before);
+      return { marks, feedback: feedback || null };
+    }),
 
-  removeGrade: (tx, { id }) => changeGrade(tx, id, { marks: null, feedback: null }),
+  removeGrade: (tx, { id }) => changeGrade(tx, id, () => ({ marks: null, feedback: null })),
 };

@@ -119,7 +119,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
 
   async update(tx, edit) {
     const exam = await lockUnpublishedExam(tx, edit.id);
-    const { id, ...details } = mergeEdit(examsApi.update, edit, exam);
+    const { id, ...details } = mergeEdit(tx, examsApi.update, edit, exam);
     await updateExam(tx.db, id, details);
     if (exam.status !== 'draft') tell(tx, { roles: ROLES });
     return { ...exam, ...details };

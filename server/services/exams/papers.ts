@@ -138,7 +138,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
 
   async update(tx, edit) {
     const { exam, paper: before } = await lockPaper(tx, edit.id);
-    const { id, ...details } = mergeEdit(papersApi.update, edit, before);
+    const { id, ...details } = mergeEdit(tx, papersApi.update, edit, before);
     const paper = { ...before, ...details };
     checkHasTime(exam, paper);
     const others = (await papersOf(tx.db, exam.id)).filter((other) => other.id !== id);

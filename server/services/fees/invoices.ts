@@ -64,7 +64,7 @@ export const invoicesHandlers: Handlers<typeof invoicesApi> = {
 
   async update(tx, edit) {
     const before = await lockInvoice(tx, edit.id, 'edit');
-    const { id, ...draft } = mergeEdit(invoicesApi.update, edit, before);
+    const { id, ...draft } = mergeEdit(tx, invoicesApi.update, edit, before);
     await updateInvoice(tx.db, id, await draftRow(tx, draft));
     const details = changedFields(before, draft);
     await auditInvoice(tx, before, { action: 'invoice.edit', summary: 'Edited a draft invoice', details });

@@ -1,13 +1,15 @@
-import type { paymentsApi, waysToPayApi } from '#models/payments.api';
+import { type paymentsApi, waysToPayApi } from '#models/payments.api';
 import { conflict, found } from '#models/refusal';
 import { STUDENT } from '#models/roles';
 import { dayTotals } from '../../data/day-totals';
 import { paymentInstructions, setPaymentInstructions } from '../../data/fee-settings';
 import { findInvoice } from '../../data/invoices';
+import { lockName } from '../../data/locks';
 import { findListedPayment, insertPayment, listPayments } from '../../data/payments';
 import { audit } from '../audit';
 import type { Handlers } from '../handlers';
 import { enqueue } from '../jobs';
+import { mergeEdit } from '../merge-edit';
 import { tell } from '../transaction';
 import { checkCardsNow } from './card-checks';
 import { receiptPdf } from './documents';
@@ -54,8 +56,11 @@ export const paymentsHandlers: Handlers<typeof paymentsApi> = {
 export const waysToPayHandlers: Handlers<typeof waysToPayApi> = {
   read: async (context) => ({ instructions: await paymentInstructions(context.db), card: cardSetup(context) }),
 
-  async update(tx, { instructions }) {
-    const details = { from: await paymentInstructions(tx.db), to: instructions };
+  async update(tx, edit) {
+    await lockName(tx.db, 'payment instructions');
+    const from = await paymentInstructions(tx.db);
+    const { instructions } = mergeEdit(tx, waysToPayApi.update, edit, { instructions: from });
+    const details = { from, to: instructions };
     await setPaymentInstructions(tx.db, instructions);
     await audit(tx, { action: 'fees.instructions', summary: 'Changed the payment instructions', details });
     tell(tx, { roles: STUDENT });

@@ -80,7 +80,7 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
   async update(tx, edit) {
     await lockPayroll(tx);
     const before = found(await findPayslip(tx, edit.id), 'payslip');
-    const { id, reason, ...given } = mergeEdit(payslipsApi.update, edit, before);
+    const { id, reason, ...given } = mergeEdit(tx, payslipsApi.update, edit, before);
     const pay = checkedPay(given);
     const entry = {
       recordId: id,

@@ -60,7 +60,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
 
   async update(tx, edit) {
     const before = await lockPattern(tx, edit.id);
-    const { room = null, ...weekly } = mergeEdit(patternsApi.update, edit, before);
+    const { room = null, ...weekly } = mergeEdit(tx, patternsApi.update, edit, before);
     const { courseId } = before;
     const course = found(await findCourse(tx, courseId), 'course');
     const after = { ...weekly, ...spanWithin(course, weekly), room, courseId };

@@ -83,7 +83,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
   async moveSession(tx, edit) {
     await lockRow(tx.db, 'sessions', edit.id);
     const before = found(await findOwnSession(tx, edit.id), 'class');
-    const { id, start, end, room = null, note = null } = mergeEdit(timetableApi.moveSession, edit, before);
+    const { id, start, end, room = null, note = null } = mergeEdit(tx, timetableApi.moveSession, edit, before);
     if (before.cancelled) throw conflict('cancelled', 'This class is cancelled. Put it back before moving it.');
     const changes = { start, end, room, note, day: dateIn(tx.institution.timeZone, start) };
     await updateSession(tx.db, id, changes);

@@ -73,7 +73,12 @@ export class GradingDesk {
 
   protected readonly form = routeForm(submissionsApi.grade, {
     fields: { marks: null as number | null, feedback: '' },
-    input: (value): object => ({ ...value, id: this.shownId() }),
+    input: (value): object => ({
+      ...value,
+      id: this.shownId(),
+      // A correction starts from what was refused, which is not what the server held.
+      opened: this.isCorrecting() ? (this.refused()?.input.opened ?? {}) : undefined,
+    }),
     check: ({ marks }): Record<string, string> | undefined => {
       const problem = marksProblem(marks ?? 0, this.assignment().maxMarks);
       if (problem) return { marks: problem };

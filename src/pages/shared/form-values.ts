@@ -60,8 +60,15 @@ export function withoutUnedited(schema: z.ZodMiniType, input: Values, before: Va
   return Object.fromEntries(Object.entries(input).filter(([name]) => !isUnedited(name)));
 }
 
-/** For a route that replaces a record: adds the values that the form opened with, so that the server can tell what was edited. */
+/** For a route that asks: adds the values that the form opened with, so that the server can tell what was edited. */
 export function withOpened(schema: z.ZodMiniType, input: Values, opened: () => object): Values {
   const rule = (schema as Partial<z.ZodMiniObject>).shape?.['opened'] as z.ZodMiniType | undefined;
-  return rule ? { ...input, opened: rule.safeParse(withBlanksSettled(rule, opened() as Values)).data } : input;
+  if (!rule || input['opened']) return input;
+  return { ...input, opened: rule.safeParse(withBlanksSettled(rule, opened() as Values)).data };
+}
+
+/** The same edit, to be saved whatever a colleague has done to these fields. */
+export function overruling(input: Values, fields: string[]): Values {
+  const kept = Object.entries(input['opened'] ?? {}).filter(([name]) => !fields.includes(name));
+  return { ...input, opened: Object.fromEntries(kept) };
 }

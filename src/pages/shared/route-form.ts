@@ -7,7 +7,15 @@ import type { Pending, SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';
 import type { Attachment } from './attachment';
 import { Feedback } from './feedback';
-import { groupFor, overlaid, type Values, withBlanksSettled, withOpened, withoutUnedited } from './form-values';
+import {
+  groupFor,
+  overlaid,
+  overruling,
+  type Values,
+  withBlanksSettled,
+  withOpened,
+  withoutUnedited,
+} from './form-values';
 import { problemText } from './problem-text';
 import { UnsavedWork } from './unsaved-work';
 
@@ -163,7 +171,9 @@ export class RouteForm<R extends Route, Fields extends object> {
     this.busy.set(true);
     try {
       const sent = this.current();
-      const delivery = this.deliver(input as Parsed<R>);
+      const delivery = this.deliver(input as Parsed<R>).catch((error: unknown) =>
+        this.offerToReplace(input as Values, error),
+      );
       this.saving = Promise.allSettled([delivery]);
       const outcome = await delivery;
       this.start.set(sent);
@@ -218,6 +228,14 @@ export class RouteForm<R extends Route, Fields extends object> {
     return { state: 'sent', reply };
   }
 
+  /** A colleague has changed the same fields. Their change stands unless this person, told of it, says otherwise. */
+  private async offerToReplace(input: Values, error: unknown): Promise<Outcome<Reply<R>>> {
+    if (!(error instanceof Refusal && error.code === 'changed' && error.fields)) throw error;
+    const question = { title: 'Replace their change?', message: error.message, action: 'Replace', danger: true };
+    if (!(await this.feedback.confirm(question))) throw error;
+    return this.deliver(overruling(input, Object.keys(error.fields)) as Parsed<R>);
+  }
+
   private queueing(): Partial<SendOptions<R>> | undefined {
     const { queue, attachment, about = [] } = this.options;
     if (!this.isOpen()) return queue?.(this.value());
@@ -248,11 +266,10 @@ export class RouteForm<R extends Route, Fields extends object> {
       if (problem) errors[field] = problem;
     }
     if (!result.data) return { input: undefined, errors };
-    if (route.method !== 'PATCH') {
-      const opened = (): object => this.options.input?.(this.start() as Fields) ?? this.start();
-      return { input: withOpened(route.input, result.data as Values, opened), errors };
-    }
-    return { input: withoutUnedited(route.input, result.data as Values, this.start(), this.current()), errors };
+    const whole = result.data as Values;
+    const sent = route.method === 'PATCH' ? withoutUnedited(route.input, whole, this.start(), this.current()) : whole;
+    const opened = (): object => this.options.input?.(this.start() as Fields) ?? this.start();
+    return { input: withOpened(route.input, sent, opened), errors };
   }
 }
 
