@@ -16,7 +16,9 @@ export async function listAssignments(
   // A student has at most a few hundred, so one prepared statement and a filter here beat building a query each time.
   const { courseId, status, q, limit, offset } = filter;
   const words = searchWords(q);
-  const scope = status === 'due' ? { from: viewer.today, onlyUnsubmitted: true } : {};
+  // East of Greenwich, a deadline this morning has yesterday's date in UTC.
+  const from = viewer.now < viewer.today ? viewer.now : viewer.today;
+  const scope = status === 'due' ? { from, onlyUnsubmitted: true } : {};
   const matching = (await assignmentsOfStudent(viewer, scope))
     .filter((row) => (courseId ? row.courseId === courseId : !row.archived))
     .filter((row) => !status || (row.submission?.status ?? 'due') === status)

@@ -5,7 +5,7 @@ import { coursesApi, enrolmentsApi } from '#models/courses.api';
 import { filesApi } from '#models/files.api';
 import { peopleApi } from '#models/people.api';
 import { instantOfWallClock } from '#models/wall-clock';
-import { useCampus } from '../../campus.testing';
+import { startCampus, useCampus } from '../../campus.testing';
 import { countAwaitingGrading } from '../../data/assignments';
 import { dueDatesFrom } from './assignment-lists';
 import { remindOfDeadlines } from './assignment-notices';
@@ -180,4 +180,14 @@ test('a deactivated student is not missing, and stays listed only for work that 
   expect(items.map(({ studentId }) => studentId)).toEqual([students[0].id, students[2].id]);
   const listed = await lecturer.call(assignmentsApi.list, { courseId: course.id });
   expect(listed.items).toMatchObject([{ counts: { submitted: 1, missing: 1 } }]);
+});
+
+test('east of Greenwich, work that is due this morning is still listed once its term has ended', async () => {
+  const auckland = await startCampus({ institution: { timeZone: 'Pacific/Auckland' }, now: START });
+  const student = await auckland.person('student');
+  const { id } = await auckland.course({ students: [student] });
+  const dueAt = instantOfWallClock('2027-01-15T12:00', 'Pacific/Auckland');
+  await auckland.admin.call(assignmentsApi.create, { id, title: 'Thesis', brief: '', dueAt, maxMarks: 20 });
+  auckland.clock.set(instantOfWallClock('2027-01-15T09:00', 'Pacific/Auckland'));
+  expect((await student.call(assignmentsApi.list, { status: 'due' })).items).toMatchObject([{ title: 'Thesis' }]);
 });

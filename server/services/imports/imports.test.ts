@@ -142,3 +142,22 @@ test('an unusable file is refused, and changes nothing', async () => {
   await expect(broken).rejects.toMatchObject({ status: 422, code: 'unusable_file' });
   expect(await everyone(campus)).toEqual([]);
 });
+
+test('a name in two columns is joined, whichever of them is headed "Name"', async () => {
+  const campus = await startCampus();
+  const withSurname = `Name,Surname,Email,Role
+    Julia,Li,a@x.edu,student
+    Angela,Ng,b@x.edu,student
+    Ann Lee,Lee,c@x.edu,student
+    Dara O’Brien,O'Brien,d@x.edu,student
+    王小明,王,e@x.edu,student
+    Wei,Wei,f@x.edu,student`;
+  await importFile(campus, 'people', withSurname);
+  await importFile(
+    campus,
+    'people',
+    'Name,First name,Email,Role\nRao,Asha,g@x.edu,student\nRobert Ray,Bob,h@x.edu,student',
+  );
+  const names = ['Julia Li', 'Angela Ng', 'Ann Lee', 'Dara O’Brien', '王小明', 'Wei Wei', 'Asha Rao', 'Robert Ray'];
+  expect((await everyone(campus)).map(({ name }) => name)).toEqual(names);
+});

@@ -120,12 +120,26 @@ export function describeChange(
   return before ? `${field} from ${quoted(before)} to ${quoted(after)}` : `${field} set to ${quoted(after)}`;
 }
 
+/** As whole words, so that Julia does not hold Li. Scripts without capitals may join names with no space. */
+function holdsName(whole: string, part: string): boolean {
+  const words = (name: string): string =>
+    fold(name)
+      .replace(/\p{Lo}/gu, ' $& ')
+      .replace(/[^\p{L}\p{N}]+/gu, ' ')
+      .trim();
+  return words(whole) !== words(part) && ` ${words(whole)} `.includes(` ${words(part)} `);
+}
+
+/** Beside a column for one part of the name, a column headed "Name" may hold the other part or the whole. */
+function fullName({ name, givenName, familyName }: Record<'name' | 'givenName' | 'familyName', string>): string {
+  if (familyName) return holdsName(name, familyName) ? name : `${givenName || name} ${familyName}`.trim();
+  const isSurname = givenName !== name && !name.includes(' ') && !holdsName(name, givenName);
+  return isSurname ? `${givenName} ${name}`.trim() : name;
+}
+
 export async function planPeople(roster: Roster, sheet: Sheet<keyof typeof PEOPLE_COLUMNS>): Promise<Counts> {
   const counts = noCounts();
   const planner = new PeoplePlanner(roster, sheet);
-  // Beside a surname, a column headed "Name" may hold the given name alone.
-  const fullName = ({ name, givenName, familyName }: (typeof sheet.rows)[number]['cells']): string =>
-    name.toLowerCase().includes(familyName.toLowerCase()) && name ? name : `${givenName || name} ${familyName}`.trim();
   await inChunks(sheet.rows, async (rows) => {
     for (const row of rows) {
       const role = ROLES.find((known) => known === row.cells.role);

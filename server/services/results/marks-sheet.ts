@@ -69,8 +69,12 @@ function isSomeoneElse(name: string, { studentName }: CandidateRow): boolean {
   return words.length > 0 && !words.some((word) => fold(studentName).includes(word));
 }
 
+/** "out of 20", "max. 20", "/20" or "(20)". Not "(2027)", nor a share of the course such as "(30%)". */
+const STATED_MAXIMUM = /(?:out of|max\w*\W*|\/|[([](?=\d{1,3}[)\]]))\s*(\d+(?:[.,]\d+)?)/i;
+
 function checkScale({ headings }: Sheet<Key>, { maxMarks }: MarkedPaper): void {
-  const [, stated] = /(?:out of|max\w*\W*|\/)\s*(\d+(?:[.,]\d+)?)/i.exec(headings.marks?.normalize('NFKC') ?? '') ?? [];
+  const heading = headings.marks?.normalize('NFKC') ?? '';
+  const [, stated = /(?<!\d ?)%|percent/i.test(heading) ? '100' : ''] = STATED_MAXIMUM.exec(heading) ?? [];
   if (stated && Number(stated.replace(',', '.')) !== maxMarks)
     throw unusable(`This sheet's marks are out of ${stated}, but the paper is out of ${maxMarks}.`);
 }

@@ -131,3 +131,14 @@ test('a workbook with a title and an average under its rows imports like a clean
   expect(await upload(file)).toMatchObject({ created: 3, problems: [] });
   expect(await stored()).toEqual([39.6, 0, 'AB']);
 });
+
+test('a column of percentages is not taken for marks out of another maximum', async () => {
+  const { id, upload, stored, numbers, exam } = await marking();
+  const percentages = `student,Score (%)\n${numbers[0]},45`;
+  expect(await upload(percentages, false)).toMatchObject({ created: 1 });
+  const [paper] = (await campus.admin.call(papersApi.list, { id: exam.id })).items;
+  await campus.admin.call(papersApi.update, { ...paper, id, maxMarks: 50 });
+  await expect(upload(percentages)).rejects.toThrow('out of 100, but the paper is out of 50');
+  await expect(upload(`student,Marks (20)\n${numbers[0]},15`)).rejects.toThrow('out of 20');
+  expect(await stored()).toEqual([null, null, null]);
+});

@@ -51,7 +51,7 @@ describe('a sheet about stored weekly classes', () => {
 
   test('takes several days in a row, and a room that looks like a number or stands for none', async () => {
     const { id } = await taughtCourse(campus, { code: '6.001' });
-    expect(await send('6.001,Mon/Wed,05:00,06:00,1.105,,', '6.001,Fri,05:00,06:00,TBA,,')).toMatchObject({
+    expect(await send('6.001,Mon/Wed,06:00,07:00,1.105,,', '6.001,Fri,06:00,07:00,TBA,,')).toMatchObject({
       created: 3,
     });
     expect((await campus.admin.call(patternsApi.list, { id })).items).toMatchObject([

@@ -87,14 +87,17 @@ const CLOCK = /^(?:\d{4}-\d\d-\d\d[t ])?(\d\d?)(?:[:.h]?(\d\d)(?::00(?:\.0+)?)?|
 export function readTime(text: string, isNumber: boolean): Reading {
   const notATime = new Unreadable(`${quoted(text)} is not a time of day. Write it like 09:30 or 14:00.`);
   if (/^0\.\d+$/.test(text) && (isNumber || text.length !== 4)) {
-    return new Date(Math.round(Number(text) * 1440) * MINUTE_MS).toISOString().slice(11, 16);
+    return readTime(new Date(Math.round(Number(text) * 1440) * MINUTE_MS).toISOString().slice(11, 16), false);
   }
   // A workbook stores a typed 9.30 as 9.3, which cannot be told from 9.3 hours.
   if (isNumber && text.includes('.')) return notATime;
   const [, hours, minutes = '00', half] = CLOCK.exec(text.normalize('NFKC').toLowerCase()) ?? [];
   if (!hours || Number(minutes) > 59 || Number(hours) > (half ? 12 : 23)) return notATime;
-  if (/^[1-7]$/.test(text))
-    return new Unreadable(`${quoted(text)} could be morning or afternoon. Write it like 14:00.`);
   const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  // Whoever types 2:00 nearly always means the afternoon, and a workbook stores it as 02:00.
+  if (/^[1-7]$/.test(text) || (!half && hour >= 1 && hour <= 5)) {
+    const spellings = `${hour + 12}:${minutes} or ${hour}:${minutes} am`;
+    return new Unreadable(`${quoted(text)} could be morning or afternoon. Write it as ${spellings}.`);
+  }
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }

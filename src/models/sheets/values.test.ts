@@ -35,12 +35,15 @@ test.each([
   ['14h', '14:00'],
   ['2 PM', '14:00'],
   ['12:15 a.m.', '00:15'],
+  ['2:00 am', '02:00'],
+  ['6:30', '06:30'],
   ['14:00:00', '14:00'],
   ['0.5', '12:00'],
 ])('%s is the time %s', (text, time) => expect(readTime(text, false)).toBe(time));
 
-test.each(['25:00', '9:75', '2', '14 pm', 'noonish'])('%s is no certain time', (text) =>
-  expect(readTime(text, false)).toBeInstanceOf(Unreadable),
+test.each(['25:00', '9:75', '2', '2:00', '02:00', '3.30', '0.125', '14 pm', 'noonish'])(
+  '%s is no certain time',
+  (text) => expect(readTime(text, false)).toBeInstanceOf(Unreadable),
 );
 
 test.each([

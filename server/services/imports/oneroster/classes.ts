@@ -7,7 +7,7 @@ import { type Course, noCounts, type Roster, type Term } from '../roster';
 import type { OneRosterSet, OneRosterSheets } from './read';
 
 type ClassRow = OneRosterSheets['classes']['rows'][number];
-type Session = Omit<Term, 'courses'>;
+export type Session = Omit<Term, 'courses'>;
 
 const DEFAULT_CREDITS = 1;
 /** Leaves room in a code for the number of a section. */
@@ -16,6 +16,8 @@ const LONGEST_SECTION_STEM = 33;
 /** Makes a course of each class. `known` has the courses of earlier sets by `sourcedId`, and is kept up to date. */
 export class ClassPlanner {
   readonly counts = noCounts();
+  /** Each class's term as the set dates it, which the term here may outlast. */
+  readonly listedTerms = new Map<Course, Session>();
   /** Set once a class names an unknown term. */
   termChoices: string[] | undefined;
 
@@ -65,6 +67,7 @@ export class ClassPlanner {
     const course = sameTerm ? before : this.courseFor(row, session ?? this.fallback);
     if (!course) return void this.known.delete(sourcedId);
     this.claimed.add(course);
+    if (session) this.listedTerms.set(course, session);
     if (course !== before) for (const sources of [this.known, this.roster.classSources]) sources.set(sourcedId, course);
 
     const change = course.archived ? '' : describeChange('title', course.title, title);

@@ -7,6 +7,7 @@ import { addDays } from '#models/days';
 import { archivedMessage } from '../courses';
 import { EnrolmentList, type ListedEnrolment } from '../enrolments';
 import { type Course, noCounts, type Person, type Roster } from '../roster';
+import type { Session } from './classes';
 import type { OneRosterSheets } from './read';
 import { roleOf } from './users';
 
@@ -45,6 +46,7 @@ export async function planEnrollments(
   roster: Roster,
   sheet: EnrollmentSheet,
   known: { people: Map<string, Person>; courses: Map<string, Course> },
+  listedTerms: Map<Course, Session>,
 ): Promise<{ enrolments: Counts; posts: Counts }> {
   const lists = { student: new EnrolmentList(), faculty: new EnrolmentList() };
   const yesterday = addDays(today, -1);
@@ -72,9 +74,10 @@ export async function planEnrollments(
     if (endDate && endDate < beginDate)
       return sheet.reject(row, 'endDate', `It would end on ${endDate}, before it begins.`);
 
-    // Dates that merely span the term are not a late start or a withdrawal.
-    const from = beginDate > course.term.start ? beginDate : null;
-    const lastDay = endDate && endDate < course.term.end ? endDate : null;
+    // Dates that merely span the term, as it is here or in the set, are not a late start or a withdrawal.
+    const terms = [course.term, listedTerms.get(course) ?? course.term];
+    const from = terms.every(({ start }) => beginDate > start) ? beginDate : null;
+    const lastDay = endDate && terms.every(({ end }) => endDate < end) ? endDate : null;
     const to = removed && !(lastDay && lastDay < today) ? yesterday : lastDay;
     lists[role].set(merged(lists[role].get(course, person), { at: row, course, student: person, from, to, removed }));
   };

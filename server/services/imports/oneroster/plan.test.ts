@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { coursesApi } from '#models/courses.api';
+import { termsApi } from '#models/terms.api';
 import { startCampus } from '../../../campus.testing';
 import { enrolments, everyone, importFile } from '../imports.testing';
 
@@ -115,4 +116,14 @@ test.each([
 ])('%s is refused', async (_, file, words) => {
   const refusal = importFile(await startCampus(), 'oneroster', file);
   await expect(refusal).rejects.toMatchObject({ status: 422, message: expect.stringContaining(words) });
+});
+
+test('enrollments that span the term of the set are no withdrawals when the term here is longer', async () => {
+  const campus = await startCampus({ now: NOW });
+  const fall = await campus.admin.call(termsApi.create, { name: 'Fall', start: '2030-08-26', end: '2030-12-20' });
+  const file = zip({ ...SET, enrollments: SET.enrollments.split('\n').slice(0, 2).join('\n') });
+  await importFile(campus, 'oneroster', file);
+  await campus.admin.call(termsApi.update, { ...fall, end: '2031-01-03' });
+  await importFile(campus, 'oneroster', file);
+  expect(await enrolments(campus)).toMatchObject([{ code: 'ALG', from: null, to: null }]);
 });

@@ -39,7 +39,13 @@ export async function planOneRoster(
   const { students, faculty } = await planUsers(roster, set.sheets, known.people);
   const classes = new ClassPlanner(roster, set, known.courses, term);
   await inChunks(set.sheets.classes.rows, async (rows) => rows.forEach((row) => classes.place(row)));
-  const { enrolments, posts } = await planEnrollments(context, roster, set.sheets.enrollments, known);
+  const { enrolments, posts } = await planEnrollments(
+    context,
+    roster,
+    set.sheets.enrollments,
+    known,
+    classes.listedTerms,
+  );
 
   const parts = [
     { name: 'Students', ...students },
