@@ -6,7 +6,8 @@ import { answer, chooseFromMenu, fill, follow, openTab, sees, tile } from './ges
 
 export async function billCohort({ registrar, student }: College) {
   await openScreen(registrar, 'Fee runs');
-  await follow(registrar, 'Bill a cohort');
+  await follow(registrar, 'New fee run');
+  await registrar.getByRole('combobox', { name: 'Whom to bill' }).selectOption({ label: 'A cohort' });
   await registrar.getByRole('combobox', { name: 'Cohort' }).selectOption({ label: 'Year one' });
   await fill(registrar, {
     Name: 'First term fees',

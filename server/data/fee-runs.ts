@@ -10,12 +10,19 @@ import { invoiceSearch } from './invoices';
 import { integerAt, jsonRows, textAt } from './json-rows';
 import { matches, paged } from './paging';
 
-type Terms = Omit<FeePlan, 'name' | 'cohortId'>;
+type Terms = Pick<FeePlan, 'items' | 'dueDates' | 'discounts'>;
+
+/** With neither, every student. */
+export interface Audience {
+  cohortId: string | null;
+  departmentId: string | null;
+}
 
 export interface Member {
   id: string;
   name: string;
   studentNo: string | null;
+  cohortId: string | null;
 }
 
 export function termsText({ items, dueDates, discounts }: Terms): string {
@@ -24,43 +31,54 @@ export function termsText({ items, dueDates, discounts }: Terms): string {
 
 export async function listFeeRuns(db: Db, today: string, paging: Paging): Promise<Reply<typeof feeRunsApi.list>> {
   const ofRun = sql`from invoices where "runId" = "feeRuns".id`;
+  const unbilled = sql`select count(*) from users
+    where active and role = 'student' and not exists (select 1 ${ofRun} and "studentId" = users.id)`;
   const runs = db
     .selectFrom('feeRuns')
-    .innerJoin('cohorts', 'cohorts.id', 'cohortId')
-    .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'cohorts.name as cohortName', 'terms', 'createdAt', 'voidedAt'])
+    .leftJoin('cohorts', 'cohorts.id', 'cohortId')
+    .leftJoin('departments', 'departments.id', 'departmentId')
+    .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'departmentId', 'terms', 'createdAt', 'voidedAt'])
     .select([
+      sql<string>`coalesce(cohorts.name, departments.name, 'All students')`.as('billedTo'),
       sql<number>`(select count(*) ${ofRun})`.as('invoices'),
       sql<number>`(select count(*) filter (where state = 'issued' and "dueDate" >= ${today}) ${ofRun})`.as('voidable'),
       sql<number>`(select coalesce(sum(total), 0) ${ofRun} and state <> 'void')`.as('billed'),
       sql<number>`(select coalesce(sum(case when state = 'issued' then total end), 0) ${ofRun})`.as('outstanding'),
-      sql<number>`(select count(*) from users where users."cohortId" = cohorts.id and active and role = 'student'
-        and not exists (select 1 ${ofRun} and "studentId" = users.id))`.as('newcomers'),
+      sql<number>`case
+        when cohorts.id is not null then (${unbilled} and users."cohortId" = cohorts.id)
+        when departments.id is not null then (${unbilled} and users."departmentId" = departments.id)
+        else (${unbilled}) end`.as('newcomers'),
     ])
-    .where(matches(paging.q, 'feeRuns.search', 'cohorts.search'))
+    .where(matches(paging.q, 'feeRuns.search', 'cohorts.search', 'departments.search'))
     .orderBy('feeRuns.id', 'desc');
   const { items, total } = await paged(runs, paging);
-  return { items: items.map(({ terms, ...run }) => ({ ...run, ...(JSON.parse(terms) as Terms) })), total };
+  const plans = items.map(({ terms, ...run }) => ({
+    ...run,
+    ...(JSON.parse(terms) as Terms),
+    everyone: !run.cohortId && !run.departmentId,
+  }));
+  return { items: plans, total };
 }
 
-export function findFeeRun(
+export function findRunsNamed(
   db: Db,
-  { cohortId, name }: FeePlan,
-): Promise<{ id: string; terms: string; voidedAt: string | null } | undefined> {
+  name: string,
+): Promise<(Audience & { id: string; terms: string; voidedAt: string | null })[]> {
   return db
     .selectFrom('feeRuns')
-    .select(['id', 'terms', 'voidedAt'])
-    .where('cohortId', '=', cohortId)
+    .select(['id', 'cohortId', 'departmentId', 'terms', 'voidedAt'])
     .where('search', '=', fold(name))
-    .executeTakeFirst();
+    .execute();
 }
 
 export async function insertFeeRun(db: Db, plan: FeePlan, createdAt: string): Promise<string> {
-  const row = { cohortId: plan.cohortId, name: plan.name, search: fold(plan.name), terms: termsText(plan), createdAt };
+  const { cohortId, departmentId, name } = plan;
+  const row = { cohortId, departmentId, name, search: fold(name), terms: termsText(plan), createdAt };
   return (await db.insertInto('feeRuns').values(row).returning('id').executeTakeFirstOrThrow()).id;
 }
 
-export function findRunById(db: Db, id: string): Promise<{ name: string; cohortId: string } | undefined> {
-  return db.selectFrom('feeRuns').select(['name', 'cohortId']).where('id', '=', id).executeTakeFirst();
+export function findRunById(db: Db, id: string): Promise<{ name: string } | undefined> {
+  return db.selectFrom('feeRuns').select('name').where('id', '=', id).executeTakeFirst();
 }
 
 /** Voids the run and those of its invoices that are issued and not overdue, and gives them. */
@@ -80,11 +98,11 @@ export async function voidFeeRun(
     .execute();
 }
 
-export function billableMembers(db: Db, cohortId: string): Promise<Member[]> {
+export function billableMembers(db: Db, { cohortId, departmentId }: Audience): Promise<Member[]> {
   return db
     .selectFrom('users')
-    .select(['id', 'name', 'studentNo'])
-    .where('cohortId', '=', cohortId)
+    .select(['id', 'name', 'studentNo', 'cohortId'])
+    .where((eb) => eb.and({ cohortId: cohortId ?? undefined, departmentId: departmentId ?? undefined }))
     .where('active', '=', true)
     .where('role', '=', 'student')
     .orderBy('search')
@@ -98,12 +116,12 @@ export async function studentsBilledBy(db: Db, runId: string): Promise<Set<strin
 
 export function insertRunInvoices(
   db: Db,
-  run: { runId: string; cohortId: string; currency: string; today: string; now: string },
-  invoices: readonly (Instalment & { studentId: string; number: string })[],
+  run: { runId: string; currency: string; today: string; now: string },
+  invoices: readonly (Instalment & { studentId: string; cohortId: string | null; number: string })[],
 ): Promise<void> {
   return inChunks(invoices, (chunk) => {
-    const rows = chunk.map(({ studentId, instalment, total, number, title, items, dueDate }) => [
-      ...[studentId, instalment, total, run.runId, run.cohortId],
+    const rows = chunk.map(({ studentId, cohortId, instalment, total, number, title, items, dueDate }) => [
+      ...[studentId, instalment, total, run.runId, cohortId],
       ...[
         number,
         title,

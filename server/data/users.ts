@@ -63,6 +63,12 @@ export function findUser(db: Db, column: 'id' | 'email' | 'studentNo', value: st
   return db.selectFrom('users').select(USER_COLUMNS).where(column, '=', value).executeTakeFirst();
 }
 
+/** What decides who has a way in: the single sign-on provider that is in use, and the time. */
+export interface Access {
+  issuer: string | undefined;
+  now: string;
+}
+
 /** A link to any other provider than `issuer`, the one in use, lets nobody in. */
 function passwordState(issuer = ''): RawBuilder<Person['passwordState']> {
   return sql`case
@@ -71,22 +77,35 @@ function passwordState(issuer = ''): RawBuilder<Person['passwordState']> {
     else 'none' end`;
 }
 
+/** Null for anyone who can sign in, whose link would be for a forgotten password. */
+function invitedUntil({ issuer, now }: Access): RawBuilder<string | null> {
+  return sql`case when ${passwordState(issuer)} = 'none' then
+    (select max("expiresAt") from "passwordLinks" where "userId" = users.id and "expiresAt" > ${now}) end`;
+}
+
+function awaitsFirstSignIn(access: Access, invited: boolean | undefined): RawBuilder<boolean> {
+  const invitation =
+    invited === undefined ? sql`` : sql`and (${invitedUntil(access)}) ${invited ? sql`is not` : sql`is`} null`;
+  return sql`active and ${passwordState(access.issuer)} = 'none' ${invitation}`;
+}
+
 export function listPeople(
   db: Db,
   filter: Parsed<typeof peopleApi.list> & { id?: string },
-  issuer?: string,
+  access: Access,
 ): Promise<Page<Person>> {
-  const { id, role, staff, active, canSignIn, departmentId, cohortId, q } = filter;
+  const { id, role, staff, active, canSignIn, invited, departmentId, cohortId, q } = filter;
   let people = db
     .selectFrom('users')
     .leftJoin('departments', 'departments.id', 'users.departmentId')
     .leftJoin('cohorts', 'cohorts.id', 'users.cohortId')
     .select([...USER_COLUMNS, 'cohortId', 'departments.name as departmentName', 'cohorts.name as cohortName'])
-    .select(passwordState(issuer).as('passwordState'))
+    .select([passwordState(access.issuer).as('passwordState'), invitedUntil(access).as('invitedUntil')])
     .where((eb) => eb.and({ 'users.id': id, role, active, departmentId, cohortId }))
     .where(matches(q, 'users.search'));
   if (staff !== undefined) people = people.where('role', staff ? 'in' : 'not in', STAFF);
-  if (canSignIn !== undefined) people = people.where(passwordState(issuer), canSignIn ? '<>' : '=', 'none');
+  if (canSignIn !== undefined) people = people.where(passwordState(access.issuer), canSignIn ? '<>' : '=', 'none');
+  if (invited !== undefined) people = people.where(awaitsFirstSignIn(access, invited));
   return paged(people.orderBy('users.search').orderBy('users.id'), filter);
 }
 
@@ -98,14 +117,14 @@ export async function idsWithRole(db: Db, ids: readonly string[], roles: readonl
 
 export function listUninvited(
   db: Db,
-  { userIds, q, role, departmentId, cohortId }: Parsed<typeof peopleApi.invite>,
-  issuer: string | undefined,
+  { userIds, q, role, departmentId, cohortId, invited }: Parsed<typeof peopleApi.invite>,
+  access: Access,
 ): Promise<User[]> {
   const people = db
     .selectFrom('users')
     .select(USER_COLUMNS)
-    .where((eb) => eb.and({ active: true, role, departmentId, cohortId }))
+    .where((eb) => eb.and({ role, departmentId, cohortId }))
     .where(matches(q, 'search'))
-    .where(passwordState(issuer), '=', 'none');
+    .where(awaitsFirstSignIn(access, invited));
   return (userIds ? people.where('id', 'in', userIds) : people).orderBy('search').execute();
 }

@@ -82,6 +82,23 @@ test('only people with no password are invited, and a changed e-mail ends the in
   });
 });
 
+test('people are listed, and invited again, by whether they hold an invitation', async () => {
+  const q = 'waiting.example';
+  const [asked, forgotten, joined] = [await add(`a@${q}`), await add(`b@${q}`), await add(`c@${q}`)];
+  const { links } = await campus.admin.call(peopleApi.invite, { by: 'link', userIds: [asked.id, joined.id] });
+  const token = links.find(({ id }) => id === joined.id).link.split('#token=')[1];
+  await campus.visitor.call(authApi.setPassword, { token, newPassword: 'a walk by the river' });
+  const listed = async (invited: boolean) => (await campus.admin.call(peopleApi.list, { q, invited })).items;
+
+  expect(await listed(true)).toMatchObject([{ id: asked.id, invitedUntil: expect.any(String) }]);
+  expect(await listed(false)).toMatchObject([{ id: forgotten.id, invitedUntil: null }]);
+  const again = await campus.admin.call(peopleApi.invite, { by: 'link', q, invited: false });
+  expect(again.links).toMatchObject([{ id: forgotten.id }]);
+
+  await campus.db.updateTable('passwordLinks').set({ expiresAt: '2020-01-01T00:00:00.000Z' }).execute();
+  expect([(await listed(true)).length, (await listed(false)).length]).toEqual([0, 2]);
+});
+
 test('a cohort takes only students, gives up only its own, and is deleted only when empty', async () => {
   const kind = 'cohorts';
   const [a, b] = [

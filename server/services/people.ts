@@ -24,6 +24,7 @@ import {
   listUninvited,
   setUsersActive,
   updateUser,
+  type Access,
   type NewUser,
 } from '../data/users';
 import { audit, changedFields } from './audit';
@@ -38,10 +39,10 @@ import { commit, tell } from './transaction';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;
 
-const issuerOf = ({ runtime }: SystemContext): string | undefined => runtime.settings.signOn?.issuer;
+const accessOf = ({ runtime, now }: SystemContext): Access => ({ issuer: runtime.settings.signOn?.issuer, now });
 
 async function readPerson(context: SystemContext, id: string): Promise<Person> {
-  return found((await listPeople(context.db, { id, limit: 2, offset: 0 }, issuerOf(context))).items[0], 'person');
+  return found((await listPeople(context.db, { id, limit: 2, offset: 0 }, accessOf(context))).items[0], 'person');
 }
 
 async function checkDetails({ db }: Tx, details: NewUser, ownId?: string): Promise<void> {
@@ -105,7 +106,7 @@ async function setManyActive(tx: Tx, userIds: string[], active: boolean): Promis
 }
 
 export const peopleHandlers: Handlers<typeof peopleApi> = {
-  list: (context, filter) => listPeople(context.db, filter, issuerOf(context)),
+  list: (context, filter) => listPeople(context.db, filter, accessOf(context)),
   slips: { staged: slipsPdf },
   read: (context, { id }) => readPerson(context, id),
 
@@ -181,7 +182,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     const { by } = input;
     if (by === 'mail' && !tx.runtime.settings.mail)
       throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
-    const people = await listUninvited(tx.db, input, issuerOf(tx));
+    const people = await listUninvited(tx.db, input, accessOf(tx));
     await audit(tx, { action: 'user.invite', summary: `Made ${counted(people.length, 'invitation')}, by ${by}` });
     if (by === 'mail') {
       const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));

@@ -12,6 +12,7 @@ import { createHrTables } from './migrations/010-hr';
 import { createMessagesTables } from './migrations/011-messages';
 import { createSecurityTables } from './migrations/012-security';
 import { createImportsTables } from './migrations/013-imports';
+import { widenFeeRuns } from './migrations/014-wider-fee-runs';
 
 /** In order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   '011-messages': createMessagesTables,
   '012-security': createSecurityTables,
   '013-imports': createImportsTables,
+  '014-wider-fee-runs': widenFeeRuns,
 };

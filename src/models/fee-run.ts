@@ -10,7 +10,10 @@ export const NEWCOMER_DAYS = 14;
 
 export const feePlan = z.object({
   name: text(80),
-  cohortId: id,
+  /** Whom it bills: exactly one of these three. */
+  cohortId: z.nullish(id),
+  departmentId: z.nullish(id),
+  everyone: z.optional(z.boolean()),
   items: invoiceLines,
   /** One for each instalment. */
   dueDates: z.array(date).check(
@@ -21,7 +24,7 @@ export const feePlan = z.object({
       'Each instalment must be due after the one before.',
     ),
   ),
-  /** For some of the cohort, such as a scholarship. */
+  /** For some of them, such as a scholarship. */
   discounts: z._default(
     z
       .array(

@@ -115,7 +115,8 @@ export const feeRunsApi = {
       z.extend(feePlan, {
         id,
         discounts: z.array(z.object({ label: z.string(), amount: z.number(), studentIds: z.array(id) })),
-        cohortName: z.string(),
+        /** The name of its cohort or department, or "All students". */
+        billedTo: z.string(),
         createdAt: instant,
         voidedAt: z.nullable(instant),
         invoices: z.number(),
@@ -138,7 +139,7 @@ export const feeRunsApi = {
   run: {
     ...feesWrite,
     path: '/fee-runs',
-    summary: "Bill a cohort. Repeating a run's name for that cohort bills only its newcomers",
+    summary: "Bill a cohort, a department or every student. Repeating a run's name for them bills only its newcomers",
     status: 201,
     input: feePlan,
     reply: z.extend(billing, { id }),

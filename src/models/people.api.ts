@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, id, ids, nothing, pageOf, paging, text } from './fields';
+import { byId, id, ids, instant, nothing, pageOf, paging, text } from './fields';
 import { ADMIN, ROLES } from './roles';
 import { MOST_PEOPLE, user } from './user';
 
@@ -13,6 +13,8 @@ export const person = z.extend(user, {
   departmentName: z.nullable(z.string()),
   /** `none` until an invitation is accepted or a temporary password is issued. `sign-on` has none, and needs none. */
   passwordState: z.enum(['none', 'temporary', 'chosen', 'sign-on']),
+  /** When their last invitation runs out, while they have one that they have yet to accept. */
+  invitedUntil: z.nullable(instant),
 });
 export type Person = z.output<typeof person>;
 
@@ -31,6 +33,8 @@ const narrowing = z.object({
   role: z.optional(z.enum(ROLES)),
   departmentId: z.optional(id),
   cohortId: z.optional(id),
+  /** Of the active people who cannot sign in yet: those with an invitation that still works, or those without. */
+  invited: z.optional(z.boolean()),
 });
 export type PeopleNarrowing = z.output<typeof narrowing>;
 

@@ -5,6 +5,7 @@ import { groupsApi } from '#models/groups.api';
 import { documentNumber, totalOf } from '#models/invoice';
 import { feeRunsApi, invoicesApi } from '#models/invoices.api';
 import { MOST_AMOUNT, sumAmounts } from '#models/money';
+import { peopleApi } from '#models/people.api';
 import { useCampus } from '../../campus.testing';
 import { bill } from './fees.testing';
 
@@ -88,4 +89,32 @@ test('instalments sum exactly, differ by one unit at most, and each equals its l
     },
   );
   fc.assert(property, { seed: 5 });
+});
+
+test('a run bills a department or every student, with or without a cohort, and never by leaving the cohort out', async () => {
+  const { plan: ofCohort } = await cohortOf('Wide', 1);
+  const { id: departmentId } = await campus.admin.call(groupsApi.create, { kind: 'departments', name: 'Music' });
+  const { cohortId, ...terms } = { ...ofCohort, name: 'Levy', dueDates: ['2030-01-01'] };
+  await campus.person('student', { departmentId, cohortId });
+  await campus.person('student', { departmentId });
+  await campus.person('faculty', { departmentId });
+  for (const whom of [{}, { cohortId: null }, { cohortId, everyone: true }, { departmentId: '999' }])
+    expect((await campus.admin.send(feeRunsApi.run, { ...terms, ...whom })).status).toBe(422);
+
+  expect(await campus.admin.call(feeRunsApi.run, { ...terms, departmentId })).toMatchObject({ students: 2 });
+  expect((await campus.admin.call(invoicesApi.list, { cohortId })).total).toBe(1);
+  const overlapping = await campus.admin.send(feeRunsApi.run, { ...terms, everyone: true });
+  expect(overlapping.body.fields.name).toContain('already');
+
+  const { total } = await campus.admin.call(peopleApi.list, { role: 'student', active: true });
+  const toAll = { ...terms, name: 'Library', everyone: true };
+  expect(await campus.admin.call(feeRunsApi.run, toAll)).toMatchObject({ students: total });
+  await campus.person('student');
+  const [all, music] = (await campus.admin.call(feeRunsApi.list, {})).items;
+  expect([all, music]).toMatchObject([
+    { billedTo: 'All students', newcomers: 1 },
+    { billedTo: 'Music', newcomers: 0 },
+  ]);
+  expect(await campus.admin.call(feeRunsApi.run, all)).toMatchObject({ students: 1, alreadyBilled: total });
+  expect((await campus.admin.call(feeRunsApi.list, { q: 'music' })).total).toBe(1);
 });

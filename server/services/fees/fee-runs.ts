@@ -12,20 +12,21 @@ import { totalOf } from '#models/invoice';
 import type { Billing, feeRunsApi } from '#models/invoices.api';
 import { formatMoney } from '#models/money';
 import { counted } from '#models/plural';
-import { found, invalid } from '#models/refusal';
+import { found, invalid, type Refusal } from '#models/refusal';
 import { sumOf } from '#models/sum';
 import { retireLiveIntents } from '../../data/card-intents';
 import { takeNumbers } from '../../data/fee-numbers';
 import {
   billableMembers,
-  findFeeRun,
   findRunById,
+  findRunsNamed,
   insertFeeRun,
   insertRunInvoices,
   listFeeRuns,
   studentsBilledBy,
   termsText,
   voidFeeRun,
+  type Audience,
   type Member,
 } from '../../data/fee-runs';
 import { findGroup } from '../../data/groups';
@@ -37,23 +38,40 @@ import { notify } from '../notify';
 import { reporting } from '../reporting';
 
 const SAMPLE_SIZE = 8;
+const LOCK = 'fee runs';
 
 interface Bill extends Member {
   total: number;
   instalments: Instalment[];
 }
 
-async function earlierRunId({ db, today }: Context, plan: FeePlan): Promise<string | undefined> {
-  if (!(await findGroup(db, 'cohorts', plan.cohortId))) throw invalid({ cohortId: 'Choose a cohort.' });
-  const earlier = await findFeeRun(db, plan);
-  if (earlier?.voidedAt)
-    throw invalid({ name: 'This cohort’s run of that name was voided. Choose another name.' }, 'duplicate');
-  if (earlier && earlier.terms !== termsText(plan)) {
-    throw invalid(
-      { name: 'This cohort has a run of that name with other lines or dates. Choose another name.' },
-      'duplicate',
-    );
-  }
+/** The field that says whom a run bills. */
+function fieldOf({ cohortId, departmentId }: Audience): 'cohortId' | 'departmentId' | 'everyone' {
+  return cohortId ? 'cohortId' : departmentId ? 'departmentId' : 'everyone';
+}
+
+async function audienceOf({ db }: Context, plan: FeePlan): Promise<Audience> {
+  const { cohortId = null, departmentId = null, everyone } = plan;
+  if ([cohortId, departmentId, everyone].filter(Boolean).length !== 1)
+    throw invalid({ cohortId: 'Choose one cohort, one department, or all students.' });
+  if (cohortId && !(await findGroup(db, 'cohorts', cohortId))) throw invalid({ cohortId: 'Choose a cohort.' });
+  if (departmentId && !(await findGroup(db, 'departments', departmentId)))
+    throw invalid({ departmentId: 'Choose a department.' });
+  return { cohortId, departmentId };
+}
+
+async function earlierRunId({ db, today }: Context, plan: FeePlan, audience: Audience): Promise<string | undefined> {
+  const namesakes = await findRunsNamed(db, plan.name);
+  const earlier = namesakes.find(
+    (run) => run.cohortId === audience.cohortId && run.departmentId === audience.departmentId,
+  );
+  const taken = (why: string): Refusal => invalid({ name: `${why} Choose another name.` }, 'duplicate');
+  if (earlier?.voidedAt) throw taken('Their run of that name was voided.');
+  if (earlier && earlier.terms !== termsText(plan))
+    throw taken('They have a run of that name with other lines or dates.');
+  // Two cohorts share no students, but a cohort and a department may.
+  if (namesakes.some((run) => !run.voidedAt && fieldOf(run) !== fieldOf(audience)))
+    throw taken('A run of that name may have billed some of these students already.');
   // Invoices that were overdue from the start could not even be voided.
   if (!earlier && plan.dueDates.some((due) => due < today))
     throw invalid({ dueDates: 'Choose today or a later date.' });
@@ -63,14 +81,16 @@ async function earlierRunId({ db, today }: Context, plan: FeePlan): Promise<stri
 function checkDiscounts({ discounts }: FeePlan, members: Member[]): void {
   const memberIds = new Set(idsOf(members));
   const stray = discounts.findIndex(({ studentIds }) => studentIds.some((id) => !memberIds.has(id)));
-  if (stray >= 0) throw invalid({ [`discounts.${stray}.studentIds`]: 'Choose only students of this cohort.' });
+  if (stray >= 0) throw invalid({ [`discounts.${stray}.studentIds`]: 'Choose only students whom this run bills.' });
 }
 
 async function workOut(context: Context, plan: FeePlan): Promise<{ runId?: string; bills: Bill[]; billing: Billing }> {
   const { db, today } = context;
-  const runId = await earlierRunId(context, plan);
-  const members = await billableMembers(db, plan.cohortId);
-  if (!runId && members.length === 0) throw invalid({ cohortId: 'This cohort has no active students.' });
+  const audience = await audienceOf(context, plan);
+  const runId = await earlierRunId(context, plan, audience);
+  const members = await billableMembers(db, audience);
+  if (!runId && members.length === 0)
+    throw invalid({ [fieldOf(audience)]: 'There are no active students to bill here.' });
   if (!runId) checkDiscounts(plan, members);
   const billed = runId ? await studentsBilledBy(db, runId) : new Set<string>();
   const newcomers = members.filter(({ id }) => !billed.has(id));
@@ -89,7 +109,7 @@ async function workOut(context: Context, plan: FeePlan): Promise<{ runId?: strin
     return { ...member, total: totalOf(lines), instalments: instalmentsOf(plan.name, lines, dueDates) };
   });
   const total = sumOf(bills, (bill) => bill.total);
-  if (!Number.isSafeInteger(total)) throw invalid({ items: 'The total for the cohort is too large.' });
+  if (!Number.isSafeInteger(total)) throw invalid({ items: 'The total for all of them is too large.' });
 
   const sample = [...bills].sort((a, b) => a.total - b.total).slice(0, SAMPLE_SIZE);
   const counts = { students: bills.length, alreadyBilled: members.length - bills.length, invoices };
@@ -101,7 +121,7 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
   preview: { staged: async (context, plan) => (await workOut(context, plan)).billing },
 
   async run(tx, plan) {
-    await lockName(tx.db, `fee-run ${plan.cohortId}`);
+    await lockName(tx.db, LOCK);
     const { bills, billing, runId: earlier } = await workOut(tx, plan);
     const runId = earlier ?? (await insertFeeRun(tx.db, plan, tx.now));
     if (bills.length === 0) return { ...billing, id: runId };
@@ -109,13 +129,9 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
     const { currency } = tx.institution;
     const numberAt = await takeNumbers(tx.db, 'invoice', billing.invoices);
     const invoices = bills
-      .flatMap(({ id, instalments }) => instalments.map((instalment) => ({ ...instalment, studentId: id })))
+      .flatMap(({ id, cohortId, instalments }) => instalments.map((part) => ({ ...part, studentId: id, cohortId })))
       .map((invoice, index) => ({ ...invoice, number: numberAt(index) }));
-    await insertRunInvoices(
-      tx.db,
-      { runId, cohortId: plan.cohortId, currency, today: tx.today, now: tx.now },
-      invoices,
-    );
+    await insertRunInvoices(tx.db, { runId, currency, today: tx.today, now: tx.now }, invoices);
     await audit(tx, {
       action: 'feeRun.bill',
       recordId: runId,
@@ -133,8 +149,8 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
   },
 
   async void(tx, { id, reason }) {
-    const { name, cohortId } = found(await findRunById(tx.db, id), 'fee run');
-    await lockName(tx.db, `fee-run ${cohortId}`);
+    const { name } = found(await findRunById(tx.db, id), 'fee run');
+    await lockName(tx.db, LOCK);
     const voided = await voidFeeRun(tx.db, id, tx);
     await retireLiveIntents(tx.db, idsOf(voided), tx.now);
     const amount = formatMoney(

@@ -14,7 +14,11 @@ import { transact } from '../transaction';
 import { existingCampus } from './existing-campus';
 
 async function notAnAdministrator(db: Db, email: string): Promise<OperatorError> {
-  const { items } = await listPeople(db, { role: 'admin', limit: 10, offset: 0 });
+  const { items } = await listPeople(
+    db,
+    { role: 'admin', limit: 10, offset: 0 },
+    { issuer: undefined, now: new Date().toISOString() },
+  );
   return new OperatorError(`${email} is not an administrator. These are: ${items.map((one) => one.email).join(', ')}.`);
 }
 

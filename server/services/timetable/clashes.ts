@@ -1,7 +1,5 @@
-import { sharesADay } from '#models/days';
 import { fold } from '#models/search';
-import { describeWeekly, type Clash, type Pattern, type ScheduledClass } from '#models/timetable';
-import { inChunks } from '../../data/bulk';
+import type { Clash, ScheduledClass } from '#models/timetable';
 import { listClassesDuring } from '../../data/sessions';
 import { peopleByCourse, type CoursePeople } from '../../data/shared-people';
 import type { SystemContext } from '../context';
@@ -48,44 +46,16 @@ export async function findClashes(
   return rivals.flatMap((rival) => clashesWith({ courseId, room: meetings[0]?.room ?? null }, rival, people));
 }
 
-/** Classes that all overlap would give millions. */
-const ENOUGH_WEEKLY_CLASHES = 10_000;
+export function isSameRoom(a: string | null, b: string | null): boolean {
+  return a !== null && b !== null && fold(a) === fold(b);
+}
 
-/** The same warnings for many weekly classes, none of them stored yet: for each of `wanted` against `all`, until there are enough. */
-export async function findWeeklyClashes(
-  { db, today }: SystemContext,
-  wanted: Omit<Pattern, 'id'>[],
-  all: Omit<Pattern, 'id'>[],
-  codes: Map<string, string>,
-): Promise<Clash[][]> {
-  const people = await peopleByCourse(
-    db,
-    wanted.length > 0 ? [...new Set(all.map(({ courseId }) => courseId))] : [],
-    today,
-  );
-  const clashes: Clash[][] = [];
-  let found = 0;
-  await inChunks(wanted, async (chunk) => {
-    for (const own of chunk) {
-      if (found >= ENOUGH_WEEKLY_CLASHES) return;
-      const rivals = all.filter(
-        (other) =>
-          other !== own &&
-          other.weekday === own.weekday &&
-          other.startTime < own.endTime &&
-          own.startTime < other.endTime &&
-          sharesADay(own, other),
-      );
-      const when = (rival: Omit<Pattern, 'id'>): string =>
-        `${codes.get(rival.courseId) ?? ''} on ${describeWeekly({ ...rival, room: null })}.`;
-      const warnings = rivals.flatMap((rival) =>
-        clashesWith(own, { courseId: rival.courseId, room: rival.room, when: () => when(rival) }, people),
-      );
-      clashes.push(warnings);
-      found += warnings.length;
-    }
-  });
-  return clashes;
+/** The names of the lecturers whom two courses share, and the number of students. */
+export function sharedPeople(own?: CoursePeople, other?: CoursePeople): { lecturers: string[]; students: number } {
+  if (!own || !other) return { lecturers: [], students: 0 };
+  let students = 0;
+  for (const id of own.students) if (other.students.has(id)) students++;
+  return { lecturers: [...own.lecturers].filter(([id]) => other.lecturers.has(id)).map(([, name]) => name), students };
 }
 
 function clashesWith(
@@ -93,22 +63,14 @@ function clashesWith(
   rival: Rival,
   people: Map<string, CoursePeople>,
 ): Clash[] {
-  const sameRoom = room !== null && rival.room !== null && fold(room) === fold(rival.room);
-  const forRoom: Clash[] = sameRoom ? [{ kind: 'room', message: `${room} is taken by ${rival.when()}` }] : [];
-  return [...forRoom, ...peopleClashes(people.get(courseId), people.get(rival.courseId), rival)];
-}
-
-function peopleClashes(own: CoursePeople | undefined, other: CoursePeople | undefined, rival: Rival): Clash[] {
-  if (!own || !other) return [];
-  const clashes = [...own.lecturers]
-    .filter(([id]) => other.lecturers.has(id))
-    .map(([, name]): Clash => ({ kind: 'lecturer', message: `${name} teaches ${rival.when()}` }));
-  let shared = 0;
-  for (const id of own.students) if (other.students.has(id)) shared++;
-  if (shared > 0)
+  const { lecturers, students } = sharedPeople(people.get(courseId), people.get(rival.courseId));
+  const clashes: Clash[] = [];
+  if (isSameRoom(room, rival.room)) clashes.push({ kind: 'room', message: `${room} is taken by ${rival.when()}` });
+  for (const name of lecturers) clashes.push({ kind: 'lecturer', message: `${name} teaches ${rival.when()}` });
+  if (students > 0)
     clashes.push({
       kind: 'students',
-      message: `${shared} ${shared > 1 ? 'students have' : 'student has'} ${rival.when()}`,
+      message: `${students} ${students > 1 ? 'students have' : 'student has'} ${rival.when()}`,
     });
   return clashes;
 }

@@ -16,7 +16,7 @@ test('a sheet previews, imports its good rows once, and warns of clashes', async
 
   const preview = await send(false);
   expect(preview).toMatchObject({ created: 2, problems: [{ row: 4, message: 'There is no course IM3.' }, { row: 5 }] });
-  expect(preview.notes).toContain('Row 2 (IM1) clashes: Lab 9 is taken by IM2 on Tuesdays at 14:30.');
+  expect(preview.notes).toContain('IM1 and IM2 clash on Tuesdays at 14:30 (rows 2 and 3). They share Lab 9.');
   expect(await first.classes()).toEqual([]);
 
   await send(true);
@@ -74,6 +74,23 @@ describe('a sheet about stored weekly classes', () => {
   });
 });
 
+test('two courses that clash all week get one note, and a file full of such pairs a short list', async () => {
+  const [lecturer, student] = [await campus.person('faculty', { name: 'Ines Vale' }), await campus.person('student')];
+  const codes = Array.from({ length: 8 }, (_, index) => `WK${index}`);
+  for (const code of codes) await campus.course({ code, faculty: [lecturer], students: [student] });
+  const notesOn = async (some: string[]) => {
+    const csv = ['course,day,start,end,room', ...some.map((code) => `${code},Mon/Wed/Fri,05:00,06:00,Hall`)].join('\n');
+    return (await campus.admin.call(patternsApi.import, {}, { file: new File([csv], 't.csv') })).notes.filter((note) =>
+      note.includes('clash'),
+    );
+  };
+
+  expect(await notesOn(codes.slice(0, 2))).toEqual([
+    'WK0 and WK1 clash on Mondays, Wednesdays and Fridays at 05:00 (rows 2 and 3). They share Hall, Ines Vale and 1 student.',
+  ]);
+  expect((await notesOn(codes)).slice(20)).toEqual(['There are clashes in 8 more pairs of courses.']);
+});
+
 test('a sheet in which everything clashes stops counting the clashes, and an overlong one is refused', async () => {
   await taughtCourse(campus, { code: 'IM4' });
   const send = (rows: string[]) =>
@@ -87,6 +104,6 @@ test('a sheet in which everything clashes stops counting the clashes, and an ove
     (_, index) => `IM4,Sun,${10 + (index % 8)}:${10 + Math.floor(index / 8)},20:00,Hall`,
   );
 
-  expect((await send(rows)).body.notes.at(-1)).toMatch(/^There are at least \d{4,5} more clashes/);
+  expect((await send(rows)).body.notes.at(-1)).toMatch(/later rows were not checked/);
   expect(await send(Array(20_001).fill(rows[0]))).toMatchObject({ status: 413 });
 });

@@ -10,16 +10,15 @@ import { insertPatterns, listPatterns } from '../../data/patterns';
 import { listTermCourses } from '../../data/term-courses';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { audit } from '../audit';
-import { findWeeklyClashes } from './clashes';
 import type { Context } from '../context';
 import type { Handler } from '../handlers';
 import { importInTurn } from '../imports/in-turn';
 import { describeChange } from '../imports/people';
+import { clashNotes } from './import-clashes';
 import { TIMETABLE_COLUMNS, timetableRows, type TimetableRow, type TimetableSheet } from './timetable-sheet';
 import { commit, tell } from '../transaction';
 import { announceNewSlot, reschedule, scheduleClasses } from './weekly-classes';
 
-const MOST_WARNINGS = 100;
 const EDITABLE = { endTime: 'end', room: 'room', from: 'first day', to: 'last day' } as const;
 
 /** A row that adds a weekly class, or is about the stored one in `before`. */
@@ -78,17 +77,8 @@ async function planImport(
   for (const step of steps) if (step.before) sheet.change(step, `${step.code}: ${editsOf(step).join('; ')}`);
 
   const edited = new Set(steps.flatMap(({ before }) => before ?? []));
-  const wanted = steps.map(({ pattern }) => pattern);
-  const all = [...existing.filter((pattern) => !edited.has(pattern)), ...wanted];
-  const clashes = await findWeeklyClashes(context, wanted, all, new Map(courses.map(({ id, code }) => [id, code])));
-  const warnings = steps.flatMap(({ row, code }, index) =>
-    (clashes[index] ?? []).map(({ message }) => `Row ${row} (${code}) clashes: ${message}`),
-  );
-  sheet.notes.push(...warnings.slice(0, MOST_WARNINGS));
-  if (warnings.length > MOST_WARNINGS)
-    sheet.notes.push(
-      `There are ${clashes.length < steps.length ? 'at least ' : ''}${warnings.length - MOST_WARNINGS} more clashes.`,
-    );
+  const kept = existing.filter((pattern) => !edited.has(pattern));
+  sheet.notes.push(...(await clashNotes(context, steps, kept, new Map(courses.map(({ id, code }) => [id, code])))));
 
   const updated = steps.filter(({ before }) => before).length;
   return {

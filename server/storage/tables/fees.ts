@@ -9,7 +9,9 @@ export interface FeesTables {
   feeSettings: { instructions: string };
   feeRuns: {
     id: Generated<string>;
-    cohortId: string;
+    /** At most one of these two is set. With neither, the run bills every student. */
+    cohortId: string | null;
+    departmentId: string | null;
     name: string;
     search: string;
     /** JSON: the lines, due dates and discounts. */

@@ -10,7 +10,6 @@ import { allTerms } from '../shared/choices';
 import { namedOptions } from '../shared/field-types';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';
-import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { UnsentNotice } from '../shared/unsent-notice';
 import { urlParam } from '../shared/url-params';
@@ -28,16 +27,10 @@ const A_HANDFUL = 8;
 @Component({
   selector: 'app-courses',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CourseForm, FORMAT_PIPES, LIST, Notice, Page, RouterLink, UnsentNotice],
+  imports: [CourseForm, FORMAT_PIPES, LIST, Page, RouterLink, UnsentNotice],
   template: `
     <app-page [heading]="archived() ? 'Archived courses' : 'Courses'" [actions]="actions()">
       <app-unsent-notice [api]="api" />
-      @if (termToFill(); as term) {
-        <app-notice heading="{{ term.name }} has no courses yet">
-          Copy them from another term, with their materials and weekly classes, or import new ones.
-          <a noticeAction class="button" [routerLink]="['/terms', term.id, 'copy']">Copy courses</a>
-        </app-notice>
-      }
       <app-list
         #list
         [noun]="archived() ? 'archived course' : 'course'"
@@ -46,10 +39,15 @@ const A_HANDFUL = 8;
         [filters]="hasTools() ? filters() : []"
         [searchable]="hasTools()"
         [link]="link"
-        [emptyText]="archived() ? 'A finished course is kept here, with its records.' : emptyText"
+        [nothingToFilter]="!!emptyTerm()"
+        [emptyHeading]="emptyTerm() && emptyTerm()?.name + ' has no courses yet'"
+        [emptyText]="emptyText()"
         [createLabel]="isAdmin && !archived() ? 'Add the first course' : undefined"
         (create)="add()"
       >
+        @if (canCopy()) {
+          <a listEmpty class="button" [routerLink]="['/terms', emptyTerm()?.id, 'copy']">Copy courses</a>
+        }
         <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
         <ng-template appColumn="Code" [of]="list" let-course
           ><span class="nowrap">{{ course.code }}</span></ng-template
@@ -87,7 +85,6 @@ export class CoursesPage {
   protected readonly role = inject(Session).role() ?? 'student';
   protected readonly isAdmin = this.role === 'admin';
   protected readonly api = coursesApi;
-  protected readonly emptyText = EMPTY_TEXT[this.role];
   protected readonly archivedParam = urlParam('archived');
   protected readonly archived = computed(() => this.archivedParam() === 'true');
   protected readonly filters = computed<Filter[]>(() => [
@@ -95,9 +92,19 @@ export class CoursesPage {
   ]);
   private readonly own = query(coursesApi.list, () => (this.isAdmin ? undefined : { archived: this.archived() }));
 
-  protected readonly termToFill = computed(() => {
-    const canCopy = this.isAdmin && this.terms().some(({ courseCount }) => courseCount > 0);
-    return canCopy && this.terms().find(({ id, courseCount }) => id === this.termId() && courseCount === 0);
+  protected readonly emptyTerm = computed(() =>
+    this.isAdmin && !this.archived()
+      ? this.terms().find(({ id, courseCount }) => id === this.termId() && courseCount === 0)
+      : undefined,
+  );
+  protected readonly canCopy = computed(
+    () => !!this.emptyTerm() && this.terms().some(({ courseCount }) => courseCount > 0),
+  );
+  protected readonly emptyText = computed(() => {
+    if (this.archived()) return 'A finished course is kept here, with its records.';
+    return this.canCopy()
+      ? 'Copy them from another term, with their materials and weekly classes, or add new ones.'
+      : EMPTY_TEXT[this.role];
   });
 
   protected readonly hasTools = computed(

@@ -34,7 +34,7 @@
         "
       >
         <a class="button" [routerLink]="isFiltered() ? '/reports/fees' : '/fee-runs/new'">{{
-          isFiltered() ? 'Clear filters' : 'Bill a cohort'
+          isFiltered() ? 'Clear filters' : 'New fee run'
         }}</a>
       </app-empty>
     } @else {

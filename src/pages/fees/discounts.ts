@@ -40,7 +40,7 @@ export interface DraftDiscount extends DraftLine {
           label="Students"
           multiple
           [source]="students"
-          [where]="{ cohortId: cohortId() }"
+          [where]="among()"
           [value]="discount.studentIds"
           (valueChange)="change(discount, { studentIds: $event })"
         />
@@ -58,7 +58,8 @@ export interface DraftDiscount extends DraftLine {
 })
 export class Discounts {
   readonly name = input.required<string>();
-  readonly cohortId = input.required<string | null>();
+  /** Narrows the students on offer to those whom the run bills. */
+  readonly among = input.required<object>();
   readonly value = model<readonly DraftDiscount[]>([]);
 
   private readonly host = inject(FormHost);

@@ -23,8 +23,8 @@ type Run = ItemOf<typeof feeRunsApi.list>;
       <app-list
         #list
         noun="fee run"
-        emptyText="A fee run bills every student of a cohort from one set of lines."
-        createLabel="Bill a cohort"
+        emptyText="A fee run bills a cohort, a department or every student from one set of lines."
+        createLabel="New fee run"
         [route]="route"
         [open]="open"
         [actions]="actionsFor"
@@ -32,8 +32,8 @@ type Run = ItemOf<typeof feeRunsApi.list>;
         (create)="router.navigateByUrl('/fee-runs/new')"
       >
         <ng-template appColumn="Name" [of]="list" let-run>{{ run.name }}</ng-template>
-        <ng-template appColumn="Cohort" [of]="list" let-run>
-          {{ run.cohortName }}
+        <ng-template appColumn="Billed to" [of]="list" let-run>
+          {{ run.billedTo }}
           <div class="phone-only">{{ run.outstanding | money }} outstanding</div></ng-template
         >
         <ng-template appColumn="Date" kind="desk" [of]="list" let-run>{{ run.createdAt | day }}</ng-template>
@@ -65,10 +65,10 @@ export class FeeRunsPage {
   private readonly feedback = inject(Feedback);
   protected readonly router = inject(Router);
   protected readonly route = feeRunsApi.list;
-  protected readonly actions: Action[] = [{ label: 'Bill a cohort', icon: add, primary: true, link: '/fee-runs/new' }];
+  protected readonly actions: Action[] = [{ label: 'New fee run', icon: add, primary: true, link: '/fee-runs/new' }];
   protected readonly open = ({ id }: Run): unknown => this.router.navigate(['/fees'], { queryParams: { runId: id } });
 
-  protected readonly nameOf = ({ name, cohortName }: Run): string => `${name}, ${cohortName}`;
+  protected readonly nameOf = ({ name, billedTo }: Run): string => `${name}, ${billedTo}`;
   protected readonly actionsFor = (run: Run): Action[] => [
     { label: 'Void this run', danger: true, hidden: run.voidable === 0, run: () => this.cancel(run) },
   ];

@@ -72,7 +72,7 @@ export class FeesPage {
   ];
   protected readonly actions: Action[] = [
     { label: 'New invoice', icon: add, primary: true, run: () => this.create() },
-    { label: 'Bill a cohort', link: '/fee-runs/new' },
+    { label: 'New fee run', link: '/fee-runs/new' },
     { label: 'Payment instructions', run: () => this.instructionsForm()?.open() },
   ];
 

@@ -1,14 +1,12 @@
-import { ChangeDetectionStrategy, Component, inject, signal, viewChild } from '@angular/core';
-import { Router, RouterLink } from '@angular/router';
-import { groupsApi } from '#models/groups.api';
+import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
+import { Router } from '@angular/router';
 import { feeRunsApi } from '#models/invoices.api';
+import type { FieldErrors } from '#models/refusal';
 import { Api } from '../../data/api';
-import { query } from '../../data/query';
 import { AmountLines, type DraftLine } from '../shared/amount-lines';
 import { groupOptions } from '../shared/choices';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
-import { Notice } from '../shared/notice';
 import { Page } from '../shared/page';
 import { routeForm } from '../shared/route-form';
 import { UnsavedWork } from '../shared/unsaved-work';
@@ -16,32 +14,44 @@ import { Discounts, type DraftDiscount } from './discounts';
 import { DueDates } from './due-dates';
 import { RunPreview } from './run-preview';
 
+interface Whom {
+  whom: 'cohort' | 'department' | 'everyone' | null;
+  cohortId: string | null;
+  departmentId: string | null;
+}
+
+/** Leaves out a cohort or department that was chosen and is now hidden. */
+function audienceOf({ whom, cohortId, departmentId }: Whom): object {
+  return {
+    cohortId: whom === 'cohort' ? cohortId : null,
+    departmentId: whom === 'department' ? departmentId : null,
+  };
+}
+
 @Component({
   selector: 'app-new-fee-run',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, Notice, RouterLink, RouteFormView, Field, AmountLines, DueDates, Discounts, RunPreview],
+  imports: [Page, RouteFormView, Field, AmountLines, DueDates, Discounts, RunPreview],
   template: `
     <app-page
-      heading="Bill a cohort"
+      heading="New fee run"
       subheading="Nothing is sent until you have seen the preview."
       back="/fee-runs"
       narrow
     >
-      @if (firstCohort.data()?.total === 0) {
-        <app-notice heading="There are no cohorts yet">
-          A cohort is a group of students, such as a year's intake. Make one, or import your people again with a cohort
-          column.
-          <a noticeAction class="button" routerLink="/cohorts">Open cohorts</a>
-        </app-notice>
-      }
       <form class="sheet" action="Preview" [appForm]="form">
         <div class="columns fields">
-          <app-field name="cohortId" label="Cohort" type="select" [options]="cohorts()" />
-          <app-field name="name" label="Name" placeholder="Spring fees" />
+          <app-field name="whom" label="Whom to bill" type="select" [options]="audiences()" />
+          @if (form.value().whom === 'cohort') {
+            <app-field name="cohortId" label="Cohort" type="select" [options]="cohorts()" />
+          } @else if (form.value().whom === 'department') {
+            <app-field name="departmentId" label="Department" type="select" [options]="departments()" />
+          }
         </div>
+        <app-field name="name" label="Name" placeholder="Spring fees" />
         <app-amount-lines name="items" label="Items" totalLabel="Each student" signed />
         <app-due-dates name="dueDates" />
-        <app-discounts name="discounts" [cohortId]="form.value().cohortId" />
+        <app-discounts name="discounts" [among]="audienceOf(form.value())" />
       </form>
       <app-run-preview (billed)="finish()" />
     </app-page>
@@ -54,15 +64,29 @@ export class NewFeeRunPage {
   /** The form counts a preview as saved, and it is not. */
   private readonly isOnlyPreviewed = signal(false);
   protected readonly cohorts = groupOptions('cohorts');
-  protected readonly firstCohort = query(groupsApi.list, () => ({ kind: 'cohorts' as const, limit: 1 }));
+  protected readonly departments = groupOptions('departments');
+  protected readonly audiences = computed(() => [
+    ...(this.cohorts().length > 0 ? [{ value: 'cohort', label: 'A cohort' }] : []),
+    ...(this.departments().length > 0 ? [{ value: 'department', label: 'A department' }] : []),
+    { value: 'everyone', label: 'All students' },
+  ]);
+  protected readonly audienceOf = audienceOf;
 
   protected readonly form = routeForm(feeRunsApi.preview, {
     fields: {
+      whom: null as Whom['whom'],
       cohortId: null as string | null,
+      departmentId: null as string | null,
       name: '',
       items: [{ label: '', amount: null }] as DraftLine[],
       dueDates: [''],
       discounts: [] as DraftDiscount[],
+    },
+    input: (value): object => ({ ...value, ...audienceOf(value), everyone: value.whom === 'everyone' }),
+    check: ({ whom, cohortId, departmentId }): FieldErrors | undefined => {
+      if (!whom) return { whom: 'Choose whom to bill.' };
+      if (whom === 'cohort' && !cohortId) return { cohortId: 'Choose a cohort.' };
+      return whom === 'department' && !departmentId ? { departmentId: 'Choose a department.' } : undefined;
     },
     send: async (plan) => {
       this.preview().show(plan, await this.api.call(feeRunsApi.preview, plan));

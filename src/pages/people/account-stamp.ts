@@ -10,6 +10,8 @@ import { Stamp } from '../shared/stamp';
   template: `
     @if (!person().active) {
       <app-stamp tone="bad">Deactivated</app-stamp>
+    } @else if (person().invitedUntil) {
+      <app-stamp tone="info">Invited</app-stamp>
     } @else if (person().passwordState === 'none') {
       <app-stamp>No password</app-stamp>
     } @else if (person().passwordState === 'temporary') {

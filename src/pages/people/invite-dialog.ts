@@ -66,13 +66,15 @@ export class InviteDialog {
     role: ROLES.find((role) => role === this.params.get('role')),
     cohortId: this.params.get('cohortId'),
     departmentId: this.params.get('departmentId'),
+    invited: [true, false].find((invited) => String(invited) === this.params.get('invited')),
   }));
   private readonly invitees = computed((): Invitees =>
     this.ticked().length > 0 ? { userIds: idsOf(this.ticked()) } : this.narrowing(),
   );
   protected readonly scope = computed(() => {
     if (this.ticked().length > 0) return 'whom you ticked';
-    return Object.values(this.narrowing()).some(Boolean) || this.params.get('active') ? 'in the filtered list' : '';
+    const isNarrowed = Object.values(this.narrowing()).some((value) => value !== undefined);
+    return isNarrowed || this.params.get('active') ? 'in the filtered list' : '';
   });
 
   protected readonly waiting = query(peopleApi.list, () =>

@@ -25,6 +25,10 @@ const STANDINGS = [
   { value: true, label: 'Active' },
   { value: false, label: 'Deactivated' },
 ];
+const INVITATIONS = [
+  { value: true, label: 'Invited, not signed in' },
+  { value: false, label: 'Needs an invitation' },
+];
 
 @Component({
   selector: 'app-people',
@@ -50,6 +54,7 @@ export class PeoplePage {
       { name: 'cohortId', label: 'Cohort', options: this.groups.cohorts() },
       { name: 'departmentId', label: 'Department', options: this.groups.departments() },
       { name: 'active', label: 'Status', options: STANDINGS },
+      { name: 'invited', label: 'Invitation', options: INVITATIONS },
     ].filter(({ options }) => options.length > 0),
   );
 

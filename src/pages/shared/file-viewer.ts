@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { Router } from '@angular/router';
 import type { StoredFile } from '#models/files.api';
 import { Dialog } from './dialog';
 import { FileView } from './file-view';
@@ -8,9 +9,10 @@ import { FileView } from './file-view';
   selector: 'app-file-viewer',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Dialog, FileView],
+  host: { '(window:popstate)': 'isOpen.set(false)' },
   template: `
     @if (shown(); as shown) {
-      <app-dialog wide [heading]="shown.title" [(open)]="isOpen">
+      <app-dialog wide [heading]="shown.title" [open]="isOpen()" (openChange)="close()">
         @if (isOpen()) {
           <app-file-view [file]="shown.file" />
         }
@@ -32,11 +34,19 @@ import { FileView } from './file-view';
   `,
 })
 export class FileViewer {
+  private readonly router = inject(Router);
   protected readonly shown = signal<{ file: StoredFile; title: string } | undefined>(undefined);
   protected readonly isOpen = signal(false);
 
   open(file: StoredFile, title = file.name): void {
     this.shown.set({ file, title });
+    // An open file looks like a page of its own, so it gets a step in the history for Back to undo.
+    if (!this.isOpen()) history.pushState({ ...history.state, showsFile: true }, '');
     this.isOpen.set(true);
+  }
+
+  protected close(): void {
+    if (this.isOpen() && history.state?.showsFile && !this.router.currentNavigation()) history.back();
+    this.isOpen.set(false);
   }
 }

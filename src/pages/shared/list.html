@@ -28,8 +28,17 @@
 
 <ng-content />
 
+@if (savedMatches()?.of; as saved) {
+  @if (saved.items.length < saved.total) {
+    <p class="soft small" role="status">
+      Searching the {{ saved.items.length }} saved on this device. Connect to search all
+      {{ saved.total.toLocaleString('en') }}.
+    </p>
+  }
+}
+
 <div class="sheet flush" [attr.aria-busy]="query().loading()">
-  @if (!reply()) {
+  @if (!shown()) {
     <app-state [of]="query()" />
   } @else if (items().length > 0) {
     <app-list-rows
@@ -45,7 +54,7 @@
       [current]="current()"
       [selection]="bulk().length > 0 ? selection : undefined"
     />
-  } @else if (isFiltered()) {
+  } @else if (isFiltered() && !nothingToFilter()) {
     <app-empty
       role="status"
       [text]="search() ? 'Check the spelling, or try fewer filters.' : 'Try fewer filters.'"
@@ -66,7 +75,7 @@
 
 @if (items().length > 0 || page() > 1) {
   <div class="cluster between">
-    <p class="soft small" role="status">{{ reply() ? summary() : '' }}</p>
+    <p class="soft small" role="status">{{ shown() ? summary() : '' }}</p>
     @if (page() > 1 || items().length < total()) {
       <div class="cluster no-print">
         <button type="button" class="button" [disabled]="page() === 1" (click)="turnTo(page() - 1)">Previous</button>

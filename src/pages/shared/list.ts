@@ -28,6 +28,7 @@ import { Empty } from './empty';
 import { Feedback } from './feedback';
 import { lateQuery } from './late-query';
 import { ListRows } from './list-rows';
+import { savedSearch } from './saved-search';
 import { SearchBox } from './search-box';
 import { Selection } from './selection';
 import { State } from './state';
@@ -93,6 +94,8 @@ export class List<R extends Route> implements OnInit {
   );
   readonly emptyHeading = input<string>();
   readonly emptyText = input<string>();
+  /** The page knows that there are no rows whatever is searched for, so its own empty state says why. */
+  readonly nothingToFilter = input(false);
   /** Gives the empty state a button, which emits `create`. */
   readonly createLabel = input<string>();
   /** Goes before this list's parameters in the address, where a page has two lists. */
@@ -143,8 +146,12 @@ export class List<R extends Route> implements OnInit {
   );
   /** A page may read this before the list has been given its inputs. */
   readonly reply = computed(() => (this.hasInputs() ? this.query().data() : undefined));
-  readonly items = computed(() => (this.reply() as Page<ItemOf<R>> | undefined)?.items ?? []);
-  readonly total = computed(() => (this.reply() as Page<unknown> | undefined)?.total ?? this.items().length);
+  protected readonly savedMatches = savedSearch<ItemOf<R>>(this.route, this.query, () =>
+    this.hasInputs() && this.input() && this.page() === 1 ? this.matching() : undefined,
+  );
+  protected readonly shown = computed(() => this.savedMatches() ?? (this.reply() as Page<ItemOf<R>> | undefined));
+  readonly items = computed(() => this.shown()?.items ?? []);
+  readonly total = computed(() => this.shown()?.total ?? this.items().length);
   readonly selection = new Selection<ItemOf<R>>((item) => this.keyOf()(item));
 
   protected readonly summary = computed(() => {
