@@ -1,11 +1,20 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './scripts/chromium';
+import { testBrowser } from './e2e/support/browser';
+
+const WHOLE_TERM = 'e2e/whole-term.spec.ts';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '**/*.spec.ts',
+  // The longest start first, so that no core idles at the end.
+  projects: [
+    // One worker makes the sample campus once, and its tests always meet it in the same state.
+    { name: 'demo', testMatch: 'e2e/demo/*.spec.ts', workers: process.env['SCREENSHOTS'] ? undefined : 1 },
+    { name: 'term', testMatch: WHOLE_TERM },
+    { name: 'areas', testMatch: 'e2e/*.spec.ts', testIgnore: WHOLE_TERM },
+  ],
   fullyParallel: true,
-  workers: 2,
+  // A test often waits, so a third worker keeps two cores busy.
+  workers: 3,
   forbidOnly: Boolean(process.env['CI']),
   // A test that passes only at its second try is still listed, as flaky.
   retries: process.env['CI'] ? 1 : 0,
@@ -13,7 +22,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: testBrowser(),
     viewport: { width: 1280, height: 800 },
     locale: 'en-GB',
     timezoneId: 'UTC',

@@ -13,6 +13,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,src/models,scripts,bench}/**/*.test.ts'],
+          // Loading the server afresh for each file would take as long as the tests do.
+          isolate: false,
           globalSetup: 'scripts/vitest/bundle-workers.ts',
         },
       },

@@ -11,7 +11,14 @@ import { filesIn, whenChanged } from './stamps';
 export type AppConfiguration = 'production' | 'development';
 
 const SHARED_INPUTS = ['package-lock.json', 'tsconfig.json', 'scripts/build-steps.ts'];
-const APP_INPUTS = ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json'];
+const APP_INPUTS = [
+  'src',
+  'public',
+  'angular.json',
+  'ngsw-config.json',
+  'tsconfig.app.json',
+  'scripts/compile-hints.ts',
+];
 /** Hundreds of small modules, most of them unused. Loaded one by one, they cost a fifth of the start and 6 MB. */
 const BUNDLED_WITH_SERVER = ['kysely', 'zod'];
 const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|wasm)$/;
@@ -39,7 +46,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 export function buildApp(configuration: AppConfiguration): Promise<void> {
-  const inputs = [...SHARED_INPUTS, ...APP_INPUTS, 'scripts/compile-hints.ts'];
+  const inputs = [...SHARED_INPUTS, ...APP_INPUTS];
   const step = { stamp: '.cache/app.stamp', inputs, output: 'dist/app/index.html', variant: configuration };
   return whenChanged(step, async () => {
     report(`Building the app (${configuration})…`);

@@ -1,4 +1,5 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
@@ -25,28 +26,49 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+/**
+ * A port is free while its server starts or is stopped, and a server in another process could be given it meanwhile.
+ * So each one holds the UDP port of the same number until it is disposed of.
+ */
+async function claimPort(): Promise<Socket> {
+  const claim = createSocket('udp4').unref();
+  try {
+    await once(claim.bind(await freePort(), '127.0.0.1'), 'listening');
+    return claim;
+  } catch (error) {
+    claim.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return claimPort();
+  }
+}
+
 /** The built server as a process of its own, on a throwaway folder. For browser tests, benchmarks and drills. */
 export class ServerProcess {
   readonly dataDir = mkdtempSync(join(tmpdir(), 'campus-test-'));
   readonly setupToken = crypto.randomUUID();
+  readonly port: number;
   readonly url: string;
   /** All that it has printed. */
   output = '';
   private child: ChildProcess | undefined;
+  private claim: Socket | undefined;
 
   private constructor(
-    readonly port: number,
+    claim: Socket,
     private readonly options: ServerOptions,
   ) {
-    this.url = `http://127.0.0.1:${port}`;
+    this.claim = claim;
+    this.port = claim.address().port;
+    this.url = `http://127.0.0.1:${this.port}`;
   }
 
   static async launch(options: ServerOptions = {}): Promise<ServerProcess> {
-    const server = new ServerProcess(await freePort(), options);
+    const server = new ServerProcess(await claimPort(), options);
     try {
       await server.start();
     } catch (error) {
       await server.dispose();
+      if (server.output.includes(`Port ${server.port} is in use`)) return ServerProcess.launch(options);
       throw error;
     }
     return server;
@@ -64,6 +86,7 @@ export class ServerProcess {
   async start(): Promise<void> {
     if (this.running) return;
     const port = String(this.port);
+    const printedBefore = this.output.length;
     const env = {
       ...Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name))),
       PORT: port,
@@ -78,7 +101,8 @@ export class ServerProcess {
     }
 
     const deadline = Date.now() + START_TIMEOUT_MS;
-    while (!(await this.isHealthy())) {
+    // An answer alone could come from another program on that port.
+    while (!this.output.includes(' is running at ', printedBefore) || !(await this.isHealthy())) {
       if (!this.running || Date.now() > deadline) throw new Error(`The server did not start:\n${this.output}`);
       await sleep(40);
     }
@@ -94,6 +118,8 @@ export class ServerProcess {
 
   async dispose(): Promise<void> {
     await this.stop();
+    this.claim?.close();
+    this.claim = undefined;
     rmSync(this.dataDir, { recursive: true, force: true });
   }
 

@@ -2,7 +2,7 @@ import { type BrowserContext, chromium, type Page } from '@playwright/test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { chromiumOptions } from '../../scripts/chromium';
+import { testBrowser } from './browser';
 import type { ConsoleErrors } from './console-errors';
 
 /** A browser with a profile on disk and its service worker allowed, for proving what survives a restart. */
@@ -16,7 +16,7 @@ export class Device {
   async open(): Promise<Page> {
     await this.context?.close();
     this.context = await chromium.launchPersistentContext(this.profile, {
-      ...chromiumOptions(),
+      ...testBrowser(),
       serviceWorkers: 'allow',
     });
     this.errors.watch(this.context);

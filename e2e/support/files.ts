@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import PDFDocument from 'pdfkit';
+import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 /** A real PDF with one line of text on each page. */
@@ -14,6 +15,12 @@ export async function chooseFile(page: Page, name: string, content: string | Buf
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+export async function downloaded(page: Page, button: string): Promise<Buffer> {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: button, exact: true }).click();
+  return readFile(await (await download).path());
 }
 
 /** How many pixels of a canvas are dark, which tells a drawn page from a blank one. */

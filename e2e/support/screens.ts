@@ -20,14 +20,17 @@ export const pressLast = (page: Page, name: string | RegExp) =>
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-/** Signs in through the screen, then opens `path` if one is given. */
-export async function signIn(page: Page, person: { email: string; password: string }, path?: string): Promise<void> {
-  if (!page.url().includes('/sign-in')) await page.goto('/sign-in');
+/** Signs in through the screen, and goes on to `address` if one is given. */
+export async function signIn(page: Page, person: { email: string; password: string }, address = ''): Promise<void> {
+  const next = address.replace(/^https?:\/\/[^/]+/, '');
+  // As when following a link, so that the app is loaded once.
+  if (next) await page.goto(`${address.slice(0, -next.length)}/sign-in?next=${encodeURIComponent(next)}`);
+  else if (!page.url().includes('/sign-in')) await page.goto('/sign-in');
   await page.getByRole('textbox', { name: /^e-?mail/i }).fill(person.email);
   await page.getByRole('textbox', { name: /^password/i }).fill(person.password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page).not.toHaveURL(/\/sign-in/);
-  if (path) await page.goto(path);
+  await page.waitForURL((url) => url.pathname !== '/sign-in');
+  await expect(page.locator('app-sign-in')).toBeHidden();
 }
 
 /** Waits until the service worker controls the page and holds every file of the app. Needs the production build. */

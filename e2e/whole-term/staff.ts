@@ -26,7 +26,6 @@ export async function runPayroll({ registrar, lecturer }: College) {
   await pressLast(registrar, 'Add a payslip');
   await pick(registrar, 'Member of staff', 'Lise Meitner');
   await press(registrar, 'Add a deduction');
-  // The new line takes the focus a frame later, and would catch what is typed elsewhere.
   await expect(registrar.getByRole('textbox', { name: 'Deductions, line 1: description' })).toBeFocused();
   await answer(registrar, 'Save payslip', {
     'Earnings, line 1: amount': '4,000',

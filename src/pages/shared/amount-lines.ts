@@ -1,9 +1,8 @@
 import {
   ChangeDetectionStrategy,
+  ChangeDetectorRef,
   Component,
   ElementRef,
-  Injector,
-  afterNextRender,
   booleanAttribute,
   computed,
   inject,
@@ -114,7 +113,7 @@ export class AmountLines {
 
   private readonly host = inject(FormHost, { optional: true });
   private readonly element = inject<ElementRef<Element>>(ElementRef).nativeElement;
-  private readonly injector = inject(Injector);
+  private readonly view = inject(ChangeDetectorRef);
   private readonly binding = bindToForm(this.name, this.value);
   /** An edit makes a new object, which must keep its row, or the field would lose focus. */
   private readonly originals = new WeakMap<DraftLine, DraftLine>();
@@ -142,8 +141,8 @@ export class AmountLines {
 
   protected append(): void {
     this.binding.enter([...this.value(), { label: '', amount: null }]);
-    afterNextRender(() => [...this.element.querySelectorAll<HTMLElement>('.words input')].at(-1)?.focus(), {
-      injector: this.injector,
-    });
+    // Drawn now: focus that moved a frame later would take what was being typed elsewhere.
+    this.view.detectChanges();
+    [...this.element.querySelectorAll<HTMLElement>('.words input')].at(-1)?.focus();
   }
 }

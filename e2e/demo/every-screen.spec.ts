@@ -1,11 +1,11 @@
 import type { Role } from '#models/roles';
 import { expect } from '@playwright/test';
-import { appRoutes } from './support/app-routes';
-import { type Addresses, addressesFor, publicAddresses } from './support/demo-addresses';
-import { demoTest } from './support/fixtures';
-import { accessFaults, emptyStates, overflows } from './support/screen-checks';
-import { DESK, PHONE, signIn } from './support/screens';
-import { type View, Walker } from './support/walker';
+import { appRoutes } from '../support/app-routes';
+import { type Addresses, addressesFor, publicAddresses } from '../support/demo-addresses';
+import { demoTest } from '../support/fixtures';
+import { accessFaults, emptyStates, overflows } from '../support/screen-checks';
+import { DESK, PHONE, signIn } from '../support/screens';
+import { type View, Walker } from '../support/walker';
 
 // SCREENSHOTS=folder walks every role in every view, opens each screen's dialog too, and saves a picture of each.
 const FOLDER = process.env['SCREENSHOTS'];
@@ -82,8 +82,7 @@ async function walk(walker: Walker, view: View, routes: string[], known: Address
   }
 }
 
-// One worker walks them all, so that the demo is seeded once.
-demoTest.describe.configure({ mode: FOLDER ? 'parallel' : 'default', timeout: 600_000 });
+demoTest.describe.configure({ timeout: 600_000 });
 
 for (const who of ['student', 'faculty', 'admin', 'visitor'] as const) {
   for (const view of FOLDER ? EVERY_VIEW : [USUAL_VIEW[who]]) {

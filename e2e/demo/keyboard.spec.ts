@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Person } from './support/campus';
-import { demoTest } from './support/fixtures';
+import type { Person } from '../support/campus';
+import { demoTest } from '../support/fixtures';
 
 const MOST_TABS = 120;
 
@@ -41,8 +41,6 @@ async function signInByKeyboard(page: Page, { email, password }: Person): Promis
   await typeInto(field(page, 'Password'), `${password}\n`);
   await expect(page.getByRole('navigation', { name: 'Shortcuts' })).toBeVisible();
 }
-
-demoTest.describe.configure({ mode: 'default' });
 
 demoTest('a student submits work and opens results by keyboard alone', async ({ page, demo }) => {
   await signInByKeyboard(page, demo.student);

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { notificationsApi } from '#models/notifications.api';
-import { addressesFor } from './support/demo-addresses';
-import { demoTest } from './support/fixtures';
-import { PHONE, signIn } from './support/screens';
-import { Walker } from './support/walker';
+import { addressesFor } from '../support/demo-addresses';
+import { demoTest } from '../support/fixtures';
+import { PHONE, signIn } from '../support/screens';
+import { Walker } from '../support/walker';
 
 const EVERYONE = ['/home', '/courses', '/courses/:id', '/timetable', '/attendance', '/attendance/:id', '/assignments'];
 const NEWS = ['/exams', '/exams/:id', '/announcements', '/announcements/:id', '/notifications'];
@@ -19,8 +19,6 @@ const deadEnds = (page: Page) =>
     .filter({ visible: true })
     .allInnerTexts();
 
-// One worker, so that the demo is seeded once.
-demoTest.describe.configure({ mode: 'default' });
 demoTest.use({ viewport: PHONE });
 
 for (const who of ['student', 'faculty'] as const) {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { examsApi } from '#models/exams.api';
-import { demoTest } from './support/fixtures';
-import { pressLast, signIn } from './support/screens';
+import { demoTest } from '../support/fixtures';
+import { pressLast, signIn } from '../support/screens';
 
 demoTest(
   "the timetabler explains too few slots, then spreads the demo's exam and applies it",
