@@ -2,6 +2,7 @@ import { sql, type Selectable } from 'kysely';
 import { engineOf, type Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
+import { fromNewRow } from './bulk';
 import { integerAt, jsonRows, textAt } from './json-rows';
 import type { Viewer } from './scopes';
 
@@ -86,9 +87,7 @@ function insertMarks(table: 'attendance' | 'pastAttendance'): (db: Db, marks: Ma
       )
       .$if(table === 'attendance', (query) =>
         query.onConflict((conflict) =>
-          conflict
-            .columns(['sessionId', 'studentId'])
-            .doUpdateSet(Object.fromEntries(MARK_COLUMNS.slice(2).map((name) => [name, sql.ref(`excluded.${name}`)]))),
+          conflict.columns(['sessionId', 'studentId']).doUpdateSet(fromNewRow(MARK_COLUMNS.slice(2))),
         ),
       ),
   );

@@ -1,3 +1,4 @@
+import { type RawBuilder, sql } from 'kysely';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 
 const CHUNK_ROWS = 500;
@@ -12,4 +13,10 @@ export async function inChunks<Row>(
     if (start > 0) await yieldToOthers();
     await work(rows.slice(start, start + size));
   }
+}
+
+/** For an upsert's `doUpdateSet`: these columns take the values of the row that was to be inserted. */
+export function fromNewRow<Column extends string>(columns: readonly Column[]): Record<Column, RawBuilder<never>> {
+  const updates = columns.map((column) => [column, sql.ref(`excluded.${column}`)]);
+  return Object.fromEntries(updates) as Record<Column, RawBuilder<never>>;
 }

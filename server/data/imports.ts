@@ -1,8 +1,8 @@
-import { type Insertable, type Kysely, type Selectable, sql } from 'kysely';
+import type { Insertable, Kysely, Selectable } from 'kysely';
 import { idsOf } from '#models/ids';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
-import { inChunks } from './bulk';
+import { fromNewRow, inChunks } from './bulk';
 
 type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;
@@ -49,10 +49,6 @@ export function updateCourses(db: Db, rows: NewRow<'courses'>[]): Promise<void> 
   return upsert(db, 'courses', rows, ['id'], ['title', 'credits', 'search']);
 }
 
-export async function deactivatePeople(db: Db, ids: string[]): Promise<void> {
-  await db.updateTable('users').set({ active: false }).where('id', 'in', ids).execute();
-}
-
 export function saveEnrolments(db: Db, rows: Row<'enrolments'>[]): Promise<void> {
   return upsert(db, 'enrolments', rows, ['courseId', 'studentId'], ['to']);
 }
@@ -93,12 +89,12 @@ function upsert<Table extends keyof Tables>(
   changed: (keyof Tables[Table] & string)[],
 ): Promise<void> {
   const untyped = db as unknown as Kysely<Record<string, Record<string, unknown>>>;
-  const updates = Object.fromEntries(changed.map((column) => [column, sql.ref(`excluded.${column}`)]));
+
   return inChunks(rows, (chunk) =>
     untyped
       .insertInto<string>(table)
       .values(chunk)
-      .onConflict((conflict) => conflict.columns(key).doUpdateSet(updates))
+      .onConflict((conflict) => conflict.columns(key).doUpdateSet(fromNewRow<string>(changed)))
       .execute(),
   );
 }

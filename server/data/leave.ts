@@ -17,6 +17,7 @@ import type { User } from '#models/user';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
+import { fromNewRow } from './bulk';
 import { departmentName } from './staff';
 import { matches, paged } from './paging';
 import { ownedBy, type Viewer } from './scopes';
@@ -170,6 +171,6 @@ export async function saveAllowances(db: Db, allowances: Allowances): Promise<vo
   await db
     .insertInto('leaveAllowances')
     .values(LEAVE_TYPES.map((type) => ({ type, days: allowances[type] ?? null })))
-    .onConflict((conflict) => conflict.column('type').doUpdateSet((eb) => ({ days: eb.ref('excluded.days') })))
+    .onConflict((conflict) => conflict.column('type').doUpdateSet(fromNewRow(['days'])))
     .execute();
 }

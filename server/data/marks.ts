@@ -4,7 +4,7 @@ import type { GridRow, MarkedPaper } from '#models/marks.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';
-import { inChunks } from './bulk';
+import { fromNewRow, inChunks } from './bulk';
 import { candidates } from './candidates';
 import { integerAt, jsonRows, textAt } from './json-rows';
 
@@ -91,9 +91,7 @@ const upsertMarks = prepared((db, { json }: { json: string }) =>
         .where(sql.lit(true)),
     )
     .onConflict((conflict) =>
-      conflict
-        .columns(['paperId', 'studentId'])
-        .doUpdateSet({ hundredths: sql.ref('excluded.hundredths'), code: sql.ref('excluded.code') }),
+      conflict.columns(['paperId', 'studentId']).doUpdateSet(fromNewRow(['hundredths', 'code'])),
     ),
 );
 

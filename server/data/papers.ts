@@ -3,6 +3,7 @@ import type { Paper } from '#models/exam';
 import type { Page, Paging } from '#models/fields';
 import { idsOf } from '#models/ids';
 import { hundredths } from '#models/mark';
+import { STAFF } from '#models/roles';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';
@@ -118,6 +119,6 @@ export async function teacherIds(db: Db, papers: readonly Pick<Paper, 'courseId'
     .select('userId')
     .distinct()
     .where('courseId', 'in', courseIds)
-    .where('role', '<>', 'student');
+    .where('role', 'in', STAFF);
   return (await rows.execute()).map(({ userId }) => userId);
 }

@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
 import type { DateSpan } from '#models/days';
 import type { Pattern } from '#models/timetable';
 import type { Db } from '../storage/database';
-import { inChunks } from './bulk';
+import { fromNewRow, inChunks } from './bulk';
 import { inOwnCourse, type Viewer } from './scopes';
 
 export function listPatterns(db: Db, of: { courseIds: string[] } | DateSpan): Promise<Pattern[]> {
@@ -30,8 +29,7 @@ export async function insertPatterns(db: Db, patterns: Omit<Pattern, 'id'>[]): P
 
 /** Each exists, so the insert always becomes an update: one statement for many different values. */
 export function updatePatterns(db: Db, patterns: Pattern[]): Promise<void> {
-  const columns = ['weekday', 'startTime', 'endTime', 'room', 'from', 'to'];
-  const changes = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  const changes = fromNewRow(['weekday', 'startTime', 'endTime', 'room', 'from', 'to']);
   return inChunks(patterns, (chunk) =>
     db
       .insertInto('patterns')

@@ -4,9 +4,10 @@ import type { Page } from '#models/fields';
 import type { AmountLine } from '#models/money';
 import type { payrollApi, payslipsApi } from '#models/payroll.api';
 import type { Pay, Payslip, PayTotals } from '#models/payslip';
+import { isStaff } from '#models/roles';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
-import { inChunks } from './bulk';
+import { fromNewRow, inChunks } from './bulk';
 import { matches, paged } from './paging';
 import type { Viewer } from './scopes';
 import { departmentName } from './staff';
@@ -96,7 +97,7 @@ export async function payslipsLeftOut(
     .where('userId', 'not in', viewer.db.selectFrom('payslips').select('userId').where('month', '=', month))
     .orderBy('users.search')
     .execute();
-  return rows.map(({ role, ...row }) => ({ ...payslipOf(row), active: row.active && role !== 'student' }));
+  return rows.map(({ role, ...row }) => ({ ...payslipOf(row), active: row.active && isStaff(role) }));
 }
 
 /** The latest earlier month that has payslips. */
@@ -162,13 +163,7 @@ export function saveDrafts(db: Db, month: string, currency: string, drafts: read
       .onConflict((conflict) =>
         conflict
           .columns(['userId', 'month'])
-          .doUpdateSet((eb) => ({
-            gross: eb.ref('excluded.gross'),
-            deductions: eb.ref('excluded.deductions'),
-            net: eb.ref('excluded.net'),
-            earningLines: eb.ref('excluded.earningLines'),
-            deductionLines: eb.ref('excluded.deductionLines'),
-          }))
+          .doUpdateSet(fromNewRow(['gross', 'deductions', 'net', 'earningLines', 'deductionLines']))
           .where('payslips.releasedAt', 'is', null),
       )
       .execute(),

@@ -1,3 +1,4 @@
+import { STAFF } from '#models/roles';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { withCourseKeys, type CourseRow } from './courses';
@@ -72,7 +73,7 @@ export async function copyFaculty(db: Db, copies: Copies): Promise<void> {
     .select(['courseId', 'userId'])
     .where('courseId', 'in', [...copies.keys()])
     .where('active', '=', true)
-    .where('role', '<>', 'student')
+    .where('role', 'in', STAFF)
     .execute();
   await insertForCopies(posts, copies, (chunk) => db.insertInto('courseFaculty').values(chunk).execute());
 }

@@ -1,6 +1,7 @@
 import { STAGE_LABELS, type Applicant } from '#models/recruitment';
 import type { applicantsApi } from '#models/recruitment.api';
 import { conflict, found, invalid } from '#models/refusal';
+import { isStaff } from '#models/roles';
 import { lockRow } from '../data/locks';
 import { wholeList } from '../data/paging';
 import { deleteApplicant, findApplicants, findOpening, insertApplicant, updateApplicant } from '../data/recruitment';
@@ -31,7 +32,7 @@ async function checkAddress(tx: Tx, openingId: string, email: string): Promise<s
   const [holder] = await findApplicants(tx.db, { openingId, email });
   if (holder) throw invalid({ email: `${holder.name} has already applied with this address.` }, 'duplicate');
   const user = await findUser(tx.db, 'email', email);
-  return user?.role === 'student' ? undefined : user?.id;
+  return user && isStaff(user.role) ? user.id : undefined;
 }
 
 export const applicantsHandlers: Handlers<typeof applicantsApi> = {

@@ -2,7 +2,6 @@ import type { Parsed } from '#models/contract';
 import { idsOf } from '#models/ids';
 import type { peopleApi, Person } from '#models/people.api';
 import { LIMITS } from '#models/limits';
-import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, ROLE_LABELS } from '#models/roles';
 import { hasActed } from '../data/audit';
@@ -21,25 +20,19 @@ import {
   idsWithRole,
   insertUser,
   listPeople,
-  listUninvited,
   setUsersActive,
   updateUser,
-  type Access,
   type NewUser,
 } from '../data/users';
 import { audit, changedFields } from './audit';
 import type { SystemContext, Tx } from './context';
 import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
-import { slipsPdf } from './invitation-slips';
-import { enqueue } from './jobs';
-import { createPasswordLinks, mailPasswordLink } from './accounts/password-links';
+import { accessOf, invite, slipsPdf } from './invitations';
 import { resetPassword, temporaryPassword } from './accounts/passwords';
 import { commit, tell } from './transaction';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;
-
-const accessOf = ({ runtime, now }: SystemContext): Access => ({ issuer: runtime.settings.signOn?.issuer, now });
 
 async function readPerson(context: SystemContext, id: string): Promise<Person> {
   return found((await listPeople(context.db, { id, limit: 2, offset: 0 }, accessOf(context))).items[0], 'person');
@@ -107,12 +100,13 @@ async function setManyActive(tx: Tx, userIds: string[], active: boolean): Promis
 
 export const peopleHandlers: Handlers<typeof peopleApi> = {
   list: (context, filter) => listPeople(context.db, filter, accessOf(context)),
+  invite,
   slips: { staged: slipsPdf },
   read: (context, { id }) => readPerson(context, id),
 
   create: {
-    async staged(context, { invite, ...details }) {
-      const password = invite ? undefined : await temporaryPassword(context);
+    async staged(context, { invite: isInvited, ...details }) {
+      const password = isInvited ? undefined : await temporaryPassword(context);
       return commit(context, async (tx) => ({
         ...(await addPerson(tx, { ...details, ...password?.stored })),
         temporaryPassword: password?.plain,
@@ -176,20 +170,5 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
         return { temporaryPassword: password.plain };
       });
     },
-  },
-
-  async invite(tx, input) {
-    const { by } = input;
-    if (by === 'mail' && !tx.runtime.settings.mail)
-      throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
-    const people = await listUninvited(tx.db, input, accessOf(tx));
-    await audit(tx, { action: 'user.invite', summary: `Made ${counted(people.length, 'invitation')}, by ${by}` });
-    if (by === 'mail') {
-      const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));
-      await enqueue(tx, mailPasswordLink, payloads, { onceKey: ({ email }) => email });
-      return { invited: people.length, links: [] };
-    }
-    const links = await createPasswordLinks(tx, idsOf(people), 'invitation');
-    return { invited: people.length, links: people.map((person, index) => ({ ...person, link: links[index] })) };
   },
 };

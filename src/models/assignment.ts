@@ -3,7 +3,7 @@ import { id, instant } from './fields';
 import { storedFile } from './files.api';
 
 /** What a list shows of a submission. */
-export const submissionSummary = z.object({
+const submissionSummary = z.object({
   id,
   version: z.number(),
   submittedAt: instant,

@@ -18,7 +18,7 @@ const details = z.object({
 /** `studentIds` is never sent to a student. */
 const courseWithStudents = z.extend(course, { studentIds: z.optional(z.array(id)) });
 
-export const courseDetail = z.extend(courseWithStudents, {
+const courseDetail = z.extend(courseWithStudents, {
   materials: z.array(material),
   sessions: z.array(classSession),
   assignments: z.array(z.object({ id, courseId: id, title: z.string(), dueAt: instant, maxMarks: z.number() })),

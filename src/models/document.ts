@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { id, instant } from './fields';
 
-export const DOCUMENT_KINDS = ['hall-ticket', 'transcript'] as const;
+const DOCUMENT_KINDS = ['hall-ticket', 'transcript'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const DOCUMENT_TITLES: Record<DocumentKind, string> = { 'hall-ticket': 'Hall ticket', transcript: 'Transcript' };

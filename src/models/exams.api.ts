@@ -40,7 +40,7 @@ const examDetail = z.extend(exam, {
 });
 export type ExamDetail = z.output<typeof examDetail>;
 
-export const namedStudent = z.object({ id, name: z.string(), studentNo: z.nullable(z.string()) });
+const namedStudent = z.object({ id, name: z.string(), studentNo: z.nullable(z.string()) });
 export type NamedStudent = z.output<typeof namedStudent>;
 
 /** Two papers at once, and the first of the students who sit both. */

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { date, id, ids, text } from './fields';
-import { invoiceLines, totalOf } from './invoice';
-import { positiveAmount, type AmountLine } from './money';
+import { invoiceLines } from './invoice';
+import { type AmountLine, positiveAmount, totalOf } from './money';
 
 export const MOST_INSTALMENTS = 12;
 export const MOST_RUN_INVOICES = 100_000;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { date, id, instant, text } from './fields';
-import { MOST_AMOUNT, signedAmount, sumAmounts, type AmountLine } from './money';
+import { MOST_AMOUNT, signedAmount, type AmountLine } from './money';
 import { payment } from './payment';
 import { sumOf } from './sum';
 
@@ -32,10 +32,6 @@ export type InvoiceAction = keyof typeof ALLOWED_FROM;
 
 export function allows(status: InvoiceStatus, action: InvoiceAction): boolean {
   return ALLOWED_FROM[action].some((allowed) => allowed === status);
-}
-
-export function totalOf(lines: readonly AmountLine[]): number {
-  return sumAmounts(lines.map(({ amount }) => amount));
 }
 
 const MOST_LINES = 50;

@@ -25,6 +25,10 @@ export function sumAmounts(amounts: readonly number[]): number {
   }, 0);
 }
 
+export function totalOf(lines: readonly AmountLine[]): number {
+  return sumAmounts(lines.map((line) => line.amount));
+}
+
 export type DecimalMark = '.' | ',';
 
 const PLAIN_OR_GROUPED = /^(\d*|[1-9]\d{0,2}([.,' ])(\d{2,3}\2)*\d{3})$/;

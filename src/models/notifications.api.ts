@@ -4,7 +4,7 @@ import { id, instant, nothing, pageOf, paging, token } from './fields';
 import { ROLES } from './roles';
 import { TOPICS } from './topics';
 
-export const PLATFORMS = ['web', 'android', 'ios'] as const;
+const PLATFORMS = ['web', 'android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 /** The Android channel that pushes are posted to. The app creates it, and its manifest names it as the default. */

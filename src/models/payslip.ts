@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { id, instant, month, text } from './fields';
-import { amount, MOST_AMOUNT, sumAmounts, type AmountLine } from './money';
+import { amount, type AmountLine, MOST_AMOUNT, sumAmounts, totalOf } from './money';
 import type { FieldErrors } from './refusal';
 import { foldWord } from './sheets/cells';
 
@@ -53,10 +53,6 @@ export type Side = (typeof SIDES)[number];
 /** Lines with the same key are one column of a sheet. */
 export function lineKey(label: string): string {
   return foldWord(label) || label;
-}
-
-function totalOf(given: readonly AmountLine[]): number {
-  return sumAmounts(given.map((line) => line.amount));
 }
 
 /** A total without lines gets one line, so that the lines of every payslip sum to its totals. */

@@ -12,17 +12,26 @@ import type { Drafter } from './issue';
 
 const DRAFTERS: Record<DocumentKind, Drafter> = { 'hall-ticket': draftHallTicket, transcript: draftTranscript };
 
-/** Judged against the records at each check, so no change to them can leave a stale document looking valid. */
-async function standingOf(context: SystemContext, document: DocumentRow): Promise<Standing> {
-  const current = document.revokedAt ? undefined : await DRAFTERS[document.kind](context, document);
-  if (!current) return 'revoked';
-  return JSON.stringify(current) === document.statement ? 'valid' : 'superseded';
+/**
+ * Judges one student's documents against the records at each check, so no change to them can leave a stale document
+ * looking valid. Each subject is drafted once, however many times it was issued.
+ */
+function judgeOf(context: SystemContext): (document: DocumentRow) => Promise<Standing> {
+  const drafts = new Map<string, ReturnType<Drafter>>();
+  return async (document) => {
+    if (document.revokedAt) return 'revoked';
+    const subject = `${document.kind} ${document.examId}`;
+    if (!drafts.has(subject)) drafts.set(subject, DRAFTERS[document.kind](context, document));
+    const current = await drafts.get(subject);
+    if (!current) return 'revoked';
+    return JSON.stringify(current) === document.statement ? 'valid' : 'superseded';
+  };
 }
 
 export const documentsHandlers: Handlers<typeof documentsApi> = {
   async verify(context, { token }) {
     const document = found(await findDocument(context.db, { token }), 'document');
-    const standing = await standingOf(context, document);
+    const standing = await judgeOf(context)(document);
     const statement = standing === 'revoked' ? null : (JSON.parse(document.statement) as Statement);
     const { name: institution, timeZone } = context.institution;
     return { ...document, standing, statement, institution, timeZone };
@@ -30,7 +39,8 @@ export const documentsHandlers: Handlers<typeof documentsApi> = {
 
   async list(context, { studentId, ...paging }) {
     const { items, total } = await listDocuments(context.db, studentId, paging);
-    const judged = items.map(async (document) => ({ ...document, standing: await standingOf(context, document) }));
+    const standingOf = judgeOf(context);
+    const judged = items.map(async (document) => ({ ...document, standing: await standingOf(document) }));
     return { items: await Promise.all(judged), total };
   },
 

@@ -8,9 +8,8 @@ import {
   type Instalment,
 } from '#models/fee-run';
 import { idsOf } from '#models/ids';
-import { totalOf } from '#models/invoice';
 import type { Billing, feeRunsApi } from '#models/invoices.api';
-import { formatMoney } from '#models/money';
+import { formatMoney, totalOf } from '#models/money';
 import { counted } from '#models/plural';
 import { found, invalid, type Refusal } from '#models/refusal';
 import { sumOf } from '#models/sum';

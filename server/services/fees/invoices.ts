@@ -1,7 +1,7 @@
 import type { Parsed } from '#models/contract';
-import { titleFrom, totalOf, type InvoiceDetail } from '#models/invoice';
+import { titleFrom, type InvoiceDetail } from '#models/invoice';
 import { invoicesApi } from '#models/invoices.api';
-import { formatMoney } from '#models/money';
+import { formatMoney, totalOf } from '#models/money';
 import { found, invalid } from '#models/refusal';
 import { retireLiveIntents } from '../../data/card-intents';
 import { balanceOf, collegeBalance } from '../../data/balances';

@@ -1,5 +1,6 @@
 import { codeKey, credits as creditsRule } from '#models/course';
 import type { Counts } from '#models/import-report';
+import { isStaff } from '#models/roles';
 import { fold } from '#models/search';
 import { quoted } from '#models/sheets/cells';
 import type { Sheet, SheetRow } from '#models/sheets/sheet';
@@ -80,7 +81,7 @@ class CoursePlanner {
         ? `Nobody has the address ${quoted(address)}. Import the people first.`
         : `${quoted(faculty)} is not a list of e-mail addresses. Name each teacher by their address.`;
       if (!teacher) return void this.sheet.reject(row, 'faculty', unknown);
-      if (teacher.role === 'student')
+      if (!isStaff(teacher.role))
         return void this.sheet.reject(row, 'faculty', `${address} is a student, and only staff can teach.`);
       teachers.push(teacher);
     }

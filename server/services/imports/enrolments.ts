@@ -1,7 +1,7 @@
 import { codeKey } from '#models/course';
 import type { Counts } from '#models/import-report';
 import { fold } from '#models/search';
-import { quoted } from '#models/sheets/cells';
+import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Place, Sheet, SheetRow } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';
 import { enrolmentsIn } from '../../data/imports';
@@ -73,7 +73,7 @@ export async function planEnrolments(db: Db, roster: Roster, sheet: Sheet<Key>):
   const list = new EnrolmentList();
   let unpadded: Map<string, string> | undefined;
   const unknownStudent = (given: string): string => {
-    unpadded ??= new Map(Array.from(roster.byStudentNo.keys(), (number) => [number.replace(/^0+/, ''), number]));
+    unpadded ??= new Map(Array.from(roster.byStudentNo.keys(), (number) => [withoutLeadingZeros(number), number]));
     const padded = unpadded.get(given);
     if (padded)
       return `No student has the number ${quoted(given)}. If it is ${quoted(padded)}, format the column as text.`;

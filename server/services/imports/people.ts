@@ -2,7 +2,7 @@ import { text } from '#models/fields';
 import type { Counts } from '#models/import-report';
 import { type Role, ROLE_LABELS, ROLES } from '#models/roles';
 import { fold } from '#models/search';
-import { quoted } from '#models/sheets/cells';
+import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Place, Sheet } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';
 import type { PEOPLE_COLUMNS } from './columns';
@@ -23,7 +23,6 @@ export interface PersonRow {
 type PeopleSheet = Pick<Sheet<'email' | 'role' | 'studentNo'>, 'reject' | 'remark' | 'change'>;
 
 const NAME = text();
-const withoutLeadingZeros = (studentNo: string): string => studentNo.replace(/^0+/, '');
 
 /** Colleges give out a leaver's address again, and whoever gets it must not inherit their results, fees or pay. */
 function isSuccessorOf(leaver: Person, { name, studentNo, disabled }: PersonRow): boolean {

@@ -1,9 +1,8 @@
-import { codeKey } from '#models/course';
 import { fold } from '#models/search';
 import { inChunks } from '../../data/bulk';
+import { withCourseKeys } from '../../data/courses';
 import {
   addTeachingPosts,
-  deactivatePeople,
   insertRecords,
   type NewRow,
   removeTeachingPosts,
@@ -12,7 +11,7 @@ import {
   updateCourses,
   updatePeople,
 } from '../../data/imports';
-import { userSearchText } from '../../data/users';
+import { setUsersActive, userSearchText } from '../../data/users';
 import { audit, type AuditEntry } from '../audit';
 import type { Tx } from '../context';
 import type { Course, Person, Post, Roster } from './roster';
@@ -48,7 +47,7 @@ function personRow(
 }
 
 function courseRow({ term, code, title, credits, archived }: Course): NewRow<'courses'> {
-  return { termId: idOf(term), code, codeKey: codeKey(code), title, credits, archived, search: fold(code, title) };
+  return withCourseKeys({ termId: idOf(term), code, title, credits, archived });
 }
 
 const postRow = ({ course, teacher }: Post): NewRow<'courseFaculty'> => ({
@@ -85,7 +84,7 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
     db,
     Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), ...courseRow(course) })),
   );
-  await deactivatePeople(db, roster.deactivated.map(idOf));
+  await setUsersActive(db, roster.deactivated.map(idOf), false);
   await removeTeachingPosts(db, roster.endedPosts.map(postRow));
   await addTeachingPosts(db, roster.newPosts.map(postRow));
   await saveEnrolments(

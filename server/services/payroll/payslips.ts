@@ -12,6 +12,7 @@ import {
 } from '#models/payslip';
 import { counted } from '#models/plural';
 import { conflict, found, invalid } from '#models/refusal';
+import { isStaff } from '#models/roles';
 import {
   deletePayslips,
   findPayslip,
@@ -59,7 +60,7 @@ export const payslipsHandlers: Handlers<typeof payslipsApi> = {
   async create(tx, { userId, month, ...given }) {
     const pay = checkedPay(given);
     const person = await findUser(tx.db, 'id', userId);
-    if (!person || person.role === 'student') throw invalid({ userId: 'Choose a member of staff.' });
+    if (!person || !isStaff(person.role)) throw invalid({ userId: 'Choose a member of staff.' });
     await lockPayroll(tx);
     const stored = async (): Promise<Payslip | undefined> =>
       (await listPayslips(tx, { userId, month, limit: 2, offset: 0 })).items[0];

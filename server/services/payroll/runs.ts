@@ -18,8 +18,9 @@ import { importInTurn } from '../imports/in-turn';
 import { describeMonth } from '../time';
 import { commit } from '../transaction';
 import { draftsOf, lockPayroll, storeRun } from './changes';
-import { planRun, runAsCsv, templateCsv } from './sheet';
+import { planRun } from './sheet';
 import { readPaySheet } from './sheet-columns';
+import { runAsCsv, templateCsv } from './sheet-export';
 
 export const payrollHandlers: Handlers<typeof payrollApi> = {
   async summary(context, { month }) {

@@ -7,7 +7,7 @@ import type { MarkedPaper, marksApi } from '#models/marks.api';
 import { counted } from '#models/plural';
 import { found } from '#models/refusal';
 import { fold } from '#models/search';
-import { quoted } from '#models/sheets/cells';
+import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
 import { unusable, type Sheet, type SheetRow as Line } from '#models/sheets/sheet';
@@ -42,21 +42,20 @@ const COLUMNS = {
 
 type Key = keyof typeof COLUMNS;
 
-const withoutZeros = (studentNo: string): string => studentNo.replace(/^0+(?=\d+$)/, '');
-
 /** Gives a row's candidate, or says why there is none. The address decides, since spreadsheets damage numbers. */
 function candidateFinder(candidates: CandidateRow[], paper: MarkedPaper): (line: Line<Key>) => CandidateRow | string {
   const byEmail = new Map(candidates.map((row) => [row.email, row]));
   const byNumber = new Map(candidates.map((row) => [row.studentNo, row]));
-  const byDamagedNumber = new Map(candidates.map((row) => [withoutZeros(row.studentNo ?? ''), row]));
+  const byDamagedNumber = new Map(candidates.map((row) => [withoutLeadingZeros(row.studentNo ?? ''), row]));
   return ({ cells: { studentNo, email } }) => {
     if (!studentNo && !email) return 'This row has no student number.';
     const addressed = byEmail.get((email || studentNo).toLowerCase());
-    const isOthers = email && studentNo && withoutZeros(studentNo) !== withoutZeros(addressed?.studentNo ?? '');
+    const isOthers =
+      email && studentNo && withoutLeadingZeros(studentNo) !== withoutLeadingZeros(addressed?.studentNo ?? '');
     if (addressed && isOthers) return `${email} is ${addressed.studentName}, whose number is not ${studentNo}.`;
     const candidate = addressed ?? byNumber.get(studentNo);
     if (candidate) return candidate;
-    const likely = studentNo ? byDamagedNumber.get(withoutZeros(studentNo)) : undefined;
+    const likely = studentNo ? byDamagedNumber.get(withoutLeadingZeros(studentNo)) : undefined;
     if (likely)
       return `No candidate has the number ${studentNo}, but ${likely.studentName} has ${likely.studentNo}. Format the column as text to keep its zeros.`;
     return `${quoted(studentNo || email)} is not a candidate in ${paperLabel(paper)}: withdrawn, not accepted, or mistyped.`;

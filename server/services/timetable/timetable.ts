@@ -1,5 +1,5 @@
 import type { Reply } from '#models/contract';
-import { addDays, mondayOf } from '#models/days';
+import { addDays, mondayOf, sharesADay } from '#models/days';
 import { conflict, found } from '#models/refusal';
 import { searchFor } from '#models/search';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable';
@@ -58,7 +58,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
       courseId,
     );
     const items = classes.filter(({ code, title, room }) => fits(code, title, room));
-    const holidays = (await listHolidays(db)).filter((holiday) => holiday.from <= to && holiday.to >= from);
+    const holidays = (await listHolidays(db)).filter((holiday) => sharesADay(holiday, { from, to }));
     return { ...wholeList(items), holidays };
   },
 

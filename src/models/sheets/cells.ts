@@ -65,3 +65,8 @@ export function readCode(text: string, cell: Cell): Reading {
     `${quoted(text)} was changed into a number by a spreadsheet. Format the column as text and enter it again.`,
   );
 }
+
+/** A student number as a spreadsheet leaves it after taking it for a number. */
+export function withoutLeadingZeros(code: string): string {
+  return code.replace(/^0+(?=\d+$)/, '');
+}
