@@ -63,6 +63,17 @@ test('work submitted with no server outlasts a full device and a reload, and is 
   expect((await student.api.call(assignmentsApi.read, { id })).versions).toMatchObject([
     { text: 'See the file.', late: false, file: { name: 'essay.docx', sizeBytes: 2_000_000 } },
   ]);
+
+  await test.step('saved lists can be searched with no server, and the balance tile’s list opens', async () => {
+    await expect(page.locator('app-shell')).toHaveAttribute('data-offline-ready', 'true');
+    await page.route('**/api/**', (route) => route.abort());
+    await page.goto('/assignments?q=sonnet');
+    await expect(page.getByText('No assignments match')).toBeVisible();
+    await page.getByRole('searchbox').fill('ESSAY');
+    await expect(page.getByRole('link', { name: /Essay/ })).toBeVisible();
+    await page.goto('/fees?status=unpaid');
+    await expect(page.getByText('No invoices match')).toBeVisible();
+  });
 });
 
 test('a lecturer sets an assignment, gives an extension, grades by keyboard and exports', async ({ page, campus }) => {

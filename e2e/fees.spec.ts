@@ -76,6 +76,7 @@ test('a cohort is billed in instalments, then its newcomer, the report leads to 
   await join('Ann First');
   await join('Ben Scholar');
   await signIn(page, campus.admin, '/fee-runs/new');
+  await page.getByLabel('Whom to bill').selectOption({ label: 'A cohort' });
   await page.getByLabel('Cohort').selectOption({ label: 'Physics' });
   await page.getByLabel('Name', { exact: true }).fill('Spring');
   await page.getByLabel('line 1: description').fill('Tuition');

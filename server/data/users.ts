@@ -1,14 +1,15 @@
-import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
+import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool, type Updateable } from 'kysely';
 import type { Parsed } from '#models/contract';
 import type { Page } from '#models/fields';
 import { idsOf } from '#models/ids';
-import type { peopleApi, Person } from '#models/people.api';
+import type { peopleApi, Person, PersonStatus } from '#models/people.api';
 import { STAFF, type Role } from '#models/roles';
 import { fold } from '#models/search';
 import type { User } from '#models/user';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';
+import { EVERY_ROW } from './scopes';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -83,10 +84,14 @@ function invitedUntil({ issuer, now }: Access): RawBuilder<string | null> {
     (select max("expiresAt") from "passwordLinks" where "userId" = users.id and "expiresAt" > ${now}) end`;
 }
 
-function awaitsFirstSignIn(access: Access, invited: boolean | undefined): RawBuilder<boolean> {
-  const invitation =
-    invited === undefined ? sql`` : sql`and (${invitedUntil(access)}) ${invited ? sql`is not` : sql`is`} null`;
-  return sql`active and ${passwordState(access.issuer)} = 'none' ${invitation}`;
+function hasStatus(access: Access, status: PersonStatus | undefined): Expression<SqlBool> {
+  if (!status) return EVERY_ROW;
+  return {
+    active: sql<SqlBool>`active`,
+    invited: sql<SqlBool>`active and (${invitedUntil(access)}) is not null`,
+    uninvited: sql<SqlBool>`active and ${passwordState(access.issuer)} = 'none' and (${invitedUntil(access)}) is null`,
+    deactivated: sql<SqlBool>`not active`,
+  }[status];
 }
 
 export function listPeople(
@@ -94,7 +99,7 @@ export function listPeople(
   filter: Parsed<typeof peopleApi.list> & { id?: string },
   access: Access,
 ): Promise<Page<Person>> {
-  const { id, role, staff, active, canSignIn, invited, departmentId, cohortId, q } = filter;
+  const { id, role, staff, active, canSignIn, status, departmentId, cohortId, q } = filter;
   let people = db
     .selectFrom('users')
     .leftJoin('departments', 'departments.id', 'users.departmentId')
@@ -102,10 +107,10 @@ export function listPeople(
     .select([...USER_COLUMNS, 'cohortId', 'departments.name as departmentName', 'cohorts.name as cohortName'])
     .select([passwordState(access.issuer).as('passwordState'), invitedUntil(access).as('invitedUntil')])
     .where((eb) => eb.and({ 'users.id': id, role, active, departmentId, cohortId }))
+    .where(hasStatus(access, status))
     .where(matches(q, 'users.search'));
   if (staff !== undefined) people = people.where('role', staff ? 'in' : 'not in', STAFF);
   if (canSignIn !== undefined) people = people.where(passwordState(access.issuer), canSignIn ? '<>' : '=', 'none');
-  if (invited !== undefined) people = people.where(awaitsFirstSignIn(access, invited));
   return paged(people.orderBy('users.search').orderBy('users.id'), filter);
 }
 
@@ -117,14 +122,15 @@ export async function idsWithRole(db: Db, ids: readonly string[], roles: readonl
 
 export function listUninvited(
   db: Db,
-  { userIds, q, role, departmentId, cohortId, invited }: Parsed<typeof peopleApi.invite>,
+  { userIds, q, role, departmentId, cohortId, status }: Parsed<typeof peopleApi.invite>,
   access: Access,
 ): Promise<User[]> {
   const people = db
     .selectFrom('users')
     .select(USER_COLUMNS)
-    .where((eb) => eb.and({ role, departmentId, cohortId }))
+    .where((eb) => eb.and({ active: true, role, departmentId, cohortId }))
     .where(matches(q, 'search'))
-    .where(awaitsFirstSignIn(access, invited));
+    .where(hasStatus(access, status))
+    .where(passwordState(access.issuer), '=', 'none');
   return (userIds ? people.where('id', 'in', userIds) : people).orderBy('search').execute();
 }

@@ -88,15 +88,18 @@ test('people are listed, and invited again, by whether they hold an invitation',
   const { links } = await campus.admin.call(peopleApi.invite, { by: 'link', userIds: [asked.id, joined.id] });
   const token = links.find(({ id }) => id === joined.id).link.split('#token=')[1];
   await campus.visitor.call(authApi.setPassword, { token, newPassword: 'a walk by the river' });
-  const listed = async (invited: boolean) => (await campus.admin.call(peopleApi.list, { q, invited })).items;
+  const listed = async (status) => (await campus.admin.call(peopleApi.list, { q, status })).items;
 
-  expect(await listed(true)).toMatchObject([{ id: asked.id, invitedUntil: expect.any(String) }]);
-  expect(await listed(false)).toMatchObject([{ id: forgotten.id, invitedUntil: null }]);
-  const again = await campus.admin.call(peopleApi.invite, { by: 'link', q, invited: false });
+  expect(await listed('invited')).toMatchObject([{ id: asked.id, invitedUntil: expect.any(String) }]);
+  expect(await listed('uninvited')).toMatchObject([{ id: forgotten.id, invitedUntil: null }]);
+  const again = await campus.admin.call(peopleApi.invite, { by: 'link', q, status: 'uninvited' });
   expect(again.links).toMatchObject([{ id: forgotten.id }]);
 
   await campus.db.updateTable('passwordLinks').set({ expiresAt: '2020-01-01T00:00:00.000Z' }).execute();
-  expect([(await listed(true)).length, (await listed(false)).length]).toEqual([0, 2]);
+  expect([(await listed('invited')).length, (await listed('uninvited')).length]).toEqual([0, 2]);
+  await campus.admin.call(peopleApi.update, { id: asked.id, active: false });
+  expect(await listed('deactivated')).toMatchObject([{ id: asked.id }]);
+  expect([(await listed('active')).length, (await listed('uninvited')).length]).toEqual([2, 1]);
 });
 
 test('a cohort takes only students, gives up only its own, and is deleted only when empty', async () => {

@@ -7,6 +7,9 @@ import { MOST_PEOPLE, user } from './user';
 /** Neither a browser nor a PDF should lay out thousands of QR codes at once. */
 export const SLIPS_A_BATCH = 120;
 
+export const PERSON_STATUSES = ['active', 'invited', 'uninvited', 'deactivated'] as const;
+export type PersonStatus = (typeof PERSON_STATUSES)[number];
+
 export const person = z.extend(user, {
   cohortId: z.nullable(id),
   cohortName: z.nullable(z.string()),
@@ -33,8 +36,8 @@ const narrowing = z.object({
   role: z.optional(z.enum(ROLES)),
   departmentId: z.optional(id),
   cohortId: z.optional(id),
-  /** Of the active people who cannot sign in yet: those with an invitation that still works, or those without. */
-  invited: z.optional(z.boolean()),
+  /** `invited` and `uninvited` are active and cannot sign in yet. An invitation that has run out counts as none. */
+  status: z.optional(z.enum(PERSON_STATUSES)),
 });
 export type PeopleNarrowing = z.output<typeof narrowing>;
 

@@ -1,5 +1,6 @@
-import { inject, Injectable, Injector, signal } from '@angular/core';
+import { effect, inject, Injectable, Injector, signal } from '@angular/core';
 import { SwUpdate } from '@angular/service-worker';
+import { Connection } from '../data/connection';
 
 /** Knows when the browser has saved a newer web app. It never reloads by itself: someone may be typing. */
 @Injectable({ providedIn: 'root' })
@@ -13,6 +14,9 @@ export class Updates {
     worker.versionUpdates.subscribe(({ type }) => type === 'VERSION_READY' && this.state.set(true));
     worker.unrecoverable.subscribe(() => this.state.set(true));
     const injector = inject(Injector);
-    import('./worker-care').then(({ WorkerCare }) => injector.get(WorkerCare)).catch(() => undefined);
+    const { online } = inject(Connection);
+    effect(() => {
+      if (online()) import('./worker-care').then(({ WorkerCare }) => injector.get(WorkerCare)).catch(() => undefined);
+    });
   }
 }

@@ -22,6 +22,8 @@ export class Stores {
     const name = `campus.${owner}.${area}`;
     const store = this.opened.get(name) ?? this.create(name);
     this.opened.set(name, store);
+    // Its script may have failed to download, which the next attempt can put right.
+    store.catch(() => this.opened.delete(name));
     return store;
   }
 

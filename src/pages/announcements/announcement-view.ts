@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
 import { mayEdit, type Announcement } from '#models/announcement';
 import { announcementsApi } from '#models/announcements.api';
 import { Session } from '../../services/session';
@@ -28,11 +28,14 @@ import { Composer } from './composer';
       <app-linked-text [text]="item.body" />
       @if (isEditable()) {
         <div class="cluster">
-          <button type="button" class="button" (click)="composer.edit(item)">Edit</button>
+          <button type="button" class="button" (click)="composer()?.edit(item)">Edit</button>
           <app-action-button [action]="pin()" />
           <app-action-button [action]="withdraw" />
         </div>
-        <app-announcement-composer #composer />
+      }
+      <!-- Beside the list, a new post can take this one's place while it is being edited. -->
+      @if (isStaff) {
+        <app-announcement-composer />
       }
     </article>
   `,
@@ -42,6 +45,8 @@ export class AnnouncementView {
   readonly withdrawn = output();
   private readonly feedback = inject(Feedback);
   private readonly user = inject(Session).user;
+  protected readonly isStaff = this.user()?.role !== 'student';
+  protected readonly composer = viewChild(Composer);
 
   protected readonly isEditable = computed(() => {
     const user = this.user();

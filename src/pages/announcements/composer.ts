@@ -19,6 +19,7 @@ function audienceOf({ to, courseId }: { to: string; courseId: string | null }): 
   selector: 'app-announcement-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Field, FormDialog, Picker],
+  host: { style: 'display: contents' },
   template: `
     <app-form-dialog
       heading="New announcement"

@@ -101,7 +101,7 @@ export class CoursePage {
   }
 
   private async remove({ id, code, studentCount }: CourseDetail): Promise<void> {
-    const message = `Its ${counted(studentCount, 'enrolment')} go with it. A course that has attendance, work or marks cannot be deleted; archive it instead.`;
+    const message = `Its ${counted(studentCount, 'enrolment goes', 'enrolments go')} with it. A course that has attendance, work or marks cannot be deleted; archive it instead.`;
     const outcome = await this.feedback.write(
       coursesApi.remove,
       { id },

@@ -5,6 +5,7 @@ import { isBeingPlanned, type ExamStatus } from '#models/exam';
 import { examsApi, type ExamDetail } from '#models/exams.api';
 import { counted } from '#models/plural';
 import { sum } from '#models/sum';
+import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
@@ -49,6 +50,7 @@ import { EXAM_STAMPS } from './stamps';
 export class ExamOfficePage {
   readonly id = input.required<string>();
 
+  private readonly clock = inject(Clock);
   private readonly feedback = inject(Feedback);
   private readonly formats = inject(Formats);
   private readonly navigation = inject(NavController);
@@ -87,13 +89,16 @@ export class ExamOfficePage {
     const exam = this.exam.data();
     if (!exam) return [];
     const { id, status, papers } = exam;
-    const hasBegun = papers.some(({ date }) => date && date <= new Date().toISOString());
+    const hasBegun = papers.some(({ date }) => date && date <= this.clock.now());
     const steps: Record<ExamStatus, Action> = {
       draft: {
         label: 'Schedule',
         run: () => this.moveTo('scheduled', scheduleQuestion(exam, this.studentsWithClashes())),
       },
-      scheduled: { label: 'Start marking', run: () => this.moveTo('evaluating', markingQuestion(exam)) },
+      scheduled: {
+        label: 'Start marking',
+        run: () => this.moveTo('evaluating', markingQuestion(exam, this.clock.now())),
+      },
       evaluating: { label: 'Review and publish', link: `/exams/${id}/publish` },
       published: { label: 'See results', link: `/exams/${id}/publish` },
     };

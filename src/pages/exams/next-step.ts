@@ -20,9 +20,9 @@ export function scheduleQuestion({ name, papers }: ExamDetail, studentsWithClash
   };
 }
 
-export function markingQuestion({ name, formCounts, papers }: ExamDetail): Question {
+export function markingQuestion({ name, formCounts, papers }: ExamDetail, now: string): Question {
   const { accepted = 0, submitted = 0 } = formCounts ?? {};
-  const ahead = papers.filter(({ date }) => date && date > new Date().toISOString()).length;
+  const ahead = papers.filter(({ date }) => date && date > now).length;
   return {
     title: `Start marking ${name}, for ${counted(accepted, 'candidate')}?`,
     message: sentences(

@@ -35,7 +35,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
       [emptyHeading]="isNarrowed() ? 'No invoices here' : undefined"
       [emptyText]="
         isAdmin
-          ? 'Invoice one student, or bill a whole cohort at once.'
+          ? 'Invoice one student, or bill many at once with a fee run.'
           : 'Invoices from your college will appear here.'
       "
       [createLabel]="isAdmin ? 'New invoice' : undefined"

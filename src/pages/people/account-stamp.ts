@@ -13,7 +13,7 @@ import { Stamp } from '../shared/stamp';
     } @else if (person().invitedUntil) {
       <app-stamp tone="info">Invited</app-stamp>
     } @else if (person().passwordState === 'none') {
-      <app-stamp>No password</app-stamp>
+      <app-stamp>No invitation</app-stamp>
     } @else if (person().passwordState === 'temporary') {
       <app-stamp tone="warn">Temporary password</app-stamp>
     } @else {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
 import { add } from 'ionicons/icons';
 import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
 import { LIMITS } from '#models/limits';
@@ -90,9 +90,11 @@ export class GroupsPage {
   protected readonly wording = computed(() => WORDING[this.kind()]);
 
   private readonly groups = query(groupsApi.list, () => ({ kind: this.kind(), limit: LIMITS.pageRows }));
-  protected readonly chosen = computed(() => {
-    const groups = (this.isWide() && this.groups.data()?.items) || [];
-    return groups.find(({ id }) => id === this.params.get('chosen')) ?? groups[0];
+  protected readonly chosen = linkedSignal<{ groups: Group[]; asked?: string }, Group | undefined>({
+    source: () => ({ groups: (this.isWide() && this.groups.data()?.items) || [], asked: this.params.get('chosen') }),
+    // A colleague's new group may sort first, and must not take the place of the one that people are being added to.
+    computation: ({ groups, asked }, before) =>
+      groups.find(({ id }) => id === asked) ?? groups.find(({ id }) => id === before?.value?.id) ?? groups[0],
   });
 
   protected readonly form = routeForm(groupsApi.create, {

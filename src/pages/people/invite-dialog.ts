@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
 import { idsOf } from '#models/ids';
-import { peopleApi, type PeopleNarrowing, type Person } from '#models/people.api';
+import { peopleApi, PERSON_STATUSES, type PeopleNarrowing, type Person } from '#models/people.api';
 import { ROLES } from '#models/roles';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
@@ -66,15 +66,14 @@ export class InviteDialog {
     role: ROLES.find((role) => role === this.params.get('role')),
     cohortId: this.params.get('cohortId'),
     departmentId: this.params.get('departmentId'),
-    invited: [true, false].find((invited) => String(invited) === this.params.get('invited')),
+    status: PERSON_STATUSES.find((status) => status === this.params.get('status')),
   }));
   private readonly invitees = computed((): Invitees =>
     this.ticked().length > 0 ? { userIds: idsOf(this.ticked()) } : this.narrowing(),
   );
   protected readonly scope = computed(() => {
     if (this.ticked().length > 0) return 'whom you ticked';
-    const isNarrowed = Object.values(this.narrowing()).some((value) => value !== undefined);
-    return isNarrowed || this.params.get('active') ? 'in the filtered list' : '';
+    return Object.values(this.narrowing()).some(Boolean) ? 'in the filtered list' : '';
   });
 
   protected readonly waiting = query(peopleApi.list, () =>
@@ -82,8 +81,7 @@ export class InviteDialog {
   );
   protected readonly count = computed(() => {
     if (this.ticked().length > 0) return this.ticked().filter(needsInvitation).length;
-    const showsDeactivated = this.params.get('active') === 'false';
-    return showsDeactivated ? 0 : this.waiting.data()?.total;
+    return this.waiting.data()?.total;
   });
 
   protected readonly sendsMail = injectSendsMail();

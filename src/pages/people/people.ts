@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, v
 import { add } from 'ionicons/icons';
 import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
 import { idsOf } from '#models/ids';
-import { peopleApi, type Person } from '#models/people.api';
+import { peopleApi, type Person, type PersonStatus } from '#models/people.api';
 import { counted } from '#models/plural';
 import { ROLE_LABELS } from '#models/roles';
 import type { Action } from '../shared/action';
@@ -21,14 +21,12 @@ import { injectSendsMail, Invitations, needsInvitation } from '../shared/invitat
 import { InviteDialog } from './invite-dialog';
 import { PersonEditor } from './person-editor';
 
-const STANDINGS = [
-  { value: true, label: 'Active' },
-  { value: false, label: 'Deactivated' },
-];
-const INVITATIONS = [
-  { value: true, label: 'Invited, not signed in' },
-  { value: false, label: 'Needs an invitation' },
-];
+const STATUS_LABELS: Record<PersonStatus, string> = {
+  active: 'Active',
+  invited: 'Invited',
+  uninvited: 'No invitation',
+  deactivated: 'Deactivated',
+};
 
 @Component({
   selector: 'app-people',
@@ -53,8 +51,7 @@ export class PeoplePage {
       { name: 'role', label: 'Role', options: optionsOf(ROLE_LABELS) },
       { name: 'cohortId', label: 'Cohort', options: this.groups.cohorts() },
       { name: 'departmentId', label: 'Department', options: this.groups.departments() },
-      { name: 'active', label: 'Status', options: STANDINGS },
-      { name: 'invited', label: 'Invitation', options: INVITATIONS },
+      { name: 'status', label: 'Status', options: optionsOf(STATUS_LABELS) },
     ].filter(({ options }) => options.length > 0),
   );
 
@@ -72,7 +69,7 @@ export class PeoplePage {
     { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
   ];
 
-  private readonly status = urlParam('active');
+  private readonly status = urlParam('status');
   private readonly sendsMail = injectSendsMail();
   protected readonly bulk = computed<BulkAction<Person>[]>(() => [
     ...(this.sendsMail() ? [{ label: 'Mail invitations', run: (people: Person[]) => this.mail(people) }] : []),
@@ -86,7 +83,7 @@ export class PeoplePage {
         label: `Move to a ${GROUP_NOUNS[kind]}`,
         run: (people: Person[]) => this.move(kind, people),
       })),
-    this.status() === 'false'
+    this.status() === 'deactivated'
       ? { label: 'Reactivate', run: (people) => this.reactivate(people) }
       : { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
   ]);

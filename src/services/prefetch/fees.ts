@@ -14,6 +14,7 @@ export const feesPrefetch: Prefetch[] = [
       };
       await Promise.all([
         save(invoicesApi.balance, {}),
+        save(invoicesApi.list, { status: 'unpaid' }),
         save(paymentsApi.list, {}),
         save(waysToPayApi.read, {}),
         ...items.map(({ id }) => saveInvoice(id)),
