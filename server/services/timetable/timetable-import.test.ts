@@ -79,14 +79,14 @@ test('two courses that clash all week get one note, and a file full of such pair
   const codes = Array.from({ length: 8 }, (_, index) => `WK${index}`);
   for (const code of codes) await campus.course({ code, faculty: [lecturer], students: [student] });
   const notesOn = async (some: string[]) => {
-    const csv = ['course,day,start,end,room', ...some.map((code) => `${code},Mon/Wed/Fri,05:00,06:00,Hall`)].join('\n');
+    const csv = ['course,day,start,end,room', ...some.map((code) => `${code},Mon/Wed/Fri,20:00,21:00,Hall`)].join('\n');
     return (await campus.admin.call(patternsApi.import, {}, { file: new File([csv], 't.csv') })).notes.filter((note) =>
       note.includes('clash'),
     );
   };
 
   expect(await notesOn(codes.slice(0, 2))).toEqual([
-    'WK0 and WK1 clash on Mondays, Wednesdays and Fridays at 05:00 (rows 2 and 3). They share Hall, Ines Vale and 1 student.',
+    'WK0 and WK1 clash on Mondays, Wednesdays and Fridays at 20:00 (rows 2 and 3). They share Hall, Ines Vale and 1 student.',
   ]);
   expect((await notesOn(codes)).slice(20)).toEqual(['There are clashes in 8 more pairs of courses.']);
 });
