@@ -22,7 +22,7 @@ export function listStoredFiles(db: Db): Promise<{ storageKey: string; sizeBytes
   return db.selectFrom('files').select(['storageKey', 'sizeBytes']).orderBy('id').execute();
 }
 
-export async function countRows(db: Db, table: 'files' | 'devices'): Promise<number> {
+export async function countRows(db: Db, table: 'files' | 'devices' | 'users'): Promise<number> {
   const counting = db.selectFrom(table).select(({ fn }) => fn.countAll<number>().as('count'));
   return (await counting.executeTakeFirstOrThrow()).count;
 }

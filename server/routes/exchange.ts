@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { invalid, tooLarge, type Refusal } from '#models/refusal';
@@ -36,7 +35,7 @@ export class HttpExchange implements Exchange {
     if (Number(this.header('content-length')) > LIMITS.fileBytes + FRAMING_BYTES) throw fileTooLarge();
     const part = await this.request.file().catch(() => undefined);
     if (part?.fieldname !== 'file') throw noFile();
-    return { name: part.filename, mimeType: part.mimetype, stream: Readable.from(whole(part), { objectMode: false }) };
+    return { name: part.filename, mimeType: part.mimetype, stream: whole(part) };
   }
 
   /** Plain HTTP is only ever localhost, where not every browser keeps a Secure cookie. */

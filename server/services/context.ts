@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import type { Institution } from '#models/institution';
 import type { Tag } from '#models/tags';
 import type { User } from '#models/user';
@@ -26,7 +25,7 @@ export interface Upload {
   name: string;
   mimeType: string;
   /** Fails with a 413 refusal once the file passes the size limit. */
-  stream: Readable;
+  stream: AsyncIterable<Buffer>;
 }
 
 /** The little that a handler may know of HTTP. */

@@ -45,7 +45,7 @@ async function receive(context: Context, storageKey: string): Promise<Omit<Store
   const sample: Buffer[] = [];
   let sizeBytes = 0;
   async function* measured(): AsyncGenerator<Buffer> {
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
+    for await (const chunk of stream) {
       if (sizeBytes < SAMPLE_BYTES) sample.push(chunk);
       sizeBytes += chunk.length;
       yield chunk;

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { FileStore } from './file-store';
 
-const READ_CHUNK_BYTES = 262_144;
+/** Larger chunks outlive the young generation while they wait for the network, and pile up until a full collection. */
+const READ_CHUNK_BYTES = 32_768;
 
 export function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code === 'ENOENT') return undefined;

@@ -2,9 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { Answer, Question } from './report-connection';
 import { SqliteConnection } from './sqlite-connection';
 
-/** A report goes back to the same pages many times. */
-const CACHE_KB = 8000;
-const connection = new SqliteConnection(workerData as string, true, CACHE_KB);
+const connection = new SqliteConnection(workerData as string, true);
 
 function answer(question: Question): Answer {
   try {

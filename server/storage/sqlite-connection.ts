@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -8,17 +9,21 @@ interface CachedStatement {
   read: RowReader | undefined;
 }
 
+/** The pages in use are a steady share of the file. The operating system holds the rest. */
+function cacheKbFor(file: string): number {
+  return Math.min(Math.max(Math.round(statSync(file).size / 1024 / 16), 4000), 32_000);
+}
+
 /** One open handle on the database file, with its prepared statements. */
 export class SqliteConnection {
   readonly handle: Sqlite.Database;
   private readonly statements = new LRUCache<string, CachedStatement>({
-    max: 1000,
+    max: 400,
     maxSize: 1_000_000,
     sizeCalculation: (_, sql) => sql.length,
   });
 
-  /** @param cacheKb Pages kept in this process. The operating system holds the rest of the file. */
-  constructor(file: string, readonly: boolean, cacheKb = readonly ? 1000 : 8000) {
+  constructor(file: string, readonly: boolean, cacheKb = cacheKbFor(file)) {
     this.handle = new Sqlite(file, { readonly, timeout: 10_000 });
     this.handle.pragma(`cache_size = -${cacheKb}`);
     if (readonly) return;

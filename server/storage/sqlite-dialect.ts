@@ -32,6 +32,9 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
+/** The second connection loses its cache at every commit. */
+const STAND_BY_CACHE_KB = 1000;
+
 /**
  * Writers take turns on one connection. While a transaction is open there, other requests read the last committed
  * state through a second one, so a long write that yields between chunks holds up no reader.
@@ -44,7 +47,7 @@ class TakingTurnsDriver implements Driver {
 
   constructor(file: string, readonly: boolean) {
     this.writer = new SqliteConnection(file, readonly);
-    this.reader = new SqliteConnection(file, true);
+    this.reader = new SqliteConnection(file, true, STAND_BY_CACHE_KB);
   }
 
   async init(): Promise<void> {

@@ -5,7 +5,7 @@ import { fromEvent, map } from 'rxjs';
 /** As last measured. Measuring while a page is being built would restyle it, half made. */
 let remPixels: number | undefined;
 
-function measureRem(): number {
+export function measureRem(): number {
   return (remPixels = parseFloat(getComputedStyle(document.documentElement).fontSize));
 }
 

@@ -14,6 +14,7 @@ import { LIMITS } from '#models/limits';
 import type { GridRow } from '#models/marks.api';
 import { counted } from '#models/plural';
 import { Feedback } from '../../shared/feedback';
+import { measureRem } from '../../shared/width';
 import { MarkBook } from './mark-book';
 import { MarkRow } from './mark-row';
 
@@ -23,7 +24,7 @@ const MOVES: Record<string, number> = { Enter: 1, ArrowDown: 1, ArrowUp: -1, Pag
 
 /** Measured, since the device's own text size counts as well as the app's. */
 function rowPixels(): number {
-  return Math.max(LEAST_ROW_PX, Math.ceil(ROW_REM * parseFloat(getComputedStyle(document.documentElement).fontSize)));
+  return Math.max(LEAST_ROW_PX, Math.ceil(ROW_REM * measureRem()));
 }
 
 /** The column of cells, of which only those near the screen exist. */
