@@ -80,7 +80,7 @@ test('after a sign-out, Back shows only the sign-in page, in every tab, online a
     await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
     expect(await page.content()).not.toContain('Asha');
   }
-  expect(await storedCount(page, student.id, 'answers')).toBe(0);
+  await expect.poll(() => storedCount(page, student.id, 'answers')).toBe(0);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Asha|college\.test/);
 });
 

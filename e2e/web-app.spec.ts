@@ -34,15 +34,12 @@ test('the web app can be installed, and its update loses neither queued work nor
   await context.route('**/ngsw.json*', async (route) => {
     await route.fulfill({ json: { ...(await (await route.fetch()).json()), appData: { release: 'next' } } });
   });
-  await page.evaluate(() => {
+  await page.evaluate(async () => {
     for (const hidden of [true, false]) {
-      setTimeout(
-        () => {
-          Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
-          document.dispatchEvent(new Event('visibilitychange'));
-        },
-        hidden ? 0 : 200,
-      );
+      Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+      // The app's effects have run by the next frame.
+      await new Promise(requestAnimationFrame);
     }
   });
   const update = page.getByRole('button', { name: 'Update now' });

@@ -2,7 +2,7 @@ import { chmod, readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundle, workerEntries } from './bundle.mjs';
-import { report, run, SetupError } from './commands.mjs';
+import { report, run, SetupError, together } from './commands.mjs';
 import { addCompileHints } from './compile-hints';
 import { checkFirstLoad } from './first-load';
 import { installSqlite } from './install.mjs';
@@ -65,8 +65,6 @@ export function buildApp(configuration: AppConfiguration): Promise<void> {
   });
 }
 
-/** Lets every step end before reporting a failure, so that no compiler is left running. */
-export async function buildAll(configuration: AppConfiguration): Promise<void> {
-  const outcomes = await Promise.allSettled([installSqlite(), buildServer(), buildApp(configuration)]);
-  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+export function buildAll(configuration: AppConfiguration): Promise<void> {
+  return together([installSqlite(), buildServer(), buildApp(configuration)]);
 }

@@ -41,3 +41,12 @@ export function npm(args, options = {}) {
   if (process.platform === 'win32') return run(['npm', ...args].join(' '), [], { ...options, shell: true });
   return run('npm', args, options);
 }
+
+/**
+ * Lets every step end before reporting a failure, so that no compiler is left running.
+ * @param {Promise<void>[]} steps
+ * @returns {Promise<void>}
+ */
+export async function together(steps) {
+  for (const outcome of await Promise.allSettled(steps)) if (outcome.status === 'rejected') throw outcome.reason;
+}

@@ -1,7 +1,7 @@
 // test.ts [unit | e2e] [ARGUMENTS]: both suites, or one with arguments for its runner.
 import { buildAll } from './build-steps';
 import { installChromium, PLAYWRIGHT_CLI } from './chromium';
-import { run, SetupError } from './commands.mjs';
+import { run, SetupError, together } from './commands.mjs';
 import { installSqlite } from './install.mjs';
 
 async function passes(args: string[]): Promise<boolean> {
@@ -20,8 +20,8 @@ async function browserTests(args: string[]): Promise<boolean> {
 }
 
 async function allTests(): Promise<boolean> {
-  // First, so that on a fresh clone the app builds while SQLite compiles.
-  await buildAll('production');
+  // First, so that on a fresh clone the app builds while SQLite compiles and Chromium arrives.
+  await together([buildAll('production'), installChromium()]);
   return (await unitTests([])) && browserTests([]);
 }
 
