@@ -3,9 +3,9 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundle, workerEntries } from './bundle.mjs';
 import { report, run, SetupError, together } from './commands.mjs';
-import { addCompileHints } from './compile-hints';
 import { checkFirstLoad } from './first-load';
 import { installSqlite } from './install.mjs';
+import { mergeChunks } from './merge-chunks';
 import { filesIn, whenChanged } from './stamps';
 
 export type AppConfiguration = 'production' | 'development';
@@ -17,7 +17,7 @@ const APP_INPUTS = [
   'angular.json',
   'ngsw-config.json',
   'tsconfig.app.json',
-  'scripts/compile-hints.ts',
+  'scripts/merge-chunks.ts',
 ];
 /** Hundreds of small modules, most of them unused. Loaded one by one, they cost a fifth of the start and 6 MB. */
 const BUNDLED_WITH_SERVER = ['kysely', 'zod'];
@@ -45,20 +45,26 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/** Angular's own list is of the files as they were before merging. */
+async function listFilesForServiceWorker(folder: string): Promise<void> {
+  const command = ['node_modules/@angular/service-worker/ngsw-config.js', folder, 'ngsw-config.json'];
+  if (!(await run(process.execPath, command)).ok)
+    throw new SetupError('The files to work offline could not be listed.');
+}
+
 export function buildApp(configuration: AppConfiguration): Promise<void> {
   const inputs = [...SHARED_INPUTS, ...APP_INPUTS];
   const step = { stamp: '.cache/app.stamp', inputs, output: 'dist/app/index.html', variant: configuration };
   return whenChanged(step, async () => {
     report(`Building the app (${configuration})…`);
     const ng = ['node_modules/@angular/cli/bin/ng.js', 'build', 'app', '--configuration', configuration];
-    // Merges the many small chunks that the first screens share, each of which costs a slow phone a fetch.
-    const env = { NG_BUILD_OPTIMIZE_CHUNKS: String(configuration === 'production') };
-    const { ok, output } = await run(process.execPath, [...ng, '--no-progress'], { stdio: 'pipe', env });
+    const { ok, output } = await run(process.execPath, [...ng, '--no-progress'], { stdio: 'pipe' });
     if (!ok) throw new SetupError(`${output}\nThe app could not be built.`);
     // The table of a hundred chunks would bury the set-up link; warnings follow it.
     if (output.includes('▲')) report(output.slice(output.indexOf('▲')));
     if (configuration === 'development') return;
-    await addCompileHints('dist/app');
+    await mergeChunks('dist/app');
+    await listFilesForServiceWorker('dist/app');
     const files = filesIn('dist/app').filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));
     await checkFirstLoad('dist/app');

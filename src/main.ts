@@ -8,9 +8,12 @@ import { provideApiHttp } from './data/http';
 import { Root } from './pages/root';
 import { routes } from './pages/routes';
 import { isPhoneApp } from './providers/platform';
+import { readNote } from './storage/device-notes';
 
 async function start(): Promise<void> {
   const phone = isPhoneApp() ? await (await import('./services/phone')).preparePhone() : [];
+  // Fetched and compiled while Angular starts. The router asks again, and reports a failure.
+  if (readNote('account')) import('./pages/signed-in-routes').catch(() => undefined);
   await bootstrapApplication(Root, {
     providers: [
       provideBrowserGlobalErrorListeners(),

@@ -1,5 +1,7 @@
 import type { Routes } from '@angular/router';
 import { ROLES } from '#models/roles';
 import { screen } from '../shared/screen';
+import { HomePage } from './home';
 
-export const homeRoutes: Routes = [screen('home', 'Home', ROLES, () => import('./home').then((m) => m.HomePage))];
+/** Not lazy, since nearly every start is here. */
+export const homeRoutes: Routes = [screen('home', 'Home', ROLES, () => HomePage)];
