@@ -6,8 +6,10 @@ import { EVERY_ROW } from './scopes';
 type FiguresRow = Partial<Figures> & { day: string | null; cohortId: string | null };
 
 /** Days compare as text, so these bounds take in whole months, and leave out a null. */
-function within(column: string, { from = '1900-01', to = '2199-12' }: CollectionScope): Expression<SqlBool> {
-  return sql<SqlBool>`${sql.ref(column)} between ${`${from}-01`} and ${`${to}-31`}`;
+function within(column: string, { from, to }: CollectionScope): Expression<SqlBool> {
+  // Bounds would send SQLite through an index to read the whole table, out of order.
+  if (!from && !to) return sql<SqlBool>`${sql.ref(column)} is not null`;
+  return sql<SqlBool>`${sql.ref(column)} between ${`${from ?? '1900-01'}-01`} and ${`${to ?? '2199-12'}-31`}`;
 }
 
 export function inCohort(cohortId: string | undefined): Expression<SqlBool> {
@@ -23,7 +25,7 @@ export function behindFigure(figure: CollectionFigure, scope: CollectionScope): 
     case 'billed':
       return sql<SqlBool>`(state <> 'void' and ${within('issuedOn', scope)})`;
     case 'outstanding':
-      return sql<SqlBool>`(state = 'issued' and ${within('issuedOn', scope)})`;
+      return sql<SqlBool>`(state = 'issued' and ${scope.from || scope.to ? within('issuedOn', scope) : EVERY_ROW})`;
     case 'collected':
       return sql<SqlBool>`invoices.id in (select "invoiceId" from payments
         where amount > reversed and ${within('receivedOn', scope)})`;

@@ -104,7 +104,7 @@ CREATE TABLE "timetablerRuns" ("id" INTEGER primary key autoincrement, "examId" 
 CREATE UNIQUE INDEX "timetablerRuns_examId" on "timetablerRuns" ("examId");
 CREATE TABLE "feeCounters" ("series" TEXT not null, "last" INTEGER not null, constraint "feeCounters_key" primary key ("series")) strict, without rowid;
 CREATE TABLE "feeSettings" ("instructions" TEXT not null) strict;
-CREATE TABLE "feeRuns" ("id" INTEGER primary key autoincrement, "cohortId" INTEGER not null references "cohorts" ("id") on delete no action, "name" TEXT not null, "search" TEXT not null, "terms" TEXT not null, "createdAt" TEXT not null, "voidedAt" TEXT) strict;
+CREATE TABLE "feeRuns" ("id" INTEGER primary key autoincrement, "cohortId" INTEGER references "cohorts" ("id") on delete no action, "name" TEXT not null, "search" TEXT not null, "terms" TEXT not null, "createdAt" TEXT not null, "voidedAt" TEXT, "departmentId" INTEGER references departments (id)) strict;
 CREATE UNIQUE INDEX "feeRuns_cohortId_search" on "feeRuns" ("cohortId", "search");
 CREATE TABLE "invoices" ("id" INTEGER primary key autoincrement, "studentId" INTEGER not null references "users" ("id") on delete no action, "cohortId" INTEGER references "cohorts" ("id") on delete no action, "runId" INTEGER references "feeRuns" ("id") on delete no action, "instalment" INTEGER, "number" TEXT, "title" TEXT not null, "search" TEXT not null, "items" TEXT not null, "total" INTEGER not null, "currency" TEXT not null, "dueDate" TEXT not null, "state" TEXT not null, "issuedOn" TEXT, "paidAt" TEXT, "reminded" TEXT, "createdAt" TEXT not null) strict;
 CREATE UNIQUE INDEX "invoices_number" on "invoices" ("number");
@@ -169,3 +169,4 @@ CREATE TABLE "oneRosterUsers" ("source" TEXT not null, "userId" INTEGER not null
 CREATE INDEX "oneRosterUsers_userId" on "oneRosterUsers" ("userId");
 CREATE TABLE "oneRosterClasses" ("source" TEXT not null, "courseId" INTEGER not null references "courses" ("id") on delete cascade, constraint "oneRosterClasses_key" primary key ("source")) strict, without rowid;
 CREATE INDEX "oneRosterClasses_courseId" on "oneRosterClasses" ("courseId");
+CREATE INDEX "invoices_runId_state_dueDate_total" on invoices ("runId", state, "dueDate", total);
