@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { email } from '#models/fields';
 import { readSheet } from './read-sheet';
@@ -190,4 +190,19 @@ describe('an export', () => {
     });
     await fc.assert(roundTrip, { seed: 1 });
   });
+});
+
+test('a chart on a tab of its own does not make a workbook unreadable', async () => {
+  const parts = unzipSync(
+    workbook({
+      Chart: [],
+      People: [
+        ['email', 'name'],
+        ['a@x.edu', 'Ann'],
+      ],
+    }),
+  );
+  const links = 'xl/_rels/workbook.xml.rels';
+  parts[links] = strToU8(strFromU8(parts[links]).replace('/worksheet"', '/chartsheet"'));
+  expect(column(await read(zipSync(parts)), 'name')).toEqual(['Ann']);
 });

@@ -32,7 +32,8 @@ job.parts = {};
 const worksheets = await readWorkbook(zip.buffer as ArrayBuffer, { trim: false });
 
 parentPort?.postMessage(
-  worksheets.map(({ sheet, data }): ParsedWorksheet => {
+  // A tab that holds only a chart comes without data, whatever the library's types say.
+  worksheets.map(({ sheet, data = [] }): ParsedWorksheet => {
     const batches: Uint8Array[] = [];
     for (let row = 0; row < data.length; row += BATCH_ROWS) {
       batches.push(serialize(data.slice(row, row + BATCH_ROWS).map((values) => values.map(toCell))));

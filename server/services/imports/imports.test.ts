@@ -161,3 +161,16 @@ test('a name in two columns is joined, whichever of them is headed "Name"', asyn
   const names = ['Julia Li', 'Angela Ng', 'Ann Lee', 'Dara O’Brien', '王小明', 'Wei Wei', 'Asha Rao', 'Robert Ray'];
   expect((await everyone(campus)).map(({ name }) => name)).toEqual(names);
 });
+
+test('a "Name" column of surnames keeps the given name beside a surname of several words', async () => {
+  const campus = await startCampus();
+  const file = `Name,First name,Email,Role
+    van der Berg,Anna,a@x.edu,student
+    Rao,Asha,b@x.edu,student
+    García López,Mateo,c@x.edu,student
+    Okafor,Ada,d@x.edu,student
+    Wei,Wei,e@x.edu,student`;
+  await importFile(campus, 'people', file);
+  const names = ['Anna van der Berg', 'Asha Rao', 'Mateo García López', 'Ada Okafor', 'Wei Wei'];
+  expect((await everyone(campus)).map(({ name }) => name)).toEqual(names);
+});

@@ -23,6 +23,7 @@ export interface PersonRow {
 type PeopleSheet = Pick<Sheet<'email' | 'role' | 'studentNo'>, 'reject' | 'remark' | 'change'>;
 
 const NAME = text();
+const NAMES_SAMPLED = 200;
 
 /** Colleges give out a leaver's address again, and whoever gets it must not inherit their results, fees or pay. */
 function isSuccessorOf(leaver: Person, { name, studentNo, disabled }: PersonRow): boolean {
@@ -129,21 +130,36 @@ function holdsName(whole: string, part: string): boolean {
   return words(whole) !== words(part) && ` ${words(whole)} `.includes(` ${words(part)} `);
 }
 
+type NameCells = Record<'name' | 'givenName' | 'familyName', string>;
+
+function looksLikeSurname({ name, givenName }: NameCells): boolean {
+  return givenName !== '' && givenName !== name && !name.includes(' ') && !holdsName(name, givenName);
+}
+
+/** One row cannot tell "van der Berg" beside Anna from "Robert Ray" beside Bob, but the rest of its column can. */
+function isColumnOfSurnames(rows: { cells: NameCells }[]): boolean {
+  const sample = rows.slice(0, NAMES_SAMPLED).filter(({ cells }) => cells.name && cells.givenName);
+  const surnames = sample.filter(({ cells }) => looksLikeSurname(cells)).length;
+  return surnames > 1 && surnames > sample.filter(({ cells }) => holdsName(cells.name, cells.givenName)).length;
+}
+
 /** Beside a column for one part of the name, a column headed "Name" may hold the other part or the whole. */
-function fullName({ name, givenName, familyName }: Record<'name' | 'givenName' | 'familyName', string>): string {
+function fullName(cells: NameCells, amongSurnames: boolean): string {
+  const { name, givenName, familyName } = cells;
   if (familyName) return holdsName(name, familyName) ? name : `${givenName || name} ${familyName}`.trim();
-  const isSurname = givenName !== name && !name.includes(' ') && !holdsName(name, givenName);
+  const isSurname = amongSurnames ? !holdsName(name, givenName) : looksLikeSurname(cells);
   return isSurname ? `${givenName} ${name}`.trim() : name;
 }
 
 export async function planPeople(roster: Roster, sheet: Sheet<keyof typeof PEOPLE_COLUMNS>): Promise<Counts> {
   const counts = noCounts();
   const planner = new PeoplePlanner(roster, sheet);
+  const amongSurnames = isColumnOfSurnames(sheet.rows);
   await inChunks(sheet.rows, async (rows) => {
     for (const row of rows) {
       const role = ROLES.find((known) => known === row.cells.role);
       if (!role) sheet.reject(row, 'role', `${quoted(row.cells.role)} is not a role. Write student or faculty.`);
-      const outcome = role && planner.place(row, { ...row.cells, name: fullName(row.cells), role });
+      const outcome = role && planner.place(row, { ...row.cells, name: fullName(row.cells, amongSurnames), role });
       if (outcome) counts[outcome]++;
     }
   });

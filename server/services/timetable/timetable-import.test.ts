@@ -107,3 +107,10 @@ test('a sheet in which everything clashes stops counting the clashes, and an ove
   expect((await send(rows)).body.notes.at(-1)).toMatch(/later rows were not checked/);
   expect(await send(Array(20_001).fill(rows[0]))).toMatchObject({ status: 413 });
 });
+
+test('a class before dawn is exported so that it imports again unchanged', async () => {
+  const { id } = await campus.course({ code: 'ROW1' });
+  await campus.admin.call(patternsApi.create, { id, weekday: 1, startTime: '05:00', endTime: '05:45' });
+  const file = new File([(await campus.admin.send(patternsApi.template)).bytes], 'timetable.csv');
+  expect(await campus.admin.call(patternsApi.import, {}, { file })).toMatchObject({ updated: 0, problems: [] });
+});

@@ -7,7 +7,7 @@ import { Refusal } from '#models/refusal';
 import { fold } from '#models/search';
 import { Unreadable } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
-import { readWeekdays } from '#models/sheets/dates';
+import { readWeekdays, writeTime } from '#models/sheets/dates';
 import type { Sheet } from '#models/sheets/sheet';
 import type { Pattern } from '#models/timetable';
 import type { patternsApi } from '#models/timetable.api';
@@ -111,8 +111,8 @@ export const timetableTemplate: Handler<typeof patternsApi.template> = async ({ 
           code,
           termName,
           WEEKDAYS[weekly.weekday - 1] ?? '',
-          weekly.startTime,
-          weekly.endTime,
+          writeTime(weekly.startTime),
+          writeTime(weekly.endTime),
           weekly.room ?? '',
           weekly.from,
           weekly.to,

@@ -81,6 +81,8 @@ export function readWeekdays(text: string): number[] | Unreadable {
   return new Unreadable(`${quoted(text)} is not a day of the week. Write it like Monday, or Mon/Wed for two.`);
 }
 
+const isBeforeDawn = (hour: number): boolean => hour >= 1 && hour <= 5;
+
 const CLOCK = /^(?:\d{4}-\d\d-\d\d[t ])?(\d\d?)(?:[:.h]?(\d\d)(?::00(?:\.0+)?)?|h)? ?(?:([ap])\.?m\.?)?$/;
 
 /** Reads 09:30, 9.30, 0930, 9h30, 9:30 am, and a spreadsheet's fraction of a day. */
@@ -95,9 +97,14 @@ export function readTime(text: string, isNumber: boolean): Reading {
   if (!hours || Number(minutes) > 59 || Number(hours) > (half ? 12 : 23)) return notATime;
   const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
   // Whoever types 2:00 nearly always means the afternoon, and a workbook stores it as 02:00.
-  if (/^[1-7]$/.test(text) || (!half && hour >= 1 && hour <= 5)) {
+  if (/^[1-7]$/.test(text) || (!half && isBeforeDawn(hour))) {
     const spellings = `${hour + 12}:${minutes} or ${hour}:${minutes} am`;
     return new Unreadable(`${quoted(text)} could be morning or afternoon. Write it as ${spellings}.`);
   }
   return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
+/** An `HH:mm` time as `readTime` takes it back. */
+export function writeTime(time: string): string {
+  return isBeforeDawn(Number(time.slice(0, 2))) ? `${time} am` : time;
 }
