@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { preferencesApi } from '#models/preferences.api';
 import { test } from './support/fixtures';
-import { press, signIn, waitForPrecache } from './support/screens';
+import { press, pressLast, signIn, waitForPrecache } from './support/screens';
 
 const tiles = (page: Page) => page.getByRole('list', { name: 'Home tiles' }).getByRole('listitem');
 const BANNER = 'Offline – showing saved data';
@@ -157,4 +157,27 @@ test('a queued write that is refused after a restart needs attention until it is
   await press(page, 'Discard');
   await page.locator('ion-modal').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('Everything is sent')).toBeVisible();
+});
+
+test('a record edited twice offline opens on the first edit, and both edits are saved', async ({ page, campus }) => {
+  const { id } = await campus.course({ title: 'Optics', credits: 3 });
+  await signIn(page, campus.admin, `/courses/${id}`);
+  const address = `**/api/courses/${id}`;
+  await page.route(address, (route) => (route.request().method() === 'PATCH' ? route.abort() : route.fallback()));
+  const title = page.getByRole('textbox', { name: 'Title' });
+  for (const [was, next] of [
+    ['Optics', 'Lihgt'],
+    ['Lihgt', 'Light'],
+  ]) {
+    await pressLast(page, 'Edit course');
+    await expect(title).toHaveValue(was);
+    await title.fill(next);
+    await title.press('Enter');
+    await expect(title).toBeHidden();
+  }
+  await expect(page.getByRole('link', { name: '2 unsent' })).toBeVisible();
+
+  await page.unroute(address);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Light' })).toBeVisible();
 });

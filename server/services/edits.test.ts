@@ -9,6 +9,7 @@ import { invoicesApi } from '#models/invoices.api';
 import { leaveApi } from '#models/leave.api';
 import { waysToPayApi } from '#models/payments.api';
 import { payslipsApi } from '#models/payroll.api';
+import { peopleApi } from '#models/people.api';
 import { openingsApi } from '#models/recruitment.api';
 import { termsApi } from '#models/terms.api';
 import { patternsApi, timetableApi } from '#models/timetable.api';
@@ -66,6 +67,7 @@ async function submission() {
 }
 const announcement = () =>
   campus.admin.call(announcementsApi.create, { title: 'Snow', body: 'Open', audience: { type: 'all' } });
+const person = async () => campus.admin.call(peopleApi.read, { id: (await campus.person('student')).id });
 const opening = () => campus.admin.call(openingsApi.create, { title: 'Tutor', closesAt: '2027-04-01' });
 
 test.each([
@@ -115,6 +117,7 @@ test.each([
   ['term', termsApi.update, () => term('Winter'), 'end', '2027-07-15', '2027-07-20', 'the end to 15 Jul 2027'],
   ['paper', papersApi.update, async () => (await exam()).papers[0], 'room', 'Hall', 'Gym', 'the room to “Hall”'],
   ['grade', submissionsApi.grade, submission, 'marks', 12.5, 9, 'the marks to 12.5'],
+  ['person', peopleApi.update, person, 'studentNo', 'S1', 'S2', 'the student number to “S1”'],
   ['course', coursesApi.update, () => campus.course(), 'credits', 4, 2, 'the credits to 4'],
   ['announcement', announcementsApi.update, announcement, 'body', 'Closed', 'Late start', 'the text to “Closed”'],
   ['opening', openingsApi.update, opening, 'description', 'Part time', 'Full time', 'the description to “Part time”'],
@@ -160,6 +163,14 @@ test('two administrators who each add a lecturer do not take off the other one',
   await admin.call(coursesApi.update, { id, facultyIds: [one.id], opened });
   expect(await admin.send(coursesApi.update, { id, facultyIds: [other.id], opened })).toMatchObject({ status: 409 });
   expect(await admin.call(coursesApi.update, { id, credits: 5, opened })).toMatchObject({ facultyIds: [one.id] });
+});
+
+test('the order in which lecturers were picked is no change', async () => {
+  const { admin } = campus;
+  const [{ id }, lecturers] = [await campus.course(), await campus.people('faculty', 2)];
+  const { facultyIds } = await admin.call(coursesApi.update, { id, facultyIds: lecturers.map((one) => one.id) });
+  const edit = { id, facultyIds: [], opened: { facultyIds: facultyIds.toReversed() } };
+  expect(await admin.call(coursesApi.update, edit)).toMatchObject({ facultyIds: [] });
 });
 
 test('two changes of a weekly class at once leave its classes at the time that it shows', async () => {

@@ -20,6 +20,7 @@ const NOUNS: Record<string, string> = {
   durationMinutes: 'length in minutes',
   earned: 'earned leave',
   earningLines: 'earnings',
+  email: 'e-mail address',
   facultyIds: 'lecturers',
   formClose: 'closing of forms',
   formOpen: 'opening of forms',
@@ -28,10 +29,15 @@ const NOUNS: Record<string, string> = {
   maxMarks: 'maximum marks',
   other: 'other leave',
   sick: 'sick leave',
+  studentNo: 'student number',
   to: 'last day',
 };
 
-const isSame = (one: unknown, other: unknown): boolean => isDeepStrictEqual(one ?? null, other ?? null);
+/** A list of ids has no order. */
+function comparable(field: string, value: unknown): unknown {
+  if (field.endsWith('Ids') && Array.isArray(value)) return new Set(value);
+  return value ?? null;
+}
 
 /** Such as "the room to “Hall A”". A list or an id is only named. */
 function fieldAndValue(field: string, value: unknown, timeZone: string): string {
@@ -63,6 +69,8 @@ export function mergeEdit<R extends Route>(
   const contested: string[] = [];
   for (const [field, was] of Object.entries(opened)) {
     const [mine, theirs] = [merged[field], (current as Values)[field]];
+    const isSame = (one: unknown, other: unknown): boolean =>
+      isDeepStrictEqual(comparable(field, one), comparable(field, other));
     if (mine === undefined && route.method === 'PATCH') continue;
     if (isSame(mine, was)) merged[field] = theirs;
     else if (!isSame(theirs, was) && !isSame(theirs, mine)) contested.push(field);

@@ -1,6 +1,6 @@
 import type { Parsed } from '#models/contract';
 import { idsOf } from '#models/ids';
-import type { peopleApi, Person } from '#models/people.api';
+import { peopleApi, type Person } from '#models/people.api';
 import { LIMITS } from '#models/limits';
 import { conflict, found, invalid } from '#models/refusal';
 import { ADMIN, ROLE_LABELS } from '#models/roles';
@@ -29,10 +29,11 @@ import type { SystemContext, Tx } from './context';
 import { checkDepartment } from './groups';
 import type { Handlers } from './handlers';
 import { accessOf, invite, slipsPdf } from './invitations';
+import { mergeEdit } from './merge-edit';
 import { resetPassword, temporaryPassword } from './accounts/passwords';
 import { commit, tell } from './transaction';
 
-type Changes = Omit<Parsed<typeof peopleApi.update>, 'id'>;
+type Changes = Omit<Parsed<typeof peopleApi.update>, 'id' | 'opened'>;
 
 async function readPerson(context: SystemContext, id: string): Promise<Person> {
   return found((await listPeople(context.db, { id, limit: 2, offset: 0 }, accessOf(context))).items[0], 'person');
@@ -114,9 +115,10 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     },
   },
 
-  async update(tx, { id, ...given }) {
-    await lockRow(tx.db, 'users', id);
-    const before = await readPerson(tx, id);
+  async update(tx, edit) {
+    await lockRow(tx.db, 'users', edit.id);
+    const before = await readPerson(tx, edit.id);
+    const { id, ...given } = mergeEdit(tx, peopleApi.update, edit, before);
     const changes: Changes = given.role && given.role !== 'student' ? { cohortId: null, ...given } : given;
     await checkDetails(tx, { ...before, ...changes }, id);
     await checkChangeOfStanding(tx, before, changes);

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from './contract';
-import { byId, id, ids, instant, nothing, pageOf, paging, text } from './fields';
+import { asOpened, byId, id, ids, instant, nothing, pageOf, paging, text } from './fields';
 import { ADMIN, ROLES } from './roles';
 import { MOST_PEOPLE, user } from './user';
 
@@ -75,7 +75,7 @@ export const peopleApi = {
     roles: ADMIN,
     offline: 'online',
     tags: ['people', 'courses'],
-    input: z.extend(z.partial(details), { id, active: z.optional(z.boolean()) }),
+    input: z.extend(z.partial(details), { id, active: z.optional(z.boolean()), ...asOpened(details.shape) }),
     reply: person,
   },
   deactivate: {

@@ -56,6 +56,7 @@ export class GradingDesk {
   private readonly feedback = inject(Feedback);
   private readonly outbox = inject(Outbox);
   private readonly pending = this.outbox.pending(submissionsApi.grade);
+  private readonly removals = this.outbox.pending(submissionsApi.removeGrade);
   private readonly entry = urlParam('entry');
   private readonly refused = computed(() => this.outbox.refused(submissionsApi.grade, this.entry()));
 
@@ -97,7 +98,13 @@ export class GradingDesk {
   private readonly isCorrecting = computed(() => this.versions().some(({ id }) => id === this.refused()?.input.id));
   private readonly grade = computed(
     () => {
-      const unsent = this.pending().filter(({ input }) => input.id === this.newest()?.id);
+      const removals = this.removals().map(({ order, input }) => ({
+        order,
+        input: { ...input, marks: null, feedback: null },
+      }));
+      const unsent = [...this.pending(), ...removals]
+        .filter(({ input }) => input.id === this.newest()?.id)
+        .sort((a, b) => a.order - b.order);
       const { marks, feedback } = (this.isCorrecting() ? this.refused() : unsent.at(-1))?.input ?? this.newest() ?? {};
       return { marks, feedback };
     },

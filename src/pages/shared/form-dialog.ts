@@ -14,6 +14,7 @@ import { Notice } from './notice';
 import { reopenRefused } from './refused-entry';
 import type { AnyForm } from './route-form';
 import { UnsavedWork } from './unsaved-work';
+import { resumeUnsentEdits } from './unsent-edits';
 
 /** A form that opens over the page with `form.open()` or `form.edit(record)`, and closes once it is saved. */
 @Component({
@@ -68,6 +69,7 @@ export class FormDialog implements FormHost {
 
   constructor() {
     reopenRefused(this.form);
+    resumeUnsentEdits(this.form);
   }
 
   protected submit(event: Event, element: HTMLElement): void {

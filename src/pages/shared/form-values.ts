@@ -50,19 +50,29 @@ export function withBlanksSettled(schema: z.ZodMiniType, values: Values, before?
   return Object.fromEntries(entries);
 }
 
+/** The fields whose values differ from those that the form started with. */
+export function editsTo(start: Values, values: Values): Values {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(start[name])),
+  );
+}
+
 /** For a partial update: leaves out what was not edited, so that it cannot undo what someone else has changed since. */
 export function withoutUnedited(schema: z.ZodMiniType, input: Values, before: Values, after: Values): Values {
   const shape = (schema as Partial<z.ZodMiniObject>).shape ?? {};
+  const edits = editsTo(before, after);
   const isUnedited = (name: string): boolean =>
-    name in before &&
-    (shape[name] as z.ZodMiniType | undefined)?.def.type === 'optional' &&
-    JSON.stringify(before[name]) === JSON.stringify(after[name]);
+    name in before && (shape[name] as z.ZodMiniType | undefined)?.def.type === 'optional' && !(name in edits);
   return Object.fromEntries(Object.entries(input).filter(([name]) => !isUnedited(name)));
+}
+
+export function openedRule(schema: z.ZodMiniType): z.ZodMiniType | undefined {
+  return (schema as Partial<z.ZodMiniObject>).shape?.['opened'] as z.ZodMiniType | undefined;
 }
 
 /** For a route that asks: adds the values that the form opened with, so that the server can tell what was edited. */
 export function withOpened(schema: z.ZodMiniType, input: Values, opened: () => object): Values {
-  const rule = (schema as Partial<z.ZodMiniObject>).shape?.['opened'] as z.ZodMiniType | undefined;
+  const rule = openedRule(schema);
   if (!rule || input['opened']) return input;
   return { ...input, opened: rule.safeParse(withBlanksSettled(rule, opened() as Values)).data };
 }

@@ -8,6 +8,7 @@ import type { Outcome } from '../../data/outbox-sender';
 import type { Attachment } from './attachment';
 import { Feedback } from './feedback';
 import {
+  editsTo,
   groupFor,
   overlaid,
   overruling,
@@ -127,6 +128,10 @@ export class RouteForm<R extends Route, Fields extends object> {
     this.editingId.set(record.id);
   }
 
+  route(): Route {
+    return (this.editingId() && this.options.update) || this.createRoute;
+  }
+
   get attachment(): Attachment | undefined {
     return this.options.attachment;
   }
@@ -145,6 +150,17 @@ export class RouteForm<R extends Route, Fields extends object> {
     this.editingId.set(editingId);
     this.group.patchValue(values);
     this.replaces = id;
+  }
+
+  /** Starts from this person's own unsent edits of the record, or the server would take them for a colleague's. */
+  resume(unsent: Pending<Route>[]): void {
+    const edits = unsent.flatMap(({ draft }) => {
+      const { fixed, start, values } = draft as Draft;
+      return JSON.stringify(fixed) === JSON.stringify(this.fixed) ? editsTo(start, values) : [];
+    });
+    if (edits.length === 0 || this.replaces || this.dirty()) return;
+    this.start.set(Object.assign({}, this.start(), ...edits));
+    this.discard();
   }
 
   patch(values: Partial<Fields>): void {
@@ -248,10 +264,6 @@ export class RouteForm<R extends Route, Fields extends object> {
     };
     const attach = attachment?.unsent<keyof Input<R> & string>();
     return { draft, attach, editLink: this.router.url, replaces: this.replaces, ...queue?.(this.value()) };
-  }
-
-  private route(): Route {
-    return (this.editingId() && this.options.update) || this.createRoute;
   }
 
   private checked(): { input: unknown; errors: FieldErrors } {
