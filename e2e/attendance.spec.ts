@@ -130,15 +130,21 @@ test('after a lost reply the lecturer is told of the mark that lost and the one 
 
   await campus.admin.api.call(enrolmentsApi.withdraw, { id: course.id, studentIds: [others[0].id] });
   await markStudent(id, 'late', campus.admin);
-  await page.unrouteAll();
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/api/sync/attendance', loseReply, { times: 1 });
+  let attempts = 0;
+  await page.route('**/api/sync/attendance', async (route) => {
+    // As if sent a minute later. The server dates a mark by its age, and a slow journey would outweigh a few moments.
+    const postData = { ...route.request().postDataJSON(), sentAt: new Date(Date.now() + 60_000).toISOString() };
+    const response = await route.fetch({ postData });
+    await (++attempts === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await page.unroute('**/api/**');
   await reconnect(page);
 
   await expect(page.getByText('Ada Byron: A later mark, Late, was kept.')).toBeVisible();
   await expect(page.getByText('Ben Okri: Withdrew from the course before this class.')).toBeVisible();
   await expect(pending(page)).toHaveCount(0);
   expect(await statuses(id)).toEqual(['late', 'present']);
+  await page.unrouteAll();
   await press(page, 'Mark again');
   await press(page, 'Save');
   await expect.poll(async () => (await student.api.call(attendanceApi.summary, {})).overall.percent).toBe(0);
