@@ -19,6 +19,10 @@ demoTest(
       await page.getByLabel('First day').inputValue(),
       await page.getByLabel('Last day').inputValue(),
     ];
+    const holiday = page.getByRole('group', { name: 'Days with papers' }).getByRole('button').last();
+    await holiday.click();
+    for (const day of ['', lastDay]) await page.getByLabel('Last day').fill(day);
+    await expect(holiday).toHaveAttribute('aria-pressed', 'false');
     await page.getByLabel('Last day').fill(firstDay);
     await pressLast(page, 'Find a timetable');
     await expect(page.getByRole('alert')).toContainText(

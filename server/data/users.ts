@@ -87,7 +87,7 @@ function invitedUntil({ issuer, now }: Access): RawBuilder<string | null> {
 function hasStatus(access: Access, status: PersonStatus | undefined): Expression<SqlBool> {
   if (!status) return EVERY_ROW;
   return {
-    active: sql<SqlBool>`active`,
+    active: sql<SqlBool>`active and ${passwordState(access.issuer)} <> 'none'`,
     invited: sql<SqlBool>`active and (${invitedUntil(access)}) is not null`,
     uninvited: sql<SqlBool>`active and ${passwordState(access.issuer)} = 'none' and (${invitedUntil(access)}) is null`,
     deactivated: sql<SqlBool>`not active`,

@@ -191,3 +191,17 @@ test('pinning an announcement as it is reworded keeps both changes', async () =>
   await Promise.all(edits.map((edit) => admin.call(announcementsApi.update, { id, ...edit })));
   expect(await admin.call(announcementsApi.read, { id })).toMatchObject(Object.assign({}, ...edits));
 });
+
+test('a long text is quoted from where the colleague changed it', async () => {
+  const start = 'Write six hundred words on thin lenses, and say how you measured the focal length.';
+  const opened = await campus.admin.call(assignmentsApi.create, {
+    id: (await campus.course()).id,
+    title: 'Lenses',
+    brief: `${start} Bring it on Monday.`,
+    dueAt: '2027-04-01T12:00:00Z',
+    maxMarks: 20,
+  });
+  const save = (brief) => campus.admin.call(assignmentsApi.update, { id: opened.id, brief, opened });
+  await save(`${start} Bring it on Friday.`);
+  await expect(save(start)).rejects.toThrow('someone changed the brief to “…Bring it on Friday.”.');
+});

@@ -39,19 +39,34 @@ function comparable(field: string, value: unknown): unknown {
   return value ?? null;
 }
 
+/** How many unchanged characters are quoted before a change. */
+const LEAD_IN = 20;
+
+/** A long text from the word at which it was changed, since only its beginning can be quoted. */
+function changedPart(text: string, was: unknown): string {
+  if (typeof was !== 'string' || quoted(text) !== quoted(was)) return text;
+  let same = 0;
+  while (same < text.length && text[same] === was[same]) same++;
+  const before = text
+    .slice(0, same)
+    .slice(-LEAD_IN)
+    .replace(/^\S*\s+|^\p{Cs}/u, '');
+  return `…${before}${text.slice(same)}`;
+}
+
 /** Such as "the room to “Hall A”". A list or an id is only named. */
-function fieldAndValue(field: string, value: unknown, timeZone: string): string {
+function fieldAndValue(field: string, value: unknown, was: unknown, timeZone: string): string {
   const noun = `the ${NOUNS[field] ?? field.replace(/Id$/, '').replace(/[A-Z]/g, ' $&').toLowerCase()}`;
   if (Array.isArray(value) || field.endsWith('Id')) return noun;
   if (typeof value === 'number') return `${noun} to ${field === 'weekday' ? WEEKDAYS[value - 1] : value}`;
   if (typeof value !== 'string' || value === '') return `${noun} to nothing`;
   if (date.safeParse(value).success) return `${noun} to ${describeDate(value)}`;
-  return `${noun} to ${instant.safeParse(value).success ? describeInstant(timeZone, value) : quoted(value)}`;
+  return `${noun} to ${instant.safeParse(value).success ? describeInstant(timeZone, value) : quoted(changedPart(value, was))}`;
 }
 
-function rivalEdits(fields: string[], current: Values, timeZone: string): Refusal {
+function rivalEdits(fields: string[], current: Values, opened: Values, timeZone: string): Refusal {
   const say = (some: string[]): string =>
-    `Since you opened this, someone changed ${listed(some.map((field) => fieldAndValue(field, current[field], timeZone)))}.`;
+    `Since you opened this, someone changed ${listed(some.map((field) => fieldAndValue(field, current[field], opened[field], timeZone)))}.`;
   return new Refusal(409, 'changed', say(fields), Object.fromEntries(fields.map((field) => [field, say([field])])));
 }
 
@@ -75,7 +90,7 @@ export function mergeEdit<R extends Route>(
     if (isSame(mine, was)) merged[field] = theirs;
     else if (!isSame(theirs, was) && !isSame(theirs, mine)) contested.push(field);
   }
-  if (contested.length > 0) throw rivalEdits(contested, current as Values, institution.timeZone);
+  if (contested.length > 0) throw rivalEdits(contested, current as Values, opened, institution.timeZone);
 
   // Two edits can each be sound and yet not fit together, such as a later start and an earlier end.
   const { data } = route.input.safeParse(merged);

@@ -99,7 +99,8 @@ test('people are listed, and invited again, by whether they hold an invitation',
   expect([(await listed('invited')).length, (await listed('uninvited')).length]).toEqual([0, 2]);
   await campus.admin.call(peopleApi.update, { id: asked.id, active: false });
   expect(await listed('deactivated')).toMatchObject([{ id: asked.id }]);
-  expect([(await listed('active')).length, (await listed('uninvited')).length]).toEqual([2, 1]);
+  expect(await listed('active')).toMatchObject([{ id: joined.id }]);
+  expect(await listed('uninvited')).toMatchObject([{ id: forgotten.id }]);
 });
 
 test('a cohort takes only students, gives up only its own, and is deleted only when empty', async () => {

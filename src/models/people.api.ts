@@ -36,7 +36,7 @@ const narrowing = z.object({
   role: z.optional(z.enum(ROLES)),
   departmentId: z.optional(id),
   cohortId: z.optional(id),
-  /** `invited` and `uninvited` are active and cannot sign in yet. An invitation that has run out counts as none. */
+  /** `active` can sign in; `invited` and `uninvited` cannot yet. An invitation that has run out counts as none. */
   status: z.optional(z.enum(PERSON_STATUSES)),
 });
 export type PeopleNarrowing = z.output<typeof narrowing>;

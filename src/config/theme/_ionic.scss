@@ -165,7 +165,7 @@ html ion-modal.dialog {
   }
 
   @media (max-width: 767.98px) {
-    > .button {
+    .button {
       flex: 1 1 auto;
     }
   }

@@ -2,7 +2,11 @@
   <app-figure label="GPA" [value]="gpa() | gpa">{{
     isWithheld() ? 'Hidden while a result is withheld' : 'Out of 10'
   }}</app-figure>
-  <app-figure label="Courses passed" [value]="passed() + ' of ' + courses().length" />
+  <app-figure label="Courses passed" [value]="graded().length > 0 ? passed() + ' of ' + graded().length : '–'">
+    @if (courses().length - graded().length; as withheld) {
+      Not counting {{ withheld }} withheld
+    }
+  </app-figure>
 </div>
 
 @if (sentence(); as sentence) {

@@ -50,6 +50,7 @@ export class ExamResultView {
 
   protected readonly title = paperTitle;
   protected readonly courses = computed(() => countingAttempts(attemptsOf(this.results())));
+  protected readonly graded = computed(() => this.courses().filter(({ grade }) => grade !== null));
   protected readonly passed = computed(() => this.courses().filter(isPass).length);
   protected readonly combined = computed(() => this.courses().filter(({ paperCount }) => paperCount > 1));
   protected readonly isWithheld = computed(() => this.results().some(({ code }) => code === 'WH'));

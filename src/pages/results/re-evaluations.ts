@@ -1,7 +1,8 @@
-import { ChangeDetectionStrategy, Component, inject, signal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import type { ReEvaluationStatus } from '#models/result';
 import { revisionsApi, type ReEvaluation } from '#models/results.api';
 import type { Action } from '../shared/action';
+import { ActionButton } from '../shared/action-button';
 import { Feedback } from '../shared/feedback';
 import { optionsOf } from '../shared/field-types';
 import { RelativePipe } from '../shared/format-pipes';
@@ -21,7 +22,7 @@ const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
 @Component({
   selector: 'app-re-evaluations',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp, UnsentNotice],
+  imports: [ActionButton, LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp, UnsentNotice],
   template: `
     <app-page heading="Re-evaluations">
       <app-unsent-notice [api]="api" />
@@ -53,9 +54,9 @@ const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
           <span class="nowrap">{{ request.requestedAt | relative }}</span>
         </ng-template>
       </app-list>
-      <app-revision-dialog #revision>
-        @if (waiting(); as request) {
-          <button type="button" class="button" (click)="uphold(request, revision.close())">Keep the mark</button>
+      <app-revision-dialog>
+        @if (keep(); as keep) {
+          <app-action-button [action]="keep" />
         }
       </app-revision-dialog>
     </app-page>
@@ -71,7 +72,14 @@ export class ReEvaluationsPage {
   ];
   protected readonly nameOf = ({ studentName }: ReEvaluation): string => studentName;
   /** The request that is open, unless it has been answered. */
-  protected readonly waiting = signal<ReEvaluation | undefined>(undefined);
+  private readonly waiting = signal<ReEvaluation | undefined>(undefined);
+  protected readonly keep = computed<Action | undefined>(() => {
+    const request = this.waiting();
+    // The answer is final, and a reason that was written for a new mark would contradict it.
+    return (
+      request && { label: 'Keep the mark', disabled: this.dialog().hasNewMark(), run: () => this.upholdOpen(request) }
+    );
+  });
   protected readonly open = (request: ReEvaluation): void => {
     this.waiting.set(request.status === 'pending' ? request : undefined);
     this.dialog().open(request);
@@ -82,7 +90,12 @@ export class ReEvaluationsPage {
     { label: 'Open the record', link: `/records/${request.studentId}` },
   ];
 
-  protected async uphold({ id, studentName, courseCode }: ReEvaluation, typedReason = ''): Promise<void> {
+  /** A typed reason stays on screen until the answer has been taken. */
+  private async upholdOpen(request: ReEvaluation): Promise<void> {
+    if (await this.uphold(request, this.dialog().typedReason())) this.dialog().close();
+  }
+
+  private async uphold({ id, studentName, courseCode }: ReEvaluation, typedReason = ''): Promise<unknown> {
     const title = `Keep ${studentName}'s mark in ${courseCode}?`;
     const reason =
       typedReason ||
@@ -92,6 +105,6 @@ export class ReEvaluationsPage {
         action: 'Keep the mark',
       }));
     const queue = { label: `Answer to ${studentName}, ${courseCode}` };
-    if (reason) await this.feedback.write(revisionsApi.uphold, { id, reason }, { done: 'Mark kept', queue });
+    return reason && this.feedback.write(revisionsApi.uphold, { id, reason }, { done: 'Mark kept', queue });
   }
 }

@@ -67,17 +67,21 @@ export class RevisionDialog {
     done: 'Revision recorded',
   });
 
+  readonly typedReason = computed(() => this.form.value().reason.trim());
+  readonly hasNewMark = computed(() => {
+    const [result, { marks }] = [this.subject(), this.form.value()];
+    const typed = this.read(marks);
+    return !!result && marks.trim() !== '' && (typed.problem !== undefined || typed.mark !== markOf(result));
+  });
+
   open(result: Revisable): void {
     this.subject.set(result);
     this.form.open({}, { id: result.paperId, studentId: result.studentId, was: markOf(result) });
   }
 
-  /** Closes it, and gives the reason that had been typed. */
-  close(): string {
-    const { reason } = this.form.value();
+  close(): void {
     this.form.discard();
     this.form.isOpen.set(false);
-    return reason.trim();
   }
 
   private read(text: string): TypedMark {

@@ -4,8 +4,7 @@ import { PLAN_LIMITS, type ExamPlan } from '#models/exam-plan';
 import { wallClockAt } from '#models/wall-clock';
 import { daysFromTo } from './day-picker';
 
-export const weekdaysFromTo = (first: string, last: string): string[] =>
-  daysFromTo(first, last).filter((day) => weekdayOf(day) <= 5);
+export const isWeekday = (day: string): boolean => weekdayOf(day) <= 5;
 
 /** A plan to start from: two weeks from the first paper, or from when forms close, at the times already in use. */
 export function firstPlan(papers: Paper[], formsCloseOn: string, today: string, timeZone: string): ExamPlan {
@@ -15,7 +14,7 @@ export function firstPlan(papers: Paper[], formsCloseOn: string, today: string, 
   const inUse = [...new Set(starts.map((start) => start.slice(11)))].sort();
   const times = inUse.length > 1 && inUse.length <= PLAN_LIMITS.sittings ? inUse : ['09:30', '14:00'];
   return {
-    days: weekdaysFromTo(first, last),
+    days: daysFromTo(first, last).filter(isWeekday),
     sittings: times.map((time) => ({ time, seats: null })),
     pins: [],
     seconds: 60,

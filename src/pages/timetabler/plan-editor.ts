@@ -10,8 +10,8 @@ import type { Option } from '../shared/field-types';
 import { FormDialog } from '../shared/form-dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { routeForm } from '../shared/route-form';
-import { DayPicker } from './day-picker';
-import { firstPlan, weekdaysFromTo } from './first-plan';
+import { DayPicker, daysFromTo } from './day-picker';
+import { firstPlan, isWeekday } from './first-plan';
 
 type Sitting = ExamPlan['sittings'][number];
 /** `at` is the slot's wall-clock time, as `YYYY-MM-DDTHH:mm`. */
@@ -46,6 +46,8 @@ export class PlanEditor {
   protected readonly mostSittings = PLAN_LIMITS.sittings;
   protected readonly first = signal('');
   protected readonly last = signal('');
+  /** Each day that has been shown, so that a holiday stays off when the period changes or is half typed. */
+  private readonly wasOn = new Map<string, boolean>();
   protected readonly efforts: Option[] = [
     { value: 10, label: 'Up to 10 seconds' },
     { value: 60, label: 'Up to a minute' },
@@ -81,6 +83,7 @@ export class PlanEditor {
     const { papers, formClose } = this.exam();
     const plan =
       earlier ?? firstPlan(papers, this.formats.dateOf(formClose), this.formats.today(), this.formats.timeZone());
+    this.wasOn.clear();
     this.first.set(plan.days[0] ?? '');
     this.last.set(plan.days.at(-1) ?? '');
     const pins = plan.pins.filter(({ paperId }) => this.labels().has(paperId));
@@ -88,9 +91,14 @@ export class PlanEditor {
   }
 
   protected setPeriod(first: string, last: string): void {
+    const chosen = this.form.value().days;
+    for (const day of daysFromTo(this.first(), this.last())) this.wasOn.set(day, chosen.includes(day));
     this.first.set(first);
     this.last.set(last);
-    this.form.enter('days', weekdaysFromTo(first, last));
+    this.form.enter(
+      'days',
+      daysFromTo(first, last).filter((day) => this.wasOn.get(day) ?? isWeekday(day)),
+    );
   }
 
   protected add(list: 'sittings' | 'pins', item: Sitting | Pin): void {
