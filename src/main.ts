@@ -43,5 +43,6 @@ async function start(): Promise<void> {
   });
 }
 
-if (isSecureContext) void start();
+// To note who began a download at the top level, Chromium may parse this whole bundle again.
+if (isSecureContext) queueMicrotask(() => void start());
 else void import('./pages/auth/insecure').then(({ InsecurePage }) => bootstrapApplication(InsecurePage));

@@ -1,6 +1,8 @@
 export const TIMING = {
   /** Background work waits this long after a start, since a slow phone is still drawing its first screen. */
   firstScreenMs: 800,
+  /** It also waits until no key or tap has come for this long. */
+  typingPauseMs: 500,
   /** A request with no progress for this long counts as offline. */
   silenceMs: 15_000,
   /** How long a form waits for the server before it says that the write is queued. */

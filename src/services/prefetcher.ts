@@ -8,6 +8,7 @@ import { Answers, readOf } from '../data/answers';
 import { Changes, touches, type Change } from '../data/changes';
 import { Identity } from '../data/identity';
 import { Offline } from '../data/offline';
+import { Typing } from '../providers/typing';
 import type { Save } from './prefetch/step';
 import { Session } from './session';
 
@@ -25,6 +26,7 @@ export class Prefetcher {
   private readonly answers = inject(Answers);
   private readonly identity = inject(Identity);
   private readonly session = inject(Session);
+  private readonly typing = inject(Typing);
   private readonly limit = pLimit(3);
   private readonly oneRunAtATime = pLimit(1);
   /** The reads that were saved, and that no change has touched since. */
@@ -70,6 +72,7 @@ export class Prefetcher {
     const owner = this.identity.owner();
     const user = this.session.user();
     if (!user) return;
+    await this.typing.pause();
     // Loaded only now: the steps bring in every area's contracts, which the first screen should not wait for.
     const all = await import('./prefetch/all').catch(() => undefined);
     this.wasCutShort = !all;
@@ -89,6 +92,7 @@ export class Prefetcher {
   }
 
   private async save<R extends Route>(owner: string | null, route: R, input: Input<R>): Promise<Reply<R>> {
+    await this.typing.pause();
     if (owner !== this.identity.owner()) throw new Offline();
     const read = readOf(route, input);
     const saved = this.upToDate.has(read.key) && (this.answers.inMemory(read) ?? (await this.answers.onDevice(read)));

@@ -91,7 +91,16 @@ export class MarkBook {
 
   readonly unsentCount = computed(() => [...this.changes().values()].filter(({ unsent }) => unsent).length);
   readonly invalidCount = computed(() => [...this.drafts().values()].filter(({ problem }) => problem).length);
-  readonly blankCount = computed(() => this.rows().filter((row) => this.markOf(row) === null).length);
+  private readonly savedBlanks = computed(() => this.rows().filter((row) => markOf(row) === null).length);
+  /** Corrects the server's count by the few changes, so that a key does not go through the whole class. */
+  readonly blankCount = computed(() => {
+    let count = this.savedBlanks();
+    for (const [studentId, { mark }] of this.changes()) {
+      const row = this.rowsById().get(studentId);
+      if (row) count += Number(mark === null) - Number(markOf(row) === null);
+    }
+    return count;
+  });
 
   constructor() {
     inject(UnsavedWork).watch({

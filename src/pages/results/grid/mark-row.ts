@@ -2,7 +2,12 @@ import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, input
 import { gradedMark } from '#models/grades';
 import { fieldsOf, MARK_CODE_LABELS } from '#models/mark';
 import type { GridRow } from '#models/marks.api';
-import { MarkBook } from './mark-book';
+import { MarkBook, type Cell } from './mark-book';
+
+/** Every key asks every row for its cell again, and only those that differ should be drawn. */
+function isSameCell(a: Cell, b: Cell): boolean {
+  return a.text === b.text && a.mark === b.mark && a.state === b.state && a.problem === b.problem && a.mine === b.mine;
+}
 
 @Component({
   selector: 'app-mark-row',
@@ -42,7 +47,7 @@ export class MarkRow {
   readonly row = input.required<GridRow>();
 
   protected readonly book = inject(MarkBook);
-  protected readonly cell = computed(() => this.book.cell(this.row()));
+  protected readonly cell = computed(() => this.book.cell(this.row()), { equal: isSameCell });
 
   protected readonly grade = computed(() => {
     const { mark, state } = this.cell();
