@@ -18,7 +18,6 @@ import { rowReader, type RowReader } from './rows';
 const MOST_NAMED_STATEMENTS = 1000;
 /** Longer statements are multi-row inserts, whose text seldom repeats. */
 const LONGEST_NAMED_STATEMENT = 4000;
-
 class Compiler extends PostgresQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = inList(node);
@@ -75,7 +74,16 @@ class PooledDriver implements Driver {
   private readonly pool: pg.Pool;
 
   constructor(connectionString: string) {
-    this.pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000, keepAlive: true });
+    // Compiling a large report's plan takes several times as long as running it.
+    const onConnect = (client: pg.ClientBase): unknown => client.query('set jit = off');
+    this.pool = new pg.Pool({
+      connectionString,
+      types,
+      max: 10,
+      connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      onConnect,
+    });
     // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
     this.pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
   }
