@@ -18,6 +18,7 @@ import { rowReader, type RowReader } from './rows';
 const MOST_NAMED_STATEMENTS = 1000;
 /** Longer statements are multi-row inserts, whose text seldom repeats. */
 const LONGEST_NAMED_STATEMENT = 4000;
+
 class Compiler extends PostgresQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = inList(node);

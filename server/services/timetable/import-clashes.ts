@@ -1,6 +1,6 @@
 import { sharesADay, WEEKDAYS } from '#models/days';
 import { groupBy } from '#models/group-by';
-import { counted } from '#models/plural';
+import { counted, listed } from '#models/plural';
 import type { Pattern } from '#models/timetable';
 import { inChunks } from '../../data/bulk';
 import { peopleByCourse } from '../../data/shared-people';
@@ -26,7 +26,6 @@ const MOST_NOTES = 20;
 const MOST_NAMED = 5;
 /** Classes that all overlap would give millions. */
 const ENOUGH_CLASHES = 10_000;
-const AND = new Intl.ListFormat('en-GB');
 
 function overlap({ pattern: a }: Slot, { pattern: b }: Slot): boolean {
   return a.startTime < b.endTime && b.startTime < a.endTime && sharesADay(a, b);
@@ -34,18 +33,18 @@ function overlap({ pattern: a }: Slot, { pattern: b }: Slot): boolean {
 
 function listOf(words: string[]): string {
   const more = words.length - MOST_NAMED;
-  return AND.format(more > 1 ? [...words.slice(0, MOST_NAMED), `${more} more`] : words);
+  return listed(more > 1 ? [...words.slice(0, MOST_NAMED), `${more} more`] : words);
 }
 
 function describe({ courseIds, rows, weekdays, rooms, lecturers, students }: Pair, codes: Map<string, string>): string {
   const names = [...new Set(courseIds)].map((id) => codes.get(id) ?? '');
-  const who = names.length > 1 ? `${AND.format(names)} clash` : `Two classes of ${names[0]} clash`;
+  const who = names.length > 1 ? `${listed(names)} clash` : `Two classes of ${names[0]} clash`;
   const times = [...weekdays].map(
-    ([time, days]) => `${AND.format([...days].sort().map((day) => `${WEEKDAYS[day - 1]}s`))} at ${time}`,
+    ([time, days]) => `${listed([...days].sort().map((day) => `${WEEKDAYS[day - 1]}s`))} at ${time}`,
   );
   const shared = [...rooms, ...lecturers, ...(students > 0 ? [counted(students, 'student')] : [])];
   const where = `${rows.size > 1 ? 'rows' : 'row'} ${listOf([...rows].sort((a, b) => a - b).map(String))}`;
-  return `${who} on ${listOf(times)} (${where}). They share ${AND.format(shared)}.`;
+  return `${who} on ${listOf(times)} (${where}). They share ${listed(shared)}.`;
 }
 
 /** A note for each pair of courses that would clash, once `wanted` has joined the weekly classes that are `kept`. */

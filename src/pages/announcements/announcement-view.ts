@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
 import { mayEdit, type Announcement } from '#models/announcement';
 import { announcementsApi } from '#models/announcements.api';
+import { isStaff } from '#models/roles';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
@@ -45,7 +46,7 @@ export class AnnouncementView {
   readonly withdrawn = output();
   private readonly feedback = inject(Feedback);
   private readonly user = inject(Session).user;
-  protected readonly isStaff = this.user()?.role !== 'student';
+  protected readonly isStaff = isStaff(this.user()?.role ?? 'student');
   protected readonly composer = viewChild(Composer);
 
   protected readonly isEditable = computed(() => {
