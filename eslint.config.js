@@ -56,7 +56,7 @@ export default defineConfig(
   },
   {
     // Its inner loops index typed arrays, where a fallback on each read costs speed.
-    files: ['src/models/timetabler/**'],
+    files: ['src/models/exams/timetabler/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
   {

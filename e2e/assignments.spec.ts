@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
-import { filesApi } from '#models/files.api';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
+import { filesApi } from '#models/files/files.api';
 import { dayFromToday, type Campus } from './support/campus';
 import { chooseFile, limitStorage, pdfWith } from './support/files';
 import { test } from './support/fixtures';

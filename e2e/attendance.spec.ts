@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { enrolmentsApi } from '#models/courses.api';
-import { timetableApi } from '#models/timetable.api';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import type { Campus } from './support/campus';
 import { test } from './support/fixtures';
 import { PHONE, press, signIn, waitForPrecache } from './support/screens';

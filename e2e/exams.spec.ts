@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
 import { dayFromToday } from './support/campus';
 import { test } from './support/fixtures';
 import { PHONE, pressLast, signIn, waitForPrecache } from './support/screens';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { groupsApi } from '#models/groups.api';
-import { paymentsApi } from '#models/payments.api';
+import { groupsApi } from '#models/people/groups.api';
+import { paymentsApi } from '#models/fees/payments.api';
 import { downloaded } from './support/files';
 import { test } from './support/fixtures';
 import { PHONE, signIn } from './support/screens';

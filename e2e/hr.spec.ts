@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { leaveApi } from '#models/leave.api';
-import { payslipsApi } from '#models/payroll.api';
-import { openingsApi } from '#models/recruitment.api';
+import { leaveApi } from '#models/hr/leave.api';
+import { payslipsApi } from '#models/hr/payroll.api';
+import { openingsApi } from '#models/hr/recruitment.api';
 import { dayFromToday } from './support/campus';
 import { chooseFile } from './support/files';
 import { test } from './support/fixtures';

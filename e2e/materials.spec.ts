@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
-import { coursesApi } from '#models/courses.api';
-import { filesApi } from '#models/files.api';
-import { LIMITS } from '#models/limits';
-import { materialsApi } from '#models/materials.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { filesApi } from '#models/files/files.api';
+import { LIMITS } from '#models/base/limits';
+import { materialsApi } from '#models/coursework/materials.api';
 import type { Campus } from './support/campus';
 import { chooseFile, inkOn, limitStorage, pdfWith } from './support/files';
 import { test } from './support/fixtures';

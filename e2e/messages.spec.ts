@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { announcementsApi } from '#models/announcements.api';
-import { earlyWarningApi } from '#models/early-warning.api';
-import { preferencesApi } from '#models/preferences.api';
+import { announcementsApi } from '#models/messages/announcements.api';
+import { earlyWarningApi } from '#models/insights/early-warning.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { test } from './support/fixtures';
 import { PHONE, signIn } from './support/screens';
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { assignmentsApi } from '#models/assignments.api';
-import { coursesApi } from '#models/courses.api';
-import { openingsApi } from '#models/recruitment.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { openingsApi } from '#models/hr/recruitment.api';
 import { dayFromToday } from './support/campus';
 import { chooseFile, pdfWith } from './support/files';
 import { test } from './support/fixtures';

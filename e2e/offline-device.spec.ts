@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { preferencesApi } from '#models/preferences.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { test } from './support/fixtures';
 import { press, pressLast, signIn, waitForPrecache } from './support/screens';
 

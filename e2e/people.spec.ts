@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { groupsApi } from '#models/groups.api';
+import { groupsApi } from '#models/people/groups.api';
 import { PASSWORD, dayFromToday } from './support/campus';
-import { peopleApi } from '#models/people.api';
+import { peopleApi } from '#models/people/people.api';
 import { test } from './support/fixtures';
 import { openScreen, PHONE, signIn } from './support/screens';
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { assignmentsApi } from '#models/assignments.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
 import { pdfText } from '../server/providers/pdf/read-pdf.testing';
 import { dayFromToday } from './support/campus';
 import { test as base } from './support/fixtures';

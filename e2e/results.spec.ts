@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
-import { markOf, type Mark } from '#models/mark';
-import { marksApi } from '#models/marks.api';
-import { resultsApi, revisionsApi } from '#models/results.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
+import { markOf, type Mark } from '#models/results/mark';
+import { marksApi } from '#models/results/marks.api';
+import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { dayFromToday, type Campus } from './support/campus';
 import { test } from './support/fixtures';
 import { PHONE, press, signIn, waitForPrecache } from './support/screens';

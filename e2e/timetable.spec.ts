@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { addDays, weekdayOf, WEEKDAYS } from '#models/days';
-import { timetableApi } from '#models/timetable.api';
+import { addDays, weekdayOf, WEEKDAYS } from '#models/base/days';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { dayFromToday } from './support/campus';
 import { test } from './support/fixtures';
 import { PHONE, signIn } from './support/screens';

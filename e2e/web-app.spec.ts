@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { preferencesApi } from '#models/preferences.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { test } from './support/fixtures';
 import { openScreen, PHONE, press, signIn, waitForPrecache } from './support/screens';
 

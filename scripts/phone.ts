@@ -1,7 +1,7 @@
 // Builds the web app and syncs it into android/ and ios/: npm run phone -- [--address COLLEGE] [--node FOLDER]
 import { delimiter, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { collegeAddress } from '#models/college-address';
+import { collegeAddress } from '#models/accounts/college-address';
 import { devDependencies } from '../package.json';
 import { buildApp } from './build-steps';
 import { npm, report, SetupError } from './commands.mjs';

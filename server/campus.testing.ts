@@ -1,10 +1,10 @@
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { coursesApi } from '#models/courses.api';
-import { addDays } from '#models/days';
-import type { Institution } from '#models/institution';
-import type { Role } from '#models/roles';
-import { termsApi } from '#models/terms.api';
-import type { Topic } from '#models/topics';
+import { coursesApi } from '#models/courses/courses.api';
+import { addDays } from '#models/base/days';
+import type { Institution } from '#models/people/institution';
+import type { Role } from '#models/access/roles';
+import { termsApi } from '#models/courses/terms.api';
+import type { Topic } from '#models/messages/topics';
 import { readSettings } from './config/settings';
 import type { NewUser } from './data/users';
 import { openServer } from './serve';

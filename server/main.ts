@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { program } from 'commander';
-import { counted } from '#models/plural';
+import { counted } from '#models/base/plural';
 import { keepHeapSmall, letHeapGrow } from './config/heap';
 import { OperatorError } from './config/operator-error';
 import { readSettings } from './config/settings';

@@ -1,4 +1,4 @@
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 import { expect } from '@playwright/test';
 import { appRoutes } from '../support/app-routes';
 import { type Addresses, addressesFor, publicAddresses } from '../support/demo-addresses';

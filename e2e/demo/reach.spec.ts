@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { notificationsApi } from '#models/notifications.api';
+import { notificationsApi } from '#models/messages/notifications.api';
 import { addressesFor } from '../support/demo-addresses';
 import { demoTest } from '../support/fixtures';
 import { PHONE, signIn } from '../support/screens';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { examsApi } from '#models/exams.api';
+import { examsApi } from '#models/exams/exams.api';
 import { demoTest } from '../support/fixtures';
 import { pressLast, signIn } from '../support/screens';
 

@@ -1,4 +1,4 @@
-import { type Input, type Reply, requestFor, type Route } from '#models/contract';
+import { type Input, type Reply, requestFor, type Route } from '#models/base/contract';
 
 export interface Upload {
   name: string;

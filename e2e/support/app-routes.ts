@@ -1,4 +1,4 @@
-import { ADMIN, type Role, ROLES, STAFF, STUDENT } from '#models/roles';
+import { ADMIN, type Role, ROLES, STAFF, STUDENT } from '#models/access/roles';
 import { readdirSync, readFileSync } from 'node:fs';
 
 export interface AppRoute {

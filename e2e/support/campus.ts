@@ -1,6 +1,6 @@
-import { authApi, type SignedIn } from '#models/auth.api';
-import type { Role } from '#models/roles';
-import type { User } from '#models/user';
+import { authApi, type SignedIn } from '#models/accounts/auth.api';
+import type { Role } from '#models/access/roles';
+import type { User } from '#models/people/user';
 import type { ServerProcess } from '../../scripts/server-process';
 import { ApiClient } from './api-client';
 

@@ -1,4 +1,4 @@
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 import type { Person } from './campus';
 import type { DemoCampus } from './demo-campus';
 

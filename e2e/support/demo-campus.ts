@@ -1,4 +1,4 @@
-import { type Role, ROLE_LABELS } from '#models/roles';
+import { type Role, ROLE_LABELS } from '#models/access/roles';
 import { expect } from '@playwright/test';
 import type { ServerProcess } from '../../scripts/server-process';
 import { logIn, type Person } from './campus';

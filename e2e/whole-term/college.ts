@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { WEEKDAYS } from '#models/days';
+import { WEEKDAYS } from '#models/base/days';
 import type { ServerProcess } from '../../scripts/server-process';
 
 /** The registrar is at a desk, and the other two are on phones. */

@@ -67,7 +67,7 @@ export function importProblem(importer, specifier, typesOnly) {
   const from = placeOf(importer);
   const to = placeOf(target);
   const inApp = from.side === 'src' && from.folder !== 'src/models';
-  if (inApp && /^src\/models\/timetabler\//.test(target)) return 'The timetabler runs on the server only.';
+  if (inApp && /^src\/models\/exams\/timetabler\//.test(target)) return 'The timetabler runs on the server only.';
   if (to.folder === 'src/models') return undefined;
   if (from.side !== to.side) return 'The app and the server share only src/models.';
   if (from.isEntry) return undefined;

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as z from 'zod/mini';
-import { webPush, type WebPush } from '#models/notifications.api';
+import { webPush, type WebPush } from '#models/messages/notifications.api';
 import { address, allOrNone, readVariables, type Environment } from './environment';
 import { OperatorError } from './operator-error';
 

@@ -1,6 +1,6 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
-import { ROLE_AUDIENCES, type Announcement } from '#models/announcement';
-import type { Page, Paging } from '#models/fields';
+import { ROLE_AUDIENCES, type Announcement } from '#models/messages/announcement';
+import type { Page, Paging } from '#models/base/fields';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';

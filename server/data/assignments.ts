@@ -1,11 +1,11 @@
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Assignment, AssignmentSummary } from '#models/assignment';
-import type { assignmentsApi } from '#models/assignments.api';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import { idsOf } from '#models/ids';
-import { hundredths } from '#models/mark';
-import { fold } from '#models/search';
+import type { Assignment, AssignmentSummary } from '#models/coursework/assignment';
+import type { assignmentsApi } from '#models/coursework/assignments.api';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
+import { hundredths } from '#models/results/mark';
+import { fold } from '#models/base/search';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { withMaxMarks } from './max-marks';

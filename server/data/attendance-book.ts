@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { isOnRegister, UNMARKED, type Book } from '#models/attendance-book';
-import type { registerApi } from '#models/attendance.api';
-import type { Reply } from '#models/contract';
+import { isOnRegister, UNMARKED, type Book } from '#models/attendance/attendance-book';
+import type { registerApi } from '#models/attendance/attendance.api';
+import type { Reply } from '#models/base/contract';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import { currentTermsFrom } from './attendance-figures';

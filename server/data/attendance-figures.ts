@@ -1,8 +1,8 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { currentFrom, standingOf, STATUSES } from '#models/attendance';
-import type { attendanceApi } from '#models/attendance.api';
-import type { Reply } from '#models/contract';
-import type { Paging } from '#models/fields';
+import { currentFrom, standingOf, STATUSES } from '#models/attendance/attendance';
+import type { attendanceApi } from '#models/attendance/attendance.api';
+import type { Reply } from '#models/base/contract';
+import type { Paging } from '#models/base/fields';
 import { IS_BELOW } from '../storage/below-threshold';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

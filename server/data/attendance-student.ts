@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { currentFrom, pooledStanding, standingOf, type Standing } from '#models/attendance';
+import { currentFrom, pooledStanding, standingOf, type Standing } from '#models/attendance/attendance';
 import { prepared } from '../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
 import { enrolmentTallies } from './attendance-tallies';

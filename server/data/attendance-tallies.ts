@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { STATUSES, type Status } from '#models/attendance';
+import { STATUSES, type Status } from '#models/attendance/attendance';
 import { IS_BELOW } from '../storage/below-threshold';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';

@@ -1,8 +1,8 @@
 import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { AuditKind } from '#models/audit';
-import type { Page, Paging } from '#models/fields';
-import type { AuditLine } from '#models/operations.api';
-import { searchWords } from '#models/search';
+import type { AuditKind } from '#models/operations/audit';
+import type { Page, Paging } from '#models/base/fields';
+import type { AuditLine } from '#models/operations/operations.api';
+import { searchWords } from '#models/base/search';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';

@@ -1,5 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Balance } from '#models/invoice';
+import type { Balance } from '#models/fees/invoice';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { NO_COHORT, type CollectionFigure, type CollectionScope, type Figures } from '#models/collection';
+import { NO_COHORT, type CollectionFigure, type CollectionScope, type Figures } from '#models/fees/collection';
 import type { Db } from '../storage/database';
 import { EVERY_ROW } from './scopes';
 

@@ -1,4 +1,4 @@
-import type { CourseDetail } from '#models/courses.api';
+import type { CourseDetail } from '#models/courses/courses.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import { materialsOf } from './materials';

@@ -1,4 +1,4 @@
-import { idsOf } from '#models/ids';
+import { idsOf } from '#models/base/ids';
 import type { Db } from '../storage/database';
 import { currentTermsFrom } from './attendance-figures';
 import { enrolmentTallies, type TallyRow } from './attendance-tallies';

@@ -1,10 +1,10 @@
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import type { Parsed } from '#models/contract';
-import { codeKey, type Course } from '#models/course';
-import type { coursesApi } from '#models/courses.api';
-import type { Page } from '#models/fields';
-import { idsOf } from '#models/ids';
-import { fold } from '#models/search';
+import type { Parsed } from '#models/base/contract';
+import { codeKey, type Course } from '#models/courses/course';
+import type { coursesApi } from '#models/courses/courses.api';
+import type { Page } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
+import { fold } from '#models/base/search';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -1,4 +1,4 @@
-import type { User } from '#models/user';
+import type { User } from '#models/people/user';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';

@@ -1,4 +1,4 @@
-import type { Dashboard } from '#models/dashboard.api';
+import type { Dashboard } from '#models/insights/dashboard.api';
 import type { Db } from '../storage/database';
 
 export async function setupSteps(db: Db): Promise<NonNullable<Dashboard['setup']>> {

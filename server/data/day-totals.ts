@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { DayTotal } from '#models/payment';
+import type { DayTotal } from '#models/fees/payment';
 import type { Db } from '../storage/database';
 
 /** A mistake that is put right on its own day never counts. After that the cash-up stands, and a reversal goes beside it. */

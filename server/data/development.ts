@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { developmentApi, DevelopmentEntry } from '#models/development.api';
-import type { Page } from '#models/fields';
+import type { Parsed } from '#models/base/contract';
+import type { developmentApi, DevelopmentEntry } from '#models/hr/development.api';
+import type { Page } from '#models/base/fields';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { filesById, fileUrlOf } from './files';

@@ -1,6 +1,6 @@
 import type { Insertable } from 'kysely';
-import { idsOf } from '#models/ids';
-import type { Topic } from '#models/topics';
+import { idsOf } from '#models/base/ids';
+import type { Topic } from '#models/messages/topics';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 

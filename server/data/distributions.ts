@@ -1,6 +1,6 @@
-import { distributionOf, type MarkCount, type PaperDistribution } from '#models/distribution';
-import { groupBy } from '#models/group-by';
-import type { MarkedPaper } from '#models/marks.api';
+import { distributionOf, type MarkCount, type PaperDistribution } from '#models/results/distribution';
+import { groupBy } from '#models/base/group-by';
+import type { MarkedPaper } from '#models/results/marks.api';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { PAPERS_AT_A_TIME } from './marked-papers';

@@ -1,6 +1,6 @@
 import type { Insertable, Selectable } from 'kysely';
-import type { DocumentKind } from '#models/document';
-import type { Page, Paging } from '#models/fields';
+import type { DocumentKind } from '#models/documents/document';
+import type { Page, Paging } from '#models/base/fields';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { paged } from './paging';

@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
-import type { Enrolment } from '#models/courses.api';
-import type { Page, Paging } from '#models/fields';
+import type { Enrolment } from '#models/courses/courses.api';
+import type { Page, Paging } from '#models/base/fields';
 
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';

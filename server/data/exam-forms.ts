@@ -1,6 +1,6 @@
-import type { ExamForm, FormStatus } from '#models/exam';
-import type { ListedForm } from '#models/exam-forms.api';
-import type { Page, Paging } from '#models/fields';
+import type { ExamForm, FormStatus } from '#models/exams/exam';
+import type { ListedForm } from '#models/exams/exam-forms.api';
+import type { Page, Paging } from '#models/base/fields';
 import type { Db } from '../storage/database';
 import { chosenPapers } from './candidates';
 import { matches, paged } from './paging';

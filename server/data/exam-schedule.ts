@@ -1,6 +1,6 @@
 import type { Nullable, SelectQueryBuilder } from 'kysely';
-import type { Paper, ScheduledPaper } from '#models/exam';
-import { LIMITS } from '#models/limits';
+import type { Paper, ScheduledPaper } from '#models/exams/exam';
+import { LIMITS } from '#models/base/limits';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -6,11 +6,11 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Exam, ExamStatus } from '#models/exam';
-import type { ExamSummary, examsApi } from '#models/exams.api';
-import type { Page } from '#models/fields';
-import { fold } from '#models/search';
+import type { Parsed } from '#models/base/contract';
+import type { Exam, ExamStatus } from '#models/exams/exam';
+import type { ExamSummary, examsApi } from '#models/exams/exams.api';
+import type { Page } from '#models/base/fields';
+import { fold } from '#models/base/search';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Page, Paging } from '#models/fields';
-import type { FailedJob } from '#models/operations.api';
+import type { Page, Paging } from '#models/base/fields';
+import type { FailedJob } from '#models/operations/operations.api';
 import type { Db } from '../storage/database';
 import { paged } from './paging';
 

@@ -1,4 +1,4 @@
-import { documentNumber, type Series } from '#models/invoice';
+import { documentNumber, type Series } from '#models/fees/invoice';
 import type { Db } from '../storage/database';
 
 /**

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import type { Reply } from '#models/contract';
-import type { FeePlan, Instalment } from '#models/fee-run';
-import type { Paging } from '#models/fields';
-import type { feeRunsApi } from '#models/invoices.api';
-import { fold } from '#models/search';
+import type { Reply } from '#models/base/contract';
+import type { FeePlan, Instalment } from '#models/fees/fee-run';
+import type { Paging } from '#models/base/fields';
+import type { feeRunsApi } from '#models/fees/invoices.api';
+import { fold } from '#models/base/search';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { invoiceSearch } from './invoices';

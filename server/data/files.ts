@@ -1,6 +1,6 @@
 import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
-import type { StoredFile } from '#models/files.api';
-import { mapById } from '#models/ids';
+import type { StoredFile } from '#models/files/files.api';
+import { mapById } from '#models/base/ids';
 import type { Db } from '../storage/database';
 import type { Referrer } from '../storage/referrers';
 import type { Tables } from '../storage/tables';

@@ -1,6 +1,6 @@
-import type { Page, Paging } from '#models/fields';
-import type { GroupKind } from '#models/groups.api';
-import { fold } from '#models/search';
+import type { Page, Paging } from '#models/base/fields';
+import type { GroupKind } from '#models/people/groups.api';
+import { fold } from '#models/base/search';
 import type { Db } from '../storage/database';
 import { matches, paged } from './paging';
 

@@ -1,4 +1,4 @@
-import type { Holiday } from '#models/timetable';
+import type { Holiday } from '#models/timetable/timetable';
 import type { Db } from '../storage/database';
 
 /** All of them, the latest first: a college has a handful a year. */

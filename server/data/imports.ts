@@ -1,5 +1,5 @@
 import type { Insertable, Kysely, Selectable } from 'kysely';
-import { idsOf } from '#models/ids';
+import { idsOf } from '#models/base/ids';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { fromNewRow, inChunks } from './bulk';

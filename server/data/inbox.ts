@@ -1,7 +1,7 @@
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import type { Notification, notificationsApi } from '#models/notifications.api';
-import { searchFor } from '#models/search';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import type { Notification, notificationsApi } from '#models/messages/notifications.api';
+import { searchFor } from '#models/base/search';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import { pageFrom } from './paging';

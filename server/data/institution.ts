@@ -1,4 +1,4 @@
-import type { Institution } from '#models/institution';
+import type { Institution } from '#models/people/institution';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 

@@ -1,8 +1,8 @@
 import type { Insertable, SelectQueryBuilder } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { DateSpan } from '#models/days';
-import type { Page } from '#models/fields';
-import { idsOf } from '#models/ids';
+import type { Parsed } from '#models/base/contract';
+import type { DateSpan } from '#models/base/days';
+import type { Page } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
 import {
   HOLDING,
   LEAVE_TYPES,
@@ -11,9 +11,9 @@ import {
   type HeldLeave,
   type LeaveRequest,
   type LeaveStatus,
-} from '#models/leave-request';
-import type { AwaitingLeave, leaveApi } from '#models/leave.api';
-import type { User } from '#models/user';
+} from '#models/hr/leave-request';
+import type { AwaitingLeave, leaveApi } from '#models/hr/leave.api';
+import type { User } from '#models/people/user';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

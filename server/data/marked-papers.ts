@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page, Paging } from '#models/fields';
-import type { MarkedPaper, marksApi } from '#models/marks.api';
+import type { Parsed } from '#models/base/contract';
+import type { Page, Paging } from '#models/base/fields';
+import type { MarkedPaper, marksApi } from '#models/results/marks.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -1,6 +1,6 @@
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
-import { fieldsOf, hundredths, type Mark, type MarkCode, type MarkFields } from '#models/mark';
-import type { GridRow, MarkedPaper } from '#models/marks.api';
+import { fieldsOf, hundredths, type Mark, type MarkCode, type MarkFields } from '#models/results/mark';
+import type { GridRow, MarkedPaper } from '#models/results/marks.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -1,5 +1,5 @@
 import type { Insertable } from 'kysely';
-import type { Material } from '#models/materials.api';
+import type { Material } from '#models/coursework/materials.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -1,4 +1,4 @@
-import { groupBy } from '#models/group-by';
+import { groupBy } from '#models/base/group-by';
 import type { Db } from '../storage/database';
 
 /** For the demo, which acts out its history area by area: lists are ordered by id, so ids must follow the dates. */

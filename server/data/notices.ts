@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import type { Recipients } from '#models/recipients';
+import type { Recipients } from '#models/messages/recipients';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { peopleAmong } from './recipients';

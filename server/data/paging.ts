@@ -1,6 +1,6 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Page, Paging } from '#models/fields';
-import { searchWords } from '#models/search';
+import type { Page, Paging } from '#models/base/fields';
+import { searchWords } from '#models/base/search';
 import { EVERY_ROW } from './scopes';
 
 /** Every word of `q` occurs in one of the folded columns. True when there is nothing to search for. */

@@ -1,9 +1,9 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Paper } from '#models/exam';
-import type { Page, Paging } from '#models/fields';
-import { idsOf } from '#models/ids';
-import { hundredths } from '#models/mark';
-import { STAFF } from '#models/roles';
+import type { Paper } from '#models/exams/exam';
+import type { Page, Paging } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
+import { hundredths } from '#models/results/mark';
+import { STAFF } from '#models/access/roles';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';

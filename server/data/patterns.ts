@@ -1,5 +1,5 @@
-import type { DateSpan } from '#models/days';
-import type { Pattern } from '#models/timetable';
+import type { DateSpan } from '#models/base/days';
+import type { Pattern } from '#models/timetable/timetable';
 import type { Db } from '../storage/database';
 import { fromNewRow, inChunks } from './bulk';
 import { inOwnCourse, type Viewer } from './scopes';

@@ -1,8 +1,8 @@
 import { sql, type Insertable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import type { ListedPayment, Payment } from '#models/payment';
-import type { paymentsApi } from '#models/payments.api';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import type { ListedPayment, Payment } from '#models/fees/payment';
+import type { paymentsApi } from '#models/fees/payments.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

@@ -1,10 +1,10 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import type { AmountLine } from '#models/money';
-import type { payrollApi, payslipsApi } from '#models/payroll.api';
-import type { Pay, Payslip, PayTotals } from '#models/payslip';
-import { isStaff } from '#models/roles';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import type { AmountLine } from '#models/base/money';
+import type { payrollApi, payslipsApi } from '#models/hr/payroll.api';
+import type { Pay, Payslip, PayTotals } from '#models/hr/payslip';
+import { isStaff } from '#models/access/roles';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { fromNewRow, inChunks } from './bulk';

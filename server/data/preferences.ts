@@ -1,4 +1,4 @@
-import type { Preferences } from '#models/preferences';
+import type { Preferences } from '#models/accounts/preferences';
 import type { Db } from '../storage/database';
 
 /** Only what the person has chosen, so that a changed default reaches everyone else. */

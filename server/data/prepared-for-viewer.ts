@@ -1,5 +1,5 @@
 import type { Compilable } from 'kysely';
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Viewer } from './scopes';

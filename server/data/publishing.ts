@@ -1,7 +1,7 @@
-import type { Parsed, Reply } from '#models/contract';
-import { idsOf } from '#models/ids';
-import { hundredths, type MarkFields } from '#models/mark';
-import type { publishingApi } from '#models/results.api';
+import type { Parsed, Reply } from '#models/base/contract';
+import { idsOf } from '#models/base/ids';
+import { hundredths, type MarkFields } from '#models/results/mark';
+import type { publishingApi } from '#models/results/results.api';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { candidates } from './candidates';

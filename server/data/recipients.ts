@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { idsOf } from '#models/ids';
-import type { Recipients } from '#models/recipients';
+import { idsOf } from '#models/base/ids';
+import type { Recipients } from '#models/messages/recipients';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { stillEnrolled } from './scopes';

@@ -1,8 +1,8 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import { openingStatus, type Applicant, type Opening } from '#models/recruitment';
-import type { openingsApi } from '#models/recruitment.api';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { openingStatus, type Applicant, type Opening } from '#models/hr/recruitment';
+import type { openingsApi } from '#models/hr/recruitment.api';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { filesById } from './files';

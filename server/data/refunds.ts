@@ -1,6 +1,6 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
-import type { Page, Paging } from '#models/fields';
-import type { ListedRefund } from '#models/payment';
+import type { Page, Paging } from '#models/base/fields';
+import type { ListedRefund } from '#models/fees/payment';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';

@@ -1,9 +1,9 @@
 import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import { gradedMark, gradeSpan, type Band } from '#models/grades';
-import type { Result } from '#models/result';
-import type { resultsApi } from '#models/results.api';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { gradedMark, gradeSpan, type Band } from '#models/results/grades';
+import type { Result } from '#models/results/result';
+import type { resultsApi } from '#models/results/results.api';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

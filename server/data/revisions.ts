@@ -1,9 +1,9 @@
 import type { Insertable, SelectQueryBuilder } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import { describeMark, markOf, type Mark } from '#models/mark';
-import type { Result } from '#models/result';
-import type { ReEvaluation, revisionsApi } from '#models/results.api';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { describeMark, markOf, type Mark } from '#models/results/mark';
+import type { Result } from '#models/results/result';
+import type { ReEvaluation, revisionsApi } from '#models/results/results.api';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { PAPER_HEADING, papersInFull } from './marked-papers';

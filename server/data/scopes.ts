@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Caller } from '#models/roles';
+import type { Caller } from '#models/access/roles';
 import type { Db } from '../storage/database';
 
 /** Who is asking, and when. A handler's context is one. */

@@ -1,6 +1,6 @@
 import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
-import { addDays, type DateSpan } from '#models/days';
-import type { ScheduledClass } from '#models/timetable';
+import { addDays, type DateSpan } from '#models/base/days';
+import type { ScheduledClass } from '#models/timetable/timetable';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';

@@ -1,5 +1,5 @@
 import type { Insertable } from 'kysely';
-import type { User } from '#models/user';
+import type { User } from '#models/people/user';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

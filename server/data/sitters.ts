@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import type { Tally } from '#models/attendance';
-import type { FormStatus } from '#models/exam';
-import type { NamedStudent } from '#models/exams.api';
-import { STAFF } from '#models/roles';
+import type { Tally } from '#models/attendance/attendance';
+import type { FormStatus } from '#models/exams/exam';
+import type { NamedStudent } from '#models/exams/exams.api';
+import { STAFF } from '#models/access/roles';
 import type { Db } from '../storage/database';
 
 import { inChunks } from './bulk';

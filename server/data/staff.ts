@@ -1,5 +1,5 @@
 import { sql, type AliasedRawBuilder } from 'kysely';
-import { STAFF } from '#models/roles';
+import { STAFF } from '#models/access/roles';
 import type { Db } from '../storage/database';
 
 export interface StaffMember {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { deadlineOf, type AssignmentSummary, type StudentWork } from '#models/assignment';
-import { idsOf } from '#models/ids';
+import { deadlineOf, type AssignmentSummary, type StudentWork } from '#models/coursework/assignment';
+import { idsOf } from '#models/base/ids';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import { ASSIGNMENT_COLUMNS } from './assignments';

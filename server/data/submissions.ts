@@ -1,7 +1,7 @@
 import type { Insertable } from 'kysely';
-import { deadlineOf, isLate, type Submission, type SubmissionSummary } from '#models/assignment';
-import type { Page, Paging } from '#models/fields';
-import { hundredths } from '#models/mark';
+import { deadlineOf, isLate, type Submission, type SubmissionSummary } from '#models/coursework/assignment';
+import type { Page, Paging } from '#models/base/fields';
+import { hundredths } from '#models/results/mark';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { inChunks } from './bulk';

@@ -1,4 +1,4 @@
-import { STAFF } from '#models/roles';
+import { STAFF } from '#models/access/roles';
 import type { Db } from '../storage/database';
 import { inChunks } from './bulk';
 import { withCourseKeys, type CourseRow } from './courses';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import type { Term } from '#models/course';
-import type { Page, Paging } from '#models/fields';
-import { fold } from '#models/search';
+import type { Term } from '#models/courses/course';
+import type { Page, Paging } from '#models/base/fields';
+import { fold } from '#models/base/search';
 import type { Db } from '../storage/database';
 import { matches, paged } from './paging';
 

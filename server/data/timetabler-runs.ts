@@ -1,5 +1,5 @@
-import type { ExamPlan } from '#models/exam-plan';
-import type { Run } from '#models/timetabler.api';
+import type { ExamPlan } from '#models/exams/exam-plan';
+import type { Run } from '#models/exams/timetabler.api';
 import type { Db } from '../storage/database';
 
 /** Each paper's slot, by its id. */

@@ -1,4 +1,4 @@
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 import type { Db } from '../storage/database';
 import { prepared } from '../storage/prepared';
 import type { Tables } from '../storage/tables';

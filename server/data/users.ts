@@ -1,11 +1,11 @@
 import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool, type Updateable } from 'kysely';
-import type { Parsed } from '#models/contract';
-import type { Page } from '#models/fields';
-import { idsOf } from '#models/ids';
-import type { peopleApi, Person, PersonStatus } from '#models/people.api';
-import { STAFF, type Role } from '#models/roles';
-import { fold } from '#models/search';
-import type { User } from '#models/user';
+import type { Parsed } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
+import type { peopleApi, Person, PersonStatus } from '#models/people/people.api';
+import { STAFF, type Role } from '#models/access/roles';
+import { fold } from '#models/base/search';
+import type { User } from '#models/people/user';
 import type { Db } from '../storage/database';
 import type { Tables } from '../storage/tables';
 import { matches, paged } from './paging';

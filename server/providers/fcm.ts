@@ -1,5 +1,5 @@
 import { JWT } from 'google-auth-library';
-import { PUSH_CHANNEL } from '#models/notifications.api';
+import { PUSH_CHANNEL } from '#models/messages/notifications.api';
 import type { PushSettings } from '../config/push';
 
 export interface PushMessage {

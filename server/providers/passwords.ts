@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import { tooManyRequests } from '#models/refusal';
+import { tooManyRequests } from '#models/base/refusal';
 
 /** Argon2id, as OWASP ASVS 5 asks. */
 const COST = { memoryCost: 46 * 1024, timeCost: 1, parallelism: 1 };

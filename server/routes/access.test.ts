@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { pathFields, type Route } from '#models/contract';
-import { ROLES } from '#models/roles';
+import { pathFields, type Route } from '#models/base/contract';
+import { ROLES } from '#models/access/roles';
 import { useCampus } from '../campus.testing';
 import type { AccessTable } from './access.testing';
 import { AREAS } from './areas';

@@ -1,4 +1,4 @@
-import type { Route } from '#models/contract';
+import type { Route } from '#models/base/contract';
 import type { Campus } from '../campus.testing';
 import type { Person } from '../services/demo/stage';
 

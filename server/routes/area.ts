@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Api, Route } from '#models/contract';
+import type { Api, Route } from '#models/base/contract';
 import type { Settings } from '../config/settings';
 import type { Context, Tx } from '../services/context';
 import type { Handlers } from '../services/handlers';

@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { conflict, Refusal, tooLarge } from '#models/refusal';
+import { conflict, Refusal, tooLarge } from '#models/base/refusal';
 import { storageFailure } from '../storage/failures';
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {

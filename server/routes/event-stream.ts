@@ -1,6 +1,6 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
-import { ROLES } from '#models/roles';
+import { ROLES } from '#models/access/roles';
 import type { Runtime } from '../services/runtime';
 import { signInEnded } from '../services/accounts/sign-ins';
 import type { Gate } from './gate';

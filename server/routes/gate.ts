@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Restriction, Route } from '#models/contract';
-import { Refusal, tooManyRequests } from '#models/refusal';
+import type { Restriction, Route } from '#models/base/contract';
+import { Refusal, tooManyRequests } from '#models/base/refusal';
 import type { SignIn } from '../data/sign-ins';
 import type { Runtime } from '../services/runtime';
 import { authenticate } from '../services/accounts/sign-ins';

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
-import { pathFields, takesJsonBody, type Route } from '#models/contract';
-import { fieldErrors, invalid, notFound } from '#models/refusal';
+import { pathFields, takesJsonBody, type Route } from '#models/base/contract';
+import { fieldErrors, invalid, notFound } from '#models/base/refusal';
 import { jsonSchemaOf, type JsonSchema } from './json-schema';
 
 /** Gathers a route's input from the path, query and body, and checks it. */

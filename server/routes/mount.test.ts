@@ -1,10 +1,10 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import * as z from 'zod/mini';
-import { authApi } from '#models/auth.api';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { groupsApi } from '#models/groups.api';
-import { peopleApi } from '#models/people.api';
-import { preferencesApi } from '#models/preferences.api';
+import { authApi } from '#models/accounts/auth.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { groupsApi } from '#models/people/groups.api';
+import { peopleApi } from '#models/people/people.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { startCampus, useCampus } from '../campus.testing';
 import { replyWriter } from './output';
 

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Route } from '#models/contract';
+import type { Route } from '#models/base/contract';
 import { findStoredReply } from '../data/receipts';
 import { digest } from '../providers/tokens';
 import { contextAt, systemContext, type Context, type PublicContext } from '../services/context';

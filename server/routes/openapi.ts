@@ -1,4 +1,4 @@
-import { pathFields, takesJsonBody, type Route } from '#models/contract';
+import { pathFields, takesJsonBody, type Route } from '#models/base/contract';
 import { VERSION } from '../config/version';
 import { jsonSchemaOf } from './json-schema';
 

@@ -3,7 +3,7 @@ import { gzip } from 'node:zlib';
 import contentDisposition from 'content-disposition';
 import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyReply } from 'fastify';
-import type { Route } from '#models/contract';
+import type { Route } from '#models/base/contract';
 import type { Download } from '../services/handlers';
 import { jsonSchemaOf } from './json-schema';
 

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { notFound } from '#models/refusal';
+import { notFound } from '#models/base/refusal';
 import type { Settings } from '../config/settings';
 import { AREAS } from './areas';
 

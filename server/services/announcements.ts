@@ -1,8 +1,8 @@
-import { mayEdit, recipientsOf, type Announcement, type Audience } from '#models/announcement';
-import { announcementsApi } from '#models/announcements.api';
-import type { Recipients } from '#models/recipients';
-import { found, notFound } from '#models/refusal';
-import { fold } from '#models/search';
+import { mayEdit, recipientsOf, type Announcement, type Audience } from '#models/messages/announcement';
+import { announcementsApi } from '#models/messages/announcements.api';
+import type { Recipients } from '#models/messages/recipients';
+import { found, notFound } from '#models/base/refusal';
+import { fold } from '#models/base/search';
 import { findAnnouncement, insertAnnouncement, listAnnouncements, updateAnnouncement } from '../data/announcements';
 import { findOwnCourse } from '../data/courses';
 import { deleteNotice, retitleNotice } from '../data/notices';

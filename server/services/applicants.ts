@@ -1,7 +1,7 @@
-import { STAGE_LABELS, type Applicant } from '#models/recruitment';
-import type { applicantsApi } from '#models/recruitment.api';
-import { conflict, found, invalid } from '#models/refusal';
-import { isStaff } from '#models/roles';
+import { STAGE_LABELS, type Applicant } from '#models/hr/recruitment';
+import type { applicantsApi } from '#models/hr/recruitment.api';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { isStaff } from '#models/access/roles';
 import { lockRow } from '../data/locks';
 import { wholeList } from '../data/paging';
 import { deleteApplicant, findApplicants, findOpening, insertApplicant, updateApplicant } from '../data/recruitment';

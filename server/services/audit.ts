@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { auditKindOf } from '#models/audit';
-import { fold } from '#models/search';
+import { auditKindOf } from '#models/operations/audit';
+import { fold } from '#models/base/search';
 import { appendToAuditLog } from '../data/audit';
 import type { SystemTx } from './context';
 

@@ -1,6 +1,6 @@
-import type { Institution } from '#models/institution';
-import type { Tag } from '#models/tags';
-import type { User } from '#models/user';
+import type { Institution } from '#models/people/institution';
+import type { Tag } from '#models/base/tags';
+import type { User } from '#models/people/user';
 import { findCampus } from '../data/institution';
 import type { ReceiptKey } from '../data/receipts';
 import type { Db } from '../storage/database';

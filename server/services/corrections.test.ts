@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { enrolmentsApi } from '#models/courses.api';
-import { invoicesApi } from '#models/invoices.api';
-import { peopleApi } from '#models/people.api';
-import { preferencesApi } from '#models/preferences.api';
-import { termsApi } from '#models/terms.api';
-import { TILES_BY_ROLE } from '#models/tiles';
-import { holidaysApi, patternsApi, timetableApi } from '#models/timetable.api';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { invoicesApi } from '#models/fees/invoices.api';
+import { peopleApi } from '#models/people/people.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
+import { termsApi } from '#models/courses/terms.api';
+import { TILES_BY_ROLE } from '#models/insights/tiles';
+import { holidaysApi, patternsApi, timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../campus.testing';
 import { readHoldings } from '../data/person-holdings';
 import { teaching } from './attendance/attendance.testing';

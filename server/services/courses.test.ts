@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { groupsApi } from '#models/groups.api';
-import { peopleApi } from '#models/people.api';
-import { termsApi } from '#models/terms.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { groupsApi } from '#models/people/groups.api';
+import { peopleApi } from '#models/people/people.api';
+import { termsApi } from '#models/courses/terms.api';
 import { useCampus } from '../campus.testing';
 
 const campus = useCampus({ now: '2027-02-10T12:00:00.000Z' });

@@ -1,7 +1,7 @@
-import type { Term } from '#models/course';
-import { coursesApi } from '#models/courses.api';
-import { found, invalid } from '#models/refusal';
-import { STAFF } from '#models/roles';
+import type { Term } from '#models/courses/course';
+import { coursesApi } from '#models/courses/courses.api';
+import { found, invalid } from '#models/base/refusal';
+import { STAFF } from '#models/access/roles';
 import { courseContents } from '../data/course-contents';
 import {
   deleteCourse,

@@ -1,7 +1,7 @@
-import type { Dashboard, dashboardApi } from '#models/dashboard.api';
-import { monthOf } from '#models/days';
-import { paperLabel } from '#models/exam';
-import { TILES_BY_ROLE, type Tile } from '#models/tiles';
+import type { Dashboard, dashboardApi } from '#models/insights/dashboard.api';
+import { monthOf } from '#models/base/days';
+import { paperLabel } from '#models/exams/exam';
+import { TILES_BY_ROLE, type Tile } from '#models/insights/tiles';
 import { firstAnnouncements } from '../data/announcements';
 import { countAwaitingGrading } from '../data/assignments';
 import { countBelowThreshold } from '../data/attendance-figures';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { developmentApi } from '#models/development.api';
-import { groupsApi } from '#models/groups.api';
+import { developmentApi } from '#models/hr/development.api';
+import { groupsApi } from '#models/people/groups.api';
 import { startCampus } from '../campus.testing';
 
 test('entries are private, past and positive, and sum exactly by year and department', async () => {

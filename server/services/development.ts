@@ -1,11 +1,11 @@
-import type { Parsed } from '#models/contract';
-import { developmentErrors } from '#models/development';
-import type { DepartmentTally, developmentApi, DevelopmentEntry } from '#models/development.api';
-import { groupBy } from '#models/group-by';
-import { hundredths } from '#models/mark';
-import { found, invalid } from '#models/refusal';
-import { fold } from '#models/search';
-import { sumOf } from '#models/sum';
+import type { Parsed } from '#models/base/contract';
+import { developmentErrors } from '#models/hr/development';
+import type { DepartmentTally, developmentApi, DevelopmentEntry } from '#models/hr/development.api';
+import { groupBy } from '#models/base/group-by';
+import { hundredths } from '#models/results/mark';
+import { found, invalid } from '#models/base/refusal';
+import { fold } from '#models/base/search';
+import { sumOf } from '#models/base/sum';
 import {
   deleteEntry,
   insertEntry,

@@ -1,9 +1,9 @@
-import type { Parsed } from '#models/contract';
-import type { enrolmentsApi } from '#models/courses.api';
-import { addDays } from '#models/days';
-import { idsOf, mapById } from '#models/ids';
-import { found, invalid } from '#models/refusal';
-import { STUDENT } from '#models/roles';
+import type { Parsed } from '#models/base/contract';
+import type { enrolmentsApi } from '#models/courses/courses.api';
+import { addDays } from '#models/base/days';
+import { idsOf, mapById } from '#models/base/ids';
+import { found, invalid } from '#models/base/refusal';
+import { STUDENT } from '#models/access/roles';
 import { findOwnCourse } from '../data/courses';
 import { cohortNewcomers, enrol, listEnrolments, searchOwnStudents, withdraw, type Seat } from '../data/enrolments';
 import { listTermCourses, type TermCourse } from '../data/term-courses';

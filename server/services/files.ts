@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { filesApi, StoredFile } from '#models/files.api';
-import { found, invalid, Refusal } from '#models/refusal';
+import type { filesApi, StoredFile } from '#models/files/files.api';
+import { found, invalid, Refusal } from '#models/base/refusal';
 import { HOUR } from '../config/lifetimes';
 import { UPLOADS } from '../config/uploads';
 import { deleteUnattachedFiles, findReadableFile, findUpload, insertFile, unattachedBytes } from '../data/files';

@@ -1,6 +1,6 @@
-import { GROUP_NOUNS, type GroupKind, type groupsApi } from '#models/groups.api';
-import { conflict, found, invalid } from '#models/refusal';
-import { ROLES, STUDENT } from '#models/roles';
+import { GROUP_NOUNS, type GroupKind, type groupsApi } from '#models/people/groups.api';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { ROLES, STUDENT } from '#models/access/roles';
 import {
   deleteGroup,
   findGroup,

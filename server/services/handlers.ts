@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Api, Parsed, Reply, Route } from '#models/contract';
+import type { Api, Parsed, Reply, Route } from '#models/base/contract';
 import type { Context, PublicContext, Tx } from './context';
 
 /** A file as the answer of a route that declares `download`. */

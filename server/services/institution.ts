@@ -1,6 +1,6 @@
-import { institutionApi } from '#models/institution.api';
-import { found, invalid } from '#models/refusal';
-import { ROLES } from '#models/roles';
+import { institutionApi } from '#models/people/institution.api';
+import { found, invalid } from '#models/base/refusal';
+import { ROLES } from '#models/access/roles';
 import { findCampus, updateInstitution } from '../data/institution';
 import { hasInvoices } from '../data/invoices';
 import { hasPayslips } from '../data/payslips';

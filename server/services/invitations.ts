@@ -1,8 +1,8 @@
-import type { Parsed } from '#models/contract';
-import { idsOf } from '#models/ids';
-import type { peopleApi } from '#models/people.api';
-import { counted } from '#models/plural';
-import { invalid } from '#models/refusal';
+import type { Parsed } from '#models/base/contract';
+import { idsOf } from '#models/base/ids';
+import type { peopleApi } from '#models/people/people.api';
+import { counted } from '#models/base/plural';
+import { invalid } from '#models/base/refusal';
 import { type Access, listUninvited } from '../data/users';
 import { PDF_TYPE } from '../providers/pdf/renderer';
 import { createPasswordLinks, mailPasswordLink } from './accounts/password-links';

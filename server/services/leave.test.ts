@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { groupsApi } from '#models/groups.api';
-import { leaveApi } from '#models/leave.api';
-import { timetableApi } from '#models/timetable.api';
+import { groupsApi } from '#models/people/groups.api';
+import { leaveApi } from '#models/hr/leave.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { startCampus, useCampus } from '../campus.testing';
 import { countOwnPendingLeave, countPendingLeave } from '../data/leave';
 

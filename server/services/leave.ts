@@ -1,11 +1,11 @@
-import { groupBy } from '#models/group-by';
-import { idsOf } from '#models/ids';
-import { describeSpan, leaveDays, leaveErrors, monthSpan, useOfAllowance } from '#models/leave';
-import type { LeaveRequest } from '#models/leave-request';
-import { leaveApi } from '#models/leave.api';
-import { counted } from '#models/plural';
-import { conflict, found, invalid, notFound } from '#models/refusal';
-import { ADMIN, STAFF } from '#models/roles';
+import { groupBy } from '#models/base/group-by';
+import { idsOf } from '#models/base/ids';
+import { describeSpan, leaveDays, leaveErrors, monthSpan, useOfAllowance } from '#models/hr/leave';
+import type { LeaveRequest } from '#models/hr/leave-request';
+import { leaveApi } from '#models/hr/leave.api';
+import { counted } from '#models/base/plural';
+import { conflict, found, invalid, notFound } from '#models/base/refusal';
+import { ADMIN, STAFF } from '#models/access/roles';
 import {
   findAllowances,
   findLeave,

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
-import type { Recipients } from '#models/recipients';
-import type { Caller } from '#models/roles';
-import type { Tag } from '#models/tags';
+import type { Recipients } from '#models/messages/recipients';
+import type { Caller } from '#models/access/roles';
+import type { Tag } from '#models/base/tags';
 import type { Settings } from '../config/settings';
 import { inChunks } from '../data/bulk';
 import { recipientIds } from '../data/recipients';

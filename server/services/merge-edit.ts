@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Parsed, Route } from '#models/contract';
-import { WEEKDAYS } from '#models/days';
-import { date, instant } from '#models/fields';
-import { listed } from '#models/plural';
-import { conflict, Refusal } from '#models/refusal';
+import type { Parsed, Route } from '#models/base/contract';
+import { WEEKDAYS } from '#models/base/days';
+import { date, instant } from '#models/base/fields';
+import { listed } from '#models/base/plural';
+import { conflict, Refusal } from '#models/base/refusal';
 import { quoted } from '#models/sheets/cells';
 import type { SystemContext } from './context';
 import { describeDate, describeInstant } from './time';

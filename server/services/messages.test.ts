@@ -1,8 +1,8 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { announcementsApi } from '#models/announcements.api';
-import { authApi } from '#models/auth.api';
-import { notificationsApi } from '#models/notifications.api';
-import { preferencesApi } from '#models/preferences.api';
+import { announcementsApi } from '#models/messages/announcements.api';
+import { authApi } from '#models/accounts/auth.api';
+import { notificationsApi } from '#models/messages/notifications.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { startCampus, useCampus } from '../campus.testing';
 import { startFcmStandIn } from '../providers/stand-ins/fcm';
 import { openServer } from '../serve';

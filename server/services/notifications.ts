@@ -1,4 +1,4 @@
-import type { notificationsApi } from '#models/notifications.api';
+import type { notificationsApi } from '#models/messages/notifications.api';
 import { bindDevice } from '../data/devices';
 import { listInbox, markRead } from '../data/inbox';
 import type { Handlers } from './handlers';

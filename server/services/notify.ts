@@ -1,5 +1,5 @@
-import type { Recipients } from '#models/recipients';
-import type { Topic } from '#models/topics';
+import type { Recipients } from '#models/messages/recipients';
+import type { Topic } from '#models/messages/topics';
 import { deleteNoticesLeadingTo, insertNotice } from '../data/notices';
 import type { SystemTx } from './context';
 import { queuePush } from './push';

@@ -1,8 +1,8 @@
-import type { Opening } from '#models/recruitment';
-import { openingsApi } from '#models/recruitment.api';
-import { conflict, found, invalid } from '#models/refusal';
-import { ADMIN, STAFF } from '#models/roles';
-import { fold } from '#models/search';
+import type { Opening } from '#models/hr/recruitment';
+import { openingsApi } from '#models/hr/recruitment.api';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { ADMIN, STAFF } from '#models/access/roles';
+import { fold } from '#models/base/search';
 import { lockRow } from '../data/locks';
 import {
   deleteOpening,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
 import { useCampus } from '../campus.testing';
 
 const campus = useCampus({ now: '2027-02-10T12:00:00.000Z' });

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { authApi } from '#models/auth.api';
-import { groupsApi } from '#models/groups.api';
-import { peopleApi } from '#models/people.api';
-import { termsApi } from '#models/terms.api';
+import { authApi } from '#models/accounts/auth.api';
+import { groupsApi } from '#models/people/groups.api';
+import { peopleApi } from '#models/people/people.api';
+import { termsApi } from '#models/courses/terms.api';
 import { useCampus } from '../campus.testing';
 
 const campus = useCampus();

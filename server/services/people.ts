@@ -1,9 +1,9 @@
-import type { Parsed } from '#models/contract';
-import { idsOf } from '#models/ids';
-import { peopleApi, type Person } from '#models/people.api';
-import { LIMITS } from '#models/limits';
-import { conflict, found, invalid } from '#models/refusal';
-import { ADMIN, ROLE_LABELS } from '#models/roles';
+import type { Parsed } from '#models/base/contract';
+import { idsOf } from '#models/base/ids';
+import { peopleApi, type Person } from '#models/people/people.api';
+import { LIMITS } from '#models/base/limits';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { ADMIN, ROLE_LABELS } from '#models/access/roles';
 import { hasActed } from '../data/audit';
 import { listCourses } from '../data/courses';
 import { deletePasswordLinksOf } from '../data/credentials';

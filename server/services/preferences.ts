@@ -1,5 +1,5 @@
-import { defaultPreferences } from '#models/preferences';
-import type { preferencesApi } from '#models/preferences.api';
+import { defaultPreferences } from '#models/accounts/preferences';
+import type { preferencesApi } from '#models/accounts/preferences.api';
 import { lockRow } from '../data/locks';
 import { findChosenPreferences, saveChosenPreferences } from '../data/preferences';
 import type { Handlers } from './handlers';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import { idsOf } from '#models/ids';
-import type { Preferences } from '#models/preferences';
+import { idsOf } from '#models/base/ids';
+import type { Preferences } from '#models/accounts/preferences';
 import { HOUR } from '../config/lifetimes';
 import { deleteDevices, listPushTargets, recipientDeviceIds, type PushTarget } from '../data/devices';
 import type { PushOutcome } from '../providers/fcm';

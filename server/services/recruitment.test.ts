@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { filesApi } from '#models/files.api';
-import { applicantsApi, openingsApi } from '#models/recruitment.api';
+import { filesApi } from '#models/files/files.api';
+import { applicantsApi, openingsApi } from '#models/hr/recruitment.api';
 import { useCampus } from '../campus.testing';
 
 const campus = useCampus({ now: '2027-05-20T09:00:00Z' });

@@ -1,6 +1,6 @@
-import { found, invalid } from '#models/refusal';
-import { ROLES } from '#models/roles';
-import { termsApi } from '#models/terms.api';
+import { found, invalid } from '#models/base/refusal';
+import { ROLES } from '#models/access/roles';
+import { termsApi } from '#models/courses/terms.api';
 import { lockRow } from '../data/locks';
 import { liveCourseIds } from '../data/papers';
 import { deleteTerm, findTerm, findTermNamed, insertTerm, listTerms, updateTerm } from '../data/terms';

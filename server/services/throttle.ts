@@ -1,4 +1,4 @@
-import { tooManyRequests } from '#models/refusal';
+import { tooManyRequests } from '#models/base/refusal';
 import { LIFETIMES, MINUTE } from '../config/lifetimes';
 import { lockName } from '../data/locks';
 import { clearFailures, findFailures, saveFailures } from '../data/throttles';

@@ -1,5 +1,5 @@
-import type { Recipients } from '#models/recipients';
-import type { Tag } from '#models/tags';
+import type { Recipients } from '#models/messages/recipients';
+import type { Tag } from '#models/base/tags';
 import { lockName } from '../data/locks';
 import { findStoredReply, insertReceipt } from '../data/receipts';
 import type { PublicContext, SystemContext, SystemTx, Tx } from './context';

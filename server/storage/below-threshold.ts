@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import { THRESHOLD_PERCENT } from '#models/attendance';
+import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
 
 /**
  * `isFlagged` for a row of `attendanceTallies`, in integers: the percentage rounds to less than the threshold.

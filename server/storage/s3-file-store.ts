@@ -3,7 +3,7 @@ import { mkdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { S3 } from '@aws-sdk/client-s3';
-import { Refusal } from '#models/refusal';
+import { Refusal } from '#models/base/refusal';
 import type { S3Settings } from '../config/s3';
 import type { FileStore } from './file-store';
 import { FolderFileStore } from './folder-file-store';

@@ -41,7 +41,7 @@ import {
   trendingUpOutline,
   walletOutline,
 } from 'ionicons/icons';
-import { ADMIN, ROLES, STAFF, STUDENT, type Role } from '#models/roles';
+import { ADMIN, ROLES, STAFF, STUDENT, type Role } from '#models/access/roles';
 
 export interface Screen {
   label: string;

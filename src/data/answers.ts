@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { Subject } from 'rxjs';
-import { requestFor, type Route } from '#models/contract';
-import { Refusal } from '#models/refusal';
-import type { Tag } from '#models/tags';
+import { requestFor, type Route } from '#models/base/contract';
+import { Refusal } from '#models/base/refusal';
+import type { Tag } from '#models/base/tags';
 import type { Read } from '../storage/outbox-store';
 import { SavedAnswers } from '../storage/saved-answers';
 import { Changes, touches } from './changes';

@@ -1,6 +1,6 @@
 import type { HttpResponse } from '@angular/common/http';
 import { inject, Injectable } from '@angular/core';
-import { requestFor, type Input, type Reply, type Route } from '#models/contract';
+import { requestFor, type Input, type Reply, type Route } from '#models/base/contract';
 import { TIMING } from '../config/timing';
 import { Changes } from './changes';
 import { Credentials } from './credentials';

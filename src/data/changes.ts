@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { Subject } from 'rxjs';
-import type { Tag } from '#models/tags';
+import type { Tag } from '#models/base/tags';
 
 export interface Change {
   /** `all` after a gap in the event stream, when anything may have changed. */

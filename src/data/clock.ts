@@ -1,6 +1,6 @@
 import { DestroyRef, inject, Injectable, signal } from '@angular/core';
 import { fromEvent } from 'rxjs';
-import { MINUTE_MS } from '#models/days';
+import { MINUTE_MS } from '#models/base/days';
 
 /** A `Date` header has whole seconds and takes time to arrive, so a smaller difference says nothing. */
 const TOLERANCE_MS = 30_000;

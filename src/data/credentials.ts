@@ -1,7 +1,7 @@
 import type { HttpResponse } from '@angular/common/http';
 import { inject, Injectable } from '@angular/core';
-import { authApi, type SignedIn } from '#models/auth.api';
-import { Refusal } from '#models/refusal';
+import { authApi, type SignedIn } from '#models/accounts/auth.api';
+import { Refusal } from '#models/base/refusal';
 import { Tabs } from '../providers/tabs';
 import { DeviceNotes } from '../storage/device-notes';
 import { RefreshToken } from '../storage/refresh-token';

@@ -4,7 +4,7 @@ import { TestBed } from '@angular/core/testing';
 import pLimit from 'p-limit';
 import { defer } from 'rxjs';
 import { vi } from 'vitest';
-import type { SignedIn } from '#models/auth.api';
+import type { SignedIn } from '#models/accounts/auth.api';
 import { DeviceNetwork } from '../providers/network';
 import { Tabs } from '../providers/tabs';
 import { Stores } from '../storage/key-value';

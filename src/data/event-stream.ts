@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { Tag } from '#models/tags';
+import type { Tag } from '#models/base/tags';
 import { apiUrl } from '../config/server';
 import { backOffMs, TIMING } from '../config/timing';
 import { Changes } from './changes';

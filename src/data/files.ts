@@ -1,5 +1,5 @@
 import type { HttpResponse } from '@angular/common/http';
-import { checkFileSize } from '#models/file-rules';
+import { checkFileSize } from '#models/files/file-rules';
 
 export function formWith(file: File): FormData {
   checkFileSize(file);

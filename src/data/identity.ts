@@ -1,7 +1,7 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { JwtHelperService } from '@auth0/angular-jwt';
 import { Subject } from 'rxjs';
-import type { SignedIn } from '#models/auth.api';
+import type { SignedIn } from '#models/accounts/auth.api';
 import { DeviceNotes, type Account } from '../storage/device-notes';
 
 export type Ending = 'signed-out' | 'expired' | 'inactive';

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { requestFor, type Route } from '#models/contract';
-import { invalid, Refusal } from '#models/refusal';
+import { requestFor, type Route } from '#models/base/contract';
+import { invalid, Refusal } from '#models/base/refusal';
 import { backOffMs } from '../config/timing';
 import { Tabs } from '../providers/tabs';
 import { OutboxStore, type Entry } from '../storage/outbox-store';

@@ -1,8 +1,8 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import type { Observable } from 'rxjs';
-import { requestFor, type Input, type Reply, type Route } from '#models/contract';
-import { checkFileSize } from '#models/file-rules';
-import { fieldErrors, invalid, Refusal } from '#models/refusal';
+import { requestFor, type Input, type Reply, type Route } from '#models/base/contract';
+import { checkFileSize } from '#models/files/file-rules';
+import { fieldErrors, invalid, Refusal } from '#models/base/refusal';
 import { TIMING } from '../config/timing';
 import { OutboxStore, type BatchRows, type Entry } from '../storage/outbox-store';
 import { Answers } from './answers';

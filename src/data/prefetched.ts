@@ -1,7 +1,7 @@
 import { inject, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { filter, from, map, merge, takeUntil, type Observable } from 'rxjs';
-import type { Input, Reply, Route } from '#models/contract';
+import type { Input, Reply, Route } from '#models/base/contract';
 import { Answers, readOf } from './answers';
 
 /** An answer that a prefetch keeps fresh, for a hint that is worth no request of its own. For an injection context. */

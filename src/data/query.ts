@@ -1,7 +1,7 @@
 import { computed, DestroyRef, effect, inject, linkedSignal, untracked, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import type { Input, Reply, Route } from '#models/contract';
-import { Refusal } from '#models/refusal';
+import type { Input, Reply, Route } from '#models/base/contract';
+import { Refusal } from '#models/base/refusal';
 import { TIMING } from '../config/timing';
 import type { Read } from '../storage/outbox-store';
 import { Answers, readOf, withdrawsAccess } from './answers';

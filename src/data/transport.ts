@@ -1,7 +1,7 @@
 import { HttpClient, HttpErrorResponse, HttpEventType, HttpResponse, type HttpEvent } from '@angular/common/http';
 import { inject, Injectable } from '@angular/core';
 import { filter, firstValueFrom, fromEvent, NEVER, takeUntil, tap, timeout } from 'rxjs';
-import { Refusal, type FieldErrors } from '#models/refusal';
+import { Refusal, type FieldErrors } from '#models/base/refusal';
 import { apiUrl } from '../config/server';
 import { TIMING } from '../config/timing';
 import { Clock } from './clock';

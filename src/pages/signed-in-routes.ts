@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/roles';
+import { ROLES } from '#models/access/roles';
 import { announcementsRoutes } from './announcements/routes';
 import { assignmentsRoutes } from './assignments/routes';
 import { attendanceRoutes } from './attendance/routes';

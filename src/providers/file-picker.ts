@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { FilePicker } from '@capawesome/capacitor-file-picker';
-import { checkFileSize } from '#models/file-rules';
+import { checkFileSize } from '#models/files/file-rules';
 import { isPhoneApp } from './platform';
 
 /** The device's own chooser of files. */

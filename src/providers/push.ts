@@ -2,7 +2,7 @@ import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { FirebaseMessaging } from '@capacitor-firebase/messaging';
 import { Subject } from 'rxjs';
-import { PUSH_CHANNEL, type Platform, type WebPush } from '#models/notifications.api';
+import { PUSH_CHANNEL, type Platform, type WebPush } from '#models/messages/notifications.api';
 
 export type PushPermission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 

@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import type { Appearance, Stripe, StripeError } from '@stripe/stripe-js';
-import type { CardSetup } from '#models/payments.api';
+import type { CardSetup } from '#models/fees/payments.api';
 
 /** Each call gives Stripe's message for the payer, or undefined if all is well. */
 export interface CardSheet {

@@ -1,6 +1,6 @@
 import { DestroyRef, Injectable, inject, signal } from '@angular/core';
-import { cardsApi, payLinkApi, type CardSetup } from '#models/payments.api';
-import { Refusal } from '#models/refusal';
+import { cardsApi, payLinkApi, type CardSetup } from '#models/fees/payments.api';
+import { Refusal } from '#models/base/refusal';
 import { Api } from '../data/api';
 import { Offline } from '../data/offline';
 import { CardSheets, type CardSheet } from '../providers/stripe';

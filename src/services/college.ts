@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { authApi } from '#models/auth.api';
-import { invalid } from '#models/refusal';
+import { authApi } from '#models/accounts/auth.api';
+import { invalid } from '#models/base/refusal';
 import { TIMING } from '../config/timing';
 import { Credentials } from '../data/credentials';
 import { DeviceNotes } from '../storage/device-notes';

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import type { Input, Route } from '#models/contract';
-import { filesApi, type StoredFile } from '#models/files.api';
+import type { Input, Route } from '#models/base/contract';
+import { filesApi, type StoredFile } from '#models/files/files.api';
 import { Api } from '../data/api';
 import type { Transfer } from '../data/transport';
 import { DeviceShare } from '../providers/share';

@@ -1,7 +1,7 @@
 import { Injectable, computed, inject } from '@angular/core';
-import { daysBetween, HOUR_MS, MINUTE_MS } from '#models/days';
-import { formatMoney, type DecimalMark } from '#models/money';
-import { wallClockAt } from '#models/wall-clock';
+import { daysBetween, HOUR_MS, MINUTE_MS } from '#models/base/days';
+import { formatMoney, type DecimalMark } from '#models/base/money';
+import { wallClockAt } from '#models/base/wall-clock';
 import { Clock } from '../data/clock';
 import { Session } from './session';
 

@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import type { Accent } from '#models/institution';
-import type { Preferences } from '#models/preferences';
+import type { Accent } from '#models/people/institution';
+import type { Preferences } from '#models/accounts/preferences';
 import { matchStatusBar } from '../providers/status-bar';
 import { DeviceNotes } from '../storage/device-notes';
 import { Session } from './session';

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { notificationsApi, type Notification } from '#models/notifications.api';
+import { notificationsApi, type Notification } from '#models/messages/notifications.api';
 import { Outbox } from '../data/outbox';
 import { query } from '../data/query';
 import { Session } from './session';

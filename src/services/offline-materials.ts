@@ -1,11 +1,11 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import pLimit from 'p-limit';
-import { coursesApi, type CourseDetail } from '#models/courses.api';
-import { filesApi } from '#models/files.api';
-import { mapById } from '#models/ids';
-import type { Material } from '#models/materials.api';
-import { Refusal } from '#models/refusal';
-import { sumOf } from '#models/sum';
+import { coursesApi, type CourseDetail } from '#models/courses/courses.api';
+import { filesApi } from '#models/files/files.api';
+import { mapById } from '#models/base/ids';
+import type { Material } from '#models/coursework/materials.api';
+import { Refusal } from '#models/base/refusal';
+import { sumOf } from '#models/base/sum';
 import { Answers, readOf, withdrawsAccess } from '../data/answers';
 import { Api } from '../data/api';
 import { Identity } from '../data/identity';

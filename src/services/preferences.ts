@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { preferencesApi } from '#models/preferences.api';
-import { defaultPreferences, shownTiles, type Preferences } from '#models/preferences';
+import { preferencesApi } from '#models/accounts/preferences.api';
+import { defaultPreferences, shownTiles, type Preferences } from '#models/accounts/preferences';
 import { Outbox } from '../data/outbox';
 import { query } from '../data/query';
 import { Look } from './look';

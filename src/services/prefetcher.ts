@@ -1,8 +1,8 @@
 import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import pLimit from 'p-limit';
-import type { Input, Reply, Route } from '#models/contract';
-import { Refusal } from '#models/refusal';
-import type { Tag } from '#models/tags';
+import type { Input, Reply, Route } from '#models/base/contract';
+import { Refusal } from '#models/base/refusal';
+import type { Tag } from '#models/base/tags';
 import { TIMING } from '../config/timing';
 import { Answers, readOf } from '../data/answers';
 import { Changes, touches, type Change } from '../data/changes';

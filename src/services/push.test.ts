@@ -3,7 +3,7 @@ import { TestBed } from '@angular/core/testing';
 import { Router } from '@angular/router';
 import { readFileSync } from 'node:fs';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { PUSH_CHANNEL } from '#models/notifications.api';
+import { PUSH_CHANNEL } from '#models/messages/notifications.api';
 import { Bench, withFakeClock } from '../data/engine.testing';
 import { Push } from './push';
 import { Session } from './session';

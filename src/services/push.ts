@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { Router } from '@angular/router';
-import { notificationsApi } from '#models/notifications.api';
+import { notificationsApi } from '#models/messages/notifications.api';
 import { Api } from '../data/api';
 import { Connection } from '../data/connection';
 import { query } from '../data/query';

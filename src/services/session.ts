@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { authApi, type SignedIn } from '#models/auth.api';
-import type { Input } from '#models/contract';
+import { authApi, type SignedIn } from '#models/accounts/auth.api';
+import type { Input } from '#models/base/contract';
 import { backOffMs } from '../config/timing';
 import { Api } from '../data/api';
 import { Credentials } from '../data/credentials';

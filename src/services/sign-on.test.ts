@@ -1,7 +1,7 @@
 import { TestBed } from '@angular/core/testing';
 import { Router } from '@angular/router';
 import { expect, test, vi } from 'vitest';
-import { signOnApi } from '#models/sign-on.api';
+import { signOnApi } from '#models/accounts/sign-on.api';
 import { Api } from '../data/api';
 import { AppState } from '../providers/app-state';
 import { SystemBrowser } from '../providers/system-browser';

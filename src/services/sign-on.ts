@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
-import { PHONE_STATE_PREFIX, SIGN_ON_RETURN_PATH, signOnApi } from '#models/sign-on.api';
+import { PHONE_STATE_PREFIX, SIGN_ON_RETURN_PATH, signOnApi } from '#models/accounts/sign-on.api';
 import { Api } from '../data/api';
 import { AppState } from '../providers/app-state';
 import { SystemBrowser } from '../providers/system-browser';

@@ -1,6 +1,6 @@
 import { effect, inject, Injectable, untracked } from '@angular/core';
 import { auditTime, filter } from 'rxjs';
-import { authApi } from '#models/auth.api';
+import { authApi } from '#models/accounts/auth.api';
 import { TIMING } from '../config/timing';
 import { Api } from '../data/api';
 import { Changes, touches } from '../data/changes';

@@ -1,6 +1,6 @@
 import { effect, inject, Injectable } from '@angular/core';
 import { SwUpdate } from '@angular/service-worker';
-import { HOUR_MS } from '#models/days';
+import { HOUR_MS } from '#models/base/days';
 import { backOffMs } from '../config/timing';
 import { Connection } from '../data/connection';
 import { AppState } from '../providers/app-state';

@@ -1,7 +1,7 @@
 import { Injectable } from '@angular/core';
-import type { SignedIn } from '#models/auth.api';
-import type { Accent } from '#models/institution';
-import type { Preferences } from '#models/preferences';
+import type { SignedIn } from '#models/accounts/auth.api';
+import type { Accent } from '#models/people/institution';
+import type { Preferences } from '#models/accounts/preferences';
 import type { KeyValue } from './key-value';
 
 export type Account = Pick<SignedIn, 'user' | 'campusId' | 'institution' | 'mustChangePassword' | 'mustSetUpTwoStep'>;

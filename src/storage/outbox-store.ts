@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { Route } from '#models/contract';
+import type { Route } from '#models/base/contract';
 import { Stores } from './key-value';
 
 /** One read, in a form that can be stored and repeated. */

@@ -1,4 +1,4 @@
-import type { Institution } from '#models/institution';
+import type { Institution } from '#models/people/institution';
 
 /** All values are text, already formatted for the reader. */
 export interface PdfDocument {

@@ -1,4 +1,4 @@
-import { sumOf } from '#models/sum';
+import { sumOf } from '#models/base/sum';
 import type { Labelled, Table } from './document';
 import { type Cell, heightOf, type Pages } from './pages';
 import { CELL_PADDING, INK, PAGE, RULE, TEXT, type TextStyle, WASH } from './style';

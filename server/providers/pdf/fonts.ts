@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { sumOf } from '#models/sum';
+import { sumOf } from '#models/base/sum';
 import type { Family } from './style';
 
 /** Each family lists its faces in order of preference. */

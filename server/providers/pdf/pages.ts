@@ -1,4 +1,4 @@
-import { sumOf } from '#models/sum';
+import { sumOf } from '#models/base/sum';
 import { RIGHT_TO_LEFT } from './fonts';
 import { lineHeight, PAGE, type TextStyle } from './style';
 import type { Line, Typesetter } from './typesetter';

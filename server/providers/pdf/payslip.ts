@@ -1,6 +1,6 @@
-import type { Institution } from '#models/institution';
-import { formatMoney, type AmountLine } from '#models/money';
-import type { Payslip, PayTotals } from '#models/payslip';
+import type { Institution } from '#models/people/institution';
+import { formatMoney, type AmountLine } from '#models/base/money';
+import type { Payslip, PayTotals } from '#models/hr/payslip';
 import type { Block, Labelled, PdfDocument } from './document';
 
 export function payslipDocument(

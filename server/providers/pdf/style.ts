@@ -1,4 +1,4 @@
-import type { Accent } from '#models/institution';
+import type { Accent } from '#models/people/institution';
 import type { Tone } from './document';
 
 // The app's light theme, on white paper.

@@ -1,5 +1,5 @@
 import bidiFactory from 'bidi-js';
-import { sumOf } from '#models/sum';
+import { sumOf } from '#models/base/sum';
 import type { Face, Fonts } from './fonts';
 import type { TextStyle } from './style';
 

@@ -1,7 +1,7 @@
 import { transcode } from 'node:buffer';
 import { setImmediate as pause } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { LIMITS } from '#models/limits';
+import { LIMITS } from '#models/base/limits';
 import { byFit, type Columns, findHeader, HEADER_SEARCH_ROWS } from '#models/sheets/columns';
 import { type Grid, MOST_CELLS, rowsWithHeadings, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
 

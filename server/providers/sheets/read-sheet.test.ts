@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { email } from '#models/fields';
+import { email } from '#models/base/fields';
 import { readSheet } from './read-sheet';
 import { workbook } from './workbook.testing';
 import { writeCsv } from './write-csv';

@@ -1,6 +1,6 @@
 import { setImmediate as pause } from 'node:timers/promises';
-import { LIMITS } from '#models/limits';
-import { tooLarge } from '#models/refusal';
+import { LIMITS } from '#models/base/limits';
+import { tooLarge } from '#models/base/refusal';
 import { cellText, quoted } from '#models/sheets/cells';
 import { byFit, type Column, type Columns, findHeader } from '#models/sheets/columns';
 import { type Grid, Sheet, unusable } from '#models/sheets/sheet';

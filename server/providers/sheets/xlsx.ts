@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setImmediate as pause } from 'node:timers/promises';
 import { deserialize } from 'node:v8';
 import pLimit from 'p-limit';
-import { tooLarge } from '#models/refusal';
+import { tooLarge } from '#models/base/refusal';
 import type { Cell } from '#models/sheets/cells';
 import { type Grid, unusable } from '#models/sheets/sheet';
 import { withoutCompacting } from '../../config/heap';

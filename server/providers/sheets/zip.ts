@@ -1,10 +1,10 @@
 import { promisify } from 'node:util';
 import { constants, crc32, inflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
-import { LIMITS } from '#models/limits';
-import { Refusal, tooLarge } from '#models/refusal';
+import { LIMITS } from '#models/base/limits';
+import { Refusal, tooLarge } from '#models/base/refusal';
 import { unusable } from '#models/sheets/sheet';
-import { sumOf } from '#models/sum';
+import { sumOf } from '#models/base/sum';
 
 const MOST_ENTRIES = 2000;
 const inflate = promisify(inflateRaw);

@@ -1,4 +1,4 @@
-import { exponentOf } from '#models/currency';
+import { exponentOf } from '#models/base/currency';
 
 /** Where Stripe counts in other units than ISO 4217. */
 const STRIPE_EXPONENTS: Record<string, number> = { ISK: 2, UGX: 2, MGA: 0 };

@@ -1,5 +1,5 @@
 import type Stripe from 'stripe';
-import { Refusal } from '#models/refusal';
+import { Refusal } from '#models/base/refusal';
 import type { StripeSettings } from '../../config/stripe';
 import { AFTERMATH_EVENTS, disputeFrom, eventFrom, intentFrom, refundFrom } from './shapes';
 import type { CardEvent, CardRefund, Dispute, Intent } from './shapes';

@@ -1,5 +1,5 @@
 import type Stripe from 'stripe';
-import type { Payment, Refund } from '#models/payment';
+import type { Payment, Refund } from '#models/fees/payment';
 
 /** Amounts in these shapes are in Stripe's units. */
 export interface Intent {

@@ -1,5 +1,5 @@
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { checkInApi } from '#models/check-in.api';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { checkInApi } from '#models/attendance/check-in.api';
 import { teaching } from '../../services/attendance/attendance.testing';
 import type { AccessTable } from '../access.testing';
 

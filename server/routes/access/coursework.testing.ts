@@ -1,6 +1,6 @@
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
-import { filesApi } from '#models/files.api';
-import { materialsApi } from '#models/materials.api';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
+import { filesApi } from '#models/files/files.api';
+import { materialsApi } from '#models/coursework/materials.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

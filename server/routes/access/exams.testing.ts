@@ -1,5 +1,5 @@
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi } from '#models/exams.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi } from '#models/exams/exams.api';
 import { examWith } from '../../services/exams/exams.testing';
 import type { AccessTable } from '../access.testing';
 

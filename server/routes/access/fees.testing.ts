@@ -1,5 +1,5 @@
-import { invoicesApi } from '#models/invoices.api';
-import { cardsApi, paymentsApi } from '#models/payments.api';
+import { invoicesApi } from '#models/fees/invoices.api';
+import { cardsApi, paymentsApi } from '#models/fees/payments.api';
 import { bill } from '../../services/fees/fees.testing';
 import type { AccessTable } from '../access.testing';
 

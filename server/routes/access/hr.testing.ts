@@ -1,6 +1,6 @@
-import { developmentApi } from '#models/development.api';
-import { leaveApi } from '#models/leave.api';
-import { payslipsApi } from '#models/payroll.api';
+import { developmentApi } from '#models/hr/development.api';
+import { leaveApi } from '#models/hr/leave.api';
+import { payslipsApi } from '#models/hr/payroll.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

@@ -1,4 +1,4 @@
-import { earlyWarningApi } from '#models/early-warning.api';
+import { earlyWarningApi } from '#models/insights/early-warning.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

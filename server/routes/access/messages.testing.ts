@@ -1,4 +1,4 @@
-import { announcementsApi } from '#models/announcements.api';
+import { announcementsApi } from '#models/messages/announcements.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

@@ -1,4 +1,4 @@
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

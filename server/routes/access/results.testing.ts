@@ -1,5 +1,5 @@
-import { marksApi } from '#models/marks.api';
-import { resultsApi, revisionsApi } from '#models/results.api';
+import { marksApi } from '#models/results/marks.api';
+import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { markedExam, publishedExam } from '../../services/results/results.testing';
 import type { AccessTable } from '../access.testing';
 

@@ -1,4 +1,4 @@
-import { securityApi } from '#models/security.api';
+import { securityApi } from '#models/accounts/security.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

@@ -1,4 +1,4 @@
-import { patternsApi, timetableApi } from '#models/timetable.api';
+import { patternsApi, timetableApi } from '#models/timetable/timetable.api';
 import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {

@@ -1,5 +1,5 @@
-import { authApi } from '#models/auth.api';
-import { preferencesApi } from '#models/preferences.api';
+import { authApi } from '#models/accounts/auth.api';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { authHandlers } from '../../services/accounts/auth';
 import { forgetExpired } from '../../services/housekeeping';
 import { mailPasswordLink } from '../../services/accounts/password-links';

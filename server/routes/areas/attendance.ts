@@ -1,5 +1,5 @@
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { checkInApi } from '#models/check-in.api';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { checkInApi } from '#models/attendance/check-in.api';
 import { attendanceHandlers, registerHandlers } from '../../services/attendance/attendance';
 import { checkInHandlers } from '../../services/attendance/check-in';
 import { serve, type Area } from '../area';

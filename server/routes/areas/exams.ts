@@ -1,6 +1,6 @@
-import { documentsApi } from '#models/documents.api';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
+import { documentsApi } from '#models/documents/documents.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
 import { documentsHandlers } from '../../services/documents/verify';
 import { examsHandlers } from '../../services/exams/exams';
 import { formReminders } from '../../services/exams/form-reminders';

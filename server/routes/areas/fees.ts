@@ -1,5 +1,5 @@
-import { collectionApi, feeRunsApi, invoicesApi } from '#models/invoices.api';
-import { cardsApi, payLinkApi, paymentsApi, refundsApi, waysToPayApi } from '#models/payments.api';
+import { collectionApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
+import { cardsApi, payLinkApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
 import { systemContext } from '../../services/context';
 import { checkCards, checkCardsNow } from '../../services/fees/card-checks';
 import { copyAftermathJob, receiveWebhook, sweepAftermath } from '../../services/fees/card-events';

@@ -1,7 +1,7 @@
-import { developmentApi } from '#models/development.api';
-import { leaveApi } from '#models/leave.api';
-import { payrollApi, payslipsApi } from '#models/payroll.api';
-import { applicantsApi, openingsApi } from '#models/recruitment.api';
+import { developmentApi } from '#models/hr/development.api';
+import { leaveApi } from '#models/hr/leave.api';
+import { payrollApi, payslipsApi } from '#models/hr/payroll.api';
+import { applicantsApi, openingsApi } from '#models/hr/recruitment.api';
 import { applicantsHandlers } from '../../services/applicants';
 import { developmentHandlers } from '../../services/development';
 import { leaveHandlers } from '../../services/leave';

@@ -1,4 +1,4 @@
-import { importsApi } from '#models/imports.api';
+import { importsApi } from '#models/imports/imports.api';
 import { importHandlers } from '../../services/imports/imports';
 import { type Area, serve } from '../area';
 

@@ -1,6 +1,6 @@
-import { attendanceReportApi } from '#models/attendance-report.api';
-import { dashboardApi } from '#models/dashboard.api';
-import { earlyWarningApi } from '#models/early-warning.api';
+import { attendanceReportApi } from '#models/attendance/attendance-report.api';
+import { dashboardApi } from '#models/insights/dashboard.api';
+import { earlyWarningApi } from '#models/insights/early-warning.api';
 import { attendanceReportHandlers } from '../../services/attendance/attendance-report';
 import { dashboardHandlers } from '../../services/dashboard';
 import { earlyWarningHandlers } from '../../services/early-warning';

@@ -1,5 +1,5 @@
-import { announcementsApi } from '#models/announcements.api';
-import { notificationsApi } from '#models/notifications.api';
+import { announcementsApi } from '#models/messages/announcements.api';
+import { notificationsApi } from '#models/messages/notifications.api';
 import { announcementsHandlers } from '../../services/announcements';
 import { notificationsHandlers } from '../../services/notifications';
 import { sendPush } from '../../services/push';

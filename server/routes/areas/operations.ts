@@ -1,4 +1,4 @@
-import { auditApi, personExportApi, statusApi } from '#models/operations.api';
+import { auditApi, personExportApi, statusApi } from '#models/operations/operations.api';
 import { auditHandlers } from '../../services/operations/audit-log';
 import { copyDaily } from '../../services/operations/daily-copy';
 import { personExportHandlers } from '../../services/operations/person-export';

@@ -1,8 +1,8 @@
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { groupsApi } from '#models/groups.api';
-import { institutionApi } from '#models/institution.api';
-import { peopleApi } from '#models/people.api';
-import { termsApi } from '#models/terms.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { groupsApi } from '#models/people/groups.api';
+import { institutionApi } from '#models/people/institution.api';
+import { peopleApi } from '#models/people/people.api';
+import { termsApi } from '#models/courses/terms.api';
 import { coursesHandlers } from '../../services/courses';
 import { enrolmentsHandlers } from '../../services/enrolments';
 import { groupsHandlers } from '../../services/groups';

@@ -1,5 +1,5 @@
-import { marksApi } from '#models/marks.api';
-import { publishingApi, resultsApi, revisionsApi } from '#models/results.api';
+import { marksApi } from '#models/results/marks.api';
+import { publishingApi, resultsApi, revisionsApi } from '#models/results/results.api';
 import { marksHandlers } from '../../services/results/marks';
 import { publishingHandlers } from '../../services/results/publishing';
 import { resultsHandlers } from '../../services/results/results';

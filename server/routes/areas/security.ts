@@ -1,6 +1,6 @@
-import { securityApi } from '#models/security.api';
-import { signOnApi } from '#models/sign-on.api';
-import { twoStepApi } from '#models/two-step.api';
+import { securityApi } from '#models/accounts/security.api';
+import { signOnApi } from '#models/accounts/sign-on.api';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import { securityHandlers } from '../../services/accounts/security';
 import { signOnHandlers } from '../../services/accounts/sign-on';
 import { twoStepHandlers } from '../../services/accounts/two-step';

@@ -1,6 +1,6 @@
-import { calendarApi } from '#models/calendar.api';
-import { newTermApi } from '#models/new-term.api';
-import { holidaysApi, patternsApi, timetableApi } from '#models/timetable.api';
+import { calendarApi } from '#models/timetable/calendar.api';
+import { newTermApi } from '#models/timetable/new-term.api';
+import { holidaysApi, patternsApi, timetableApi } from '#models/timetable/timetable.api';
 import { calendarHandlers } from '../../services/timetable/calendar-feed';
 import { holidaysHandlers } from '../../services/timetable/holidays';
 import { newTermHandlers } from '../../services/timetable/new-term';

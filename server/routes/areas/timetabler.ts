@@ -1,4 +1,4 @@
-import { timetablerApi } from '#models/timetabler.api';
+import { timetablerApi } from '#models/exams/timetabler.api';
 import { timetableSearch } from '../../services/timetabler/search-job';
 import { timetablerHandlers } from '../../services/timetabler/timetabler';
 import { serve, type Area } from '../area';

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { authApi } from '#models/auth.api';
-import { coursesApi } from '#models/courses.api';
-import { peopleApi } from '#models/people.api';
+import { authApi } from '#models/accounts/auth.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { peopleApi } from '#models/people/people.api';
 import { openStage, PASSWORD, startCampus, useCampus, type Campus } from '../../campus.testing';
 import { hashPassword } from '../../providers/passwords';
 import { startMailStandIn } from '../../providers/stand-ins/mail';

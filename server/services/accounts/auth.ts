@@ -1,5 +1,5 @@
-import type { authApi } from '#models/auth.api';
-import { invalid, Refusal } from '#models/refusal';
+import type { authApi } from '#models/accounts/auth.api';
+import { invalid, Refusal } from '#models/base/refusal';
 import { findAccount, findLinkOwner } from '../../data/credentials';
 import { findCampus } from '../../data/institution';
 import { lockRow } from '../../data/locks';

@@ -1,4 +1,4 @@
-import { conflict, invalid } from '#models/refusal';
+import { conflict, invalid } from '#models/base/refusal';
 import { LIFETIMES } from '../../config/lifetimes';
 import { findAccount } from '../../data/credentials';
 import { lockRow } from '../../data/locks';

@@ -1,6 +1,6 @@
-import { isGuessable } from '#models/guessable-password';
-import { invalid } from '#models/refusal';
-import type { User } from '#models/user';
+import { isGuessable } from '#models/accounts/guessable-password';
+import { invalid } from '#models/base/refusal';
+import type { User } from '#models/people/user';
 import { LIFETIMES } from '../../config/lifetimes';
 import { deletePasswordLinksOf, savePassword, type Password } from '../../data/credentials';
 import { deleteSignOnLinksOf } from '../../data/sign-on-links';

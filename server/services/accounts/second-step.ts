@@ -1,4 +1,4 @@
-import { invalid, Refusal } from '#models/refusal';
+import { invalid, Refusal } from '#models/base/refusal';
 import {
   deleteRecoveryCode,
   findTwoStep,

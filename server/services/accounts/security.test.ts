@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { authApi } from '#models/auth.api';
-import { securityApi } from '#models/security.api';
+import { authApi } from '#models/accounts/auth.api';
+import { securityApi } from '#models/accounts/security.api';
 import { PASSWORD, useCampus } from '../../campus.testing';
 import { insertUser } from '../../data/users';
 import { hashPassword } from '../../providers/passwords';

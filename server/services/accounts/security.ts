@@ -1,5 +1,5 @@
-import { found, notFound } from '#models/refusal';
-import type { AccountSecurity, securityApi } from '#models/security.api';
+import { found, notFound } from '#models/base/refusal';
+import type { AccountSecurity, securityApi } from '#models/accounts/security.api';
 import { LIFETIMES } from '../../config/lifetimes';
 import { findAccount } from '../../data/credentials';
 import { deleteOwnSignIn, listSignIns } from '../../data/sign-ins';

@@ -1,5 +1,5 @@
-import type { authApi } from '#models/auth.api';
-import { conflict, invalid, Refusal } from '#models/refusal';
+import type { authApi } from '#models/accounts/auth.api';
+import { conflict, invalid, Refusal } from '#models/base/refusal';
 import { findCampus, insertCampus } from '../../data/institution';
 import { sharedSecret } from '../../data/secrets';
 import { insertUser } from '../../data/users';

@@ -1,5 +1,5 @@
-import type { SignedIn } from '#models/auth.api';
-import { Refusal } from '#models/refusal';
+import type { SignedIn } from '#models/accounts/auth.api';
+import { Refusal } from '#models/base/refusal';
 import { LIFETIMES } from '../../config/lifetimes';
 import { lockName, lockRow } from '../../data/locks';
 import {

@@ -1,5 +1,5 @@
-import { conflict, Refusal } from '#models/refusal';
-import { PHONE_STATE_PREFIX, SIGN_ON_RETURN_PATH } from '#models/sign-on.api';
+import { conflict, Refusal } from '#models/base/refusal';
+import { PHONE_STATE_PREFIX, SIGN_ON_RETURN_PATH } from '#models/accounts/sign-on.api';
 import { LIFETIMES } from '../../config/lifetimes';
 import { OpenIdProvider, ProviderDown, type VisitChecks } from '../../providers/openid';
 import { accountFromClaims, type OutsideAccount } from '../../providers/sign-on-claims';

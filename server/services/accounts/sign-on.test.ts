@@ -1,9 +1,9 @@
 import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
-import { authApi } from '#models/auth.api';
-import { peopleApi } from '#models/people.api';
-import { securityApi } from '#models/security.api';
-import { signOnApi } from '#models/sign-on.api';
-import { twoStepApi } from '#models/two-step.api';
+import { authApi } from '#models/accounts/auth.api';
+import { peopleApi } from '#models/people/people.api';
+import { securityApi } from '#models/accounts/security.api';
+import { signOnApi } from '#models/accounts/sign-on.api';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import { PASSWORD, useCampus } from '../../campus.testing';
 import { readSettings } from '../../config/settings';
 import { startOpenIdProvider } from '../../providers/openid.testing';

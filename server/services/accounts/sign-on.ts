@@ -1,5 +1,5 @@
-import { conflict, found, Refusal } from '#models/refusal';
-import type { signOnApi } from '#models/sign-on.api';
+import { conflict, found, Refusal } from '#models/base/refusal';
+import type { signOnApi } from '#models/accounts/sign-on.api';
 import { LIFETIMES } from '../../config/lifetimes';
 import { findAccount } from '../../data/credentials';
 import { lockName, lockRow } from '../../data/locks';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { TOTP } from 'otpauth';
 import { expect, test } from 'vitest';
-import { authApi, oneTimeCode } from '#models/auth.api';
-import { pathFields } from '#models/contract';
-import { peopleApi } from '#models/people.api';
-import { securityApi } from '#models/security.api';
-import { twoStepApi } from '#models/two-step.api';
+import { authApi, oneTimeCode } from '#models/accounts/auth.api';
+import { pathFields } from '#models/base/contract';
+import { peopleApi } from '#models/people/people.api';
+import { securityApi } from '#models/accounts/security.api';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import { PASSWORD, startCampus, useCampus } from '../../campus.testing';
 import { hashPassword } from '../../providers/passwords';
 import { stepOfCode } from '../../providers/totp';

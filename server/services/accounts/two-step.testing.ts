@@ -1,5 +1,5 @@
 import { TOTP } from 'otpauth';
-import { twoStepApi } from '#models/two-step.api';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import type { Campus } from '../../campus.testing';
 import type { Actor } from '../demo/actor';
 

@@ -1,6 +1,6 @@
-import { conflict, found, invalid, type Refusal } from '#models/refusal';
-import { ROLE_LABELS, ROLES } from '#models/roles';
-import type { twoStepApi } from '#models/two-step.api';
+import { conflict, found, invalid, type Refusal } from '#models/base/refusal';
+import { ROLE_LABELS, ROLES } from '#models/access/roles';
+import type { twoStepApi } from '#models/accounts/two-step.api';
 import { findAccount } from '../../data/credentials';
 import { lockName, lockRow } from '../../data/locks';
 import {

@@ -1,4 +1,4 @@
-import { isFlagged, standingOf, THRESHOLD_PERCENT, type Standing, type Tally } from '#models/attendance';
+import { isFlagged, standingOf, THRESHOLD_PERCENT, type Standing, type Tally } from '#models/attendance/attendance';
 import { flaggedTallies, recountAttendance, type TallyRow } from '../../data/attendance-tallies';
 import { lockRow } from '../../data/locks';
 import type { Tx } from '../context';

@@ -1,6 +1,6 @@
-import { STATUS_LABELS, tallyOf, type Status } from '#models/attendance';
-import { groupBy } from '#models/group-by';
-import { counted } from '#models/plural';
+import { STATUS_LABELS, tallyOf, type Status } from '#models/attendance/attendance';
+import { groupBy } from '#models/base/group-by';
+import { counted } from '#models/base/plural';
 import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../../data/attendance-marks';
 import { addToTallies, type TallyRow } from '../../data/attendance-tallies';
 import { audit, type AuditEntry } from '../audit';

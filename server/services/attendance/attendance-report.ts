@@ -1,6 +1,6 @@
-import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance';
-import type { attendanceReportApi } from '#models/attendance-report.api';
-import { LIMITS } from '#models/limits';
+import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import type { attendanceReportApi } from '#models/attendance/attendance-report.api';
+import { LIMITS } from '#models/base/limits';
 import { attendanceByCourse } from '../../data/attendance-figures';
 import { pageFrom } from '../../data/paging';
 import { writeCsv } from '../../providers/sheets/write-csv';

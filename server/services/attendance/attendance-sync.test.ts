@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { STATUSES } from '#models/attendance';
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { enrolmentsApi } from '#models/courses.api';
-import { timetableApi } from '#models/timetable.api';
+import { STATUSES } from '#models/attendance/attendance';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
 import { teaching } from './attendance.testing';
 

@@ -1,10 +1,10 @@
-import { STATUS_LABELS } from '#models/attendance';
-import { coversDay } from '#models/attendance-book';
-import { correctedMs, isSameMark, replaces } from '#models/attendance-marks';
-import type { registerApi } from '#models/attendance.api';
-import type { Parsed, Reply } from '#models/contract';
-import { groupBy } from '#models/group-by';
-import { idsOf, mapById } from '#models/ids';
+import { STATUS_LABELS } from '#models/attendance/attendance';
+import { coversDay } from '#models/attendance/attendance-book';
+import { correctedMs, isSameMark, replaces } from '#models/attendance/attendance-marks';
+import type { registerApi } from '#models/attendance/attendance.api';
+import type { Parsed, Reply } from '#models/base/contract';
+import { groupBy } from '#models/base/group-by';
+import { idsOf, mapById } from '#models/base/ids';
 import {
   enrolmentsAmong,
   findTaughtClasses,

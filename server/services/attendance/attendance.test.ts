@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { isFlagged } from '#models/attendance';
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { termsApi } from '#models/terms.api';
-import { timetableApi } from '#models/timetable.api';
+import { isFlagged } from '#models/attendance/attendance';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { termsApi } from '#models/courses/terms.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
 import { addToTallies } from '../../data/attendance-tallies';
 import { teaching } from './attendance.testing';

@@ -1,5 +1,5 @@
-import { registerApi } from '#models/attendance.api';
-import { timetableApi } from '#models/timetable.api';
+import { registerApi } from '#models/attendance/attendance.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import type { Campus } from '../../campus.testing';
 import { DAY, HOUR } from '../../config/lifetimes';
 import { addSeconds } from '../time';

@@ -1,8 +1,8 @@
-import { STATUS_LABELS } from '#models/attendance';
-import { standingIn, statusIn, takenIn, type Book } from '#models/attendance-book';
-import type { attendanceApi, registerApi } from '#models/attendance.api';
-import { found } from '#models/refusal';
-import { wallClockAt } from '#models/wall-clock';
+import { STATUS_LABELS } from '#models/attendance/attendance';
+import { standingIn, statusIn, takenIn, type Book } from '#models/attendance/attendance-book';
+import type { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { found } from '#models/base/refusal';
+import { wallClockAt } from '#models/base/wall-clock';
 import { readBook, registerRows, taughtClasses } from '../../data/attendance-book';
 import { attendanceByCourse, listBelowThreshold } from '../../data/attendance-figures';
 import { findTaughtClasses, markHistory, type ClassRow } from '../../data/attendance-marks';

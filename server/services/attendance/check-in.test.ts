@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
-import { registerApi } from '#models/attendance.api';
-import { checkInApi } from '#models/check-in.api';
-import { timetableApi } from '#models/timetable.api';
+import { registerApi } from '#models/attendance/attendance.api';
+import { checkInApi } from '#models/attendance/check-in.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
 import { teaching } from './attendance.testing';
 

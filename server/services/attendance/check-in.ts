@@ -1,8 +1,8 @@
-import type { Status } from '#models/attendance';
-import type { Source } from '#models/attendance-marks';
-import { CODE_DIGITS, CODE_SECONDS, type checkInApi } from '#models/check-in.api';
-import type { Reply } from '#models/contract';
-import { conflict, invalid, type Refusal } from '#models/refusal';
+import type { Status } from '#models/attendance/attendance';
+import type { Source } from '#models/attendance/attendance-marks';
+import { CODE_DIGITS, CODE_SECONDS, type checkInApi } from '#models/attendance/check-in.api';
+import type { Reply } from '#models/base/contract';
+import { conflict, invalid, type Refusal } from '#models/base/refusal';
 import { HOUR } from '../../config/lifetimes';
 import { registerRows } from '../../data/attendance-book';
 import { lockCoursesOf, standingMarks, type ClassRow } from '../../data/attendance-marks';

@@ -1,6 +1,6 @@
-import { byUrgency, type AssignmentSummary } from '#models/assignment';
-import type { Page } from '#models/fields';
-import { matchesWords, searchWords } from '#models/search';
+import { byUrgency, type AssignmentSummary } from '#models/coursework/assignment';
+import type { Page } from '#models/base/fields';
+import { matchesWords, searchWords } from '#models/base/search';
 import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../../data/assignments';
 import { pageFrom } from '../../data/paging';
 import type { Viewer } from '../../data/scopes';

@@ -1,7 +1,7 @@
-import { stateOf, WORK_STATE_LABELS } from '#models/assignment';
-import type { assignmentsApi } from '#models/assignments.api';
-import { found } from '#models/refusal';
-import { wallClockAt } from '#models/wall-clock';
+import { stateOf, WORK_STATE_LABELS } from '#models/coursework/assignment';
+import type { assignmentsApi } from '#models/coursework/assignments.api';
+import { found } from '#models/base/refusal';
+import { wallClockAt } from '#models/base/wall-clock';
 import { findAssignment } from '../../data/assignments';
 import { classWork } from '../../data/student-work';
 import { feedbackByStudent } from '../../data/submissions';

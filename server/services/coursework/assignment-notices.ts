@@ -1,6 +1,6 @@
-import type { Assignment } from '#models/assignment';
-import { groupBy } from '#models/group-by';
-import type { Recipients } from '#models/recipients';
+import type { Assignment } from '#models/coursework/assignment';
+import { groupBy } from '#models/base/group-by';
+import type { Recipients } from '#models/messages/recipients';
 import { DAY, MINUTE } from '../../config/lifetimes';
 import { inChunks } from '../../data/bulk';
 import { deadlinesBetween, unsubmittedOf } from '../../data/student-work';

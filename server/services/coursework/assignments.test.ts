@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { filesApi } from '#models/files.api';
-import { peopleApi } from '#models/people.api';
-import { instantOfWallClock } from '#models/wall-clock';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { filesApi } from '#models/files/files.api';
+import { peopleApi } from '#models/people/people.api';
+import { instantOfWallClock } from '#models/base/wall-clock';
 import { startCampus, useCampus } from '../../campus.testing';
 import { countAwaitingGrading } from '../../data/assignments';
 import { dueDatesFrom } from './assignment-lists';

@@ -1,8 +1,8 @@
-import type { Assignment, StudentWork } from '#models/assignment';
-import { assignmentsApi } from '#models/assignments.api';
-import { LIMITS } from '#models/limits';
-import type { Recipients } from '#models/recipients';
-import { conflict, found, invalid } from '#models/refusal';
+import type { Assignment, StudentWork } from '#models/coursework/assignment';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { LIMITS } from '#models/base/limits';
+import type { Recipients } from '#models/messages/recipients';
+import { conflict, found, invalid } from '#models/base/refusal';
 import {
   deleteAssignment,
   deleteExtension,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { filesApi } from '#models/files.api';
-import { materialsApi } from '#models/materials.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { filesApi } from '#models/files/files.api';
+import { materialsApi } from '#models/coursework/materials.api';
 import { useCampus } from '../../campus.testing';
 
 const campus = useCampus();

@@ -1,5 +1,5 @@
-import type { materialsApi } from '#models/materials.api';
-import { found } from '#models/refusal';
+import type { materialsApi } from '#models/coursework/materials.api';
+import { found } from '#models/base/refusal';
 import { findOwnCourse } from '../../data/courses';
 import { deleteMaterial, findMaterial, insertMaterial, renameMaterial } from '../../data/materials';
 import { audit } from '../audit';

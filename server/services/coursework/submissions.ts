@@ -1,7 +1,7 @@
-import { marksProblem, type Submission } from '#models/assignment';
-import { submissionsApi } from '#models/assignments.api';
-import { LIMITS } from '#models/limits';
-import { conflict, found, invalid } from '#models/refusal';
+import { marksProblem, type Submission } from '#models/coursework/assignment';
+import { submissionsApi } from '#models/coursework/assignments.api';
+import { LIMITS } from '#models/base/limits';
+import { conflict, found, invalid } from '#models/base/refusal';
 import { findAssignment } from '../../data/assignments';
 import { lockName, lockRow } from '../../data/locks';
 import { classWork } from '../../data/student-work';

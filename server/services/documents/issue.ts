@@ -1,5 +1,5 @@
-import { DOCUMENT_TITLES, type IssuedDocument, type Statement } from '#models/document';
-import { ADMIN } from '#models/roles';
+import { DOCUMENT_TITLES, type IssuedDocument, type Statement } from '#models/documents/document';
+import { ADMIN } from '#models/access/roles';
 import { findDocumentSaying, insertDocument, type Subject } from '../../data/documents';
 import { lockRow } from '../../data/locks';
 import type { Block } from '../../providers/pdf/document';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { examFormsApi } from '#models/exam-forms.api';
-import { resultsApi } from '#models/results.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { resultsApi } from '#models/results/results.api';
 import { useCampus } from '../../campus.testing';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 import { publishedExam } from '../results/results.testing';

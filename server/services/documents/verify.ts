@@ -1,6 +1,6 @@
-import { DOCUMENT_TITLES, type DocumentKind, type Standing, type Statement } from '#models/document';
-import type { documentsApi } from '#models/documents.api';
-import { found } from '#models/refusal';
+import { DOCUMENT_TITLES, type DocumentKind, type Standing, type Statement } from '#models/documents/document';
+import type { documentsApi } from '#models/documents/documents.api';
+import { found } from '#models/base/refusal';
 import { findDocument, listDocuments, revokeDocument, type DocumentRow } from '../../data/documents';
 import { audit } from '../audit';
 import type { SystemContext } from '../context';

@@ -1,8 +1,8 @@
-import { overlappingPairs, paperEnd, paperLabel, type Exam, type Paper } from '#models/exam';
-import type { PaperClash } from '#models/exams.api';
-import type { Page } from '#models/fields';
-import { idsOf } from '#models/ids';
-import { found } from '#models/refusal';
+import { overlappingPairs, paperEnd, paperLabel, type Exam, type Paper } from '#models/exams/exam';
+import type { PaperClash } from '#models/exams/exams.api';
+import type { Page } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
+import { found } from '#models/base/refusal';
 import { HOUR } from '../../config/lifetimes';
 import { inChunks } from '../../data/bulk';
 import { otherPapersBetween } from '../../data/exam-schedule';

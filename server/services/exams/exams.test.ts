@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { enrolmentsApi } from '#models/courses.api';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
-import { termsApi } from '#models/terms.api';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
+import { termsApi } from '#models/courses/terms.api';
 import { useCampus } from '../../campus.testing';
 import { examWith } from './exams.testing';
 

@@ -1,7 +1,7 @@
-import type { Input } from '#models/contract';
-import type { ExamStatus } from '#models/exam';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
+import type { Input } from '#models/base/contract';
+import type { ExamStatus } from '#models/exams/exam';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
 import type { Campus } from '../../campus.testing';
 import { DAY } from '../../config/lifetimes';
 import { addSeconds } from '../time';

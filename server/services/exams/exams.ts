@@ -1,10 +1,10 @@
-import { addDays } from '#models/days';
-import { nextStatus, type Exam } from '#models/exam';
-import { type ExamDetail, examsApi } from '#models/exams.api';
-import { idsOf } from '#models/ids';
-import { counted } from '#models/plural';
-import { conflict, found, invalid } from '#models/refusal';
-import { ROLES } from '#models/roles';
+import { addDays } from '#models/base/days';
+import { nextStatus, type Exam } from '#models/exams/exam';
+import { type ExamDetail, examsApi } from '#models/exams/exams.api';
+import { idsOf } from '#models/base/ids';
+import { counted } from '#models/base/plural';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { ROLES } from '#models/access/roles';
 import { countForms, findForm, formsWaiting } from '../../data/exam-forms';
 import { papersBetween } from '../../data/exam-schedule';
 import {

@@ -1,5 +1,5 @@
-import { standingOf } from '#models/attendance';
-import type { Exam, FormWarnings } from '#models/exam';
+import { standingOf } from '#models/attendance/attendance';
+import type { Exam, FormWarnings } from '#models/exams/exam';
 import { overdueFees } from '../../data/balances';
 import { inChunks } from '../../data/bulk';
 import { attendanceWithAbsences, examinedCodes } from '../../data/sitters';

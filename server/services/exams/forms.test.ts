@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
-import { enrolmentsApi } from '#models/courses.api';
-import { documentsApi } from '#models/documents.api';
-import { examFormsApi as api } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
-import { invoicesApi } from '#models/invoices.api';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { documentsApi } from '#models/documents/documents.api';
+import { examFormsApi as api } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
+import { invoicesApi } from '#models/fees/invoices.api';
 import { useCampus } from '../../campus.testing';
 import { addToTallies } from '../../data/attendance-tallies';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';

@@ -1,7 +1,7 @@
-import { areSatTogether, formWindow, isBeingPlanned, paperLabel, type Exam, type Paper } from '#models/exam';
-import type { examFormsApi } from '#models/exam-forms.api';
-import { counted } from '#models/plural';
-import { conflict, found, invalid } from '#models/refusal';
+import { areSatTogether, formWindow, isBeingPlanned, paperLabel, type Exam, type Paper } from '#models/exams/exam';
+import type { examFormsApi } from '#models/exams/exam-forms.api';
+import { counted } from '#models/base/plural';
+import { conflict, found, invalid } from '#models/base/refusal';
 import { decideForms, findForm, formsAmong, listForms, saveForm } from '../../data/exam-forms';
 import { registerStudents } from '../../data/exam-registration';
 import { findExam, findOwnExam } from '../../data/exams';

@@ -1,6 +1,6 @@
-import type { IssuedDocument } from '#models/document';
-import { describeDuration, paperLabel } from '#models/exam';
-import { found, invalid } from '#models/refusal';
+import type { IssuedDocument } from '#models/documents/document';
+import { describeDuration, paperLabel } from '#models/exams/exam';
+import { found, invalid } from '#models/base/refusal';
 import type { Subject } from '../../data/documents';
 import { findForm } from '../../data/exam-forms';
 import { findExam } from '../../data/exams';

@@ -1,10 +1,10 @@
-import { areSatTogether, MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exam';
-import { papersApi } from '#models/exams.api';
-import { idsOf } from '#models/ids';
-import { counted } from '#models/plural';
-import { found, invalid } from '#models/refusal';
-import { ROLES } from '#models/roles';
-import { fold } from '#models/search';
+import { areSatTogether, MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exams/exam';
+import { papersApi } from '#models/exams/exams.api';
+import { idsOf } from '#models/base/ids';
+import { counted } from '#models/base/plural';
+import { found, invalid } from '#models/base/refusal';
+import { ROLES } from '#models/access/roles';
+import { fold } from '#models/base/search';
 import { findOwnCourse } from '../../data/courses';
 import { completeForms } from '../../data/exam-forms';
 import { findExam } from '../../data/exams';

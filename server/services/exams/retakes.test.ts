@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
-import { resultsApi } from '#models/results.api';
-import { termsApi } from '#models/terms.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
+import { resultsApi } from '#models/results/results.api';
+import { termsApi } from '#models/courses/terms.api';
 import { startCampus } from '../../campus.testing';
 import { publishedExam } from '../results/results.testing';
 import { examWith } from './exams.testing';

@@ -1,5 +1,5 @@
-import { FORM_STATUSES, formWindow, type Exam, type Paper } from '#models/exam';
-import { idsOf } from '#models/ids';
+import { FORM_STATUSES, formWindow, type Exam, type Paper } from '#models/exams/exam';
+import { idsOf } from '#models/base/ids';
 import { candidateCounts } from '../../data/candidates';
 import { papersAndForms } from '../../data/exam-schedule';
 import { ownPapersOf, teacherIds } from '../../data/papers';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { documentNumber } from '#models/invoice';
-import { collectionApi, invoicesApi } from '#models/invoices.api';
-import { sumAmounts } from '#models/money';
-import { heldOf, settles } from '#models/payment';
-import { cardsApi, paymentsApi, refundsApi } from '#models/payments.api';
+import { documentNumber } from '#models/fees/invoice';
+import { collectionApi, invoicesApi } from '#models/fees/invoices.api';
+import { sumAmounts } from '#models/base/money';
+import { heldOf, settles } from '#models/fees/payment';
+import { cardsApi, paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { InvalidRequest, TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { useCardCampus, wait } from './fees.testing';
 

@@ -1,6 +1,6 @@
-import type { Invoice } from '#models/invoice';
-import { formatMoney } from '#models/money';
-import type { Payment } from '#models/payment';
+import type { Invoice } from '#models/fees/invoice';
+import { formatMoney } from '#models/base/money';
+import type { Payment } from '#models/fees/payment';
 import { findIntent } from '../../data/card-intents';
 import { findPayment, updatePayment } from '../../data/payments';
 import { refundsOf, updateRefund, type RefundRow } from '../../data/refunds';

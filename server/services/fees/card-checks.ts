@@ -1,4 +1,4 @@
-import { Refusal } from '#models/refusal';
+import { Refusal } from '#models/base/refusal';
 import { DAY, HOUR, MINUTE } from '../../config/lifetimes';
 import {
   deleteUnansweredIntent,

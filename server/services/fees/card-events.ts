@@ -1,4 +1,4 @@
-import { Refusal } from '#models/refusal';
+import { Refusal } from '#models/base/refusal';
 import { DAY, HOUR, MINUTE } from '../../config/lifetimes';
 import { recordStripeEvent } from '../../data/card-intents';
 import { hasCardPayments } from '../../data/payments';

@@ -1,5 +1,5 @@
-import type { Invoice } from '#models/invoice';
-import type { Payment } from '#models/payment';
+import type { Invoice } from '#models/fees/invoice';
+import type { Payment } from '#models/fees/payment';
 import { findIntent, updateIntent, type IntentRow } from '../../data/card-intents';
 import { findPayment, insertPayment, updatePayment } from '../../data/payments';
 import { toStripeAmount } from '../../providers/stripe/amounts';

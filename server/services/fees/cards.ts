@@ -1,6 +1,6 @@
-import type { Invoice } from '#models/invoice';
-import type { CardProgress, cardsApi, payLinkApi } from '#models/payments.api';
-import { conflict, found, Refusal } from '#models/refusal';
+import type { Invoice } from '#models/fees/invoice';
+import type { CardProgress, cardsApi, payLinkApi } from '#models/fees/payments.api';
+import { conflict, found, Refusal } from '#models/base/refusal';
 import {
   deleteUnansweredIntent,
   findIntent,

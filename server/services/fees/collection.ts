@@ -1,10 +1,10 @@
-import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, FIGURES, NO_COHORT, sumFigures } from '#models/collection';
-import type { CollectionReport, CollectionScope } from '#models/collection';
-import { addMonths, daysBetween, monthOf } from '#models/days';
-import { groupBy } from '#models/group-by';
-import type { collectionApi } from '#models/invoices.api';
-import { moneyText, sumAmounts } from '#models/money';
-import { invalid } from '#models/refusal';
+import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, FIGURES, NO_COHORT, sumFigures } from '#models/fees/collection';
+import type { CollectionReport, CollectionScope } from '#models/fees/collection';
+import { addMonths, daysBetween, monthOf } from '#models/base/days';
+import { groupBy } from '#models/base/group-by';
+import type { collectionApi } from '#models/fees/invoices.api';
+import { moneyText, sumAmounts } from '#models/base/money';
+import { invalid } from '#models/base/refusal';
 import { cohortNames, collectionRows, debtsByDueDate } from '../../data/collection';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import type { SystemContext } from '../context';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { paymentsApi, refundsApi } from '#models/payments.api';
+import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { startCampus } from '../../campus.testing';
 import { bill } from './fees.testing';
 

@@ -1,7 +1,7 @@
-import { allows, INVOICE_LABELS, type Invoice, type InvoiceDetail } from '#models/invoice';
-import { formatMoney } from '#models/money';
-import { METHOD_LABELS, settles, type Payment } from '#models/payment';
-import { conflict } from '#models/refusal';
+import { allows, INVOICE_LABELS, type Invoice, type InvoiceDetail } from '#models/fees/invoice';
+import { formatMoney } from '#models/base/money';
+import { METHOD_LABELS, settles, type Payment } from '#models/fees/payment';
+import { conflict } from '#models/base/refusal';
 import { paymentInstructions } from '../../data/fee-settings';
 import type { Block, Labelled, PdfDocument } from '../../providers/pdf/document';
 import { PDF_TYPE } from '../../providers/pdf/renderer';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { instalmentsOf } from '#models/fee-run';
-import { groupsApi } from '#models/groups.api';
-import { documentNumber } from '#models/invoice';
-import { feeRunsApi, invoicesApi } from '#models/invoices.api';
-import { MOST_AMOUNT, sumAmounts, totalOf } from '#models/money';
-import { peopleApi } from '#models/people.api';
+import { instalmentsOf } from '#models/fees/fee-run';
+import { groupsApi } from '#models/people/groups.api';
+import { documentNumber } from '#models/fees/invoice';
+import { feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
+import { MOST_AMOUNT, sumAmounts, totalOf } from '#models/base/money';
+import { peopleApi } from '#models/people/people.api';
 import { useCampus } from '../../campus.testing';
 import { bill } from './fees.testing';
 

@@ -1,4 +1,4 @@
-import { addDays } from '#models/days';
+import { addDays } from '#models/base/days';
 import {
   instalmentsOf,
   linesFor,
@@ -6,13 +6,13 @@ import {
   NEWCOMER_DAYS,
   type FeePlan,
   type Instalment,
-} from '#models/fee-run';
-import { idsOf } from '#models/ids';
-import type { Billing, feeRunsApi } from '#models/invoices.api';
-import { formatMoney, totalOf } from '#models/money';
-import { counted } from '#models/plural';
-import { found, invalid, type Refusal } from '#models/refusal';
-import { sumOf } from '#models/sum';
+} from '#models/fees/fee-run';
+import { idsOf } from '#models/base/ids';
+import type { Billing, feeRunsApi } from '#models/fees/invoices.api';
+import { formatMoney, totalOf } from '#models/base/money';
+import { counted } from '#models/base/plural';
+import { found, invalid, type Refusal } from '#models/base/refusal';
+import { sumOf } from '#models/base/sum';
 import { retireLiveIntents } from '../../data/card-intents';
 import { takeNumbers } from '../../data/fee-numbers';
 import {

@@ -1,7 +1,7 @@
 import { afterAll, onTestFinished } from 'vitest';
-import { addDays } from '#models/days';
-import { invoicesApi } from '#models/invoices.api';
-import { cardsApi } from '#models/payments.api';
+import { addDays } from '#models/base/days';
+import { invoicesApi } from '#models/fees/invoices.api';
+import { cardsApi } from '#models/fees/payments.api';
 import { startCampus, useCampus, type Campus, type CampusOptions } from '../../campus.testing';
 import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { signed, startStripeStandIn, type StripeStandIn } from '../../providers/stand-ins/stripe/server';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { institutionApi } from '#models/institution.api';
-import { collectionApi, invoicesApi } from '#models/invoices.api';
-import { cardsApi, paymentsApi, refundsApi, waysToPayApi } from '#models/payments.api';
+import { institutionApi } from '#models/people/institution.api';
+import { collectionApi, invoicesApi } from '#models/fees/invoices.api';
+import { cardsApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
 import { startCampus, useCampus } from '../../campus.testing';
 import { overdueFees } from '../../data/balances';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';

@@ -1,8 +1,8 @@
-import type { Parsed } from '#models/contract';
-import { titleFrom, type InvoiceDetail } from '#models/invoice';
-import { invoicesApi } from '#models/invoices.api';
-import { formatMoney, totalOf } from '#models/money';
-import { found, invalid } from '#models/refusal';
+import type { Parsed } from '#models/base/contract';
+import { titleFrom, type InvoiceDetail } from '#models/fees/invoice';
+import { invoicesApi } from '#models/fees/invoices.api';
+import { formatMoney, totalOf } from '#models/base/money';
+import { found, invalid } from '#models/base/refusal';
 import { retireLiveIntents } from '../../data/card-intents';
 import { balanceOf, collegeBalance } from '../../data/balances';
 import { takeNumber } from '../../data/fee-numbers';

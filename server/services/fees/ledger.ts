@@ -1,9 +1,9 @@
-import { allows, INVOICE_LABELS, type Invoice, type InvoiceAction } from '#models/invoice';
-import { formatMoney } from '#models/money';
-import { heldOf, METHOD_LABELS, settles, type Payment } from '#models/payment';
-import { conflict, found } from '#models/refusal';
-import { ADMIN } from '#models/roles';
-import { fold } from '#models/search';
+import { allows, INVOICE_LABELS, type Invoice, type InvoiceAction } from '#models/fees/invoice';
+import { formatMoney } from '#models/base/money';
+import { heldOf, METHOD_LABELS, settles, type Payment } from '#models/fees/payment';
+import { conflict, found } from '#models/base/refusal';
+import { ADMIN } from '#models/access/roles';
+import { fold } from '#models/base/search';
 import { retireLiveIntents } from '../../data/card-intents';
 import { takeNumber } from '../../data/fee-numbers';
 import { findInvoice, updateInvoice } from '../../data/invoices';

@@ -1,5 +1,5 @@
-import type { Invoice } from '#models/invoice';
-import { Refusal } from '#models/refusal';
+import type { Invoice } from '#models/fees/invoice';
+import { Refusal } from '#models/base/refusal';
 import { MINUTE } from '../../config/lifetimes';
 import { findInvoice, findPayer } from '../../data/invoices';
 import { sameSecret } from '../../providers/tokens';

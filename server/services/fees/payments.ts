@@ -1,6 +1,6 @@
-import { type paymentsApi, waysToPayApi } from '#models/payments.api';
-import { conflict, found } from '#models/refusal';
-import { STUDENT } from '#models/roles';
+import { type paymentsApi, waysToPayApi } from '#models/fees/payments.api';
+import { conflict, found } from '#models/base/refusal';
+import { STUDENT } from '#models/access/roles';
 import { dayTotals } from '../../data/day-totals';
 import { paymentInstructions, setPaymentInstructions } from '../../data/fee-settings';
 import { findInvoice } from '../../data/invoices';

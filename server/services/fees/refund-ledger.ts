@@ -1,5 +1,5 @@
-import type { Payment } from '#models/payment';
-import { found } from '#models/refusal';
+import type { Payment } from '#models/fees/payment';
+import { found } from '#models/base/refusal';
 import { findPayment, updatePayment } from '../../data/payments';
 import { insertRefund, updateRefund, type NewRefund, type RefundRow } from '../../data/refunds';
 import type { SystemTx } from '../context';

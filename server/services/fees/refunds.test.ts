@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from 'vitest';
-import { owedBackOf, settles } from '#models/payment';
-import { paymentsApi, refundsApi } from '#models/payments.api';
+import { owedBackOf, settles } from '#models/fees/payment';
+import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { useCardCampus, wait } from './fees.testing';
 
 const tools = useCardCampus();

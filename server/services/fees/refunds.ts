@@ -1,8 +1,8 @@
-import { allows } from '#models/invoice';
-import { formatMoney } from '#models/money';
-import { heldOf, METHOD_LABELS, owedBackOf, type Method, type Payment } from '#models/payment';
-import type { refundsApi } from '#models/payments.api';
-import { conflict, found, invalid, Refusal } from '#models/refusal';
+import { allows } from '#models/fees/invoice';
+import { formatMoney } from '#models/base/money';
+import { heldOf, METHOD_LABELS, owedBackOf, type Method, type Payment } from '#models/fees/payment';
+import type { refundsApi } from '#models/fees/payments.api';
+import { conflict, found, invalid, Refusal } from '#models/base/refusal';
 import { MINUTE } from '../../config/lifetimes';
 import { findPayment, updatePayment } from '../../data/payments';
 import { findRefund, listRefunds, refundsOf, type RefundRow } from '../../data/refunds';

@@ -1,5 +1,5 @@
-import { addDays } from '#models/days';
-import { groupBy } from '#models/group-by';
+import { addDays } from '#models/base/days';
+import { groupBy } from '#models/base/group-by';
 import { HOUR } from '../../config/lifetimes';
 import { claimReminders } from '../../data/invoices';
 import type { Job } from '../jobs';

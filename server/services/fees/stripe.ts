@@ -1,5 +1,5 @@
-import type { CardSetup } from '#models/payments.api';
-import { conflict } from '#models/refusal';
+import type { CardSetup } from '#models/fees/payments.api';
+import { conflict } from '#models/base/refusal';
 import type { Settings } from '../../config/settings';
 import { takesCards } from '../../providers/stripe/amounts';
 import { StripeClient } from '../../providers/stripe/client';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { groupsApi } from '#models/groups.api';
-import { feeRunsApi, invoicesApi } from '#models/invoices.api';
-import { notificationsApi } from '#models/notifications.api';
-import { cardsApi, paymentsApi } from '#models/payments.api';
+import { groupsApi } from '#models/people/groups.api';
+import { feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
+import { notificationsApi } from '#models/messages/notifications.api';
+import { cardsApi, paymentsApi } from '#models/fees/payments.api';
 import { bill, startCardCampus, wait } from './fees.testing';
 
 test('voiding a run spares paid, overdue and other invoices, cancels open card payments, and ends the run', async () => {

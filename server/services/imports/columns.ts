@@ -1,9 +1,9 @@
-import { course, term } from '#models/course';
-import { email, text } from '#models/fields';
-import type { SheetKind } from '#models/imports.api';
+import { course, term } from '#models/courses/course';
+import { email, text } from '#models/base/fields';
+import type { SheetKind } from '#models/imports/imports.api';
 import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
-import { addDays } from '#models/days';
+import { addDays } from '#models/base/days';
 
 const EMAIL_HEADINGS = ['email address', 'mail', 'email id', 'student email', 'college email', 'work email'];
 const TERM_HEADINGS = ['term name', 'semester', 'academic term', 'session', 'trimester'];

@@ -1,7 +1,7 @@
-import { codeKey, credits as creditsRule } from '#models/course';
-import type { Counts } from '#models/import-report';
-import { isStaff } from '#models/roles';
-import { fold } from '#models/search';
+import { codeKey, credits as creditsRule } from '#models/courses/course';
+import type { Counts } from '#models/imports/import-report';
+import { isStaff } from '#models/access/roles';
+import { fold } from '#models/base/search';
 import { quoted } from '#models/sheets/cells';
 import type { Sheet, SheetRow } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';

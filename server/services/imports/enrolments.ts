@@ -1,6 +1,6 @@
-import { codeKey } from '#models/course';
-import type { Counts } from '#models/import-report';
-import { fold } from '#models/search';
+import { codeKey } from '#models/courses/course';
+import type { Counts } from '#models/imports/import-report';
+import { fold } from '#models/base/search';
 import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Place, Sheet, SheetRow } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { importsApi, SHEET_KINDS } from '#models/imports.api';
-import { peopleApi } from '#models/people.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { importsApi, SHEET_KINDS } from '#models/imports/imports.api';
+import { peopleApi } from '#models/people/people.api';
 import { startCampus } from '../../campus.testing';
 import { workbook } from '../../providers/sheets/workbook.testing';
 import { enrolments, everyone, importFile } from './imports.testing';

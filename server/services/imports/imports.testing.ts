@@ -1,4 +1,4 @@
-import { importsApi, type ImportKind } from '#models/imports.api';
+import { importsApi, type ImportKind } from '#models/imports/imports.api';
 import type { Campus } from '../../campus.testing';
 
 /** Applies an import as the administrator, unless the input says otherwise. */

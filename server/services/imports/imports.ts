@@ -1,6 +1,6 @@
-import { type Counts, type Findings, reportOf } from '#models/import-report';
-import type { ImportKind, importsApi, RosterReport } from '#models/imports.api';
-import { ROLES } from '#models/roles';
+import { type Counts, type Findings, reportOf } from '#models/imports/import-report';
+import type { ImportKind, importsApi, RosterReport } from '#models/imports/imports.api';
+import { ROLES } from '#models/access/roles';
 import { quoted } from '#models/sheets/cells';
 import { lockName } from '../../data/locks';
 import { readSheet } from '../../providers/sheets/read-sheet';

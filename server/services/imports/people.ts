@@ -1,7 +1,7 @@
-import { text } from '#models/fields';
-import type { Counts } from '#models/import-report';
-import { type Role, ROLE_LABELS, ROLES } from '#models/roles';
-import { fold } from '#models/search';
+import { text } from '#models/base/fields';
+import type { Counts } from '#models/imports/import-report';
+import { type Role, ROLE_LABELS, ROLES } from '#models/access/roles';
+import { fold } from '#models/base/search';
 import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Place, Sheet } from '#models/sheets/sheet';
 import { inChunks } from '../../data/bulk';

@@ -1,7 +1,7 @@
-import { codeKey } from '#models/course';
-import type { Counts } from '#models/import-report';
-import type { Role } from '#models/roles';
-import { fold } from '#models/search';
+import { codeKey } from '#models/courses/course';
+import type { Counts } from '#models/imports/import-report';
+import type { Role } from '#models/access/roles';
+import { fold } from '#models/base/search';
 import { allPeople, allRows } from '../../data/imports';
 import type { Db } from '../../storage/database';
 

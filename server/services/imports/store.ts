@@ -1,4 +1,4 @@
-import { fold } from '#models/search';
+import { fold } from '#models/base/search';
 import { inChunks } from '../../data/bulk';
 import { withCourseKeys } from '../../data/courses';
 import {

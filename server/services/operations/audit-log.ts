@@ -1,8 +1,8 @@
-import { describeDetails, referencesIn } from '#models/audit-details';
-import { addDays } from '#models/days';
-import { formatMoney } from '#models/money';
-import type { auditApi } from '#models/operations.api';
-import { found } from '#models/refusal';
+import { describeDetails, referencesIn } from '#models/operations/audit-details';
+import { addDays } from '#models/base/days';
+import { formatMoney } from '#models/base/money';
+import type { auditApi } from '#models/operations/operations.api';
+import { found } from '#models/base/refusal';
 import { findAuditEntry, listAuditLog } from '../../data/audit';
 import { namesFor } from '../../data/record-names';
 import type { Handlers } from '../handlers';

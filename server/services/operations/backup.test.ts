@@ -2,10 +2,10 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, wri
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { authApi } from '#models/auth.api';
-import { filesApi } from '#models/files.api';
-import { statusApi } from '#models/operations.api';
-import { termsApi } from '#models/terms.api';
+import { authApi } from '#models/accounts/auth.api';
+import { filesApi } from '#models/files/files.api';
+import { statusApi } from '#models/operations/operations.api';
+import { termsApi } from '#models/courses/terms.api';
 import { startCampus } from '../../campus.testing';
 import type { Settings } from '../../config/settings';
 import { collegeAt } from '../../data/operations';

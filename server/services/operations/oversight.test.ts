@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
-import { authApi } from '#models/auth.api';
-import { auditApi, statusApi } from '#models/operations.api';
-import { peopleApi } from '#models/people.api';
+import { authApi } from '#models/accounts/auth.api';
+import { auditApi, statusApi } from '#models/operations/operations.api';
+import { peopleApi } from '#models/people/people.api';
 import { PASSWORD, startCampus } from '../../campus.testing';
 import { startMailStandIn } from '../../providers/stand-ins/mail';
 import { audit } from '../audit';

@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { auditApi, personExportApi } from '#models/operations.api';
+import { auditApi, personExportApi } from '#models/operations/operations.api';
 import { PERSON_HOLDINGS } from '../../data/person-holdings';
 import { tablesMadeBy } from '../../storage/blueprint';
 import { MIGRATIONS } from '../../storage/migrations';

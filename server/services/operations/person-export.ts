@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
-import type { personExportApi } from '#models/operations.api';
-import { found } from '#models/refusal';
+import type { personExportApi } from '#models/operations/operations.api';
+import { found } from '#models/base/refusal';
 import { filesToExport, readHoldings, type HeldRow } from '../../data/person-holdings';
 import { namesFor, type NameOf } from '../../data/record-names';
 import { findUser } from '../../data/users';

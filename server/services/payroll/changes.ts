@@ -1,4 +1,4 @@
-import type { Pay, Payslip } from '#models/payslip';
+import type { Pay, Payslip } from '#models/hr/payslip';
 import { lockName } from '../../data/locks';
 import { payslipsOfMonth, saveDrafts, type Draft } from '../../data/payslips';
 import { audit } from '../audit';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { institutionApi } from '#models/institution.api';
-import { payrollApi, payslipsApi } from '#models/payroll.api';
-import { peopleApi } from '#models/people.api';
+import { institutionApi } from '#models/people/institution.api';
+import { payrollApi, payslipsApi } from '#models/hr/payroll.api';
+import { peopleApi } from '#models/people/people.api';
 import { startCampus, useCampus } from '../../campus.testing';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 

@@ -1,5 +1,5 @@
-import { idsOf } from '#models/ids';
-import { payslipsApi } from '#models/payroll.api';
+import { idsOf } from '#models/base/ids';
+import { payslipsApi } from '#models/hr/payroll.api';
 import {
   isSamePay,
   payErrors,
@@ -9,10 +9,10 @@ import {
   type Pay,
   type Payslip,
   type PayTotals,
-} from '#models/payslip';
-import { counted } from '#models/plural';
-import { conflict, found, invalid } from '#models/refusal';
-import { isStaff } from '#models/roles';
+} from '#models/hr/payslip';
+import { counted } from '#models/base/plural';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { isStaff } from '#models/access/roles';
 import {
   deletePayslips,
   findPayslip,

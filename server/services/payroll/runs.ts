@@ -1,8 +1,8 @@
-import { idsOf } from '#models/ids';
-import type { payrollApi } from '#models/payroll.api';
-import { sumPay } from '#models/payslip';
-import { counted } from '#models/plural';
-import { invalid } from '#models/refusal';
+import { idsOf } from '#models/base/ids';
+import type { payrollApi } from '#models/hr/payroll.api';
+import { sumPay } from '#models/hr/payslip';
+import { counted } from '#models/base/plural';
+import { invalid } from '#models/base/refusal';
 import {
   deletePayslips,
   monthOfRunBefore,

@@ -1,6 +1,6 @@
-import { exponentOf } from '#models/currency';
-import { email } from '#models/fields';
-import { SIDES, type Side } from '#models/payslip';
+import { exponentOf } from '#models/base/currency';
+import { email } from '#models/base/fields';
+import { SIDES, type Side } from '#models/hr/payslip';
 import { foldWord, quoted } from '#models/sheets/cells';
 import type { Column } from '#models/sheets/columns';
 import { unusable, type Sheet } from '#models/sheets/sheet';

@@ -1,6 +1,6 @@
-import { groupBy } from '#models/group-by';
-import { moneyText } from '#models/money';
-import { lineKey, payOf, SIDES, sumPay, type Pay, type Payslip } from '#models/payslip';
+import { groupBy } from '#models/base/group-by';
+import { moneyText } from '#models/base/money';
+import { lineKey, payOf, SIDES, sumPay, type Pay, type Payslip } from '#models/hr/payslip';
 import type { StaffMember } from '../../data/staff';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { lineHeading } from './sheet-columns';

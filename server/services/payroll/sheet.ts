@@ -1,9 +1,9 @@
-import { exponentOf } from '#models/currency';
-import { groupBy } from '#models/group-by';
-import { reportOf, type ImportReport } from '#models/import-report';
-import { formatMoney, type AmountLine } from '#models/money';
-import { givenPay, isSamePay, payErrors, payOf, SIDES, type Pay, type Payslip, type Side } from '#models/payslip';
-import { fieldErrors } from '#models/refusal';
+import { exponentOf } from '#models/base/currency';
+import { groupBy } from '#models/base/group-by';
+import { reportOf, type ImportReport } from '#models/imports/import-report';
+import { formatMoney, type AmountLine } from '#models/base/money';
+import { givenPay, isSamePay, payErrors, payOf, SIDES, type Pay, type Payslip, type Side } from '#models/hr/payslip';
+import { fieldErrors } from '#models/base/refusal';
 import { quoted } from '#models/sheets/cells';
 import { scaled } from '#models/sheets/decimals';
 import type { SheetRow } from '#models/sheets/sheet';

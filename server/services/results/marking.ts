@@ -1,8 +1,8 @@
-import { paperLabel } from '#models/exam';
-import { markOf, type Mark } from '#models/mark';
-import type { GridRow, MarkedPaper } from '#models/marks.api';
-import { counted } from '#models/plural';
-import { conflict, found } from '#models/refusal';
+import { paperLabel } from '#models/exams/exam';
+import { markOf, type Mark } from '#models/results/mark';
+import type { GridRow, MarkedPaper } from '#models/results/marks.api';
+import { counted } from '#models/base/plural';
+import { conflict, found } from '#models/base/refusal';
 import { lockRow, shareRow } from '../../data/locks';
 import { findTaughtPaper, type TaughtPaper } from '../../data/marked-papers';
 import { writeMarks } from '../../data/marks';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { enrolmentsApi } from '#models/courses.api';
-import { papersApi } from '#models/exams.api';
-import { markOf, type Mark } from '#models/mark';
-import { marksApi } from '#models/marks.api';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { papersApi } from '#models/exams/exams.api';
+import { markOf, type Mark } from '#models/results/mark';
+import { marksApi } from '#models/results/marks.api';
 import { useCampus } from '../../campus.testing';
 import { workbook } from '../../providers/sheets/workbook.testing';
 import { examWith } from '../exams/exams.testing';

@@ -1,7 +1,7 @@
-import { paperLabel } from '#models/exam';
-import { describeMark, fieldsOf, markOf, markProblem, type Mark } from '#models/mark';
-import type { GridRow, MarkChange, MarkOutcome, marksApi } from '#models/marks.api';
-import { found, invalid } from '#models/refusal';
+import { paperLabel } from '#models/exams/exam';
+import { describeMark, fieldsOf, markOf, markProblem, type Mark } from '#models/results/mark';
+import type { GridRow, MarkChange, MarkOutcome, marksApi } from '#models/results/marks.api';
+import { found, invalid } from '#models/base/refusal';
 import { withDistributions } from '../../data/distributions';
 import { findTaughtPaper, listMarkedPapers } from '../../data/marked-papers';
 import { candidatesAmong, sheetRows } from '../../data/marks';

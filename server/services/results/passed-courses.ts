@@ -1,7 +1,7 @@
-import { attemptsOf, countingAttempts } from '#models/academic-record';
-import { codeKey } from '#models/course';
-import { isPass } from '#models/grades';
-import { groupBy } from '#models/group-by';
+import { attemptsOf, countingAttempts } from '#models/results/academic-record';
+import { codeKey } from '#models/courses/course';
+import { isPass } from '#models/results/grades';
+import { groupBy } from '#models/base/group-by';
 import { inChunks } from '../../data/bulk';
 import { courseKeys, resultsInCourses } from '../../data/results';
 import type { Db } from '../../storage/database';

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { examsApi } from '#models/exams.api';
-import { notificationsApi } from '#models/notifications.api';
+import { examsApi } from '#models/exams/exams.api';
+import { notificationsApi } from '#models/messages/notifications.api';
 import { startCampus } from '../../campus.testing';
 import { startFcmStandIn } from '../../providers/stand-ins/fcm';
 import { examWith } from '../exams/exams.testing';

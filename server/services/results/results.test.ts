@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { pathFields, type Route } from '#models/contract';
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { documentsApi } from '#models/documents.api';
-import { examsApi } from '#models/exams.api';
-import { BANDS } from '#models/grades';
-import { marksApi } from '#models/marks.api';
-import { publishingApi, resultsApi, revisionsApi } from '#models/results.api';
+import { pathFields, type Route } from '#models/base/contract';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { documentsApi } from '#models/documents/documents.api';
+import { examsApi } from '#models/exams/exams.api';
+import { BANDS } from '#models/results/grades';
+import { marksApi } from '#models/results/marks.api';
+import { publishingApi, resultsApi, revisionsApi } from '#models/results/results.api';
 import { useCampus } from '../../campus.testing';
 import { PAPERS_AT_A_TIME } from '../../data/marked-papers';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';

@@ -1,7 +1,7 @@
-import type { Input } from '#models/contract';
-import { examsApi } from '#models/exams.api';
-import type { Mark } from '#models/mark';
-import { marksApi } from '#models/marks.api';
+import type { Input } from '#models/base/contract';
+import { examsApi } from '#models/exams/exams.api';
+import type { Mark } from '#models/results/mark';
+import { marksApi } from '#models/results/marks.api';
 import type { Campus } from '../../campus.testing';
 import type { Person } from '../demo/stage';
 import { examWith } from '../exams/exams.testing';

@@ -1,9 +1,9 @@
-import { attemptsOf, countingAttempts, examsOf } from '#models/academic-record';
-import { pooledDistribution } from '#models/distribution';
-import { paperTitle } from '#models/exam';
-import { gpaOf, GRADES } from '#models/grades';
-import type { Result } from '#models/result';
-import type { PaperFigures, ResultList, resultsApi } from '#models/results.api';
+import { attemptsOf, countingAttempts, examsOf } from '#models/results/academic-record';
+import { pooledDistribution } from '#models/results/distribution';
+import { paperTitle } from '#models/exams/exam';
+import { gpaOf, GRADES } from '#models/results/grades';
+import type { Result } from '#models/results/result';
+import type { PaperFigures, ResultList, resultsApi } from '#models/results/results.api';
 import { withDistributions } from '../../data/distributions';
 import { allPapers } from '../../data/marked-papers';
 import { pageFrom, wholeList } from '../../data/paging';

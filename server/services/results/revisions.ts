@@ -1,10 +1,10 @@
-import { classAverageOf } from '#models/distribution';
-import { paperLabel } from '#models/exam';
-import { describeMark, markOf, markProblem } from '#models/mark';
-import { conflict, found, invalid } from '#models/refusal';
-import type { PaperHeading, Result } from '#models/result';
-import type { revisionsApi } from '#models/results.api';
-import { ADMIN } from '#models/roles';
+import { classAverageOf } from '#models/results/distribution';
+import { paperLabel } from '#models/exams/exam';
+import { describeMark, markOf, markProblem } from '#models/results/mark';
+import { conflict, found, invalid } from '#models/base/refusal';
+import type { PaperHeading, Result } from '#models/results/result';
+import type { revisionsApi } from '#models/results/results.api';
+import { ADMIN } from '#models/access/roles';
 import { withDistributions } from '../../data/distributions';
 import { lockRow } from '../../data/locks';
 import { findTaughtPaper } from '../../data/marked-papers';

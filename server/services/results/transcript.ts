@@ -1,9 +1,9 @@
-import { recordOf, type AcademicRecord } from '#models/academic-record';
-import type { Statement } from '#models/document';
-import { describeGpa, GRADE_TABLE, GRADES } from '#models/grades';
-import { conflict, found, invalid } from '#models/refusal';
-import type { resultsApi } from '#models/results.api';
-import type { User } from '#models/user';
+import { recordOf, type AcademicRecord } from '#models/results/academic-record';
+import type { Statement } from '#models/documents/document';
+import { describeGpa, GRADE_TABLE, GRADES } from '#models/results/grades';
+import { conflict, found, invalid } from '#models/base/refusal';
+import type { resultsApi } from '#models/results/results.api';
+import type { User } from '#models/people/user';
 import type { Subject } from '../../data/documents';
 import { publishedResults } from '../../data/results';
 import { findUser } from '../../data/users';

@@ -1,8 +1,8 @@
-import type { calendarApi } from '#models/calendar.api';
-import { addDays } from '#models/days';
-import { paperEnd, paperLabel } from '#models/exam';
-import { found } from '#models/refusal';
-import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable';
+import type { calendarApi } from '#models/timetable/calendar.api';
+import { addDays } from '#models/base/days';
+import { paperEnd, paperLabel } from '#models/exams/exam';
+import { found } from '#models/base/refusal';
+import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable/timetable';
 import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/calendar-feeds';
 import { papersBetween } from '../../data/exam-schedule';
 import { asMember, type Viewer } from '../../data/scopes';

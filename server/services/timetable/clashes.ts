@@ -1,5 +1,5 @@
-import { fold } from '#models/search';
-import type { Clash, ScheduledClass } from '#models/timetable';
+import { fold } from '#models/base/search';
+import type { Clash, ScheduledClass } from '#models/timetable/timetable';
 import { listClassesDuring } from '../../data/sessions';
 import { peopleByCourse, type CoursePeople } from '../../data/shared-people';
 import type { SystemContext } from '../context';

@@ -1,10 +1,10 @@
-import { covers } from '#models/days';
-import { idsOf } from '#models/ids';
-import { found } from '#models/refusal';
-import { ROLES } from '#models/roles';
-import { searchFor } from '#models/search';
-import type { Holiday } from '#models/timetable';
-import type { holidaysApi } from '#models/timetable.api';
+import { covers } from '#models/base/days';
+import { idsOf } from '#models/base/ids';
+import { found } from '#models/base/refusal';
+import { ROLES } from '#models/access/roles';
+import { searchFor } from '#models/base/search';
+import type { Holiday } from '#models/timetable/timetable';
+import type { holidaysApi } from '#models/timetable/timetable.api';
 import { deleteHoliday, insertHoliday, listHolidays } from '../../data/holidays';
 import { pageFrom } from '../../data/paging';
 import { listPatterns } from '../../data/patterns';

@@ -1,7 +1,7 @@
-import { sharesADay, WEEKDAYS } from '#models/days';
-import { groupBy } from '#models/group-by';
-import { counted, listed } from '#models/plural';
-import type { Pattern } from '#models/timetable';
+import { sharesADay, WEEKDAYS } from '#models/base/days';
+import { groupBy } from '#models/base/group-by';
+import { counted, listed } from '#models/base/plural';
+import type { Pattern } from '#models/timetable/timetable';
 import { inChunks } from '../../data/bulk';
 import { peopleByCourse } from '../../data/shared-people';
 import type { SystemContext } from '../context';

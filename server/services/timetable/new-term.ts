@@ -1,8 +1,8 @@
-import { groupBy } from '#models/group-by';
-import type { newTermApi } from '#models/new-term.api';
-import { counted } from '#models/plural';
-import { found } from '#models/refusal';
-import { carriedOver } from '#models/timetable';
+import { groupBy } from '#models/base/group-by';
+import type { newTermApi } from '#models/timetable/new-term.api';
+import { counted } from '#models/base/plural';
+import { found } from '#models/base/refusal';
+import { carriedOver } from '#models/timetable/timetable';
 import { lockRow } from '../../data/locks';
 import { insertPatterns, listPatterns } from '../../data/patterns';
 import { copyCourses, copyFaculty, copyMaterials, listTermCourses } from '../../data/term-courses';

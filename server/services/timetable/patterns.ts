@@ -1,8 +1,8 @@
-import type { Reply } from '#models/contract';
-import { idsOf } from '#models/ids';
-import { found, invalid } from '#models/refusal';
-import { describeWeekly, sameWeeklySlot, type Pattern } from '#models/timetable';
-import { patternsApi } from '#models/timetable.api';
+import type { Reply } from '#models/base/contract';
+import { idsOf } from '#models/base/ids';
+import { found, invalid } from '#models/base/refusal';
+import { describeWeekly, sameWeeklySlot, type Pattern } from '#models/timetable/timetable';
+import { patternsApi } from '#models/timetable/timetable.api';
 import { findCourse, findOwnCourse } from '../../data/courses';
 import { lockRow } from '../../data/locks';
 import { wholeList } from '../../data/paging';

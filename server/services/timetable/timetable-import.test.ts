@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { coursesApi } from '#models/courses.api';
-import { patternsApi } from '#models/timetable.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { patternsApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
 import { taughtCourse } from './timetable.testing';
 

@@ -1,10 +1,10 @@
-import { groupBy } from '#models/group-by';
-import { idsOf } from '#models/ids';
-import { reportOf, type ImportReport } from '#models/import-report';
-import { LIMITS } from '#models/limits';
-import { ROLES } from '#models/roles';
-import { sameWeeklySlot, type Pattern } from '#models/timetable';
-import type { patternsApi } from '#models/timetable.api';
+import { groupBy } from '#models/base/group-by';
+import { idsOf } from '#models/base/ids';
+import { reportOf, type ImportReport } from '#models/imports/import-report';
+import { LIMITS } from '#models/base/limits';
+import { ROLES } from '#models/access/roles';
+import { sameWeeklySlot, type Pattern } from '#models/timetable/timetable';
+import type { patternsApi } from '#models/timetable/timetable.api';
 import { lockName } from '../../data/locks';
 import { insertPatterns, listPatterns } from '../../data/patterns';
 import { listTermCourses } from '../../data/term-courses';

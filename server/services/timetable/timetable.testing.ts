@@ -1,4 +1,4 @@
-import { timetableApi } from '#models/timetable.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import type { useCampus } from '../../campus.testing';
 
 export async function taughtCourse(campus: ReturnType<typeof useCampus>, details = {}) {

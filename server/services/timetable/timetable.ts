@@ -1,9 +1,9 @@
-import type { Reply } from '#models/contract';
-import { addDays, mondayOf, sharesADay } from '#models/days';
-import { conflict, found } from '#models/refusal';
-import { searchFor } from '#models/search';
-import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable';
-import { timetableApi } from '#models/timetable.api';
+import type { Reply } from '#models/base/contract';
+import { addDays, mondayOf, sharesADay } from '#models/base/days';
+import { conflict, found } from '#models/base/refusal';
+import { searchFor } from '#models/base/search';
+import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/timetable/timetable';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { findCourse, findOwnCourse } from '../../data/courses';
 import { listHolidays } from '../../data/holidays';
 import { lockRow } from '../../data/locks';

@@ -1,9 +1,9 @@
-import type { Term } from '#models/course';
-import { addDays, daysBetween, type DateSpan } from '#models/days';
-import { groupBy } from '#models/group-by';
-import { idsOf } from '#models/ids';
-import { invalid } from '#models/refusal';
-import { describeWeekly, LONGEST_SPAN_DAYS, meetingDays, type Pattern, type Weekly } from '#models/timetable';
+import type { Term } from '#models/courses/course';
+import { addDays, daysBetween, type DateSpan } from '#models/base/days';
+import { groupBy } from '#models/base/group-by';
+import { idsOf } from '#models/base/ids';
+import { invalid } from '#models/base/refusal';
+import { describeWeekly, LONGEST_SPAN_DAYS, meetingDays, type Pattern, type Weekly } from '#models/timetable/timetable';
 import { inChunks } from '../../data/bulk';
 import { listHolidays } from '../../data/holidays';
 import { listPatterns, updatePatterns } from '../../data/patterns';

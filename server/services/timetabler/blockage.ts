@@ -1,7 +1,7 @@
-import { paperLabel, studentLabel } from '#models/exam';
-import { counted } from '#models/plural';
-import type { Blockage } from '#models/timetabler.api';
-import type { Obstacles } from '#models/timetabler/obstacles';
+import { paperLabel, studentLabel } from '#models/exams/exam';
+import { counted } from '#models/base/plural';
+import type { Blockage } from '#models/exams/timetabler.api';
+import type { Obstacles } from '#models/exams/timetabler/obstacles';
 import { TIMETABLER } from '../../config/timetabler';
 import { namedStudents } from '../../data/sitters';
 import type { Db } from '../../storage/database';

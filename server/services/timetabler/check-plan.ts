@@ -1,9 +1,9 @@
-import { describeDuration, paperLabel, type Paper } from '#models/exam';
-import type { ExamPlan } from '#models/exam-plan';
-import { mapById } from '#models/ids';
-import { counted } from '#models/plural';
-import { conflict, invalid } from '#models/refusal';
-import { sumOf } from '#models/sum';
+import { describeDuration, paperLabel, type Paper } from '#models/exams/exam';
+import type { ExamPlan } from '#models/exams/exam-plan';
+import { mapById } from '#models/base/ids';
+import { counted } from '#models/base/plural';
+import { conflict, invalid } from '#models/base/refusal';
+import { sumOf } from '#models/base/sum';
 import { TIMETABLER } from '../../config/timetabler';
 import { secondsBetween } from '../time';
 import type { Situation } from './situation';

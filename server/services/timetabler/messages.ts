@@ -1,6 +1,6 @@
-import type { Replica } from '#models/timetabler/population';
-import type { Timetable, TimetableProblem } from '#models/timetabler/problem';
-import type { Solution } from '#models/timetabler/solve';
+import type { Replica } from '#models/exams/timetabler/population';
+import type { Timetable, TimetableProblem } from '#models/exams/timetabler/problem';
+import type { Solution } from '#models/exams/timetabler/solve';
 
 export interface SearchOrder {
   problem: TimetableProblem;

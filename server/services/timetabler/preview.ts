@@ -1,8 +1,8 @@
-import type { Exam, Paper } from '#models/exam';
-import { counted } from '#models/plural';
-import { conflict } from '#models/refusal';
-import { sumOf } from '#models/sum';
-import type { Preview } from '#models/timetabler.api';
+import type { Exam, Paper } from '#models/exams/exam';
+import { counted } from '#models/base/plural';
+import { conflict } from '#models/base/refusal';
+import { sumOf } from '#models/base/sum';
+import type { Preview } from '#models/exams/timetabler.api';
 import type { Placements, StoredRun } from '../../data/timetabler-runs';
 import type { SystemContext } from '../context';
 import { findPaperClashes } from '../exams/clashes';

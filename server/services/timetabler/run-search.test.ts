@@ -1,7 +1,7 @@
 import { assert, expect, test } from 'vitest';
-import { proximityByIndex } from '#models/timetabler/problem';
-import { planted } from '#models/timetabler/problems.testing';
-import { review } from '#models/timetabler/review';
+import { proximityByIndex } from '#models/exams/timetabler/problem';
+import { planted } from '#models/exams/timetabler/problems.testing';
+import { review } from '#models/exams/timetabler/review';
 import { runSearch, type SearchProgress } from './run-search';
 
 const { problem } = planted({

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
-import { checkProblem, type Timetable, type TimetableProblem } from '#models/timetabler/problem';
-import type { Solution } from '#models/timetabler/solve';
+import { checkProblem, type Timetable, type TimetableProblem } from '#models/exams/timetabler/problem';
+import type { Solution } from '#models/exams/timetabler/solve';
 import { startWorker } from '../../providers/worker-threads';
 import type { SearchMessage, SearchOrder } from './messages';
 

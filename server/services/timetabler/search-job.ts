@@ -1,6 +1,6 @@
-import { found } from '#models/refusal';
-import { ADMIN } from '#models/roles';
-import type { Tag } from '#models/tags';
+import { found } from '#models/base/refusal';
+import { ADMIN } from '#models/access/roles';
+import type { Tag } from '#models/base/tags';
 import { TIMETABLER } from '../../config/timetabler';
 import { findExam } from '../../data/exams';
 import { findRun, updateRun, type RunChanges, type StoredRun } from '../../data/timetabler-runs';

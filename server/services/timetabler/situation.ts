@@ -1,5 +1,5 @@
-import { daysBetween, MINUTE_MS } from '#models/days';
-import { overlappingPairs, type Exam, type Paper } from '#models/exam';
+import { daysBetween, MINUTE_MS } from '#models/base/days';
+import { overlappingPairs, type Exam, type Paper } from '#models/exams/exam';
 import {
   crowdingOf,
   proximityOf,
@@ -8,8 +8,8 @@ import {
   type ExamPlan,
   type Period,
   type Slot,
-} from '#models/exam-plan';
-import type { TimetableProblem } from '#models/timetabler/problem';
+} from '#models/exams/exam-plan';
+import type { TimetableProblem } from '#models/exams/timetabler/problem';
 import { papersOf } from '../../data/papers';
 import type { Sitters } from '../../data/sitters';
 import type { SystemContext } from '../context';

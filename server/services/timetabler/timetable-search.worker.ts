@@ -1,6 +1,6 @@
 import { parentPort, receiveMessageOnPort, workerData } from 'node:worker_threads';
-import type { Replica } from '#models/timetabler/population';
-import { solve } from '#models/timetabler/solve';
+import type { Replica } from '#models/exams/timetabler/population';
+import { solve } from '#models/exams/timetabler/solve';
 import type { SearchMessage, SearchOrder } from './messages';
 
 if (!parentPort) throw new Error('The timetable search runs only as a worker thread.');

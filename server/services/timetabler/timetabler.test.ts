@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi, papersApi } from '#models/exams.api';
-import { timetablerApi as api } from '#models/timetabler.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi, papersApi } from '#models/exams/exams.api';
+import { timetablerApi as api } from '#models/exams/timetabler.api';
 import { useCampus } from '../../campus.testing';
 import { examWith } from '../exams/exams.testing';
 

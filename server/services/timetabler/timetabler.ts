@@ -1,8 +1,8 @@
-import { isBeingPlanned, type Exam } from '#models/exam';
-import { counted } from '#models/plural';
-import { conflict, found, invalid } from '#models/refusal';
-import { ROLES } from '#models/roles';
-import type { timetablerApi } from '#models/timetabler.api';
+import { isBeingPlanned, type Exam } from '#models/exams/exam';
+import { counted } from '#models/base/plural';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { ROLES } from '#models/access/roles';
+import type { timetablerApi } from '#models/exams/timetabler.api';
 import { findExam } from '../../data/exams';
 import { findPaper, setPaperDates } from '../../data/papers';
 import { findRun, replaceRun, updateRun } from '../../data/timetabler-runs';

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
-import type { Tally } from '#models/attendance';
-import type { AttendanceMark } from '#models/attendance-marks';
+import type { Tally } from '#models/attendance/attendance';
+import type { AttendanceMark } from '#models/attendance/attendance-marks';
 
 type MarkRow = AttendanceMark & { sessionId: string; studentId: string };
 

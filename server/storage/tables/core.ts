@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
-import type { AuditKind } from '#models/audit';
-import type { Accent } from '#models/institution';
-import type { Topic } from '#models/topics';
+import type { AuditKind } from '#models/operations/audit';
+import type { Accent } from '#models/people/institution';
+import type { Topic } from '#models/messages/topics';
 
 export interface CoreTables {
   migrations: { name: string };

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
-import type { DocumentKind } from '#models/document';
-import type { ExamStatus, FormStatus } from '#models/exam';
+import type { DocumentKind } from '#models/documents/document';
+import type { ExamStatus, FormStatus } from '#models/exams/exam';
 
 export interface ExamsTables {
   exams: {

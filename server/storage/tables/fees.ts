@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
-import type { InvoiceState, Series } from '#models/invoice';
-import type { Payment, Refund } from '#models/payment';
+import type { InvoiceState, Series } from '#models/fees/invoice';
+import type { Payment, Refund } from '#models/fees/payment';
 
 export interface FeesTables {
   /** Rows, not sequences: a rolled-back transaction gives its numbers back. */

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
-import type { LeaveStatus, LeaveType } from '#models/leave-request';
-import type { Stage } from '#models/recruitment';
+import type { LeaveStatus, LeaveType } from '#models/hr/leave-request';
+import type { Stage } from '#models/hr/recruitment';
 
 export interface HrTables {
   leaveRequests: {

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
-import type { Audience } from '#models/announcement';
-import type { Platform } from '#models/notifications.api';
-import type { Role } from '#models/roles';
+import type { Audience } from '#models/messages/announcement';
+import type { Platform } from '#models/messages/notifications.api';
+import type { Role } from '#models/access/roles';
 
 export interface MessagesTables {
   announcements: {

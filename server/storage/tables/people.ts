@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 
 export interface PeopleTables {
   departments: { id: Generated<string>; name: string; search: string };

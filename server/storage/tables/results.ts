@@ -1,9 +1,9 @@
 import type { Generated } from 'kysely';
-import type { MarkCode } from '#models/mark';
-import type { ReEvaluationStatus } from '#models/result';
+import type { MarkCode } from '#models/results/mark';
+import type { ReEvaluationStatus } from '#models/results/result';
 
 export interface ResultsTables {
-  /** A blank has no row. Grades are never stored: `src/models/grades.ts` derives them. */
+  /** A blank has no row. Grades are never stored: `src/models/results/grades.ts` derives them. */
   marks: {
     paperId: string;
     studentId: string;

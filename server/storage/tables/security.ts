@@ -1,4 +1,4 @@
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 
 export interface SecurityTables {
   twoSteps: {

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { Run } from '#models/timetabler.api';
+import type { Run } from '#models/exams/timetabler.api';
 
 export interface TimetablerTables {
   /** Each exam's latest search. Every text but `state` is JSON. */

@@ -1,4 +1,4 @@
-import type { DecimalMark } from '../money';
+import type { DecimalMark } from '../base/money';
 import { type Cell, cellText, damageIn, foldWord, quoted, readCode, type Reading, Unreadable } from './cells';
 import type { Column } from './columns';
 import { type DateOrder, dateOrderOf, readDate, readTime } from './dates';

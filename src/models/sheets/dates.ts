@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, WEEKDAYS } from '../days';
+import { DAY_MS, MINUTE_MS, WEEKDAYS } from '../base/days';
 import { quoted, type Reading, Unreadable } from './cells';
 
 export type DateOrder = 'day first' | 'month first';

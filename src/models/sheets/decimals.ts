@@ -1,5 +1,5 @@
-import { CURRENCIES } from '../currency';
-import { type DecimalMark, plainDecimal } from '../money';
+import { CURRENCIES } from '../base/currency';
+import { type DecimalMark, plainDecimal } from '../base/money';
 import { quoted, type Reading, Unreadable } from './cells';
 
 export interface NumberStyle {

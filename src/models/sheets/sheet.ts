@@ -1,5 +1,5 @@
-import type { Findings, Problem } from '../import-report';
-import { invalid, type Refusal, tooLarge } from '../refusal';
+import type { Findings, Problem } from '../imports/import-report';
+import { invalid, type Refusal, tooLarge } from '../base/refusal';
 import type { Cell } from './cells';
 
 /** The cells of a CSV file or a worksheet. `rows[0]` is row 1. */

@@ -1,4 +1,4 @@
-import { MOST_PROBLEMS } from '../import-report';
+import { MOST_PROBLEMS } from '../imports/import-report';
 import { CellReader } from './cell-reader';
 import { type Cell, cellText, foldWord, quoted, Unreadable } from './cells';
 import { type Column, columnLetters, type Columns, type Header } from './columns';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
-import { mayEdit, type Announcement } from '#models/announcement';
-import { announcementsApi } from '#models/announcements.api';
-import { isStaff } from '#models/roles';
+import { mayEdit, type Announcement } from '#models/messages/announcement';
+import { announcementsApi } from '#models/messages/announcements.api';
+import { isStaff } from '#models/access/roles';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';

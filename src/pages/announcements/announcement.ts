@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router } from '@angular/router';
-import { announcementsApi } from '#models/announcements.api';
+import { announcementsApi } from '#models/messages/announcements.api';
 import { query } from '../../data/query';
 import { Page } from '../shared/page';
 import { State } from '../shared/state';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { Router } from '@angular/router';
 import { add } from 'ionicons/icons';
-import type { Announcement } from '#models/announcement';
-import { announcementsApi } from '#models/announcements.api';
+import type { Announcement } from '#models/messages/announcement';
+import { announcementsApi } from '#models/messages/announcements.api';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { FORMAT_PIPES } from '../shared/format-pipes';

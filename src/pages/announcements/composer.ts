@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { recipientsOf, ROLE_AUDIENCES, type Announcement, type Audience } from '#models/announcement';
-import { announcementsApi } from '#models/announcements.api';
-import { counted } from '#models/plural';
+import { recipientsOf, ROLE_AUDIENCES, type Announcement, type Audience } from '#models/messages/announcement';
+import { announcementsApi } from '#models/messages/announcements.api';
+import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Field } from '../shared/field';
 import { optionsOf } from '../shared/field-types';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import type { Assignment } from '#models/assignment';
-import { assignmentsApi } from '#models/assignments.api';
-import { sum } from '#models/sum';
+import type { Assignment } from '#models/coursework/assignment';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { sum } from '#models/base/sum';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { AssignmentForm } from '../shared/assignment-form';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { Assignment } from '#models/assignment';
-import { assignmentsApi } from '#models/assignments.api';
-import { searchFor } from '#models/search';
+import type { Assignment } from '#models/coursework/assignment';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { searchFor } from '#models/base/search';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
 import { ActionMenu } from '../shared/action-menu';

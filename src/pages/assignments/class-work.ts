@@ -1,7 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
-import type { StudentWork } from '#models/assignment';
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
-import type { Page } from '#models/fields';
+import type { StudentWork } from '#models/coursework/assignment';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
+import type { Page } from '#models/base/fields';
 import { Outbox } from '../../data/outbox';
 import { query, type Query } from '../../data/query';
 

@@ -11,8 +11,8 @@ import {
   output,
   untracked,
 } from '@angular/core';
-import { marksProblem, type Assignment, type StudentWork, type Submission } from '#models/assignment';
-import { submissionsApi } from '#models/assignments.api';
+import { marksProblem, type Assignment, type StudentWork, type Submission } from '#models/coursework/assignment';
+import { submissionsApi } from '#models/coursework/assignments.api';
 import { Outbox, type SendOptions } from '../../data/outbox';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';

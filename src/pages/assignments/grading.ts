@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { NavController } from '@ionic/angular/nav-controller';
 import { chevronBack, chevronForward } from 'ionicons/icons';
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { query } from '../../data/query';
 import { Empty } from '../shared/empty';
 import { Page } from '../shared/page';

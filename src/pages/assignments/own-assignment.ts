@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';

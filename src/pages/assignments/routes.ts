@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ROLES, STAFF, STUDENT } from '#models/roles';
+import { ROLES, STAFF, STUDENT } from '#models/access/roles';
 import { screen } from '../shared/screen';
 
 export const assignmentsRoutes: Routes = [

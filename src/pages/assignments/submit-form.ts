@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
-import { isLate, type Assignment } from '#models/assignment';
-import { submissionsApi } from '#models/assignments.api';
+import { isLate, type Assignment } from '#models/coursework/assignment';
+import { submissionsApi } from '#models/coursework/assignments.api';
 import { Clock } from '../../data/clock';
 import { Drafts } from '../../data/drafts';
 import { Outbox, type SendOptions } from '../../data/outbox';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal } from '@angular/core';
-import { STATUS_LABELS } from '#models/attendance';
-import { checkInApi, CODE_SECONDS } from '#models/check-in.api';
-import { counted } from '#models/plural';
+import { STATUS_LABELS } from '#models/attendance/attendance';
+import { checkInApi, CODE_SECONDS } from '#models/attendance/check-in.api';
+import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Dialog } from '../shared/dialog';
 import { Feedback } from '../shared/feedback';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, effect, signal, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { checkInApi, CODE_DIGITS } from '#models/check-in.api';
-import type { Reply } from '#models/contract';
+import { checkInApi, CODE_DIGITS } from '#models/attendance/check-in.api';
+import type { Reply } from '#models/base/contract';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { FORMAT_PIPES } from '../shared/format-pipes';

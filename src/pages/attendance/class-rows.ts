@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { ClassTime } from '#models/attendance-book';
-import { registerApi } from '#models/attendance.api';
+import type { ClassTime } from '#models/attendance/attendance-book';
+import { registerApi } from '#models/attendance/attendance.api';
 import { Outbox } from '../../data/outbox';
 import { Formats } from '../../services/formats';
 import { FORMAT_PIPES } from '../shared/format-pipes';

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
-import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance';
-import { standingIn, takenIn, UNMARKED } from '#models/attendance-book';
-import { registerApi } from '#models/attendance.api';
+import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { standingIn, takenIn, UNMARKED } from '#models/attendance/attendance-book';
+import { registerApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';

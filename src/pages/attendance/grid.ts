@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { STATUS_LABELS, THRESHOLD_PERCENT, type Standing } from '#models/attendance';
-import { statusIn, takenIn, type Book, type BookStudent } from '#models/attendance-book';
+import { STATUS_LABELS, THRESHOLD_PERCENT, type Standing } from '#models/attendance/attendance';
+import { statusIn, takenIn, type Book, type BookStudent } from '#models/attendance/attendance-book';
 import { Empty } from '../shared/empty';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { SearchBox } from '../shared/search-box';

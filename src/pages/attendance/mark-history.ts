@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { standingIn, type Book, type BookStudent, type ClassTime } from '#models/attendance-book';
-import type { Standing } from '#models/attendance';
-import type { Source } from '#models/attendance-marks';
-import { registerApi } from '#models/attendance.api';
+import { standingIn, type Book, type BookStudent, type ClassTime } from '#models/attendance/attendance-book';
+import type { Standing } from '#models/attendance/attendance';
+import type { Source } from '#models/attendance/attendance-marks';
+import { registerApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import { Dialog } from '../shared/dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { THRESHOLD_PERCENT } from '#models/attendance';
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { termsApi } from '#models/terms.api';
+import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { termsApi } from '#models/courses/terms.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { attendanceApi } from '#models/attendance.api';
+import { attendanceApi } from '#models/attendance/attendance.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Empty } from '../shared/empty';

@@ -1,9 +1,9 @@
 import { computed, effect, inject, signal, untracked, type Signal } from '@angular/core';
-import { tallyOf, type Status } from '#models/attendance';
-import { isOnRegister, statusIn } from '#models/attendance-book';
-import { registerApi } from '#models/attendance.api';
-import { idsOf } from '#models/ids';
-import { LIMITS } from '#models/limits';
+import { tallyOf, type Status } from '#models/attendance/attendance';
+import { isOnRegister, statusIn } from '#models/attendance/attendance-book';
+import { registerApi } from '#models/attendance/attendance.api';
+import { idsOf } from '#models/base/ids';
+import { LIMITS } from '#models/base/limits';
 import { Drafts } from '../../data/drafts';
 import { Outbox, type Pending } from '../../data/outbox';
 import { query } from '../../data/query';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
-import { STATUS_LABELS, STATUSES, type Standing, type Status } from '#models/attendance';
-import type { BookStudent } from '#models/attendance-book';
+import { STATUS_LABELS, STATUSES, type Standing, type Status } from '#models/attendance/attendance';
+import type { BookStudent } from '#models/attendance/attendance-book';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Stamp } from '../shared/stamp';
 import { toneColour } from '../shared/tone';

@@ -12,8 +12,8 @@ import {
   type ElementRef,
 } from '@angular/core';
 import { qrCodeOutline } from 'ionicons/icons';
-import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance';
-import { standingIn, type BookStudent } from '#models/attendance-book';
+import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance/attendance';
+import { standingIn, type BookStudent } from '#models/attendance/attendance-book';
 import { Formats } from '../../services/formats';
 import { UserPreferences } from '../../services/preferences';
 import type { Action } from '../shared/action';

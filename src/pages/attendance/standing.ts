@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance';
-import type { attendanceApi } from '#models/attendance.api';
+import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import type { attendanceApi } from '#models/attendance/attendance.api';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import type { ItemOf } from '../shared/list';
 import { Meter } from '../shared/meter';

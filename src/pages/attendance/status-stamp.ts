@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { STATUS_LABELS, type Status } from '#models/attendance';
+import { STATUS_LABELS, type Status } from '#models/attendance/attendance';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';
 

@@ -1,5 +1,5 @@
-import type { BookStudent } from '#models/attendance-book';
-import { fold, matchesWords, searchWords } from '#models/search';
+import type { BookStudent } from '#models/attendance/attendance-book';
+import { fold, matchesWords, searchWords } from '#models/base/search';
 
 const folded = new WeakMap<BookStudent, string>();
 

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { qrCodeOutline } from 'ionicons/icons';
-import { THRESHOLD_PERCENT } from '#models/attendance';
-import { attendanceApi } from '#models/attendance.api';
+import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { attendanceApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { Empty } from '../shared/empty';

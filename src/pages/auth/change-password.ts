@@ -1,6 +1,6 @@
 import { Component, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { authApi } from '#models/auth.api';
+import { authApi } from '#models/accounts/auth.api';
 import { Api } from '../../data/api';
 import { Session } from '../../services/session';
 import { Field } from '../shared/field';

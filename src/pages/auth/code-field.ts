@@ -1,5 +1,5 @@
 import { afterRenderEffect, Component, ElementRef, inject, signal } from '@angular/core';
-import { Refusal } from '#models/refusal';
+import { Refusal } from '#models/base/refusal';
 import { Field } from '../shared/field';
 import { FormHost } from '../shared/form-binding';
 

@@ -1,8 +1,8 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import * as z from 'zod/mini';
-import { authApi } from '#models/auth.api';
-import { collegeAddress } from '#models/college-address';
+import { authApi } from '#models/accounts/auth.api';
+import { collegeAddress } from '#models/accounts/college-address';
 import { College } from '../../services/college';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';

@@ -1,6 +1,6 @@
 import { Component, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { authApi } from '#models/auth.api';
+import { authApi } from '#models/accounts/auth.api';
 import { Field } from '../shared/field';
 import { RouteFormView } from '../shared/form';
 import { Notice } from '../shared/notice';

@@ -1,6 +1,6 @@
 import { Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { authApi } from '#models/auth.api';
+import { authApi } from '#models/accounts/auth.api';
 import { Session } from '../../services/session';
 import { RouteFormView } from '../shared/form';
 import { PublicPage } from '../shared/public-page';

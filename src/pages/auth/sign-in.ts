@@ -1,6 +1,6 @@
 import { Component, effect, inject, Injector, input, signal, untracked } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { authApi } from '#models/auth.api';
+import { authApi } from '#models/accounts/auth.api';
 import { collegeIsChosen, serverOrigin } from '../../config/server';
 import { Session } from '../../services/session';
 import { Feedback } from '../shared/feedback';

@@ -1,7 +1,7 @@
 import { Location } from '@angular/common';
 import { Component, inject, signal } from '@angular/core';
 import { ActivatedRoute, Router, RouterLink } from '@angular/router';
-import { SIGN_ON_RETURN_PATH, signOnApi } from '#models/sign-on.api';
+import { SIGN_ON_RETURN_PATH, signOnApi } from '#models/accounts/sign-on.api';
 import { Api } from '../../data/api';
 import { Session } from '../../services/session';
 import { SignOn } from '../../services/sign-on';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { CourseDetail } from '#models/courses.api';
+import type { CourseDetail } from '#models/courses/courses.api';
 import { AssignmentForm } from '../shared/assignment-form';
 import { AssignmentList } from '../shared/assignment-list';
 

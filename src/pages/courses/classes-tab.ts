@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { CourseDetail } from '#models/courses.api';
+import type { CourseDetail } from '#models/courses/courses.api';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
 import { ClassEditor } from '../shared/class-editor';

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import type { Course } from '#models/course';
-import { coursesApi } from '#models/courses.api';
-import { idsOf } from '#models/ids';
-import { newTermApi } from '#models/new-term.api';
-import { counted } from '#models/plural';
+import type { Course } from '#models/courses/course';
+import { coursesApi } from '#models/courses/courses.api';
+import { idsOf } from '#models/base/ids';
+import { newTermApi } from '#models/timetable/new-term.api';
+import { counted } from '#models/base/plural';
 import { allTerms } from '../shared/choices';
 import { Empty } from '../shared/empty';
 import { Feedback } from '../shared/feedback';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { coursesApi } from '#models/courses.api';
+import { coursesApi } from '#models/courses/courses.api';
 import { termOptions } from '../shared/choices';
 import { Field } from '../shared/field';
 import { FormDialog } from '../shared/form-dialog';

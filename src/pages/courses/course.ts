@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import { coursesApi, type CourseDetail } from '#models/courses.api';
-import { counted } from '#models/plural';
+import { coursesApi, type CourseDetail } from '#models/courses/courses.api';
+import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { add } from 'ionicons/icons';
-import type { Course } from '#models/course';
-import { coursesApi } from '#models/courses.api';
+import type { Course } from '#models/courses/course';
+import { coursesApi } from '#models/courses/courses.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

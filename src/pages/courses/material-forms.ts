@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { materialsApi } from '#models/materials.api';
+import { materialsApi } from '#models/coursework/materials.api';
 import { Attachment } from '../shared/attachment';
 import { Field } from '../shared/field';
 import { FileField } from '../shared/file-field';

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal, viewChild } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmarkCircle, cloudDownloadOutline, stopCircleOutline } from 'ionicons/icons';
-import type { CourseDetail } from '#models/courses.api';
-import { materialsApi, type Material } from '#models/materials.api';
-import { searchFor } from '#models/search';
-import { sumOf } from '#models/sum';
+import type { CourseDetail } from '#models/courses/courses.api';
+import { materialsApi, type Material } from '#models/coursework/materials.api';
+import { searchFor } from '#models/base/search';
+import { sumOf } from '#models/base/sum';
 import { Offline } from '../../data/offline';
 import { Outbox } from '../../data/outbox';
 import { OfflineMaterials } from '../../services/offline-materials';

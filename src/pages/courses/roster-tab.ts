@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal, viewChild } from '@angular/core';
-import { enrolmentsApi, type CourseDetail, type Enrolment } from '#models/courses.api';
-import { counted } from '#models/plural';
+import { enrolmentsApi, type CourseDetail, type Enrolment } from '#models/courses/courses.api';
+import { counted } from '#models/base/plural';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { groupOptions } from '../shared/choices';

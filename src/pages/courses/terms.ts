@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { add } from 'ionicons/icons';
-import type { Term } from '#models/course';
-import { termsApi } from '#models/terms.api';
+import type { Term } from '#models/courses/course';
+import { termsApi } from '#models/courses/terms.api';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';

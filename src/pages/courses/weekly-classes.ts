@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Course } from '#models/course';
-import { WEEKDAYS } from '#models/days';
-import type { Pattern } from '#models/timetable';
-import { patternsApi } from '#models/timetable.api';
+import type { Course } from '#models/courses/course';
+import { WEEKDAYS } from '#models/base/days';
+import type { Pattern } from '#models/timetable/timetable';
+import { patternsApi } from '#models/timetable/timetable.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { developmentErrors } from '#models/development';
-import { developmentApi, type DevelopmentEntry } from '#models/development.api';
+import { developmentErrors } from '#models/hr/development';
+import { developmentApi, type DevelopmentEntry } from '#models/hr/development.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';

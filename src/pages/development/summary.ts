@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { developmentApi } from '#models/development.api';
+import { developmentApi } from '#models/hr/development.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { groupOptions } from '../shared/choices';

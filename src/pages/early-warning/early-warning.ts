@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, signal, viewChild } from '@angular/core';
-import type { RiskLevel } from '#models/early-warning';
-import { earlyWarningApi, type Warning } from '#models/early-warning.api';
+import type { RiskLevel } from '#models/insights/early-warning';
+import { earlyWarningApi, type Warning } from '#models/insights/early-warning.api';
 import { Field } from '../shared/field';
 import { optionsOf } from '../shared/field-types';
 import { Figure } from '../shared/figure';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import { examsApi } from '#models/exams.api';
+import { examsApi } from '#models/exams/exams.api';
 import { Formats } from '../../services/formats';
 import { allTerms } from '../shared/choices';
 import { Field } from '../shared/field';

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { THRESHOLD_PERCENT } from '#models/attendance';
-import { areSatTogether, formWindow, type Paper } from '#models/exam';
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi } from '#models/exams.api';
-import { idsOf } from '#models/ids';
+import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { areSatTogether, formWindow, type Paper } from '#models/exams/exam';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi } from '#models/exams/exams.api';
+import { idsOf } from '#models/base/ids';
 import { Clock } from '../../data/clock';
 import { Connection } from '../../data/connection';
 import { query } from '../../data/query';

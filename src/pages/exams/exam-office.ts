@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { isBeingPlanned, type ExamStatus } from '#models/exam';
-import { examsApi, type ExamDetail } from '#models/exams.api';
-import { counted } from '#models/plural';
-import { sum } from '#models/sum';
+import { isBeingPlanned, type ExamStatus } from '#models/exams/exam';
+import { examsApi, type ExamDetail } from '#models/exams/exams.api';
+import { counted } from '#models/base/plural';
+import { sum } from '#models/base/sum';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';

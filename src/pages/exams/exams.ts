@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { add } from 'ionicons/icons';
-import { EXAM_STATUSES } from '#models/exam';
-import { examsApi, type ExamSummary } from '#models/exams.api';
+import { EXAM_STATUSES } from '#models/exams/exam';
+import { examsApi, type ExamSummary } from '#models/exams/exams.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';

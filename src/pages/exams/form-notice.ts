@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { formWindow } from '#models/exam';
-import type { ExamDetail } from '#models/exams.api';
+import { formWindow } from '#models/exams/exam';
+import type { ExamDetail } from '#models/exams/exams.api';
 import { Clock } from '../../data/clock';
 import { Formats } from '../../services/formats';
 import { Notice } from '../shared/notice';

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { FORM_STATUSES, isBeingPlanned } from '#models/exam';
-import { examFormsApi, type ListedForm } from '#models/exam-forms.api';
-import type { ExamDetail } from '#models/exams.api';
-import { idsOf } from '#models/ids';
-import { counted } from '#models/plural';
+import { FORM_STATUSES, isBeingPlanned } from '#models/exams/exam';
+import { examFormsApi, type ListedForm } from '#models/exams/exam-forms.api';
+import type { ExamDetail } from '#models/exams/exams.api';
+import { idsOf } from '#models/base/ids';
+import { counted } from '#models/base/plural';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
 import { Feedback } from '../shared/feedback';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
-import { examFormsApi } from '#models/exam-forms.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

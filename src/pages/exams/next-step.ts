@@ -1,5 +1,5 @@
-import type { ExamDetail } from '#models/exams.api';
-import { counted } from '#models/plural';
+import type { ExamDetail } from '#models/exams/exams.api';
+import { counted } from '#models/base/plural';
 import type { Question } from '../shared/question';
 
 function sentences(...parts: (string | false | 0)[]): string {

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { overlappingPairs, paperLabel, type Paper } from '#models/exam';
+import { overlappingPairs, paperLabel, type Paper } from '#models/exams/exam';
 import { Notice } from '../shared/notice';
 
 /** Warns a student who has two of these papers at once. */

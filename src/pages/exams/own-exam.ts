@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { formWindow, isBeingPlanned, paperLabel } from '#models/exam';
-import { examsApi } from '#models/exams.api';
+import { formWindow, isBeingPlanned, paperLabel } from '#models/exams/exam';
+import { examsApi } from '#models/exams/exams.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';

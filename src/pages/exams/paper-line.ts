@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { describeDuration, paperEnd, paperTitle, type Paper } from '#models/exam';
+import { describeDuration, paperEnd, paperTitle, type Paper } from '#models/exams/exam';
 import { Formats } from '../../services/formats';
 
 /** A paper as its candidates think of it: the day first, then what, when and where. */

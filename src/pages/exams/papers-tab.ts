@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Course } from '#models/course';
-import { describeDuration, isBeingPlanned, paperLabel, type Paper } from '#models/exam';
-import { papersApi, type ExamDetail } from '#models/exams.api';
-import { counted } from '#models/plural';
+import type { Course } from '#models/courses/course';
+import { describeDuration, isBeingPlanned, paperLabel, type Paper } from '#models/exams/exam';
+import { papersApi, type ExamDetail } from '#models/exams/exams.api';
+import { counted } from '#models/base/plural';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { attemptsOf, countingAttempts } from '#models/academic-record';
-import { codeKey } from '#models/course';
-import type { Paper } from '#models/exam';
-import { isPass } from '#models/grades';
-import { listed } from '#models/plural';
-import { resultsApi } from '#models/results.api';
+import { attemptsOf, countingAttempts } from '#models/results/academic-record';
+import { codeKey } from '#models/courses/course';
+import type { Paper } from '#models/exams/exam';
+import { isPass } from '#models/results/grades';
+import { listed } from '#models/base/plural';
+import { resultsApi } from '#models/results/results.api';
 import { prefetched } from '../../data/prefetched';
 import { Notice } from '../shared/notice';
 

@@ -1,4 +1,4 @@
-import { formWindow, isBeingPlanned, type Exam, type ExamStatus, type FormStatus } from '#models/exam';
+import { formWindow, isBeingPlanned, type Exam, type ExamStatus, type FormStatus } from '#models/exams/exam';
 import type { Tone } from '../shared/tone';
 
 export interface StampText {

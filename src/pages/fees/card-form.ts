@@ -8,7 +8,7 @@ import {
   viewChild,
   type ElementRef,
 } from '@angular/core';
-import type { CardSetup } from '#models/payments.api';
+import type { CardSetup } from '#models/fees/payments.api';
 import { CardPayment, type Payable } from '../../services/card-payment';
 import { Notice } from '../shared/notice';
 

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { sumFigures } from '#models/collection';
-import { METHOD_LABELS, METHODS } from '#models/payment';
-import { paymentsApi } from '#models/payments.api';
+import { sumFigures } from '#models/fees/collection';
+import { METHOD_LABELS, METHODS } from '#models/fees/payment';
+import { paymentsApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Field } from '../shared/field';

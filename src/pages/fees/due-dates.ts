@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
-import { MOST_INSTALMENTS } from '#models/fee-run';
+import { MOST_INSTALMENTS } from '#models/fees/fee-run';
 import { Field } from '../shared/field';
 import { bindToForm } from '../shared/form-binding';
 

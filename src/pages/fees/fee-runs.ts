@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { add } from 'ionicons/icons';
-import { feeRunsApi } from '#models/invoices.api';
-import { counted } from '#models/plural';
+import { feeRunsApi } from '#models/fees/invoices.api';
+import { counted } from '#models/base/plural';
 import { Api } from '../../data/api';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';

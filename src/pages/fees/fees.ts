@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { invoicesApi } from '#models/invoices.api';
+import { invoicesApi } from '#models/fees/invoices.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { FIGURE_LABELS, FIGURES, type CollectionFigure, type CollectionScope, type Figures } from '#models/collection';
+import { FIGURE_LABELS, FIGURES, type CollectionFigure, type CollectionScope, type Figures } from '#models/fees/collection';
 import { MoneyPipe } from '../shared/format-pipes';
 
 export interface FiguresRow extends Figures {

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { waysToPayApi } from '#models/payments.api';
+import { waysToPayApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';

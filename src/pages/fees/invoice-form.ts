@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
-import { addDays } from '#models/days';
-import { invoicesApi } from '#models/invoices.api';
+import { addDays } from '#models/base/days';
+import { invoicesApi } from '#models/fees/invoices.api';
 import { Formats } from '../../services/formats';
 import { AmountLines, type DraftLine } from '../shared/amount-lines';
 import { Field } from '../shared/field';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, output } from '@angular/core';
-import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/collection';
-import type { Parsed } from '#models/contract';
-import { INVOICE_LABELS, type Invoice } from '#models/invoice';
-import { invoicesApi } from '#models/invoices.api';
+import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/fees/collection';
+import type { Parsed } from '#models/base/contract';
+import { INVOICE_LABELS, type Invoice } from '#models/fees/invoice';
+import { invoicesApi } from '#models/fees/invoices.api';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
 import { groupOptions } from '../shared/choices';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { shareOutline } from 'ionicons/icons';
-import { allows, type InvoiceDetail } from '#models/invoice';
-import { invoicesApi } from '#models/invoices.api';
+import { allows, type InvoiceDetail } from '#models/fees/invoice';
+import { invoicesApi } from '#models/fees/invoices.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import { Router } from '@angular/router';
-import { feeRunsApi } from '#models/invoices.api';
-import type { FieldErrors } from '#models/refusal';
+import { feeRunsApi } from '#models/fees/invoices.api';
+import type { FieldErrors } from '#models/base/refusal';
 import { Api } from '../../data/api';
 import { AmountLines, type DraftLine } from '../shared/amount-lines';
 import { groupOptions } from '../shared/choices';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/core';
-import { allows } from '#models/invoice';
-import { payLinkApi } from '#models/payments.api';
+import { allows } from '#models/fees/invoice';
+import { payLinkApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
 import { Figure } from '../shared/figure';
 import { MoneyPipe } from '../shared/format-pipes';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
-import type { Invoice } from '#models/invoice';
-import { cardsApi, waysToPayApi } from '#models/payments.api';
+import type { Invoice } from '#models/fees/invoice';
+import { cardsApi, waysToPayApi } from '#models/fees/payments.api';
 import { Api } from '../../data/api';
 import { query } from '../../data/query';
 import { SystemBrowser } from '../../providers/system-browser';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
-import type { InvoiceDetail } from '#models/invoice';
-import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/payment';
-import { paymentsApi, refundsApi } from '#models/payments.api';
+import type { InvoiceDetail } from '#models/fees/invoice';
+import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/fees/payment';
+import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import type { Input } from '#models/contract';
-import { METHOD_LABELS, type ListedPayment, type Method } from '#models/payment';
-import { paymentsApi } from '#models/payments.api';
+import type { Input } from '#models/base/contract';
+import { METHOD_LABELS, type ListedPayment, type Method } from '#models/fees/payment';
+import { paymentsApi } from '#models/fees/payments.api';
 import { Session } from '../../services/session';
 import { optionsOf } from '../shared/field-types';
 import { FORMAT_PIPES } from '../shared/format-pipes';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { METHOD_LABELS, type ListedPayment } from '#models/payment';
-import { paymentsApi } from '#models/payments.api';
+import { METHOD_LABELS, type ListedPayment } from '#models/fees/payment';
+import { paymentsApi } from '#models/fees/payments.api';
 import { DeviceShare } from '../../providers/share';
 import { Session } from '../../services/session';
 import { DownloadButton } from '../shared/download-button';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/payment';
-import { refundsApi } from '#models/payments.api';
+import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/fees/payment';
+import { refundsApi } from '#models/fees/payments.api';
 import { Feedback } from '../shared/feedback';
 import { Field } from '../shared/field';
 import { optionsOf } from '../shared/field-types';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { METHOD_LABELS, owedBackOf, type Method } from '#models/payment';
-import { paymentsApi, refundsApi } from '#models/payments.api';
+import { METHOD_LABELS, owedBackOf, type Method } from '#models/fees/payment';
+import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import type { Action } from '../shared/action';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST } from '../shared/list';

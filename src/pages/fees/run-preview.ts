@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, output, signal } from '@angular/core';
-import type { FeePlan } from '#models/fee-run';
-import { feeRunsApi, type Billing } from '#models/invoices.api';
-import { counted } from '#models/plural';
+import type { FeePlan } from '#models/fees/fee-run';
+import { feeRunsApi, type Billing } from '#models/fees/invoices.api';
+import { counted } from '#models/base/plural';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
 import { Dialog } from '../shared/dialog';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/invoice';
-import { owedBackOf, type Payment, type Refund } from '#models/payment';
+import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/fees/invoice';
+import { owedBackOf, type Payment, type Refund } from '#models/fees/payment';
 import { Session } from '../../services/session';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';

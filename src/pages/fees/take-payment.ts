@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, linkedSignal, untracked } from '@angular/core';
-import { invoicesApi } from '#models/invoices.api';
-import { DESK_METHODS, METHOD_LABELS, type DeskMethod, type ListedPayment } from '#models/payment';
-import { paymentsApi } from '#models/payments.api';
+import { invoicesApi } from '#models/fees/invoices.api';
+import { DESK_METHODS, METHOD_LABELS, type DeskMethod, type ListedPayment } from '#models/fees/payment';
+import { paymentsApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
 import { Empty } from '../shared/empty';
 import { Field } from '../shared/field';

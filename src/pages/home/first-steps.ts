@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { Dashboard } from '#models/dashboard.api';
+import type { Dashboard } from '#models/insights/dashboard.api';
 import { Stamp } from '../shared/stamp';
 
 const STEPS = [

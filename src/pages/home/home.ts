@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { dashboardApi } from '#models/dashboard.api';
-import { timetableApi } from '#models/timetable.api';
+import { dashboardApi } from '#models/insights/dashboard.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';

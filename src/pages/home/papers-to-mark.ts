@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { paperLabel } from '#models/exam';
-import { marksApi } from '#models/marks.api';
-import { counted } from '#models/plural';
-import { sumOf } from '#models/sum';
+import { paperLabel } from '#models/exams/exam';
+import { marksApi } from '#models/results/marks.api';
+import { counted } from '#models/base/plural';
+import { sumOf } from '#models/base/sum';
 import { prefetched } from '../../data/prefetched';
 import { Notice } from '../shared/notice';
 

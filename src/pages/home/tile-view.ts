@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance';
-import type { Dashboard } from '#models/dashboard.api';
-import type { Tile } from '#models/tiles';
+import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import type { Dashboard } from '#models/insights/dashboard.api';
+import type { Tile } from '#models/insights/tiles';
 import { Clock } from '../../data/clock';
 import { Session } from '../../services/session';
 import { ClassRow } from '../shared/class-row';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import type { Dashboard } from '#models/dashboard.api';
+import type { Dashboard } from '#models/insights/dashboard.api';
 import { shortcutsFor } from '../../config/navigation';
 import { Clock } from '../../data/clock';
 import { Session } from '../../services/session';

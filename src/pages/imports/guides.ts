@@ -1,4 +1,4 @@
-import type { ImportKind } from '#models/imports.api';
+import type { ImportKind } from '#models/imports/imports.api';
 import type { Action } from '../shared/action';
 import type { ImportPart } from '../shared/import-panel/import-guide';
 

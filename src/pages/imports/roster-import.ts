@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
-import { importsApi, type RosterReport } from '#models/imports.api';
+import { importsApi, type RosterReport } from '#models/imports/imports.api';
 import { DownloadButton } from '../shared/download-button';
 import { Field } from '../shared/field';
 import type { Option } from '../shared/field-types';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { LEAVE_TYPES } from '#models/leave-request';
-import { leaveApi } from '#models/leave.api';
+import { LEAVE_TYPES } from '#models/hr/leave-request';
+import { leaveApi } from '#models/hr/leave.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { Field } from '../shared/field';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal } from '@angular/core';
-import { covers, datesIn, weekdayOf, WEEKDAYS } from '#models/days';
-import { monthSpan } from '#models/leave';
-import { leaveApi } from '#models/leave.api';
+import { covers, datesIn, weekdayOf, WEEKDAYS } from '#models/base/days';
+import { monthSpan } from '#models/hr/leave';
+import { leaveApi } from '#models/hr/leave.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
-import { LEAVE_STATUS_LABELS, LEAVE_TYPE_LABELS, type LeaveRequest } from '#models/leave-request';
-import { leaveApi } from '#models/leave.api';
+import { LEAVE_STATUS_LABELS, LEAVE_TYPE_LABELS, type LeaveRequest } from '#models/hr/leave-request';
+import { leaveApi } from '#models/hr/leave.api';
 import { Outbox } from '../../data/outbox';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { LEAVE_STATUS_LABELS, type LeaveStatus } from '#models/leave-request';
+import { LEAVE_STATUS_LABELS, type LeaveStatus } from '#models/hr/leave-request';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';
 

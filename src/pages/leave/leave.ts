@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { daysOver, daysUsed } from '#models/leave';
-import { LEAVE_TYPES } from '#models/leave-request';
-import { leaveApi } from '#models/leave.api';
+import { daysOver, daysUsed } from '#models/hr/leave';
+import { LEAVE_TYPES } from '#models/hr/leave-request';
+import { leaveApi } from '#models/hr/leave.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';

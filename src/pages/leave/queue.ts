@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { idsOf } from '#models/ids';
-import { daysOver } from '#models/leave';
-import { LEAVE_TYPE_LABELS } from '#models/leave-request';
-import { leaveApi, type AwaitingLeave } from '#models/leave.api';
-import { counted } from '#models/plural';
+import { idsOf } from '#models/base/ids';
+import { daysOver } from '#models/hr/leave';
+import { LEAVE_TYPE_LABELS } from '#models/hr/leave-request';
+import { leaveApi, type AwaitingLeave } from '#models/hr/leave.api';
+import { counted } from '#models/base/plural';
 import { Outbox } from '../../data/outbox';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';

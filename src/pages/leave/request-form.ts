@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Reply } from '#models/contract';
-import { date } from '#models/fields';
-import { daysOver, leaveDays, leaveErrors, useOfAllowance } from '#models/leave';
-import { LEAVE_TYPE_LABELS, type LeaveType } from '#models/leave-request';
-import { leaveApi } from '#models/leave.api';
+import type { Reply } from '#models/base/contract';
+import { date } from '#models/base/fields';
+import { daysOver, leaveDays, leaveErrors, useOfAllowance } from '#models/hr/leave';
+import { LEAVE_TYPE_LABELS, type LeaveType } from '#models/hr/leave-request';
+import { leaveApi } from '#models/hr/leave.api';
 import { Outbox } from '../../data/outbox';
 import { Formats } from '../../services/formats';
 import { Field } from '../shared/field';

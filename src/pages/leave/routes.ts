@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ADMIN, STAFF } from '#models/roles';
+import { ADMIN, STAFF } from '#models/access/roles';
 import { screen } from '../shared/screen';
 
 export const leaveRoutes: Routes = [

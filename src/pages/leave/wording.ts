@@ -1,8 +1,8 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import type { DateSpan } from '#models/days';
-import { daysOver } from '#models/leave';
-import { LEAVE_TYPE_LABELS, type AllowanceUse, type LeaveType } from '#models/leave-request';
-import { counted } from '#models/plural';
+import type { DateSpan } from '#models/base/days';
+import { daysOver } from '#models/hr/leave';
+import { LEAVE_TYPE_LABELS, type AllowanceUse, type LeaveType } from '#models/hr/leave-request';
+import { counted } from '#models/base/plural';
 import { Formats } from '../../services/formats';
 
 @Pipe({ name: 'span' })

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Router } from '@angular/router';
-import { isMessage, notificationsApi, type Notification } from '#models/notifications.api';
+import { isMessage, notificationsApi, type Notification } from '#models/messages/notifications.api';
 import { Notifications } from '../../services/notifications';
 import { Push } from '../../services/push';
 import type { Action } from '../shared/action';

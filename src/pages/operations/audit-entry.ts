@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, model } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { auditKindLabel } from '#models/audit';
-import { auditApi, type AuditLine } from '#models/operations.api';
+import { auditKindLabel } from '#models/operations/audit';
+import { auditApi, type AuditLine } from '#models/operations/operations.api';
 import { query } from '../../data/query';
 import { Dialog } from '../shared/dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';

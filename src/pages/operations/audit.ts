@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, linkedSignal, signal } from '@angular/core';
-import { AUDIT_KINDS, auditKindLabel } from '#models/audit';
-import { date } from '#models/fields';
-import { auditApi, type AuditLine } from '#models/operations.api';
+import { AUDIT_KINDS, auditKindLabel } from '#models/operations/audit';
+import { date } from '#models/base/fields';
+import { auditApi, type AuditLine } from '#models/operations/operations.api';
 import { Field } from '../shared/field';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
-import { LIMITS } from '#models/limits';
-import { statusApi, type FailedJob } from '#models/operations.api';
-import { counted } from '#models/plural';
+import { LIMITS } from '#models/base/limits';
+import { statusApi, type FailedJob } from '#models/operations/operations.api';
+import { counted } from '#models/base/plural';
 import { Api } from '../../data/api';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';

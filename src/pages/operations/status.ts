@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
-import { HOUR_MS } from '#models/days';
-import { statusApi } from '#models/operations.api';
+import { HOUR_MS } from '#models/base/days';
+import { statusApi } from '#models/operations/operations.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';

@@ -1,6 +1,6 @@
 import { Component, inject, signal } from '@angular/core';
 import { Router, RouterLink, type UrlTree } from '@angular/router';
-import type { Route } from '#models/contract';
+import type { Route } from '#models/base/contract';
 import { Connection } from '../../data/connection';
 import { Outbox, type Pending } from '../../data/outbox';
 import { OutboxSender } from '../../data/outbox-sender';

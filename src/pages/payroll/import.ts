@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { payrollApi } from '#models/payroll.api';
+import { payrollApi } from '#models/hr/payroll.api';
 import type { Action } from '../shared/action';
 import { DownloadButton } from '../shared/download-button';
 import { FORMAT_PIPES } from '../shared/format-pipes';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { payrollApi, payslipsApi, type RunSummary } from '#models/payroll.api';
-import type { Payslip } from '#models/payslip';
-import { counted } from '#models/plural';
+import { payrollApi, payslipsApi, type RunSummary } from '#models/hr/payroll.api';
+import type { Payslip } from '#models/hr/payslip';
+import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';

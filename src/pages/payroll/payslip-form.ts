@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/core';
-import { payslipsApi } from '#models/payroll.api';
-import { givenPay, payErrors, payOf, type Payslip } from '#models/payslip';
+import { payslipsApi } from '#models/hr/payroll.api';
+import { givenPay, payErrors, payOf, type Payslip } from '#models/hr/payslip';
 import { AmountLines, type DraftLine } from '../shared/amount-lines';
 import { Field } from '../shared/field';
 import { FormDialog } from '../shared/form-dialog';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { Payslip } from '#models/payslip';
+import type { Payslip } from '#models/hr/payslip';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Notice } from '../shared/notice';
 

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { LIMITS } from '#models/limits';
-import { payslipsApi } from '#models/payroll.api';
+import { LIMITS } from '#models/base/limits';
+import { payslipsApi } from '#models/hr/payroll.api';
 import { query } from '../../data/query';
 import { DownloadButton } from '../shared/download-button';
 import { Empty } from '../shared/empty';

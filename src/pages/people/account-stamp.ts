@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { Person } from '#models/people.api';
+import type { Person } from '#models/people/people.api';
 import { Stamp } from '../shared/stamp';
 
 /** Marks an account that is not in ordinary use. For one that is, it shows its content. */

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, signal } from '@angular/core';
-import { enrolmentsApi } from '#models/courses.api';
-import { counted } from '#models/plural';
+import { enrolmentsApi } from '#models/courses/courses.api';
+import { counted } from '#models/base/plural';
 import { Field } from '../shared/field';
 import { FormDialog } from '../shared/form-dialog';
 import { Picker } from '../shared/picker';

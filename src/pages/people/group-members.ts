@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
-import { idsOf } from '#models/ids';
-import { peopleApi, type Person } from '#models/people.api';
-import { counted } from '#models/plural';
+import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.api';
+import { idsOf } from '#models/base/ids';
+import { peopleApi, type Person } from '#models/people/people.api';
+import { counted } from '#models/base/plural';
 import { Feedback } from '../shared/feedback';
 import { FormDialog } from '../shared/form-dialog';
 import { LIST, type BulkAction } from '../shared/list';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { groupsApi, type GroupKind } from '#models/groups.api';
+import { groupsApi, type GroupKind } from '#models/people/groups.api';
 import { query } from '../../data/query';
 import { Page } from '../shared/page';
 import { State } from '../shared/state';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
-import { LIMITS } from '#models/limits';
+import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.api';
+import { LIMITS } from '#models/base/limits';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked } from '@angular/core';
-import { ACCENTS, type Accent } from '#models/institution';
-import { institutionApi } from '#models/institution.api';
+import { ACCENTS, type Accent } from '#models/people/institution';
+import { institutionApi } from '#models/people/institution.api';
 import { Formats } from '../../services/formats';
 import { Session } from '../../services/session';
 import { TwoStepPolicy } from './two-step-policy';

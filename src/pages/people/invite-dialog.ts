@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
-import { idsOf } from '#models/ids';
-import { peopleApi, PERSON_STATUSES, type PeopleNarrowing, type Person } from '#models/people.api';
-import { ROLES } from '#models/roles';
+import { idsOf } from '#models/base/ids';
+import { peopleApi, PERSON_STATUSES, type PeopleNarrowing, type Person } from '#models/people/people.api';
+import { ROLES } from '#models/access/roles';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/groups.api';
-import { idsOf } from '#models/ids';
-import { peopleApi, type Person, type PersonStatus } from '#models/people.api';
-import { counted } from '#models/plural';
-import { ROLE_LABELS } from '#models/roles';
+import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.api';
+import { idsOf } from '#models/base/ids';
+import { peopleApi, type Person, type PersonStatus } from '#models/people/people.api';
+import { counted } from '#models/base/plural';
+import { ROLE_LABELS } from '#models/access/roles';
 import type { Action } from '../shared/action';
 import { groupOptions } from '../shared/choices';
 import { Feedback } from '../shared/feedback';

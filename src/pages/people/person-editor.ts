@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
-import type { Reply } from '#models/contract';
-import { peopleApi, type Person } from '#models/people.api';
-import { ROLE_LABELS, type Role } from '#models/roles';
+import type { Reply } from '#models/base/contract';
+import { peopleApi, type Person } from '#models/people/people.api';
+import { ROLE_LABELS, type Role } from '#models/access/roles';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { groupOptions } from '../shared/choices';

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Route } from '#models/contract';
-import { securityApi } from '#models/security.api';
-import { signOnApi } from '#models/sign-on.api';
-import { twoStepApi } from '#models/two-step.api';
-import type { User } from '#models/user';
+import type { Route } from '#models/base/contract';
+import { securityApi } from '#models/accounts/security.api';
+import { signOnApi } from '#models/accounts/sign-on.api';
+import { twoStepApi } from '#models/accounts/two-step.api';
+import type { User } from '#models/people/user';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import { Feedback } from '../shared/feedback';

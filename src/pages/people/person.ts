@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import type { Course } from '#models/course';
-import { coursesApi } from '#models/courses.api';
-import { personExportApi } from '#models/operations.api';
-import { peopleApi } from '#models/people.api';
-import { ROLE_LABELS } from '#models/roles';
+import type { Course } from '#models/courses/course';
+import { coursesApi } from '#models/courses/courses.api';
+import { personExportApi } from '#models/operations/operations.api';
+import { peopleApi } from '#models/people/people.api';
+import { ROLE_LABELS } from '#models/access/roles';
 import { query } from '../../data/query';
 import { PersonSecurity } from './person-security';
 import { DownloadButton } from '../shared/download-button';

@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ADMIN } from '#models/roles';
+import { ADMIN } from '#models/access/roles';
 import { screen } from '../shared/screen';
 
 function ofKind(kind: string, routes: Routes): Routes {

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { printOutline } from 'ionicons/icons';
-import { peopleApi, SLIPS_A_BATCH } from '#models/people.api';
-import { counted } from '#models/plural';
+import { peopleApi, SLIPS_A_BATCH } from '#models/people/people.api';
+import { counted } from '#models/base/plural';
 import { DeviceShare } from '../../providers/share';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

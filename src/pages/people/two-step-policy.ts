@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import type { Reply } from '#models/contract';
-import type { Role } from '#models/roles';
-import { twoStepApi } from '#models/two-step.api';
+import type { Reply } from '#models/base/contract';
+import type { Role } from '#models/access/roles';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import { query } from '../../data/query';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, input, signal, viewChild } from '@angular/core';
-import type { Reply } from '#models/contract';
-import type { Applicant, Opening } from '#models/recruitment';
-import { applicantsApi } from '#models/recruitment.api';
-import { ROLE_LABELS } from '#models/roles';
+import type { Reply } from '#models/base/contract';
+import type { Applicant, Opening } from '#models/hr/recruitment';
+import { applicantsApi } from '#models/hr/recruitment.api';
+import { ROLE_LABELS } from '#models/access/roles';
 import { Handover } from '../shared/handover';
 import { Attachment } from '../shared/attachment';
 import { groupOptions } from '../shared/choices';

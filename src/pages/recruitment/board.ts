@@ -1,7 +1,7 @@
 import { CdkDrag, CdkDropList, CdkDropListGroup } from '@angular/cdk/drag-drop';
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
-import { nextStage, STAGE_LABELS, STAGES, type Applicant, type Opening, type Stage } from '#models/recruitment';
-import { applicantsApi } from '#models/recruitment.api';
+import { nextStage, STAGE_LABELS, STAGES, type Applicant, type Opening, type Stage } from '#models/hr/recruitment';
+import { applicantsApi } from '#models/hr/recruitment.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
-import type { Opening } from '#models/recruitment';
-import { openingsApi } from '#models/recruitment.api';
+import type { Opening } from '#models/hr/recruitment';
+import { openingsApi } from '#models/hr/recruitment.api';
 import { groupOptions } from '../shared/choices';
 import { Field } from '../shared/field';
 import { FormDialog } from '../shared/form-dialog';

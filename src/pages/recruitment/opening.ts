@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { Router } from '@angular/router';
 import { add } from 'ionicons/icons';
-import { PATH_TO_HIRE, STAGE_LABELS, type Opening, type OpeningStatus } from '#models/recruitment';
-import { openingsApi } from '#models/recruitment.api';
+import { PATH_TO_HIRE, STAGE_LABELS, type Opening, type OpeningStatus } from '#models/hr/recruitment';
+import { openingsApi } from '#models/hr/recruitment.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
-import type { Opening } from '#models/recruitment';
-import { openingsApi } from '#models/recruitment.api';
+import type { Opening } from '#models/hr/recruitment';
+import { openingsApi } from '#models/hr/recruitment.api';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';
 import { groupOptions } from '../shared/choices';

@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { STAFF } from '#models/roles';
+import { STAFF } from '#models/access/roles';
 import { screen } from '../shared/screen';
 
 export const recruitmentRoutes: Routes = [

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { STAGE_LABELS, type Stage } from '#models/recruitment';
+import { STAGE_LABELS, type Stage } from '#models/hr/recruitment';
 import { Stamp } from '../shared/stamp';
 import type { Tone } from '../shared/tone';
 

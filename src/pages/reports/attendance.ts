@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
 import { downloadOutline } from 'ionicons/icons';
-import { THRESHOLD_PERCENT } from '#models/attendance';
-import { attendanceReportApi } from '#models/attendance-report.api';
+import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import type { Action } from '../shared/action';
 import { Chart } from '../shared/chart';
 import { termOptions } from '../shared/choices';

@@ -1,7 +1,7 @@
 import { computed, type Signal } from '@angular/core';
-import type { ExamStatus } from '#models/exam';
-import { examsApi } from '#models/exams.api';
-import { LIMITS } from '#models/limits';
+import type { ExamStatus } from '#models/exams/exam';
+import { examsApi } from '#models/exams/exams.api';
+import { LIMITS } from '#models/base/limits';
 import { query } from '../../data/query';
 import type { Option } from '../shared/field-types';
 

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { attemptsOf, countingAttempts } from '#models/academic-record';
-import { paperTitle } from '#models/exam';
-import { isPass } from '#models/grades';
-import { hundredths } from '#models/mark';
-import { strengthsSentence, type Result } from '#models/result';
+import { attemptsOf, countingAttempts } from '#models/results/academic-record';
+import { paperTitle } from '#models/exams/exam';
+import { isPass } from '#models/results/grades';
+import { hundredths } from '#models/results/mark';
+import { strengthsSentence, type Result } from '#models/results/result';
 import type { Action } from '../shared/action';
 import { ActionMenu } from '../shared/action-menu';
 import { Figure } from '../shared/figure';

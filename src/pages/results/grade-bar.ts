@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import type { Distribution } from '#models/distribution';
-import { GRADES } from '#models/grades';
+import type { Distribution } from '#models/results/distribution';
+import { GRADES } from '#models/results/grades';
 
 /** A paper's grades as a histogram that fits in a row, from A+ to F. */
 @Component({

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import type { Distribution } from '#models/distribution';
-import { BANDS } from '#models/grades';
+import type { Distribution } from '#models/results/distribution';
+import { BANDS } from '#models/results/grades';
 import { Chart } from '../shared/chart';
 
 @Component({

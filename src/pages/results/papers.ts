@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { marksApi, type MarkedPaper } from '#models/marks.api';
+import { marksApi, type MarkedPaper } from '#models/results/marks.api';
 import { optionsOf } from '../shared/field-types';
 import { DecimalPipe } from '../shared/format-pipes';
 import { LIST, type Filter } from '../shared/list';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { examsApi } from '#models/exams.api';
-import { counted } from '#models/plural';
-import { publishingApi, type PaperFigures } from '#models/results.api';
+import { examsApi } from '#models/exams/exams.api';
+import { counted } from '#models/base/plural';
+import { publishingApi, type PaperFigures } from '#models/results/results.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { Dialog } from '../shared/dialog';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
-import type { ReEvaluationStatus } from '#models/result';
-import { revisionsApi, type ReEvaluation } from '#models/results.api';
+import type { ReEvaluationStatus } from '#models/results/result';
+import { revisionsApi, type ReEvaluation } from '#models/results/results.api';
 import type { Action } from '../shared/action';
 import { ActionButton } from '../shared/action-button';
 import { Feedback } from '../shared/feedback';

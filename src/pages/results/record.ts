@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { documentTextOutline, downloadOutline } from 'ionicons/icons';
-import { countedInstead, examBeside, inOrderSat, type Attempt } from '#models/academic-record';
-import { resultsApi } from '#models/results.api';
+import { countedInstead, examBeside, inOrderSat, type Attempt } from '#models/results/academic-record';
+import { resultsApi } from '#models/results/results.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { injectDownload } from '../shared/download-button';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { peopleApi, type Person } from '#models/people.api';
+import { peopleApi, type Person } from '#models/people/people.api';
 import { groupOptions } from '../shared/choices';
 import { LIST, type Filter } from '../shared/list';
 import { Page } from '../shared/page';

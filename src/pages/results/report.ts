@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
 import { RouterLink, type Params } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
-import { BANDS, type Band } from '#models/grades';
-import { resultsApi, type PaperFigures } from '#models/results.api';
+import { BANDS, type Band } from '#models/results/grades';
+import { resultsApi, type PaperFigures } from '#models/results/results.api';
 import type { Action } from '../shared/action';
 import { groupOptions, termOptions } from '../shared/choices';
 import { injectDownload } from '../shared/download-button';

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
-import { paperLabel } from '#models/exam';
-import { BANDS } from '#models/grades';
-import { MARK_CODE_LABELS } from '#models/mark';
-import type { Result } from '#models/result';
-import { resultsApi, revisionsApi } from '#models/results.api';
+import { paperLabel } from '#models/exams/exam';
+import { BANDS } from '#models/results/grades';
+import { MARK_CODE_LABELS } from '#models/results/mark';
+import type { Result } from '#models/results/result';
+import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';
 import type { Action } from '../shared/action';

@@ -1,8 +1,8 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import { paperLabel } from '#models/exam';
-import { describeGpa } from '#models/grades';
-import type { MarkFields } from '#models/mark';
-import type { PaperHeading } from '#models/result';
+import { paperLabel } from '#models/exams/exam';
+import { describeGpa } from '#models/results/grades';
+import type { MarkFields } from '#models/results/mark';
+import type { PaperHeading } from '#models/results/result';
 import { Formats } from '../../services/formats';
 
 @Pipe({ name: 'paperLabel' })

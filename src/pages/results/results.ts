@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { ribbonOutline } from 'ionicons/icons';
-import { attemptsOf, replacementSentences } from '#models/academic-record';
-import { paperLabel } from '#models/exam';
-import type { Result } from '#models/result';
-import { resultsApi, revisionsApi } from '#models/results.api';
+import { attemptsOf, replacementSentences } from '#models/results/academic-record';
+import { paperLabel } from '#models/exams/exam';
+import type { Result } from '#models/results/result';
+import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/core';
-import { paperLabel } from '#models/exam';
-import { markOf, readMark, type MarkFields, type TypedMark } from '#models/mark';
-import type { PaperHeading } from '#models/result';
-import { revisionsApi } from '#models/results.api';
+import { paperLabel } from '#models/exams/exam';
+import { markOf, readMark, type MarkFields, type TypedMark } from '#models/results/mark';
+import type { PaperHeading } from '#models/results/result';
+import { revisionsApi } from '#models/results/results.api';
 import { Field } from '../shared/field';
 import { FormDialog } from '../shared/form-dialog';
 import { routeForm } from '../shared/route-form';

@@ -10,7 +10,7 @@ import {
 } from '@angular/core';
 import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { counted } from '#models/plural';
+import { counted } from '#models/base/plural';
 import { Session } from '../../services/session';
 import { Dialog } from '../shared/dialog';
 import { injectFindings, type Finding } from './findings';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { laptopOutline, phonePortraitOutline } from 'ionicons/icons';
-import { securityApi, type SignedInDevice } from '#models/security.api';
+import { securityApi, type SignedInDevice } from '#models/accounts/security.api';
 import { Feedback } from '../shared/feedback';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Stamp } from '../shared/stamp';

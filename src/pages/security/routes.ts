@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/roles';
+import { ROLES } from '#models/access/roles';
 import { screen } from '../shared/screen';
 
 export const securityRoutes: Routes = [

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { securityApi } from '#models/security.api';
+import { securityApi } from '#models/accounts/security.api';
 import { query } from '../../data/query';
 import { Page } from '../shared/page';
 import { State } from '../shared/state';

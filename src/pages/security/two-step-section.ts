@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { AccountSecurity } from '#models/security.api';
-import { twoStepApi } from '#models/two-step.api';
+import type { AccountSecurity } from '#models/accounts/security.api';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import { Dialog } from '../shared/dialog';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { routeForm } from '../shared/route-form';

@@ -1,7 +1,7 @@
 import { Component, effect, inject, input, signal, untracked } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import type { Reply } from '#models/contract';
-import { twoStepApi } from '#models/two-step.api';
+import type { Reply } from '#models/base/contract';
+import { twoStepApi } from '#models/accounts/two-step.api';
 import { Api } from '../../data/api';
 import { Identity } from '../../data/identity';
 import { Session } from '../../services/session';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { AccountSecurity } from '#models/security.api';
-import { signOnApi } from '#models/sign-on.api';
+import type { AccountSecurity } from '#models/accounts/security.api';
+import { signOnApi } from '#models/accounts/sign-on.api';
 import { SignOn } from '../../services/sign-on';
 import { routeForm } from '../shared/route-form';
 import { PasswordPrompt } from './password-prompt';

@@ -1,7 +1,7 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { counted } from '#models/plural';
-import { ROLE_LABELS } from '#models/roles';
+import { counted } from '#models/base/plural';
+import { ROLE_LABELS } from '#models/access/roles';
 import { Outbox } from '../../data/outbox';
 import { Session } from '../../services/session';
 import { Feedback } from '../shared/feedback';

@@ -1,5 +1,5 @@
 import { Component, computed, inject } from '@angular/core';
-import { TEXT_SCALE, THEMES, type Preferences } from '#models/preferences';
+import { TEXT_SCALE, THEMES, type Preferences } from '#models/accounts/preferences';
 import { UserPreferences } from '../../services/preferences';
 import { Feedback } from '../shared/feedback';
 

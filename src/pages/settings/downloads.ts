@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { counted } from '#models/plural';
+import { counted } from '#models/base/plural';
 import { Formats } from '../../services/formats';
 import { OfflineMaterials } from '../../services/offline-materials';
 import { Feedback } from '../shared/feedback';

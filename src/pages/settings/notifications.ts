@@ -1,5 +1,5 @@
 import { Component, computed, inject } from '@angular/core';
-import { TOPIC_DETAILS, TOPICS, type Topic } from '#models/topics';
+import { TOPIC_DETAILS, TOPICS, type Topic } from '#models/messages/topics';
 import { UserPreferences } from '../../services/preferences';
 import { Push } from '../../services/push';
 import { Session } from '../../services/session';

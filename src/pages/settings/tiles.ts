@@ -2,7 +2,7 @@ import { CdkDrag, CdkDragHandle, CdkDropList, moveItemInArray } from '@angular/c
 import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { arrowDown, arrowUp, reorderTwoOutline } from 'ionicons/icons';
-import { TILE_LABELS, TILES_BY_ROLE, type Tile } from '#models/tiles';
+import { TILE_LABELS, TILES_BY_ROLE, type Tile } from '#models/insights/tiles';
 import { UserPreferences } from '../../services/preferences';
 import { Session } from '../../services/session';
 import { Feedback } from '../shared/feedback';

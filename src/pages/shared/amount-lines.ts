@@ -11,7 +11,7 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { add, close } from 'ionicons/icons';
-import { sumAmounts } from '#models/money';
+import { sumAmounts } from '#models/base/money';
 import { Field } from './field';
 import { FormHost, bindToForm } from './form-binding';
 import { MoneyPipe } from './format-pipes';

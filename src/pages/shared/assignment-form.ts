@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { assignmentsApi } from '#models/assignments.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
 import { Field } from './field';
 import { FormDialog } from './form-dialog';
 import { Picker } from './picker';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
-import type { AssignmentSummary } from '#models/assignment';
-import { assignmentsApi, submissionsApi } from '#models/assignments.api';
+import type { AssignmentSummary } from '#models/coursework/assignment';
+import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { Outbox } from '../../data/outbox';
 import { Session } from '../../services/session';
 import { optionsOf } from './field-types';

@@ -1,8 +1,8 @@
 import { computed, type Signal } from '@angular/core';
-import type { Reply } from '#models/contract';
-import { groupsApi, type GroupKind } from '#models/groups.api';
-import { LIMITS } from '#models/limits';
-import { termsApi } from '#models/terms.api';
+import type { Reply } from '#models/base/contract';
+import { groupsApi, type GroupKind } from '#models/people/groups.api';
+import { LIMITS } from '#models/base/limits';
+import { termsApi } from '#models/courses/terms.api';
 import { query } from '../../data/query';
 import { namedOptions, type Option } from './field-types';
 

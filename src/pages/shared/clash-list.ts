@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { studentLabel } from '#models/exam';
-import type { PaperClash } from '#models/exams.api';
+import { studentLabel } from '#models/exams/exam';
+import type { PaperClash } from '#models/exams/exams.api';
 import { FORMAT_PIPES } from './format-pipes';
 import { Stamp } from './stamp';
 

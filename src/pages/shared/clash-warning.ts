@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { timetableApi } from '#models/timetable.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { query } from '../../data/query';
 import { Notice } from './notice';
 

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { weekdayOf } from '#models/days';
-import type { ClassSession } from '#models/timetable';
-import { timetableApi } from '#models/timetable.api';
-import { instantOfWallClock, wallClockAt } from '#models/wall-clock';
+import { weekdayOf } from '#models/base/days';
+import type { ClassSession } from '#models/timetable/timetable';
+import { timetableApi } from '#models/timetable/timetable.api';
+import { instantOfWallClock, wallClockAt } from '#models/base/wall-clock';
 import { Formats } from '../../services/formats';
 import type { Action } from './action';
 import { ClashWarning } from './clash-warning';

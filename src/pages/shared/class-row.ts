@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { ClassSession } from '#models/timetable';
+import type { ClassSession } from '#models/timetable/timetable';
 import type { Action } from './action';
 import { ActionMenu } from './action-menu';
 import { FORMAT_PIPES } from './format-pipes';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, booleanAttribute, computed, inject, input } from '@angular/core';
 import { downloadOutline } from 'ionicons/icons';
-import type { Input } from '#models/contract';
+import type { Input } from '#models/base/contract';
 import { Downloads, type DownloadRoute } from '../../services/downloads';
 import type { Action } from './action';
 import { ActionButton } from './action-button';

@@ -1,5 +1,5 @@
 import { Injectable, Injector, inject } from '@angular/core';
-import type { Input, Reply, Route } from '#models/contract';
+import type { Input, Reply, Route } from '#models/base/contract';
 import { Api } from '../../data/api';
 import type { SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';

@@ -1,5 +1,5 @@
-import { moneyText, parseMoney, plainDecimal, type DecimalMark } from '#models/money';
-import { instantOfWallClock, wallClockAt } from '#models/wall-clock';
+import { moneyText, parseMoney, plainDecimal, type DecimalMark } from '#models/base/money';
+import { instantOfWallClock, wallClockAt } from '#models/base/wall-clock';
 
 export interface Option {
   value: string | number | boolean | null;

@@ -14,7 +14,7 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { attachOutline, documentOutline } from 'ionicons/icons';
-import { filesApi, type StoredFile } from '#models/files.api';
+import { filesApi, type StoredFile } from '#models/files/files.api';
 import { Api } from '../../data/api';
 import { Offline } from '../../data/offline';
 import { DeviceFilePicker } from '../../providers/file-picker';

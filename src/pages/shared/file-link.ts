@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { attachOutline } from 'ionicons/icons';
-import type { StoredFile } from '#models/files.api';
+import type { StoredFile } from '#models/files/files.api';
 import { FileViewer } from './file-viewer';
 
 /** A record's file, which opens in the viewer. */

@@ -13,8 +13,8 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { add, downloadOutline, remove, shareOutline } from 'ionicons/icons';
-import { previewOf } from '#models/file-rules';
-import type { StoredFile } from '#models/files.api';
+import { previewOf } from '#models/files/file-rules';
+import type { StoredFile } from '#models/files/files.api';
 import { Offline } from '../../data/offline';
 import { DeviceShare } from '../../providers/share';
 import { Downloads } from '../../services/downloads';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { Router } from '@angular/router';
-import type { StoredFile } from '#models/files.api';
+import type { StoredFile } from '#models/files/files.api';
 import { Dialog } from './dialog';
 import { FileView } from './file-view';
 

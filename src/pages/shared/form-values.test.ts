@@ -1,7 +1,7 @@
 import '@angular/compiler';
 import { expect, test } from 'vitest';
 import * as z from 'zod/mini';
-import { asOpened, date, paragraph, text } from '#models/fields';
+import { asOpened, date, paragraph, text } from '#models/base/fields';
 import { withBlanksSettled, withOpened, withoutUnedited } from './form-values';
 
 test('an empty field is sent as whatever its rule takes', () => {

@@ -1,5 +1,5 @@
 import { Pipe, computed, inject, type PipeTransform } from '@angular/core';
-import { counted } from '#models/plural';
+import { counted } from '#models/base/plural';
 import { Formats, type DateStyle } from '../../services/formats';
 
 type Maybe<Value> = Value | null | undefined;

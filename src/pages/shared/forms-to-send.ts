@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { needsForm } from '#models/exam';
-import { examsApi } from '#models/exams.api';
+import { needsForm } from '#models/exams/exam';
+import { examsApi } from '#models/exams/exams.api';
 import { Clock } from '../../data/clock';
 import { prefetched } from '../../data/prefetched';
 import { DateTimePipe } from './format-pipes';

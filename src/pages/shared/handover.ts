@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
-import { peopleApi, type Person } from '#models/people.api';
+import { peopleApi, type Person } from '#models/people/people.api';
 import { Api } from '../../data/api';
 import type { Action } from './action';
 import { ActionButton } from './action-button';

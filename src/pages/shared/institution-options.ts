@@ -1,4 +1,4 @@
-import { CURRENCIES } from '#models/currency';
+import { CURRENCIES } from '#models/base/currency';
 import type { Option } from './field-types';
 
 /** `current` is always offered: browsers differ over which of a zone's names they list. */

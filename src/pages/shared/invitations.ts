@@ -1,9 +1,9 @@
 import { Injectable, computed, inject, signal, type Signal } from '@angular/core';
 import { Router } from '@angular/router';
-import { authApi } from '#models/auth.api';
-import type { Reply } from '#models/contract';
-import { peopleApi, type PeopleNarrowing, type Person } from '#models/people.api';
-import { counted } from '#models/plural';
+import { authApi } from '#models/accounts/auth.api';
+import type { Reply } from '#models/base/contract';
+import { peopleApi, type PeopleNarrowing, type Person } from '#models/people/people.api';
+import { counted } from '#models/base/plural';
 import { Api } from '../../data/api';
 import { query } from '../../data/query';
 import { Session } from '../../services/session';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { DOCUMENT_TITLES, type Standing } from '#models/document';
-import { documentsApi } from '#models/documents.api';
+import { DOCUMENT_TITLES, type Standing } from '#models/documents/document';
+import { documentsApi } from '#models/documents/documents.api';
 import type { Action } from './action';
 import { Feedback } from './feedback';
 import { FORMAT_PIPES } from './format-pipes';

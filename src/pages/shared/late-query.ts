@@ -1,5 +1,5 @@
 import { Injector, computed, inject, runInInjectionContext, untracked, type Signal } from '@angular/core';
-import type { Input, Reply, Route } from '#models/contract';
+import type { Input, Reply, Route } from '#models/base/contract';
 import { query, type Query } from '../../data/query';
 
 /** A query for a component that is given its route as an input. The route is read once. */

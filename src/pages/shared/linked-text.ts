@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { linkParts } from '#models/links';
+import { linkParts } from '#models/base/links';
 
 /** Someone's plain text, with its line breaks kept and its web addresses clickable. */
 @Component({

@@ -15,10 +15,10 @@ import {
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { close, searchOutline } from 'ionicons/icons';
 import type * as z from 'zod/mini';
-import type { Input, Reply, Route } from '#models/contract';
-import type { Page } from '#models/fields';
-import { LIMITS } from '#models/limits';
-import { counted, pluralOf } from '#models/plural';
+import type { Input, Reply, Route } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { LIMITS } from '#models/base/limits';
+import { counted, pluralOf } from '#models/base/plural';
 import { Api } from '../../data/api';
 import type { Action } from './action';
 import { ActionBar } from './action-bar';

@@ -1,6 +1,6 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { addMonths, monthOf } from '#models/days';
-import { month as monthRule } from '#models/fields';
+import { addMonths, monthOf } from '#models/base/days';
+import { month as monthRule } from '#models/base/fields';
 import { Formats } from '../../services/formats';
 import { urlParam } from './url-params';
 

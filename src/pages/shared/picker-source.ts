@@ -1,4 +1,4 @@
-import type { Route } from '#models/contract';
+import type { Route } from '#models/base/contract';
 
 export interface Choice {
   id: string;

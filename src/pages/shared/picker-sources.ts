@@ -1,6 +1,6 @@
-import type { Course } from '#models/course';
-import { coursesApi } from '#models/courses.api';
-import { peopleApi, type Person } from '#models/people.api';
+import type { Course } from '#models/courses/course';
+import { coursesApi } from '#models/courses/courses.api';
+import { peopleApi, type Person } from '#models/people/people.api';
 import type { PickerSource } from './picker-source';
 
 export const PEOPLE: PickerSource<Person> = {

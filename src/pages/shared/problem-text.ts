@@ -1,4 +1,4 @@
-import { Refusal } from '#models/refusal';
+import { Refusal } from '#models/base/refusal';
 import { Offline } from '../../data/offline';
 
 /** What to tell the person about a failure. */

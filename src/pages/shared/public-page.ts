@@ -1,5 +1,5 @@
 import { Component, computed, effect, inject, input } from '@angular/core';
-import { authApi } from '#models/auth.api';
+import { authApi } from '#models/accounts/auth.api';
 import { needsCollege } from '../../config/server';
 import { query } from '../../data/query';
 import { Look } from '../../services/look';

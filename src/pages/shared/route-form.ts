@@ -1,8 +1,8 @@
 import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
 import type { FormGroup } from '@angular/forms';
 import { Router } from '@angular/router';
-import type { Input, Parsed, Reply, Route } from '#models/contract';
-import { Refusal, fieldErrors, type FieldErrors } from '#models/refusal';
+import type { Input, Parsed, Reply, Route } from '#models/base/contract';
+import { Refusal, fieldErrors, type FieldErrors } from '#models/base/refusal';
 import type { Pending, SendOptions } from '../../data/outbox';
 import type { Outcome } from '../../data/outbox-sender';
 import type { Attachment } from './attachment';

@@ -1,7 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
-import type { Route } from '#models/contract';
-import type { Page } from '#models/fields';
-import { searchFor } from '#models/search';
+import type { Route } from '#models/base/contract';
+import type { Page } from '#models/base/fields';
+import { searchFor } from '#models/base/search';
 import { Connection } from '../../data/connection';
 import type { Query } from '../../data/query';
 import { lateQuery } from './late-query';

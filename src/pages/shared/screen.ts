@@ -1,6 +1,6 @@
 import { inject, type Type } from '@angular/core';
 import type { Route } from '@angular/router';
-import type { Role } from '#models/roles';
+import type { Role } from '#models/access/roles';
 import { Session } from '../../services/session';
 
 /** A screen inside the shell. For other roles the address does not exist, so two roles can have a page each at it. */

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { papersApi } from '#models/exams.api';
-import { counted, listed } from '#models/plural';
+import { papersApi } from '#models/exams/exams.api';
+import { counted, listed } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Notice } from './notice';
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { Statement } from '#models/document';
+import type { Statement } from '#models/documents/document';
 import { injectWiderThan } from './width';
 
 /** What a hall ticket or a transcript says. Its tables become rows where there is no room for columns. */

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { Api } from '#models/contract';
+import type { Api } from '#models/base/contract';
 import { Connection } from '../../data/connection';
 import { Outbox } from '../../data/outbox';
 import { Notice } from './notice';

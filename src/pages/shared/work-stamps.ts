@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { stateOf, WORK_STATE_LABELS, type StudentWork, type WorkState } from '#models/assignment';
+import { stateOf, WORK_STATE_LABELS, type StudentWork, type WorkState } from '#models/coursework/assignment';
 import { Clock } from '../../data/clock';
 import { Stamp } from './stamp';
 import type { Tone } from './tone';

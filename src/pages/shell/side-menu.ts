@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { chevronDown } from 'ionicons/icons';
-import { ROLE_LABELS } from '#models/roles';
+import { ROLE_LABELS } from '#models/access/roles';
 import type { Section } from '../../config/navigation';
 import { Session } from '../../services/session';
 import { Count } from './count';

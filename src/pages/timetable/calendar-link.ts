@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, model, signal } from '@angular/core';
-import { calendarApi } from '#models/calendar.api';
+import { calendarApi } from '#models/timetable/calendar.api';
 import { Api } from '../../data/api';
 import { query } from '../../data/query';
 import { ActionButton } from '../shared/action-button';

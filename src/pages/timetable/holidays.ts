@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { add } from 'ionicons/icons';
-import { counted } from '#models/plural';
-import type { Holiday } from '#models/timetable';
-import { holidaysApi } from '#models/timetable.api';
+import { counted } from '#models/base/plural';
+import type { Holiday } from '#models/timetable/timetable';
+import { holidaysApi } from '#models/timetable/timetable.api';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/action';
 import { Feedback } from '../shared/feedback';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { patternsApi } from '#models/timetable.api';
+import { patternsApi } from '#models/timetable/timetable.api';
 import type { Action } from '../shared/action';
 import { DownloadButton } from '../shared/download-button';
 import { ImportGuide, type ImportPart } from '../shared/import-panel/import-guide';

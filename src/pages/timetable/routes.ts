@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ADMIN, ROLES } from '#models/roles';
+import { ADMIN, ROLES } from '#models/access/roles';
 import { screen } from '../shared/screen';
 
 export const timetableRoutes: Routes = [

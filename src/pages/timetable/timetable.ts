@@ -2,10 +2,10 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack, chevronForward } from 'ionicons/icons';
-import { addDays, covers, mondayOf } from '#models/days';
-import { date } from '#models/fields';
-import { RECENT_DAYS, type ScheduledClass } from '#models/timetable';
-import { timetableApi } from '#models/timetable.api';
+import { addDays, covers, mondayOf } from '#models/base/days';
+import { date } from '#models/base/fields';
+import { RECENT_DAYS, type ScheduledClass } from '#models/timetable/timetable';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';

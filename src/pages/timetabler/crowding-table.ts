@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { BACK_TO_BACK_MINUTES, type Crowding } from '#models/exam-plan';
+import { BACK_TO_BACK_MINUTES, type Crowding } from '#models/exams/exam-plan';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 
 const LINES: { figure: keyof Crowding; label: string }[] = [

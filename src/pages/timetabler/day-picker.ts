@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
-import { datesIn, weekdayOf, WEEKDAYS } from '#models/days';
+import { datesIn, weekdayOf, WEEKDAYS } from '#models/base/days';
 import { bindToForm } from '../shared/form-binding';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 

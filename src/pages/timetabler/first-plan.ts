@@ -1,7 +1,7 @@
-import { addDays, weekdayOf } from '#models/days';
-import type { Paper } from '#models/exam';
-import { PLAN_LIMITS, type ExamPlan } from '#models/exam-plan';
-import { wallClockAt } from '#models/wall-clock';
+import { addDays, weekdayOf } from '#models/base/days';
+import type { Paper } from '#models/exams/exam';
+import { PLAN_LIMITS, type ExamPlan } from '#models/exams/exam-plan';
+import { wallClockAt } from '#models/base/wall-clock';
 import { daysFromTo } from './day-picker';
 
 export const isWeekday = (day: string): boolean => weekdayOf(day) <= 5;

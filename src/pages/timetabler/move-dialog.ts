@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
-import { counted } from '#models/plural';
-import { timetablerApi, type Preview } from '#models/timetabler.api';
+import { counted } from '#models/base/plural';
+import { timetablerApi, type Preview } from '#models/exams/timetabler.api';
 import { query } from '../../data/query';
 import { Dialog } from '../shared/dialog';
 import { Feedback } from '../shared/feedback';

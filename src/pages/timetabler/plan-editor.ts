@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { paperLabel } from '#models/exam';
-import { PLAN_LIMITS, slotsOf, type ExamPlan } from '#models/exam-plan';
-import type { ExamDetail } from '#models/exams.api';
-import { timetablerApi } from '#models/timetabler.api';
-import { wallClockAt } from '#models/wall-clock';
+import { paperLabel } from '#models/exams/exam';
+import { PLAN_LIMITS, slotsOf, type ExamPlan } from '#models/exams/exam-plan';
+import type { ExamDetail } from '#models/exams/exams.api';
+import { timetablerApi } from '#models/exams/timetabler.api';
+import { wallClockAt } from '#models/base/wall-clock';
 import { Formats } from '../../services/formats';
 import { Field } from '../shared/field';
 import type { Option } from '../shared/field-types';

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
-import { paperLabel, type Paper } from '#models/exam';
-import type { ExamPlan } from '#models/exam-plan';
-import { mapById } from '#models/ids';
-import { searchFor } from '#models/search';
-import type { Preview } from '#models/timetabler.api';
+import { paperLabel, type Paper } from '#models/exams/exam';
+import type { ExamPlan } from '#models/exams/exam-plan';
+import { mapById } from '#models/base/ids';
+import { searchFor } from '#models/base/search';
+import type { Preview } from '#models/exams/timetabler.api';
 import { FORMAT_PIPES } from '../shared/format-pipes';
 import { Meter } from '../shared/meter';
 import { SearchBox } from '../shared/search-box';

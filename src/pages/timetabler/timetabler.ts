@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { isBeingPlanned } from '#models/exam';
-import { examsApi } from '#models/exams.api';
-import { counted } from '#models/plural';
-import { timetablerApi, type Preview, type Run } from '#models/timetabler.api';
+import { isBeingPlanned } from '#models/exams/exam';
+import { examsApi } from '#models/exams/exams.api';
+import { counted } from '#models/base/plural';
+import { timetablerApi, type Preview, type Run } from '#models/exams/timetabler.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/action';
 import { ClashList } from '../shared/clash-list';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { DOCUMENT_TITLES, type Standing } from '#models/document';
-import { documentsApi } from '#models/documents.api';
+import { DOCUMENT_TITLES, type Standing } from '#models/documents/document';
+import { documentsApi } from '#models/documents/documents.api';
 import { query } from '../../data/query';
 import { Notice } from '../shared/notice';
 import { PublicPage } from '../shared/public-page';

@@ -1,5 +1,5 @@
-import { announcementsApi } from '#models/announcements.api';
-import { ROLES } from '#models/roles';
+import { announcementsApi } from '#models/messages/announcements.api';
+import { ROLES } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const announcementsPrefetch: Prefetch[] = [

@@ -1,5 +1,5 @@
-import { assignmentsApi } from '#models/assignments.api';
-import { coursesApi } from '#models/courses.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { coursesApi } from '#models/courses/courses.api';
 import type { Prefetch } from './step';
 
 export const assignmentsPrefetch: Prefetch[] = [

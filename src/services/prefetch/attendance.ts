@@ -1,5 +1,5 @@
-import { attendanceApi, registerApi } from '#models/attendance.api';
-import { STAFF, STUDENT } from '#models/roles';
+import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { STAFF, STUDENT } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const attendancePrefetch: Prefetch[] = [

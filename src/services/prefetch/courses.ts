@@ -1,7 +1,7 @@
-import { coursesApi, enrolmentsApi } from '#models/courses.api';
-import { LIMITS } from '#models/limits';
-import { ROLES } from '#models/roles';
-import { termsApi } from '#models/terms.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { LIMITS } from '#models/base/limits';
+import { ROLES } from '#models/access/roles';
+import { termsApi } from '#models/courses/terms.api';
 import type { Prefetch } from './step';
 
 export const coursesPrefetch: Prefetch[] = [

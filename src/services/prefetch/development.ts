@@ -1,5 +1,5 @@
-import { developmentApi } from '#models/development.api';
-import { STAFF } from '#models/roles';
+import { developmentApi } from '#models/hr/development.api';
+import { STAFF } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const developmentPrefetch: Prefetch[] = [

@@ -1,5 +1,5 @@
-import { examFormsApi } from '#models/exam-forms.api';
-import { examsApi } from '#models/exams.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { examsApi } from '#models/exams/exams.api';
 import type { Prefetch } from './step';
 
 export const examsPrefetch: Prefetch[] = [

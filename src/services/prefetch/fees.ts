@@ -1,6 +1,6 @@
-import { invoicesApi } from '#models/invoices.api';
-import { paymentsApi, refundsApi, waysToPayApi } from '#models/payments.api';
-import { ADMIN, STUDENT } from '#models/roles';
+import { invoicesApi } from '#models/fees/invoices.api';
+import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
+import { ADMIN, STUDENT } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const feesPrefetch: Prefetch[] = [

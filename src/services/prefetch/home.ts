@@ -1,4 +1,4 @@
-import { dashboardApi } from '#models/dashboard.api';
+import { dashboardApi } from '#models/insights/dashboard.api';
 import type { Prefetch } from './step';
 
 export const homePrefetch: Prefetch[] = [

@@ -1,6 +1,6 @@
-import { monthOf } from '#models/days';
-import { leaveApi } from '#models/leave.api';
-import { ADMIN, STAFF } from '#models/roles';
+import { monthOf } from '#models/base/days';
+import { leaveApi } from '#models/hr/leave.api';
+import { ADMIN, STAFF } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const leavePrefetch: Prefetch[] = [

@@ -1,7 +1,7 @@
-import { GROUP_KINDS, groupsApi } from '#models/groups.api';
-import { LIMITS } from '#models/limits';
-import { peopleApi } from '#models/people.api';
-import { ADMIN } from '#models/roles';
+import { GROUP_KINDS, groupsApi } from '#models/people/groups.api';
+import { LIMITS } from '#models/base/limits';
+import { peopleApi } from '#models/people/people.api';
+import { ADMIN } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const peoplePrefetch: Prefetch[] = [

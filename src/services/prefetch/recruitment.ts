@@ -1,5 +1,5 @@
-import { openingsApi } from '#models/recruitment.api';
-import { STAFF } from '#models/roles';
+import { openingsApi } from '#models/hr/recruitment.api';
+import { STAFF } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const recruitmentPrefetch: Prefetch[] = [

@@ -1,5 +1,5 @@
-import { marksApi } from '#models/marks.api';
-import { resultsApi } from '#models/results.api';
+import { marksApi } from '#models/results/marks.api';
+import { resultsApi } from '#models/results/results.api';
 import type { Prefetch } from './step';
 
 export const resultsPrefetch: Prefetch[] = [

@@ -1,6 +1,6 @@
-import type { Input, Reply, Route } from '#models/contract';
-import type { Role } from '#models/roles';
-import type { User } from '#models/user';
+import type { Input, Reply, Route } from '#models/base/contract';
+import type { Role } from '#models/access/roles';
+import type { User } from '#models/people/user';
 
 /** Saves an answer for offline use. A screen finds it if it asks the same route with the same input. */
 export type Save = <R extends Route & { offline: 'cache' }>(route: R, input: Input<R>) => Promise<Reply<R>>;

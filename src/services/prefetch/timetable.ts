@@ -1,4 +1,4 @@
-import { timetableApi } from '#models/timetable.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import type { Prefetch } from './step';
 
 export const timetablePrefetch: Prefetch[] = [

@@ -1,6 +1,6 @@
-import { codeKey, course as courseShape } from '#models/course';
-import { invalid } from '#models/refusal';
-import { fold } from '#models/search';
+import { codeKey, course as courseShape } from '#models/courses/course';
+import { invalid } from '#models/base/refusal';
+import { fold } from '#models/base/search';
 import { quoted } from '#models/sheets/cells';
 import { describeChange } from '../people';
 import { type Course, noCounts, type Roster, type Term } from '../roster';

@@ -1,9 +1,9 @@
-import type { Counts } from '#models/import-report';
-import { ROLE_LABELS } from '#models/roles';
+import type { Counts } from '#models/imports/import-report';
+import { ROLE_LABELS } from '#models/access/roles';
 import { quoted } from '#models/sheets/cells';
 import { inChunks } from '../../../data/bulk';
 import type { Context } from '../../context';
-import { addDays } from '#models/days';
+import { addDays } from '#models/base/days';
 import { archivedMessage } from '../courses';
 import { EnrolmentList, type ListedEnrolment } from '../enrolments';
 import { type Course, noCounts, type Person, type Roster } from '../roster';

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { coursesApi } from '#models/courses.api';
-import { termsApi } from '#models/terms.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { termsApi } from '#models/courses/terms.api';
 import { startCampus } from '../../../campus.testing';
 import { enrolments, everyone, importFile } from '../imports.testing';
 

@@ -1,6 +1,6 @@
-import type { Counts } from '#models/import-report';
-import type { RosterReport } from '#models/imports.api';
-import { sumOf } from '#models/sum';
+import type { Counts } from '#models/imports/import-report';
+import type { RosterReport } from '#models/imports/imports.api';
+import { sumOf } from '#models/base/sum';
 import { inChunks } from '../../../data/bulk';
 import { allRows } from '../../../data/imports';
 import type { Context } from '../../context';

@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
-import { course, term } from '#models/course';
-import { text } from '#models/fields';
-import { LIMITS } from '#models/limits';
-import { Refusal } from '#models/refusal';
+import { course, term } from '#models/courses/course';
+import { text } from '#models/base/fields';
+import { LIMITS } from '#models/base/limits';
+import { Refusal } from '#models/base/refusal';
 import type { Columns } from '#models/sheets/columns';
 import { Sheet, tooManyRows, unusable } from '#models/sheets/sheet';
 import { countRows } from '../../../providers/sheets/csv';

@@ -1,6 +1,6 @@
-import { email as emailRule } from '#models/fields';
-import type { Counts } from '#models/import-report';
-import type { Role } from '#models/roles';
+import { email as emailRule } from '#models/base/fields';
+import type { Counts } from '#models/imports/import-report';
+import type { Role } from '#models/access/roles';
 import { foldWord, quoted } from '#models/sheets/cells';
 import { inChunks } from '../../../data/bulk';
 import { PeoplePlanner } from '../people';

@@ -1,9 +1,9 @@
 import { computed, inject, Injectable, signal, type Signal } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { filter } from 'rxjs';
-import { paperLabel } from '#models/exam';
-import { markOf, readMark, type Mark } from '#models/mark';
-import { marksApi, type GridRow, type MarkChange } from '#models/marks.api';
+import { paperLabel } from '#models/exams/exam';
+import { markOf, readMark, type Mark } from '#models/results/mark';
+import { marksApi, type GridRow, type MarkChange } from '#models/results/marks.api';
 import { Outbox, type Pending } from '../../../data/outbox';
 import { query } from '../../../data/query';
 import { Formats } from '../../../services/formats';

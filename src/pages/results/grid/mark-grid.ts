@@ -10,9 +10,9 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import { LIMITS } from '#models/limits';
-import type { GridRow } from '#models/marks.api';
-import { counted } from '#models/plural';
+import { LIMITS } from '#models/base/limits';
+import type { GridRow } from '#models/results/marks.api';
+import { counted } from '#models/base/plural';
 import { Feedback } from '../../shared/feedback';
 import { measureRem } from '../../shared/width';
 import { MarkBook } from './mark-book';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, input } from '@angular/core';
-import { gradedMark } from '#models/grades';
-import { fieldsOf, MARK_CODE_LABELS } from '#models/mark';
-import type { GridRow } from '#models/marks.api';
+import { gradedMark } from '#models/results/grades';
+import { fieldsOf, MARK_CODE_LABELS } from '#models/results/mark';
+import type { GridRow } from '#models/results/marks.api';
 import { MarkBook, type Cell } from './mark-book';
 
 /** Every key asks every row for its cell again, and only those that differ should be drawn. */

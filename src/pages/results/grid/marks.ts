@@ -10,10 +10,10 @@ import {
   viewChild,
 } from '@angular/core';
 import { cloudUploadOutline, downloadOutline, searchOutline } from 'ionicons/icons';
-import { paperLabel } from '#models/exam';
-import { describeMark } from '#models/mark';
-import { marksApi, type GridRow } from '#models/marks.api';
-import { fold, matchesWords, searchWords } from '#models/search';
+import { paperLabel } from '#models/exams/exam';
+import { describeMark } from '#models/results/mark';
+import { marksApi, type GridRow } from '#models/results/marks.api';
+import { fold, matchesWords, searchWords } from '#models/base/search';
 import { Session } from '../../../services/session';
 import type { Action } from '../../shared/action';
 import { Dialog } from '../../shared/dialog';

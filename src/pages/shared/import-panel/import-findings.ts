@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { ImportReport } from '#models/import-report';
+import type { ImportReport } from '#models/imports/import-report';
 import { Figure } from '../figure';
 import { DecimalPipe } from '../format-pipes';
 import { ImportRows } from './import-rows';

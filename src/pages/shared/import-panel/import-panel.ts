@@ -12,9 +12,9 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { cloudUploadOutline } from 'ionicons/icons';
-import type { Route } from '#models/contract';
-import type { ImportReport } from '#models/import-report';
-import { counted } from '#models/plural';
+import type { Route } from '#models/base/contract';
+import type { ImportReport } from '#models/imports/import-report';
+import { counted } from '#models/base/plural';
 import { Api } from '../../../data/api';
 import { Connection } from '../../../data/connection';
 import { DeviceFilePicker } from '../../../providers/file-picker';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
-import type { Problem } from '#models/import-report';
+import type { Problem } from '#models/imports/import-report';
 import { DecimalPipe } from '../format-pipes';
 
 const FIRST_ROWS = 10;

@@ -1,8 +1,8 @@
 import { computed, signal } from '@angular/core';
-import type { Route } from '#models/contract';
-import { checkFileSize } from '#models/file-rules';
-import type { ImportReport } from '#models/import-report';
-import { Refusal } from '#models/refusal';
+import type { Route } from '#models/base/contract';
+import { checkFileSize } from '#models/files/file-rules';
+import type { ImportReport } from '#models/imports/import-report';
+import { Refusal } from '#models/base/refusal';
 import type { Api } from '../../../data/api';
 import { problemText } from '../problem-text';
 

@@ -1,0 +1,18 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { nothing } from '../base/fields';
+import { preferences } from './preferences';
+import { ROLES } from '../access/roles';
+
+const shared = { path: '/preferences', roles: ROLES, tags: ['preferences'], reply: preferences } as const;
+
+export const preferencesApi = {
+  read: { ...shared, method: 'GET', summary: "The caller's preferences", offline: 'cache', input: nothing },
+  save: {
+    ...shared,
+    method: 'PUT',
+    summary: 'Save preferences; a field that is left out keeps its value',
+    offline: 'queue',
+    input: z.partial(preferences),
+  },
+} satisfies Api;

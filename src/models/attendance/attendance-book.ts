@@ -1,0 +1,65 @@
+import * as z from 'zod/mini';
+import { standingOf, tallyOf, type Standing, type Status } from './attendance';
+import { date, id } from '../base/fields';
+import { classSession } from '../timetable/timetable';
+
+export const classTime = z.pick(classSession, {
+  id: true,
+  start: true,
+  end: true,
+  day: true,
+  room: true,
+  cancelled: true,
+});
+export type ClassTime = z.output<typeof classTime>;
+
+/** A course's whole attendance, small enough to keep on a phone so that any of its registers opens offline. */
+export const book = z.object({
+  courseId: id,
+  code: z.string(),
+  title: z.string(),
+  students: z.array(
+    z.object({
+      id,
+      name: z.string(),
+      studentNo: z.nullable(z.string()),
+      active: z.boolean(),
+      from: z.nullable(date),
+      to: z.nullable(date),
+    }),
+  ),
+  /** `marks` has a letter for each student in order (P, L, A, or - if unmarked), and is empty if nobody is marked. */
+  sessions: z.array(z.extend(classTime, { marks: z.string() })),
+});
+export type Book = z.output<typeof book>;
+export type BookStudent = Book['students'][number];
+export type BookSession = Book['sessions'][number];
+
+export const UNMARKED = '-';
+const BY_LETTER: Record<string, Status> = { P: 'present', L: 'late', A: 'absent' };
+
+export function statusIn({ marks }: BookSession, studentIndex: number): Status | null {
+  return BY_LETTER[marks.charAt(studentIndex)] ?? null;
+}
+
+export function coversDay({ from, to }: Pick<BookStudent, 'from' | 'to'>, day: string): boolean {
+  return (from === null || from <= day) && (to === null || to >= day);
+}
+
+/** Whoever has a mark stays on that register, whatever has become of their enrolment. */
+export function isOnRegister(
+  student: Pick<BookStudent, 'active' | 'from' | 'to'>,
+  day: string,
+  status: Status | null,
+): boolean {
+  return status !== null || (student.active && coversDay(student, day));
+}
+
+export function standingIn({ sessions }: Book, studentIndex: number): Standing {
+  return standingOf(tallyOf(sessions.map((session) => (session.cancelled ? null : statusIn(session, studentIndex)))));
+}
+
+/** The classes that count: not cancelled, and with at least one mark. */
+export function takenIn({ sessions }: Book): BookSession[] {
+  return sessions.filter(({ marks, cancelled }) => marks && !cancelled);
+}

@@ -1,0 +1,142 @@
+import * as z from 'zod/mini';
+import { STATUSES } from './attendance';
+import { book, classTime } from './attendance-book';
+import { SOURCES } from './attendance-marks';
+import type { Api } from '../base/contract';
+import { byId, id, instant, nothing, pageOf, paging } from '../base/fields';
+import { LIMITS } from '../base/limits';
+import { STAFF, STUDENT } from '../access/roles';
+
+const status = z.nullable(z.enum(STATUSES));
+const courseName = { courseId: id, code: z.string(), title: z.string() };
+const student = { studentId: id, name: z.string(), studentNo: z.nullable(z.string()) };
+const standing = z.object({
+  held: z.number(),
+  attended: z.number(),
+  percent: z.nullable(z.number()),
+  flagged: z.boolean(),
+});
+/** Without a term or a course, the current terms. */
+const scope = z.object({ ...paging, termId: z.optional(id), courseId: z.optional(id) });
+
+const read = { method: 'GET', offline: 'cache', tags: ['attendance', 'timetable', 'courses'] } as const;
+
+export const registerApi = {
+  sync: {
+    method: 'POST',
+    path: '/sync/attendance',
+    summary: 'Save marks; the latest for each student wins, and a null status clears one',
+    roles: STAFF,
+    offline: 'queue',
+    tags: ['attendance'],
+    input: z.object({
+      sentAt: instant,
+      records: z
+        .array(z.object({ sessionId: id, studentId: id, status, markedAt: instant }))
+        .check(z.maxLength(LIMITS.batchRows)),
+    }),
+    reply: z.object({
+      results: z.array(
+        z.object({
+          sessionId: id,
+          studentId: id,
+          outcome: z.enum(['saved', 'superseded', 'refused']),
+          message: z.optional(z.string()),
+        }),
+      ),
+    }),
+  },
+  read: {
+    ...read,
+    path: '/sessions/:id/attendance',
+    summary: "One class's roster and marks",
+    roles: STAFF,
+    input: byId,
+    reply: z.extend(pageOf(z.object({ ...student, status, markedBy: z.nullable(id), markedAt: z.nullable(instant) })), {
+      courseId: id,
+    }),
+  },
+  history: {
+    ...read,
+    path: '/sessions/:id/attendance/:studentId',
+    summary: 'Every mark given to one student in one class, the one that stands first',
+    roles: STAFF,
+    input: z.object({ id, studentId: id }),
+    reply: pageOf(z.object({ status, source: z.enum(SOURCES), markedAt: instant, markerName: z.string() })),
+  },
+  book: {
+    ...read,
+    path: '/courses/:id/attendance',
+    summary: "A course's students, classes and marks",
+    roles: STAFF,
+    tags: [...read.tags, 'people'],
+    input: byId,
+    reply: book,
+  },
+  export: {
+    ...read,
+    path: '/courses/:id/attendance/export',
+    summary: "A course's students by classes, as CSV",
+    roles: STAFF,
+    offline: 'online',
+    download: 'text/csv',
+    input: byId,
+    reply: nothing,
+  },
+  classes: {
+    ...read,
+    path: '/attendance/classes',
+    summary: 'The classes of the current courses that the caller teaches, with how many students are marked',
+    roles: STAFF,
+    input: nothing,
+    reply: pageOf(z.extend(classTime, { ...courseName, marked: z.number() })),
+  },
+} satisfies Api;
+
+export const attendanceApi = {
+  summary: {
+    ...read,
+    path: '/attendance/summary',
+    summary: "A student's attendance in each course, and over the current ones together",
+    roles: STUDENT,
+    input: nothing,
+    reply: z.extend(
+      pageOf(
+        z.extend(standing, {
+          ...courseName,
+          termName: z.string(),
+          current: z.boolean(),
+          present: z.number(),
+          late: z.number(),
+          absent: z.number(),
+          remaining: z.number(),
+        }),
+      ),
+      { overall: standing },
+    ),
+  },
+  own: {
+    ...read,
+    path: '/attendance/summary/:id',
+    summary: "A student's mark in each class of one course",
+    roles: STUDENT,
+    input: byId,
+    reply: pageOf(z.extend(classTime, { status })),
+  },
+  courses: {
+    ...read,
+    path: '/attendance/courses',
+    summary: "Attendance in each of the caller's courses, and how many students are below the threshold",
+    roles: STAFF,
+    input: scope,
+    reply: pageOf(z.extend(standing, { ...courseName, termName: z.string(), students: z.number(), below: z.number() })),
+  },
+  below: {
+    ...read,
+    path: '/attendance/below',
+    summary: 'Each student and course below the threshold, the lowest first',
+    roles: STAFF,
+    input: scope,
+    reply: z.extend(pageOf(z.extend(standing, { ...student, ...courseName })), { students: z.number() }),
+  },
+} satisfies Api;

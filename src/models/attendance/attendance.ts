@@ -1,0 +1,93 @@
+import { counted } from '../base/plural';
+import { sumOf } from '../base/sum';
+
+export const STATUSES = ['present', 'late', 'absent'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const STATUS_LABELS: Record<Status, string> = { present: 'Present', late: 'Late', absent: 'Absent' };
+
+export const THRESHOLD_PERCENT = 75;
+
+/** A student's marks in classes that were not cancelled. */
+export type Tally = Record<Status, number>;
+
+export interface Standing {
+  held: number;
+  attended: number;
+  /** Null until a class has been held. */
+  percent: number | null;
+  flagged: boolean;
+}
+
+export function tallyOf(statuses: Iterable<Status | null>): Tally {
+  const tally = { present: 0, late: 0, absent: 0 };
+  for (const status of statuses) if (status) tally[status]++;
+  return tally;
+}
+
+/** To one decimal, half up. Worked in integers, since 28.75 in floating point may round either way. */
+export function attendancePercent(attended: number, held: number): number | null {
+  return held === 0 ? null : Math.floor((attended * 2000 + held) / (held * 2)) / 10;
+}
+
+/** Judged on the figure shown, so that nobody is flagged at "75.0%". */
+export function isFlagged(attended: number, held: number): boolean {
+  return (attendancePercent(attended, held) ?? THRESHOLD_PERCENT) < THRESHOLD_PERCENT;
+}
+
+export function standingOf({ present, late, absent }: Tally): Standing {
+  const attended = present + late;
+  const held = attended + absent;
+  return { held, attended, percent: attendancePercent(attended, held), flagged: isFlagged(attended, held) };
+}
+
+/** All classes taken together. One flagged course flags the whole, however good the rest are. */
+export function pooledStanding(courses: readonly Standing[]): Standing {
+  const attended = sumOf(courses, (course) => course.attended);
+  const held = sumOf(courses, (course) => course.held);
+  return {
+    held,
+    attended,
+    percent: attendancePercent(attended, held),
+    flagged: courses.some(({ flagged }) => flagged),
+  };
+}
+
+/** A term is current if it ends on or after this day: today, or the last term's end once all are over. */
+export function currentFrom(today: string, termEnds: readonly string[]): string {
+  const lastEnd = termEnds.reduce((latest, end) => (end > latest ? end : latest), '');
+  return lastEnd < today ? lastEnd : today;
+}
+
+export type Forecast =
+  /** The fewest of the coming classes that lift the flag. */
+  | { kind: 'attend'; classes: number }
+  /** The most that can be missed while still ending the term unflagged. */
+  | { kind: 'spare'; classes: number }
+  | { kind: 'out-of-reach'; bestPercent: number };
+
+/** Undefined when no class is left to change anything. */
+export function forecastOf(attended: number, held: number, remaining: number): Forecast | undefined {
+  if (remaining === 0) return undefined;
+  const [best, all] = [attended + remaining, held + remaining];
+  if (isFlagged(best, all)) return { kind: 'out-of-reach', bestPercent: attendancePercent(best, all) ?? 0 };
+
+  let classes = 0;
+  if (isFlagged(attended, held)) {
+    while (isFlagged(attended + classes, held + classes)) classes++;
+    return { kind: 'attend', classes };
+  }
+  while (classes < remaining && !isFlagged(best - classes - 1, all)) classes++;
+  return { kind: 'spare', classes };
+}
+
+export function describeForecast(forecast: Forecast, remaining: number): string {
+  const goal = `${THRESHOLD_PERCENT}%`;
+  const left = `the ${remaining === 1 ? 'one class' : counted(remaining, 'class')} left`;
+  if (forecast.kind === 'out-of-reach')
+    return `${goal} is out of reach: attending ${left} would give ${forecast.bestPercent.toFixed(1)}%`;
+  if (forecast.kind === 'attend')
+    return `Attend the next ${forecast.classes === 1 ? 'class' : forecast.classes} to reach ${goal}`;
+  if (forecast.classes === 0) return `Attend ${left} to stay at ${goal}`;
+  return `You can miss ${forecast.classes === remaining ? left : `${forecast.classes} of ${left}`} and finish at ${goal} or more`;
+}

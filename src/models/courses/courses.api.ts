@@ -1,0 +1,143 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { course } from './course';
+import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging } from '../base/fields';
+import { material } from '../coursework/materials.api';
+import { ADMIN, ROLES, STAFF } from '../access/roles';
+import { MOST_PEOPLE } from '../people/user';
+import { classSession } from '../timetable/timetable';
+
+const details = z.object({
+  code: course.shape.code,
+  title: course.shape.title,
+  termId: id,
+  credits: course.shape.credits,
+  facultyIds: z.optional(ids(50)),
+});
+
+/** `studentIds` is never sent to a student. */
+const courseWithStudents = z.extend(course, { studentIds: z.optional(z.array(id)) });
+
+const courseDetail = z.extend(courseWithStudents, {
+  materials: z.array(material),
+  sessions: z.array(classSession),
+  assignments: z.array(z.object({ id, courseId: id, title: z.string(), dueAt: instant, maxMarks: z.number() })),
+});
+export type CourseDetail = z.output<typeof courseDetail>;
+
+export const enrolment = z.object({
+  studentId: id,
+  name: z.string(),
+  email: z.string(),
+  studentNo: z.nullable(z.string()),
+  active: z.boolean(),
+  from: z.nullable(date),
+  to: z.nullable(date),
+});
+export type Enrolment = z.output<typeof enrolment>;
+
+const joiners = { studentIds: z.optional(ids(MOST_PEOPLE)), cohortId: z.nullish(id), from: z.nullish(date) };
+
+const write = { roles: ADMIN, offline: 'queue', tags: ['courses', 'timetable', 'attendance'] } as const;
+
+export const coursesApi = {
+  list: {
+    method: 'GET',
+    path: '/courses',
+    summary: "The caller's courses, the latest term first; an administrator's are all, or one person's",
+    roles: ROLES,
+    offline: 'cache',
+    tags: ['courses'],
+    input: z.object({
+      ...paging,
+      termId: z.optional(id),
+      personId: z.optional(id),
+      archived: z._default(z.boolean(), false),
+    }),
+    reply: pageOf(course),
+  },
+  read: {
+    method: 'GET',
+    path: '/courses/:id',
+    summary: 'A course with its materials, sessions and assignments',
+    roles: ROLES,
+    offline: 'cache',
+    tags: ['courses', 'materials', 'timetable', 'assignments'],
+    input: byId,
+    reply: courseDetail,
+  },
+  create: {
+    ...write,
+    method: 'POST',
+    path: '/courses',
+    summary: 'Add a course',
+    status: 201,
+    input: z.extend(details, { studentIds: z.optional(ids(MOST_PEOPLE)) }),
+    reply: courseWithStudents,
+  },
+  update: {
+    ...write,
+    method: 'PATCH',
+    path: '/courses/:id',
+    summary: 'Edit or archive a course, or change who teaches it',
+    input: z.extend(z.partial(details), { id, archived: z.optional(z.boolean()), ...asOpened(details.shape) }),
+    reply: course,
+  },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/courses/:id',
+    summary: 'Delete a course that has no history',
+    input: byId,
+    reply: nothing,
+  },
+} satisfies Api;
+
+export const enrolmentsApi = {
+  list: {
+    method: 'GET',
+    path: '/courses/:id/enrolments',
+    summary: "A course's roster, or the students who have withdrawn",
+    roles: STAFF,
+    offline: 'cache',
+    tags: ['courses', 'people'],
+    input: z.object({ id, ...paging, withdrawn: z._default(z.boolean(), false) }),
+    reply: pageOf(enrolment),
+  },
+  search: {
+    method: 'GET',
+    path: '/enrolments',
+    summary: 'The students of the courses that the caller teaches, once for each course that is not archived',
+    roles: ['faculty'],
+    offline: 'cache',
+    tags: ['courses', 'people'],
+    input: z.object(paging),
+    reply: pageOf(z.extend(enrolment, { courseId: id, courseCode: z.string() })),
+  },
+  add: {
+    ...write,
+    method: 'POST',
+    path: '/courses/:id/enrolments',
+    summary: 'Enrol students or a whole cohort, from the start of term or a later day',
+    status: 201,
+    input: z.object({ id, ...joiners }),
+    reply: z.object({ enrolled: z.number() }),
+  },
+  addToCourses: {
+    ...write,
+    method: 'POST',
+    path: '/enrolments',
+    summary: 'The same for several courses at once; `enrolled` counts a student once for each course',
+    status: 201,
+    input: z.object({ courseIds: ids(20).check(z.minLength(1, 'Choose at least one course.')), ...joiners }),
+    reply: z.object({ enrolled: z.number() }),
+  },
+  withdraw: {
+    ...write,
+    method: 'POST',
+    path: '/courses/:id/withdrawals',
+    summary: 'Withdraw students, at once or after their last day `to`; their records stay',
+    input: z.object({ id, studentIds: ids(MOST_PEOPLE), to: z.nullish(date) }),
+    reply: z.object({ withdrawn: z.number() }),
+  },
+} satisfies Api;

@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { term } from './course';
+import { asOpened, byId, id, nothing, pageOf, paging } from '../base/fields';
+import { ADMIN, ROLES } from '../access/roles';
+
+const details = { name: term.shape.name, start: term.shape.start, end: term.shape.end };
+const inOrder = z.refine<{ start: string; end: string }>(({ start, end }) => start <= end, {
+  path: ['end'],
+  error: 'The term cannot end before it starts.',
+});
+const write = { roles: ADMIN, offline: 'queue', tags: ['terms', 'courses', 'timetable'] } as const;
+
+export const termsApi = {
+  list: {
+    method: 'GET',
+    path: '/terms',
+    summary: 'Terms, the latest first',
+    roles: ROLES,
+    offline: 'cache',
+    tags: ['terms', 'courses'],
+    input: z.object(paging),
+    reply: pageOf(z.extend(term, { courseCount: z.number() })),
+  },
+  create: {
+    ...write,
+    method: 'POST',
+    path: '/terms',
+    summary: 'Add a term',
+    status: 201,
+    input: z.object(details).check(inOrder),
+    reply: term,
+  },
+  update: {
+    ...write,
+    method: 'PUT',
+    path: '/terms/:id',
+    summary: 'Edit a term',
+    input: z.object({ id, ...details, ...asOpened(details) }).check(inOrder),
+    reply: term,
+  },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/terms/:id',
+    summary: 'Delete a term that has no courses',
+    input: byId,
+    reply: nothing,
+  },
+} satisfies Api;

@@ -1,0 +1,98 @@
+import * as z from 'zod/mini';
+import { id, instant } from '../base/fields';
+import { storedFile } from '../files/files.api';
+
+/** What a list shows of a submission. */
+const submissionSummary = z.object({
+  id,
+  version: z.number(),
+  submittedAt: instant,
+  late: z.boolean(),
+  status: z.enum(['submitted', 'graded']),
+  marks: z.nullable(z.number()),
+});
+export type SubmissionSummary = z.output<typeof submissionSummary>;
+
+export const submission = z.extend(submissionSummary, {
+  assignmentId: id,
+  studentId: id,
+  text: z.nullable(z.string()),
+  fileId: z.nullable(id),
+  fileUrl: z.nullable(z.string()),
+  file: z.optional(storedFile),
+  /** When Submit was pressed, by the device's clock. Nothing is decided by it. */
+  deviceTime: z.nullable(instant),
+  feedback: z.nullable(z.string()),
+});
+export type Submission = z.output<typeof submission>;
+
+export const assignmentSummary = z.object({
+  id,
+  courseId: id,
+  courseCode: z.string(),
+  courseTitle: z.string(),
+  title: z.string(),
+  /** For a student with an extension, their own. */
+  dueAt: instant,
+  maxMarks: z.number(),
+  /** For a student. */
+  extended: z.optional(z.boolean()),
+  /** For a student: their newest, if any. */
+  submission: z.optional(submissionSummary),
+  /** For staff. `missing` counts current students who have submitted nothing. */
+  counts: z.optional(z.object({ submitted: z.number(), toGrade: z.number(), missing: z.number() })),
+});
+export type AssignmentSummary = z.output<typeof assignmentSummary>;
+
+/** A student has their `versions`, the newest first. */
+export const assignment = z.extend(assignmentSummary, { brief: z.string(), versions: z.optional(z.array(submission)) });
+export type Assignment = z.output<typeof assignment>;
+
+/** One student's line in an assignment's class list. */
+export const studentWork = z.object({
+  studentId: id,
+  name: z.string(),
+  studentNo: z.nullable(z.string()),
+  /** They have left the course, and are listed for what they submitted. */
+  withdrawn: z.boolean(),
+  dueAt: instant,
+  extended: z.boolean(),
+  submission: z.optional(submissionSummary),
+});
+export type StudentWork = z.output<typeof studentWork>;
+
+/** An extension never brings a deadline forward, even if the assignment's own is later moved past it. */
+export function deadlineOf(dueAt: string, extendedTo: string | null): { dueAt: string; extended: boolean } {
+  return extendedTo !== null && extendedTo > dueAt ? { dueAt: extendedTo, extended: true } : { dueAt, extended: false };
+}
+
+/** Exactly the due time is on time. */
+export function isLate(receivedAt: string, dueAt: string): boolean {
+  return receivedAt > dueAt;
+}
+
+export function marksProblem(marks: number, maxMarks: number): string | undefined {
+  return marks > maxMarks ? `Enter ${maxMarks} or less.` : undefined;
+}
+
+export type WorkState = 'due' | 'missing' | 'submitted' | 'graded';
+
+export const WORK_STATE_LABELS: Record<WorkState, string> = {
+  due: 'Not submitted',
+  missing: 'Overdue',
+  submitted: 'Submitted',
+  graded: 'Graded',
+};
+
+export function stateOf({ dueAt, submission }: Pick<StudentWork, 'dueAt' | 'submission'>, now: string): WorkState {
+  return submission?.status ?? (isLate(now, dueAt) ? 'missing' : 'due');
+}
+
+/** What is still ahead comes first, the soonest at the top; then what is past, the latest at the top. */
+export function byUrgency(now: string): (a: { dueAt: string }, b: { dueAt: string }) => number {
+  return (a, b) => {
+    const [aIsPast, bIsPast] = [isLate(now, a.dueAt), isLate(now, b.dueAt)];
+    if (aIsPast !== bIsPast) return aIsPast ? 1 : -1;
+    return (Date.parse(a.dueAt) - Date.parse(b.dueAt)) * (aIsPast ? -1 : 1);
+  };
+}

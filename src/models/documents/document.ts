@@ -1,0 +1,37 @@
+import * as z from 'zod/mini';
+import { id, instant } from '../base/fields';
+
+const DOCUMENT_KINDS = ['hall-ticket', 'transcript'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const DOCUMENT_TITLES: Record<DocumentKind, string> = { 'hall-ticket': 'Hall ticket', transcript: 'Transcript' };
+
+const labelled = z.object({ label: z.string(), value: z.string() });
+
+/** All that a document says, as text for its reader. The screen, the PDF and the public check each show this. */
+export const statement = z.object({
+  facts: z.array(labelled),
+  tables: z.array(
+    z.object({
+      heading: z.optional(z.string()),
+      columns: z.array(z.object({ heading: z.string(), figures: z.optional(z.boolean()) })),
+      rows: z.array(z.array(z.string())),
+      totals: z.optional(z.array(labelled)),
+    }),
+  ),
+  totals: z.array(labelled),
+});
+export type Statement = z.output<typeof statement>;
+
+export const standing = z.enum(['valid', 'superseded', 'revoked']);
+export type Standing = z.output<typeof standing>;
+
+export const issuedDocument = z.object({
+  id,
+  kind: z.enum(DOCUMENT_KINDS),
+  issuedAt: instant,
+  /** The public page that confirms it. */
+  link: z.string(),
+  statement,
+});
+export type IssuedDocument = z.output<typeof issuedDocument>;

@@ -1,0 +1,84 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { id, instant, nothing, pageOf, paging, token } from '../base/fields';
+import { ROLES } from '../access/roles';
+import { TOPICS } from './topics';
+
+const PLATFORMS = ['web', 'android', 'ios'] as const;
+export type Platform = (typeof PLATFORMS)[number];
+
+/** The Android channel that pushes are posted to. The app creates it, and its manifest names it as the default. */
+export const PUSH_CHANNEL = 'campus';
+
+export const notification = z.object({
+  id,
+  topic: z.enum(TOPICS),
+  title: z.string(),
+  body: z.string(),
+  /** The screen that it is about. */
+  link: z.string(),
+  createdAt: instant,
+  readAt: z.nullable(instant),
+});
+export type Notification = z.output<typeof notification>;
+
+/** The link of a private message, which has no screen of its own. */
+export const MESSAGE_LINK = '/notifications';
+
+export function isMessage({ link }: Notification): boolean {
+  return link === MESSAGE_LINK;
+}
+
+/** Firebase's public settings for a web app. */
+export const webPush = z.object({
+  apiKey: z.string(),
+  appId: z.string(),
+  projectId: z.string(),
+  messagingSenderId: z.string(),
+  vapidKey: z.string(),
+});
+export type WebPush = z.output<typeof webPush>;
+
+export const notificationsApi = {
+  list: {
+    method: 'GET',
+    path: '/notifications',
+    summary: "The caller's notifications, the latest first",
+    roles: ROLES,
+    offline: 'cache',
+    tags: ['notifications'],
+    input: z.object({ ...paging, unread: z.optional(z.boolean()), topic: z.optional(z.enum(TOPICS)) }),
+    reply: z.extend(pageOf(notification), { unread: z.number() }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark one notification as read, or with `andEarlier` all up to it',
+    roles: ROLES,
+    offline: 'queue',
+    tags: ['notifications'],
+    input: z.object({ id, andEarlier: z.optional(z.boolean()) }),
+    reply: nothing,
+  },
+  pushSettings: {
+    method: 'GET',
+    path: '/push',
+    summary: 'Whether the server sends push, and what a browser needs to receive it',
+    roles: ROLES,
+    offline: 'cache',
+    tags: [],
+    input: nothing,
+    reply: z.object({ enabled: z.boolean(), web: z.nullable(webPush) }),
+  },
+  registerDevice: {
+    method: 'POST',
+    path: '/devices',
+    summary: 'Bind a push token to this sign-in, taking it from any other',
+    roles: ROLES,
+    offline: 'online',
+    tags: [],
+    status: 201,
+    input: z.object({ token, platform: z.enum(PLATFORMS) }),
+    reply: nothing,
+  },
+} satisfies Api;

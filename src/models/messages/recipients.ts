@@ -1,0 +1,5 @@
+import type { Role } from '../access/roles';
+
+/** Who is told of something. A course stands for its teaching staff and current students, or for one of the two. */
+export type Recipients =
+  { roles: readonly Role[] } | { userIds: readonly string[] } | { courseId: string; only?: 'student' | 'faculty' };

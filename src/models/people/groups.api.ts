@@ -1,0 +1,80 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { id, ids, nothing, pageOf, paging, text } from '../base/fields';
+import { ADMIN, STAFF } from '../access/roles';
+import { MOST_PEOPLE } from './user';
+
+/** Departments and cohorts are both a name with members, and a person is in at most one of each. */
+export const GROUP_KINDS = ['departments', 'cohorts'] as const;
+export type GroupKind = (typeof GROUP_KINDS)[number];
+
+export const GROUP_NOUNS: Record<GroupKind, string> = { departments: 'department', cohorts: 'cohort' };
+
+const kind = z.enum(GROUP_KINDS);
+const name = text(120);
+const group = z.object({ id, name });
+const write = { roles: ADMIN, offline: 'queue', tags: ['people'] } as const;
+
+export const groupsApi = {
+  list: {
+    method: 'GET',
+    path: '/groups/:kind',
+    summary: 'Departments or cohorts, by name',
+    roles: STAFF,
+    offline: 'cache',
+    tags: ['people'],
+    input: z.object({ kind, ...paging }),
+    reply: pageOf(z.extend(group, { memberCount: z.number() })),
+  },
+  read: {
+    method: 'GET',
+    path: '/groups/:kind/:id',
+    summary: 'One department or cohort',
+    roles: ADMIN,
+    offline: 'cache',
+    tags: ['people'],
+    input: z.object({ kind, id }),
+    reply: group,
+  },
+  create: {
+    ...write,
+    method: 'POST',
+    path: '/groups/:kind',
+    summary: 'Add a department or cohort',
+    status: 201,
+    input: z.object({ kind, name }),
+    reply: group,
+  },
+  rename: {
+    ...write,
+    method: 'PUT',
+    path: '/groups/:kind/:id',
+    summary: 'Rename it',
+    input: z.object({ kind, id, name }),
+    reply: group,
+  },
+  remove: {
+    ...write,
+    method: 'DELETE',
+    path: '/groups/:kind/:id',
+    summary: 'Delete one that is empty',
+    input: z.object({ kind, id }),
+    reply: nothing,
+  },
+  addMembers: {
+    ...write,
+    method: 'POST',
+    path: '/groups/:kind/:id/members',
+    summary: 'Move people into it; a cohort takes only students',
+    input: z.object({ kind, id, userIds: ids(MOST_PEOPLE).check(z.minLength(1, 'Choose at least one person.')) }),
+    reply: z.object({ moved: z.number() }),
+  },
+  removeMembers: {
+    ...write,
+    method: 'POST',
+    path: '/groups/:kind/:id/removals',
+    summary: 'Take people out of it',
+    input: z.object({ kind, id, userIds: ids(MOST_PEOPLE) }),
+    reply: z.object({ removed: z.number() }),
+  },
+} satisfies Api;

@@ -1,0 +1,151 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { asOpened, byId, id, ids, instant, nothing, pageOf, paging, text } from '../base/fields';
+import { ADMIN, ROLES } from '../access/roles';
+import { MOST_PEOPLE, user } from './user';
+
+/** Neither a browser nor a PDF should lay out thousands of QR codes at once. */
+export const SLIPS_A_BATCH = 120;
+
+export const PERSON_STATUSES = ['active', 'invited', 'uninvited', 'deactivated'] as const;
+export type PersonStatus = (typeof PERSON_STATUSES)[number];
+
+export const person = z.extend(user, {
+  cohortId: z.nullable(id),
+  cohortName: z.nullable(z.string()),
+  departmentName: z.nullable(z.string()),
+  /** `none` until an invitation is accepted or a temporary password is issued. `sign-on` has none, and needs none. */
+  passwordState: z.enum(['none', 'temporary', 'chosen', 'sign-on']),
+  /** When their last invitation runs out, while they have one that they have yet to accept. */
+  invitedUntil: z.nullable(instant),
+});
+export type Person = z.output<typeof person>;
+
+const details = z.object({
+  email: user.shape.email,
+  name: user.shape.name,
+  role: user.shape.role,
+  studentNo: z.optional(user.shape.studentNo),
+  departmentId: z.nullish(id),
+  cohortId: z.nullish(id),
+});
+
+/** What narrows the list of people, and with it an invitation to many. */
+const narrowing = z.object({
+  q: paging.q,
+  role: z.optional(z.enum(ROLES)),
+  departmentId: z.optional(id),
+  cohortId: z.optional(id),
+  /** `active` can sign in; `invited` and `uninvited` cannot yet. An invitation that has run out counts as none. */
+  status: z.optional(z.enum(PERSON_STATUSES)),
+});
+export type PeopleNarrowing = z.output<typeof narrowing>;
+
+const read = { method: 'GET', roles: ADMIN, offline: 'cache', tags: ['people'] } as const;
+const withCredentials = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['people'] } as const;
+
+export const peopleApi = {
+  list: {
+    ...read,
+    path: '/users',
+    summary: 'People, by name',
+    input: z.extend(narrowing, {
+      limit: paging.limit,
+      offset: paging.offset,
+      staff: z.optional(z.boolean()),
+      active: z.optional(z.boolean()),
+      canSignIn: z.optional(z.boolean()),
+    }),
+    reply: pageOf(person),
+  },
+  read: { ...read, path: '/users/:id', summary: 'One person', input: byId, reply: person },
+  create: {
+    ...withCredentials,
+    path: '/users',
+    summary: 'Add a person, with a temporary password that is shown once, or with none if they are to be invited',
+    status: 201,
+    secrets: ['temporaryPassword'],
+    input: z.extend(details, { invite: z.optional(z.boolean()) }),
+    reply: z.extend(person, { temporaryPassword: z.optional(z.string()) }),
+  },
+  update: {
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: 'Edit, deactivate or reactivate a person',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: z.extend(z.partial(details), { id, active: z.optional(z.boolean()), ...asOpened(details.shape) }),
+    reply: person,
+  },
+  deactivate: {
+    method: 'POST',
+    path: '/deactivations',
+    summary: 'Deactivate many students or faculty at once, such as a class that has graduated',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: z.object({ userIds: ids(MOST_PEOPLE) }),
+    reply: z.object({ deactivated: z.number() }),
+  },
+  reactivate: {
+    method: 'POST',
+    path: '/reactivations',
+    summary: 'Reactivate many students or faculty at once',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: z.object({ userIds: ids(MOST_PEOPLE) }),
+    reply: z.object({ reactivated: z.number() }),
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/users/:id',
+    summary: 'Delete a person who was added by mistake and has no history',
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['people', 'courses'],
+    input: byId,
+    reply: nothing,
+  },
+  issueTemporaryPassword: {
+    ...withCredentials,
+    path: '/users/:id/temporary-password',
+    summary: "Replace a person's password with a temporary one, and end their sign-ins",
+    secrets: ['temporaryPassword'],
+    input: byId,
+    reply: z.object({ temporaryPassword: z.optional(z.string()) }),
+  },
+  invite: {
+    ...withCredentials,
+    path: '/invitations',
+    summary: 'Mail invitations, or get their links to print, for everyone who matches and cannot sign in yet',
+    secrets: ['link'],
+    input: z.extend(narrowing, { by: z.enum(['mail', 'link']), userIds: z.optional(ids(MOST_PEOPLE)) }),
+    reply: z.object({
+      invited: z.number(),
+      links: z.array(
+        z.object({
+          id,
+          name: z.string(),
+          email: z.string(),
+          studentNo: z.nullable(z.string()),
+          link: z.optional(z.string()),
+        }),
+      ),
+    }),
+  },
+  slips: {
+    ...withCredentials,
+    path: '/invitations/slips',
+    summary: 'Lay out invitation links as a PDF, for a device that cannot print a page',
+    tags: [],
+    download: 'application/pdf',
+    input: z.object({
+      slips: z
+        .array(z.extend(z.pick(user, { name: true, email: true, studentNo: true }), { link: text(500) }))
+        .check(z.minLength(1), z.maxLength(SLIPS_A_BATCH)),
+    }),
+    reply: nothing,
+  },
+} satisfies Api;

@@ -1,0 +1,23 @@
+import * as z from 'zod/mini';
+import { email, id, instant, text } from '../base/fields';
+import { ROLES } from '../access/roles';
+
+export const user = z.object({
+  id,
+  email,
+  name: text(),
+  role: z.enum(ROLES),
+  departmentId: z.nullable(id),
+  studentNo: z.nullable(text(40)),
+  active: z.boolean(),
+  createdAt: instant,
+});
+export type User = z.output<typeof user>;
+
+/** In one bulk action: a whole campus, and still well within a request's size limit. */
+export const MOST_PEOPLE = 50_000;
+
+/** No composition rules. The server also refuses common passwords. */
+export const newPassword = z
+  .string()
+  .check(z.minLength(12, 'Use at least 12 characters. A few words make a good password.'), z.maxLength(128));

@@ -1,5 +1,0 @@
-import type { Role } from './roles';
-
-/** Who is told of something. A course stands for its teaching staff and current students, or for one of the two. */
-export type Recipients =
-  { roles: readonly Role[] } | { userIds: readonly string[] } | { courseId: string; only?: 'student' | 'faculty' };

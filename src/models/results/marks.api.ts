@@ -1,0 +1,82 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { paperDistribution } from './distribution';
+import { exam } from '../exams/exam';
+import { byId, id, nothing, pageOf, paging } from '../base/fields';
+import { applying, importReport } from '../imports/import-report';
+import { LIMITS } from '../base/limits';
+import { givenMark, markFields } from './mark';
+import { paperHeading, studentFields } from './result';
+import { STAFF } from '../access/roles';
+
+const markedPaper = z.object({ ...paperHeading, status: exam.shape.status });
+export type MarkedPaper = z.output<typeof markedPaper>;
+
+const gridRow = z.object({ ...studentFields, ...markFields });
+export type GridRow = z.output<typeof gridRow>;
+
+const markChange = z.object({
+  studentId: id,
+  marks: z.nullable(givenMark),
+  /** The mark last seen, null for a blank. */
+  was: z._default(z.nullable(givenMark), null),
+});
+export type MarkChange = z.output<typeof markChange>;
+
+const outcome = z.object({
+  studentId: id,
+  outcome: z.enum(['saved', 'conflict', 'refused']),
+  message: z.optional(z.string()),
+  /** For a conflict: the mark that stands. */
+  current: z.optional(z.object(markFields)),
+});
+export type MarkOutcome = z.output<typeof outcome>;
+
+const read = { method: 'GET', roles: STAFF, offline: 'cache', tags: ['marks', 'exams', 'courses'] } as const;
+
+export const marksApi = {
+  papers: {
+    ...read,
+    path: '/papers',
+    summary: "The caller's papers that are being marked, then those that are published",
+    input: z.object({ ...paging, examId: z.optional(id), status: z.optional(z.enum(['evaluating', 'published'])) }),
+    reply: pageOf(z.extend(paperDistribution, markedPaper.shape)),
+  },
+  grid: {
+    ...read,
+    path: '/papers/:id/marks',
+    summary: "A paper's candidates and their marks, whole",
+    input: byId,
+    reply: z.extend(pageOf(gridRow), { paper: markedPaper }),
+  },
+  save: {
+    method: 'PUT',
+    path: '/papers/:id/marks',
+    summary: 'Save marks: a number, AB, WH, or null to clear. One whose `was` is out of date is not saved',
+    roles: STAFF,
+    offline: 'queue',
+    tags: ['marks'],
+    input: z.object({ id, marks: z.array(markChange).check(z.maxLength(LIMITS.batchRows)) }),
+    reply: z.object({ results: z.array(outcome) }),
+  },
+  sheet: {
+    ...read,
+    path: '/papers/:id/sheet',
+    summary: "A paper's candidates and their marks, as a CSV file that can be imported again",
+    offline: 'online',
+    download: 'text/csv',
+    input: byId,
+    reply: nothing,
+  },
+  import: {
+    method: 'POST',
+    path: '/papers/:id/sheet',
+    summary: 'Preview or import a sheet of marks',
+    roles: STAFF,
+    offline: 'online',
+    tags: ['marks'],
+    upload: true,
+    input: z.object({ id, ...applying }),
+    reply: importReport,
+  },
+} satisfies Api;

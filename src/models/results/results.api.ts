@@ -1,0 +1,165 @@
+import * as z from 'zod/mini';
+import { academicRecord } from './academic-record';
+import type { Api } from '../base/contract';
+import { distribution, paperDistribution } from './distribution';
+import { exam } from '../exams/exam';
+import { byId, id, instant, nothing, pageOf, paging, paragraph } from '../base/fields';
+import { BANDS } from './grades';
+import { givenMark, MARK_CODES, markFields } from './mark';
+import { examResult, paperHeading, RE_EVALUATION_STATUSES, result, studentFields } from './result';
+import { ADMIN, ROLES, STUDENT } from '../access/roles';
+
+const resultList = z.extend(pageOf(result), {
+  /** A student's GPA: of the exam asked for, or else cumulative. */
+  gpa: z.optional(z.nullable(z.number())),
+  exams: z.optional(z.array(examResult)),
+});
+export type ResultList = z.output<typeof resultList>;
+
+const scope = { termId: z.optional(id), examId: z.optional(id), cohortId: z.optional(id) };
+const paperFigures = z.extend(paperDistribution, paperHeading);
+export type PaperFigures = z.output<typeof paperFigures>;
+
+const reason = paragraph(1000).check(z.minLength(1));
+const ofStudent = z.object({ studentId: z.optional(id) });
+
+const reEvaluation = z.object({
+  id,
+  ...paperHeading,
+  ...studentFields,
+  ...markFields,
+  reason: z.string(),
+  requestedAt: instant,
+  status: z.enum(RE_EVALUATION_STATUSES),
+  answer: z.nullable(z.string()),
+});
+export type ReEvaluation = z.output<typeof reEvaluation>;
+
+const read = { method: 'GET', offline: 'cache', tags: ['results'] } as const;
+const write = { method: 'POST', offline: 'queue', tags: ['results'], reply: nothing } as const;
+
+export const resultsApi = {
+  list: {
+    ...read,
+    path: '/results',
+    summary: "A student's published results, whole; or a page of the marks in the courses that the caller teaches",
+    roles: ROLES,
+    tags: ['results', 'marks'],
+    input: z.object({
+      ...paging,
+      ...scope,
+      paperId: z.optional(id),
+      studentId: z.optional(id),
+      /** Searches as the report does, where `q` also searches students. */
+      papers: paging.q,
+      band: z.optional(z.enum(BANDS)),
+      /** Leaves out marks that are not yet published. */
+      published: z.optional(z.boolean()),
+    }),
+    reply: resultList,
+  },
+  report: {
+    ...read,
+    path: '/reports/results',
+    summary: 'The distribution of grades in each published paper, and over all that match',
+    roles: ADMIN,
+    download: 'text/csv',
+    input: z.object({ ...paging, ...scope, format: z.optional(z.enum(['json', 'csv'])) }),
+    reply: z.extend(pageOf(paperFigures), { overall: distribution }),
+  },
+  transcript: {
+    ...read,
+    path: '/transcript',
+    summary: "A student's academic record. An administrator names the student",
+    roles: ['student', 'admin'],
+    input: ofStudent,
+    reply: z.extend(academicRecord, studentFields),
+  },
+  transcriptPdf: {
+    ...read,
+    path: '/transcript/pdf',
+    summary: 'The record as a PDF, with a QR code that confirms it',
+    roles: ['student', 'admin'],
+    offline: 'online',
+    download: 'application/pdf',
+    input: ofStudent,
+    reply: nothing,
+  },
+} satisfies Api;
+
+const beforePublishing = { ...read, roles: ADMIN, tags: ['marks', 'exams'] } as const;
+
+export const publishingApi = {
+  readiness: {
+    ...beforePublishing,
+    path: '/exams/:id/readiness',
+    summary: "An exam's blanks, absentees and distributions, the papers with blanks first",
+    input: z.object({ id, ...paging }),
+    reply: z.extend(pageOf(paperFigures), {
+      exam,
+      overall: distribution,
+      studentCount: z.number(),
+      formsWaiting: z.number(),
+      /** Marks of students who are no longer candidates. */
+      leftOut: z.number(),
+    }),
+  },
+  candidates: {
+    ...beforePublishing,
+    path: '/exams/:id/candidates',
+    summary: "Each candidate's mark in each paper, or only the blank, absent or withheld",
+    input: z.object({ id, ...paging, only: z.optional(z.enum(['blank', ...MARK_CODES])) }),
+    reply: pageOf(z.object({ ...paperHeading, ...studentFields, ...markFields })),
+  },
+  preview: {
+    ...beforePublishing,
+    path: '/exams/:id/preview/:studentId',
+    summary: 'What one student will see of this exam once it is published',
+    offline: 'online',
+    input: z.object({ id, studentId: id }),
+    reply: resultList,
+  },
+} satisfies Api;
+
+export const revisionsApi = {
+  requests: {
+    ...read,
+    path: '/re-evaluations',
+    summary: 'Requests for re-evaluation, the longest waiting first',
+    roles: ADMIN,
+    input: z.object({ ...paging, status: z.optional(reEvaluation.shape.status) }),
+    reply: pageOf(reEvaluation),
+  },
+  request: {
+    ...write,
+    path: '/papers/:id/re-evaluation',
+    summary: 'Ask for a published mark to be looked at again',
+    roles: STUDENT,
+    status: 201,
+    input: z.object({ id, reason }),
+    reply: reEvaluation,
+  },
+  withdraw: {
+    ...write,
+    method: 'DELETE',
+    path: '/papers/:id/re-evaluation',
+    summary: 'Withdraw a request for re-evaluation that is still waiting',
+    roles: STUDENT,
+    input: byId,
+  },
+  uphold: {
+    ...write,
+    path: '/re-evaluations/:id/uphold',
+    summary: 'Answer a request by keeping the mark',
+    roles: ADMIN,
+    input: z.object({ id, reason }),
+  },
+  revise: {
+    ...write,
+    path: '/papers/:id/revisions',
+    summary: 'Change a published mark, which also answers a waiting request',
+    roles: ADMIN,
+    tags: ['results', 'marks'],
+    input: z.object({ id, studentId: id, marks: givenMark, was: givenMark, reason }),
+  },
+} satisfies Api;

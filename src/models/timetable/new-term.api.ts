@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+import type { Api } from '../base/contract';
+import { id, ids } from '../base/fields';
+import { ADMIN } from '../access/roles';
+
+export const newTermApi = {
+  copyCourses: {
+    method: 'POST',
+    path: '/terms/:id/copied-courses',
+    summary: "Copy courses into this term with their materials and weekly classes, and none of their students' records",
+    roles: ADMIN,
+    offline: 'online',
+    tags: ['courses', 'terms', 'timetable', 'materials'],
+    status: 201,
+    input: z.object({
+      id,
+      courseIds: ids(5000).check(z.minLength(1, 'Choose at least one course.')),
+      keepFaculty: z._default(z.boolean(), true),
+    }),
+    reply: z.object({ copied: z.number(), alreadyThere: z.array(z.string()) }),
+  },
+} satisfies Api;
