@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { TOTP } from 'otpauth';
 import { signOnApi } from '#models/accounts/sign-on.api';
 import { twoStepApi } from '#models/accounts/two-step.api';
-import { startOpenIdProvider } from '../server/providers/openid.testing';
+import { startOpenIdProvider } from '../server/providers/accounts/openid.testing';
 import { test } from './support/fixtures';
 import { field, PHONE, press, signIn } from './support/screens';
 

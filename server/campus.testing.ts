@@ -6,11 +6,11 @@ import type { Role } from '#models/access/roles';
 import { termsApi } from '#models/courses/terms.api';
 import type { Topic } from '#models/messages/topics';
 import { readSettings } from './config/settings';
-import type { NewUser } from './data/users';
+import type { NewUser } from './data/people/users';
 import { openServer } from './serve';
 import { Actor } from './services/demo/actor';
 import { Stage, StageClock, type Person } from './services/demo/stage';
-import { addSeconds } from './services/time';
+import { addSeconds } from './services/engine/time';
 import { scratchStorage } from './storage/scratch.testing';
 
 export const PASSWORD = 'quiet harbour kettle';

@@ -7,14 +7,14 @@ import { readSettings } from './config/settings';
 import { VERSION } from './config/version';
 import type { BackupContents } from './storage/backup/format';
 import type { Db } from './storage/database';
-import { storageFailure } from './storage/failures';
+import { storageFailure } from './storage/engines/failures';
 
 /** A campus of up to this many people should fit a small machine. A larger one gains more by spending memory. */
 const MOST_PEOPLE_ON_A_SMALL_CAMPUS = 5000;
 
 async function fitMemoryToCampus(db: Db): Promise<void> {
-  const { countRows } = await import('./data/operations');
-  const { hashOneAtATime } = await import('./providers/passwords');
+  const { countRows } = await import('./data/operations/operations');
+  const { hashOneAtATime } = await import('./providers/accounts/passwords');
   if ((await countRows(db, 'users')) > MOST_PEOPLE_ON_A_SMALL_CAMPUS) letHeapGrow();
   else hashOneAtATime();
 }
@@ -24,7 +24,7 @@ async function serve(): Promise<void> {
   keepHeapSmall();
   const { BUILT_WEB_APP, openServer, serveUntilStopped } = await import('./serve');
   const { setupToken } = await import('./services/accounts/setup');
-  const { claimEmbeddedDatabase } = await import('./storage/embedded-lock');
+  const { claimEmbeddedDatabase } = await import('./storage/engines/embedded-lock');
   const release = await claimEmbeddedDatabase(settings);
   const server = await openServer(settings, { webApp: BUILT_WEB_APP });
   server.runtime.onClose(release);

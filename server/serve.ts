@@ -6,9 +6,9 @@ import type { Settings } from './config/settings';
 import { createLog } from './providers/log';
 import { createApp } from './routes/app';
 import { AREAS } from './routes/areas';
-import { JobWorker } from './services/job-worker';
-import { openRuntime, type Runtime } from './services/runtime';
-import { copyBeforeUpgrade } from './storage/embedded-copies';
+import { JobWorker } from './services/engine/job-worker';
+import { openRuntime, type Runtime } from './services/engine/runtime';
+import { copyBeforeUpgrade } from './storage/engines/embedded-copies';
 
 export interface Server {
   runtime: Runtime;

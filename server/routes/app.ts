@@ -6,8 +6,8 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { LIMITS } from '#models/base/limits';
 import { notFound } from '#models/base/refusal';
 import { readCertificate } from '../config/tls';
-import { findCampus } from '../data/institution';
-import type { Runtime } from '../services/runtime';
+import { findCampus } from '../data/people/institution';
+import type { Runtime } from '../services/engine/runtime';
 import { AREAS } from './areas';
 import { sendError } from './errors';
 import { mountEventStream } from './event-stream';

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { Api, Route } from '#models/base/contract';
 import type { Settings } from '../config/settings';
-import type { Context, Tx } from '../services/context';
-import type { Handlers } from '../services/handlers';
-import type { Job } from '../services/jobs';
-import type { Runtime } from '../services/runtime';
+import type { Context, Tx } from '../services/engine/context';
+import type { Handlers } from '../services/engine/handlers';
+import type { Job } from '../services/engine/jobs';
+import type { Runtime } from '../services/engine/runtime';
 
 export interface Endpoint {
   route: Route;

@@ -1,6 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { conflict, Refusal, tooLarge } from '#models/base/refusal';
-import { storageFailure } from '../storage/failures';
+import { storageFailure } from '../storage/engines/failures';
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, code, message, fields, retryAfterSeconds } = refusalFor(error, request.method);

@@ -1,7 +1,7 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import { ROLES } from '#models/access/roles';
-import type { Runtime } from '../services/runtime';
+import type { Runtime } from '../services/engine/runtime';
 import { signInEnded } from '../services/accounts/sign-ins';
 import type { Gate } from './gate';
 

@@ -2,7 +2,7 @@ import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { invalid, tooLarge, type Refusal } from '#models/base/refusal';
 import { LIMITS } from '#models/base/limits';
-import type { Exchange, Upload } from '../services/context';
+import type { Exchange, Upload } from '../services/engine/context';
 
 /** Room for the multipart framing around a file of the largest size. */
 const FRAMING_BYTES = 16_384;

@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Restriction, Route } from '#models/base/contract';
 import { Refusal, tooManyRequests } from '#models/base/refusal';
-import type { SignIn } from '../data/sign-ins';
-import type { Runtime } from '../services/runtime';
+import type { SignIn } from '../data/accounts/sign-ins';
+import type { Runtime } from '../services/engine/runtime';
 import { authenticate } from '../services/accounts/sign-ins';
 
 declare module 'fastify' {

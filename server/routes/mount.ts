@@ -1,11 +1,11 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Route } from '#models/base/contract';
-import { findStoredReply } from '../data/receipts';
-import { digest } from '../providers/tokens';
-import { contextAt, systemContext, type Context, type PublicContext } from '../services/context';
-import { Download } from '../services/handlers';
-import type { Runtime } from '../services/runtime';
-import { AlreadyDone, commit } from '../services/transaction';
+import { findStoredReply } from '../data/engine/idempotency';
+import { digest } from '../providers/accounts/tokens';
+import { contextAt, systemContext, type Context, type PublicContext } from '../services/engine/context';
+import { Download } from '../services/engine/handlers';
+import type { Runtime } from '../services/engine/runtime';
+import { AlreadyDone, commit } from '../services/engine/transaction';
 import type { Endpoint } from './area';
 import { HttpExchange } from './exchange';
 import type { Gate } from './gate';

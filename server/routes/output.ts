@@ -4,7 +4,7 @@ import contentDisposition from 'content-disposition';
 import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyReply } from 'fastify';
 import type { Route } from '#models/base/contract';
-import type { Download } from '../services/handlers';
+import type { Download } from '../services/engine/handlers';
 import { jsonSchemaOf } from './json-schema';
 
 /** Below this, compressing costs the server more than it saves the network. */

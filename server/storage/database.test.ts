@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startCampus, useCampus } from '../campus.testing';
-import { matches } from '../data/paging';
+import { matches } from '../data/query/paging';
 import { embeddedDatabaseFile } from './database';
 import { migrate } from './migrate';
 import { prepared } from './prepared';

@@ -16,13 +16,13 @@ export function embeddedDatabaseFile(dataDir: string): string {
 /** Each engine's driver is loaded only when it is used. `readonly` is for a worker thread's own connection. */
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation, { readonly = false } = {}): Promise<Db> {
   if (databaseUrl) {
-    const { postgresDialect } = await import('./postgres-dialect');
+    const { postgresDialect } = await import('./engines/postgres-dialect');
     return new Kysely({ dialect: postgresDialect(databaseUrl) });
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = embeddedDatabaseFile(dataDir);
   if (!existsSync(file)) writeFileSync(file, '', { mode: 0o600 });
-  const { sqliteDialect } = await import('./sqlite-dialect');
+  const { sqliteDialect } = await import('./engines/sqlite-dialect');
   return new Kysely({ dialect: sqliteDialect(file, readonly) });
 }
 

@@ -3,7 +3,7 @@ import { filesApi } from '#models/files/files.api';
 import { materialsApi } from '#models/coursework/materials.api';
 import { remindOfDeadlines } from '../../services/coursework/assignment-notices';
 import { assignmentsHandlers } from '../../services/coursework/assignments';
-import { filesHandlers, forgetUnattachedFiles, removeFileBytes } from '../../services/files';
+import { filesHandlers, forgetUnattachedFiles, removeFileBytes } from '../../services/files/files';
 import { materialsHandlers } from '../../services/coursework/materials';
 import { submissionsHandlers } from '../../services/coursework/submissions';
 import { serve, type Area } from '../area';

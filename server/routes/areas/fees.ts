@@ -1,6 +1,6 @@
 import { collectionApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { cardsApi, payLinkApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
-import { systemContext } from '../../services/context';
+import { systemContext } from '../../services/engine/context';
 import { checkCards, checkCardsNow } from '../../services/fees/card-checks';
 import { copyAftermathJob, receiveWebhook, sweepAftermath } from '../../services/fees/card-events';
 import { cardsHandlers, payLinkHandlers } from '../../services/fees/cards';

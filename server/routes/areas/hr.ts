@@ -2,12 +2,12 @@ import { developmentApi } from '#models/hr/development.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { payrollApi, payslipsApi } from '#models/hr/payroll.api';
 import { applicantsApi, openingsApi } from '#models/hr/recruitment.api';
-import { applicantsHandlers } from '../../services/applicants';
-import { developmentHandlers } from '../../services/development';
-import { leaveHandlers } from '../../services/leave';
-import { openingsHandlers } from '../../services/openings';
-import { payslipsHandlers } from '../../services/payroll/payslips';
-import { payrollHandlers } from '../../services/payroll/runs';
+import { applicantsHandlers } from '../../services/hr/applicants';
+import { developmentHandlers } from '../../services/hr/development';
+import { leaveHandlers } from '../../services/hr/leave';
+import { openingsHandlers } from '../../services/hr/openings';
+import { payslipsHandlers } from '../../services/hr/payroll/payslips';
+import { payrollHandlers } from '../../services/hr/payroll/runs';
 import { serve, type Area } from '../area';
 
 export const hr: Area = {

@@ -2,8 +2,8 @@ import { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import { dashboardApi } from '#models/insights/dashboard.api';
 import { earlyWarningApi } from '#models/insights/early-warning.api';
 import { attendanceReportHandlers } from '../../services/attendance/attendance-report';
-import { dashboardHandlers } from '../../services/dashboard';
-import { earlyWarningHandlers } from '../../services/early-warning';
+import { dashboardHandlers } from '../../services/insights/dashboard';
+import { earlyWarningHandlers } from '../../services/insights/early-warning';
 import { serve, type Area } from '../area';
 
 export const insights: Area = {

@@ -1,8 +1,8 @@
 import { announcementsApi } from '#models/messages/announcements.api';
 import { notificationsApi } from '#models/messages/notifications.api';
-import { announcementsHandlers } from '../../services/announcements';
-import { notificationsHandlers } from '../../services/notifications';
-import { sendPush } from '../../services/push';
+import { announcementsHandlers } from '../../services/messages/announcements';
+import { notificationsHandlers } from '../../services/messages/notifications';
+import { sendPush } from '../../services/messages/push';
 import { serve, type Area } from '../area';
 
 const FIREBASE_HOSTS = ['https://firebaseinstallations.googleapis.com', 'https://fcmregistrations.googleapis.com'];

@@ -3,12 +3,12 @@ import { groupsApi } from '#models/people/groups.api';
 import { institutionApi } from '#models/people/institution.api';
 import { peopleApi } from '#models/people/people.api';
 import { termsApi } from '#models/courses/terms.api';
-import { coursesHandlers } from '../../services/courses';
-import { enrolmentsHandlers } from '../../services/enrolments';
-import { groupsHandlers } from '../../services/groups';
-import { institutionHandlers } from '../../services/institution';
-import { peopleHandlers } from '../../services/people';
-import { termsHandlers } from '../../services/terms';
+import { coursesHandlers } from '../../services/courses/courses';
+import { enrolmentsHandlers } from '../../services/courses/enrolments';
+import { groupsHandlers } from '../../services/people/groups';
+import { institutionHandlers } from '../../services/people/institution';
+import { peopleHandlers } from '../../services/people/people';
+import { termsHandlers } from '../../services/courses/terms';
 import { serve, type Area } from '../area';
 
 export const people: Area = {

@@ -3,7 +3,7 @@ import { authApi } from '#models/accounts/auth.api';
 import { coursesApi } from '#models/courses/courses.api';
 import { peopleApi } from '#models/people/people.api';
 import { openStage, PASSWORD, startCampus, useCampus, type Campus } from '../../campus.testing';
-import { hashPassword } from '../../providers/passwords';
+import { hashPassword } from '../../providers/accounts/passwords';
 import { startMailStandIn } from '../../providers/stand-ins/mail';
 
 const ANOTHER = 'amber window thistle';

@@ -1,21 +1,21 @@
 import type { authApi } from '#models/accounts/auth.api';
 import { invalid, Refusal } from '#models/base/refusal';
-import { findAccount, findLinkOwner } from '../../data/credentials';
-import { findCampus } from '../../data/institution';
-import { lockRow } from '../../data/locks';
-import { verifyPassword } from '../../providers/passwords';
-import { digest, sameSecret } from '../../providers/tokens';
-import { audit } from '../audit';
+import { findAccount, findLinkOwner } from '../../data/accounts/credentials';
+import { findCampus } from '../../data/people/institution';
+import { lockRow } from '../../data/query/locks';
+import { verifyPassword } from '../../providers/accounts/passwords';
+import { digest, sameSecret } from '../../providers/accounts/tokens';
+import { audit } from '../engine/audit';
 import { changeCredentials, checkOwnPassword } from './confirmation';
-import type { Handlers } from '../handlers';
+import type { Handlers } from '../engine/handlers';
 import { requestPasswordReset } from './password-links';
 import { chosenPassword, replacePassword, resetPassword } from './passwords';
-import type { Runtime } from '../runtime';
+import type { Runtime } from '../engine/runtime';
 import { checkSecondStep, spendSecondStep } from './second-step';
 import { setup } from './setup';
 import { accountInactive, deviceTokenFor, endSignIn, refreshSignIn, startSignIn } from './sign-ins';
-import { throttled } from '../throttle';
-import { transact } from '../transaction';
+import { throttled } from '../engine/throttle';
+import { transact } from '../engine/transaction';
 
 const wrongCredentials = (): Refusal => new Refusal(401, 'wrong_credentials', 'The e-mail or password is not right.');
 const deadLink = (): Refusal =>

@@ -1,14 +1,14 @@
 import { conflict, invalid } from '#models/base/refusal';
 import { LIFETIMES } from '../../config/lifetimes';
-import { findAccount } from '../../data/credentials';
-import { lockRow } from '../../data/locks';
-import { signInStart } from '../../data/sign-ins';
-import { verifyPassword } from '../../providers/passwords';
-import type { Context, Tx } from '../context';
+import { findAccount } from '../../data/accounts/credentials';
+import { lockRow } from '../../data/query/locks';
+import { signInStart } from '../../data/accounts/sign-ins';
+import { verifyPassword } from '../../providers/accounts/passwords';
+import type { Context, Tx } from '../engine/context';
 import { signInEnded } from './sign-ins';
-import { throttled } from '../throttle';
-import { secondsBetween } from '../time';
-import { tell, transact } from '../transaction';
+import { throttled } from '../engine/throttle';
+import { secondsBetween } from '../engine/time';
+import { tell, transact } from '../engine/transaction';
 
 export async function checkOwnPassword(context: Context, password: string, field: string): Promise<void> {
   const { db, user } = context;

@@ -1,12 +1,12 @@
 import { DAY, HOUR, LIFETIMES } from '../../config/lifetimes';
-import { findAccount, insertPasswordLinks } from '../../data/credentials';
-import { lockName } from '../../data/locks';
-import { findFailures, saveFailures } from '../../data/throttles';
-import { sendMail } from '../../providers/mail';
-import { digest, randomToken } from '../../providers/tokens';
-import type { SystemContext, SystemTx } from '../context';
-import { enqueue, type Job } from '../jobs';
-import { addSeconds } from '../time';
+import { findAccount, insertPasswordLinks } from '../../data/accounts/credentials';
+import { lockName } from '../../data/query/locks';
+import { findFailures, saveFailures } from '../../data/engine/throttles';
+import { sendMail } from '../../providers/messages/mail';
+import { digest, randomToken } from '../../providers/accounts/tokens';
+import type { SystemContext, SystemTx } from '../engine/context';
+import { enqueue, type Job } from '../engine/jobs';
+import { addSeconds } from '../engine/time';
 
 type Purpose = 'resetLink' | 'invitation';
 

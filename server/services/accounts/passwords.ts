@@ -2,12 +2,12 @@ import { isGuessable } from '#models/accounts/guessable-password';
 import { invalid } from '#models/base/refusal';
 import type { User } from '#models/people/user';
 import { LIFETIMES } from '../../config/lifetimes';
-import { deletePasswordLinksOf, savePassword, type Password } from '../../data/credentials';
-import { deleteSignOnLinksOf } from '../../data/sign-on-links';
-import { commonPasswordList, hashPassword, readableSecret } from '../../providers/passwords';
-import type { SystemContext, SystemTx } from '../context';
+import { deletePasswordLinksOf, savePassword, type Password } from '../../data/accounts/credentials';
+import { deleteSignOnLinksOf } from '../../data/accounts/sign-on-links';
+import { commonPasswordList, hashPassword, readableSecret } from '../../providers/accounts/passwords';
+import type { SystemContext, SystemTx } from '../engine/context';
 import { endSignInsOf } from './sign-ins';
-import { addSeconds } from '../time';
+import { addSeconds } from '../engine/time';
 
 /** Checks and hashes a password that a person chose. A refusal is reported at `field`. */
 export async function chosenPassword(

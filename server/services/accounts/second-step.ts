@@ -6,13 +6,13 @@ import {
   replaceRecoveryCodes,
   saveTwoStep,
   type TwoStep,
-} from '../../data/two-step';
-import { readableSecret } from '../../providers/passwords';
-import { digest } from '../../providers/tokens';
-import { stepOfCode } from '../../providers/totp';
-import { audit } from '../audit';
-import type { SystemContext, SystemTx } from '../context';
-import { throttled } from '../throttle';
+} from '../../data/accounts/two-step';
+import { readableSecret } from '../../providers/accounts/passwords';
+import { digest } from '../../providers/accounts/tokens';
+import { stepOfCode } from '../../providers/accounts/totp';
+import { audit } from '../engine/audit';
+import type { SystemContext, SystemTx } from '../engine/context';
+import { throttled } from '../engine/throttle';
 
 const RECOVERY_CODES = 10;
 /** 118 bits, which is enough for a fast hash. */

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { authApi } from '#models/accounts/auth.api';
 import { securityApi } from '#models/accounts/security.api';
 import { PASSWORD, useCampus } from '../../campus.testing';
-import { insertUser } from '../../data/users';
-import { hashPassword } from '../../providers/passwords';
+import { insertUser } from '../../data/people/users';
+import { hashPassword } from '../../providers/accounts/passwords';
 
 const campus = useCampus();
 const passwordHash = await hashPassword(PASSWORD);

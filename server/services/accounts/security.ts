@@ -1,17 +1,17 @@
 import { found, notFound } from '#models/base/refusal';
 import type { AccountSecurity, securityApi } from '#models/accounts/security.api';
 import { LIFETIMES } from '../../config/lifetimes';
-import { findAccount } from '../../data/credentials';
-import { deleteOwnSignIn, listSignIns } from '../../data/sign-ins';
-import { findSignOnLink } from '../../data/sign-on-links';
-import { findTwoStep, recoveryCodeHashes, requiredRoles } from '../../data/two-step';
-import { findUser } from '../../data/users';
-import { describeDevice } from '../../providers/device-names';
-import { audit } from '../audit';
-import type { Context } from '../context';
-import type { Handlers } from '../handlers';
+import { findAccount } from '../../data/accounts/credentials';
+import { deleteOwnSignIn, listSignIns } from '../../data/accounts/sign-ins';
+import { findSignOnLink } from '../../data/accounts/sign-on-links';
+import { findTwoStep, recoveryCodeHashes, requiredRoles } from '../../data/accounts/two-step';
+import { findUser } from '../../data/people/users';
+import { describeDevice } from '../../providers/accounts/device-names';
+import { audit } from '../engine/audit';
+import type { Context } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
 import { endSignInsOf, recheckSignIns } from './sign-ins';
-import { addSeconds } from '../time';
+import { addSeconds } from '../engine/time';
 
 async function accountSecurity({ db, now, runtime, signInId }: Context, userId: string): Promise<AccountSecurity> {
   const account = found(await findAccount(db, 'id', userId), 'person');

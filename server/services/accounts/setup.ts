@@ -1,16 +1,16 @@
 import type { authApi } from '#models/accounts/auth.api';
 import { conflict, invalid, Refusal } from '#models/base/refusal';
-import { findCampus, insertCampus } from '../../data/institution';
-import { sharedSecret } from '../../data/secrets';
-import { insertUser } from '../../data/users';
-import { randomToken, sameSecret } from '../../providers/tokens';
-import { audit } from '../audit';
-import type { Handler } from '../handlers';
+import { findCampus, insertCampus } from '../../data/people/institution';
+import { sharedSecret } from '../../data/engine/secrets';
+import { insertUser } from '../../data/people/users';
+import { randomToken, sameSecret } from '../../providers/accounts/tokens';
+import { audit } from '../engine/audit';
+import type { Handler } from '../engine/handlers';
 import { chosenPassword } from './passwords';
-import type { Runtime } from '../runtime';
+import type { Runtime } from '../engine/runtime';
 import { startSignIn } from './sign-ins';
-import { isKnownTimeZone } from '../time';
-import { transact } from '../transaction';
+import { isKnownTimeZone } from '../engine/time';
+import { transact } from '../engine/transaction';
 
 /** Undefined once the campus has been set up. */
 export async function setupToken({ database, settings }: Runtime): Promise<string | undefined> {

@@ -1,7 +1,7 @@
 import type { SignedIn } from '#models/accounts/auth.api';
 import { Refusal } from '#models/base/refusal';
 import { LIFETIMES } from '../../config/lifetimes';
-import { lockName, lockRow } from '../../data/locks';
+import { lockName, lockRow } from '../../data/query/locks';
 import {
   advanceSignIn,
   deleteSignIn,
@@ -10,12 +10,12 @@ import {
   insertSignIn,
   lastAttemptHash,
   type SignIn,
-} from '../../data/sign-ins';
-import { digest, randomToken, sameSecret } from '../../providers/tokens';
-import type { PublicContext, SystemContext, SystemTx, Tx } from '../context';
-import type { Runtime } from '../runtime';
-import { secondsBetween } from '../time';
-import { tell, transact } from '../transaction';
+} from '../../data/accounts/sign-ins';
+import { digest, randomToken, sameSecret } from '../../providers/accounts/tokens';
+import type { PublicContext, SystemContext, SystemTx, Tx } from '../engine/context';
+import type { Runtime } from '../engine/runtime';
+import { secondsBetween } from '../engine/time';
+import { tell, transact } from '../engine/transaction';
 
 // A sign-in is a random secret that only its device holds. The refresh token carries the secret, the access token
 // its hash, and the database the hash of that. So neither a copy of the database nor an access token yields more.

@@ -1,11 +1,11 @@
 import { conflict, Refusal } from '#models/base/refusal';
 import { PHONE_STATE_PREFIX, SIGN_ON_RETURN_PATH } from '#models/accounts/sign-on.api';
 import { LIFETIMES } from '../../config/lifetimes';
-import { OpenIdProvider, ProviderDown, type VisitChecks } from '../../providers/openid';
-import { accountFromClaims, type OutsideAccount } from '../../providers/sign-on-claims';
-import { randomToken } from '../../providers/tokens';
-import type { SystemContext } from '../context';
-import { perRuntime, type Runtime } from '../runtime';
+import { OpenIdProvider, ProviderDown, type VisitChecks } from '../../providers/accounts/openid';
+import { accountFromClaims, type OutsideAccount } from '../../providers/accounts/sign-on-claims';
+import { randomToken } from '../../providers/accounts/tokens';
+import type { SystemContext } from '../engine/context';
+import { perRuntime, type Runtime } from '../engine/runtime';
 
 // Nothing is stored for a visit to the provider, so any server process can finish it. The app keeps a random `flow`,
 // and the state, nonce and PKCE verifier are keyed hashes of it. With a changed flow or purpose they no longer match.

@@ -1,28 +1,28 @@
 import { conflict, found, Refusal } from '#models/base/refusal';
 import type { signOnApi } from '#models/accounts/sign-on.api';
 import { LIFETIMES } from '../../config/lifetimes';
-import { findAccount } from '../../data/credentials';
-import { lockName, lockRow } from '../../data/locks';
+import { findAccount } from '../../data/accounts/credentials';
+import { lockName, lockRow } from '../../data/query/locks';
 import {
   deleteSignOnLinksOf,
   findSignOnLink,
   insertSignOnLink,
   saveTicket,
   type SignOnLink,
-} from '../../data/sign-on-links';
-import { findUser } from '../../data/users';
-import type { OutsideAccount } from '../../providers/sign-on-claims';
-import { digest, randomToken } from '../../providers/tokens';
-import { audit } from '../audit';
+} from '../../data/accounts/sign-on-links';
+import { findUser } from '../../data/people/users';
+import type { OutsideAccount } from '../../providers/accounts/sign-on-claims';
+import { digest, randomToken } from '../../providers/accounts/tokens';
+import { audit } from '../engine/audit';
 import { changeCredentials, confirmIdentity } from './confirmation';
-import type { SystemContext, SystemTx } from '../context';
-import type { Handlers } from '../handlers';
+import type { SystemContext, SystemTx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
 import { replacePassword } from './passwords';
 import { checkSecondStep, spendSecondStep } from './second-step';
 import { accountInactive, startSignIn } from './sign-ins';
 import { beginVisit, finishVisit, providerOf, signOnExpired } from './sign-on-visits';
-import { addSeconds } from '../time';
-import { tell, transact } from '../transaction';
+import { addSeconds } from '../engine/time';
+import { tell, transact } from '../engine/transaction';
 
 const issuerOf = ({ runtime }: SystemContext): string => providerOf(runtime).settings.issuer;
 

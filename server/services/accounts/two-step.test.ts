@@ -7,10 +7,10 @@ import { peopleApi } from '#models/people/people.api';
 import { securityApi } from '#models/accounts/security.api';
 import { twoStepApi } from '#models/accounts/two-step.api';
 import { PASSWORD, startCampus, useCampus } from '../../campus.testing';
-import { hashPassword } from '../../providers/passwords';
-import { stepOfCode } from '../../providers/totp';
+import { hashPassword } from '../../providers/accounts/passwords';
+import { stepOfCode } from '../../providers/accounts/totp';
 import { AREAS } from '../../routes/areas';
-import { systemContext } from '../context';
+import { systemContext } from '../engine/context';
 import { createPasswordLinks } from './password-links';
 import { turnOnTwoStep } from './two-step.testing';
 

@@ -1,8 +1,8 @@
 import { conflict, found, invalid, type Refusal } from '#models/base/refusal';
 import { ROLE_LABELS, ROLES } from '#models/access/roles';
 import type { twoStepApi } from '#models/accounts/two-step.api';
-import { findAccount } from '../../data/credentials';
-import { lockName, lockRow } from '../../data/locks';
+import { findAccount } from '../../data/accounts/credentials';
+import { lockName, lockRow } from '../../data/query/locks';
 import {
   countTwoStepUse,
   deleteTwoStep,
@@ -10,15 +10,15 @@ import {
   requiredRoles,
   saveRequiredRoles,
   saveTwoStep,
-} from '../../data/two-step';
-import { findUser } from '../../data/users';
-import { newTotpKey, stepOfCode } from '../../providers/totp';
-import { audit } from '../audit';
+} from '../../data/accounts/two-step';
+import { findUser } from '../../data/people/users';
+import { newTotpKey, stepOfCode } from '../../providers/accounts/totp';
+import { audit } from '../engine/audit';
 import { changeCredentials, confirmIdentity } from './confirmation';
-import type { Handlers } from '../handlers';
+import type { Handlers } from '../engine/handlers';
 import { issueRecoveryCodes } from './second-step';
 import { endSignInsOf } from './sign-ins';
-import { tell } from '../transaction';
+import { tell } from '../engine/transaction';
 
 const notOn = (): Refusal => conflict('two_step_off', 'Two-step codes are not turned on.');
 

@@ -1,8 +1,8 @@
 import { isFlagged, standingOf, THRESHOLD_PERCENT, type Standing, type Tally } from '#models/attendance/attendance';
-import { flaggedTallies, recountAttendance, type TallyRow } from '../../data/attendance-tallies';
-import { lockRow } from '../../data/locks';
-import type { Tx } from '../context';
-import { notify } from '../notify';
+import { flaggedTallies, recountAttendance, type TallyRow } from '../../data/attendance/attendance-tallies';
+import { lockRow } from '../../data/query/locks';
+import type { Tx } from '../engine/context';
+import { notify } from '../engine/notify';
 
 interface Course {
   courseId: string;

@@ -1,12 +1,12 @@
 import { STATUS_LABELS, tallyOf, type Status } from '#models/attendance/attendance';
 import { groupBy } from '#models/base/group-by';
 import { counted } from '#models/base/plural';
-import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../../data/attendance-marks';
-import { addToTallies, type TallyRow } from '../../data/attendance-tallies';
-import { audit, type AuditEntry } from '../audit';
-import type { Tx } from '../context';
-import { describeDate } from '../time';
-import { tell } from '../transaction';
+import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../../data/attendance/attendance-marks';
+import { addToTallies, type TallyRow } from '../../data/attendance/attendance-tallies';
+import { audit, type AuditEntry } from '../engine/audit';
+import type { Tx } from '../engine/context';
+import { describeDate } from '../engine/time';
+import { tell } from '../engine/transaction';
 import { alertNewlyFlagged } from './attendance-alerts';
 
 export interface AttendanceChange {

@@ -1,11 +1,11 @@
 import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import type { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import { LIMITS } from '#models/base/limits';
-import { attendanceByCourse } from '../../data/attendance-figures';
-import { pageFrom } from '../../data/paging';
+import { attendanceByCourse } from '../../data/attendance/attendance-figures';
+import { pageFrom } from '../../data/query/paging';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import { csvDownload, type Handlers } from '../handlers';
-import { reporting } from '../reporting';
+import { csvDownload, type Handlers } from '../engine/handlers';
+import { reporting } from '../engine/reporting';
 
 const HEADINGS = [
   'Code',

@@ -14,9 +14,9 @@ import {
   standingMarks,
   type ClassRow,
   type MarkRow,
-} from '../../data/attendance-marks';
+} from '../../data/attendance/attendance-marks';
 import { applyChanges, keyOf, type AttendanceChange } from './attendance-changes';
-import type { Tx } from '../context';
+import type { Tx } from '../engine/context';
 
 type Batch = Parsed<typeof registerApi.sync>;
 type Result = Reply<typeof registerApi.sync>['results'][number];

@@ -5,7 +5,7 @@ import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
 import { termsApi } from '#models/courses/terms.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
-import { addToTallies } from '../../data/attendance-tallies';
+import { addToTallies } from '../../data/attendance/attendance-tallies';
 import { teaching } from './attendance.testing';
 
 const campus = useCampus({ now: '2027-03-08T09:00:00Z' });

@@ -2,7 +2,7 @@ import { registerApi } from '#models/attendance/attendance.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import type { Campus } from '../../campus.testing';
 import { DAY, HOUR } from '../../config/lifetimes';
-import { addSeconds } from '../time';
+import { addSeconds } from '../engine/time';
 
 /** A course with a lecturer and students, and ways to add its classes and mark them. */
 export async function teaching(campus: Campus, howMany = 3) {

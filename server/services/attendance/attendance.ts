@@ -3,16 +3,16 @@ import { standingIn, statusIn, takenIn, type Book } from '#models/attendance/att
 import type { attendanceApi, registerApi } from '#models/attendance/attendance.api';
 import { found } from '#models/base/refusal';
 import { wallClockAt } from '#models/base/wall-clock';
-import { readBook, registerRows, taughtClasses } from '../../data/attendance-book';
-import { attendanceByCourse, listBelowThreshold } from '../../data/attendance-figures';
-import { findTaughtClasses, markHistory, type ClassRow } from '../../data/attendance-marks';
-import { ownMarks, remainingClasses, studentStanding } from '../../data/attendance-student';
-import { findOwnCourse } from '../../data/courses';
-import { wholeList } from '../../data/paging';
+import { readBook, registerRows, taughtClasses } from '../../data/attendance/attendance-book';
+import { attendanceByCourse, listBelowThreshold } from '../../data/attendance/attendance-figures';
+import { findTaughtClasses, markHistory, type ClassRow } from '../../data/attendance/attendance-marks';
+import { ownMarks, remainingClasses, studentStanding } from '../../data/attendance/attendance-student';
+import { findOwnCourse } from '../../data/courses/courses';
+import { wholeList } from '../../data/query/paging';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { syncAttendance } from './attendance-sync';
-import type { Context } from '../context';
-import { csvDownload, type Handlers } from '../handlers';
+import type { Context } from '../engine/context';
+import { csvDownload, type Handlers } from '../engine/handlers';
 
 export async function taughtClass(context: Context, id: string): Promise<ClassRow> {
   return found((await findTaughtClasses(context, [id]))[0], 'class');

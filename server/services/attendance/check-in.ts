@@ -4,17 +4,17 @@ import { CODE_DIGITS, CODE_SECONDS, type checkInApi } from '#models/attendance/c
 import type { Reply } from '#models/base/contract';
 import { conflict, invalid, type Refusal } from '#models/base/refusal';
 import { HOUR } from '../../config/lifetimes';
-import { registerRows } from '../../data/attendance-book';
-import { lockCoursesOf, standingMarks, type ClassRow } from '../../data/attendance-marks';
-import { checkInsOpenTo, deleteCheckIn, findCheckIn, saveCheckIn, type CheckIn } from '../../data/check-ins';
-import { randomToken } from '../../providers/tokens';
+import { registerRows } from '../../data/attendance/attendance-book';
+import { lockCoursesOf, standingMarks, type ClassRow } from '../../data/attendance/attendance-marks';
+import { checkInsOpenTo, deleteCheckIn, findCheckIn, saveCheckIn, type CheckIn } from '../../data/attendance/check-ins';
+import { randomToken } from '../../providers/accounts/tokens';
 import { taughtClass } from './attendance';
 import { applyChanges } from './attendance-changes';
-import type { Context, Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { throttled } from '../throttle';
-import { addSeconds } from '../time';
-import { commit, tell } from '../transaction';
+import type { Context, Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { throttled } from '../engine/throttle';
+import { addSeconds } from '../engine/time';
+import { commit, tell } from '../engine/transaction';
 
 /** A check-in that nobody closes lapses, and marks nobody absent. */
 const OPEN_SECONDS = 4 * HOUR;

@@ -1,10 +1,10 @@
 import { byUrgency, type AssignmentSummary } from '#models/coursework/assignment';
 import type { Page } from '#models/base/fields';
 import { matchesWords, searchWords } from '#models/base/search';
-import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../../data/assignments';
-import { pageFrom } from '../../data/paging';
-import type { Viewer } from '../../data/scopes';
-import { assignmentsOfStudent } from '../../data/student-work';
+import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../../data/coursework/assignments';
+import { pageFrom } from '../../data/query/paging';
+import type { Viewer } from '../../data/query/scopes';
+import { assignmentsOfStudent } from '../../data/insights/student-work';
 
 /** With `status: 'due'` it is a student's "Assignments due", and costs one prepared statement. */
 export async function listAssignments(

@@ -2,11 +2,11 @@ import { stateOf, WORK_STATE_LABELS } from '#models/coursework/assignment';
 import type { assignmentsApi } from '#models/coursework/assignments.api';
 import { found } from '#models/base/refusal';
 import { wallClockAt } from '#models/base/wall-clock';
-import { findAssignment } from '../../data/assignments';
-import { classWork } from '../../data/student-work';
-import { feedbackByStudent } from '../../data/submissions';
+import { findAssignment } from '../../data/coursework/assignments';
+import { classWork } from '../../data/insights/student-work';
+import { feedbackByStudent } from '../../data/coursework/submissions';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import { csvDownload, type Handler } from '../handlers';
+import { csvDownload, type Handler } from '../engine/handlers';
 
 const HEADINGS = [
   'Student number',

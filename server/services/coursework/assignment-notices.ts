@@ -2,13 +2,13 @@ import type { Assignment } from '#models/coursework/assignment';
 import { groupBy } from '#models/base/group-by';
 import type { Recipients } from '#models/messages/recipients';
 import { DAY, MINUTE } from '../../config/lifetimes';
-import { inChunks } from '../../data/bulk';
-import { deadlinesBetween, unsubmittedOf } from '../../data/student-work';
-import type { SystemTx } from '../context';
-import type { Job } from '../jobs';
-import { notify } from '../notify';
-import { addSeconds, describeInstant } from '../time';
-import { transact } from '../transaction';
+import { inChunks } from '../../data/query/bulk';
+import { deadlinesBetween, unsubmittedOf } from '../../data/insights/student-work';
+import type { SystemTx } from '../engine/context';
+import type { Job } from '../engine/jobs';
+import { notify } from '../engine/notify';
+import { addSeconds, describeInstant } from '../engine/time';
+import { transact } from '../engine/transaction';
 
 /** Other requests get a turn after so many. */
 const DEADLINES_AT_A_TIME = 10;

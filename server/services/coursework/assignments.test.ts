@@ -6,10 +6,10 @@ import { filesApi } from '#models/files/files.api';
 import { peopleApi } from '#models/people/people.api';
 import { instantOfWallClock } from '#models/base/wall-clock';
 import { startCampus, useCampus } from '../../campus.testing';
-import { countAwaitingGrading } from '../../data/assignments';
+import { countAwaitingGrading } from '../../data/coursework/assignments';
 import { dueDatesFrom } from './assignment-lists';
 import { remindOfDeadlines } from './assignment-notices';
-import { systemContext } from '../context';
+import { systemContext } from '../engine/context';
 
 const START = '2026-10-25T12:00:00.000Z';
 const DUE = instantOfWallClock('2026-11-02T23:59', 'America/New_York');

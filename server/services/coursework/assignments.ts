@@ -10,21 +10,21 @@ import {
   insertAssignment,
   saveExtension,
   updateAssignment,
-} from '../../data/assignments';
-import { findOwnCourse } from '../../data/courses';
-import { lockRow } from '../../data/locks';
-import { wholeList } from '../../data/paging';
-import { classWork } from '../../data/student-work';
-import { listSubmissions, workReceived } from '../../data/submissions';
-import { mergeEdit } from '../merge-edit';
+} from '../../data/coursework/assignments';
+import { findOwnCourse } from '../../data/courses/courses';
+import { lockRow } from '../../data/query/locks';
+import { wholeList } from '../../data/query/paging';
+import { classWork } from '../../data/insights/student-work';
+import { listSubmissions, workReceived } from '../../data/coursework/submissions';
+import { mergeEdit } from '../engine/merge-edit';
 import { listAssignments } from './assignment-lists';
 import { exportMarks } from './assignment-marks-csv';
 import { notifyOf } from './assignment-notices';
-import { audit } from '../audit';
-import type { Context, Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { withdrawNotices } from '../notify';
-import { tell } from '../transaction';
+import { audit } from '../engine/audit';
+import type { Context, Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { withdrawNotices } from '../engine/notify';
+import { tell } from '../engine/transaction';
 
 async function studentOn(context: Context, id: string, studentId: string): Promise<[Assignment, StudentWork]> {
   const assignment = found(await findAssignment(context, id), 'assignment');

@@ -1,11 +1,11 @@
 import type { materialsApi } from '#models/coursework/materials.api';
 import { found } from '#models/base/refusal';
-import { findOwnCourse } from '../../data/courses';
-import { deleteMaterial, findMaterial, insertMaterial, renameMaterial } from '../../data/materials';
-import { audit } from '../audit';
-import { ownUpload } from '../files';
-import type { Handlers } from '../handlers';
-import { tell } from '../transaction';
+import { findOwnCourse } from '../../data/courses/courses';
+import { deleteMaterial, findMaterial, insertMaterial, renameMaterial } from '../../data/coursework/materials';
+import { audit } from '../engine/audit';
+import { ownUpload } from '../files/files';
+import type { Handlers } from '../engine/handlers';
+import { tell } from '../engine/transaction';
 
 export const materialsHandlers: Handlers<typeof materialsApi> = {
   async add(tx, { id: courseId, title, fileId }) {

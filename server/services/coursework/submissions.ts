@@ -2,17 +2,17 @@ import { marksProblem, type Submission } from '#models/coursework/assignment';
 import { submissionsApi } from '#models/coursework/assignments.api';
 import { LIMITS } from '#models/base/limits';
 import { conflict, found, invalid } from '#models/base/refusal';
-import { findAssignment } from '../../data/assignments';
-import { lockName, lockRow } from '../../data/locks';
-import { classWork } from '../../data/student-work';
-import { findSubmission, insertVersion, listSubmissions, setGrade } from '../../data/submissions';
-import { mergeEdit } from '../merge-edit';
+import { findAssignment } from '../../data/coursework/assignments';
+import { lockName, lockRow } from '../../data/query/locks';
+import { classWork } from '../../data/insights/student-work';
+import { findSubmission, insertVersion, listSubmissions, setGrade } from '../../data/coursework/submissions';
+import { mergeEdit } from '../engine/merge-edit';
 import { notifyOf } from './assignment-notices';
-import { audit } from '../audit';
-import type { Tx } from '../context';
-import { ownUpload } from '../files';
-import type { Handlers } from '../handlers';
-import { tell } from '../transaction';
+import { audit } from '../engine/audit';
+import type { Tx } from '../engine/context';
+import { ownUpload } from '../files/files';
+import type { Handlers } from '../engine/handlers';
+import { tell } from '../engine/transaction';
 
 const MOST_VERSIONS = 100;
 

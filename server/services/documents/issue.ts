@@ -1,14 +1,14 @@
 import { DOCUMENT_TITLES, type IssuedDocument, type Statement } from '#models/documents/document';
 import { ADMIN } from '#models/access/roles';
-import { findDocumentSaying, insertDocument, type Subject } from '../../data/documents';
-import { lockRow } from '../../data/locks';
+import { findDocumentSaying, insertDocument, type Subject } from '../../data/documents/documents';
+import { lockRow } from '../../data/query/locks';
 import type { Block } from '../../providers/pdf/document';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
-import { randomToken } from '../../providers/tokens';
-import type { SystemContext } from '../context';
-import { Download } from '../handlers';
-import { dateIn, describeDate } from '../time';
-import { tell, transact } from '../transaction';
+import { randomToken } from '../../providers/accounts/tokens';
+import type { SystemContext } from '../engine/context';
+import { Download } from '../engine/handlers';
+import { dateIn, describeDate } from '../engine/time';
+import { tell, transact } from '../engine/transaction';
 
 /**
  * What a document would say if it were issued now, or undefined when the student is no longer entitled to it.

@@ -1,13 +1,13 @@
 import { DOCUMENT_TITLES, type DocumentKind, type Standing, type Statement } from '#models/documents/document';
 import type { documentsApi } from '#models/documents/documents.api';
 import { found } from '#models/base/refusal';
-import { findDocument, listDocuments, revokeDocument, type DocumentRow } from '../../data/documents';
-import { audit } from '../audit';
-import type { SystemContext } from '../context';
+import { findDocument, listDocuments, revokeDocument, type DocumentRow } from '../../data/documents/documents';
+import { audit } from '../engine/audit';
+import type { SystemContext } from '../engine/context';
 import { draftHallTicket } from '../exams/hall-ticket';
-import type { Handlers } from '../handlers';
+import type { Handlers } from '../engine/handlers';
 import { draftTranscript } from '../results/transcript';
-import { tell } from '../transaction';
+import { tell } from '../engine/transaction';
 import type { Drafter } from './issue';
 
 const DRAFTERS: Record<DocumentKind, Drafter> = { 'hall-ticket': draftHallTicket, transcript: draftTranscript };

@@ -4,12 +4,12 @@ import type { Page } from '#models/base/fields';
 import { idsOf } from '#models/base/ids';
 import { found } from '#models/base/refusal';
 import { HOUR } from '../../config/lifetimes';
-import { inChunks } from '../../data/bulk';
-import { otherPapersBetween } from '../../data/exam-schedule';
-import { findExam } from '../../data/exams';
-import { namedStudents, type Sitters } from '../../data/sitters';
-import type { SystemContext } from '../context';
-import { addSeconds } from '../time';
+import { inChunks } from '../../data/query/bulk';
+import { otherPapersBetween } from '../../data/exams/exam-schedule';
+import { findExam } from '../../data/exams/exams';
+import { namedStudents, type Sitters } from '../../data/exams/sitters';
+import type { SystemContext } from '../engine/context';
+import { addSeconds } from '../engine/time';
 import { expectedSitters, papersByStudent } from './sitters';
 
 const MOST_CLASHES_NAMED = 50;

@@ -4,7 +4,7 @@ import { examFormsApi } from '#models/exams/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams/exams.api';
 import type { Campus } from '../../campus.testing';
 import { DAY } from '../../config/lifetimes';
-import { addSeconds } from '../time';
+import { addSeconds } from '../engine/time';
 
 type PaperInput = Partial<Input<typeof papersApi.create>> & { courseId: string };
 

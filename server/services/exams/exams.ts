@@ -5,8 +5,8 @@ import { idsOf } from '#models/base/ids';
 import { counted } from '#models/base/plural';
 import { conflict, found, invalid } from '#models/base/refusal';
 import { ROLES } from '#models/access/roles';
-import { countForms, findForm, formsWaiting } from '../../data/exam-forms';
-import { papersBetween } from '../../data/exam-schedule';
+import { countForms, findForm, formsWaiting } from '../../data/exams/exam-forms';
+import { papersBetween } from '../../data/exams/exam-schedule';
 import {
   deleteExam,
   findExam,
@@ -16,21 +16,21 @@ import {
   paperSpans,
   setExamStatus,
   updateExam,
-} from '../../data/exams';
-import { lockRow } from '../../data/locks';
-import { wholeList } from '../../data/paging';
-import { ownPapersOf, papersOf, teacherIds } from '../../data/papers';
-import { findTerm } from '../../data/terms';
-import { audit } from '../audit';
-import type { Context, SystemTx, Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { notify, withdrawNotices } from '../notify';
+} from '../../data/exams/exams';
+import { lockRow } from '../../data/query/locks';
+import { wholeList } from '../../data/query/paging';
+import { ownPapersOf, papersOf, teacherIds } from '../../data/exams/papers';
+import { findTerm } from '../../data/courses/terms';
+import { audit } from '../engine/audit';
+import type { Context, SystemTx, Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify, withdrawNotices } from '../engine/notify';
 import { publishExam } from '../results/publishing';
-import { describeInstant, instantAt } from '../time';
-import { tell } from '../transaction';
+import { describeInstant, instantAt } from '../engine/time';
+import { tell } from '../engine/transaction';
 import { findPaperClashes } from './clashes';
 import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, peopleAt, withCandidateCounts } from './sitters';
-import { mergeEdit } from '../merge-edit';
+import { mergeEdit } from '../engine/merge-edit';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
 const DAYS_AHEAD = 730;

@@ -1,11 +1,11 @@
 import { HOUR } from '../../config/lifetimes';
-import { examsTakingForms } from '../../data/exams';
-import { papersOf } from '../../data/papers';
-import { studentsWithForms } from '../../data/sitters';
-import type { Job } from '../jobs';
-import { notify } from '../notify';
-import { describeInstant, secondsBetween } from '../time';
-import { transact } from '../transaction';
+import { examsTakingForms } from '../../data/exams/exams';
+import { papersOf } from '../../data/exams/papers';
+import { studentsWithForms } from '../../data/exams/sitters';
+import type { Job } from '../engine/jobs';
+import { notify } from '../engine/notify';
+import { describeInstant, secondsBetween } from '../engine/time';
+import { transact } from '../engine/transaction';
 import { entitledSitters, everyoneIn } from './sitters';
 
 const JUST_OPENED_SECONDS = 12 * HOUR;

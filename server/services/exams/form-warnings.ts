@@ -1,9 +1,9 @@
 import { standingOf } from '#models/attendance/attendance';
 import type { Exam, FormWarnings } from '#models/exams/exam';
-import { overdueFees } from '../../data/balances';
-import { inChunks } from '../../data/bulk';
-import { attendanceWithAbsences, examinedCodes } from '../../data/sitters';
-import type { SystemContext } from '../context';
+import { overdueFees } from '../../data/fees/balances';
+import { inChunks } from '../../data/query/bulk';
+import { attendanceWithAbsences, examinedCodes } from '../../data/exams/sitters';
+import type { SystemContext } from '../engine/context';
 
 const STUDENTS_AT_A_TIME = 2_000;
 

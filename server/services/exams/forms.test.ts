@@ -5,9 +5,9 @@ import { examFormsApi as api } from '#models/exams/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams/exams.api';
 import { invoicesApi } from '#models/fees/invoices.api';
 import { useCampus } from '../../campus.testing';
-import { addToTallies } from '../../data/attendance-tallies';
+import { addToTallies } from '../../data/attendance/attendance-tallies';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
-import { addSeconds } from '../time';
+import { addSeconds } from '../engine/time';
 import { examWith } from './exams.testing';
 
 const NOW = '2027-03-01T09:00:00Z';

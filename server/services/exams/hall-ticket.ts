@@ -1,15 +1,15 @@
 import type { IssuedDocument } from '#models/documents/document';
 import { describeDuration, paperLabel } from '#models/exams/exam';
 import { found, invalid } from '#models/base/refusal';
-import type { Subject } from '../../data/documents';
-import { findForm } from '../../data/exam-forms';
-import { findExam } from '../../data/exams';
-import { ownPapersOf } from '../../data/papers';
-import { findUser } from '../../data/users';
-import type { Context } from '../context';
+import type { Subject } from '../../data/documents/documents';
+import { findForm } from '../../data/exams/exam-forms';
+import { findExam } from '../../data/exams/exams';
+import { ownPapersOf } from '../../data/exams/papers';
+import { findUser } from '../../data/people/users';
+import type { Context } from '../engine/context';
 import { documentPdf, issueDocument, type Drafter } from '../documents/issue';
-import type { Download } from '../handlers';
-import { describeInstant } from '../time';
+import type { Download } from '../engine/handlers';
+import { describeInstant } from '../engine/time';
 
 const NOT_KNOWN = 'To be announced';
 

@@ -5,10 +5,10 @@ import { counted } from '#models/base/plural';
 import { found, invalid } from '#models/base/refusal';
 import { ROLES } from '#models/access/roles';
 import { fold } from '#models/base/search';
-import { findOwnCourse } from '../../data/courses';
-import { completeForms } from '../../data/exam-forms';
-import { findExam } from '../../data/exams';
-import { highestMark } from '../../data/marks';
+import { findOwnCourse } from '../../data/courses/courses';
+import { completeForms } from '../../data/exams/exam-forms';
+import { findExam } from '../../data/exams/exams';
+import { highestMark } from '../../data/results/marks';
 import {
   deletePaper,
   findPaper,
@@ -20,17 +20,17 @@ import {
   teacherIds,
   updatePaper,
   type PaperDetails,
-} from '../../data/papers';
-import { wholeList } from '../../data/paging';
-import { audit } from '../audit';
-import type { Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { notify } from '../notify';
-import { describeInstant } from '../time';
-import { tell } from '../transaction';
+} from '../../data/exams/papers';
+import { wholeList } from '../../data/query/paging';
+import { audit } from '../engine/audit';
+import type { Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
+import { describeInstant } from '../engine/time';
+import { tell } from '../engine/transaction';
 import { lockUnpublishedExam } from './exams';
 import { entitledSitters, everyoneIn, peopleAt, withCandidateCounts } from './sitters';
-import { mergeEdit } from '../merge-edit';
+import { mergeEdit } from '../engine/merge-edit';
 
 function checkRoomFor(papers: number): void {
   if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });

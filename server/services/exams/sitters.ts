@@ -1,10 +1,10 @@
 import { FORM_STATUSES, formWindow, type Exam, type Paper } from '#models/exams/exam';
 import { idsOf } from '#models/base/ids';
-import { candidateCounts } from '../../data/candidates';
-import { papersAndForms } from '../../data/exam-schedule';
-import { ownPapersOf, teacherIds } from '../../data/papers';
-import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/sitters';
-import type { Context, SystemContext } from '../context';
+import { candidateCounts } from '../../data/exams/candidates';
+import { papersAndForms } from '../../data/exams/exam-schedule';
+import { ownPapersOf, teacherIds } from '../../data/exams/papers';
+import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/exams/sitters';
+import type { Context, SystemContext } from '../engine/context';
 import { passedCourses } from '../results/passed-courses';
 
 type Sitting = Pick<Paper, 'courseId' | 'retake'>;

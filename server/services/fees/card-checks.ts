@@ -6,13 +6,13 @@ import {
   intentsDue,
   postponeCheck,
   type IntentRow,
-} from '../../data/card-intents';
-import { wasRefused } from '../../providers/stripe/client';
-import type { Intent } from '../../providers/stripe/shapes';
-import type { SystemContext } from '../context';
-import type { Job, JobContext } from '../jobs';
-import { addSeconds, secondsBetween } from '../time';
-import { transact } from '../transaction';
+} from '../../data/fees/card-intents';
+import { wasRefused } from '../../providers/fees/stripe/client';
+import type { Intent } from '../../providers/fees/stripe/shapes';
+import type { SystemContext } from '../engine/context';
+import type { Job, JobContext } from '../engine/jobs';
+import { addSeconds, secondsBetween } from '../engine/time';
+import { transact } from '../engine/transaction';
 import { applyIntent, closeIntent } from './card-outcomes';
 import { stripeOf } from './stripe';
 

@@ -1,14 +1,14 @@
 import { Refusal } from '#models/base/refusal';
 import { DAY, HOUR, MINUTE } from '../../config/lifetimes';
-import { recordStripeEvent } from '../../data/card-intents';
-import { hasCardPayments } from '../../data/payments';
-import { intentsBeingRefunded } from '../../data/refunds';
-import type { CardEvent } from '../../providers/stripe/shapes';
-import type { SystemContext } from '../context';
-import { enqueue, type Job } from '../jobs';
-import { addSeconds } from '../time';
-import { transact } from '../transaction';
-import { copyAftermath } from './card-aftermath';
+import { recordStripeEvent } from '../../data/fees/card-intents';
+import { hasCardPayments } from '../../data/fees/payments';
+import { intentsBeingRefunded } from '../../data/fees/refunds';
+import type { CardEvent } from '../../providers/fees/stripe/shapes';
+import type { SystemContext } from '../engine/context';
+import { enqueue, type Job } from '../engine/jobs';
+import { addSeconds } from '../engine/time';
+import { transact } from '../engine/transaction';
+import { copyAftermath } from './card-refunds-and-disputes';
 import { applyIntent } from './card-outcomes';
 import { stripeOf } from './stripe';
 

@@ -1,11 +1,11 @@
 import type { Invoice } from '#models/fees/invoice';
 import type { Payment } from '#models/fees/payment';
-import { findIntent, updateIntent, type IntentRow } from '../../data/card-intents';
-import { findPayment, insertPayment, updatePayment } from '../../data/payments';
-import { toStripeAmount } from '../../providers/stripe/amounts';
-import type { Intent } from '../../providers/stripe/shapes';
-import type { SystemTx } from '../context';
-import { lockInvoice, notifyAbout, receive, tellOf } from './ledger';
+import { findIntent, updateIntent, type IntentRow } from '../../data/fees/card-intents';
+import { findPayment, insertPayment, updatePayment } from '../../data/fees/payments';
+import { toStripeAmount } from '../../providers/fees/stripe/amounts';
+import type { Intent } from '../../providers/fees/stripe/shapes';
+import type { SystemTx } from '../engine/context';
+import { lockInvoice, notifyAbout, receive, tellOf } from './invoice-states';
 
 const NOT_COMPLETED = 'The payment was not completed.';
 const ENDED = { live: null, checkAt: null };

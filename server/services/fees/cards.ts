@@ -8,19 +8,19 @@ import {
   insertIntent,
   updateIntent,
   type IntentRow,
-} from '../../data/card-intents';
-import { findInvoice } from '../../data/invoices';
-import { paymentsOf } from '../../data/payments';
-import { toStripeAmount } from '../../providers/stripe/amounts';
-import type { Intent } from '../../providers/stripe/shapes';
-import { randomToken } from '../../providers/tokens';
-import type { SystemContext } from '../context';
-import type { Handlers } from '../handlers';
-import { addSeconds } from '../time';
-import { transact } from '../transaction';
+} from '../../data/fees/card-intents';
+import { findInvoice } from '../../data/fees/invoices';
+import { paymentsOf } from '../../data/fees/payments';
+import { toStripeAmount } from '../../providers/fees/stripe/amounts';
+import type { Intent } from '../../providers/fees/stripe/shapes';
+import { randomToken } from '../../providers/accounts/tokens';
+import type { SystemContext } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { addSeconds } from '../engine/time';
+import { transact } from '../engine/transaction';
 import { askStripe, CHECK_SECONDS, recordAnswer } from './card-checks';
 import { PENDING, setCardPayment } from './card-outcomes';
-import { checkAllows, lockInvoice } from './ledger';
+import { checkAllows, lockInvoice } from './invoice-states';
 import { invoiceOfLink, payLinkFor } from './pay-links';
 import { cardSetup, stripeOf } from './stripe';
 

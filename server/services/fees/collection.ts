@@ -5,11 +5,11 @@ import { groupBy } from '#models/base/group-by';
 import type { collectionApi } from '#models/fees/invoices.api';
 import { moneyText, sumAmounts } from '#models/base/money';
 import { invalid } from '#models/base/refusal';
-import { cohortNames, collectionRows, debtsByDueDate } from '../../data/collection';
+import { cohortNames, collectionRows, debtsByDueDate } from '../../data/fees/collection';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import type { SystemContext } from '../context';
-import { csvDownload, type Handlers } from '../handlers';
-import { reporting } from '../reporting';
+import type { SystemContext } from '../engine/context';
+import { csvDownload, type Handlers } from '../engine/handlers';
+import { reporting } from '../engine/reporting';
 
 /** A month with nothing in it still has its place on the chart. */
 function monthsSpanning(months: string[]): string[] {

@@ -2,12 +2,12 @@ import { allows, INVOICE_LABELS, type Invoice, type InvoiceDetail } from '#model
 import { formatMoney } from '#models/base/money';
 import { METHOD_LABELS, settles, type Payment } from '#models/fees/payment';
 import { conflict } from '#models/base/refusal';
-import { paymentInstructions } from '../../data/fee-settings';
+import { paymentInstructions } from '../../data/fees/fee-settings';
 import type { Block, Labelled, PdfDocument } from '../../providers/pdf/document';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
-import type { Context } from '../context';
-import { Download } from '../handlers';
-import { describeDate, describeInstant } from '../time';
+import type { Context } from '../engine/context';
+import { Download } from '../engine/handlers';
+import { describeDate, describeInstant } from '../engine/time';
 
 const TONES = { draft: 'info', issued: 'info', overdue: 'bad', paid: 'good', void: 'warn' } as const;
 

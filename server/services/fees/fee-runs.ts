@@ -13,8 +13,8 @@ import { formatMoney, totalOf } from '#models/base/money';
 import { counted } from '#models/base/plural';
 import { found, invalid, type Refusal } from '#models/base/refusal';
 import { sumOf } from '#models/base/sum';
-import { retireLiveIntents } from '../../data/card-intents';
-import { takeNumbers } from '../../data/fee-numbers';
+import { retireLiveIntents } from '../../data/fees/card-intents';
+import { takeNumbers } from '../../data/fees/fee-numbers';
 import {
   billableMembers,
   findRunById,
@@ -27,14 +27,14 @@ import {
   voidFeeRun,
   type Audience,
   type Member,
-} from '../../data/fee-runs';
-import { findGroup } from '../../data/groups';
-import { lockName } from '../../data/locks';
-import { audit } from '../audit';
-import type { Context } from '../context';
-import type { Handlers } from '../handlers';
-import { notify } from '../notify';
-import { reporting } from '../reporting';
+} from '../../data/fees/fee-runs';
+import { findGroup } from '../../data/people/groups';
+import { lockName } from '../../data/query/locks';
+import { audit } from '../engine/audit';
+import type { Context } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
+import { reporting } from '../engine/reporting';
 
 const SAMPLE_SIZE = 8;
 const LOCK = 'fee runs';

@@ -3,7 +3,7 @@ import { institutionApi } from '#models/people/institution.api';
 import { collectionApi, invoicesApi } from '#models/fees/invoices.api';
 import { cardsApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
 import { startCampus, useCampus } from '../../campus.testing';
-import { overdueFees } from '../../data/balances';
+import { overdueFees } from '../../data/fees/balances';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 import { bill, wait } from './fees.testing';
 

@@ -1,10 +1,10 @@
 import type { Invoice } from '#models/fees/invoice';
 import { Refusal } from '#models/base/refusal';
 import { MINUTE } from '../../config/lifetimes';
-import { findInvoice, findPayer } from '../../data/invoices';
-import { sameSecret } from '../../providers/tokens';
-import type { SystemContext } from '../context';
-import { addSeconds } from '../time';
+import { findInvoice, findPayer } from '../../data/fees/invoices';
+import { sameSecret } from '../../providers/accounts/tokens';
+import type { SystemContext } from '../engine/context';
+import { addSeconds } from '../engine/time';
 
 const LINK_LIFETIME = 20 * MINUTE;
 

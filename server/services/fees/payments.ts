@@ -1,21 +1,21 @@
 import { type paymentsApi, waysToPayApi } from '#models/fees/payments.api';
 import { conflict, found } from '#models/base/refusal';
 import { STUDENT } from '#models/access/roles';
-import { dayTotals } from '../../data/day-totals';
-import { paymentInstructions, setPaymentInstructions } from '../../data/fee-settings';
-import { findInvoice } from '../../data/invoices';
-import { lockName } from '../../data/locks';
-import { findListedPayment, insertPayment, listPayments } from '../../data/payments';
-import { audit } from '../audit';
-import type { Handlers } from '../handlers';
-import { enqueue } from '../jobs';
-import { mergeEdit } from '../merge-edit';
-import { tell } from '../transaction';
+import { dayTotals } from '../../data/fees/day-totals';
+import { paymentInstructions, setPaymentInstructions } from '../../data/fees/fee-settings';
+import { findInvoice } from '../../data/fees/invoices';
+import { lockName } from '../../data/query/locks';
+import { findListedPayment, insertPayment, listPayments } from '../../data/fees/payments';
+import { audit } from '../engine/audit';
+import type { Handlers } from '../engine/handlers';
+import { enqueue } from '../engine/jobs';
+import { mergeEdit } from '../engine/merge-edit';
+import { tell } from '../engine/transaction';
 import { checkCardsNow } from './card-checks';
 import { receiptPdf } from './documents';
-import { lockInvoice, lockPayment, receive, reverse } from './ledger';
+import { lockInvoice, lockPayment, receive, reverse } from './invoice-states';
 import { cardSetup } from './stripe';
-import { reporting } from '../reporting';
+import { reporting } from '../engine/reporting';
 
 export const paymentsHandlers: Handlers<typeof paymentsApi> = {
   list: async (context, filters) => listPayments(await reporting(context), filters),

@@ -1,8 +1,8 @@
 import type { Payment } from '#models/fees/payment';
 import { found } from '#models/base/refusal';
-import { findPayment, updatePayment } from '../../data/payments';
-import { insertRefund, updateRefund, type NewRefund, type RefundRow } from '../../data/refunds';
-import type { SystemTx } from '../context';
+import { findPayment, updatePayment } from '../../data/fees/payments';
+import { insertRefund, updateRefund, type NewRefund, type RefundRow } from '../../data/fees/refunds';
+import type { SystemTx } from '../engine/context';
 
 async function paymentOf({ db }: SystemTx, { paymentId }: { paymentId: string }): Promise<Payment> {
   return found(await findPayment(db, 'id', paymentId), 'payment');

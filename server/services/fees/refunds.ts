@@ -4,17 +4,17 @@ import { heldOf, METHOD_LABELS, owedBackOf, type Method, type Payment } from '#m
 import type { refundsApi } from '#models/fees/payments.api';
 import { conflict, found, invalid, Refusal } from '#models/base/refusal';
 import { MINUTE } from '../../config/lifetimes';
-import { findPayment, updatePayment } from '../../data/payments';
-import { findRefund, listRefunds, refundsOf, type RefundRow } from '../../data/refunds';
-import { toStripeAmount } from '../../providers/stripe/amounts';
-import { randomToken } from '../../providers/tokens';
-import type { Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { enqueue } from '../jobs';
-import { commit } from '../transaction';
-import { copyAftermath, sendRefund } from './card-aftermath';
+import { findPayment, updatePayment } from '../../data/fees/payments';
+import { findRefund, listRefunds, refundsOf, type RefundRow } from '../../data/fees/refunds';
+import { toStripeAmount } from '../../providers/fees/stripe/amounts';
+import { randomToken } from '../../providers/accounts/tokens';
+import type { Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { enqueue } from '../engine/jobs';
+import { commit } from '../engine/transaction';
+import { copyAftermath, sendRefund } from './card-refunds-and-disputes';
 import { copyAftermathJob } from './card-events';
-import { auditInvoice, lockPayment, markPaid, notifyAbout } from './ledger';
+import { auditInvoice, lockPayment, markPaid, notifyAbout } from './invoice-states';
 import { enterRefund, strikeRefund } from './refund-ledger';
 
 interface Request {

@@ -1,10 +1,10 @@
 import type { CardSetup } from '#models/fees/payments.api';
 import { conflict } from '#models/base/refusal';
 import type { Settings } from '../../config/settings';
-import { takesCards } from '../../providers/stripe/amounts';
-import { StripeClient } from '../../providers/stripe/client';
-import type { SystemContext } from '../context';
-import { perRuntime } from '../runtime';
+import { takesCards } from '../../providers/fees/stripe/amounts';
+import { StripeClient } from '../../providers/fees/stripe/client';
+import type { SystemContext } from '../engine/context';
+import { perRuntime } from '../engine/runtime';
 
 export const stripeOf = perRuntime(({ settings, log }) => {
   if (!settings.stripe) throw conflict('cards_not_set_up', 'Card payments are not set up here.');

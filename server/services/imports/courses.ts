@@ -4,7 +4,7 @@ import { isStaff } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import { quoted } from '#models/sheets/cells';
 import type { Sheet, SheetRow } from '#models/sheets/sheet';
-import { inChunks } from '../../data/bulk';
+import { inChunks } from '../../data/query/bulk';
 import type { COURSE_COLUMNS } from './columns';
 import { describeChange } from './people';
 import { type Course, noCounts, type Outcome, type Person, type Roster, type Term } from './roster';

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import pLimit from 'p-limit';
-import type { Context } from '../context';
-import { perRuntime } from '../runtime';
+import type { Context } from '../engine/context';
+import { perRuntime } from '../engine/runtime';
 
 /** A class's marks are far smaller, and so never wait behind a whole college's roster. */
 const SMALL_FILE_BYTES = 65_536;

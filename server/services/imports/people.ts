@@ -4,7 +4,7 @@ import { type Role, ROLE_LABELS, ROLES } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Place, Sheet } from '#models/sheets/sheet';
-import { inChunks } from '../../data/bulk';
+import { inChunks } from '../../data/query/bulk';
 import type { PEOPLE_COLUMNS } from './columns';
 import { noCounts, type Outcome, type Person, type Roster } from './roster';
 

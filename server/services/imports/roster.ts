@@ -2,7 +2,7 @@ import { codeKey } from '#models/courses/course';
 import type { Counts } from '#models/imports/import-report';
 import type { Role } from '#models/access/roles';
 import { fold } from '#models/base/search';
-import { allPeople, allRows } from '../../data/imports';
+import { allPeople, allRows } from '../../data/imports/imports';
 import type { Db } from '../../storage/database';
 
 /** A department or a cohort. Like every record here, it has no id until it is stored. */

@@ -1,6 +1,6 @@
 import { fold } from '#models/base/search';
-import { inChunks } from '../../data/bulk';
-import { withCourseKeys } from '../../data/courses';
+import { inChunks } from '../../data/query/bulk';
+import { withCourseKeys } from '../../data/courses/courses';
 import {
   addTeachingPosts,
   insertRecords,
@@ -10,10 +10,10 @@ import {
   saveOneRosterIds,
   updateCourses,
   updatePeople,
-} from '../../data/imports';
-import { setUsersActive, userSearchText } from '../../data/users';
-import { audit, type AuditEntry } from '../audit';
-import type { Tx } from '../context';
+} from '../../data/imports/imports';
+import { setUsersActive, userSearchText } from '../../data/people/users';
+import { audit, type AuditEntry } from '../engine/audit';
+import type { Tx } from '../engine/context';
 import type { Course, Person, Post, Roster } from './roster';
 
 interface Draft {

@@ -3,11 +3,11 @@ import { addDays } from '#models/base/days';
 import { formatMoney } from '#models/base/money';
 import type { auditApi } from '#models/operations/operations.api';
 import { found } from '#models/base/refusal';
-import { findAuditEntry, listAuditLog } from '../../data/audit';
-import { namesFor } from '../../data/record-names';
-import type { Handlers } from '../handlers';
-import { reporting } from '../reporting';
-import { describeDate, describeInstant, instantAt } from '../time';
+import { findAuditEntry, listAuditLog } from '../../data/operations/audit';
+import { namesFor } from '../../data/operations/record-names';
+import type { Handlers } from '../engine/handlers';
+import { reporting } from '../engine/reporting';
+import { describeDate, describeInstant, instantAt } from '../engine/time';
 
 export const auditHandlers: Handlers<typeof auditApi> = {
   async list(context, { from, to, ...filter }) {

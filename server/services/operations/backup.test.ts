@@ -8,7 +8,7 @@ import { statusApi } from '#models/operations/operations.api';
 import { termsApi } from '#models/courses/terms.api';
 import { startCampus } from '../../campus.testing';
 import type { Settings } from '../../config/settings';
-import { collegeAt } from '../../data/operations';
+import { collegeAt } from '../../data/operations/operations';
 import { openServer } from '../../serve';
 import { openDatabase } from '../../storage/database';
 import { peekMigrations } from '../../storage/migrate';

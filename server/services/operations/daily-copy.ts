@@ -1,7 +1,7 @@
 import { DAY } from '../../config/lifetimes';
-import { findCampus } from '../../data/institution';
-import { copyEmbeddedDatabase } from '../../storage/embedded-copies';
-import type { Job } from '../jobs';
+import { findCampus } from '../../data/people/institution';
+import { copyEmbeddedDatabase } from '../../storage/engines/embedded-copies';
+import type { Job } from '../engine/jobs';
 
 export const copyDaily: Job = {
   kind: 'database.copy',

@@ -1,5 +1,5 @@
 import { OperatorError } from '../../config/operator-error';
-import { collegeAt } from '../../data/operations';
+import { collegeAt } from '../../data/operations/operations';
 import type { DatabaseLocation } from '../../storage/database';
 import { isCurrent } from '../../storage/migrate';
 

@@ -5,7 +5,7 @@ import { auditApi, statusApi } from '#models/operations/operations.api';
 import { peopleApi } from '#models/people/people.api';
 import { PASSWORD, startCampus } from '../../campus.testing';
 import { startMailStandIn } from '../../providers/stand-ins/mail';
-import { audit } from '../audit';
+import { audit } from '../engine/audit';
 import { turnOnTwoStep } from '../accounts/two-step.testing';
 import { emptyPlace } from './operations.testing';
 import { resetAdministrator } from './reset-admin';

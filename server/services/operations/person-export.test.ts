@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { auditApi, personExportApi } from '#models/operations/operations.api';
-import { PERSON_HOLDINGS } from '../../data/person-holdings';
+import { PERSON_HOLDINGS } from '../../data/operations/person-holdings';
 import { tablesMadeBy } from '../../storage/blueprint';
 import { MIGRATIONS } from '../../storage/migrations';
 import { referrersTo } from '../../storage/referrers';

@@ -1,14 +1,14 @@
 import { Readable } from 'node:stream';
 import type { personExportApi } from '#models/operations/operations.api';
 import { found } from '#models/base/refusal';
-import { filesToExport, readHoldings, type HeldRow } from '../../data/person-holdings';
-import { namesFor, type NameOf } from '../../data/record-names';
-import { findUser } from '../../data/users';
-import { writeZip, type ZipEntry } from '../../providers/write-zip';
-import { audit } from '../audit';
-import { fileStoreOf } from '../files';
-import { Download, type Handlers } from '../handlers';
-import { reporting } from '../reporting';
+import { filesToExport, readHoldings, type HeldRow } from '../../data/operations/person-holdings';
+import { namesFor, type NameOf } from '../../data/operations/record-names';
+import { findUser } from '../../data/people/users';
+import { writeZip, type ZipEntry } from '../../providers/files/write-zip';
+import { audit } from '../engine/audit';
+import { fileStoreOf } from '../files/files';
+import { Download, type Handlers } from '../engine/handlers';
+import { reporting } from '../engine/reporting';
 
 const NOTES = [
   'Times are in UTC. Money is in the smallest unit of its currency. Marks and hours are in hundredths.',

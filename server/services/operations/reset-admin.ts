@@ -1,16 +1,16 @@
 import { OperatorError } from '../../config/operator-error';
 import type { Settings } from '../../config/settings';
-import { lockRow } from '../../data/locks';
-import { clearAllFailures } from '../../data/operations';
-import { deleteTwoStep } from '../../data/two-step';
-import { findUser, listPeople, updateUser } from '../../data/users';
+import { lockRow } from '../../data/query/locks';
+import { clearAllFailures } from '../../data/operations/operations';
+import { deleteTwoStep } from '../../data/accounts/two-step';
+import { findUser, listPeople, updateUser } from '../../data/people/users';
 import { createLog } from '../../providers/log';
 import type { Db } from '../../storage/database';
-import { audit } from '../audit';
-import { systemContext } from '../context';
+import { audit } from '../engine/audit';
+import { systemContext } from '../engine/context';
 import { resetPassword, temporaryPassword } from '../accounts/passwords';
-import { openRuntime } from '../runtime';
-import { transact } from '../transaction';
+import { openRuntime } from '../engine/runtime';
+import { transact } from '../engine/transaction';
 import { existingCampus } from './existing-campus';
 
 async function notAnAdministrator(db: Db, email: string): Promise<OperatorError> {

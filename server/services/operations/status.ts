@@ -6,17 +6,17 @@ import type { Status, statusApi } from '#models/operations/operations.api';
 import { counted } from '#models/base/plural';
 import { conflict, Refusal } from '#models/base/refusal';
 import { VERSION } from '../../config/version';
-import { lastBackupAt } from '../../data/audit';
-import { countDueJobs, discardJobs, listFailedJobs, retryJobs } from '../../data/failed-jobs';
-import { countRows, databaseBytes, lastStripeEventAt, uploadedBytes } from '../../data/operations';
-import { sendMail } from '../../providers/mail';
+import { lastBackupAt } from '../../data/operations/audit';
+import { countDueJobs, discardJobs, listFailedJobs, retryJobs } from '../../data/operations/failed-jobs';
+import { countRows, databaseBytes, lastStripeEventAt, uploadedBytes } from '../../data/operations/operations';
+import { sendMail } from '../../providers/messages/mail';
 import { engineOf } from '../../storage/database';
-import { lastDailyCopyAt } from '../../storage/embedded-copies';
-import type { FileStore } from '../../storage/file-store';
-import { audit } from '../audit';
-import type { Context } from '../context';
-import { fileStoreOf } from '../files';
-import type { Handlers } from '../handlers';
+import { lastDailyCopyAt } from '../../storage/engines/embedded-copies';
+import type { FileStore } from '../../storage/files/file-store';
+import { audit } from '../engine/audit';
+import type { Context } from '../engine/context';
+import { fileStoreOf } from '../files/files';
+import type { Handlers } from '../engine/handlers';
 
 const PROBE_MS = 4000;
 /** The app stops waiting after 15 seconds. */

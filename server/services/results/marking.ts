@@ -3,12 +3,12 @@ import { markOf, type Mark } from '#models/results/mark';
 import type { GridRow, MarkedPaper } from '#models/results/marks.api';
 import { counted } from '#models/base/plural';
 import { conflict, found } from '#models/base/refusal';
-import { lockRow, shareRow } from '../../data/locks';
-import { findTaughtPaper, type TaughtPaper } from '../../data/marked-papers';
-import { writeMarks } from '../../data/marks';
-import { audit } from '../audit';
-import type { Tx } from '../context';
-import { tell } from '../transaction';
+import { lockRow, shareRow } from '../../data/query/locks';
+import { findTaughtPaper, type TaughtPaper } from '../../data/results/marked-papers';
+import { writeMarks } from '../../data/results/marks';
+import { audit } from '../engine/audit';
+import type { Tx } from '../engine/context';
+import { tell } from '../engine/transaction';
 
 export interface NewMark {
   candidate: GridRow;

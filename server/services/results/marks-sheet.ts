@@ -11,14 +11,14 @@ import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
 import { unusable, type Sheet, type SheetRow as Line } from '#models/sheets/sheet';
-import { findTaughtPaper } from '../../data/marked-papers';
-import { sheetRows, type CandidateRow } from '../../data/marks';
+import { findTaughtPaper } from '../../data/results/marked-papers';
+import { sheetRows, type CandidateRow } from '../../data/results/marks';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import type { Context } from '../context';
-import { csvDownload, type Handler } from '../handlers';
+import type { Context } from '../engine/context';
+import { csvDownload, type Handler } from '../engine/handlers';
 import { importInTurn } from '../imports/in-turn';
-import { commit } from '../transaction';
+import { commit } from '../engine/transaction';
 import { checkIsBeingMarked, lockForMarking, storeMarks, type NewMark } from './marking';
 
 const COLUMNS = {

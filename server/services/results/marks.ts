@@ -2,11 +2,11 @@ import { paperLabel } from '#models/exams/exam';
 import { describeMark, fieldsOf, markOf, markProblem, type Mark } from '#models/results/mark';
 import type { GridRow, MarkChange, MarkOutcome, marksApi } from '#models/results/marks.api';
 import { found, invalid } from '#models/base/refusal';
-import { withDistributions } from '../../data/distributions';
-import { findTaughtPaper, listMarkedPapers } from '../../data/marked-papers';
-import { candidatesAmong, sheetRows } from '../../data/marks';
-import { wholeList } from '../../data/paging';
-import type { Handlers } from '../handlers';
+import { withDistributions } from '../../data/results/distributions';
+import { findTaughtPaper, listMarkedPapers } from '../../data/results/marked-papers';
+import { candidatesAmong, sheetRows } from '../../data/results/marks';
+import { wholeList } from '../../data/query/paging';
+import type { Handlers } from '../engine/handlers';
 import { downloadSheet, importSheet } from './marks-sheet';
 import { lockForMarking, storeMarks, type NewMark } from './marking';
 

@@ -2,8 +2,8 @@ import { attemptsOf, countingAttempts } from '#models/results/academic-record';
 import { codeKey } from '#models/courses/course';
 import { isPass } from '#models/results/grades';
 import { groupBy } from '#models/base/group-by';
-import { inChunks } from '../../data/bulk';
-import { courseKeys, resultsInCourses } from '../../data/results';
+import { inChunks } from '../../data/query/bulk';
+import { courseKeys, resultsInCourses } from '../../data/results/results';
 import type { Db } from '../../storage/database';
 
 const CODES_AT_A_TIME = 10;

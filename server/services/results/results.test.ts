@@ -7,11 +7,11 @@ import { BANDS } from '#models/results/grades';
 import { marksApi } from '#models/results/marks.api';
 import { publishingApi, resultsApi, revisionsApi } from '#models/results/results.api';
 import { useCampus } from '../../campus.testing';
-import { PAPERS_AT_A_TIME } from '../../data/marked-papers';
+import { PAPERS_AT_A_TIME } from '../../data/results/marked-papers';
 import { pdfText } from '../../providers/pdf/read-pdf.testing';
 import { AREAS } from '../../routes/areas';
 import { examWith } from '../exams/exams.testing';
-import { addSeconds } from '../time';
+import { addSeconds } from '../engine/time';
 import { markedExam, publishedExam } from './results.testing';
 
 const campus = useCampus();

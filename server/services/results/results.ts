@@ -4,13 +4,13 @@ import { paperTitle } from '#models/exams/exam';
 import { gpaOf, GRADES } from '#models/results/grades';
 import type { Result } from '#models/results/result';
 import type { PaperFigures, ResultList, resultsApi } from '#models/results/results.api';
-import { withDistributions } from '../../data/distributions';
-import { allPapers } from '../../data/marked-papers';
-import { pageFrom, wholeList } from '../../data/paging';
-import { listResults, publishedResults } from '../../data/results';
+import { withDistributions } from '../../data/results/distributions';
+import { allPapers } from '../../data/results/marked-papers';
+import { pageFrom, wholeList } from '../../data/query/paging';
+import { listResults, publishedResults } from '../../data/results/results';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import { csvDownload, type Download, type Handlers } from '../handlers';
-import { reporting } from '../reporting';
+import { csvDownload, type Download, type Handlers } from '../engine/handlers';
+import { reporting } from '../engine/reporting';
 import { transcript, transcriptPdf } from './transcript';
 
 /** One student's results with their GPA, which over several exams is the cumulative one. */

@@ -5,11 +5,11 @@ import { conflict, found, invalid } from '#models/base/refusal';
 import type { PaperHeading, Result } from '#models/results/result';
 import type { revisionsApi } from '#models/results/results.api';
 import { ADMIN } from '#models/access/roles';
-import { withDistributions } from '../../data/distributions';
-import { lockRow } from '../../data/locks';
-import { findTaughtPaper } from '../../data/marked-papers';
-import { setClassAverage } from '../../data/publishing';
-import { findPublishedResult } from '../../data/results';
+import { withDistributions } from '../../data/results/distributions';
+import { lockRow } from '../../data/query/locks';
+import { findTaughtPaper } from '../../data/results/marked-papers';
+import { setClassAverage } from '../../data/results/publishing';
+import { findPublishedResult } from '../../data/results/results';
 import {
   answerRequest,
   deleteRequest,
@@ -17,12 +17,12 @@ import {
   insertRequest,
   listRequests,
   reviseMark,
-} from '../../data/revisions';
-import { audit } from '../audit';
-import type { Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { notify } from '../notify';
-import { tell } from '../transaction';
+} from '../../data/results/revisions';
+import { audit } from '../engine/audit';
+import type { Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
+import { tell } from '../engine/transaction';
 
 async function lockResult({ db }: Tx, paperId: string, studentId: string): Promise<Result> {
   await lockRow(db, 'papers', paperId);

@@ -4,12 +4,12 @@ import { describeGpa, GRADE_TABLE, GRADES } from '#models/results/grades';
 import { conflict, found, invalid } from '#models/base/refusal';
 import type { resultsApi } from '#models/results/results.api';
 import type { User } from '#models/people/user';
-import type { Subject } from '../../data/documents';
-import { publishedResults } from '../../data/results';
-import { findUser } from '../../data/users';
-import type { Context } from '../context';
+import type { Subject } from '../../data/documents/documents';
+import { publishedResults } from '../../data/results/results';
+import { findUser } from '../../data/people/users';
+import type { Context } from '../engine/context';
 import { documentPdf, issueDocument, type Drafter } from '../documents/issue';
-import type { Handler } from '../handlers';
+import type { Handler } from '../engine/handlers';
 
 type Term = AcademicRecord['terms'][number];
 

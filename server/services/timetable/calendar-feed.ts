@@ -3,15 +3,15 @@ import { addDays } from '#models/base/days';
 import { paperEnd, paperLabel } from '#models/exams/exam';
 import { found } from '#models/base/refusal';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable/timetable';
-import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/calendar-feeds';
-import { papersBetween } from '../../data/exam-schedule';
-import { asMember, type Viewer } from '../../data/scopes';
-import { listClasses } from '../../data/sessions';
-import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../../providers/calendar';
-import { digest, randomToken } from '../../providers/tokens';
+import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/timetable/calendar-feeds';
+import { papersBetween } from '../../data/exams/exam-schedule';
+import { asMember, type Viewer } from '../../data/query/scopes';
+import { listClasses } from '../../data/timetable/classes';
+import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../../providers/timetable/calendar';
+import { digest, randomToken } from '../../providers/accounts/tokens';
 import { dueDatesFrom } from '../coursework/assignment-lists';
-import type { PublicContext } from '../context';
-import { Download, type Handlers } from '../handlers';
+import type { PublicContext } from '../engine/context';
+import { Download, type Handlers } from '../engine/handlers';
 
 async function eventsOf(context: PublicContext, viewer: Viewer): Promise<CalendarEvent[]> {
   const { publicUrl } = context.runtime.settings;

@@ -1,9 +1,9 @@
 import { fold } from '#models/base/search';
 import type { Clash, ScheduledClass } from '#models/timetable/timetable';
-import { listClassesDuring } from '../../data/sessions';
-import { peopleByCourse, type CoursePeople } from '../../data/shared-people';
-import type { SystemContext } from '../context';
-import { describeInstant } from '../time';
+import { listClassesDuring } from '../../data/timetable/classes';
+import { peopleByCourse, type CoursePeople } from '../../data/people/shared-people';
+import type { SystemContext } from '../engine/context';
+import { describeInstant } from '../engine/time';
 
 export type Meeting = Pick<ScheduledClass, 'start' | 'end' | 'day' | 'room'>;
 

@@ -5,15 +5,15 @@ import { ROLES } from '#models/access/roles';
 import { searchFor } from '#models/base/search';
 import type { Holiday } from '#models/timetable/timetable';
 import type { holidaysApi } from '#models/timetable/timetable.api';
-import { deleteHoliday, insertHoliday, listHolidays } from '../../data/holidays';
-import { pageFrom } from '../../data/paging';
-import { listPatterns } from '../../data/patterns';
-import { deleteSessions, listUnmarkedPatternSessions } from '../../data/sessions';
-import type { Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { notify } from '../notify';
-import { describeDate } from '../time';
-import { tell } from '../transaction';
+import { deleteHoliday, insertHoliday, listHolidays } from '../../data/timetable/holidays';
+import { pageFrom } from '../../data/query/paging';
+import { listPatterns } from '../../data/timetable/patterns';
+import { deleteSessions, listUnmarkedPatternSessions } from '../../data/timetable/classes';
+import type { Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
+import { describeDate } from '../engine/time';
+import { tell } from '../engine/transaction';
 import { scheduleClasses } from './weekly-classes';
 
 function announce(tx: Tx, news: string, { name, from, to }: Holiday): Promise<void> {

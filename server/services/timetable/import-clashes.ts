@@ -2,9 +2,9 @@ import { sharesADay, WEEKDAYS } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
 import { counted, listed } from '#models/base/plural';
 import type { Pattern } from '#models/timetable/timetable';
-import { inChunks } from '../../data/bulk';
-import { peopleByCourse } from '../../data/shared-people';
-import type { SystemContext } from '../context';
+import { inChunks } from '../../data/query/bulk';
+import { peopleByCourse } from '../../data/people/shared-people';
+import type { SystemContext } from '../engine/context';
 import { isSameRoom, sharedPeople } from './clashes';
 
 /** A weekly class. One that comes from the file has a row. */

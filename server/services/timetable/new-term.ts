@@ -3,14 +3,14 @@ import type { newTermApi } from '#models/timetable/new-term.api';
 import { counted } from '#models/base/plural';
 import { found } from '#models/base/refusal';
 import { carriedOver } from '#models/timetable/timetable';
-import { lockRow } from '../../data/locks';
-import { insertPatterns, listPatterns } from '../../data/patterns';
-import { copyCourses, copyFaculty, copyMaterials, listTermCourses } from '../../data/term-courses';
-import { findTerm } from '../../data/terms';
-import { audit } from '../audit';
-import { chosenCourses } from '../enrolments';
-import type { Handlers } from '../handlers';
-import { tell } from '../transaction';
+import { lockRow } from '../../data/query/locks';
+import { insertPatterns, listPatterns } from '../../data/timetable/patterns';
+import { copyCourses, copyFaculty, copyMaterials, listTermCourses } from '../../data/courses/term-courses';
+import { findTerm } from '../../data/courses/terms';
+import { audit } from '../engine/audit';
+import { chosenCourses } from '../courses/enrolments';
+import type { Handlers } from '../engine/handlers';
+import { tell } from '../engine/transaction';
 import { scheduleClasses, spanWithin } from './weekly-classes';
 
 export const newTermHandlers: Handlers<typeof newTermApi> = {

@@ -3,20 +3,20 @@ import { idsOf } from '#models/base/ids';
 import { found, invalid } from '#models/base/refusal';
 import { describeWeekly, sameWeeklySlot, type Pattern } from '#models/timetable/timetable';
 import { patternsApi } from '#models/timetable/timetable.api';
-import { findCourse, findOwnCourse } from '../../data/courses';
-import { lockRow } from '../../data/locks';
-import { wholeList } from '../../data/paging';
-import { deletePattern, findOwnPattern, insertPatterns, listPatterns } from '../../data/patterns';
-import { deleteSessions, listUnmarkedPatternSessions } from '../../data/sessions';
+import { findCourse, findOwnCourse } from '../../data/courses/courses';
+import { lockRow } from '../../data/query/locks';
+import { wholeList } from '../../data/query/paging';
+import { deletePattern, findOwnPattern, insertPatterns, listPatterns } from '../../data/timetable/patterns';
+import { deleteSessions, listUnmarkedPatternSessions } from '../../data/timetable/classes';
 import { findClashes } from './clashes';
-import type { Tx } from '../context';
-import type { Handlers } from '../handlers';
-import { notify } from '../notify';
+import type { Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
 import { importTimetable } from './timetable-import';
 import { timetableTemplate } from './timetable-sheet';
-import { tell } from '../transaction';
+import { tell } from '../engine/transaction';
 import { announceNewSlot, meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
-import { mergeEdit } from '../merge-edit';
+import { mergeEdit } from '../engine/merge-edit';
 
 /** A course's weekly classes change one at a time: classes follow their pattern only from the times that it last had. */
 async function lockPattern(tx: Tx, id: string): Promise<Pattern> {

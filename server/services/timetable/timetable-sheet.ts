@@ -11,10 +11,10 @@ import { readWeekdays, writeTime } from '#models/sheets/dates';
 import type { Sheet } from '#models/sheets/sheet';
 import type { Pattern } from '#models/timetable/timetable';
 import type { patternsApi } from '#models/timetable/timetable.api';
-import { listPatterns } from '../../data/patterns';
-import { listTermCourses, type TermCourse } from '../../data/term-courses';
+import { listPatterns } from '../../data/timetable/patterns';
+import { listTermCourses, type TermCourse } from '../../data/courses/term-courses';
 import { writeCsv } from '../../providers/sheets/write-csv';
-import { csvDownload, type Handler } from '../handlers';
+import { csvDownload, type Handler } from '../engine/handlers';
 import { archivedMessage } from '../imports/courses';
 import { spanWithin } from './weekly-classes';
 

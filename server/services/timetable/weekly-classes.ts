@@ -4,9 +4,9 @@ import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
 import { invalid } from '#models/base/refusal';
 import { describeWeekly, LONGEST_SPAN_DAYS, meetingDays, type Pattern, type Weekly } from '#models/timetable/timetable';
-import { inChunks } from '../../data/bulk';
-import { listHolidays } from '../../data/holidays';
-import { listPatterns, updatePatterns } from '../../data/patterns';
+import { inChunks } from '../../data/query/bulk';
+import { listHolidays } from '../../data/timetable/holidays';
+import { listPatterns, updatePatterns } from '../../data/timetable/patterns';
 import {
   deleteSessions,
   insertPatternSessions,
@@ -16,11 +16,11 @@ import {
   retimePatternSessions,
   setSessionDay,
   type NewSession,
-} from '../../data/sessions';
+} from '../../data/timetable/classes';
 import type { Meeting } from './clashes';
-import type { SystemContext, SystemTx } from '../context';
-import { notify } from '../notify';
-import { dateIn, instantAt } from '../time';
+import type { SystemContext, SystemTx } from '../engine/context';
+import { notify } from '../engine/notify';
+import { dateIn, instantAt } from '../engine/time';
 
 type TermDates = Pick<Term, 'start' | 'end'>;
 

@@ -1,8 +1,8 @@
 import type { Counts } from '#models/imports/import-report';
 import { ROLE_LABELS } from '#models/access/roles';
 import { quoted } from '#models/sheets/cells';
-import { inChunks } from '../../../data/bulk';
-import type { Context } from '../../context';
+import { inChunks } from '../../../data/query/bulk';
+import type { Context } from '../../engine/context';
 import { addDays } from '#models/base/days';
 import { archivedMessage } from '../courses';
 import { EnrolmentList, type ListedEnrolment } from '../enrolments';

@@ -1,9 +1,9 @@
 import type { Counts } from '#models/imports/import-report';
 import type { RosterReport } from '#models/imports/imports.api';
 import { sumOf } from '#models/base/sum';
-import { inChunks } from '../../../data/bulk';
-import { allRows } from '../../../data/imports';
-import type { Context } from '../../context';
+import { inChunks } from '../../../data/query/bulk';
+import { allRows } from '../../../data/imports/imports';
+import type { Context } from '../../engine/context';
 import { byId, type Course, type Person, type Roster } from '../roster';
 import { ClassPlanner } from './classes';
 import { planEnrollments } from './enrollments';

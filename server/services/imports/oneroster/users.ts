@@ -2,7 +2,7 @@ import { email as emailRule } from '#models/base/fields';
 import type { Counts } from '#models/imports/import-report';
 import type { Role } from '#models/access/roles';
 import { foldWord, quoted } from '#models/sheets/cells';
-import { inChunks } from '../../../data/bulk';
+import { inChunks } from '../../../data/query/bulk';
 import { PeoplePlanner } from '../people';
 import { noCounts, type Person, type Roster } from '../roster';
 import type { OneRosterSheets } from './read';

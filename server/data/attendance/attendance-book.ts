@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { isOnRegister, UNMARKED, type Book } from '#models/attendance/attendance-book';
+import type { registerApi } from '#models/attendance/attendance.api';
+import type { Reply } from '#models/base/contract';
+import type { Db } from '../../storage/database';
+import { prepared } from '../../storage/prepared';
+import { currentTermsFrom } from './attendance-figures';
+import type { ClassRow } from './attendance-marks';
+import type { Viewer } from '../query/scopes';
+
+export const SESSION_COLUMNS = ['sessions.id', 'sessions.start', 'sessions.end', 'day', 'room', 'cancelled'] as const;
+
+const selectRegister = prepared((db, { id, courseId }: { id: string; courseId: string }) =>
+  db
+    .selectFrom('enrolments')
+    .innerJoin('users', 'users.id', 'enrolments.studentId')
+    .leftJoin('attendance', (join) => join.on('sessionId', '=', id).onRef('attendance.studentId', '=', 'users.id'))
+    .select(['enrolments.studentId', 'name', 'studentNo', 'active', 'from', 'to', 'status', 'markedBy', 'markedMs'])
+    .where('courseId', '=', courseId)
+    .orderBy('search')
+    .orderBy('users.id'),
+);
+
+export async function registerRows(db: Db, { id, courseId, day }: ClassRow): ReturnType<typeof selectRegister> {
+  return (await selectRegister(db, { id, courseId })).filter((row) => isOnRegister(row, day, row.status));
+}
+
+const selectStudents = prepared((db, { courseId }: { courseId: string }) =>
+  db
+    .selectFrom('enrolments')
+    .innerJoin('users', 'users.id', 'enrolments.studentId')
+    .select(['id', 'name', 'studentNo', 'active', 'from', 'to'])
+    .where('courseId', '=', courseId)
+    .orderBy('search')
+    .orderBy('id'),
+);
+
+// A class's marks come as one text, such as "p12,a15": a row object for each would cost several times as much.
+const selectSessions = prepared((db, { courseId }: { courseId: string }) =>
+  db
+    .selectFrom('sessions')
+    .select(SESSION_COLUMNS)
+    .select(
+      sql<string | null>`(select string_agg(substr(status, 1, 1) || "studentId", ',')
+        from attendance where "sessionId" = sessions.id)`.as('packed'),
+    )
+    .where('courseId', '=', courseId)
+    .orderBy('start')
+    .orderBy('id'),
+);
+
+export async function readBook(db: Db, course: { id: string; code: string; title: string }): Promise<Book> {
+  const { id: courseId, code, title } = course;
+  const students = await selectStudents(db, { courseId });
+  const places = new Map(students.map(({ id }, place) => [Number(id), place]));
+  const sessions = (await selectSessions(db, { courseId })).map(({ packed, ...session }) => {
+    const letters = new Array<string>(packed ? students.length : 0).fill(UNMARKED);
+    for (const mark of packed?.toUpperCase().split(',') ?? []) {
+      const place = places.get(Number(mark.slice(1)));
+      if (place !== undefined) letters[place] = mark.charAt(0);
+    }
+    return { ...session, marks: letters.join('') };
+  });
+  return { courseId, code, title, students, sessions };
+}
+
+const selectTaught = prepared((db, { userId, from }: { userId: string; from: string }) =>
+  db
+    .selectFrom('courseFaculty')
+    .innerJoin('courses', 'courses.id', 'courseFaculty.courseId')
+    .innerJoin('terms', 'terms.id', 'courses.termId')
+    .innerJoin('sessions', 'sessions.courseId', 'courses.id')
+    .select([...SESSION_COLUMNS, 'sessions.courseId', 'code', 'title'])
+    .select(sql<number>`(select count(status) from attendance where "sessionId" = sessions.id)`.as('marked'))
+    .where('userId', '=', userId)
+    .where('archived', '=', false)
+    .where('terms.end', '>=', from)
+    .orderBy('sessions.start')
+    .orderBy('sessions.id'),
+);
+
+export async function taughtClasses(viewer: Viewer): Promise<Reply<typeof registerApi.classes>['items']> {
+  return selectTaught(viewer.db, { userId: viewer.user.id, from: await currentTermsFrom(viewer) });
+}

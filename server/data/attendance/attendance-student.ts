@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { currentFrom, pooledStanding, standingOf, type Standing } from '#models/attendance/attendance';
+import { prepared } from '../../storage/prepared';
+import { SESSION_COLUMNS } from './attendance-book';
+import { enrolmentTallies } from './attendance-tallies';
+import { enrolledOn, type Viewer } from '../query/scopes';
+
+interface OfStudent {
+  studentId: string;
+  today: string;
+}
+
+export interface CourseStanding extends Standing {
+  courseId: string;
+  code: string;
+  title: string;
+  termName: string;
+  current: boolean;
+  present: number;
+  late: number;
+  absent: number;
+}
+
+const selectTallies = prepared((db, { studentId, today }: OfStudent) =>
+  enrolmentTallies(db, today)
+    .innerJoin('courses', 'courses.id', 'enrolments.courseId')
+    .innerJoin('terms', 'terms.id', 'courses.termId')
+    .select(['code', 'title', 'terms.name as termName', 'terms.end'])
+    .where('enrolments.studentId', '=', studentId)
+    .where('archived', '=', false)
+    .orderBy('terms.start', 'desc')
+    .orderBy('codeKey')
+    .orderBy('courses.id'),
+);
+
+/** A student's figures in one statement. `overall` pools the current courses. */
+export async function studentStanding(
+  { db, today }: Omit<Viewer, 'user'>,
+  studentId: string,
+): Promise<{ courses: CourseStanding[]; overall: Standing }> {
+  const rows = await selectTallies(db, { studentId, today });
+  const termEnds = rows.map(({ end }) => end);
+  const from = currentFrom(today, termEnds);
+  const courses = rows.map(({ courseId, code, title, termName, end, present, late, absent }) => {
+    const tally = { present, late, absent };
+    return { courseId, code, title, termName, current: end >= from, ...tally, ...standingOf(tally) };
+  });
+  return { courses, overall: pooledStanding(courses.filter(({ current }) => current)) };
+}
+
+/** For each course, the classes that the student can still attend: not over, not cancelled and not yet marked. */
+export const remainingClasses = prepared(
+  (db, { studentId, courseIds, now }: { studentId: string; courseIds: string[]; now: string }) =>
+    db
+      .selectFrom('enrolments')
+      .select('courseId')
+      .select(
+        sql<number>`(select count(*) from sessions
+          where sessions."courseId" = enrolments."courseId" and sessions."end" > ${now} and not cancelled
+            and ${enrolledOn(sql.ref('sessions.day'))}
+            and not exists (select 1 from attendance where "sessionId" = sessions.id
+              and attendance."studentId" = enrolments."studentId" and status is not null))`.as('remaining'),
+      )
+      .where('studentId', '=', studentId)
+      .where('courseId', 'in', courseIds),
+);
+
+export const ownMarks = prepared((db, { studentId, courseId }: { studentId: string; courseId: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('enrolments', 'enrolments.courseId', 'sessions.courseId')
+    .leftJoin('attendance', (join) =>
+      join.onRef('sessionId', '=', 'sessions.id').onRef('attendance.studentId', '=', 'enrolments.studentId'),
+    )
+    .select([...SESSION_COLUMNS, 'status'])
+    .where('sessions.courseId', '=', courseId)
+    .where('enrolments.studentId', '=', studentId)
+    .where((eb) => eb.or([eb('status', 'is not', null), enrolledOn(sql.ref('sessions.day'))]))
+    .orderBy('start')
+    .orderBy('sessions.id'),
+);

@@ -1,0 +1,79 @@
+import { STAFF } from '#models/access/roles';
+import type { Db } from '../../storage/database';
+import { inChunks } from '../query/bulk';
+import { withCourseKeys, type CourseRow } from './courses';
+
+export type TermCourse = CourseRow & { codeKey: string; termName: string; termStart: string; termEnd: string };
+
+/** Courses with their terms, the earliest first, for work on many at once. */
+export function listTermCourses(
+  db: Db,
+  { ids, termId }: { ids?: string[]; termId?: string } = {},
+): Promise<TermCourse[]> {
+  return db
+    .selectFrom('courses')
+    .innerJoin('terms', 'terms.id', 'courses.termId')
+    .select(['courses.id', 'code', 'codeKey', 'title', 'termId', 'credits', 'archived'])
+    .select(['terms.name as termName', 'terms.start as termStart', 'terms.end as termEnd'])
+    .where((eb) => (ids ? eb('courses.id', 'in', ids) : eb.and({ termId })))
+    .orderBy('terms.start')
+    .orderBy('codeKey')
+    .execute();
+}
+
+/** The id of each original course, and of its copy. */
+export type Copies = Map<string, string>;
+
+/** No two of the originals may share a code. */
+export async function copyCourses(db: Db, originals: TermCourse[], termId: string): Promise<Copies> {
+  const copies: Copies = new Map();
+  await inChunks(originals, async (chunk) => {
+    const rows = chunk.map(({ code, title, credits }) =>
+      withCourseKeys({ code, title, credits, termId, archived: false }),
+    );
+    const made = await db.insertInto('courses').values(rows).returning(['id', 'codeKey']).execute();
+    const originalIds = new Map(chunk.map(({ codeKey, id }) => [codeKey, id]));
+    for (const { id, codeKey } of made) copies.set(originalIds.get(codeKey) ?? id, id);
+  });
+  return copies;
+}
+
+function insertForCopies<Row extends { courseId: string }>(
+  rows: Row[],
+  copies: Copies,
+  insert: (chunk: Row[]) => Promise<unknown>,
+): Promise<void> {
+  return inChunks(
+    rows.map((row) => ({ ...row, courseId: copies.get(row.courseId) })),
+    insert,
+  );
+}
+
+/** The files themselves are shared, not copied. */
+export async function copyMaterials(db: Db, copies: Copies, createdAt: string): Promise<void> {
+  const materials = await db
+    .selectFrom('materials')
+    .select(['courseId', 'title', 'fileId'])
+    .where('courseId', 'in', [...copies.keys()])
+    .orderBy('id')
+    .execute();
+  await insertForCopies(materials, copies, (chunk) =>
+    db
+      .insertInto('materials')
+      .values(chunk.map((material) => ({ ...material, createdAt })))
+      .execute(),
+  );
+}
+
+/** Leaves out those who are no longer active staff. */
+export async function copyFaculty(db: Db, copies: Copies): Promise<void> {
+  const posts = await db
+    .selectFrom('courseFaculty')
+    .innerJoin('users', 'users.id', 'courseFaculty.userId')
+    .select(['courseId', 'userId'])
+    .where('courseId', 'in', [...copies.keys()])
+    .where('active', '=', true)
+    .where('role', 'in', STAFF)
+    .execute();
+  await insertForCopies(posts, copies, (chunk) => db.insertInto('courseFaculty').values(chunk).execute());
+}

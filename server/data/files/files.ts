@@ -1,0 +1,86 @@
+import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
+import type { StoredFile } from '#models/files/files.api';
+import { mapById } from '#models/base/ids';
+import type { Db } from '../../storage/database';
+import type { Referrer } from '../../storage/referrers';
+import type { Tables } from '../../storage/tables';
+import { inOwnCourse, ownedBy, type Viewer } from '../query/scopes';
+
+const FILE_COLUMNS = ['id', 'name', 'mimeType', 'sizeBytes'] as const;
+
+export function fileUrlOf(id: string): string {
+  return `/api/files/${id}`;
+}
+
+export function insertFile(db: Db, file: Insertable<Tables['files']>): Promise<StoredFile> {
+  return db.insertInto('files').values(file).returning(FILE_COLUMNS).executeTakeFirstOrThrow();
+}
+
+export function findUpload(db: Db, id: string, uploadedBy: string): Promise<StoredFile | undefined> {
+  return db
+    .selectFrom('files')
+    .select(FILE_COLUMNS)
+    .where('id', '=', id)
+    .where('uploadedBy', '=', uploadedBy)
+    .executeTakeFirst();
+}
+
+/** For showing the files of records that the caller has already been allowed to see. */
+export async function filesById(db: Db, ids: (string | null)[]): Promise<Map<string | null, StoredFile>> {
+  const known = ids.filter((id) => id !== null);
+  if (known.length === 0) return new Map();
+  const files = await db.selectFrom('files').select(FILE_COLUMNS).where('id', 'in', known).execute();
+  return mapById(files);
+}
+
+/** Uploaders and administrators read any file. A kind of record with other readers adds them here. */
+export function findReadableFile(
+  viewer: Viewer,
+  id: string,
+): Promise<(StoredFile & { storageKey: string }) | undefined> {
+  const { db, user } = viewer;
+  const material = db
+    .selectFrom('materials')
+    .select('id')
+    .where('fileId', '=', id)
+    .where(inOwnCourse(viewer, 'materials.courseId'));
+  const submission = db
+    .selectFrom('submissions')
+    .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
+    .select('submissions.id')
+    .where('fileId', '=', id)
+    .where(inOwnCourse(viewer, 'assignments.courseId'));
+  const ownCv = db.selectFrom('applicants').select('id').where('fileId', '=', id).where('userId', '=', user.id);
+  const holders = user.role === 'faculty' ? [material, submission, ownCv] : [material];
+  return db
+    .selectFrom('files')
+    .select([...FILE_COLUMNS, 'storageKey'])
+    .where('id', '=', id)
+    .where((eb) => eb.or([ownedBy(viewer, 'files.uploadedBy'), ...holders.map((holder) => eb.exists(holder))]))
+    .executeTakeFirst();
+}
+
+function heldByNone(holders: Referrer[]): Expression<SqlBool> {
+  const tests = holders.map(
+    ({ table, column }) =>
+      sql`not exists (select 1 from ${sql.table(table)} where ${sql.id(table, column)} = files.id)`,
+  );
+  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
+
+export async function unattachedBytes(db: Db, holders: Referrer[], uploadedBy: string, since: string): Promise<number> {
+  const { bytes } = await db
+    .selectFrom('files')
+    .select((eb) => eb.fn.sum<number | null>('sizeBytes').as('bytes'))
+    .where('uploadedBy', '=', uploadedBy)
+    .where('createdAt', '>=', since)
+    .where(heldByNone(holders))
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
+}
+
+/** Gives the storage keys of the deleted files. */
+export async function deleteUnattachedFiles(db: Db, holders: Referrer[], before: string): Promise<string[]> {
+  const stale = db.deleteFrom('files').where('createdAt', '<', before).where(heldByNone(holders));
+  return (await stale.returning('storageKey').execute()).map(({ storageKey }) => storageKey);
+}

@@ -1,0 +1,44 @@
+import { sql, type Insertable } from 'kysely';
+import type { Recipients } from '#models/messages/recipients';
+import type { Db } from '../../storage/database';
+import type { Tables } from '../../storage/tables';
+import { peopleAmong } from './recipients';
+
+/** Gives the notice's id, or undefined when one with its `onceKey` has been sent before. */
+export async function insertNotice(
+  db: Db,
+  notice: Insertable<Tables['notices']>,
+  recipients: Recipients,
+  today: string,
+): Promise<string | undefined> {
+  const inserted = await db
+    .insertInto('notices')
+    .values(notice)
+    .onConflict((conflict) => conflict.column('onceKey').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) return undefined;
+  const noticeId = sql<string>`cast(${inserted.id} as bigint)`.as('noticeId');
+  await db
+    .insertInto('inbox')
+    .columns(['userId', 'noticeId'])
+    .expression(peopleAmong(db, recipients, today).select(['users.id', noticeId]))
+    .execute();
+  return inserted.id;
+}
+
+export async function retitleNotice(db: Db, onceKey: string, title: string): Promise<void> {
+  await db.updateTable('notices').set({ title }).where('onceKey', '=', onceKey).execute();
+}
+
+export async function deleteNotice(db: Db, onceKey: string): Promise<void> {
+  await db.deleteFrom('notices').where('onceKey', '=', onceKey).execute();
+}
+
+/** Those that open this address, or one below it. */
+export async function deleteNoticesLeadingTo(db: Db, link: string): Promise<void> {
+  await db
+    .deleteFrom('notices')
+    .where((eb) => eb('link', '=', link).or('link', 'like', `${link}/%`))
+    .execute();
+}

@@ -1,0 +1,124 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Parsed } from '#models/base/contract';
+import type { Page, Paging } from '#models/base/fields';
+import type { MarkedPaper, marksApi } from '#models/results/marks.api';
+import type { Db } from '../../storage/database';
+import { prepared } from '../../storage/prepared';
+import type { Tables } from '../../storage/tables';
+import { inChunks } from '../query/bulk';
+import { withMaxMarks } from './max-marks';
+import { matches, paged } from '../query/paging';
+import { inOwnCourse, type Viewer } from '../query/scopes';
+
+type Papers<Row> = SelectQueryBuilder<Tables, 'papers' | 'courses' | 'exams' | 'terms', Row>;
+
+/** Few enough that other requests wait only some milliseconds for each statement. */
+export const PAPERS_AT_A_TIME = 50;
+
+/** The columns of a `PaperHeading`. `maxMarks` is still in hundredths: see `withMaxMarks`. */
+export const PAPER_HEADING = [
+  'papers.id as paperId',
+  'papers.examId',
+  'exams.name as examName',
+  'terms.name as termName',
+  'courses.code as courseCode',
+  'courses.title as courseTitle',
+  'papers.name',
+  'papers.maxMarks',
+] as const;
+
+/** Papers with their course, their exam and its term. */
+export function papersInFull(db: Db): Papers<object> {
+  return db
+    .selectFrom('papers')
+    .innerJoin('courses', 'courses.id', 'papers.courseId')
+    .innerJoin('exams', 'exams.id', 'papers.examId')
+    .innerJoin('terms', 'terms.id', 'exams.termId');
+}
+
+function selectMarkedPapers(db: Db): Papers<MarkedPaper> {
+  return papersInFull(db).select(PAPER_HEADING).select('exams.status');
+}
+
+export type TaughtPaper = MarkedPaper & { courseId: string };
+
+const paperAndTeacher = prepared((db, { id, userId }: { id: string; userId: string }) =>
+  selectMarkedPapers(db)
+    .leftJoin('courseFaculty', (join) =>
+      join.onRef('courseFaculty.courseId', '=', 'courses.id').on('courseFaculty.userId', '=', userId),
+    )
+    .select(['papers.courseId', 'courseFaculty.userId as teacherId'])
+    .where('papers.id', '=', id),
+);
+
+/** A paper that the viewer teaches, once its exam has left draft, or administers. */
+export async function findTaughtPaper({ db, user }: Viewer, id: string): Promise<TaughtPaper | undefined> {
+  const [paper] = await paperAndTeacher(db, { id, userId: user.id });
+  const allowed = paper && (user.role === 'admin' || (paper.teacherId !== null && paper.status !== 'draft'));
+  return allowed ? withMaxMarks(paper) : undefined;
+}
+
+export interface PaperFilter {
+  paperId?: string;
+  studentId?: string;
+  termId?: string;
+  examId?: string;
+  status?: 'evaluating' | 'published';
+  q?: string;
+}
+
+function papersMatching(
+  db: Db,
+  { paperId, studentId = '', termId, examId, status, q }: PaperFilter,
+): Papers<MarkedPaper> {
+  return selectMarkedPapers(db)
+    .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'exams.status': status }))
+    .where((eb) => eb.and({ 'papers.id': paperId }))
+    .$if(studentId !== '', (papers) =>
+      papers.where('papers.id', 'in', db.selectFrom('marks').select('paperId').where('studentId', '=', studentId)),
+    )
+    .where(matches(q, 'courses.search', 'exams.search'))
+    .orderBy('exams.status')
+    .orderBy('terms.start', 'desc')
+    .orderBy('exams.id', 'desc')
+    .orderBy('codeKey')
+    .orderBy('papers.id');
+}
+
+export async function allPapers(db: Db, filter: PaperFilter): Promise<MarkedPaper[]> {
+  return (await papersMatching(db, filter).execute()).map(withMaxMarks);
+}
+
+export async function listMarkedPapers(
+  viewer: Viewer,
+  filter: Parsed<typeof marksApi.papers>,
+): Promise<Page<MarkedPaper>> {
+  const papers = papersMatching(viewer.db, filter)
+    .where('exams.status', 'in', ['evaluating', 'published'])
+    .where(inOwnCourse(viewer, 'papers.courseId'));
+  const { items, total } = await paged(papers, filter);
+  return { items: items.map(withMaxMarks), total };
+}
+
+/**
+ * One page of rows that belong to the viewer's papers. `rowsIn` is given a few papers at a time, and orders fully within
+ * them, so that counting a whole campus's marks holds up no other request.
+ */
+export async function pagedByPaper<Schema, Table extends keyof Schema, Row>(
+  viewer: Viewer,
+  filter: PaperFilter,
+  { limit, offset }: Paging,
+  rowsIn: (paperIds: string[]) => SelectQueryBuilder<Schema, Table, Row>,
+): Promise<Page<Row>> {
+  const papers = papersMatching(viewer.db, filter).where(inOwnCourse(viewer, 'papers.courseId'));
+  const paperIds = (await papers.clearSelect().select('papers.id').execute()).map(({ id }) => id);
+  const page: Page<Row> = { items: [], total: 0 };
+  const add = async (chunk: string[]): Promise<void> => {
+    const rest = { limit: limit - page.items.length, offset: Math.max(0, offset - page.total) };
+    const { items, total } = await paged(rowsIn(chunk), rest);
+    page.items.push(...items);
+    page.total += total;
+  };
+  await inChunks(paperIds, add, PAPERS_AT_A_TIME);
+  return page;
+}

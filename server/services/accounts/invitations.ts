@@ -1,0 +1,44 @@
+import type { Parsed } from '#models/base/contract';
+import { idsOf } from '#models/base/ids';
+import type { peopleApi } from '#models/people/people.api';
+import { counted } from '#models/base/plural';
+import { invalid } from '#models/base/refusal';
+import { type Access, listUninvited } from '../../data/people/users';
+import { PDF_TYPE } from '../../providers/pdf/renderer';
+import { createPasswordLinks, mailPasswordLink } from './password-links';
+import { audit } from '../engine/audit';
+import type { Context, SystemContext } from '../engine/context';
+import { Download, type Handler } from '../engine/handlers';
+import { enqueue } from '../engine/jobs';
+
+export const accessOf = ({ runtime, now }: SystemContext): Access => ({ issuer: runtime.settings.signOn?.issuer, now });
+
+export const invite: Handler<typeof peopleApi.invite> = async (tx, input) => {
+  const { by } = input;
+  if (by === 'mail' && !tx.runtime.settings.mail)
+    throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
+  const people = await listUninvited(tx.db, input, accessOf(tx));
+  await audit(tx, { action: 'user.invite', summary: `Made ${counted(people.length, 'invitation')}, by ${by}` });
+  if (by === 'mail') {
+    const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));
+    await enqueue(tx, mailPasswordLink, payloads, { onceKey: ({ email }) => email });
+    return { invited: people.length, links: [] };
+  }
+  const links = await createPasswordLinks(tx, idsOf(people), 'invitation');
+  return { invited: people.length, links: people.map((person, index) => ({ ...person, link: links[index] })) };
+};
+
+/** The server keeps only a hash of each link, so the app hands back the slips that it was given. */
+export async function slipsPdf(
+  { runtime, institution }: Context,
+  { slips }: Parsed<typeof peopleApi.slips>,
+): Promise<Download> {
+  const blocks = slips.map(({ name, email, studentNo, link }) => ({
+    kind: 'qr' as const,
+    value: link,
+    heading: name,
+    caption: `${[studentNo, email].filter(Boolean).join(', ')}\nScan this to choose your password. It works once.\n${link}`,
+  }));
+  const pdf = await runtime.pdf.render({ institution, title: 'Invitations', blocks });
+  return new Download('Invitations.pdf', PDF_TYPE, pdf);
+}

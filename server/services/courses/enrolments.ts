@@ -1,0 +1,84 @@
+import type { Parsed } from '#models/base/contract';
+import type { enrolmentsApi } from '#models/courses/courses.api';
+import { addDays } from '#models/base/days';
+import { idsOf, mapById } from '#models/base/ids';
+import { found, invalid } from '#models/base/refusal';
+import { STUDENT } from '#models/access/roles';
+import { findOwnCourse } from '../../data/courses/courses';
+import { cohortNewcomers, enrol, listEnrolments, searchOwnStudents, withdraw, type Seat } from '../../data/courses/enrolments';
+import { listTermCourses, type TermCourse } from '../../data/courses/term-courses';
+import { idsWithRole } from '../../data/people/users';
+import { audit } from '../engine/audit';
+import type { Tx } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { tell } from '../engine/transaction';
+
+type Joiners = Omit<Parsed<typeof enrolmentsApi.add>, 'id'>;
+
+export async function enrolStudents(
+  { db }: Tx,
+  courseIds: string[],
+  { studentIds = [], cohortId, from }: Joiners,
+): Promise<Seat[]> {
+  const students = new Set(await idsWithRole(db, studentIds, STUDENT));
+  if (students.size < studentIds.length) throw invalid({ studentIds: 'Only students can be enrolled.' });
+  const named = courseIds.flatMap((courseId) => Array.from(students, (studentId) => ({ courseId, studentId })));
+  const cohort = cohortId ? await cohortNewcomers(db, cohortId, courseIds) : [];
+  return enrol(db, [...named, ...cohort.filter(({ studentId }) => !students.has(studentId))], from ?? null);
+}
+
+export async function chosenCourses({ db }: Tx, courseIds: string[]): Promise<TermCourse[]> {
+  const courses = await listTermCourses(db, { ids: courseIds });
+  if (courses.length < courseIds.length) throw invalid({ courseIds: 'One of these courses no longer exists.' });
+  return courses;
+}
+
+async function admit(tx: Tx, courses: { id: string; code: string }[], joiners: Joiners): Promise<{ enrolled: number }> {
+  if (!joiners.cohortId && !joiners.studentIds?.length) throw invalid({ studentIds: 'Choose students or a cohort.' });
+  const added = await enrolStudents(tx, idsOf(courses), joiners);
+  const byId = mapById(courses);
+  await audit(
+    tx,
+    added.map(({ courseId, studentId }) => ({
+      action: 'enrolment.add' as const,
+      recordId: courseId,
+      personId: studentId,
+      summary: `Enrolled in ${byId.get(courseId)?.code}`,
+    })),
+  );
+  for (const { id } of courses) tell(tx, { courseId: id, only: 'faculty' });
+  tell(tx, { userIds: [...new Set(added.map(({ studentId }) => studentId))] });
+  return { enrolled: added.length };
+}
+
+export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
+  async list(context, { id, ...filter }) {
+    found(await findOwnCourse(context, id), 'course');
+    return listEnrolments(context, id, filter);
+  },
+
+  search: searchOwnStudents,
+
+  add: async (tx, { id, ...joiners }) => admit(tx, [found(await findOwnCourse(tx, id), 'course')], joiners),
+
+  addToCourses: async (tx, { courseIds, ...joiners }) => admit(tx, await chosenCourses(tx, courseIds), joiners),
+
+  async withdraw(tx, { id, studentIds, to }) {
+    const { code } = found(await findOwnCourse(tx, id), 'course');
+    const lastDay = to ?? addDays(tx.today, -1);
+    const gone = await withdraw(tx, id, studentIds, lastDay);
+    const entry = {
+      action: 'enrolment.withdraw',
+      recordId: id,
+      summary: `Withdrawn from ${code}`,
+      details: { lastDay },
+    } as const;
+    await audit(
+      tx,
+      gone.map((personId) => ({ ...entry, personId })),
+    );
+    tell(tx, { courseId: id, only: 'faculty' });
+    tell(tx, { userIds: gone });
+    return { withdrawn: gone.length };
+  },
+};

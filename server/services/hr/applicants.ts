@@ -1,0 +1,104 @@
+import { STAGE_LABELS, type Applicant } from '#models/hr/recruitment';
+import type { applicantsApi } from '#models/hr/recruitment.api';
+import { conflict, found, invalid } from '#models/base/refusal';
+import { isStaff } from '#models/access/roles';
+import { lockRow } from '../../data/query/locks';
+import { wholeList } from '../../data/query/paging';
+import { deleteApplicant, findApplicants, findOpening, insertApplicant, updateApplicant } from '../../data/hr/recruitment';
+import { findUser } from '../../data/people/users';
+import { audit } from '../engine/audit';
+import type { Context, Tx } from '../engine/context';
+import { ownUpload } from '../files/files';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
+import { lockOpening } from './openings';
+import { temporaryPassword } from '../accounts/passwords';
+import { addPerson } from '../people/people';
+import { commit } from '../engine/transaction';
+
+/** An administrator who has applied must neither read the notes on themselves nor move themselves. */
+function othersThan({ user }: Context, applicants: Applicant[]): Applicant[] {
+  return applicants.filter(({ userId, email }) => userId !== user.id && email !== user.email);
+}
+
+async function lockApplicant(tx: Tx, id: string): Promise<Applicant> {
+  await lockRow(tx.db, 'applicants', id);
+  return found(othersThan(tx, await findApplicants(tx.db, { id }))[0], 'applicant');
+}
+
+/** Gives the account of the member of staff who has this address, if one does. */
+async function checkAddress(tx: Tx, openingId: string, email: string): Promise<string | undefined> {
+  if (email === tx.user.email) throw invalid({ email: 'That is your own address. Use Apply instead.' });
+  const [holder] = await findApplicants(tx.db, { openingId, email });
+  if (holder) throw invalid({ email: `${holder.name} has already applied with this address.` }, 'duplicate');
+  const user = await findUser(tx.db, 'email', email);
+  return user && isStaff(user.role) ? user.id : undefined;
+}
+
+export const applicantsHandlers: Handlers<typeof applicantsApi> = {
+  async list(context, { id }) {
+    found(await findOpening(context, id), 'opening');
+    const items = othersThan(context, await findApplicants(context.db, { openingId: id }));
+    return wholeList(items);
+  },
+
+  async create(tx, { id: openingId, ...details }) {
+    await lockOpening(tx, openingId);
+    const userId = await checkAddress(tx, openingId, details.email);
+    if (details.fileId) await ownUpload(tx, details.fileId);
+    const row = { ...details, openingId, userId, statement: '', createdAt: tx.now };
+    return lockApplicant(tx, await insertApplicant(tx.db, { ...row, stage: 'applied' }));
+  },
+
+  async update(tx, { id, notesWere, ...changes }) {
+    const before = await lockApplicant(tx, id);
+    const { email = before.email, notes = before.notes, fileId } = changes;
+    if (notesWere !== undefined && notesWere !== before.notes && notes !== before.notes)
+      throw conflict('changed', 'Someone else has changed these notes. Copy your text, then open the applicant again.');
+    if (email !== before.email && before.userId)
+      throw invalid({ email: 'This applicant has an account. Change the address under People.' });
+    const userId = email === before.email ? undefined : await checkAddress(tx, before.openingId, email);
+    if (fileId && fileId !== before.cv?.id) await ownUpload(tx, fileId);
+    await updateApplicant(tx.db, id, { ...changes, notes, userId });
+    return lockApplicant(tx, id);
+  },
+
+  async move(tx, { id, stage }) {
+    const before = await lockApplicant(tx, id);
+    if (stage === before.stage) return before;
+    const { title } = found(await findOpening(tx, before.openingId), 'opening');
+    await updateApplicant(tx.db, id, { stage });
+    const summary = `Moved ${before.name} from ${STAGE_LABELS[before.stage]} to ${STAGE_LABELS[stage]} for ${title}`;
+    await audit(tx, { action: 'applicant.move', recordId: id, personId: before.userId ?? undefined, summary });
+    await notify(tx, {
+      to: { userIds: before.userId ? [before.userId] : [] },
+      topic: 'hr',
+      title: 'There is news of your application',
+      body: `${title}: ${STAGE_LABELS[stage]}.`,
+      link: `/openings/${before.openingId}`,
+    });
+    return { ...before, stage };
+  },
+
+  async remove(tx, { id }) {
+    const { name, userId } = await lockApplicant(tx, id);
+    if (userId) throw conflict('has_account', 'The application of a member of staff stays. Reject it instead.');
+    await deleteApplicant(tx.db, id);
+    await audit(tx, { action: 'applicant.delete', recordId: id, summary: `Deleted the applicant ${name}` });
+    return {};
+  },
+
+  createAccount: {
+    async staged(context, { id, ...details }) {
+      const password = await temporaryPassword(context);
+      return commit(context, async (tx) => {
+        const { name, stage, userId } = await lockApplicant(tx, id);
+        if (userId) throw conflict('has_account', `${name} already has an account.`);
+        if (stage !== 'hired') throw conflict('not_hired', 'Move the applicant to Hired first.');
+        const person = await addPerson(tx, { ...details, name, ...password.stored });
+        await updateApplicant(tx.db, id, { userId: person.id });
+        return { ...person, temporaryPassword: password.plain };
+      });
+    },
+  },
+};

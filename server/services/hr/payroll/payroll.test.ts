@@ -1,0 +1,127 @@
+import { expect, test } from 'vitest';
+import { institutionApi } from '#models/people/institution.api';
+import { payrollApi, payslipsApi } from '#models/hr/payroll.api';
+import { peopleApi } from '#models/people/people.api';
+import { startCampus, useCampus } from '../../../campus.testing';
+import { pdfText } from '../../../providers/pdf/read-pdf.testing';
+
+const campus = useCampus();
+const importing = (month, text, apply = true) =>
+  campus.admin.call(payrollApi.import, { month, apply }, { file: new File([text], 'pay.csv') });
+
+test('a payslip needs staff, a net of at least zero and a month of its own', async () => {
+  const [lecturer, student] = [await campus.person('faculty'), await campus.person('student')];
+  const slip = { userId: lecturer.id, month: '2020-01', gross: 50_000, deductions: 50_000 };
+  expect(await campus.admin.send(payslipsApi.create, { ...slip, deductions: 60_000 })).toMatchObject({
+    status: 422,
+    body: { fields: { deductions: expect.stringContaining('below zero') } },
+  });
+  for (const wrong of [
+    { userId: student.id },
+    { deductions: -1 },
+    { gross: 0.5 },
+    { earningLines: [{ label: 'Pay', amount: 1 }] },
+  ])
+    expect((await campus.admin.send(payslipsApi.create, { ...slip, ...wrong })).status).toBe(422);
+  const answers = await Promise.all([1, 2, 3].map(() => campus.admin.send(payslipsApi.create, slip)));
+  expect(answers.map(({ status }) => status).sort()).toEqual([201, 422, 422]);
+  expect(
+    (await campus.admin.send(institutionApi.update, { name: 'Test', timeZone: 'UTC', currency: 'JPY' })).status,
+  ).toBe(422);
+});
+
+test('a run is hidden until released, copied for active staff, and then only revised', async () => {
+  const { admin, people, db } = await startCampus();
+  const [ann, bob] = await people('faculty', 2);
+  const { id } = await admin.call(payslipsApi.create, {
+    userId: ann.id,
+    month: '2027-01',
+    gross: 110_045,
+    deductions: 10_000,
+  });
+  await admin.call(payslipsApi.create, { userId: bob.id, month: '2027-01', gross: 200_042 });
+  expect((await ann.call(payslipsApi.list, {})).total).toBe(0);
+  for (const route of [payslipsApi.read, payslipsApi.pdf]) expect((await ann.send(route, { id })).status).toBe(404);
+  expect((await admin.call(payrollApi.summary, { month: '2027-01' })).net).toBe(300_087);
+  expect(String((await admin.send(payrollApi.export, { month: '2027-01' })).bytes)).toMatch(/Total,.*,3000\.87\r\n$/);
+
+  expect((await admin.send(payslipsApi.release, { month: '2027-01', reviewed: { count: 2, net: 1 } })).status).toBe(
+    409,
+  );
+  await admin.call(payslipsApi.release, { month: '2027-01' });
+  expect((await ann.call(payslipsApi.list, {})).items).toMatchObject([{ id, net: 100_045, currency: 'USD' }]);
+  expect((await ann.call(payslipsApi.list, { userId: bob.id })).total).toBe(0);
+  expect((await admin.send(payslipsApi.remove, { id })).status).toBe(409);
+  expect((await admin.send(payslipsApi.update, { id, gross: 5 })).status).toBe(422);
+
+  await admin.call(peopleApi.update, { id: bob.id, active: false });
+  expect(await admin.call(payrollApi.copy, { month: '2027-02' })).toEqual({ count: 1 });
+  expect(await admin.call(payrollApi.copy, { month: '2027-02' })).toEqual({ count: 0 });
+  expect((await admin.call(payrollApi.review, { month: '2027-02', show: 'changed' })).total).toBe(0);
+  await admin.call(payslipsApi.release, { month: '2027-02' });
+  expect((await admin.call(payslipsApi.update, { id, gross: 120_000, reason: 'Back pay' })).revision).toBe(1);
+  expect((await admin.call(payrollApi.review, { month: '2027-02', show: 'changed' })).items).toMatchObject([
+    { previousNet: 120_000 },
+  ]);
+  const [february] = (await ann.call(payslipsApi.list, {})).items;
+  expect((await ann.call(payslipsApi.read, { id: february.id })).yearToDate.net).toBe(220_045);
+  expect(await pdfText((await ann.send(payslipsApi.pdf, { id })).bytes)).toMatch(/\$1,200\.00[^]*Back pay/);
+  const [revision] = await db.selectFrom('auditLog').selectAll().where('action', '=', 'payslip.revise').execute();
+  expect(JSON.parse(revision.details)).toMatchObject({
+    from: { net: 100_045 },
+    to: { net: 120_000 },
+    reason: 'Back pay',
+  });
+});
+
+test.each([
+  ['email,gross,deductions\n@,51234.50,1200', '2019-04'],
+  ['Deductions;Gross pay;E-mail\n1.200,00;51.234,50;@', '2019-03'],
+  ['email,Basic pay,Income tax,Net\n@,"$51,234.50","1,200","50,034.50"', '2019-02'],
+  ['Payroll\n\nemail\tStaff no\tEarning: Pay\tEarning: Duty\tDeduction: Loan\n@\t17\t50 000\t1 234,5\t1200', '2019-01'],
+])('the sheet %j gives the same amounts, once', async (text, month) => {
+  const { user } = await campus.person('faculty');
+  const sheet = text.replace('@', user.email.toUpperCase());
+  expect(await importing(month, sheet, false)).toMatchObject({ created: 1, problems: [] });
+  expect(await importing(month, sheet)).toMatchObject({ created: 1 });
+  expect(await campus.admin.call(payrollApi.summary, { month })).toMatchObject({
+    gross: 5_123_450,
+    deductions: 120_000,
+  });
+  for (const again of [
+    sheet,
+    (await campus.admin.send(payrollApi.export, { month })).bytes,
+    (await campus.admin.send(payrollApi.template, { month })).bytes,
+  ])
+    expect(await importing(month, again)).toMatchObject({ created: 0, updated: 0, unchanged: 1, problems: [] });
+});
+
+test('a doubtful amount is a problem that names its cell', async () => {
+  const [a, b, c, d, e] = (await campus.people('faculty', 5)).map(({ user }) => user.email);
+  const rows = [
+    `${a};1.234;0;`,
+    `${b};100;200;`,
+    `${c};100;10;95`,
+    `${d};100;-10;`,
+    `${e};1;0;`,
+    `${e};2;0;`,
+    'who@college.example;1;0;',
+  ];
+  const report = await importing('2022-01', ['email;gross;deductions;net', ...rows].join('\n'));
+  expect(report.created).toBe(0);
+  expect(report.problems.map(({ row, column }) => `${row} ${column}`)).toEqual([
+    '2 gross',
+    '3 deductions',
+    '4 net',
+    '5 deductions',
+    '6 email',
+    '8 email',
+  ]);
+  await expect(importing('2022-01', `email,gross,Loan\n${a},100,20`)).rejects.toThrow('“Deduction: Loan”');
+
+  await importing('2022-01', `email,gross\n${a},100`);
+  await campus.admin.call(payslipsApi.release, { month: '2022-01' });
+  expect((await importing('2022-01', `email,gross\n${a},200`)).problems).toMatchObject([
+    { message: expect.stringContaining('released') },
+  ]);
+});

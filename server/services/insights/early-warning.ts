@@ -1,0 +1,107 @@
+import { deadlineOf } from '#models/coursework/assignment';
+import { standingOf } from '#models/attendance/attendance';
+import { earlyWarnings, type StudentRecord } from '#models/insights/early-warning';
+import type { earlyWarningApi, Warning } from '#models/insights/early-warning.api';
+import { groupBy } from '#models/base/group-by';
+import { idsOf } from '#models/base/ids';
+import { MESSAGE_LINK } from '#models/messages/notifications.api';
+import { found, notFound } from '#models/base/refusal';
+import { matchesWords, searchWords } from '#models/base/search';
+import { inChunks } from '../../data/query/bulk';
+import { courseRecords, currentCourses, messagesTo, type CourseRecords } from '../../data/courses/course-records';
+import { findOwnCourse } from '../../data/courses/courses';
+import { enrolledStudentIds } from '../../data/courses/enrolments';
+import { audit } from '../engine/audit';
+import type { Context } from '../engine/context';
+import type { Handlers } from '../engine/handlers';
+import { notify } from '../engine/notify';
+import { reporting } from '../engine/reporting';
+import { instantAt } from '../engine/time';
+
+/** Judged together before other requests get a turn. */
+const COURSES_AT_A_TIME = 25;
+
+type Judged = Omit<Warning, 'messagedAt'> & { search: string };
+
+function judge(
+  { now, institution }: Context,
+  courses: { id: string; code: string }[],
+  records: CourseRecords,
+): Judged[] {
+  const byPair = <Row extends { assignmentId: string; studentId: string }>(rows: Row[]): Map<string, Row> =>
+    new Map(rows.map((row) => [`${row.assignmentId} ${row.studentId}`, row]));
+  const [submissions, extensions] = [byPair(records.submissions), byPair(records.extensions)];
+  const rosters = groupBy(records.students, ({ courseId }) => courseId);
+  const tasks = groupBy(records.assignments, ({ courseId }) => courseId);
+
+  const recordOf = ({ courseId, studentId, from, ...tally }: CourseRecords['students'][number]): StudentRecord => ({
+    studentId,
+    joinedAt: from ? Date.parse(instantAt(institution.timeZone, from)) : undefined,
+    attendance: standingOf(tally),
+    coursework: (tasks.get(courseId) ?? []).map(({ id, dueAt, maxMarks }) => {
+      const work = submissions.get(`${id} ${studentId}`);
+      return {
+        taskId: id,
+        dueAt: Date.parse(deadlineOf(dueAt, extensions.get(`${id} ${studentId}`)?.dueAt ?? null).dueAt),
+        submittedAt: work ? Date.parse(work.submittedAt) : null,
+        markShare: typeof work?.marks === 'number' ? work.marks / maxMarks : null,
+      };
+    }),
+  });
+
+  return courses.flatMap(({ id: courseId, code }) => {
+    const roster = new Map(rosters.get(courseId)?.map((student) => [student.studentId, student]));
+    return earlyWarnings([...roster.values()].map(recordOf), Date.parse(now)).map((warning) => {
+      const { name, studentNo, search } = found(roster.get(warning.studentId), 'student');
+      return { name, studentNo, search, courseId, code, ...warning };
+    });
+  });
+}
+
+export const earlyWarningHandlers: Handlers<typeof earlyWarningApi> = {
+  async list(request, { courseId, level, q, limit, offset }) {
+    const context = courseId ? request : await reporting(request);
+    const courses = courseId
+      ? [found(await findOwnCourse(context, courseId), 'course')]
+      : await currentCourses(context);
+    const words = searchWords(q);
+    const wanted = level ? [level] : ['high', 'medium'];
+    const levels = { high: 0, medium: 0, low: 0, too_early: 0 };
+    const listed: Judged[] = [];
+    const judgeSome = async (some: typeof courses): Promise<void> => {
+      for (const warning of judge(context, some, await courseRecords(context, idsOf(some)))) {
+        levels[warning.level]++;
+        if (wanted.includes(warning.level) && matchesWords(warning.search, words)) listed.push(warning);
+      }
+    };
+    await inChunks(courses, judgeSome, COURSES_AT_A_TIME);
+
+    const page = listed
+      .sort((a, b) => b.risk - a.risk || (a.search < b.search ? -1 : Number(a.search > b.search)))
+      .slice(offset, offset + limit);
+    const messages = await messagesTo(
+      context.db,
+      page.map(({ studentId }) => studentId),
+    );
+    const lastMessage = new Map(messages.map((message) => [`${message.courseId} ${message.studentId}`, message.at]));
+    const items = page.map((warning) => ({
+      ...warning,
+      messagedAt: lastMessage.get(`${warning.courseId} ${warning.studentId}`) ?? null,
+    }));
+    return { items, total: listed.length, levels };
+  },
+
+  async message(tx, { id, studentId, body }) {
+    const { code } = found(await findOwnCourse(tx, id), 'course');
+    if (!(await enrolledStudentIds(tx, id)).includes(studentId)) throw notFound('student');
+    await audit(tx, {
+      action: 'course.message',
+      recordId: id,
+      personId: studentId,
+      summary: `Sent a private message about ${code}`,
+    });
+    const title = `A message from ${tx.user.name} about ${code}`;
+    await notify(tx, { to: { userIds: [studentId] }, topic: 'classes', title, body, link: MESSAGE_LINK });
+    return {};
+  },
+};

@@ -1,0 +1,18 @@
+import { DAY, LIFETIMES } from '../../config/lifetimes';
+import { deleteExpiredPasswordLinks } from '../../data/accounts/credentials';
+import { deleteReceiptsBefore } from '../../data/engine/idempotency';
+import { deleteSignInsIdleSince } from '../../data/accounts/sign-ins';
+import { deleteFailuresBefore } from '../../data/engine/throttles';
+import type { Job } from '../engine/jobs';
+import { addSeconds } from '../engine/time';
+
+export const forgetExpired: Job = {
+  kind: 'housekeeping.expired',
+  everySeconds: DAY,
+  async run({ db, now }) {
+    await deleteExpiredPasswordLinks(db, now);
+    await deleteSignInsIdleSince(db, addSeconds(now, -LIFETIMES.idleSignIn));
+    await deleteFailuresBefore(db, addSeconds(now, -LIFETIMES.failedAttempts));
+    await deleteReceiptsBefore(db, addSeconds(now, -LIFETIMES.idempotencyReceipt));
+  },
+};
