@@ -11,7 +11,7 @@ import { isPhoneApp } from './providers/platform';
 import { readNote } from './storage/device-notes';
 
 async function start(): Promise<void> {
-  const phone = isPhoneApp() ? await (await import('./services/phone')).preparePhone() : [];
+  const phone = isPhoneApp() ? await (await import('./services/device/phone')).preparePhone() : [];
   // Fetched and compiled while Angular starts. The router asks again, and reports a failure.
   if (readNote('account')) import('./pages/signed-in-routes').catch(() => undefined);
   await bootstrapApplication(Root, {
@@ -45,4 +45,4 @@ async function start(): Promise<void> {
 
 // To note who began a download at the top level, Chromium may parse this whole bundle again.
 if (isSecureContext) queueMicrotask(() => void start());
-else void import('./pages/auth/insecure').then(({ InsecurePage }) => bootstrapApplication(InsecurePage));
+else void import('./pages/accounts/sign-in/insecure').then(({ InsecurePage }) => bootstrapApplication(InsecurePage));

@@ -3,10 +3,10 @@ import { NavigationError, Router, RouterOutlet } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { Identity } from '../data/identity';
 import { Installer } from '../providers/installer';
-import { Look } from '../services/look';
-import { Session } from '../services/session';
-import { wayIn } from './auth/guards';
-import { Feedback } from './shared/feedback';
+import { Look } from '../services/accounts/look';
+import { Session } from '../services/accounts/session';
+import { wayIn } from './accounts/sign-in/guards';
+import { Feedback } from './shared/feedback/feedback';
 
 const NOT_LOADED = 'That screen could not be loaded. Check your connection, then reload the app.';
 const OVERLAYS = 'ion-modal, ion-popover, ion-alert, ion-action-sheet, ion-toast';

@@ -3,7 +3,7 @@ import { daysBetween, HOUR_MS, MINUTE_MS } from '#models/base/days';
 import { formatMoney, type DecimalMark } from '#models/base/money';
 import { wallClockAt } from '#models/base/wall-clock';
 import { Clock } from '../data/clock';
-import { Session } from './session';
+import { Session } from './accounts/session';
 
 const DATE_STYLES = {
   medium: { day: 'numeric', month: 'short', year: 'numeric' },

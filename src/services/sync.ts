@@ -9,7 +9,7 @@ import { Identity } from '../data/identity';
 import { OutboxSender } from '../data/outbox-sender';
 import { AppState } from '../providers/app-state';
 import { DeviceNetwork } from '../providers/network';
-import { Session } from './session';
+import { Session } from './accounts/session';
 
 /** Sends the outbox and listens for changes: at start, sign-in, reconnect and resume. */
 @Injectable({ providedIn: 'root' })

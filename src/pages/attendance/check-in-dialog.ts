@@ -3,12 +3,12 @@ import { STATUS_LABELS } from '#models/attendance/attendance';
 import { checkInApi, CODE_SECONDS } from '#models/attendance/check-in.api';
 import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
-import { Dialog } from '../shared/dialog';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Meter } from '../shared/meter';
-import { Notice } from '../shared/notice';
-import { QrCode } from '../shared/qr-code';
+import { Dialog } from '../shared/layout/dialog';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Meter } from '../shared/layout/meter';
+import { Notice } from '../shared/feedback/notice';
+import { QrCode } from '../shared/layout/qr-code';
 import type { RegisterMarks } from './register-marks';
 
 const LEAST_WAIT_MS = 250;

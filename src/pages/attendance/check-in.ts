@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, effect, signal, untracked } from '@
 import { RouterLink } from '@angular/router';
 import { checkInApi, CODE_DIGITS } from '#models/attendance/check-in.api';
 import type { Reply } from '#models/base/contract';
-import { Field } from '../shared/field';
-import { RouteFormView } from '../shared/form';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Page } from '../shared/page';
-import { routeForm } from '../shared/route-form';
-import { urlParam } from '../shared/url-params';
+import { Field } from '../shared/forms/field';
+import { RouteFormView } from '../shared/forms/form';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Page } from '../shared/layout/page';
+import { routeForm } from '../shared/forms/route-form';
+import { urlParam } from '../shared/lists/url-params';
 import { StatusStamp } from './status-stamp';
 
 @Component({

@@ -4,8 +4,8 @@ import type { ClassTime } from '#models/attendance/attendance-book';
 import { registerApi } from '#models/attendance/attendance.api';
 import { Outbox } from '../../data/outbox';
 import { Formats } from '../../services/formats';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Stamp } from '../shared/stamp';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Stamp } from '../shared/feedback/stamp';
 
 export type ClassRow = ClassTime & { marked: number; code?: string; title?: string };
 

@@ -6,14 +6,14 @@ import { standingIn, takenIn, UNMARKED } from '#models/attendance/attendance-boo
 import { registerApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
-import type { Action } from '../shared/action';
-import { injectDownload } from '../shared/download-button';
-import { Empty } from '../shared/empty';
-import { Figure } from '../shared/figure';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Page } from '../shared/page';
-import { State } from '../shared/state';
-import { Tabs, type Tab } from '../shared/tabs';
+import type { Action } from '../shared/layout/action';
+import { injectDownload } from '../shared/files/download-button';
+import { Empty } from '../shared/feedback/empty';
+import { Figure } from '../shared/layout/figure';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Page } from '../shared/layout/page';
+import { State } from '../shared/feedback/state';
+import { Tabs, type Tab } from '../shared/layout/tabs';
 import { ClassRows } from './class-rows';
 import { Grid, type GridStudent } from './grid';
 

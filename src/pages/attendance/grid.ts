@@ -2,10 +2,10 @@ import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } fro
 import { RouterLink } from '@angular/router';
 import { STATUS_LABELS, THRESHOLD_PERCENT, type Standing } from '#models/attendance/attendance';
 import { statusIn, takenIn, type Book, type BookStudent } from '#models/attendance/attendance-book';
-import { Empty } from '../shared/empty';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { SearchBox } from '../shared/search-box';
-import { injectUrlParams, urlParam } from '../shared/url-params';
+import { Empty } from '../shared/feedback/empty';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { SearchBox } from '../shared/lists/search-box';
+import { injectUrlParams, urlParam } from '../shared/lists/url-params';
 import { MarkHistory } from './mark-history';
 import { STATUS_TONES } from './status-stamp';
 import { studentsMatching } from './student-search';

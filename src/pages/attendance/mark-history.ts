@@ -5,9 +5,9 @@ import type { Standing } from '#models/attendance/attendance';
 import type { Source } from '#models/attendance/attendance-marks';
 import { registerApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
-import { Dialog } from '../shared/dialog';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { State } from '../shared/state';
+import { Dialog } from '../shared/layout/dialog';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { State } from '../shared/feedback/state';
 import { StatusStamp } from './status-stamp';
 
 const HOW: Record<Source, string> = {

@@ -3,11 +3,11 @@ import { RouterLink } from '@angular/router';
 import { attendanceApi } from '#models/attendance/attendance.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
-import { Empty } from '../shared/empty';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Page } from '../shared/page';
-import { Stamp } from '../shared/stamp';
-import { State } from '../shared/state';
+import { Empty } from '../shared/feedback/empty';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Page } from '../shared/layout/page';
+import { Stamp } from '../shared/feedback/stamp';
+import { State } from '../shared/feedback/state';
 import { StandingView } from './standing';
 import { StatusStamp } from './status-stamp';
 

@@ -8,7 +8,7 @@ import { Drafts } from '../../data/drafts';
 import { Outbox, type Pending } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
-import { Feedback } from '../shared/feedback';
+import { Feedback } from '../shared/feedback/feedback';
 
 /** A student's mark that was tapped and not yet saved. */
 type Tap = { status: Status | null; markedAt: string };

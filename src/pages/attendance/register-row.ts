@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { STATUS_LABELS, STATUSES, type Standing, type Status } from '#models/attendance/attendance';
 import type { BookStudent } from '#models/attendance/attendance-book';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Stamp } from '../shared/stamp';
-import { toneColour } from '../shared/tone';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Stamp } from '../shared/feedback/stamp';
+import { toneColour } from '../shared/feedback/tone';
 import { STATUS_TONES } from './status-stamp';
 
 const CHOICES = STATUSES.map((status) => ({

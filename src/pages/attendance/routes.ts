@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { STAFF, STUDENT } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 export const attendanceRoutes: Routes = [
   screen('attendance', 'Attendance', STUDENT, () => import('./summary').then((m) => m.SummaryPage)),

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import type { attendanceApi } from '#models/attendance/attendance.api';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import type { ItemOf } from '../shared/list';
-import { Meter } from '../shared/meter';
-import { Stamp } from '../shared/stamp';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import type { ItemOf } from '../shared/lists/list';
+import { Meter } from '../shared/layout/meter';
+import { Stamp } from '../shared/feedback/stamp';
 
 /** A student's percentage in one course, against the threshold, and what the coming classes can do to it. */
 @Component({

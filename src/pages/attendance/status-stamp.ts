@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { STATUS_LABELS, type Status } from '#models/attendance/attendance';
-import { Stamp } from '../shared/stamp';
-import type { Tone } from '../shared/tone';
+import { Stamp } from '../shared/feedback/stamp';
+import type { Tone } from '../shared/feedback/tone';
 
 export const STATUS_TONES: Record<Status, Tone> = { present: 'good', late: 'warn', absent: 'bad' };
 

@@ -4,12 +4,12 @@ import { qrCodeOutline } from 'ionicons/icons';
 import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { attendanceApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
-import type { Action } from '../shared/action';
-import { Empty } from '../shared/empty';
-import { Figure } from '../shared/figure';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Page } from '../shared/page';
-import { State } from '../shared/state';
+import type { Action } from '../shared/layout/action';
+import { Empty } from '../shared/feedback/empty';
+import { Figure } from '../shared/layout/figure';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Page } from '../shared/layout/page';
+import { State } from '../shared/feedback/state';
 import { StandingView } from './standing';
 
 @Component({

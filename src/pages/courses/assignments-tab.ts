@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { CourseDetail } from '#models/courses/courses.api';
-import { AssignmentForm } from '../shared/assignment-form';
-import { AssignmentList } from '../shared/assignment-list';
+import { AssignmentForm } from '../shared/coursework/assignment-form';
+import { AssignmentList } from '../shared/coursework/assignment-list';
 
 @Component({
   selector: 'app-assignments-tab',

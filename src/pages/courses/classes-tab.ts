@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { CourseDetail } from '#models/courses/courses.api';
 import { Formats } from '../../services/formats';
-import { Session } from '../../services/session';
-import { ClassEditor } from '../shared/class-editor';
-import { ClassRow } from '../shared/class-row';
-import { Empty } from '../shared/empty';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { urlParam } from '../shared/url-params';
+import { Session } from '../../services/accounts/session';
+import { ClassEditor } from '../shared/timetable/class-editor';
+import { ClassRow } from '../shared/timetable/class-row';
+import { Empty } from '../shared/feedback/empty';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { urlParam } from '../shared/lists/url-params';
 import { WeeklyClasses } from './weekly-classes';
 
 @Component({

@@ -5,13 +5,13 @@ import { coursesApi } from '#models/courses/courses.api';
 import { idsOf } from '#models/base/ids';
 import { newTermApi } from '#models/timetable/new-term.api';
 import { counted } from '#models/base/plural';
-import { allTerms } from '../shared/choices';
-import { Empty } from '../shared/empty';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { namedOptions } from '../shared/field-types';
-import { LIST, type Filter } from '../shared/list';
-import { Page } from '../shared/page';
+import { allTerms } from '../shared/forms/choices';
+import { Empty } from '../shared/feedback/empty';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { namedOptions } from '../shared/forms/field-types';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
 
 @Component({
   selector: 'app-copy-courses',

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { coursesApi } from '#models/courses/courses.api';
-import { termOptions } from '../shared/choices';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { Notice } from '../shared/notice';
-import { Picker } from '../shared/picker';
-import { EMPLOYEES } from '../shared/picker-sources';
-import { routeForm } from '../shared/route-form';
+import { termOptions } from '../shared/forms/choices';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { Notice } from '../shared/feedback/notice';
+import { Picker } from '../shared/forms/picker';
+import { EMPLOYEES } from '../shared/forms/picker-sources';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-course-form',

@@ -4,15 +4,15 @@ import { add } from 'ionicons/icons';
 import type { Course } from '#models/courses/course';
 import { coursesApi } from '#models/courses/courses.api';
 import { query } from '../../data/query';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { allTerms } from '../shared/choices';
-import { namedOptions } from '../shared/field-types';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, type Filter } from '../shared/list';
-import { Page } from '../shared/page';
-import { UnsentNotice } from '../shared/unsent-notice';
-import { urlParam } from '../shared/url-params';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { allTerms } from '../shared/forms/choices';
+import { namedOptions } from '../shared/forms/field-types';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { UnsentNotice } from '../shared/feedback/unsent-notice';
+import { urlParam } from '../shared/lists/url-params';
 import { CourseForm } from './course-form';
 
 const EMPTY_TEXT = {

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { materialsApi } from '#models/coursework/materials.api';
-import { Attachment } from '../shared/attachment';
-import { Field } from '../shared/field';
-import { FileField } from '../shared/file-field';
-import { FormDialog } from '../shared/form-dialog';
-import { routeForm } from '../shared/route-form';
+import { Attachment } from '../shared/files/attachment';
+import { Field } from '../shared/forms/field';
+import { FileField } from '../shared/files/file-field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-material-forms',

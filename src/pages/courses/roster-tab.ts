@@ -1,20 +1,20 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal, viewChild } from '@angular/core';
 import { enrolmentsApi, type CourseDetail, type Enrolment } from '#models/courses/courses.api';
 import { counted } from '#models/base/plural';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { groupOptions } from '../shared/choices';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, List, type BulkAction, type Filter } from '../shared/list';
-import { Picker } from '../shared/picker';
-import { STUDENTS } from '../shared/picker-sources';
-import { routeForm } from '../shared/route-form';
-import { Stamp } from '../shared/stamp';
-import { UnsentNotice } from '../shared/unsent-notice';
-import { urlParam } from '../shared/url-params';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { groupOptions } from '../shared/forms/choices';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, List, type BulkAction, type Filter } from '../shared/lists/list';
+import { Picker } from '../shared/forms/picker';
+import { STUDENTS } from '../shared/forms/picker-sources';
+import { routeForm } from '../shared/forms/route-form';
+import { Stamp } from '../shared/feedback/stamp';
+import { UnsentNotice } from '../shared/feedback/unsent-notice';
+import { urlParam } from '../shared/lists/url-params';
 
 function named(students: readonly Enrolment[]): string {
   return students.length === 1 && students[0] ? students[0].name : counted(students.length, 'student');

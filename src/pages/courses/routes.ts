@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { ADMIN, ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 export const coursesRoutes: Routes = [
   screen('courses', 'Courses', ROLES, () => import('./courses').then((m) => m.CoursesPage)),

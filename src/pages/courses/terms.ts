@@ -3,16 +3,16 @@ import { add } from 'ionicons/icons';
 import type { Term } from '#models/courses/course';
 import { termsApi } from '#models/courses/terms.api';
 import { Formats } from '../../services/formats';
-import type { Action } from '../shared/action';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, type ItemOf } from '../shared/list';
-import { Page } from '../shared/page';
-import { routeForm } from '../shared/route-form';
-import { Stamp } from '../shared/stamp';
-import { UnsentNotice } from '../shared/unsent-notice';
+import type { Action } from '../shared/layout/action';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, type ItemOf } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { routeForm } from '../shared/forms/route-form';
+import { Stamp } from '../shared/feedback/stamp';
+import { UnsentNotice } from '../shared/feedback/unsent-notice';
 
 @Component({
   selector: 'app-terms',

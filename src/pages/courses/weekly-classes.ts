@@ -5,14 +5,14 @@ import type { Pattern } from '#models/timetable/timetable';
 import { patternsApi } from '#models/timetable/timetable.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
-import type { Action } from '../shared/action';
-import { ActionMenu } from '../shared/action-menu';
-import { ClashWarning } from '../shared/clash-warning';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { routeForm } from '../shared/route-form';
+import type { Action } from '../shared/layout/action';
+import { ActionMenu } from '../shared/layout/action-menu';
+import { ClashWarning } from '../shared/timetable/clash-warning';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-weekly-classes',

@@ -2,11 +2,11 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { NavController } from '@ionic/angular/nav-controller';
 import { examsApi } from '#models/exams/exams.api';
 import { Formats } from '../../services/formats';
-import { allTerms } from '../shared/choices';
-import { Field } from '../shared/field';
-import { namedOptions } from '../shared/field-types';
-import { FormDialog } from '../shared/form-dialog';
-import { routeForm } from '../shared/route-form';
+import { allTerms } from '../shared/forms/choices';
+import { Field } from '../shared/forms/field';
+import { namedOptions } from '../shared/forms/field-types';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-exam-editor',

@@ -3,8 +3,8 @@ import { formWindow } from '#models/exams/exam';
 import type { ExamDetail } from '#models/exams/exams.api';
 import { Clock } from '../../data/clock';
 import { Formats } from '../../services/formats';
-import { Notice } from '../shared/notice';
-import type { Tone } from '../shared/tone';
+import { Notice } from '../shared/feedback/notice';
+import type { Tone } from '../shared/feedback/tone';
 
 /** Where a student's form stands, and what they can still do about it. */
 @Component({

@@ -4,13 +4,13 @@ import { examFormsApi, type ListedForm } from '#models/exams/exam-forms.api';
 import type { ExamDetail } from '#models/exams/exams.api';
 import { idsOf } from '#models/base/ids';
 import { counted } from '#models/base/plural';
-import type { Action } from '../shared/action';
-import { ActionButton } from '../shared/action-button';
-import { Feedback } from '../shared/feedback';
+import type { Action } from '../shared/layout/action';
+import { ActionButton } from '../shared/layout/action-button';
+import { Feedback } from '../shared/feedback/feedback';
 
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, type BulkAction, type Filter } from '../shared/list';
-import { Stamp } from '../shared/stamp';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, type BulkAction, type Filter } from '../shared/lists/list';
+import { Stamp } from '../shared/feedback/stamp';
 import { FORM_STAMPS } from './stamps';
 
 const whose = (forms: ListedForm[]): string =>

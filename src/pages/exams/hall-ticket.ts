@@ -3,16 +3,16 @@ import { RouterLink } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
 import { examFormsApi } from '#models/exams/exam-forms.api';
 import { query } from '../../data/query';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { injectDownload } from '../shared/download-button';
-import { Empty } from '../shared/empty';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { IssuedDocuments } from '../shared/issued-documents';
-import { Page } from '../shared/page';
-import { QrCode } from '../shared/qr-code';
-import { State } from '../shared/state';
-import { StatementView } from '../shared/statement';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { injectDownload } from '../shared/files/download-button';
+import { Empty } from '../shared/feedback/empty';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { IssuedDocuments } from '../shared/documents/issued-documents';
+import { Page } from '../shared/layout/page';
+import { QrCode } from '../shared/layout/qr-code';
+import { State } from '../shared/feedback/state';
+import { StatementView } from '../shared/documents/statement';
 
 @Component({
   selector: 'app-hall-ticket',

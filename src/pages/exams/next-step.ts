@@ -1,6 +1,6 @@
 import type { ExamDetail } from '#models/exams/exams.api';
 import { counted } from '#models/base/plural';
-import type { Question } from '../shared/question';
+import type { Question } from '../shared/feedback/question';
 
 function sentences(...parts: (string | false | 0)[]): string {
   return parts.filter(Boolean).join(' ');

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { overlappingPairs, paperLabel, type Paper } from '#models/exams/exam';
-import { Notice } from '../shared/notice';
+import { Notice } from '../shared/feedback/notice';
 
 /** Warns a student who has two of these papers at once. */
 @Component({

@@ -6,7 +6,7 @@ import { isPass } from '#models/results/grades';
 import { listed } from '#models/base/plural';
 import { resultsApi } from '#models/results/results.api';
 import { prefetched } from '../../data/prefetched';
-import { Notice } from '../shared/notice';
+import { Notice } from '../shared/feedback/notice';
 
 /** Tells a student of the passes that a result in these papers would replace. */
 @Component({

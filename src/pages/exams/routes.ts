@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { ADMIN, ROLES, STUDENT } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 export const examsRoutes: Routes = [
   screen('exams', 'Exams', ROLES, () => import('./exams').then((m) => m.ExamsPage)),

@@ -1,5 +1,5 @@
 import { formWindow, isBeingPlanned, type Exam, type ExamStatus, type FormStatus } from '#models/exams/exam';
-import type { Tone } from '../shared/tone';
+import type { Tone } from '../shared/feedback/tone';
 
 export interface StampText {
   label: string;

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { Figure } from '../shared/figure';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import type { Tone } from '../shared/tone';
+import { Figure } from '../shared/layout/figure';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import type { Tone } from '../shared/feedback/tone';
 
 /** A due date, and how far off it is once it is near. */
 @Component({

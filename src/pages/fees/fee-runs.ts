@@ -4,12 +4,12 @@ import { add } from 'ionicons/icons';
 import { feeRunsApi } from '#models/fees/invoices.api';
 import { counted } from '#models/base/plural';
 import { Api } from '../../data/api';
-import type { Action } from '../shared/action';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, type ItemOf } from '../shared/list';
-import { Page } from '../shared/page';
-import { Stamp } from '../shared/stamp';
+import type { Action } from '../shared/layout/action';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, type ItemOf } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { Stamp } from '../shared/feedback/stamp';
 import { RunPreview } from './run-preview';
 
 type Run = ItemOf<typeof feeRunsApi.list>;

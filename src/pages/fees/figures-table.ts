@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { FIGURE_LABELS, FIGURES, type CollectionFigure, type CollectionScope, type Figures } from '#models/fees/collection';
-import { MoneyPipe } from '../shared/format-pipes';
+import { MoneyPipe } from '../shared/layout/format-pipes';
 
 export interface FiguresRow extends Figures {
   name: string;

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { waysToPayApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { Notice } from '../shared/notice';
-import { routeForm } from '../shared/route-form';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { Notice } from '../shared/feedback/notice';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-instructions-form',

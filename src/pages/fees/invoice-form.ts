@@ -3,12 +3,12 @@ import { Router } from '@angular/router';
 import { addDays } from '#models/base/days';
 import { invoicesApi } from '#models/fees/invoices.api';
 import { Formats } from '../../services/formats';
-import { AmountLines, type DraftLine } from '../shared/amount-lines';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { Picker } from '../shared/picker';
-import { STUDENTS } from '../shared/picker-sources';
-import { routeForm } from '../shared/route-form';
+import { AmountLines, type DraftLine } from '../shared/forms/amount-lines';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { Picker } from '../shared/forms/picker';
+import { STUDENTS } from '../shared/forms/picker-sources';
+import { routeForm } from '../shared/forms/route-form';
 
 const USUAL_DAYS_TO_PAY = 30;
 

@@ -4,16 +4,16 @@ import type { Parsed } from '#models/base/contract';
 import { INVOICE_LABELS, type Invoice } from '#models/fees/invoice';
 import { invoicesApi } from '#models/fees/invoices.api';
 import { Formats } from '../../services/formats';
-import { Session } from '../../services/session';
-import { groupOptions } from '../shared/choices';
-import { optionsOf } from '../shared/field-types';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, type Filter } from '../shared/list';
-import { Notice } from '../shared/notice';
-import { Picker } from '../shared/picker';
-import { STUDENTS } from '../shared/picker-sources';
-import { injectUrlParams } from '../shared/url-params';
-import { UnsentNotice } from '../shared/unsent-notice';
+import { Session } from '../../services/accounts/session';
+import { groupOptions } from '../shared/forms/choices';
+import { optionsOf } from '../shared/forms/field-types';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Notice } from '../shared/feedback/notice';
+import { Picker } from '../shared/forms/picker';
+import { STUDENTS } from '../shared/forms/picker-sources';
+import { injectUrlParams } from '../shared/lists/url-params';
+import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { FeeStamp } from './stamps';
 
 /** Set by links from other screens. */

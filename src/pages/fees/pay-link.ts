@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/c
 import { allows } from '#models/fees/invoice';
 import { payLinkApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
-import { Figure } from '../shared/figure';
-import { MoneyPipe } from '../shared/format-pipes';
-import { linkToken } from '../shared/link-token';
-import { Notice } from '../shared/notice';
-import { PublicPage } from '../shared/public-page';
-import { State } from '../shared/state';
+import { Figure } from '../shared/layout/figure';
+import { MoneyPipe } from '../shared/layout/format-pipes';
+import { linkToken } from '../shared/layout/link-token';
+import { Notice } from '../shared/feedback/notice';
+import { PublicPage } from '../shared/layout/public-page';
+import { State } from '../shared/feedback/state';
 import { CardForm } from './card-form';
 import { Confirming } from './confirming';
 

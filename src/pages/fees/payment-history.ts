@@ -3,12 +3,12 @@ import type { InvoiceDetail } from '#models/fees/invoice';
 import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/fees/payment';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { query } from '../../data/query';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { ActionMenu } from '../shared/action-menu';
-import { injectDownload } from '../shared/download-button';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { ActionMenu } from '../shared/layout/action-menu';
+import { injectDownload } from '../shared/files/download-button';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { RefundForm } from './refund-form';
 import { FeeStamp } from './stamps';
 

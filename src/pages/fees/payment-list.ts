@@ -2,10 +2,10 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import type { Input } from '#models/base/contract';
 import { METHOD_LABELS, type ListedPayment, type Method } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
-import { Session } from '../../services/session';
-import { optionsOf } from '../shared/field-types';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST } from '../shared/list';
+import { Session } from '../../services/accounts/session';
+import { optionsOf } from '../shared/forms/field-types';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST } from '../shared/lists/list';
 import { FeeStamp } from './stamps';
 
 @Component({

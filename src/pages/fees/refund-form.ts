@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/fees/payment';
 import { refundsApi } from '#models/fees/payments.api';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { optionsOf } from '../shared/field-types';
-import { FormDialog } from '../shared/form-dialog';
-import { MoneyPipe } from '../shared/format-pipes';
-import { routeForm } from '../shared/route-form';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { optionsOf } from '../shared/forms/field-types';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { MoneyPipe } from '../shared/layout/format-pipes';
+import { routeForm } from '../shared/forms/route-form';
 
 const OUTCOMES: Record<Refund['status'], string> = {
   succeeded: 'Refund made',

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { METHOD_LABELS, owedBackOf, type Method } from '#models/fees/payment';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
-import type { Action } from '../shared/action';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST } from '../shared/list';
-import { Page } from '../shared/page';
-import { Tabs } from '../shared/tabs';
+import type { Action } from '../shared/layout/action';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { Tabs } from '../shared/layout/tabs';
 import { PaymentList } from './payment-list';
 import { RefundForm } from './refund-form';
 import { FeeStamp } from './stamps';

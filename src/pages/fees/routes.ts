@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { ADMIN } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 export const feesRoutes: Routes = [
   screen('fees', 'Fees', ['student', 'admin'], () => import('./fees').then((m) => m.FeesPage)),

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/fees/invoice';
 import { owedBackOf, type Payment, type Refund } from '#models/fees/payment';
-import { Session } from '../../services/session';
-import { Stamp } from '../shared/stamp';
-import type { Tone } from '../shared/tone';
+import { Session } from '../../services/accounts/session';
+import { Stamp } from '../shared/feedback/stamp';
+import type { Tone } from '../shared/feedback/tone';
 
 type Mark = [label: string, tone: Tone];
 

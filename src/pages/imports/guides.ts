@@ -1,6 +1,6 @@
 import type { ImportKind } from '#models/imports/imports.api';
-import type { Action } from '../shared/action';
-import type { ImportPart } from '../shared/import-panel/import-guide';
+import type { Action } from '../shared/layout/action';
+import type { ImportPart } from '../shared/imports/import-guide';
 
 export interface Guide {
   id: ImportKind;

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { Page } from '../shared/page';
-import { Tabs } from '../shared/tabs';
+import { Page } from '../shared/layout/page';
+import { Tabs } from '../shared/layout/tabs';
 import { GUIDES } from './guides';
 import { RosterImport } from './roster-import';
 

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
 import { importsApi, type RosterReport } from '#models/imports/imports.api';
-import { DownloadButton } from '../shared/download-button';
-import { Field } from '../shared/field';
-import type { Option } from '../shared/field-types';
-import { ImportGuide } from '../shared/import-panel/import-guide';
-import { ImportPanel, SHEET_EXTENSIONS } from '../shared/import-panel/import-panel';
+import { DownloadButton } from '../shared/files/download-button';
+import { Field } from '../shared/forms/field';
+import type { Option } from '../shared/forms/field-types';
+import { ImportGuide } from '../shared/imports/import-guide';
+import { ImportPanel, SHEET_EXTENSIONS } from '../shared/imports/import-panel';
 import type { Guide } from './guides';
 
 /** One kind of roster import, with its guide. */

@@ -3,9 +3,9 @@ import { RouterLink } from '@angular/router';
 import { auditKindLabel } from '#models/operations/audit';
 import { auditApi, type AuditLine } from '#models/operations/operations.api';
 import { query } from '../../data/query';
-import { Dialog } from '../shared/dialog';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { State } from '../shared/state';
+import { Dialog } from '../shared/layout/dialog';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { State } from '../shared/feedback/state';
 
 const DELETED = 'A deleted account';
 

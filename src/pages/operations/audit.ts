@@ -2,13 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, linkedSignal, signal } fr
 import { AUDIT_KINDS, auditKindLabel } from '#models/operations/audit';
 import { date } from '#models/base/fields';
 import { auditApi, type AuditLine } from '#models/operations/operations.api';
-import { Field } from '../shared/field';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, type Filter } from '../shared/list';
-import { Page } from '../shared/page';
-import { Picker } from '../shared/picker';
-import { PEOPLE } from '../shared/picker-sources';
-import { injectUrlParams, urlParam, type UrlParam } from '../shared/url-params';
+import { Field } from '../shared/forms/field';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { Picker } from '../shared/forms/picker';
+import { PEOPLE } from '../shared/forms/picker-sources';
+import { injectUrlParams, urlParam, type UrlParam } from '../shared/lists/url-params';
 import { actorOf, AuditEntryDialog } from './audit-entry';
 
 @Component({

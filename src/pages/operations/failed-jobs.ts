@@ -3,11 +3,11 @@ import { LIMITS } from '#models/base/limits';
 import { statusApi, type FailedJob } from '#models/operations/operations.api';
 import { counted } from '#models/base/plural';
 import { Api } from '../../data/api';
-import type { Action } from '../shared/action';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { LIST, List, type BulkAction } from '../shared/list';
-import { Stamp } from '../shared/stamp';
+import type { Action } from '../shared/layout/action';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { LIST, List, type BulkAction } from '../shared/lists/list';
+import { Stamp } from '../shared/feedback/stamp';
 
 /** By the first word of a job's kind. */
 const JOB_NAMES: Record<string, string> = {

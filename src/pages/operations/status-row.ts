@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { Stamp } from '../shared/stamp';
-import type { Tone } from '../shared/tone';
+import { Stamp } from '../shared/feedback/stamp';
+import type { Tone } from '../shared/feedback/tone';
 
 @Component({
   selector: 'app-status-row',

@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from 
 import { HOUR_MS } from '#models/base/days';
 import { statusApi } from '#models/operations/operations.api';
 import { query } from '../../data/query';
-import type { Action } from '../shared/action';
-import { ActionButton } from '../shared/action-button';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Page } from '../shared/page';
-import { State } from '../shared/state';
+import type { Action } from '../shared/layout/action';
+import { ActionButton } from '../shared/layout/action-button';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Page } from '../shared/layout/page';
+import { State } from '../shared/feedback/state';
 import { FailedJobs } from './failed-jobs';
 import { StatusRow } from './status-row';
 

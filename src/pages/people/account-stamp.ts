@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Person } from '#models/people/people.api';
-import { Stamp } from '../shared/stamp';
+import { Stamp } from '../shared/feedback/stamp';
 
 /** Marks an account that is not in ordinary use. For one that is, it shows its content. */
 @Component({

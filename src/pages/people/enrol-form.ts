@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, signal } from '@angular/core';
 import { enrolmentsApi } from '#models/courses/courses.api';
 import { counted } from '#models/base/plural';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { Picker } from '../shared/picker';
-import { COURSES } from '../shared/picker-sources';
-import { routeForm } from '../shared/route-form';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { Picker } from '../shared/forms/picker';
+import { COURSES } from '../shared/forms/picker-sources';
+import { routeForm } from '../shared/forms/route-form';
 
 /** Enrols a student or a cohort in any number of courses. */
 @Component({

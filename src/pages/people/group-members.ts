@@ -3,12 +3,12 @@ import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.ap
 import { idsOf } from '#models/base/ids';
 import { peopleApi, type Person } from '#models/people/people.api';
 import { counted } from '#models/base/plural';
-import { Feedback } from '../shared/feedback';
-import { FormDialog } from '../shared/form-dialog';
-import { LIST, type BulkAction } from '../shared/list';
-import { Picker } from '../shared/picker';
-import { PEOPLE, STUDENTS } from '../shared/picker-sources';
-import { routeForm } from '../shared/route-form';
+import { Feedback } from '../shared/feedback/feedback';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { LIST, type BulkAction } from '../shared/lists/list';
+import { Picker } from '../shared/forms/picker';
+import { PEOPLE, STUDENTS } from '../shared/forms/picker-sources';
+import { routeForm } from '../shared/forms/route-form';
 import { AccountStamp } from './account-stamp';
 import { EnrolForm } from './enrol-form';
 

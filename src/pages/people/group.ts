@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { groupsApi, type GroupKind } from '#models/people/groups.api';
 import { query } from '../../data/query';
-import { Page } from '../shared/page';
-import { State } from '../shared/state';
+import { Page } from '../shared/layout/page';
+import { State } from '../shared/feedback/state';
 import { GroupMembers } from './group-members';
 
 /** One cohort or department, where there is no room to show it beside the list. */

@@ -2,14 +2,14 @@ import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked
 import { ACCENTS, type Accent } from '#models/people/institution';
 import { institutionApi } from '#models/people/institution.api';
 import { Formats } from '../../services/formats';
-import { Session } from '../../services/session';
+import { Session } from '../../services/accounts/session';
 import { TwoStepPolicy } from './two-step-policy';
-import { Field } from '../shared/field';
-import { RouteFormView } from '../shared/form';
-import { currencyOptions, timeZoneOptions } from '../shared/institution-options';
-import { Notice } from '../shared/notice';
-import { Page } from '../shared/page';
-import { routeForm } from '../shared/route-form';
+import { Field } from '../shared/forms/field';
+import { RouteFormView } from '../shared/forms/form';
+import { currencyOptions, timeZoneOptions } from '../shared/people/institution-options';
+import { Notice } from '../shared/feedback/notice';
+import { Page } from '../shared/layout/page';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-institution',

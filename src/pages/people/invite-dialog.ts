@@ -3,14 +3,14 @@ import { idsOf } from '#models/base/ids';
 import { peopleApi, PERSON_STATUSES, type PeopleNarrowing, type Person } from '#models/people/people.api';
 import { ROLES } from '#models/access/roles';
 import { query } from '../../data/query';
-import type { Action } from '../shared/action';
-import { ActionButton } from '../shared/action-button';
-import { Dialog } from '../shared/dialog';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { State } from '../shared/state';
-import { injectSendsMail, Invitations, needsInvitation, type Invitees } from '../shared/invitations';
-import { injectUrlParams } from '../shared/url-params';
+import type { Action } from '../shared/layout/action';
+import { ActionButton } from '../shared/layout/action-button';
+import { Dialog } from '../shared/layout/dialog';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { State } from '../shared/feedback/state';
+import { injectSendsMail, Invitations, needsInvitation, type Invitees } from '../shared/people/invitations';
+import { injectUrlParams } from '../shared/lists/url-params';
 
 /** Invites whom the list behind it points at: the ticked rows or, with none, everyone its search and filters leave. */
 @Component({

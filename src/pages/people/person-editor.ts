@@ -2,15 +2,15 @@ import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/
 import type { Reply } from '#models/base/contract';
 import { peopleApi, type Person } from '#models/people/people.api';
 import { ROLE_LABELS, type Role } from '#models/access/roles';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { groupOptions } from '../shared/choices';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { optionsOf, type Option } from '../shared/field-types';
-import { FormDialog } from '../shared/form-dialog';
-import { routeForm } from '../shared/route-form';
-import { Handover } from '../shared/handover';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { groupOptions } from '../shared/forms/choices';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { optionsOf, type Option } from '../shared/forms/field-types';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { routeForm } from '../shared/forms/route-form';
+import { Handover } from '../shared/people/handover';
 
 const WAYS_IN: Option[] = [
   { value: false, label: 'A temporary password' },

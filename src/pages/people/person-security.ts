@@ -5,11 +5,11 @@ import { signOnApi } from '#models/accounts/sign-on.api';
 import { twoStepApi } from '#models/accounts/two-step.api';
 import type { User } from '#models/people/user';
 import { query } from '../../data/query';
-import { Session } from '../../services/session';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import type { Question } from '../shared/question';
-import { State } from '../shared/state';
+import { Session } from '../../services/accounts/session';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import type { Question } from '../shared/feedback/question';
+import { State } from '../shared/feedback/state';
 
 /** What an administrator sees of someone's sign-in, and can take away. Their own is under Security. */
 @Component({

@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { ADMIN } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 function ofKind(kind: string, routes: Routes): Routes {
   return routes.map((route) => ({ ...route, data: { kind } }));

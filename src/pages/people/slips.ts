@@ -4,15 +4,15 @@ import { printOutline } from 'ionicons/icons';
 import { peopleApi, SLIPS_A_BATCH } from '#models/people/people.api';
 import { counted } from '#models/base/plural';
 import { DeviceShare } from '../../providers/share';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { injectDownload } from '../shared/download-button';
-import { Empty } from '../shared/empty';
-import { Field } from '../shared/field';
-import { Notice } from '../shared/notice';
-import { Page } from '../shared/page';
-import { QrCode } from '../shared/qr-code';
-import { Invitations } from '../shared/invitations';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { injectDownload } from '../shared/files/download-button';
+import { Empty } from '../shared/feedback/empty';
+import { Field } from '../shared/forms/field';
+import { Notice } from '../shared/feedback/notice';
+import { Page } from '../shared/layout/page';
+import { QrCode } from '../shared/layout/qr-code';
+import { Invitations } from '../shared/people/invitations';
 
 @Component({
   selector: 'app-slips',

@@ -3,10 +3,10 @@ import type { Reply } from '#models/base/contract';
 import type { Role } from '#models/access/roles';
 import { twoStepApi } from '#models/accounts/two-step.api';
 import { query } from '../../data/query';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Stamp } from '../shared/stamp';
-import { State } from '../shared/state';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Stamp } from '../shared/feedback/stamp';
+import { State } from '../shared/feedback/state';
 
 type RolePolicy = Reply<typeof twoStepApi.policy>['roles'][number];
 

@@ -3,7 +3,7 @@ import type { ExamStatus } from '#models/exams/exam';
 import { examsApi } from '#models/exams/exams.api';
 import { LIMITS } from '#models/base/limits';
 import { query } from '../../data/query';
-import type { Option } from '../shared/field-types';
+import type { Option } from '../shared/forms/field-types';
 
 /** The caller's exams of these statuses, the latest first, for a filter. */
 export function examOptions(...statuses: ExamStatus[]): Signal<Option[]> {

@@ -4,12 +4,12 @@ import { paperTitle } from '#models/exams/exam';
 import { isPass } from '#models/results/grades';
 import { hundredths } from '#models/results/mark';
 import { strengthsSentence, type Result } from '#models/results/result';
-import type { Action } from '../shared/action';
-import { ActionMenu } from '../shared/action-menu';
-import { Figure } from '../shared/figure';
-import { CountedPipe, DecimalPipe } from '../shared/format-pipes';
-import { Meter } from '../shared/meter';
-import { Stamp } from '../shared/stamp';
+import type { Action } from '../shared/layout/action';
+import { ActionMenu } from '../shared/layout/action-menu';
+import { Figure } from '../shared/layout/figure';
+import { CountedPipe, DecimalPipe } from '../shared/layout/format-pipes';
+import { Meter } from '../shared/layout/meter';
+import { Stamp } from '../shared/feedback/stamp';
 import { GpaPipe, MarkPipe } from './result-pipes';
 
 /** One student's results in one exam. An administrator's preview is this same view. */

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Distribution } from '#models/results/distribution';
 import { BANDS } from '#models/results/grades';
-import { Chart } from '../shared/chart';
+import { Chart } from '../shared/layout/chart';
 
 @Component({
   selector: 'app-grade-chart',

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { marksApi, type MarkedPaper } from '#models/results/marks.api';
-import { optionsOf } from '../shared/field-types';
-import { DecimalPipe } from '../shared/format-pipes';
-import { LIST, type Filter } from '../shared/list';
-import { Page } from '../shared/page';
-import { Stamp } from '../shared/stamp';
+import { optionsOf } from '../shared/forms/field-types';
+import { DecimalPipe } from '../shared/layout/format-pipes';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { Stamp } from '../shared/feedback/stamp';
 import { examOptions } from './exam-options';
 import { GradeBar } from './grade-bar';
 import { PaperLabelPipe } from './result-pipes';

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import type { ReEvaluationStatus } from '#models/results/result';
 import { revisionsApi, type ReEvaluation } from '#models/results/results.api';
-import type { Action } from '../shared/action';
-import { ActionButton } from '../shared/action-button';
-import { Feedback } from '../shared/feedback';
-import { optionsOf } from '../shared/field-types';
-import { RelativePipe } from '../shared/format-pipes';
-import { LIST, type Filter } from '../shared/list';
-import { Page } from '../shared/page';
-import { Stamp } from '../shared/stamp';
-import { UnsentNotice } from '../shared/unsent-notice';
+import type { Action } from '../shared/layout/action';
+import { ActionButton } from '../shared/layout/action-button';
+import { Feedback } from '../shared/feedback/feedback';
+import { optionsOf } from '../shared/forms/field-types';
+import { RelativePipe } from '../shared/layout/format-pipes';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { Stamp } from '../shared/feedback/stamp';
+import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 import { RevisionDialog } from './revision-dialog';
 

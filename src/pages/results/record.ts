@@ -3,15 +3,15 @@ import { documentTextOutline, downloadOutline } from 'ionicons/icons';
 import { countedInstead, examBeside, inOrderSat, type Attempt } from '#models/results/academic-record';
 import { resultsApi } from '#models/results/results.api';
 import { query } from '../../data/query';
-import type { Action } from '../shared/action';
-import { injectDownload } from '../shared/download-button';
-import { Empty } from '../shared/empty';
-import { Figure } from '../shared/figure';
-import { CountedPipe, DecimalPipe } from '../shared/format-pipes';
-import { IssuedDocuments } from '../shared/issued-documents';
-import { Page } from '../shared/page';
-import { Stamp } from '../shared/stamp';
-import { State } from '../shared/state';
+import type { Action } from '../shared/layout/action';
+import { injectDownload } from '../shared/files/download-button';
+import { Empty } from '../shared/feedback/empty';
+import { Figure } from '../shared/layout/figure';
+import { CountedPipe, DecimalPipe } from '../shared/layout/format-pipes';
+import { IssuedDocuments } from '../shared/documents/issued-documents';
+import { Page } from '../shared/layout/page';
+import { Stamp } from '../shared/feedback/stamp';
+import { State } from '../shared/feedback/state';
 import { GpaPipe } from './result-pipes';
 
 @Component({

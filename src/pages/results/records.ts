@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { peopleApi, type Person } from '#models/people/people.api';
-import { groupOptions } from '../shared/choices';
-import { LIST, type Filter } from '../shared/list';
-import { Page } from '../shared/page';
-import { Stamp } from '../shared/stamp';
+import { groupOptions } from '../shared/forms/choices';
+import { LIST, type Filter } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { Stamp } from '../shared/feedback/stamp';
 
 @Component({
   selector: 'app-records',

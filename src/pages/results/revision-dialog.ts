@@ -3,9 +3,9 @@ import { paperLabel } from '#models/exams/exam';
 import { markOf, readMark, type MarkFields, type TypedMark } from '#models/results/mark';
 import type { PaperHeading } from '#models/results/result';
 import { revisionsApi } from '#models/results/results.api';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { routeForm } from '../shared/route-form';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { routeForm } from '../shared/forms/route-form';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 
 /** `reason` is the student's, when they have asked for re-evaluation. */

@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { ADMIN, STAFF, STUDENT } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 export const resultsRoutes: Routes = [
   screen('marks', 'Marks', STAFF, () => import('./papers').then((m) => m.PapersPage)),

@@ -4,7 +4,7 @@ import { NavigationEnd, Router } from '@angular/router';
 import { filter, map } from 'rxjs';
 import { screenAt, sectionsFor, type Screen } from '../../config/navigation';
 import { Outbox } from '../../data/outbox';
-import { Session } from '../../services/session';
+import { Session } from '../../services/accounts/session';
 
 /** The signed-in role's screens, and which of them is open. */
 @Injectable({ providedIn: 'root' })

@@ -2,7 +2,7 @@ import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronForward } from 'ionicons/icons';
-import { Page } from '../shared/page';
+import { Page } from '../shared/layout/page';
 import { Count } from './count';
 import { Menu } from './menu';
 

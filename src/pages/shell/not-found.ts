@@ -1,7 +1,7 @@
 import { Component } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Empty } from '../shared/empty';
-import { Page } from '../shared/page';
+import { Empty } from '../shared/feedback/empty';
+import { Page } from '../shared/layout/page';
 
 @Component({
   selector: 'app-not-found',

@@ -1,10 +1,10 @@
 import { Component, inject } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { BACKGROUND_SERVICES } from '../../services/background';
-import { Prefetcher } from '../../services/prefetcher';
-import { SearchDialog } from '../search/search-dialog';
-import { Feedback } from '../shared/feedback';
-import { injectIsDesk } from '../shared/width';
+import { Prefetcher } from '../../services/prefetch/prefetcher';
+import { SearchDialog } from '../insights/search/search-dialog';
+import { Feedback } from '../shared/feedback/feedback';
+import { injectIsDesk } from '../shared/layout/width';
 import { SideMenu } from './side-menu';
 import { SyncBanner } from './sync-banner';
 import { TabBar } from './tab-bar';

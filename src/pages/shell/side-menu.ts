@@ -5,7 +5,7 @@ import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { chevronDown } from 'ionicons/icons';
 import { ROLE_LABELS } from '#models/access/roles';
 import type { Section } from '../../config/navigation';
-import { Session } from '../../services/session';
+import { Session } from '../../services/accounts/session';
 import { Count } from './count';
 import { keepCurrentLinkInView, Menu } from './menu';
 

@@ -6,8 +6,8 @@ import { alertCircleOutline, cloudOfflineOutline, paperPlaneOutline } from 'ioni
 import { map, of, switchMap, timer } from 'rxjs';
 import { Connection } from '../../data/connection';
 import { Outbox } from '../../data/outbox';
-import { Updates } from '../../services/updates';
-import { UnsavedWork } from '../shared/unsaved-work';
+import { Updates } from '../../services/device/updates';
+import { UnsavedWork } from '../shared/forms/unsaved-work';
 
 /** Every write passes through the outbox, and one that is sent at once should not make the page jump. */
 const WORTH_MENTIONING_AFTER_MS = 2_000;

@@ -2,13 +2,13 @@ import { ChangeDetectionStrategy, Component, inject, model, signal } from '@angu
 import { calendarApi } from '#models/timetable/calendar.api';
 import { Api } from '../../data/api';
 import { query } from '../../data/query';
-import { ActionButton } from '../shared/action-button';
-import type { Action } from '../shared/action';
-import { Copyable } from '../shared/copyable';
-import { Dialog } from '../shared/dialog';
-import { Feedback } from '../shared/feedback';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { State } from '../shared/state';
+import { ActionButton } from '../shared/layout/action-button';
+import type { Action } from '../shared/layout/action';
+import { Copyable } from '../shared/layout/copyable';
+import { Dialog } from '../shared/layout/dialog';
+import { Feedback } from '../shared/feedback/feedback';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { State } from '../shared/feedback/state';
 
 @Component({
   selector: 'app-calendar-link',

@@ -4,13 +4,13 @@ import { counted } from '#models/base/plural';
 import type { Holiday } from '#models/timetable/timetable';
 import { holidaysApi } from '#models/timetable/timetable.api';
 import { Formats } from '../../services/formats';
-import type { Action } from '../shared/action';
-import { Feedback } from '../shared/feedback';
-import { Field } from '../shared/field';
-import { FormDialog } from '../shared/form-dialog';
-import { LIST } from '../shared/list';
-import { Page } from '../shared/page';
-import { routeForm } from '../shared/route-form';
+import type { Action } from '../shared/layout/action';
+import { Feedback } from '../shared/feedback/feedback';
+import { Field } from '../shared/forms/field';
+import { FormDialog } from '../shared/forms/form-dialog';
+import { LIST } from '../shared/lists/list';
+import { Page } from '../shared/layout/page';
+import { routeForm } from '../shared/forms/route-form';
 
 @Component({
   selector: 'app-holidays',

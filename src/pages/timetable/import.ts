@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { patternsApi } from '#models/timetable/timetable.api';
-import type { Action } from '../shared/action';
-import { DownloadButton } from '../shared/download-button';
-import { ImportGuide, type ImportPart } from '../shared/import-panel/import-guide';
-import { ImportPanel } from '../shared/import-panel/import-panel';
-import { Page } from '../shared/page';
+import type { Action } from '../shared/layout/action';
+import { DownloadButton } from '../shared/files/download-button';
+import { ImportGuide, type ImportPart } from '../shared/imports/import-guide';
+import { ImportPanel } from '../shared/imports/import-panel';
+import { Page } from '../shared/layout/page';
 
 const COLUMNS: ImportPart[] = [
   { name: 'course', holds: 'The course’s code' },

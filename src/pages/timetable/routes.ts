@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
 import { ADMIN, ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
+import { screen } from '../shared/layout/screen';
 
 export const timetableRoutes: Routes = [
   screen('timetable', 'Timetable', ROLES, () => import('./timetable').then((m) => m.TimetablePage)),

@@ -9,17 +9,17 @@ import { timetableApi } from '#models/timetable/timetable.api';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
-import { Session } from '../../services/session';
-import type { Action } from '../shared/action';
-import { ClassEditor } from '../shared/class-editor';
-import { ClassRow } from '../shared/class-row';
-import { FORMAT_PIPES } from '../shared/format-pipes';
-import { Page } from '../shared/page';
-import { Picker } from '../shared/picker';
-import { PEOPLE } from '../shared/picker-sources';
-import { SearchBox } from '../shared/search-box';
-import { State } from '../shared/state';
-import { urlParam } from '../shared/url-params';
+import { Session } from '../../services/accounts/session';
+import type { Action } from '../shared/layout/action';
+import { ClassEditor } from '../shared/timetable/class-editor';
+import { ClassRow } from '../shared/timetable/class-row';
+import { FORMAT_PIPES } from '../shared/layout/format-pipes';
+import { Page } from '../shared/layout/page';
+import { Picker } from '../shared/forms/picker';
+import { PEOPLE } from '../shared/forms/picker-sources';
+import { SearchBox } from '../shared/lists/search-box';
+import { State } from '../shared/feedback/state';
+import { urlParam } from '../shared/lists/url-params';
 import { CalendarLink } from './calendar-link';
 
 /** A whole campus can have hundreds of classes a day. */

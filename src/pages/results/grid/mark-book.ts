@@ -7,8 +7,8 @@ import { marksApi, type GridRow, type MarkChange } from '#models/results/marks.a
 import { Outbox, type Pending } from '../../../data/outbox';
 import { query } from '../../../data/query';
 import { Formats } from '../../../services/formats';
-import { problemText } from '../../shared/problem-text';
-import { UnsavedWork } from '../../shared/unsaved-work';
+import { problemText } from '../../shared/feedback/problem-text';
+import { UnsavedWork } from '../../shared/forms/unsaved-work';
 
 type Entry = Pending<typeof marksApi.save>;
 

@@ -13,8 +13,8 @@ import {
 import { LIMITS } from '#models/base/limits';
 import type { GridRow } from '#models/results/marks.api';
 import { counted } from '#models/base/plural';
-import { Feedback } from '../../shared/feedback';
-import { measureRem } from '../../shared/width';
+import { Feedback } from '../../shared/feedback/feedback';
+import { measureRem } from '../../shared/layout/width';
 import { MarkBook } from './mark-book';
 import { MarkRow } from './mark-row';
 

@@ -1,0 +1,31 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { securityApi } from '#models/accounts/security.api';
+import { query } from '../../../data/query';
+import { Page } from '../../shared/layout/page';
+import { State } from '../../shared/feedback/state';
+import { DevicesSection } from './devices-section';
+import { TwoStepSection } from './two-step-section';
+import { WaysInSection } from './ways-in-section';
+
+@Component({
+  selector: 'app-security',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [DevicesSection, Page, State, TwoStepSection, WaysInSection],
+  template: `
+    <app-page heading="Security">
+      <app-state [of]="security" />
+      @if (security.data(); as security) {
+        <div class="columns">
+          <div class="stack">
+            <app-two-step-section [security]="security" />
+            <app-ways-in-section [security]="security" />
+          </div>
+          <app-devices-section [devices]="security.devices" />
+        </div>
+      }
+    </app-page>
+  `,
+})
+export class SecurityPage {
+  protected readonly security = query(securityApi.own, () => ({}));
+}

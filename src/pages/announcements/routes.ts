@@ -1,8 +1,0 @@
-import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
-
-export const announcementsRoutes: Routes = [
-  screen('announcements', 'Announcements', ROLES, () => import('./announcements').then((m) => m.AnnouncementsPage)),
-  screen('announcements/:id', 'Announcement', ROLES, () => import('./announcement').then((m) => m.AnnouncementPage)),
-];

@@ -1,7 +1,0 @@
-import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
-import { HomePage } from './home';
-
-/** Not lazy, since nearly every start is here. */
-export const homeRoutes: Routes = [screen('home', 'Home', ROLES, () => HomePage)];

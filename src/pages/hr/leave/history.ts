@@ -1,0 +1,130 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { LEAVE_STATUS_LABELS, LEAVE_TYPE_LABELS, type LeaveRequest } from '#models/hr/leave-request';
+import { leaveApi } from '#models/hr/leave.api';
+import { Outbox } from '../../../data/outbox';
+import { Formats } from '../../../services/formats';
+import type { Action } from '../../shared/layout/action';
+import { Feedback } from '../../shared/feedback/feedback';
+import { optionsOf } from '../../shared/forms/field-types';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { LIST, type Filter } from '../../shared/lists/list';
+import { Stamp } from '../../shared/feedback/stamp';
+import { LeaveStamp } from './leave-stamp';
+import { LeaveTypePipe, SpanPipe } from './wording';
+
+/** A person's own requests, or for an administrator everyone's. */
+@Component({
+  selector: 'app-leave-history',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FORMAT_PIPES, LeaveStamp, LeaveTypePipe, LIST, SpanPipe, Stamp],
+  template: `
+    <app-list
+      #list
+      noun="request"
+      emptyHeading="No leave requests yet"
+      [route]="api.list"
+      [input]="mine() ? { mine: true } : {}"
+      [searchable]="!mine()"
+      [filters]="filters"
+      [actions]="actionsFor"
+      [nameOf]="nameOf"
+      [createLabel]="mine() ? 'Request leave' : undefined"
+      (create)="create.emit()"
+    >
+      @if (!mine()) {
+        <ng-template appColumn="Name" [of]="list" let-request>{{ request.userName }}</ng-template>
+      }
+      <ng-template appColumn="Dates" [of]="list" let-request
+        ><span class="nowrap">{{ request | span }}</span></ng-template
+      >
+      <ng-template appColumn="Leave" [of]="list" let-request>
+        <span class="nowrap">{{ request.type | leaveType }}, {{ request.days | counted: 'day' }}</span>
+      </ng-template>
+      <ng-template appColumn="Reason" [of]="list" let-request>
+        {{ request.reason }}
+        @if (request.note) {
+          <div class="soft small">{{ request.deciderName }}: “{{ request.note }}”</div>
+        }
+      </ng-template>
+      <ng-template appColumn="Status" kind="end" [of]="list" let-request>
+        @if (changing().has(request.id)) {
+          <app-stamp tone="info">Change not sent yet</app-stamp>
+        } @else {
+          <app-leave-stamp [status]="request.status" />
+        }
+      </ng-template>
+    </app-list>
+  `,
+})
+export class LeaveHistory {
+  readonly mine = input(false);
+  readonly create = output();
+
+  private readonly feedback = inject(Feedback);
+  private readonly formats = inject(Formats);
+  private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide].map((route) =>
+    inject(Outbox).pending(route),
+  );
+  protected readonly changing = computed(
+    () => new Set(this.unsent.flatMap((entries) => entries().map(({ input }) => input.id))),
+  );
+  protected readonly api = leaveApi;
+  protected readonly filters: Filter[] = [
+    { name: 'status', label: 'Status', options: optionsOf(LEAVE_STATUS_LABELS) },
+    { name: 'type', label: 'Type', options: optionsOf(LEAVE_TYPE_LABELS) },
+  ];
+
+  protected readonly nameOf = ({ userName, from, to }: LeaveRequest): string =>
+    `${this.mine() ? '' : `${userName}, `}${this.formats.dayRange(from, to)}`;
+
+  protected readonly actionsFor = (request: LeaveRequest): Action[] => {
+    if (this.changing().has(request.id)) return [];
+    return [
+      {
+        label: 'Cancel request',
+        danger: true,
+        hidden: !this.mine() || request.status !== 'pending',
+        run: () => this.cancel(request),
+      },
+      {
+        label: 'Reverse approval',
+        danger: true,
+        hidden: this.mine() || request.status !== 'approved',
+        run: () => this.reverse(request),
+      },
+    ];
+  };
+
+  private cancel(request: LeaveRequest): Promise<unknown> {
+    const name = this.nameOf(request);
+    return this.feedback.write(
+      leaveApi.cancel,
+      { id: request.id },
+      {
+        confirm: {
+          title: `Cancel your request for ${name}?`,
+          action: 'Cancel request',
+          cancel: 'Keep it',
+          danger: true,
+        },
+        // In order with new requests, which may be for the days that this frees.
+        queue: { label: `Cancel leave, ${name}`, record: 'leave' },
+        done: 'Request cancelled',
+      },
+    );
+  }
+
+  private async reverse(request: LeaveRequest): Promise<void> {
+    const name = this.nameOf(request);
+    const message = 'The request becomes rejected, and they are told your reason.';
+    const reason = await this.feedback.askReason({
+      title: `Reverse the approval for ${name}?`,
+      message,
+      action: 'Reverse approval',
+      danger: true,
+    });
+    if (!reason) return;
+    const options = { queue: { label: `Reverse leave, ${name}` }, done: 'Approval reversed' };
+    await this.feedback.write(leaveApi.reverse, { id: request.id, reason }, options);
+  }
+}

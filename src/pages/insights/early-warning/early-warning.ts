@@ -1,0 +1,118 @@
+import { ChangeDetectionStrategy, Component, signal, viewChild } from '@angular/core';
+import type { RiskLevel } from '#models/insights/early-warning';
+import { earlyWarningApi, type Warning } from '#models/insights/early-warning.api';
+import { Field } from '../../shared/forms/field';
+import { optionsOf } from '../../shared/forms/field-types';
+import { Figure } from '../../shared/layout/figure';
+import { FormDialog } from '../../shared/forms/form-dialog';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { LIST, type Filter, type List } from '../../shared/lists/list';
+import { Page } from '../../shared/layout/page';
+import { Picker } from '../../shared/forms/picker';
+import { COURSES } from '../../shared/forms/picker-sources';
+import { routeForm } from '../../shared/forms/route-form';
+import { Stamp } from '../../shared/feedback/stamp';
+import type { Tone } from '../../shared/feedback/tone';
+import { UnsentNotice } from '../../shared/feedback/unsent-notice';
+import { urlParam } from '../../shared/lists/url-params';
+
+const LABELS: Record<RiskLevel, string> = { high: 'High', medium: 'Medium', low: 'Low', too_early: 'Too early to say' };
+const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good', too_early: 'neutral' };
+
+@Component({
+  selector: 'app-early-warning',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Field, Figure, FormDialog, FORMAT_PIPES, LIST, Page, Picker, Stamp, UnsentNotice],
+  template: `
+    <app-page
+      heading="Early warning"
+      subheading="From coursework and attendance only. It is a reason to talk, and decides nothing."
+    >
+      <app-unsent-notice [api]="api" />
+      <app-list
+        #list
+        noun="warning"
+        [route]="api.list"
+        [emptyHeading]="isTooEarly() ? 'Too early to say' : 'Nobody is at risk'"
+        [emptyText]="
+          isTooEarly()
+            ? 'It takes a marked or missed assignment, or four classes.'
+            : 'Students appear here when they miss work or classes.'
+        "
+        [input]="{ courseId: courseId() }"
+        [filters]="filters"
+        [keyOf]="keyOf"
+        [open]="write"
+      >
+        <app-picker
+          listTools
+          label="Course"
+          placeholder="Any course"
+          hideLabel
+          [source]="courses"
+          [value]="courseId() ?? null"
+          (valueChange)="courseId.set($event)"
+        />
+        @if (list.reply()?.levels; as levels) {
+          <div class="sheet figures">
+            <app-figure label="High risk" [tone]="levels.high ? 'bad' : 'neutral'" [value]="levels.high | decimal" />
+            <app-figure label="Medium" [tone]="levels.medium ? 'warn' : 'neutral'" [value]="levels.medium | decimal" />
+            <app-figure label="Low" [value]="levels.low | decimal" />
+            <app-figure label="Too early to say" [value]="levels.too_early | decimal" />
+          </div>
+          <p class="soft small">A student counts once in each course. Choose one to send them a private message.</p>
+        }
+        <ng-template appColumn="Student" [of]="list" let-row>{{ row.name }}</ng-template>
+        <ng-template appColumn="Number" kind="desk" [of]="list" let-row>{{ row.studentNo }}</ng-template>
+        <ng-template appColumn="Course" [of]="list" let-row>{{ row.code }}</ng-template>
+        <ng-template appColumn="Why" [of]="list" let-row>{{ row.reasons.join('; ') }}</ng-template>
+        <ng-template appColumn="Contacted" [of]="list" let-row>{{
+          row.messagedAt ? 'Messaged ' + (row.messagedAt | relative) : ''
+        }}</ng-template>
+        <ng-template appColumn="Risk" kind="end" [of]="list" let-row>
+          <app-stamp [tone]="tones[row.level]">{{ labels[row.level] }}</app-stamp>
+        </ng-template>
+      </app-list>
+
+      <app-form-dialog action="Send" [heading]="'Message ' + chosen()?.name" [form]="form">
+        @if (chosen()?.reasons?.length) {
+          <p class="soft">{{ chosen()?.code }}: {{ chosen()?.reasons?.join('; ') }}.</p>
+        }
+        <app-field
+          name="body"
+          label="Message"
+          type="multiline"
+          hint="Only they see it, as a notification from you. It says nothing of this list."
+        />
+      </app-form-dialog>
+    </app-page>
+  `,
+})
+export class EarlyWarningPage {
+  private readonly list = viewChild<List<typeof earlyWarningApi.list>>('list');
+  protected readonly api = earlyWarningApi;
+  protected readonly courses = COURSES;
+  protected readonly labels = LABELS;
+  protected readonly tones = TONES;
+  protected readonly courseId = urlParam('courseId');
+  protected readonly chosen = signal<Warning | undefined>(undefined);
+  protected readonly filters: Filter[] = [{ name: 'level', label: 'Risk', all: 'At risk', options: optionsOf(LABELS) }];
+  protected readonly keyOf = ({ courseId, studentId }: Warning): string => `${courseId} ${studentId}`;
+
+  protected readonly form = routeForm(earlyWarningApi.message, {
+    fields: { body: '' },
+    queue: () => ({ label: `Message to ${this.chosen()?.name ?? ''}` }),
+    about: [this.chosen],
+    done: 'Message sent',
+    after: () => void this.list()?.query().reload(),
+  });
+
+  protected readonly write = (warning: Warning): void => {
+    this.chosen.set(warning);
+    this.form.open({}, { id: warning.courseId, studentId: warning.studentId });
+  };
+
+  protected isTooEarly(): boolean {
+    return this.list()?.reply()?.levels.low === 0;
+  }
+}

@@ -1,0 +1,52 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import type { Dashboard } from '#models/insights/dashboard.api';
+import type { Tile } from '#models/insights/tiles';
+import { Clock } from '../../../data/clock';
+import { Session } from '../../../services/accounts/session';
+import { ClassRow } from '../../shared/timetable/class-row';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { Meter } from '../../shared/layout/meter';
+import { Stamp } from '../../shared/feedback/stamp';
+import { TileFrame } from './tile';
+
+@Component({
+  selector: 'app-tile-view',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ClassRow, FORMAT_PIPES, Meter, RouterLink, Stamp, TileFrame],
+  templateUrl: './tile-view.html',
+  styleUrl: './tile-view.scss',
+})
+export class TileView {
+  readonly tile = input.required<Tile>();
+  readonly data = input.required<Dashboard>();
+  private readonly clock = inject(Clock);
+  protected readonly isStudent = inject(Session).role() === 'student';
+  protected readonly threshold = THRESHOLD_PERCENT;
+
+  protected readonly forecast = computed(() => {
+    const course = this.data().attendance?.weakest;
+    const forecast = course && forecastOf(course.attended, course.held, course.remaining);
+    return forecast && describeForecast(forecast, course.remaining);
+  });
+
+  protected readonly approvals = computed(() => {
+    const { leave = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
+    const queues = [
+      { label: 'Leave requests', count: leave, link: '/leave/approvals', params: {} },
+      ...forms.map(({ examId, examName, count }) => ({
+        label: `Forms for ${examName}`,
+        count,
+        link: `/exams/${examId}`,
+        params: { tab: 'forms', status: 'submitted' },
+      })),
+      { label: 'Re-evaluations', count: reEvaluations, link: '/re-evaluations', params: {} },
+    ];
+    return queues.filter(({ count }) => count > 0);
+  });
+
+  protected isPast(instant: string): boolean {
+    return instant <= this.clock.now();
+  }
+}

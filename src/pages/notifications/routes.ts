@@ -1,7 +1,0 @@
-import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
-
-export const notificationsRoutes: Routes = [
-  screen('notifications', 'Notifications', ROLES, () => import('./notifications').then((m) => m.NotificationsPage)),
-];

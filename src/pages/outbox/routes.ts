@@ -1,7 +1,0 @@
-import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
-
-export const outboxRoutes: Routes = [
-  screen('outbox', 'Unsent work', ROLES, () => import('./outbox').then((m) => m.OutboxPage)),
-];

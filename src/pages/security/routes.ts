@@ -1,7 +1,0 @@
-import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
-import { screen } from '../shared/screen';
-
-export const securityRoutes: Routes = [
-  screen('security', 'Security', ROLES, () => import('./security').then((m) => m.SecurityPage)),
-];

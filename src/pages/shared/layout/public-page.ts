@@ -1,0 +1,64 @@
+import { Component, computed, effect, inject, input } from '@angular/core';
+import { authApi } from '#models/accounts/auth.api';
+import { needsCollege } from '../../../config/server';
+import { query } from '../../../data/query';
+import { Look } from '../../../services/accounts/look';
+import { Session } from '../../../services/accounts/session';
+
+/** The frame of a screen outside the shell: the institution's name over one sheet. */
+@Component({
+  selector: 'app-public-page',
+  template: `
+    <main class="stack loose">
+      <header>
+        <p class="name serif">{{ name() }}</p>
+        <p class="soft">Campus portal</p>
+      </header>
+      <section class="sheet stack">
+        <h1>{{ heading() }}</h1>
+        <ng-content />
+      </section>
+    </main>
+  `,
+  styles: `
+    :host {
+      position: absolute;
+      inset: 0;
+      padding: calc(var(--ion-safe-area-top, 0px) + clamp(24px, 10vmin, 96px)) 16px
+        calc(var(--ion-safe-area-bottom, 0px) + 32px);
+      overflow-y: auto;
+    }
+    main {
+      max-inline-size: 27rem;
+      margin-inline: auto;
+    }
+    header {
+      padding-block-end: 16px;
+      border-block-end: 3px double var(--edge);
+    }
+    .name {
+      min-block-size: 1.25em;
+      color: var(--accent);
+      font-size: var(--text-figure);
+    }
+    .sheet {
+      padding: clamp(16px, 5vw, 28px);
+    }
+  `,
+})
+export class PublicPage {
+  readonly heading = input.required<string>();
+
+  private readonly session = inject(Session);
+  readonly campus = query(authApi.campus, () => (needsCollege() ? undefined : {}));
+  private readonly institution = computed(() => this.campus.data()?.institution ?? this.session.institution());
+  protected readonly name = computed(() => this.institution()?.name ?? (this.campus.loading() ? '' : 'Welcome'));
+
+  constructor() {
+    const look = inject(Look);
+    effect(() => {
+      const accent = this.institution()?.accent;
+      if (accent) look.change({ accent });
+    });
+  }
+}

@@ -1,0 +1,98 @@
+import { computed, effect, inject, Injectable, signal } from '@angular/core';
+import { authApi, type SignedIn } from '#models/accounts/auth.api';
+import type { Input } from '#models/base/contract';
+import { backOffMs } from '../../config/timing';
+import { Api } from '../../data/api';
+import { Credentials } from '../../data/credentials';
+import { Identity, type Ending } from '../../data/identity';
+import { DeviceNetwork } from '../../providers/network';
+import { DeviceNotes } from '../../storage/device-notes';
+import { Stores } from '../../storage/key-value';
+
+type Wipe = (owner: string) => Promise<unknown>;
+
+async function fingerprint(email: string): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(email.trim().toLowerCase()));
+  return btoa(String.fromCharCode(...new Uint8Array(digest)));
+}
+
+/** The signed-in person, and the ways in and out. */
+@Injectable({ providedIn: 'root' })
+export class Session {
+  private readonly api = inject(Api);
+  private readonly credentials = inject(Credentials);
+  private readonly identity = inject(Identity);
+  private readonly notes = inject(DeviceNotes);
+  private readonly stores = inject(Stores);
+  private readonly network = inject(DeviceNetwork);
+  private readonly ending = signal<Ending | null>(null);
+  private readonly entries = signal(0);
+  private readonly wipes: Wipe[] = [
+    async (owner) => (await this.stores.open(owner, 'answers')).clear(),
+    async (owner) => (await this.stores.open(owner, 'downloads')).clear(),
+  ];
+  private wiping: Promise<unknown> = Promise.resolve();
+  private revocationTimer: ReturnType<typeof setTimeout> | undefined;
+
+  readonly user = computed(() => this.identity.account()?.user ?? null);
+  readonly role = computed(() => this.user()?.role ?? null);
+  readonly institution = computed(() => this.identity.account()?.institution ?? null);
+  readonly mustChangePassword = computed(() => this.identity.account()?.mustChangePassword ?? false);
+  /** Goes up with each new sign-in, also one that replaces the same person's. */
+  readonly signInCount = this.entries.asReadonly();
+  /** Signed in, but refused everything until they have replaced their password or set up two-step codes. */
+  readonly restricted = computed(() => this.mustChangePassword() || Boolean(this.identity.account()?.mustSetUpTwoStep));
+  /** Why the last sign-in ended, until the next one. */
+  readonly endedBecause = this.ending.asReadonly();
+
+  constructor() {
+    // Opening storage is slow on a cheap phone, so it starts while the first screen is still loading. A failure
+    // shows where a store is used.
+    const remembered = this.identity.owner();
+    if (remembered)
+      void Promise.allSettled([this.stores.open(remembered, 'answers'), this.stores.open(remembered, 'outbox')]);
+    this.identity.ended.subscribe(({ owner, why }) => {
+      this.ending.set(why);
+      this.wiping = Promise.allSettled(this.wipes.map((wipe) => wipe(owner)));
+    });
+    effect(() => {
+      this.network.connected();
+      void this.revoke();
+    });
+  }
+
+  /** Adds to what is wiped when a sign-in ends, by sign-out or by the server. */
+  whenEnded(wipe: Wipe): void {
+    this.wipes.push(wipe);
+  }
+
+  async signIn(input: Input<typeof authApi.login>): Promise<void> {
+    const deviceToken = this.notes.get('deviceTokens')?.[await fingerprint(input.email)];
+    await this.enter((delivery) => this.api.call(authApi.login, { ...input, deviceToken, ...delivery }));
+  }
+
+  /** Signs in with any call that is answered with tokens: set-up and a change of password are two. */
+  async enter(call: (delivery: { cookie?: true }) => Promise<SignedIn>): Promise<void> {
+    await this.wiping;
+    const { user, deviceToken } = await this.credentials.signIn(call);
+    this.ending.set(null);
+    this.entries.update((count) => count + 1);
+    this.notes.set('deviceTokens', { ...this.notes.get('deviceTokens'), [await fingerprint(user.email)]: deviceToken });
+  }
+
+  /** Works offline: the server is told as soon as it can be reached. */
+  async signOut(): Promise<void> {
+    this.credentials.signOut();
+    void this.revoke();
+    await Promise.all([this.wiping, this.notes.saved()]);
+  }
+
+  private async revoke(failures = 0): Promise<void> {
+    try {
+      await this.credentials.revokeIfDue();
+    } catch {
+      clearTimeout(this.revocationTimer);
+      this.revocationTimer = setTimeout(() => void this.revoke(failures + 1), backOffMs(failures + 1, 30_000));
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import { TestBed } from '@angular/core/testing';
+import { beforeEach, expect, test, vi } from 'vitest';
+import * as z from 'zod/mini';
+import { Changes } from '../../data/changes';
+import { Bench, withFakeClock } from '../../data/engine.testing';
+import { Prefetcher } from './prefetcher';
+
+const route = (path: string, tag: string) => ({
+  method: 'GET',
+  path,
+  offline: 'cache',
+  tags: [tag],
+  input: z.looseObject({}),
+});
+
+vi.mock('./all', () => ({
+  PREFETCH: [
+    { roles: ['student'], run: (save) => save(route('/invoices', 'fees'), {}) },
+    {
+      roles: ['faculty'],
+      async run(save) {
+        const ids = await save(route('/courses', 'courses'), {});
+        await Promise.all(ids.map((id) => save(route('/rosters/:id', 'attendance'), { id })));
+      },
+    },
+  ],
+}));
+
+let bench: Bench;
+const paths = () => bench.calls.splice(0).map(({ path }) => path);
+
+beforeEach(withFakeClock);
+beforeEach(() => {
+  bench = new Bench();
+  bench.signIn('1');
+  bench.answer = ({ path }) => (path === '/courses' ? ['4', '5'] : {});
+});
+
+test("it saves what the person's role needs, and later only what has changed", async () => {
+  const prefetcher = TestBed.inject(Prefetcher);
+  await bench.settle(1_000);
+  expect(prefetcher.ready()).toBe(true);
+  expect([...bench.disk.get('campus.1.answers')!.keys()]).toEqual(['/courses', '/rosters/4', '/rosters/5']);
+  paths();
+
+  TestBed.inject(Changes).announce({ tags: ['attendance'], own: false });
+  await bench.settle(100_000);
+  expect(paths()).toEqual(['/rosters/4', '/rosters/5']);
+});
+
+test("a person's own change is saved soon, also when the server's word of it comes first", async () => {
+  TestBed.inject(Prefetcher);
+  await bench.settle(1_000);
+  paths();
+  for (const own of [false, true]) TestBed.inject(Changes).announce({ tags: ['attendance'], own });
+  await bench.settle(3_000);
+  expect(paths()).toEqual(['/rosters/4', '/rosters/5']);
+});
+
+test('a run that was cut short is finished on reconnecting', async () => {
+  bench.reachable = false;
+  const prefetcher = TestBed.inject(Prefetcher);
+  await bench.settle(1_000);
+  expect(prefetcher.ready()).toBe(false);
+  bench.reachable = true;
+  TestBed.inject(Changes).announce({ tags: 'all', own: false });
+  await bench.settle(1_000);
+  expect(prefetcher.ready()).toBe(true);
+  expect(paths()).toHaveLength(3);
+});

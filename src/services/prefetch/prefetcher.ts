@@ -1,0 +1,110 @@
+import { effect, inject, Injectable, signal, untracked } from '@angular/core';
+import pLimit from 'p-limit';
+import type { Input, Reply, Route } from '#models/base/contract';
+import { Refusal } from '#models/base/refusal';
+import type { Tag } from '#models/base/tags';
+import { TIMING } from '../../config/timing';
+import { Answers, readOf } from '../../data/answers';
+import { Changes, touches, type Change } from '../../data/changes';
+import { Identity } from '../../data/identity';
+import { Offline } from '../../data/offline';
+import { Typing } from '../../providers/typing';
+import type { Save } from './step';
+import { Session } from '../accounts/session';
+
+const AFTER_OWN_CHANGE_MS = 2_000;
+/** Long, because one register or announcement reaches every phone on the campus. */
+const AFTER_OTHERS_CHANGE_MS = 60_000;
+
+function reportIfFault(error: unknown): void {
+  if (!(error instanceof Refusal || error instanceof Offline)) console.error(error);
+}
+
+/** Keeps the answers that a role needs offline saved and reasonably fresh. */
+@Injectable({ providedIn: 'root' })
+export class Prefetcher {
+  private readonly answers = inject(Answers);
+  private readonly identity = inject(Identity);
+  private readonly session = inject(Session);
+  private readonly typing = inject(Typing);
+  private readonly limit = pLimit(3);
+  private readonly oneRunAtATime = pLimit(1);
+  /** The reads that were saved, and that no change has touched since. */
+  private readonly upToDate = new Map<string, readonly Tag[]>();
+  private readonly complete = signal(false);
+  private next: { at: number; timer: ReturnType<typeof setTimeout> } | undefined;
+  private wasCutShort = false;
+
+  /** Everything was saved at least once since the app started. */
+  readonly ready = this.complete.asReadonly();
+
+  constructor() {
+    effect(() => {
+      const owner = this.identity.owner();
+      this.upToDate.clear();
+      this.complete.set(false);
+      if (owner && !this.session.restricted()) untracked(() => this.runWithin(TIMING.firstScreenMs));
+    });
+    inject(Changes).stream.subscribe((change) => this.noteChange(change));
+  }
+
+  private noteChange(change: Change): void {
+    const touched = [...this.upToDate].filter(([, tags]) => touches(change, tags));
+    for (const [key] of touched) this.upToDate.delete(key);
+    if (this.wasCutShort && change.tags === 'all') this.runWithin(TIMING.firstScreenMs);
+    // The server's word of a change can come before the reply to it, and has then marked its reads already.
+    else if (touched.length > 0 || (change.own && this.next))
+      this.runWithin(change.own ? AFTER_OWN_CHANGE_MS : AFTER_OTHERS_CHANGE_MS * (0.5 + Math.random()));
+  }
+
+  private runWithin(delayMs: number): void {
+    const at = performance.now() + delayMs;
+    if (this.next && this.next.at <= at) return;
+    clearTimeout(this.next?.timer);
+    const timer = setTimeout(() => {
+      this.next = undefined;
+      void this.oneRunAtATime(() => this.run());
+    }, delayMs);
+    this.next = { at, timer };
+  }
+
+  private async run(): Promise<void> {
+    const owner = this.identity.owner();
+    const user = this.session.user();
+    if (!user) return;
+    await this.typing.pause();
+    // Loaded only now: the steps bring in every area's contracts, which the first screen should not wait for.
+    const all = await import('./all').catch(() => undefined);
+    this.wasCutShort = !all;
+    const steps = all?.PREFETCH.filter(({ roles }) => roles.includes(user.role)) ?? [];
+    const saves: Promise<unknown>[] = [];
+    const save: Save = (route, input) => {
+      const saving = this.limit(() => this.save(owner, route, input));
+      saves.push(saving);
+      return saving;
+    };
+    await Promise.all(steps.map((step) => step.run(save, user).catch(reportIfFault)));
+    // A step gives up at its first failure, while its other reads go on.
+    await Promise.allSettled(saves);
+    if (owner !== this.identity.owner()) return;
+    if (this.wasCutShort) this.runWithin(AFTER_OTHERS_CHANGE_MS);
+    else this.complete.set(true);
+  }
+
+  private async save<R extends Route>(owner: string | null, route: R, input: Input<R>): Promise<Reply<R>> {
+    await this.typing.pause();
+    if (owner !== this.identity.owner()) throw new Offline();
+    const read = readOf(route, input);
+    const saved = this.upToDate.has(read.key) && (this.answers.inMemory(read) ?? (await this.answers.onDevice(read)));
+    if (saved) return saved as Reply<R>;
+    this.upToDate.set(read.key, route.tags);
+    try {
+      return (await this.answers.refresh(read)) as Reply<R>;
+    } catch (error) {
+      if (error instanceof Refusal && error.status !== 429) throw error;
+      this.upToDate.delete(read.key);
+      this.wasCutShort = true;
+      throw error;
+    }
+  }
+}
