@@ -8,8 +8,8 @@ import type { Topic } from '#models/messages/topics';
 import { readSettings } from './config/settings';
 import type { NewUser } from './data/people/users';
 import { openServer } from './serve';
-import { Actor } from './services/demo/actor';
-import { Stage, StageClock, type Person } from './services/demo/stage';
+import { Actor } from './services/stage/actor';
+import { Stage, StageClock, type Person } from './services/stage/stage';
 import { addSeconds } from './services/engine/time';
 import { scratchStorage } from './storage/scratch.testing';
 

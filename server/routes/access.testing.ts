@@ -1,6 +1,6 @@
 import type { Route } from '#models/base/contract';
 import type { Campus } from '../campus.testing';
-import type { Person } from '../services/demo/stage';
+import type { Person } from '../services/stage/stage';
 
 /** Written by hand, never derived from the contracts, so that the test cannot approve the code's own mistake. */
 export interface AccessTable {

@@ -27,7 +27,7 @@ export const routes: Routes = [
     canActivate: [isSignedIn],
     loadComponent: () => import('./accounts/sign-in/change-password').then((m) => m.ChangePasswordPage),
   },
-  { path: 'pay', title: 'Pay an invoice', loadComponent: () => import('./fees/pay-link').then((m) => m.PayLinkPage) },
+  { path: 'pay', title: 'Pay an invoice', loadComponent: () => import('./fees/paying/pay-link').then((m) => m.PayLinkPage) },
   {
     path: 'two-step',
     title: 'Two-step codes',

@@ -3,7 +3,7 @@ import { currentFrom, standingOf, STATUSES } from '#models/attendance/attendance
 import type { attendanceApi } from '#models/attendance/attendance.api';
 import type { Reply } from '#models/base/contract';
 import type { Paging } from '#models/base/fields';
-import { IS_BELOW } from '../../storage/below-threshold';
+import { IS_BELOW } from './below-threshold';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import { matches, paged } from '../query/paging';

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { STATUSES, type Status } from '#models/attendance/attendance';
-import { IS_BELOW } from '../../storage/below-threshold';
+import { IS_BELOW } from './below-threshold';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';

@@ -9,7 +9,7 @@ import { readSettings } from '../../config/settings';
 import { startOpenIdProvider } from '../../providers/accounts/openid.testing';
 import { hashPassword } from '../../providers/accounts/passwords';
 import { openServer } from '../../serve';
-import { Actor } from '../demo/actor';
+import { Actor } from '../stage/actor';
 import { turnOnTwoStep } from './two-step.testing';
 
 const PUBLIC_URL = 'http://127.0.0.1:8080';

@@ -1,7 +1,7 @@
 import { TOTP } from 'otpauth';
 import { twoStepApi } from '#models/accounts/two-step.api';
 import type { Campus } from '../../campus.testing';
-import type { Actor } from '../demo/actor';
+import type { Actor } from '../stage/actor';
 
 /** Leaves the clock held at a half-minute whose code has not been used. */
 export async function turnOnTwoStep(campus: Campus, person: Actor, password?: string) {

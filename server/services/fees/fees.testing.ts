@@ -5,7 +5,7 @@ import { cardsApi } from '#models/fees/payments.api';
 import { startCampus, useCampus, type Campus, type CampusOptions } from '../../campus.testing';
 import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { signed, startStripeStandIn, type StripeStandIn } from '../../providers/stand-ins/stripe/server';
-import type { Person } from '../demo/stage';
+import type { Person } from '../stage/stage';
 
 const today = (campus: Campus) => campus.clock.now().slice(0, 10);
 

@@ -13,7 +13,7 @@ import { openServer } from '../../serve';
 import { openDatabase } from '../../storage/database';
 import { peekMigrations } from '../../storage/migrate';
 import { MIGRATIONS } from '../../storage/migrations';
-import { Actor } from '../demo/actor';
+import { Actor } from '../stage/actor';
 import { backUp } from './backup';
 import { emptyPlace, openDemoCampus, scratchFolder } from './operations.testing';
 import { restoreBackup } from './restore';

@@ -3,7 +3,7 @@ import { examsApi } from '#models/exams/exams.api';
 import type { Mark } from '#models/results/mark';
 import { marksApi } from '#models/results/marks.api';
 import type { Campus } from '../../campus.testing';
-import type { Person } from '../demo/stage';
+import type { Person } from '../stage/stage';
 import { examWith } from '../exams/exams.testing';
 
 type PaperInput = Parameters<typeof examWith>[1][number];

@@ -1,4 +1,4 @@
-import { IS_BELOW } from '../below-threshold';
+import { IS_BELOW } from '../../data/attendance/below-threshold';
 import type { Db } from '../database';
 import { createTable } from '../schema';
 

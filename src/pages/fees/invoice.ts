@@ -18,10 +18,10 @@ import { Notice } from '../shared/feedback/notice';
 import { Page } from '../shared/layout/page';
 import { routeForm } from '../shared/forms/route-form';
 import { State } from '../shared/feedback/state';
-import { Confirming } from './confirming';
+import { Confirming } from './paying/confirming';
 import { DueFigure } from './due-figure';
 import { InvoiceForm } from './invoice-form';
-import { PayPanel } from './pay-panel';
+import { PayPanel } from './paying/pay-panel';
 import { PaymentHistory } from './payment-history';
 import { FeeStamp } from './stamps';
 

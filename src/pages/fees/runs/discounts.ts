@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject, input, model } from '@angular/core';
-import type { DraftLine } from '../shared/forms/amount-lines';
-import { Field } from '../shared/forms/field';
-import { bindToForm, FormHost } from '../shared/forms/form-binding';
-import { Picker } from '../shared/forms/picker';
-import { STUDENTS } from '../shared/forms/picker-sources';
+import type { DraftLine } from '../../shared/forms/amount-lines';
+import { Field } from '../../shared/forms/field';
+import { bindToForm, FormHost } from '../../shared/forms/form-binding';
+import { Picker } from '../../shared/forms/picker';
+import { STUDENTS } from '../../shared/forms/picker-sources';
 
 export interface DraftDiscount extends DraftLine {
   /** Keeps a discount's fields in place while it is edited. */

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import type { Action } from '../shared/layout/action';
-import { Page } from '../shared/layout/page';
-import { Tabs } from '../shared/layout/tabs';
+import type { Action } from '../../shared/layout/action';
+import { Page } from '../../shared/layout/page';
+import { Tabs } from '../../shared/layout/tabs';
 import { DayTotals } from './day-totals';
 import { TakePayment } from './take-payment';
 

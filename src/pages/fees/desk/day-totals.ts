@@ -2,14 +2,14 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { sumFigures } from '#models/fees/collection';
 import { METHOD_LABELS, METHODS } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
-import { query } from '../../data/query';
-import { Formats } from '../../services/formats';
-import { Field } from '../shared/forms/field';
-import { Figure } from '../shared/layout/figure';
-import { FORMAT_PIPES } from '../shared/layout/format-pipes';
-import { State } from '../shared/feedback/state';
-import { urlParam } from '../shared/lists/url-params';
-import { PaymentList } from './payment-list';
+import { query } from '../../../data/query';
+import { Formats } from '../../../services/formats';
+import { Field } from '../../shared/forms/field';
+import { Figure } from '../../shared/layout/figure';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { State } from '../../shared/feedback/state';
+import { urlParam } from '../../shared/lists/url-params';
+import { PaymentList } from '../payment-list';
 
 @Component({
   selector: 'app-day-totals',

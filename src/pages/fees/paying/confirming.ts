@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, DestroyRef, inject, input } from '@angular/core';
-import type { Query } from '../../data/query';
-import { Notice } from '../shared/feedback/notice';
+import type { Query } from '../../../data/query';
+import { Notice } from '../../shared/feedback/notice';
 
 const REFRESH_MS = 4000;
 

@@ -2,19 +2,19 @@ import { ChangeDetectionStrategy, Component, computed, linkedSignal, untracked }
 import { invoicesApi } from '#models/fees/invoices.api';
 import { DESK_METHODS, METHOD_LABELS, type DeskMethod, type ListedPayment } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
-import { query } from '../../data/query';
-import { Empty } from '../shared/feedback/empty';
-import { Field } from '../shared/forms/field';
-import { RouteFormView } from '../shared/forms/form';
-import { FORMAT_PIPES } from '../shared/layout/format-pipes';
-import { Notice } from '../shared/feedback/notice';
-import { Picker } from '../shared/forms/picker';
-import { STUDENTS } from '../shared/forms/picker-sources';
-import { routeForm, type RouteForm } from '../shared/forms/route-form';
-import { State } from '../shared/feedback/state';
-import { injectUrlParams } from '../shared/lists/url-params';
+import { query } from '../../../data/query';
+import { Empty } from '../../shared/feedback/empty';
+import { Field } from '../../shared/forms/field';
+import { RouteFormView } from '../../shared/forms/form';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { Notice } from '../../shared/feedback/notice';
+import { Picker } from '../../shared/forms/picker';
+import { STUDENTS } from '../../shared/forms/picker-sources';
+import { routeForm, type RouteForm } from '../../shared/forms/route-form';
+import { State } from '../../shared/feedback/state';
+import { injectUrlParams } from '../../shared/lists/url-params';
 import { ReceiptSlip } from './receipt-slip';
-import { FeeStamp } from './stamps';
+import { FeeStamp } from '../stamps';
 
 @Component({
   selector: 'app-take-payment',

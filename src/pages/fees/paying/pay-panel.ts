@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import type { Invoice } from '#models/fees/invoice';
 import { cardsApi, waysToPayApi } from '#models/fees/payments.api';
-import { Api } from '../../data/api';
-import { query } from '../../data/query';
-import { SystemBrowser } from '../../providers/system-browser';
-import type { Action } from '../shared/layout/action';
-import { ActionButton } from '../shared/layout/action-button';
-import { Feedback } from '../shared/feedback/feedback';
-import { MoneyPipe } from '../shared/layout/format-pipes';
-import { LinkedText } from '../shared/layout/linked-text';
-import { State } from '../shared/feedback/state';
+import { Api } from '../../../data/api';
+import { query } from '../../../data/query';
+import { SystemBrowser } from '../../../providers/system-browser';
+import type { Action } from '../../shared/layout/action';
+import { ActionButton } from '../../shared/layout/action-button';
+import { Feedback } from '../../shared/feedback/feedback';
+import { MoneyPipe } from '../../shared/layout/format-pipes';
+import { LinkedText } from '../../shared/layout/linked-text';
+import { State } from '../../shared/feedback/state';
 import { CardForm } from './card-form';
 
 @Component({

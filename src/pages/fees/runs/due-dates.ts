@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
 import { MOST_INSTALMENTS } from '#models/fees/fee-run';
-import { Field } from '../shared/forms/field';
-import { bindToForm } from '../shared/forms/form-binding';
+import { Field } from '../../shared/forms/field';
+import { bindToForm } from '../../shared/forms/form-binding';
 
 @Component({
   selector: 'app-due-dates',

@@ -2,13 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, output, signal } 
 import type { FeePlan } from '#models/fees/fee-run';
 import { feeRunsApi, type Billing } from '#models/fees/invoices.api';
 import { counted } from '#models/base/plural';
-import type { Action } from '../shared/layout/action';
-import { ActionButton } from '../shared/layout/action-button';
-import { Dialog } from '../shared/layout/dialog';
-import { Feedback } from '../shared/feedback/feedback';
-import { Figure } from '../shared/layout/figure';
-import { FORMAT_PIPES } from '../shared/layout/format-pipes';
-import { Notice } from '../shared/feedback/notice';
+import type { Action } from '../../shared/layout/action';
+import { ActionButton } from '../../shared/layout/action-button';
+import { Dialog } from '../../shared/layout/dialog';
+import { Feedback } from '../../shared/feedback/feedback';
+import { Figure } from '../../shared/layout/figure';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { Notice } from '../../shared/feedback/notice';
 
 @Component({
   selector: 'app-run-preview',

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { METHOD_LABELS, type ListedPayment } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
-import { DeviceShare } from '../../providers/share';
-import { Session } from '../../services/accounts/session';
-import { DownloadButton } from '../shared/files/download-button';
-import { FORMAT_PIPES } from '../shared/layout/format-pipes';
-import { FeeStamp } from './stamps';
+import { DeviceShare } from '../../../providers/share';
+import { Session } from '../../../services/accounts/session';
+import { DownloadButton } from '../../shared/files/download-button';
+import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
+import { FeeStamp } from '../stamps';
 
 /** At a desk it prints at once. A phone's web view cannot print, so there the PDF goes to the share sheet, which can. */
 @Component({

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/core';
 import { allows } from '#models/fees/invoice';
 import { payLinkApi } from '#models/fees/payments.api';
-import { query } from '../../data/query';
-import { Figure } from '../shared/layout/figure';
-import { MoneyPipe } from '../shared/layout/format-pipes';
-import { linkToken } from '../shared/layout/link-token';
-import { Notice } from '../shared/feedback/notice';
-import { PublicPage } from '../shared/layout/public-page';
-import { State } from '../shared/feedback/state';
+import { query } from '../../../data/query';
+import { Figure } from '../../shared/layout/figure';
+import { MoneyPipe } from '../../shared/layout/format-pipes';
+import { linkToken } from '../../shared/layout/link-token';
+import { Notice } from '../../shared/feedback/notice';
+import { PublicPage } from '../../shared/layout/public-page';
+import { State } from '../../shared/feedback/state';
 import { CardForm } from './card-form';
 import { Confirming } from './confirming';
 

@@ -9,8 +9,8 @@ import {
   type ElementRef,
 } from '@angular/core';
 import type { CardSetup } from '#models/fees/payments.api';
-import { CardPayment, type Payable } from '../../services/fees/card-payment';
-import { Notice } from '../shared/feedback/notice';
+import { CardPayment, type Payable } from '../../../services/fees/card-payment';
+import { Notice } from '../../shared/feedback/notice';
 
 /** It belongs in a page and not in a dialog, since Ionic moves a dialog's content, which would reload Stripe's frame. */
 @Component({
