@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { enrolmentsApi } from '#models/courses/courses.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import type { Campus } from './support/campus';
@@ -25,10 +25,10 @@ async function optics(campus: Campus) {
   const markStudent = (sessionId, status, by = lecturer) => {
     const now = new Date().toISOString();
     const records = [{ sessionId, studentId: student.id, status, markedAt: now }];
-    return by.api.call(registerApi.sync, { sentAt: now, records });
+    return by.api.call(attendanceBookApi.sync, { sentAt: now, records });
   };
   const statuses = async (id) =>
-    (await campus.admin.api.call(registerApi.read, { id })).items.map(({ status }) => status);
+    (await campus.admin.api.call(attendanceBookApi.read, { id })).items.map(({ status }) => status);
   return { lecturer, student, others, course, addClass, markStudent, statuses };
 }
 

@@ -20,6 +20,9 @@ const MAY_IMPORT = {
   'server/routes': ['config', 'providers', 'storage', 'data', 'services'],
 };
 
+const MIGRATIONS = 'server/storage/migrations/';
+const MIGRATION_TOOLS = /^server\/storage\/(database|schema)$/;
+
 /** @type {[packages: RegExp, folders: string[]][]} */
 const PACKAGE_HOMES = [
   [/^(@capacitor|@capacitor-firebase|@capawesome|@aparajita|@stripe|firebase)(\/|$)/, ['src/providers']],
@@ -63,6 +66,10 @@ export function importProblem(importer, specifier, typesOnly) {
   if (target === undefined) return packageProblem(importer, specifier);
   if (target === 'package.json') return undefined;
   if (/\.(test|testing)$/.test(target)) return 'Only tests import test code.';
+
+  if (importer.startsWith(MIGRATIONS) && !target.startsWith(MIGRATIONS) && !MIGRATION_TOOLS.test(target)) {
+    return 'A migration must do the same for ever, so it imports no rule or query. Write the value out.';
+  }
 
   const from = placeOf(importer);
   const to = placeOf(target);

@@ -17,6 +17,6 @@ export const LIFETIMES = {
   invitation: 30 * DAY,
   temporaryPassword: 30 * DAY,
   /** Longer than a sign-in, since a queued write may wait out a vacation. */
-  idempotencyReceipt: 120 * DAY,
+  storedReply: 120 * DAY,
   failedAttempts: DAY,
 } as const;

@@ -24,7 +24,7 @@ export function mountEndpoint(app: FastifyInstance, runtime: Runtime, gate: Gate
     onRequest: gate(route),
     async handler(request, reply) {
       const context = await contextFor(runtime, route, request, reply);
-      context.receipt = receiptFor(route, request, writeReply);
+      context.idempotency = idempotencyOf(route, request, writeReply);
       try {
         const answer = await run(endpoint, context as Context, readInput(request));
         return await (answer instanceof Download
@@ -33,7 +33,7 @@ export function mountEndpoint(app: FastifyInstance, runtime: Runtime, gate: Gate
       } catch (error) {
         if (error instanceof AlreadyDone) return sendJson(reply, status, error.reply);
         // A repeat gets its first success, even where the same input would now be refused.
-        const stored = context.receipt && (await findStoredReply(context.db, context.receipt.key));
+        const stored = context.idempotency && (await findStoredReply(context.db, context.idempotency.key));
         if (stored === undefined) throw error;
         return sendJson(reply, status, stored);
       }
@@ -46,7 +46,7 @@ async function run({ route, handler }: Endpoint, context: Context, input: object
     return route.method === 'GET' ? handler(context, input) : commit(context, (tx) => handler(tx, input));
   }
   // What a staged handler does before its commit must not happen twice either.
-  const stored = context.receipt && (await findStoredReply(context.db, context.receipt.key));
+  const stored = context.idempotency && (await findStoredReply(context.db, context.idempotency.key));
   if (stored !== undefined) throw new AlreadyDone(stored);
   return handler.staged(context, input);
 }
@@ -63,7 +63,11 @@ async function contextFor(
   return Object.assign(contextAt(runtime, institution), { user, signInId, tags, http });
 }
 
-function receiptFor(route: Route, request: FastifyRequest, writeReply: (reply: unknown) => string): Context['receipt'] {
+function idempotencyOf(
+  route: Route,
+  request: FastifyRequest,
+  writeReply: (reply: unknown) => string,
+): Context['idempotency'] {
   const key = request.headers['idempotency-key'];
   if (!key || !request.caller || route.method === 'GET') return undefined;
   const { secrets } = route;

@@ -19,7 +19,7 @@ const SQL_TYPES: Record<Engine, Record<ColumnType, string>> = {
   postgres: { text: 'text collate "C"', integer: 'bigint', real: 'double precision', flag: 'boolean' },
 };
 
-/** Creates a table that behaves alike on both engines. */
+/** Creates a table that behaves alike on both engines. Released migrations call it, so what it makes for them must never change. */
 export async function createTable<Name extends string>(
   db: Db,
   table: string,

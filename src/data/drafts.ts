@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { Stores, type KeyValue } from '../storage/key-value';
+import type { KeyValue } from '../storage/key-value';
+import { Stores } from '../storage/stores';
 import { Identity } from './identity';
 
 /** Writing a large draft takes a slow phone a few frames, which must not come between a tap and its answer. */

@@ -7,7 +7,7 @@ import { vi } from 'vitest';
 import type { SignedIn } from '#models/accounts/auth.api';
 import { DeviceNetwork } from '../providers/network';
 import { Tabs } from '../providers/tabs';
-import { Stores } from '../storage/key-value';
+import { Stores } from '../storage/stores';
 import { provideApiHttp } from './http';
 import { Identity } from './identity';
 

@@ -15,7 +15,11 @@ export const routes: Routes = [
     loadComponent: () => import('./accounts/sign-in/college').then((m) => m.CollegePage),
   },
   { path: 'setup', title: 'Set up', loadComponent: () => import('./accounts/sign-in/setup').then((m) => m.SetupPage) },
-  { path: 'reset', title: 'Reset password', loadComponent: () => import('./accounts/sign-in/reset').then((m) => m.ResetPage) },
+  {
+    path: 'reset',
+    title: 'Reset password',
+    loadComponent: () => import('./accounts/sign-in/reset').then((m) => m.ResetPage),
+  },
   {
     path: 'set-password',
     title: 'Choose a password',
@@ -27,14 +31,22 @@ export const routes: Routes = [
     canActivate: [isSignedIn],
     loadComponent: () => import('./accounts/sign-in/change-password').then((m) => m.ChangePasswordPage),
   },
-  { path: 'pay', title: 'Pay an invoice', loadComponent: () => import('./fees/paying/pay-link').then((m) => m.PayLinkPage) },
+  {
+    path: 'pay',
+    title: 'Pay an invoice',
+    loadComponent: () => import('./fees/paying/pay-link').then((m) => m.PayLinkPage),
+  },
   {
     path: 'two-step',
     title: 'Two-step codes',
     canActivate: [isSignedIn],
     loadComponent: () => import('./accounts/security/two-step-setup').then((m) => m.TwoStepSetupPage),
   },
-  { path: 'sign-on', title: 'Single sign-on', loadComponent: () => import('./accounts/sign-in/sign-on').then((m) => m.SignOnPage) },
+  {
+    path: 'sign-on',
+    title: 'Single sign-on',
+    loadComponent: () => import('./accounts/sign-in/sign-on').then((m) => m.SignOnPage),
+  },
   ...verifyRoutes,
   {
     path: '',

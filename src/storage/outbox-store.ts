@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Route } from '#models/base/contract';
-import { Stores } from './key-value';
+import { Stores } from './stores';
 
 /** One read, in a form that can be stored and repeated. */
 export interface Read {

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { Stores, type KeyValue } from './key-value';
+import type { KeyValue } from './key-value';
+import { Stores } from './stores';
 
 interface Saved {
   savedAt: number;

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { DeviceFiles } from '../providers/filesystem';
-import { Stores } from './key-value';
+import { Stores } from './stores';
 
 /** What is known of a material without its bytes. */
 export interface SavedMaterial {

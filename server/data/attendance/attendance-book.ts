@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isOnRegister, UNMARKED, type Book } from '#models/attendance/attendance-book';
-import type { registerApi } from '#models/attendance/attendance.api';
+import type { attendanceBookApi } from '#models/attendance/attendance.api';
 import type { Reply } from '#models/base/contract';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
@@ -79,6 +79,6 @@ const selectTaught = prepared((db, { userId, from }: { userId: string; from: str
     .orderBy('sessions.id'),
 );
 
-export async function taughtClasses(viewer: Viewer): Promise<Reply<typeof registerApi.classes>['items']> {
+export async function taughtClasses(viewer: Viewer): Promise<Reply<typeof attendanceBookApi.classes>['items']> {
   return selectTaught(viewer.db, { userId: viewer.user.id, from: await currentTermsFrom(viewer) });
 }

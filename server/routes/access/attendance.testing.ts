@@ -1,4 +1,4 @@
-import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { checkInApi } from '#models/attendance/check-in.api';
 import { teaching } from '../../services/attendance/attendance.testing';
 import type { AccessTable } from '../access.testing';
@@ -25,10 +25,10 @@ export const access: AccessTable = {
     const { course, students, addClass } = await teaching(campus, 1);
     const id = await addClass();
     return [
-      [lecturer, registerApi.read, { id }],
-      [lecturer, registerApi.history, { id, studentId: students[0].id }],
-      [lecturer, registerApi.book, { id: course.id }],
-      [lecturer, registerApi.export, { id: course.id }],
+      [lecturer, attendanceBookApi.read, { id }],
+      [lecturer, attendanceBookApi.history, { id, studentId: students[0].id }],
+      [lecturer, attendanceBookApi.book, { id: course.id }],
+      [lecturer, attendanceBookApi.export, { id: course.id }],
       [lecturer, checkInApi.show, { id }],
       [lecturer, checkInApi.open, { id }],
       [lecturer, checkInApi.close, { id }],

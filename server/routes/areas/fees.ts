@@ -2,7 +2,7 @@ import { collectionApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.ap
 import { cardsApi, payLinkApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
 import { systemContext } from '../../services/engine/context';
 import { checkCards, checkCardsNow } from '../../services/fees/card-checks';
-import { copyAftermathJob, receiveWebhook, sweepAftermath } from '../../services/fees/card-events';
+import { copyRefundsAndDisputesJob, receiveWebhook, sweepRefundsAndDisputes } from '../../services/fees/card-events';
 import { cardsHandlers, payLinkHandlers } from '../../services/fees/cards';
 import { collectionHandlers } from '../../services/fees/collection';
 import { feeRunsHandlers } from '../../services/fees/fee-runs';
@@ -26,7 +26,7 @@ export const fees: Area = {
     ...serve(payLinkApi, payLinkHandlers),
     ...serve(collectionApi, collectionHandlers),
   ],
-  jobs: [feeReminders, checkCards, checkCardsNow, copyAftermathJob, sweepAftermath],
+  jobs: [feeReminders, checkCards, checkCardsNow, copyRefundsAndDisputesJob, sweepRefundsAndDisputes],
 
   mount(app, runtime) {
     // The signature is over the untouched bytes.

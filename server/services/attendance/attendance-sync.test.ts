@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { STATUSES } from '#models/attendance/attendance';
-import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { enrolmentsApi } from '#models/courses/courses.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
@@ -27,7 +27,7 @@ test('one class saved as absent, absent, present is one record, with its history
   expect(await summaryOf(students[0])).toMatchObject({ held: 1, percent: 100, flagged: false });
   expect(await summaryOf(students[1])).toMatchObject({ held: 0, percent: null, flagged: false });
 
-  const { items } = await lecturer.call(registerApi.history, { id, studentId: students[0].id });
+  const { items } = await lecturer.call(attendanceBookApi.history, { id, studentId: students[0].id });
   expect(items.map(({ status, markedAt }) => [status, markedAt])).toEqual([
     ['present', at('09:02:00')],
     ['absent', at('09:01:00')],
@@ -45,12 +45,12 @@ test('300 marks sent three times, with and without their key, are 300 records', 
   const sessionId = await addClass();
   const records = students.map(({ id }) => ({ sessionId, studentId: id, status: 'present', markedAt: at('09:00:00') }));
   for (const headers of [{ 'idempotency-key': 'one' }, { 'idempotency-key': 'one' }, {}]) {
-    const { results } = await lecturer.call(registerApi.sync, { sentAt: at('09:00:00'), records }, { headers });
+    const { results } = await lecturer.call(attendanceBookApi.sync, { sentAt: at('09:00:00'), records }, { headers });
     expect(outcomes(results)).toEqual(Array(300).fill('saved'));
   }
   expect(await statuses(sessionId)).toEqual(Array(300).fill('present'));
   expect(await summaryOf(students[299])).toMatchObject({ held: 1 });
-  expect((await lecturer.call(registerApi.history, { id: sessionId, studentId: students[0].id })).total).toBe(1);
+  expect((await lecturer.call(attendanceBookApi.history, { id: sessionId, studentId: students[0].id })).total).toBe(1);
 });
 
 test.each([
@@ -124,7 +124,7 @@ test('a bad or oversized batch is refused whole', async () => {
   const sentAt = at('09:00:00');
   const good = { sessionId: await addClass(), studentId: students[0].id, status: 'present', markedAt: sentAt };
   for (const records of [[good, { ...good, status: 'excused' }], Array(2001).fill(good)])
-    expect((await lecturer.send(registerApi.sync, { sentAt, records })).status).toBe(422);
+    expect((await lecturer.send(attendanceBookApi.sync, { sentAt, records })).status).toBe(422);
   expect(await statuses(good.sessionId)).toEqual([null]);
 });
 
@@ -153,7 +153,7 @@ test('in any order, batching and repetition, the latest marks stand and the tall
         return { sessionId: ids[session], studentId: students[student].id, status, markedAt };
       });
       while (records.length > 0)
-        await lecturer.call(registerApi.sync, { sentAt: at('09:00:00'), records: records.splice(0, size) });
+        await lecturer.call(attendanceBookApi.sync, { sentAt: at('09:00:00'), records: records.splice(0, size) });
 
       const latestFirst = marks.toSorted((a, b) => b.minute - a.minute);
       const kept = (session, student) =>

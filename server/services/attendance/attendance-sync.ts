@@ -1,7 +1,6 @@
 import { STATUS_LABELS } from '#models/attendance/attendance';
-import { coversDay } from '#models/attendance/attendance-book';
-import { correctedMs, isSameMark, replaces } from '#models/attendance/attendance-marks';
-import type { registerApi } from '#models/attendance/attendance.api';
+import { barToMarking, correctedMs, isSameMark, replaces } from '#models/attendance/attendance-marks';
+import type { attendanceBookApi } from '#models/attendance/attendance.api';
 import type { Parsed, Reply } from '#models/base/contract';
 import { groupBy } from '#models/base/group-by';
 import { idsOf, mapById } from '#models/base/ids';
@@ -18,8 +17,8 @@ import {
 import { applyChanges, keyOf, type AttendanceChange } from './attendance-changes';
 import type { Tx } from '../engine/context';
 
-type Batch = Parsed<typeof registerApi.sync>;
-type Result = Reply<typeof registerApi.sync>['results'][number];
+type Batch = Parsed<typeof attendanceBookApi.sync>;
+type Result = Reply<typeof attendanceBookApi.sync>['results'][number];
 
 /** What the database holds about the rows of a batch. */
 interface Known {
@@ -29,23 +28,24 @@ interface Known {
   past: Map<string, MarkRow[]>;
 }
 
+/** What a batch comes to: the rows that it changes, and the marks that go straight into the history. */
+interface Merged {
+  changes: Map<string, AttendanceChange>;
+  losers: MarkRow[];
+}
+
 const rowOf = ({ sessionId, studentId }: Pick<MarkRow, 'sessionId' | 'studentId'>): string =>
   keyOf(sessionId, studentId);
 
 export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promise<{ results: Result[] }> {
   const known = await readKnown(tx, records);
   const [sentMs, receivedMs] = [Date.parse(sentAt), Date.parse(tx.now)];
-  const changes = new Map<string, AttendanceChange>();
-  const losers: MarkRow[] = [];
+  const merged: Merged = { changes: new Map(), losers: [] };
+  const refusals = records.map((record) => refusalOf(known, record));
 
-  const refusals = records.map(({ sessionId, studentId, status, markedAt }) => {
+  for (const [index, { sessionId, studentId, status, markedAt }] of records.entries()) {
     const session = known.classes.get(sessionId);
-    if (!session) return 'This class no longer exists, or is not one of yours.';
-    const key = keyOf(sessionId, studentId);
-    const stored = known.standing.get(key);
-    const refusal = refusalOf(session, known.enrolments.get(keyOf(session.courseId, studentId)), stored);
-    if (refusal) return refusal;
-
+    if (!session || refusals[index]) continue;
     const deviceMs = Date.parse(markedAt);
     const markedMs = correctedMs(deviceMs, sentMs, receivedMs);
     const mark: MarkRow = {
@@ -57,25 +57,15 @@ export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promis
       markedMs,
       deviceMs,
     };
-    const standing = changes.get(key)?.after ?? stored;
-    // A repeat keeps the time that it was first given, so it changes nothing.
-    if (standing && [standing, ...(known.past.get(key) ?? [])].some((seen) => isSameMark(seen, mark))) return undefined;
-
-    if (standing && !replaces(mark, standing)) losers.push(mark);
-    else {
-      if (standing && standing !== stored) losers.push(standing);
-      changes.set(key, { session, before: stored, after: mark });
-    }
-    return undefined;
-  });
-
-  await insertPastMarks(tx.db, losers);
-  await applyChanges(tx, [...changes.values()]);
+    mergeInto(merged, known, session, mark);
+  }
+  await insertPastMarks(tx.db, merged.losers);
+  await applyChanges(tx, [...merged.changes.values()]);
 
   const results = records.map(({ sessionId, studentId, status }, index): Result => {
     if (refusals[index]) return { sessionId, studentId, outcome: 'refused', message: refusals[index] };
     const key = keyOf(sessionId, studentId);
-    const kept = (changes.get(key)?.after ?? known.standing.get(key))?.status;
+    const kept = (merged.changes.get(key)?.after ?? known.standing.get(key))?.status;
     // Losing to a mark that says the same is nothing to tell the lecturer of.
     if (kept === status) return { sessionId, studentId, outcome: 'saved' };
     const message = kept ? `A later mark, ${STATUS_LABELS[kept]}, was kept.` : 'The mark was cleared later.';
@@ -84,16 +74,24 @@ export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promis
   return { results };
 }
 
-function refusalOf(
-  session: ClassRow,
-  enrolment: { from: string | null; to: string | null } | undefined,
-  stored: MarkRow | undefined,
-): string | undefined {
-  if (session.cancelled) return 'This class was cancelled.';
-  if (!enrolment) return 'Not enrolled in this course.';
-  if (stored?.status || coversDay(enrolment, session.day)) return undefined;
-  const hasLeft = enrolment.to !== null && enrolment.to < session.day;
-  return hasLeft ? 'Withdrew from the course before this class.' : 'Joined the course after this class.';
+function refusalOf(known: Known, { sessionId, studentId }: Batch['records'][number]): string | undefined {
+  const session = known.classes.get(sessionId);
+  const enrolment = session && known.enrolments.get(keyOf(session.courseId, studentId));
+  return barToMarking(session, enrolment, known.standing.get(keyOf(sessionId, studentId)));
+}
+
+function mergeInto({ changes, losers }: Merged, known: Known, session: ClassRow, mark: MarkRow): void {
+  const key = rowOf(mark);
+  const stored = known.standing.get(key);
+  const standing = changes.get(key)?.after ?? stored;
+  // A repeat keeps the time that it was first given, so it changes nothing.
+  if (standing && [standing, ...(known.past.get(key) ?? [])].some((seen) => isSameMark(seen, mark))) return;
+
+  if (standing && !replaces(mark, standing)) losers.push(mark);
+  else {
+    if (standing && standing !== stored) losers.push(standing);
+    changes.set(key, { session, before: stored, after: mark });
+  }
 }
 
 async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {

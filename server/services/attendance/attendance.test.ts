@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { isFlagged } from '#models/attendance/attendance';
-import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
 import { termsApi } from '#models/courses/terms.api';
 import { timetableApi } from '#models/timetable/timetable.api';
@@ -52,8 +52,8 @@ test('a late joiner is on no earlier register, and loses nothing by them', async
   const { course, ids, lecturer } = await halfAttended();
   const joiner = await campus.person('student');
   await campus.admin.call(enrolmentsApi.add, { id: course.id, studentIds: [joiner.id], from: '2027-03-07' });
-  expect((await lecturer.call(registerApi.read, { id: ids[6] })).total).toBe(2);
-  expect((await lecturer.call(registerApi.read, { id: ids[7] })).total).toBe(3);
+  expect((await lecturer.call(attendanceBookApi.read, { id: ids[6] })).total).toBe(2);
+  expect((await lecturer.call(attendanceBookApi.read, { id: ids[7] })).total).toBe(3);
   expect((await joiner.call(attendanceApi.summary, {})).overall).toMatchObject({ percent: null, flagged: false });
   expect((await joiner.call(attendanceApi.own, { id: course.id })).total).toBe(1);
 });
@@ -68,7 +68,9 @@ test('staff see their courses and who is below, leaving out those who have withd
   expect(await lecturer.call(attendanceApi.below, {})).toMatchObject(below);
   expect(await campus.admin.call(attendanceApi.below, { q: students[0].user.studentNo })).toMatchObject(below);
   expect((await (await campus.person('faculty')).call(attendanceApi.below, { courseId: course.id })).total).toBe(0);
-  expect((await lecturer.call(registerApi.classes, {})).items.map(({ marked }) => marked)).toEqual(Array(8).fill(2));
+  expect((await lecturer.call(attendanceBookApi.classes, {})).items.map(({ marked }) => marked)).toEqual(
+    Array(8).fill(2),
+  );
 
   await campus.admin.call(enrolmentsApi.withdraw, { id: course.id, studentIds: [students[0].id] });
   expect(await lecturer.call(attendanceApi.below, {})).toEqual({ items: [], total: 0, students: 0 });
@@ -116,9 +118,9 @@ test('the grid and its export hold each mark, and a name that looks like a formu
   await mark(await addClass(-1), ['late', 'absent']);
   await addClass(1);
 
-  const book = await lecturer.call(registerApi.book, { id: course.id });
+  const book = await lecturer.call(attendanceBookApi.book, { id: course.id });
   expect(book.sessions.map(({ marks }) => marks)).toEqual(['-LA', '']);
-  const { bytes } = await lecturer.send(registerApi.export, { id: course.id });
+  const { bytes } = await lecturer.send(attendanceBookApi.export, { id: course.id });
   expect(bytes.toString().split('\r\n')).toEqual([
     '\ufeffStudent number,Name,Attended,Held,Percent,2027-03-07 09:00',
     `X1,"'=1+1",0,0,,`,

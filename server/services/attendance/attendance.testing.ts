@@ -1,4 +1,4 @@
-import { registerApi } from '#models/attendance/attendance.api';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import type { Campus } from '../../campus.testing';
 import { DAY, HOUR } from '../../config/lifetimes';
@@ -27,10 +27,10 @@ export async function teaching(campus: Campus, howMany = 3) {
       const records = statuses
         .map((status, index) => ({ sessionId, studentId: students[index].id, status, markedAt }))
         .filter(({ status }) => status !== undefined);
-      return (await by.call(registerApi.sync, { sentAt, records })).results;
+      return (await by.call(attendanceBookApi.sync, { sentAt, records })).results;
     },
     async statuses(id) {
-      return (await lecturer.call(registerApi.read, { id })).items.map(({ status }) => status);
+      return (await lecturer.call(attendanceBookApi.read, { id })).items.map(({ status }) => status);
     },
   };
 }

@@ -1,8 +1,7 @@
 import { STATUS_LABELS } from '#models/attendance/attendance';
 import { standingIn, statusIn, takenIn, type Book } from '#models/attendance/attendance-book';
-import type { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import type { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { found } from '#models/base/refusal';
-import { wallClockAt } from '#models/base/wall-clock';
 import { readBook, registerRows, taughtClasses } from '../../data/attendance/attendance-book';
 import { attendanceByCourse, listBelowThreshold } from '../../data/attendance/attendance-figures';
 import { findTaughtClasses, markHistory, type ClassRow } from '../../data/attendance/attendance-marks';
@@ -13,6 +12,7 @@ import { writeCsv } from '../../providers/sheets/write-csv';
 import { syncAttendance } from './attendance-sync';
 import type { Context } from '../engine/context';
 import { csvDownload, type Handlers } from '../engine/handlers';
+import { wallClockIn } from '../engine/time';
 
 export async function taughtClass(context: Context, id: string): Promise<ClassRow> {
   return found((await findTaughtClasses(context, [id]))[0], 'class');
@@ -24,7 +24,7 @@ async function ownBook(context: Context, id: string): Promise<Book> {
 
 function bookAsCsv(book: Book, timeZone: string): string {
   const taken = takenIn(book);
-  const times = taken.map(({ start }) => wallClockAt(start, timeZone).replace('T', ' '));
+  const times = taken.map(({ start }) => wallClockIn(timeZone, start).replace('T', ' '));
   const rows = book.students.map(({ name, studentNo }, index) => {
     const { attended, held, percent } = standingIn(book, index);
     const marks = taken.map((session) => statusIn(session, index)).map((status) => status && STATUS_LABELS[status]);
@@ -33,7 +33,7 @@ function bookAsCsv(book: Book, timeZone: string): string {
   return writeCsv(['Student number', 'Name', 'Attended', 'Held', 'Percent', ...times], rows);
 }
 
-export const registerHandlers: Handlers<typeof registerApi> = {
+export const attendanceBookHandlers: Handlers<typeof attendanceBookApi> = {
   sync: syncAttendance,
   book: (context, { id }) => ownBook(context, id),
   classes: async (context) => wholeList(await taughtClasses(context)),

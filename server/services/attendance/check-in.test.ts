@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { registerApi } from '#models/attendance/attendance.api';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { checkInApi } from '#models/attendance/check-in.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
@@ -75,7 +75,7 @@ test("a lecturer's marks that were still on their way replace what check-in fill
   await lecturer.call(checkInApi.close, { id });
   await mark(id, ['absent', 'present'], { markedAt: at('08:58:00'), sentAt: at('09:00:00') });
   expect(await statuses(id)).toEqual(['absent', 'present']);
-  const { items } = await lecturer.call(registerApi.history, { id, studentId: students[0].id });
+  const { items } = await lecturer.call(attendanceBookApi.history, { id, studentId: students[0].id });
   expect(items).toMatchObject([
     { status: 'absent', source: 'register', markerName: lecturer.user.name },
     { status: 'present', source: 'check-in', markerName: students[0].user.name },

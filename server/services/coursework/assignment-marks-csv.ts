@@ -1,12 +1,12 @@
 import { stateOf, WORK_STATE_LABELS } from '#models/coursework/assignment';
 import type { assignmentsApi } from '#models/coursework/assignments.api';
 import { found } from '#models/base/refusal';
-import { wallClockAt } from '#models/base/wall-clock';
 import { findAssignment } from '../../data/coursework/assignments';
 import { classWork } from '../../data/insights/student-work';
 import { feedbackByStudent } from '../../data/coursework/submissions';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { csvDownload, type Handler } from '../engine/handlers';
+import { wallClockIn } from '../engine/time';
 
 const HEADINGS = [
   'Student number',
@@ -25,7 +25,7 @@ const HEADINGS = [
 export const exportMarks: Handler<typeof assignmentsApi.exportMarks> = async (context, { id }) => {
   const { courseCode, title, maxMarks } = found(await findAssignment(context, id), 'assignment');
   const feedback = await feedbackByStudent(context.db, id);
-  const local = (instant: string): string => wallClockAt(instant, context.institution.timeZone).replace('T', ' ');
+  const local = (instant: string): string => wallClockIn(context.institution.timeZone, instant).replace('T', ' ');
   const rows = (await classWork(context, id)).map(({ submission, ...student }) => [
     student.studentNo,
     student.name,

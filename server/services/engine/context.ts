@@ -2,7 +2,7 @@ import type { Institution } from '#models/people/institution';
 import type { Tag } from '#models/base/tags';
 import type { User } from '#models/people/user';
 import { findCampus } from '../../data/people/institution';
-import type { ReceiptKey } from '../../data/engine/idempotency';
+import type { RepeatKey } from '../../data/engine/idempotency';
 import type { Db } from '../../storage/database';
 import type { Change } from './live-events';
 import type { Runtime } from './runtime';
@@ -40,7 +40,7 @@ export interface Exchange {
 export interface PublicContext extends SystemContext {
   http: Exchange;
   /** Present when the request carries an `Idempotency-Key`. */
-  receipt?: { key: ReceiptKey; serialize(reply: unknown): string };
+  idempotency?: { key: RepeatKey; serialize(reply: unknown): string };
 }
 
 /** A signed-in request. */

@@ -1,7 +1,7 @@
 import type { Recipients } from '#models/messages/recipients';
 import type { Tag } from '#models/base/tags';
 import { lockName } from '../../data/query/locks';
-import { findStoredReply, insertReceipt } from '../../data/engine/idempotency';
+import { findStoredReply, storeReply } from '../../data/engine/idempotency';
 import type { PublicContext, SystemContext, SystemTx, Tx } from './context';
 import type { Change } from './live-events';
 
@@ -37,15 +37,16 @@ export function commit<Outer extends PublicContext, Reply>(
   context: Outer,
   work: (tx: Tx<Outer>) => Promise<Reply>,
 ): Promise<Reply> {
-  const { receipt, user, tags } = context;
+  const { idempotency, user, tags } = context;
   return transact(context, async (tx) => {
-    if (receipt) {
-      await lockName(tx.db, receipt.key.requestHash);
-      const stored = await findStoredReply(tx.db, receipt.key);
+    if (idempotency) {
+      await lockName(tx.db, idempotency.key.requestHash);
+      const stored = await findStoredReply(tx.db, idempotency.key);
       if (stored !== undefined) throw new AlreadyDone(stored);
     }
     const reply = await work(tx);
-    if (receipt) await insertReceipt(tx.db, { ...receipt.key, reply: receipt.serialize(reply), createdAt: tx.now });
+    if (idempotency)
+      await storeReply(tx.db, { ...idempotency.key, reply: idempotency.serialize(reply), createdAt: tx.now });
     if (user) tell(tx, { userIds: [user.id] });
     tell(
       tx,

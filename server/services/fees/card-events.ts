@@ -8,16 +8,17 @@ import type { SystemContext } from '../engine/context';
 import { enqueue, type Job } from '../engine/jobs';
 import { addSeconds } from '../engine/time';
 import { transact } from '../engine/transaction';
-import { copyAftermath } from './card-refunds-and-disputes';
+import { copyRefundsAndDisputes } from './card-refunds-and-disputes';
 import { applyIntent } from './card-outcomes';
 import { stripeOf } from './stripe';
 
 /** As long as Stripe keeps its events. */
 const EVENT_MEMORY = 30 * DAY;
 
-export const copyAftermathJob: Job<string> = {
+export const copyRefundsAndDisputesJob: Job<string> = {
+  // Queued jobs are stored under their kind, so this one and the next keep the names that 1.0.0 gave them.
   kind: 'fees.copy-aftermath',
-  run: copyAftermath,
+  run: copyRefundsAndDisputes,
   // It keeps trying for a month, since its event is never acted on again.
   retryAfter: (attempt) => (attempt < 720 ? Math.min(attempt * MINUTE, HOUR) : undefined),
 };
@@ -26,7 +27,7 @@ function applyEvent(context: SystemContext, { ref, intent, changedIntentRef }: C
   return transact(context, async (tx) => {
     if (!(await recordStripeEvent(tx.db, ref, tx.now))) return;
     if (intent) await applyIntent(tx, intent);
-    if (changedIntentRef) await enqueue(tx, copyAftermathJob, [changedIntentRef]);
+    if (changedIntentRef) await enqueue(tx, copyRefundsAndDisputesJob, [changedIntentRef]);
   });
 }
 
@@ -38,14 +39,14 @@ export async function receiveWebhook(context: SystemContext, body: Buffer, signa
 }
 
 /** Finds refunds and disputes whose webhook was lost. */
-export const sweepAftermath: Job = {
+export const sweepRefundsAndDisputes: Job = {
   kind: 'fees.sweep-aftermath',
   everySeconds: HOUR,
   async run(context) {
     const { runtime, db, now } = context;
     if (!runtime.settings.stripe || !(await hasCardPayments(db))) return;
-    const events = await stripeOf(runtime).aftermathEventsSince(addSeconds(now, -EVENT_MEMORY));
+    const events = await stripeOf(runtime).refundAndDisputeEventsSince(addSeconds(now, -EVENT_MEMORY));
     for (const event of events) await applyEvent(context, event);
-    for (const intentRef of await intentsBeingRefunded(db)) await copyAftermath(context, intentRef);
+    for (const intentRef of await intentsBeingRefunded(db)) await copyRefundsAndDisputes(context, intentRef);
   },
 };

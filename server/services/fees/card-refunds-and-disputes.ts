@@ -95,10 +95,10 @@ async function receivedPayment(context: SystemContext, intentRef: string): Promi
 }
 
 /** Copies a payment's refunds and disputes as they stand at Stripe, so the order of their events does not matter. */
-export async function copyAftermath(context: SystemContext, intentRef: string): Promise<void> {
+export async function copyRefundsAndDisputes(context: SystemContext, intentRef: string): Promise<void> {
   const payment = await receivedPayment(context, intentRef);
   if (!payment) return;
-  const { refunds, disputes } = await stripeOf(context.runtime).aftermath(intentRef);
+  const { refunds, disputes } = await stripeOf(context.runtime).refundsAndDisputes(intentRef);
   await transact({ ...context, user: null }, async (tx) => {
     await applyRefunds(tx, payment.id, refunds);
     await applyDisputes(tx, payment.id, disputes);

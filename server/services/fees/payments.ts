@@ -1,5 +1,6 @@
 import { type paymentsApi, waysToPayApi } from '#models/fees/payments.api';
-import { conflict, found } from '#models/base/refusal';
+import { barToReversingPayment } from '#models/fees/taking-back';
+import { found, throwIf } from '#models/base/refusal';
 import { STUDENT } from '#models/access/roles';
 import { dayTotals } from '../../data/fees/day-totals';
 import { paymentInstructions, setPaymentInstructions } from '../../data/fees/fee-settings';
@@ -40,9 +41,7 @@ export const paymentsHandlers: Handlers<typeof paymentsApi> = {
 
   async reverse(tx, { id, reason }) {
     const { invoice, payment } = await lockPayment(tx, id);
-    if (payment.method === 'card')
-      throw conflict('card_payment', 'A card payment cannot be reversed here. Refund it instead.');
-    if (payment.reversed > 0) throw conflict('already_reversed', 'This payment has been reversed already.');
+    throwIf(barToReversingPayment(payment));
     await reverse(tx, invoice, payment, payment.amount, reason);
     return {};
   },

@@ -2,7 +2,8 @@ import { allows } from '#models/fees/invoice';
 import { formatMoney } from '#models/base/money';
 import { heldOf, METHOD_LABELS, owedBackOf, type Method, type Payment } from '#models/fees/payment';
 import type { refundsApi } from '#models/fees/payments.api';
-import { conflict, found, invalid, Refusal } from '#models/base/refusal';
+import { barToRefunding, barToReversingRefund, barToWithdrawingRefund } from '#models/fees/taking-back';
+import { found, invalid, Refusal, throwIf } from '#models/base/refusal';
 import { MINUTE } from '../../config/lifetimes';
 import { findPayment, updatePayment } from '../../data/fees/payments';
 import { findRefund, listRefunds, refundsOf, type RefundRow } from '../../data/fees/refunds';
@@ -12,8 +13,8 @@ import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { enqueue } from '../engine/jobs';
 import { commit } from '../engine/transaction';
-import { copyAftermath, sendRefund } from './card-refunds-and-disputes';
-import { copyAftermathJob } from './card-events';
+import { copyRefundsAndDisputes, sendRefund } from './card-refunds-and-disputes';
+import { copyRefundsAndDisputesJob } from './card-events';
 import { auditInvoice, lockPayment, markPaid, notifyAbout } from './invoice-states';
 import { enterRefund, strikeRefund } from './refund-ledger';
 
@@ -25,9 +26,8 @@ interface Request {
 }
 
 function checkRefund(payment: Payment, { amount, method }: Request, currency: string): void {
+  throwIf(barToRefunding(payment));
   const held = heldOf(payment);
-  if (payment.dispute === 'open') throw conflict('disputed', 'This payment is disputed. Wait for the outcome.');
-  if (held === 0) throw conflict('nothing_to_refund', 'Nothing is left of this payment to refund.');
   if (amount > held) throw invalid({ amount: `Refund at most ${formatMoney(held, currency)}.` });
   if (method !== 'card') return;
   if (payment.method !== 'card') throw invalid({ method: 'Only a card payment can be refunded to a card.' });
@@ -50,7 +50,7 @@ async function recordRefund(tx: Tx, request: Request): Promise<RefundRow> {
     recordedBy: tx.user.id,
     ...progress,
   });
-  if (intentRef) await enqueue(tx, copyAftermathJob, [intentRef], { delaySeconds: MINUTE });
+  if (intentRef) await enqueue(tx, copyRefundsAndDisputesJob, [intentRef], { delaySeconds: MINUTE });
 
   const what = `${formatMoney(amount, invoice.currency)} by ${METHOD_LABELS[method].toLowerCase()}`;
   await auditInvoice(tx, invoice, {
@@ -70,7 +70,7 @@ export const refundsHandlers: Handlers<typeof refundsApi> = {
       const { processorRef } = found(await findPayment(context.db, 'id', request.id), 'payment');
       const intentRef = request.method === 'card' ? processorRef : null;
       // Refunds made in Stripe's dashboard count towards the cap. If Stripe is away, this fails with nothing stored.
-      if (intentRef) await copyAftermath(context, intentRef);
+      if (intentRef) await copyRefundsAndDisputes(context, intentRef);
       const refund = await commit(context, (tx) => recordRefund(tx, request));
       if (!intentRef) return refund;
 
@@ -86,8 +86,7 @@ export const refundsHandlers: Handlers<typeof refundsApi> = {
     const read = async (): Promise<RefundRow> => found(await findRefund(tx.db, id), 'refund');
     const { invoice } = await lockPayment(tx, (await read()).paymentId);
     const refund = await read();
-    if (refund.method === 'card') throw conflict('card_refund', 'A refund to a card cannot be taken back.');
-    if (refund.status === 'failed') throw conflict('already_reversed', 'This refund has been reversed already.');
+    throwIf(barToReversingRefund(refund));
     const payment = await strikeRefund(tx, refund, reason);
     // But for the mistake, this second payment would have taken the place of the one that bounced.
     if (allows(invoice.status, 'pay') && heldOf(payment) === invoice.total) {
@@ -103,8 +102,7 @@ export const refundsHandlers: Handlers<typeof refundsApi> = {
 
   async withdraw(tx, { id, reason }) {
     const { invoice, payment } = await lockPayment(tx, id);
-    if (payment.surplus) throw conflict('surplus', 'This payment pays no invoice, so it is owed until it is refunded.');
-    if (owedBackOf(payment) === 0) throw conflict('nothing_owed', 'No refund of this payment is owed.');
+    throwIf(barToWithdrawingRefund(payment));
     await updatePayment(tx.db, id, { stillOwed: 0 });
     const what = `failed refund of ${formatMoney(owedBackOf(payment), invoice.currency)} of receipt ${payment.receiptNumber}`;
     await auditInvoice(tx, invoice, {

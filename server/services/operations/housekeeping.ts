@@ -1,6 +1,6 @@
 import { DAY, LIFETIMES } from '../../config/lifetimes';
 import { deleteExpiredPasswordLinks } from '../../data/accounts/credentials';
-import { deleteReceiptsBefore } from '../../data/engine/idempotency';
+import { deleteStoredRepliesBefore } from '../../data/engine/idempotency';
 import { deleteSignInsIdleSince } from '../../data/accounts/sign-ins';
 import { deleteFailuresBefore } from '../../data/engine/throttles';
 import type { Job } from '../engine/jobs';
@@ -13,6 +13,6 @@ export const forgetExpired: Job = {
     await deleteExpiredPasswordLinks(db, now);
     await deleteSignInsIdleSince(db, addSeconds(now, -LIFETIMES.idleSignIn));
     await deleteFailuresBefore(db, addSeconds(now, -LIFETIMES.failedAttempts));
-    await deleteReceiptsBefore(db, addSeconds(now, -LIFETIMES.idempotencyReceipt));
+    await deleteStoredRepliesBefore(db, addSeconds(now, -LIFETIMES.storedReply));
   },
 };

@@ -1,4 +1,4 @@
-import { IS_BELOW } from '../../data/attendance/below-threshold';
+import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../database';
 import { createTable } from '../schema';
 
@@ -32,7 +32,7 @@ export async function createAttendanceTables(db: Db): Promise<void> {
     .createIndex('attendanceTallies_below')
     .on('attendanceTallies')
     .columns(['courseId', 'studentId', 'present', 'late', 'absent'])
-    .where(IS_BELOW)
+    .where(sql<SqlBool>`2000 * (present + late) < 1499 * (present + late + absent)`)
     .execute();
   await createTable(
     db,

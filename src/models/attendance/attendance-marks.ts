@@ -1,4 +1,5 @@
 import type { Status } from './attendance';
+import { coversDay } from './attendance-book';
 
 /** `closing` is an absence filled in when a check-in closed. */
 export const SOURCES = ['register', 'check-in', 'closing'] as const;
@@ -36,4 +37,18 @@ export function replaces(arriving: AttendanceMark, standing: AttendanceMark): bo
   const drift = arriving.markedMs - arriving.deviceMs - (standing.markedMs - standing.deviceMs);
   const sharesClock = arriving.markedBy === standing.markedBy && Math.abs(drift) < LONGEST_TRANSIT_MS;
   return sharesClock ? arriving.deviceMs >= standing.deviceMs : arriving.markedMs >= standing.markedMs;
+}
+
+/** Why a student cannot be marked in a class, if they cannot. A mark that they already have can always be corrected. */
+export function barToMarking(
+  session: { day: string; cancelled: boolean } | undefined,
+  enrolment: { from: string | null; to: string | null } | undefined,
+  standing: AttendanceMark | undefined,
+): string | undefined {
+  if (!session) return 'This class no longer exists, or is not one of yours.';
+  if (session.cancelled) return 'This class was cancelled.';
+  if (!enrolment) return 'Not enrolled in this course.';
+  if (standing?.status || coversDay(enrolment, session.day)) return undefined;
+  const hasLeft = enrolment.to !== null && enrolment.to < session.day;
+  return hasLeft ? 'Withdrew from the course before this class.' : 'Joined the course after this class.';
 }

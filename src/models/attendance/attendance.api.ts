@@ -21,7 +21,7 @@ const scope = z.object({ ...paging, termId: z.optional(id), courseId: z.optional
 
 const read = { method: 'GET', offline: 'cache', tags: ['attendance', 'timetable', 'courses'] } as const;
 
-export const registerApi = {
+export const attendanceBookApi = {
   sync: {
     method: 'POST',
     path: '/sync/attendance',

@@ -54,3 +54,8 @@ export function fieldErrors(error: z.core.$ZodError): FieldErrors {
   }
   return Object.fromEntries(fields);
 }
+
+/** For a rule that gives its refusal, so that a screen can ask it too. */
+export function throwIf(refusal: Refusal | undefined): void {
+  if (refusal) throw refusal;
+}

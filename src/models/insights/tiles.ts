@@ -1,4 +1,5 @@
 import type { Role } from '../access/roles';
+import { THRESHOLD_PERCENT } from '../attendance/attendance';
 
 export const TILE_LABELS = {
   classes: "Today's classes",
@@ -10,7 +11,7 @@ export const TILE_LABELS = {
   leave: 'Pending leave',
   collection: 'Fee collection',
   approvals: 'Pending approvals',
-  lowAttendance: 'Attendance below 75%',
+  lowAttendance: `Attendance below ${THRESHOLD_PERCENT}%`,
   announcements: 'Announcements',
 } as const;
 export type Tile = keyof typeof TILE_LABELS;

@@ -5,6 +5,7 @@ import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Dialog } from '../shared/layout/dialog';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { Meter } from '../shared/layout/meter';
 import { Notice } from '../shared/feedback/notice';
@@ -45,6 +46,7 @@ export class CheckInDialog {
   readonly marks = input.required<RegisterMarks>();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly id = computed(() => this.marks().sessionId());
   protected readonly checkIn = query(checkInApi.show, () => ({ id: this.id() }));
   protected readonly isShown = signal(false);
@@ -64,13 +66,13 @@ export class CheckInDialog {
   }
 
   async show(): Promise<void> {
-    if (!this.open() && !(await this.feedback.write(checkInApi.open, { id: this.id() }))) return;
+    if (!this.open() && !(await this.writer.write(checkInApi.open, { id: this.id() }))) return;
     await this.checkIn.reload();
     this.isShown.set(true);
   }
 
   protected async markArrivalsAs(marksAs: 'present' | 'late'): Promise<void> {
-    await this.feedback.write(checkInApi.open, { id: this.id(), marksAs });
+    await this.writer.write(checkInApi.open, { id: this.id(), marksAs });
   }
 
   protected async close(markAbsent: boolean): Promise<void> {
@@ -84,6 +86,6 @@ export class CheckInDialog {
     // The lecturer's own taps go first, or those students would be told that they were absent.
     if (rest > 0 && this.marks().dirty() && !(await this.marks().save())) return;
     const input = { id: this.id(), markAbsent: rest > 0 };
-    if (await this.feedback.write(checkInApi.close, input, { done: 'Check-in closed' })) this.isShown.set(false);
+    if (await this.writer.write(checkInApi.close, input, { done: 'Check-in closed' })) this.isShown.set(false);
   }
 }

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { ClassTime } from '#models/attendance/attendance-book';
-import { registerApi } from '#models/attendance/attendance.api';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { Outbox } from '../../data/outbox';
 import { Formats } from '../../services/formats';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -70,7 +70,7 @@ export class ClassRows {
   readonly heading = input.required<string>();
   readonly classes = input.required<readonly ClassRow[]>();
 
-  private readonly batches = inject(Outbox).pending(registerApi.sync);
+  private readonly batches = inject(Outbox).pending(attendanceBookApi.sync);
   protected readonly today = inject(Formats).today;
   protected readonly pendingIds = computed(
     () => new Set(this.batches().map(({ input }) => input.records[0]?.sessionId)),

@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
 import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { standingIn, takenIn, UNMARKED } from '#models/attendance/attendance-book';
-import { registerApi } from '#models/attendance/attendance.api';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/layout/action';
@@ -68,7 +68,7 @@ export class CourseBookPage {
   private readonly formats = inject(Formats);
   private readonly download = injectDownload();
   protected readonly threshold = THRESHOLD_PERCENT;
-  protected readonly book = query(registerApi.book, () => ({ id: this.id() }));
+  protected readonly book = query(attendanceBookApi.book, () => ({ id: this.id() }));
 
   protected readonly students = computed((): GridStudent[] => {
     const [book, today] = [this.book.data(), this.formats.today()];
@@ -106,7 +106,7 @@ export class CourseBookPage {
       minor: true,
       icon: downloadOutline,
       hidden: this.taken() === 0,
-      run: () => this.download(registerApi.export, { id: this.id() }),
+      run: () => this.download(attendanceBookApi.export, { id: this.id() }),
     },
   ]);
 }

@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { standingIn, type Book, type BookStudent, type ClassTime } from '#models/attendance/attendance-book';
 import type { Standing } from '#models/attendance/attendance';
 import type { Source } from '#models/attendance/attendance-marks';
-import { registerApi } from '#models/attendance/attendance.api';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import { Dialog } from '../shared/layout/dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -68,7 +68,7 @@ export class MarkHistory {
     { student: BookStudent; session: ClassTime; standing: Standing; link?: string } | undefined
   >(undefined);
 
-  protected readonly history = query(registerApi.history, () => {
+  protected readonly history = query(attendanceBookApi.history, () => {
     const subject = this.subject();
     return subject && this.isOpen() ? { id: subject.session.id, studentId: subject.student.id } : undefined;
   });

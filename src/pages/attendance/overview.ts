@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
-import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { termsApi } from '#models/courses/terms.api';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
@@ -32,7 +32,7 @@ export class OverviewPage {
   private readonly terms = query(termsApi.list, () => ({}));
   protected readonly api = attendanceApi;
   protected readonly threshold = THRESHOLD_PERCENT;
-  protected readonly classes = query(registerApi.classes, () => ({}));
+  protected readonly classes = query(attendanceBookApi.classes, () => ({}));
 
   protected readonly sections = computed((): Tab[] => {
     const [courses, below] = [

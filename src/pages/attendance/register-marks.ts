@@ -1,40 +1,40 @@
 import { computed, effect, inject, signal, untracked, type Signal } from '@angular/core';
 import { tallyOf, type Status } from '#models/attendance/attendance';
 import { isOnRegister, statusIn } from '#models/attendance/attendance-book';
-import { registerApi } from '#models/attendance/attendance.api';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { idsOf } from '#models/base/ids';
 import { LIMITS } from '#models/base/limits';
 import { Drafts } from '../../data/drafts';
 import { Outbox, type Pending } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 
 /** A student's mark that was tapped and not yet saved. */
 type Tap = { status: Status | null; markedAt: string };
 type RegisterDraft = ReadonlyMap<string, Tap>;
-type Batch = Pending<typeof registerApi.sync>;
+type Batch = Pending<typeof attendanceBookApi.sync>;
 
 /** One class's marks as the lecturer sees them: the saved ones, under those in the outbox, under those just tapped. */
 export class RegisterMarks {
   private readonly outbox = inject(Outbox);
   private readonly drafts = inject(Drafts);
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
-  private readonly batches = this.outbox.pending(registerApi.sync);
+  private readonly batches = this.outbox.pending(attendanceBookApi.sync);
   private readonly draft = signal<RegisterDraft>(new Map());
   private readonly record = computed(() => `register ${this.sessionId()}`);
   private readonly ownBatches = computed(() => this.batches().filter(({ record }) => record === this.record()));
 
   // The lecturer's saved list of classes leads to the course's saved book, so no class needs to have been opened before.
-  private readonly classes = query(registerApi.classes, () => ({}));
+  private readonly classes = query(attendanceBookApi.classes, () => ({}));
   private readonly listed = computed(() => this.classes.data()?.items.find(({ id }) => id === this.sessionId()));
-  private readonly unlisted = query(registerApi.read, () =>
+  private readonly unlisted = query(attendanceBookApi.read, () =>
     this.classes.loading() || this.listed() ? undefined : { id: this.sessionId() },
   );
   private readonly courseId = computed(() => (this.listed() ?? this.unlisted.data())?.courseId);
 
-  readonly book = query(registerApi.book, () => {
+  readonly book = query(attendanceBookApi.book, () => {
     const id = this.courseId();
     return id ? { id } : undefined;
   });
@@ -140,8 +140,8 @@ export class RegisterMarks {
     for (let first = 0; first < records.length; first += LIMITS.batchRows) {
       const batch = records.slice(first, first + LIMITS.batchRows);
       const named = Object.fromEntries(batch.map(({ studentId }) => [studentId, names.get(studentId) ?? '']));
-      const outcome = await this.feedback.write(
-        registerApi.sync,
+      const outcome = await this.writer.write(
+        attendanceBookApi.sync,
         { sentAt: new Date().toISOString(), records: batch },
         {
           done: ({ results }) =>

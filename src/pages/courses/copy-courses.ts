@@ -7,7 +7,7 @@ import { newTermApi } from '#models/timetable/new-term.api';
 import { counted } from '#models/base/plural';
 import { allTerms } from '../shared/forms/choices';
 import { Empty } from '../shared/feedback/empty';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { namedOptions } from '../shared/forms/field-types';
 import { LIST, type Filter } from '../shared/lists/list';
@@ -48,7 +48,7 @@ import { Page } from '../shared/layout/page';
 })
 export class CopyCoursesPage {
   readonly id = input.required<string>();
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly router = inject(Router);
   private readonly terms = allTerms();
   protected readonly route = coursesApi.list;
@@ -68,7 +68,7 @@ export class CopyCoursesPage {
   protected readonly bulk = [{ label: 'Copy', run: (courses: Course[]): Promise<unknown> => this.copy(courses) }];
 
   private async copy(courses: Course[]): Promise<unknown> {
-    const outcome = await this.feedback.write(
+    const outcome = await this.writer.write(
       newTermApi.copyCourses,
       { id: this.id(), courseIds: idsOf(courses), keepFaculty: this.keepFaculty() === true },
       {

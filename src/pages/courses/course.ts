@@ -5,7 +5,7 @@ import { counted } from '#models/base/plural';
 import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
 import { State } from '../shared/feedback/state';
@@ -53,7 +53,7 @@ import { RosterTab } from './roster-tab';
 export class CoursePage {
   readonly id = input.required<string>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly navigation = inject(NavController);
   private readonly editor = viewChild(CourseForm);
   protected readonly role = inject(Session).role();
@@ -89,7 +89,7 @@ export class CoursePage {
 
   private setArchived({ id, code, studentCount }: CourseDetail, archived: boolean): Promise<unknown> {
     const message = `It moves to the archived courses of its staff and ${counted(studentCount, 'student')}. Its records stay, and you can restore it.`;
-    return this.feedback.write(
+    return this.writer.write(
       coursesApi.update,
       { id, archived },
       {
@@ -102,7 +102,7 @@ export class CoursePage {
 
   private async remove({ id, code, studentCount }: CourseDetail): Promise<void> {
     const message = `Its ${counted(studentCount, 'enrolment goes', 'enrolments go')} with it. A course that has attendance, work or marks cannot be deleted; archive it instead.`;
-    const outcome = await this.feedback.write(
+    const outcome = await this.writer.write(
       coursesApi.remove,
       { id },
       {

@@ -13,6 +13,7 @@ import type { Action } from '../shared/layout/action';
 import { ActionMenu } from '../shared/layout/action-menu';
 import { Empty } from '../shared/feedback/empty';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FileViewer } from '../shared/files/file-viewer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { Meter } from '../shared/layout/meter';
@@ -53,6 +54,7 @@ export class MaterialsTab {
   readonly course = input.required<CourseDetail>();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly outbox = inject(Outbox);
   private readonly added = this.outbox.pending(materialsApi.add);
   private readonly renamed = this.outbox.pending(materialsApi.rename);
@@ -115,7 +117,7 @@ export class MaterialsTab {
     const removal = { confirm, queue: { label: `Remove ${title}` }, done: 'Material removed' };
     return [
       { label: 'Rename', run: () => this.forms()?.renaming.edit(material) },
-      { label: 'Remove', danger: true, run: () => this.feedback.write(materialsApi.remove, { id }, removal) },
+      { label: 'Remove', danger: true, run: () => this.writer.write(materialsApi.remove, { id }, removal) },
     ];
   }
 }

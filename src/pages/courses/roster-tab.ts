@@ -4,7 +4,7 @@ import { counted } from '#models/base/plural';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { groupOptions } from '../shared/forms/choices';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -29,7 +29,7 @@ function named(students: readonly Enrolment[]): string {
 export class RosterTab {
   readonly course = input.required<CourseDetail>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly list = viewChild.required(List);
   private readonly withdrawnParam = urlParam('withdrawn');
   private readonly showsWithdrawn = computed(() => this.withdrawnParam() === 'true');
@@ -88,7 +88,7 @@ export class RosterTab {
 
   private readmit(students: Enrolment[]): Promise<unknown> {
     const { id, code } = this.course();
-    return this.feedback.write(
+    return this.writer.write(
       enrolmentsApi.add,
       { id, studentIds: students.map(({ studentId }) => studentId) },
       {

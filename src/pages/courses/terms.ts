@@ -4,7 +4,7 @@ import type { Term } from '#models/courses/course';
 import { termsApi } from '#models/courses/terms.api';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/layout/action';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -56,7 +56,7 @@ import { UnsentNotice } from '../shared/feedback/unsent-notice';
   `,
 })
 export class TermsPage {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly formats = inject(Formats);
   protected readonly today = this.formats.today();
   protected readonly api = termsApi;
@@ -80,7 +80,7 @@ export class TermsPage {
   ];
 
   private remove({ id, name }: Term): Promise<unknown> {
-    return this.feedback.write(
+    return this.writer.write(
       termsApi.remove,
       { id },
       {

@@ -8,7 +8,7 @@ import { Formats } from '../../services/formats';
 import type { Action } from '../shared/layout/action';
 import { ActionMenu } from '../shared/layout/action-menu';
 import { ClashWarning } from '../shared/timetable/clash-warning';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -64,7 +64,7 @@ import { routeForm } from '../shared/forms/route-form';
 })
 export class WeeklyClasses {
   readonly course = input.required<Course>();
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly formats = inject(Formats);
   protected readonly patterns = query(patternsApi.list, () => ({ id: this.course().id }));
   protected readonly weekdays = WEEKDAYS.map((label, index) => ({ value: String(index + 1), label }));
@@ -118,12 +118,12 @@ export class WeeklyClasses {
         label: 'Change',
         run: () => this.form.edit({ ...pattern, weekday: String(pattern.weekday), room: pattern.room ?? '' }),
       },
-      { label: 'Stop', danger: true, run: () => this.feedback.write(patternsApi.remove, { id: pattern.id }, stop) },
+      { label: 'Stop', danger: true, run: () => this.writer.write(patternsApi.remove, { id: pattern.id }, stop) },
       {
         label: 'Delete',
         danger: true,
         hidden: pattern.from > this.formats.today(),
-        run: () => this.feedback.write(patternsApi.remove, { id: pattern.id, withPast: true }, remove),
+        run: () => this.writer.write(patternsApi.remove, { id: pattern.id, withPast: true }, remove),
       },
     ];
   }

@@ -11,7 +11,7 @@ import { Formats } from '../../services/formats';
 import type { Action } from '../shared/layout/action';
 import { ClashList } from './clash-list';
 import { Empty } from '../shared/feedback/empty';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { Notice } from '../shared/feedback/notice';
 import { Page } from '../shared/layout/page';
@@ -51,7 +51,7 @@ export class ExamOfficePage {
   readonly id = input.required<string>();
 
   private readonly clock = inject(Clock);
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly navigation = inject(NavController);
   private readonly editor = viewChild.required(ExamEditor);
@@ -121,7 +121,7 @@ export class ExamOfficePage {
 
   private moveTo(status: ExamStatus, confirm: Question): Promise<unknown> {
     const done = status === 'scheduled' ? 'Exam scheduled' : 'Marking has started';
-    return this.feedback.write(examsApi.setStatus, { id: this.id(), status }, { confirm, done });
+    return this.writer.write(examsApi.setStatus, { id: this.id(), status }, { confirm, done });
   }
 
   private async remove({ id, name, papers }: ExamDetail): Promise<void> {
@@ -131,6 +131,6 @@ export class ExamOfficePage {
       danger: true,
     };
     const options = { confirm, queue: { label: `Delete ${name}` }, done: 'Exam deleted' };
-    if (await this.feedback.write(examsApi.remove, { id }, options)) await this.navigation.navigateBack('/exams');
+    if (await this.writer.write(examsApi.remove, { id }, options)) await this.navigation.navigateBack('/exams');
   }
 }

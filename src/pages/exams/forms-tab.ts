@@ -7,6 +7,7 @@ import { counted } from '#models/base/plural';
 import type { Action } from '../shared/layout/action';
 import { ActionButton } from '../shared/layout/action-button';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { LIST, type BulkAction, type Filter } from '../shared/lists/list';
@@ -27,6 +28,7 @@ export class FormsTab {
   readonly exam = input.required<ExamDetail>();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly route = examFormsApi.list;
   protected readonly stamps = FORM_STAMPS;
   protected readonly isPublished = computed(() => this.exam().status === 'published');
@@ -73,7 +75,7 @@ export class FormsTab {
   protected readonly acceptClear: Action = {
     label: 'Accept all without warnings',
     run: () =>
-      this.feedback.write(
+      this.writer.write(
         examFormsApi.acceptClear,
         { id: this.exam().id },
         {
@@ -90,7 +92,7 @@ export class FormsTab {
   protected readonly register: Action = {
     label: 'Register everyone enrolled',
     run: () =>
-      this.feedback.write(
+      this.writer.write(
         examFormsApi.registerEnrolled,
         { id: this.exam().id },
         {
@@ -109,7 +111,7 @@ export class FormsTab {
   private accept(forms: ListedForm[]): Promise<unknown> {
     const warned = forms.filter(({ warnings }) => warnings.overdueFees > 0 || warnings.lowAttendance.length > 0).length;
     const message = `${counted(warned, 'of them has', 'of them have')} a warning. The students are told, and get their hall tickets.`;
-    return this.feedback.write(
+    return this.writer.write(
       examFormsApi.decide,
       { id: this.exam().id, formIds: idsOf(forms), status: 'accepted' },
       {
@@ -128,7 +130,7 @@ export class FormsTab {
       danger: true,
     });
     if (!reason) return undefined;
-    return this.feedback.write(
+    return this.writer.write(
       examFormsApi.decide,
       { id: this.exam().id, formIds: idsOf(forms), status: 'rejected', reason },
       { done: ({ decided }) => `${counted(decided, 'form')} rejected` },

@@ -4,7 +4,7 @@ import { describeDuration, isBeingPlanned, paperLabel, type Paper } from '#model
 import { papersApi, type ExamDetail } from '#models/exams/exams.api';
 import { counted } from '#models/base/plural';
 import type { Action } from '../shared/layout/action';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -29,7 +29,7 @@ const USUAL_SITTING = { maxMarks: 100, durationMinutes: 120 };
 export class PapersTab {
   readonly exam = input.required<ExamDetail>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly api = papersApi;
   protected readonly courses = COURSES;
   protected readonly label = paperLabel;
@@ -82,7 +82,7 @@ export class PapersTab {
       paper.candidateCount > 0
         ? `It is taken off the forms of ${counted(paper.candidateCount, 'candidate')}.`
         : undefined;
-    return this.feedback.write(
+    return this.writer.write(
       papersApi.remove,
       { id: paper.id },
       {

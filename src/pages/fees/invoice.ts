@@ -10,6 +10,7 @@ import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { injectDownload } from '../shared/files/download-button';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { Figure } from '../shared/layout/figure';
 import { FormDialog } from '../shared/forms/form-dialog';
@@ -50,6 +51,7 @@ export class InvoicePage {
   readonly id = input.required<string>();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly download = injectDownload();
   private readonly draftForm = viewChild(InvoiceForm);
@@ -131,7 +133,7 @@ export class InvoicePage {
       message: `They will be told, and its lines can no longer change.${late}`,
       action: 'Issue',
     };
-    return this.feedback.write(invoicesApi.issue, { id }, { confirm, done: ({ number }) => `Issued as ${number}` });
+    return this.writer.write(invoicesApi.issue, { id }, { confirm, done: ({ number }) => `Issued as ${number}` });
   }
 
   private async cancel({ id, number }: InvoiceDetail): Promise<void> {
@@ -143,7 +145,7 @@ export class InvoicePage {
     };
     const reason = number ? await this.feedback.askReason(question) : '';
     if (reason === undefined) return;
-    await this.feedback.write(
+    await this.writer.write(
       invoicesApi.void,
       { id, reason },
       { confirm: number ? undefined : question, done: 'Invoice voided' },

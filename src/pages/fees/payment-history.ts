@@ -1,13 +1,20 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import type { InvoiceDetail } from '#models/fees/invoice';
-import { heldOf, METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/fees/payment';
+import { METHOD_LABELS, owedBackOf, type Payment, type Refund } from '#models/fees/payment';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
+import {
+  barToRefunding,
+  barToReversingPayment,
+  barToReversingRefund,
+  barToWithdrawingRefund,
+} from '#models/fees/taking-back';
 import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { ActionMenu } from '../shared/layout/action-menu';
 import { injectDownload } from '../shared/files/download-button';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { RefundForm } from './refund-form';
 import { FeeStamp } from './stamps';
@@ -82,6 +89,7 @@ export class PaymentHistory {
   readonly invoice = input.required<InvoiceDetail>();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly download = injectDownload();
   private readonly refundForm = viewChild(RefundForm);
   protected readonly isAdmin = inject(Session).role() === 'admin';
@@ -99,16 +107,16 @@ export class PaymentHistory {
   );
   protected readonly refundRows = computed(() =>
     (this.refunds.data()?.items ?? []).map((refund) => {
-      const mayReverse = this.isAdmin && refund.method !== 'card' && refund.status === 'succeeded';
+      const mayReverse = this.isAdmin && !barToReversingRefund(refund);
       const reverse: Action = { label: 'Recorded by mistake', danger: true, run: () => this.reverseRefund(refund) };
       return { refund, actions: mayReverse ? [reverse] : [] };
     }),
   );
 
   private actionsFor(payment: Payment): Action[] {
-    const mayRefund = this.isAdmin && heldOf(payment) > 0 && payment.dispute !== 'open';
-    const mayReverse = this.isAdmin && payment.method !== 'card' && payment.reversed === 0;
-    const mayWithdraw = this.isAdmin && failedRefundsOf(payment) > 0;
+    const mayRefund = this.isAdmin && !barToRefunding(payment);
+    const mayReverse = this.isAdmin && !barToReversingPayment(payment);
+    const mayWithdraw = this.isAdmin && !barToWithdrawingRefund(payment);
     return [
       { label: 'Receipt', run: () => this.download(paymentsApi.receipt, { id: payment.id }) },
       { label: 'Refund', hidden: !mayRefund, run: () => this.refundForm()?.open(payment, this.invoice().studentName) },
@@ -125,7 +133,7 @@ export class PaymentHistory {
       action: 'Reverse',
       danger: true,
     });
-    if (reason) await this.feedback.write(paymentsApi.reverse, { id, reason }, { done: 'Payment reversed' });
+    if (reason) await this.writer.write(paymentsApi.reverse, { id, reason }, { done: 'Payment reversed' });
   }
 
   private async reverseRefund({ id }: Refund): Promise<void> {
@@ -135,7 +143,7 @@ export class PaymentHistory {
       action: 'Reverse',
       danger: true,
     });
-    if (reason) await this.feedback.write(refundsApi.reverse, { id, reason }, { done: 'Refund reversed' });
+    if (reason) await this.writer.write(refundsApi.reverse, { id, reason }, { done: 'Refund reversed' });
   }
 
   private async withdrawRefund({ id }: Payment): Promise<void> {
@@ -146,6 +154,6 @@ export class PaymentHistory {
       action: 'Withdraw',
       danger: true,
     });
-    if (reason) await this.feedback.write(refundsApi.withdraw, { id, reason }, { done: 'Refund withdrawn' });
+    if (reason) await this.writer.write(refundsApi.withdraw, { id, reason }, { done: 'Refund withdrawn' });
   }
 }

@@ -4,7 +4,7 @@ import { statusApi } from '#models/operations/operations.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/layout/action';
 import { ActionButton } from '../shared/layout/action-button';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { Page } from '../shared/layout/page';
 import { State } from '../shared/feedback/state';
@@ -22,7 +22,7 @@ const LOW_SPACE_BYTES = 1024 ** 3;
   templateUrl: './status.html',
 })
 export class StatusPage {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly failedJobs = viewChild(FailedJobs);
   protected readonly status = query(statusApi.read, () => ({}));
 
@@ -37,6 +37,6 @@ export class StatusPage {
   ];
   protected readonly testMail: Action = {
     label: 'Send me a test message',
-    run: () => this.feedback.write(statusApi.testMail, {}, { done: ({ to }) => `Sent to ${to}` }),
+    run: () => this.writer.write(statusApi.testMail, {}, { done: ({ to }) => `Sent to ${to}` }),
   };
 }

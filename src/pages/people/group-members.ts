@@ -3,7 +3,7 @@ import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.ap
 import { idsOf } from '#models/base/ids';
 import { peopleApi, type Person } from '#models/people/people.api';
 import { counted } from '#models/base/plural';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { LIST, type BulkAction } from '../shared/lists/list';
 import { Picker } from '../shared/forms/picker';
@@ -60,7 +60,7 @@ export class GroupMembers {
   readonly kind = input.required<GroupKind>();
   readonly group = input.required<{ id: string; name: string }>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly route = peopleApi.list;
   protected readonly isCohort = computed(() => this.kind() === 'cohorts');
   protected readonly noun = computed(() => GROUP_NOUNS[this.kind()]);
@@ -81,7 +81,7 @@ export class GroupMembers {
   private remove(people: Person[]): Promise<unknown> {
     const { id, name } = this.group();
     const title = `Remove ${counted(people.length, 'person')} from ${name}`;
-    return this.feedback.write(
+    return this.writer.write(
       groupsApi.removeMembers,
       { kind: this.kind(), id, userIds: idsOf(people) },
       {

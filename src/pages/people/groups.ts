@@ -4,7 +4,7 @@ import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.ap
 import { LIMITS } from '#models/base/limits';
 import { query } from '../../data/query';
 import type { Action } from '../shared/layout/action';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -82,7 +82,7 @@ const WORDING = {
 export class GroupsPage {
   readonly kind = input.required<GroupKind>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly params = injectUrlParams();
   protected readonly isWide = injectWiderThan(62);
   protected readonly api = groupsApi;
@@ -119,7 +119,7 @@ export class GroupsPage {
   ];
 
   private remove({ id, name }: Group): Promise<unknown> {
-    return this.feedback.write(
+    return this.writer.write(
       groupsApi.remove,
       { kind: this.kind(), id },
       {

@@ -8,6 +8,7 @@ import { ROLE_LABELS } from '#models/access/roles';
 import type { Action } from '../shared/layout/action';
 import { groupOptions } from '../shared/forms/choices';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { optionsOf } from '../shared/forms/field-types';
 import { FormDialog } from '../shared/forms/form-dialog';
@@ -36,6 +37,7 @@ const STATUS_LABELS: Record<PersonStatus, string> = {
 })
 export class PeoplePage {
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly invitations = inject(Invitations);
   private readonly editor = viewChild.required(PersonEditor);
   private readonly list = viewChild.required(List);
@@ -129,7 +131,7 @@ export class PeoplePage {
       action: 'Deactivate',
       danger: true,
     };
-    return this.feedback.write(
+    return this.writer.write(
       peopleApi.deactivate,
       { userIds: idsOf(people) },
       { confirm, done: ({ deactivated }) => `${counted(deactivated, 'person')} deactivated` },
@@ -142,7 +144,7 @@ export class PeoplePage {
       message: 'They can sign in again, as they did before.',
       action: 'Reactivate',
     };
-    return this.feedback.write(
+    return this.writer.write(
       peopleApi.reactivate,
       { userIds: idsOf(people) },
       { confirm, done: ({ reactivated }) => `${counted(reactivated, 'person')} reactivated` },

@@ -6,6 +6,7 @@ import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { groupOptions } from '../shared/forms/choices';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { optionsOf, type Option } from '../shared/forms/field-types';
 import { FormDialog } from '../shared/forms/form-dialog';
@@ -50,6 +51,7 @@ const WAYS_IN: Option[] = [
 })
 export class PersonEditor {
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly user = inject(Session).user;
   private readonly handover = viewChild.required(Handover);
   protected readonly roles = optionsOf(ROLE_LABELS);
@@ -107,7 +109,7 @@ export class PersonEditor {
 
   private setActive({ id, name }: Person, active: boolean): Promise<unknown> {
     const message = 'They are signed out at once and cannot sign in. Their records stay, and you can reactivate them.';
-    return this.feedback.write(
+    return this.writer.write(
       peopleApi.update,
       { id, active },
       {
@@ -120,7 +122,7 @@ export class PersonEditor {
   private remove({ id, name }: Person): Promise<unknown> {
     const message =
       'This is for an account added by mistake, and cannot be undone. Someone who has records can only be deactivated.';
-    return this.feedback.write(
+    return this.writer.write(
       peopleApi.remove,
       { id },
       {

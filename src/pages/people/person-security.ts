@@ -6,7 +6,7 @@ import { twoStepApi } from '#models/accounts/two-step.api';
 import type { User } from '#models/people/user';
 import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import type { Question } from '../shared/feedback/question';
 import { State } from '../shared/feedback/state';
@@ -66,7 +66,7 @@ import { State } from '../shared/feedback/state';
 export class PersonSecurity {
   readonly person = input.required<Pick<User, 'id' | 'name'>>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly session = inject(Session);
   protected readonly security = query(securityApi.ofPerson, () => ({ id: this.person().id }));
   protected readonly isOther = computed(() => this.person().id !== this.session.user()?.id);
@@ -97,6 +97,6 @@ export class PersonSecurity {
   }
 
   private takeAway(route: Route, done: string, question: Question): void {
-    void this.feedback.write(route, { id: this.person().id }, { confirm: { ...question, danger: true }, done });
+    void this.writer.write(route, { id: this.person().id }, { confirm: { ...question, danger: true }, done });
   }
 }

@@ -3,7 +3,7 @@ import type { Reply } from '#models/base/contract';
 import type { Role } from '#models/access/roles';
 import { twoStepApi } from '#models/accounts/two-step.api';
 import { query } from '../../data/query';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { Stamp } from '../shared/feedback/stamp';
 import { State } from '../shared/feedback/state';
@@ -43,7 +43,7 @@ const GROUPS: Record<Role, string> = { student: 'Students', faculty: 'Faculty', 
   `,
 })
 export class TwoStepPolicy {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly groups = GROUPS;
   protected readonly policy = query(twoStepApi.policy, () => ({}));
 
@@ -62,6 +62,6 @@ export class TwoStepPolicy {
           message: `From now, anyone without them (${people - using} of ${people}) can do nothing else until they have set them up.`,
           action: 'Require',
         };
-    await this.feedback.write(twoStepApi.setPolicy, { roles }, { confirm, done: 'Saved' });
+    await this.writer.write(twoStepApi.setPolicy, { roles }, { confirm, done: 'Saved' });
   }
 }

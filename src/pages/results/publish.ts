@@ -6,7 +6,7 @@ import { publishingApi, type PaperFigures } from '#models/results/results.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/layout/action';
 import { Dialog } from '../shared/layout/dialog';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { optionsOf } from '../shared/forms/field-types';
 import { Figure } from '../shared/layout/figure';
 import { CountedPipe, DateTimePipe, DecimalPipe, PercentagePipe } from '../shared/layout/format-pipes';
@@ -53,7 +53,7 @@ type Candidate = ItemOf<typeof publishingApi.candidates>;
 export class PublishPage {
   readonly id = input.required<string>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly api = publishingApi;
   protected readonly readiness = query(publishingApi.readiness, () => ({ id: this.id() }));
   protected readonly previewed = signal<Candidate | undefined>(undefined);
@@ -106,7 +106,7 @@ export class PublishPage {
       message: 'Each is notified at once. This cannot be undone, and a mark can then change only by a revision.',
       action: 'Publish',
     };
-    return this.feedback.write(
+    return this.writer.write(
       examsApi.setStatus,
       { id: this.id(), status: 'published' },
       { confirm, done: 'Results published' },

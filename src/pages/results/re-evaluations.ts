@@ -4,6 +4,7 @@ import { revisionsApi, type ReEvaluation } from '#models/results/results.api';
 import type { Action } from '../shared/layout/action';
 import { ActionButton } from '../shared/layout/action-button';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { optionsOf } from '../shared/forms/field-types';
 import { RelativePipe } from '../shared/layout/format-pipes';
 import { LIST, type Filter } from '../shared/lists/list';
@@ -64,6 +65,7 @@ const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
 })
 export class ReEvaluationsPage {
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly dialog = viewChild.required(RevisionDialog);
   protected readonly api = revisionsApi;
   protected readonly labels = STATUS_LABELS;
@@ -105,6 +107,6 @@ export class ReEvaluationsPage {
         action: 'Keep the mark',
       }));
     const queue = { label: `Answer to ${studentName}, ${courseCode}` };
-    return reason && this.feedback.write(revisionsApi.uphold, { id, reason }, { done: 'Mark kept', queue });
+    return reason && this.writer.write(revisionsApi.uphold, { id, reason }, { done: 'Mark kept', queue });
   }
 }

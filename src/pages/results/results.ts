@@ -10,7 +10,7 @@ import { query } from '../../data/query';
 import type { Action } from '../shared/layout/action';
 import { Chart } from '../shared/layout/chart';
 import { Empty } from '../shared/feedback/empty';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { Notice } from '../shared/feedback/notice';
@@ -41,7 +41,7 @@ import { GpaPipe, MarkPipe, PaperLabelPipe } from './result-pipes';
   templateUrl: './results.html',
 })
 export class ResultsPage {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly outbox = inject(Outbox);
   private readonly requests = this.outbox.pending(revisionsApi.request);
   private readonly withdrawals = this.outbox.pending(revisionsApi.withdraw);
@@ -104,7 +104,7 @@ export class ResultsPage {
   }
 
   private withdraw(result: Result): Promise<unknown> {
-    return this.feedback.write(
+    return this.writer.write(
       revisionsApi.withdraw,
       { id: result.paperId },
       {

@@ -4,6 +4,7 @@ import { BACKGROUND_SERVICES } from '../../services/background';
 import { Prefetcher } from '../../services/prefetch/prefetcher';
 import { SearchDialog } from '../insights/search/search-dialog';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { injectIsDesk } from '../shared/layout/width';
 import { SideMenu } from './side-menu';
 import { SyncBanner } from './sync-banner';
@@ -38,6 +39,7 @@ export class Shell {
     for (const service of BACKGROUND_SERVICES) inject(service);
     // Not put off with other background work: without this code, a write cannot be queued.
     void inject(Feedback).preload();
+    void inject(Writer).preload();
   }
 
   protected skipTo(pages: HTMLElement): void {

@@ -7,6 +7,7 @@ import type { Action } from '../shared/layout/action';
 import { Copyable } from '../shared/layout/copyable';
 import { Dialog } from '../shared/layout/dialog';
 import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { State } from '../shared/feedback/state';
 
@@ -44,6 +45,7 @@ export class CalendarLink {
   readonly open = model(false);
   private readonly api = inject(Api);
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly status = query(calendarApi.status, () => (this.open() ? {} : undefined));
   protected readonly url = signal<string | undefined>(undefined);
 
@@ -54,7 +56,7 @@ export class CalendarLink {
   protected readonly revoke: Action = {
     label: 'Turn the link off',
     danger: true,
-    run: () => this.feedback.write(calendarApi.revoke, {}, { done: 'The link no longer works' }),
+    run: () => this.writer.write(calendarApi.revoke, {}, { done: 'The link no longer works' }),
   };
 
   constructor() {

@@ -5,7 +5,7 @@ import type { Holiday } from '#models/timetable/timetable';
 import { holidaysApi } from '#models/timetable/timetable.api';
 import { Formats } from '../../services/formats';
 import type { Action } from '../shared/layout/action';
-import { Feedback } from '../shared/feedback/feedback';
+import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { LIST } from '../shared/lists/list';
@@ -49,7 +49,7 @@ import { routeForm } from '../shared/forms/route-form';
   `,
 })
 export class HolidaysPage {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly formats = inject(Formats);
   protected readonly route = holidaysApi.list;
 
@@ -74,6 +74,6 @@ export class HolidaysPage {
       danger: true,
     };
     const options = { confirm, queue: { label: `Delete holiday ${name}` }, done: `${name} deleted` };
-    return [{ label: 'Delete', danger: true, run: () => this.feedback.write(holidaysApi.remove, { id }, options) }];
+    return [{ label: 'Delete', danger: true, run: () => this.writer.write(holidaysApi.remove, { id }, options) }];
   };
 }

@@ -7,7 +7,7 @@ import { Credentials } from '../../data/credentials';
 import { Identity, type Ending } from '../../data/identity';
 import { DeviceNetwork } from '../../providers/network';
 import { DeviceNotes } from '../../storage/device-notes';
-import { Stores } from '../../storage/key-value';
+import { Stores } from '../../storage/stores';
 
 type Wipe = (owner: string) => Promise<unknown>;
 

@@ -1,4 +1,4 @@
-import { attendanceApi, registerApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { STAFF, STUDENT } from '#models/access/roles';
 import type { Prefetch } from './step';
 
@@ -6,9 +6,9 @@ export const attendancePrefetch: Prefetch[] = [
   {
     roles: STAFF,
     async run(save) {
-      const { items } = await save(registerApi.classes, {});
+      const { items } = await save(attendanceBookApi.classes, {});
       const courseIds = new Set(items.map(({ courseId }) => courseId));
-      await Promise.all([...courseIds].map((id) => save(registerApi.book, { id })));
+      await Promise.all([...courseIds].map((id) => save(attendanceBookApi.book, { id })));
     },
   },
   {

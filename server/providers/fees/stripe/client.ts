@@ -1,7 +1,7 @@
 import type Stripe from 'stripe';
 import { Refusal } from '#models/base/refusal';
 import type { StripeSettings } from '../../../config/stripe';
-import { AFTERMATH_EVENTS, disputeFrom, eventFrom, intentFrom, refundFrom } from './shapes';
+import { REFUND_AND_DISPUTE_EVENTS, disputeFrom, eventFrom, intentFrom, refundFrom } from './shapes';
 import type { CardEvent, CardRefund, Dispute, Intent } from './shapes';
 
 /** Two tries must end well before the app gives up, at 15 seconds. */
@@ -54,7 +54,7 @@ export class StripeClient {
   }
 
   /** The refunds come oldest first, so one that failed comes before the one that took its place. */
-  aftermath(intentRef: string): Promise<{ refunds: CardRefund[]; disputes: Dispute[] }> {
+  refundsAndDisputes(intentRef: string): Promise<{ refunds: CardRefund[]; disputes: Dispute[] }> {
     const wanted = { ...PAGE, payment_intent: intentRef };
     return this.call(async (stripe) => {
       const [refunds, disputes] = await Promise.all([
@@ -65,8 +65,12 @@ export class StripeClient {
     });
   }
 
-  async aftermathEventsSince(instant: string): Promise<CardEvent[]> {
-    const wanted = { ...PAGE, types: AFTERMATH_EVENTS, created: { gte: Math.floor(Date.parse(instant) / 1000) } };
+  async refundAndDisputeEventsSince(instant: string): Promise<CardEvent[]> {
+    const wanted = {
+      ...PAGE,
+      types: REFUND_AND_DISPUTE_EVENTS,
+      created: { gte: Math.floor(Date.parse(instant) / 1000) },
+    };
     return (await this.call((stripe) => stripe.events.list(wanted).autoPagingToArray(ALL_PAGES))).map(eventFrom);
   }
 

@@ -39,7 +39,7 @@ const INTENT_EVENTS = [
   'payment_intent.processing',
   'payment_intent.canceled',
 ];
-export const AFTERMATH_EVENTS = [
+export const REFUND_AND_DISPUTE_EVENTS = [
   'charge.refunded',
   'refund.updated',
   'refund.failed',
@@ -91,7 +91,7 @@ export function disputeFrom({ amount, status }: Stripe.Dispute): Dispute {
 
 export function eventFrom({ id: ref, type, data }: Stripe.Event): CardEvent {
   if (INTENT_EVENTS.includes(type)) return { ref, intent: intentFrom(data.object as Stripe.PaymentIntent) };
-  if (!AFTERMATH_EVENTS.includes(type)) return { ref };
+  if (!REFUND_AND_DISPUTE_EVENTS.includes(type)) return { ref };
   const { payment_intent: intent } = data.object as Stripe.Charge | Stripe.Refund | Stripe.Dispute;
   return { ref, changedIntentRef: typeof intent === 'string' ? intent : intent?.id };
 }

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { laptopOutline, phonePortraitOutline } from 'ionicons/icons';
 import { securityApi, type SignedInDevice } from '#models/accounts/security.api';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Stamp } from '../../shared/feedback/stamp';
 
@@ -52,18 +52,18 @@ const AFTERWARDS = 'Saved records are wiped there when it next connects. Unsent 
 export class DevicesSection {
   readonly devices = input.required<SignedInDevice[]>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly icons = { phone: phonePortraitOutline, computer: laptopOutline };
 
   protected async end({ id, name }: SignedInDevice): Promise<void> {
     const confirm = { title: `Sign out ${name}?`, message: AFTERWARDS, action: 'Sign out', danger: true };
-    await this.feedback.write(securityApi.endDevice, { id }, { confirm, done: `${name} was signed out` });
+    await this.writer.write(securityApi.endDevice, { id }, { confirm, done: `${name} was signed out` });
   }
 
   protected async endOthers(): Promise<void> {
     const others = this.devices().length - 1;
     const title = others === 1 ? 'Sign out your other device?' : `Sign out ${others} other devices?`;
     const confirm = { title, message: AFTERWARDS, action: 'Sign out', danger: true };
-    await this.feedback.write(securityApi.endOtherDevices, {}, { confirm, done: 'Only this device is signed in' });
+    await this.writer.write(securityApi.endOtherDevices, {}, { confirm, done: 'Only this device is signed in' });
   }
 }

@@ -7,7 +7,7 @@ import { query } from '../../../data/query';
 import type { Action } from '../../shared/layout/action';
 import { AssignmentForm } from '../../shared/coursework/assignment-form';
 import { injectDownload } from '../../shared/files/download-button';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LinkedText } from '../../shared/layout/linked-text';
@@ -71,7 +71,7 @@ import { classWork, needsGrading } from './class-work';
 export class ClassAssignmentPage {
   readonly id = input.required<string>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly navigation = inject(NavController);
   private readonly download = injectDownload();
   private readonly editor = viewChild.required(AssignmentForm);
@@ -113,7 +113,7 @@ export class ClassAssignmentPage {
       danger: true,
     };
     const options = { confirm, queue: { label: `Delete ${title}` }, done: 'Assignment deleted' };
-    if (await this.feedback.write(assignmentsApi.remove, { id }, options))
+    if (await this.writer.write(assignmentsApi.remove, { id }, options))
       await this.navigation.navigateBack('/assignments');
   }
 }

@@ -7,7 +7,7 @@ import { Formats } from '../../../services/formats';
 import type { Action } from '../../shared/layout/action';
 import { ActionMenu } from '../../shared/layout/action-menu';
 import { Empty } from '../../shared/feedback/empty';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { Field } from '../../shared/forms/field';
 import { FormDialog } from '../../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
@@ -58,7 +58,7 @@ export class ClassList {
   readonly assignment = input.required<Assignment>();
   readonly rows = input.required<ShownWork[]>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly view = urlParam('tab');
   protected readonly search = signal('');
@@ -110,7 +110,7 @@ export class ClassList {
         label: 'Remove extension',
         danger: true,
         hidden: !row.extended,
-        run: () => this.feedback.write(assignmentsApi.removeExtension, input, removal),
+        run: () => this.writer.write(assignmentsApi.removeExtension, input, removal),
       },
     ];
   }

@@ -14,7 +14,7 @@ import {
 import { marksProblem, type Assignment, type StudentWork, type Submission } from '#models/coursework/assignment';
 import { submissionsApi } from '#models/coursework/assignments.api';
 import { Outbox, type SendOptions } from '../../../data/outbox';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { Field } from '../../shared/forms/field';
 import { FileView } from '../../shared/files/file-view';
 import { RouteFormView } from '../../shared/forms/form';
@@ -53,7 +53,7 @@ export class GradingDesk {
   readonly isLast = input(false);
   readonly saved = output();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly outbox = inject(Outbox);
   private readonly pending = this.outbox.pending(submissionsApi.grade);
   private readonly removals = this.outbox.pending(submissionsApi.removeGrade);
@@ -133,7 +133,7 @@ export class GradingDesk {
       action: 'Remove grade',
       danger: true,
     };
-    return this.feedback.write(
+    return this.writer.write(
       submissionsApi.removeGrade,
       { id },
       { confirm, queue: { label: `Remove the grade of ${name}` }, done: 'Grade removed' },

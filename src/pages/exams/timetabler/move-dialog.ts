@@ -3,7 +3,7 @@ import { counted } from '#models/base/plural';
 import { timetablerApi, type Preview } from '#models/exams/timetabler.api';
 import { query } from '../../../data/query';
 import { Dialog } from '../../shared/layout/dialog';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Stamp } from '../../shared/feedback/stamp';
 import { State } from '../../shared/feedback/state';
@@ -44,7 +44,7 @@ export class MoveDialog {
   readonly preview = input.required<Preview>();
   readonly paper = model<PlacedPaper>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly run = computed(() => ({ id: this.examId(), runId: this.preview().runId }));
   protected readonly options = query(timetablerApi.options, () => {
     const paper = this.paper();
@@ -66,6 +66,6 @@ export class MoveDialog {
   });
 
   protected async move({ id: paperId }: PlacedPaper, slot: number): Promise<void> {
-    if (await this.feedback.write(timetablerApi.move, { ...this.run(), paperId, slot })) this.paper.set(undefined);
+    if (await this.writer.write(timetablerApi.move, { ...this.run(), paperId, slot })) this.paper.set(undefined);
   }
 }

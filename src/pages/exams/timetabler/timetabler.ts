@@ -8,7 +8,7 @@ import { query } from '../../../data/query';
 import type { Action } from '../../shared/layout/action';
 import { ClashList } from '../clash-list';
 import { Empty } from '../../shared/feedback/empty';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Meter } from '../../shared/layout/meter';
 import { Notice } from '../../shared/feedback/notice';
@@ -43,7 +43,7 @@ const WITH_TIMETABLE: readonly Run['state'][] = ['found', 'blocked', 'applied'];
 export class TimetablerPage {
   readonly id = input.required<string>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly editor = viewChild(PlanEditor);
   protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
   protected readonly progress = query(timetablerApi.progress, () => ({ id: this.id() }));
@@ -80,7 +80,7 @@ export class TimetablerPage {
     if (run.state === 'searching') {
       const label = run.crowding ? 'Stop and keep the best' : 'Stop';
       return [
-        { label, primary: true, run: () => this.feedback.write(timetablerApi.stop, { id: this.id(), runId: run.id }) },
+        { label, primary: true, run: () => this.writer.write(timetablerApi.stop, { id: this.id(), runId: run.id }) },
       ];
     }
     const isReady = !!outcome?.moves && !outcome.faults;
@@ -104,7 +104,7 @@ export class TimetablerPage {
       this.exam.data()?.status === 'draft'
         ? 'Nobody is told until you schedule the exam.'
         : 'Their students and lecturers are told.';
-    return this.feedback.write(
+    return this.writer.write(
       timetablerApi.apply,
       { id: this.id(), runId: preview.runId, ...agreed },
       {

@@ -6,6 +6,7 @@ import { counted } from '#models/base/plural';
 import { Api } from '../../../data/api';
 import type { Action } from '../../shared/layout/action';
 import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LIST, type ItemOf } from '../../shared/lists/list';
 import { Page } from '../../shared/layout/page';
@@ -63,6 +64,7 @@ type Run = ItemOf<typeof feeRunsApi.list>;
 export class FeeRunsPage {
   private readonly api = inject(Api);
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly router = inject(Router);
   protected readonly route = feeRunsApi.list;
   protected readonly actions: Action[] = [{ label: 'New fee run', icon: add, primary: true, link: '/fee-runs/new' }];
@@ -87,6 +89,6 @@ export class FeeRunsPage {
       danger: true,
     });
     const done = ({ voided }: { voided: number }): string => `Voided ${counted(voided, 'invoice')}`;
-    if (reason) await this.feedback.write(feeRunsApi.void, { id: run.id, reason }, { done });
+    if (reason) await this.writer.write(feeRunsApi.void, { id: run.id, reason }, { done });
   }
 }

@@ -5,7 +5,7 @@ import { counted } from '#models/base/plural';
 import type { Action } from '../../shared/layout/action';
 import { ActionButton } from '../../shared/layout/action-button';
 import { Dialog } from '../../shared/layout/dialog';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Notice } from '../../shared/feedback/notice';
@@ -77,7 +77,7 @@ import { Notice } from '../../shared/feedback/notice';
 export class RunPreview {
   readonly billed = output();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly isOpen = signal(false);
   protected readonly shown = signal<{ plan: FeePlan; billing: Billing } | undefined>(undefined);
   protected readonly action = computed((): Action => {
@@ -93,7 +93,7 @@ export class RunPreview {
 
   private async run(plan: FeePlan): Promise<void> {
     const done = ({ invoices }: Billing): string => `Issued ${counted(invoices, 'invoice')}`;
-    if (!(await this.feedback.write(feeRunsApi.run, plan, { done }))) return;
+    if (!(await this.writer.write(feeRunsApi.run, plan, { done }))) return;
     this.isOpen.set(false);
     this.billed.emit();
   }

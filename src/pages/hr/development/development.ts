@@ -7,7 +7,7 @@ import { Formats } from '../../../services/formats';
 import { Session } from '../../../services/accounts/session';
 import type { Action } from '../../shared/layout/action';
 import { Attachment } from '../../shared/files/attachment';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { Field } from '../../shared/forms/field';
 import { Figure } from '../../shared/layout/figure';
 import { FileField } from '../../shared/files/file-field';
@@ -41,7 +41,7 @@ import { DevelopmentSummary } from './summary';
   templateUrl: './development.html',
 })
 export class DevelopmentPage {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly totals = query(developmentApi.years, () => ({}));
   protected readonly api = developmentApi;
@@ -87,7 +87,7 @@ export class DevelopmentPage {
 
   private remove({ id, title }: DevelopmentEntry): Promise<unknown> {
     const confirm = { title: `Delete ${title}?`, action: 'Delete', danger: true };
-    return this.feedback.write(
+    return this.writer.write(
       developmentApi.remove,
       { id },
       { confirm, done: 'Entry deleted', queue: { label: `Delete ${title}` } },

@@ -5,6 +5,7 @@ import { Outbox } from '../../../data/outbox';
 import { Formats } from '../../../services/formats';
 import type { Action } from '../../shared/layout/action';
 import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { optionsOf } from '../../shared/forms/field-types';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LIST, type Filter } from '../../shared/lists/list';
@@ -61,6 +62,7 @@ export class LeaveHistory {
   readonly create = output();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide].map((route) =>
     inject(Outbox).pending(route),
@@ -97,7 +99,7 @@ export class LeaveHistory {
 
   private cancel(request: LeaveRequest): Promise<unknown> {
     const name = this.nameOf(request);
-    return this.feedback.write(
+    return this.writer.write(
       leaveApi.cancel,
       { id: request.id },
       {
@@ -125,6 +127,6 @@ export class LeaveHistory {
     });
     if (!reason) return;
     const options = { queue: { label: `Reverse leave, ${name}` }, done: 'Approval reversed' };
-    await this.feedback.write(leaveApi.reverse, { id: request.id, reason }, options);
+    await this.writer.write(leaveApi.reverse, { id: request.id, reason }, options);
   }
 }

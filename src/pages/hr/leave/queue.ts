@@ -10,6 +10,7 @@ import { ActionButton } from '../../shared/layout/action-button';
 import { groupOptions } from '../../shared/forms/choices';
 import { Dialog } from '../../shared/layout/dialog';
 import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { optionsOf } from '../../shared/forms/field-types';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LIST, type BulkAction, type Filter } from '../../shared/lists/list';
@@ -28,6 +29,7 @@ type Verdict = 'approved' | 'rejected';
 })
 export class ApprovalQueue {
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly departments = groupOptions('departments');
   private readonly unsent = inject(Outbox).pending(leaveApi.decide);
   protected readonly api = leaveApi;
@@ -80,7 +82,7 @@ export class ApprovalQueue {
     const note = await this.noteFor(status, `the request of ${userName}`);
     if (note === undefined) return;
     const done = `Leave ${status} for ${userName}`;
-    if (await this.feedback.write(leaveApi.decide, { id, status, note }, { done, queue: { label: done } }))
+    if (await this.writer.write(leaveApi.decide, { id, status, note }, { done, queue: { label: done } }))
       this.isOpen.set(false);
   }
 
@@ -88,7 +90,7 @@ export class ApprovalQueue {
     const what = counted(requests.length, 'request');
     const note = await this.noteFor(status, what);
     if (note === undefined) return undefined;
-    return this.feedback.write(
+    return this.writer.write(
       leaveApi.decideMany,
       { ids: idsOf(requests), status, note },
       {

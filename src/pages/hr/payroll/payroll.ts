@@ -10,7 +10,7 @@ import { ActionButton } from '../../shared/layout/action-button';
 import { groupOptions } from '../../shared/forms/choices';
 import { Dialog } from '../../shared/layout/dialog';
 import { DownloadButton, injectDownload } from '../../shared/files/download-button';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { optionsOf } from '../../shared/forms/field-types';
 import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
@@ -46,7 +46,7 @@ const NAMES_SHOWN = 5;
   templateUrl: './payroll.html',
 })
 export class PayrollPage {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly download = injectDownload();
   private readonly departments = groupOptions('departments');
@@ -73,7 +73,7 @@ export class PayrollPage {
     return {
       label: `Copy from ${previous ? this.formats.day(previous.month, 'month') : 'the month before'}`,
       hidden: !missing.some(({ active }) => active),
-      run: () => this.feedback.write(payrollApi.copy, { month: this.month() }, { done }),
+      run: () => this.writer.write(payrollApi.copy, { month: this.month() }, { done }),
     };
   });
 
@@ -128,7 +128,7 @@ export class PayrollPage {
     const slips = counted(reviewed.count, 'payslip');
     const title = `Release ${slips} for ${this.formats.day(month, 'month')}?`;
     const message = `Net pay comes to ${this.formats.money(reviewed.net)}. Each person is notified, and any later change is a recorded correction.`;
-    return this.feedback.write(
+    return this.writer.write(
       payslipsApi.release,
       { month, reviewed },
       { confirm: { title, message, action: 'Release' }, done: `${slips} released` },
@@ -142,11 +142,11 @@ export class PayrollPage {
       action: 'Delete',
       danger: true,
     };
-    return this.feedback.write(payrollApi.discard, { month }, { confirm, done: 'Drafts deleted' });
+    return this.writer.write(payrollApi.discard, { month }, { confirm, done: 'Drafts deleted' });
   }
 
   private remove({ id, userName }: Payslip): Promise<unknown> {
     const confirm = { title: `Delete the draft of ${userName}?`, action: 'Delete', danger: true };
-    return this.feedback.write(payslipsApi.remove, { id }, { confirm, done: 'Draft deleted' });
+    return this.writer.write(payslipsApi.remove, { id }, { confirm, done: 'Draft deleted' });
   }
 }

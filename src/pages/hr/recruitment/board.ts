@@ -6,7 +6,7 @@ import { Outbox } from '../../../data/outbox';
 import { query } from '../../../data/query';
 import type { Action } from '../../shared/layout/action';
 import { ActionMenu } from '../../shared/layout/action-menu';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { State } from '../../shared/feedback/state';
 import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { ApplicantEditor } from './applicant-editor';
@@ -23,7 +23,7 @@ export class StageBoard {
   readonly opening = input.required<Opening>();
   readonly editor = viewChild.required(ApplicantEditor);
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly moves = inject(Outbox).pending(applicantsApi.move);
   protected readonly applicants = query(applicantsApi.list, () => ({ id: this.opening().id }));
   protected readonly api = applicantsApi;
@@ -57,7 +57,7 @@ export class StageBoard {
       message: 'They are notified at once.',
       action: 'Move',
     };
-    await this.feedback.write(
+    await this.writer.write(
       applicantsApi.move,
       { id, stage },
       { confirm: isVerdict ? confirm : undefined, done: label, queue: { label } },
@@ -71,7 +71,7 @@ export class StageBoard {
       action: 'Delete',
       danger: true,
     };
-    return this.feedback.write(
+    return this.writer.write(
       applicantsApi.remove,
       { id },
       { confirm, done: `${name} deleted`, queue: { label: `Delete ${name}` } },

@@ -9,7 +9,7 @@ import { Session } from '../../../services/accounts/session';
 import { Formats } from '../../../services/formats';
 import type { Action } from '../../shared/layout/action';
 import { Attachment } from '../../shared/files/attachment';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { Field } from '../../shared/forms/field';
 import { FileField } from '../../shared/files/file-field';
 import { FileLink } from '../../shared/files/file-link';
@@ -67,7 +67,7 @@ import { StageStamp } from './stage-stamp';
 export class OpeningPage {
   readonly id = input.required<string>();
 
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly router = inject(Router);
   private readonly editor = viewChild(OpeningForm);
@@ -116,12 +116,12 @@ export class OpeningPage {
 
   private setStatus({ id, title }: Opening, status: OpeningStatus): Promise<unknown> {
     const done = `${title} is ${status}`;
-    return this.feedback.write(openingsApi.update, { id, status }, { done, queue: { label: done } });
+    return this.writer.write(openingsApi.update, { id, status }, { done, queue: { label: done } });
   }
 
   private async remove({ id, title }: Opening): Promise<void> {
     const confirm = { title: `Delete ${title}?`, action: 'Delete', danger: true };
     const options = { confirm, done: 'Opening deleted', queue: { label: `Delete ${title}` } };
-    if (await this.feedback.write(openingsApi.remove, { id }, options)) await this.router.navigate(['/openings']);
+    if (await this.writer.write(openingsApi.remove, { id }, options)) await this.router.navigate(['/openings']);
   }
 }

@@ -5,7 +5,7 @@ import { isStaff } from '#models/access/roles';
 import { Session } from '../../../services/accounts/session';
 import type { Action } from '../../shared/layout/action';
 import { ActionButton } from '../../shared/layout/action-button';
-import { Feedback } from '../../shared/feedback/feedback';
+import { Writer } from '../../shared/feedback/writer';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LinkedText } from '../../shared/layout/linked-text';
 import { Composer } from './composer';
@@ -44,7 +44,7 @@ import { Composer } from './composer';
 export class AnnouncementView {
   readonly announcement = input.required<Announcement>();
   readonly withdrawn = output();
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly user = inject(Session).user;
   protected readonly isStaff = isStaff(this.user()?.role ?? 'student');
   protected readonly composer = viewChild(Composer);
@@ -60,7 +60,7 @@ export class AnnouncementView {
     return {
       label,
       run: () =>
-        this.feedback.write(
+        this.writer.write(
           announcementsApi.update,
           { id, pinned: !pinned },
           { queue: { label: `${label} “${title}”` } },
@@ -80,7 +80,7 @@ export class AnnouncementView {
         danger: true,
       };
       const options = { confirm, done: 'Announcement withdrawn', queue: { label: `Withdraw “${title}”` } };
-      if (await this.feedback.write(announcementsApi.withdraw, { id }, options)) this.withdrawn.emit();
+      if (await this.writer.write(announcementsApi.withdraw, { id }, options)) this.withdrawn.emit();
     },
   };
 }

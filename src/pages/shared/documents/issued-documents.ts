@@ -3,6 +3,7 @@ import { DOCUMENT_TITLES, type Standing } from '#models/documents/document';
 import { documentsApi } from '#models/documents/documents.api';
 import type { Action } from '../layout/action';
 import { Feedback } from '../feedback/feedback';
+import { Writer } from '../feedback/writer';
 import { FORMAT_PIPES } from '../layout/format-pipes';
 import { LIST, type ItemOf } from '../lists/list';
 import { Stamp } from '../feedback/stamp';
@@ -49,6 +50,7 @@ export class IssuedDocuments {
   readonly studentId = input.required<string>();
 
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   protected readonly api = documentsApi;
   protected readonly stamps = STAMPS;
   protected readonly nameOf = ({ kind, examName }: Issued): string =>
@@ -66,7 +68,7 @@ export class IssuedDocuments {
       danger: true,
     });
     if (!reason) return;
-    await this.feedback.write(
+    await this.writer.write(
       documentsApi.revoke,
       { id: document.id, reason },
       { done: 'Revoked', queue: { label: `Revoke a ${title}` } },

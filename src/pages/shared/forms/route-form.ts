@@ -1,71 +1,30 @@
-import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
+import { computed, inject, signal, type Signal } from '@angular/core';
 import type { FormGroup } from '@angular/forms';
 import { Router } from '@angular/router';
 import type { Input, Parsed, Reply, Route } from '#models/base/contract';
-import { Refusal, fieldErrors, type FieldErrors } from '#models/base/refusal';
+import { Refusal, type FieldErrors } from '#models/base/refusal';
 import type { Pending, SendOptions } from '../../../data/outbox';
 import type { Outcome } from '../../../data/outbox-sender';
 import type { Attachment } from '../files/attachment';
 import { Feedback } from '../feedback/feedback';
-import {
-  editsTo,
-  groupFor,
-  overlaid,
-  overruling,
-  type Values,
-  withBlanksSettled,
-  withOpened,
-  withoutUnedited,
-} from './form-values';
+import { Writer } from '../feedback/writer';
+import { sendAskingToReplace } from './edit-conflict';
+import { checkForm, concerns, type Checked } from './form-check';
+import { draftedEdits, isDraftFor, type FormDraft } from './form-draft';
+import type { FormOptions } from './form-options';
+import { groupFor, overlaid, type Values } from './form-values';
 import { problemText } from '../feedback/problem-text';
 import { UnsavedWork } from './unsaved-work';
-
-export interface FormOptions<R extends Route, Fields> {
-  /** Each field with its starting value. */
-  fields: Fields;
-  /** The route used after `edit(record)`. It is given the record's `id`. */
-  update?: Route;
-  /** Builds the route's input where it is more than the fields. */
-  input?: (value: Fields) => object;
-  /** Rules that the route's input does not hold, such as a repeated password. */
-  check?: (value: Fields) => FieldErrors | undefined;
-  /** For a queued route: how the outbox names and sends it. */
-  queue?: (value: Fields) => Partial<SendOptions<R>>;
-  /** For a queued route: the file that goes through the outbox with it. */
-  attachment?: Attachment;
-  /** For a queued route: the page's signals that the form reads. They are put back when a refused write is edited. */
-  about?: WritableSignal<unknown>[];
-  /** In place of sending it to the route. */
-  send?: (input: Parsed<R>) => Promise<unknown>;
-  /** The toast on success. */
-  done?: string | ((reply: Reply<R>) => string);
-  after?: (reply: Reply<R>) => unknown;
-  /** In place of `after`, when the write is waiting in the outbox. */
-  queued?: () => unknown;
-  askBeforeLeaving?: boolean;
-}
-
-/** A dialog's form as it was when its write was queued. */
-interface Draft {
-  start: Values;
-  values: Values;
-  fixed: object;
-  editingId: string | undefined;
-  about: unknown[];
-}
 
 type Loose<Fields> = { [Name in keyof Fields]?: unknown };
 
 /** What the form's views need, whatever its route. */
 export type AnyForm = Omit<RouteForm<Route, object>, 'open' | 'edit' | 'reset' | 'patch'>;
 
-function concerns(field: string, path: string): boolean {
-  return path === field || path.startsWith(`${field}.`);
-}
-
 /** A reactive form that is checked by its route's own input rules, and shows the server's refusal at the field. */
 export class RouteForm<R extends Route, Fields extends object> {
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly router = inject(Router);
   private readonly start = signal<Values>({});
   private readonly current = signal<Values>({});
@@ -137,14 +96,13 @@ export class RouteForm<R extends Route, Fields extends object> {
   }
 
   /** Whether this outbox entry came from a form like this one. */
-  made({ route: { method, path }, draft }: Pending<Route>): boolean {
-    const routes = [this.createRoute, this.options.update];
-    return draft !== undefined && routes.some((route) => route?.method === method && route.path === path);
+  made(entry: Pending<Route>): boolean {
+    return isDraftFor([this.createRoute, this.options.update], entry);
   }
 
   /** Opens it as it was when it made the entry. Saving then replaces that entry. */
   reopen({ id, draft }: Pending<Route>): void {
-    const { start, values, fixed, editingId, about } = draft as Draft;
+    const { start, values, fixed, editingId, about } = draft as FormDraft;
     this.options.about?.forEach((held, index) => held.set(about[index]));
     this.open(start as Loose<Fields>, fixed);
     this.editingId.set(editingId);
@@ -154,10 +112,7 @@ export class RouteForm<R extends Route, Fields extends object> {
 
   /** Starts from this person's own unsent edits of the record, or the server would take them for a colleague's. */
   resume(unsent: Pending<Route>[]): void {
-    const edits = unsent.flatMap(({ draft }) => {
-      const { fixed, start, values } = draft as Draft;
-      return JSON.stringify(fixed) === JSON.stringify(this.fixed) ? editsTo(start, values) : [];
-    });
+    const edits = draftedEdits(unsent, this.fixed);
     if (edits.length === 0 || this.replaces || this.dirty()) return;
     this.start.set(Object.assign({}, this.start(), ...edits));
     this.discard();
@@ -182,14 +137,12 @@ export class RouteForm<R extends Route, Fields extends object> {
     this.refused.set({});
     this.failure.set('');
     const { input, errors } = this.checked();
-    if (Object.keys(errors).length > 0) return false;
+    if (!input || Object.keys(errors).length > 0) return false;
 
     this.busy.set(true);
     try {
       const sent = this.current();
-      const delivery = this.deliver(input as Parsed<R>).catch((error: unknown) =>
-        this.offerToReplace(input as Values, error),
-      );
+      const delivery = sendAskingToReplace(this.feedback, input, (each) => this.deliver(each as Parsed<R>));
       this.saving = Promise.allSettled([delivery]);
       const outcome = await delivery;
       this.start.set(sent);
@@ -238,24 +191,16 @@ export class RouteForm<R extends Route, Fields extends object> {
 
   private async deliver(input: Parsed<R>): Promise<Outcome<Reply<R>>> {
     const { send, done } = this.options;
-    if (!send) return this.feedback.deliver(this.route() as R, input as Input<R>, { done, queue: this.queueing() });
+    if (!send) return this.writer.deliver(this.route() as R, input as Input<R>, { done, queue: this.queueing() });
     const reply = (await send(input)) as Reply<R>;
     this.feedback.announce(done, reply);
     return { state: 'sent', reply };
   }
 
-  /** A colleague has changed the same fields. Their change stands unless this person, told of it, says otherwise. */
-  private async offerToReplace(input: Values, error: unknown): Promise<Outcome<Reply<R>>> {
-    if (!(error instanceof Refusal && error.code === 'changed' && error.fields)) throw error;
-    const question = { title: 'Replace their change?', message: error.message, action: 'Replace', danger: true };
-    if (!(await this.feedback.confirm(question))) throw error;
-    return this.deliver(overruling(input, Object.keys(error.fields)) as Parsed<R>);
-  }
-
   private queueing(): Partial<SendOptions<R>> | undefined {
     const { queue, attachment, about = [] } = this.options;
     if (!this.isOpen()) return queue?.(this.value());
-    const draft: Draft = {
+    const draft: FormDraft = {
       start: this.start(),
       values: this.current(),
       fixed: this.fixed,
@@ -266,22 +211,14 @@ export class RouteForm<R extends Route, Fields extends object> {
     return { draft, attach, editLink: this.router.url, replaces: this.replaces, ...queue?.(this.value()) };
   }
 
-  private checked(): { input: unknown; errors: FieldErrors } {
-    const route = this.route();
-    const values = { ...this.fixed, ...(this.options.input?.(this.value()) ?? this.current()) };
-    const result = route.input.safeParse(
-      withBlanksSettled(route.input, values, route.method === 'PATCH' ? this.start() : undefined),
-    );
-    const errors = { ...(result.error && fieldErrors(result.error)), ...this.options.check?.(this.value()) };
+  private checked(): Checked {
+    const state = { start: this.start(), values: this.current(), fixed: this.fixed };
+    const checked = checkForm(this.route(), this.options, state);
     for (const [field, unreadable] of this.shown()) {
       const problem = unreadable();
-      if (problem) errors[field] = problem;
+      if (problem) checked.errors[field] = problem;
     }
-    if (!result.data) return { input: undefined, errors };
-    const whole = result.data as Values;
-    const sent = route.method === 'PATCH' ? withoutUnedited(route.input, whole, this.start(), this.current()) : whole;
-    const opened = (): object => this.options.input?.(this.start() as Fields) ?? this.start();
-    return { input: withOpened(route.input, sent, opened), errors };
+    return checked;
   }
 }
 

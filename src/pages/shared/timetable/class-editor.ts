@@ -6,7 +6,7 @@ import { instantOfWallClock, wallClockAt } from '#models/base/wall-clock';
 import { Formats } from '../../../services/formats';
 import type { Action } from '../layout/action';
 import { ClashWarning } from './clash-warning';
-import { Feedback } from '../feedback/feedback';
+import { Writer } from '../feedback/writer';
 import { Field } from '../forms/field';
 import { FormDialog } from '../forms/form-dialog';
 import { routeForm } from '../forms/route-form';
@@ -39,7 +39,7 @@ type EditedClass = ClassSession & { code: string };
   `,
 })
 export class ClassEditor {
-  private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly course = signal({ id: '', code: '' });
   protected readonly cancelHeading = signal('');
@@ -96,13 +96,13 @@ export class ClassEditor {
       {
         label: 'Put back on',
         hidden: !cancelled,
-        run: () => this.feedback.write(timetableApi.cancelSession, { id, cancelled: false }, putBack),
+        run: () => this.writer.write(timetableApi.cancelSession, { id, cancelled: false }, putBack),
       },
       {
         label: 'Delete',
         hidden: patternId !== null,
         danger: true,
-        run: () => this.feedback.write(timetableApi.removeSession, { id }, remove),
+        run: () => this.writer.write(timetableApi.removeSession, { id }, remove),
       },
     ];
   }

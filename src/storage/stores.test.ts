@@ -1,6 +1,6 @@
 import { TestBed } from '@angular/core/testing';
 import { expect, test, vi } from 'vitest';
-import { Stores } from './key-value';
+import { Stores } from './stores';
 
 const create = vi.hoisted(() => vi.fn());
 vi.mock('@ionic/storage', () => ({
