@@ -1,34 +1,20 @@
 import { resolve } from 'node:path';
 import { program } from 'commander';
 import { counted } from '#models/base/plural';
-import { keepHeapSmall, letHeapGrow } from './config/heap';
 import { OperatorError } from './config/operator-error';
 import { readSettings } from './config/settings';
 import { VERSION } from './config/version';
 import type { BackupContents } from './storage/backup/format';
-import type { Db } from './storage/database';
 import { storageFailure } from './storage/engines/failures';
-
-/** A campus of up to this many people should fit a small machine. A larger one gains more by spending memory. */
-const MOST_PEOPLE_ON_A_SMALL_CAMPUS = 5000;
-
-async function fitMemoryToCampus(db: Db): Promise<void> {
-  const { countRows } = await import('./data/operations/operations');
-  const { hashOneAtATime } = await import('./providers/accounts/passwords');
-  if ((await countRows(db, 'users')) > MOST_PEOPLE_ON_A_SMALL_CAMPUS) letHeapGrow();
-  else hashOneAtATime();
-}
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
-  keepHeapSmall();
   const { BUILT_WEB_APP, openServer, serveUntilStopped } = await import('./serve');
   const { setupToken } = await import('./services/accounts/setup');
   const { claimEmbeddedDatabase } = await import('./storage/engines/embedded-lock');
   const release = await claimEmbeddedDatabase(settings);
   const server = await openServer(settings, { webApp: BUILT_WEB_APP });
   server.runtime.onClose(release);
-  await fitMemoryToCampus(server.runtime.database);
   const token = await setupToken(server.runtime);
   await serveUntilStopped(server);
   console.log(`Campus Portal is running at ${settings.publicUrl}`);

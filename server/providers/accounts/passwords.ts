@@ -12,11 +12,6 @@ const CLEAR_CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 // More at once would fill the thread pool, and stall file reads for everyone.
 const hashing = pLimit(2);
 
-/** Each hash holds its whole `memoryCost` while it runs. */
-export function hashOneAtATime(): void {
-  hashing.concurrency = 1;
-}
-
 function queued<Result>(work: () => Promise<Result>): Promise<Result> {
   if (hashing.pendingCount >= MOST_WAITING) {
     throw tooManyRequests('Many people are signing in just now. Try again in a few seconds.', 5);

@@ -5,7 +5,6 @@ import pLimit from 'p-limit';
 import { tooLarge } from '#models/base/refusal';
 import type { Cell } from '#models/sheets/cells';
 import { type Grid, unusable } from '#models/sheets/sheet';
-import { withoutCompacting } from '../../config/heap';
 import { startWorker } from '../worker-threads';
 import { attribute, displaysOf, WorksheetRewriter } from './worksheet-xml';
 import type { ParsedWorksheet } from './xlsx.worker';
@@ -49,7 +48,7 @@ export async function readXlsx(bytes: Uint8Array, mostRows: number): Promise<Gri
 
   const rewriter = new WorksheetRewriter(displaysOf(parts.get('xl/styles.xml')?.toString() ?? ''), mostRows);
   for (const [path, xml] of parts) if (xml.includes('sheetData')) parts.set(path, await rewriter.rewrite(xml));
-  const worksheets = await oneAtATime(withoutCompacting<ParsedWorksheet[]>, () => parseInWorker(parts)).catch(() => {
+  const worksheets = await oneAtATime(() => parseInWorker(parts)).catch(() => {
     throw unusable('This workbook cannot be read. Open it in your spreadsheet and save it again as .xlsx or CSV.');
   });
 
