@@ -5,6 +5,9 @@ import type { Institution } from '#models/people/institution';
 import type { Role } from '#models/access/roles';
 import { termsApi } from '#models/courses/terms.api';
 import type { Topic } from '#models/messages/topics';
+import { fullStandingOf } from '#models/access/who';
+import type { Duty } from '#models/access/duties';
+import { groupsApi } from '#models/people/groups.api';
 import { readSettings } from './config/settings';
 import type { NewUser } from './data/people/users';
 import { openServer } from './serve';
@@ -55,6 +58,7 @@ async function openCampus(options: CampusOptions = {}) {
       name: `${role} ${number}`,
       email: `${role}${number}@college.example`,
       studentNo,
+      duties: fullStandingOf(role).duties,
       ...details,
     });
   };
@@ -67,6 +71,15 @@ async function openCampus(options: CampusOptions = {}) {
     admin,
     term,
     person,
+    /** An administrator who holds only these duties. */
+    clerk: (...duties: Duty[]) => person('admin', { duties }),
+    /** A new department, and a lecturer in it who is its head. */
+    async head() {
+      const department = await admin.call(groupsApi.create, { kind: 'departments', name: `Department ${++count}` });
+      const head = await person('faculty', { departmentId: department.id });
+      await admin.call(groupsApi.setHead, { id: department.id, userId: head.id });
+      return { department, head };
+    },
     visitor: stage.visitor,
     clock: stage.clock,
     db: server.runtime.database,

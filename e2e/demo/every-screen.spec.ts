@@ -1,4 +1,5 @@
 import type { Role } from '#models/access/roles';
+import { can, fullStandingOf } from '#models/access/who';
 import { expect } from '@playwright/test';
 import { appRoutes } from '../support/app-routes';
 import { type Addresses, addressesFor, publicAddresses } from '../support/demo-addresses';
@@ -90,7 +91,9 @@ for (const who of ['student', 'faculty', 'admin', 'visitor'] as const) {
       const walker = new Walker(page);
       await walker.start(view);
       const paths = appRoutes()
-        .filter(({ roles }) => (who === 'visitor' ? roles.length === 0 : roles.includes(who)))
+        .filter((route) =>
+          who === 'visitor' ? route.who.length === 0 : can({ id: '', ...fullStandingOf(who) }, route.who),
+        )
         .map(({ path }) => path);
       if (who === 'visitor') {
         const signedOut = paths.filter((path) => !AFTER_SIGN_IN.includes(path));

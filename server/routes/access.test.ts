@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { pathFields, type Route } from '#models/base/contract';
-import { ROLES } from '#models/access/roles';
+import { DUTIES } from '#models/access/duties';
 import { useCampus } from '../campus.testing';
 import type { AccessTable } from './access.testing';
 import { AREAS } from './areas';
@@ -12,9 +12,16 @@ const nameOf = (route: Route) => `${route.method} ${route.path}`;
 const routes = new Map(AREAS.flatMap((area) => area.endpoints).map(({ route }) => [nameOf(route), route]));
 const campus = useCampus();
 const callers = {};
+const ADMINS = 'none records exams fees desk hr system';
+const COLUMNS = `student faculty head ${ADMINS}`.split(' ');
+const columnsIn = (allowed: string) =>
+  allowed.replace('staff', 'faculty head admins').replace('admins', ADMINS).split(' ');
 
 beforeAll(async () => {
-  for (const role of ROLES) callers[role] = await campus.person(role);
+  for (const role of ['student', 'faculty'] as const) callers[role] = await campus.person(role);
+  callers['head'] = (await campus.head()).head;
+  callers['none'] = await campus.clerk();
+  for (const duty of DUTIES) callers[duty] = await campus.clerk(duty);
   callers['inactive'] = await campus.person('admin', { active: false });
   callers['temporary'] = await campus.person('admin', { temporaryUntil: '2199-01-01T00:00:00.000Z' });
 });
@@ -33,10 +40,10 @@ async function gateAnswer(caller, route: Route) {
 }
 
 describe.each(tables)('%s', (_, table) => {
-  test('each route admits the listed roles and nobody else', async () => {
+  test('each route admits the listed people and nobody else', async () => {
     for (const [name, allowed] of Object.entries(table.routes)) {
       const route = routes.get(name);
-      expect(route?.roles === 'public', name).toBe(allowed === 'anyone');
+      expect(route?.who === 'public', name).toBe(allowed === 'anyone');
       if (allowed === 'anyone') continue;
 
       const seen = { name, visitor: await gateAnswer(campus.visitor, route) };
@@ -46,7 +53,9 @@ describe.each(tables)('%s', (_, table) => {
         visitor: '401 unauthorized',
         inactive: '403 inactive',
         temporary: table.whileRestricted?.includes(name) ? 'admitted' : '403 must_change_password',
-        ...Object.fromEntries(ROLES.map((role) => [role, allowed.includes(role) ? 'admitted' : '403 forbidden'])),
+        ...Object.fromEntries(
+          COLUMNS.map((column) => [column, columnsIn(allowed).includes(column) ? 'admitted' : '403 forbidden']),
+        ),
       });
     }
   });
@@ -60,7 +69,7 @@ describe.each(tables)('%s', (_, table) => {
     }
     const covered = [...attempts.map(([, route]) => nameOf(route)), ...(table.unowned ?? [])];
     const owned = Object.entries(table.routes).filter(
-      ([name, allowed]) => name.includes(':') && /student|faculty/.test(allowed),
+      ([name, allowed]) => name.includes(':') && /student|faculty|staff|head/.test(allowed),
     );
     expect(owned.map(([name]) => name).filter((name) => !covered.includes(name))).toEqual([]);
   });

@@ -4,7 +4,11 @@ import type { Person } from '../services/stage/stage';
 
 /** Written by hand, never derived from the contracts, so that the test cannot approve the code's own mistake. */
 export interface AccessTable {
-  /** `'GET /courses/:id': 'student faculty admin'`, or `'anyone'` for a route without sign-in. */
+  /**
+   * `'GET /courses/:id': 'student faculty head records'`. The columns are `student`, `faculty`, `head` (faculty who head a
+   * department), `none` (an administrator without duties), and one for an administrator with each single duty. `admins`
+   * stands for the last seven, `staff` for all but students, and `anyone` for a route without sign-in.
+   */
   routes: Record<string, string>;
   /** Routes that someone who must first secure their account may still use. */
   whileRestricted?: string[];

@@ -66,12 +66,13 @@ async function mountApi(api: FastifyInstance, runtime: Runtime): Promise<void> {
   const endpoints = AREAS.flatMap((area) => area.endpoints);
   for (const endpoint of endpoints) mountEndpoint(api, runtime, gate, endpoint);
   for (const area of AREAS) await api.register(async (own) => area.mount?.(own, runtime));
-  mountEventStream(api, runtime, gate);
+  const routes = endpoints.map(({ route }) => route);
+  mountEventStream(api, runtime, gate, routes);
 
   api.get('/health', async () => ({ status: 'ok', setUp: (await findCampus(runtime.database)) !== undefined }));
   let document: string | undefined;
   api.get('/openapi.json', (_, reply) => {
-    document ??= JSON.stringify(openApiDocument(endpoints.map(({ route }) => route)));
+    document ??= JSON.stringify(openApiDocument(routes));
     return reply.type('application/json; charset=utf-8').send(document);
   });
 }

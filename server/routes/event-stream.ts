@@ -1,6 +1,8 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE, reachOf, type Standing } from '#models/access/who';
+import type { Tag } from '#models/base/tags';
+import type { Route } from '#models/base/contract';
 import type { Runtime } from '../services/engine/runtime';
 import { signInEnded } from '../services/accounts/sign-ins';
 import type { Gate } from './gate';
@@ -8,9 +10,18 @@ import type { Gate } from './gate';
 /** Keeps proxies from closing a quiet stream. */
 const HEARTBEAT_MS = 25_000;
 
-export function mountEventStream(app: FastifyInstance, runtime: Runtime, gate: Gate): void {
-  app.get('/events', { onRequest: gate({ roles: ROLES }) }, (request, reply) => {
+/** The kinds of data that this person reads beyond their own, and so hears of whoever changes them. */
+function tagsOverseenBy(person: Standing, routes: Route[]): Set<Tag> {
+  const overseen = routes.filter(
+    ({ method, who }) => method === 'GET' && who !== 'public' && (reachOf(person, who) ?? 'own') !== 'own',
+  );
+  return new Set(overseen.flatMap(({ tags }) => tags));
+}
+
+export function mountEventStream(app: FastifyInstance, runtime: Runtime, gate: Gate, routes: Route[]): void {
+  app.get('/events', { onRequest: gate({ who: EVERYONE }) }, (request, reply) => {
     if (!request.caller) throw signInEnded();
+    const { user } = request.caller.signIn;
     const stream = reply.hijack().raw;
     if (request.raw.socket.destroyed) return;
     const headers = reply.getHeaders() as OutgoingHttpHeaders;
@@ -25,7 +36,8 @@ export function mountEventStream(app: FastifyInstance, runtime: Runtime, gate: G
     const heartbeat = setInterval(write, HEARTBEAT_MS, ':');
     const expiry = setTimeout(end, request.caller.expiresInMs);
     const stopListening = runtime.live.listen({
-      user: request.caller.signIn.user,
+      user,
+      oversees: user.role === 'student' ? new Set() : tagsOverseenBy(user, routes),
       send: (tags) => write(`data: ${JSON.stringify({ tags })}`),
       end,
     });

@@ -1,13 +1,14 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Restriction, Route } from '#models/base/contract';
-import { Refusal, tooManyRequests } from '#models/base/refusal';
+import { Refusal, tooManyRequests, forbidden } from '#models/base/refusal';
+import { reachOf, type Reach } from '#models/access/who';
 import type { SignIn } from '../data/accounts/sign-ins';
 import type { Runtime } from '../services/engine/runtime';
 import { authenticate } from '../services/accounts/sign-ins';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: { signIn: SignIn; expiresInMs: number } | null;
+    caller: { signIn: SignIn; expiresInMs: number; reach: Reach } | null;
   }
 }
 
@@ -16,9 +17,9 @@ const DEMANDS: Record<Restriction, [code: string, message: string]> = {
   'two-step': ['must_set_up_two_step', 'Set up two-step codes to continue.'],
 };
 
-export type Gate = (route: Pick<Route, 'roles' | 'whileRestricted'>) => (request: FastifyRequest) => Promise<void>;
+export type Gate = (route: Pick<Route, 'who' | 'whileRestricted'>) => (request: FastifyRequest) => Promise<void>;
 
-/** Gives each route its check of sign-in, rate and role. It runs before the body is read. */
+/** Gives each route its check of sign-in, rate and access. It runs before the body is read. */
 export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
   app.decorateRequest('caller', null);
   const countRequest = app.createRateLimit({
@@ -27,16 +28,21 @@ export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
     keyGenerator: (request) => request.caller?.signIn.user.id ?? '',
   });
 
-  return ({ roles, whileRestricted }) =>
+  return ({ who, whileRestricted }) =>
     async (request) => {
-      if (roles === 'public') return;
-      request.caller = await authenticate(runtime, request.headers.authorization?.replace(/^bearer /i, '') ?? '');
-      const { user, mustChangePassword, mustSetUpTwoStep } = request.caller.signIn;
+      if (who === 'public') return;
+      const { signIn, expiresInMs } = await authenticate(
+        runtime,
+        request.headers.authorization?.replace(/^bearer /i, '') ?? '',
+      );
+      const { user, mustChangePassword, mustSetUpTwoStep } = signIn;
+      const reach = reachOf(user, who);
+      request.caller = { signIn, expiresInMs, reach: reach ?? 'own' };
       const rate = await countRequest(request);
       if (!rate.isAllowed && rate.isExceeded)
         throw tooManyRequests('Too many requests. Wait a moment.', rate.ttlInSeconds);
       const restriction = mustChangePassword ? 'password' : mustSetUpTwoStep ? 'two-step' : undefined;
       if (restriction && restriction !== whileRestricted) throw new Refusal(403, ...DEMANDS[restriction]);
-      if (!roles.includes(user.role)) throw new Refusal(403, 'forbidden', 'Your role cannot do this.');
+      if (!reach) throw forbidden();
     };
 }

@@ -60,7 +60,7 @@ async function contextFor(
   const http = new HttpExchange(request, reply, runtime.settings.publicUrl.startsWith('https:'));
   if (!request.caller) return { ...(await systemContext(runtime)), tags, http };
   const { id: signInId, user, institution } = request.caller.signIn;
-  return Object.assign(contextAt(runtime, institution), { user, signInId, tags, http });
+  return Object.assign(contextAt(runtime, institution), { user, reach: request.caller.reach, signInId, tags, http });
 }
 
 function idempotencyOf(

@@ -44,9 +44,9 @@ function operation(route: Route): object {
 
   return {
     summary: route.summary,
-    description: route.roles === 'public' ? 'No sign-in needed.' : `Roles: ${route.roles.join(', ')}.`,
+    description: route.who === 'public' ? 'No sign-in needed.' : `For: ${route.who.join(', ')}.`,
     tags: [route.path.split('/')[1]],
-    security: route.roles === 'public' ? [] : [{ bearer: [] }],
+    security: route.who === 'public' ? [] : [{ bearer: [] }],
     parameters: fields
       .filter(([name]) => isParameter(name))
       .map(([name, schema]) => ({

@@ -13,6 +13,15 @@ import { createMessagesTables } from './migrations/011-messages';
 import { createSecurityTables } from './migrations/012-security';
 import { createImportsTables } from './migrations/013-imports';
 import { widenFeeRuns } from './migrations/014-wider-fee-runs';
+import { addDuties } from './migrations/015-duties';
+import { addSafeguards } from './migrations/016-safeguards';
+import { addCourseResults } from './migrations/017-course-results';
+import { addStudentAccounts } from './migrations/018-student-accounts';
+import { addTeaching } from './migrations/019-teaching';
+import { addQuizzes } from './migrations/020-quizzes';
+import { addStudentRecords } from './migrations/021-student-records';
+import { addRooms } from './migrations/022-rooms';
+import { addOperations } from './migrations/023-operations';
 
 /** In order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -30,4 +39,13 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   '012-security': createSecurityTables,
   '013-imports': createImportsTables,
   '014-wider-fee-runs': widenFeeRuns,
+  '015-duties': addDuties,
+  '016-safeguards': addSafeguards,
+  '017-course-results': addCourseResults,
+  '018-student-accounts': addStudentAccounts,
+  '019-teaching': addTeaching,
+  '020-quizzes': addQuizzes,
+  '021-student-records': addStudentRecords,
+  '022-rooms': addRooms,
+  '023-operations': addOperations,
 };

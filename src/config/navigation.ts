@@ -41,13 +41,13 @@ import {
   trendingUpOutline,
   walletOutline,
 } from 'ionicons/icons';
-import { ADMIN, ROLES, STAFF, STUDENT, type Role } from '#models/access/roles';
+import { ACCOUNT_KEEPERS, EVERYONE, can, type Standing, type Who } from '#models/access/who';
 
 export interface Screen {
   label: string;
   path: string;
   icon: string;
-  roles: readonly Role[];
+  who: Who;
   /** Other addresses under which this screen stays marked as the current one. */
   also?: string[];
 }
@@ -63,106 +63,123 @@ const SECTIONS: Section[] = [
   {
     heading: 'Home',
     tabIcon: homeOutline,
-    screens: [{ label: 'Home', path: '/home', icon: homeOutline, roles: ROLES }],
+    screens: [{ label: 'Home', path: '/home', icon: homeOutline, who: EVERYONE }],
   },
   {
     heading: 'Academics',
     tabIcon: bookOutline,
     screens: [
-      { label: 'Courses', path: '/courses', icon: bookOutline, roles: ROLES, also: ['/materials'] },
-      { label: 'Timetable', path: '/timetable', icon: calendarOutline, roles: ROLES },
+      {
+        label: 'Courses',
+        path: '/courses',
+        icon: bookOutline,
+        who: ['student', 'teacher', 'records'],
+        also: ['/materials'],
+      },
+      {
+        label: 'Timetable',
+        path: '/timetable',
+        icon: calendarOutline,
+        who: ['student', 'teacher', 'records', 'exams'],
+      },
       {
         label: 'Attendance',
         path: '/attendance',
         icon: checkmarkDoneOutline,
-        roles: ROLES,
+        who: ['teacher', 'head', 'records'],
         also: ['/sessions', '/check-in'],
       },
-      { label: 'Assignments', path: '/assignments', icon: createOutline, roles: ROLES, also: ['/submissions'] },
-      { label: 'Early warning', path: '/early-warning', icon: pulseOutline, roles: STAFF },
-      { label: 'Terms', path: '/terms', icon: calendarNumberOutline, roles: ADMIN },
+      {
+        label: 'Assignments',
+        path: '/assignments',
+        icon: createOutline,
+        who: ['student', 'teacher', 'records'],
+        also: ['/submissions'],
+      },
+      { label: 'Early warning', path: '/early-warning', icon: pulseOutline, who: ['teacher', 'head', 'records'] },
+      { label: 'Terms', path: '/terms', icon: calendarNumberOutline, who: ['records'] },
     ],
   },
   {
     heading: 'Exams',
     tabIcon: schoolOutline,
     screens: [
-      { label: 'Schedule', path: '/exams', icon: timeOutline, roles: ROLES },
-      { label: 'Marks', path: '/marks', icon: gridOutline, roles: STAFF, also: ['/papers', '/results'] },
-      { label: 'Results', path: '/results', icon: ribbonOutline, roles: STUDENT },
-      { label: 'Academic record', path: '/transcript', icon: documentTextOutline, roles: STUDENT },
-      { label: 'Re-evaluations', path: '/re-evaluations', icon: repeatOutline, roles: ADMIN },
-      { label: 'Records', path: '/records', icon: folderOpenOutline, roles: ADMIN },
+      { label: 'Schedule', path: '/exams', icon: timeOutline, who: ['student', 'teacher', 'exams'] },
+      { label: 'Marks', path: '/marks', icon: gridOutline, who: ['teacher', 'exams'], also: ['/papers', '/results'] },
+      { label: 'Results', path: '/results', icon: ribbonOutline, who: ['student'] },
+      { label: 'Academic record', path: '/transcript', icon: documentTextOutline, who: ['student'] },
+      { label: 'Re-evaluations', path: '/re-evaluations', icon: repeatOutline, who: ['exams'] },
+      { label: 'Records', path: '/records', icon: folderOpenOutline, who: ['exams'] },
     ],
   },
   {
     heading: 'Fees',
     tabIcon: walletOutline,
     screens: [
-      { label: 'Invoices', path: '/fees', icon: receiptOutline, roles: ['student', 'admin'], also: ['/invoices'] },
-      { label: 'Fee runs', path: '/fee-runs', icon: layersOutline, roles: ADMIN },
-      { label: 'Cash desk', path: '/cashier', icon: cashOutline, roles: ADMIN },
-      { label: 'Refunds', path: '/refunds', icon: returnDownBackOutline, roles: ADMIN },
+      { label: 'Invoices', path: '/fees', icon: receiptOutline, who: ['student', 'fees'], also: ['/invoices'] },
+      { label: 'Fee runs', path: '/fee-runs', icon: layersOutline, who: ['fees'] },
+      { label: 'Cash desk', path: '/cashier', icon: cashOutline, who: ['desk'] },
+      { label: 'Refunds', path: '/refunds', icon: returnDownBackOutline, who: ['fees'] },
     ],
   },
   {
     heading: 'HR',
     tabIcon: briefcaseOutline,
     screens: [
-      { label: 'Leave', path: '/leave', icon: sunnyOutline, roles: STAFF },
-      { label: 'Approvals', path: '/leave/approvals', icon: checkboxOutline, roles: ADMIN },
-      { label: 'Payslips', path: '/payslips', icon: documentOutline, roles: STAFF },
-      { label: 'Payroll', path: '/payroll', icon: calculatorOutline, roles: ADMIN },
-      { label: 'Openings', path: '/openings', icon: briefcaseOutline, roles: STAFF },
-      { label: 'Development', path: '/development', icon: trendingUpOutline, roles: STAFF },
+      { label: 'Leave', path: '/leave', icon: sunnyOutline, who: ['staff'] },
+      { label: 'Approvals', path: '/leave/approvals', icon: checkboxOutline, who: ['head', 'hr'] },
+      { label: 'Payslips', path: '/payslips', icon: documentOutline, who: ['staff'] },
+      { label: 'Payroll', path: '/payroll', icon: calculatorOutline, who: ['hr'] },
+      { label: 'Openings', path: '/openings', icon: briefcaseOutline, who: ['staff'] },
+      { label: 'Development', path: '/development', icon: trendingUpOutline, who: ['staff'] },
     ],
   },
   {
     heading: 'Updates',
     screens: [
-      { label: 'Announcements', path: '/announcements', icon: megaphoneOutline, roles: ROLES },
-      { label: 'Notifications', path: '/notifications', icon: notificationsOutline, roles: ROLES },
+      { label: 'Announcements', path: '/announcements', icon: megaphoneOutline, who: EVERYONE },
+      { label: 'Notifications', path: '/notifications', icon: notificationsOutline, who: EVERYONE },
     ],
   },
   {
     heading: 'Directory',
     screens: [
-      { label: 'People', path: '/people', icon: peopleOutline, roles: ADMIN },
-      { label: 'Cohorts', path: '/cohorts', icon: albumsOutline, roles: ADMIN },
-      { label: 'Departments', path: '/departments', icon: gitNetworkOutline, roles: ADMIN },
-      { label: 'Import', path: '/import', icon: cloudUploadOutline, roles: ADMIN },
+      { label: 'People', path: '/people', icon: peopleOutline, who: ['office'] },
+      { label: 'Cohorts', path: '/cohorts', icon: albumsOutline, who: ['records'] },
+      { label: 'Departments', path: '/departments', icon: gitNetworkOutline, who: ACCOUNT_KEEPERS },
+      { label: 'Import', path: '/import', icon: cloudUploadOutline, who: ['records', 'hr'] },
     ],
   },
   {
     heading: 'Reports',
     screens: [
-      { label: 'Attendance report', path: '/reports/attendance', icon: barChartOutline, roles: ADMIN },
-      { label: 'Results report', path: '/reports/results', icon: statsChartOutline, roles: ADMIN },
-      { label: 'Fee collection', path: '/reports/fees', icon: analyticsOutline, roles: ADMIN },
+      { label: 'Attendance report', path: '/reports/attendance', icon: barChartOutline, who: ['head', 'records'] },
+      { label: 'Results report', path: '/reports/results', icon: statsChartOutline, who: ['head', 'exams'] },
+      { label: 'Fee collection', path: '/reports/fees', icon: analyticsOutline, who: ['fees'] },
     ],
   },
   {
     heading: 'Campus',
     screens: [
-      { label: 'Institution', path: '/institution', icon: businessOutline, roles: ADMIN },
-      { label: 'Audit log', path: '/audit', icon: readerOutline, roles: ADMIN },
-      { label: 'Status', path: '/status', icon: serverOutline, roles: ADMIN },
+      { label: 'Institution', path: '/institution', icon: businessOutline, who: ['system'] },
+      { label: 'Audit log', path: '/audit', icon: readerOutline, who: ['records', 'exams', 'fees', 'hr', 'system'] },
+      { label: 'Status', path: '/status', icon: serverOutline, who: ['system'] },
     ],
   },
   {
     heading: 'Account',
     screens: [
-      { label: 'Settings', path: '/settings', icon: settingsOutline, roles: ROLES },
-      { label: 'Security', path: '/security', icon: lockClosedOutline, roles: ROLES },
-      { label: 'Unsent work', path: '/outbox', icon: paperPlaneOutline, roles: ROLES },
+      { label: 'Settings', path: '/settings', icon: settingsOutline, who: EVERYONE },
+      { label: 'Security', path: '/security', icon: lockClosedOutline, who: EVERYONE },
+      { label: 'Unsent work', path: '/outbox', icon: paperPlaneOutline, who: EVERYONE },
     ],
   },
 ];
 
-export function sectionsFor(role: Role): Section[] {
+export function sectionsFor(person: Standing | null): Section[] {
   return SECTIONS.map((section) => ({
     ...section,
-    screens: section.screens.filter(({ roles }) => roles.includes(role)),
+    screens: section.screens.filter(({ who }) => can(person, who)),
   })).filter(({ screens }) => screens.length > 0);
 }
 
@@ -175,27 +192,33 @@ export function screenAt(sections: Section[], path: string): Screen | undefined 
 }
 
 /** The tab that lists this screen among others. */
-export function tabAround(role: Role | null | undefined, path: string): Section | undefined {
-  return (role ? sectionsFor(role) : []).find(
+export function tabAround(person: Standing | null, path: string): Section | undefined {
+  return sectionsFor(person).find(
     ({ tabIcon, screens }) => tabIcon && screens.length > 1 && screens.some((screen) => screen.path === path),
   );
 }
 
-export function isUnderMore(role: Role | null | undefined, path: string): boolean {
-  return (role ? sectionsFor(role) : []).some(
-    ({ tabIcon, screens }) => !tabIcon && screens.some((screen) => screen.path === path),
-  );
+export function isUnderMore(person: Standing | null, path: string): boolean {
+  return sectionsFor(person).some(({ tabIcon, screens }) => !tabIcon && screens.some((screen) => screen.path === path));
 }
 
-const SHORTCUTS: Record<Role, string[]> = {
-  student: ['/timetable', '/check-in', '/results', '/assignments'],
-  faculty: ['/timetable', '/attendance', '/marks', '/leave'],
-  admin: ['/people', '/cashier', '/timetable', '/import'],
-};
-const CHECK_IN: Screen = { label: 'Check in', path: '/check-in', icon: qrCodeOutline, roles: STUDENT };
+/** The first that fits a person gives their shortcuts, and the later ones make up the number. */
+const SHORTCUTS: [Who, string[]][] = [
+  [['student'], ['/timetable', '/check-in', '/results', '/assignments']],
+  [['records'], ['/people', '/cashier', '/timetable', '/import', '/courses']],
+  [['exams'], ['/exams', '/marks', '/records', '/re-evaluations']],
+  [['desk'], ['/cashier', '/fees', '/fee-runs', '/reports/fees']],
+  [['hr'], ['/leave/approvals', '/payroll', '/openings', '/people']],
+  [['system'], ['/people', '/audit', '/status', '/institution']],
+  [['teacher'], ['/timetable', '/attendance', '/marks', '/leave']],
+  [['staff'], ['/people', '/leave', '/payslips', '/announcements']],
+];
+const MOST_SHORTCUTS = 4;
+const CHECK_IN: Screen = { label: 'Check in', path: '/check-in', icon: qrCodeOutline, who: ['student'] };
 
 /** The everyday screens that Home links to. */
-export function shortcutsFor(role: Role): Screen[] {
-  const screens = [...sectionsFor(role).flatMap((section) => section.screens), CHECK_IN];
-  return SHORTCUTS[role].flatMap((path) => screens.filter((screen) => screen.path === path));
+export function shortcutsFor(person: Standing | null): Screen[] {
+  const screens = [...sectionsFor(person).flatMap((section) => section.screens), CHECK_IN];
+  const paths = new Set(SHORTCUTS.flatMap(([who, paths]) => (can(person, who) ? paths : [])));
+  return [...paths].flatMap((path) => screens.filter((screen) => screen.path === path)).slice(0, MOST_SHORTCUTS);
 }

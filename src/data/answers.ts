@@ -18,7 +18,7 @@ export function readOf(route: Route, input: object): Read {
   const key = requestFor(route, route.input.safeParse(input).data ?? input).url;
   // Each keystroke of a search is a read, and would crowd out what is needed offline.
   const keep = route.offline !== 'cache' ? 'nowhere' : /[?&]q=/.test(key) ? 'memory' : 'device';
-  return { key, url: requestFor(route, input).url, isPublic: route.roles === 'public', keep };
+  return { key, url: requestFor(route, input).url, isPublic: route.who === 'public', keep };
 }
 
 export function withdrawsAccess(error: unknown): boolean {
@@ -45,7 +45,7 @@ export class Answers {
 
   constructor() {
     this.identity.ended.subscribe(() => this.memory.clear());
-    this.identity.roleChanged.subscribe((owner) => void this.startAfresh(owner));
+    this.identity.accessChanged.subscribe((owner) => void this.startAfresh(owner));
   }
 
   /** What was saved under the old role may be more than the new one is allowed to see. */

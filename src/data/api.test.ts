@@ -12,7 +12,7 @@ const pay = {
   method: 'POST',
   path: '/pay',
   summary: '',
-  roles: ['admin'],
+  who: ['office'],
   offline: 'online',
   tags: ['fees'],
   input: z.looseObject({}),

@@ -36,7 +36,7 @@ export class Api {
 
   private async perform(route: Route, request: Request, content: string): Promise<HttpResponse<unknown>> {
     let response: HttpResponse<unknown>;
-    if (route.roles === 'public') response = await this.transport.exchange(request);
+    if (route.who === 'public') response = await this.transport.exchange(request);
     else if (route.method === 'GET') response = await this.credentials.exchangeAs(this.identity.owner(), request);
     else response = await this.writeOnce(request, content);
     if (route.method !== 'GET' && route.tags.length > 0) this.changes.announce({ tags: route.tags, own: true });

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { defer } from 'rxjs';
 import { vi } from 'vitest';
 import type { SignedIn } from '#models/accounts/auth.api';
+import { fullStandingOf } from '#models/access/who';
 import { DeviceNetwork } from '../providers/network';
 import { Tabs } from '../providers/tabs';
 import { Stores } from '../storage/stores';
@@ -31,7 +32,7 @@ function signedIn(userId: string) {
     mustChangePassword: false,
     campusId: 'campus',
     institution: { name: 'Harbour College', timeZone: 'UTC', currency: 'USD', accent: 'forest' },
-    user: { id: userId, email: `user${userId}@college.test`, name: `User ${userId}`, role: 'faculty' },
+    user: { id: userId, email: `user${userId}@college.test`, name: `User ${userId}`, ...fullStandingOf('faculty') },
   } as SignedIn;
 }
 

@@ -9,7 +9,7 @@ import { Outbox } from './outbox';
 import { OutboxSender } from './outbox-sender';
 import { query } from './query';
 
-const route = { summary: '', roles: ['faculty'], tags: ['attendance'], reply: z.any() } as const;
+const route = { summary: '', who: ['teacher'], tags: ['attendance'], reply: z.any() } as const;
 const write = {
   ...route,
   method: 'PUT',

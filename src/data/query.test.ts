@@ -16,7 +16,7 @@ const route = {
   method: 'GET',
   path: '/notes/:id',
   summary: '',
-  roles: ['faculty'],
+  who: ['teacher'],
   offline: 'cache',
   tags: ['courses'],
   input: z.object({ id: z.string(), ...paging }),

@@ -54,7 +54,7 @@ export function query<R extends Route>(route: R, input: () => Input<R> | undefin
   const target = computed<Target | undefined>(
     () => {
       const owner = identity.owner();
-      const value = owner || route.roles === 'public' ? input() : undefined;
+      const value = owner || route.who === 'public' ? input() : undefined;
       return value && { owner, read: readOf(route, value) };
     },
     { equal: (a, b) => a?.owner === b?.owner && a?.read.key === b?.read.key },

@@ -29,7 +29,7 @@ export class Root {
     let before: string | null = null;
     effect(() => {
       const owner = this.session.restricted() ? 'restricted' : identity.owner();
-      const now = owner && `${owner} ${this.session.role()}`;
+      const now = owner && `${owner} ${this.session.access()}`;
       const was = before;
       before = now;
       if (was && was !== now) untracked(() => this.leave(was.startsWith('restricted')));

@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import { announcementsRoutes } from './messages/announcements/routes';
 import { assignmentsRoutes } from './coursework/assignments/routes';
 import { attendanceRoutes } from './attendance/routes';
@@ -63,8 +63,8 @@ export const signedInRoutes: Routes = [
       ...securityRoutes,
       ...settingsRoutes,
       ...outboxRoutes,
-      screen('more', 'More', ROLES, () => MorePage),
-      screen('**', 'Page not found', ROLES, () => NotFoundPage),
+      screen('more', 'More', EVERYONE, () => MorePage),
+      screen('**', 'Page not found', EVERYONE, () => NotFoundPage),
     ],
   },
 ];

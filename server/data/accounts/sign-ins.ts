@@ -1,10 +1,12 @@
 import type { Insertable } from 'kysely';
-import type { User } from '#models/people/user';
+import type { SignedInUser } from '#models/people/user';
+import { isAdministrator } from '#models/access/who';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import type { Campus } from '../people/institution';
 import { USER_COLUMNS } from '../people/users';
+import { readDuties, teachesACourse } from '../people/duties';
 
 export interface SignIn extends Campus {
   id: string;
@@ -13,7 +15,7 @@ export interface SignIn extends Campus {
   refreshedAt: string;
   mustChangePassword: boolean;
   mustSetUpTwoStep: boolean;
-  user: User;
+  user: SignedInUser;
 }
 
 const selectSignIn = prepared((db, { proofHash }: { proofHash: string }) =>
@@ -22,19 +24,22 @@ const selectSignIn = prepared((db, { proofHash }: { proofHash: string }) =>
     .innerJoin('users', 'users.id', 'signIns.userId')
     .leftJoin('twoStepRoles', 'twoStepRoles.requiredRole', 'users.role')
     .leftJoin('twoSteps', 'twoSteps.userId', 'users.id')
+    .leftJoin('departmentHeads', 'departmentHeads.userId', 'users.id')
     .crossJoin('institution')
     .select(USER_COLUMNS)
     .select(['signIns.id as signInId', 'generation', 'signIns.createdAt as startedAt', 'refreshedAt', 'temporaryUntil'])
     .select(['campusId', 'institution.name as institutionName', 'timeZone', 'currency', 'accent'])
-    .select(['requiredRole', 'twoSteps.since as twoStepSince'])
+    .select(['requiredRole', 'twoSteps.since as twoStepSince', 'duties', 'departmentHeads.userId as headId'])
     .where('proofHash', '=', proofHash),
 );
 
-/** Read afresh for every request, so that a sign-out, a deactivation or a change of role counts at once. */
+/** Read afresh for every request, so that a sign-out, a deactivation or a change of duties counts at once. */
 export async function findSignIn(db: Db, proofHash: string): Promise<SignIn | undefined> {
   const [row] = await selectSignIn(db, { proofHash });
   if (!row) return undefined;
   const { id, email, name, role, departmentId, studentNo, active, createdAt } = row;
+  const teaches = isAdministrator(role) ? await teachesACourse(db, id) : role === 'faculty';
+  const [duties, isHead] = [readDuties(row.duties), row.headId !== null];
   return {
     id: row.signInId,
     generation: row.generation,
@@ -42,7 +47,7 @@ export async function findSignIn(db: Db, proofHash: string): Promise<SignIn | un
     refreshedAt: row.refreshedAt,
     mustChangePassword: row.temporaryUntil !== null,
     mustSetUpTwoStep: row.requiredRole !== null && row.twoStepSince === null,
-    user: { id, email, name, role, departmentId, studentNo, active, createdAt },
+    user: { id, email, name, role, departmentId, studentNo, active, createdAt, duties, teaches, isHead },
     campusId: row.campusId,
     institution: { name: row.institutionName, timeZone: row.timeZone, currency: row.currency, accent: row.accent },
   };

@@ -26,9 +26,9 @@ const selectClasses = prepared((db, { ids, userId }: { ids: string[]; userId: st
 );
 
 /** Those of the classes that the viewer teaches or administers. */
-export async function findTaughtClasses({ db, user }: Viewer, ids: string[]): Promise<ClassRow[]> {
+export async function findTaughtClasses({ db, user, reach }: Viewer, ids: string[]): Promise<ClassRow[]> {
   const classes = await selectClasses(db, { ids, userId: user.id });
-  return classes.filter(({ teacherId }) => teacherId !== null || user.role === 'admin');
+  return classes.filter(({ teacherId }) => teacherId !== null || reach === 'campus');
 }
 
 /** Call it before reading marks in order to change them. Courses are locked in order, so batches cannot deadlock. */

@@ -49,7 +49,6 @@ const selectScheduled = preparedForViewer(
  * until they send one, the ordinary papers of their courses. Administrators have none.
  */
 export async function papersBetween(viewer: Viewer, from: string, until: string): Promise<ScheduledPaper[]> {
-  if (viewer.user.role === 'admin') return [];
   return (await selectScheduled(viewer, { from, until, limit: LIMITS.batchRows })).map(asPaper);
 }
 
@@ -64,7 +63,7 @@ export const papersAndForms = prepared((db, { userId, today }: { userId: string;
     .clearSelect()
     .clearOrderBy()
     .select(['papers.id', 'papers.examId', 'papers.courseId', 'retake', 'examForms.status as formStatus', 'formId'])
-    .where(concerns({ user: { id: userId, role: 'student' }, today })),
+    .where(concerns({ user: { id: userId, role: 'student' }, reach: 'own', today })),
 );
 
 /** The papers of other exams that start between two instants, both included. */

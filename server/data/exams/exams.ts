@@ -29,9 +29,9 @@ function among(viewer: Viewer, paperIds?: string[]): Expression<SqlBool> {
   return paperIds ? expressionBuilder<Tables, 'papers'>()('papers.id', 'in', paperIds) : concerns(viewer);
 }
 
-/** Administrators see every exam. Others see one that has left draft and has a paper in a course of theirs. */
+/** The exam office sees every exam. Others see one that has left draft and has a paper in a course of theirs. */
 function visibleTo(viewer: Viewer, paperIds?: string[]): Expression<SqlBool> {
-  if (viewer.user.role === 'admin') return EVERY_ROW;
+  if (viewer.reach === 'campus') return EVERY_ROW;
   return sql<SqlBool>`(exams.status <> 'draft' and exams.id in (select "examId" from papers where ${among(viewer, paperIds)}))`;
 }
 

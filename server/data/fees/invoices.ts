@@ -49,10 +49,10 @@ function withStatus(query: Invoices, status: Filters['status'], today: string): 
   return status ? query.where('state', '=', status === 'unpaid' ? 'issued' : status) : query;
 }
 
-function filtered({ db, user, today }: Viewer, filters: Filters): Invoices {
+function filtered({ db, user, reach, today }: Viewer, filters: Filters): Invoices {
   const { q, status, runId, cohortId, figure, from, to, age } = filters;
   let query = withStatus(invoices(db), status, today).where(matches(q, 'users.search', 'invoices.search'));
-  if (user.role !== 'admin') query = query.where('issuedOn', 'is not', null);
+  if (reach !== 'campus') query = query.where('issuedOn', 'is not', null);
   if (runId) query = query.where('runId', '=', runId);
   if (cohortId) query = query.where(inCohort(cohortId));
   if (figure ?? from ?? to) query = query.where(behindFigure(figure ?? 'billed', filters));
@@ -62,7 +62,7 @@ function filtered({ db, user, today }: Viewer, filters: Filters): Invoices {
     if (least !== undefined) query = query.where('dueDate', '<=', addDays(today, -least));
     if (most !== undefined) query = query.where('dueDate', '>=', addDays(today, -most));
   }
-  const studentId = user.role === 'admin' ? filters.studentId : user.id;
+  const studentId = reach === 'campus' ? filters.studentId : user.id;
   if (studentId) return ofStudent(query, studentId);
   // The oldest debts first, in the order of their index, so that a page needs no sort.
   const isUnpaid = status === 'unpaid' || status === 'issued' || status === 'overdue';
@@ -93,11 +93,11 @@ const selectInvoice = prepared((db, { id }: { id: string }) => invoices(db).wher
 
 /** Without a user, the server is acting by itself and reaches every invoice. */
 export async function findInvoice(
-  { db, user, today }: Omit<Viewer, 'user'> & { user: Viewer['user'] | null },
+  { db, user, reach, today }: Omit<Viewer, 'user'> & { user: Viewer['user'] | null },
   id: string,
 ): Promise<Invoice | undefined> {
   const [row] = await selectInvoice(db, { id });
-  const isHidden = user && user.role !== 'admin' && (row?.studentId !== user.id || !row.issuedOn);
+  const isHidden = user && reach !== 'campus' && (row?.studentId !== user.id || !row.issuedOn);
   return row && !isHidden ? toInvoice(row, today) : undefined;
 }
 

@@ -4,9 +4,8 @@ import { mapById } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import type { Referrer } from '../../storage/referrers';
 import type { Tables } from '../../storage/tables';
-import { inOwnCourse, ownedBy, type Viewer } from '../query/scopes';
 
-const FILE_COLUMNS = ['id', 'name', 'mimeType', 'sizeBytes'] as const;
+export const FILE_COLUMNS = ['id', 'name', 'mimeType', 'sizeBytes'] as const;
 
 export function fileUrlOf(id: string): string {
   return `/api/files/${id}`;
@@ -31,33 +30,6 @@ export async function filesById(db: Db, ids: (string | null)[]): Promise<Map<str
   if (known.length === 0) return new Map();
   const files = await db.selectFrom('files').select(FILE_COLUMNS).where('id', 'in', known).execute();
   return mapById(files);
-}
-
-/** Uploaders and administrators read any file. A kind of record with other readers adds them here. */
-export function findReadableFile(
-  viewer: Viewer,
-  id: string,
-): Promise<(StoredFile & { storageKey: string }) | undefined> {
-  const { db, user } = viewer;
-  const material = db
-    .selectFrom('materials')
-    .select('id')
-    .where('fileId', '=', id)
-    .where(inOwnCourse(viewer, 'materials.courseId'));
-  const submission = db
-    .selectFrom('submissions')
-    .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
-    .select('submissions.id')
-    .where('fileId', '=', id)
-    .where(inOwnCourse(viewer, 'assignments.courseId'));
-  const ownCv = db.selectFrom('applicants').select('id').where('fileId', '=', id).where('userId', '=', user.id);
-  const holders = user.role === 'faculty' ? [material, submission, ownCv] : [material];
-  return db
-    .selectFrom('files')
-    .select([...FILE_COLUMNS, 'storageKey'])
-    .where('id', '=', id)
-    .where((eb) => eb.or([ownedBy(viewer, 'files.uploadedBy'), ...holders.map((holder) => eb.exists(holder))]))
-    .executeTakeFirst();
 }
 
 function heldByNone(holders: Referrer[]): Expression<SqlBool> {

@@ -67,10 +67,15 @@ export async function countOwnPendingLeave(db: Db, userId: string): Promise<numb
   return (await pendingOf(db, { userId }))[0]?.count ?? 0;
 }
 
-/** The length of the approvals queue. */
-export async function countPendingLeave(db: Db): Promise<number> {
-  const query = db.selectFrom('leaveRequests').select((eb) => eb.fn.countAll<number>().as('count'));
-  return (await query.where('status', '=', 'pending').executeTakeFirstOrThrow()).count;
+/** The pending requests of others within the viewer's reach. */
+export async function countPendingLeave(viewer: Viewer): Promise<number> {
+  const query = viewer.db
+    .selectFrom('leaveRequests')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('status', '=', 'pending')
+    .where('userId', '!=', viewer.user.id)
+    .where(ownedBy(viewer, 'userId'));
+  return (await query.executeTakeFirstOrThrow()).count;
 }
 
 export const leaveHeldBy: (db: Db, of: { userIds: string[] }) => Promise<(HeldLeave & { userId: string })[]> = prepared(
@@ -98,7 +103,12 @@ export async function moveLeave(
   return idsOf(await update.returning('id').execute());
 }
 
-export function listAbsences(db: Db, viewer: User, { from, to }: DateSpan, departmentId?: string): Promise<Absence[]> {
+export function listAbsences(
+  viewer: Viewer & { user: User },
+  { from, to }: DateSpan,
+  departmentId?: string,
+): Promise<Absence[]> {
+  const { db, user } = viewer;
   return db
     .selectFrom('leaveRequests')
     .innerJoin('users', 'users.id', 'leaveRequests.userId')
@@ -107,9 +117,9 @@ export function listAbsences(db: Db, viewer: User, { from, to }: DateSpan, depar
     .where('to', '>=', from)
     .where('from', '<=', to)
     .where((eb) => {
-      if (viewer.role === 'admin') return eb.and({ departmentId });
-      const own = eb('userId', '=', viewer.id);
-      return viewer.departmentId ? own.or(eb.and({ departmentId: viewer.departmentId, status: 'approved' })) : own;
+      if (viewer.reach === 'campus') return eb.and({ departmentId });
+      const colleagues = user.departmentId ? [eb.and({ departmentId: user.departmentId, status: 'approved' })] : [];
+      return eb.or([ownedBy(viewer, 'userId'), ...colleagues]);
     })
     .orderBy('users.search')
     .orderBy('from')

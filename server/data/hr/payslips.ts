@@ -36,14 +36,17 @@ function payslipOf(row: Row): Payslip {
   };
 }
 
-/** Administrators see all. Others see their own once released, and so does an administrator who asks for `mine`. */
-function visiblePayslips({ db, user }: Viewer, mine = false): SelectQueryBuilder<Tables, 'payslips' | 'users', Row> {
+/** HR sees all. Others see their own once released, and so does someone in HR who asks for `mine`. */
+function visiblePayslips(
+  { db, user, reach }: Viewer,
+  mine = false,
+): SelectQueryBuilder<Tables, 'payslips' | 'users', Row> {
   const all = db
     .selectFrom('payslips')
     .innerJoin('users', 'users.id', 'payslips.userId')
     .selectAll('payslips')
     .select(['users.name as userName', 'users.email', departmentName('users.departmentId')]);
-  if (user.role === 'admin' && !mine) return all;
+  if (reach === 'campus' && !mine) return all;
   return all.where('userId', '=', user.id).where('releasedAt', 'is not', null);
 }
 

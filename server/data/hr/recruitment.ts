@@ -27,11 +27,11 @@ function openings({ db, user }: Viewer): SelectQueryBuilder<Tables, 'openings', 
     });
 }
 
-function openingOf({ user, today }: Viewer, row: OpeningRow): Opening {
+function openingOf({ reach, today }: Viewer, row: OpeningRow): Opening {
   return {
     ...row,
     status: openingStatus(row, today),
-    applicantCount: user.role === 'admin' ? (row.applicants ?? 0) : undefined,
+    applicantCount: reach === 'campus' && row.ownStage === null ? (row.applicants ?? 0) : undefined,
   };
 }
 

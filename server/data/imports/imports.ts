@@ -7,7 +7,7 @@ import { fromNewRow, inChunks } from '../query/bulk';
 type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;
 
-export type StoredPerson = Omit<Row<'users'>, 'search' | 'passwordHash' | 'temporaryUntil' | 'createdAt'>;
+export type StoredPerson = Omit<Row<'users'>, 'search' | 'duties' | 'passwordHash' | 'temporaryUntil' | 'createdAt'>;
 
 export function allPeople(db: Db): Promise<StoredPerson[]> {
   return db

@@ -40,7 +40,7 @@ function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', 
       eb.selectFrom('courses').select('code').whereRef('courses.id', '=', 'courseId').as('code'),
     ])
     .where('withdrawnAt', 'is', null)
-    .$if(user.role !== 'admin', (all) => all.where('announcements.id', 'in', addressed))
+    .$if(viewer.reach !== 'campus', (all) => all.where('announcements.id', 'in', addressed))
     .orderBy('pinned', 'desc')
     .orderBy('announcements.id', 'desc');
 }

@@ -62,3 +62,9 @@ export async function markRead(
 export async function emptyInbox(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('inbox').where('userId', '=', userId).execute();
 }
+
+/** Takes the notices that lead to one screen out of a person's list. */
+export async function deleteNoticesOf(db: Db, userId: string, link: string): Promise<void> {
+  const leadsThere = db.selectFrom('notices').select('id').where('link', '=', link);
+  await db.deleteFrom('inbox').where('userId', '=', userId).where('noticeId', 'in', leadsThere).execute();
+}

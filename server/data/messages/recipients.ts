@@ -4,6 +4,7 @@ import type { Recipients } from '#models/messages/recipients';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { stillEnrolled } from '../query/scopes';
+import { holdsDuty } from '../people/duties';
 
 /** The active people among the recipients, as a query that has yet to select its columns. */
 export function peopleAmong(
@@ -13,6 +14,7 @@ export function peopleAmong(
 ): SelectQueryBuilder<Tables, 'users', object> {
   const people = db.selectFrom('users').where('users.active', '=', true);
   if ('roles' in recipients) return people.where('users.role', 'in', recipients.roles);
+  if ('duty' in recipients) return people.where(holdsDuty(recipients.duty));
   if ('userIds' in recipients) return people.where('users.id', 'in', recipients.userIds);
 
   const { courseId, only } = recipients;

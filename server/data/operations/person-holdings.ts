@@ -1,14 +1,19 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../../storage/database';
+import { can, type Standing } from '#models/access/who';
+import type { Duty } from '#models/access/duties';
+import { auditReadBy } from './audit';
 
 export interface Holding {
   /** Its name in the export. */
   section: string;
+  /** Exported only by someone who holds this duty. Without one, by whoever keeps the person's account. */
+  duty?: Duty;
   /** Only these columns, where the rest could tell of other people. */
   only?: string[];
   except?: string[];
   /** A further condition on the person's rows. */
-  where?: (personId: string) => RawBuilder<unknown>;
+  where?: (personId: string, reader: Standing) => Expression<unknown>;
   /** Tables whose rows are the person's through one of these rows, by the column that refers to it. */
   children?: Record<`${string}.${string}`, Holding>;
 }
@@ -33,34 +38,48 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'signOnLinks.userId': { section: 'singleSignOn', except: ['ticketUntil'] },
   'calendarFeeds.userId': { section: 'calendarFeed' },
   'oneRosterUsers.userId': { section: 'oneRosterIds' },
+  'departmentHeads.userId': { section: 'departmentsHeaded' },
   'courseFaculty.userId': { section: 'coursesTaught' },
-  'enrolments.studentId': { section: 'enrolments' },
-  'attendance.studentId': { section: 'attendance', where: inOwnSessions },
-  'pastAttendance.studentId': { section: 'replacedAttendance', where: inOwnSessions },
-  'attendanceTallies.studentId': { section: 'attendanceTotals' },
-  'extensions.studentId': { section: 'extensions' },
-  'submissions.studentId': { section: 'submissions' },
+  'enrolments.studentId': { section: 'enrolments', duty: 'records' },
+  'attendance.studentId': { section: 'attendance', duty: 'records', where: inOwnSessions },
+  'pastAttendance.studentId': { section: 'replacedAttendance', duty: 'records', where: inOwnSessions },
+  'attendanceTallies.studentId': { section: 'attendanceTotals', duty: 'records' },
+  'extensions.studentId': { section: 'extensions', duty: 'records' },
+  'submissions.studentId': { section: 'submissions', duty: 'records' },
   'files.uploadedBy': { section: 'uploads', except: ['name'] },
-  'examForms.studentId': { section: 'examForms', children: { 'formPapers.formId': { section: 'examFormPapers' } } },
-  'marks.studentId': { section: 'marks', where: () => sql`"paperId" in (select "paperId" from "publishedPapers")` },
-  'reEvaluations.studentId': { section: 'reEvaluations' },
-  'documents.studentId': { section: 'issuedDocuments' },
+  'examForms.studentId': {
+    section: 'examForms',
+    duty: 'exams',
+    children: { 'formPapers.formId': { section: 'examFormPapers' } },
+  },
+  'marks.studentId': {
+    section: 'marks',
+    duty: 'exams',
+    where: () => sql`"paperId" in (select "paperId" from "publishedPapers")`,
+  },
+  'reEvaluations.studentId': { section: 'reEvaluations', duty: 'exams' },
+  'documents.studentId': { section: 'issuedDocuments', duty: 'exams' },
   'invoices.studentId': {
     section: 'invoices',
+    duty: 'fees',
     where: () => sql`"issuedOn" is not null`,
     children: {
       'payments.invoiceId': { section: 'payments', children: { 'refunds.paymentId': { section: 'refunds' } } },
     },
   },
-  'leaveRequests.userId': { section: 'leave' },
-  'payslips.userId': { section: 'payslips', where: () => sql`"releasedAt" is not null` },
-  'applicants.userId': { section: 'applications', except: ['notes'] },
-  'developmentEntries.userId': { section: 'professionalDevelopment' },
+  'leaveRequests.userId': { section: 'leave', duty: 'hr' },
+  'payslips.userId': { section: 'payslips', duty: 'hr', where: () => sql`"releasedAt" is not null` },
+  'applicants.userId': { section: 'applications', duty: 'hr', except: ['notes'] },
+  'developmentEntries.userId': { section: 'professionalDevelopment', duty: 'hr' },
   'announcements.authorId': { section: 'announcementsWritten' },
   // The text of a notice to staff can name a student.
   'inbox.userId': { section: 'notifications' },
-  'auditLog.personId': { section: 'changesToTheirRecords', only: ['at', 'action', 'summary'] },
-  'auditLog.actorId': { section: 'actionsTaken', only: ['at', 'action'] },
+  'auditLog.personId': {
+    section: 'changesToTheirRecords',
+    only: ['at', 'action', 'summary'],
+    where: (_, reader) => auditReadBy(reader),
+  },
+  'auditLog.actorId': { section: 'actionsTaken', only: ['at', 'action'], where: (_, reader) => auditReadBy(reader) },
   'attendance.markedBy': ABOUT_ANOTHER,
   'pastAttendance.markedBy': ABOUT_ANOTHER,
   'examForms.decidedBy': ABOUT_ANOTHER,
@@ -77,13 +96,14 @@ const PRIVATE_COLUMN = /[hH]ash|[tT]oken|[sS]ecret|[kK]ey$|^search$|By$/;
 
 export type HeldRow = Record<string, unknown>;
 
-export async function readHoldings(db: Db, personId: string): Promise<Record<string, HeldRow[]>> {
+export async function readHoldings(db: Db, personId: string, reader: Standing): Promise<Record<string, HeldRow[]>> {
   const sections: Record<string, HeldRow[]> = {};
 
   async function read(place: string, holding: Holding, owners: RawBuilder<unknown>): Promise<void> {
     const [table = '', column = ''] = place.split('.');
+    if (holding.duty && !can(reader, [holding.duty])) return;
     const { section, only, except = [], where, children = {} } = holding;
-    const own = sql`from ${sql.table(table)} where ${sql.id(column)} in (${owners}) and ${where?.(personId) ?? sql`true`}`;
+    const own = sql`from ${sql.table(table)} where ${sql.id(column)} in (${owners}) and ${where?.(personId, reader) ?? sql`true`}`;
     const columns = only ? sql.join(only.map((name) => sql.id(name))) : sql`*`;
     const { rows } = await sql<HeldRow>`select ${columns} ${own} order by 1`.execute(db);
     const hidden = [...except, 'userId', 'studentId', 'authorId'];

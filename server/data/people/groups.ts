@@ -1,3 +1,4 @@
+import { sql, type AliasedRawBuilder } from 'kysely';
 import type { Page, Paging } from '#models/base/fields';
 import type { GroupKind } from '#models/people/groups.api';
 import { fold } from '#models/base/search';
@@ -9,21 +10,44 @@ export interface Group {
   name: string;
 }
 
+export type HeadedGroup = Group & { headId: string | null; headName: string | null };
+
+/** For a query on groups named `g`. A cohort has no head. */
+function headColumns(
+  kind: GroupKind,
+): [AliasedRawBuilder<string | null, 'headId'>, AliasedRawBuilder<string | null, 'headName'>] {
+  const head = sql`from "departmentHeads" join users as head on head.id = "departmentHeads"."userId"
+    where "departmentHeads"."departmentId" = g.id and ${sql.lit(kind === 'departments')}`;
+  return [
+    sql<string | null>`(select head.id ${head})`.as('headId'),
+    sql<string | null>`(select head.name ${head})`.as('headName'),
+  ];
+}
+
 const MEMBER_COLUMN = { departments: 'departmentId', cohorts: 'cohortId' } as const;
 
-export function listGroups(db: Db, kind: GroupKind, paging: Paging): Promise<Page<Group & { memberCount: number }>> {
+export function listGroups(
+  db: Db,
+  kind: GroupKind,
+  paging: Paging,
+): Promise<Page<HeadedGroup & { memberCount: number }>> {
   const groups = db
     .selectFrom(`${kind as 'cohorts'} as g`)
     .leftJoin('users', (join) => join.onRef(`users.${MEMBER_COLUMN[kind]}`, '=', 'g.id').on('users.active', '=', true))
     .select((eb) => ['g.id', 'g.name', eb.fn.count<number>('users.id').as('memberCount')])
+    .select(headColumns(kind))
     .where(matches(paging.q, 'g.search'))
     .groupBy('g.id')
     .orderBy('g.search');
   return paged(groups, paging);
 }
 
-export function findGroup(db: Db, kind: GroupKind, id: string): Promise<Group | undefined> {
-  return db.selectFrom(kind).select(['id', 'name']).where('id', '=', id).executeTakeFirst();
+export function findGroup(db: Db, kind: GroupKind, id: string): Promise<HeadedGroup | undefined> {
+  return db
+    .selectFrom(`${kind as 'cohorts'} as g`)
+    .select(['id', 'name', ...headColumns(kind)])
+    .where('id', '=', id)
+    .executeTakeFirst();
 }
 
 export function findGroupNamed(db: Db, kind: GroupKind, name: string): Promise<Group | undefined> {

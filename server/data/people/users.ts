@@ -1,4 +1,4 @@
-import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool, type Updateable } from 'kysely';
+import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool } from 'kysely';
 import type { Parsed } from '#models/base/contract';
 import type { Page } from '#models/base/fields';
 import { idsOf } from '#models/base/ids';
@@ -6,10 +6,12 @@ import type { peopleApi, Person, PersonStatus } from '#models/people/people.api'
 import { STAFF, type Role } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import type { User } from '#models/people/user';
+import type { Duty } from '#models/access/duties';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { matches, paged } from '../query/paging';
 import { EVERY_ROW } from '../query/scopes';
+import { readDuties, storedDuties } from './duties';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -22,7 +24,10 @@ export const USER_COLUMNS = [
   'users.createdAt',
 ] as const;
 
-export type NewUser = Omit<Insertable<Tables['users']>, 'search' | 'createdAt' | 'active'> & { active?: boolean };
+export type NewUser = Omit<Insertable<Tables['users']>, 'search' | 'createdAt' | 'active' | 'duties'> & {
+  active?: boolean;
+  duties?: readonly Duty[];
+};
 
 export function userSearchText({ name, studentNo, email }: Pick<NewUser, 'name' | 'studentNo' | 'email'>): string {
   return fold(name, studentNo, email);
@@ -31,16 +36,22 @@ export function userSearchText({ name, studentNo, email }: Pick<NewUser, 'name' 
 export function insertUser(db: Db, user: NewUser, now: string): Promise<User> {
   return db
     .insertInto('users')
-    .values({ active: true, ...user, search: userSearchText(user), createdAt: now })
+    .values({
+      active: true,
+      ...user,
+      duties: storedDuties(user.duties ?? []),
+      search: userSearchText(user),
+      createdAt: now,
+    })
     .returning(['id', 'email', 'name', 'role', 'departmentId', 'studentNo', 'active', 'createdAt'])
     .executeTakeFirstOrThrow();
 }
 
-export async function updateUser(db: Db, before: User, changes: Updateable<Tables['users']>): Promise<void> {
+export async function updateUser(db: Db, before: User, { duties, ...changes }: Partial<NewUser>): Promise<void> {
   const search = userSearchText({ ...before, ...changes });
   await db
     .updateTable('users')
-    .set({ ...changes, search })
+    .set({ ...changes, duties: duties && storedDuties(duties), search })
     .where('id', '=', before.id)
     .execute();
 }
@@ -68,10 +79,12 @@ export function findUser(db: Db, column: 'id' | 'email' | 'studentNo', value: st
 export interface Access {
   issuer: string | undefined;
   now: string;
+  /** The roles whose sign-ins the viewer looks after. Of anyone else they see only the directory entry. */
+  kept: readonly Role[];
 }
 
 /** A link to any other provider than `issuer`, the one in use, lets nobody in. */
-function passwordState(issuer = ''): RawBuilder<Person['passwordState']> {
+function passwordState(issuer = ''): RawBuilder<NonNullable<Person['passwordState']>> {
   return sql`case
     when "passwordHash" is not null then (case when "temporaryUntil" is null then 'chosen' else 'temporary' end)
     when exists (select 1 from "signOnLinks" where "userId" = users.id and issuer = ${issuer}) then 'sign-on'
@@ -94,7 +107,7 @@ function hasStatus(access: Access, status: PersonStatus | undefined): Expression
   }[status];
 }
 
-export function listPeople(
+export async function listPeople(
   db: Db,
   filter: Parsed<typeof peopleApi.list> & { id?: string },
   access: Access,
@@ -104,14 +117,21 @@ export function listPeople(
     .selectFrom('users')
     .leftJoin('departments', 'departments.id', 'users.departmentId')
     .leftJoin('cohorts', 'cohorts.id', 'users.cohortId')
-    .select([...USER_COLUMNS, 'cohortId', 'departments.name as departmentName', 'cohorts.name as cohortName'])
+    .select([...USER_COLUMNS, 'cohortId', 'duties', 'departments.name as departmentName', 'cohorts.name as cohortName'])
     .select([passwordState(access.issuer).as('passwordState'), invitedUntil(access).as('invitedUntil')])
     .where((eb) => eb.and({ 'users.id': id, role, active, departmentId, cohortId }))
     .where(hasStatus(access, status))
     .where(matches(q, 'users.search'));
   if (staff !== undefined) people = people.where('role', staff ? 'in' : 'not in', STAFF);
   if (canSignIn !== undefined) people = people.where(passwordState(access.issuer), canSignIn ? '<>' : '=', 'none');
-  return paged(people.orderBy('users.search').orderBy('users.id'), filter);
+  if (status ?? canSignIn !== undefined) people = people.where('role', 'in', access.kept);
+  const { items, total } = await paged(people.orderBy('users.search').orderBy('users.id'), filter);
+  const shown = items.map(({ passwordState, invitedUntil, ...person }) => ({
+    ...person,
+    duties: readDuties(person.duties),
+    ...(access.kept.includes(person.role) && { passwordState, invitedUntil }),
+  }));
+  return { items: shown, total };
 }
 
 /** Those of `ids` that are people in one of these roles. */
@@ -129,6 +149,7 @@ export function listUninvited(
     .selectFrom('users')
     .select(USER_COLUMNS)
     .where((eb) => eb.and({ active: true, role, departmentId, cohortId }))
+    .where('role', 'in', access.kept)
     .where(matches(q, 'search'))
     .where(hasStatus(access, status))
     .where(passwordState(access.issuer), '=', 'none');

@@ -52,9 +52,9 @@ const paperAndTeacher = prepared((db, { id, userId }: { id: string; userId: stri
 );
 
 /** A paper that the viewer teaches, once its exam has left draft, or administers. */
-export async function findTaughtPaper({ db, user }: Viewer, id: string): Promise<TaughtPaper | undefined> {
+export async function findTaughtPaper({ db, user, reach }: Viewer, id: string): Promise<TaughtPaper | undefined> {
   const [paper] = await paperAndTeacher(db, { id, userId: user.id });
-  const allowed = paper && (user.role === 'admin' || (paper.teacherId !== null && paper.status !== 'draft'));
+  const allowed = paper && (reach === 'campus' || (paper.teacherId !== null && paper.status !== 'draft'));
   return allowed ? withMaxMarks(paper) : undefined;
 }
 

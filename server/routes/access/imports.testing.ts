@@ -2,7 +2,7 @@ import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
-    'POST /imports/:kind': 'admin',
-    'GET /imports/:kind/template': 'admin',
+    'POST /imports/:kind': 'records hr',
+    'GET /imports/:kind/template': 'records hr',
   },
 };

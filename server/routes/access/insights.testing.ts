@@ -3,10 +3,10 @@ import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
-    'GET /dashboard': 'student faculty admin',
-    'GET /reports/attendance': 'admin',
-    'GET /early-warning': 'faculty admin',
-    'POST /courses/:id/messages': 'faculty admin',
+    'GET /dashboard': 'student staff',
+    'GET /reports/attendance': 'head records',
+    'GET /early-warning': 'faculty head records',
+    'POST /courses/:id/messages': 'faculty head records',
   },
   async strangers(campus) {
     const [teacher, stranger] = await campus.people('faculty', 2);

@@ -3,16 +3,16 @@ import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
-    'GET /announcements': 'student faculty admin',
-    'GET /announcements/:id': 'student faculty admin',
-    'GET /announcements/recipients': 'faculty admin',
-    'POST /announcements': 'faculty admin',
-    'PATCH /announcements/:id': 'faculty admin',
-    'POST /announcements/:id/withdraw': 'faculty admin',
-    'GET /notifications': 'student faculty admin',
-    'POST /notifications/read': 'student faculty admin',
-    'GET /push': 'student faculty admin',
-    'POST /devices': 'student faculty admin',
+    'GET /announcements': 'student staff',
+    'GET /announcements/:id': 'student staff',
+    'GET /announcements/recipients': 'staff',
+    'POST /announcements': 'staff',
+    'PATCH /announcements/:id': 'staff',
+    'POST /announcements/:id/withdraw': 'staff',
+    'GET /notifications': 'student staff',
+    'POST /notifications/read': 'student staff',
+    'GET /push': 'student staff',
+    'POST /devices': 'student staff',
   },
   async strangers(campus) {
     const [student, lecturer, author] = [await campus.person('student'), ...(await campus.people('faculty', 2))];

@@ -2,13 +2,13 @@ import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
-    'GET /audit': 'admin',
-    'GET /audit/:id': 'admin',
-    'GET /status': 'admin',
-    'POST /status/test-mail': 'admin',
-    'GET /failed-jobs': 'admin',
-    'POST /failed-jobs/retry': 'admin',
-    'POST /failed-jobs/discard': 'admin',
-    'GET /users/:id/export': 'admin',
+    'GET /audit': 'records exams fees hr system',
+    'GET /audit/:id': 'records exams fees hr system',
+    'GET /status': 'system',
+    'POST /status/test-mail': 'system',
+    'GET /failed-jobs': 'system',
+    'POST /failed-jobs/retry': 'system',
+    'POST /failed-jobs/discard': 'system',
+    'GET /users/:id/export': 'records hr system',
   },
 };

@@ -2,12 +2,12 @@ import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
-    'GET /exams/:id/timetabler': 'admin',
-    'POST /exams/:id/timetabler': 'admin',
-    'GET /exams/:id/timetabler/:runId': 'admin',
-    'POST /exams/:id/timetabler/:runId/stop': 'admin',
-    'POST /exams/:id/timetabler/:runId/apply': 'admin',
-    'GET /exams/:id/timetabler/:runId/papers/:paperId': 'admin',
-    'PUT /exams/:id/timetabler/:runId/papers/:paperId': 'admin',
+    'GET /exams/:id/timetabler': 'exams',
+    'POST /exams/:id/timetabler': 'exams',
+    'GET /exams/:id/timetabler/:runId': 'exams',
+    'POST /exams/:id/timetabler/:runId/stop': 'exams',
+    'POST /exams/:id/timetabler/:runId/apply': 'exams',
+    'GET /exams/:id/timetabler/:runId/papers/:paperId': 'exams',
+    'PUT /exams/:id/timetabler/:runId/papers/:paperId': 'exams',
   },
 };

@@ -3,15 +3,19 @@ import { idsOf } from '#models/base/ids';
 import type { peopleApi } from '#models/people/people.api';
 import { counted } from '#models/base/plural';
 import { invalid } from '#models/base/refusal';
+import { keepsAccountsOf } from '#models/access/who';
+import { ROLES } from '#models/access/roles';
 import { type Access, listUninvited } from '../../data/people/users';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
 import { createPasswordLinks, mailPasswordLink } from './password-links';
 import { audit } from '../engine/audit';
-import type { Context, SystemContext } from '../engine/context';
+import type { Context } from '../engine/context';
 import { Download, type Handler } from '../engine/handlers';
 import { enqueue } from '../engine/jobs';
 
-export const accessOf = ({ runtime, now }: SystemContext): Access => ({ issuer: runtime.settings.signOn?.issuer, now });
+export function accessOf({ runtime, now, user }: Context): Access {
+  return { issuer: runtime.settings.signOn?.issuer, now, kept: ROLES.filter((role) => keepsAccountsOf(user, role)) };
+}
 
 export const invite: Handler<typeof peopleApi.invite> = async (tx, input) => {
   const { by } = input;

@@ -6,13 +6,13 @@ import type { Handlers } from '../engine/handlers';
 
 export const preferencesHandlers: Handlers<typeof preferencesApi> = {
   async read({ db, user }) {
-    return { ...defaultPreferences(user.role), ...(await findChosenPreferences(db, user.id)) };
+    return { ...defaultPreferences(user), ...(await findChosenPreferences(db, user.id)) };
   },
 
   async save({ db, user }, changes) {
     await lockRow(db, 'users', user.id);
     const chosen = { ...(await findChosenPreferences(db, user.id)), ...changes };
     await saveChosenPreferences(db, user.id, chosen);
-    return { ...defaultPreferences(user.role), ...chosen };
+    return { ...defaultPreferences(user), ...chosen };
   },
 };

@@ -5,13 +5,13 @@ import { findAccount } from '../../data/accounts/credentials';
 import { deleteOwnSignIn, listSignIns } from '../../data/accounts/sign-ins';
 import { findSignOnLink } from '../../data/accounts/sign-on-links';
 import { findTwoStep, recoveryCodeHashes, requiredRoles } from '../../data/accounts/two-step';
-import { findUser } from '../../data/people/users';
 import { describeDevice } from '../../providers/accounts/device-names';
 import { audit } from '../engine/audit';
 import type { Context } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { endSignInsOf, recheckSignIns } from './sign-ins';
 import { addSeconds } from '../engine/time';
+import { keptPerson, lockKeptPerson } from '../people/keepers';
 
 async function accountSecurity({ db, now, runtime, signInId }: Context, userId: string): Promise<AccountSecurity> {
   const account = found(await findAccount(db, 'id', userId), 'person');
@@ -42,7 +42,7 @@ async function accountSecurity({ db, now, runtime, signInId }: Context, userId: 
 
 export const securityHandlers: Handlers<typeof securityApi> = {
   own: (context) => accountSecurity(context, context.user.id),
-  ofPerson: (context, { id }) => accountSecurity(context, id),
+  ofPerson: async (context, { id }) => accountSecurity(context, (await keptPerson(context, id)).id),
 
   async endDevice(tx, { id }) {
     if (!(await deleteOwnSignIn(tx.db, tx.user.id, id))) throw notFound('sign-in');
@@ -58,7 +58,7 @@ export const securityHandlers: Handlers<typeof securityApi> = {
   },
 
   async endDevicesOf(tx, { id }) {
-    const { name } = found(await findUser(tx.db, 'id', id), 'person');
+    const { name } = await lockKeptPerson(tx, id);
     await endSignInsOf(tx, id);
     await audit(tx, { action: 'sign-in.end', personId: id, summary: `Signed ${name} out everywhere` });
     return {};

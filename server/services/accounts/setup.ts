@@ -1,5 +1,6 @@
 import type { authApi } from '#models/accounts/auth.api';
 import { conflict, invalid, Refusal } from '#models/base/refusal';
+import { DUTIES } from '#models/access/duties';
 import { findCampus, insertCampus } from '../../data/people/institution';
 import { sharedSecret } from '../../data/engine/secrets';
 import { insertUser } from '../../data/people/users';
@@ -35,7 +36,7 @@ export const setup: Handler<typeof authApi.setup> = {
       if (!(await insertCampus(tx.db, { campusId: randomToken(), institution }))) throw alreadySetUp();
       const { id } = await insertUser(
         tx.db,
-        { name: admin.name, email: admin.email, role: 'admin', ...password },
+        { name: admin.name, email: admin.email, role: 'admin', duties: DUTIES, ...password },
         tx.now,
       );
       await audit(tx, { action: 'institution.setup', personId: id, summary: `Set up ${institution.name}` });

@@ -1,4 +1,4 @@
-import { conflict, found, Refusal } from '#models/base/refusal';
+import { conflict, Refusal } from '#models/base/refusal';
 import type { signOnApi } from '#models/accounts/sign-on.api';
 import { LIFETIMES } from '../../config/lifetimes';
 import { findAccount } from '../../data/accounts/credentials';
@@ -23,6 +23,7 @@ import { accountInactive, startSignIn } from './sign-ins';
 import { beginVisit, finishVisit, providerOf, signOnExpired } from './sign-on-visits';
 import { addSeconds } from '../engine/time';
 import { tell, transact } from '../engine/transaction';
+import { lockKeptPerson, tellOfCredentials } from '../people/keepers';
 
 const issuerOf = ({ runtime }: SystemContext): string => providerOf(runtime).settings.issuer;
 
@@ -123,9 +124,11 @@ export const signOnHandlers: Handlers<typeof signOnApi> = {
   },
 
   async unlinkPerson(tx, { id }) {
-    const { name } = found(await findUser(tx.db, 'id', id), 'person');
-    if (await deleteSignOnLinksOf(tx.db, id))
+    const { name } = await lockKeptPerson(tx, id);
+    if (await deleteSignOnLinksOf(tx.db, id)) {
       await audit(tx, { action: 'sign-on.unlink', personId: id, summary: `Unlinked the single sign-on of ${name}` });
+      await tellOfCredentials(tx, id, 'Your single sign-on was unlinked');
+    }
     tell(tx, { userIds: [id] });
     return {};
   },

@@ -136,7 +136,7 @@ test('a role that must use codes can do nothing else until they are set up, and 
   await strict.admin.call(twoStepApi.setPolicy, { roles: ['faculty'] });
 
   const admitted = [];
-  for (const { route } of AREAS.flatMap((area) => area.endpoints).filter(({ route }) => route.roles !== 'public')) {
+  for (const { route } of AREAS.flatMap((area) => area.endpoints).filter(({ route }) => route.who !== 'public')) {
     const { body } = await lecturer.send(route, Object.fromEntries(pathFields(route).map((field) => [field, '1'])));
     if (body?.code !== 'must_set_up_two_step') admitted.push(route.path);
   }

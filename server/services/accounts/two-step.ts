@@ -1,8 +1,8 @@
-import { conflict, found, invalid, type Refusal } from '#models/base/refusal';
+import { conflict, invalid, type Refusal } from '#models/base/refusal';
 import { ROLE_LABELS, ROLES } from '#models/access/roles';
 import type { twoStepApi } from '#models/accounts/two-step.api';
 import { findAccount } from '../../data/accounts/credentials';
-import { lockName, lockRow } from '../../data/query/locks';
+import { lockName } from '../../data/query/locks';
 import {
   countTwoStepUse,
   deleteTwoStep,
@@ -11,7 +11,6 @@ import {
   saveRequiredRoles,
   saveTwoStep,
 } from '../../data/accounts/two-step';
-import { findUser } from '../../data/people/users';
 import { newTotpKey, stepOfCode } from '../../providers/accounts/totp';
 import { audit } from '../engine/audit';
 import { changeCredentials, confirmIdentity } from './confirmation';
@@ -19,6 +18,7 @@ import type { Handlers } from '../engine/handlers';
 import { issueRecoveryCodes } from './second-step';
 import { endSignInsOf } from './sign-ins';
 import { tell } from '../engine/transaction';
+import { lockKeptPerson, tellOfCredentials } from '../people/keepers';
 
 const notOn = (): Refusal => conflict('two_step_off', 'Two-step codes are not turned on.');
 
@@ -74,12 +74,12 @@ export const twoStepHandlers: Handlers<typeof twoStepApi> = {
   },
 
   async reset(tx, { id }) {
-    const { name } = found(await findUser(tx.db, 'id', id), 'person');
+    const { name } = await lockKeptPerson(tx, id);
     if (id === tx.user.id) throw conflict('own_account', 'Change your own two-step codes under Security.');
-    await lockRow(tx.db, 'users', id);
     if (!(await deleteTwoStep(tx.db, id))) throw notOn();
     // The lost phone may still be signed in.
     await endSignInsOf(tx, id);
+    await tellOfCredentials(tx, id, 'Your two-step codes were turned off');
     await audit(tx, { action: 'two-step.reset', personId: id, summary: `Reset the two-step codes of ${name}` });
     return {};
   },

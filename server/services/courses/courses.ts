@@ -1,7 +1,8 @@
 import type { Term } from '#models/courses/course';
 import { coursesApi } from '#models/courses/courses.api';
-import { found, invalid } from '#models/base/refusal';
+import { found, invalid, forbidden } from '#models/base/refusal';
 import { STAFF } from '#models/access/roles';
+import { can } from '#models/access/who';
 import { courseContents } from '../../data/courses/course-contents';
 import {
   deleteCourse,
@@ -48,9 +49,10 @@ async function assignFaculty(tx: Tx, courseId: string, facultyIds: string[]): Pr
 
 export const coursesHandlers: Handlers<typeof coursesApi> = {
   async list(context, { personId, ...filter }) {
-    if (!personId || context.user.role !== 'admin') return listCourses(context, filter);
+    if (!personId || context.reach !== 'campus') return listCourses(context, filter);
+    if (personId !== context.user.id && !can(context.user, ['records', 'exams', 'hr'])) throw forbidden();
     const person = found(await findUser(context.db, 'id', personId), 'person');
-    return listCourses({ ...context, user: asMember(person) }, filter);
+    return listCourses(asMember(context, person), filter);
   },
 
   async read(context, { id }) {

@@ -1,5 +1,4 @@
 import { DOCUMENT_TITLES, type IssuedDocument, type Statement } from '#models/documents/document';
-import { ADMIN } from '#models/access/roles';
 import { findDocumentSaying, insertDocument, type Subject } from '../../data/documents/documents';
 import { lockRow } from '../../data/query/locks';
 import type { Block } from '../../providers/pdf/document';
@@ -27,7 +26,7 @@ export async function issueDocument(
     (await findDocumentSaying(context.db, subject, text)) ??
     (await transact(context, async (tx) => {
       const { db, now } = tx;
-      tell(tx, { roles: ADMIN }, ['documents']);
+      tell(tx, 'overseers', ['documents']);
       await lockRow(db, 'users', subject.studentId);
       const row = { ...subject, token: randomToken(), statement: text, issuedAt: now };
       return (await findDocumentSaying(db, subject, text)) ?? insertDocument(db, row);

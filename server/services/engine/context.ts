@@ -1,6 +1,7 @@
 import type { Institution } from '#models/people/institution';
 import type { Tag } from '#models/base/tags';
-import type { User } from '#models/people/user';
+import type { User, SignedInUser } from '#models/people/user';
+import type { Reach } from '#models/access/who';
 import { findCampus } from '../../data/people/institution';
 import type { RepeatKey } from '../../data/engine/idempotency';
 import type { Db } from '../../storage/database';
@@ -17,6 +18,8 @@ export interface SystemContext {
   today: string;
   institution: Institution;
   user: User | null;
+  /** Whose rows scoped queries give: it follows from the `who` of the route being served. */
+  reach: Reach;
   /** What `tell` announces by default: the tags of the route being served. */
   tags: readonly Tag[];
 }
@@ -45,7 +48,7 @@ export interface PublicContext extends SystemContext {
 
 /** A signed-in request. */
 export interface Context extends PublicContext {
-  user: User;
+  user: SignedInUser;
   signInId: string;
 }
 
@@ -74,6 +77,7 @@ export function contextAt(runtime: Runtime, institution: Institution): SystemCon
     today: dateIn(institution.timeZone, now),
     institution,
     user: null,
+    reach: 'own',
     tags: [],
   };
 }

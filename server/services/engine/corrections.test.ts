@@ -4,8 +4,10 @@ import { invoicesApi } from '#models/fees/invoices.api';
 import { peopleApi } from '#models/people/people.api';
 import { preferencesApi } from '#models/accounts/preferences.api';
 import { termsApi } from '#models/courses/terms.api';
-import { TILES_BY_ROLE } from '#models/insights/tiles';
+import { tilesFor } from '#models/insights/tiles';
 import { holidaysApi, patternsApi, timetableApi } from '#models/timetable/timetable.api';
+import { fullStandingOf } from '#models/access/who';
+import { DUTIES } from '#models/access/duties';
 import { useCampus } from '../../campus.testing';
 import { readHoldings } from '../../data/operations/person-holdings';
 import { teaching } from '../attendance/attendance.testing';
@@ -124,16 +126,26 @@ test("an import does not give a leaver's account to a newcomer with the same add
 
 test('a new role brings its own tiles, and keeps the theme', async () => {
   const lecturer = await campus.person('faculty');
-  await lecturer.call(preferencesApi.save, { theme: 'dark', tiles: TILES_BY_ROLE.faculty.toReversed() });
+  await lecturer.call(preferencesApi.save, {
+    theme: 'dark',
+    tiles: tilesFor({ id: '', ...fullStandingOf('faculty') }).toReversed(),
+  });
   await campus.admin.call(peopleApi.update, { id: lecturer.id, role: 'faculty', name: 'Renamed' });
-  expect((await lecturer.call(preferencesApi.read, {})).tiles).toEqual(TILES_BY_ROLE.faculty.toReversed());
-  await campus.admin.call(peopleApi.update, { id: lecturer.id, role: 'admin' });
-  expect(await lecturer.call(preferencesApi.read, {})).toMatchObject({ theme: 'dark', tiles: TILES_BY_ROLE.admin });
+  expect((await lecturer.call(preferencesApi.read, {})).tiles).toEqual(
+    tilesFor({ id: '', ...fullStandingOf('faculty') }).toReversed(),
+  );
+  await campus.admin.call(peopleApi.update, { id: lecturer.id, role: 'admin', duties: [...DUTIES] });
+  expect(await lecturer.call(preferencesApi.read, {})).toMatchObject({
+    theme: 'dark',
+    tiles: tilesFor({ id: '', ...fullStandingOf('admin') }),
+  });
 });
 
 test("a draft invoice that was discarded is not in its student's export", async () => {
   const student = await campus.person('student');
   const draft = { studentId: student.id, items: [{ label: 'Meant for another', amount: 100 }], dueDate: '2027-04-01' };
   await campus.admin.call(invoicesApi.void, { id: (await campus.admin.call(invoicesApi.create, draft)).id });
-  expect((await readHoldings(campus.db, student.id)).invoices).toEqual([]);
+  expect(
+    (await readHoldings(campus.db, student.id, { id: campus.admin.id, ...fullStandingOf('admin') })).invoices,
+  ).toEqual([]);
 });

@@ -18,7 +18,7 @@ export function csvDownload(name: string, csv: Download['body']): Download {
   return new Download(`${name}.csv`, 'text/csv; charset=utf-8', csv);
 }
 
-type ContextFor<R extends Route> = R['roles'] extends 'public' ? PublicContext : Context;
+type ContextFor<R extends Route> = R['who'] extends 'public' ? PublicContext : Context;
 type Answer<R extends Route> = Promise<R extends { download: string } ? Reply<R> | Download : Reply<R>>;
 
 /**

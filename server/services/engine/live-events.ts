@@ -11,12 +11,14 @@ import type { Db } from '../../storage/database';
 
 /** Says only which kinds of data changed. Screens then ask again, through the usual access checks. */
 export interface Change {
-  to: Recipients;
+  /** `overseers` are those whose duty or department covers a tag. */
+  to: Recipients | 'overseers';
   tags: readonly Tag[];
 }
 
 export interface Listener {
   user: Caller;
+  oversees: ReadonlySet<Tag>;
   send(tags: readonly Tag[]): void;
   /** The app reconnects and refreshes everything. */
   end(): void;
@@ -46,10 +48,12 @@ export async function openLiveEvents(deps: {
   const { database, settings, log, signer } = deps;
   const byUser = new Map<string, Set<Listener>>();
   const byRole = { student: new Set<Listener>(), faculty: new Set<Listener>(), admin: new Set<Listener>() };
+  const overseers = new Set<Listener>();
   const report = (err: unknown): void => log.warn({ err }, 'A live update was not delivered');
   const endStreams = (): void => Object.values(byRole).forEach((all) => all.forEach((listener) => listener.end()));
 
-  async function listenersAmong(to: Recipients, today: string): Promise<Listener[]> {
+  async function listenersAmong(to: Change['to'], today: string): Promise<Listener[]> {
+    if (to === 'overseers') return [...overseers];
     if ('roles' in to) return to.roles.flatMap((role) => [...byRole[role]]);
     const userIds = 'userIds' in to ? to.userIds : await recipientIds(database, to, today);
     return userIds.flatMap((id) => [...(byUser.get(id) ?? [])]);
@@ -59,8 +63,10 @@ export async function openLiveEvents(deps: {
     if (byUser.size === 0) return;
     const news = new Map<Listener, Tag[]>();
     for (const { to, tags } of changes) {
-      for (const listener of await listenersAmong(to, today))
-        news.set(listener, [...(news.get(listener) ?? []), ...tags]);
+      for (const listener of await listenersAmong(to, today)) {
+        const own = to === 'overseers' ? tags.filter((tag) => listener.oversees.has(tag)) : tags;
+        if (own.length > 0) news.set(listener, [...(news.get(listener) ?? []), ...own]);
+      }
     }
     await inChunks([...news], async (chunk) => chunk.forEach(([listener, tags]) => listener.send([...new Set(tags)])));
   }
@@ -77,8 +83,8 @@ export async function openLiveEvents(deps: {
     if (!broadcast) return;
     if (JSON.stringify(changes).length < 7000) return broadcast.send({ changes, today });
     for (const { to, tags } of changes) {
-      const send = (part: Recipients): Promise<void> => broadcast.send({ changes: [{ to: part, tags }], today });
-      await ('userIds' in to ? inChunks(to.userIds, (userIds) => send({ userIds })) : send(to));
+      const send = (part: Change['to']): Promise<void> => broadcast.send({ changes: [{ to: part, tags }], today });
+      await (to !== 'overseers' && 'userIds' in to ? inChunks(to.userIds, (userIds) => send({ userIds })) : send(to));
     }
   }
 
@@ -88,9 +94,11 @@ export async function openLiveEvents(deps: {
       const own = byUser.get(id) ?? new Set();
       byUser.set(id, own.add(listener));
       byRole[role].add(listener);
+      if (listener.oversees.size > 0) overseers.add(listener);
       if (own.size > MOST_STREAMS_EACH) [...own][0]?.end();
       return () => {
         byRole[role].delete(listener);
+        overseers.delete(listener);
         if (own.delete(listener) && own.size === 0) byUser.delete(id);
       };
     },

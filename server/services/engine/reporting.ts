@@ -2,6 +2,7 @@ import { startWorker } from '../../providers/worker-threads';
 import { embeddedDatabaseFile, type Db } from '../../storage/database';
 import type { SystemContext } from './context';
 import { perRuntime } from './runtime';
+import { isAdministrator } from '#models/access/who';
 
 const reportDatabase = perRuntime(async (runtime): Promise<Db> => {
   if (runtime.settings.databaseUrl) return runtime.database;
@@ -19,6 +20,6 @@ const reportDatabase = perRuntime(async (runtime): Promise<Db> => {
  * administrator sees that much, so anyone else keeps their own connection, and waits behind no report.
  */
 export async function reporting<Context extends SystemContext>(context: Context): Promise<Context> {
-  if (context.user?.role !== 'admin') return context;
+  if (!isAdministrator(context.user?.role)) return context;
   return { ...context, db: await reportDatabase(context.runtime) };
 }

@@ -1,4 +1,3 @@
-import type { Recipients } from '#models/messages/recipients';
 import type { Tag } from '#models/base/tags';
 import { lockName } from '../../data/query/locks';
 import { findStoredReply, storeReply } from '../../data/engine/idempotency';
@@ -31,7 +30,7 @@ const PERSONAL_TAGS: readonly Tag[] = ['preferences', 'notifications', 'security
 
 /**
  * The transaction that finishes a request: its result is the reply, and is stored with the change for a repeat.
- * The caller's other devices and the administrators are told of the route's tags.
+ * The caller's other devices and those who oversee them are told of the route's tags.
  */
 export function commit<Outer extends PublicContext, Reply>(
   context: Outer,
@@ -50,7 +49,7 @@ export function commit<Outer extends PublicContext, Reply>(
     if (user) tell(tx, { userIds: [user.id] });
     tell(
       tx,
-      { roles: ['admin'] },
+      'overseers',
       tags.filter((tag) => !PERSONAL_TAGS.includes(tag)),
     );
     return reply;
@@ -58,6 +57,6 @@ export function commit<Outer extends PublicContext, Reply>(
 }
 
 /** Has these people's open screens refresh, once the transaction commits. */
-export function tell(tx: SystemTx, to: Recipients, tags: readonly Tag[] = tx.tags): void {
+export function tell(tx: SystemTx, to: Change['to'], tags: readonly Tag[] = tx.tags): void {
   if (tags.length > 0) tx.changes.push({ to, tags });
 }

@@ -71,8 +71,7 @@ async function openMarking(tx: Tx, exam: Exam): Promise<void> {
 
 async function staffDetail(context: Context, exam: Exam): Promise<ExamDetail> {
   const papers = await ownPapersOf(context, exam.id);
-  if (context.user.role === 'faculty')
-    return { ...exam, form: null, papers: await withCandidateCounts(context, papers) };
+  if (context.reach !== 'campus') return { ...exam, form: null, papers: await withCandidateCounts(context, papers) };
   const formCounts = { submitted: 0, accepted: 0, rejected: 0 };
   for (const { status, count } of await countForms(context.db, [exam.id])) formCounts[status] = count;
   return { ...exam, form: null, papers, formCounts };
@@ -85,7 +84,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
     const paperIds = sittings?.map(({ id }) => id);
     const { items, total } = await listExams(context, filter, paperIds);
     const spans = await paperSpans(context, idsOf(items), paperIds);
-    const waiting = user.role === 'admin' ? await formsWaiting(db) : [];
+    const waiting = context.reach === 'campus' ? await formsWaiting(db) : [];
     const summaries = items.map((exam) => ({
       ...exam,
       ...(spans.get(exam.id) ?? NO_PAPERS),

@@ -10,6 +10,7 @@ import type { Context } from '../engine/context';
 import { documentPdf, issueDocument, type Drafter } from '../documents/issue';
 import type { Download } from '../engine/handlers';
 import { describeInstant } from '../engine/time';
+import { asMember } from '../../data/query/scopes';
 
 const NOT_KNOWN = 'To be announced';
 
@@ -20,7 +21,7 @@ export const draftHallTicket: Drafter = async ({ db, today, institution }, { stu
   const student = await findUser(db, 'id', studentId);
   if (!student?.active || form?.status !== 'accepted' || form.paperIds.length === 0) return undefined;
 
-  const papers = await ownPapersOf({ db, today, user: student }, exam.id);
+  const papers = await ownPapersOf(asMember({ db, today }, student), exam.id);
   const rows = papers
     .filter(({ id }) => form.paperIds.includes(id))
     .map((paper) => [
@@ -39,10 +40,10 @@ export const draftHallTicket: Drafter = async ({ db, today, institution }, { stu
 };
 
 export async function hallTicket(context: Context, input: { id: string; studentId?: string }): Promise<IssuedDocument> {
-  const { user } = context;
-  if (user.role === 'admin' && !input.studentId) throw invalid({ studentId: 'Choose a student.' });
+  const { user, reach } = context;
+  if (reach === 'campus' && !input.studentId) throw invalid({ studentId: 'Choose a student.' });
   const subject: Subject = { kind: 'hall-ticket', studentId: input.studentId ?? user.id, examId: input.id };
-  const allowed = user.role === 'admin' || subject.studentId === user.id;
+  const allowed = reach === 'campus' || subject.studentId === user.id;
   return issueDocument(
     context,
     subject,

@@ -2,7 +2,6 @@ import { allows, INVOICE_LABELS, type Invoice, type InvoiceAction } from '#model
 import { formatMoney } from '#models/base/money';
 import { heldOf, METHOD_LABELS, settles, type Payment } from '#models/fees/payment';
 import { conflict, found } from '#models/base/refusal';
-import { ADMIN } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import { retireLiveIntents } from '../../data/fees/card-intents';
 import { takeNumber } from '../../data/fees/fee-numbers';
@@ -46,7 +45,7 @@ export async function lockPayment(tx: SystemTx, id: string): Promise<{ invoice: 
 /** Refreshes the screens that show this invoice. */
 export function tellOf(tx: SystemTx, { studentId }: Invoice): void {
   tell(tx, { userIds: [studentId] }, ['fees']);
-  tell(tx, { roles: ADMIN }, ['fees']);
+  tell(tx, 'overseers', ['fees']);
 }
 
 export function auditInvoice(
@@ -64,7 +63,7 @@ export function notifyAbout(
   who: 'student' | 'admins',
   notice: { title: string; body: string; onceKey?: string },
 ): Promise<void> {
-  const to = who === 'student' ? { userIds: [invoice.studentId] } : { roles: ADMIN };
+  const to = who === 'student' ? { userIds: [invoice.studentId] } : ({ duty: 'fees' } as const);
   return notify(tx, { ...notice, to, topic: 'fees', link: `/invoices/${invoice.id}` });
 }
 

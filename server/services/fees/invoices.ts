@@ -6,7 +6,14 @@ import { found, invalid } from '#models/base/refusal';
 import { retireLiveIntents } from '../../data/fees/card-intents';
 import { balanceOf, collegeBalance } from '../../data/fees/balances';
 import { takeNumber } from '../../data/fees/fee-numbers';
-import { findInvoice, findPayer, insertInvoice, invoiceSearch, listInvoices, updateInvoice } from '../../data/fees/invoices';
+import {
+  findInvoice,
+  findPayer,
+  insertInvoice,
+  invoiceSearch,
+  listInvoices,
+  updateInvoice,
+} from '../../data/fees/invoices';
 import { paymentsOf } from '../../data/fees/payments';
 import { changedFields } from '../engine/audit';
 import type { Context, Tx } from '../engine/context';
@@ -46,8 +53,8 @@ export const invoicesHandlers: Handlers<typeof invoicesApi> = {
   pdf: async (context, { id }) => invoicePdf(context, await readInvoice(context, id)),
   receipt: async (context, { id }) => invoiceReceiptPdf(context, await readInvoice(context, id)),
 
-  balance({ db, user, today }, { studentId }) {
-    const owner = user.role === 'admin' ? studentId : user.id;
+  balance({ db, user, reach, today }, { studentId }) {
+    const owner = reach === 'campus' ? studentId : user.id;
     return owner ? balanceOf(db, owner, today) : collegeBalance(db, today);
   },
 

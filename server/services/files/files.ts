@@ -3,7 +3,7 @@ import type { filesApi, StoredFile } from '#models/files/files.api';
 import { found, invalid, Refusal } from '#models/base/refusal';
 import { HOUR } from '../../config/lifetimes';
 import { UPLOADS } from '../../config/uploads';
-import { deleteUnattachedFiles, findReadableFile, findUpload, insertFile, unattachedBytes } from '../../data/files/files';
+import { deleteUnattachedFiles, findUpload, insertFile, unattachedBytes } from '../../data/files/files';
 import { contentTypeOf, SAMPLE_BYTES } from '../../providers/files/content-type';
 import { storageFailure } from '../../storage/engines/failures';
 import { openFileStore } from '../../storage/files/open-file-store';
@@ -14,6 +14,7 @@ import { enqueue, type Job } from '../engine/jobs';
 import { perRuntime } from '../engine/runtime';
 import { addSeconds } from '../engine/time';
 import { commit, transact } from '../engine/transaction';
+import { findReadableFile } from '../../data/files/readers';
 
 export const fileStoreOf = perRuntime(({ settings }) => openFileStore(settings));
 

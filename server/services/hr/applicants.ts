@@ -4,26 +4,28 @@ import { conflict, found, invalid } from '#models/base/refusal';
 import { isStaff } from '#models/access/roles';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
-import { deleteApplicant, findApplicants, findOpening, insertApplicant, updateApplicant } from '../../data/hr/recruitment';
+import {
+  deleteApplicant,
+  findApplicants,
+  findOpening,
+  insertApplicant,
+  updateApplicant,
+} from '../../data/hr/recruitment';
 import { findUser } from '../../data/people/users';
 import { audit } from '../engine/audit';
-import type { Context, Tx } from '../engine/context';
+import type { Tx } from '../engine/context';
 import { ownUpload } from '../files/files';
 import type { Handlers } from '../engine/handlers';
 import { notify } from '../engine/notify';
-import { lockOpening } from './openings';
+import { lockOpening, checkImpartial, isPartyTo } from './openings';
 import { temporaryPassword } from '../accounts/passwords';
 import { addPerson } from '../people/people';
 import { commit } from '../engine/transaction';
 
-/** An administrator who has applied must neither read the notes on themselves nor move themselves. */
-function othersThan({ user }: Context, applicants: Applicant[]): Applicant[] {
-  return applicants.filter(({ userId, email }) => userId !== user.id && email !== user.email);
-}
-
 async function lockApplicant(tx: Tx, id: string): Promise<Applicant> {
   await lockRow(tx.db, 'applicants', id);
-  return found(othersThan(tx, await findApplicants(tx.db, { id }))[0], 'applicant');
+  const [applicant] = await findApplicants(tx.db, { id });
+  return found(applicant && !(await isPartyTo(tx, applicant.openingId)) ? applicant : undefined, 'applicant');
 }
 
 /** Gives the account of the member of staff who has this address, if one does. */
@@ -38,12 +40,12 @@ async function checkAddress(tx: Tx, openingId: string, email: string): Promise<s
 export const applicantsHandlers: Handlers<typeof applicantsApi> = {
   async list(context, { id }) {
     found(await findOpening(context, id), 'opening');
-    const items = othersThan(context, await findApplicants(context.db, { openingId: id }));
-    return wholeList(items);
+    return wholeList((await isPartyTo(context, id)) ? [] : await findApplicants(context.db, { openingId: id }));
   },
 
   async create(tx, { id: openingId, ...details }) {
     await lockOpening(tx, openingId);
+    await checkImpartial(tx, openingId);
     const userId = await checkAddress(tx, openingId, details.email);
     if (details.fileId) await ownUpload(tx, details.fileId);
     const row = { ...details, openingId, userId, statement: '', createdAt: tx.now };

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import { groupsApi } from '#models/people/groups.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { timetableApi } from '#models/timetable/timetable.api';
+import { dashboardApi } from '#models/insights/dashboard.api';
 import { startCampus, useCampus } from '../../campus.testing';
-import { countOwnPendingLeave, countPendingLeave } from '../../data/hr/leave';
+import { countOwnPendingLeave } from '../../data/hr/leave';
 
 const campus = useCampus({ now: '2027-05-20T09:00:00Z' });
 const june = (from, to, type = 'casual') => ({
@@ -56,7 +57,7 @@ test('only pending leave is cancelled or decided, and a reversal frees its days'
 });
 
 test('an administrator decides their own request only when there is no other', async () => {
-  const { admin, person, db } = await startCampus();
+  const { admin, person } = await startCampus();
   await admin.call(leaveApi.decide, { id: (await admin.call(leaveApi.create, june(1, 1))).id, status: 'approved' });
   const other = await person('admin');
   const [own, theirs] = [await admin.call(leaveApi.create, june(2, 2)), await other.call(leaveApi.create, june(2, 2))];
@@ -65,7 +66,8 @@ test('an administrator decides their own request only when there is no other', a
     decided: 1,
     skipped: 1,
   });
-  expect(await countPendingLeave(db)).toBe(1);
+  expect((await other.call(dashboardApi.read, {})).approvals.leave).toBe(1);
+  expect((await admin.call(dashboardApi.read, {})).approvals.leave).toBe(0);
 });
 
 test('the queue shows colleagues, classes and the allowance; the calendar gives colleagues no reason', async () => {

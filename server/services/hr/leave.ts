@@ -5,7 +5,7 @@ import type { LeaveRequest } from '#models/hr/leave-request';
 import { leaveApi } from '#models/hr/leave.api';
 import { counted } from '#models/base/plural';
 import { conflict, found, invalid, notFound } from '#models/base/refusal';
-import { ADMIN, STAFF } from '#models/access/roles';
+import { STAFF } from '#models/access/roles';
 import {
   findAllowances,
   findLeave,
@@ -17,6 +17,8 @@ import {
   listLeave,
   moveLeave,
   saveAllowances,
+  countOwnPendingLeave,
+  countPendingLeave,
 } from '../../data/hr/leave';
 import { lockName, lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
@@ -27,6 +29,7 @@ import type { Handlers } from '../engine/handlers';
 import { notify } from '../engine/notify';
 import { tell } from '../engine/transaction';
 import { mergeEdit } from '../engine/merge-edit';
+import { headIdsOver } from '../../data/people/duties';
 
 const CLASSES_LISTED = 20;
 
@@ -39,13 +42,15 @@ async function oneRequest(context: Context, id: string): Promise<LeaveRequest> {
   return found((await findLeave(context, [id]))[0], 'request');
 }
 
-async function otherAdministrators({ db, today, user }: Context): Promise<string[]> {
-  return (await recipientIds(db, { roles: ADMIN }, today)).filter((id) => id !== user.id);
+/** Those who may decide the caller's own request: HR, and the head of their department. */
+async function otherApprovers({ db, today, user }: Context): Promise<string[]> {
+  const approvers = [...(await recipientIds(db, { duty: 'hr' }, today)), ...(await headIdsOver(db, user.id))];
+  return approvers.filter((id) => id !== user.id);
 }
 
-/** Nobody decides their own request, unless they are the only administrator. */
+/** Nobody decides their own request, unless nobody else may. */
 async function decidableBy(context: Context): Promise<(request: LeaveRequest) => boolean> {
-  const isAlone = (await otherAdministrators(context)).length === 0;
+  const isAlone = (await otherApprovers(context)).length === 0;
   return ({ userId }) => isAlone || userId !== context.user.id;
 }
 
@@ -88,11 +93,18 @@ async function decide(
 async function decideOne(tx: Tx, id: string, was: 'pending' | 'approved', decision: Decision): Promise<LeaveRequest> {
   const request = await oneRequest(tx, id);
   if (!(await decidableBy(tx))(request))
-    throw invalid({ status: 'Another administrator must decide your own request.' }, 'own_request');
+    throw invalid({ status: 'Someone else must decide your own request.' }, 'own_request');
   const count = await decide(tx, [request], was, decision);
   const after = await oneRequest(tx, id);
   if (count === 0) throw conflict(`not_${was}`, `This request is ${after.status}, not ${was}.`);
   return after;
+}
+
+/** For Home: how many requests the caller could decide now. */
+export async function countDecidableLeave(context: Context): Promise<number> {
+  const own = await countOwnPendingLeave(context.db, context.user.id);
+  const isAlone = own > 0 && (await otherApprovers(context)).length === 0;
+  return (await countPendingLeave(context)) + (isAlone ? own : 0);
 }
 
 export const leaveHandlers: Handlers<typeof leaveApi> = {
@@ -102,8 +114,8 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
     return { allowances: await findAllowances(db), held: await leaveHeldBy(db, { userIds: [user.id] }) };
   },
 
-  async calendar({ db, user }, { month, departmentId }) {
-    const items = await listAbsences(db, user, monthSpan(month), departmentId);
+  async calendar(context, { month, departmentId }) {
+    const items = await listAbsences(context, monthSpan(month), departmentId);
     return wholeList(items);
   },
 
@@ -142,7 +154,7 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
     const request = await oneRequest(tx, await insertLeave(tx.db, { ...row, status: 'pending' }));
     await audit(tx, entryFor('request', 'Requested', request));
     await notify(tx, {
-      to: { userIds: await otherAdministrators(tx) },
+      to: { userIds: await otherApprovers(tx) },
       topic: 'hr',
       title: `${request.userName} has requested leave`,
       body: `${describeSpan(request)}, ${counted(request.days, 'day')}.`,

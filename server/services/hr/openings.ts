@@ -1,7 +1,7 @@
 import type { Opening } from '#models/hr/recruitment';
 import { openingsApi } from '#models/hr/recruitment.api';
-import { conflict, found, invalid } from '#models/base/refusal';
-import { ADMIN, STAFF } from '#models/access/roles';
+import { conflict, found, invalid, forbidden } from '#models/base/refusal';
+import { STAFF } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import { lockRow } from '../../data/query/locks';
 import {
@@ -13,7 +13,7 @@ import {
   listOpenings,
   updateOpening,
 } from '../../data/hr/recruitment';
-import type { Tx } from '../engine/context';
+import type { Tx, Context } from '../engine/context';
 import { ownUpload } from '../files/files';
 import { checkDepartment } from '../people/groups';
 import type { Handlers } from '../engine/handlers';
@@ -21,10 +21,28 @@ import { mergeEdit } from '../engine/merge-edit';
 import { notify, withdrawNotices } from '../engine/notify';
 import { describeDate } from '../engine/time';
 import { tell } from '../engine/transaction';
+import { recipientIds } from '../../data/messages/recipients';
 
 export async function lockOpening(tx: Tx, id: string): Promise<Opening> {
   await lockRow(tx.db, 'openings', id);
   return found(await findOpening(tx, id), 'opening');
+}
+
+/** Those in HR who have not applied for this opening themselves. */
+async function impartialRecruiters({ db, today }: Tx, openingId: string): Promise<string[]> {
+  const parties = (await findApplicants(db, { openingId })).map(({ userId }) => userId);
+  return (await recipientIds(db, { duty: 'hr' }, today)).filter((id) => !parties.includes(id));
+}
+
+/** Nobody judges a matter in which they are a party. To an applicant, their rivals do not exist. */
+export async function isPartyTo({ db, user }: Context, openingId: string): Promise<boolean> {
+  const applicants = await findApplicants(db, { openingId });
+  return applicants.some(({ userId, email }) => userId === user.id || email === user.email);
+}
+
+export async function checkImpartial(context: Context, openingId: string): Promise<void> {
+  if (await isPartyTo(context, openingId))
+    throw forbidden('You have applied for this opening, so someone else must manage it.');
 }
 
 export const openingsHandlers: Handlers<typeof openingsApi> = {
@@ -52,6 +70,7 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
 
   async update(tx, edit) {
     const before = await lockOpening(tx, edit.id);
+    await checkImpartial(tx, edit.id);
     const { id, status, ...changes } = mergeEdit(tx, openingsApi.update, edit, before);
     const { title, closesAt } = { ...before, ...changes };
     if (status === 'open' && closesAt < tx.today)
@@ -63,6 +82,7 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
   },
 
   async remove(tx, { id }) {
+    await checkImpartial(tx, id);
     if ((await lockOpening(tx, id)).applicantCount)
       throw conflict('has_applicants', 'This opening has applicants. Close it instead.');
     await deleteOpening(tx.db, id);
@@ -80,7 +100,7 @@ export const openingsHandlers: Handlers<typeof openingsApi> = {
     const application = { openingId, statement, stage: 'applied', createdAt: tx.now } as const;
     const id = await insertApplicant(tx.db, { ...application, userId, name, email, fileId, notes: '' });
     await notify(tx, {
-      to: { roles: ADMIN },
+      to: { userIds: await impartialRecruiters(tx, openingId) },
       topic: 'hr',
       title: `New application for ${opening.title}`,
       body: `From ${name}.`,

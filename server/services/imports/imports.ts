@@ -2,6 +2,8 @@ import { type Counts, type Findings, reportOf } from '#models/imports/import-rep
 import type { ImportKind, importsApi, RosterReport } from '#models/imports/imports.api';
 import { ROLES } from '#models/access/roles';
 import { quoted } from '#models/sheets/cells';
+import { can } from '#models/access/who';
+import { forbidden } from '#models/base/refusal';
 import { lockName } from '../../data/query/locks';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { writeCsv } from '../../providers/sheets/write-csv';
@@ -73,7 +75,7 @@ async function workOut(
   source: Source,
   applied: boolean,
 ): Promise<{ roster: Roster; report: RosterReport }> {
-  const roster = await Roster.load(context.db);
+  const roster = await Roster.load(context.db, context.user);
   const plan = await source.plan(context, roster);
   return { roster, report: { ...plan, ...reportOf(applied, plan, sideEffects(roster), ...source.findings) } };
 }
@@ -82,6 +84,7 @@ export const importHandlers: Handlers<typeof importsApi> = {
   importRoster: {
     staged: (context, { kind, apply, term }) =>
       importInTurn(context, async (bytes, name) => {
+        if (kind !== 'people' && !can(context.user, ['records'])) throw forbidden();
         const source = await READERS[kind](bytes, term);
         if (!apply) return (await workOut(context, source, false)).report;
 

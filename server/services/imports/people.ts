@@ -4,6 +4,8 @@ import { type Role, ROLE_LABELS, ROLES } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
 import type { Place, Sheet } from '#models/sheets/sheet';
+import { isAdministrator, KEEPER_OF, keepsAccountsOf } from '#models/access/who';
+import { DUTY_DETAILS } from '#models/access/duties';
 import { inChunks } from '../../data/query/bulk';
 import type { PEOPLE_COLUMNS } from './columns';
 import { noCounts, type Outcome, type Person, type Roster } from './roster';
@@ -81,9 +83,11 @@ export class PeoplePlanner {
     person: Person | undefined,
   ): ['email' | 'role' | 'studentNo' | undefined, string] | undefined {
     const { email, name, role, studentNo } = row;
-    if (role === 'admin' || person?.role === 'admin') {
+    if (isAdministrator(role) || isAdministrator(person?.role)) {
       return ['role', `An import never creates or changes an administrator. Manage ${email} under People.`];
     }
+    if (!keepsAccountsOf(this.roster.importer, role))
+      return ['role', `Only someone with the ${DUTY_DETAILS[KEEPER_OF[role]].label} duty can import ${email}.`];
     if (this.rowOf.has(email)) return ['email', `${email} is already in row ${this.rowOf.get(email)}.`];
     if (person && person.role !== role) {
       const current = ROLE_LABELS[person.role].toLowerCase();

@@ -2,6 +2,7 @@ import { codeKey } from '#models/courses/course';
 import type { Counts } from '#models/imports/import-report';
 import type { Role } from '#models/access/roles';
 import { fold } from '#models/base/search';
+import type { Standing } from '#models/access/who';
 import { allPeople, allRows } from '../../data/imports/imports';
 import type { Db } from '../../storage/database';
 
@@ -86,8 +87,10 @@ export class Roster {
   readonly userSources = new Map<string, Person>();
   readonly classSources = new Map<string, Course>();
 
-  static async load(db: Db): Promise<Roster> {
-    const roster = new Roster();
+  constructor(readonly importer: Standing) {}
+
+  static async load(db: Db, importer: Standing): Promise<Roster> {
+    const roster = new Roster(importer);
     for (const table of ['departments', 'cohorts'] as const) {
       for (const { id, name } of await allRows(db, table)) roster[table].set(fold(name), { id, name });
     }

@@ -10,8 +10,9 @@ import { examsApi } from '#models/exams/exams.api';
 import { collectionApi, invoicesApi } from '#models/fees/invoices.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { notificationsApi } from '#models/messages/notifications.api';
-import { TILES_BY_ROLE } from '#models/insights/tiles';
+import { tilesFor } from '#models/insights/tiles';
 import { timetableApi } from '#models/timetable/timetable.api';
+import { fullStandingOf } from '#models/access/who';
 import { startCampus } from '../../campus.testing';
 import { openDemo } from '../../demo';
 import { scratchStorage } from '../../storage/scratch.testing';
@@ -59,7 +60,7 @@ describe('in the sample college', () => {
       const names = Object.keys(await person.call(dashboardApi.read, {})).filter(
         (name) => name !== 'today' && name !== 'setup',
       );
-      expect(names.sort()).toEqual([...TILES_BY_ROLE[person.user.role]].sort());
+      expect(names.sort()).toEqual([...tilesFor({ id: '', ...fullStandingOf(person.user.role) })].sort());
     }
   });
 

@@ -1,7 +1,9 @@
 import type { Dashboard, dashboardApi } from '#models/insights/dashboard.api';
 import { monthOf } from '#models/base/days';
 import { paperLabel } from '#models/exams/exam';
-import { TILES_BY_ROLE, type Tile } from '#models/insights/tiles';
+import { TILES, tilesFor, type Tile } from '#models/insights/tiles';
+import { can } from '#models/access/who';
+import { leaveApi } from '#models/hr/leave.api';
 import { firstAnnouncements } from '../../data/messages/announcements';
 import { countAwaitingGrading } from '../../data/coursework/assignments';
 import { countBelowThreshold } from '../../data/attendance/attendance-figures';
@@ -10,7 +12,7 @@ import { balanceOf, collegeBalance } from '../../data/fees/balances';
 import { setupSteps } from '../../data/insights/dashboard';
 import { formsWaiting } from '../../data/exams/exam-forms';
 import { nextPaper } from '../../data/exams/exam-schedule';
-import { countOwnPendingLeave, countPendingLeave } from '../../data/hr/leave';
+import { countOwnPendingLeave } from '../../data/hr/leave';
 import { listRequests } from '../../data/results/revisions';
 import { listClasses } from '../../data/timetable/classes';
 import { listAssignments } from '../coursework/assignment-lists';
@@ -18,11 +20,13 @@ import type { Context } from '../engine/context';
 import { collectionFigures } from '../fees/collection';
 import type { Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
+import { viewing } from '../../data/query/scopes';
+import { countDecidableLeave } from '../hr/leave';
 
 const LINES_IN_A_TILE = 3;
 
 /** Each tile asks what its own screen asks, so the two cannot disagree. */
-const TILES: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } = {
+const READERS: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } = {
   classes: (context) => listClasses(context, { from: context.today, to: context.today }),
 
   async assignments(context) {
@@ -58,11 +62,15 @@ const TILES: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } 
     return { month, collected: totals.collected, outstanding: balance, overdue };
   },
 
-  approvals: async ({ db }) => ({
-    leave: await countPendingLeave(db),
-    forms: await formsWaiting(db),
-    reEvaluations: (await listRequests(db, { status: 'pending', limit: 1, offset: 0 })).total,
-  }),
+  async approvals(context) {
+    const { db, user } = context;
+    const [decidesLeave, runsExams] = [can(user, leaveApi.approvals.who), can(user, ['exams'])];
+    return {
+      leave: decidesLeave ? await countDecidableLeave(viewing(context, leaveApi.approvals.who)) : 0,
+      forms: runsExams ? await formsWaiting(db) : [],
+      reEvaluations: runsExams ? (await listRequests(db, { status: 'pending', limit: 1, offset: 0 })).total : 0,
+    };
+  },
 
   lowAttendance: (context) => countBelowThreshold(context),
   announcements: (context) => firstAnnouncements(context, LINES_IN_A_TILE),
@@ -70,10 +78,13 @@ const TILES: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> } 
 
 export const dashboardHandlers: Handlers<typeof dashboardApi> = {
   async read(request) {
-    const isAdmin = request.user.role === 'admin';
     const context = await reporting(request);
     const tiles: Partial<Record<Tile, unknown>> = {};
-    for (const tile of TILES_BY_ROLE[context.user.role]) tiles[tile] = await TILES[tile](context);
-    return { ...(tiles as Dashboard), today: context.today, setup: isAdmin ? await setupSteps(context.db) : undefined };
+    for (const tile of tilesFor(context.user)) tiles[tile] = await READERS[tile](viewing(context, TILES[tile].who));
+    return {
+      ...(tiles as Dashboard),
+      today: context.today,
+      setup: can(context.user, ['records']) ? await setupSteps(context.db) : undefined,
+    };
   },
 };

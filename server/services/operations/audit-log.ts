@@ -13,11 +13,11 @@ export const auditHandlers: Handlers<typeof auditApi> = {
   async list(context, { from, to, ...filter }) {
     const { timeZone } = context.institution;
     const days = { since: from && instantAt(timeZone, from), before: to && instantAt(timeZone, addDays(to, 1)) };
-    return listAuditLog((await reporting(context)).db, { ...filter, ...days });
+    return listAuditLog((await reporting(context)).db, context.user, { ...filter, ...days });
   },
 
-  async read({ db, institution: { timeZone, currency } }, { id }) {
-    const entry = found(await findAuditEntry(db, id), 'entry');
+  async read({ db, user, institution: { timeZone, currency } }, { id }) {
+    const entry = found(await findAuditEntry(db, user, id), 'entry');
     const details: unknown = JSON.parse(entry.details ?? '{}');
     const nameOf = await namesFor(db, referencesIn(details));
     const words = {

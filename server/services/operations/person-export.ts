@@ -1,18 +1,18 @@
 import { Readable } from 'node:stream';
 import type { personExportApi } from '#models/operations/operations.api';
-import { found } from '#models/base/refusal';
 import { filesToExport, readHoldings, type HeldRow } from '../../data/operations/person-holdings';
 import { namesFor, type NameOf } from '../../data/operations/record-names';
-import { findUser } from '../../data/people/users';
 import { writeZip, type ZipEntry } from '../../providers/files/write-zip';
 import { audit } from '../engine/audit';
 import { fileStoreOf } from '../files/files';
 import { Download, type Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
+import { keptPerson } from '../people/keepers';
 
 const NOTES = [
   'Times are in UTC. Money is in the smallest unit of its currency. Marks and hours are in hundredths.',
   'Left out: passwords and other credentials, and anything about other people, such as the text of notifications.',
+  'Records that belong to a duty are left out unless whoever made this export holds that duty.',
   "Also left out, as not released to this person: unpublished marks, draft invoices, unreleased payslips and recruiters' notes.",
 ];
 
@@ -35,9 +35,9 @@ function readable(row: HeldRow, nameOf: NameOf, section: string): HeldRow {
 export const personExportHandlers: Handlers<typeof personExportApi> = {
   async download(context, { id }) {
     const { runtime, institution, now } = context;
-    const person = found(await findUser(context.db, 'id', id), 'person');
+    const person = await keptPerson(context, id);
     const { db } = await reporting(context);
-    const sections = Object.entries(await readHoldings(db, id));
+    const sections = Object.entries(await readHoldings(db, id, context.user));
     const references = sections
       .flatMap(([, rows]) => rows.flatMap((row) => Object.entries(row)))
       .filter((field): field is [string, string] => field[0].endsWith('Id') && typeof field[1] === 'string');

@@ -12,12 +12,13 @@ import { resetPassword, temporaryPassword } from '../accounts/passwords';
 import { openRuntime } from '../engine/runtime';
 import { transact } from '../engine/transaction';
 import { existingCampus } from './existing-campus';
+import { isAdministrator } from '#models/access/who';
 
 async function notAnAdministrator(db: Db, email: string): Promise<OperatorError> {
   const { items } = await listPeople(
     db,
     { role: 'admin', limit: 10, offset: 0 },
-    { issuer: undefined, now: new Date().toISOString() },
+    { issuer: undefined, now: new Date().toISOString(), kept: [] },
   );
   return new OperatorError(`${email} is not an administrator. These are: ${items.map((one) => one.email).join(', ')}.`);
 }
@@ -34,7 +35,7 @@ export async function resetAdministrator(
   try {
     const context = await systemContext(runtime);
     const admin = await findUser(context.db, 'email', email.trim().toLowerCase());
-    if (admin?.role !== 'admin') throw await notAnAdministrator(context.db, email);
+    if (!admin || !isAdministrator(admin.role)) throw await notAnAdministrator(context.db, email);
     const { plain, stored } = await temporaryPassword(context);
     await transact(context, async (tx) => {
       await lockRow(tx.db, 'users', admin.id);

@@ -12,10 +12,17 @@ import {
   moveOutOfGroup,
   renameGroup,
 } from '../../data/people/groups';
-import { idsWithRole } from '../../data/people/users';
+import { idsWithRole, findUser } from '../../data/people/users';
 import type { Db } from '../../storage/database';
 import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
+import { checkKeeps, checkKeepsAll } from './keepers';
+import { lockRow } from '../../data/query/locks';
+import { setDepartmentHead } from '../../data/people/duties';
+import { audit } from '../engine/audit';
+import { notify } from '../engine/notify';
+import { forgetChosenTiles } from '../../data/accounts/preferences';
+import { deleteNoticesOf } from '../../data/messages/inbox';
 
 async function checkNameIsFree({ db }: Tx, kind: GroupKind, name: string, ownId?: string): Promise<void> {
   const other = await findGroupNamed(db, kind, name);
@@ -28,23 +35,32 @@ export async function checkDepartment(db: Db, departmentId: string | null | unde
     throw invalid({ departmentId: 'That department no longer exists.' });
 }
 
+/** Departments hold students and staff alike, so every keeper of accounts edits them. */
+function checkKeepsGroups(tx: Tx, kind: GroupKind): void {
+  if (kind === 'cohorts') checkKeeps(tx, 'student');
+}
+
 export const groupsHandlers: Handlers<typeof groupsApi> = {
   list: ({ db }, { kind, ...paging }) => listGroups(db, kind, paging),
   read: async ({ db }, { kind, id }) => found(await findGroup(db, kind, id), GROUP_NOUNS[kind]),
 
   async create(tx, { kind, name }) {
+    checkKeepsGroups(tx, kind);
     await checkNameIsFree(tx, kind, name);
     return insertGroup(tx.db, kind, name);
   },
 
   async rename(tx, { kind, id, name }) {
+    checkKeepsGroups(tx, kind);
     found(await findGroup(tx.db, kind, id), GROUP_NOUNS[kind]);
     await checkNameIsFree(tx, kind, name, id);
     await renameGroup(tx.db, kind, { id, name });
     return { id, name };
   },
 
-  async remove({ db }, { kind, id }) {
+  async remove(tx, { kind, id }) {
+    const { db } = tx;
+    checkKeepsGroups(tx, kind);
     const { name } = found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
     if (await hasMembers(db, kind, id))
       throw conflict('has_members', `${name} still has members, counting deactivated ones. Remove them from it first.`);
@@ -52,7 +68,32 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
     return {};
   },
 
-  async addMembers({ db }, { kind, id, userIds }) {
+  async setHead(tx, { id, userId }) {
+    await lockRow(tx.db, 'departments', id);
+    const before = found(await findGroup(tx.db, 'departments', id), 'department');
+    if (userId === before.headId) return before;
+    const head = userId ? await findUser(tx.db, 'id', userId) : undefined;
+    if (userId && !(head?.role === 'faculty' && head.active))
+      throw invalid({ userId: 'Choose an active member of the faculty.' });
+    await setDepartmentHead(tx.db, id, userId);
+    const summary = head ? `Made ${head.name} head of ${before.name}` : `Left ${before.name} without a head`;
+    await audit(tx, { action: 'group.head', recordId: id, personId: userId ?? before.headId ?? undefined, summary });
+    for (const [personId, title] of [
+      [before.headId, `You are no longer head of ${before.name}`],
+      [userId, `You are now head of ${before.name}`],
+    ] as const) {
+      if (!personId) continue;
+      // A head's notices name their colleagues' leave.
+      if (personId === before.headId) await deleteNoticesOf(tx.db, personId, '/leave/approvals');
+      await forgetChosenTiles(tx.db, personId);
+      await notify(tx, { to: { userIds: [personId] }, topic: 'hr', title, link: '/home' });
+    }
+    return { ...before, headId: userId, headName: head?.name ?? null };
+  },
+
+  async addMembers(tx, { kind, id, userIds }) {
+    const { db } = tx;
+    await checkKeepsAll(tx, userIds);
     found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
     const eligible = await idsWithRole(db, userIds, kind === 'cohorts' ? STUDENT : ROLES);
     if (eligible.length < userIds.length) {
@@ -64,7 +105,9 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
     return { moved: eligible.length };
   },
 
-  async removeMembers({ db }, { kind, id, userIds }) {
+  async removeMembers(tx, { kind, id, userIds }) {
+    const { db } = tx;
+    await checkKeepsAll(tx, userIds);
     found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
     return { removed: await moveOutOfGroup(db, kind, id, userIds) };
   },

@@ -27,7 +27,7 @@ test('no route gives a student a mark, a grade or an average before publication'
   const { students, student, courseIds } = await classOf(5, 4);
   const exam = await markedExam(campus, students, [{ courseId: courseIds[0], marks: Array(5).fill(93.47) }]);
   const reads = AREAS.flatMap(({ endpoints }) => endpoints.map(({ route }): Route => route)).filter(
-    ({ method, roles }) => method === 'GET' && (roles === 'public' || roles.includes('student')),
+    ({ method, who }) => method === 'GET' && (who === 'public' || who.includes('student')),
   );
   const leaks = async () => {
     const paths = new Set();

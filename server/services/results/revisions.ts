@@ -4,7 +4,6 @@ import { describeMark, markOf, markProblem } from '#models/results/mark';
 import { conflict, found, invalid } from '#models/base/refusal';
 import type { PaperHeading, Result } from '#models/results/result';
 import type { revisionsApi } from '#models/results/results.api';
-import { ADMIN } from '#models/access/roles';
 import { withDistributions } from '../../data/results/distributions';
 import { lockRow } from '../../data/query/locks';
 import { findTaughtPaper } from '../../data/results/marked-papers';
@@ -53,7 +52,7 @@ export const revisionsHandlers: Handlers<typeof revisionsApi> = {
     if (result.reEvaluation) throw invalid({ reason: 'You have already asked about this paper.' }, 'duplicate');
     const id = await insertRequest(tx.db, { paperId, studentId, reason, requestedAt: tx.now, status: 'pending' });
     await notify(tx, {
-      to: { roles: ADMIN },
+      to: { duty: 'exams' },
       topic: 'exams',
       title: `Students have asked for re-evaluation in ${result.examName}`,
       link: '/re-evaluations',

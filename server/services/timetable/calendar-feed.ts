@@ -58,7 +58,7 @@ export const calendarHandlers: Handlers<typeof calendarApi> = {
 
   async feed(context, { token }) {
     const owner = found(await findFeedOwner(context.db, digest(token)), 'calendar');
-    const events = await eventsOf(context, { ...context, user: asMember(owner) });
+    const events = await eventsOf(context, asMember(context, owner));
     return new Download(
       'campus.ics',
       CALENDAR_TYPE,

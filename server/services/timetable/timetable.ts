@@ -9,7 +9,13 @@ import { listHolidays } from '../../data/timetable/holidays';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
 import { asMember } from '../../data/query/scopes';
-import { deleteSessions, findOwnSession, insertSession, listClasses, updateSession } from '../../data/timetable/classes';
+import {
+  deleteSessions,
+  findOwnSession,
+  insertSession,
+  listClasses,
+  updateSession,
+} from '../../data/timetable/classes';
 import { findUser } from '../../data/people/users';
 import { audit } from '../engine/audit';
 import { findClashes } from './clashes';
@@ -38,25 +44,21 @@ async function announceChange(tx: Tx, before: ScheduledClass, after: ScheduledCl
   await audit(tx, { action: 'session.change', recordId: id, summary: title, details: { note } });
   tell(tx, { courseId });
   if (before.end <= tx.now && after.end <= tx.now) return;
-  const to = tx.user.role === 'admin' ? { courseId } : ({ courseId, only: 'student' } as const);
+  const to = tx.reach === 'campus' ? { courseId } : ({ courseId, only: 'student' } as const);
   await notify(tx, { to, topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` });
 }
 
 export const timetableHandlers: Handlers<typeof timetableApi> = {
   async list(context, { personId, courseId, q, ...given }) {
-    const { db, user, today } = context;
-    const person = personId && user.role === 'admin' ? found(await findUser(db, 'id', personId), 'person') : undefined;
+    const { db, reach, today } = context;
+    const person = personId && reach === 'campus' ? found(await findUser(db, 'id', personId), 'person') : undefined;
     if (courseId) found(await findOwnCourse(context, courseId), 'course');
-    const wholeCampus = user.role === 'admin' && !person && !courseId;
+    const wholeCampus = reach === 'campus' && !person && !courseId;
     const from = given.from ?? (wholeCampus ? mondayOf(today) : courseId ? '1900-01-01' : addDays(today, -RECENT_DAYS));
     const to = given.to ?? (wholeCampus ? addDays(from, 6) : addDays(today, LONGEST_SPAN_DAYS));
 
     const fits = searchFor(q);
-    const classes = await listClasses(
-      person ? { ...context, user: asMember(person) } : context,
-      { from, to },
-      courseId,
-    );
+    const classes = await listClasses(person ? asMember(context, person) : context, { from, to }, courseId);
     const items = classes.filter(({ code, title, room }) => fits(code, title, room));
     const holidays = (await listHolidays(db)).filter((holiday) => sharesADay(holiday, { from, to }));
     return { ...wholeList(items), holidays };

@@ -3,6 +3,7 @@ import type { Role } from '#models/access/roles';
 
 export interface PeopleTables {
   departments: { id: Generated<string>; name: string; search: string };
+  departmentHeads: { departmentId: string; userId: string };
   cohorts: { id: Generated<string>; name: string; search: string };
   users: {
     id: Generated<string>;
@@ -10,6 +11,8 @@ export interface PeopleTables {
     email: string;
     name: string;
     role: Role;
+    /** An administrator's, with spaces between. Here, because every request reads them with the sign-in. */
+    duties: Generated<string>;
     departmentId: string | null;
     cohortId: string | null;
     studentNo: string | null;

@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { email, nothing, text, token } from '../base/fields';
 import { institution } from '../people/institution';
-import { ROLES } from '../access/roles';
-import { newPassword, user } from '../people/user';
+import { newPassword, signedInUser } from '../people/user';
+import { EVERYONE } from '../access/who';
 
 const typedPassword = z.string().check(z.minLength(1), z.maxLength(128));
 
@@ -33,20 +33,20 @@ export const signedIn = z.object({
   mustChangePassword: z.boolean(),
   /** Present while the person's role requires two-step codes and they have none. */
   mustSetUpTwoStep: z.optional(z.boolean()),
-  user,
+  user: signedInUser,
   campusId: z.string(),
   institution,
 });
 export type SignedIn = z.output<typeof signedIn>;
 
-const signInRoute = { method: 'POST', roles: 'public', offline: 'online', tags: [], reply: signedIn } as const;
+const signInRoute = { method: 'POST', who: 'public', offline: 'online', tags: [], reply: signedIn } as const;
 
 export const authApi = {
   campus: {
     method: 'GET',
     path: '/campus',
     summary: 'What the sign-in screen needs; the institution is null until set-up',
-    roles: 'public',
+    who: 'public',
     offline: 'cache',
     tags: ['institution'],
     input: nothing,
@@ -93,7 +93,7 @@ export const authApi = {
     ...signInRoute,
     path: '/auth/change-password',
     summary: 'Change the password and end all other sign-ins',
-    roles: ROLES,
+    who: EVERYONE,
     whileRestricted: 'password',
     input: z.object({ currentPassword: typedPassword, newPassword, ...delivery }),
   },
@@ -122,10 +122,10 @@ export const authApi = {
     method: 'GET',
     path: '/me',
     summary: 'The signed-in person',
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'cache',
     tags: ['people', 'institution'],
     input: nothing,
-    reply: z.object({ user, institution }),
+    reply: z.object({ user: signedInUser, institution }),
   },
 } satisfies Api;

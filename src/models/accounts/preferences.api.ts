@@ -2,9 +2,9 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { nothing } from '../base/fields';
 import { preferences } from './preferences';
-import { ROLES } from '../access/roles';
+import { EVERYONE } from '../access/who';
 
-const shared = { path: '/preferences', roles: ROLES, tags: ['preferences'], reply: preferences } as const;
+const shared = { path: '/preferences', who: EVERYONE, tags: ['preferences'], reply: preferences } as const;
 
 export const preferencesApi = {
   read: { ...shared, method: 'GET', summary: "The caller's preferences", offline: 'cache', input: nothing },

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import { text } from '../base/fields';
-import type { Role } from '../access/roles';
-import { TILES_BY_ROLE, type Tile } from '../insights/tiles';
+import { tilesFor, type Tile } from '../insights/tiles';
 import { TOPICS } from '../messages/topics';
+import type { Standing } from '../access/who';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const TEXT_SCALE = { least: 0.85, most: 1.5 } as const;
@@ -23,11 +23,11 @@ export const preferences = z.object({
 });
 export type Preferences = z.output<typeof preferences>;
 
-export function defaultPreferences(role: Role): Preferences {
-  return { theme: 'system', textScale: 1, tiles: [...TILES_BY_ROLE[role]], topics: [...TOPICS] };
+export function defaultPreferences(person: Standing | null): Preferences {
+  return { theme: 'system', textScale: 1, tiles: tilesFor(person), topics: [...TOPICS] };
 }
 
-export function shownTiles(role: Role, chosen: readonly string[]): Tile[] {
-  const allowed: readonly string[] = TILES_BY_ROLE[role];
+export function shownTiles(person: Standing | null, chosen: readonly string[]): Tile[] {
+  const allowed: readonly string[] = tilesFor(person);
   return chosen.filter((name): name is Tile => allowed.includes(name));
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { byId, id, nothing } from '../base/fields';
-import { ADMIN, ROLES } from '../access/roles';
+import { ACCOUNT_KEEPERS, EVERYONE } from '../access/who';
 
 const device = z.object({
   id,
@@ -23,7 +23,7 @@ const accountSecurity = z.object({
 });
 export type AccountSecurity = z.output<typeof accountSecurity>;
 
-const common = { roles: ROLES, offline: 'online', tags: ['security'] } as const;
+const common = { who: EVERYONE, offline: 'online', tags: ['security'] } as const;
 const read = { ...common, method: 'GET', tags: ['security', 'people', 'institution'], reply: accountSecurity } as const;
 const end = { ...common, method: 'DELETE', reply: nothing } as const;
 
@@ -35,14 +35,14 @@ export const securityApi = {
     ...read,
     path: '/users/:id/security',
     summary: "Someone's ways of signing in, and their devices",
-    roles: ADMIN,
+    who: ACCOUNT_KEEPERS,
     input: byId,
   },
   endDevicesOf: {
     ...end,
     path: '/users/:id/sign-ins',
     summary: 'Sign someone out everywhere',
-    roles: ADMIN,
+    who: ACCOUNT_KEEPERS,
     input: byId,
   },
 } satisfies Api;

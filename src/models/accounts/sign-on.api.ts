@@ -2,15 +2,15 @@ import * as z from 'zod/mini';
 import { confirmation, delivery, oneTimeCode, signedIn } from './auth.api';
 import type { Api } from '../base/contract';
 import { byId, nothing, paragraph, token } from '../base/fields';
-import { ADMIN, ROLES } from '../access/roles';
+import { ACCOUNT_KEEPERS, EVERYONE } from '../access/who';
 
 /** The screen that the provider sends people back to. */
 export const SIGN_ON_RETURN_PATH = '/sign-on';
 /** Begins the `state` of a visit that the phone app started, so that the browser hands the answer back to it. */
 export const PHONE_STATE_PREFIX = 'phone.';
 
-const open = { method: 'POST', roles: 'public', offline: 'online', tags: [] } as const;
-const own = { ...open, roles: ROLES, tags: ['security'] } as const;
+const open = { method: 'POST', who: 'public', offline: 'online', tags: [] } as const;
+const own = { ...open, who: EVERYONE, tags: ['security'] } as const;
 const fromPhone = { phone: z.optional(z.boolean()) };
 /** The app keeps `flow` and opens `url`. The provider's answer is worthless without `flow`. */
 const departure = z.object({ url: z.string(), flow: z.string() });
@@ -60,7 +60,7 @@ export const signOnApi = {
     method: 'DELETE',
     path: '/users/:id/sign-on',
     summary: "Unlink someone's account at the provider",
-    roles: ADMIN,
+    who: ACCOUNT_KEEPERS,
     input: byId,
     reply: nothing,
   },

@@ -2,9 +2,10 @@ import * as z from 'zod/mini';
 import { confirmation, oneTimeCode } from './auth.api';
 import type { Api } from '../base/contract';
 import { byId, nothing } from '../base/fields';
-import { ADMIN, ROLES } from '../access/roles';
+import { ROLES } from '../access/roles';
+import { ACCOUNT_KEEPERS, EVERYONE } from '../access/who';
 
-const own = { method: 'POST', roles: ROLES, offline: 'online', tags: ['security'] } as const;
+const own = { method: 'POST', who: EVERYONE, offline: 'online', tags: ['security'] } as const;
 const key = z.string().check(z.regex(/^[A-Z2-7]{32}$/, 'Reload this page to get a new key.'));
 const recoveryCodes = z.object({ recoveryCodes: z.array(z.string()) });
 const roles = z.array(z.enum(ROLES)).check(z.maxLength(ROLES.length));
@@ -47,7 +48,7 @@ export const twoStepApi = {
     method: 'DELETE',
     path: '/users/:id/two-step',
     summary: "Turn off someone else's two-step codes, and end their sign-ins",
-    roles: ADMIN,
+    who: ACCOUNT_KEEPERS,
     input: byId,
     reply: nothing,
   },
@@ -56,7 +57,7 @@ export const twoStepApi = {
     method: 'GET',
     path: '/institution/two-step',
     summary: 'For each role, whether two-step codes are required and how many active people use them',
-    roles: ADMIN,
+    who: ['system'],
     tags: ['security', 'people', 'institution'],
     input: nothing,
     reply: z.object({
@@ -68,7 +69,7 @@ export const twoStepApi = {
     method: 'PUT',
     path: '/institution/two-step',
     summary: 'Choose the roles that must use two-step codes',
-    roles: ADMIN,
+    who: ['system'],
     tags: ['institution'],
     input: z.object({ roles }),
     reply: z.object({ roles }),

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import { attendanceApi } from './attendance.api';
 import type { Api } from '../base/contract';
 import { id, paging } from '../base/fields';
-import { ADMIN } from '../access/roles';
 
 const { reply: courses, tags } = attendanceApi.courses;
 
@@ -11,7 +10,7 @@ export const attendanceReportApi = {
     method: 'GET',
     path: '/reports/attendance',
     summary: 'Attendance by course, the lowest first; without a term, in the current ones',
-    roles: ADMIN,
+    who: ['head', 'records'],
     offline: 'cache',
     tags,
     download: 'text/csv',

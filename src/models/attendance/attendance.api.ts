@@ -5,7 +5,6 @@ import { SOURCES } from './attendance-marks';
 import type { Api } from '../base/contract';
 import { byId, id, instant, nothing, pageOf, paging } from '../base/fields';
 import { LIMITS } from '../base/limits';
-import { STAFF, STUDENT } from '../access/roles';
 
 const status = z.nullable(z.enum(STATUSES));
 const courseName = { courseId: id, code: z.string(), title: z.string() };
@@ -26,7 +25,7 @@ export const attendanceBookApi = {
     method: 'POST',
     path: '/sync/attendance',
     summary: 'Save marks; the latest for each student wins, and a null status clears one',
-    roles: STAFF,
+    who: ['teacher', 'records'],
     offline: 'queue',
     tags: ['attendance'],
     input: z.object({
@@ -50,7 +49,7 @@ export const attendanceBookApi = {
     ...read,
     path: '/sessions/:id/attendance',
     summary: "One class's roster and marks",
-    roles: STAFF,
+    who: ['teacher', 'records'],
     input: byId,
     reply: z.extend(pageOf(z.object({ ...student, status, markedBy: z.nullable(id), markedAt: z.nullable(instant) })), {
       courseId: id,
@@ -60,7 +59,7 @@ export const attendanceBookApi = {
     ...read,
     path: '/sessions/:id/attendance/:studentId',
     summary: 'Every mark given to one student in one class, the one that stands first',
-    roles: STAFF,
+    who: ['teacher', 'records'],
     input: z.object({ id, studentId: id }),
     reply: pageOf(z.object({ status, source: z.enum(SOURCES), markedAt: instant, markerName: z.string() })),
   },
@@ -68,7 +67,7 @@ export const attendanceBookApi = {
     ...read,
     path: '/courses/:id/attendance',
     summary: "A course's students, classes and marks",
-    roles: STAFF,
+    who: ['teacher', 'head', 'records'],
     tags: [...read.tags, 'people'],
     input: byId,
     reply: book,
@@ -77,7 +76,7 @@ export const attendanceBookApi = {
     ...read,
     path: '/courses/:id/attendance/export',
     summary: "A course's students by classes, as CSV",
-    roles: STAFF,
+    who: ['teacher', 'head', 'records'],
     offline: 'online',
     download: 'text/csv',
     input: byId,
@@ -87,7 +86,7 @@ export const attendanceBookApi = {
     ...read,
     path: '/attendance/classes',
     summary: 'The classes of the current courses that the caller teaches, with how many students are marked',
-    roles: STAFF,
+    who: ['teacher', 'records'],
     input: nothing,
     reply: pageOf(z.extend(classTime, { ...courseName, marked: z.number() })),
   },
@@ -98,7 +97,7 @@ export const attendanceApi = {
     ...read,
     path: '/attendance/summary',
     summary: "A student's attendance in each course, and over the current ones together",
-    roles: STUDENT,
+    who: ['student'],
     input: nothing,
     reply: z.extend(
       pageOf(
@@ -119,7 +118,7 @@ export const attendanceApi = {
     ...read,
     path: '/attendance/summary/:id',
     summary: "A student's mark in each class of one course",
-    roles: STUDENT,
+    who: ['student'],
     input: byId,
     reply: pageOf(z.extend(classTime, { status })),
   },
@@ -127,7 +126,7 @@ export const attendanceApi = {
     ...read,
     path: '/attendance/courses',
     summary: "Attendance in each of the caller's courses, and how many students are below the threshold",
-    roles: STAFF,
+    who: ['teacher', 'head', 'records'],
     input: scope,
     reply: pageOf(z.extend(standing, { ...courseName, termName: z.string(), students: z.number(), below: z.number() })),
   },
@@ -135,7 +134,7 @@ export const attendanceApi = {
     ...read,
     path: '/attendance/below',
     summary: 'Each student and course below the threshold, the lowest first',
-    roles: STAFF,
+    who: ['teacher', 'head', 'records'],
     input: scope,
     reply: z.extend(pageOf(z.extend(standing, { ...student, ...courseName })), { students: z.number() }),
   },

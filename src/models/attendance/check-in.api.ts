@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import { STATUSES } from './attendance';
 import type { Api } from '../base/contract';
 import { byId, id, instant } from '../base/fields';
-import { STAFF, STUDENT } from '../access/roles';
 
 export const CODE_DIGITS = 6;
 /** A code is shown this long, and accepted for as long again, which leaves time to type it. */
@@ -15,7 +14,12 @@ const checkIn = z.object({
   open: z.nullable(z.object({ code: z.string(), link: z.string(), secondsLeft: z.number(), marksAs })),
 });
 
-const ofSession = { path: '/sessions/:id/check-in', roles: STAFF, offline: 'online', tags: ['attendance'] } as const;
+const ofSession = {
+  path: '/sessions/:id/check-in',
+  who: ['teacher', 'records'],
+  offline: 'online',
+  tags: ['attendance'],
+} as const;
 
 export const checkInApi = {
   show: { ...ofSession, method: 'GET', summary: "A class's check-in code at this moment", input: byId, reply: checkIn },
@@ -38,7 +42,7 @@ export const checkInApi = {
     method: 'POST',
     path: '/check-in',
     summary: 'Check in to a class with the code on show; a mark already given stays',
-    roles: STUDENT,
+    who: ['student'],
     offline: 'online',
     tags: ['attendance'],
     input: z.object({

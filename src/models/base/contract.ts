@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
-import type { Role } from '../access/roles';
 import type { Tag } from './tags';
+import type { Who } from '../access/who';
 
 /**
  * What the app does without a connection: `cache` shows the last saved answer, `queue` keeps the write in the
@@ -11,13 +11,14 @@ export type Offline = 'cache' | 'queue' | 'online';
 /** What an account can be made to do before anything else: replace a temporary password, or set up two-step codes. */
 export type Restriction = 'password' | 'two-step';
 
-/** One HTTP route. It drives validation, the role gate, reply filtering, the OpenAPI document and the typed client. */
+/** One HTTP route. It drives validation, the gate, reply filtering, the OpenAPI document and the typed client. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Below `/api`. Each `:name` is a field of `input`. */
   path: string;
   summary: string;
-  roles: readonly Role[] | 'public';
+  /** Who may call it, which also decides whose rows they reach. */
+  who: Who | 'public';
   offline: Offline;
   /** What a read depends on, or what a write changes. */
   tags: readonly Tag[];

@@ -59,3 +59,7 @@ export function fieldErrors(error: z.core.$ZodError): FieldErrors {
 export function throwIf(refusal: Refusal | undefined): void {
   if (refusal) throw refusal;
 }
+
+export function forbidden(message = 'This is outside your role and duties.'): Refusal {
+  return new Refusal(403, 'forbidden', message);
+}

@@ -3,9 +3,9 @@ import type { Api } from '../base/contract';
 import { course } from './course';
 import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging } from '../base/fields';
 import { material } from '../coursework/materials.api';
-import { ADMIN, ROLES, STAFF } from '../access/roles';
 import { MOST_PEOPLE } from '../people/user';
 import { classSession } from '../timetable/timetable';
+import { reachOf, type Standing } from '../access/who';
 
 const details = z.object({
   code: course.shape.code,
@@ -38,14 +38,14 @@ export type Enrolment = z.output<typeof enrolment>;
 
 const joiners = { studentIds: z.optional(ids(MOST_PEOPLE)), cohortId: z.nullish(id), from: z.nullish(date) };
 
-const write = { roles: ADMIN, offline: 'queue', tags: ['courses', 'timetable', 'attendance'] } as const;
+const write = { who: ['records'], offline: 'queue', tags: ['courses', 'timetable', 'attendance'] } as const;
 
 export const coursesApi = {
   list: {
     method: 'GET',
     path: '/courses',
     summary: "The caller's courses, the latest term first; an administrator's are all, or one person's",
-    roles: ROLES,
+    who: ['student', 'teacher', 'office'],
     offline: 'cache',
     tags: ['courses'],
     input: z.object({
@@ -60,7 +60,7 @@ export const coursesApi = {
     method: 'GET',
     path: '/courses/:id',
     summary: 'A course with its materials, sessions and assignments',
-    roles: ROLES,
+    who: ['student', 'teacher', 'records'],
     offline: 'cache',
     tags: ['courses', 'materials', 'timetable', 'assignments'],
     input: byId,
@@ -98,7 +98,7 @@ export const enrolmentsApi = {
     method: 'GET',
     path: '/courses/:id/enrolments',
     summary: "A course's roster, or the students who have withdrawn",
-    roles: STAFF,
+    who: ['teacher', 'records', 'exams'],
     offline: 'cache',
     tags: ['courses', 'people'],
     input: z.object({ id, ...paging, withdrawn: z._default(z.boolean(), false) }),
@@ -108,7 +108,7 @@ export const enrolmentsApi = {
     method: 'GET',
     path: '/enrolments',
     summary: 'The students of the courses that the caller teaches, once for each course that is not archived',
-    roles: ['faculty'],
+    who: ['teacher'],
     offline: 'cache',
     tags: ['courses', 'people'],
     input: z.object(paging),
@@ -141,3 +141,10 @@ export const enrolmentsApi = {
     reply: z.object({ withdrawn: z.number() }),
   },
 } satisfies Api;
+
+/** What to ask of `list` for the courses that someone can open. Any administrator may list them all, for a picker. */
+export function coursesOpenTo(person: Standing | null): { personId?: string } | undefined {
+  const reach = person && reachOf(person, coursesApi.read.who);
+  if (!person || !reach) return undefined;
+  return reach === reachOf(person, coursesApi.list.who) ? {} : { personId: person.id };
+}

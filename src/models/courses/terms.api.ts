@@ -2,21 +2,21 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { term } from './course';
 import { asOpened, byId, id, nothing, pageOf, paging } from '../base/fields';
-import { ADMIN, ROLES } from '../access/roles';
+import { EVERYONE } from '../access/who';
 
 const details = { name: term.shape.name, start: term.shape.start, end: term.shape.end };
 const inOrder = z.refine<{ start: string; end: string }>(({ start, end }) => start <= end, {
   path: ['end'],
   error: 'The term cannot end before it starts.',
 });
-const write = { roles: ADMIN, offline: 'queue', tags: ['terms', 'courses', 'timetable'] } as const;
+const write = { who: ['records'], offline: 'queue', tags: ['terms', 'courses', 'timetable'] } as const;
 
 export const termsApi = {
   list: {
     method: 'GET',
     path: '/terms',
     summary: 'Terms, the latest first',
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'cache',
     tags: ['terms', 'courses'],
     input: z.object(paging),

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import { assignment, assignmentSummary, studentWork, submission } from './assignment';
 import type { Api } from '../base/contract';
 import { asOpened, byId, id, instant, nothing, pageOf, paging, paragraph, text } from '../base/fields';
-import { ROLES, STAFF, STUDENT } from '../access/roles';
 
 const marks = z.number().check(z.gte(0), z.lte(10_000), z.multipleOf(0.01, 'Use at most two decimals.'));
 const feedback = z.nullish(paragraph(10_000));
@@ -10,14 +9,14 @@ const details = z.object({ title: text(), brief: paragraph(20_000), dueAt: insta
 const ofStudent = z.object({ id, studentId: id });
 
 const read = { method: 'GET', offline: 'cache', tags: ['assignments', 'courses'] } as const;
-const write = { roles: STAFF, offline: 'queue', tags: ['assignments'] } as const;
+const write = { who: ['teacher', 'records'], offline: 'queue', tags: ['assignments'] } as const;
 
 export const assignmentsApi = {
   list: {
     ...read,
     path: '/assignments',
     summary: "The assignments of the caller's courses: those ahead, soonest first, then those past",
-    roles: ROLES,
+    who: ['student', 'teacher', 'records'],
     input: z.object({
       ...paging,
       courseId: z.optional(id),
@@ -33,7 +32,7 @@ export const assignmentsApi = {
     ...read,
     path: '/assignments/:id',
     summary: "An assignment with its brief, and a student's own versions",
-    roles: ROLES,
+    who: ['student', 'teacher', 'records'],
     input: byId,
     reply: assignment,
   },
@@ -66,7 +65,7 @@ export const assignmentsApi = {
     ...read,
     path: '/assignments/:id/students',
     summary: 'The whole class, with who has and has not submitted',
-    roles: STAFF,
+    who: ['teacher', 'records'],
     input: byId,
     reply: pageOf(studentWork),
   },
@@ -90,7 +89,7 @@ export const assignmentsApi = {
     ...read,
     path: '/assignments/:id/marks',
     summary: "The class's marks as CSV",
-    roles: STAFF,
+    who: ['teacher', 'records'],
     offline: 'online',
     download: 'text/csv',
     input: byId,
@@ -104,7 +103,7 @@ export const submissionsApi = {
     method: 'POST',
     path: '/assignments/:id/submissions',
     summary: 'Submit text, a file or both as a new version, until it is graded',
-    roles: STUDENT,
+    who: ['student'],
     status: 201,
     input: z
       .object({ id, text: z.nullish(paragraph(100_000)), fileId: z.nullish(id), deviceTime: z.nullish(instant) })
@@ -120,7 +119,7 @@ export const submissionsApi = {
     ...read,
     path: '/assignments/:id/submissions',
     summary: "Each student's newest submission; a student gets their own",
-    roles: ROLES,
+    who: ['student', 'teacher', 'records'],
     input: z.object({ id, ...paging }),
     reply: pageOf(submission),
   },
@@ -128,7 +127,7 @@ export const submissionsApi = {
     ...read,
     path: '/assignments/:id/students/:studentId/submissions',
     summary: "All of one student's versions, the newest first",
-    roles: STAFF,
+    who: ['teacher', 'records'],
     input: ofStudent,
     reply: pageOf(submission),
   },

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { byId, id, instant, nothing, text } from '../base/fields';
-import { STAFF } from '../access/roles';
 
 export const material = z.object({
   id,
@@ -18,7 +17,7 @@ export const material = z.object({
 });
 export type Material = z.output<typeof material>;
 
-const write = { roles: STAFF, offline: 'queue', tags: ['materials'] } as const;
+const write = { who: ['teacher', 'records'], offline: 'queue', tags: ['materials'] } as const;
 
 export const materialsApi = {
   add: {

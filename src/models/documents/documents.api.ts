@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { issuedDocument, standing, statement } from './document';
 import { id, nothing, pageOf, paging, text, token } from '../base/fields';
-import { ADMIN } from '../access/roles';
 
 const heading = z.extend(z.pick(issuedDocument, { kind: true, issuedAt: true }), { standing });
 
@@ -11,7 +10,7 @@ export const documentsApi = {
     method: 'GET',
     path: '/verify/:token',
     summary: 'Check a hall ticket or transcript. A revoked one gives nothing of what it said',
-    roles: 'public',
+    who: 'public',
     offline: 'online',
     tags: [],
     input: z.object({ token }),
@@ -21,7 +20,7 @@ export const documentsApi = {
     method: 'GET',
     path: '/documents',
     summary: 'The hall tickets and transcripts issued for a student, the latest first',
-    roles: ADMIN,
+    who: ['exams'],
     offline: 'cache',
     tags: ['documents', 'exams', 'results'],
     input: z.object({ ...paging, studentId: id }),
@@ -31,7 +30,7 @@ export const documentsApi = {
     method: 'POST',
     path: '/documents/:id/revoke',
     summary: 'Revoke a document, so that its link no longer confirms it',
-    roles: ADMIN,
+    who: ['exams'],
     offline: 'queue',
     tags: ['exams', 'results'],
     input: z.object({ id, reason: text(500) }),

@@ -3,7 +3,6 @@ import type { Api } from '../base/contract';
 import { issuedDocument } from '../documents/document';
 import { examForm, formWarnings } from './exam';
 import { byId, id, ids, pageOf, paging, paragraph } from '../base/fields';
-import { ADMIN, STUDENT } from '../access/roles';
 
 const listedForm = z.extend(examForm, {
   name: z.string(),
@@ -15,19 +14,19 @@ export type ListedForm = z.output<typeof listedForm>;
 
 const ticket = {
   method: 'GET',
-  roles: ['student', 'admin'],
+  who: ['student', 'exams'],
   tags: ['exams'],
   input: z.object({ id, studentId: z.optional(id) }),
   reply: issuedDocument,
 } as const;
-const decision = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['exams', 'papers', 'marks'] } as const;
+const decision = { method: 'POST', who: ['exams'], offline: 'online', tags: ['exams', 'papers', 'marks'] } as const;
 
 export const examFormsApi = {
   submit: {
     method: 'POST',
     path: '/exams/:id/forms',
     summary: "Submit the caller's exam form, or change it while the window is open",
-    roles: STUDENT,
+    who: ['student'],
     offline: 'online',
     tags: ['exams'],
     status: 201,
@@ -38,7 +37,7 @@ export const examFormsApi = {
     method: 'GET',
     path: '/exams/:id/warnings',
     summary: "The caller's low attendance and overdue fees, as the exam office will see them",
-    roles: STUDENT,
+    who: ['student'],
     offline: 'cache',
     tags: ['exams', 'attendance', 'fees'],
     input: byId,
@@ -48,7 +47,7 @@ export const examFormsApi = {
     method: 'GET',
     path: '/exams/:id/forms',
     summary: "An exam's forms by name, with their warnings",
-    roles: ADMIN,
+    who: ['exams'],
     offline: 'cache',
     tags: ['exams', 'attendance', 'fees'],
     input: z.object({ id, ...paging, status: z.optional(examForm.shape.status), warned: z.optional(z.boolean()) }),

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { exam, examForm, paper, scheduledPaper } from './exam';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging } from '../base/fields';
-import { ADMIN, ROLES } from '../access/roles';
 
 const examDetails = { name: exam.shape.name, formOpen: instant, formClose: instant };
 const windowInOrder = z.refine<{ formOpen: string; formClose: string }>(
@@ -51,8 +50,13 @@ export const clash = z.object({
 });
 export type PaperClash = z.output<typeof clash>;
 
-const read = { method: 'GET', roles: ROLES, offline: 'cache', tags: ['exams', 'courses'] } as const;
-const write = { roles: ADMIN, offline: 'queue', tags: ['exams', 'papers'] } as const;
+const read = {
+  method: 'GET',
+  who: ['student', 'teacher', 'exams'],
+  offline: 'cache',
+  tags: ['exams', 'courses'],
+} as const;
+const write = { who: ['exams'], offline: 'queue', tags: ['exams', 'papers'] } as const;
 
 export const examsApi = {
   list: {
@@ -67,7 +71,7 @@ export const examsApi = {
     ...read,
     path: '/exam-schedule',
     summary: 'The papers that the caller sits or teaches, by default from today on',
-    roles: ['student', 'faculty'],
+    who: ['student', 'teacher'],
     input: z.object({ from: z.optional(date), to: z.optional(date) }),
     reply: pageOf(scheduledPaper),
   },
@@ -75,7 +79,7 @@ export const examsApi = {
     ...read,
     path: '/exams/:id/clashes',
     summary: 'The students who have two papers at once, the largest clashes first',
-    roles: ADMIN,
+    who: ['exams'],
     // Costly, so it is not read again for each form that arrives.
     tags: ['papers', 'courses'],
     input: byId,
@@ -125,7 +129,7 @@ export const papersApi = {
     ...read,
     path: '/exams/:id/papers',
     summary: "An exam's papers in the order in which they are sat, with their numbers of candidates",
-    roles: ADMIN,
+    who: ['exams'],
     input: z.object({ id, ...paging }),
     reply: pageOf(z.extend(paper, { candidateCount: z.number() })),
   },
@@ -133,7 +137,7 @@ export const papersApi = {
     ...read,
     path: '/exams/:id/other-exams',
     summary: "The other exams of one course, of a term's courses or by default of this exam's, retakes aside",
-    roles: ADMIN,
+    who: ['exams'],
     tags: ['papers'],
     input: z.object({ id, courseId: z.optional(id), termId: z.optional(id) }),
     reply: pageOf(z.object({ name: z.string(), courseCount: z.number() })),

@@ -3,7 +3,6 @@ import type { Api } from '../base/contract';
 import { crowding, examPlan } from './exam-plan';
 import { clash } from './exams.api';
 import { byId, id, instant, nothing, pageOf } from '../base/fields';
-import { ADMIN } from '../access/roles';
 
 /** Why a search ended with no clash-free timetable. */
 export const blockage = z.object({
@@ -46,8 +45,8 @@ export type Preview = z.output<typeof preview>;
 
 const ofRun = { id, runId: id };
 // The search reports under its own tag alone, so that the costly preview is not read again every second.
-const read = { method: 'GET', roles: ADMIN, offline: 'online', tags: ['papers', 'courses'] } as const;
-const write = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['timetabler', 'papers'] } as const;
+const read = { method: 'GET', who: ['exams'], offline: 'online', tags: ['papers', 'courses'] } as const;
+const write = { method: 'POST', who: ['exams'], offline: 'online', tags: ['timetabler', 'papers'] } as const;
 
 export const timetablerApi = {
   progress: {

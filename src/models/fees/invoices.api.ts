@@ -4,10 +4,9 @@ import type { Api } from '../base/contract';
 import { feePlan } from './fee-run';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { balance, invoice, invoiceDetail, invoiceLines, INVOICE_STATUSES } from './invoice';
-import { ADMIN } from '../access/roles';
 
-export const feesRead = { method: 'GET', roles: ['student', 'admin'], offline: 'cache', tags: ['fees'] } as const;
-export const feesWrite = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['fees'] } as const;
+export const feesRead = { method: 'GET', who: ['student', 'desk'], offline: 'cache', tags: ['fees'] } as const;
+export const feesWrite = { method: 'POST', who: ['fees'], offline: 'online', tags: ['fees'] } as const;
 export const feesPdf = {
   ...feesRead,
   offline: 'online',
@@ -106,7 +105,7 @@ export type Billing = z.output<typeof billing>;
 export const feeRunsApi = {
   list: {
     ...feesRead,
-    roles: ADMIN,
+    who: ['fees'],
     tags: ['fees', 'people'],
     path: '/fee-runs',
     summary: 'Fee runs, the latest first',
@@ -156,7 +155,7 @@ export const feeRunsApi = {
 export const collectionApi = {
   report: {
     ...feesRead,
-    roles: ADMIN,
+    who: ['fees'],
     path: '/reports/fees',
     summary: 'Billed, collected, refunded and outstanding, by month and cohort, and the age of debts',
     download: 'text/csv',

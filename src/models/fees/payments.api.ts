@@ -5,7 +5,6 @@ import { invoice } from './invoice';
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { positiveAmount } from '../base/money';
 import { dayTotal, DESK_METHODS, listedPayment, listedRefund, METHODS, refund } from './payment';
-import { ADMIN, STUDENT } from '../access/roles';
 
 export const paymentsApi = {
   list: {
@@ -24,6 +23,7 @@ export const paymentsApi = {
     ...feesWrite,
     path: '/invoices/:id/payments',
     summary: 'Record a full payment by cash, cheque or bank transfer',
+    who: ['desk'],
     status: 201,
     input: z.object({ id, method: z.enum(DESK_METHODS), reference: z.nullish(paragraph(100)) }),
     reply: listedPayment,
@@ -38,7 +38,7 @@ export const paymentsApi = {
   receipt: { ...feesPdf, path: '/payments/:id/receipt', summary: "One payment's receipt" },
   dayTotals: {
     ...feesRead,
-    roles: ADMIN,
+    who: ['desk'],
     path: '/fees/day-totals',
     summary: "One day's takings and refunds, by method and cashier",
     input: z.object({ day: date }),
@@ -112,8 +112,8 @@ export type CardProgress = z.output<typeof cardProgress>;
 /** True just before the card is sent, so that the server keeps asking Stripe even if the app is closed. */
 const confirming = z.optional(z.boolean());
 const intent = { reply: z.object({ client_secret: z.optional(z.string()) }), secrets: ['client_secret'] } as const;
-const byStudent = { ...feesWrite, roles: STUDENT } as const;
-const byLink = { ...feesWrite, roles: 'public' } as const;
+const byStudent = { ...feesWrite, who: ['student'] } as const;
+const byLink = { ...feesWrite, who: 'public' } as const;
 
 export const cardsApi = {
   intent: {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { byId, id, nothing } from '../base/fields';
-import { ROLES } from '../access/roles';
+import { EVERYONE } from '../access/who';
 
 /** `mimeType` comes from the bytes, not from what the sender said. */
 export const storedFile = z.object({ id, name: z.string(), mimeType: z.string(), sizeBytes: z.number() });
@@ -12,7 +12,7 @@ export const filesApi = {
     method: 'POST',
     path: '/files',
     summary: 'Upload a file of at most 25 MB, to attach to a record by its id',
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'online',
     tags: [],
     upload: true,
@@ -23,8 +23,8 @@ export const filesApi = {
   download: {
     method: 'GET',
     path: '/files/:id',
-    summary: 'The bytes of a file, for its uploader, administrators, and whoever may see a record that holds it',
-    roles: ROLES,
+    summary: 'The bytes of a file, for its uploader and whoever may see a record that holds it',
+    who: EVERYONE,
     offline: 'online',
     tags: [],
     download: 'application/octet-stream',

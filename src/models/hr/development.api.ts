@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { byId, date, id, nothing, pageOf, paging, text } from '../base/fields';
 import { storedFile } from '../files/files.api';
-import { ADMIN, STAFF } from '../access/roles';
 
 const hours = z.number().check(
   z.gt(0),
@@ -35,13 +34,14 @@ const departmentTally = z.object({
 });
 export type DepartmentTally = z.output<typeof departmentTally>;
 
-const read = { method: 'GET', roles: STAFF, offline: 'cache', tags: ['development'] } as const;
-const write = { roles: STAFF, offline: 'queue', tags: ['development'] } as const;
+const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['development'] } as const;
+const write = { who: ['staff'], offline: 'queue', tags: ['development'] } as const;
 
 export const developmentApi = {
   list: {
     ...read,
     path: '/development',
+    who: ['staff', 'hr'],
     summary: "The caller's development entries, the latest first; for an administrator everyone's, unless `mine`",
     input: z.object({ ...paging, year: z.optional(year), departmentId: z.optional(id), mine: z.optional(z.boolean()) }),
     reply: pageOf(entry),
@@ -55,7 +55,7 @@ export const developmentApi = {
   },
   summary: {
     ...read,
-    roles: ADMIN,
+    who: ['hr'],
     tags: ['development', 'people'],
     path: '/development-summary',
     summary: "A year's totals by department; as CSV, by department or by person",

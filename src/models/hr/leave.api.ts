@@ -10,7 +10,6 @@ import {
   LEAVE_TYPES,
   leaveRequest,
 } from './leave-request';
-import { ADMIN, STAFF } from '../access/roles';
 
 const awaitingLeave = z.extend(leaveRequest, {
   /** False for the caller's own request, while there is another administrator. */
@@ -26,13 +25,14 @@ export type AwaitingLeave = z.output<typeof awaitingLeave>;
 const decision = { status: z.enum(['approved', 'rejected']), note: z._default(paragraph(1000), '') };
 const narrowing = { ...paging, type: z.optional(z.enum(LEAVE_TYPES)), departmentId: z.optional(id) };
 
-const read = { method: 'GET', roles: STAFF, offline: 'cache', tags: ['leave'] } as const;
+const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['leave'] } as const;
 const write = { method: 'POST', offline: 'queue', tags: ['leave'] } as const;
 
 export const leaveApi = {
   list: {
     ...read,
     path: '/leave',
+    who: ['staff', 'head', 'hr'],
     summary: "The caller's leave requests, the latest first; for an administrator everyone's, unless `mine`",
     input: z.object({
       ...narrowing,
@@ -52,13 +52,14 @@ export const leaveApi = {
   calendar: {
     ...read,
     path: '/leave-calendar',
+    who: ['staff', 'head', 'hr'],
     summary: 'Who is away in a month. Faculty see their own leave and the approved leave of their department',
     input: z.object({ month, departmentId: z.optional(id) }),
     reply: pageOf(absence),
   },
   approvals: {
     ...read,
-    roles: ADMIN,
+    who: ['head', 'hr'],
     tags: ['leave', 'timetable'],
     path: '/leave-approvals',
     summary: 'Pending requests, the soonest first, with who else is away and the classes affected',
@@ -67,7 +68,7 @@ export const leaveApi = {
   },
   create: {
     ...write,
-    roles: STAFF,
+    who: ['staff'],
     path: '/leave',
     summary: 'Request leave',
     status: 201,
@@ -76,7 +77,7 @@ export const leaveApi = {
   },
   cancel: {
     ...write,
-    roles: STAFF,
+    who: ['staff'],
     path: '/leave/:id/cancel',
     summary: 'Cancel your own pending request',
     input: byId,
@@ -84,7 +85,7 @@ export const leaveApi = {
   },
   decide: {
     ...write,
-    roles: ADMIN,
+    who: ['head', 'hr'],
     path: '/leave/:id/decide',
     summary: 'Approve or reject a pending request',
     input: z.object({ id, ...decision }),
@@ -92,7 +93,7 @@ export const leaveApi = {
   },
   decideMany: {
     ...write,
-    roles: ADMIN,
+    who: ['head', 'hr'],
     offline: 'online',
     path: '/leave-decisions',
     summary: "Approve or reject many requests. Those that are no longer pending, or are the caller's own, are skipped",
@@ -101,7 +102,7 @@ export const leaveApi = {
   },
   reverse: {
     ...write,
-    roles: ADMIN,
+    who: ['head', 'hr'],
     path: '/leave/:id/reverse',
     summary: 'Reverse an approval, which rejects the request and frees its days',
     input: z.object({ id, reason: paragraph(1000).check(z.minLength(1)) }),
@@ -110,7 +111,7 @@ export const leaveApi = {
   setAllowances: {
     ...write,
     method: 'PUT',
-    roles: ADMIN,
+    who: ['hr'],
     path: '/leave-allowances',
     summary: 'Set the yearly allowance of each type of leave',
     input: z.extend(allowances, asOpened(allowances.shape)),

@@ -3,7 +3,6 @@ import type { Api } from '../base/contract';
 import { asOpened, byId, id, month, nothing, pageOf, paging, paragraph } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { givenPay, payslip, payTotals } from './payslip';
-import { ADMIN, STAFF } from '../access/roles';
 
 const { earningLines, deductionLines } = givenPay.shape;
 const byMonth = z.object({ month });
@@ -20,14 +19,15 @@ const runSummary = z.extend(payTotals, {
 export type RunSummary = z.output<typeof runSummary>;
 
 // Pay is never saved on the device, so no route here is cached or queued.
-const read = { method: 'GET', roles: STAFF, offline: 'online', tags: ['payroll'] } as const;
-const write = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['payroll'] } as const;
+const read = { method: 'GET', who: ['staff'], offline: 'online', tags: ['payroll'] } as const;
+const write = { method: 'POST', who: ['hr'], offline: 'online', tags: ['payroll'] } as const;
 
 export const payslipsApi = {
   list: {
     ...read,
     path: '/payslips',
     summary: "The caller's released payslips, the latest first; for an administrator all payslips, unless `mine`",
+    who: ['staff', 'hr'],
     input: z.object({ ...paging, month: z.optional(month), userId: z.optional(id), mine: z.optional(z.boolean()) }),
     reply: pageOf(payslip),
   },
@@ -35,6 +35,7 @@ export const payslipsApi = {
     ...read,
     path: '/payslips/:id',
     summary: 'One payslip, with the totals of its calendar year up to its month',
+    who: ['staff', 'hr'],
     input: byId,
     reply: z.extend(payslip, { yearToDate: payTotals }),
   },
@@ -42,6 +43,7 @@ export const payslipsApi = {
     ...read,
     path: '/payslips/:id/pdf',
     summary: 'A payslip as a PDF',
+    who: ['staff', 'hr'],
     download: 'application/pdf',
     input: byId,
     reply: nothing,
@@ -86,7 +88,7 @@ export const payslipsApi = {
 export const payrollApi = {
   summary: {
     ...read,
-    roles: ADMIN,
+    who: ['hr'],
     path: '/payroll/:month',
     summary: "A month's totals",
     input: byMonth,
@@ -94,7 +96,7 @@ export const payrollApi = {
   },
   review: {
     ...read,
-    roles: ADMIN,
+    who: ['hr'],
     path: '/payroll/:month/payslips',
     summary: "A month's payslips by name, each beside the net pay of the run before",
     input: z.object({
@@ -130,7 +132,7 @@ export const payrollApi = {
   },
   export: {
     ...read,
-    roles: ADMIN,
+    who: ['hr'],
     path: '/payroll/:month/export',
     summary: "A month's payslips as CSV",
     download: 'text/csv',
@@ -139,7 +141,7 @@ export const payrollApi = {
   },
   template: {
     ...read,
-    roles: ADMIN,
+    who: ['hr'],
     path: '/payroll/:month/template',
     summary: 'A sheet to fill in: all active staff, with their pay of this month or of the run before',
     download: 'text/csv',

@@ -3,7 +3,7 @@ import type { Api } from '../base/contract';
 import { asOpened, byId, date, email, id, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { peopleApi } from '../people/people.api';
 import { applicant, application, opening, OPENING_STATUSES, STAGES } from './recruitment';
-import { ADMIN, STAFF } from '../access/roles';
+import { STAFF } from '../access/roles';
 
 const post = z.object({
   title: text(),
@@ -13,14 +13,15 @@ const post = z.object({
 });
 const notes = paragraph(10_000);
 
-const read = { method: 'GET', roles: STAFF, offline: 'cache', tags: ['recruitment'] } as const;
-const write = { method: 'POST', roles: ADMIN, offline: 'queue', tags: ['recruitment'] } as const;
+const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['recruitment'] } as const;
+const write = { method: 'POST', who: ['hr'], offline: 'queue', tags: ['recruitment'] } as const;
 
 export const openingsApi = {
   list: {
     ...read,
     path: '/openings',
     summary: 'Openings: the open ones first, by closing date',
+    who: ['staff', 'hr'],
     input: z.object({ ...paging, status: z.optional(z.enum(OPENING_STATUSES)), departmentId: z.optional(id) }),
     reply: pageOf(opening),
   },
@@ -28,6 +29,7 @@ export const openingsApi = {
     ...read,
     path: '/openings/:id',
     summary: "One opening, with the caller's own application",
+    who: ['staff', 'hr'],
     input: byId,
     reply: z.extend(opening, { application: z.nullable(application) }),
   },
@@ -55,7 +57,7 @@ export const openingsApi = {
   },
   apply: {
     ...write,
-    roles: STAFF,
+    who: ['staff'],
     path: '/openings/:id/apply',
     summary: 'Apply for an opening, with a CV',
     status: 201,
@@ -67,7 +69,7 @@ export const openingsApi = {
 export const applicantsApi = {
   list: {
     ...read,
-    roles: ADMIN,
+    who: ['hr'],
     path: '/openings/:id/applicants',
     summary: "All of an opening's applicants, other than the caller",
     input: byId,

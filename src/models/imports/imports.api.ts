@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { nothing, text } from '../base/fields';
 import { applying, importReport } from './import-report';
-import { ADMIN } from '../access/roles';
 
 /** In the order in which they depend on each other. */
 export const SHEET_KINDS = ['people', 'courses', 'enrolments'] as const;
@@ -22,7 +21,7 @@ export const importsApi = {
     method: 'POST',
     path: '/imports/:kind',
     summary: 'Preview or apply an import of people, courses, enrolments or a OneRoster set',
-    roles: ADMIN,
+    who: ['records', 'hr'],
     offline: 'online',
     tags: ['people', 'terms', 'courses', 'timetable', 'attendance'],
     upload: true,
@@ -33,7 +32,7 @@ export const importsApi = {
     method: 'GET',
     path: '/imports/:kind/template',
     summary: 'A CSV file with the headings of an import and example rows',
-    roles: ADMIN,
+    who: ['records', 'hr'],
     offline: 'online',
     tags: [],
     download: 'text/csv',

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { date, id, instant, month, nothing } from '../base/fields';
-import { ROLES } from '../access/roles';
 import { scheduledClass } from '../timetable/timetable';
+import { EVERYONE } from '../access/who';
 
 const count = z.number();
 const percent = z.nullable(z.number());
@@ -55,7 +55,7 @@ export const dashboardApi = {
     method: 'GET',
     path: '/dashboard',
     summary: "All of the caller's tiles",
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'cache',
     tags: [
       'timetable',

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { RISK_LEVELS } from './early-warning';
 import { id, instant, nothing, pageOf, paging, paragraph } from '../base/fields';
-import { STAFF } from '../access/roles';
 
 const count = z.number();
 
@@ -24,7 +23,7 @@ export const earlyWarningApi = {
     method: 'GET',
     path: '/early-warning',
     summary: "Students at risk in the caller's current courses, the highest first; without a level, high and medium",
-    roles: STAFF,
+    who: ['teacher', 'head', 'records'],
     // A judgement of a person is not left on a device. Nor does it refresh with every mark: a ranking should hold still.
     offline: 'online',
     tags: ['courses'],
@@ -37,7 +36,7 @@ export const earlyWarningApi = {
     method: 'POST',
     path: '/courses/:id/messages',
     summary: 'Send one student of the course a private notification',
-    roles: STAFF,
+    who: ['teacher', 'head', 'records'],
     offline: 'queue',
     tags: [],
     status: 201,

@@ -1,24 +1,21 @@
-import type { Role } from '../access/roles';
-import { THRESHOLD_PERCENT } from '../attendance/attendance';
+import { can, EVERYONE, type Standing, type Who } from '../access/who';
 
-export const TILE_LABELS = {
-  classes: "Today's classes",
-  assignments: 'Assignments due',
-  attendance: 'Attendance',
-  balance: 'Unpaid balance',
-  nextExam: 'Next exam',
-  grading: 'Awaiting grading',
-  leave: 'Pending leave',
-  collection: 'Fee collection',
-  approvals: 'Pending approvals',
-  lowAttendance: `Attendance below ${THRESHOLD_PERCENT}%`,
-  announcements: 'Announcements',
-} as const;
-export type Tile = keyof typeof TILE_LABELS;
+/** In their default order. A tile's `who` also decides whose rows it counts. */
+export const TILES = {
+  classes: { label: "Today's classes", who: ['student', 'teacher'] },
+  assignments: { label: 'Assignments due', who: ['student'] },
+  attendance: { label: 'Attendance', who: ['student'] },
+  balance: { label: 'Unpaid balance', who: ['student'] },
+  grading: { label: 'Awaiting grading', who: ['teacher'] },
+  leave: { label: 'Pending leave', who: ['teacher'] },
+  collection: { label: 'Fee collection', who: ['fees'] },
+  approvals: { label: 'Pending approvals', who: ['head', 'hr', 'exams'] },
+  lowAttendance: { label: 'Low attendance', who: ['head', 'records'] },
+  nextExam: { label: 'Next exam', who: ['student', 'teacher', 'exams'] },
+  announcements: { label: 'Announcements', who: [...EVERYONE, 'office'] },
+} satisfies Record<string, { label: string; who: Who }>;
+export type Tile = keyof typeof TILES;
 
-/** Each role's dashboard, in its default order. */
-export const TILES_BY_ROLE: Record<Role, readonly Tile[]> = {
-  student: ['classes', 'assignments', 'attendance', 'balance', 'nextExam', 'announcements'],
-  faculty: ['classes', 'grading', 'leave', 'nextExam', 'announcements'],
-  admin: ['collection', 'approvals', 'lowAttendance', 'nextExam', 'announcements'],
-};
+export function tilesFor(person: Standing | null): Tile[] {
+  return (Object.keys(TILES) as Tile[]).filter((tile) => can(person, TILES[tile].who));
+}

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import { id, instant, paragraph, text } from '../base/fields';
 import type { Recipients } from './recipients';
-import { ROLES, type Caller, type Role } from '../access/roles';
+import { ROLES, type Role } from '../access/roles';
+import { can, type Standing } from '../access/who';
 
 export const ROLE_AUDIENCES: Record<Role, string> = {
   student: 'All students',
@@ -48,6 +49,6 @@ export function recipientsOf({ type, value }: Audience): Recipients | undefined 
   return role && { roles: [role] };
 }
 
-export function mayEdit(caller: Caller, { authorId }: Pick<Announcement, 'authorId'>): boolean {
-  return caller.role === 'admin' || (caller.role === 'faculty' && caller.id === authorId);
+export function mayEdit(caller: Standing, { authorId }: Pick<Announcement, 'authorId'>): boolean {
+  return can(caller, ['office']) || (can(caller, ['staff']) && caller.id === authorId);
 }

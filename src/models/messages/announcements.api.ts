@@ -2,30 +2,38 @@ import * as z from 'zod/mini';
 import { announcement, audience, audienceFields, namesItsAudience } from './announcement';
 import type { Api } from '../base/contract';
 import { asOpened, byId, id, nothing, pageOf, paging } from '../base/fields';
-import { ROLES, STAFF } from '../access/roles';
+import { EVERYONE } from '../access/who';
 
 const wording = z.object({
   title: announcement.shape.title,
   body: announcement.shape.body,
   pinned: z.optional(z.boolean()),
 });
-const read = { method: 'GET', roles: ROLES, offline: 'cache', tags: ['announcements', 'courses'] } as const;
-const write = { roles: STAFF, offline: 'queue', tags: ['announcements'] } as const;
+const read = { method: 'GET', who: EVERYONE, offline: 'cache', tags: ['announcements', 'courses'] } as const;
+const write = { who: ['staff', 'office'], offline: 'queue', tags: ['announcements'] } as const;
 
 export const announcementsApi = {
   list: {
     ...read,
     path: '/announcements',
     summary: 'Announcements for the caller: pinned ones, then the latest',
+    who: ['student', 'staff', 'office'],
     input: z.object(paging),
     reply: pageOf(announcement),
   },
-  read: { ...read, path: '/announcements/:id', summary: 'One announcement', input: byId, reply: announcement },
+  read: {
+    ...read,
+    path: '/announcements/:id',
+    summary: 'One announcement',
+    who: ['student', 'staff', 'office'],
+    input: byId,
+    reply: announcement,
+  },
   countRecipients: {
     ...read,
     path: '/announcements/recipients',
     summary: 'How many people an audience holds',
-    roles: STAFF,
+    who: ['staff', 'office'],
     offline: 'online',
     input: z.object(audienceFields).check(namesItsAudience),
     reply: z.object({ count: z.number() }),

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { id, instant, nothing, pageOf, paging, token } from '../base/fields';
-import { ROLES } from '../access/roles';
 import { TOPICS } from './topics';
+import { EVERYONE } from '../access/who';
 
 const PLATFORMS = ['web', 'android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
@@ -44,7 +44,7 @@ export const notificationsApi = {
     method: 'GET',
     path: '/notifications',
     summary: "The caller's notifications, the latest first",
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'cache',
     tags: ['notifications'],
     input: z.object({ ...paging, unread: z.optional(z.boolean()), topic: z.optional(z.enum(TOPICS)) }),
@@ -54,7 +54,7 @@ export const notificationsApi = {
     method: 'POST',
     path: '/notifications/read',
     summary: 'Mark one notification as read, or with `andEarlier` all up to it',
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'queue',
     tags: ['notifications'],
     input: z.object({ id, andEarlier: z.optional(z.boolean()) }),
@@ -64,7 +64,7 @@ export const notificationsApi = {
     method: 'GET',
     path: '/push',
     summary: 'Whether the server sends push, and what a browser needs to receive it',
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'cache',
     tags: [],
     input: nothing,
@@ -74,7 +74,7 @@ export const notificationsApi = {
     method: 'POST',
     path: '/devices',
     summary: 'Bind a push token to this sign-in, taking it from any other',
-    roles: ROLES,
+    who: EVERYONE,
     offline: 'online',
     tags: [],
     status: 201,

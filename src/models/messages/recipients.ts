@@ -1,5 +1,9 @@
+import type { Duty } from '../access/duties';
 import type { Role } from '../access/roles';
 
 /** Who is told of something. A course stands for its teaching staff and current students, or for one of the two. */
 export type Recipients =
-  { roles: readonly Role[] } | { userIds: readonly string[] } | { courseId: string; only?: 'student' | 'faculty' };
+  | { roles: readonly Role[] }
+  | { duty: Duty }
+  | { userIds: readonly string[] }
+  | { courseId: string; only?: 'student' | 'faculty' };

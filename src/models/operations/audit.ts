@@ -1,19 +1,29 @@
-/** The headings that the audit log is filtered by, each with the records whose actions it holds. */
+import { can, type Standing, type Who } from '../access/who';
+
+/** The headings that the audit log is filtered by, each with who reads it and the records whose actions it holds. */
 const KINDS = {
-  people: { label: 'People and imports', records: ['user', 'import', 'group'] },
-  security: { label: 'Sign-in and passwords', records: ['password', 'sign-in', 'sign-on', 'two-step'] },
-  courses: { label: 'Courses and timetable', records: ['course', 'enrolment', 'term', 'session', 'timetable'] },
-  attendance: { label: 'Attendance', records: ['attendance'] },
-  coursework: { label: 'Coursework', records: ['assignment', 'submission', 'material'] },
-  exams: { label: 'Exams', records: ['exam', 'exam-form', 'paper', 'document'] },
-  marks: { label: 'Marks', records: ['marks'] },
-  fees: { label: 'Fees', records: ['invoice', 'payment', 'refund', 'feeRun', 'fees'] },
-  pay: { label: 'Pay', records: ['payslip', 'payroll'] },
-  staff: { label: 'Leave and staff', records: ['leave', 'opening', 'applicant', 'development'] },
-  announcements: { label: 'Announcements', records: ['announcement'] },
-  server: { label: 'Institution and server', records: ['institution', 'backup', 'job'] },
-  other: { label: 'Other', records: [] as string[] },
-};
+  people: { label: 'People and imports', who: ['system'], records: ['user', 'import', 'group'] },
+  security: {
+    label: 'Sign-in and passwords',
+    who: ['system'],
+    records: ['password', 'sign-in', 'sign-on', 'two-step'],
+  },
+  courses: {
+    label: 'Courses and timetable',
+    who: ['records'],
+    records: ['course', 'enrolment', 'term', 'session', 'timetable'],
+  },
+  attendance: { label: 'Attendance', who: ['records'], records: ['attendance'] },
+  coursework: { label: 'Coursework', who: ['records'], records: ['assignment', 'submission', 'material'] },
+  exams: { label: 'Exams', who: ['exams'], records: ['exam', 'exam-form', 'paper', 'document'] },
+  marks: { label: 'Marks', who: ['exams'], records: ['marks'] },
+  fees: { label: 'Fees', who: ['fees'], records: ['invoice', 'payment', 'refund', 'feeRun', 'fees'] },
+  pay: { label: 'Pay', who: ['hr'], records: ['payslip', 'payroll'] },
+  staff: { label: 'Leave and staff', who: ['hr'], records: ['leave', 'opening', 'applicant', 'development'] },
+  announcements: { label: 'Announcements', who: ['office'], records: ['announcement'] },
+  server: { label: 'Institution and server', who: ['system'], records: ['institution', 'backup', 'job'] },
+  other: { label: 'Other', who: ['system'], records: [] as string[] },
+} satisfies Record<string, { label: string; who: Who; records: string[] }>;
 
 export type AuditKind = keyof typeof KINDS;
 
@@ -26,4 +36,11 @@ export function auditKindLabel(kind: AuditKind): string {
 export function auditKindOf(action: string): AuditKind {
   const record = action.slice(0, action.indexOf('.'));
   return AUDIT_KINDS.find((kind) => KINDS[kind].records.includes(record)) ?? 'other';
+}
+
+/** Entries of these kinds are also read by whoever keeps the account of the person that they concern. */
+export const ACCOUNT_KINDS: readonly AuditKind[] = ['people', 'security'];
+
+export function auditKindsReadBy(person: Standing | null): AuditKind[] {
+  return AUDIT_KINDS.filter((kind) => can(person, KINDS[kind].who));
 }

@@ -2,9 +2,9 @@ import * as z from 'zod/mini';
 import { AUDIT_KINDS } from './audit';
 import type { Api } from '../base/contract';
 import { byId, date, id, ids, nothing, pageOf, paging } from '../base/fields';
-import { ADMIN } from '../access/roles';
+import { ACCOUNT_KEEPERS } from '../access/who';
 
-const overseeing = { roles: ADMIN, offline: 'online', tags: ['operations'] } as const;
+const overseeing = { who: ['system'], offline: 'online', tags: ['operations'] } as const;
 const maybeText = z.nullable(z.string());
 
 /** A name is null when nobody acted but the server, or the account has since been deleted. */
@@ -26,6 +26,7 @@ export const auditApi = {
     method: 'GET',
     path: '/audit',
     summary: 'The audit log, the latest first',
+    who: ['records', 'exams', 'fees', 'hr', 'system'],
     input: z.object({
       ...paging,
       kind: z.optional(z.enum(AUDIT_KINDS)),
@@ -41,6 +42,7 @@ export const auditApi = {
     method: 'GET',
     path: '/audit/:id',
     summary: 'One entry of the audit log, with its details in words',
+    who: ['records', 'exams', 'fees', 'hr', 'system'],
     input: byId,
     reply: z.extend(auditLine, {
       details: z.array(z.object({ label: z.string(), before: z.optional(z.string()), value: z.string() })),
@@ -117,6 +119,7 @@ export const personExportApi = {
     method: 'GET',
     path: '/users/:id/export',
     summary: 'All that is held on one person, as a ZIP of JSON and their files',
+    who: ACCOUNT_KEEPERS,
     download: 'application/zip',
     input: byId,
     reply: nothing,

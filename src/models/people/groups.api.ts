@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { id, ids, nothing, pageOf, paging, text } from '../base/fields';
-import { ADMIN, STAFF } from '../access/roles';
 import { MOST_PEOPLE } from './user';
+import { ACCOUNT_KEEPERS } from '../access/who';
 
 /** Departments and cohorts are both a name with members, and a person is in at most one of each. */
 export const GROUP_KINDS = ['departments', 'cohorts'] as const;
@@ -13,28 +13,29 @@ export const GROUP_NOUNS: Record<GroupKind, string> = { departments: 'department
 const kind = z.enum(GROUP_KINDS);
 const name = text(120);
 const group = z.object({ id, name });
-const write = { roles: ADMIN, offline: 'queue', tags: ['people'] } as const;
+const headed = z.extend(group, { headId: z.nullable(id), headName: z.nullable(z.string()) });
+const write = { who: ACCOUNT_KEEPERS, offline: 'queue', tags: ['people'] } as const;
 
 export const groupsApi = {
   list: {
     method: 'GET',
     path: '/groups/:kind',
     summary: 'Departments or cohorts, by name',
-    roles: STAFF,
+    who: ['staff'],
     offline: 'cache',
     tags: ['people'],
     input: z.object({ kind, ...paging }),
-    reply: pageOf(z.extend(group, { memberCount: z.number() })),
+    reply: pageOf(z.extend(headed, { memberCount: z.number() })),
   },
   read: {
     method: 'GET',
     path: '/groups/:kind/:id',
     summary: 'One department or cohort',
-    roles: ADMIN,
+    who: ['office'],
     offline: 'cache',
     tags: ['people'],
     input: z.object({ kind, id }),
-    reply: group,
+    reply: headed,
   },
   create: {
     ...write,
@@ -60,6 +61,17 @@ export const groupsApi = {
     summary: 'Delete one that is empty',
     input: z.object({ kind, id }),
     reply: nothing,
+  },
+  setHead: {
+    method: 'PUT',
+    path: '/departments/:id/head',
+    summary:
+      "Name a department's head, who decides its leave and reads its courses' attendance and results; null for none",
+    who: ['hr', 'system'],
+    offline: 'online',
+    tags: ['people'],
+    input: z.object({ id, userId: z.nullable(id) }),
+    reply: headed,
   },
   addMembers: {
     ...write,

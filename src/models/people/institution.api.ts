@@ -2,14 +2,13 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { asOpened } from '../base/fields';
 import { institution } from './institution';
-import { ADMIN } from '../access/roles';
 
 export const institutionApi = {
   update: {
     method: 'PUT',
     path: '/institution',
     summary: "Change the institution's name, time zone, currency or accent",
-    roles: ADMIN,
+    who: ['system'],
     offline: 'online',
     tags: ['institution', 'timetable'],
     input: z.extend(institution, asOpened(institution.shape)),

@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { asOpened, byId, id, ids, instant, nothing, pageOf, paging, text } from '../base/fields';
-import { ADMIN, ROLES } from '../access/roles';
+import { ROLES } from '../access/roles';
 import { MOST_PEOPLE, user } from './user';
+import { ACCOUNT_KEEPERS } from '../access/who';
+import { duties } from '../access/duties';
 
 /** Neither a browser nor a PDF should lay out thousands of QR codes at once. */
 export const SLIPS_A_BATCH = 120;
@@ -14,10 +16,11 @@ export const person = z.extend(user, {
   cohortId: z.nullable(id),
   cohortName: z.nullable(z.string()),
   departmentName: z.nullable(z.string()),
-  /** `none` until an invitation is accepted or a temporary password is issued. `sign-on` has none, and needs none. */
-  passwordState: z.enum(['none', 'temporary', 'chosen', 'sign-on']),
+  duties,
+  /** Only for those who look after this person's sign-in. `none` until an invitation is accepted or a temporary password is issued. `sign-on` has none, and needs none. */
+  passwordState: z.optional(z.enum(['none', 'temporary', 'chosen', 'sign-on'])),
   /** When their last invitation runs out, while they have one that they have yet to accept. */
-  invitedUntil: z.nullable(instant),
+  invitedUntil: z.optional(z.nullable(instant)),
 });
 export type Person = z.output<typeof person>;
 
@@ -28,6 +31,8 @@ const details = z.object({
   studentNo: z.optional(user.shape.studentNo),
   departmentId: z.nullish(id),
   cohortId: z.nullish(id),
+  /** An administrator's. A new one holds none unless given some. */
+  duties: z.optional(duties),
 });
 
 /** What narrows the list of people, and with it an invitation to many. */
@@ -41,14 +46,15 @@ const narrowing = z.object({
 });
 export type PeopleNarrowing = z.output<typeof narrowing>;
 
-const read = { method: 'GET', roles: ADMIN, offline: 'cache', tags: ['people'] } as const;
-const withCredentials = { method: 'POST', roles: ADMIN, offline: 'online', tags: ['people'] } as const;
+const read = { method: 'GET', who: ACCOUNT_KEEPERS, offline: 'cache', tags: ['people'] } as const;
+const withCredentials = { method: 'POST', who: ACCOUNT_KEEPERS, offline: 'online', tags: ['people'] } as const;
 
 export const peopleApi = {
   list: {
     ...read,
     path: '/users',
     summary: 'People, by name',
+    who: ['office'],
     input: z.extend(narrowing, {
       limit: paging.limit,
       offset: paging.offset,
@@ -58,7 +64,7 @@ export const peopleApi = {
     }),
     reply: pageOf(person),
   },
-  read: { ...read, path: '/users/:id', summary: 'One person', input: byId, reply: person },
+  read: { ...read, path: '/users/:id', summary: 'One person', who: ['office'], input: byId, reply: person },
   create: {
     ...withCredentials,
     path: '/users',
@@ -72,17 +78,23 @@ export const peopleApi = {
     method: 'PATCH',
     path: '/users/:id',
     summary: 'Edit, deactivate or reactivate a person',
-    roles: ADMIN,
+    who: ACCOUNT_KEEPERS,
     offline: 'online',
     tags: ['people', 'courses'],
-    input: z.extend(z.partial(details), { id, active: z.optional(z.boolean()), ...asOpened(details.shape) }),
+    input: z.extend(z.partial(details), {
+      id,
+      active: z.optional(z.boolean()),
+      /** Needed to give up one's own role, last duty or `system`. */
+      confirmed: z.optional(z.boolean()),
+      ...asOpened(details.shape),
+    }),
     reply: person,
   },
   deactivate: {
     method: 'POST',
     path: '/deactivations',
     summary: 'Deactivate many students or faculty at once, such as a class that has graduated',
-    roles: ADMIN,
+    who: ['records', 'hr'],
     offline: 'online',
     tags: ['people', 'courses'],
     input: z.object({ userIds: ids(MOST_PEOPLE) }),
@@ -92,7 +104,7 @@ export const peopleApi = {
     method: 'POST',
     path: '/reactivations',
     summary: 'Reactivate many students or faculty at once',
-    roles: ADMIN,
+    who: ['records', 'hr'],
     offline: 'online',
     tags: ['people', 'courses'],
     input: z.object({ userIds: ids(MOST_PEOPLE) }),
@@ -102,7 +114,7 @@ export const peopleApi = {
     method: 'DELETE',
     path: '/users/:id',
     summary: 'Delete a person who was added by mistake and has no history',
-    roles: ADMIN,
+    who: ACCOUNT_KEEPERS,
     offline: 'online',
     tags: ['people', 'courses'],
     input: byId,

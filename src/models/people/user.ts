@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { email, id, instant, text } from '../base/fields';
 import { ROLES } from '../access/roles';
+import { duties } from '../access/duties';
 
 export const user = z.object({
   id,
@@ -13,6 +14,10 @@ export const user = z.object({
   createdAt: instant,
 });
 export type User = z.output<typeof user>;
+
+/** The signed-in person, with what decides their access. */
+export const signedInUser = z.extend(user, { duties, teaches: z.boolean(), isHead: z.boolean() });
+export type SignedInUser = z.output<typeof signedInUser>;
 
 /** In one bulk action: a whole campus, and still well within a request's size limit. */
 export const MOST_PEOPLE = 50_000;

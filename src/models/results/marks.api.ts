@@ -7,7 +7,6 @@ import { applying, importReport } from '../imports/import-report';
 import { LIMITS } from '../base/limits';
 import { givenMark, markFields } from './mark';
 import { paperHeading, studentFields } from './result';
-import { STAFF } from '../access/roles';
 
 const markedPaper = z.object({ ...paperHeading, status: exam.shape.status });
 export type MarkedPaper = z.output<typeof markedPaper>;
@@ -32,7 +31,12 @@ const outcome = z.object({
 });
 export type MarkOutcome = z.output<typeof outcome>;
 
-const read = { method: 'GET', roles: STAFF, offline: 'cache', tags: ['marks', 'exams', 'courses'] } as const;
+const read = {
+  method: 'GET',
+  who: ['teacher', 'exams'],
+  offline: 'cache',
+  tags: ['marks', 'exams', 'courses'],
+} as const;
 
 export const marksApi = {
   papers: {
@@ -53,7 +57,7 @@ export const marksApi = {
     method: 'PUT',
     path: '/papers/:id/marks',
     summary: 'Save marks: a number, AB, WH, or null to clear. One whose `was` is out of date is not saved',
-    roles: STAFF,
+    who: ['teacher', 'exams'],
     offline: 'queue',
     tags: ['marks'],
     input: z.object({ id, marks: z.array(markChange).check(z.maxLength(LIMITS.batchRows)) }),
@@ -72,7 +76,7 @@ export const marksApi = {
     method: 'POST',
     path: '/papers/:id/sheet',
     summary: 'Preview or import a sheet of marks',
-    roles: STAFF,
+    who: ['teacher', 'exams'],
     offline: 'online',
     tags: ['marks'],
     upload: true,

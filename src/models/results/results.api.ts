@@ -7,7 +7,6 @@ import { byId, id, instant, nothing, pageOf, paging, paragraph } from '../base/f
 import { BANDS } from './grades';
 import { givenMark, MARK_CODES, markFields } from './mark';
 import { examResult, paperHeading, RE_EVALUATION_STATUSES, result, studentFields } from './result';
-import { ADMIN, ROLES, STUDENT } from '../access/roles';
 
 const resultList = z.extend(pageOf(result), {
   /** A student's GPA: of the exam asked for, or else cumulative. */
@@ -43,7 +42,7 @@ export const resultsApi = {
     ...read,
     path: '/results',
     summary: "A student's published results, whole; or a page of the marks in the courses that the caller teaches",
-    roles: ROLES,
+    who: ['student', 'teacher', 'head', 'exams'],
     tags: ['results', 'marks'],
     input: z.object({
       ...paging,
@@ -62,7 +61,7 @@ export const resultsApi = {
     ...read,
     path: '/reports/results',
     summary: 'The distribution of grades in each published paper, and over all that match',
-    roles: ADMIN,
+    who: ['head', 'exams'],
     download: 'text/csv',
     input: z.object({ ...paging, ...scope, format: z.optional(z.enum(['json', 'csv'])) }),
     reply: z.extend(pageOf(paperFigures), { overall: distribution }),
@@ -71,7 +70,7 @@ export const resultsApi = {
     ...read,
     path: '/transcript',
     summary: "A student's academic record. An administrator names the student",
-    roles: ['student', 'admin'],
+    who: ['student', 'exams'],
     input: ofStudent,
     reply: z.extend(academicRecord, studentFields),
   },
@@ -79,7 +78,7 @@ export const resultsApi = {
     ...read,
     path: '/transcript/pdf',
     summary: 'The record as a PDF, with a QR code that confirms it',
-    roles: ['student', 'admin'],
+    who: ['student', 'exams'],
     offline: 'online',
     download: 'application/pdf',
     input: ofStudent,
@@ -87,7 +86,7 @@ export const resultsApi = {
   },
 } satisfies Api;
 
-const beforePublishing = { ...read, roles: ADMIN, tags: ['marks', 'exams'] } as const;
+const beforePublishing = { ...read, who: ['exams'], tags: ['marks', 'exams'] } as const;
 
 export const publishingApi = {
   readiness: {
@@ -126,7 +125,7 @@ export const revisionsApi = {
     ...read,
     path: '/re-evaluations',
     summary: 'Requests for re-evaluation, the longest waiting first',
-    roles: ADMIN,
+    who: ['exams'],
     input: z.object({ ...paging, status: z.optional(reEvaluation.shape.status) }),
     reply: pageOf(reEvaluation),
   },
@@ -134,7 +133,7 @@ export const revisionsApi = {
     ...write,
     path: '/papers/:id/re-evaluation',
     summary: 'Ask for a published mark to be looked at again',
-    roles: STUDENT,
+    who: ['student'],
     status: 201,
     input: z.object({ id, reason }),
     reply: reEvaluation,
@@ -144,21 +143,21 @@ export const revisionsApi = {
     method: 'DELETE',
     path: '/papers/:id/re-evaluation',
     summary: 'Withdraw a request for re-evaluation that is still waiting',
-    roles: STUDENT,
+    who: ['student'],
     input: byId,
   },
   uphold: {
     ...write,
     path: '/re-evaluations/:id/uphold',
     summary: 'Answer a request by keeping the mark',
-    roles: ADMIN,
+    who: ['exams'],
     input: z.object({ id, reason }),
   },
   revise: {
     ...write,
     path: '/papers/:id/revisions',
     summary: 'Change a published mark, which also answers a waiting request',
-    roles: ADMIN,
+    who: ['exams'],
     tags: ['results', 'marks'],
     input: z.object({ id, studentId: id, marks: givenMark, was: givenMark, reason }),
   },

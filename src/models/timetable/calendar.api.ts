@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { instant, nothing, token } from '../base/fields';
-import { ROLES } from '../access/roles';
+import { EVERYONE } from '../access/who';
 
 const ownFeed = {
   path: '/calendar-feed',
-  roles: ROLES,
+  who: EVERYONE,
   offline: 'online',
   tags: ['security'],
   input: nothing,
@@ -32,7 +32,7 @@ export const calendarApi = {
     tags: ['timetable'],
     path: '/calendar/:token/campus.ics',
     summary: 'Classes, due dates and exam papers, as iCalendar',
-    roles: 'public',
+    who: 'public',
     offline: 'online',
     download: 'text/calendar',
     input: z.object({ token }),

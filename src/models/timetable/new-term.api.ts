@@ -1,14 +1,13 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { id, ids } from '../base/fields';
-import { ADMIN } from '../access/roles';
 
 export const newTermApi = {
   copyCourses: {
     method: 'POST',
     path: '/terms/:id/copied-courses',
     summary: "Copy courses into this term with their materials and weekly classes, and none of their students' records",
-    roles: ADMIN,
+    who: ['records'],
     offline: 'online',
     tags: ['courses', 'terms', 'timetable', 'materials'],
     status: 201,

@@ -3,8 +3,8 @@ import type { Api } from '../base/contract';
 import { DAY_MS, daysBetween } from '../base/days';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, wallClockTime } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
-import { ADMIN, ROLES, STAFF } from '../access/roles';
 import { clash, classSession, holiday, LONGEST_SPAN_DAYS, pattern, room, scheduledClass, weekday } from './timetable';
+import { EVERYONE } from '../access/who';
 
 const lastsUpToADay = z.refine<{ start: string; end: string }>(
   ({ start, end }) => start < end && Date.parse(end) - Date.parse(start) <= DAY_MS,
@@ -34,7 +34,7 @@ const placedSession = z.extend(classSession, { clashes });
 const placedPattern = z.extend(pattern, { sessionCount: z.number(), clashes });
 
 const read = { method: 'GET', offline: 'cache', tags: ['timetable'] } as const;
-const write = { roles: STAFF, offline: 'queue', tags: ['timetable', 'attendance'] } as const;
+const write = { who: ['teacher', 'records'], offline: 'queue', tags: ['timetable', 'attendance'] } as const;
 
 export const timetableApi = {
   list: {
@@ -42,7 +42,7 @@ export const timetableApi = {
     path: '/timetable',
     summary:
       "Classes and holidays. Without dates: the caller's, from ten weeks ago on; for an administrator, this week's",
-    roles: ROLES,
+    who: ['student', 'teacher', 'records', 'exams'],
     input: z
       .object({
         from: z.optional(date),
@@ -58,7 +58,7 @@ export const timetableApi = {
     ...read,
     path: '/courses/:id/clashes',
     summary: 'What a class at this time would clash with: weekly, or once if `from` and `to` are the same day',
-    roles: STAFF,
+    who: ['teacher', 'records'],
     offline: 'online',
     input: z
       .object({ id, ...weekly, sessionId: z.optional(id), patternId: z.optional(id) })
@@ -105,7 +105,7 @@ export const patternsApi = {
     ...read,
     path: '/courses/:id/patterns',
     summary: "A course's weekly classes",
-    roles: ROLES,
+    who: ['student', 'teacher', 'records'],
     input: byId,
     reply: pageOf(pattern),
   },
@@ -139,7 +139,7 @@ export const patternsApi = {
     method: 'POST',
     path: '/timetable/import',
     summary: 'Import weekly classes from a sheet',
-    roles: ADMIN,
+    who: ['records'],
     offline: 'online',
     upload: true,
     input: z.object(applying),
@@ -149,7 +149,7 @@ export const patternsApi = {
     ...read,
     path: '/timetable/template',
     summary: 'The weekly classes of unfinished terms, as a sheet to fill in and import',
-    roles: ADMIN,
+    who: ['records'],
     offline: 'online',
     download: 'text/csv',
     input: nothing,
@@ -162,7 +162,7 @@ export const holidaysApi = {
     ...read,
     path: '/holidays',
     summary: 'Holidays, the latest first',
-    roles: ROLES,
+    who: EVERYONE,
     input: z.object(paging),
     reply: pageOf(holiday),
   },
@@ -171,7 +171,7 @@ export const holidaysApi = {
     method: 'POST',
     path: '/holidays',
     summary: 'Add a holiday, which takes the unmarked weekly classes on it off the timetable',
-    roles: ADMIN,
+    who: ['records'],
     status: 201,
     input: z.extend(z.omit(holiday, { id: true }), { to: z.nullish(date) }).check(datesInOrder),
     reply: z.extend(holiday, { removedSessions: z.number() }),
@@ -181,7 +181,7 @@ export const holidaysApi = {
     method: 'DELETE',
     path: '/holidays/:id',
     summary: 'Delete a holiday, and put its weekly classes back',
-    roles: ADMIN,
+    who: ['records'],
     input: byId,
     reply: nothing,
   },

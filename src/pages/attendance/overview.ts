@@ -28,7 +28,7 @@ const NEARBY_CLASSES = 5;
 })
 export class OverviewPage {
   private readonly formats = inject(Formats);
-  private readonly role = inject(Session).role;
+  private readonly session = inject(Session);
   private readonly terms = query(termsApi.list, () => ({}));
   protected readonly api = attendanceApi;
   protected readonly threshold = THRESHOLD_PERCENT;
@@ -40,7 +40,7 @@ export class OverviewPage {
       { id: 'below', label: `Below ${THRESHOLD_PERCENT}%` },
     ];
     const registers = { id: 'registers', label: 'Registers' };
-    if (this.role() === 'faculty') return [registers, courses, below];
+    if (!this.session.can(['records'])) return [registers, courses, below];
     return [courses, below, { ...registers, hidden: !this.classes.data()?.total }];
   });
 

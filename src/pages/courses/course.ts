@@ -44,7 +44,7 @@ import { RosterTab } from './roster-tab';
           }
         </app-tabs>
       }
-      @if (role === 'admin') {
+      @if (isAdmin) {
         <app-course-form />
       }
     </app-page>
@@ -57,6 +57,7 @@ export class CoursePage {
   private readonly navigation = inject(NavController);
   private readonly editor = viewChild(CourseForm);
   protected readonly role = inject(Session).role();
+  protected readonly isAdmin = inject(Session).can(coursesApi.update);
   protected readonly course = query(coursesApi.read, () => ({ id: this.id() }));
 
   protected readonly tabs: Tab[] = [
@@ -77,7 +78,7 @@ export class CoursePage {
     const course = this.course.data();
     if (!course) return [];
     const attendance = { label: 'Attendance', minor: true, link: `/attendance/${course.id}` };
-    if (this.role !== 'admin') return [attendance];
+    if (!this.isAdmin) return [attendance];
     return [
       { label: 'Edit course', run: () => this.editor()?.form.edit(course) },
       attendance,

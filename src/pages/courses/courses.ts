@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from 
 import { RouterLink } from '@angular/router';
 import { add } from 'ionicons/icons';
 import type { Course } from '#models/courses/course';
-import { coursesApi } from '#models/courses/courses.api';
+import { coursesApi, coursesOpenTo } from '#models/courses/courses.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
@@ -35,7 +35,7 @@ const A_HANDFUL = 8;
         #list
         [noun]="archived() ? 'archived course' : 'course'"
         [route]="api.list"
-        [input]="{ archived: archived() }"
+        [input]="{ archived: archived(), personId }"
         [filters]="hasTools() ? filters() : []"
         [searchable]="hasTools()"
         [link]="link"
@@ -83,7 +83,8 @@ export class CoursesPage {
   private readonly termId = urlParam('termId');
   private readonly search = urlParam('q');
   protected readonly role = inject(Session).role() ?? 'student';
-  protected readonly isAdmin = this.role === 'admin';
+  protected readonly personId = coursesOpenTo(inject(Session).user())?.personId;
+  protected readonly isAdmin = inject(Session).can(['records']);
   protected readonly api = coursesApi;
   protected readonly archivedParam = urlParam('archived');
   protected readonly archived = computed(() => this.archivedParam() === 'true');

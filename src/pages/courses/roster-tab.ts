@@ -33,7 +33,7 @@ export class RosterTab {
   private readonly list = viewChild.required(List);
   private readonly withdrawnParam = urlParam('withdrawn');
   private readonly showsWithdrawn = computed(() => this.withdrawnParam() === 'true');
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['records']);
   protected readonly api = enrolmentsApi;
   protected readonly students = STUDENTS;
   protected readonly cohorts = groupOptions('cohorts', () => this.isAdmin);

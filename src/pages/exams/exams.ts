@@ -42,7 +42,7 @@ export class ExamsPage {
   protected readonly api = examsApi;
   protected readonly editor = viewChild(ExamEditor);
   protected readonly role = inject(Session).role();
-  protected readonly isAdmin = this.role === 'admin';
+  protected readonly isAdmin = inject(Session).can(['exams']);
 
   private readonly schedule = query(examsApi.schedule, () => (this.isAdmin ? undefined : {}));
   /** The saved schedule may be days old. */

@@ -36,7 +36,7 @@ import { StatementView } from '../shared/documents/statement';
           </div>
           <app-statement [of]="ticket.statement" />
         </div>
-        @if (session.role() === 'admin' && studentId(); as studentId) {
+        @if (session.can(['exams']) && studentId(); as studentId) {
           <app-issued-documents [studentId]="studentId" />
         }
       } @else if (ticket.error()?.status === 404) {

@@ -58,7 +58,7 @@ export class FeesPage {
   private readonly params = injectUrlParams();
   private readonly studentId = computed(() => this.params.get('studentId'));
 
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['fees']);
   /** The balance would be mistaken for the figure that led here. */
   protected readonly followsLink = computed(() => LINKED.some((name) => this.params.get(name)));
   protected readonly balance = query(invoicesApi.balance, () => ({ studentId: this.studentId() }));

@@ -82,7 +82,7 @@ export class InvoiceList {
 
   private readonly params = injectUrlParams();
   private readonly formats = inject(Formats);
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['desk']);
   private readonly cohorts = groupOptions('cohorts', () => this.isAdmin);
   protected readonly students = { ...STUDENTS, where: { role: 'student' } };
   protected readonly api = invoicesApi;

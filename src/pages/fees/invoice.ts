@@ -57,7 +57,7 @@ export class InvoicePage {
   private readonly draftForm = viewChild(InvoiceForm);
   private readonly edits = inject(Outbox).pending(invoicesApi.update);
 
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['fees']);
   protected readonly invoice = query(invoicesApi.read, () => ({ id: this.id() }));
   protected readonly isPayable = computed(() => allows(this.invoice.data()?.status ?? 'draft', 'pay'));
   protected readonly isPaying = linkedSignal({ source: this.isPayable, computation: () => false });

@@ -92,7 +92,7 @@ export class PaymentHistory {
   private readonly writer = inject(Writer);
   private readonly download = injectDownload();
   private readonly refundForm = viewChild(RefundForm);
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['fees']);
   protected readonly labels = METHOD_LABELS;
   private readonly refunds = query(refundsApi.list, () => ({ invoiceId: this.invoice().id }));
   protected readonly rows = computed(() =>

@@ -47,7 +47,7 @@ export class PaymentList {
   readonly emptyHeading = input<string>();
   readonly emptyText = input('Each payment appears here with its receipt.');
 
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['desk']);
   protected readonly route = paymentsApi.list;
   protected readonly filters = [{ name: 'method', label: 'Method', options: optionsOf(METHOD_LABELS) }];
   protected readonly link = ({ invoiceId }: ListedPayment): string => `/invoices/${invoiceId}`;

@@ -51,7 +51,7 @@ export class FeeStamp {
     if ('surplus' in record) return paymentMark(record);
     if (record.confirming) return ['Confirming', 'warn'];
     // "Issued" is the office's word, and does not tell a payer that there is something to do.
-    const label = record.status === 'issued' && this.role() !== 'admin' ? 'Unpaid' : INVOICE_LABELS[record.status];
+    const label = record.status === 'issued' && this.role() === 'student' ? 'Unpaid' : INVOICE_LABELS[record.status];
     return [label, INVOICE_TONES[record.status]];
   });
 }

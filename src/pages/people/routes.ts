@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { ADMIN } from '#models/access/roles';
+import { ACCOUNT_KEEPERS } from '#models/access/who';
 import { screen } from '../shared/layout/screen';
 
 function ofKind(kind: string, routes: Routes): Routes {
@@ -7,16 +7,16 @@ function ofKind(kind: string, routes: Routes): Routes {
 }
 
 export const peopleRoutes: Routes = [
-  screen('people', 'People', ADMIN, () => import('./people').then((m) => m.PeoplePage)),
-  screen('people/invitations', 'Invitations', ADMIN, () => import('./slips').then((m) => m.SlipsPage)),
-  screen('people/:id', 'Person', ADMIN, () => import('./person').then((m) => m.PersonPage)),
+  screen('people', 'People', ['office'], () => import('./people').then((m) => m.PeoplePage)),
+  screen('people/invitations', 'Invitations', ACCOUNT_KEEPERS, () => import('./slips').then((m) => m.SlipsPage)),
+  screen('people/:id', 'Person', ['office'], () => import('./person').then((m) => m.PersonPage)),
   ...ofKind('cohorts', [
-    screen('cohorts', 'Cohorts', ADMIN, () => import('./groups').then((m) => m.GroupsPage)),
-    screen('cohorts/:id', 'Cohort', ADMIN, () => import('./group').then((m) => m.GroupPage)),
+    screen('cohorts', 'Cohorts', ['records'], () => import('./groups').then((m) => m.GroupsPage)),
+    screen('cohorts/:id', 'Cohort', ['records'], () => import('./group').then((m) => m.GroupPage)),
   ]),
   ...ofKind('departments', [
-    screen('departments', 'Departments', ADMIN, () => import('./groups').then((m) => m.GroupsPage)),
-    screen('departments/:id', 'Department', ADMIN, () => import('./group').then((m) => m.GroupPage)),
+    screen('departments', 'Departments', ACCOUNT_KEEPERS, () => import('./groups').then((m) => m.GroupsPage)),
+    screen('departments/:id', 'Department', ACCOUNT_KEEPERS, () => import('./group').then((m) => m.GroupPage)),
   ]),
-  screen('institution', 'Institution', ADMIN, () => import('./institution').then((m) => m.InstitutionPage)),
+  screen('institution', 'Institution', ['system'], () => import('./institution').then((m) => m.InstitutionPage)),
 ];

@@ -70,7 +70,7 @@ export class ResultListPage {
   private readonly cohorts = groupOptions('cohorts');
   protected readonly api = resultsApi;
   protected readonly revisions = revisionsApi;
-  protected readonly isAdmin = computed(() => this.session.role() === 'admin');
+  protected readonly isAdmin = computed(() => this.session.can(['exams']));
   protected readonly fixed = computed(() => ({
     paperId: this.paperId(),
     studentId: this.studentId(),

@@ -21,10 +21,7 @@ export class Menu {
   );
 
   readonly path = computed(() => this.url().replace(/[?#].*/, ''));
-  readonly sections = computed(() => {
-    const role = this.session.role();
-    return role ? sectionsFor(role) : [];
-  });
+  readonly sections = computed(() => sectionsFor(this.session.user()));
   readonly tabs = computed(() => this.sections().filter(({ tabIcon }) => tabIcon));
   readonly underMore = computed(() => this.sections().filter(({ tabIcon }) => !tabIcon));
   readonly screen = computed(() => screenAt(this.sections(), this.path()));

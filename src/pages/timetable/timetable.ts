@@ -41,7 +41,7 @@ export class TimetablePage {
   protected readonly viewParam = urlParam('view');
   protected readonly personId = urlParam('personId');
   protected readonly search = urlParam('q');
-  protected readonly isAdmin = this.role === 'admin';
+  protected readonly isAdmin = inject(Session).can(['records']);
   protected readonly isStaff = this.role !== 'student';
   protected readonly icons = { chevronBack, chevronForward };
   protected readonly people = PEOPLE;

@@ -15,20 +15,19 @@ export class UserPreferences {
   private readonly queued = this.outbox.pending(preferencesApi.save);
   /** Changes on their way into the outbox. Without them, a second quick tap would build on the state before the first. */
   private readonly storing = signal<Partial<Preferences>[]>([]);
-  private readonly role = computed(() => this.session.role() ?? 'student');
 
   /** False for the moment in which `current` holds only the defaults. */
   readonly loaded = computed(() => this.session.user() !== null && this.outbox.loaded() && !this.saved.loading());
   readonly current = computed<Preferences>(() =>
     Object.assign(
-      defaultPreferences(this.role()),
+      defaultPreferences(this.session.user()),
       this.saved.data(),
       ...this.queued().map(({ input }) => input),
       ...this.storing(),
     ),
   );
   /** The dashboard's tiles, in order. */
-  readonly tiles = computed(() => shownTiles(this.role(), this.current().tiles));
+  readonly tiles = computed(() => shownTiles(this.session.user(), this.current().tiles));
 
   constructor() {
     const look = inject(Look);

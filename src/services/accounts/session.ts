@@ -1,6 +1,7 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { authApi, type SignedIn } from '#models/accounts/auth.api';
 import type { Input } from '#models/base/contract';
+import { reachOf, type Reach, type Who } from '#models/access/who';
 import { backOffMs } from '../../config/timing';
 import { Api } from '../../data/api';
 import { Credentials } from '../../data/credentials';
@@ -36,6 +37,8 @@ export class Session {
 
   readonly user = computed(() => this.identity.account()?.user ?? null);
   readonly role = computed(() => this.user()?.role ?? null);
+  /** Changes when what the person may see does. */
+  readonly access = this.identity.access;
   readonly institution = computed(() => this.identity.account()?.institution ?? null);
   readonly mustChangePassword = computed(() => this.identity.account()?.mustChangePassword ?? false);
   /** Goes up with each new sign-in, also one that replaces the same person's. */
@@ -59,6 +62,21 @@ export class Session {
       this.network.connected();
       void this.revoke();
     });
+  }
+
+  /** Whether the signed-in person is let in by a route, or by a `who` of its kind. */
+  can(rule: Who | { who: Who }): boolean {
+    return this.reach(rule) !== undefined;
+  }
+
+  /** Whether it shows them the whole campus, as it does the office. */
+  oversees(rule: Who | { who: Who }): boolean {
+    return this.reach(rule) === 'campus';
+  }
+
+  reach(rule: Who | { who: Who }): Reach | undefined {
+    const user = this.user();
+    return user ? reachOf(user, 'who' in rule ? rule.who : rule) : undefined;
   }
 
   /** Adds to what is wiped when a sign-in ends, by sign-out or by the server. */

@@ -42,8 +42,7 @@ export class BackButton {
   }
 
   private isTab(path: string): boolean {
-    const role = this.session.role();
-    const tabs = role ? sectionsFor(role).filter(({ tabIcon }) => tabIcon) : [];
+    const tabs = sectionsFor(this.session.user()).filter(({ tabIcon }) => tabIcon);
     return path === '/more' || tabs.some(({ screens }) => screens.some((screen) => screen.path === path));
   }
 }

@@ -1,10 +1,10 @@
 import { announcementsApi } from '#models/messages/announcements.api';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import type { Prefetch } from './step';
 
 export const announcementsPrefetch: Prefetch[] = [
   {
-    roles: ROLES,
+    who: EVERYONE,
     async run(save) {
       await save(announcementsApi.list, {});
     },

@@ -4,7 +4,8 @@ import type { Prefetch } from './step';
 
 export const assignmentsPrefetch: Prefetch[] = [
   {
-    roles: ['student', 'faculty'],
+    who: ['student', 'teacher'],
+    unless: ['office'],
     async run(save, { role }) {
       const now = new Date().toISOString();
       const [assignments, courses] = await Promise.all([save(assignmentsApi.list, {}), save(coursesApi.list, {})]);

@@ -1,10 +1,9 @@
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
-import { STAFF, STUDENT } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const attendancePrefetch: Prefetch[] = [
   {
-    roles: STAFF,
+    who: ['teacher'],
     async run(save) {
       const { items } = await save(attendanceBookApi.classes, {});
       const courseIds = new Set(items.map(({ courseId }) => courseId));
@@ -12,11 +11,12 @@ export const attendancePrefetch: Prefetch[] = [
     },
   },
   {
-    roles: ['faculty'],
+    who: ['teacher'],
+    unless: ['records'],
     run: (save) => Promise.all([save(attendanceApi.courses, {}), save(attendanceApi.below, {})]),
   },
   {
-    roles: STUDENT,
+    who: ['student'],
     async run(save) {
       const current = (await save(attendanceApi.summary, {})).items.filter((course) => course.current);
       await Promise.all(current.map(({ courseId }) => save(attendanceApi.own, { id: courseId })));

@@ -3,9 +3,10 @@ import { examsApi } from '#models/exams/exams.api';
 import type { Prefetch } from './step';
 
 export const examsPrefetch: Prefetch[] = [
-  { roles: ['admin'], run: (save) => save(examsApi.list, {}) },
+  { who: ['exams'], run: (save) => save(examsApi.list, {}) },
   {
-    roles: ['student', 'faculty'],
+    who: ['student', 'teacher'],
+    unless: ['exams'],
     async run(save) {
       const [{ items }] = await Promise.all([save(examsApi.list, {}), save(examsApi.schedule, {})]);
       const unfinished = items.filter(({ status }) => status !== 'published');

@@ -1,11 +1,10 @@
 import { invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
-import { ADMIN, STUDENT } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const feesPrefetch: Prefetch[] = [
   {
-    roles: STUDENT,
+    who: ['student'],
     async run(save) {
       const { items } = await save(invoicesApi.list, {});
       const saveInvoice = async (id: string): Promise<void> => {
@@ -21,5 +20,5 @@ export const feesPrefetch: Prefetch[] = [
       ]);
     },
   },
-  { roles: ADMIN, run: (save) => Promise.all([save(invoicesApi.list, {}), save(invoicesApi.balance, {})]) },
+  { who: ['fees'], run: (save) => Promise.all([save(invoicesApi.list, {}), save(invoicesApi.balance, {})]) },
 ];

@@ -1,13 +1,12 @@
 import { GROUP_KINDS, groupsApi } from '#models/people/groups.api';
 import { LIMITS } from '#models/base/limits';
 import { peopleApi } from '#models/people/people.api';
-import { ADMIN } from '#models/access/roles';
 import type { Prefetch } from './step';
 
 export const peoplePrefetch: Prefetch[] = [
-  { roles: ADMIN, run: (save) => save(peopleApi.list, {}) },
+  { who: ['office'], run: (save) => save(peopleApi.list, {}) },
   {
-    roles: ADMIN,
+    who: ['office'],
     run: (save) =>
       Promise.all(
         GROUP_KINDS.flatMap((kind) => [

@@ -15,9 +15,9 @@ const route = (path: string, tag: string) => ({
 
 vi.mock('./all', () => ({
   PREFETCH: [
-    { roles: ['student'], run: (save) => save(route('/invoices', 'fees'), {}) },
+    { who: ['student'], run: (save) => save(route('/invoices', 'fees'), {}) },
     {
-      roles: ['faculty'],
+      who: ['teacher'],
       async run(save) {
         const ids = await save(route('/courses', 'courses'), {});
         await Promise.all(ids.map((id) => save(route('/rosters/:id', 'attendance'), { id })));

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { Input, Reply, Route } from '#models/base/contract';
 import { Refusal } from '#models/base/refusal';
 import type { Tag } from '#models/base/tags';
+import { can } from '#models/access/who';
 import { TIMING } from '../../config/timing';
 import { Answers, readOf } from '../../data/answers';
 import { Changes, touches, type Change } from '../../data/changes';
@@ -41,6 +42,7 @@ export class Prefetcher {
   constructor() {
     effect(() => {
       const owner = this.identity.owner();
+      this.identity.access();
       this.upToDate.clear();
       this.complete.set(false);
       if (owner && !this.session.restricted()) untracked(() => this.runWithin(TIMING.firstScreenMs));
@@ -76,7 +78,7 @@ export class Prefetcher {
     // Loaded only now: the steps bring in every area's contracts, which the first screen should not wait for.
     const all = await import('./all').catch(() => undefined);
     this.wasCutShort = !all;
-    const steps = all?.PREFETCH.filter(({ roles }) => roles.includes(user.role)) ?? [];
+    const steps = all?.PREFETCH.filter(({ who, unless = [] }) => can(user, who) && !can(user, unless)) ?? [];
     const saves: Promise<unknown>[] = [];
     const save: Save = (route, input) => {
       const saving = this.limit(() => this.save(owner, route, input));

@@ -1,13 +1,13 @@
 import { openingsApi } from '#models/hr/recruitment.api';
-import { STAFF } from '#models/access/roles';
+import { can } from '#models/access/who';
 import type { Prefetch } from './step';
 
 export const recruitmentPrefetch: Prefetch[] = [
   {
-    roles: STAFF,
-    async run(save, { role }) {
+    who: ['staff'],
+    async run(save, user) {
       const { items } = await save(openingsApi.list, {});
-      const open = role === 'faculty' ? items.filter(({ status }) => status === 'open') : [];
+      const open = !can(user, ['hr']) ? items.filter(({ status }) => status === 'open') : [];
       await Promise.all(open.map(({ id }) => save(openingsApi.read, { id })));
     },
   },

@@ -4,11 +4,12 @@ import type { Prefetch } from './step';
 
 export const resultsPrefetch: Prefetch[] = [
   {
-    roles: ['student'],
+    who: ['student'],
     run: (save) => Promise.all([save(resultsApi.list, {}), save(resultsApi.transcript, {})]),
   },
   {
-    roles: ['faculty'],
+    who: ['teacher'],
+    unless: ['exams'],
     async run(save) {
       const { items } = await save(marksApi.papers, {});
       const beingMarked = items.filter(({ status }) => status === 'evaluating');

@@ -1,12 +1,14 @@
 import type { Input, Reply, Route } from '#models/base/contract';
-import type { Role } from '#models/access/roles';
-import type { User } from '#models/people/user';
+import type { SignedInUser } from '#models/people/user';
+import type { Who } from '#models/access/who';
 
 /** Saves an answer for offline use. A screen finds it if it asks the same route with the same input. */
 export type Save = <R extends Route & { offline: 'cache' }>(route: R, input: Input<R>) => Promise<Reply<R>>;
 
-/** Something that people in these roles need without a connection, whether or not they have opened its screen. */
+/** Something that these people need without a connection, whether or not they have opened its screen. */
 export interface Prefetch {
-  roles: readonly Role[];
-  run(save: Save, user: User): Promise<unknown>;
+  who: Who;
+  /** Those for whom the same reads cover the whole campus, which is too much to save. */
+  unless?: Who;
+  run(save: Save, user: SignedInUser): Promise<unknown>;
 }

@@ -3,7 +3,8 @@ import type { Prefetch } from './step';
 
 export const timetablePrefetch: Prefetch[] = [
   {
-    roles: ['student', 'faculty'],
+    who: ['student', 'teacher'],
+    unless: ['records', 'exams'],
     async run(save) {
       await save(timetableApi.list, {});
     },

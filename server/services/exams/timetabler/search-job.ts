@@ -1,5 +1,4 @@
 import { found } from '#models/base/refusal';
-import { ADMIN } from '#models/access/roles';
 import type { Tag } from '#models/base/tags';
 import { TIMETABLER } from '../../../config/timetabler';
 import { findExam } from '../../../data/exams/exams';
@@ -14,7 +13,7 @@ import { crowdingAt, problemOf, readSituation, type Situation } from './situatio
 function report(context: JobContext, run: StoredRun, changes: RunChanges): Promise<boolean> {
   const tags: Tag[] = changes.state ? ['timetabler', 'papers'] : ['timetabler'];
   return transact(context, (tx) => {
-    tell(tx, { roles: ADMIN }, tags);
+    tell(tx, 'overseers', tags);
     return updateRun(tx.db, run, changes);
   });
 }

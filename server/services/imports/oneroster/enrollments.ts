@@ -4,6 +4,7 @@ import { quoted } from '#models/sheets/cells';
 import { inChunks } from '../../../data/query/bulk';
 import type { Context } from '../../engine/context';
 import { addDays } from '#models/base/days';
+import { isAdministrator } from '#models/access/who';
 import { archivedMessage } from '../courses';
 import { EnrolmentList, type ListedEnrolment } from '../enrolments';
 import { type Course, noCounts, type Person, type Roster } from '../roster';
@@ -59,11 +60,11 @@ export async function planEnrollments(
     if (!course)
       return sheet.reject(row, 'classSourcedId', `The class ${quoted(classSourcedId)} has not been imported.`);
     const role = row.cells.role ? roleOf(row.cells.role) : person?.role;
-    if (!person && (role === null || role === 'admin'))
+    if (!person && (role === null || isAdministrator(role)))
       return sheet.remark(row, 'Only students and teachers join a course');
     if (!person)
       return sheet.reject(row, 'userSourcedId', `The person ${quoted(userSourcedId)} has not been imported.`);
-    if (role !== person.role || role === 'admin') {
+    if (role !== person.role || isAdministrator(role)) {
       const own = ROLE_LABELS[person.role].toLowerCase();
       return sheet.reject(
         row,

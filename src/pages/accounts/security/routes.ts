@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import { screen } from '../../shared/layout/screen';
 
 export const securityRoutes: Routes = [
-  screen('security', 'Security', ROLES, () => import('./security').then((m) => m.SecurityPage)),
+  screen('security', 'Security', EVERYONE, () => import('./security').then((m) => m.SecurityPage)),
 ];

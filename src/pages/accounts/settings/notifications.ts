@@ -37,11 +37,9 @@ import { PushHint } from '../../shared/messages/push-hint';
 export class NotificationsSection {
   private readonly preferences = inject(UserPreferences);
   private readonly feedback = inject(Feedback);
-  private readonly role = inject(Session).role;
+  private readonly session = inject(Session);
   protected readonly details = TOPIC_DETAILS;
-  protected readonly topics = computed(() =>
-    TOPICS.filter((topic) => TOPIC_DETAILS[topic].roles.some((role) => role === this.role())),
-  );
+  protected readonly topics = computed(() => TOPICS.filter((topic) => this.session.can(TOPIC_DETAILS[topic])));
   protected readonly chosen = computed(() => this.preferences.current().topics);
 
   constructor() {

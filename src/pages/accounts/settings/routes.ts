@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import { screen } from '../../shared/layout/screen';
 
 export const settingsRoutes: Routes = [
-  screen('settings', 'Settings', ROLES, () => import('./settings').then((m) => m.SettingsPage)),
+  screen('settings', 'Settings', EVERYONE, () => import('./settings').then((m) => m.SettingsPage)),
 ];

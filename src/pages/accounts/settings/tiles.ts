@@ -2,7 +2,7 @@ import { CdkDrag, CdkDragHandle, CdkDropList, moveItemInArray } from '@angular/c
 import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { arrowDown, arrowUp, reorderTwoOutline } from 'ionicons/icons';
-import { TILE_LABELS, TILES_BY_ROLE, type Tile } from '#models/insights/tiles';
+import { TILES, tilesFor, type Tile } from '#models/insights/tiles';
 import { UserPreferences } from '../../../services/accounts/preferences';
 import { Session } from '../../../services/accounts/session';
 import { Feedback } from '../../shared/feedback/feedback';
@@ -28,14 +28,14 @@ import { Feedback } from '../../shared/feedback/feedback';
           <li class="row" cdkDrag [cdkDragDisabled]="!isShown">
             <label class="check grow" [class.soft]="!isShown">
               <input #box type="checkbox" [checked]="isShown" (change)="toggle(tile); keepFocus(box)" />
-              {{ labels[tile] }}
+              {{ details[tile].label }}
             </label>
             @if (isShown) {
               <button
                 #up
                 type="button"
                 class="button icon"
-                [attr.aria-label]="'Move ' + labels[tile] + ' up'"
+                [attr.aria-label]="'Move ' + details[tile].label + ' up'"
                 [attr.aria-disabled]="$first"
                 (click)="move($index, $index - 1); keepFocus(up)"
               >
@@ -45,7 +45,7 @@ import { Feedback } from '../../shared/feedback/feedback';
                 #down
                 type="button"
                 class="button icon"
-                [attr.aria-label]="'Move ' + labels[tile] + ' down'"
+                [attr.aria-label]="'Move ' + details[tile].label + ' down'"
                 [attr.aria-disabled]="$index === shown().length - 1"
                 (click)="move($index, $index + 1); keepFocus(down)"
               >
@@ -91,20 +91,18 @@ export class TilesSection {
   private readonly feedback = inject(Feedback);
   private readonly injector = inject(Injector);
 
-  protected readonly labels = TILE_LABELS;
+  protected readonly details = TILES;
   protected readonly icons = { arrowDown, arrowUp, reorderTwoOutline };
   protected readonly announcement = signal('');
   protected readonly shown = this.preferences.tiles;
-  protected readonly all = computed(() => [
-    ...new Set([...this.shown(), ...TILES_BY_ROLE[this.session.role() ?? 'student']]),
-  ]);
+  protected readonly all = computed(() => [...new Set([...this.shown(), ...tilesFor(this.session.user())])]);
 
   protected move(from: number, to: number): void {
     const tiles = [...this.shown()];
     const tile = tiles[from];
     moveItemInArray(tiles, from, to);
     if (!tile || tiles[from] === tile) return;
-    this.announcement.set(`${TILE_LABELS[tile]} is now ${tiles.indexOf(tile) + 1} of ${tiles.length}.`);
+    this.announcement.set(`${TILES[tile].label} is now ${tiles.indexOf(tile) + 1} of ${tiles.length}.`);
     this.save(tiles);
   }
 

@@ -1,7 +1,6 @@
 import type { Routes } from '@angular/router';
-import { ADMIN } from '#models/access/roles';
 import { screen } from '../../shared/layout/screen';
 
 export const timetablerRoutes: Routes = [
-  screen('exams/:id/timetabler', 'Timetabler', ADMIN, () => import('./timetabler').then((m) => m.TimetablerPage)),
+  screen('exams/:id/timetabler', 'Timetabler', ['exams'], () => import('./timetabler').then((m) => m.TimetablerPage)),
 ];

@@ -45,7 +45,7 @@ export class DevelopmentPage {
   private readonly formats = inject(Formats);
   private readonly totals = query(developmentApi.years, () => ({}));
   protected readonly api = developmentApi;
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['hr']);
   protected readonly tab = urlParam('tab');
   protected readonly tabs: Tab[] = [
     { id: 'mine', label: 'My entries' },

@@ -1,9 +1,8 @@
 import type { Routes } from '@angular/router';
-import { STAFF } from '#models/access/roles';
 import { screen } from '../../shared/layout/screen';
 
 export const developmentRoutes: Routes = [
-  screen('development', 'Professional development', STAFF, () =>
+  screen('development', 'Professional development', ['staff'], () =>
     import('./development').then((m) => m.DevelopmentPage),
   ),
 ];

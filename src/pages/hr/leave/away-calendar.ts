@@ -23,7 +23,7 @@ import { SpanPipe } from './wording';
   styleUrl: './away-calendar.scss',
 })
 export class AwayCalendar {
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['hr']);
   protected readonly today = inject(Formats).today;
   protected readonly month = monthParam();
   protected readonly departmentId = urlParam('departmentId');

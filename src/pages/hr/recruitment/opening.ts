@@ -73,7 +73,7 @@ export class OpeningPage {
   private readonly editor = viewChild(OpeningForm);
   private readonly board = viewChild(StageBoard);
   private readonly queued = inject(Outbox).pending(openingsApi.apply);
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['hr']);
   protected readonly opening = query(openingsApi.read, () => ({ id: this.id() }));
   private readonly unsent = computed(() => this.queued().filter(({ input }) => input.id === this.id()));
   protected readonly api = openingsApi;

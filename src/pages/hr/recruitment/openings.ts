@@ -60,7 +60,7 @@ import { StageStamp } from './stage-stamp';
 export class OpeningsPage {
   private readonly departments = groupOptions('departments');
   protected readonly api = openingsApi;
-  protected readonly isAdmin = inject(Session).role() === 'admin';
+  protected readonly isAdmin = inject(Session).can(['hr']);
   protected readonly editor = viewChild(OpeningForm);
   protected readonly filters = computed<Filter[]>(() => [
     { name: 'status', label: 'Status', options: optionsOf({ open: 'Open', closed: 'Closed' }) },

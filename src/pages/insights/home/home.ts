@@ -31,7 +31,7 @@ import { UpNext } from './up-next';
           <app-up-next [classes]="preferences.tiles().includes('classes') ? data.classes : undefined" />
           @if (session.role() === 'student') {
             <app-forms-to-send />
-          } @else if (session.role() === 'faculty') {
+          } @else if (session.can(['teacher']) && !session.can(['exams'])) {
             <app-papers-to-mark />
           }
           <div class="tiles">

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronForward } from 'ionicons/icons';
-import { TILE_LABELS, type Tile } from '#models/insights/tiles';
+import { TILES, type Tile } from '#models/insights/tiles';
 
 /** A tile's frame. The whole of it opens the module, apart from any row with a link of its own. */
 @Component({
@@ -53,6 +53,6 @@ export class TileFrame {
   readonly tile = input.required<Tile>();
   readonly link = input.required<string>();
   readonly params = input<Record<string, string>>();
-  protected readonly label = computed(() => TILE_LABELS[this.tile()]);
+  protected readonly label = computed(() => TILES[this.tile()].label);
   protected readonly icon = chevronForward;
 }

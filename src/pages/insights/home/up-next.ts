@@ -35,10 +35,10 @@ export class UpNext {
   readonly classes = input<Dashboard['classes']>();
 
   private readonly clock = inject(Clock);
-  private readonly role = inject(Session).role();
+  private readonly user = inject(Session).user();
   private readonly now = computed(() => Date.parse(this.clock.now()));
-  protected readonly isStudent = this.role === 'student';
-  protected readonly shortcuts = this.role ? shortcutsFor(this.role) : [];
+  protected readonly isStudent = this.user?.role === 'student';
+  protected readonly shortcuts = shortcutsFor(this.user);
   protected readonly next = computed(() =>
     this.classes()?.find(({ cancelled, end }) => !cancelled && Date.parse(end) > this.now()),
   );

@@ -3,7 +3,7 @@ import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { bookOutline, personOutline } from 'ionicons/icons';
 import { debounceTime } from 'rxjs';
 import type { Course } from '#models/courses/course';
-import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { coursesApi, enrolmentsApi, coursesOpenTo } from '#models/courses/courses.api';
 import { mapById } from '#models/base/ids';
 import { peopleApi } from '#models/people/people.api';
 import { ROLE_LABELS } from '#models/access/roles';
@@ -39,25 +39,26 @@ function courseFinding({ id, code, title, termName }: Course): Finding {
   return { label: `${code} ${title}`, detail: termName, icon: bookOutline, link: `/courses/${id}` };
 }
 
-/** What the signed-in role can open that matches `text`. Nothing is read while it is undefined. */
+/** What the signed-in person can open that matches `text`. Nothing is read while it is undefined. */
 export function injectFindings(text: Signal<string | undefined>): Findings {
-  const { role } = inject(Session);
+  const session = inject(Session);
   const { online } = inject(Connection);
   const typed = computed(() => text()?.trim() ?? '');
   const asked = toSignal(toObservable(typed).pipe(debounceTime(TYPING_PAUSE_MS)), { initialValue: '' });
   const request = computed(() => (asked() ? { q: asked(), limit: MOST_OF_A_KIND } : undefined));
 
-  const savedCourses = query(coursesApi.list, () => (text() === undefined ? undefined : {}));
-  const courses = query(coursesApi.list, request);
-  const people = query(peopleApi.list, () => (role() === 'admin' ? request() : undefined));
-  const students = query(enrolmentsApi.search, () => (role() === 'faculty' ? request() : undefined));
+  const openable = computed(() => coursesOpenTo(session.user()));
+  const savedCourses = query(coursesApi.list, () => (text() === undefined ? undefined : openable()));
+  const courses = query(coursesApi.list, () => openable() && request() && { ...openable(), ...request() });
+  const people = query(peopleApi.list, () => (session.can(peopleApi.list) ? request() : undefined));
+  const students = query(enrolmentsApi.search, () => (session.can(enrolmentsApi.search) ? request() : undefined));
   const remote = [courses, people, students];
 
   const groups = computed(() => {
     const words = searchWords(typed());
     // Answers to earlier text are sifted too, so that Enter never opens something that has stopped matching.
     const fits = searchFor(typed());
-    const screens = sectionsFor(role() ?? 'student').flatMap(({ heading, screens }) =>
+    const screens = sectionsFor(session.user()).flatMap(({ heading, screens }) =>
       screens.map(({ label, icon, path }) => ({ label, detail: heading === label ? '' : heading, icon, link: path })),
     );
     if (words.length === 0) return [{ heading: 'Screens', items: screens }];

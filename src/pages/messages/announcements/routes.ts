@@ -1,8 +1,8 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import { screen } from '../../shared/layout/screen';
 
 export const announcementsRoutes: Routes = [
-  screen('announcements', 'Announcements', ROLES, () => import('./announcements').then((m) => m.AnnouncementsPage)),
-  screen('announcements/:id', 'Announcement', ROLES, () => import('./announcement').then((m) => m.AnnouncementPage)),
+  screen('announcements', 'Announcements', EVERYONE, () => import('./announcements').then((m) => m.AnnouncementsPage)),
+  screen('announcements/:id', 'Announcement', EVERYONE, () => import('./announcement').then((m) => m.AnnouncementPage)),
 ];

@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import { screen } from '../../shared/layout/screen';
 
 export const notificationsRoutes: Routes = [
-  screen('notifications', 'Notifications', ROLES, () => import('./notifications').then((m) => m.NotificationsPage)),
+  screen('notifications', 'Notifications', EVERYONE, () => import('./notifications').then((m) => m.NotificationsPage)),
 ];

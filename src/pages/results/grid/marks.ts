@@ -95,7 +95,7 @@ export class MarksPage {
         run: () => this.importing.set(true),
       },
       {
-        label: this.session.role() === 'admin' ? 'Results and revisions' : 'Results',
+        label: this.session.can(['exams']) ? 'Results and revisions' : 'Results',
         hidden: paper.status !== 'published',
         link: '/results',
         queryParams: { paperId: id },

@@ -78,13 +78,13 @@ export class Page {
   protected readonly backIcon = chevronBack;
   protected readonly scrolledPastTitle = signal(false);
 
-  private readonly role = inject(Session).role;
+  private readonly user = inject(Session).user;
   private readonly isDesk = injectIsDesk();
   protected readonly path = `/${inject(ActivatedRoute).snapshot.routeConfig?.path}`;
   /** On a phone, a tab's own screens are headed by its name and a strip of them, in place of a heading each. */
-  protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.role(), this.path)));
+  protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.user(), this.path)));
   protected readonly backTo = computed(
-    () => this.back() ?? (!this.isDesk() && isUnderMore(this.role(), this.path) ? '/more' : undefined),
+    () => this.back() ?? (!this.isDesk() && isUnderMore(this.user(), this.path) ? '/more' : undefined),
   );
   private readonly isCompact = computed(() => !this.isWide() || !!this.section());
   /** On a phone, one action at most takes room from the content. The others go in the header's menu. */

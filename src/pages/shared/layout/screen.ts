@@ -1,19 +1,14 @@
 import { inject, type Type } from '@angular/core';
 import type { Route } from '@angular/router';
-import type { Role } from '#models/access/roles';
+import type { Who } from '#models/access/who';
 import { Session } from '../../../services/accounts/session';
 
-/** A screen inside the shell. For other roles the address does not exist, so two roles can have a page each at it. */
+/** A screen inside the shell. For anyone else the address does not exist, so it can have a page for each kind of person. */
 export function screen(
   path: string,
   title: string,
-  roles: readonly Role[],
+  who: Who,
   loadComponent: () => Type<unknown> | Promise<Type<unknown>>,
 ): Route {
-  return {
-    path,
-    title,
-    loadComponent,
-    canMatch: [() => roles.some((role) => role === inject(Session).role())],
-  };
+  return { path, title, loadComponent, canMatch: [() => inject(Session).can(who)] };
 }

@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
-import { ROLES } from '#models/access/roles';
+import { EVERYONE } from '#models/access/who';
 import { screen } from '../../shared/layout/screen';
 
 export const outboxRoutes: Routes = [
-  screen('outbox', 'Unsent work', ROLES, () => import('./outbox').then((m) => m.OutboxPage)),
+  screen('outbox', 'Unsent work', EVERYONE, () => import('./outbox').then((m) => m.OutboxPage)),
 ];

@@ -1,0 +1,69 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { can, type Standing, type Who } from '#models/access/who';
+import type { StoredFile } from '#models/files/files.api';
+import type { Tables } from '../../storage/tables';
+import { inOwnCourse, viewing, type Viewer } from '../query/scopes';
+import { FILE_COLUMNS } from './files';
+
+interface Holder {
+  who: Who;
+  /** The records that hold this file, among those that the viewer may see. */
+  records(viewer: Viewer, fileId: string): SelectQueryBuilder<Tables, never, object>;
+}
+
+/** Each kind of record that a file can be attached to. A file is read by its uploader, and through one of these. */
+const HOLDERS: Holder[] = [
+  {
+    who: ['student', 'teacher', 'records'],
+    records: (viewer, fileId) =>
+      viewer.db
+        .selectFrom('materials')
+        .select('id')
+        .where('fileId', '=', fileId)
+        .where(inOwnCourse(viewer, 'materials.courseId')),
+  },
+  {
+    who: ['teacher', 'records'],
+    records: (viewer, fileId) =>
+      viewer.db
+        .selectFrom('submissions')
+        .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
+        .select('submissions.id')
+        .where('fileId', '=', fileId)
+        .where(inOwnCourse(viewer, 'assignments.courseId')),
+  },
+  {
+    who: ['staff'],
+    records: ({ db, user }, fileId) =>
+      db.selectFrom('applicants').select('id').where('fileId', '=', fileId).where('userId', '=', user.id),
+  },
+  {
+    who: ['hr'],
+    records: ({ db, user }, fileId) =>
+      db
+        .selectFrom('applicants')
+        .select('id')
+        .where('fileId', '=', fileId)
+        .where('openingId', 'not in', db.selectFrom('applicants').select('openingId').where('userId', '=', user.id)),
+  },
+  {
+    who: ['hr'],
+    records: ({ db }, fileId) => db.selectFrom('developmentEntries').select('id').where('fileId', '=', fileId),
+  },
+];
+
+export function findReadableFile(
+  viewer: Viewer & { user: Standing },
+  id: string,
+): Promise<(StoredFile & { storageKey: string }) | undefined> {
+  const { db, user } = viewer;
+  const holders = HOLDERS.filter(({ who }) => can(user, who)).map(({ who, records }) =>
+    records(viewing(viewer, who), id),
+  );
+  return db
+    .selectFrom('files')
+    .select([...FILE_COLUMNS, 'storageKey'])
+    .where('id', '=', id)
+    .where((eb) => eb.or([eb('uploadedBy', '=', user.id), ...holders.map((holder) => eb.exists(holder))]))
+    .executeTakeFirst();
+}
