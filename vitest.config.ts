@@ -15,6 +15,7 @@ export default defineConfig({
           include: ['{server,src/models,scripts,bench}/**/*.test.ts'],
           // Loading the server afresh for each file would take as long as the tests do.
           isolate: false,
+          setupFiles: 'scripts/vitest/server.testing.ts',
           globalSetup: 'scripts/vitest/bundle-workers.ts',
         },
       },

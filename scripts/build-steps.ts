@@ -29,6 +29,7 @@ export function buildServer(): Promise<void> {
   return whenChanged({ stamp: '.cache/server.stamp', inputs, output }, async () => {
     await rm('dist/server', { recursive: true, force: true });
     const { dependencies } = JSON.parse(await readFile('package.json', 'utf8')) as { dependencies: object };
+    // All but the production dependencies is bundled, which is how the demo has its mail stand-in once installed.
     await bundle({ main: 'server/main.ts', ...workerEntries() }, 'dist/server', {
       banner: { js: '#!/usr/bin/env node' },
       packages: 'bundle',

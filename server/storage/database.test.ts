@@ -6,6 +6,7 @@ import { matches } from '../data/query/paging';
 import { embeddedDatabaseFile } from './database';
 import { migrate } from './migrate';
 import { prepared } from './prepared';
+import { isKeyName } from './rows';
 
 const campus = useCampus();
 const onPostgres = !!process.env['TEST_DATABASE_URL'];
@@ -25,6 +26,26 @@ test('keys are read as strings, flags as booleans and counts as numbers', async 
     .where('id', '=', campus.admin.id)
     .executeTakeFirst();
   expect(row).toEqual({ id: campus.admin.id, active: true, departmentId: null, total: 1 });
+});
+
+test.skipIf(onPostgres)('every key is named as one, and no query may name it otherwise', async () => {
+  const { rows } = await sql<{ table: string; name: string }>`
+    select own.name as "table", link."from" as name
+    from sqlite_schema as own join pragma_foreign_key_list(own.name) as link`.execute(campus.db);
+  expect(rows.filter(({ name }) => !isKeyName(name))).toEqual([]);
+  await expect(campus.db.selectFrom('users').select('id as person').execute()).rejects.toThrow('only keys');
+  await expect(campus.db.selectFrom('courses').select('credits as worthBy').execute()).rejects.toThrow('only keys');
+});
+
+test('a prepared query may neither branch on its values nor compute with them', async () => {
+  const users = (db = campus.db) => db.selectFrom('users').select('id');
+  const branching = prepared((db, { email }: { email: string }) =>
+    email ? users(db).where('email', '=', email) : users(db),
+  );
+  expect(await branching(campus.db, { email: campus.admin.user.email })).toEqual([{ id: campus.admin.id }]);
+  await expect(branching(campus.db, { email: '' })).rejects.toThrow('branches');
+  const computing = prepared((db, { q }: { q: string }) => users(db).where('search', 'like', `%${q}%`));
+  await expect(computing(campus.db, { q: 'ada' })).rejects.toThrow('computes');
 });
 
 test('a list may be empty or huge, also in a prepared query', async () => {

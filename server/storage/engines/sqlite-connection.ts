@@ -2,7 +2,8 @@ import { statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { rowReader, type RowReader } from '../rows';
+import { checkAlias, rowReader, type RowReader } from '../rows';
+import { isStrict } from '../strict';
 
 interface CachedStatement {
   statement: Sqlite.Statement<unknown[], unknown[]>;
@@ -50,14 +51,19 @@ export class SqliteConnection {
     let cached = this.statements.get(sql);
     if (!cached) {
       const statement = this.handle.prepare<unknown[], unknown[]>(sql);
-      // The schema declares flags as INT and numbers as INTEGER, which is how they are told apart here.
-      const columns = statement.reader && statement.raw().columns();
-      const read = columns ? rowReader(columns.map(({ name, type }) => ({ name, isFlag: type === 'INT' }))) : undefined;
-      cached = { statement, read };
+      cached = { statement, read: statement.reader ? readerFor(statement.raw().columns()) : undefined };
       this.statements.set(sql, cached);
     }
     return cached;
   }
+}
+
+/** The schema declares flags as INT, and keys and numbers as INTEGER. */
+function readerFor(columns: Sqlite.ColumnDefinition[]): RowReader {
+  for (const { column, name, type } of isStrict() ? columns : []) {
+    if (column && type === 'INTEGER') checkAlias(column, name);
+  }
+  return rowReader(columns.map(({ name, type }) => ({ name, isFlag: type === 'INT' })));
 }
 
 function bindable(value: unknown): unknown {

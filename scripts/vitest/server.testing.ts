@@ -1,0 +1,3 @@
+import { checkQueriesStrictly } from '../../server/storage/strict';
+
+checkQueriesStrictly();
