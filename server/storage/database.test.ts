@@ -34,7 +34,7 @@ test.skipIf(onPostgres)('every key is named as one, and no query may name it oth
     from sqlite_schema as own join pragma_foreign_key_list(own.name) as link`.execute(campus.db);
   expect(rows.filter(({ name }) => !isKeyName(name))).toEqual([]);
   await expect(campus.db.selectFrom('users').select('id as person').execute()).rejects.toThrow('only keys');
-  await expect(campus.db.selectFrom('courses').select('credits as worthBy').execute()).rejects.toThrow('only keys');
+  await expect(campus.db.selectFrom('files').select('sizeBytes as grownBy').execute()).rejects.toThrow('only keys');
 });
 
 test('a prepared query may neither branch on its values nor compute with them', async () => {
