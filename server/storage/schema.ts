@@ -46,6 +46,30 @@ export async function createTable<Name extends string>(
   }
 }
 
+/** Adds columns that allow null, and flags, which start false. `index` is as for `createTable`. */
+export async function addColumns<Name extends string>(
+  db: Db,
+  table: string,
+  columns: Record<Name, `${ColumnType}?` | 'flag' | (Extract<Column, object> & { optional: true })>,
+  { index = [] }: { index?: string[][] } = {},
+): Promise<void> {
+  const engine = engineOf(db);
+  for (const [name, column] of Object.entries<Column>(columns)) {
+    await db.schema
+      .alterTable(table)
+      .addColumn(name, sql.raw(SQL_TYPES[engine][typeOf(column)]), (definition) =>
+        constrain(column === 'flag' ? definition.defaultTo(sql`false`) : definition, column, engine),
+      )
+      .execute();
+  }
+  for (const names of index)
+    await db.schema
+      .createIndex([table, ...names].join('_'))
+      .on(table)
+      .columns(names)
+      .execute();
+}
+
 function typeOf(column: Column): ColumnType {
   return column === 'key' || typeof column === 'object' ? 'integer' : (column.replace('?', '') as ColumnType);
 }

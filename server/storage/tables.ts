@@ -3,6 +3,7 @@ import type { PeopleTables } from './tables/people';
 import type { TimetableTables } from './tables/timetable';
 import type { AttendanceTables } from './tables/attendance';
 import type { CourseworkTables } from './tables/coursework';
+import type { TeachingTables } from './tables/teaching';
 import type { ExamsTables } from './tables/exams';
 import type { ResultsTables } from './tables/results';
 import type { TimetablerTables } from './tables/timetabler';
@@ -20,6 +21,7 @@ export interface Tables
     TimetableTables,
     AttendanceTables,
     CourseworkTables,
+    TeachingTables,
     ExamsTables,
     ResultsTables,
     TimetablerTables,

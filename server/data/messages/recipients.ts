@@ -17,7 +17,7 @@ export function peopleAmong(
   if ('duty' in recipients) return people.where(holdsDuty(recipients.duty));
   if ('userIds' in recipients) return people.where('users.id', 'in', recipients.userIds);
 
-  const { courseId, only } = recipients;
+  const { courseId, only, groupId } = recipients;
   // Someone whose role has changed keeps their old courses as history, and is no longer a member of them.
   const faculty = db
     .selectFrom('courseFaculty')
@@ -29,6 +29,17 @@ export function peopleAmong(
     .select('studentId as id')
     .where('courseId', '=', courseId)
     .where(stillEnrolled(today))
+    .$if(!!groupId, (all) =>
+      all.where(
+        'studentId',
+        'in',
+        db
+          .selectFrom('groupMembers')
+          .select('studentId')
+          .where('groupId', '=', groupId ?? null)
+          .where('until', 'is', null),
+      ),
+    )
     .where(sql`(select role from users as member where member.id = "studentId")`, '=', 'student');
   if (only === 'faculty') return people.where('users.id', 'in', faculty);
   return people.where('users.id', 'in', only === 'student' ? students : students.unionAll(faculty));

@@ -14,6 +14,13 @@ export interface CourseworkTables {
   assignments: {
     id: Generated<string>;
     courseId: string;
+    /** Null when it is for the whole course. */
+    groupId: string | null;
+    unitId: string | null;
+    /** It counts in no result. */
+    practice: Generated<boolean>;
+    /** While set, nothing of its grades reaches a student. */
+    gradesHeld: Generated<boolean>;
     title: string;
     brief: string;
     dueAt: string;

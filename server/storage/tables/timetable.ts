@@ -5,6 +5,10 @@ export interface TimetableTables {
   patterns: {
     id: Generated<string>;
     courseId: string;
+    /** Null when it is for the whole course. */
+    groupId: string | null;
+    /** Null when any of the course's lecturers takes it. */
+    teacherId: string | null;
     /** 1 is Monday. */
     weekday: number;
     startTime: string;
@@ -16,6 +20,10 @@ export interface TimetableTables {
   sessions: {
     id: Generated<string>;
     courseId: string;
+    /** Null when it is for the whole course. */
+    groupId: string | null;
+    /** Null when any of the course's lecturers takes it. */
+    teacherId: string | null;
     start: string;
     end: string;
     /** The date of `start` in the institution's zone. */

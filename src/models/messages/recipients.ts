@@ -1,9 +1,12 @@
 import type { Duty } from '../access/duties';
 import type { Role } from '../access/roles';
 
-/** Who is told of something. A course stands for its teaching staff and current students, or for one of the two. */
+/**
+ * Who is told of something. A course stands for its teaching staff and current students, or for one of the two.
+ * `groupId` narrows its students to those now in that group.
+ */
 export type Recipients =
   | { roles: readonly Role[] }
   | { duty: Duty }
   | { userIds: readonly string[] }
-  | { courseId: string; only?: 'student' | 'faculty' };
+  | { courseId: string; only?: 'student' | 'faculty'; groupId?: string | null };
