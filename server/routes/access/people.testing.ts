@@ -30,6 +30,7 @@ export const access: AccessTable = {
     'DELETE /terms/:id': 'records',
     'GET /courses': 'student staff',
     'GET /courses/:id': 'student faculty head records',
+    'GET /courses/:id/summary': 'student staff',
     'POST /courses': 'records',
     'PATCH /courses/:id': 'records',
     'DELETE /courses/:id': 'records',
@@ -46,6 +47,7 @@ export const access: AccessTable = {
     });
     return [
       [student, coursesApi.read, { id }],
+      [student, coursesApi.summary, { id }],
       [lecturer, coursesApi.read, { id }],
       [lecturer, enrolmentsApi.list, { id }],
     ];

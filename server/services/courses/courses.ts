@@ -2,7 +2,7 @@ import type { Term } from '#models/courses/course';
 import { coursesApi } from '#models/courses/courses.api';
 import { found, invalid, forbidden } from '#models/base/refusal';
 import { STAFF } from '#models/access/roles';
-import { can } from '#models/access/who';
+import { can, mayAppoint, SELF_APPOINTMENT } from '#models/access/who';
 import { courseContents } from '../../data/courses/course-contents';
 import {
   deleteCourse,
@@ -44,6 +44,9 @@ async function checkPlaceInTerm(
 async function assignFaculty(tx: Tx, courseId: string, facultyIds: string[]): Promise<void> {
   const staff = await idsWithRole(tx.db, facultyIds, STAFF);
   if (staff.length < facultyIds.length) throw invalid({ facultyIds: 'Only staff can teach a course.' });
+  const before = await findCourse(tx, courseId);
+  if (staff.some((id) => !mayAppoint(tx.user, id) && !before?.facultyIds.includes(id)))
+    throw invalid({ facultyIds: SELF_APPOINTMENT });
   await setCourseFaculty(tx.db, courseId, staff);
 }
 
@@ -60,6 +63,8 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
     const studentIds = context.user.role === 'student' ? undefined : await enrolledStudentIds(context, id);
     return { ...course, studentIds, ...(await courseContents(context.db, id)) };
   },
+
+  summary: async (context, { id }) => found(await findCourse(context, id), 'course'),
 
   async create(tx, { facultyIds = [], studentIds = [], ...course }) {
     await checkPlaceInTerm(tx, course);

@@ -4,6 +4,7 @@ import { isStaff } from '#models/access/roles';
 import { fold } from '#models/base/search';
 import { quoted } from '#models/sheets/cells';
 import type { Sheet, SheetRow } from '#models/sheets/sheet';
+import { mayAppoint, SELF_APPOINTMENT } from '#models/access/who';
 import { inChunks } from '../../data/query/bulk';
 import type { COURSE_COLUMNS } from './columns';
 import { describeChange } from './people';
@@ -83,6 +84,8 @@ class CoursePlanner {
       if (!teacher) return void this.sheet.reject(row, 'faculty', unknown);
       if (!isStaff(teacher.role))
         return void this.sheet.reject(row, 'faculty', `${address} is a student, and only staff can teach.`);
+      if (!mayAppoint(this.roster.importer, teacher.id))
+        return void this.sheet.reject(row, 'faculty', SELF_APPOINTMENT);
       teachers.push(teacher);
     }
     return teachers;

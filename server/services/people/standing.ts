@@ -1,8 +1,8 @@
-import { DUTY_DETAILS, type Duty } from '#models/access/duties';
+import { type Duty, describeDuties } from '#models/access/duties';
 import type { Role } from '#models/access/roles';
-import { isAdministrator } from '#models/access/who';
+import { isAdministrator, rolesAtStake } from '#models/access/who';
 import { LIMITS } from '#models/base/limits';
-import { conflict, invalid } from '#models/base/refusal';
+import { conflict, invalid, NEEDS_CONFIRMING } from '#models/base/refusal';
 import type { Person } from '#models/people/people.api';
 import { forgetChosenTiles } from '../../data/accounts/preferences';
 import { listCourses } from '../../data/courses/courses';
@@ -42,18 +42,17 @@ async function checkHasNoCourses(tx: Tx, person: Person): Promise<void> {
 }
 
 export async function checkChangeOfPost(tx: Tx, before: Person, after: Post, isConfirmed: boolean): Promise<void> {
-  const roles = [before.role, after.role];
-  for (const role of roles.some(isAdministrator) ? roles.filter(isAdministrator) : roles) checkKeeps(tx, role);
+  for (const role of rolesAtStake(before.role, after.role)) checkKeeps(tx, role);
   if (!holdsSystem(after))
     await keepASystemHolder(tx, before, !after.active ? 'active' : after.role !== before.role ? 'role' : 'duties');
   if (before.id === tx.user.id && !after.duties.includes('system') && !isConfirmed)
-    throw conflict('confirm_own_loss', 'You would lose the System duty, and only a colleague could give it back.');
+    throw conflict(NEEDS_CONFIRMING, 'You would lose the System duty, and only a colleague could give it back.');
   if ((after.role === 'student') !== (before.role === 'student')) await checkHasNoCourses(tx, before);
 }
 
 /** Tells the person, and the other holders of `system`. */
 export async function tellOfDuties(tx: Tx, { id, name, role, duties }: Person): Promise<void> {
-  const body = duties.map((duty) => DUTY_DETAILS[duty].label).join(', ') || 'No duties';
+  const body = describeDuties(duties);
   const others = (await recipientIds(tx.db, { duty: 'system' }, tx.today)).filter(
     (one) => ![id, tx.user.id].includes(one),
   );

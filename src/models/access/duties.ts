@@ -21,3 +21,7 @@ export const DUTY_DETAILS: Record<Duty, { label: string; covers: string }> = {
 export function dutiesCovering(duty: Duty): Duty[] {
   return duty === 'desk' ? ['desk', 'fees'] : [duty];
 }
+
+export function describeDuties(held: readonly Duty[]): string {
+  return held.map((duty) => DUTY_DETAILS[duty].label).join(', ') || 'No duties';
+}

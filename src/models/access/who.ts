@@ -64,6 +64,22 @@ export function keepsAccountsOf(person: Standing | null | undefined, role: Role)
   return can(person, [KEEPER_OF[role]]);
 }
 
+/** Making or unmaking an administrator is for `system` alone. Any other change needs the keepers of both roles. */
+export function rolesAtStake(from: Role, to: Role): Role[] {
+  return isAdministrator(from) || isAdministrator(to) ? ['admin'] : [from, to];
+}
+
+export function mayChangeRole(person: Standing | null, from: Role, to: Role): boolean {
+  return rolesAtStake(from, to).every((role) => keepsAccountsOf(person, role));
+}
+
+/** Teaching a course lets someone set its marks, so a clerk cannot give that to themselves. */
+export function mayAppoint(clerk: Standing, teacherId: string | undefined): boolean {
+  return teacherId !== clerk.id || can(clerk, ['exams', 'system']);
+}
+
+export const SELF_APPOINTMENT = 'Ask a colleague to add you to the teaching staff, since that lets you enter marks.';
+
 /** The most that someone of this role holds without heading a department, as each did before there were duties. */
 export function fullStandingOf(role: Role): Omit<Standing, 'id' | 'duties'> & { duties: Duty[] } {
   return { role, duties: isAdministrator(role) ? [...DUTIES] : [], teaches: role === 'faculty', isHead: false };

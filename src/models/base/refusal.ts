@@ -63,3 +63,6 @@ export function throwIf(refusal: Refusal | undefined): void {
 export function forbidden(message = 'This is outside your role and duties.'): Refusal {
   return new Refusal(403, 'forbidden', message);
 }
+
+/** The code of a 409 whose message is a warning. The same input goes through once it has `confirmed: true`. */
+export const NEEDS_CONFIRMING = 'needs_confirming';

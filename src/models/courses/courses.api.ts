@@ -66,6 +66,16 @@ export const coursesApi = {
     input: byId,
     reply: courseDetail,
   },
+  summary: {
+    method: 'GET',
+    path: '/courses/:id/summary',
+    summary: 'A course as the list gives it, for a picker',
+    who: ['student', 'teacher', 'office'],
+    offline: 'cache',
+    tags: ['courses'],
+    input: byId,
+    reply: course,
+  },
   create: {
     ...write,
     method: 'POST',

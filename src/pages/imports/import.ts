@@ -1,8 +1,9 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Page } from '../shared/layout/page';
 import { Tabs } from '../shared/layout/tabs';
 import { GUIDES } from './guides';
 import { RosterImport } from './roster-import';
+import { Session } from '../../services/accounts/session';
 
 @Component({
   selector: 'app-import',
@@ -20,5 +21,5 @@ import { RosterImport } from './roster-import';
   `,
 })
 export class ImportPage {
-  protected readonly guides = GUIDES;
+  protected readonly guides = inject(Session).can(['records']) ? GUIDES : GUIDES.filter(({ id }) => id === 'people');
 }

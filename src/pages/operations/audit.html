@@ -35,7 +35,7 @@
     }
     <ng-template appColumn="What happened" [of]="list" let-entry>{{ entry.summary }}</ng-template>
     <ng-template appColumn="About" kind="desk" [of]="list" let-entry>{{ entry.personName ?? '–' }}</ng-template>
-    <ng-template appColumn="Done by" [of]="list" let-entry>{{ actorOf(entry) }}</ng-template>
+    <ng-template appColumn="Done by" [of]="list" labelled let-entry>{{ actorOf(entry) }}</ng-template>
     <ng-template appColumn="When" [of]="list" let-entry>
       <span class="nowrap">{{ entry.at | dateTime }}</span>
     </ng-template>

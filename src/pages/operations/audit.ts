@@ -1,7 +1,8 @@
-import { ChangeDetectionStrategy, Component, computed, linkedSignal, signal } from '@angular/core';
-import { AUDIT_KINDS, auditKindLabel } from '#models/operations/audit';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { auditKindLabel, ACCOUNT_KINDS, auditKindsReadBy } from '#models/operations/audit';
 import { date } from '#models/base/fields';
 import { auditApi, type AuditLine } from '#models/operations/operations.api';
+import { ACCOUNT_KEEPERS } from '#models/access/who';
 import { Field } from '../shared/forms/field';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { LIST, type Filter } from '../shared/lists/list';
@@ -10,6 +11,7 @@ import { Picker } from '../shared/forms/picker';
 import { PEOPLE } from '../shared/forms/picker-sources';
 import { injectUrlParams, urlParam, type UrlParam } from '../shared/lists/url-params';
 import { actorOf, AuditEntryDialog } from './audit-entry';
+import { Session } from '../../services/accounts/session';
 
 @Component({
   selector: 'app-audit',
@@ -37,8 +39,12 @@ export class AuditPage {
     source: this.isNarrowed,
     computation: (isNarrowed, previous) => isNarrowed || (previous?.value ?? false),
   });
+  private readonly session = inject(Session);
+  private readonly kinds = [
+    ...new Set([...(this.session.can(ACCOUNT_KEEPERS) ? ACCOUNT_KINDS : []), ...auditKindsReadBy(this.session.user())]),
+  ];
   protected readonly filters: Filter[] = [
-    { name: 'kind', label: 'Kind', options: AUDIT_KINDS.map((value) => ({ value, label: auditKindLabel(value) })) },
+    { name: 'kind', label: 'Kind', options: this.kinds.map((value) => ({ value, label: auditKindLabel(value) })) },
   ];
   protected readonly shownId = signal<string | undefined>(undefined);
   protected readonly show = ({ id }: AuditLine): void => this.shownId.set(id);

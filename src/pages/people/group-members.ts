@@ -3,6 +3,7 @@ import { GROUP_NOUNS, groupsApi, type GroupKind } from '#models/people/groups.ap
 import { idsOf } from '#models/base/ids';
 import { peopleApi, type Person } from '#models/people/people.api';
 import { counted } from '#models/base/plural';
+import type { Reply } from '#models/base/contract';
 import { Writer } from '../shared/feedback/writer';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { LIST, type BulkAction } from '../shared/lists/list';
@@ -11,12 +12,17 @@ import { PEOPLE, STUDENTS } from '../shared/forms/picker-sources';
 import { routeForm } from '../shared/forms/route-form';
 import { AccountStamp } from './account-stamp';
 import { EnrolForm } from './enrol-form';
+import { DepartmentHead } from './department-head';
 
 @Component({
   selector: 'app-group-members',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AccountStamp, EnrolForm, FormDialog, LIST, Picker],
+  imports: [AccountStamp, DepartmentHead, EnrolForm, FormDialog, LIST, Picker],
+  host: { class: 'stack snug' },
   template: `
+    @if (!isCohort()) {
+      <app-department-head [department]="group()" />
+    }
     <app-list
       #list
       noun="member"
@@ -58,7 +64,7 @@ import { EnrolForm } from './enrol-form';
 })
 export class GroupMembers {
   readonly kind = input.required<GroupKind>();
-  readonly group = input.required<{ id: string; name: string }>();
+  readonly group = input.required<Reply<typeof groupsApi.read>>();
 
   private readonly writer = inject(Writer);
   protected readonly route = peopleApi.list;

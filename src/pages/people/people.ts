@@ -5,6 +5,8 @@ import { idsOf } from '#models/base/ids';
 import { peopleApi, type Person, type PersonStatus } from '#models/people/people.api';
 import { counted } from '#models/base/plural';
 import { ROLE_LABELS } from '#models/access/roles';
+import { importsApi } from '#models/imports/imports.api';
+import { isAdministrator, keepsAccountsOf } from '#models/access/who';
 import type { Action } from '../shared/layout/action';
 import { groupOptions } from '../shared/forms/choices';
 import { Feedback } from '../shared/feedback/feedback';
@@ -21,6 +23,7 @@ import { AccountStamp } from './account-stamp';
 import { injectSendsMail, Invitations, needsInvitation } from '../shared/people/invitations';
 import { InviteDialog } from './invite-dialog';
 import { PersonEditor } from './person-editor';
+import { Session } from '../../services/accounts/session';
 
 const STATUS_LABELS: Record<PersonStatus, string> = {
   active: 'Active',
@@ -38,6 +41,8 @@ const STATUS_LABELS: Record<PersonStatus, string> = {
 export class PeoplePage {
   private readonly feedback = inject(Feedback);
   private readonly writer = inject(Writer);
+  private readonly session = inject(Session);
+  private readonly keepsAccounts = this.session.can(peopleApi.create);
   private readonly invitations = inject(Invitations);
   private readonly editor = viewChild.required(PersonEditor);
   private readonly list = viewChild.required(List);
@@ -53,7 +58,7 @@ export class PeoplePage {
       { name: 'role', label: 'Role', options: optionsOf(ROLE_LABELS) },
       { name: 'cohortId', label: 'Cohort', options: this.groups.cohorts() },
       { name: 'departmentId', label: 'Department', options: this.groups.departments() },
-      { name: 'status', label: 'Status', options: optionsOf(STATUS_LABELS) },
+      { name: 'status', label: 'Status', options: this.keepsAccounts ? optionsOf(STATUS_LABELS) : [] },
     ].filter(({ options }) => options.length > 0),
   );
 
@@ -66,29 +71,41 @@ export class PeoplePage {
   });
 
   protected readonly actions: Action[] = [
-    { label: 'Import', link: '/import' },
-    { label: 'Invite', run: () => this.inviting.set(true) },
-    { label: 'Add a person', icon: add, primary: true, run: () => this.editor().form.open() },
+    { label: 'Import', link: '/import', hidden: !this.session.can(importsApi.importRoster) },
+    { label: 'Invite', hidden: !this.keepsAccounts, run: () => this.inviting.set(true) },
+    {
+      label: 'Add a person',
+      icon: add,
+      primary: true,
+      hidden: !this.keepsAccounts,
+      run: () => this.editor().form.open(),
+    },
   ];
 
   private readonly status = urlParam('status');
   private readonly sendsMail = injectSendsMail();
-  protected readonly bulk = computed<BulkAction<Person>[]>(() => [
-    ...(this.sendsMail() ? [{ label: 'Mail invitations', run: (people: Person[]) => this.mail(people) }] : []),
-    {
-      label: 'Print invitations',
-      run: (people) => this.feedback.run(() => this.invitations.print({ userIds: idsOf(people) })),
-    },
-    ...(['cohorts', 'departments'] as const)
-      .filter((kind) => this.groups[kind]().length > 0)
-      .map((kind) => ({
-        label: `Move to a ${GROUP_NOUNS[kind]}`,
-        run: (people: Person[]) => this.move(kind, people),
-      })),
-    this.status() === 'deactivated'
-      ? { label: 'Reactivate', run: (people) => this.reactivate(people) }
-      : { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
-  ]);
+  protected readonly bulk = computed<BulkAction<Person>[]>(() =>
+    !this.session.can(peopleApi.deactivate)
+      ? []
+      : [
+          ...(this.sendsMail() ? [{ label: 'Mail invitations', run: (people: Person[]) => this.mail(people) }] : []),
+          {
+            label: 'Print invitations',
+            run: (people) => this.feedback.run(() => this.invitations.print({ userIds: idsOf(people) })),
+          },
+          ...(['cohorts', 'departments'] as const)
+            .filter(
+              (kind) => this.groups[kind]().length > 0 && (kind === 'departments' || this.keeps({ role: 'student' })),
+            )
+            .map((kind) => ({
+              label: `Move to a ${GROUP_NOUNS[kind]}`,
+              run: (people: Person[]) => this.move(kind, people),
+            })),
+          this.status() === 'deactivated'
+            ? { label: 'Reactivate', run: (people) => this.reactivate(people) }
+            : { label: 'Deactivate', danger: true, run: (people) => this.deactivate(people) },
+        ],
+  );
 
   protected readonly link = ({ id }: Person): string => `/people/${id}`;
   protected readonly rowActions = (person: Person): Action[] => this.editor().actionsFor(person);
@@ -100,6 +117,10 @@ export class PeoplePage {
       this.inviting.set(true);
       asked.set(null);
     });
+  }
+
+  private keeps({ role }: Pick<Person, 'role'>): boolean {
+    return keepsAccountsOf(this.session.user(), role);
   }
 
   private mail(people: Person[]): Promise<unknown> {
@@ -122,8 +143,11 @@ export class PeoplePage {
   }
 
   private async deactivate(ticked: Person[]): Promise<unknown> {
-    const people = ticked.filter(({ active, role }) => active && role !== 'admin');
-    const leftOut = people.length < ticked.length ? ' Administrators and those already deactivated are left out.' : '';
+    const people = ticked.filter((person) => person.active && !isAdministrator(person.role) && this.keeps(person));
+    const leftOut =
+      people.length < ticked.length
+        ? ' Administrators, people outside your duties and those already deactivated are left out.'
+        : '';
     if (people.length === 0) return void this.feedback.toast(`There is nobody to deactivate.${leftOut}`, 'bad');
     const confirm = {
       title: `Deactivate ${counted(people.length, 'person')}?`,

@@ -1,7 +1,9 @@
-import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import type { Reply } from '#models/base/contract';
 import { peopleApi, type Person } from '#models/people/people.api';
-import { ROLE_LABELS, type Role } from '#models/access/roles';
+import { ROLE_LABELS, type Role, ROLES } from '#models/access/roles';
+import { isAdministrator, keepsAccountsOf, mayChangeRole } from '#models/access/who';
+import type { Duty } from '#models/access/duties';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { groupOptions } from '../shared/forms/choices';
@@ -12,6 +14,7 @@ import { optionsOf, type Option } from '../shared/forms/field-types';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { routeForm } from '../shared/forms/route-form';
 import { Handover } from '../shared/people/handover';
+import { DutiesField } from './duties-field';
 
 const WAYS_IN: Option[] = [
   { value: false, label: 'A temporary password' },
@@ -22,13 +25,13 @@ const WAYS_IN: Option[] = [
 @Component({
   selector: 'app-person-editor',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, Handover],
+  imports: [DutiesField, Field, FormDialog, Handover],
   template: `
     <app-form-dialog heading="Add a person" editHeading="Edit person" action="Add person" [form]="form">
       <app-field name="name" label="Full name" />
       <app-field name="email" label="E-mail" type="email" hint="They sign in with it." />
       <div class="columns fields">
-        <app-field name="role" label="Role" type="select" [options]="roles" />
+        <app-field name="role" label="Role" type="select" [options]="roles()" />
         <app-field name="departmentId" label="Department" type="select" optional [options]="departments()" />
       </div>
       @if (form.value().role === 'student') {
@@ -36,6 +39,9 @@ const WAYS_IN: Option[] = [
           <app-field name="studentNo" label="Student number" optional />
           <app-field name="cohortId" label="Cohort" type="select" optional [options]="cohorts()" />
         </div>
+      }
+      @if (isAdministrator(form.value().role)) {
+        <app-duties-field name="duties" />
       }
       @if (!form.editingId()) {
         <app-field name="invite" label="First sign-in" type="select" [options]="waysIn" />
@@ -54,7 +60,17 @@ export class PersonEditor {
   private readonly writer = inject(Writer);
   private readonly user = inject(Session).user;
   private readonly handover = viewChild.required(Handover);
-  protected readonly roles = optionsOf(ROLE_LABELS);
+  private readonly kept = ROLES.filter((role) => keepsAccountsOf(this.user(), role));
+  /** The role of the person being edited, as it is stored. */
+  private readonly editedRole = signal<Role | undefined>(undefined);
+  protected readonly isAdministrator = isAdministrator;
+  protected readonly roles = computed(() => {
+    const stored = this.form.editingId() ? this.editedRole() : undefined;
+    const open = ROLES.filter((role) =>
+      stored ? mayChangeRole(this.user(), stored, role) || role === stored : this.kept.includes(role),
+    );
+    return optionsOf(ROLE_LABELS).filter(({ value }) => open.includes(value as Role));
+  });
   protected readonly waysIn = WAYS_IN;
   protected readonly departments = groupOptions('departments');
   protected readonly cohorts = groupOptions('cohorts');
@@ -64,21 +80,34 @@ export class PersonEditor {
     fields: {
       name: '',
       email: '',
-      role: 'student' as Role,
+      role: this.kept[0] ?? ('student' as Role),
+      duties: [] as Duty[],
       departmentId: null,
       studentNo: '',
       cohortId: null,
       invite: false,
     },
-    input: ({ studentNo, cohortId, ...others }) =>
-      others.role === 'student' ? { ...others, studentNo, cohortId } : others,
+    input: ({ studentNo, cohortId, duties, ...others }) => ({
+      ...others,
+      ...(others.role === 'student' && { studentNo, cohortId }),
+      ...(isAdministrator(others.role) && { duties }),
+    }),
     after: (person) => this.afterSaving(person),
   });
 
   actionsFor(person: Person, afterDeleting?: () => unknown): Action[] {
     const isSelf = person.id === this.user()?.id;
+    const edit = (role: Role): void => {
+      this.editedRole.set(person.role);
+      this.form.edit(person);
+      this.form.patch({ role });
+    };
+    if (!this.kept.includes(person.role)) {
+      const hidden = !person.active || person.role !== 'faculty' || !mayChangeRole(this.user(), person.role, 'admin');
+      return [{ label: 'Make an administrator', hidden, run: () => edit('admin') }];
+    }
     return [
-      { label: 'Edit', run: () => this.form.edit(person) },
+      { label: 'Edit', run: () => edit(person.role) },
       {
         label: 'Invite',
         hidden: !person.active || person.passwordState !== 'none',

@@ -15,6 +15,10 @@
         <dl class="sheet facts">
           <dt>Role</dt>
           <dd>{{ roleLabels[person.role] }}</dd>
+          @if (duties(); as duties) {
+            <dt>Duties</dt>
+            <dd>{{ duties }}</dd>
+          }
           @if (isStudent) {
             <dt>Student number</dt>
             <dd>{{ person.studentNo ?? '–' }}</dd>
@@ -27,48 +31,58 @@
           <dd>{{ person.createdAt | day }}</dd>
         </dl>
         <nav class="cluster" aria-label="Their records">
-          @if (isStudent) {
+          @if (isStudent && session.can(['exams'])) {
             <a class="button" [routerLink]="['/records', person.id]">Academic record</a>
+          }
+          @if (isStudent && session.can(['fees'])) {
             <a class="button" routerLink="/fees" [queryParams]="{ studentId: person.id }">Invoices</a>
           }
-          <a class="button" routerLink="/audit" [queryParams]="{ personId: person.id }">Audit log</a>
-          <app-download-button label="Export their data" [route]="exportRoute" [input]="{ id: person.id }" />
+          @if (session.can(auditRoute)) {
+            <a class="button" routerLink="/audit" [queryParams]="{ personId: person.id }">Audit log</a>
+          }
+          @if (isKept()) {
+            <app-download-button label="Export their data" [route]="exportRoute" [input]="{ id: person.id }" />
+          }
         </nav>
-        <app-person-security [person]="person" />
+        @if (isKept()) {
+          <app-person-security [person]="person" />
+        }
       </div>
 
-      <section class="stack snug">
-        <div class="cluster between">
-          <h2>{{ isStudent ? 'Enrolled in' : 'Teaches' }}</h2>
-          @if (isStudent && person.active) {
-            <button
-              type="button"
-              class="button primary"
-              (click)="enrolment.open(person.name, { studentIds: [person.id] })"
-            >
-              Enrol in courses
-            </button>
-          }
-        </div>
-        <app-list
-          #list
-          noun="course"
-          emptyHeading="No courses"
-          [emptyText]="
-            isStudent
-              ? 'They are not enrolled in any course.'
-              : 'Add them to a course’s teaching staff from its own page.'
-          "
-          [route]="coursesRoute"
-          [input]="{ personId: person.id }"
-          [searchable]="false"
-          [link]="courseLink"
-        >
-          <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
-          <ng-template appColumn="Code" [of]="list" let-course>{{ course.code }}</ng-template>
-          <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
-        </app-list>
-      </section>
+      @if (session.can(isStudent ? ['records', 'exams'] : ['records', 'exams', 'hr'])) {
+        <section class="stack snug">
+          <div class="cluster between">
+            <h2>{{ isStudent ? 'Enrolled in' : 'Teaches' }}</h2>
+            @if (isStudent && person.active && isKept()) {
+              <button
+                type="button"
+                class="button primary"
+                (click)="enrolment.open(person.name, { studentIds: [person.id] })"
+              >
+                Enrol in courses
+              </button>
+            }
+          </div>
+          <app-list
+            #list
+            noun="course"
+            emptyHeading="No courses"
+            [emptyText]="
+              isStudent
+                ? 'They are not enrolled in any course.'
+                : 'Add them to a course’s teaching staff from its own page.'
+            "
+            [route]="coursesRoute"
+            [input]="{ personId: person.id }"
+            [searchable]="false"
+            [link]="courseLink"
+          >
+            <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
+            <ng-template appColumn="Code" [of]="list" let-course>{{ course.code }}</ng-template>
+            <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
+          </app-list>
+        </section>
+      }
     </div>
   }
 

@@ -2,6 +2,7 @@ import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { counted } from '#models/base/plural';
 import { ROLE_LABELS } from '#models/access/roles';
+import { describeDuties } from '#models/access/duties';
 import { Outbox } from '../../../data/outbox';
 import { Session } from '../../../services/accounts/session';
 import { Feedback } from '../../shared/feedback/feedback';
@@ -18,6 +19,9 @@ import { Feedback } from '../../shared/feedback/feedback';
             <p class="strong">{{ user.name }}</p>
             <p class="soft small">{{ user.email }}</p>
             <p class="soft small">{{ roleLabels[user.role] }}{{ user.studentNo ? ' · ' + user.studentNo : '' }}</p>
+            @if (session.can(['office'])) {
+              <p class="soft small">{{ describeDuties(user.duties) }}</p>
+            }
           </div>
         </div>
       }
@@ -32,6 +36,7 @@ export class AccountSection {
   private readonly outbox = inject(Outbox);
   private readonly feedback = inject(Feedback);
   protected readonly session = inject(Session);
+  protected readonly describeDuties = describeDuties;
   protected readonly roleLabels = ROLE_LABELS;
 
   protected async signOut(): Promise<void> {

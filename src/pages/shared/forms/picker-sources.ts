@@ -20,7 +20,7 @@ export const EMPLOYEES: PickerSource<Person> = { ...PEOPLE, where: { active: tru
 
 export const COURSES: PickerSource<Course> = {
   search: coursesApi.list,
-  get: coursesApi.read,
+  get: coursesApi.summary,
   prompt: 'Search by code or title',
   describe: ({ id, code, title, termName }) => ({ id, label: `${code} ${title}`, detail: termName }),
 };
