@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { conflict, Refusal, tooLarge } from '#models/base/refusal';
+import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
 import { storageFailure } from '../storage/engines/failures';
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
@@ -18,7 +19,8 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
 
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   reply.removeHeader('content-disposition').removeHeader('content-length');
-  return reply.code(status).type('application/json; charset=utf-8').send({ code, message, fields });
+  const outline = error instanceof UnmatchedColumns ? error.outline : undefined;
+  return reply.code(status).type('application/json; charset=utf-8').send({ code, message, fields, outline });
 }
 
 function refusalFor(error: unknown, method: string): Refusal {

@@ -2,6 +2,8 @@ import { HttpClient, HttpErrorResponse, HttpEventType, HttpResponse, type HttpEv
 import { inject, Injectable } from '@angular/core';
 import { filter, firstValueFrom, fromEvent, NEVER, takeUntil, tap, timeout } from 'rxjs';
 import { Refusal, type FieldErrors } from '#models/base/refusal';
+import type { SheetOutline } from '#models/sheets/matching';
+import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
 import { apiUrl } from '../config/server';
 import { TIMING } from '../config/timing';
 import { Clock } from './clock';
@@ -93,8 +95,9 @@ async function refusalIn(error: unknown): Promise<Refusal | undefined> {
   if (!(error instanceof HttpErrorResponse) || error.status < 400) return undefined;
   const body: unknown =
     error.error instanceof Blob ? await new Response(error.error).json().catch(() => null) : error.error;
-  const { code, message, fields } = (body ?? {}) as { code?: unknown; message?: unknown; fields?: FieldErrors };
+  const { code, message, fields, outline } = (body ?? {}) as { code?: unknown; message?: unknown; fields?: FieldErrors; outline?: SheetOutline };
   if (typeof code !== 'string' || typeof message !== 'string') return undefined;
+  if (outline) return new UnmatchedColumns(message, outline);
   // Our server saying that its disk is full, or that another service is down, is proof that we are online.
   if (error.status >= 500 && code !== 'storage_full' && !code.endsWith('_unreachable')) return undefined;
   return new Refusal(error.status, code, message, fields, Number(error.headers.get('Retry-After')) || undefined);

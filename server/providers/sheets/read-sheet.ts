@@ -3,6 +3,9 @@ import { LIMITS } from '#models/base/limits';
 import { tooLarge } from '#models/base/refusal';
 import { cellText, quoted } from '#models/sheets/cells';
 import { byFit, type Column, type Columns, findHeader } from '#models/sheets/columns';
+import { parseMatch } from '#models/sheets/matching';
+import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
+import { likelyHeader, outlineOf, withMatch } from '#models/sheets/outline';
 import { type Grid, Sheet, unusable } from '#models/sheets/sheet';
 import { isBlank, readTable, type Table } from '#models/sheets/table';
 import { readCsv } from './csv';
@@ -10,6 +13,8 @@ import { readXlsx } from './xlsx';
 import { isZip } from './zip';
 
 export interface ReadOptions {
+  /** The route's `columns`, even when empty. With it, people can match the file's columns or give one value for all rows. */
+  matching?: string;
   /** How to read the columns that were not declared, into each row's `others`. Without it they are left out. */
   otherColumns?: Column;
   /** Read every worksheet that has the required columns, and not only the first. */
@@ -34,15 +39,15 @@ async function gridsOf(bytes: Uint8Array, columns: Columns, mostRows: number): P
   return isZip(bytes) ? readXlsx(bytes, mostRows) : [await readCsv(bytes, columns, mostRows)];
 }
 
-function missingColumns(columns: Columns, nearest: Table | undefined): Error {
+function missingColumns(columns: Columns, nearest: Table | undefined): string {
   const required = Object.keys(columns).filter((key) => columns[key]?.required);
   if (!nearest)
-    return unusable(`No row of headings was found. Add one that names the columns: ${required.join(', ')}.`);
+    return `No row of headings was found. Add one that names the columns: ${required.join(', ')}.`;
   const { grid, header } = nearest;
   const lacks = header.missing.map((key) => `no ${columns[key]?.label ?? key} column`).join(' and ');
   const headings = (grid.rows[header.index] ?? []).map(cellText).filter(Boolean);
   const listed = headings.slice(0, 12).map(quoted).join(', ');
-  return unusable(`There is ${lacks}. The headings in row ${header.index + 1} are ${listed}.`);
+  return `There is ${lacks}. The headings in row ${header.index + 1} are ${listed}.`;
 }
 
 /**
@@ -51,22 +56,32 @@ function missingColumns(columns: Columns, nearest: Table | undefined): Error {
  */
 export async function readSheet<Key extends string>(
   bytes: Uint8Array,
-  columns: Columns<Key>,
-  { otherColumns, everyWorksheet, file, standardFormat, mostRows = LIMITS.importRows }: ReadOptions = {},
+  declared: Columns<Key>,
+  { matching, otherColumns, everyWorksheet, file, standardFormat, mostRows = LIMITS.importRows }: ReadOptions = {},
 ): Promise<Sheet<Key>> {
+  const columns = withMatch(declared, parseMatch(matching ?? ''));
   const grids = (
     standardFormat ? [await readCsv(bytes, columns, mostRows)] : await gridsOf(bytes, columns, mostRows)
   ).filter(({ rows }) => !rows.every(isBlank));
-  if (grids.length === 0) throw unusable('This file is empty.');
+  const [firstGrid] = grids;
+  if (!firstGrid) throw unusable('This file is empty.');
   const tables = grids.flatMap((grid): Table[] => {
     const header = findHeader(grid.rows, columns);
     return header ? [{ grid, header, file }] : [];
   });
   const complete = tables.filter(({ header }) => header.missing.length === 0);
-  if (complete.length === 0) throw missingColumns(columns, tables.sort((a, b) => byFit(a.header, b.header))[0]);
+  const [first] = complete;
+  if (!first) {
+    const [nearest] = tables.sort((a, b) => byFit(a.header, b.header));
+    const message = missingColumns(columns, nearest);
+    if (matching === undefined) throw unusable(message);
+    const grid = nearest?.grid ?? firstGrid;
+    throw new UnmatchedColumns(message, outlineOf(grid, likelyHeader(grid, columns, nearest?.header), columns));
+  }
 
-  const chosen = everyWorksheet ? complete : complete.slice(0, 1);
+  const chosen = everyWorksheet ? complete : [first];
   const sheet = new Sheet<Key>();
+  if (matching !== undefined) sheet.outline = outlineOf(first.grid, first.header, columns);
   for (const table of chosen) {
     const steps = readTable(
       sheet,

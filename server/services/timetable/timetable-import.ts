@@ -88,9 +88,9 @@ async function planImport(
 }
 
 export const importTimetable: Handler<typeof patternsApi.import> = {
-  staged: (context, { apply }) =>
+  staged: (context, { apply, columns }) =>
     importInTurn(context, async (bytes) => {
-      const sheet = await readSheet(bytes, TIMETABLE_COLUMNS, { mostRows: LIMITS.timetableRows });
+      const sheet = await readSheet(bytes, TIMETABLE_COLUMNS, { matching: columns, mostRows: LIMITS.timetableRows });
       if (!apply) return (await planImport(context, sheet, apply)).report;
       return commit(context, async (tx) => {
         await lockName(tx.db, 'timetable import');

@@ -1,4 +1,6 @@
 import * as z from 'zod/mini';
+import { paragraph } from '../base/fields';
+import { type SheetOutline, sheetOutline } from '../sheets/matching';
 
 const problem = z.object({
   /** As a spreadsheet numbers it. */
@@ -25,13 +27,15 @@ export const importReport = z.object({
   problems: z.array(problem),
   problemCount: z.number(),
   notes: z.array(z.string()),
+  /** Which column was read as which field, where the import lets people choose. */
+  outline: z.optional(sheetOutline),
 });
 export type ImportReport = z.output<typeof importReport>;
 
 export type Counts = Pick<ImportReport, 'created' | 'updated' | 'unchanged'>;
 
-/** Spread into the input of every import. Without `apply`, nothing is stored. */
-export const applying = { apply: z._default(z.boolean(), false) };
+/** Spread into the input of every import. Without `apply`, nothing is stored. `columns` is a `ColumnMatch` as JSON. */
+export const applying = { apply: z._default(z.boolean(), false), columns: z._default(paragraph(8000), '') };
 
 export const MOST_PROBLEMS = 1000;
 
@@ -41,6 +45,7 @@ export interface Findings {
   problems: Problem[];
   changes?: Problem[];
   notes: string[];
+  outline?: SheetOutline;
 }
 
 export function reportOf(
@@ -58,6 +63,7 @@ export function reportOf(
     problems: problems.slice(0, MOST_PROBLEMS),
     problemCount: problems.length,
     notes: found.flatMap((each) => each.notes),
+    outline: found.find((each) => each.outline)?.outline,
   };
 }
 

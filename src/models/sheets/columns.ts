@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
-import { type Cell, foldWord } from './cells';
+import { type Cell, cellText, foldWord } from './cells';
+import type { Source } from './matching';
 
 /** One column that an import understands. Whatever its type, a cell comes out as text, and a blank one as ''. */
 export interface Column {
@@ -22,6 +23,8 @@ export interface Column {
   words?: Readonly<Record<string, readonly string[]>>;
   /** A field rule for cells that are not blank, such as `email`. */
   rule?: z.ZodMiniType<string>;
+  /** What a person chose for it, in place of its usual headings. */
+  source?: Source;
 }
 
 export type Columns<Key extends string = string> = Readonly<Record<Key, Column>>;
@@ -39,11 +42,14 @@ export interface Header {
 export const HEADER_SEARCH_ROWS = 50;
 
 const LONGEST_HEADING = 200;
+/** Keeps a heading that a person chose, which is matched exactly, apart from the folded ones. */
+const CHOSEN = '=';
 
 function headingsOf(columns: Columns): Map<string, { key: string; rank: number }> {
-  const spellings = Object.entries(columns).flatMap(([key, { synonyms = [] }]) =>
-    [key, ...synonyms].map((name, rank) => [foldWord(name), { key, rank }] as const),
-  );
+  const spellings = Object.entries(columns).flatMap(([key, { synonyms = [], source }]) => {
+    if (!source) return [key, ...synonyms].map((name, rank) => [foldWord(name), { key, rank }] as const);
+    return source.heading ? [[CHOSEN + source.heading, { key, rank: -1 }] as const] : [];
+  });
   return new Map(spellings.sort(([, a], [, b]) => b.rank - a.rank));
 }
 
@@ -54,10 +60,11 @@ export function findHeader(rows: readonly (readonly Cell[])[], columns: Columns)
     const positions = new Map<string, number[]>();
     const ranks = new Map<string, number>();
     cells.forEach((cell, position) => {
-      if (typeof cell !== 'string' || !cell || cell.length > LONGEST_HEADING) return;
+      const heading = String(cell);
+      if (!heading || heading.length > LONGEST_HEADING) return;
       // "Marks (out of 50)" is the marks column.
       const match =
-        headings.get(foldWord(cell)) ?? headings.get(foldWord(cell.normalize('NFKC').replace(/[([].*/s, '')));
+        headings.get(CHOSEN + cellText(cell)) ?? headings.get(foldWord(heading)) ?? headings.get(foldWord(heading.normalize('NFKC').replace(/[([].*/s, '')));
       if (!match) return;
       const best = ranks.get(match.key) ?? Infinity;
       if (match.rank === best) positions.get(match.key)?.push(position);
@@ -65,8 +72,9 @@ export function findHeader(rows: readonly (readonly Cell[])[], columns: Columns)
       ranks.set(match.key, match.rank);
       positions.set(match.key, [position]);
     });
+    const has = (key: string): boolean => positions.has(key) || Boolean(columns[key]?.source?.value);
     const missing = Object.entries(columns)
-      .filter(([key, { required, unless = key }]) => required && !positions.has(key) && !positions.has(unless))
+      .filter(([key, { required, unless = key }]) => required && !has(key) && !has(unless))
       .map(([key]) => key);
     return { index, positions, missing };
   });

@@ -1,6 +1,7 @@
 import type { Findings, Problem } from '../imports/import-report';
 import { invalid, type Refusal, tooLarge } from '../base/refusal';
 import type { Cell } from './cells';
+import type { SheetOutline } from './matching';
 
 /** The cells of a CSV file or a worksheet. `rows[0]` is row 1. */
 export interface Grid {
@@ -31,6 +32,8 @@ export class Sheet<Key extends string> implements Findings {
   readonly notes: string[] = [];
   /** The columns that the file has, each as it spells the heading. */
   readonly headings: Partial<Record<Key, string>> = {};
+  /** When the import lets people match its columns. */
+  outline?: SheetOutline;
   private readonly remarks = new Map<string, { index: number; first: string; others: number }>();
 
   reject({ row, file }: Place, column: Key | undefined, message: string): void {

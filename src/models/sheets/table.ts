@@ -2,6 +2,8 @@ import { MOST_PROBLEMS } from '../imports/import-report';
 import { CellReader } from './cell-reader';
 import { type Cell, cellText, foldWord, quoted, Unreadable } from './cells';
 import { type Column, columnLetters, type Columns, type Header } from './columns';
+import { UnmatchedColumns } from './unmatched-columns';
+import { outlineOf } from './outline';
 import { type Grid, type Sheet, type SheetRow, unusable } from './sheet';
 
 export interface Table {
@@ -106,6 +108,13 @@ export function* readTable<Key extends string>(
 
   const readers = fields.map((field) => ({ ...field, read: reader.readerOf(field.column) }));
   const blanks = Object.fromEntries(Object.keys(columns).map((key) => [key, ''])) as Record<Key, string>;
+  for (const [key, column] of Object.entries<Column>(columns)) {
+    if (!column.source?.value || column.source.heading) continue;
+    const value = reader.readerOf(column)(column.source.value);
+    if (value instanceof Unreadable) throw new UnmatchedColumns(value.message, outlineOf(grid, header, columns));
+    blanks[key as Key] = value;
+    sheet.headings[key as Key] ??= column.label ?? key;
+  }
   for (let index = header.index + 1; index < end; index++) {
     if (index % ROWS_PER_STEP === 0) yield;
     const cells = grid.rows[index] ?? [];

@@ -1,6 +1,7 @@
 @let file = run.file();
 @let report = run.report();
 @let working = run.working();
+@let outline = run.outline();
 
 @if (run.failure(); as failure) {
   <app-notice tone="bad" [heading]="failure.mayRetry ? undefined : 'Nothing was imported'">
@@ -11,7 +12,7 @@
   </app-notice>
 }
 
-@if (!file || !(report || working)) {
+@if (!file || !(report || working || outline)) {
   <div class="drop stack snug" [class.over]="dragging()">
     <ion-icon [icon]="uploadIcon" aria-hidden="true" />
     <p class="strong">{{ prompt() }}</p>
@@ -40,7 +41,12 @@
           <button type="button" class="button" (click)="run.reset()">Cancel</button>
         } @else if (!working) {
           <button type="button" class="button" (click)="pick()">Choose another file</button>
-          @if (report?.applied || toStore() === 0) {
+          @if (outline && report && !report.applied && !rematching()) {
+            <button type="button" class="button" (click)="rematching.set(true)">Match columns</button>
+          }
+          @if (!report || rematching()) {
+            <!-- The matcher below has the main action. -->
+          } @else if (report.applied || toStore() === 0) {
             @for (action of next(); track action.label) {
               <app-action-button [action]="action" />
             }
@@ -54,8 +60,18 @@
     </div>
     @if (working) {
       <app-meter [label]="headline()" [value]="run.percent()" />
+    } @else if (report && matched().length > 0) {
+      <dl class="facts small">
+        @for (field of matched(); track field.key) {
+          <dt>{{ field.label }}</dt>
+          <dd>{{ field.heading ? 'Column “' + field.heading + '”' : '“' + field.value + '” in every row' }}</dd>
+        }
+      </dl>
     }
   </div>
+  @if (outline && !working && (!report || rematching())) {
+    <app-column-matcher [outline]="outline" (matched)="useMatch($event)" />
+  }
   @if (report) {
     <ng-content select="[importChoice]" />
     <app-import-findings [report]="report" [attr.aria-busy]="!!working" />

@@ -15,7 +15,9 @@ import { cloudUploadOutline } from 'ionicons/icons';
 import type { Route } from '#models/base/contract';
 import type { ImportReport } from '#models/imports/import-report';
 import { counted } from '#models/base/plural';
+import type { ColumnMatch } from '#models/sheets/matching';
 import { Api } from '../../../data/api';
+import { ColumnMatches } from '../../../data/column-matches';
 import { Connection } from '../../../data/connection';
 import { DeviceFilePicker } from '../../../providers/file-picker';
 import type { Action } from '../layout/action';
@@ -24,6 +26,7 @@ import { Feedback } from '../feedback/feedback';
 import { BytesPipe, CountedPipe } from '../layout/format-pipes';
 import { Meter } from '../layout/meter';
 import { Notice } from '../feedback/notice';
+import { ColumnMatcher } from './column-matcher';
 import { ImportFindings } from './import-findings';
 import { ImportRun } from './import-run';
 
@@ -36,7 +39,7 @@ export const SHEET_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx'];
 @Component({
   selector: 'app-import-panel',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, BytesPipe, CountedPipe, ImportFindings, IonIcon, Meter, Notice],
+  imports: [ActionButton, BytesPipe, ColumnMatcher, CountedPipe, ImportFindings, IonIcon, Meter, Notice],
   host: {
     class: 'stack',
     '(dragover)': '$event.preventDefault(); dragging.set(true)',
@@ -97,7 +100,12 @@ export class ImportPanel {
   private readonly picker = inject(DeviceFilePicker);
   private readonly feedback = inject(Feedback);
   protected readonly online = inject(Connection).online;
-  protected readonly run = new ImportRun(inject(Api));
+  protected readonly run = new ImportRun(inject(Api), inject(ColumnMatches));
+  protected readonly rematching = signal(false);
+  /** The choices that a person made, now or for an earlier file, so that none applies unseen. */
+  protected readonly matched = computed(() =>
+    (this.run.match() ? (this.run.outline()?.fields ?? []) : []).filter(({ heading, value }) => heading ?? value),
+  );
   protected readonly dragging = signal(false);
   protected readonly uploadIcon = cloudUploadOutline;
 
@@ -106,9 +114,10 @@ export class ImportPanel {
     const [working, report] = [this.run.working(), this.run.report()];
     if (working && this.run.percent() !== null) return 'Sending the file…';
     if (working) return working === 'apply' ? 'Importing…' : 'Checking the rows…';
-    if (report?.applied) return `Imported ${counted(this.toStore(), this.noun())}`;
+    if (!report) return 'Say which column is which';
+    if (report.applied) return `Imported ${counted(this.toStore(), this.noun())}`;
     if (this.toStore() > 0) return 'Preview: nothing is stored yet';
-    return report?.problemCount ? 'Nothing to import until the problems are mended' : 'Everything here is already in';
+    return report.problemCount ? 'Nothing to import until the problems are mended' : 'Everything here is already in';
   });
 
   constructor() {
@@ -138,7 +147,14 @@ export class ImportPanel {
     if (report) (apply ? this.imported : this.previewed).emit(report);
   }
 
+  protected async useMatch(match: ColumnMatch): Promise<void> {
+    this.run.match.set(match);
+    this.rematching.set(false);
+    await this.send(false);
+  }
+
   private async choose(file: File): Promise<void> {
+    this.rematching.set(false);
     this.chosen.emit();
     await this.run.choose(file);
   }

@@ -3,7 +3,10 @@ import type { Route } from '#models/base/contract';
 import { checkFileSize } from '#models/files/file-rules';
 import type { ImportReport } from '#models/imports/import-report';
 import { Refusal } from '#models/base/refusal';
+import type { ColumnMatch, SheetOutline } from '#models/sheets/matching';
+import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
 import type { Api } from '../../../data/api';
+import type { ColumnMatches } from '../../../data/column-matches';
 import { problemText } from '../feedback/problem-text';
 
 /** The server is silent while it works, and the largest files take it well over the usual wait. */
@@ -15,12 +18,15 @@ export class ImportRun {
   readonly report = signal<ImportReport | undefined>(undefined);
   readonly working = signal<'preview' | 'apply' | undefined>(undefined);
   readonly failure = signal<{ message: string; applying: boolean; mayRetry: boolean } | undefined>(undefined);
+  /** The file's columns beside the import's fields, where people may match them. */
+  readonly outline = signal<SheetOutline | undefined>(undefined);
+  readonly match = signal<ColumnMatch | undefined>(undefined);
   private readonly sent = signal(0);
   /** Null once the file has arrived, as the server's own work cannot be measured. */
   readonly percent = computed(() => (this.sent() < 1 ? Math.round(100 * this.sent()) : null));
   private request: AbortController | undefined;
 
-  constructor(private readonly api: Api) {}
+  constructor(private readonly api: Api, private readonly matches: ColumnMatches) {}
 
   async choose(file: File): Promise<void> {
     this.reset();
@@ -48,12 +54,20 @@ export class ImportRun {
     this.working.set(apply ? 'apply' : 'preview');
     try {
       const transfer = { signal, silenceMs: PATIENCE_MS, onProgress: (part: number) => this.sent.set(part) };
-      const report = (await this.api.upload(route, { ...input, apply }, file, transfer)) as ImportReport;
+      const match = this.match();
+      const columns = match && JSON.stringify(match);
+      const report = (await this.api.upload(route, { ...input, apply, columns }, file, transfer)) as ImportReport;
+      if (!apply && (await this.recalls(report.outline, signal))) return await this.send(route, input, false);
       if (signal.aborted) return undefined;
+      if (apply && match && report.outline) void this.matches.remember(report.outline, match);
+      this.outline.set(report.outline);
       this.report.set(report);
       return report;
     } catch (error) {
+      const outline = error instanceof UnmatchedColumns ? error.outline : undefined;
+      if (await this.recalls(outline, signal)) return await this.send(route, input, false);
       if (signal.aborted) return undefined;
+      if (outline) this.outline.set(outline);
       if (!apply) this.report.set(undefined);
       const mayRetry = !(error instanceof Refusal) || error.status === 429;
       this.failure.set({ message: problemText(error), applying: apply, mayRetry });
@@ -63,8 +77,16 @@ export class ImportRun {
     }
   }
 
+  /** Takes up the match that was last used for a file with these headings. */
+  private async recalls(outline: SheetOutline | undefined, signal: AbortSignal): Promise<boolean> {
+    const match = outline && !this.match() ? await this.matches.recall(outline) : undefined;
+    if (!match || signal.aborted) return false;
+    this.match.set(match);
+    return true;
+  }
+
   reset(): void {
     this.request?.abort();
-    for (const state of [this.file, this.report, this.working, this.failure]) state.set(undefined);
+    for (const state of [this.file, this.report, this.working, this.failure, this.outline, this.match]) state.set(undefined);
   }
 }
