@@ -95,7 +95,12 @@ async function refusalIn(error: unknown): Promise<Refusal | undefined> {
   if (!(error instanceof HttpErrorResponse) || error.status < 400) return undefined;
   const body: unknown =
     error.error instanceof Blob ? await new Response(error.error).json().catch(() => null) : error.error;
-  const { code, message, fields, outline } = (body ?? {}) as { code?: unknown; message?: unknown; fields?: FieldErrors; outline?: SheetOutline };
+  const { code, message, fields, outline } = (body ?? {}) as {
+    code?: unknown;
+    message?: unknown;
+    fields?: FieldErrors;
+    outline?: SheetOutline;
+  };
   if (typeof code !== 'string' || typeof message !== 'string') return undefined;
   if (outline) return new UnmatchedColumns(message, outline);
   // Our server saying that its disk is full, or that another service is down, is proof that we are online.

@@ -28,7 +28,15 @@ function separatorOf(sample: string, columns: Columns): string {
     const header = findHeader(data, columns);
     return header ? [{ delimiter, header }] : [];
   });
-  return fits.sort((a, b) => byFit(a.header, b.header))[0]?.delimiter ?? Papa.parse(sample, { delimitersToGuess: SEPARATORS, newline: '\n', preview: HEADER_SEARCH_ROWS, skipEmptyLines: true }).meta.delimiter;
+  return (
+    fits.sort((a, b) => byFit(a.header, b.header))[0]?.delimiter ??
+    Papa.parse(sample, {
+      delimitersToGuess: SEPARATORS,
+      newline: '\n',
+      preview: HEADER_SEARCH_ROWS,
+      skipEmptyLines: true,
+    }).meta.delimiter
+  );
 }
 
 function occursMoreThan(most: number, character: string, bytes: Uint8Array): boolean {

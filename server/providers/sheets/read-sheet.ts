@@ -41,8 +41,7 @@ async function gridsOf(bytes: Uint8Array, columns: Columns, mostRows: number): P
 
 function missingColumns(columns: Columns, nearest: Table | undefined): string {
   const required = Object.keys(columns).filter((key) => columns[key]?.required);
-  if (!nearest)
-    return `No row of headings was found. Add one that names the columns: ${required.join(', ')}.`;
+  if (!nearest) return `No row of headings was found. Add one that names the columns: ${required.join(', ')}.`;
   const { grid, header } = nearest;
   const lacks = header.missing.map((key) => `no ${columns[key]?.label ?? key} column`).join(' and ');
   const headings = (grid.rows[header.index] ?? []).map(cellText).filter(Boolean);

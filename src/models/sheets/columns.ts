@@ -64,7 +64,9 @@ export function findHeader(rows: readonly (readonly Cell[])[], columns: Columns)
       if (!heading || heading.length > LONGEST_HEADING) return;
       // "Marks (out of 50)" is the marks column.
       const match =
-        headings.get(CHOSEN + cellText(cell)) ?? headings.get(foldWord(heading)) ?? headings.get(foldWord(heading.normalize('NFKC').replace(/[([].*/s, '')));
+        headings.get(CHOSEN + cellText(cell)) ??
+        headings.get(foldWord(heading)) ??
+        headings.get(foldWord(heading.normalize('NFKC').replace(/[([].*/s, '')));
       if (!match) return;
       const best = ranks.get(match.key) ?? Infinity;
       if (match.rank === best) positions.get(match.key)?.push(position);

@@ -10,4 +10,3 @@ export class UnmatchedColumns extends Refusal {
     super(422, 'unusable_file', message, { file: message });
   }
 }
-

@@ -15,7 +15,9 @@ const ONE_VALUE = ' ';
     <section class="sheet stack" aria-label="Match the columns">
       <div class="stack tight">
         <h3>Match the columns</h3>
-        <p class="soft">Say where each field is in your file. Files with the same headings will be read in the same way.</p>
+        <p class="soft">
+          Say where each field is in your file. Files with the same headings will be read in the same way.
+        </p>
       </div>
       <div class="columns fields">
         @for (field of outline().fields; track field.key) {
@@ -26,7 +28,11 @@ const ONE_VALUE = ' ';
               placeholder="Not in this file"
               [label]="field.label"
               [options]="options()"
-              [error]="field.missing && !source?.heading && source?.value === undefined ? 'Choose its column, or one value.' : undefined"
+              [error]="
+                field.missing && !source?.heading && source?.value === undefined
+                  ? 'Choose its column, or one value.'
+                  : undefined
+              "
               [value]="source?.value === undefined ? (source?.heading ?? null) : oneValue"
               (valueChange)="choose(field.key, $event)"
             />

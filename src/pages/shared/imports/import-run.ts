@@ -26,7 +26,10 @@ export class ImportRun {
   readonly percent = computed(() => (this.sent() < 1 ? Math.round(100 * this.sent()) : null));
   private request: AbortController | undefined;
 
-  constructor(private readonly api: Api, private readonly matches: ColumnMatches) {}
+  constructor(
+    private readonly api: Api,
+    private readonly matches: ColumnMatches,
+  ) {}
 
   async choose(file: File): Promise<void> {
     this.reset();
@@ -87,6 +90,7 @@ export class ImportRun {
 
   reset(): void {
     this.request?.abort();
-    for (const state of [this.file, this.report, this.working, this.failure, this.outline, this.match]) state.set(undefined);
+    for (const state of [this.file, this.report, this.working, this.failure, this.outline, this.match])
+      state.set(undefined);
   }
 }
