@@ -1,5 +1,6 @@
 import type { CoreTables } from './tables/core';
 import type { PeopleTables } from './tables/people';
+import type { SubjectsTables } from './tables/subjects';
 import type { TimetableTables } from './tables/timetable';
 import type { AttendanceTables } from './tables/attendance';
 import type { CourseworkTables } from './tables/coursework';
@@ -18,6 +19,7 @@ export interface Tables
   extends
     CoreTables,
     PeopleTables,
+    SubjectsTables,
     TimetableTables,
     AttendanceTables,
     CourseworkTables,

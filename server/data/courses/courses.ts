@@ -14,7 +14,7 @@ import { inOwnCourse, stillEnrolled, type Viewer } from '../query/scopes';
 
 export type CourseRow = Omit<Selectable<Tables['courses']>, 'codeKey' | 'search'>;
 
-const COURSE_COLUMNS = ['courses.id', 'code', 'title', 'termId', 'credits', 'archived'] as const;
+const COURSE_COLUMNS = ['courses.id', 'code', 'title', 'termId', 'subjectId', 'credits', 'archived'] as const;
 
 const selectOwnRow = preparedForViewer((viewer, { id }: { id: string }) =>
   viewer.db.selectFrom('courses').select(COURSE_COLUMNS).where('id', '=', id).where(inOwnCourse(viewer, 'courses.id')),
@@ -32,6 +32,13 @@ function ownCourses(viewer: Viewer): SelectQueryBuilder<Tables, 'courses' | 'ter
     .selectFrom('courses')
     .innerJoin('terms', 'terms.id', 'courses.termId')
     .select([...COURSE_COLUMNS, 'terms.name as termName', 'terms.start as termStart', 'terms.end as termEnd'])
+    .select(({ selectFrom }) =>
+      selectFrom('subjects')
+        .select('subjects.code')
+        .whereRef('subjects.id', '=', 'subjectId')
+        .$asScalar()
+        .as('subjectCode'),
+    )
     .select((eb) =>
       eb
         .selectFrom('enrolments')

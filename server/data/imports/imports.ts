@@ -17,7 +17,16 @@ export function allPeople(db: Db): Promise<StoredPerson[]> {
 }
 
 /** The tables that an import reads whole: they are small beside the people and the enrolments. */
-type Listed = 'departments' | 'cohorts' | 'terms' | 'courses' | 'courseFaculty' | 'oneRosterUsers' | 'oneRosterClasses';
+type Listed =
+  | 'subjects'
+  | 'formerSubjectCodes'
+  | 'departments'
+  | 'cohorts'
+  | 'terms'
+  | 'courses'
+  | 'courseFaculty'
+  | 'oneRosterUsers'
+  | 'oneRosterClasses';
 
 export async function allRows<Table extends Listed>(db: Db, table: Table): Promise<Row<Table>[]> {
   return (await db.selectFrom<Listed>(table).selectAll().execute()) as Row<Table>[];
@@ -27,7 +36,7 @@ export function enrolmentsIn(db: Db, courseIds: string[]): Promise<Row<'enrolmen
   return db.selectFrom('enrolments').selectAll().where('courseId', 'in', courseIds).execute();
 }
 
-type Keyed = 'departments' | 'cohorts' | 'terms' | 'courses' | 'users';
+type Keyed = 'subjects' | 'departments' | 'cohorts' | 'terms' | 'courses' | 'users';
 
 /** Takes one chunk, and gives the new ids in the order of the rows. */
 export async function insertRecords<Table extends Keyed>(
@@ -46,7 +55,7 @@ export function updatePeople(db: Db, rows: NewRow<'users'>[]): Promise<void> {
 }
 
 export function updateCourses(db: Db, rows: NewRow<'courses'>[]): Promise<void> {
-  return upsert(db, 'courses', rows, ['id'], ['title', 'credits', 'search']);
+  return upsert(db, 'courses', rows, ['id'], ['title', 'subjectId', 'credits', 'search']);
 }
 
 export function saveEnrolments(db: Db, rows: Row<'enrolments'>[]): Promise<void> {

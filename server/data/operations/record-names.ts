@@ -7,6 +7,8 @@ const course = sql`courses.code || ' ' || courses.title`;
 const NAMES = {
   person: sql`select id, name from users`,
   course: sql`select id, ${course} as name from courses`,
+  subject: sql`select id, code || ' ' || title as name from subjects`,
+  prerequisite: sql`select id, code || ' ' || title as name from subjects`,
   term: sql`select id, name from terms`,
   cohort: sql`select id, name from cohorts`,
   department: sql`select id, name from departments`,

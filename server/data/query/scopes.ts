@@ -47,7 +47,10 @@ function coursesOf({ user, reach, today }: Omit<Viewer, 'db'>): Expression<unkno
   if (user.role === 'student')
     return sql`select "courseId" from enrolments where enrolments."studentId" = ${user.id} and ${stillEnrolled(today)}`;
   const taught = sql`select "courseId" from "courseFaculty" where "courseFaculty"."userId" = ${user.id}`;
-  return reach === 'own' ? taught : sql`${taught} or "courseFaculty"."userId" in (${membersLedBy(user)})`;
+  if (reach === 'own') return taught;
+  return sql`${taught} or "courseFaculty"."userId" in (${membersLedBy(user)})
+    union select offered.id from courses as offered join subjects on subjects.id = offered."subjectId"
+    where subjects."departmentId" in (${departmentsHeadedBy(user)})`;
 }
 
 /** The course in `column` is within the viewer's reach: one that they take or teach, their department's, or any. */

@@ -68,7 +68,11 @@ export async function freezePapers(db: Db, examId: string, averages: Map<string,
     .select(['papers.id as paperId', 'credits'])
     .where('examId', '=', examId)
     .execute();
-  const rows = papers.map((paper) => ({ ...paper, classAverage: stored(averages.get(paper.paperId) ?? null) }));
+  const rows = papers.map((paper) => ({
+    ...paper,
+    credits: paper.credits ?? 0,
+    classAverage: stored(averages.get(paper.paperId) ?? null),
+  }));
   await inChunks(rows, (chunk) => db.insertInto('publishedPapers').values(chunk).execute());
 }
 

@@ -16,6 +16,7 @@ import {
   type CourseRow,
 } from '../../data/courses/courses';
 import { enrolledStudentIds } from '../../data/courses/enrolments';
+import { fillUnknownCredits } from '../../data/courses/subjects';
 import { lockRow } from '../../data/query/locks';
 import { asMember } from '../../data/query/scopes';
 import { findTerm } from '../../data/courses/terms';
@@ -23,6 +24,7 @@ import { findUser, idsWithRole } from '../../data/people/users';
 import { audit, changedFields } from '../engine/audit';
 import type { Tx } from '../engine/context';
 import { enrolStudents } from './enrolments';
+import { subjectIdAfterEdit, subjectIdFor } from './subjects';
 import type { Handlers } from '../engine/handlers';
 import { mergeEdit } from '../engine/merge-edit';
 import { tell } from '../engine/transaction';
@@ -66,9 +68,11 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
 
   summary: async (context, { id }) => found(await findCourse(context, id), 'course'),
 
-  async create(tx, { facultyIds = [], studentIds = [], ...course }) {
+  async create(tx, { facultyIds = [], studentIds = [], subjectCode, ...course }) {
     await checkPlaceInTerm(tx, course);
-    const id = await insertCourse(tx.db, { ...course, archived: false });
+    const subjectId = await subjectIdFor(tx, subjectCode ?? course.code, course);
+    const id = await insertCourse(tx.db, { ...course, subjectId, archived: false });
+    await fillUnknownCredits(tx.db);
     await assignFaculty(tx, id, facultyIds);
     await enrolStudents(tx, [id], { studentIds });
     await audit(tx, {
@@ -84,19 +88,20 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
   async update(tx, edit) {
     await lockRow(tx.db, 'courses', edit.id);
     const before = found(await findCourse(tx, edit.id), 'course');
-    const { id, facultyIds, ...changes } = mergeEdit(tx, coursesApi.update, edit, before);
+    const { id, facultyIds, subjectCode, ...changes } = mergeEdit(tx, coursesApi.update, edit, before);
     const course = { ...found(await findOwnCourse(tx, id), 'course'), ...changes };
     // Those who are taken off the course must be told as well.
     tell(tx, { userIds: before.facultyIds });
     const term = await checkPlaceInTerm(tx, course, id);
-    await updateCourse(tx.db, course);
+    await updateCourse(tx.db, { ...course, subjectId: await subjectIdAfterEdit(tx, before, course, subjectCode) });
+    await fillUnknownCredits(tx.db);
     if (term.id !== before.termId) await followTerm(tx, [id], { start: before.termStart, end: before.termEnd }, term);
     if (facultyIds) await assignFaculty(tx, id, facultyIds);
     await audit(tx, {
       action: 'course.update',
       recordId: id,
       summary: `Edited ${course.code}`,
-      details: changedFields(before, { ...changes, facultyIds }),
+      details: changedFields(before, { ...changes, facultyIds, subjectCode }),
     });
     tell(tx, { courseId: id });
     return found(await findCourse(tx, id), 'course');

@@ -55,6 +55,7 @@ export const COURSE_COLUMNS = {
 
     synonyms: ['credit', 'credit hours', 'credit points', 'ects', 'units'],
   },
+  subject: { synonyms: ['catalogue code', 'catalog code', 'parent course'], rule: course.shape.subjectCode },
   faculty: {
     synonyms: [
       'faculty email',
@@ -96,9 +97,9 @@ export function templateRows(kind: SheetKind, today: string): string[][] {
       ['noor.haddad@example.edu', 'Noor Haddad', 'faculty', '', 'Physics', ''],
     ],
     courses: [
-      ['code', 'title', 'term', 'credits', 'faculty', 'termStart', 'termEnd'],
-      ['PHY101', 'Mechanics', example[0], '4', 'noor.haddad@example.edu', example[1], example[2]],
-      ['PHY102', 'Optics', example[0], '2.5', 'noor.haddad@example.edu', example[1], example[2]],
+      ['code', 'title', 'term', 'credits', 'subject', 'faculty', 'termStart', 'termEnd'],
+      ['PHY101', 'Mechanics', example[0], '4', 'PHY101', 'noor.haddad@example.edu', example[1], example[2]],
+      ['PHY102', 'Optics', example[0], '2.5', 'PHY102', 'noor.haddad@example.edu', example[1], example[2]],
     ],
     enrolments: [
       ['student', 'course', 'term'],

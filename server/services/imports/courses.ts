@@ -50,16 +50,22 @@ class CoursePlanner {
     const term = teachers && this.termOf(row);
     if (!term) return;
 
-    const course = known ?? roster.addCourse({ term, code, title, credits, archived: false });
+    const named = row.cells.subject;
+    const subject = known && !named ? known.subject : roster.subject({ code: named || code, title, credits });
+    // A column headed "Subject" often holds a field of study, and would make its courses attempts at one another.
+    if (named && subject !== known?.subject && fold(subject.title) !== fold(title))
+      sheet.remark(row, `${code} ${title} will count as an attempt at the subject ${subject.code} ${subject.title}`);
+    const course = known ?? roster.addCourse({ term, subject, code, title, credits, archived: false });
     const joining = teachers.filter((teacher) => !course.faculty.has(teacher));
     const changes = [
       describeChange('title', course.title, title),
-      describeChange('credits', String(course.credits), String(credits)),
+      describeChange('credits', String(course.credits ?? ''), String(credits)),
+      describeChange('subject', course.subject.code, subject.code),
       ...joining.map(({ email }) => `also taught by ${email}`),
     ].filter(Boolean);
     if (course.archived && changes.length > 0) return sheet.reject(row, 'code', archivedMessage(course));
 
-    Object.assign(course, { title, credits });
+    Object.assign(course, { title, credits, subject });
     for (const teacher of joining) roster.addPost(course, teacher);
     if (course.id && changes.length > 0) {
       const before = roster.changedCourses.get(course);

@@ -30,12 +30,20 @@ export interface Term extends Group {
   courses: Map<string, Course>;
 }
 
+export interface Subject {
+  id?: string;
+  code: string;
+  title: string;
+  credits: number | null;
+}
+
 export interface Course {
   id?: string;
   term: Term;
+  subject: Subject;
   code: string;
   title: string;
-  credits: number;
+  credits: number | null;
   archived: boolean;
   faculty: Set<Person>;
 }
@@ -72,6 +80,8 @@ export class Roster {
   readonly departments = new Map<string, Group>();
   readonly cohorts = new Map<string, Group>();
   readonly terms = new Map<string, Term>();
+  /** By `codeKey`, former codes too. */
+  readonly subjects = new Map<string, Subject>();
 
   /** Stored records that the import changes, each with a line on how. */
   readonly changedPeople = new Map<Person, string>();
@@ -101,9 +111,15 @@ export class Roster {
     }
     for (const term of await allRows(db, 'terms')) roster.addTerm(term);
     const terms = byId(roster.terms.values());
-    for (const { termId, ...course } of await allRows(db, 'courses')) {
-      const term = terms.get(termId);
-      if (term) roster.addCourse({ ...course, term });
+    for (const subject of await allRows(db, 'subjects')) roster.subjects.set(subject.codeKey, subject);
+    const subjects = byId(roster.subjects.values());
+    for (const former of await allRows(db, 'formerSubjectCodes')) {
+      const subject = subjects.get(former.subjectId);
+      if (subject) roster.subjects.set(former.codeKey, subject);
+    }
+    for (const { termId, subjectId, ...course } of await allRows(db, 'courses')) {
+      const [term, subject] = [terms.get(termId), subjects.get(subjectId)];
+      if (term && subject) roster.addCourse({ ...course, term, subject });
     }
     const [people, courses] = [byId(roster.people.values()), byId(roster.courses())];
     for (const { courseId, userId } of await allRows(db, 'courseFaculty')) {
@@ -133,6 +149,13 @@ export class Roster {
     const course = { ...fields, faculty: new Set<Person>() };
     course.term.courses.set(codeKey(course.code), course);
     return course;
+  }
+
+  /** The subject of that code, made as described if there is none. */
+  subject(described: Subject): Subject {
+    const subject = this.subjects.get(codeKey(described.code)) ?? described;
+    this.subjects.set(codeKey(described.code), subject);
+    return subject;
   }
 
   addPost(course: Course, teacher: Person): void {

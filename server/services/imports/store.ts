@@ -1,6 +1,7 @@
 import { fold } from '#models/base/search';
 import { inChunks } from '../../data/query/bulk';
 import { withCourseKeys } from '../../data/courses/courses';
+import { fillUnknownCredits } from '../../data/courses/subjects';
 import {
   addTeachingPosts,
   insertRecords,
@@ -46,8 +47,8 @@ function personRow(
   };
 }
 
-function courseRow({ term, code, title, credits, archived }: Course): NewRow<'courses'> {
-  return withCourseKeys({ termId: idOf(term), code, title, credits, archived });
+function courseRow({ term, subject, code, title, credits, archived }: Course): NewRow<'courses'> {
+  return withCourseKeys({ termId: idOf(term), subjectId: idOf(subject), code, title, credits, archived });
 }
 
 const postRow = ({ course, teacher }: Post): NewRow<'courseFaculty'> => ({
@@ -74,6 +75,7 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
   }
   await insert('terms', roster.terms.values(), ({ name, start, end }) => ({ name, start, end, search: fold(name) }));
   await insert('users', roster.people.values(), (person) => personRow(person, now));
+  await insert('subjects', roster.subjects.values(), withCourseKeys);
   await insert('courses', roster.courses(), courseRow);
 
   await updatePeople(
@@ -84,6 +86,7 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
     db,
     Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), ...courseRow(course) })),
   );
+  await fillUnknownCredits(db);
   await setUsersActive(db, roster.deactivated.map(idOf), false);
   await removeTeachingPosts(db, roster.endedPosts.map(postRow));
   await addTeachingPosts(db, roster.newPosts.map(postRow));

@@ -33,7 +33,9 @@ export interface PeopleTables {
     /** The code in the form in which two codes are compared. */
     codeKey: string;
     title: string;
-    credits: number;
+    subjectId: string;
+    /** Null until someone has entered them. No result is published without them. */
+    credits: number | null;
     archived: boolean;
     search: string;
   };

@@ -14,7 +14,10 @@ export const course = z.object({
   termName: z.string(),
   termStart: date,
   termEnd: date,
-  credits,
+  subjectId: id,
+  subjectCode: text(40),
+  /** Null for a course from OneRoster, until someone enters them. */
+  credits: z.nullable(credits),
   archived: z.boolean(),
   facultyIds: z.array(id),
   faculty: z.array(z.object({ id, name: z.string() })),

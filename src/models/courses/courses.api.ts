@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
-import { course } from './course';
+import { course, credits } from './course';
 import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging } from '../base/fields';
 import { material } from '../coursework/materials.api';
 import { MOST_PEOPLE } from '../people/user';
@@ -11,7 +11,9 @@ const details = z.object({
   code: course.shape.code,
   title: course.shape.title,
   termId: id,
-  credits: course.shape.credits,
+  credits,
+  /** By default its own code. A subject is made if none has it. */
+  subjectCode: z.optional(course.shape.subjectCode),
   facultyIds: z.optional(ids(50)),
 });
 
@@ -90,7 +92,11 @@ export const coursesApi = {
     method: 'PATCH',
     path: '/courses/:id',
     summary: 'Edit or archive a course, or change who teaches it',
-    input: z.extend(z.partial(details), { id, archived: z.optional(z.boolean()), ...asOpened(details.shape) }),
+    input: z.extend(z.partial(details), {
+      id,
+      archived: z.optional(z.boolean()),
+      ...asOpened({ ...details.shape, credits: course.shape.credits }),
+    }),
     reply: course,
   },
   remove: {

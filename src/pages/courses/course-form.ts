@@ -25,6 +25,12 @@ import { routeForm } from '../shared/forms/route-form';
         <app-field name="code" label="Code" hint="Each section has its own." />
         <app-field name="credits" label="Credits" type="number" />
       </div>
+      <app-field
+        name="subjectCode"
+        label="Subject code"
+        optional
+        hint="Only if it differs, as ST101 does for ST101-B. A subject counts once in the GPA."
+      />
       <app-field name="termId" label="Term" type="select" [options]="terms()" />
       <app-picker name="facultyIds" label="Teaching staff" multiple optional [source]="employees" />
     </app-form-dialog>
@@ -42,7 +48,14 @@ export class CourseForm {
 
   readonly form = routeForm(coursesApi.create, {
     update: coursesApi.update,
-    fields: { title: '', code: '', credits: null as number | null, termId: '', facultyIds: [] as string[] },
+    fields: {
+      title: '',
+      code: '',
+      subjectCode: '',
+      credits: null as number | null,
+      termId: '',
+      facultyIds: [] as string[],
+    },
     queue: ({ code }) => ({ label: `Course ${code}` }),
     done: ({ code }) => `${code} saved`,
     after: ({ id }) => this.showIfNew(id),

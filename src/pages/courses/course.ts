@@ -71,7 +71,8 @@ export class CoursePage {
     const course = this.course.data();
     if (!course) return undefined;
     const teachers = course.faculty.map(({ name }) => name).join(', ');
-    return [course.code, course.termName, counted(course.credits, 'credit'), teachers].filter(Boolean).join(' · ');
+    const credits = course.credits === null ? 'Credits not entered' : counted(course.credits, 'credit');
+    return [course.code, course.termName, credits, teachers].filter(Boolean).join(' · ');
   });
 
   protected readonly actions = computed<Action[]>(() => {

@@ -44,6 +44,7 @@ export const GUIDES: Guide[] = [
       { name: 'title', holds: 'The name that students see' },
       { name: 'term', holds: 'The term’s name' },
       { name: 'credits', holds: 'Such as 4 or 2.5' },
+      { name: 'subject', holds: 'The code of its subject, where that differs from its own', optional: true },
       { name: 'faculty', holds: 'E-mail addresses of those who teach it', optional: true },
       { name: 'termStart, termEnd', holds: 'Dates, to create a term that is new', optional: true },
     ],

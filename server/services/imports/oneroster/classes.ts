@@ -1,17 +1,32 @@
 import { codeKey, course as courseShape } from '#models/courses/course';
+import { groupBy } from '#models/base/group-by';
 import { invalid } from '#models/base/refusal';
 import { fold } from '#models/base/search';
 import { quoted } from '#models/sheets/cells';
 import { describeChange } from '../people';
-import { type Course, noCounts, type Roster, type Term } from '../roster';
+import { type Course, noCounts, type Roster, type Subject, type Term } from '../roster';
 import type { OneRosterSet, OneRosterSheets } from './read';
 
 type ClassRow = OneRosterSheets['classes']['rows'][number];
 export type Session = Omit<Term, 'courses'>;
 
-const DEFAULT_CREDITS = 1;
 /** Leaves room in a code for the number of a section. */
 const LONGEST_SECTION_STEM = 33;
+
+const asCode = (text: string | undefined): string | undefined => courseShape.shape.code.safeParse(text).data;
+
+/** OneRoster's courses, by `sourcedId`. One without a code goes by its title, unless another shares that. */
+function subjectsIn({ rows }: OneRosterSheets['courses']): Map<string, Subject> {
+  const namesakes = groupBy(rows, ({ cells }) => codeKey(cells.title));
+  const subjects = new Map<string, Subject>();
+  for (const { sourcedId, courseCode, title } of rows.map(({ cells }) => cells)) {
+    const ownTitle = namesakes.get(codeKey(title))?.length === 1 ? title : '';
+    const code = [courseCode, ownTitle, sourcedId].map(asCode).find(Boolean);
+    if (code)
+      subjects.set(sourcedId, { code, title: courseShape.shape.title.safeParse(title).data ?? '', credits: null });
+  }
+  return subjects;
+}
 
 /** Makes a course of each class. `known` has the courses of earlier sets by `sourcedId`, and is kept up to date. */
 export class ClassPlanner {
@@ -24,6 +39,7 @@ export class ClassPlanner {
   private readonly sheet: OneRosterSheets['classes'];
   private readonly sessions = new Map<string, Session>();
   private readonly courseCodes: Map<string, string>;
+  private readonly subjects: Map<string, Subject>;
   /** Courses that stand for some class, and so cannot be taken over by another class with the same code. */
   private readonly claimed = new Set<Course | undefined>();
   private readonly rowOf = new Map<string, number>();
@@ -37,6 +53,7 @@ export class ClassPlanner {
   ) {
     this.sheet = sheets.classes;
     this.courseCodes = new Map(sheets.courses.rows.map(({ cells }) => [cells.sourcedId, cells.courseCode]));
+    this.subjects = subjectsIn(sheets.courses);
     this.readSessions(sheets.academicSessions);
     const sources = classesAreDelta ? known.keys() : this.sheet.rows.map(({ cells }) => cells.sourcedId);
     for (const source of sources) this.claimed.add(known.get(source));
@@ -113,7 +130,7 @@ export class ClassPlanner {
       return void sheet.reject(row, 'termSourcedIds', `${quoted(title)} ${fault}. Choose a term to put it in.`);
     }
     const codes = [classCode, this.courseCodes.get(courseSourcedId), title, sourcedId];
-    const base = codes.map((code) => courseShape.shape.code.safeParse(code).data).find(Boolean);
+    const base = codes.map(asCode).find(Boolean);
     if (!base) return void sheet.reject(row, 'classCode', 'This class has no code that is short enough for a course.');
 
     const term = roster.terms.get(fold(session.name)) ?? roster.addTerm(session);
@@ -124,10 +141,10 @@ export class ClassPlanner {
     if (code !== base) sheet.remark(row, 'Classes that share a code are numbered, as in MATH1-2');
     const existing = holderOf(code);
     if (existing) return existing;
-    sheet.remark(
-      row,
-      `OneRoster has no credits, so each new course gets ${DEFAULT_CREDITS}. Import a courses sheet to set them`,
-    );
-    return roster.addCourse({ term, code, title, credits: DEFAULT_CREDITS, archived: false });
+    const listed = this.subjects.get(courseSourcedId);
+    const subject = roster.subject({ code: listed?.code ?? base, title: listed?.title || title, credits: null });
+    if (subject.credits === null)
+      sheet.remark(row, 'OneRoster has no credits. Enter them under Subjects: no result is published without them');
+    return roster.addCourse({ term, subject, code, title, credits: subject.credits, archived: false });
   }
 }

@@ -34,7 +34,7 @@ const FILES = {
     studentNo: { type: 'code', synonyms: ['identifier'], rule: text(40) },
   },
   roles: { status: RECORD.status, userSourcedId: { required: true }, roleType: {}, role: { required: true } },
-  courses: { ...RECORD, courseCode: {} },
+  courses: { ...RECORD, courseCode: {}, title: {} },
   classes: {
     ...RECORD,
     title: { required: 'heading', rule: course.shape.title },

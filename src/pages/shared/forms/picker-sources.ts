@@ -1,5 +1,6 @@
 import type { Course } from '#models/courses/course';
 import { coursesApi } from '#models/courses/courses.api';
+import { subjectsApi, type Subject } from '#models/courses/subjects.api';
 import { peopleApi, type Person } from '#models/people/people.api';
 import type { PickerSource } from './picker-source';
 
@@ -23,4 +24,11 @@ export const COURSES: PickerSource<Course> = {
   get: coursesApi.summary,
   prompt: 'Search by code or title',
   describe: ({ id, code, title, termName }) => ({ id, label: `${code} ${title}`, detail: termName }),
+};
+
+export const SUBJECTS: PickerSource<Subject> = {
+  search: subjectsApi.list,
+  get: subjectsApi.read,
+  prompt: 'Search by code or title',
+  describe: ({ id, code, title, departmentName }) => ({ id, label: `${code} ${title}`, detail: departmentName }),
 };
