@@ -80,7 +80,7 @@ const SECTIONS: Section[] = [
         label: 'Timetable',
         path: '/timetable',
         icon: calendarOutline,
-        who: ['student', 'teacher', 'records', 'exams'],
+        who: ['student', 'teacher', 'records'],
       },
       {
         label: 'Attendance',

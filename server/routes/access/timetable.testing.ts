@@ -3,7 +3,7 @@ import type { AccessTable } from '../access.testing';
 
 export const access: AccessTable = {
   routes: {
-    'GET /timetable': 'student faculty head records exams',
+    'GET /timetable': 'student faculty head records',
     'GET /courses/:id/clashes': 'faculty head records',
     'POST /courses/:id/sessions': 'faculty head records',
     'PUT /sessions/:id': 'faculty head records',

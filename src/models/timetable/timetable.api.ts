@@ -42,7 +42,7 @@ export const timetableApi = {
     path: '/timetable',
     summary:
       "Classes and holidays. Without dates: the caller's, from ten weeks ago on; for an administrator, this week's",
-    who: ['student', 'teacher', 'records', 'exams'],
+    who: ['student', 'teacher', 'records'],
     input: z
       .object({
         from: z.optional(date),

@@ -2,7 +2,7 @@ import type { Routes } from '@angular/router';
 import { screen } from '../shared/layout/screen';
 
 export const timetableRoutes: Routes = [
-  screen('timetable', 'Timetable', ['student', 'teacher', 'records', 'exams'], () =>
+  screen('timetable', 'Timetable', ['student', 'teacher', 'records'], () =>
     import('./timetable').then((m) => m.TimetablePage),
   ),
   screen('timetable/holidays', 'Holidays', ['records'], () => import('./holidays').then((m) => m.HolidaysPage)),

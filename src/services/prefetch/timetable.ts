@@ -4,7 +4,7 @@ import type { Prefetch } from './step';
 export const timetablePrefetch: Prefetch[] = [
   {
     who: ['student', 'teacher'],
-    unless: ['records', 'exams'],
+    unless: ['records'],
     async run(save) {
       await save(timetableApi.list, {});
     },
