@@ -16,7 +16,7 @@ export default defineConfig({
           // Loading the server afresh for each file would take as long as the tests do.
           isolate: false,
           setupFiles: 'scripts/vitest/server.testing.ts',
-          globalSetup: 'scripts/vitest/bundle-workers.ts',
+          globalSetup: ['scripts/vitest/bundle-workers.ts', 'scripts/vitest/consequences.ts'],
         },
       },
       {

@@ -10,6 +10,7 @@ import type { Duty } from '#models/access/duties';
 import { groupsApi } from '#models/people/groups.api';
 import { readSettings } from './config/settings';
 import type { NewUser } from './data/people/users';
+import { watchConsequences } from './routes/writes.testing';
 import { openServer } from './serve';
 import { Actor } from './services/stage/actor';
 import { Stage, StageClock, type Person } from './services/stage/stage';
@@ -32,11 +33,12 @@ export async function openStage({ environment, now }: CampusOptions = {}) {
   if (now) clock.set(now);
   const all = { LOG_LEVEL: 'error', RATE_LIMIT: '1000000', ...storage.environment, ...environment };
   const server = await openServer(readSettings(all), { clock: clock.now });
-  const close = () => server.close().finally(storage.remove);
+  const checkConsequences = watchConsequences(server);
+  const close = () => server.close().finally(storage.remove).then(checkConsequences);
   return { stage: new Stage(server, clock), server, environment: all, close };
 }
 
-async function openCampus(options: CampusOptions = {}) {
+export async function openCampus(options: CampusOptions = {}) {
   const { stage, server, environment, close } = await openStage(options);
   const admin = await stage.setUp({
     institution: { name: 'Test College', timeZone: 'UTC', currency: 'USD', ...options.institution },

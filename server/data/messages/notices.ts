@@ -9,7 +9,7 @@ export async function insertNotice(
   db: Db,
   notice: Insertable<Tables['notices']>,
   recipients: Recipients,
-  today: string,
+  { today, authorId }: { today: string; authorId?: string },
 ): Promise<string | undefined> {
   const inserted = await db
     .insertInto('notices')
@@ -19,10 +19,11 @@ export async function insertNotice(
     .executeTakeFirst();
   if (!inserted) return undefined;
   const noticeId = sql<string>`cast(${inserted.id} as bigint)`.as('noticeId');
+  const everyone = peopleAmong(db, recipients, today).select(['users.id', noticeId]);
   await db
     .insertInto('inbox')
     .columns(['userId', 'noticeId'])
-    .expression(peopleAmong(db, recipients, today).select(['users.id', noticeId]))
+    .expression(authorId ? everyone.where('users.id', '<>', authorId) : everyone)
     .execute();
   return inserted.id;
 }

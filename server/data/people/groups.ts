@@ -78,15 +78,23 @@ export async function deleteGroup(db: Db, kind: GroupKind, id: string): Promise<
   await db.deleteFrom(kind).where('id', '=', id).execute();
 }
 
-export async function moveIntoGroup(db: Db, kind: GroupKind, id: string, userIds: string[]): Promise<void> {
-  await db.updateTable('users').set(MEMBER_COLUMN[kind], id).where('id', 'in', userIds).execute();
+type Member = { id: string; name: string };
+
+/** Gives those who were not in it before. */
+export function moveIntoGroup(db: Db, kind: GroupKind, id: string, userIds: string[]): Promise<Member[]> {
+  const newcomers = db
+    .updateTable('users')
+    .set(MEMBER_COLUMN[kind], id)
+    .where(MEMBER_COLUMN[kind], 'is distinct from', id)
+    .where('id', 'in', userIds);
+  return newcomers.returning(['id', 'name']).execute();
 }
 
-export async function moveOutOfGroup(db: Db, kind: GroupKind, id: string, userIds: string[]): Promise<number> {
+export function moveOutOfGroup(db: Db, kind: GroupKind, id: string, userIds: string[]): Promise<Member[]> {
   const members = db
     .updateTable('users')
     .set(MEMBER_COLUMN[kind], null)
     .where(MEMBER_COLUMN[kind], '=', id)
     .where('id', 'in', userIds);
-  return (await members.returning('id').execute()).length;
+  return members.returning(['id', 'name']).execute();
 }

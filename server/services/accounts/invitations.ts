@@ -1,7 +1,6 @@
 import type { Parsed } from '#models/base/contract';
 import { idsOf } from '#models/base/ids';
 import type { peopleApi } from '#models/people/people.api';
-import { counted } from '#models/base/plural';
 import { invalid } from '#models/base/refusal';
 import { keepsAccountsOf } from '#models/access/who';
 import { ROLES } from '#models/access/roles';
@@ -22,7 +21,15 @@ export const invite: Handler<typeof peopleApi.invite> = async (tx, input) => {
   if (by === 'mail' && !tx.runtime.settings.mail)
     throw invalid({ by: 'Mail is not set up on this server. Print the invitations instead.' });
   const people = await listUninvited(tx.db, input, accessOf(tx));
-  await audit(tx, { action: 'user.invite', summary: `Made ${counted(people.length, 'invitation')}, by ${by}` });
+  await audit(
+    tx,
+    people.map(({ id, name }) => ({
+      action: 'user.invite' as const,
+      recordId: id,
+      personId: id,
+      summary: by === 'mail' ? `Invited ${name} by mail` : `Made an invitation link for ${name}`,
+    })),
+  );
   if (by === 'mail') {
     const payloads = people.map(({ email }) => ({ email, purpose: 'invitation' as const }));
     await enqueue(tx, mailPasswordLink, payloads, { onceKey: ({ email }) => email });

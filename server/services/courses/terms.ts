@@ -21,7 +21,14 @@ export const termsHandlers: Handlers<typeof termsApi> = {
 
   async create(tx, term) {
     await checkNameIsFree(tx, term.name);
-    return insertTerm(tx.db, term);
+    const added = await insertTerm(tx.db, term);
+    await audit(tx, {
+      action: 'term.create',
+      recordId: added.id,
+      summary: `Added the term ${term.name}`,
+      details: term,
+    });
+    return added;
   },
 
   async update(tx, edit) {
@@ -37,9 +44,15 @@ export const termsHandlers: Handlers<typeof termsApi> = {
     return term;
   },
 
-  async remove({ db }, { id }) {
-    found(await findTerm(db, id), 'term');
-    await deleteTerm(db, id);
+  async remove(tx, { id }) {
+    const { name, start, end } = found(await findTerm(tx.db, id), 'term');
+    await deleteTerm(tx.db, id);
+    await audit(tx, {
+      action: 'term.delete',
+      recordId: id,
+      summary: `Deleted the term ${name}`,
+      details: { start, end },
+    });
     return {};
   },
 };

@@ -18,11 +18,11 @@ export interface Notice {
   onceKey?: string;
 }
 
-/** Puts one notice in the list of every active recipient, and refreshes their screens. Cheap for any number of people. */
+/** Puts one notice in the list of every active recipient but its author, and refreshes their screens. Cheap for any number. */
 export async function notify(tx: SystemTx, { to, body = '', onceKey, ...notice }: Notice): Promise<void> {
-  if ('userIds' in to && to.userIds.length === 0) return;
+  if ('userIds' in to && to.userIds.every((id) => id === tx.user?.id)) return;
   const row = { ...notice, body, onceKey: onceKey ?? null, createdAt: tx.now };
-  const noticeId = await insertNotice(tx.db, row, to, tx.today);
+  const noticeId = await insertNotice(tx.db, row, to, { today: tx.today, authorId: tx.user?.id });
   if (!noticeId) return;
   tell(tx, to, [...tx.tags, 'notifications']);
   await queuePush(tx, noticeId);

@@ -75,17 +75,16 @@ async function decide(
   const ids = idsOf(requests);
   const moved = new Set(await moveLeave(tx.db, ids, was, { status, note, decidedBy: tx.user.id }));
   const decided = requests.filter(({ id }) => moved.has(id));
-  const [first] = decided;
-  if (!first) return 0;
+  if (decided.length === 0) return 0;
   const { action, verb, title } = OUTCOMES[was === 'approved' ? 'reversed' : status];
   await audit(
     tx,
     decided.map((request) => entryFor(action, verb, request, note ? { note } : undefined)),
   );
-  // One notice goes to all of them, so it can give dates only when there is one request.
-  const body = [decided.length === 1 ? `${describeSpan(first)}.` : '', note].join(' ').trim();
-  const userIds = [...new Set(decided.map(({ userId }) => userId))];
-  await notify(tx, { to: { userIds }, topic: 'hr', title, body, link: '/leave' });
+  for (const request of decided) {
+    const body = `${describeSpan(request)}. ${note}`.trim();
+    await notify(tx, { to: { userIds: [request.userId] }, topic: 'hr', title, body, link: '/leave' });
+  }
   if (status === 'approved' || was === 'approved') tell(tx, { roles: STAFF });
   return decided.length;
 }
@@ -169,6 +168,13 @@ export const leaveHandlers: Handlers<typeof leaveApi> = {
     const moved = await moveLeave(tx.db, [id], 'pending', { status: 'cancelled' });
     if (moved.length === 0) throw conflict('not_pending', 'Only a pending request can be cancelled.');
     await audit(tx, entryFor('cancel', 'Cancelled', request));
+    await notify(tx, {
+      to: { userIds: await otherApprovers(tx) },
+      topic: 'hr',
+      title: `${request.userName} has cancelled their leave request`,
+      body: `${describeSpan(request)}.`,
+      link: '/leave/approvals',
+    });
     return { ...request, status: 'cancelled' };
   },
 

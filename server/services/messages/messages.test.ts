@@ -70,7 +70,7 @@ describe('announcements', () => {
 
 test('reading notifications is personal, and leaves later ones unread', async () => {
   const { lecturer, student, audience } = await ownCourse();
-  for (const title of ['One', 'Two', 'Three']) await post(lecturer, title, audience);
+  for (const title of ['One', 'Two', 'Three']) await post(campus.admin, title, audience);
   const { items } = await student.call(notificationsApi.list, {});
   await student.call(notificationsApi.markRead, { id: items[1].id, andEarlier: true });
   expect(await student.call(notificationsApi.list, { unread: true })).toMatchObject({

@@ -40,6 +40,23 @@ function checkKeepsGroups(tx: Tx, kind: GroupKind): void {
   if (kind === 'cohorts') checkKeeps(tx, 'student');
 }
 
+function auditMoves(
+  tx: Tx,
+  recordId: string,
+  people: { id: string; name: string }[],
+  summaryFor: (name: string) => string,
+): Promise<void> {
+  return audit(
+    tx,
+    people.map(({ id, name }) => ({
+      action: 'group.move' as const,
+      recordId,
+      personId: id,
+      summary: summaryFor(name),
+    })),
+  );
+}
+
 export const groupsHandlers: Handlers<typeof groupsApi> = {
   list: ({ db }, { kind, ...paging }) => listGroups(db, kind, paging),
   read: async ({ db }, { kind, id }) => found(await findGroup(db, kind, id), GROUP_NOUNS[kind]),
@@ -94,21 +111,23 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
   async addMembers(tx, { kind, id, userIds }) {
     const { db } = tx;
     await checkKeepsAll(tx, userIds);
-    found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
+    const group = found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
     const eligible = await idsWithRole(db, userIds, kind === 'cohorts' ? STUDENT : ROLES);
     if (eligible.length < userIds.length) {
       throw invalid({
         userIds: kind === 'cohorts' ? 'Only students can be in a cohort.' : 'One of these people no longer exists.',
       });
     }
-    await moveIntoGroup(db, kind, id, eligible);
+    await auditMoves(tx, id, await moveIntoGroup(db, kind, id, eligible), (name) => `Moved ${name} into ${group.name}`);
     return { moved: eligible.length };
   },
 
   async removeMembers(tx, { kind, id, userIds }) {
     const { db } = tx;
     await checkKeepsAll(tx, userIds);
-    found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
-    return { removed: await moveOutOfGroup(db, kind, id, userIds) };
+    const group = found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
+    const removed = await moveOutOfGroup(db, kind, id, userIds);
+    await auditMoves(tx, id, removed, (name) => `Moved ${name} out of ${group.name}`);
+    return { removed: removed.length };
   },
 };

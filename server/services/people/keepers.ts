@@ -35,7 +35,6 @@ export async function lockKeptPerson(tx: Tx, id: string): Promise<User> {
 
 /** Whoever has their credentials changed by someone else is told, in case they did not ask for it. */
 export async function tellOfCredentials(tx: Tx, userId: string, title: string): Promise<void> {
-  if (userId === tx.user.id) return;
   const body = `${tx.user.name} did this. If you did not ask for it, tell the college at once.`;
   await notify(tx, { to: { userIds: [userId] }, topic: 'announcements', title, body, link: '/security' });
 }

@@ -1,0 +1,5 @@
+import type { ConsequencesTable } from '../writes.testing';
+
+export const consequences: ConsequencesTable = {
+  'POST /imports/:kind': 'audited',
+};

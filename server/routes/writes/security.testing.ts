@@ -1,0 +1,19 @@
+import type { ConsequencesTable } from '../writes.testing';
+
+export const consequences: ConsequencesTable = {
+  'DELETE /security/sign-ins/:id': 'audited',
+  'DELETE /security/sign-ins': 'audited',
+  'DELETE /users/:id/sign-ins': 'audited',
+  'POST /security/two-step': 'audited',
+  'POST /security/two-step/off': 'audited',
+  'POST /security/two-step/recovery-codes': 'audited',
+  'DELETE /users/:id/two-step': 'audited, tells student? faculty admin?',
+  'PUT /institution/two-step': 'audited',
+  'POST /auth/sign-on/start': 'silent',
+  'POST /auth/sign-on/verify': 'audited',
+  'POST /auth/sign-on': 'audited?',
+  'POST /security/sign-on/start': 'silent',
+  'POST /security/sign-on': 'audited',
+  'POST /security/sign-on/unlink': 'audited',
+  'DELETE /users/:id/sign-on': 'audited, tells student faculty? admin?',
+};
