@@ -42,7 +42,7 @@ test('work submitted with no server outlasts a full device and a reload, and is 
   const freeSpace = await limitStorage(page, 1_000_000);
   await signIn(page, student, `/assignments/${id}`);
   await page.getByRole('textbox', { name: 'Your answer' }).fill('See the file.');
-  await page.route('**/api/files', (route) => route.abort('connectionreset'));
+  await page.route('**/api/uploads/**', (route) => route.abort('connectionreset'));
   await server.stop();
 
   await chooseFile(page, 'essay.docx', randomBytes(2_000_000));
@@ -57,7 +57,7 @@ test('work submitted with no server outlasts a full device and a reload, and is 
   await server.start();
   await page.reload();
   await expect(page.getByText('Not sent yet', { exact: true })).toBeVisible();
-  await page.unroute('**/api/files');
+  await page.unroute('**/api/uploads/**');
   await page.reload();
   await expect(page.getByText('Version 1')).toBeVisible();
   expect((await student.api.call(assignmentsApi.read, { id })).versions).toMatchObject([

@@ -7,6 +7,8 @@ export const UPLOADS = {
   unattachedBytes: 2 * 1024 ** 3,
   /** Bytes outlive their row by this long, for a backup or a download that began before the row went. */
   deletedBytesSeconds: 6 * HOUR,
+  /** How long an upload in parts can be taken up again. Shorter than the life of a file that is not attached. */
+  resumableSeconds: 3 * DAY,
   unfinishedSeconds: HOUR,
   nameLength: 200,
 } as const;

@@ -29,8 +29,8 @@ export class OutboxEntries {
     return entries;
   }
 
-  async add(owner: string, entry: Entry, file?: File): Promise<void> {
-    await this.store.put(owner, entry, file);
+  async add(owner: string, entry: Entry, file?: File, list?: (File | undefined)[]): Promise<void> {
+    await this.store.put(owner, entry, file, list);
     this.show(owner, entry.id, entry);
     this.tabs.tellOthers('outbox');
   }

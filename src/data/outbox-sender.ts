@@ -8,11 +8,11 @@ import { Answers } from './answers';
 import { unsavedPart } from './batch-rows';
 import { Changes } from './changes';
 import { Credentials } from './credentials';
-import { formWith } from './files';
 import { Identity } from './identity';
 import { Offline } from './offline';
 import { OutboxEntries } from './outbox-entries';
 import type { Transfer } from './transport';
+import { Uploads } from './uploads';
 
 export type Outcome<Answer> =
   /** `attentionId` names the entry that holds a batch's unsaved rows. */
@@ -40,6 +40,7 @@ export class OutboxSender {
   private readonly answers = inject(Answers);
   private readonly changes = inject(Changes);
   private readonly tabs = inject(Tabs);
+  private readonly uploads = inject(Uploads);
   private failedRounds = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private nextRound: Promise<void> | undefined;
@@ -76,7 +77,7 @@ export class OutboxSender {
 
   private async deliver(owner: string, entry: Entry): Promise<Entry['state']> {
     try {
-      const input = await this.withUpload(owner, entry);
+      const input = await this.withUploads(owner, entry);
       const reply = await this.post(owner, entry, input);
       const unsaved = unsavedPart(entry, reply);
       // Its id is derived, so that a repeat after a crash reports the same rows once.
@@ -93,20 +94,29 @@ export class OutboxSender {
     }
   }
 
-  private async withUpload(owner: string, entry: Entry): Promise<Entry['input']> {
-    if (!entry.file || entry.input[entry.file.field]) return entry.input;
-    const file = await this.store.fileOf(owner, entry);
-    if (!file)
-      throw invalid({ [entry.file.field]: `${entry.file.name} is no longer on this device. Attach it again.` });
-    const { body } = await this.credentials.exchangeAs(owner, {
-      method: 'POST',
-      url: '/files',
-      body: formWith(file),
-      idempotencyKey: `${entry.id}-file`,
-      onProgress: (fraction) => this.waiters.get(entry.id)?.onProgress?.(fraction),
-    });
-    const input = { ...entry.input, [entry.file.field]: (body as { id: string }).id };
-    await this.entries.update(owner, { ...entry, input });
+  /** Each id is stored as it comes, so that no file is sent twice. */
+  private async withUploads(owner: string, entry: Entry): Promise<Entry['input']> {
+    const { id, file, files } = entry;
+    let { input } = entry;
+    const onProgress = (fraction: number): void => this.waiters.get(id)?.onProgress?.(fraction);
+    const upload = async (bytes: File | undefined, name: string, field: string, key: string): Promise<string> => {
+      if (!bytes) throw invalid({ [field]: `${name} is no longer on this device. Attach it again.` });
+      return (await this.uploads.send(bytes, { owner, idempotencyKey: `${id}-${key}`, onProgress })).id;
+    };
+    const keep = (field: string, value: unknown): Promise<void> => {
+      input = { ...input, [field]: value };
+      return this.entries.update(owner, { ...entry, input });
+    };
+
+    if (file && !input[file.field])
+      await keep(file.field, await upload(await this.store.fileOf(owner, entry), file.name, file.field, 'file'));
+    if (!files) return input;
+    for (const [index, { name }] of files.list.entries()) {
+      const ids = input[files.field] as (string | null)[];
+      if (ids[index]) continue;
+      const bytes = await this.store.listedFile(owner, entry, index);
+      await keep(files.field, ids.with(index, await upload(bytes, name, files.field, `file${index}`)));
+    }
     return input;
   }
 

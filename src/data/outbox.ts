@@ -2,6 +2,7 @@ import { computed, inject, Injectable, type Signal } from '@angular/core';
 import type { Observable } from 'rxjs';
 import { requestFor, type Input, type Reply, type Route } from '#models/base/contract';
 import { checkFileSize } from '#models/files/file-rules';
+import type { StoredFile } from '#models/files/files.api';
 import { fieldErrors, invalid, Refusal } from '#models/base/refusal';
 import { TIMING } from '../config/timing';
 import { OutboxStore, type BatchRows, type Entry } from '../storage/outbox-store';
@@ -32,6 +33,8 @@ export interface SendOptions<R extends Route> {
   waitUntil?: Observable<unknown>;
   /** Stored with the entry and uploaded first; its id goes in `field`. */
   attach?: { file: File; field: keyof Input<R> & string; onProgress?: (fraction: number) => void };
+  /** The same for a list of ids. Those that are still on the device are stored, and uploaded first. */
+  attachAll?: { files: (File | StoredFile)[]; field: keyof Input<R> & string };
 }
 
 function isOf(route: Route, entry: Entry): boolean {
@@ -81,7 +84,8 @@ export class Outbox {
     const leaving = options.waitUntil?.subscribe(() => this.sender.waiters.get(entry.id)?.settle({ state: 'queued' }));
 
     try {
-      await this.entries.add(owner, entry, options.attach?.file).catch(() => {
+      const unsent = options.attachAll?.files.map((file) => ('id' in file ? undefined : file));
+      await this.entries.add(owner, entry, options.attach?.file, unsent).catch(() => {
         throw new Refusal(507, 'device_full', 'This could not be saved on your device. Free some space and try again.');
       });
       void this.sender.flush();
@@ -112,16 +116,31 @@ export class Outbox {
     return this.store.fileOf(this.owner(), entry);
   }
 
+  /** What `attachAll` was given, less any file that the device has lost. */
+  async filesOf(entry: Entry<object>): Promise<(File | StoredFile)[]> {
+    if (!entry.files) return [];
+    const ids = (entry.input as Entry['input'])[entry.files.field] as (string | null)[];
+    const files = entry.files.list.map(async (file, index) => {
+      const id = ids[index];
+      return (await this.store.listedFile(this.owner(), entry, index)) ?? (id ? { ...file, id } : []);
+    });
+    return (await Promise.all(files)).flat();
+  }
+
   discard(id: string): Promise<void> {
     return this.entries.remove(this.owner(), id);
   }
 
   private entryFor<R extends Route>(route: R, input: Input<R>, options: SendOptions<R>): Entry {
-    const { label, record, editLink, draft, restamp, rows, attach } = options;
+    const { label, record, editLink, draft, restamp, rows, attach, attachAll } = options;
     // Checked now, so that offline the mistake shows in the form and not hours later.
     const { error } = route.input.safeParse(attach ? { ...input, [attach.field]: '1' } : input);
     if (error) throw invalid(fieldErrors(error));
     if (attach) checkFileSize(attach.file);
+    const listed = attachAll?.files.map((file) =>
+      'id' in file ? file : { id: null, name: file.name, mimeType: file.type, sizeBytes: file.size },
+    );
+    const ids = attachAll && { [attachAll.field]: listed?.map(({ id }) => id) };
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1, (this.entries.all().at(-1)?.order ?? 0) + 1);
     return {
       id: crypto.randomUUID(),
@@ -129,7 +148,7 @@ export class Outbox {
       queuedAt: new Date().toISOString(),
       state: 'queued',
       route: { method: route.method, path: route.path, tags: route.tags },
-      input: structuredClone({ ...input, ...(attach && { [attach.field]: undefined }) }) as Entry['input'],
+      input: structuredClone({ ...input, ...ids, ...(attach && { [attach.field]: undefined }) }) as Entry['input'],
       label,
       record: record ?? requestFor(route, input).url,
       editLink,
@@ -137,6 +156,7 @@ export class Outbox {
       restamp,
       rows,
       file: attach && { field: attach.field, name: attach.file.name, type: attach.file.type },
+      files: attachAll && listed && { field: attachAll.field, list: listed.map(({ id: _, ...file }) => file) },
       shownIn: this.answers.onScreen(route.tags).filter(({ keep }) => keep === 'device'),
       reasons: [],
     };

@@ -37,6 +37,8 @@ export interface Entry<Sent = Record<string, unknown>> {
   restamp?: string;
   rows?: BatchRows;
   file?: { field: string; name: string; type: string };
+  /** A list of files. `input[field]` has their ids in the same order, and null for each that is not uploaded yet. */
+  files?: { field: string; list: { name: string; mimeType: string; sizeBytes: number }[] };
   /** The saved answers that were on screen when it was made, and that it changes. */
   shownIn: Read[];
   /** Why it was refused: a line for the whole, or for each row of a batch. */
@@ -62,11 +64,25 @@ export class OutboxStore {
     return (await (await this.stores.open(owner, 'outbox')).get(ENTRY + id)) !== null;
   }
 
-  async put(owner: string, entry: Entry, file?: File): Promise<void> {
+  async put(owner: string, entry: Entry, file?: File, list: (File | undefined)[] = []): Promise<void> {
     const store = await this.stores.open(owner, 'outbox');
     // The bytes are copied, because a picked file is only a pointer to something that may be moved or edited.
     if (file) await store.set(FILE + entry.id, await file.arrayBuffer());
+    try {
+      for (const [index, each] of list.entries())
+        if (each) await store.set(`${FILE}${entry.id}.${index}`, await each.arrayBuffer());
+    } catch (error) {
+      await this.removeList(owner, entry.id, list.length);
+      throw error;
+    }
     await store.set(ENTRY + entry.id, entry);
+  }
+
+  /** The bytes of one of an entry's `files`. */
+  async listedFile(owner: string, { id, files }: Entry<unknown>, index: number): Promise<File | undefined> {
+    const bytes = await (await this.stores.open(owner, 'outbox')).get<ArrayBuffer>(`${FILE}${id}.${index}`);
+    const file = files?.list[index];
+    return file && bytes ? new File([bytes], file.name, { type: file.mimeType }) : undefined;
   }
 
   async fileOf(owner: string, { id, file }: Entry<unknown>): Promise<File | undefined> {
@@ -76,7 +92,14 @@ export class OutboxStore {
 
   async remove(owner: string, id: string): Promise<void> {
     const store = await this.stores.open(owner, 'outbox');
+    const entry = await store.get<Entry>(ENTRY + id);
     await store.remove(ENTRY + id);
     await store.remove(FILE + id);
+    await this.removeList(owner, id, entry?.files?.list.length ?? 0);
+  }
+
+  private async removeList(owner: string, id: string, length: number): Promise<void> {
+    const store = await this.stores.open(owner, 'outbox');
+    for (let index = 0; index < length; index++) await store.remove(`${FILE}${id}.${index}`);
   }
 }

@@ -21,6 +21,7 @@ export function findUpload(db: Db, id: string, uploadedBy: string): Promise<Stor
     .select(FILE_COLUMNS)
     .where('id', '=', id)
     .where('uploadedBy', '=', uploadedBy)
+    .where('partOffset', 'is', null)
     .executeTakeFirst();
 }
 

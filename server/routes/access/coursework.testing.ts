@@ -7,6 +7,9 @@ export const access: AccessTable = {
   routes: {
     'POST /files': 'student staff',
     'GET /files/:id': 'student staff',
+    'GET /uploads/:sha256': 'student staff',
+    'POST /uploads/:sha256/parts': 'student staff',
+    'POST /uploads/:sha256': 'student staff',
     'POST /courses/:id/materials': 'faculty head records',
     'PATCH /materials/:id': 'faculty head records',
     'DELETE /materials/:id': 'faculty head records',
@@ -25,6 +28,7 @@ export const access: AccessTable = {
     'PUT /submissions/:id/grade': 'faculty head records',
     'DELETE /submissions/:id/grade': 'faculty head records',
   },
+  unowned: ['GET /uploads/:sha256', 'POST /uploads/:sha256/parts', 'POST /uploads/:sha256'],
   async strangers(campus) {
     const [student, author, classmate] = await campus.people('student', 3);
     const [lecturer, teacher] = await campus.people('faculty', 2);

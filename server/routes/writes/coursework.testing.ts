@@ -2,6 +2,8 @@ import type { ConsequencesTable, QueueTable } from '../writes.testing';
 
 export const consequences: ConsequencesTable = {
   'POST /files': 'silent',
+  'POST /uploads/:sha256/parts': 'silent',
+  'POST /uploads/:sha256': 'silent',
   'POST /courses/:id/materials': 'silent',
   'PATCH /materials/:id': 'silent',
   'DELETE /materials/:id': 'audited',

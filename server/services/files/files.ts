@@ -8,7 +8,7 @@ import { contentTypeOf, SAMPLE_BYTES } from '../../providers/files/content-type'
 import { storageFailure } from '../../storage/engines/failures';
 import { openFileStore } from '../../storage/files/open-file-store';
 import { referrersTo } from '../../storage/referrers';
-import type { Context, Tx } from '../engine/context';
+import type { Context, Tx, Upload } from '../engine/context';
 import { Download, type Handlers } from '../engine/handlers';
 import { enqueue, type Job } from '../engine/jobs';
 import { perRuntime } from '../engine/runtime';
@@ -28,6 +28,11 @@ export async function ownUpload({ db, user }: Tx, fileId: string, field = 'fileI
   return file;
 }
 
+/** The same for a list. Files that the record already holds may stay, whoever uploaded them. */
+export async function ownUploads(tx: Tx, fileIds: string[], field: string, held: string[] = []): Promise<void> {
+  for (const fileId of fileIds) if (!held.includes(fileId)) await ownUpload(tx, fileId, field);
+}
+
 /** One printable line, shortened before its extension. Characters that reverse text could disguise the extension. */
 function presentableName(name: string): string {
   const characters = [...name.replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}/\\]/gu, '_').trim()];
@@ -35,14 +40,21 @@ function presentableName(name: string): string {
   return characters.join('').replace(/^\.*$/, 'file');
 }
 
-async function checkAllowance({ db, user, now }: Context): Promise<void> {
+export async function checkAllowance({ db, user, now }: Context): Promise<void> {
   const since = addSeconds(now, -UPLOADS.unattachedSeconds);
   if ((await unattachedBytes(db, await referrersTo(db, 'files'), user.id, since)) < UPLOADS.unattachedBytes) return;
   throw invalid({ file: 'You have 2 GB of uploads that were never attached. They are cleared after a week.' });
 }
 
-async function receive(context: Context, storageKey: string): Promise<Omit<StoredFile, 'id'>> {
-  const { name, stream } = await context.http.upload();
+export type NewFile = Omit<StoredFile, 'id'> & { storageKey: string; uploadedBy: string; createdAt: string };
+
+/** Stores the bytes, then commits `save`, which makes their row. */
+export async function storeFile<Reply>(
+  context: Context,
+  { name, stream }: Pick<Upload, 'name' | 'stream'>,
+  save: (tx: Tx, file: NewFile) => Promise<Reply>,
+): Promise<Reply> {
+  const storageKey = randomUUID();
   const sample: Buffer[] = [];
   let sizeBytes = 0;
   async function* measured(): AsyncGenerator<Buffer> {
@@ -55,24 +67,21 @@ async function receive(context: Context, storageKey: string): Promise<Omit<Store
   }
   await fileStoreOf(context.runtime).put(storageKey, measured());
   const mimeType = await contentTypeOf(Buffer.concat(sample, Math.min(sizeBytes, SAMPLE_BYTES)));
-  return { name: presentableName(name), mimeType, sizeBytes };
+  const file = { name: presentableName(name), mimeType, sizeBytes, storageKey, uploadedBy: context.user.id };
+  try {
+    return await commit(context, (tx) => save(tx, { ...file, createdAt: tx.now }));
+  } catch (error) {
+    // A connection that was lost may have committed first, and then the row needs its bytes.
+    if (storageFailure(error) !== 'unavailable') await fileStoreOf(context.runtime).remove(storageKey);
+    throw error;
+  }
 }
 
 export const filesHandlers: Handlers<typeof filesApi> = {
   upload: {
     async staged(context) {
       await checkAllowance(context);
-      const storageKey = randomUUID();
-      const file = await receive(context, storageKey);
-      try {
-        return await commit(context, ({ db, user, now }) =>
-          insertFile(db, { ...file, storageKey, uploadedBy: user.id, createdAt: now }),
-        );
-      } catch (error) {
-        // A connection that was lost may have committed first, and then the row needs its bytes.
-        if (storageFailure(error) !== 'unavailable') await fileStoreOf(context.runtime).remove(storageKey);
-        throw error;
-      }
+      return storeFile(context, await context.http.upload(), ({ db }, file) => insertFile(db, file));
     },
   },
 

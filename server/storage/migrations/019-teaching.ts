@@ -12,6 +12,7 @@ export async function addTeaching(db: Db): Promise<void> {
   await addGroups(db);
   await addUnits(db);
   await widenAssignments(db);
+  await addColumns(db, 'files', { sha256: 'text?', partOffset: 'integer?' });
 }
 
 async function addGroups(db: Db): Promise<void> {

@@ -8,6 +8,10 @@ export interface CourseworkTables {
     sizeBytes: number;
     storageKey: string;
     uploadedBy: string;
+    /** Of the whole file, for one that was sent in parts and for each of those parts. */
+    sha256: string | null;
+    /** Set on a part, which is deleted once they are joined. */
+    partOffset: number | null;
     createdAt: string;
   };
   materials: { id: Generated<string>; courseId: string; title: string; fileId: string; createdAt: string };

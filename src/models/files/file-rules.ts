@@ -8,7 +8,7 @@ export function checkFileSize({ name, size }: { name: string; size: number }): v
 
 export type Preview = 'pdf' | 'image' | 'text';
 
-const RASTER_IMAGE = /^image\/(png|apng|jpeg|gif|webp|avif|bmp)$/;
+const RASTER_IMAGE = /^image\/(png|apng|jpeg|gif|webp|avif|bmp|heic|heif)$/;
 
 /** How the built-in viewer shows a type that the server has verified. Undefined for what it only shares or saves. */
 export function previewOf(mimeType: string): Preview | undefined {
@@ -16,3 +16,6 @@ export function previewOf(mimeType: string): Preview | undefined {
   if (mimeType === 'text/plain') return 'text';
   return RASTER_IMAGE.test(mimeType) ? 'image' : undefined;
 }
+
+/** A larger file is sent in parts of this size, so that a cut loses at most one. */
+export const PART_BYTES = 524_288;

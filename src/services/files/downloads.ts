@@ -21,8 +21,11 @@ export class Downloads {
   }
 
   /** An upload's bytes: the copy that is kept for offline use if there is one, or else the server's. */
+  async bytesOf(id: string, transfer?: Transfer): Promise<Blob> {
+    return (await this.offline.read(id)) ?? this.api.download(filesApi.download, { id }, transfer);
+  }
+
   async open({ id, name, mimeType }: StoredFile, transfer?: Transfer): Promise<File> {
-    const bytes = (await this.offline.read(id)) ?? (await this.api.download(filesApi.download, { id }, transfer));
-    return new File([bytes], name, { type: mimeType });
+    return new File([await this.bytesOf(id, transfer)], name, { type: mimeType });
   }
 }

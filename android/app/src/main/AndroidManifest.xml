@@ -53,6 +53,13 @@
         </provider>
     </application>
 
+    <!-- The web view opens the camera only if it can see that the phone has an app for it. -->
+    <queries>
+        <intent>
+            <action android:name="android.media.action.IMAGE_CAPTURE" />
+        </intent>
+    </queries>
+
     <!-- Permissions -->
 
     <uses-permission android:name="android.permission.INTERNET" />

@@ -14,9 +14,9 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { attachOutline, documentOutline } from 'ionicons/icons';
-import { filesApi, type StoredFile } from '#models/files/files.api';
-import { Api } from '../../../data/api';
+import type { StoredFile } from '#models/files/files.api';
 import { Offline } from '../../../data/offline';
+import { Uploads } from '../../../data/uploads';
 import { DeviceFilePicker } from '../../../providers/file-picker';
 import { Attachment } from './attachment';
 import { bindToForm } from '../forms/form-binding';
@@ -63,7 +63,7 @@ export class FileField {
   readonly attachment = input<Attachment>();
   readonly picked = output<File>();
 
-  private readonly api = inject(Api);
+  private readonly uploads = inject(Uploads);
   private readonly picker = inject(DeviceFilePicker);
   private readonly own = new Attachment();
   private readonly chosen = computed(() => this.attachment() ?? this.own);
@@ -122,7 +122,7 @@ export class FileField {
     this.binding.enter(ID_TO_COME, 'Wait for the upload to finish, or cancel it.');
     try {
       const onProgress = (fraction: number): void => this.progress.set(fraction);
-      const { id } = await this.api.upload(filesApi.upload, {}, file, { signal, onProgress });
+      const { id } = await this.uploads.send(file, { signal, onProgress });
       this.chosen().uploaded.set(true);
       this.binding.enter(id);
     } catch (error) {

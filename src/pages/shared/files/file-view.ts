@@ -16,6 +16,7 @@ import { add, downloadOutline, remove, shareOutline } from 'ionicons/icons';
 import { previewOf } from '#models/files/file-rules';
 import type { StoredFile } from '#models/files/files.api';
 import { Offline } from '../../../data/offline';
+import { asSmallJpeg, isHeic } from '../../../providers/photos';
 import { DeviceShare } from '../../../providers/share';
 import { Downloads } from '../../../services/files/downloads';
 import { Feedback } from '../feedback/feedback';
@@ -58,7 +59,8 @@ export class FileView {
       this.progress.set(null);
       const bytes = await this.downloads.open(file, { signal, onProgress: (fraction) => this.progress.set(fraction) });
       const text = previewOf(file.mimeType) === 'text' ? await bytes.slice(0, SHOWN_TEXT_BYTES).text() : '';
-      return { bytes, text, isCut: text !== '' && bytes.size > SHOWN_TEXT_BYTES };
+      const picture = isHeic(bytes) ? await asSmallJpeg(bytes).catch(() => bytes) : bytes;
+      return { bytes, picture, text, isCut: text !== '' && bytes.size > SHOWN_TEXT_BYTES };
     },
   });
   protected readonly loaded = computed(() => (this.content.hasValue() ? this.content.value() : undefined));
@@ -72,7 +74,7 @@ export class FileView {
 
   constructor() {
     effect((onCleanup) => {
-      const picture = this.preview() === 'image' && this.loaded()?.bytes;
+      const picture = this.preview() === 'image' && this.loaded()?.picture;
       const address = picture ? URL.createObjectURL(picture) : '';
       this.address.set(address);
       onCleanup(() => URL.revokeObjectURL(address));

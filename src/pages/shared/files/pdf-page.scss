@@ -14,6 +14,18 @@ app-pdf-page {
     block-size: 100%;
   }
 
+  .pdf-link {
+    position: absolute;
+    padding: 0;
+    border: 0;
+    background: none;
+    cursor: pointer;
+
+    &:is(:hover, :active) {
+      background: rgb(0 90 255 / 15%);
+    }
+  }
+
   // Invisible words over the picture. pdf.js places each one through these properties.
   .pdf-text {
     --scale-round-x: 1px;

@@ -60,6 +60,6 @@ export class PdfPageView {
   private async draw(pdf: Pdf, width: number): Promise<HTMLElement[]> {
     const page = await pdf.page(this.number());
     this.shape.set(page.shape);
-    return page.draw(width);
+    return page.draw(width, (number) => this.element.parentElement?.children[number - 1]?.scrollIntoView());
   }
 }

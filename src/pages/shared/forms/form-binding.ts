@@ -10,7 +10,7 @@ export interface FormBinding<Value> {
   /** Unique on the page, for `for` and `aria-describedby`. */
   id: string;
   error: Signal<string | undefined>;
-  unreadable: Signal<string | undefined>;
+  unreadable: WritableSignal<string | undefined>;
   /** Changes whenever the form starts afresh. */
   resets: Signal<number>;
   /** `unreadable` says why what was typed is no value, and stops the form from being sent. */
