@@ -14,10 +14,14 @@ import { results } from './areas/results';
 import { security } from './areas/security';
 import { timetable } from './areas/timetable';
 import { timetabler } from './areas/timetabler';
+import { programmes } from './areas/programmes';
+import { students } from './areas/students';
 
 export const AREAS: Area[] = [
   accounts,
   people,
+  students,
+  programmes,
   imports,
   timetable,
   attendance,

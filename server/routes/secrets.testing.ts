@@ -17,6 +17,7 @@ export const SECRETS: Record<string, { readers: string; columns: string[] }> = {
 
 /** The same for an entry of each kind in the audit log. */
 export const AUDIT_READERS = {
+  students: 'records',
   courses: 'records',
   attendance: 'records',
   coursework: 'records',

@@ -13,12 +13,16 @@ import type { HrTables } from './tables/hr';
 import type { MessagesTables } from './tables/messages';
 import type { SecurityTables } from './tables/security';
 import type { ImportsTables } from './tables/imports';
+import type { StudentsTables } from './tables/students';
+import type { ProgrammesTables } from './tables/programmes';
 
 /** Ids are strings, instants are ISO 8601 in UTC, and dates are `YYYY-MM-DD`, just as in the API. */
 export interface Tables
   extends
     CoreTables,
     PeopleTables,
+    StudentsTables,
+    ProgrammesTables,
     SubjectsTables,
     TimetableTables,
     AttendanceTables,

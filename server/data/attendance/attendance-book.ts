@@ -7,6 +7,7 @@ import { prepared } from '../../storage/prepared';
 import { currentTermsFrom } from './attendance-figures';
 import type { ClassRow } from './attendance-marks';
 import type { Viewer } from '../query/scopes';
+import { studyChanges } from '../people/statuses';
 
 export const SESSION_COLUMNS = ['sessions.id', 'sessions.start', 'sessions.end', 'day', 'room', 'cancelled'] as const;
 
@@ -16,6 +17,7 @@ const selectRegister = prepared((db, { id, courseId }: { id: string; courseId: s
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .leftJoin('attendance', (join) => join.on('sessionId', '=', id).onRef('attendance.studentId', '=', 'users.id'))
     .select(['enrolments.studentId', 'name', 'studentNo', 'active', 'from', 'to', 'status', 'markedBy', 'markedMs'])
+    .select(studyChanges('users.id').as('studyChanges'))
     .where('courseId', '=', courseId)
     .orderBy('search')
     .orderBy('users.id'),
@@ -29,7 +31,7 @@ const selectStudents = prepared((db, { courseId }: { courseId: string }) =>
   db
     .selectFrom('enrolments')
     .innerJoin('users', 'users.id', 'enrolments.studentId')
-    .select(['id', 'name', 'studentNo', 'active', 'from', 'to'])
+    .select(['id', 'name', 'studentNo', 'active', 'from', 'to', studyChanges('users.id').as('studyChanges')])
     .where('courseId', '=', courseId)
     .orderBy('search')
     .orderBy('id'),

@@ -14,7 +14,7 @@ import { inOwnCourse, stillEnrolled, type Viewer } from '../query/scopes';
 
 export type CourseRow = Omit<Selectable<Tables['courses']>, 'codeKey' | 'search'>;
 
-const COURSE_COLUMNS = ['courses.id', 'code', 'title', 'termId', 'subjectId', 'credits', 'archived'] as const;
+const COURSE_COLUMNS = ['courses.id', 'code', 'title', 'termId', 'subjectId', 'credits', 'seats', 'archived'] as const;
 
 const selectOwnRow = preparedForViewer((viewer, { id }: { id: string }) =>
   viewer.db.selectFrom('courses').select(COURSE_COLUMNS).where('id', '=', id).where(inOwnCourse(viewer, 'courses.id')),

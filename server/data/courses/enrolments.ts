@@ -6,6 +6,8 @@ import type { Db } from '../../storage/database';
 import { inChunks } from '../query/bulk';
 import { matches, paged } from '../query/paging';
 import { inOwnCourse, stillEnrolled, type Viewer } from '../query/scopes';
+import { isStudying } from '../people/statuses';
+import { joiningDay } from '../programmes/seats';
 
 export function listEnrolments(
   { db, today }: Viewer,
@@ -16,6 +18,7 @@ export function listEnrolments(
     .selectFrom('enrolments')
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select(['studentId', 'name', 'email', 'studentNo', 'active', 'from', 'to'])
+    .select(sql<string | null>`(select "photoFileId" from "studentRecords" where "studentId" = users.id)`.as('photoId'))
     .where('courseId', '=', courseId)
     .where((eb) => (filter.withdrawn ? eb.not(stillEnrolled(today)) : stillEnrolled(today)))
     .where(matches(filter.q, 'search'))
@@ -59,14 +62,20 @@ export interface Seat {
   studentId: string;
 }
 
-/** For each course, the cohort's active students who have never been in it, so that a withdrawal is not undone. */
-export function cohortNewcomers(db: Db, cohortId: string, courseIds: string[]): Promise<Seat[]> {
+/** For each course, the cohort's students who are studying and have never been in it, so that a withdrawal is not undone. */
+export function cohortNewcomers(
+  { db, today }: Pick<Viewer, 'db' | 'today'>,
+  cohortId: string,
+  courseIds: string[],
+): Promise<Seat[]> {
   return db
     .selectFrom(['users', 'courses'])
+    .innerJoin('terms', 'terms.id', 'courses.termId')
     .select(['courses.id as courseId', 'users.id as studentId'])
     .where('cohortId', '=', cohortId)
     .where('active', '=', true)
     .where('courses.id', 'in', courseIds)
+    .where(isStudying('users.id', joiningDay(today)))
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(

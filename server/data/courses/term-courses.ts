@@ -13,7 +13,7 @@ export function listTermCourses(
   return db
     .selectFrom('courses')
     .innerJoin('terms', 'terms.id', 'courses.termId')
-    .select(['courses.id', 'code', 'codeKey', 'title', 'termId', 'subjectId', 'credits', 'archived'])
+    .select(['courses.id', 'code', 'codeKey', 'title', 'termId', 'subjectId', 'credits', 'seats', 'archived'])
     .select(['terms.name as termName', 'terms.start as termStart', 'terms.end as termEnd'])
     .where((eb) => (ids ? eb('courses.id', 'in', ids) : eb.and({ termId })))
     .orderBy('terms.start')
@@ -28,8 +28,8 @@ export type Copies = Map<string, string>;
 export async function copyCourses(db: Db, originals: TermCourse[], termId: string): Promise<Copies> {
   const copies: Copies = new Map();
   await inChunks(originals, async (chunk) => {
-    const rows = chunk.map(({ code, title, subjectId, credits }) =>
-      withCourseKeys({ code, title, subjectId, credits, termId, archived: false }),
+    const rows = chunk.map(({ code, title, subjectId, credits, seats }) =>
+      withCourseKeys({ code, title, subjectId, credits, seats, termId, archived: false }),
     );
     const made = await db.insertInto('courses').values(rows).returning(['id', 'codeKey']).execute();
     const originalIds = new Map(chunk.map(({ codeKey, id }) => [codeKey, id]));

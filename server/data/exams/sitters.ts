@@ -7,6 +7,7 @@ import type { Db } from '../../storage/database';
 
 import { inChunks } from '../query/bulk';
 import { chosenPapers, notWithdrawn } from './candidates';
+import { isStudying } from '../people/statuses';
 
 /** The students of each paper, by the paper's id. */
 export type Sitters = Map<string, string[]>;
@@ -36,6 +37,7 @@ export function enrolledSitters(db: Db, today: string, paperIds: string[]): Prom
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select(['papers.id', studentList])
     .where('users.active', '=', true)
+    .where(isStudying('users.id', sql<string>`substr(papers.date, 1, 10)`))
     .where('users.role', 'not in', STAFF)
     .where(notWithdrawn(today));
   return readSitters(paperIds, (chunk) => rows.where('papers.id', 'in', chunk).groupBy('papers.id').execute());

@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { can, type Standing, type Who } from '#models/access/who';
 import type { StoredFile } from '#models/files/files.api';
 import type { Tables } from '../../storage/tables';
-import { inOwnCourse, viewing, type Viewer } from '../query/scopes';
+import { inOwnCourse, ownedBy, viewing, type Viewer } from '../query/scopes';
 import { FILE_COLUMNS } from './files';
 
 interface Holder {
@@ -13,6 +13,25 @@ interface Holder {
 
 /** Each kind of record that a file can be attached to. A file is read by its uploader, and through one of these. */
 const HOLDERS: Holder[] = [
+  {
+    who: ['student', 'records'],
+    records: (viewer, fileId) =>
+      viewer.db
+        .selectFrom('studentRecords')
+        .select('studentId')
+        .where('photoFileId', '=', fileId)
+        .where(ownedBy(viewer, 'studentRecords.studentId')),
+  },
+  {
+    who: ['teacher'],
+    records: (viewer, fileId) =>
+      viewer.db
+        .selectFrom('studentRecords')
+        .innerJoin('enrolments', 'enrolments.studentId', 'studentRecords.studentId')
+        .select('courseId')
+        .where('photoFileId', '=', fileId)
+        .where(inOwnCourse(viewer, 'enrolments.courseId')),
+  },
   {
     who: ['student', 'teacher', 'records'],
     records: (viewer, fileId) =>

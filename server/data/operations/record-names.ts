@@ -9,6 +9,10 @@ const NAMES = {
   course: sql`select id, ${course} as name from courses`,
   subject: sql`select id, code || ' ' || title as name from subjects`,
   prerequisite: sql`select id, code || ' ' || title as name from subjects`,
+  substitute: sql`select id, code || ' ' || title as name from subjects`,
+  programme: sql`select id, name from programmes`,
+  version: sql`select version.id, name || ', as from ' || "inForceFrom" as name
+    from "programmeVersions" as version join programmes on programmes.id = "programmeId"`,
   term: sql`select id, name from terms`,
   cohort: sql`select id, name from cohorts`,
   department: sql`select id, name from departments`,

@@ -12,6 +12,7 @@ import type { Tables } from '../../storage/tables';
 import { matches, paged } from '../query/paging';
 import { EVERY_ROW } from '../query/scopes';
 import { readDuties, storedDuties } from './duties';
+import { programmeOf } from './placements';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -47,7 +48,11 @@ export function insertUser(db: Db, user: NewUser, now: string): Promise<User> {
     .executeTakeFirstOrThrow();
 }
 
-export async function updateUser(db: Db, before: User, { duties, ...changes }: Partial<NewUser>): Promise<void> {
+export async function updateUser(
+  db: Db,
+  before: Pick<User, 'id' | 'name' | 'email'>,
+  { duties, ...changes }: Partial<NewUser>,
+): Promise<void> {
   const search = userSearchText({ ...before, ...changes });
   await db
     .updateTable('users')
@@ -118,6 +123,7 @@ export async function listPeople(
     .leftJoin('departments', 'departments.id', 'users.departmentId')
     .leftJoin('cohorts', 'cohorts.id', 'users.cohortId')
     .select([...USER_COLUMNS, 'cohortId', 'duties', 'departments.name as departmentName', 'cohorts.name as cohortName'])
+    .select(programmeOf('users.id').as('programmeId'))
     .select([passwordState(access.issuer).as('passwordState'), invitedUntil(access).as('invitedUntil')])
     .where((eb) => eb.and({ 'users.id': id, role, active, departmentId, cohortId }))
     .where(hasStatus(access, status))

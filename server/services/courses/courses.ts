@@ -71,7 +71,7 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
   async create(tx, { facultyIds = [], studentIds = [], subjectCode, ...course }) {
     await checkPlaceInTerm(tx, course);
     const subjectId = await subjectIdFor(tx, subjectCode ?? course.code, course);
-    const id = await insertCourse(tx.db, { ...course, subjectId, archived: false });
+    const id = await insertCourse(tx.db, { seats: null, ...course, subjectId, archived: false });
     await fillUnknownCredits(tx.db);
     await assignFaculty(tx, id, facultyIds);
     await enrolStudents(tx, [id], { studentIds });

@@ -5,26 +5,46 @@ import { idsOf, mapById } from '#models/base/ids';
 import { found, invalid } from '#models/base/refusal';
 import { STUDENT } from '#models/access/roles';
 import { findOwnCourse } from '../../data/courses/courses';
-import { cohortNewcomers, enrol, listEnrolments, searchOwnStudents, withdraw, type Seat } from '../../data/courses/enrolments';
+import {
+  cohortNewcomers,
+  enrol,
+  listEnrolments,
+  searchOwnStudents,
+  withdraw,
+  type Seat,
+} from '../../data/courses/enrolments';
 import { listTermCourses, type TermCourse } from '../../data/courses/term-courses';
 import { idsWithRole } from '../../data/people/users';
 import { audit } from '../engine/audit';
 import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { tell } from '../engine/transaction';
+import { firstNotStudying } from '../../data/programmes/seats';
+import { lockCourses, settleSeats } from '../programmes/seats';
 
 type Joiners = Omit<Parsed<typeof enrolmentsApi.add>, 'id'>;
 
 export async function enrolStudents(
-  { db }: Tx,
+  tx: Tx,
   courseIds: string[],
-  { studentIds = [], cohortId, from }: Joiners,
+  { studentIds = [], cohortId, from, reason }: Joiners,
 ): Promise<Seat[]> {
+  const { db, today } = tx;
+  await lockCourses(tx, courseIds);
   const students = new Set(await idsWithRole(db, studentIds, STUDENT));
   if (students.size < studentIds.length) throw invalid({ studentIds: 'Only students can be enrolled.' });
+  const away = await firstNotStudying(db, studentIds, courseIds, today);
+  if (away)
+    throw invalid({ studentIds: `${away.name} is not studying then. Change their status first.` }, 'not_studying');
   const named = courseIds.flatMap((courseId) => Array.from(students, (studentId) => ({ courseId, studentId })));
-  const cohort = cohortId ? await cohortNewcomers(db, cohortId, courseIds) : [];
-  return enrol(db, [...named, ...cohort.filter(({ studentId }) => !students.has(studentId))], from ?? null);
+  const cohort = cohortId ? await cohortNewcomers(tx, cohortId, courseIds) : [];
+  const added = await enrol(
+    db,
+    [...named, ...cohort.filter(({ studentId }) => !students.has(studentId))],
+    from ?? null,
+  );
+  await settleSeats(tx, [...new Set(added.map(({ courseId }) => courseId))], reason);
+  return added;
 }
 
 export async function chosenCourses({ db }: Tx, courseIds: string[]): Promise<TermCourse[]> {
@@ -33,7 +53,11 @@ export async function chosenCourses({ db }: Tx, courseIds: string[]): Promise<Te
   return courses;
 }
 
-async function admit(tx: Tx, courses: { id: string; code: string }[], joiners: Joiners): Promise<{ enrolled: number }> {
+export async function admit(
+  tx: Tx,
+  courses: { id: string; code: string }[],
+  joiners: Joiners,
+): Promise<{ enrolled: number }> {
   if (!joiners.cohortId && !joiners.studentIds?.length) throw invalid({ studentIds: 'Choose students or a cohort.' });
   const added = await enrolStudents(tx, idsOf(courses), joiners);
   const byId = mapById(courses);
@@ -44,6 +68,7 @@ async function admit(tx: Tx, courses: { id: string; code: string }[], joiners: J
       recordId: courseId,
       personId: studentId,
       summary: `Enrolled in ${byId.get(courseId)?.code}`,
+      details: joiners.reason ? { reason: joiners.reason } : undefined,
     })),
   );
   for (const { id } of courses) tell(tx, { courseId: id, only: 'faculty' });

@@ -18,6 +18,7 @@ import { lockUnpublishedExam } from './exams';
 import { noWarnings, warningsFor } from './form-warnings';
 import { hallTicket, hallTicketPdf } from './hall-ticket';
 import { entitledSitters, papersByStudent, papersOpenTo } from './sitters';
+import { statusOf } from '../../data/people/statuses';
 
 type Verdict = 'accepted' | 'rejected';
 
@@ -72,6 +73,11 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
   async submit(tx, { id, paperIds }) {
     await shareRow(tx.db, 'exams', id);
     checkWindow(tx, found(await findOwnExam(tx, id), 'exam'));
+    if ((await statusOf(tx.db, tx.user.id, tx.today)) !== 'studying')
+      throw invalid(
+        { paperIds: 'Only a student who is studying can enter for an exam. Ask the records office.' },
+        'not_studying',
+      );
     const before = await findForm(tx.db, tx.today, id, tx.user.id);
     checkChoice(await papersOpenTo(tx, id, before?.paperIds), paperIds);
     const unchanged =

@@ -17,7 +17,7 @@ const NOTES = [
 ];
 
 /** Columns that the database holds as JSON text. */
-const JSON_COLUMNS = ['json', 'items', 'earningLines', 'deductionLines'];
+const JSON_COLUMNS = ['json', 'fields', 'items', 'earningLines', 'deductionLines'];
 
 function readable(row: HeldRow, nameOf: NameOf, section: string): HeldRow {
   const fields = Object.entries(row).flatMap(([field, value]): [string, unknown][] => {
@@ -44,7 +44,7 @@ export const personExportHandlers: Handlers<typeof personExportApi> = {
     const nameOf = await namesFor(db, references);
     const files = await filesToExport(
       db,
-      references.filter(([field]) => field === 'fileId').map(([, fileId]) => fileId),
+      references.filter(([field]) => /^(file|photoFile)Id$/.test(field)).map(([, fileId]) => fileId),
     );
     const records = sections.map(([section, rows]) => [section, rows.map((row) => readable(row, nameOf, section))]);
     const data = { institution: institution.name, exportedAt: now, notes: NOTES, ...Object.fromEntries(records) };

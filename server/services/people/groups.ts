@@ -23,6 +23,7 @@ import { audit } from '../engine/audit';
 import { notify } from '../engine/notify';
 import { forgetChosenTiles } from '../../data/accounts/preferences';
 import { deleteNoticesOf } from '../../data/messages/inbox';
+import { keepPlacements } from '../../data/people/placements';
 
 async function checkNameIsFree({ db }: Tx, kind: GroupKind, name: string, ownId?: string): Promise<void> {
   const other = await findGroupNamed(db, kind, name);
@@ -118,6 +119,7 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
         userIds: kind === 'cohorts' ? 'Only students can be in a cohort.' : 'One of these people no longer exists.',
       });
     }
+    await keepPlacements(db, eligible, tx.today);
     await auditMoves(tx, id, await moveIntoGroup(db, kind, id, eligible), (name) => `Moved ${name} into ${group.name}`);
     return { moved: eligible.length };
   },
@@ -126,6 +128,7 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
     const { db } = tx;
     await checkKeepsAll(tx, userIds);
     const group = found(await findGroup(db, kind, id), GROUP_NOUNS[kind]);
+    await keepPlacements(db, userIds, tx.today);
     const removed = await moveOutOfGroup(db, kind, id, userIds);
     await auditMoves(tx, id, removed, (name) => `Moved ${name} out of ${group.name}`);
     return { removed: removed.length };

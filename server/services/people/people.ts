@@ -29,6 +29,9 @@ import { resetPassword, temporaryPassword } from '../accounts/passwords';
 import { commit, tell } from '../engine/transaction';
 import { checkKeeps, checkKeepsAll, keptPerson, lockKeptPerson, tellOfCredentials } from './keepers';
 import { checkChangeOfPost, followChangeOfPost, keepASystemHolder, tellOfDuties } from './standing';
+import { keepPlacements } from '../../data/people/placements';
+import { putOnProgramme } from '../programmes/programmes';
+import { takeNumbers } from './students/numbers';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id' | 'opened' | 'confirmed'>;
 
@@ -50,10 +53,15 @@ async function checkDetails({ db }: Tx, details: NewUser, ownId?: string): Promi
   if (!(await findGroup(db, 'cohorts', details.cohortId))) throw invalid({ cohortId: 'That cohort no longer exists.' });
 }
 
-export async function addPerson(tx: Tx, details: NewUser): Promise<Person> {
+export async function addPerson(
+  tx: Tx,
+  { programmeId, ...details }: NewUser & Pick<Changes, 'programmeId'>,
+): Promise<Person> {
   checkKeeps(tx, details.role);
   await checkDetails(tx, details);
-  const { id, name, role } = await insertUser(tx.db, details, tx.now);
+  const [studentNo] = details.role === 'student' && !details.studentNo ? await takeNumbers(tx, 1) : [details.studentNo];
+  const { id, name, role } = await insertUser(tx.db, { ...details, studentNo }, tx.now);
+  if (programmeId) await putOnProgramme(tx, [id], programmeId);
   await audit(tx, {
     action: 'user.create',
     recordId: id,
@@ -101,7 +109,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
   async update(tx, { confirmed = false, ...edit }) {
     await lockRow(tx.db, 'users', edit.id);
     const before = await readPerson(tx, edit.id);
-    const { id, ...given } = mergeEdit(tx, peopleApi.update, edit, before);
+    const { id, programmeId, ...given } = mergeEdit(tx, peopleApi.update, edit, before);
     const changes: Changes = {
       ...(given.role && given.role !== 'student' && { cohortId: null }),
       ...(given.role && !isAdministrator(given.role) && { duties: [] }),
@@ -109,7 +117,10 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     };
     await checkChangeOfPost(tx, before, { ...before, ...changes }, confirmed);
     await checkDetails(tx, { ...before, ...changes }, id);
+    const details = changedFields(before, changes);
+    if ('cohortId' in details || 'departmentId' in details) await keepPlacements(tx.db, [id], tx.today);
     await updateUser(tx.db, before, changes);
+    if (programmeId !== undefined && programmeId !== before.programmeId) await putOnProgramme(tx, [id], programmeId);
     // Sign-ins are kept while the account is inactive, so that its devices can be told why they are refused.
     if (changes.active && !before.active) await deleteSignInsOf(tx.db, [id]);
     await followChangeOfPost(tx, before, { ...before, ...changes });
@@ -118,7 +129,6 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
       await tellOfCredentials(tx, id, 'Your e-mail address was changed');
     }
 
-    const details = changedFields(before, changes);
     const verb = 'active' in details ? (changes.active ? 'Reactivated' : 'Deactivated') : 'Edited';
     if (Object.keys(details).length > 0)
       await audit(tx, {

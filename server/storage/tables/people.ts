@@ -37,6 +37,8 @@ export interface PeopleTables {
     /** Null until someone has entered them. No result is published without them. */
     credits: number | null;
     archived: boolean;
+    /** With seats, it is on offer while its term's registration is open. */
+    seats: number | null;
     search: string;
   };
   courseFaculty: { courseId: string; userId: string };

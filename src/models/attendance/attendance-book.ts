@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { standingOf, tallyOf, type Standing, type Status } from './attendance';
 import { date, id } from '../base/fields';
 import { classSession } from '../timetable/timetable';
+import { isStudyingOn } from '../people/student';
 
 export const classTime = z.pick(classSession, {
   id: true,
@@ -26,6 +27,7 @@ export const book = z.object({
       active: z.boolean(),
       from: z.nullable(date),
       to: z.nullable(date),
+      studyChanges: z.nullish(z.string()),
     }),
   ),
   /** `marks` has a letter for each student in order (P, L, A, or - if unmarked), and is empty if nobody is marked. */
@@ -48,11 +50,11 @@ export function coversDay({ from, to }: Pick<BookStudent, 'from' | 'to'>, day: s
 
 /** Whoever has a mark stays on that register, whatever has become of their enrolment. */
 export function isOnRegister(
-  student: Pick<BookStudent, 'active' | 'from' | 'to'>,
+  student: Pick<BookStudent, 'active' | 'from' | 'to' | 'studyChanges'>,
   day: string,
   status: Status | null,
 ): boolean {
-  return status !== null || (student.active && coversDay(student, day));
+  return status !== null || (student.active && coversDay(student, day) && isStudyingOn(student.studyChanges, day));
 }
 
 export function standingIn({ sessions }: Book, studentIndex: number): Standing {

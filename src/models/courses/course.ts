@@ -18,6 +18,8 @@ export const course = z.object({
   subjectCode: text(40),
   /** Null for a course from OneRoster, until someone enters them. */
   credits: z.nullable(credits),
+  /** With seats, students can register for it themselves. */
+  seats: z.nullable(z.int().check(z.gte(0), z.lte(100_000))),
   archived: z.boolean(),
   facultyIds: z.array(id),
   faculty: z.array(z.object({ id, name: z.string() })),

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { course, credits } from './course';
-import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging } from '../base/fields';
+import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging, text } from '../base/fields';
 import { material } from '../coursework/materials.api';
 import { MOST_PEOPLE } from '../people/user';
 import { classSession } from '../timetable/timetable';
@@ -15,6 +15,7 @@ const details = z.object({
   /** By default its own code. A subject is made if none has it. */
   subjectCode: z.optional(course.shape.subjectCode),
   facultyIds: z.optional(ids(50)),
+  seats: z.optional(course.shape.seats),
 });
 
 /** `studentIds` is never sent to a student. */
@@ -35,10 +36,17 @@ export const enrolment = z.object({
   active: z.boolean(),
   from: z.nullable(date),
   to: z.nullable(date),
+  photoId: z.nullish(id),
 });
 export type Enrolment = z.output<typeof enrolment>;
 
-const joiners = { studentIds: z.optional(ids(MOST_PEOPLE)), cohortId: z.nullish(id), from: z.nullish(date) };
+const joiners = {
+  studentIds: z.optional(ids(MOST_PEOPLE)),
+  cohortId: z.nullish(id),
+  from: z.nullish(date),
+  /** Needed to fill more than the seats. */
+  reason: z.nullish(text(500)),
+};
 
 const write = { who: ['records'], offline: 'queue', tags: ['courses', 'timetable', 'attendance'] } as const;
 

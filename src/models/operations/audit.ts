@@ -8,6 +8,11 @@ const KINDS = {
     who: ['system'],
     records: ['password', 'sign-in', 'sign-on', 'two-step'],
   },
+  students: {
+    label: 'Student records and degrees',
+    who: ['records'],
+    records: ['student', 'programme', 'registration', 'degree', 'certificate'],
+  },
   courses: {
     label: 'Courses and timetable',
     who: ['records'],

@@ -15,6 +15,7 @@ export type PersonStatus = (typeof PERSON_STATUSES)[number];
 export const person = z.extend(user, {
   cohortId: z.nullable(id),
   cohortName: z.nullable(z.string()),
+  programmeId: z.nullable(id),
   departmentName: z.nullable(z.string()),
   duties,
   /** Only for those who look after this person's sign-in. `none` until an invitation is accepted or a temporary password is issued. `sign-on` has none, and needs none. */
@@ -31,6 +32,7 @@ const details = z.object({
   studentNo: z.optional(user.shape.studentNo),
   departmentId: z.nullish(id),
   cohortId: z.nullish(id),
+  programmeId: z.nullish(id),
   /** An administrator's. A new one holds none unless given some. */
   duties: z.optional(duties),
 });

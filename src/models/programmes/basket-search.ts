@@ -52,7 +52,10 @@ function placeContested(lacking: number[], contested: Candidate[]): (number | un
     const bound = bestPossible(lacking, reach, left[index] ?? 0);
     if (!beats(bound, best) || seen.size > MOST_STEPS) return;
     if (!candidate) return void (best = { ...bound, path: [...path] });
-    const state = `${index} ${lacking.map((credits, basket) => `${likeness[index]?.[basket]}:${credits}`).sort().join()}`;
+    const state = `${index} ${lacking
+      .map((credits, basket) => `${likeness[index]?.[basket]}:${credits}`)
+      .sort()
+      .join()}`;
     if (seen.has(state)) return;
     seen.add(state);
 
@@ -93,7 +96,7 @@ export function fillBaskets(needs: readonly number[], candidates: readonly Candi
 
   // A candidate with one basket left to go to is no question, and placing it may settle others.
   let undecided = [...candidates];
-  for (let count = Infinity; undecided.length < count; ) {
+  for (let count = Infinity; undecided.length < count;) {
     count = undecided.length;
     undecided = undecided.filter((candidate) => {
       const [basket, other] = openTo(candidate);

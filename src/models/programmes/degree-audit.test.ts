@@ -3,7 +3,17 @@ import { expect, test } from 'vitest';
 import { auditDegree, auditIfPassed, neededFor } from './degree-audit';
 
 const subject = (id, credits = 4) => ({ id: String(id), code: `S${id}`, title: `Subject ${id}`, credits });
-const programme = (rules) => ({ versionId: '1', programmeId: '1', name: 'BSc', inForceFrom: '2026-01-01', credits: 0, minimumGpa: 0, required: [], baskets: [], ...rules });
+const programme = (rules) => ({
+  versionId: '1',
+  programmeId: '1',
+  name: 'BSc',
+  inForceFrom: '2026-01-01',
+  credits: 0,
+  minimumGpa: 0,
+  required: [],
+  baskets: [],
+  ...rules,
+});
 const student = (passed, more = {}) => ({ passed, gpa: 8, exceptions: [], ...more });
 const [a, b, c] = [1, 2, 3].map((id) => subject(id));
 
@@ -22,7 +32,12 @@ test('a subject in two baskets is spent on the one that has no other', () => {
 });
 
 test('each shortfall is given with its reason', () => {
-  const rules = programme({ credits: 20, minimumGpa: 5, required: [a], baskets: [{ name: 'Options', credits: 8, subjects: [b, c] }] });
+  const rules = programme({
+    credits: 20,
+    minimumGpa: 5,
+    required: [a],
+    baskets: [{ name: 'Options', credits: 8, subjects: [b, c] }],
+  });
   const audit = auditDegree(rules, student([b], { gpa: 4.5 }));
   expect(audit.missing.map(({ message }) => message)).toEqual([
     'S1 Subject 1 is not passed yet.',
@@ -39,12 +54,17 @@ test('a waiver earns no credits, and a substitute is spent once', () => {
   expect(auditDegree(rules, student([], { exceptions: waivers })).missing).toMatchObject([{ kind: 'credits' }]);
   const exceptions = [{ subjectId: a.id, substituteId: b.id }];
   expect(auditDegree(rules, student([b], { exceptions })).missing).toMatchObject([{ kind: 'basket' }]);
-  expect(auditDegree(rules, student([c, a], { exceptions: [{ subjectId: b.id, substituteId: c.id }] })).eligible).toBe(true);
+  expect(auditDegree(rules, student([c, a], { exceptions: [{ subjectId: b.id, substituteId: c.id }] })).eligible).toBe(
+    true,
+  );
 });
 
 test('fractions of credits add up exactly', () => {
   const small = [subject(1, 0.1), subject(2, 0.7)];
-  expect(auditDegree(programme({ credits: 0.8, baskets: [{ name: 'Labs', credits: 0.8, subjects: small }] }), student(small)).eligible).toBe(true);
+  expect(
+    auditDegree(programme({ credits: 0.8, baskets: [{ name: 'Labs', credits: 0.8, subjects: small }] }), student(small))
+      .eligible,
+  ).toBe(true);
 });
 
 /** Tries every way of giving each passed subject to one requirement. */
@@ -53,7 +73,9 @@ function mostSatisfied({ required, baskets }, passed) {
   const given = requirements.map(() => []);
   const search = ([next, ...rest]) => {
     if (!next)
-      return requirements.filter(({ credits }, at) => (credits ? given[at].reduce((all, one) => all + one.credits, 0) >= credits : given[at].length > 0)).length;
+      return requirements.filter(({ credits }, at) =>
+        credits ? given[at].reduce((all, one) => all + one.credits, 0) >= credits : given[at].length > 0,
+      ).length;
     let most = search(rest);
     for (const [at, { subjects }] of requirements.entries()) {
       if (!subjects.includes(next)) continue;
@@ -69,8 +91,16 @@ function mostSatisfied({ required, baskets }, passed) {
 test('the audit satisfies as many requirements as a brute-force search', () => {
   const cases = fc.array(fc.constantFrom(0, 1, 2, 2.5, 3, 4, 6), { minLength: 3, maxLength: 7 }).chain((credits) => {
     const all = credits.map((each, at) => subject(at + 1, each));
-    const basket = fc.record({ name: fc.constant('Basket'), credits: fc.integer({ min: 1, max: 9 }), subjects: fc.subarray(all, { minLength: 2 }) });
-    return fc.record({ required: fc.subarray(all, { maxLength: 2 }), baskets: fc.array(basket, { minLength: 2, maxLength: 4 }), passed: fc.shuffledSubarray(all, { minLength: 2 }) });
+    const basket = fc.record({
+      name: fc.constant('Basket'),
+      credits: fc.integer({ min: 1, max: 9 }),
+      subjects: fc.subarray(all, { minLength: 2 }),
+    });
+    return fc.record({
+      required: fc.subarray(all, { maxLength: 2 }),
+      baskets: fc.array(basket, { minLength: 2, maxLength: 4 }),
+      passed: fc.shuffledSubarray(all, { minLength: 2 }),
+    });
   });
   fc.assert(
     fc.property(cases, ({ passed, ...rules }) => {
@@ -78,7 +108,10 @@ test('the audit satisfies as many requirements as a brute-force search', () => {
       const most = mostSatisfied(rules, passed);
       expect([...audit.required, ...audit.baskets].filter(({ met }) => met)).toHaveLength(most);
       expect(audit.eligible).toBe(most === rules.required.length + rules.baskets.length);
-      const spent = [...audit.required.flatMap(({ by }) => by ?? []), ...audit.baskets.flatMap(({ subjectIds }) => subjectIds)];
+      const spent = [
+        ...audit.required.flatMap(({ by }) => by ?? []),
+        ...audit.baskets.flatMap(({ subjectIds }) => subjectIds),
+      ];
       expect(new Set(spent).size).toBe(spent.length);
     }),
     { seed: 21, numRuns: 1000 },

@@ -65,7 +65,11 @@ function basketsBySubject(curriculum: Curriculum): Map<string, number[]> {
 }
 
 /** A required subject is never better spent in a basket: that could meet one requirement, and would lose one. */
-function meetRequired(curriculum: Curriculum, { exceptions }: Attainment, unspent: Map<string, number>): Audit['required'] {
+function meetRequired(
+  curriculum: Curriculum,
+  { exceptions }: Attainment,
+  unspent: Map<string, number>,
+): Audit['required'] {
   const spend = (subjectId: string | null | undefined): string | undefined =>
     subjectId && unspent.delete(subjectId) ? subjectId : undefined;
   const own = curriculum.required.map((subject) => spend(subject.id));
@@ -77,7 +81,11 @@ function meetRequired(curriculum: Curriculum, { exceptions }: Attainment, unspen
   });
 }
 
-function meetBaskets(curriculum: Curriculum, { passed, exceptions }: Attainment, unspent: Map<string, number>): Audit['baskets'] {
+function meetBaskets(
+  curriculum: Curriculum,
+  { passed, exceptions }: Attainment,
+  unspent: Map<string, number>,
+): Audit['baskets'] {
   const taking = basketsBySubject(curriculum);
   const standingIn = exceptions.filter(({ subjectId }) => !passed.some((subject) => subject.id === subjectId));
   const candidates = Array.from(unspent, ([subjectId, credits]) => {
@@ -117,7 +125,12 @@ export function auditDegree(curriculum: Curriculum, attainment: Attainment): Aud
   const missing: Shortfall[] = [];
   for (const [position, { id: subjectId, code, title, credits }] of curriculum.required.entries()) {
     if (!required[position]?.met)
-      missing.push({ kind: 'subject', subjectId, credits: credits ?? 0, message: `${code} ${title} is not passed yet.` });
+      missing.push({
+        kind: 'subject',
+        subjectId,
+        credits: credits ?? 0,
+        message: `${code} ${title} is not passed yet.`,
+      });
   }
   for (const [position, { name, credits: need }] of curriculum.baskets.entries()) {
     const credits = baskets[position]?.met ? 0 : less(need, baskets[position]?.earned ?? 0);
@@ -126,9 +139,20 @@ export function auditDegree(curriculum: Curriculum, attainment: Attainment): Aud
   const named = sumOf(missing, ({ credits = 0 }) => inHundredths(credits)) / 100;
   const credits = less(curriculum.credits, creditsEarned);
   if (credits > 0)
-    missing.push({ kind: 'credits', credits, message: `The total of ${curriculum.credits} lacks ${counted(credits, 'credit')}.` });
+    missing.push({
+      kind: 'credits',
+      credits,
+      message: `The total of ${curriculum.credits} lacks ${counted(credits, 'credit')}.`,
+    });
   missing.push(...gpaShortfall(curriculum, attainment.gpa));
-  return { eligible: missing.length === 0, missing, required, baskets, creditsEarned, creditsRemaining: Math.max(named, credits) };
+  return {
+    eligible: missing.length === 0,
+    missing,
+    required,
+    baskets,
+    creditsEarned,
+    creditsRemaining: Math.max(named, credits),
+  };
 }
 
 /** The audit as it would be with these passed too. Their grades are unknown, so the GPA stays as it is. */
@@ -139,8 +163,10 @@ export function auditIfPassed(curriculum: Curriculum, attainment: Attainment, mo
 /** The requirement that passing this subject would bring nearer: "Required", the name of a basket, or none. */
 export function neededFor(curriculum: Curriculum, attainment: Attainment, subject: EarnedSubject): string | undefined {
   const [before, after] = [auditDegree(curriculum, attainment), auditIfPassed(curriculum, attainment, [subject])];
-  if (after.required.some(({ by }, position) => by === subject.id && !before.required[position]?.met)) return 'Required';
-  const lacking = ({ missing }: Audit): number => sumOf(missing, ({ kind, credits = 0 }) => (kind === 'basket' ? credits : 0));
+  if (after.required.some(({ by }, position) => by === subject.id && !before.required[position]?.met))
+    return 'Required';
+  const lacking = ({ missing }: Audit): number =>
+    sumOf(missing, ({ kind, credits = 0 }) => (kind === 'basket' ? credits : 0));
   if (lacking(after) === lacking(before)) return undefined;
   return curriculum.baskets[after.baskets.findIndex(({ subjectIds }) => subjectIds.includes(subject.id))]?.name;
 }

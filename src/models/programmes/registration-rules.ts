@@ -77,7 +77,12 @@ function barsOfWeek(course: PlannedCourse, taking: PlannedCourse[]): Bar[] {
       return [{ code: 'same_subject', message: `${other.code} is the same subject, and is already taken this term.` }];
     const clash = other.slots.find((theirs) => course.slots.some((own) => slotsClash(own, theirs)));
     if (!clash) return [];
-    return [{ code: 'clash', message: `It clashes with ${other.code} on ${WEEKDAYS[clash.weekday - 1]} at ${clash.startTime}.` }];
+    return [
+      {
+        code: 'clash',
+        message: `It clashes with ${other.code} on ${WEEKDAYS[clash.weekday - 1]} at ${clash.startTime}.`,
+      },
+    ];
   });
 }
 
@@ -93,11 +98,16 @@ export function judgeRegistration(
     unpassed.filter((subject) => student.awaitedIds.includes(subject.id) === awaited).map(({ code }) => code);
   const [lacking, credits] = [codesOf(false), creditsOf([...others, course])];
 
-  const bars: Bar[] = student.studying ? [] : [{ code: 'not_studying', message: 'Only a student who is studying can register.' }];
+  const bars: Bar[] = student.studying
+    ? []
+    : [{ code: 'not_studying', message: 'Only a student who is studying can register.' }];
   bars.push(...student.holds.map((message): Bar => ({ code: 'hold', message })));
   if (lacking.length > 0) bars.push({ code: 'prerequisite', message: `${listed(lacking)} must be passed first.` });
   bars.push(...barsOfWeek(course, others));
   if (creditLimit !== null && credits > creditLimit)
-    bars.push({ code: 'credit_limit', message: `It would make ${credits} credits this term, and the limit is ${creditLimit}.` });
+    bars.push({
+      code: 'credit_limit',
+      message: `It would make ${credits} credits this term, and the limit is ${creditLimit}.`,
+    });
   return { bars, provisionalOn: codesOf(true) };
 }
