@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { testBrowser } from './e2e/support/browser';
+import { testClockEnvironment } from './scripts/test-clock.mjs';
+
+// The processes that run the tests inherit this.
+Object.assign(process.env, testClockEnvironment());
 
 const WHOLE_TERM = 'e2e/whole-term.spec.ts';
 

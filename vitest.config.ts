@@ -1,4 +1,8 @@
 import { defineConfig } from 'vitest/config';
+import { testClockEnvironment } from './scripts/test-clock.mjs';
+
+// The processes that run the tests inherit this.
+Object.assign(process.env, testClockEnvironment(), { LC_ALL: 'en_US.UTF-8' });
 
 export default defineConfig({
   cacheDir: '.cache/vite',

@@ -6,6 +6,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { testClockEnvironment } from './test-clock.mjs';
 
 export interface ServerOptions {
   env?: Record<string, string>;
@@ -89,6 +90,7 @@ export class ServerProcess {
     const printedBefore = this.output.length;
     const env = {
       ...Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name))),
+      ...(process.env['TEST_CLOCK_SHIFT_MS'] && testClockEnvironment()),
       PORT: port,
       DATA_DIR: this.dataDir,
       SETUP_TOKEN: this.setupToken,

@@ -2,7 +2,7 @@ import { type BrowserContext, chromium, type Page } from '@playwright/test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { testBrowser } from './browser';
+import { testBrowser, useTestClock } from './browser';
 import type { ConsoleErrors } from './console-errors';
 
 /** A browser with a profile on disk and its service worker allowed, for proving what survives a restart. */
@@ -20,6 +20,7 @@ export class Device {
       serviceWorkers: 'allow',
     });
     this.errors.watch(this.context);
+    await useTestClock(this.context);
     return this.context.pages()[0] ?? this.context.newPage();
   }
 

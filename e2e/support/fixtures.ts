@@ -1,5 +1,6 @@
 import { test as base, type BrowserContext, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import { ServerProcess } from '../../scripts/server-process';
+import { useTestClock } from './browser';
 import { Campus, INSTITUTION } from './campus';
 import { ConsoleErrors } from './console-errors';
 import { type DemoCampus, enterDemo } from './demo-campus';
@@ -29,6 +30,7 @@ const browserTest = base.extend<BrowserFixtures>({
   },
   context: async ({ context, consoleErrors }, use) => {
     consoleErrors.watch(context);
+    await useTestClock(context);
     await use(context);
   },
   newPage: async ({ browser, consoleErrors }, use) => {
@@ -37,6 +39,7 @@ const browserTest = base.extend<BrowserFixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       consoleErrors.watch(context);
+      await useTestClock(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
