@@ -50,7 +50,7 @@
       @for (absence of request.alsoAway; track absence.id) {
         <div class="cluster between">
           <span
-            >{{ absence.userName }} <span class="soft nowrap">{{ absence | span }}</span></span
+            >{{ absence.userName }} <span class="soft">{{ absence | span }}</span></span
           >
           <app-leave-stamp [status]="absence.status" />
         </div>

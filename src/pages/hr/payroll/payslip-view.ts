@@ -33,8 +33,15 @@ import { Notice } from '../../shared/feedback/notice';
   styles: `
     .line {
       display: flex;
-      justify-content: space-between;
-      gap: 12px;
+      flex-wrap: wrap;
+      gap: 0 12px;
+      overflow-wrap: anywhere;
+    }
+    .line > :first-child {
+      flex: 1 1 6rem;
+    }
+    .number {
+      margin-inline-start: auto;
     }
     .subtotal {
       padding-block-start: 8px;

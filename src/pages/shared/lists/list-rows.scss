@@ -102,6 +102,11 @@ li {
   overflow-x: clip;
   overflow-wrap: anywhere;
 
+  // A detail moves to the next line whole, so it need break only if it is wider than the row.
+  ::ng-deep .nowrap {
+    white-space: normal;
+  }
+
   // A dot stands in the gap before each detail. Before the first of a line, it is clipped away.
   > span {
     margin-inline-start: -14px;
