@@ -22,6 +22,7 @@ import { addQuizzes } from './migrations/020-quizzes';
 import { addStudentRecords } from './migrations/021-student-records';
 import { addRooms } from './migrations/022-rooms';
 import { addOperations } from './migrations/023-operations';
+import { widenAnnouncements } from './migrations/024-announcement-audiences';
 
 /** In order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -48,4 +49,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   '021-student-records': addStudentRecords,
   '022-rooms': addRooms,
   '023-operations': addOperations,
+  '024-announcement-audiences': widenAnnouncements,
 };

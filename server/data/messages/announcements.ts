@@ -1,4 +1,12 @@
-import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type SqlBool,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
 import { ROLE_AUDIENCES, type Announcement } from '#models/messages/announcement';
 import type { Page, Paging } from '#models/base/fields';
 import type { Db } from '../../storage/database';
@@ -6,22 +14,32 @@ import type { Tables } from '../../storage/tables';
 import { matches, paged } from '../query/paging';
 import { preparedForViewer } from '../query/prepared-for-viewer';
 import { inOwnCourse, type Viewer } from '../query/scopes';
+import { filesById } from '../files/files';
 
 type Row = Omit<Selectable<Tables['announcements']>, 'search' | 'withdrawnAt'> & {
   authorName: string;
-  code: string | null;
+  groupName: string | null;
 };
 
-function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', Row> {
+/** For a query on `announcements`. */
+export function announcedTo(viewer: Viewer): Expression<SqlBool> {
   const { db, user } = viewer;
+  if (viewer.reach === 'campus') return sql<SqlBool>`"withdrawnAt" is null`;
+  const self = db.selectFrom('users').where('users.id', '=', user.id);
   const ids = db.selectFrom('announcements').select('id');
   // A union, so that each part uses its index. One scan would pass every other course's announcements.
   const addressed = ids
     .where('audienceType', '=', 'all')
     .unionAll(ids.where('audienceRole', '=', user.role))
+    .unionAll(ids.where('audienceCohortId', '=', self.select('cohortId')))
+    .unionAll(ids.where('audienceDepartmentId', '=', self.select('departmentId')))
     .unionAll(ids.where('authorId', '=', user.id))
     .unionAll(ids.where(inOwnCourse(viewer, 'announcements.courseId')));
-  return db
+  return sql<SqlBool>`("withdrawnAt" is null and announcements.id in ${addressed})`;
+}
+
+function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', Row> {
+  return viewer.db
     .selectFrom('announcements')
     .select([
       'announcements.id',
@@ -31,40 +49,59 @@ function visibleTo(viewer: Viewer): SelectQueryBuilder<Tables, 'announcements', 
       'audienceType',
       'audienceRole',
       'courseId',
+      'audienceCohortId',
+      'audienceDepartmentId',
+      'fileId',
       'pinned',
       'announcements.createdAt',
       'editedAt',
     ])
     .select((eb) => [
       eb.selectFrom('users').select('name').whereRef('users.id', '=', 'authorId').$asScalar().as('authorName'),
-      eb.selectFrom('courses').select('code').whereRef('courses.id', '=', 'courseId').as('code'),
+      eb.fn
+        .coalesce(
+          eb.selectFrom('courses').select('code').whereRef('courses.id', '=', 'courseId'),
+          eb.selectFrom('cohorts').select('name').whereRef('cohorts.id', '=', 'audienceCohortId'),
+          eb.selectFrom('departments').select('name').whereRef('departments.id', '=', 'audienceDepartmentId'),
+        )
+        .as('groupName'),
     ])
-    .where('withdrawnAt', 'is', null)
-    .$if(viewer.reach !== 'campus', (all) => all.where('announcements.id', 'in', addressed))
+    .where(announcedTo(viewer))
     .orderBy('pinned', 'desc')
     .orderBy('announcements.id', 'desc');
 }
 
-function asAnnouncement({ audienceType: type, audienceRole, courseId, code, ...row }: Row): Announcement {
-  const audienceName = code ?? (audienceRole ? ROLE_AUDIENCES[audienceRole] : 'Everyone');
-  return { ...row, audience: { type, value: audienceRole ?? courseId }, audienceName };
+type Heading = Omit<Announcement, 'attachment'> & Pick<Row, 'fileId'>;
+
+function asHeading({ audienceType: type, audienceRole, groupName, ...row }: Row): Heading {
+  const audienceName = groupName ?? (audienceRole ? ROLE_AUDIENCES[audienceRole] : 'Everyone');
+  const value = audienceRole ?? row.courseId ?? row.audienceCohortId ?? row.audienceDepartmentId;
+  return { ...row, audience: { type, value }, audienceName };
+}
+
+async function withAttachments(db: Db, rows: Row[]): Promise<Announcement[]> {
+  const files = await filesById(
+    db,
+    rows.map(({ fileId }) => fileId),
+  );
+  return rows.map((row) => ({ ...asHeading(row), attachment: files.get(row.fileId) ?? null }));
 }
 
 export async function listAnnouncements(viewer: Viewer, paging: Paging): Promise<Page<Announcement>> {
   const { items, total } = await paged(visibleTo(viewer).where(matches(paging.q, 'announcements.search')), paging);
-  return { items: items.map(asAnnouncement), total };
+  return { items: await withAttachments(viewer.db, items), total };
 }
 
 const selectFirst = preparedForViewer((viewer, { limit }: { limit: number }) => visibleTo(viewer).limit(limit));
 
 /** The head of the viewer's list, for the dashboard. */
-export async function firstAnnouncements(viewer: Viewer, limit: number): Promise<Announcement[]> {
-  return (await selectFirst(viewer, { limit })).map(asAnnouncement);
+export async function firstAnnouncements(viewer: Viewer, limit: number): Promise<Heading[]> {
+  return (await selectFirst(viewer, { limit })).map(asHeading);
 }
 
 export async function findAnnouncement(viewer: Viewer, id: string): Promise<Announcement | undefined> {
-  const row = await visibleTo(viewer).where('announcements.id', '=', id).executeTakeFirst();
-  return row && asAnnouncement(row);
+  const rows = await visibleTo(viewer).where('announcements.id', '=', id).execute();
+  return (await withAttachments(viewer.db, rows))[0];
 }
 
 export async function insertAnnouncement(db: Db, announcement: Insertable<Tables['announcements']>): Promise<string> {

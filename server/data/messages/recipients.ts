@@ -15,6 +15,8 @@ export function peopleAmong(
   const people = db.selectFrom('users').where('users.active', '=', true);
   if ('roles' in recipients) return people.where('users.role', 'in', recipients.roles);
   if ('duty' in recipients) return people.where(holdsDuty(recipients.duty));
+  if ('cohortId' in recipients) return people.where('users.cohortId', '=', recipients.cohortId);
+  if ('departmentId' in recipients) return people.where('users.departmentId', '=', recipients.departmentId);
   if ('userIds' in recipients) return people.where('users.id', 'in', recipients.userIds);
 
   const { courseId, only, groupId } = recipients;

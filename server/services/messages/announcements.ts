@@ -1,9 +1,14 @@
 import { mayEdit, recipientsOf, type Announcement, type Audience } from '#models/messages/announcement';
 import { announcementsApi } from '#models/messages/announcements.api';
 import type { Recipients } from '#models/messages/recipients';
-import { found, notFound } from '#models/base/refusal';
+import { found, notFound, forbidden } from '#models/base/refusal';
 import { fold } from '#models/base/search';
-import { findAnnouncement, insertAnnouncement, listAnnouncements, updateAnnouncement } from '../../data/messages/announcements';
+import {
+  findAnnouncement,
+  insertAnnouncement,
+  listAnnouncements,
+  updateAnnouncement,
+} from '../../data/messages/announcements';
 import { findOwnCourse } from '../../data/courses/courses';
 import { deleteNotice, retitleNotice } from '../../data/messages/notices';
 import { countRecipients } from '../../data/messages/recipients';
@@ -14,13 +19,19 @@ import { mergeEdit } from '../engine/merge-edit';
 import { notify } from '../engine/notify';
 import { tell } from '../engine/transaction';
 import { lockRow } from '../../data/query/locks';
+import { findGroup } from '../../data/people/groups';
+import { ownUpload } from '../files/files';
 
 const noticeKey = (id: string): string => `announcement:${id}`;
 
-/** A lecturer may address a course only if they teach it. */
+/** A lecturer may address a course only if they teach it. Cohorts and departments are for administrators. */
 async function addressed(context: Context, audience: Audience): Promise<Recipients> {
   const to = found(recipientsOf(audience), 'audience');
   if ('courseId' in to) found(await findOwnCourse(context, to.courseId), 'course');
+  if (audience.type === 'cohort' || audience.type === 'department') {
+    if (context.reach !== 'campus') throw forbidden('Only an administrator can address a cohort or a department.');
+    found(await findGroup(context.db, `${audience.type}s`, audience.value ?? ''), audience.type);
+  }
   return to;
 }
 
@@ -41,7 +52,8 @@ export const announcementsHandlers: Handlers<typeof announcementsApi> = {
     return { count: await countRecipients(context.db, await addressed(context, audience), context.today) };
   },
 
-  async create(tx, { title, body, audience, pinned = false }) {
+  async create(tx, { title, body, audience, pinned = false, fileId }) {
+    if (fileId) await ownUpload(tx, fileId);
     const to = await addressed(tx, audience);
     const id = await insertAnnouncement(tx.db, {
       authorId: tx.user.id,
@@ -51,6 +63,9 @@ export const announcementsHandlers: Handlers<typeof announcementsApi> = {
       audienceType: audience.type,
       audienceRole: audience.type === 'role' && 'roles' in to ? to.roles[0] : null,
       courseId: 'courseId' in to ? to.courseId : null,
+      audienceCohortId: 'cohortId' in to ? to.cohortId : null,
+      audienceDepartmentId: 'departmentId' in to ? to.departmentId : null,
+      fileId,
       search: fold(title, body),
       createdAt: tx.now,
     });
@@ -68,17 +83,19 @@ export const announcementsHandlers: Handlers<typeof announcementsApi> = {
 
   async update(tx, edit) {
     const before = await openForChange(tx, edit.id);
-    const { id, ...changes } = mergeEdit(tx, announcementsApi.update, edit, before);
-    const { title, body, pinned } = { ...before, ...changes };
-    const isReworded = title !== before.title || body !== before.body;
+    const stored = { ...before, fileId: before.attachment?.id ?? null };
+    const { id, ...changes } = mergeEdit(tx, announcementsApi.update, edit, stored);
+    const { title, body, pinned, fileId } = { ...stored, ...changes };
+    if (fileId && fileId !== stored.fileId) await ownUpload(tx, fileId);
+    const isReworded = title !== before.title || body !== before.body || fileId !== stored.fileId;
     const editedAt = isReworded ? tx.now : before.editedAt;
-    await updateAnnouncement(tx.db, id, { title, body, pinned, editedAt, search: fold(title, body) });
+    await updateAnnouncement(tx.db, id, { title, body, pinned, fileId, editedAt, search: fold(title, body) });
     await retitleNotice(tx.db, noticeKey(id), title);
     if (isReworded) {
       const details = { from: { title: before.title, body: before.body } };
       await audit(tx, { action: 'announcement.edit', recordId: id, summary: `Edited “${title}”`, details });
     }
-    return { ...before, title, body, pinned, editedAt };
+    return found(await findAnnouncement(tx, id), 'announcement');
   },
 
   async withdraw(tx, { id }) {

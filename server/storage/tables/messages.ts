@@ -12,6 +12,9 @@ export interface MessagesTables {
     audienceType: Audience['type'];
     audienceRole: Role | null;
     courseId: string | null;
+    audienceCohortId: string | null;
+    audienceDepartmentId: string | null;
+    fileId: string | null;
     pinned: boolean;
     search: string;
     createdAt: string;

@@ -8,6 +8,7 @@ const wording = z.object({
   title: announcement.shape.title,
   body: announcement.shape.body,
   pinned: z.optional(z.boolean()),
+  fileId: z.nullish(id),
 });
 const read = { method: 'GET', who: EVERYONE, offline: 'cache', tags: ['announcements', 'courses'] } as const;
 const write = { who: ['staff', 'office'], offline: 'queue', tags: ['announcements'] } as const;

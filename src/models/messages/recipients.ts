@@ -8,5 +8,7 @@ import type { Role } from '../access/roles';
 export type Recipients =
   | { roles: readonly Role[] }
   | { duty: Duty }
+  | { cohortId: string }
+  | { departmentId: string }
   | { userIds: readonly string[] }
   | { courseId: string; only?: 'student' | 'faculty'; groupId?: string | null };

@@ -9,11 +9,12 @@ import { Writer } from '../../shared/feedback/writer';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LinkedText } from '../../shared/layout/linked-text';
 import { Composer } from './composer';
+import { FileLink } from '../../shared/files/file-link';
 
 @Component({
   selector: 'app-announcement-view',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, Composer, FORMAT_PIPES, LinkedText],
+  imports: [ActionButton, Composer, FileLink, FORMAT_PIPES, LinkedText],
   template: `
     @let item = announcement();
     <article class="sheet stack">
@@ -27,6 +28,9 @@ import { Composer } from './composer';
         </p>
       </div>
       <app-linked-text [text]="item.body" />
+      @if (item.attachment; as file) {
+        <div><app-file-link [file]="file" /></div>
+      }
       @if (isEditable()) {
         <div class="cluster">
           <button type="button" class="button" (click)="composer()?.edit(item)">Edit</button>
