@@ -3,16 +3,18 @@ import { idsOf } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { fromNewRow, inChunks } from '../query/bulk';
+import { studyChanges } from '../people/statuses';
 
 type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;
 
 export type StoredPerson = Omit<Row<'users'>, 'search' | 'duties' | 'passwordHash' | 'temporaryUntil' | 'createdAt'>;
 
-export function allPeople(db: Db): Promise<StoredPerson[]> {
+export function allPeople(db: Db): Promise<(StoredPerson & { studyChanges: string | null })[]> {
   return db
     .selectFrom('users')
     .select(['id', 'email', 'name', 'role', 'departmentId', 'cohortId', 'studentNo', 'active'])
+    .select(studyChanges('users.id').as('studyChanges'))
     .execute();
 }
 
@@ -55,7 +57,7 @@ export function updatePeople(db: Db, rows: NewRow<'users'>[]): Promise<void> {
 }
 
 export function updateCourses(db: Db, rows: NewRow<'courses'>[]): Promise<void> {
-  return upsert(db, 'courses', rows, ['id'], ['title', 'subjectId', 'credits', 'search']);
+  return upsert(db, 'courses', rows, ['id'], ['title', 'subjectId', 'credits', 'seats', 'search']);
 }
 
 export function saveEnrolments(db: Db, rows: Row<'enrolments'>[]): Promise<void> {

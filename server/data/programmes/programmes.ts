@@ -34,6 +34,14 @@ export function allProgrammes(db: Db): Promise<{ id: string; name: string; versi
     .execute();
 }
 
+export function allVersions(db: Db): Promise<{ id: string; programmeId: string; name: string }[]> {
+  return db
+    .selectFrom('programmeVersions')
+    .innerJoin('programmes', 'programmes.id', 'programmeId')
+    .select(['programmeVersions.id', 'programmeId', 'name'])
+    .execute();
+}
+
 /** The latest first. */
 export function versionsOf(db: Db, programmeId: string): Promise<{ id: string; studentCount: number }[]> {
   return db

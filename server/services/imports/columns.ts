@@ -4,6 +4,7 @@ import type { SheetKind } from '#models/imports/imports.api';
 import type { Columns } from '#models/sheets/columns';
 import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
 import { addDays } from '#models/base/days';
+import { DETAILS } from '#models/people/student';
 
 const EMAIL_HEADINGS = ['email address', 'mail', 'email id', 'student email', 'college email', 'work email'];
 const TERM_HEADINGS = ['term name', 'semester', 'academic term', 'session', 'trimester'];
@@ -31,9 +32,34 @@ export const PEOPLE_COLUMNS = {
       admin: ['administrator'],
     },
   },
-  studentNo: { type: 'code', synonyms: STUDENT_NO_HEADINGS, rule: text(40) },
+  studentNo: { type: 'code', label: 'student number', synonyms: STUDENT_NO_HEADINGS, rule: text(40) },
   department: { synonyms: ['department name', 'dept'], rule: text(120) },
   cohort: { synonyms: ['cohort name', 'batch', 'intake', 'year group'], rule: text(120) },
+} as const satisfies Columns;
+
+const PHONE_HEADINGS = [
+  'phone number',
+  'phone no',
+  'mobile',
+  'mobile number',
+  'mobile no',
+  'telephone',
+  'tel',
+  'contact number',
+  'contact no',
+];
+const ofGuardian = (...things: string[]): string[] =>
+  ['guardian', 'guardians', 'parent', 'parents'].flatMap((whose) => things.map((thing) => `${whose} ${thing}`));
+
+/** Read for students only. Their rules are checked row by row, so that "n/a" can count as blank. */
+export const RECORD_COLUMNS = {
+  programme: { synonyms: ['program', 'programme name', 'program name', 'degree programme', 'degree program'] },
+  phone: { type: 'code', synonyms: PHONE_HEADINGS },
+  birthDate: { type: 'date', synonyms: ['date of birth', 'dob', 'birthday', 'born'] },
+  address: { synonyms: ['home address', 'postal address', 'permanent address'] },
+  guardianName: { label: 'guardian', synonyms: [...ofGuardian('name'), 'guardian', 'parent'] },
+  guardianPhone: { type: 'code', label: 'guardian’s phone', synonyms: ofGuardian('phone', ...PHONE_HEADINGS) },
+  guardianEmail: { label: 'guardian’s e-mail', synonyms: ofGuardian('email', 'email address') },
 } as const satisfies Columns;
 
 export const COURSE_COLUMNS = {
@@ -56,6 +82,7 @@ export const COURSE_COLUMNS = {
     synonyms: ['credit', 'credit hours', 'credit points', 'ects', 'units'],
   },
   subject: { synonyms: ['catalogue code', 'catalog code', 'parent course'], rule: course.shape.subjectCode },
+  seats: { type: 'decimal', places: 0, synonyms: ['seat limit', 'capacity', 'places', 'max students'] },
   faculty: {
     synonyms: [
       'faculty email',
@@ -91,7 +118,7 @@ export function templateRows(kind: SheetKind, today: string): string[][] {
   const example = ['Example term', today, addDays(today, 120)] as const;
   return {
     people: [
-      ['email', 'name', 'role', 'studentNo', 'department', 'cohort'],
+      ['email', 'name', 'role', 'studentNo', 'department', 'cohort', 'programme', ...DETAILS],
       ['asha.rao@example.edu', 'Asha Rao', 'student', 'S00731', 'Physics', 'Physics, first year'],
       ['mateo.garcia@example.edu', 'Mateo García', 'student', 'S00732', 'Physics', 'Physics, first year'],
       ['noor.haddad@example.edu', 'Noor Haddad', 'faculty', '', 'Physics', ''],

@@ -1,4 +1,4 @@
-import { codeKey, credits as creditsRule } from '#models/courses/course';
+import { codeKey, course as courseRule, credits as creditsRule } from '#models/courses/course';
 import type { Counts } from '#models/imports/import-report';
 import { isStaff } from '#models/access/roles';
 import { fold } from '#models/base/search';
@@ -7,7 +7,7 @@ import type { Sheet, SheetRow } from '#models/sheets/sheet';
 import { mayAppoint, SELF_APPOINTMENT } from '#models/access/who';
 import { inChunks } from '../../data/query/bulk';
 import type { COURSE_COLUMNS } from './columns';
-import { describeChange } from './people';
+import { describeChange } from './describe-change';
 import { type Course, noCounts, type Outcome, type Person, type Roster, type Term } from './roster';
 
 type Key = keyof typeof COURSE_COLUMNS;
@@ -36,6 +36,10 @@ class CoursePlanner {
     const creditsFault = creditsRule.safeParse(credits).error?.issues[0]?.message;
     if (creditsFault) return sheet.reject(row, 'credits', `${quoted(row.cells.credits)}: ${creditsFault}`);
 
+    const seats = row.cells.seats ? Number(row.cells.seats) : undefined;
+    const seatsFault = seats !== undefined && courseRule.shape.seats.safeParse(seats).error?.issues[0]?.message;
+    if (seatsFault) return sheet.reject(row, 'seats', `${quoted(row.cells.seats)}: ${seatsFault}`);
+
     const known = roster.terms.get(fold(row.cells.term))?.courses.get(codeKey(code));
     const earlier = known && this.placed.get(known);
     // A course may take one row for each of its teachers.
@@ -60,12 +64,14 @@ class CoursePlanner {
     const changes = [
       describeChange('title', course.title, title),
       describeChange('credits', String(course.credits ?? ''), String(credits)),
+      describeChange('seats', course.seats?.toString(), seats?.toString()),
       describeChange('subject', course.subject.code, subject.code),
       ...joining.map(({ email }) => `also taught by ${email}`),
     ].filter(Boolean);
     if (course.archived && changes.length > 0) return sheet.reject(row, 'code', archivedMessage(course));
 
-    Object.assign(course, { title, credits, subject });
+    Object.assign(course, { title, credits, subject, seats: seats ?? course.seats });
+    if (!known) sheet.add(row, `${code} ${title} · ${term.name}`);
     for (const teacher of joining) roster.addPost(course, teacher);
     if (course.id && changes.length > 0) {
       const before = roster.changedCourses.get(course);

@@ -9,6 +9,8 @@ import type { Db } from '../../storage/database';
 import type { ENROLMENT_COLUMNS } from './columns';
 import { archivedMessage } from './courses';
 import { type Course, type Enrolment, noCounts, type Person, type Roster } from './roster';
+import { covers } from '#models/base/days';
+import { isStudyingOn } from '#models/people/student';
 
 type Key = keyof typeof ENROLMENT_COLUMNS;
 
@@ -36,12 +38,20 @@ export class EnrolmentList {
   }
 
   /** Compares the list with what is stored, and puts the differences into the roster. */
-  async plan(db: Db, roster: Roster, sheet: Pick<Sheet<never>, 'reject' | 'remark' | 'change'>): Promise<Counts> {
+  async plan(
+    db: Db,
+    roster: Roster,
+    sheet: Pick<Sheet<never>, 'reject' | 'remark' | 'change' | 'add'>,
+  ): Promise<Counts> {
     const courseIds = [...this.byCourse.keys()].flatMap(({ id }) => id ?? []);
     const lastDays = new Map<string, string | null>();
+    const seated = new Map<string | undefined, number>();
+    const takesASeat = (to: string | null): boolean => to === null || to >= roster.today;
     await inChunks(courseIds, async (ids) => {
-      for (const { courseId, studentId, to } of await enrolmentsIn(db, ids))
+      for (const { courseId, studentId, to } of await enrolmentsIn(db, ids)) {
         lastDays.set(`${courseId} ${studentId}`, to);
+        if (takesASeat(to)) seated.set(courseId, (seated.get(courseId) ?? 0) + 1);
+      }
     });
 
     const counts = noCounts();
@@ -51,6 +61,16 @@ export class EnrolmentList {
       if (storedTo === undefined) {
         if (listed.removed) return;
         if (course.archived) return sheet.reject(at, undefined, archivedMessage(course));
+        const { start, end } = course.term;
+        if (!isStudyingOn(student.studyChanges, covers({ from: start, to: end }, roster.today) ? roster.today : start))
+          return sheet.reject(at, undefined, `${student.email} is not studying then. Change their status first.`);
+        if (takesASeat(to)) {
+          const taken = seated.get(course.id) ?? 0;
+          if (taken >= (course.seats ?? Infinity))
+            return sheet.reject(at, undefined, `${course.code} has no seat left. Give it more seats first.`);
+          seated.set(course.id, taken + 1);
+        }
+        sheet.add(at, `${student.name} · ${course.code}`);
         counts.created++;
       } else if (to !== null && (storedTo === null || (listed.removed && to < storedTo))) {
         sheet.change(at, `${student.email} leaves ${course.code} after ${to}`);

@@ -12,7 +12,7 @@ import type { Context } from '../engine/context';
 import { csvDownload, type Handlers } from '../engine/handlers';
 import { importInTurn } from './in-turn';
 import { commit, tell } from '../engine/transaction';
-import { COURSE_COLUMNS, ENROLMENT_COLUMNS, PEOPLE_COLUMNS, templateRows } from './columns';
+import { COURSE_COLUMNS, ENROLMENT_COLUMNS, templateRows } from './columns';
 import { planCourses } from './courses';
 import { planEnrolments } from './enrolments';
 import { planOneRoster } from './oneroster/plan';
@@ -20,6 +20,9 @@ import { readOneRoster } from './oneroster/read';
 import { planPeople } from './people';
 import { type Group, Roster } from './roster';
 import { storeRoster, unsaved } from './store';
+import type { Parsed } from '#models/base/contract';
+import { listFields } from '../../data/people/student-fields';
+import { peopleColumns, RecordPlanner } from './student-records';
 
 type Plan = Counts & Pick<RosterReport, 'parts' | 'termChoices'>;
 
@@ -29,22 +32,27 @@ interface Source {
   plan(context: Context, roster: Roster): Promise<Plan>;
 }
 
-const WHOLE_WORKBOOK = { everyWorksheet: true };
+type Reader = (bytes: Buffer, input: Parsed<typeof importsApi.importRoster>, context: Context) => Promise<Source>;
 
-const READERS: Record<ImportKind, (bytes: Buffer, term: string | undefined) => Promise<Source>> = {
-  async people(bytes) {
-    const sheet = await readSheet(bytes, PEOPLE_COLUMNS, WHOLE_WORKBOOK);
-    return { findings: [sheet], plan: (_, roster) => planPeople(roster, sheet) };
+const READERS: Record<ImportKind, Reader> = {
+  async people(bytes, { columns: matching }, { db, user }) {
+    const fields = can(user, ['records']) ? await listFields(db) : [];
+    const sheet = await readSheet(bytes, peopleColumns(fields), { everyWorksheet: true, matching });
+    return {
+      findings: [sheet],
+      plan: async ({ db }, roster) =>
+        planPeople(roster, sheet, await new RecordPlanner(roster, sheet, fields).load(db)),
+    };
   },
-  async courses(bytes) {
-    const sheet = await readSheet(bytes, COURSE_COLUMNS, WHOLE_WORKBOOK);
+  async courses(bytes, { columns: matching }) {
+    const sheet = await readSheet(bytes, COURSE_COLUMNS, { everyWorksheet: true, matching });
     return { findings: [sheet], plan: (_, roster) => planCourses(roster, sheet) };
   },
-  async enrolments(bytes) {
-    const sheet = await readSheet(bytes, ENROLMENT_COLUMNS, WHOLE_WORKBOOK);
+  async enrolments(bytes, { columns: matching }) {
+    const sheet = await readSheet(bytes, ENROLMENT_COLUMNS, { everyWorksheet: true, matching });
     return { findings: [sheet], plan: ({ db }, roster) => planEnrolments(db, roster, sheet) };
   },
-  async oneroster(bytes, term) {
+  async oneroster(bytes, { term }) {
     const set = await readOneRoster(bytes);
     return {
       findings: Object.values(set.sheets),
@@ -75,17 +83,18 @@ async function workOut(
   source: Source,
   applied: boolean,
 ): Promise<{ roster: Roster; report: RosterReport }> {
-  const roster = await Roster.load(context.db, context.user);
+  const roster = await Roster.load(context.db, context.user, context.today);
   const plan = await source.plan(context, roster);
   return { roster, report: { ...plan, ...reportOf(applied, plan, sideEffects(roster), ...source.findings) } };
 }
 
 export const importHandlers: Handlers<typeof importsApi> = {
   importRoster: {
-    staged: (context, { kind, apply, term }) =>
+    staged: (context, input) =>
       importInTurn(context, async (bytes, name) => {
+        const { kind, apply } = input;
         if (kind !== 'people' && !can(context.user, ['records'])) throw forbidden();
-        const source = await READERS[kind](bytes, term);
+        const source = await READERS[kind](bytes, input, context);
         if (!apply) return (await workOut(context, source, false)).report;
 
         return commit(context, async (tx) => {
@@ -105,8 +114,16 @@ export const importHandlers: Handlers<typeof importsApi> = {
       }),
   },
 
-  async importTemplate({ today }, { kind }) {
-    const [headings = [], ...examples] = templateRows(kind, today);
-    return csvDownload(kind, writeCsv(headings, examples));
+  async importTemplate({ db, user, today }, { kind }) {
+    const [usual = [], ...examples] = templateRows(kind, today);
+    const fields = kind === 'people' && can(user, ['records']) ? await listFields(db) : [];
+    const headings = [...usual, ...fields.map(({ name }) => name)];
+    return csvDownload(
+      kind,
+      writeCsv(
+        headings,
+        examples.map((cells) => headings.map((_, index) => cells[index])),
+      ),
+    );
   },
 };

@@ -9,6 +9,8 @@ import { DUTY_DETAILS } from '#models/access/duties';
 import { inChunks } from '../../data/query/bulk';
 import type { PEOPLE_COLUMNS } from './columns';
 import { noCounts, type Outcome, type Person, type Roster } from './roster';
+import { describeChange } from './describe-change';
+import type { RecordPlanner } from './student-records';
 
 export interface PersonRow {
   email: string;
@@ -22,7 +24,7 @@ export interface PersonRow {
   disabled?: boolean;
 }
 
-type PeopleSheet = Pick<Sheet<'email' | 'role' | 'studentNo'>, 'reject' | 'remark' | 'change'>;
+type PeopleSheet = Pick<Sheet<'email' | 'role' | 'studentNo'>, 'reject' | 'remark' | 'change' | 'add'>;
 
 const NAME = text();
 const NAMES_SAMPLED = 200;
@@ -57,6 +59,7 @@ export class PeoplePlanner {
     };
     if (!person) {
       this.roster.addPerson({ email: row.email, role: row.role, active: !row.disabled, ...fields });
+      this.sheet.add(at, [row.name, row.email, fields.studentNo, ROLE_LABELS[row.role]].filter(Boolean).join(' · '));
       if (row.disabled) this.sheet.remark(at, 'Disabled accounts are imported as deactivated');
       return 'created';
     }
@@ -114,16 +117,6 @@ export class PeoplePlanner {
   }
 }
 
-/** Empty when nothing changes. */
-export function describeChange(
-  field: string,
-  before: string | null | undefined,
-  after: string | null | undefined,
-): string {
-  if (!after || before === after) return '';
-  return before ? `${field} from ${quoted(before)} to ${quoted(after)}` : `${field} set to ${quoted(after)}`;
-}
-
 /** As whole words, so that Julia does not hold Li. Scripts without capitals may join names with no space. */
 function holdsName(whole: string, part: string): boolean {
   const words = (name: string): string =>
@@ -155,7 +148,11 @@ function fullName(cells: NameCells, amongSurnames: boolean): string {
   return isSurname ? `${givenName} ${name}`.trim() : name;
 }
 
-export async function planPeople(roster: Roster, sheet: Sheet<keyof typeof PEOPLE_COLUMNS>): Promise<Counts> {
+export async function planPeople(
+  roster: Roster,
+  sheet: Sheet<keyof typeof PEOPLE_COLUMNS>,
+  records: RecordPlanner,
+): Promise<Counts> {
   const counts = noCounts();
   const planner = new PeoplePlanner(roster, sheet);
   const amongSurnames = isColumnOfSurnames(sheet.rows);
@@ -163,8 +160,13 @@ export async function planPeople(roster: Roster, sheet: Sheet<keyof typeof PEOPL
     for (const row of rows) {
       const role = ROLES.find((known) => known === row.cells.role);
       if (!role) sheet.reject(row, 'role', `${quoted(row.cells.role)} is not a role. Write student or faculty.`);
-      const outcome = role && planner.place(row, { ...row.cells, name: fullName(row.cells, amongSurnames), role });
-      if (outcome) counts[outcome]++;
+      const record = role === 'student' ? records.read(row) : undefined;
+      if (!role || (role === 'student' && !record)) continue;
+      const outcome = planner.place(row, { ...row.cells, name: fullName(row.cells, amongSurnames), role });
+      const person = roster.people.get(row.cells.email);
+      if (!outcome || !person) continue;
+      const isEdited = record && records.place(row, person, record);
+      counts[isEdited && outcome === 'unchanged' ? 'updated' : outcome]++;
     }
   });
   return counts;

@@ -5,6 +5,7 @@ import { fold } from '#models/base/search';
 import type { Standing } from '#models/access/who';
 import { allPeople, allRows } from '../../data/imports/imports';
 import type { Db } from '../../storage/database';
+import type { RecordRow } from '../../data/people/students';
 
 /** A department or a cohort. Like every record here, it has no id until it is stored. */
 export interface Group {
@@ -21,7 +22,10 @@ export interface Person {
   department: Group | undefined;
   cohort: Group | undefined;
   active: boolean;
+  studyChanges?: string | null;
 }
+
+export type RecordDraft = Omit<RecordRow, 'studentId' | 'photoFileId' | 'erasedAt'>;
 
 export interface Term extends Group {
   start: string;
@@ -44,6 +48,7 @@ export interface Course {
   code: string;
   title: string;
   credits: number | null;
+  seats?: number | null;
   archived: boolean;
   faculty: Set<Person>;
 }
@@ -86,6 +91,8 @@ export class Roster {
   /** Stored records that the import changes, each with a line on how. */
   readonly changedPeople = new Map<Person, string>();
   readonly changedCourses = new Map<Course, string>();
+  /** New and changed ones. */
+  readonly records = new Map<Person, RecordDraft>();
   readonly deactivated: Person[] = [];
   readonly newPosts: Post[] = [];
   readonly endedPosts: Post[] = [];
@@ -97,17 +104,22 @@ export class Roster {
   readonly userSources = new Map<string, Person>();
   readonly classSources = new Map<string, Course>();
 
-  constructor(readonly importer: Standing) {}
+  constructor(
+    readonly importer: Standing,
+    readonly today: string,
+  ) {}
 
-  static async load(db: Db, importer: Standing): Promise<Roster> {
-    const roster = new Roster(importer);
+  static async load(db: Db, importer: Standing, today: string): Promise<Roster> {
+    const roster = new Roster(importer, today);
     for (const table of ['departments', 'cohorts'] as const) {
       for (const { id, name } of await allRows(db, table)) roster[table].set(fold(name), { id, name });
     }
     const [departments, cohorts] = [byId(roster.departments.values()), byId(roster.cohorts.values())];
-    for (const { id, email, name, role, studentNo, active, departmentId, cohortId } of await allPeople(db)) {
+    for (const { id, email, name, role, studentNo, active, studyChanges, departmentId, cohortId } of await allPeople(
+      db,
+    )) {
       const [department, cohort] = [departments.get(departmentId), cohorts.get(cohortId)];
-      roster.addPerson({ id, email, name, role, studentNo, active, department, cohort });
+      roster.addPerson({ id, email, name, role, studentNo, active, studyChanges, department, cohort });
     }
     for (const term of await allRows(db, 'terms')) roster.addTerm(term);
     const terms = byId(roster.terms.values());

@@ -16,6 +16,9 @@ import { setUsersActive, userSearchText } from '../../data/people/users';
 import { audit, type AuditEntry } from '../engine/audit';
 import type { Tx } from '../engine/context';
 import type { Course, Person, Post, Roster } from './roster';
+import { keepPlacements } from '../../data/people/placements';
+import { saveRecords } from '../../data/people/students';
+import { takeNumbers } from '../people/students/numbers';
 
 interface Draft {
   id?: string;
@@ -47,8 +50,8 @@ function personRow(
   };
 }
 
-function courseRow({ term, subject, code, title, credits, archived }: Course): NewRow<'courses'> {
-  return withCourseKeys({ termId: idOf(term), subjectId: idOf(subject), code, title, credits, archived });
+function courseRow({ term, subject, code, title, credits, seats = null, archived }: Course): NewRow<'courses'> {
+  return withCourseKeys({ termId: idOf(term), subjectId: idOf(subject), code, title, credits, seats, archived });
 }
 
 const postRow = ({ course, teacher }: Post): NewRow<'courseFaculty'> => ({
@@ -74,6 +77,11 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
     await insert(table, roster[table].values(), ({ name }) => ({ name, search: fold(name) }));
   }
   await insert('terms', roster.terms.values(), ({ name, start, end }) => ({ name, start, end, search: fold(name) }));
+  const unnumbered = unsaved(roster.people.values()).filter(({ role, studentNo }) => role === 'student' && !studentNo);
+  const numbers = await takeNumbers(tx, unnumbered.length, roster.byStudentNo.keys());
+  unnumbered.forEach((student, index) => (student.studentNo = numbers[index] ?? null));
+  const edited = [...roster.records.keys()].filter(({ id }) => id);
+  await keepPlacements(db, [...roster.changedPeople.keys(), ...edited].map(idOf), tx.today);
   await insert('users', roster.people.values(), (person) => personRow(person, now));
   await insert('subjects', roster.subjects.values(), withCourseKeys);
   await insert('courses', roster.courses(), courseRow);
@@ -81,6 +89,15 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
   await updatePeople(
     db,
     Array.from(roster.changedPeople.keys(), (person) => ({ id: idOf(person), ...personRow(person, now) })),
+  );
+  await saveRecords(
+    db,
+    Array.from(roster.records, ([student, record]) => ({
+      photoFileId: null,
+      erasedAt: null,
+      ...record,
+      studentId: idOf(student),
+    })),
   );
   await updateCourses(
     db,
@@ -105,11 +122,14 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
     Array.from(roster.classSources, ([source, course]) => ({ source, courseId: idOf(course) })),
   );
 
-  await audit(tx, auditEntries(roster));
+  await audit(tx, auditEntries(roster, edited));
 }
 
 /** One for each record that was overwritten or ended. New records are covered by the entry for the whole import. */
-function auditEntries({ changedPeople, changedCourses, withdrawals, endedPosts }: Roster): AuditEntry[] {
+function auditEntries(
+  { changedPeople, changedCourses, withdrawals, endedPosts }: Roster,
+  edited: Person[],
+): AuditEntry[] {
   const entry = (
     action: AuditEntry['action'],
     record: Draft,
@@ -123,6 +143,8 @@ function auditEntries({ changedPeople, changedCourses, withdrawals, endedPosts }
   });
   return [
     ...Array.from(changedPeople, ([person, change]) => entry('user.update', person, person, change)),
+    // The log can never be erased, so a student's details stay out of it.
+    ...edited.map((student) => entry('student.update', student, student, `edited the record of ${student.name}`)),
     ...Array.from(changedCourses, ([course, change]) => entry('course.update', course, undefined, change)),
     ...withdrawals.map(({ course, student, to }) =>
       entry('enrolment.withdraw', course, student, `withdrawn from ${course.code} after ${to}`),

@@ -13,7 +13,7 @@ import { audit } from '../engine/audit';
 import type { Context } from '../engine/context';
 import type { Handler } from '../engine/handlers';
 import { importInTurn } from '../imports/in-turn';
-import { describeChange } from '../imports/people';
+import { describeChange } from '../imports/describe-change';
 import { clashNotes } from './import-clashes';
 import { TIMETABLE_COLUMNS, timetableRows, type TimetableRow, type TimetableSheet } from './timetable-sheet';
 import { commit, tell } from '../engine/transaction';

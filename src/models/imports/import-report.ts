@@ -21,6 +21,8 @@ export const importReport = z.object({
   ...counts,
   /** The counts by kind of record, when a file holds several. */
   parts: z.optional(z.array(z.object({ name: z.string(), ...counts }))),
+  /** What the first new rows create. */
+  additions: z.optional(z.array(problem)),
   /** What the first updated rows overwrite. */
   changes: z.array(problem),
   /** The first `MOST_PROBLEMS` of `problemCount`. A row with a problem is left out, and the others are imported. */
@@ -43,6 +45,7 @@ const MOST_CHANGES = 200;
 
 export interface Findings {
   problems: Problem[];
+  additions?: Problem[];
   changes?: Problem[];
   notes: string[];
   outline?: SheetOutline;
@@ -59,6 +62,7 @@ export function reportOf(
     created,
     updated,
     unchanged,
+    additions: found.flatMap((each) => each.additions ?? []).slice(0, MOST_PROBLEMS),
     changes: found.flatMap((each) => each.changes ?? []).slice(0, MOST_CHANGES),
     problems: problems.slice(0, MOST_PROBLEMS),
     problemCount: problems.length,

@@ -1,4 +1,4 @@
-import type { Findings, Problem } from '../imports/import-report';
+import { MOST_PROBLEMS, type Findings, type Problem } from '../imports/import-report';
 import { invalid, type Refusal, tooLarge } from '../base/refusal';
 import type { Cell } from './cells';
 import type { SheetOutline } from './matching';
@@ -29,6 +29,7 @@ export class Sheet<Key extends string> implements Findings {
   readonly rows: SheetRow<Key>[] = [];
   readonly problems: Problem[] = [];
   readonly changes: Problem[] = [];
+  readonly additions: Problem[] = [];
   readonly notes: string[] = [];
   /** The columns that the file has, each as it spells the heading. */
   readonly headings: Partial<Record<Key, string>> = {};
@@ -43,6 +44,11 @@ export class Sheet<Key extends string> implements Findings {
   /** Shows in the preview what an update overwrites. */
   change({ row, file }: Place, message: string): void {
     this.changes.push({ row, message, file });
+  }
+
+  /** Names in the preview what a row creates. */
+  add({ row, file }: Place, message: string): void {
+    if (this.additions.length < MOST_PROBLEMS) this.additions.push({ row, message, file });
   }
 
   /** A note that is given once, however many rows it concerns. */

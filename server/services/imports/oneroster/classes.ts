@@ -3,7 +3,7 @@ import { groupBy } from '#models/base/group-by';
 import { invalid } from '#models/base/refusal';
 import { fold } from '#models/base/search';
 import { quoted } from '#models/sheets/cells';
-import { describeChange } from '../people';
+import { describeChange } from '../describe-change';
 import { type Course, noCounts, type Roster, type Subject, type Term } from '../roster';
 import type { OneRosterSet, OneRosterSheets } from './read';
 

@@ -78,7 +78,12 @@ async function planPhotos(
   for (const student of students) byNumber.set(`=${fold(student.studentNo)}`, student);
 
   const counts = { created: 0, updated: 0, unchanged: 0 };
-  const findings: Required<Pick<Findings, 'problems' | 'changes' | 'notes'>> = { problems: [], changes: [], notes: [] };
+  const findings: Required<Pick<Findings, 'problems' | 'additions' | 'changes' | 'notes'>> = {
+    problems: [],
+    additions: [],
+    changes: [],
+    notes: [],
+  };
   const photos: Photo[] = [];
   const fileOf = new Map<string, string>();
   for (const [index, [file, bytes]] of [...files].entries()) {
@@ -98,6 +103,7 @@ async function planPhotos(
     counts[isSame ? 'unchanged' : student.storageKey ? 'updated' : 'created']++;
     if (isSame) continue;
     if (student.storageKey) findings.changes.push({ ...at, message: `Replaces the photo of ${student.name}` });
+    else findings.additions.push({ ...at, message: student.name });
     photos.push({
       studentId: student.id,
       name: `${bare(number)}${posix

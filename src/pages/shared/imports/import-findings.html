@@ -51,6 +51,14 @@
   </app-import-rows>
 }
 
+@if (!it.applied && it.additions?.length) {
+  <app-import-rows heading="What will be added" [lines]="it.additions ?? []">
+    @if ((it.additions?.length ?? 0) < it.created) {
+      The first {{ it.additions?.length | decimal }} of {{ it.created | decimal }}.
+    }
+  </app-import-rows>
+}
+
 @if (it.changes.length > 0) {
   <app-import-rows [heading]="it.applied ? 'What changed' : 'What will change'" [lines]="it.changes">
     @if (it.changes.length < it.updated) {
