@@ -7,6 +7,7 @@ import { promisify } from 'node:util';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { buildServer } from '../scripts/build-steps';
 import { freePort, ServerProcess } from '../scripts/server-process';
+import { testClockEnvironment } from '../scripts/test-clock.mjs';
 import { PASSWORD } from './campus.testing';
 import { startMailStandIn } from './providers/stand-ins/mail';
 import { scratchFolder } from './services/operations/operations.testing';
@@ -44,7 +45,9 @@ const institution = { name: 'Harbour College', timeZone: 'UTC', currency: 'USD' 
 const setUp = (server: ServerProcess) =>
   call(server, '/setup', '', { token: 'the-set-up-token', institution, admin: ADMIN });
 const command = (env: Record<string, string>, ...args: string[]) =>
-  promisify(execFile)(process.execPath, ['dist/server/main.js', ...args], { env });
+  promisify(execFile)(process.execPath, ['dist/server/main.js', ...args], {
+    env: { ...testClockEnvironment(), ...env },
+  });
 
 test.skipIf(!process.env['TEST_DATABASE_URL'])('two servers on one PostgreSQL act as one', async () => {
   const mail = await startMailStandIn();

@@ -5,10 +5,11 @@ import { promisify } from 'node:util';
 import { dayFromToday } from '../support/campus';
 import { openScreen, press, pressLast } from '../support/screens';
 import type { College } from './college';
+import { testClockEnvironment } from '../../scripts/test-clock.mjs';
 import { answer, follow, openTab, sees } from './gestures';
 
 async function command(dataDir: string, ...args: string[]) {
-  const options = { env: { DATA_DIR: dataDir } };
+  const options = { env: { ...testClockEnvironment(), DATA_DIR: dataDir } };
   return (await promisify(execFile)(process.execPath, ['dist/server/main.js', ...args], options)).stdout;
 }
 
