@@ -1,5 +1,5 @@
-import { Injectable, computed, inject } from '@angular/core';
-import { daysBetween, HOUR_MS, MINUTE_MS } from '#models/base/days';
+import { Injectable, computed, inject, untracked } from '@angular/core';
+import { DAY_MS, daysBetween, HOUR_MS, MINUTE_MS } from '#models/base/days';
 import { formatMoney, type DecimalMark } from '#models/base/money';
 import { wallClockAt } from '#models/base/wall-clock';
 import { Clock } from '../data/clock';
@@ -14,6 +14,9 @@ const DATE_STYLES = {
   shortMonth: { month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Further from today than this, a date without its year would be taken for another. */
+const YEAR_GOES_UNSAID_MS = 180 * DAY_MS;
 
 const TIME: Intl.DateTimeFormatOptions = { timeStyle: 'short' };
 
@@ -45,7 +48,9 @@ export class Formats {
 
   /** Takes an instant, a plain date or a month. */
   day(value: string, style: DateStyle = 'medium'): string {
-    return this.dateFormat(value, DATE_STYLES[style]).format(new Date(value));
+    const isFar = Math.abs(Date.parse(value) - Date.parse(untracked(this.today))) > YEAR_GOES_UNSAID_MS;
+    const options = isFar ? { ...DATE_STYLES[style], year: 'numeric' as const } : DATE_STYLES[style];
+    return this.dateFormat(value, options).format(new Date(value));
   }
 
   dayRange(from: string, to: string, style: DateStyle = 'medium'): string {

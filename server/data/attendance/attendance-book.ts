@@ -8,6 +8,7 @@ import { currentTermsFrom } from './attendance-figures';
 import type { ClassRow } from './attendance-marks';
 import type { Viewer } from '../query/scopes';
 import { studyChanges } from '../people/statuses';
+import { ON_TIMETABLE } from '../timetable/classes';
 
 export const SESSION_COLUMNS = ['sessions.id', 'sessions.start', 'sessions.end', 'day', 'room', 'cancelled'] as const;
 
@@ -47,6 +48,7 @@ const selectSessions = prepared((db, { courseId }: { courseId: string }) =>
         from attendance where "sessionId" = sessions.id)`.as('packed'),
     )
     .where('courseId', '=', courseId)
+    .where(ON_TIMETABLE)
     .orderBy('start')
     .orderBy('id'),
 );
@@ -77,6 +79,7 @@ const selectTaught = prepared((db, { userId, from }: { userId: string; from: str
     .where('userId', '=', userId)
     .where('archived', '=', false)
     .where('terms.end', '>=', from)
+    .where(ON_TIMETABLE)
     .orderBy('sessions.start')
     .orderBy('sessions.id'),
 );

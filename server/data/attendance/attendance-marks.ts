@@ -5,6 +5,7 @@ import type { Tables } from '../../storage/tables';
 import { fromNewRow } from '../query/bulk';
 import { integerAt, jsonRows, textAt } from '../query/json-rows';
 import type { Viewer } from '../query/scopes';
+import { lockCourses } from '../query/locks';
 
 export type MarkRow = Tables['attendance'];
 export type ClassRow = Pick<Selectable<Tables['sessions']>, 'id' | 'courseId' | 'start' | 'day' | 'cancelled'> & {
@@ -31,16 +32,10 @@ export async function findTaughtClasses({ db, user, reach }: Viewer, ids: string
   return classes.filter(({ teacherId }) => teacherId !== null || reach === 'campus');
 }
 
-/** Call it before reading marks in order to change them. Courses are locked in order, so batches cannot deadlock. */
+/** Call it before reading marks or classes in order to change them. */
 export async function lockCoursesOf(db: Db, sessionIds: string[]): Promise<void> {
   if (engineOf(db) === 'sqlite') return;
-  await db
-    .selectFrom('courses')
-    .select('id')
-    .where('id', 'in', db.selectFrom('sessions').select('courseId').where('id', 'in', sessionIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockCourses(db, db.selectFrom('sessions').select('courseId').where('id', 'in', sessionIds));
 }
 
 export const enrolmentsAmong = prepared(

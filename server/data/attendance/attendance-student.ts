@@ -4,6 +4,7 @@ import { prepared } from '../../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
 import { enrolmentTallies } from './attendance-tallies';
 import { enrolledOn, type Viewer } from '../query/scopes';
+import { ON_TIMETABLE } from '../timetable/classes';
 
 interface OfStudent {
   studentId: string;
@@ -76,6 +77,7 @@ export const ownMarks = prepared((db, { studentId, courseId }: { studentId: stri
     .where('sessions.courseId', '=', courseId)
     .where('enrolments.studentId', '=', studentId)
     .where((eb) => eb.or([eb('status', 'is not', null), enrolledOn(sql.ref('sessions.day'))]))
+    .where(ON_TIMETABLE)
     .orderBy('start')
     .orderBy('sessions.id'),
 );

@@ -3,6 +3,7 @@ import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import { materialsOf } from '../coursework/materials';
 import { withMaxMarks } from '../results/max-marks';
+import { ON_TIMETABLE } from '../timetable/classes';
 
 interface OfCourse {
   courseId: string;
@@ -13,6 +14,7 @@ const selectSessions = prepared((db, { courseId }: OfCourse) =>
     .selectFrom('sessions')
     .select(['id', 'courseId', 'start', 'end', 'day', 'room', 'cancelled', 'note', 'patternId'])
     .where('courseId', '=', courseId)
+    .where(ON_TIMETABLE)
     .orderBy('start')
     .orderBy('id'),
 );

@@ -91,7 +91,7 @@ export function cohortNewcomers(
 
 const STARTS_SOONER = sql<SqlBool>`excluded."from" < enrolments."from"`;
 
-/** Gives the seats that change. A known student's first day can only move earlier, so that no mark falls before it. */
+/** Gives the seats that change. Someone who returns starts on the given day; anyone else's can only move earlier. */
 export async function enrol(db: Db, seats: Seat[], from: string | null): Promise<Seat[]> {
   const added: Seat[] = [];
   await inChunks(seats, async (chunk) => {
@@ -103,7 +103,8 @@ export async function enrol(db: Db, seats: Seat[], from: string | null): Promise
           .columns(['courseId', 'studentId'])
           .doUpdateSet({
             to: null,
-            from: sql`case when ${STARTS_SOONER} then excluded."from" else enrolments."from" end`,
+            from: sql`case when ${STARTS_SOONER} or enrolments."to" is not null
+              then coalesce(excluded."from", enrolments."from") else enrolments."from" end`,
           })
           .where((eb) => eb.or([eb('enrolments.to', 'is not', null), STARTS_SOONER])),
       )

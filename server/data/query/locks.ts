@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { engineOf, type Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 
@@ -23,4 +23,15 @@ export async function lockName(db: Db, name: string): Promise<void> {
 export async function shareRow(db: Db, table: TableWithId, id: string): Promise<void> {
   if (engineOf(db) === 'sqlite') return;
   await sql`select 1 from ${sql.table(table)} where id = ${id} for share`.execute(db);
+}
+
+/** In order, so that two transactions that each need several cannot deadlock. */
+export async function lockCourses(db: Db, ids: string[] | Expression<unknown>): Promise<void> {
+  if (engineOf(db) === 'sqlite') return;
+  const courses = db.selectFrom('courses').select('id');
+  await courses
+    .where('id', 'in', ids as string[])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }

@@ -1,14 +1,18 @@
-import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
 import { addDays, type DateSpan } from '#models/base/days';
 import type { ScheduledClass } from '#models/timetable/timetable';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
-import { inChunks } from '../query/bulk';
+import { fromNewRow, inChunks } from '../query/bulk';
 import { jsonRows, textAt } from '../query/json-rows';
 import { preparedForViewer } from '../query/prepared-for-viewer';
 import { inOwnCourse, type Viewer } from '../query/scopes';
 
 export type NewSession = Insertable<Tables['sessions']>;
+export type StoredSession = Selectable<Tables['sessions']>;
+
+/** For a query on `sessions` that also gives cancelled classes. */
+export const ON_TIMETABLE = sql<SqlBool>`sessions."displacedBy" is distinct from 'change'`;
 
 const CLASS_COLUMNS = [
   'sessions.id',
@@ -27,7 +31,11 @@ const CLASS_COLUMNS = [
 type Classes = SelectQueryBuilder<Tables, 'sessions' | 'courses', ScheduledClass>;
 
 function selectClasses(db: Db): Classes {
-  return db.selectFrom('sessions').innerJoin('courses', 'courses.id', 'sessions.courseId').select(CLASS_COLUMNS);
+  return db
+    .selectFrom('sessions')
+    .innerJoin('courses', 'courses.id', 'sessions.courseId')
+    .select(CLASS_COLUMNS)
+    .where(ON_TIMETABLE);
 }
 
 export function findOwnSession(viewer: Viewer, id: string): Promise<ScheduledClass | undefined> {
@@ -94,19 +102,14 @@ export function insertPatternSessions(db: Db, sessions: NewSession[]): Promise<v
   );
 }
 
-/** Gives the classes of these patterns and days a new time and room, and changes nothing else of them. */
-export function retimePatternSessions(db: Db, sessions: NewSession[]): Promise<void> {
+/** Each exists, so the insert always becomes an update: one statement for many different values. */
+export function updatePatternSessions(db: Db, sessions: StoredSession[]): Promise<void> {
+  const changes = fromNewRow(['start', 'end', 'day', 'room', 'patternDay', 'cancelled', 'displacedBy']);
   return inChunks(sessions, (chunk) =>
     db
       .insertInto('sessions')
       .values(chunk)
-      .onConflict((conflict) =>
-        conflict.columns(['patternId', 'patternDay']).doUpdateSet(({ ref }) => ({
-          start: ref('excluded.start'),
-          end: ref('excluded.end'),
-          room: ref('excluded.room'),
-        })),
-      )
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
       .execute(),
   );
 }
@@ -114,7 +117,7 @@ export function retimePatternSessions(db: Db, sessions: NewSession[]): Promise<v
 /** The classes of these courses that belong to no pattern. */
 export function listSingleSessions(db: Db, courseIds: string[]): Promise<{ courseId: string; start: string }[]> {
   const sessions = db.selectFrom('sessions').select(['courseId', 'start']);
-  return sessions.where('courseId', 'in', courseIds).where('patternId', 'is', null).execute();
+  return sessions.where('courseId', 'in', courseIds).where('patternId', 'is', null).where(ON_TIMETABLE).execute();
 }
 
 export function listComingSessions(db: Db, now: string): Promise<{ id: string; start: string; day: string }[]> {
@@ -129,44 +132,45 @@ export async function updateSession(db: Db, id: string, changes: Updateable<Tabl
   await db.updateTable('sessions').set(changes).where('id', '=', id).execute();
 }
 
-/** Marks that were cleared go with their class. One that stands keeps it, and fails the transaction. */
-export async function deleteSessions(db: Db, ids: string[]): Promise<void> {
-  await db.deleteFrom('attendance').where('sessionId', 'in', ids).where('status', 'is', null).execute();
-  await db.deleteFrom('pastAttendance').where('sessionId', 'in', ids).execute();
-  await db.deleteFrom('sessions').where('id', 'in', ids).execute();
+/** Cancels these classes on behalf of a holiday or a change, or with null puts them back. */
+export async function displaceSessions(db: Db, ids: string[], by: StoredSession['displacedBy']): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ cancelled: by !== null, displacedBy: by })
+    .where('id', 'in', ids)
+    .execute();
 }
 
-export interface PatternSession {
-  id: string;
-  courseId: string;
-  day: string;
-  start: string;
-  end: string;
-  room: string | null;
-  cancelled: boolean;
-  patternId: string | null;
-  patternDay: string | null;
+/** Shows them as cancelled, so that their marks can be read and they can be put back. */
+export async function revealSessions(db: Db, ids: string[]): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ displacedBy: null })
+    .where('id', 'in', ids)
+    .where('displacedBy', '=', 'change')
+    .execute();
 }
 
-/** Classes that came from a pattern and have no marks, so that changing the timetable may remove them. */
-export function listUnmarkedPatternSessions(
+export interface SessionWithMarks {
+  session: StoredSession;
+  marked: number;
+}
+
+/** Classes as they are stored, with how many marks each has: given ones, those of patterns, or the weekly ones on some days. */
+export async function listSessionsWithMarks(
   db: Db,
-  of: { patternIds: string[] } | DateSpan,
-): Promise<PatternSession[]> {
-  const sessions = db
+  of: { ids: string[] } | { patternIds: string[] } | DateSpan,
+): Promise<SessionWithMarks[]> {
+  const all = db
     .selectFrom('sessions')
-    .select(['id', 'courseId', 'day', 'start', 'end', 'room', 'cancelled', 'patternId', 'patternDay'])
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('attendance')
-            .select('sessionId')
-            .whereRef('sessionId', '=', 'sessions.id')
-            .where('status', 'is not', null),
-        ),
-      ),
-    );
-  if ('patternIds' in of) return sessions.where('patternId', 'in', of.patternIds).execute();
-  return sessions.where('patternId', 'is not', null).where('day', '>=', of.from).where('day', '<=', of.to).execute();
+    .selectAll()
+    .select(sql<number>`(select count(status) from attendance where "sessionId" = sessions.id)`.as('marked'))
+    .orderBy('id');
+  const chosen =
+    'ids' in of
+      ? all.where('id', 'in', of.ids)
+      : 'patternIds' in of
+        ? all.where('patternId', 'in', of.patternIds)
+        : all.where('patternDay', 'is not', null).where('day', '>=', of.from).where('day', '<=', of.to);
+  return (await chosen.execute()).map(({ marked, ...session }) => ({ session, marked }));
 }

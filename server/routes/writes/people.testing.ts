@@ -22,9 +22,9 @@ export const consequences: ConsequencesTable = {
   'POST /courses': 'audited',
   'PATCH /courses/:id': 'audited',
   'DELETE /courses/:id': 'audited',
-  'POST /courses/:id/enrolments': 'audited',
-  'POST /enrolments': 'audited',
-  'POST /courses/:id/withdrawals': 'audited',
+  'POST /courses/:id/enrolments': 'audited, tells student',
+  'POST /enrolments': 'audited, tells student',
+  'POST /courses/:id/withdrawals': 'audited, tells student',
 };
 
 export const queue: QueueTable = {

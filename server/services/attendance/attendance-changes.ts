@@ -1,13 +1,19 @@
 import { STATUS_LABELS, tallyOf, type Status } from '#models/attendance/attendance';
 import { groupBy } from '#models/base/group-by';
 import { counted } from '#models/base/plural';
-import { insertPastMarks, upsertStandingMarks, type ClassRow, type MarkRow } from '../../data/attendance/attendance-marks';
+import {
+  insertPastMarks,
+  upsertStandingMarks,
+  type ClassRow,
+  type MarkRow,
+} from '../../data/attendance/attendance-marks';
 import { addToTallies, type TallyRow } from '../../data/attendance/attendance-tallies';
 import { audit, type AuditEntry } from '../engine/audit';
 import type { Tx } from '../engine/context';
 import { describeDate } from '../engine/time';
 import { tell } from '../engine/transaction';
 import { alertNewlyFlagged } from './attendance-alerts';
+import { revealSessions } from '../../data/timetable/classes';
 
 export interface AttendanceChange {
   session: ClassRow;
@@ -28,6 +34,8 @@ export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise
   await upsertStandingMarks(tx.db, marks);
   await addToTallies(tx.db, [...differences.values()]);
   await audit(tx, auditEntriesOf(changes));
+  const cancelledIds = new Set(changes.filter(({ session }) => session.cancelled).map(({ session }) => session.id));
+  if (cancelledIds.size > 0) await revealSessions(tx.db, [...cancelledIds]);
 
   const courses = new Map(changes.map(({ session }) => [session.courseId, session]));
   await alertNewlyFlagged(tx, [...courses.values()], ({ courseId, studentId }) =>
@@ -42,8 +50,9 @@ function differencesOf(changes: AttendanceChange[]): Map<string, TallyRow> {
   for (const { session, before, after } of changes) {
     const key = keyOf(session.courseId, after.studentId);
     const row = differences.get(key) ?? { courseId: session.courseId, studentId: after.studentId, ...tallyOf([]) };
-    if (before?.status) row[before.status]--;
-    if (after.status) row[after.status]++;
+    // The marks of a cancelled class are kept, and are counted if it is put back.
+    if (before?.status && !session.cancelled) row[before.status]--;
+    if (after.status && !session.cancelled) row[after.status]++;
     differences.set(key, row);
   }
   return differences;

@@ -43,7 +43,7 @@ export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promis
   const merged: Merged = { changes: new Map(), losers: [] };
   const refusals = records.map((record) => refusalOf(known, record));
 
-  for (const [index, { sessionId, studentId, status, markedAt }] of records.entries()) {
+  for (const [index, { sessionId, studentId, status, markedAt, rest }] of records.entries()) {
     const session = known.classes.get(sessionId);
     if (!session || refusals[index]) continue;
     const deviceMs = Date.parse(markedAt);
@@ -57,7 +57,7 @@ export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promis
       markedMs,
       deviceMs,
     };
-    mergeInto(merged, known, session, mark);
+    mergeInto(merged, known, session, mark, { rest, receivedMs });
   }
   await insertPastMarks(tx.db, merged.losers);
   await applyChanges(tx, [...merged.changes.values()]);
@@ -65,13 +65,20 @@ export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promis
   const results = records.map(({ sessionId, studentId, status }, index): Result => {
     if (refusals[index]) return { sessionId, studentId, outcome: 'refused', message: refusals[index] };
     const key = keyOf(sessionId, studentId);
-    const kept = (merged.changes.get(key)?.after ?? known.standing.get(key))?.status;
+    const kept = merged.changes.get(key)?.after ?? known.standing.get(key);
     // Losing to a mark that says the same is nothing to tell the lecturer of.
-    if (kept === status) return { sessionId, studentId, outcome: 'saved' };
-    const message = kept ? `A later mark, ${STATUS_LABELS[kept]}, was kept.` : 'The mark was cleared later.';
-    return { sessionId, studentId, outcome: 'superseded', message };
+    if (kept?.status === status) return { sessionId, studentId, outcome: 'saved' };
+    return { sessionId, studentId, outcome: 'superseded', message: whyItLost(kept) };
   });
   return { results };
+}
+
+function whyItLost(kept: MarkRow | undefined): string {
+  if (!kept?.status) return 'The mark was cleared later.';
+  const label = STATUS_LABELS[kept.status];
+  return kept.source === 'check-in'
+    ? `They had checked in, so ${label} was kept.`
+    : `A later mark, ${label}, was kept.`;
 }
 
 function refusalOf(known: Known, { sessionId, studentId }: Batch['records'][number]): string | undefined {
@@ -80,14 +87,20 @@ function refusalOf(known: Known, { sessionId, studentId }: Batch['records'][numb
   return barToMarking(session, enrolment, known.standing.get(keyOf(sessionId, studentId)));
 }
 
-function mergeInto({ changes, losers }: Merged, known: Known, session: ClassRow, mark: MarkRow): void {
+function mergeInto(
+  { changes, losers }: Merged,
+  known: Known,
+  session: ClassRow,
+  mark: MarkRow,
+  arrival: Parameters<typeof replaces>[2],
+): void {
   const key = rowOf(mark);
   const stored = known.standing.get(key);
   const standing = changes.get(key)?.after ?? stored;
   // A repeat keeps the time that it was first given, so it changes nothing.
   if (standing && [standing, ...(known.past.get(key) ?? [])].some((seen) => isSameMark(seen, mark))) return;
 
-  if (standing && !replaces(mark, standing)) losers.push(mark);
+  if (standing && !replaces(mark, standing, arrival)) losers.push(mark);
   else {
     if (standing && standing !== stored) losers.push(standing);
     changes.set(key, { session, before: stored, after: mark });

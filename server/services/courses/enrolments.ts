@@ -1,10 +1,11 @@
 import type { Parsed } from '#models/base/contract';
 import type { enrolmentsApi } from '#models/courses/courses.api';
 import { addDays } from '#models/base/days';
+import { groupBy } from '#models/base/group-by';
 import { idsOf, mapById } from '#models/base/ids';
 import { found, invalid } from '#models/base/refusal';
 import { STUDENT } from '#models/access/roles';
-import { findOwnCourse } from '../../data/courses/courses';
+import { findCourse, findOwnCourse } from '../../data/courses/courses';
 import {
   cohortNewcomers,
   enrol,
@@ -20,7 +21,10 @@ import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { tell } from '../engine/transaction';
 import { firstNotStudying } from '../../data/programmes/seats';
-import { lockCourses, settleSeats } from '../programmes/seats';
+import { lockCourses } from '../../data/query/locks';
+import { settleSeats } from '../programmes/seats';
+import { notify } from '../engine/notify';
+import { checkNearTerm, outsideTerm, type TermDates } from './term-dates';
 
 type Joiners = Omit<Parsed<typeof enrolmentsApi.add>, 'id'>;
 
@@ -30,7 +34,7 @@ export async function enrolStudents(
   { studentIds = [], cohortId, from, reason }: Joiners,
 ): Promise<Seat[]> {
   const { db, today } = tx;
-  await lockCourses(tx, courseIds);
+  await lockCourses(db, courseIds);
   const students = new Set(await idsWithRole(db, studentIds, STUDENT));
   if (students.size < studentIds.length) throw invalid({ studentIds: 'Only students can be enrolled.' });
   const away = await firstNotStudying(db, studentIds, courseIds, today);
@@ -53,12 +57,20 @@ export async function chosenCourses({ db }: Tx, courseIds: string[]): Promise<Te
   return courses;
 }
 
+/** Starting today is never a slip, however far off the term is. Starting after it would be no enrolment at all. */
+function checkFirstDay(term: TermDates, from: string | null | undefined, today: string): void {
+  const tooLate = from && from > term.termEnd && outsideTerm(term, from);
+  if (tooLate) throw invalid({ from: tooLate }, 'outside_term');
+  if (from !== today) checkNearTerm(term, { from });
+}
+
 export async function admit(
   tx: Tx,
-  courses: { id: string; code: string }[],
+  courses: (TermDates & { id: string; code: string })[],
   joiners: Joiners,
 ): Promise<{ enrolled: number }> {
   if (!joiners.cohortId && !joiners.studentIds?.length) throw invalid({ studentIds: 'Choose students or a cohort.' });
+  for (const course of courses) checkFirstDay(course, joiners.from, tx.today);
   const added = await enrolStudents(tx, idsOf(courses), joiners);
   const byId = mapById(courses);
   await audit(
@@ -72,7 +84,11 @@ export async function admit(
     })),
   );
   for (const { id } of courses) tell(tx, { courseId: id, only: 'faculty' });
-  tell(tx, { userIds: [...new Set(added.map(({ studentId }) => studentId))] });
+  for (const [courseId, seats] of groupBy(added, (seat) => seat.courseId)) {
+    const to = { userIds: seats.map(({ studentId }) => studentId) };
+    const title = `You were enrolled in ${byId.get(courseId)?.code}`;
+    await notify(tx, { to, topic: 'classes', title, link: `/courses/${courseId}` });
+  }
   return { enrolled: added.length };
 }
 
@@ -84,13 +100,15 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
 
   search: searchOwnStudents,
 
-  add: async (tx, { id, ...joiners }) => admit(tx, [found(await findOwnCourse(tx, id), 'course')], joiners),
+  add: async (tx, { id, ...joiners }) => admit(tx, [found(await findCourse(tx, id), 'course')], joiners),
 
   addToCourses: async (tx, { courseIds, ...joiners }) => admit(tx, await chosenCourses(tx, courseIds), joiners),
 
   async withdraw(tx, { id, studentIds, to }) {
-    const { code } = found(await findOwnCourse(tx, id), 'course');
-    const lastDay = to ?? addDays(tx.today, -1);
+    const { code, ...course } = found(await findCourse(tx, id), 'course');
+    const yesterday = addDays(tx.today, -1);
+    const lastDay = to ?? yesterday;
+    if (lastDay !== yesterday && lastDay !== tx.today) checkNearTerm(course, { to });
     const gone = await withdraw(tx, id, studentIds, lastDay);
     const entry = {
       action: 'enrolment.withdraw',
@@ -103,7 +121,12 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
       gone.map((personId) => ({ ...entry, personId })),
     );
     tell(tx, { courseId: id, only: 'faculty' });
-    tell(tx, { userIds: gone });
+    await notify(tx, {
+      to: { userIds: gone },
+      topic: 'classes',
+      title: `You were withdrawn from ${code}`,
+      link: '/courses',
+    });
     return { withdrawn: gone.length };
   },
 };

@@ -85,13 +85,13 @@ test('a class whose register was taken by mistake and cleared follows the timeta
   expect(await classes()).toMatchObject([{ id: marked.id }, { id: markedSingle }]);
 });
 
-test('a first day that was too late is put right by enrolling again, which never makes it later', async () => {
+test('a first day that was too late is put right by enrolling again, which makes it later only after a withdrawal', async () => {
   const { course, addClass, statuses } = await teaching(campus, 0);
   const studentIds = [(await campus.person('student')).id];
   const enrolFrom = async (from) =>
     (await campus.admin.call(enrolmentsApi.add, { id: course.id, studentIds, from })).enrolled;
   const today = await addClass();
-  await enrolFrom('2028-03-01');
+  await enrolFrom('2027-05-01');
   expect(await statuses(today)).toEqual([]);
 
   expect([await enrolFrom('2027-03-01'), await enrolFrom('2027-04-01'), await enrolFrom(null)]).toEqual([1, 0, 0]);
@@ -99,7 +99,7 @@ test('a first day that was too late is put right by enrolling again, which never
   await campus.admin.call(enrolmentsApi.withdraw, { id: course.id, studentIds });
   await enrolFrom('2027-04-01');
   expect((await campus.admin.call(enrolmentsApi.list, { id: course.id })).items).toMatchObject([
-    { from: '2027-03-01', to: null },
+    { from: '2027-04-01', to: null },
   ]);
 });
 

@@ -40,7 +40,7 @@ async function openForChange(tx: Tx, id: string): Promise<Announcement> {
   await lockRow(tx.db, 'announcements', id);
   const announcement = await findAnnouncement(tx, id);
   if (!announcement || !mayEdit(tx.user, announcement)) throw notFound('announcement');
-  tell(tx, found(recipientsOf(announcement.audience), 'audience'), ['announcements', 'notifications']);
+  tell(tx, await addressed(tx, announcement.audience), ['announcements', 'notifications']);
   return announcement;
 }
 

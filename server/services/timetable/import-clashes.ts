@@ -1,7 +1,7 @@
 import { sharesADay, WEEKDAYS } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
 import { counted, listed } from '#models/base/plural';
-import type { Pattern } from '#models/timetable/timetable';
+import { endingTime, type Pattern } from '#models/timetable/timetable';
 import { inChunks } from '../../data/query/bulk';
 import { peopleByCourse } from '../../data/people/shared-people';
 import type { SystemContext } from '../engine/context';
@@ -28,7 +28,7 @@ const MOST_NAMED = 5;
 const ENOUGH_CLASHES = 10_000;
 
 function overlap({ pattern: a }: Slot, { pattern: b }: Slot): boolean {
-  return a.startTime < b.endTime && b.startTime < a.endTime && sharesADay(a, b);
+  return a.startTime < endingTime(b.endTime) && b.startTime < endingTime(a.endTime) && sharesADay(a, b);
 }
 
 function listOf(words: string[]): string {

@@ -7,7 +7,7 @@ import { findCourse, findOwnCourse } from '../../data/courses/courses';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
 import { deletePattern, findOwnPattern, insertPatterns, listPatterns } from '../../data/timetable/patterns';
-import { deleteSessions, listUnmarkedPatternSessions } from '../../data/timetable/classes';
+import { displaceSessions, listSessionsWithMarks } from '../../data/timetable/classes';
 import { findClashes } from './clashes';
 import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
@@ -17,6 +17,7 @@ import { timetableTemplate } from './timetable-sheet';
 import { tell } from '../engine/transaction';
 import { announceNewSlot, meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
 import { mergeEdit } from '../engine/merge-edit';
+import { audit, changedFields } from '../engine/audit';
 
 /** A course's weekly classes change one at a time: classes follow their pattern only from the times that it last had. */
 async function lockPattern(tx: Tx, id: string): Promise<Pattern> {
@@ -53,8 +54,13 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     const details = { ...weekly, ...spanWithin(course, weekly), room, courseId };
     await checkIsNew(tx, details);
     const patterns = await insertPatterns(tx.db, [details]);
-    await scheduleClasses(tx, patterns);
+    const meetings = await scheduleClasses(tx, patterns);
     tell(tx, { courseId });
+    // Before its term, a timetable is still being drawn up.
+    if (course.termStart <= tx.today && meetings.some(({ start }) => start > tx.now)) {
+      const title = `${course.code} has a new class on ${describeWeekly(details)}`;
+      await notify(tx, { to: { courseId }, topic: 'classes', title, link: '/timetable' });
+    }
     return withClashes(tx, found(patterns[0], 'weekly class'));
   },
 
@@ -67,6 +73,8 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     await checkIsNew(tx, after, before.id);
     await reschedule(tx, [{ before, after }]);
     tell(tx, { courseId });
+    const summary = `Changed ${course.code} on ${describeWeekly(before)}`;
+    await audit(tx, { action: 'timetable.change', summary, details: changedFields(before, after) });
     await announceNewSlot(tx, course.code, { before, after });
     return withClashes(tx, after);
   },
@@ -74,14 +82,17 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   async remove(tx, { id, withPast }) {
     const pattern = await lockPattern(tx, id);
     const { id: courseId, code } = found(await findOwnCourse(tx, pattern.courseId), 'course');
-    const unmarked = await listUnmarkedPatternSessions(tx.db, { patternIds: [id] });
+    const classes = await listSessionsWithMarks(tx.db, { patternIds: [id] });
+    const unmarked = classes.filter(({ marked }) => marked === 0).map(({ session }) => session);
     const coming = unmarked.filter(({ start }) => start > tx.now);
-    await deleteSessions(tx.db, idsOf(withPast ? unmarked : coming));
+    await displaceSessions(tx.db, idsOf(withPast ? unmarked : coming), 'change');
     await deletePattern(tx.db, id);
+    const summary = `Stopped ${code} on ${describeWeekly(pattern)}`;
+    await audit(tx, { action: 'timetable.stop', summary });
     tell(tx, { courseId });
     if (coming.length > 0) {
       const title = `${code} no longer meets on ${describeWeekly(pattern)}`;
-      await notify(tx, { to: { courseId, only: 'student' }, topic: 'classes', title, link: '/timetable' });
+      await notify(tx, { to: { courseId }, topic: 'classes', title, link: '/timetable' });
     }
     return {};
   },

@@ -9,7 +9,7 @@ import { Unreadable } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
 import { readWeekdays, writeTime } from '#models/sheets/dates';
 import type { Sheet } from '#models/sheets/sheet';
-import type { Pattern } from '#models/timetable/timetable';
+import { endingTime, type Pattern } from '#models/timetable/timetable';
 import type { patternsApi } from '#models/timetable/timetable.api';
 import { listPatterns } from '../../data/timetable/patterns';
 import { listTermCourses, type TermCourse } from '../../data/courses/term-courses';
@@ -78,7 +78,8 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
     if (typeof course === 'string') return reject('course', course);
     const weekdays = readWeekdays(day);
     if (weekdays instanceof Unreadable) return reject('day', weekdays.message);
-    if (startTime >= endTime) return reject('end', `The class ends at ${endTime}, which is not after ${startTime}.`);
+    if (startTime >= endingTime(endTime))
+      return reject('end', `The class ends at ${endTime}, which is not after ${startTime}.`);
 
     const given = {
       endTime,

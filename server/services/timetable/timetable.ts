@@ -6,14 +6,15 @@ import { LONGEST_SPAN_DAYS, RECENT_DAYS, type ScheduledClass } from '#models/tim
 import { timetableApi } from '#models/timetable/timetable.api';
 import { findCourse, findOwnCourse } from '../../data/courses/courses';
 import { listHolidays } from '../../data/timetable/holidays';
-import { lockRow } from '../../data/query/locks';
+import { lockCoursesOf } from '../../data/attendance/attendance-marks';
 import { wholeList } from '../../data/query/paging';
 import { asMember } from '../../data/query/scopes';
 import {
-  deleteSessions,
+  displaceSessions,
   findOwnSession,
   insertSession,
   listClasses,
+  listSessionsWithMarks,
   updateSession,
 } from '../../data/timetable/classes';
 import { findUser } from '../../data/people/users';
@@ -27,11 +28,18 @@ import { tell } from '../engine/transaction';
 import { meetingPlanner, spanWithin } from './weekly-classes';
 import { mergeEdit } from '../engine/merge-edit';
 import { recountCourse } from '../attendance/attendance-alerts';
+import { counted } from '#models/base/plural';
+import { checkNearTerm, outsideTerm } from '../courses/term-dates';
 
 async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
   const session = found(await findOwnSession(tx, id), 'class');
   const clashes = await findClashes(tx, { courseId: session.courseId, sessionId: id, meetings: [session] });
   return { ...session, clashes };
+}
+
+async function lockClass(tx: Tx, id: string): Promise<ScheduledClass> {
+  await lockCoursesOf(tx.db, [id]);
+  return found(await findOwnSession(tx, id), 'class');
 }
 
 function whenAndWhere({ institution }: Tx, { start, room }: Pick<ScheduledClass, 'start' | 'room'>): string {
@@ -44,8 +52,7 @@ async function announceChange(tx: Tx, before: ScheduledClass, after: ScheduledCl
   await audit(tx, { action: 'session.change', recordId: id, summary: title, details: { note } });
   tell(tx, { courseId });
   if (before.end <= tx.now && after.end <= tx.now) return;
-  const to = tx.reach === 'campus' ? { courseId } : ({ courseId, only: 'student' } as const);
-  await notify(tx, { to, topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` });
+  await notify(tx, { to: { courseId }, topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` });
 }
 
 export const timetableHandlers: Handlers<typeof timetableApi> = {
@@ -71,35 +78,47 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     const meetingsOf = await meetingPlanner(context, { onHolidays: span.from === span.to });
     const meetings = meetingsOf({ ...weekly, ...span, room });
     const clashes = await findClashes(context, { courseId, sessionId, patternId, meetings });
-    return { clashes };
+    const outside = outsideTerm(course, span.from) ?? outsideTerm(course, span.to);
+    return { clashes: outside ? [{ kind: 'term', message: outside }, ...clashes] : clashes };
   },
 
   async createSession(tx, { id: courseId, start, end, room = null }) {
-    found(await findOwnCourse(tx, courseId), 'course');
+    const course = found(await findCourse(tx, courseId), 'course');
     const day = dateIn(tx.institution.timeZone, start);
+    checkNearTerm(course, { start: day });
     const id = await insertSession(tx.db, { courseId, start, end, day, room, cancelled: false });
     tell(tx, { courseId });
+    if (start > tx.now) {
+      const title = `${course.code} has an extra class on ${whenAndWhere(tx, { start, room })}`;
+      await notify(tx, { to: { courseId }, topic: 'classes', title, link: `/timetable?day=${day}` });
+    }
     return withClashes(tx, id);
   },
 
   async moveSession(tx, edit) {
-    await lockRow(tx.db, 'sessions', edit.id);
-    const before = found(await findOwnSession(tx, edit.id), 'class');
-    const { id, start, end, room = null, note = null } = mergeEdit(tx, timetableApi.moveSession, edit, before);
+    const before = await lockClass(tx, edit.id);
+    const { id, start, end, room = null, note = before.note } = mergeEdit(tx, timetableApi.moveSession, edit, before);
     if (before.cancelled) throw conflict('cancelled', 'This class is cancelled. Put it back before moving it.');
-    const changes = { start, end, room, note, day: dateIn(tx.institution.timeZone, start) };
+    const changes = { start, end, room, note: note || null, day: dateIn(tx.institution.timeZone, start) };
+    if (changes.day !== before.day)
+      checkNearTerm(found(await findCourse(tx, before.courseId), 'course'), { start: changes.day });
     await updateSession(tx.db, id, changes);
     if (start !== before.start || end !== before.end || room !== before.room) {
       const onlyRoom = room && start === before.start && end === before.end;
       const title = `${before.code} on ${whenAndWhere(tx, before)} has moved to ${onlyRoom ? room : whenAndWhere(tx, changes)}`;
       await announceChange(tx, before, { ...before, ...changes }, title);
+    } else if (changes.note && changes.note !== before.note) {
+      const title = `${before.code} on ${whenAndWhere(tx, before)} has a new note`;
+      await announceChange(tx, before, { ...before, ...changes }, title);
     }
+    tell(tx, { courseId: before.courseId });
     return withClashes(tx, id);
   },
 
   async cancelSession(tx, { id, cancelled, note = null }) {
-    await lockRow(tx.db, 'sessions', id);
-    const before = found(await findOwnSession(tx, id), 'class');
+    const before = await lockClass(tx, id);
+    // Once someone has decided, a holiday that is called off no longer puts it back.
+    await updateSession(tx.db, id, { displacedBy: null });
     if (before.cancelled === cancelled) return before;
     const after = { ...before, cancelled, note };
     await updateSession(tx.db, id, { cancelled, note });
@@ -114,10 +133,12 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
   },
 
   async removeSession(tx, { id }) {
-    const session = found(await findOwnSession(tx, id), 'class');
+    const session = await lockClass(tx, id);
     if (session.patternId) throw conflict('weekly', 'This class is part of a weekly pattern. Cancel it instead.');
-    await deleteSessions(tx.db, [id]);
-    tell(tx, { courseId: session.courseId });
+    const [{ marked = 0 } = {}] = await listSessionsWithMarks(tx.db, { ids: [id] });
+    if (marked > 0) throw conflict('has_history', `This class has ${counted(marked, 'mark')}. Cancel it instead.`);
+    await displaceSessions(tx.db, [id], 'change');
+    await announceChange(tx, session, session, `${session.code} on ${whenAndWhere(tx, session)} is off the timetable`);
     return {};
   },
 };

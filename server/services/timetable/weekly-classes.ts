@@ -3,24 +3,32 @@ import { addDays, daysBetween, type DateSpan } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
 import { invalid } from '#models/base/refusal';
-import { describeWeekly, LONGEST_SPAN_DAYS, meetingDays, type Pattern, type Weekly } from '#models/timetable/timetable';
+import {
+  describeWeekly,
+  endingDay,
+  LONGEST_SPAN_DAYS,
+  meetingDays,
+  type Pattern,
+  type Weekly,
+} from '#models/timetable/timetable';
 import { inChunks } from '../../data/query/bulk';
 import { listHolidays } from '../../data/timetable/holidays';
 import { listPatterns, updatePatterns } from '../../data/timetable/patterns';
 import {
-  deleteSessions,
   insertPatternSessions,
   listComingSessions,
   listSingleSessions,
-  listUnmarkedPatternSessions,
-  retimePatternSessions,
+  listSessionsWithMarks,
   setSessionDay,
-  type NewSession,
+  updatePatternSessions,
 } from '../../data/timetable/classes';
 import type { Meeting } from './clashes';
 import type { SystemContext, SystemTx } from '../engine/context';
 import { notify } from '../engine/notify';
 import { dateIn, instantAt } from '../engine/time';
+import { lockCourses } from '../../data/query/locks';
+import { checkNearTerm } from '../courses/term-dates';
+import { followPattern } from './follow-pattern';
 
 type TermDates = Pick<Term, 'start' | 'end'>;
 
@@ -33,32 +41,38 @@ export function spanWithin(
   given: { from?: string | null; to?: string | null },
 ): DateSpan {
   const [from, to] = [given.from ?? term.termStart, given.to ?? term.termEnd];
+  checkNearTerm(term, { from: given.from, to: given.to });
   if (from > to) throw invalid({ [given.from ? 'from' : 'to']: 'These dates leave no days in the term.' });
   if (daysBetween(from, to) > LONGEST_SPAN_DAYS)
     throw invalid({ to: `A weekly class can run for at most ${LONGEST_SPAN_DAYS} days.` });
   return { from, to };
 }
 
-/** Gives a function from a weekly class to its meetings, which keep their wall-clock time when the clocks change. */
+/** Gives a function from a weekly class to its meeting on a day, which keeps its wall-clock time when the clocks change. */
+function meetingTimer(timeZone: string): (weekly: Weekly, day: string) => Meeting {
+  // A whole timetable has few distinct times, and converting one is slow.
+  const instants = new Map<string, string>();
+  const at = (day: string, time: string): string => {
+    const instant = instants.get(day + time) ?? instantAt(timeZone, day, time);
+    instants.set(day + time, instant);
+    return instant;
+  };
+  return ({ startTime, endTime, room }, day) => ({
+    day,
+    start: at(day, startTime),
+    end: at(endingDay(day, endTime), endTime),
+    room,
+  });
+}
+
+/** Gives a function from a weekly class to its meetings. */
 export async function meetingPlanner(
   { db, institution }: SystemContext,
   { onHolidays = false } = {},
 ): Promise<(weekly: Weekly) => Meeting[]> {
   const holidays = onHolidays ? [] : await listHolidays(db);
-  // A whole timetable has few distinct times, and converting one is slow.
-  const instants = new Map<string, string>();
-  const at = (day: string, time: string): string => {
-    const instant = instants.get(day + time) ?? instantAt(institution.timeZone, day, time);
-    instants.set(day + time, instant);
-    return instant;
-  };
-  return (weekly) =>
-    meetingDays(weekly, holidays).map((day) => ({
-      day,
-      start: at(day, weekly.startTime),
-      end: at(day, weekly.endTime),
-      room: weekly.room,
-    }));
+  const meetingOn = meetingTimer(institution.timeZone);
+  return (weekly) => meetingDays(weekly, holidays).map((day) => meetingOn(weekly, day));
 }
 
 /** Adds the classes that these patterns lack, among those that `wanted` accepts, and gives all that it accepted. */
@@ -94,39 +108,32 @@ export interface PatternChange {
   after: Pattern;
 }
 
-/**
- * Changes patterns from now on. A class that stays on its day keeps its id, so a register waiting on a phone still
- * finds it, and one that was moved by hand stays where it was put. `formerZone` is the one that they were timed in.
- */
+/** Changes patterns from now on. `formerZone` is the one that their classes were timed in. */
 export async function reschedule(
   tx: SystemTx,
   changes: PatternChange[],
   formerZone = tx.institution.timeZone,
 ): Promise<void> {
-  // A class that a holiday left standing was moved or cancelled by hand, and must not be dropped for its day now.
-  const everyWeek = { onHolidays: true };
-  const formerly = await meetingPlanner({ ...tx, institution: { ...tx.institution, timeZone: formerZone } }, everyWeek);
-  const henceforth = await meetingPlanner(tx, everyWeek);
-  const byDay = (meetings: Meeting[]): Map<string | null, Meeting> => new Map(meetings.map((one) => [one.day, one]));
-
+  const [formerly, henceforth] = [meetingTimer(formerZone), meetingTimer(tx.institution.timeZone)];
+  const holidays = await listHolidays(tx.db);
   await inChunks(
     changes,
     async (chunk) => {
+      await lockCourses(
+        tx.db,
+        chunk.map(({ after }) => after.courseId),
+      );
       const patternIds = chunk.map(({ before }) => before.id);
-      const stored = groupBy(await listUnmarkedPatternSessions(tx.db, { patternIds }), ({ patternId }) => patternId);
-      const dropped: string[] = [];
-      const retimed: NewSession[] = [];
-      for (const { before, after } of chunk) {
-        const [old, planned] = [byDay(formerly(before)), byDay(henceforth(after))];
-        for (const { id, ...session } of stored.get(before.id) ?? []) {
-          const [was, next] = [old.get(session.patternDay), planned.get(session.patternDay)];
-          if (session.start <= tx.now) continue;
-          if (!next) dropped.push(id);
-          else if (isSameMeeting(was, session) && !isSameMeeting(next, session)) retimed.push({ ...session, ...next });
-        }
-      }
-      await deleteSessions(tx.db, dropped);
-      await retimePatternSessions(tx.db, retimed);
+      const stored = groupBy(await listSessionsWithMarks(tx.db, { patternIds }), ({ session }) => session.patternId);
+      const changed = chunk.flatMap(({ before, after }) =>
+        followPattern(stored.get(before.id) ?? [], {
+          now: tx.now,
+          holidays,
+          formerlyOn: (day) => formerly(before, day),
+          planned: meetingDays(after, []).map((day) => henceforth(after, day)),
+        }),
+      );
+      await updatePatternSessions(tx.db, changed);
     },
     PATTERNS_AT_A_TIME,
   );
@@ -135,21 +142,17 @@ export async function reschedule(
   await scheduleClasses(tx, patterns, ({ start }) => start > tx.now);
 }
 
-/** Tells a course's students that a weekly class has a new day, time or room. */
+/** Tells a course that a weekly class has a new day, time or room. */
 export async function announceNewSlot(tx: SystemTx, code: string, { before, after }: PatternChange): Promise<void> {
   const [was, is] = [describeWeekly(before), describeWeekly(after)];
-  if (was === is || after.to < tx.today) return;
+  if ((was === is && before.endTime === after.endTime) || after.to < tx.today) return;
   await notify(tx, {
-    to: { courseId: after.courseId, only: 'student' },
+    to: { courseId: after.courseId },
     topic: 'classes',
     title: `${code} now meets on ${is}`,
-    body: `It was ${was}.`,
+    body: was === is ? `It now ends at ${after.endTime}.` : `It was ${was}.`,
     link: '/timetable',
   });
-}
-
-function isSameMeeting(one: Meeting | undefined, other: Meeting): boolean {
-  return one?.start === other.start && one.end === other.end && one.room === other.room;
 }
 
 /** Weekly classes that began or ended with their term go on doing so when its dates change. */

@@ -1,3 +1,6 @@
 import type { Db } from '../database';
+import { addColumns } from '../schema';
 
-export async function addSafeguards(_db: Db): Promise<void> {}
+export async function addSafeguards(db: Db): Promise<void> {
+  await addColumns(db, 'sessions', { displacedBy: 'text?' });
+}

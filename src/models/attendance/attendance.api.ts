@@ -24,14 +24,15 @@ export const attendanceBookApi = {
   sync: {
     method: 'POST',
     path: '/sync/attendance',
-    summary: 'Save marks; the latest for each student wins, and a null status clears one',
+    summary:
+      'Save marks; the latest for each student wins, a null status clears one, and one with `rest` leaves a check-in',
     who: ['teacher', 'records'],
     offline: 'queue',
     tags: ['attendance'],
     input: z.object({
       sentAt: instant,
       records: z
-        .array(z.object({ sessionId: id, studentId: id, status, markedAt: instant }))
+        .array(z.object({ sessionId: id, studentId: id, status, markedAt: instant, rest: z.optional(z.boolean()) }))
         .check(z.maxLength(LIMITS.batchRows)),
     }),
     reply: z.object({

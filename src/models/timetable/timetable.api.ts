@@ -3,17 +3,30 @@ import type { Api } from '../base/contract';
 import { DAY_MS, daysBetween } from '../base/days';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, wallClockTime } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
-import { clash, classSession, holiday, LONGEST_SPAN_DAYS, pattern, room, scheduledClass, weekday } from './timetable';
+import {
+  clash,
+  classSession,
+  endingTime,
+  holiday,
+  LONGEST_SPAN_DAYS,
+  pattern,
+  room,
+  scheduledClass,
+  weekday,
+} from './timetable';
 import { EVERYONE } from '../access/who';
 
 const lastsUpToADay = z.refine<{ start: string; end: string }>(
   ({ start, end }) => start < end && Date.parse(end) - Date.parse(start) <= DAY_MS,
   { path: ['end'], error: 'A class must end after it starts, and within a day.' },
 );
-const timesInOrder = z.refine<{ startTime: string; endTime: string }>(({ startTime, endTime }) => startTime < endTime, {
-  path: ['endTime'],
-  error: 'A class must end after it starts.',
-});
+const timesInOrder = z.refine<{ startTime: string; endTime: string }>(
+  ({ startTime, endTime }) => startTime < endingTime(endTime),
+  {
+    path: ['endTime'],
+    error: 'A class must end after it starts.',
+  },
+);
 const datesInOrder = z.refine<{ from?: string | null; to?: string | null }>(
   ({ from, to }) => !from || !to || (from <= to && daysBetween(from, to) <= LONGEST_SPAN_DAYS),
   { path: ['to'], error: `The last day must be on or after the first, and within ${LONGEST_SPAN_DAYS} days of it.` },
@@ -69,7 +82,7 @@ export const timetableApi = {
     ...write,
     method: 'POST',
     path: '/courses/:id/sessions',
-    summary: 'Add one class; clashes are warnings',
+    summary: 'Add one class, and tell the course; clashes are warnings',
     status: 201,
     input: z.object({ id, ...when }).check(lastsUpToADay),
     reply: placedSession,
@@ -78,15 +91,15 @@ export const timetableApi = {
     ...write,
     method: 'PUT',
     path: '/sessions/:id',
-    summary: 'Move a class, and tell its students',
-    input: z.object({ id, ...when, note, ...asOpened(when) }).check(lastsUpToADay),
+    summary: 'Move a class or change its note, and tell the course; a note that is left out stays',
+    input: z.object({ id, ...when, note, ...asOpened({ ...when, note }) }).check(lastsUpToADay),
     reply: placedSession,
   },
   cancelSession: {
     ...write,
     method: 'POST',
     path: '/sessions/:id/cancel',
-    summary: 'Cancel a class, or put it back with `cancelled: false`, and tell its students',
+    summary: 'Cancel a class, or put it back with `cancelled: false`, and tell the course',
     input: z.object({ id, cancelled: z._default(z.boolean(), true), note }),
     reply: classSession,
   },
@@ -94,7 +107,7 @@ export const timetableApi = {
     ...write,
     method: 'DELETE',
     path: '/sessions/:id',
-    summary: 'Delete a one-off class that has no marks',
+    summary: 'Take a one-off class that has no marks off the timetable',
     input: byId,
     reply: nothing,
   },
@@ -122,7 +135,7 @@ export const patternsApi = {
     ...write,
     method: 'PUT',
     path: '/patterns/:id',
-    summary: 'Change a weekly class from now on; classes that are past or marked stay',
+    summary: 'Change a weekly class from now on; classes that are past, marked or moved by hand stay',
     input: z.object({ id, ...weekly, ...asOpened(weekly) }).check(timesInOrder, datesInOrder),
     reply: placedPattern,
   },
@@ -170,7 +183,7 @@ export const holidaysApi = {
     ...write,
     method: 'POST',
     path: '/holidays',
-    summary: 'Add a holiday, which takes the unmarked weekly classes on it off the timetable',
+    summary: 'Add a holiday, which cancels the unmarked weekly classes on it',
     who: ['records'],
     status: 201,
     input: z.extend(z.omit(holiday, { id: true }), { to: z.nullish(date) }).check(datesInOrder),

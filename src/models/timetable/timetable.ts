@@ -38,7 +38,7 @@ export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
 export const holiday = z.object({ id, name: text(120), from: date, to: date });
 export type Holiday = z.output<typeof holiday>;
 
-export const clash = z.object({ kind: z.enum(['room', 'lecturer', 'students']), message: z.string() });
+export const clash = z.object({ kind: z.enum(['room', 'lecturer', 'students', 'term']), message: z.string() });
 export type Clash = z.output<typeof clash>;
 
 /** The longest that a pattern or a holiday may run, and the widest view of a timetable. */
@@ -46,6 +46,15 @@ export const LONGEST_SPAN_DAYS = 400;
 
 /** How far back a person's timetable reaches when no dates are asked for. */
 export const RECENT_DAYS = 70;
+
+/** An end as it compares with other times of its day. A class that ends at 00:00 ends at the midnight after it began. */
+export function endingTime(endTime: string): string {
+  return endTime === '00:00' ? '24:00' : endTime;
+}
+
+export function endingDay(day: string, endTime: string): string {
+  return endTime === '00:00' ? addDays(day, 1) : day;
+}
 
 /** The dates on which a weekly class meets. */
 export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: readonly DateSpan[]): string[] {

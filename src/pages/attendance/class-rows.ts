@@ -52,7 +52,7 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
           </span>
         </span>
         @if (session.cancelled) {
-          <app-stamp>Cancelled</app-stamp>
+          <app-stamp>{{ session.marked > 0 ? 'Cancelled, with marks' : 'Cancelled' }}</app-stamp>
         } @else if (pendingIds().has(session.id)) {
           <app-stamp tone="info">Pending</app-stamp>
         } @else if (session.marked > 0) {

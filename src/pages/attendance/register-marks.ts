@@ -10,8 +10,8 @@ import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Writer } from '../shared/feedback/writer';
 
-/** A student's mark that was tapped and not yet saved. */
-type Tap = { status: Status | null; markedAt: string };
+/** A student's mark that was tapped and not yet saved. `rest` was given to all the unmarked at once. */
+type Tap = { status: Status | null; markedAt: string; rest?: boolean };
 type RegisterDraft = ReadonlyMap<string, Tap>;
 type Batch = Pending<typeof attendanceBookApi.sync>;
 
@@ -70,9 +70,15 @@ export class RegisterMarks {
     () => this.outbox.needsAttention().filter(({ record }) => record === this.record()) as Batch[],
   );
 
+  /** "The rest" no longer includes someone who has checked in, or been marked by a colleague, since it was tapped. */
+  private readonly taps = computed(() => {
+    const saved = this.saved();
+    return new Map([...this.draft()].filter(([studentId, { rest }]) => !rest || !saved.get(studentId)));
+  });
+
   readonly changes = computed(() => {
     const [saved, listed] = [this.saved(), this.listedIds()];
-    return [...this.draft()].filter(
+    return [...this.taps()].filter(
       ([studentId, { status }]) => listed.has(studentId) && saved.get(studentId) !== status,
     );
   });
@@ -103,23 +109,26 @@ export class RegisterMarks {
   }
 
   statusOf(studentId: string): Status | null {
-    const tapped = this.draft().get(studentId);
+    const tapped = this.taps().get(studentId);
     return tapped ? tapped.status : (this.saved().get(studentId) ?? null);
   }
 
   /** Only rows that change are stamped, so that saving never renews an old mark. */
-  mark(marks: readonly { studentId: string; status: Status | null }[]): void {
-    const [draft, saved, markedAt] = [new Map(this.draft()), this.saved(), new Date().toISOString()];
+  mark(marks: readonly { studentId: string; status: Status | null }[], rest?: true): void {
+    const [draft, saved, markedAt] = [new Map(this.taps()), this.saved(), new Date().toISOString()];
     for (const { studentId, status } of marks) {
       if (status === saved.get(studentId)) draft.delete(studentId);
-      else if (status !== draft.get(studentId)?.status) draft.set(studentId, { status, markedAt });
+      else if (status !== draft.get(studentId)?.status) draft.set(studentId, { status, markedAt, rest });
     }
     this.keep(draft);
   }
 
   markRest(status: Status): void {
     const rest = this.students().filter(({ id }) => !this.statusOf(id));
-    this.mark(rest.map(({ id }) => ({ studentId: id, status })));
+    this.mark(
+      rest.map(({ id }) => ({ studentId: id, status })),
+      true,
+    );
   }
 
   clearAll(): void {

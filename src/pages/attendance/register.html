@@ -26,7 +26,10 @@
           </app-notice>
         }
         @if (session.cancelled) {
-          <app-notice heading="This class was cancelled">Its marks count for nobody, and cannot be changed.</app-notice>
+          <app-notice heading="This class was cancelled">
+            Its marks are kept, and count only if it is put back on.
+            <button noticeAction type="button" class="button" (click)="putBack()">Put back on</button>
+          </app-notice>
         } @else if (isOnLaterDay()) {
           <app-notice tone="warn"
             >This class is {{ session.day | relative }}. Check that it is the one you want.</app-notice

@@ -14,6 +14,7 @@ import {
 import { qrCodeOutline } from 'ionicons/icons';
 import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance/attendance';
 import { standingIn, type BookStudent } from '#models/attendance/attendance-book';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { Formats } from '../../services/formats';
 import { UserPreferences } from '../../services/accounts/preferences';
 import type { Action } from '../shared/layout/action';
@@ -31,6 +32,7 @@ import { MarkHistory } from './mark-history';
 import { RegisterMarks } from './register-marks';
 import { RegisterRow } from './register-row';
 import { studentsMatching } from './student-search';
+import { Writer } from '../shared/feedback/writer';
 
 const ROW_REM = 4;
 const SHOWN_REASONS = 5;
@@ -67,6 +69,7 @@ export class RegisterPage {
   private readonly preferences = inject(UserPreferences);
   private readonly remPixels = unscaledRemPixels();
   private readonly feedback = inject(Feedback);
+  private readonly writer = inject(Writer);
   private readonly checkIn = viewChild(CheckInDialog);
   protected readonly marks = new RegisterMarks(computed(() => this.id()));
   protected readonly isWide = injectWiderThan(36);
@@ -151,6 +154,12 @@ export class RegisterPage {
     this.isSaving.set(true);
     await this.marks.save();
     this.isSaving.set(false);
+  }
+
+  protected putBack(): void {
+    const label = `Put back ${this.marks.book.data()?.code} on ${this.when()}`;
+    const options = { done: 'The class is back on', queue: { label } };
+    void this.writer.write(timetableApi.cancelSession, { id: this.id(), cancelled: false }, options);
   }
 
   private async clearAll(): Promise<void> {

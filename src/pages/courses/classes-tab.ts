@@ -8,6 +8,7 @@ import { Empty } from '../shared/feedback/empty';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { urlParam } from '../shared/lists/url-params';
 import { WeeklyClasses } from './weekly-classes';
+import { injectUnsentClasses } from '../shared/timetable/unsent-classes';
 
 @Component({
   selector: 'app-classes-tab',
@@ -33,7 +34,7 @@ import { WeeklyClasses } from './weekly-classes';
           [session]="session"
           [heading]="session.start | day: 'weekday'"
           [detail]="session.room"
-          [link]="isStaff && !session.cancelled ? '/sessions/' + session.id + '/register' : undefined"
+          [link]="isStaff ? '/sessions/' + session.id + '/register' : undefined"
           [actions]="isStaff ? editor.actionsFor(session) : []"
         />
       } @empty {
@@ -49,15 +50,17 @@ import { WeeklyClasses } from './weekly-classes';
 export class ClassesTab {
   readonly course = input.required<CourseDetail>();
   private readonly today = inject(Formats).today;
+  private readonly withUnsent = injectUnsentClasses();
   protected readonly isStaff = inject(Session).role() !== 'student';
   protected readonly when = urlParam('when');
   protected readonly showsPast = computed(() => this.when() === 'past');
 
   protected readonly shown = computed(() => {
-    const { sessions, code } = this.course();
-    const chosen = sessions
-      .filter(({ day }) => day < this.today() === this.showsPast())
-      .map((session) => ({ ...session, code }));
+    const { id, sessions, code, title } = this.course();
+    const saved = sessions.map((session) => ({ ...session, code, title }));
+    const chosen = this.withUnsent(saved, (courseId) => (courseId === id ? { code, title } : undefined)).filter(
+      ({ day }) => day < this.today() === this.showsPast(),
+    );
     return this.showsPast() ? chosen.reverse() : chosen;
   });
 }

@@ -46,7 +46,10 @@ import { routeForm } from '../shared/forms/route-form';
       [form]="form"
     >
       @if (form.editingId()) {
-        <p class="soft">The change applies from now on, and students are told. Past classes stay as they were.</p>
+        <p class="soft">
+          The change applies from now on, and the course is told. Past classes stay as they were, and so does any time,
+          room or cancellation that was set for one class.
+        </p>
       }
       <app-field name="weekday" label="Day" type="select" [options]="weekdays" />
       <div class="columns fields">

@@ -41,8 +41,7 @@ import { routeForm } from '../shared/forms/route-form';
           <app-field name="to" label="Last day" type="date" optional />
         </div>
         <p class="soft">
-          Weekly classes on these days are taken off the timetable, unless their register has been taken. Everyone is
-          told.
+          Weekly classes on these days are cancelled, unless their register has been taken. Everyone is told.
         </p>
       </app-form-dialog>
     </app-page>
@@ -57,7 +56,7 @@ export class HolidaysPage {
     fields: { name: '', from: '', to: '' },
 
     queue: ({ name }) => ({ label: `Holiday ${name}` }),
-    done: ({ name, removedSessions }) => `${name} added; ${counted(removedSessions, 'class')} taken off the timetable`,
+    done: ({ name, removedSessions }) => `${name} added; ${counted(removedSessions, 'class')} cancelled`,
   });
 
   protected readonly actions: Action[] = [

@@ -6,6 +6,8 @@ import { addDays, covers, mondayOf } from '#models/base/days';
 import { date } from '#models/base/fields';
 import { RECENT_DAYS, type ScheduledClass } from '#models/timetable/timetable';
 import { timetableApi } from '#models/timetable/timetable.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { prefetched } from '../../data/prefetched';
 import { Clock } from '../../data/clock';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
@@ -21,6 +23,7 @@ import { SearchBox } from '../shared/lists/search-box';
 import { State } from '../shared/feedback/state';
 import { urlParam } from '../shared/lists/url-params';
 import { CalendarLink } from './calendar-link';
+import { injectUnsentClasses } from '../shared/timetable/unsent-classes';
 
 /** A whole campus can have hundreds of classes a day. */
 const MOST_IN_A_WEEK_COLUMN = 12;
@@ -36,6 +39,8 @@ const MOST_IN_A_DAY = 200;
 export class TimetablePage {
   private readonly clock = inject(Clock);
   private readonly role = inject(Session).role();
+  private readonly withUnsent = injectUnsentClasses();
+  private readonly courses = prefetched(coursesApi.list, {});
   private readonly dayParam = urlParam('day');
   protected readonly formats = inject(Formats);
   protected readonly viewParam = urlParam('view');
@@ -63,7 +68,8 @@ export class TimetablePage {
   );
 
   protected readonly days = computed(() => {
-    const { items = [], holidays = [] } = this.timetable.data() ?? {};
+    const { items: saved = [], holidays = [] } = this.timetable.data() ?? {};
+    const items = this.withUnsent(saved, (id) => this.courses()?.items.find((course) => course.id === id));
     const most = this.isWeek() ? MOST_IN_A_WEEK_COLUMN : MOST_IN_A_DAY;
     const dates = this.isWeek()
       ? [0, 1, 2, 3, 4, 5, 6].map((offset) => addDays(this.week().from, offset))

@@ -13,7 +13,7 @@ const MOST_SHOWN = 6;
   host: { style: 'display: contents' },
   template: `
     @if (clashes().length > 0) {
-      <app-notice tone="warn" heading="This time clashes. You can still save it.">
+      <app-notice tone="warn" [heading]="heading()">
         @for (clash of clashes().slice(0, mostShown); track $index) {
           <div>{{ clash.message }}</div>
         }
@@ -34,5 +34,10 @@ export class ClashWarning {
   });
   private readonly answer = query(timetableApi.clashes, () => this.complete());
   protected readonly clashes = computed(() => (this.complete() && this.answer.data()?.clashes) ?? []);
+  protected readonly heading = computed(() =>
+    this.clashes()[0]?.kind === 'term'
+      ? 'Check the date. You can still save it.'
+      : 'This time clashes. You can still save it.',
+  );
   protected readonly mostShown = MOST_SHOWN;
 }

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { weekdayOf } from '#models/base/days';
-import type { ClassSession } from '#models/timetable/timetable';
+import { endingDay, type ClassSession } from '#models/timetable/timetable';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { instantOfWallClock, wallClockAt } from '#models/base/wall-clock';
 import { Formats } from '../../../services/formats';
@@ -9,9 +9,16 @@ import { ClashWarning } from './clash-warning';
 import { Writer } from '../feedback/writer';
 import { Field } from '../forms/field';
 import { FormDialog } from '../forms/form-dialog';
-import { routeForm } from '../forms/route-form';
+import { routeForm, type RouteForm } from '../forms/route-form';
 
+type ClassForm = RouteForm<
+  typeof timetableApi.createSession,
+  Record<'day' | 'start' | 'end' | 'room' | 'note', string>
+>;
 type EditedClass = ClassSession & { code: string };
+
+/** Moving, cancelling and putting back one class must reach the server in the order that they were done. */
+const recordOf = (id: string | undefined): string | undefined => id && `/sessions/${id}`;
 
 /** Adds, moves and cancels single classes, for the timetable and for a course's page. */
 @Component({
@@ -42,26 +49,30 @@ export class ClassEditor {
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly course = signal({ id: '', code: '' });
+  private readonly cancelledId = signal<string | undefined>(undefined);
   protected readonly cancelHeading = signal('');
 
-  protected readonly form = routeForm(timetableApi.createSession, {
+  protected readonly form: ClassForm = routeForm(timetableApi.createSession, {
     update: timetableApi.moveSession,
     fields: { day: '', start: '', end: '', room: '', note: '' },
     input: ({ day, start, end, ...rest }) => ({
       ...rest,
       start: this.instant(day, start),
-      end: this.instant(day, end),
+      end: this.instant(day && endingDay(day, end), end),
     }),
     check: ({ day }) => (day ? undefined : { day: 'Choose a date.' }),
-    queue: ({ day }) => ({ label: `${this.course().code} class on ${this.formats.day(day)}` }),
+    queue: ({ day }) => ({
+      label: `${this.course().code} class on ${this.formats.day(day)}`,
+      record: recordOf(this.form.editingId()),
+    }),
     about: [this.course],
     done: 'Class saved',
   });
 
   protected readonly cancellation = routeForm(timetableApi.cancelSession, {
     fields: { note: '' },
-    queue: () => ({ label: this.cancelHeading() }),
-    about: [this.cancelHeading],
+    queue: () => ({ label: this.cancelHeading(), record: recordOf(this.cancelledId()) }),
+    about: [this.cancelHeading, this.cancelledId],
     done: 'Class cancelled',
   });
 
@@ -79,16 +90,16 @@ export class ClassEditor {
   actionsFor(session: EditedClass): Action[] {
     const { id, cancelled, patternId } = session;
     const name = `${session.code} on ${this.formats.day(session.start, 'weekday')}`;
-    const putBack = { done: 'The class is back on', queue: { label: `Put back ${name}` } };
+    const putBack = { done: 'The class is back on', queue: { label: `Put back ${name}`, record: recordOf(id) } };
     const remove = {
       confirm: {
         title: `Delete ${name}?`,
-        message: 'This is for a mistake: students are not told.',
+        message: 'It leaves the timetable. If it is still to come, its students are told.',
         action: 'Delete',
         danger: true,
       },
       done: 'Class deleted',
-      queue: { label: `Delete ${name}` },
+      queue: { label: `Delete ${name}`, record: recordOf(id) },
     };
     return [
       { label: 'Move or change room', hidden: cancelled, run: () => this.move(session) },
@@ -107,14 +118,15 @@ export class ClassEditor {
     ];
   }
 
-  private move({ id, courseId, code, day, start, end, room }: EditedClass): void {
+  private move({ id, courseId, code, day, start, end, room, note }: EditedClass): void {
     const clock = (instant: string): string => wallClockAt(instant, this.formats.timeZone()).slice(11);
     this.course.set({ id: courseId, code });
-    this.form.edit({ id, day, start: clock(start), end: clock(end), room: room ?? '' });
+    this.form.edit({ id, day, start: clock(start), end: clock(end), room: room ?? '', note: note ?? '' });
   }
 
   private cancel(id: string, name: string): void {
     this.cancelHeading.set(`Cancel ${name}`);
+    this.cancelledId.set(id);
     this.cancellation.open({}, { id });
   }
 

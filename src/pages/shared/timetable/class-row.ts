@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { ClassSession } from '#models/timetable/timetable';
 import type { Action } from '../layout/action';
 import { ActionMenu } from '../layout/action-menu';
 import { FORMAT_PIPES } from '../layout/format-pipes';
 import { Stamp } from '../feedback/stamp';
+import type { ShownClass } from './unsent-classes';
 
 /** One class: a row where there is room, and a small stack in a day's column. */
 @Component({
@@ -13,7 +13,7 @@ import { Stamp } from '../feedback/stamp';
   imports: [ActionMenu, FORMAT_PIPES, RouterLink, Stamp],
   template: `
     @let class = session();
-    <a [routerLink]="link() ?? null" [class.cancelled]="class.cancelled">
+    <a [routerLink]="(class.unsent !== 'class' && link()) || null" [class.cancelled]="class.cancelled">
       <span class="when small"
         ><span class="strong">{{ class.start | time }}</span
         ><span class="soft"><span class="visually-hidden"> to </span>{{ class.end | time }}</span></span
@@ -26,12 +26,15 @@ import { Stamp } from '../feedback/stamp';
         } @else if (now()) {
           <app-stamp tone="good">Now</app-stamp>
         }
+        @if (class.unsent) {
+          <app-stamp tone="warn">Not sent yet</app-stamp>
+        }
         @if (class.note) {
           <span class="small warn">{{ class.note }}</span>
         }
       </span>
     </a>
-    @if (actions().length > 0) {
+    @if (actions().length > 0 && class.unsent !== 'class') {
       <app-action-menu [actions]="actions()" [label]="'Change ' + heading() + ' at ' + (class.start | time)" />
     }
   `,
@@ -111,7 +114,7 @@ import { Stamp } from '../feedback/stamp';
   `,
 })
 export class ClassRow {
-  readonly session = input.required<ClassSession>();
+  readonly session = input.required<ShownClass>();
   readonly heading = input.required<string>();
   readonly detail = input<string | null>();
   readonly link = input<string>();
