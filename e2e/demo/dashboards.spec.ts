@@ -4,7 +4,7 @@ import { signIn } from '../support/screens';
 
 demoTest('a tile opens its module, filtered', async ({ page, demo }) => {
   await signIn(page, demo.admin);
-  const tile = page.getByRole('region', { name: 'Attendance below 75%' });
+  const tile = page.getByRole('region', { name: 'Low attendance' });
   const count = await tile.locator('.figure').innerText();
   await tile.click();
   await expect(page.getByText(`${count} students below 75%`)).toBeVisible();
