@@ -1,4 +1,5 @@
-import { chmod, readFile, rm, writeFile } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { appendFile, chmod, readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundle, workerEntries } from './bundle.mjs';
@@ -11,7 +12,9 @@ import { filesIn, whenChanged } from './stamps';
 export type AppConfiguration = 'production' | 'development';
 
 const SHARED_INPUTS = ['package-lock.json', 'tsconfig.json', 'scripts/build-steps.ts'];
+const WEB_HEADERS = 'server/routes/web-app.ts';
 const APP_INPUTS = [
+  WEB_HEADERS,
   'src',
   'public',
   'angular.json',
@@ -53,6 +56,11 @@ async function listFilesForServiceWorker(folder: string): Promise<void> {
     throw new SetupError('The files to work offline could not be listed.');
 }
 
+/** A browser keeps a worker, with the content policy that it came with, for as long as its script is the same. */
+async function renewServiceWorker(folder: string): Promise<void> {
+  await appendFile(`${folder}/ngsw-worker.js`, `// ${hash('sha256', await readFile(WEB_HEADERS))}\n`);
+}
+
 export function buildApp(configuration: AppConfiguration): Promise<void> {
   const inputs = [...SHARED_INPUTS, ...APP_INPUTS];
   const step = { stamp: '.cache/app.stamp', inputs, output: 'dist/app/index.html', variant: configuration };
@@ -66,6 +74,7 @@ export function buildApp(configuration: AppConfiguration): Promise<void> {
     if (configuration === 'development') return;
     await mergeChunks('dist/app');
     await listFilesForServiceWorker('dist/app');
+    await renewServiceWorker('dist/app');
     const files = filesIn('dist/app').filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));
     await checkFirstLoad('dist/app');

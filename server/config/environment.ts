@@ -38,3 +38,8 @@ export function allOrNone<Values extends Record<string, unknown>>(
   if (missing.length > 0) throw new OperatorError(`${names.join(', ')} go together; set ${missing.join(' and ')} too.`);
   return values as { [Name in keyof Values]: NonNullable<Values[Name]> };
 }
+
+/** Takes a URL's `hostname`. */
+export function isLoopback(hostname: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(hostname);
+}

@@ -1,12 +1,18 @@
 export const MINUTE = 60;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+/** How far the clocks of several servers may differ. */
+export const CLOCK_SLACK_SECONDS = MINUTE;
 
 /** In seconds. */
 export const LIFETIMES = {
   accessToken: 15 * MINUTE,
   idleSignIn: 30 * DAY,
   signIn: 90 * DAY,
+  /** On a shared computer. An open app refreshes with each access token. */
+  idleSharedSignIn: 30 * MINUTE,
+  sharedSignIn: 12 * HOUR,
+  passkeyChallenge: 5 * MINUTE,
   /** How long a replaced refresh token still works, for a client that lost the reply and named no attempt. */
   refreshGrace: MINUTE,
   /** How long a new sign-in stands in for the password of someone who has none. */

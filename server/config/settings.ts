@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { address, allOrNone, readVariables, wholeNumber, type Environment } from './environment';
+import { readMailSettings, type MailSettings } from './mail';
 import { OperatorError } from './operator-error';
 import { readS3Settings, type S3Settings } from './s3';
 import { readSignOnSettings, type SignOnSettings } from './sign-on';
@@ -26,7 +27,7 @@ export interface Settings {
   fontsDir: string;
   /** Holds the uploads, in place of the data folder. */
   s3: S3Settings | undefined;
-  mail: { smtpUrl: string; from: string } | undefined;
+  mail: MailSettings | undefined;
   stripe: StripeSettings | undefined;
   push: PushSettings | undefined;
   signOn: SignOnSettings | undefined;
@@ -53,11 +54,8 @@ export function readSettings(environment: Environment): Settings {
     RATE_LIMIT: z._default(wholeNumber(1, 1e12), 1200),
     LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`), 'info'),
     FONTS_DIR: optionalText,
-    SMTP_URL: z.optional(address('smtp', 'smtps')),
-    MAIL_FROM: optionalText,
   });
   const tls = allOrNone({ TLS_CERT: given.TLS_CERT, TLS_KEY: given.TLS_KEY });
-  const mail = given.SMTP_URL ? allOrNone({ SMTP_URL: given.SMTP_URL, MAIL_FROM: given.MAIL_FROM }) : undefined;
   return {
     host: given.HOST,
     port: given.PORT,
@@ -71,7 +69,7 @@ export function readSettings(environment: Environment): Settings {
     logLevel: given.LOG_LEVEL,
     fontsDir: resolve(given.FONTS_DIR ?? join(given.DATA_DIR, 'fonts')),
     s3: readS3Settings(environment),
-    mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
+    mail: readMailSettings(environment),
     stripe: readStripeSettings(environment),
     push: readPushSettings(environment),
     signOn: readSignOnSettings(environment),

@@ -1,26 +1,24 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { LIMITS } from '#models/base/limits';
 import { notFound } from '#models/base/refusal';
+import { REQUESTS } from '../config/requests';
 import { readCertificate } from '../config/tls';
-import { findCampus } from '../data/people/institution';
 import type { Runtime } from '../services/engine/runtime';
+import { health } from '../services/operations/health';
 import { AREAS } from './areas';
 import { sendError } from './errors';
 import { mountEventStream } from './event-stream';
 import { createGate } from './gate';
+import { setBodyDeadlines } from './limits/bodies';
 import { mountEndpoint } from './mount';
 import { openApiDocument } from './openapi';
 import { mountWebApp } from './web-app';
 
 /** The origins of the iOS and Android apps. The web app is served from here, and needs none. */
 const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
-/** A transfer may be as slow as it likes while it moves. Longer than the event stream's heartbeat. */
-const SILENT_CONNECTION_MS = 120_000;
-const MOST_USERS_COUNTED = 100_000;
 
 export async function createApp(runtime: Runtime, webAppFolder?: string): Promise<FastifyInstance> {
   const { settings } = runtime;
@@ -28,13 +26,16 @@ export async function createApp(runtime: Runtime, webAppFolder?: string): Promis
     loggerInstance: runtime.log as FastifyBaseLogger,
     // A line per request would hold addresses, and so tokens and searches. Refusals and failures are logged instead.
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: LIMITS.jsonBytes,
-    connectionTimeout: SILENT_CONNECTION_MS,
+    // A route that needs a sign-in allows more.
+    bodyLimit: LIMITS.publicJsonBytes,
+    requestTimeout: REQUESTS.uploadSeconds * 1000,
+    connectionTimeout: REQUESTS.silenceSeconds * 1000,
     trustProxy: settings.trustProxy,
     frameworkErrors: (error, request, reply) => void sendError(error, request, reply),
     https: settings.tls ? readCertificate(settings.tls) : null,
   }) as FastifyInstance;
 
+  setBodyDeadlines(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   await app.register((api) => mountApi(api, runtime), { prefix: '/api' });
@@ -55,7 +56,6 @@ async function mountApi(api: FastifyInstance, runtime: Runtime): Promise<void> {
     throwFileSizeLimit: false,
     limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1000 },
   });
-  await api.register(rateLimit, { global: false, cache: MOST_USERS_COUNTED });
   acceptEmptyJsonBodies(api);
   api.addHook('onRequest', (_, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -69,7 +69,7 @@ async function mountApi(api: FastifyInstance, runtime: Runtime): Promise<void> {
   const routes = endpoints.map(({ route }) => route);
   mountEventStream(api, runtime, gate, routes);
 
-  api.get('/health', async () => ({ status: 'ok', setUp: (await findCampus(runtime.database)) !== undefined }));
+  api.get('/health', () => health(runtime));
   let document: string | undefined;
   api.get('/openapi.json', (_, reply) => {
     document ??= JSON.stringify(openApiDocument(routes));

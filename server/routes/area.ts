@@ -1,6 +1,5 @@
 import type { FastifyInstance } from 'fastify';
 import type { Api, Route } from '#models/base/contract';
-import type { Settings } from '../config/settings';
 import type { Context, Tx } from '../services/engine/context';
 import type { Handlers } from '../services/engine/handlers';
 import type { Job } from '../services/engine/jobs';
@@ -19,8 +18,6 @@ export interface Area {
   jobs?: Job<never>[];
   /** For the rare route that no contract can describe, such as a webhook with a signed body. */
   mount?(app: FastifyInstance, runtime: Runtime): void;
-  /** Outside addresses that the app may use, by content security policy directive, such as `script-src`. */
-  contentSources?(settings: Settings): Record<string, string[]>;
 }
 
 /** Pairs routes with their handlers. A route without one fails to compile. */

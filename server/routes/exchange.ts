@@ -18,6 +18,14 @@ export class HttpExchange implements Exchange {
     private readonly secure: boolean,
   ) {}
 
+  get address(): string {
+    return this.request.ip;
+  }
+
+  get isAbandoned(): boolean {
+    return this.reply.raw.destroyed;
+  }
+
   header(name: string): string | undefined {
     return this.request.headers[name]?.toString();
   }
@@ -26,7 +34,7 @@ export class HttpExchange implements Exchange {
     return this.request.server.parseCookie(this.request.headers.cookie ?? '')[this.cookieName(name)];
   }
 
-  setCookie(name: string, value: string | undefined, maxAge: number): void {
+  setCookie(name: string, value: string | undefined, maxAge?: number): void {
     const options = { httpOnly: true, sameSite: 'strict', path: '/', secure: this.secure, maxAge } as const;
     this.reply.header('set-cookie', this.request.server.serializeCookie(this.cookieName(name), value ?? '', options));
   }

@@ -1,10 +1,12 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Restriction, Route } from '#models/base/contract';
-import { Refusal, tooManyRequests, forbidden } from '#models/base/refusal';
+import { Refusal, forbidden } from '#models/base/refusal';
 import { reachOf, type Reach } from '#models/access/who';
 import type { SignIn } from '../data/accounts/sign-ins';
 import type { Runtime } from '../services/engine/runtime';
 import { authenticate } from '../services/accounts/sign-ins';
+import { bodyAllowance } from './limits/bodies';
+import { requestCounter } from './limits/request-rate';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -17,19 +19,18 @@ const DEMANDS: Record<Restriction, [code: string, message: string]> = {
   'two-step': ['must_set_up_two_step', 'Set up two-step codes to continue.'],
 };
 
-export type Gate = (route: Pick<Route, 'who' | 'whileRestricted'>) => (request: FastifyRequest) => Promise<void>;
+export type Gate = (
+  route: Pick<Route, 'who' | 'whileRestricted'>,
+) => (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 /** Gives each route its check of sign-in, rate and access. It runs before the body is read. */
 export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
   app.decorateRequest('caller', null);
-  const countRequest = app.createRateLimit({
-    max: runtime.settings.requestsPerMinute,
-    timeWindow: 60_000,
-    keyGenerator: (request) => request.caller?.signIn.user.id ?? '',
-  });
+  const countRequest = requestCounter(runtime.settings.requestsPerMinute);
+  const makeRoomForBody = bodyAllowance();
 
   return ({ who, whileRestricted }) =>
-    async (request) => {
+    async (request, reply) => {
       if (who === 'public') return;
       const { signIn, expiresInMs } = await authenticate(
         runtime,
@@ -38,11 +39,10 @@ export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
       const { user, mustChangePassword, mustSetUpTwoStep } = signIn;
       const reach = reachOf(user, who);
       request.caller = { signIn, expiresInMs, reach: reach ?? 'own' };
-      const rate = await countRequest(request);
-      if (!rate.isAllowed && rate.isExceeded)
-        throw tooManyRequests('Too many requests. Wait a moment.', rate.ttlInSeconds);
+      countRequest(user.id);
       const restriction = mustChangePassword ? 'password' : mustSetUpTwoStep ? 'two-step' : undefined;
       if (restriction && restriction !== whileRestricted) throw new Refusal(403, ...DEMANDS[restriction]);
       if (!reach) throw forbidden();
+      makeRoomForBody(user.id, request, reply);
     };
 }

@@ -1,32 +1,49 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Route } from '#models/base/contract';
+import { pathFields, type Route } from '#models/base/contract';
+import { nothing } from '#models/base/fields';
+import { LIMITS } from '#models/base/limits';
 import { findStoredReply } from '../data/engine/idempotency';
 import { digest } from '../providers/accounts/tokens';
 import { contextAt, systemContext, type Context, type PublicContext } from '../services/engine/context';
 import { Download } from '../services/engine/handlers';
-import type { Runtime } from '../services/engine/runtime';
+import { perRuntime, type Runtime } from '../services/engine/runtime';
 import { AlreadyDone, commit } from '../services/engine/transaction';
 import type { Endpoint } from './area';
 import { HttpExchange } from './exchange';
 import type { Gate } from './gate';
 import { inputReader } from './input';
+import { DocumentTurns } from './limits/document-turns';
 import { replyWriter, sendDownload, sendJson } from './output';
+
+const documentTurnsOf = perRuntime(() => new DocumentTurns());
 
 export function mountEndpoint(app: FastifyInstance, runtime: Runtime, gate: Gate, endpoint: Endpoint): void {
   const { route } = endpoint;
   const readInput = inputReader(route);
   const writeReply = replyWriter(route);
   const status = route.status ?? 200;
+  const turns = documentTurnsOf(runtime);
+  const isLinked = route.who === 'public' && route.method === 'GET' && pathFields(route).length > 0;
+
+  function inTurn(request: FastifyRequest, context: Context, input: object): Promise<unknown> {
+    if (isLinked || (route.download && (route.reply === nothing || 'format' in input))) {
+      const caller = request.caller?.signIn.user.id ?? JSON.stringify(request.params);
+      return turns.take(caller, () => run(endpoint, context, input));
+    }
+    turns.noteOtherRequest();
+    return run(endpoint, context, input);
+  }
 
   app.route({
     method: route.method,
     url: route.path,
+    bodyLimit: route.who === 'public' ? LIMITS.publicJsonBytes : LIMITS.jsonBytes,
     onRequest: gate(route),
     async handler(request, reply) {
       const context = await contextFor(runtime, route, request, reply);
       context.idempotency = idempotencyOf(route, request, writeReply);
       try {
-        const answer = await run(endpoint, context as Context, readInput(request));
+        const answer = await inTurn(request, context as Context, readInput(request));
         return await (answer instanceof Download
           ? sendDownload(reply, answer)
           : sendJson(reply, status, writeReply(answer)));

@@ -17,7 +17,8 @@ export function embeddedDatabaseFile(dataDir: string): string {
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation, { readonly = false } = {}): Promise<Db> {
   if (databaseUrl) {
     const { postgresDialect } = await import('./engines/postgres-dialect');
-    return new Kysely({ dialect: postgresDialect(databaseUrl) });
+    const { wayToConnect } = await import('./engines/postgres-address');
+    return new Kysely({ dialect: postgresDialect(await wayToConnect(databaseUrl)) });
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = embeddedDatabaseFile(dataDir);

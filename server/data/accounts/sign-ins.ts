@@ -13,6 +13,7 @@ export interface SignIn extends Campus {
   generation: number;
   startedAt: string;
   refreshedAt: string;
+  shared: boolean;
   mustChangePassword: boolean;
   mustSetUpTwoStep: boolean;
   user: SignedInUser;
@@ -29,7 +30,13 @@ const selectSignIn = prepared((db, { proofHash }: { proofHash: string }) =>
     .select(USER_COLUMNS)
     .select(['signIns.id as signInId', 'generation', 'signIns.createdAt as startedAt', 'refreshedAt', 'temporaryUntil'])
     .select(['campusId', 'institution.name as institutionName', 'timeZone', 'currency', 'accent'])
-    .select(['requiredRole', 'twoSteps.since as twoStepSince', 'duties', 'departmentHeads.userId as headId'])
+    .select([
+      'signIns.shared',
+      'requiredRole',
+      'twoSteps.since as twoStepSince',
+      'duties',
+      'departmentHeads.userId as headId',
+    ])
     .where('proofHash', '=', proofHash),
 );
 
@@ -45,6 +52,7 @@ export async function findSignIn(db: Db, proofHash: string): Promise<SignIn | un
     generation: row.generation,
     startedAt: row.startedAt,
     refreshedAt: row.refreshedAt,
+    shared: row.shared,
     mustChangePassword: row.temporaryUntil !== null,
     mustSetUpTwoStep: row.requiredRole !== null && row.twoStepSince === null,
     user: { id, email, name, role, departmentId, studentNo, active, createdAt, duties, teaches, isHead },
@@ -65,10 +73,10 @@ export function listSignIns(
   db: Db,
   userId: string,
   { startedAfter, refreshedAfter }: { startedAfter: string; refreshedAfter: string },
-): Promise<{ id: string; userAgent: string; createdAt: string; refreshedAt: string }[]> {
+): Promise<{ id: string; userAgent: string; createdAt: string; refreshedAt: string; shared: boolean }[]> {
   return db
     .selectFrom('signIns')
-    .select(['id', 'userAgent', 'createdAt', 'refreshedAt'])
+    .select(['id', 'userAgent', 'createdAt', 'refreshedAt', 'shared'])
     .where('userId', '=', userId)
     .where('createdAt', '>', startedAfter)
     .where('refreshedAt', '>', refreshedAfter)

@@ -15,13 +15,23 @@ export function insertJobs(db: Db, jobs: Insertable<Tables['jobs']>[]): Promise<
   );
 }
 
-/** Makes the job with this `onceKey` fall due no later than `latest`. */
-export async function bringJobForward(db: Db, onceKey: string, latest: string): Promise<void> {
+/** Makes due those that were queued, leased or put off at a time that has not come yet. */
+export async function pullBackJobs(
+  db: Db,
+  now: string,
+  { queuedAfter, retriedAfter }: { queuedAfter: string; retriedAfter: string },
+): Promise<void> {
   await db
     .updateTable('jobs')
-    .set({ runAt: latest })
-    .where('onceKey', '=', onceKey)
-    .where('runAt', '>', latest)
+    .set({ runAt: now, createdAt: now })
+    .where('runAt', '>', now)
+    .where((eb) =>
+      eb.or([
+        eb('createdAt', '>', queuedAfter),
+        // A recurring job's key is its kind.
+        eb('runAt', '>', retriedAfter).and(eb.or([eb('attempts', '>', 0), eb('onceKey', '=', eb.ref('kind'))])),
+      ]),
+    )
     .execute();
 }
 

@@ -1,14 +1,18 @@
+import { CLOCK_SLACK_SECONDS } from '../../config/lifetimes';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 
 export type Failures = Tables['throttles'];
 
-export function findFailures(db: Db, key: string, since: string): Promise<Failures | undefined> {
+/** Those of the last so many seconds. Any that are dated later than now were counted under a wrong clock. */
+export function findFailures(db: Db, key: string, now: string, seconds: number): Promise<Failures | undefined> {
+  const at = (offset: number): string => new Date(Date.parse(now) + offset * 1000).toISOString();
   return db
     .selectFrom('throttles')
     .selectAll()
     .where('key', '=', key)
-    .where('lastFailedAt', '>', since)
+    .where('lastFailedAt', '>', at(-seconds))
+    .where('lastFailedAt', '<', at(CLOCK_SLACK_SECONDS))
     .executeTakeFirst();
 }
 

@@ -35,6 +35,7 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'signIns.userId': { section: 'signIns', except: ['generation'] },
   'devices.userId': { section: 'pushDevices' },
   'twoSteps.userId': { section: 'twoStepCodes', only: ['since'] },
+  'passkeys.userId': { section: 'devicesThatCanSignIn', only: ['name', 'createdAt', 'usedAt'] },
   'signOnLinks.userId': { section: 'singleSignOn', except: ['ticketUntil'] },
   'calendarFeeds.userId': { section: 'calendarFeed' },
   'oneRosterUsers.userId': { section: 'oneRosterIds' },

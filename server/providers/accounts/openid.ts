@@ -36,7 +36,7 @@ export class OpenIdProvider {
       code_challenge_method: 'S256',
       // Many people hold a private account there too.
       ...(rules.kind !== 'other' && { prompt: 'select_account' }),
-      ...(rules.kind === 'google' && { hd: rules.domain }),
+      ...(rules.kind === 'google' && { hd: rules.domains.length > 1 ? '*' : rules.domains.join() }),
     }).href;
   }
 

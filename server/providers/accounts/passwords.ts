@@ -1,35 +1,35 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
-import { tooManyRequests } from '#models/base/refusal';
+import { type Asker, HashQueue } from './hash-queue';
 
 /** Argon2id, as OWASP ASVS 5 asks. */
 const COST = { memoryCost: 46 * 1024, timeCost: 1, parallelism: 1 };
-const MOST_WAITING = 400;
+/** For a secret that the server made: 79 random bits cannot be guessed, however quick each guess is. */
+const LIGHT_COST = { ...COST, memoryCost: 64 };
+const SERVER_ITSELF: Asker = { known: true, party: '', isAbandoned: () => false };
 /** Without the characters that look like others on paper. */
 const CLEAR_CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 // More at once would fill the thread pool, and stall file reads for everyone.
-const hashing = pLimit(2);
-
-function queued<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (hashing.pendingCount >= MOST_WAITING) {
-    throw tooManyRequests('Many people are signing in just now. Try again in a few seconds.', 5);
-  }
-  return hashing(work);
-}
+const hashing = new HashQueue(2);
 
 // Keyboards differ in how they encode an accented letter.
 const canonical = (password: string): string => password.normalize('NFKC');
 
-export async function hashPassword(password: string): Promise<string> {
-  return queued(() => hash(canonical(password), COST));
+export function hashPassword(password: string, asker = SERVER_ITSELF): Promise<string> {
+  return hashing.run(asker, () => hash(canonical(password), COST));
 }
 
-/** With no hash to check it takes as long, so that timing does not tell which accounts exist. */
-export async function verifyPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
-  if (passwordHash) return queued(() => verify(passwordHash, canonical(password)));
-  await hashPassword(password);
+export function hashRandomSecret(secret: string): Promise<string> {
+  return hash(secret, LIGHT_COST);
+}
+
+/** A failure takes as long whatever there was to check, so that timing does not tell which accounts exist. */
+export async function verifyPassword(stored: string | null | undefined, typed: string, asker: Asker): Promise<boolean> {
+  const isLight = stored?.includes(`$m=${LIGHT_COST.memoryCost},`);
+  if (stored && !isLight) return hashing.run(asker, () => verify(stored, canonical(typed)));
+  if (stored && (await verify(stored, canonical(typed)))) return true;
+  await hashPassword(typed, asker);
   return false;
 }
 

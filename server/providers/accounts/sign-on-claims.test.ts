@@ -20,6 +20,14 @@ test("Google must vouch for both the address and the college's domain", () => {
     expect(accountFromClaims(rules, { ...own, ...change })).toBeUndefined();
 });
 
+test('Google admits students whose domain is not that of the staff', () => {
+  const rules = rulesOf('https://accounts.google.com', 'college.example, students.college.example');
+  const admitted = ['college.example', 'students.college.example', 'alumni.college.example'].map(
+    (hd) => accountFromClaims(rules, { ...claims, hd }) !== undefined,
+  );
+  expect(admitted).toEqual([true, true, false]);
+});
+
 test('Entra is pinned to the tenant, known by oid, and never believed about an address', () => {
   const rules = rulesOf(`https://login.microsoftonline.com/${TENANT}/v2.0`, 'college.example');
   expect(accountFromClaims(rules, { ...claims, tid: TENANT, oid: 'object' })).toEqual({

@@ -26,11 +26,15 @@ export function accountFromClaims(rules: SignOnRules, claims: Record<string, unk
   switch (rules.kind) {
     case 'google':
       // A private Google account can carry a verified college address. Only `hd` shows that the college runs it.
-      return verified && claims['hd'] === rules.domain ? { ...account, provenEmail: verified } : undefined;
+      return verified && rules.domains.some((domain) => domain === claims['hd'])
+        ? { ...account, provenEmail: verified }
+        : undefined;
     case 'entra':
       // Entra's addresses are unverified and can be edited, so they prove nothing.
       return claims['tid'] === rules.tenant ? account : undefined;
     case 'other':
-      return rules.domain && verified?.endsWith(`@${rules.domain}`) ? { ...account, provenEmail: verified } : account;
+      return rules.domains.some((domain) => verified?.endsWith(`@${domain}`))
+        ? { ...account, provenEmail: verified }
+        : account;
   }
 }

@@ -1,15 +1,13 @@
 import { transcode } from 'node:buffer';
 import { setImmediate as pause } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { LIMITS } from '#models/base/limits';
 import { byFit, type Columns, findHeader, HEADER_SEARCH_ROWS } from '#models/sheets/columns';
-import { type Grid, MOST_CELLS, rowsWithHeadings, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
+import { type Grid, rowsWithHeadings, tooManyCells, tooManyRows, unusable } from '#models/sheets/sheet';
+import { sheetLimits } from '../../config/sheet-limits';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 65_536;
 const CHUNK_LENGTH = 262_144;
-/** Room for a blank line after every row. */
-const MOST_LINES = 2 * rowsWithHeadings(LIMITS.importRows);
 const [LINE_FEED, RETURN, QUOTE, DIGIT_ZERO, SEMICOLON, BAR] = [0x0a, 0x0d, 0x22, 0x30, 0x3b, 0x7c];
 
 /** Unlike a TextDecoder, this keeps a long text outside the heap, which a OneRoster set alone could fill. */
@@ -89,7 +87,7 @@ async function parse(text: string, delimiter: string, mostRows: number): Promise
   }
 }
 
-function tidied(bytes: Uint8Array, columns: Columns): { separator: string; text: string } {
+function tidied(bytes: Uint8Array, columns: Columns, mostCells: number): { separator: string; text: string } {
   // Line ends, separators and quotes are ASCII, so they are tidied a byte to a character, which takes half the memory.
   const whole = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
     .toString('latin1')
@@ -100,13 +98,17 @@ function tidied(bytes: Uint8Array, columns: Columns): { separator: string; text:
   const text = whole.slice(sepLine.length);
   if (!text.trim()) throw unusable('This file is empty.');
   const separator = declared ?? separatorOf(Buffer.from(text.slice(0, SAMPLE_LENGTH), 'latin1').toString(), columns);
-  if (occursMoreThan(MOST_CELLS, separator, bytes) || occursMoreThan(MOST_CELLS, '"', bytes)) throw tooManyCells();
+  if (occursMoreThan(mostCells, separator, bytes) || occursMoreThan(mostCells, '"', bytes))
+    throw tooManyCells(mostCells);
   return { separator, text: decode(Buffer.from(withoutSpaceBeforeQuotes(text, separator), 'latin1')) };
 }
 
-export async function readCsv(bytes: Uint8Array, columns: Columns, mostRows: number): Promise<Grid> {
-  if (occursMoreThan(MOST_LINES, '\n', bytes) || occursMoreThan(MOST_LINES, '\r', bytes)) throw tooManyRows(mostRows);
+export async function readCsv(bytes: Uint8Array, columns: Columns, rowsOfKind: number): Promise<Grid> {
+  const { rows: mostRows, cells } = sheetLimits(rowsOfKind);
+  // Room for a blank line after every row.
+  const mostLines = 2 * rowsWithHeadings(sheetLimits().rows);
+  if (occursMoreThan(mostLines, '\n', bytes) || occursMoreThan(mostLines, '\r', bytes)) throw tooManyRows(mostRows);
   if (countRows(bytes) > rowsWithHeadings(mostRows)) throw tooManyRows(mostRows);
-  const { separator, text } = tidied(bytes, columns);
+  const { separator, text } = tidied(bytes, columns, cells);
   return { separator, rows: await parse(text, separator, mostRows) };
 }

@@ -2,64 +2,65 @@ import { once } from 'node:events';
 import { setImmediate as pause } from 'node:timers/promises';
 import { deserialize } from 'node:v8';
 import pLimit from 'p-limit';
-import { tooLarge } from '#models/base/refusal';
+import { Refusal, tooLarge } from '#models/base/refusal';
 import type { Cell } from '#models/sheets/cells';
 import { type Grid, unusable } from '#models/sheets/sheet';
+import { sheetLimits, type SheetLimits } from '../../config/sheet-limits';
 import { startWorker } from '../worker-threads';
-import { attribute, displaysOf, WorksheetRewriter } from './worksheet-xml';
-import type { ParsedWorksheet } from './xlsx.worker';
-import { unzip } from './zip';
+import type { NumberedRow, Outcome, ParsedWorksheet } from './workbook/xlsx.worker';
 
-const WORKBOOK = 'xl/workbook.xml';
-/** A large workbook takes hundreds of megabytes while it is parsed. */
-const oneAtATime = pLimit(1);
+/** Imports take turns already, a large one beside a small one. */
+const twoAtATime = pLimit(2);
 /** Several times what the largest workbook takes. Those behind it in the queue must not wait for ever. */
 const LONGEST_PARSE_MS = 180_000;
-/** Far more than a cell may hold. The parser's time grows with the square of a stretch without a tag. */
-const LONGEST_TEXT_BYTES = 524_288;
+/** The rest of the reader's heap is for the workbook's strings, which take less than their XML did. */
+const READER_HEAP_MB = 32;
 
-function hasRunawayText(xml: Buffer): boolean {
-  for (let end = LONGEST_TEXT_BYTES; end <= xml.length; end += LONGEST_TEXT_BYTES) {
-    if (!xml.subarray(end - LONGEST_TEXT_BYTES, end).includes('<')) return true;
-  }
-  return false;
+async function parseInWorker(bytes: Uint8Array, limits: SheetLimits): Promise<ParsedWorksheet[]> {
+  const copy = new Uint8Array(bytes);
+  const worker = startWorker('xlsx', {
+    workerData: { bytes: copy, limits },
+    transferList: [copy.buffer],
+    resourceLimits: {
+      maxOldGenerationSizeMb: READER_HEAP_MB + limits.unpackedBytes / 2 ** 20,
+      maxYoungGenerationSizeMb: 8,
+    },
+  });
+  const [outcome] = (await once(worker, 'message', { signal: AbortSignal.timeout(LONGEST_PARSE_MS) })
+    .catch(({ code }: NodeJS.ErrnoException) => {
+      throw code === 'ERR_WORKER_OUT_OF_MEMORY'
+        ? tooLarge('This workbook is larger than this import can read. Save the one worksheet as CSV.')
+        : unusable('This workbook cannot be read. Open it in your spreadsheet and save it again as .xlsx or CSV.');
+    })
+    .finally(() => worker.terminate())) as [Outcome];
+  if ('worksheets' in outcome) return outcome.worksheets;
+  const { status, code, message, fields } = outcome.refusal;
+  throw new Refusal(status, code, message, fields);
 }
 
-async function parseInWorker(parts: Map<string, Buffer>): Promise<ParsedWorksheet[]> {
-  // Small buffers share Node's pool, which cannot be handed over.
-  const ownMemory = [...parts.values()].filter((part) => part.length > Buffer.poolSize);
-  const worker = startWorker('xlsx', {
-    workerData: { parts: Object.fromEntries(parts) },
-    transferList: ownMemory.map((part) => part.buffer as ArrayBuffer),
-    resourceLimits: { maxOldGenerationSizeMb: 512 },
-  });
-  const parsed = once(worker, 'message', { signal: AbortSignal.timeout(LONGEST_PARSE_MS) });
-  const [worksheets] = await parsed.finally(() => worker.terminate());
-  return worksheets as ParsedWorksheet[];
+async function gridOf({ name, batches, merges }: ParsedWorksheet): Promise<Grid> {
+  const rows: Cell[][] = [];
+  for (const batch of batches.splice(0)) {
+    for (const [index, cells] of deserialize(batch) as NumberedRow[]) {
+      while (rows.length < index) rows.push([]);
+      rows[index] = cells;
+    }
+    await pause();
+  }
+  // A merged cell speaks for each row that it covers and that holds anything else. Across columns it is still one value.
+  for (const [column, first, last] of merges) {
+    for (const cells of rows.slice(first + 1, last + 1).filter(({ length }) => length > 0)) {
+      while (cells.length < column) cells.push('');
+      cells[column] = rows[first]?.[column] ?? '';
+    }
+  }
+  return { name, rows };
 }
 
 /** The worksheets that a person sees on opening the workbook. */
 export async function readXlsx(bytes: Uint8Array, mostRows: number): Promise<Grid[]> {
-  const parts = await unzip(bytes, (path) => /^xl\/.*\.(xml|rels)$/.test(path));
-  const workbook = parts.get(WORKBOOK)?.toString();
-  if (!workbook) throw unusable('This is not a CSV file or an .xlsx workbook. Save the sheet as one of those.');
-  if ([...parts.values()].some(hasRunawayText)) throw tooLarge('A cell may hold at most 32,767 characters.');
-  const states = Array.from(workbook.matchAll(/<(?:\w+:)?sheet\s[^<>]*>/g), ([tag]) => attribute(tag, 'state') ?? '');
-
-  const rewriter = new WorksheetRewriter(displaysOf(parts.get('xl/styles.xml')?.toString() ?? ''), mostRows);
-  for (const [path, xml] of parts) if (xml.includes('sheetData')) parts.set(path, await rewriter.rewrite(xml));
-  const worksheets = await oneAtATime(() => parseInWorker(parts)).catch(() => {
-    throw unusable('This workbook cannot be read. Open it in your spreadsheet and save it again as .xlsx or CSV.');
-  });
-
   const grids: Grid[] = [];
-  for (const { name, batches } of worksheets.filter((_, index) => !/hidden/i.test(states[index] ?? ''))) {
-    const rows: Cell[][] = [];
-    for (const batch of batches) {
-      rows.push(...(deserialize(batch) as Cell[][]));
-      await pause();
-    }
-    grids.push({ name, rows });
-  }
+  for (const worksheet of await twoAtATime(parseInWorker, bytes, sheetLimits(mostRows)))
+    grids.push(await gridOf(worksheet));
   return grids;
 }

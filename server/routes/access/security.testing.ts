@@ -1,3 +1,4 @@
+import { passkeysApi } from '#models/accounts/passkeys.api';
 import { securityApi } from '#models/accounts/security.api';
 import type { AccessTable } from '../access.testing';
 
@@ -15,6 +16,11 @@ export const access: AccessTable = {
     'DELETE /users/:id/two-step': 'records hr system',
     'GET /institution/two-step': 'system',
     'PUT /institution/two-step': 'system',
+    'POST /auth/passkey/challenge': 'anyone',
+    'POST /auth/passkey': 'anyone',
+    'POST /security/passkeys/start': 'student staff',
+    'POST /security/passkeys': 'student staff',
+    'DELETE /security/passkeys/:id': 'student staff',
     'POST /auth/sign-on/start': 'anyone',
     'POST /auth/sign-on/verify': 'anyone',
     'POST /auth/sign-on': 'anyone',
@@ -26,6 +32,15 @@ export const access: AccessTable = {
   async strangers(campus) {
     const [owner, stranger] = await campus.people('student', 2);
     const [{ id }] = (await owner.call(securityApi.own, {})).devices;
-    return [[stranger, securityApi.endDevice, { id }]];
+    const key = { credentialKey: 'key', publicKey: '', counter: 0, name: 'Phone', createdAt: campus.clock.now() };
+    const passkey = await campus.db
+      .insertInto('passkeys')
+      .values({ ...key, userId: owner.id })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return [
+      [stranger, securityApi.endDevice, { id }],
+      [stranger, passkeysApi.remove, passkey],
+    ];
   },
 };

@@ -1,5 +1,6 @@
 import { collectionApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { cardsApi, payLinkApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
+import { REQUESTS } from '../../config/requests';
 import { systemContext } from '../../services/engine/context';
 import { checkCards, checkCardsNow } from '../../services/fees/card-checks';
 import { copyRefundsAndDisputesJob, receiveWebhook, sweepRefundsAndDisputes } from '../../services/fees/card-events';
@@ -10,10 +11,7 @@ import { invoicesHandlers } from '../../services/fees/invoices';
 import { paymentsHandlers, waysToPayHandlers } from '../../services/fees/payments';
 import { refundsHandlers } from '../../services/fees/refunds';
 import { feeReminders } from '../../services/fees/reminders';
-import { standInOrigin } from '../../services/fees/stripe';
 import { serve, type Area } from '../area';
-
-const STRIPE_JS = ['https://js.stripe.com', 'https://*.js.stripe.com'];
 
 export const fees: Area = {
   endpoints: [
@@ -32,21 +30,13 @@ export const fees: Area = {
     // The signature is over the untouched bytes.
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
-    app.post<{ Body: Buffer | undefined }>('/webhooks/stripe', async ({ body = Buffer.alloc(0), headers }) => {
-      await receiveWebhook(await systemContext(runtime), body, String(headers['stripe-signature']));
-      return {};
-    });
-  },
-
-  contentSources(settings): Record<string, string[]> {
-    const standIn = standInOrigin(settings);
-    if (standIn) return { 'script-src': [standIn], 'connect-src': [standIn] };
-    if (!settings.stripe) return {};
-    return {
-      'script-src': STRIPE_JS,
-      'frame-src': [...STRIPE_JS, 'https://hooks.stripe.com'],
-      // The service worker fetches the page's scripts for it, and its own policy counts that as connecting.
-      'connect-src': ['https://api.stripe.com', ...STRIPE_JS],
-    };
+    app.post<{ Body: Buffer | undefined }>(
+      '/webhooks/stripe',
+      { bodyLimit: REQUESTS.webhookBytes },
+      async ({ body = Buffer.alloc(0), headers }) => {
+        await receiveWebhook(await systemContext(runtime), body, String(headers['stripe-signature']));
+        return {};
+      },
+    );
   },
 };

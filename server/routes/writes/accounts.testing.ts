@@ -4,9 +4,9 @@ export const consequences: ConsequencesTable = {
   'POST /setup': 'audited',
   'POST /auth/login': 'audited',
   'POST /auth/refresh': 'silent',
-  'POST /auth/change-password': 'audited',
+  'POST /auth/change-password': 'audited, tells author',
   'POST /auth/reset': 'silent',
-  'POST /auth/set-password': 'audited',
+  'POST /auth/set-password': 'audited, tells student faculty? admin?',
   'POST /auth/logout': 'silent',
   'PUT /preferences': 'silent',
 };

@@ -198,9 +198,9 @@ describe('mailed links', () => {
     await campus.visitor.call(authApi.requestReset, { email });
     await campus.runJobs();
     campus.later(3601);
-    expect((await campus.visitor.send(authApi.setPassword, { ...link, token: tokenIn(mail.received[1]) })).status).toBe(
-      422,
-    );
+    expect(
+      (await campus.visitor.send(authApi.setPassword, { ...link, token: tokenIn(mail.received.at(-1)) })).status,
+    ).toBe(422);
   });
 
   test('an address gets three reset mails an hour, and an unknown one gets none', async () => {

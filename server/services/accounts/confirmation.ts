@@ -5,7 +5,8 @@ import { lockRow } from '../../data/query/locks';
 import { signInStart } from '../../data/accounts/sign-ins';
 import { verifyPassword } from '../../providers/accounts/passwords';
 import type { Context, Tx } from '../engine/context';
-import { signInEnded } from './sign-ins';
+import { askerOf } from './passwords';
+import { lockCredentials, signInEnded } from './sign-ins';
 import { throttled } from '../engine/throttle';
 import { secondsBetween } from '../engine/time';
 import { tell, transact } from '../engine/transaction';
@@ -13,7 +14,7 @@ import { tell, transact } from '../engine/transaction';
 export async function checkOwnPassword(context: Context, password: string, field: string): Promise<void> {
   const { db, user } = context;
   const isCurrent = await throttled(context, `own password ${user.id}`, async () =>
-    verifyPassword((await findAccount(db, 'id', user.id))?.passwordHash, password),
+    verifyPassword((await findAccount(db, 'id', user.id))?.passwordHash, password, askerOf(context, user.email)),
   );
   if (!isCurrent) throw invalid({ [field]: 'That is not your current password.' });
 }
@@ -38,6 +39,7 @@ export async function confirmIdentity(context: Context, password: string | undef
 export function changeCredentials<Reply>(context: Context, work: (tx: Tx) => Promise<Reply>): Promise<Reply> {
   return transact(context, async (tx) => {
     await lockRow(tx.db, 'users', tx.user.id);
+    await lockCredentials(tx, tx.user.id);
     if (!(await signInStart(tx.db, tx.signInId))) throw signInEnded();
     tell(tx, { userIds: [tx.user.id] });
     return work(tx);

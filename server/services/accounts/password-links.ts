@@ -2,11 +2,11 @@ import { DAY, HOUR, LIFETIMES } from '../../config/lifetimes';
 import { findAccount, insertPasswordLinks } from '../../data/accounts/credentials';
 import { lockName } from '../../data/query/locks';
 import { findFailures, saveFailures } from '../../data/engine/throttles';
-import { sendMail } from '../../providers/messages/mail';
 import { digest, randomToken } from '../../providers/accounts/tokens';
 import type { SystemContext, SystemTx } from '../engine/context';
 import { enqueue, type Job } from '../engine/jobs';
 import { addSeconds } from '../engine/time';
+import { mailerOf } from '../messages/mailer';
 
 type Purpose = 'resetLink' | 'invitation';
 
@@ -30,10 +30,12 @@ export async function createPasswordLinks(
 /** The link is made when the mail is sent, so that no usable token waits in the jobs table. */
 export const mailPasswordLink: Job<{ email: string; purpose: Purpose }> = {
   kind: 'mail.password-link',
+  lanes: 1,
+  isReady: (runtime) => mailerOf(runtime)?.hasRoomFor('bulk') ?? true,
   async run(context, { email, purpose }) {
-    const { mail } = context.runtime.settings;
+    const mailer = mailerOf(context.runtime);
     const account = await findAccount(context.db, 'email', email);
-    if (!mail || !account?.active) return;
+    if (!mailer || !account?.active) return;
     const [link] = await createPasswordLinks(context, [account.id], purpose);
     const college = context.institution.name;
     const wording = {
@@ -49,8 +51,15 @@ export const mailPasswordLink: Job<{ email: string; purpose: Purpose }> = {
       },
     }[purpose];
     const text = `Hello ${account.name},\n\n${wording.before}\n\n${link}\n\n${wording.after}\n`;
-    await sendMail(mail, { to: account.email, subject: wording.subject, text });
+    await mailer.send({ to: account.email, subject: wording.subject, text });
   },
+};
+
+/** A kind of its own, so that it waits behind no invitations. */
+export const mailResetLink: typeof mailPasswordLink = {
+  ...mailPasswordLink,
+  kind: 'mail.reset-link',
+  isReady: (runtime) => mailerOf(runtime)?.hasRoomFor('urgent') ?? true,
 };
 
 /** Does the same work whether or not the address has an account. */
@@ -58,8 +67,8 @@ export async function requestPasswordReset(tx: SystemTx, email: string): Promise
   if (!tx.runtime.settings.mail) return;
   const key = digest(`reset ${email}`);
   await lockName(tx.db, key);
-  const recent = (await findFailures(tx.db, key, addSeconds(tx.now, -HOUR)))?.failures ?? 0;
+  const recent = (await findFailures(tx.db, key, tx.now, HOUR))?.failures ?? 0;
   if (recent >= MOST_RESETS_AN_HOUR) return;
   await saveFailures(tx.db, { key, failures: recent + 1, lastFailedAt: tx.now });
-  await enqueue(tx, mailPasswordLink, [{ email, purpose: 'resetLink' }]);
+  await enqueue(tx, mailResetLink, [{ email, purpose: 'resetLink' }]);
 }

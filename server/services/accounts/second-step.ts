@@ -50,7 +50,7 @@ export async function checkSecondStep(context: SystemContext, userId: string, co
   if (!(await throttled(context, `two-step ${userId}`, () => matchCode(context, twoStep, code)))) throw wrongCode();
 }
 
-/** Demands the code and uses it up. The caller holds the person's row lock, so a code lets only one request in. */
+/** Demands the code and uses it up. The caller has called `lockCredentials`, so a code lets only one request in. */
 export async function spendSecondStep(tx: SystemTx, userId: string, code: string | undefined): Promise<void> {
   const twoStep = await findTwoStep(tx.db, userId);
   if (!twoStep) return;

@@ -9,9 +9,11 @@ import { describeDevice } from '../../providers/accounts/device-names';
 import { audit } from '../engine/audit';
 import type { Context } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
-import { endSignInsOf, recheckSignIns } from './sign-ins';
+import { endSignInsOf, hasExpired, recheckSignIns } from './sign-ins';
 import { addSeconds } from '../engine/time';
 import { keptPerson, lockKeptPerson } from '../people/keepers';
+import { listPasskeys } from '../../data/accounts/passkeys';
+import { passkeysWorkAt } from './passkeys';
 
 async function accountSecurity({ db, now, runtime, signInId }: Context, userId: string): Promise<AccountSecurity> {
   const account = found(await findAccount(db, 'id', userId), 'person');
@@ -21,7 +23,8 @@ async function accountSecurity({ db, now, runtime, signInId }: Context, userId: 
     startedAfter: addSeconds(now, -LIFETIMES.signIn),
     refreshedAfter: addSeconds(now, -LIFETIMES.idleSignIn),
   });
-  const devices = (account.active ? signIns : []).map(({ id, userAgent, createdAt, refreshedAt }) => ({
+  const live = signIns.filter((each) => account.active && !hasExpired({ ...each, startedAt: each.createdAt }, now));
+  const devices = live.map(({ id, userAgent, createdAt, refreshedAt }) => ({
     id,
     ...describeDevice(userAgent),
     current: id === signInId,
@@ -36,6 +39,7 @@ async function accountSecurity({ db, now, runtime, signInId }: Context, userId: 
       recoveryCodesLeft: (await recoveryCodeHashes(db, userId)).length,
     },
     signOn: signOn ? { provider: signOn.name, linkedAs: link?.label ?? null } : null,
+    passkeys: passkeysWorkAt(runtime.settings) ? await listPasskeys(db, userId) : null,
     devices: devices.sort((a, b) => Number(b.current) - Number(a.current)),
   };
 }

@@ -22,7 +22,7 @@ export async function setupToken({ database, settings }: Runtime): Promise<strin
 const alreadySetUp = (): Refusal => conflict('already_set_up', 'This campus has been set up already. Sign in instead.');
 
 export const setup: Handler<typeof authApi.setup> = {
-  async staged(context, { token, institution, admin, cookie }) {
+  async staged(context, { token, institution, admin, ...delivery }) {
     const expected = await setupToken(context.runtime);
     if (!expected) throw alreadySetUp();
     if (!sameSecret(token, expected)) {
@@ -30,7 +30,10 @@ export const setup: Handler<typeof authApi.setup> = {
     }
     if (!isKnownTimeZone(institution.timeZone))
       throw invalid({ 'institution.timeZone': 'Choose a time zone from the list.' });
-    const password = await chosenPassword(admin.password, admin, institution.name, 'admin.password');
+    const password = await chosenPassword(context, admin.password, admin, {
+      institutionName: institution.name,
+      field: 'admin.password',
+    });
 
     return transact(context, async (tx) => {
       if (!(await insertCampus(tx.db, { campusId: randomToken(), institution }))) throw alreadySetUp();
@@ -40,7 +43,7 @@ export const setup: Handler<typeof authApi.setup> = {
         tx.now,
       );
       await audit(tx, { action: 'institution.setup', personId: id, summary: `Set up ${institution.name}` });
-      return startSignIn(tx, id, { cookie });
+      return startSignIn(tx, id, delivery);
     });
   },
 };

@@ -1,6 +1,6 @@
 import type { SignedIn } from '#models/accounts/auth.api';
 import { Refusal } from '#models/base/refusal';
-import { LIFETIMES } from '../../config/lifetimes';
+import { DAY, LIFETIMES } from '../../config/lifetimes';
 import { lockName, lockRow } from '../../data/query/locks';
 import {
   advanceSignIn,
@@ -26,15 +26,28 @@ export const signInEnded = (): Refusal => new Refusal(401, 'unauthorized', 'Sign
 export const accountInactive = (): Refusal =>
   new Refusal(403, 'inactive', 'This account has been deactivated. Ask an administrator.');
 
+/** The app takes this for being offline, and stays signed in. */
+const clockInDoubt = (): Refusal =>
+  new Refusal(503, 'unavailable', "The server's clock has just changed. Try again in a minute.", undefined, 60);
+
+/** Browsers can bring back a closed session, so the server too keeps a shared computer's sign-in short. */
+export function hasExpired(signIn: Pick<SignIn, 'startedAt' | 'refreshedAt' | 'shared'>, now: string): boolean {
+  const [idle, whole] = signIn.shared
+    ? [LIFETIMES.idleSharedSignIn, LIFETIMES.sharedSignIn]
+    : [LIFETIMES.idleSignIn, LIFETIMES.signIn];
+  return secondsBetween(signIn.refreshedAt, now) >= idle || secondsBetween(signIn.startedAt, now) >= whole;
+}
+
 export interface Delivery {
   cookie?: boolean;
+  shared?: boolean;
 }
 
 /** Gives the new sign-in's secret. */
-export async function createSignIn(tx: SystemTx, userId: string, userAgent: string): Promise<string> {
+export async function createSignIn(tx: SystemTx, userId: string, userAgent: string, shared = false): Promise<string> {
   const secret = randomToken();
   const times = { createdAt: tx.now, refreshedAt: tx.now };
-  await insertSignIn(tx.db, { userId, proofHash: storedFormOf(secret), generation: 0, userAgent, ...times });
+  await insertSignIn(tx.db, { userId, proofHash: storedFormOf(secret), generation: 0, userAgent, shared, ...times });
   return secret;
 }
 
@@ -48,7 +61,7 @@ export function deviceTokenFor({ signer }: Runtime, email: string, device: strin
 }
 
 export async function startSignIn(tx: Tx<PublicContext>, userId: string, delivery: Delivery): Promise<SignedIn> {
-  const secret = await createSignIn(tx, userId, tx.http.header('user-agent')?.slice(0, 300) ?? '');
+  const secret = await createSignIn(tx, userId, tx.http.header('user-agent')?.slice(0, 300) ?? '', delivery.shared);
   const signIn = await findSignIn(tx.db, storedFormOf(secret));
   if (!signIn) throw signInEnded();
   tx.runtime.log.info({ userId }, 'Signed in');
@@ -59,7 +72,9 @@ export async function startSignIn(tx: Tx<PublicContext>, userId: string, deliver
 export async function authenticate(runtime: Runtime, token: string): Promise<{ signIn: SignIn; expiresInMs: number }> {
   const claims = runtime.signer.verifyAccess(token);
   const expiresInMs = claims ? claims.exp * 1000 - Date.parse(runtime.clock()) : 0;
-  const signIn = claims && expiresInMs > 0 && (await findSignIn(runtime.database, digest(claims.proof)));
+  // One that would last for days was made while the clock was wrong.
+  const signIn =
+    claims && expiresInMs > 0 && expiresInMs < DAY * 1000 && (await findSignIn(runtime.database, digest(claims.proof)));
   if (!signIn) throw signInEnded();
   if (!signIn.user.active) throw accountInactive();
   return { signIn, expiresInMs };
@@ -81,17 +96,21 @@ export async function refreshSignIn(
     if (!signIn) return undefined;
     if (!signIn.user.active) throw accountInactive();
     const idle = secondsBetween(signIn.refreshedAt, now);
-    const alive = idle < LIFETIMES.idleSignIn && secondsBetween(signIn.startedAt, now) < LIFETIMES.signIn;
-    if (alive && generation === signIn.generation) {
+    // It is not deleted here, so that it outlives a clock that is wrong for a while.
+    if (hasExpired(signIn, now)) {
+      if (context.runtime.clockHasLeapt()) throw clockInDoubt();
+      return undefined;
+    }
+    if (generation === signIn.generation) {
       await advanceSignIn(db, signIn.id, { generation: generation + 1, attemptHash, refreshedAt: now });
       return { ...signIn, generation: generation + 1 };
     }
-    if (alive && generation === signIn.generation - 1) {
+    if (generation === signIn.generation - 1) {
       // A device that lost the reply may be offline for hours. A copy of its token lacks the attempt, which came later.
       const isRepeat = attemptHash !== null && attemptHash === (await lastAttemptHash(db, signIn.id));
-      if (isRepeat || idle <= LIFETIMES.refreshGrace) return signIn;
+      if (isRepeat || Math.abs(idle) <= LIFETIMES.refreshGrace) return signIn;
     }
-    // Expired, or a token used twice, which may mean that it was copied.
+    // A token used twice may have been copied.
     await deleteSignIn(db, signIn.id);
     return undefined;
   });
@@ -113,9 +132,15 @@ export function recheckSignIns(tx: SystemTx, userId: string): void {
   tell(tx, { userIds: [userId] }, ['people']);
 }
 
+/** Orders sign-ins and changes of credentials. Not by the person's row, which a long import may hold. */
+export function lockCredentials({ db }: SystemTx, userId: string): Promise<void> {
+  return lockName(db, `credentials ${userId}`);
+}
+
 export async function endSignInsOf(tx: SystemTx, userId: string, exceptId?: string): Promise<void> {
-  // A change of password that is under way would otherwise start a sign-in that this never sees.
+  // A sign-in or a change of password that is under way would otherwise start a sign-in that this never sees.
   await lockRow(tx.db, 'users', userId);
+  await lockCredentials(tx, userId);
   await deleteSignInsOf(tx.db, [userId], exceptId);
   recheckSignIns(tx, userId);
 }
@@ -124,7 +149,7 @@ function issueTokens(context: PublicContext, signIn: SignIn, secret: string, { c
   const { runtime, http } = context;
   const { user, campusId, institution, mustChangePassword } = signIn;
   const refreshToken = refreshTokenFor(runtime, secret, signIn.generation);
-  if (cookie) http.setCookie(cookieName(context), refreshToken, LIFETIMES.idleSignIn);
+  if (cookie) http.setCookie(cookieName(context), refreshToken, signIn.shared ? undefined : LIFETIMES.idleSignIn);
   return {
     accessToken: accessTokenFor(runtime, user.id, secret),
     refreshToken: cookie ? undefined : refreshToken,

@@ -19,11 +19,12 @@ import type { SystemContext, SystemTx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { replacePassword } from './passwords';
 import { checkSecondStep, spendSecondStep } from './second-step';
-import { accountInactive, startSignIn } from './sign-ins';
+import { accountInactive, lockCredentials, startSignIn } from './sign-ins';
 import { beginVisit, finishVisit, providerOf, signOnExpired } from './sign-on-visits';
 import { addSeconds } from '../engine/time';
 import { tell, transact } from '../engine/transaction';
-import { lockKeptPerson, tellOfCredentials } from '../people/keepers';
+import { lockKeptPerson } from '../people/keepers';
+import { tellOfCredentials } from './credential-notices';
 
 const issuerOf = ({ runtime }: SystemContext): string => providerOf(runtime).settings.issuer;
 
@@ -75,16 +76,16 @@ export const signOnHandlers: Handlers<typeof signOnApi> = {
   },
 
   enter: {
-    async staged(context, { ticket, code, cookie }) {
+    async staged(context, { ticket, code, ...delivery }) {
       const { userId } = await linkOfTicket(context, ticket);
       await checkSecondStep(context, userId, code);
       return transact(context, async (tx) => {
-        await lockRow(tx.db, 'users', userId);
+        await lockCredentials(tx, userId);
         await saveTicket(tx.db, await linkOfTicket(tx, ticket), { ticketHash: null, ticketUntil: null });
         const user = await findUser(tx.db, 'id', userId);
         if (!user?.active) throw accountInactive();
         await spendSecondStep({ ...tx, user }, userId, code);
-        return startSignIn(tx, userId, { cookie });
+        return startSignIn(tx, userId, delivery);
       });
     },
   },
@@ -105,6 +106,7 @@ export const signOnHandlers: Handlers<typeof signOnApi> = {
           throw conflict('linked_elsewhere', `${outside.label} is linked to someone else's account.`);
         await deleteSignOnLinksOf(tx.db, tx.user.id);
         await addLink(tx, tx.user.id, outside);
+        await tellOfCredentials(tx, tx.user.id, 'Single sign-on was linked to your account');
         return {};
       });
     },
@@ -116,8 +118,9 @@ export const signOnHandlers: Handlers<typeof signOnApi> = {
         throw conflict('only_way_in', 'Set a password first. Without one, this is your only way to sign in.');
       await confirmIdentity(context, password);
       return changeCredentials(context, async (tx) => {
-        if (await deleteSignOnLinksOf(tx.db, tx.user.id))
-          await audit(tx, { action: 'sign-on.unlink', personId: tx.user.id, summary: 'Unlinked single sign-on' });
+        if (!(await deleteSignOnLinksOf(tx.db, tx.user.id))) return {};
+        await audit(tx, { action: 'sign-on.unlink', personId: tx.user.id, summary: 'Unlinked single sign-on' });
+        await tellOfCredentials(tx, tx.user.id, 'Your single sign-on was unlinked');
         return {};
       });
     },

@@ -18,7 +18,9 @@ import type { Handlers } from '../engine/handlers';
 import { issueRecoveryCodes } from './second-step';
 import { endSignInsOf } from './sign-ins';
 import { tell } from '../engine/transaction';
-import { lockKeptPerson, tellOfCredentials } from '../people/keepers';
+import { deletePasskeysOf } from '../../data/accounts/passkeys';
+import { lockKeptPerson } from '../people/keepers';
+import { tellOfCredentials } from './credential-notices';
 
 const notOn = (): Refusal => conflict('two_step_off', 'Two-step codes are not turned on.');
 
@@ -44,6 +46,7 @@ export const twoStepHandlers: Handlers<typeof twoStepApi> = {
         await saveTwoStep(tx.db, { userId, key, lastStep, since: tx.now });
         await endSignInsOf(tx, userId, tx.signInId);
         await audit(tx, { action: 'two-step.on', personId: userId, summary });
+        await tellOfCredentials(tx, userId, 'Two-step codes were set up for your account');
         return { recoveryCodes: await issueRecoveryCodes(tx, userId) };
       });
     },
@@ -55,8 +58,9 @@ export const twoStepHandlers: Handlers<typeof twoStepApi> = {
       return changeCredentials(context, async (tx) => {
         if ((await requiredRoles(tx.db)).includes(tx.user.role))
           throw conflict('two_step_required', `${tx.institution.name} requires two-step codes for your role.`);
-        if (await deleteTwoStep(tx.db, tx.user.id))
-          await audit(tx, { action: 'two-step.off', personId: tx.user.id, summary: 'Turned two-step codes off' });
+        if (!(await deleteTwoStep(tx.db, tx.user.id))) return {};
+        await audit(tx, { action: 'two-step.off', personId: tx.user.id, summary: 'Turned two-step codes off' });
+        await tellOfCredentials(tx, tx.user.id, 'Your two-step codes were turned off');
         return {};
       });
     },
@@ -68,6 +72,7 @@ export const twoStepHandlers: Handlers<typeof twoStepApi> = {
       return changeCredentials(context, async (tx) => {
         if (!(await findTwoStep(tx.db, tx.user.id))) throw notOn();
         await audit(tx, { action: 'two-step.renew', personId: tx.user.id, summary: 'Made new recovery codes' });
+        await tellOfCredentials(tx, tx.user.id, 'Your recovery codes were replaced');
         return { recoveryCodes: await issueRecoveryCodes(tx, tx.user.id) };
       });
     },
@@ -77,7 +82,8 @@ export const twoStepHandlers: Handlers<typeof twoStepApi> = {
     const { name } = await lockKeptPerson(tx, id);
     if (id === tx.user.id) throw conflict('own_account', 'Change your own two-step codes under Security.');
     if (!(await deleteTwoStep(tx.db, id))) throw notOn();
-    // The lost phone may still be signed in.
+    // The lost phone may still be signed in, or hold a passkey.
+    await deletePasskeysOf(tx.db, id);
     await endSignInsOf(tx, id);
     await tellOfCredentials(tx, id, 'Your two-step codes were turned off');
     await audit(tx, { action: 'two-step.reset', personId: id, summary: `Reset the two-step codes of ${name}` });

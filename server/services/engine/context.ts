@@ -33,10 +33,14 @@ export interface Upload {
 
 /** The little that a handler may know of HTTP. */
 export interface Exchange {
+  /** The caller's network address, which a whole campus may share. */
+  readonly address: string;
+  /** True once the caller has hung up, and so cannot learn the outcome. */
+  readonly isAbandoned: boolean;
   header(name: string): string | undefined;
   cookie(name: string): string | undefined;
-  /** An HttpOnly cookie for this site alone. No value removes it. */
-  setCookie(name: string, value: string | undefined, maxAgeSeconds: number): void;
+  /** An HttpOnly cookie for this site alone. No value removes it; with no age, it goes when the browser closes. */
+  setCookie(name: string, value: string | undefined, maxAgeSeconds?: number): void;
   upload(): Promise<Upload>;
 }
 

@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { bringJobForward, deleteJob, insertJobs, type JobRow, leaseJob, updateLeasedJob } from '../../data/engine/jobs';
+import { deleteJob, insertJobs, type JobRow, leaseJob, pullBackJobs, updateLeasedJob } from '../../data/engine/jobs';
+import { CLOCK_SLACK_SECONDS, DAY } from '../../config/lifetimes';
 import { systemContext } from './context';
 import type { Job } from './jobs';
 import type { Runtime } from './runtime';
@@ -10,6 +11,7 @@ const POLL_MS = 1000;
 /** Each kind has lanes of its own, so that a hanging mail server holds up nothing else. */
 const LANES_PER_KIND = 2;
 const DEFAULT_TRIES = 8;
+const LONGEST_RETRY_SECONDS = DAY;
 
 const defaultRetry = (attempt: number): number | undefined =>
   attempt < DEFAULT_TRIES ? 5 * 3 ** (attempt - 1) * (1 + Math.random()) : undefined;
@@ -20,6 +22,7 @@ export class JobWorker {
   private filling: Promise<unknown> = Promise.resolve();
   private poll: NodeJS.Timeout | undefined;
   private wakeQueued = false;
+  private lastSeen = '';
 
   constructor(
     private readonly runtime: Runtime,
@@ -65,18 +68,32 @@ export class JobWorker {
       .filter((job) => job.everySeconds)
       .map(({ kind }) => ({ kind, payload: 'null', onceKey: kind, runAt: now, attempts: 0, createdAt: now }));
     await insertJobs(this.runtime.database, rows);
-    // A clock that was once set ahead would otherwise hold off reminders and daily copies until that date.
-    for (const { kind, everySeconds } of this.jobs)
-      if (everySeconds) await bringJobForward(this.runtime.database, kind, addSeconds(now, everySeconds));
+    await this.undoWrongClock(now);
+  }
+
+  /** A clock that was once set ahead would otherwise hold off reminders, mail and daily copies until that date. */
+  private async undoWrongClock(now: string): Promise<void> {
+    await pullBackJobs(this.runtime.database, now, {
+      queuedAfter: addSeconds(now, CLOCK_SLACK_SECONDS),
+      retriedAfter: addSeconds(now, LONGEST_RETRY_SECONDS),
+    });
+  }
+
+  private canStart(job: Job<never>, hasLeapt: boolean): boolean {
+    const running = [...this.running.values()].filter((kind) => kind === job.kind).length;
+    if (running >= (job.lanes ?? LANES_PER_KIND) || (hasLeapt && job.everySeconds)) return false;
+    return job.isReady?.(this.runtime) ?? true;
   }
 
   /** Gives how many jobs it started. */
   private async fillLanes(): Promise<number> {
     let started = 0;
     while (!this.stopping.signal.aborted) {
-      const busy = [...this.running.values()];
-      const free = this.jobs.filter((job) => busy.filter((kind) => kind === job.kind).length < LANES_PER_KIND);
       const now = this.runtime.clock();
+      if (addSeconds(now, CLOCK_SLACK_SECONDS) < this.lastSeen) await this.undoWrongClock(now);
+      this.lastSeen = now;
+      const hasLeapt = this.runtime.clockHasLeapt();
+      const free = this.jobs.filter((job) => this.canStart(job, hasLeapt));
       const kinds = free.map((job) => job.kind);
       const row = await leaseJob(this.runtime.database, kinds, now, addSeconds(now, LEASE_SECONDS));
       const job = free.find(({ kind }) => kind === row?.kind);
@@ -107,7 +124,9 @@ export class JobWorker {
 
     let failure: { error: unknown } | undefined;
     try {
-      const context = { ...(await systemContext(this.runtime)), attempt: row.attempts, stopping: this.stopping.signal };
+      const system = await systemContext(this.runtime);
+      const settledNow = row.createdAt < system.now ? row.createdAt : system.now;
+      const context = { ...system, settledNow, attempt: row.attempts, stopping: this.stopping.signal };
       await job.run(context, JSON.parse(row.payload) as never);
     } catch (error) {
       failure = { error };
@@ -117,7 +136,12 @@ export class JobWorker {
 
     if (!failure) {
       if (!job.everySeconds) return deleteJob(database, row.id);
-      return updateLeasedJob(database, row, { runAt: after(job.everySeconds), attempts: 0, lastError: null });
+      return updateLeasedJob(database, row, {
+        runAt: after(job.everySeconds),
+        createdAt: clock(),
+        attempts: 0,
+        lastError: null,
+      });
     }
     if (this.stopping.signal.aborted)
       return updateLeasedJob(database, row, { runAt: clock(), attempts: row.attempts - 1 });

@@ -6,6 +6,7 @@ import { PdfRenderer } from '../../providers/pdf/renderer';
 import { createTokenSigner, randomToken, type Signer } from '../../providers/accounts/tokens';
 import { openDatabase, type Db } from '../../storage/database';
 import { migrate } from '../../storage/migrate';
+import { watchForLeaps } from './clock-watch';
 import { openLiveEvents, type LiveEvents } from './live-events';
 
 /** What lives as long as the process serves. */
@@ -21,6 +22,8 @@ export interface Runtime {
   wake: EventEmitter;
   /** The present instant. Tests and the demo's history supply their own. */
   clock: () => string;
+  /** True for a minute after the machine's date has leapt ahead. */
+  clockHasLeapt: () => boolean;
   onClose(release: () => unknown): void;
   close(): Promise<void>;
 }
@@ -40,7 +43,20 @@ export async function openRuntime(settings: Settings, log: Logger, clock = syste
     releases.push(() => live.close());
     const onClose = (release: () => unknown): void => void releases.push(release);
     const pdf = new PdfRenderer(settings.fontsDir, (message) => log.warn(message));
-    return { settings, database, log, signer, live, pdf, wake: new EventEmitter(), clock, onClose, close };
+    const clockHasLeapt = watchForLeaps(() => Date.now());
+    return {
+      settings,
+      database,
+      log,
+      signer,
+      live,
+      pdf,
+      wake: new EventEmitter(),
+      clock,
+      clockHasLeapt,
+      onClose,
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

@@ -4,7 +4,7 @@ import { lockName } from '../../data/query/locks';
 import { clearFailures, findFailures, saveFailures } from '../../data/engine/throttles';
 import { digest } from '../../providers/accounts/tokens';
 import type { SystemContext } from './context';
-import { addSeconds, secondsBetween } from './time';
+import { secondsBetween } from './time';
 import { transact } from './transaction';
 
 const FREE_FAILURES = 5;
@@ -34,11 +34,17 @@ export async function throttled<Result>(
 
 async function failuresSoFar({ db, runtime }: SystemContext, key: string): Promise<number> {
   const now = runtime.clock();
-  const row = await findFailures(db, key, addSeconds(now, -LIFETIMES.failedAttempts));
-  if (!row || row.failures < FREE_FAILURES) return row?.failures ?? 0;
-  const delay = Math.min(2 ** (row.failures - FREE_FAILURES + 1), LONGEST_DELAY);
-  const wait = Math.ceil(delay - secondsBetween(row.lastFailedAt, now));
-  if (wait <= 0) return row.failures;
+  const row = await findFailures(db, key, now, LIFETIMES.failedAttempts);
+  if (row) refuseDuringDelay(row.failures - FREE_FAILURES, row.lastFailedAt, now);
+  return row?.failures ?? 0;
+}
+
+/** `excess` counts the failures beyond the free ones. The delay starts when it is 0. */
+export function refuseDuringDelay(excess: number, lastFailedAt: string, now: string): void {
+  if (excess < 0) return;
+  const delay = Math.min(2 ** (excess + 1), LONGEST_DELAY);
+  const wait = Math.min(Math.ceil(delay - secondsBetween(lastFailedAt, now)), delay);
+  if (wait <= 0) return;
   const time = wait > 90 ? `${Math.ceil(wait / MINUTE)} minutes` : wait > 1 ? `${wait} seconds` : 'a second';
   throw tooManyRequests(`Too many wrong attempts. Try again in ${time}.`, wait);
 }

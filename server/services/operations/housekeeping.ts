@@ -9,7 +9,7 @@ import { addSeconds } from '../engine/time';
 export const forgetExpired: Job = {
   kind: 'housekeeping.expired',
   everySeconds: DAY,
-  async run({ db, now }) {
+  async run({ db, settledNow: now }) {
     await deleteExpiredPasswordLinks(db, now);
     await deleteSignInsIdleSince(db, addSeconds(now, -LIFETIMES.idleSignIn));
     await deleteFailuresBefore(db, addSeconds(now, -LIFETIMES.failedAttempts));

@@ -9,6 +9,7 @@ import { audit } from '../engine/audit';
 import { turnOnTwoStep } from '../accounts/two-step.testing';
 import { emptyPlace } from './operations.testing';
 import { resetAdministrator } from './reset-admin';
+import { addSeconds } from '../engine/time';
 
 test('the audit log is searched, and filtered by kind, person, actor and local day', async () => {
   const { admin, db, person } = await startCampus({ institution: { timeZone: 'Asia/Kolkata' } });
@@ -53,7 +54,7 @@ test('the status page shows no secret, tests mail, and retries or discards what 
   const job = { kind: 'mail.password-link', payload, attempts: 8, lastError: 'Refused', createdAt: clock.now() };
   await db
     .insertInto('jobs')
-    .values([job, job, { ...job, runAt: '2199-01-01T00:00:00.000Z' }])
+    .values([job, job, { ...job, runAt: addSeconds(clock.now(), 3600) }])
     .execute();
   const [waiting, discarded, retried] = (await admin.call(statusApi.failedJobs, {})).items.map(({ id }) => id);
   expect(await admin.call(statusApi.discardJobs, { ids: [waiting, discarded] })).toEqual({ count: 1 });

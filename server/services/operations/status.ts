@@ -9,7 +9,6 @@ import { VERSION } from '../../config/version';
 import { lastBackupAt } from '../../data/operations/audit';
 import { countDueJobs, discardJobs, listFailedJobs, retryJobs } from '../../data/operations/failed-jobs';
 import { countRows, databaseBytes, lastStripeEventAt, uploadedBytes } from '../../data/operations/operations';
-import { sendMail } from '../../providers/messages/mail';
 import { engineOf } from '../../storage/database';
 import { lastDailyCopyAt } from '../../storage/engines/embedded-copies';
 import type { FileStore } from '../../storage/files/file-store';
@@ -17,6 +16,7 @@ import { audit } from '../engine/audit';
 import type { Context } from '../engine/context';
 import { fileStoreOf } from '../files/files';
 import type { Handlers } from '../engine/handlers';
+import { mailerOf } from '../messages/mailer';
 
 const PROBE_MS = 4000;
 /** The app stops waiting after 15 seconds. */
@@ -52,7 +52,7 @@ async function readStatus({ db, now, runtime }: Context): Promise<Status> {
       lastAt: await lastBackupAt(db),
       copiedAt: (engine === 'sqlite' && (await lastDailyCopyAt(dataDir))) || null,
     },
-    mail: mail ? { host: new URL(mail.smtpUrl).host, from: mail.from } : null,
+    mail: mail ? { host: `${mail.host}:${mail.port}`, from: mail.from } : null,
     push: push ? { project: push.projectId, browsers: !!push.web, devices: await countRows(db, 'devices') } : null,
     stripe: stripe ? { live: stripe.secretKey.includes('_live_'), lastEventAt: await lastStripeEventAt(db) } : null,
     signOn: signOn?.name ?? null,
@@ -64,10 +64,11 @@ export const statusHandlers: Handlers<typeof statusApi> = {
   read: readStatus,
 
   testMail: {
-    async staged({ user, institution, runtime: { settings } }) {
-      if (!settings.mail) throw conflict('no_mail', 'Mail is not set up. Set SMTP_URL and MAIL_FROM on the server.');
-      const text = `This is the test message that you asked for at ${settings.publicUrl}/status. Mail works.\n`;
-      const sending = sendMail(settings.mail, {
+    async staged({ user, institution, runtime }) {
+      const mailer = mailerOf(runtime);
+      if (!mailer) throw conflict('no_mail', 'Mail is not set up. Set SMTP_URL and MAIL_FROM on the server.');
+      const text = `This is the test message that you asked for at ${runtime.settings.publicUrl}/status. Mail works.\n`;
+      const sending = mailer.send({
         to: user.email,
         subject: `Test message from ${institution.name}`,
         text,

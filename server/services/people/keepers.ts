@@ -6,7 +6,6 @@ import type { User } from '#models/people/user';
 import { findUser, idsWithRole } from '../../data/people/users';
 import { lockRow } from '../../data/query/locks';
 import type { Context, Tx } from '../engine/context';
-import { notify } from '../engine/notify';
 
 /** So that no duty can take over an account that belongs to another. */
 export function checkKeeps({ user }: Context, role: Role): void {
@@ -31,10 +30,4 @@ export async function keptPerson(context: Context, id: string): Promise<User> {
 export async function lockKeptPerson(tx: Tx, id: string): Promise<User> {
   await lockRow(tx.db, 'users', id);
   return keptPerson(tx, id);
-}
-
-/** Whoever has their credentials changed by someone else is told, in case they did not ask for it. */
-export async function tellOfCredentials(tx: Tx, userId: string, title: string): Promise<void> {
-  const body = `${tx.user.name} did this. If you did not ask for it, tell the college at once.`;
-  await notify(tx, { to: { userIds: [userId] }, topic: 'announcements', title, body, link: '/security' });
 }

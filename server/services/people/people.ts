@@ -27,7 +27,8 @@ import { accessOf, invite, slipsPdf } from '../accounts/invitations';
 import { mergeEdit } from '../engine/merge-edit';
 import { resetPassword, temporaryPassword } from '../accounts/passwords';
 import { commit, tell } from '../engine/transaction';
-import { checkKeeps, checkKeepsAll, keptPerson, lockKeptPerson, tellOfCredentials } from './keepers';
+import { checkKeeps, checkKeepsAll, keptPerson, lockKeptPerson } from './keepers';
+import { tellOfCredentials } from '../accounts/credential-notices';
 import { checkChangeOfPost, followChangeOfPost, keepASystemHolder, tellOfDuties } from './standing';
 import { keepPlacements } from '../../data/people/placements';
 import { putOnProgramme } from '../programmes/programmes';
@@ -126,7 +127,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     await followChangeOfPost(tx, before, { ...before, ...changes });
     if (changes.email && changes.email !== before.email) {
       await deletePasswordLinksOf(tx.db, id);
-      await tellOfCredentials(tx, id, 'Your e-mail address was changed');
+      await tellOfCredentials(tx, id, 'Your e-mail address was changed', before.email);
     }
 
     const verb = 'active' in details ? (changes.active ? 'Reactivated' : 'Deactivated') : 'Edited';

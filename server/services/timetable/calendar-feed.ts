@@ -5,6 +5,7 @@ import { found } from '#models/base/refusal';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable/timetable';
 import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/timetable/calendar-feeds';
 import { papersBetween } from '../../data/exams/exam-schedule';
+import { findCampus } from '../../data/people/institution';
 import { asMember, type Viewer } from '../../data/query/scopes';
 import { listClasses } from '../../data/timetable/classes';
 import { CALENDAR_TYPE, writeCalendar, type CalendarEvent } from '../../providers/timetable/calendar';
@@ -15,18 +16,19 @@ import { Download, type Handlers } from '../engine/handlers';
 
 async function eventsOf(context: PublicContext, viewer: Viewer): Promise<CalendarEvent[]> {
   const { publicUrl } = context.runtime.settings;
-  const { host } = new URL(publicUrl);
+  // Not the server's address, which can change: calendars would then show every event twice.
+  const campus = (await findCampus(context.db))?.campusId;
   const span = { from: addDays(context.today, -RECENT_DAYS), to: addDays(context.today, LONGEST_SPAN_DAYS) };
   const classes = (await listClasses(viewer, span)).map((session) => ({
     ...session,
-    uid: `class-${session.id}@${host}`,
+    uid: `class-${session.id}@${campus}`,
     title: `${session.code} ${session.title}`,
     location: session.room,
     description: session.note,
     url: `${publicUrl}/courses/${session.courseId}`,
   }));
   const papers = (await papersBetween(viewer, span.from, span.to)).map((paper) => ({
-    uid: `paper-${paper.id}@${host}`,
+    uid: `paper-${paper.id}@${campus}`,
     title: `${paper.examName}: ${paperLabel(paper)}`,
     start: paper.date,
     end: paperEnd(paper),
@@ -34,7 +36,7 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     url: `${publicUrl}/exams/${paper.examId}`,
   }));
   const deadlines = (await dueDatesFrom(viewer, span.from)).map(({ id, title, courseCode, dueAt }) => ({
-    uid: `assignment-${id}@${host}`,
+    uid: `assignment-${id}@${campus}`,
     title: `Due: ${title} (${courseCode})`,
     start: dueAt,
     url: `${publicUrl}/assignments/${id}`,

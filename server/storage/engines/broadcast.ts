@@ -17,20 +17,25 @@ export interface BroadcastListener {
 }
 
 const RECONNECT_MS = 1000;
+/** A connection that only listens cannot tell silence from being cut off, so it asks something this often. */
+const HEARTBEAT_MS = 10_000;
 
 export async function openPostgresBroadcast(
   db: Db,
   connectionString: string,
   channel: string,
   listener: BroadcastListener,
+  heartbeatMs = HEARTBEAT_MS,
 ): Promise<Broadcast> {
   const { default: pg } = await import('pg');
+  const { hangUp, wayToConnect } = await import('./postgres-address');
+  const config = { ...(await wayToConnect(connectionString)), query_timeout: heartbeatMs };
   const self = randomUUID();
   const closing = new AbortController();
 
   async function listen(): Promise<{ ended: Promise<void> }> {
-    const client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 });
-    const end = (): void => void client.end();
+    const client = new pg.Client(config);
+    const end = (): void => hangUp(client);
     const ended = new Promise<void>((resolve) => client.once('end', resolve));
     closing.signal.addEventListener('abort', end);
     void ended.then(() => closing.signal.removeEventListener('abort', end));
@@ -38,8 +43,15 @@ export async function openPostgresBroadcast(
       const { sender, message } = JSON.parse(payload ?? '{}') as { sender: string; message: unknown };
       if (sender !== self) listener.onMessage(message);
     });
-    await client.connect();
-    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    try {
+      await client.connect();
+      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    } catch (error) {
+      end();
+      throw error;
+    }
+    const heartbeat = setInterval(() => void client.query('select 1').catch(end), heartbeatMs).unref();
+    void ended.then(() => clearInterval(heartbeat));
     return { ended };
   }
 

@@ -1,11 +1,16 @@
-export type StorageFailure = 'duplicate' | 'reference' | 'full' | 'unavailable';
+export type StorageFailure = 'duplicate' | 'reference' | 'contended' | 'full' | 'unavailable';
 
 // Codes of SQLite, PostgreSQL and the operating system.
 const CODES: [StorageFailure, RegExp][] = [
   ['duplicate', /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/],
   ['reference', /^(SQLITE_CONSTRAINT_FOREIGNKEY|23503|23001)$/],
+  // The database undid this transaction to let another go on.
+  ['contended', /^(40P01|40001)$/],
   ['full', /^(SQLITE_FULL|53100|ENOSPC|EDQUOT|EFBIG)$/],
-  ['unavailable', /^(SQLITE_(BUSY|IOERR).*|08...|57P0.|53300|40P01|40001|ECONNREFUSED|ECONNRESET|EPIPE)$/],
+  [
+    'unavailable',
+    /^(SQLITE_(BUSY|IOERR).*|08...|57P0.|53300|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ECONNREFUSED|ECONNRESET|EPIPE)$/,
+  ],
 ];
 
 /** The PostgreSQL driver gives these no code. */

@@ -13,6 +13,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { inList } from './in-list';
+import { PostgresWatch } from './postgres-watch';
 import { rowReader, type RowReader } from '../rows';
 
 const MOST_NAMED_STATEMENTS = 1000;
@@ -57,11 +58,21 @@ const readers = new LRUCache<string, RowReader>({
 });
 
 class Connection implements DatabaseConnection {
-  constructor(readonly client: pg.PoolClient) {}
+  /** Held only for a transaction. */
+  client: pg.PoolClient | undefined;
+
+  constructor(
+    private readonly singleQueries: pg.Pool,
+    private readonly watch: PostgresWatch,
+  ) {}
+
+  send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+    return this.watch.over(() => (this.client ?? this.singleQueries).query(query));
+  }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
     const name = parameters.length > 0 ? nameFor(sql) : undefined;
-    const result = await this.client.query({ name, text: sql, values: [...parameters], rowMode: 'array' });
+    const result = await this.send({ name, text: sql, values: [...parameters], rowMode: 'array' });
     const read = readers.memo(result.fields.map((field) => field.name).join());
     return { rows: result.rows.map(read) as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
@@ -71,22 +82,17 @@ class Connection implements DatabaseConnection {
   }
 }
 
+/** Transactions can wait for each other's locks, so they have a pool of their own, and cannot hold up a read. */
 class PooledDriver implements Driver {
-  private readonly pool: pg.Pool;
+  private readonly clients = new Set<pg.PoolClient>();
+  private readonly singleQueries: pg.Pool;
+  private readonly transactions: pg.Pool;
+  private readonly watch: PostgresWatch;
 
-  constructor(connectionString: string) {
-    // Compiling a large report's plan takes several times as long as running it.
-    const onConnect = (client: pg.ClientBase): unknown => client.query('set jit = off');
-    this.pool = new pg.Pool({
-      connectionString,
-      types,
-      max: 10,
-      connectionTimeoutMillis: 10_000,
-      keepAlive: true,
-      onConnect,
-    });
-    // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
-    this.pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  constructor(config: pg.ClientConfig) {
+    this.singleQueries = this.openPool(config, 8);
+    this.transactions = this.openPool(config, 10);
+    this.watch = new PostgresWatch(config, () => this.clients.forEach((client) => client.connection.stream.destroy()));
   }
 
   async init(): Promise<void> {
@@ -94,38 +100,51 @@ class PooledDriver implements Driver {
   }
 
   async acquireConnection(): Promise<Connection> {
-    return new Connection(await this.pool.connect());
+    return new Connection(this.singleQueries, this.watch);
   }
 
   async beginTransaction(connection: Connection, { isolationLevel }: TransactionSettings): Promise<void> {
+    connection.client = await this.watch.over(() => this.transactions.connect());
     await connection.executeQuery(
       CompiledQuery.raw(isolationLevel ? `begin isolation level ${isolationLevel}` : 'begin'),
     );
   }
 
   async commitTransaction(connection: Connection): Promise<void> {
-    const { command } = await connection.client.query('commit');
+    const { command } = await connection.send({ text: 'commit', rowMode: 'array' });
     // After a statement has failed, PostgreSQL answers a commit by rolling back, without an error.
     if (command !== 'COMMIT') throw new Error('The transaction had failed, and was rolled back.');
   }
 
   async rollbackTransaction(connection: Connection): Promise<void> {
-    await connection.client.query('rollback');
+    if (connection.client) await connection.send({ text: 'rollback', rowMode: 'array' });
   }
 
   async releaseConnection(connection: Connection): Promise<void> {
-    connection.client.release();
+    // One that is let go in the middle of a transaction must serve nobody else.
+    connection.client?.release(this.watch.isFrozen);
   }
 
-  destroy(): Promise<void> {
-    return this.pool.end();
+  async destroy(): Promise<void> {
+    await Promise.all([this.singleQueries.end(), this.transactions.end()]);
+    this.watch.stop();
+  }
+
+  private openPool(config: pg.ClientConfig, max: number): pg.Pool {
+    // Compiling a large report's plan takes several times as long as running it.
+    const onConnect = (client: pg.ClientBase): unknown => client.query('set jit = off');
+    // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
+    return new pg.Pool({ ...config, types, max, onConnect })
+      .on('error', () => undefined)
+      .on('connect', (client) => this.clients.add(client.on('error', () => undefined)))
+      .on('remove', (client) => this.clients.delete(client));
   }
 }
 
-export function postgresDialect(url: string): Dialect {
+export function postgresDialect(config: pg.ClientConfig): Dialect {
   return {
     createAdapter: () => new PostgresAdapter(),
-    createDriver: () => new PooledDriver(url),
+    createDriver: () => new PooledDriver(config),
     createIntrospector: (db) => new PostgresIntrospector(db),
     createQueryCompiler: () => new Compiler(),
   };

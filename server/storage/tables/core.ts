@@ -5,7 +5,7 @@ import type { Topic } from '#models/messages/topics';
 
 export interface CoreTables {
   migrations: { name: string };
-  /** In the database, so that every process shares them and a backup holds them. */
+  /** In the database, so that every process shares them. A backup leaves them out. */
   secrets: { name: string; value: string };
   /** One row, with id 1, once the campus is set up. */
   institution: { id: string; campusId: string; name: string; timeZone: string; currency: string; accent: Accent };
@@ -18,6 +18,8 @@ export interface CoreTables {
     /** Of the random value that the device sent with the last refresh, by which a repeat of it is known. */
     attemptHash: string | null;
     userAgent: string;
+    /** Made on a computer that others use. */
+    shared: Generated<boolean>;
     createdAt: string;
     refreshedAt: string;
   };
@@ -49,6 +51,7 @@ export interface CoreTables {
     runAt: string | null;
     attempts: number;
     lastError: string | null;
+    /** For a recurring job, when it last succeeded. */
     createdAt: string;
   };
   notices: {

@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Role } from '#models/access/roles';
 
 export interface SecurityTables {
@@ -11,6 +12,19 @@ export interface SecurityTables {
   recoveryCodes: { userId: string; codeHash: string };
   /** The roles that must use two-step codes. */
   twoStepRoles: { requiredRole: Role };
+  passkeys: {
+    id: Generated<string>;
+    userId: string;
+    /** Both in base64url. */
+    credentialKey: string;
+    publicKey: string;
+    counter: number;
+    /** Of the device that it was added on. */
+    name: string;
+    createdAt: string;
+    /** No challenge from before this works again. */
+    usedAt: string | null;
+  };
   signOnLinks: {
     userId: string;
     issuer: string;

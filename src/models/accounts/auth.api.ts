@@ -7,8 +7,11 @@ import { EVERYONE } from '../access/who';
 
 const typedPassword = z.string().check(z.minLength(1), z.maxLength(128));
 
-/** The browser app sets `cookie`, and gets its refresh token in an HttpOnly cookie instead of the reply. */
-export const delivery = { cookie: z.optional(z.boolean()) };
+/**
+ * The browser app sets `cookie`, and gets its refresh token in an HttpOnly cookie instead of the reply. With `shared`,
+ * the sign-in is a short one, for a computer that others use.
+ */
+export const delivery = { cookie: z.optional(z.boolean()), shared: z.optional(z.boolean()) };
 
 /** Asked again before a change to how someone signs in. Left out by those who have no password. */
 export const confirmation = { password: z.optional(typedPassword) };
@@ -56,6 +59,7 @@ export const authApi = {
       sendsMail: z.boolean(),
       /** The name of the single sign-on provider. */
       signOn: z.optional(z.string()),
+      passkeys: z.optional(z.boolean()),
       demo: z.boolean(),
     }),
   },

@@ -14,11 +14,16 @@ const device = z.object({
 });
 export type SignedInDevice = z.output<typeof device>;
 
+const passkey = z.object({ id, name: z.string(), createdAt: z.string(), usedAt: z.nullable(z.string()) });
+export type Passkey = z.output<typeof passkey>;
+
 const accountSecurity = z.object({
   hasPassword: z.boolean(),
   twoStep: z.object({ since: z.nullable(z.string()), required: z.boolean(), recoveryCodesLeft: z.number() }),
   /** Null where the server has no provider. */
   signOn: z.nullable(z.object({ provider: z.string(), linkedAs: z.nullable(z.string()) })),
+  /** Null where the server's address cannot have them. */
+  passkeys: z.nullable(z.array(passkey)),
   devices: z.array(device),
 });
 export type AccountSecurity = z.output<typeof accountSecurity>;

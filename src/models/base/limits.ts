@@ -5,7 +5,11 @@ export const LIMITS = {
   importRows: 500_000,
   /** Each weekly class becomes a term's worth of classes, and is compared with every other. */
   timetableRows: 20_000,
+  /** A sheet about one paper's candidates, or one month's staff. */
+  classRows: 10_000,
   batchRows: 2_000,
   jsonBytes: 1_048_576,
+  /** On a route that needs no sign-in. */
+  publicJsonBytes: 16_384,
   pageRows: 500,
 } as const;

@@ -43,6 +43,11 @@ export function tooManyRequests(message: string, retryAfterSeconds: number): Ref
   return new Refusal(429, 'too_many_requests', message, undefined, retryAfterSeconds);
 }
 
+/** Nothing was done, through no fault of the caller's. The app waits for that long, and sends the request again. */
+export function busy(message: string, retryAfterSeconds: number): Refusal {
+  return new Refusal(429, 'busy', message, undefined, retryAfterSeconds);
+}
+
 const MOST_FIELD_ERRORS = 50;
 
 /** The first message for each field. */

@@ -1,6 +1,9 @@
 /** A cell as the file holds it. Only a workbook has numbers, and they need no guess at their decimal mark. */
 export type Cell = string | number;
 
+/** Stands for a formula that was saved without its result. */
+export const UNCALCULATED = '#FORMULA!';
+
 /** Why a cell cannot be read. Not an Error: a file may have half a million, and stack traces are slow. */
 export class Unreadable {
   constructor(readonly message: string) {}
@@ -47,6 +50,10 @@ export function quoted(text: string): string {
 /** What no column accepts. */
 export function damageIn(text: string): Unreadable | undefined {
   if (text.length > LONGEST_CELL) return new Unreadable('The cell holds too much text.');
+  if (text === UNCALCULATED)
+    return new Unreadable(
+      'The cell holds a formula that was saved without its result. Open the workbook in a spreadsheet, and save it again.',
+    );
   if (ERROR_VALUE.test(text)) return new Unreadable(`The cell holds the spreadsheet error ${text}. Type its value.`);
   if (/[\p{Cc}\p{Cs}\ufffd]/u.test(text))
     return new Unreadable('The cell holds an unreadable character. Type it again.');

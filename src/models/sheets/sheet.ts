@@ -81,8 +81,8 @@ export function tooManyRows(most: number): Refusal {
 /** Blank cells count too, since they take memory all the same. */
 export const MOST_CELLS = 12_000_000;
 
-export function tooManyCells(): Refusal {
+export function tooManyCells(most: number): Refusal {
   return tooLarge(
-    `An import takes at most ${MOST_CELLS.toLocaleString('en')} cells. Delete the columns that it does not need.`,
+    `This import takes at most ${most.toLocaleString('en')} cells. Delete the columns that it does not need.`,
   );
 }

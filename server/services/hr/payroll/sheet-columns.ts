@@ -1,3 +1,4 @@
+import { LIMITS } from '#models/base/limits';
 import { exponentOf } from '#models/base/currency';
 import { email } from '#models/base/fields';
 import { SIDES, type Side } from '#models/hr/payslip';
@@ -75,7 +76,8 @@ export async function readPaySheet(bytes: Uint8Array, currency: string): Promise
     email: EMAIL,
     currency: {},
   });
-  const asText = await readSheet(bytes, columnsWith({}), { otherColumns: {} });
+  const mostRows = LIMITS.classRows;
+  const asText = await readSheet(bytes, columnsWith({}), { otherColumns: {}, mostRows });
   const others = [...(asText.rows[0]?.others?.keys() ?? [])];
   const lineColumns = others.flatMap(lineColumnOf);
   refuseUnplacedAmounts(
@@ -85,6 +87,8 @@ export async function readPaySheet(bytes: Uint8Array, currency: string): Promise
   if (asText.rows.length > 0 && !asText.headings['gross'] && !lineColumns.some(({ side }) => side.total === 'gross'))
     throw unusable('There is no gross column, and no earning such as “Earning: Basic pay”.');
 
-  const sheet = await readSheet(bytes, columnsWith({ type: 'decimal', places: exponentOf(currency) }, lineColumns));
+  const sheet = await readSheet(bytes, columnsWith({ type: 'decimal', places: exponentOf(currency) }, lineColumns), {
+    mostRows,
+  });
   return { sheet, lineColumns };
 }

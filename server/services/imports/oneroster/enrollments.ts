@@ -78,7 +78,8 @@ export async function planEnrollments(
     // Dates that merely span the term, as it is here or in the set, are not a late start or a withdrawal.
     const terms = [course.term, listedTerms.get(course) ?? course.term];
     const from = terms.every(({ start }) => beginDate > start) ? beginDate : null;
-    const lastDay = endDate && terms.every(({ end }) => endDate < end) ? endDate : null;
+    // OneRoster's end date is the first day out, where ours is the last day in.
+    const lastDay = endDate && terms.every(({ end }) => endDate < end) ? addDays(endDate, -1) : null;
     const to = removed && !(lastDay && lastDay < today) ? yesterday : lastDay;
     lists[role].set(merged(lists[role].get(course, person), { at: row, course, student: person, from, to, removed }));
   };

@@ -48,7 +48,7 @@ test('a 1.1 set becomes people, courses, enrolments and teaching posts, once', a
   ]);
   expect(await enrolments(campus)).toMatchObject([
     { code: 'ALG', from: null, to: null },
-    { code: 'ALG-2', from: '2030-09-16', to: '2030-11-01' },
+    { code: 'ALG-2', from: '2030-09-16', to: '2030-10-31' },
   ]);
   expect((await campus.admin.call(coursesApi.list, {})).items[0]).toMatchObject({ termName: 'Fall', credits: null });
 

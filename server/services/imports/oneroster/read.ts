@@ -1,10 +1,10 @@
 import { posix } from 'node:path';
 import { course, term } from '#models/courses/course';
 import { text } from '#models/base/fields';
-import { LIMITS } from '#models/base/limits';
 import { Refusal } from '#models/base/refusal';
 import type { Columns } from '#models/sheets/columns';
 import { Sheet, tooManyRows, unusable } from '#models/sheets/sheet';
+import { sheetLimits } from '../../../config/sheet-limits';
 import { countRows } from '../../../providers/sheets/csv';
 import { readSheet } from '../../../providers/sheets/read-sheet';
 import { isZip, unzip } from '../../../providers/sheets/zip';
@@ -100,8 +100,8 @@ export async function readOneRoster(bytes: Buffer): Promise<OneRosterSet> {
   const contents = names.flatMap((name) =>
     properties.get(`file.${name}`) === 'absent' ? [] : (files.get(name) ?? []),
   );
-  if (contents.reduce((rows, content) => rows + countRows(content) - 1, 0) > LIMITS.importRows)
-    throw tooManyRows(LIMITS.importRows);
+  if (contents.reduce((rows, content) => rows + countRows(content) - 1, 0) > sheetLimits().rows)
+    throw tooManyRows(sheetLimits().rows);
 
   const sheets: Record<string, Sheet<string>> = { manifest };
   let rows = 0;
@@ -113,7 +113,7 @@ export async function readOneRoster(bytes: Buffer): Promise<OneRosterSet> {
     const sheet = await readFile(name, mode === 'absent' ? undefined : files.get(name));
     sheets[name] = sheet;
     rows += sheet.rows.length + sheet.problems.length;
-    if (rows > LIMITS.importRows) throw tooManyRows(LIMITS.importRows);
+    if (rows > sheetLimits().rows) throw tooManyRows(sheetLimits().rows);
   }
   if (!(['users', 'classes', 'enrollments'] as const).some((name) => files.has(name))) {
     throw unusable('This ZIP is not a OneRoster set: it has no users.csv, classes.csv or enrollments.csv.');
