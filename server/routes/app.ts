@@ -16,6 +16,7 @@ import { setBodyDeadlines } from './limits/bodies';
 import { mountEndpoint } from './mount';
 import { openApiDocument } from './openapi';
 import { mountWebApp } from './web-app';
+import { mountManyReads } from './many-reads';
 
 /** The origins of the iOS and Android apps. The web app is served from here, and needs none. */
 const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
@@ -67,6 +68,7 @@ async function mountApi(api: FastifyInstance, runtime: Runtime): Promise<void> {
   for (const endpoint of endpoints) mountEndpoint(api, runtime, gate, endpoint);
   for (const area of AREAS) await api.register(async (own) => area.mount?.(own, runtime));
   const routes = endpoints.map(({ route }) => route);
+  mountManyReads(api, runtime, gate, endpoints);
   mountEventStream(api, runtime, gate, routes);
 
   api.get('/health', () => health(runtime));

@@ -68,9 +68,9 @@ async function run({ route, handler }: Endpoint, context: Context, input: object
   return handler.staged(context, input);
 }
 
-async function contextFor(
+export async function contextFor(
   runtime: Runtime,
-  { tags }: Route,
+  { tags }: Pick<Route, 'tags'>,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<PublicContext | Context> {

@@ -11,6 +11,8 @@ export const TIMING = {
   offlineFormWaitMs: 500,
   /** Changes made by other people are gathered for this long, so that a burst causes one refresh. */
   gatherChangesMs: 300,
+  /** Background reads that follow one another this closely share a request. */
+  gatherReadsMs: 40,
   /** How long a repeat of an unanswered online write counts as a retry of it. */
   retryWindowMs: 600_000,
 } as const;

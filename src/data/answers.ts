@@ -10,6 +10,11 @@ import { Credentials } from './credentials';
 import { Identity } from './identity';
 import { Offline } from './offline';
 import { Transport } from './transport';
+import { ReadBatches } from './read-batches';
+
+export interface Gathered {
+  held: unknown;
+}
 
 const MOST_IN_MEMORY = 200;
 
@@ -17,7 +22,7 @@ export function readOf(route: Route, input: object): Read {
   // With its defaults filled in, a prefetch of `{}` and a screen's `{ limit: 50 }` share one saved answer.
   const key = requestFor(route, route.input.safeParse(input).data ?? input).url;
   // Each keystroke of a search is a read, and would crowd out what is needed offline.
-  const keep = route.offline !== 'cache' ? 'nowhere' : /[?&]q=/.test(key) ? 'memory' : 'device';
+  const keep = route.offline !== 'cache' ? 'nowhere' : /[?&](q|sort)=/.test(key) ? 'memory' : 'device';
   return { key, url: requestFor(route, input).url, isPublic: route.who === 'public', keep };
 }
 
@@ -33,6 +38,7 @@ export class Answers {
   private readonly identity = inject(Identity);
   private readonly changes = inject(Changes);
   private readonly saved = inject(SavedAnswers);
+  private readonly batches = inject(ReadBatches);
   private readonly memory = new Map<string, unknown>();
   private readonly underWay = new Map<string, { changeCount: number; answer: Promise<unknown> }>();
   /** For reads with a request still out: which of its requests was the latest to be answered, and with what. */
@@ -68,19 +74,26 @@ export class Answers {
     return owner && read.keep === 'device' ? this.saved.get(owner, read.key) : undefined;
   }
 
-  /** Joins a request that is under way, unless something has changed since it began. */
-  refresh(read: Read): Promise<unknown> {
+  async held(read: Read): Promise<unknown> {
+    return this.inMemory(read) ?? this.onDevice(read);
+  }
+
+  /**
+   * Joins a request that is under way, unless something has changed since it began. A `gathered` read shares its request
+   * with others, and gives the `held` answer itself if that is still right.
+   */
+  refresh(read: Read, gathered?: Gathered): Promise<unknown> {
     const slot = this.slotOf(read);
     const earlier = this.underWay.get(slot);
     if (earlier?.changeCount === this.changes.count) return earlier.answer;
-    const answer: Promise<unknown> = this.fetch(read, slot).finally(() => {
+    const answer: Promise<unknown> = this.fetch(read, slot, gathered).finally(() => {
       if (this.underWay.get(slot)?.answer === answer) this.underWay.delete(slot);
     });
     this.underWay.set(slot, { changeCount: this.changes.count, answer });
     return answer;
   }
 
-  private async fetch(read: Read, slot: string): Promise<unknown> {
+  private async fetch(read: Read, slot: string, gathered?: Gathered): Promise<unknown> {
     const owner = this.identity.owner();
     const race = this.races.get(slot) ?? { started: 0, running: 0, settled: 0 };
     this.races.set(slot, race);
@@ -88,15 +101,14 @@ export class Answers {
     race.running++;
     const stillCounts = (): boolean => turn > race.settled && owner === this.identity.owner();
     try {
-      const request = { method: 'GET', url: read.url };
-      const { body } = await (read.isPublic
-        ? this.transport.exchange(request)
-        : this.credentials.exchangeAs(owner, request));
+      const body = await (gathered ? this.batches.read(owner, read.url, gathered.held) : this.fetchAlone(owner, read));
       // Its owner has signed out, or a later request has found that they may no longer read it.
       if (owner !== this.identity.owner() || (!stillCounts() && race.data === undefined)) throw new Offline();
       if (!stillCounts()) return race.data;
       Object.assign(race, { settled: turn, data: body });
-      this.keep(owner, read, body);
+      // What is held need not be written again, unless another answer has been kept meanwhile.
+      const isSaved = body === gathered?.held && (this.inMemory(read) ?? body) === body;
+      this.keep(owner, read, body, isSaved);
       return body;
     } catch (error) {
       if (withdrawsAccess(error) && stillCounts()) {
@@ -110,7 +122,12 @@ export class Answers {
     }
   }
 
-  private keep(owner: string | null, read: Read, data: unknown): void {
+  private async fetchAlone(owner: string | null, { url, isPublic }: Read): Promise<unknown> {
+    const request = { method: 'GET', url };
+    return (await (isPublic ? this.transport.exchange(request) : this.credentials.exchangeAs(owner, request))).body;
+  }
+
+  private keep(owner: string | null, read: Read, data: unknown, isSaved: boolean): void {
     if (read.keep !== 'nowhere') {
       const slot = this.slotOf(read);
       this.memory.delete(slot);
@@ -118,7 +135,7 @@ export class Answers {
       const [oldest] = this.memory.keys();
       if (oldest && this.memory.size > MOST_IN_MEMORY) this.memory.delete(oldest);
     }
-    if (owner && read.keep === 'device') void this.saved.set(owner, read.key, data);
+    if (owner && read.keep === 'device' && !isSaved) void this.saved.set(owner, read.key, data);
     this.fresh.next({ key: read.key, data });
   }
 

@@ -6,6 +6,7 @@ import { defer } from 'rxjs';
 import { vi } from 'vitest';
 import type { SignedIn } from '#models/accounts/auth.api';
 import { fullStandingOf } from '#models/access/who';
+import { fingerprintOf, READS_PATH } from '#models/base/reads';
 import { DeviceNetwork } from '../providers/network';
 import { Tabs } from '../providers/tabs';
 import { Stores } from '../storage/stores';
@@ -42,6 +43,7 @@ export class Bench {
   readonly disk = new Map<string, Map<string, unknown>>();
   /** Whose refresh token the browser holds. */
   cookie: string | undefined;
+  batches = 0;
   reachable = true;
   losesReplies = false;
   /** Returns the reply's body, or throws. */
@@ -93,12 +95,32 @@ export class Bench {
       key: request.headers.get('Idempotency-Key'),
       userId: claims && JSON.parse(atob(claims)).sub,
     };
+    if (call.path === READS_PATH) return this.serveReads(call);
     this.calls.push(call);
     if (this.losesReplies) throw noNetwork();
     if (call.path === '/auth/refresh' && !this.cookie) throw refuse(401, 'signed_out');
     const body = call.path === '/auth/refresh' ? signedIn(this.cookie!) : await this.answer(call);
     if (body instanceof HttpResponse) return body;
     return new HttpResponse({ body, headers: new HttpHeaders({ 'Content-Type': 'application/json' }) });
+  }
+
+  /** Each read of a batch is listed and answered as a call of its own. */
+  private async serveReads(batch: Call) {
+    this.batches++;
+    const outcomes = [];
+    for (const [at, line] of (batch.body['reads'] as string[]).entries()) {
+      const [path, held] = line.split(' ') as [string, string?];
+      const call = { ...batch, method: 'GET', path, body: {} };
+      this.calls.push(call);
+      try {
+        const body = await this.answer(call);
+        if (fingerprintOf(JSON.stringify(body)) !== held) outcomes.push({ at, body });
+      } catch (error) {
+        if (!(error instanceof HttpErrorResponse && error.status > 0)) throw error;
+        outcomes.push({ at, status: error.status, ...error.error });
+      }
+    }
+    return new HttpResponse({ body: { outcomes }, headers: new HttpHeaders({ 'Content-Type': 'application/json' }) });
   }
 
   private store(name: string) {

@@ -38,11 +38,14 @@ function sameContent(a: unknown, b: unknown): boolean {
 }
 
 function listOf({ owner, read }: Target): string {
-  return `${owner} ${read.key.replace(/[?&](q|limit|offset)=[^&]*/g, '').replace('?', '&')}`;
+  return `${owner} ${read.key.replace(/[?&](q|limit|offset|sort)=[^&]*/g, '').replace('?', '&')}`;
 }
 
-/** A live read, for an injection context. It waits while `input` gives undefined. */
-export function query<R extends Route>(route: R, input: () => Input<R> | undefined): Query<Reply<R>> {
+/**
+ * A live read, for an injection context. It waits while `input` gives undefined. A `background` one, which no screen
+ * waits for, shares its request with others.
+ */
+export function query<R extends Route>(route: R, input: () => Input<R> | undefined, { background = false } = {}): Query<Reply<R>> {
   const answers = inject(Answers);
   const identity = inject(Identity);
   const destroyRef = inject(DestroyRef);
@@ -85,7 +88,7 @@ export function query<R extends Route>(route: R, input: () => Input<R> | undefin
     const turn = ++lastTurn;
     const saved = state().loading ? showSaved(wanted) : undefined;
     try {
-      await answers.refresh(wanted.read);
+      await answers.refresh(wanted.read, background ? { held: await answers.held(wanted.read) } : undefined);
     } catch (failure) {
       if (!withdrawsAccess(failure)) await saved;
       if (turn !== lastTurn || target() !== wanted) return;

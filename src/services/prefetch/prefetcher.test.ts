@@ -44,7 +44,7 @@ test("it saves what the person's role needs, and later only what has changed", a
   paths();
 
   TestBed.inject(Changes).announce({ tags: ['attendance'], own: false });
-  await bench.settle(100_000);
+  await bench.settle(4_000);
   expect(paths()).toEqual(['/rosters/4', '/rosters/5']);
 });
 
@@ -67,4 +67,24 @@ test('a run that was cut short is finished on reconnecting', async () => {
   await bench.settle(1_000);
   expect(prefetcher.ready()).toBe(true);
   expect(paths()).toHaveLength(3);
+});
+
+test('a start with nothing changed takes one request, and a change brings what it leads to', async () => {
+  const start = async () => {
+    bench.restart();
+    bench.batches = 0;
+    const prefetcher = TestBed.inject(Prefetcher);
+    await bench.settle(2_000);
+    expect(prefetcher.ready()).toBe(true);
+    return bench.batches;
+  };
+  expect(await start()).toBe(2);
+  expect(await start()).toBe(1);
+
+  bench.answer = ({ path }) => (path === '/courses' ? ['4', '6'] : { of: path });
+  expect(await start()).toBe(2);
+  expect(Object.fromEntries(bench.disk.get('campus.1.answers')!)).toMatchObject({
+    '/rosters/4': { data: { of: '/rosters/4' } },
+    '/rosters/6': { data: { of: '/rosters/6' } },
+  });
 });

@@ -12,23 +12,34 @@ import { Offline } from '../../data/offline';
 import { Typing } from '../../providers/typing';
 import type { Save } from './step';
 import { Session } from '../accounts/session';
+import type { Read } from '../../storage/outbox-store';
 
-const AFTER_OWN_CHANGE_MS = 2_000;
-/** Long, because one register or announcement reaches every phone on the campus. */
-const AFTER_OTHERS_CHANGE_MS = 60_000;
+const AFTER_OWN_CHANGE_MS = 500;
+/** On average. It is spread out, because one register or announcement reaches every phone on the campus. */
+const AFTER_OTHERS_CHANGE_MS = 2_000;
+const AFTER_FAILURE_MS = 60_000;
+
+/** More than the longest chain of reads in a step. Changes that keep coming get a run of their own. */
+const MOST_ROUNDS = 5;
+
+/** A read whose saved answer may be out of date, or missing. */
+interface Doubt {
+  read: Read;
+  tags: readonly Tag[];
+  held: unknown;
+}
 
 function reportIfFault(error: unknown): void {
   if (!(error instanceof Refusal || error instanceof Offline)) console.error(error);
 }
 
-/** Keeps the answers that a role needs offline saved and reasonably fresh. */
+/** Keeps the answers that a role needs offline saved and fresh. */
 @Injectable({ providedIn: 'root' })
 export class Prefetcher {
   private readonly answers = inject(Answers);
   private readonly identity = inject(Identity);
   private readonly session = inject(Session);
   private readonly typing = inject(Typing);
-  private readonly limit = pLimit(3);
   private readonly oneRunAtATime = pLimit(1);
   /** The reads that were saved, and that no change has touched since. */
   private readonly upToDate = new Map<string, readonly Tag[]>();
@@ -79,29 +90,47 @@ export class Prefetcher {
     const all = await import('./all').catch(() => undefined);
     this.wasCutShort = !all;
     const steps = all?.PREFETCH.filter(({ who, unless = [] }) => can(user, who) && !can(user, unless)) ?? [];
-    const saves: Promise<unknown>[] = [];
-    const save: Save = (route, input) => {
-      const saving = this.limit(() => this.save(owner, route, input));
-      saves.push(saving);
-      return saving;
+    const runSteps = async (): Promise<Map<string, Doubt>> => {
+      const doubts = new Map<string, Doubt>();
+      const saves: Promise<unknown>[] = [];
+      const save: Save = (route, input) => {
+        const saving = this.save(owner, route, input, doubts);
+        saves.push(saving);
+        return saving;
+      };
+      await Promise.all(steps.map((step) => step.run(save, user).catch(reportIfFault)));
+      // A step gives up at its first failure, while its other reads go on.
+      await Promise.allSettled(saves);
+      return doubts;
     };
-    await Promise.all(steps.map((step) => step.run(save, user).catch(reportIfFault)));
-    // A step gives up at its first failure, while its other reads go on.
-    await Promise.allSettled(saves);
+    // The steps first run on what is saved, so that one request can check it all. What has changed may lead to new reads.
+    for (let round = 0; round < MOST_ROUNDS && owner === this.identity.owner(); round++) {
+      if (!(await this.haveChanged([...(await runSteps()).values()]))) break;
+    }
     if (owner !== this.identity.owner()) return;
-    if (this.wasCutShort) this.runWithin(AFTER_OTHERS_CHANGE_MS);
+    if (this.wasCutShort) this.runWithin(AFTER_FAILURE_MS);
     else this.complete.set(true);
   }
 
-  private async save<R extends Route>(owner: string | null, route: R, input: Input<R>): Promise<Reply<R>> {
+  private async save<R extends Route>(owner: string | null, route: R, input: Input<R>, doubts: Map<string, Doubt>): Promise<Reply<R>> {
     await this.typing.pause();
-    if (owner !== this.identity.owner()) throw new Offline();
     const read = readOf(route, input);
-    const saved = this.upToDate.has(read.key) && (this.answers.inMemory(read) ?? (await this.answers.onDevice(read)));
-    if (saved) return saved as Reply<R>;
-    this.upToDate.set(read.key, route.tags);
+    const doubt = { read, tags: route.tags, held: await this.answers.held(read) };
+    if (owner !== this.identity.owner()) throw new Offline();
+    if (doubt.held === undefined) return (await this.refresh(doubt)) as Reply<R>;
+    if (!this.upToDate.has(read.key)) doubts.set(read.key, doubt);
+    return doubt.held as Reply<R>;
+  }
+
+  private async haveChanged(doubts: Doubt[]): Promise<boolean> {
+    const checks = doubts.map(async (doubt) => (await this.refresh(doubt)) !== doubt.held);
+    return (await Promise.all(checks.map((check) => check.catch(reportIfFault)))).includes(true);
+  }
+
+  private async refresh({ read, tags, held }: Doubt): Promise<unknown> {
+    this.upToDate.set(read.key, tags);
     try {
-      return (await this.answers.refresh(read)) as Reply<R>;
+      return await this.answers.refresh(read, { held });
     } catch (error) {
       if (error instanceof Refusal && error.status !== 429) throw error;
       this.upToDate.delete(read.key);
