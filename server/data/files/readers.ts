@@ -1,9 +1,11 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { can, type Standing, type Who } from '#models/access/who';
 import type { StoredFile } from '#models/files/files.api';
+import { announcementsApi } from '#models/messages/announcements.api';
 import type { Tables } from '../../storage/tables';
 import { inOwnCourse, ownedBy, viewing, type Viewer } from '../query/scopes';
 import { FILE_COLUMNS } from './files';
+import { announcedTo } from '../messages/announcements';
 
 interface Holder {
   who: Who;
@@ -13,6 +15,10 @@ interface Holder {
 
 /** Each kind of record that a file can be attached to. A file is read by its uploader, and through one of these. */
 const HOLDERS: Holder[] = [
+  {
+ who: announcementsApi.read.who,
+ records: (viewer, fileId) => viewer.db.selectFrom('announcements').select('id').where('fileId', '=', fileId).where(announcedTo(viewer)),
+},
   {
     who: ['student', 'records'],
     records: (viewer, fileId) =>
