@@ -156,7 +156,7 @@ export function listUninvited(
     .select(USER_COLUMNS)
     .where((eb) => eb.and({ active: true, role, departmentId, cohortId }))
     .where('role', 'in', access.kept)
-    .where(matches(q, 'search'))
+    .where(matches(q, 'users.search'))
     .where(hasStatus(access, status))
     .where(passwordState(access.issuer), '=', 'none');
   return (userIds ? people.where('id', 'in', userIds) : people).orderBy('search').execute();

@@ -1,13 +1,24 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Page, Paging } from '#models/base/fields';
-import { searchWords } from '#models/base/search';
+import { searchWords, withoutNameMarks } from '#models/base/search';
 import { EVERY_ROW } from './scopes';
 
-/** Every word of `q` occurs in one of the folded columns. True when there is nothing to search for. */
+function contains(text: Expression<unknown>, word: string): Expression<SqlBool> {
+  return sql<SqlBool>`${text} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+}
+
+/**
+ * Every word of `q` occurs in one of the folded columns; in people's names, with or without apostrophes and hyphens. True
+ * when there is nothing to search for.
+ */
 export function matches(q: string | undefined, ...columns: string[]): Expression<SqlBool> {
   const tests = searchWords(q).map((word) => {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    const inAny = columns.map((column) => sql`${sql.ref(column)} like ${pattern} escape '!'`);
+    const bare = withoutNameMarks(word);
+    const inAny = columns.map((column) =>
+      column === 'users.search' && bare
+        ? contains(sql`replace(replace(users.search, '''', ''), '-', '')`, bare)
+        : contains(sql.ref(column), word),
+    );
     return sql`(${sql.join(inAny, sql` or `)})`;
   });
   return tests.length === 0 ? EVERY_ROW : sql<SqlBool>`(${sql.join(tests, sql` and `)})`;

@@ -134,3 +134,9 @@ test('an invitation to many is narrowed as the list of people is', async () => {
   expect(await invited({ departmentId: department.id })).toMatchObject([{ id: lecturer.id }]);
   expect(await invited({ q: 'narrow.example', role: 'student' })).toMatchObject([{ id: member.id }, { id: other.id }]);
 });
+
+test('a name is found with or without its apostrophe or hyphen', async () => {
+  const { id } = await campus.person('student', { name: 'Siobhán O’Brien-Wu' });
+  for (const q of ['obrien', "o'brien", 'brienwu', 'obrien-wu', 'wu siobhan'])
+    expect((await campus.admin.call(peopleApi.list, { q })).items, q).toMatchObject([{ id }]);
+});

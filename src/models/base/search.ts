@@ -17,9 +17,14 @@ export function searchWords(query: string | undefined): string[] {
   return fold(query).split(' ').filter(Boolean);
 }
 
+/** O'Brien and Smith-Jones are often typed without their marks, and sometimes stored so. */
+export function withoutNameMarks(folded: string): string {
+  return folded.replace(/['-]/g, '');
+}
+
 /** Whether every word of the query occurs in text that has been folded. */
 export function matchesWords(folded: string, words: readonly string[]): boolean {
-  return words.every((word) => folded.includes(word));
+  return words.every((word) => folded.includes(word) || withoutNameMarks(folded).includes(withoutNameMarks(word) || word));
 }
 
 /** Tells whether an item's texts, taken together, hold every word of the query. */

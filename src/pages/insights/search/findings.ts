@@ -12,6 +12,7 @@ import { sectionsFor } from '../../../config/navigation';
 import { Connection } from '../../../data/connection';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
+import { SEARCH_WORDS } from '../../../config/search-words';
 
 export interface Finding {
   label: string;
@@ -83,7 +84,7 @@ export function injectFindings(text: Signal<string | undefined>): Findings {
       }));
     const begins = (name: string): boolean => words.every((word) => ` ${fold(name)}`.includes(` ${word}`));
     const byName = screens.filter(({ label }) => begins(label));
-    const byHeading = screens.filter(({ label, detail }) => !begins(label) && begins(`${detail} ${label}`));
+    const byHeading = screens.filter(({ label, detail, link }) => !begins(label) && begins(`${detail} ${label} ${SEARCH_WORDS[link] ?? ''}`));
     return [
       { heading: 'Screens', items: [...byName, ...byHeading] },
       { heading: 'Courses', items: distinct.filter(({ code, title }) => fits(code, title)).map(courseFinding) },
