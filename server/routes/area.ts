@@ -4,6 +4,7 @@ import type { Context, Tx } from '../services/engine/context';
 import type { Handlers } from '../services/engine/handlers';
 import type { Job } from '../services/engine/jobs';
 import type { Runtime } from '../services/engine/runtime';
+import { withTable } from '../services/engine/office-list';
 
 export interface Endpoint {
   route: Route;
@@ -22,5 +23,8 @@ export interface Area {
 
 /** Pairs routes with their handlers. A route without one fails to compile. */
 export function serve<A extends Api>(api: A, handlers: NoInfer<Handlers<A>>): Endpoint[] {
-  return Object.entries(api).map(([name, route]) => ({ route, handler: handlers[name] as Endpoint['handler'] }));
+  return Object.entries(api).map(([name, route]) => {
+    const handler = handlers[name] as never;
+    return { route, handler: (route.table ? withTable(route.table, handler) : handler) as Endpoint['handler'] };
+  });
 }

@@ -4,7 +4,9 @@ import { fieldErrors, invalid, notFound } from '#models/base/refusal';
 import { jsonSchemaOf, type JsonSchema } from './json-schema';
 
 /** Gathers a route's input from the path, query and body, and checks it. */
-export function inputReader(route: Route): (request: Partial<Pick<FastifyRequest, 'body' | 'query' | 'params'>>) => object {
+export function inputReader(
+  route: Route,
+): (request: Partial<Pick<FastifyRequest, 'body' | 'query' | 'params'>>) => object {
   const inPath = pathFields(route);
   let properties: Record<string, JsonSchema> | undefined;
 

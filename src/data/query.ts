@@ -45,7 +45,11 @@ function listOf({ owner, read }: Target): string {
  * A live read, for an injection context. It waits while `input` gives undefined. A `background` one, which no screen
  * waits for, shares its request with others.
  */
-export function query<R extends Route>(route: R, input: () => Input<R> | undefined, { background = false } = {}): Query<Reply<R>> {
+export function query<R extends Route>(
+  route: R,
+  input: () => Input<R> | undefined,
+  { background = false } = {},
+): Query<Reply<R>> {
   const answers = inject(Answers);
   const identity = inject(Identity);
   const destroyRef = inject(DestroyRef);

@@ -16,9 +16,10 @@ interface Holder {
 /** Each kind of record that a file can be attached to. A file is read by its uploader, and through one of these. */
 const HOLDERS: Holder[] = [
   {
- who: announcementsApi.read.who,
- records: (viewer, fileId) => viewer.db.selectFrom('announcements').select('id').where('fileId', '=', fileId).where(announcedTo(viewer)),
-},
+    who: announcementsApi.read.who,
+    records: (viewer, fileId) =>
+      viewer.db.selectFrom('announcements').select('id').where('fileId', '=', fileId).where(announcedTo(viewer)),
+  },
   {
     who: ['student', 'records'],
     records: (viewer, fileId) =>

@@ -43,6 +43,33 @@
     font-size: var(--text-small);
   }
 
+  // The padding makes a target of full size without making the row taller.
+  .sort {
+    min-inline-size: var(--target);
+    min-block-size: var(--target);
+    margin-block: -12px;
+    padding: 0;
+    border: 0;
+    background: none;
+    color: inherit;
+    font: inherit;
+    text-align: inherit;
+    cursor: pointer;
+
+    &:hover {
+      color: var(--accent);
+    }
+  }
+  [aria-sort] .sort {
+    color: var(--ink);
+  }
+  [aria-sort='ascending'] .sort::after {
+    content: '\a0↑' / '';
+  }
+  [aria-sort='descending'] .sort::after {
+    content: '\a0↓' / '';
+  }
+
   tbody tr + tr {
     border-block-start: var(--hairline);
   }

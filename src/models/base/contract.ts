@@ -1,6 +1,7 @@
 import type * as z from 'zod/mini';
 import type { Tag } from './tags';
 import type { Who } from '../access/who';
+import type { ListTable } from '../sheets/list-table';
 
 /**
  * What the app does without a connection: `cache` shows the last saved answer, `queue` keeps the write in the
@@ -31,6 +32,8 @@ export interface Route {
   upload?: true;
   /** The media type of the file that the route can answer with in place of `reply`. */
   download?: string;
+  /** Set by `officeList`. */
+  table?: ListTable;
   /** Reply fields that are left out of the copy kept for a repeated `Idempotency-Key`. */
   secrets?: readonly string[];
   /** Open to someone who can do nothing else until they have met this demand. */

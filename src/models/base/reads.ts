@@ -16,9 +16,10 @@ export function fingerprintOf(json: string): string {
 }
 
 /** Each is an address below `/api`, then a space and the fingerprint of the answer that the caller holds, if any. */
-export const manyReads = z.object({ reads: z.array(z.string().check(z.maxLength(2000))).check(z.maxLength(MOST_READS)) });
+export const manyReads = z.object({
+  reads: z.array(z.string().check(z.maxLength(2000))).check(z.maxLength(MOST_READS)),
+});
 
 /** A read that is left out of the reply is as the caller holds it. `at` is its place in the request. */
 export type ReadOutcome =
-  | { at: number; body: unknown }
-  | { at: number; status: number; code: string; message: string; fields?: FieldErrors };
+  { at: number; body: unknown } | { at: number; status: number; code: string; message: string; fields?: FieldErrors };

@@ -24,7 +24,9 @@ export function withoutNameMarks(folded: string): string {
 
 /** Whether every word of the query occurs in text that has been folded. */
 export function matchesWords(folded: string, words: readonly string[]): boolean {
-  return words.every((word) => folded.includes(word) || withoutNameMarks(folded).includes(withoutNameMarks(word) || word));
+  return words.every(
+    (word) => folded.includes(word) || withoutNameMarks(folded).includes(withoutNameMarks(word) || word),
+  );
 }
 
 /** Tells whether an item's texts, taken together, hold every word of the query. */

@@ -6,6 +6,7 @@ import { material } from '../coursework/materials.api';
 import { MOST_PEOPLE } from '../people/user';
 import { classSession } from '../timetable/timetable';
 import { reachOf, type Standing } from '../access/who';
+import { officeList } from '../sheets/office-list';
 
 const details = z.object({
   code: course.shape.code,
@@ -51,21 +52,34 @@ const joiners = {
 const write = { who: ['records'], offline: 'queue', tags: ['courses', 'timetable', 'attendance'] } as const;
 
 export const coursesApi = {
-  list: {
-    method: 'GET',
-    path: '/courses',
-    summary: "The caller's courses, the latest term first; an administrator's are all, or one person's",
-    who: ['student', 'teacher', 'office'],
-    offline: 'cache',
-    tags: ['courses'],
-    input: z.object({
-      ...paging,
-      termId: z.optional(id),
-      personId: z.optional(id),
-      archived: z._default(z.boolean(), false),
-    }),
-    reply: pageOf(course),
-  },
+  list: officeList(
+    {
+      method: 'GET',
+      path: '/courses',
+      summary: "The caller's courses, the latest term first; an administrator's are all, or one person's",
+      who: ['student', 'teacher', 'office'],
+      offline: 'cache',
+      tags: ['courses'],
+      input: z.object({
+        ...paging,
+        termId: z.optional(id),
+        personId: z.optional(id),
+        archived: z._default(z.boolean(), false),
+      }),
+      reply: pageOf(course),
+    },
+    'Courses',
+    {
+      code: 'Code',
+      title: 'Course',
+      termName: 'Term',
+      subjectCode: 'Subject',
+      credits: 'Credits',
+      faculty: { heading: 'Taught by', value: ({ faculty }) => faculty.map(({ name }) => name).join(', ') },
+      studentCount: 'Students',
+      seats: 'Seats',
+    },
+  ),
   read: {
     method: 'GET',
     path: '/courses/:id',
@@ -118,16 +132,26 @@ export const coursesApi = {
 } satisfies Api;
 
 export const enrolmentsApi = {
-  list: {
-    method: 'GET',
-    path: '/courses/:id/enrolments',
-    summary: "A course's roster, or the students who have withdrawn",
-    who: ['teacher', 'records', 'exams'],
-    offline: 'cache',
-    tags: ['courses', 'people'],
-    input: z.object({ id, ...paging, withdrawn: z._default(z.boolean(), false) }),
-    reply: pageOf(enrolment),
-  },
+  list: officeList(
+    {
+      method: 'GET',
+      path: '/courses/:id/enrolments',
+      summary: "A course's roster, or the students who have withdrawn",
+      who: ['teacher', 'records', 'exams'],
+      offline: 'cache',
+      tags: ['courses', 'people'],
+      input: z.object({ id, ...paging, withdrawn: z._default(z.boolean(), false) }),
+      reply: pageOf(enrolment),
+    },
+    'Roster',
+    {
+      name: 'Name',
+      studentNo: 'Student number',
+      email: 'E-mail',
+      from: { heading: 'Joined', kind: 'date' },
+      to: { heading: 'Left', kind: 'date' },
+    },
+  ),
   search: {
     method: 'GET',
     path: '/enrolments',

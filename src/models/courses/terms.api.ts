@@ -3,6 +3,7 @@ import type { Api } from '../base/contract';
 import { term } from './course';
 import { asOpened, byId, id, nothing, pageOf, paging } from '../base/fields';
 import { EVERYONE } from '../access/who';
+import { officeList } from '../sheets/office-list';
 
 const details = { name: term.shape.name, start: term.shape.start, end: term.shape.end };
 const inOrder = z.refine<{ start: string; end: string }>(({ start, end }) => start <= end, {
@@ -12,16 +13,25 @@ const inOrder = z.refine<{ start: string; end: string }>(({ start, end }) => sta
 const write = { who: ['records'], offline: 'queue', tags: ['terms', 'courses', 'timetable'] } as const;
 
 export const termsApi = {
-  list: {
-    method: 'GET',
-    path: '/terms',
-    summary: 'Terms, the latest first',
-    who: EVERYONE,
-    offline: 'cache',
-    tags: ['terms', 'courses'],
-    input: z.object(paging),
-    reply: pageOf(z.extend(term, { courseCount: z.number() })),
-  },
+  list: officeList(
+    {
+      method: 'GET',
+      path: '/terms',
+      summary: 'Terms, the latest first',
+      who: EVERYONE,
+      offline: 'cache',
+      tags: ['terms', 'courses'],
+      input: z.object(paging),
+      reply: pageOf(z.extend(term, { courseCount: z.number() })),
+    },
+    'Terms',
+    {
+      name: 'Term',
+      start: { heading: 'First day', kind: 'date' },
+      end: { heading: 'Last day', kind: 'date' },
+      courseCount: 'Courses',
+    },
+  ),
   create: {
     ...write,
     method: 'POST',

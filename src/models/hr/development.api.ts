@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { byId, date, id, nothing, pageOf, paging, text } from '../base/fields';
 import { storedFile } from '../files/files.api';
+import { officeList } from '../sheets/office-list';
 
 const hours = z.number().check(
   z.gt(0),
@@ -38,14 +39,23 @@ const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['developm
 const write = { who: ['staff'], offline: 'queue', tags: ['development'] } as const;
 
 export const developmentApi = {
-  list: {
-    ...read,
-    path: '/development',
-    who: ['staff', 'hr'],
-    summary: "The caller's development entries, the latest first; for an administrator everyone's, unless `mine`",
-    input: z.object({ ...paging, year: z.optional(year), departmentId: z.optional(id), mine: z.optional(z.boolean()) }),
-    reply: pageOf(entry),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/development',
+      who: ['staff', 'hr'],
+      summary: "The caller's development entries, the latest first; for an administrator everyone's, unless `mine`",
+      input: z.object({
+        ...paging,
+        year: z.optional(year),
+        departmentId: z.optional(id),
+        mine: z.optional(z.boolean()),
+      }),
+      reply: pageOf(entry),
+    },
+    'Professional development',
+    { userName: 'Name', title: 'Activity', date: { heading: 'Date', kind: 'date' }, hours: 'Hours' },
+  ),
   years: {
     ...read,
     path: '/development-years',

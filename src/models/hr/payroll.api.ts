@@ -3,6 +3,7 @@ import type { Api } from '../base/contract';
 import { asOpened, byId, id, month, nothing, pageOf, paging, paragraph } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { givenPay, payslip, payTotals } from './payslip';
+import { officeList } from '../sheets/office-list';
 
 const { earningLines, deductionLines } = givenPay.shape;
 const byMonth = z.object({ month });
@@ -94,19 +95,30 @@ export const payrollApi = {
     input: byMonth,
     reply: runSummary,
   },
-  review: {
-    ...read,
-    who: ['hr'],
-    path: '/payroll/:month/payslips',
-    summary: "A month's payslips by name, each beside the net pay of the run before",
-    input: z.object({
-      ...paging,
-      month,
-      departmentId: z.optional(id),
-      show: z.optional(z.enum(['changed', 'draft', 'released'])),
-    }),
-    reply: pageOf(z.extend(payslip, { previousNet: z.nullable(z.number()) })),
-  },
+  review: officeList(
+    {
+      ...read,
+      who: ['hr'],
+      path: '/payroll/:month/payslips',
+      summary: "A month's payslips by name, each beside the net pay of the run before",
+      input: z.object({
+        ...paging,
+        month,
+        departmentId: z.optional(id),
+        show: z.optional(z.enum(['changed', 'draft', 'released'])),
+      }),
+      reply: pageOf(z.extend(payslip, { previousNet: z.nullable(z.number()) })),
+    },
+    'Payslips',
+    {
+      userName: 'Name',
+      email: 'E-mail',
+      departmentName: 'Department',
+      gross: { heading: 'Gross', kind: 'money' },
+      deductions: { heading: 'Deductions', kind: 'money' },
+      net: { heading: 'Net', kind: 'money' },
+    },
+  ),
   copy: {
     ...write,
     path: '/payroll/:month/copy',

@@ -4,6 +4,7 @@ import { asOpened, byId, date, email, id, nothing, pageOf, paging, paragraph, te
 import { peopleApi } from '../people/people.api';
 import { applicant, application, opening, OPENING_STATUSES, STAGES } from './recruitment';
 import { STAFF } from '../access/roles';
+import { officeList } from '../sheets/office-list';
 
 const post = z.object({
   title: text(),
@@ -17,14 +18,24 @@ const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['recruitm
 const write = { method: 'POST', who: ['hr'], offline: 'queue', tags: ['recruitment'] } as const;
 
 export const openingsApi = {
-  list: {
-    ...read,
-    path: '/openings',
-    summary: 'Openings: the open ones first, by closing date',
-    who: ['staff', 'hr'],
-    input: z.object({ ...paging, status: z.optional(z.enum(OPENING_STATUSES)), departmentId: z.optional(id) }),
-    reply: pageOf(opening),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/openings',
+      summary: 'Openings: the open ones first, by closing date',
+      who: ['staff', 'hr'],
+      input: z.object({ ...paging, status: z.optional(z.enum(OPENING_STATUSES)), departmentId: z.optional(id) }),
+      reply: pageOf(opening),
+    },
+    'Openings',
+    {
+      title: 'Title',
+      departmentName: 'Department',
+      closesAt: { heading: 'Closing date', kind: 'date' },
+      status: 'Status',
+      applicantCount: 'Applicants',
+    },
+  ),
   read: {
     ...read,
     path: '/openings/:id',

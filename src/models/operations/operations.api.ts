@@ -3,6 +3,7 @@ import { AUDIT_KINDS } from './audit';
 import type { Api } from '../base/contract';
 import { byId, date, id, ids, nothing, pageOf, paging } from '../base/fields';
 import { ACCOUNT_KEEPERS } from '../access/who';
+import { officeList } from '../sheets/office-list';
 
 const overseeing = { who: ['system'], offline: 'online', tags: ['operations'] } as const;
 const maybeText = z.nullable(z.string());
@@ -21,22 +22,26 @@ const auditLine = z.object({
 export type AuditLine = z.output<typeof auditLine>;
 
 export const auditApi = {
-  list: {
-    ...overseeing,
-    method: 'GET',
-    path: '/audit',
-    summary: 'The audit log, the latest first',
-    who: ['records', 'exams', 'fees', 'hr', 'system'],
-    input: z.object({
-      ...paging,
-      kind: z.optional(z.enum(AUDIT_KINDS)),
-      personId: z.optional(id),
-      actorId: z.optional(id),
-      from: z.optional(date),
-      to: z.optional(date),
-    }),
-    reply: pageOf(auditLine),
-  },
+  list: officeList(
+    {
+      ...overseeing,
+      method: 'GET',
+      path: '/audit',
+      summary: 'The audit log, the latest first',
+      who: ['records', 'exams', 'fees', 'hr', 'system'],
+      input: z.object({
+        ...paging,
+        kind: z.optional(z.enum(AUDIT_KINDS)),
+        personId: z.optional(id),
+        actorId: z.optional(id),
+        from: z.optional(date),
+        to: z.optional(date),
+      }),
+      reply: pageOf(auditLine),
+    },
+    'Audit log',
+    { at: { heading: 'When', kind: 'instant' }, summary: 'What happened', personName: 'About', actorName: 'Done by' },
+  ),
   read: {
     ...overseeing,
     method: 'GET',

@@ -3,6 +3,7 @@ import type { Api } from '../base/contract';
 import { id, ids, nothing, pageOf, paging, text } from '../base/fields';
 import { MOST_PEOPLE } from './user';
 import { ACCOUNT_KEEPERS } from '../access/who';
+import { officeList } from '../sheets/office-list';
 
 /** Departments and cohorts are both a name with members, and a person is in at most one of each. */
 export const GROUP_KINDS = ['departments', 'cohorts'] as const;
@@ -17,16 +18,20 @@ const headed = z.extend(group, { headId: z.nullable(id), headName: z.nullable(z.
 const write = { who: ACCOUNT_KEEPERS, offline: 'queue', tags: ['people'] } as const;
 
 export const groupsApi = {
-  list: {
-    method: 'GET',
-    path: '/groups/:kind',
-    summary: 'Departments or cohorts, by name',
-    who: ['staff'],
-    offline: 'cache',
-    tags: ['people'],
-    input: z.object({ kind, ...paging }),
-    reply: pageOf(z.extend(headed, { memberCount: z.number() })),
-  },
+  list: officeList(
+    {
+      method: 'GET',
+      path: '/groups/:kind',
+      summary: 'Departments or cohorts, by name',
+      who: ['staff'],
+      offline: 'cache',
+      tags: ['people'],
+      input: z.object({ kind, ...paging }),
+      reply: pageOf(z.extend(headed, { memberCount: z.number() })),
+    },
+    'Groups',
+    { name: 'Name', memberCount: 'Active members', headName: 'Head' },
+  ),
   read: {
     method: 'GET',
     path: '/groups/:kind/:id',

@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { asOpened, byId, id, ids, instant, nothing, pageOf, paging, text } from '../base/fields';
-import { ROLES } from '../access/roles';
+import { ROLES, ROLE_LABELS } from '../access/roles';
 import { MOST_PEOPLE, user } from './user';
 import { ACCOUNT_KEEPERS } from '../access/who';
 import { duties } from '../access/duties';
+import { officeList } from '../sheets/office-list';
 
 /** Neither a browser nor a PDF should lay out thousands of QR codes at once. */
 export const SLIPS_A_BATCH = 120;
@@ -52,20 +53,32 @@ const read = { method: 'GET', who: ACCOUNT_KEEPERS, offline: 'cache', tags: ['pe
 const withCredentials = { method: 'POST', who: ACCOUNT_KEEPERS, offline: 'online', tags: ['people'] } as const;
 
 export const peopleApi = {
-  list: {
-    ...read,
-    path: '/users',
-    summary: 'People, by name',
-    who: ['office'],
-    input: z.extend(narrowing, {
-      limit: paging.limit,
-      offset: paging.offset,
-      staff: z.optional(z.boolean()),
-      active: z.optional(z.boolean()),
-      canSignIn: z.optional(z.boolean()),
-    }),
-    reply: pageOf(person),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/users',
+      summary: 'People, by name',
+      who: ['office'],
+      input: z.extend(narrowing, {
+        limit: paging.limit,
+        offset: paging.offset,
+        staff: z.optional(z.boolean()),
+        active: z.optional(z.boolean()),
+        canSignIn: z.optional(z.boolean()),
+      }),
+      reply: pageOf(person),
+    },
+    'People',
+    {
+      name: 'Name',
+      role: { heading: 'Role', labels: ROLE_LABELS },
+      studentNo: 'Number',
+      email: 'E-mail',
+      departmentName: 'Department',
+      cohortName: 'Cohort',
+      active: 'Active',
+    },
+  ),
   read: { ...read, path: '/users/:id', summary: 'One person', who: ['office'], input: byId, reply: person },
   create: {
     ...withCredentials,

@@ -11,7 +11,9 @@ import { Session } from './session';
 export class UserPreferences {
   private readonly session = inject(Session);
   private readonly outbox = inject(Outbox);
-  private readonly saved = query(preferencesApi.read, () => (this.session.restricted() ? undefined : {}), { background: true });
+  private readonly saved = query(preferencesApi.read, () => (this.session.restricted() ? undefined : {}), {
+    background: true,
+  });
   private readonly queued = this.outbox.pending(preferencesApi.save);
   /** Changes on their way into the outbox. Without them, a second quick tap would build on the state before the first. */
   private readonly storing = signal<Partial<Preferences>[]>([]);

@@ -9,7 +9,9 @@ import { Session } from '../accounts/session';
 export class Notifications {
   private readonly session = inject(Session);
   private readonly outbox = inject(Outbox);
-  private readonly latest = query(notificationsApi.list, () => (this.session.restricted() ? undefined : {}), { background: true });
+  private readonly latest = query(notificationsApi.list, () => (this.session.restricted() ? undefined : {}), {
+    background: true,
+  });
   private readonly readHere = this.outbox.pending(notificationsApi.markRead);
 
   readonly unread = computed(() => {

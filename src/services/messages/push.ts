@@ -16,7 +16,9 @@ export class Push {
   private readonly api = inject(Api);
   private readonly device = inject(DevicePush);
   private readonly session = inject(Session);
-  private readonly settings = query(notificationsApi.pushSettings, () => (this.session.restricted() ? undefined : {}), { background: true });
+  private readonly settings = query(notificationsApi.pushSettings, () => (this.session.restricted() ? undefined : {}), {
+    background: true,
+  });
   private readonly permission = signal<PushPermission>('unasked');
   private readonly failed = signal(false);
 

@@ -112,7 +112,12 @@ export class Prefetcher {
     else this.complete.set(true);
   }
 
-  private async save<R extends Route>(owner: string | null, route: R, input: Input<R>, doubts: Map<string, Doubt>): Promise<Reply<R>> {
+  private async save<R extends Route>(
+    owner: string | null,
+    route: R,
+    input: Input<R>,
+    doubts: Map<string, Doubt>,
+  ): Promise<Reply<R>> {
     await this.typing.pause();
     const read = readOf(route, input);
     const doubt = { read, tags: route.tags, held: await this.answers.held(read) };

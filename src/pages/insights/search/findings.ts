@@ -84,7 +84,9 @@ export function injectFindings(text: Signal<string | undefined>): Findings {
       }));
     const begins = (name: string): boolean => words.every((word) => ` ${fold(name)}`.includes(` ${word}`));
     const byName = screens.filter(({ label }) => begins(label));
-    const byHeading = screens.filter(({ label, detail, link }) => !begins(label) && begins(`${detail} ${label} ${SEARCH_WORDS[link] ?? ''}`));
+    const byHeading = screens.filter(
+      ({ label, detail, link }) => !begins(label) && begins(`${detail} ${label} ${SEARCH_WORDS[link] ?? ''}`),
+    );
     return [
       { heading: 'Screens', items: [...byName, ...byHeading] },
       { heading: 'Courses', items: distinct.filter(({ code, title }) => fits(code, title)).map(courseFinding) },

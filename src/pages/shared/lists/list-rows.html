@@ -44,7 +44,18 @@
             </th>
           }
           @for (column of columns(); track column) {
-            <th scope="col" [class.number]="column.kind().endsWith('number')">{{ column.heading() }}</th>
+            @let heading = column.heading();
+            <th
+              scope="col"
+              [class.number]="column.kind().endsWith('number')"
+              [attr.aria-sort]="sorting()?.directionOf(heading)"
+            >
+              @if (sorting()?.fieldOf(heading)) {
+                <button type="button" class="sort" (click)="sorting()?.turn(heading)">{{ heading }}</button>
+              } @else {
+                {{ heading }}
+              }
+            </th>
           }
           @if (actions()) {
             <th scope="col" class="slim"><span class="visually-hidden">Actions</span></th>

@@ -6,6 +6,7 @@ import { ActionMenu } from '../layout/action-menu';
 import type { Column } from './column';
 import type { Selection } from './selection';
 import { injectWiderThan } from '../layout/width';
+import type { Sorting } from './sorting';
 
 /** One page of a list: a table where there is room, and rows where there is not. */
 @Component({
@@ -25,6 +26,7 @@ export class ListRows<Item> {
   readonly open = input<(item: Item) => unknown>();
   readonly actions = input<(item: Item) => readonly Action[]>();
   readonly current = input<unknown>();
+  readonly sorting = input<Sorting>();
   readonly selection = input<Selection<Item>>();
 
   private readonly router = inject(Router);

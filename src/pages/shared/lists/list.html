@@ -24,6 +24,9 @@
     </select>
   }
   <ng-content select="[listTools]" />
+  @if (tableActions().length > 0) {
+    <app-action-menu [label]="'Export or sort ' + nouns()" [actions]="tableActions()" />
+  }
 </div>
 
 <ng-content />
@@ -52,6 +55,7 @@
       [open]="open()"
       [actions]="actions()"
       [current]="current()"
+      [sorting]="sorting"
       [selection]="bulk().length > 0 ? selection : undefined"
     />
   } @else if (isFiltered() && !nothingToFilter()) {

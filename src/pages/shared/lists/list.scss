@@ -68,3 +68,7 @@ select {
 .clear {
   margin-inline-end: auto;
 }
+
+app-action-menu {
+  margin-inline-start: auto;
+}

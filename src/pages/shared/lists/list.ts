@@ -34,6 +34,10 @@ import { Selection } from './selection';
 import { State } from '../feedback/state';
 import { injectUrlParams } from './url-params';
 import { injectWiderThan } from '../layout/width';
+import { ActionMenu } from '../layout/action-menu';
+import { injectExports } from '../files/download-button';
+import { Session } from '../../../services/accounts/session';
+import { Sorting } from './sorting';
 
 export type ItemOf<R extends Route> = Reply<R> extends { items: readonly (infer Item)[] } ? Item : never;
 
@@ -64,7 +68,7 @@ function fieldOf(item: unknown, ...names: string[]): unknown {
 @Component({
   selector: 'app-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionBar, ActionButton, Empty, IonIcon, ListRows, SearchBox, State],
+  imports: [ActionBar, ActionButton, ActionMenu, Empty, IonIcon, ListRows, SearchBox, State],
   host: { class: 'stack snug' },
   templateUrl: './list.html',
   styleUrl: './list.scss',
@@ -121,6 +125,26 @@ export class List<R extends Route> implements OnInit {
     () => this.searchable() && 'q' in (this.route().input as unknown as z.ZodMiniObject).shape,
   );
 
+  /** The office's lists sort and export. A student's own few rows need neither. */
+  private readonly isStaff = inject(Session).can(['staff']);
+  private readonly table = computed(() => (this.isStaff ? this.route().table : undefined));
+  protected readonly sorting = new Sorting(
+    this.table,
+    () => this.param('sort'),
+    (sort) => this.narrowBy({ sort }),
+  );
+  private readonly exportsOf = injectExports();
+  protected readonly tableActions = computed(() =>
+    this.table() && this.total() > 0
+      ? [
+          ...this.exportsOf(this.route() as R & { download: string }, () => this.sorted()),
+          ...(this.isWide() && !this.asRows()
+            ? []
+            : this.sorting.actionsFor(this.columns().map((column) => column.heading()))),
+        ]
+      : [],
+  );
+
   private readonly hasInputs = signal(false);
   protected readonly unfolded = signal(false);
   protected readonly foldsFilters = computed(
@@ -141,8 +165,9 @@ export class List<R extends Route> implements OnInit {
     },
     { equal: (a, b) => JSON.stringify(a) === JSON.stringify(b) },
   );
+  private readonly sorted = computed(() => ({ ...this.matching(), sort: this.sorting.current() }));
   readonly query = lateQuery(this.route, () =>
-    this.input() ? { ...this.matching(), offset: this.offset() || undefined } : undefined,
+    this.input() ? { ...this.sorted(), offset: this.offset() || undefined } : undefined,
   );
   /** A page may read this before the list has been given its inputs. */
   readonly reply = computed(() => (this.hasInputs() ? this.query().data() : undefined));
