@@ -5,7 +5,7 @@ import { idsOf } from '#models/base/ids';
 import type { peopleApi, Person, PersonStatus } from '#models/people/people.api';
 import { STAFF, type Role } from '#models/access/roles';
 import { fold } from '#models/base/search';
-import type { User } from '#models/people/user';
+import { studentNoKey, type User } from '#models/people/user';
 import type { Duty } from '#models/access/duties';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
@@ -78,6 +78,12 @@ export async function deleteUser(db: Db, id: string): Promise<void> {
 
 export function findUser(db: Db, column: 'id' | 'email' | 'studentNo', value: string): Promise<User | undefined> {
   return db.selectFrom('users').select(USER_COLUMNS).where(column, '=', value).executeTakeFirst();
+}
+
+/** Whoever has this number in any letter case. That can be two people only if 1.0.0 stored both. */
+export async function holdersOfStudentNo(db: Db, studentNo: string): Promise<User[]> {
+  const alike = await db.selectFrom('users').select(USER_COLUMNS).where(matches(studentNo, 'search')).execute();
+  return alike.filter((user) => user.studentNo && studentNoKey(user.studentNo) === studentNoKey(studentNo));
 }
 
 /** What decides who has a way in: the single sign-on provider that is in use, and the time. */

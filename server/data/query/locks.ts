@@ -13,6 +13,14 @@ export async function lockRow(db: Db, table: TableWithId, id: string): Promise<v
   await sql`select 1 from ${sql.table(table)} where id = ${id} for no key update`.execute(db);
 }
 
+/** The same for a whole table. New rows can still refer to them. */
+export async function lockEveryRow(db: Db, table: TableWithId): Promise<void> {
+  if (engineOf(db) === 'sqlite') return;
+  await sql`select count(*) from (select 1 from ${sql.table(table)} order by id for no key update) as locked`.execute(
+    db,
+  );
+}
+
 /** The same, for a rule that has no single row behind it. */
 export async function lockName(db: Db, name: string): Promise<void> {
   if (engineOf(db) === 'sqlite') return;

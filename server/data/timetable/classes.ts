@@ -12,7 +12,7 @@ export type NewSession = Insertable<Tables['sessions']>;
 export type StoredSession = Selectable<Tables['sessions']>;
 
 /** For a query on `sessions` that also gives cancelled classes. */
-export const ON_TIMETABLE = sql<SqlBool>`sessions."displacedBy" is distinct from 'change'`;
+export const ON_TIMETABLE = sql<SqlBool>`sessions."displacement" is distinct from 'change'`;
 
 const CLASS_COLUMNS = [
   'sessions.id',
@@ -104,7 +104,7 @@ export function insertPatternSessions(db: Db, sessions: NewSession[]): Promise<v
 
 /** Each exists, so the insert always becomes an update: one statement for many different values. */
 export function updatePatternSessions(db: Db, sessions: StoredSession[]): Promise<void> {
-  const changes = fromNewRow(['start', 'end', 'day', 'room', 'patternDay', 'cancelled', 'displacedBy']);
+  const changes = fromNewRow(['start', 'end', 'day', 'room', 'patternDay', 'cancelled', 'displacement']);
   return inChunks(sessions, (chunk) =>
     db
       .insertInto('sessions')
@@ -133,10 +133,10 @@ export async function updateSession(db: Db, id: string, changes: Updateable<Tabl
 }
 
 /** Cancels these classes on behalf of a holiday or a change, or with null puts them back. */
-export async function displaceSessions(db: Db, ids: string[], by: StoredSession['displacedBy']): Promise<void> {
+export async function displaceSessions(db: Db, ids: string[], by: StoredSession['displacement']): Promise<void> {
   await db
     .updateTable('sessions')
-    .set({ cancelled: by !== null, displacedBy: by })
+    .set({ cancelled: by !== null, displacement: by })
     .where('id', 'in', ids)
     .execute();
 }
@@ -145,9 +145,9 @@ export async function displaceSessions(db: Db, ids: string[], by: StoredSession[
 export async function revealSessions(db: Db, ids: string[]): Promise<void> {
   await db
     .updateTable('sessions')
-    .set({ displacedBy: null })
+    .set({ displacement: null })
     .where('id', 'in', ids)
-    .where('displacedBy', '=', 'change')
+    .where('displacement', '=', 'change')
     .execute();
 }
 

@@ -103,7 +103,8 @@ export const COURSE_COLUMNS = {
 } as const satisfies Columns;
 
 export const ENROLMENT_COLUMNS = {
-  student: { type: 'code', required: true, synonyms: [...STUDENT_NO_HEADINGS, 'email', ...EMAIL_HEADINGS] },
+  student: { type: 'code', required: true, unless: 'email', synonyms: STUDENT_NO_HEADINGS },
+  email: { label: 'e-mail', synonyms: EMAIL_HEADINGS },
   // "Course" comes late, so that "Course code" wins over a "Course" that holds the title.
   courseCode: {
     required: true,

@@ -61,6 +61,8 @@ export class EnrolmentList {
       if (storedTo === undefined) {
         if (listed.removed) return;
         if (course.archived) return sheet.reject(at, undefined, archivedMessage(course));
+        if (!student.active && to === null)
+          return sheet.reject(at, undefined, `${student.email} is deactivated. Reactivate them first.`);
         const { start, end } = course.term;
         if (!isStudyingOn(student.studyChanges, covers({ from: start, to: end }, roster.today) ? roster.today : start))
           return sheet.reject(at, undefined, `${student.email} is not studying then. Change their status first.`);
@@ -100,10 +102,22 @@ export async function planEnrolments(db: Db, roster: Roster, sheet: Sheet<Key>):
     return `No student has the ${given.includes('@') ? 'address' : 'number'} ${quoted(given)}. Import the people first.`;
   };
 
+  /** Who the row is about, or else its problem. A number and an address that are both given must agree. */
+  const studentIn = (row: SheetRow<Key>): Person | string => {
+    const { student: given, email } = row.cells;
+    if (!given && !email) return 'This row has no student.';
+    const named = roster.holderOf(given) ?? roster.people.get(given.toLowerCase());
+    const addressed = roster.people.get(email.toLowerCase());
+    if (named && addressed && named !== addressed)
+      return `${quoted(given)} is ${named.name}, but ${email} is ${addressed.name}. Correct one of them.`;
+    if (named && email && !addressed) sheet.remark(row, 'Where an address is unknown, the student number decides');
+    return named ?? (given && addressed?.studentNo ? undefined : addressed) ?? unknownStudent(given || email);
+  };
+
   const place = (row: SheetRow<Key>): void => {
-    const { student: given, courseCode, term: termName } = row.cells;
-    const student = roster.byStudentNo.get(given) ?? roster.people.get(given.toLowerCase());
-    if (!student) return sheet.reject(row, 'student', unknownStudent(given));
+    const { courseCode, term: termName } = row.cells;
+    const student = studentIn(row);
+    if (typeof student === 'string') return sheet.reject(row, row.cells.student ? 'student' : 'email', student);
     if (student.role !== 'student') return sheet.reject(row, 'student', `${student.email} is not a student.`);
     const term = roster.terms.get(termName.toLowerCase()) ?? roster.terms.get(fold(termName));
     if (!term) return sheet.reject(row, 'term', `There is no term ${quoted(termName)}. Import the courses first.`);

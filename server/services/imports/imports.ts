@@ -4,7 +4,7 @@ import { ROLES } from '#models/access/roles';
 import { quoted } from '#models/sheets/cells';
 import { can } from '#models/access/who';
 import { forbidden } from '#models/base/refusal';
-import { lockName } from '../../data/query/locks';
+import { lockEveryRow, lockName } from '../../data/query/locks';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { audit } from '../engine/audit';
@@ -88,6 +88,13 @@ async function workOut(
   return { roster, report: { ...plan, ...reportOf(applied, plan, sideEffects(roster), ...source.findings) } };
 }
 
+const OVERWRITTEN = {
+  people: ['users'],
+  courses: ['courses'],
+  enrolments: [],
+  oneroster: ['courses', 'users'],
+} as const satisfies Record<ImportKind, string[]>;
+
 export const importHandlers: Handlers<typeof importsApi> = {
   importRoster: {
     staged: (context, input) =>
@@ -99,6 +106,8 @@ export const importHandlers: Handlers<typeof importsApi> = {
 
         return commit(context, async (tx) => {
           await lockName(tx.db, 'roster import');
+          // What it writes back is what it read, so an edit made in between would be lost.
+          for (const table of OVERWRITTEN[kind]) await lockEveryRow(tx.db, table);
           const { roster, report } = await workOut(tx, source, true);
           await storeRoster(tx, roster);
           const { created, updated, unchanged, problemCount } = report;

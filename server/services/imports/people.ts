@@ -1,4 +1,5 @@
 import { text } from '#models/base/fields';
+import { groupBy } from '#models/base/group-by';
 import type { Counts } from '#models/imports/import-report';
 import { type Role, ROLE_LABELS, ROLES } from '#models/access/roles';
 import { fold } from '#models/base/search';
@@ -34,6 +35,12 @@ function isSuccessorOf(leaver: Person, { name, studentNo, disabled }: PersonRow)
   return !leaver.active && !disabled && studentNo !== leaver.studentNo && fold(name) !== fold(leaver.name);
 }
 
+/** Whether nothing but the address tells a row from a stored namesake. */
+function mayBe(other: Person, { role, studentNo, department }: PersonRow): boolean {
+  const isElsewhere = !!department && !!other.department && fold(department) !== fold(other.department.name);
+  return other.active && other.role === role && !(studentNo && other.studentNo) && !isElsewhere;
+}
+
 /** Takes the people of one file into the roster. The e-mail address says who a row is about. */
 export class PeoplePlanner {
   private readonly rowOf = new Map<string, number>();
@@ -41,6 +48,8 @@ export class PeoplePlanner {
   constructor(
     private readonly roster: Roster,
     private readonly sheet: PeopleSheet,
+    /** Stored people whom the file does not list, by folded name. A new address may be a correction of theirs. */
+    private readonly unlisted = new Map<string, Person[]>(),
   ) {}
 
   place(at: Place, row: PersonRow): Outcome | undefined {
@@ -103,10 +112,16 @@ export class PeoplePlanner {
         'If this is someone new, change the old account’s address under People first; if not, reactivate it.';
       return ['email', `${email} belongs to ${person.name}, who is deactivated. ${cure}`];
     }
+    const namesake = person ? undefined : this.unlisted.get(fold(name))?.find((other) => mayBe(other, row));
+    if (namesake) {
+      const cure = 'If they are one person, make the addresses agree; if not, add this one under People.';
+      return ['email', `${namesake.name} is already here as ${namesake.email}. ${cure}`];
+    }
     if (role !== 'student' || !studentNo || studentNo === person?.studentNo) return undefined;
 
-    const holder = this.roster.byStudentNo.get(studentNo);
-    if (holder) return ['studentNo', `The student number ${quoted(studentNo)} belongs to ${holder.email}.`];
+    const holder = this.roster.holderOf(studentNo);
+    if (holder && holder !== person)
+      return ['studentNo', `The student number ${quoted(studentNo)} belongs to ${holder.email}.`];
     if (person?.studentNo && withoutLeadingZeros(person.studentNo) === studentNo) {
       return [
         'studentNo',
@@ -154,7 +169,13 @@ export async function planPeople(
   records: RecordPlanner,
 ): Promise<Counts> {
   const counts = noCounts();
-  const planner = new PeoplePlanner(roster, sheet);
+  const listed = new Set(sheet.rows.map(({ cells }) => cells.email));
+  const unlisted = [...roster.people.values()].filter(({ email }) => !listed.has(email));
+  const planner = new PeoplePlanner(
+    roster,
+    sheet,
+    groupBy(unlisted, ({ name }) => fold(name)),
+  );
   const amongSurnames = isColumnOfSurnames(sheet.rows);
   await inChunks(sheet.rows, async (rows) => {
     for (const row of rows) {

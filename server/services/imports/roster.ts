@@ -1,6 +1,7 @@
 import { codeKey } from '#models/courses/course';
 import type { Counts } from '#models/imports/import-report';
 import type { Role } from '#models/access/roles';
+import { studentNoKey } from '#models/people/user';
 import { fold } from '#models/base/search';
 import type { Standing } from '#models/access/who';
 import { allPeople, allRows } from '../../data/imports/imports';
@@ -81,6 +82,7 @@ export class Roster {
   /** By e-mail address. */
   readonly people = new Map<string, Person>();
   readonly byStudentNo = new Map<string, Person>();
+  private readonly byStudentNoKey = new Map<string, Person>();
   /** These three by folded name. */
   readonly departments = new Map<string, Group>();
   readonly cohorts = new Map<string, Group>();
@@ -147,8 +149,15 @@ export class Roster {
 
   addPerson(person: Person): Person {
     this.people.set(person.email, person);
-    if (person.studentNo) this.byStudentNo.set(person.studentNo, person);
+    if (!person.studentNo) return person;
+    this.byStudentNo.set(person.studentNo, person);
+    this.byStudentNoKey.set(studentNoKey(person.studentNo), person);
     return person;
+  }
+
+  /** In any letter case. The exact spelling comes first, for two numbers that 1.0.0 kept apart. */
+  holderOf(studentNo: string): Person | undefined {
+    return this.byStudentNo.get(studentNo) ?? this.byStudentNoKey.get(studentNoKey(studentNo));
   }
 
   addTerm(fields: Omit<Term, 'courses'>): Term {

@@ -1,4 +1,5 @@
 import type { Parsed } from '#models/base/contract';
+import { studentNoKey } from '#models/people/user';
 import { idsOf } from '#models/base/ids';
 import { peopleApi, type Person } from '#models/people/people.api';
 import { conflict, found, invalid } from '#models/base/refusal';
@@ -7,11 +8,12 @@ import { isAdministrator } from '#models/access/who';
 import { hasActed } from '../../data/operations/audit';
 import { deletePasswordLinksOf } from '../../data/accounts/credentials';
 import { findGroup } from '../../data/people/groups';
-import { lockRow } from '../../data/query/locks';
+import { lockName, lockRow } from '../../data/query/locks';
 import { deleteSignInsOf } from '../../data/accounts/sign-ins';
 import {
   deleteUser,
   findUser,
+  holdersOfStudentNo,
   idsWithRole,
   insertUser,
   listPeople,
@@ -40,11 +42,17 @@ async function readPerson(context: Context, id: string): Promise<Person> {
   return found((await listPeople(context.db, { id, limit: 2, offset: 0 }, accessOf(context))).items[0], 'person');
 }
 
-async function checkDetails({ db }: Tx, details: NewUser, ownId?: string): Promise<void> {
+async function checkDetails({ db }: Tx, details: NewUser, before?: Person): Promise<void> {
+  const { email, studentNo } = details;
+  const isNewNumber = studentNo && studentNo !== before?.studentNo;
+  if (isNewNumber) await lockName(db, `student number ${studentNoKey(studentNo)}`);
+  const holders = {
+    email: [await findUser(db, 'email', email)],
+    studentNo: isNewNumber ? await holdersOfStudentNo(db, studentNo) : [],
+  };
   for (const field of ['email', 'studentNo'] as const) {
-    const value = details[field];
-    const holder = value && (await findUser(db, field, value));
-    if (holder && holder.id !== ownId) throw invalid({ [field]: `${holder.name} already has ${value}.` }, 'duplicate');
+    const holder = holders[field].find((other) => other && other.id !== before?.id);
+    if (holder) throw invalid({ [field]: `${holder.name} already has ${holder[field]}.` }, 'duplicate');
   }
   if (details.duties?.length && !isAdministrator(details.role))
     throw invalid({ duties: 'Only an administrator holds duties.' });
@@ -117,7 +125,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
       ...given,
     };
     await checkChangeOfPost(tx, before, { ...before, ...changes }, confirmed);
-    await checkDetails(tx, { ...before, ...changes }, id);
+    await checkDetails(tx, { ...before, ...changes }, before);
     const details = changedFields(before, changes);
     if ('cohortId' in details || 'departmentId' in details) await keepPlacements(tx.db, [id], tx.today);
     await updateUser(tx.db, before, changes);

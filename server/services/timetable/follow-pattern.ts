@@ -18,13 +18,13 @@ function followed(
   next: Meeting | undefined,
   change: Change,
 ): StoredSession {
-  const { displacedBy, cancelled } = session;
-  const isMovedByHand = !displacedBy && (session.start !== was.start || session.end !== was.end);
+  const { displacement, cancelled } = session;
+  const isMovedByHand = !displacement && (session.start !== was.start || session.end !== was.end);
   // It stays as it is, and stands for its week's meeting so that the week does not get a second one.
   if (marked > 0 || isMovedByHand) return { ...session, patternDay: next?.day ?? session.patternDay };
 
-  const isCancelledByHand = cancelled && !displacedBy;
-  if (!next) return isCancelledByHand ? session : { ...session, cancelled: true, displacedBy: 'change' };
+  const isCancelledByHand = cancelled && !displacement;
+  if (!next) return isCancelledByHand ? session : { ...session, cancelled: true, displacement: 'change' };
 
   const moved = {
     ...session,
@@ -35,7 +35,7 @@ function followed(
   // One that is on despite a holiday was put back by hand.
   if (isCancelledByHand || (!cancelled && next.day === session.day)) return moved;
   const isHoliday = change.holidays.some((holiday) => covers(holiday, next.day));
-  return { ...moved, cancelled: isHoliday, displacedBy: isHoliday ? 'holiday' : null };
+  return { ...moved, cancelled: isHoliday, displacement: isHoliday ? 'holiday' : null };
 }
 
 /**

@@ -57,7 +57,7 @@ export const holidaysHandlers: Handlers<typeof holidaysApi> = {
     const holiday = found(await deleteHoliday(tx.db, id), 'holiday');
     const others = await listHolidays(tx.db);
     const back = (await lockClassesOn(tx, holiday)).filter(
-      ({ session }) => session.displacedBy === 'holiday' && !others.some((other) => covers(other, session.day)),
+      ({ session }) => session.displacement === 'holiday' && !others.some((other) => covers(other, session.day)),
     );
     await displaceSessions(tx.db, idsOf(back.map(({ session }) => session)), null);
     const markedIds = back.filter(({ marked }) => marked > 0).map(({ session }) => session.id);

@@ -118,7 +118,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
   async cancelSession(tx, { id, cancelled, note = null }) {
     const before = await lockClass(tx, id);
     // Once someone has decided, a holiday that is called off no longer puts it back.
-    await updateSession(tx.db, id, { displacedBy: null });
+    await updateSession(tx.db, id, { displacement: null });
     if (before.cancelled === cancelled) return before;
     const after = { ...before, cancelled, note };
     await updateSession(tx.db, id, { cancelled, note });

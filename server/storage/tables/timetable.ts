@@ -34,7 +34,7 @@ export interface TimetableTables {
      * What cancelled it, if nobody did by hand. After a `change` of the timetable it is no longer shown, but it is never
      * deleted, since a phone may hold its register.
      */
-    displacedBy: 'holiday' | 'change' | null;
+    displacement: 'holiday' | 'change' | null;
     /** Why it was moved or cancelled. */
     note: string | null;
     patternId: string | null;

@@ -122,9 +122,11 @@ export const payrollApi = {
   copy: {
     ...write,
     path: '/payroll/:month/copy',
-    summary: 'Copy the run before into this month, for active staff who have no payslip in it yet',
-    input: byMonth,
-    reply: count,
+    summary:
+      'Copy a run, by default the one before, without its one-off lines, for active staff who have no payslip yet',
+    input: z.object({ month, from: z.optional(month) }),
+    /** `leftOut` names those who would have no pay, or less than their deductions, without those lines. */
+    reply: z.extend(count, { leftOut: z.array(z.string()) }),
   },
   discard: {
     ...write,

@@ -7,7 +7,11 @@ import { foldWord } from '../sheets/cells';
 const MOST_PAY_LINES = 40;
 const LONGEST_PAY_LABEL = 80;
 
-const lines = z.array(z.object({ label: text(LONGEST_PAY_LABEL), amount })).check(z.maxLength(MOST_PAY_LINES));
+/** A line that is `oneOff` is not carried into another month. */
+const line = z.object({ label: text(LONGEST_PAY_LABEL), amount, oneOff: z.optional(z.boolean()) });
+export type PayLine = z.output<typeof line>;
+
+const lines = z.array(line).check(z.maxLength(MOST_PAY_LINES));
 
 /** Each side is given as a total, as named lines, or as both if they agree. */
 export const givenPay = z.object({
@@ -22,8 +26,8 @@ export const payTotals = z.object({ gross: z.number(), deductions: z.number(), n
 export type PayTotals = z.output<typeof payTotals>;
 
 export interface Pay extends PayTotals {
-  earningLines: AmountLine[];
-  deductionLines: AmountLine[];
+  earningLines: PayLine[];
+  deductionLines: PayLine[];
 }
 
 export const payslip = z.extend(payTotals, {
@@ -63,6 +67,12 @@ export function payOf(given: GivenPay): Pay {
   });
   const [gross, deductions] = [totalOf(earningLines), totalOf(deductionLines)];
   return { earningLines, deductionLines, gross, deductions, net: gross - deductions };
+}
+
+/** The same pay without its one-off lines. Its net can be below zero. */
+export function recurringPay({ earningLines, deductionLines }: Pay): Pay {
+  const recurring = (all: PayLine[]): PayLine[] => all.filter(({ oneOff }) => !oneOff);
+  return payOf({ earningLines: recurring(earningLines), deductionLines: recurring(deductionLines) });
 }
 
 export function payErrors(given: GivenPay): FieldErrors | undefined {

@@ -26,3 +26,8 @@ export const MOST_PEOPLE = 50_000;
 export const newPassword = z
   .string()
   .check(z.minLength(12, 'Use at least 12 characters. A few words make a good password.'), z.maxLength(128));
+
+/** Student numbers with the same key are one number. It is text, so `00731` is not `731`. */
+export function studentNoKey(studentNo: string): string {
+  return studentNo.normalize('NFC').toLowerCase();
+}

@@ -2,7 +2,7 @@ import type { DecimalMark } from '../base/money';
 import { type Cell, cellText, damageIn, foldWord, quoted, readCode, type Reading, Unreadable } from './cells';
 import type { Column } from './columns';
 import { type DateOrder, dateOrderOf, readDate, readTime } from './dates';
-import { decimalMarkOf, type NumberStyle, readDecimal } from './decimals';
+import { decimalMarkOf, type NumberStyle, otherCurrencyIn, readDecimal } from './decimals';
 
 const POINT: NumberStyle = { proven: new Set(['.']), commaSeparated: false };
 
@@ -38,7 +38,7 @@ export class CellReader {
     };
   }
 
-  private read({ type = 'text', places = 2, words = {} }: Column, text: string, cell: Cell): Reading {
+  private read({ type = 'text', places = 2, words = {}, currency }: Column, text: string, cell: Cell): Reading {
     const isNumber = typeof cell === 'number';
     switch (type) {
       case 'text':
@@ -50,10 +50,13 @@ export class CellReader {
       case 'time':
         return readTime(text, isNumber);
       case 'decimal':
-        return readDecimal(
-          text,
-          places,
-          isNumber ? POINT : { proven: this.decimalMarks, commaSeparated: this.commaSeparated },
+        return (
+          (currency ? otherCurrencyIn(text, currency) : undefined) ??
+          readDecimal(
+            text,
+            places,
+            isNumber ? POINT : { proven: this.decimalMarks, commaSeparated: this.commaSeparated },
+          )
         );
       case 'choice':
         return new Unreadable(`${quoted(text)} is not one of: ${Object.keys(words).join(', ')}.`);

@@ -19,6 +19,8 @@ export interface Column {
   unless?: string;
   /** The most decimal places of a `decimal`: 2 unless given. */
   places?: number;
+  /** For a `decimal` of money: a cell that names another currency is unreadable. */
+  currency?: string;
   /** Each value with its other spellings: all that a `choice` takes, or words that another type takes as well. */
   words?: Readonly<Record<string, readonly string[]>>;
   /** A field rule for cells that are not blank, such as `email`. */

@@ -43,6 +43,28 @@ function amountIn(text: string): Amount | undefined {
   return digits && signs.length <= 1 ? { negative: signs === '-', digits, exponent: Number(exponent ?? 0) } : undefined;
 }
 
+const NAMED_CURRENCY = new RegExp(CURRENCY, 'u');
+const RUPEES = ['INR', 'LKR', 'MUR', 'NPR', 'PKR', 'SCR'];
+const signs = new Map<string, string>();
+
+function signOf(currency: string): string {
+  if (!signs.has(currency)) {
+    const format = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' });
+    signs.set(currency, format.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? currency);
+  }
+  return signs.get(currency) ?? currency;
+}
+
+/** Refuses an amount whose code or sign cannot be this currency's: `€3000` or `CA$3000` where it is USD. */
+export function otherCurrencyIn(text: string, currency: string): Unreadable | undefined {
+  const named = amountIn(text) && NAMED_CURRENCY.exec(text.normalize('NFKC'))?.[0].replace(/\.$/, '');
+  if (!named) return undefined;
+  const sign = signOf(currency);
+  const spellings = [currency, sign, ...[0, 1, 2].map((letters) => currency.slice(0, letters) + sign.slice(-1))];
+  if (spellings.includes(named) || (named === 'Rs' && RUPEES.includes(currency))) return undefined;
+  return new Unreadable(`${quoted(text)} is not in ${currency}.`);
+}
+
 function valueOf(amount: Amount | undefined, mark: DecimalMark): string | undefined {
   const read = amount && plainDecimal(amount.digits, mark);
   if (!read || 'problem' in read) return undefined;

@@ -55,8 +55,8 @@ test('a run is hidden until released, copied for active staff, and then only rev
   expect((await admin.send(payslipsApi.update, { id, gross: 5 })).status).toBe(422);
 
   await admin.call(peopleApi.update, { id: bob.id, active: false });
-  expect(await admin.call(payrollApi.copy, { month: '2027-02' })).toEqual({ count: 1 });
-  expect(await admin.call(payrollApi.copy, { month: '2027-02' })).toEqual({ count: 0 });
+  expect(await admin.call(payrollApi.copy, { month: '2027-02' })).toMatchObject({ count: 1 });
+  expect(await admin.call(payrollApi.copy, { month: '2027-02' })).toMatchObject({ count: 0 });
   expect((await admin.call(payrollApi.review, { month: '2027-02', show: 'changed' })).total).toBe(0);
   await admin.call(payslipsApi.release, { month: '2027-02' });
   expect((await admin.call(payslipsApi.update, { id, gross: 120_000, reason: 'Back pay' })).revision).toBe(1);
@@ -124,4 +124,54 @@ test('a doubtful amount is a problem that names its cell', async () => {
   expect((await importing('2022-01', `email,gross\n${a},200`)).problems).toMatchObject([
     { message: expect.stringContaining('released') },
   ]);
+});
+
+test('no column of amounts is dropped unasked, and the preview shows them', async () => {
+  const { user } = await campus.person('faculty');
+  const headings = 'email,Staff no,Grade,Basic pay,Grade pay,Phone allowance,Year-end bonus,Income tax';
+  const sheet = `${headings}\n${user.email},17,4,3000,400,45,500,600`;
+  expect((await importing('2018-01', sheet, false)).additions[0].message).toMatch(/Net \$3,345\.00.*Grade pay \$400/);
+
+  const file = new File([`email,gross,deductions,Phone loan\n${user.email},100,,20`], 'pay.csv');
+  const answering = (value) =>
+    campus.admin.send(
+      payrollApi.import,
+      { month: '2018-01', columns: JSON.stringify({ 'Phone loan': { value } }) },
+      { file },
+    );
+  expect(await answering(undefined)).toMatchObject({
+    status: 422,
+    body: { outline: { fields: [{ key: 'Phone loan' }] } },
+  });
+  expect((await answering('deduction')).body.additions[0].message).toContain('Net $80.00');
+  expect((await answering('leave out')).body.additions[0].message).toContain('Net $100.00');
+});
+
+test.each([
+  ['€3000', 1],
+  ['3000 EUR', 1],
+  ['CA$3000', 1],
+  ['US$3000', 0],
+  ['USD 3000', 0],
+])('where pay is in dollars, %s gives %i problems', async (amount, problemCount) => {
+  const { user } = await campus.person('faculty');
+  expect(await importing('2018-02', `email,gross\n${user.email},${amount}`, false)).toMatchObject({ problemCount });
+});
+
+test('a copy takes the month that is chosen, without its one-off lines', async () => {
+  const { admin, people } = await startCampus();
+  const [ann, guest] = await people('faculty', 2);
+  const sheet = `email,Basic pay,Bonus (one-off)\n${ann.user.email},3000,500\n${guest.user.email},,200`;
+  await admin.call(payrollApi.import, { month: '2026-10', apply: true }, { file: new File([sheet], 'pay.csv') });
+  await admin.call(payslipsApi.create, { userId: ann.id, month: '2026-11', gross: 100 });
+  expect(await admin.call(payrollApi.copy, { month: '2026-12', from: '2026-10' })).toEqual({
+    count: 1,
+    leftOut: [guest.user.name],
+  });
+  expect((await admin.call(payrollApi.review, { month: '2026-12' })).items).toMatchObject([
+    { net: 300_000, earningLines: [{ label: 'Basic pay' }] },
+  ]);
+  expect(await admin.call(payrollApi.discard, { month: '2026-12' })).toEqual({ count: 1 });
+  await admin.call(payslipsApi.remove, { id: (await admin.call(payslipsApi.list, { month: '2026-11' })).items[0].id });
+  expect((await admin.send(payrollApi.copy, { month: '2026-12', from: '2026-11' })).status).toBe(422);
 });

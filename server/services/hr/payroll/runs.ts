@@ -1,6 +1,6 @@
 import { idsOf } from '#models/base/ids';
 import type { payrollApi } from '#models/hr/payroll.api';
-import { sumPay } from '#models/hr/payslip';
+import { recurringPay, sumPay } from '#models/hr/payslip';
 import { counted } from '#models/base/plural';
 import { invalid } from '#models/base/refusal';
 import {
@@ -37,13 +37,21 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
 
   review: reviewPayslips,
 
-  async copy(tx, { month }) {
+  async copy(tx, { month, from }) {
     await lockPayroll(tx);
-    const earlier = await monthOfRunBefore(tx.db, month);
-    if (!earlier) throw invalid({ month: 'No earlier month has payslips to copy.' });
-    const drafts = (await payslipsLeftOut(tx, month, earlier)).filter(({ active }) => active);
+    const source = from ?? (await monthOfRunBefore(tx.db, month));
+    if (!source) throw invalid({ month: 'No earlier month has payslips to copy.' });
+    if ((await totalsOfMonth(tx.db, source)).count === 0)
+      throw invalid({ from: `There are no payslips for ${describeMonth(source)}.` });
+    const copies = (await payslipsLeftOut(tx, month, source))
+      .filter(({ active }) => active)
+      .map((slip) => ({ ...slip, ...recurringPay(slip), hadEarnings: slip.earningLines.length > 0 }));
+    const drafts = copies.filter(
+      ({ net, earningLines, hadEarnings }) => net >= 0 && (earningLines.length > 0 || !hadEarnings),
+    );
     await storeRun(tx, month, 'Copied', drafts);
-    return { count: drafts.length };
+    const leftOut = copies.filter((copy) => !drafts.includes(copy)).map(({ userName }) => userName);
+    return { count: drafts.length, leftOut };
   },
 
   async discard(tx, { month }) {
@@ -57,9 +65,9 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
   },
 
   import: {
-    staged: (context, { month, apply }) =>
+    staged: (context, { month, apply, columns }) =>
       importInTurn(context, async (bytes) => {
-        const source = await readPaySheet(bytes, context.institution.currency);
+        const source = await readPaySheet(bytes, context.institution.currency, columns);
         if (!apply) return (await planRun(context, month, source, false)).report;
         return commit(context, async (tx) => {
           await lockPayroll(tx);
@@ -78,7 +86,10 @@ export const payrollHandlers: Handlers<typeof payrollApi> = {
   async template(context, { month }) {
     const earlier = await monthOfRunBefore(context.db, month);
     const leftOut = earlier ? await payslipsLeftOut(context, month, earlier) : [];
-    const slips = [...leftOut, ...(await payslipsOfMonth(context, month))];
+    const slips = [
+      ...leftOut.map((slip) => ({ ...slip, ...recurringPay(slip) })),
+      ...(await payslipsOfMonth(context, month)),
+    ];
     const staff = (await listStaff(context.db)).filter(({ active }) => active);
     const csv = templateCsv(staff, slips, context.institution.currency);
     return csvDownload(`payroll-${month}-to-fill-in`, csv);

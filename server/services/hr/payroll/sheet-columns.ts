@@ -4,6 +4,8 @@ import { email } from '#models/base/fields';
 import { SIDES, type Side } from '#models/hr/payslip';
 import { foldWord, quoted } from '#models/sheets/cells';
 import type { Column } from '#models/sheets/columns';
+import { parseMatch, type ColumnMatch, type SheetOutline } from '#models/sheets/matching';
+import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
 import { unusable, type Sheet } from '#models/sheets/sheet';
 import { readSheet } from '../../../providers/sheets/read-sheet';
 
@@ -11,6 +13,7 @@ export interface LineColumn {
   heading: string;
   side: Side;
   label: string;
+  oneOff: boolean;
 }
 
 export interface PaySheet {
@@ -33,43 +36,55 @@ const TOTALS = {
 // These match headings folded by `foldWord`.
 const USUAL_LINES = {
   earning:
-    /^(basic(pay|salary)?|base(pay|salary)|(housing|travel|transport|medical|special|dearness|other)?allowances?|hra|overtime|bonus|arrears)$/,
+    /^(basic|(basic|base|grade|overtime|holiday|special|back)(pay|salary)|(?!.*(tax|personal|leave|ytd|total|recover|deduct)).*(allowances?|bonus)|hra|overtime|arrears)$/,
   deduction:
     /^((income|professional)?tax|tds|paye|pension|pf|providentfund|nationalinsurance|socialsecurity|uniondues|otherdeductions)$/,
 };
+/** Whole headings and last words only: "Grade" and "Staff no" hold no money, but "Grade pay" does. */
 const NOT_MONEY =
-  /(^|[^a-z])(id|no|nr|number|code|account|iban|phone|days|hours|month|year|period|date|grade|revision)([^a-z]|$)|^#?$/i;
+  /^((pay|salary|bank) )?(account|iban|phone|mobile|month|year|period|date|grade|revision|days worked|#?)$|(^|[^a-z])(id|no|nr|number|code|days|hours)\.?$/i;
 const NAMED_LINE = /^(earning|deduction)s?\s*[:–-]\s*(.+)$/i;
+const ONE_OFF = /\s*\(one.?off\)$/i;
 const LOOKS_LIKE_AMOUNT = /^\D{0,4}\d[\d.,'’ ]*\D{0,4}$/;
+const MEANINGS = ['earning', 'deduction', 'leave out'];
 
 export function lineHeading({ noun }: Side, label: string): string {
   return `${noun === 'earning' ? 'Earning' : 'Deduction'}: ${label}`;
 }
 
-function lineColumnOf(heading: string): LineColumn[] {
-  const [, noun, label = heading] = NAMED_LINE.exec(heading) ?? [];
-  const side = SIDES.find((each) =>
-    noun ? each.noun === noun.toLowerCase() : USUAL_LINES[each.noun].test(foldWord(heading)),
-  );
-  return side ? [{ heading, side, label }] : [];
+function lineColumnOf(heading: string, match: ColumnMatch): LineColumn[] {
+  const name = heading.replace(ONE_OFF, '');
+  const [, named, label = name] = NAMED_LINE.exec(name) ?? [];
+  const noun = match[heading]?.value ?? named?.toLowerCase();
+  const side = SIDES.find((each) => (noun ? each.noun === noun : USUAL_LINES[each.noun].test(foldWord(name))));
+  return side ? [{ heading, side, label, oneOff: name !== heading }] : [];
 }
 
-/** An amount that is left out changes someone's pay unseen, unless the sheet's own totals can show it. */
-function refuseUnplacedAmounts({ headings, rows }: Sheet<string>, unknown: string[]): void {
-  if (headings['net'] ?? (headings['gross'] && headings['deductions'])) return;
-  const stray = unknown.find(
+/** An amount that is left out changes someone's pay unseen, so each such column is put to the person. */
+function askAboutAmounts({ rows }: Sheet<string>, others: string[], match: ColumnMatch): SheetOutline | undefined {
+  const doubtful = others.filter(
     (heading) =>
-      !NOT_MONEY.test(heading) && rows.some(({ others }) => LOOKS_LIKE_AMOUNT.test(others?.get(heading) ?? '')),
+      lineColumnOf(heading, {}).length === 0 &&
+      !NOT_MONEY.test(heading) &&
+      rows.some((row) => LOOKS_LIKE_AMOUNT.test(row.others?.get(heading) ?? '')),
   );
-  if (!stray) return;
+  const fields = doubtful.map((heading) => {
+    const value = MEANINGS.find((meaning) => meaning === match[heading]?.value);
+    return { key: heading, label: heading, value, missing: !value, choices: MEANINGS };
+  });
+  const outline = { columns: [], fields };
+  const stray = fields.find(({ missing }) => missing)?.key;
+  if (!stray) return fields.length > 0 ? outline : undefined;
   const [earning, deduction] = SIDES.map((side) => quoted(lineHeading(side, stray)));
-  throw unusable(
-    `The column ${quoted(stray)} may be an earning or a deduction. Head it ${earning} or ${deduction}, or delete it.`,
+  throw new UnmatchedColumns(
+    `The column ${quoted(stray)} may be an earning or a deduction. Say which, or head it ${earning} or ${deduction}.`,
+    outline,
   );
 }
 
 /** Reads the sheet twice: first as text, to learn its own lines, and then with those as amounts. */
-export async function readPaySheet(bytes: Uint8Array, currency: string): Promise<PaySheet> {
+export async function readPaySheet(bytes: Uint8Array, currency: string, columns: string): Promise<PaySheet> {
+  const match = parseMatch(columns);
   const columnsWith = (amount: Column, lines: LineColumn[] = []): Record<string, Column> => ({
     ...Object.fromEntries(lines.map(({ heading }) => [heading, amount])),
     ...Object.fromEntries(Object.entries(TOTALS).map(([key, synonyms]) => [key, { ...amount, synonyms }])),
@@ -79,16 +94,18 @@ export async function readPaySheet(bytes: Uint8Array, currency: string): Promise
   const mostRows = LIMITS.classRows;
   const asText = await readSheet(bytes, columnsWith({}), { otherColumns: {}, mostRows });
   const others = [...(asText.rows[0]?.others?.keys() ?? [])];
-  const lineColumns = others.flatMap(lineColumnOf);
-  refuseUnplacedAmounts(
-    asText,
-    others.filter((heading) => lineColumnOf(heading).length === 0),
-  );
+  const lineColumns = others.flatMap((heading) => lineColumnOf(heading, match));
+  const outline = askAboutAmounts(asText, others, match);
   if (asText.rows.length > 0 && !asText.headings['gross'] && !lineColumns.some(({ side }) => side.total === 'gross'))
     throw unusable('There is no gross column, and no earning such as “Earning: Basic pay”.');
 
-  const sheet = await readSheet(bytes, columnsWith({ type: 'decimal', places: exponentOf(currency) }, lineColumns), {
-    mostRows,
-  });
+  const sheet = await readSheet(
+    bytes,
+    columnsWith({ type: 'decimal', places: exponentOf(currency), currency }, lineColumns),
+    {
+      mostRows,
+    },
+  );
+  sheet.outline = outline;
   return { sheet, lineColumns };
 }

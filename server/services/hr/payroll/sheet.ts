@@ -1,8 +1,19 @@
 import { exponentOf } from '#models/base/currency';
 import { groupBy } from '#models/base/group-by';
 import { reportOf, type ImportReport } from '#models/imports/import-report';
-import { formatMoney, type AmountLine } from '#models/base/money';
-import { givenPay, isSamePay, payErrors, payOf, SIDES, type Pay, type Payslip, type Side } from '#models/hr/payslip';
+import { formatMoney } from '#models/base/money';
+import {
+  givenPay,
+  isSamePay,
+  lineKey,
+  payErrors,
+  payOf,
+  SIDES,
+  type Pay,
+  type PayLine,
+  type Payslip,
+  type Side,
+} from '#models/hr/payslip';
 import { fieldErrors } from '#models/base/refusal';
 import { quoted } from '#models/sheets/cells';
 import { scaled } from '#models/sheets/decimals';
@@ -32,10 +43,11 @@ function payIn(
   const named = row.cells['currency']?.toUpperCase() ?? '';
   if (/^[A-Z]{3}$/.test(named) && named !== currency) return refuse('currency', `Pay is in ${currency}, not ${named}.`);
 
-  const linesOf = (side: Side): AmountLine[] => {
-    const lines = lineColumns.flatMap(({ heading, label, side: own }) => {
+  const linesOf = (side: Side): PayLine[] => {
+    const lines = lineColumns.flatMap(({ heading, label, side: own, oneOff }) => {
       const amount = own === side ? amountIn(heading) : undefined;
-      return amount === undefined ? [] : [{ label, amount }];
+      const wasOneOff = before?.[side.lines].some((line) => line.oneOff && lineKey(line.label) === lineKey(label));
+      return amount === undefined ? [] : [{ label, amount, ...((oneOff || wasOneOff) && { oneOff: true }) }];
     });
     // A sheet of bare totals leaves the named lines of a total that it agrees with.
     const isBare = lines.length === 0 && before?.[side.total] === amountIn(side.total);
@@ -59,6 +71,12 @@ function payIn(
     'net',
     `Gross less deductions is ${formatMoney(pay.net, currency)}. Is an earning or a deduction missing?`,
   );
+}
+
+function describePay({ earningLines, deductionLines, net }: Pay, currency: string): string {
+  const said = (lines: PayLine[], sign: string): string[] =>
+    lines.map(({ label, amount }) => `${label} ${sign}${formatMoney(amount, currency)}`);
+  return [`Net ${formatMoney(net, currency)}`, ...said(earningLines, ''), ...said(deductionLines, '−')].join(' · ');
 }
 
 export async function planRun(
@@ -99,6 +117,7 @@ export async function planRun(
           row,
           `${userName}: net ${formatMoney(replaces.net, currency)} becomes ${formatMoney(pay.net, currency)}`,
         );
+      else sheet.add(row, `${userName}: ${describePay(pay, currency)}`);
       if (!person.active) sheet.remark(row, 'The sheet pays someone who has been deactivated');
     }
   }

@@ -55,7 +55,7 @@ export class Placement {
   force(): void {
     const paper = this.stuck.splice(this.random.below(this.stuck.length), 1)[0]!;
     const slot = this.easiestSlot(paper);
-    for (const other of this.displacedBy(paper, slot)) this.turnOut(other);
+    for (const other of this.displacement(paper, slot)) this.turnOut(other);
     this.priority[paper]!++;
     this.place(paper, slot);
     this.settle();
@@ -98,7 +98,7 @@ export class Placement {
       const effort =
         candidates[paper]! <= this.seatsLeft[slot]!
           ? this.resistance[paper * slotCount + slot]!
-          : this.displacedBy(paper, slot).reduce((sum, other) => sum + this.priority[other]!, 0);
+          : this.displacement(paper, slot).reduce((sum, other) => sum + this.priority[other]!, 0);
       const blurred = effort * (1 + NOISE * this.random.fraction());
       if (blurred < lowest) [chosen, lowest] = [slot, blurred];
     }
@@ -106,7 +106,7 @@ export class Placement {
   }
 
   /** The paper's neighbours in the slot, and then as many others as it takes to free enough seats. */
-  private displacedBy(paper: number, slot: number): number[] {
+  private displacement(paper: number, slot: number): number[] {
     const { candidates, pinnedTo } = this.graph;
     const displaced = [...neighboursOf(this.graph, paper).filter((other) => this.slots[other] === slot)];
     let short = displaced.reduce(

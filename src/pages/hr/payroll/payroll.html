@@ -62,6 +62,10 @@
     </ng-container>
   </app-list>
 
+  <app-form-dialog action="Copy payslips" [heading]="'Copy into ' + (month() | month)" [form]="copyForm">
+    <app-field name="from" label="Month to copy" type="month" />
+    <p class="soft">One-off lines are left out, and so is anyone who has left or already has a payslip.</p>
+  </app-form-dialog>
   <app-payslip-form />
   <app-dialog [heading]="shown()?.userName + ', ' + (shown()?.month | month)" [(open)]="isOpen">
     @if (shown(); as slip) {

@@ -22,6 +22,9 @@ import { Stamp } from '../../shared/feedback/stamp';
 import { Stepper } from '../../shared/forms/stepper';
 import { PayslipForm } from './payslip-form';
 import { PayslipView } from './payslip-view';
+import { Field } from '../../shared/forms/field';
+import { FormDialog } from '../../shared/forms/form-dialog';
+import { routeForm } from '../../shared/forms/route-form';
 
 const NAMES_SHOWN = 5;
 
@@ -32,7 +35,9 @@ const NAMES_SHOWN = 5;
     ActionButton,
     Dialog,
     DownloadButton,
+    Field,
     Figure,
+    FormDialog,
     FORMAT_PIPES,
     LIST,
     Notice,
@@ -67,13 +72,20 @@ export class PayrollPage {
     { name: 'departmentId', label: 'Department', options: this.departments() },
   ]);
 
+  protected readonly copyForm = routeForm(payrollApi.copy, {
+    fields: { from: '' },
+    done: ({ count, leftOut }) =>
+      leftOut.length > 0
+        ? `${counted(count, 'payslip')} copied. Add these by hand: ${leftOut.join(', ')}`
+        : `${counted(count, 'payslip')} copied, as drafts`,
+  });
+
   protected readonly copy = computed<Action>(() => {
     const { previous, missing = [] } = this.summary.data() ?? {};
-    const done = ({ count }: { count: number }): string => `${counted(count, 'payslip')} copied, as drafts`;
     return {
-      label: `Copy from ${previous ? this.formats.day(previous.month, 'month') : 'the month before'}`,
+      label: 'Copy an earlier month',
       hidden: !missing.some(({ active }) => active),
-      run: () => this.writer.write(payrollApi.copy, { month: this.month() }, { done }),
+      run: () => this.copyForm.open({ from: previous?.month }, { month: this.month() }),
     };
   });
 

@@ -23,12 +23,19 @@ import { routeForm } from '../../shared/forms/route-form';
       @if (!editing()) {
         <app-picker name="userId" label="Member of staff" [source]="employees" />
       }
-      <app-amount-lines name="earningLines" label="Earnings" addLabel="Add an earning" totalLabel="Gross pay" />
+      <app-amount-lines
+        name="earningLines"
+        label="Earnings"
+        addLabel="Add an earning"
+        totalLabel="Gross pay"
+        withOneOffs
+      />
       <app-amount-lines
         name="deductionLines"
         label="Deductions"
         addLabel="Add a deduction"
         totalLabel="Total deductions"
+        withOneOffs
       />
       @if (editing()?.releasedAt) {
         <app-field

@@ -19,6 +19,7 @@ import { MoneyPipe } from '../layout/format-pipes';
 export interface DraftLine {
   label: string;
   amount: number | null;
+  oneOff?: boolean;
 }
 
 /** Edits a list of labelled amounts, such as an invoice's items, and shows their total. */
@@ -58,6 +59,14 @@ export interface DraftLine {
           <button type="button" class="button icon" [attr.aria-label]="'Remove ' + place" (click)="remove(line)">
             <ion-icon [icon]="icons.close" aria-hidden="true" />
           </button>
+          @if (withOneOffs()) {
+            <label class="check small once">
+              <input #once type="checkbox" [checked]="line.oneOff" (change)="change(line, { oneOff: once.checked })" />
+              <span
+                ><span class="visually-hidden">{{ place }}: </span>One-off</span
+              >
+            </label>
+          }
         </div>
       }
       @if (errorAt(); as message) {
@@ -89,6 +98,10 @@ export interface DraftLine {
       align-items: start;
       gap: 8px;
     }
+    .once {
+      grid-column: 1 / -1;
+      margin-block-start: -8px;
+    }
     @container (max-width: 26rem) {
       .line {
         grid-template-columns: minmax(0, 1fr) auto;
@@ -110,6 +123,8 @@ export class AmountLines {
   readonly totalLabel = input('Total');
   readonly currency = input<string>();
   readonly signed = input(false, { transform: booleanAttribute });
+  /** Lets a line be marked as not to be repeated. */
+  readonly withOneOffs = input(false, { transform: booleanAttribute });
 
   private readonly host = inject(FormHost, { optional: true });
   private readonly element = inject<ElementRef<Element>>(ElementRef).nativeElement;

@@ -16,30 +16,33 @@ const ONE_VALUE = ' ';
       <div class="stack tight">
         <h3>Match the columns</h3>
         <p class="soft">
-          Say where each field is in your file. Files with the same headings will be read in the same way.
+          {{ asksMeanings() ? 'Say what each of these columns holds.' : 'Say where each field is in your file.' }}
+          Files with the same headings will be read in the same way.
         </p>
       </div>
       <div class="columns fields">
         @for (field of outline().fields; track field.key) {
           @let source = match()[field.key];
           <div class="stack snug">
-            <app-field
-              type="select"
-              placeholder="Not in this file"
-              [label]="field.label"
-              [options]="options()"
-              [error]="
-                field.missing && !source?.heading && source?.value === undefined
-                  ? 'Choose its column, or one value.'
-                  : undefined
-              "
-              [value]="source?.value === undefined ? (source?.heading ?? null) : oneValue"
-              (valueChange)="choose(field.key, $event)"
-            />
-            @if (source?.value !== undefined) {
+            @if (!asksMeanings()) {
               <app-field
-                placeholder="Choose or type it"
-                [label]="field.label + ' in every row'"
+                type="select"
+                placeholder="Not in this file"
+                [label]="field.label"
+                [options]="options()"
+                [error]="
+                  field.missing && !source?.heading && source?.value === undefined
+                    ? 'Choose its column, or one value.'
+                    : undefined
+                "
+                [value]="source?.value === undefined ? (source?.heading ?? null) : oneValue"
+                (valueChange)="choose(field.key, $event)"
+              />
+            }
+            @if (asksMeanings() || source?.value !== undefined) {
+              <app-field
+                [placeholder]="field.choices ? 'Choose' : 'Type it'"
+                [label]="asksMeanings() ? field.label : field.label + ' in every row'"
                 [type]="field.choices ? 'select' : 'text'"
                 [options]="choices()[field.key] ?? []"
                 [value]="source?.value"
@@ -62,6 +65,8 @@ export class ColumnMatcher {
 
   protected readonly oneValue = ONE_VALUE;
   protected readonly match = linkedSignal(() => matchOf(this.outline()));
+  /** With no columns to choose from, each field is itself a column, and its value says what it holds. */
+  protected readonly asksMeanings = computed(() => this.outline().columns.length === 0);
   protected readonly options = computed((): Option[] => [
     ...this.outline().columns.map(({ heading, example }) => ({
       value: heading,
