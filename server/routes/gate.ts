@@ -32,6 +32,8 @@ export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
   return ({ who, whileRestricted }) =>
     async (request, reply) => {
       if (who === 'public') return;
+      // A batch of reads passes again as it goes on, and has one body.
+      const isFirstPass = !request.caller;
       const { signIn, expiresInMs } = await authenticate(
         runtime,
         request.headers.authorization?.replace(/^bearer /i, '') ?? '',
@@ -43,6 +45,6 @@ export function createGate(app: FastifyInstance, runtime: Runtime): Gate {
       const restriction = mustChangePassword ? 'password' : mustSetUpTwoStep ? 'two-step' : undefined;
       if (restriction && restriction !== whileRestricted) throw new Refusal(403, ...DEMANDS[restriction]);
       if (!reach) throw forbidden();
-      makeRoomForBody(user.id, request, reply);
+      if (isFirstPass) makeRoomForBody(user.id, request, reply);
     };
 }
