@@ -6,10 +6,9 @@ export const assignmentsPrefetch: Prefetch[] = [
   {
     who: ['student', 'teacher'],
     unless: ['office'],
-    async run(save, { role }) {
-      const now = new Date().toISOString();
+    async run(save, { role }, { now, today }) {
       const [assignments, courses] = await Promise.all([save(assignmentsApi.list, {}), save(coursesApi.list, {})]);
-      const running = courses.items.filter(({ termEnd }) => termEnd >= now.slice(0, 10));
+      const running = courses.items.filter(({ termEnd }) => termEnd >= today);
       const live = assignments.items.filter(({ submission, counts, dueAt }) =>
         counts ? counts.toGrade > 0 || dueAt > now : submission?.status !== 'graded',
       );

@@ -3,6 +3,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import * as z from 'zod/mini';
 import { Changes } from '../../data/changes';
 import { Bench, withFakeClock } from '../../data/engine.testing';
+import { Identity } from '../../data/identity';
 import { Prefetcher } from './prefetcher';
 
 const route = (path: string, tag: string) => ({
@@ -15,7 +16,7 @@ const route = (path: string, tag: string) => ({
 
 vi.mock('./all', () => ({
   PREFETCH: [
-    { who: ['student'], run: (save) => save(route('/invoices', 'fees'), {}) },
+    { who: ['student'], run: (save, _, { today }) => save(route('/days/:today', 'fees'), { today }) },
     {
       who: ['teacher'],
       async run(save) {
@@ -55,6 +56,19 @@ test("a person's own change is saved soon, also when the server's word of it com
   for (const own of [false, true]) TestBed.inject(Changes).announce({ tags: ['attendance'], own });
   await bench.settle(3_000);
   expect(paths()).toEqual(['/rosters/4', '/rosters/5']);
+});
+
+test("a step is given the institution's date, where that is not yet UTC's", async () => {
+  vi.setSystemTime('2028-01-01T00:20:00Z');
+  const identity = TestBed.inject(Identity);
+  const { user, institution } = identity.account()!;
+  identity.update({
+    user: { ...user, role: 'student', teaches: false },
+    institution: { ...institution, timeZone: 'America/Los_Angeles' },
+  });
+  TestBed.inject(Prefetcher);
+  await bench.settle(1_000);
+  expect(paths()).toEqual(['/days/2027-12-31']);
 });
 
 test('a run that was cut short is finished on reconnecting', async () => {

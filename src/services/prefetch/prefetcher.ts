@@ -7,11 +7,13 @@ import { can } from '#models/access/who';
 import { TIMING } from '../../config/timing';
 import { Answers, readOf } from '../../data/answers';
 import { Changes, touches, type Change } from '../../data/changes';
+import { Clock } from '../../data/clock';
 import { Identity } from '../../data/identity';
 import { Offline } from '../../data/offline';
 import { Typing } from '../../providers/typing';
 import type { Save } from './step';
 import { Session } from '../accounts/session';
+import { Formats } from '../formats';
 import type { Read } from '../../storage/outbox-store';
 
 const AFTER_OWN_CHANGE_MS = 500;
@@ -39,6 +41,8 @@ export class Prefetcher {
   private readonly answers = inject(Answers);
   private readonly identity = inject(Identity);
   private readonly session = inject(Session);
+  private readonly clock = inject(Clock);
+  private readonly formats = inject(Formats);
   private readonly typing = inject(Typing);
   private readonly oneRunAtATime = pLimit(1);
   /** The reads that were saved, and that no change has touched since. */
@@ -98,7 +102,8 @@ export class Prefetcher {
         saves.push(saving);
         return saving;
       };
-      await Promise.all(steps.map((step) => step.run(save, user).catch(reportIfFault)));
+      const when = { now: this.clock.now(), today: this.formats.today() };
+      await Promise.all(steps.map((step) => step.run(save, user, when).catch(reportIfFault)));
       // A step gives up at its first failure, while its other reads go on.
       await Promise.allSettled(saves);
       return doubts;

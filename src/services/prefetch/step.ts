@@ -10,5 +10,6 @@ export interface Prefetch {
   who: Who;
   /** Those for whom the same reads cover the whole campus, which is too much to save. */
   unless?: Who;
-  run(save: Save, user: SignedInUser): Promise<unknown>;
+  /** `today` is the institution's date by the server's clock, as the screens have it. */
+  run(save: Save, user: SignedInUser, when: { now: string; today: string }): Promise<unknown>;
 }
