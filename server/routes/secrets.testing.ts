@@ -4,7 +4,7 @@
  */
 export const SECRETS: Record<string, { readers: string; columns: string[] }> = {
   coursework: { readers: 'records', columns: ['submissions.text', 'submissions.feedback'] },
-  handins: { readers: 'records', columns: ['files.name id in (select "fileId" from submissions)'] },
+  handins: { readers: 'records', columns: ['files.name id in (select "fileId" from "submissionFiles")'] },
   marks: { readers: 'exams', columns: ['reEvaluations.reason', 'marks.revisionReason'] },
   invoices: { readers: 'fees desk', columns: ['invoices.title', 'invoices.items'] },
   billing: { readers: 'fees', columns: ['feeRuns.name'] },

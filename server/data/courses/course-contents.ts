@@ -1,40 +1,46 @@
 import type { CourseDetail } from '#models/courses/courses.api';
-import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
-import { materialsOf } from '../coursework/materials';
+import { OUTLINE_COLUMNS } from '../coursework/assignments';
+import { materialsOf, type Reader } from '../coursework/materials';
+import { unitsOf } from '../coursework/units';
+import { workInCourse } from '../insights/student-work';
+import { preparedForViewer } from '../query/prepared-for-viewer';
 import { withMaxMarks } from '../results/max-marks';
 import { ON_TIMETABLE } from '../timetable/classes';
+import { isOwnClass } from './group-scopes';
+import { groupsOf } from './groups';
 
 interface OfCourse {
   courseId: string;
 }
 
-const selectSessions = prepared((db, { courseId }: OfCourse) =>
-  db
+const selectSessions = preparedForViewer((viewer, { courseId }: OfCourse) =>
+  viewer.db
     .selectFrom('sessions')
     .select(['id', 'courseId', 'start', 'end', 'day', 'room', 'cancelled', 'note', 'patternId'])
     .where('courseId', '=', courseId)
     .where(ON_TIMETABLE)
+    .where(isOwnClass(viewer))
     .orderBy('start')
     .orderBy('id'),
 );
 
 const selectAssignments = prepared((db, { courseId }: OfCourse) =>
-  db
-    .selectFrom('assignments')
-    .select(['id', 'courseId', 'title', 'dueAt', 'maxMarks'])
-    .where('courseId', '=', courseId)
-    .orderBy('dueAt')
-    .orderBy('id'),
+  db.selectFrom('assignments').select(OUTLINE_COLUMNS).where('courseId', '=', courseId).orderBy('dueAt').orderBy('id'),
 );
 
-export async function courseContents(
-  db: Db,
-  courseId: string,
-): Promise<Pick<CourseDetail, 'materials' | 'sessions' | 'assignments'>> {
+type Contents = Pick<CourseDetail, 'groups' | 'units' | 'materials' | 'readings' | 'sessions' | 'assignments'>;
+
+export async function courseContents(reader: Reader, courseId: string): Promise<Contents> {
+  const { db, user } = reader;
+  const studentId = user.role === 'student' ? user.id : undefined;
   return {
-    materials: await materialsOf(db, courseId),
-    sessions: await selectSessions(db, { courseId }),
-    assignments: (await selectAssignments(db, { courseId })).map(withMaxMarks),
+    groups: await groupsOf(db, courseId, studentId),
+    units: await unitsOf(reader, courseId),
+    ...(await materialsOf(reader, courseId)),
+    sessions: await selectSessions(reader, { courseId }),
+    assignments: studentId
+      ? await workInCourse(db, courseId, studentId)
+      : (await selectAssignments(db, { courseId })).map(withMaxMarks),
   };
 }

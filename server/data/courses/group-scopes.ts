@@ -1,4 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { EVERY_ROW, type Viewer } from '../query/scopes';
 
 /** An id, or a column given as `sql.ref('enrolments.studentId')`. */
 type Value = string | Expression<unknown>;
@@ -18,6 +19,11 @@ export function inGroup(column: string, studentId: Value, at?: Value): Expressio
 /** For a query on `sessions`: the class is the student's. Its end decides, so a move made in the room counts. */
 export function classIsFor(studentId: Value): Expression<SqlBool> {
   return inGroup('sessions.groupId', studentId, sql.ref('sessions.end'));
+}
+
+/** For a query on `sessions`: leaves out, for a student, the classes of other groups. */
+export function isOwnClass({ user }: Pick<Viewer, 'user'>): Expression<SqlBool> {
+  return user.role === 'student' ? classIsFor(user.id) : EVERY_ROW;
 }
 
 /** For a query on `assignments`: it was set for the student's group when it fell due, or they have work or marks in it. */

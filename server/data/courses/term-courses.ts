@@ -1,6 +1,7 @@
 import { STAFF } from '#models/access/roles';
 import type { Db } from '../../storage/database';
 import { inChunks } from '../query/bulk';
+import type { Copies } from './copy';
 import { withCourseKeys, type CourseRow } from './courses';
 
 export type TermCourse = CourseRow & { codeKey: string; termName: string; termStart: string; termEnd: string };
@@ -21,9 +22,6 @@ export function listTermCourses(
     .execute();
 }
 
-/** The id of each original course, and of its copy. */
-export type Copies = Map<string, string>;
-
 /** No two of the originals may share a code. */
 export async function copyCourses(db: Db, originals: TermCourse[], termId: string): Promise<Copies> {
   const copies: Copies = new Map();
@@ -38,33 +36,6 @@ export async function copyCourses(db: Db, originals: TermCourse[], termId: strin
   return copies;
 }
 
-function insertForCopies<Row extends { courseId: string }>(
-  rows: Row[],
-  copies: Copies,
-  insert: (chunk: Row[]) => Promise<unknown>,
-): Promise<void> {
-  return inChunks(
-    rows.map((row) => ({ ...row, courseId: copies.get(row.courseId) })),
-    insert,
-  );
-}
-
-/** The files themselves are shared, not copied. */
-export async function copyMaterials(db: Db, copies: Copies, createdAt: string): Promise<void> {
-  const materials = await db
-    .selectFrom('materials')
-    .select(['courseId', 'title', 'fileId'])
-    .where('courseId', 'in', [...copies.keys()])
-    .orderBy('id')
-    .execute();
-  await insertForCopies(materials, copies, (chunk) =>
-    db
-      .insertInto('materials')
-      .values(chunk.map((material) => ({ ...material, createdAt })))
-      .execute(),
-  );
-}
-
 /** Leaves out those who are no longer active staff. */
 export async function copyFaculty(db: Db, copies: Copies): Promise<void> {
   const posts = await db
@@ -75,5 +46,6 @@ export async function copyFaculty(db: Db, copies: Copies): Promise<void> {
     .where('active', '=', true)
     .where('role', 'in', STAFF)
     .execute();
-  await insertForCopies(posts, copies, (chunk) => db.insertInto('courseFaculty').values(chunk).execute());
+  const copied = posts.map(({ courseId, userId }) => ({ courseId: copies.get(courseId) ?? courseId, userId }));
+  await inChunks(copied, (chunk) => db.insertInto('courseFaculty').values(chunk).execute());
 }

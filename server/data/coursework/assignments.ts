@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type Insertable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Assignment, AssignmentSummary } from '#models/coursework/assignment';
 import type { assignmentsApi } from '#models/coursework/assignments.api';
 import type { Parsed } from '#models/base/contract';
@@ -8,12 +8,16 @@ import { hundredths } from '#models/results/mark';
 import { fold } from '#models/base/search';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
+import { assignmentIsFor, excusedFrom, inGroup } from '../courses/group-scopes';
 import { withMaxMarks } from '../results/max-marks';
 import { matches, paged } from '../query/paging';
 import { inOwnCourse, stillEnrolled, type Viewer } from '../query/scopes';
 
 export type AssignmentFilter = Parsed<typeof assignmentsApi.list>;
-type Details = Pick<Assignment, 'title' | 'brief' | 'dueAt' | 'maxMarks'>;
+/** An assignment without its files and its groups' due times. */
+export type AssignmentRow = Omit<Assignment, 'fileIds' | 'files'>;
+type Details = Pick<Assignment, 'title' | 'brief' | 'dueAt' | 'maxMarks'> &
+  Partial<Pick<Assignment, 'formatted' | 'unitId' | 'groupId' | 'isQuiz' | 'practice' | 'gradesHeld' | 'rubric'>>;
 type Counts = NonNullable<AssignmentSummary['counts']>;
 
 export const ASSIGNMENT_COLUMNS = [
@@ -24,26 +28,50 @@ export const ASSIGNMENT_COLUMNS = [
   'assignments.title',
   'assignments.dueAt',
   'assignments.maxMarks',
+  'assignments.groupId',
+  'assignments.isQuiz',
+  'assignments.practice',
+  'assignments.gradesHeld',
+  sql<string | null>`(select name from "courseGroups" where "courseGroups".id = assignments."groupId")`.as('groupName'),
 ] as const;
+
+/** What a course's screen shows of each. */
+export const OUTLINE_COLUMNS = [
+  'assignments.id',
+  'assignments.courseId',
+  'assignments.title',
+  'assignments.dueAt',
+  'assignments.maxMarks',
+  'assignments.unitId',
+  'assignments.groupId',
+  'assignments.isQuiz',
+] as const;
+
+/** For a query on `assignments`: it is in the viewer's course and, for a student, set for them. */
+export function isOwnAssignment(viewer: Viewer): Expression<SqlBool> {
+  const inCourse = inOwnCourse(viewer, 'assignments.courseId');
+  return viewer.user.role === 'student' ? sql`(${inCourse} and ${assignmentIsFor(viewer.user.id)})` : inCourse;
+}
 
 function ownAssignments(viewer: Viewer): SelectQueryBuilder<Tables, 'assignments' | 'courses', object> {
   return viewer.db
     .selectFrom('assignments')
     .innerJoin('courses', 'courses.id', 'assignments.courseId')
-    .where(inOwnCourse(viewer, 'assignments.courseId'));
+    .where(isOwnAssignment(viewer));
 }
 
 /** The row check behind every route on an assignment. Its `dueAt` is the class's, whoever asks. */
-export async function findAssignment(viewer: Viewer, id: string): Promise<Assignment | undefined> {
+export async function findAssignment(viewer: Viewer, id: string): Promise<AssignmentRow | undefined> {
   const query = ownAssignments(viewer)
-    .select([...ASSIGNMENT_COLUMNS, 'brief'])
+    .select([...ASSIGNMENT_COLUMNS, 'unitId', 'brief', 'formatted', 'rubric'])
     .where('assignments.id', '=', id);
   const row = await query.executeTakeFirst();
-  return row && withMaxMarks(row);
+  return row && { ...withMaxMarks(row), rubric: JSON.parse(row.rubric ?? '[]') as Assignment['rubric'] };
 }
 
+const AWAITS_MARKS = sql<SqlBool>`(newest = true and marks is null and not ${excusedFrom(sql.ref('submissions.studentId'))})`;
 const HAS_WORK_TO_GRADE = sql<SqlBool>`exists (select 1 from submissions
-  where submissions."assignmentId" = assignments.id and newest = true and marks is null)`;
+  where submissions."assignmentId" = assignments.id and ${AWAITS_MARKS})`;
 
 /** For staff. An archived course's assignments are listed only when it is asked for by id. */
 export async function listSetAssignments(
@@ -73,15 +101,17 @@ export async function listSetAssignments(
 
 async function countWork({ db, today }: Viewer, ids: string[]): Promise<Map<string, Counts>> {
   const newest = sql`from submissions where submissions."assignmentId" = assignments.id and newest = true`;
+  const student = sql.ref('enrolments.studentId');
   const rows = await db
     .selectFrom('assignments')
     .select([
       'id',
       sql<number>`(select count(*) ${newest})`.as('submitted'),
-      sql<number>`(select count(*) ${newest} and marks is null)`.as('toGrade'),
+      sql<number>`(select count(*) ${newest} and ${AWAITS_MARKS})`.as('toGrade'),
       sql<number>`(select count(*) from enrolments
         where enrolments."courseId" = assignments."courseId" and ${stillEnrolled(today)}
         and (select active from users where users.id = enrolments."studentId")
+        and ${inGroup('assignments.groupId', student, sql.ref('assignments.dueAt'))} and not ${excusedFrom(student)}
         and not exists (select 1 from submissions
           where submissions."assignmentId" = assignments.id and submissions."studentId" = enrolments."studentId"))`.as(
         'missing',
@@ -98,8 +128,7 @@ export async function countAwaitingGrading(viewer: Viewer): Promise<number> {
     .innerJoin('submissions', 'submissions.assignmentId', 'assignments.id')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('archived', '=', false)
-    .where('newest', '=', true)
-    .where('marks', 'is', null)
+    .where(AWAITS_MARKS)
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -113,8 +142,14 @@ export async function setAssignmentsDueFrom(viewer: Viewer, from: string): Promi
   return (await ahead.orderBy('dueAt').orderBy('assignments.id').execute()).map(withMaxMarks);
 }
 
-function stored({ title, brief, dueAt, maxMarks }: Details): Details & { search: string } {
-  return { title, brief, dueAt, maxMarks: hundredths(maxMarks), search: fold(title) };
+function stored(details: Details): Omit<Insertable<Tables['assignments']>, 'courseId' | 'createdAt'> {
+  const { title, brief, formatted, dueAt, maxMarks, unitId, groupId, isQuiz, practice, gradesHeld, rubric } = details;
+  return {
+    ...{ title, brief, formatted, dueAt, unitId, groupId, isQuiz, practice, gradesHeld },
+    maxMarks: hundredths(maxMarks),
+    rubric: rubric?.length ? JSON.stringify(rubric) : null,
+    search: fold(title),
+  };
 }
 
 export async function insertAssignment(db: Db, courseId: string, details: Details, createdAt: string): Promise<string> {
@@ -126,22 +161,27 @@ export async function updateAssignment(db: Db, id: string, details: Details): Pr
   await db.updateTable('assignments').set(stored(details)).where('id', '=', id).execute();
 }
 
-export async function deleteAssignment(db: Db, id: string): Promise<void> {
+/** Its questions stay, as questions on the course. Those of one group's assignment would then be read by all, so they go. */
+export async function deleteAssignment(db: Db, { id, groupId }: Pick<Assignment, 'id' | 'groupId'>): Promise<void> {
+  if (groupId) await db.deleteFrom('threads').where('assignmentId', '=', id).where('studentId', 'is', null).execute();
+  await db.updateTable('threads').set({ assignmentId: null }).where('assignmentId', '=', id).execute();
   await db.deleteFrom('assignments').where('id', '=', id).execute();
 }
 
-export async function saveExtension(db: Db, extension: Tables['extensions']): Promise<void> {
+export async function setExcused(
+  db: Db,
+  assignmentId: string,
+  studentId: string,
+  excusal?: { reason: string | null },
+): Promise<void> {
   await db
-    .insertInto('extensions')
-    .values(extension)
-    .onConflict((conflict) => conflict.columns(['assignmentId', 'studentId']).doUpdateSet({ dueAt: extension.dueAt }))
-    .execute();
-}
-
-export async function deleteExtension(db: Db, assignmentId: string, studentId: string): Promise<void> {
-  await db
-    .deleteFrom('extensions')
+    .deleteFrom('excusedWork')
     .where('assignmentId', '=', assignmentId)
     .where('studentId', '=', studentId)
     .execute();
+  if (excusal)
+    await db
+      .insertInto('excusedWork')
+      .values({ assignmentId, studentId, ...excusal })
+      .execute();
 }

@@ -1,20 +1,24 @@
 import type { Insertable } from 'kysely';
 import { deadlineOf, isLate, type Submission, type SubmissionSummary } from '#models/coursework/assignment';
 import type { Page, Paging } from '#models/base/fields';
+import { idsOf } from '#models/base/ids';
+import { MOST_PEOPLE } from '#models/people/user';
 import { hundredths } from '#models/results/mark';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
+import { attachedFiles, type AttachedFile } from '../files/attached';
 import { inChunks } from '../query/bulk';
 import { filesById, fileUrlOf } from '../files/files';
 import { matches, paged } from '../query/paging';
 
 export type NewSubmission = Insertable<Tables['submissions']>;
+export type SubmissionRow = Omit<Submission, 'files'> & { files: AttachedFile[]; newest: boolean; studentName: string };
 
 export function standingOf(
-  { submittedAt, marks }: { submittedAt: string; marks: number | null },
+  { submittedAt, marks, direct }: Pick<SubmissionSummary, 'submittedAt' | 'marks' | 'direct'>,
   dueAt: string,
 ): Pick<SubmissionSummary, 'late' | 'status' | 'marks'> {
-  const late = isLate(submittedAt, dueAt);
+  const late = !direct && isLate(submittedAt, dueAt);
   return marks === null ? { late, status: 'submitted', marks } : { late, status: 'graded', marks: marks / 100 };
 }
 
@@ -26,11 +30,7 @@ interface Where {
 }
 
 /** By student, and each student's newest first. Callers check access to the assignment. */
-export async function listSubmissions(
-  db: Db,
-  where: Where,
-  paging: Paging,
-): Promise<Page<Submission & { newest: boolean; studentName: string }>> {
+export async function listSubmissions(db: Db, where: Where, paging: Paging): Promise<Page<SubmissionRow>> {
   const submissions = db
     .selectFrom('submissions')
     .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
@@ -52,34 +52,33 @@ export async function listSubmissions(
     .orderBy('users.search')
     .orderBy('submissions.id', 'desc');
   const { items, total } = await paged(submissions, paging);
-  const files = await filesById(
+  const attached = await attachedFiles(db, 'submissionFiles', idsOf(items));
+  const feedbackFiles = await filesById(
     db,
-    items.map(({ fileId }) => fileId),
+    items.map(({ feedbackFileId }) => feedbackFileId),
   );
-  const whole = items.map((row) => ({
-    ...row,
-    ...standingOf(row, deadlineOf(row.dueAt, row.extendedTo).dueAt),
-    file: files.get(row.fileId),
-    fileUrl: row.fileId && fileUrlOf(row.fileId),
-  }));
+  const whole = items.map((row) => {
+    const files = attached.get(row.id) ?? [];
+    const [file] = files;
+    return {
+      ...row,
+      ...standingOf(row, deadlineOf(row.dueAt, row.extendedTo).dueAt),
+      ...{ files, fileIds: idsOf(files), file, fileId: file?.id ?? null, fileUrl: file ? fileUrlOf(file.id) : null },
+      receivedAt: row.receivedAt ?? row.submittedAt,
+      feedbackFile: feedbackFiles.get(row.feedbackFileId),
+      rubric: JSON.parse(row.rubric ?? '[]') as Submission['rubric'],
+    };
+  });
   return { items: whole, total };
 }
 
-export async function findSubmission(
-  db: Db,
-  id: string,
-): Promise<(Submission & { newest: boolean; studentName: string }) | undefined> {
-  return (await listSubmissions(db, { id }, { limit: 2, offset: 0 })).items[0];
+/** The first that fits. */
+export async function findSubmission(db: Db, where: Where): Promise<SubmissionRow | undefined> {
+  return (await listSubmissions(db, where, { limit: 2, offset: 0 })).items[0];
 }
 
 /** Supersedes the student's earlier versions. */
-export async function insertVersion(
-  db: Db,
-  version: Pick<
-    Submission,
-    'assignmentId' | 'studentId' | 'version' | 'text' | 'fileId' | 'submittedAt' | 'deviceTime'
-  >,
-): Promise<string> {
+export async function insertVersion(db: Db, version: Omit<NewSubmission, 'newest'>): Promise<string> {
   if (version.version > 1) {
     const earlier = db
       .updateTable('submissions')
@@ -87,48 +86,52 @@ export async function insertVersion(
       .where('studentId', '=', version.studentId);
     await earlier.set({ newest: false }).execute();
   }
-  return (
-    await db
-      .insertInto('submissions')
-      .values({ ...version, newest: true })
-      .returning('id')
-      .executeTakeFirstOrThrow()
-  ).id;
+  const row = db.insertInto('submissions').values({ ...version, newest: true });
+  return (await row.returning('id').executeTakeFirstOrThrow()).id;
 }
 
 export function insertSubmissions(db: Db, rows: NewSubmission[]): Promise<void> {
   return inChunks(rows, (chunk) => db.insertInto('submissions').values(chunk).execute());
 }
 
+export async function deleteSubmission(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('submissions').where('id', '=', id).execute();
+}
+
+export type Grade = Pick<Submission, 'marks' | 'feedback' | 'feedbackFileId' | 'rubric'>;
+
 export async function setGrade(
   db: Db,
   id: string,
-  { marks, feedback }: Pick<Submission, 'marks' | 'feedback'>,
+  { marks, feedback, feedbackFileId, rubric }: Grade,
   now: string,
 ): Promise<void> {
   const grade = marks === null ? { marks, gradedAt: null } : { marks: hundredths(marks), gradedAt: now };
   await db
     .updateTable('submissions')
-    .set({ ...grade, feedback })
+    .set({ ...grade, feedback, feedbackFileId, rubric: rubric.length > 0 ? JSON.stringify(rubric) : null })
     .where('id', '=', id)
     .execute();
 }
 
-/** `highestMarks` is 0 until something is graded. */
-export async function workReceived(db: Db, assignmentId: string): Promise<{ versions: number; highestMarks: number }> {
-  const { versions, highest } = await db
-    .selectFrom('submissions')
-    .select((eb) => [eb.fn.countAll<number>().as('versions'), eb.fn.max('marks').as('highest')])
-    .where('assignmentId', '=', assignmentId)
-    .executeTakeFirstOrThrow();
-  return { versions, highestMarks: (highest ?? 0) / 100 };
+export async function setSubmissionTimes(
+  db: Db,
+  id: string,
+  times: { submittedAt: string; receivedAt: string | null },
+): Promise<void> {
+  await db.updateTable('submissions').set(times).where('id', '=', id).execute();
 }
 
-export async function feedbackByStudent(db: Db, assignmentId: string): Promise<Map<string, string | null>> {
-  const newest = db
+/** Every student's newest version. */
+export async function newestSubmissions(db: Db, assignmentId: string): Promise<SubmissionRow[]> {
+  return (await listSubmissions(db, { assignmentId, newest: true }, { limit: MOST_PEOPLE, offset: 0 })).items;
+}
+
+export async function hasSubmissions(db: Db, assignmentId: string): Promise<boolean> {
+  return !!(await db
     .selectFrom('submissions')
-    .select(['studentId', 'feedback'])
+    .select('id')
     .where('assignmentId', '=', assignmentId)
-    .where('newest', '=', true);
-  return new Map((await newest.execute()).map(({ studentId, feedback }) => [studentId, feedback]));
+    .limit(1)
+    .executeTakeFirst());
 }

@@ -1,11 +1,20 @@
-import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
+import { sql, type Expression, type Insertable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Who } from '#models/access/who';
 import type { StoredFile } from '#models/files/files.api';
 import { mapById } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import type { Referrer } from '../../storage/referrers';
 import type { Tables } from '../../storage/tables';
+import type { Viewer } from '../query/scopes';
 
 export const FILE_COLUMNS = ['id', 'name', 'mimeType', 'sizeBytes'] as const;
+
+/** A kind of record that a file can be attached to. */
+export interface Holder {
+  who: Who;
+  /** The records that hold this file, among those that the viewer may see. */
+  records(viewer: Viewer & { now: string }, fileId: string): SelectQueryBuilder<Tables, never, object>;
+}
 
 export function fileUrlOf(id: string): string {
   return `/api/files/${id}`;

@@ -1,17 +1,10 @@
-import type { SelectQueryBuilder } from 'kysely';
-import { can, type Standing, type Who } from '#models/access/who';
+import { can, type Standing } from '#models/access/who';
 import type { StoredFile } from '#models/files/files.api';
 import { announcementsApi } from '#models/messages/announcements.api';
-import type { Tables } from '../../storage/tables';
-import { inOwnCourse, ownedBy, viewing, type Viewer } from '../query/scopes';
-import { FILE_COLUMNS } from './files';
 import { announcedTo } from '../messages/announcements';
-
-interface Holder {
-  who: Who;
-  /** The records that hold this file, among those that the viewer may see. */
-  records(viewer: Viewer, fileId: string): SelectQueryBuilder<Tables, never, object>;
-}
+import { inOwnCourse, ownedBy, viewing, type Viewer } from '../query/scopes';
+import { COURSEWORK_HOLDERS } from '../coursework/file-holders';
+import { FILE_COLUMNS, type Holder } from './files';
 
 /** Each kind of record that a file can be attached to. A file is read by its uploader, and through one of these. */
 const HOLDERS: Holder[] = [
@@ -39,25 +32,7 @@ const HOLDERS: Holder[] = [
         .where('photoFileId', '=', fileId)
         .where(inOwnCourse(viewer, 'enrolments.courseId')),
   },
-  {
-    who: ['student', 'teacher', 'records'],
-    records: (viewer, fileId) =>
-      viewer.db
-        .selectFrom('materials')
-        .select('id')
-        .where('fileId', '=', fileId)
-        .where(inOwnCourse(viewer, 'materials.courseId')),
-  },
-  {
-    who: ['teacher', 'records'],
-    records: (viewer, fileId) =>
-      viewer.db
-        .selectFrom('submissions')
-        .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
-        .select('submissions.id')
-        .where('fileId', '=', fileId)
-        .where(inOwnCourse(viewer, 'assignments.courseId')),
-  },
+  ...COURSEWORK_HOLDERS,
   {
     who: ['staff'],
     records: ({ db, user }, fileId) =>
@@ -79,7 +54,7 @@ const HOLDERS: Holder[] = [
 ];
 
 export function findReadableFile(
-  viewer: Viewer & { user: Standing },
+  viewer: Viewer & { user: Standing; now: string },
   id: string,
 ): Promise<(StoredFile & { storageKey: string }) | undefined> {
   const { db, user } = viewer;

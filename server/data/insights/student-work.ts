@@ -1,41 +1,57 @@
 import { sql } from 'kysely';
-import { deadlineOf, type AssignmentSummary, type StudentWork } from '#models/coursework/assignment';
+import { deadlineOf, withoutGrade, type AssignmentSummary, type StudentWork } from '#models/coursework/assignment';
+import type { CourseDetail } from '#models/courses/courses.api';
 import { idsOf } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
-import { ASSIGNMENT_COLUMNS } from '../coursework/assignments';
+import { ASSIGNMENT_COLUMNS, OUTLINE_COLUMNS } from '../coursework/assignments';
+import { assignmentIsFor } from '../courses/group-scopes';
 import { withMaxMarks } from '../results/max-marks';
 import { stillEnrolled, type Viewer } from '../query/scopes';
 import { standingOf } from '../coursework/submissions';
 
 const WORK_COLUMNS = [
   'extensions.dueAt as extendedTo',
+  'groupDueAt',
+  'excusedWork.studentId as excusedId',
   'submissions.id as submissionId',
   'version',
   'submittedAt',
   'marks',
+  'direct',
 ] as const;
 
 interface WorkRow {
   dueAt: string;
   extendedTo: string | null;
+  groupDueAt: string | null;
+  excusedId: string | null;
   submissionId: string | null;
   version: number | null;
   submittedAt: string | null;
   marks: number | null;
+  direct: boolean | null;
 }
 
-function workIn(row: WorkRow): Pick<StudentWork, 'dueAt' | 'extended' | 'submission'> {
+type Work = Pick<StudentWork, 'dueAt' | 'extended' | 'excused' | 'submission'>;
+
+function workIn(row: WorkRow): Work {
   const { submissionId: id, version, submittedAt, marks } = row;
-  const deadline = deadlineOf(row.dueAt, row.extendedTo);
-  if (id === null || version === null || submittedAt === null) return deadline;
-  return {
-    ...deadline,
-    submission: { id, version, submittedAt, ...standingOf({ submittedAt, marks }, deadline.dueAt) },
-  };
+  const { dueAt, extended } = deadlineOf(row.dueAt, row.extendedTo);
+  const work: Work = { dueAt, extended: extended && dueAt !== row.groupDueAt, excused: row.excusedId !== null };
+  if (id === null || version === null || submittedAt === null) return work;
+  const direct = !!row.direct;
+  work.submission = { id, version, submittedAt, direct, ...standingOf({ submittedAt, marks, direct }, dueAt) };
+  return work;
 }
 
-/** Every pair of an assignment and someone who has taken its course, with their extension and newest submission. */
+/** As the student may see it. */
+function ownWorkIn(row: WorkRow & { gradesHeld: boolean }): Work {
+  const work = workIn(row);
+  return row.gradesHeld ? { ...work, submission: withoutGrade(work.submission) } : work;
+}
+
+/** Every pair of an assignment and someone for whom it was set, with their extension, excusal and newest submission. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely's type for outer joins cannot usefully be written out.
 function pairs(db: Db) {
   return db
@@ -52,7 +68,13 @@ function pairs(db: Db) {
         .onRef('submissions.assignmentId', '=', 'assignments.id')
         .onRef('submissions.studentId', '=', 'enrolments.studentId')
         .on(sql<boolean>`submissions.newest`),
-    );
+    )
+    .leftJoin('excusedWork', (join) =>
+      join
+        .onRef('excusedWork.assignmentId', '=', 'assignments.id')
+        .onRef('excusedWork.studentId', '=', 'enrolments.studentId'),
+    )
+    .where(assignmentIsFor(sql.ref('enrolments.studentId')));
 }
 
 interface OfStudent {
@@ -77,7 +99,7 @@ const selectOfStudent = prepared((db, { studentId, today, from, onlyUnsubmitted 
     .where((eb) =>
       eb.or([eb('terms.end', '>=', from), eb('assignments.dueAt', '>=', from), eb('extensions.dueAt', '>=', from)]),
     )
-    .where(sql<boolean>`(submissions.id is null or not ${onlyUnsubmitted})`)
+    .where(sql<boolean>`(submissions.id is null or (direct and "gradesHeld") or not ${onlyUnsubmitted})`)
     .orderBy('assignments.id'),
 );
 
@@ -88,10 +110,32 @@ export async function assignmentsOfStudent(
 ): Promise<(AssignmentSummary & { archived: boolean; search: string })[]> {
   const rows = await selectOfStudent(db, { studentId: user.id, today, from, onlyUnsubmitted });
   return rows.map((row) => {
-    const { id, courseId, courseCode, courseTitle, title, maxMarks, archived } = row;
-    const search = `${row.search} ${row.courseSearch}`;
-    return withMaxMarks({ id, courseId, courseCode, courseTitle, title, maxMarks, archived, search, ...workIn(row) });
+    const { id, courseId, courseCode, courseTitle, title, groupId, groupName, isQuiz, practice, gradesHeld, archived } =
+      row;
+    return {
+      ...{ id, courseId, courseCode, courseTitle, title, groupId, groupName, isQuiz, practice, gradesHeld, archived },
+      maxMarks: row.maxMarks / 100,
+      search: `${row.search} ${row.courseSearch}`,
+      ...ownWorkIn(row),
+    };
   });
+}
+
+const selectInCourse = prepared((db, { studentId, courseId }: { studentId: string; courseId: string }) =>
+  pairs(db)
+    .select([...OUTLINE_COLUMNS, ...WORK_COLUMNS, 'gradesHeld'])
+    .where('enrolments.studentId', '=', studentId)
+    .where('enrolments.courseId', '=', courseId)
+    .orderBy('assignments.dueAt')
+    .orderBy('assignments.id'),
+);
+
+/** A course's assignments as its screen lists them for one student. */
+export async function workInCourse(db: Db, courseId: string, studentId: string): Promise<CourseDetail['assignments']> {
+  return (await selectInCourse(db, { studentId, courseId })).map((row) => ({
+    ...withMaxMarks(row),
+    own: ownWorkIn(row),
+  }));
 }
 
 /** The course's students by name, and those who left or were deactivated after submitting; or only the one with `studentId`. */
@@ -99,7 +143,7 @@ export async function classWork(
   { db, today }: Omit<Viewer, 'user'>,
   assignmentId: string,
   studentId?: string,
-): Promise<(StudentWork & { email: string })[]> {
+): Promise<(Omit<StudentWork, 'groupIds'> & { email: string })[]> {
   const rows = await pairs(db)
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select([...WORK_COLUMNS, 'assignments.dueAt', 'enrolments.studentId', 'name', 'email', 'studentNo', 'to'])
@@ -118,6 +162,7 @@ export async function classWork(
 interface Unsubmitted {
   id: string;
   title: string;
+  isQuiz: boolean;
   courseCode: string;
   studentId: string;
   dueAt: string;
@@ -150,6 +195,7 @@ export async function unsubmittedOf(
     .select([
       'assignments.id',
       'assignments.title',
+      'isQuiz',
       'code as courseCode',
       'enrolments.studentId',
       'assignments.dueAt',
@@ -157,7 +203,8 @@ export async function unsubmittedOf(
     ])
     .where('assignments.id', 'in', assignmentIds)
     .where('archived', '=', false)
-    .where('submissions.id', 'is', null)
+    .where((eb) => eb('submissions.id', 'is', null).or(sql<boolean>`direct and "gradesHeld"`))
+    .where('excusedWork.studentId', 'is', null)
     .where(stillEnrolled(today))
     .execute();
   return rows

@@ -14,6 +14,8 @@ export interface Holding {
   except?: string[];
   /** A further condition on the person's rows. */
   where?: (personId: string, reader: Standing) => Expression<unknown>;
+  /** Columns that are left empty in the rows where the person may not see them yet. */
+  veil?: { columns: string[]; when: Expression<unknown> };
   /** Tables whose rows are the person's through one of these rows, by the column that refers to it. */
   children?: Record<`${string}.${string}`, Holding>;
 }
@@ -21,6 +23,8 @@ export interface Holding {
 /** The marks are keyed by session, so the person's tallies say where to look. */
 const inOwnSessions = (personId: string): RawBuilder<unknown> => sql`"sessionId" in (select id from sessions
   where "courseId" in (select "courseId" from "attendanceTallies" where "studentId" = ${personId}))`;
+
+const GRADES_HELD = sql`(select "gradesHeld" from assignments where assignments.id = "assignmentId")`;
 
 const ABOUT_ANOTHER = 'Their part in a record about someone else; it is listed under actionsTaken.';
 const CREDENTIAL = 'A credential.';
@@ -59,7 +63,16 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'attendanceTallies.studentId': { section: 'attendanceTotals', duty: 'records' },
   'extensions.studentId': { section: 'extensions', duty: 'records' },
   'excusedWork.studentId': { section: 'excusedWork', duty: 'records' },
-  'submissions.studentId': { section: 'submissions', duty: 'records' },
+  'submissions.studentId': {
+    section: 'submissions',
+    duty: 'records',
+    where: () => sql`not (direct and ${GRADES_HELD})`,
+    veil: { columns: ['marks', 'gradedAt', 'feedback', 'feedbackFileId', 'rubric'], when: GRADES_HELD },
+    children: { 'submissionFiles.submissionId': { section: 'submittedFiles' } },
+  },
+  'threads.authorId': { section: 'questionsAsked', duty: 'records', only: ['courseId', 'title', 'createdAt'] },
+  'threads.studentId': { section: 'privateThreads', duty: 'records', only: ['courseId', 'title', 'createdAt'] },
+  'posts.authorId': { section: 'posts', duty: 'records', only: ['createdAt', 'body'] },
   'files.uploadedBy': { section: 'uploads', except: ['name'] },
   'examForms.studentId': {
     section: 'examForms',
@@ -116,11 +129,13 @@ export async function readHoldings(db: Db, personId: string, reader: Standing): 
   async function read(place: string, holding: Holding, owners: RawBuilder<unknown>): Promise<void> {
     const [table = '', column = ''] = place.split('.');
     if (holding.duty && !can(reader, [holding.duty])) return;
-    const { section, only, except = [], where, children = {} } = holding;
+    const { section, only, except = [], where, veil, children = {} } = holding;
     const own = sql`from ${sql.table(table)} where ${sql.id(column)} in (${owners}) and ${where?.(personId, reader) ?? sql`true`}`;
     const columns = only ? sql.join(only.map((name) => sql.id(name))) : sql`*`;
-    const { rows } = await sql<HeldRow>`select ${columns} ${own} order by 1`.execute(db);
-    const hidden = [...except, 'userId', 'studentId', 'authorId'];
+    const isVeiled = sql`case when ${veil?.when ?? sql`false`} then 1 else 0 end as veiled`;
+    const { rows } = await sql<HeldRow>`select ${columns}, ${isVeiled} ${own} order by 1`.execute(db);
+    for (const row of rows) if (row['veiled']) for (const name of veil?.columns ?? []) row[name] = null;
+    const hidden = [...except, 'veiled', 'userId', 'studentId', 'authorId'];
     const shown = Object.keys(rows[0] ?? {}).filter((name) => !PRIVATE_COLUMN.test(name) && !hidden.includes(name));
     sections[section] = rows.map((row) => Object.fromEntries(shown.map((name) => [name, row[name]])));
     for (const [childPlace, child] of Object.entries<Holding>(children))

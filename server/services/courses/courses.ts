@@ -16,6 +16,7 @@ import {
   type CourseRow,
 } from '../../data/courses/courses';
 import { enrolledStudentIds } from '../../data/courses/enrolments';
+import { dropFormerTeachers } from '../../data/courses/groups';
 import { fillUnknownCredits } from '../../data/courses/subjects';
 import { lockRow } from '../../data/query/locks';
 import { asMember } from '../../data/query/scopes';
@@ -50,6 +51,7 @@ async function assignFaculty(tx: Tx, courseId: string, facultyIds: string[]): Pr
   if (staff.some((id) => !mayAppoint(tx.user, id) && !before?.facultyIds.includes(id)))
     throw invalid({ facultyIds: SELF_APPOINTMENT });
   await setCourseFaculty(tx.db, courseId, staff);
+  await dropFormerTeachers(tx.db, courseId, tx.now);
 }
 
 export const coursesHandlers: Handlers<typeof coursesApi> = {
@@ -63,7 +65,7 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
   async read(context, { id }) {
     const course = found(await findCourse(context, id), 'course');
     const studentIds = context.user.role === 'student' ? undefined : await enrolledStudentIds(context, id);
-    return { ...course, studentIds, ...(await courseContents(context.db, id)) };
+    return { ...course, studentIds, ...(await courseContents(context, id)) };
   },
 
   summary: async (context, { id }) => found(await findCourse(context, id), 'course'),

@@ -21,7 +21,7 @@ export async function listAssignments(
   const scope = status === 'due' ? { from, onlyUnsubmitted: true } : {};
   const matching = (await assignmentsOfStudent(viewer, scope))
     .filter((row) => (courseId ? row.courseId === courseId : !row.archived))
-    .filter((row) => !status || (row.submission?.status ?? 'due') === status)
+    .filter((row) => !status || (row.submission?.status ?? (row.excused ? 'excused' : 'due')) === status)
     .filter((row) => matchesWords(row.search, words))
     .sort(byUrgency(viewer.now));
   return pageFrom(matching, { limit, offset });
@@ -30,5 +30,7 @@ export async function listAssignments(
 /** For the calendar feed: the viewer's deadlines from a date on. A student's include their extensions. */
 export async function dueDatesFrom(viewer: Viewer, from: string): Promise<AssignmentSummary[]> {
   if (viewer.user.role !== 'student') return setAssignmentsDueFrom(viewer, from);
-  return (await assignmentsOfStudent(viewer, { from })).filter(({ archived, dueAt }) => !archived && dueAt >= from);
+  return (await assignmentsOfStudent(viewer, { from })).filter(
+    ({ archived, excused, dueAt }) => !archived && !excused && dueAt >= from,
+  );
 }

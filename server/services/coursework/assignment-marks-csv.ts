@@ -3,7 +3,7 @@ import type { assignmentsApi } from '#models/coursework/assignments.api';
 import { found } from '#models/base/refusal';
 import { findAssignment } from '../../data/coursework/assignments';
 import { classWork } from '../../data/insights/student-work';
-import { feedbackByStudent } from '../../data/coursework/submissions';
+import { newestSubmissions } from '../../data/coursework/submissions';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { csvDownload, type Handler } from '../engine/handlers';
 import { wallClockIn } from '../engine/time';
@@ -24,7 +24,7 @@ const HEADINGS = [
 
 export const exportMarks: Handler<typeof assignmentsApi.exportMarks> = async (context, { id }) => {
   const { courseCode, title, maxMarks } = found(await findAssignment(context, id), 'assignment');
-  const feedback = await feedbackByStudent(context.db, id);
+  const feedback = new Map((await newestSubmissions(context.db, id)).map((work) => [work.studentId, work.feedback]));
   const local = (instant: string): string => wallClockIn(context.institution.timeZone, instant).replace('T', ' ');
   const rows = (await classWork(context, id)).map(({ submission, ...student }) => [
     student.studentNo,
@@ -32,9 +32,9 @@ export const exportMarks: Handler<typeof assignmentsApi.exportMarks> = async (co
     student.email,
     WORK_STATE_LABELS[stateOf({ ...student, submission }, context.now)],
     local(student.dueAt),
-    submission && local(submission.submittedAt),
-    submission && (submission.late ? 'Yes' : 'No'),
-    submission?.version,
+    ...(submission && !submission.direct
+      ? [local(submission.submittedAt), submission.late ? 'Yes' : 'No', submission.version]
+      : [null, null, null]),
     submission?.marks,
     maxMarks,
     feedback.get(student.studentId),

@@ -1,4 +1,4 @@
-import type { Assignment } from '#models/coursework/assignment';
+import { screenOf, type Assignment } from '#models/coursework/assignment';
 import { groupBy } from '#models/base/group-by';
 import type { Recipients } from '#models/messages/recipients';
 import { DAY, MINUTE } from '../../config/lifetimes';
@@ -13,7 +13,7 @@ import { transact } from '../engine/transaction';
 /** Other requests get a turn after so many. */
 const DEADLINES_AT_A_TIME = 10;
 
-type Subject = Pick<Assignment, 'id' | 'title' | 'courseCode' | 'dueAt'>;
+type Subject = Pick<Assignment, 'id' | 'isQuiz' | 'title' | 'courseCode' | 'dueAt'>;
 
 /** A notice such as "New assignment: Essay (CS101)". Its body gives the due time unless another is given. */
 export function notifyOf(
@@ -28,7 +28,7 @@ export function notifyOf(
     topic: 'assignments',
     title: `${news}: ${subject.title} (${subject.courseCode})`,
     body: `Due ${describeInstant(tx.institution.timeZone, subject.dueAt)}.`,
-    link: `/assignments/${subject.id}`,
+    link: screenOf(subject),
     ...more,
   });
 }

@@ -1,130 +1,175 @@
-import type { Assignment, StudentWork } from '#models/coursework/assignment';
-import { assignmentsApi } from '#models/coursework/assignments.api';
-import { LIMITS } from '#models/base/limits';
-import type { Recipients } from '#models/messages/recipients';
+import { groupBy } from '#models/base/group-by';
+import { idsOf } from '#models/base/ids';
 import { conflict, found, invalid } from '#models/base/refusal';
+import { screenOf, withoutGrade, type Assignment } from '#models/coursework/assignment';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { rubricProblem } from '#models/coursework/rubric';
+import { findOwnCourse } from '../../data/courses/courses';
+import { groupIdsByStudent } from '../../data/courses/groups';
 import {
   deleteAssignment,
-  deleteExtension,
   findAssignment,
   insertAssignment,
-  saveExtension,
   updateAssignment,
+  type AssignmentRow,
 } from '../../data/coursework/assignments';
-import { findOwnCourse } from '../../data/courses/courses';
+import { applyGroupDueTimes, groupDueTimesOf, setGroupDueTimes } from '../../data/coursework/due-times';
+import { hasSubmissions } from '../../data/coursework/submissions';
+import { attachedFiles, setAttachedFiles } from '../../data/files/attached';
+import { classWork } from '../../data/insights/student-work';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
-import { classWork } from '../../data/insights/student-work';
-import { listSubmissions, workReceived } from '../../data/coursework/submissions';
-import { mergeEdit } from '../engine/merge-edit';
-import { listAssignments } from './assignment-lists';
-import { exportMarks } from './assignment-marks-csv';
-import { notifyOf } from './assignment-notices';
+import { checkGroups } from '../courses/groups';
 import { audit } from '../engine/audit';
 import type { Context, Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
+import { mergeEdit } from '../engine/merge-edit';
 import { withdrawNotices } from '../engine/notify';
 import { tell } from '../engine/transaction';
+import { ownUploads } from '../files/files';
+import { listAssignments } from './assignment-lists';
+import { exportMarks } from './assignment-marks-csv';
+import { notifyOf } from './assignment-notices';
+import { exportWork } from './assignment-zip';
+import { announceGrades, fitGrades, lockAssignment } from './grading';
+import { studentExceptions, studentOn } from './student-exceptions';
+import { ownVersions } from './submissions';
+import { checkUnit } from './units';
 
-async function studentOn(context: Context, id: string, studentId: string): Promise<[Assignment, StudentWork]> {
-  const assignment = found(await findAssignment(context, id), 'assignment');
-  return [assignment, found((await classWork(context, id, studentId))[0], 'student')];
+type Settings = Pick<Assignment, 'dueAt' | 'maxMarks'> &
+  Partial<Pick<Assignment, 'unitId' | 'groupId' | 'groupDueTimes' | 'rubric' | 'fileIds'>>;
+
+async function withParts({ db, user }: Context, assignment: AssignmentRow): Promise<Assignment> {
+  const files = (await attachedFiles(db, 'assignmentFiles', [assignment.id])).get(assignment.id) ?? [];
+  const groupDueTimes = user.role === 'student' ? undefined : await groupDueTimesOf(db, assignment.id);
+  return { ...assignment, files, fileIds: idsOf(files), groupDueTimes };
 }
 
-function studentsOf({ courseId }: Assignment): Recipients {
-  return { courseId, only: 'student' };
+async function checkSettings(tx: Tx, courseId: string, settings: Settings, heldFileIds?: string[]): Promise<void> {
+  const { unitId, groupId, groupDueTimes = [], rubric = [], fileIds = [] } = settings;
+  const timed = groupDueTimes.map((time) => time.groupId);
+  await checkUnit(tx, courseId, unitId);
+  await checkGroups(tx, courseId, groupId ? [groupId] : [], 'groupId');
+  await checkGroups(tx, courseId, timed, 'groupDueTimes');
+  if (new Set(timed).size < timed.length) throw invalid({ groupDueTimes: 'Give each group one due time.' });
+  if (groupDueTimes.some(({ dueAt }) => dueAt < settings.dueAt))
+    throw invalid({ groupDueTimes: "A group's due time cannot be before the assignment's own." });
+  const problem = rubricProblem(rubric, settings.maxMarks);
+  if (problem) throw invalid({ rubric: problem });
+  await ownUploads(tx, fileIds, 'fileIds', heldFileIds);
 }
 
-/** Audits and announces that one student's due time has moved. */
-async function recordDeadline(tx: Tx, assignment: Assignment, student: StudentWork, dueAt: string): Promise<void> {
-  if (dueAt === student.dueAt) return;
-  const isExtended = dueAt > assignment.dueAt;
-  await audit(tx, {
-    action: 'assignment.extension',
-    recordId: assignment.id,
-    personId: student.studentId,
-    summary: `${isExtended ? 'Extended' : 'Removed the extension of'} ${assignment.title} for ${student.name}`,
-    details: { before: student.dueAt, after: dueAt },
-  });
-  await notifyOf(tx, { ...assignment, dueAt }, isExtended ? 'Extension' : 'Extension removed', {
-    userIds: [student.studentId],
-  });
-  tell(tx, { courseId: assignment.courseId, only: 'faculty' });
+async function saveParts(
+  { db }: Tx,
+  courseId: string,
+  id: string,
+  { fileIds = [], groupDueTimes = [] }: Settings,
+): Promise<void> {
+  await setAttachedFiles(db, 'assignmentFiles', id, fileIds);
+  await setGroupDueTimes(db, id, groupDueTimes);
+  await applyGroupDueTimes(db, courseId);
+}
+
+/** Each student's own due time, for those of whom it is asked. */
+async function dueTimes(tx: Tx, id: string): Promise<Map<string, string>> {
+  const asked = (await classWork(tx, id)).filter(({ withdrawn, excused }) => !withdrawn && !excused);
+  return new Map(asked.map(({ studentId, dueAt }) => [studentId, dueAt]));
+}
+
+/** Tells those for whom it is new, and those whose due time has moved, each of their own time. */
+async function announceDueTimes(tx: Tx, assignment: AssignmentRow, before = new Map<string, string>()): Promise<void> {
+  const changed = [...(await dueTimes(tx, assignment.id))].filter(
+    ([studentId, dueAt]) => before.get(studentId) !== dueAt,
+  );
+  for (const alike of groupBy(changed, ([studentId, dueAt]) => `${before.has(studentId)} ${dueAt}`).values()) {
+    const [[first, dueAt]] = alike;
+    const news = before.has(first) ? 'New due time' : assignment.isQuiz ? 'New quiz' : 'New assignment';
+    await notifyOf(tx, { ...assignment, dueAt }, news, { userIds: alike.map(([studentId]) => studentId) });
+  }
 }
 
 export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
   list: listAssignments,
 
   async read(context, { id }) {
-    const { db, user } = context;
-    if (user.role !== 'student') return found(await findAssignment(context, id), 'assignment');
-    const [assignment, { dueAt, extended, submission }] = await studentOn(context, id, user.id);
-    const own =
-      submission &&
-      (await listSubmissions(db, { assignmentId: id, studentId: user.id }, { limit: LIMITS.pageRows, offset: 0 }));
-    return { ...assignment, dueAt, extended, submission, versions: own?.items ?? [] };
+    if (context.user.role !== 'student')
+      return withParts(context, found(await findAssignment(context, id), 'assignment'));
+    const [assignment, { dueAt, extended, excused, submission: stored }] = await studentOn(
+      context,
+      id,
+      context.user.id,
+    );
+    const submission = assignment.gradesHeld ? withoutGrade(stored) : stored;
+    const versions = submission ? await ownVersions(context, assignment) : [];
+    return { ...(await withParts(context, assignment)), dueAt, extended, excused, submission, versions };
   },
 
   async create(tx, { id: courseId, ...details }) {
-    const course = found(await findOwnCourse(tx, courseId), 'course');
+    // The course's lock orders this with a change of its groups.
+    await lockRow(tx.db, 'courses', courseId);
+    found(await findOwnCourse(tx, courseId), 'course');
+    await checkSettings(tx, courseId, details);
     const id = await insertAssignment(tx.db, courseId, details, tx.now);
-    const assignment = { ...details, id, courseId, courseCode: course.code, courseTitle: course.title };
-    await notifyOf(tx, assignment, 'New assignment', studentsOf(assignment));
+    await saveParts(tx, courseId, id, details);
+    const assignment = found(await findAssignment(tx, id), 'assignment');
+    await announceDueTimes(tx, assignment);
     tell(tx, { courseId, only: 'faculty' });
-    return assignment;
+    return withParts(tx, assignment);
   },
 
   async update(tx, edit) {
-    await lockRow(tx.db, 'assignments', edit.id);
-    const before = found(await findAssignment(tx, edit.id), 'assignment');
-    const { id, ...changes } = mergeEdit(tx, assignmentsApi.update, edit, before);
-    const assignment = { ...before, ...changes };
-    const { highestMarks } = await workReceived(tx.db, id);
-    if (highestMarks > assignment.maxMarks)
-      throw invalid({ maxMarks: `A student has already been given ${highestMarks}. Change that grade first.` });
-    await updateAssignment(tx.db, id, assignment);
+    const { courseId } = found(await findAssignment(tx, edit.id), 'assignment');
+    await lockRow(tx.db, 'courses', courseId);
+    const before = await withParts(tx, await lockAssignment(tx, edit.id));
+    const { id, rescale = false, ...changes } = mergeEdit(tx, assignmentsApi.update, edit, before);
+    const edited = { ...before, ...changes };
+    await checkSettings(tx, courseId, edited, before.fileIds);
+    const dueBefore = await dueTimes(tx, id);
+    await updateAssignment(tx.db, id, edited);
+    await saveParts(tx, courseId, id, edited);
+    // Marks that are rescaled as they are released are announced once.
+    const whileHeld = { ...edited, gradesHeld: before.gradesHeld || edited.gradesHeld };
+    if (edited.maxMarks !== before.maxMarks) await fitGrades(tx, whileHeld, before.maxMarks, rescale);
 
-    const [was, is] = [before, assignment].map(({ dueAt, maxMarks }) => ({ dueAt, maxMarks }));
-    const summary = `Edited the assignment ${assignment.title}`;
+    const isRelease = before.gradesHeld && !edited.gradesHeld;
+    const [was, is] = [before, edited].map(({ dueAt, maxMarks, groupId, practice, gradesHeld }) => ({
+      dueAt,
+      maxMarks,
+      groupId,
+      practice,
+      gradesHeld,
+    }));
+    const summary = isRelease ? `Released the grades of ${edited.title}` : `Edited the assignment ${edited.title}`;
     await audit(tx, { action: 'assignment.update', recordId: id, summary, details: { before: was, after: is } });
-    if (assignment.dueAt !== before.dueAt) {
-      const moved = (await classWork(tx, id)).filter(({ extended, withdrawn }) => !extended && !withdrawn);
-      await notifyOf(tx, assignment, 'New due time', { userIds: moved.map(({ studentId }) => studentId) });
-    }
-    tell(tx, { courseId: assignment.courseId });
-    return assignment;
+    await announceDueTimes(tx, edited, dueBefore);
+    if (isRelease) await announceGrades(tx, edited);
+    tell(tx, { courseId });
+    return withParts(tx, found(await findAssignment(tx, id), 'assignment'));
   },
 
   async remove(tx, { id }) {
-    const { courseId, title } = found(await findAssignment(tx, id), 'assignment');
-    if ((await workReceived(tx.db, id)).versions > 0)
-      throw conflict('has_history', 'Students have submitted work for this assignment, so it cannot be deleted.');
-    await deleteAssignment(tx.db, id);
-    await audit(tx, { action: 'assignment.delete', recordId: id, summary: `Deleted the assignment ${title}` });
-    await withdrawNotices(tx, `/assignments/${id}`, { courseId });
+    const assignment = await lockAssignment(tx, id);
+    if (await hasSubmissions(tx.db, id))
+      throw conflict('has_history', 'Students have work or marks in this assignment, so it cannot be deleted.');
+    await deleteAssignment(tx.db, assignment);
+    await audit(tx, {
+      action: 'assignment.delete',
+      recordId: id,
+      summary: `Deleted the assignment ${assignment.title}`,
+    });
+    await withdrawNotices(tx, screenOf(assignment), { courseId: assignment.courseId });
     return {};
   },
 
   async students(context, { id }) {
-    found(await findAssignment(context, id), 'assignment');
-    const items = await classWork(context, id);
-    return wholeList(items);
+    const { courseId } = found(await findAssignment(context, id), 'assignment');
+    const groups = await groupIdsByStudent(context.db, courseId);
+    return wholeList(
+      (await classWork(context, id)).map((work) => ({ ...work, groupIds: groups.get(work.studentId) ?? [] })),
+    );
   },
 
-  async extend(tx, { id, studentId, dueAt }) {
-    const [assignment, student] = await studentOn(tx, id, studentId);
-    if (dueAt <= assignment.dueAt) throw invalid({ dueAt: "Choose a time after the assignment's own due time." });
-    await saveExtension(tx.db, { assignmentId: id, studentId, dueAt });
-    await recordDeadline(tx, assignment, student, dueAt);
-    return {};
-  },
-
-  async removeExtension(tx, { id, studentId }) {
-    const [assignment, student] = await studentOn(tx, id, studentId);
-    await deleteExtension(tx.db, id, studentId);
-    await recordDeadline(tx, assignment, student, assignment.dueAt);
-    return {};
-  },
-
+  ...studentExceptions,
   exportMarks,
+  exportWork,
 };

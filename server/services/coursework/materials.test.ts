@@ -17,7 +17,7 @@ async function courseWithNotes() {
 
 test('a student reads a material until it is removed', async () => {
   const { lecturer, student, course, file, material, statusFor } = await courseWithNotes();
-  await lecturer.call(materialsApi.rename, { id: material.id, title: 'Introduction' });
+  await lecturer.call(materialsApi.update, { id: material.id, title: 'Introduction' });
   expect((await student.call(coursesApi.read, { id: course.id })).materials).toMatchObject([
     {
       title: 'Introduction',

@@ -4,7 +4,6 @@ import { earlyWarnings, type StudentRecord } from '#models/insights/early-warnin
 import type { earlyWarningApi, Warning } from '#models/insights/early-warning.api';
 import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
-import { MESSAGE_LINK } from '#models/messages/notifications.api';
 import { found, notFound } from '#models/base/refusal';
 import { matchesWords, searchWords } from '#models/base/search';
 import { inChunks } from '../../data/query/bulk';
@@ -14,7 +13,7 @@ import { enrolledStudentIds } from '../../data/courses/enrolments';
 import { audit } from '../engine/audit';
 import type { Context } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
-import { notify } from '../engine/notify';
+import { writeToStudent } from '../coursework/threads';
 import { reporting } from '../engine/reporting';
 import { instantAt } from '../engine/time';
 
@@ -31,6 +30,7 @@ function judge(
   const byPair = <Row extends { assignmentId: string; studentId: string }>(rows: Row[]): Map<string, Row> =>
     new Map(rows.map((row) => [`${row.assignmentId} ${row.studentId}`, row]));
   const [submissions, extensions] = [byPair(records.submissions), byPair(records.extensions)];
+  const unasked = byPair(records.unasked);
   const rosters = groupBy(records.students, ({ courseId }) => courseId);
   const tasks = groupBy(records.assignments, ({ courseId }) => courseId);
 
@@ -38,13 +38,19 @@ function judge(
     studentId,
     joinedAt: from ? Date.parse(instantAt(institution.timeZone, from)) : undefined,
     attendance: standingOf(tally),
-    coursework: (tasks.get(courseId) ?? []).map(({ id, dueAt, maxMarks }) => {
-      const work = submissions.get(`${id} ${studentId}`);
+    coursework: (tasks.get(courseId) ?? []).flatMap(({ id, maxMarks, gradesHeld, ...task }) => {
+      const pair = `${id} ${studentId}`;
+      const work = submissions.get(pair);
+      // A warning is put to the student, so it must not rest on a grade that is held.
+      if (unasked.has(pair) || (gradesHeld && work?.direct)) return [];
+      const dueAt = Date.parse(deadlineOf(task.dueAt, extensions.get(pair)?.dueAt ?? null).dueAt);
+      // Marks for which nothing was handed in mean work done on paper, unless they are a zero.
+      const onPaperAt = work?.marks ? dueAt : null;
       return {
         taskId: id,
-        dueAt: Date.parse(deadlineOf(dueAt, extensions.get(`${id} ${studentId}`)?.dueAt ?? null).dueAt),
-        submittedAt: work ? Date.parse(work.submittedAt) : null,
-        markShare: typeof work?.marks === 'number' ? work.marks / maxMarks : null,
+        dueAt,
+        submittedAt: work && !work.direct ? Date.parse(work.submittedAt) : onPaperAt,
+        markShare: typeof work?.marks === 'number' && !gradesHeld ? work.marks / maxMarks : null,
       };
     }),
   });
@@ -100,8 +106,7 @@ export const earlyWarningHandlers: Handlers<typeof earlyWarningApi> = {
       personId: studentId,
       summary: `Sent a private message about ${code}`,
     });
-    const title = `A message from ${tx.user.name} about ${code}`;
-    await notify(tx, { to: { userIds: [studentId] }, topic: 'classes', title, body, link: MESSAGE_LINK });
+    await writeToStudent(tx, { id, code }, studentId, body);
     return {};
   },
 };

@@ -39,9 +39,13 @@ test("a student's export has their records by name, their files, and only publis
   expect(data.payments.length).toBeGreaterThan(0);
   const published = (await db.selectFrom('publishedPapers').select('paperId').execute()).map(({ paperId }) => paperId);
   expect(data.marks).toHaveLength((await own('marks')).filter(({ paperId }) => published.includes(paperId)).length);
-  expect(Object.keys(files)).toHaveLength(
-    new Set((await own('submissions')).flatMap(({ fileId }) => fileId ?? [])).size,
-  );
+  const versions = (await own('submissions')).map((version) => version.id);
+  const handedIn = await db
+    .selectFrom('submissionFiles')
+    .select('fileId')
+    .where('submissionId', 'in', versions)
+    .execute();
+  expect(Object.keys(files)).toHaveLength(new Set(handedIn.map(({ fileId }) => fileId)).size);
   const [latest] = (await college.admin.call(auditApi.list, { personId: id, q: 'exported' })).items;
   expect(latest.actorId).toBe(college.admin.id);
 });

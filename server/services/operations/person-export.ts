@@ -44,7 +44,7 @@ export const personExportHandlers: Handlers<typeof personExportApi> = {
     const nameOf = await namesFor(db, references);
     const files = await filesToExport(
       db,
-      references.filter(([field]) => /^(file|photoFile)Id$/.test(field)).map(([, fileId]) => fileId),
+      references.filter(([field]) => /^(file|photoFile|feedbackFile)Id$/.test(field)).map(([, fileId]) => fileId),
     );
     const records = sections.map(([section, rows]) => [section, rows.map((row) => readable(row, nameOf, section))]);
     const data = { institution: institution.name, exportedAt: now, notes: NOTES, ...Object.fromEntries(records) };

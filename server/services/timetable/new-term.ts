@@ -5,9 +5,10 @@ import { found } from '#models/base/refusal';
 import { carriedOver } from '#models/timetable/timetable';
 import { lockRow } from '../../data/query/locks';
 import { insertPatterns, listPatterns } from '../../data/timetable/patterns';
-import { copyCourses, copyFaculty, copyMaterials, listTermCourses } from '../../data/courses/term-courses';
+import { copyCourses, copyFaculty, listTermCourses } from '../../data/courses/term-courses';
 import { findTerm } from '../../data/courses/terms';
 import { audit } from '../engine/audit';
+import { copyContent } from '../courses/copy';
 import { chosenCourses } from '../courses/enrolments';
 import type { Handlers } from '../engine/handlers';
 import { tell } from '../engine/transaction';
@@ -26,7 +27,7 @@ export const newTermHandlers: Handlers<typeof newTermApi> = {
 
     const copies = await copyCourses(tx.db, originals, termId);
     if (keepFaculty) await copyFaculty(tx.db, copies);
-    await copyMaterials(tx.db, copies, tx.now);
+    await copyContent(tx, originals, copies, term.start);
 
     const weekly = groupBy(await listPatterns(tx.db, { courseIds: [...copies.keys()] }), ({ courseId }) => courseId);
     const patterns = originals.flatMap(({ id, termStart }) => {

@@ -18,6 +18,7 @@ export type Tag =
   | 'assignments'
   | 'quizzes'
   | 'discussions'
+  | 'threads'
   | 'exams'
   | 'seating'
   | 'papers'

@@ -2,7 +2,9 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { course, credits } from './course';
 import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging, text } from '../base/fields';
-import { material } from '../coursework/materials.api';
+import { studentWork } from '../coursework/assignment';
+import { material, reading, unit } from '../coursework/materials.api';
+import { courseGroup } from './groups';
 import { MOST_PEOPLE } from '../people/user';
 import { classSession } from '../timetable/timetable';
 import { reachOf, type Standing } from '../access/who';
@@ -23,9 +25,28 @@ const details = z.object({
 const courseWithStudents = z.extend(course, { studentIds: z.optional(z.array(id)) });
 
 const courseDetail = z.extend(courseWithStudents, {
+  /** A student gets only their own. */
+  groups: z.array(courseGroup),
+  units: z.array(unit),
+  /** The files. */
   materials: z.array(material),
+  /** The links and pages. */
+  readings: z.array(reading),
   sessions: z.array(classSession),
-  assignments: z.array(z.object({ id, courseId: id, title: z.string(), dueAt: instant, maxMarks: z.number() })),
+  assignments: z.array(
+    z.object({
+      id,
+      courseId: id,
+      title: z.string(),
+      dueAt: instant,
+      maxMarks: z.number(),
+      unitId: z.nullable(id),
+      groupId: z.nullable(id),
+      isQuiz: z.boolean(),
+      /** For a student. */
+      own: z.optional(z.pick(studentWork, { dueAt: true, excused: true, submission: true })),
+    }),
+  ),
 });
 export type CourseDetail = z.output<typeof courseDetail>;
 
@@ -83,7 +104,7 @@ export const coursesApi = {
   read: {
     method: 'GET',
     path: '/courses/:id',
-    summary: 'A course with its materials, sessions and assignments',
+    summary: 'A course with its groups, units, materials, sessions and assignments',
     who: ['student', 'teacher', 'records'],
     offline: 'cache',
     tags: ['courses', 'materials', 'timetable', 'assignments'],

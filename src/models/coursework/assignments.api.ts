@@ -1,11 +1,35 @@
 import * as z from 'zod/mini';
-import { assignment, assignmentSummary, studentWork, submission } from './assignment';
+import { assignment, assignmentSummary, MOST_FILES, studentWork, submission } from './assignment';
 import type { Api } from '../base/contract';
-import { asOpened, byId, id, instant, nothing, pageOf, paging, paragraph, text } from '../base/fields';
+import { asOpened, byId, id, ids, instant, nothing, pageOf, paging, paragraph, text } from '../base/fields';
+import { courseworkMarks as marks, criterion, MOST_CRITERIA } from './rubric';
 
-const marks = z.number().check(z.gte(0), z.lte(10_000), z.multipleOf(0.01, 'Use at most two decimals.'));
 const feedback = z.nullish(paragraph(10_000));
-const details = z.object({ title: text(), brief: paragraph(20_000), dueAt: instant, maxMarks: marks.check(z.gt(0)) });
+const details = z.object({
+  title: text(),
+  brief: paragraph(20_000),
+  /** The brief is Markdown, with maths. */
+  formatted: z.optional(z.boolean()),
+  dueAt: instant,
+  maxMarks: marks.check(z.gt(0)),
+  fileIds: z.optional(ids(MOST_FILES)),
+  unitId: z.nullish(id),
+  groupId: z.nullish(id),
+  /** Each later than `dueAt`. */
+  groupDueTimes: z.optional(z.array(z.object({ groupId: id, dueAt: instant })).check(z.maxLength(200))),
+  rubric: z.optional(z.array(criterion).check(z.maxLength(MOST_CRITERIA))),
+  practice: z.optional(z.boolean()),
+  gradesHeld: z.optional(z.boolean()),
+});
+const feedbackFileId = z.nullish(id);
+const grade = {
+  marks,
+  feedback,
+  feedbackFileId,
+  /** One for each of the rubric's criteria, adding up to `marks`. */
+  rubricMarks: z.optional(z.array(marks).check(z.maxLength(MOST_CRITERIA))),
+  ...asOpened({ marks: z.nullable(marks), feedback, feedbackFileId }),
+};
 const ofStudent = z.object({ id, studentId: id });
 
 const read = { method: 'GET', offline: 'cache', tags: ['assignments', 'courses'] } as const;
@@ -49,8 +73,13 @@ export const assignmentsApi = {
     ...write,
     method: 'PATCH',
     path: '/assignments/:id',
-    summary: 'Edit an assignment; students are told of a new due time',
-    input: z.extend(z.partial(details), { id, ...asOpened(details.shape) }),
+    summary: 'Edit an assignment, or release its held grades; students are told of those and of a new due time',
+    input: z.extend(z.partial(details), {
+      id,
+      /** With a new `maxMarks`: whether the marks already given keep their share of it. */
+      rescale: z.optional(z.boolean()),
+      ...asOpened(details.shape),
+    }),
     reply: assignment,
   },
   remove: {
@@ -85,6 +114,32 @@ export const assignmentsApi = {
     input: ofStudent,
     reply: nothing,
   },
+  excuse: {
+    ...write,
+    method: 'PUT',
+    path: '/assignments/:id/students/:studentId/excusal',
+    summary: 'Excuse one student: it is not asked of them, and does not count',
+    input: z.extend(ofStudent, { reason: z.nullish(paragraph(500)) }),
+    reply: nothing,
+  },
+  removeExcusal: {
+    ...write,
+    method: 'DELETE',
+    path: '/assignments/:id/students/:studentId/excusal',
+    summary: 'Ask it of them again',
+    input: ofStudent,
+    reply: nothing,
+  },
+  exportWork: {
+    ...read,
+    path: '/assignments/:id/submissions.zip',
+    summary: "Each student's newest work, or one group's, in a folder each",
+    who: ['teacher', 'records'],
+    offline: 'online',
+    download: 'application/zip',
+    input: z.object({ id, groupId: z.optional(id) }),
+    reply: nothing,
+  },
   exportMarks: {
     ...read,
     path: '/assignments/:id/marks',
@@ -102,13 +157,19 @@ export const submissionsApi = {
     ...write,
     method: 'POST',
     path: '/assignments/:id/submissions',
-    summary: 'Submit text, a file or both as a new version, until it is graded',
+    summary: 'Submit text, up to 10 files or both as a new version, until it is graded',
     who: ['student'],
     status: 201,
     input: z
-      .object({ id, text: z.nullish(paragraph(100_000)), fileId: z.nullish(id), deviceTime: z.nullish(instant) })
+      .object({
+        id,
+        text: z.nullish(paragraph(100_000)),
+        fileId: z.nullish(id),
+        fileIds: z.optional(ids(MOST_FILES)),
+        deviceTime: z.nullish(instant),
+      })
       .check(
-        z.refine(({ text, fileId }) => !!text || !!fileId, {
+        z.refine(({ text, fileId, fileIds }) => !!text || !!fileId || !!fileIds?.length, {
           path: ['text'],
           error: 'Write your answer or attach a file.',
         }),
@@ -136,7 +197,23 @@ export const submissionsApi = {
     method: 'PUT',
     path: '/submissions/:id/grade',
     summary: "Give or change the marks of a student's newest version",
-    input: z.object({ id, marks, feedback, ...asOpened({ marks: z.nullable(marks), feedback }) }),
+    input: z.object({ id, ...grade }),
+    reply: submission,
+  },
+  gradeStudent: {
+    ...write,
+    method: 'PUT',
+    path: '/assignments/:id/students/:studentId/grade',
+    summary: "Grade a student's work, whether or not they handed anything in",
+    input: z.extend(ofStudent, grade),
+    reply: submission,
+  },
+  acceptDeviceTime: {
+    ...write,
+    method: 'PUT',
+    path: '/submissions/:id/device-time',
+    summary: "Judge lateness by the device's time, for work that waited offline; `accepted: false` undoes it",
+    input: z.object({ id, accepted: z._default(z.boolean(), true) }),
     reply: submission,
   },
   removeGrade: {

@@ -35,10 +35,10 @@ export const earlyWarningApi = {
   message: {
     method: 'POST',
     path: '/courses/:id/messages',
-    summary: 'Send one student of the course a private notification',
+    summary: 'Send one student of the course a private message, to which they can reply',
     who: ['teacher', 'head', 'records'],
     offline: 'queue',
-    tags: [],
+    tags: ['threads'],
     status: 201,
     input: z.object({ id, studentId: id, body: paragraph(1000).check(z.minLength(1)) }),
     reply: nothing,

@@ -22,8 +22,8 @@ export const notification = z.object({
 });
 export type Notification = z.output<typeof notification>;
 
-/** The link of a private message, which has no screen of its own. */
-export const MESSAGE_LINK = '/notifications';
+/** The link of a private message that 1.0.0 stored, which has no thread. */
+const MESSAGE_LINK = '/notifications';
 
 export function isMessage({ link }: Notification): boolean {
   return link === MESSAGE_LINK;

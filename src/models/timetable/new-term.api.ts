@@ -6,10 +6,11 @@ export const newTermApi = {
   copyCourses: {
     method: 'POST',
     path: '/terms/:id/copied-courses',
-    summary: "Copy courses into this term with their materials and weekly classes, and none of their students' records",
+    summary:
+      "Copy courses into this term with their content, groups and weekly classes, and none of their students' records",
     who: ['records'],
     offline: 'online',
-    tags: ['courses', 'terms', 'timetable', 'materials'],
+    tags: ['courses', 'terms', 'timetable', 'materials', 'assignments'],
     status: 201,
     input: z.object({
       id,

@@ -39,7 +39,7 @@ export class MaterialForms {
     attachment: this.attachment,
     done: 'Material added',
   });
-  readonly renaming = routeForm(materialsApi.rename, {
+  readonly renaming = routeForm(materialsApi.update, {
     fields: { title: '' },
     queue: ({ title }) => ({ label: `Rename a material to ${title}` }),
     done: 'Material renamed',

@@ -57,7 +57,7 @@ export class MaterialsTab {
   private readonly writer = inject(Writer);
   private readonly outbox = inject(Outbox);
   private readonly added = this.outbox.pending(materialsApi.add);
-  private readonly renamed = this.outbox.pending(materialsApi.rename);
+  private readonly renamed = this.outbox.pending(materialsApi.update);
   private readonly removed = this.outbox.pending(materialsApi.remove);
 
   protected readonly forms = viewChild(MaterialForms);

@@ -1,10 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { stateOf, WORK_STATE_LABELS, type StudentWork, type WorkState } from '#models/coursework/assignment';
+import { stateOf, WORK_STATE_LABELS, type Standing, type WorkState } from '#models/coursework/assignment';
 import { Clock } from '../../../data/clock';
 import { Stamp } from '../feedback/stamp';
 import type { Tone } from '../feedback/tone';
 
-const TONES: Record<WorkState, Tone> = { due: 'neutral', missing: 'bad', submitted: 'info', graded: 'good' };
+const TONES: Record<WorkState, Tone> = {
+  due: 'neutral',
+  missing: 'bad',
+  submitted: 'info',
+  graded: 'good',
+  excused: 'neutral',
+};
 
 /** Where one student stands on one assignment. */
 @Component({
@@ -24,7 +30,7 @@ const TONES: Record<WorkState, Tone> = { due: 'neutral', missing: 'bad', submitt
   styles: ':host { display: inline-flex; flex-wrap: wrap; gap: 4px; }',
 })
 export class WorkStamps {
-  readonly work = input.required<Pick<StudentWork, 'dueAt' | 'submission'>>();
+  readonly work = input.required<Standing>();
   /** A submission or a grade is waiting in the outbox. */
   readonly unsent = input(false);
 
