@@ -16,6 +16,7 @@ import { timetable } from './areas/timetable';
 import { timetabler } from './areas/timetabler';
 import { programmes } from './areas/programmes';
 import { students } from './areas/students';
+import { seating } from './areas/seating';
 
 export const AREAS: Area[] = [
   accounts,
@@ -29,6 +30,7 @@ export const AREAS: Area[] = [
   exams,
   results,
   timetabler,
+  seating,
   fees,
   hr,
   messages,

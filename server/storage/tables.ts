@@ -15,6 +15,7 @@ import type { SecurityTables } from './tables/security';
 import type { ImportsTables } from './tables/imports';
 import type { StudentsTables } from './tables/students';
 import type { ProgrammesTables } from './tables/programmes';
+import type { SeatingTables } from './tables/seating';
 
 /** Ids are strings, instants are ISO 8601 in UTC, and dates are `YYYY-MM-DD`, just as in the API. */
 export interface Tables
@@ -29,6 +30,7 @@ export interface Tables
     CourseworkTables,
     TeachingTables,
     ExamsTables,
+    SeatingTables,
     ResultsTables,
     TimetablerTables,
     FeesTables,

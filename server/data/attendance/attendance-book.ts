@@ -8,7 +8,7 @@ import { currentTermsFrom } from './attendance-figures';
 import type { ClassRow } from './attendance-marks';
 import type { Viewer } from '../query/scopes';
 import { studyChanges } from '../people/statuses';
-import { ON_TIMETABLE } from '../timetable/classes';
+import { ON_TIMETABLE, takesClass } from '../timetable/classes';
 
 export const SESSION_COLUMNS = ['sessions.id', 'sessions.start', 'sessions.end', 'day', 'room', 'cancelled'] as const;
 
@@ -70,13 +70,12 @@ export async function readBook(db: Db, course: { id: string; code: string; title
 
 const selectTaught = prepared((db, { userId, from }: { userId: string; from: string }) =>
   db
-    .selectFrom('courseFaculty')
-    .innerJoin('courses', 'courses.id', 'courseFaculty.courseId')
+    .selectFrom('sessions')
+    .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .innerJoin('terms', 'terms.id', 'courses.termId')
-    .innerJoin('sessions', 'sessions.courseId', 'courses.id')
-    .select([...SESSION_COLUMNS, 'sessions.courseId', 'code', 'title'])
+    .select([...SESSION_COLUMNS, 'sessions.courseId', 'code', 'title', 'substituteId'])
     .select(sql<number>`(select count(status) from attendance where "sessionId" = sessions.id)`.as('marked'))
-    .where('userId', '=', userId)
+    .where(takesClass({ user: { id: userId, role: 'faculty' }, reach: 'own', today: '' }))
     .where('archived', '=', false)
     .where('terms.end', '>=', from)
     .where(ON_TIMETABLE)

@@ -11,6 +11,7 @@ export type MarkRow = Tables['attendance'];
 export type ClassRow = Pick<Selectable<Tables['sessions']>, 'id' | 'courseId' | 'start' | 'day' | 'cancelled'> & {
   code: string;
   title: string;
+  substituteId?: string | null;
 };
 
 const MARK_COLUMNS = ['sessionId', 'studentId', 'status', 'source', 'markedBy', 'markedMs', 'deviceMs'] as const;
@@ -23,13 +24,16 @@ const selectClasses = prepared((db, { ids, userId }: { ids: string[]; userId: st
       join.onRef('courseFaculty.courseId', '=', 'courses.id').on('userId', '=', userId),
     )
     .select(['sessions.id', 'sessions.courseId', 'start', 'day', 'cancelled', 'code', 'title', 'userId as teacherId'])
+    .select('substituteId')
     .where('sessions.id', 'in', ids),
 );
 
-/** Those of the classes that the viewer teaches or administers. */
+/** Those of the classes that the viewer teaches, covers or administers. */
 export async function findTaughtClasses({ db, user, reach }: Viewer, ids: string[]): Promise<ClassRow[]> {
   const classes = await selectClasses(db, { ids, userId: user.id });
-  return classes.filter(({ teacherId }) => teacherId !== null || reach === 'campus');
+  return classes.filter(
+    ({ teacherId, substituteId }) => teacherId !== null || substituteId === user.id || reach === 'campus',
+  );
 }
 
 /** Call it before reading marks or classes in order to change them. */

@@ -1,4 +1,4 @@
-import type { Insertable, SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
 import type { Parsed } from '#models/base/contract';
 import type { DateSpan } from '#models/base/days';
 import type { Page } from '#models/base/fields';
@@ -10,9 +10,10 @@ import {
   type Allowances,
   type HeldLeave,
   type LeaveRequest,
+  type LeaveRules,
   type LeaveStatus,
 } from '#models/hr/leave-request';
-import type { AwaitingLeave, leaveApi } from '#models/hr/leave.api';
+import type { leaveApi } from '#models/hr/leave.api';
 import type { User } from '#models/people/user';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
@@ -20,9 +21,17 @@ import type { Tables } from '../../storage/tables';
 import { fromNewRow } from '../query/bulk';
 import { departmentName } from './staff';
 import { matches, paged } from '../query/paging';
-import { ownedBy, type Viewer } from '../query/scopes';
+import { EVERY_ROW, ownedBy, type Viewer } from '../query/scopes';
+import { leaveDays } from '#models/hr/leave';
+import type { LeavePeriod } from '#models/hr/leave-days';
+import { listHolidays } from '../timetable/holidays';
 
-function visibleLeave(viewer: Viewer): SelectQueryBuilder<Tables, 'leaveRequests' | 'users', LeaveRequest> {
+type LeaveRow = Omit<LeaveRequest, 'days' | 'workingWeek'> & { workingWeek: string | null };
+
+/** Written as a range, so that both halves can use an index. */
+const AWAITING = sql<SqlBool>`("leaveRequests".status = 'pending' or "giveBackFrom" > '')`;
+
+function visibleLeave(viewer: Viewer): SelectQueryBuilder<Tables, 'leaveRequests' | 'users', LeaveRow> {
   return viewer.db
     .selectFrom('leaveRequests')
     .innerJoin('users', 'users.id', 'leaveRequests.userId')
@@ -39,19 +48,33 @@ function visibleLeave(viewer: Viewer): SelectQueryBuilder<Tables, 'leaveRequests
     .where(ownedBy(viewer, 'leaveRequests.userId'));
 }
 
-export function findLeave(viewer: Viewer, ids: string[]): Promise<LeaveRequest[]> {
-  return visibleLeave(viewer).where('leaveRequests.id', 'in', ids).execute();
+function withWeek<Row extends { workingWeek: string | null }>(
+  row: Row,
+): Omit<Row, 'workingWeek'> & Pick<LeaveRules, 'workingWeek'> {
+  return { ...row, workingWeek: row.workingWeek ? [...row.workingWeek].map(Number) : null };
 }
 
-export function listLeave(
+async function withDays(db: Db, rows: LeaveRow[]): Promise<LeaveRequest[]> {
+  const holidays = rows.some(({ workingWeek }) => workingWeek) ? await listHolidays(db) : [];
+  return rows.map(withWeek).map((request) => ({ ...request, days: leaveDays(request, holidays) }));
+}
+
+export async function findLeave(viewer: Viewer, ids: string[]): Promise<LeaveRequest[]> {
+  return withDays(viewer.db, await visibleLeave(viewer).where('leaveRequests.id', 'in', ids).execute());
+}
+
+/** With `awaiting`, those that need a decision, the soonest first. */
+export async function listLeave(
   viewer: Viewer,
-  { status, type, departmentId, userId, mine, ...paging }: Parsed<typeof leaveApi.list>,
-  order: 'asc' | 'desc' = 'desc',
+  { status, type, departmentId, userId, mine, awaiting, ...paging }: Parsed<typeof leaveApi.list> & { awaiting?: true },
 ): Promise<Page<LeaveRequest>> {
+  const order = awaiting ? 'asc' : 'desc';
   const query = visibleLeave(viewer)
     .where((eb) => eb.and({ status, type, departmentId, userId: mine ? viewer.user.id : userId }))
+    .where(awaiting ? AWAITING : EVERY_ROW)
     .where(matches(paging.q, 'users.search'));
-  return paged(query.orderBy('from', order).orderBy('leaveRequests.id', order), paging);
+  const { items, total } = await paged(query.orderBy('from', order).orderBy('leaveRequests.id', order), paging);
+  return { items: await withDays(viewer.db, items), total };
 }
 
 const pendingOf = prepared((db, { userId }: { userId: string }) =>
@@ -59,7 +82,7 @@ const pendingOf = prepared((db, { userId }: { userId: string }) =>
     .selectFrom('leaveRequests')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('userId', '=', userId)
-    .where('status', '=', 'pending'),
+    .where(AWAITING),
 );
 
 /** One person's requests that await a decision. */
@@ -72,24 +95,48 @@ export async function countPendingLeave(viewer: Viewer): Promise<number> {
   const query = viewer.db
     .selectFrom('leaveRequests')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('status', '=', 'pending')
+    .where(AWAITING)
     .where('userId', '!=', viewer.user.id)
     .where(ownedBy(viewer, 'userId'));
   return (await query.executeTakeFirstOrThrow()).count;
 }
 
-export const leaveHeldBy: (db: Db, of: { userIds: string[] }) => Promise<(HeldLeave & { userId: string })[]> = prepared(
-  (db, { userIds }) =>
-    db
-      .selectFrom('leaveRequests')
-      .select(['id', 'userId', 'type', 'from', 'to', 'status'])
-      .where('userId', 'in', userIds)
-      .where('status', 'in', HOLDING)
-      .orderBy('from'),
+const PERIOD = ['from', 'to', 'fromMidday', 'toMidday'] as const;
+
+const selectHeld = prepared((db, { userIds }: { userIds: string[] }) =>
+  db
+    .selectFrom('leaveRequests')
+    .select(['id', 'userId', 'type', ...PERIOD, 'workingWeek', 'status'])
+    .where('userId', 'in', userIds)
+    .where('status', 'in', HOLDING)
+    .orderBy('from'),
 );
 
-export async function insertLeave(db: Db, request: Insertable<Tables['leaveRequests']>): Promise<string> {
-  return (await db.insertInto('leaveRequests').values(request).returning('id').executeTakeFirstOrThrow()).id;
+export async function leaveHeldBy(db: Db, userIds: string[]): Promise<(HeldLeave & { userId: string })[]> {
+  return (await selectHeld(db, { userIds })).map(withWeek);
+}
+
+export function approvedLeaveIn(
+  db: Db,
+  { from, to }: DateSpan,
+  userIds?: readonly string[],
+): Promise<(LeavePeriod & { id: string; userId: string })[]> {
+  return db
+    .selectFrom('leaveRequests')
+    .select(['id', 'userId', ...PERIOD])
+    .where('status', '=', 'approved')
+    .where('to', '>=', from)
+    .where('from', '<=', to)
+    .$if(userIds !== undefined, (query) => query.where('userId', 'in', userIds ?? []))
+    .execute();
+}
+
+export async function insertLeave(
+  db: Db,
+  request: Omit<HeldLeave, 'id' | 'status'> & Pick<LeaveRequest, 'userId' | 'reason' | 'createdAt'>,
+): Promise<string> {
+  const row = { ...request, workingWeek: request.workingWeek?.join(''), status: 'pending' as const, note: '' };
+  return (await db.insertInto('leaveRequests').values(row).returning('id').executeTakeFirstOrThrow()).id;
 }
 
 /** Changes those that are still in the state `was`, and gives their ids. Of two changes at once, one finds none. */
@@ -97,7 +144,7 @@ export async function moveLeave(
   db: Db,
   ids: string[],
   was: LeaveStatus,
-  change: { status: LeaveStatus; decidedBy?: string; note?: string },
+  change: Updateable<Tables['leaveRequests']>,
 ): Promise<string[]> {
   const update = db.updateTable('leaveRequests').set(change).where('id', 'in', ids).where('status', '=', was);
   return idsOf(await update.returning('id').execute());
@@ -112,7 +159,7 @@ export function listAbsences(
   return db
     .selectFrom('leaveRequests')
     .innerJoin('users', 'users.id', 'leaveRequests.userId')
-    .select(['leaveRequests.id', 'name as userName', 'from', 'to', 'status'])
+    .select(['leaveRequests.id', 'name as userName', ...PERIOD, 'status'])
     .where('status', 'in', HOLDING)
     .where('to', '>=', from)
     .where('from', '<=', to)
@@ -139,6 +186,8 @@ export function listColleaguesAway(db: Db, ids: string[]): Promise<(Absence & { 
       'colleague.name as userName',
       'other.from',
       'other.to',
+      'other.fromMidday',
+      'other.toMidday',
       'other.status',
     ])
     .where('request.id', 'in', ids)
@@ -148,27 +197,6 @@ export function listColleaguesAway(db: Db, ids: string[]): Promise<(Absence & { 
     .whereRef('other.from', '<=', 'request.to')
     .orderBy('other.from')
     .orderBy('other.id')
-    .execute();
-}
-
-/** For each of these requests, the classes that its owner teaches on its days. */
-export function listAffectedClasses(
-  db: Db,
-  ids: string[],
-): Promise<(AwaitingLeave['classes'][number] & { requestId: string })[]> {
-  return db
-    .selectFrom('leaveRequests as request')
-    .innerJoin('courseFaculty', 'courseFaculty.userId', 'request.userId')
-    .innerJoin('courses', 'courses.id', 'courseFaculty.courseId')
-    .innerJoin('sessions', 'sessions.courseId', 'courses.id')
-    .select(['request.id as requestId', 'sessions.id', 'code', 'title', 'start'])
-    .where('request.id', 'in', ids)
-    .whereRef('day', '>=', 'request.from')
-    .whereRef('day', '<=', 'request.to')
-    .where('cancelled', '=', false)
-    .where('archived', '=', false)
-    .orderBy('start')
-    .orderBy('sessions.id')
     .execute();
 }
 
@@ -182,5 +210,18 @@ export async function saveAllowances(db: Db, allowances: Allowances): Promise<vo
     .insertInto('leaveAllowances')
     .values(LEAVE_TYPES.map((type) => ({ type, days: allowances[type] ?? null })))
     .onConflict((conflict) => conflict.column('type').doUpdateSet(fromNewRow(['days'])))
+    .execute();
+}
+
+export async function findLeaveRules(db: Db): Promise<LeaveRules> {
+  const row = await db.selectFrom('leaveRules').select(['workingWeek', 'halfDays']).executeTakeFirst();
+  return withWeek(row ?? { workingWeek: null, halfDays: false });
+}
+
+export async function saveLeaveRules(db: Db, { workingWeek, halfDays }: LeaveRules): Promise<void> {
+  await db.deleteFrom('leaveRules').execute();
+  await db
+    .insertInto('leaveRules')
+    .values({ workingWeek: workingWeek?.join(''), halfDays })
     .execute();
 }

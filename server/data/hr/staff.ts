@@ -1,11 +1,12 @@
 import { sql, type AliasedRawBuilder } from 'kysely';
-import { STAFF } from '#models/access/roles';
+import { STAFF, type Role } from '#models/access/roles';
 import type { Db } from '../../storage/database';
 
 export interface StaffMember {
   userId: string;
   userName: string;
   email: string;
+  role: Role;
   active: boolean;
   departmentId: string | null;
   departmentName: string | null;
@@ -26,6 +27,7 @@ export function listStaff(db: Db): Promise<StaffMember[]> {
       'id as userId',
       'name as userName',
       'email',
+      'role',
       'active',
       'departmentId',
       departmentName('users.departmentId'),

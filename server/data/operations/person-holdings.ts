@@ -84,6 +84,12 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
     duty: 'exams',
     where: () => sql`"paperId" in (select "paperId" from "publishedPapers")`,
   },
+  'seats.studentId': { section: 'examSeats', duty: 'exams' },
+  'examArrangements.studentId': { section: 'examArrangements', duty: 'exams' },
+  'invigilators.userId': { section: 'invigilation', duty: 'exams' },
+  'seatingExemptions.userId': { section: 'invigilationExemptions', duty: 'exams' },
+  'covers.substituteId': { section: 'classesCovered', only: ['sessionId'] },
+  'sessions.substituteId': 'A copy of what classesCovered holds.',
   'reEvaluations.studentId': { section: 'reEvaluations', duty: 'exams' },
   'documents.studentId': { section: 'issuedDocuments', duty: 'exams' },
   'invoices.studentId': {

@@ -1,4 +1,12 @@
-import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import { addDays, type DateSpan } from '#models/base/days';
 import type { ScheduledClass } from '#models/timetable/timetable';
 import type { Db } from '../../storage/database';
@@ -26,6 +34,7 @@ const CLASS_COLUMNS = [
   'patternId',
   'code',
   'title',
+  'substituteId',
 ] as const;
 
 type Classes = SelectQueryBuilder<Tables, 'sessions' | 'courses', ScheduledClass>;
@@ -35,6 +44,7 @@ function selectClasses(db: Db): Classes {
     .selectFrom('sessions')
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(CLASS_COLUMNS)
+    .select(sql<string | null>`(select name from users where users.id = sessions."substituteId")`.as('substituteName'))
     .where(ON_TIMETABLE);
 }
 
@@ -45,11 +55,18 @@ export function findOwnSession(viewer: Viewer, id: string): Promise<ScheduledCla
     .executeTakeFirst();
 }
 
+/** For a query on `sessions`: the class is of a course within the viewer's reach, or they are its substitute. */
+export function takesClass(viewer: Omit<Viewer, 'db'>): Expression<SqlBool> {
+  const own = inOwnCourse(viewer, 'sessions.courseId');
+  if (viewer.user.role === 'student' || viewer.reach === 'campus') return own;
+  return sql<SqlBool>`(${own} or sessions."substituteId" = ${viewer.user.id})`;
+}
+
 function classesOn(viewer: Viewer, { from, to }: DateSpan): Classes {
   return selectClasses(viewer.db)
     .where('day', '>=', from)
     .where('day', '<=', to)
-    .where(inOwnCourse(viewer, 'sessions.courseId'))
+    .where(takesClass(viewer))
     .orderBy('start')
     .orderBy('sessions.id');
 }

@@ -31,7 +31,8 @@ export interface Facts {
 export interface Table {
   kind: 'table';
   heading?: string;
-  columns: { heading: string; figures?: boolean }[];
+  /** One that is `forWriting` is left wide, to be filled in with a pen. */
+  columns: { heading: string; figures?: boolean; forWriting?: boolean }[];
   rows: string[][];
   /** Kept on the page of the last row. */
   totals?: Labelled[];

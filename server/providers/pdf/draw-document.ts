@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import PdfKitDocument from 'pdfkit';
 import type { PdfDocument } from './document';
 import { drawFacts, drawNote, drawQr, drawSignatures } from './draw-blocks';
@@ -34,11 +35,11 @@ function drawMasthead(pages: Pages, { institution, title, reference = '', stamp 
 }
 
 function drawFooters(pages: Pages, { institution, title, reference, person }: PdfDocument): void {
-  const { count } = pages.pdf.bufferedPageRange();
+  const { start, count } = pages.pdf.bufferedPageRange();
   const name = [institution.name, title, reference, person].filter(Boolean).join(' · ');
   const source = pages.cell(name, TEXT.label, PAGE.left, PAGE.width - 80);
   for (let page = 0; page < count; page++) {
-    pages.pdf.switchToPage(page);
+    pages.pdf.switchToPage(start + page);
     pages.y = PAGE.bottom + 12;
     pages.rule(RULE);
     pages.place(source, pages.y + 3);
@@ -60,8 +61,10 @@ function drawBlocks(pages: Pages, { blocks }: PdfDocument): void {
   }
 }
 
-export async function drawDocument(document: PdfDocument, fonts: Fonts): Promise<{ bytes: Buffer; missing: number }> {
-  const { institution, title, reference } = document;
+export async function drawDocuments(
+  documents: Iterable<PdfDocument> | AsyncIterable<PdfDocument>,
+  fonts: Fonts,
+): Promise<{ bytes: Buffer; missing: number }> {
   const pdf = new PdfKitDocument({
     size: 'A4',
     bufferPages: true,
@@ -69,12 +72,24 @@ export async function drawDocument(document: PdfDocument, fonts: Fonts): Promise
     font: '',
     lang: 'en',
     displayTitle: true,
-    info: { Title: [title, reference].filter(Boolean).join(' '), Author: institution.name },
   });
-  const pages = new Pages(pdf, new Typesetter(fonts));
-  drawMasthead(pages, document);
-  drawBlocks(pages, document);
-  drawFooters(pages, document);
+  const typesetter = new Typesetter(fonts);
+  let isFirst = true;
+  for await (const document of documents) {
+    const { institution, title, reference } = document;
+    if (isFirst)
+      Object.assign(pdf.info, { Title: [title, reference].filter(Boolean).join(' '), Author: institution.name });
+    else {
+      pdf.flushPages();
+      await yieldToOthers();
+      pdf.addPage();
+    }
+    isFirst = false;
+    const pages = new Pages(pdf, typesetter);
+    drawMasthead(pages, document);
+    drawBlocks(pages, document);
+    drawFooters(pages, document);
+  }
   pdf.end();
-  return { bytes: await buffer(pdf), missing: pages.typesetter.missing.size };
+  return { bytes: await buffer(pdf), missing: typesetter.missing.size };
 }

@@ -8,7 +8,8 @@ const TOTALS_LEFT = PAGE.left + PAGE.width * 0.45;
 
 /** Narrow columns get what they need, and the wide ones share the rest. Spare room goes to the widest text. */
 function columnWidths(pages: Pages, { columns }: Table, rows: string[][]): number[] {
-  const needs = columns.map(({ heading }, column) => {
+  const needs = columns.map(({ heading, forWriting }, column) => {
+    if (forWriting) return PAGE.width / 3;
     const widest = rows.reduce(
       (most, row) => Math.max(most, pages.typesetter.widthOf(row[column] ?? '', TEXT.body)),
       pages.typesetter.widthOf(heading, TEXT.columnHead),

@@ -13,10 +13,15 @@ export class PdfRenderer {
     private readonly warn: (message: string) => void,
   ) {}
 
-  async render(document: PdfDocument): Promise<Buffer> {
-    const [{ loadFonts }, { drawDocument }] = await Promise.all([import('./fonts'), import('./draw-document')]);
+  render(document: PdfDocument): Promise<Buffer> {
+    return this.renderAll([document]);
+  }
+
+  /** One file, in which each document starts a page. Other work gets a turn between them. */
+  async renderAll(documents: Iterable<PdfDocument> | AsyncIterable<PdfDocument>): Promise<Buffer> {
+    const [{ loadFonts }, { drawDocuments }] = await Promise.all([import('./fonts'), import('./draw-document')]);
     this.fonts ??= loadFonts(this.fontsDir, this.warn);
-    const { bytes, missing } = await drawDocument(document, this.fonts);
+    const { bytes, missing } = await drawDocuments(documents, this.fonts);
     if (missing > 0) {
       this.warn(
         `A PDF shows ${missing} character(s) as codes, since no font has them. Add one to ${this.fontsDir} and restart.`,

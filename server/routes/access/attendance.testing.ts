@@ -6,6 +6,7 @@ import type { AccessTable } from '../access.testing';
 export const access: AccessTable = {
   routes: {
     'POST /sync/attendance': 'faculty head records',
+    'GET /sessions/:id/book': 'faculty head records',
     'GET /sessions/:id/attendance': 'faculty head records',
     'GET /sessions/:id/attendance/:studentId': 'faculty head records',
     'GET /courses/:id/attendance': 'faculty head records',
@@ -26,6 +27,7 @@ export const access: AccessTable = {
     const id = await addClass();
     return [
       [lecturer, attendanceBookApi.read, { id }],
+      [lecturer, attendanceBookApi.classBook, { id }],
       [lecturer, attendanceBookApi.history, { id, studentId: students[0].id }],
       [lecturer, attendanceBookApi.book, { id: course.id }],
       [lecturer, attendanceBookApi.export, { id: course.id }],

@@ -4,7 +4,7 @@ import { payrollApi, payslipsApi } from '#models/hr/payroll.api';
 import { applicantsApi, openingsApi } from '#models/hr/recruitment.api';
 import { applicantsHandlers } from '../../services/hr/applicants';
 import { developmentHandlers } from '../../services/hr/development';
-import { leaveHandlers } from '../../services/hr/leave';
+import { leaveHandlers } from '../../services/hr/leave/leave';
 import { openingsHandlers } from '../../services/hr/openings';
 import { payslipsHandlers } from '../../services/hr/payroll/payslips';
 import { payrollHandlers } from '../../services/hr/payroll/runs';

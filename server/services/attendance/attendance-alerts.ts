@@ -1,7 +1,7 @@
 import { isFlagged, standingOf, THRESHOLD_PERCENT, type Standing, type Tally } from '#models/attendance/attendance';
 import { flaggedTallies, recountAttendance, type TallyRow } from '../../data/attendance/attendance-tallies';
 import { lockRow } from '../../data/query/locks';
-import type { Tx } from '../engine/context';
+import type { SystemTx } from '../engine/context';
 import { notify } from '../engine/notify';
 
 interface Course {
@@ -16,12 +16,12 @@ function deservesAlert({ attended, held }: Pick<Standing, 'attended' | 'held'>):
   return held >= CLASSES_BEFORE_ALERT && isFlagged(attended, held);
 }
 
-async function talliesToAlert({ db }: Tx, courses: Course[]): Promise<TallyRow[]> {
+async function talliesToAlert({ db }: SystemTx, courses: Course[]): Promise<TallyRow[]> {
   const flagged = await flaggedTallies(db, { courseIds: courses.map(({ courseId }) => courseId) });
   return flagged.filter((tally) => deservesAlert(standingOf(tally)));
 }
 
-function alert(tx: Tx, { courseId, code }: Course, tallies: TallyRow[]): Promise<void> {
+function alert(tx: SystemTx, { courseId, code }: Course, tallies: TallyRow[]): Promise<void> {
   return notify(tx, {
     to: { userIds: tallies.filter((tally) => tally.courseId === courseId).map(({ studentId }) => studentId) },
     topic: 'classes',
@@ -33,7 +33,7 @@ function alert(tx: Tx, { courseId, code }: Course, tallies: TallyRow[]): Promise
 
 /** Call it once marks have been added to the tallies. Even a present mark can bring an alert, as the fourth class. */
 export async function alertNewlyFlagged(
-  tx: Tx,
+  tx: SystemTx,
   courses: Course[],
   addedTo: (tally: TallyRow) => Tally | undefined,
 ): Promise<void> {
@@ -47,7 +47,7 @@ export async function alertNewlyFlagged(
 }
 
 /** Call it in the same transaction after cancelling or restoring any of the course's classes. */
-export async function recountCourse(tx: Tx, course: Course): Promise<void> {
+export async function recountCourse(tx: SystemTx, course: Course): Promise<void> {
   await lockRow(tx.db, 'courses', course.courseId);
   const alerted = new Set((await talliesToAlert(tx, [course])).map(({ studentId }) => studentId));
   await recountAttendance(tx.db, course.courseId);

@@ -42,7 +42,8 @@ export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise
     differences.get(keyOf(courseId, studentId)),
   );
   for (const courseId of courses.keys()) tell(tx, { courseId, only: 'faculty' });
-  tell(tx, { userIds: marks.map(({ studentId }) => studentId) });
+  const substituteIds = new Set(changes.flatMap(({ session }) => session.substituteId ?? []));
+  tell(tx, { userIds: [...marks.map(({ studentId }) => studentId), ...substituteIds] });
 }
 
 function differencesOf(changes: AttendanceChange[]): Map<string, TallyRow> {

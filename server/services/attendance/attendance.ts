@@ -1,5 +1,5 @@
 import { STATUS_LABELS } from '#models/attendance/attendance';
-import { standingIn, statusIn, takenIn, type Book } from '#models/attendance/attendance-book';
+import { bookOfClass, standingIn, statusIn, takenIn, type Book } from '#models/attendance/attendance-book';
 import type { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { found } from '#models/base/refusal';
 import { readBook, registerRows, taughtClasses } from '../../data/attendance/attendance-book';
@@ -38,13 +38,18 @@ export const attendanceBookHandlers: Handlers<typeof attendanceBookApi> = {
   book: (context, { id }) => ownBook(context, id),
   classes: async (context) => wholeList(await taughtClasses(context)),
 
+  async classBook(context, { id }) {
+    const { courseId, code, title } = await taughtClass(context, id);
+    return bookOfClass(await readBook(context.db, { id: courseId, code, title }), id);
+  },
+
   async read(context, { id }) {
     const session = await taughtClass(context, id);
     const rows = (await registerRows(context.db, session)).map(({ studentId, name, studentNo, status, ...mark }) => {
       const markedAt = status && mark.markedMs !== null ? new Date(mark.markedMs).toISOString() : null;
       return { studentId, name, studentNo, status, markedBy: status && mark.markedBy, markedAt };
     });
-    return { ...wholeList(rows), courseId: session.courseId };
+    return { ...wholeList(rows), courseId: session.courseId, substituteId: session.substituteId };
   },
 
   async history(context, { id, studentId }) {

@@ -21,7 +21,7 @@ import { collectionFigures } from '../fees/collection';
 import type { Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
 import { viewing } from '../../data/query/scopes';
-import { countDecidableLeave } from '../hr/leave';
+import { countDecidableLeave } from '../hr/leave/approvers';
 
 const LINES_IN_A_TILE = 3;
 

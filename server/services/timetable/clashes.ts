@@ -1,9 +1,10 @@
-import { fold } from '#models/base/search';
+import { roomKey } from '#models/timetable/rooms';
 import type { Clash, ScheduledClass } from '#models/timetable/timetable';
 import { listClassesDuring } from '../../data/timetable/classes';
 import { peopleByCourse, type CoursePeople } from '../../data/people/shared-people';
 import type { SystemContext } from '../engine/context';
 import { describeInstant } from '../engine/time';
+import { classRoomClashes } from './rooms/room-clashes';
 
 export type Meeting = Pick<ScheduledClass, 'start' | 'end' | 'day' | 'room'>;
 
@@ -18,7 +19,6 @@ export interface Plan {
 /** Another course's class at the same time. */
 interface Rival {
   courseId: string;
-  room: string | null;
   /** Ends a sentence, such as "CS201 on Mondays at 09:00." Most rivals clash in nothing, and are never asked. */
   when(): string;
 }
@@ -29,25 +29,28 @@ export async function findClashes(
   { courseId, meetings, sessionId, patternId }: Plan,
 ): Promise<Clash[]> {
   const overlapping = new Map<string, { first: ScheduledClass; more: number }>();
-  for (const other of await listClassesDuring(context.db, meetings)) {
-    if (other.id === sessionId || other.patternId === patternId) continue;
-    const key = `${other.courseId} ${other.room ?? ''}`;
+  const during = await listClassesDuring(context.db, meetings);
+  const others = during.filter((other) => other.id !== sessionId && other.patternId !== patternId);
+  for (const other of others) {
+    const key = other.courseId;
     const seen = overlapping.get(key);
     overlapping.set(key, seen ? { ...seen, more: seen.more + 1 } : { first: other, more: 0 });
   }
   const rivals = [...overlapping.values()].map(({ first, more }) => ({
     courseId: first.courseId,
-    room: first.room,
     when: () =>
       `${first.code} on ${describeInstant(context.institution.timeZone, first.start)}${more > 0 ? ` and ${more} more` : ''}.`,
   }));
   const courseIds = [courseId, ...rivals.map((rival) => rival.courseId)];
   const people = await peopleByCourse(context.db, courseIds, context.today, courseId);
-  return rivals.flatMap((rival) => clashesWith({ courseId, room: meetings[0]?.room ?? null }, rival, people));
+  return [
+    ...(await classRoomClashes(context, { courseId, meetings }, others)),
+    ...rivals.flatMap((rival) => clashesWith(courseId, rival, people)),
+  ];
 }
 
 export function isSameRoom(a: string | null, b: string | null): boolean {
-  return a !== null && b !== null && fold(a) === fold(b);
+  return a !== null && b !== null && roomKey(a) === roomKey(b);
 }
 
 /** The names of the lecturers whom two courses share, and the number of students. */
@@ -58,14 +61,9 @@ export function sharedPeople(own?: CoursePeople, other?: CoursePeople): { lectur
   return { lecturers: [...own.lecturers].filter(([id]) => other.lecturers.has(id)).map(([, name]) => name), students };
 }
 
-function clashesWith(
-  { courseId, room }: Omit<Rival, 'when'>,
-  rival: Rival,
-  people: Map<string, CoursePeople>,
-): Clash[] {
+function clashesWith(courseId: string, rival: Rival, people: Map<string, CoursePeople>): Clash[] {
   const { lecturers, students } = sharedPeople(people.get(courseId), people.get(rival.courseId));
   const clashes: Clash[] = [];
-  if (isSameRoom(room, rival.room)) clashes.push({ kind: 'room', message: `${room} is taken by ${rival.when()}` });
   for (const name of lecturers) clashes.push({ kind: 'lecturer', message: `${name} teaches ${rival.when()}` });
   if (students > 0)
     clashes.push({

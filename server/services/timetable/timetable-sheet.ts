@@ -27,7 +27,7 @@ export const TIMETABLE_COLUMNS = {
   // Not a `code`, which would refuse room 1.105 as a number that a spreadsheet has reformatted.
   room: {
     words: { '': ['-', 'n/a', 'none', 'tba', 'tbc'] },
-    rule: text(60),
+    rule: text(80),
     synonyms: ['location', 'venue', 'classroom', 'hall'],
   },
   firstDay: { type: 'date', synonyms: ['start date', 'first date', 'from date', 'from'] },

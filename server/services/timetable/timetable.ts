@@ -30,6 +30,9 @@ import { mergeEdit } from '../engine/merge-edit';
 import { recountCourse } from '../attendance/attendance-alerts';
 import { counted } from '#models/base/plural';
 import { checkNearTerm, outsideTerm } from '../courses/term-dates';
+import { forgetCancellation } from '../../data/hr/covers';
+import { recipientIds } from '../../data/messages/recipients';
+import { followCover } from '../hr/leave/cover';
 
 async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
   const session = found(await findOwnSession(tx, id), 'class');
@@ -50,9 +53,17 @@ function whenAndWhere({ institution }: Tx, { start, room }: Pick<ScheduledClass,
 async function announceChange(tx: Tx, before: ScheduledClass, after: ScheduledClass, title: string): Promise<void> {
   const { id, courseId, note, day } = after;
   await audit(tx, { action: 'session.change', recordId: id, summary: title, details: { note } });
+  const substitute = { userIds: before.substituteId ? [before.substituteId] : [] };
   tell(tx, { courseId });
+  tell(tx, substitute);
   if (before.end <= tx.now && after.end <= tx.now) return;
-  await notify(tx, { to: { courseId }, topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` });
+  const notice = { topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` } as const;
+  await notify(tx, { ...notice, to: { courseId } });
+  if (
+    before.substituteId &&
+    !(await recipientIds(tx.db, { courseId, only: 'faculty' }, tx.today)).includes(before.substituteId)
+  )
+    await notify(tx, { ...notice, to: substitute });
 }
 
 export const timetableHandlers: Handlers<typeof timetableApi> = {
@@ -103,6 +114,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     if (changes.day !== before.day)
       checkNearTerm(found(await findCourse(tx, before.courseId), 'course'), { start: changes.day });
     await updateSession(tx.db, id, changes);
+    if (before.substituteId) await followCover(tx, { courseIds: [before.courseId] });
     if (start !== before.start || end !== before.end || room !== before.room) {
       const onlyRoom = room && start === before.start && end === before.end;
       const title = `${before.code} on ${whenAndWhere(tx, before)} has moved to ${onlyRoom ? room : whenAndWhere(tx, changes)}`;
@@ -117,8 +129,9 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
 
   async cancelSession(tx, { id, cancelled, note = null }) {
     const before = await lockClass(tx, id);
-    // Once someone has decided, a holiday that is called off no longer puts it back.
+    // Once someone has decided, a holiday or a leave that is called off no longer puts it back.
     await updateSession(tx.db, id, { displacement: null });
+    await forgetCancellation(tx.db, id);
     if (before.cancelled === cancelled) return before;
     const after = { ...before, cancelled, note };
     await updateSession(tx.db, id, { cancelled, note });

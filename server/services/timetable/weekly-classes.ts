@@ -29,6 +29,7 @@ import { dateIn, instantAt } from '../engine/time';
 import { lockCourses } from '../../data/query/locks';
 import { checkNearTerm } from '../courses/term-dates';
 import { followPattern } from './follow-pattern';
+import { followCover } from '../hr/leave/cover';
 
 type TermDates = Pick<Term, 'start' | 'end'>;
 
@@ -134,6 +135,7 @@ export async function reschedule(
         }),
       );
       await updatePatternSessions(tx.db, changed);
+      if (changed.length > 0) await followCover(tx, { courseIds: changed.map(({ courseId }) => courseId) });
     },
     PATTERNS_AT_A_TIME,
   );

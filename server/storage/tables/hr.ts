@@ -9,13 +9,22 @@ export interface HrTables {
     type: LeaveType;
     from: string;
     to: string;
-    days: number;
+    fromMidday: Generated<boolean>;
+    toMidday: Generated<boolean>;
+    /** The weekdays that it is charged for, such as `12345`. Null charges every day. */
+    workingWeek: string | null;
+    giveBackFrom: string | null;
+    giveBackReason: string | null;
     reason: string;
     status: LeaveStatus;
     decidedBy: string | null;
     note: string;
     createdAt: string;
   };
+  /** At most one row. */
+  leaveRules: { id: Generated<string>; workingWeek: string | null; halfDays: boolean };
+  /** What a leave made of a class. Without a substitute, it cancelled it. */
+  covers: { id: Generated<string>; leaveId: string; sessionId: string; substituteId: string | null };
   leaveAllowances: { type: LeaveType; days: number | null };
   payslips: {
     id: Generated<string>;

@@ -40,7 +40,11 @@ export interface TimetableTables {
     patternId: string | null;
     /** The date that its pattern gave it, which stays when the class is moved. */
     patternDay: string | null;
+    /** Who takes it while its teacher is on leave: a copy of its latest row in `covers`. */
+    substituteId: string | null;
   };
+  /** `search` is the room's key: its name, folded. */
+  rooms: { id: Generated<string>; name: string; search: string; seats: number | null; examSeats: number | null };
   holidays: { id: Generated<string>; name: string; from: string; to: string };
   calendarFeeds: { userId: string; tokenHash: string; createdAt: string };
 }

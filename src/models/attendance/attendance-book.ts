@@ -65,3 +65,15 @@ export function standingIn({ sessions }: Book, studentIndex: number): Standing {
 export function takenIn({ sessions }: Book): BookSession[] {
   return sessions.filter(({ marks, cancelled }) => marks && !cancelled);
 }
+
+/** The book of one class: nobody who is not on its register, and no other class's marks. */
+export function bookOfClass(whole: Book, sessionId: string): Book {
+  const session = whole.sessions.find(({ id }) => id === sessionId);
+  if (!session) return { ...whole, students: [], sessions: [] };
+  const listed = [...whole.students.entries()].filter(([index, student]) =>
+    isOnRegister(student, session.day, statusIn(session, index)),
+  );
+  const marks = listed.map(([index]) => session.marks.charAt(index)).join('');
+  const students = listed.map(([, student]) => ({ ...student, from: null, to: null, studyChanges: null }));
+  return { ...whole, students, sessions: [{ ...session, marks }] };
+}

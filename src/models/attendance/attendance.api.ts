@@ -54,6 +54,7 @@ export const attendanceBookApi = {
     input: byId,
     reply: z.extend(pageOf(z.object({ ...student, status, markedBy: z.nullable(id), markedAt: z.nullable(instant) })), {
       courseId: id,
+      substituteId: z.nullish(id),
     }),
   },
   history: {
@@ -73,6 +74,15 @@ export const attendanceBookApi = {
     input: byId,
     reply: book,
   },
+  classBook: {
+    ...read,
+    path: '/sessions/:id/book',
+    summary: 'The same for one class alone, which is all that its substitute may have',
+    who: ['teacher', 'records'],
+    tags: [...read.tags, 'people'],
+    input: byId,
+    reply: book,
+  },
   export: {
     ...read,
     path: '/courses/:id/attendance/export',
@@ -86,10 +96,10 @@ export const attendanceBookApi = {
   classes: {
     ...read,
     path: '/attendance/classes',
-    summary: 'The classes of the current courses that the caller teaches, with how many students are marked',
+    summary: 'The classes of the current courses that the caller teaches or covers, with how many students are marked',
     who: ['teacher', 'records'],
     input: nothing,
-    reply: pageOf(z.extend(classTime, { ...courseName, marked: z.number() })),
+    reply: pageOf(z.extend(classTime, { ...courseName, marked: z.number(), substituteId: z.nullish(id) })),
   },
 } satisfies Api;
 

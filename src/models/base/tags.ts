@@ -21,6 +21,8 @@ export type Tag =
   | 'threads'
   | 'exams'
   | 'seating'
+  | 'hall-attendance'
+  | 'prints'
   | 'papers'
   | 'timetabler'
   | 'marks'

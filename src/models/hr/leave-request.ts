@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { date, id, instant } from '../base/fields';
+import { partWithin, type LeavePeriod } from './leave-days';
 
 export const LEAVE_TYPES = ['casual', 'sick', 'earned', 'other'] as const;
 export type LeaveType = (typeof LEAVE_TYPES)[number];
@@ -22,11 +23,26 @@ export const LEAVE_STATUS_LABELS: Record<LeaveStatus, string> = {
 /** A request in one of these states holds its days: nothing may overlap it, and it uses the allowance. */
 export const HOLDING = ['pending', 'approved'] as const;
 
+const workingWeek = z.nullable(
+  z.array(z.int().check(z.gte(1), z.lte(7))).check(
+    z.minLength(1, 'Choose at least one working day.'),
+    z.maxLength(7),
+    z.overwrite((days) => [...new Set(days)].sort()),
+  ),
+);
+
+/** How new requests are counted. By default, in whole calendar days. */
+export const leaveRules = z.object({ workingWeek, halfDays: z.boolean() });
+export type LeaveRules = z.output<typeof leaveRules>;
+
 export const heldLeave = z.object({
   id,
   type: z.enum(LEAVE_TYPES),
   from: date,
   to: date,
+  fromMidday: z.boolean(),
+  toMidday: z.boolean(),
+  workingWeek,
   status: z.enum(LEAVE_STATUSES),
 });
 export type HeldLeave = z.output<typeof heldLeave>;
@@ -42,11 +58,27 @@ export const leaveRequest = z.extend(heldLeave, {
   /** What the administrator said with the decision. */
   note: z.string(),
   createdAt: instant,
+  /** Set while its owner asks to give approved leave back, from that day on. */
+  giveBackFrom: z.nullable(date),
+  giveBackReason: z.nullable(z.string()),
 });
 export type LeaveRequest = z.output<typeof leaveRequest>;
 
+/** The part of a leave that its owner asks to give back. */
+export function givenBack<Request extends LeavePeriod & { giveBackFrom: string | null }>(request: Request): Request {
+  return partWithin(request, { from: request.giveBackFrom ?? request.from, to: request.to });
+}
+
 /** What colleagues may know of someone's leave: neither its type nor its reason. */
-export const absence = z.pick(leaveRequest, { id: true, userName: true, from: true, to: true, status: true });
+export const absence = z.pick(leaveRequest, {
+  id: true,
+  userName: true,
+  from: true,
+  to: true,
+  fromMidday: true,
+  toMidday: true,
+  status: true,
+});
 export type Absence = z.output<typeof absence>;
 
 const yearlyDays = z.nullish(z.int().check(z.gte(0), z.lte(366)));

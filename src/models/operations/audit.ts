@@ -16,7 +16,7 @@ const KINDS = {
   courses: {
     label: 'Courses and timetable',
     who: ['records'],
-    records: ['subject', 'course', 'enrolment', 'term', 'session', 'timetable'],
+    records: ['subject', 'course', 'enrolment', 'term', 'session', 'timetable', 'room'],
   },
   attendance: { label: 'Attendance', who: ['records'], records: ['attendance'] },
   coursework: { label: 'Coursework', who: ['records'], records: ['assignment', 'submission', 'material'] },

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { addDays, covers, daysBetween, mondayOf, WEEKDAYS, sharesADay, weekdayOf, type DateSpan } from '../base/days';
 import { date, id, instant, text, wallClockTime } from '../base/fields';
 
-export const room = z.nullable(text(60));
+export const room = z.nullable(text(80));
 
 export const classSession = z.object({
   id,
@@ -17,7 +17,12 @@ export const classSession = z.object({
 });
 export type ClassSession = z.output<typeof classSession>;
 
-export const scheduledClass = z.extend(classSession, { code: z.string(), title: z.string() });
+export const scheduledClass = z.extend(classSession, {
+  code: z.string(),
+  title: z.string(),
+  substituteId: z.nullish(id),
+  substituteName: z.nullish(z.string()),
+});
 export type ScheduledClass = z.output<typeof scheduledClass>;
 
 export const weekday = z.int().check(z.gte(1), z.lte(7));
@@ -38,7 +43,7 @@ export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
 export const holiday = z.object({ id, name: text(120), from: date, to: date });
 export type Holiday = z.output<typeof holiday>;
 
-export const clash = z.object({ kind: z.enum(['room', 'lecturer', 'students', 'term']), message: z.string() });
+export const clash = z.object({ kind: z.enum(['room', 'size', 'lecturer', 'students', 'term']), message: z.string() });
 export type Clash = z.output<typeof clash>;
 
 /** The longest that a pattern or a holiday may run, and the widest view of a timetable. */

@@ -9,6 +9,7 @@ import { Outbox, type Pending } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
 import { Writer } from '../shared/feedback/writer';
+import { Session } from '../../services/accounts/session';
 
 /** A student's mark that was tapped and not yet saved. `rest` was given to all the unmarked at once. */
 type Tap = { status: Status | null; markedAt: string; rest?: boolean };
@@ -34,10 +35,24 @@ export class RegisterMarks {
   );
   private readonly courseId = computed(() => (this.listed() ?? this.unlisted.data())?.courseId);
 
-  readonly book = query(attendanceBookApi.book, () => {
+  private readonly userId = inject(Session).user()?.id;
+  /** A substitute has this class, and nothing else of its course. */
+  readonly isCovering = computed(
+    () => !!this.userId && (this.listed() ?? this.unlisted.data())?.substituteId === this.userId,
+  );
+
+  private readonly courseBook = query(attendanceBookApi.book, () => {
     const id = this.courseId();
-    return id ? { id } : undefined;
+    return id && !this.isCovering() ? { id } : undefined;
   });
+  private readonly classBook = query(attendanceBookApi.classBook, () =>
+    this.isCovering() ? { id: this.sessionId() } : undefined,
+  );
+
+  get book(): typeof this.courseBook {
+    return this.isCovering() ? this.classBook : this.courseBook;
+  }
+
   readonly session = computed(() => this.book.data()?.sessions.find(({ id }) => id === this.sessionId()));
   /** The read to explain while there is no book. */
   readonly awaited = computed(() => (this.courseId() ? this.book : this.unlisted));

@@ -104,7 +104,7 @@ export class RegisterPage {
 
   /** Each student's figure over the whole course, where there is room for it. */
   protected readonly standings = computed(() => {
-    const book = this.isWide() ? this.marks.book.data() : undefined;
+    const book = this.isWide() && !this.marks.isCovering() ? this.marks.book.data() : undefined;
     return book && new Map(book.students.map(({ id }, index) => [id, standingIn(book, index)]));
   });
 
@@ -119,7 +119,7 @@ export class RegisterPage {
         hidden: session.cancelled,
         run: () => this.checkIn()?.show(),
       },
-      { label: 'All classes', link: `/attendance/${courseId}` },
+      { label: 'All classes', hidden: this.marks.isCovering(), link: `/attendance/${courseId}` },
       {
         label: 'Clear all marks',
         danger: true,

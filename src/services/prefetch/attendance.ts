@@ -4,10 +4,14 @@ import type { Prefetch } from './step';
 export const attendancePrefetch: Prefetch[] = [
   {
     who: ['teacher'],
-    async run(save) {
+    async run(save, user) {
       const { items } = await save(attendanceBookApi.classes, {});
-      const courseIds = new Set(items.map(({ courseId }) => courseId));
-      await Promise.all([...courseIds].map((id) => save(attendanceBookApi.book, { id })));
+      const covered = items.filter(({ substituteId }) => substituteId === user.id);
+      const courseIds = new Set(items.filter((each) => !covered.includes(each)).map(({ courseId }) => courseId));
+      await Promise.all([
+        ...[...courseIds].map((id) => save(attendanceBookApi.book, { id })),
+        ...covered.map(({ id }) => save(attendanceBookApi.classBook, { id })),
+      ]);
     },
   },
   {

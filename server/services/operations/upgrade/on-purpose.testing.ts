@@ -2,6 +2,7 @@
 
 /** A table or `table.column` whose values a migration moves or rewrites. */
 export const RESHAPED: Record<string, string> = {
+  'leaveRequests.days': 'Worked out from the dates, as the answers of /leave show.',
   'submissions.fileId': 'Moved to submissionFiles; the recorded answers hold each `fileId` and its bytes.',
 };
 

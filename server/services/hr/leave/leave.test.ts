@@ -3,8 +3,8 @@ import { groupsApi } from '#models/people/groups.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { dashboardApi } from '#models/insights/dashboard.api';
-import { startCampus, useCampus } from '../../campus.testing';
-import { countOwnPendingLeave } from '../../data/hr/leave';
+import { startCampus, useCampus } from '../../../campus.testing';
+import { countOwnPendingLeave } from '../../../data/hr/leave';
 
 const campus = useCampus({ now: '2027-05-20T09:00:00Z' });
 const june = (from, to, type = 'casual') => ({
