@@ -64,6 +64,7 @@ async function forAdmin({ admin, student }: DemoCampus): Promise<Addresses> {
   return {
     '/terms/:id/copy': [`/terms/${await idAt(admin, '/terms')}/copy`],
     '/people/:id': [`/people/${student.id}`],
+    '/programmes/:id': [`/programmes/${await idAt(admin, '/programmes')}`],
     '/records/:id': [`/records/${student.id}`],
     '/cohorts/:id': [`/cohorts/${await idAt(admin, '/groups/cohorts')}`],
     '/departments/:id': [`/departments/${await idAt(admin, '/groups/departments')}`],

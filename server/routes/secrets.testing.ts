@@ -3,6 +3,10 @@
  * Written by hand from what each duty covers. A column's entry may be followed by a condition on its rows.
  */
 export const SECRETS: Record<string, { readers: string; columns: string[] }> = {
+  record: {
+    readers: 'records',
+    columns: ['studentRecords.phone', 'studentRecords.address', 'studentRecords.guardianName'],
+  },
   coursework: { readers: 'records', columns: ['submissions.text', 'submissions.feedback'] },
   handins: { readers: 'records', columns: ['files.name id in (select "fileId" from "submissionFiles")'] },
   marks: { readers: 'exams', columns: ['reEvaluations.reason', 'marks.revisionReason'] },

@@ -19,8 +19,10 @@ import {
   gitNetworkOutline,
   gridOutline,
   homeOutline,
+  idCardOutline,
   layersOutline,
   lockClosedOutline,
+  mapOutline,
   megaphoneOutline,
   notificationsOutline,
   paperPlaneOutline,
@@ -139,6 +141,14 @@ const SECTIONS: Section[] = [
     screens: [
       { label: 'Announcements', path: '/announcements', icon: megaphoneOutline, who: EVERYONE },
       { label: 'Notifications', path: '/notifications', icon: notificationsOutline, who: EVERYONE },
+    ],
+  },
+  {
+    heading: 'Studies',
+    screens: [
+      { label: 'Students', path: '/students', icon: idCardOutline, who: ['records'] },
+      { label: 'Programmes', path: '/programmes', icon: mapOutline, who: ['records'] },
+      { label: 'My record', path: '/my-record', icon: idCardOutline, who: ['student'] },
     ],
   },
   {

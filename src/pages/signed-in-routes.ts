@@ -31,6 +31,7 @@ import { unsavedWorkGuard } from './shared/forms/unsaved-work';
 import { MorePage } from './shell/more';
 import { NotFoundPage } from './shell/not-found';
 import { Shell } from './shell/shell';
+import { programmesRoutes } from './programmes/routes';
 
 export const signedInRoutes: Routes = [
   {
@@ -42,6 +43,7 @@ export const signedInRoutes: Routes = [
       { path: '', pathMatch: 'full', redirectTo: 'home' },
       ...homeRoutes,
       ...peopleRoutes,
+      ...programmesRoutes,
       ...coursesRoutes,
       ...importsRoutes,
       ...timetableRoutes,

@@ -32,6 +32,13 @@ import { routeForm } from '../shared/forms/route-form';
         hint="Only if it differs, as ST101 does for ST101-B. A subject counts once in the GPA."
       />
       <app-field name="termId" label="Term" type="select" [options]="terms()" />
+      <app-field
+        name="seats"
+        label="Seats"
+        type="number"
+        optional
+        hint="With seats, students can register for it themselves."
+      />
       <app-picker name="facultyIds" label="Teaching staff" multiple optional [source]="employees" />
     </app-form-dialog>
   `,
@@ -53,6 +60,7 @@ export class CourseForm {
       code: '',
       subjectCode: '',
       credits: null as number | null,
+      seats: null as number | null,
       termId: '',
       facultyIds: [] as string[],
     },

@@ -13,7 +13,12 @@
   @if (isAdmin) {
     <button listTools type="button" class="button primary" (click)="enrolForm.open()">Enrol students</button>
   }
-  <ng-template appColumn="Name" [of]="list" let-student>{{ student.name }}</ng-template>
+  <ng-template appColumn="Name" [of]="list" let-student>
+    @if (student.photoId) {
+      <app-photo [fileId]="student.photoId" [name]="student.name" />
+    }
+    {{ student.name }}</ng-template
+  >
   <ng-template appColumn="Student number" [of]="list" let-student>{{ student.studentNo }}</ng-template>
   <ng-template appColumn="E-mail" [kind]="isAdmin ? 'desk' : 'detail'" [of]="list" let-student>{{
     student.email

@@ -15,6 +15,7 @@ import { routeForm } from '../shared/forms/route-form';
 import { Stamp } from '../shared/feedback/stamp';
 import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { urlParam } from '../shared/lists/url-params';
+import { Photo } from '../shared/people/photo';
 
 function named(students: readonly Enrolment[]): string {
   return students.length === 1 && students[0] ? students[0].name : counted(students.length, 'student');
@@ -23,7 +24,7 @@ function named(students: readonly Enrolment[]): string {
 @Component({
   selector: 'app-roster-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, Stamp, UnsentNotice],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Photo, Picker, Stamp, UnsentNotice],
   templateUrl: './roster-tab.html',
 })
 export class RosterTab {

@@ -15,6 +15,7 @@ import { FormDialog } from '../shared/forms/form-dialog';
 import { routeForm } from '../shared/forms/route-form';
 import { Handover } from '../shared/people/handover';
 import { DutiesField } from './duties-field';
+import { programmeOptions } from '../shared/programmes/choices';
 
 const WAYS_IN: Option[] = [
   { value: false, label: 'A temporary password' },
@@ -39,6 +40,9 @@ const WAYS_IN: Option[] = [
           <app-field name="studentNo" label="Student number" optional />
           <app-field name="cohortId" label="Cohort" type="select" optional [options]="cohorts()" />
         </div>
+        @if (programmes().length > 0) {
+          <app-field name="programmeId" label="Programme" type="select" optional [options]="programmes()" />
+        }
       }
       @if (isAdministrator(form.value().role)) {
         <app-duties-field name="duties" />
@@ -73,6 +77,7 @@ export class PersonEditor {
   });
   protected readonly waysIn = WAYS_IN;
   protected readonly departments = groupOptions('departments');
+  protected readonly programmes = programmeOptions();
   protected readonly cohorts = groupOptions('cohorts');
 
   readonly form = routeForm(peopleApi.create, {
@@ -85,11 +90,12 @@ export class PersonEditor {
       departmentId: null,
       studentNo: '',
       cohortId: null,
+      programmeId: null,
       invite: false,
     },
-    input: ({ studentNo, cohortId, duties, ...others }) => ({
+    input: ({ studentNo, cohortId, programmeId, duties, ...others }) => ({
       ...others,
-      ...(others.role === 'student' && { studentNo, cohortId }),
+      ...(others.role === 'student' && { studentNo, cohortId, programmeId }),
       ...(isAdministrator(others.role) && { duties }),
     }),
     after: (person) => this.afterSaving(person),

@@ -12,6 +12,9 @@
     @let isStudent = person.role === 'student';
     <div class="split">
       <div class="stack">
+        @if (isStudent && isKept()) {
+          <app-record-panel [studentId]="person.id" />
+        }
         <dl class="sheet facts">
           <dt>Role</dt>
           <dd>{{ roleLabels[person.role] }}</dd>

@@ -19,6 +19,7 @@ import { AccountStamp } from './account-stamp';
 import { EnrolForm } from './enrol-form';
 import { PersonEditor } from './person-editor';
 import { Session } from '../../services/accounts/session';
+import { RecordPanel } from './students/record-panel';
 
 @Component({
   selector: 'app-person',
@@ -32,6 +33,7 @@ import { Session } from '../../services/accounts/session';
     Page,
     PersonEditor,
     PersonSecurity,
+    RecordPanel,
     RouterLink,
     State,
   ],

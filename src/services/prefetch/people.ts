@@ -2,8 +2,11 @@ import { GROUP_KINDS, groupsApi } from '#models/people/groups.api';
 import { LIMITS } from '#models/base/limits';
 import { peopleApi } from '#models/people/people.api';
 import type { Prefetch } from './step';
+import { studentsApi, studentSettingsApi } from '#models/people/students.api';
 
 export const peoplePrefetch: Prefetch[] = [
+  { who: ['student'], run: (save, { id }) => save(studentsApi.read, { id }) },
+  { who: ['student', 'records'], run: (save) => save(studentSettingsApi.fields, {}) },
   { who: ['office'], run: (save) => save(peopleApi.list, {}) },
   {
     who: ['office'],
