@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { program } from 'commander';
 import { counted } from '#models/base/plural';
@@ -43,17 +44,28 @@ function warnOfMissing({ missingFiles }: BackupContents): void {
   process.exitCode = 2;
 }
 
-async function backup(file: string): Promise<void> {
+async function backup(file: string, { recipient: recipients = [] }: { recipient?: string[] }): Promise<void> {
   const { backUp } = await import('./services/operations/backup');
-  const contents = await backUp(readSettings(process.env), resolve(file), interruption());
+  const contents = await backUp(readSettings(process.env), resolve(file), { recipients, signal: interruption() });
   console.log(`Backed up ${describe(contents)} to ${resolve(file)}`);
+  if (recipients.length === 0) console.log("It holds everyone's records and is not encrypted: --recipient does that.");
   warnOfMissing(contents);
 }
 
-async function restore(file: string): Promise<void> {
+async function restore(file: string, { identity: identityFile }: { identity?: string }): Promise<void> {
+  const [settings, path] = [readSettings(process.env), resolve(file)];
+  const { lostSince } = await import('./services/operations/after-restore');
+  const { startsWith } = await import('./storage/backup/archive-file');
+  if (existsSync(path) && (await startsWith(path, 'SQLite format 3'))) {
+    const { goBackToCopy } = await import('./services/operations/go-back');
+    const { takenAt, setAside } = await goBackToCopy(settings, path, new Date().toISOString());
+    console.log(`Went back to the copy of ${takenAt}. The database that it replaced is in ${setAside}.`);
+    return console.log(lostSince(takenAt));
+  }
   const { restoreBackup } = await import('./services/operations/restore');
-  const contents = await restoreBackup(readSettings(process.env), resolve(file), interruption());
+  const contents = await restoreBackup(settings, path, { identityFile, signal: interruption() });
   console.log(`Restored ${describe(contents)} as it was at ${contents.takenAt}. Start the server to use it.`);
+  console.log(lostSince(contents.takenAt));
   warnOfMissing(contents);
 }
 
@@ -81,13 +93,15 @@ program
 program
   .command('backup')
   .argument('<file>', 'the archive to write, such as campus.tar.gz')
-  .description('save the records, uploads, fonts and secrets; safe while the server runs')
+  .option('--recipient <key>', 'encrypt it for this public key of age; may be repeated', (key, earlier: string[] = []) => [...earlier, key])
+  .description('save the records, uploads and fonts; safe while the server runs')
   .action(backup);
 
 program
   .command('restore')
-  .argument('<file>', 'an archive that backup wrote')
-  .description('fill an empty data folder or database from a backup')
+  .argument('<file>', "an archive that backup wrote, or one of the server's daily copies")
+  .option('--identity <file>', 'the secret key of an encrypted archive, as age-keygen wrote it')
+  .description('fill an empty data folder or database from a backup, or go back to a copy')
   .action(restore);
 
 program

@@ -7,7 +7,9 @@ import { createLog } from './providers/log';
 import { createApp } from './routes/app';
 import { AREAS } from './routes/areas';
 import { JobWorker } from './services/engine/job-worker';
-import { openRuntime, type Runtime } from './services/engine/runtime';
+import { openRuntime, systemClock, type Runtime } from './services/engine/runtime';
+import { lostSince } from './services/operations/after-restore';
+import { settleIfCopy } from './services/operations/go-back';
 import { copyBeforeUpgrade } from './storage/engines/embedded-copies';
 
 export interface Server {
@@ -29,7 +31,11 @@ export async function openServer(
   options: { webApp?: string; clock?: () => string } = {},
 ): Promise<Server> {
   await copyBeforeUpgrade(settings);
-  const runtime = await openRuntime(settings, createLog(settings), options.clock);
+  const log = createLog(settings);
+  const runtime = await openRuntime(settings, log, options.clock, async (database) => {
+    const takenAt = await settleIfCopy(database, systemClock());
+    if (takenAt) log.warn(`The database has been replaced by an earlier copy. ${lostSince(takenAt)}`);
+  });
   const app = await createApp(runtime, options.webApp);
   const jobs = new JobWorker(
     runtime,

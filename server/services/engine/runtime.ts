@@ -30,7 +30,8 @@ export interface Runtime {
 
 export const systemClock = (): string => new Date().toISOString();
 
-export async function openRuntime(settings: Settings, log: Logger, clock = systemClock): Promise<Runtime> {
+/** `prepare` runs on the migrated database, before anything is read from it. */
+export async function openRuntime(settings: Settings, log: Logger, clock = systemClock, prepare?: (database: Db) => Promise<void>): Promise<Runtime> {
   const database = await openDatabase(settings);
   const releases: (() => unknown)[] = [() => database.destroy()];
   const close = async (): Promise<void> => {
@@ -38,6 +39,7 @@ export async function openRuntime(settings: Settings, log: Logger, clock = syste
   };
   try {
     await migrate(database);
+    await prepare?.(database);
     const signer = createTokenSigner(await sharedSecret(database, 'signing', randomToken() + randomToken()));
     const live = await openLiveEvents({ database, settings, log, signer });
     releases.push(() => live.close());

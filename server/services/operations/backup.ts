@@ -1,12 +1,14 @@
 import { createReadStream, existsSync, statSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { Writable } from 'node:stream';
 import { OperatorError } from '../../config/operator-error';
 import type { Settings } from '../../config/settings';
 import { VERSION } from '../../config/version';
 import { listStoredFiles } from '../../data/operations/operations';
 import { ArchiveWriter, textEntry, type Entry } from '../../storage/backup/archive';
-import { MANIFEST, type BackupContents, type Manifest } from '../../storage/backup/format';
+import { writeArchiveFile } from '../../storage/backup/archive-file';
+import { MANIFEST, SIGN_IN_TABLES, type BackupContents, type Manifest } from '../../storage/backup/format';
 import { lastIdOf, pagesOf } from '../../storage/backup/table-rows';
 import { tablesMadeBy } from '../../storage/blueprint';
 import { openDatabase, type Db } from '../../storage/database';
@@ -29,6 +31,7 @@ async function* records(tx: Db, contents: BackupContents): AsyncGenerator<Entry>
   const manifest: Manifest = { product: 'campus-portal', version: VERSION, college, takenAt, migrations, lastIds };
   yield textEntry(MANIFEST, JSON.stringify(manifest, null, 2));
   for (const table of tables) {
+    if (SIGN_IN_TABLES.some((name) => name === table.name)) continue;
     let page = 0;
     for await (const rows of pagesOf(tx, table)) {
       contents.rows += rows.length;
@@ -57,7 +60,7 @@ async function* uploads(settings: Settings, files: StoredFiles, contents: Backup
  * The records are read in one transaction, which holds up no writer. The uploads that they name are read after it:
  * their bytes never change, and outlive their record by some hours.
  */
-export async function backUp(settings: Settings, file: string, signal?: AbortSignal): Promise<BackupContents> {
+export async function backUp(settings: Settings, file: string, { recipients = [], signal }: { recipients?: string[]; signal?: AbortSignal } = {}): Promise<BackupContents> {
   const campus = await existingCampus(settings);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
@@ -65,8 +68,8 @@ export async function backUp(settings: Settings, file: string, signal?: AbortSig
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Give the backup a new name.`);
   const contents = { college: campus.name, takenAt: systemClock(), rows: 0, files: 0, missingFiles: 0 };
 
-  await writeWhole(file, async (partial) => {
-    const archive = new ArchiveWriter(partial, signal);
+  const fill = async (sink: Writable): Promise<void> => {
+    const archive = new ArchiveWriter(sink, signal);
     const reader = await openDatabase(settings, { readonly: true });
     const files = await reader
       .transaction()
@@ -79,7 +82,8 @@ export async function backUp(settings: Settings, file: string, signal?: AbortSig
     await archive.add(fonts(settings.fontsDir), { compress: true });
     await archive.add(uploads(settings, files, contents), { compress: false });
     await archive.seal();
-  });
+  };
+  await writeWhole(file, (partial) => writeArchiveFile(partial, recipients, fill));
 
   // An older database is backed up as it stands, and this program cannot write to it.
   if (campus.isCurrent) await recordBackup(settings, file, contents);

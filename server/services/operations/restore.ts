@@ -6,6 +6,7 @@ import { OperatorError } from '../../config/operator-error';
 import type { Settings } from '../../config/settings';
 import { collegeAt, collegeIn, countRows } from '../../data/operations/operations';
 import { checkArchive, readArchive, type Bytes } from '../../storage/backup/archive';
+import { damagedBackup, readArchiveFile } from '../../storage/backup/archive-file';
 import { MANIFEST, manifest, type BackupContents, type Manifest } from '../../storage/backup/format';
 import { makeTables } from '../../storage/backup/make-tables';
 import { insertPage, setLastId } from '../../storage/backup/table-rows';
@@ -17,24 +18,26 @@ import { applyMigrations, changingSchema } from '../../storage/migrate';
 import { MIGRATIONS } from '../../storage/migrations';
 import { openFileStore } from '../../storage/files/open-file-store';
 import { writeWhole } from '../../storage/files/whole-file';
-import { audit } from '../engine/audit';
 import { systemClock } from '../engine/runtime';
+import { startAfresh } from './after-restore';
 import { describeLocation } from './existing-campus';
 
-/**
- * The campus went on giving out ids after its backup, and phones may hold queued writes that name them. Skipping
- * ahead keeps those from landing on new records.
- */
-const SKIPPED_IDS = 1_000_000;
 const ABANDONED_SECONDS = 5;
 const ENTRY_NAME = /^(?:tables\/(?<table>\w+)\/\d+\.json|files\/(?<key>[\w-]+)|fonts\/(?<font>[^/\\]+))$/;
+
+interface RestoreOptions {
+  /** For an encrypted backup. */
+  identityFile?: string;
+  signal?: AbortSignal;
+}
 
 /** Steps that take back what has been made so far. */
 type Undo = (() => Promise<unknown>)[];
 
-async function checkedManifest(file: string, signal?: AbortSignal): Promise<Manifest> {
+async function checkedManifest(file: string, { identityFile, signal }: RestoreOptions): Promise<Manifest> {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
-  const { data } = manifest.safeParse(JSON.parse(await checkArchive(file, MANIFEST, signal)));
+  const source = await readArchiveFile(file, identityFile);
+  const { data } = manifest.safeParse(JSON.parse(await checkArchive(source, MANIFEST, damagedBackup(file), signal)));
   if (data?.migrations.every((name) => Object.hasOwn(MIGRATIONS, name))) return data;
   throw new OperatorError('This backup was made by a newer Campus Portal. Upgrade the program to restore it.');
 }
@@ -72,9 +75,10 @@ async function restoreFont(file: string, bytes: Bytes, undo: Undo): Promise<void
 }
 
 /** The records go in as one transaction, on either engine, and are migrated before it commits. */
-export async function restoreBackup(settings: Settings, file: string, signal?: AbortSignal): Promise<BackupContents> {
+export async function restoreBackup(settings: Settings, file: string, options: RestoreOptions = {}): Promise<BackupContents> {
+  const { identityFile, signal } = options;
   refuseToOverwrite(settings, await collegeAt(settings));
-  const { college, takenAt, migrations, lastIds } = await checkedManifest(file, signal);
+  const { college, takenAt, migrations, lastIds } = await checkedManifest(file, options);
   const contents = { college, takenAt, rows: 0, files: 0, missingFiles: 0 };
   const store = openFileStore(settings);
   const undo: Undo = [];
@@ -84,7 +88,7 @@ export async function restoreBackup(settings: Settings, file: string, signal?: A
     refuseToOverwrite(settings, await collegeIn(tx));
     const tables = await makeTables(tx, migrations);
     await store.removeUnfinished(ABANDONED_SECONDS);
-    await readArchive(file, async (path, bytes) => {
+    await readArchive(await readArchiveFile(file, identityFile), async (path, bytes) => {
       signal?.throwIfAborted();
       const { table, key, font } = ENTRY_NAME.exec(path)?.groups ?? {};
       const shape = tables.find(({ name }) => name === table);
@@ -93,11 +97,10 @@ export async function restoreBackup(settings: Settings, file: string, signal?: A
       if (font) await restoreFont(join(settings.fontsDir, font), bytes, undo);
       if (key) await restoreUpload(store, key, bytes, undo).then(() => contents.files++);
     });
-    for (const [table, last] of Object.entries(lastIds)) await setLastId(tx, table, last + SKIPPED_IDS);
+    for (const [table, last] of Object.entries(lastIds)) await setLastId(tx, table, last);
     await applyMigrations(tx);
     contents.missingFiles = (await countRows(tx, 'files')) - contents.files;
-    const entry = { action: 'backup.restore', summary: 'Restored a backup', details: { takenAt } } as const;
-    await audit({ db: tx, now: systemClock(), user: null }, entry);
+    await startAfresh(tx, systemClock(), takenAt);
     // A connection that is lost during the commit may have committed, and then the records need their uploads.
     isCommitting = true;
   }

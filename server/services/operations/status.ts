@@ -37,7 +37,7 @@ async function probe(store: FileStore): Promise<void> {
   await store.remove(key);
 }
 
-async function readStatus({ db, now, runtime }: Context): Promise<Status> {
+async function readStatus({ db, now, today, runtime }: Context): Promise<Status> {
   const { dataDir, s3, mail, push, stripe, signOn } = runtime.settings;
   const problem = await problemWith(probe(fileStoreOf(runtime)), PROBE_MS);
   const disk = await statfs(dataDir).catch(() => undefined);
@@ -50,7 +50,7 @@ async function readStatus({ db, now, runtime }: Context): Promise<Status> {
     files: { bucket: s3?.bucket ?? null, count: await countRows(db, 'files'), bytes: await uploadedBytes(db), problem },
     backup: {
       lastAt: await lastBackupAt(db),
-      copiedAt: (engine === 'sqlite' && (await lastDailyCopyAt(dataDir))) || null,
+      copiedAt: (engine === 'sqlite' && (await lastDailyCopyAt(dataDir, today))) || null,
     },
     mail: mail ? { host: `${mail.host}:${mail.port}`, from: mail.from } : null,
     push: push ? { project: push.projectId, browsers: !!push.web, devices: await countRows(db, 'devices') } : null,

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
+import type { Readable, Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
@@ -24,12 +24,12 @@ export function textEntry(path: string, content: string): Entry {
   return { path, size: bytes.length, bytes: [bytes] };
 }
 
-/** Streams a gzipped tar. */
+/** Streams a gzipped tar into `sink`, and leaves it open. */
 export class ArchiveWriter {
   private readonly hash = createHash('sha256');
 
   constructor(
-    private readonly file: string,
+    private readonly sink: Writable,
     private readonly signal?: AbortSignal,
   ) {}
 
@@ -45,7 +45,7 @@ export class ArchiveWriter {
 
   private async append(bytes: Entry['bytes'], compress: boolean): Promise<void> {
     const gzip = createGzip({ ...CHUNK, level: compress ? 1 : 0 });
-    const written = pipeline(bytes, gzip, createWriteStream(this.file, { flags: 'a' }), { signal: this.signal });
+    const written = pipeline(bytes, gzip, this.sink, { signal: this.signal, end: false });
     // The pipeline's own error for an abort leaves out the reason.
     await written.finally(() => this.signal?.throwIfAborted());
   }
@@ -70,9 +70,8 @@ export class ArchiveWriter {
 }
 
 /** Hands over each entry in turn. Nothing is unpacked by name, so a name cannot reach the disk unchecked. */
-export function readArchive(file: string, each: (path: string, bytes: Bytes) => Promise<void>): Promise<void> {
+export function readArchive(source: Readable, each: (path: string, bytes: Bytes) => Promise<void>): Promise<void> {
   return new Promise((resolve, reject) => {
-    const source = createReadStream(file, { highWaterMark: CHUNK.chunkSize });
     const fail = (error: Error): void => {
       source.destroy();
       reject(error);
@@ -94,12 +93,11 @@ export function readArchive(file: string, each: (path: string, bytes: Bytes) => 
 }
 
 /** Reads the whole archive against its seal, and gives the text of its first entry, which must be `first`. */
-export async function checkArchive(file: string, first: string, signal?: AbortSignal): Promise<string> {
-  const damaged = new OperatorError(`${file} is damaged, cut short, or not a Campus Portal backup.`);
+export async function checkArchive(source: Readable, first: string, damaged: Error, signal?: AbortSignal): Promise<string> {
   const hash = createHash('sha256');
   let opening: string | undefined;
   let isSealed = false;
-  await readArchive(file, async (path, bytes) => {
+  await readArchive(source, async (path, bytes) => {
     signal?.throwIfAborted();
     if (opening === undefined && path !== first) throw damaged;
     isSealed = path === SEAL && (await text(bytes)) === hash.copy().digest('hex');

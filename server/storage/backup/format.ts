@@ -20,3 +20,9 @@ export interface BackupContents extends Pick<Manifest, 'college' | 'takenAt'> {
   /** Uploads that have a record and no bytes. */
   missingFiles: number;
 }
+
+/**
+ * Never in a backup, and emptied by a restore, each before what it refers to: push tokens, sign-ins and the signing
+ * key. So a copied archive lets nobody in, and a device that was signed out since does not come back.
+ */
+export const SIGN_IN_TABLES = ['devices', 'signIns', 'secrets'] as const;

@@ -8,12 +8,13 @@ import { authApi } from '#models/accounts/auth.api';
 import type { Route } from '#models/base/contract';
 import { filesApi } from '#models/files/files.api';
 import { openServer } from '../../../serve';
+import { SIGN_IN_TABLES } from '../../../storage/backup/format';
 import { tablesMadeBy } from '../../../storage/blueprint';
 import { openDatabase, type Db } from '../../../storage/database';
 import { peekMigrations } from '../../../storage/migrate';
 import type { Actor } from '../../stage/actor';
 import { ANSWERED_DIFFERENTLY, RESHAPED } from './on-purpose.testing';
-import { RECORDED, releasedFolder, SOURCES, upgradedCampus, upgradedSettings } from './upgrade.testing';
+import { isRestored, RECORDED, releasedFolder, SOURCES, upgradedCampus, upgradedSettings } from './upgrade.testing';
 
 const PHONE = new URL('../../../../src/storage/released/1.0.0-phone.json', import.meta.url);
 
@@ -56,7 +57,7 @@ describe.each(SOURCES)('the %s of 1.0.0', (source) => {
     onTestFinished(server.close);
 
     for (const { name, columns } of await tablesMadeBy(await peekMigrations(before))) {
-      if (name in RESHAPED) continue;
+      if (name in RESHAPED || (isRestored(source) && SIGN_IN_TABLES.includes(name))) continue;
       const kept = columns.map((column) => column.name).filter((column) => !(`${name}.${column}` in RESHAPED));
       const stored = await rowsOf(before, name, kept);
       const now = new Set(await rowsOf(server.runtime.database, name, kept));
@@ -98,7 +99,7 @@ describe.each(SOURCES)('the %s of 1.0.0', (source) => {
     const tokenOf = (link: string) => link.split('#token=')[1];
     const invitation = { token: tokenOf(links.invitation.links[0].link), newPassword: 'a brand new passphrase' };
     expect((await visitor.send(authApi.setPassword, invitation)).status).toBe(200);
-    expect((await get(visitor, `/pay?token=${tokenOf(links.payLink.url)}`)).status).toBe(200);
+    expect((await get(visitor, `/pay?token=${tokenOf(links.payLink.url)}`)).status).toBe(isRestored(source) ? 404 : 200);
     expect((await get(visitor, links.feed.url.split('/api')[1])).bytes.toString()).toContain('BEGIN:VEVENT');
   });
 

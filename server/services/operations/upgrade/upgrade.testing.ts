@@ -6,6 +6,7 @@ import { extract } from 'tar';
 import { onTestFinished } from 'vitest';
 import { authApi } from '#models/accounts/auth.api';
 import { readSettings } from '../../../config/settings';
+import { findUser } from '../../../data/people/users';
 import { openServer } from '../../../serve';
 import { scratchStorage } from '../../../storage/scratch.testing';
 import { Actor } from '../../stage/actor';
@@ -40,12 +41,15 @@ export function releasedFolder() {
   return cwd;
 }
 
+/** A restore ends every sign-in, and the short-lived links that the old key signed. */
+export const isRestored = (source: (typeof SOURCES)[number]) => source === 'backup' || !!process.env['TEST_DATABASE_URL'];
+
 /** A data folder reaches PostgreSQL as a college would move it: by a backup that today's program takes. */
 export async function upgradedSettings(source: (typeof SOURCES)[number], more: Record<string, string> = {}) {
   const { environment, remove } = await scratchStorage();
   onTestFinished(remove);
   const given = { LOG_LEVEL: 'error', RATE_LIMIT: '1000000', ...environment, ...more };
-  if (source === 'data folder' && !environment['DATABASE_URL'])
+  if (!isRestored(source))
     return readSettings({ ...given, DATA_DIR: releasedFolder() });
 
   const file = source === 'backup' ? fixture('backup.tar.gz') : join(scratchFolder(), 'moving.tar.gz');
@@ -56,7 +60,7 @@ export async function upgradedSettings(source: (typeof SOURCES)[number], more: R
 
 /**
  * The sample college that 1.0.0 stored, opened by today's code on the engine under test, for one test. The clock is
- * held at `RECORDED.now`, and its people are signed in by the refresh tokens that 1.0.0 gave them.
+ * held at `RECORDED.now`, and its people are signed in by the refresh tokens that 1.0.0 gave them, unless it was restored.
  */
 export async function upgradedCampus(source: (typeof SOURCES)[number] = 'data folder', environment = {}) {
   const clock = new StageClock();
@@ -66,8 +70,11 @@ export async function upgradedCampus(source: (typeof SOURCES)[number] = 'data fo
   const stage = new Stage(server, clock);
   const people = {} as Record<Name, Actor & { id: string }>;
   for (const [name, { id, refreshToken }] of Object.entries(RECORDED.people)) {
-    const { accessToken } = await stage.visitor.call(authApi.refresh, { refreshToken });
-    people[name] = Object.assign(new Actor(server.app, () => accessToken), { id });
+    if (isRestored(source)) people[name] = await stage.actAs(await findUser(server.runtime.database, 'id', id));
+    else {
+      const { accessToken } = await stage.visitor.call(authApi.refresh, { refreshToken });
+      people[name] = Object.assign(new Actor(server.app, () => accessToken), { id });
+    }
   }
   return { ...server, ...people, stage, clock, visitor: stage.visitor, db: server.runtime.database };
 }
