@@ -1,7 +1,12 @@
+// A file of its own, because the content security policy allows no inline script. It keeps to old syntax, since it
+// must run in browsers that cannot run the app, and would show them a blank screen.
+if (!(window.CSS && CSS.supports('color', 'color-mix(in srgb, red, red)') && [].toSorted))
+  location.replace('/too-old.html');
+
 // Puts back the look that the app last applied, so that a dark theme never starts with a white flash.
-// A file of its own, because the content security policy allows no inline script.
 {
-  const { theme = 'system', textScale = 1, accent = 'forest' } = JSON.parse(localStorage.getItem('campus.look')) ?? {};
+  const saved = sessionStorage.getItem('campus.look') || localStorage.getItem('campus.look');
+  const { theme = 'system', textScale = 1, accent = 'forest' } = JSON.parse(saved) || {};
   const root = document.documentElement;
   const dark = theme === 'system' ? matchMedia('(prefers-color-scheme: dark)').matches : theme === 'dark';
   root.classList.toggle('dark', dark);

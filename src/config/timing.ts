@@ -5,6 +5,8 @@ export const TIMING = {
   typingPauseMs: 500,
   /** A request with no progress for this long counts as offline. */
   silenceMs: 15_000,
+  /** How long a request keeps coming back to a server that is busy. */
+  busyMs: 300_000,
   /** How long a form waits for the server before it says that the write is queued. */
   formWaitMs: 4_000,
   /** The same, once the server is known not to answer. */

@@ -1,4 +1,4 @@
-import { inject, Injectable, linkedSignal } from '@angular/core';
+import { inject, Injectable, linkedSignal, signal } from '@angular/core';
 import { DeviceNetwork } from '../providers/network';
 
 @Injectable({ providedIn: 'root' })
@@ -8,4 +8,6 @@ export class Connection {
    * network that reaches the campus but not the internet "disconnected".
    */
   readonly online = linkedSignal(inject(DeviceNetwork).connected);
+  /** While a request waits for its turn at a busy server: the seconds until it is sent again. */
+  readonly waitSeconds = signal<number | null>(null);
 }

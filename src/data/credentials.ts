@@ -3,7 +3,7 @@ import { inject, Injectable } from '@angular/core';
 import { authApi, type SignedIn } from '#models/accounts/auth.api';
 import { Refusal } from '#models/base/refusal';
 import { Tabs } from '../providers/tabs';
-import { DeviceNotes } from '../storage/device-notes';
+import { DeviceNotes, onSharedComputer } from '../storage/device-notes';
 import { RefreshToken } from '../storage/refresh-token';
 import { Identity } from './identity';
 import { Transport, type Request } from './transport';
@@ -87,6 +87,8 @@ export class Credentials {
       await this.refreshToken.keep(reply.refreshToken);
       this.notes.set('refreshAttempt', null);
       this.identity.catchUp();
+      // Tabs share the cookie, and on a shared computer one does not hear that somebody else signed in at another.
+      if (onSharedComputer() && owner !== `${reply.campusId}.${reply.user.id}`) throw signedOut();
       // Someone who signed out while the reply was on its way stays signed out.
       if (this.identity.owner() === owner) this.identity.adopt(reply);
     } catch (error) {

@@ -1,6 +1,6 @@
 import { HttpClient, HttpErrorResponse, HttpEventType, HttpResponse, type HttpEvent } from '@angular/common/http';
 import { inject, Injectable } from '@angular/core';
-import { filter, firstValueFrom, fromEvent, NEVER, takeUntil, tap, timeout } from 'rxjs';
+import { filter, firstValueFrom, fromEvent, NEVER, takeUntil, tap, timeout, timer } from 'rxjs';
 import { Refusal, type FieldErrors } from '#models/base/refusal';
 import type { SheetOutline } from '#models/sheets/matching';
 import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
@@ -35,7 +35,23 @@ export class Transport {
   private readonly clock = inject(Clock);
   private readonly connection = inject(Connection);
 
+  /** A server that is `busy` has done nothing, and has said when to come back. */
   async exchange(request: Request): Promise<HttpResponse<unknown>> {
+    for (let waitedMs = 0; ; ) {
+      try {
+        return await this.exchangeOnce(request);
+      } catch (error) {
+        if (!(error instanceof Refusal) || error.code !== 'busy' || waitedMs > TIMING.busyMs) throw error;
+        for (let left = error.retryAfterSeconds ?? 2; left > 0 && !request.signal?.aborted; left--, waitedMs += 1000) {
+          this.connection.waitSeconds.set(left);
+          await firstValueFrom(timer(1000));
+        }
+        this.connection.waitSeconds.set(null);
+      }
+    }
+  }
+
+  private async exchangeOnce(request: Request): Promise<HttpResponse<unknown>> {
     request.signal?.throwIfAborted();
     const askedAtMs = Date.now();
     try {

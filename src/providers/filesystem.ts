@@ -3,10 +3,11 @@ import { Capacitor } from '@capacitor/core';
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem';
 import { isPhoneApp } from './platform';
 
-/** `kept` is private and left out of cloud backups. `shared` is the cache, the only place that Android shares from. */
-export type Place = 'kept' | 'shared';
+/** `kept` is private and left out of cloud backups. `shared` is the cache, the only place that Android shares from.
+ * `documents` is the person's own folder on Android. */
+export type Place = 'kept' | 'shared' | 'documents';
 
-const DIRECTORIES: Record<Place, Directory> = { kept: Directory.LibraryNoCloud, shared: Directory.Cache };
+const DIRECTORIES: Record<Place, Directory> = { kept: Directory.LibraryNoCloud, shared: Directory.Cache, documents: Directory.Documents };
 /** Bytes cross to a phone as base64 text, so a large file goes in parts. */
 const PART_BYTES = 3 * 262_144;
 const NO_SUCH_FILE = 'OS-PLUG-FILE-0008';
@@ -49,6 +50,17 @@ export class DeviceFiles {
       return await response.blob();
     } catch {
       return undefined;
+    }
+  }
+
+  /** A refusal to look, as when a permission is denied, throws. */
+  async has(place: Place, path: string): Promise<boolean> {
+    try {
+      await Filesystem.stat({ directory: DIRECTORIES[place], path });
+      return true;
+    } catch (error) {
+      if ((error as { code?: string }).code === NO_SUCH_FILE) return false;
+      throw error;
     }
   }
 

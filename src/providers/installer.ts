@@ -12,6 +12,9 @@ export class Installer {
   /** An iPhone or iPad makes no offer. `standalone` exists only in Apple's browsers, and is true once installed. */
   readonly isByHand =
     !isPhoneApp() && (navigator as { standalone?: boolean }).standalone === false && navigator.maxTouchPoints > 0;
+  /** Apple's browsers delete all that a site has stored after a week without a visit, unless it is installed. */
+  readonly isClearedWhenIdle =
+    !isPhoneApp() && navigator.vendor.startsWith('Apple') && !matchMedia('(display-mode: standalone)').matches;
 
   constructor() {
     addEventListener('beforeinstallprompt', (event) => this.offer.set(event as InstallOffer));

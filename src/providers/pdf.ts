@@ -85,8 +85,9 @@ async function draw(library: typeof PdfJs, page: PdfJs.PDFPageProxy, width: numb
 
 /** Rejects if the file is damaged or needs a password. */
 export async function openPdf(bytes: Blob): Promise<Pdf> {
+  await import(asset('missing-features.mjs'));
   const library = (await import(asset('pdf.min.mjs'))) as typeof PdfJs;
-  library.GlobalWorkerOptions.workerSrc = asset('pdf.worker.min.mjs');
+  library.GlobalWorkerOptions.workerSrc = asset('worker.mjs');
   const task = library.getDocument({
     data: await bytes.arrayBuffer(),
     cMapUrl: asset('cmaps/'),

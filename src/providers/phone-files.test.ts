@@ -38,3 +38,19 @@ test('backing out of the picker is no error, and a large file is refused', async
   phone.picks = { name: 'film.mp4', text: 'x'.repeat(30_000_000) };
   await expect(picker.pick()).rejects.toMatchObject({ status: 413 });
 });
+
+test('Android opens a Word file in another app, and says so when it has none', async () => {
+  const share = TestBed.inject(DeviceShare);
+  await share.open(new File(['words'], `${'講義'.repeat(90)}.docx`));
+  const [{ path }] = phone.callsTo('FileViewer.openDocumentFromLocalPath');
+  expect([share.opensAndSaves, path.endsWith('.docx'), String(phone.disk.get(path))]).toEqual([true, true, 'words']);
+  await expect(share.open(new File(['a'], 'model.dwg'))).rejects.toThrow('No app on this phone');
+});
+
+test('Android saves into Documents without overwriting, and says so when it may not', async () => {
+  const save = (text: string) => TestBed.inject(DeviceShare).saveToDocuments(new File([text], 'Notes.docx'));
+  expect([await save('first'), await save('second')]).toEqual(['Documents/Campus Portal/Notes.docx', 'Documents/Campus Portal/Notes (2).docx']);
+  expect([...phone.disk.values()].map(String)).toEqual(['first', 'second']);
+  Object.assign(phone, { androidVersion: 9, grantsStorage: false });
+  await expect(save('third')).rejects.toThrow('not saved');
+});

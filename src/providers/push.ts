@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
-import { FirebaseMessaging } from '@capacitor-firebase/messaging';
+import { FirebaseMessaging, Importance } from '@capacitor-firebase/messaging';
 import { Subject } from 'rxjs';
 import { PUSH_CHANNEL, type Platform, type WebPush } from '#models/messages/notifications.api';
 
@@ -63,8 +63,13 @@ export class DevicePush {
       if (web) (await import('firebase/app')).initializeApp(web);
       return;
     }
-    if (this.platform === 'android')
-      await FirebaseMessaging.createChannel({ id: PUSH_CHANNEL, name: 'College updates' });
+    if (this.platform === 'android') {
+      // The plugin's defaults give no pop-up and no vibration. Android 7 has no channels, and needs none.
+      const channel = { id: PUSH_CHANNEL, name: 'College updates', importance: Importance.High, vibration: true };
+      await FirebaseMessaging.createChannel(channel).catch((error: { code?: string }) => {
+        if (error.code !== 'UNAVAILABLE') throw error;
+      });
+    }
     await FirebaseMessaging.addListener('tokenReceived', () => this.tokenChanges.next());
   }
 }

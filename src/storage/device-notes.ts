@@ -30,6 +30,18 @@ interface Notes {
 }
 
 const PREFIX = 'campus.';
+const SHARED = `${PREFIX}shared`;
+/** It names nobody, and the server should hear of it even if the tab is closed first. */
+const ALWAYS_KEPT: keyof Notes = 'revocationDue';
+
+/** Then all that the app knows of the person lives in this tab, and goes with it. */
+export function onSharedComputer(): boolean {
+  return sessionStorage.getItem(SHARED) !== null;
+}
+
+function storageFor(name: keyof Notes): Storage {
+  return onSharedComputer() && name !== ALWAYS_KEPT ? sessionStorage : localStorage;
+}
 
 let phoneCopy: KeyValue | undefined;
 let copying: Promise<unknown> = Promise.resolve();
@@ -43,7 +55,7 @@ export async function restoreNotes(store: KeyValue): Promise<void> {
 }
 
 export function readNote<Name extends keyof Notes>(name: Name): Notes[Name] | null {
-  return JSON.parse(localStorage.getItem(PREFIX + name) ?? 'null') as Notes[Name] | null;
+  return JSON.parse(storageFor(name).getItem(PREFIX + name) ?? 'null') as Notes[Name] | null;
 }
 
 /** The few small facts that are needed before the first paint, and so must be read without waiting. */
@@ -54,12 +66,18 @@ export class DeviceNotes {
   }
 
   set<Name extends keyof Notes>(name: Name, value: Notes[Name] | null): void {
-    if (value === null) localStorage.removeItem(PREFIX + name);
-    else localStorage.setItem(PREFIX + name, JSON.stringify(value));
+    if (value === null) storageFor(name).removeItem(PREFIX + name);
+    else storageFor(name).setItem(PREFIX + name, JSON.stringify(value));
     if (!phoneCopy) return;
     copying = phoneCopy.set('all', Object.fromEntries(Object.entries(localStorage)));
     // Only a caller that waits for `saved` hears of a failure. The next change writes every note again.
     copying.catch(() => undefined);
+  }
+
+  /** Only while nobody is signed in. */
+  setSharedComputer(isShared: boolean): void {
+    if (isShared) sessionStorage.setItem(SHARED, 'true');
+    else for (const key of [SHARED, `${PREFIX}look`]) sessionStorage.removeItem(key);
   }
 
   /** Settles once every change so far would survive the app being closed. */

@@ -2,6 +2,7 @@ import { Injectable } from '@angular/core';
 import { serverOrigin } from '../config/server';
 import { readSecret, writeSecret } from '../providers/keychain';
 import { isPhoneApp } from '../providers/platform';
+import { onSharedComputer } from './device-notes';
 
 /** By address, so that one college's token can never be shown to another. */
 function secretName(): string {
@@ -12,7 +13,9 @@ function secretName(): string {
 @Injectable({ providedIn: 'root' })
 export class RefreshToken {
   /** Added to every request that is answered with tokens. */
-  readonly delivery: { cookie?: true } = isPhoneApp() ? {} : { cookie: true };
+  get delivery(): { cookie?: true; shared?: true } {
+    return isPhoneApp() ? {} : { cookie: true, ...(onSharedComputer() && { shared: true }) };
+  }
 
   /** The fields that present the token to the server. */
   async proof(): Promise<{ cookie?: true; refreshToken?: string }> {

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { DeviceFiles } from '../providers/filesystem';
+import { onSharedComputer } from './device-notes';
 import { Stores } from './stores';
 
 /** What is known of a material without its bytes. */
@@ -14,6 +15,8 @@ export interface SavedMaterial {
 
 const FOLDER = 'downloads';
 const MATERIAL = 'material.';
+/** On a shared computer, the bytes stay in the tab's own store. */
+const BYTES = 'bytes.';
 const COURSE = 'course.';
 
 function pathOf(owner: string, materialId: string): string {
@@ -37,7 +40,9 @@ export class SavedFiles {
     return { materials: await read<SavedMaterial>(MATERIAL), courseIds: await read<string>(COURSE) };
   }
 
-  read(owner: string, materialId: string): Promise<Blob | undefined> {
+  async read(owner: string, materialId: string): Promise<Blob | undefined> {
+    if (onSharedComputer())
+      return (await (await this.stores.open(owner, 'downloads')).get<Blob>(BYTES + materialId)) ?? undefined;
     return this.files.read('kept', pathOf(owner, materialId));
   }
 
@@ -46,13 +51,15 @@ export class SavedFiles {
     const store = await this.stores.open(owner, 'downloads');
     if (bytes) {
       await store.remove(MATERIAL + material.id);
-      await this.files.write('kept', pathOf(owner, material.id), bytes);
+      if (onSharedComputer()) await store.set(BYTES + material.id, bytes);
+      else await this.files.write('kept', pathOf(owner, material.id), bytes);
     }
     await store.set(MATERIAL + material.id, material);
   }
 
   async remove(owner: string, materialId: string): Promise<void> {
-    await (await this.stores.open(owner, 'downloads')).remove(MATERIAL + materialId);
+    const store = await this.stores.open(owner, 'downloads');
+    for (const prefix of [MATERIAL, BYTES]) await store.remove(prefix + materialId);
     await this.files.remove('kept', pathOf(owner, materialId));
   }
 

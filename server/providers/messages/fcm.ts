@@ -50,8 +50,9 @@ export function createPushSender({ projectId, clientEmail, privateKey, standInUr
       token,
       notification: { title, body: [...body].slice(0, LONGEST_BODY).join('') },
       data: { id, link },
-      android: { notification: { channel_id: PUSH_CHANNEL, tag: id } },
-      apns: { headers: { 'apns-collapse-id': id } },
+      // Android 7 has no channels, and takes its sound and its pop-up from the message.
+      android: { notification: { channel_id: PUSH_CHANNEL, tag: id, default_sound: true, notification_priority: 'PRIORITY_HIGH' } },
+      apns: { headers: { 'apns-collapse-id': id }, payload: { aps: { sound: 'default' } } },
     };
     try {
       const response = await fetch(endpoint, {

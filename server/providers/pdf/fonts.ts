@@ -3,11 +3,12 @@ import { LRUCache } from 'lru-cache';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { brotliDecompressSync } from 'node:zlib';
 import { sumOf } from '#models/base/sum';
 import type { Family } from './style';
 
 /** Each family lists its faces in order of preference. */
-export type Fonts = Record<Family, [Face, ...Face[]]>;
+export type Fonts = Record<Family, [Face, ...Pick<Face, 'covering'>[]]>;
 
 type Shaped = Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'>;
 
@@ -53,6 +54,10 @@ export class Face {
     return true;
   }
 
+  covering(text: string): Face | undefined {
+    return this.covers(text) ? this : undefined;
+  }
+
   /** At a size of one point. */
   widthOf(text: string, rtl: boolean): number {
     return sumOf(this.shapeWords(text, rtl), (word) => word.advanceWidth) / this.font.unitsPerEm;
@@ -85,7 +90,8 @@ export class Face {
 }
 
 function openFont(path: string): Font {
-  const opened = create(readFileSync(path));
+  const bytes = readFileSync(path);
+  const opened = create(path.endsWith('.br') ? brotliDecompressSync(bytes) : bytes);
   const font = 'fonts' in opened ? opened.fonts[0] : opened;
   if (!font) throw new Error('It holds no font.');
   return font;
@@ -106,6 +112,13 @@ function bundledFace(folder: string, name: string, weight: string): Face {
   return new Face(openFont(path));
 }
 
+/** One of the files in `faces`, read when a text first holds a character that it may have. */
+function faceOnDemand(name: string, mayHave: RegExp): Pick<Face, 'covering'> {
+  let face: Face | undefined;
+  const open = (): Face => new Face(openFont(createRequire(import.meta.url).resolve(`#faces/${name}.ttf.br`)));
+  return { covering: (text) => (mayHave.test(text) ? (face ??= open()).covering(text) : undefined) };
+}
+
 function operatorFaces(folder: string, warn: (message: string) => void): Face[] {
   const names = existsSync(folder) ? readdirSync(folder).filter((name) => /\.(ttf|otf|ttc)$/i.test(name)) : [];
   return names.sort().flatMap((name) => {
@@ -120,6 +133,12 @@ function operatorFaces(folder: string, warn: (message: string) => void): Face[] 
 
 export function loadFonts(operatorFolder: string, warn: (message: string) => void): Fonts {
   const extra = operatorFaces(operatorFolder, warn);
+  // In one weight only, to stay small. An operator's font comes first, so a college can have its own country's forms.
+  const eastAsian = [
+    faceOnDemand('sc-400Regular', /[\u2e80-\u9fff\uf900-\uffef\u{20000}-\u{3ffff}]/u),
+    faceOnDemand('jp-400Regular', /[\u2e80-\u9fff\uf900-\uffef\u{20000}-\u{3ffff}]/u),
+    faceOnDemand('kr-400Regular', /[\p{Script=Hangul}\p{Script=Han}]/u),
+  ];
   const sans = (weight: string): Fonts[Family] => [
     bundledFace('noto-sans', 'NotoSans', weight),
     // Plex has a glyph for each letter, so its text can be copied and searched. Noto sets the dots apart, which spoils
@@ -127,6 +146,10 @@ export function loadFonts(operatorFolder: string, warn: (message: string) => voi
     bundledFace('ibm-plex-sans-arabic', 'IBMPlexSansArabic', weight),
     bundledFace('noto-sans-arabic', 'NotoSansArabic', weight),
     ...extra,
+    faceOnDemand(`tamil-${weight}`, /\p{Script=Tamil}/u),
+    faceOnDemand(`bengali-${weight}`, /\p{Script=Bengali}/u),
+    faceOnDemand(`thai-${weight}`, /[\u0e00-\u0e7f]/u),
+    ...eastAsian,
   ];
   const bold = sans('600SemiBold');
   return {

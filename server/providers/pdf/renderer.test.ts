@@ -129,10 +129,21 @@ test('any text at all can be drawn', async () => {
   expect(await pdfText(bytes)).toContain('The end');
 });
 
+test.each(['李明', '陳大文', '山﨑 さくら', '𠮷田', '김민준', 'முருகன் செல்வி', 'শ্রীকান্ত চৌধুরী', 'สมศักดิ์ น้ำผึ้ง'])(
+  '%s prints as itself, with no set-up',
+  async (name) => {
+    warn.mockClear();
+    const text = await pdfText(await render({ kind: 'facts', facts: [{ label: 'Student', value: name }] }));
+    expect([text.includes('[U+'), warn.mock.calls]).toEqual([false, []]);
+    // pdf.js gives vowel signs in the order in which they are drawn, and cannot name a conjunct's parts.
+    expect(text).toContain(/\p{M}/u.test(name) ? name.match(/\p{L}(?!\p{M})/u)[0] : name);
+  },
+);
+
 test("a character that no font has shows as its code and is reported, until the operator's font supplies it", async () => {
-  const note: Block = { kind: 'note', text: '李' };
+  const note: Block = { kind: 'note', text: 'ሀ' };
   warn.mockClear();
-  expect(await pdfText(await render(note))).toContain('[U+674E]');
+  expect(await pdfText(await render(note))).toContain('[U+1200]');
   expect(warn).toHaveBeenCalledWith(expect.stringContaining('no-such-folder'));
 
   const folder = mkdtempSync(join(tmpdir(), 'fonts-'));

@@ -84,7 +84,11 @@ export class Typesetter {
 
   private faceFor(cluster: string, style: TextStyle): Face | undefined {
     const letters = cluster.replace(JOINERS, '');
-    return this.fonts[style.family].find((face) => face.covers(letters));
+    for (const candidate of this.fonts[style.family]) {
+      const face = candidate.covering(letters);
+      if (face) return face;
+    }
+    return undefined;
   }
 
   /** Breaks at spaces, and inside a word only when that alone is too wide. */

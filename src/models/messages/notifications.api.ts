@@ -7,8 +7,9 @@ import { EVERYONE } from '../access/who';
 const PLATFORMS = ['web', 'android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-/** The Android channel that pushes are posted to. The app creates it, and its manifest names it as the default. */
-export const PUSH_CHANNEL = 'campus';
+/** The Android channel that pushes are posted to. The app creates it, and its manifest names it as the default.
+ * A channel cannot be made louder once it exists, so a change to its settings needs a new id. */
+export const PUSH_CHANNEL = 'campus-alerts';
 
 export const notification = z.object({
   id,

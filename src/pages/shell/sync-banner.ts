@@ -6,6 +6,7 @@ import { alertCircleOutline, cloudOfflineOutline, paperPlaneOutline } from 'ioni
 import { map, of, switchMap, timer } from 'rxjs';
 import { Connection } from '../../data/connection';
 import { Outbox } from '../../data/outbox';
+import { UnsentRisk } from '../../services/device/unsent-risk';
 import { Updates } from '../../services/device/updates';
 import { UnsavedWork } from '../shared/forms/unsaved-work';
 
@@ -26,6 +27,9 @@ const WORTH_MENTIONING_AFTER_MS = 2_000;
       </a>
     } @else if (showUnsent()) {
       <a routerLink="/outbox"><ion-icon [icon]="icons.unsent" aria-hidden="true" />{{ unsent() }} unsent</a>
+    }
+    @if ((showUnsent() || refused()) && risk.warning(); as warning) {
+      <p class="risk">{{ warning }}</p>
     }
     @if (updates.isReady()) {
       <p class="info">
@@ -56,6 +60,13 @@ const WORTH_MENTIONING_AFTER_MS = 2_000;
     a {
       min-block-size: var(--target);
     }
+    .risk {
+      justify-content: center;
+      inline-size: 100%;
+      padding-block-end: 4px;
+      font-weight: 400;
+      text-align: center;
+    }
     a:not(.bad) {
       color: inherit;
     }
@@ -69,6 +80,7 @@ export class SyncBanner {
   private readonly outbox = inject(Outbox);
   private readonly unsavedWork = inject(UnsavedWork);
 
+  protected readonly risk = inject(UnsentRisk);
   protected readonly updates = inject(Updates);
   protected readonly icons = { offline: cloudOfflineOutline, refused: alertCircleOutline, unsent: paperPlaneOutline };
   protected readonly offline = computed(() => !this.connection.online());

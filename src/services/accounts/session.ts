@@ -7,7 +7,8 @@ import { Api } from '../../data/api';
 import { Credentials } from '../../data/credentials';
 import { Identity, type Ending } from '../../data/identity';
 import { DeviceNetwork } from '../../providers/network';
-import { DeviceNotes } from '../../storage/device-notes';
+import { isPhoneApp } from '../../providers/platform';
+import { DeviceNotes, onSharedComputer } from '../../storage/device-notes';
 import { Stores } from '../../storage/stores';
 
 type Wipe = (owner: string) => Promise<unknown>;
@@ -35,6 +36,11 @@ export class Session {
   private wiping: Promise<unknown> = Promise.resolve();
   private revocationTimer: ReturnType<typeof setTimeout> | undefined;
 
+  private readonly shared = signal(onSharedComputer());
+
+  /** A phone app is its owner's. */
+  readonly mayBeShared = !isPhoneApp();
+  readonly isShared = this.shared.asReadonly();
   readonly user = computed(() => this.identity.account()?.user ?? null);
   readonly role = computed(() => this.user()?.role ?? null);
   /** Changes when what the person may see does. */
@@ -82,6 +88,13 @@ export class Session {
   /** Adds to what is wiped when a sign-in ends, by sign-out or by the server. */
   whenEnded(wipe: Wipe): void {
     this.wipes.push(wipe);
+  }
+
+  /** Chosen before signing in. On a shared computer nothing is kept once the tab is closed. */
+  setShared(isShared: boolean): void {
+    if (this.user()) return;
+    this.notes.setSharedComputer(isShared);
+    this.shared.set(isShared);
   }
 
   async signIn(input: Input<typeof authApi.login>): Promise<void> {

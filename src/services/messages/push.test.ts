@@ -35,6 +35,17 @@ test.each(['android', 'ios'] as const)('%s: asks only on a tap, then registers e
   expect(channels).toEqual(platform === 'android' ? [PUSH_CHANNEL] : []);
 });
 
+test('the channel pops up and vibrates, and Android 7 does without one', async () => {
+  await (await start()).push.turnOn();
+  expect(phone.callsTo('FirebaseMessaging.createChannel')).toMatchObject([{ importance: 4, vibration: true }]);
+  TestBed.resetTestingModule();
+  newPhone('android');
+  phone.androidVersion = 7;
+  const { push, registered } = await start();
+  await push.turnOn();
+  expect([push.state(), registered().length > 0]).toEqual(['on', true]);
+});
+
 test("Android's default channel is the one that the app makes", () => {
   const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
   expect(manifest).toContain(`default_notification_channel_id" android:value="${PUSH_CHANNEL}"`);

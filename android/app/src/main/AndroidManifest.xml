@@ -5,6 +5,7 @@
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:fullBackupContent="false"
+        android:requestLegacyExternalStorage="true"
         android:usesCleartextTraffic="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
@@ -35,7 +36,7 @@
 
         </activity>
 
-        <meta-data android:name="com.google.firebase.messaging.default_notification_channel_id" android:value="campus" />
+        <meta-data android:name="com.google.firebase.messaging.default_notification_channel_id" android:value="campus-alerts" />
         <meta-data android:name="com.google.firebase.messaging.default_notification_icon" android:resource="@drawable/ic_notification" />
         <meta-data android:name="com.google.firebase.messaging.default_notification_color" android:resource="@color/accent" />
         <!-- Firebase hears nothing of this phone until its owner turns notifications on. -->
@@ -64,4 +65,7 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <!-- To save into Documents. Later versions of Android need no permission for that. -->
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" android:maxSdkVersion="29" />
+    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="29" />
 </manifest>

@@ -4,13 +4,14 @@ import { query } from '../../../data/query';
 import { Page } from '../../shared/layout/page';
 import { State } from '../../shared/feedback/state';
 import { DevicesSection } from './devices-section';
+import { PasskeysSection } from './passkeys-section';
 import { TwoStepSection } from './two-step-section';
 import { WaysInSection } from './ways-in-section';
 
 @Component({
   selector: 'app-security',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DevicesSection, Page, State, TwoStepSection, WaysInSection],
+  imports: [DevicesSection, Page, PasskeysSection, State, TwoStepSection, WaysInSection],
   template: `
     <app-page heading="Security">
       <app-state [of]="security" />
@@ -19,6 +20,9 @@ import { WaysInSection } from './ways-in-section';
           <div class="stack">
             <app-two-step-section [security]="security" />
             <app-ways-in-section [security]="security" />
+            @if (security.passkeys; as passkeys) {
+              <app-passkeys-section [passkeys]="passkeys" [hasPassword]="security.hasPassword" />
+            }
           </div>
           <app-devices-section [devices]="security.devices" />
         </div>

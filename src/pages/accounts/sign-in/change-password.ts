@@ -1,7 +1,7 @@
 import { Component, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/accounts/auth.api';
-import { Api } from '../../../data/api';
+import { PasswordChange } from '../../../services/accounts/change-password';
 import { Session } from '../../../services/accounts/session';
 import { Field } from '../../shared/forms/field';
 import { RouteFormView } from '../../shared/forms/form';
@@ -41,14 +41,14 @@ import { NewPasswordField } from './new-password-field';
 export class ChangePasswordPage {
   readonly next = input<string>();
 
-  private readonly api = inject(Api);
+  private readonly change = inject(PasswordChange);
   private readonly router = inject(Router);
   protected readonly session = inject(Session);
   protected readonly isForced = this.session.mustChangePassword();
 
   protected readonly form = routeForm(authApi.changePassword, {
     fields: { currentPassword: '', newPassword: '' },
-    send: (input) => this.session.enter((delivery) => this.api.call(authApi.changePassword, { ...input, ...delivery })),
+    send: (input) => this.change.send(input),
     done: 'Password changed',
     after: () =>
       this.router.navigateByUrl(this.next() ?? (this.isForced ? '/home' : '/settings'), { replaceUrl: true }),

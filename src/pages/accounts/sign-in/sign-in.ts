@@ -2,6 +2,7 @@ import { Component, effect, inject, Injector, input, signal, untracked } from '@
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/accounts/auth.api';
 import { collegeIsChosen, serverOrigin } from '../../../config/server';
+import { deviceHasPasskeys } from '../../../providers/passkeys';
 import { Session } from '../../../services/accounts/session';
 import { Feedback } from '../../shared/feedback/feedback';
 import { Field } from '../../shared/forms/field';
@@ -43,6 +44,15 @@ import { CodeField, isCodeRequired } from './code-field';
         } @else {
           <app-field name="email" type="email" label="E-mail" autocomplete="username" />
           <app-field name="password" type="password" label="Password" autocomplete="current-password" />
+          @if (session.mayBeShared) {
+            <app-field
+              type="checkbox"
+              label="This is a shared computer"
+              [hint]="session.isShared() ? 'Nothing of yours is kept once you close this tab.' : ''"
+              [value]="session.isShared()"
+              (valueChange)="session.setShared(!!$event)"
+            />
+          }
         }
       </form>
       @if (needsCode()) {
@@ -52,6 +62,9 @@ import { CodeField, isCodeRequired } from './code-field';
           <button type="button" class="button" [attr.aria-busy]="leaving()" (click)="signOn()">
             Sign in with {{ provider }}
           </button>
+        }
+        @if (hasPasskeys && page.campus.data()?.passkeys) {
+          <button type="button" class="button" (click)="usePasskey()">Sign in with a passkey</button>
         }
         <a class="button plain" routerLink="/reset">Forgot your password?</a>
         @if (chosenHost) {
@@ -70,6 +83,7 @@ export class SignInPage {
   private readonly injector = inject(Injector);
   private readonly feedback = inject(Feedback);
   protected readonly chosenHost = collegeIsChosen() ? new URL(serverOrigin()).host : undefined;
+  protected readonly hasPasskeys = deviceHasPasskeys();
   protected readonly needsCode = signal(false);
   protected readonly leaving = signal(false);
   protected readonly session = inject(Session);
@@ -95,6 +109,13 @@ export class SignInPage {
   protected startOver(): void {
     this.needsCode.set(false);
     this.form.reset();
+  }
+
+  protected async usePasskey(): Promise<void> {
+    await this.feedback.run(async () => {
+      const { Passkeys } = await import('../../../services/accounts/passkeys');
+      await this.injector.get(Passkeys).signIn();
+    });
   }
 
   protected async signOn(): Promise<void> {

@@ -25,6 +25,11 @@
       <ion-icon [icon]="icons.add" aria-hidden="true" />
     </button>
   }
+  @if (shown && preview() && device.opensAndSaves) {
+    <button type="button" class="button icon" aria-label="Save to Documents" (click)="saveToDocuments(shown.bytes)">
+      <ion-icon [icon]="icons.keep" aria-hidden="true" />
+    </button>
+  }
   @if (shown && preview()) {
     <button
       type="button"
@@ -63,9 +68,13 @@
         <div class="message stack snug">
           <h3>This file opens in another app</h3>
           <p class="soft">It cannot be shown here.</p>
+          @if (device.opensAndSaves) {
+            <button type="button" class="button primary" (click)="openElsewhere(shown.bytes)">Open</button>
+            <button type="button" class="button" (click)="saveToDocuments(shown.bytes)">Save to Documents</button>
+          }
           <button type="button" class="button" (click)="save(shown.bytes)">
             <ion-icon [icon]="icons.save" aria-hidden="true" />
-            {{ device.hasSheet ? 'Share or save' : 'Download' }}
+            {{ device.opensAndSaves ? 'Share' : device.hasSheet ? 'Share or save' : 'Download' }}
           </button>
         </div>
       }

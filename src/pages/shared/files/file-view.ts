@@ -46,7 +46,7 @@ export class FileView {
   private readonly stable = computed(() => this.file(), { equal: (a, b) => a.id === b.id });
 
   protected readonly device = inject(DeviceShare);
-  protected readonly icons = { add, remove, save: this.device.hasSheet ? shareOutline : downloadOutline };
+  protected readonly icons = { add, remove, keep: downloadOutline, save: this.device.hasSheet ? shareOutline : downloadOutline };
   protected readonly zoomRange = ZOOM;
   protected readonly zoom = linkedSignal({ source: this.stable, computation: () => ZOOM.least });
   protected readonly progress = signal<number | null>(null);
@@ -86,6 +86,14 @@ export class FileView {
     const place = stage.scrollTop / stage.scrollHeight;
     this.zoom.update((zoom) => zoom + step);
     afterNextRender(() => (stage.scrollTop = place * stage.scrollHeight), { injector: this.injector });
+  }
+
+  protected openElsewhere(bytes: File): void {
+    void this.feedback.run(() => this.device.open(bytes));
+  }
+
+  protected saveToDocuments(bytes: File): void {
+    void this.feedback.run(() => this.device.saveToDocuments(bytes), { done: (place) => `Saved as ${place}` });
   }
 
   protected save(bytes: File): void {

@@ -1,6 +1,7 @@
 import { Component, computed, effect, inject, input } from '@angular/core';
 import { authApi } from '#models/accounts/auth.api';
 import { needsCollege } from '../../../config/server';
+import { Connection } from '../../../data/connection';
 import { query } from '../../../data/query';
 import { Look } from '../../../services/accounts/look';
 import { Session } from '../../../services/accounts/session';
@@ -17,6 +18,12 @@ import { Session } from '../../../services/accounts/session';
       <section class="sheet stack">
         <h1>{{ heading() }}</h1>
         <ng-content />
+        <p class="info" role="status" [hidden]="!waitSeconds()">
+          @if (waitSeconds(); as seconds) {
+            Many people are signing in just now. Keep this page open, and it will try again by itself.
+            <span class="nowrap" aria-hidden="true">Next try in {{ seconds }} s.</span>
+          }
+        </p>
       </section>
     </main>
   `,
@@ -50,6 +57,7 @@ export class PublicPage {
   readonly heading = input.required<string>();
 
   private readonly session = inject(Session);
+  protected readonly waitSeconds = inject(Connection).waitSeconds;
   readonly campus = query(authApi.campus, () => (needsCollege() ? undefined : {}));
   private readonly institution = computed(() => this.campus.data()?.institution ?? this.session.institution());
   protected readonly name = computed(() => this.institution()?.name ?? (this.campus.loading() ? '' : 'Welcome'));

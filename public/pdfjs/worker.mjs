@@ -1,0 +1,3 @@
+import './missing-features.mjs';
+
+export * from './pdf.worker.min.mjs';
