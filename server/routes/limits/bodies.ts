@@ -17,7 +17,7 @@ export function setBodyDeadlines(app: FastifyInstance): void {
   function watch(request: FastifyRequest, seconds: number): void {
     const { raw } = request;
     const timer = setTimeout(() => {
-      if (raw.complete || (request.caller && isMultipart(request))) return;
+      if (raw.complete !== false || (request.caller && isMultipart(request))) return;
       if (request.caller && seconds === REQUESTS.smallBodySeconds) watch(request, REQUESTS.jsonBodySeconds - seconds);
       else raw.socket.destroy();
     }, seconds * 1000).unref();
