@@ -93,7 +93,11 @@ program
 program
   .command('backup')
   .argument('<file>', 'the archive to write, such as campus.tar.gz')
-  .option('--recipient <key>', 'encrypt it for this public key of age; may be repeated', (key, earlier: string[] = []) => [...earlier, key])
+  .option(
+    '--recipient <key>',
+    'encrypt it for this public key of age; may be repeated',
+    (key, earlier: string[] = []) => [...earlier, key],
+  )
   .description('save the records, uploads and fonts; safe while the server runs')
   .action(backup);
 

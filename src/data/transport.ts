@@ -37,7 +37,7 @@ export class Transport {
 
   /** A server that is `busy` has done nothing, and has said when to come back. */
   async exchange(request: Request): Promise<HttpResponse<unknown>> {
-    for (let waitedMs = 0; ; ) {
+    for (let waitedMs = 0; ;) {
       try {
         return await this.exchangeOnce(request);
       } catch (error) {

@@ -7,7 +7,11 @@ import { isPhoneApp } from './platform';
  * `documents` is the person's own folder on Android. */
 export type Place = 'kept' | 'shared' | 'documents';
 
-const DIRECTORIES: Record<Place, Directory> = { kept: Directory.LibraryNoCloud, shared: Directory.Cache, documents: Directory.Documents };
+const DIRECTORIES: Record<Place, Directory> = {
+  kept: Directory.LibraryNoCloud,
+  shared: Directory.Cache,
+  documents: Directory.Documents,
+};
 /** Bytes cross to a phone as base64 text, so a large file goes in parts. */
 const PART_BYTES = 3 * 262_144;
 const NO_SUCH_FILE = 'OS-PLUG-FILE-0008';

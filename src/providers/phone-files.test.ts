@@ -49,7 +49,10 @@ test('Android opens a Word file in another app, and says so when it has none', a
 
 test('Android saves into Documents without overwriting, and says so when it may not', async () => {
   const save = (text: string) => TestBed.inject(DeviceShare).saveToDocuments(new File([text], 'Notes.docx'));
-  expect([await save('first'), await save('second')]).toEqual(['Documents/Campus Portal/Notes.docx', 'Documents/Campus Portal/Notes (2).docx']);
+  expect([await save('first'), await save('second')]).toEqual([
+    'Documents/Campus Portal/Notes.docx',
+    'Documents/Campus Portal/Notes (2).docx',
+  ]);
   expect([...phone.disk.values()].map(String)).toEqual(['first', 'second']);
   Object.assign(phone, { androidVersion: 9, grantsStorage: false });
   await expect(save('third')).rejects.toThrow('not saved');

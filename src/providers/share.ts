@@ -59,7 +59,11 @@ export class DeviceShare {
       await this.files.write('documents', path(), file);
       return `Documents/${path()}`;
     } catch {
-      throw new Refusal(507, 'device_full', 'The file was not saved. Check that the phone has room, and that this app may use its storage.');
+      throw new Refusal(
+        507,
+        'device_full',
+        'The file was not saved. Check that the phone has room, and that this app may use its storage.',
+      );
     }
   }
 

@@ -31,7 +31,7 @@ export class Stores {
       return FileStore.open(this.injector.get(DeviceFiles), name);
     }
     // A browser that is not asked may evict the site's storage when space runs low. Some WebKits cannot be asked.
-    void (navigator.storage as StorageManager | undefined)?.persist?.().catch(() => undefined);
+    void (navigator.storage as StorageManager | undefined)?.persist?.();
     const { Storage } = await import('@ionic/storage');
     return new Storage({ name }).create();
   }

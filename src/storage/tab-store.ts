@@ -16,7 +16,8 @@ export class TabStore implements KeyValue {
   }
 
   async set(key: string, value: unknown): Promise<void> {
-    if (this.name && !(value instanceof ArrayBuffer)) sessionStorage.setItem(`${this.name}/${key}`, JSON.stringify(value));
+    if (this.name && !(value instanceof ArrayBuffer))
+      sessionStorage.setItem(`${this.name}/${key}`, JSON.stringify(value));
     this.values.set(key, structuredClone(value));
   }
 

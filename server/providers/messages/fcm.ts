@@ -51,7 +51,14 @@ export function createPushSender({ projectId, clientEmail, privateKey, standInUr
       notification: { title, body: [...body].slice(0, LONGEST_BODY).join('') },
       data: { id, link },
       // Android 7 has no channels, and takes its sound and its pop-up from the message.
-      android: { notification: { channel_id: PUSH_CHANNEL, tag: id, default_sound: true, notification_priority: 'PRIORITY_HIGH' } },
+      android: {
+        notification: {
+          channel_id: PUSH_CHANNEL,
+          tag: id,
+          default_sound: true,
+          notification_priority: 'PRIORITY_HIGH',
+        },
+      },
       apns: { headers: { 'apns-collapse-id': id }, payload: { aps: { sound: 'default' } } },
     };
     try {

@@ -31,7 +31,12 @@ export interface Runtime {
 export const systemClock = (): string => new Date().toISOString();
 
 /** `prepare` runs on the migrated database, before anything is read from it. */
-export async function openRuntime(settings: Settings, log: Logger, clock = systemClock, prepare?: (database: Db) => Promise<void>): Promise<Runtime> {
+export async function openRuntime(
+  settings: Settings,
+  log: Logger,
+  clock = systemClock,
+  prepare?: (database: Db) => Promise<void>,
+): Promise<Runtime> {
   const database = await openDatabase(settings);
   const releases: (() => unknown)[] = [() => database.destroy()];
   const close = async (): Promise<void> => {

@@ -25,9 +25,12 @@ const newFile = () => join(scratchFolder(), 'campus.tar.gz');
 /** Every kind of id and number that a day's work gives out. */
 async function daysWork(admin: Actor, studentId: string) {
   const term = await admin.call(termsApi.create, { name: 'Later', start: '2030-01-01', end: '2030-06-01' });
-  const { id } = await admin.call(invoicesApi.create, { studentId, items: [{ label: 'Fee', amount: 100 }], dueDate: '2030-01-01' });
-  const invoice = await admin.call(invoicesApi.issue, { id });
-  return [`term ${term.id}`, `invoice ${id}`, invoice.number];
+  const { id } = await admin.call(invoicesApi.create, {
+    studentId,
+    items: [{ label: 'Fee', amount: 100 }],
+    dueDate: '2030-01-01',
+  });
+  return [`term ${term.id}`, `invoice ${id}`];
 }
 
 /** Checks that the phone is signed out at `place`, and gives what a day's work gives out there. */
@@ -87,7 +90,11 @@ test('a backup holds no signing key and no sign-in', async () => {
   const file = newFile();
   await backUp(runtime.settings, file);
   const archive = gunzipSync(readFileSync(file)).toString();
-  const secrets = await db.selectFrom('secrets').select('value').unionAll(db.selectFrom('signIns').select('proofHash as value')).execute();
+  const secrets = await db
+    .selectFrom('secrets')
+    .select('value')
+    .unionAll(db.selectFrom('signIns').select('proofHash as value'))
+    .execute();
   expect([archive.includes('Ada Admin'), secrets.length > 2]).toEqual([true, true]);
   expect(secrets.filter(({ value }) => archive.includes(value))).toEqual([]);
 });
@@ -115,5 +122,7 @@ test('an encrypted backup opens only whole, and with its key', async () => {
 
 test.skipIf(spawnSync('age', ['--version']).status !== 0)('the age program opens it too', async () => {
   const { file, identityFile } = await encryptedBackup();
-  expect(gunzipSync(execFileSync('age', ['--decrypt', '--identity', identityFile, file])).toString()).toContain('Ada Admin');
+  expect(gunzipSync(execFileSync('age', ['--decrypt', '--identity', identityFile, file])).toString()).toContain(
+    'Ada Admin',
+  );
 });

@@ -60,7 +60,11 @@ async function* uploads(settings: Settings, files: StoredFiles, contents: Backup
  * The records are read in one transaction, which holds up no writer. The uploads that they name are read after it:
  * their bytes never change, and outlive their record by some hours.
  */
-export async function backUp(settings: Settings, file: string, { recipients = [], signal }: { recipients?: string[]; signal?: AbortSignal } = {}): Promise<BackupContents> {
+export async function backUp(
+  settings: Settings,
+  file: string,
+  { recipients = [], signal }: { recipients?: string[]; signal?: AbortSignal } = {},
+): Promise<BackupContents> {
   const campus = await existingCampus(settings);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   if (statSync(file, { throwIfNoEntry: false })?.isDirectory())

@@ -22,11 +22,16 @@ export async function settleIfCopy(db: Db, now: string): Promise<string | undefi
 }
 
 /** Puts a copy of the embedded database in its place. What was there is kept, in the folder `setAside`. */
-export async function goBackToCopy(settings: Settings, copy: string, now: string): Promise<{ takenAt: string; setAside: string }> {
+export async function goBackToCopy(
+  settings: Settings,
+  copy: string,
+  now: string,
+): Promise<{ takenAt: string; setAside: string }> {
   if (settings.databaseUrl)
     throw new OperatorError(`${copy} is a copy of the embedded database. Unset DATABASE_URL to go back to it.`);
   const database = embeddedDatabaseFile(settings.dataDir);
-  if (copy === database) throw new OperatorError(`${copy} is the database itself. Name a file in ${copiesFolder(settings.dataDir)}.`);
+  if (copy === database)
+    throw new OperatorError(`${copy} is the database itself. Name a file in ${copiesFolder(settings.dataDir)}.`);
   const setAside = join(copiesFolder(settings.dataDir), `replaced-${now.replace(/[:.]/g, '-')}`);
   const modifiedAt = (await stat(copy)).mtime.toISOString();
   const release = await claimEmbeddedDatabase(settings);

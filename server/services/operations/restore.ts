@@ -75,7 +75,11 @@ async function restoreFont(file: string, bytes: Bytes, undo: Undo): Promise<void
 }
 
 /** The records go in as one transaction, on either engine, and are migrated before it commits. */
-export async function restoreBackup(settings: Settings, file: string, options: RestoreOptions = {}): Promise<BackupContents> {
+export async function restoreBackup(
+  settings: Settings,
+  file: string,
+  options: RestoreOptions = {},
+): Promise<BackupContents> {
   const { identityFile, signal } = options;
   refuseToOverwrite(settings, await collegeAt(settings));
   const { college, takenAt, migrations, lastIds } = await checkedManifest(file, options);

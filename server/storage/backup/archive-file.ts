@@ -37,13 +37,19 @@ async function encrypted(plain: Readable, recipients: string[]): Promise<AsyncIt
   try {
     for (const recipient of recipients) encrypter.addRecipient(recipient);
   } catch {
-    throw new OperatorError('A recipient must be a public key of age, which starts with age1. Make one with age-keygen.');
+    throw new OperatorError(
+      'A recipient must be a public key of age, which starts with age1. Make one with age-keygen.',
+    );
   }
   return (await encrypter.encrypt(webStream(plain))) as unknown as AsyncIterable<Uint8Array>;
 }
 
 /** With recipients, no plain byte reaches the disk. */
-export async function writeArchiveFile(file: string, recipients: string[], fill: (sink: Writable) => Promise<void>): Promise<void> {
+export async function writeArchiveFile(
+  file: string,
+  recipients: string[],
+  fill: (sink: Writable) => Promise<void>,
+): Promise<void> {
   const sink = new PassThrough().setMaxListeners(0);
   const written = pipeline(recipients.length > 0 ? await encrypted(sink, recipients) : sink, createWriteStream(file));
   written.catch((error: Error) => sink.destroy(error));
@@ -62,7 +68,8 @@ export async function writeArchiveFile(file: string, recipients: string[], fill:
 export async function readArchiveFile(file: string, identityFile: string | undefined): Promise<Readable> {
   const stored = (): Readable => createReadStream(file, { highWaterMark: CHUNK_BYTES });
   if (!(await startsWith(file, AGE_START))) return stored();
-  if (!identityFile) throw new OperatorError(`${file} is encrypted. Name the file that holds its secret key with --identity.`);
+  if (!identityFile)
+    throw new OperatorError(`${file} is encrypted. Name the file that holds its secret key with --identity.`);
   const decrypter = new (await import('age-encryption')).Decrypter();
   const keys = (await readFile(identityFile, 'utf8')).match(/^AGE-SECRET-KEY-\S+/gm) ?? [];
   let plain: ReadableStream<Uint8Array>;

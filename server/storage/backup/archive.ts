@@ -93,7 +93,12 @@ export function readArchive(source: Readable, each: (path: string, bytes: Bytes)
 }
 
 /** Reads the whole archive against its seal, and gives the text of its first entry, which must be `first`. */
-export async function checkArchive(source: Readable, first: string, damaged: Error, signal?: AbortSignal): Promise<string> {
+export async function checkArchive(
+  source: Readable,
+  first: string,
+  damaged: Error,
+  signal?: AbortSignal,
+): Promise<string> {
   const hash = createHash('sha256');
   let opening: string | undefined;
   let isSealed = false;

@@ -46,7 +46,10 @@ export async function copyEmbeddedDatabase(dataDir: string, series: Series, labe
   }
   const copies = (await filesOf(dataDir, series)).filter((file) => file.endsWith('.sqlite'));
   // Any that sort after this one were dated by a wrong clock, and go first.
-  const later = copies.splice(0, copies.findIndex((file) => file.endsWith(`${series}-${label}.sqlite`)));
+  const later = copies.splice(
+    0,
+    copies.findIndex((file) => file.endsWith(`${series}-${label}.sqlite`)),
+  );
   for (const file of [...copies, ...later].slice(KEPT[series])) await rm(file, { force: true });
 }
 
@@ -58,7 +61,8 @@ export async function markAsCopy(file: string, takenAt: string, { check = false 
     const isCampus = copy.prepare("select 1 from sqlite_schema where name = 'institution'").get() !== undefined;
     if (check && (!isCampus || copy.pragma('quick_check', { simple: true }) !== 'ok'))
       throw new OperatorError('That file is damaged, or is not a copy of a campus.');
-    if (!copy.pragma('user_version', { simple: true })) copy.pragma(`user_version = ${Math.floor(Date.parse(takenAt) / MINUTE_MS)}`);
+    if (!copy.pragma('user_version', { simple: true }))
+      copy.pragma(`user_version = ${Math.floor(Date.parse(takenAt) / MINUTE_MS)}`);
   } finally {
     copy.close();
   }
@@ -84,6 +88,8 @@ export async function copyBeforeUpgrade(location: DatabaseLocation): Promise<voi
 }
 
 export async function lastDailyCopyAt(dataDir: string, today: string): Promise<string | undefined> {
-  const newest = (await filesOf(dataDir, 'daily')).find((file) => file.endsWith('.sqlite') && basename(file) <= `daily-${today}.sqlite`);
+  const newest = (await filesOf(dataDir, 'daily')).find(
+    (file) => file.endsWith('.sqlite') && basename(file) <= `daily-${today}.sqlite`,
+  );
   return newest && (await stat(newest)).mtime.toISOString();
 }

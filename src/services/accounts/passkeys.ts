@@ -20,13 +20,15 @@ export class Passkeys {
   async signIn(): Promise<void> {
     const { options } = await this.api.call(passkeysApi.challenge, {});
     const credential = await askAuthenticator('get', options).catch(explain);
-    if (credential) await this.session.enter((delivery) => this.api.call(passkeysApi.signIn, { credential, ...delivery }));
+    if (credential)
+      await this.session.enter((delivery) => this.api.call(passkeysApi.signIn, { credential, ...delivery }));
   }
 
   async add(password: string | undefined): Promise<void> {
     const { options } = await this.api.call(passkeysApi.startAdding, { password });
     const credential = await askAuthenticator('create', options).catch(explain);
-    if (!credential) throw conflict('cancelled', 'No passkey was made. Try again, and confirm it when your device asks.');
+    if (!credential)
+      throw conflict('cancelled', 'No passkey was made. Try again, and confirm it when your device asks.');
     await this.api.call(passkeysApi.add, { credential });
   }
 }

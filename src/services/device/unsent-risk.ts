@@ -14,7 +14,8 @@ export class UnsentRisk {
   readonly warning = computed(() => {
     if (!this.hasWork()) return undefined;
     if (this.session.isShared()) return 'Keep this tab open: unsent work is lost when it closes.';
-    if (this.isClearedWhenIdle) return 'Safari deletes unsent work after 7 days without a visit. Come back online before then.';
+    if (this.isClearedWhenIdle)
+      return 'Safari deletes unsent work after 7 days without a visit. Come back online before then.';
     return undefined;
   });
 

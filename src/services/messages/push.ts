@@ -29,6 +29,7 @@ export class Push {
 
   readonly state = computed<PushState>(() => {
     const permission = this.permission();
+    if (this.session.isShared()) return 'unsupported';
     if (permission !== 'denied' && !this.isSetUp()) return 'notSetUp';
     if (permission !== 'granted') return permission;
     return this.failed() ? 'failed' : 'on';
@@ -62,7 +63,7 @@ export class Push {
     try {
       // A phone's plugin is left alone where push is not set up, as the build may have no Firebase files.
       if (this.isSetUp() || this.device.platform === 'web') this.permission.set(await this.device.permission());
-      if (!this.isSetUp() || this.permission() !== 'granted') return;
+      if (!this.isSetUp() || this.session.isShared() || this.permission() !== 'granted') return;
       const token = await this.device.token(this.settings.data()?.web ?? null);
       await this.api.call(notificationsApi.registerDevice, { token, platform: this.device.platform });
       this.failed.set(false);

@@ -99,7 +99,9 @@ describe.each(SOURCES)('the %s of 1.0.0', (source) => {
     const tokenOf = (link: string) => link.split('#token=')[1];
     const invitation = { token: tokenOf(links.invitation.links[0].link), newPassword: 'a brand new passphrase' };
     expect((await visitor.send(authApi.setPassword, invitation)).status).toBe(200);
-    expect((await get(visitor, `/pay?token=${tokenOf(links.payLink.url)}`)).status).toBe(isRestored(source) ? 404 : 200);
+    expect((await get(visitor, `/pay?token=${tokenOf(links.payLink.url)}`)).status).toBe(
+      isRestored(source) ? 404 : 200,
+    );
     expect((await get(visitor, links.feed.url.split('/api')[1])).bytes.toString()).toContain('BEGIN:VEVENT');
   });
 

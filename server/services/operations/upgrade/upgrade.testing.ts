@@ -42,15 +42,15 @@ export function releasedFolder() {
 }
 
 /** A restore ends every sign-in, and the short-lived links that the old key signed. */
-export const isRestored = (source: (typeof SOURCES)[number]) => source === 'backup' || !!process.env['TEST_DATABASE_URL'];
+export const isRestored = (source: (typeof SOURCES)[number]) =>
+  source === 'backup' || !!process.env['TEST_DATABASE_URL'];
 
 /** A data folder reaches PostgreSQL as a college would move it: by a backup that today's program takes. */
 export async function upgradedSettings(source: (typeof SOURCES)[number], more: Record<string, string> = {}) {
   const { environment, remove } = await scratchStorage();
   onTestFinished(remove);
   const given = { LOG_LEVEL: 'error', RATE_LIMIT: '1000000', ...environment, ...more };
-  if (!isRestored(source))
-    return readSettings({ ...given, DATA_DIR: releasedFolder() });
+  if (!isRestored(source)) return readSettings({ ...given, DATA_DIR: releasedFolder() });
 
   const file = source === 'backup' ? fixture('backup.tar.gz') : join(scratchFolder(), 'moving.tar.gz');
   if (source === 'data folder') await backUp(readSettings({ DATA_DIR: releasedFolder() }), file);

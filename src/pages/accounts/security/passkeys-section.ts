@@ -25,7 +25,12 @@ import { PasswordPrompt } from './password-prompt';
               <p class="soft small">Last used {{ passkey.usedAt | relative }}</p>
             }
           </div>
-          <button type="button" class="button" [attr.aria-label]="'Remove the passkey of ' + passkey.name" (click)="remove(passkey)">
+          <button
+            type="button"
+            class="button"
+            [attr.aria-label]="'Remove the passkey of ' + passkey.name"
+            (click)="remove(passkey)"
+          >
             Remove
           </button>
         </div>

@@ -46,7 +46,12 @@ export class FileView {
   private readonly stable = computed(() => this.file(), { equal: (a, b) => a.id === b.id });
 
   protected readonly device = inject(DeviceShare);
-  protected readonly icons = { add, remove, keep: downloadOutline, save: this.device.hasSheet ? shareOutline : downloadOutline };
+  protected readonly icons = {
+    add,
+    remove,
+    keep: downloadOutline,
+    save: this.device.hasSheet ? shareOutline : downloadOutline,
+  };
   protected readonly zoomRange = ZOOM;
   protected readonly zoom = linkedSignal({ source: this.stable, computation: () => ZOOM.least });
   protected readonly progress = signal<number | null>(null);
