@@ -89,6 +89,6 @@ export async function publicAddresses({ student }: DemoCampus): Promise<Addresse
   return {
     '/verify/:token': [new URL(ticket.link).pathname],
     '/pay': [pay.pathname + pay.hash],
-    '/set-password': ['/set-password#token=checked-only-when-the-form-is-sent'],
+    '/set-password': ['/set-password#token=used-up', '/set-password'],
   };
 }

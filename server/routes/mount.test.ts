@@ -7,6 +7,7 @@ import { peopleApi } from '#models/people/people.api';
 import { preferencesApi } from '#models/accounts/preferences.api';
 import { startCampus, useCampus } from '../campus.testing';
 import { replyWriter } from './output';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
 
 const campus = useCampus();
 const keyed = (key: string) => ({ headers: { 'idempotency-key': key } });
@@ -22,9 +23,20 @@ describe('an Idempotency-Key', () => {
 
   test('gives the first success again, also to repeats sent at once', async () => {
     const answers = await Promise.all([1, 2, 3].map(() => cohort('Once', 'a')));
-    answers.push(await cohort('', 'a'));
+    answers.push(await cohort('Once', 'a'));
     expect(answers.map(({ status, body }) => [status, body])).toEqual(Array(4).fill([201, answers[0].body]));
     expect((await campus.admin.call(groupsApi.list, { kind: 'cohorts', q: 'once' })).total).toBe(1);
+  });
+
+  test('is refused with another body, but not for a new stamp, another order or a receipt of 1.0.0', async () => {
+    await cohort('First', 'c');
+    expect(await cohort('Second', 'c')).toMatchObject({ status: 422, body: { code: 'key_reused' } });
+    await campus.db.updateTable('receipts').set({ bodyHash: null }).execute();
+    expect((await cohort('Second', 'c')).body.name).toBe('First');
+
+    const sync = (input) => campus.admin.send(attendanceBookApi.sync, input, keyed('d'));
+    await sync({ sentAt: '2027-01-05T10:00:00Z', records: [] });
+    expect((await sync({ records: [], sentAt: '2027-01-05T11:00:00Z' })).status).toBe(200);
   });
 
   test('belongs to one person, and does not remember a failure', async () => {

@@ -14,6 +14,8 @@ import type { Gate } from './gate';
 import { inputReader } from './input';
 import { DocumentTurns } from './limits/document-turns';
 import { replyWriter, sendDownload, sendJson } from './output';
+import { heldByDependants } from '../services/engine/dependants';
+import { storageFailure } from '../storage/engines/failures';
 
 const documentTurnsOf = perRuntime(() => new DocumentTurns());
 
@@ -51,8 +53,9 @@ export function mountEndpoint(app: FastifyInstance, runtime: Runtime, gate: Gate
         if (error instanceof AlreadyDone) return sendJson(reply, status, error.reply);
         // A repeat gets its first success, even where the same input would now be refused.
         const stored = context.idempotency && (await findStoredReply(context.db, context.idempotency.key));
-        if (stored === undefined) throw error;
-        return sendJson(reply, status, stored);
+        if (stored !== undefined) return sendJson(reply, status, stored);
+        const isHeld = route.method === 'DELETE' && storageFailure(error) === 'reference';
+        throw (isHeld && (await heldByDependants(context.db, request.url))) || error;
       }
     },
   });
@@ -80,6 +83,13 @@ export async function contextFor(
   return Object.assign(contextAt(runtime, institution), { user, reach: request.caller.reach, signInId, tags, http });
 }
 
+/** A repeat is restamped and may list its fields in another order. Nothing is kept from which a secret could be guessed. */
+function lastingPart(field: string, value: unknown): unknown {
+  if (/^sentAt$|password$|token$/i.test(field)) return undefined;
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
 function idempotencyOf(
   route: Route,
   request: FastifyRequest,
@@ -92,6 +102,7 @@ function idempotencyOf(
     key: {
       userId: request.caller.signIn.user.id,
       requestHash: digest(`${route.method} ${request.url} ${String(key)}`),
+      bodyHash: digest(JSON.stringify(request.body ?? {}, lastingPart)),
     },
     serialize(reply) {
       const json = writeReply(reply);

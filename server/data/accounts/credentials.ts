@@ -19,8 +19,29 @@ export async function savePassword(db: Db, userId: string, password: Password): 
   await db.updateTable('users').set(password).where('id', '=', userId).execute();
 }
 
-export function insertPasswordLinks(db: Db, links: Tables['passwordLinks'][]): Promise<void> {
-  return inChunks(links, (chunk) => db.insertInto('passwordLinks').values(chunk).execute());
+export type LinkPurpose = NonNullable<Tables['passwordLinks']['purpose']>;
+
+/** Each takes the place of its owner's earlier links of the same purpose. */
+export function replacePasswordLinks(
+  db: Db,
+  links: { userId: string; tokenHash: string }[],
+  kind: { purpose: LinkPurpose; expiresAt: string },
+): Promise<void> {
+  return inChunks(links, async (chunk) => {
+    await db
+      .deleteFrom('passwordLinks')
+      .where(
+        'userId',
+        'in',
+        chunk.map(({ userId }) => userId),
+      )
+      .where((eb) => eb('purpose', '=', kind.purpose).or('purpose', 'is', null))
+      .execute();
+    await db
+      .insertInto('passwordLinks')
+      .values(chunk.map((link) => ({ ...link, ...kind })))
+      .execute();
+  });
 }
 
 export function findLinkOwner(db: Db, tokenHash: string, now: string): Promise<User | undefined> {
@@ -34,8 +55,8 @@ export function findLinkOwner(db: Db, tokenHash: string, now: string): Promise<U
     .executeTakeFirst();
 }
 
-export async function deletePasswordLinksOf(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('passwordLinks').where('userId', '=', userId).execute();
+export async function deletePasswordLinksOf(db: Db, userIds: string[]): Promise<void> {
+  await db.deleteFrom('passwordLinks').where('userId', 'in', userIds).execute();
 }
 
 export async function deleteExpiredPasswordLinks(db: Db, now: string): Promise<void> {

@@ -49,3 +49,8 @@ export async function copyFaculty(db: Db, copies: Copies): Promise<void> {
   const copied = posts.map(({ courseId, userId }) => ({ courseId: copies.get(courseId) ?? courseId, userId }));
   await inChunks(copied, (chunk) => db.insertInto('courseFaculty').values(chunk).execute());
 }
+
+export async function codesTaughtBy(db: Db, userId: string): Promise<string[]> {
+  const posts = db.selectFrom('courseFaculty').innerJoin('courses', 'courses.id', 'courseId').select('code');
+  return (await posts.where('userId', '=', userId).orderBy('codeKey').execute()).map(({ code }) => code);
+}

@@ -76,6 +76,7 @@ export async function findApplicants(
   const rows = await db
     .selectFrom('applicants')
     .selectAll()
+    .select((eb) => eb.selectFrom('files').select('uploadedBy').whereRef('files.id', '=', 'fileId').as('cvBy'))
     .where((eb) => eb.and(where))
     .orderBy('id')
     .execute();
@@ -83,7 +84,11 @@ export async function findApplicants(
     db,
     rows.map(({ fileId }) => fileId),
   );
-  return rows.map((row) => ({ ...row, cv: files.get(row.fileId) ?? null }));
+  return rows.map(({ cvBy, ...row }) => ({
+    ...row,
+    cv: files.get(row.fileId) ?? null,
+    correctable: !row.userId || (cvBy !== row.userId && row.stage !== 'hired'),
+  }));
 }
 
 export async function insertApplicant(db: Db, applicant: Insertable<Tables['applicants']>): Promise<string> {

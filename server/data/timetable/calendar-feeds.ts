@@ -28,6 +28,6 @@ export async function saveFeed(db: Db, feed: Tables['calendarFeeds']): Promise<v
     .execute();
 }
 
-export async function deleteFeed(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
+export async function deleteFeeds(db: Db, userIds: string[]): Promise<void> {
+  await db.deleteFrom('calendarFeeds').where('userId', 'in', userIds).execute();
 }

@@ -7,6 +7,7 @@ export const access: AccessTable = {
     'POST /auth/login': 'anyone',
     'POST /auth/refresh': 'anyone',
     'POST /auth/reset': 'anyone',
+    'POST /auth/check-link': 'anyone',
     'POST /auth/set-password': 'anyone',
     'POST /auth/logout': 'anyone',
     'POST /auth/change-password': 'student staff',

@@ -6,6 +6,7 @@ export const consequences: ConsequencesTable = {
   'POST /auth/refresh': 'silent',
   'POST /auth/change-password': 'audited, tells author',
   'POST /auth/reset': 'silent',
+  'POST /auth/check-link': 'silent',
   'POST /auth/set-password': 'audited, tells student faculty? admin?',
   'POST /auth/logout': 'silent',
   'PUT /preferences': 'silent',

@@ -20,13 +20,11 @@ import { setup } from './setup';
 import { accountInactive, deviceTokenFor, endSignIn, lockCredentials, refreshSignIn, startSignIn } from './sign-ins';
 import { throttled } from '../engine/throttle';
 import { transact } from '../engine/transaction';
+import { signInDelayName } from './password-delays';
 
 const wrongCredentials = (): Refusal => new Refusal(401, 'wrong_credentials', 'The e-mail or password is not right.');
 const deadLink = (): Refusal =>
   invalid({ token: 'This link has expired or has been used. Ask for a new one.' }, 'link_expired');
-
-/** Few, because each sign-in yields a device token, and someone who once knew the password may have saved many. */
-const KNOWN_DEVICE_COUNTS = 4;
 
 /** A device that has signed in before is counted apart, and waits apart, so strangers cannot shut it out. */
 function accountOpenedBy(
@@ -41,7 +39,7 @@ function accountOpenedBy(
     const asker = askerOf(context, known ? email : undefined);
     return (await verifyPassword(candidate?.passwordHash, password, asker)) ? candidate : undefined;
   };
-  const name = `login ${email} ${known ? Number(device) % KNOWN_DEVICE_COUNTS : ''}`;
+  const name = signInDelayName(email, known ? Number(device) : undefined);
   return throttled(context, name, known ? check : () => slowingSprays(runtime, { email, password }, check));
 }
 
@@ -104,6 +102,11 @@ export const authHandlers: Handlers<typeof authApi> = {
 
   async requestReset(tx, { email }) {
     await requestPasswordReset(tx, email);
+    return {};
+  },
+
+  async checkLink({ db, now }, { token }) {
+    if (!(await findLinkOwner(db, digest(token), now))) throw deadLink();
     return {};
   },
 

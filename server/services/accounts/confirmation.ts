@@ -10,10 +10,11 @@ import { lockCredentials, signInEnded } from './sign-ins';
 import { throttled } from '../engine/throttle';
 import { secondsBetween } from '../engine/time';
 import { tell, transact } from '../engine/transaction';
+import { ownPasswordDelayName } from './password-delays';
 
 export async function checkOwnPassword(context: Context, password: string, field: string): Promise<void> {
   const { db, user } = context;
-  const isCurrent = await throttled(context, `own password ${user.id}`, async () =>
+  const isCurrent = await throttled(context, ownPasswordDelayName(user.id), async () =>
     verifyPassword((await findAccount(db, 'id', user.id))?.passwordHash, password, askerOf(context, user.email)),
   );
   if (!isCurrent) throw invalid({ [field]: 'That is not your current password.' });

@@ -1,5 +1,5 @@
 import { isGuessable } from '#models/accounts/guessable-password';
-import { busy, invalid } from '#models/base/refusal';
+import { busy, found, invalid } from '#models/base/refusal';
 import type { User } from '#models/people/user';
 import { LIFETIMES } from '../../config/lifetimes';
 import { deletePasswordLinksOf, findAccount, savePassword, type Password } from '../../data/accounts/credentials';
@@ -10,6 +10,7 @@ import { commonPasswordList, hashPassword, hashRandomSecret, readableSecret } fr
 import type { PublicContext, SystemContext, SystemTx } from '../engine/context';
 import { endSignInsOf } from './sign-ins';
 import { addSeconds } from '../engine/time';
+import { endPasswordDelays } from './password-delays';
 
 /** `account` is given by a caller who has shown some claim to it. */
 export function askerOf({ http }: PublicContext, account?: string): Asker {
@@ -44,11 +45,12 @@ export async function hasChosenPassword({ db }: SystemContext, userId: string): 
   return Boolean(account?.passwordHash) && account?.temporaryUntil === null;
 }
 
-/** Also ends every sign-in, and every link that could set another password. */
+/** Also ends every sign-in, every link that could set another password, and any delay for wrong ones. */
 export async function replacePassword(tx: SystemTx, userId: string, password: Password): Promise<void> {
   await savePassword(tx.db, userId, password);
-  await deletePasswordLinksOf(tx.db, userId);
+  await deletePasswordLinksOf(tx.db, [userId]);
   await endSignInsOf(tx, userId);
+  await endPasswordDelays(tx, found(await findAccount(tx.db, 'id', userId), 'person'));
 }
 
 /** For a password that was lost or stolen. Whoever knew it could have added a single sign-on account or a passkey of their own. */

@@ -16,6 +16,7 @@ import type { PublicContext, SystemContext, SystemTx, Tx } from '../engine/conte
 import type { Runtime } from '../engine/runtime';
 import { secondsBetween } from '../engine/time';
 import { tell, transact } from '../engine/transaction';
+import { deleteFeeds } from '../../data/timetable/calendar-feeds';
 
 // A sign-in is a random secret that only its device holds. The refresh token carries the secret, the access token
 // its hash, and the database the hash of that. So neither a copy of the database nor an access token yields more.
@@ -142,6 +143,8 @@ export async function endSignInsOf(tx: SystemTx, userId: string, exceptId?: stri
   await lockRow(tx.db, 'users', userId);
   await lockCredentials(tx, userId);
   await deleteSignInsOf(tx.db, [userId], exceptId);
+  // Any of them could have made a calendar link, which needs no sign-in.
+  await deleteFeeds(tx.db, [userId]);
   recheckSignIns(tx, userId);
 }
 

@@ -1,5 +1,5 @@
 import { conflict, invalid, type Refusal } from '#models/base/refusal';
-import { ROLE_LABELS, ROLES } from '#models/access/roles';
+import { ROLE_LABELS, ROLES, type Role } from '#models/access/roles';
 import type { twoStepApi } from '#models/accounts/two-step.api';
 import { findAccount } from '../../data/accounts/credentials';
 import { lockName } from '../../data/query/locks';
@@ -106,11 +106,13 @@ export const twoStepHandlers: Handlers<typeof twoStepApi> = {
   },
 
   async setPolicy(tx, input) {
-    const roles = ROLES.filter((role) => input.roles.includes(role));
-    if (roles.includes('admin') && !(await findTwoStep(tx.db, tx.user.id)))
-      throw invalid({ roles: 'Turn on your own two-step codes first, under Security.' });
     await lockName(tx.db, 'two-step roles');
     const before = await requiredRoles(tx.db);
+    const opened = input.opened?.roles ?? before;
+    const isEdited = (role: Role): boolean => input.roles.includes(role) !== opened.includes(role);
+    const roles = ROLES.filter((role) => (isEdited(role) ? input.roles : before).includes(role));
+    if (roles.includes('admin') && !(await findTwoStep(tx.db, tx.user.id)))
+      throw invalid({ roles: 'Turn on your own two-step codes first, under Security.' });
     await saveRequiredRoles(tx.db, roles);
     await audit(tx, {
       action: 'two-step.policy',

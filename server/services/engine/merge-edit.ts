@@ -22,6 +22,7 @@ const NOUNS: Record<string, string> = {
   earningLines: 'earnings',
   email: 'e-mail address',
   facultyIds: 'lecturers',
+  fileId: 'file',
   formClose: 'closing of forms',
   formOpen: 'opening of forms',
   from: 'first day',

@@ -1,6 +1,6 @@
 import { STAGE_LABELS, type Applicant } from '#models/hr/recruitment';
-import type { applicantsApi } from '#models/hr/recruitment.api';
-import { conflict, found, invalid } from '#models/base/refusal';
+import { applicantsApi } from '#models/hr/recruitment.api';
+import { conflict, found, invalid, NEEDS_CONFIRMING } from '#models/base/refusal';
 import { isStaff } from '#models/access/roles';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
@@ -21,6 +21,7 @@ import { lockOpening, checkImpartial, isPartyTo } from './openings';
 import { temporaryPassword } from '../accounts/passwords';
 import { addPerson } from '../people/people';
 import { commit } from '../engine/transaction';
+import { mergeEdit } from '../engine/merge-edit';
 
 async function lockApplicant(tx: Tx, id: string): Promise<Applicant> {
   await lockRow(tx.db, 'applicants', id);
@@ -29,12 +30,17 @@ async function lockApplicant(tx: Tx, id: string): Promise<Applicant> {
 }
 
 /** Gives the account of the member of staff who has this address, if one does. */
-async function checkAddress(tx: Tx, openingId: string, email: string): Promise<string | undefined> {
+async function checkAddress(tx: Tx, openingId: string, email: string, confirmed = false): Promise<string | null> {
   if (email === tx.user.email) throw invalid({ email: 'That is your own address. Use Apply instead.' });
   const [holder] = await findApplicants(tx.db, { openingId, email });
   if (holder) throw invalid({ email: `${holder.name} has already applied with this address.` }, 'duplicate');
   const user = await findUser(tx.db, 'email', email);
-  return user && isStaff(user.role) ? user.id : undefined;
+  if (!user || !isStaff(user.role)) return null;
+  if (confirmed) return user.id;
+  throw conflict(
+    NEEDS_CONFIRMING,
+    `${email} is the address of ${user.name}, on the staff. This would be their application: they could open its CV and follow its stage.`,
+  );
 }
 
 export const applicantsHandlers: Handlers<typeof applicantsApi> = {
@@ -43,23 +49,25 @@ export const applicantsHandlers: Handlers<typeof applicantsApi> = {
     return wholeList((await isPartyTo(context, id)) ? [] : await findApplicants(context.db, { openingId: id }));
   },
 
-  async create(tx, { id: openingId, ...details }) {
+  async create(tx, { id: openingId, confirmed, ...details }) {
     await lockOpening(tx, openingId);
     await checkImpartial(tx, openingId);
-    const userId = await checkAddress(tx, openingId, details.email);
+    const userId = await checkAddress(tx, openingId, details.email, confirmed);
     if (details.fileId) await ownUpload(tx, details.fileId);
     const row = { ...details, openingId, userId, statement: '', createdAt: tx.now };
     return lockApplicant(tx, await insertApplicant(tx.db, { ...row, stage: 'applied' }));
   },
 
-  async update(tx, { id, notesWere, ...changes }) {
-    const before = await lockApplicant(tx, id);
+  async update(tx, edit) {
+    const before = await lockApplicant(tx, edit.id);
+    const current = { ...before, fileId: before.cv?.id };
+    const { id, notesWere, confirmed, ...changes } = mergeEdit(tx, applicantsApi.update, edit, current);
     const { email = before.email, notes = before.notes, fileId } = changes;
     if (notesWere !== undefined && notesWere !== before.notes && notes !== before.notes)
       throw conflict('changed', 'Someone else has changed these notes. Copy your text, then open the applicant again.');
-    if (email !== before.email && before.userId)
+    if (email !== before.email && !before.correctable)
       throw invalid({ email: 'This applicant has an account. Change the address under People.' });
-    const userId = email === before.email ? undefined : await checkAddress(tx, before.openingId, email);
+    const userId = email === before.email ? undefined : await checkAddress(tx, before.openingId, email, confirmed);
     if (fileId && fileId !== before.cv?.id) await ownUpload(tx, fileId);
     await updateApplicant(tx.db, id, { ...changes, notes, userId });
     return lockApplicant(tx, id);
@@ -83,8 +91,8 @@ export const applicantsHandlers: Handlers<typeof applicantsApi> = {
   },
 
   async remove(tx, { id }) {
-    const { name, userId } = await lockApplicant(tx, id);
-    if (userId) throw conflict('has_account', 'The application of a member of staff stays. Reject it instead.');
+    const { name, correctable } = await lockApplicant(tx, id);
+    if (!correctable) throw conflict('has_account', 'The application of a member of staff stays. Reject it instead.');
     await deleteApplicant(tx.db, id);
     await audit(tx, { action: 'applicant.delete', recordId: id, summary: `Deleted the applicant ${name}` });
     return {};

@@ -1,6 +1,6 @@
 import type { Parsed } from '#models/base/contract';
 import { developmentErrors } from '#models/hr/development';
-import type { DepartmentTally, developmentApi, DevelopmentEntry } from '#models/hr/development.api';
+import { type DepartmentTally, developmentApi, type DevelopmentEntry } from '#models/hr/development.api';
 import { groupBy } from '#models/base/group-by';
 import { hundredths } from '#models/results/mark';
 import { found, invalid } from '#models/base/refusal';
@@ -22,6 +22,8 @@ import { writeCsv } from '../../providers/sheets/write-csv';
 import type { Context, Tx } from '../engine/context';
 import { ownUpload } from '../files/files';
 import { csvDownload, type Handlers } from '../engine/handlers';
+import { mergeEdit } from '../engine/merge-edit';
+import { lockRow } from '../../data/query/locks';
 
 const NO_DEPARTMENT = 'No department';
 
@@ -106,8 +108,13 @@ export const developmentHandlers: Handlers<typeof developmentApi> = {
 
   create: async (tx, details) => ownEntry(tx, await insertEntry(tx.db, await checkedEntry(tx, details))),
 
-  async update(tx, { id, ...details }) {
-    await ownEntry(tx, id);
+  async update(tx, edit) {
+    await lockRow(tx.db, 'users', tx.user.id);
+    const before = await ownEntry(tx, edit.id);
+    const { id, ...details } = mergeEdit(tx, developmentApi.update, edit, {
+      ...before,
+      fileId: before.certificate?.id,
+    });
     await updateEntry(tx.db, id, await checkedEntry(tx, details));
     return ownEntry(tx, id);
   },

@@ -34,6 +34,7 @@ test('a member of staff whom an administrator adds can read the CV on their appl
   const lecturer = await campus.person('faculty');
   const fileId = await cvOf(campus.admin);
   await campus.admin.call(applicantsApi.create, {
+    confirmed: true,
     id: (await post()).id,
     name: 'Lee',
     email: lecturer.user.email,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { peopleApi } from '#models/people/people.api';
 import { startCampus } from '../../campus.testing';
-import { addSafeguards } from '../../storage/migrations/016-safeguards';
+import { reportTwinNumbers } from '../../storage/migrations/016-safeguards';
 import { enrolments, everyone, importFile } from './imports.testing';
 
 test('a corrected address, in the portal or in the sheet, makes no second person', async () => {
@@ -51,8 +51,7 @@ test('a student number is one number in any letter case', async () => {
 test('two numbers that 1.0.0 kept apart are reported by the upgrade, and can still be edited', async () => {
   const { admin, db, person, noticesOf } = await startCampus();
   const [, { id }] = [await person('student', { studentNo: 'ab-17' }), await person('student', { studentNo: 'AB-17' })];
-  await db.schema.alterTable('sessions').dropColumn('displacement').execute();
-  await addSafeguards(db);
+  await reportTwinNumbers(db);
   expect(await noticesOf(admin)).toEqual(['Students share a number']);
   expect(await admin.call(peopleApi.update, { id, name: 'Renamed' })).toMatchObject({ studentNo: 'AB-17' });
 });

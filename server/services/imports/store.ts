@@ -19,6 +19,7 @@ import type { Course, Person, Post, Roster } from './roster';
 import { keepPlacements } from '../../data/people/placements';
 import { saveRecords } from '../../data/people/students';
 import { takeNumbers } from '../people/students/numbers';
+import { endLinksOf } from '../accounts/password-links';
 
 interface Draft {
   id?: string;
@@ -105,6 +106,7 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
   );
   await fillUnknownCredits(db);
   await setUsersActive(db, roster.deactivated.map(idOf), false);
+  await endLinksOf(tx, roster.deactivated.map(idOf));
   await removeTeachingPosts(db, roster.endedPosts.map(postRow));
   await addTeachingPosts(db, roster.newPosts.map(postRow));
   await saveEnrolments(

@@ -1,4 +1,4 @@
-import { GROUP_NOUNS, type GroupKind, type groupsApi } from '#models/people/groups.api';
+import { GROUP_NOUNS, type GroupKind, groupsApi } from '#models/people/groups.api';
 import { conflict, found, invalid } from '#models/base/refusal';
 import { ROLES, STUDENT } from '#models/access/roles';
 import {
@@ -24,6 +24,7 @@ import { notify } from '../engine/notify';
 import { forgetChosenTiles } from '../../data/accounts/preferences';
 import { deleteNoticesOf } from '../../data/messages/inbox';
 import { keepPlacements } from '../../data/people/placements';
+import { mergeEdit } from '../engine/merge-edit';
 
 async function checkNameIsFree({ db }: Tx, kind: GroupKind, name: string, ownId?: string): Promise<void> {
   const other = await findGroupNamed(db, kind, name);
@@ -68,9 +69,11 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
     return insertGroup(tx.db, kind, name);
   },
 
-  async rename(tx, { kind, id, name }) {
+  async rename(tx, edit) {
+    const { kind, id } = edit;
     checkKeepsGroups(tx, kind);
-    found(await findGroup(tx.db, kind, id), GROUP_NOUNS[kind]);
+    await lockRow(tx.db, kind, id);
+    const { name } = mergeEdit(tx, groupsApi.rename, edit, found(await findGroup(tx.db, kind, id), GROUP_NOUNS[kind]));
     await checkNameIsFree(tx, kind, name, id);
     await renameGroup(tx.db, kind, { id, name });
     return { id, name };

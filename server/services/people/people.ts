@@ -1,5 +1,6 @@
 import type { Parsed } from '#models/base/contract';
 import { studentNoKey } from '#models/people/user';
+import { counted, listedFew } from '#models/base/plural';
 import { idsOf } from '#models/base/ids';
 import { peopleApi, type Person } from '#models/people/people.api';
 import { conflict, found, invalid } from '#models/base/refusal';
@@ -35,6 +36,8 @@ import { checkChangeOfPost, followChangeOfPost, keepASystemHolder, tellOfDuties 
 import { keepPlacements } from '../../data/people/placements';
 import { putOnProgramme } from '../programmes/programmes';
 import { takeNumbers } from './students/numbers';
+import { endLinksOf } from '../accounts/password-links';
+import { codesTaughtBy } from '../../data/courses/term-courses';
 
 type Changes = Omit<Parsed<typeof peopleApi.update>, 'id' | 'opened' | 'confirmed'>;
 
@@ -83,6 +86,17 @@ export async function addPerson(
   return person;
 }
 
+/** Their posts would go with them, and leave the courses with nobody to teach them. */
+async function checkTeachesNothing(tx: Tx, person: Person): Promise<void> {
+  const codes = await codesTaughtBy(tx.db, person.id);
+  if (codes.length === 0) return;
+  const courses = `${counted(codes.length, 'course')}: ${listedFew(codes)}`;
+  throw conflict(
+    'has_history',
+    `${person.name} teaches ${courses}. Give those to someone else first, or deactivate the account.`,
+  );
+}
+
 async function setManyActive(tx: Tx, userIds: string[], active: boolean): Promise<number> {
   const verb = active ? 'Reactivate' : 'Deactivate';
   if ((await idsWithRole(tx.db, userIds, ADMIN)).length > 0)
@@ -90,6 +104,7 @@ async function setManyActive(tx: Tx, userIds: string[], active: boolean): Promis
   await checkKeepsAll(tx, userIds);
   const people = await setUsersActive(tx.db, userIds, active);
   if (active) await deleteSignInsOf(tx.db, idsOf(people));
+  await endLinksOf(tx, idsOf(people));
   const entry = { action: 'user.update', details: { active: { from: !active, to: active } } } as const;
   await audit(
     tx,
@@ -132,9 +147,10 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     if (programmeId !== undefined && programmeId !== before.programmeId) await putOnProgramme(tx, [id], programmeId);
     // Sign-ins are kept while the account is inactive, so that its devices can be told why they are refused.
     if (changes.active && !before.active) await deleteSignInsOf(tx.db, [id]);
+    if (changes.active !== undefined && changes.active !== before.active) await endLinksOf(tx, [id]);
     await followChangeOfPost(tx, before, { ...before, ...changes });
     if (changes.email && changes.email !== before.email) {
-      await deletePasswordLinksOf(tx.db, id);
+      await deletePasswordLinksOf(tx.db, [id]);
       await tellOfCredentials(tx, id, 'Your e-mail address was changed', before.email);
     }
 
@@ -160,6 +176,7 @@ export const peopleHandlers: Handlers<typeof peopleApi> = {
     const person = await readPerson(tx, id);
     if (person.passwordState === 'chosen' || (await hasActed(tx.db, id)))
       throw conflict('has_history', `${person.name} has used this account. Deactivate it instead.`);
+    await checkTeachesNothing(tx, person);
     await keepASystemHolder(tx, person, 'id');
     await deleteUser(tx.db, id);
     await audit(tx, { action: 'user.delete', recordId: id, personId: id, summary: `Deleted ${person.name}` });

@@ -3,7 +3,7 @@ import { addDays } from '#models/base/days';
 import { paperEnd, paperLabel } from '#models/exams/exam';
 import { found } from '#models/base/refusal';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable/timetable';
-import { deleteFeed, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/timetable/calendar-feeds';
+import { deleteFeeds, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/timetable/calendar-feeds';
 import { papersBetween } from '../../data/exams/exam-schedule';
 import { findCampus } from '../../data/people/institution';
 import { asMember, type Viewer } from '../../data/query/scopes';
@@ -54,7 +54,7 @@ export const calendarHandlers: Handlers<typeof calendarApi> = {
   },
 
   async revoke({ db, user }) {
-    await deleteFeed(db, user.id);
+    await deleteFeeds(db, [user.id]);
     return {};
   },
 

@@ -2,7 +2,7 @@ import type { Db } from '../database';
 import { addColumns } from '../schema';
 
 /** 1.0.0 took `ab-17` and `AB-17` for two numbers. Only the office knows whether they are two students, so it is asked. */
-async function reportTwinNumbers(db: Db): Promise<void> {
+export async function reportTwinNumbers(db: Db): Promise<void> {
   const students = await db.selectFrom('users').select(['name', 'studentNo']).orderBy('id').execute();
   const holders = new Map<string, string[]>();
   for (const { name, studentNo } of students) {
@@ -32,5 +32,7 @@ async function reportTwinNumbers(db: Db): Promise<void> {
 
 export async function addSafeguards(db: Db): Promise<void> {
   await addColumns(db, 'sessions', { displacement: 'text?' });
+  await addColumns(db, 'passwordLinks', { purpose: 'text?' });
+  await addColumns(db, 'receipts', { bodyHash: 'text?' });
   await reportTwinNumbers(db);
 }

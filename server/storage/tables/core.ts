@@ -23,10 +23,12 @@ export interface CoreTables {
     createdAt: string;
     refreshedAt: string;
   };
-  passwordLinks: { tokenHash: string; userId: string; expiresAt: string };
+  /** `purpose` is null for a link that 1.0.0 made. */
+  passwordLinks: { tokenHash: string; userId: string; expiresAt: string; purpose: 'resetLink' | 'invitation' | null };
   throttles: { key: string; failures: number; lastFailedAt: string };
   preferences: { userId: string; json: string };
-  receipts: { userId: string; requestHash: string; reply: string; createdAt: string };
+  /** `bodyHash` is null for one that 1.0.0 stored. */
+  receipts: { userId: string; requestHash: string; bodyHash: string | null; reply: string; createdAt: string };
   auditLog: {
     id: Generated<string>;
     at: string;

@@ -108,6 +108,13 @@ export const authApi = {
     input: z.object({ email }),
     reply: nothing,
   },
+  checkLink: {
+    ...signInRoute,
+    path: '/auth/check-link',
+    summary: 'Whether a reset or invitation link still works, without using it; 422 if not',
+    input: z.object({ token }),
+    reply: nothing,
+  },
   setPassword: {
     ...signInRoute,
     path: '/auth/set-password',

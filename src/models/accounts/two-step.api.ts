@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { confirmation, oneTimeCode } from './auth.api';
 import type { Api } from '../base/contract';
-import { byId, nothing } from '../base/fields';
+import { asOpened, byId, nothing } from '../base/fields';
 import { ROLES } from '../access/roles';
 import { ACCOUNT_KEEPERS, EVERYONE } from '../access/who';
 
@@ -68,10 +68,10 @@ export const twoStepApi = {
     ...own,
     method: 'PUT',
     path: '/institution/two-step',
-    summary: 'Choose the roles that must use two-step codes',
+    summary: 'Choose the roles that must use two-step codes. With `opened`, only the differences from it are applied',
     who: ['system'],
     tags: ['institution'],
-    input: z.object({ roles }),
+    input: z.object({ roles, ...asOpened({ roles }) }),
     reply: z.object({ roles }),
   },
 } satisfies Api;

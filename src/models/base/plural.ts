@@ -15,3 +15,9 @@ export function counted(count: number, noun: string, plural = pluralOf(noun)): s
 export function listed(words: readonly string[]): string {
   return new Intl.ListFormat('en-GB').format(words);
 }
+
+/** "A, B, C and 58 more". `total` is for when the words are only the first of many. */
+export function listedFew(words: readonly string[], total = words.length): string {
+  const first = words.slice(0, 3);
+  return listed(total > first.length ? [...first, `${grouped.format(total - first.length)} more`] : first);
+}

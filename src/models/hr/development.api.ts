@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
-import { byId, date, id, nothing, pageOf, paging, text } from '../base/fields';
+import { asOpened, byId, date, id, nothing, pageOf, paging, text } from '../base/fields';
 import { storedFile } from '../files/files.api';
 import { officeList } from '../sheets/office-list';
 
@@ -87,7 +87,7 @@ export const developmentApi = {
     method: 'PUT',
     path: '/development/:id',
     summary: 'Edit your own entry',
-    input: z.extend(details, { id }),
+    input: z.extend(details, { id, ...asOpened(details.shape) }),
     reply: entry,
   },
   remove: {

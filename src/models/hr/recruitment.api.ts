@@ -13,6 +13,9 @@ const post = z.object({
   closesAt: date,
 });
 const notes = paragraph(10_000);
+const card = { name: text(), email, fileId: z.nullable(id), notes };
+/** That an address which belongs to a member of staff is meant, so that they may see the application. */
+const confirmed = z.optional(z.boolean());
 
 const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['recruitment'] } as const;
 const write = { method: 'POST', who: ['hr'], offline: 'queue', tags: ['recruitment'] } as const;
@@ -91,7 +94,7 @@ export const applicantsApi = {
     path: '/openings/:id/applicants',
     summary: 'Add an outside applicant',
     status: 201,
-    input: z.object({ id, name: text(), email, fileId: z.nullish(id), notes: z._default(notes, '') }),
+    input: z.object({ id, name: text(), email, fileId: z.nullish(id), notes: z._default(notes, ''), confirmed }),
     reply: applicant,
   },
   update: {
@@ -99,9 +102,7 @@ export const applicantsApi = {
     method: 'PATCH',
     path: '/applicants/:id',
     summary: 'Edit an applicant. With `notesWere`, new notes are refused if someone else has changed them',
-    input: z.extend(z.partial(z.object({ name: text(), email, fileId: z.nullable(id), notes, notesWere: notes })), {
-      id,
-    }),
+    input: z.extend(z.partial(z.object({ ...card, notesWere: notes })), { id, confirmed, ...asOpened(card) }),
     reply: applicant,
   },
   move: {

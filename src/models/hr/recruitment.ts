@@ -62,5 +62,7 @@ export const applicant = z.extend(application, {
   notes: z.string(),
   /** The account of a member of staff who applied, or of a hire. */
   userId: z.nullable(id),
+  /** It is the office's to correct or delete: they neither applied by themselves nor have an account as a hire. */
+  correctable: z.boolean(),
 });
 export type Applicant = z.output<typeof applicant>;

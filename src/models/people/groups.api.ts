@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
-import { id, ids, nothing, pageOf, paging, text } from '../base/fields';
+import { asOpened, id, ids, nothing, pageOf, paging, text } from '../base/fields';
 import { MOST_PEOPLE } from './user';
 import { ACCOUNT_KEEPERS } from '../access/who';
 import { officeList } from '../sheets/office-list';
@@ -56,7 +56,7 @@ export const groupsApi = {
     method: 'PUT',
     path: '/groups/:kind/:id',
     summary: 'Rename it',
-    input: z.object({ kind, id, name }),
+    input: z.object({ kind, id, name, ...asOpened({ name }) }),
     reply: group,
   },
   remove: {

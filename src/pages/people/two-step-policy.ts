@@ -48,8 +48,8 @@ export class TwoStepPolicy {
   protected readonly policy = query(twoStepApi.policy, () => ({}));
 
   protected async toggle({ role, required, people, using }: RolePolicy): Promise<void> {
-    const others = (this.policy.data()?.roles ?? []).filter((group) => group.required && group.role !== role);
-    const roles = [...others.map((group) => group.role), ...(required ? [] : [role])];
+    const shown = (this.policy.data()?.roles ?? []).flatMap((group) => (group.required ? [group.role] : []));
+    const roles = required ? shown.filter((other) => other !== role) : [...shown, role];
     const group = GROUPS[role].toLowerCase();
     const confirm = required
       ? {
@@ -62,6 +62,6 @@ export class TwoStepPolicy {
           message: `From now, anyone without them (${people - using} of ${people}) can do nothing else until they have set them up.`,
           action: 'Require',
         };
-    await this.writer.write(twoStepApi.setPolicy, { roles }, { confirm, done: 'Saved' });
+    await this.writer.write(twoStepApi.setPolicy, { roles, opened: { roles: shown } }, { confirm, done: 'Saved' });
   }
 }

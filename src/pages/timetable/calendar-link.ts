@@ -27,7 +27,10 @@ import { State } from '../shared/feedback/state';
         </p>
       } @else if (status.data(); as status) {
         @if (status.createdAt) {
-          <p class="soft">You made a link on {{ status.createdAt | day }}. A new one stops it from working.</p>
+          <p class="soft">
+            You made a link on {{ status.createdAt | day }}. A new one stops it from working, and so does a new password
+            or signing out everywhere.
+          </p>
         }
         <div class="cluster">
           <app-action-button

@@ -1,6 +1,8 @@
-import { Component, inject } from '@angular/core';
+import { Component, effect, inject, signal, untracked } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { authApi } from '#models/accounts/auth.api';
+import { Refusal } from '#models/base/refusal';
+import { Api } from '../../../data/api';
 import { Session } from '../../../services/accounts/session';
 import { RouteFormView } from '../../shared/forms/form';
 import { PublicPage } from '../../shared/layout/public-page';
@@ -14,14 +16,17 @@ import { NewPasswordField } from './new-password-field';
   imports: [NewPasswordField, PublicPage, RouteFormView, RouterLink],
   template: `
     <app-public-page heading="Choose a password">
-      @if (token()) {
+      @if (deadBecause(); as reason) {
+        <p role="alert">{{ reason }}</p>
+        <a class="button" routerLink="/sign-in">Sign in</a>
+      } @else if (token()) {
         <form [appForm]="form" action="Save and sign in">
           <app-new-password-field />
         </form>
       } @else {
         <p>This link is incomplete. Open the whole link from your e-mail or invitation.</p>
       }
-      @if (!token() || form.problem()) {
+      @if (!token() || deadBecause() || form.problem()) {
         <a class="button plain" routerLink="/reset">Ask for a new link</a>
       }
     </app-public-page>
@@ -32,6 +37,7 @@ export class SetPasswordPage {
   private readonly router = inject(Router);
 
   protected readonly token = linkToken();
+  protected readonly deadBecause = signal<string | undefined>(undefined);
   protected readonly form = routeForm(authApi.setPassword, {
     fields: { newPassword: '' },
     input: (fields) => ({ ...fields, token: this.token() }),
@@ -40,10 +46,24 @@ export class SetPasswordPage {
     askBeforeLeaving: false,
   });
 
+  constructor() {
+    const api = inject(Api);
+    effect(() => {
+      const token = this.token();
+      this.deadBecause.set(undefined);
+      // Without an answer the form stays, and saving it checks the link again.
+      if (token)
+        untracked(() => api.call(authApi.checkLink, { token })).catch((error: unknown) => {
+          if (error instanceof Refusal && error.status === 422) this.deadBecause.set(error.message);
+        });
+    });
+  }
+
   private async signIn(email: string, password: string): Promise<void> {
     if (this.session.user()) await this.session.signOut();
     // The link is spent by now, so a failure here leads to the sign-in screen and not back to this form.
     await this.session.signIn({ email, password }).catch(() => undefined);
-    await this.router.navigateByUrl('/home', { replaceUrl: true });
+    const next = this.session.user() ? '/home' : '/sign-in';
+    await this.router.navigateByUrl(next, { replaceUrl: true, state: { passwordSavedFor: email } });
   }
 }

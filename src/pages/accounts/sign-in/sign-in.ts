@@ -26,7 +26,9 @@ import { CodeField, isCodeRequired } from './code-field';
           >Use one of the sign-ins that were printed when it started.</app-notice
         >
       }
-      @if (!form.problem() && !needsCode()) {
+      @if (passwordSavedFor && !form.problem() && !needsCode()) {
+        <app-notice tone="good">Your new password is saved. Sign in with it.</app-notice>
+      } @else if (!form.problem() && !needsCode()) {
         @switch (session.endedBecause()) {
           @case ('expired') {
             <app-notice>Your sign-in has ended. Sign in again to continue; any unsent work was kept.</app-notice>
@@ -84,11 +86,13 @@ export class SignInPage {
   private readonly feedback = inject(Feedback);
   protected readonly chosenHost = collegeIsChosen() ? new URL(serverOrigin()).host : undefined;
   protected readonly hasPasskeys = deviceHasPasskeys();
+  protected readonly passwordSavedFor = inject(Router).currentNavigation()?.extras.state?.['passwordSavedFor'] as
+    string | undefined;
   protected readonly needsCode = signal(false);
   protected readonly leaving = signal(false);
   protected readonly session = inject(Session);
   protected readonly form = routeForm(authApi.login, {
-    fields: { email: '', password: '', code: '' },
+    fields: { email: this.passwordSavedFor ?? '', password: '', code: '' },
     check: ({ code }) => (this.needsCode() && !code ? { code: 'Enter the code.' } : undefined),
     send: (input) =>
       this.session.signIn(input).catch((error: unknown) => {

@@ -31,7 +31,7 @@ import { routeForm } from '../../shared/forms/route-form';
           <div><app-file-link [file]="applicant.cv" /></div>
         }
       }
-      @if (!applicant?.userId) {
+      @if (applicant?.correctable !== false) {
         <div class="columns fields">
           <app-field name="name" label="Full name" />
           <app-field name="email" label="E-mail" type="email" />
@@ -71,10 +71,6 @@ export class ApplicantEditor {
   protected readonly form = routeForm(applicantsApi.create, {
     update: applicantsApi.update,
     fields: { name: '', email: '', fileId: null as string | null, notes: '' },
-    input: (value) => {
-      const notesWere = this.current()?.notes;
-      return value.notes === notesWere ? { ...value, notes: undefined } : { ...value, notesWere };
-    },
     queue: ({ name }) => ({ label: `Applicant: ${name}` }),
     attachment: this.cv,
     about: [this.current],

@@ -44,7 +44,10 @@ export class StageBoard {
       label: `Move to ${STAGE_LABELS[stage]}`,
       run: () => this.move(applicant, stage),
     }));
-    return [...moves, { label: 'Delete', danger: true, hidden: !!applicant.userId, run: () => this.remove(applicant) }];
+    return [
+      ...moves,
+      { label: 'Delete', danger: true, hidden: !applicant.correctable, run: () => this.remove(applicant) },
+    ];
   }
 
   protected async move({ id, name, userId, stage: was }: Applicant, stage: Stage): Promise<void> {
