@@ -73,8 +73,8 @@ export function buildApp(configuration: AppConfiguration): Promise<void> {
     if (output.includes('▲')) report(output.slice(output.indexOf('▲')));
     if (configuration === 'development') return;
     await mergeChunks('dist/app');
-    await listFilesForServiceWorker('dist/app');
     await renewServiceWorker('dist/app');
+    await listFilesForServiceWorker('dist/app');
     const files = filesIn('dist/app').filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));
     await checkFirstLoad('dist/app');
