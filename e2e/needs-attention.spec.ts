@@ -78,7 +78,7 @@ test('an answer and its file can still be had when its assignment has been delet
 
   await page.unroute('**/api/**');
   await page.goto('/outbox');
-  await page.getByText('What you wrote').click();
+  await page.getByText('What you entered').click();
   await expect(page.getByText('Light is a wave.')).toBeVisible();
   const [download] = await Promise.all([page.waitForEvent('download'), pressLast(page, 'Save the file')]);
   expect(download.suggestedFilename()).toBe('essay.pdf');

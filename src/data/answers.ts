@@ -74,6 +74,13 @@ export class Answers {
     return owner && read.keep === 'device' ? this.saved.get(owner, read.key) : undefined;
   }
 
+  /** For an answer that is known to be no longer true, such as a hall ticket that was taken back. */
+  async forget(read: Read): Promise<void> {
+    const owner = this.identity.owner();
+    this.memory.delete(this.slotOf(read));
+    if (owner) await this.saved.remove(owner, read.key);
+  }
+
   async held(read: Read): Promise<unknown> {
     return this.inMemory(read) ?? this.onDevice(read);
   }
@@ -113,8 +120,7 @@ export class Answers {
     } catch (error) {
       if (withdrawsAccess(error) && stillCounts()) {
         Object.assign(race, { settled: turn, data: undefined });
-        this.memory.delete(slot);
-        if (owner) void this.saved.remove(owner, read.key);
+        void this.forget(read);
       }
       throw error;
     } finally {

@@ -127,6 +127,12 @@ export class Outbox {
     return (await Promise.all(files)).flat();
   }
 
+  /** Sends a refused entry again as it is, once whatever stood in its way has been put right. */
+  async retry(entry: Entry): Promise<void> {
+    await this.entries.update(this.owner(), { ...entry, state: 'queued', reasons: [] });
+    await this.sender.flush();
+  }
+
   discard(id: string): Promise<void> {
     return this.entries.remove(this.owner(), id);
   }

@@ -8,6 +8,7 @@ import { Answers, readOf, withdrawsAccess } from './answers';
 import { Changes, touches } from './changes';
 import { Identity } from './identity';
 import { injectPresence } from './on-screen';
+import { ScreenTags } from './screen-tags';
 
 export interface Query<Data> {
   /** The saved answer, then the server's. It stays the same object until its content changes. */
@@ -144,6 +145,7 @@ export function query<R extends Route>(
 
   const watcher = { tags: route.tags, showing: () => (started && isOnScreen() ? target()?.read : undefined) };
   answers.watchers.add(watcher);
+  inject(ScreenTags).add(route.tags);
   destroyRef.onDestroy(() => {
     clearTimeout(timer);
     answers.watchers.delete(watcher);

@@ -1,3 +1,7 @@
+import { sql, type RawBuilder } from 'kysely';
+import { LAPSE_CLASSES } from '#models/insights/early-warning';
+import { MESSAGE_LINK } from '#models/messages/notifications.api';
+import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import { currentTermsFrom } from '../attendance/attendance-figures';
@@ -7,7 +11,13 @@ import { assignmentIsFor } from './group-scopes';
 
 /** All that early warning reads: coursework and attendance, and of the student only what is needed to name them. */
 export interface CourseRecords {
-  students: (TallyRow & { name: string; studentNo: string | null; search: string; from: string | null })[];
+  students: (TallyRow & {
+    name: string;
+    studentNo: string | null;
+    search: string;
+    from: string | null;
+    lastAbsences: number;
+  })[];
   assignments: { id: string; courseId: string; dueAt: string; maxMarks: number; gradesHeld: boolean }[];
   /** Pairs of an assignment and a student for whom it was not set, or who is excused from it. */
   unasked: { assignmentId: string; studentId: string }[];
@@ -33,10 +43,28 @@ export async function currentCourses(viewer: Viewer): Promise<{ id: string; code
     .execute();
 }
 
+/** For a query on `submissions`. Improving work after its deadline does not make it late. */
+const FIRST_HANDED_IN = sql<string>`case when version = 1 then "submittedAt" else coalesce((
+  select min(earlier."submittedAt") from submissions as earlier
+  where earlier."assignmentId" = submissions."assignmentId" and earlier."studentId" = submissions."studentId"
+    and not earlier.direct), "submittedAt") end`;
+
+/** For a query on `enrolmentTallies`: how many of the student's last few marks are absences. */
+function absencesAmongLast(classes: number, today: string): RawBuilder<number> {
+  return sql`case when tally.absent >= ${sql.lit(classes)} then (
+    select count(*) from (
+      select status from sessions cross join attendance
+      where sessions."courseId" = enrolments."courseId" and day <= ${today} and not cancelled
+        and "sessionId" = sessions.id and attendance."studentId" = enrolments."studentId" and status is not null
+      order by day desc, sessions.start desc limit ${sql.lit(classes)}
+    ) as latest where status = 'absent') else 0 end`;
+}
+
 export async function courseRecords({ db, today }: Viewer, courseIds: string[]): Promise<CourseRecords> {
   const students = await enrolmentTallies(db, today)
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select(['name', 'studentNo', 'search', 'from'])
+    .select(absencesAmongLast(LAPSE_CLASSES, today).as('lastAbsences'))
     .where('enrolments.courseId', 'in', courseIds)
     .where('active', '=', true)
     .execute();
@@ -49,7 +77,8 @@ export async function courseRecords({ db, today }: Viewer, courseIds: string[]):
   const ids = idsOf(assignments);
   const submissions = await db
     .selectFrom('submissions')
-    .select(['assignmentId', 'studentId', 'submittedAt', 'marks', 'direct'])
+    .select(['assignmentId', 'studentId', 'marks', 'direct'])
+    .select(FIRST_HANDED_IN.as('submittedAt'))
     .where('assignmentId', 'in', ids)
     .where('newest', '=', true)
     .execute();
@@ -70,16 +99,43 @@ export async function courseRecords({ db, today }: Viewer, courseIds: string[]):
   return { students, assignments, unasked: [...excused, ...ofOtherGroups], submissions, extensions };
 }
 
-/** When staff wrote to these students about a course, the oldest first. */
-export function messagesTo(
-  db: Db,
-  studentIds: string[],
-): Promise<{ courseId: string | null; studentId: string | null; at: string }[]> {
-  return db
+export interface SentMessage {
+  studentId: string | null;
+  at: string;
+  senderName: string;
+  code: string;
+  body: string | null;
+}
+
+/**
+ * What staff wrote to these students about these courses, the latest first. The log says who and when. It cannot be
+ * erased, so the text is only in the student's notifications.
+ */
+export async function messagesTo(db: Db, studentIds: string[], courseIds: string[]): Promise<SentMessage[]> {
+  const sent = await db
     .selectFrom('auditLog')
-    .select(['recordId as courseId', 'personId as studentId', 'at'])
+    .innerJoin('users', 'users.id', 'actorId')
+    .leftJoin('courses', 'courses.id', 'recordId')
+    .select(['personId as studentId', 'at', 'users.name as senderName', 'courses.id as courseId', 'code'])
     .where('personId', 'in', studentIds)
     .where('action', '=', 'course.message')
-    .orderBy('id')
+    .orderBy('auditLog.id', 'desc')
     .execute();
+  const texts = await db
+    .selectFrom('inbox')
+    .innerJoin('notices', 'notices.id', 'noticeId')
+    .select(['userId', 'createdAt', 'body'])
+    .where('userId', 'in', [...new Set(sent.flatMap(({ studentId }) => studentId ?? []))])
+    .where('link', '=', MESSAGE_LINK)
+    .orderBy('notices.id', 'desc')
+    .execute();
+  const byMoment = groupBy(texts, ({ userId, createdAt }) => `${userId} ${createdAt}`);
+  const inView = new Set<string | null>(courseIds);
+  return sent
+    .map((one) => ({
+      ...one,
+      code: one.code ?? '',
+      body: byMoment.get(`${one.studentId} ${one.at}`)?.shift()?.body ?? null,
+    }))
+    .filter(({ courseId }) => inView.has(courseId));
 }

@@ -94,9 +94,19 @@ export async function listAnnouncements(viewer: Viewer, paging: Paging): Promise
 
 const selectFirst = preparedForViewer((viewer, { limit }: { limit: number }) => visibleTo(viewer).limit(limit));
 
-/** The head of the viewer's list, for the dashboard. */
+/** Enough that the latest posts are nearly always among the rows of one query. */
+const PINS_EXPECTED = 5;
+
+/** For the dashboard: the latest pins and the latest posts, so that pins cannot hide the news. */
 export async function firstAnnouncements(viewer: Viewer, limit: number): Promise<Heading[]> {
-  return (await selectFirst(viewer, { limit })).map(asHeading);
+  const rows = await selectFirst(viewer, { limit: limit + PINS_EXPECTED });
+  const pins = rows.filter(({ pinned }) => pinned);
+  const news =
+    pins.length > PINS_EXPECTED
+      ? await visibleTo(viewer).where('pinned', '=', false).limit(limit).execute()
+      : rows.filter(({ pinned }) => !pinned);
+  const shownPins = pins.slice(0, limit);
+  return [...shownPins, ...news.slice(0, Math.max(limit - shownPins.length, limit - 1))].map(asHeading);
 }
 
 export async function findAnnouncement(viewer: Viewer, id: string): Promise<Announcement | undefined> {

@@ -1,6 +1,12 @@
 import { deadlineOf } from '#models/coursework/assignment';
 import { standingOf } from '#models/attendance/attendance';
-import { earlyWarnings, type StudentRecord } from '#models/insights/early-warning';
+import {
+  earlyWarnings,
+  LAPSE_CLASSES,
+  RISK_LEVELS,
+  type RiskLevel,
+  type StudentRecord,
+} from '#models/insights/early-warning';
 import type { earlyWarningApi, Warning } from '#models/insights/early-warning.api';
 import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
@@ -20,7 +26,14 @@ import { instantAt } from '../engine/time';
 /** Judged together before other requests get a turn. */
 const COURSES_AT_A_TIME = 25;
 
-type Judged = Omit<Warning, 'messagedAt'> & { search: string };
+type Judged = Omit<Warning, 'courses' | 'messagedAt' | 'messages'> & { search: string };
+
+const AT_RISK: readonly RiskLevel[] = ['high', 'medium'];
+
+function worstFirst(a: Judged, b: Judged): number {
+  const byName = a.search < b.search ? -1 : Number(a.search > b.search);
+  return RISK_LEVELS.indexOf(a.level) - RISK_LEVELS.indexOf(b.level) || b.risk - a.risk || byName;
+}
 
 function judge(
   { now, institution }: Context,
@@ -34,10 +47,16 @@ function judge(
   const rosters = groupBy(records.students, ({ courseId }) => courseId);
   const tasks = groupBy(records.assignments, ({ courseId }) => courseId);
 
-  const recordOf = ({ courseId, studentId, from, ...tally }: CourseRecords['students'][number]): StudentRecord => ({
+  const recordOf = ({
+    courseId,
+    studentId,
+    from,
+    lastAbsences,
+    ...tally
+  }: CourseRecords['students'][number]): StudentRecord => ({
     studentId,
     joinedAt: from ? Date.parse(instantAt(institution.timeZone, from)) : undefined,
-    attendance: standingOf(tally),
+    attendance: { ...standingOf(tally), lapsed: lastAbsences === LAPSE_CLASSES },
     coursework: (tasks.get(courseId) ?? []).flatMap(({ id, maxMarks, gradesHeld, ...task }) => {
       const pair = `${id} ${studentId}`;
       const work = submissions.get(pair);
@@ -70,30 +89,28 @@ export const earlyWarningHandlers: Handlers<typeof earlyWarningApi> = {
     const courses = courseId
       ? [found(await findOwnCourse(context, courseId), 'course')]
       : await currentCourses(context);
-    const words = searchWords(q);
-    const wanted = level ? [level] : ['high', 'medium'];
-    const levels = { high: 0, medium: 0, low: 0, too_early: 0 };
-    const listed: Judged[] = [];
+    const byStudent = new Map<string, [Judged, ...Judged[]]>();
     const judgeSome = async (some: typeof courses): Promise<void> => {
       for (const warning of judge(context, some, await courseRecords(context, idsOf(some)))) {
-        levels[warning.level]++;
-        if (wanted.includes(warning.level) && matchesWords(warning.search, words)) listed.push(warning);
+        const [worst = warning, ...others] = [warning, ...(byStudent.get(warning.studentId) ?? [])].sort(worstFirst);
+        byStudent.set(warning.studentId, [worst, ...others.filter((other) => AT_RISK.includes(other.level))]);
       }
     };
     await inChunks(courses, judgeSome, COURSES_AT_A_TIME);
 
-    const page = listed
-      .sort((a, b) => b.risk - a.risk || (a.search < b.search ? -1 : Number(a.search > b.search)))
-      .slice(offset, offset + limit);
-    const messages = await messagesTo(
-      context.db,
-      page.map(({ studentId }) => studentId),
-    );
-    const lastMessage = new Map(messages.map((message) => [`${message.courseId} ${message.studentId}`, message.at]));
-    const items = page.map((warning) => ({
-      ...warning,
-      messagedAt: lastMessage.get(`${warning.courseId} ${warning.studentId}`) ?? null,
-    }));
+    const levels = { high: 0, medium: 0, low: 0, too_early: 0 };
+    for (const [worst] of byStudent.values()) levels[worst.level]++;
+    const [words, wanted] = [searchWords(q), level ? [level] : AT_RISK];
+    const listed = [...byStudent.values()]
+      .filter(([worst]) => wanted.includes(worst.level) && matchesWords(worst.search, words))
+      .sort(([a], [b]) => worstFirst(a, b));
+    const page = listed.slice(offset, offset + limit);
+    const studentIds = page.map(([{ studentId }]) => studentId);
+    const sent = groupBy(await messagesTo(context.db, studentIds, idsOf(courses)), ({ studentId }) => studentId);
+    const items = page.map((inCourses) => {
+      const messages = sent.get(inCourses[0].studentId) ?? [];
+      return { ...inCourses[0], courses: inCourses, messages, messagedAt: messages[0]?.at ?? null };
+    });
     return { items, total: listed.length, levels };
   },
 

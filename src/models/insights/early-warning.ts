@@ -18,8 +18,11 @@ export interface StudentRecord {
   /** Work that was due before they joined is not held against them. */
   joinedAt?: number;
   coursework: readonly CourseworkRecord[];
-  attendance?: { attended: number; held: number };
+  /** `flagged` is below the college's threshold, and `lapsed` is absent from the last `LAPSE_CLASSES` in a row. */
+  attendance?: { attended: number; held: number; flagged?: boolean; lapsed?: boolean };
 }
+
+export const LAPSE_CLASSES = 3;
 
 export const RISK_LEVELS = ['high', 'medium', 'low', 'too_early'] as const;
 export type RiskLevel = (typeof RISK_LEVELS)[number];
@@ -112,11 +115,25 @@ function judge({ studentId, attendance }: StudentRecord, tasks: Task[]): EarlyWa
   const signs = [missedWork(tasks), lowMarks(tasks), lateWork(tasks), absence(attendance)].filter(
     (sign) => sign !== null,
   );
-  const risk = 1 / (1 + Math.exp(-POINTS.start - sum(signs.map(({ points }) => points))));
-  if (signs.length === 0) return { studentId, risk, level: 'too_early', reasons: [] };
+  const scored = 1 / (1 + Math.exp(-POINTS.start - sum(signs.map(({ points }) => points))));
+  const alarms = alarmsIn(attendance);
+  if (signs.length + alarms.length === 0) return { studentId, risk: scored, level: 'too_early', reasons: [] };
+  const risk = alarms.length > 0 ? Math.max(scored, LEVEL_FROM.medium) : scored;
   const reasons = signs.filter(({ points }) => points > 0).sort((a, b) => b.points - a.points);
   const level = risk >= LEVEL_FROM.high ? 'high' : risk >= LEVEL_FROM.medium ? 'medium' : 'low';
-  return { studentId, risk, level, reasons: reasons.map(({ reason }) => reason) };
+  return { studentId, risk, level, reasons: [...new Set([...reasons.map(({ reason }) => reason), ...alarms])] };
+}
+
+/** What puts a student on the list however good their marks are. */
+function alarmsIn(attendance: StudentRecord['attendance']): string[] {
+  return [
+    attendance?.flagged ? describeAttendance(attendance) : [],
+    attendance?.lapsed ? `absent from the last ${LAPSE_CLASSES} classes` : [],
+  ].flat();
+}
+
+function describeAttendance({ attended, held }: { attended: number; held: number }): string {
+  return `attendance ${attendancePercent(attended, held)}%`;
 }
 
 /** Missing what nearly everyone else handed in says far more than missing what many skipped. */
@@ -159,7 +176,7 @@ function absence(attendance: StudentRecord['attendance']): Sign | null {
   const { attended, held } = attendance;
   return {
     points: (POINTS.absent * (USUAL_ATTENDANCE * held - attended)) / (held + DOUBT.sessions),
-    reason: `attendance ${attendancePercent(attended, held)}%`,
+    reason: describeAttendance(attendance),
   };
 }
 

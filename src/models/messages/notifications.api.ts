@@ -24,10 +24,19 @@ export const notification = z.object({
 export type Notification = z.output<typeof notification>;
 
 /** The link of a private message that 1.0.0 stored, which has no thread. */
-const MESSAGE_LINK = '/notifications';
+export const MESSAGE_LINK = '/notifications';
 
 export function isMessage({ link }: Notification): boolean {
   return link === MESSAGE_LINK;
+}
+
+/** Whether this address shows what the notification is about. Home and the list itself are about nothing in particular. */
+export function leadsTo({ link }: Pick<Notification, 'link'>, url: string): boolean {
+  const [[path, query], [openPath, openQuery = '']] = [link.split('?'), url.split('?')];
+  const isSubject = link !== MESSAGE_LINK && link !== '/home';
+  return (
+    isSubject && path === openPath && (query?.split('&') ?? []).every((part) => openQuery.split('&').includes(part))
+  );
 }
 
 /** Firebase's public settings for a web app. */

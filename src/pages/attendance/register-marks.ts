@@ -57,6 +57,11 @@ export class RegisterMarks {
   /** The read to explain while there is no book. */
   readonly awaited = computed(() => (this.courseId() ? this.book : this.unlisted));
 
+  private readonly label = computed(() => {
+    const start = this.session()?.start;
+    return start ? `Register for ${this.book.data()?.code}, ${this.formats.dateTime(start, 'short')}` : 'Register';
+  });
+
   /** Without the taps that have not been saved. */
   readonly saved = computed(() => {
     const [session, students] = [this.session(), this.book.data()?.students ?? []];
@@ -159,7 +164,6 @@ export class RegisterMarks {
     const [tapped, sessionId] = [this.draft(), this.sessionId()];
     const records = this.changes().map(([studentId, mark]) => ({ sessionId, studentId, ...mark }));
     const names = new Map(this.book.data()?.students.map(({ id, name }) => [id, name]));
-    const label = `Register for ${this.book.data()?.code}, ${this.formats.dateTime(this.session()?.start ?? '', 'short')}`;
 
     for (let first = 0; first < records.length; first += LIMITS.batchRows) {
       const batch = records.slice(first, first + LIMITS.batchRows);
@@ -171,7 +175,7 @@ export class RegisterMarks {
           done: ({ results }) =>
             results.every((row) => row.outcome === 'saved') ? 'Register saved' : 'Some marks were not saved',
           queue: {
-            label,
+            label: this.label(),
             record: this.record(),
             editLink: `/sessions/${sessionId}/register`,
             restamp: 'sentAt',
@@ -198,6 +202,8 @@ export class RegisterMarks {
 
   private keep(draft: RegisterDraft): void {
     this.draft.set(draft);
-    void this.drafts.keep(`register.${this.sessionId()}`, draft.size > 0 ? [...draft] : undefined);
+    const id = this.sessionId();
+    const about = { label: this.label(), link: `/sessions/${id}/register`, tags: attendanceBookApi.sync.tags };
+    void this.drafts.keep(`register.${id}`, draft.size > 0 ? [...draft] : undefined, about);
   }
 }

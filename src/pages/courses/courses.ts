@@ -11,7 +11,6 @@ import { namedOptions } from '../shared/forms/field-types';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { LIST, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { urlParam } from '../shared/lists/url-params';
 import { CourseForm } from './course-form';
 
@@ -27,10 +26,9 @@ const A_HANDFUL = 8;
 @Component({
   selector: 'app-courses',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CourseForm, FORMAT_PIPES, LIST, Page, RouterLink, UnsentNotice],
+  imports: [CourseForm, FORMAT_PIPES, LIST, Page, RouterLink],
   template: `
     <app-page [heading]="archived() ? 'Archived courses' : 'Courses'" [actions]="actions()">
-      <app-unsent-notice [api]="api" />
       <app-list
         #list
         [noun]="archived() ? 'archived course' : 'course'"

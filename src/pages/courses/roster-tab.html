@@ -32,7 +32,6 @@
       <app-stamp>From {{ student.from | day: 'short' }}</app-stamp>
     }
   </ng-template>
-  <app-unsent-notice [api]="api" />
 </app-list>
 
 @if (isAdmin) {

@@ -13,7 +13,6 @@ import { Picker } from '../shared/forms/picker';
 import { STUDENTS } from '../shared/forms/picker-sources';
 import { routeForm } from '../shared/forms/route-form';
 import { Stamp } from '../shared/feedback/stamp';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { urlParam } from '../shared/lists/url-params';
 import { Photo } from '../shared/people/photo';
 
@@ -24,7 +23,7 @@ function named(students: readonly Enrolment[]): string {
 @Component({
   selector: 'app-roster-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Photo, Picker, Stamp, UnsentNotice],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Photo, Picker, Stamp],
   templateUrl: './roster-tab.html',
 })
 export class RosterTab {

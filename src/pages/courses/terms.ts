@@ -12,15 +12,13 @@ import { LIST, type ItemOf } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { routeForm } from '../shared/forms/route-form';
 import { Stamp } from '../shared/feedback/stamp';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 
 @Component({
   selector: 'app-terms',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Page, Stamp, UnsentNotice],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Page, Stamp],
   template: `
     <app-page heading="Terms" [actions]="actions">
-      <app-unsent-notice [api]="api" />
       <app-list
         #list
         noun="term"

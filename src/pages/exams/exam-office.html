@@ -3,7 +3,6 @@
     <app-stamp pageStatus [tone]="stamps[exam.status].tone">{{ stamps[exam.status].label }}</app-stamp>
   }
   <app-state [of]="exam" />
-  <app-unsent-notice [api]="api" />
 
   @if (exam.data(); as exam) {
     @if (studentsWithClashes(); as count) {

@@ -19,7 +19,6 @@ import type { Question } from '../shared/feedback/question';
 import { Stamp } from '../shared/feedback/stamp';
 import { State } from '../shared/feedback/state';
 import { Tabs, type Tab } from '../shared/layout/tabs';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { ExamEditor } from './exam-editor';
 import { FormsTab } from './forms-tab';
 import { markingQuestion, scheduleQuestion } from './next-step';
@@ -43,7 +42,6 @@ import { EXAM_STAMPS } from './stamps';
     Stamp,
     State,
     Tabs,
-    UnsentNotice,
   ],
   templateUrl: './exam-office.html',
 })
@@ -55,7 +53,6 @@ export class ExamOfficePage {
   private readonly formats = inject(Formats);
   private readonly navigation = inject(NavController);
   private readonly editor = viewChild.required(ExamEditor);
-  protected readonly api = examsApi;
   protected readonly stamps = EXAM_STAMPS;
   protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
 

@@ -1,5 +1,4 @@
 <app-page heading="Exams" [actions]="actions">
-  <app-unsent-notice [api]="api" />
   @if (role === 'student') {
     <app-forms-to-send />
     <app-overlap-notice [papers]="upcoming()" />

@@ -13,7 +13,6 @@ import { FormsToSend } from '../shared/exams/forms-to-send';
 import { LIST, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { ExamEditor } from './exam-editor';
 import { OverlapNotice } from './overlap-notice';
 import { PaperLine } from './paper-line';
@@ -22,18 +21,7 @@ import { EXAM_STAMPS, studentStamp, type StampText } from './stamps';
 @Component({
   selector: 'app-exams',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [
-    ExamEditor,
-    FORMAT_PIPES,
-    FormsToSend,
-    LIST,
-    OverlapNotice,
-    Page,
-    PaperLine,
-    RouterLink,
-    Stamp,
-    UnsentNotice,
-  ],
+  imports: [ExamEditor, FORMAT_PIPES, FormsToSend, LIST, OverlapNotice, Page, PaperLine, RouterLink, Stamp],
   templateUrl: './exams.html',
 })
 export class ExamsPage {

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { formWindow } from '#models/exams/exam';
 import type { ExamDetail } from '#models/exams/exams.api';
+import { examFormsApi } from '#models/exams/exam-forms.api';
+import { query } from '../../data/query';
 import { Clock } from '../../data/clock';
 import { Formats } from '../../services/formats';
 import { Notice } from '../shared/feedback/notice';
@@ -18,6 +20,10 @@ export class FormNotice {
 
   private readonly clock = inject(Clock);
   private readonly formats = inject(Formats);
+  /** Reading it saves it, so that it is not called ready before it would open in the hall. */
+  private readonly ticket = query(examFormsApi.ticket, () =>
+    this.exam().form?.status === 'accepted' ? { id: this.exam().id } : undefined,
+  );
 
   protected readonly words = computed((): { tone: Tone; heading: string; text: string } => {
     const { form, formOpen, formClose } = this.exam();
@@ -25,8 +31,12 @@ export class FormNotice {
     const closes = this.formats.dateTime(formClose);
     const change = window === 'open' ? ` You can change the form until ${closes}.` : '';
     switch (form?.status) {
-      case 'accepted':
-        return { tone: 'good', heading: 'Your form has been accepted', text: `Your hall ticket is ready.${change}` };
+      case 'accepted': {
+        const ticket = this.ticket.data()
+          ? 'Your hall ticket is ready, and opens without a connection.'
+          : (this.ticket.error()?.message ?? 'Your hall ticket is not on this device yet.');
+        return { tone: 'good', heading: 'Your form has been accepted', text: `${ticket}${change}` };
+      }
       case 'submitted':
         return {
           tone: 'info',

@@ -23,7 +23,6 @@
   @if (!isPublished()) {
     <button listTools type="button" class="button" (click)="add()">Add a paper</button>
   }
-  <app-unsent-notice [api]="api" />
   <ng-template appColumn="Paper" [of]="list" let-paper>
     {{ label(paper) }}
     @if (paper.retake) {

@@ -14,7 +14,6 @@ import { COURSES } from '../shared/forms/picker-sources';
 import { routeForm } from '../shared/forms/route-form';
 import { SecondExamNotice } from '../shared/exams/second-exam-notice';
 import { Stamp } from '../shared/feedback/stamp';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 
 type ListedPaper = ItemOf<typeof papersApi.list>;
 
@@ -23,7 +22,7 @@ const USUAL_SITTING = { maxMarks: 100, durationMinutes: 120 };
 @Component({
   selector: 'app-papers-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, SecondExamNotice, Stamp, UnsentNotice],
+  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, SecondExamNotice, Stamp],
   templateUrl: './papers-tab.html',
 })
 export class PapersTab {

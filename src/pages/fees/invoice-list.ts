@@ -13,7 +13,6 @@ import { Notice } from '../shared/feedback/notice';
 import { Picker } from '../shared/forms/picker';
 import { STUDENTS } from '../shared/forms/picker-sources';
 import { injectUrlParams } from '../shared/lists/url-params';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { FeeStamp } from './stamps';
 
 /** Set by links from other screens. */
@@ -22,7 +21,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
 @Component({
   selector: 'app-invoice-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, Notice, Picker, FeeStamp, FORMAT_PIPES, UnsentNotice],
+  imports: [LIST, Notice, Picker, FeeStamp, FORMAT_PIPES],
   template: `
     <app-list
       #list
@@ -58,7 +57,6 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
           }}<button noticeAction type="button" class="button plain" (click)="showAll()">Show all</button></app-notice
         >
       }
-      <app-unsent-notice [api]="api" />
       @if (isAdmin) {
         <ng-template appColumn="Student" [of]="list" let-invoice>{{ invoice.studentName }}</ng-template>
       }

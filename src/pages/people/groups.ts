@@ -11,7 +11,6 @@ import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { LIST, type ItemOf } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { routeForm } from '../shared/forms/route-form';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { injectUrlParams } from '../shared/lists/url-params';
 import { injectWiderThan } from '../shared/layout/width';
 import { GroupMembers } from './group-members';
@@ -34,11 +33,10 @@ const WORDING = {
 @Component({
   selector: 'app-groups',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, GroupMembers, LIST, Page, UnsentNotice],
+  imports: [Field, FormDialog, FORMAT_PIPES, GroupMembers, LIST, Page],
   template: `
     <app-page [heading]="wording().heading" [actions]="actions()">
       @let shown = chosen();
-      <app-unsent-notice [api]="api" />
       <div [class.split]="shown">
         <app-list
           #list

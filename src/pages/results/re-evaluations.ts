@@ -10,7 +10,6 @@ import { RelativePipe } from '../shared/layout/format-pipes';
 import { LIST, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 import { RevisionDialog } from './revision-dialog';
 
@@ -23,10 +22,9 @@ const STATUS_LABELS: Record<ReEvaluationStatus, string> = {
 @Component({
   selector: 'app-re-evaluations',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp, UnsentNotice],
+  imports: [ActionButton, LIST, MarkPipe, Page, PaperLabelPipe, RelativePipe, RevisionDialog, Stamp],
   template: `
     <app-page heading="Re-evaluations">
-      <app-unsent-notice [api]="api" />
       <app-list
         #list
         noun="request"

@@ -3,7 +3,7 @@ import { paperLabel } from '#models/exams/exam';
 import { BANDS } from '#models/results/grades';
 import { MARK_CODE_LABELS } from '#models/results/mark';
 import type { Result } from '#models/results/result';
-import { resultsApi, revisionsApi } from '#models/results/results.api';
+import { resultsApi } from '#models/results/results.api';
 import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
@@ -11,7 +11,6 @@ import { groupOptions } from '../shared/forms/choices';
 import { LIST, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
-import { UnsentNotice } from '../shared/feedback/unsent-notice';
 import { examOptions } from './exam-options';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 import { RevisionDialog } from './revision-dialog';
@@ -23,10 +22,9 @@ const BAND_OPTIONS = BANDS.map((value) => ({ value, label: LABELS[value] ?? `Gra
 @Component({
   selector: 'app-result-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RevisionDialog, Stamp, UnsentNotice],
+  imports: [LIST, MarkPipe, Page, PaperLabelPipe, RevisionDialog, Stamp],
   template: `
     <app-page heading="Published results" back="/marks" [subheading]="subject()">
-      <app-unsent-notice [api]="revisions" />
       <app-list
         #list
         noun="result"
@@ -69,7 +67,6 @@ export class ResultListPage {
   private readonly exams = examOptions('published');
   private readonly cohorts = groupOptions('cohorts');
   protected readonly api = resultsApi;
-  protected readonly revisions = revisionsApi;
   protected readonly isAdmin = computed(() => this.session.can(['exams']));
   protected readonly fixed = computed(() => ({
     paperId: this.paperId(),

@@ -1,5 +1,8 @@
-import { computed, inject, Injectable } from '@angular/core';
-import { notificationsApi, type Notification } from '#models/messages/notifications.api';
+import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { NavigationEnd, Router } from '@angular/router';
+import { leadsTo, notificationsApi, type Notification } from '#models/messages/notifications.api';
+import { Clock } from '../../data/clock';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Session } from '../accounts/session';
@@ -12,6 +15,8 @@ export class Notifications {
   private readonly latest = query(notificationsApi.list, () => (this.session.restricted() ? undefined : {}), {
     background: true,
   });
+  private readonly clock = inject(Clock);
+  private readonly opened = signal({ url: '', at: '' });
   private readonly readHere = this.outbox.pending(notificationsApi.markRead);
 
   readonly unread = computed(() => {
@@ -20,6 +25,31 @@ export class Notifications {
     const readAll = this.readHere().some(({ input }) => input.andEarlier);
     return readAll ? stillUnread : unread - (items.filter(({ readAt }) => !readAt).length - stillUnread);
   });
+
+  constructor() {
+    const router = inject(Router);
+    this.readThoseAbout(router.url);
+    router.events.pipe(takeUntilDestroyed()).subscribe((event) => {
+      if (event instanceof NavigationEnd) this.readThoseAbout(event.urlAfterRedirects);
+    });
+    const marked = new Set<string>();
+    // The list may come after the screen, as when a link in a mail starts the app.
+    effect(() => {
+      const { url, at } = this.opened();
+      const about = this.latest.data()?.items.filter((item) => item.createdAt <= at && leadsTo(item, url)) ?? [];
+      untracked(() => {
+        for (const { id } of about.filter((item) => this.isUnread(item) && !marked.has(item.id))) {
+          marked.add(id);
+          this.markRead(id).catch(() => marked.delete(id));
+        }
+      });
+    });
+  }
+
+  /** Opening a notification's subject, by any way, reads it. Each screen counts by itself; call this for a part of one. */
+  readThoseAbout(url: string): void {
+    this.opened.set({ url, at: untracked(() => this.clock.now()) });
+  }
 
   isUnread({ id, readAt }: Notification): boolean {
     return !readAt && !this.readHere().some(({ input }) => input.id === id || (input.andEarlier && +input.id > +id));

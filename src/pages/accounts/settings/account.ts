@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { counted } from '#models/base/plural';
 import { ROLE_LABELS } from '#models/access/roles';
 import { describeDuties } from '#models/access/duties';
+import { Drafts } from '../../../data/drafts';
 import { Outbox } from '../../../data/outbox';
 import { Session } from '../../../services/accounts/session';
 import { Feedback } from '../../shared/feedback/feedback';
@@ -33,6 +34,7 @@ import { Feedback } from '../../shared/feedback/feedback';
   `,
 })
 export class AccountSection {
+  private readonly drafts = inject(Drafts);
   private readonly outbox = inject(Outbox);
   private readonly feedback = inject(Feedback);
   protected readonly session = inject(Session);
@@ -40,7 +42,7 @@ export class AccountSection {
   protected readonly roleLabels = ROLE_LABELS;
 
   protected async signOut(): Promise<void> {
-    const count = this.outbox.unsent().length + this.outbox.needsAttention().length;
+    const count = this.outbox.unsent().length + this.outbox.needsAttention().length + this.drafts.listed().length;
     const warning = {
       title: `Sign out with ${counted(count, 'unsent change')}?`,
       message:

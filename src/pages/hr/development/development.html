@@ -14,7 +14,6 @@
         }
       </div>
     }
-    <app-unsent-notice [api]="api" />
     <app-list
       #list
       noun="entry"

@@ -18,26 +18,13 @@ import { LIST, type Filter } from '../../shared/lists/list';
 import { Page } from '../../shared/layout/page';
 import { routeForm } from '../../shared/forms/route-form';
 import { Tabs, type Tab } from '../../shared/layout/tabs';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { urlParam } from '../../shared/lists/url-params';
 import { DevelopmentSummary } from './summary';
 
 @Component({
   selector: 'app-development',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [
-    DevelopmentSummary,
-    Field,
-    Figure,
-    FileField,
-    FileLink,
-    FormDialog,
-    FORMAT_PIPES,
-    LIST,
-    Page,
-    Tabs,
-    UnsentNotice,
-  ],
+  imports: [DevelopmentSummary, Field, Figure, FileField, FileLink, FormDialog, FORMAT_PIPES, LIST, Page, Tabs],
   templateUrl: './development.html',
 })
 export class DevelopmentPage {

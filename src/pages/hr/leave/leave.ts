@@ -10,7 +10,6 @@ import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Page } from '../../shared/layout/page';
 import { Tabs, type Tab } from '../../shared/layout/tabs';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { AwayCalendar } from './away-calendar';
 import { LeaveHistory } from './history';
 import { RequestForm } from './request-form';
@@ -19,7 +18,7 @@ import { LeaveTypePipe } from './wording';
 @Component({
   selector: 'app-leave',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AwayCalendar, Figure, FORMAT_PIPES, LeaveHistory, LeaveTypePipe, Page, RequestForm, Tabs, UnsentNotice],
+  imports: [AwayCalendar, Figure, FORMAT_PIPES, LeaveHistory, LeaveTypePipe, Page, RequestForm, Tabs],
   template: `
     <app-page heading="Leave" [actions]="actions">
       <app-tabs #sections [tabs]="tabs">
@@ -39,7 +38,6 @@ import { LeaveTypePipe } from './wording';
               }
             </div>
           }
-          <app-unsent-notice [api]="api" />
           <app-leave-history [mine]="true" (create)="request().form.open()" />
         }
       </app-tabs>
@@ -49,7 +47,6 @@ import { LeaveTypePipe } from './wording';
 })
 export class LeavePage {
   protected readonly request = viewChild.required(RequestForm);
-  protected readonly api = leaveApi;
   protected readonly balance = query(leaveApi.balance, () => ({}));
   protected readonly year = Number(inject(Formats).today().slice(0, 4));
   protected readonly tabs: Tab[] = [

@@ -1,5 +1,4 @@
 <h2>Applicants</h2>
-<app-unsent-notice [api]="api" />
 <app-state [of]="applicants" />
 @if (applicants.data()?.total) {
   <div class="board" cdkDropListGroup>

@@ -8,13 +8,12 @@ import type { Action } from '../../shared/layout/action';
 import { ActionMenu } from '../../shared/layout/action-menu';
 import { Writer } from '../../shared/feedback/writer';
 import { State } from '../../shared/feedback/state';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { ApplicantEditor } from './applicant-editor';
 
 @Component({
   selector: 'app-stage-board',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionMenu, ApplicantEditor, CdkDrag, CdkDropList, CdkDropListGroup, State, UnsentNotice],
+  imports: [ActionMenu, ApplicantEditor, CdkDrag, CdkDropList, CdkDropListGroup, State],
   host: { class: 'stack snug' },
   templateUrl: './board.html',
   styleUrl: './board.scss',
@@ -26,7 +25,6 @@ export class StageBoard {
   private readonly writer = inject(Writer);
   private readonly moves = inject(Outbox).pending(applicantsApi.move);
   protected readonly applicants = query(applicantsApi.list, () => ({ id: this.opening().id }));
-  protected readonly api = applicantsApi;
   protected readonly labels = STAGE_LABELS;
   protected readonly nextStage = nextStage;
 

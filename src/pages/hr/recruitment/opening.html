@@ -12,7 +12,6 @@
   }
   <app-state [of]="opening" />
   @if (post) {
-    <app-unsent-notice [api]="api" />
     @if (post.application; as own) {
       <section class="sheet stack">
         <div class="cluster between">

@@ -20,7 +20,6 @@ import { Page } from '../../shared/layout/page';
 import { routeForm } from '../../shared/forms/route-form';
 import { Stamp } from '../../shared/feedback/stamp';
 import { State } from '../../shared/feedback/state';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { StageBoard } from './board';
 import { OpeningForm } from './opening-form';
 import { StageStamp } from './stage-stamp';
@@ -41,7 +40,6 @@ import { StageStamp } from './stage-stamp';
     StageStamp,
     Stamp,
     State,
-    UnsentNotice,
   ],
   templateUrl: './opening.html',
   styles: `
@@ -76,7 +74,6 @@ export class OpeningPage {
   protected readonly isAdmin = inject(Session).can(['hr']);
   protected readonly opening = query(openingsApi.read, () => ({ id: this.id() }));
   private readonly unsent = computed(() => this.queued().filter(({ input }) => input.id === this.id()));
-  protected readonly api = openingsApi;
   protected readonly path = PATH_TO_HIRE;
   protected readonly labels = STAGE_LABELS;
   protected readonly cv = new Attachment();

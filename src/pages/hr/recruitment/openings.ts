@@ -10,17 +10,15 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LIST, type Filter } from '../../shared/lists/list';
 import { Page } from '../../shared/layout/page';
 import { Stamp } from '../../shared/feedback/stamp';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { OpeningForm } from './opening-form';
 import { StageStamp } from './stage-stamp';
 
 @Component({
   selector: 'app-openings',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, LIST, OpeningForm, Page, StageStamp, Stamp, UnsentNotice],
+  imports: [FORMAT_PIPES, LIST, OpeningForm, Page, StageStamp, Stamp],
   template: `
     <app-page heading="Openings" [actions]="actions">
-      <app-unsent-notice [api]="api" />
       <app-list
         #list
         noun="opening"

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, signal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, signal, viewChild } from '@angular/core';
 import type { RiskLevel } from '#models/insights/early-warning';
 import { earlyWarningApi, type Warning } from '#models/insights/early-warning.api';
 import { Field } from '../../shared/forms/field';
@@ -13,7 +13,6 @@ import { COURSES } from '../../shared/forms/picker-sources';
 import { routeForm } from '../../shared/forms/route-form';
 import { Stamp } from '../../shared/feedback/stamp';
 import type { Tone } from '../../shared/feedback/tone';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { urlParam } from '../../shared/lists/url-params';
 
 const LABELS: Record<RiskLevel, string> = { high: 'High', medium: 'Medium', low: 'Low', too_early: 'Too early to say' };
@@ -22,16 +21,15 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
 @Component({
   selector: 'app-early-warning',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, Figure, FormDialog, FORMAT_PIPES, LIST, Page, Picker, Stamp, UnsentNotice],
+  imports: [Field, Figure, FormDialog, FORMAT_PIPES, LIST, Page, Picker, Stamp],
   template: `
     <app-page
       heading="Early warning"
       subheading="From coursework and attendance only. It is a reason to talk, and decides nothing."
     >
-      <app-unsent-notice [api]="api" />
       <app-list
         #list
-        noun="warning"
+        noun="student"
         [route]="api.list"
         [emptyHeading]="isTooEarly() ? 'Too early to say' : 'Nobody is at risk'"
         [emptyText]="
@@ -41,7 +39,6 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
         "
         [input]="{ courseId: courseId() }"
         [filters]="filters"
-        [keyOf]="keyOf"
         [open]="write"
       >
         <app-picker
@@ -60,29 +57,42 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
             <app-figure label="Low" [value]="levels.low | decimal" />
             <app-figure label="Too early to say" [value]="levels.too_early | decimal" />
           </div>
-          <p class="soft small">A student counts once in each course. Choose one to send them a private message.</p>
+          <p class="soft small">
+            Each student counts once, by the course in which they are most at risk. Choose one to write to them.
+          </p>
         }
         <ng-template appColumn="Student" [of]="list" let-row>{{ row.name }}</ng-template>
         <ng-template appColumn="Number" kind="desk" [of]="list" let-row>{{ row.studentNo }}</ng-template>
-        <ng-template appColumn="Course" [of]="list" let-row>{{ row.code }}</ng-template>
-        <ng-template appColumn="Why" [of]="list" let-row>{{ row.reasons.join('; ') }}</ng-template>
-        <ng-template appColumn="Contacted" [of]="list" let-row>{{
-          row.messagedAt ? 'Messaged ' + (row.messagedAt | relative) : ''
-        }}</ng-template>
+        <ng-template appColumn="Why" [of]="list" let-row>
+          @for (course of row.courses; track course.courseId) {
+            <div>
+              <span class="strong">{{ course.code }}</span> {{ course.reasons.join('; ') }}
+            </div>
+          }
+        </ng-template>
+        <ng-template appColumn="Contacted" [of]="list" let-row>
+          @if (row.messages[0]; as last) {
+            Messaged {{ last.at | relative }} by {{ last.senderName }}
+          }
+        </ng-template>
         <ng-template appColumn="Risk" kind="end" [of]="list" let-row>
           <app-stamp [tone]="tones[row.level]">{{ labels[row.level] }}</app-stamp>
         </ng-template>
       </app-list>
 
       <app-form-dialog action="Send" [heading]="'Message ' + chosen()?.name" [form]="form">
-        @if (chosen()?.reasons?.length) {
-          <p class="soft">{{ chosen()?.code }}: {{ chosen()?.reasons?.join('; ') }}.</p>
+        @for (message of chosen()?.messages; track $index) {
+          <div class="sheet stack tight">
+            <p class="soft small">{{ message.senderName }} · {{ message.code }} · {{ message.at | dateTime }}</p>
+            <p class="prose">{{ message.body ?? 'Its text is no longer kept.' }}</p>
+          </div>
         }
+        <app-field name="id" label="About" type="select" [options]="subjects()" />
         <app-field
           name="body"
           label="Message"
           type="multiline"
-          hint="Only they see it, as a notification from you. It says nothing of this list."
+          hint="They get it as a notification from you, which says nothing of this list. Staff who see this list can read it."
         />
       </app-form-dialog>
     </app-page>
@@ -97,10 +107,15 @@ export class EarlyWarningPage {
   protected readonly courseId = urlParam('courseId');
   protected readonly chosen = signal<Warning | undefined>(undefined);
   protected readonly filters: Filter[] = [{ name: 'level', label: 'Risk', all: 'At risk', options: optionsOf(LABELS) }];
-  protected readonly keyOf = ({ courseId, studentId }: Warning): string => `${courseId} ${studentId}`;
+  protected readonly subjects = computed(() =>
+    (this.chosen()?.courses ?? []).map(({ courseId, code, reasons }) => ({
+      value: courseId,
+      label: [code, reasons.join('; ')].filter(Boolean).join(': '),
+    })),
+  );
 
   protected readonly form = routeForm(earlyWarningApi.message, {
-    fields: { body: '' },
+    fields: { id: '', body: '' },
     queue: () => ({ label: `Message to ${this.chosen()?.name ?? ''}` }),
     about: [this.chosen],
     done: 'Message sent',
@@ -109,7 +124,7 @@ export class EarlyWarningPage {
 
   protected readonly write = (warning: Warning): void => {
     this.chosen.set(warning);
-    this.form.open({}, { id: warning.courseId, studentId: warning.studentId });
+    this.form.open({ id: warning.courseId }, { studentId: warning.studentId });
   };
 
   protected isTooEarly(): boolean {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { dashboardApi } from '#models/insights/dashboard.api';
 import { timetableApi } from '#models/timetable/timetable.api';
@@ -85,8 +85,15 @@ export class HomePage {
     return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening';
   });
 
-  protected readonly subheading = computed(() => {
-    const day = this.isOutdated() ? undefined : this.dashboard.data()?.today;
-    return `${this.session.user()?.name ?? ''} · ${this.formats.day(day ?? this.formats.today(), 'long')}`;
-  });
+  protected readonly subheading = computed(
+    () => `${this.session.user()?.name ?? ''} · ${this.formats.day(this.formats.today(), 'long')}`,
+  );
+
+  constructor() {
+    // Midnight changes what is due and this month's totals, and no write announces it.
+    const isFromAnEarlierDay = computed(() => (this.dashboard.data()?.today ?? '9999') < this.formats.today());
+    effect(() => {
+      if (isFromAnEarlierDay()) void this.dashboard.reload();
+    });
+  }
 }

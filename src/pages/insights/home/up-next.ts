@@ -3,6 +3,9 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import type { Dashboard } from '#models/insights/dashboard.api';
 import { shortcutsFor } from '../../../config/navigation';
+import { attendanceBookApi } from '#models/attendance/attendance.api';
+import { Outbox } from '../../../data/outbox';
+import { prefetched } from '../../../data/prefetched';
 import { Clock } from '../../../data/clock';
 import { Session } from '../../../services/accounts/session';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
@@ -20,7 +23,7 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
         <span class="serif title">{{ class.title }}</span>
         <span>{{ class.start | time }}{{ class.room ? ' · ' + class.room : '' }} · {{ class.code }}</span>
         @if (!isStudent) {
-          <span class="button">Take register</span>
+          <span class="button">{{ isTaken() ? 'Open register' : 'Take register' }}</span>
         }
       </a>
     }
@@ -42,5 +45,12 @@ export class UpNext {
   protected readonly next = computed(() =>
     this.classes()?.find(({ cancelled, end }) => !cancelled && Date.parse(end) > this.now()),
   );
+  private readonly registers = prefetched(attendanceBookApi.classes, {});
+  private readonly unsent = inject(Outbox).pending(attendanceBookApi.sync);
+  protected readonly isTaken = computed(() => {
+    const id = this.next()?.id;
+    const isWaiting = this.unsent().some(({ input }) => input.records[0]?.sessionId === id);
+    return isWaiting || !!this.registers()?.items.find((session) => session.id === id)?.marked;
+  });
   protected readonly hasBegun = computed(() => Date.parse(this.next()?.start ?? '') <= this.now());
 }

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input, output, viewChild } from '@angular/core';
 import { mayEdit, type Announcement } from '#models/messages/announcement';
 import { announcementsApi } from '#models/messages/announcements.api';
 import { isStaff } from '#models/access/roles';
@@ -10,6 +10,7 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LinkedText } from '../../shared/layout/linked-text';
 import { Composer } from './composer';
 import { FileLink } from '../../shared/files/file-link';
+import { Notifications } from '../../../services/messages/notifications';
 
 @Component({
   selector: 'app-announcement-view',
@@ -52,6 +53,12 @@ export class AnnouncementView {
   private readonly user = inject(Session).user;
   protected readonly isStaff = isStaff(this.user()?.role ?? 'student');
   protected readonly composer = viewChild(Composer);
+
+  constructor() {
+    const notifications = inject(Notifications);
+    const id = computed(() => this.announcement().id);
+    effect(() => notifications.readThoseAbout(`/announcements/${id()}`));
+  }
 
   protected readonly isEditable = computed(() => {
     const user = this.user();

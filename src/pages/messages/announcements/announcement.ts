@@ -4,16 +4,14 @@ import { announcementsApi } from '#models/messages/announcements.api';
 import { query } from '../../../data/query';
 import { Page } from '../../shared/layout/page';
 import { State } from '../../shared/feedback/state';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { AnnouncementView } from './announcement-view';
 
 @Component({
   selector: 'app-announcement',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AnnouncementView, Page, State, UnsentNotice],
+  imports: [AnnouncementView, Page, State],
   template: `
     <app-page back="/announcements" narrow [heading]="announcement()?.title">
-      <app-unsent-notice [api]="api" />
       @if (announcement(); as announcement) {
         <app-announcement-view [announcement]="announcement" (withdrawn)="router.navigate(['/announcements'])" />
       } @else {
@@ -24,7 +22,6 @@ import { AnnouncementView } from './announcement-view';
 })
 export class AnnouncementPage {
   readonly id = input.required<string>();
-  protected readonly api = announcementsApi;
   protected readonly router = inject(Router);
   // The saved list holds the latest ones whole, so they open offline without ever having been opened.
   protected readonly list = query(announcementsApi.list, () => ({}));

@@ -9,7 +9,6 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LIST, type List } from '../../shared/lists/list';
 import { Page } from '../../shared/layout/page';
 import { Stamp } from '../../shared/feedback/stamp';
-import { UnsentNotice } from '../../shared/feedback/unsent-notice';
 import { injectUrlParams } from '../../shared/lists/url-params';
 import { injectWiderThan } from '../../shared/layout/width';
 import { AnnouncementView } from './announcement-view';
@@ -18,10 +17,9 @@ import { Composer } from './composer';
 @Component({
   selector: 'app-announcements',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AnnouncementView, Composer, FORMAT_PIPES, LIST, Page, Stamp, UnsentNotice],
+  imports: [AnnouncementView, Composer, FORMAT_PIPES, LIST, Page, Stamp],
   template: `
     <app-page heading="Announcements" [actions]="actions">
-      <app-unsent-notice [api]="api" />
       <div [class.split]="isWide()">
         <app-list
           #list

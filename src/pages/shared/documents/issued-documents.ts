@@ -8,7 +8,6 @@ import { FORMAT_PIPES } from '../layout/format-pipes';
 import { LIST, type ItemOf } from '../lists/list';
 import { Stamp } from '../feedback/stamp';
 import type { Tone } from '../feedback/tone';
-import { UnsentNotice } from '../feedback/unsent-notice';
 
 type Issued = ItemOf<typeof documentsApi.list>;
 
@@ -22,11 +21,10 @@ const STAMPS: Record<Standing, { label: string; tone: Tone }> = {
 @Component({
   selector: 'app-issued-documents',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, LIST, Stamp, UnsentNotice],
+  imports: [FORMAT_PIPES, LIST, Stamp],
   host: { class: 'stack snug no-print' },
   template: `
     <h2>Documents issued</h2>
-    <app-unsent-notice [api]="api" />
     <app-list
       #list
       noun="document"

@@ -40,7 +40,7 @@
             @if (heading()) {
               {{ heading() }}
             } @else {
-              <span class="visually-hidden">Loading</span>&nbsp;
+              <span class="visually-hidden">{{ screenName }}</span>&nbsp;
             }
           </h1>
           <ng-content select="[pageStatus]" />
@@ -56,6 +56,9 @@
         }
       </div>
     </div>
+    @if (!fill()) {
+      <app-unsent-work />
+    }
     <ng-content />
   </div>
 </ion-content>

@@ -32,6 +32,7 @@ import { ActionMenu } from './action-menu';
 import { HEADER_TOOLS } from './header-tools';
 import { SectionStrip } from './section-strip';
 import { injectIsDesk, injectWiderThan } from './width';
+import { UnsentWork } from '../feedback/unsent-work';
 
 const REFRESH_SHOWN_MS = 600;
 
@@ -50,6 +51,7 @@ const REFRESH_SHOWN_MS = 600;
     IonToolbar,
     NgComponentOutlet,
     SectionStrip,
+    UnsentWork,
   ],
   host: { class: 'ion-page', '[class.in-section]': 'section()' },
   templateUrl: './page.html',
@@ -81,6 +83,8 @@ export class Page {
   private readonly user = inject(Session).user;
   private readonly isDesk = injectIsDesk();
   protected readonly path = `/${inject(ActivatedRoute).snapshot.routeConfig?.path}`;
+  /** Stands in for the heading of a record that is still loading, or was not found. */
+  protected readonly screenName = inject(ActivatedRoute).snapshot.title;
   /** On a phone, a tab's own screens are headed by its name and a strip of them, in place of a heading each. */
   protected readonly section = computed(() => (this.isDesk() ? undefined : tabAround(this.user(), this.path)));
   protected readonly backTo = computed(

@@ -2,6 +2,8 @@ import { Component, inject, signal } from '@angular/core';
 import { Router, RouterLink, type UrlTree } from '@angular/router';
 import type { Route } from '#models/base/contract';
 import { Connection } from '../../../data/connection';
+import { Drafts, type ListedDraft } from '../../../data/drafts';
+import { Formats } from '../../../services/formats';
 import { Outbox, type Pending } from '../../../data/outbox';
 import { OutboxSender } from '../../../data/outbox-sender';
 import { DeviceShare } from '../../../providers/share';
@@ -9,9 +11,7 @@ import { Empty } from '../../shared/feedback/empty';
 import { Feedback } from '../../shared/feedback/feedback';
 import { DateTimePipe } from '../../shared/layout/format-pipes';
 import { Page } from '../../shared/layout/page';
-
-/** The fields that hold someone's own writing, which must stay within reach when its record and form are gone. */
-const WRITING = ['text', 'body', 'brief', 'description', 'statement', 'feedback', 'notes', 'reason'];
+import { enteredIn } from './entered';
 
 @Component({
   selector: 'app-outbox',
@@ -24,6 +24,9 @@ const WRITING = ['text', 'body', 'brief', 'description', 'statement', 'feedback'
       padding: 0;
       overflow-y: auto;
       list-style: none;
+    }
+    dd {
+      white-space: pre-wrap;
     }
     summary {
       padding-block: 10px;
@@ -39,6 +42,8 @@ export class OutboxPage {
   private readonly feedback = inject(Feedback);
   private readonly device = inject(DeviceShare);
   private readonly sender = inject(OutboxSender);
+  private readonly formats = inject(Formats);
+  protected readonly drafts = inject(Drafts);
   protected readonly outbox = inject(Outbox);
   protected readonly online = inject(Connection).online;
   protected readonly sending = signal(false);
@@ -49,16 +54,29 @@ export class OutboxPage {
     return link;
   }
 
-  protected writingIn({ input }: Pending<Route>): string {
-    const fields = input as Record<string, unknown>;
-    return WRITING.flatMap((field) => fields[field] || []).join('\n\n');
+  protected enteredIn(entry: Pending<Route>): ReturnType<typeof enteredIn> {
+    return enteredIn(entry, this.formats);
+  }
+
+  protected linkTo({ link }: ListedDraft): UrlTree {
+    return this.router.parseUrl(link);
+  }
+
+  protected retry(entry: Pending<Route>): void {
+    void this.feedback.run(() => this.outbox.retry(entry as Parameters<Outbox['retry']>[0]));
   }
 
   /** This may be the only copy, and the record that it was meant for may be gone. */
-  protected async saveFile(entry: Pending<Route>): Promise<void> {
-    const file = await this.outbox.fileOf(entry);
-    if (file) await this.feedback.run(() => this.device.share(file));
+  protected async saveFile(entry: Pending<Route>, index: number): Promise<void> {
+    const name = this.fileNamesIn(entry)[index];
+    const files = entry.file ? [await this.outbox.fileOf(entry)] : await this.outbox.filesOf(entry);
+    const file = files.find((each) => each instanceof File && each.name === name);
+    if (file instanceof File) await this.feedback.run(() => this.device.share(file));
     else await this.feedback.toast('The file is no longer on this device.', 'bad');
+  }
+
+  protected fileNamesIn({ file, files }: Pending<Route>): string[] {
+    return (file ? [file] : (files?.list ?? [])).map(({ name }) => name);
   }
 
   protected async sendNow(): Promise<void> {
@@ -68,14 +86,18 @@ export class OutboxPage {
       await this.feedback.toast('The server did not answer. Your work is kept and will be sent.');
   }
 
-  protected discard({ id, label }: Pending<Route>): void {
-    void this.feedback.run(() => this.outbox.discard(id), {
-      confirm: {
-        title: 'Discard this change?',
-        message: `“${label}” will be removed from this device for good.`,
-        action: 'Discard',
-        danger: true,
+  protected discard(work: Pending<Route> | ListedDraft): void {
+    const { label } = work;
+    void this.feedback.run(
+      () => ('key' in work ? this.drafts.keep(work.key, undefined) : this.outbox.discard(work.id)),
+      {
+        confirm: {
+          title: 'Discard this change?',
+          message: `“${label}” will be removed from this device for good.`,
+          action: 'Discard',
+          danger: true,
+        },
       },
-    });
+    );
   }
 }
