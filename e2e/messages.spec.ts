@@ -38,8 +38,11 @@ test('an announcement reaches an open phone, is read there, and can be withdrawn
   const body = 'Shall we talk?\nBook at https://college.example/book';
   await lecturer.api.call(earlyWarningApi.message, { id, studentId: student.id, body });
   await phone.getByRole('link', { name: 'Notifications, 1 unread' }).click();
-  await phone.getByRole('button', { name: /^A message from/ }).click();
-  await expect(phone.getByRole('link', { name: 'https://college.example/book' })).toBeVisible();
+  await phone.getByText(/^A message from/).click();
+  await expect(phone.locator('app-thread').getByRole('link', { name: 'https://college.example/book' })).toBeVisible();
+  await phone.getByRole('textbox', { name: 'Your reply' }).fill('Yes, please.');
+  await phone.getByRole('button', { name: 'Send reply' }).click();
+  await expect(phone.getByRole('article').last()).toContainText('Yes, please.');
 });
 
 test('with notifications blocked, Settings says so, and topics are still saved', async ({ page, campus }) => {

@@ -52,7 +52,7 @@ test('acceptance 1: a new student is enrolled, must change password, and sees th
   await press(phone, 'Change password');
   await phone.getByRole('link', { name: 'Marine Biology' }).click();
   await expect(phone.getByText('BI210 · Spring · 4 credits')).toBeVisible();
-  await expect(phone.getByRole('tab')).toHaveText(['Materials', 'Assignments', 'Classes']);
+  await expect(phone.getByRole('tab')).toHaveText(['Content', 'Assignments', 'Questions', 'Classes']);
 });
 
 test('a form shows each error at its field, and asks before losing what was typed', async ({ page, campus }) => {

@@ -8,10 +8,10 @@ import { answer, fill, follow, openTab, sees, tile } from './gestures';
 export async function shareMaterial({ lecturer, student }: College) {
   await openTab(lecturer, 'Academics', 'Courses');
   await follow(lecturer, /^Optics/);
-  await pressLast(lecturer, 'Add a material');
+  await pressLast(lecturer, 'Add files');
   await chooseFile(lecturer, 'Week 1 notes.txt', 'Light bends at a boundary.');
   await expect(lecturer.getByRole('button', { name: /^Remove/ })).toBeVisible();
-  await answer(lecturer, 'Add material');
+  await answer(lecturer, 'Add to course');
 
   await openTab(student, 'Academics', 'Courses');
   await follow(student, /^Optics/);

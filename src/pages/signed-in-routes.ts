@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
 import { EVERYONE } from '#models/access/who';
 import { announcementsRoutes } from './messages/announcements/routes';
-import { assignmentsRoutes } from './coursework/assignments/routes';
+import { courseworkRoutes } from './coursework/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { coursesRoutes } from './courses/routes';
 import { developmentRoutes } from './hr/development/routes';
@@ -48,7 +48,7 @@ export const signedInRoutes: Routes = [
       ...importsRoutes,
       ...timetableRoutes,
       ...attendanceRoutes,
-      ...assignmentsRoutes,
+      ...courseworkRoutes,
       ...examsRoutes,
       ...timetablerRoutes,
       ...resultsRoutes,

@@ -1,3 +1,4 @@
+import { screenOf } from '#models/coursework/assignment';
 import type { calendarApi } from '#models/timetable/calendar.api';
 import { addDays } from '#models/base/days';
 import { paperEnd, paperLabel } from '#models/exams/exam';
@@ -35,11 +36,11 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     location: paper.room,
     url: `${publicUrl}/exams/${paper.examId}`,
   }));
-  const deadlines = (await dueDatesFrom(viewer, span.from)).map(({ id, title, courseCode, dueAt }) => ({
+  const deadlines = (await dueDatesFrom(viewer, span.from)).map(({ id, isQuiz, title, courseCode, dueAt }) => ({
     uid: `assignment-${id}@${campus}`,
     title: `Due: ${title} (${courseCode})`,
     start: dueAt,
-    url: `${publicUrl}/assignments/${id}`,
+    url: `${publicUrl}${screenOf({ id, isQuiz })}`,
   }));
   return [...classes, ...papers, ...deadlines];
 }

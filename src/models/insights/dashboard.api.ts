@@ -13,7 +13,7 @@ export const dashboard = z.partial(
     classes: z.array(scheduledClass),
     assignments: z.object({
       total: count,
-      first: z.array(z.object({ id, title: z.string(), courseCode: z.string(), dueAt: instant })),
+      first: z.array(z.object({ id, isQuiz: z.boolean(), title: z.string(), courseCode: z.string(), dueAt: instant })),
     }),
     attendance: z.object({
       percent,

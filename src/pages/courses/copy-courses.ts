@@ -21,7 +21,7 @@ import { Page } from '../shared/layout/page';
     <app-page
       back="/terms"
       [heading]="'Copy courses into ' + termName()"
-      subheading="Tick the courses to run again. Materials and weekly classes come with them; students, marks and assignments do not."
+      subheading="Tick the courses to run again. Their content, assignments, groups and weekly classes come with them, moved to the same weeks of term. Students and marks do not."
     >
       @if (sources().length > 0) {
         <app-field type="checkbox" label="Keep the same teaching staff" [(value)]="keepFaculty" />

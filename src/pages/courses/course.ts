@@ -10,16 +10,30 @@ import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
 import { State } from '../shared/feedback/state';
 import { Tabs, type Tab } from '../shared/layout/tabs';
+import { ThreadList } from '../shared/coursework/thread-list';
 import { AssignmentsTab } from './assignments-tab';
 import { ClassesTab } from './classes-tab';
 import { CourseForm } from './course-form';
-import { MaterialsTab } from './materials-tab';
+import { ContentTab } from './content/content-tab';
+import { GroupsTab } from './groups/groups-tab';
 import { RosterTab } from './roster-tab';
 
 @Component({
   selector: 'app-course',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AssignmentsTab, ClassesTab, CourseForm, MaterialsTab, Page, RosterTab, Stamp, State, Tabs],
+  imports: [
+    AssignmentsTab,
+    ClassesTab,
+    CourseForm,
+    ContentTab,
+    GroupsTab,
+    ThreadList,
+    Page,
+    RosterTab,
+    Stamp,
+    State,
+    Tabs,
+  ],
   template: `
     <app-page back="/courses" [heading]="course.data()?.title ?? 'Course'" [subheading]="facts()" [actions]="actions()">
       @if (course.data()?.archived) {
@@ -30,13 +44,19 @@ import { RosterTab } from './roster-tab';
         <app-tabs #sections [tabs]="tabs">
           @switch (sections.current()) {
             @case ('materials') {
-              <app-materials-tab [course]="course" />
+              <app-content-tab [course]="course" />
             }
             @case ('assignments') {
               <app-assignments-tab [course]="course" />
             }
             @case ('classes') {
               <app-classes-tab [course]="course" />
+            }
+            @case ('questions') {
+              <app-thread-list [courseId]="course.id" />
+            }
+            @case ('groups') {
+              <app-groups-tab [course]="course" />
             }
             @case ('roster') {
               <app-roster-tab [course]="course" />
@@ -61,10 +81,12 @@ export class CoursePage {
   protected readonly course = query(coursesApi.read, () => ({ id: this.id() }));
 
   protected readonly tabs: Tab[] = [
-    { id: 'materials', label: 'Materials' },
+    { id: 'materials', label: 'Content' },
     { id: 'assignments', label: 'Assignments' },
+    { id: 'questions', label: 'Questions' },
     { id: 'classes', label: 'Classes' },
     { id: 'roster', label: 'Roster', hidden: this.role === 'student' },
+    { id: 'groups', label: 'Groups', hidden: this.role === 'student' },
   ];
 
   protected readonly facts = computed(() => {
@@ -72,7 +94,8 @@ export class CoursePage {
     if (!course) return undefined;
     const teachers = course.faculty.map(({ name }) => name).join(', ');
     const credits = course.credits === null ? 'Credits not entered' : counted(course.credits, 'credit');
-    return [course.code, course.termName, credits, teachers].filter(Boolean).join(' · ');
+    const ownGroups = this.role === 'student' ? course.groups.map(({ name }) => name) : [];
+    return [course.code, ...ownGroups, course.termName, credits, teachers].filter(Boolean).join(' · ');
   });
 
   protected readonly actions = computed<Action[]>(() => {

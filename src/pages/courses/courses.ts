@@ -13,6 +13,7 @@ import { LIST, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { urlParam } from '../shared/lists/url-params';
 import { CourseForm } from './course-form';
+import { OwnCourses } from './own-courses';
 
 const EMPTY_TEXT = {
   student: 'Your courses appear here once the college has enrolled you.',
@@ -26,44 +27,48 @@ const A_HANDFUL = 8;
 @Component({
   selector: 'app-courses',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CourseForm, FORMAT_PIPES, LIST, Page, RouterLink],
+  imports: [CourseForm, FORMAT_PIPES, LIST, OwnCourses, Page, RouterLink],
   template: `
     <app-page [heading]="archived() ? 'Archived courses' : 'Courses'" [actions]="actions()">
-      <app-list
-        #list
-        [noun]="archived() ? 'archived course' : 'course'"
-        [route]="api.list"
-        [input]="{ archived: archived(), personId }"
-        [filters]="hasTools() ? filters() : []"
-        [searchable]="hasTools()"
-        [link]="link"
-        [nothingToFilter]="!!emptyTerm()"
-        [emptyHeading]="emptyTerm() && emptyTerm()?.name + ' has no courses yet'"
-        [emptyText]="emptyText()"
-        [createLabel]="isAdmin && !archived() ? 'Add the first course' : undefined"
-        (create)="add()"
-      >
-        @if (canCopy()) {
-          <a listEmpty class="button" [routerLink]="['/terms', emptyTerm()?.id, 'copy']">Copy courses</a>
-        }
-        <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
-        <ng-template appColumn="Code" [of]="list" let-course
-          ><span class="nowrap">{{ course.code }}</span></ng-template
+      @if (byTerm(); as courses) {
+        <app-own-courses [courses]="courses" />
+      } @else {
+        <app-list
+          #list
+          [noun]="archived() ? 'archived course' : 'course'"
+          [route]="api.list"
+          [input]="{ archived: archived(), personId }"
+          [filters]="hasTools() ? filters() : []"
+          [searchable]="hasTools()"
+          [link]="link"
+          [nothingToFilter]="!!emptyTerm()"
+          [emptyHeading]="emptyTerm() && emptyTerm()?.name + ' has no courses yet'"
+          [emptyText]="emptyText()"
+          [createLabel]="isAdmin && !archived() ? 'Add the first course' : undefined"
+          (create)="add()"
         >
-        <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
-        <ng-template appColumn="Taught by" [kind]="role === 'student' ? 'detail' : 'desk'" [of]="list" let-course>{{
-          teachers(course)
-        }}</ng-template>
-        @if (role === 'student') {
-          <ng-template appColumn="Credits" kind="desk" [of]="list" let-course>{{
-            course.credits | decimal
+          @if (canCopy()) {
+            <a listEmpty class="button" [routerLink]="['/terms', emptyTerm()?.id, 'copy']">Copy courses</a>
+          }
+          <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
+          <ng-template appColumn="Code" [of]="list" let-course
+            ><span class="nowrap">{{ course.code }}</span></ng-template
+          >
+          <ng-template appColumn="Term" [of]="list" let-course>{{ course.termName }}</ng-template>
+          <ng-template appColumn="Taught by" [kind]="role === 'student' ? 'detail' : 'desk'" [of]="list" let-course>{{
+            teachers(course)
           }}</ng-template>
-        } @else {
-          <ng-template appColumn="Students" kind="number" labelled [of]="list" let-course>{{
-            course.studentCount | decimal
-          }}</ng-template>
-        }
-      </app-list>
+          @if (role === 'student') {
+            <ng-template appColumn="Credits" kind="desk" [of]="list" let-course>{{
+              course.credits | decimal
+            }}</ng-template>
+          } @else {
+            <ng-template appColumn="Students" kind="number" labelled [of]="list" let-course>{{
+              course.studentCount | decimal
+            }}</ng-template>
+          }
+        </app-list>
+      }
       <div>
         <button type="button" class="button plain" (click)="archivedParam.set(archived() ? null : 'true')">
           {{ archived() ? 'Show current courses' : 'Show archived courses' }}
@@ -89,7 +94,15 @@ export class CoursesPage {
   protected readonly filters = computed<Filter[]>(() => [
     { name: 'termId', label: 'Term', options: namedOptions(this.terms()) },
   ]);
-  private readonly own = query(coursesApi.list, () => (this.isAdmin ? undefined : { archived: this.archived() }));
+  private readonly own = query(coursesApi.list, () =>
+    this.isAdmin ? undefined : { archived: this.archived(), personId: this.personId },
+  );
+
+  /** Someone with more courses than one page holds gets the list, with its search. */
+  protected readonly byTerm = computed(() => {
+    const { items = [], total = 0 } = this.own.data() ?? {};
+    return total > 0 && items.length === total && !this.termId() && !this.search() ? items : undefined;
+  });
 
   protected readonly emptyTerm = computed(() =>
     this.isAdmin && !this.archived()
@@ -102,7 +115,7 @@ export class CoursesPage {
   protected readonly emptyText = computed(() => {
     if (this.archived()) return 'A finished course is kept here, with its records.';
     return this.canCopy()
-      ? 'Copy them from another term, with their materials and weekly classes, or add new ones.'
+      ? 'Copy them from another term, with their content and weekly classes, or add new ones.'
       : EMPTY_TEXT[this.role];
   });
 

@@ -6,6 +6,9 @@ export const coursesRoutes: Routes = [
   screen('courses/:id', 'Course', ['student', 'teacher', 'records'], () =>
     import('./course').then((m) => m.CoursePage),
   ),
+  screen('materials/:id', 'Page', ['student', 'teacher', 'records'], () =>
+    import('./content/reading').then((m) => m.ReadingPage),
+  ),
   screen('terms', 'Terms', ['records'], () => import('./terms').then((m) => m.TermsPage)),
   screen('terms/:id/copy', 'Copy courses', ['records'], () => import('./copy-courses').then((m) => m.CopyCoursesPage)),
 ];

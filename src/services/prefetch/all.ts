@@ -1,6 +1,7 @@
 import { announcementsPrefetch } from './announcements';
 import { assignmentsPrefetch } from './assignments';
 import { attendancePrefetch } from './attendance';
+import { courseContentPrefetch } from './course-content';
 import { coursesPrefetch } from './courses';
 import { developmentPrefetch } from './development';
 import { examsPrefetch } from './exams';
@@ -17,6 +18,7 @@ export const PREFETCH: Prefetch[] = [
   ...homePrefetch,
   ...peoplePrefetch,
   ...coursesPrefetch,
+  ...courseContentPrefetch,
   ...timetablePrefetch,
   ...attendancePrefetch,
   ...assignmentsPrefetch,

@@ -2,6 +2,8 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild 
 import { NavController } from '@ionic/angular/nav-controller';
 import type { Assignment } from '#models/coursework/assignment';
 import { assignmentsApi } from '#models/coursework/assignments.api';
+import { coursesApi } from '#models/courses/courses.api';
+import { counted } from '#models/base/plural';
 import { sum } from '#models/base/sum';
 import { query } from '../../../data/query';
 import type { Action } from '../../shared/layout/action';
@@ -10,9 +12,14 @@ import { injectDownload } from '../../shared/files/download-button';
 import { Writer } from '../../shared/feedback/writer';
 import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
-import { LinkedText } from '../../shared/layout/linked-text';
 import { Page } from '../../shared/layout/page';
 import { State } from '../../shared/feedback/state';
+import { Notice } from '../../shared/feedback/notice';
+import { Field } from '../../shared/forms/field';
+import { namedOptions } from '../../shared/forms/field-types';
+import { urlParam } from '../../shared/lists/url-params';
+import { ThreadList } from '../../shared/coursework/thread-list';
+import { Brief, hasBrief } from './brief';
 import { ClassList } from './class-list';
 import { classWork, needsGrading } from './class-work';
 
@@ -20,13 +27,13 @@ import { classWork, needsGrading } from './class-work';
 @Component({
   selector: 'app-class-assignment',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AssignmentForm, ClassList, Figure, FORMAT_PIPES, LinkedText, Page, State],
+  imports: [AssignmentForm, ClassList, Figure, FORMAT_PIPES, Brief, Field, Notice, Page, State, ThreadList],
   template: `
     @let it = assignment.data();
     <app-page
       back="/assignments"
       [heading]="it?.title ?? 'Assignment'"
-      [subheading]="it && it.courseCode + ' ' + it.courseTitle"
+      [subheading]="it && it.courseCode + ' ' + it.courseTitle + (it.groupName ? ' · ' + it.groupName : '')"
       [actions]="actions()"
     >
       <app-state [of]="assignment" />
@@ -45,16 +52,38 @@ import { classWork, needsGrading } from './class-work';
             >
           }
         </div>
-        @if (it.brief) {
+        @if (it.gradesHeld) {
+          <app-notice heading="Grades are held">
+            Students see nothing of them until you release them.
+            <button noticeAction type="button" class="button" (click)="release(it)">Release grades</button>
+          </app-notice>
+        }
+        @if (hasBrief(it)) {
           <details class="sheet">
             <summary>Brief</summary>
-            <app-linked-text [text]="it.brief" />
+            <app-brief [assignment]="it" />
           </details>
+        }
+        @if (groups().length > 0) {
+          <app-field
+            class="narrow"
+            label="Group"
+            type="select"
+            hideLabel
+            placeholder="Any group"
+            [options]="groups()"
+            [value]="group() ?? null"
+            (valueChange)="group.set($event)"
+          />
         }
         <app-state [of]="work.query" />
         @if (work.query.data()) {
           <app-class-list [assignment]="it" [rows]="work.rows()" />
         }
+        <section class="stack snug">
+          <h2>Questions</h2>
+          <app-thread-list [courseId]="it.courseId" [assignmentId]="it.id" />
+        </section>
       }
       <app-assignment-form />
     </app-page>
@@ -78,6 +107,19 @@ export class ClassAssignmentPage {
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
   protected readonly work = classWork(this.id);
 
+  protected readonly hasBrief = hasBrief;
+  protected readonly group = urlParam('group');
+  private readonly course = query(coursesApi.read, () => {
+    const id = this.assignment.data()?.courseId;
+    return id ? { id } : undefined;
+  });
+  protected readonly groups = computed(() =>
+    this.assignment.data()?.groupId ? [] : namedOptions(this.course.data()?.groups),
+  );
+  /** Of the whole class, whichever group is shown. */
+  private readonly everyone = computed(() => this.work.query.data()?.items ?? []);
+  private readonly givenMarks = computed(() => this.everyone().flatMap(({ submission }) => submission?.marks ?? []));
+
   protected readonly tally = computed(() => {
     const rows = this.work.rows();
     const marks = rows.flatMap(({ submission }) => submission?.marks ?? []);
@@ -97,13 +139,40 @@ export class ClassAssignmentPage {
         primary: true,
         hidden: !next,
         link: `/assignments/${id}/grade`,
-        queryParams: { student: next?.studentId },
+        queryParams: { student: next?.studentId, group: this.group() },
       },
-      { label: 'Edit', run: () => this.editor().form.edit(assignment) },
+      { label: 'Edit', run: () => this.editor().edit(assignment, this.givenMarks()) },
       { label: 'Export marks', run: () => this.download(assignmentsApi.exportMarks, { id }) },
-      { label: 'Delete', danger: true, hidden: this.tally().submitted > 0, run: () => this.remove(assignment) },
+      {
+        label: 'Download all work',
+        hidden: this.tally().submitted === 0,
+        run: () => this.download(assignmentsApi.exportWork, { id, groupId: this.group() }),
+      },
+      {
+        label: 'Delete',
+        danger: true,
+        hidden: this.everyone().some(({ submission }) => submission),
+        run: () => this.remove(assignment),
+      },
     ];
   });
+
+  protected release({ id, title }: Assignment): Promise<unknown> {
+    const waiting = this.everyone().filter(needsGrading).length;
+    const confirm = {
+      title: `Release ${counted(this.givenMarks().length, 'grade')}?`,
+      message:
+        waiting > 0
+          ? `Still to grade: ${waiting}. Each of those will be seen as soon as you save it.`
+          : 'Each student is told.',
+      action: 'Release',
+    };
+    return this.writer.write(
+      assignmentsApi.update,
+      { id, gradesHeld: false },
+      { confirm, queue: { label: `Release the grades of ${title}` }, done: 'Grades released' },
+    );
+  }
 
   private async remove({ id, title }: Assignment): Promise<void> {
     const confirm = {

@@ -1,4 +1,4 @@
-<app-tabs label="Students" [tabs]="tabs()">
+<app-tabs label="Students" [keep]="['group']" [tabs]="tabs()">
   @if (rows().length > 0) {
     <app-search-box label="Search students" [(value)]="search" />
   }
@@ -7,8 +7,8 @@
       <div class="row-with-tools">
         <a
           class="row"
-          [routerLink]="row.submission ? ['/assignments', assignment().id, 'grade'] : null"
-          [queryParams]="{ student: row.studentId }"
+          [routerLink]="['/assignments', assignment().id, 'grade']"
+          [queryParams]="{ student: row.studentId, group: group() }"
         >
           <span class="grow stack tight">
             <span class="strong">{{ row.name }}</span>
@@ -50,4 +50,9 @@
     type="instant"
     [hint]="'The rest of the class is due ' + (assignment().dueAt | dateTime) + '.'"
   />
+</app-form-dialog>
+
+<app-form-dialog action="Excuse" [heading]="'Excuse ' + student()?.name" [form]="excusal">
+  <p>They need not do it, and it does not count in their result. They are told.</p>
+  <app-field name="reason" label="Reason" optional hint="Kept in the audit log." />
 </app-form-dialog>

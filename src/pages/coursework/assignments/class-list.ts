@@ -16,12 +16,12 @@ import { SearchBox } from '../../shared/lists/search-box';
 import { Tabs, type Tab } from '../../shared/layout/tabs';
 import { urlParam } from '../../shared/lists/url-params';
 import { WorkStamps } from '../../shared/coursework/work-stamps';
-import { needsGrading, type ShownWork } from './class-work';
+import { isMissing, needsGrading, type ShownWork } from './class-work';
 
 const VIEWS: (Tab & { has: (row: ShownWork) => boolean })[] = [
   { id: 'all', label: 'All', has: () => true },
   { id: 'ungraded', label: 'To grade', has: needsGrading },
-  { id: 'missing', label: 'Not submitted', has: ({ submission }) => !submission },
+  { id: 'missing', label: 'Not submitted', has: isMissing },
 ];
 const ROWS_AT_A_TIME = 100;
 
@@ -61,6 +61,7 @@ export class ClassList {
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
   private readonly view = urlParam('tab');
+  protected readonly group = urlParam('group');
   protected readonly search = signal('');
   protected readonly student = signal<ShownWork | undefined>(undefined);
   protected readonly tabs = computed(() =>
@@ -85,12 +86,19 @@ export class ClassList {
     done: 'Extension saved',
   });
 
+  protected readonly excusal = routeForm(assignmentsApi.excuse, {
+    fields: { reason: '' },
+    queue: () => ({ label: `Excuse ${this.student()?.name} from ${this.assignment().title}` }),
+    about: [this.student],
+    done: 'Excused',
+  });
+
   protected showMore(): void {
     this.room.update((rows) => rows + ROWS_AT_A_TIME);
   }
 
   private factsOf({ studentNo, submission, withdrawn }: ShownWork): string {
-    const received = submission && this.formats.dateTime(submission.submittedAt, 'short');
+    const received = submission && !submission.direct && this.formats.dateTime(submission.submittedAt, 'short');
     const version = submission && submission.version > 1 && `version ${submission.version}`;
     return [studentNo, received, version, withdrawn && 'has left the course'].filter(Boolean).join(' · ');
   }
@@ -111,6 +119,23 @@ export class ClassList {
         danger: true,
         hidden: !row.extended,
         run: () => this.writer.write(assignmentsApi.removeExtension, input, removal),
+      },
+      {
+        label: 'Excuse',
+        hidden: row.excused,
+        run: (): void => {
+          this.student.set(row);
+          this.excusal.open({}, input);
+        },
+      },
+      {
+        label: 'Ask it of them again',
+        hidden: !row.excused,
+        run: () =>
+          this.writer.write(assignmentsApi.removeExcusal, input, {
+            queue: { label: `Stop excusing ${row.name}` },
+            done: 'No longer excused',
+          }),
       },
     ];
   }

@@ -11,8 +11,12 @@ import { State } from '../../shared/feedback/state';
 import { UnsavedWork } from '../../shared/forms/unsaved-work';
 import { urlParam } from '../../shared/lists/url-params';
 import { WorkStamps } from '../../shared/coursework/work-stamps';
-import { classWork, needsGrading, type ShownWork } from './class-work';
+import { classWork, isMissing, needsGrading, type ShownWork } from './class-work';
 import { GradingDesk } from './grading-desk';
+
+function hasHandedIn(work: ShownWork | undefined): boolean {
+  return !!work?.submission && !work.submission.direct;
+}
 
 /** Goes through an assignment's submissions, one student after another. */
 @Component({
@@ -28,11 +32,17 @@ export class GradingPage {
   private readonly navigation = inject(NavController);
   private readonly unsavedWork = inject(UnsavedWork);
   private readonly studentId = urlParam('student');
+  private readonly group = urlParam('group');
 
   protected readonly icons = { chevronBack, chevronForward };
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
   protected readonly work = classWork(this.id);
-  protected readonly queue = computed(() => this.work.rows().filter(({ submission }) => submission));
+  protected readonly queue = computed(() => {
+    const rows = this.work.rows();
+    // Work done on paper is graded down the whole list, and work that was handed in among those who did.
+    const isOnPaper = !hasHandedIn(rows.find(({ studentId }) => studentId === this.studentId()));
+    return isOnPaper ? rows : rows.filter(hasHandedIn);
+  });
   protected readonly place = computed(() => this.queue().findIndex(({ studentId }) => studentId === this.studentId()));
   protected readonly student = computed<ShownWork | undefined>(() => this.queue()[this.place()]);
   protected readonly versions = query(submissionsApi.versions, () => this.addressOf(this.student()));
@@ -40,7 +50,9 @@ export class GradingPage {
 
   /** The next who has no marks, going round to the top of the list. */
   protected readonly next = computed(() =>
-    [...this.queue().slice(this.place() + 1), ...this.queue().slice(0, Math.max(0, this.place()))].find(needsGrading),
+    [...this.queue().slice(this.place() + 1), ...this.queue().slice(0, Math.max(0, this.place()))].find(
+      hasHandedIn(this.student()) ? needsGrading : isMissing,
+    ),
   );
 
   constructor() {
@@ -57,7 +69,7 @@ export class GradingPage {
   protected moveOn(): void {
     const next = this.next();
     if (next) this.studentId.set(next.studentId);
-    else void this.navigation.navigateBack(`/assignments/${this.id()}`);
+    else void this.navigation.navigateBack(`/assignments/${this.id()}`, { queryParams: { group: this.group() } });
   }
 
   private addressOf(student: ShownWork | undefined): { id: string; studentId: string } | undefined {

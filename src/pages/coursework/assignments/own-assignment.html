@@ -10,25 +10,40 @@
   }
   <app-state [of]="assignment" />
   @if (it) {
-    @let versions = it.versions ?? [];
-    @let graded = versions[0]?.status === 'graded' ? versions[0] : undefined;
+    @let graded = it.versions?.[0]?.status === 'graded' ? it.versions?.[0] : undefined;
+    @let versions = graded?.direct ? [] : (it.versions ?? []);
     <div class="sheet figures">
       <app-figure [label]="it.extended ? 'Due, with your extension' : 'Due'" [value]="it.dueAt | day: 'short'">
         {{ it.dueAt | time }}{{ formats.isAwayAt(it.dueAt) ? ' campus time' : '' }} · {{ it.dueAt | relative }}
       </app-figure>
-      <app-figure label="Marks" [value]="graded?.marks | decimal">out of {{ it.maxMarks | decimal }}</app-figure>
+      <app-figure label="Marks" [value]="graded?.marks | decimal"
+        >out of {{ it.maxMarks | decimal }}{{ it.practice ? ', for practice' : '' }}</app-figure
+      >
     </div>
 
-    @if (graded?.feedback; as feedback) {
+    @if (graded && (graded.feedback || graded.feedbackFile || graded.rubric.length > 0)) {
       <section class="sheet stack snug">
         <h2>Feedback</h2>
-        <app-linked-text [text]="feedback" />
+        @for (criterion of graded.rubric; track $index) {
+          <div class="cluster between">
+            <span class="grow">{{ criterion.name }}</span>
+            <span class="number"
+              ><strong>{{ criterion.marks | decimal }}</strong> / {{ criterion.outOf | decimal }}</span
+            >
+          </div>
+        }
+        @if (graded.feedback) {
+          <app-linked-text [text]="graded.feedback" />
+        }
+        @if (graded.feedbackFile; as file) {
+          <app-file-link [file]="file" />
+        }
       </section>
     }
-    @if (it.brief) {
+    @if (hasBrief(it)) {
       <section class="sheet stack snug">
         <h2>Brief</h2>
-        <app-linked-text [text]="it.brief" />
+        <app-brief [assignment]="it" />
       </section>
     }
 
@@ -49,7 +64,7 @@
               @if (entry.input.text; as text) {
                 <app-linked-text [text]="text" />
               }
-              @if (entry.file; as file) {
+              @for (file of entry.files?.list ?? (entry.file ? [entry.file] : []); track $index) {
                 <bdi class="soft">{{ file.name }}</bdi>
               }
             </div>
@@ -60,7 +75,7 @@
             <details class="grow" [open]="$first">
               <summary>
                 <strong>Version {{ version.version }}</strong>
-                <span class="soft"> · received {{ version.submittedAt | dateTime }} </span>
+                <span class="soft"> · received {{ version.receivedAt | dateTime }} </span>
                 @if (!$first) {
                   <app-stamp>Replaced</app-stamp>
                 }
@@ -68,8 +83,8 @@
               @if (version.text; as text) {
                 <app-linked-text [text]="text" />
               }
-              @if (version.file; as file) {
-                <app-file-link [file]="file" />
+              @for (file of version.files; track file.id) {
+                <div><app-file-link [file]="file" /></div>
               }
             </details>
           </div>
@@ -77,6 +92,11 @@
       </section>
     }
 
-    <app-submit-form [assignment]="it" [hasSubmitted]="versions.length > 0 || waiting().length > 0" />
+    <app-submit-form [assignment]="it" [hasSubmitted]="!!graded || versions.length > 0 || waiting().length > 0" />
+
+    <section class="stack snug">
+      <h2>Questions</h2>
+      <app-thread-list [courseId]="it.courseId" [assignmentId]="it.id" />
+    </section>
   }
 </app-page>

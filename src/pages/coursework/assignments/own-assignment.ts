@@ -11,13 +11,15 @@ import { Page } from '../../shared/layout/page';
 import { Stamp } from '../../shared/feedback/stamp';
 import { State } from '../../shared/feedback/state';
 import { WorkStamps } from '../../shared/coursework/work-stamps';
+import { ThreadList } from '../../shared/coursework/thread-list';
+import { Brief, hasBrief } from './brief';
 import { SubmitForm } from './submit-form';
 
 /** An assignment as its student sees it. */
 @Component({
   selector: 'app-own-assignment',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Figure, FileLink, FORMAT_PIPES, LinkedText, Page, Stamp, State, SubmitForm, WorkStamps],
+  imports: [Brief, ThreadList, Figure, FileLink, FORMAT_PIPES, LinkedText, Page, Stamp, State, SubmitForm, WorkStamps],
   templateUrl: './own-assignment.html',
   styles: 'summary { padding-block: 8px; min-block-size: var(--target); } summary .soft { font-weight: 400; }',
 })
@@ -25,6 +27,7 @@ export class OwnAssignmentPage {
   readonly id = input.required<string>();
 
   private readonly pending = inject(Outbox).pending(submissionsApi.submit);
+  protected readonly hasBrief = hasBrief;
   protected readonly formats = inject(Formats);
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
 

@@ -1,12 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
-import { isLate, type Assignment } from '#models/coursework/assignment';
+import { isLate, MOST_FILES, type Assignment } from '#models/coursework/assignment';
 import { submissionsApi } from '#models/coursework/assignments.api';
+import type { StoredFile } from '#models/files/files.api';
 import { Clock } from '../../../data/clock';
 import { Drafts } from '../../../data/drafts';
-import { Outbox, type SendOptions } from '../../../data/outbox';
-import { Attachment } from '../../shared/files/attachment';
+import { Outbox, type Pending, type SendOptions } from '../../../data/outbox';
+import { ChosenFiles } from '../../shared/files/chosen-files';
 import { Field } from '../../shared/forms/field';
-import { FileField } from '../../shared/files/file-field';
+import { FilesField } from '../../shared/files/files-field';
 import { RouteFormView } from '../../shared/forms/form';
 import { Notice } from '../../shared/feedback/notice';
 import { routeForm } from '../../shared/forms/route-form';
@@ -16,13 +17,15 @@ import { urlParam } from '../../shared/lists/url-params';
 @Component({
   selector: 'app-submit-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FileField, Notice, RouteFormView],
+  imports: [Field, FilesField, Notice, RouteFormView],
   template: `
     @if (isShown()) {
       <section class="sheet stack">
         <h2>{{ hasSubmitted() ? 'A new version' : 'Submit your work' }}</h2>
         @if (isGraded()) {
           <app-notice tone="warn">Your work has been graded, so a new version cannot be submitted.</app-notice>
+        } @else if (assignment().excused) {
+          <app-notice>You are excused from this, and it does not count.</app-notice>
         } @else if (isPastDue()) {
           <app-notice tone="warn"
             >The due time has passed. You can still submit, and it will be marked late.</app-notice
@@ -33,10 +36,10 @@ import { urlParam } from '../../shared/lists/url-params';
             name="text"
             label="Your answer"
             type="multiline"
-            hint="Write here, attach a file, or both."
+            hint="Write here, attach files, or both."
             [rows]="6"
           />
-          <app-file-field name="fileId" label="File" [current]="newest()?.file" [attachment]="attachment" />
+          <app-files-field name="fileIds" label="Files" photos [most]="mostFiles" [list]="chosen" />
           @if (hasSubmitted()) {
             <button formActions type="button" class="button plain" (click)="cancel()">Cancel</button>
           }
@@ -66,15 +69,16 @@ export class SubmitForm {
   private readonly draftKey = computed(() => `submission.${this.assignment().id}`);
   private readonly hasLookedForDraft = signal(false);
 
-  protected readonly attachment = new Attachment();
+  protected readonly chosen = new ChosenFiles();
+  protected readonly mostFiles = MOST_FILES;
   protected readonly newest = computed(() => this.assignment().versions?.[0]);
   protected readonly isGraded = computed(() => this.newest()?.status === 'graded');
   protected readonly form = routeForm(submissionsApi.submit, {
-    fields: { text: '', fileId: null as string | null },
+    fields: { text: '', fileIds: [] as string[] },
     input: (value) => ({ ...value, id: this.assignment().id, deviceTime: new Date().toISOString() }),
-    queue: (): SendOptions<typeof submissionsApi.submit> => ({
+    queue: ({ fileIds }): SendOptions<typeof submissionsApi.submit> => ({
       label: `Submission: ${this.assignment().title}`,
-      attach: this.attachment.unsent(),
+      attachAll: { field: 'fileIds', files: this.chosen.of(fileIds) },
       editLink: `/assignments/${this.assignment().id}`,
       replaces: this.refused()?.id,
     }),
@@ -88,9 +92,7 @@ export class SubmitForm {
   constructor() {
     effect(() => {
       const refused = this.refused();
-      if (!refused) return;
-      untracked(() => this.revise({ text: refused.input.text, fileId: refused.file ? null : refused.input.fileId }));
-      if (refused.file) void this.outbox.fileOf(refused).then((file) => this.attachment.choose(file));
+      if (refused) untracked(() => void this.correct(refused));
     });
     effect(() => {
       const key = this.draftKey();
@@ -107,9 +109,18 @@ export class SubmitForm {
     return isLate(this.clock.now(), this.assignment().dueAt);
   }
 
-  protected revise(from: object | undefined = this.newest()): void {
-    this.form.reset(from);
+  protected revise(text = this.newest()?.text, files: (File | StoredFile)[] = this.newest()?.files ?? []): void {
+    this.form.reset({ text, fileIds: files.map((file) => this.chosen.add(file)) });
     this.isRevising.set(true);
+  }
+
+  private async correct(entry: Pending<typeof submissionsApi.submit>): Promise<void> {
+    const { text, fileId } = entry.input;
+    // An entry that 1.0.0 queued has a single file, on the device or already uploaded.
+    const single =
+      (await this.outbox.fileOf(entry)) ??
+      (fileId ? { id: fileId, name: 'Your file', mimeType: '', sizeBytes: 0 } : undefined);
+    this.revise(text ?? null, single ? [single] : await this.outbox.filesOf(entry));
   }
 
   protected async cancel(): Promise<void> {

@@ -25,7 +25,7 @@
       @if (all.assignments; as due) {
         <div class="lines rows">
           @for (item of due.first; track item.id) {
-            <a class="row" [routerLink]="['/assignments', item.id]">
+            <a class="row" [routerLink]="screenOf(item)">
               <span class="grow stack tight">
                 <span class="strong">{{ item.title }}</span>
                 <span class="small soft">{{ item.courseCode }} · due {{ item.dueAt | relative }}</span>

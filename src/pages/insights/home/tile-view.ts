@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { screenOf } from '#models/coursework/assignment';
 import type { Dashboard } from '#models/insights/dashboard.api';
 import type { Tile } from '#models/insights/tiles';
 import { Clock } from '../../../data/clock';
@@ -22,6 +23,7 @@ export class TileView {
   readonly tile = input.required<Tile>();
   readonly data = input.required<Dashboard>();
   private readonly clock = inject(Clock);
+  protected readonly screenOf = screenOf;
   protected readonly isStudent = inject(Session).role() === 'student';
   protected readonly threshold = THRESHOLD_PERCENT;
 

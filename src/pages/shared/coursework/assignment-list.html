@@ -23,7 +23,12 @@
     </div>
   }
 
-  <ng-template appColumn="Assignment" [of]="list" let-item>{{ item.title }}</ng-template>
+  <ng-template appColumn="Assignment" [of]="list" let-item>
+    {{ item.title }}
+    @if (item.groupName && !isStudent) {
+      <span class="soft">({{ item.groupName }})</span>
+    }
+  </ng-template>
   @if (!courseId()) {
     <ng-template appColumn="Course" [of]="list" let-item>{{ item.courseCode }}</ng-template>
   }
@@ -48,6 +53,8 @@
     <ng-template appColumn="Grading" kind="end" [of]="list" let-item>
       @if (item.counts?.toGrade; as count) {
         <app-stamp tone="info">{{ count | decimal }} to grade</app-stamp>
+      } @else if (item.counts?.submitted && item.gradesHeld) {
+        <app-stamp tone="warn">Grades held</app-stamp>
       } @else if (item.counts?.submitted) {
         <app-stamp tone="good">Graded</app-stamp>
       }

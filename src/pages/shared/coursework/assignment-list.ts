@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
-import type { AssignmentSummary } from '#models/coursework/assignment';
+import { screenOf, type AssignmentSummary } from '#models/coursework/assignment';
 import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { Outbox } from '../../../data/outbox';
 import { Session } from '../../../services/accounts/session';
@@ -29,7 +29,7 @@ export class AssignmentList {
 
   protected readonly api = assignmentsApi;
   protected readonly isStudent = inject(Session).role() === 'student';
-  protected readonly link = ({ id }: AssignmentSummary): string => `/assignments/${id}`;
+  protected readonly link = (assignment: AssignmentSummary): string => screenOf(assignment);
   protected readonly filters: Filter[] = [
     { name: 'status', label: 'Status', options: optionsOf(this.isStudent ? STUDENT_STATUSES : STAFF_STATUSES) },
   ];

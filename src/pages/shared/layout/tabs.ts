@@ -40,6 +40,8 @@ export interface Tab {
 export class Tabs {
   readonly tabs = input<readonly Tab[]>([]);
   readonly label = input('Sections');
+  /** Parameters of the address that hold for every tab. */
+  readonly keep = input<readonly string[]>([]);
 
   private readonly strip = viewChild.required<ElementRef<HTMLElement>>('strip');
   private readonly params = injectUrlParams();
@@ -60,7 +62,8 @@ export class Tabs {
 
   protected choose({ id }: Tab): void {
     // One tab's search and filters mean nothing to the next.
-    this.params.set({ tab: id }, 'replace');
+    const kept = Object.fromEntries(this.keep().map((name) => [name, this.params.get(name) ?? null]));
+    this.params.set({ ...kept, tab: id }, 'replace');
   }
 
   protected move(event: KeyboardEvent, from: number): void {
