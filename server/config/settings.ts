@@ -23,6 +23,8 @@ export interface Settings {
   trustProxy: string | false;
   setupToken: string | undefined;
   requestsPerMinute: number;
+  /** What each student may keep in uploads, unless the office has given them another figure. */
+  studentMegabytes: number;
   logLevel: (typeof LOG_LEVELS)[number];
   fontsDir: string;
   /** Holds the uploads, in place of the data folder. */
@@ -52,6 +54,7 @@ export function readSettings(environment: Environment): Settings {
     TRUST_PROXY: optionalText,
     SETUP_TOKEN: optionalText,
     RATE_LIMIT: z._default(wholeNumber(1, 1e12), 1200),
+    STUDENT_STORAGE_MB: z._default(wholeNumber(1, 1_000_000), 1024),
     LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`), 'info'),
     FONTS_DIR: optionalText,
   });
@@ -66,6 +69,7 @@ export function readSettings(environment: Environment): Settings {
     trustProxy: proxiesFrom(given.TRUST_PROXY),
     setupToken: given.SETUP_TOKEN,
     requestsPerMinute: given.RATE_LIMIT,
+    studentMegabytes: given.STUDENT_STORAGE_MB,
     logLevel: given.LOG_LEVEL,
     fontsDir: resolve(given.FONTS_DIR ?? join(given.DATA_DIR, 'fonts')),
     s3: readS3Settings(environment),

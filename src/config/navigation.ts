@@ -1,6 +1,7 @@
 import {
   albumsOutline,
   analyticsOutline,
+  archiveOutline,
   barChartOutline,
   bookOutline,
   briefcaseOutline,
@@ -173,6 +174,7 @@ const SECTIONS: Section[] = [
     screens: [
       { label: 'Institution', path: '/institution', icon: businessOutline, who: ['system'] },
       { label: 'Audit log', path: '/audit', icon: readerOutline, who: ['records', 'exams', 'fees', 'hr', 'system'] },
+      { label: 'Storage', path: '/storage', icon: archiveOutline, who: ['records', 'system'] },
       { label: 'Status', path: '/status', icon: serverOutline, who: ['system'] },
     ],
   },

@@ -31,6 +31,7 @@ export function findUpload(db: Db, id: string, uploadedBy: string): Promise<Stor
     .where('id', '=', id)
     .where('uploadedBy', '=', uploadedBy)
     .where('partOffset', 'is', null)
+    .where('removedAt', 'is', null)
     .executeTakeFirst();
 }
 
@@ -42,7 +43,7 @@ export async function filesById(db: Db, ids: (string | null)[]): Promise<Map<str
   return mapById(files);
 }
 
-function heldByNone(holders: Referrer[]): Expression<SqlBool> {
+export function heldByNone(holders: Referrer[]): Expression<SqlBool> {
   const tests = holders.map(
     ({ table, column }) =>
       sql`not exists (select 1 from ${sql.table(table)} where ${sql.id(table, column)} = files.id)`,

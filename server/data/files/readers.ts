@@ -56,14 +56,14 @@ const HOLDERS: Holder[] = [
 export function findReadableFile(
   viewer: Viewer & { user: Standing; now: string },
   id: string,
-): Promise<(StoredFile & { storageKey: string }) | undefined> {
+): Promise<(StoredFile & { storageKey: string; removedAt: string | null }) | undefined> {
   const { db, user } = viewer;
   const holders = HOLDERS.filter(({ who }) => can(user, who)).map(({ who, records }) =>
     records(viewing(viewer, who), id),
   );
   return db
     .selectFrom('files')
-    .select([...FILE_COLUMNS, 'storageKey'])
+    .select([...FILE_COLUMNS, 'storageKey', 'removedAt'])
     .where('id', '=', id)
     .where((eb) => eb.or([eb('uploadedBy', '=', user.id), ...holders.map((holder) => eb.exists(holder))]))
     .executeTakeFirst();

@@ -18,8 +18,10 @@ export async function collegeAt(location: DatabaseLocation): ReturnType<typeof c
   return collegeIn(db).finally(() => db.destroy());
 }
 
-export function listStoredFiles(db: Db): Promise<{ storageKey: string; sizeBytes: number }[]> {
-  return db.selectFrom('files').select(['storageKey', 'sizeBytes']).orderBy('id').execute();
+/** Those that should have bytes. It reads every column, since an older database has no `removedAt` to ask for. */
+export async function listStoredFiles(db: Db): Promise<{ storageKey: string; sizeBytes: number }[]> {
+  const files = await db.selectFrom('files').selectAll().orderBy('id').execute();
+  return files.filter(({ removedAt }) => !removedAt).map(({ storageKey, sizeBytes }) => ({ storageKey, sizeBytes }));
 }
 
 export async function countRows(db: Db, table: 'files' | 'devices' | 'users'): Promise<number> {
@@ -29,7 +31,7 @@ export async function countRows(db: Db, table: 'files' | 'devices' | 'users'): P
 
 export async function uploadedBytes(db: Db): Promise<number> {
   const summing = db.selectFrom('files').select(({ fn }) => fn.sum<number | null>('sizeBytes').as('bytes'));
-  return (await summing.executeTakeFirstOrThrow()).bytes ?? 0;
+  return (await summing.where('removedAt', 'is', null).executeTakeFirstOrThrow()).bytes ?? 0;
 }
 
 export async function databaseBytes(db: Db): Promise<number> {

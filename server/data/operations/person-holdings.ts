@@ -73,6 +73,7 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'threads.authorId': { section: 'questionsAsked', duty: 'records', only: ['courseId', 'title', 'createdAt'] },
   'threads.studentId': { section: 'privateThreads', duty: 'records', only: ['courseId', 'title', 'createdAt'] },
   'posts.authorId': { section: 'posts', duty: 'records', only: ['createdAt', 'body'] },
+  'storageAllowances.userId': { section: 'storageAllowance' },
   'files.uploadedBy': { section: 'uploads', except: ['name'] },
   'examForms.studentId': {
     section: 'examForms',

@@ -102,7 +102,9 @@ test('unattached uploads go after a week; attached ones stay, and lost bytes are
     );
   };
   expect(await statusesAfter(6)).toEqual([200, 200]);
-  expect(await statusesAfter(8)).toEqual([404, 200]);
+  // Age is judged by the run before, so that a clock which is wrong for a while deletes nothing.
+  expect(await statusesAfter(8)).toEqual([200, 200]);
+  expect(await statusesAfter(8.3)).toEqual([404, 200]);
   expect(await statusesAfter(9)).toEqual([404, 200]);
   expect(await stored('files', own)).toHaveLength(1);
 

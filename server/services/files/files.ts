@@ -3,7 +3,7 @@ import type { filesApi, StoredFile } from '#models/files/files.api';
 import { found, invalid, Refusal } from '#models/base/refusal';
 import { HOUR } from '../../config/lifetimes';
 import { UPLOADS } from '../../config/uploads';
-import { deleteUnattachedFiles, findUpload, insertFile, unattachedBytes } from '../../data/files/files';
+import { deleteUnattachedFiles, findUpload, insertFile } from '../../data/files/files';
 import { contentTypeOf, SAMPLE_BYTES } from '../../providers/files/content-type';
 import { storageFailure } from '../../storage/engines/failures';
 import { openFileStore } from '../../storage/files/open-file-store';
@@ -15,6 +15,7 @@ import { perRuntime } from '../engine/runtime';
 import { addSeconds } from '../engine/time';
 import { commit, transact } from '../engine/transaction';
 import { findReadableFile } from '../../data/files/readers';
+import { checkAllowance, keepWithinAllowance } from './allowance';
 
 export const fileStoreOf = perRuntime(({ settings }) => openFileStore(settings));
 
@@ -40,12 +41,6 @@ function presentableName(name: string): string {
   return characters.join('').replace(/^\.*$/, 'file');
 }
 
-export async function checkAllowance({ db, user, now }: Context): Promise<void> {
-  const since = addSeconds(now, -UPLOADS.unattachedSeconds);
-  if ((await unattachedBytes(db, await referrersTo(db, 'files'), user.id, since)) < UPLOADS.unattachedBytes) return;
-  throw invalid({ file: 'You have 2 GB of uploads that were never attached. They are cleared after a week.' });
-}
-
 export type NewFile = Omit<StoredFile, 'id'> & { storageKey: string; uploadedBy: string; createdAt: string };
 
 /** Stores the bytes, then commits `save`, which makes their row. */
@@ -69,7 +64,11 @@ export async function storeFile<Reply>(
   const mimeType = await contentTypeOf(Buffer.concat(sample, Math.min(sizeBytes, SAMPLE_BYTES)));
   const file = { name: presentableName(name), mimeType, sizeBytes, storageKey, uploadedBy: context.user.id };
   try {
-    return await commit(context, (tx) => save(tx, { ...file, createdAt: tx.now }));
+    return await commit(context, async (tx) => {
+      const reply = await save(tx, { ...file, createdAt: tx.now });
+      await keepWithinAllowance(tx);
+      return reply;
+    });
   } catch (error) {
     // A connection that was lost may have committed first, and then the row needs its bytes.
     if (storageFailure(error) !== 'unavailable') await fileStoreOf(context.runtime).remove(storageKey);
@@ -86,7 +85,8 @@ export const filesHandlers: Handlers<typeof filesApi> = {
   },
 
   async download(context, { id }) {
-    const { name, mimeType, sizeBytes, storageKey } = found(await findReadableFile(context, id), 'file');
+    const { name, mimeType, sizeBytes, storageKey, removedAt } = found(await findReadableFile(context, id), 'file');
+    if (removedAt) throw new Refusal(410, 'file_removed', 'The office has removed this file to free space.');
     const bytes = await fileStoreOf(context.runtime).open(storageKey);
     if (bytes) return new Download(name, mimeType, bytes, sizeBytes);
     context.runtime.log.error({ fileId: id, storageKey }, 'An upload is missing from the file store');
@@ -104,7 +104,7 @@ export const forgetUnattachedFiles: Job = {
   everySeconds: 6 * HOUR,
   async run(context) {
     await transact(context, async (tx) => {
-      const before = addSeconds(tx.now, -UPLOADS.unattachedSeconds);
+      const before = addSeconds(tx.settledNow, -UPLOADS.unattachedSeconds);
       const keys = await deleteUnattachedFiles(tx.db, await referrersTo(tx.db, 'files'), before);
       await enqueue(tx, removeFileBytes, keys, { delaySeconds: UPLOADS.deletedBytesSeconds });
     });

@@ -12,7 +12,8 @@ import type { Handlers } from '../engine/handlers';
 import { enqueue } from '../engine/jobs';
 import { addSeconds } from '../engine/time';
 import { commit, transact } from '../engine/transaction';
-import { checkAllowance, fileStoreOf, removeFileBytes, storeFile } from './files';
+import { checkAllowance } from './allowance';
+import { fileStoreOf, removeFileBytes, storeFile } from './files';
 
 const MOST_PARTS = 400;
 
@@ -24,9 +25,9 @@ function sizeOf(pieces: Piece[]): number {
   return sumOf(pieces, ({ sizeBytes }) => sizeBytes);
 }
 
-async function dropParts(tx: Tx, sha256: string): Promise<void> {
+async function dropParts(tx: Tx, sha256: string, delaySeconds: number = UPLOADS.deletedBytesSeconds): Promise<void> {
   const keys = await deleteParts(tx.db, tx.user.id, sha256);
-  await enqueue(tx, removeFileBytes, keys, { delaySeconds: UPLOADS.deletedBytesSeconds });
+  await enqueue(tx, removeFileBytes, keys, { delaySeconds });
 }
 
 async function* joined({ runtime }: Context, pieces: Piece[], sha256: string): AsyncGenerator<Buffer> {
@@ -77,8 +78,9 @@ export const uploadsHandlers: Handlers<typeof uploadsApi> = {
           return insertFile(tx.db, { ...file, sha256 });
         });
       } catch (error) {
+        // At once, or bytes that no allowance counts could be piled up this way.
         if (error instanceof Refusal && error.code === 'damaged_upload')
-          await transact(context, (tx) => dropParts(tx, sha256));
+          await transact(context, (tx) => dropParts(tx, sha256, 0));
         throw error;
       }
     },

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { OperatorError } from '../../config/operator-error';
 import type { Settings } from '../../config/settings';
-import { collegeAt, collegeIn, countRows } from '../../data/operations/operations';
+import { collegeAt, collegeIn, listStoredFiles } from '../../data/operations/operations';
 import { checkArchive, readArchive, type Bytes } from '../../storage/backup/archive';
 import { damagedBackup, readArchiveFile } from '../../storage/backup/archive-file';
 import { MANIFEST, manifest, type BackupContents, type Manifest } from '../../storage/backup/format';
@@ -103,7 +103,7 @@ export async function restoreBackup(
     });
     for (const [table, last] of Object.entries(lastIds)) await setLastId(tx, table, last);
     await applyMigrations(tx);
-    contents.missingFiles = (await countRows(tx, 'files')) - contents.files;
+    contents.missingFiles = (await listStoredFiles(tx)).length - contents.files;
     await startAfresh(tx, systemClock(), takenAt);
     // A connection that is lost during the commit may have committed, and then the records need their uploads.
     isCommitting = true;

@@ -12,8 +12,12 @@ export interface CourseworkTables {
     sha256: string | null;
     /** Set on a part, which is deleted once they are joined. */
     partOffset: number | null;
+    /** Set when the office freed its space. The row stays, so that its records can still name it. */
+    removedAt: string | null;
     createdAt: string;
   };
+  /** For a student who may keep more, or less, than the usual. */
+  storageAllowances: { userId: string; megabytes: number };
   /** A file, a link or a page, by which of `fileId`, `url` and `body` it has. */
   materials: {
     id: Generated<string>;

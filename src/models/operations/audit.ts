@@ -19,7 +19,7 @@ const KINDS = {
     records: ['subject', 'course', 'enrolment', 'term', 'session', 'timetable', 'room'],
   },
   attendance: { label: 'Attendance', who: ['records'], records: ['attendance'] },
-  coursework: { label: 'Coursework', who: ['records'], records: ['assignment', 'submission', 'material'] },
+  coursework: { label: 'Coursework', who: ['records'], records: ['assignment', 'submission', 'material', 'storage'] },
   exams: { label: 'Exams', who: ['exams'], records: ['exam', 'exam-form', 'paper', 'document'] },
   marks: { label: 'Marks', who: ['exams'], records: ['marks', 'result', 'plan', 'gradebook', 'grade-scale'] },
   fees: { label: 'Fees', who: ['fees'], records: ['invoice', 'payment', 'refund', 'feeRun', 'fees'] },

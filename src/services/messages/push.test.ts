@@ -17,7 +17,8 @@ async function start({ enabled = true, reachable = true } = {}) {
   bench.signIn('1');
   const navigate = vi.spyOn(TestBed.inject(Router), 'navigateByUrl').mockResolvedValue(true);
   const push = TestBed.inject(Push);
-  for (let round = 0; round < 3; round++) await bench.settle();
+  // Its settings travel in a batch of reads, which is gathered for a moment first.
+  for (let round = 0; round < 3; round++) await vi.advanceTimersByTimeAsync(200).then(() => bench.settle());
   return { bench, push, navigate, registered: () => bench.callsTo('/devices').map(({ body }) => body) };
 }
 
