@@ -12,6 +12,8 @@ export interface ServerOptions {
   env?: Record<string, string>;
   /** Serve the sample campus instead of an empty one. */
   demo?: boolean;
+  /** A command that sets limits and then becomes the server, such as `prlimit`. */
+  under?: string[];
 }
 
 const START_TIMEOUT_MS = 120_000;
@@ -97,7 +99,8 @@ export class ServerProcess {
       ...this.options.env,
     };
     const args = this.options.demo ? ['demo', '--port', port, '--dir', this.dataDir] : [];
-    this.child = spawn(process.execPath, ['dist/server/main.js', ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+    const [program = '', ...rest] = [...(this.options.under ?? []), process.execPath, 'dist/server/main.js', ...args];
+    this.child = spawn(program, rest, { env, stdio: ['ignore', 'pipe', 'pipe'] });
     for (const stream of [this.child.stdout, this.child.stderr]) {
       stream?.setEncoding('utf8').on('data', (text: string) => (this.output += text));
     }
