@@ -16,8 +16,15 @@ async function classWithOneMegabyteEach() {
   const [student, teacher] = [await campus.person('student'), await campus.person('faculty')];
   const course = await campus.course({ students: [student], faculty: [teacher] });
   const dueAt = new Date(Date.now() + 86_400_000).toISOString();
-  const { id } = await teacher.call(assignmentsApi.create, { id: course.id, title: 'Essay', brief: 'Write.', dueAt, maxMarks: 10 });
-  const upload = (who = student) => who.send(filesApi.upload, {}, { file: new File([Buffer.alloc(SIZE, 'a')], 'essay.txt') });
+  const { id } = await teacher.call(assignmentsApi.create, {
+    id: course.id,
+    title: 'Essay',
+    brief: 'Write.',
+    dueAt,
+    maxMarks: 10,
+  });
+  const upload = (who = student) =>
+    who.send(filesApi.upload, {}, { file: new File([Buffer.alloc(SIZE, 'a')], 'essay.txt') });
   const submit = async (fileId?: string) => {
     fileId ??= (await upload()).body.id;
     await student.call(submissionsApi.submit, { id, fileId });
@@ -31,7 +38,11 @@ async function classWithOneMegabyteEach() {
 test('a student cannot pass their allowance, even all at once, until the office raises it; staff have none', async () => {
   const { campus, student, teacher, upload, onDisk } = await classWithOneMegabyteEach();
   const answers = await Promise.all([1, 2, 3, 4, 5].map(() => upload()));
-  expect(answers.map(({ body }) => body.code ?? 'stored').sort()).toEqual([...Array(3).fill('allowance_used'), 'stored', 'stored']);
+  expect(answers.map(({ body }) => body.code ?? 'stored').sort()).toEqual([
+    ...Array(3).fill('allowance_used'),
+    'stored',
+    'stored',
+  ]);
   expect(onDisk()).toBe(2);
   for (let count = 0; count < 4; count++) expect((await upload(teacher)).status).toBe(201);
 

@@ -34,7 +34,10 @@ export const storageHandlers: Handlers<typeof storageApi> = {
   async list({ db, runtime }, paging) {
     const { items, total } = await listSpaceUsers(db, paging);
     return {
-      items: items.map((each) => ({ ...each, allowedBytes: each.role === 'student' ? allowedBytes(runtime, each.megabytes) : null })),
+      items: items.map((each) => ({
+        ...each,
+        allowedBytes: each.role === 'student' ? allowedBytes(runtime, each.megabytes) : null,
+      })),
       total,
       usedBytes: await uploadedBytes(db),
       usualBytes: allowedBytes(runtime, null),
@@ -48,7 +51,12 @@ export const storageHandlers: Handlers<typeof storageApi> = {
     if (before === megabytes) return {};
     await saveAllowance(tx.db, id, megabytes);
     const details = { megabytes: { from: before, to: megabytes } };
-    await audit(tx, { action: 'storage.allow', personId: id, summary: `Changed the space for uploads of ${name}`, details });
+    await audit(tx, {
+      action: 'storage.allow',
+      personId: id,
+      summary: `Changed the space for uploads of ${name}`,
+      details,
+    });
     const title = `You can now keep ${inMegabytes(allowedBytes(tx.runtime, megabytes))} of uploads`;
     await notify(tx, { to: { userIds: [id] }, topic: 'assignments', title, link: '/assignments' });
     return {};

@@ -101,7 +101,7 @@ export async function restoreBackup(
       if (font) await restoreFont(join(settings.fontsDir, font), bytes, undo);
       if (key) await restoreUpload(store, key, bytes, undo).then(() => contents.files++);
     });
-    for (const [table, last] of Object.entries(lastIds)) await setLastId(tx, table, last);
+    for (const [table, last] of Object.entries(lastIds)) if (last > 0) await setLastId(tx, table, last);
     await applyMigrations(tx);
     contents.missingFiles = (await listStoredFiles(tx)).length - contents.files;
     await startAfresh(tx, systemClock(), takenAt);

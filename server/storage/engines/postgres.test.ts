@@ -57,14 +57,20 @@ describe.runIf(process.env['TEST_DATABASE_URL'])('on PostgreSQL', () => {
     const sockets: Socket[] = [];
     const relay = createServer((near) => {
       const far = connect(port, host);
-      sockets.push(near.on('error', () => undefined), far.on('error', () => undefined));
+      sockets.push(
+        near.on('error', () => undefined),
+        far.on('error', () => undefined),
+      );
       near.pipe(far).pipe(near);
     });
     await once(relay.listen(0, '127.0.0.1'), 'listening');
     url.host = `127.0.0.1:${relay.address().port}`;
     const listener = { onMessage: vi.fn(), onGap: vi.fn() };
     const listening = await openPostgresBroadcast(db, url.href, 'drill', listener, 500);
-    const other = await openPostgresBroadcast(db, runtime.settings.databaseUrl, 'drill', { onMessage() {}, onGap() {} });
+    const other = await openPostgresBroadcast(db, runtime.settings.databaseUrl, 'drill', {
+      onMessage() {},
+      onGap() {},
+    });
     onTestFinished(() => {
       for (const each of [listening, other, relay]) each.close();
       for (const socket of sockets) socket.destroy();

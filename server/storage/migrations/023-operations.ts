@@ -4,7 +4,12 @@ import { addColumns, createTable } from '../schema';
 export async function addOperations(db: Db): Promise<void> {
   await addColumns(db, 'signIns', { shared: 'flag' });
   await addColumns(db, 'files', { removedAt: 'text?' });
-  await createTable(db, 'storageAllowances', { userId: { references: 'users', onDelete: 'cascade' }, megabytes: 'integer' }, { primaryKey: ['userId'] });
+  await createTable(
+    db,
+    'storageAllowances',
+    { userId: { references: 'users', onDelete: 'cascade' }, megabytes: 'integer' },
+    { primaryKey: ['userId'] },
+  );
   await createTable(
     db,
     'passkeys',

@@ -34,7 +34,10 @@ export const storageApi = {
     method: 'PUT',
     path: '/students/:id/storage',
     summary: "Set a student's allowance for uploads; null puts back the usual one",
-    input: z.object({ id, megabytes: z.nullable(z.int(MEGABYTES).check(z.gte(1, MEGABYTES), z.lte(1_000_000, MEGABYTES))) }),
+    input: z.object({
+      id,
+      megabytes: z.nullable(z.int(MEGABYTES).check(z.gte(1, MEGABYTES), z.lte(1_000_000, MEGABYTES))),
+    }),
     reply: nothing,
   },
   free: {

@@ -53,8 +53,12 @@ const LOSSES = {
           </div>
         }
         <ng-template appColumn="Name" [of]="list" let-person>{{ person.name }}</ng-template>
-        <ng-template appColumn="Number" [of]="list" let-person>{{ person.role === 'student' ? person.studentNo : 'Staff' }}</ng-template>
-        <ng-template appColumn="Files" kind="desk-number" [of]="list" let-person>{{ person.files | decimal }}</ng-template>
+        <ng-template appColumn="Number" [of]="list" let-person>{{
+          person.role === 'student' ? person.studentNo : 'Staff'
+        }}</ng-template>
+        <ng-template appColumn="Files" kind="desk-number" [of]="list" let-person>{{
+          person.files | decimal
+        }}</ng-template>
         <ng-template appColumn="Used" kind="number" [of]="list" let-person>
           @if (isNearlyFull(person)) {
             <app-stamp tone="warn">Nearly full</app-stamp>&ngsp;
@@ -67,10 +71,22 @@ const LOSSES = {
       </app-list>
 
       <app-form-dialog heading="Change allowance" action="Save" [form]="allowance">
-        <app-field name="megabytes" type="number" label="Megabytes" optional hint="Leave it empty for the usual allowance." />
+        <app-field
+          name="megabytes"
+          type="number"
+          label="Megabytes"
+          optional
+          hint="Leave it empty for the usual allowance."
+        />
       </app-form-dialog>
       <app-form-dialog heading="Remove a term's work" action="Count the files" [form]="oldTerm">
-        <app-field name="termId" type="select" label="Term" [options]="endedTerms()" hint="Only terms that have ended." />
+        <app-field
+          name="termId"
+          type="select"
+          label="Term"
+          [options]="endedTerms()"
+          hint="Only terms that have ended."
+        />
       </app-form-dialog>
     </app-page>
   `,
@@ -125,7 +141,10 @@ export class StoragePage {
     await this.writer.write(
       storageApi.free,
       { ...scope, apply: true },
-      { confirm: { title, message, action: 'Remove', danger: true }, done: ({ files }) => `Removed ${counted(files, 'file')}` },
+      {
+        confirm: { title, message, action: 'Remove', danger: true },
+        done: ({ files }) => `Removed ${counted(files, 'file')}`,
+      },
     );
   }
 }
