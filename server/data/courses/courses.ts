@@ -125,3 +125,7 @@ export async function setCourseFaculty(db: Db, courseId: string, userIds: string
       .values(userIds.map((userId) => ({ courseId, userId })))
       .execute();
 }
+
+export async function setCourseCredits(db: Db, id: string, credits: number): Promise<void> {
+  await db.updateTable('courses').set({ credits }).where('id', '=', id).execute();
+}

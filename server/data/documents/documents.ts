@@ -1,5 +1,5 @@
 import type { Insertable, Selectable } from 'kysely';
-import type { DocumentKind } from '#models/documents/document';
+import { SERIAL_PREFIXES, type DocumentKind } from '#models/documents/document';
 import type { Page, Paging } from '#models/base/fields';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
@@ -23,11 +23,15 @@ export function findDocument(db: Db, by: { id: string } | { token: string }): Pr
 }
 
 /** One that says exactly this, and has not been revoked. */
-export function findDocumentSaying(db: Db, subject: Subject, statement: string): Promise<DocumentRow | undefined> {
+export function findDocumentSaying(
+  db: Db,
+  subject: Subject,
+  said: Pick<DocumentRow, 'statement' | 'facts'>,
+): Promise<DocumentRow | undefined> {
   return db
     .selectFrom('documents')
     .selectAll()
-    .where((eb) => eb.and({ ...subject, statement, revokedAt: null }))
+    .where((eb) => eb.and({ ...subject, ...said, revokedAt: null }))
     .executeTakeFirst();
 }
 
@@ -46,8 +50,12 @@ export function listDocuments(
   return paged(documents, paging);
 }
 
-export function insertDocument(db: Db, document: Insertable<Tables['documents']>): Promise<DocumentRow> {
-  return db.insertInto('documents').values(document).returningAll().executeTakeFirstOrThrow();
+/** Its serial number is made from its id, which is never used twice, even after a restore. */
+export async function insertDocument(db: Db, document: Insertable<Tables['documents']>): Promise<DocumentRow> {
+  const row = await db.insertInto('documents').values(document).returningAll().executeTakeFirstOrThrow();
+  const serial = `${SERIAL_PREFIXES[row.kind]}-${row.id.padStart(6, '0')}`;
+  await db.updateTable('documents').set({ serial }).where('id', '=', row.id).execute();
+  return { ...row, serial };
 }
 
 export async function revokeDocument(db: Db, id: string, revokedAt: string): Promise<void> {

@@ -11,7 +11,11 @@ export function notWithdrawn(today: string): Expression<SqlBool> {
 
 type Entries = SelectQueryBuilder<Tables, 'formPapers' | 'examForms' | 'papers' | 'enrolments', object>;
 
-/** The papers on forms of any status, less those of courses that the student has left. */
+/** Leaving after a paper neither loses its mark nor escapes it. */
+const SAT_BEFORE_LEAVING = sql<SqlBool>`(enrolments."to" >= papers."satOn" or exists (select 1 from marks as given
+  where given."paperId" = papers.id and given."studentId" = enrolments."studentId"))`;
+
+/** The papers on forms of any status, less those of courses that the student left before sitting them. */
 export function chosenPapers(db: Db, today: string): Entries {
   return db
     .selectFrom('formPapers')
@@ -22,7 +26,7 @@ export function chosenPapers(db: Db, today: string): Entries {
         .onRef('enrolments.courseId', '=', 'papers.courseId')
         .onRef('enrolments.studentId', '=', 'examForms.studentId'),
     )
-    .where(notWithdrawn(today));
+    .where((eb) => eb.or([notWithdrawn(today), SAT_BEFORE_LEAVING]));
 }
 
 /** Who sits what: one row for each accepted student and paper. The caller filters it and selects its columns. */

@@ -146,3 +146,7 @@ export async function completeForms(db: Db, paperIds: string[]): Promise<void> {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+export async function deleteForms(db: Db, examId: string): Promise<void> {
+  await db.deleteFrom('examForms').where('examId', '=', examId).execute();
+}

@@ -4,7 +4,7 @@ import { LIMITS } from '#models/base/limits';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
-import { asPaper, concerns, selectPapers } from './papers';
+import { asPaper, concerns, selectPapers, type StoredPaper } from './papers';
 import { preparedForViewer } from '../query/prepared-for-viewer';
 import type { Viewer } from '../query/scopes';
 
@@ -15,7 +15,7 @@ type WithForm = Omit<Tables, 'examForms' | 'formPapers'> & {
 function withOwnForm(
   db: Db,
   userId: string,
-): SelectQueryBuilder<WithForm, 'papers' | 'courses' | 'examForms' | 'formPapers', Paper> {
+): SelectQueryBuilder<WithForm, 'papers' | 'courses' | 'examForms' | 'formPapers', StoredPaper> {
   return selectPapers(db)
     .leftJoin('examForms', (join) =>
       join.onRef('examForms.examId', '=', 'papers.examId').on('examForms.studentId', '=', userId),

@@ -21,7 +21,7 @@ function selectExams(db: Db): SelectQueryBuilder<Tables, 'exams' | 'terms', Exam
   return db
     .selectFrom('exams')
     .innerJoin('terms', 'terms.id', 'exams.termId')
-    .select(['exams.id', 'exams.name', 'termId', 'terms.name as termName'])
+    .select(['exams.id', 'exams.name', 'exams.kind', 'termId', 'terms.name as termName'])
     .select(['formOpen', 'formClose', 'exams.status', 'publishedAt']);
 }
 
@@ -90,7 +90,7 @@ export function examsTakingForms(db: Db, now: string): Promise<Exam[]> {
     .execute();
 }
 
-type ExamDetails = Pick<Insertable<Tables['exams']>, 'name' | 'formOpen' | 'formClose'>;
+type ExamDetails = Pick<Insertable<Tables['exams']>, 'name' | 'kind' | 'formOpen' | 'formClose'>;
 
 export async function insertExam(db: Db, exam: ExamDetails & { termId: string }): Promise<string> {
   const row = { ...exam, search: fold(exam.name), status: 'draft' as const };

@@ -1,4 +1,4 @@
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
 import type { Paper } from '#models/exams/exam';
 import type { Page, Paging } from '#models/base/fields';
 import { idsOf } from '#models/base/ids';
@@ -12,6 +12,7 @@ import { matches, paged } from '../query/paging';
 import { inOwnCourse, type Viewer } from '../query/scopes';
 
 export type PaperDetails = Omit<Paper, 'id' | 'examId' | 'courseId' | 'courseCode' | 'courseTitle'>;
+export type StoredPaper = Omit<Paper, 'replacesIds'> & { replaces: string | null };
 export type NewPaper = PaperDetails & Pick<Paper, 'examId' | 'courseId'>;
 
 /** For a query on `papers`: the viewer teaches or takes its course. Administrators reach all. */
@@ -22,24 +23,40 @@ export function concerns(viewer: Omit<Viewer, 'db'>): Expression<SqlBool> {
 }
 
 /** In the order in which they are sat, and those without a time last. Marks are still in hundredths: see `asPaper`. */
-export function selectPapers(db: Db): SelectQueryBuilder<Tables, 'papers' | 'courses', Paper> {
+export function selectPapers(db: Db): SelectQueryBuilder<Tables, 'papers' | 'courses', StoredPaper> {
   return db
     .selectFrom('papers')
     .innerJoin('courses', 'courses.id', 'papers.courseId')
     .select(['papers.id', 'papers.examId', 'papers.courseId', 'code as courseCode', 'title as courseTitle'])
-    .select(['papers.name', 'date', 'durationMinutes', 'room', 'maxMarks', 'weight', 'retake'])
+    .select(['papers.name', 'date', 'durationMinutes', 'room', 'maxMarks', 'weight', 'retake', 'replaces'])
     .orderBy('date', (order) => order.asc().nullsLast())
     .orderBy('codeKey')
     .orderBy('papers.id');
 }
 
-export function asPaper<Row extends Paper>(row: Row): Row {
-  return { ...row, maxMarks: row.maxMarks / 100, weight: row.weight && row.weight / 100 };
+export function idsFrom(replaces: string | null): string[] {
+  return replaces?.split(' ') ?? [];
 }
 
-function asRow<Details extends PaperDetails>(paper: Details): Details {
+export function asPaper<Row extends StoredPaper>({
+  replaces,
+  ...row
+}: Row): Omit<Row, 'replaces'> & Pick<Paper, 'replacesIds'> {
+  return {
+    ...row,
+    maxMarks: row.maxMarks / 100,
+    weight: row.weight && row.weight / 100,
+    replacesIds: idsFrom(replaces),
+  };
+}
+
+function asRow<Details extends PaperDetails>({
+  replacesIds,
+  ...paper
+}: Details): Omit<Details, 'replacesIds'> & { replaces: string | null } {
   return {
     ...paper,
+    replaces: replacesIds.join(' ') || null,
     maxMarks: hundredths(paper.maxMarks),
     weight: paper.weight && hundredths(paper.weight),
   };
@@ -64,27 +81,6 @@ export async function ownPapersOf(viewer: Viewer, examId: string): Promise<Paper
   return (await selectPapers(viewer.db).where('examId', '=', examId).where(concerns(viewer)).execute()).map(asPaper);
 }
 
-/** The other exams with an ordinary paper in one course, in a term's courses or else in this exam's. */
-export function otherExamsOf(
-  db: Db,
-  examId: string,
-  { courseId, termId }: { courseId?: string; termId?: string },
-): Promise<{ name: string; courseCount: number }[]> {
-  const ordinary = db.selectFrom('papers').where('retake', '=', false);
-  return ordinary
-    .innerJoin('exams', 'exams.id', 'papers.examId')
-    .innerJoin('courses', 'courses.id', 'papers.courseId')
-    .select(({ fn }) => ['exams.name', fn.count<number>('courseId').distinct().as('courseCount')])
-    .where('examId', '<>', examId)
-    .where((eb) => eb.and({ courseId, 'courses.termId': termId }))
-    .$if(!courseId && !termId, (papers) =>
-      papers.where('courseId', 'in', ordinary.select('courseId').where('examId', '=', examId)),
-    )
-    .groupBy(['exams.id', 'exams.name'])
-    .orderBy('exams.id')
-    .execute();
-}
-
 export async function insertPapers(db: Db, papers: NewPaper[]): Promise<string[]> {
   const added: string[] = [];
   await inChunks(papers, async (chunk) => {
@@ -100,6 +96,15 @@ export async function updatePaper(db: Db, id: string, details: PaperDetails): Pr
 
 export async function setPaperDates(db: Db, ids: string[], date: string): Promise<void> {
   await db.updateTable('papers').set({ date }).where('id', 'in', ids).execute();
+}
+
+/** Details that no form edits. Moderation is in hundredths. */
+export async function setPaperFacts(
+  db: Db,
+  ids: string[],
+  facts: Pick<Updateable<Tables['papers']>, 'satOn' | 'retake' | 'furtherPart' | 'addedMarks' | 'liftWithin'>,
+): Promise<void> {
+  await db.updateTable('papers').set(facts).where('id', 'in', ids).execute();
 }
 
 export async function deletePaper(db: Db, id: string): Promise<void> {

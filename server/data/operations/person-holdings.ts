@@ -91,6 +91,8 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'seatingExemptions.userId': { section: 'invigilationExemptions', duty: 'exams' },
   'covers.substituteId': { section: 'classesCovered', only: ['sessionId'] },
   'sessions.substituteId': 'A copy of what classesCovered holds.',
+  'courseResults.studentId': { section: 'courseResults', duty: 'exams' },
+  'signOffs.signedBy': { section: 'gradebooksSignedOff', except: ['digest'] },
   'reEvaluations.studentId': { section: 'reEvaluations', duty: 'exams' },
   'documents.studentId': { section: 'issuedDocuments', duty: 'exams' },
   'invoices.studentId': {

@@ -1,7 +1,9 @@
 import { distributionOf, type MarkCount, type PaperDistribution } from '#models/results/distribution';
 import { groupBy } from '#models/base/group-by';
+import { moderated } from '#models/results/mark';
 import type { MarkedPaper } from '#models/results/marks.api';
 import type { Db } from '../../storage/database';
+import { cohortInCourse } from '../people/placements';
 import { inChunks } from '../query/bulk';
 import { PAPERS_AT_A_TIME } from './marked-papers';
 import { candidateMarks, MARK, withMarks } from './marks';
@@ -23,10 +25,22 @@ function countPublished(db: Db, paperIds: string[], cohortId: string | undefined
     .where('marks.paperId', 'in', paperIds)
     .groupBy(['marks.paperId', 'marks.hundredths', 'marks.code']);
   if (!cohortId) return counts.execute();
-  return counts.innerJoin('users', 'users.id', 'marks.studentId').where('users.cohortId', '=', cohortId).execute();
+  return counts
+    .innerJoin('papers', 'papers.id', 'marks.paperId')
+    .where(cohortInCourse('papers.courseId', 'marks.studentId'), '=', cohortId)
+    .execute();
 }
 
-/** Each paper with the distribution of its marks. A cohort narrows those that are published. */
+export function mapMarks(counts: readonly MarkCount[], to: (marks: number) => number): MarkCount[] {
+  return counts.map((each) => (each.marks === null ? each : { ...each, marks: to(each.marks) }));
+}
+
+/** The marks that have been entered, before any moderation that is still to come. */
+export async function enteredCounts(db: Db, paperId: string): Promise<MarkCount[]> {
+  return (await countPublished(db, [paperId], undefined)).map(withMarks);
+}
+
+/** Each paper with the distribution of its marks, as moderated. A cohort narrows those that are published. */
 export async function withDistributions<Paper extends MarkedPaper>(
   { db, today }: { db: Db; today: string },
   papers: readonly Paper[],
@@ -44,8 +58,12 @@ export async function withDistributions<Paper extends MarkedPaper>(
         ...(open.length > 0 ? await countCandidates(db, today, open) : []),
       ];
       const counts = groupBy(rows.map(withMarks), ({ paperId }) => paperId);
-      for (const paper of chunk)
-        figures.push({ ...paper, ...distributionOf(counts.get(paper.paperId) ?? [], paper.maxMarks) });
+      for (const paper of chunk) {
+        const { maxMarks, scale, addedMarks, status } = paper;
+        const raw: MarkCount[] = counts.get(paper.paperId) ?? [];
+        const own = status === 'published' ? raw : mapMarks(raw, (marks) => moderated(marks, addedMarks, maxMarks));
+        figures.push({ ...paper, ...distributionOf(own, maxMarks, scale) });
+      }
     },
     PAPERS_AT_A_TIME,
   );

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/base/contract';
 import type { Page, Paging } from '#models/base/fields';
 import type { MarkedPaper, marksApi } from '#models/results/marks.api';
@@ -6,11 +6,20 @@ import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import { inChunks } from '../query/bulk';
-import { withMaxMarks } from './max-marks';
+import { SCALE_OF_COURSE, scaleFrom } from './scales';
 import { matches, paged } from '../query/paging';
 import { inOwnCourse, type Viewer } from '../query/scopes';
 
-type Papers<Row> = SelectQueryBuilder<Tables, 'papers' | 'courses' | 'exams' | 'terms', Row>;
+type Papers<Row> = SelectQueryBuilder<
+  Omit<Tables, 'publishedPapers'> & { publishedPapers: Nullable<Tables['publishedPapers']> },
+  'papers' | 'courses' | 'exams' | 'terms' | 'publishedPapers',
+  Row
+>;
+type StoredPaper = Omit<MarkedPaper, 'scale' | 'addedMarks' | 'liftWithin'> & {
+  scale: string;
+  addedMarks: number | null;
+  liftWithin: number | null;
+};
 
 /** Few enough that other requests wait only some milliseconds for each statement. */
 export const PAPERS_AT_A_TIME = 50;
@@ -21,11 +30,13 @@ export const PAPER_HEADING = [
   'papers.examId',
   'exams.name as examName',
   'terms.name as termName',
-  'courses.code as courseCode',
-  'courses.title as courseTitle',
+  sql<string>`coalesce("publishedPapers"."courseCode", courses.code)`.as('courseCode'),
+  sql<string>`coalesce("publishedPapers"."courseTitle", courses.title)`.as('courseTitle'),
   'papers.name',
   'papers.maxMarks',
 ] as const;
+
+export const SCALE_OF_PAPER = sql<string>`coalesce("publishedPapers".scale, ${SCALE_OF_COURSE})`;
 
 /** Papers with their course, their exam and its term. */
 export function papersInFull(db: Db): Papers<object> {
@@ -33,11 +44,19 @@ export function papersInFull(db: Db): Papers<object> {
     .selectFrom('papers')
     .innerJoin('courses', 'courses.id', 'papers.courseId')
     .innerJoin('exams', 'exams.id', 'papers.examId')
-    .innerJoin('terms', 'terms.id', 'exams.termId');
+    .innerJoin('terms', 'terms.id', 'exams.termId')
+    .leftJoin('publishedPapers', 'publishedPapers.paperId', 'papers.id') as unknown as Papers<object>;
 }
 
-function selectMarkedPapers(db: Db): Papers<MarkedPaper> {
-  return papersInFull(db).select(PAPER_HEADING).select('exams.status');
+function selectMarkedPapers(db: Db): Papers<StoredPaper> {
+  return papersInFull(db)
+    .select(PAPER_HEADING)
+    .select(['exams.status', 'addedMarks', 'liftWithin', SCALE_OF_PAPER.as('scale')]);
+}
+
+function asMarkedPaper<Row extends StoredPaper>(row: Row): Omit<Row, keyof MarkedPaper> & MarkedPaper {
+  const [addedMarks, liftWithin] = [(row.addedMarks ?? 0) / 100, (row.liftWithin ?? 0) / 100];
+  return { ...row, maxMarks: row.maxMarks / 100, addedMarks, liftWithin, scale: scaleFrom(row.scale) };
 }
 
 export type TaughtPaper = MarkedPaper & { courseId: string };
@@ -55,7 +74,7 @@ const paperAndTeacher = prepared((db, { id, userId }: { id: string; userId: stri
 export async function findTaughtPaper({ db, user, reach }: Viewer, id: string): Promise<TaughtPaper | undefined> {
   const [paper] = await paperAndTeacher(db, { id, userId: user.id });
   const allowed = paper && (reach === 'campus' || (paper.teacherId !== null && paper.status !== 'draft'));
-  return allowed ? withMaxMarks(paper) : undefined;
+  return allowed ? asMarkedPaper(paper) : undefined;
 }
 
 export interface PaperFilter {
@@ -70,7 +89,7 @@ export interface PaperFilter {
 function papersMatching(
   db: Db,
   { paperId, studentId = '', termId, examId, status, q }: PaperFilter,
-): Papers<MarkedPaper> {
+): Papers<StoredPaper> {
   return selectMarkedPapers(db)
     .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'exams.status': status }))
     .where((eb) => eb.and({ 'papers.id': paperId }))
@@ -86,7 +105,7 @@ function papersMatching(
 }
 
 export async function allPapers(db: Db, filter: PaperFilter): Promise<MarkedPaper[]> {
-  return (await papersMatching(db, filter).execute()).map(withMaxMarks);
+  return (await papersMatching(db, filter).execute()).map(asMarkedPaper);
 }
 
 export async function listMarkedPapers(
@@ -97,7 +116,7 @@ export async function listMarkedPapers(
     .where('exams.status', 'in', ['evaluating', 'published'])
     .where(inOwnCourse(viewer, 'papers.courseId'));
   const { items, total } = await paged(papers, filter);
-  return { items: items.map(withMaxMarks), total };
+  return { items: items.map(asMarkedPaper), total };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
-import { fieldsOf, hundredths, type Mark, type MarkCode, type MarkFields } from '#models/results/mark';
+import { fieldsOf, hundredths, markOf, type Mark, type MarkCode, type MarkFields } from '#models/results/mark';
 import type { GridRow, MarkedPaper } from '#models/results/marks.api';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
@@ -105,11 +105,22 @@ export async function writeMarks(db: Db, paperId: string, marks: { studentId: st
     await db.deleteFrom('marks').where('paperId', '=', paperId).where('studentId', 'in', cleared).execute();
 }
 
-export async function highestMark(db: Db, paperId: string): Promise<number> {
-  const { highest } = await db
-    .selectFrom('marks')
-    .select(({ fn }) => fn.max('hundredths').as('highest'))
+/** Each mark times `to / from`, rounded half up. */
+export async function rescaleMarks(db: Db, paperId: string, from: number, to: number): Promise<void> {
+  const [before, after] = [sql.lit(hundredths(from)), sql.lit(hundredths(to))];
+  await db
+    .updateTable('marks')
+    .set({ hundredths: sql<number>`(2 * hundredths * ${after} + ${before}) / (2 * ${before})` })
     .where('paperId', '=', paperId)
-    .executeTakeFirstOrThrow();
-  return (highest ?? 0) / 100;
+    .execute();
+}
+
+/** Null for a blank. It need not be a candidate's. */
+export async function findMark(db: Db, paperId: string, studentId: string): Promise<Mark> {
+  const row = await db
+    .selectFrom('marks')
+    .select(MARK)
+    .where((eb) => eb.and({ paperId, studentId }))
+    .executeTakeFirst();
+  return row ? markOf(withMarks(row)) : null;
 }

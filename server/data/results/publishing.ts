@@ -1,42 +1,24 @@
+import { sql } from 'kysely';
 import type { Parsed, Reply } from '#models/base/contract';
 import { idsOf } from '#models/base/ids';
-import { hundredths, type MarkFields } from '#models/results/mark';
+import { codeKey } from '#models/courses/course';
+import { hundredths } from '#models/results/mark';
+import type { MarkedPaper } from '#models/results/marks.api';
 import type { publishingApi } from '#models/results/results.api';
 import type { Db } from '../../storage/database';
 import { inChunks } from '../query/bulk';
 import { candidates } from '../exams/candidates';
-import { pagedByPaper, PAPER_HEADING, PAPERS_AT_A_TIME } from './marked-papers';
+import { pagedByPaper, PAPER_HEADING } from './marked-papers';
 import { candidateMarks, MARK, STUDENT, withMarks } from './marks';
 import { withMaxMarks } from './max-marks';
 import { matches } from '../query/paging';
 import type { Viewer } from '../query/scopes';
 
-export type StrayMark = MarkFields & { paperId: string; studentId: string };
-
-/** Who is a candidate in these papers, and the marks of those who no longer are. */
-export async function takeStock(
-  db: Db,
-  today: string,
-  paperIds: string[],
-): Promise<{ studentIds: string[]; strays: StrayMark[] }> {
-  const studentIds = new Set<string>();
-  const strays: StrayMark[] = [];
-  const read = async (chunk: string[]): Promise<void> => {
-    const sitting = await candidates(db, today)
-      .select(['formPapers.paperId', 'examForms.studentId'])
-      .where('formPapers.paperId', 'in', chunk)
-      .execute();
-    const marks = db
-      .selectFrom('marks')
-      .select(['paperId', 'studentId', ...MARK])
-      .where('paperId', 'in', chunk);
-    const entries = new Set(sitting.map(({ paperId, studentId }) => `${paperId} ${studentId}`));
-    for (const { studentId } of sitting) studentIds.add(studentId);
-    for (const mark of await marks.execute())
-      if (!entries.has(`${mark.paperId} ${mark.studentId}`)) strays.push(withMarks(mark));
-  };
-  await inChunks(paperIds, read, PAPERS_AT_A_TIME);
-  return { studentIds: [...studentIds], strays };
+export async function countCandidates(db: Db, today: string, examId: string): Promise<number> {
+  const counted = candidates(db, today).select(({ fn }) =>
+    fn.count<number>('examForms.studentId').distinct().as('count'),
+  );
+  return (await counted.where('examForms.examId', '=', examId).executeTakeFirstOrThrow()).count;
 }
 
 export async function listCandidates(
@@ -48,6 +30,7 @@ export async function listCandidates(
     .innerJoin('courses', 'courses.id', 'papers.courseId')
     .innerJoin('exams', 'exams.id', 'papers.examId')
     .innerJoin('terms', 'terms.id', 'exams.termId')
+    .leftJoin('publishedPapers', 'publishedPapers.paperId', 'papers.id')
     .select([...PAPER_HEADING, ...STUDENT, ...MARK])
     .where((eb) => (only === 'blank' ? eb('marks.paperId', 'is', null) : eb.and({ 'marks.code': only })))
     .where(matches(paging.q, 'users.search', 'courses.search'))
@@ -60,20 +43,69 @@ export async function listCandidates(
   return { items: items.map((row) => withMarks(withMaxMarks(row))), total };
 }
 
-/** Fixes each paper's credits as its course has them now, with its class average. */
-export async function freezePapers(db: Db, examId: string, averages: Map<string, number | null>): Promise<void> {
-  const papers = await db
-    .selectFrom('papers')
-    .innerJoin('courses', 'courses.id', 'papers.courseId')
-    .select(['papers.id as paperId', 'credits'])
-    .where('examId', '=', examId)
+/** Fixes each paper's course as it is now, with its scale and class average, and puts moderation into its marks. */
+export async function freezePapers(db: Db, papers: (MarkedPaper & { classAverage: number | null })[]): Promise<void> {
+  await inChunks(papers, async (chunk) => {
+    const courses = await db
+      .selectFrom('papers')
+      .innerJoin('courses', 'courses.id', 'papers.courseId')
+      .select(['papers.id', 'credits'])
+      .where(
+        'papers.id',
+        'in',
+        chunk.map(({ paperId }) => paperId),
+      )
+      .execute();
+    const credits = new Map(courses.map((course) => [course.id, course.credits]));
+    const rows = chunk.map(({ paperId, courseCode, courseTitle, scale, classAverage }) => ({
+      paperId,
+      courseCode,
+      courseKey: codeKey(courseCode),
+      courseTitle,
+      credits: credits.get(paperId) ?? null,
+      scale: JSON.stringify(scale),
+      classAverage: stored(classAverage),
+    }));
+    await db.insertInto('publishedPapers').values(rows).execute();
+  });
+  for (const { paperId, addedMarks, maxMarks } of papers.filter((paper) => paper.addedMarks > 0)) {
+    const [raised, most] = [sql<number>`hundredths + ${hundredths(addedMarks)}`, hundredths(maxMarks)];
+    await db
+      .updateTable('marks')
+      .set({
+        rawHundredths: sql`hundredths`,
+        hundredths: sql`case when ${raised} > ${most} then ${most} else ${raised} end`,
+      })
+      .where('paperId', '=', paperId)
+      .where('hundredths', '<', most)
+      .execute();
+  }
+}
+
+/** For a revision of the whole course: its published papers take its present code, title and credits. */
+export async function renewPapers(
+  db: Db,
+  course: { id: string; code: string; title: string; credits: number | null },
+): Promise<void> {
+  await db
+    .updateTable('publishedPapers')
+    .set({
+      courseCode: course.code,
+      courseKey: codeKey(course.code),
+      courseTitle: course.title,
+      credits: course.credits,
+    })
+    .where('paperId', 'in', db.selectFrom('papers').select('id').where('courseId', '=', course.id))
     .execute();
-  const rows = papers.map((paper) => ({
-    ...paper,
-    credits: paper.credits ?? 0,
-    classAverage: stored(averages.get(paper.paperId) ?? null),
-  }));
-  await inChunks(rows, (chunk) => db.insertInto('publishedPapers').values(chunk).execute());
+}
+
+export async function coursesOfExam(db: Db, examId: string, studentId?: string): Promise<string[]> {
+  const own = db
+    .selectFrom('enrolments')
+    .select('courseId')
+    .where('studentId', '=', studentId ?? '');
+  const courses = db.selectFrom('papers').select('courseId as id').distinct().where('examId', '=', examId);
+  return idsOf(await courses.$if(!!studentId, (all) => all.where('courseId', 'in', own)).execute());
 }
 
 export async function setClassAverage(db: Db, paperId: string, average: number | null): Promise<void> {

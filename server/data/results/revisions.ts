@@ -1,7 +1,7 @@
 import type { Insertable, SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/base/contract';
-import type { Page } from '#models/base/fields';
-import { describeMark, markOf, type Mark } from '#models/results/mark';
+import type { Page, Paging } from '#models/base/fields';
+import { describeMark, type Mark } from '#models/results/mark';
 import type { Result } from '#models/results/result';
 import type { ReEvaluation, revisionsApi } from '#models/results/results.api';
 import type { Db } from '../../storage/database';
@@ -22,7 +22,7 @@ function selectRequests(db: Db): Requests {
       join.onRef('marks.paperId', '=', 'papers.id').onRef('marks.studentId', '=', 'users.id'),
     )
     .select([...PAPER_HEADING, ...STUDENT, ...MARK])
-    .select(['reEvaluations.id', 'reason', 'requestedAt', 'reEvaluations.status', 'answer']) as Requests;
+    .select(['reEvaluations.id', 'reason', 'requestedAt', 'reEvaluations.status', 'answer']) as unknown as Requests;
 }
 
 const asRequest = (row: ReEvaluation): ReEvaluation => withMarks(withMaxMarks(row));
@@ -52,7 +52,7 @@ export async function deleteRequest(db: Db, { paperId, studentId }: Whose): Prom
     .execute();
 }
 
-/** Does nothing unless a request is waiting. */
+/** It replaces any earlier answer, so that a mark that was kept and later revised shows only that. */
 export async function answerRequest(
   db: Db,
   { paperId, studentId }: Whose,
@@ -62,14 +62,47 @@ export async function answerRequest(
   await db
     .updateTable('reEvaluations')
     .set({ status, answer })
-    .where((eb) => eb.and({ paperId, studentId, status: 'pending' }))
+    .where((eb) => eb.and({ paperId, studentId }))
     .execute();
 }
 
-export async function reviseMark(db: Db, before: Result, mark: Mark, revisionReason: string): Promise<void> {
+export async function reviseMark(
+  db: Db,
+  { paperId, studentId }: Whose,
+  from: Mark,
+  to: Mark,
+  revisionReason: string,
+): Promise<void> {
+  const revised = { ...storedMark(to), rawHundredths: null, revisedFrom: describeMark(from), revisionReason };
   await db
-    .updateTable('marks')
-    .set({ ...storedMark(mark), revisedFrom: describeMark(markOf(before)), revisionReason })
-    .where((eb) => eb.and({ paperId: before.paperId, studentId: before.studentId }))
+    .insertInto('marks')
+    .values({ paperId, studentId, ...revised })
+    .onConflict((conflict) => conflict.columns(['paperId', 'studentId']).doUpdateSet(revised))
     .execute();
+}
+
+export function listReviews(
+  db: Db,
+  paging: Paging,
+): Promise<Page<{ courseId: string; courseCode: string; courseTitle: string; termName: string }>> {
+  const courses = db
+    .selectFrom('resultReviews')
+    .innerJoin('courses', 'courses.id', 'resultReviews.courseId')
+    .innerJoin('terms', 'terms.id', 'courses.termId')
+    .select(['courseId', 'code as courseCode', 'title as courseTitle', 'terms.name as termName'])
+    .where(matches(paging.q, 'courses.search'))
+    .orderBy('terms.start', 'desc')
+    .orderBy('codeKey')
+    .orderBy('courseId');
+  return paged(courses, paging);
+}
+
+/** Gives those that were on the list. */
+export async function closeReviews(db: Db, courseIds: string[]): Promise<string[]> {
+  const closed = await db
+    .deleteFrom('resultReviews')
+    .where('courseId', 'in', courseIds)
+    .returning('courseId')
+    .execute();
+  return closed.map(({ courseId }) => courseId);
 }

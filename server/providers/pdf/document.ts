@@ -3,6 +3,10 @@ import type { Institution } from '#models/people/institution';
 /** All values are text, already formatted for the reader. */
 export interface PdfDocument {
   institution: Pick<Institution, 'name' | 'accent'>;
+  /** The crest is a JPEG. */
+  letterhead?: { address: string; crest?: Buffer };
+  /** Closer rows and smaller totals, to keep a record on one page. */
+  compact?: boolean;
   title: string;
   /** Such as an invoice number. It stands beside the title and at the foot of every page. */
   reference?: string;
@@ -55,6 +59,10 @@ export interface Qr {
   value: string;
   heading?: string;
   caption: string;
+  /** Small print under the caption. */
+  note?: string;
+  /** Who signs on a line beside the code. */
+  signatory?: string;
 }
 
 /** Lines to sign on. */

@@ -6,6 +6,7 @@ import { INK_SOFT, PAGE, TEXT } from './style';
 const GUTTER = 16;
 const THIRD = (PAGE.width - 2 * GUTTER) / 3;
 const QR_SIZE = 96;
+const SIGNATORY_WIDTH = 120;
 const SIGNING_ROOM = 36;
 
 /** Calls `draw` for each row of three, with each item's place across the page. */
@@ -45,10 +46,12 @@ export function drawSignatures(pages: Pages, { labels }: Signatures): void {
   });
 }
 
-export function drawQr(pages: Pages, { value, heading, caption }: Qr): void {
+export function drawQr(pages: Pages, { value, heading, caption, note, signatory }: Qr): void {
   // The gaps around the block are the code's quiet zone.
   const { data, size } = encode(value, { ecc: 'M', border: 0 });
-  const text = pages.cell(caption, TEXT.soft, PAGE.left + QR_SIZE + GUTTER, PAGE.width - QR_SIZE - GUTTER);
+  const width = PAGE.width - QR_SIZE - GUTTER - (signatory ? SIGNATORY_WIDTH + GUTTER : 0);
+  const text = pages.cell(caption, note ? TEXT.label : TEXT.soft, PAGE.left + QR_SIZE + GUTTER, width);
+  if (note) text.lines.push(...pages.typesetter.lines(note, TEXT.label, width));
   if (heading) text.lines.unshift(...pages.typesetter.lines(heading, TEXT.heading, text.width));
   const height = Math.max(QR_SIZE, heightOf([text]));
   pages.keepTogether(height);
@@ -60,6 +63,14 @@ export function drawQr(pages: Pages, { value, heading, caption }: Qr): void {
     .translate(PAGE.left, pages.y)
     .scale(QR_SIZE / size);
   pages.pdf.addContent(squares.join('\n')).fill('black').restore();
+
+  if (signatory) {
+    const [top, signer] = [pages.y, pages.cell(signatory, TEXT.label, PAGE.right - SIGNATORY_WIDTH, SIGNATORY_WIDTH)];
+    pages.y += QR_SIZE - heightOf([signer]) - 3;
+    pages.rule(INK_SOFT, signer.x);
+    pages.place(signer, pages.y + 3);
+    pages.y = top;
+  }
 
   const margin = (height - heightOf([text])) / 2;
   pages.y += margin;

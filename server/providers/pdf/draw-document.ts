@@ -9,6 +9,7 @@ import { heightOf, Pages } from './pages';
 import { ACCENT_INKS, BLOCK_GAP, INK_SOFT, PAGE, RULE, TEXT, TONES } from './style';
 import { Typesetter } from './typesetter';
 
+const CREST_SIZE = 54;
 const SIDE_WIDTH = 160;
 const SIDE_LEFT = PAGE.right - SIDE_WIDTH;
 const MAIN_WIDTH = PAGE.width - SIDE_WIDTH - 12;
@@ -22,14 +23,24 @@ function drawStamp(pages: Pages, { text, tone }: NonNullable<PdfDocument['stamp'
   pages.place(cell, top + 2);
 }
 
-function drawMasthead(pages: Pages, { institution, title, reference = '', stamp }: PdfDocument): void {
+function drawMasthead(pages: Pages, { institution, letterhead, title, reference = '', stamp }: PdfDocument): void {
   const accent = ACCENT_INKS[institution.accent];
-  pages.write([
-    pages.cell(institution.name, { ...TEXT.heading, colour: accent }, PAGE.left, MAIN_WIDTH),
-    pages.cell(reference, { ...TEXT.heading, colour: INK_SOFT }, SIDE_LEFT, SIDE_WIDTH, true),
-  ]);
+  const indent = letterhead?.crest ? CREST_SIZE + 12 : 0;
+  if (letterhead?.crest)
+    pages.pdf.image(letterhead.crest, PAGE.left, pages.y, { fit: [CREST_SIZE, CREST_SIZE], valign: 'center' });
+  const college = pages.cell(
+    institution.name,
+    { ...TEXT.heading, colour: accent },
+    PAGE.left + indent,
+    MAIN_WIDTH - indent,
+  );
+  if (letterhead?.address)
+    college.lines.push(
+      ...pages.typesetter.lines(letterhead.address.replace(/,?\s*\n\s*/g, ', '), TEXT.label, college.width),
+    );
+  pages.write([college, pages.cell(reference, { ...TEXT.heading, colour: INK_SOFT }, SIDE_LEFT, SIDE_WIDTH, true)]);
   if (stamp) drawStamp(pages, stamp, pages.y + 10);
-  pages.write([pages.cell(title, TEXT.title, PAGE.left, stamp ? MAIN_WIDTH : PAGE.width)]);
+  pages.write([pages.cell(title, TEXT.title, PAGE.left + indent, (stamp ? MAIN_WIDTH : PAGE.width) - indent)]);
   pages.y += 6;
   pages.doubleRule(accent);
 }
@@ -51,7 +62,7 @@ function drawBlocks(pages: Pages, { blocks }: PdfDocument): void {
   const tables = blocks.filter((block) => block.kind === 'table');
   const drawTable = tableDrawer(pages, tables);
   for (const block of blocks) {
-    pages.y += BLOCK_GAP;
+    pages.y += pages.compact ? BLOCK_GAP / 2 : BLOCK_GAP;
     if (block.kind === 'facts') drawFacts(pages, block);
     else if (block.kind === 'table') drawTable(block);
     else if (block.kind === 'totals') drawTotals(pages, block.totals);
@@ -85,7 +96,7 @@ export async function drawDocuments(
       pdf.addPage();
     }
     isFirst = false;
-    const pages = new Pages(pdf, typesetter);
+    const pages = new Pages(pdf, typesetter, document.compact);
     drawMasthead(pages, document);
     drawBlocks(pages, document);
     drawFooters(pages, document);

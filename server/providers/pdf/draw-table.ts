@@ -3,7 +3,6 @@ import type { Labelled, Table } from './document';
 import { type Cell, heightOf, type Pages } from './pages';
 import { CELL_PADDING, INK, PAGE, RULE, TEXT, type TextStyle, WASH } from './style';
 
-const ROW_PADDING = 4;
 const TOTALS_LEFT = PAGE.left + PAGE.width * 0.45;
 
 /** Narrow columns get what they need, and the wide ones share the rest. Spare room goes to the widest text. */
@@ -33,14 +32,18 @@ function columnWidths(pages: Pages, { columns }: Table, rows: string[][]): numbe
   );
 }
 
-function rowHeight(cells: Cell[]): number {
-  return heightOf(cells) + 2 * ROW_PADDING;
+function paddingOf({ compact }: Pages): number {
+  return compact ? 2 : 4;
+}
+
+function rowHeight(pages: Pages, cells: Cell[]): number {
+  return heightOf(cells) + 2 * paddingOf(pages);
 }
 
 function writeRow(pages: Pages, cells: Cell[]): void {
-  pages.y += ROW_PADDING;
+  pages.y += paddingOf(pages);
   pages.write(cells);
-  pages.y += ROW_PADDING;
+  pages.y += paddingOf(pages);
 }
 
 function totalRows(pages: Pages, totals: Labelled[]): Cell[][] {
@@ -57,13 +60,13 @@ function totalRows(pages: Pages, totals: Labelled[]): Cell[][] {
   });
 }
 
-function totalsHeight(rows: Cell[][]): number {
-  return sumOf(rows, (cells) => rowHeight(cells) + 2);
+function totalsHeight(pages: Pages, rows: Cell[][]): number {
+  return sumOf(rows, (cells) => rowHeight(pages, cells) + 2);
 }
 
 export function drawTotals(pages: Pages, totals: Labelled[]): void {
   const rows = totalRows(pages, totals);
-  pages.keepTogether(totalsHeight(rows));
+  pages.keepTogether(totalsHeight(pages, rows));
   for (const cells of rows) {
     if (cells === rows.at(-1)) pages.doubleRule(INK, TOTALS_LEFT);
     writeRow(pages, cells);
@@ -83,7 +86,7 @@ export function tableDrawer(pages: Pages, tables: Table[]): (table: Table) => vo
   };
 }
 
-function drawTable(pages: Pages, { heading, columns, rows, totals = [] }: Table, widths: number[]): void {
+function drawTable(pages: Pages, { heading, columns, rows, totals: given = [] }: Table, widths: number[]): void {
   const cellsOf = (texts: string[], style: TextStyle): Cell[] => {
     if (texts.length > columns.length) throw new Error('A row of a PDF table has more cells than it has columns.');
     let x = PAGE.left;
@@ -93,23 +96,33 @@ function drawTable(pages: Pages, { heading, columns, rows, totals = [] }: Table,
       return pages.cell(texts[column] ?? '', style, left, inner, columns[column]?.figures);
     });
   };
-  const title = heading ? [pages.cell(heading, TEXT.heading)] : [];
+  // A compact table has its totals beside its heading.
+  const totals = pages.compact && heading ? [] : given;
+  const summary = given.map(({ label, value }) => `${label}: ${value}`).join(' · ');
+  const title = !heading
+    ? []
+    : totals === given
+      ? [pages.cell(heading, TEXT.heading)]
+      : [
+          pages.cell(heading, TEXT.strong, PAGE.left, PAGE.width * 0.6),
+          pages.cell(summary, TEXT.body, PAGE.left + PAGE.width * 0.6, PAGE.width * 0.4, true),
+        ];
   const head = cellsOf(
     columns.map((column) => column.heading),
     TEXT.columnHead,
   );
   const body = rows.map((row) => cellsOf(row, TEXT.body));
   const withTotals = (cells: Cell[] | undefined): number =>
-    rowHeight(cells ?? []) + (cells === body.at(-1) ? totalsHeight(totalRows(pages, totals)) : 0);
+    rowHeight(pages, cells ?? []) + (cells === body.at(-1) ? totalsHeight(pages, totalRows(pages, totals)) : 0);
   const drawHead = (): void => {
     for (const cell of title) pages.place(cell, pages.y);
-    if (heading) pages.y += heightOf(title) + ROW_PADDING;
-    pages.pdf.rect(PAGE.left, pages.y, PAGE.width, rowHeight(head)).fill(WASH);
-    for (const cell of head) pages.place(cell, pages.y + ROW_PADDING);
-    pages.y += rowHeight(head);
+    if (heading) pages.y += heightOf(title) + paddingOf(pages);
+    pages.pdf.rect(PAGE.left, pages.y, PAGE.width, rowHeight(pages, head)).fill(WASH);
+    for (const cell of head) pages.place(cell, pages.y + paddingOf(pages));
+    pages.y += rowHeight(pages, head);
   };
 
-  pages.keepTogether(rowHeight(title) + rowHeight(head) + withTotals(body[0]));
+  pages.keepTogether(rowHeight(pages, title) + rowHeight(pages, head) + withTotals(body[0]));
   drawHead();
   pages.onNewPage = drawHead;
   for (const cells of body) {

@@ -28,6 +28,7 @@ export class Pages {
   constructor(
     readonly pdf: PDFKit.PDFDocument,
     readonly typesetter: Typesetter,
+    readonly compact = false,
   ) {}
 
   cell(text: string, style: TextStyle, x = PAGE.left, width = PAGE.width, alignRight = false): Cell {

@@ -1,3 +1,4 @@
+import { courseResultsApi } from '#models/results/course-results.api';
 import { marksApi } from '#models/results/marks.api';
 import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { markedExam, publishedExam } from '../../services/results/results.testing';
@@ -17,12 +18,38 @@ export const access: AccessTable = {
     'GET /reports/results': 'head exams',
     'GET /transcript': 'student exams',
     'GET /transcript/pdf': 'student exams',
+    'GET /exams/:id/outlook': 'exams',
+    'GET /exams/:id/cases': 'exams',
+    'GET /courses/:id/outlook': 'exams',
+    'GET /courses/:id/cases': 'exams',
+    'POST /courses/:id/publish': 'exams',
+    'POST /exams/:id/paper-roles': 'exams',
+    'POST /subjects/:id/distinct': 'exams',
+    'PUT /papers/:id/moderation': 'exams',
+    'PUT /papers/:id/excusals/:studentId': 'exams',
+    'GET /exams/:id/board': 'head exams',
+    'GET /courses/:id/working': 'student faculty head exams',
+    'GET /result-reviews': 'exams',
+    'POST /result-reviews/keep': 'exams',
+    'GET /papers/:id/revision': 'exams',
+    'GET /courses/:id/revision': 'exams',
+    'POST /courses/:id/revisions': 'exams',
+    'GET /exams/:id/kind': 'exams',
+    'POST /exams/:id/kind': 'exams',
+    'POST /courses/:id/students/:studentId/fail': 'exams',
+    'GET /grade-scales': 'faculty head exams',
+    'PUT /grade-scales': 'exams',
+    'GET /subjects/:id/merge': 'records exams',
+    'POST /subjects/:id/merge': 'records exams',
+    'GET /letterhead': 'records exams system',
+    'PUT /letterhead': 'records exams system',
     'GET /re-evaluations': 'exams',
     'POST /papers/:id/re-evaluation': 'student',
     'DELETE /papers/:id/re-evaluation': 'student',
     'POST /re-evaluations/:id/uphold': 'exams',
     'POST /papers/:id/revisions': 'exams',
   },
+  unowned: ['GET /exams/:id/board'],
   async strangers(campus) {
     const [student, candidate] = await campus.people('student', 2);
     const lecturer = await campus.person('faculty');
@@ -37,6 +64,9 @@ export const access: AccessTable = {
       [lecturer, marksApi.import, { id }, new File([`student,marks\n${candidate.user.studentNo},1`], 'marks.csv')],
       [student, revisionsApi.request, { id: published, reason: 'Please look again.' }],
       [student, revisionsApi.withdraw, { id: published }],
+      [student, courseResultsApi.working, { id: course.id }],
+      [student, courseResultsApi.working, { id: course.id, studentId: candidate.id }],
+      [lecturer, courseResultsApi.working, { id: course.id, studentId: candidate.id }],
       [student, resultsApi.transcript, { studentId: candidate.id }],
       [student, resultsApi.transcriptPdf, { studentId: candidate.id }],
     ];

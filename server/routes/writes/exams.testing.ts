@@ -2,7 +2,7 @@ import type { ConsequencesTable, QueueTable } from '../writes.testing';
 
 export const consequences: ConsequencesTable = {
   'POST /exams': 'silent',
-  'PUT /exams/:id': 'silent',
+  'PUT /exams/:id': 'audited',
   'DELETE /exams/:id': 'audited, tells student faculty',
   'POST /exams/:id/status': 'audited, tells student faculty',
   'POST /exams/:id/papers': 'tells student faculty?',

@@ -4,6 +4,7 @@ import { fold } from '#models/base/search';
 import { copyOf, copyRows, type Copies } from '../../data/courses/copy';
 import { groupsOfCourses, teachersOf } from '../../data/courses/groups';
 import { applyGroupDueTimes } from '../../data/coursework/due-times';
+import { copyPlans } from '../../data/results/plans';
 import type { Tx } from '../engine/context';
 import { instantAt, wallClockIn } from '../engine/time';
 
@@ -20,6 +21,7 @@ export interface CourseCopy {
 /** What else belongs to a course or to its assignments, and comes with them. */
 const COPIERS: ((tx: Tx, copy: CourseCopy) => Promise<unknown>)[] = [
   ({ db }, { assignments }) => copyRows(db, 'assignmentFiles', ['assignmentId', assignments]),
+  ({ db }, { courses, assignments }) => copyPlans(db, courses, assignments),
 ];
 
 /** A group that the new course already has, by its name, stands in for the original's. */

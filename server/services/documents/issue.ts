@@ -1,55 +1,95 @@
 import { DOCUMENT_TITLES, type IssuedDocument, type Statement } from '#models/documents/document';
+import type { User } from '#models/people/user';
 import { findDocumentSaying, insertDocument, type Subject } from '../../data/documents/documents';
+import { readLetterhead } from '../../data/documents/letterhead';
 import { lockRow } from '../../data/query/locks';
+import { randomToken } from '../../providers/accounts/tokens';
 import type { Block } from '../../providers/pdf/document';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
-import { randomToken } from '../../providers/accounts/tokens';
 import type { SystemContext } from '../engine/context';
 import { Download } from '../engine/handlers';
 import { dateIn, describeDate } from '../engine/time';
 import { tell, transact } from '../engine/transaction';
 
-/**
- * What a document would say if it were issued now, or undefined when the student is no longer entitled to it.
- * It is compared with what was issued, so it must not hold the date of the day.
- */
-export type Drafter = (context: SystemContext, subject: Subject) => Promise<Statement | undefined>;
+export interface Draft {
+  /** What it certifies, from `factsAbout`. A check compares only this, so the wording is free to change. */
+  facts: string;
+  statement: Statement;
+}
 
-/** Gives the document that says this. It is stored the first time, and keeps its link for as long as it holds. */
+/** What a document would say if it were issued now, or undefined when the student is no longer entitled to it. */
+export type Drafter = (context: SystemContext, subject: Subject) => Promise<Draft | undefined>;
+
+/**
+ * A holder and lines of plain values, in any order: no labels, no formatted dates, and not the date of the day. These are
+ * stored, so a change to what a kind puts in a line supersedes every document of that kind.
+ */
+export function factsAbout(
+  { name, studentNo }: Pick<User, 'name' | 'studentNo'>,
+  lines: (string | number | boolean | null)[][],
+): string {
+  return JSON.stringify([name, studentNo, ...lines.map((line) => JSON.stringify(line)).sort()]);
+}
+
+/** Gives the document that says this. It is stored the first time, and keeps its link and serial number for as long as it holds. */
 export async function issueDocument(
   context: SystemContext,
   subject: Subject,
-  statement: Statement,
+  { facts, statement }: Draft,
 ): Promise<IssuedDocument> {
-  const text = JSON.stringify(statement);
-  const { id, kind, issuedAt, token } =
-    (await findDocumentSaying(context.db, subject, text)) ??
+  const said = { facts, statement: JSON.stringify(statement) };
+  const { id, kind, serial, issuedAt, token } =
+    (await findDocumentSaying(context.db, subject, said)) ??
     (await transact(context, async (tx) => {
       const { db, now } = tx;
       tell(tx, 'overseers', ['documents']);
       await lockRow(db, 'users', subject.studentId);
-      const row = { ...subject, token: randomToken(), statement: text, issuedAt: now };
-      return (await findDocumentSaying(db, subject, text)) ?? insertDocument(db, row);
+      const row = { ...subject, ...said, token: randomToken(), issuedAt: now };
+      return (await findDocumentSaying(db, subject, said)) ?? insertDocument(db, row);
     }));
-  return { id, kind, issuedAt, statement, link: `${context.runtime.settings.publicUrl}/verify/${token}` };
+  return { id, kind, serial, issuedAt, statement, link: `${context.runtime.settings.publicUrl}/verify/${token}` };
 }
 
-/** `closing` follows the statement and the QR code: notes, or lines to sign on. */
+export interface Finish {
+  /** Small print beside the QR code. */
+  note?: string;
+  /** With a line for the college's signatory. */
+  signed?: boolean;
+  compact?: boolean;
+  /** Follows the QR code. */
+  closing?: Block[];
+}
+
+/** On the college's letterhead. */
 export async function documentPdf(
-  { runtime, institution }: SystemContext,
-  { kind, issuedAt, link, statement }: IssuedDocument,
+  { db, runtime, institution }: SystemContext,
+  { kind, serial, issuedAt, link, statement }: IssuedDocument,
   fileName: string,
-  closing: Block[] = [],
+  { note, signed, compact, closing = [] }: Finish = {},
 ): Promise<Download> {
   const title = DOCUMENT_TITLES[kind];
+  const { address, crest, signatoryName, signatoryTitle } = await readLetterhead(db);
+  const issued = { label: 'Issued', value: describeDate(dateIn(institution.timeZone, issuedAt)) };
+  const caption = `Scan to check that this ${title.toLowerCase()} is genuine and still holds.`;
+  const signatory = signed
+    ? [signatoryName, signatoryTitle || (signatoryName ? '' : 'Registrar')].filter(Boolean).join('\n')
+    : undefined;
   const blocks: Block[] = [
-    { kind: 'facts', facts: statement.facts },
+    { kind: 'facts', facts: [...statement.facts, issued] },
     ...statement.tables.map((table) => ({ kind: 'table' as const, ...table })),
     ...(statement.totals.length > 0 ? [{ kind: 'totals' as const, totals: statement.totals }] : []),
-    { kind: 'qr', value: link, caption: `Scan to check that this ${title.toLowerCase()} is genuine and still holds.` },
+    { kind: 'qr', value: link, caption, note, signatory },
     ...closing,
   ];
-  const reference = `Issued ${describeDate(dateIn(institution.timeZone, issuedAt))}`;
-  const person = statement.facts[0]?.value;
-  return new Download(fileName, PDF_TYPE, await runtime.pdf.render({ institution, title, reference, person, blocks }));
+  const letterhead = { address, crest: crest ? Buffer.from(crest, 'base64') : undefined };
+  const document = {
+    institution,
+    letterhead,
+    title,
+    compact,
+    reference: serial ?? undefined,
+    person: statement.facts[0]?.value,
+    blocks,
+  };
+  return new Download(fileName, PDF_TYPE, await runtime.pdf.render(document));
 }

@@ -24,7 +24,7 @@ function judgeOf(context: SystemContext): (document: DocumentRow) => Promise<Sta
     if (!drafts.has(subject)) drafts.set(subject, DRAFTERS[document.kind](context, document));
     const current = await drafts.get(subject);
     if (!current) return 'revoked';
-    return JSON.stringify(current) === document.statement ? 'valid' : 'superseded';
+    return current.facts === document.facts ? 'valid' : 'superseded';
   };
 }
 

@@ -1,11 +1,11 @@
 import { addDays } from '#models/base/days';
-import { nextStatus, type Exam } from '#models/exams/exam';
+import { nextStatus, takesForms, type Exam, type ExamKind } from '#models/exams/exam';
 import { type ExamDetail, examsApi } from '#models/exams/exams.api';
 import { idsOf } from '#models/base/ids';
 import { counted } from '#models/base/plural';
 import { conflict, found, invalid } from '#models/base/refusal';
 import { ROLES } from '#models/access/roles';
-import { countForms, findForm, formsWaiting } from '../../data/exams/exam-forms';
+import { countForms, deleteForms, findForm, formsWaiting } from '../../data/exams/exam-forms';
 import { papersBetween } from '../../data/exams/exam-schedule';
 import {
   deleteExam,
@@ -28,6 +28,7 @@ import { notify, withdrawNotices } from '../engine/notify';
 import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../engine/time';
 import { tell } from '../engine/transaction';
+import { enterEveryone, noteDaysSat } from './entering';
 import { findPaperClashes } from './clashes';
 import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, peopleAt, withCandidateCounts } from './sitters';
 import { mergeEdit } from '../engine/merge-edit';
@@ -47,7 +48,8 @@ async function announceSchedule(tx: Tx, exam: Exam): Promise<void> {
   const papers = await papersOf(tx.db, exam.id);
   const notice = { topic: 'exams', title: `Exams scheduled: ${exam.name}`, link: `/exams/${exam.id}` } as const;
   const [opens, closes] = [exam.formOpen, exam.formClose].map((at) => describeInstant(tx.institution.timeZone, at));
-  const body = `Exam forms are taken from ${opens} until ${closes}.`;
+  const body = takesForms(exam) ? `Exam forms are taken from ${opens} until ${closes}.` : 'No exam form is needed.';
+  if (!takesForms(exam)) await enterEveryone(tx, exam, papers);
   await notify(tx, { ...notice, body, to: { userIds: everyoneIn(await expectedSitters(tx, exam, papers)) } });
   await notify(tx, {
     ...notice,
@@ -65,8 +67,22 @@ async function openMarking(tx: Tx, exam: Exam): Promise<void> {
       'undated_papers',
       `Give every paper a time first. ${counted(undated, 'paper has', 'papers have')} none.`,
     );
+  await noteDaysSat(tx, papers);
+  if (exam.kind === 'interim') await enterEveryone(tx, exam, papers);
   const userIds = await teacherIds(tx.db, papers);
   await notify(tx, { to: { userIds }, topic: 'exams', title: `Marks can be entered for ${exam.name}`, link: '/marks' });
+}
+
+/** An interim exam that is given no window takes no forms: see `takesForms`. */
+function windowOf(
+  { now }: Tx,
+  kind: ExamKind,
+  formOpen?: string | null,
+  formClose?: string | null,
+): Pick<Exam, 'formOpen' | 'formClose'> {
+  if (formOpen && formClose) return { formOpen, formClose };
+  if (kind === 'interim' && !formOpen && !formClose) return { formOpen: now, formClose: now };
+  throw invalid({ [formOpen ? 'formClose' : 'formOpen']: 'This is required.' });
 }
 
 async function staffDetail(context: Context, exam: Exam): Promise<ExamDetail> {
@@ -111,14 +127,22 @@ export const examsHandlers: Handlers<typeof examsApi> = {
     return findPaperClashes(context, found(await findExam(context.db, id), 'exam'), await papersOf(context.db, id));
   },
 
-  async create(tx, details) {
-    if (!(await findTerm(tx.db, details.termId))) throw invalid({ termId: 'Choose a term from the list.' });
+  async create(tx, { name, termId, kind = 'final', formOpen, formClose }) {
+    if (!(await findTerm(tx.db, termId))) throw invalid({ termId: 'Choose a term from the list.' });
+    const details = { name, termId, kind, ...windowOf(tx, kind, formOpen, formClose) };
     return found(await findExam(tx.db, await insertExam(tx.db, details)), 'exam');
   },
 
   async update(tx, edit) {
     const exam = await lockUnpublishedExam(tx, edit.id);
-    const { id, ...details } = mergeEdit(tx, examsApi.update, edit, exam);
+    const current = takesForms(exam) ? exam : { ...exam, formOpen: null, formClose: null };
+    const { id, name, kind = exam.kind, formOpen, formClose } = mergeEdit(tx, examsApi.update, edit, current);
+    const details = { name, kind, ...windowOf(tx, kind, formOpen, formClose) };
+    if (kind !== exam.kind) {
+      if (kind === 'interim' && (await papersOf(tx.db, id)).some(({ retake }) => retake))
+        throw invalid({ kind: 'This exam has resit papers, which belong in a final.' });
+      await audit(tx, { action: 'exam.kind', recordId: id, summary: `Changed the kind of ${name} to ${kind}` });
+    }
     await updateExam(tx.db, id, details);
     if (exam.status !== 'draft') tell(tx, { roles: ROLES });
     return { ...exam, ...details };
@@ -126,7 +150,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
 
   async remove(tx, { id }) {
     const exam = await lockUnpublishedExam(tx, id);
-    if ((await countForms(tx.db, [id])).length > 0)
+    if (takesForms(exam) && (await countForms(tx.db, [id])).length > 0)
       throw conflict('has_forms', 'This exam has forms, so it cannot be deleted.');
     const concerned = exam.status === 'scheduled' ? await peopleAt(tx, exam, await papersOf(tx.db, id)) : [];
     await notify(tx, {
@@ -135,6 +159,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
       title: `${exam.name} has been cancelled`,
       link: '/exams',
     });
+    await deleteForms(tx.db, id);
     await deleteExam(tx.db, id);
     await audit(tx, { action: 'exam.delete', recordId: id, summary: `Deleted ${exam.name}` });
     if (exam.status !== 'draft') await withdrawNotices(tx, `/exams/${id}`, { roles: ROLES });

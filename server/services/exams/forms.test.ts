@@ -144,6 +144,7 @@ test("a hall ticket's link confirms what it says, until the paper moves or the f
   const { kind, issuedAt, statement } = first;
   expect(await check(first)).toEqual({
     kind,
+    serial: expect.stringMatching(/^HT-\d{6}$/),
     issuedAt,
     statement,
     standing: 'valid',

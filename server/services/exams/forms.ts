@@ -3,7 +3,6 @@ import type { examFormsApi } from '#models/exams/exam-forms.api';
 import { counted } from '#models/base/plural';
 import { conflict, found, invalid } from '#models/base/refusal';
 import { decideForms, findForm, formsAmong, listForms, saveForm } from '../../data/exams/exam-forms';
-import { registerStudents } from '../../data/exams/exam-registration';
 import { findExam, findOwnExam } from '../../data/exams/exams';
 import { shareRow } from '../../data/query/locks';
 import { papersOf } from '../../data/exams/papers';
@@ -17,7 +16,8 @@ import { tell } from '../engine/transaction';
 import { lockUnpublishedExam } from './exams';
 import { noWarnings, warningsFor } from './form-warnings';
 import { hallTicket, hallTicketPdf } from './hall-ticket';
-import { entitledSitters, papersByStudent, papersOpenTo } from './sitters';
+import { enterEveryone } from './entering';
+import { papersOpenTo } from './sitters';
 import { statusOf } from '../../data/people/statuses';
 
 type Verdict = 'accepted' | 'rejected';
@@ -142,18 +142,14 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
 
   async registerEnrolled(tx, { id }) {
     const exam = await lockUnpublishedExam(tx, id);
-    const papers = await papersOf(tx.db, id);
-    const entitled = papersByStudent(papers, await entitledSitters(tx, papers));
-    const everyone = entitled.size;
-    for (const studentId of await studentsWithForms(tx.db, id, 'rejected')) entitled.delete(studentId);
-    const changed = await registerStudents(tx, id, entitled);
+    const { changed, leftRejected } = await enterEveryone(tx, exam, await papersOf(tx.db, id));
     await audit(tx, {
       action: 'exam.register',
       recordId: id,
       summary: `Registered ${counted(changed.length, 'student')} for ${exam.name}`,
     });
     await announce(tx, exam, changed, 'accepted');
-    return { registered: changed.length, leftRejected: everyone - entitled.size };
+    return { registered: changed.length, leftRejected };
   },
 
   ticket: hallTicket,

@@ -7,9 +7,9 @@ import { findExam } from '../../data/exams/exams';
 import { ownPapersOf } from '../../data/exams/papers';
 import { findUser } from '../../data/people/users';
 import type { Context } from '../engine/context';
-import { documentPdf, issueDocument, type Drafter } from '../documents/issue';
+import { documentPdf, factsAbout, issueDocument, type Drafter } from '../documents/issue';
 import type { Download } from '../engine/handlers';
-import { describeInstant } from '../engine/time';
+import { describeInstant, wallClockIn } from '../engine/time';
 import { asMember } from '../../data/query/scopes';
 
 const NOT_KNOWN = 'To be announced';
@@ -21,22 +21,27 @@ export const draftHallTicket: Drafter = async ({ db, today, institution }, { stu
   const student = await findUser(db, 'id', studentId);
   if (!student?.active || form?.status !== 'accepted' || form.paperIds.length === 0) return undefined;
 
-  const papers = await ownPapersOf(asMember({ db, today }, student), exam.id);
-  const rows = papers
-    .filter(({ id }) => form.paperIds.includes(id))
-    .map((paper) => [
-      paperLabel(paper) + (paper.retake ? ', retake' : ''),
-      paper.date ? describeInstant(institution.timeZone, paper.date) : NOT_KNOWN,
-      describeDuration(paper.durationMinutes),
-      paper.room || NOT_KNOWN,
-    ]);
+  const own = await ownPapersOf(asMember({ db, today }, student), exam.id);
+  const papers = own.filter(({ id }) => form.paperIds.includes(id));
+  const lines = papers.map((paper) => [
+    paperLabel(paper),
+    paper.date ? wallClockIn(institution.timeZone, paper.date) : '',
+    paper.durationMinutes,
+    paper.room,
+  ]);
+  const rows = papers.map((paper) => [
+    paperLabel(paper) + (paper.retake ? ', retake' : ''),
+    paper.date ? describeInstant(institution.timeZone, paper.date) : NOT_KNOWN,
+    describeDuration(paper.durationMinutes),
+    paper.room || NOT_KNOWN,
+  ]);
   const facts = [
     { label: 'Candidate', value: student.name },
     ...(student.studentNo ? [{ label: 'Student number', value: student.studentNo }] : []),
     { label: 'Exam', value: `${exam.name}, ${exam.termName}` },
   ];
   const columns = ['Paper', 'Starts', 'Length', 'Room'].map((heading) => ({ heading }));
-  return { facts, tables: [{ columns, rows }], totals: [] };
+  return { facts: factsAbout(student, lines), statement: { facts, tables: [{ columns, rows }], totals: [] } };
 };
 
 export async function hallTicket(context: Context, input: { id: string; studentId?: string }): Promise<IssuedDocument> {
@@ -52,8 +57,10 @@ export async function hallTicket(context: Context, input: { id: string; studentI
 }
 
 export async function hallTicketPdf(context: Context, input: { id: string; studentId?: string }): Promise<Download> {
-  return documentPdf(context, await hallTicket(context, input), 'Hall ticket.pdf', [
-    { kind: 'note', text: 'Bring this ticket, printed or on your phone, and proof of who you are to every paper.' },
-    { kind: 'signatures', labels: ['Candidate', 'Invigilator'] },
-  ]);
+  return documentPdf(context, await hallTicket(context, input), 'Hall ticket.pdf', {
+    closing: [
+      { kind: 'note', text: 'Bring this ticket, printed or on your phone, and proof of who you are to every paper.' },
+      { kind: 'signatures', labels: ['Candidate', 'Invigilator'] },
+    ],
+  });
 }

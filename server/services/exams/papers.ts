@@ -1,4 +1,12 @@
-import { areSatTogether, MOST_PAPERS, paperLabel, type Exam, type Paper } from '#models/exams/exam';
+import {
+  areSatTogether,
+  MOST_PAPERS,
+  paperLabel,
+  sittingTitle,
+  takesForms,
+  type Exam,
+  type Paper,
+} from '#models/exams/exam';
 import { papersApi } from '#models/exams/exams.api';
 import { idsOf } from '#models/base/ids';
 import { counted } from '#models/base/plural';
@@ -8,14 +16,13 @@ import { fold } from '#models/base/search';
 import { findOwnCourse } from '../../data/courses/courses';
 import { completeForms } from '../../data/exams/exam-forms';
 import { findExam } from '../../data/exams/exams';
-import { highestMark } from '../../data/results/marks';
+import { ordinaryPapersOf } from '../../data/results/course-marks';
 import {
   deletePaper,
   findPaper,
   insertPapers,
   listPapers,
   liveCourseIds,
-  otherExamsOf,
   papersOf,
   teacherIds,
   updatePaper,
@@ -28,6 +35,8 @@ import type { Handlers } from '../engine/handlers';
 import { notify } from '../engine/notify';
 import { describeInstant } from '../engine/time';
 import { tell } from '../engine/transaction';
+import { enterEveryone, noteDaysSat } from './entering';
+import { changeMaximum, checkResit, isResitByDefault, previewRescaling } from './paper-rules';
 import { lockUnpublishedExam } from './exams';
 import { entitledSitters, everyoneIn, peopleAt, withCandidateCounts } from './sitters';
 import { mergeEdit } from '../engine/merge-edit';
@@ -54,7 +63,7 @@ function keepTogether({ db }: Tx, paper: Paper, others: Paper[]): Promise<void> 
   return completeForms(db, idsOf([paper, ...others.filter((other) => areSatTogether(other, paper))]));
 }
 
-async function lockPaper(tx: Tx, id: string): Promise<{ exam: Exam; paper: Paper }> {
+export async function lockPaper(tx: Tx, id: string): Promise<{ exam: Exam; paper: Paper }> {
   const exam = await lockUnpublishedExam(tx, found(await findPaper(tx.db, id), 'paper').examId);
   return { exam, paper: found(await findPaper(tx.db, id), 'paper') };
 }
@@ -79,6 +88,14 @@ async function announceAdded(tx: Tx, exam: Exam, papers: Paper[], title: string,
   await notify(tx, { to: { userIds }, topic: 'exams', title, body, link: `/exams/${exam.id}` });
 }
 
+/** Does for papers that come late what the exam's earlier steps did for the others. */
+async function catchUp(tx: Tx, exam: Exam, papers: Paper[]): Promise<void> {
+  const isMarking = exam.status === 'evaluating';
+  if (isMarking) await noteDaysSat(tx, papers);
+  if (isMarking ? exam.kind === 'interim' : exam.status === 'scheduled' && !takesForms(exam))
+    await enterEveryone(tx, exam, papers);
+}
+
 function whenAndWhere({ institution }: Tx, { date, room }: Paper): string {
   return [date ? describeInstant(institution.timeZone, date) : 'Time to be announced', room].filter(Boolean).join(', ');
 }
@@ -90,14 +107,18 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     return { items: await withCandidateCounts(context, items), total };
   },
 
-  async otherExams({ db }, { id, ...courses }) {
-    found(await findExam(db, id), 'exam');
-    return wholeList(await otherExamsOf(db, id, courses));
-  },
+  ofCourse: async ({ db }, { id }) =>
+    wholeList((await ordinaryPapersOf(db, id)).map((paper) => ({ ...paper, title: sittingTitle(paper) }))),
 
-  async create(tx, { id: examId, ...details }) {
+  rescaling: previewRescaling,
+
+  async create(tx, { id: examId, replacesIds = [], ...given }) {
     const exam = await lockUnpublishedExam(tx, examId);
-    if (!(await findOwnCourse(tx, details.courseId))) throw invalid({ courseId: 'Choose a course from the list.' });
+    const course = await findOwnCourse(tx, given.courseId);
+    if (!course) throw invalid({ courseId: 'Choose a course from the list.' });
+    const retake = given.retake ?? (await isResitByDefault(tx, exam, course));
+    const details = { ...given, retake, replacesIds: retake ? replacesIds : [] };
+    await checkResit(tx, exam, details);
     const others = await papersOf(tx.db, examId);
     checkRoomFor(others.length + 1);
     checkHasTime(exam, details);
@@ -105,6 +126,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     const [id = ''] = await insertPapers(tx.db, [{ ...details, examId }]);
     const paper = found(await findPaper(tx.db, id), 'paper');
     await keepTogether(tx, paper, others);
+    await catchUp(tx, exam, [paper]);
     await announceAdded(
       tx,
       exam,
@@ -118,7 +140,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
 
   async createForTerm(tx, { id: examId, ...sitting }) {
     const exam = await lockUnpublishedExam(tx, examId);
-    const blank = { ...sitting, examId, name: '', date: null, room: '', weight: null, retake: false };
+    const blank = { ...sitting, examId, name: '', date: null, room: '', weight: null, retake: false, replacesIds: [] };
     checkHasTime(exam, blank);
     const others = await papersOf(tx.db, examId);
     const covered = new Set(others.map(({ courseId }) => courseId));
@@ -131,6 +153,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
       ),
     );
     const papers = (await papersOf(tx.db, examId)).filter(({ id }) => added.has(id));
+    await catchUp(tx, exam, papers);
     await announceAdded(tx, exam, papers, `Papers have been added to ${exam.name}`);
     if (exam.status !== 'draft') tell(tx, { roles: ROLES });
     return { added: added.size };
@@ -138,20 +161,28 @@ export const papersHandlers: Handlers<typeof papersApi> = {
 
   async update(tx, edit) {
     const { exam, paper: before } = await lockPaper(tx, edit.id);
-    const { id, ...details } = mergeEdit(tx, papersApi.update, edit, before);
+    const {
+      id,
+      existingMarks,
+      retake = before.retake,
+      replacesIds = before.replacesIds,
+      ...merged
+    } = mergeEdit(tx, papersApi.update, edit, before);
+    const details = { ...merged, retake, replacesIds: retake ? replacesIds : [] };
     const paper = { ...before, ...details };
     checkHasTime(exam, paper);
     const others = (await papersOf(tx.db, exam.id)).filter((other) => other.id !== id);
     checkIsDistinct(paper, others);
-    const highest = await highestMark(tx.db, id);
-    if (paper.maxMarks < highest) throw invalid({ maxMarks: `A candidate already has ${highest}.` });
+    await checkResit(tx, exam, paper);
+    await changeMaximum(tx, before, paper.maxMarks, existingMarks);
     await updatePaper(tx.db, id, details);
+    if (exam.status === 'evaluating') await noteDaysSat(tx, [paper]);
     if (paper.retake !== before.retake) await keepTogether(tx, paper, others);
     await audit(tx, {
       action: 'paper.update',
       recordId: id,
       summary: `Edited ${paperLabel(paper)}`,
-      details: { before, after: details },
+      details: { before, after: details, existingMarks },
     });
     if ((['date', 'room', 'durationMinutes'] as const).some((field) => paper[field] !== before[field])) {
       await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has a new time or room`, whenAndWhere(tx, paper));

@@ -51,3 +51,9 @@ export async function storeMarks(tx: Tx, paper: TaughtPaper, marks: NewMark[], w
   });
   tell(tx, { courseId: paper.courseId, only: 'faculty' });
 }
+
+/** An excusal is the exam office's decision, with a reason, and no marker makes or undoes one. */
+export function excusalObjection(from: Mark, to: Mark): string | undefined {
+  if ((from === 'EX') === (to === 'EX')) return undefined;
+  return from === 'EX' ? 'The exam office has excused this student.' : 'Only the exam office can excuse a student.';
+}

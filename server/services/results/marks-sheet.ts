@@ -4,6 +4,8 @@ import { groupBy } from '#models/base/group-by';
 import { reportOf, type Counts } from '#models/imports/import-report';
 import { describeMark, MARK_CODE_WORDS, markOf, readMark } from '#models/results/mark';
 import type { MarkedPaper, marksApi } from '#models/results/marks.api';
+import { LIMITS } from '#models/base/limits';
+import { studentNoKey } from '#models/people/user';
 import { counted } from '#models/base/plural';
 import { found } from '#models/base/refusal';
 import { fold } from '#models/base/search';
@@ -19,7 +21,7 @@ import type { Context } from '../engine/context';
 import { csvDownload, type Handler } from '../engine/handlers';
 import { importInTurn } from '../imports/in-turn';
 import { commit } from '../engine/transaction';
-import { checkIsBeingMarked, lockForMarking, storeMarks, type NewMark } from './marking';
+import { checkIsBeingMarked, excusalObjection, lockForMarking, storeMarks, type NewMark } from './marking';
 
 const COLUMNS = {
   studentNo: {
@@ -46,6 +48,7 @@ type Key = keyof typeof COLUMNS;
 function candidateFinder(candidates: CandidateRow[], paper: MarkedPaper): (line: Line<Key>) => CandidateRow | string {
   const byEmail = new Map(candidates.map((row) => [row.email, row]));
   const byNumber = new Map(candidates.map((row) => [row.studentNo, row]));
+  const byKey = new Map(candidates.map((row) => [row.studentNo && studentNoKey(row.studentNo), row]));
   const byDamagedNumber = new Map(candidates.map((row) => [withoutLeadingZeros(row.studentNo ?? ''), row]));
   return ({ cells: { studentNo, email } }) => {
     if (!studentNo && !email) return 'This row has no student number.';
@@ -53,7 +56,7 @@ function candidateFinder(candidates: CandidateRow[], paper: MarkedPaper): (line:
     const isOthers =
       email && studentNo && withoutLeadingZeros(studentNo) !== withoutLeadingZeros(addressed?.studentNo ?? '');
     if (addressed && isOthers) return `${email} is ${addressed.studentName}, whose number is not ${studentNo}.`;
-    const candidate = addressed ?? byNumber.get(studentNo);
+    const candidate = addressed ?? byNumber.get(studentNo) ?? byKey.get(studentNoKey(studentNo));
     if (candidate) return candidate;
     const likely = studentNo ? byDamagedNumber.get(withoutLeadingZeros(studentNo)) : undefined;
     if (likely)
@@ -99,7 +102,8 @@ function readLines(
       );
     const typed = readMark(marks, paper.maxMarks);
     if (typed.problem !== undefined) return reject('marks', `${quoted(marks)}: ${typed.problem}`);
-    return [{ line, candidate, to: typed.mark }];
+    const objection = typed.mark !== null && excusalObjection(markOf(candidate), typed.mark);
+    return objection ? reject('marks', objection) : [{ line, candidate, to: typed.mark }];
   });
 }
 
@@ -133,11 +137,11 @@ async function plan(
 }
 
 export const importSheet: Handler<typeof marksApi.import> = {
-  staged: (context, { id, apply }) =>
+  staged: (context, { id, apply, columns }) =>
     importInTurn(context, async (bytes) => {
       const unlocked = found(await findTaughtPaper(context, id), 'paper');
       checkIsBeingMarked(unlocked);
-      const sheet = await readSheet(bytes, COLUMNS);
+      const sheet = await readSheet(bytes, COLUMNS, { matching: columns, mostRows: LIMITS.classRows });
       if (!apply) return reportOf(apply, await plan(context, sheet, unlocked), sheet);
       return commit(context, async (tx) => {
         const paper = await lockForMarking(tx, id);

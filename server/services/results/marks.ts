@@ -8,7 +8,7 @@ import { candidatesAmong, sheetRows } from '../../data/results/marks';
 import { wholeList } from '../../data/query/paging';
 import type { Handlers } from '../engine/handlers';
 import { downloadSheet, importSheet } from './marks-sheet';
-import { lockForMarking, storeMarks, type NewMark } from './marking';
+import { excusalObjection, lockForMarking, storeMarks, type NewMark } from './marking';
 
 function checkRange(changes: MarkChange[], maxMarks: number): void {
   const problems = changes.flatMap(({ marks }, index) => {
@@ -47,6 +47,8 @@ export const marksHandlers: Handlers<typeof marksApi> = {
       if (!candidate) return { studentId, outcome: 'refused', message: `Not a candidate in ${paperLabel(paper)}.` };
       const earlier = accepted.get(studentId);
       const current: Mark = earlier ? earlier.to : markOf(candidate);
+      const objection = excusalObjection(current, marks);
+      if (objection) return { studentId, outcome: 'refused', message: objection };
       if (current !== was && current !== marks) {
         const message = `Someone saved ${describeMark(current)} first, so your ${describeMark(marks)} was not saved.`;
         return { studentId, outcome: 'conflict', message, current: fieldsOf(current) };

@@ -1,9 +1,11 @@
 import { classAverageOf } from '#models/results/distribution';
 import { paperLabel } from '#models/exams/exam';
-import { describeMark, markOf, markProblem } from '#models/results/mark';
+import { describeMark, markProblem } from '#models/results/mark';
 import { conflict, found, invalid } from '#models/base/refusal';
 import type { PaperHeading, Result } from '#models/results/result';
 import type { revisionsApi } from '#models/results/results.api';
+import { readCourseMarks } from '../../data/results/course-marks';
+import { findMark } from '../../data/results/marks';
 import { withDistributions } from '../../data/results/distributions';
 import { lockRow } from '../../data/query/locks';
 import { findTaughtPaper } from '../../data/results/marked-papers';
@@ -21,7 +23,8 @@ import { audit } from '../engine/audit';
 import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { notify } from '../engine/notify';
-import { tell } from '../engine/transaction';
+import { lockResults, saveChanges } from './course/changes';
+import { auditChanges, withMark } from './course/revise';
 
 async function lockResult({ db }: Tx, paperId: string, studentId: string): Promise<Result> {
   await lockRow(db, 'papers', paperId);
@@ -42,6 +45,16 @@ function tellStudent(tx: Tx, of: PaperHeading & { studentId: string }, title: st
   });
 }
 
+function tellLecturers(tx: Tx, of: PaperHeading & { courseId: string }, title: string, body: string): Promise<void> {
+  return notify(tx, {
+    to: { courseId: of.courseId, only: 'faculty' },
+    topic: 'results',
+    title,
+    body,
+    link: `/results?paperId=${of.paperId}`,
+  });
+}
+
 export const revisionsHandlers: Handlers<typeof revisionsApi> = {
   requests: ({ db }, filter) => listRequests(db, filter),
 
@@ -59,6 +72,8 @@ export const revisionsHandlers: Handlers<typeof revisionsApi> = {
       // Result day brings hundreds.
       onceKey: `re-evaluation:${result.examId}:${tx.today}`,
     });
+    const title = `${tx.user.name} has asked for re-evaluation in ${paperLabel(result)}`;
+    await tellLecturers(tx, result, title, reason);
     return found(await findRequest(tx.db, id), 'request');
   },
 
@@ -82,30 +97,40 @@ export const revisionsHandlers: Handlers<typeof revisionsApi> = {
       details: { reason },
     });
     await tellStudent(tx, result, `Your re-evaluation in ${paperLabel(result)} has been answered`, reason);
+    await tellLecturers(tx, result, `A mark in ${paperLabel(result)} was kept after re-evaluation`, reason);
     return {};
   },
 
   async revise(tx, { id, studentId, marks, was, reason }) {
-    const result = await lockResult(tx, id, studentId);
-    const from = markOf(result);
-    if (from !== was) throw conflict('stale', `This mark has since been changed to ${describeMark(from)}.`);
-    const problem = marks === from ? 'That is the mark already.' : markProblem(marks, result.maxMarks);
-    if (problem) throw invalid({ marks: problem });
-
-    await reviseMark(tx.db, result, marks, reason);
-    await answerRequest(tx.db, result, 'revised', reason);
+    await lockResults(tx);
+    await lockRow(tx.db, 'papers', id);
     const paper = found(await findTaughtPaper(tx, id), 'paper');
+    const [course] = paper.status === 'published' ? await readCourseMarks(tx, [paper.courseId], { studentId }) : [];
+    const { papers, stored } = found(course?.students.length ? course : null, 'published result');
+    const from = await findMark(tx.db, id, studentId);
+    if (from !== was) throw conflict('stale', `This mark has since been changed to ${describeMark(from)}.`);
+    const problem = marks === from ? 'That is the mark already.' : markProblem(marks, paper.maxMarks);
+    if (problem) throw invalid({ marks: problem });
+    if (from === null && papers.some((each) => each.id === id && each.retake))
+      throw conflict('not_a_candidate', 'This student did not enter for the resit. Give them a paper in another exam.');
+
+    const whose = { ...paper, studentId };
+    await reviseMark(tx.db, whose, from, marks, reason);
+    await answerRequest(tx.db, whose, 'revised', reason);
+    const { changes } = withMark(stored, id, marks);
+    await saveChanges(tx, changes, reason);
+    await auditChanges(tx, changes, reason);
     for (const figures of await withDistributions(tx, [paper]))
       await setClassAverage(tx.db, id, classAverageOf(figures));
     await audit(tx, {
       action: 'marks.revise',
       recordId: id,
       personId: studentId,
-      summary: `Revised a mark in ${paperLabel(result)}, ${result.examName}, from ${from} to ${marks}`,
+      summary: `Revised a mark in ${paperLabel(paper)}, ${paper.examName}, from ${describeMark(from)} to ${marks}`,
       details: { from, to: marks, reason },
     });
-    await tellStudent(tx, result, `Your result in ${paperLabel(result)} has been revised`, reason);
-    tell(tx, { courseId: paper.courseId, only: 'faculty' });
+    await tellStudent(tx, whose, `Your result in ${paperLabel(paper)} has been revised`, reason);
+    await tellLecturers(tx, paper, `A mark in ${paperLabel(paper)} has been revised`, reason);
     return {};
   },
 };

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import type { DocumentKind } from '#models/documents/document';
-import type { ExamStatus, FormStatus } from '#models/exams/exam';
+import type { ExamKind, ExamStatus, FormStatus } from '#models/exams/exam';
 
 export interface ExamsTables {
   exams: {
@@ -10,6 +10,9 @@ export interface ExamsTables {
     search: string;
     formOpen: string;
     formClose: string;
+    kind: ExamKind;
+    /** It was unpublished at the upgrade from 1.0.0, when a second exam of a course replaced the first. */
+    upgraded: Generated<boolean>;
     status: ExamStatus;
     publishedAt: string | null;
   };
@@ -29,6 +32,15 @@ export interface ExamsTables {
     weight: number | null;
     /** Only for students who have yet to pass the course. */
     retake: boolean;
+    /** The ids of the papers that a resit names, between spaces. */
+    replaces: string | null;
+    /** The office has said that it joins the course's earlier papers. */
+    furtherPart: Generated<boolean>;
+    /** Moderation, in hundredths: marks for everyone, and percentage points within which a result is lifted to a pass. */
+    addedMarks: number | null;
+    liftWithin: number | null;
+    /** Its day in the institution's zone, from when marking starts. */
+    satOn: string | null;
   };
   examForms: {
     id: Generated<string>;
@@ -51,7 +63,13 @@ export interface ExamsTables {
     examId: string | null;
     /** What it says, as the JSON of a `Statement`. */
     statement: string;
+    /** What it certifies, in no language. This is what a check compares. */
+    facts: string;
+    /** Null for one that 1.0.0 issued. */
+    serial: string | null;
     issuedAt: string;
     revokedAt: string | null;
   };
+  /** At most one row. The crest is a JPEG in base64. */
+  letterhead: { id: string; address: string; signatoryName: string; signatoryTitle: string; crest: string | null };
 }

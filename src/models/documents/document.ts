@@ -6,6 +6,9 @@ export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const DOCUMENT_TITLES: Record<DocumentKind, string> = { 'hall-ticket': 'Hall ticket', transcript: 'Transcript' };
 
+/** How each kind's serial numbers begin. */
+export const SERIAL_PREFIXES: Record<DocumentKind, string> = { 'hall-ticket': 'HT', transcript: 'TR' };
+
 const labelled = z.object({ label: z.string(), value: z.string() });
 
 /** All that a document says, as text for its reader. The screen, the PDF and the public check each show this. */
@@ -29,6 +32,8 @@ export type Standing = z.output<typeof standing>;
 export const issuedDocument = z.object({
   id,
   kind: z.enum(DOCUMENT_KINDS),
+  /** Null for one that 1.0.0 issued. */
+  serial: z.nullable(z.string()),
   issuedAt: instant,
   /** The public page that confirms it. */
   link: z.string(),

@@ -3,7 +3,7 @@ import type { Api } from '../base/contract';
 import { issuedDocument, standing, statement } from './document';
 import { id, nothing, pageOf, paging, text, token } from '../base/fields';
 
-const heading = z.extend(z.pick(issuedDocument, { kind: true, issuedAt: true }), { standing });
+const heading = z.extend(z.pick(issuedDocument, { kind: true, serial: true, issuedAt: true }), { standing });
 
 export const documentsApi = {
   verify: {

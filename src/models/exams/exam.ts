@@ -1,9 +1,13 @@
 import * as z from 'zod/mini';
 import { MINUTE_MS } from '../base/days';
-import { id, instant, paragraph, text } from '../base/fields';
+import { id, ids, instant, paragraph, text } from '../base/fields';
 
 export const EXAM_STATUSES = ['draft', 'scheduled', 'evaluating', 'published'] as const;
 export type ExamStatus = (typeof EXAM_STATUSES)[number];
+
+/** A final makes its courses' results. An interim exam shows its marks, and gives no credit and no GPA. */
+export const EXAM_KINDS = ['interim', 'final'] as const;
+export type ExamKind = (typeof EXAM_KINDS)[number];
 
 export const FORM_STATUSES = ['submitted', 'accepted', 'rejected'] as const;
 export type FormStatus = (typeof FORM_STATUSES)[number];
@@ -13,6 +17,7 @@ export const MOST_PAPERS = 5_000;
 export const exam = z.object({
   id,
   name: text(120),
+  kind: z.enum(EXAM_KINDS),
   termId: id,
   termName: z.string(),
   formOpen: instant,
@@ -40,8 +45,10 @@ export const paper = z.object({
   maxMarks: positiveMarks,
   /** Its share among the papers of its course. Null means `maxMarks`. */
   weight: z.nullable(positiveMarks),
-  /** Only for students who have yet to pass the course. */
+  /** A resit: only for students who have yet to pass the subject. */
   retake: z.boolean(),
+  /** The papers whose place a resit takes. None means all the final ones. */
+  replacesIds: ids(20),
 });
 export type Paper = z.output<typeof paper>;
 
@@ -81,6 +88,11 @@ export function nextStatus(status: ExamStatus): ExamStatus | undefined {
 /** Until marking starts, papers may move and forms may be turned down. */
 export function isBeingPlanned({ status }: Pick<Exam, 'status'>): boolean {
   return status === 'draft' || status === 'scheduled';
+}
+
+/** An interim exam may do without forms. Its window then opens and closes at the instant it was made. */
+export function takesForms({ kind, formOpen, formClose }: Pick<Exam, 'kind' | 'formOpen' | 'formClose'>): boolean {
+  return kind === 'final' || formOpen !== formClose;
 }
 
 export type FormWindow = 'not-yet' | 'open' | 'closed';
@@ -141,4 +153,9 @@ export function overlappingPairs<Timed extends Pick<Paper, 'date' | 'durationMin
 /** "Asha Rao (00731)". */
 export function studentLabel({ name, studentNo }: { name: string; studentNo: string | null }): string {
   return studentNo ? `${name} (${studentNo})` : name;
+}
+
+/** A paper among the others of its course: "Finals", or "Finals (Practical)". */
+export function sittingTitle({ examName, name }: { examName: string; name: string }): string {
+  return name ? `${examName} (${name})` : examName;
 }

@@ -1,11 +1,18 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
+import { paperDistribution } from '../results/distribution';
 import { exam, examForm, paper, scheduledPaper } from './exam';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging } from '../base/fields';
 
-const examDetails = { name: exam.shape.name, formOpen: instant, formClose: instant };
-const windowInOrder = z.refine<{ formOpen: string; formClose: string }>(
-  ({ formOpen, formClose }) => formOpen <= formClose,
+/** An interim exam that is given no window takes no forms. */
+const examDetails = {
+  name: exam.shape.name,
+  kind: z.optional(exam.shape.kind),
+  formOpen: z.nullish(instant),
+  formClose: z.nullish(instant),
+};
+const windowInOrder = z.refine<{ formOpen?: string | null; formClose?: string | null }>(
+  ({ formOpen, formClose }) => !formOpen || !formClose || formOpen <= formClose,
   { path: ['formClose'], error: 'Forms cannot close before they open.' },
 );
 
@@ -16,7 +23,9 @@ const paperDetails = {
   date: z._default(paper.shape.date, null),
   room: z._default(paper.shape.room, ''),
   weight: z._default(paper.shape.weight, null),
-  retake: z._default(z.boolean(), false),
+  /** Unless given, a new paper in a later term's final is a resit if its course has results. */
+  retake: z.optional(z.boolean()),
+  replacesIds: z.optional(paper.shape.replacesIds),
 };
 
 const examSummary = z.extend(exam, {
@@ -89,7 +98,7 @@ export const examsApi = {
     ...write,
     method: 'POST',
     path: '/exams',
-    summary: 'Add an exam, as a draft',
+    summary: 'Add an exam, as a draft. It is a final unless its kind is given',
     status: 201,
     input: z.object({ termId: id, ...examDetails }).check(windowInOrder),
     reply: exam,
@@ -98,7 +107,7 @@ export const examsApi = {
     ...write,
     method: 'PUT',
     path: '/exams/:id',
-    summary: 'Rename an exam or move its form window',
+    summary: 'Rename an exam, change its kind or move its form window',
     input: z.object({ id, ...examDetails, ...asOpened(examDetails) }).check(windowInOrder),
     reply: exam,
   },
@@ -133,14 +142,24 @@ export const papersApi = {
     input: z.object({ id, ...paging }),
     reply: pageOf(z.extend(paper, { candidateCount: z.number() })),
   },
-  otherExams: {
+  ofCourse: {
     ...read,
-    path: '/exams/:id/other-exams',
-    summary: "The other exams of one course, of a term's courses or by default of this exam's, retakes aside",
+    path: '/courses/:id/papers',
+    summary: "A course's ordinary papers in every exam, which a resit can name",
     who: ['exams'],
     tags: ['papers'],
-    input: z.object({ id, courseId: z.optional(id), termId: z.optional(id) }),
-    reply: pageOf(z.object({ name: z.string(), courseCount: z.number() })),
+    input: byId,
+    reply: pageOf(z.object({ id, title: z.string(), kind: exam.shape.kind })),
+  },
+  rescaling: {
+    ...read,
+    path: '/papers/:id/rescaling',
+    summary: "A marked paper's figures as they are, and under a new maximum with its marks rescaled or kept",
+    who: ['exams'],
+    offline: 'online',
+    tags: ['marks'],
+    input: z.object({ id, maxMarks: paper.shape.maxMarks }),
+    reply: z.object({ now: paperDistribution, rescaled: paperDistribution, kept: z.nullable(paperDistribution) }),
   },
   create: {
     ...paperWrite,
@@ -165,7 +184,13 @@ export const papersApi = {
     method: 'PUT',
     path: '/papers/:id',
     summary: 'Edit a paper',
-    input: z.object({ id, ...paperDetails, ...asOpened(paperDetails) }),
+    input: z.object({
+      id,
+      ...paperDetails,
+      /** Needed to change the maximum of a paper that has marks. */
+      existingMarks: z.nullish(z.enum(['rescale', 'keep'])),
+      ...asOpened(paperDetails),
+    }),
     reply: paper,
   },
   remove: {

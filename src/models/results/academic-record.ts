@@ -1,158 +1,177 @@
 import * as z from 'zod/mini';
-import { codeKey } from '../courses/course';
-import { id, instant } from '../base/fields';
-import { combinedPercent, gpaOf, gradedAt, isPass } from './grades';
+import { date, id, instant } from '../base/fields';
 import { groupBy } from '../base/group-by';
-import { hundredths, markFields } from './mark';
-import { listed } from '../base/plural';
-import { gradedFields, type ExamResult, type Result } from './result';
 import { sumOf } from '../base/sum';
+import { gpaOf, isPass } from './grades';
+import { hundredths, markFields } from './mark';
+import { verdict } from './rule/outcome';
+import { FAIL } from './scale';
 
-/** One course in one exam: its papers together. */
-const attempt = z.object({
-  examId: id,
-  examName: z.string(),
-  termName: z.string(),
+/** A stored result: a course's own, a resit of it, or transfer credit. */
+export const attempt = z.extend(verdict, {
+  sheetId: id,
+  subjectId: id,
+  subjectCode: z.string(),
+  /** Null for transfer credit, as are the term and the exam. */
+  courseId: z.nullable(id),
   courseCode: z.string(),
   courseTitle: z.string(),
+  termId: z.nullable(id),
+  termName: z.nullable(z.string()),
+  /** Also null for a course that was published with no final. */
+  examId: z.nullable(id),
+  examName: z.nullable(z.string()),
+  /** When its last paper was sat, which orders the attempts. */
   date: instant,
   credits: z.number(),
   paperCount: z.number(),
-  percent: z.nullable(z.number()),
-  code: markFields.code,
-  ...gradedFields,
-  retake: z.boolean(),
+  resit: z.boolean(),
+  /** As 1.0.0 published it, when each exam was an attempt. */
+  carriedOver: z.boolean(),
+  /** Where transfer credit comes from. */
+  source: z.nullable(z.string()),
+  /** Why the exam form was rejected. */
+  note: z.nullable(z.string()),
+  revisedFrom: z.nullable(z.string()),
+  revisionReason: z.nullable(z.string()),
 });
 export type Attempt = z.output<typeof attempt>;
 
-const standing = { creditsAttempted: z.number(), creditsEarned: z.number() };
+/** The least of an attempt that decides what counts. */
+export type Countable = Pick<
+  Attempt,
+  'subjectId' | 'examId' | 'date' | 'credits' | 'outcome' | 'grade' | 'gradePoint' | 'resit' | 'carriedOver'
+>;
+
+/** `counts` says whether it is in the GPAs and the credits. `retake` is a resit, or a repeat after an F. */
+const listedAttempt = z.extend(attempt, { counts: z.boolean(), retake: z.boolean(), code: markFields.code });
+export type ListedAttempt = z.output<typeof listedAttempt>;
+
+const credits = { creditsAttempted: z.number(), creditsEarned: z.number() };
 
 export const academicRecord = z.object({
   terms: z.array(
     z.object({
       name: z.string(),
-      /** `counts` says whether it is in the cumulative GPA. */
-      attempts: z.array(z.extend(attempt, { counts: z.boolean() })),
+      start: z.nullable(date),
+      end: z.nullable(date),
+      attempts: z.array(listedAttempt),
       gpa: z.nullable(z.number()),
-      ...standing,
+      ...credits,
+    }),
+  ),
+  /** The same attempts in brief, as one list. */
+  results: z.array(
+    z.pick(listedAttempt, {
+      subjectCode: true,
+      credits: true,
+      percent: true,
+      grade: true,
+      gradePoint: true,
+      outcome: true,
+      counts: true,
     }),
   ),
   cumulativeGpa: z.nullable(z.number()),
-  ...standing,
+  ...credits,
 });
 export type AcademicRecord = z.output<typeof academicRecord>;
 
-function attemptOf(papers: [Result, ...Result[]]): Attempt {
-  const { examId, examName, termName, courseCode, courseTitle, credits, date } = papers.at(-1) ?? papers[0];
-  const percent = combinedPercent(papers);
-  const absent = papers.every(({ code }) => code === 'AB');
-  const code = papers.some((paper) => paper.code === 'WH') ? 'WH' : absent ? 'AB' : null;
-  const { grade, gradePoint } = gradedAt(percent);
-  const [paperCount, retake] = [papers.length, papers.some((paper) => paper.retake)];
-  return {
-    examId,
-    examName,
-    termName,
-    courseCode,
-    courseTitle,
-    credits,
-    date,
-    paperCount,
-    percent,
-    code,
-    grade,
-    gradePoint,
-    retake,
-  };
-}
-
-export function inOrderSat(a: Pick<Result, 'date' | 'examId'>, b: Pick<Result, 'date' | 'examId'>): number {
+export function inOrderSat(a: Pick<Attempt, 'date' | 'examId'>, b: Pick<Attempt, 'date' | 'examId'>): number {
   return a.date === b.date ? Number(a.examId) - Number(b.examId) : a.date < b.date ? -1 : 1;
 }
 
-/** One student's attempts, the earliest first. Only papers that are sat together combine, so one exam can hold two. */
-export function attemptsOf(results: readonly Result[]): Attempt[] {
-  const courses = groupBy(
-    results.toSorted(inOrderSat),
-    ({ examId, courseId, retake }) => `${examId} ${courseId} ${retake}`,
-  );
-  return Array.from(courses.values(), attemptOf).sort(inOrderSat);
+export function earnsCredit(of: Pick<Attempt, 'outcome' | 'grade'>): boolean {
+  return of.outcome === 'transfer' || isPass(of);
 }
 
-/** For each course code, the latest attempt that was sat. An absence counts only when there is no other. */
-export function countingAttempts(attempts: readonly Attempt[]): Attempt[] {
-  const courses = groupBy(attempts, ({ courseCode }) => codeKey(courseCode));
-  return Array.from(courses.values(), (all) => all.findLast(({ code }) => code !== 'AB') ?? all.at(-1) ?? all[0]);
+function countingInSubject<Each extends Countable>(all: Each[]): Each[] {
+  const inGpa =
+    all.findLast(({ outcome }) => outcome === 'graded' || outcome === 'withheld') ??
+    // Absence from a resit leaves the earlier result.
+    all.findLast(
+      ({ outcome, resit, carriedOver }, index) => outcome === 'absent' && (!resit || carriedOver || index === 0),
+    );
+  const transfer = inGpa && isPass(inGpa) ? undefined : all.findLast(({ outcome }) => outcome === 'transfer');
+  return [inGpa, transfer].filter((each) => each !== undefined);
 }
 
-/** The attempt at the same course that counts in place of this one, if another does. */
-export function countedInstead(attempts: readonly Attempt[], of: Attempt): Attempt | undefined {
-  const [counting] = countingAttempts(
-    attempts.filter(({ courseCode }) => codeKey(courseCode) === codeKey(of.courseCode)),
-  );
-  return counting === of ? undefined : counting;
+/** For each subject: the latest attempt that was sat, or else an absence; and transfer credit unless it was passed here. */
+export function countingAttempts<Each extends Countable>(attempts: readonly Each[]): Each[] {
+  return [...groupBy(attempts.toSorted(inOrderSat), ({ subjectId }) => subjectId).values()].flatMap(countingInSubject);
 }
 
-/** Says where a result of this exam displaces another in the cumulative GPA, or is displaced. */
-export function replacementSentences(attempts: readonly Attempt[], examId: string): string[] {
-  const pairs = attempts.flatMap((dropped) => {
-    const kept = countedInstead(attempts, dropped);
-    return kept && [kept.examId, dropped.examId].includes(examId) ? [{ kept, dropped }] : [];
-  });
-  const byExams = groupBy(pairs, ({ kept, dropped }) => `${kept.examId} ${dropped.examId}`);
-  return Array.from(byExams.values(), (alike) => {
-    const { kept, dropped } = alike[0];
-    const codes = listed(alike.map((pair) => pair.kept.courseCode));
-    return `For ${codes}, your result in ${examBeside(kept, dropped)} counts in place of ${examBeside(dropped, kept)}.`;
-  });
+/** Of attempts that count. */
+export function gpaAmong(counting: readonly Countable[]): number | null {
+  return gpaOf(counting.filter(({ outcome }) => outcome !== 'transfer'));
 }
 
-/** An attempt's exam, with whatever tells it from the other's. */
-export function examBeside({ examId, examName, termName, retake }: Attempt, other: Attempt): string {
-  if (examId === other.examId) return `${examName} (${retake ? 'retake' : 'ordinary paper'})`;
-  return termName === other.termName ? examName : `${examName} (${termName})`;
+function creditsAmong(counting: readonly Countable[]): Pick<AcademicRecord, keyof typeof credits> {
+  const creditsIn = (some: Iterable<Countable>): number => sumOf(some, (each) => hundredths(each.credits)) / 100;
+  const bySubject = new Map(counting.map((each) => [each.subjectId, each]));
+  return { creditsAttempted: creditsIn(bySubject.values()), creditsEarned: creditsIn(counting.filter(earnsCredit)) };
 }
 
-/** Each exam with its GPA, the earliest first. */
-export function examsOf(attempts: readonly Attempt[]): ExamResult[] {
-  return Array.from(
-    groupBy(attempts, ({ examId }) => examId),
-    ([examId, courses]) => ({
-      id: examId,
-      name: courses[0].examName,
-      termName: courses[0].termName,
-      gpa: gpaOf(countingAttempts(courses)),
-    }),
-  );
+export interface Standing<Each> extends Pick<AcademicRecord, 'cumulativeGpa' | keyof typeof credits> {
+  /** One for each subject that has earned its credits, by a pass or by transfer. */
+  passed: Each[];
+  /** One for each subject that stands at F. */
+  failed: Each[];
 }
 
-function creditsOf(courses: readonly Attempt[]): Pick<AcademicRecord, keyof typeof standing> {
-  const creditsIn = (some: readonly Attempt[]): number => sumOf(some, ({ credits }) => hundredths(credits)) / 100;
-  return { creditsAttempted: creditsIn(courses), creditsEarned: creditsIn(courses.filter(isPass)) };
-}
-
-/** An attempt is listed under the term of its exam. A term's figures are as they stood when it ended. */
-export function recordOf(results: readonly Result[]): AcademicRecord {
-  const attempts = attemptsOf(results);
+/** What one student's attempts come to. */
+export function standingOf<Each extends Countable>(attempts: readonly Each[]): Standing<Each> {
   const counting = countingAttempts(attempts);
-  // Within one term, a final exam after a failed mid-term is no retake.
-  const followsFailure = (later: Attempt): boolean =>
-    attempts
-      .slice(0, attempts.indexOf(later))
-      .filter(({ grade, termName }) => grade === 'F' && termName !== later.termName)
-      .some(({ courseCode }) => codeKey(courseCode) === codeKey(later.courseCode));
-
-  const terms = Array.from(
-    groupBy(attempts, ({ termName }) => termName),
-    ([name, inTerm]) => {
-      const courses = countingAttempts(inTerm);
-      const shown = inTerm.map((each) => ({
-        ...each,
-        retake: each.retake || followsFailure(each),
-        counts: counting.includes(each),
-      }));
-      return { name, attempts: shown, gpa: gpaOf(courses), ...creditsOf(courses) };
-    },
+  const passed = counting.filter(earnsCredit);
+  const failed = counting.filter(
+    ({ grade, subjectId }) => grade === FAIL && !passed.some((each) => each.subjectId === subjectId),
   );
-  return { terms, cumulativeGpa: gpaOf(counting), ...creditsOf(counting) };
+  return { passed, failed, cumulativeGpa: gpaAmong(counting), ...creditsAmong(counting) };
+}
+
+export type DatedAttempt = Attempt & { termStart: string | null; termEnd: string | null };
+
+const CODES: Partial<Record<Attempt['outcome'], ListedAttempt['code']>> = { absent: 'AB', withheld: 'WH' };
+
+/** A term's figures are of its attempts that count, so each GPA follows from the rows shown with it. */
+export function recordOf(given: readonly DatedAttempt[]): AcademicRecord {
+  const attempts = given.toSorted(inOrderSat);
+  const counting = countingAttempts(attempts);
+  const listed = attempts.map((each, index) => ({
+    ...each,
+    counts: counting.includes(each),
+    code: CODES[each.outcome] ?? null,
+    retake:
+      each.resit ||
+      (each.termId !== null &&
+        attempts
+          .slice(0, index)
+          .some(
+            ({ grade, subjectId, termId }) => grade === FAIL && subjectId === each.subjectId && termId !== each.termId,
+          )),
+  }));
+  const terms = Array.from(groupBy(listed, ({ termId }) => termId).values(), (inTerm) => {
+    const { termName, termStart: start, termEnd: end } = inTerm[0];
+    const own = inTerm.filter(({ counts }) => counts);
+    return {
+      name: termName ?? 'Transfer credit',
+      start,
+      end,
+      attempts: inTerm,
+      gpa: gpaAmong(own),
+      ...creditsAmong(own),
+    };
+  });
+  terms.sort((a, b) => (a.start ?? '').localeCompare(b.start ?? ''));
+  return {
+    terms,
+    results: terms.flatMap((term) => term.attempts),
+    cumulativeGpa: gpaAmong(counting),
+    ...creditsAmong(counting),
+  };
+}
+
+/** The attempt at the same subject that counts in place of this one, if another does. */
+export function countedInstead(attempts: readonly ListedAttempt[], of: ListedAttempt): ListedAttempt | undefined {
+  return of.counts ? undefined : attempts.find(({ counts, subjectId }) => counts && subjectId === of.subjectId);
 }

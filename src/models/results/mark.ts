@@ -1,15 +1,16 @@
 import * as z from 'zod/mini';
 
-/** Absent and withheld. With blank and zero, they are four different things. */
-export const MARK_CODES = ['AB', 'WH'] as const;
+/** Absent, withheld and excused. Each differs from a blank, and from zero. */
+export const MARK_CODES = ['AB', 'WH', 'EX'] as const;
 export type MarkCode = (typeof MARK_CODES)[number];
 
-export const MARK_CODE_LABELS: Record<MarkCode, string> = { AB: 'Absent', WH: 'Withheld' };
+export const MARK_CODE_LABELS: Record<MarkCode, string> = { AB: 'Absent', WH: 'Withheld', EX: 'Excused' };
 
 /** How people write each code. A lone "A" is left out, because in a sheet it is as likely to be a grade. */
 export const MARK_CODE_WORDS: Record<MarkCode, readonly string[]> = {
   AB: ['abs', 'absent'],
   WH: ['withheld', 'with-held'],
+  EX: ['excused'],
 };
 
 /** Null is a blank. */
@@ -62,4 +63,9 @@ export function readMark(text: string, maxMarks: number): TypedMark {
   const mark = Number(typed.replace(',', '.')) + 0;
   const problem = markProblem(mark, maxMarks);
   return problem ? { problem } : { mark };
+}
+
+/** A mark once moderation has added to it. */
+export function moderated(marks: number, added: number, maxMarks: number): number {
+  return Math.min(hundredths(maxMarks), hundredths(marks) + hundredths(added)) / 100;
 }

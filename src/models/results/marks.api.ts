@@ -6,15 +6,23 @@ import { byId, id, nothing, pageOf, paging } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { LIMITS } from '../base/limits';
 import { givenMark, markFields } from './mark';
+import { scale } from './scale';
 import { paperHeading, studentFields } from './result';
 
-const markedPaper = z.object({ ...paperHeading, status: exam.shape.status });
+const markedPaper = z.object({
+  ...paperHeading,
+  status: exam.shape.status,
+  /** Moderation, which publication adds to every mark. */
+  addedMarks: z.number(),
+  liftWithin: z.number(),
+  scale,
+});
 export type MarkedPaper = z.output<typeof markedPaper>;
 
 const gridRow = z.object({ ...studentFields, ...markFields });
 export type GridRow = z.output<typeof gridRow>;
 
-const markChange = z.object({
+export const markChange = z.object({
   studentId: id,
   marks: z.nullable(givenMark),
   /** The mark last seen, null for a blank. */
@@ -22,14 +30,14 @@ const markChange = z.object({
 });
 export type MarkChange = z.output<typeof markChange>;
 
-const outcome = z.object({
+export const markOutcome = z.object({
   studentId: id,
   outcome: z.enum(['saved', 'conflict', 'refused']),
   message: z.optional(z.string()),
   /** For a conflict: the mark that stands. */
   current: z.optional(z.object(markFields)),
 });
-export type MarkOutcome = z.output<typeof outcome>;
+export type MarkOutcome = z.output<typeof markOutcome>;
 
 const read = {
   method: 'GET',
@@ -44,7 +52,7 @@ export const marksApi = {
     path: '/papers',
     summary: "The caller's papers that are being marked, then those that are published",
     input: z.object({ ...paging, examId: z.optional(id), status: z.optional(z.enum(['evaluating', 'published'])) }),
-    reply: pageOf(z.extend(paperDistribution, markedPaper.shape)),
+    reply: pageOf(z.extend(paperDistribution, { ...paperHeading, status: exam.shape.status })),
   },
   grid: {
     ...read,
@@ -61,7 +69,7 @@ export const marksApi = {
     offline: 'queue',
     tags: ['marks'],
     input: z.object({ id, marks: z.array(markChange).check(z.maxLength(LIMITS.batchRows)) }),
-    reply: z.object({ results: z.array(outcome) }),
+    reply: z.object({ results: z.array(markOutcome) }),
   },
   sheet: {
     ...read,

@@ -1,14 +1,14 @@
 import * as z from 'zod/mini';
 import { paperTitle } from '../exams/exam';
 import { id, instant } from '../base/fields';
-import { GRADES, percentOf } from './grades';
+import { percentOf } from './grades';
 import { markFields } from './mark';
 import { listed } from '../base/plural';
 
 export const RE_EVALUATION_STATUSES = ['pending', 'revised', 'upheld'] as const;
 export type ReEvaluationStatus = (typeof RE_EVALUATION_STATUSES)[number];
 
-export const gradedFields = { grade: z.nullable(z.enum(GRADES)), gradePoint: z.nullable(z.number()) };
+export const gradedFields = { grade: z.nullable(z.string()), gradePoint: z.nullable(z.number()) };
 
 /** What names a paper in a list. */
 export const paperHeading = {
@@ -37,10 +37,12 @@ export const result = z.object({
   publishedAt: z.nullable(instant),
   retake: z.boolean(),
   weight: z.nullable(z.number()),
-  credits: z.number(),
+  credits: z.nullable(z.number()),
   ...markFields,
   ...gradedFields,
   classAverage: z.nullable(z.number()),
+  /** The mark before moderation added to it. */
+  rawMarks: z.nullable(z.number()),
   /** The mark before the latest revision, and the reason given for it. */
   revisedFrom: z.nullable(z.string()),
   revisionReason: z.nullable(z.string()),
@@ -50,6 +52,7 @@ export const result = z.object({
 });
 export type Result = z.output<typeof result>;
 
+/** An interim exam has no GPA. */
 export const examResult = z.object({ id, name: z.string(), termName: z.string(), gpa: z.nullable(z.number()) });
 export type ExamResult = z.output<typeof examResult>;
 

@@ -1,25 +1,24 @@
 import * as z from 'zod/mini';
-import { academicRecord } from './academic-record';
+import { academicRecord, attempt } from './academic-record';
 import type { Api } from '../base/contract';
 import { distribution, paperDistribution } from './distribution';
 import { exam } from '../exams/exam';
 import { byId, id, instant, nothing, pageOf, paging, paragraph } from '../base/fields';
-import { BANDS } from './grades';
 import { givenMark, MARK_CODES, markFields } from './mark';
 import { examResult, paperHeading, RE_EVALUATION_STATUSES, result, studentFields } from './result';
 
 const resultList = z.extend(pageOf(result), {
-  /** A student's GPA: of the exam asked for, or else cumulative. */
+  /** A student's GPA: of the results that the exam asked for has made, or else cumulative. */
   gpa: z.optional(z.nullable(z.number())),
   exams: z.optional(z.array(examResult)),
 });
 export type ResultList = z.output<typeof resultList>;
 
 const scope = { termId: z.optional(id), examId: z.optional(id), cohortId: z.optional(id) };
-const paperFigures = z.extend(paperDistribution, paperHeading);
+const paperFigures = z.extend(paperDistribution, { ...paperHeading, addedMarks: z.number(), liftWithin: z.number() });
 export type PaperFigures = z.output<typeof paperFigures>;
 
-const reason = paragraph(1000).check(z.minLength(1));
+export const reason = paragraph(1000).check(z.minLength(1));
 const ofStudent = z.object({ studentId: z.optional(id) });
 
 const reEvaluation = z.object({
@@ -51,7 +50,8 @@ export const resultsApi = {
       studentId: z.optional(id),
       /** Searches as the report does, where `q` also searches students. */
       papers: paging.q,
-      band: z.optional(z.enum(BANDS)),
+      /** A grade, or AB, WH or EX. */
+      band: z.optional(paragraph(4)),
       /** Leaves out marks that are not yet published. */
       published: z.optional(z.boolean()),
     }),
@@ -72,7 +72,7 @@ export const resultsApi = {
     summary: "A student's academic record. An administrator names the student",
     who: ['student', 'exams'],
     input: ofStudent,
-    reply: z.extend(academicRecord, studentFields),
+    reply: z.extend(academicRecord, { ...studentFields, highestPoint: z.number() }),
   },
   transcriptPdf: {
     ...read,
@@ -99,8 +99,8 @@ export const publishingApi = {
       overall: distribution,
       studentCount: z.number(),
       formsWaiting: z.number(),
-      /** Marks of students who are no longer candidates. */
-      leftOut: z.number(),
+      /** Those with no candidates. */
+      emptyPapers: z.array(z.string()),
     }),
   },
   candidates: {
@@ -116,7 +116,7 @@ export const publishingApi = {
     summary: 'What one student will see of this exam once it is published',
     offline: 'online',
     input: z.object({ id, studentId: id }),
-    reply: resultList,
+    reply: z.extend(resultList, { courses: z.array(attempt) }),
   },
 } satisfies Api;
 
@@ -156,9 +156,9 @@ export const revisionsApi = {
   revise: {
     ...write,
     path: '/papers/:id/revisions',
-    summary: 'Change a published mark, which also answers a waiting request',
+    summary: 'Change or add a published mark, which revises the result and answers a waiting request',
     who: ['exams'],
     tags: ['results', 'marks'],
-    input: z.object({ id, studentId: id, marks: givenMark, was: givenMark, reason }),
+    input: z.object({ id, studentId: id, marks: givenMark, was: z.nullable(givenMark), reason }),
   },
 } satisfies Api;

@@ -31,7 +31,8 @@ const VERDICTS: Record<Standing, { tone: Tone; heading: string; advice: string }
     <app-public-page tabindex="0" [heading]="verdict()?.title ?? 'Document check'">
       @if (verdict(); as verdict) {
         <app-notice [tone]="verdict.tone" [heading]="verdict.heading">
-          {{ verdict.institution }} issued this on {{ verdict.issuedOn }}. {{ verdict.advice }}
+          {{ verdict.institution }} issued this on {{ verdict.issuedOn
+          }}{{ verdict.serial ? ', as ' + verdict.serial : '' }}. {{ verdict.advice }}
         </app-notice>
         @if (verdict.statement) {
           <app-statement [of]="verdict.statement" />

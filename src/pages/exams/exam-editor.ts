@@ -1,10 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
+import { takesForms, type Exam, type ExamKind } from '#models/exams/exam';
 import { examsApi } from '#models/exams/exams.api';
 import { Formats } from '../../services/formats';
 import { allTerms } from '../shared/forms/choices';
 import { Field } from '../shared/forms/field';
-import { namedOptions } from '../shared/forms/field-types';
+import { namedOptions, optionsOf } from '../shared/forms/field-types';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { routeForm } from '../shared/forms/route-form';
 
@@ -20,12 +21,24 @@ import { routeForm } from '../shared/forms/route-form';
         <app-field name="termId" label="Term" type="select" [options]="termOptions()" />
       }
       <app-field
+        name="kind"
+        label="Kind"
+        type="select"
+        [options]="kinds"
+        hint="A final makes each course's result. An interim exam, such as a mid-term, gives no credit by itself."
+      />
+      <app-field
         name="formOpen"
+        [optional]="isInterim()"
         label="Forms open"
         type="instant"
-        hint="Students enter for their papers on an exam form, between these two times. You can also register everyone yourself."
+        [hint]="
+          isInterim()
+            ? 'Leave both times empty to enter everyone without forms.'
+            : 'Students enter for their papers on an exam form, between these two times. You can also register everyone yourself.'
+        "
       />
-      <app-field name="formClose" label="Forms close" type="instant" />
+      <app-field name="formClose" label="Forms close" type="instant" [optional]="isInterim()" />
     </app-form-dialog>
   `,
 })
@@ -37,11 +50,19 @@ export class ExamEditor {
 
   readonly form = routeForm(examsApi.create, {
     update: examsApi.update,
-    fields: { name: '', termId: null as string | null, formOpen: '', formClose: '' },
+    check: ({ kind }) => (kind ? undefined : { kind: 'Choose its kind.' }),
+    fields: { name: '', kind: null as ExamKind | null, termId: null as string | null, formOpen: '', formClose: '' },
     queue: ({ name }) => ({ label: `Exam: ${name}` }),
     done: 'Exam saved',
     after: ({ id }): unknown => this.form.editingId() ?? this.navigation.navigateForward(`/exams/${id}`),
   });
+
+  protected readonly kinds = optionsOf({ final: 'Final, or resits', interim: 'Interim' });
+  protected readonly isInterim = computed(() => this.form.value().kind === 'interim');
+
+  edit(exam: Exam): void {
+    this.form.edit(takesForms(exam) ? exam : { ...exam, formOpen: '', formClose: '' });
+  }
 
   add(): void {
     // The next term is usually added before this one's exams are, and an exam's term cannot be changed.

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { isBeingPlanned, type ExamStatus } from '#models/exams/exam';
+import { isBeingPlanned, takesForms, type ExamStatus } from '#models/exams/exam';
 import { examsApi, type ExamDetail } from '#models/exams/exams.api';
 import { counted } from '#models/base/plural';
 import { sum } from '#models/base/sum';
@@ -63,9 +63,10 @@ export class ExamOfficePage {
 
   protected readonly facts = computed(() => {
     const exam = this.exam.data();
+    if (exam && !takesForms(exam)) return `${exam.termName} · Interim, with no forms`;
     return (
       exam &&
-      `${exam.termName} · Forms from ${this.formats.dateTime(exam.formOpen, 'short')} to ${this.formats.dateTime(exam.formClose, 'short')}`
+      `${exam.termName} · ${exam.kind === 'final' ? 'Final' : 'Interim'} · Forms from ${this.formats.dateTime(exam.formOpen, 'short')} to ${this.formats.dateTime(exam.formClose, 'short')}`
     );
   });
 
@@ -106,11 +107,11 @@ export class ExamOfficePage {
         primary: status !== 'scheduled' || hasBegun,
         hidden: papers.length === 0 && isBeingPlanned(exam),
       },
-      { label: 'Edit exam', hidden: status === 'published', run: () => this.editor().form.edit(exam) },
+      { label: 'Edit exam', hidden: status === 'published', run: () => this.editor().edit(exam) },
       {
         label: 'Delete',
         danger: true,
-        hidden: status === 'published' || Object.values(exam.formCounts ?? {}).some(Boolean),
+        hidden: status === 'published' || (takesForms(exam) && Object.values(exam.formCounts ?? {}).some(Boolean)),
         run: () => this.remove(exam),
       },
     ];

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { formWindow } from '#models/exams/exam';
+import { formWindow, takesForms } from '#models/exams/exam';
 import type { ExamDetail } from '#models/exams/exams.api';
 import { examFormsApi } from '#models/exams/exam-forms.api';
 import { query } from '../../data/query';
@@ -30,6 +30,8 @@ export class FormNotice {
     const window = formWindow(this.exam(), this.clock.now());
     const closes = this.formats.dateTime(formClose);
     const change = window === 'open' ? ` You can change the form until ${closes}.` : '';
+    if (!takesForms(this.exam()) && form?.status !== 'rejected')
+      return { tone: 'info', heading: 'No form is needed', text: 'Everyone in these courses is entered.' };
     switch (form?.status) {
       case 'accepted': {
         const ticket = this.ticket.data()

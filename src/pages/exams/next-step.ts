@@ -20,11 +20,14 @@ export function scheduleQuestion({ name, papers }: ExamDetail, studentsWithClash
   };
 }
 
-export function markingQuestion({ name, formCounts, papers }: ExamDetail, now: string): Question {
+export function markingQuestion({ name, kind, formCounts, papers }: ExamDetail, now: string): Question {
   const { accepted = 0, submitted = 0 } = formCounts ?? {};
   const ahead = papers.filter(({ date }) => date && date > now).length;
   return {
-    title: `Start marking ${name}, for ${counted(accepted, 'candidate')}?`,
+    title:
+      kind === 'interim'
+        ? `Start marking ${name}, for everyone enrolled?`
+        : `Start marking ${name}, for ${counted(accepted, 'candidate')}?`,
     message: sentences(
       ahead && `${counted(ahead, 'paper has', 'papers have')} not been sat yet.`,
       submitted && `${counted(submitted, 'form is', 'forms are')} still undecided.`,

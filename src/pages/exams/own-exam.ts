@@ -97,7 +97,13 @@ export class OwnExamPage {
     const isAccepted = form?.status === 'accepted';
     if (status === 'published') {
       return [
-        { label: 'See results', primary: true, hidden: !isAccepted, link: '/results', queryParams: { examId: id } },
+        {
+          label: 'See results',
+          primary: true,
+          hidden: !isAccepted && exam.kind === 'interim',
+          link: '/results',
+          queryParams: { examId: id },
+        },
       ];
     }
     return [

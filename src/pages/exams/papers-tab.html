@@ -26,7 +26,7 @@
   <ng-template appColumn="Paper" [of]="list" let-paper>
     {{ label(paper) }}
     @if (paper.retake) {
-      <app-stamp>Retake</app-stamp>
+      <app-stamp>Resit</app-stamp>
     }
   </ng-template>
   <ng-template appColumn="Starts" [of]="list" let-paper>
@@ -45,9 +45,6 @@
 <app-form-dialog heading="Add a paper" action="Add paper" [editHeading]="'Edit ' + editing()?.courseCode" [form]="form">
   @if (!form.editingId()) {
     <app-picker name="courseId" label="Course" [source]="courses" (picked)="picked($event)" />
-    @if (!form.value().retake && form.value().courseId; as courseId) {
-      <app-second-exam-notice [examId]="exam().id" [courseId]="courseId" />
-    }
   }
   <div class="columns fields">
     <app-field name="date" label="Starts" type="instant" [optional]="isPlanned()" />
@@ -64,17 +61,36 @@
       label="Weight"
       type="number"
       optional
-      hint="Its share among them. Otherwise, its maximum marks."
+      hint="Its share where the course has no assessment plan. Otherwise, its maximum marks."
     />
   </div>
-  <app-field name="retake" label="Retake: only for students who have not passed the course" type="checkbox" />
+  @if (rescaling(); as preview) {
+    <app-rescale-choice [of]="preview" [from]="editing()?.maxMarks ?? 0" [to]="form.value().maxMarks" />
+  }
+  @if (exam().kind === 'final') {
+    <app-field name="role" label="This paper is" type="select" [options]="roles" />
+    @if (form.value().role === 'resit' && ordinary().length > 1) {
+      <fieldset class="stack tight">
+        <legend class="field-label">It takes the place of</legend>
+        @for (paper of ordinary(); track paper.id) {
+          <label class="check">
+            <input
+              #box
+              type="checkbox"
+              [checked]="form.value().replacesIds.includes(paper.id)"
+              (change)="name(paper.id, box.checked)"
+            />
+            {{ paper.title }}
+          </label>
+        }
+        <p class="field-hint">With none ticked, it takes the place of every final paper. The other marks are kept.</p>
+      </fieldset>
+    }
+  }
 </app-form-dialog>
 
 <app-form-dialog heading="Add all courses" action="Add papers" [form]="termForm">
   <p>Each course of {{ exam().termName }} that has no paper in this exam gets one. Set their times afterwards.</p>
-  @if (termForm.isOpen()) {
-    <app-second-exam-notice [examId]="exam().id" [termId]="exam().termId" />
-  }
   <div class="columns fields">
     <app-field name="maxMarks" label="Maximum marks" type="number" />
     <app-field name="durationMinutes" label="Length in minutes" type="number" />

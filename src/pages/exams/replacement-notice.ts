@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { attemptsOf, countingAttempts } from '#models/results/academic-record';
-import { codeKey } from '#models/courses/course';
+import { coursesApi } from '#models/courses/courses.api';
 import type { Paper } from '#models/exams/exam';
 import { isPass } from '#models/results/grades';
 import { listed } from '#models/base/plural';
@@ -16,7 +15,7 @@ import { Notice } from '../shared/feedback/notice';
   host: { style: 'display: contents' },
   template: `
     @if (passes(); as passes) {
-      <app-notice heading="This exam replaces earlier results">
+      <app-notice heading="You are repeating a subject that you passed">
         You have {{ passes }}. Your cumulative GPA takes the new result, even if it is lower.
       </app-notice>
     }
@@ -25,15 +24,19 @@ import { Notice } from '../shared/feedback/notice';
 export class ReplacementNotice {
   readonly papers = input.required<readonly Paper[]>();
 
-  private readonly results = prefetched(resultsApi.list, {});
+  private readonly record = prefetched(resultsApi.transcript, {});
+  private readonly courses = prefetched(coursesApi.list, {});
 
   protected readonly passes = computed(() => {
-    const counting = countingAttempts(attemptsOf(this.results()?.items ?? []));
-    const replaced = counting.filter((attempt) =>
-      this.papers().some(
-        ({ courseCode, date }) => codeKey(courseCode) === codeKey(attempt.courseCode) && (!date || date > attempt.date),
-      ),
-    );
-    return listed(replaced.filter(isPass).map(({ courseCode, grade }) => `${grade} in ${courseCode}`));
+    const sat = (this.courses()?.items ?? []).filter(({ id }) => this.papers().some(({ courseId }) => courseId === id));
+    const replaced = (this.record()?.terms ?? [])
+      .flatMap(({ attempts }) => attempts)
+      .filter(
+        (each) =>
+          each.counts &&
+          isPass(each) &&
+          sat.some(({ id, subjectId }) => subjectId === each.subjectId && id !== each.courseId),
+      );
+    return listed(replaced.map(({ subjectCode, grade }) => `${grade} in ${subjectCode}`));
   });
 }

@@ -1,4 +1,11 @@
-import { formWindow, isBeingPlanned, type Exam, type ExamStatus, type FormStatus } from '#models/exams/exam';
+import {
+  formWindow,
+  isBeingPlanned,
+  takesForms,
+  type Exam,
+  type ExamStatus,
+  type FormStatus,
+} from '#models/exams/exam';
 import type { Tone } from '../shared/feedback/tone';
 
 export interface StampText {
@@ -21,9 +28,11 @@ export const FORM_STAMPS: Record<FormStatus, StampText> = {
 
 /** What matters to a student: their form until the exam has been sat, and then their results. */
 export function studentStamp(exam: Exam, form: FormStatus | null, now: string): StampText {
+  if (exam.status === 'published' && (form === 'accepted' || exam.kind === 'final'))
+    return { label: 'Results out', tone: 'good' };
   if (!isBeingPlanned(exam) && form !== 'accepted') return { label: 'Not registered', tone: 'neutral' };
-  if (exam.status === 'published') return { label: 'Results out', tone: 'good' };
   if (exam.status === 'evaluating') return { label: 'Being marked', tone: 'neutral' };
+  if (!takesForms(exam)) return EXAM_STAMPS.scheduled;
   if (form) return { ...FORM_STAMPS[form], label: `Form ${form}` };
   const window = formWindow(exam, now);
   if (window === 'not-yet') return EXAM_STAMPS.scheduled;

@@ -1,15 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Distribution } from '#models/results/distribution';
-import { GRADES } from '#models/results/grades';
 
-/** A paper's grades as a histogram that fits in a row, from A+ to F. */
+/** A paper's grades as a histogram that fits in a row, from the best to F. */
 @Component({
   selector: 'app-grade-bar',
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'img', '[attr.aria-label]': 'words()', '[title]': 'words()' },
   template: `
-    @for (grade of grades; track grade) {
-      <i [class.failed]="grade === 'F'" [style.block-size.%]="(100 * of().bands[grade]) / tallest()"></i>
+    @for (grade of of().grades; track grade) {
+      <i [class.failed]="grade === 'F'" [style.block-size.%]="(100 * count(grade)) / tallest()"></i>
     }
   `,
   styles: `
@@ -34,7 +33,14 @@ import { GRADES } from '#models/results/grades';
 export class GradeBar {
   readonly of = input.required<Distribution>();
 
-  protected readonly grades = GRADES;
-  protected readonly tallest = computed(() => Math.max(1, ...GRADES.map((grade) => this.of().bands[grade])));
-  protected readonly words = computed(() => GRADES.map((grade) => `${grade}: ${this.of().bands[grade]}`).join(', '));
+  protected readonly tallest = computed(() => Math.max(1, ...this.of().grades.map((grade) => this.count(grade))));
+  protected readonly words = computed(() =>
+    this.of()
+      .grades.map((grade) => `${grade}: ${this.count(grade)}`)
+      .join(', '),
+  );
+
+  protected count(grade: string): number {
+    return this.of().bands[grade] ?? 0;
+  }
 }

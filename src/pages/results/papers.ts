@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { marksApi, type MarkedPaper } from '#models/results/marks.api';
+import { marksApi } from '#models/results/marks.api';
+import type { PaperHeading } from '#models/results/result';
 import { optionsOf } from '../shared/forms/field-types';
 import { DecimalPipe } from '../shared/layout/format-pipes';
 import { LIST, type Filter } from '../shared/lists/list';
@@ -53,6 +54,6 @@ export class PapersPage {
     { name: 'examId', label: 'Exam', options: this.exams() },
     { name: 'status', label: 'Status', options: optionsOf({ evaluating: 'Being marked', published: 'Published' }) },
   ]);
-  protected readonly keyOf = ({ paperId }: MarkedPaper): string => paperId;
-  protected readonly link = ({ paperId }: MarkedPaper): string => `/papers/${paperId}/marks`;
+  protected readonly keyOf = ({ paperId }: PaperHeading): string => paperId;
+  protected readonly link = ({ paperId }: PaperHeading): string => `/papers/${paperId}/marks`;
 }

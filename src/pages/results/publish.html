@@ -33,15 +33,15 @@
             >Open the forms</a
           >
         </app-notice>
-      } @else {
+      } @else if (isBeyondDoubt()) {
         <app-notice tone="good" heading="Ready to publish"
           >No mark is blank. Students see nothing until you publish.</app-notice
         >
       }
       @if (ready.formsWaiting > 0) {
         <app-notice tone="warn">
-          {{ ready.formsWaiting | counted: 'exam form is' : 'exam forms are' }} still undecided. Only accepted
-          candidates get a result.
+          {{ ready.formsWaiting | counted: 'exam form is' : 'exam forms are' }} still undecided. Anyone who is not
+          accepted will be incomplete.
           <a
             noticeAction
             class="button"
@@ -51,11 +51,17 @@
           >
         </app-notice>
       }
-      <app-second-exam-notice [examId]="id()" />
-      @if (ready.leftOut > 0) {
-        <app-notice tone="warn"
-          >{{ ready.leftOut | counted: 'mark' }} will be left out, because the student has since withdrawn.</app-notice
+      @if (ready.emptyPapers.length > 0 && ready.studentCount > 0) {
+        <app-notice
+          tone="warn"
+          [heading]="(ready.emptyPapers.length | counted: 'paper has' : 'papers have') + ' no candidates'"
         >
+          {{ ready.emptyPapers.slice(0, 10).join(', ') }}. Register their students or delete them before you publish.
+        </app-notice>
+      }
+      <app-state [of]="outlook" />
+      @if (outlook.data(); as outlook) {
+        <app-outlook-notices [of]="outlook" [examId]="id()" />
       }
     }
 
@@ -66,20 +72,30 @@
       <app-figure label="Pass rate" [value]="all.passRate | percentage"
         >Of {{ all.sat | counted: 'paper' }} sat</app-figure
       >
-      <app-figure label="Absent" [value]="all.bands.AB | decimal">
-        @if (all.bands.AB > 0) {
+      <app-figure label="Absent" [value]="all.bands['AB'] | decimal">
+        @if (all.bands['AB']) {
           <a routerLink="." replaceUrl [queryParams]="{ tab: 'students', only: 'AB' }">See the absentees</a>
         }
       </app-figure>
-      <app-figure label="Withheld" [value]="all.bands.WH | decimal">
-        @if (all.bands.WH > 0) {
+      <app-figure label="Withheld" [value]="all.bands['WH'] | decimal">
+        @if (all.bands['WH']) {
           <a routerLink="." replaceUrl [queryParams]="{ tab: 'students', only: 'WH' }">See whose</a>
         }
       </app-figure>
     </div>
 
-    <app-tabs #sections [tabs]="tabs">
+    <app-tabs #sections [tabs]="tabs()">
       @switch (sections.current()) {
+        @case ('courses') {
+          <app-course-outlooks
+            [route]="outlookApi.ofExam"
+            [id]="id()"
+            [mayAnswer]="ready.exam.kind === 'final' && ready.exam.status !== 'published'"
+          />
+        }
+        @case ('cases') {
+          <app-named-cases [route]="outlookApi.examCases" [id]="id()" />
+        }
         @case ('papers') {
           <app-list
             #list
@@ -89,13 +105,15 @@
             [input]="{ id: id() }"
             [keyOf]="paperKey"
             [link]="paperLink"
+            [nameOf]="paperName"
+            [actions]="ready.exam.status === 'published' ? undefined : paperActions"
           >
             <ng-template appColumn="Paper" [of]="list" let-paper>{{ paper | paperLabel }}</ng-template>
             <ng-template appColumn="Candidates" kind="desk" [of]="list" let-paper>{{
               paper.candidates | decimal
             }}</ng-template>
             <ng-template appColumn="Absent" kind="desk" [of]="list" let-paper>{{
-              paper.bands.AB | decimal
+              paper.bands['AB'] | decimal
             }}</ng-template>
             <ng-template appColumn="Average" labelled [of]="list" let-paper
               >{{ paper.average | decimal: 1 }} / {{ paper.maxMarks | decimal }}</ng-template
@@ -103,14 +121,19 @@
             <ng-template appColumn="Passed" labelled [of]="list" let-paper>{{
               paper.passRate | percentage
             }}</ng-template>
-            <ng-template appColumn="A+ to F" kind="end" [of]="list" let-paper
+            <ng-template appColumn="Grades" kind="end" [of]="list" let-paper
               ><app-grade-bar [of]="paper"
             /></ng-template>
             <ng-template appColumn="Status" [of]="list" let-paper>
               @if (paper.blank > 0) {
                 <app-stamp tone="warn">{{ paper.blank | decimal }} blank</app-stamp>
+              } @else if (paper.candidates === 0) {
+                <app-stamp tone="warn">No candidates</app-stamp>
               } @else {
                 <app-stamp tone="good">Complete</app-stamp>
+              }
+              @if (paper.addedMarks > 0 || paper.liftWithin > 0) {
+                <app-stamp tone="info">Moderated</app-stamp>
               }
             </ng-template>
           </app-list>
@@ -153,8 +176,12 @@
         >
       }
       @if (view.items.length > 0) {
-        <app-exam-result [results]="view.items" [gpa]="view.gpa ?? null" />
+        <app-exam-result [results]="view.items" [courses]="view.total > view.items.length ? [] : view.courses" />
       }
     }
   </app-dialog>
+  <app-paper-decisions />
+  @if (ready) {
+    <app-kind-revision [exam]="ready.exam" />
+  }
 </app-page>

@@ -14,7 +14,9 @@
       <div class="sheet figures">
         <app-figure label="Cumulative GPA" [value]="data.cumulativeGpa | gpa">
           {{
-            data.cumulativeGpa === null && data.creditsAttempted > 0 ? 'Hidden while a result is withheld' : 'Out of 10'
+            data.cumulativeGpa === null && data.creditsAttempted > 0
+              ? 'Hidden while a result is withheld'
+              : 'Out of ' + data.highestPoint
           }}
         </app-figure>
         <app-figure label="Credits earned" [value]="data.creditsEarned | decimal"
@@ -31,32 +33,27 @@
               <span class="strong">{{ term.gpa | gpa }}</span></span
             >
           </div>
-          <ul class="rows">
+          <div class="rows">
             @for (attempt of term.attempts; track $index) {
-              <li class="row" [class.soft]="!attempt.counts">
-                <div class="grow">
-                  <p [class.strong]="attempt.counts">{{ attempt.courseTitle }}</p>
-                  <p class="soft small">
-                    {{ attempt.courseCode }} · {{ attempt.credits | counted: 'credit' }} · {{ attempt.examName }}
-                    @if (attempt.retake) {
-                      <app-stamp tone="info">Retake</app-stamp>
-                    }
-                  </p>
-                  @if (instead(attempt); as exam) {
-                    <p class="small"><app-stamp>Not counted</app-stamp> {{ exam }} counts instead</p>
+              <a
+                class="row"
+                [routerLink]="attempt.courseId ? ['/results/courses', attempt.courseId] : null"
+                [queryParams]="{ studentId: id() }"
+              >
+                <app-attempt-row [of]="attempt">
+                  @if (instead(attempt); as other) {
+                    <p class="small"><app-stamp>Not counted</app-stamp> {{ other }} counts instead</p>
                   }
-                </div>
-                <span class="number">{{ attempt.code ?? (attempt.percent | decimal) + '%' }}</span>
-                <span class="grade serif" [class.bad]="attempt.grade === 'F'">{{ attempt.grade ?? '–' }}</span>
-              </li>
+                </app-attempt-row>
+              </a>
             }
-          </ul>
+          </div>
         </section>
       }
 
       <p class="soft small">
-        Each course counts once in the cumulative GPA, by the latest exam that was sat, even if an earlier one went
-        better. AB is absent, and WH is withheld.
+        A subject counts once, by the latest attempt that was sat, even if an earlier one went better. What is not
+        counted is in no GPA. Open a course to see how its result was worked out.
       </p>
     } @else {
       <app-empty

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { documentTextOutline, downloadOutline } from 'ionicons/icons';
-import { countedInstead, examBeside, inOrderSat, type Attempt } from '#models/results/academic-record';
+import { RouterLink } from '@angular/router';
+import { countedInstead, type ListedAttempt } from '#models/results/academic-record';
 import { resultsApi } from '#models/results/results.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/layout/action';
@@ -12,23 +13,26 @@ import { IssuedDocuments } from '../shared/documents/issued-documents';
 import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
 import { State } from '../shared/feedback/state';
+import { AttemptRow } from './attempt-row';
 import { GpaPipe } from './result-pipes';
 
 @Component({
   selector: 'app-record',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CountedPipe, DecimalPipe, Empty, Figure, GpaPipe, IssuedDocuments, Page, Stamp, State],
+  imports: [
+    AttemptRow,
+    RouterLink,
+    CountedPipe,
+    DecimalPipe,
+    Empty,
+    Figure,
+    GpaPipe,
+    IssuedDocuments,
+    Page,
+    Stamp,
+    State,
+  ],
   templateUrl: './record.html',
-  styles: `
-    .grade {
-      min-inline-size: 1.75em;
-      font-size: var(--text-large);
-      text-align: end;
-    }
-    .grow {
-      overflow-wrap: anywhere;
-    }
-  `,
 })
 export class RecordPage {
   /** The student, when an administrator is looking. */
@@ -36,10 +40,7 @@ export class RecordPage {
 
   private readonly download = injectDownload();
   protected readonly record = query(resultsApi.transcript, () => ({ studentId: this.id() }));
-  /** Terms can overlap, as when a retake is held after the next has begun. */
-  private readonly attempts = computed(() =>
-    (this.record.data()?.terms ?? []).flatMap(({ attempts }) => attempts).sort(inOrderSat),
-  );
+  private readonly attempts = computed(() => (this.record.data()?.terms ?? []).flatMap(({ attempts }) => attempts));
   protected readonly icon = documentTextOutline;
 
   protected readonly actions = computed<Action[]>(() => {
@@ -57,8 +58,8 @@ export class RecordPage {
   });
 
   /** The exam whose result counts in place of this one. */
-  protected instead(attempt: Attempt): string | undefined {
+  protected instead(attempt: ListedAttempt): string | undefined {
     const other = countedInstead(this.attempts(), attempt);
-    return other && examBeside(other, attempt);
+    return other && [other.examName ?? other.courseCode, other.termName ?? other.source].join(', ');
   }
 }

@@ -21,9 +21,9 @@
         <div class="sheet flush">
           <div class="sheet-head"><h2>Students by grade</h2></div>
           <div class="bands">
-            @for (band of bands; track band) {
+            @for (band of bandsOf(all); track band) {
               <a class="row" routerLink="/results" [queryParams]="studentsIn(band)">
-                <span class="serif">{{ band === 'AB' ? 'Absent' : band === 'WH' ? 'Withheld' : band }}</span>
+                <span class="serif">{{ labels[band] ?? band }}</span>
                 <span class="number">{{ all.bands[band] | decimal }}</span>
               </a>
             }
@@ -37,7 +37,7 @@
     <ng-template appColumn="Average" kind="desk" [of]="list" let-paper
       >{{ paper.average | decimal: 1 }} / {{ paper.maxMarks | decimal }}</ng-template
     >
-    <ng-template appColumn="A+ to F" kind="end" [of]="list" let-paper><app-grade-bar [of]="paper" /></ng-template>
+    <ng-template appColumn="Grades" kind="end" [of]="list" let-paper><app-grade-bar [of]="paper" /></ng-template>
     <ng-template appColumn="Passed" kind="number" [of]="list" let-paper>{{ paper.passRate | percentage }}</ng-template>
   </app-list>
 </app-page>

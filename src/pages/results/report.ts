@@ -1,7 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
 import { RouterLink, type Params } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
-import { BANDS, type Band } from '#models/results/grades';
+import { bandsOf } from '#models/results/distribution';
+import { MARK_CODE_LABELS } from '#models/results/mark';
 import { resultsApi, type PaperFigures } from '#models/results/results.api';
 import type { Action } from '../shared/layout/action';
 import { groupOptions, termOptions } from '../shared/forms/choices';
@@ -57,7 +58,8 @@ export class ResultsReportPage {
   private readonly exams = examOptions('published');
   private readonly cohorts = groupOptions('cohorts');
   protected readonly api = resultsApi;
-  protected readonly bands = BANDS;
+  protected readonly bandsOf = bandsOf;
+  protected readonly labels: Partial<Record<string, string>> = MARK_CODE_LABELS;
 
   protected readonly filters = computed<Filter[]>(() => [
     { name: 'termId', label: 'Term', options: this.terms() },
@@ -82,7 +84,7 @@ export class ResultsReportPage {
   };
 
   /** The list of the students behind one band, under the same filters. */
-  protected studentsIn(band: Band): Params {
+  protected studentsIn(band: string): Params {
     const { q: papers, ...filters } = this.list()?.matching() ?? {};
     return { ...filters, papers, band };
   }

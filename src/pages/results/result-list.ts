@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { paperLabel } from '#models/exams/exam';
-import { BANDS } from '#models/results/grades';
+import { scalesApi } from '#models/results/scales.api';
 import { MARK_CODE_LABELS } from '#models/results/mark';
 import type { Result } from '#models/results/result';
 import { resultsApi } from '#models/results/results.api';
@@ -8,15 +8,13 @@ import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { groupOptions } from '../shared/forms/choices';
+import { optionsOf } from '../shared/forms/field-types';
 import { LIST, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
 import { Stamp } from '../shared/feedback/stamp';
 import { examOptions } from './exam-options';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 import { RevisionDialog } from './revision-dialog';
-
-const LABELS: Partial<Record<string, string>> = MARK_CODE_LABELS;
-const BAND_OPTIONS = BANDS.map((value) => ({ value, label: LABELS[value] ?? `Grade ${value}` }));
 
 /** For staff: the students behind a figure of the report, a paper's results, or a student's. */
 @Component({
@@ -66,6 +64,11 @@ export class ResultListPage {
   private readonly dialog = viewChild.required(RevisionDialog);
   private readonly exams = examOptions('published');
   private readonly cohorts = groupOptions('cohorts');
+  private readonly scales = query(scalesApi.list, () => ({}));
+  private readonly grades = computed(() => {
+    const grades = new Set(this.scales.data()?.items.flatMap(({ bands }) => bands.map(({ grade }) => grade)));
+    return Array.from(grades, (value) => ({ value, label: `Grade ${value}` }));
+  });
   protected readonly api = resultsApi;
   protected readonly isAdmin = computed(() => this.session.can(['exams']));
   protected readonly fixed = computed(() => ({
@@ -92,7 +95,7 @@ export class ResultListPage {
 
   protected readonly filters = computed<Filter[]>(() => [
     ...(this.paperId() ? [] : [{ name: 'examId', label: 'Exam', options: this.exams() }]),
-    { name: 'band', label: 'Grade', options: BAND_OPTIONS },
+    { name: 'band', label: 'Grade', options: [...this.grades(), ...optionsOf(MARK_CODE_LABELS)] },
     ...(this.studentId() ? [] : [{ name: 'cohortId', label: 'Cohort', options: this.cohorts() }]),
   ]);
 

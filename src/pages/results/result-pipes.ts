@@ -3,6 +3,7 @@ import { paperLabel } from '#models/exams/exam';
 import { describeGpa } from '#models/results/grades';
 import type { MarkFields } from '#models/results/mark';
 import type { PaperHeading } from '#models/results/result';
+import { OUTCOME_LABELS, type Verdict } from '#models/results/rule/outcome';
 import { Formats } from '../../services/formats';
 
 @Pipe({ name: 'paperLabel' })
@@ -29,5 +30,16 @@ export class GpaPipe implements PipeTransform {
 
   transform(gpa: number | null): string {
     return describeGpa(gpa).replace('.', this.formats.decimalMark);
+  }
+}
+
+/** "68.5%", or the outcome where there is no percentage to give. */
+@Pipe({ name: 'outcome' })
+export class OutcomePipe implements PipeTransform {
+  private readonly formats = inject(Formats);
+
+  transform({ outcome, percent, reason }: Verdict): string {
+    if (outcome === 'graded') return `${this.formats.decimal(percent ?? 0)}%`;
+    return OUTCOME_LABELS[reason === 'made-f' ? 'incomplete' : outcome];
   }
 }

@@ -1,7 +1,7 @@
 <app-page heading="Results">
   <app-state [of]="results" />
 
-  @if (results.data(); as all) {
+  @if (results.data() && !record.loading() && results.data(); as all) {
     @if (exam(); as exam) {
       @if (examId() && !asked()) {
         <app-notice>The results of that exam are not out yet. These are your latest.</app-notice>
@@ -20,16 +20,16 @@
           } @else {
             <h2>{{ exam.name }}, {{ exam.termName }}</h2>
           }
-          <app-exam-result [results]="shown()" [gpa]="exam.gpa" [actions]="actions" />
+          <app-exam-result [results]="shown()" [courses]="exam.courses" [linked]="true" [actions]="actions" />
         </div>
         <div class="stack">
-          @if (exams().length > 1) {
+          @if (graded().length > 1) {
             <app-chart
               heading="GPA by exam"
               category="Exam"
               kind="line"
               [min]="0"
-              [max]="10"
+              [max]="record.data()?.highestPoint"
               [labels]="labels()"
               [series]="trend()"
             />
@@ -43,9 +43,6 @@
               >
               <span class="serif number">{{ all.gpa ?? null | gpa }}</span>
             </a>
-            @for (sentence of replacements(); track sentence) {
-              <p class="row small">{{ sentence }}</p>
-            }
           </div>
         </div>
       </div>

@@ -1,9 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { ribbonOutline } from 'ionicons/icons';
-import { attemptsOf, replacementSentences } from '#models/results/academic-record';
+import { groupBy } from '#models/base/group-by';
+import {
+  countingAttempts,
+  gpaAmong,
+  inOrderSat,
+  type AcademicRecord,
+  type Attempt,
+} from '#models/results/academic-record';
 import { paperLabel } from '#models/exams/exam';
-import type { Result } from '#models/results/result';
+import type { ExamResult, Result } from '#models/results/result';
 import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
@@ -20,6 +27,27 @@ import { State } from '../shared/feedback/state';
 import { urlParam } from '../shared/lists/url-params';
 import { ExamResultView } from './exam-result';
 import { GpaPipe, MarkPipe, PaperLabelPipe } from './result-pipes';
+
+type SeenExam = ExamResult & { courses: Attempt[] };
+
+const labelOf = ({ name, termName }: ExamResult): string => `${name}, ${termName}`;
+
+/** Each exam that gave a mark or a result, the earliest first. Courses with no final are gathered by term. */
+function examsIn(papers: Result[], record: AcademicRecord | undefined): SeenExam[] {
+  const attempts = (record?.terms ?? []).flatMap((term) => term.attempts).filter(({ courseId }) => courseId);
+  const all = [...papers, ...attempts].sort(inOrderSat);
+  const idOf = (each: Result | Attempt): string => each.examId ?? `term-${(each as Attempt).termId}`;
+  return Array.from(groupBy(all, idOf), ([id, [{ examName, termName }]]) => {
+    const courses = attempts.filter((attempt) => idOf(attempt) === id);
+    return {
+      id,
+      name: examName ?? 'Courses with no final',
+      termName: termName ?? '',
+      courses,
+      gpa: gpaAmong(countingAttempts(courses)),
+    };
+  });
+}
 
 @Component({
   selector: 'app-results',
@@ -50,20 +78,19 @@ export class ResultsPage {
   protected readonly icon = ribbonOutline;
   protected readonly disputed = signal<Result | undefined>(undefined);
 
-  protected readonly exams = computed(() => this.results.data()?.exams ?? []);
+  protected readonly record = query(resultsApi.transcript, () => ({}));
+
+  protected readonly exams = computed(() => examsIn(this.results.data()?.items ?? [], this.record.data()));
   protected readonly asked = computed(() => this.exams().find(({ id }) => id === this.examId()));
   protected readonly exam = computed(() => this.asked() ?? this.exams().at(-1));
-  protected readonly labels = computed(() => this.exams().map(({ name, termName }) => `${name}, ${termName}`));
   protected readonly options = computed(() =>
     this.exams()
-      .map(({ id }, index) => ({ value: id, label: this.labels()[index] ?? '' }))
+      .map((exam) => ({ value: exam.id, label: labelOf(exam) }))
       .reverse(),
   );
-  protected readonly trend = computed(() => [{ label: 'GPA', values: this.exams().map(({ gpa }) => gpa) }]);
-
-  protected readonly replacements = computed(() =>
-    replacementSentences(attemptsOf(this.results.data()?.items ?? []), this.exam()?.id ?? ''),
-  );
+  protected readonly graded = computed(() => this.exams().filter(({ gpa }) => gpa !== null));
+  protected readonly labels = computed(() => this.graded().map(labelOf));
+  protected readonly trend = computed(() => [{ label: 'GPA', values: this.graded().map(({ gpa }) => gpa) }]);
 
   protected readonly shown = computed(() =>
     (this.results.data()?.items ?? [])

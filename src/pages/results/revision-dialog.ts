@@ -3,19 +3,23 @@ import { paperLabel } from '#models/exams/exam';
 import { markOf, readMark, type MarkFields, type TypedMark } from '#models/results/mark';
 import type { PaperHeading } from '#models/results/result';
 import { revisionsApi } from '#models/results/results.api';
+import { courseResultsApi } from '#models/results/course-results.api';
+import { query } from '../../data/query';
+import { ChangeList } from './revising/change-list';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { routeForm } from '../shared/forms/route-form';
 import { MarkPipe, PaperLabelPipe } from './result-pipes';
 
 /** `reason` is the student's, when they have asked for re-evaluation. */
-type Revisable = PaperHeading & MarkFields & { studentId: string; studentName?: string; reason?: string };
+type Revisable = Pick<PaperHeading, 'paperId' | 'examName' | 'courseCode' | 'courseTitle' | 'name' | 'maxMarks'> &
+  MarkFields & { studentId: string; studentName?: string; reason?: string };
 
 /** Its content is a further button at the foot. */
 @Component({
   selector: 'app-revision-dialog',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, MarkPipe, PaperLabelPipe],
+  imports: [ChangeList, Field, FormDialog, MarkPipe, PaperLabelPipe],
   template: `
     <app-form-dialog heading="Revise a mark" action="Record revision" [form]="form">
       @if (subject(); as result) {
@@ -33,6 +37,9 @@ type Revisable = PaperHeading & MarkFields & { studentId: string; studentName?: 
         </dl>
       }
       <app-field name="marks" label="New mark" [hint]="hint()" />
+      @if (hasNewMark() && preview.data(); as preview) {
+        <app-change-list [of]="preview" />
+      }
       <app-field
         name="reason"
         type="multiline"
@@ -47,7 +54,9 @@ type Revisable = PaperHeading & MarkFields & { studentId: string; studentName?: 
 })
 export class RevisionDialog {
   protected readonly subject = signal<Revisable | undefined>(undefined);
-  protected readonly hint = computed(() => `From 0 to ${this.subject()?.maxMarks}, AB for absent or WH for withheld.`);
+  protected readonly hint = computed(
+    () => `From 0 to ${this.subject()?.maxMarks}, AB for absent, WH for withheld or EX for excused.`,
+  );
 
   protected readonly form = routeForm(revisionsApi.revise, {
     fields: { marks: '', reason: '' },
@@ -72,6 +81,17 @@ export class RevisionDialog {
     const [result, { marks }] = [this.subject(), this.form.value()];
     const typed = this.read(marks);
     return !!result && marks.trim() !== '' && (typed.problem !== undefined || typed.mark !== markOf(result));
+  });
+
+  private readonly typedMark = computed(() => {
+    const typed = this.read(this.form.value().marks);
+    return typed.problem === undefined ? typed.mark : null;
+  });
+  protected readonly preview = query(courseResultsApi.previewMark, () => {
+    const [result, mark] = [this.subject(), this.typedMark()];
+    return result && mark !== null
+      ? { id: result.paperId, studentId: result.studentId, mark: String(mark) }
+      : undefined;
   });
 
   open(result: Revisable): void {

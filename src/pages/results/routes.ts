@@ -9,6 +9,18 @@ export const resultsRoutes: Routes = [
   screen('results', 'Results', ['teacher', 'head', 'exams'], () =>
     import('./result-list').then((m) => m.ResultListPage),
   ),
+  screen('results/courses/:id', 'Course result', ['student', 'teacher', 'head', 'exams'], () =>
+    import('./course-result').then((m) => m.CourseResultPage),
+  ),
+  screen('courses/:id/publish', 'Publish results', ['exams'], () =>
+    import('./publishing/publish-course').then((m) => m.PublishCoursePage),
+  ),
+  screen('exams/:id/board', 'Results sheet', ['head', 'exams'], () =>
+    import('./publishing/board').then((m) => m.BoardPage),
+  ),
+  screen('result-reviews', 'Results to review', ['exams'], () =>
+    import('./revising/reviews').then((m) => m.ResultReviewsPage),
+  ),
   screen('transcript', 'Academic record', ['student'], () => import('./record').then((m) => m.RecordPage)),
   screen('records', 'Records', ['exams'], () => import('./records').then((m) => m.RecordsPage)),
   screen('records/:id', 'Academic record', ['exams'], () => import('./record').then((m) => m.RecordPage)),

@@ -53,7 +53,8 @@ export class MarkRow {
     const { mark, state } = this.cell();
     if (state === 'typing' || state === 'invalid') return '';
     if (typeof mark === 'string') return MARK_CODE_LABELS[mark];
-    return gradedMark(fieldsOf(mark), this.book.paper()?.maxMarks ?? 1).grade;
+    const paper = this.book.paper();
+    return paper && gradedMark(fieldsOf(mark), paper.maxMarks, paper.scale).grade;
   });
 
   protected readonly status = computed(() => {

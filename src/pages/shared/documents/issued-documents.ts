@@ -37,6 +37,7 @@ const STAMPS: Record<Standing, { label: string; tone: Tone }> = {
       [actions]="actions"
     >
       <ng-template appColumn="Document" [of]="list" let-document>{{ nameOf(document) }}</ng-template>
+      <ng-template appColumn="Serial number" [of]="list" let-document>{{ document.serial }}</ng-template>
       <ng-template appColumn="Issued" [of]="list" labelled let-document>{{ document.issuedAt | dateTime }}</ng-template>
       <ng-template appColumn="Status" kind="end" [of]="list" let-document>
         <app-stamp [tone]="stamps[document.standing].tone">{{ stamps[document.standing].label }}</app-stamp>

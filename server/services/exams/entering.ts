@@ -1,0 +1,27 @@
+import { groupBy } from '#models/base/group-by';
+import { idsOf } from '#models/base/ids';
+import type { Exam, Paper } from '#models/exams/exam';
+import { registerStudents } from '../../data/exams/exam-registration';
+import { setPaperFacts } from '../../data/exams/papers';
+import { studentsWithForms } from '../../data/exams/sitters';
+import type { Tx } from '../engine/context';
+import { dateIn } from '../engine/time';
+import { entitledSitters, papersByStudent } from './sitters';
+
+/** Accepts each student for those of the papers that they may sit. A rejected form stays rejected. */
+export async function enterEveryone(
+  tx: Tx,
+  exam: Exam,
+  papers: Paper[],
+): Promise<{ changed: string[]; leftRejected: number }> {
+  const entitled = papersByStudent(papers, await entitledSitters(tx, papers));
+  const everyone = entitled.size;
+  for (const studentId of await studentsWithForms(tx.db, exam.id, 'rejected')) entitled.delete(studentId);
+  return { changed: await registerStudents(tx, exam.id, entitled), leftRejected: everyone - entitled.size };
+}
+
+/** Whoever was enrolled on a paper's day stays its candidate, even if they leave before it is marked. */
+export async function noteDaysSat({ db, institution }: Tx, papers: Paper[]): Promise<void> {
+  for (const [satOn, own] of groupBy(papers, ({ date }) => date && dateIn(institution.timeZone, date)))
+    await setPaperFacts(db, idsOf(own), { satOn });
+}
