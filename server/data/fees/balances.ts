@@ -10,9 +10,9 @@ function unpaid(db: Db, today: string): SelectQueryBuilder<Tables, 'invoices', B
   return db
     .selectFrom('invoices')
     .select([
-      sql<number>`coalesce(sum(total), 0)`.as('balance'),
+      sql<number>`coalesce(sum(outstanding), 0)`.as('balance'),
       sql<number>`count(*)`.as('unpaidCount'),
-      sql<number>`coalesce(sum(total) filter (where "dueDate" < ${today}), 0)`.as('overdue'),
+      sql<number>`coalesce(sum(outstanding) filter (where "dueDate" < ${today}), 0)`.as('overdue'),
       sql<number>`count(*) filter (where "dueDate" < ${today})`.as('overdueCount'),
       sql<string | null>`min("dueDate") filter (where "dueDate" >= ${today})`.as('nextDueDate'),
     ])
@@ -23,6 +23,7 @@ const selectBalance = prepared((db, { studentId, today }: { studentId: string; t
   unpaid(db, today).where('studentId', '=', studentId),
 );
 
+/** What is left to pay, after credit notes and credit. */
 export async function balanceOf(db: Db, studentId: string, today: string): Promise<Balance> {
   return (await selectBalance(db, { studentId, today }))[0] ?? NOTHING_OWED;
 }
@@ -31,16 +32,18 @@ export function collegeBalance(db: Db, today: string): Promise<Balance> {
   return unpaid(db, today).executeTakeFirstOrThrow();
 }
 
-/** In minor units, by student. Those with nothing overdue are left out. */
-export async function overdueFees(db: Db, studentIds: readonly string[], today: string): Promise<Map<string, number>> {
+const selectOverdue = prepared((db, { studentIds, today }: { studentIds: readonly string[]; today: string }) => {
   // Not in `where`, which would have SQLite read every overdue invoice of the college.
-  const overdue = sql<number>`sum(total) filter (where state = 'issued' and "dueDate" < ${today})`;
-  const rows = await db
+  const overdue = sql<number>`sum(outstanding) filter (where "dueDate" < ${today})`;
+  return db
     .selectFrom('invoices')
     .select(['studentId', overdue.as('overdue')])
     .where('studentId', 'in', studentIds)
     .groupBy('studentId')
-    .having(overdue, '>', 0)
-    .execute();
-  return new Map(rows.map((row) => [row.studentId, row.overdue]));
+    .having(overdue, '>', 0);
+});
+
+/** In minor units, by student, after their credit. Those with nothing overdue are left out. */
+export async function overdueFees(db: Db, studentIds: readonly string[], today: string): Promise<Map<string, number>> {
+  return new Map((await selectOverdue(db, { studentIds, today })).map((row) => [row.studentId, row.overdue]));
 }

@@ -1,64 +1,47 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { NO_COHORT, type CollectionFigure, type CollectionScope, type Figures } from '#models/fees/collection';
+import { figuresOf, type INVOICE_FIGURES, NO_COHORT, type CollectionScope, type Figures } from '#models/fees/collection';
 import type { Db } from '../../storage/database';
 import { EVERY_ROW } from '../query/scopes';
 
 type FiguresRow = Partial<Figures> & { day: string | null; cohortId: string | null };
 
-/** Days compare as text, so these bounds take in whole months, and leave out a null. */
+/** Days compare as text, so these bounds take in whole months. */
 function within(column: string, { from, to }: CollectionScope): Expression<SqlBool> {
-  // Bounds would send SQLite through an index to read the whole table, out of order.
-  if (!from && !to) return sql<SqlBool>`${sql.ref(column)} is not null`;
+  if (!from && !to) return EVERY_ROW;
   return sql<SqlBool>`${sql.ref(column)} between ${`${from ?? '1900-01'}-01`} and ${`${to ?? '2199-12'}-31`}`;
 }
 
-export function inCohort(cohortId: string | undefined): Expression<SqlBool> {
+export function inCohort(cohortId: string | undefined, table = 'invoices'): Expression<SqlBool> {
   if (!cohortId) return EVERY_ROW;
-  return cohortId === NO_COHORT
-    ? sql<SqlBool>`invoices."cohortId" is null`
-    : sql<SqlBool>`invoices."cohortId" = ${cohortId}`;
+  const column = sql.ref(`${table}.cohortId`);
+  return cohortId === NO_COHORT ? sql<SqlBool>`${column} is null` : sql<SqlBool>`${column} = ${cohortId}`;
 }
 
 /** For a query on `invoices`: the invoice adds to that figure of the report. */
-export function behindFigure(figure: CollectionFigure, scope: CollectionScope): Expression<SqlBool> {
-  switch (figure) {
-    case 'billed':
-      return sql<SqlBool>`(state <> 'void' and ${within('issuedOn', scope)})`;
-    case 'outstanding':
-      return sql<SqlBool>`(state = 'issued' and ${scope.from || scope.to ? within('issuedOn', scope) : EVERY_ROW})`;
-    case 'collected':
-      return sql<SqlBool>`invoices.id in (select "invoiceId" from payments
-        where amount > reversed and ${within('receivedOn', scope)})`;
-    case 'refunded':
-      return sql<SqlBool>`invoices.id in (select "invoiceId" from refunds join payments on payments.id = "paymentId"
-        where refunds.status <> 'failed' and ${within('refundedOn', scope)})`;
-  }
+export function behindFigure(figure: (typeof INVOICE_FIGURES)[number], scope: CollectionScope): Expression<SqlBool> {
+  if (figure === 'outstanding') return sql<SqlBool>`(state = 'issued' and ${within('issuedOn', scope)})`;
+  const kinds = figure === 'billed' ? ['charge', 'void'] : ['credit-note', 'credit-note-undone'];
+  return sql<SqlBool>`invoices.id in (select "invoiceId" from "accountEntries" as entries
+    where entries.kind in (${sql.join(kinds)}) and ${within('day', scope)})`;
 }
 
-/** Every figure by day and cohort. Each row holds only those of one table. */
+/** Every figure by day and cohort. A row holds one. */
 export async function collectionRows(db: Db, scope: CollectionScope): Promise<FiguresRow[]> {
-  const billed = db
+  const moved = await db
+    .selectFrom('accountEntries')
+    .select(['day', 'kind', 'method', 'cohortId', sql<number>`sum(amount)`.as('amount')])
+    .where(within('day', scope))
+    .where(inCohort(scope.cohortId, 'accountEntries'))
+    .groupBy(['day', 'kind', 'method', 'cohortId'])
+    .execute();
+  const outstanding = await db
     .selectFrom('invoices')
-    .select(['issuedOn as day', 'cohortId', sql<number>`sum(total)`.as('billed')])
-    .select(sql<number>`coalesce(sum(total) filter (where state = 'issued'), 0)`.as('outstanding'))
-    .where(behindFigure('billed', scope))
+    .select(['issuedOn as day', 'cohortId', sql<number>`sum(outstanding)`.as('outstanding')])
+    .where(behindFigure('outstanding', scope))
     .where(inCohort(scope.cohortId))
-    .groupBy(['issuedOn', 'cohortId']);
-  const payments = db
-    .selectFrom('payments')
-    .innerJoin('invoices', 'invoices.id', 'invoiceId')
-    .where(inCohort(scope.cohortId));
-  const collected = payments
-    .select(['receivedOn as day', 'cohortId', sql<number>`sum(amount - reversed)`.as('collected')])
-    .where(within('receivedOn', scope))
-    .groupBy(['receivedOn', 'cohortId']);
-  const refunded = payments
-    .innerJoin('refunds', 'paymentId', 'payments.id')
-    .select(['refundedOn as day', 'cohortId', sql<number>`sum(refunds.amount)`.as('refunded')])
-    .where('refunds.status', '!=', 'failed')
-    .where(within('refundedOn', scope))
-    .groupBy(['refundedOn', 'cohortId']);
-  return [...(await billed.execute()), ...(await collected.execute()), ...(await refunded.execute())];
+    .groupBy(['issuedOn', 'cohortId'])
+    .execute();
+  return [...moved.map((row) => ({ day: row.day, cohortId: row.cohortId, ...figuresOf(row) })), ...outstanding];
 }
 
 export function debtsByDueDate(
@@ -67,7 +50,7 @@ export function debtsByDueDate(
 ): Promise<{ dueDate: string; amount: number; count: number }[]> {
   return db
     .selectFrom('invoices')
-    .select(['dueDate', sql<number>`sum(total)`.as('amount'), sql<number>`count(*)`.as('count')])
+    .select(['dueDate', sql<number>`sum(outstanding)`.as('amount'), sql<number>`count(*)`.as('count')])
     .where(behindFigure('outstanding', scope))
     .where(inCohort(scope.cohortId))
     .groupBy('dueDate')

@@ -1,31 +1,34 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { DayTotal } from '#models/fees/payment';
+import type { EntryKind } from '#models/fees/entry';
+import { type DayTotal, METHODS } from '#models/fees/payment';
 import type { Db } from '../../storage/database';
 
-/** A mistake that is put right on its own day never counts. After that the cash-up stands, and a reversal goes beside it. */
-export function dayTotals(db: Db, day: string): Promise<DayTotal[]> {
-  const none = sql<number>`0`;
-  const ifReversed = (when: '<=' | '>', column: 'reversed' | 'amount'): RawBuilder<number> =>
-    sql`case when "reversedOn" ${sql.raw(when)} ${day} then ${sql.ref(column)} else 0 end`;
-  const taken = db
-    .selectFrom('payments')
-    .select(['method', 'recordedBy', sql<number>`amount - ${ifReversed('<=', 'reversed')}`.as('taken')])
-    .select([ifReversed('>', 'reversed').as('lost'), none.as('given'), none.as('regained')])
-    .where('receivedOn', '=', day);
-  const given = db
-    .selectFrom('refunds')
-    .select(['method', 'recordedBy', none.as('taken'), none.as('lost')])
-    .select(['amount as given', ifReversed('>', 'amount').as('regained')])
-    .where('refundedOn', '=', day)
-    .where((eb) => eb('reversedOn', 'is', null).or('reversedOn', '>', day));
+const sumOfKinds = (...kinds: EntryKind[]): RawBuilder<number> =>
+  sql`coalesce(sum(entries.amount) filter (where kind in (${sql.join(kinds)})), 0)`;
+
+/** A payment that is reversed on its own day comes off its cashier's drawer, whoever reversed it. */
+const CASHIER = sql<string>`case when kind = 'reversal' and "recordedOn" = entries.day then payments."recordedBy"
+  else entries."recordedBy" end`;
+
+export function dayTotals(db: Db, day: string, cashierId?: string): Promise<DayTotal[]> {
   return db
-    .selectFrom(taken.unionAll(given).as('moves'))
-    .leftJoin('users', 'users.id', 'recordedBy')
-    .select(['method', 'users.name as cashierName', sql<number>`count(*) filter (where taken > 0)`.as('count')])
-    .select([sql<number>`sum(taken)`.as('collected'), sql<number>`sum(given)`.as('refunded')])
-    .select([sql<number>`sum(lost)`.as('reversedSince'), sql<number>`sum(regained)`.as('unrefundedSince')])
-    .groupBy(['method', 'users.id', 'users.name'])
-    .orderBy('method')
+    .selectFrom('accountEntries as entries')
+    .innerJoin('payments', 'payments.id', 'entries.paymentId')
+    .leftJoin('users', (join) => join.on('users.id', '=', CASHIER))
+    .select(['entries.method', 'mode', 'users.name as cashierName'])
+    .select([
+      sql<number>`count(*) filter (where kind = 'payment')`.as('count'),
+      sql<number>`-${sumOfKinds('payment')}`.as('collected'),
+      sumOfKinds('refund', 'refund-undone').as('refunded'),
+      sumOfKinds('reversal', 'reversal-undone').as('reversed'),
+    ])
+    .where('entries.day', '=', day)
+    .where('entries.method', 'in', METHODS)
+    .$if(cashierId !== undefined, (query) => query.where('users.id', '=', cashierId ?? ''))
+    .groupBy(['entries.method', 'mode', 'users.id', 'users.name'])
+    .orderBy('entries.method')
     .orderBy(sql`coalesce(users.name, '')`)
+    .orderBy(sql`coalesce(mode, '')`)
+    .$narrowType<{ method: DayTotal['method'] }>()
     .execute();
 }

@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
 import type { Reply } from '#models/base/contract';
-import type { FeePlan, Instalment } from '#models/fees/fee-run';
+import type { FeePlan } from '#models/fees/fee-run';
 import type { Paging } from '#models/base/fields';
 import type { feeRunsApi } from '#models/fees/invoices.api';
+import type { InvoiceState } from '#models/fees/invoice';
 import { fold } from '#models/base/search';
 import type { Db } from '../../storage/database';
-import { inChunks } from '../query/bulk';
-import { invoiceSearch } from './invoices';
-import { integerAt, jsonRows, textAt } from '../query/json-rows';
+import { isStudying } from '../people/statuses';
 import { matches, paged } from '../query/paging';
 
 type Terms = Pick<FeePlan, 'items' | 'dueDates' | 'discounts'>;
@@ -25,26 +24,30 @@ export interface Member {
   cohortId: string | null;
 }
 
-export function termsText({ items, dueDates, discounts }: Terms): string {
-  return JSON.stringify({ items, dueDates, discounts });
-}
-
 export async function listFeeRuns(db: Db, today: string, paging: Paging): Promise<Reply<typeof feeRunsApi.list>> {
   const ofRun = sql`from invoices where "runId" = "feeRuns".id`;
+  const billedByNamesake = sql`select 1 from "feeRuns" as namesake cross join invoices
+    where namesake.search = "feeRuns".search and namesake."termId" is not distinct from "feeRuns"."termId"
+    and namesake."voidedAt" is null and invoices."runId" = namesake.id and invoices."studentId" = users.id`;
   const unbilled = sql`select count(*) from users
-    where active and role = 'student' and not exists (select 1 ${ofRun} and "studentId" = users.id)`;
+    where active and role = 'student' and not exists (${billedByNamesake}) and ${isStudying('users.id', today)}`;
+  const isVoidable = sql`state = 'issued' and "dueDate" >= ${today}`;
   const runs = db
     .selectFrom('feeRuns')
     .leftJoin('cohorts', 'cohorts.id', 'cohortId')
     .leftJoin('departments', 'departments.id', 'departmentId')
-    .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'departmentId', 'terms', 'createdAt', 'voidedAt'])
+    .leftJoin('terms', 'terms.id', 'termId')
+    .select(['feeRuns.id', 'feeRuns.name', 'cohortId', 'departmentId', 'feeRuns.terms', 'createdAt', 'voidedAt'])
+    .select(['termId', 'terms.name as termName'])
     .select([
       sql<string>`coalesce(cohorts.name, departments.name, 'All students')`.as('billedTo'),
       sql<number>`(select count(*) ${ofRun})`.as('invoices'),
-      sql<number>`(select count(*) filter (where state = 'issued' and "dueDate" >= ${today}) ${ofRun})`.as('voidable'),
-      sql<number>`(select coalesce(sum(total), 0) ${ofRun} and state <> 'void')`.as('billed'),
-      sql<number>`(select coalesce(sum(case when state = 'issued' then total end), 0) ${ofRun})`.as('outstanding'),
+      sql<number>`(select count(*) filter (where ${isVoidable}) ${ofRun})`.as('voidable'),
+      sql<number>`(select count(*) ${ofRun} and state <> 'void' and credited < total and not (${isVoidable}))`.as('creditable'),
+      sql<number>`(select coalesce(sum(total - credited), 0) ${ofRun} and state <> 'void')`.as('billed'),
+      sql<number>`(select coalesce(sum(outstanding), 0) ${ofRun})`.as('outstanding'),
       sql<number>`case
+        when "voidedAt" is not null then 0
         when cohorts.id is not null then (${unbilled} and users."cohortId" = cohorts.id)
         when departments.id is not null then (${unbilled} and users."departmentId" = departments.id)
         else (${unbilled}) end`.as('newcomers'),
@@ -60,101 +63,76 @@ export async function listFeeRuns(db: Db, today: string, paging: Paging): Promis
   return { items: plans, total };
 }
 
-export function findRunsNamed(
+/** Those of this name and term that have not been voided. One of no term counts if it first falls due on the same day. */
+export async function standingNamesakes(
   db: Db,
   name: string,
-): Promise<(Audience & { id: string; terms: string; voidedAt: string | null })[]> {
-  return db
+  termId: string | null,
+  [firstDue]: string[],
+): Promise<(Audience & Terms & { id: string })[]> {
+  const rows = await db
     .selectFrom('feeRuns')
-    .select(['id', 'cohortId', 'departmentId', 'terms', 'voidedAt'])
+    .select(['id', 'cohortId', 'departmentId', 'termId', 'terms'])
     .where('search', '=', fold(name))
+    .where('voidedAt', 'is', null)
     .execute();
+  return rows.map(({ terms, ...run }) => ({ ...run, ...(JSON.parse(terms) as Terms) })).filter((run) => run.termId === termId || (!run.termId && run.dueDates[0] === firstDue));
 }
 
 export async function insertFeeRun(db: Db, plan: FeePlan, createdAt: string): Promise<string> {
-  const { cohortId, departmentId, name } = plan;
-  const row = { cohortId, departmentId, name, search: fold(name), terms: termsText(plan), createdAt };
+  const { cohortId, departmentId, termId, name, items, dueDates, discounts } = plan;
+  const terms = JSON.stringify({ items, dueDates, discounts });
+  const row = { cohortId, departmentId, termId, name, search: fold(name), terms, createdAt };
   return (await db.insertInto('feeRuns').values(row).returning('id').executeTakeFirstOrThrow()).id;
 }
 
-export function findRunById(db: Db, id: string): Promise<{ name: string } | undefined> {
-  return db.selectFrom('feeRuns').select('name').where('id', '=', id).executeTakeFirst();
+export function findRunById(db: Db, id: string): Promise<{ name: string; voidedAt: string | null } | undefined> {
+  return db.selectFrom('feeRuns').select(['name', 'voidedAt']).where('id', '=', id).executeTakeFirst();
 }
 
-/** Voids the run and those of its invoices that are issued and not overdue, and gives them. */
+/** Marks the run, and gives those of its invoices on which anything is still charged. */
 export async function voidFeeRun(
   db: Db,
   id: string,
-  { today, now }: { today: string; now: string },
-): Promise<{ id: string; studentId: string; total: number }[]> {
+  now: string,
+): Promise<{ id: string; studentId: string; state: InvoiceState; dueDate: string; total: number; credited: number }[]> {
   await db.updateTable('feeRuns').set({ voidedAt: now }).where('id', '=', id).execute();
   return db
-    .updateTable('invoices')
-    .set({ state: 'void' })
+    .selectFrom('invoices')
+    .select(['id', 'studentId', 'state', 'dueDate', 'total', 'credited'])
     .where('runId', '=', id)
-    .where('state', '=', 'issued')
-    .where('dueDate', '>=', today)
-    .returning(['id', 'studentId', 'total'])
+    .where('state', '<>', 'void')
+    .whereRef('credited', '<', 'total')
+    .orderBy('id')
     .execute();
 }
 
-export function billableMembers(db: Db, { cohortId, departmentId }: Audience): Promise<Member[]> {
+export function billableMembers(db: Db, { cohortId, departmentId }: Audience, today: string): Promise<Member[]> {
   return db
     .selectFrom('users')
     .select(['id', 'name', 'studentNo', 'cohortId'])
     .where((eb) => eb.and({ cohortId: cohortId ?? undefined, departmentId: departmentId ?? undefined }))
     .where('active', '=', true)
     .where('role', '=', 'student')
+    .where(isStudying('users.id', today))
     .orderBy('search')
     .execute();
 }
 
-export async function studentsBilledBy(db: Db, runId: string): Promise<Set<string>> {
-  const rows = await db.selectFrom('invoices').select('studentId').distinct().where('runId', '=', runId).execute();
+export async function studentsBilledBy(db: Db, runIds: string[]): Promise<Set<string>> {
+  const rows = await db.selectFrom('invoices').select('studentId').distinct().where('runId', 'in', runIds).execute();
   return new Set(rows.map(({ studentId }) => studentId));
 }
 
-export function insertRunInvoices(
-  db: Db,
-  run: { runId: string; currency: string; today: string; now: string },
-  invoices: readonly (Instalment & { studentId: string; cohortId: string | null; number: string })[],
-): Promise<void> {
-  return inChunks(invoices, (chunk) => {
-    const rows = chunk.map(({ studentId, cohortId, instalment, total, number, title, items, dueDate }) => [
-      ...[studentId, instalment, total, run.runId, cohortId],
-      ...[
-        number,
-        title,
-        invoiceSearch(title, number),
-        JSON.stringify(items),
-        dueDate,
-        run.currency,
-        run.today,
-        run.now,
-      ],
-      ...(total === 0 ? ['paid', run.now] : ['issued', null]),
-    ]);
-    const integers = ['studentId', 'instalment', 'total', 'runId', 'cohortId'] as const;
-    const texts = [
-      'number',
-      'title',
-      'search',
-      'items',
-      'dueDate',
-      'currency',
-      'issuedOn',
-      'createdAt',
-      'state',
-      'paidAt',
-    ] as const;
-    const values = [
-      ...integers.map((name, index) => integerAt(index).as(name)),
-      ...texts.map((name, index) => textAt(integers.length + index).as(name)),
-    ];
-    return db
-      .insertInto('invoices')
-      .columns([...integers, ...texts])
-      .expression(db.selectFrom(jsonRows(db, JSON.stringify(rows))).select(values))
-      .execute();
-  });
+/** The term that holds this day. Fees often fall due before their term starts, so failing that, the next to start. */
+export function termOfDay(db: Db, day: string, latestStart: string): Promise<{ id: string; name: string } | undefined> {
+  return db
+    .selectFrom('terms')
+    .select(['id', 'name'])
+    .where('end', '>=', day)
+    .where('start', '<=', latestStart)
+    .orderBy(sql`case when start <= ${day} then start else '' end`, 'desc')
+    .orderBy('start')
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
 }

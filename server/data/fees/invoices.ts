@@ -1,21 +1,24 @@
-import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
 import { AGE_BANDS } from '#models/fees/collection';
 import type { Parsed } from '#models/base/contract';
-import { addDays } from '#models/base/days';
+import { addDays, type DateSpan } from '#models/base/days';
 import type { Page } from '#models/base/fields';
-import { statusOn, type Invoice, type InvoiceState } from '#models/fees/invoice';
+import { statusOn, type Invoice, type InvoiceDetail, type InvoiceKind, type InvoiceState } from '#models/fees/invoice';
 import type { invoicesApi } from '#models/fees/invoices.api';
-import type { AmountLine } from '#models/base/money';
+import type { FeeLine, Heads } from '#models/fees/heads';
+import { earliestFirst } from '#models/fees/settlement';
 import { fold } from '#models/base/search';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import { behindFigure, inCohort } from './collection';
+import { insertMany } from '../query/many-rows';
 import { matches, paged } from '../query/paging';
 import type { Viewer } from '../query/scopes';
 
 type Filters = Parsed<typeof invoicesApi.list>;
-type Row = Omit<Invoice, 'items' | 'status' | 'confirming'> & { items: string; state: InvoiceState; pending: number };
+type Row = Omit<Invoice, 'items' | 'status' | 'confirming'> & { items: string; heads: string; state: InvoiceState; pending: number };
+export type StoredInvoice = Invoice & { heads: string };
 type Invoices = SelectQueryBuilder<Tables, 'invoices' | 'users', Row>;
 
 function invoices(db: Db): Invoices {
@@ -23,15 +26,16 @@ function invoices(db: Db): Invoices {
     .selectFrom('invoices')
     .innerJoin('users', 'users.id', 'invoices.studentId')
     .select(['invoices.id', 'number', 'title', 'studentId', 'users.name as studentName', 'studentNo'])
-    .select(['items', 'total', 'currency', 'dueDate', 'state', 'issuedOn', 'paidAt'])
+    .select(['kind', 'items', 'heads', 'total', 'credited', 'outstanding', 'currency', 'dueDate', 'state', 'issuedOn', 'paidAt'])
     .select(
-      sql<number>`(select count(*) from payments where "invoiceId" = invoices.id and status = 'pending')`.as('pending'),
+      sql<number>`(select count(*) from "cardIntentInvoices" as links join "cardIntents" as intents on intents.id = links."intentId"
+        where links."invoiceId" = invoices.id and intents.status in ('sent', 'processing'))`.as('pending'),
     );
 }
 
-function toInvoice({ pending, ...row }: Row, today: string): Invoice {
+function toInvoice({ pending, ...row }: Row, today: string): StoredInvoice {
   const confirming = pending > 0 && row.state === 'issued';
-  return { ...row, items: JSON.parse(row.items) as AmountLine[], status: statusOn(today, row), confirming };
+  return { ...row, items: JSON.parse(row.items) as FeeLine[], status: statusOn(today, row), confirming };
 }
 
 /** What is to be paid next comes first, and then the latest. */
@@ -67,7 +71,7 @@ function filtered({ db, user, reach, today }: Viewer, filters: Filters): Invoice
   // The oldest debts first, in the order of their index, so that a page needs no sort.
   const isUnpaid = status === 'unpaid' || status === 'issued' || status === 'overdue';
   return isUnpaid
-    ? query.orderBy('dueDate').orderBy('total').orderBy('invoices.id')
+    ? query.orderBy('dueDate').orderBy('outstanding').orderBy('studentId').orderBy('invoices.id')
     : query.orderBy('invoices.id', 'desc');
 }
 
@@ -95,7 +99,7 @@ const selectInvoice = prepared((db, { id }: { id: string }) => invoices(db).wher
 export async function findInvoice(
   { db, user, reach, today }: Omit<Viewer, 'user'> & { user: Viewer['user'] | null },
   id: string,
-): Promise<Invoice | undefined> {
+): Promise<StoredInvoice | undefined> {
   const [row] = await selectInvoice(db, { id });
   const isHidden = user && reach !== 'campus' && (row?.studentId !== user.id || !row.issuedOn);
   return row && !isHidden ? toInvoice(row, today) : undefined;
@@ -113,13 +117,91 @@ export async function updateInvoice(db: Db, id: string, change: Updateable<Table
   await db.updateTable('invoices').set(change).where('id', '=', id).execute();
 }
 
-export function findPayer(db: Db, id: string): Promise<{ active: boolean; cohortId: string | null } | undefined> {
-  return db
-    .selectFrom('users')
-    .select(['active', 'cohortId'])
-    .where('id', '=', id)
-    .where('role', '=', 'student')
-    .executeTakeFirst();
+export interface NewInvoice {
+  kind: InvoiceKind;
+  studentId: string;
+  cohortId: string | null;
+  title: string;
+  items: FeeLine[];
+  heads: Heads;
+  total: number;
+  dueDate: string;
+  runId?: string;
+  instalment?: number;
+  lateForId?: string;
+  graceEnd?: string;
+}
+
+/** A total of zero is paid on issue. */
+export async function insertIssued(
+  db: Db,
+  invoices: readonly (NewInvoice & { number: string })[],
+  { currency, today, now }: { currency: string; today: string; now: string },
+): Promise<void> {
+  await insertMany(
+    db,
+    'invoices',
+    {
+      ...{ kind: 'text', studentId: 'integer', cohortId: 'integer', title: 'text', items: 'text', heads: 'text' },
+      ...{ total: 'integer', outstanding: 'integer', dueDate: 'text', runId: 'integer', instalment: 'integer' },
+      ...{ lateForId: 'integer', graceEnd: 'text', number: 'text', search: 'text', currency: 'text' },
+      ...{ issuedOn: 'text', createdAt: 'text', state: 'text', paidAt: 'text' },
+    },
+    invoices.map((invoice) => ({
+      ...invoice,
+      items: JSON.stringify(invoice.items),
+      heads: JSON.stringify(invoice.heads),
+      search: invoiceSearch(invoice.title, invoice.number),
+      outstanding: invoice.total,
+      currency,
+      issuedOn: today,
+      createdAt: now,
+      state: invoice.total === 0 ? 'paid' : 'issued',
+      paidAt: invoice.total === 0 ? now : null,
+    })),
+  );
+}
+
+const selectUnpaid = prepared((db, { studentId }: { studentId: string }) =>
+  invoices(db).where('studentId', '=', studentId).where('state', '=', 'issued'),
+);
+
+/** The earliest due first. */
+export async function unpaidInvoices(db: Db, studentId: string, today: string): Promise<Invoice[]> {
+  return (await selectUnpaid(db, { studentId })).map((row) => toInvoice(row, today)).sort(earliestFirst);
+}
+
+const selectSiblings = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('invoices as own')
+    .innerJoin('invoices', (join) =>
+      join.onRef('invoices.runId', '=', 'own.runId').onRef('invoices.studentId', '=', 'own.studentId'),
+    )
+    .select(['invoices.id', 'invoices.total', 'invoices.dueDate', 'invoices.state'])
+    .where('own.id', '=', id)
+    .orderBy('invoices.instalment'),
+);
+
+export async function scheduleOf(db: Db, id: string, today: string): Promise<InvoiceDetail['schedule']> {
+  const siblings = await selectSiblings(db, { id });
+  return siblings.length > 1 ? siblings.map((row) => ({ ...row, status: statusOn(today, row) })) : [];
+}
+
+/** Unpaid invoices that fell due, or were issued if that was later, between these days, and have had no late fee. */
+export function invoicesWithoutLateFee(
+  db: Db,
+  { from, to }: DateSpan,
+): Promise<(Row & { cohortId: string | null; startsOn: string })[]> {
+  const startsOn = sql<string>`case when "issuedOn" > "dueDate" then "issuedOn" else "dueDate" end`;
+  return invoices(db)
+    .select(['users.cohortId', startsOn.as('startsOn')])
+    .where('state', '=', 'issued')
+    .where('dueDate', '<=', to)
+    .where('kind', '=', 'fee')
+    .where((eb) => eb.between(startsOn, from, to))
+    .where(sql<SqlBool>`not exists (select 1 from invoices as fee where fee."lateForId" = invoices.id)`)
+    .orderBy('invoices.id')
+    .execute();
 }
 
 export async function hasInvoices(db: Db): Promise<boolean> {

@@ -11,19 +11,18 @@ export type NewRefund = Insertable<Tables['refunds']>;
 
 export function listRefunds(
   viewer: Viewer,
-  { invoiceId, ...paging }: Paging & { invoiceId?: string },
+  { studentId, ...paging }: Paging & { studentId?: string },
 ): Promise<Page<ListedRefund>> {
   const refunds = viewer.db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'paymentId')
-    .innerJoin('invoices', 'invoices.id', 'invoiceId')
     .innerJoin('users', 'users.id', 'studentId')
     .selectAll('refunds')
-    .select(['invoiceId', 'number as invoiceNumber', 'users.name as studentName'])
+    .select(['receiptNumber', 'mode', 'studentId', 'users.name as studentName'])
     .where(ownedBy(viewer, 'studentId'))
-    .where(matches(paging.q, 'users.search', 'invoices.search'))
+    .where(matches(paging.q, 'users.search', 'payments.search'))
     .orderBy('refunds.id', 'desc');
-  return paged(invoiceId ? refunds.where('invoiceId', '=', invoiceId) : refunds, paging);
+  return paged(studentId ? refunds.where('studentId', '=', studentId) : refunds, paging);
 }
 
 export function refundsOf(db: Db, paymentId: string): Promise<RefundRow[]> {

@@ -33,7 +33,7 @@ export interface Job<Payload = void> {
 /** Queues one job for each payload, to run once the transaction commits. */
 export async function enqueue<Payload>(
   tx: SystemTx,
-  job: Pick<Job<Payload>, 'kind' | 'run'>,
+  job: Pick<Job<Payload>, 'kind'> & Partial<Pick<Job<Payload>, 'run'>>,
   payloads: NoInfer<Payload>[],
   { delaySeconds = 0, onceKey }: { delaySeconds?: number; onceKey?: (payload: Payload) => string } = {},
 ): Promise<void> {

@@ -1,55 +1,91 @@
-import { type paymentsApi, waysToPayApi } from '#models/fees/payments.api';
-import { barToReversingPayment } from '#models/fees/taking-back';
-import { found, throwIf } from '#models/base/refusal';
 import { STUDENT } from '#models/access/roles';
+import { found, invalid, throwIf } from '#models/base/refusal';
+import type { Receipt } from '#models/fees/payment';
+import { type paymentsApi, waysToPayApi } from '#models/fees/payments.api';
+import { toPayFor } from '#models/fees/settlement';
+import { barToReleasing, barToReversingPayment } from '#models/fees/taking-back';
+import { creditOf, lockAccount } from '../../data/fees/accounts';
+import { balanceOf } from '../../data/fees/balances';
+import { reopenLineOf } from '../../data/fees/bank-lines';
 import { dayTotals } from '../../data/fees/day-totals';
 import { paymentInstructions, setPaymentInstructions } from '../../data/fees/fee-settings';
-import { findInvoice } from '../../data/fees/invoices';
+import { findListedPayment, listPayments, settledByPayment } from '../../data/fees/payments';
 import { lockName } from '../../data/query/locks';
-import { findListedPayment, insertPayment, listPayments } from '../../data/fees/payments';
 import { audit } from '../engine/audit';
+import type { Context, Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
-import { enqueue } from '../engine/jobs';
 import { mergeEdit } from '../engine/merge-edit';
-import { tell } from '../engine/transaction';
-import { checkCardsNow } from './card-checks';
-import { receiptPdf } from './documents';
-import { lockInvoice, lockPayment, receive, reverse } from './invoice-states';
-import { cardSetup } from './stripe';
 import { reporting } from '../engine/reporting';
+import { tell } from '../engine/transaction';
+import { chosenInvoices } from './accounts';
+import { cardSetup } from './cards/stripe';
+import { receiptPdf } from './documents';
+import { changeAccount } from './ledger';
+import { type Money, receiveMoney, takeBack } from './receiving';
+import { coveredByCredit, isDeskOnly, lockInvoice, lockPayment, money, notifyStudent, payerInReach } from './records';
+
+export async function receiptOf(context: Context, id: string): Promise<Receipt> {
+  const payment = found(await findListedPayment(context, id), 'payment');
+  const { balance } = await balanceOf(context.db, payment.studentId, context.today);
+  return { ...payment, balance, settles: await settledByPayment(context.db, id) };
+}
+
+async function takeAtDesk(tx: Tx, sum: Money): Promise<Receipt> {
+  const [taken] = await receiveMoney(tx, [sum]);
+  const receipt = await receiptOf(tx, found(taken, 'payment').id);
+  const body = `${money(tx, sum.amount)} was received. Your receipt is ${receipt.receiptNumber}.`;
+  await notifyStudent(tx, sum.studentId, { title: 'Payment received', body });
+  return receipt;
+}
 
 export const paymentsHandlers: Handlers<typeof paymentsApi> = {
-  list: async (context, filters) => listPayments(await reporting(context), filters),
-  dayTotals: async ({ db }, { day }) => ({ items: await dayTotals(db, day) }),
+  async list(context, filters) {
+    const cashierId = isDeskOnly(context) && !filters.studentId ? context.user.id : undefined;
+    return listPayments(await reporting(context), { ...filters, cashierId });
+  },
+
+  dayTotals: async (context, { day }) => ({
+    items: await dayTotals(context.db, day, isDeskOnly(context) ? context.user.id : undefined),
+  }),
+
+  async take(tx, { id: studentId, amount, method, reference, receivedOn, invoiceIds = [] }) {
+    await payerInReach(tx, studentId);
+    if (receivedOn && receivedOn > tx.today) throw invalid({ receivedOn: 'Choose today or an earlier date.' });
+    await lockAccount(tx.db, studentId);
+    await chosenInvoices(tx, studentId, invoiceIds);
+    const dated = { reference: reference || null, receivedOn: receivedOn ?? tx.today };
+    return takeAtDesk(tx, { studentId, amount, method, invoiceIds, ...dated });
+  },
 
   async record(tx, { id, method, reference }) {
     const invoice = await lockInvoice(tx, id, 'pay');
-    const payment = await insertPayment(tx.db, {
-      invoiceId: id,
-      method,
-      reference: reference || null,
-      amount: invoice.total,
-      status: 'pending',
-      recordedBy: tx.user.id,
-      createdAt: tx.now,
-    });
-    await receive(tx, invoice, payment);
-    // In the background, so that the desk never waits for Stripe.
-    if (tx.runtime.settings.stripe) await enqueue(tx, checkCardsNow, [undefined]);
-    return found(await findListedPayment(tx, payment.id), 'payment');
+    const { studentId } = invoice;
+    const amount = toPayFor([invoice], (await creditOf(tx.db, studentId)).free);
+    if (amount === 0) throw coveredByCredit();
+    return takeAtDesk(tx, { studentId, amount, method, invoiceIds: [id], reference: reference || null, receivedOn: tx.today });
   },
 
-  async reverse(tx, { id, reason }) {
-    const { invoice, payment } = await lockPayment(tx, id);
-    throwIf(barToReversingPayment(payment));
-    await reverse(tx, invoice, payment, payment.amount, reason);
+  async reverse(tx, { id, reason, kind }) {
+    const payment = await lockPayment(tx, id);
+    throwIf(barToReversingPayment(payment, kind));
+    await takeBack(tx, payment, { amount: payment.amount, reversal: kind, reason });
+    if (kind === 'mistaken') await reopenLineOf(tx.db, id);
     return {};
   },
 
-  async receipt(context, { id }) {
-    const payment = found(await findListedPayment(context, id), 'payment');
-    return receiptPdf(context, found(await findInvoice(context, payment.invoiceId), 'invoice'), payment);
+  async release(tx, { id }) {
+    const payment = await lockPayment(tx, id);
+    throwIf(barToReleasing(payment));
+    const { studentId, receiptNumber, held } = payment;
+    await changeAccount(tx, studentId, { paymentIds: [id] }, (account) => account.release(id));
+    const summary = `Kept ${money(tx, held)} of ${receiptNumber} as credit`;
+    await audit(tx, { action: 'payment.release', recordId: id, personId: studentId, summary });
+    const body = `${money(tx, held)} of ${receiptNumber} will not be refunded. It counts towards your fees.`;
+    await notifyStudent(tx, studentId, { title: 'You have credit on your account', body });
+    return {};
   },
+
+  receipt: async (context, { id }) => receiptPdf(context, await receiptOf(context, id)),
 };
 
 export const waysToPayHandlers: Handlers<typeof waysToPayApi> = {

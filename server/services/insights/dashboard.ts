@@ -17,7 +17,7 @@ import { listRequests } from '../../data/results/revisions';
 import { listClasses } from '../../data/timetable/classes';
 import { listAssignments } from '../coursework/assignment-lists';
 import type { Context } from '../engine/context';
-import { collectionFigures } from '../fees/collection';
+import { collectionFigures } from '../fees/books/collection';
 import type { Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
 import { viewing } from '../../data/query/scopes';

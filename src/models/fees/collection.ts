@@ -1,16 +1,41 @@
 import * as z from 'zod/mini';
 import { id, month } from '../base/fields';
+import type { Entry, EntryKind } from './entry';
 
-export const FIGURES = ['billed', 'collected', 'refunded', 'outstanding'] as const;
+export const FIGURES = ['billed', 'credited', 'collected', 'refunded', 'reversed', 'outstanding'] as const;
+/** Those that invoices lie behind. The others are money, which the day book lists. */
+export const INVOICE_FIGURES = ['billed', 'credited', 'outstanding'] as const;
 export type CollectionFigure = (typeof FIGURES)[number];
 export type Figures = Record<CollectionFigure, number>;
 
 export const FIGURE_LABELS: Record<CollectionFigure, string> = {
   billed: 'Billed',
+  credited: 'Credit notes',
   collected: 'Collected',
   refunded: 'Refunded',
+  reversed: 'Reversed',
   outstanding: 'Outstanding',
 };
+
+/** An entry that undoes another counts against the same figure, in its own month. */
+const FIGURE_OF: Record<EntryKind, [CollectionFigure, sign: number]> = {
+  charge: ['billed', 1],
+  void: ['billed', 1],
+  'credit-note': ['credited', -1],
+  'credit-note-undone': ['credited', -1],
+  payment: ['collected', -1],
+  settlement: ['collected', -1],
+  refund: ['refunded', 1],
+  'refund-undone': ['refunded', 1],
+  reversal: ['reversed', 1],
+  'reversal-undone': ['reversed', 1],
+};
+
+/** Credit brought forward was never collected here, so it counts against what was billed. */
+export function figuresOf({ kind, method, amount }: Pick<Entry, 'kind' | 'method' | 'amount'>): Partial<Figures> {
+  const [figure, sign] = method === 'opening' ? FIGURE_OF.charge : FIGURE_OF[kind];
+  return { [figure]: sign * amount };
+}
 
 export const AGES = ['not-due', '1-30', '31-60', '61-90', 'over-90'] as const;
 export type Age = (typeof AGES)[number];
@@ -39,7 +64,7 @@ export const collectionScope = z.object({
 });
 export type CollectionScope = z.output<typeof collectionScope>;
 
-const figures = z.object({ billed: z.number(), collected: z.number(), refunded: z.number(), outstanding: z.number() });
+const figures = z.object({ billed: z.number(), credited: z.number(), collected: z.number(), refunded: z.number(), reversed: z.number(), outstanding: z.number() });
 
 export const collectionReport = z.object({
   currency: z.string(),
@@ -51,7 +76,7 @@ export const collectionReport = z.object({
 export type CollectionReport = z.output<typeof collectionReport>;
 
 export function sumFigures(rows: readonly Partial<Figures>[]): Figures {
-  const sums = { billed: 0, collected: 0, refunded: 0, outstanding: 0 };
+  const sums = { billed: 0, credited: 0, collected: 0, refunded: 0, reversed: 0, outstanding: 0 };
   for (const row of rows) for (const figure of FIGURES) sums[figure] += row[figure] ?? 0;
   return sums;
 }

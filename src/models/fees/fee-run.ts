@@ -1,15 +1,19 @@
 import * as z from 'zod/mini';
 import { date, id, ids, text } from '../base/fields';
 import { invoiceLines } from './invoice';
-import { type AmountLine, positiveAmount, totalOf } from '../base/money';
+import { addDays } from '../base/days';
+import { positiveAmount, totalOf } from '../base/money';
+import { type FeeLine, type Heads, headsOf } from './heads';
 
 export const MOST_INSTALMENTS = 12;
 export const MOST_RUN_INVOICES = 100_000;
 /** A newcomer gets this long to pay an instalment whose date has passed. */
-export const NEWCOMER_DAYS = 14;
+const NEWCOMER_DAYS = 14;
 
 export const feePlan = z.object({
   name: text(80),
+  /** By default, the term of the first due date. */
+  termId: z.nullish(id),
   /** Whom it bills: exactly one of these three. */
   cohortId: z.nullish(id),
   departmentId: z.nullish(id),
@@ -40,40 +44,43 @@ export const feePlan = z.object({
 });
 export type FeePlan = z.output<typeof feePlan>;
 
-/** Parts that sum exactly. The earlier ones carry the odd units. */
-function splitEvenly(total: number, parts: number): number[] {
-  const odd = total % parts;
-  return Array.from({ length: parts }, (_, index) => (total - odd) / parts + (index < odd ? 1 : 0));
-}
-
 export interface Instalment {
   instalment: number;
   title: string;
-  items: AmountLine[];
+  items: FeeLine[];
+  heads: Heads;
   total: number;
   dueDate: string;
 }
 
 /** The plan's lines for one student, or for anyone without a discount. */
-export function linesFor({ items, discounts }: FeePlan, studentId?: string): AmountLine[] {
+export function linesFor({ items, discounts }: FeePlan, studentId?: string): FeeLine[] {
   const own = discounts.filter(({ studentIds }) => studentId && studentIds.includes(studentId));
   return [...items, ...own.map(({ label, amount }) => ({ label, amount: -amount }))];
 }
 
-/** Each instalment shows the whole fee and takes off the rest, so a student sees what it is for and its lines add up. */
-export function instalmentsOf(name: string, lines: AmountLine[], dueDates: readonly string[]): Instalment[] {
-  const whole = totalOf(lines);
+/** Nothing is overdue from the start, and no instalment falls due before an earlier one. */
+export function dueDatesOn(today: string, planned: readonly string[]): string[] {
+  let latest = today;
+  return planned.map((due) => {
+    const own = due < today ? addDays(today, NEWCOMER_DAYS) : due;
+    return (latest = own > latest ? own : latest);
+  });
+}
+
+/** Each instalment has its share of every line. The odd units are dealt in turn, so the earlier totals carry them. */
+export function instalmentsOf(name: string, lines: readonly FeeLine[], dueDates: readonly string[]): Instalment[] {
   const count = dueDates.length;
-  const totals = splitEvenly(whole, count);
+  let dealt = 0;
+  const shares = lines.map((line) => {
+    const each = Math.floor(line.amount / count);
+    const [first, odd] = [dealt % count, line.amount - each * count];
+    dealt += odd;
+    return (index: number): FeeLine => ({ ...line, amount: each + Number((index - first + count) % count < odd) });
+  });
   return dueDates.map((dueDate, index) => {
-    const total = totals[index] ?? 0;
-    const rest = { label: `Billed in the other ${count > 2 ? 'instalments' : 'instalment'}`, amount: total - whole };
-    return {
-      instalment: index + 1,
-      title: count > 1 ? `${name}, instalment ${index + 1} of ${count}` : name,
-      items: total === whole ? lines : [...lines, rest],
-      total,
-      dueDate,
-    };
+    const items = shares.map((shareAt) => shareAt(index));
+    const title = count > 1 ? `${name}, instalment ${index + 1} of ${count}` : name;
+    return { instalment: index + 1, title, items, heads: headsOf(items), total: totalOf(items), dueDate };
   });
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { date, id, instant, text } from '../base/fields';
 import { MOST_AMOUNT, signedAmount, type AmountLine } from '../base/money';
+import { creditNote } from './entry';
 import { payment } from './payment';
 import { sumOf } from '../base/sum';
 
@@ -27,6 +28,7 @@ const ALLOWED_FROM = {
   void: ['draft', 'issued'],
   extend: ['issued', 'overdue'],
   pay: ['issued', 'overdue'],
+  credit: ['issued', 'overdue', 'paid'],
 } satisfies Record<string, InvoiceStatus[]>;
 export type InvoiceAction = keyof typeof ALLOWED_FROM;
 
@@ -36,7 +38,7 @@ export function allows(status: InvoiceStatus, action: InvoiceAction): boolean {
 
 const MOST_LINES = 50;
 
-export const invoiceLines = z.array(z.object({ label: text(120), amount: signedAmount })).check(
+export const invoiceLines = z.array(z.object({ label: text(120), amount: signedAmount, headId: z.nullish(id) })).check(
   z.minLength(1, 'Add at least one line.'),
   z.maxLength(MOST_LINES),
   z.superRefine((lines, context) => {
@@ -52,23 +54,34 @@ export function titleFrom([first, ...others]: readonly AmountLine[]): string {
   return `${first?.label}${charges > 0 ? ` and ${charges} more` : ''}`;
 }
 
-const PREFIXES = { invoice: 'INV', receipt: 'RCT' } as const;
+const PREFIXES = { invoice: 'INV', receipt: 'RCT', 'credit-note': 'CRN' } as const;
+export const SERIES = Object.keys(PREFIXES) as Series[];
 export type Series = keyof typeof PREFIXES;
 
-export function documentNumber(series: Series, serial: number): string {
-  return `${PREFIXES[series]}-${String(serial).padStart(6, '0')}`;
+/** `prefix` tells apart the series that each restore begins. */
+export function documentNumber(series: Series, serial: number, prefix = ''): string {
+  return [PREFIXES[series], prefix, String(serial).padStart(6, '0')].filter(Boolean).join('-');
 }
+
+/** `repayment` asks back a refund of money that then bounced, and is no new charge. */
+export const INVOICE_KINDS = ['fee', 'late-fee', 'opening', 'repayment'] as const;
+export type InvoiceKind = (typeof INVOICE_KINDS)[number];
 
 export const invoice = z.object({
   id,
   /** Given on issue. */
   number: z.nullable(z.string()),
+  kind: z.enum(INVOICE_KINDS),
   title: z.string(),
   studentId: id,
   studentName: z.string(),
   studentNo: z.nullable(z.string()),
-  items: z.array(z.object({ label: z.string(), amount: z.number() })),
+  items: z.array(z.object({ label: z.string(), amount: z.number(), headId: z.nullish(id) })),
   total: z.number(),
+  /** The sum of its credit notes. */
+  credited: z.number(),
+  /** What is left to pay. A student's credit counts against their earliest unpaid invoice. */
+  outstanding: z.number(),
   currency: z.string(),
   dueDate: date,
   status: z.enum(INVOICE_STATUSES),
@@ -79,11 +92,20 @@ export const invoice = z.object({
 });
 export type Invoice = z.output<typeof invoice>;
 
-export const invoiceDetail = z.extend(invoice, { payments: z.array(payment) });
+export const invoiceDetail = z.extend(invoice, {
+  payments: z.array(payment),
+  creditNotes: z.array(creditNote),
+  /** What Pay asks for, after all of the student's credit. */
+  toPay: z.number(),
+  /** What is due, by the id of each fee head. */
+  heads: z.record(z.string(), z.number()),
+  /** All the instalments, if it is one. */
+  schedule: z.array(z.pick(invoice, { id: true, total: true, dueDate: true, status: true })),
+});
 export type InvoiceDetail = z.output<typeof invoiceDetail>;
 
 export const balance = z.object({
-  /** Issued plus overdue. */
+  /** Issued plus overdue, less credit notes and credit. */
   balance: z.number(),
   unpaidCount: z.number(),
   overdue: z.number(),

@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
-import { AGES, collectionReport, collectionScope, FIGURES } from './collection';
+import { AGES, collectionReport, collectionScope, INVOICE_FIGURES } from './collection';
 import type { Api } from '../base/contract';
+import { positiveAmount } from '../base/money';
+import { TABLE_FORMATS } from '../sheets/export';
+import { creditNote } from './entry';
 import { feePlan } from './fee-run';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { balance, invoice, invoiceDetail, invoiceLines, INVOICE_STATUSES } from './invoice';
@@ -21,13 +24,13 @@ export const invoicesApi = {
   list: {
     ...feesRead,
     path: '/invoices',
-    summary: 'Invoices. `unpaid` is issued and overdue together; `figure`, `from`, `to` and `age` follow the report',
+    summary: 'Invoices. `unpaid` is issued and overdue together; `figure`, `from`, `to` and `age` follow the report. The desk must name a student',
     input: z.extend(collectionScope, {
       ...paging,
       status: z.optional(z.enum([...INVOICE_STATUSES, 'unpaid'])),
       studentId: z.optional(id),
       runId: z.optional(id),
-      figure: z.optional(z.enum(FIGURES)),
+      figure: z.optional(z.enum(INVOICE_FIGURES)),
       age: z.optional(z.enum(AGES)),
     }),
     reply: pageOf(invoice),
@@ -42,7 +45,7 @@ export const invoicesApi = {
   balance: {
     ...feesRead,
     path: '/fees/balance',
-    summary: 'What a student owes; for an administrator who names nobody, what everyone owes',
+    summary: 'What a student owes; for a bursar who names nobody, what everyone owes',
     input: z.object({ studentId: z.optional(id) }),
     reply: balance,
   },
@@ -89,15 +92,40 @@ export const invoicesApi = {
   receipt: { ...feesPdf, path: '/invoices/:id/receipt', summary: "A paid invoice's receipt" },
 } satisfies Api;
 
+export const creditNotesApi = {
+  create: {
+    ...feesWrite,
+    path: '/invoices/:id/credit-notes',
+    summary: 'Lower an issued invoice. On a paid one, this gives the student credit',
+    status: 201,
+    /** Without a head, it comes off all of them in proportion. */
+    input: z.object({ id, amount: positiveAmount, reason: text(500), headId: z.nullish(id) }),
+    reply: creditNote,
+  },
+  cancel: {
+    ...feesWrite,
+    path: '/credit-notes/:id/cancel',
+    summary: 'Cancel a credit note that was made by mistake',
+    input: z.object({ id, reason: text(500) }),
+    reply: creditNote,
+  },
+  pdf: { ...feesPdf, path: '/credit-notes/:id/pdf', summary: 'A credit note as a PDF' },
+} satisfies Api;
+
 const billing = z.object({
   /** Those who are billed by this run now. */
   students: z.number(),
+  /** By a run of this name in this term, in whatever cohort. */
   alreadyBilled: z.number(),
+  termName: z.nullable(z.string()),
+  /** What standing charges add, and concessions take off. */
+  standingCharges: z.number(),
+  concessions: z.number(),
   invoices: z.number(),
   total: z.number(),
   /** For a student without a discount. */
   instalments: z.array(z.object({ dueDate: date, total: z.number() })),
-  /** The first few, those with a discount first. */
+  /** The first few, those with lines of their own first. */
   sample: z.array(z.object({ name: z.string(), studentNo: z.nullable(z.string()), total: z.number() })),
 });
 export type Billing = z.output<typeof billing>;
@@ -116,11 +144,13 @@ export const feeRunsApi = {
         discounts: z.array(z.object({ label: z.string(), amount: z.number(), studentIds: z.array(id) })),
         /** The name of its cohort or department, or "All students". */
         billedTo: z.string(),
+        termName: z.nullable(z.string()),
         createdAt: instant,
         voidedAt: z.nullable(instant),
         invoices: z.number(),
-        /** Those that are neither paid, overdue nor void. */
+        /** What voiding the run would void, and would credit because it is paid or overdue. */
         voidable: z.number(),
+        creditable: z.number(),
         billed: z.number(),
         outstanding: z.number(),
         newcomers: z.number(),
@@ -146,9 +176,9 @@ export const feeRunsApi = {
   void: {
     ...feesWrite,
     path: '/fee-runs/:id/void',
-    summary: "Void a run's issued invoices, and stop it billing newcomers. Paid and overdue ones stay",
+    summary: "Void a run's issued invoices, credit its paid and overdue ones in full, and stop it billing newcomers",
     input: z.object({ id, reason: text(500) }),
-    reply: z.object({ voided: z.number() }),
+    reply: z.object({ voided: z.number(), credited: z.number() }),
   },
 } satisfies Api;
 
@@ -157,11 +187,11 @@ export const collectionApi = {
     ...feesRead,
     who: ['fees'],
     path: '/reports/fees',
-    summary: 'Billed, collected, refunded and outstanding, by month and cohort, and the age of debts',
+    summary: 'Billed, credited, collected, refunded, reversed and outstanding, by month and cohort, and the age of debts',
     download: 'text/csv',
     input: z.extend(collectionScope, {
-      format: z.optional(z.enum(['json', 'csv'])),
-      /** Which table the CSV holds. */
+      format: z.optional(z.enum(['json', ...TABLE_FORMATS])),
+      /** Which table an export holds. */
       by: z._default(z.enum(['month', 'cohort', 'age']), 'month'),
     }),
     reply: collectionReport,

@@ -1,38 +1,58 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
-import { asOpened, byId, date, id, nothing, pageOf, paging, paragraph, text, token } from '../base/fields';
-import { invoice } from './invoice';
+import { asOpened, byId, date, id, ids, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { positiveAmount } from '../base/money';
-import { dayTotal, DESK_METHODS, listedPayment, listedRefund, METHODS, refund } from './payment';
+import { dayTotal, DESK_METHODS, listedPayment, listedRefund, METHODS, receipt, refund } from './payment';
+
+export const MOST_CHOSEN = 50;
+
+const atTheDesk = { ...feesWrite, who: ['desk'], status: 201, reply: receipt } as const;
+const byHand = { id, method: z.enum(DESK_METHODS), reference: z.nullish(paragraph(100)) };
 
 export const paymentsApi = {
   list: {
     ...feesRead,
     path: '/payments',
-    summary: 'Money received, the latest first',
+    summary: 'Money received, the latest first. The desk gets one student’s, or else what it took itself',
     input: z.object({
       ...paging,
+      studentId: z.optional(id),
       day: z.optional(date),
       method: z.optional(z.enum(METHODS)),
       only: z.optional(z.enum(['to-refund', 'disputed'])),
     }),
     reply: pageOf(listedPayment),
   },
+  take: {
+    ...atTheDesk,
+    path: '/students/:id/payments',
+    summary: 'Receive any sum into a student’s account. It settles the chosen invoices, or else the earliest due',
+    input: z.object({
+      ...byHand,
+      amount: positiveAmount,
+      receivedOn: z.nullish(date),
+      invoiceIds: z.optional(ids(MOST_CHOSEN)),
+    }),
+  },
   record: {
-    ...feesWrite,
+    ...atTheDesk,
     path: '/invoices/:id/payments',
-    summary: 'Record a full payment by cash, cheque or bank transfer',
-    who: ['desk'],
-    status: 201,
-    input: z.object({ id, method: z.enum(DESK_METHODS), reference: z.nullish(paragraph(100)) }),
-    reply: listedPayment,
+    summary: 'Receive what remains of one invoice after credit, by cash, cheque or bank transfer',
+    input: z.object(byHand),
   },
   reverse: {
     ...feesWrite,
     path: '/payments/:id/reverse',
-    summary: 'Take back a desk payment that bounced or was recorded by mistake, and reopen its invoice',
-    input: z.object({ id, reason: text(500) }),
+    summary: 'Take back a desk payment that bounced or was recorded by mistake, and reopen what it settled',
+    input: z.object({ id, reason: text(500), kind: z._default(z.enum(['mistaken', 'bounced']), 'mistaken') }),
+    reply: nothing,
+  },
+  release: {
+    ...feesWrite,
+    path: '/payments/:id/release',
+    summary: 'Keep as credit what was waiting to be refunded',
+    input: byId,
     reply: nothing,
   },
   receipt: { ...feesPdf, path: '/payments/:id/receipt', summary: "One payment's receipt" },
@@ -40,7 +60,7 @@ export const paymentsApi = {
     ...feesRead,
     who: ['desk'],
     path: '/fees/day-totals',
-    summary: "One day's takings and refunds, by method and cashier",
+    summary: "One day's money by method and cashier. The desk gets only its own",
     input: z.object({ day: date }),
     reply: z.object({ items: z.array(dayTotal) }),
   },
@@ -49,15 +69,16 @@ export const paymentsApi = {
 export const refundsApi = {
   list: {
     ...feesRead,
+    who: ['student', 'fees'],
     path: '/refunds',
     summary: 'Refunds, the latest first',
-    input: z.object({ ...paging, invoiceId: z.optional(id) }),
+    input: z.object({ ...paging, studentId: z.optional(id) }),
     reply: pageOf(listedRefund),
   },
   create: {
     ...feesWrite,
     path: '/payments/:id/refunds',
-    summary: 'Refund all or part of a payment: to its card through Stripe, or by hand',
+    summary: 'Refund part or all of a payment, to its card or by hand. Beyond the student’s credit it makes a credit note',
     status: 201,
     input: z.object({ id, amount: positiveAmount, method: z.enum(METHODS), reason: text(500) }),
     reply: refund,
@@ -65,21 +86,16 @@ export const refundsApi = {
   reverse: {
     ...feesWrite,
     path: '/refunds/:id/reverse',
-    summary: 'Take back a refund by hand that was recorded by mistake',
-    input: z.object({ id, reason: text(500) }),
-    reply: nothing,
-  },
-  withdraw: {
-    ...feesWrite,
-    path: '/payments/:id/withdraw-refund',
-    summary: "Record that a payment's failed card refunds are no longer owed",
+    summary: 'Take back a refund by hand that was recorded by mistake, with its credit note',
     input: z.object({ id, reason: text(500) }),
     reply: nothing,
   },
 } satisfies Api;
 
-const cardSetup = z.object({
+export const cardSetup = z.object({
   publishableKey: z.string(),
+  /** False while the keys are for Stripe's test mode, in which no money moves. */
+  live: z.boolean(),
   /** The address of the card sheet that stands in for Stripe's. Only the demo has one. */
   standInSheet: z.optional(z.string()),
 });
@@ -103,68 +119,5 @@ export const waysToPayApi = {
     summary: 'Change the payment instructions',
     input: z.extend(instructions, asOpened(instructions.shape)),
     reply: instructions,
-  },
-} satisfies Api;
-
-const cardProgress = z.extend(z.pick(invoice, { status: true, confirming: true }), { failure: z.nullable(z.string()) });
-export type CardProgress = z.output<typeof cardProgress>;
-
-/** True just before the card is sent, so that the server keeps asking Stripe even if the app is closed. */
-const confirming = z.optional(z.boolean());
-const intent = { reply: z.object({ client_secret: z.optional(z.string()) }), secrets: ['client_secret'] } as const;
-const byStudent = { ...feesWrite, who: ['student'] } as const;
-const byLink = { ...feesWrite, who: 'public' } as const;
-
-export const cardsApi = {
-  intent: {
-    ...byStudent,
-    ...intent,
-    path: '/invoices/:id/payment-intent',
-    summary: "The secret of the invoice's one live PaymentIntent",
-    input: z.object({ id, confirming }),
-  },
-  check: {
-    ...byStudent,
-    path: '/invoices/:id/payment-check',
-    summary: 'Have the server ask Stripe how the card payment ended',
-    input: byId,
-    reply: cardProgress,
-  },
-  link: {
-    ...byStudent,
-    tags: [],
-    path: '/invoices/:id/pay-link',
-    summary: 'A short-lived link that pays this invoice in a browser, and does nothing else',
-    secrets: ['url'],
-    input: byId,
-    reply: z.object({ url: z.optional(z.string()) }),
-  },
-} satisfies Api;
-
-export const payLinkApi = {
-  read: {
-    ...byLink,
-    method: 'GET',
-    path: '/pay',
-    summary: 'What a pay link is for',
-    input: z.object({ token }),
-    reply: z.extend(z.pick(invoice, { number: true, title: true, total: true, currency: true }), {
-      ...cardProgress.shape,
-      card: z.nullable(cardSetup),
-    }),
-  },
-  intent: {
-    ...byLink,
-    ...intent,
-    path: '/pay/payment-intent',
-    summary: "The secret of a pay link's PaymentIntent",
-    input: z.object({ token, confirming }),
-  },
-  check: {
-    ...byLink,
-    path: '/pay/payment-check',
-    summary: "Have the server ask Stripe how a pay link's payment ended",
-    input: z.object({ token }),
-    reply: cardProgress,
   },
 } satisfies Api;

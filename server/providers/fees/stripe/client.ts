@@ -14,6 +14,13 @@ export function wasRefused(error: unknown): error is Refusal {
   return error instanceof Refusal && error.code === 'stripe_refused';
 }
 
+/** Too many requests, or another with the same key is under way. Stripe keeps no answer for the key, so it can be used again. */
+export class StripeBusy extends Refusal {
+  constructor() {
+    super(502, 'stripe_unreachable', 'The card service is busy just now. Try again shortly.');
+  }
+}
+
 /** Every call fails with a `Refusal`: 422 `stripe_refused` or 502 `stripe_unreachable`. */
 export class StripeClient {
   private sdk: Promise<Stripe> | undefined;
@@ -23,19 +30,28 @@ export class StripeClient {
     private readonly warn: (facts: object, message: string) => void,
   ) {}
 
-  createIntent(key: string, charge: { amount: number; currency: string; invoiceNumber: string }): Promise<Intent> {
+  createIntent(key: string, charge: { amount: number; currency: string; description: string }): Promise<Intent> {
     const intent: Stripe.PaymentIntentCreateParams = {
       amount: charge.amount,
       currency: charge.currency.toLowerCase(),
       allowed_payment_method_types: ['card'],
-      description: `Invoice ${charge.invoiceNumber}`,
-      metadata: { invoice: charge.invoiceNumber },
+      description: charge.description,
     };
     return this.call((stripe) => stripe.paymentIntents.create(intent, { idempotencyKey: key })).then(intentFrom);
   }
 
   intent(ref: string): Promise<Intent> {
     return this.call((stripe) => stripe.paymentIntents.retrieve(ref)).then(intentFrom);
+  }
+
+  /** A key of one mode cannot read the other's intents, and Stripe's refusal says so. Null if it is another account's. */
+  async modeOf(ref: string): Promise<'live' | 'test' | null> {
+    try {
+      return (await this.intent(ref)).live ? 'live' : 'test';
+    } catch (error) {
+      if (!wasRefused(error)) throw error;
+      return (/exists in (live|test) mode/.exec(error.message)?.[1] as 'live' | 'test' | undefined) ?? null;
+    }
   }
 
   /** Gives the intent as it then stands, which is `succeeded` if the payer was quicker. */
@@ -59,9 +75,9 @@ export class StripeClient {
     return this.call(async (stripe) => {
       const [refunds, disputes] = await Promise.all([
         stripe.refunds.list(wanted).autoPagingToArray(ALL_PAGES),
-        stripe.disputes.list(wanted),
+        stripe.disputes.list(wanted).autoPagingToArray(ALL_PAGES),
       ]);
-      return { refunds: refunds.map(refundFrom).reverse(), disputes: disputes.data.map(disputeFrom) };
+      return { refunds: refunds.map(refundFrom).reverse(), disputes: disputes.map(disputeFrom) };
     });
   }
 
@@ -91,6 +107,7 @@ export class StripeClient {
     } catch (error) {
       if (!(error instanceof stripe.errors.StripeError)) throw error;
       const { type, code, statusCode, message } = error;
+      if (statusCode === 409 || statusCode === 429) throw new StripeBusy();
       if (type === 'StripeInvalidRequestError' || type === 'StripeCardError') {
         throw new Refusal(422, 'stripe_refused', `Stripe refused this: ${message}`);
       }

@@ -1,5 +1,5 @@
 import type Stripe from 'stripe';
-import type { Payment, Refund } from '#models/fees/payment';
+import type { DisputeState, Refund } from '#models/fees/payment';
 
 /** Amounts in these shapes are in Stripe's units. */
 export interface Intent {
@@ -8,6 +8,8 @@ export interface Intent {
   status: 'waiting' | 'processing' | 'succeeded' | 'cancelled';
   amountReceived: number;
   currency: string;
+  /** False in test mode. */
+  live: boolean;
   clientSecret: string;
   failure: string | undefined;
 }
@@ -22,8 +24,9 @@ export interface CardRefund {
 }
 
 export interface Dispute {
+  ref: string;
   amount: number;
-  outcome: NonNullable<Payment['dispute']>;
+  state: DisputeState;
 }
 
 /** Either an intent as it stood, or word that a payment has been refunded or disputed. */
@@ -44,7 +47,9 @@ export const REFUND_AND_DISPUTE_EVENTS = [
   'refund.updated',
   'refund.failed',
   'charge.dispute.created',
+  'charge.dispute.updated',
   'charge.dispute.closed',
+  'charge.dispute.funds_reinstated',
 ];
 
 const INTENT_STATUSES: Record<string, Intent['status']> = {
@@ -57,11 +62,13 @@ const REFUND_STATUSES: Record<string, CardRefund['status']> = {
   failed: 'failed',
   canceled: 'failed',
 };
-const DISPUTE_OUTCOMES: Record<string, Dispute['outcome']> = {
+const DISPUTE_STATES: Record<string, DisputeState> = {
+  warning_needs_response: 'inquiry',
+  warning_under_review: 'inquiry',
   lost: 'lost',
   won: 'won',
-  warning_closed: 'won',
-  prevented: 'won',
+  warning_closed: 'closed',
+  prevented: 'closed',
 };
 
 export function intentFrom(intent: Stripe.PaymentIntent): Intent {
@@ -70,6 +77,7 @@ export function intentFrom(intent: Stripe.PaymentIntent): Intent {
     status: INTENT_STATUSES[intent.status] ?? 'waiting',
     amountReceived: intent.amount_received,
     currency: intent.currency.toUpperCase(),
+    live: intent.livemode,
     clientSecret: intent.client_secret ?? '',
     failure: intent.last_payment_error ? (intent.last_payment_error.message ?? 'The card was declined.') : undefined,
   };
@@ -85,8 +93,8 @@ export function refundFrom({ id, metadata, amount, status, failure_reason }: Str
   };
 }
 
-export function disputeFrom({ amount, status }: Stripe.Dispute): Dispute {
-  return { amount, outcome: DISPUTE_OUTCOMES[status] ?? 'open' };
+export function disputeFrom({ id, amount, status }: Stripe.Dispute): Dispute {
+  return { ref: id, amount, state: DISPUTE_STATES[status] ?? 'open' };
 }
 
 export function eventFrom({ id: ref, type, data }: Stripe.Event): CardEvent {

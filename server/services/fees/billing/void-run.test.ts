@@ -3,7 +3,7 @@ import { groupsApi } from '#models/people/groups.api';
 import { feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { notificationsApi } from '#models/messages/notifications.api';
 import { cardsApi, paymentsApi } from '#models/fees/payments.api';
-import { bill, startCardCampus, wait } from './fees.testing';
+import { bill, startCardCampus, wait } from '../fees.testing';
 
 test('voiding a run spares paid, overdue and other invoices, cancels open card payments, and ends the run', async () => {
   const { campus, stripe } = await startCardCampus({ now: '2027-03-01T10:00:00Z' });

@@ -1,15 +1,15 @@
 import { Refusal } from '#models/base/refusal';
-import { DAY, HOUR, MINUTE } from '../../config/lifetimes';
-import { recordStripeEvent } from '../../data/fees/card-intents';
-import { hasCardPayments } from '../../data/fees/payments';
-import { intentsBeingRefunded } from '../../data/fees/refunds';
-import type { CardEvent } from '../../providers/fees/stripe/shapes';
-import type { SystemContext } from '../engine/context';
-import { enqueue, type Job } from '../engine/jobs';
-import { addSeconds } from '../engine/time';
-import { transact } from '../engine/transaction';
-import { copyRefundsAndDisputes } from './card-refunds-and-disputes';
-import { applyIntent } from './card-outcomes';
+import { DAY, HOUR, MINUTE } from '../../../config/lifetimes';
+import { recordStripeEvent } from '../../../data/fees/card-intents';
+import { hasCardPayments } from '../../../data/fees/payments';
+import { intentsBeingRefunded } from '../../../data/fees/refunds';
+import type { CardEvent } from '../../../providers/fees/stripe/shapes';
+import type { SystemContext } from '../../engine/context';
+import { enqueue, type Job } from '../../engine/jobs';
+import { addSeconds } from '../../engine/time';
+import { transact } from '../../engine/transaction';
+import { copyRefundsAndDisputes } from './refunds-and-disputes';
+import { applyIntent } from './outcomes';
 import { stripeOf } from './stripe';
 
 /** As long as Stripe keeps its events. */

@@ -1,15 +1,16 @@
-import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, FIGURES, NO_COHORT, sumFigures } from '#models/fees/collection';
-import type { CollectionReport, CollectionScope } from '#models/fees/collection';
+import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, NO_COHORT, sumFigures } from '#models/fees/collection';
+import type { CollectionFigure, CollectionReport, CollectionScope } from '#models/fees/collection';
 import { addMonths, daysBetween, monthOf } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
 import type { collectionApi } from '#models/fees/invoices.api';
-import { moneyText, sumAmounts } from '#models/base/money';
+import { sumAmounts } from '#models/base/money';
 import { invalid } from '#models/base/refusal';
-import { cohortNames, collectionRows, debtsByDueDate } from '../../data/fees/collection';
-import { writeCsv } from '../../providers/sheets/write-csv';
-import type { SystemContext } from '../engine/context';
-import { csvDownload, type Handlers } from '../engine/handlers';
-import { reporting } from '../engine/reporting';
+import { type ExportTable, moneyCell, type TableCell } from '#models/sheets/export';
+import { cohortNames, collectionRows, debtsByDueDate } from '../../../data/fees/collection';
+import { tableDownload } from '../../engine/table-download';
+import type { SystemContext } from '../../engine/context';
+import type { Handlers } from '../../engine/handlers';
+import { reporting } from '../../engine/reporting';
 
 /** A month with nothing in it still has its place on the chart. */
 function monthsSpanning(months: string[]): string[] {
@@ -47,27 +48,28 @@ export async function collectionFigures(
   };
 }
 
-function csvOf({ currency, months, cohorts, ageing }: CollectionReport, by: 'month' | 'cohort' | 'age'): string {
+function tableOf({ currency, months, cohorts, ageing }: CollectionReport, by: 'month' | 'cohort' | 'age'): ExportTable {
   if (by === 'age') {
-    const rows = ageing.map(({ age, count, amount }) => [
-      AGE_BANDS[age].label,
-      count,
-      moneyText(amount, currency),
-      currency,
-    ]);
-    return writeCsv(['Age', 'Invoices', 'Outstanding', 'Currency'], rows);
+    const rows = ageing.map(({ age, count, amount }) => [AGE_BANDS[age].label, count, moneyCell(amount, currency), currency]);
+    return { headings: ['Age', 'Invoices', 'Outstanding', 'Currency'], rows };
   }
   const named = by === 'month' ? months.map((row) => ({ ...row, name: row.month })) : cohorts;
-  return writeCsv(
-    [by === 'month' ? 'Month' : 'Cohort', ...FIGURES.map((figure) => FIGURE_LABELS[figure]), 'Currency'],
-    named.map((row) => [row.name, ...FIGURES.map((figure) => moneyText(row[figure], currency)), currency]),
-  );
+  // The later figures come last, since scripts may read the first six columns by position.
+  const [first, later] = [['billed', 'collected', 'refunded', 'outstanding'], ['credited', 'reversed']] as const;
+  const labels = (figures: readonly CollectionFigure[]): string[] => figures.map((figure) => FIGURE_LABELS[figure]);
+  return {
+    headings: [by === 'month' ? 'Month' : 'Cohort', ...labels(first), 'Currency', ...labels(later)],
+    rows: named.map((row) => {
+      const cells = (figures: readonly CollectionFigure[]): TableCell[] => figures.map((figure) => moneyCell(row[figure], currency));
+      return [row.name, ...cells(first), currency, ...cells(later)];
+    }),
+  };
 }
 
 export const collectionHandlers: Handlers<typeof collectionApi> = {
-  async report(context, { format, by, ...scope }) {
+  async report(context, { format = 'json', by, ...scope }) {
     if (scope.from && scope.to && scope.from > scope.to) throw invalid({ to: 'The last month is before the first.' });
     const report = await collectionFigures(await reporting(context), scope);
-    return format === 'csv' ? csvDownload(`fees-by-${by}-${context.today}`, csvOf(report, by)) : report;
+    return format === 'json' ? report : tableDownload(`fees-by-${by}-${context.today}`, format, tableOf(report, by));
   },
 };

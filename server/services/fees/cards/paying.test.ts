@@ -1,9 +1,9 @@
 import { afterEach, expect, test } from 'vitest';
 import { invoicesApi } from '#models/fees/invoices.api';
 import { cardsApi, payLinkApi, paymentsApi, waysToPayApi } from '#models/fees/payments.api';
-import { readSettings } from '../../config/settings';
-import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
-import { startCardCampus, useCardCampus, wait } from './fees.testing';
+import { readSettings } from '../../../config/settings';
+import { TEST_CARDS } from '../../../providers/stand-ins/stripe/account';
+import { startCardCampus, useCardCampus, wait } from '../fees.testing';
 
 const tools = useCardCampus();
 afterEach(() => void (tools().stripe.outage = undefined));

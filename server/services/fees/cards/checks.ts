@@ -1,19 +1,22 @@
 import { Refusal } from '#models/base/refusal';
-import { DAY, HOUR, MINUTE } from '../../config/lifetimes';
+import { LIVE } from '#models/fees/card-intent';
+import type { Invoice } from '#models/fees/invoice';
+import { DAY, HOUR, MINUTE } from '../../../config/lifetimes';
 import {
   deleteUnansweredIntent,
-  findLiveIntent,
   intentsDue,
+  liveIntentsOf,
   postponeCheck,
   type IntentRow,
-} from '../../data/fees/card-intents';
-import { wasRefused } from '../../providers/fees/stripe/client';
-import type { Intent } from '../../providers/fees/stripe/shapes';
-import type { SystemContext } from '../engine/context';
-import type { Job, JobContext } from '../engine/jobs';
-import { addSeconds, secondsBetween } from '../engine/time';
-import { transact } from '../engine/transaction';
-import { applyIntent, closeIntent } from './card-outcomes';
+} from '../../../data/fees/card-intents';
+import { wasRefused } from '../../../providers/fees/stripe/client';
+import type { Intent } from '../../../providers/fees/stripe/shapes';
+import type { SystemContext } from '../../engine/context';
+import type { Job, JobContext } from '../../engine/jobs';
+import { addSeconds, secondsBetween } from '../../engine/time';
+import { transact } from '../../engine/transaction';
+import { CHECK_CARDS_NOW } from '../ledger';
+import { applyIntent, closeIntent } from './outcomes';
 import { stripeOf } from './stripe';
 
 export const CHECK_SECONDS = 10;
@@ -37,22 +40,21 @@ export async function askStripe(
   }
 }
 
-/** Records what the server has asked Stripe for itself. It is not the act of whoever happened to prompt the question. */
-export function recordAnswer(context: SystemContext, row: IntentRow, intent: Intent): Promise<void> {
-  return transact({ ...context, user: null }, async (tx) => {
-    await applyIntent(tx, intent);
-    // Even one for the wrong amount has nothing more to tell.
-    if (intent.status === 'succeeded') await closeIntent(tx, row);
-  });
+/**
+ * Records what the server has asked Stripe for itself. It is not the act of whoever happened to prompt the question.
+ * `watching` says that the payer is waiting for the answer, and so needs no notice of a failure.
+ */
+export function recordAnswer(context: SystemContext, intent: Intent, watching = false): Promise<void> {
+  return transact({ ...context, user: null }, (tx) => applyIntent(tx, intent, watching));
 }
 
 /** If the card was quicker, the invoice is paid and the void is refused. If Stripe is away, the check cancels it later. */
-export async function cancelBeforeVoiding(context: SystemContext, invoiceId: string): Promise<void> {
-  const row = await findLiveIntent(context.db, invoiceId);
+export async function cancelBeforeVoiding(context: SystemContext, { id, studentId }: Invoice): Promise<void> {
+  const row = (await liveIntentsOf(context.db, studentId)).find(({ invoiceIds }) => invoiceIds.includes(id));
   if (!row) return;
   try {
     const intent = await askStripe(context, row, 'cancelIntent');
-    if (intent) await recordAnswer(context, row, intent);
+    if (intent) await recordAnswer(context, intent);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   }
@@ -63,10 +65,11 @@ async function check(context: SystemContext, row: IntentRow): Promise<void> {
   const idle = secondsBetween(row.usedAt, now);
   if (!row.processorRef && idle > PATIENCE) return deleteUnansweredIntent(db, row.id);
 
-  const intent = await askStripe(context, row, row.live && idle < ABANDONED_AFTER ? 'intent' : 'cancelIntent');
+  const isLive = LIVE.includes(row.status);
+  const intent = await askStripe(context, row, isLive && idle < ABANDONED_AFTER ? 'intent' : 'cancelIntent');
   const isStillPaying = intent?.status === 'waiting' && idle < PATIENCE;
-  if (intent && !isStillPaying) await recordAnswer(context, row, intent);
-  const wait = row.live ? Math.min(Math.max(CHECK_SECONDS, idle / 4), HOUR) : MINUTE;
+  if (intent && !isStillPaying) await recordAnswer(context, intent);
+  const wait = isLive ? Math.min(Math.max(CHECK_SECONDS, idle / 4), HOUR) : MINUTE;
   await postponeCheck(db, row, addSeconds(now, wait));
 }
 
@@ -80,4 +83,4 @@ async function checkDueIntents(context: JobContext): Promise<void> {
 /** Settles payments whose webhook was lost, and cancels intents that must no longer be paid. */
 export const checkCards: Job = { kind: 'fees.check-cards', everySeconds: CHECK_SECONDS, run: checkDueIntents };
 
-export const checkCardsNow: Job = { kind: 'fees.check-cards-now', run: checkDueIntents, retryAfter: () => undefined };
+export const checkCardsNow: Job = { kind: CHECK_CARDS_NOW, run: checkDueIntents, retryAfter: () => undefined };

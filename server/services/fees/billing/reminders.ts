@@ -1,11 +1,11 @@
 import { addDays } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
-import { HOUR } from '../../config/lifetimes';
-import { claimReminders } from '../../data/fees/invoices';
-import type { Job } from '../engine/jobs';
-import { notify } from '../engine/notify';
-import { describeDate } from '../engine/time';
-import { transact } from '../engine/transaction';
+import { HOUR } from '../../../config/lifetimes';
+import { claimReminders } from '../../../data/fees/invoices';
+import type { Job } from '../../engine/jobs';
+import { notify } from '../../engine/notify';
+import { describeDate } from '../../engine/time';
+import { transact } from '../../engine/transaction';
 
 const REMINDERS = [
   { when: 'before', dueWithinDays: 3, title: 'Fees are due soon', verb: 'is', link: '/fees' },

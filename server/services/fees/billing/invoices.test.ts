@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { institutionApi } from '#models/people/institution.api';
 import { collectionApi, invoicesApi } from '#models/fees/invoices.api';
 import { cardsApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
-import { startCampus, useCampus } from '../../campus.testing';
-import { overdueFees } from '../../data/fees/balances';
-import { pdfText } from '../../providers/pdf/read-pdf.testing';
-import { bill, wait } from './fees.testing';
+import { startCampus, useCampus } from '../../../campus.testing';
+import { overdueFees } from '../../../data/fees/balances';
+import { pdfText } from '../../../providers/pdf/read-pdf.testing';
+import { bill, wait } from '../fees.testing';
 
 const campus = useCampus({ now: '2027-03-01T10:00:00Z' });
 const lines = (...amounts: number[]) => amounts.map((amount, index) => ({ label: `Line ${index + 1}`, amount }));

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
-import { startCampus } from '../../campus.testing';
-import { bill } from './fees.testing';
+import { startCampus } from '../../../campus.testing';
+import { bill } from '../fees.testing';
 
 test('a day’s total drops that day’s mistakes, and then stands, with later reversals apart', async () => {
   const campus = await startCampus({ now: '2027-03-01T10:00:00Z' });

@@ -6,8 +6,8 @@ import { documentNumber } from '#models/fees/invoice';
 import { feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { MOST_AMOUNT, sumAmounts, totalOf } from '#models/base/money';
 import { peopleApi } from '#models/people/people.api';
-import { useCampus } from '../../campus.testing';
-import { bill } from './fees.testing';
+import { useCampus } from '../../../campus.testing';
+import { bill } from '../fees.testing';
 
 const campus = useCampus({ now: '2027-03-01T10:00:00Z' });
 
