@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { invoicesApi } from '#models/fees/invoices.api';
-import { cardsApi } from '#models/fees/payments.api';
+import { cardsApi } from '#models/fees/cards.api';
 import { pdfText } from '../../server/providers/pdf/read-pdf.testing';
 import { downloaded } from '../support/files';
 import { demoTest } from '../support/fixtures';

@@ -28,6 +28,7 @@ async function common(person: Person, { faculty, student }: DemoCampus): Promise
     '/courses/:id': [`/courses/${course}`],
     '/attendance/:id': [`/attendance/${course}`],
     '/exams/:id': [`/exams/${await idAt(person, '/exams?status=scheduled')}`],
+    '/accounts/:id': [`/accounts/${student.id}`],
     '/invoices/:id': [`/invoices/${await idAt(student, '/invoices?status=unpaid')}`],
   };
 }

@@ -31,6 +31,8 @@ import {
   pulseOutline,
   qrCodeOutline,
   readerOutline,
+  pricetagsOutline,
+  handLeftOutline,
   receiptOutline,
   repeatOutline,
   returnDownBackOutline,
@@ -121,8 +123,9 @@ const SECTIONS: Section[] = [
     screens: [
       { label: 'Invoices', path: '/fees', icon: receiptOutline, who: ['student', 'fees'], also: ['/invoices'] },
       { label: 'Fee runs', path: '/fee-runs', icon: layersOutline, who: ['fees'] },
-      { label: 'Cash desk', path: '/cashier', icon: cashOutline, who: ['desk'] },
+      { label: 'Cash desk', path: '/cashier', icon: cashOutline, who: ['desk'], also: ['/accounts'] },
       { label: 'Refunds', path: '/refunds', icon: returnDownBackOutline, who: ['fees'] },
+      { label: 'Fee set-up', path: '/fee-setup', icon: pricetagsOutline, who: ['fees'] },
     ],
   },
   {
@@ -159,6 +162,7 @@ const SECTIONS: Section[] = [
       { label: 'Cohorts', path: '/cohorts', icon: albumsOutline, who: ['records'] },
       { label: 'Departments', path: '/departments', icon: gitNetworkOutline, who: ACCOUNT_KEEPERS },
       { label: 'Import', path: '/import', icon: cloudUploadOutline, who: ['records', 'hr'] },
+      { label: 'Holds', path: '/holds', icon: handLeftOutline, who: ['fees', 'records', 'exams'] },
     ],
   },
   {

@@ -167,3 +167,15 @@ export async function searchPayers(db: Db, paging: Paging): Promise<Page<Payer>>
   const exactFirst = number ? students.orderBy(sql`case when upper("studentNo") = ${number} then 0 else 1 end`) : students;
   return paged(exactFirst.orderBy('search').orderBy('id'), paging);
 }
+
+/** What stands of each student's balance brought forward. Credit is negative. */
+export async function openingBalances(db: Db): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('invoices')
+    .select(['studentId', sql<number>`total`.as('amount')])
+    .where('kind', '=', 'opening')
+    .where('state', '<>', 'void')
+    .unionAll(db.selectFrom('payments').select(['studentId', sql<number>`-amount`.as('amount')]).where('method', '=', 'opening').where('reversed', '=', 0))
+    .execute();
+  return new Map(rows.map(({ studentId, amount }) => [studentId, amount]));
+}

@@ -34,8 +34,7 @@ export async function enterCharges(db: Db, numbers: string[], recordedBy: string
     .orderBy('id');
   await db
     .insertInto('accountEntries')
-    .columns(['studentId', 'cohortId', 'day', 'kind', 'amount', 'heads', 'number', 'description'])
-    .columns(['invoiceId', 'recordedBy'])
+    .columns(['studentId', 'cohortId', 'day', 'kind', 'amount', 'heads', 'number', 'description', 'invoiceId', 'recordedBy'])
     .expression(charges)
     .execute();
 }

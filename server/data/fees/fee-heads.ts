@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { fold } from '#models/base/search';
 import type { FeeHead } from '#models/fees/heads';
 import type { Db } from '../../storage/database';
@@ -25,7 +26,7 @@ export async function isHeadInUse(db: Db, id: string): Promise<boolean> {
     db.selectFrom('invoices').select('id').where('items', 'like', line),
     db.selectFrom('accountEntries').select('id').where('heads', 'like', `%"${id}":%`),
   ];
-  for (const use of uses) if (await use.limit(1).executeTakeFirst()) return true;
+  for (const use of uses) if ((await sql`select 1 where exists ${use}`.execute(db)).rows.length > 0) return true;
   return false;
 }
 

@@ -71,7 +71,7 @@ function filtered({ db, user, reach, today }: Viewer, filters: Filters): Invoice
   // The oldest debts first, in the order of their index, so that a page needs no sort.
   const isUnpaid = status === 'unpaid' || status === 'issued' || status === 'overdue';
   return isUnpaid
-    ? query.orderBy('dueDate').orderBy('outstanding').orderBy('studentId').orderBy('invoices.id')
+    ? query.orderBy('dueDate').orderBy('outstanding').orderBy('invoices.id')
     : query.orderBy('invoices.id', 'desc');
 }
 

@@ -1,16 +1,28 @@
-import { collectionApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
-import { cardsApi, payLinkApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
+import { accountsApi } from '#models/fees/accounts.api';
+import { accountCardsApi, cardsApi, payLinkApi, testMoneyApi } from '#models/fees/cards.api';
+import { holdsApi } from '#models/fees/holds.api';
+import { collectionApi, creditNotesApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
+import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
+import { feeHeadsApi, feeRulesApi, standingApi } from '#models/fees/setup.api';
 import { REQUESTS } from '../../config/requests';
 import { systemContext } from '../../services/engine/context';
-import { checkCards, checkCardsNow } from '../../services/fees/card-checks';
-import { copyRefundsAndDisputesJob, receiveWebhook, sweepRefundsAndDisputes } from '../../services/fees/card-events';
-import { cardsHandlers, payLinkHandlers } from '../../services/fees/cards';
-import { collectionHandlers } from '../../services/fees/collection';
-import { feeRunsHandlers } from '../../services/fees/fee-runs';
-import { invoicesHandlers } from '../../services/fees/invoices';
+import { accountsHandlers } from '../../services/fees/accounts';
+import { creditNotesHandlers } from '../../services/fees/billing/credit-notes';
+import { feeHeadsHandlers } from '../../services/fees/billing/fee-heads';
+import { feeRulesHandlers } from '../../services/fees/billing/fee-rules';
+import { feeRunsHandlers } from '../../services/fees/billing/fee-runs';
+import { invoicesHandlers } from '../../services/fees/billing/invoices';
+import { chargeLateFees } from '../../services/fees/billing/late-fees';
+import { feeReminders } from '../../services/fees/billing/reminders';
+import { standingHandlers } from '../../services/fees/billing/standing-items';
+import { collectionHandlers } from '../../services/fees/books/collection';
+import { checkCards, checkCardsNow } from '../../services/fees/cards/checks';
+import { copyRefundsAndDisputesJob, receiveWebhook, sweepRefundsAndDisputes } from '../../services/fees/cards/events';
+import { accountCardsHandlers, cardsHandlers, payLinkHandlers } from '../../services/fees/cards/paying';
+import { askToReverseTestMoney, learnCardModes, testMoneyHandlers } from '../../services/fees/cards/test-money';
+import { holdsHandlers } from '../../services/fees/holds/rules';
 import { paymentsHandlers, waysToPayHandlers } from '../../services/fees/payments';
 import { refundsHandlers } from '../../services/fees/refunds';
-import { feeReminders } from '../../services/fees/reminders';
 import { serve, type Area } from '../area';
 
 export const fees: Area = {
@@ -22,9 +34,17 @@ export const fees: Area = {
     ...serve(waysToPayApi, waysToPayHandlers),
     ...serve(cardsApi, cardsHandlers),
     ...serve(payLinkApi, payLinkHandlers),
+    ...serve(accountsApi, accountsHandlers),
+    ...serve(accountCardsApi, accountCardsHandlers),
+    ...serve(testMoneyApi, testMoneyHandlers),
+    ...serve(creditNotesApi, creditNotesHandlers),
+    ...serve(feeHeadsApi, feeHeadsHandlers),
+    ...serve(standingApi, standingHandlers),
+    ...serve(feeRulesApi, feeRulesHandlers),
+    ...serve(holdsApi, holdsHandlers),
     ...serve(collectionApi, collectionHandlers),
   ],
-  jobs: [feeReminders, checkCards, checkCardsNow, copyRefundsAndDisputesJob, sweepRefundsAndDisputes],
+  jobs: [feeReminders, checkCards, checkCardsNow, copyRefundsAndDisputesJob, sweepRefundsAndDisputes, chargeLateFees, learnCardModes, askToReverseTestMoney],
 
   mount(app, runtime) {
     // The signature is over the untouched bytes.

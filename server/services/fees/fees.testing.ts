@@ -1,7 +1,10 @@
-import { afterAll, onTestFinished } from 'vitest';
+import { afterAll, expect, onTestFinished } from 'vitest';
 import { addDays } from '#models/base/days';
+import { sumOf } from '#models/base/sum';
+import { accountsApi } from '#models/fees/accounts.api';
+import { paymentsApi } from '#models/fees/payments.api';
 import { invoicesApi } from '#models/fees/invoices.api';
-import { cardsApi } from '#models/fees/payments.api';
+import { cardsApi } from '#models/fees/cards.api';
 import { startCampus, useCampus, type Campus, type CampusOptions } from '../../campus.testing';
 import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { signed, startStripeStandIn, type StripeStandIn } from '../../providers/stand-ins/stripe/server';
@@ -54,4 +57,17 @@ export function useCardCampus() {
   const campus = useCampus(async () => ({ environment: (started = await startStripeStandIn()).environment }));
   afterAll(() => started.close());
   return () => cardTools(campus, started);
+}
+
+/** A student's account, after checking that its entries add up to what is owed less credit. */
+export async function accountOf(campus: Pick<Campus, 'admin' | 'db'>, id: string) {
+  const account = await campus.admin.call(accountsApi.read, { id, limit: 500 });
+  expect(sumOf(account.entries, ({ amount }) => amount)).toBe(account.owed - account.credit);
+  expect(account.toPay).toBe(Math.max(0, account.owed - account.credit + account.toRefund));
+  expect(Math.min(account.owed, account.credit, account.toRefund)).toBeGreaterThanOrEqual(0);
+  return account;
+}
+
+export function take(campus: Campus, { id }: Person, amount: number, more = {}) {
+  return campus.admin.call(paymentsApi.take, { id, amount, method: 'cash', ...more });
 }

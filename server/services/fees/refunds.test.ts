@@ -1,14 +1,13 @@
 import { afterEach, expect, test } from 'vitest';
-import { owedBackOf, settles } from '#models/fees/payment';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
-import { useCardCampus, wait } from './fees.testing';
+import { accountOf, useCardCampus, wait } from './fees.testing';
 
 const tools = useCardCampus();
 afterEach(() => void (tools().stripe.outage = undefined));
 
 async function paidByCard() {
   const { campus, stripe, debtor, deliverLast } = tools();
-  const { id: invoiceId, pay, read, student } = await debtor(1000);
+  const { pay, read, student } = await debtor(1000);
   const intent = await pay();
   await deliverLast();
   const { id } = (await read()).payments[0];
@@ -19,11 +18,11 @@ async function paidByCard() {
     read,
     async owed() {
       const { items } = await campus.admin.call(paymentsApi.list, { only: 'to-refund' });
-      return items.filter((payment) => payment.id === id).map(owedBackOf);
+      return items.filter((payment) => payment.id === id).map(({ held }) => held);
     },
     refund: (amount: number) =>
       campus.admin.send(refundsApi.create, { id, amount, method: 'card', reason: 'Withdrew' }),
-    refunds: async () => (await campus.admin.call(refundsApi.list, { invoiceId })).items,
+    refunds: async () => (await campus.admin.call(refundsApi.list, { studentId: student.id })).items,
     atStripe: () => stripe.account.refunds.filter(({ payment_intent }) => payment_intent === intent.id),
   };
 }
@@ -77,10 +76,10 @@ test('a card refund that fails stays on the list to refund until other refunds c
   await admin.call(refundsApi.reverse, { id: mistake.id, reason: 'Wrong student' });
   expect(await owed()).toEqual([200]);
 
-  await admin.call(refundsApi.withdraw, { id, reason: 'Enrolled again' });
+  await admin.call(paymentsApi.release, { id });
   await wait(tools().campus, 3601);
   expect(await owed()).toEqual([]);
-  expect((await admin.send(refundsApi.withdraw, { id, reason: 'Again' })).status).toBe(409);
+  expect((await admin.send(paymentsApi.release, { id })).status).toBe(409);
   expect(await read()).toMatchObject({ status: 'paid', payments: [{ refunded: 300 }] });
 });
 
@@ -103,30 +102,39 @@ test('a refund by hand is reversed once, and a card refund never', async () => {
   const mistake = await campus.admin.call(refundsApi.create, { id, amount: 1000, method: 'cash', reason: 'Left' });
   const both = await Promise.all([reverse(mistake.id), reverse(mistake.id)]);
   expect(both.map(({ status }) => status).sort()).toEqual([200, 409]);
-  expect((await read()).payments).toMatchObject([{ status: 'succeeded', refunded: 0, stillOwed: 0 }]);
+  expect((await read()).payments).toMatchObject([{ status: 'succeeded', refunded: 0, held: 0 }]);
+  expect(await read()).toMatchObject({ status: 'paid', credited: 0 });
   expect(await refunds()).toMatchObject([{ status: 'failed', failure: 'Wrong student' }]);
   expect(await campus.noticesOf(student)).toContain('A refund was reversed');
   expect((await reverse((await refund(1000)).body.id)).status).toBe(409);
 });
 
-test('a second payment whose refund was a mistake takes the place of the cheque that bounced', async () => {
-  const { campus, debtor, deliverLast } = tools();
-  const { id, pay, read } = await debtor(1000);
-  await pay();
-  const cheque = await campus.admin.call(paymentsApi.record, { id, method: 'cheque' });
+test('an inquiry does not block a refund, and a slow refund is finished by its event', async () => {
+  const { campus, stripe, deliverLast } = tools();
+  const { intent, refund, refunds, read, atStripe } = await paidByCard();
+  stripe.account.dispute(intent.id, 'warning_needs_response');
+  stripe.account.isSlow = true;
+  const answer = await refund(1000);
+  stripe.account.isSlow = false;
+  expect(answer).toMatchObject({ status: 201, body: { status: 'pending' } });
+  expect((await read()).payments).toMatchObject([{ dispute: 'inquiry' }]);
+  stripe.account.finishRefund(atStripe()[0]);
   await deliverLast();
-  const card = (await read()).payments.find(({ surplus }) => surplus)!;
-  const mistake = await campus.admin.call(refundsApi.create, {
-    id: card.id,
-    amount: 1000,
-    method: 'cash',
-    reason: 'Twice',
-  });
-  await campus.admin.call(paymentsApi.reverse, { id: cheque.id, reason: 'Bounced' });
-  expect((await read()).status).toBe('issued');
-  await campus.admin.call(refundsApi.reverse, { id: mistake.id, reason: 'Never paid out' });
-  expect((await read()).status).toBe('paid');
-  expect((await read()).payments.filter(settles)).toMatchObject([{ id: card.id }]);
+  await campus.runJobs();
+  expect(await refunds()).toMatchObject([{ status: 'succeeded' }]);
+});
+
+test('a dispute that is won after it was lost returns the money, and a part refund is then owed no more', async () => {
+  const { campus, stripe } = tools();
+  const { intent, refund, student } = await paidByCard();
+  await refund(300);
+  const dispute = stripe.account.dispute(intent.id);
+  stripe.account.closeDispute(dispute, 'lost');
+  await wait(campus, 3601);
+  expect(await accountOf(campus, student.id)).toMatchObject({ owed: 1000, credit: 0 });
+  stripe.account.closeDispute(dispute, 'won');
+  await wait(campus, 3601);
+  expect(await accountOf(campus, student.id)).toMatchObject({ owed: 0, credit: 0 });
 });
 
 test.each([
@@ -143,4 +151,13 @@ test.each([
   stripe.account.closeDispute(dispute, outcome);
   await wait(campus, 3601);
   expect(await read()).toMatchObject({ status, payments: [{ dispute: outcome }] });
+});
+
+test('more refunds than fit one page of Stripe’s are all copied', async () => {
+  const { campus, stripe } = tools();
+  const { intent, read } = await paidByCard();
+  for (let count = 0; count < 101; count++) stripe.account.refund(intent.id, 1);
+  await tools().deliverLast();
+  await campus.runJobs();
+  expect(await read()).toMatchObject({ credited: 101, payments: [{ refunded: 101 }] });
 });

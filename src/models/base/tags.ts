@@ -29,6 +29,7 @@ export type Tag =
   | 'results'
   | 'documents'
   | 'fees'
+  | 'holds'
   | 'leave'
   | 'payroll'
   | 'recruitment'

@@ -126,7 +126,7 @@ const billing = z.object({
   /** For a student without a discount. */
   instalments: z.array(z.object({ dueDate: date, total: z.number() })),
   /** The first few, those with lines of their own first. */
-  sample: z.array(z.object({ name: z.string(), studentNo: z.nullable(z.string()), total: z.number() })),
+  sample: z.array(z.object({ id, name: z.string(), studentNo: z.nullable(z.string()), total: z.number() })),
 });
 export type Billing = z.output<typeof billing>;
 

@@ -1,5 +1,5 @@
-<app-page heading="Fee collection" subheading="Money counts in the month that it moved.">
-  <app-download-button pageActions primary label="Export CSV" [route]="route" [input]="csvBy('month')" />
+<app-page heading="Fee collection" subheading="Money counts in the month that it was recorded." [actions]="actions">
+  <app-test-money-notice />
   <div class="columns no-print" style="--least: 9.5rem">
     <app-field
       label="From"

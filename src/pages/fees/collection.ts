@@ -7,7 +7,7 @@ import type { Series } from '../../providers/charts';
 import { Formats } from '../../services/formats';
 import { Chart } from '../shared/layout/chart';
 import { groupOptions } from '../shared/forms/choices';
-import { DownloadButton } from '../shared/files/download-button';
+import { DownloadButton, injectExports } from '../shared/files/download-button';
 import { Empty } from '../shared/feedback/empty';
 import { Field } from '../shared/forms/field';
 import { Figure } from '../shared/layout/figure';
@@ -17,6 +17,7 @@ import { Page } from '../shared/layout/page';
 import { State } from '../shared/feedback/state';
 import { urlParam } from '../shared/lists/url-params';
 import { FiguresTable, type FiguresRow } from './figures-table';
+import { TestMoneyNotice } from './test-money-notice';
 
 const COLOURS = { billed: 'edge', collected: 'accent', refunded: 'info', outstanding: 'warn' } as const;
 
@@ -31,7 +32,7 @@ function seriesOf(rows: FiguresRow[], ...figures: (keyof typeof COLOURS)[]): Ser
 @Component({
   selector: 'app-collection',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, State, Empty, Field, Figure, Chart, Meter, DownloadButton, FiguresTable, RouterLink, FORMAT_PIPES],
+  imports: [Page, State, Empty, Field, Figure, Chart, Meter, DownloadButton, FiguresTable, RouterLink, TestMoneyNotice, FORMAT_PIPES],
   templateUrl: './collection.html',
 })
 export class CollectionPage {
@@ -53,6 +54,7 @@ export class CollectionPage {
     to: this.to(),
     cohortId: this.cohortId(),
   }));
+  protected readonly actions = injectExports()(collectionApi.report, () => this.scope());
   protected readonly isFiltered = computed(() => Object.values(this.scope()).some(Boolean));
   protected readonly report = query(collectionApi.report, this.scope);
   private readonly everything = query(collectionApi.report, () => ({}));

@@ -1,8 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
 import { invoicesApi } from '#models/fees/invoices.api';
 import { query } from '../../data/query';
-import { Session } from '../../services/accounts/session';
 import type { Action } from '../shared/layout/action';
 import { Figure } from '../shared/layout/figure';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
@@ -14,13 +13,15 @@ import { InstructionsForm } from './instructions-form';
 import { InvoiceForm } from './invoice-form';
 import { InvoiceList, LINKED } from './invoice-list';
 import { PaymentList } from './payment-list';
+import { TestMoneyNotice } from './test-money-notice';
 
 @Component({
   selector: 'app-fees',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, Figure, DueFigure, Tabs, InvoiceList, PaymentList, InvoiceForm, InstructionsForm, FORMAT_PIPES],
+  imports: [Page, Figure, DueFigure, Tabs, InvoiceList, PaymentList, InvoiceForm, InstructionsForm, TestMoneyNotice, FORMAT_PIPES],
   template: `
-    <app-page heading="Fees" [actions]="isAdmin ? actions : []">
+    <app-page heading="Fees" [actions]="actions">
+      <app-test-money-notice />
       @let owed = balance.data();
       <div class="sheet figures compact" [hidden]="followsLink()">
         <app-figure [label]="balanceLabel()" [value]="owed?.balance | money">
@@ -45,10 +46,8 @@ import { PaymentList } from './payment-list';
           <app-invoice-list (create)="create()" />
         }
       </app-tabs>
-      @if (isAdmin) {
-        <app-invoice-form />
-        <app-instructions-form />
-      }
+      <app-invoice-form />
+      <app-instructions-form />
     </app-page>
   `,
 })
@@ -58,12 +57,10 @@ export class FeesPage {
   private readonly params = injectUrlParams();
   private readonly studentId = computed(() => this.params.get('studentId'));
 
-  protected readonly isAdmin = inject(Session).can(['fees']);
   /** The balance would be mistaken for the figure that led here. */
   protected readonly followsLink = computed(() => LINKED.some((name) => this.params.get(name)));
   protected readonly balance = query(invoicesApi.balance, () => ({ studentId: this.studentId() }));
   protected readonly balanceLabel = computed(() => {
-    if (!this.isAdmin) return 'Balance';
     return this.studentId() ? 'This student owes' : 'All students owe';
   });
   protected readonly sections = [

@@ -9,6 +9,7 @@ import { FormDialog } from '../shared/forms/form-dialog';
 import { Picker } from '../shared/forms/picker';
 import { STUDENTS } from '../shared/forms/picker-sources';
 import { routeForm } from '../shared/forms/route-form';
+import { headOptions } from './head-options';
 
 const USUAL_DAYS_TO_PAY = 30;
 
@@ -19,7 +20,7 @@ const USUAL_DAYS_TO_PAY = 30;
   template: `
     <app-form-dialog heading="New invoice" editHeading="Edit draft" action="Save draft" [form]="form">
       <app-picker name="studentId" label="Student" [source]="students" />
-      <app-amount-lines name="items" label="Items" hint="For a discount, add a line with a minus amount." signed />
+      <app-amount-lines name="items" label="Items" hint="For a discount, add a line with a minus amount." signed [heads]="heads()" />
       <app-field name="dueDate" label="Due date" type="date" />
     </app-form-dialog>
   `,
@@ -28,6 +29,7 @@ const USUAL_DAYS_TO_PAY = 30;
 export class InvoiceForm {
   private readonly router = inject(Router);
   private readonly formats = inject(Formats);
+  protected readonly heads = headOptions();
   protected readonly students = STUDENTS;
 
   readonly form = routeForm(invoicesApi.create, {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/fees/collection';
 import type { Parsed } from '#models/base/contract';
 import { INVOICE_LABELS, type Invoice } from '#models/fees/invoice';
@@ -29,7 +29,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
       [route]="api.list"
       [input]="fixed()"
       [filters]="filters()"
-      [searchable]="isAdmin"
+      [searchable]="isCampusWide()"
       [link]="link"
       [emptyHeading]="isNarrowed() ? 'No invoices here' : undefined"
       [emptyText]="
@@ -40,7 +40,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
       [createLabel]="isAdmin ? 'New invoice' : undefined"
       (create)="create.emit()"
     >
-      @if (isAdmin) {
+      @if (isCampusWide()) {
         <app-picker
           listTools
           label="Student"
@@ -57,7 +57,7 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
           }}<button noticeAction type="button" class="button plain" (click)="showAll()">Show all</button></app-notice
         >
       }
-      @if (isAdmin) {
+      @if (isCampusWide()) {
         <ng-template appColumn="Student" [of]="list" let-invoice>{{ invoice.studentName }}</ng-template>
       }
       <ng-template appColumn="For" [of]="list" let-invoice>{{ invoice.title }}</ng-template>
@@ -69,25 +69,29 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
       >
       <ng-template appColumn="Total" kind="number" [of]="list" let-invoice>{{
         invoice.total | money: invoice.currency
-      }}</ng-template>
+      }}@if (invoice.outstanding && invoice.outstanding !== invoice.total) {<div class="phone-only soft small">{{ invoice.outstanding | money }} to pay</div>}</ng-template>
+      <ng-template appColumn="To pay" kind="desk-number" [of]="list" let-invoice>{{ invoice.outstanding || null | money }}</ng-template>
       <ng-template appColumn="Status" kind="end" [of]="list" let-invoice><app-fee-stamp [of]="invoice" /></ng-template>
     </app-list>
   `,
   styles: 'app-picker { flex: 1 1 13rem; }',
 })
 export class InvoiceList {
+  /** On an account's own page. */
+  readonly studentId = input<string>();
   readonly create = output();
 
   private readonly params = injectUrlParams();
   private readonly formats = inject(Formats);
-  protected readonly isAdmin = inject(Session).can(['desk']);
+  protected readonly isAdmin = inject(Session).can(['fees']);
+  protected readonly isCampusWide = computed(() => this.isAdmin && !this.studentId());
   private readonly cohorts = groupOptions('cohorts', () => this.isAdmin);
   protected readonly students = { ...STUDENTS, where: { role: 'student' } };
   protected readonly api = invoicesApi;
   protected readonly link = ({ id }: Invoice): string => `/invoices/${id}`;
 
   protected readonly fixed = computed((): Partial<Parsed<typeof invoicesApi.list>> =>
-    Object.fromEntries([...LINKED, 'studentId'].map((name) => [name, this.params.get(name)])),
+    ({ ...Object.fromEntries(LINKED.map((name) => [name, this.params.get(name)])), studentId: this.studentId() ?? this.params.get('studentId') }),
   );
   protected readonly isNarrowed = computed(() => Object.values(this.fixed()).some(Boolean));
 
@@ -103,7 +107,7 @@ export class InvoiceList {
       label: 'Cohort',
       options: [...this.cohorts(), { value: NO_COHORT, label: 'No cohort' }],
     };
-    return this.isAdmin ? [status, cohort] : [status];
+    return this.isCampusWide() ? [status, cohort] : [status];
   });
 
   protected readonly linkedText = computed(() => {

@@ -1,8 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { shareOutline } from 'ionicons/icons';
-import { allows, type InvoiceDetail } from '#models/fees/invoice';
-import { invoicesApi } from '#models/fees/invoices.api';
+import { sumOf } from '#models/base/sum';
+import { accountsApi } from '#models/fees/accounts.api';
+import { dueOf } from '#models/fees/settlement';
+import { allows, INVOICE_LABELS, type InvoiceDetail } from '#models/fees/invoice';
+import { creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
 import { Outbox } from '../../data/outbox';
 import { query } from '../../data/query';
 import { Formats } from '../../services/formats';
@@ -23,7 +26,8 @@ import { Confirming } from './paying/confirming';
 import { DueFigure } from './due-figure';
 import { InvoiceForm } from './invoice-form';
 import { PayPanel } from './paying/pay-panel';
-import { PaymentHistory } from './payment-history';
+import { headOptions } from './head-options';
+import { InvoiceHistory } from './invoice-history';
 import { FeeStamp } from './stamps';
 
 @Component({
@@ -41,11 +45,12 @@ import { FeeStamp } from './stamps';
     FeeStamp,
     Confirming,
     PayPanel,
-    PaymentHistory,
+    InvoiceHistory,
     InvoiceForm,
     FORMAT_PIPES,
   ],
   templateUrl: './invoice.html',
+  styles: 'tfoot .less > * { border-block-start: 0; font-weight: normal; }',
 })
 export class InvoicePage {
   readonly id = input.required<string>();
@@ -58,7 +63,23 @@ export class InvoicePage {
   private readonly edits = inject(Outbox).pending(invoicesApi.update);
 
   protected readonly isAdmin = inject(Session).can(['fees']);
+  protected readonly isDesk = inject(Session).can(['desk']);
   protected readonly invoice = query(invoicesApi.read, () => ({ id: this.id() }));
+  protected readonly statusLabels = { ...INVOICE_LABELS, issued: 'Unpaid' };
+  protected readonly payable = computed(() => ({ id: this.invoice.data()?.studentId ?? '', invoiceIds: [this.id()] }));
+  protected readonly wholeFee = computed(() => sumOf(this.invoice.data()?.schedule ?? [], ({ total }) => total));
+  private readonly due = computed(() => dueOf(this.invoice.data() ?? { total: 0, credited: 0 }));
+  protected readonly creditUsed = computed(() => (this.isPayable() ? this.due() - (this.invoice.data()?.toPay ?? 0) : 0));
+  private readonly heads = headOptions(() => this.isAdmin);
+  protected readonly ownHeads = computed(() => this.heads().filter(({ value }) => this.invoice.data()?.heads[String(value)]));
+  protected readonly creditHint = computed(() => {
+    const most = `At most ${this.formats.money(this.due())}.`;
+    return this.isPayable() ? most : `${most} The invoice is paid, so this becomes credit on the account.`;
+  });
+  protected readonly creditNote = routeForm(creditNotesApi.create, {
+    fields: { amount: null as number | null, headId: null as string | null, reason: '' },
+    done: ({ number }) => `Credited by ${number}`,
+  });
   protected readonly isPayable = computed(() => allows(this.invoice.data()?.status ?? 'draft', 'pay'));
   protected readonly isPaying = linkedSignal({ source: this.isPayable, computation: () => false });
   protected readonly unsentEdit = computed(
@@ -84,18 +105,24 @@ export class InvoicePage {
         hidden: status !== 'paid',
         run: () => this.download(invoicesApi.receipt, { id }),
       },
-      ...(this.isAdmin ? this.officeActions(invoice) : [this.payAction(invoice)]),
+      ...(this.isDesk ? this.officeActions(invoice) : [this.payAction(invoice)]),
       { label: 'Invoice PDF', minor: true, run: () => this.download(invoicesApi.pdf, { id }) },
     ];
   });
 
-  private payAction({ confirming }: InvoiceDetail): Action {
+  private payAction({ confirming, toPay }: InvoiceDetail): Action {
+    if (this.isPayable() && toPay === 0) {
+      const run = (): Promise<unknown> => this.writer.write(accountsApi.useCredit, this.payable(), { done: 'Paid from your credit' });
+      return { label: 'Pay from credit', primary: true, run };
+    }
     const hidden = !this.isPayable() || this.isPaying();
     return { label: 'Pay', primary: true, hidden, disabled: confirming, run: () => this.isPaying.set(true) };
   }
 
   private officeActions(invoice: InvoiceDetail): Action[] {
-    const { id, status, studentId, dueDate } = invoice;
+    const { id, status, studentId, dueDate, kind } = invoice;
+    const take = { label: 'Record a payment', primary: true, hidden: !this.isPayable(), link: '/cashier', queryParams: { studentId, invoiceId: id } };
+    if (!this.isAdmin) return [take];
     return [
       {
         label: 'Issue',
@@ -109,19 +136,14 @@ export class InvoicePage {
         hidden: !allows(status, 'edit'),
         run: () => this.draftForm()?.form.edit(this.unsentEdit() ?? invoice),
       },
-      {
-        label: 'Record a payment',
-        primary: true,
-        hidden: !this.isPayable(),
-        link: '/cashier',
-        queryParams: { studentId, invoiceId: id },
-      },
+      take,
+      { label: 'Credit note', hidden: !allows(status, 'credit') || this.due() === 0, run: () => this.creditNote.open({}, { id }) },
       {
         label: 'Extend due date',
         hidden: !allows(status, 'extend'),
         run: () => this.extension.open({ dueDate }, { id }),
       },
-      { label: 'Void', danger: true, hidden: !allows(status, 'void'), run: () => this.cancel(invoice) },
+      { label: 'Void', danger: true, hidden: !allows(status, 'void') || kind === 'repayment', run: () => this.cancel(invoice) },
     ];
   }
 

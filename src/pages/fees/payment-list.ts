@@ -1,43 +1,47 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import type { Input } from '#models/base/contract';
-import { METHOD_LABELS, type ListedPayment, type Method } from '#models/fees/payment';
+import { METHOD_LABELS, type ListedPayment, methodLabel } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
 import { Session } from '../../services/accounts/session';
 import { optionsOf } from '../shared/forms/field-types';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { LIST } from '../shared/lists/list';
+import type { Action } from '../shared/layout/action';
+import { PaymentActions } from './account/payment-actions';
 import { FeeStamp } from './stamps';
 
 @Component({
   selector: 'app-payment-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LIST, FeeStamp, FORMAT_PIPES],
+  imports: [LIST, PaymentActions, FeeStamp, FORMAT_PIPES],
   template: `
+    <app-payment-actions />
     <app-list
       #list
       noun="payment"
       [route]="route"
       [input]="where()"
-      [searchable]="isAdmin"
-      [filters]="isAdmin && !where().only ? filters : []"
-      [link]="link"
+      [searchable]="isOfMany()"
+      [filters]="isOfMany() && !where().only ? filters : []"
+      [link]="isOfMany() ? link : undefined"
+      [actions]="actions"
+      [nameOf]="nameOf"
       [emptyHeading]="emptyHeading()"
       [emptyText]="emptyText()"
     >
-      @if (isAdmin) {
+      @if (isOfMany()) {
         <ng-template appColumn="Student" [of]="list" let-payment>{{ payment.studentName }}</ng-template>
       }
-      <ng-template appColumn="For" [kind]="isAdmin ? 'desk' : 'detail'" [of]="list" let-payment>{{
-        payment.title
-      }}</ng-template>
-      <ng-template appColumn="Receipt" kind="desk" [of]="list" let-payment
-        ><span class="nowrap">{{ payment.receiptNumber }}</span></ng-template
-      >
+      <ng-template appColumn="Receipt" [of]="list" let-payment><span class="nowrap">{{ nameOf(payment) }}</span></ng-template>
       <ng-template appColumn="Received" [of]="list" let-payment
-        ><span class="nowrap">{{ payment.receivedAt | day }}</span></ng-template
+        ><span class="nowrap">{{ payment.receivedOn | day }}</span></ng-template
       >
       <ng-template appColumn="Method" [of]="list" let-payment>{{ methodOf(payment) }}</ng-template>
-      <ng-template appColumn="Amount" kind="number" [of]="list" let-payment>{{ payment.amount | money }}</ng-template>
+      @if (where().only === 'to-refund') {
+        <ng-template appColumn="Owed back" kind="number" [of]="list" let-payment>{{ payment.held | money }}</ng-template>
+      } @else {
+        <ng-template appColumn="Amount" kind="number" [of]="list" let-payment>{{ payment.amount | money }}</ng-template>
+      }
       <ng-template appColumn="Status" kind="end" [of]="list" let-payment><app-fee-stamp [of]="payment" /></ng-template>
     </app-list>
   `,
@@ -47,9 +51,13 @@ export class PaymentList {
   readonly emptyHeading = input<string>();
   readonly emptyText = input('Each payment appears here with its receipt.');
 
-  protected readonly isAdmin = inject(Session).can(['desk']);
+  private readonly isOffice = inject(Session).can(['desk']);
+  private readonly payments = viewChild.required(PaymentActions);
+  protected readonly isOfMany = computed(() => this.isOffice && !this.where().studentId);
   protected readonly route = paymentsApi.list;
   protected readonly filters = [{ name: 'method', label: 'Method', options: optionsOf(METHOD_LABELS) }];
-  protected readonly link = ({ invoiceId }: ListedPayment): string => `/invoices/${invoiceId}`;
-  protected readonly methodOf = ({ method }: { method: Method }): string => METHOD_LABELS[method];
+  protected readonly link = ({ studentId }: ListedPayment): string => `/accounts/${studentId}`;
+  protected readonly nameOf = ({ receiptNumber }: ListedPayment): string => receiptNumber ?? 'Credit';
+  protected readonly actions = (payment: ListedPayment): Action[] => this.payments().of(payment, payment.studentName);
+  protected readonly methodOf = methodLabel;
 }

@@ -2,7 +2,11 @@ import type { Routes } from '@angular/router';
 import { screen } from '../shared/layout/screen';
 
 export const feesRoutes: Routes = [
-  screen('fees', 'Fees', ['student', 'fees'], () => import('./fees').then((m) => m.FeesPage)),
+  screen('fees', 'Fees', ['student'], () => import('./account/own-account').then((m) => m.OwnAccountPage)),
+  screen('accounts/:id', 'Account', ['desk'], () => import('./account/account').then((m) => m.AccountPage)),
+  screen('fee-setup', 'Fee set-up', ['fees'], () => import('./setup/fee-setup').then((m) => m.FeeSetupPage)),
+  screen('holds', 'Holds', ['fees', 'records', 'exams'], () => import('./setup/holds').then((m) => m.HoldsPage)),
+  screen('fees', 'Fees', ['fees'], () => import('./fees').then((m) => m.FeesPage)),
   screen('invoices/:id', 'Invoice', ['student', 'desk'], () => import('./invoice').then((m) => m.InvoicePage)),
   screen('fee-runs', 'Fee runs', ['fees'], () => import('./runs/fee-runs').then((m) => m.FeeRunsPage)),
   screen('fee-runs/new', 'New fee run', ['fees'], () => import('./runs/new-fee-run').then((m) => m.NewFeeRunPage)),

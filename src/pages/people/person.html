@@ -38,7 +38,7 @@
             <a class="button" [routerLink]="['/records', person.id]">Academic record</a>
           }
           @if (isStudent && session.can(['fees'])) {
-            <a class="button" routerLink="/fees" [queryParams]="{ studentId: person.id }">Invoices</a>
+            <a class="button" [routerLink]="['/accounts', person.id]">Fee account</a>
           }
           @if (session.can(auditRoute)) {
             <a class="button" routerLink="/audit" [queryParams]="{ personId: person.id }">Audit log</a>

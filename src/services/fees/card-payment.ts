@@ -1,15 +1,22 @@
 import { DestroyRef, Injectable, inject, signal } from '@angular/core';
-import { cardsApi, payLinkApi, type CardSetup } from '#models/fees/payments.api';
+import { accountCardsApi, payLinkApi } from '#models/fees/cards.api';
+import { type CardSetup } from '#models/fees/payments.api';
 import { Refusal } from '#models/base/refusal';
 import { Api } from '../../data/api';
 import { Offline } from '../../data/offline';
 import { CardSheets, type CardSheet } from '../../providers/stripe';
 
-/** An invoice of the student who is signed in, or the one behind a pay link. */
-export type Payable = { id: string } | { token: string };
+/** Some invoices of the student who is signed in, or a sum on their account. */
+export interface OwnPayable {
+  id: string;
+  invoiceIds?: string[];
+  amount?: number;
+}
+/** A token stands for what its pay link pays. */
+export type Payable = OwnPayable | { token: string };
 
 const NO_SHEET = 'The card form could not be loaded. Check your connection and try again.';
-const INTERRUPTED = 'The payment was interrupted. Nothing was charged. Try again.';
+const INTERRUPTED = 'This card was not sent, because your account has changed. Check what is left to pay, and try again.';
 
 /** One visit to the card form. Whether the invoice is paid is never decided here: the screen reads that from the server. */
 @Injectable()
@@ -19,6 +26,8 @@ export class CardPayment {
   private open?: { payable: Payable; sheet: CardSheet; secret: string };
 
   readonly stage = signal<'loading' | 'unavailable' | 'ready' | 'paying'>('loading');
+  /** What the server has asked Stripe for. */
+  readonly amount = signal<number | null>(null);
   readonly problem = signal<string | undefined>(undefined);
 
   constructor() {
@@ -63,13 +72,14 @@ export class CardPayment {
 
   private async secretFor(payable: Payable, confirming: boolean): Promise<string> {
     const reply = await ('id' in payable
-      ? this.api.call(cardsApi.intent, { ...payable, confirming })
+      ? this.api.call(accountCardsApi.intent, { ...payable, confirming })
       : this.api.call(payLinkApi.intent, { ...payable, confirming }));
+    this.amount.set(reply.amount);
     return reply.client_secret ?? '';
   }
 
   private askServerToCheck(payable: Payable): Promise<unknown> {
-    return 'id' in payable ? this.api.call(cardsApi.check, payable) : this.api.call(payLinkApi.check, payable);
+    return 'id' in payable ? this.api.call(accountCardsApi.check, { id: payable.id }) : this.api.call(payLinkApi.check, payable);
   }
 
   private fail(error: unknown, otherwise: string): void {

@@ -1,22 +1,21 @@
+import { accountsApi } from '#models/fees/accounts.api';
+import { holdsApi } from '#models/fees/holds.api';
 import { invoicesApi } from '#models/fees/invoices.api';
-import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
+import { paymentsApi, waysToPayApi } from '#models/fees/payments.api';
 import type { Prefetch } from './step';
 
 export const feesPrefetch: Prefetch[] = [
   {
     who: ['student'],
-    async run(save) {
+    async run(save, { id }) {
       const { items } = await save(invoicesApi.list, {});
-      const saveInvoice = async (id: string): Promise<void> => {
-        const { payments } = await save(invoicesApi.read, { id });
-        if (payments.some(({ refunded }) => refunded > 0)) await save(refundsApi.list, { invoiceId: id });
-      };
       await Promise.all([
-        save(invoicesApi.balance, {}),
+        save(accountsApi.read, { id }),
+        save(holdsApi.ofStudent, { id }),
         save(invoicesApi.list, { status: 'unpaid' }),
         save(paymentsApi.list, {}),
         save(waysToPayApi.read, {}),
-        ...items.map(({ id }) => saveInvoice(id)),
+        ...items.map(({ id }) => save(invoicesApi.read, { id })),
       ]);
     },
   },

@@ -103,8 +103,7 @@ test('a run bills a department or every student, with or without a cohort, and n
 
   expect(await campus.admin.call(feeRunsApi.run, { ...terms, departmentId })).toMatchObject({ students: 2 });
   expect((await campus.admin.call(invoicesApi.list, { cohortId })).total).toBe(1);
-  const overlapping = await campus.admin.send(feeRunsApi.run, { ...terms, everyone: true });
-  expect(overlapping.body.fields.name).toContain('already');
+  expect(await campus.admin.call(feeRunsApi.preview, { ...terms, everyone: true })).toMatchObject({ alreadyBilled: 2 });
 
   const { total } = await campus.admin.call(peopleApi.list, { role: 'student', active: true });
   const toAll = { ...terms, name: 'Library', everyone: true };

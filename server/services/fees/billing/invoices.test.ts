@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { institutionApi } from '#models/people/institution.api';
 import { collectionApi, invoicesApi } from '#models/fees/invoices.api';
-import { cardsApi, paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
+import { cardsApi } from '#models/fees/cards.api';
+import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
 import { startCampus, useCampus } from '../../../campus.testing';
 import { overdueFees } from '../../../data/fees/balances';
 import { pdfText } from '../../../providers/pdf/read-pdf.testing';
@@ -61,7 +62,7 @@ test('a student’s filters never reach another’s records', async () => {
   expect((await student.call(invoicesApi.list, { studentId: other.id })).total).toBe(0);
   expect((await student.call(invoicesApi.balance, { studentId: other.id })).balance).toBe(0);
   expect((await student.call(paymentsApi.list, {})).total).toBe(0);
-  expect((await student.call(refundsApi.list, { invoiceId: id })).total).toBe(0);
+  expect((await student.call(refundsApi.list, { studentId: other.id })).total).toBe(0);
 });
 
 test('overdue starts the day after the due date in the institution’s zone, and an extension ends it', async () => {
@@ -113,7 +114,7 @@ test('two cashiers at once take one payment; refunds are capped; a bounced chequ
     payments: [{ refunded: 600 }],
   });
 
-  await campus.admin.call(paymentsApi.reverse, { id: payment.id, reason: 'Bounced' });
+  await campus.admin.call(paymentsApi.reverse, { id: payment.id, reason: 'Bounced', kind: 'bounced' });
   expect(await campus.admin.call(invoicesApi.read, { id })).toMatchObject({
     status: 'issued',
     paidAt: null,
@@ -155,7 +156,7 @@ test('the report counts money by the day it moved, and each figure leads to its 
   const student = await own.person('student');
   const paid = await bill({ admin, ...own }, student, 100_045, '2027-02-01');
   const late = await bill({ admin, ...own }, student, 200_042, '2027-03-01');
-  await admin.call(invoicesApi.void, { id: (await bill({ admin, ...own }, student, 7)).id });
+  const voided = await admin.call(invoicesApi.void, { id: (await bill({ admin, ...own }, student, 7)).id });
   own.clock.set('2027-03-31T23:59:00Z');
   const { id } = await admin.call(paymentsApi.record, { id: paid.id, method: 'cash' });
   expect((await admin.call(collectionApi.report, {})).ageing[1]).toEqual({ age: '1-30', amount: 200_042, count: 1 });
@@ -163,19 +164,20 @@ test('the report counts money by the day it moved, and each figure leads to its 
   await admin.call(refundsApi.create, { id, amount: 45, method: 'cash', reason: 'Rounding' });
 
   expect((await admin.send(collectionApi.report, { format: 'csv' })).bytes.toString().trim().split('\r\n')).toEqual([
-    'Month,Billed,Collected,Refunded,Outstanding,Currency',
-    '2027-01,3000.87,0.00,0.00,2000.42,USD',
-    '2027-02,0.00,0.00,0.00,0.00,USD',
-    '2027-03,0.00,1000.45,0.00,0.00,USD',
-    '2027-04,0.00,0.00,0.45,0.00,USD',
+    'Month,Billed,Collected,Refunded,Outstanding,Currency,Credit notes,Reversed',
+    '2027-01,3000.87,0.00,0.00,2000.42,USD,0.00,0.00',
+    '2027-02,0.00,0.00,0.00,0.00,USD,0.00,0.00',
+    '2027-03,0.00,1000.45,0.00,0.00,USD,0.00,0.00',
+    '2027-04,0.00,0.00,0.45,0.00,USD,0.45,0.00',
   ]);
   const behind = async (filters) => (await admin.call(invoicesApi.list, filters)).items.map((invoice) => invoice.id);
   expect(await behind({ figure: 'billed', from: '2027-01', to: '2027-01', cohortId: 'none' })).toEqual([
+    voided.id,
     late.id,
     paid.id,
   ]);
-  expect(await behind({ figure: 'collected', from: '2027-03', to: '2027-03' })).toEqual([paid.id]);
-  expect(await behind({ figure: 'refunded', to: '2027-03' })).toEqual([]);
+  expect(await behind({ figure: 'credited', from: '2027-04', to: '2027-04' })).toEqual([paid.id]);
+  expect(await behind({ figure: 'credited', to: '2027-03' })).toEqual([]);
   expect([await behind({ age: '1-30' }), await behind({ age: '31-60' })]).toEqual([[], [late.id]]);
   expect((await admin.call(paymentsApi.dayTotals, { day: '2027-03-31' })).items).toMatchObject([
     { method: 'cash', cashierName: 'Ada Admin', count: 1, collected: 100_045, refunded: 0 },

@@ -41,7 +41,7 @@ async function widenTables(db: Db): Promise<void> {
     {
       // Each of the first three holds all that the balance, the report or the list of runs adds up.
       index: [
-        ['state', 'dueDate', 'outstanding', 'studentId'],
+        ['state', 'dueDate', 'outstanding'],
         ['state', 'issuedOn', 'cohortId', 'outstanding'],
         ['runId', 'state', 'dueDate', 'total', 'credited', 'outstanding'],
         ['studentId', 'kind'],

@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import type { Action } from '../../shared/layout/action';
 import { Page } from '../../shared/layout/page';
 import { Tabs } from '../../shared/layout/tabs';
 import { DayTotals } from './day-totals';
@@ -10,7 +9,7 @@ import { TakePayment } from './take-payment';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Page, Tabs, TakePayment, DayTotals],
   template: `
-    <app-page heading="Cash desk" [actions]="actions">
+    <app-page heading="Cash desk">
       <app-tabs #tabs [tabs]="sections">
         @if (tabs.current() === 'totals') {
           <app-day-totals />
@@ -22,9 +21,6 @@ import { TakePayment } from './take-payment';
   `,
 })
 export class CashierPage {
-  protected readonly actions: Action[] = [
-    { label: 'Find by invoice number', link: '/fees', queryParams: { status: 'unpaid' } },
-  ];
   protected readonly sections = [
     { id: 'take', label: 'Take a payment' },
     { id: 'totals', label: 'Daily total' },

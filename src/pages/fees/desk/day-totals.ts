@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { sumFigures } from '#models/fees/collection';
-import { METHOD_LABELS, METHODS } from '#models/fees/payment';
+import { groupBy } from '#models/base/group-by';
+import { methodLabel, netOf } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
 import { query } from '../../../data/query';
 import { Formats } from '../../../services/formats';
@@ -23,12 +24,9 @@ import { PaymentList } from '../payment-list';
     <app-state [of]="totals" />
     @if (totals.data()?.items; as rows) {
       <div class="sheet figures compact">
+        <app-figure label="In all" [value]="netOf(sum()) | money">after refunds and reversals</app-figure>
         @for (method of byMethod(); track method.label) {
-          <app-figure [label]="method.label" [value]="method.collected - method.refunded | money">
-            @if (method.refunded) {
-              after {{ method.refunded | money }} refunded
-            }
-          </app-figure>
+          <app-figure [label]="method.label" [value]="method.net | money" />
         }
       </div>
       @if (rows.length > 0) {
@@ -39,18 +37,20 @@ import { PaymentList } from '../payment-list';
                 <th scope="col">Method and cashier</th>
                 <th scope="col" class="number">Taken</th>
                 <th scope="col" class="number">Refunded</th>
+<th scope="col" class="number">Reversed</th>
               </tr>
             </thead>
             <tbody>
               @for (row of rows; track $index) {
                 <tr>
                   <td>
-                    {{ labels[row.method] }}, {{ row.cashierName ?? 'online' }}<br /><span class="soft small">{{
+                    {{ methodLabel(row) }}, {{ row.cashierName ?? 'online' }}<br /><span class="soft small">{{
                       row.count ? (row.count | counted: 'payment') : ''
                     }}</span>
                   </td>
                   <td class="number">{{ row.collected || null | money }}</td>
                   <td class="number">{{ row.refunded || null | money }}</td>
+<td class="number">{{ row.reversed || null | money }}</td>
                 </tr>
               }
             </tbody>
@@ -59,28 +59,11 @@ import { PaymentList } from '../payment-list';
                 <th scope="row">Total</th>
                 <td class="number">{{ sum().collected | money }}</td>
                 <td class="number">{{ sum().refunded | money }}</td>
+<td class="number">{{ sum().reversed | money }}</td>
               </tr>
             </tfoot>
           </table>
         </div>
-      }
-      @if (changesSince().length > 0) {
-        <section class="sheet rows">
-          <div class="sheet-head">
-            <h2>Reversed since</h2>
-            <span class="soft small">The totals above stay as they were at the end of the day.</span>
-          </div>
-          @for (change of changesSince(); track $index) {
-            <p class="row">
-              <span class="grow"
-                >{{ labels[change.method] }}, {{ change.cashierName ?? 'online' }}<br /><span class="soft small">{{
-                  change.what
-                }}</span></span
-              >
-              <span class="number">{{ change.amount | money }}</span>
-            </p>
-          }
-        </section>
       }
       <app-payment-list emptyHeading="No payments on this day" [where]="{ day: day() }" />
     }
@@ -88,24 +71,14 @@ import { PaymentList } from '../payment-list';
 })
 export class DayTotals {
   private readonly formats = inject(Formats);
-  protected readonly labels = METHOD_LABELS;
+  protected readonly methodLabel = methodLabel;
+  protected readonly netOf = netOf;
   protected readonly chosenDay = urlParam('day');
   protected readonly day = computed(() => this.chosenDay() ?? this.formats.today());
   protected readonly totals = query(paymentsApi.dayTotals, () => ({ day: this.day() }));
   private readonly rows = computed(() => this.totals.data()?.items ?? []);
   protected readonly sum = computed(() => sumFigures(this.rows()));
-  protected readonly changesSince = computed(() =>
-    this.rows()
-      .flatMap((row) => [
-        { ...row, what: 'Taken, then bounced or reversed', amount: row.reversedSince },
-        { ...row, what: 'Refunded, then failed or reversed', amount: row.unrefundedSince },
-      ])
-      .filter(({ amount }) => amount > 0),
-  );
   protected readonly byMethod = computed(() =>
-    METHODS.map((method) => ({
-      label: METHOD_LABELS[method],
-      ...sumFigures(this.rows().filter((row) => row.method === method)),
-    })),
+    Array.from(groupBy(this.rows(), methodLabel), ([label, rows]) => ({ label, net: netOf(sumFigures(rows)) })),
   );
 }

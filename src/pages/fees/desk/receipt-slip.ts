@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { METHOD_LABELS, type ListedPayment } from '#models/fees/payment';
+import { methodLabel, type Receipt } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
 import { DeviceShare } from '../../../providers/share';
 import { Session } from '../../../services/accounts/session';
@@ -25,16 +25,23 @@ import { FeeStamp } from '../stamps';
         <dd>{{ paid.receiptNumber }}</dd>
         <dt>Student</dt>
         <dd>{{ paid.studentName }} {{ paid.studentNo }}</dd>
-        <dt>For</dt>
-        <dd>{{ paid.invoiceNumber }}, {{ paid.title }}</dd>
         <dt>Paid by</dt>
-        <dd>{{ labels[paid.method] }} {{ paid.reference }}</dd>
+        <dd>{{ methodLabel(paid) }} {{ paid.reference }}</dd>
         <dt>Received</dt>
+        <dd>{{ paid.receivedOn | day }}</dd>
+        <dt>Recorded</dt>
         <dd>{{ paid.receivedAt | dateTime }}, by {{ paid.cashierName }}</dd>
       </dl>
+      @for (part of paid.settles; track part.invoiceId) {
+        <p class="cluster between"><span class="grow">{{ part.number }}, {{ part.title }}</span><span class="number">{{ part.amount | money }}</span></p>
+      }
+      @if (paid.unspent > 0) {
+        <p class="cluster between"><span>On account, as credit</span><span class="number">{{ paid.unspent | money }}</span></p>
+      }
       <p class="total">
         <span>Total received</span><span>{{ paid.amount | money }}</span>
       </p>
+      <p class="cluster between soft"><span>Still to pay</span><span class="number">{{ paid.balance | money }}</span></p>
     </article>
     <div class="cluster no-print">
       @if (!shares) {
@@ -51,11 +58,11 @@ import { FeeStamp } from '../stamps';
   `,
 })
 export class ReceiptSlip {
-  readonly payment = input.required<ListedPayment>();
+  readonly payment = input.required<Receipt>();
 
   protected readonly institution = inject(Session).institution;
   protected readonly shares = inject(DeviceShare).hasSheet;
-  protected readonly labels = METHOD_LABELS;
+  protected readonly methodLabel = methodLabel;
   protected readonly route = paymentsApi.receipt;
 
   protected print(): void {

@@ -1,69 +1,87 @@
-import { ChangeDetectionStrategy, Component, computed, linkedSignal, untracked } from '@angular/core';
-import { invoicesApi } from '#models/fees/invoices.api';
-import { DESK_METHODS, METHOD_LABELS, type DeskMethod, type ListedPayment } from '#models/fees/payment';
-import { paymentsApi } from '#models/fees/payments.api';
+import { afterNextRender, ChangeDetectionStrategy, Component, computed, effect, ElementRef, inject, Injector, linkedSignal, untracked } from '@angular/core';
+import { accountsApi, type Payer } from '#models/fees/accounts.api';
+import type { Receipt } from '#models/fees/payment';
+import { peopleApi } from '#models/people/people.api';
 import { query } from '../../../data/query';
-import { Empty } from '../../shared/feedback/empty';
-import { Field } from '../../shared/forms/field';
-import { RouteFormView } from '../../shared/forms/form';
-import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
-import { Notice } from '../../shared/feedback/notice';
-import { Picker } from '../../shared/forms/picker';
-import { STUDENTS } from '../../shared/forms/picker-sources';
-import { routeForm, type RouteForm } from '../../shared/forms/route-form';
 import { State } from '../../shared/feedback/state';
+import { Picker } from '../../shared/forms/picker';
+import type { PickerSource } from '../../shared/forms/picker-source';
 import { injectUrlParams } from '../../shared/lists/url-params';
+import { PaymentEntry } from './payment-entry';
 import { ReceiptSlip } from './receipt-slip';
-import { FeeStamp } from '../stamps';
 
+/** Someone who has left may still come in to settle a debt, so these are all students, active or not. */
+export const PAYERS: PickerSource<Payer> = {
+  search: accountsApi.find,
+  get: peopleApi.read,
+  prompt: 'Name, student number or invoice number',
+  describe: ({ id, name, studentNo, email }) => ({ id, label: name, detail: studentNo ?? email }),
+};
+
+/** Find, type the sum, print. The focus moves on by itself, so Enter three times serves a student. */
 @Component({
   selector: 'app-take-payment',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Picker, State, Empty, Notice, RouteFormView, Field, FeeStamp, ReceiptSlip, FORMAT_PIPES],
+  imports: [Picker, State, PaymentEntry, ReceiptSlip],
   host: { class: 'stack narrow' },
-  templateUrl: './take-payment.html',
+  template: `
+    @if (receipt(); as payment) {
+      <h2 class="no-print">3. Hand over the receipt</h2>
+      <app-receipt-slip [payment]="payment">
+        <button type="button" class="button" (click)="serve(null)">Next student</button>
+      </app-receipt-slip>
+    } @else {
+      <section class="sheet stack snug">
+        <h2>1. Find the student</h2>
+        <app-picker label="Student" hideLabel [source]="payers" [value]="studentId() ?? null" (valueChange)="serve($event)" />
+      </section>
+      @for (it of served(); track it.student.id) {
+        <app-payment-entry [account]="it" [invoiceId]="params.get('invoiceId')" (taken)="receipt.set($event)" />
+      } @empty {
+        @if (studentId()) {
+          <app-state [of]="account" />
+        } @else {
+          <div class="sheet rows soft">
+            <h2 class="row">2. Record the payment</h2>
+            <h2 class="row">3. Hand over the receipt</h2>
+          </div>
+        }
+      }
+    }
+  `,
 })
 export class TakePayment {
+  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly injector = inject(Injector);
   protected readonly params = injectUrlParams();
-  /** Someone who has left may still come in to settle a debt. */
-  protected readonly students = { ...STUDENTS, where: { role: 'student' } };
-  protected readonly methods = DESK_METHODS;
-  protected readonly labels = METHOD_LABELS;
+  protected readonly payers = PAYERS;
   protected readonly studentId = computed(() => this.params.get('studentId'));
-  protected readonly receipt = linkedSignal({
-    source: this.studentId,
-    computation: (): ListedPayment | undefined => undefined,
+  protected readonly receipt = linkedSignal({ source: this.studentId, computation: (): Receipt | undefined => undefined });
+  protected readonly account = query(accountsApi.read, () => {
+    const id = this.studentId();
+    return id ? { id } : undefined;
   });
-  protected readonly unpaid = query(invoicesApi.list, () => {
-    const studentId = this.studentId();
-    return studentId ? { studentId, status: 'unpaid' as const } : undefined;
-  });
+  /** A list of at most one, so that each student gets a form of their own. */
+  protected readonly served = computed(() => [this.account.data() ?? []].flat().filter(({ student }) => student.id === this.studentId()));
 
-  /** The one that was asked for, or else the one due first. It never moves to another by itself, under the cashier's hand. */
-  protected readonly chosenId = linkedSignal({
-    source: computed(() =>
-      [this.studentId(), this.params.get('invoiceId'), this.receipt()?.id, !this.unpaid.data()].join(),
-    ),
-    computation: () => untracked(() => this.params.get('invoiceId') ?? this.unpaid.data()?.items[0]?.id),
-  });
-  protected readonly chosen = computed(() => this.unpaid.data()?.items.find(({ id }) => id === this.chosenId()));
-
-  protected readonly form: RouteForm<typeof paymentsApi.record, { method: DeskMethod; reference: string }> = routeForm(
-    paymentsApi.record,
-    {
-      fields: { method: 'cash' as DeskMethod, reference: '' },
-      input: (value) => ({ ...value, id: this.chosenId() }),
-      askBeforeLeaving: false,
-      after: (payment) => {
-        this.receipt.set(payment);
-        this.params.set({ invoiceId: null });
-        this.form.reset();
-      },
-    },
-  );
+  constructor() {
+    const step = computed(() => {
+      if (this.receipt()) return 'app-receipt-slip .primary';
+      return this.served().length > 0 ? 'app-payment-entry input[inputmode=decimal]' : this.studentId() ? '' : '[role=combobox]';
+    });
+    effect(() => {
+      const selector = step();
+      if (selector) untracked(() => afterNextRender(() => this.focus(selector), { injector: this.injector }));
+    });
+  }
 
   protected serve(studentId: string | null): void {
-    this.form.reset();
     this.params.set({ studentId, invoiceId: null });
+  }
+
+  private focus(selector: string): void {
+    const control = this.element.querySelector<HTMLElement>(selector);
+    control?.focus();
+    if (control instanceof HTMLInputElement) control.select();
   }
 }

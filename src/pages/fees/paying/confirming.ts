@@ -11,7 +11,7 @@ const REFRESH_MS = 4000;
   imports: [Notice],
   template: `
     <app-notice tone="warn" heading="Confirming payment">
-      We are waiting for the card service. There is no need to pay again or to stay on this page.
+      We are asking the card service whether it went through. If it did not, you will get a notice and can try again.
     </app-notice>
   `,
 })

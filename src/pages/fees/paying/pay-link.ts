@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, signal } from '@angular/core';
 import { allows } from '#models/fees/invoice';
-import { payLinkApi } from '#models/fees/payments.api';
+import { payLinkApi } from '#models/fees/cards.api';
 import { query } from '../../../data/query';
 import { Figure } from '../../shared/layout/figure';
 import { MoneyPipe } from '../../shared/layout/format-pipes';
@@ -17,22 +17,22 @@ import { Confirming } from './confirming';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [PublicPage, State, Figure, Notice, CardForm, Confirming, MoneyPipe],
   template: `
-    <app-public-page heading="Pay an invoice">
+    <app-public-page heading="Pay fees">
       <app-state [of]="invoice" />
       @if (invoice.data(); as bill) {
-        @let amount = bill.total | money: bill.currency;
+        @let amount = (bill.status === 'paid' ? bill.total : bill.toPay) | money: bill.currency;
         <app-figure [label]="bill.number ?? ''" [value]="amount">{{ bill.title }}</app-figure>
         @if (bill.status === 'paid') {
           <app-notice tone="good" heading="Paid">Close this page. Your receipt is in the app.</app-notice>
         } @else if (!bill.card || !allows(bill.status, 'pay')) {
-          <app-notice tone="warn">This invoice cannot be paid here. Go back to the app.</app-notice>
+          <app-notice tone="warn">This cannot be paid here. Go back to the app.</app-notice>
         } @else if (bill.confirming && !isPayingHere()) {
           <app-confirming [of]="invoice" />
         } @else {
           <app-card-form
             [setup]="bill.card"
             [payable]="link()"
-            [amount]="amount"
+            [currency]="bill.currency"
             (submit)="isPayingHere.set(true)"
             (sent)="isPayingHere.set(false)"
           />

@@ -1,9 +1,10 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
-import type { Invoice } from '#models/fees/invoice';
-import { cardsApi, waysToPayApi } from '#models/fees/payments.api';
+import { accountCardsApi } from '#models/fees/cards.api';
+import { waysToPayApi } from '#models/fees/payments.api';
 import { Api } from '../../../data/api';
 import { query } from '../../../data/query';
 import { SystemBrowser } from '../../../providers/system-browser';
+import type { OwnPayable } from '../../../services/fees/card-payment';
 import type { Action } from '../../shared/layout/action';
 import { ActionButton } from '../../shared/layout/action-button';
 import { Feedback } from '../../shared/feedback/feedback';
@@ -18,7 +19,6 @@ import { CardForm } from './card-form';
   imports: [ActionButton, CardForm, LinkedText, State, MoneyPipe],
   host: { class: 'sheet stack' },
   template: `
-    @let bill = invoice();
     <div class="cluster between">
       <h2>{{ ways.data()?.card ? 'Pay by card' : 'How to pay' }}</h2>
       <button type="button" class="button plain" (click)="closed.emit()">Close</button>
@@ -28,8 +28,7 @@ import { CardForm } from './card-form';
       @if (ways.card; as card) {
         <app-card-form
           [setup]="card"
-          [payable]="{ id: bill.id }"
-          [amount]="bill.total | money: bill.currency"
+          [payable]="payable()"
           (sent)="closed.emit()"
         />
         @if (browser.isOffered) {
@@ -46,15 +45,17 @@ import { CardForm } from './card-form';
           [text]="ways.instructions || 'Pay at your college’s fees office. Card payments are not taken here.'"
         />
         <p>
-          Quote <strong>{{ bill.number }}</strong> and pay <strong>{{ bill.total | money: bill.currency }}</strong> in
-          full.
+          Quote <strong>{{ quote() }}</strong> and pay <strong>{{ amount() | money }}</strong>.
         </p>
       }
     }
   `,
 })
 export class PayPanel {
-  readonly invoice = input.required<Invoice>();
+  readonly payable = input.required<OwnPayable>();
+  readonly amount = input.required<number>();
+  /** What a transfer should quote. */
+  readonly quote = input.required<string>();
   readonly closed = output();
 
   private readonly api = inject(Api);
@@ -66,7 +67,7 @@ export class PayPanel {
     label: 'Pay in the browser instead',
     run: () =>
       this.feedback.run(async () => {
-        const { url = '' } = await this.api.call(cardsApi.link, { id: this.invoice().id });
+        const { url = '' } = await this.api.call(accountCardsApi.link, this.payable());
         await this.browser.open(url);
         this.closed.emit();
       }),

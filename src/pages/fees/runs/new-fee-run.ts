@@ -2,7 +2,11 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild
 import { Router } from '@angular/router';
 import { feeRunsApi } from '#models/fees/invoices.api';
 import type { FieldErrors } from '#models/base/refusal';
+import { termsApi } from '#models/courses/terms.api';
 import { Api } from '../../../data/api';
+import { query } from '../../../data/query';
+import { namedOptions } from '../../shared/forms/field-types';
+import { headOptions } from '../head-options';
 import { AmountLines, type DraftLine } from '../../shared/forms/amount-lines';
 import { groupOptions } from '../../shared/forms/choices';
 import { Field } from '../../shared/forms/field';
@@ -48,8 +52,11 @@ function audienceOf({ whom, cohortId, departmentId }: Whom): object {
             <app-field name="departmentId" label="Department" type="select" [options]="departments()" />
           }
         </div>
-        <app-field name="name" label="Name" placeholder="Spring fees" />
-        <app-amount-lines name="items" label="Items" totalLabel="Each student" signed />
+        <div class="columns fields">
+<app-field name="name" label="Name" placeholder="Spring fees" />
+<app-field name="termId" label="Term" type="select" placeholder="That of the first due date" [options]="termOptions()" />
+</div>
+        <app-amount-lines name="items" label="Items" totalLabel="Each student" signed [heads]="heads()" hint="Each student’s standing charges and concessions are added." />
         <app-due-dates name="dueDates" />
         <app-discounts name="discounts" [among]="audienceOf(form.value())" />
       </form>
@@ -65,6 +72,9 @@ export class NewFeeRunPage {
   private readonly isOnlyPreviewed = signal(false);
   protected readonly cohorts = groupOptions('cohorts');
   protected readonly departments = groupOptions('departments');
+  protected readonly heads = headOptions();
+  private readonly terms = query(termsApi.list, () => ({}));
+  protected readonly termOptions = computed(() => namedOptions(this.terms.data()?.items));
   protected readonly audiences = computed(() => [
     ...(this.cohorts().length > 0 ? [{ value: 'cohort', label: 'A cohort' }] : []),
     ...(this.departments().length > 0 ? [{ value: 'department', label: 'A department' }] : []),
@@ -78,6 +88,7 @@ export class NewFeeRunPage {
       cohortId: null as string | null,
       departmentId: null as string | null,
       name: '',
+      termId: null as string | null,
       items: [{ label: '', amount: null }] as DraftLine[],
       dueDates: [''],
       discounts: [] as DraftDiscount[],

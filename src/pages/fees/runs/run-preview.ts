@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, output, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import type { FeePlan } from '#models/fees/fee-run';
 import { feeRunsApi, type Billing } from '#models/fees/invoices.api';
 import { counted } from '#models/base/plural';
@@ -13,18 +14,19 @@ import { Notice } from '../../shared/feedback/notice';
 @Component({
   selector: 'app-run-preview',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Dialog, ActionButton, Figure, Notice, FORMAT_PIPES],
+  imports: [RouterLink, Dialog, ActionButton, Figure, Notice, FORMAT_PIPES],
   template: `
     <app-dialog [heading]="shown()?.plan?.name ?? ''" [(open)]="isOpen">
       @if (shown()?.billing; as billing) {
         <div class="sheet figures compact">
           <app-figure label="Students" [value]="billing.students | decimal" />
-          <app-figure label="Total" [value]="billing.total | money" />
+          <app-figure label="Total" [value]="billing.total | money">{{ billing.termName }}</app-figure>
+          @if (billing.standingCharges) {<app-figure label="Standing charges" [value]="billing.standingCharges | money" />}
+          @if (billing.concessions) {<app-figure label="Concessions" [value]="billing.concessions | money" />}
         </div>
         @if (billing.alreadyBilled > 0) {
           <app-notice
-            >This run has billed {{ billing.alreadyBilled | counted: 'student' }} already. Nobody is billed
-            twice.</app-notice
+            >Left out, as a run of this name has billed them this term: {{ billing.alreadyBilled | counted: 'student' }}.</app-notice
           >
         }
         @if (billing.students > 0) {
@@ -32,7 +34,7 @@ import { Notice } from '../../shared/feedback/notice';
             <thead>
               <tr>
                 <th scope="col">Due</th>
-                <th scope="col" class="number">Each, before discounts</th>
+                <th scope="col" class="number">Usual amount</th>
               </tr>
             </thead>
             <tbody>
@@ -55,7 +57,7 @@ import { Notice } from '../../shared/feedback/notice';
               @for (student of billing.sample; track $index) {
                 <tr>
                   <td>
-                    {{ student.name }} <span class="soft">{{ student.studentNo }}</span>
+                    <a [routerLink]="['/accounts', student.id]" [queryParams]="{ tab: 'standing' }" (click)="isOpen.set(false)">{{ student.name }}</a>&ngsp;<span class="soft">{{ student.studentNo }}</span>
                   </td>
                   <td class="number">{{ student.total | money }}</td>
                 </tr>
@@ -67,6 +69,7 @@ import { Notice } from '../../shared/feedback/notice';
               }
             </tbody>
           </table>
+          <p class="soft small">To give someone a concession first, open their name.</p>
         }
       }
       <app-action-button dialogActions [action]="action()" />

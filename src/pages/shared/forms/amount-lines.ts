@@ -13,12 +13,14 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { add, close } from 'ionicons/icons';
 import { sumAmounts } from '#models/base/money';
 import { Field } from './field';
+import type { Option } from './field-types';
 import { FormHost, bindToForm } from './form-binding';
 import { MoneyPipe } from '../layout/format-pipes';
 
 export interface DraftLine {
   label: string;
   amount: number | null;
+  headId?: string | null;
   oneOff?: boolean;
 }
 
@@ -43,6 +45,18 @@ export interface DraftLine {
             [error]="errorAt($index, 'label')"
             (valueChange)="change(line, { label: $event })"
           />
+          @if (heads().length > 0) {
+            <app-field
+              class="head"
+              hideLabel
+              type="select"
+              placeholder="Fee head"
+              [label]="place + ': fee head'"
+              [options]="heads()"
+              [value]="line.headId"
+              (valueChange)="change(line, { headId: $event })"
+            />
+          }
           <app-field
             #amount
             class="sum"
@@ -102,13 +116,18 @@ export interface DraftLine {
       grid-column: 1 / -1;
       margin-block-start: -8px;
     }
+    .line:has(.head) {
+      grid-template-columns: minmax(0, 1fr) minmax(0, 9rem) 9rem auto;
+    }
     @container (max-width: 26rem) {
-      .line {
+      .line,
+      .line:has(.head) {
         grid-template-columns: minmax(0, 1fr) auto;
         padding-block-end: 8px;
         border-block-end: var(--hairline);
       }
-      .words {
+      .words,
+      .head {
         grid-column: 1 / -1;
       }
     }
@@ -119,6 +138,8 @@ export class AmountLines {
   readonly name = input<string>();
   readonly value = model<readonly DraftLine[]>([]);
   readonly hint = input<string>();
+  /** With these, each line also names a fee head. */
+  readonly heads = input<readonly Option[]>([]);
   readonly addLabel = input('Add a line');
   readonly totalLabel = input('Total');
   readonly currency = input<string>();
