@@ -32,11 +32,8 @@ export async function payAtTheDesk({ registrar, student }: College) {
     .innerText();
 
   await openScreen(registrar, 'Cash desk');
-  await follow(registrar, 'Find by invoice number');
-  await registrar.getByRole('searchbox').fill(quoted);
-  await sees(registrar, /^\s*1 invoice\s*$/);
-  await follow(registrar, 'Zoë Mensah');
-  await follow(registrar, 'Record a payment');
+  await registrar.getByRole('combobox', { name: 'Student' }).fill(quoted);
+  await registrar.getByRole('option', { name: /Zoë Mensah/ }).click();
   await press(registrar, /^Record .*1,200\.00/);
   await expect(registrar.getByRole('article', { name: 'Receipt' })).toContainText(quoted);
   await sees(student, 'Thank you.');
@@ -45,7 +42,6 @@ export async function payAtTheDesk({ registrar, student }: College) {
 export async function refund({ registrar, student }: College) {
   await openScreen(registrar, 'Refunds');
   await follow(registrar, 'Find a payment');
-  await follow(registrar, 'Zoë Mensah');
   await chooseFromMenu(registrar, 'RCT-000001', 'Refund');
   await answer(registrar, /^Refund .*200\.00/, { Amount: '200', Reason: 'Hardship award' });
   await sees(student, 'Hardship award');

@@ -24,7 +24,12 @@ export async function lockAccount(db: Db, studentId: string): Promise<void> {
   await lockName(db, `account ${studentId}`);
 }
 
-export type StoredDebt = Debt & { studentId: string; cohortId: string | null; outstanding: number; paidAt: string | null };
+export type StoredDebt = Debt & {
+  studentId: string;
+  cohortId: string | null;
+  outstanding: number;
+  paidAt: string | null;
+};
 export type StoredFund = Fund & { studentId: string };
 
 /** The students whose accounts are to change, and the paid invoices and spent payments that the change is about. */
@@ -164,7 +169,9 @@ export async function searchPayers(db: Db, paging: Paging): Promise<Page<Payer>>
   if (byNumber.length > 0) return { items: byNumber, total: byNumber.length };
   const students = people.where('role', '=', 'student').where(matches(paging.q, 'search'));
   // Enter takes the first match, and S12 is also part of S120.
-  const exactFirst = number ? students.orderBy(sql`case when upper("studentNo") = ${number} then 0 else 1 end`) : students;
+  const exactFirst = number
+    ? students.orderBy(sql`case when upper("studentNo") = ${number} then 0 else 1 end`)
+    : students;
   return paged(exactFirst.orderBy('search').orderBy('id'), paging);
 }
 
@@ -175,7 +182,13 @@ export async function openingBalances(db: Db): Promise<Map<string, number>> {
     .select(['studentId', sql<number>`total`.as('amount')])
     .where('kind', '=', 'opening')
     .where('state', '<>', 'void')
-    .unionAll(db.selectFrom('payments').select(['studentId', sql<number>`-amount`.as('amount')]).where('method', '=', 'opening').where('reversed', '=', 0))
+    .unionAll(
+      db
+        .selectFrom('payments')
+        .select(['studentId', sql<number>`-amount`.as('amount')])
+        .where('method', '=', 'opening')
+        .where('reversed', '=', 0),
+    )
     .execute();
   return new Map(rows.map(({ studentId, amount }) => [studentId, amount]));
 }

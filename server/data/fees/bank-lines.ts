@@ -9,10 +9,17 @@ import { insertMany } from '../query/many-rows';
 import { matches, paged } from '../query/paging';
 
 export type LineRow = Selectable<Tables['bankLines']>;
-export type StoredLine = LineRow & { studentId: string | null; studentName: string | null; receiptNumber: string | null };
+export type StoredLine = LineRow & {
+  studentId: string | null;
+  studentName: string | null;
+  receiptNumber: string | null;
+};
 export type NewLine = BankCredit & { status: BankLineStatus; doubt?: Doubt; suggested: string[]; paymentId?: string };
 
-export function listLines(db: Db, { status, ...paging }: Paging & { status: BankLineStatus }): Promise<Page<StoredLine>> {
+export function listLines(
+  db: Db,
+  { status, ...paging }: Paging & { status: BankLineStatus },
+): Promise<Page<StoredLine>> {
   const order = status === 'waiting' ? 'asc' : 'desc';
   const query = db
     .selectFrom('bankLines')
@@ -50,11 +57,21 @@ export async function insertLines(db: Db, lines: NewLine[], fileName: string): P
       ...{ date: 'text', amount: 'integer', payer: 'text', text: 'text', search: 'text', bankRef: 'text' },
       ...{ status: 'text', doubt: 'text', suggested: 'text', paymentId: 'integer', fileName: 'text' },
     },
-    lines.map((line) => ({ ...line, search: fold(line.payer, line.text), suggested: JSON.stringify(line.suggested), fileName })),
+    lines.map((line) => ({
+      ...line,
+      search: fold(line.payer, line.text),
+      suggested: JSON.stringify(line.suggested),
+      fileName,
+    })),
   );
 }
 
-export async function setLineStatus(db: Db, id: string, status: BankLineStatus, paymentId: string | null): Promise<void> {
+export async function setLineStatus(
+  db: Db,
+  id: string,
+  status: BankLineStatus,
+  paymentId: string | null,
+): Promise<void> {
   await db.updateTable('bankLines').set({ status, paymentId }).where('id', '=', id).execute();
 }
 
@@ -92,10 +109,19 @@ export function unmatchedDeskPayments(db: Db, { from, to }: DateSpan, studentId?
     .execute();
 }
 
-export function invoicesNumbered(db: Db, numbers: string[]): Promise<{ id: string; number: string | null; studentId: string }[]> {
+export function invoicesNumbered(
+  db: Db,
+  numbers: string[],
+): Promise<{ id: string; number: string | null; studentId: string }[]> {
   return db.selectFrom('invoices').select(['id', 'number', 'studentId']).where('number', 'in', numbers).execute();
 }
 
-export function allStudents(db: Db): Promise<{ id: string; name: string; studentNo: string | null; email: string; cohortId: string | null }[]> {
-  return db.selectFrom('users').select(['id', 'name', 'studentNo', 'email', 'cohortId']).where('role', '=', 'student').execute();
+export function allStudents(
+  db: Db,
+): Promise<{ id: string; name: string; studentNo: string | null; email: string; cohortId: string | null }[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'name', 'studentNo', 'email', 'cohortId'])
+    .where('role', '=', 'student')
+    .execute();
 }

@@ -15,7 +15,10 @@ function intents(db: Db): SelectQueryBuilder<Tables, 'cardIntents', Stored> {
 
 async function read(query: SelectQueryBuilder<Tables, 'cardIntents', Stored>): Promise<IntentRow[]> {
   const rows = await query.execute();
-  return rows.map(({ invoices, ...row }) => ({ ...row, invoiceIds: invoices?.split(',').sort((a, b) => +a - +b) ?? [] }));
+  return rows.map(({ invoices, ...row }) => ({
+    ...row,
+    invoiceIds: invoices?.split(',').sort((a, b) => +a - +b) ?? [],
+  }));
 }
 
 export async function findIntent(db: Db, by: 'id' | 'processorRef', value: string): Promise<IntentRow | undefined> {

@@ -1,5 +1,11 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { figuresOf, type INVOICE_FIGURES, NO_COHORT, type CollectionScope, type Figures } from '#models/fees/collection';
+import {
+  figuresOf,
+  type INVOICE_FIGURES,
+  NO_COHORT,
+  type CollectionScope,
+  type Figures,
+} from '#models/fees/collection';
 import type { Db } from '../../storage/database';
 import { EVERY_ROW } from '../query/scopes';
 

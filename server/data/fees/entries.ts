@@ -10,7 +10,12 @@ import { insertMany } from '../query/many-rows';
 
 export type EntryRow = NewEntry & { studentId: string; cohortId: string | null };
 
-export async function insertEntries(db: Db, entries: EntryRow[], day: string, recordedBy: string | null): Promise<void> {
+export async function insertEntries(
+  db: Db,
+  entries: EntryRow[],
+  day: string,
+  recordedBy: string | null,
+): Promise<void> {
   await insertMany(
     db,
     'accountEntries',
@@ -34,7 +39,18 @@ export async function enterCharges(db: Db, numbers: string[], recordedBy: string
     .orderBy('id');
   await db
     .insertInto('accountEntries')
-    .columns(['studentId', 'cohortId', 'day', 'kind', 'amount', 'heads', 'number', 'description', 'invoiceId', 'recordedBy'])
+    .columns([
+      'studentId',
+      'cohortId',
+      'day',
+      'kind',
+      'amount',
+      'heads',
+      'number',
+      'description',
+      'invoiceId',
+      'recordedBy',
+    ])
     .expression(charges)
     .execute();
 }
@@ -87,7 +103,9 @@ function toNote(row: Omit<StoredNote, 'heads'> & { heads: string }): StoredNote 
   return { ...row, heads: JSON.parse(row.heads) as Heads };
 }
 
-const selectNotes = prepared((db, { invoiceId }: { invoiceId: string }) => notes(db).where('invoiceId', '=', invoiceId));
+const selectNotes = prepared((db, { invoiceId }: { invoiceId: string }) =>
+  notes(db).where('invoiceId', '=', invoiceId),
+);
 
 export async function notesOfInvoice(db: Db, invoiceId: string): Promise<StoredNote[]> {
   return (await selectNotes(db, { invoiceId })).map(toNote);

@@ -34,13 +34,18 @@ const PREFIX_SYMBOLS = 6;
  * is named by the second at which it begins, so restoring one backup twice gives two. Gives its prefix, such as `R5K2M9Q`.
  */
 export async function startNewSeries(db: Db, now: string): Promise<string> {
-  const digits = Math.floor(Date.parse(now) / 1000).toString(32).slice(-PREFIX_SYMBOLS);
+  const digits = Math.floor(Date.parse(now) / 1000)
+    .toString(32)
+    .slice(-PREFIX_SYMBOLS);
   const prefix = `R${Array.from(digits, (digit) => PLAIN_SYMBOLS[parseInt(digit, 32)]).join('')}`;
   await db
     .insertInto('feeCounters')
     .values(SERIES.map((series) => ({ series, last: 0, prefix })))
     .onConflict((conflict) =>
-      conflict.column('series').doUpdateSet(fromNewRow(['last', 'prefix'])).where('feeCounters.prefix', '<>', prefix),
+      conflict
+        .column('series')
+        .doUpdateSet(fromNewRow(['last', 'prefix']))
+        .where('feeCounters.prefix', '<>', prefix),
     )
     .execute();
   return prefix;

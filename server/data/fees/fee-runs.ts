@@ -4,10 +4,13 @@ import type { FeePlan } from '#models/fees/fee-run';
 import type { Paging } from '#models/base/fields';
 import type { feeRunsApi } from '#models/fees/invoices.api';
 import type { InvoiceState } from '#models/fees/invoice';
+import { daysBetween } from '#models/base/days';
 import { fold } from '#models/base/search';
 import type { Db } from '../../storage/database';
 import { isStudying } from '../people/statuses';
 import { matches, paged } from '../query/paging';
+
+const USUAL_TERM_DAYS = 120;
 
 type Terms = Pick<FeePlan, 'items' | 'dueDates' | 'discounts'>;
 
@@ -43,7 +46,9 @@ export async function listFeeRuns(db: Db, today: string, paging: Paging): Promis
       sql<string>`coalesce(cohorts.name, departments.name, 'All students')`.as('billedTo'),
       sql<number>`(select count(*) ${ofRun})`.as('invoices'),
       sql<number>`(select count(*) filter (where ${isVoidable}) ${ofRun})`.as('voidable'),
-      sql<number>`(select count(*) ${ofRun} and state <> 'void' and credited < total and not (${isVoidable}))`.as('creditable'),
+      sql<number>`(select count(*) ${ofRun} and state <> 'void' and credited < total and not (${isVoidable}))`.as(
+        'creditable',
+      ),
       sql<number>`(select coalesce(sum(total - credited), 0) ${ofRun} and state <> 'void')`.as('billed'),
       sql<number>`(select coalesce(sum(outstanding), 0) ${ofRun})`.as('outstanding'),
       sql<number>`case
@@ -63,12 +68,12 @@ export async function listFeeRuns(db: Db, today: string, paging: Paging): Promis
   return { items: plans, total };
 }
 
-/** Those of this name and term that have not been voided. One of no term counts if it first falls due on the same day. */
+/** Those of this name and term that have not been voided. Where either has no term, falling due close together counts. */
 export async function standingNamesakes(
   db: Db,
   name: string,
   termId: string | null,
-  [firstDue]: string[],
+  [firstDue = '']: string[],
 ): Promise<(Audience & Terms & { id: string })[]> {
   const rows = await db
     .selectFrom('feeRuns')
@@ -76,7 +81,13 @@ export async function standingNamesakes(
     .where('search', '=', fold(name))
     .where('voidedAt', 'is', null)
     .execute();
-  return rows.map(({ terms, ...run }) => ({ ...run, ...(JSON.parse(terms) as Terms) })).filter((run) => run.termId === termId || (!run.termId && run.dueDates[0] === firstDue));
+  return rows
+    .map(({ terms, ...run }) => ({ ...run, ...(JSON.parse(terms) as Terms) }))
+    .filter(
+      (run) =>
+        run.termId === termId ||
+        (!(run.termId && termId) && Math.abs(daysBetween(run.dueDates[0] ?? '', firstDue)) <= USUAL_TERM_DAYS),
+    );
 }
 
 export async function insertFeeRun(db: Db, plan: FeePlan, createdAt: string): Promise<string> {

@@ -20,7 +20,10 @@ export async function lateFeeSetting(db: Db): Promise<LateFeeSetting | null> {
 }
 
 export async function setLateFee(db: Db, setting: LateFeeSetting | null): Promise<void> {
-  await db.updateTable('feeSettings').set({ lateFee: setting && JSON.stringify(setting) }).execute();
+  await db
+    .updateTable('feeSettings')
+    .set({ lateFee: setting && JSON.stringify(setting) })
+    .execute();
 }
 
 const selectHolds = prepared((db) => db.selectFrom('feeSettings').select('holds'));
@@ -31,5 +34,8 @@ export async function holdRulesOf(db: Db): Promise<HoldRules> {
 }
 
 export async function setHoldRules(db: Db, rules: HoldRules): Promise<void> {
-  await db.updateTable('feeSettings').set({ holds: JSON.stringify(rules) }).execute();
+  await db
+    .updateTable('feeSettings')
+    .set({ holds: JSON.stringify(rules) })
+    .execute();
 }

@@ -10,7 +10,12 @@ import { stillEnrolled } from '../query/scopes';
 type ExceptionRow = Selectable<Tables['holdExceptions']>;
 
 export function exceptionsOf(db: Db, studentIds: readonly string[], today: string): Promise<ExceptionRow[]> {
-  return db.selectFrom('holdExceptions').selectAll().where('studentId', 'in', studentIds).where('until', '>=', today).execute();
+  return db
+    .selectFrom('holdExceptions')
+    .selectAll()
+    .where('studentId', 'in', studentIds)
+    .where('until', '>=', today)
+    .execute();
 }
 
 export function listExceptions(db: Db, today: string, paging: Paging): Promise<Page<HoldException>> {
@@ -44,7 +49,9 @@ export function currentAbsences(
   return db
     .selectFrom('enrolments')
     .innerJoin('attendanceTallies as tallies', (join) =>
-      join.onRef('tallies.courseId', '=', 'enrolments.courseId').onRef('tallies.studentId', '=', 'enrolments.studentId'),
+      join
+        .onRef('tallies.courseId', '=', 'enrolments.courseId')
+        .onRef('tallies.studentId', '=', 'enrolments.studentId'),
     )
     .innerJoin('courses', 'courses.id', 'enrolments.courseId')
     .innerJoin('terms', 'terms.id', 'courses.termId')

@@ -17,7 +17,12 @@ import { matches, paged } from '../query/paging';
 import type { Viewer } from '../query/scopes';
 
 type Filters = Parsed<typeof invoicesApi.list>;
-type Row = Omit<Invoice, 'items' | 'status' | 'confirming'> & { items: string; heads: string; state: InvoiceState; pending: number };
+type Row = Omit<Invoice, 'items' | 'status' | 'confirming'> & {
+  items: string;
+  heads: string;
+  state: InvoiceState;
+  pending: number;
+};
 export type StoredInvoice = Invoice & { heads: string };
 type Invoices = SelectQueryBuilder<Tables, 'invoices' | 'users', Row>;
 
@@ -26,7 +31,19 @@ function invoices(db: Db): Invoices {
     .selectFrom('invoices')
     .innerJoin('users', 'users.id', 'invoices.studentId')
     .select(['invoices.id', 'number', 'title', 'studentId', 'users.name as studentName', 'studentNo'])
-    .select(['kind', 'items', 'heads', 'total', 'credited', 'outstanding', 'currency', 'dueDate', 'state', 'issuedOn', 'paidAt'])
+    .select([
+      'kind',
+      'items',
+      'heads',
+      'total',
+      'credited',
+      'outstanding',
+      'currency',
+      'dueDate',
+      'state',
+      'issuedOn',
+      'paidAt',
+    ])
     .select(
       sql<number>`(select count(*) from "cardIntentInvoices" as links join "cardIntents" as intents on intents.id = links."intentId"
         where links."invoiceId" = invoices.id and intents.status in ('sent', 'processing'))`.as('pending'),

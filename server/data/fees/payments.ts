@@ -32,7 +32,6 @@ export function listPayments(
   const { q, day, method, only, studentId, cashierId } = filters;
   let query = listed(viewer.db)
     .where(ownedBy(viewer, 'studentId'))
-    .where('status', '<>', 'pending')
     .where('recordedOn', 'is not', null)
     .where(matches(q, 'users.search', 'payments.search'))
     .orderBy('receivedAt', 'desc')

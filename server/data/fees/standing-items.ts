@@ -11,13 +11,27 @@ import { matches, paged } from '../query/paging';
 
 type Row = Selectable<Tables['standingItems']>;
 export type NewItem = Omit<StandingItem, 'id'>;
-export type ListedItem = StandingItem & { studentName: string | null; studentNo: string | null; fieldName: string | null };
+export type ListedItem = StandingItem & {
+  studentName: string | null;
+  studentNo: string | null;
+  fieldName: string | null;
+};
 
 function toItem<More>(row: Row & More): StandingItem & Omit<More, 'headIds'> {
   return { ...row, headIds: JSON.parse(row.headIds) as string[] };
 }
 
-function rowOf({ kind, label, studentId, fieldId, fieldValue, amount, percent, headIds, until }: NewItem): Omit<Row, 'id'> {
+function rowOf({
+  kind,
+  label,
+  studentId,
+  fieldId,
+  fieldValue,
+  amount,
+  percent,
+  headIds,
+  until,
+}: NewItem): Omit<Row, 'id'> {
   const terms = { amount: amount ?? null, percent: percent ?? null, until: until ?? null };
   const search = fold(label, fieldValue);
   return { kind, label, studentId, fieldId, fieldValue, ...terms, search, headIds: JSON.stringify(headIds) };
@@ -52,11 +66,21 @@ export async function findItem(db: Db, id: string): Promise<StandingItem | undef
 /** Those with the same aim: one student's, or one field's. */
 export async function itemsAimedLike(db: Db, { studentId, fieldId }: NewItem): Promise<StandingItem[]> {
   const aim = studentId ? { studentId } : { fieldId };
-  return (await db.selectFrom('standingItems').selectAll().where((eb) => eb.and(aim)).execute()).map(toItem);
+  return (
+    await db
+      .selectFrom('standingItems')
+      .selectAll()
+      .where((eb) => eb.and(aim))
+      .execute()
+  ).map(toItem);
 }
 
 export async function studentsWithValue(db: Db, fieldId: string, value: string): Promise<string[]> {
-  const rows = await db.selectFrom('users').select('id').where(hasFieldValue('users.id', fieldId, value)).execute();
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where(hasFieldValue('users.id', fieldId, value))
+    .execute();
   return rows.map(({ id }) => id);
 }
 
@@ -91,5 +115,10 @@ export function usesInTerm(db: Db, termId: string): Promise<Use[]> {
 
 export async function insertUses(db: Db, runId: string, uses: Use[]): Promise<void> {
   const types = { runId: 'integer', studentId: 'integer', item: 'text', amount: 'integer' } as const;
-  await insertMany(db, 'standingUses', types, uses.map((use) => ({ ...use, runId })));
+  await insertMany(
+    db,
+    'standingUses',
+    types,
+    uses.map((use) => ({ ...use, runId })),
+  );
 }

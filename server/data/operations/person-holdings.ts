@@ -100,7 +100,15 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
     duty: 'fees',
     where: () => sql`"issuedOn" is not null`,
   },
-  'payments.studentId': { section: 'payments', duty: 'fees', children: { 'refunds.paymentId': { section: 'refunds' }, 'settlements.paymentId': { section: 'settlements' }, 'bankLines.paymentId': { section: 'bankStatementLines', only: ['date', 'amount', 'payer', 'text'] } } },
+  'payments.studentId': {
+    section: 'payments',
+    duty: 'fees',
+    children: {
+      'refunds.paymentId': { section: 'refunds' },
+      'settlements.paymentId': { section: 'settlements' },
+      'bankLines.paymentId': { section: 'bankStatementLines', only: ['date', 'amount', 'payer', 'text'] },
+    },
+  },
   'accountEntries.studentId': { section: 'accountEntries', duty: 'fees' },
   'cardIntents.studentId': { section: 'cardAttempts', duty: 'fees', only: ['amount', 'status', 'usedAt'] },
   'standingItems.studentId': { section: 'standingChargesAndConcessions', duty: 'fees' },

@@ -78,7 +78,18 @@ export const access: AccessTable = {
     const payment = await campus.admin.call(paymentsApi.record, { id, method: 'cash' });
     const routes = [invoicesApi.read, invoicesApi.pdf, invoicesApi.receipt, ...Object.values(cardsApi)];
     const note = await campus.admin.call(creditNotesApi.create, { id, amount: 1, reason: 'Rounding' });
-    const ofAccount = [accountsApi.read, accountsApi.statement, accountsApi.useCredit, holdsApi.ofStudent, ...Object.values(accountCardsApi)];
-    return [...routes.map((route) => [stranger, route, { id }]), ...ofAccount.map((route) => [stranger, route, { id: studentId, invoiceIds: [id] }]), [stranger, creditNotesApi.pdf, { id: note.id }], [stranger, paymentsApi.receipt, { id: payment.id }]];
+    const ofAccount = [
+      accountsApi.read,
+      accountsApi.statement,
+      accountsApi.useCredit,
+      holdsApi.ofStudent,
+      ...Object.values(accountCardsApi),
+    ];
+    return [
+      ...routes.map((route) => [stranger, route, { id }]),
+      ...ofAccount.map((route) => [stranger, route, { id: studentId, invoiceIds: [id] }]),
+      [stranger, creditNotesApi.pdf, { id: note.id }],
+      [stranger, paymentsApi.receipt, { id: payment.id }],
+    ];
   },
 };

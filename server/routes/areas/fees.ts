@@ -44,7 +44,16 @@ export const fees: Area = {
     ...serve(holdsApi, holdsHandlers),
     ...serve(collectionApi, collectionHandlers),
   ],
-  jobs: [feeReminders, checkCards, checkCardsNow, copyRefundsAndDisputesJob, sweepRefundsAndDisputes, chargeLateFees, learnCardModes, askToReverseTestMoney],
+  jobs: [
+    feeReminders,
+    checkCards,
+    checkCardsNow,
+    copyRefundsAndDisputesJob,
+    sweepRefundsAndDisputes,
+    chargeLateFees,
+    learnCardModes,
+    askToReverseTestMoney,
+  ],
 
   mount(app, runtime) {
     // The signature is over the untouched bytes.

@@ -11,7 +11,7 @@ export const consequences: ConsequencesTable = {
   'POST /fee-runs/:id/void': 'audited, tells student',
   'POST /invoices/:id/payments': 'audited, tells student',
   'POST /payments/:id/reverse': 'audited, tells student',
-  'POST /payments/:id/refunds': 'audited, tells student',
+  'POST /payments/:id/refunds': 'audited, tells student author? admin?',
   'POST /refunds/:id/reverse': 'audited, tells student',
   'POST /payments/:id/release': 'audited, tells student',
   'POST /students/:id/payments': 'audited, tells student',
@@ -38,7 +38,7 @@ export const consequences: ConsequencesTable = {
   'POST /invoices/:id/payment-intent': 'audited?, tells author?',
   'POST /invoices/:id/payment-check': 'audited, tells author',
   'POST /invoices/:id/pay-link': 'silent',
-  'POST /pay/payment-intent': 'silent',
+  'POST /pay/payment-intent': 'audited?, tells student? admin?',
   'POST /pay/payment-check': 'audited, tells student',
 };
 

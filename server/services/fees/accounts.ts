@@ -15,7 +15,11 @@ import { changeAccount } from './ledger';
 import { checkAllows, money, payerInReach } from './records';
 
 /** The student's own invoices with these ids, each of which must still be payable. */
-export async function chosenInvoices(context: SystemContext, studentId: string, ids: readonly string[]): Promise<Invoice[]> {
+export async function chosenInvoices(
+  context: SystemContext,
+  studentId: string,
+  ids: readonly string[],
+): Promise<Invoice[]> {
   const invoices: Invoice[] = [];
   for (const id of ids) {
     const invoice = await findInvoice(context, id);

@@ -116,7 +116,8 @@ test('whatever becomes of the webhooks, the books end equal to the money', { tim
     const takenBack = [...refunds, ...disputes].filter(({ payment_intent }) =>
       charged.some(({ id }) => id === payment_intent),
     );
-    const actual = deskMoney + sumAmounts(charged.map(({ amount }) => amount)) - sumAmounts(takenBack.map(({ amount }) => amount));
+    const actual =
+      deskMoney + sumAmounts(charged.map(({ amount }) => amount)) - sumAmounts(takenBack.map(({ amount }) => amount));
     const received = invoice.payments.filter(({ receiptNumber }) => receiptNumber);
     expect(sumAmounts(received.map(({ amount, refunded, reversed }) => amount - refunded - reversed))).toBe(actual);
     expect(invoice.confirming).toBe(false);

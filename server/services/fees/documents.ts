@@ -14,7 +14,11 @@ import { describeDate, describeInstant } from '../engine/time';
 import { money } from './records';
 
 const TONES = { draft: 'info', issued: 'info', overdue: 'bad', paid: 'good', void: 'warn' } as const;
-const TEST_NOTE: Block = { kind: 'note', heading: 'Test card', text: 'This was paid with a test card. No money moved.' };
+const TEST_NOTE: Block = {
+  kind: 'note',
+  heading: 'Test card',
+  text: 'This was paid with a test card. No money moved.',
+};
 
 type Amounts = [label: string, amount: number][];
 type Named = Pick<Invoice, 'studentName' | 'studentNo'>;
@@ -35,7 +39,10 @@ function amounts(context: Context, heading: string | undefined, rows: Amounts, t
   };
 }
 
-async function download({ runtime, institution }: Context, document: Omit<PdfDocument, 'institution'>): Promise<Download> {
+async function download(
+  { runtime, institution }: Context,
+  document: Omit<PdfDocument, 'institution'>,
+): Promise<Download> {
   const name = `${document.title} ${document.reference ?? 'draft'}.pdf`;
   return new Download(name, PDF_TYPE, await runtime.pdf.render({ ...document, institution }));
 }
@@ -48,16 +55,26 @@ export async function invoicePdf(context: Context, invoice: InvoiceDetail): Prom
     ['Credit on the account', isPayable ? toPay - (total - credited) : 0],
   ];
   const less = since.filter(([, amount]) => amount !== 0);
-  const end: Amounts = less.length > 0 ? [[isPayable ? 'To pay' : 'After credit notes', isPayable ? toPay : total - credited]] : [];
+  const end: Amounts =
+    less.length > 0 ? [[isPayable ? 'To pay' : 'After credit notes', isPayable ? toPay : total - credited]] : [];
   const blocks = [
     facts(invoice, { Issued: issuedOn && describeDate(issuedOn), Due: describeDate(dueDate) }),
-    amounts(context, title, items.map(({ label, amount }) => [label, amount]), [['Total', total], ...less, ...end]),
+    amounts(
+      context,
+      title,
+      items.map(({ label, amount }) => [label, amount]),
+      [['Total', total], ...less, ...end],
+    ),
   ];
   if (schedule.length > 0) {
-    const parts: Amounts = schedule.map((part, index) => [`Instalment ${index + 1}, due ${describeDate(part.dueDate)}`, part.total]);
+    const parts: Amounts = schedule.map((part, index) => [
+      `Instalment ${index + 1}, due ${describeDate(part.dueDate)}`,
+      part.total,
+    ]);
     blocks.push(amounts(context, 'Schedule', parts, [['The whole fee', sumOf(schedule, (part) => part.total)]]));
   }
-  if (status === 'paid' && payments.some(({ mode, reversed }) => mode === 'test' && reversed === 0)) blocks.push(TEST_NOTE);
+  if (status === 'paid' && payments.some(({ mode, reversed }) => mode === 'test' && reversed === 0))
+    blocks.push(TEST_NOTE);
   const text = isPayable && (await paymentInstructions(context.db));
   if (text) blocks.push({ kind: 'note', heading: 'How to pay', text });
   const stamp = { text: INVOICE_LABELS[status], tone: TONES[status] };
@@ -72,8 +89,10 @@ function stampOf({ reversed, status, held, mode }: Receipt): PdfDocument['stamp'
 }
 
 export function receiptPdf(context: Context, receipt: Receipt): Promise<Download> {
-  const { receiptNumber, receivedAt, receivedOn, amount, settles, unspent, held, refunded, reversed, failure } = receipt;
-  if (!receiptNumber || !receivedAt) throw conflict('no_receipt', 'No money was received with this, so it has no receipt.');
+  const { receiptNumber, receivedAt, receivedOn, amount, settles, unspent, held, refunded, reversed, failure } =
+    receipt;
+  if (!receiptNumber || !receivedAt)
+    throw conflict('no_receipt', 'No money was received with this, so it has no receipt.');
   const others: Amounts = [
     ['On account, as credit', unspent - held],
     ['To be refunded', held],
@@ -97,7 +116,12 @@ export function receiptPdf(context: Context, receipt: Receipt): Promise<Download
   return download(context, { title: 'Receipt', reference: receiptNumber, stamp: stampOf(receipt), blocks });
 }
 
-export function creditNotePdf(context: Context, note: CreditNote, student: Payer, invoice?: Invoice): Promise<Download> {
+export function creditNotePdf(
+  context: Context,
+  note: CreditNote,
+  student: Payer,
+  invoice?: Invoice,
+): Promise<Download> {
   const { number, issuedOn, reason, amount, cancelledOn } = note;
   const blocks = [
     facts({ ...student, studentName: student.name }, { Issued: describeDate(issuedOn), Invoice: invoice?.number }),
@@ -117,12 +141,14 @@ export async function statementPdf(
   const earlier = entries.filter(({ day }) => from && day < from);
   let balance = sumOf(earlier, ({ amount }) => amount);
   const opening = from ? [[describeDate(from), 'Brought forward', '', money(context, balance)]] : [];
-  const rows = entries.slice(earlier.length).map((entry) => [
-    describeDate(entry.day),
-    [entryLabel(entry), entry.number, entry.description].filter(Boolean).join(' · '),
-    money(context, entry.amount),
-    money(context, (balance += entry.amount)),
-  ]);
+  const rows = entries
+    .slice(earlier.length)
+    .map((entry) => [
+      describeDate(entry.day),
+      [entryLabel(entry), entry.number, entry.description].filter(Boolean).join(' · '),
+      money(context, entry.amount),
+      money(context, (balance += entry.amount)),
+    ]);
   const held = to >= context.today ? (await creditOf(context.db, student.id)).held : 0;
   const totals: Amounts = held > 0 ? [['Waiting to be refunded', held]] : [];
   totals.push(balance + held < 0 ? ['In credit', -balance - held] : ['To pay', balance + held]);
@@ -130,7 +156,12 @@ export async function statementPdf(
     facts({ ...student, studentName: student.name }, { From: from && describeDate(from), To: describeDate(to) }),
     {
       kind: 'table',
-      columns: [{ heading: 'Date' }, { heading: 'Entry' }, { heading: 'Amount', figures: true }, { heading: 'Balance', figures: true }],
+      columns: [
+        { heading: 'Date' },
+        { heading: 'Entry' },
+        { heading: 'Amount', figures: true },
+        { heading: 'Balance', figures: true },
+      ],
       rows: [...opening, ...rows],
       totals: totals.map(([label, amount]) => ({ label, value: money(context, amount) })),
     },

@@ -37,7 +37,11 @@ export async function loadAccounts(db: Db, reach: Reach): Promise<Map<string, Ac
   const settlementsOf = groupBy(settlements, ({ invoiceId }) => invoiceId);
   const accountOf = (id: string): Account => {
     const own = debtsOf.get(id) ?? [];
-    return new Account(own, fundsOf.get(id) ?? [], own.flatMap((debt) => settlementsOf.get(debt.id) ?? []));
+    return new Account(
+      own,
+      fundsOf.get(id) ?? [],
+      own.flatMap((debt) => settlementsOf.get(debt.id) ?? []),
+    );
   };
   return new Map(reach.studentIds.map((id) => [id, accountOf(id)]));
 }
@@ -109,7 +113,14 @@ async function storeEntries(tx: SystemTx, accounts: Map<string, Account>): Promi
 function repaymentOf({ today }: SystemTx, amount: number): Omit<NewInvoice, 'studentId' | 'cohortId'> {
   const [title, headId] = ['Refund to repay', BUILT_IN_HEADS.repayments];
   const items = [{ label: 'Refunded from a payment that was later taken back', amount, headId }];
-  return { kind: 'repayment', title, items, heads: { [headId]: amount }, total: amount, dueDate: addDays(today, DAYS_TO_PAY) };
+  return {
+    kind: 'repayment',
+    title,
+    items,
+    heads: { [headId]: amount },
+    total: amount,
+    dueDate: addDays(today, DAYS_TO_PAY),
+  };
 }
 
 /** An intent for one of these now asks for the wrong amount. Stripe is told in the background, so nobody waits for it. */

@@ -62,7 +62,14 @@ export const paymentsHandlers: Handlers<typeof paymentsApi> = {
     const { studentId } = invoice;
     const amount = toPayFor([invoice], (await creditOf(tx.db, studentId)).free);
     if (amount === 0) throw coveredByCredit();
-    return takeAtDesk(tx, { studentId, amount, method, invoiceIds: [id], reference: reference || null, receivedOn: tx.today });
+    return takeAtDesk(tx, {
+      studentId,
+      amount,
+      method,
+      invoiceIds: [id],
+      reference: reference || null,
+      receivedOn: tx.today,
+    });
   },
 
   async reverse(tx, { id, reason, kind }) {

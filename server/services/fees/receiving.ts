@@ -9,7 +9,10 @@ import { money, notifyStudent } from './records';
 export type Money = Omit<Received, 'invoiceId'> & { invoiceIds: readonly string[] };
 export type Taken = Money & { id: string; receiptNumber: string | null };
 
-export function auditOfReceipt(tx: SystemTx, payment: Pick<PaymentRow, 'id' | 'studentId' | 'method' | 'amount' | 'receiptNumber'>): AuditEntry {
+export function auditOfReceipt(
+  tx: SystemTx,
+  payment: Pick<PaymentRow, 'id' | 'studentId' | 'method' | 'amount' | 'receiptNumber'>,
+): AuditEntry {
   const { id, studentId, amount, receiptNumber } = payment;
   const summary = `Received ${money(tx, amount)} (${methodLabel(payment)}), receipt ${receiptNumber}`;
   return { action: 'payment.receive', recordId: id, personId: studentId, summary };
@@ -21,15 +24,23 @@ export async function receiveMoney(tx: SystemTx, sums: readonly Money[]): Promis
   const receipted = sums.filter(({ method }) => method !== 'opening');
   const numberAt = await takeNumbers(tx.db, 'receipt', receipted.length);
   const numbers = new Map(receipted.map((sum, index) => [sum, numberAt(index)]));
-  const rows = sums.map((sum) => ({ ...sum, invoiceId: sum.invoiceIds[0] ?? null, receiptNumber: numbers.get(sum) ?? null }));
+  const rows = sums.map((sum) => ({
+    ...sum,
+    invoiceId: sum.invoiceIds[0] ?? null,
+    receiptNumber: numbers.get(sum) ?? null,
+  }));
   const paymentIds = await insertReceived(tx.db, rows, { ...tx, recordedBy: tx.user?.id ?? null });
   const taken = rows.map((row, index) => ({ ...row, id: paymentIds[index] ?? '' }));
 
   const studentIds = [...new Set(sums.map(({ studentId }) => studentId))];
   await changeAccounts(tx, { studentIds, paymentIds }, (accountOf) => {
-    for (const { id, studentId, invoiceIds, reference } of taken) accountOf(studentId).receive(id, invoiceIds, reference ?? '');
+    for (const { id, studentId, invoiceIds, reference } of taken)
+      accountOf(studentId).receive(id, invoiceIds, reference ?? '');
   });
-  await audit(tx, taken.filter(({ receiptNumber }) => receiptNumber).map((payment) => auditOfReceipt(tx, payment)));
+  await audit(
+    tx,
+    taken.filter(({ receiptNumber }) => receiptNumber).map((payment) => auditOfReceipt(tx, payment)),
+  );
   return taken;
 }
 

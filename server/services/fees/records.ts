@@ -19,10 +19,14 @@ const REFUSALS: Record<InvoiceAction, string> = {
 
 export function checkAllows({ status, number, kind }: Invoice, action: InvoiceAction): void {
   if (action === 'void' && kind === 'repayment')
-    throw conflict('invoice_repayment', 'This asks back a refund, so it cannot be voided. Write it off with a credit note.');
+    throw conflict(
+      'invoice_repayment',
+      'This asks back a refund, so it cannot be voided. Write it off with a credit note.',
+    );
   if (allows(status, action)) return;
   const state = status === 'draft' ? 'a draft' : INVOICE_LABELS[status].toLowerCase();
-  const advice = status === 'overdue' && action === 'void' ? ' Give it a credit note, or extend its due date first.' : '';
+  const advice =
+    status === 'overdue' && action === 'void' ? ' Give it a credit note, or extend its due date first.' : '';
   throw conflict(`invoice_${status}`, `${number ?? 'This invoice'} is ${state}. ${REFUSALS[action]}${advice}`);
 }
 
@@ -75,5 +79,8 @@ export function notifyBursary(tx: SystemTx, studentId: string, words: Words): Pr
 }
 
 export function coveredByCredit(): Refusal {
-  return conflict('covered_by_credit', 'The credit on the account covers this, so there is nothing to pay. Use the credit.');
+  return conflict(
+    'covered_by_credit',
+    'The credit on the account covers this, so there is nothing to pay. Use the credit.',
+  );
 }

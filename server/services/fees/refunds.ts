@@ -54,7 +54,13 @@ async function recordRefund(tx: Tx, request: Request): Promise<RefundRow> {
 
   const what = `${money(tx, amount)} (${methodLabel({ method, mode: payment.mode })})`;
   const summary = `Refunded ${what} of ${payment.receiptNumber ?? 'credit'}`;
-  await audit(tx, { action: 'refund.create', recordId: paymentId, personId: payment.studentId, summary, details: { reason } });
+  await audit(tx, {
+    action: 'refund.create',
+    recordId: paymentId,
+    personId: payment.studentId,
+    summary,
+    details: { reason },
+  });
   await notifyStudent(tx, payment.studentId, { title: 'A refund was made', body: `${what}: ${reason}` });
   return refund;
 }
@@ -86,7 +92,13 @@ export const refundsHandlers: Handlers<typeof refundsApi> = {
     throwIf(barToReversingRefund(refund));
     await undoRefund(tx, studentId, refund, 'mistaken', reason);
     const summary = `Reversed a refund of ${money(tx, refund.amount)} of ${receiptNumber ?? 'credit'}`;
-    await audit(tx, { action: 'refund.reverse', recordId: paymentId, personId: studentId, summary, details: { reason } });
+    await audit(tx, {
+      action: 'refund.reverse',
+      recordId: paymentId,
+      personId: studentId,
+      summary,
+      details: { reason },
+    });
     const body = `A refund of ${money(tx, refund.amount)} was recorded by mistake: ${reason}`;
     await notifyStudent(tx, studentId, { title: 'A refund was reversed', body });
     return {};

@@ -22,7 +22,13 @@ test('every account of 1.0.0 adds up to the balance that it had, and goes on fro
     status: 'paid',
     creditNotes: [{ amount: 2500, reason: 'One day was cancelled' }],
   });
-  expect(await admin.call(creditNotesApi.create, { id: '98', amount: 1, reason: 'Later' })).toMatchObject({ number: 'CRN-000004' });
-  const intents = await db.selectFrom('cardIntents').innerJoin('cardIntentInvoices', 'intentId', 'id').selectAll().execute();
+  expect(await admin.call(creditNotesApi.create, { id: '98', amount: 1, reason: 'Later' })).toMatchObject({
+    number: 'CRN-000004',
+  });
+  const intents = await db
+    .selectFrom('cardIntents')
+    .innerJoin('cardIntentInvoices', 'intentId', 'id')
+    .selectAll()
+    .execute();
   expect(intents.find(({ id }) => id === '1')).toMatchObject({ invoiceId: '7', status: 'succeeded', amount: 262_500 });
 });

@@ -139,7 +139,13 @@ export class Account extends Allocation {
     this.conclude(undefined, chosenIds);
   }
 
-  private enter(kind: NewEntry['kind'], fund: Fund, amount: number, description: string, more: Partial<NewEntry> = {}): NewEntry {
+  private enter(
+    kind: NewEntry['kind'],
+    fund: Fund,
+    amount: number,
+    description: string,
+    more: Partial<NewEntry> = {},
+  ): NewEntry {
     const { id: paymentId, receiptNumber: number, method } = fund;
     const entry = { kind, amount, heads: {}, description, number, method, paymentId, ...more };
     this.entries.push(entry);
@@ -201,6 +207,7 @@ export class Account extends Allocation {
     }
     const heads = this.takeMoved();
     if (money) money.heads = heads;
-    else if (Object.keys(heads).length > 0) this.entries.push({ kind: 'settlement', amount: 0, heads, description: '' });
+    else if (Object.keys(heads).length > 0)
+      this.entries.push({ kind: 'settlement', amount: 0, heads, description: '' });
   }
 }

@@ -64,7 +64,14 @@ export const collectionScope = z.object({
 });
 export type CollectionScope = z.output<typeof collectionScope>;
 
-const figures = z.object({ billed: z.number(), credited: z.number(), collected: z.number(), refunded: z.number(), reversed: z.number(), outstanding: z.number() });
+const figures = z.object({
+  billed: z.number(),
+  credited: z.number(),
+  collected: z.number(),
+  refunded: z.number(),
+  reversed: z.number(),
+  outstanding: z.number(),
+});
 
 export const collectionReport = z.object({
   currency: z.string(),

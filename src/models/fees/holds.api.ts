@@ -16,7 +16,13 @@ export const holdsApi = {
     input: byId,
     reply: z.object({ items: z.array(hold) }),
   },
-  rules: { ...read, path: '/holds', summary: 'What overdue fees and low attendance hold', input: nothing, reply: holdRules },
+  rules: {
+    ...read,
+    path: '/holds',
+    summary: 'What overdue fees and low attendance hold',
+    input: nothing,
+    reply: holdRules,
+  },
   setRules: {
     ...write,
     method: 'PATCH',
@@ -37,8 +43,21 @@ export const holdsApi = {
     path: '/hold-exceptions',
     summary: 'Lift a hold for one student, until a day',
     status: 201,
-    input: z.object({ studentId: id, cause: z.enum(HOLD_CAUSES), target: z.nullish(z.enum(HOLD_TARGETS)), until: date, reason: text(500) }),
+    input: z.object({
+      studentId: id,
+      cause: z.enum(HOLD_CAUSES),
+      target: z.nullish(z.enum(HOLD_TARGETS)),
+      until: date,
+      reason: text(500),
+    }),
     reply: byId,
   },
-  endException: { ...write, method: 'DELETE', path: '/hold-exceptions/:id', summary: 'End an exception', input: byId, reply: nothing },
+  endException: {
+    ...write,
+    method: 'DELETE',
+    path: '/hold-exceptions/:id',
+    summary: 'End an exception',
+    input: byId,
+    reply: nothing,
+  },
 } satisfies Api;

@@ -24,7 +24,8 @@ export const invoicesApi = {
   list: {
     ...feesRead,
     path: '/invoices',
-    summary: 'Invoices. `unpaid` is issued and overdue together; `figure`, `from`, `to` and `age` follow the report. The desk must name a student',
+    summary:
+      'Invoices. `unpaid` is issued and overdue together; `figure`, `from`, `to` and `age` follow the report. The desk must name a student',
     input: z.extend(collectionScope, {
       ...paging,
       status: z.optional(z.enum([...INVOICE_STATUSES, 'unpaid'])),
@@ -187,7 +188,8 @@ export const collectionApi = {
     ...feesRead,
     who: ['fees'],
     path: '/reports/fees',
-    summary: 'Billed, credited, collected, refunded, reversed and outstanding, by month and cohort, and the age of debts',
+    summary:
+      'Billed, credited, collected, refunded, reversed and outstanding, by month and cohort, and the age of debts',
     download: 'text/csv',
     input: z.extend(collectionScope, {
       format: z.optional(z.enum(['json', ...TABLE_FORMATS])),

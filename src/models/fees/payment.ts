@@ -126,6 +126,10 @@ export const dayTotal = z.object({
 });
 export type DayTotal = z.output<typeof dayTotal>;
 
-export function netOf({ collected, refunded, reversed }: Pick<DayTotal, 'collected' | 'refunded' | 'reversed'>): number {
+export function netOf({
+  collected,
+  refunded,
+  reversed,
+}: Pick<DayTotal, 'collected' | 'refunded' | 'reversed'>): number {
   return collected - refunded - reversed;
 }

@@ -78,7 +78,8 @@ export const refundsApi = {
   create: {
     ...feesWrite,
     path: '/payments/:id/refunds',
-    summary: 'Refund part or all of a payment, to its card or by hand. Beyond the student’s credit it makes a credit note',
+    summary:
+      'Refund part or all of a payment, to its card or by hand. Beyond the student’s credit it makes a credit note',
     status: 201,
     input: z.object({ id, amount: positiveAmount, method: z.enum(METHODS), reason: text(500) }),
     reply: refund,

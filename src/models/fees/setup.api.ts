@@ -12,7 +12,14 @@ const head = { name: feeHead.shape.name, code: z.optional(feeHead.shape.code) };
 
 export const feeHeadsApi = {
   list: { ...bursaryRead, path: '/fee-heads', summary: 'Fee heads', input: z.object(paging), reply: pageOf(feeHead) },
-  create: { ...feesWrite, path: '/fee-heads', summary: 'Add a fee head', status: 201, input: z.object(head), reply: feeHead },
+  create: {
+    ...feesWrite,
+    path: '/fee-heads',
+    summary: 'Add a fee head',
+    status: 201,
+    input: z.object(head),
+    reply: feeHead,
+  },
   update: {
     ...feesWrite,
     method: 'PUT',
@@ -21,10 +28,21 @@ export const feeHeadsApi = {
     input: z.object({ id, ...head }),
     reply: feeHead,
   },
-  remove: { ...feesWrite, method: 'DELETE', path: '/fee-heads/:id', summary: 'Delete a fee head that was never used', input: byId, reply: nothing },
+  remove: {
+    ...feesWrite,
+    method: 'DELETE',
+    path: '/fee-heads/:id',
+    summary: 'Delete a fee head that was never used',
+    input: byId,
+    reply: nothing,
+  },
 } satisfies Api;
 
-const aimed = z.extend(standingTerms, { studentId: z.nullish(id), fieldId: z.nullish(id), fieldValue: z.nullish(text()) });
+const aimed = z.extend(standingTerms, {
+  studentId: z.nullish(id),
+  fieldId: z.nullish(id),
+  fieldValue: z.nullish(text()),
+});
 
 export const standingApi = {
   list: {
@@ -33,7 +51,11 @@ export const standingApi = {
     summary: 'Standing charges and concessions',
     input: z.object({ ...paging, studentId: z.optional(id), kind: z.optional(standingTerms.shape.kind) }),
     reply: pageOf(
-      z.extend(standingItem, { studentName: z.nullable(z.string()), studentNo: z.nullable(z.string()), fieldName: z.nullable(z.string()) }),
+      z.extend(standingItem, {
+        studentName: z.nullable(z.string()),
+        studentNo: z.nullable(z.string()),
+        fieldName: z.nullable(z.string()),
+      }),
     ),
   },
   create: {
@@ -72,7 +94,13 @@ export const standingApi = {
 const lateFee = z.object({ rule: z.nullable(lateFeeRule) });
 
 export const feeRulesApi = {
-  lateFee: { ...bursaryRead, path: '/fees/late-fee', summary: 'The late fee, or null while it is off', input: nothing, reply: lateFee },
+  lateFee: {
+    ...bursaryRead,
+    path: '/fees/late-fee',
+    summary: 'The late fee, or null while it is off',
+    input: nothing,
+    reply: lateFee,
+  },
   setLateFee: {
     ...feesWrite,
     method: 'PUT',

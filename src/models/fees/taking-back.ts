@@ -17,7 +17,10 @@ export function barToReversingPayment(payment: Payment, kind: 'mistaken' | 'boun
   if (kind === 'bounced' && method !== 'cheque' && method !== 'transfer')
     return conflict('cannot_bounce', 'Only a cheque or a transfer can bounce.');
   if (kind === 'mistaken' && refunded > 0)
-    return conflict('refund_stands', 'This payment has been refunded. If that was a mistake too, reverse the refund first.');
+    return conflict(
+      'refund_stands',
+      'This payment has been refunded. If that was a mistake too, reverse the refund first.',
+    );
   return undefined;
 }
 
@@ -31,7 +34,10 @@ export function barToReleasing({ held }: Payment): Refusal | undefined {
   return held > 0 ? undefined : conflict('nothing_held', 'Nothing of this payment is waiting to be refunded.');
 }
 
-export function barToCancellingNote({ cancelledOn, invoiceId }: CreditNote, refundStands: boolean): Refusal | undefined {
+export function barToCancellingNote(
+  { cancelledOn, invoiceId }: CreditNote,
+  refundStands: boolean,
+): Refusal | undefined {
   if (cancelledOn) return conflict('already_cancelled', 'This credit note has been cancelled already.');
   if (refundStands || !invoiceId) return conflict('refund_stands', 'A refund made this credit note, and still stands.');
   return undefined;

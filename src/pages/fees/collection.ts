@@ -32,7 +32,20 @@ function seriesOf(rows: FiguresRow[], ...figures: (keyof typeof COLOURS)[]): Ser
 @Component({
   selector: 'app-collection',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, State, Empty, Field, Figure, Chart, Meter, DownloadButton, FiguresTable, RouterLink, TestMoneyNotice, FORMAT_PIPES],
+  imports: [
+    Page,
+    State,
+    Empty,
+    Field,
+    Figure,
+    Chart,
+    Meter,
+    DownloadButton,
+    FiguresTable,
+    RouterLink,
+    TestMoneyNotice,
+    FORMAT_PIPES,
+  ],
   templateUrl: './collection.html',
 })
 export class CollectionPage {

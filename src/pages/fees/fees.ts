@@ -18,7 +18,18 @@ import { TestMoneyNotice } from './test-money-notice';
 @Component({
   selector: 'app-fees',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, Figure, DueFigure, Tabs, InvoiceList, PaymentList, InvoiceForm, InstructionsForm, TestMoneyNotice, FORMAT_PIPES],
+  imports: [
+    Page,
+    Figure,
+    DueFigure,
+    Tabs,
+    InvoiceList,
+    PaymentList,
+    InvoiceForm,
+    InstructionsForm,
+    TestMoneyNotice,
+    FORMAT_PIPES,
+  ],
   template: `
     <app-page heading="Fees" [actions]="actions">
       <app-test-money-notice />

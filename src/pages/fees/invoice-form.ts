@@ -20,7 +20,13 @@ const USUAL_DAYS_TO_PAY = 30;
   template: `
     <app-form-dialog heading="New invoice" editHeading="Edit draft" action="Save draft" [form]="form">
       <app-picker name="studentId" label="Student" [source]="students" />
-      <app-amount-lines name="items" label="Items" hint="For a discount, add a line with a minus amount." signed [heads]="heads()" />
+      <app-amount-lines
+        name="items"
+        label="Items"
+        hint="For a discount, add a line with a minus amount."
+        signed
+        [heads]="heads()"
+      />
       <app-field name="dueDate" label="Due date" type="date" />
     </app-form-dialog>
   `,

@@ -49,19 +49,27 @@ import { FeeStamp } from './stamps';
           <div class="row">
             <div class="grow">
               <p class="cluster between">
-                <span class="strong">{{ payment.amount | money }} · {{ methodLabel(payment) }}</span><app-fee-stamp [of]="payment" />
+                <span class="strong">{{ payment.amount | money }} · {{ methodLabel(payment) }}</span
+                ><app-fee-stamp [of]="payment" />
               </p>
               <p class="soft small">{{ payment.receivedAt ?? payment.createdAt | dateTime }}</p>
-              <p class="soft small">{{ payment.receiptNumber }} {{ payment.reference ?? (isBursar ? payment.processorRef : '') }}</p>
+              <p class="soft small">
+                {{ payment.receiptNumber }} {{ payment.reference ?? (isBursar ? payment.processorRef : '') }}
+              </p>
               @if (isBursar && (payment.dispute === 'open' || payment.dispute === 'inquiry')) {
-                <p class="bad small">Answer it in Stripe’s dashboard. If a dispute is lost, the invoice becomes unpaid.</p>
+                <p class="bad small">
+                  Answer it in Stripe’s dashboard. If a dispute is lost, the invoice becomes unpaid.
+                </p>
               }
               @if (payment.failure) {
                 <p class="bad small">{{ payment.failure }}</p>
               }
             </div>
             @if (payment.receiptNumber) {
-              <app-action-menu [label]="'Actions for ' + payment.receiptNumber" [actions]="actions.of(payment, bill.studentName)" />
+              <app-action-menu
+                [label]="'Actions for ' + payment.receiptNumber"
+                [actions]="actions.of(payment, bill.studentName)"
+              />
             }
           </div>
         }
@@ -89,7 +97,12 @@ export class InvoiceHistory {
 
   private async cancel({ id, number }: CreditNote): Promise<void> {
     const message = 'Its amount is owed again, and the student is told the reason.';
-    const reason = await this.feedback.askReason({ title: `Cancel ${number}?`, message, action: 'Cancel the note', danger: true });
+    const reason = await this.feedback.askReason({
+      title: `Cancel ${number}?`,
+      message,
+      action: 'Cancel the note',
+      danger: true,
+    });
     if (reason) await this.writer.write(creditNotesApi.cancel, { id, reason }, { done: 'Credit note cancelled' });
   }
 }

@@ -67,10 +67,15 @@ export const LINKED = ['figure', 'from', 'to', 'age', 'runId'] as const;
       <ng-template appColumn="Due" labelled [of]="list" let-invoice
         ><span class="nowrap">{{ invoice.dueDate | day }}</span></ng-template
       >
-      <ng-template appColumn="Total" kind="number" [of]="list" let-invoice>{{
-        invoice.total | money: invoice.currency
-      }}@if (invoice.outstanding && invoice.outstanding !== invoice.total) {<div class="phone-only soft small">{{ invoice.outstanding | money }} to pay</div>}</ng-template>
-      <ng-template appColumn="To pay" kind="desk-number" [of]="list" let-invoice>{{ invoice.outstanding || null | money }}</ng-template>
+      <ng-template appColumn="Total" kind="number" [of]="list" let-invoice
+        >{{ invoice.total | money: invoice.currency }}
+        @if (invoice.outstanding && invoice.outstanding !== invoice.total) {
+          <div class="phone-only soft small">{{ invoice.outstanding | money }} to pay</div>
+        }
+      </ng-template>
+      <ng-template appColumn="To pay" kind="desk-number" [of]="list" let-invoice>{{
+        invoice.outstanding || null | money
+      }}</ng-template>
       <ng-template appColumn="Status" kind="end" [of]="list" let-invoice><app-fee-stamp [of]="invoice" /></ng-template>
     </app-list>
   `,
@@ -90,9 +95,10 @@ export class InvoiceList {
   protected readonly api = invoicesApi;
   protected readonly link = ({ id }: Invoice): string => `/invoices/${id}`;
 
-  protected readonly fixed = computed((): Partial<Parsed<typeof invoicesApi.list>> =>
-    ({ ...Object.fromEntries(LINKED.map((name) => [name, this.params.get(name)])), studentId: this.studentId() ?? this.params.get('studentId') }),
-  );
+  protected readonly fixed = computed((): Partial<Parsed<typeof invoicesApi.list>> => ({
+    ...Object.fromEntries(LINKED.map((name) => [name, this.params.get(name)])),
+    studentId: this.studentId() ?? this.params.get('studentId'),
+  }));
   protected readonly isNarrowed = computed(() => Object.values(this.fixed()).some(Boolean));
 
   protected readonly filters = computed((): Filter[] => {

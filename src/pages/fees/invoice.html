@@ -11,7 +11,12 @@
   <app-state [of]="invoice" />
   @if (bill) {
     @if (isPaying()) {
-      <app-pay-panel [payable]="payable()" [amount]="bill.toPay" [quote]="bill.number ?? ''" (closed)="isPaying.set(false)" />
+      <app-pay-panel
+        [payable]="payable()"
+        [amount]="bill.toPay"
+        [quote]="bill.number ?? ''"
+        (closed)="isPaying.set(false)"
+      />
     } @else if (bill.confirming) {
       <app-confirming [of]="invoice" />
     } @else if (unsentEdit()) {
@@ -116,9 +121,19 @@
     <app-form-dialog heading="Give a credit note" action="Lower the invoice" [form]="creditNote">
       <app-field name="amount" label="Amount" type="money" [hint]="creditHint()" />
       @if (ownHeads().length > 1) {
-        <app-field name="headId" label="Off" type="select" placeholder="Every fee head, in proportion" [options]="ownHeads()" />
+        <app-field
+          name="headId"
+          label="Off"
+          type="select"
+          placeholder="Every fee head, in proportion"
+          [options]="ownHeads()"
+        />
       }
-      <app-field name="reason" label="Reason" hint="Such as a waiver, a scholarship or a write-off. The student sees this." />
+      <app-field
+        name="reason"
+        label="Reason"
+        hint="Such as a waiver, a scholarship or a write-off. The student sees this."
+      />
     </app-form-dialog>
     <app-form-dialog heading="Extend the due date" action="Extend" [form]="extension">
       <app-field name="dueDate" label="New due date" type="date" />

@@ -69,9 +69,13 @@ export class InvoicePage {
   protected readonly payable = computed(() => ({ id: this.invoice.data()?.studentId ?? '', invoiceIds: [this.id()] }));
   protected readonly wholeFee = computed(() => sumOf(this.invoice.data()?.schedule ?? [], ({ total }) => total));
   private readonly due = computed(() => dueOf(this.invoice.data() ?? { total: 0, credited: 0 }));
-  protected readonly creditUsed = computed(() => (this.isPayable() ? this.due() - (this.invoice.data()?.toPay ?? 0) : 0));
+  protected readonly creditUsed = computed(() =>
+    this.isPayable() ? this.due() - (this.invoice.data()?.toPay ?? 0) : 0,
+  );
   private readonly heads = headOptions(() => this.isAdmin);
-  protected readonly ownHeads = computed(() => this.heads().filter(({ value }) => this.invoice.data()?.heads[String(value)]));
+  protected readonly ownHeads = computed(() =>
+    this.heads().filter(({ value }) => this.invoice.data()?.heads[String(value)]),
+  );
   protected readonly creditHint = computed(() => {
     const most = `At most ${this.formats.money(this.due())}.`;
     return this.isPayable() ? most : `${most} The invoice is paid, so this becomes credit on the account.`;
@@ -112,7 +116,8 @@ export class InvoicePage {
 
   private payAction({ confirming, toPay }: InvoiceDetail): Action {
     if (this.isPayable() && toPay === 0) {
-      const run = (): Promise<unknown> => this.writer.write(accountsApi.useCredit, this.payable(), { done: 'Paid from your credit' });
+      const run = (): Promise<unknown> =>
+        this.writer.write(accountsApi.useCredit, this.payable(), { done: 'Paid from your credit' });
       return { label: 'Pay from credit', primary: true, run };
     }
     const hidden = !this.isPayable() || this.isPaying();
@@ -121,7 +126,13 @@ export class InvoicePage {
 
   private officeActions(invoice: InvoiceDetail): Action[] {
     const { id, status, studentId, dueDate, kind } = invoice;
-    const take = { label: 'Record a payment', primary: true, hidden: !this.isPayable(), link: '/cashier', queryParams: { studentId, invoiceId: id } };
+    const take = {
+      label: 'Record a payment',
+      primary: true,
+      hidden: !this.isPayable(),
+      link: '/cashier',
+      queryParams: { studentId, invoiceId: id },
+    };
     if (!this.isAdmin) return [take];
     return [
       {
@@ -137,13 +148,22 @@ export class InvoicePage {
         run: () => this.draftForm()?.form.edit(this.unsentEdit() ?? invoice),
       },
       take,
-      { label: 'Credit note', hidden: !allows(status, 'credit') || this.due() === 0, run: () => this.creditNote.open({}, { id }) },
+      {
+        label: 'Credit note',
+        hidden: !allows(status, 'credit') || this.due() === 0,
+        run: () => this.creditNote.open({}, { id }),
+      },
       {
         label: 'Extend due date',
         hidden: !allows(status, 'extend'),
         run: () => this.extension.open({ dueDate }, { id }),
       },
-      { label: 'Void', danger: true, hidden: !allows(status, 'void') || kind === 'repayment', run: () => this.cancel(invoice) },
+      {
+        label: 'Void',
+        danger: true,
+        hidden: !allows(status, 'void') || kind === 'repayment',
+        run: () => this.cancel(invoice),
+      },
     ];
   }
 

@@ -32,13 +32,17 @@ import { FeeStamp } from './stamps';
       @if (isOfMany()) {
         <ng-template appColumn="Student" [of]="list" let-payment>{{ payment.studentName }}</ng-template>
       }
-      <ng-template appColumn="Receipt" [of]="list" let-payment><span class="nowrap">{{ nameOf(payment) }}</span></ng-template>
+      <ng-template appColumn="Receipt" [of]="list" let-payment
+        ><span class="nowrap">{{ nameOf(payment) }}</span></ng-template
+      >
       <ng-template appColumn="Received" [of]="list" let-payment
         ><span class="nowrap">{{ payment.receivedOn | day }}</span></ng-template
       >
       <ng-template appColumn="Method" [of]="list" let-payment>{{ methodOf(payment) }}</ng-template>
       @if (where().only === 'to-refund') {
-        <ng-template appColumn="Owed back" kind="number" [of]="list" let-payment>{{ payment.held | money }}</ng-template>
+        <ng-template appColumn="Owed back" kind="number" [of]="list" let-payment>{{
+          payment.held | money
+        }}</ng-template>
       } @else {
         <ng-template appColumn="Amount" kind="number" [of]="list" let-payment>{{ payment.amount | money }}</ng-template>
       }

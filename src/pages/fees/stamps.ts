@@ -20,7 +20,12 @@ const REFUND_MARKS: Record<Refund['status'], Mark> = {
   failed: ['Failed', 'bad'],
 };
 
-const REVERSAL_LABELS: Record<Reversal, string> = { mistaken: 'Reversed', bounced: 'Bounced', dispute: 'Dispute lost', test: 'Reversed' };
+const REVERSAL_LABELS: Record<Reversal, string> = {
+  mistaken: 'Reversed',
+  bounced: 'Bounced',
+  dispute: 'Dispute lost',
+  test: 'Reversed',
+};
 
 function refundMark({ method, status }: Refund): Mark {
   return status === 'failed' && method !== 'card' ? ['Reversed', 'bad'] : REFUND_MARKS[status];
@@ -53,7 +58,8 @@ export class FeeStamp {
     if ('paymentId' in record) return refundMark(record);
     if ('unspent' in record) return paymentMark(record);
     if (record.confirming) return ['Confirming', 'warn'];
-    if (record.status === 'paid' && record.credited > 0 && record.credited === record.total) return ['Credited', 'neutral'];
+    if (record.status === 'paid' && record.credited > 0 && record.credited === record.total)
+      return ['Credited', 'neutral'];
     // "Issued" is the office's word, and does not tell a payer that there is something to do.
     const label = record.status === 'issued' && this.role() === 'student' ? 'Unpaid' : INVOICE_LABELS[record.status];
     return [label, INVOICE_TONES[record.status]];

@@ -17,9 +17,11 @@ import { FORMAT_PIPES } from '../shared/layout/format-pipes';
       <app-notice [tone]="it.live ? 'bad' : 'info'">
         @if (it.live) {
           The card keys are live, and {{ it.amount | money }} from test cards still counts as paid.
-          <button noticeAction type="button" class="button" (click)="reverse(it)">Reverse test payments</button>
         } @else {
           These figures include {{ it.amount | money }} from test cards. You can reverse it once the card keys are live.
+        }
+        @if (it.live) {
+          <button noticeAction type="button" class="button" (click)="reverse(it)">Reverse test payments</button>
         }
       </app-notice>
     }

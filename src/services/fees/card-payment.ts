@@ -16,7 +16,8 @@ export interface OwnPayable {
 export type Payable = OwnPayable | { token: string };
 
 const NO_SHEET = 'The card form could not be loaded. Check your connection and try again.';
-const INTERRUPTED = 'This card was not sent, because your account has changed. Check what is left to pay, and try again.';
+const INTERRUPTED =
+  'This card was not sent, because your account has changed. Check what is left to pay, and try again.';
 
 /** One visit to the card form. Whether the invoice is paid is never decided here: the screen reads that from the server. */
 @Injectable()
@@ -79,7 +80,9 @@ export class CardPayment {
   }
 
   private askServerToCheck(payable: Payable): Promise<unknown> {
-    return 'id' in payable ? this.api.call(accountCardsApi.check, { id: payable.id }) : this.api.call(payLinkApi.check, payable);
+    return 'id' in payable
+      ? this.api.call(accountCardsApi.check, { id: payable.id })
+      : this.api.call(payLinkApi.check, payable);
   }
 
   private fail(error: unknown, otherwise: string): void {

@@ -25,7 +25,11 @@ export const creditNotesHandlers: Handlers<typeof creditNotesApi> = {
     const most = headId ? ((JSON.parse(invoice.heads) as Heads)[headId] ?? 0) : dueOf(invoice);
     if (amount > most) {
       const left = money(tx, most);
-      throw invalid({ amount: headId ? `Only ${left} of this invoice is left under that head.` : `Only ${left} of this invoice is left to credit.` });
+      throw invalid({
+        amount: headId
+          ? `Only ${left} of this invoice is left under that head.`
+          : `Only ${left} of this invoice is left to credit.`,
+      });
     }
     const { studentId, number, title } = invoice;
     await changeAccount(tx, studentId, { invoiceIds: [id] }, (account) => account.credit(id, amount, reason, headId));
@@ -46,7 +50,13 @@ export const creditNotesHandlers: Handlers<typeof creditNotesApi> = {
     const { studentId, number, amount } = note;
     await changeAccount(tx, studentId, { invoiceIds: [invoice.id] }, (account) => account.cancelNote(note, reason));
     const summary = `Cancelled ${number}, of ${money(tx, amount)} on ${invoice.number}`;
-    await audit(tx, { action: 'invoice.uncredit', recordId: invoice.id, personId: studentId, summary, details: { reason } });
+    await audit(tx, {
+      action: 'invoice.uncredit',
+      recordId: invoice.id,
+      personId: studentId,
+      summary,
+      details: { reason },
+    });
     const body = `${invoice.title} is no longer lowered by ${money(tx, amount)}: ${reason}`;
     await notifyStudent(tx, studentId, { title: 'A credit note was cancelled', body }, invoice.id);
     return readNote(tx, id);
@@ -55,6 +65,11 @@ export const creditNotesHandlers: Handlers<typeof creditNotesApi> = {
   async pdf(context, { id }) {
     const note = await readNote(context, id);
     const student = found(await findPayer(context.db, note.studentId), 'student');
-    return creditNotePdf(context, note, student, note.invoiceId ? await findInvoice(context, note.invoiceId) : undefined);
+    return creditNotePdf(
+      context,
+      note,
+      student,
+      note.invoiceId ? await findInvoice(context, note.invoiceId) : undefined,
+    );
   },
 };

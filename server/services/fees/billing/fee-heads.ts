@@ -21,12 +21,22 @@ export async function checkHeads(db: Db, lines: readonly FeeLine[]): Promise<voi
 
 async function save(tx: Tx, head: Omit<FeeHead, 'id'> & { id?: string }): Promise<FeeHead> {
   const heads = await listHeads(tx.db);
-  const from = head.id ? found(heads.find(({ id }) => id === head.id), 'fee head') : undefined;
+  const from = head.id
+    ? found(
+        heads.find(({ id }) => id === head.id),
+        'fee head',
+      )
+    : undefined;
   if (heads.some(({ id, name }) => id !== head.id && fold(name) === fold(head.name)))
     throw invalid({ name: 'There is already a fee head of that name.' }, 'duplicate');
   if (!from && heads.length >= MOST_HEADS) throw invalid({ name: `A college has at most ${MOST_HEADS} fee heads.` });
   const to = await saveHead(tx.db, head);
-  await audit(tx, { action: 'fees.head', recordId: to.id, summary: `Saved the fee head ${to.name}`, details: { from, to } });
+  await audit(tx, {
+    action: 'fees.head',
+    recordId: to.id,
+    summary: `Saved the fee head ${to.name}`,
+    details: { from, to },
+  });
   return to;
 }
 
@@ -37,7 +47,10 @@ export const feeHeadsHandlers: Handlers<typeof feeHeadsApi> = {
 
   async remove(tx, { id }) {
     await lockAllAccounts(tx.db);
-    const { name } = found((await listHeads(tx.db)).find((head) => head.id === id), 'fee head');
+    const { name } = found(
+      (await listHeads(tx.db)).find((head) => head.id === id),
+      'fee head',
+    );
     if (isBuiltIn(id)) throw conflict('built_in', `${name} is built in. It can be renamed, but not deleted.`);
     if (await isHeadInUse(tx.db, id)) throw conflict('has_history', `${name} is in use, so it cannot be deleted.`);
     await deleteHead(tx.db, id);

@@ -9,7 +9,8 @@ export const feeRulesHandlers: Handlers<typeof feeRulesApi> = {
   lateFee: async ({ db }) => ({ rule: await lateFeeSetting(db) }),
 
   async setLateFee(tx, { rule }) {
-    if (rule && !rule.amount === !rule.percent) throw invalid({ 'rule.amount': 'Give either an amount or a percentage.' });
+    if (rule && !rule.amount === !rule.percent)
+      throw invalid({ 'rule.amount': 'Give either an amount or a percentage.' });
     const from = await lateFeeSetting(tx.db);
     // Fewer days of grace must not reach back either.
     const since = from && rule && rule.graceDays >= from.graceDays ? from.since : tx.today;

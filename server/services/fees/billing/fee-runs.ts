@@ -36,7 +36,9 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
         instalments.map((part) => ({ ...part, kind: 'fee' as const, runId, studentId, cohortId })),
       ),
     );
-    const uses = bills.flatMap(({ id, uses }) => Array.from(uses, ([item, amount]) => ({ studentId: id, item, amount })));
+    const uses = bills.flatMap(({ id, uses }) =>
+      Array.from(uses, ([item, amount]) => ({ studentId: id, item, amount })),
+    );
     await insertUses(tx.db, runId, uses);
     await audit(tx, {
       action: 'feeRun.bill',
@@ -62,9 +64,13 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
     if (voidedAt && invoices.length === 0) throw conflict('already_void', 'This run has been voided already.');
     const byStudent = groupBy(invoices, ({ studentId }) => studentId);
     await inChunks([...byStudent], (chunk) => {
-      const reach = { studentIds: chunk.map(([studentId]) => studentId), invoiceIds: chunk.flatMap(([, own]) => idsOf(own)) };
+      const reach = {
+        studentIds: chunk.map(([studentId]) => studentId),
+        invoiceIds: chunk.flatMap(([, own]) => idsOf(own)),
+      };
       return changeAccounts(tx, reach, (accountOf) => {
-        for (const [studentId, own] of chunk) accountOf(studentId).cancel(idsOf(own), tx.today, `${name} was withdrawn`);
+        for (const [studentId, own] of chunk)
+          accountOf(studentId).cancel(idsOf(own), tx.today, `${name} was withdrawn`);
       });
     });
     const voided = invoices.filter((invoice) => statusOn(tx.today, invoice) === 'issued').length;

@@ -1,6 +1,6 @@
 import type { Parsed } from '#models/base/contract';
 import { totalOf } from '#models/base/money';
-import { conflict, found, invalid, Refusal } from '#models/base/refusal';
+import { conflict, found, invalid } from '#models/base/refusal';
 import { type Heads, headsOf } from '#models/fees/heads';
 import { allows, type Invoice, titleFrom, type InvoiceDetail } from '#models/fees/invoice';
 import { invoicesApi } from '#models/fees/invoices.api';
@@ -9,7 +9,14 @@ import { creditOf, findPayer } from '../../../data/fees/accounts';
 import { balanceOf, collegeBalance } from '../../../data/fees/balances';
 import { enterCharges, notesOfInvoice } from '../../../data/fees/entries';
 import { takeNumber } from '../../../data/fees/fee-numbers';
-import { findInvoice, insertInvoice, invoiceSearch, listInvoices, scheduleOf, updateInvoice } from '../../../data/fees/invoices';
+import {
+  findInvoice,
+  insertInvoice,
+  invoiceSearch,
+  listInvoices,
+  scheduleOf,
+  updateInvoice,
+} from '../../../data/fees/invoices';
 import { paymentsOf } from '../../../data/fees/payments';
 import { audit, type AuditEntry, changedFields } from '../../engine/audit';
 import type { Context, Tx } from '../../engine/context';
@@ -26,7 +33,8 @@ import { checkAllows, isDeskOnly, lockInvoice, money, notifyStudent } from '../r
 import { checkHeads } from './fee-heads';
 
 type Draft = Parsed<typeof invoicesApi.create>;
-type DraftRow = Omit<Draft, 'items'> & Record<'title' | 'search' | 'items', string> & { cohortId: string | null; total: number };
+type DraftRow = Omit<Draft, 'items'> &
+  Record<'title' | 'search' | 'items', string> & { cohortId: string | null; total: number };
 
 async function readInvoice(context: Context, id: string): Promise<InvoiceDetail> {
   const { db, today } = context;
@@ -51,13 +59,17 @@ async function draftRow({ db }: Tx, { studentId, items, dueDate }: Draft): Promi
   return { studentId, cohortId: payer.cohortId, dueDate, ...lines };
 }
 
-function auditInvoice(tx: Tx, { id, studentId }: Invoice, entry: Omit<AuditEntry, 'recordId' | 'personId'>): Promise<void> {
+function auditInvoice(
+  tx: Tx,
+  { id, studentId }: Invoice,
+  entry: Omit<AuditEntry, 'recordId' | 'personId'>,
+): Promise<void> {
   tellAccounts(tx, [studentId]);
   return audit(tx, { ...entry, recordId: id, personId: studentId });
 }
 
 function checkNamesStudent(context: Context, studentId: string | undefined): void {
-  if (isDeskOnly(context) && !studentId) throw new Refusal(403, 'forbidden', 'The desk sees one student at a time. Name one.');
+  if (isDeskOnly(context) && !studentId) throw invalid({ studentId: 'The desk sees one student at a time. Name one.' });
 }
 
 export const invoicesHandlers: Handlers<typeof invoicesApi> = {

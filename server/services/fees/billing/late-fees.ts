@@ -20,13 +20,15 @@ async function lateFeesDue({ db, today }: SystemContext): Promise<NewInvoice[]> 
   const rule = await lateFeeSetting(db);
   if (!rule) return [];
   const span = { from: addDays(rule.since, -rule.graceDays), to: addDays(today, -rule.graceDays - 1) };
-  return (await invoicesWithoutLateFee(db, span)).flatMap(({ id, number, studentId, cohortId, outstanding, startsOn, pending }) => {
-    const [total, title, headId] = [lateFeeOn(outstanding, rule), `Late fee on ${number}`, BUILT_IN_HEADS.lateFees];
-    if (total === 0 || pending > 0) return [];
-    const lines = { title, total, items: [{ label: title, amount: total, headId }], heads: { [headId]: total } };
-    const dates = { dueDate: addDays(today, DAYS_TO_PAY), graceEnd: addDays(startsOn, rule.graceDays) };
-    return [{ kind: 'late-fee' as const, studentId, cohortId, lateForId: id, ...lines, ...dates }];
-  });
+  return (await invoicesWithoutLateFee(db, span)).flatMap(
+    ({ id, number, studentId, cohortId, outstanding, startsOn, pending }) => {
+      const [total, title, headId] = [lateFeeOn(outstanding, rule), `Late fee on ${number}`, BUILT_IN_HEADS.lateFees];
+      if (total === 0 || pending > 0) return [];
+      const lines = { title, total, items: [{ label: title, amount: total, headId }], heads: { [headId]: total } };
+      const dates = { dueDate: addDays(today, DAYS_TO_PAY), graceEnd: addDays(startsOn, rule.graceDays) };
+      return [{ kind: 'late-fee' as const, studentId, cohortId, lateForId: id, ...lines, ...dates }];
+    },
+  );
 }
 
 export const chargeLateFees: Job = {
@@ -39,7 +41,10 @@ export const chargeLateFees: Job = {
       const fees = await lateFeesDue(tx);
       const numbers = await issueInvoices(tx, fees);
       if (numbers.length === 0) return;
-      const summary = `Charged ${counted(fees.length, 'late fee')}, for ${money(tx, sumOf(fees, ({ total }) => total))}`;
+      const summary = `Charged ${counted(fees.length, 'late fee')}, for ${money(
+        tx,
+        sumOf(fees, ({ total }) => total),
+      )}`;
       await audit(tx, { action: 'invoice.late-fee', summary, details: { first: numbers[0], last: numbers.at(-1) } });
       const to = { userIds: [...new Set(fees.map(({ studentId }) => studentId))] };
       const body = 'If you paid in time, it is taken off again once your payment has been matched.';

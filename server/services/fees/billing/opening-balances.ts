@@ -40,13 +40,32 @@ function columnsFor(currency: string): Columns<Key> {
   const amount = { type: 'decimal', places: exponentOf(currency), currency } as const;
   return {
     student: STUDENT_COLUMN,
-    balance: { ...amount, required: 'heading', synonyms: ['opening balance', 'closing balance', 'outstanding', 'amount due', 'arrears', 'dues', 'owed', 'debit', 'amount'] },
+    balance: {
+      ...amount,
+      required: 'heading',
+      synonyms: [
+        'opening balance',
+        'closing balance',
+        'outstanding',
+        'amount due',
+        'arrears',
+        'dues',
+        'owed',
+        'debit',
+        'amount',
+      ],
+    },
     credit: { ...amount, synonyms: ['advance', 'in credit', 'overpaid'] },
     dueDate: { type: 'date', synonyms: ['due on'] },
   };
 }
 
-async function plan(context: Context, sheet: Sheet<Key>, usualDue: string, applied: boolean): Promise<{ fresh: Opening[]; report: ImportReport }> {
+async function plan(
+  context: Context,
+  sheet: Sheet<Key>,
+  usualDue: string,
+  applied: boolean,
+): Promise<{ fresh: Opening[]; report: ImportReport }> {
   const places = exponentOf(context.institution.currency);
   const studentOf = await studentFinder(context.db, sheet);
   const stored = await openingBalances(context.db);
@@ -59,14 +78,25 @@ async function plan(context: Context, sheet: Sheet<Key>, usualDue: string, appli
   for (const [studentId, [{ row, student }, repeat]] of groupBy(rows, (each) => each.student.id)) {
     const [owed, credit] = [scaled(row.cells.balance || '0', places), scaled(row.cells.credit || '0', places)];
     const [balance, before] = [owed - credit, stored.get(studentId) ?? 0];
-    if (repeat) sheet.reject(row, 'student', `${student.name} is also in row ${repeat.row.row}. Keep one row for each student.`);
+    if (repeat)
+      sheet.reject(row, 'student', `${student.name} is also in row ${repeat.row.row}. Keep one row for each student.`);
     else if (credit < 0) sheet.reject(row, 'credit', 'Write credit in this column without a minus sign.');
     else if (Math.abs(balance) > MOST_AMOUNT) sheet.reject(row, 'balance', 'That amount is too large.');
     else if (balance === before) unchanged++;
-    else if (before === 0) fresh.push({ studentId, cohortId: student.cohortId, balance, dueDate: row.cells.dueDate || usualDue });
-    else sheet.reject(row, 'balance', `${student.name} already has ${money(context, before)} brought forward. Correct it on their account.`);
+    else if (before === 0)
+      fresh.push({ studentId, cohortId: student.cohortId, balance, dueDate: row.cells.dueDate || usualDue });
+    else
+      sheet.reject(
+        row,
+        'balance',
+        `${student.name} already has ${money(context, before)} brought forward. Correct it on their account.`,
+      );
   }
-  const total = (sign: number): string => money(context, sumOf(fresh, ({ balance }) => Math.max(0, sign * balance)));
+  const total = (sign: number): string =>
+    money(
+      context,
+      sumOf(fresh, ({ balance }) => Math.max(0, sign * balance)),
+    );
   if (fresh.length > 0) sheet.notes.push(`Debts brought forward: ${total(1)}. Credit brought forward: ${total(-1)}.`);
   return { fresh, report: reportOf(applied, { created: fresh.length, updated: 0, unchanged }, sheet) };
 }
@@ -82,9 +112,17 @@ async function store(tx: Tx, fresh: Opening[]): Promise<void> {
     }),
   );
   const carried = { method: 'opening', reference: null, receivedOn: tx.today, invoiceIds: [] } as const;
-  await receiveMoney(tx, fresh.flatMap(({ studentId, balance }) => (balance < 0 ? [{ ...carried, studentId, amount: -balance }] : [])));
+  await receiveMoney(
+    tx,
+    fresh.flatMap(({ studentId, balance }) => (balance < 0 ? [{ ...carried, studentId, amount: -balance }] : [])),
+  );
   const to = { userIds: fresh.map(({ studentId }) => studentId) };
-  await notify(tx, { to, topic: 'fees', title: 'Your earlier balance is on your account', link: '/fees?tab=statement' });
+  await notify(tx, {
+    to,
+    topic: 'fees',
+    title: 'Your earlier balance is on your account',
+    link: '/fees?tab=statement',
+  });
 }
 
 export const importOpening: Handler<typeof feeRulesApi.importOpening> = {
@@ -98,7 +136,10 @@ export const importOpening: Handler<typeof feeRulesApi.importOpening> = {
         const { fresh, report } = await plan(tx, sheet, dueDate, true);
         if (fresh.length === 0) return report;
         await store(tx, fresh);
-        await audit(tx, { action: 'fees.opening', summary: `Imported ${fresh.length} opening balances from ${quoted(name)}` });
+        await audit(tx, {
+          action: 'fees.opening',
+          summary: `Imported ${fresh.length} opening balances from ${quoted(name)}`,
+        });
         return report;
       });
     }),

@@ -5,7 +5,14 @@ import { MOST_AMOUNT, totalOf } from '#models/base/money';
 import { counted } from '#models/base/plural';
 import { invalid } from '#models/base/refusal';
 import { sumOf } from '#models/base/sum';
-import { dueDatesOn, type FeePlan, type Instalment, instalmentsOf, linesFor, MOST_RUN_INVOICES } from '#models/fees/fee-run';
+import {
+  dueDatesOn,
+  type FeePlan,
+  type Instalment,
+  instalmentsOf,
+  linesFor,
+  MOST_RUN_INVOICES,
+} from '#models/fees/fee-run';
 import type { Billing } from '#models/fees/invoices.api';
 import { type StandingItem, standingKey, withStanding } from '#models/fees/standing';
 import { findTerm } from '../../../data/courses/terms';
@@ -55,7 +62,10 @@ async function audienceOf({ db }: Context, plan: FeePlan): Promise<Audience> {
   return { cohortId, departmentId };
 }
 
-async function termOf(db: Db, { termId, dueDates: [due = ''] }: FeePlan): Promise<{ id: string; name: string } | undefined> {
+async function termOf(
+  db: Db,
+  { termId, dueDates: [due = ''] }: FeePlan,
+): Promise<{ id: string; name: string } | undefined> {
   if (!termId) return termOfDay(db, due, addDays(due, DAYS_AHEAD_OF_TERM));
   const term = await findTerm(db, termId);
   if (!term) throw invalid({ termId: 'Choose a term.' });
@@ -75,15 +85,30 @@ async function standingByStudent(db: Db, firstDue: string): Promise<Map<string, 
     for (const id of fieldId ? await studentsWithValue(db, fieldId, fieldValue ?? '') : []) aimed.push([id, item]);
   }
   for (const item of current) if (item.studentId) aimed.push([item.studentId, item]);
-  const distinct = (pairs: typeof aimed): StandingItem[] => [...new Map(pairs.map(([, item]) => [standingKey(item), item])).values()];
-  return new Map(Array.from(groupBy(aimed, ([id]) => id), ([id, pairs]) => [id, distinct(pairs)]));
+  const distinct = (pairs: typeof aimed): StandingItem[] => [
+    ...new Map(pairs.map(([, item]) => [standingKey(item), item])).values(),
+  ];
+  return new Map(
+    Array.from(
+      groupBy(aimed, ([id]) => id),
+      ([id, pairs]) => [id, distinct(pairs)],
+    ),
+  );
 }
 
-async function billsFor(db: Db, plan: FeePlan, termId: string | null, members: Member[], dueDates: string[]): Promise<Bill[]> {
+async function billsFor(
+  db: Db,
+  plan: FeePlan,
+  termId: string | null,
+  members: Member[],
+  dueDates: string[],
+): Promise<Bill[]> {
   const standing = await standingByStudent(db, plan.dueDates[0] ?? '');
   const appliesOnce = ({ id }: Member): boolean => standing.get(id)?.some(({ amount }) => amount) ?? false;
   if (!termId && members.some(appliesOnce))
-    throw invalid({ termId: 'Choose a term. Some of these students have charges or concessions that apply once a term.' });
+    throw invalid({
+      termId: 'Choose a term. Some of these students have charges or concessions that apply once a term.',
+    });
   const used = groupBy(termId && standing.size > 0 ? await usesInTerm(db, termId) : [], ({ studentId }) => studentId);
   const names = new Map((await listHeads(db)).map(({ id, name }) => [id, name]));
   const discounted = new Set(plan.discounts.flatMap(({ studentIds }) => studentIds));
@@ -99,7 +124,13 @@ async function billsFor(db: Db, plan: FeePlan, termId: string | null, members: M
     const { lines, uses } = withStanding(given, items ?? [], usedUp, (id) => names.get(id) ?? '');
     const total = totalOf(lines);
     if (total > MOST_AMOUNT) throw invalid({ items: `The total for ${member.name} is too large.` });
-    return { ...member, total, uses, own: lines.slice(given.length), instalments: instalmentsOf(plan.name, lines, dueDates) };
+    return {
+      ...member,
+      total,
+      uses,
+      own: lines.slice(given.length),
+      instalments: instalmentsOf(plan.name, lines, dueDates),
+    };
   };
   const bills: Bill[] = [];
   await inChunks(members, async (chunk) => bills.push(...chunk.map(billOf)));
@@ -113,11 +144,17 @@ export async function planRun(context: Context, plan: FeePlan): Promise<RunPlan>
   const term = await termOf(db, plan);
   const termId = term?.id ?? null;
   const namesakes = await standingNamesakes(db, plan.name, termId, plan.dueDates);
-  const earlier = namesakes.find((run) => run.cohortId === audience.cohortId && run.departmentId === audience.departmentId);
+  const earlier = namesakes.find(
+    (run) => run.cohortId === audience.cohortId && run.departmentId === audience.departmentId,
+  );
   if (earlier && chargesText(earlier) !== chargesText(plan))
-    throw invalid({ name: 'They have a run of that name with other lines or dates. Void it, or choose another name.' }, 'duplicate');
+    throw invalid(
+      { name: 'They have a run of that name with other lines or dates. Void it, or choose another name.' },
+      'duplicate',
+    );
   // Invoices that were overdue from the start could not even be voided.
-  if (!earlier && plan.dueDates.some((due) => due < today)) throw invalid({ dueDates: 'Choose today or a later date.' });
+  if (!earlier && plan.dueDates.some((due) => due < today))
+    throw invalid({ dueDates: 'Choose today or a later date.' });
 
   const members = await billableMembers(db, audience, today);
   if (!earlier && members.length === 0) {

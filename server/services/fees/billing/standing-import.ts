@@ -2,7 +2,13 @@ import { exponentOf } from '#models/base/currency';
 import { fieldErrors } from '#models/base/refusal';
 import { fold } from '#models/base/search';
 import type { standingApi } from '#models/fees/setup.api';
-import { standingErrors, type StandingItem, standingKey, type StandingTerms, standingTerms } from '#models/fees/standing';
+import {
+  standingErrors,
+  type StandingItem,
+  standingKey,
+  type StandingTerms,
+  standingTerms,
+} from '#models/fees/standing';
 import { type ImportReport, reportOf } from '#models/imports/import-report';
 import { quoted } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
@@ -32,10 +38,20 @@ function columnsFor(currency: string): Columns<Key> {
       type: 'choice',
       required: true,
       synonyms: ['type'],
-      words: { charge: ['fee', 'charges'], concession: ['discount', 'scholarship', 'waiver', 'bursary', 'concessions'] },
+      words: {
+        charge: ['fee', 'charges'],
+        concession: ['discount', 'scholarship', 'waiver', 'bursary', 'concessions'],
+      },
     },
     label: { required: true, label: 'name on the invoice', synonyms: ['item', 'description', 'scheme', 'particulars'] },
-    amount: { type: 'decimal', places: exponentOf(currency), currency, required: 'heading', unless: 'percent', synonyms: ['amount per term', 'sum'] },
+    amount: {
+      type: 'decimal',
+      places: exponentOf(currency),
+      currency,
+      required: 'heading',
+      unless: 'percent',
+      synonyms: ['amount per term', 'sum'],
+    },
     percent: { label: 'percentage', synonyms: ['percentage', 'per cent', 'pct'] },
     heads: { label: 'fee heads', synonyms: ['head', 'fee head', 'fee heads'] },
     until: { type: 'date', synonyms: ['end', 'end date', 'valid until', 'last day'] },
@@ -49,7 +65,11 @@ function describe(context: Context, { amount, percent }: StandingTerms): string 
 const termsText = ({ amount, percent, headIds, until }: StandingTerms): string =>
   JSON.stringify([amount ?? null, percent ?? null, headIds.toSorted(), until ?? null]);
 
-async function plan(context: Context, sheet: Sheet<Key>, applied: boolean): Promise<{ added: NewItem[]; changed: StandingItem[]; report: ImportReport }> {
+async function plan(
+  context: Context,
+  sheet: Sheet<Key>,
+  applied: boolean,
+): Promise<{ added: NewItem[]; changed: StandingItem[]; report: ImportReport }> {
   const { db, institution } = context;
   const studentOf = await studentFinder(db, sheet);
   const heads = new Map((await listHeads(db)).map(({ id, name }) => [fold(name), id]));
@@ -61,7 +81,9 @@ async function plan(context: Context, sheet: Sheet<Key>, applied: boolean): Prom
     const { kind, label, amount, percent, until } = row.cells;
     const student = studentOf(row);
     if (!student) continue;
-    const names = heads.has(fold(row.cells.heads)) ? [row.cells.heads] : row.cells.heads.split(/[;,|+]/).filter((name) => name.trim());
+    const names = heads.has(fold(row.cells.heads))
+      ? [row.cells.heads]
+      : row.cells.heads.split(/[;,|+]/).filter((name) => name.trim());
     const unknown = names.find((name) => !heads.has(fold(name)));
     if (unknown) {
       sheet.reject(row, 'heads', `There is no fee head ${quoted(unknown.trim())}. Add it first.`);
@@ -72,14 +94,19 @@ async function plan(context: Context, sheet: Sheet<Key>, applied: boolean): Prom
       amount: amount ? scaled(amount, exponentOf(institution.currency)) : null,
       percent: percent ? Number(percent.replace(/\s*%$/, '').replace(',', '.')) : null,
     });
-    const [field, message] = Object.entries((read.success ? standingErrors(read.data) : fieldErrors(read.error)) ?? {})[0] ?? [];
+    const [field, message] =
+      Object.entries((read.success ? standingErrors(read.data) : fieldErrors(read.error)) ?? {})[0] ?? [];
     if (!read.success || message) {
       sheet.reject(row, field === 'headIds' ? 'heads' : (field as Key), message ?? '');
       continue;
     }
     // A cell formatted as a percentage can arrive as its fraction.
     if (read.data.percent && read.data.percent <= 1 && !percent.includes('%')) {
-      sheet.reject(row, 'percent', `${quoted(percent)} could be ${percent}% or a fraction of the whole. Write it with a % sign.`);
+      sheet.reject(
+        row,
+        'percent',
+        `${quoted(percent)} could be ${percent}% or a fraction of the whole. Write it with a % sign.`,
+      );
       continue;
     }
     const key = `${student.id} ${standingKey(read.data)}`;
@@ -90,7 +117,10 @@ async function plan(context: Context, sheet: Sheet<Key>, applied: boolean): Prom
     rowOf.set(key, row.row);
     const before = stored.get(key);
     // A column that the file lacks changes nothing.
-    const kept = before && { ...(!sheet.headings.heads && { headIds: before.headIds }), ...(!sheet.headings.until && { until: before.until }) };
+    const kept = before && {
+      ...(!sheet.headings.heads && { headIds: before.headIds }),
+      ...(!sheet.headings.until && { until: before.until }),
+    };
     const item = { ...read.data, ...kept, studentId: student.id, fieldId: null, fieldValue: null };
     if (!before) added.push(item);
     else if (termsText(before) === termsText(item)) unchanged++;
@@ -99,7 +129,11 @@ async function plan(context: Context, sheet: Sheet<Key>, applied: boolean): Prom
       sheet.change(row, `${student.name}, ${label}: ${describe(context, before)} becomes ${describe(context, item)}`);
     }
   }
-  return { added, changed, report: reportOf(applied, { created: added.length, updated: changed.length, unchanged }, sheet) };
+  return {
+    added,
+    changed,
+    report: reportOf(applied, { created: added.length, updated: changed.length, unchanged }, sheet),
+  };
 }
 
 export const importStanding: Handler<typeof standingApi.import> = {

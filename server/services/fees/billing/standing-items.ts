@@ -6,7 +6,16 @@ import { standingErrors, standingKey } from '#models/fees/standing';
 import { readFieldValue } from '#models/people/student-fields';
 import { findPayer } from '../../../data/fees/accounts';
 import { listHeads } from '../../../data/fees/fee-heads';
-import { allItems, deleteItems, findItem, insertItem, itemsAimedLike, listItems, type NewItem, updateItem } from '../../../data/fees/standing-items';
+import {
+  allItems,
+  deleteItems,
+  findItem,
+  insertItem,
+  itemsAimedLike,
+  listItems,
+  type NewItem,
+  updateItem,
+} from '../../../data/fees/standing-items';
 import { listFields } from '../../../data/people/student-fields';
 import { lockName } from '../../../data/query/locks';
 import { audit, changedFields } from '../../engine/audit';
@@ -16,7 +25,10 @@ import { importStanding, STANDING_LOCK } from './standing-import';
 
 type Given = Parsed<typeof standingApi.create>;
 
-async function aimOf({ db }: Tx, { studentId, fieldId, fieldValue }: Given): Promise<Pick<NewItem, 'studentId' | 'fieldId' | 'fieldValue'>> {
+async function aimOf(
+  { db }: Tx,
+  { studentId, fieldId, fieldValue }: Given,
+): Promise<Pick<NewItem, 'studentId' | 'fieldId' | 'fieldValue'>> {
   if (!fieldId) {
     if (!studentId || !(await findPayer(db, studentId))) throw invalid({ studentId: 'Choose a student.' });
     return { studentId, fieldId: null, fieldValue: null };
@@ -33,11 +45,13 @@ async function checked(tx: Tx, given: Given, id?: string): Promise<NewItem> {
   const errors = standingErrors(given);
   if (errors) throw invalid(errors);
   const heads = (await listHeads(tx.db)).map((head) => head.id);
-  if (given.headIds.some((headId) => !heads.includes(headId))) throw invalid({ headIds: 'Choose fee heads from the list.' });
+  if (given.headIds.some((headId) => !heads.includes(headId)))
+    throw invalid({ headIds: 'Choose fee heads from the list.' });
   const item = { ...given, ...(await aimOf(tx, given)) };
   const isTwin = (other: NewItem & { id: string }): boolean =>
     other.id !== id && standingKey(other) === standingKey(item) && fold(other.fieldValue) === fold(item.fieldValue);
-  if ((await itemsAimedLike(tx.db, item)).some(isTwin)) throw invalid({ label: 'They already have one of that name.' }, 'duplicate');
+  if ((await itemsAimedLike(tx.db, item)).some(isTwin))
+    throw invalid({ label: 'They already have one of that name.' }, 'duplicate');
   return item;
 }
 
@@ -47,7 +61,12 @@ export const standingHandlers: Handlers<typeof standingApi> = {
   async create(tx, given) {
     const item = await insertItem(tx.db, await checked(tx, given));
     const about = { recordId: item.id, personId: item.studentId ?? undefined };
-    await audit(tx, { ...about, action: 'fees.standing', summary: `Added the standing item ${item.label}`, details: given });
+    await audit(tx, {
+      ...about,
+      action: 'fees.standing',
+      summary: `Added the standing item ${item.label}`,
+      details: given,
+    });
     return item;
   },
 

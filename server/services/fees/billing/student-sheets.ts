@@ -22,7 +22,9 @@ export async function studentFinder<Key extends string>(
   sheet: Sheet<Key | 'student'>,
 ): Promise<(row: SheetRow<Key | 'student'>) => Student | undefined> {
   const students = await allStudents(db);
-  const known = new Map(students.flatMap((each) => [each.email, each.studentNo ?? ''].map((key) => [key.toLowerCase(), each])));
+  const known = new Map(
+    students.flatMap((each) => [each.email, each.studentNo ?? ''].map((key) => [key.toLowerCase(), each])),
+  );
   const unpadded = groupBy(students, ({ studentNo }) => withoutLeadingZeros(studentNo ?? ''));
   return (row) => {
     const given = row.cells.student;
@@ -36,12 +38,19 @@ export async function studentFinder<Key extends string>(
 }
 
 const AMOUNT = /^\D{0,4}\d[\d.,'’ ]*\D{0,4}$/;
-const NOT_MONEY = /(^|[^a-z])(id|no|nr|number|code|phone|mobile|year|date|room|batch|cohort|semester|term|class)([^a-z]|$)|^#$/i;
+const NOT_MONEY =
+  /(^|[^a-z])(id|no|nr|number|code|phone|mobile|year|date|room|batch|cohort|semester|term|class)([^a-z]|$)|^#$/i;
 
 /** A column of amounts is never left out unasked. Once a person has matched the columns, they have been asked. */
 export function askAboutStrayAmounts({ outline }: Sheet<string>, matching: string): void {
   if (!outline || matching) return;
   const used = outline.fields.map(({ heading }) => heading);
-  const stray = outline.columns.find(({ heading, example }) => !used.includes(heading) && AMOUNT.test(example) && !NOT_MONEY.test(heading));
-  if (stray) throw new UnmatchedColumns(`The column ${quoted(stray.heading)} holds amounts and would be left out. Match it, or confirm the columns.`, outline);
+  const stray = outline.columns.find(
+    ({ heading, example }) => !used.includes(heading) && AMOUNT.test(example) && !NOT_MONEY.test(heading),
+  );
+  if (stray)
+    throw new UnmatchedColumns(
+      `The column ${quoted(stray.heading)} holds amounts and would be left out. Match it, or confirm the columns.`,
+      outline,
+    );
 }

@@ -30,7 +30,11 @@ test('voiding a run credits paid and overdue invoices, spares others, and lets t
   const wasTold = async (student) =>
     (await student.call(notificationsApi.list, {})).items.some(({ title }) => title === 'An invoice was cancelled');
   expect([await wasTold(paying), await wasTold(paid)]).toEqual([true, true]);
-  await campus.admin.call(feeRunsApi.run, { ...plan, items: [{ label: 'Tuition', amount: 9000 }], dueDates: ['2027-04-01'] });
+  await campus.admin.call(feeRunsApi.run, {
+    ...plan,
+    items: [{ label: 'Tuition', amount: 9000 }],
+    dueDates: ['2027-04-01'],
+  });
   expect(await accountOf(campus, paid.id)).toMatchObject({ owed: 0, credit: 1000 });
   expect(await accountOf(campus, paying.id)).toMatchObject({ owed: 59_000 });
 });

@@ -50,17 +50,26 @@ export async function collectionFigures(
 
 function tableOf({ currency, months, cohorts, ageing }: CollectionReport, by: 'month' | 'cohort' | 'age'): ExportTable {
   if (by === 'age') {
-    const rows = ageing.map(({ age, count, amount }) => [AGE_BANDS[age].label, count, moneyCell(amount, currency), currency]);
+    const rows = ageing.map(({ age, count, amount }) => [
+      AGE_BANDS[age].label,
+      count,
+      moneyCell(amount, currency),
+      currency,
+    ]);
     return { headings: ['Age', 'Invoices', 'Outstanding', 'Currency'], rows };
   }
   const named = by === 'month' ? months.map((row) => ({ ...row, name: row.month })) : cohorts;
   // The later figures come last, since scripts may read the first six columns by position.
-  const [first, later] = [['billed', 'collected', 'refunded', 'outstanding'], ['credited', 'reversed']] as const;
+  const [first, later] = [
+    ['billed', 'collected', 'refunded', 'outstanding'],
+    ['credited', 'reversed'],
+  ] as const;
   const labels = (figures: readonly CollectionFigure[]): string[] => figures.map((figure) => FIGURE_LABELS[figure]);
   return {
     headings: [by === 'month' ? 'Month' : 'Cohort', ...labels(first), 'Currency', ...labels(later)],
     rows: named.map((row) => {
-      const cells = (figures: readonly CollectionFigure[]): TableCell[] => figures.map((figure) => moneyCell(row[figure], currency));
+      const cells = (figures: readonly CollectionFigure[]): TableCell[] =>
+        figures.map((figure) => moneyCell(row[figure], currency));
       return [row.name, ...cells(first), currency, ...cells(later)];
     }),
   };

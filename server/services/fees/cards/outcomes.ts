@@ -31,11 +31,19 @@ async function recordAttempt(tx: SystemTx, row: IntentRow, attempt: Attempt): Pr
 }
 
 /** Locks the intent's account, and moves the intent on. Gives it as it was, or nothing if it cannot take that status. */
-async function advance(tx: SystemTx, { id, studentId }: IntentRow, status: IntentStatus): Promise<IntentRow | undefined> {
+async function advance(
+  tx: SystemTx,
+  { id, studentId }: IntentRow,
+  status: IntentStatus,
+): Promise<IntentRow | undefined> {
   await lockAccount(tx.db, studentId);
   const row = await findIntent(tx.db, 'id', id);
   if (!row || !canBecome(row.status, status)) return undefined;
-  await updateIntent(tx.db, id, status === 'succeeded' || status === 'cancelled' ? { status, checkAt: null } : { status });
+  await updateIntent(
+    tx.db,
+    id,
+    status === 'succeeded' || status === 'cancelled' ? { status, checkAt: null } : { status },
+  );
   return row;
 }
 
@@ -67,7 +75,14 @@ async function receiveCard(tx: SystemTx, row: IntentRow, intent: Intent): Promis
   const receiptNumber = await takeNumber(tx.db, 'receipt');
   const mode = intent.live ? 'live' : 'test';
   const dates = { receivedAt: tx.now, receivedOn: tx.today, recordedOn: tx.today };
-  await updatePayment(tx.db, id, { amount, receiptNumber, mode, ...dates, search: fold(receiptNumber, intent.ref) });
+  await updatePayment(tx.db, id, {
+    status: 'succeeded',
+    amount,
+    receiptNumber,
+    mode,
+    ...dates,
+    search: fold(receiptNumber, intent.ref),
+  });
   const { held } = await changeAccount(tx, studentId, { paymentIds: [id] }, (account) => {
     account.receive(id, invoiceIds, '');
     return account.fund(id);
@@ -92,7 +107,11 @@ async function receiveCard(tx: SystemTx, row: IntentRow, intent: Intent): Promis
 /** The books are kept in one currency, and no rate can be guessed. So it is recorded as what it is, and counts for nothing. */
 async function refuseCurrency(tx: SystemTx, row: IntentRow, intent: Intent): Promise<void> {
   const taken = formatMoney(fromStripeAmount(intent.amountReceived, intent.currency), intent.currency);
-  await closeIntent(tx, row, `Stripe took ${taken}, which is not in ${tx.institution.currency}. The fees office has been told.`);
+  await closeIntent(
+    tx,
+    row,
+    `Stripe took ${taken}, which is not in ${tx.institution.currency}. The fees office has been told.`,
+  );
   await notifyBursary(tx, row.studentId, {
     title: 'A card payment came in another currency',
     body: `Stripe took ${taken} with ${intent.ref}. Refund it there, or record what it is worth as a transfer.`,
@@ -106,7 +125,8 @@ export async function applyIntent(tx: SystemTx, intent: Intent, watching = false
   if (!known) return;
   if (intent.status === 'cancelled') return closeIntent(tx, known);
   if (intent.status === 'processing') return awaitCard(tx, known, 'processing');
-  if (intent.status === 'succeeded' && intent.currency !== tx.institution.currency) return refuseCurrency(tx, known, intent);
+  if (intent.status === 'succeeded' && intent.currency !== tx.institution.currency)
+    return refuseCurrency(tx, known, intent);
 
   const row = await advance(tx, known, intent.status === 'succeeded' ? 'succeeded' : 'open');
   if (!row) return;

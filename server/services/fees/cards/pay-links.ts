@@ -52,7 +52,11 @@ export async function purposeOfLink(context: SystemContext, token: string): Prom
     const studentId = first === ON_ACCOUNT ? payerId : (await findInvoice(context, first))?.studentId;
     const since = addSeconds(new Date(Number(expiresMs)).toISOString(), -LINK_LIFETIME);
     if (studentId && (await findPayer(context.db, studentId))?.active)
-      return { studentId, since, ...(first === ON_ACCOUNT ? { invoiceIds: [], amount: Number(amount) } : { invoiceIds: parts }) };
+      return {
+        studentId,
+        since,
+        ...(first === ON_ACCOUNT ? { invoiceIds: [], amount: Number(amount) } : { invoiceIds: parts }),
+      };
   }
   throw new Refusal(404, 'link_expired', 'This link has expired. Go back to the app and choose Pay again.');
 }

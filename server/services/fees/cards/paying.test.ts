@@ -165,7 +165,10 @@ test.each([
 
 test('a normal start has no stand-in card sheet, and refuses unsafe settings', async () => {
   const { campus, stripe } = tools();
-  expect((await campus.admin.call(waysToPayApi.read, {})).card).toEqual({ publishableKey: 'pk_test_standin', live: false });
+  expect((await campus.admin.call(waysToPayApi.read, {})).card).toEqual({
+    publishableKey: 'pk_test_standin',
+    live: false,
+  });
   expect(() => readSettings({ ...stripe.environment, STRIPE_SECRET_KEY: 'sk_live_x' })).toThrow('live key');
   expect(() => readSettings({ ...stripe.environment, STRIPE_PUBLISHABLE_KEY: 'sk_test_x' })).toThrow('pk_');
   expect(() => readSettings({ ...stripe.environment, STRIPE_WEBHOOK_SECRET: '' })).toThrow('STRIPE_WEBHOOK_SECRET');

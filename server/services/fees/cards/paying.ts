@@ -79,7 +79,8 @@ async function newIntent(context: SystemContext, charge: Charge, stripeAmount: n
   const row = await transact(context, async (tx) => {
     await lockAccount(tx.db, studentId);
     const [rival] = await rivalsOf(tx, charge);
-    if ((await chargeFor(tx, invoiceIds.length > 0 ? { studentId, invoiceIds } : charge)).amount !== amount) throw interrupted();
+    if ((await chargeFor(tx, invoiceIds.length > 0 ? { studentId, invoiceIds } : charge)).amount !== amount)
+      throw interrupted();
     if (rival && !isFor(rival, charge)) throw interrupted();
     const fresh = { studentId, amount, status: 'creating', requestKey: randomToken(), ...justUsed(tx) } as const;
     return rival ?? insertIntent(tx.db, fresh, invoiceIds);
@@ -150,13 +151,17 @@ async function checkedLink(context: Context, purpose: Purpose): Promise<{ url: s
 
 // Repeating any of these is harmless, so none keeps its reply.
 export const cardsHandlers: Handlers<typeof cardsApi> = {
-  intent: { staged: async (context, { id, confirming }) => openIntent(context, await purposeOfInvoice(context, id), confirming) },
+  intent: {
+    staged: async (context, { id, confirming }) => openIntent(context, await purposeOfInvoice(context, id), confirming),
+  },
   check: { staged: async (context, { id }) => checkNow(context, await purposeOfInvoice(context, id)) },
   link: { staged: async (context, { id }) => checkedLink(context, await purposeOfInvoice(context, id)) },
 };
 
 export const accountCardsHandlers: Handlers<typeof accountCardsApi> = {
-  intent: { staged: async (context, input) => openIntent(context, await purposeOfAccount(context, input), input.confirming) },
+  intent: {
+    staged: async (context, input) => openIntent(context, await purposeOfAccount(context, input), input.confirming),
+  },
   link: { staged: async (context, input) => checkedLink(context, await purposeOfAccount(context, input)) },
   check: {
     async staged(context, { id }) {

@@ -38,7 +38,8 @@ async function applyRefund(tx: SystemTx, payment: PaymentRow, news: RefundNews, 
   const about = { recordId: paymentId, personId: studentId };
   const origin = { paymentId, amount, method: 'card', reason: 'Made in Stripe', status: 'pending' } as const;
   const refund = known ?? (await enterRefund(tx, studentId, origin));
-  if (!known) await audit(tx, { ...about, action: 'refund.import', summary: `Recorded a refund made in Stripe: ${what}` });
+  if (!known)
+    await audit(tx, { ...about, action: 'refund.import', summary: `Recorded a refund made in Stripe: ${what}` });
   if (REFUND_ORDER.indexOf(status) < REFUND_ORDER.indexOf(refund.status)) return;
   await updateRefund(tx.db, refund.id, { processorRef, status });
   if (status === refund.status) return;
@@ -61,11 +62,17 @@ async function applyRefunds(tx: SystemTx, paymentId: string, refunds: RefundNews
   }
 }
 
-async function returnMoney(tx: SystemTx, { id, studentId, reversed, receiptNumber }: PaymentRow, amount: number): Promise<void> {
+async function returnMoney(
+  tx: SystemTx,
+  { id, studentId, reversed, receiptNumber }: PaymentRow,
+  amount: number,
+): Promise<void> {
   if (amount === reversed) await updatePayment(tx.db, id, { failure: null, reversal: null, reversedOn: null });
   const paidBefore = await invoicesEverSettledBy(tx.db, id);
   const reason = 'The dispute was decided for the college after all.';
-  await changeAccount(tx, studentId, { paymentIds: [id] }, (account) => account.undoReversal(id, amount, reason, paidBefore));
+  await changeAccount(tx, studentId, { paymentIds: [id] }, (account) =>
+    account.undoReversal(id, amount, reason, paidBefore),
+  );
   const body = `${money(tx, amount)} of ${receiptNumber} counts again. ${reason}`;
   await notifyStudent(tx, studentId, { title: 'A payment counts again', body });
 }
@@ -79,12 +86,19 @@ async function applyDisputes(tx: SystemTx, paymentId: string, news: Dispute[]): 
   const rank = (dispute?: Dispute): number => (dispute ? DISPUTE_STATES.indexOf(dispute.state) : -1);
   for (const dispute of news) if (rank(dispute) > rank(known[dispute.ref])) known[dispute.ref] = dispute;
   const disputes = Object.values(known).flatMap((dispute) => dispute ?? []);
-  const state = (Object.keys(DISPUTE_NEWS) as DisputeState[]).find((each) => disputes.some((dispute) => dispute.state === each));
+  const state = (Object.keys(DISPUTE_NEWS) as DisputeState[]).find((each) =>
+    disputes.some((dispute) => dispute.state === each),
+  );
   await updatePayment(tx.db, paymentId, { dispute: state, disputes: JSON.stringify(known) });
 
   if (state && state !== payment.dispute) {
     const { title, advice } = DISPUTE_NEWS[state];
-    await audit(tx, { action: 'payment.dispute', recordId: paymentId, personId: studentId, summary: `${title}: ${receiptNumber}` });
+    await audit(tx, {
+      action: 'payment.dispute',
+      recordId: paymentId,
+      personId: studentId,
+      summary: `${title}: ${receiptNumber}`,
+    });
     await notifyBursary(tx, studentId, { title, body: `${receiptNumber}. ${advice}` });
     tellAccounts(tx, [studentId]);
   }

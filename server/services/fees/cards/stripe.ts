@@ -23,5 +23,9 @@ export function isLive({ stripe }: Settings): boolean {
 export function cardSetup({ runtime: { settings }, institution }: SystemContext): CardSetup | null {
   if (!settings.stripe || !takesCards(institution.currency)) return null;
   const standIn = standInOrigin(settings);
-  return { publishableKey: settings.stripe.publishableKey, live: isLive(settings), standInSheet: standIn && `${standIn}/card-sheet.js` };
+  return {
+    publishableKey: settings.stripe.publishableKey,
+    live: isLive(settings),
+    standInSheet: standIn && `${standIn}/card-sheet.js`,
+  };
 }

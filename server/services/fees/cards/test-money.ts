@@ -45,7 +45,8 @@ export const testMoneyHandlers: Handlers<typeof testMoneyApi> = {
     for (const payment of payments) {
       // A refund to a test card was no money either. One by hand was, and so is owed back.
       for (const refund of await refundsOf(tx.db, payment.id)) {
-        if (refund.method === 'card' && refund.status !== 'failed') await undoRefund(tx, payment.studentId, refund, 'mistaken', REASON);
+        if (refund.method === 'card' && refund.status !== 'failed')
+          await undoRefund(tx, payment.studentId, refund, 'mistaken', REASON);
       }
       const amount = payment.amount - payment.reversed;
       if (amount > 0) await takeBack(tx, payment, { amount, reversal: 'test', reason: REASON });
@@ -75,7 +76,10 @@ export const askToReverseTestMoney: Job = {
   everySeconds: DAY,
   async run(context) {
     if (!isLive(context.runtime.settings) || (await standingTestPayments(context.db)).length === 0) return;
-    const words = { title: 'Test payments still count as money', body: 'The card keys are live now. Reverse the payments that were made with test cards.' };
+    const words = {
+      title: 'Test payments still count as money',
+      body: 'The card keys are live now. Reverse the payments that were made with test cards.',
+    };
     await transact(context, (tx) =>
       notify(tx, { ...words, to: { duty: 'fees' }, topic: 'fees', link: '/fees', onceKey: `test-money:${tx.today}` }),
     );

@@ -50,13 +50,18 @@ export async function holdsOfMany(
   const found: { studentId: string; cause: HoldCause; message: string }[] = [];
   if (targetsOf('dues').length > 0) {
     for (const [studentId, overdue] of await overdueFees(db, studentIds, today))
-      if (overdue > rules.tolerated) found.push({ studentId, cause: 'dues', message: duesMessage(context, studentId, overdue) });
+      if (overdue > rules.tolerated)
+        found.push({ studentId, cause: 'dues', message: duesMessage(context, studentId, overdue) });
   }
   if (targetsOf('attendance').length > 0) {
     const tallies = await currentAbsences(db, studentIds, today, courseIds ? '' : await currentTermsFrom(context));
     const low = tallies.filter((tally) => standingOf(tally).flagged && (courseIds?.includes(tally.courseId) ?? true));
     for (const [studentId, courses] of groupBy(low, (tally) => tally.studentId)) {
-      const message = attendanceMessage(context, studentId, courses.map(({ code }) => code));
+      const message = attendanceMessage(
+        context,
+        studentId,
+        courses.map(({ code }) => code),
+      );
       found.push({ studentId, cause: 'attendance', message });
     }
   }
@@ -65,7 +70,12 @@ export async function holdsOfMany(
   const exceptions = groupBy(await exceptionsOf(db, studentIds, today), ({ studentId }) => studentId);
   const holds = found.flatMap((reason) =>
     targetsOf(reason.cause)
-      .filter((target) => !exceptions.get(reason.studentId)?.some((each) => each.cause === reason.cause && (each.target ?? target) === target))
+      .filter(
+        (target) =>
+          !exceptions
+            .get(reason.studentId)
+            ?.some((each) => each.cause === reason.cause && (each.target ?? target) === target),
+      )
       .map((target) => ({ ...reason, on: target })),
   );
   return groupBy(holds, ({ studentId }) => studentId);
@@ -78,5 +88,6 @@ export async function holdsOf(context: Asker, studentId: string, scope?: Scope):
 /** Refuses with 422 `on_hold`, saying how to lift it. */
 export async function checkNoHold(context: Asker, studentId: string, scope: Scope & { on: HoldTarget }): Promise<void> {
   const holds = await holdsOf(context, studentId, scope);
-  if (holds.length > 0) throw new Refusal(422, 'on_hold', ['This is on hold.', ...holds.map(({ message }) => message)].join(' '));
+  if (holds.length > 0)
+    throw new Refusal(422, 'on_hold', ['This is on hold.', ...holds.map(({ message }) => message)].join(' '));
 }

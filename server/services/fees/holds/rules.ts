@@ -21,7 +21,10 @@ const ACTIONS: Record<HoldCause, AuditEntry['action']> = { dues: 'fees.hold', at
 
 function checkKeeps({ user }: Context, cause: HoldCause): void {
   if (can(user, CAUSE_KEEPERS[cause])) return;
-  const message = cause === 'dues' ? 'Holds for fees belong to the fees office.' : 'Holds for attendance belong to the records and exam offices.';
+  const message =
+    cause === 'dues'
+      ? 'Holds for fees belong to the fees office.'
+      : 'Holds for attendance belong to the records and exam offices.';
   throw new Refusal(403, 'forbidden', message);
 }
 
@@ -36,13 +39,24 @@ export const holdsHandlers: Handlers<typeof holdsApi> = {
   async setRules(tx, { dues, attendance, tolerated }) {
     await lockName(tx.db, 'hold rules');
     const before = await holdRulesOf(tx.db);
-    const changes = { dues: changedFields(before, { dues, tolerated }), attendance: changedFields(before, { attendance }) };
+    const changes = {
+      dues: changedFields(before, { dues, tolerated }),
+      attendance: changedFields(before, { attendance }),
+    };
     for (const cause of ['dues', 'attendance'] as const) {
       if (Object.keys(changes[cause]).length === 0) continue;
       checkKeeps(tx, cause);
-      await audit(tx, { action: ACTIONS[cause], summary: `Changed the holds for: ${CAUSE_LABELS[cause]}`, details: changes[cause] });
+      await audit(tx, {
+        action: ACTIONS[cause],
+        summary: `Changed the holds for: ${CAUSE_LABELS[cause]}`,
+        details: changes[cause],
+      });
     }
-    const rules = { dues: dues ?? before.dues, attendance: attendance ?? before.attendance, tolerated: tolerated ?? before.tolerated };
+    const rules = {
+      dues: dues ?? before.dues,
+      attendance: attendance ?? before.attendance,
+      tolerated: tolerated ?? before.tolerated,
+    };
     await setHoldRules(tx.db, rules);
     tell(tx, { roles: STUDENT });
     return rules;
@@ -51,7 +65,10 @@ export const holdsHandlers: Handlers<typeof holdsApi> = {
   async exceptions({ db, today, user }, paging) {
     const { items, total } = await listExceptions(db, today, paging);
     // A reason may tell of hardship or illness.
-    return { total, items: items.map((item) => (can(user, CAUSE_KEEPERS[item.cause]) ? item : { ...item, reason: null })) };
+    return {
+      total,
+      items: items.map((item) => (can(user, CAUSE_KEEPERS[item.cause]) ? item : { ...item, reason: null })),
+    };
   },
 
   async except(tx, { studentId, cause, target = null, until, reason }) {
@@ -60,7 +77,13 @@ export const holdsHandlers: Handlers<typeof holdsApi> = {
     if (until < tx.today) throw invalid({ until: 'Choose today or a later date.' });
     const { id } = await insertException(tx.db, { studentId, cause, target, until, reason, grantedBy: tx.user.id });
     const what = `${CAUSE_LABELS[cause]}: ${target ? TARGET_LABELS[target] : 'Every hold'}, until ${describeDate(until)}`;
-    await audit(tx, { action: ACTIONS[cause], recordId: id, personId: studentId, summary: `Lifted a hold. ${what}`, details: { reason } });
+    await audit(tx, {
+      action: ACTIONS[cause],
+      recordId: id,
+      personId: studentId,
+      summary: `Lifted a hold. ${what}`,
+      details: { reason },
+    });
     await tellStudent(tx, studentId, 'A hold has been lifted for you', `${what}.`);
     return { id };
   },

@@ -14,6 +14,16 @@ export const RESHAPED: Record<string, string> = {
 /** A field of a stable reply, as `path field`: `/courses/:id sessions[].room`. It covers all that is inside the field. */
 export const ANSWERED_DIFFERENTLY: Record<string, string> = {
   ...Object.fromEntries([
-    ...['surplus', 'stillOwed'].map((field) => [`/invoices/:id payments[].${field}`, 'Became the amount `held`: fees/upgrade.test.ts']),
-    ...['/reports/fees totals.collected', '/reports/fees months[].collected', '/reports/fees cohorts[].collected', '/reports/fees [].Collected', '/dashboard collection.collected'].map((field) => [field, 'What bounced is now apart, as `reversed`: fees/upgrade.test.ts']),
-  ]),};
+    ...['surplus', 'stillOwed'].map((field) => [
+      `/invoices/:id payments[].${field}`,
+      'Became the amount `held`: fees/upgrade.test.ts',
+    ]),
+    ...[
+      '/reports/fees totals.collected',
+      '/reports/fees months[].collected',
+      '/reports/fees cohorts[].collected',
+      '/reports/fees [].Collected',
+      '/dashboard collection.collected',
+    ].map((field) => [field, 'What bounced is now apart, as `reversed`: fees/upgrade.test.ts']),
+  ]),
+};

@@ -131,7 +131,12 @@ async function createLedger(db: Db): Promise<void> {
 }
 
 async function createRuleTables(db: Db): Promise<void> {
-  await createTable(db, 'feeHeads', { id: 'key', name: 'text', search: 'text', code: 'text?' }, { unique: [['search']] });
+  await createTable(
+    db,
+    'feeHeads',
+    { id: 'key', name: 'text', search: 'text', code: 'text?' },
+    { unique: [['search']] },
+  );
   // These four take the ids 1 to 4.
   for (const name of ['General', 'Brought forward', 'Late fees', 'Refunds to repay']) {
     await sql`insert into "feeHeads" (name, search) values (${name}, ${name.toLowerCase()})`.execute(db);

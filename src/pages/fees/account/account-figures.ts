@@ -25,7 +25,9 @@ import { DueFigure } from '../due-figure';
     } @else if (it.unpaid[0]; as next) {
       <app-due-figure label="Next due" [date]="next.dueDate" />
     } @else if (freeCredit() > 0) {
-      <app-figure label="In credit" tone="good" [value]="freeCredit() | money">Counts towards the next invoice</app-figure>
+      <app-figure label="In credit" tone="good" [value]="freeCredit() | money"
+        >Counts towards the next invoice</app-figure
+      >
     }
     @if (it.toRefund > 0) {
       <app-figure label="To be refunded" tone="warn" [value]="it.toRefund | money" />

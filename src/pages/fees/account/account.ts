@@ -20,7 +20,19 @@ import { Statement } from './statement';
 @Component({
   selector: 'app-account',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Page, State, Tabs, AccountFigures, HoldNotice, Statement, InvoiceList, PaymentList, RefundList, StandingList, InvoiceForm],
+  imports: [
+    Page,
+    State,
+    Tabs,
+    AccountFigures,
+    HoldNotice,
+    Statement,
+    InvoiceList,
+    PaymentList,
+    RefundList,
+    StandingList,
+    InvoiceForm,
+  ],
   template: `
     @let it = account.data();
     <app-page
@@ -70,7 +82,12 @@ export class AccountPage {
     { id: 'statement', label: 'Statement' },
     { id: 'invoices', label: 'Invoices' },
     { id: 'payments', label: 'Payments' },
-    ...(this.isBursar ? [{ id: 'refunds', label: 'Refunds' }, { id: 'standing', label: 'Every term' }] : []),
+    ...(this.isBursar
+      ? [
+          { id: 'refunds', label: 'Refunds' },
+          { id: 'standing', label: 'Every term' },
+        ]
+      : []),
   ];
   protected readonly actions = computed((): Action[] => [
     { label: 'Take a payment', primary: true, link: '/cashier', queryParams: { studentId: this.id() } },

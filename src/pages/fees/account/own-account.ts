@@ -56,6 +56,15 @@ export class OwnAccountPage {
   protected readonly actions = computed((): Action[] => {
     const account = this.account.data();
     const owes = !!account?.toPay;
-    return [{ label: owes ? 'Pay fees' : 'Pay in advance', primary: owes, minor: !owes, hidden: !account || this.isPaying(), disabled: account?.confirming, run: () => this.isPaying.set(true) }];
+    return [
+      {
+        label: owes ? 'Pay fees' : 'Pay in advance',
+        primary: owes,
+        minor: !owes,
+        hidden: !account || this.isPaying(),
+        disabled: account?.confirming,
+        run: () => this.isPaying.set(true),
+      },
+    ];
   });
 }

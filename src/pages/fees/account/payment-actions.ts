@@ -34,19 +34,34 @@ export class PaymentActions {
       receipt,
       { label: 'Refund', hidden: !!barToRefunding(payment), run: () => this.refundForm()?.open(payment, studentName) },
       { label: 'Keep as credit', hidden: !!barToReleasing(payment), run: () => this.release(payment) },
-      { label: 'Bounced', danger: true, hidden: !!barToReversingPayment(payment, 'bounced'), run: () => this.reverse(payment, 'bounced') },
-      { label: 'Recorded by mistake', danger: true, hidden: !!barToReversingPayment(payment, 'mistaken'), run: () => this.reverse(payment, 'mistaken') },
+      {
+        label: 'Bounced',
+        danger: true,
+        hidden: !!barToReversingPayment(payment, 'bounced'),
+        run: () => this.reverse(payment, 'bounced'),
+      },
+      {
+        label: 'Recorded by mistake',
+        danger: true,
+        hidden: !!barToReversingPayment(payment, 'mistaken'),
+        run: () => this.reverse(payment, 'mistaken'),
+      },
     ];
   }
 
   private release({ id, held }: Payment): Promise<unknown> {
     const title = `Keep ${this.formats.money(held)} as credit?`;
-    const confirm = { title, message: 'It leaves the “To refund” list, and settles their invoices as soon as it can.', action: 'Keep as credit' };
+    const confirm = {
+      title,
+      message: 'It leaves the “To refund” list, and settles their invoices as soon as it can.',
+      action: 'Keep as credit',
+    };
     return this.writer.write(paymentsApi.release, { id }, { confirm, done: 'Kept as credit' });
   }
 
   private async reverse({ id, receiptNumber, amount, refunded }: Payment, kind: 'bounced' | 'mistaken'): Promise<void> {
-    const owedBack = refunded > 0 ? ` The ${this.formats.money(refunded)} that was refunded of it will be invoiced.` : '';
+    const owedBack =
+      refunded > 0 ? ` The ${this.formats.money(refunded)} that was refunded of it will be invoiced.` : '';
     const reason = await this.feedback.askReason({
       title: `Take back ${this.formats.money(amount)} of ${receiptNumber ?? 'credit'}?`,
       message: `What it settled becomes unpaid again, and the student is told the reason.${owedBack}`,

@@ -27,7 +27,8 @@ const OUTCOMES: Record<Refund['status'], string> = {
       <app-field name="amount" label="Amount" type="money" [hint]="'At most ' + (most() | money) + '.'" />
       @if (beyondCredit() > 0) {
         <app-notice tone="warn">
-          {{ beyondCredit() | money }} of this is beyond their credit, so a credit note will lower the fees that it paid.
+          {{ beyondCredit() | money }} of this is beyond their credit, so a credit note will lower the fees that it
+          paid.
         </app-notice>
       }
       <app-field
@@ -35,7 +36,11 @@ const OUTCOMES: Record<Refund['status'], string> = {
         label="Refund by"
         type="select"
         [options]="methods()"
-        [hint]="entered.method === 'card' ? 'Stripe sends it back to the card.' : 'You hand it over or send it yourself. This records it.'"
+        [hint]="
+          entered.method === 'card'
+            ? 'Stripe sends it back to the card.'
+            : 'You hand it over or send it yourself. This records it.'
+        "
       />
       <app-field name="reason" label="Reason" hint="The student sees this." />
     </app-form-dialog>
@@ -56,9 +61,12 @@ export class RefundForm {
   );
   protected readonly form = routeForm(refundsApi.create, {
     fields: { amount: null as number | null, method: 'cash', reason: '' },
-    after: ({ status, failure }) => this.feedback.toast(`${OUTCOMES[status]} ${failure ?? ''}`, status === 'failed' ? 'bad' : 'plain'),
+    after: ({ status, failure }) =>
+      this.feedback.toast(`${OUTCOMES[status]} ${failure ?? ''}`, status === 'failed' ? 'bad' : 'plain'),
   });
-  protected readonly beyondCredit = computed(() => (this.form.value().amount ?? 0) - (this.account.data()?.credit ?? Infinity));
+  protected readonly beyondCredit = computed(
+    () => (this.form.value().amount ?? 0) - (this.account.data()?.credit ?? Infinity),
+  );
 
   open(payment: Payment, studentName: string): void {
     const { id, receiptNumber, held, unspent, method } = payment;
@@ -66,6 +74,9 @@ export class RefundForm {
     this.payment.set(payment);
     this.most.set(refundableOf(payment));
     const amount = Math.min(held || unspent || Infinity, this.most());
-    this.form.open({ amount, method: method === 'opening' ? 'transfer' : method, reason: unspent ? 'Credit paid back' : '' }, { id });
+    this.form.open(
+      { amount, method: method === 'opening' ? 'transfer' : method, reason: unspent ? 'Credit paid back' : '' },
+      { id },
+    );
   }
 }

@@ -47,13 +47,19 @@ export class RefundList {
   protected readonly link = ({ studentId }: ListedRefund): string => `/accounts/${studentId}`;
   protected readonly nameOf = ({ receiptNumber }: ListedRefund): string => `the refund of ${receiptNumber ?? 'credit'}`;
   protected readonly actions = (refund: ListedRefund): Action[] => [
-    { label: 'Recorded by mistake', danger: true, hidden: !!barToReversingRefund(refund), run: () => this.reverse(refund) },
+    {
+      label: 'Recorded by mistake',
+      danger: true,
+      hidden: !!barToReversingRefund(refund),
+      run: () => this.reverse(refund),
+    },
   ];
 
   private async reverse({ id }: ListedRefund): Promise<void> {
     const reason = await this.feedback.askReason({
       title: 'Reverse this refund?',
-      message: 'For a refund that was never paid out. Any credit note that it made is cancelled, and the student is told the reason.',
+      message:
+        'For a refund that was never paid out. Any credit note that it made is cancelled, and the student is told the reason.',
       action: 'Reverse',
       danger: true,
     });

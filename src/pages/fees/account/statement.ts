@@ -19,7 +19,11 @@ const PAGE = 50;
     <app-state [of]="account" />
     @if (account.data(); as it) {
       @if (it.entries.length === 0) {
-        <app-empty class="sheet" heading="Nothing on this account yet" text="Every invoice, payment and refund will be listed here." />
+        <app-empty
+          class="sheet"
+          heading="Nothing on this account yet"
+          text="Every invoice, payment and refund will be listed here."
+        />
       } @else {
         <section class="sheet rows" aria-label="Statement">
           <div class="sheet-head">

@@ -37,7 +37,7 @@ import { PaymentList } from '../payment-list';
                 <th scope="col">Method and cashier</th>
                 <th scope="col" class="number">Taken</th>
                 <th scope="col" class="number">Refunded</th>
-<th scope="col" class="number">Reversed</th>
+                <th scope="col" class="number">Reversed</th>
               </tr>
             </thead>
             <tbody>
@@ -50,7 +50,7 @@ import { PaymentList } from '../payment-list';
                   </td>
                   <td class="number">{{ row.collected || null | money }}</td>
                   <td class="number">{{ row.refunded || null | money }}</td>
-<td class="number">{{ row.reversed || null | money }}</td>
+                  <td class="number">{{ row.reversed || null | money }}</td>
                 </tr>
               }
             </tbody>
@@ -59,7 +59,7 @@ import { PaymentList } from '../payment-list';
                 <th scope="row">Total</th>
                 <td class="number">{{ sum().collected | money }}</td>
                 <td class="number">{{ sum().refunded | money }}</td>
-<td class="number">{{ sum().reversed | money }}</td>
+                <td class="number">{{ sum().reversed | money }}</td>
               </tr>
             </tfoot>
           </table>

@@ -1,4 +1,16 @@
-import { ChangeDetectionStrategy, Component, computed, DestroyRef, effect, inject, input, linkedSignal, output, signal, untracked } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  inject,
+  input,
+  linkedSignal,
+  output,
+  signal,
+  untracked,
+} from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Input } from '#models/base/contract';
 import { sumOf } from '#models/base/sum';
@@ -30,7 +42,8 @@ const ASK_AGAIN_MS = 3000;
     @let entered = form.value();
     @if (unanswered(); as sent) {
       <app-notice tone="warn" heading="No answer yet">
-        {{ sent.amount | money }} may already be recorded, so do not enter it again. This keeps asking, and shows the receipt as soon as the server answers.
+        {{ sent.amount | money }} may already be recorded, so do not enter it again. This keeps asking, and shows the
+        receipt as soon as the server answers.
       </app-notice>
     }
     <div class="stack" [attr.inert]="unanswered() ? '' : null">
@@ -41,15 +54,24 @@ const ASK_AGAIN_MS = 3000;
           <a class="button plain" [routerLink]="['/accounts', it.student.id]">Open the account</a>
         </div>
         @if (it.confirming) {
-          <app-notice tone="warn" heading="A card payment is being confirmed">If you take money now, they may have paid twice.</app-notice>
+          <app-notice tone="warn" heading="A card payment is being confirmed"
+            >If you take money now, they may have paid twice.</app-notice
+          >
         }
         @if (takenToday(); as earlier) {
-          <app-notice>{{ -earlier.amount | money }} was already received from them today, on {{ earlier.number }}.</app-notice>
+          <app-notice
+            >{{ -earlier.amount | money }} was already received from them today, on {{ earlier.number }}.</app-notice
+          >
         }
         <app-field name="amount" label="Amount" type="money" [hint]="outcome()" (input)="isTyped.set(true)" />
         <div class="segments" role="group" aria-label="Paid by">
           @for (choice of methods; track choice) {
-            <button type="button" class="button" [attr.aria-pressed]="choice === entered.method" (click)="form.patch({ method: choice })">
+            <button
+              type="button"
+              class="button"
+              [attr.aria-pressed]="choice === entered.method"
+              (click)="form.patch({ method: choice })"
+            >
               {{ labels[choice] }}
             </button>
           }
@@ -88,9 +110,13 @@ export class PaymentEntry {
   private readonly credit = computed(() => this.account().credit - this.account().toRefund);
   private readonly ticked = computed(() => this.account().unpaid.filter(({ id }) => this.tickedIds().includes(id)));
   private readonly chosenIds = computed(() => this.ticked().map(({ id }) => id));
-  private readonly asked = computed(() => (this.ticked().length > 0 ? toPayFor(this.ticked(), this.credit()) : this.account().toPay));
+  private readonly asked = computed(() =>
+    this.ticked().length > 0 ? toPayFor(this.ticked(), this.credit()) : this.account().toPay,
+  );
   protected readonly isCovered = computed(() => this.ticked().length > 0 && this.asked() === 0);
-  protected readonly takenToday = computed(() => this.account().entries.find(({ kind, day, number }) => kind === 'payment' && number && day === this.today()));
+  protected readonly takenToday = computed(() =>
+    this.account().entries.find(({ kind, day, number }) => kind === 'payment' && number && day === this.today()),
+  );
 
   protected readonly form = routeForm(paymentsApi.take, {
     fields: { amount: null as number | null, method: 'cash' as DeskMethod, reference: '', receivedOn: this.today() },
@@ -104,7 +130,8 @@ export class PaymentEntry {
     if (!this.form.value().amount) return 'Any sum. What pays no whole invoice stays as credit.';
     const settled = settledBy(money, this.account().unpaid, this.chosenIds());
     const left = money - sumOf(settled, dueOf);
-    const pays = settled.length > 0 ? `Pays ${settled.map(({ number }) => number).join(', ')}.` : 'Pays no whole invoice yet.';
+    const pays =
+      settled.length > 0 ? `Pays ${settled.map(({ number }) => number).join(', ')}.` : 'Pays no whole invoice yet.';
     return left > 0 ? `${pays} ${this.formats.money(left)} stays as credit.` : pays;
   });
 

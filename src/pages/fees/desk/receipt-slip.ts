@@ -33,15 +33,22 @@ import { FeeStamp } from '../stamps';
         <dd>{{ paid.receivedAt | dateTime }}, by {{ paid.cashierName }}</dd>
       </dl>
       @for (part of paid.settles; track part.invoiceId) {
-        <p class="cluster between"><span class="grow">{{ part.number }}, {{ part.title }}</span><span class="number">{{ part.amount | money }}</span></p>
+        <p class="cluster between">
+          <span class="grow">{{ part.number }}, {{ part.title }}</span
+          ><span class="number">{{ part.amount | money }}</span>
+        </p>
       }
       @if (paid.unspent > 0) {
-        <p class="cluster between"><span>On account, as credit</span><span class="number">{{ paid.unspent | money }}</span></p>
+        <p class="cluster between">
+          <span>On account, as credit</span><span class="number">{{ paid.unspent | money }}</span>
+        </p>
       }
       <p class="total">
         <span>Total received</span><span>{{ paid.amount | money }}</span>
       </p>
-      <p class="cluster between soft"><span>Still to pay</span><span class="number">{{ paid.balance | money }}</span></p>
+      <p class="cluster between soft">
+        <span>Still to pay</span><span class="number">{{ paid.balance | money }}</span>
+      </p>
     </article>
     <div class="cluster no-print">
       @if (!shares) {

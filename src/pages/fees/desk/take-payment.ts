@@ -1,4 +1,15 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, computed, effect, ElementRef, inject, Injector, linkedSignal, untracked } from '@angular/core';
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  Injector,
+  linkedSignal,
+  untracked,
+} from '@angular/core';
 import { accountsApi, type Payer } from '#models/fees/accounts.api';
 import type { Receipt } from '#models/fees/payment';
 import { peopleApi } from '#models/people/people.api';
@@ -33,7 +44,13 @@ export const PAYERS: PickerSource<Payer> = {
     } @else {
       <section class="sheet stack snug">
         <h2>1. Find the student</h2>
-        <app-picker label="Student" hideLabel [source]="payers" [value]="studentId() ?? null" (valueChange)="serve($event)" />
+        <app-picker
+          label="Student"
+          hideLabel
+          [source]="payers"
+          [value]="studentId() ?? null"
+          (valueChange)="serve($event)"
+        />
       </section>
       @for (it of served(); track it.student.id) {
         <app-payment-entry [account]="it" [invoiceId]="params.get('invoiceId')" (taken)="receipt.set($event)" />
@@ -56,18 +73,27 @@ export class TakePayment {
   protected readonly params = injectUrlParams();
   protected readonly payers = PAYERS;
   protected readonly studentId = computed(() => this.params.get('studentId'));
-  protected readonly receipt = linkedSignal({ source: this.studentId, computation: (): Receipt | undefined => undefined });
+  protected readonly receipt = linkedSignal({
+    source: this.studentId,
+    computation: (): Receipt | undefined => undefined,
+  });
   protected readonly account = query(accountsApi.read, () => {
     const id = this.studentId();
     return id ? { id } : undefined;
   });
   /** A list of at most one, so that each student gets a form of their own. */
-  protected readonly served = computed(() => [this.account.data() ?? []].flat().filter(({ student }) => student.id === this.studentId()));
+  protected readonly served = computed(() =>
+    [this.account.data() ?? []].flat().filter(({ student }) => student.id === this.studentId()),
+  );
 
   constructor() {
     const step = computed(() => {
       if (this.receipt()) return 'app-receipt-slip .primary';
-      return this.served().length > 0 ? 'app-payment-entry input[inputmode=decimal]' : this.studentId() ? '' : '[role=combobox]';
+      return this.served().length > 0
+        ? 'app-payment-entry input[inputmode=decimal]'
+        : this.studentId()
+          ? ''
+          : '[role=combobox]';
     });
     effect(() => {
       const selector = step();

@@ -35,7 +35,9 @@ import { MoneyPipe } from '../../shared/layout/format-pipes';
       @if (stage === 'unavailable') {
         <button type="button" class="button block" (click)="start()">Try again</button>
       } @else if (stage !== 'loading') {
-        <button class="button primary block" [attr.aria-busy]="stage === 'paying'">Pay {{ payment.amount() | money: currency() }}</button>
+        <button class="button primary block" [attr.aria-busy]="stage === 'paying'">
+          Pay {{ payment.amount() | money: currency() }}
+        </button>
       }
     </form>
   `,

@@ -1,4 +1,14 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, output, signal, untracked } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  output,
+  signal,
+  untracked,
+} from '@angular/core';
 import { type AccountView, accountsApi } from '#models/fees/accounts.api';
 import { MOST_CHOSEN } from '#models/fees/payments.api';
 import { toPayFor } from '#models/fees/settlement';
@@ -25,19 +35,30 @@ import { PayPanel } from './pay-panel';
         </div>
         @if (account().unpaid.length > 0) {
           <div class="segments" role="group" aria-label="What to pay">
-            <button type="button" class="button" [attr.aria-pressed]="!isSum()" (click)="isSum.set(false)">Invoices</button>
-            <button type="button" class="button" [attr.aria-pressed]="isSum()" (click)="isSum.set(true)">Another sum</button>
+            <button type="button" class="button" [attr.aria-pressed]="!isSum()" (click)="isSum.set(false)">
+              Invoices
+            </button>
+            <button type="button" class="button" [attr.aria-pressed]="isSum()" (click)="isSum.set(true)">
+              Another sum
+            </button>
           </div>
         }
         @if (isSum()) {
-          <app-field type="money" label="Amount" hint="It pays the earliest invoices that it covers. The rest stays as credit." [(value)]="sum" />
+          <app-field
+            type="money"
+            label="Amount"
+            hint="It pays the earliest invoices that it covers. The rest stays as credit."
+            [(value)]="sum"
+          />
         } @else {
           <app-invoice-ticks [invoices]="account().unpaid" [(chosen)]="chosenIds" />
         }
         @if (!isSum() && chosen().length > 0 && amount() === 0) {
           <button type="button" class="button primary" (click)="useCredit()">Pay from my credit</button>
         } @else {
-          <button type="button" class="button primary" [disabled]="amount() <= 0" (click)="decide()">Continue with {{ amount() | money }}</button>
+          <button type="button" class="button primary" [disabled]="amount() <= 0" (click)="decide()">
+            Continue with {{ amount() | money }}
+          </button>
         }
       </section>
     }
@@ -51,7 +72,11 @@ export class PayAccount {
   private readonly writer = inject(Writer);
   protected readonly isSum = linkedSignal(() => untracked(this.account).unpaid.length === 0);
   protected readonly sum = signal<number | null>(null);
-  protected readonly chosenIds = linkedSignal(() => untracked(this.account).unpaid.slice(0, MOST_CHOSEN).map(({ id }) => id));
+  protected readonly chosenIds = linkedSignal(() =>
+    untracked(this.account)
+      .unpaid.slice(0, MOST_CHOSEN)
+      .map(({ id }) => id),
+  );
   protected readonly chosen = computed(() => this.account().unpaid.filter(({ id }) => this.chosenIds().includes(id)));
   protected readonly amount = computed(() =>
     this.isSum() ? (this.sum() ?? 0) : toPayFor(this.chosen(), this.account().credit - this.account().toRefund),
@@ -62,7 +87,11 @@ export class PayAccount {
     const [{ student, unpaid }, amount] = [this.account(), this.amount()];
     const what = this.isSum() ? { amount } : { invoiceIds: this.chosen().map(({ id }) => id) };
     const numbers = (this.isSum() ? unpaid.slice(0, 1) : this.chosen()).map(({ number }) => number).join(', ');
-    this.decided.set({ payable: { id: student.id, ...what }, amount, quote: numbers || (student.studentNo ?? student.name) });
+    this.decided.set({
+      payable: { id: student.id, ...what },
+      amount,
+      quote: numbers || (student.studentNo ?? student.name),
+    });
   }
 
   protected async useCredit(): Promise<void> {

@@ -26,11 +26,7 @@ import { CardForm } from './card-form';
     <app-state [of]="ways" />
     @if (ways.data(); as ways) {
       @if (ways.card; as card) {
-        <app-card-form
-          [setup]="card"
-          [payable]="payable()"
-          (sent)="closed.emit()"
-        />
+        <app-card-form [setup]="card" [payable]="payable()" (sent)="closed.emit()" />
         @if (browser.isOffered) {
           <app-action-button [action]="inBrowser" />
         }

@@ -72,7 +72,12 @@ export class FeeRunsPage {
 
   protected readonly nameOf = ({ name, billedTo }: Run): string => `${name}, ${billedTo}`;
   protected readonly actionsFor = (run: Run): Action[] => [
-    { label: 'Void this run', danger: true, hidden: !!run.voidedAt && run.creditable === 0, run: () => this.cancel(run) },
+    {
+      label: 'Void this run',
+      danger: true,
+      hidden: !!run.voidedAt && run.creditable === 0,
+      run: () => this.cancel(run),
+    },
   ];
 
   protected billNewcomers(run: Run, preview: RunPreview): Promise<void> {
@@ -80,14 +85,18 @@ export class FeeRunsPage {
   }
 
   private async cancel(run: Run): Promise<void> {
-    const kept = run.creditable > 0 ? ` It also credits ${counted(run.creditable, 'paid or overdue invoice')} in full, so what was paid counts towards the next.` : '';
+    const kept =
+      run.creditable > 0
+        ? ` It also credits ${counted(run.creditable, 'paid or overdue invoice')} in full, so what was paid counts towards the next.`
+        : '';
     const reason = await this.feedback.askReason({
       title: `Void ${counted(run.voidable, 'invoice')} of ${this.nameOf(run)}?`,
       message: `The students are told, and this cannot be undone.${kept}`,
       action: 'Void',
       danger: true,
     });
-    const done = ({ voided, credited }: { voided: number; credited: number }): string => `Voided ${counted(voided, 'invoice')}, and credited ${credited}`;
+    const done = ({ voided, credited }: { voided: number; credited: number }): string =>
+      `Voided ${counted(voided, 'invoice')}, and credited ${credited}`;
     if (reason) await this.writer.write(feeRunsApi.void, { id: run.id, reason }, { done });
   }
 }

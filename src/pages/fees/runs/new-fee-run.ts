@@ -53,10 +53,23 @@ function audienceOf({ whom, cohortId, departmentId }: Whom): object {
           }
         </div>
         <div class="columns fields">
-<app-field name="name" label="Name" placeholder="Spring fees" />
-<app-field name="termId" label="Term" type="select" placeholder="That of the first due date" [options]="termOptions()" />
-</div>
-        <app-amount-lines name="items" label="Items" totalLabel="Each student" signed [heads]="heads()" hint="Each student’s standing charges and concessions are added." />
+          <app-field name="name" label="Name" placeholder="Spring fees" />
+          <app-field
+            name="termId"
+            label="Term"
+            type="select"
+            placeholder="That of the first due date"
+            [options]="termOptions()"
+          />
+        </div>
+        <app-amount-lines
+          name="items"
+          label="Items"
+          totalLabel="Each student"
+          signed
+          [heads]="heads()"
+          hint="Each student’s standing charges and concessions are added."
+        />
         <app-due-dates name="dueDates" />
         <app-discounts name="discounts" [among]="audienceOf(form.value())" />
       </form>

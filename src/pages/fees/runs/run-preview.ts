@@ -21,12 +21,17 @@ import { Notice } from '../../shared/feedback/notice';
         <div class="sheet figures compact">
           <app-figure label="Students" [value]="billing.students | decimal" />
           <app-figure label="Total" [value]="billing.total | money">{{ billing.termName }}</app-figure>
-          @if (billing.standingCharges) {<app-figure label="Standing charges" [value]="billing.standingCharges | money" />}
-          @if (billing.concessions) {<app-figure label="Concessions" [value]="billing.concessions | money" />}
+          @if (billing.standingCharges) {
+            <app-figure label="Standing charges" [value]="billing.standingCharges | money" />
+          }
+          @if (billing.concessions) {
+            <app-figure label="Concessions" [value]="billing.concessions | money" />
+          }
         </div>
         @if (billing.alreadyBilled > 0) {
           <app-notice
-            >Left out, as a run of this name has billed them this term: {{ billing.alreadyBilled | counted: 'student' }}.</app-notice
+            >Left out, as a run of this name has billed them this term:
+            {{ billing.alreadyBilled | counted: 'student' }}.</app-notice
           >
         }
         @if (billing.students > 0) {
@@ -57,7 +62,11 @@ import { Notice } from '../../shared/feedback/notice';
               @for (student of billing.sample; track $index) {
                 <tr>
                   <td>
-                    <a [routerLink]="['/accounts', student.id]" [queryParams]="{ tab: 'standing' }" (click)="isOpen.set(false)">{{ student.name }}</a>&ngsp;<span class="soft">{{ student.studentNo }}</span>
+                    <a
+                      [routerLink]="['/accounts', student.id]"
+                      [queryParams]="{ tab: 'standing' }"
+                      (click)="isOpen.set(false)"
+                      >{{ student.name }}</a>&ngsp;<span class="soft">{{ student.studentNo }}</span>
                   </td>
                   <td class="number">{{ student.total | money }}</td>
                 </tr>

@@ -20,7 +20,9 @@ const STUDENT: ImportPart = { name: 'student', holds: 'A student number or an e-
         @switch (tabs.current()) {
           @case ('import') {
             <app-import-panel noun="standing item" [route]="importStanding">
-              <app-import-guide [parts]="standingParts">Each row gives one student a charge or a concession, or changes theirs of that name.</app-import-guide>
+              <app-import-guide [parts]="standingParts"
+                >Each row gives one student a charge or a concession, or changes theirs of that name.</app-import-guide
+              >
             </app-import-panel>
           }
           @case ('heads') {
@@ -32,7 +34,8 @@ const STUDENT: ImportPart = { name: 'student', holds: 'A student number or an e-
           @case ('opening') {
             <app-import-panel noun="balance" [route]="importOpening">
               <app-import-guide [parts]="openingParts">
-                What each student owed in your earlier system. A debt becomes an invoice, and the student is told. It is brought forward only once.
+                What each student owed in your earlier system. A debt becomes an invoice, and the student is told. It is
+                brought forward only once.
               </app-import-guide>
             </app-import-panel>
           }

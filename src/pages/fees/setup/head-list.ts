@@ -21,14 +21,23 @@ import { LIST } from '../../shared/lists/list';
     </app-list>
     <app-form-dialog heading="Add a fee head" editHeading="Edit fee head" [form]="form">
       <app-field name="name" label="Name" placeholder="Tuition" />
-      <app-field name="code" label="Account code" optional hint="Its account in your own ledger, printed in the journal." />
+      <app-field
+        name="code"
+        label="Account code"
+        optional
+        hint="Its account in your own ledger, printed in the journal."
+      />
     </app-form-dialog>
   `,
 })
 export class HeadList {
   private readonly writer = inject(Writer);
   protected readonly route = feeHeadsApi.list;
-  protected readonly form = routeForm(feeHeadsApi.create, { update: feeHeadsApi.update, fields: { name: '', code: '' }, done: 'Fee head saved' });
+  protected readonly form = routeForm(feeHeadsApi.create, {
+    update: feeHeadsApi.update,
+    fields: { name: '', code: '' },
+    done: 'Fee head saved',
+  });
   protected readonly actions = (head: FeeHead): Action[] => [
     { label: 'Edit', run: () => this.form.edit(head) },
     {

@@ -1,5 +1,14 @@
 import { ChangeDetectionStrategy, Component, effect, inject, untracked } from '@angular/core';
-import { CAUSE_KEEPERS, CAUSE_LABELS, HOLD_CAUSES, HOLD_TARGETS, type HoldCause, type HoldException, type HoldTarget, TARGET_LABELS } from '#models/fees/holds';
+import {
+  CAUSE_KEEPERS,
+  CAUSE_LABELS,
+  HOLD_CAUSES,
+  HOLD_TARGETS,
+  type HoldCause,
+  type HoldException,
+  type HoldTarget,
+  TARGET_LABELS,
+} from '#models/fees/holds';
 import { holdsApi } from '#models/fees/holds.api';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
@@ -22,7 +31,11 @@ import { LIST } from '../../shared/lists/list';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Page, State, RouteFormView, FormDialog, Field, Picker, LIST, FORMAT_PIPES],
   template: `
-    <app-page heading="Holds" subheading="A hold tells the student how to lift it, and lifts by itself." [actions]="actions">
+    <app-page
+      heading="Holds"
+      subheading="A hold tells the student how to lift it, and lifts by itself."
+      [actions]="actions"
+    >
       <app-state [of]="rules" />
       @if (rules.data()) {
         <form class="sheet" action="Save holds" [appForm]="form">
@@ -32,12 +45,21 @@ import { LIST } from '../../shared/lists/list';
                 <legend class="field-label">{{ causeLabels[cause] }} will hold</legend>
                 @for (target of targets; track target) {
                   <label class="check">
-                    <input type="checkbox" [checked]="form.value()[cause].includes(target)" (change)="toggle(cause, target)" />
+                    <input
+                      type="checkbox"
+                      [checked]="form.value()[cause].includes(target)"
+                      (change)="toggle(cause, target)"
+                    />
                     {{ targetLabels[target] }}
                   </label>
                 }
                 @if (cause === 'dues' && kept.includes(cause) && form.value().dues.length > 0) {
-                  <app-field name="tolerated" type="money" label="Only above" hint="Smaller overdue sums hold nothing." />
+                  <app-field
+                    name="tolerated"
+                    type="money"
+                    label="Only above"
+                    hint="Smaller overdue sums hold nothing."
+                  />
                 }
               </fieldset>
             }
@@ -45,7 +67,14 @@ import { LIST } from '../../shared/lists/list';
         </form>
       }
       <h2>Exceptions</h2>
-      <app-list #list noun="exception" emptyText="An exception lifts a hold for one student, until a day." [route]="api.exceptions" [actions]="rowActions" [nameOf]="nameOf">
+      <app-list
+        #list
+        noun="exception"
+        emptyText="An exception lifts a hold for one student, until a day."
+        [route]="api.exceptions"
+        [actions]="rowActions"
+        [nameOf]="nameOf"
+      >
         <ng-template appColumn="Student" [of]="list" let-it>{{ it.studentName }}</ng-template>
         <ng-template appColumn="Lifts" [of]="list" let-it>{{ liftsOf(it) }}</ng-template>
         <ng-template appColumn="Until" labelled [of]="list" let-it>{{ it.until | day }}</ng-template>
@@ -82,15 +111,28 @@ export class HoldsPage {
     done: 'Holds saved',
   });
   protected readonly exception = routeForm(holdsApi.except, {
-    fields: { studentId: null as string | null, cause: this.kept[0], target: null as string | null, until: '', reason: '' },
+    fields: {
+      studentId: null as string | null,
+      cause: this.kept[0],
+      target: null as string | null,
+      until: '',
+      reason: '',
+    },
     done: 'Hold lifted',
   });
   protected readonly actions: Action[] = [{ label: 'Make an exception', run: () => this.exception.open() }];
   protected readonly nameOf = ({ studentName }: HoldException): string => studentName;
-  protected readonly liftsOf = ({ cause, target }: HoldException): string => `${CAUSE_LABELS[cause]}: ${target ? TARGET_LABELS[target] : 'Everything'}`;
+  protected readonly liftsOf = ({ cause, target }: HoldException): string =>
+    `${CAUSE_LABELS[cause]}: ${target ? TARGET_LABELS[target] : 'Everything'}`;
   protected readonly rowActions = ({ id, cause, studentName }: HoldException): Action[] => {
-    const confirm = { title: `End the exception for ${studentName}?`, message: 'They are told.', action: 'End', danger: true };
-    const run = (): Promise<unknown> => this.writer.write(holdsApi.endException, { id }, { confirm, done: 'Exception ended' });
+    const confirm = {
+      title: `End the exception for ${studentName}?`,
+      message: 'They are told.',
+      action: 'End',
+      danger: true,
+    };
+    const run = (): Promise<unknown> =>
+      this.writer.write(holdsApi.endException, { id }, { confirm, done: 'Exception ended' });
     return [{ label: 'End now', danger: true, hidden: !this.kept.includes(cause), run }];
   };
 

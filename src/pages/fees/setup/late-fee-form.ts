@@ -19,8 +19,8 @@ type Figure = number | null;
       <form class="sheet" action="Save" [appForm]="form">
         <app-field name="isOn" type="checkbox" label="Charge a late fee" />
         <p class="soft">
-          It is charged once for each invoice, and credited back if the money turns out to have come in time. Invoices whose days of grace
-          are already over are left alone.
+          It is charged once for each invoice, and credited back if the money turns out to have come in time. Invoices
+          whose days of grace are already over are left alone.
         </p>
         @if (form.value().isOn) {
           <div class="columns fields">
@@ -37,7 +37,13 @@ type Figure = number | null;
 export class LateFeeForm {
   protected readonly setting = query(feeRulesApi.lateFee, () => ({}));
   protected readonly form = routeForm(feeRulesApi.setLateFee, {
-    fields: { isOn: false, graceDays: 7 as Figure, amount: null as Figure, percent: null as Figure, cap: null as Figure },
+    fields: {
+      isOn: false,
+      graceDays: 7 as Figure,
+      amount: null as Figure,
+      percent: null as Figure,
+      cap: null as Figure,
+    },
     input: ({ isOn, ...rule }): object => ({ rule: isOn ? rule : null }),
     done: 'Late fee saved',
   });

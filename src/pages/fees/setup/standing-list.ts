@@ -57,7 +57,12 @@ type Item = ItemOf<typeof standingApi.list>;
           <app-field name="fieldId" label="For" type="select" placeholder="One student" [options]="fieldOptions()" />
         }
         @if (entered.fieldId) {
-          <app-field name="fieldValue" label="Whose value is" [type]="values().length > 0 ? 'select' : 'text'" [options]="values()" />
+          <app-field
+            name="fieldValue"
+            label="Whose value is"
+            [type]="values().length > 0 ? 'select' : 'text'"
+            [options]="values()"
+          />
         } @else {
           <app-picker name="studentId" label="Student" [source]="students" />
         }
@@ -74,16 +79,29 @@ type Item = ItemOf<typeof standingApi.list>;
       </div>
       @if (heads().length > 0) {
         <fieldset>
-          <legend class="field-label">{{ entered.kind === 'charge' ? 'Fee head' : 'Only off these heads (optional)' }}</legend>
+          <legend class="field-label">
+            {{ entered.kind === 'charge' ? 'Fee head' : 'Only off these heads (optional)' }}
+          </legend>
           @for (head of heads(); track head.value) {
             <label class="check">
-              <input name="head" [type]="entered.kind === 'charge' ? 'radio' : 'checkbox'" [checked]="entered.headIds.includes('' + head.value)" (change)="toggle('' + head.value)" />
+              <input
+                name="head"
+                [type]="entered.kind === 'charge' ? 'radio' : 'checkbox'"
+                [checked]="entered.headIds.includes('' + head.value)"
+                (change)="toggle('' + head.value)"
+              />
               {{ head.label }}
             </label>
           }
         </fieldset>
       }
-      <app-field name="until" label="Until" type="date" optional hint="It applies to later runs. To lower an invoice that is already issued, give it a credit note." />
+      <app-field
+        name="until"
+        label="Until"
+        type="date"
+        optional
+        hint="It applies to later runs. To lower an invoice that is already issued, give it a credit note."
+      />
     </app-form-dialog>
   `,
 })
@@ -110,7 +128,11 @@ export class StandingList {
       headIds: [] as string[],
       until: '',
     },
-    input: (value): object => ({ ...value, studentId: value.fieldId ? null : value.studentId, percent: value.kind === 'charge' ? null : value.percent }),
+    input: (value): object => ({
+      ...value,
+      studentId: value.fieldId ? null : value.studentId,
+      percent: value.kind === 'charge' ? null : value.percent,
+    }),
     done: 'Saved for later runs',
   });
   protected readonly fieldOptions = computed(() =>
@@ -121,7 +143,8 @@ export class StandingList {
     return (field ? choicesOf(field) : []).map((value) => ({ value, label: value }));
   });
 
-  protected readonly whomOf = ({ studentName, fieldName, fieldValue }: Item): string => studentName ?? `${fieldName ?? 'A deleted field'}: ${fieldValue}`;
+  protected readonly whomOf = ({ studentName, fieldName, fieldValue }: Item): string =>
+    studentName ?? `${fieldName ?? 'A deleted field'}: ${fieldValue}`;
   protected readonly nameOf = (item: Item): string => `${item.label}, ${this.whomOf(item)}`;
   protected readonly bulk = [{ label: 'End', danger: true, run: (items: Item[]) => this.end(items) }];
   protected readonly actions = (item: Item): Action[] => [
@@ -134,7 +157,11 @@ export class StandingList {
   }
 
   protected headsOf({ headIds }: Item): string {
-    return this.heads().flatMap(({ value, label }) => (headIds.includes(String(value)) ? [label] : [])).join(', ') || '–';
+    return (
+      this.heads()
+        .flatMap(({ value, label }) => (headIds.includes(String(value)) ? [label] : []))
+        .join(', ') || '–'
+    );
   }
 
   protected toggle(id: string): void {
@@ -145,7 +172,12 @@ export class StandingList {
 
   private end(items: Item[]): Promise<unknown> {
     const title = `End ${counted(items.length, 'standing item')}?`;
-    const confirm = { title, message: 'Invoices that are already issued stay as they are.', action: 'End', danger: true };
+    const confirm = {
+      title,
+      message: 'Invoices that are already issued stay as they are.',
+      action: 'End',
+      danger: true,
+    };
     return this.writer.write(standingApi.remove, { ids: items.map(({ id }) => id) }, { confirm, done: 'Ended' });
   }
 }

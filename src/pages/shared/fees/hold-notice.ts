@@ -30,9 +30,12 @@ export class HoldNotice {
   });
   protected readonly shown = computed(() => {
     const holds = (this.holds.data()?.items ?? []).filter(({ on }) => on === (this.on() ?? on));
-    return Array.from(groupBy(holds, ({ message }) => message), ([message, same]) => ({
-      message,
-      targets: same.map(({ on }) => TARGET_LABELS[on]).join(', '),
-    }));
+    return Array.from(
+      groupBy(holds, ({ message }) => message),
+      ([message, same]) => ({
+        message,
+        targets: same.map(({ on }) => TARGET_LABELS[on]).join(', '),
+      }),
+    );
   });
 }
