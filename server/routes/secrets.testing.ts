@@ -12,6 +12,8 @@ export const SECRETS: Record<string, { readers: string; columns: string[] }> = {
   marks: { readers: 'exams', columns: ['reEvaluations.reason', 'marks.revisionReason'] },
   invoices: { readers: 'fees desk', columns: ['invoices.title', 'invoices.items'] },
   billing: { readers: 'fees', columns: ['feeRuns.name'] },
+  absences: { readers: 'records', columns: ['absences.reason', 'absences.note'] },
+  sicknotes: { readers: 'records', columns: ['files.name id in (select "fileId" from absences)'] },
   leave: { readers: 'hr', columns: ['leaveRequests.reason', 'leaveRequests.note', 'leaveRequests.giveBackReason'] },
   pay: { readers: 'hr', columns: ['payslips.earningLines'] },
   applicants: { readers: 'hr', columns: ['applicants.notes', 'applicants.statement'] },

@@ -29,7 +29,14 @@ const selectSignIn = prepared((db, { proofHash }: { proofHash: string }) =>
     .crossJoin('institution')
     .select(USER_COLUMNS)
     .select(['signIns.id as signInId', 'generation', 'signIns.createdAt as startedAt', 'refreshedAt', 'temporaryUntil'])
-    .select(['campusId', 'institution.name as institutionName', 'timeZone', 'currency', 'accent'])
+    .select([
+      'campusId',
+      'institution.name as institutionName',
+      'timeZone',
+      'currency',
+      'accent',
+      'attendanceThreshold',
+    ])
     .select([
       'signIns.shared',
       'requiredRole',
@@ -57,7 +64,13 @@ export async function findSignIn(db: Db, proofHash: string): Promise<SignIn | un
     mustSetUpTwoStep: row.requiredRole !== null && row.twoStepSince === null,
     user: { id, email, name, role, departmentId, studentNo, active, createdAt, duties, teaches, isHead },
     campusId: row.campusId,
-    institution: { name: row.institutionName, timeZone: row.timeZone, currency: row.currency, accent: row.accent },
+    institution: {
+      name: row.institutionName,
+      timeZone: row.timeZone,
+      currency: row.currency,
+      accent: row.accent,
+      attendanceThreshold: row.attendanceThreshold,
+    },
   };
 }
 

@@ -9,6 +9,7 @@ import type { ClassRow } from './attendance-marks';
 import type { Viewer } from '../query/scopes';
 import { studyChanges } from '../people/statuses';
 import { ON_TIMETABLE, takesClass } from '../timetable/classes';
+import { EXCUSED_DATES } from './excused';
 
 export const SESSION_COLUMNS = ['sessions.id', 'sessions.start', 'sessions.end', 'day', 'room', 'cancelled'] as const;
 
@@ -18,7 +19,7 @@ const selectRegister = prepared((db, { id, courseId }: { id: string; courseId: s
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .leftJoin('attendance', (join) => join.on('sessionId', '=', id).onRef('attendance.studentId', '=', 'users.id'))
     .select(['enrolments.studentId', 'name', 'studentNo', 'active', 'from', 'to', 'status', 'markedBy', 'markedMs'])
-    .select(studyChanges('users.id').as('studyChanges'))
+    .select([studyChanges('users.id').as('studyChanges'), EXCUSED_DATES.as('excusedDates')])
     .where('courseId', '=', courseId)
     .orderBy('search')
     .orderBy('users.id'),
@@ -33,6 +34,7 @@ const selectStudents = prepared((db, { courseId }: { courseId: string }) =>
     .selectFrom('enrolments')
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select(['id', 'name', 'studentNo', 'active', 'from', 'to', studyChanges('users.id').as('studyChanges')])
+    .select(EXCUSED_DATES.as('excusedDates'))
     .where('courseId', '=', courseId)
     .orderBy('search')
     .orderBy('id'),

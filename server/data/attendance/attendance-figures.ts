@@ -1,9 +1,11 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { currentFrom, standingOf, STATUSES } from '#models/attendance/attendance';
+import { currentFrom, figuresOf, thresholdOf } from '#models/attendance/attendance';
 import type { attendanceApi } from '#models/attendance/attendance.api';
 import type { Reply } from '#models/base/contract';
 import type { Paging } from '#models/base/fields';
-import { IS_BELOW } from './below-threshold';
+import type { Institution } from '#models/people/institution';
+import { COUNTS } from './attendance-tallies';
+import { isBelow } from './below-threshold';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import { matches, paged } from '../query/paging';
@@ -15,6 +17,7 @@ export interface AttendanceScope {
   courseId?: string;
 }
 
+type Reader = Viewer & { institution: Institution };
 type Tallies = SelectQueryBuilder<Tables, 'attendanceTallies' | 'enrolments' | 'users', object>;
 
 const selectTermEnds = prepared((db) => db.selectFrom('terms').select('end'));
@@ -47,12 +50,12 @@ async function inScope(viewer: Viewer, column: string, scope: AttendanceScope): 
 }
 
 /** Flagged students who are still on their course. Cross joins make SQLite start from the few flagged rows. */
-function shortfalls({ db, today }: Viewer): Tallies {
+function shortfalls({ db, today, institution }: Reader): Tallies {
   return db
     .selectFrom('attendanceTallies')
     .crossJoin('enrolments')
     .crossJoin('users')
-    .where(IS_BELOW)
+    .where(isBelow(thresholdOf(institution)))
     .whereRef('enrolments.courseId', '=', 'attendanceTallies.courseId')
     .whereRef('enrolments.studentId', '=', 'attendanceTallies.studentId')
     .whereRef('users.id', '=', 'attendanceTallies.studentId')
@@ -62,7 +65,7 @@ function shortfalls({ db, today }: Viewer): Tallies {
 
 /** Each course's pooled percentage. Marks of students who have since left count in it, but they are not `below`. */
 export async function attendanceByCourse(
-  viewer: Viewer,
+  viewer: Reader,
   filter: AttendanceScope & Paging,
 ): Promise<Reply<typeof attendanceApi.courses>> {
   const { db, today } = viewer;
@@ -79,7 +82,7 @@ export async function attendanceByCourse(
     .innerJoin('terms', 'terms.id', 'courses.termId')
     .select(['courses.id as courseId', 'code', 'title', 'terms.name as termName'])
     .select(
-      STATUSES.map((status) =>
+      COUNTS.map((status) =>
         sql<number>`(select coalesce(sum(${sql.ref(status)}), 0) from "attendanceTallies"
           where "courseId" = courses.id)`.as(status),
       ),
@@ -90,12 +93,15 @@ export async function attendanceByCourse(
     .orderBy('codeKey')
     .orderBy('courses.id');
   const { items, total } = await paged(courses, filter);
-  return { items: items.map((course) => ({ ...course, ...standingOf(course) })), total };
+  return {
+    items: items.map((course) => ({ ...course, ...figuresOf(course, thresholdOf(viewer.institution)) })),
+    total,
+  };
 }
 
 /** `students` counts each once; `total` counts them in each course. */
 export async function countBelowThreshold(
-  viewer: Viewer,
+  viewer: Reader,
   filter: AttendanceScope & { q?: string } = {},
 ): Promise<{ students: number; total: number }> {
   return shortfalls(viewer)
@@ -107,14 +113,14 @@ export async function countBelowThreshold(
 }
 
 export async function listBelowThreshold(
-  viewer: Viewer,
+  viewer: Reader,
   filter: AttendanceScope & Paging,
 ): Promise<Reply<typeof attendanceApi.below>> {
   const rows = await shortfalls(viewer)
     .crossJoin('courses')
     .whereRef('courses.id', '=', 'attendanceTallies.courseId')
     .select(['users.id as studentId', 'name', 'studentNo', 'courses.id as courseId', 'code', 'title'])
-    .select(['present', 'late', 'absent'])
+    .select(COUNTS)
 
     .where(await inScope(viewer, 'attendanceTallies.courseId', filter))
     .where(matches(filter.q, 'users.search'))
@@ -124,5 +130,8 @@ export async function listBelowThreshold(
     .limit(filter.limit)
     .offset(filter.offset)
     .execute();
-  return { items: rows.map((row) => ({ ...row, ...standingOf(row) })), ...(await countBelowThreshold(viewer, filter)) };
+  return {
+    items: rows.map((row) => ({ ...row, ...figuresOf(row, thresholdOf(viewer.institution)) })),
+    ...(await countBelowThreshold(viewer, filter)),
+  };
 }

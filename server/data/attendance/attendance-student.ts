@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
-import { currentFrom, pooledStanding, standingOf, type Standing } from '#models/attendance/attendance';
+import { currentFrom, figuresOf, pooledStanding, thresholdOf, type Standing } from '#models/attendance/attendance';
 import { prepared } from '../../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
 import { enrolmentTallies } from './attendance-tallies';
 import { enrolledOn, type Viewer } from '../query/scopes';
 import { ON_TIMETABLE } from '../timetable/classes';
+import type { Institution } from '#models/people/institution';
+import { EXCUSED_DATES, excusedOn } from './excused';
 
 interface OfStudent {
   studentId: string;
@@ -20,6 +22,8 @@ export interface CourseStanding extends Standing {
   present: number;
   late: number;
   absent: number;
+  excused: number;
+  rawPercent: number | null;
 }
 
 const selectTallies = prepared((db, { studentId, today }: OfStudent) =>
@@ -36,20 +40,28 @@ const selectTallies = prepared((db, { studentId, today }: OfStudent) =>
 
 /** A student's figures in one statement. `overall` pools the current courses. */
 export async function studentStanding(
-  { db, today }: Omit<Viewer, 'user'>,
+  { db, today, institution }: Pick<Viewer, 'db' | 'today'> & { institution: Institution },
   studentId: string,
 ): Promise<{ courses: CourseStanding[]; overall: Standing }> {
   const rows = await selectTallies(db, { studentId, today });
   const termEnds = rows.map(({ end }) => end);
   const from = currentFrom(today, termEnds);
-  const courses = rows.map(({ courseId, code, title, termName, end, present, late, absent }) => {
-    const tally = { present, late, absent };
-    return { courseId, code, title, termName, current: end >= from, ...tally, ...standingOf(tally) };
+  const courses = rows.map(({ courseId, code, title, termName, end, present, late, absent, excused }) => {
+    const tally = { present, late, absent, excused };
+    return {
+      courseId,
+      code,
+      title,
+      termName,
+      current: end >= from,
+      ...tally,
+      ...figuresOf(tally, thresholdOf(institution)),
+    };
   });
   return { courses, overall: pooledStanding(courses.filter(({ current }) => current)) };
 }
 
-/** For each course, the classes that the student can still attend: not over, not cancelled and not yet marked. */
+/** For each course, the classes that the student can still attend: not over, not cancelled, not excused and not yet marked. */
 export const remainingClasses = prepared(
   (db, { studentId, courseIds, now }: { studentId: string; courseIds: string[]; now: string }) =>
     db
@@ -59,6 +71,7 @@ export const remainingClasses = prepared(
         sql<number>`(select count(*) from sessions
           where sessions."courseId" = enrolments."courseId" and sessions."end" > ${now} and not cancelled
             and ${enrolledOn(sql.ref('sessions.day'))}
+            and not ${excusedOn('enrolments.studentId', sql.ref('sessions.day'))}
             and not exists (select 1 from attendance where "sessionId" = sessions.id
               and attendance."studentId" = enrolments."studentId" and status is not null))`.as('remaining'),
       )
@@ -73,7 +86,7 @@ export const ownMarks = prepared((db, { studentId, courseId }: { studentId: stri
     .leftJoin('attendance', (join) =>
       join.onRef('sessionId', '=', 'sessions.id').onRef('attendance.studentId', '=', 'enrolments.studentId'),
     )
-    .select([...SESSION_COLUMNS, 'status'])
+    .select([...SESSION_COLUMNS, 'status', EXCUSED_DATES.as('excusedDates')])
     .where('sessions.courseId', '=', courseId)
     .where('enrolments.studentId', '=', studentId)
     .where((eb) => eb.or([eb('status', 'is not', null), enrolledOn(sql.ref('sessions.day'))]))

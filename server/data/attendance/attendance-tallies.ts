@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { STATUSES, type Status } from '#models/attendance/attendance';
-import { IS_BELOW } from './below-threshold';
+import { isBelow } from './below-threshold';
+import { excusedOn } from './excused';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
@@ -9,7 +10,8 @@ import { stillEnrolled } from '../query/scopes';
 
 export type TallyRow = Tables['attendanceTallies'];
 
-const TALLY_COLUMNS = ['courseId', 'studentId', ...STATUSES] as const;
+export const COUNTS = [...STATUSES, 'excused'] as const;
+const TALLY_COLUMNS = ['courseId', 'studentId', ...COUNTS] as const;
 
 const add = prepared((db, { json }: { json: string }) =>
   db
@@ -26,6 +28,7 @@ const add = prepared((db, { json }: { json: string }) =>
         present: sql`"attendanceTallies".present + excluded.present`,
         late: sql`"attendanceTallies".late + excluded.late`,
         absent: sql`"attendanceTallies".absent + excluded.absent`,
+        excused: sql`"attendanceTallies".excused + excluded.excused`,
       }),
     ),
 );
@@ -44,23 +47,42 @@ export function enrolmentTallies(db: Db, today: string): SelectQueryBuilder<Tabl
       join.onRef('tally.courseId', '=', 'enrolments.courseId').onRef('tally.studentId', '=', 'enrolments.studentId'),
     )
     .select(['enrolments.courseId', 'enrolments.studentId'])
-    .select(STATUSES.map((status) => sql<number>`coalesce(${sql.ref(status)}, 0)`.as(status)))
+    .select(COUNTS.map((status) => sql<number>`coalesce(${sql.ref(status)}, 0)`.as(status)))
     .where(stillEnrolled(today));
 }
 
-export const flaggedTallies = prepared((db, { courseIds }: { courseIds: string[] }) =>
-  db.selectFrom('attendanceTallies').select(TALLY_COLUMNS).where('courseId', 'in', courseIds).where(IS_BELOW),
-);
+const flaggedQueries = new Map<number, (db: Db, values: { courseIds: string[] }) => Promise<TallyRow[]>>();
 
-/** Counts a course's marks afresh. The course must be locked. */
-export async function recountAttendance(db: Db, courseId: string): Promise<void> {
-  const count = (status: Status): RawBuilder<number> => sql`(
+export function flaggedTallies(db: Db, courseIds: string[], threshold: number): Promise<TallyRow[]> {
+  const query =
+    flaggedQueries.get(threshold) ??
+    prepared((own, values: { courseIds: string[] }) =>
+      own
+        .selectFrom('attendanceTallies')
+        .select(TALLY_COLUMNS)
+        .where('courseId', 'in', values.courseIds)
+        .where(isBelow(threshold)),
+    );
+  flaggedQueries.set(threshold, query);
+  return query(db, { courseIds });
+}
+
+/** Counts a course's marks afresh, or only those of some students. The course must be locked. */
+export async function recountAttendance(db: Db, courseId: string, studentIds?: string[]): Promise<void> {
+  const isExcused = excusedOn('attendance.studentId', sql.ref('sessions.day'));
+  const count = (status: Status, test = sql<boolean>`true`): RawBuilder<number> => sql`(
     select count(*) from sessions cross join attendance
     where sessions."courseId" = "attendanceTallies"."courseId" and not cancelled
-      and "sessionId" = sessions.id and attendance."studentId" = "attendanceTallies"."studentId" and status = ${status})`;
+      and "sessionId" = sessions.id and attendance."studentId" = "attendanceTallies"."studentId" and status = ${status} and ${test})`;
   await db
     .updateTable('attendanceTallies')
-    .set({ present: count('present'), late: count('late'), absent: count('absent') })
+    .set({
+      present: count('present'),
+      late: count('late'),
+      absent: count('absent', sql`not ${isExcused}`),
+      excused: count('absent', isExcused),
+    })
     .where('courseId', '=', courseId)
+    .$if(studentIds !== undefined, (query) => query.where('studentId', 'in', studentIds ?? []))
     .execute();
 }

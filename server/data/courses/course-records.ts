@@ -8,6 +8,7 @@ import { currentTermsFrom } from '../attendance/attendance-figures';
 import { enrolmentTallies, type TallyRow } from '../attendance/attendance-tallies';
 import { inOwnCourse, type Viewer } from '../query/scopes';
 import { assignmentIsFor } from './group-scopes';
+import { excusedOn } from '../attendance/excused';
 
 /** All that early warning reads: coursework and attendance, and of the student only what is needed to name them. */
 export interface CourseRecords {
@@ -49,13 +50,14 @@ const FIRST_HANDED_IN = sql<string>`case when version = 1 then "submittedAt" els
   where earlier."assignmentId" = submissions."assignmentId" and earlier."studentId" = submissions."studentId"
     and not earlier.direct), "submittedAt") end`;
 
-/** For a query on `enrolmentTallies`: how many of the student's last few marks are absences. */
+/** For a query on `enrolmentTallies`: how many of the student's last few marks are absences, leaving out the excused. */
 function absencesAmongLast(classes: number, today: string): RawBuilder<number> {
   return sql`case when tally.absent >= ${sql.lit(classes)} then (
     select count(*) from (
       select status from sessions cross join attendance
       where sessions."courseId" = enrolments."courseId" and day <= ${today} and not cancelled
         and "sessionId" = sessions.id and attendance."studentId" = enrolments."studentId" and status is not null
+        and not (status = 'absent' and ${excusedOn('attendance.studentId', sql.ref('sessions.day'))})
       order by day desc, sessions.start desc limit ${sql.lit(classes)}
     ) as latest where status = 'absent') else 0 end`;
 }

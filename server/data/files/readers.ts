@@ -34,6 +34,19 @@ const HOLDERS: Holder[] = [
   },
   ...COURSEWORK_HOLDERS,
   {
+    who: ['head', 'records'],
+    records: (viewer, fileId) =>
+      viewer.db
+        .selectFrom('absences')
+        .select('id')
+        .where('fileId', '=', fileId)
+        .where(ownedBy(viewer, 'absences.studentId')),
+  },
+  {
+    who: ['exams'],
+    records: ({ db }, fileId) => db.selectFrom('examPrints').select('id').where('fileId', '=', fileId),
+  },
+  {
     who: ['staff'],
     records: ({ db, user }, fileId) =>
       db.selectFrom('applicants').select('id').where('fileId', '=', fileId).where('userId', '=', user.id),

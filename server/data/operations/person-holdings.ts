@@ -61,6 +61,8 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'attendance.studentId': { section: 'attendance', duty: 'records', where: inOwnSessions },
   'pastAttendance.studentId': { section: 'replacedAttendance', duty: 'records', where: inOwnSessions },
   'attendanceTallies.studentId': { section: 'attendanceTotals', duty: 'records' },
+  'absences.studentId': { section: 'excusedAbsences', duty: 'records' },
+  'absences.decidedBy': ABOUT_ANOTHER,
   'extensions.studentId': { section: 'extensions', duty: 'records' },
   'excusedWork.studentId': { section: 'excusedWork', duty: 'records' },
   'submissions.studentId': {

@@ -11,7 +11,7 @@ export interface Campus {
 const INSTITUTION_ID = '1';
 
 const selectInstitution = prepared((db) =>
-  db.selectFrom('institution').select(['campusId', 'name', 'timeZone', 'currency', 'accent']),
+  db.selectFrom('institution').select(['campusId', 'name', 'timeZone', 'currency', 'accent', 'attendanceThreshold']),
 );
 
 export async function findCampus(db: Db): Promise<Campus | undefined> {

@@ -1,8 +1,9 @@
-import { isFlagged, standingOf, THRESHOLD_PERCENT, type Standing, type Tally } from '#models/attendance/attendance';
+import { isFlagged, standingOf, thresholdOf, type Standing, type Tally } from '#models/attendance/attendance';
 import { flaggedTallies, recountAttendance, type TallyRow } from '../../data/attendance/attendance-tallies';
 import { lockRow } from '../../data/query/locks';
 import type { SystemTx } from '../engine/context';
 import { notify } from '../engine/notify';
+import { groupBy } from '#models/base/group-by';
 
 interface Course {
   courseId: string;
@@ -12,13 +13,18 @@ interface Course {
 /** One early absence is not worth an alert. */
 const CLASSES_BEFORE_ALERT = 4;
 
-function deservesAlert({ attended, held }: Pick<Standing, 'attended' | 'held'>): boolean {
-  return held >= CLASSES_BEFORE_ALERT && isFlagged(attended, held);
+function deservesAlert({ attended, held }: Pick<Standing, 'attended' | 'held'>, threshold: number): boolean {
+  return held >= CLASSES_BEFORE_ALERT && isFlagged(attended, held, threshold);
 }
 
-async function talliesToAlert({ db }: SystemTx, courses: Course[]): Promise<TallyRow[]> {
-  const flagged = await flaggedTallies(db, { courseIds: courses.map(({ courseId }) => courseId) });
-  return flagged.filter((tally) => deservesAlert(standingOf(tally)));
+async function talliesToAlert({ db, institution }: SystemTx, courses: Course[]): Promise<TallyRow[]> {
+  const threshold = thresholdOf(institution);
+  const flagged = await flaggedTallies(
+    db,
+    courses.map(({ courseId }) => courseId),
+    threshold,
+  );
+  return flagged.filter((tally) => deservesAlert(standingOf(tally, threshold), threshold));
 }
 
 function alert(tx: SystemTx, { courseId, code }: Course, tallies: TallyRow[]): Promise<void> {
@@ -26,7 +32,7 @@ function alert(tx: SystemTx, { courseId, code }: Course, tallies: TallyRow[]): P
     to: { userIds: tallies.filter((tally) => tally.courseId === courseId).map(({ studentId }) => studentId) },
     topic: 'classes',
     title: `Check your attendance in ${code}`,
-    body: `It has fallen below ${THRESHOLD_PERCENT}%. See how many classes would bring it back.`,
+    body: `It has fallen below ${thresholdOf(tx.institution)}%. See how many classes would bring it back.`,
     link: `/attendance/${courseId}`,
   });
 }
@@ -37,20 +43,31 @@ export async function alertNewlyFlagged(
   courses: Course[],
   addedTo: (tally: TallyRow) => Tally | undefined,
 ): Promise<void> {
+  const threshold = thresholdOf(tx.institution);
   const crossed = (await talliesToAlert(tx, courses)).filter((tally) => {
     const added = addedTo(tally);
     if (!added) return false;
-    const [now, step] = [standingOf(tally), standingOf(added)];
-    return !deservesAlert({ attended: now.attended - step.attended, held: now.held - step.held });
+    const [now, step] = [standingOf(tally, threshold), standingOf(added, threshold)];
+    return !deservesAlert({ attended: now.attended - step.attended, held: now.held - step.held }, threshold);
   });
   for (const course of courses) await alert(tx, course, crossed);
 }
 
-/** Call it in the same transaction after cancelling or restoring any of the course's classes. */
-export async function recountCourse(tx: SystemTx, course: Course): Promise<void> {
+/** Call it in the same transaction after cancelling, restoring or moving any of the course's classes. */
+export async function recountCourse(tx: SystemTx, course: Course, studentIds?: string[]): Promise<void> {
   await lockRow(tx.db, 'courses', course.courseId);
   const alerted = new Set((await talliesToAlert(tx, [course])).map(({ studentId }) => studentId));
-  await recountAttendance(tx.db, course.courseId);
+  await recountAttendance(tx.db, course.courseId, studentIds);
   const crossed = (await talliesToAlert(tx, [course])).filter(({ studentId }) => !alerted.has(studentId));
   await alert(tx, course, crossed);
+}
+
+/** The same, after an absence of these students was excused or is so no longer. */
+export async function recountStudents(tx: SystemTx, enrolments: (Course & { studentId: string })[]): Promise<void> {
+  for (const own of groupBy(enrolments, ({ courseId }) => courseId).values())
+    await recountCourse(
+      tx,
+      own[0],
+      own.map(({ studentId }) => studentId),
+    );
 }

@@ -14,6 +14,9 @@ import { describeDate } from '../engine/time';
 import { tell } from '../engine/transaction';
 import { alertNewlyFlagged } from './attendance-alerts';
 import { revealSessions } from '../../data/timetable/classes';
+import { readsAsExcused } from '#models/attendance/absence';
+import { covers, type DateSpan } from '#models/base/days';
+import { approvedAbsencesOf } from '../../data/attendance/excused';
 
 export interface AttendanceChange {
   session: ClassRow;
@@ -28,7 +31,7 @@ export function keyOf(ownerId: string, studentId: string): string {
 /** The one way that marks are written. The courses must be locked, and each student and class may occur once. */
 export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise<void> {
   if (changes.length === 0) return;
-  const differences = differencesOf(changes);
+  const differences = differencesOf(changes, await approvalsBearingOn(tx, changes));
   const [replaced, marks] = [changes.flatMap(({ before }) => before ?? []), changes.map(({ after }) => after)];
   await insertPastMarks(tx.db, replaced);
   await upsertStandingMarks(tx.db, marks);
@@ -46,14 +49,35 @@ export async function applyChanges(tx: Tx, changes: AttendanceChange[]): Promise
   tell(tx, { userIds: [...marks.map(({ studentId }) => studentId), ...substituteIds] });
 }
 
-function differencesOf(changes: AttendanceChange[]): Map<string, TallyRow> {
+/** Only an absence can be excused, so a register without one asks nothing. */
+async function approvalsBearingOn(
+  { db }: Tx,
+  changes: AttendanceChange[],
+): Promise<(DateSpan & { studentId: string })[]> {
+  const studentIds = changes.flatMap(({ before, after }) =>
+    before?.status === 'absent' || after.status === 'absent' ? after.studentId : [],
+  );
+  return studentIds.length > 0 ? approvedAbsencesOf(db, { studentIds }) : [];
+}
+
+function differencesOf(
+  changes: AttendanceChange[],
+  approvals: (DateSpan & { studentId: string })[],
+): Map<string, TallyRow> {
   const differences = new Map<string, TallyRow>();
   for (const { session, before, after } of changes) {
     const key = keyOf(session.courseId, after.studentId);
-    const row = differences.get(key) ?? { courseId: session.courseId, studentId: after.studentId, ...tallyOf([]) };
+    const row = differences.get(key) ?? {
+      courseId: session.courseId,
+      studentId: after.studentId,
+      ...tallyOf([]),
+      excused: 0,
+    };
+    const isApproved = approvals.some((span) => span.studentId === after.studentId && covers(span, session.day));
+    const countOf = (status: Status): Status | 'excused' => (readsAsExcused(status, isApproved) ? 'excused' : status);
     // The marks of a cancelled class are kept, and are counted if it is put back.
-    if (before?.status && !session.cancelled) row[before.status]--;
-    if (after.status && !session.cancelled) row[after.status]++;
+    if (before?.status && !session.cancelled) row[countOf(before.status)]--;
+    if (after.status && !session.cancelled) row[countOf(after.status)]++;
     differences.set(key, row);
   }
   return differences;

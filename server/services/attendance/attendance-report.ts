@@ -1,4 +1,4 @@
-import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { pooledStanding, rawPercent, thresholdOf } from '#models/attendance/attendance';
 import type { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import { LIMITS } from '#models/base/limits';
 import { attendanceByCourse } from '../../data/attendance/attendance-figures';
@@ -6,8 +6,9 @@ import { pageFrom } from '../../data/query/paging';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { csvDownload, type Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
+import { sumOf } from '#models/base/sum';
 
-const HEADINGS = [
+const headingsFor = (threshold: number): string[] => [
   'Code',
   'Course',
   'Term',
@@ -15,7 +16,9 @@ const HEADINGS = [
   'Marks',
   'Attended',
   'Attendance %',
-  `Students below ${THRESHOLD_PERCENT}%`,
+  `Students below ${threshold}%`,
+  'Excused absences',
+  'Raw attendance %',
 ];
 
 export const attendanceReportHandlers: Handlers<typeof attendanceReportApi> = {
@@ -36,11 +39,13 @@ export const attendanceReportHandlers: Handlers<typeof attendanceReportApi> = {
         row.attended,
         row.percent?.toFixed(1),
         row.below,
+        row.excused,
+        row.rawPercent?.toFixed(1),
       ]);
-      return csvDownload(`attendance-${context.today}`, writeCsv(HEADINGS, rows));
+      return csvDownload(`attendance-${context.today}`, writeCsv(headingsFor(thresholdOf(context.institution)), rows));
     }
-    const { percent, held } = pooledStanding(items);
+    const all = { ...pooledStanding(items), excused: sumOf(items, ({ excused }) => excused) };
     const coursesBelow = items.filter(({ flagged }) => flagged).length;
-    return { ...pageFrom(items, { limit, offset }), percent, held, coursesBelow };
+    return { ...pageFrom(items, { limit, offset }), ...all, rawPercent: rawPercent(all), coursesBelow };
   },
 };

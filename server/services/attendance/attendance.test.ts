@@ -80,11 +80,11 @@ test("the staff's list and the student's flag draw the line in the same place", 
   const { course, students, lecturer } = await teaching(campus, 5);
   const present = [1497, 1498, 1499, 1500, 0];
   const tallies = students.map(({ id }, index) => {
-    const tally = { present: present[index], late: 0, absent: present[index] && 2000 - present[index] };
+    const tally = { present: present[index], late: 0, excused: 0, absent: present[index] && 2000 - present[index] };
     return { courseId: course.id, studentId: id, ...tally };
   });
   await addToTallies(campus.db, tallies);
-  const flagged = tallies.filter((tally) => isFlagged(tally.present, tally.present + tally.absent));
+  const flagged = tallies.filter((tally) => isFlagged(tally.present, tally.present + tally.absent, 75));
   const { items } = await lecturer.call(attendanceApi.below, {});
   expect(items.map(({ studentId }) => studentId)).toEqual(flagged.map(({ studentId }) => studentId));
   expect(items).toHaveLength(2);

@@ -1,5 +1,5 @@
-import { STATUS_LABELS } from '#models/attendance/attendance';
-import { bookOfClass, standingIn, statusIn, takenIn, type Book } from '#models/attendance/attendance-book';
+import { STATUS_LABELS, thresholdOf } from '#models/attendance/attendance';
+import { bookOfClass, isExcusedOn, standingIn, statusIn, takenIn, type Book } from '#models/attendance/attendance-book';
 import type { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { found } from '#models/base/refusal';
 import { readBook, registerRows, taughtClasses } from '../../data/attendance/attendance-book';
@@ -13,6 +13,7 @@ import { syncAttendance } from './attendance-sync';
 import type { Context } from '../engine/context';
 import { csvDownload, type Handlers } from '../engine/handlers';
 import { wallClockIn } from '../engine/time';
+import type { Institution } from '#models/people/institution';
 
 export async function taughtClass(context: Context, id: string): Promise<ClassRow> {
   return found((await findTaughtClasses(context, [id]))[0], 'class');
@@ -22,15 +23,38 @@ async function ownBook(context: Context, id: string): Promise<Book> {
   return readBook(context.db, found(await findOwnCourse(context, id), 'course'));
 }
 
-function bookAsCsv(book: Book, timeZone: string): string {
+function bookAsCsv(book: Book, institution: Institution): string {
   const taken = takenIn(book);
-  const times = taken.map(({ start }) => wallClockIn(timeZone, start).replace('T', ' '));
-  const rows = book.students.map(({ name, studentNo }, index) => {
-    const { attended, held, percent } = standingIn(book, index);
-    const marks = taken.map((session) => statusIn(session, index)).map((status) => status && STATUS_LABELS[status]);
-    return [studentNo, name, attended, held, percent?.toFixed(1), ...marks];
+  const hasExcused = book.students.some(({ excusedDates }) => excusedDates);
+  const times = taken.map(({ start }) => wallClockIn(institution.timeZone, start).replace('T', ' '));
+  const rows = book.students.map((student, index) => {
+    const { attended, held, percent, excused, rawPercent } = standingIn(book, index, thresholdOf(institution));
+    const marks = taken.map((session) => {
+      const status = statusIn(session, index);
+      return isExcusedOn(student, session.day, status) ? 'Excused' : status && STATUS_LABELS[status];
+    });
+    return [
+      student.studentNo,
+      student.name,
+      attended,
+      held,
+      percent?.toFixed(1),
+      ...marks,
+      ...(hasExcused ? [excused, rawPercent?.toFixed(1)] : []),
+    ];
   });
-  return writeCsv(['Student number', 'Name', 'Attended', 'Held', 'Percent', ...times], rows);
+  return writeCsv(
+    [
+      'Student number',
+      'Name',
+      'Attended',
+      'Held',
+      'Percent',
+      ...times,
+      ...(hasExcused ? ['Excused', 'Raw percent'] : []),
+    ],
+    rows,
+  );
 }
 
 export const attendanceBookHandlers: Handlers<typeof attendanceBookApi> = {
@@ -47,7 +71,15 @@ export const attendanceBookHandlers: Handlers<typeof attendanceBookApi> = {
     const session = await taughtClass(context, id);
     const rows = (await registerRows(context.db, session)).map(({ studentId, name, studentNo, status, ...mark }) => {
       const markedAt = status && mark.markedMs !== null ? new Date(mark.markedMs).toISOString() : null;
-      return { studentId, name, studentNo, status, markedBy: status && mark.markedBy, markedAt };
+      return {
+        studentId,
+        name,
+        studentNo,
+        status,
+        excused: isExcusedOn(mark, session.day, status),
+        markedBy: status && mark.markedBy,
+        markedAt,
+      };
     });
     return { ...wholeList(rows), courseId: session.courseId, substituteId: session.substituteId };
   },
@@ -60,7 +92,7 @@ export const attendanceBookHandlers: Handlers<typeof attendanceBookApi> = {
 
   async export(context, { id }) {
     const book = await ownBook(context, id);
-    return csvDownload(`${book.code} attendance`, bookAsCsv(book, context.institution.timeZone));
+    return csvDownload(`${book.code} attendance`, bookAsCsv(book, context.institution));
   },
 };
 
@@ -80,6 +112,7 @@ export const attendanceHandlers: Handlers<typeof attendanceApi> = {
 
   async own(context, { id }) {
     found(await findOwnCourse(context, id), 'course');
-    return wholeList(await ownMarks(context.db, { studentId: context.user.id, courseId: id }));
+    const marks = await ownMarks(context.db, { studentId: context.user.id, courseId: id });
+    return wholeList(marks.map((mark) => ({ ...mark, excused: isExcusedOn(mark, mark.day, mark.status) })));
   },
 };

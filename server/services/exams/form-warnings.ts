@@ -1,4 +1,4 @@
-import { standingOf } from '#models/attendance/attendance';
+import { standingOf, thresholdOf } from '#models/attendance/attendance';
 import type { Exam, FormWarnings } from '#models/exams/exam';
 import { overdueFees } from '../../data/fees/balances';
 import { inChunks } from '../../data/query/bulk';
@@ -11,7 +11,7 @@ export const noWarnings = (): FormWarnings => ({ lowAttendance: [], overdueFees:
 
 /** The warnings of those among these students who have any. */
 export async function warningsFor(
-  { db, today }: SystemContext,
+  { db, today, institution }: SystemContext,
   exam: Exam,
   studentIds: string[],
 ): Promise<Map<string, FormWarnings>> {
@@ -26,7 +26,7 @@ export async function warningsFor(
     studentIds,
     async (chunk) => {
       for (const course of await attendanceWithAbsences(db, today, chunk)) {
-        const { flagged, percent } = standingOf(course);
+        const { flagged, percent } = standingOf(course, thresholdOf(institution));
         if (flagged) low.push({ ...course, percent: percent ?? 0 });
       }
       for (const [studentId, overdue] of await overdueFees(db, chunk, today)) of(studentId).overdueFees = overdue;

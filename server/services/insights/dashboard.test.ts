@@ -111,7 +111,7 @@ describe('in the sample college', () => {
       .toString()
       .trim()
       .split('\r\n');
-    expect(lines.slice(1).map((line) => Number(line.split(',').at(-2)))).toEqual(items.map(({ percent }) => percent));
+    expect(lines.slice(1).map((line) => Number(line.split(',').at(-4)))).toEqual(items.map(({ percent }) => percent));
   });
 
   test("early warning ranks a lecturer's own students, with reasons, and a message reaches only one", async () => {

@@ -1,5 +1,5 @@
 import { deadlineOf } from '#models/coursework/assignment';
-import { standingOf } from '#models/attendance/attendance';
+import { standingOf, thresholdOf } from '#models/attendance/attendance';
 import {
   earlyWarnings,
   LAPSE_CLASSES,
@@ -56,7 +56,7 @@ function judge(
   }: CourseRecords['students'][number]): StudentRecord => ({
     studentId,
     joinedAt: from ? Date.parse(instantAt(institution.timeZone, from)) : undefined,
-    attendance: { ...standingOf(tally), lapsed: lastAbsences === LAPSE_CLASSES },
+    attendance: { ...standingOf(tally, thresholdOf(institution)), lapsed: lastAbsences === LAPSE_CLASSES },
     coursework: (tasks.get(courseId) ?? []).flatMap(({ id, maxMarks, gradesHeld, ...task }) => {
       const pair = `${id} ${studentId}`;
       const work = submissions.get(pair);

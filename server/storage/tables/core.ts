@@ -8,7 +8,15 @@ export interface CoreTables {
   /** In the database, so that every process shares them. A backup leaves them out. */
   secrets: { name: string; value: string };
   /** One row, with id 1, once the campus is set up. */
-  institution: { id: string; campusId: string; name: string; timeZone: string; currency: string; accent: Accent };
+  institution: {
+    id: string;
+    campusId: string;
+    name: string;
+    timeZone: string;
+    currency: string;
+    accent: Accent;
+    attendanceThreshold: number | null;
+  };
   signIns: {
     id: Generated<string>;
     userId: string;

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { standingOf, tallyOf, type Standing, type Status } from './attendance';
+import { readsAsExcused } from './absence';
+import { figuresOf, tallyOf, type Status } from './attendance';
 import { date, id } from '../base/fields';
 import { classSession } from '../timetable/timetable';
 import { isStudyingOn } from '../people/student';
@@ -28,6 +29,8 @@ export const book = z.object({
       from: z.nullable(date),
       to: z.nullable(date),
       studyChanges: z.nullish(z.string()),
+      /** Approved absences, each as its two dates run together, with commas between. */
+      excusedDates: z.nullish(z.string()),
     }),
   ),
   /** `marks` has a letter for each student in order (P, L, A, or - if unmarked), and is empty if nobody is marked. */
@@ -57,8 +60,30 @@ export function isOnRegister(
   return status !== null || (student.active && coversDay(student, day) && isStudyingOn(student.studyChanges, day));
 }
 
-export function standingIn({ sessions }: Book, studentIndex: number): Standing {
-  return standingOf(tallyOf(sessions.map((session) => (session.cancelled ? null : statusIn(session, studentIndex)))));
+export function isExcusedOn(
+  student: Pick<BookStudent, 'excusedDates'> | undefined,
+  day: string,
+  status: Status | null,
+): boolean {
+  const spans = student?.excusedDates?.split(',') ?? [];
+  return readsAsExcused(
+    status,
+    spans.some((span) => span.slice(0, 10) <= day && day <= span.slice(10)),
+  );
+}
+
+export function standingIn(
+  { sessions, students }: Book,
+  studentIndex: number,
+  threshold: number,
+): ReturnType<typeof figuresOf> {
+  const held = sessions.filter(({ cancelled }) => !cancelled);
+  const tally = tallyOf(held.map((session) => statusIn(session, studentIndex)));
+  const excused = held.filter(
+    (session) =>
+      statusIn(session, studentIndex) === 'absent' && isExcusedOn(students[studentIndex], session.day, 'absent'),
+  ).length;
+  return figuresOf({ ...tally, absent: tally.absent - excused, excused }, threshold);
 }
 
 /** The classes that count: not cancelled, and with at least one mark. */
@@ -74,6 +99,12 @@ export function bookOfClass(whole: Book, sessionId: string): Book {
     isOnRegister(student, session.day, statusIn(session, index)),
   );
   const marks = listed.map(([index]) => session.marks.charAt(index)).join('');
-  const students = listed.map(([, student]) => ({ ...student, from: null, to: null, studyChanges: null }));
+  const students = listed.map(([, student]) => ({
+    ...student,
+    from: null,
+    to: null,
+    studyChanges: null,
+    excusedDates: isExcusedOn(student, session.day, null) ? session.day.repeat(2) : null,
+  }));
   return { ...whole, students, sessions: [{ ...session, marks }] };
 }

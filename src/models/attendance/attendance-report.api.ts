@@ -15,6 +15,12 @@ export const attendanceReportApi = {
     tags,
     download: 'text/csv',
     input: z.object({ ...paging, termId: z.optional(id), format: z._default(z.enum(['json', 'csv']), 'json') }),
-    reply: z.extend(courses, { percent: z.nullable(z.number()), held: z.number(), coursesBelow: z.number() }),
+    reply: z.extend(courses, {
+      percent: z.nullable(z.number()),
+      rawPercent: z.nullable(z.number()),
+      held: z.number(),
+      excused: z.number(),
+      coursesBelow: z.number(),
+    }),
   },
 } satisfies Api;

@@ -15,6 +15,8 @@ const standing = z.object({
   percent: z.nullable(z.number()),
   flagged: z.boolean(),
 });
+/** `percent` leaves out the `excused` absences, and `rawPercent` counts them. */
+const figures = z.extend(standing, { excused: z.number(), rawPercent: z.nullable(z.number()) });
 /** Without a term or a course, the current terms. */
 const scope = z.object({ ...paging, termId: z.optional(id), courseId: z.optional(id) });
 
@@ -52,10 +54,15 @@ export const attendanceBookApi = {
     summary: "One class's roster and marks",
     who: ['teacher', 'records'],
     input: byId,
-    reply: z.extend(pageOf(z.object({ ...student, status, markedBy: z.nullable(id), markedAt: z.nullable(instant) })), {
-      courseId: id,
-      substituteId: z.nullish(id),
-    }),
+    reply: z.extend(
+      pageOf(
+        z.object({ ...student, status, excused: z.boolean(), markedBy: z.nullable(id), markedAt: z.nullable(instant) }),
+      ),
+      {
+        courseId: id,
+        substituteId: z.nullish(id),
+      },
+    ),
   },
   history: {
     ...read,
@@ -112,7 +119,7 @@ export const attendanceApi = {
     input: nothing,
     reply: z.extend(
       pageOf(
-        z.extend(standing, {
+        z.extend(figures, {
           ...courseName,
           termName: z.string(),
           current: z.boolean(),
@@ -131,7 +138,7 @@ export const attendanceApi = {
     summary: "A student's mark in each class of one course",
     who: ['student'],
     input: byId,
-    reply: pageOf(z.extend(classTime, { status })),
+    reply: pageOf(z.extend(classTime, { status, excused: z.boolean() })),
   },
   courses: {
     ...read,
@@ -139,7 +146,7 @@ export const attendanceApi = {
     summary: "Attendance in each of the caller's courses, and how many students are below the threshold",
     who: ['teacher', 'head', 'records'],
     input: scope,
-    reply: pageOf(z.extend(standing, { ...courseName, termName: z.string(), students: z.number(), below: z.number() })),
+    reply: pageOf(z.extend(figures, { ...courseName, termName: z.string(), students: z.number(), below: z.number() })),
   },
   below: {
     ...read,
@@ -147,6 +154,6 @@ export const attendanceApi = {
     summary: 'Each student and course below the threshold, the lowest first',
     who: ['teacher', 'head', 'records'],
     input: scope,
-    reply: z.extend(pageOf(z.extend(standing, { ...student, ...courseName })), { students: z.number() }),
+    reply: z.extend(pageOf(z.extend(figures, { ...student, ...courseName })), { students: z.number() }),
   },
 } satisfies Api;

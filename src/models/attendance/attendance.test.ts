@@ -14,19 +14,27 @@ const RUN = { seed: 75, numRuns: 2000 };
 const record = fc.record({ attended: fc.nat(80), absent: fc.nat(40), remaining: fc.integer({ min: 1, max: 80 }) });
 
 test('late counts as attended, and the figure is rounded half up', () => {
-  expect(standingOf({ present: 3, late: 1, absent: 4 })).toEqual({ held: 8, attended: 4, percent: 50, flagged: true });
+  expect(standingOf({ present: 3, late: 1, absent: 4 }, 75)).toEqual({
+    held: 8,
+    attended: 4,
+    percent: 50,
+    flagged: true,
+  });
   expect(attendancePercent(23, 80)).toBe(28.8);
   expect(attendancePercent(2, 3)).toBe(66.7);
 });
 
 test('the flag follows the figure shown', () => {
-  expect([attendancePercent(1499, 2000), isFlagged(1499, 2000)]).toEqual([75, false]);
-  expect([attendancePercent(1498, 2000), isFlagged(1498, 2000)]).toEqual([74.9, true]);
-  expect(standingOf({ present: 0, late: 0, absent: 0 })).toMatchObject({ percent: null, flagged: false });
+  expect([attendancePercent(1499, 2000), isFlagged(1499, 2000, 75)]).toEqual([75, false]);
+  expect([attendancePercent(1498, 2000), isFlagged(1498, 2000, 75)]).toEqual([74.9, true]);
+  expect(standingOf({ present: 0, late: 0, absent: 0 }, 75)).toMatchObject({ percent: null, flagged: false });
 });
 
 test('one flagged course flags a good total', () => {
-  const courses = [standingOf({ present: 18, late: 0, absent: 0 }), standingOf({ present: 1, late: 0, absent: 1 })];
+  const courses = [
+    standingOf({ present: 18, late: 0, absent: 0 }, 75),
+    standingOf({ present: 1, late: 0, absent: 1 }, 75),
+  ];
   expect(pooledStanding(courses)).toEqual({ held: 20, attended: 19, percent: 95, flagged: true });
 });
 
@@ -43,11 +51,11 @@ test.each([
   [6, 8, 1, 'Attend the one class left to stay at 75%'],
   [4, 8, 7, '75% is out of reach: attending the 7 classes left would give 73.3%'],
 ])('%i of %i with %i to come: %s', (attended, held, remaining, words) => {
-  expect(describeForecast(forecastOf(attended, held, remaining)!, remaining)).toBe(words);
+  expect(describeForecast(forecastOf(attended, held, remaining, 75)!, remaining, 75)).toBe(words);
 });
 
 test('there is no forecast once the classes are over', () => {
-  expect(forecastOf(1, 8, 0)).toBeUndefined();
+  expect(forecastOf(1, 8, 0, 75)).toBeUndefined();
 });
 
 test('following the forecast reaches 75%, and doing one class less does not', () => {
@@ -57,7 +65,7 @@ test('following the forecast reaches 75%, and doing one class less does not', ()
   fc.assert(
     fc.property(record, ({ attended, absent, remaining }) => {
       const held = attended + absent;
-      const forecast = forecastOf(attended, held, remaining)!;
+      const forecast = forecastOf(attended, held, remaining, 75)!;
       kinds.add(forecast.kind);
       if (forecast.kind === 'out-of-reach') return !reaches(attended + remaining, held + remaining);
       const { classes } = forecast;

@@ -6,9 +6,14 @@ export type Status = (typeof STATUSES)[number];
 
 export const STATUS_LABELS: Record<Status, string> = { present: 'Present', late: 'Late', absent: 'Absent' };
 
-export const THRESHOLD_PERCENT = 75;
+export const DEFAULT_THRESHOLD = 75;
 
-/** A student's marks in classes that were not cancelled. */
+/** The percentage below which a student is flagged. */
+export function thresholdOf(institution: { attendanceThreshold?: number | null } | null | undefined): number {
+  return institution?.attendanceThreshold ?? DEFAULT_THRESHOLD;
+}
+
+/** A student's marks in classes that were not cancelled, less the absences that were excused. */
 export type Tally = Record<Status, number>;
 
 export interface Standing {
@@ -31,14 +36,36 @@ export function attendancePercent(attended: number, held: number): number | null
 }
 
 /** Judged on the figure shown, so that nobody is flagged at "75.0%". */
-export function isFlagged(attended: number, held: number): boolean {
-  return (attendancePercent(attended, held) ?? THRESHOLD_PERCENT) < THRESHOLD_PERCENT;
+export function isFlagged(attended: number, held: number, threshold: number): boolean {
+  return (attendancePercent(attended, held) ?? threshold) < threshold;
 }
 
-export function standingOf({ present, late, absent }: Tally): Standing {
+export function standingOf({ present, late, absent }: Tally, threshold: number): Standing {
   const attended = present + late;
   const held = attended + absent;
-  return { held, attended, percent: attendancePercent(attended, held), flagged: isFlagged(attended, held) };
+  return { held, attended, percent: attendancePercent(attended, held), flagged: isFlagged(attended, held, threshold) };
+}
+
+/** The figure as it would be if no absence had been excused. */
+export function rawPercent({
+  attended,
+  held,
+  excused,
+}: {
+  attended: number;
+  held: number;
+  excused: number;
+}): number | null {
+  return attendancePercent(attended, held + excused);
+}
+
+/** A standing with both figures, for reports. */
+export function figuresOf(
+  tally: Tally & { excused: number },
+  threshold: number,
+): Standing & { excused: number; rawPercent: number | null } {
+  const standing = { ...standingOf(tally, threshold), excused: tally.excused };
+  return { ...standing, rawPercent: rawPercent(standing) };
 }
 
 /** All classes taken together. One flagged course flags the whole, however good the rest are. */
@@ -67,22 +94,22 @@ export type Forecast =
   | { kind: 'out-of-reach'; bestPercent: number };
 
 /** Undefined when no class is left to change anything. */
-export function forecastOf(attended: number, held: number, remaining: number): Forecast | undefined {
+export function forecastOf(attended: number, held: number, remaining: number, threshold: number): Forecast | undefined {
   if (remaining === 0) return undefined;
   const [best, all] = [attended + remaining, held + remaining];
-  if (isFlagged(best, all)) return { kind: 'out-of-reach', bestPercent: attendancePercent(best, all) ?? 0 };
+  if (isFlagged(best, all, threshold)) return { kind: 'out-of-reach', bestPercent: attendancePercent(best, all) ?? 0 };
 
   let classes = 0;
-  if (isFlagged(attended, held)) {
-    while (isFlagged(attended + classes, held + classes)) classes++;
+  if (isFlagged(attended, held, threshold)) {
+    while (isFlagged(attended + classes, held + classes, threshold)) classes++;
     return { kind: 'attend', classes };
   }
-  while (classes < remaining && !isFlagged(best - classes - 1, all)) classes++;
+  while (classes < remaining && !isFlagged(best - classes - 1, all, threshold)) classes++;
   return { kind: 'spare', classes };
 }
 
-export function describeForecast(forecast: Forecast, remaining: number): string {
-  const goal = `${THRESHOLD_PERCENT}%`;
+export function describeForecast(forecast: Forecast, remaining: number, threshold: number): string {
+  const goal = `${threshold}%`;
   const left = `the ${remaining === 1 ? 'one class' : counted(remaining, 'class')} left`;
   if (forecast.kind === 'out-of-reach')
     return `${goal} is out of reach: attending ${left} would give ${forecast.bestPercent.toFixed(1)}%`;

@@ -18,7 +18,7 @@ const KINDS = {
     who: ['records'],
     records: ['subject', 'course', 'enrolment', 'term', 'session', 'timetable', 'room'],
   },
-  attendance: { label: 'Attendance', who: ['records'], records: ['attendance'] },
+  attendance: { label: 'Attendance', who: ['records'], records: ['attendance', 'absence'] },
   coursework: { label: 'Coursework', who: ['records'], records: ['assignment', 'submission', 'material', 'storage'] },
   exams: { label: 'Exams', who: ['exams'], records: ['exam', 'exam-form', 'paper', 'document'] },
   marks: { label: 'Marks', who: ['exams'], records: ['marks', 'result', 'plan', 'gradebook', 'grade-scale'] },

@@ -7,10 +7,10 @@ export const institutionApi = {
   update: {
     method: 'PUT',
     path: '/institution',
-    summary: "Change the institution's name, time zone, currency or accent",
+    summary: "Change the institution's name, time zone, currency, accent or attendance threshold",
     who: ['system'],
     offline: 'online',
-    tags: ['institution', 'timetable'],
+    tags: ['institution', 'timetable', 'attendance'],
     input: z.extend(institution, asOpened(institution.shape)),
     reply: institution,
   },

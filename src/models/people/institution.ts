@@ -25,5 +25,7 @@ export const institution = z.object({
     z.refine((code) => CURRENCIES.includes(code), 'Choose a currency, like USD.'),
   ),
   accent: z._default(z.enum(ACCENTS), 'forest'),
+  /** A percentage. Null is the default: see `thresholdOf`. */
+  attendanceThreshold: z.nullish(z.int().check(z.gte(1), z.lte(100))),
 });
 export type Institution = z.output<typeof institution>;

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { downloadOutline } from 'ionicons/icons';
-import { pooledStanding, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { pooledStanding } from '#models/attendance/attendance';
 import { standingIn, takenIn, UNMARKED } from '#models/attendance/attendance-book';
 import { attendanceBookApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
@@ -16,6 +16,7 @@ import { State } from '../shared/feedback/state';
 import { Tabs, type Tab } from '../shared/layout/tabs';
 import { ClassRows } from './class-rows';
 import { Grid, type GridStudent } from './grid';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 @Component({
   selector: 'app-course-book',
@@ -40,7 +41,7 @@ import { Grid, type GridStudent } from './grid';
               >{{ taken() | counted: 'register' }} taken</app-figure
             >
             <app-figure
-              [label]="'Below ' + threshold + '%'"
+              [label]="'Below ' + threshold() + '%'"
               [tone]="below() ? 'bad' : 'neutral'"
               [value]="below() | decimal"
             >
@@ -67,14 +68,14 @@ export class CourseBookPage {
 
   private readonly formats = inject(Formats);
   private readonly download = injectDownload();
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly book = query(attendanceBookApi.book, () => ({ id: this.id() }));
 
   protected readonly students = computed((): GridStudent[] => {
     const [book, today] = [this.book.data(), this.formats.today()];
     const all = book?.students.map((student, index) => {
       const hasLeft = !student.active || (student.to !== null && student.to < today);
-      return { student, index, hasLeft, ...standingIn(book, index) };
+      return { student, index, hasLeft, ...standingIn(book, index, this.threshold()) };
     });
     return all?.filter(({ hasLeft, held }) => !hasLeft || held > 0) ?? [];
   });

@@ -7,7 +7,7 @@
   />
   <label class="check">
     <input #below type="checkbox" [checked]="!!onlyBelow()" (change)="onlyBelow.set(below.checked ? 'true' : null)" />
-    Only below {{ threshold }}%
+    Only below {{ threshold() }}%
   </label>
 </div>
 
@@ -42,6 +42,9 @@
             <td class="number nowrap">
               <span class="strong" [class.bad]="row.flagged">{{ row.percent | percentage }}</span>
               <span class="soft small">{{ row.attended }} of {{ row.held }}</span>
+              @if (row.excused > 0) {
+                <span class="soft small">raw {{ row.rawPercent | percentage }}</span>
+              }
             </td>
             @for (cell of row.cells; track cell.session.id) {
               <td class="mark">
@@ -64,7 +67,7 @@
     </table>
   </div>
   <div class="cluster between">
-    <p class="soft small">P present, L late, A absent. Press a mark for its history.</p>
+    <p class="soft small">P present, L late, A absent, E excused. Press a mark for its history.</p>
     @if (matching().length > pageRows) {
       <div class="cluster">
         <span class="soft small" role="status">

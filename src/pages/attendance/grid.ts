@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { STATUS_LABELS, THRESHOLD_PERCENT, type Standing } from '#models/attendance/attendance';
-import { statusIn, takenIn, type Book, type BookStudent } from '#models/attendance/attendance-book';
+import { STATUS_LABELS, type Standing } from '#models/attendance/attendance';
+import { isExcusedOn, statusIn, takenIn, type Book, type BookStudent } from '#models/attendance/attendance-book';
 import { Empty } from '../shared/feedback/empty';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { SearchBox } from '../shared/lists/search-box';
@@ -9,12 +9,15 @@ import { injectUrlParams, urlParam } from '../shared/lists/url-params';
 import { MarkHistory } from './mark-history';
 import { STATUS_TONES } from './status-stamp';
 import { studentsMatching } from './student-search';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 export interface GridStudent extends Standing {
   student: BookStudent;
   /** Their place in the book. */
   index: number;
   hasLeft: boolean;
+  excused: number;
+  rawPercent: number | null;
 }
 
 const PAGE_ROWS = 25;
@@ -35,7 +38,7 @@ export class Grid {
   protected readonly params = injectUrlParams();
   protected readonly search = urlParam('q');
   protected readonly onlyBelow = urlParam('below');
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly pageRows = PAGE_ROWS;
   protected readonly offset = linkedSignal({
     source: () => `${this.search()} ${this.onlyBelow()}`,
@@ -58,6 +61,8 @@ export class Grid {
         ...row,
         cells: this.sessions().map((session) => {
           const status = statusIn(session, row.index);
+          if (isExcusedOn(row.student, session.day, status))
+            return { session, label: 'Excused', letter: 'E', tone: 'info' };
           return status
             ? { session, label: STATUS_LABELS[status], letter: STATUS_LABELS[status][0], tone: STATUS_TONES[status] }
             : { session, label: 'Not marked', letter: '–', tone: 'soft' };

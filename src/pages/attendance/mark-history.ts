@@ -9,6 +9,7 @@ import { Dialog } from '../shared/layout/dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { State } from '../shared/feedback/state';
 import { StatusStamp } from './status-stamp';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 const HOW: Record<Source, string> = {
   register: 'Marked by',
@@ -62,6 +63,7 @@ const HOW: Record<Source, string> = {
   `,
 })
 export class MarkHistory {
+  private readonly threshold = injectThreshold();
   protected readonly how = HOW;
   protected readonly isOpen = signal(false);
   protected readonly subject = signal<
@@ -75,7 +77,7 @@ export class MarkHistory {
 
   show(book: Book, session: ClassTime, student: BookStudent, link?: string): void {
     const index = book.students.findIndex(({ id }) => id === student.id);
-    this.subject.set({ student, session, standing: standingIn(book, index), link });
+    this.subject.set({ student, session, standing: standingIn(book, index, this.threshold()), link });
     this.isOpen.set(true);
   }
 }

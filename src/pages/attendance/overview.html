@@ -36,7 +36,7 @@
           <ng-template appColumn="Students" kind="desk" [of]="courses" let-course>{{
             course.students | decimal
           }}</ng-template>
-          <ng-template [appColumn]="'Below ' + threshold + '%'" [of]="courses" let-course>
+          <ng-template [appColumn]="'Below ' + threshold() + '%'" [of]="courses" let-course>
             @if (course.percent === null) {
               <span class="soft">No register yet</span>
             } @else {
@@ -48,7 +48,7 @@
               [label]="course.code"
               [tone]="course.flagged ? 'bad' : 'good'"
               [value]="course.percent ?? 0"
-              [mark]="threshold"
+              [mark]="threshold()"
             />
           </ng-template>
           <ng-template appColumn="Attendance" kind="number" [of]="courses" let-course>
@@ -60,7 +60,7 @@
         <app-list
           #below
           noun="shortfall"
-          [emptyHeading]="'Nobody is below ' + threshold + '%'"
+          [emptyHeading]="'Nobody is below ' + threshold() + '%'"
           emptyText="A student shows here for each course in which they fall short."
           [route]="api.below"
           [filters]="filters()"
@@ -68,13 +68,16 @@
           [link]="shortfallLink"
         >
           @if (below.reply()?.students; as students) {
-            <p>{{ students | counted: 'student' }} below {{ threshold }}% in at least one course, the lowest first.</p>
+            <p>
+              {{ students | counted: 'student' }} below {{ threshold() }}% in at least one course, the lowest first.
+            </p>
           }
           <ng-template appColumn="Student" [of]="below" let-row>{{ row.name }}</ng-template>
           <ng-template appColumn="Number" kind="desk" [of]="below" let-row>{{ row.studentNo }}</ng-template>
           <ng-template appColumn="Course" [of]="below" let-row>{{ row.code }} {{ row.title }}</ng-template>
           <ng-template appColumn="Attended" [of]="below" labelled let-row
-            >{{ row.attended }} of {{ row.held }}</ng-template
+            >{{ row.attended }} of {{ row.held
+            }}{{ row.excused > 0 ? ', ' + row.excused + ' excused' : '' }}</ng-template
           >
           <ng-template appColumn="Attendance" kind="number" [of]="below" let-row>
             <span class="strong bad">{{ row.percent | percentage }}</span>

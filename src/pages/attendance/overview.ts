@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { termsApi } from '#models/courses/terms.api';
 import { query } from '../../data/query';
@@ -15,6 +14,7 @@ import { Page } from '../shared/layout/page';
 import { State } from '../shared/feedback/state';
 import { Tabs, type Tab } from '../shared/layout/tabs';
 import { ClassRows } from './class-rows';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 type Shortfall = ItemOf<typeof attendanceApi.below>;
 
@@ -31,13 +31,13 @@ export class OverviewPage {
   private readonly session = inject(Session);
   private readonly terms = query(termsApi.list, () => ({}));
   protected readonly api = attendanceApi;
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly classes = query(attendanceBookApi.classes, () => ({}));
 
   protected readonly sections = computed((): Tab[] => {
     const [courses, below] = [
       { id: 'courses', label: 'Courses' },
-      { id: 'below', label: `Below ${THRESHOLD_PERCENT}%` },
+      { id: 'below', label: `Below ${this.threshold()}%` },
     ];
     const registers = { id: 'registers', label: 'Registers' };
     if (!this.session.can(['records'])) return [registers, courses, below];

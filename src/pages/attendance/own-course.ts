@@ -39,6 +39,8 @@ import { StatusStamp } from './status-stamp';
               </span>
               @if (session.cancelled) {
                 <app-stamp>Cancelled</app-stamp>
+              } @else if (session.excused) {
+                <app-stamp tone="info">Excused</app-stamp>
               } @else if (group.isPast) {
                 <app-status-stamp [status]="session.status" />
               } @else {
@@ -49,10 +51,13 @@ import { StatusStamp } from './status-stamp';
         </section>
       }
       @if (groups().length > 0) {
-        <p class="soft small">Late counts as attended. Cancelled and unmarked classes do not count.</p>
+        <p class="soft small">Late counts as attended. Cancelled, excused and unmarked classes do not count.</p>
       }
       @if (course()) {
-        <div><a class="button" [routerLink]="['/courses', id()]">Open the course</a></div>
+        <div class="cluster">
+          <a class="button" [routerLink]="['/courses', id()]">Open the course</a>
+          <a class="button" routerLink="/absences">Excuse an absence</a>
+        </div>
       }
     </app-page>
   `,

@@ -24,6 +24,8 @@ const CHOICES = STATUSES.map((status) => ({
         {{ student().studentNo }}
         @if (pending()) {
           <app-stamp tone="info">Pending</app-stamp>
+        } @else if (excused()) {
+          <app-stamp tone="info">Excused</app-stamp>
         }
       </span>
     </button>
@@ -106,6 +108,7 @@ const CHOICES = STATUSES.map((status) => ({
 export class RegisterRow {
   readonly student = input.required<BookStudent>();
   readonly status = input.required<Status | null>();
+  readonly excused = input(false);
   readonly pending = input(false);
   readonly locked = input(false);
   readonly wide = input(false);

@@ -67,6 +67,7 @@
             [style.block-size.px]="rowPixels()"
             [student]="student"
             [status]="marks.statusOf(student.id)"
+            [excused]="isExcusedOn(student, session.day, marks.statusOf(student.id))"
             [pending]="marks.pendingIds().has(student.id)"
             [locked]="session.cancelled"
             [wide]="isWide()"

@@ -13,7 +13,7 @@ import {
 } from '@angular/core';
 import { qrCodeOutline } from 'ionicons/icons';
 import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance/attendance';
-import { standingIn, type BookStudent } from '#models/attendance/attendance-book';
+import { isExcusedOn, standingIn, type BookStudent } from '#models/attendance/attendance-book';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { Formats } from '../../services/formats';
 import { UserPreferences } from '../../services/accounts/preferences';
@@ -33,6 +33,7 @@ import { RegisterMarks } from './register-marks';
 import { RegisterRow } from './register-row';
 import { studentsMatching } from './student-search';
 import { Writer } from '../shared/feedback/writer';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 const ROW_REM = 4;
 const SHOWN_REASONS = 5;
@@ -66,6 +67,7 @@ export class RegisterPage {
   readonly q = input<string>();
 
   private readonly formats = inject(Formats);
+  private readonly threshold = injectThreshold();
   private readonly preferences = inject(UserPreferences);
   private readonly remPixels = unscaledRemPixels();
   private readonly feedback = inject(Feedback);
@@ -76,6 +78,7 @@ export class RegisterPage {
   protected readonly rowPixels = computed(() =>
     Math.round(ROW_REM * this.remPixels * this.preferences.current().textScale),
   );
+  protected readonly isExcusedOn = isExcusedOn;
   protected readonly shownReasons = SHOWN_REASONS;
   protected readonly search = linkedSignal(() => this.q() ?? '');
   protected readonly only = signal<Status | 'unmarked' | undefined>(undefined);
@@ -105,7 +108,7 @@ export class RegisterPage {
   /** Each student's figure over the whole course, where there is room for it. */
   protected readonly standings = computed(() => {
     const book = this.isWide() && !this.marks.isCovering() ? this.marks.book.data() : undefined;
-    return book && new Map(book.students.map(({ id }, index) => [id, standingIn(book, index)]));
+    return book && new Map(book.students.map(({ id }, index) => [id, standingIn(book, index, this.threshold())]));
   });
 
   private readonly hasMarks = computed(() => this.marks.counts().unmarked < this.marks.counts().all);

@@ -13,5 +13,11 @@ export const attendanceRoutes: Routes = [
   screen('sessions/:id/register', 'Register', ['teacher', 'records'], () =>
     import('./register').then((m) => m.RegisterPage),
   ),
+  screen('absences', 'Excused absences', ['student'], () =>
+    import('./absences/own-absences').then((m) => m.OwnAbsencesPage),
+  ),
+  screen('absences', 'Absences', ['head', 'records'], () =>
+    import('./absences/absence-office').then((m) => m.AbsenceOfficePage),
+  ),
   screen('check-in', 'Check in', ['student'], () => import('./check-in').then((m) => m.CheckInPage)),
 ];

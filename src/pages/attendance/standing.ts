@@ -1,10 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
+import { describeForecast, forecastOf } from '#models/attendance/attendance';
 import type { attendanceApi } from '#models/attendance/attendance.api';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import type { ItemOf } from '../shared/lists/list';
 import { Meter } from '../shared/layout/meter';
 import { Stamp } from '../shared/feedback/stamp';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 /** A student's percentage in one course, against the threshold, and what the coming classes can do to it. */
 @Component({
@@ -23,17 +24,20 @@ import { Stamp } from '../shared/feedback/stamp';
           } @else {
             No classes held yet
           }
+          @if (own.excused > 0) {
+            · {{ own.excused }} excused (raw figure {{ own.rawPercent | percentage }})
+          }
         </p>
       </div>
       <div class="end">
         <span class="percent serif" [class.bad]="own.flagged">{{ own.percent | percentage }}</span>
         @if (own.flagged) {
-          <app-stamp tone="bad">Below {{ threshold }}%</app-stamp>
+          <app-stamp tone="bad">Below {{ threshold() }}%</app-stamp>
         }
       </div>
     </div>
     @if (own.percent !== null) {
-      <app-meter [label]="own.code" [tone]="own.flagged ? 'bad' : 'good'" [value]="own.percent" [mark]="threshold" />
+      <app-meter [label]="own.code" [tone]="own.flagged ? 'bad' : 'good'" [value]="own.percent" [mark]="threshold()" />
     }
     @if (forecast()) {
       <p [class.strong]="own.flagged">{{ forecast() }}</p>
@@ -59,10 +63,10 @@ import { Stamp } from '../shared/feedback/stamp';
 export class StandingView {
   readonly course = input.required<ItemOf<typeof attendanceApi.summary>>();
 
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly forecast = computed(() => {
     const { attended, held, remaining } = this.course();
-    const forecast = forecastOf(attended, held, remaining);
-    return forecast && describeForecast(forecast, remaining);
+    const forecast = forecastOf(attended, held, remaining, this.threshold());
+    return forecast && describeForecast(forecast, remaining, this.threshold());
   });
 }

@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { qrCodeOutline } from 'ionicons/icons';
-import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { attendanceApi } from '#models/attendance/attendance.api';
 import { query } from '../../data/query';
 import type { Action } from '../shared/layout/action';
@@ -11,6 +10,7 @@ import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { Page } from '../shared/layout/page';
 import { State } from '../shared/feedback/state';
 import { StandingView } from './standing';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 @Component({
   selector: 'app-attendance-summary',
@@ -28,7 +28,7 @@ import { StandingView } from './standing';
               {{ all.overall.attended }} of {{ all.overall.held | counted: 'class' }}
             </app-figure>
             <app-figure
-              [label]="'Below ' + threshold + '%'"
+              [label]="'Below ' + threshold() + '%'"
               [tone]="all.overall.flagged ? 'bad' : 'neutral'"
               [value]="flagged().length ? (flagged().length | counted: 'course') : 'None'"
             >
@@ -59,9 +59,12 @@ import { StandingView } from './standing';
   `,
 })
 export class SummaryPage {
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly summary = query(attendanceApi.summary, () => ({}));
-  protected readonly actions: Action[] = [{ label: 'Check in', icon: qrCodeOutline, link: '/check-in', primary: true }];
+  protected readonly actions: Action[] = [
+    { label: 'Check in', icon: qrCodeOutline, link: '/check-in', primary: true },
+    { label: 'Excuse an absence', link: '/absences' },
+  ];
 
   private readonly courses = computed(() => this.summary.data()?.items ?? []);
   protected readonly flagged = computed(() =>

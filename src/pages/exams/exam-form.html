@@ -23,7 +23,7 @@
         <app-replacement-notice [papers]="chosen()" />
         @if (warnings.data(); as warnings) {
           @if (warnings.lowAttendance.length > 0) {
-            <app-notice tone="warn" heading="Your attendance is below {{ threshold }}%">
+            <app-notice tone="warn" heading="Your attendance is below {{ threshold() }}%">
               @for (course of warnings.lowAttendance; track course.courseId) {
                 {{ course.courseCode }}: {{ course.percent | percentage }}.
               }

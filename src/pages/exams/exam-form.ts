@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { areSatTogether, formWindow, type Paper } from '#models/exams/exam';
 import { examFormsApi } from '#models/exams/exam-forms.api';
 import { examsApi } from '#models/exams/exams.api';
@@ -19,6 +18,7 @@ import { FormNotice } from './form-notice';
 import { OverlapNotice } from './overlap-notice';
 import { PaperLine } from './paper-line';
 import { ReplacementNotice } from './replacement-notice';
+import { injectThreshold } from '../shared/attendance/threshold';
 
 @Component({
   selector: 'app-exam-form',
@@ -43,7 +43,7 @@ export class ExamFormPage {
   private readonly clock = inject(Clock);
   private readonly navigation = inject(NavController);
   protected readonly online = inject(Connection).online;
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly exam = query(examsApi.read, () => ({ id: this.id() }));
   protected readonly warnings = query(examFormsApi.warnings, () => ({ id: this.id() }));
 

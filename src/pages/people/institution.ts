@@ -10,6 +10,7 @@ import { currencyOptions, timeZoneOptions } from '../shared/people/institution-o
 import { Notice } from '../shared/feedback/notice';
 import { Page } from '../shared/layout/page';
 import { routeForm } from '../shared/forms/route-form';
+import { DEFAULT_THRESHOLD } from '#models/attendance/attendance';
 
 @Component({
   selector: 'app-institution',
@@ -38,6 +39,14 @@ import { routeForm } from '../shared/forms/route-form';
           type="select"
           hint="It cannot change once there are invoices or payslips."
           [options]="currencies"
+        />
+        <app-field
+          name="attendanceThreshold"
+          label="Attendance threshold"
+          type="number"
+          optional
+          [placeholder]="defaultThreshold"
+          hint="A student is flagged below this percentage."
         />
         <fieldset>
           <legend class="field-label">Accent colour</legend>
@@ -83,12 +92,19 @@ import { routeForm } from '../shared/forms/route-form';
 })
 export class InstitutionPage {
   protected readonly formats = inject(Formats);
+  protected readonly defaultThreshold = String(DEFAULT_THRESHOLD);
   protected readonly accents = ACCENTS;
   protected readonly currencies = currencyOptions();
   protected readonly timeZones = computed(() => timeZoneOptions(this.formats.timeZone()));
 
   protected readonly form = routeForm(institutionApi.update, {
-    fields: { name: '', timeZone: '', currency: '', accent: 'forest' as Accent },
+    fields: {
+      name: '',
+      timeZone: '',
+      currency: '',
+      accent: 'forest' as Accent,
+      attendanceThreshold: null as number | null,
+    },
     done: 'Saved',
   });
 

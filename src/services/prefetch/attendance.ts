@@ -1,5 +1,6 @@
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import type { Prefetch } from './step';
+import { absencesApi } from '#models/attendance/absences.api';
 
 export const attendancePrefetch: Prefetch[] = [
   {
@@ -19,6 +20,7 @@ export const attendancePrefetch: Prefetch[] = [
     unless: ['records'],
     run: (save) => Promise.all([save(attendanceApi.courses, {}), save(attendanceApi.below, {})]),
   },
+  { who: ['student'], run: (save) => save(absencesApi.list, {}) },
   {
     who: ['student'],
     async run(save) {

@@ -135,7 +135,7 @@ test('door lists name nobody, signature sheets everyone, and a change of seat wi
     { done: 2, total: 2 },
     { done: 2, total: 2 },
   ]);
-  const colleague = admin;
+  const colleague = await campus.clerk('exams');
   const [doors, sheets] = await Promise.all(
     items.map(async ({ file }) => pdfText((await colleague.send(filesApi.download, file)).bytes)),
   );

@@ -1,5 +1,5 @@
 import { can } from '#models/access/who';
-import { standingOf } from '#models/attendance/attendance';
+import { standingOf, thresholdOf } from '#models/attendance/attendance';
 import { groupBy } from '#models/base/group-by';
 import { listed } from '#models/base/plural';
 import { Refusal } from '#models/base/refusal';
@@ -55,7 +55,10 @@ export async function holdsOfMany(
   }
   if (targetsOf('attendance').length > 0) {
     const tallies = await currentAbsences(db, studentIds, today, courseIds ? '' : await currentTermsFrom(context));
-    const low = tallies.filter((tally) => standingOf(tally).flagged && (courseIds?.includes(tally.courseId) ?? true));
+    const low = tallies.filter(
+      (tally) =>
+        standingOf(tally, thresholdOf(context.institution)).flagged && (courseIds?.includes(tally.courseId) ?? true),
+    );
     for (const [studentId, courses] of groupBy(low, (tally) => tally.studentId)) {
       const message = attendanceMessage(
         context,

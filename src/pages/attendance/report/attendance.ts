@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
 import { downloadOutline } from 'ionicons/icons';
-import { THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import type { Action } from '../../shared/layout/action';
 import { Chart } from '../../shared/layout/chart';
@@ -10,6 +9,7 @@ import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { LIST, type Filter, type ItemOf, type List } from '../../shared/lists/list';
 import { Page } from '../../shared/layout/page';
+import { injectThreshold } from '../../shared/attendance/threshold';
 
 const COURSES_CHARTED = 12;
 
@@ -35,8 +35,13 @@ type Course = ItemOf<typeof attendanceReportApi.read>;
             <app-figure label="Attendance" [value]="all.percent | percentage"
               >Over {{ all.held | counted: 'mark' }}</app-figure
             >
+            @if (all.excused > 0) {
+              <app-figure label="Raw attendance" [value]="all.rawPercent | percentage"
+                >Counting {{ all.excused | counted: 'excused absence' }}</app-figure
+              >
+            }
             <app-figure
-              [label]="'Courses below ' + threshold + '%'"
+              [label]="'Courses below ' + threshold() + '%'"
               [tone]="all.coursesBelow ? 'bad' : 'neutral'"
               [value]="all.coursesBelow | decimal"
               >Of {{ all.total | decimal }}</app-figure
@@ -59,9 +64,14 @@ type Course = ItemOf<typeof attendanceReportApi.read>;
         <ng-template appColumn="Course" [of]="list" let-course>{{ course.title }}</ng-template>
         <ng-template appColumn="Code" [of]="list" let-course>{{ course.code }}</ng-template>
         <ng-template appColumn="Term" kind="desk" [of]="list" let-course>{{ course.termName }}</ng-template>
-        <ng-template [appColumn]="'Students below ' + threshold + '%'" labelled [of]="list" let-course
+        <ng-template [appColumn]="'Students below ' + threshold() + '%'" labelled [of]="list" let-course
           >{{ course.below | decimal }} of {{ course.students | decimal }}</ng-template
         >
+        @if (list.reply()?.excused) {
+          <ng-template appColumn="Raw" labelled [of]="list" let-course>{{
+            course.rawPercent | percentage
+          }}</ng-template>
+        }
         <ng-template appColumn="Attendance" kind="number" [of]="list" let-course>
           <span class="strong" [class.bad]="course.flagged">{{ course.percent | percentage }}</span>
         </ng-template>
@@ -74,7 +84,7 @@ export class AttendanceReportPage {
   private readonly terms = termOptions();
   private readonly download = injectDownload();
   protected readonly route = attendanceReportApi.read;
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
   protected readonly filters = computed<Filter[]>(() => [
     { name: 'termId', label: 'Term', all: 'Current term', options: this.terms() },
   ]);

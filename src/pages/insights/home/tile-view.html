@@ -52,7 +52,7 @@
           <p class="cluster between">
             <span class="figure" [class.bad]="isLow">{{ own.percent | percentage }}</span>
             @if (own.flagged) {
-              <app-stamp tone="bad">{{ own.weakest?.code }} is below {{ threshold }}%</app-stamp>
+              <app-stamp tone="bad">{{ own.weakest?.code }} is below {{ threshold() }}%</app-stamp>
             }
           </p>
           @if (own.weakest; as weakest) {
@@ -60,7 +60,7 @@
               label="Attendance in all courses"
               [tone]="isLow ? 'bad' : 'good'"
               [value]="own.percent"
-              [mark]="threshold"
+              [mark]="threshold()"
             />
             <p class="soft">
               Lowest: {{ weakest.code }}, {{ weakest.percent | percentage }}. {{ forecast() ? forecast() + '.' : '' }}

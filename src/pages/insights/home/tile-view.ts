@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { describeForecast, forecastOf, THRESHOLD_PERCENT } from '#models/attendance/attendance';
 import { screenOf } from '#models/coursework/assignment';
+import { describeForecast, forecastOf } from '#models/attendance/attendance';
 import type { Dashboard } from '#models/insights/dashboard.api';
 import type { Tile } from '#models/insights/tiles';
 import { Clock } from '../../../data/clock';
@@ -11,6 +11,7 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Meter } from '../../shared/layout/meter';
 import { Stamp } from '../../shared/feedback/stamp';
 import { TileFrame } from './tile';
+import { injectThreshold } from '../../shared/attendance/threshold';
 
 @Component({
   selector: 'app-tile-view',
@@ -25,12 +26,12 @@ export class TileView {
   private readonly clock = inject(Clock);
   protected readonly screenOf = screenOf;
   protected readonly isStudent = inject(Session).role() === 'student';
-  protected readonly threshold = THRESHOLD_PERCENT;
+  protected readonly threshold = injectThreshold();
 
   protected readonly forecast = computed(() => {
     const course = this.data().attendance?.weakest;
-    const forecast = course && forecastOf(course.attended, course.held, course.remaining);
-    return forecast && describeForecast(forecast, course.remaining);
+    const forecast = course && forecastOf(course.attended, course.held, course.remaining, this.threshold());
+    return forecast && describeForecast(forecast, course.remaining, this.threshold());
   });
 
   protected readonly approvals = computed(() => {
