@@ -68,6 +68,10 @@ test('a kept course follows its materials, and Settings and signing out clear th
   await campus.admin.api.call(materialsApi.remove, { id: first.id });
   await expect(material(page, 'Week 2')).toContainText('Available offline');
   await expect.poll(keptFiles).toBe(1);
+  await page.getByRole('switch', { name: 'Keep all offline' }).click();
+  await expect(page.getByText('Remove 1 file from this device?')).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel', exact: true }).click();
+  await expect(page.getByRole('switch', { name: 'Keep all offline' })).toBeChecked();
 
   await page.goto('/settings');
   await expect(page.getByText('1 file, 2 kB')).toBeVisible();

@@ -26,7 +26,7 @@ test('a refused edit comes back as an edit of the same record', async ({ page, c
   const { id } = await campus.course();
   await signIn(page, campus.admin, `/courses/${id}`);
   await pressLast(page, 'Edit course');
-  await page.getByLabel('Code').fill('PH200');
+  await page.getByLabel('Code', { exact: true }).fill('PH200');
   await page.getByLabel('Title').fill('Waves');
   await cutOff(page);
   await pressLast(page, 'Save');
@@ -35,7 +35,7 @@ test('a refused edit comes back as an edit of the same record', async ({ page, c
 
   await reconnectAndEdit(page, /already has this code/);
   await expect(page.getByLabel('Title')).toHaveValue('Waves');
-  await page.getByLabel('Code').fill('PH201');
+  await page.getByLabel('Code', { exact: true }).fill('PH201');
   await pressLast(page, 'Save');
   await expectNothingLeft(page);
   expect(await campus.admin.api.call(coursesApi.read, { id })).toMatchObject({ code: 'PH201', title: 'Waves' });

@@ -43,7 +43,7 @@ export class Drafts {
     const owner = this.identity.owner();
     const opening = this.open(owner);
     this.latest.set(key, draft);
-    await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT_MS));
+    if (draft !== undefined) await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT_MS));
     const store = await opening;
     if (!store || !this.latest.has(key) || this.latest.get(key) !== draft) return;
     this.latest.delete(key);

@@ -109,10 +109,7 @@ export interface SentMessage {
   body: string | null;
 }
 
-/**
- * What staff wrote to these students about these courses, the latest first. The log says who and when. It cannot be
- * erased, so the text is only in the student's notifications.
- */
+/** What staff wrote to these students about these courses, the latest first. The log says who and when, and holds no text. */
 export async function messagesTo(db: Db, studentIds: string[], courseIds: string[]): Promise<SentMessage[]> {
   const sent = await db
     .selectFrom('auditLog')
@@ -123,14 +120,27 @@ export async function messagesTo(db: Db, studentIds: string[], courseIds: string
     .where('action', '=', 'course.message')
     .orderBy('auditLog.id', 'desc')
     .execute();
-  const texts = await db
+  const written = [...new Set(sent.flatMap(({ studentId }) => studentId ?? []))];
+  const inThreads = await db
+    .selectFrom('threads')
+    .innerJoin('posts', (join) =>
+      join.onRef('threadId', '=', 'threads.id').onRef('posts.createdAt', '=', 'threads.createdAt'),
+    )
+    .select(['studentId as userId', 'threads.createdAt', 'body'])
+    .where('studentId', 'in', written)
+    .whereRef('threads.authorId', '<>', 'studentId')
+    .whereRef('posts.authorId', '=', 'threads.authorId')
+    .orderBy('threads.id', 'desc')
+    .execute();
+  // 1.0.0 kept a message only as a notification.
+  const inNotices = await db
     .selectFrom('inbox')
     .innerJoin('notices', 'notices.id', 'noticeId')
     .select(['userId', 'createdAt', 'body'])
-    .where('userId', 'in', [...new Set(sent.flatMap(({ studentId }) => studentId ?? []))])
+    .where('userId', 'in', written)
     .where('link', '=', MESSAGE_LINK)
-    .orderBy('notices.id', 'desc')
     .execute();
+  const texts = [...inThreads, ...inNotices];
   const byMoment = groupBy(texts, ({ userId, createdAt }) => `${userId} ${createdAt}`);
   const inView = new Set<string | null>(courseIds);
   return sent

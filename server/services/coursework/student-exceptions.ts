@@ -1,5 +1,5 @@
 import { found, invalid } from '#models/base/refusal';
-import type { assignmentsApi } from '#models/coursework/assignments.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
 import { findAssignment, setExcused, type AssignmentRow } from '../../data/coursework/assignments';
 import { deleteExtension, saveExtension } from '../../data/coursework/due-times';
 import { classWork } from '../../data/insights/student-work';
@@ -9,6 +9,8 @@ import type { Handlers } from '../engine/handlers';
 import { tell } from '../engine/transaction';
 import { notifyOf } from './assignment-notices';
 import { lockWork } from './grading';
+import { mergeEdit } from '../engine/merge-edit';
+import { lockRow } from '../../data/query/locks';
 
 type Student = Awaited<ReturnType<typeof classWork>>[number];
 
@@ -61,8 +63,10 @@ async function changeExcusal(
 export const studentExceptions: Handlers<
   Pick<typeof assignmentsApi, 'extend' | 'removeExtension' | 'excuse' | 'removeExcusal'>
 > = {
-  async extend(tx, { id, studentId, dueAt }) {
-    const [assignment, student] = await studentOn(tx, id, studentId);
+  async extend(tx, edit) {
+    await lockRow(tx.db, 'assignments', edit.id);
+    const [assignment, student] = await studentOn(tx, edit.id, edit.studentId);
+    const { id, studentId, dueAt } = mergeEdit(tx, assignmentsApi.extend, edit, student);
     if (dueAt <= (student.extended ? assignment.dueAt : student.dueAt))
       throw invalid({ dueAt: "Choose a time after the assignment's own due time." });
     await saveExtension(tx.db, { assignmentId: id, studentId, dueAt });

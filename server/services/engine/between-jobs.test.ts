@@ -2,6 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { twoStepApi } from '#models/accounts/two-step.api';
 import { coursesApi } from '#models/courses/courses.api';
 import { termsApi } from '#models/courses/terms.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { materialsApi } from '#models/coursework/materials.api';
 import { filesApi } from '#models/files/files.api';
 import { developmentApi } from '#models/hr/development.api';
 import { leaveApi } from '#models/hr/leave.api';
@@ -45,6 +47,32 @@ describe('two people who edit', () => {
     const edited = await lecturer.call(developmentApi.update, { id, ...opened, title: 'Fire drill', opened });
     expect(edited).toMatchObject({ title: 'Fire drill', hours: 3 });
     expect(await lecturer.send(developmentApi.update, { id, ...opened, hours: 4, opened })).toMatchObject(changed);
+  });
+
+  test("one student's extension are asked", async () => {
+    const { lecturer, course, students } = await teaching(campus, 1);
+    const opened = { dueAt: '2027-04-01T12:00:00Z' };
+    const { id } = await lecturer.call(assignmentsApi.create, {
+      id: course.id,
+      title: 'Essay',
+      brief: '',
+      maxMarks: 10,
+      ...opened,
+    });
+    const extend = (by, dueAt) => by.send(assignmentsApi.extend, { id, studentId: students[0].id, dueAt, opened });
+    expect(await extend(lecturer, '2027-04-09T12:00:00Z')).toMatchObject({ status: 200 });
+    expect(await extend(campus.admin, '2027-04-02T12:00:00Z')).toMatchObject(changed);
+  });
+
+  test("a material's title are asked", async () => {
+    const { lecturer, course } = await teaching(campus, 0);
+    const fileId = await upload(lecturer, 'notes.txt', 'Notes');
+    const { id, title } = await lecturer.call(materialsApi.add, { id: course.id, title: 'Notes', fileId });
+    const rename = (by, to) => by.send(materialsApi.update, { id, title: to, opened: { title } });
+    expect([await rename(lecturer, 'Week 1'), await rename(campus.admin, 'Optics')]).toMatchObject([
+      { status: 200 },
+      changed,
+    ]);
   });
 
   test('the two-step policy keep both changes', async () => {

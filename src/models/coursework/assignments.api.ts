@@ -103,7 +103,7 @@ export const assignmentsApi = {
     method: 'PUT',
     path: '/assignments/:id/students/:studentId/extension',
     summary: "Move one student's due time",
-    input: z.extend(ofStudent, { dueAt: instant }),
+    input: z.extend(ofStudent, { dueAt: instant, ...asOpened({ dueAt: instant }) }),
     reply: nothing,
   },
   removeExtension: {

@@ -17,7 +17,7 @@ export const warning = z.extend(inCourse, {
   /** That course, then any others in which they are at risk. */
   courses: z.array(inCourse),
   messagedAt: z.nullable(instant),
-  /** What staff sent them about the courses in view, the latest first. The text is gone once its notification is. */
+  /** What staff sent them about the courses in view, the latest first. The text is null once it has been removed. */
   messages: z.array(z.object({ at: instant, senderName: z.string(), code: z.string(), body: z.nullable(z.string()) })),
 });
 export type Warning = z.output<typeof warning>;

@@ -126,6 +126,11 @@ export class RegisterMarks {
           .then((kept = []) => this.draft.update((tapped) => new Map([...kept, ...tapped])));
       });
     });
+    // Such as when the app was closed just as the register was saved. A write that is under way may yet be refused.
+    effect(() => {
+      const isSettled = this.session() && this.outbox.loaded() && this.ownBatches().length === 0;
+      if (isSettled && this.draft().size > 0 && !this.dirty()) untracked(() => this.discard());
+    });
   }
 
   statusOf(studentId: string): Status | null {

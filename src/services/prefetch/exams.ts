@@ -7,7 +7,7 @@ export const examsPrefetch: Prefetch[] = [
   {
     who: ['student', 'teacher'],
     unless: ['exams'],
-    async run(save, _user, _when, forget) {
+    async run(save, _user, _when, { forget }) {
       const [{ items }] = await Promise.all([save(examsApi.list, {}), save(examsApi.schedule, {})]);
       const unfinished = items.filter(({ status }) => status !== 'published');
       const admitted = unfinished.filter(({ formStatus }) => formStatus === 'accepted');

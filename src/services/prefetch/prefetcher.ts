@@ -11,7 +11,7 @@ import { Clock } from '../../data/clock';
 import { Identity } from '../../data/identity';
 import { Offline } from '../../data/offline';
 import { Typing } from '../../providers/typing';
-import type { Forget, Save } from './step';
+import type { Leftovers, Save } from './step';
 import { Session } from '../accounts/session';
 import { Formats } from '../formats';
 import type { Read } from '../../storage/outbox-store';
@@ -102,9 +102,12 @@ export class Prefetcher {
         saves.push(saving);
         return saving;
       };
-      const forget: Forget = (route, input) => this.answers.forget(readOf(route, input));
+      const leftovers: Leftovers = {
+        keepTrue: async (route, input) => (await this.answers.held(readOf(route, input))) && save(route, input),
+        forget: (route, input) => this.answers.forget(readOf(route, input)),
+      };
       const when = { now: this.clock.now(), today: this.formats.today() };
-      await Promise.all(steps.map((step) => step.run(save, user, when, forget).catch(reportIfFault)));
+      await Promise.all(steps.map((step) => step.run(save, user, when, leftovers).catch(reportIfFault)));
       // A step gives up at its first failure, while its other reads go on.
       await Promise.allSettled(saves);
       return doubts;

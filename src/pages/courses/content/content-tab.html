@@ -11,7 +11,7 @@
     }
     @if (course().materials.length > 0) {
       <label class="check">
-        <input type="checkbox" role="switch" [checked]="isFollowed()" (change)="toggleCourse()" />
+        <input #all type="checkbox" role="switch" [checked]="isFollowed()" (change)="toggleCourse(all)" />
         Keep all offline
       </label>
     }

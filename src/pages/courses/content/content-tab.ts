@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal, viewChild } from '@angular/core';
 import { idsOf } from '#models/base/ids';
+import { counted } from '#models/base/plural';
 import { searchFor } from '#models/base/search';
 import { sumOf } from '#models/base/sum';
 import type { CourseDetail } from '#models/courses/courses.api';
@@ -131,7 +132,18 @@ export class ContentTab {
     this.forms()?.unit.open({}, { id: this.course().id });
   }
 
-  protected toggleCourse(): void {
+  protected async toggleCourse(control: HTMLInputElement): Promise<void> {
+    const copies = this.course().materials.filter(({ id }) => this.offline.saved().has(id)).length;
+    const question = {
+      title: `Remove ${counted(copies, 'file')} from this device?`,
+      message: 'They will no longer open without a connection.',
+      action: 'Remove',
+      danger: true,
+    };
+    if (this.isFollowed() && copies > 0 && !(await this.feedback.confirm(question))) {
+      control.checked = true;
+      return;
+    }
     const change = this.isFollowed()
       ? this.offline.dropCourse(this.course().id)
       : this.offline.keepCourse(this.course());

@@ -5,6 +5,7 @@ import type { Work } from '#models/courses/outline';
 import { screenOf } from '#models/coursework/assignment';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { WorkStamps } from '../../shared/coursework/work-stamps';
+import { injectAsEdited } from '../../shared/coursework/as-edited';
 
 /** An assignment or a quiz in a course's content. */
 @Component({
@@ -12,7 +13,7 @@ import { WorkStamps } from '../../shared/coursework/work-stamps';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [FORMAT_PIPES, RouterLink, WorkStamps],
   template: `
-    @let it = work();
+    @let it = asEdited(work());
     <a class="row" [routerLink]="link()">
       <span class="grow stack tight">
         <span class="strong" dir="auto">{{ it.title }}</span>
@@ -34,6 +35,7 @@ export class WorkRow {
   readonly course = input.required<CourseDetail>();
   readonly work = input.required<Work>();
 
+  protected readonly asEdited = injectAsEdited();
   protected readonly link = computed(() => screenOf(this.work()));
   protected readonly group = computed(() => this.course().groups.find(({ id }) => id === this.work().groupId));
 }

@@ -22,6 +22,7 @@ import { ThreadList } from '../../shared/coursework/thread-list';
 import { Brief, hasBrief } from './brief';
 import { ClassList } from './class-list';
 import { classWork, needsGrading } from './class-work';
+import { injectAsEdited } from '../../shared/coursework/as-edited';
 
 /** An assignment as staff see it: how the class stands. */
 @Component({
@@ -29,7 +30,7 @@ import { classWork, needsGrading } from './class-work';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [AssignmentForm, ClassList, Figure, FORMAT_PIPES, Brief, Field, Notice, Page, State, ThreadList],
   template: `
-    @let it = assignment.data();
+    @let it = asEdited(assignment.data());
     <app-page
       back="/assignments"
       [heading]="it?.title ?? 'Assignment'"
@@ -105,6 +106,7 @@ export class ClassAssignmentPage {
   private readonly download = injectDownload();
   private readonly editor = viewChild.required(AssignmentForm);
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
+  protected readonly asEdited = injectAsEdited();
   protected readonly work = classWork(this.id);
 
   protected readonly hasBrief = hasBrief;

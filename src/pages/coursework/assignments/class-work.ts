@@ -17,6 +17,8 @@ export function classWork(id: Signal<string>): { query: Query<Page<StudentWork>>
   const outbox = inject(Outbox);
   const grades = outbox.pending(submissionsApi.grade);
   const extensions = outbox.pending(assignmentsApi.extend);
+  const endedExtensions = outbox.pending(assignmentsApi.removeExtension);
+  const assignment = query(assignmentsApi.read, () => ({ id: id() }));
   const directGrades = outbox.pending(submissionsApi.gradeStudent);
   const excusals = outbox.pending(assignmentsApi.excuse);
   const students = query(assignmentsApi.students, () => ({ id: id() }));
@@ -30,6 +32,7 @@ export function classWork(id: Signal<string>): { query: Query<Page<StudentWork>>
       byStudent(excusals()),
       byStudent(directGrades()),
     ];
+    const endingOf = byStudent(endedExtensions());
     const shown = (students.data()?.items ?? []).filter(
       ({ groupIds }) => !groupId() || groupIds.includes(groupId() ?? ''),
     );
@@ -37,13 +40,16 @@ export function classWork(id: Signal<string>): { query: Query<Page<StudentWork>>
       const { submission, studentId } = student;
       const grade = (submission && gradeOf.get(submission.id)) ?? directGradeOf.get(studentId);
       const [extension, excusal] = [extensionOf.get(studentId), excusalOf.get(studentId)];
+      const ending = endingOf.get(studentId);
+      const isEnded = ending && ending.order > (extension?.order ?? 0);
       const work = submission ?? { id: '', version: 1, submittedAt: student.dueAt, late: false, direct: true };
       return {
         ...student,
         ...(extension && { dueAt: extension.input.dueAt, extended: true }),
+        ...(isEnded && { dueAt: assignment.data()?.dueAt ?? student.dueAt, extended: false }),
         ...(excusal && { excused: true }),
         ...(grade && { submission: { ...work, status: 'graded', marks: grade.input.marks } }),
-        unsent: [grade, extension, excusal].some((entry) => entry?.state === 'queued'),
+        unsent: [grade, extension, ending, excusal].some((entry) => entry?.state === 'queued'),
       };
     });
   });

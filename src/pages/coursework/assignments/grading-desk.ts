@@ -27,6 +27,7 @@ import { LinkedText } from '../../shared/layout/linked-text';
 import { Notice } from '../../shared/feedback/notice';
 import { routeForm } from '../../shared/forms/route-form';
 import { urlParam } from '../../shared/lists/url-params';
+import { keepTyping } from '../../shared/forms/kept-form';
 
 /** A smaller gap between the device's time and the server's is only the network, or an ordinary clock. */
 const NOTABLE_DELAY_MS = 120_000;
@@ -83,6 +84,11 @@ export class GradingDesk {
     return wasInTime || Date.parse(version.receivedAt) - Date.parse(version.deviceTime) > NOTABLE_DELAY_MS;
   });
 
+  private readonly naming = computed(() => ({
+    label: `Marks for ${this.student().name}: ${this.assignment().title}`,
+    link: `/assignments/${this.assignment().id}/grade?student=${this.student().studentId}`,
+  }));
+
   protected readonly attachment = new Attachment('feedbackFileId');
 
   /** It is sent for the version on screen, or for the student where there is none. */
@@ -111,8 +117,8 @@ export class GradingDesk {
       return this.shownId() === this.newest()?.id ? undefined : { id: 'Open the newest version to grade it.' };
     },
     queue: (): SendOptions<typeof submissionsApi.gradeStudent> => ({
-      label: `Marks for ${this.student().name}: ${this.assignment().title}`,
-      editLink: `/assignments/${this.assignment().id}/grade?student=${this.student().studentId}`,
+      label: this.naming().label,
+      editLink: this.naming().link,
       replaces: this.isCorrecting() ? this.entry() : undefined,
       attach: this.attachment.unsent<'feedbackFileId'>(),
     }),
@@ -158,6 +164,11 @@ export class GradingDesk {
       this.form.resets();
       this.form.editingId.set(this.shownId());
     });
+    const key = computed(() => `grade.${this.assignment().id}.${this.student().studentId}`);
+    keepTyping(this.form, ['marks', 'feedback', 'rubricMarks'], key, () => ({
+      ...this.naming(),
+      tags: submissionsApi.grade.tags,
+    }));
     const element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     afterNextRender(() => {
       void element.closest('ion-content')?.scrollToTop();

@@ -92,7 +92,11 @@
       </section>
     }
 
-    <app-submit-form [assignment]="it" [hasSubmitted]="!!graded || versions.length > 0 || waiting().length > 0" />
+    <app-submit-form
+      [assignment]="it"
+      [waiting]="waiting()[0]"
+      [hasSubmitted]="!!graded || versions.length > 0 || waiting().length > 0"
+    />
 
     <section class="stack snug">
       <h2>Questions</h2>

@@ -56,6 +56,8 @@ import { urlParam } from '../../shared/lists/url-params';
 export class SubmitForm {
   readonly assignment = input.required<Assignment>();
   readonly hasSubmitted = input.required<boolean>();
+  /** The newest version that the server's answer does not show yet. It will be the one that counts. */
+  readonly waiting = input<Pending<typeof submissionsApi.submit>>();
 
   private readonly clock = inject(Clock);
   private readonly drafts = inject(Drafts);
@@ -101,7 +103,9 @@ export class SubmitForm {
     effect(() => {
       // While it is being sent, the outbox holds it.
       const text = this.form.dirty() && !this.form.busy() ? this.form.value().text : '';
-      if (this.hasLookedForDraft()) void this.drafts.keep(this.draftKey(), text || undefined);
+      const { id, title } = this.assignment();
+      const about = { label: `Your answer to ${title}`, link: `/assignments/${id}`, tags: submissionsApi.submit.tags };
+      if (this.hasLookedForDraft()) void this.drafts.keep(this.draftKey(), text || undefined, about);
     });
   }
 
@@ -109,7 +113,13 @@ export class SubmitForm {
     return isLate(this.clock.now(), this.assignment().dueAt);
   }
 
-  protected revise(text = this.newest()?.text, files: (File | StoredFile)[] = this.newest()?.files ?? []): void {
+  protected async revise(): Promise<void> {
+    const waiting = this.waiting();
+    if (waiting) await this.correct(waiting);
+    else this.startFrom(this.newest()?.text, this.newest()?.files ?? []);
+  }
+
+  private startFrom(text: string | null | undefined, files: (File | StoredFile)[]): void {
     this.form.reset({ text, fileIds: files.map((file) => this.chosen.add(file)) });
     this.isRevising.set(true);
   }
@@ -120,7 +130,7 @@ export class SubmitForm {
     const single =
       (await this.outbox.fileOf(entry)) ??
       (fileId ? { id: fileId, name: 'Your file', mimeType: '', sizeBytes: 0 } : undefined);
-    this.revise(text ?? null, single ? [single] : await this.outbox.filesOf(entry));
+    this.startFrom(text ?? null, single ? [single] : await this.outbox.filesOf(entry));
   }
 
   protected async cancel(): Promise<void> {
@@ -130,7 +140,7 @@ export class SubmitForm {
   private async restoreDraft(key: string): Promise<void> {
     const text = await this.drafts.read<string>(key);
     if (text && !this.form.dirty() && !this.refused()) {
-      if (this.hasSubmitted()) this.revise();
+      if (this.hasSubmitted()) await this.revise();
       this.form.patch({ text });
     }
     this.hasLookedForDraft.set(true);

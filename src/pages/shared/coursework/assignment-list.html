@@ -33,7 +33,7 @@
     <ng-template appColumn="Course" [of]="list" let-item>{{ item.courseCode }}</ng-template>
   }
   <ng-template appColumn="Due" labelled [of]="list" let-item>
-    {{ item.dueAt | dateTime: 'weekday' }}{{ item.extended ? ' (extended)' : '' }}
+    {{ asEdited(item).dueAt | dateTime: 'weekday' }}{{ item.extended ? ' (extended)' : '' }}
   </ng-template>
   @if (isStudent) {
     <ng-template appColumn="Status" kind="end" [of]="list" let-item>

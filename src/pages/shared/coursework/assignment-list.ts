@@ -8,6 +8,7 @@ import { FORMAT_PIPES } from '../layout/format-pipes';
 import { LIST, type Filter } from '../lists/list';
 import { Stamp } from '../feedback/stamp';
 import { WorkStamps } from './work-stamps';
+import { injectAsEdited } from './as-edited';
 
 const STUDENT_STATUSES = { due: 'To do', submitted: 'Awaiting marks', graded: 'Graded' };
 const STAFF_STATUSES = { due: 'Not yet due', submitted: 'To grade', graded: 'Finished' };
@@ -27,6 +28,7 @@ export class AssignmentList {
   private readonly created = this.outbox.pending(assignmentsApi.create);
   private readonly submitted = this.outbox.pending(submissionsApi.submit);
 
+  protected readonly asEdited = injectAsEdited();
   protected readonly api = assignmentsApi;
   protected readonly isStudent = inject(Session).role() === 'student';
   protected readonly link = (assignment: AssignmentSummary): string => screenOf(assignment);
