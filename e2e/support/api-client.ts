@@ -18,8 +18,17 @@ export class ApiClient {
     return this.send(route.method, url, file ? multipart(file) : body);
   }
 
+  async download<R extends Route>(route: R, input: Input<R>): Promise<Buffer> {
+    const { url, body } = requestFor(route, input);
+    return Buffer.from(await (await this.fetch(route.method, url, body)).arrayBuffer());
+  }
+
   /** By the address below `/api`, as an operator's script would. */
   async send<T = { id: string }>(method: Route['method'], path: string, body?: object): Promise<T> {
+    return (await (await this.fetch(method, path, body)).json()) as T;
+  }
+
+  private async fetch(method: Route['method'], path: string, body?: object): Promise<Response> {
     const isJson = body !== undefined && !(body instanceof FormData);
     const reply = await fetch(`${this.origin}/api${path}`, {
       method,
@@ -30,7 +39,7 @@ export class ApiClient {
       body: isJson ? JSON.stringify(body) : body,
     });
     if (!reply.ok) throw new Error(`${method} ${path} answered ${reply.status}: ${await reply.text()}`);
-    return (await reply.json()) as T;
+    return reply;
   }
 }
 
