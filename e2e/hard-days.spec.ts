@@ -19,7 +19,11 @@ async function scan(page: Page, png: Buffer): Promise<string> {
     const { width, height, data } = canvas.getImageData(0, 0, picture.width, picture.height);
     return { width, height, grey: data.filter((_, index) => index % 4 === 1).join() };
   }, png.toString('base64'));
-  return decodeQR({ width, height, data: Uint8Array.from(grey.split(',').flatMap((shade) => [+shade, +shade, +shade, 255])) });
+  return decodeQR({
+    width,
+    height,
+    data: Uint8Array.from(grey.split(',').flatMap((shade) => [+shade, +shade, +shade, 255])),
+  });
 }
 
 async function openAsMaterial(page: Page, campus, content: Buffer) {
@@ -40,7 +44,13 @@ test.describe('at a host name', () => {
     const browser = await page.context().newCDPSession(page);
     await browser.send('WebAuthn.enable');
     await browser.send('WebAuthn.addVirtualAuthenticator', {
-      options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
     });
     const origin = `http://localhost:${campus.server.port}`;
     await signIn(page, student, `${origin}/security`);
@@ -59,7 +69,11 @@ test.describe('at a host name', () => {
   });
 });
 
-test('a shared computer keeps nothing outside the tab, and says so of unsent work', async ({ page, campus, context }) => {
+test('a shared computer keeps nothing outside the tab, and says so of unsent work', async ({
+  page,
+  campus,
+  context,
+}) => {
   const lecturer = await campus.person('faculty', { name: 'Zoë Mensah' });
   await page.goto('/sign-in');
   await page.getByRole('checkbox', { name: 'This is a shared computer' }).check();
@@ -93,7 +107,9 @@ async function queueLeave(page: Page) {
 }
 
 test('Safari, which may clear unsent work, says so', async ({ page, campus, context }) => {
-  await page.addInitScript(() => Object.defineProperties(navigator, { vendor: { value: 'Apple Computer, Inc.' }, storage: { value: undefined } }));
+  await page.addInitScript(() =>
+    Object.defineProperties(navigator, { vendor: { value: 'Apple Computer, Inc.' }, storage: { value: undefined } }),
+  );
   await signIn(page, await campus.person('faculty'), '/leave');
   await expect(page.locator('app-shell')).toHaveAttribute('data-offline-ready', 'true');
   await context.setOffline(true);
@@ -101,7 +117,10 @@ test('Safari, which may clear unsent work, says so', async ({ page, campus, cont
   await expect(page.getByText('Safari deletes unsent work after 7 days')).toBeVisible();
 });
 
-test('a first sign-in waits its turn, and gets in though the reply to its new password is lost', async ({ page, campus }) => {
+test('a first sign-in waits its turn, and gets in though the reply to its new password is lost', async ({
+  page,
+  campus,
+}) => {
   const { email, temporaryPassword } = await campus.newcomer('student');
   await page.setViewportSize(PHONE);
   const busy = { status: 429, headers: { 'retry-after': '2' }, json: { code: 'busy', message: 'Busy' } };
@@ -139,7 +158,12 @@ test('a browser that is too old is told so', async ({ page, server, consoleError
 });
 
 test('the QR codes of a PDF and of a screen can be scanned', async ({ page, campus }) => {
-  const newcomer = await campus.admin.api.send('POST', '/users', { name: '李明', email: 'li@college.test', role: 'student', invite: true });
+  const newcomer = await campus.admin.api.send('POST', '/users', {
+    name: '李明',
+    email: 'li@college.test',
+    role: 'student',
+    invite: true,
+  });
   const { links } = await campus.admin.api.call(peopleApi.invite, { by: 'link', userIds: [newcomer.id] });
   const shown = await openAsMaterial(page, campus, await campus.admin.api.download(peopleApi.slips, { slips: links }));
   await expect(shown).toContainText('李明');

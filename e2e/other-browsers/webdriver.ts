@@ -21,7 +21,9 @@ const QUIET = {
 const DRIVERS = {
   firefox: {
     command: (port: number) => [process.env['GECKODRIVER'] ?? 'geckodriver', `--port=${port}`, '--websocket-port=0'],
-    options: { 'moz:firefoxOptions': { binary: '/usr/lib/firefox-esr/firefox-esr', args: ['-headless'], prefs: QUIET } },
+    options: {
+      'moz:firefoxOptions': { binary: '/usr/lib/firefox-esr/firefox-esr', args: ['-headless'], prefs: QUIET },
+    },
   },
   webkit: { command: (port: number) => ['WebKitWebDriver', `--port=${port}`], options: {} },
 };
@@ -61,7 +63,9 @@ export class Browser {
     process.once('exit', quit);
     const browser = new Browser(`http://127.0.0.1:${port}`, quit);
     await eventually(program, () => browser.ask('/status'));
-    const { sessionId } = await browser.ask<{ sessionId: string }>('/session', { capabilities: { alwaysMatch: DRIVERS[name].options } });
+    const { sessionId } = await browser.ask<{ sessionId: string }>('/session', {
+      capabilities: { alwaysMatch: DRIVERS[name].options },
+    });
     browser.session = `/session/${sessionId}`;
     return browser;
   }
@@ -83,9 +87,13 @@ export class Browser {
   find(selector: string, text = ''): Promise<string> {
     const lookUp = (selector: string, text: string): unknown =>
       [...document.querySelectorAll<HTMLElement>(selector)].findLast(
-        (each) => each.getClientRects().length > 0 && !each.closest('.ion-page-invisible') && each.innerText.includes(text),
+        (each) =>
+          each.getClientRects().length > 0 && !each.closest('.ion-page-invisible') && each.innerText.includes(text),
       );
-    return eventually(`${selector} "${text}"`, async () => ((await this.run(lookUp, selector, text)) as Record<string, string>)?.[ELEMENT]);
+    return eventually(
+      `${selector} "${text}"`,
+      async () => ((await this.run(lookUp, selector, text)) as Record<string, string>)?.[ELEMENT],
+    );
   }
 
   async click(selector: string, text = ''): Promise<void> {

@@ -16,6 +16,8 @@ const FULL_SIZE = { memory: 2048 * MB, heap: 512 * MB };
 const YOUNG_HEAP = 48 * MB;
 const CELLS_A_ROW = 100;
 const BYTES_A_ROW = 2048;
+/** Room for a logo and years of styles, however few the rows. */
+const LEAST_MB = 20;
 
 /** In twentieths. A quarter at 512 MB, where Node.js gives itself a heap of half that. */
 export function shareOfFullSize(
@@ -33,6 +35,9 @@ export function sheetLimits(mostRows: number = LIMITS.importRows, share = shareO
     rows: Math.min(mostRows, Math.round(LIMITS.importRows * share)),
     cells: Math.min(mostRows * CELLS_A_ROW, Math.round(MOST_CELLS * share)),
     unpackedBytes:
-      Math.min(Math.ceil((mostRows * BYTES_A_ROW) / MB), Math.round((LIMITS.unpackedBytes / MB) * share)) * MB,
+      Math.min(
+        Math.max(Math.ceil((mostRows * BYTES_A_ROW) / MB), LEAST_MB),
+        Math.round((LIMITS.unpackedBytes / MB) * share),
+      ) * MB,
   };
 }

@@ -1,4 +1,4 @@
-import { transcode } from 'node:buffer';
+import { isUtf8 } from 'node:buffer';
 import { setImmediate as pause } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { byFit, type Columns, findHeader, HEADER_SEARCH_ROWS } from '#models/sheets/columns';
@@ -10,13 +10,11 @@ const SAMPLE_LENGTH = 65_536;
 const CHUNK_LENGTH = 262_144;
 const [LINE_FEED, RETURN, QUOTE, DIGIT_ZERO, SEMICOLON, BAR] = [0x0a, 0x0d, 0x22, 0x30, 0x3b, 0x7c];
 
-/** Unlike a TextDecoder, this keeps a long text outside the heap, which a OneRoster set alone could fill. */
-function decode(bytes: Uint8Array): string {
-  try {
-    return transcode(bytes, 'utf8', 'utf16le').toString('utf16le');
-  } catch {
-    throw unusable('This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as an .xlsx workbook.');
-  }
+const BEYOND_ASCII = /[\x80-\xff]/;
+
+/** The file is parsed a byte to a character, which takes a third of the memory, and only its cells are decoded. */
+function decoded(cell: string): string {
+  return BEYOND_ASCII.test(cell) ? Buffer.from(cell, 'latin1').toString() : cell;
 }
 
 /** Counting separators misleads where titles or decimal commas abound, so take the one that reveals the headings. */
@@ -78,7 +76,7 @@ async function parse(text: string, delimiter: string, mostRows: number): Promise
       const row = rows.length + (broken.row ?? 0) + 1;
       throw unusable(`Row ${row} has a quotation mark that is not closed, so the rows after it cannot be told apart.`);
     }
-    for (const cells of data) rows.push(cells);
+    for (const cells of data) rows.push(cells.map(decoded));
     filled += data.filter((cells) => cells.some(Boolean)).length;
     if (filled > rowsWithHeadings(mostRows)) throw tooManyRows(mostRows);
     if (!goesOn) return rows;
@@ -88,7 +86,9 @@ async function parse(text: string, delimiter: string, mostRows: number): Promise
 }
 
 function tidied(bytes: Uint8Array, columns: Columns, mostCells: number): { separator: string; text: string } {
-  // Line ends, separators and quotes are ASCII, so they are tidied a byte to a character, which takes half the memory.
+  if (!isUtf8(bytes))
+    throw unusable('This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as an .xlsx workbook.');
+  // Line ends, separators and quotes are ASCII, so they can be found without decoding.
   const whole = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
     .toString('latin1')
     .replace(/^\xef\xbb\xbf/, '')
@@ -100,7 +100,7 @@ function tidied(bytes: Uint8Array, columns: Columns, mostCells: number): { separ
   const separator = declared ?? separatorOf(Buffer.from(text.slice(0, SAMPLE_LENGTH), 'latin1').toString(), columns);
   if (occursMoreThan(mostCells, separator, bytes) || occursMoreThan(mostCells, '"', bytes))
     throw tooManyCells(mostCells);
-  return { separator, text: decode(Buffer.from(withoutSpaceBeforeQuotes(text, separator), 'latin1')) };
+  return { separator, text: withoutSpaceBeforeQuotes(text, separator) };
 }
 
 export async function readCsv(bytes: Uint8Array, columns: Columns, rowsOfKind: number): Promise<Grid> {

@@ -2,12 +2,14 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { generateIdentity, identityToRecipient } from 'age-encryption';
 import { expect, onTestFinished, test } from 'vitest';
 import { authApi } from '#models/accounts/auth.api';
 import { termsApi } from '#models/courses/terms.api';
 import { invoicesApi } from '#models/fees/invoices.api';
+import { paymentsApi } from '#models/fees/payments.api';
 import { filesApi } from '#models/files/files.api';
 import { statusApi } from '#models/operations/operations.api';
 import { PASSWORD, startCampus, type Campus } from '../../campus.testing';
@@ -30,7 +32,9 @@ async function daysWork(admin: Actor, studentId: string) {
     items: [{ label: 'Fee', amount: 100 }],
     dueDate: '2030-01-01',
   });
-  return [`term ${term.id}`, `invoice ${id}`];
+  const invoice = await admin.call(invoicesApi.issue, { id });
+  const payment = await admin.call(paymentsApi.take, { id: studentId, amount: 100, method: 'cash' });
+  return [`term ${term.id}`, `invoice ${id}`, invoice.number, payment.receiptNumber];
 }
 
 /** Checks that the phone is signed out at `place`, and gives what a day's work gives out there. */
@@ -40,6 +44,8 @@ async function carryOn(place: Settings, phone: { accessToken: string; refreshTok
   const visitor = new Actor(app, () => undefined);
   expect((await new Actor(app, () => phone.accessToken).send(authApi.me)).status).toBe(401);
   expect((await visitor.send(authApi.refresh, phone)).status).toBe(401);
+  // A series of numbers is named by its second.
+  await sleep(1000);
   const { accessToken } = await visitor.call(authApi.login, ADMIN);
   return daysWork(new Actor(app, () => accessToken), studentId);
 }

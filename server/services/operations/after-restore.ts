@@ -1,3 +1,4 @@
+import { startNewSeries } from '../../data/fees/fee-numbers';
 import { SIGN_IN_TABLES } from '../../storage/backup/format';
 import { lastIdOf, setLastId } from '../../storage/backup/table-rows';
 import { tablesMadeBy } from '../../storage/blueprint';
@@ -27,6 +28,7 @@ Nothing is known of what happened after ${takenAt}. Check for:
  */
 export async function startAfresh(tx: Db, now: string, takenAt: string): Promise<void> {
   for (const table of SIGN_IN_TABLES) await tx.deleteFrom(table).execute();
+  await startNewSeries(tx, now);
   const floor = (Date.parse(now) - FIRST_RESTORE_MS) * IDS_A_MILLISECOND;
   for (const { name, generatesIds } of await tablesMadeBy(await peekMigrations(tx))) {
     if (generatesIds) await setLastId(tx, name, Math.max(floor, (await lastIdOf(tx, name)) + SKIPPED_IDS));

@@ -28,7 +28,8 @@ async function everyRow(settings: Settings) {
     : sql<{ name: string }>`select name from sqlite_schema where type = 'table' and name not like 'sqlite%'`;
   const tables = {};
   for (const { name } of (await names.execute(db)).rows) {
-    if (SIGN_IN_TABLES.includes(name)) continue;
+    // A restore starts these afresh.
+    if ([...SIGN_IN_TABLES, 'feeCounters'].includes(name)) continue;
     const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
     tables[name] = rows
       .map((row) => JSON.stringify(row))

@@ -49,7 +49,7 @@ const LOSSES = {
         @if (list.reply(); as reply) {
           <div class="sheet figures">
             <app-figure label="All uploads" [value]="reply.usedBytes | bytes" />
-            <app-figure label="Allowed for each student" [value]="reply.usualBytes | bytes" />
+            <app-figure label="Student allowance" [value]="reply.usualBytes | bytes" />
           </div>
         }
         <ng-template appColumn="Name" [of]="list" let-person>{{ person.name }}</ng-template>

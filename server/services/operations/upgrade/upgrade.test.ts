@@ -57,7 +57,7 @@ describe.each(SOURCES)('the %s of 1.0.0', (source) => {
     onTestFinished(server.close);
 
     for (const { name, columns } of await tablesMadeBy(await peekMigrations(before))) {
-      if (name in RESHAPED || (isRestored(source) && SIGN_IN_TABLES.includes(name))) continue;
+      if (name in RESHAPED || (isRestored(source) && [...SIGN_IN_TABLES, 'feeCounters'].includes(name))) continue;
       const kept = columns.map((column) => column.name).filter((column) => !(`${name}.${column}` in RESHAPED));
       const stored = await rowsOf(before, name, kept);
       const now = new Set(await rowsOf(server.runtime.database, name, kept));
