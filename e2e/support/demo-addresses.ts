@@ -20,12 +20,27 @@ async function idAt(...query: Parameters<typeof first>): Promise<string> {
   return String((await first(...query))['id']);
 }
 
+/** The one course that the demo lays out in units. */
+async function laidOut(faculty: Person): Promise<Addresses> {
+  for (const { id } of await rows(faculty, '/courses')) {
+    const { readings } = await faculty.api.send<{ readings: Row[] }>('GET', `/courses/${id}`);
+    const page = readings.find(({ title }) => title === 'Reporting a measurement');
+    if (!page) continue;
+    return {
+      '/courses/:id': [`/courses/${id}`],
+      '/materials/:id': [`/materials/${page['id']}`],
+      '/threads/:id': [`/threads/${await idAt(faculty, `/courses/${id}/threads?status=answered`)}`],
+    };
+  }
+  throw new Error('The demo has no course with pages');
+}
+
 async function common(person: Person, { faculty, student }: DemoCampus): Promise<Addresses> {
   const course = await idAt(person.role === 'admin' ? faculty : person, '/courses');
   return {
     '/**': ['/no-such-screen'],
     '/announcements/:id': [`/announcements/${await idAt(person, '/announcements')}`],
-    '/courses/:id': [`/courses/${course}`],
+    ...(await laidOut(faculty)),
     '/attendance/:id': [`/attendance/${course}`],
     '/exams/:id': [`/exams/${await idAt(person, '/exams?status=scheduled')}`],
     '/accounts/:id': [`/accounts/${student.id}`],

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
+import { classIsFor } from '../courses/group-scopes';
 import { enrolledOn } from '../query/scopes';
 
 export type CheckIn = Tables['checkIns'];
@@ -36,6 +37,7 @@ export const checkInsOpenTo = prepared((db, { studentId, now }: { studentId: str
     .select(['sessions.id', 'sessions.courseId', 'start', 'day', 'cancelled', 'code', 'title', 'secret', 'marksAs'])
     .where('studentId', '=', studentId)
     .where(enrolledOn(sql.ref('sessions.day')))
+    .where(classIsFor(studentId))
     .where('cancelled', '=', false)
     .where('expiresAt', '>', now),
 );

@@ -7,7 +7,7 @@ import { workInCourse } from '../insights/student-work';
 import { preparedForViewer } from '../query/prepared-for-viewer';
 import { withMaxMarks } from '../results/max-marks';
 import { ON_TIMETABLE } from '../timetable/classes';
-import { isOwnClass } from './group-scopes';
+import { GROUP_NAME, isOwnClass } from './group-scopes';
 import { groupsOf } from './groups';
 
 interface OfCourse {
@@ -18,6 +18,7 @@ const selectSessions = preparedForViewer((viewer, { courseId }: OfCourse) =>
   viewer.db
     .selectFrom('sessions')
     .select(['id', 'courseId', 'start', 'end', 'day', 'room', 'cancelled', 'note', 'patternId'])
+    .select(['groupId', 'teacherId', GROUP_NAME])
     .where('courseId', '=', courseId)
     .where(ON_TIMETABLE)
     .where(isOwnClass(viewer))

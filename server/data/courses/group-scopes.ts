@@ -26,6 +26,16 @@ export function isOwnClass({ user }: Pick<Viewer, 'user'>): Expression<SqlBool> 
   return user.role === 'student' ? classIsFor(user.id) : EVERY_ROW;
 }
 
+/** For a query on `sessions` that gives someone's own timetable: leaves out the classes that name another teacher. */
+export function isNotAColleagues({ user, reach }: Pick<Viewer, 'user' | 'reach'>): Expression<SqlBool> {
+  if (user.role === 'student' || reach !== 'own') return EVERY_ROW;
+  return sql<SqlBool>`(sessions."teacherId" is null or sessions."teacherId" = ${user.id} or sessions."substituteId" = ${user.id})`;
+}
+
+/** A column for a query on `sessions`. */
+export const GROUP_NAME = sql<string | null>`(select "courseGroups".name from "courseGroups"
+  where "courseGroups".id = sessions."groupId")`.as('groupName');
+
 /** For a query on `assignments`: it was set for the student's group when it fell due, or they have work or marks in it. */
 export function assignmentIsFor(studentId: Value): Expression<SqlBool> {
   return sql<SqlBool>`(${inGroup('assignments.groupId', studentId, sql.ref('assignments.dueAt'))}

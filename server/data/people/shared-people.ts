@@ -1,3 +1,5 @@
+import { groupBy } from '#models/base/group-by';
+import type { Whose } from '#models/timetable/timetable';
 import type { Db } from '../../storage/database';
 import { stillEnrolled } from '../query/scopes';
 
@@ -36,4 +38,28 @@ export async function peopleByCourse(
   for (const { courseId, id, name } of lecturers) people.get(courseId)?.lecturers.set(id, name);
   for (const { courseId, studentId } of students) people.get(courseId)?.students.add(studentId);
   return people;
+}
+
+type OfCourse = Whose & { courseId: string };
+
+/** Gives a function from one of these classes to its people: its course's, narrowed to its group and its teacher. */
+export async function peopleByClass(
+  db: Db,
+  classes: OfCourse[],
+  today: string,
+  sharedWith?: string,
+): Promise<(given: OfCourse) => CoursePeople | undefined> {
+  const courses = await peopleByCourse(db, [...new Set(classes.map(({ courseId }) => courseId))], today, sharedWith);
+  const groupIds = [...new Set(classes.flatMap(({ groupId }) => groupId ?? []))];
+  const spells = db.selectFrom('groupMembers').select(['groupId', 'studentId']).where('groupId', 'in', groupIds).where('until', 'is', null);
+  const members = groupBy(groupIds.length > 0 ? await spells.execute() : [], ({ groupId }) => groupId);
+  return ({ courseId, groupId, teacherId }) => {
+    const course = courses.get(courseId);
+    if (!course || !(groupId || teacherId)) return course;
+    const inGroup = members.get(groupId ?? '')?.map(({ studentId }) => studentId) ?? [];
+    return {
+      lecturers: teacherId ? new Map([...course.lecturers].filter(([id]) => id === teacherId)) : course.lecturers,
+      students: groupId ? new Set(inGroup.filter((id) => course.students.has(id))) : course.students,
+    };
+  };
 }

@@ -8,10 +8,11 @@ import {
   type Updateable,
 } from 'kysely';
 import { addDays, type DateSpan } from '#models/base/days';
-import type { ScheduledClass } from '#models/timetable/timetable';
+import type { Pattern, ScheduledClass } from '#models/timetable/timetable';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { fromNewRow, inChunks } from '../query/bulk';
+import { GROUP_NAME, isOwnClass, isNotAColleagues } from '../courses/group-scopes';
 import { jsonRows, textAt } from '../query/json-rows';
 import { preparedForViewer } from '../query/prepared-for-viewer';
 import { inOwnCourse, type Viewer } from '../query/scopes';
@@ -35,6 +36,9 @@ const CLASS_COLUMNS = [
   'code',
   'title',
   'substituteId',
+  'groupId',
+  'teacherId',
+  GROUP_NAME,
 ] as const;
 
 type Classes = SelectQueryBuilder<Tables, 'sessions' | 'courses', ScheduledClass>;
@@ -67,12 +71,13 @@ function classesOn(viewer: Viewer, { from, to }: DateSpan): Classes {
     .where('day', '>=', from)
     .where('day', '<=', to)
     .where(takesClass(viewer))
+    .where(isOwnClass(viewer))
     .orderBy('start')
     .orderBy('sessions.id');
 }
 
 const selectOwnClasses = preparedForViewer((viewer, span: DateSpan) =>
-  classesOn(viewer, span).where('archived', '=', false),
+  classesOn(viewer, span).where('archived', '=', false).where(isNotAColleagues(viewer)),
 );
 
 /** The viewer's classes on those days, cancelled ones too, in order. */
@@ -131,9 +136,24 @@ export function updatePatternSessions(db: Db, sessions: StoredSession[]): Promis
   );
 }
 
+/** A weekly class's coming classes follow it to another group or teacher, unless they are marked or were set by hand. */
+export async function handOverPattern(db: Db, before: Pattern, after: Pattern, now: string): Promise<void> {
+  for (const column of ['groupId', 'teacherId'] as const) {
+    if ((before[column] ?? null) === (after[column] ?? null)) continue;
+    await db
+      .updateTable('sessions')
+      .set({ [column]: after[column] ?? null })
+      .where('patternId', '=', before.id)
+      .where('start', '>', now)
+      .where(column, before[column] ? '=' : 'is', before[column] ?? null)
+      .where(sql<SqlBool>`not exists (select 1 from attendance where "sessionId" = sessions.id and status is not null)`)
+      .execute();
+  }
+}
+
 /** The classes of these courses that belong to no pattern. */
-export function listSingleSessions(db: Db, courseIds: string[]): Promise<{ courseId: string; start: string }[]> {
-  const sessions = db.selectFrom('sessions').select(['courseId', 'start']);
+export function listSingleSessions(db: Db, courseIds: string[]): Promise<Pick<StoredSession, 'courseId' | 'groupId' | 'start'>[]> {
+  const sessions = db.selectFrom('sessions').select(['courseId', 'groupId', 'start']);
   return sessions.where('courseId', 'in', courseIds).where('patternId', 'is', null).where(ON_TIMETABLE).execute();
 }
 

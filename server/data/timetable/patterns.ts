@@ -29,7 +29,7 @@ export async function insertPatterns(db: Db, patterns: Omit<Pattern, 'id'>[]): P
 
 /** Each exists, so the insert always becomes an update: one statement for many different values. */
 export function updatePatterns(db: Db, patterns: Pattern[]): Promise<void> {
-  const changes = fromNewRow(['weekday', 'startTime', 'endTime', 'room', 'from', 'to']);
+  const changes = fromNewRow(['weekday', 'startTime', 'endTime', 'room', 'from', 'to', 'groupId', 'teacherId']);
   return inChunks(patterns, (chunk) =>
     db
       .insertInto('patterns')

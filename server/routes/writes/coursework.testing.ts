@@ -19,7 +19,7 @@ export const consequences: ConsequencesTable = {
   'PATCH /course-groups/:id': 'tells faculty admin?',
   'DELETE /course-groups/:id': 'audited',
   'POST /courses/:id/threads': 'tells student faculty admin?',
-  'POST /threads/:id/posts': 'tells student faculty admin?',
+  'POST /threads/:id/posts': 'tells student faculty admin',
   'PUT /posts/:id/answer': 'tells student faculty? admin?',
   'DELETE /posts/:id': 'audited',
   'PUT /assignments/:id/students/:studentId/excusal': 'audited, tells student',

@@ -26,6 +26,8 @@ const NOUNS: Record<string, string> = {
   formClose: 'closing of forms',
   formOpen: 'opening of forms',
   from: 'first day',
+  fileIds: 'files',
+  groupDueTimes: "groups' due times",
   items: 'lines',
   maxMarks: 'maximum marks',
   other: 'other leave',

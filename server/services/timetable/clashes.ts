@@ -1,7 +1,7 @@
 import { roomKey } from '#models/timetable/rooms';
-import type { Clash, ScheduledClass } from '#models/timetable/timetable';
+import type { Clash, ScheduledClass, Whose } from '#models/timetable/timetable';
 import { listClassesDuring } from '../../data/timetable/classes';
-import { peopleByCourse, type CoursePeople } from '../../data/people/shared-people';
+import { peopleByClass, type CoursePeople } from '../../data/people/shared-people';
 import type { SystemContext } from '../engine/context';
 import { describeInstant } from '../engine/time';
 import { classRoomClashes } from './rooms/room-clashes';
@@ -9,16 +9,16 @@ import { classRoomClashes } from './rooms/room-clashes';
 export type Meeting = Pick<ScheduledClass, 'start' | 'end' | 'day' | 'room'>;
 
 /** The meetings that a course would have, and the stored class or pattern that they stand for. */
-export interface Plan {
+export interface Plan extends Whose {
   courseId: string;
   meetings: Meeting[];
   sessionId?: string;
   patternId?: string;
 }
 
-/** Another course's class at the same time. */
+/** Another class at the same time. */
 interface Rival {
-  courseId: string;
+  first: ScheduledClass;
   /** Ends a sentence, such as "CS201 on Mondays at 09:00." Most rivals clash in nothing, and are never asked. */
   when(): string;
 }
@@ -26,26 +26,27 @@ interface Rival {
 /** A warning for every class on the timetable that wants the plan's room, a lecturer or students at the same time. */
 export async function findClashes(
   context: SystemContext,
-  { courseId, meetings, sessionId, patternId }: Plan,
+  plan: Plan,
 ): Promise<Clash[]> {
+  const { courseId, groupId, meetings, sessionId, patternId } = plan;
   const overlapping = new Map<string, { first: ScheduledClass; more: number }>();
   const during = await listClassesDuring(context.db, meetings);
   const others = during.filter((other) => other.id !== sessionId && other.patternId !== patternId);
   for (const other of others) {
-    const key = other.courseId;
+    const key = `${other.courseId} ${other.groupId} ${other.teacherId}`;
     const seen = overlapping.get(key);
     overlapping.set(key, seen ? { ...seen, more: seen.more + 1 } : { first: other, more: 0 });
   }
   const rivals = [...overlapping.values()].map(({ first, more }) => ({
-    courseId: first.courseId,
+    first,
     when: () =>
-      `${first.code} on ${describeInstant(context.institution.timeZone, first.start)}${more > 0 ? ` and ${more} more` : ''}.`,
+      `${[first.code, first.groupName].filter(Boolean).join(' ')} on ${describeInstant(context.institution.timeZone, first.start)}${more > 0 ? ` and ${more} more` : ''}.`,
   }));
-  const courseIds = [courseId, ...rivals.map((rival) => rival.courseId)];
-  const people = await peopleByCourse(context.db, courseIds, context.today, courseId);
+  const peopleOf = await peopleByClass(context.db, [plan, ...rivals.map(({ first }) => first)], context.today, courseId);
+  const own = peopleOf(plan);
   return [
-    ...(await classRoomClashes(context, { courseId, meetings }, others)),
-    ...rivals.flatMap((rival) => clashesWith(courseId, rival, people)),
+    ...(await classRoomClashes(context, { courseId, groupId, meetings }, others)),
+    ...rivals.flatMap((rival) => clashesWith(rival, sharedPeople(own, peopleOf(rival.first)))),
   ];
 }
 
@@ -61,8 +62,7 @@ export function sharedPeople(own?: CoursePeople, other?: CoursePeople): { lectur
   return { lecturers: [...own.lecturers].filter(([id]) => other.lecturers.has(id)).map(([, name]) => name), students };
 }
 
-function clashesWith(courseId: string, rival: Rival, people: Map<string, CoursePeople>): Clash[] {
-  const { lecturers, students } = sharedPeople(people.get(courseId), people.get(rival.courseId));
+function clashesWith(rival: Rival, { lecturers, students }: ReturnType<typeof sharedPeople>): Clash[] {
   const clashes: Clash[] = [];
   for (const name of lecturers) clashes.push({ kind: 'lecturer', message: `${name} teaches ${rival.when()}` });
   if (students > 0)

@@ -3,7 +3,7 @@ import { groupBy } from '#models/base/group-by';
 import { counted, listed } from '#models/base/plural';
 import { endingTime, type Pattern } from '#models/timetable/timetable';
 import { inChunks } from '../../data/query/bulk';
-import { peopleByCourse } from '../../data/people/shared-people';
+import { peopleByClass } from '../../data/people/shared-people';
 import type { SystemContext } from '../engine/context';
 import { isSameRoom, sharedPeople } from './clashes';
 
@@ -56,7 +56,9 @@ export async function clashNotes(
 ): Promise<string[]> {
   if (wanted.length === 0) return [];
   const all: Slot[] = [...kept.map((pattern) => ({ pattern })), ...wanted];
-  const people = await peopleByCourse(db, [...new Set(all.map(({ pattern }) => pattern.courseId))], today);
+  const patterns = all.map(({ pattern }) => pattern);
+  const peopleOf = await peopleByClass(db, patterns, today);
+  const people = new Map(patterns.map((pattern) => [pattern, peopleOf(pattern)]));
   const byWeekday = groupBy(all, ({ pattern }) => pattern.weekday);
   const compared = new Set<Slot>();
   const pairs = new Map<string, Pair>();
@@ -64,7 +66,7 @@ export async function clashNotes(
 
   function compare({ row, pattern: own }: Required<Slot>, { row: otherRow = row, pattern: other }: Slot): void {
     const courseIds = [own.courseId, other.courseId];
-    const shared = sharedPeople(people.get(own.courseId), people.get(other.courseId));
+    const shared = sharedPeople(people.get(own), people.get(other));
     const room = isSameRoom(own.room, other.room) && own.room;
     if (!room && shared.lecturers.length + shared.students === 0) return;
     const key = courseIds.toSorted().join();

@@ -6,6 +6,7 @@ import { carriedOver } from '#models/timetable/timetable';
 import { lockRow } from '../../data/query/locks';
 import { insertPatterns, listPatterns } from '../../data/timetable/patterns';
 import { copyCourses, copyFaculty, listTermCourses } from '../../data/courses/term-courses';
+import { copyOf } from '../../data/courses/copy';
 import { findTerm } from '../../data/courses/terms';
 import { audit } from '../engine/audit';
 import { copyContent } from '../courses/copy';
@@ -27,14 +28,14 @@ export const newTermHandlers: Handlers<typeof newTermApi> = {
 
     const copies = await copyCourses(tx.db, originals, termId);
     if (keepFaculty) await copyFaculty(tx.db, copies);
-    await copyContent(tx, originals, copies, term.start);
+    const { groups, teacherFor } = await copyContent(tx, originals, copies, term.start);
 
     const weekly = groupBy(await listPatterns(tx.db, { courseIds: [...copies.keys()] }), ({ courseId }) => courseId);
     const patterns = originals.flatMap(({ id, termStart }) => {
       const [old, courseId] = [weekly.get(id), copies.get(id)];
       if (!old || !courseId) return [];
       const span = spanWithin({ termStart: term.start, termEnd: term.end }, {});
-      return carriedOver(old, termStart, span).map((pattern) => ({ ...pattern, courseId }));
+      return carriedOver(old, termStart, span).map((pattern) => ({ ...pattern, courseId, groupId: copyOf(groups, pattern.groupId ?? null), teacherId: teacherFor(id, pattern.teacherId ?? null) }));
     });
     await scheduleClasses(tx, await insertPatterns(tx.db, patterns));
 

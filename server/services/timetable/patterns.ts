@@ -16,6 +16,7 @@ import { importTimetable } from './timetable-import';
 import { timetableTemplate } from './timetable-sheet';
 import { tell } from '../engine/transaction';
 import { announceNewSlot, meetingPlanner, reschedule, scheduleClasses, spanWithin } from './weekly-classes';
+import { thoseAt, whoseClass } from './whose-class';
 import { mergeEdit } from '../engine/merge-edit';
 import { audit, changedFields } from '../engine/audit';
 
@@ -34,7 +35,7 @@ async function checkIsNew(tx: Tx, pattern: Omit<Pattern, 'id'>, ownId?: string):
 
 async function withClashes(tx: Tx, pattern: Pattern): Promise<Reply<typeof patternsApi.create>> {
   const meetings = (await meetingPlanner(tx))(pattern);
-  const clashes = await findClashes(tx, { courseId: pattern.courseId, patternId: pattern.id, meetings });
+  const clashes = await findClashes(tx, { ...pattern, patternId: pattern.id, meetings });
   return { ...pattern, sessionCount: meetings.length, clashes };
 }
 
@@ -51,7 +52,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   async create(tx, { id: courseId, room = null, ...weekly }) {
     await lockRow(tx.db, 'courses', courseId);
     const course = found(await findCourse(tx, courseId), 'course');
-    const details = { ...weekly, ...spanWithin(course, weekly), room, courseId };
+    const details = { ...weekly, ...(await whoseClass(tx, courseId, weekly)), ...spanWithin(course, weekly), room, courseId };
     await checkIsNew(tx, details);
     const patterns = await insertPatterns(tx.db, [details]);
     const meetings = await scheduleClasses(tx, patterns);
@@ -59,7 +60,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     // Before its term, a timetable is still being drawn up.
     if (course.termStart <= tx.today && meetings.some(({ start }) => start > tx.now)) {
       const title = `${course.code} has a new class on ${describeWeekly(details)}`;
-      await notify(tx, { to: { courseId }, topic: 'classes', title, link: '/timetable' });
+      await notify(tx, { to: thoseAt(details), topic: 'classes', title, link: '/timetable' });
     }
     return withClashes(tx, found(patterns[0], 'weekly class'));
   },
@@ -69,12 +70,12 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     const { room = null, ...weekly } = mergeEdit(tx, patternsApi.update, edit, before);
     const { courseId } = before;
     const course = found(await findCourse(tx, courseId), 'course');
-    const after = { ...weekly, ...spanWithin(course, weekly), room, courseId };
+    const after = { ...weekly, ...(await whoseClass(tx, courseId, weekly, before)), ...spanWithin(course, weekly), room, courseId };
     await checkIsNew(tx, after, before.id);
     await reschedule(tx, [{ before, after }]);
     tell(tx, { courseId });
     const summary = `Changed ${course.code} on ${describeWeekly(before)}`;
-    await audit(tx, { action: 'timetable.change', summary, details: changedFields(before, after) });
+    await audit(tx, { action: 'timetable.change', summary, details: changedFields<Pattern>(before, after) });
     await announceNewSlot(tx, course.code, { before, after });
     return withClashes(tx, after);
   },
@@ -92,7 +93,7 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     tell(tx, { courseId });
     if (coming.length > 0) {
       const title = `${code} no longer meets on ${describeWeekly(pattern)}`;
-      await notify(tx, { to: { courseId }, topic: 'classes', title, link: '/timetable' });
+      await notify(tx, { to: thoseAt(pattern), topic: 'classes', title, link: '/timetable' });
     }
     return {};
   },

@@ -7,6 +7,7 @@ import { sameWeeklySlot, type Pattern } from '#models/timetable/timetable';
 import type { patternsApi } from '#models/timetable/timetable.api';
 import { lockName } from '../../data/query/locks';
 import { insertPatterns, listPatterns } from '../../data/timetable/patterns';
+import { groupsOfCourses } from '../../data/courses/groups';
 import { listTermCourses } from '../../data/courses/term-courses';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { audit } from '../engine/audit';
@@ -72,7 +73,8 @@ async function planImport(
 ): Promise<{ steps: Step[]; report: ImportReport }> {
   const courses = await listTermCourses(context.db);
   const existing = await listPatterns(context.db, { courseIds: idsOf(courses) });
-  const rows = matchWithStored(sheet, withoutRepeats(sheet, timetableRows(sheet, courses, context.today)), existing);
+  const groups = await groupsOfCourses(context.db, idsOf(courses));
+  const rows = matchWithStored(sheet, withoutRepeats(sheet, timetableRows(sheet, courses, groups, context.today)), existing);
   const steps = rows.filter((step) => editsOf(step).length > 0);
   for (const step of steps) if (step.before) sheet.change(step, `${step.code}: ${editsOf(step).join('; ')}`);
 

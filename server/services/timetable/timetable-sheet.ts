@@ -2,7 +2,7 @@ import { codeKey } from '#models/courses/course';
 import { WEEKDAYS } from '#models/base/days';
 import { text } from '#models/base/fields';
 import { groupBy } from '#models/base/group-by';
-import { idsOf } from '#models/base/ids';
+import { idsOf, mapById } from '#models/base/ids';
 import { Refusal } from '#models/base/refusal';
 import { fold } from '#models/base/search';
 import { Unreadable } from '#models/sheets/cells';
@@ -11,6 +11,7 @@ import { readWeekdays, writeTime } from '#models/sheets/dates';
 import type { Sheet } from '#models/sheets/sheet';
 import { endingTime, type Pattern } from '#models/timetable/timetable';
 import type { patternsApi } from '#models/timetable/timetable.api';
+import { groupsOfCourses, type GroupRow } from '../../data/courses/groups';
 import { listPatterns } from '../../data/timetable/patterns';
 import { listTermCourses, type TermCourse } from '../../data/courses/term-courses';
 import { writeCsv } from '../../providers/sheets/write-csv';
@@ -32,6 +33,7 @@ export const TIMETABLE_COLUMNS = {
   },
   firstDay: { type: 'date', synonyms: ['start date', 'first date', 'from date', 'from'] },
   lastDay: { type: 'date', synonyms: ['end date', 'last date', 'to date', 'until', 'to'] },
+  group: { synonyms: ['group name', 'lab batch'] },
 } satisfies Columns;
 
 type Heading = keyof typeof TIMETABLE_COLUMNS;
@@ -62,7 +64,8 @@ function courseFor(
 }
 
 /** The usable rows. The others are added to the sheet's problems. */
-export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], today: string): TimetableRow[] {
+export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], groups: GroupRow[], today: string): TimetableRow[] {
+  const groupsIn = groupBy(groups, ({ courseId }) => courseId);
   const byCode = groupBy(courses, (course) => course.codeKey);
   return sheet.rows.flatMap((line) => {
     const { day, start: startTime, end: endTime, room, firstDay, lastDay } = line.cells;
@@ -76,6 +79,8 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
     if (blank[0]) return reject(blank[0], `The ${blank[0]} is missing.`);
     const course = courseFor(byCode.get(codeKey(line.cells.course)) ?? [], line.cells, today);
     if (typeof course === 'string') return reject('course', course);
+    const group = groupsIn.get(course.id)?.find(({ name }) => fold(name) === fold(line.cells.group));
+    if (line.cells.group && !group) return reject('group', `${course.code} has no group called ${line.cells.group}. Make it on the course’s Groups tab.`);
     const weekdays = readWeekdays(day);
     if (weekdays instanceof Unreadable) return reject('day', weekdays.message);
     if (startTime >= endingTime(endTime))
@@ -89,7 +94,7 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
     };
 
     try {
-      const pattern = { courseId: course.id, startTime, room: null, ...given, ...spanWithin(course, given) };
+      const pattern = { courseId: course.id, groupId: group?.id ?? null, teacherId: group?.teacherId ?? null, startTime, room: null, ...given, ...spanWithin(course, given) };
       if (pattern.from < course.termStart || pattern.to > course.termEnd)
         sheet.remark(line, 'Some classes fall outside their course’s term');
       if (!line.cells.term) sheet.remark(line, `Rows that name no term are taken to mean ${course.termName}`);
@@ -104,6 +109,7 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], toda
 export const timetableTemplate: Handler<typeof patternsApi.template> = async ({ db, today }) => {
   const courses = (await listTermCourses(db)).filter(({ termEnd, archived }) => termEnd >= today && !archived);
   const patterns = groupBy(await listPatterns(db, { courseIds: idsOf(courses) }), ({ courseId }) => courseId);
+  const groups = mapById(await groupsOfCourses(db, idsOf(courses)));
   const rows = courses.flatMap(
     ({ id, code, termName }) =>
       patterns
@@ -117,7 +123,8 @@ export const timetableTemplate: Handler<typeof patternsApi.template> = async ({ 
           weekly.room ?? '',
           weekly.from,
           weekly.to,
-        ]) ?? [[code, termName, '', '', '', '', '', '']],
+          groups.get(weekly.groupId ?? '')?.name ?? '',
+        ]) ?? [[code, termName, '', '', '', '', '', '', '']],
   );
   return csvDownload('timetable', writeCsv(Object.keys(TIMETABLE_COLUMNS), rows));
 };

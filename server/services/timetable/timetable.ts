@@ -25,6 +25,7 @@ import type { Handlers } from '../engine/handlers';
 import { notify } from '../engine/notify';
 import { dateIn, describeInstant } from '../engine/time';
 import { tell } from '../engine/transaction';
+import { isHandedOver, thoseAt, whoseClass } from './whose-class';
 import { meetingPlanner, spanWithin } from './weekly-classes';
 import { mergeEdit } from '../engine/merge-edit';
 import { recountCourse } from '../attendance/attendance-alerts';
@@ -36,7 +37,7 @@ import { followCover } from '../hr/leave/cover';
 
 async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
   const session = found(await findOwnSession(tx, id), 'class');
-  const clashes = await findClashes(tx, { courseId: session.courseId, sessionId: id, meetings: [session] });
+  const clashes = await findClashes(tx, { ...session, patternId: undefined, sessionId: id, meetings: [session] });
   return { ...session, clashes };
 }
 
@@ -58,7 +59,7 @@ async function announceChange(tx: Tx, before: ScheduledClass, after: ScheduledCl
   tell(tx, substitute);
   if (before.end <= tx.now && after.end <= tx.now) return;
   const notice = { topic: 'classes', title, body: note ?? '', link: `/timetable?day=${day}` } as const;
-  await notify(tx, { ...notice, to: { courseId } });
+  await notify(tx, { ...notice, to: thoseAt(after, before) });
   if (
     before.substituteId &&
     !(await recipientIds(tx.db, { courseId, only: 'faculty' }, tx.today)).includes(before.substituteId)
@@ -77,7 +78,7 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
 
     const fits = searchFor(q);
     const classes = await listClasses(person ? asMember(context, person) : context, { from, to }, courseId);
-    const items = classes.filter(({ code, title, room }) => fits(code, title, room));
+    const items = classes.filter(({ code, title, room, groupName }) => fits(code, title, room, groupName));
     const holidays = (await listHolidays(db)).filter((holiday) => sharesADay(holiday, { from, to }));
     return { ...wholeList(items), holidays };
   },
@@ -88,29 +89,31 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     // A single class may be put on a holiday, and can meet another there.
     const meetingsOf = await meetingPlanner(context, { onHolidays: span.from === span.to });
     const meetings = meetingsOf({ ...weekly, ...span, room });
-    const clashes = await findClashes(context, { courseId, sessionId, patternId, meetings });
+    const clashes = await findClashes(context, { ...(await whoseClass(context, courseId, weekly)), courseId, sessionId, patternId, meetings });
     const outside = outsideTerm(course, span.from) ?? outsideTerm(course, span.to);
     return { clashes: outside ? [{ kind: 'term', message: outside }, ...clashes] : clashes };
   },
 
-  async createSession(tx, { id: courseId, start, end, room = null }) {
+  async createSession(tx, { id: courseId, start, end, room = null, ...given }) {
     const course = found(await findCourse(tx, courseId), 'course');
     const day = dateIn(tx.institution.timeZone, start);
     checkNearTerm(course, { start: day });
-    const id = await insertSession(tx.db, { courseId, start, end, day, room, cancelled: false });
+    const whose = await whoseClass(tx, courseId, given);
+    const id = await insertSession(tx.db, { ...whose, courseId, start, end, day, room, cancelled: false });
     tell(tx, { courseId });
     if (start > tx.now) {
       const title = `${course.code} has an extra class on ${whenAndWhere(tx, { start, room })}`;
-      await notify(tx, { to: { courseId }, topic: 'classes', title, link: `/timetable?day=${day}` });
+      await notify(tx, { to: thoseAt({ ...whose, courseId }), topic: 'classes', title, link: `/timetable?day=${day}` });
     }
     return withClashes(tx, id);
   },
 
   async moveSession(tx, edit) {
     const before = await lockClass(tx, edit.id);
-    const { id, start, end, room = null, note = before.note } = mergeEdit(tx, timetableApi.moveSession, edit, before);
+    const { id, start, end, room = null, note = before.note, ...given } = mergeEdit(tx, timetableApi.moveSession, edit, before);
     if (before.cancelled) throw conflict('cancelled', 'This class is cancelled. Put it back before moving it.');
-    const changes = { start, end, room, note: note || null, day: dateIn(tx.institution.timeZone, start) };
+    const whose = await whoseClass(tx, before.courseId, given, before);
+    const changes = { ...whose, start, end, room, note: note || null, day: dateIn(tx.institution.timeZone, start) };
     if (changes.day !== before.day)
       checkNearTerm(found(await findCourse(tx, before.courseId), 'course'), { start: changes.day });
     await updateSession(tx.db, id, changes);
@@ -118,6 +121,9 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     if (start !== before.start || end !== before.end || room !== before.room) {
       const onlyRoom = room && start === before.start && end === before.end;
       const title = `${before.code} on ${whenAndWhere(tx, before)} has moved to ${onlyRoom ? room : whenAndWhere(tx, changes)}`;
+      await announceChange(tx, before, { ...before, ...changes }, title);
+    } else if (isHandedOver(before, whose)) {
+      const title = `${before.code} on ${whenAndWhere(tx, before)} has another group or teacher`;
       await announceChange(tx, before, { ...before, ...changes }, title);
     } else if (changes.note && changes.note !== before.note) {
       const title = `${before.code} on ${whenAndWhere(tx, before)} has a new note`;

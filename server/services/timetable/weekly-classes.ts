@@ -15,6 +15,7 @@ import { inChunks } from '../../data/query/bulk';
 import { listHolidays } from '../../data/timetable/holidays';
 import { listPatterns, updatePatterns } from '../../data/timetable/patterns';
 import {
+  handOverPattern,
   insertPatternSessions,
   listComingSessions,
   listSingleSessions,
@@ -28,6 +29,7 @@ import { notify } from '../engine/notify';
 import { dateIn, instantAt } from '../engine/time';
 import { lockCourses } from '../../data/query/locks';
 import { checkNearTerm } from '../courses/term-dates';
+import { isHandedOver, thoseAt } from './whose-class';
 import { followPattern } from './follow-pattern';
 import { followCover } from '../hr/leave/cover';
 
@@ -89,6 +91,8 @@ export async function scheduleClasses(
       .map((meeting) => ({
         ...meeting,
         courseId: pattern.courseId,
+        groupId: pattern.groupId ?? null,
+        teacherId: pattern.teacherId ?? null,
         cancelled: false,
         patternId: pattern.id,
         patternDay: meeting.day,
@@ -96,10 +100,10 @@ export async function scheduleClasses(
   );
   // Such as those that a stopped weekly class left behind, when it is added again.
   const singles = await listSingleSessions(tx.db, [...new Set(patterns.map(({ courseId }) => courseId))]);
-  const taken = new Set(singles.map(({ courseId, start }) => `${courseId} ${start}`));
+  const taken = new Set(singles.map(({ courseId, groupId, start }) => `${courseId} ${groupId} ${start}`));
   await insertPatternSessions(
     tx.db,
-    sessions.filter(({ courseId, start }) => !taken.has(`${courseId} ${start}`)),
+    sessions.filter(({ courseId, groupId, start }) => !taken.has(`${courseId} ${groupId} ${start}`)),
   );
   return sessions;
 }
@@ -135,6 +139,7 @@ export async function reschedule(
         }),
       );
       await updatePatternSessions(tx.db, changed);
+      for (const { before, after } of chunk) await handOverPattern(tx.db, before, after, tx.now);
       if (changed.length > 0) await followCover(tx, { courseIds: changed.map(({ courseId }) => courseId) });
     },
     PATTERNS_AT_A_TIME,
@@ -144,15 +149,16 @@ export async function reschedule(
   await scheduleClasses(tx, patterns, ({ start }) => start > tx.now);
 }
 
-/** Tells a course that a weekly class has a new day, time or room. */
+/** Tells a course that a weekly class has a new day, time, room, group or teacher. */
 export async function announceNewSlot(tx: SystemTx, code: string, { before, after }: PatternChange): Promise<void> {
   const [was, is] = [describeWeekly(before), describeWeekly(after)];
-  if ((was === is && before.endTime === after.endTime) || after.to < tx.today) return;
+  const isSameSlot = was === is && before.endTime === after.endTime;
+  if ((isSameSlot && !isHandedOver(before, after)) || after.to < tx.today) return;
   await notify(tx, {
-    to: { courseId: after.courseId },
+    to: thoseAt(after, before),
     topic: 'classes',
-    title: `${code} now meets on ${is}`,
-    body: was === is ? `It now ends at ${after.endTime}.` : `It was ${was}.`,
+    title: isSameSlot ? `${code} on ${is} has another group or teacher` : `${code} now meets on ${is}`,
+    body: isSameSlot ? '' : was === is ? `It now ends at ${after.endTime}.` : `It was ${was}.`,
     link: '/timetable',
   });
 }

@@ -13,6 +13,7 @@ import {
   room,
   scheduledClass,
   weekday,
+  whose,
 } from './timetable';
 import { EVERYONE } from '../access/who';
 
@@ -32,7 +33,7 @@ const datesInOrder = z.refine<{ from?: string | null; to?: string | null }>(
   { path: ['to'], error: `The last day must be on or after the first, and within ${LONGEST_SPAN_DAYS} days of it.` },
 );
 
-const when = { start: instant, end: instant, room: z.optional(room) };
+const when = { start: instant, end: instant, room: z.optional(room), ...whose };
 const note = z.nullish(paragraph(300));
 const weekly = {
   weekday,
@@ -41,6 +42,7 @@ const weekly = {
   room: z.optional(room),
   from: z.nullish(date),
   to: z.nullish(date),
+  ...whose,
 };
 const clashes = z.array(clash);
 const placedSession = z.extend(classSession, { clashes });

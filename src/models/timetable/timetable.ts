@@ -4,6 +4,13 @@ import { date, id, instant, text, wallClockTime } from '../base/fields';
 
 export const room = z.nullable(text(80));
 
+/** Without a group a class is for the whole course, and without a teacher any of its lecturers takes it. */
+export const whose = { groupId: z.nullish(id), teacherId: z.nullish(id) };
+export interface Whose {
+  groupId?: string | null;
+  teacherId?: string | null;
+}
+
 export const classSession = z.object({
   id,
   courseId: id,
@@ -14,6 +21,8 @@ export const classSession = z.object({
   cancelled: z.boolean(),
   note: z.nullable(z.string()),
   patternId: z.nullable(id),
+  ...whose,
+  groupName: z.nullish(z.string()),
 });
 export type ClassSession = z.output<typeof classSession>;
 
@@ -36,6 +45,7 @@ export const pattern = z.object({
   room,
   from: date,
   to: date,
+  ...whose,
 });
 export type Pattern = z.output<typeof pattern>;
 export type Weekly = Omit<Pattern, 'id' | 'courseId'>;
@@ -71,9 +81,9 @@ export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: re
   return days;
 }
 
-/** Two patterns of one course that would put it in the same slot of some week. */
+/** Two patterns of one course that would put it, or one of its groups, in the same slot of some week. */
 export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): boolean {
-  return a.weekday === b.weekday && a.startTime === b.startTime && sharesADay(a, b);
+  return a.weekday === b.weekday && a.startTime === b.startTime && (a.groupId ?? null) === (b.groupId ?? null) && sharesADay(a, b);
 }
 
 /**
@@ -82,12 +92,12 @@ export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): 
  */
 export function carriedOver(classes: readonly Weekly[], formerStart: string, term: DateSpan): Weekly[] {
   const shift = daysBetween(mondayOf(formerStart), mondayOf(term.from));
-  return classes.flatMap(({ weekday, startTime, endTime, room, ...span }) => {
+  return classes.flatMap(({ weekday, startTime, endTime, room, groupId, teacherId, ...span }) => {
     const [from, to] = [addDays(span.from, shift), addDays(span.to, shift)];
     const fromTheStart = from < term.from || classes.every((other) => span.from <= other.from);
     const toTheEnd = to > term.to || classes.every((other) => span.to >= other.to);
     const days = { from: fromTheStart ? term.from : from, to: toTheEnd ? term.to : to };
-    return days.from <= days.to ? [{ weekday, startTime, endTime, room, ...days }] : [];
+    return days.from <= days.to ? [{ weekday, startTime, endTime, room, groupId, teacherId, ...days }] : [];
   });
 }
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Course } from '#models/courses/course';
+import type { CourseDetail } from '#models/courses/courses.api';
 import { WEEKDAYS } from '#models/base/days';
 import type { Pattern } from '#models/timetable/timetable';
 import { patternsApi } from '#models/timetable/timetable.api';
@@ -8,6 +8,7 @@ import { Formats } from '../../services/formats';
 import type { Action } from '../shared/layout/action';
 import { ActionMenu } from '../shared/layout/action-menu';
 import { ClashWarning } from '../shared/timetable/clash-warning';
+import { WhoseFields } from '../shared/timetable/whose-fields';
 import { Writer } from '../shared/feedback/writer';
 import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
@@ -17,7 +18,7 @@ import { routeForm } from '../shared/forms/route-form';
 @Component({
   selector: 'app-weekly-classes',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionMenu, ClashWarning, Field, FormDialog, FORMAT_PIPES],
+  imports: [ActionMenu, ClashWarning, Field, FormDialog, FORMAT_PIPES, WhoseFields],
   template: `
     <section class="sheet rows">
       <div class="sheet-head">
@@ -29,7 +30,7 @@ import { routeForm } from '../shared/forms/route-form';
           <span class="grow stack tight">
             <span class="strong">{{ describe(pattern) }} – {{ pattern.endTime | time }}</span>
             <span class="small soft"
-              >{{ pattern.room ?? 'No room yet' }} · {{ formats.dayRange(pattern.from, pattern.to) }}</span
+              >{{ factsOf(pattern) }}</span
             >
           </span>
           <app-action-menu [actions]="actionsFor(pattern)" [label]="'Change ' + describe(pattern)" />
@@ -57,6 +58,7 @@ import { routeForm } from '../shared/forms/route-form';
         <app-field name="endTime" label="Ends" type="time" />
       </div>
       <app-field name="room" label="Room" optional />
+      <app-whose-fields [courseId]="course().id" />
       <app-clash-warning [plan]="plan()" />
       <div class="columns fields">
         <app-field name="from" label="From" type="date" />
@@ -66,7 +68,7 @@ import { routeForm } from '../shared/forms/route-form';
   `,
 })
 export class WeeklyClasses {
-  readonly course = input.required<Course>();
+  readonly course = input.required<CourseDetail>();
   private readonly writer = inject(Writer);
   protected readonly formats = inject(Formats);
   protected readonly patterns = query(patternsApi.list, () => ({ id: this.course().id }));
@@ -74,7 +76,7 @@ export class WeeklyClasses {
 
   protected readonly form = routeForm(patternsApi.create, {
     update: patternsApi.update,
-    fields: { weekday: '1', startTime: '', endTime: '', room: '', from: '', to: '' },
+    fields: { weekday: '1', startTime: '', endTime: '', room: '', from: '', to: '', groupId: null as string | null, teacherId: null as string | null },
     input: (value) => ({ ...value, weekday: Number(value.weekday) }),
     queue: () => ({ label: `Weekly class of ${this.course().code}` }),
     done: 'Timetable saved',
@@ -92,6 +94,12 @@ export class WeeklyClasses {
 
   protected describe({ weekday, startTime }: Pattern): string {
     return `${WEEKDAYS[weekday - 1] ?? ''}s, ${this.formats.time(startTime)}`;
+  }
+
+  protected factsOf({ groupId, teacherId, room, from, to }: Pattern): string {
+    const { groups, faculty } = this.course();
+    const names = [groups.find(({ id }) => id === groupId)?.name, faculty.find(({ id }) => id === teacherId)?.name];
+    return [...names, room ?? 'No room yet', this.formats.dayRange(from, to)].filter(Boolean).join(' · ');
   }
 
   protected actionsFor(pattern: Pattern): Action[] {

@@ -6,6 +6,7 @@ import { instantOfWallClock, wallClockAt } from '#models/base/wall-clock';
 import { Formats } from '../../../services/formats';
 import type { Action } from '../layout/action';
 import { ClashWarning } from './clash-warning';
+import { WhoseFields } from './whose-fields';
 import { Writer } from '../feedback/writer';
 import { Field } from '../forms/field';
 import { FormDialog } from '../forms/form-dialog';
@@ -13,7 +14,7 @@ import { routeForm, type RouteForm } from '../forms/route-form';
 
 type ClassForm = RouteForm<
   typeof timetableApi.createSession,
-  Record<'day' | 'start' | 'end' | 'room' | 'note', string>
+  Record<'day' | 'start' | 'end' | 'room' | 'note', string> & Record<'groupId' | 'teacherId', string | null>
 >;
 type EditedClass = ClassSession & { code: string };
 
@@ -24,7 +25,7 @@ const recordOf = (id: string | undefined): string | undefined => id && `/session
 @Component({
   selector: 'app-class-editor',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ClashWarning, Field, FormDialog],
+  imports: [ClashWarning, Field, FormDialog, WhoseFields],
   template: `
     <app-form-dialog heading="Add one class" editHeading="Move this class" action="Add class" [form]="form">
       <app-field name="day" label="Date" type="date" />
@@ -33,6 +34,7 @@ const recordOf = (id: string | undefined): string | undefined => id && `/session
         <app-field name="end" label="Ends" type="time" />
       </div>
       <app-field name="room" label="Room" optional />
+      <app-whose-fields [courseId]="course().id" />
       <app-clash-warning [plan]="plan()" />
       @if (form.editingId()) {
         <app-field name="note" label="Note to students" hint="They are told of the change either way." optional />
@@ -48,13 +50,13 @@ const recordOf = (id: string | undefined): string | undefined => id && `/session
 export class ClassEditor {
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
-  private readonly course = signal({ id: '', code: '' });
+  protected readonly course = signal({ id: '', code: '' });
   private readonly cancelledId = signal<string | undefined>(undefined);
   protected readonly cancelHeading = signal('');
 
   protected readonly form: ClassForm = routeForm(timetableApi.createSession, {
     update: timetableApi.moveSession,
-    fields: { day: '', start: '', end: '', room: '', note: '' },
+    fields: { day: '', start: '', end: '', room: '', note: '', groupId: null as string | null, teacherId: null as string | null },
     input: ({ day, start, end, ...rest }) => ({
       ...rest,
       start: this.instant(day, start),
@@ -77,9 +79,9 @@ export class ClassEditor {
   });
 
   protected readonly plan = computed(() => {
-    const { day, start, end, room } = this.form.value();
+    const { day, start, end, room, groupId, teacherId } = this.form.value();
     const times = { weekday: day && weekdayOf(day), from: day, to: day, startTime: start, endTime: end };
-    return { id: this.course().id, sessionId: this.form.editingId(), room, ...times };
+    return { id: this.course().id, sessionId: this.form.editingId(), room, groupId, teacherId, ...times };
   });
 
   add(course: { id: string; code: string }): void {
@@ -118,10 +120,10 @@ export class ClassEditor {
     ];
   }
 
-  private move({ id, courseId, code, day, start, end, room, note }: EditedClass): void {
+  private move({ id, courseId, code, day, start, end, room, note, groupId, teacherId }: EditedClass): void {
     const clock = (instant: string): string => wallClockAt(instant, this.formats.timeZone()).slice(11);
     this.course.set({ id: courseId, code });
-    this.form.edit({ id, day, start: clock(start), end: clock(end), room: room ?? '', note: note ?? '' });
+    this.form.edit({ id, day, start: clock(start), end: clock(end), room: room ?? '', note: note ?? '', groupId, teacherId });
   }
 
   private cancel(id: string, name: string): void {

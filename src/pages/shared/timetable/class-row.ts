@@ -21,6 +21,9 @@ import type { ShownClass } from './unsent-classes';
       <span class="what">
         <span class="strong name">{{ heading() }}</span>
         <span class="small soft">{{ detail() }}</span>
+        @if (class.groupName) {
+          <span class="small soft">{{ class.groupName }}</span>
+        }
         @if (class.cancelled) {
           <app-stamp tone="bad">Cancelled</app-stamp>
         } @else if (now()) {
