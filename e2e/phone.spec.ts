@@ -46,7 +46,7 @@ test('a phone finds its college, signs in, and keeps work done offline through a
   page = await app.start(['FirebaseMessaging.notificationActionPerformed', tap]);
   await page.getByRole('textbox', { name: 'Your answer' }).fill('See the file.');
   app.phone.picks = { name: 'essay.txt', text: 'Light is a wave.' };
-  await press(page, 'Choose a file');
+  await press(page, 'Choose files');
   await expect(page.getByText('Not uploaded yet.')).toBeVisible();
   await press(page, 'Submit');
   await expect(page.getByText('Not sent yet', { exact: true })).toBeVisible();

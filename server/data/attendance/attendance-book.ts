@@ -7,11 +7,25 @@ import { prepared } from '../../storage/prepared';
 import { currentTermsFrom } from './attendance-figures';
 import type { ClassRow } from './attendance-marks';
 import type { Viewer } from '../query/scopes';
+import { GROUP_NAME, isNotAColleagues } from '../courses/group-scopes';
 import { studyChanges } from '../people/statuses';
 import { ON_TIMETABLE, takesClass } from '../timetable/classes';
 import { EXCUSED_DATES } from './excused';
 
-export const SESSION_COLUMNS = ['sessions.id', 'sessions.start', 'sessions.end', 'day', 'room', 'cancelled'] as const;
+export const SESSION_COLUMNS = [
+  'sessions.id',
+  'sessions.start',
+  'sessions.end',
+  'day',
+  'room',
+  'cancelled',
+  'groupId',
+  GROUP_NAME,
+] as const;
+
+const SPELLS = sql<string | null>`(select string_agg("groupId" || ' ' || since || ' ' || coalesce(until, ''), ',')
+  from "groupMembers" join "courseGroups" on "courseGroups".id = "groupId"
+  where "groupMembers"."studentId" = users.id and "courseGroups"."courseId" = enrolments."courseId")`.as('spells');
 
 const selectRegister = prepared((db, { id, courseId }: { id: string; courseId: string }) =>
   db
@@ -19,14 +33,15 @@ const selectRegister = prepared((db, { id, courseId }: { id: string; courseId: s
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .leftJoin('attendance', (join) => join.on('sessionId', '=', id).onRef('attendance.studentId', '=', 'users.id'))
     .select(['enrolments.studentId', 'name', 'studentNo', 'active', 'from', 'to', 'status', 'markedBy', 'markedMs'])
-    .select([studyChanges('users.id').as('studyChanges'), EXCUSED_DATES.as('excusedDates')])
+    .select([studyChanges('users.id').as('studyChanges'), EXCUSED_DATES.as('excusedDates'), SPELLS])
     .where('courseId', '=', courseId)
     .orderBy('search')
     .orderBy('users.id'),
 );
 
-export async function registerRows(db: Db, { id, courseId, day }: ClassRow): ReturnType<typeof selectRegister> {
-  return (await selectRegister(db, { id, courseId })).filter((row) => isOnRegister(row, day, row.status));
+export async function registerRows(db: Db, session: ClassRow): ReturnType<typeof selectRegister> {
+  const { id, courseId } = session;
+  return (await selectRegister(db, { id, courseId })).filter((row) => isOnRegister(row, session, row.status));
 }
 
 const selectStudents = prepared((db, { courseId }: { courseId: string }) =>
@@ -34,7 +49,7 @@ const selectStudents = prepared((db, { courseId }: { courseId: string }) =>
     .selectFrom('enrolments')
     .innerJoin('users', 'users.id', 'enrolments.studentId')
     .select(['id', 'name', 'studentNo', 'active', 'from', 'to', studyChanges('users.id').as('studyChanges')])
-    .select(EXCUSED_DATES.as('excusedDates'))
+    .select([EXCUSED_DATES.as('excusedDates'), SPELLS])
     .where('courseId', '=', courseId)
     .orderBy('search')
     .orderBy('id'),
@@ -78,6 +93,7 @@ const selectTaught = prepared((db, { userId, from }: { userId: string; from: str
     .select([...SESSION_COLUMNS, 'sessions.courseId', 'code', 'title', 'substituteId'])
     .select(sql<number>`(select count(status) from attendance where "sessionId" = sessions.id)`.as('marked'))
     .where(takesClass({ user: { id: userId, role: 'faculty' }, reach: 'own', today: '' }))
+    .where(isNotAColleagues({ user: { id: userId, role: 'faculty' }, reach: 'own' }))
     .where('archived', '=', false)
     .where('terms.end', '>=', from)
     .where(ON_TIMETABLE)

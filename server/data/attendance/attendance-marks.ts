@@ -8,7 +8,10 @@ import type { Viewer } from '../query/scopes';
 import { lockCourses } from '../query/locks';
 
 export type MarkRow = Tables['attendance'];
-export type ClassRow = Pick<Selectable<Tables['sessions']>, 'id' | 'courseId' | 'start' | 'day' | 'cancelled'> & {
+export type ClassRow = Pick<
+  Selectable<Tables['sessions']>,
+  'id' | 'courseId' | 'start' | 'end' | 'day' | 'cancelled' | 'groupId'
+> & {
   code: string;
   title: string;
   substituteId?: string | null;
@@ -24,7 +27,7 @@ const selectClasses = prepared((db, { ids, userId }: { ids: string[]; userId: st
       join.onRef('courseFaculty.courseId', '=', 'courses.id').on('userId', '=', userId),
     )
     .select(['sessions.id', 'sessions.courseId', 'start', 'day', 'cancelled', 'code', 'title', 'userId as teacherId'])
-    .select('substituteId')
+    .select(['substituteId', 'end', 'groupId'])
     .where('sessions.id', 'in', ids),
 );
 

@@ -3,6 +3,7 @@ import { currentFrom, figuresOf, pooledStanding, thresholdOf, type Standing } fr
 import { prepared } from '../../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
 import { enrolmentTallies } from './attendance-tallies';
+import { classIsFor } from '../courses/group-scopes';
 import { enrolledOn, type Viewer } from '../query/scopes';
 import { ON_TIMETABLE } from '../timetable/classes';
 import type { Institution } from '#models/people/institution';
@@ -70,7 +71,7 @@ export const remainingClasses = prepared(
       .select(
         sql<number>`(select count(*) from sessions
           where sessions."courseId" = enrolments."courseId" and sessions."end" > ${now} and not cancelled
-            and ${enrolledOn(sql.ref('sessions.day'))}
+            and ${enrolledOn(sql.ref('sessions.day'))} and ${classIsFor(studentId)}
             and not ${excusedOn('enrolments.studentId', sql.ref('sessions.day'))}
             and not exists (select 1 from attendance where "sessionId" = sessions.id
               and attendance."studentId" = enrolments."studentId" and status is not null))`.as('remaining'),
@@ -89,7 +90,9 @@ export const ownMarks = prepared((db, { studentId, courseId }: { studentId: stri
     .select([...SESSION_COLUMNS, 'status', EXCUSED_DATES.as('excusedDates')])
     .where('sessions.courseId', '=', courseId)
     .where('enrolments.studentId', '=', studentId)
-    .where((eb) => eb.or([eb('status', 'is not', null), enrolledOn(sql.ref('sessions.day'))]))
+    .where((eb) =>
+      eb.or([eb('status', 'is not', null), eb.and([enrolledOn(sql.ref('sessions.day')), classIsFor(studentId)])]),
+    )
     .where(ON_TIMETABLE)
     .orderBy('start')
     .orderBy('sessions.id'),

@@ -35,6 +35,7 @@ export const checkInsOpenTo = prepared((db, { studentId, now }: { studentId: str
     .innerJoin('checkIns', 'checkIns.sessionId', 'sessions.id')
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(['sessions.id', 'sessions.courseId', 'start', 'day', 'cancelled', 'code', 'title', 'secret', 'marksAs'])
+    .select(['end', 'groupId'])
     .where('studentId', '=', studentId)
     .where(enrolledOn(sql.ref('sessions.day')))
     .where(classIsFor(studentId))

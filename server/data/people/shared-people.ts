@@ -51,7 +51,11 @@ export async function peopleByClass(
 ): Promise<(given: OfCourse) => CoursePeople | undefined> {
   const courses = await peopleByCourse(db, [...new Set(classes.map(({ courseId }) => courseId))], today, sharedWith);
   const groupIds = [...new Set(classes.flatMap(({ groupId }) => groupId ?? []))];
-  const spells = db.selectFrom('groupMembers').select(['groupId', 'studentId']).where('groupId', 'in', groupIds).where('until', 'is', null);
+  const spells = db
+    .selectFrom('groupMembers')
+    .select(['groupId', 'studentId'])
+    .where('groupId', 'in', groupIds)
+    .where('until', 'is', null);
   const members = groupBy(groupIds.length > 0 ? await spells.execute() : [], ({ groupId }) => groupId);
   return ({ courseId, groupId, teacherId }) => {
     const course = courses.get(courseId);

@@ -152,7 +152,10 @@ export async function handOverPattern(db: Db, before: Pattern, after: Pattern, n
 }
 
 /** The classes of these courses that belong to no pattern. */
-export function listSingleSessions(db: Db, courseIds: string[]): Promise<Pick<StoredSession, 'courseId' | 'groupId' | 'start'>[]> {
+export function listSingleSessions(
+  db: Db,
+  courseIds: string[],
+): Promise<Pick<StoredSession, 'courseId' | 'groupId' | 'start'>[]> {
   const sessions = db.selectFrom('sessions').select(['courseId', 'groupId', 'start']);
   return sessions.where('courseId', 'in', courseIds).where('patternId', 'is', null).where(ON_TIMETABLE).execute();
 }

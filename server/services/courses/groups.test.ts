@@ -21,12 +21,19 @@ test('two sections meet at once without a clash, and each person sees their own'
   expect(second.clashes.map(({ kind }) => kind)).toEqual(['lecturer']);
   await lecturer.call(courseGroupsApi.update, { id: b.id, teacherId: tutor.id });
   // As a phone that knows nothing of groups would send it.
-  expect(await lecturer.call(patternsApi.update, { id: second.id, ...MONDAYS, room: 'Hall' })).toMatchObject({ clashes: [], groupId: b.id, teacherId: tutor.id });
+  expect(await lecturer.call(patternsApi.update, { id: second.id, ...MONDAYS, room: 'Hall' })).toMatchObject({
+    clashes: [],
+    groupId: b.id,
+    teacherId: tutor.id,
+  });
 
   for (const person of [ana, lecturer]) expect(await classesOf(person)).toEqual(['04 A', '11 A', '18 A']);
   for (const person of [ben, tutor]) expect(await classesOf(person)).toEqual(['04 B', '11 B', '18 B']);
   expect((await told(ana)).filter((title) => title.includes('Hall'))).toEqual([]);
-  expect(await ana.call(coursesApi.read, { id })).toMatchObject({ groups: [{ name: 'Section A' }], sessions: { length: 3 } });
+  expect(await ana.call(coursesApi.read, { id })).toMatchObject({
+    groups: [{ name: 'Section A' }],
+    sessions: { length: 3 },
+  });
   expect((await lecturer.send(courseGroupsApi.remove, { id: a.id })).status).toBe(409);
 
   await campus.admin.call(coursesApi.update, { id, facultyIds: [lecturer.id] });
@@ -38,10 +45,14 @@ test('a student who changes section has one attendance figure, and keeps their w
   const { id, ana, ben, lecturer, a, b, place, set } = await twoSections(campus);
   for (const group of [a, b]) await lecturer.call(patternsApi.create, { id, ...MONDAYS, groupId: group.id });
   const [a1, b1, a2, b2] = (await lecturer.call(timetableApi.list, { courseId: id })).items;
-  const register = async (session) => (await lecturer.call(attendanceBookApi.read, { id: session.id })).items.map(({ studentId }) => studentId).sort();
+  const register = async (session) =>
+    (await lecturer.call(attendanceBookApi.read, { id: session.id })).items.map(({ studentId }) => studentId).sort();
   const mark = (session, status) => {
     const now = campus.clock.now();
-    return lecturer.call(attendanceBookApi.sync, { sentAt: now, records: [{ sessionId: session.id, studentId: ana.id, status, markedAt: now }] });
+    return lecturer.call(attendanceBookApi.sync, {
+      sentAt: now,
+      records: [{ sessionId: session.id, studentId: ana.id, status, markedAt: now }],
+    });
   };
   const early = { dueAt: '2027-01-05T12:00:00Z' };
   await set({ ...early, title: 'A missed', groupId: a.id });
@@ -77,21 +88,37 @@ test("a group's due time follows its students, under any extension, and never tu
     const { dueAt, extended } = await student.call(assignmentsApi.read, { id });
     return [dueAt, extended];
   };
-  expect([await due(ana), await due(ben)]).toEqual([[monday, false], [wednesday, false]]);
+  expect([await due(ana), await due(ben)]).toEqual([
+    [monday, false],
+    [wednesday, false],
+  ]);
   await lecturer.call(assignmentsApi.extend, { id, studentId: ben.id, dueAt: friday });
   await place('Section B', ana);
-  expect([await due(ana), await due(ben)]).toEqual([[wednesday, false], [friday, true]]);
+  expect([await due(ana), await due(ben)]).toEqual([
+    [wednesday, false],
+    [friday, true],
+  ]);
   await lecturer.call(assignmentsApi.removeExtension, { id, studentId: ben.id });
   await place('Section A', ana);
   campus.clock.set('2027-01-12T12:00:00Z');
   await place('Section A', ben);
-  expect([await due(ana), await due(ben)]).toEqual([[monday, false], [wednesday, false]]);
-  expect((await lecturer.send(assignmentsApi.update, { id, dueAt: friday })).body.fields).toHaveProperty('groupDueTimes');
+  expect([await due(ana), await due(ben)]).toEqual([
+    [monday, false],
+    [wednesday, false],
+  ]);
+  expect((await lecturer.send(assignmentsApi.update, { id, dueAt: friday })).body.fields).toHaveProperty(
+    'groupDueTimes',
+  );
 });
 
 test('a sheet makes groups of another kind after a preview, and changes nothing when repeated', async () => {
   const { id, ana, ben, lecturer } = await twoSections(campus);
-  const file = new File([`Lab list\r\nE-mail;Lab batch\r\n${ana.user.email.toUpperCase()};1\r\n${ben.user.email};Lab batch 1\r\nnobody;2\r\n`], 'labs.csv');
+  const file = new File(
+    [
+      `Lab list\r\nE-mail;Lab batch\r\n${ana.user.email.toUpperCase()};1\r\n${ben.user.email};Lab batch 1\r\nnobody;2\r\n`,
+    ],
+    'labs.csv',
+  );
   const send = (apply: boolean) => lecturer.call(courseGroupsApi.import, { id, kind: 'Lab batch', apply }, { file });
   expect(await send(false)).toMatchObject({ created: 2, problems: [{ row: 5 }], notes: ['New groups: Lab batch 1.'] });
   expect((await lecturer.call(courseGroupsApi.list, { id })).total).toBe(2);
@@ -102,7 +129,8 @@ test('a sheet makes groups of another kind after a preview, and changes nothing 
   await lecturer.call(courseGroupsApi.remove, { id: groups[0].id });
 
   const timetable = `course,day,start,end,group\n${(await ana.call(coursesApi.read, { id })).code},Fri,09:00,10:00,`;
-  const importing = (group: string) => campus.admin.call(patternsApi.import, { apply: true }, { file: new File([timetable + group], 'a.csv') });
+  const importing = (group: string) =>
+    campus.admin.call(patternsApi.import, { apply: true }, { file: new File([timetable + group], 'a.csv') });
   expect([(await importing('section a')).created, (await importing('Section B')).created]).toEqual([1, 1]);
   expect((await importing('Section C')).problems).toHaveLength(1);
 });

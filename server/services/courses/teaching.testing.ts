@@ -16,10 +16,22 @@ export async function twoSections(campus: Campus) {
   const [lecturer, tutor] = await campus.people('faculty', 2);
   const course = await campus.course({ faculty: [lecturer, tutor], students: [ana, ben] });
   const place = (name: string, student, more = {}) =>
-    lecturer.call(courseGroupsApi.arrange, { id: course.id, kind: 'Section', groups: [{ name, studentIds: [student.id] }], ...more });
+    lecturer.call(courseGroupsApi.arrange, {
+      id: course.id,
+      kind: 'Section',
+      groups: [{ name, studentIds: [student.id] }],
+      ...more,
+    });
   await place('Section A', ana);
   const [a, b] = (await place('Section B', ben)).items;
   const set = (details = {}) =>
-    lecturer.call(assignmentsApi.create, { id: course.id, title: 'Essay', brief: '', dueAt: '2027-01-11T12:00:00.000Z', maxMarks: 50, ...details });
+    lecturer.call(assignmentsApi.create, {
+      id: course.id,
+      title: 'Essay',
+      brief: '',
+      dueAt: '2027-01-11T12:00:00.000Z',
+      maxMarks: 50,
+      ...details,
+    });
   return { course, id: course.id, ana, ben, lecturer, tutor, a, b, place, set };
 }

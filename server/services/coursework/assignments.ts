@@ -19,6 +19,7 @@ import { attachedFiles, setAttachedFiles } from '../../data/files/attached';
 import { classWork } from '../../data/insights/student-work';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
+import { followAbsences } from '../attendance/absences/consequences';
 import { checkGroups } from '../courses/groups';
 import { audit } from '../engine/audit';
 import type { Context, Tx } from '../engine/context';
@@ -60,14 +61,17 @@ async function checkSettings(tx: Tx, courseId: string, settings: Settings, heldF
 }
 
 async function saveParts(
-  { db }: Tx,
+  tx: Tx,
   courseId: string,
   id: string,
-  { fileIds = [], groupDueTimes = [] }: Settings,
+  { dueAt, fileIds = [], groupDueTimes = [] }: Settings,
 ): Promise<void> {
+  const { db } = tx;
   await setAttachedFiles(db, 'assignmentFiles', id, fileIds);
   await setGroupDueTimes(db, id, groupDueTimes);
   await applyGroupDueTimes(db, courseId);
+  for (const time of new Set([dueAt, ...groupDueTimes.map((each) => each.dueAt)]))
+    await followAbsences(tx, { id, courseId, dueAt: time });
 }
 
 /** Each student's own due time, for those of whom it is asked. */

@@ -27,18 +27,35 @@ test('a program in three files is one submission, and the class downloads as a Z
   expect(await ana.call(submissionsApi.submit, { id, fileIds })).toMatchObject({ fileIds, fileId: fileIds[0] });
   await ben.call(submissionsApi.submit, { id, text: 'Typed' });
   const eleven = Array.from({ length: 10 }, (_, index) => String(900 + index));
-  expect((await ana.send(submissionsApi.submit, { id, fileId: fileIds[0], fileIds: eleven })).body.fields.fileIds).toContain('at most 10');
+  expect(
+    (await ana.send(submissionsApi.submit, { id, fileId: fileIds[0], fileIds: eleven })).body.fields.fileIds,
+  ).toContain('at most 10');
   expect([await download(tutor, fileIds[2]), await download(ben, fileIds[2])]).toEqual([200, 404]);
 
   const zip = async (more = {}) =>
-    Object.entries(unzipSync((await lecturer.send(assignmentsApi.exportWork, { id, ...more })).bytes)).map(([name, bytes]) => [name.split('/').slice(1).join('/'), strFromU8(bytes)]);
-  expect(await zip()).toEqual(expect.arrayContaining([['main.c', 'main.c'], ['Main (2).c', 'Main.c'], [expect.stringMatching(/^[^/]*a_\.h$/), '../a?.h'], ['Answer.txt', 'Typed']]));
+    Object.entries(unzipSync((await lecturer.send(assignmentsApi.exportWork, { id, ...more })).bytes)).map(
+      ([name, bytes]) => [name.split('/').slice(1).join('/'), strFromU8(bytes)],
+    );
+  expect(await zip()).toEqual(
+    expect.arrayContaining([
+      ['main.c', 'main.c'],
+      ['Main (2).c', 'Main.c'],
+      [expect.stringMatching(/^[^/]*a_\.h$/), '../a?.h'],
+      ['Answer.txt', 'Typed'],
+    ]),
+  );
   expect(await zip({ groupId: b.id })).toEqual([['Answer.txt', 'Typed']]);
 });
 
 test('nothing of a held grade reaches its student until all are released', async () => {
   const { id: courseId, ana, ben, lecturer, set } = await twoSections(campus);
-  const { id } = await set({ gradesHeld: true, rubric: [{ name: 'Method', outOf: 20 }, { name: 'Style', outOf: 30 }] });
+  const { id } = await set({
+    gradesHeld: true,
+    rubric: [
+      { name: 'Method', outOf: 20 },
+      { name: 'Style', outOf: 30 },
+    ],
+  });
   const work = await ana.call(submissionsApi.submit, { id, text: 'Mine' });
   const everything = (student) =>
     Promise.all([
@@ -48,7 +65,9 @@ test('nothing of a held grade reaches its student until all are released', async
       student.call(coursesApi.read, { id: courseId }),
       student.call(dashboardApi.read, {}),
       student.call(notificationsApi.list, {}),
-      campus.admin.send(personExportApi.download, { id: student.id }).then(({ bytes }) => JSON.parse(strFromU8(unzipSync(bytes)['data.json'])).submissions),
+      campus.admin
+        .send(personExportApi.download, { id: student.id })
+        .then(({ bytes }) => JSON.parse(strFromU8(unzipSync(bytes)['data.json'])).submissions),
     ]);
   const before = [await everything(ana), await everything(ben)];
 
@@ -80,7 +99,8 @@ test('a grade without a submission is never late, and taking it back leaves noth
 test('when 50 should have been 40, the marks are rescaled or kept', async () => {
   const { ana, ben, lecturer, set } = await twoSections(campus);
   const { id } = await set();
-  const marks = () => Promise.all([ana, ben].map(async (student) => (await student.call(assignmentsApi.read, { id })).submission.marks));
+  const marks = () =>
+    Promise.all([ana, ben].map(async (student) => (await student.call(assignmentsApi.read, { id })).submission.marks));
   await lecturer.call(submissionsApi.gradeStudent, { id, studentId: ana.id, marks: 45 });
   await lecturer.call(submissionsApi.gradeStudent, { id, studentId: ben.id, marks: 33.33 });
   expect((await lecturer.send(assignmentsApi.update, { id, maxMarks: 40 })).body.fields.maxMarks).toContain('45');
@@ -95,11 +115,17 @@ test("a lecturer accepts the device's time, and excuses a student", async () => 
   const { id } = await set();
   campus.clock.set('2027-01-12T08:00:00Z');
   const work = await ana.call(submissionsApi.submit, { id, text: 'Mine', deviceTime: '2027-01-11T11:50:00Z' });
-  expect(await lecturer.call(submissionsApi.acceptDeviceTime, { id: work.id })).toMatchObject({ late: false, receivedAt: work.submittedAt });
+  expect(await lecturer.call(submissionsApi.acceptDeviceTime, { id: work.id })).toMatchObject({
+    late: false,
+    receivedAt: work.submittedAt,
+  });
   expect((await ana.call(assignmentsApi.list, {})).items[0].submission.late).toBe(false);
   expect(await lecturer.call(submissionsApi.acceptDeviceTime, { id: work.id, accepted: false })).toEqual(work);
 
-  const missing = async () => [(await lecturer.call(assignmentsApi.list, {})).items[0].counts.missing, (await ben.call(assignmentsApi.list, { status: 'due' })).total];
+  const missing = async () => [
+    (await lecturer.call(assignmentsApi.list, {})).items[0].counts.missing,
+    (await ben.call(assignmentsApi.list, { status: 'due' })).total,
+  ];
   await lecturer.call(assignmentsApi.excuse, { id, studentId: ben.id, reason: 'Ill' });
   expect(await missing()).toEqual([0, 0]);
   await lecturer.call(assignmentsApi.removeExcusal, { id, studentId: ben.id });

@@ -13,7 +13,11 @@ test('each thread is read by its own audience and nobody else', async () => {
   await ask(ana, 'Lecturers', { onlyLecturers: true });
   await ask(ana, 'Group', { assignmentId: (await set({ groupId: a.id })).id });
   await lecturer.call(earlyWarningApi.message, { id, studentId: ben.id, body: 'Shall we talk?' });
-  const read = async (person) => (await person.call(threadsApi.list, { id })).items.map(({ title }) => title.split(' ')[0]).sort().join();
+  const read = async (person) =>
+    (await person.call(threadsApi.list, { id })).items
+      .map(({ title }) => title.split(' ')[0])
+      .sort()
+      .join();
   expect(await Promise.all([ana, ben, lecturer, tutor, campus.admin].map(read))).toEqual([
     'Class,Group,Lecturers',
     'A,Class',
@@ -33,7 +37,10 @@ test("the office reads a student's reply to its own message", async () => {
   await campus.admin.call(earlyWarningApi.message, { id, studentId: ben.id, body: 'Shall we talk?' });
   const [message] = (await ben.call(threadsApi.list, { id })).items;
   await ben.call(threadsApi.reply, { id: message.id, body: 'Yes' });
-  expect((await campus.admin.call(threadsApi.read, { id: message.id })).posts.map(({ body }) => body)).toEqual(['Shall we talk?', 'Yes']);
+  expect((await campus.admin.call(threadsApi.read, { id: message.id })).posts.map(({ body }) => body)).toEqual([
+    'Shall we talk?',
+    'Yes',
+  ]);
 });
 
 test('a lecturer marks one answer, and only they remove the posts of others', async () => {
@@ -44,7 +51,11 @@ test('a lecturer marks one answer, and only they remove the posts of others', as
   expect(await status()).toBe('waiting');
   const answer = await lecturer.call(threadsApi.reply, { id: thread.id, body: 'Because' });
   for (const post of [guess, answer]) await lecturer.call(threadsApi.markAnswer, { id: post.id });
-  expect((await ben.call(threadsApi.read, { id: thread.id })).posts.map(({ isAnswer }) => isAnswer)).toEqual([false, false, true]);
+  expect((await ben.call(threadsApi.read, { id: thread.id })).posts.map(({ isAnswer }) => isAnswer)).toEqual([
+    false,
+    false,
+    true,
+  ]);
   expect(await status()).toBe('answered');
 
   expect((await ana.send(threadsApi.removePost, { id: guess.id })).status).toBe(403);

@@ -12,7 +12,9 @@ import { twoSections, upload } from '../courses/teaching.testing';
 
 const campus = useCampus({ institution: { timeZone: 'Europe/Warsaw' } });
 const outline = async (person, id: string) =>
-  outlineOf(await person.call(coursesApi.read, { id })).map(({ unit, items, work }) => [unit?.title, ...[...items, ...work].map(({ title }) => title)].join());
+  outlineOf(await person.call(coursesApi.read, { id })).map(({ unit, items, work }) =>
+    [unit?.title, ...[...items, ...work].map(({ title }) => title)].join(),
+  );
 
 test('content keeps its order, and what has yet to appear reaches a student by no route', async () => {
   const { id, ana, lecturer, set } = await twoSections(campus);
@@ -22,8 +24,18 @@ test('content keeps its order, and what has yet to appear reaches a student by n
   await lecturer.call(unitsApi.update, { id: two.id, appearsAt });
   const [fileId, picture] = [await upload(lecturer, 'answers.txt'), await upload(lecturer, 'lens.png')];
   const answers = await lecturer.call(materialsApi.add, { id, unitId: one.id, title: 'Answers', fileId, appearsAt });
-  const link = await lecturer.call(materialsApi.addLink, { id, unitId: one.id, title: 'Link', url: 'college.example/a' });
-  const page = await lecturer.call(materialsApi.addPage, { id, unitId: two.id, title: 'Page', body: `![](/api/files/${picture})` });
+  const link = await lecturer.call(materialsApi.addLink, {
+    id,
+    unitId: one.id,
+    title: 'Link',
+    url: 'college.example/a',
+  });
+  const page = await lecturer.call(materialsApi.addPage, {
+    id,
+    unitId: two.id,
+    title: 'Page',
+    body: `![](/api/files/${picture})`,
+  });
   await set({ unitId: one.id });
   expect(link.url).toBe('https://college.example/a');
   expect((await lecturer.send(materialsApi.addLink, { id, title: 'A', url: 'javascript:alert(1)' })).status).toBe(422);
@@ -33,7 +45,11 @@ test('content keeps its order, and what has yet to appear reaches a student by n
   await lecturer.call(unitsApi.arrange, { id, unitIds: [two.id, one.id], materialIds: [link.id, answers.id] });
   expect(await outline(lecturer, id)).toEqual(['', 'Two,Page', 'One,Link,Answers,Essay']);
   expect(await outline(ana, id)).toEqual(['', 'One,Link,Essay']);
-  const reads = [[filesApi.download, fileId], [filesApi.download, picture], [materialsApi.read, page.id]];
+  const reads = [
+    [filesApi.download, fileId],
+    [filesApi.download, picture],
+    [materialsApi.read, page.id],
+  ];
   const statuses = () => Promise.all(reads.map(async ([route, id]) => (await ana.send(route, { id })).status));
   await lecturer.call(unitsApi.remove, { id: two.id });
   expect(await statuses()).toEqual([404, 404, 404]);
@@ -46,13 +62,30 @@ test('content keeps its order, and what has yet to appear reaches a student by n
 
 test('a copy has the units, groups and assignments, at the same times of the same weeks, and nothing of the students', async () => {
   const { course, id, ana, lecturer, b, set } = await twoSections(campus);
-  await campus.admin.call(termsApi.update, { id: course.termId, name: 'Winter', start: '2027-01-04', end: '2027-03-19', confirmed: true });
+  await campus.admin.call(termsApi.update, {
+    id: course.termId,
+    name: 'Winter',
+    start: '2027-01-04',
+    end: '2027-03-19',
+    confirmed: true,
+  });
   const unit = await lecturer.call(unitsApi.create, { id, title: 'One', appearsAt: '2027-01-05T08:00:00Z' });
   await lecturer.call(materialsApi.addPage, { id, unitId: unit.id, title: 'Page', body: 'Text' });
   const parts = { fileIds: [await upload(lecturer, 'task.txt')], rubric: [{ name: 'All', outOf: 50 }] };
-  const essay = await set({ ...parts, unitId: unit.id, groupDueTimes: [{ groupId: b.id, dueAt: '2027-01-13T12:00:00Z' }] });
+  const essay = await set({
+    ...parts,
+    unitId: unit.id,
+    groupDueTimes: [{ groupId: b.id, dueAt: '2027-01-13T12:00:00Z' }],
+  });
   await ana.call(submissionsApi.submit, { id: essay.id, text: 'Mine' });
-  await lecturer.call(patternsApi.create, { id, weekday: 1, startTime: '09:00', endTime: '10:00', groupId: b.id, teacherId: lecturer.id });
+  await lecturer.call(patternsApi.create, {
+    id,
+    weekday: 1,
+    startTime: '09:00',
+    endTime: '10:00',
+    groupId: b.id,
+    teacherId: lecturer.id,
+  });
 
   const term = await campus.admin.call(termsApi.create, { name: 'Summer', start: '2027-04-06', end: '2027-06-30' });
   await campus.admin.call(newTermApi.copyCourses, { id: term.id, courseIds: [id] });

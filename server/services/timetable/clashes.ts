@@ -24,10 +24,7 @@ interface Rival {
 }
 
 /** A warning for every class on the timetable that wants the plan's room, a lecturer or students at the same time. */
-export async function findClashes(
-  context: SystemContext,
-  plan: Plan,
-): Promise<Clash[]> {
+export async function findClashes(context: SystemContext, plan: Plan): Promise<Clash[]> {
   const { courseId, groupId, meetings, sessionId, patternId } = plan;
   const overlapping = new Map<string, { first: ScheduledClass; more: number }>();
   const during = await listClassesDuring(context.db, meetings);
@@ -42,7 +39,12 @@ export async function findClashes(
     when: () =>
       `${[first.code, first.groupName].filter(Boolean).join(' ')} on ${describeInstant(context.institution.timeZone, first.start)}${more > 0 ? ` and ${more} more` : ''}.`,
   }));
-  const peopleOf = await peopleByClass(context.db, [plan, ...rivals.map(({ first }) => first)], context.today, courseId);
+  const peopleOf = await peopleByClass(
+    context.db,
+    [plan, ...rivals.map(({ first }) => first)],
+    context.today,
+    courseId,
+  );
   const own = peopleOf(plan);
   return [
     ...(await classRoomClashes(context, { courseId, groupId, meetings }, others)),

@@ -35,7 +35,12 @@ export const newTermHandlers: Handlers<typeof newTermApi> = {
       const [old, courseId] = [weekly.get(id), copies.get(id)];
       if (!old || !courseId) return [];
       const span = spanWithin({ termStart: term.start, termEnd: term.end }, {});
-      return carriedOver(old, termStart, span).map((pattern) => ({ ...pattern, courseId, groupId: copyOf(groups, pattern.groupId ?? null), teacherId: teacherFor(id, pattern.teacherId ?? null) }));
+      return carriedOver(old, termStart, span).map((pattern) => ({
+        ...pattern,
+        courseId,
+        groupId: copyOf(groups, pattern.groupId ?? null),
+        teacherId: teacherFor(id, pattern.teacherId ?? null),
+      }));
     });
     await scheduleClasses(tx, await insertPatterns(tx.db, patterns));
 

@@ -52,7 +52,13 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
   async create(tx, { id: courseId, room = null, ...weekly }) {
     await lockRow(tx.db, 'courses', courseId);
     const course = found(await findCourse(tx, courseId), 'course');
-    const details = { ...weekly, ...(await whoseClass(tx, courseId, weekly)), ...spanWithin(course, weekly), room, courseId };
+    const details = {
+      ...weekly,
+      ...(await whoseClass(tx, courseId, weekly)),
+      ...spanWithin(course, weekly),
+      room,
+      courseId,
+    };
     await checkIsNew(tx, details);
     const patterns = await insertPatterns(tx.db, [details]);
     const meetings = await scheduleClasses(tx, patterns);
@@ -70,7 +76,13 @@ export const patternsHandlers: Handlers<typeof patternsApi> = {
     const { room = null, ...weekly } = mergeEdit(tx, patternsApi.update, edit, before);
     const { courseId } = before;
     const course = found(await findCourse(tx, courseId), 'course');
-    const after = { ...weekly, ...(await whoseClass(tx, courseId, weekly, before)), ...spanWithin(course, weekly), room, courseId };
+    const after = {
+      ...weekly,
+      ...(await whoseClass(tx, courseId, weekly, before)),
+      ...spanWithin(course, weekly),
+      room,
+      courseId,
+    };
     await checkIsNew(tx, after, before.id);
     await reschedule(tx, [{ before, after }]);
     tell(tx, { courseId });

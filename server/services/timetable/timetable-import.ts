@@ -74,7 +74,11 @@ async function planImport(
   const courses = await listTermCourses(context.db);
   const existing = await listPatterns(context.db, { courseIds: idsOf(courses) });
   const groups = await groupsOfCourses(context.db, idsOf(courses));
-  const rows = matchWithStored(sheet, withoutRepeats(sheet, timetableRows(sheet, courses, groups, context.today)), existing);
+  const rows = matchWithStored(
+    sheet,
+    withoutRepeats(sheet, timetableRows(sheet, courses, groups, context.today)),
+    existing,
+  );
   const steps = rows.filter((step) => editsOf(step).length > 0);
   for (const step of steps) if (step.before) sheet.change(step, `${step.code}: ${editsOf(step).join('; ')}`);
 

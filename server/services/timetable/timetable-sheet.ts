@@ -64,7 +64,12 @@ function courseFor(
 }
 
 /** The usable rows. The others are added to the sheet's problems. */
-export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], groups: GroupRow[], today: string): TimetableRow[] {
+export function timetableRows(
+  sheet: TimetableSheet,
+  courses: TermCourse[],
+  groups: GroupRow[],
+  today: string,
+): TimetableRow[] {
   const groupsIn = groupBy(groups, ({ courseId }) => courseId);
   const byCode = groupBy(courses, (course) => course.codeKey);
   return sheet.rows.flatMap((line) => {
@@ -80,7 +85,11 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], grou
     const course = courseFor(byCode.get(codeKey(line.cells.course)) ?? [], line.cells, today);
     if (typeof course === 'string') return reject('course', course);
     const group = groupsIn.get(course.id)?.find(({ name }) => fold(name) === fold(line.cells.group));
-    if (line.cells.group && !group) return reject('group', `${course.code} has no group called ${line.cells.group}. Make it on the course’s Groups tab.`);
+    if (line.cells.group && !group)
+      return reject(
+        'group',
+        `${course.code} has no group called ${line.cells.group}. Make it on the course’s Groups tab.`,
+      );
     const weekdays = readWeekdays(day);
     if (weekdays instanceof Unreadable) return reject('day', weekdays.message);
     if (startTime >= endingTime(endTime))
@@ -94,7 +103,15 @@ export function timetableRows(sheet: TimetableSheet, courses: TermCourse[], grou
     };
 
     try {
-      const pattern = { courseId: course.id, groupId: group?.id ?? null, teacherId: group?.teacherId ?? null, startTime, room: null, ...given, ...spanWithin(course, given) };
+      const pattern = {
+        courseId: course.id,
+        groupId: group?.id ?? null,
+        teacherId: group?.teacherId ?? null,
+        startTime,
+        room: null,
+        ...given,
+        ...spanWithin(course, given),
+      };
       if (pattern.from < course.termStart || pattern.to > course.termEnd)
         sheet.remark(line, 'Some classes fall outside their course’s term');
       if (!line.cells.term) sheet.remark(line, `Rows that name no term are taken to mean ${course.termName}`);

@@ -89,7 +89,13 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
     // A single class may be put on a holiday, and can meet another there.
     const meetingsOf = await meetingPlanner(context, { onHolidays: span.from === span.to });
     const meetings = meetingsOf({ ...weekly, ...span, room });
-    const clashes = await findClashes(context, { ...(await whoseClass(context, courseId, weekly)), courseId, sessionId, patternId, meetings });
+    const clashes = await findClashes(context, {
+      ...(await whoseClass(context, courseId, weekly)),
+      courseId,
+      sessionId,
+      patternId,
+      meetings,
+    });
     const outside = outsideTerm(course, span.from) ?? outsideTerm(course, span.to);
     return { clashes: outside ? [{ kind: 'term', message: outside }, ...clashes] : clashes };
   },
@@ -110,13 +116,21 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
 
   async moveSession(tx, edit) {
     const before = await lockClass(tx, edit.id);
-    const { id, start, end, room = null, note = before.note, ...given } = mergeEdit(tx, timetableApi.moveSession, edit, before);
+    const {
+      id,
+      start,
+      end,
+      room = null,
+      note = before.note,
+      ...given
+    } = mergeEdit(tx, timetableApi.moveSession, edit, before);
     if (before.cancelled) throw conflict('cancelled', 'This class is cancelled. Put it back before moving it.');
     const whose = await whoseClass(tx, before.courseId, given, before);
     const changes = { ...whose, start, end, room, note: note || null, day: dateIn(tx.institution.timeZone, start) };
     if (changes.day !== before.day)
       checkNearTerm(found(await findCourse(tx, before.courseId), 'course'), { start: changes.day });
     await updateSession(tx.db, id, changes);
+    if (changes.day !== before.day) await recountCourse(tx, before);
     if (before.substituteId) await followCover(tx, { courseIds: [before.courseId] });
     if (start !== before.start || end !== before.end || room !== before.room) {
       const onlyRoom = room && start === before.start && end === before.end;

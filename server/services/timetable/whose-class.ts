@@ -4,9 +4,19 @@ import { checkGroups, checkTeacher } from '../courses/groups';
 import type { Context } from '../engine/context';
 
 /** The group and teacher of a class. What is left out stays as it was, but a newly named group brings its own teacher. */
-export async function whoseClass(context: Context, courseId: string, given: Whose, before: Whose = {}): Promise<Required<Whose>> {
+export async function whoseClass(
+  context: Context,
+  courseId: string,
+  given: Whose,
+  before: Whose = {},
+): Promise<Required<Whose>> {
   const { groupId = before.groupId ?? null } = given;
-  const [group] = await checkGroups(context, courseId, groupId && groupId !== before.groupId ? [groupId] : [], 'groupId');
+  const [group] = await checkGroups(
+    context,
+    courseId,
+    groupId && groupId !== before.groupId ? [groupId] : [],
+    'groupId',
+  );
   const { teacherId = group?.teacherId ?? before.teacherId ?? null } = given;
   if (teacherId !== before.teacherId) await checkTeacher(context, courseId, teacherId);
   return { groupId, teacherId };

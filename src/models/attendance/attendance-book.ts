@@ -12,6 +12,8 @@ export const classTime = z.pick(classSession, {
   day: true,
   room: true,
   cancelled: true,
+  groupId: true,
+  groupName: true,
 });
 export type ClassTime = z.output<typeof classTime>;
 
@@ -31,6 +33,8 @@ export const book = z.object({
       studyChanges: z.nullish(z.string()),
       /** Approved absences, each as its two dates run together, with commas between. */
       excusedDates: z.nullish(z.string()),
+      /** Spells in groups, each as the group's id and its two instants with spaces between, and commas between them. */
+      spells: z.nullish(z.string()),
     }),
   ),
   /** `marks` has a letter for each student in order (P, L, A, or - if unmarked), and is empty if nobody is marked. */
@@ -51,13 +55,30 @@ export function coversDay({ from, to }: Pick<BookStudent, 'from' | 'to'>, day: s
   return (from === null || from <= day) && (to === null || to >= day);
 }
 
-/** Whoever has a mark stays on that register, whatever has become of their enrolment. */
+type Meeting = Pick<ClassTime, 'day' | 'end' | 'groupId'>;
+
+function isInGroupAt({ spells }: Pick<BookStudent, 'spells'>, { groupId, end }: Meeting): boolean {
+  if (!groupId) return true;
+  return (spells?.split(',') ?? []).some((spell) => {
+    const [id, since = '', until] = spell.split(' ');
+    return id === groupId && since <= end && (!until || until > end);
+  });
+}
+
+/** Whoever has a mark stays on that register, whatever has become of their enrolment or their group. */
 export function isOnRegister(
-  student: Pick<BookStudent, 'active' | 'from' | 'to' | 'studyChanges'>,
-  day: string,
+  student: Pick<BookStudent, 'active' | 'from' | 'to' | 'studyChanges' | 'spells'>,
+  meeting: Meeting,
   status: Status | null,
 ): boolean {
-  return status !== null || (student.active && coversDay(student, day) && isStudyingOn(student.studyChanges, day));
+  if (status !== null) return true;
+  const { day } = meeting;
+  return (
+    student.active &&
+    coversDay(student, day) &&
+    isStudyingOn(student.studyChanges, day) &&
+    isInGroupAt(student, meeting)
+  );
 }
 
 export function isExcusedOn(
@@ -96,7 +117,7 @@ export function bookOfClass(whole: Book, sessionId: string): Book {
   const session = whole.sessions.find(({ id }) => id === sessionId);
   if (!session) return { ...whole, students: [], sessions: [] };
   const listed = [...whole.students.entries()].filter(([index, student]) =>
-    isOnRegister(student, session.day, statusIn(session, index)),
+    isOnRegister(student, session, statusIn(session, index)),
   );
   const marks = listed.map(([index]) => session.marks.charAt(index)).join('');
   const students = listed.map(([, student]) => ({
@@ -104,7 +125,8 @@ export function bookOfClass(whole: Book, sessionId: string): Book {
     from: null,
     to: null,
     studyChanges: null,
+    spells: null,
     excusedDates: isExcusedOn(student, session.day, null) ? session.day.repeat(2) : null,
   }));
-  return { ...whole, students, sessions: [{ ...session, marks }] };
+  return { ...whole, students, sessions: [{ ...session, groupId: null, marks }] };
 }

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { dividedByRange, dividedEvenly } from './groups';
 
 const numbered = (...numbers: (string | null)[]) => numbers.map((studentNo) => ({ name: 'A', studentNo }));
-const numbersIn = (groups: { studentNo: string | null }[][]) => groups.map((group) => group.map(({ studentNo }) => studentNo));
+const numbersIn = (groups: { studentNo: string | null }[][]) =>
+  groups.map((group) => group.map(({ studentNo }) => studentNo));
 
 test('an even division places everyone once, in order, with sizes that differ by at most one', () => {
   const property = fc.property(fc.nat(320), fc.integer({ min: 1, max: 40 }), (size, count) => {
@@ -19,6 +20,10 @@ test('an even division places everyone once, in order, with sizes that differ by
 
 test('ranges read numbers as people do, include both ends, and take nobody twice', () => {
   const students = numbered('cs10', 'CS9', 'CS011', 'CS100', 'CS2', null);
-  const ranges = [{ from: 'CS2', to: 'CS10' }, { from: '', to: '' }, { from: 'CS10', to: '' }];
+  const ranges = [
+    { from: 'CS2', to: 'CS10' },
+    { from: '', to: '' },
+    { from: 'CS10', to: '' },
+  ];
   expect(numbersIn(dividedByRange(students, ranges))).toEqual([['CS2', 'CS9', 'cs10'], [], ['CS011', 'CS100']]);
 });

@@ -83,7 +83,12 @@ export function meetingDays(weekly: DateSpan & { weekday: number }, holidays: re
 
 /** Two patterns of one course that would put it, or one of its groups, in the same slot of some week. */
 export function sameWeeklySlot(a: Omit<Pattern, 'id'>, b: Omit<Pattern, 'id'>): boolean {
-  return a.weekday === b.weekday && a.startTime === b.startTime && (a.groupId ?? null) === (b.groupId ?? null) && sharesADay(a, b);
+  return (
+    a.weekday === b.weekday &&
+    a.startTime === b.startTime &&
+    (a.groupId ?? null) === (b.groupId ?? null) &&
+    sharesADay(a, b)
+  );
 }
 
 /**

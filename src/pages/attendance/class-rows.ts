@@ -46,6 +46,9 @@ export type ClassRow = ClassTime & { marked: number; code?: string; title?: stri
           }
           <span class="when" [class.soft]="session.title" [class.small]="session.title">
             {{ session.start | day: 'weekday' }}, {{ session.start | time }}
+            @if (session.groupName) {
+              <span>{{ session.groupName }}</span>
+            }
             @if (session.room) {
               <span class="soft">{{ session.room }}</span>
             }

@@ -72,9 +72,11 @@ export class RegisterMarks {
   });
 
   readonly students = computed(() => {
-    const [day, saved] = [this.session()?.day ?? '', this.saved()];
+    const [session, saved] = [this.session(), this.saved()];
+    if (!session) return [];
     return (
-      this.book.data()?.students.filter((student) => isOnRegister(student, day, saved.get(student.id) ?? null)) ?? []
+      this.book.data()?.students.filter((student) => isOnRegister(student, session, saved.get(student.id) ?? null)) ??
+      []
     );
   });
 

@@ -53,6 +53,16 @@
             }
           </div>
           <app-search-box label="Search by name or number" [pauseMs]="0" [(value)]="search" />
+          @if (hasNumbers()) {
+            <div class="cluster between numbers">
+              <button type="button" class="button plain" (click)="isByNumber.set(!isByNumber())">
+                {{ isByNumber() ? 'By name' : 'By number' }}
+              </button>
+              <button type="button" class="button plain" [hidden]="session.cancelled" (click)="absentees.show()">
+                Type absentees
+              </button>
+            </div>
+          }
         </div>
       </div>
 
@@ -88,6 +98,7 @@
     </div>
   }
   <app-mark-history #history />
+  <app-absentees-dialog #absentees [marks]="marks" />
 
   @if (session && !session.cancelled && counts.all > 0) {
     <div #footer pageFooter class="footer">

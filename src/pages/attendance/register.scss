@@ -21,6 +21,10 @@
     flex: 1 1 18rem;
     min-inline-size: 0;
   }
+  > .numbers {
+    flex: 1 1 auto;
+    margin-block: -6px;
+  }
 }
 
 .kinds {

@@ -14,6 +14,7 @@ import {
 import { qrCodeOutline } from 'ionicons/icons';
 import { STATUS_LABELS, STATUSES, type Status } from '#models/attendance/attendance';
 import { isExcusedOn, standingIn, type BookStudent } from '#models/attendance/attendance-book';
+import { byNumber } from '#models/courses/groups';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { Formats } from '../../services/formats';
 import { UserPreferences } from '../../services/accounts/preferences';
@@ -27,6 +28,7 @@ import { SearchBox } from '../shared/lists/search-box';
 import { State } from '../shared/feedback/state';
 import { UnsavedWork } from '../shared/forms/unsaved-work';
 import { injectWiderThan } from '../shared/layout/width';
+import { AbsenteesDialog } from './absentees-dialog';
 import { CheckInDialog } from './check-in-dialog';
 import { MarkHistory } from './mark-history';
 import { RegisterMarks } from './register-marks';
@@ -38,6 +40,9 @@ import { injectThreshold } from '../shared/attendance/threshold';
 const ROW_REM = 4;
 const SHOWN_REASONS = 5;
 
+/** One choice for every register, until the app is closed. */
+const isByNumber = signal(false);
+
 /** The browser's own text size, before the app's text scale. */
 function unscaledRemPixels(): number {
   const root = getComputedStyle(document.documentElement);
@@ -48,6 +53,7 @@ function unscaledRemPixels(): number {
   selector: 'app-register',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    AbsenteesDialog,
     CheckInDialog,
     Empty,
     FORMAT_PIPES,
@@ -92,13 +98,21 @@ export class RegisterPage {
   protected readonly when = computed(() => {
     const session = this.marks.session();
     const room = this.isWide() && session?.room;
-    return session && [this.formats.dateTime(session.start, 'weekday'), room].filter(Boolean).join(' · ');
+    return (
+      session && [session.groupName, this.formats.dateTime(session.start, 'weekday'), room].filter(Boolean).join(' · ')
+    );
   });
   protected readonly isOnLaterDay = computed(() => (this.marks.session()?.day ?? '') > this.formats.today());
 
+  protected readonly isByNumber = isByNumber;
+  protected readonly hasNumbers = computed(() => this.marks.students().some(({ studentNo }) => studentNo));
+  private readonly inOrder = computed(() =>
+    isByNumber() ? this.marks.students().toSorted(byNumber) : this.marks.students(),
+  );
+
   protected readonly rows = computed(() => {
     const only = this.only();
-    const students = this.marks.students().filter(studentsMatching(this.search()));
+    const students = this.inOrder().filter(studentsMatching(this.search()));
     // Taps are not tracked: a row that left the list at once would put another student under the finger.
     return only
       ? untracked(() => students.filter(({ id }) => (this.marks.statusOf(id) ?? 'unmarked') === only))

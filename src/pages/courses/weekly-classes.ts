@@ -29,9 +29,7 @@ import { routeForm } from '../shared/forms/route-form';
         <div class="row">
           <span class="grow stack tight">
             <span class="strong">{{ describe(pattern) }} – {{ pattern.endTime | time }}</span>
-            <span class="small soft"
-              >{{ factsOf(pattern) }}</span
-            >
+            <span class="small soft">{{ factsOf(pattern) }}</span>
           </span>
           <app-action-menu [actions]="actionsFor(pattern)" [label]="'Change ' + describe(pattern)" />
         </div>
@@ -76,7 +74,16 @@ export class WeeklyClasses {
 
   protected readonly form = routeForm(patternsApi.create, {
     update: patternsApi.update,
-    fields: { weekday: '1', startTime: '', endTime: '', room: '', from: '', to: '', groupId: null as string | null, teacherId: null as string | null },
+    fields: {
+      weekday: '1',
+      startTime: '',
+      endTime: '',
+      room: '',
+      from: '',
+      to: '',
+      groupId: null as string | null,
+      teacherId: null as string | null,
+    },
     input: (value) => ({ ...value, weekday: Number(value.weekday) }),
     queue: () => ({ label: `Weekly class of ${this.course().code}` }),
     done: 'Timetable saved',

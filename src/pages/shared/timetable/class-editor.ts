@@ -56,7 +56,15 @@ export class ClassEditor {
 
   protected readonly form: ClassForm = routeForm(timetableApi.createSession, {
     update: timetableApi.moveSession,
-    fields: { day: '', start: '', end: '', room: '', note: '', groupId: null as string | null, teacherId: null as string | null },
+    fields: {
+      day: '',
+      start: '',
+      end: '',
+      room: '',
+      note: '',
+      groupId: null as string | null,
+      teacherId: null as string | null,
+    },
     input: ({ day, start, end, ...rest }) => ({
       ...rest,
       start: this.instant(day, start),
@@ -123,7 +131,16 @@ export class ClassEditor {
   private move({ id, courseId, code, day, start, end, room, note, groupId, teacherId }: EditedClass): void {
     const clock = (instant: string): string => wallClockAt(instant, this.formats.timeZone()).slice(11);
     this.course.set({ id: courseId, code });
-    this.form.edit({ id, day, start: clock(start), end: clock(end), room: room ?? '', note: note ?? '', groupId, teacherId });
+    this.form.edit({
+      id,
+      day,
+      start: clock(start),
+      end: clock(end),
+      room: room ?? '',
+      note: note ?? '',
+      groupId,
+      teacherId,
+    });
   }
 
   private cancel(id: string, name: string): void {

@@ -13,10 +13,24 @@ import { FormHost } from '../forms/form-binding';
   host: { class: 'columns fields', '[hidden]': 'groups().length === 0 && teachers().length < 2' },
   template: `
     @if (groups().length > 0) {
-      <app-field #group name="groupId" label="For" type="select" placeholder="The whole course" [options]="groups()" (change)="bringTeacher(group.value())" />
+      <app-field
+        #group
+        name="groupId"
+        label="For"
+        type="select"
+        placeholder="The whole course"
+        [options]="groups()"
+        (change)="bringTeacher(group.value())"
+      />
     }
     @if (teachers().length > 1) {
-      <app-field name="teacherId" label="Teacher" type="select" placeholder="Any of its lecturers" [options]="teachers()" />
+      <app-field
+        name="teacherId"
+        label="Teacher"
+        type="select"
+        placeholder="Any of its lecturers"
+        [options]="teachers()"
+      />
     }
   `,
 })
@@ -24,7 +38,9 @@ export class WhoseFields {
   readonly courseId = input.required<string>();
 
   private readonly host = inject(FormHost);
-  private readonly course = query(coursesApi.read, () => (this.host.form().isOpen() && this.courseId() ? { id: this.courseId() } : undefined));
+  private readonly course = query(coursesApi.read, () =>
+    this.host.form().isOpen() && this.courseId() ? { id: this.courseId() } : undefined,
+  );
   protected readonly groups = computed(() => namedOptions(this.course.data()?.groups));
   protected readonly teachers = computed(() => namedOptions(this.course.data()?.faculty));
 
