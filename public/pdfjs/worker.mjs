@@ -1,3 +1,5 @@
 import './missing-features.mjs';
+import { WorkerMessageHandler as handler } from './pdf.worker.min.mjs';
 
-export * from './pdf.worker.min.mjs';
+/** Where a worker cannot start, pdf.js runs this in the page. */
+export const WorkerMessageHandler = handler;
