@@ -13,7 +13,11 @@ import { withTestFlag } from './entries';
 type Scope = DateSpan & { cohortId?: string };
 
 /** In order of day and kind. Most entries of a day share their heads, so few rows leave the database. */
-export async function movementsIn(db: Db, { from, to, cohortId }: Scope, kinds: readonly EntryKind[] = ENTRY_KINDS): Promise<Movement[]> {
+export async function movementsIn(
+  db: Db,
+  { from, to, cohortId }: Scope,
+  kinds: readonly EntryKind[] = ENTRY_KINDS,
+): Promise<Movement[]> {
   const rows = await db
     .selectFrom('accountEntries as entries')
     .leftJoin('payments', 'payments.id', 'paymentId')
@@ -28,12 +32,19 @@ export async function movementsIn(db: Db, { from, to, cohortId }: Scope, kinds: 
   for (const { day, kind, method, test, amount, heads, count } of rows.map(withTestFlag)) {
     const key = [day, ENTRY_KINDS.indexOf(kind), method, test].join();
     const before = movements.get(key) ?? { day, kind, method, test, amount: 0, heads: {} };
-    movements.set(key, { ...before, amount: before.amount + amount, heads: addHeads(before.heads, JSON.parse(heads) as Heads, count) });
+    movements.set(key, {
+      ...before,
+      amount: before.amount + amount,
+      heads: addHeads(before.heads, JSON.parse(heads) as Heads, count),
+    });
   }
   return [...movements].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, movement]) => movement);
 }
 
-export async function dayBookLines(db: Db, { from, to, cohortId, ...paging }: Scope & Paging): Promise<Page<DayBookLine>> {
+export async function dayBookLines(
+  db: Db,
+  { from, to, cohortId, ...paging }: Scope & Paging,
+): Promise<Page<DayBookLine>> {
   const query = db
     .selectFrom('accountEntries as entries')
     .innerJoin('users', 'users.id', 'entries.studentId')
@@ -48,10 +59,17 @@ export async function dayBookLines(db: Db, { from, to, cohortId, ...paging }: Sc
     .orderBy('day')
     .orderBy('entries.id');
   const { items, total } = await paged(query, paging);
-  return { total, items: items.map((row) => ({ ...withTestFlag(row), cash: cashOf(row), heads: JSON.parse(row.heads) as Heads })) };
+  return {
+    total,
+    items: items.map((row) => ({ ...withTestFlag(row), cash: cashOf(row), heads: JSON.parse(row.heads) as Heads })),
+  };
 }
 
-export function listDefaulters(db: Db, today: string, { cohortId, ...paging }: Paging & { cohortId?: string }): Promise<Page<Defaulter>> {
+export function listDefaulters(
+  db: Db,
+  today: string,
+  { cohortId, ...paging }: Paging & { cohortId?: string },
+): Promise<Page<Defaulter>> {
   const overdue = sql<number>`sum(outstanding)`;
   const query = db
     .selectFrom('invoices')

@@ -64,3 +64,14 @@ export function currentAbsences(
     .orderBy('codeKey')
     .execute();
 }
+
+/** The courses whose attendance bears on these papers. A resit's does not, since it can no longer be mended. */
+export async function coursesSatIn(db: Db, paperIds: readonly string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('papers')
+    .select('courseId')
+    .where('id', 'in', paperIds)
+    .where('retake', '=', false)
+    .execute();
+  return rows.map(({ courseId }) => courseId);
+}

@@ -1,5 +1,7 @@
 import { accountsApi } from '#models/fees/accounts.api';
 import { accountCardsApi, cardsApi, payLinkApi, testMoneyApi } from '#models/fees/cards.api';
+import { bankApi } from '#models/fees/bank.api';
+import { booksApi } from '#models/fees/books.api';
 import { holdsApi } from '#models/fees/holds.api';
 import { collectionApi, creditNotesApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
@@ -15,6 +17,8 @@ import { invoicesHandlers } from '../../services/fees/billing/invoices';
 import { chargeLateFees } from '../../services/fees/billing/late-fees';
 import { feeReminders } from '../../services/fees/billing/reminders';
 import { standingHandlers } from '../../services/fees/billing/standing-items';
+import { bankHandlers } from '../../services/fees/bank/statements';
+import { booksHandlers } from '../../services/fees/books/books';
 import { collectionHandlers } from '../../services/fees/books/collection';
 import { checkCards, checkCardsNow } from '../../services/fees/cards/checks';
 import { copyRefundsAndDisputesJob, receiveWebhook, sweepRefundsAndDisputes } from '../../services/fees/cards/events';
@@ -42,6 +46,8 @@ export const fees: Area = {
     ...serve(standingApi, standingHandlers),
     ...serve(feeRulesApi, feeRulesHandlers),
     ...serve(holdsApi, holdsHandlers),
+    ...serve(bankApi, bankHandlers),
+    ...serve(booksApi, booksHandlers),
     ...serve(collectionApi, collectionHandlers),
   ],
   jobs: [

@@ -1,17 +1,18 @@
+import { can } from '#models/access/who';
 import { standingOf, thresholdOf } from '#models/attendance/attendance';
 import type { Exam, FormWarnings } from '#models/exams/exam';
 import { overdueFees } from '../../data/fees/balances';
 import { inChunks } from '../../data/query/bulk';
 import { attendanceWithAbsences, examinedCodes } from '../../data/exams/sitters';
-import type { SystemContext } from '../engine/context';
+import type { Context } from '../engine/context';
 
 const STUDENTS_AT_A_TIME = 2_000;
 
-export const noWarnings = (): FormWarnings => ({ lowAttendance: [], overdueFees: 0 });
+export const noWarnings = (): FormWarnings => ({ lowAttendance: [], hasOverdueFees: false, overdueFees: null });
 
 /** The warnings of those among these students who have any. */
 export async function warningsFor(
-  { db, today, institution }: SystemContext,
+  { db, today, institution, user }: Context,
   exam: Exam,
   studentIds: string[],
 ): Promise<Map<string, FormWarnings>> {
@@ -29,7 +30,10 @@ export async function warningsFor(
         const { flagged, percent } = standingOf(course, thresholdOf(institution));
         if (flagged) low.push({ ...course, percent: percent ?? 0 });
       }
-      for (const [studentId, overdue] of await overdueFees(db, chunk, today)) of(studentId).overdueFees = overdue;
+      for (const [studentId, overdue] of await overdueFees(db, chunk, today)) {
+        const maySeeAmount = user.id === studentId || can(user, ['desk']);
+        Object.assign(of(studentId), { hasOverdueFees: true, overdueFees: maySeeAmount ? overdue : null });
+      }
     },
     STUDENTS_AT_A_TIME,
   );

@@ -114,8 +114,12 @@ test('low attendance and overdue fees warn the student and the office, and block
   for (const student of students) await student.call(api.submit, { id, paperIds });
 
   const warnings = [
-    { lowAttendance: [{ courseId, courseCode: courses[0].code, percent: 50 }], overdueFees: 0 },
-    { lowAttendance: [], overdueFees: 5000 },
+    {
+      lowAttendance: [{ courseId, courseCode: courses[0].code, percent: 50 }],
+      hasOverdueFees: false,
+      overdueFees: null,
+    },
+    { lowAttendance: [], hasOverdueFees: true, overdueFees: 5000 },
   ];
   expect([await absentee.call(api.warnings, { id }), await debtor.call(api.warnings, { id })]).toEqual(warnings);
   expect((await admin.call(api.list, { id, warned: true })).items.map((form) => form.warnings)).toEqual(warnings);

@@ -19,6 +19,8 @@ import { hallTicket, hallTicketPdf } from './hall-ticket';
 import { enterEveryone } from './entering';
 import { papersOpenTo } from './sitters';
 import { statusOf } from '../../data/people/statuses';
+import { checkNoHold } from '../fees/holds/holds';
+import { coursesSatIn } from '../../data/fees/holds';
 
 type Verdict = 'accepted' | 'rejected';
 
@@ -80,6 +82,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
       );
     const before = await findForm(tx.db, tx.today, id, tx.user.id);
     checkChoice(await papersOpenTo(tx, id, before?.paperIds), paperIds);
+    await checkNoHold(tx, tx.user.id, { on: 'exam-form', courseIds: await coursesSatIn(tx.db, paperIds) });
     const unchanged =
       before?.paperIds.length === paperIds.length && before.paperIds.every((paperId) => paperIds.includes(paperId));
     if (unchanged && before.status !== 'rejected') return before;

@@ -11,6 +11,8 @@ import { documentPdf, factsAbout, issueDocument, type Drafter } from '../documen
 import type { Download } from '../engine/handlers';
 import { describeInstant, wallClockIn } from '../engine/time';
 import { asMember } from '../../data/query/scopes';
+import { coursesSatIn } from '../../data/fees/holds';
+import { checkNoHold } from '../fees/holds/holds';
 
 const NOT_KNOWN = 'To be announced';
 
@@ -49,11 +51,13 @@ export async function hallTicket(context: Context, input: { id: string; studentI
   if (reach === 'campus' && !input.studentId) throw invalid({ studentId: 'Choose a student.' });
   const subject: Subject = { kind: 'hall-ticket', studentId: input.studentId ?? user.id, examId: input.id };
   const allowed = reach === 'campus' || subject.studentId === user.id;
-  return issueDocument(
-    context,
-    subject,
-    found(allowed ? await draftHallTicket(context, subject) : null, 'hall ticket'),
-  );
+  const draft = found(allowed ? await draftHallTicket(context, subject) : null, 'hall ticket');
+  const { paperIds = [] } = (await findForm(context.db, context.today, input.id, subject.studentId)) ?? {};
+  await checkNoHold(context, subject.studentId, {
+    on: 'hall-ticket',
+    courseIds: await coursesSatIn(context.db, paperIds),
+  });
+  return issueDocument(context, subject, draft);
 }
 
 export async function hallTicketPdf(context: Context, input: { id: string; studentId?: string }): Promise<Download> {

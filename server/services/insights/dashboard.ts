@@ -22,6 +22,9 @@ import type { Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
 import { viewing } from '../../data/query/scopes';
 import { countDecidableLeave } from '../hr/leave/approvers';
+import { sumOf } from '#models/base/sum';
+import { netOf } from '#models/fees/payment';
+import { dayTotals } from '../../data/fees/day-totals';
 
 const LINES_IN_A_TILE = 3;
 
@@ -54,6 +57,11 @@ const READERS: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> 
 
   grading: async (context) => ({ waiting: await countAwaitingGrading(context) }),
   leave: async ({ db, user }) => ({ pending: await countOwnPendingLeave(db, user.id) }),
+
+  async takings({ db, today, user }) {
+    const own = await dayTotals(db, today, user.id);
+    return { payments: sumOf(own, ({ count }) => count), net: sumOf(own, netOf) };
+  },
 
   async collection(context) {
     const month = monthOf(context.today);

@@ -15,6 +15,7 @@ import { documentPdf, factsAbout, issueDocument, type Drafter } from '../documen
 import type { Context } from '../engine/context';
 import type { Handler } from '../engine/handlers';
 import { describeDate } from '../engine/time';
+import { checkNoHold } from '../fees/holds/holds';
 
 type Term = AcademicRecord['terms'][number];
 
@@ -134,6 +135,7 @@ export const transcriptPdf: Handler<typeof resultsApi.transcriptPdf> = async (co
   const subject: Subject = { kind: 'transcript', studentId: student.id, examId: null };
   const draft = await draftTranscript(context, subject);
   if (!draft) throw conflict('no_results', 'A transcript needs at least one published result.');
+  await checkNoHold(context, student.id, { on: 'transcript' });
   return documentPdf(context, await issueDocument(context, subject, draft), `Transcript, ${student.name}.pdf`, {
     note: await gradingNote(context.db, student.id),
     signed: true,

@@ -75,8 +75,9 @@ export type ExamForm = z.output<typeof examForm>;
 /** What the student and the administrator are told of. Neither stops a form. */
 export const formWarnings = z.object({
   lowAttendance: z.array(z.object({ courseId: id, courseCode: z.string(), percent: z.number() })),
-  /** In minor units. */
-  overdueFees: z.number(),
+  hasOverdueFees: z.boolean(),
+  /** The amount, which the exam office is not told. */
+  overdueFees: z.nullable(z.number()),
 });
 export type FormWarnings = z.output<typeof formWarnings>;
 

@@ -1,7 +1,7 @@
 import { sumOf } from '../base/sum';
 import { Allocation, type Debt, freeOf, type Fund, type Settlement } from './allocation';
 import type { NewEntry } from './entry';
-import { addHeads, type Heads, shareOf } from './heads';
+import { addHeads, BUILT_IN_HEADS, type Heads, shareOf } from './heads';
 import type { Method } from './payment';
 import { dueOf, earliestFirst, toPayFor } from './settlement';
 
@@ -82,7 +82,7 @@ export class Account extends Allocation {
     // Stripe's dashboard may refund what a dispute has already taken back.
     const short = lacking();
     this.spend(fund, amount - short);
-    this.shortfall += short;
+    this.fallShort(short);
     fund.refunded += amount;
     const fromHeld = heldBefore - sumOf(this.funds, ({ held }) => held);
     this.conclude(this.enter('refund', fund, amount, reason, { method, refundId }));
@@ -114,7 +114,7 @@ export class Account extends Allocation {
       this.reopen(this.debt(invoiceId));
       reopened.push(invoiceId);
     }
-    this.shortfall += Math.max(0, amount - fund.unspent);
+    this.fallShort(Math.max(0, amount - fund.unspent));
     this.spend(fund, Math.min(amount, fund.unspent));
     fund.reversed += amount;
     this.conclude(this.enter('reversal', fund, amount, reason), reopened);
@@ -137,6 +137,11 @@ export class Account extends Allocation {
   /** Settles what the credit can: after a new invoice, a later due date, or the student's own choice. */
   useCredit(chosenIds: readonly string[] = []): void {
     this.conclude(undefined, chosenIds);
+  }
+
+  private fallShort(amount: number): void {
+    this.shortfall += amount;
+    this.moved = addHeads(this.moved, { [BUILT_IN_HEADS.repayments]: -amount });
   }
 
   private enter(
@@ -170,7 +175,7 @@ export class Account extends Allocation {
       this.reopen(debt);
       debt.credited -= amount;
       debt.heads = addHeads(debt.heads, heads);
-    }
+    } else this.moved = addHeads(this.moved, heads);
     this.entries.push({ kind: 'credit-note-undone', amount, heads, number, description, invoiceId, undoesId });
   }
 

@@ -46,7 +46,7 @@ export const freeOf = ({ unspent, held }: Fund): number => unspent - held;
 export class Allocation {
   /** The oldest money first. */
   readonly funds: Fund[];
-  private moved: Heads = {};
+  protected moved: Heads = {};
 
   constructor(
     readonly debts: Debt[],

@@ -45,7 +45,10 @@ export class StudentIndex {
 
   constructor(students: readonly Student[]) {
     this.byNumber = groupBy(students, ({ studentNo }) => wordsOf(studentNo ?? '').join(' '));
-    this.longestNumber = [...this.byNumber.keys()].reduce((most, number) => Math.max(most, number.split(' ').length), 1);
+    this.longestNumber = [...this.byNumber.keys()].reduce(
+      (most, number) => Math.max(most, number.split(' ').length),
+      1,
+    );
     for (const { id, name } of students) {
       const words = new Set(wordsOf(name).filter((word) => word.length > 1));
       for (const word of words) {

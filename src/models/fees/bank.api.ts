@@ -64,7 +64,13 @@ export const bankApi = {
     input: z.object({ id, studentId: id, paymentId: z.optional(id) }),
     reply: nothing,
   },
-  ignore: { ...feesWrite, path: '/bank-lines/:id/ignore', summary: 'Say that a waiting line is no fee', input: byId, reply: nothing },
+  ignore: {
+    ...feesWrite,
+    path: '/bank-lines/:id/ignore',
+    summary: 'Say that a waiting line is no fee',
+    input: byId,
+    reply: nothing,
+  },
   reopen: {
     ...feesWrite,
     path: '/bank-lines/:id/reopen',

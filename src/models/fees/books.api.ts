@@ -65,11 +65,14 @@ export const booksApi = {
   journal: {
     ...read,
     path: '/fees/journal',
-    summary: 'A period’s debits and credits by account. An export has a balanced voucher for each day and kind of entry',
+    summary:
+      'A period’s debits and credits by account. An export has a balanced voucher for each day and kind of entry',
     download: 'text/csv',
     input: z.object(period),
     reply: z.object({
-      accounts: z.array(z.object({ account: z.string(), code: z.nullable(z.string()), debit: z.number(), credit: z.number() })),
+      accounts: z.array(
+        z.object({ account: z.string(), code: z.nullable(z.string()), debit: z.number(), credit: z.number() }),
+      ),
       debit: z.number(),
       credit: z.number(),
     }),

@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 import { AGES, collectionReport, collectionScope, INVOICE_FIGURES } from './collection';
+import { officeList } from '../sheets/office-list';
 import type { Api } from '../base/contract';
 import { positiveAmount } from '../base/money';
 import { TABLE_FORMATS } from '../sheets/export';
 import { creditNote } from './entry';
 import { feePlan } from './fee-run';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging, paragraph, text } from '../base/fields';
-import { balance, invoice, invoiceDetail, invoiceLines, INVOICE_STATUSES } from './invoice';
+import { balance, invoice, invoiceDetail, invoiceLines, INVOICE_LABELS, INVOICE_STATUSES } from './invoice';
 
 export const feesRead = { method: 'GET', who: ['student', 'desk'], offline: 'cache', tags: ['fees'] } as const;
 export const feesWrite = { method: 'POST', who: ['fees'], offline: 'online', tags: ['fees'] } as const;
@@ -21,21 +22,36 @@ export const feesPdf = {
 const draft = z.object({ studentId: id, items: invoiceLines, dueDate: date });
 
 export const invoicesApi = {
-  list: {
-    ...feesRead,
-    path: '/invoices',
-    summary:
-      'Invoices. `unpaid` is issued and overdue together; `figure`, `from`, `to` and `age` follow the report. The desk must name a student',
-    input: z.extend(collectionScope, {
-      ...paging,
-      status: z.optional(z.enum([...INVOICE_STATUSES, 'unpaid'])),
-      studentId: z.optional(id),
-      runId: z.optional(id),
-      figure: z.optional(z.enum(INVOICE_FIGURES)),
-      age: z.optional(z.enum(AGES)),
-    }),
-    reply: pageOf(invoice),
-  },
+  list: officeList(
+    {
+      ...feesRead,
+      path: '/invoices',
+      summary:
+        'Invoices. `unpaid` is issued and overdue together; `figure`, `from`, `to` and `age` follow the report. The desk must name a student',
+      input: z.extend(collectionScope, {
+        ...paging,
+        status: z.optional(z.enum([...INVOICE_STATUSES, 'unpaid'])),
+        studentId: z.optional(id),
+        runId: z.optional(id),
+        figure: z.optional(z.enum(INVOICE_FIGURES)),
+        age: z.optional(z.enum(AGES)),
+      }),
+      reply: pageOf(invoice),
+    },
+    'Invoices',
+    {
+      studentName: 'Student',
+      studentNo: 'Student number',
+      title: 'For',
+      number: 'Number',
+      issuedOn: { heading: 'Issued', kind: 'date' },
+      dueDate: { heading: 'Due', kind: 'date' },
+      total: { heading: 'Total', kind: 'money' },
+      credited: { heading: 'Credit notes', kind: 'money' },
+      outstanding: { heading: 'To pay', kind: 'money' },
+      status: { heading: 'Status', labels: INVOICE_LABELS },
+    },
+  ),
   read: {
     ...feesRead,
     path: '/invoices/:id',
@@ -132,32 +148,44 @@ const billing = z.object({
 export type Billing = z.output<typeof billing>;
 
 export const feeRunsApi = {
-  list: {
-    ...feesRead,
-    who: ['fees'],
-    tags: ['fees', 'people'],
-    path: '/fee-runs',
-    summary: 'Fee runs, the latest first',
-    input: z.object(paging),
-    reply: pageOf(
-      z.extend(feePlan, {
-        id,
-        discounts: z.array(z.object({ label: z.string(), amount: z.number(), studentIds: z.array(id) })),
-        /** The name of its cohort or department, or "All students". */
-        billedTo: z.string(),
-        termName: z.nullable(z.string()),
-        createdAt: instant,
-        voidedAt: z.nullable(instant),
-        invoices: z.number(),
-        /** What voiding the run would void, and would credit because it is paid or overdue. */
-        voidable: z.number(),
-        creditable: z.number(),
-        billed: z.number(),
-        outstanding: z.number(),
-        newcomers: z.number(),
-      }),
-    ),
-  },
+  list: officeList(
+    {
+      ...feesRead,
+      who: ['fees'],
+      tags: ['fees', 'people'],
+      path: '/fee-runs',
+      summary: 'Fee runs, the latest first',
+      input: z.object(paging),
+      reply: pageOf(
+        z.extend(feePlan, {
+          id,
+          discounts: z.array(z.object({ label: z.string(), amount: z.number(), studentIds: z.array(id) })),
+          /** The name of its cohort or department, or "All students". */
+          billedTo: z.string(),
+          termName: z.nullable(z.string()),
+          createdAt: instant,
+          voidedAt: z.nullable(instant),
+          invoices: z.number(),
+          /** What voiding the run would void, and would credit because it is paid or overdue. */
+          voidable: z.number(),
+          creditable: z.number(),
+          billed: z.number(),
+          outstanding: z.number(),
+          newcomers: z.number(),
+        }),
+      ),
+    },
+    'Fee runs',
+    {
+      name: 'Name',
+      billedTo: 'Billed to',
+      termName: 'Term',
+      createdAt: { heading: 'Date', kind: 'instant' },
+      invoices: 'Invoices',
+      billed: { heading: 'Billed', kind: 'money' },
+      outstanding: { heading: 'Outstanding', kind: 'money' },
+    },
+  ),
   preview: {
     ...feesWrite,
     tags: [],

@@ -32,15 +32,26 @@ export function cashOf({ amount, method }: Pick<Entry, 'amount' | 'method'>): nu
   return method === 'opening' ? 0 : 0 - amount;
 }
 
-const sided = (amount: number): Pick<Posting, 'debit' | 'credit'> => ({ debit: Math.max(0, amount), credit: Math.max(0, -amount) });
+const sided = (amount: number): Pick<Posting, 'debit' | 'credit'> => ({
+  debit: Math.max(0, amount),
+  credit: Math.max(0, -amount),
+});
 
 /** One side is the students' accounts. The other is the fee heads for a charge or a note, and for money where it is kept. */
 function postingsOf({ kind, method, test, amount, heads }: Movement, known: ReadonlyMap<string, FeeHead>): Posting[] {
-  const head = (id: string, size: number): Posting => ({ account: known.get(id)?.name ?? id, code: known.get(id)?.code ?? null, ...sided(size) });
+  const head = (id: string, size: number): Posting => ({
+    account: known.get(id)?.name ?? id,
+    code: known.get(id)?.code ?? null,
+    ...sided(size),
+  });
   const students = { account: STUDENTS_ACCOUNT, code: null, ...sided(amount) };
-  if (!isMoney({ kind })) return [students, ...Object.entries(heads).map(([id, size]) => head(id, -Math.sign(amount) * size))];
+  if (!isMoney({ kind }))
+    return [students, ...Object.entries(heads).map(([id, size]) => head(id, -Math.sign(amount) * size))];
   if (!method || method === 'opening') return [students, head(BUILT_IN_HEADS.broughtForward, -amount)];
-  return [students, { account: test && method === 'card' ? 'Test cards' : MONEY_ACCOUNTS[method], code: null, ...sided(-amount) }];
+  return [
+    students,
+    { account: test && method === 'card' ? 'Test cards' : MONEY_ACCOUNTS[method], code: null, ...sided(-amount) },
+  ];
 }
 
 /** Each day's entries of each kind make one voucher, whose debits come first and equal its credits. */

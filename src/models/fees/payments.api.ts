@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
+import { officeList } from '../sheets/office-list';
 import type { Api } from '../base/contract';
 import { asOpened, byId, date, id, ids, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { positiveAmount } from '../base/money';
-import { dayTotal, DESK_METHODS, listedPayment, listedRefund, METHODS, receipt, refund } from './payment';
+import { dayTotal, DESK_METHODS, listedPayment, listedRefund, methodLabel, METHODS, receipt, refund } from './payment';
 
 export const MOST_CHOSEN = 50;
 
@@ -11,19 +12,34 @@ const atTheDesk = { ...feesWrite, who: ['desk'], status: 201, reply: receipt } a
 const byHand = { id, method: z.enum(DESK_METHODS), reference: z.nullish(paragraph(100)) };
 
 export const paymentsApi = {
-  list: {
-    ...feesRead,
-    path: '/payments',
-    summary: 'Money received, the latest first. The desk gets one student’s, or else what it took itself',
-    input: z.object({
-      ...paging,
-      studentId: z.optional(id),
-      day: z.optional(date),
-      method: z.optional(z.enum(METHODS)),
-      only: z.optional(z.enum(['to-refund', 'disputed'])),
-    }),
-    reply: pageOf(listedPayment),
-  },
+  list: officeList(
+    {
+      ...feesRead,
+      path: '/payments',
+      summary: 'Money received, the latest first. The desk gets one student’s, or else what it took itself',
+      input: z.object({
+        ...paging,
+        studentId: z.optional(id),
+        day: z.optional(date),
+        method: z.optional(z.enum(METHODS)),
+        only: z.optional(z.enum(['to-refund', 'disputed'])),
+      }),
+      reply: pageOf(listedPayment),
+    },
+    'Payments',
+    {
+      studentName: 'Student',
+      studentNo: 'Student number',
+      receiptNumber: 'Receipt',
+      receivedOn: { heading: 'Received', kind: 'date' },
+      method: { heading: 'Method', value: methodLabel },
+      reference: 'Reference',
+      amount: { heading: 'Amount', kind: 'money' },
+      refunded: { heading: 'Refunded', kind: 'money' },
+      reversed: { heading: 'Reversed', kind: 'money' },
+      held: { heading: 'Owed back', kind: 'money' },
+    },
+  ),
   take: {
     ...atTheDesk,
     path: '/students/:id/payments',
@@ -67,14 +83,26 @@ export const paymentsApi = {
 } satisfies Api;
 
 export const refundsApi = {
-  list: {
-    ...feesRead,
-    who: ['student', 'fees'],
-    path: '/refunds',
-    summary: 'Refunds, the latest first',
-    input: z.object({ ...paging, studentId: z.optional(id) }),
-    reply: pageOf(listedRefund),
-  },
+  list: officeList(
+    {
+      ...feesRead,
+      who: ['student', 'fees'],
+      path: '/refunds',
+      summary: 'Refunds, the latest first',
+      input: z.object({ ...paging, studentId: z.optional(id) }),
+      reply: pageOf(listedRefund),
+    },
+    'Refunds',
+    {
+      studentName: 'Student',
+      receiptNumber: 'Receipt',
+      refundedOn: { heading: 'Date', kind: 'date' },
+      method: { heading: 'Method', value: methodLabel },
+      reason: 'Reason',
+      amount: { heading: 'Amount', kind: 'money' },
+      status: 'Status',
+    },
+  ),
   create: {
     ...feesWrite,
     path: '/payments/:id/refunds',

@@ -28,6 +28,8 @@ export const dashboard = z.partial(
     ),
     grading: z.object({ waiting: count }),
     leave: z.object({ pending: count }),
+    /** What a cashier has taken today, after reversals. */
+    takings: z.object({ payments: count, net: count }),
     collection: z.object({ month, collected: count, outstanding: count, overdue: count }),
     approvals: z.object({
       leave: count,

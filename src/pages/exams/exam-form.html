@@ -2,6 +2,7 @@
   <app-state [of]="exam" />
   @if (exam.data(); as exam) {
     <app-form-notice [exam]="exam" />
+    <app-hold-notice on="exam-form" />
     @if (isOpen()) {
       <form [appForm]="form">
         <div class="sheet rows" role="group" aria-labelledby="papers-to-sit">
@@ -27,12 +28,12 @@
               @for (course of warnings.lowAttendance; track course.courseId) {
                 {{ course.courseCode }}: {{ course.percent | percentage }}.
               }
-              You can still send the form, and the exam office will see this.
+              The exam office will see this with your form.
             </app-notice>
           }
-          @if (warnings.overdueFees > 0) {
+          @if (warnings.hasOverdueFees) {
             <app-notice tone="warn" heading="{{ warnings.overdueFees | money }} of fees is overdue">
-              You can still send the form, and the exam office will see this.
+              The exam office will see this with your form.
               <a noticeAction class="button" routerLink="/fees" [queryParams]="{ status: 'overdue' }">Open fees</a>
             </app-notice>
           }

@@ -19,11 +19,13 @@ import { OverlapNotice } from './overlap-notice';
 import { PaperLine } from './paper-line';
 import { ReplacementNotice } from './replacement-notice';
 import { injectThreshold } from '../shared/attendance/threshold';
+import { HoldNotice } from '../shared/fees/hold-notice';
 
 @Component({
   selector: 'app-exam-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    HoldNotice,
     FORMAT_PIPES,
     FormNotice,
     Notice,

@@ -39,8 +39,10 @@
         }
       </div>
     }
-    @if (form.warnings.overdueFees) {
-      <div class="warn small">Fees overdue: {{ form.warnings.overdueFees | money }}</div>
+    @if (form.warnings.hasOverdueFees) {
+      <div class="warn small">
+        Fees overdue{{ form.warnings.overdueFees ? ': ' + (form.warnings.overdueFees | money) : '' }}
+      </div>
     }
     @if (form.reason) {
       <div class="soft small">{{ form.reason }}</div>

@@ -109,7 +109,7 @@ export class FormsTab {
   };
 
   private accept(forms: ListedForm[]): Promise<unknown> {
-    const warned = forms.filter(({ warnings }) => warnings.overdueFees > 0 || warnings.lowAttendance.length > 0).length;
+    const warned = forms.filter(({ warnings }) => warnings.hasOverdueFees || warnings.lowAttendance.length > 0).length;
     const message = `${counted(warned, 'of them has', 'of them have')} a warning. The students are told, and get their hall tickets.`;
     return this.writer.write(
       examFormsApi.decide,

@@ -1,6 +1,14 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { FIGURE_LABELS, FIGURES, type CollectionFigure, type CollectionScope, type Figures } from '#models/fees/collection';
+import {
+  FIGURE_LABELS,
+  FIGURES,
+  INVOICE_FIGURES,
+  type CollectionFigure,
+  type CollectionScope,
+  type Figures,
+} from '#models/fees/collection';
+import { addDays, addMonths } from '#models/base/days';
 import { MoneyPipe } from '../shared/layout/format-pipes';
 
 export interface FiguresRow extends Figures {
@@ -9,7 +17,7 @@ export interface FiguresRow extends Figures {
   scope: CollectionScope;
 }
 
-/** Each figure is a link to the invoices behind it. */
+/** Each figure is a link to the invoices behind it, or to the day book. */
 @Component({
   selector: 'app-figures-table',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -32,7 +40,9 @@ export interface FiguresRow extends Figures {
               @for (figure of figures; track figure) {
                 <td class="number">
                   @if (row[figure]) {
-                    <a routerLink="/fees" [queryParams]="behind(row, figure)">{{ row[figure] | money }}</a>
+                    <a [routerLink]="isOfInvoices(figure) ? '/fees' : '/books'" [queryParams]="behind(row, figure)">{{
+                      row[figure] | money
+                    }}</a>
                   } @else {
                     <span class="soft">–</span>
                   }
@@ -63,6 +73,12 @@ export class FiguresTable {
   protected readonly labels = FIGURE_LABELS;
 
   protected behind({ scope }: FiguresRow, figure: CollectionFigure): object {
-    return { ...scope, figure };
+    if (this.isOfInvoices(figure)) return { ...scope, figure };
+    const { from = '2000-01', to, cohortId } = scope;
+    return { cohortId, from: `${from}-01`, to: to && addDays(`${addMonths(to, 1)}-01`, -1) };
+  }
+
+  protected isOfInvoices(figure: CollectionFigure): boolean {
+    return INVOICE_FIGURES.some((each) => each === figure);
   }
 }

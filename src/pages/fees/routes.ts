@@ -4,6 +4,8 @@ import { screen } from '../shared/layout/screen';
 export const feesRoutes: Routes = [
   screen('fees', 'Fees', ['student'], () => import('./account/own-account').then((m) => m.OwnAccountPage)),
   screen('accounts/:id', 'Account', ['desk'], () => import('./account/account').then((m) => m.AccountPage)),
+  screen('bank', 'Bank statements', ['fees'], () => import('./bank/bank').then((m) => m.BankPage)),
+  screen('books', 'Books', ['fees'], () => import('./books/books').then((m) => m.BooksPage)),
   screen('fee-setup', 'Fee set-up', ['fees'], () => import('./setup/fee-setup').then((m) => m.FeeSetupPage)),
   screen('holds', 'Holds', ['fees', 'records', 'exams'], () => import('./setup/holds').then((m) => m.HoldsPage)),
   screen('fees', 'Fees', ['fees'], () => import('./fees').then((m) => m.FeesPage)),

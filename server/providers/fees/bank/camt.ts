@@ -9,7 +9,12 @@ import { MOST_LINES, type RawCredit, type Statement } from './statement';
 const PLACES = 5;
 const ENTRIES_PER_STEP = 200;
 
-const parser = new XMLParser({ ignoreAttributes: false, removeNSPrefix: true, parseTagValue: false, htmlEntities: true });
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  removeNSPrefix: true,
+  parseTagValue: false,
+  htmlEntities: true,
+});
 
 /** Everything at this path, however many times each step of it occurs. */
 function all(node: unknown, path: string): unknown[] {
@@ -47,15 +52,21 @@ function parse(element: string, name: string): unknown {
   }
 }
 
-const signed = (node: unknown): number => scaled(first(node, 'Amt') ?? '0', PLACES) * (first(node, 'CdtDbtInd') === 'DBIT' ? -1 : 1);
+const signed = (node: unknown): number =>
+  scaled(first(node, 'Amt') ?? '0', PLACES) * (first(node, 'CdtDbtInd') === 'DBIT' ? -1 : 1);
 
 function partiesOf(details: unknown[]): Pick<RawCredit, 'payer' | 'texts'> {
   const of = (...paths: string[]): string[] => details.flatMap((each) => texts(each, ...paths));
   return {
     payer: of('RltdPties/Dbtr/Nm', 'RltdPties/Dbtr/Pty/Nm')[0],
-    texts: of('RmtInf/Ustrd', 'RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Strd/RfrdDocInf/Nb', 'RmtInf/Strd/AddtlRmtInf', 'AddtlTxInf', 'Refs/EndToEndId').filter(
-      (text) => text !== 'NOTPROVIDED',
-    ),
+    texts: of(
+      'RmtInf/Ustrd',
+      'RmtInf/Strd/CdtrRefInf/Ref',
+      'RmtInf/Strd/RfrdDocInf/Nb',
+      'RmtInf/Strd/AddtlRmtInf',
+      'AddtlTxInf',
+      'Refs/EndToEndId',
+    ).filter((text) => text !== 'NOTPROVIDED'),
   };
 }
 
@@ -72,14 +83,20 @@ function creditsOf(entry: unknown, row: number): RawCredit[] {
   const amountOf = (detail: unknown): string => first(detail, 'Amt', 'AmtDtls/TxAmt/Amt') ?? '0';
   const addsUp = sumOf(details, (detail) => scaled(amountOf(detail), PLACES)) === scaled(whole.amount, PLACES);
   if (details.length > 1 && addsUp && details.every((detail) => first(detail, 'CdtDbtInd') !== 'DBIT')) {
-    return details.map((detail) => ({ ...whole, ...partiesOf([detail]), amount: amountOf(detail), bankRef: first(detail, 'Refs/AcctSvcrRef') ?? whole.bankRef }));
+    return details.map((detail) => ({
+      ...whole,
+      ...partiesOf([detail]),
+      amount: amountOf(detail),
+      bankRef: first(detail, 'Refs/AcctSvcrRef') ?? whole.bankRef,
+    }));
   }
   const { payer, texts: own } = partiesOf(details);
   return [{ ...whole, payer, texts: [...own, first(entry, 'AddtlNtryInf')] }];
 }
 
 export async function readCamt(xml: string, statement: Statement): Promise<void> {
-  if (!/<\/(\w+:)?BkToCstmrStmt>/.test(xml)) throw unusable('This camt.053 file is cut short. Download it from your bank again.');
+  if (!/<\/(\w+:)?BkToCstmrStmt>/.test(xml))
+    throw unusable('This camt.053 file is cut short. Download it from your bank again.');
   const entries = elements(xml, 'Ntry');
   if (entries.length > MOST_LINES) throw tooManyRows(MOST_LINES);
   let moved = 0;
@@ -97,5 +114,7 @@ export async function readCamt(xml: string, statement: Statement): Promise<void>
   const typed = (code: string): unknown[] => balances.filter((balance) => first(balance, 'Tp/CdOrPrtry/Cd') === code);
   const [opening, closing] = [typed('OPBD').length > 0 ? typed('OPBD') : typed('PRCD'), typed('CLBD')];
   if (opening.length > 0 && closing.length > 0 && sumOf(opening, signed) + moved !== sumOf(closing, signed))
-    statement.remarks.push('The statement’s lines do not lead from its opening to its closing balance, so it may be incomplete.');
+    statement.remarks.push(
+      'The statement’s lines do not lead from its opening to its closing balance, so it may be incomplete.',
+    );
 }

@@ -24,7 +24,11 @@ export interface RawCredit {
   bankRef?: string;
 }
 
-const tidy = (text = ''): string => cellText(text.slice(0, 4 * LONGEST_TEXT)).replace(/\p{Cc}/gu, ' ').slice(0, LONGEST_TEXT).replace(/\p{Cs}/gu, "");
+const tidy = (text = ''): string =>
+  cellText(text.slice(0, 4 * LONGEST_TEXT))
+    .replace(/\p{Cc}/gu, ' ')
+    .slice(0, LONGEST_TEXT)
+    .replace(/\p{Cs}/gu, '');
 
 /** What a statement holds, whatever its format. */
 export class Statement implements Findings {
@@ -38,7 +42,10 @@ export class Statement implements Findings {
 
   get notes(): string[] {
     const counts = Array.from(this.skipped, ([why, count]) => counted(count, NEVER_FEES[why]));
-    return [...(counts.length > 0 ? [`Left out, as these are never fees: ${counts.join(', ')}.`] : []), ...this.remarks];
+    return [
+      ...(counts.length > 0 ? [`Left out, as these are never fees: ${counts.join(', ')}.`] : []),
+      ...this.remarks,
+    ];
   }
 
   skip(why: NoFee): void {
@@ -48,7 +55,8 @@ export class Statement implements Findings {
   add({ row, date, amount, currency = this.currency, payer, texts, bankRef }: RawCredit): void {
     if (this.credits.length + this.problems.length >= MOST_LINES) throw tooManyRows(MOST_LINES);
     const refuse = (message: string): void => void this.problems.push({ row, message });
-    if (currency.toUpperCase() !== this.currency) return refuse(`This line is in ${quoted(tidy(currency))}, and fees are in ${this.currency}.`);
+    if (currency.toUpperCase() !== this.currency)
+      return refuse(`This line is in ${quoted(tidy(currency))}, and fees are in ${this.currency}.`);
     const read = parseMoney(amount, currency.toUpperCase(), '.');
     if ('problem' in read) return refuse(`${quoted(tidy(amount))}: ${read.problem}`);
     if (!validDate.safeParse(date).success) return refuse('This line has no booking date.');

@@ -5,7 +5,14 @@ import type { Account } from '#models/fees/account';
 import type { BankCredit, Doubt } from '#models/fees/bank';
 import { contentOf, invoiceNumbersIn, quotes, StudentIndex } from '#models/fees/bank-matching';
 import { dueOf } from '#models/fees/settlement';
-import { allStudents, type DeskPayment, invoicesNumbered, linesDated, type NewLine, unmatchedDeskPayments } from '../../../data/fees/bank-lines';
+import {
+  allStudents,
+  type DeskPayment,
+  invoicesNumbered,
+  linesDated,
+  type NewLine,
+  unmatchedDeskPayments,
+} from '../../../data/fees/bank-lines';
 import { inChunks } from '../../../data/query/bulk';
 import type { Db } from '../../../storage/database';
 import { loadAccounts } from '../ledger';
@@ -21,7 +28,10 @@ type Stored = Awaited<ReturnType<typeof linesDated>>[number];
 /** Pairs each credit with a stored line of its own, so that two equal lines stay two. Gives what is left of both. */
 function withoutKnown(credits: BankCredit[], stored: Stored[]): { fresh: BankCredit[]; others: Stored[] } {
   const [fresh, others] = [new Set(credits), new Set(stored)];
-  const pair = (keyOf: (line: BankCredit | Stored) => string, fits: (credit: BankCredit, line: Stored) => boolean): void => {
+  const pair = (
+    keyOf: (line: BankCredit | Stored) => string,
+    fits: (credit: BankCredit, line: Stored) => boolean,
+  ): void => {
     const candidates = groupBy(others, keyOf);
     for (const credit of candidates.size > 0 ? fresh : []) {
       const alike: Stored[] = candidates.get(keyOf(credit)) ?? [];
@@ -29,7 +39,10 @@ function withoutKnown(credits: BankCredit[], stored: Stored[]): { fresh: BankCre
       for (const twin of index < 0 ? [] : alike.splice(index, 1)) if (others.delete(twin)) fresh.delete(credit);
     }
   };
-  pair((line) => `${line.bankRef} ${contentOf(line)}`, () => true);
+  pair(
+    (line) => `${line.bankRef} ${contentOf(line)}`,
+    () => true,
+  );
   pair(contentOf, (credit, line) => !credit.bankRef || !line.bankRef);
   return { fresh: [...fresh], others: [...others] };
 }
@@ -50,10 +63,13 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
   if (fresh.length === 0) return [];
 
   const index = new StudentIndex(await allStudents(db));
-  const invoices = new Map((await invoicesNumbered(db, fresh.flatMap(invoiceNumbersIn))).map((each) => [each.number, each]));
+  const invoices = new Map(
+    (await invoicesNumbered(db, fresh.flatMap(invoiceNumbersIn))).map((each) => [each.number, each]),
+  );
   const named = fresh.map((credit) => {
     const quoted = invoiceNumbersIn(credit).flatMap((number) => invoices.get(number) ?? []);
-    const studentIds = quoted.length > 0 ? [...new Set(quoted.map(({ studentId }) => studentId))] : index.numbered(credit);
+    const studentIds =
+      quoted.length > 0 ? [...new Set(quoted.map(({ studentId }) => studentId))] : index.numbered(credit);
     return { credit, studentIds, invoiceIds: quoted.map(({ id }) => id) };
   });
   const accounts = await loadAccounts(db, { studentIds: [...new Set(named.flatMap(({ studentIds }) => studentIds))] });
@@ -66,13 +82,24 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
     const { date, amount } = credit;
     const studentId = studentIds.length === 1 ? studentIds[0] : undefined;
     const account = accounts.get(studentId ?? '');
-    const wait = (doubt: Doubt): PlannedLine => ({ ...credit, status: 'waiting', doubt, suggested: index.suggest(credit, studentIds), invoiceIds });
+    const wait = (doubt: Doubt): PlannedLine => ({
+      ...credit,
+      status: 'waiting',
+      doubt,
+      suggested: index.suggest(credit, studentIds),
+      invoiceIds,
+    });
 
     const near = (atDesk.get(amount) ?? []).filter(
-      (payment) => (studentIds.length === 0 || payment.studentId === studentId) && !claimed.has(payment) && Math.abs(daysBetween(payment.receivedOn, date)) <= CLEARING_DAYS,
+      (payment) =>
+        (studentIds.length === 0 || payment.studentId === studentId) &&
+        !claimed.has(payment) &&
+        Math.abs(daysBetween(payment.receivedOn, date)) <= CLEARING_DAYS,
     );
     // If the invoice that it quotes is still unpaid, the desk's money may have been for another.
-    const isStillOwed = account?.unpaid.some(({ id }) => invoiceIds.includes(id) && !near.some(({ invoiceId }) => invoiceId === id));
+    const isStillOwed = account?.unpaid.some(
+      ({ id }) => invoiceIds.includes(id) && !near.some(({ invoiceId }) => invoiceId === id),
+    );
     const isExplained = !isStillOwed || (account?.freeCredit ?? 0) >= amount;
     const same =
       near.find(({ reference }) => reference && reference.length >= LEAST_REFERENCE && quotes(credit, reference)) ??
@@ -82,7 +109,9 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
       return { ...credit, status: 'recorded', paymentId: same.id, suggested: [same.studentId], invoiceIds };
     }
     const isRepeat = (line: Stored): boolean =>
-      contentOf(line) === contentOf(credit) || (!!credit.bankRef && line.bankRef === credit.bankRef) || (!!studentId && line.studentId === studentId);
+      contentOf(line) === contentOf(credit) ||
+      (!!credit.bankRef && line.bankRef === credit.bankRef) ||
+      (!!studentId && line.studentId === studentId);
     if (earlier.get(`${date} ${amount}`)?.some(isRepeat)) return wait('repeat');
     if (!studentId || !account) return wait(studentIds.length > 1 ? 'several' : 'nobody');
     if (near.length > 0) return wait('desk');
@@ -91,7 +120,17 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
 
     // Played out in memory, since the next line for this student must meet the account as this one leaves it.
     const id = String(-1 - account.funds.length);
-    account.funds.push({ id, receiptNumber: null, method: 'transfer', receivedOn: date, amount, refunded: 0, reversed: 0, unspent: 0, held: 0 });
+    account.funds.push({
+      id,
+      receiptNumber: null,
+      method: 'transfer',
+      receivedOn: date,
+      amount,
+      refunded: 0,
+      reversed: 0,
+      unspent: 0,
+      held: 0,
+    });
     account.receive(id, chosen, '');
     return { ...credit, status: 'posted', studentId, suggested: [studentId], invoiceIds: chosen };
   }

@@ -51,15 +51,37 @@ async function post(tx: Tx, lines: Posting[]): Promise<Taken[]> {
   return taken;
 }
 
-async function reportOn(context: Context, statement: Statement, lines: PlannedLine[], applied: boolean): Promise<StatementReport> {
+async function reportOn(
+  context: Context,
+  statement: Statement,
+  lines: PlannedLine[],
+  applied: boolean,
+): Promise<StatementReport> {
   const posted = lines.filter(({ status }) => status === 'posted');
   const [matched, waiting] = [posted.length, lines.filter(({ status }) => status === 'waiting').length];
   const known = statement.credits.length - matched - waiting;
   const shown = posted.slice(0, MOST_SHOWN);
-  const names = new Map((await payersWithIds(context.db, shown.flatMap(({ studentId }) => studentId ?? []))).map(({ id, name }) => [id, name]));
-  const changes = shown.map(({ row, amount, studentId, text }) => ({ row, message: `${names.get(studentId ?? '')}: ${money(context, amount)}, ${quoted(text)}` }));
+  const names = new Map(
+    (
+      await payersWithIds(
+        context.db,
+        shown.flatMap(({ studentId }) => studentId ?? []),
+      )
+    ).map(({ id, name }) => [id, name]),
+  );
+  const changes = shown.map(({ row, amount, studentId, text }) => ({
+    row,
+    message: `${names.get(studentId ?? '')}: ${money(context, amount)}, ${quoted(text)}`,
+  }));
   const counts = { created: lines.length, updated: 0, unchanged: statement.credits.length - lines.length };
-  return { ...reportOf(applied, counts, statement), changes, total: sumOf(statement.credits, ({ amount }) => amount), matched, waiting, known };
+  return {
+    ...reportOf(applied, counts, statement),
+    changes,
+    total: sumOf(statement.credits, ({ amount }) => amount),
+    matched,
+    waiting,
+    known,
+  };
 }
 
 async function deskPaymentsLike({ db }: Context, { date, amount }: LineRow, studentId: string): Promise<DeskPayment[]> {
@@ -82,7 +104,10 @@ async function lockLine(tx: Tx, id: string, ...allowed: BankLineStatus[]): Promi
   await lockAllAccounts(tx.db);
   const line = found(await findLine(tx.db, id), 'line');
   if (allowed.includes(line.status)) return line;
-  const advice = line.status === 'posted' ? 'This line has been posted. To move it, reverse its payment as a mistake.' : 'Someone has dealt with this line meanwhile.';
+  const advice =
+    line.status === 'posted'
+      ? 'This line has been posted. To move it, reverse its payment as a mistake.'
+      : 'Someone has dealt with this line meanwhile.';
   throw conflict('line_settled', advice);
 }
 
@@ -128,7 +153,9 @@ export const bankHandlers: Handlers<typeof bankApi> = {
       await auditLine(tx, line, 'Matched a bank line with a desk payment');
       return {};
     }
-    const invoices = (await invoicesNumbered(tx.db, invoiceNumbersIn(line))).filter((invoice) => invoice.studentId === studentId);
+    const invoices = (await invoicesNumbered(tx.db, invoiceNumbersIn(line))).filter(
+      (invoice) => invoice.studentId === studentId,
+    );
     const [taken] = await post(tx, [{ ...line, studentId, invoiceIds: invoices.map((invoice) => invoice.id) }]);
     await setLineStatus(tx.db, id, 'posted', taken?.id ?? null);
     return {};

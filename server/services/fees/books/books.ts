@@ -28,11 +28,26 @@ function dayBookTable(lines: DayBookLine[], allHeads: FeeHead[], currency: strin
   const heads = allHeads.filter(({ id }) => lines.some((line) => line.heads[id]));
   const names = heads.map(({ name }) => name);
   return {
-    headings: ['Recorded', 'Received', 'Receipt', 'Entry', 'Student number', 'Student', 'Reference', 'Recorded by', 'Amount', ...names, ON_ACCOUNT, 'Currency'],
+    headings: [
+      'Recorded',
+      'Received',
+      'Receipt',
+      'Entry',
+      'Student number',
+      'Student',
+      'Reference',
+      'Recorded by',
+      'Amount',
+      ...names,
+      ON_ACCOUNT,
+      'Currency',
+    ],
     rows: lines.map((line) => [
       ...[dateCell(line.day), dateCell(line.receivedOn), line.number, entryLabel(line)],
       ...[line.studentNo, line.studentName, line.description, line.cashierName],
-      ...[line.cash, ...heads.map(({ id }) => line.heads[id] ?? 0), onAccount(line.cash, line.heads)].map((amount) => moneyCell(amount, currency)),
+      ...[line.cash, ...heads.map(({ id }) => line.heads[id] ?? 0), onAccount(line.cash, line.heads)].map((amount) =>
+        moneyCell(amount, currency),
+      ),
       currency,
     ]),
   };
@@ -45,13 +60,22 @@ export const booksHandlers: Handlers<typeof booksApi> = {
     const heads = await listHeads(db);
     if (format) {
       const { items } = await dayBookLines(db, { ...scope, ...EVERY_LINE });
-      return tableDownload(`Day book ${scope.from} to ${scope.to}`, format, dayBookTable(items, heads, context.institution.currency));
+      return tableDownload(
+        `Day book ${scope.from} to ${scope.to}`,
+        format,
+        dayBookTable(items, heads, context.institution.currency),
+      );
     }
     const movements = await movementsIn(db, scope, MONEY_KINDS);
     const net = sumOf(movements, cashOf);
     const paid = movements.reduce((all: Heads, movement) => addHeads(all, movement.heads), {});
-    const byHead = [...heads.map(({ id, name }) => ({ name, amount: paid[id] ?? 0 })), { name: ON_ACCOUNT, amount: onAccount(net, paid) }];
-    const methods = groupBy(movements.filter(cashOf), ({ method, test }) => methodLabel({ method: method ?? 'opening', mode: test ? 'test' : null }));
+    const byHead = [
+      ...heads.map(({ id, name }) => ({ name, amount: paid[id] ?? 0 })),
+      { name: ON_ACCOUNT, amount: onAccount(net, paid) },
+    ];
+    const methods = groupBy(movements.filter(cashOf), ({ method, test }) =>
+      methodLabel({ method: method ?? 'opening', mode: test ? 'test' : null }),
+    );
     return {
       ...(await dayBookLines(db, scope)),
       net,
@@ -67,10 +91,23 @@ export const booksHandlers: Handlers<typeof booksApi> = {
     const { db } = await reporting(context);
     const { currency } = context.institution;
     const lines = journalOf(await movementsIn(db, period), await listHeads(db));
-    if (!format) return { accounts: totalsByAccount(lines), debit: sumOf(lines, ({ debit }) => debit), credit: sumOf(lines, ({ credit }) => credit) };
+    if (!format)
+      return {
+        accounts: totalsByAccount(lines),
+        debit: sumOf(lines, ({ debit }) => debit),
+        credit: sumOf(lines, ({ credit }) => credit),
+      };
     return tableDownload(`Journal ${period.from} to ${period.to}`, format, {
       headings: ['Date', 'Description', 'Account code', 'Account', 'Debit', 'Credit', 'Currency'],
-      rows: lines.map(({ day, description, code, account, debit, credit }) => [dateCell(day), description, code, account, moneyCell(debit, currency), moneyCell(credit, currency), currency]),
+      rows: lines.map(({ day, description, code, account, debit, credit }) => [
+        dateCell(day),
+        description,
+        code,
+        account,
+        moneyCell(debit, currency),
+        moneyCell(credit, currency),
+        currency,
+      ]),
     });
   },
 };

@@ -138,6 +138,7 @@ const SOURCES: Source[] = [
     kind: 'reversal',
     day: 'payments."reversedOn"',
     amount: 'reversed',
+    heads: `case when ${KEPT} < 0 then ${general(KEPT)} else '{}' end`,
     description: `coalesce(payments.failure, '')`,
     from: `${OF_PAYMENTS} where reversed > 0`,
   },

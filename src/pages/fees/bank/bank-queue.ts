@@ -1,4 +1,17 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, computed, effect, type ElementRef, inject, Injector, output, signal, untracked, viewChild } from '@angular/core';
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  type ElementRef,
+  inject,
+  Injector,
+  output,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
 import { bankApi, type BankLine } from '#models/fees/bank.api';
 import { query } from '../../../data/query';
 import { Formats } from '../../../services/formats';
@@ -7,8 +20,7 @@ import { State } from '../../shared/feedback/state';
 import { Writer } from '../../shared/feedback/writer';
 import { Picker } from '../../shared/forms/picker';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
-import { PAYERS } from '../payers';
-
+import { PAYERS } from '../../shared/fees/payers';
 
 type Suggestion = Pick<BankLine['suggestions'][number], 'id' | 'name'> & { deskPayment?: { id: string } | null };
 
@@ -23,7 +35,9 @@ type Suggestion = Pick<BankLine['suggestions'][number], 'id' | 'name'> & { deskP
     @for (line of current(); track line.id) {
       <section #card class="sheet stack" tabindex="-1" aria-label="Bank line">
         <div class="stack tight">
-          <p class="soft small">{{ skipped() + 1 | decimal }} of {{ lines.data()?.total | decimal }} · {{ line.date | day }}</p>
+          <p class="soft small">
+            {{ skipped() + 1 | decimal }} of {{ lines.data()?.total | decimal }} · {{ line.date | day }}
+          </p>
           <h2>{{ line.amount | money }}{{ line.payer ? ' from ' + line.payer : '' }}</h2>
           <p class="mono">{{ line.text }}</p>
           <p class="soft">{{ line.why }}</p>
@@ -34,9 +48,13 @@ type Suggestion = Pick<BankLine['suggestions'][number], 'id' | 'name'> & { deskP
               <button type="button" class="row" [attr.aria-keyshortcuts]="$index + 1" (click)="post(line, student)">
                 <kbd class="desk-only">{{ $index + 1 }}</kbd>
                 <span class="grow stack tight">
-                  <span class="strong">{{ student.name }} <span class="soft">{{ student.studentNo }}</span></span>
+                  <span class="strong"
+                    >{{ student.name }} <span class="soft">{{ student.studentNo }}</span></span
+                  >
                   @if (student.deskPayment; as entered) {
-                    <span class="small">Choose this if it is the payment that the desk dated {{ entered.receivedOn | day }}</span>
+                    <span class="small"
+                      >Choose this if it is the payment that the desk dated {{ entered.receivedOn | day }}</span
+                    >
                   }
                 </span>
                 <span class="number soft">owes {{ student.toPay | money }}</span>
@@ -44,24 +62,44 @@ type Suggestion = Pick<BankLine['suggestions'][number], 'id' | 'name'> & { deskP
             }
           </div>
         }
-        <app-picker label="Or post it as a new payment from" [source]="payers" [value]="null" (picked)="post(line, $event)" />
+        <app-picker
+          label="Or post it as a new payment from"
+          [source]="payers"
+          [value]="null"
+          (picked)="post(line, $event)"
+        />
         <div class="cluster">
           <button type="button" class="button" aria-keyshortcuts="N" (click)="ignore(line)">Not a fee</button>
           <button type="button" class="button" aria-keyshortcuts="S" (click)="skip()">Skip</button>
         </div>
-        <p class="soft small desk-only">Keys: <kbd>1</kbd> to <kbd>3</kbd> choose, <kbd>F</kbd> finds a student, <kbd>N</kbd> is not a fee, <kbd>S</kbd> skips.</p>
+        <p class="soft small desk-only">
+          Keys: <kbd>1</kbd> to <kbd>3</kbd> choose, <kbd>F</kbd> finds a student, <kbd>N</kbd> is not a fee,
+          <kbd>S</kbd> skips.
+        </p>
       </section>
     } @empty {
       @if (lines.data()?.total === 0) {
-        <app-empty class="sheet" heading="Nothing waits" text="Import a statement. Lines that name no student for certain will wait here.">
+        <app-empty
+          class="sheet"
+          heading="Nothing waits"
+          text="Import a statement. Lines that name no student for certain will wait here."
+        >
           <button type="button" class="button primary" (click)="wantsImport.emit()">Import a statement</button>
         </app-empty>
       }
     }
   `,
   styles: `
-    h2, .mono { overflow-wrap: anywhere; }
-    kbd { padding: 0 6px; border: 1px solid var(--edge); border-radius: 3px; font: inherit; }
+    h2,
+    .mono {
+      overflow-wrap: anywhere;
+    }
+    kbd {
+      padding: 0 6px;
+      border: 1px solid var(--edge);
+      border-radius: 3px;
+      font: inherit;
+    }
   `,
 })
 export class BankQueue {
@@ -75,12 +113,15 @@ export class BankQueue {
   protected readonly payers = PAYERS;
   protected readonly skipped = signal(0);
   protected readonly lines = query(bankApi.lines, () => ({ offset: this.skipped(), limit: 1 }));
-  protected readonly current = computed(() => (this.lines.loading() ? [] : (this.lines.data()?.items.slice(0, 1) ?? [])));
+  protected readonly current = computed(() =>
+    this.lines.loading() ? [] : (this.lines.data()?.items.slice(0, 1) ?? []),
+  );
 
   constructor() {
     const shownId = computed(() => this.current()[0]?.id);
     effect(() => {
-      if (shownId()) untracked(() => afterNextRender(() => this.card()?.nativeElement.focus(), { injector: this.injector }));
+      if (shownId())
+        untracked(() => afterNextRender(() => this.card()?.nativeElement.focus(), { injector: this.injector }));
     });
     effect(() => {
       if (this.skipped() >= (this.lines.data()?.total ?? Infinity)) this.skipped.set(0);
@@ -89,7 +130,15 @@ export class BankQueue {
 
   protected press(event: KeyboardEvent): void {
     const [line] = this.current();
-    if (!line || event.target instanceof HTMLInputElement || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (
+      !line ||
+      event.target instanceof HTMLInputElement ||
+      event.repeat ||
+      event.ctrlKey ||
+      event.metaKey ||
+      event.altKey
+    )
+      return;
     const student = line.suggestions[Number(event.key) - 1];
     const keys: Record<string, (() => unknown) | undefined> = {
       f: () => this.card()?.nativeElement.querySelector('input')?.focus(),
@@ -107,7 +156,9 @@ export class BankQueue {
   }
 
   protected post({ id, amount }: BankLine, { id: studentId, name, deskPayment }: Suggestion): Promise<void> {
-    const done = deskPayment ? `Matched with the desk’s payment from ${name}` : `Posted ${this.formats.money(amount)} to ${name}`;
+    const done = deskPayment
+      ? `Matched with the desk’s payment from ${name}`
+      : `Posted ${this.formats.money(amount)} to ${name}`;
     return this.once(() => this.writer.write(bankApi.post, { id, studentId, paymentId: deskPayment?.id }, { done }));
   }
 

@@ -32,25 +32,41 @@ import { BankQueue } from './bank-queue';
               (imported)="show($event)"
             >
               <p class="soft">
-                A credit that quotes an invoice number is posted to that student. One with a student number is posted if its amount fits. The rest wait for you.
-                Statements may overlap: no line is posted twice.
+                A credit that quotes an invoice number is posted to that student. One with a student number is posted if
+                its amount fits. The rest wait for you. Statements may overlap: no line is posted twice.
               </p>
               @if (report(); as it) {
                 <div importChoice class="sheet figures compact">
                   <app-figure label="Credits" [value]="it.total | money" />
                   <app-figure label="Matched" [value]="it.matched | decimal" />
-                  <app-figure label="To settle by hand" [tone]="it.waiting > 0 ? 'warn' : 'neutral'" [value]="it.waiting | decimal" />
+                  <app-figure
+                    label="To settle by hand"
+                    [tone]="it.waiting > 0 ? 'warn' : 'neutral'"
+                    [value]="it.waiting | decimal"
+                  />
                   <app-figure label="Already recorded" [value]="it.known | decimal" />
                 </div>
               }
             </app-import-panel>
           }
           @case ('settled') {
-            <app-list #list noun="line" emptyText="Lines are listed here once they are settled." [route]="api.lines" [filters]="filters" [actions]="actions" [nameOf]="nameOf">
+            <app-list
+              #list
+              noun="line"
+              emptyText="Lines are listed here once they are settled."
+              [route]="api.lines"
+              [filters]="filters"
+              [actions]="actions"
+              [nameOf]="nameOf"
+            >
               <ng-template appColumn="Line" [of]="list" let-line>{{ nameOf(line) }}</ng-template>
-              <ng-template appColumn="Date" [of]="list" let-line><span class="nowrap">{{ line.date | day }}</span></ng-template>
+              <ng-template appColumn="Date" [of]="list" let-line
+                ><span class="nowrap">{{ line.date | day }}</span></ng-template
+              >
               <ng-template appColumn="Student" [of]="list" let-line>{{ line.studentName }}</ng-template>
-              <ng-template appColumn="Receipt" kind="desk" [of]="list" let-line><span class="nowrap">{{ line.receiptNumber }}</span></ng-template>
+              <ng-template appColumn="Receipt" kind="desk" [of]="list" let-line
+                ><span class="nowrap">{{ line.receiptNumber }}</span></ng-template
+              >
               <ng-template appColumn="Amount" kind="number" [of]="list" let-line>{{ line.amount | money }}</ng-template>
             </app-list>
           }
@@ -87,10 +103,15 @@ export class BankPage {
       ],
     },
   ];
-  protected readonly nameOf = ({ payer, text }: BankLine): string => [payer, text].filter(Boolean).join(': ') || 'No text';
+  protected readonly nameOf = ({ payer, text }: BankLine): string =>
+    [payer, text].filter(Boolean).join(': ') || 'No text';
   protected readonly actions = ({ id, status, studentId }: BankLine): Action[] => [
     { label: 'Open the account', hidden: !studentId, link: `/accounts/${studentId}` },
-    { label: 'Back to the queue', hidden: status !== 'ignored' && status !== 'recorded', run: () => this.writer.write(bankApi.reopen, { id }, { done: 'It waits again' }) },
+    {
+      label: 'Back to the queue',
+      hidden: status !== 'ignored' && status !== 'recorded',
+      run: () => this.writer.write(bankApi.reopen, { id }, { done: 'It waits again' }),
+    },
   ];
 
   protected show(report: ImportReport): void {

@@ -10,24 +10,15 @@ import {
   linkedSignal,
   untracked,
 } from '@angular/core';
-import { accountsApi, type Payer } from '#models/fees/accounts.api';
+import { accountsApi } from '#models/fees/accounts.api';
 import type { Receipt } from '#models/fees/payment';
-import { peopleApi } from '#models/people/people.api';
 import { query } from '../../../data/query';
 import { State } from '../../shared/feedback/state';
 import { Picker } from '../../shared/forms/picker';
-import type { PickerSource } from '../../shared/forms/picker-source';
 import { injectUrlParams } from '../../shared/lists/url-params';
+import { PAYERS } from '../../shared/fees/payers';
 import { PaymentEntry } from './payment-entry';
 import { ReceiptSlip } from './receipt-slip';
-
-/** Someone who has left may still come in to settle a debt, so these are all students, active or not. */
-export const PAYERS: PickerSource<Payer> = {
-  search: accountsApi.find,
-  get: peopleApi.read,
-  prompt: 'Name, student number or invoice number',
-  describe: ({ id, name, studentNo, email }) => ({ id, label: name, detail: studentNo ?? email }),
-};
 
 /** Find, type the sum, print. The focus moves on by itself, so Enter three times serves a student. */
 @Component({

@@ -124,6 +124,22 @@
       </div>
     </app-tile>
   }
+  @case ('takings') {
+    <app-tile tile="takings" link="/cashier" [params]="{ tab: 'totals' }">
+      <div class="body stack">
+        @defer (on immediate) {
+          <app-find-payer />
+        }
+        @if (all.takings; as own) {
+          <div class="stack tight">
+            @let net = own.net | money;
+            <p class="figure" [style.--characters]="net.length">{{ net }}</p>
+            <p class="soft">taken by you today, in {{ own.payments | counted: 'payment' }}</p>
+          </div>
+        }
+      </div>
+    </app-tile>
+  }
   @case ('collection') {
     <app-tile tile="collection" link="/reports/fees">
       @if (all.collection; as fees) {

@@ -12,11 +12,12 @@ import { Meter } from '../../shared/layout/meter';
 import { Stamp } from '../../shared/feedback/stamp';
 import { TileFrame } from './tile';
 import { injectThreshold } from '../../shared/attendance/threshold';
+import { FindPayer } from '../../shared/fees/find-payer';
 
 @Component({
   selector: 'app-tile-view',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ClassRow, FORMAT_PIPES, Meter, RouterLink, Stamp, TileFrame],
+  imports: [FindPayer, ClassRow, FORMAT_PIPES, Meter, RouterLink, Stamp, TileFrame],
   templateUrl: './tile-view.html',
   styleUrl: './tile-view.scss',
 })

@@ -1,10 +1,12 @@
 @let it = report();
-<div class="sheet figures">
-  <app-figure [label]="it.applied ? 'Added' : 'To add'" [value]="it.created | decimal" />
-  <app-figure [label]="it.applied ? 'Updated' : 'To update'" [value]="it.updated | decimal" />
-  <app-figure label="Unchanged" [value]="it.unchanged | decimal" />
-  <app-figure label="Problems" [tone]="it.problemCount > 0 ? 'bad' : 'neutral'" [value]="it.problemCount | decimal" />
-</div>
+@if (hasFigures()) {
+  <div class="sheet figures">
+    <app-figure [label]="it.applied ? 'Added' : 'To add'" [value]="it.created | decimal" />
+    <app-figure [label]="it.applied ? 'Updated' : 'To update'" [value]="it.updated | decimal" />
+    <app-figure label="Unchanged" [value]="it.unchanged | decimal" />
+    <app-figure label="Problems" [tone]="it.problemCount > 0 ? 'bad' : 'neutral'" [value]="it.problemCount | decimal" />
+  </div>
+}
 
 @if (it.parts; as parts) {
   <div class="sheet scroll-x flush" tabindex="0" role="region" aria-label="Counts by kind of record">

@@ -24,4 +24,5 @@ import { ImportRows } from './import-rows';
 })
 export class ImportFindings {
   readonly report = input.required<ImportReport>();
+  readonly hasFigures = input(true);
 }

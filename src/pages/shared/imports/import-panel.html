@@ -74,6 +74,6 @@
   }
   @if (report) {
     <ng-content select="[importChoice]" />
-    <app-import-findings [report]="report" [attr.aria-busy]="!!working" />
+    <app-import-findings [report]="report" [hasFigures]="!ownFigures()" [attr.aria-busy]="!!working" />
   }
 }

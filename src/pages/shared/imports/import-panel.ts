@@ -1,4 +1,5 @@
 import {
+  booleanAttribute,
   ChangeDetectionStrategy,
   Component,
   computed,
@@ -91,6 +92,8 @@ export class ImportPanel {
   readonly noun = input('row');
   readonly prompt = input('A CSV file or an Excel workbook');
   readonly extensions = input(SHEET_EXTENSIONS);
+  /** The page shows counts of its own, as `importChoice`. */
+  readonly ownFigures = input(false, { transform: booleanAttribute });
   /** Offered once the file is in. */
   readonly next = input<readonly Action[]>([]);
   readonly chosen = output();
