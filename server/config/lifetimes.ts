@@ -25,4 +25,6 @@ export const LIFETIMES = {
   /** Longer than a sign-in, since a queued write may wait out a vacation. */
   storedReply: 120 * DAY,
   failedAttempts: DAY,
+  /** Over a year, so that last year's can be looked up. What it told of stays in its own record. */
+  notification: 400 * DAY,
 } as const;

@@ -1,8 +1,10 @@
 import { sql, type Insertable } from 'kysely';
 import type { Recipients } from '#models/messages/recipients';
+import { idsOf } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { peopleAmong } from './recipients';
+import { inChunks } from '../query/bulk';
 
 /** Gives the notice's id, or undefined when one with its `onceKey` has been sent before. */
 export async function insertNotice(
@@ -42,4 +44,18 @@ export async function deleteNoticesLeadingTo(db: Db, link: string): Promise<void
     .deleteFrom('notices')
     .where((eb) => eb('link', '=', link).or('link', 'like', `${link}/%`))
     .execute();
+}
+
+/** A few notices can be a campus's worth of rows each. */
+const NOTICES_AT_A_TIME = 20;
+
+/** One that was to be sent only once leaves its key behind, so that it is not sent again. */
+export async function deleteNoticesBefore(db: Db, instant: string): Promise<void> {
+  const old = db.selectFrom('notices').select('id').where('createdAt', '<', instant).where('link', '<>', '');
+  const deleteSome = async (ids: string[]): Promise<void> => {
+    await db.deleteFrom('inbox').where('noticeId', 'in', ids).execute();
+    await db.deleteFrom('notices').where('id', 'in', ids).where('onceKey', 'is', null).execute();
+    await db.updateTable('notices').set({ title: '', body: '', link: '' }).where('id', 'in', ids).execute();
+  };
+  await inChunks(idsOf(await old.execute()), deleteSome, NOTICES_AT_A_TIME);
 }

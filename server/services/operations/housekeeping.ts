@@ -5,6 +5,7 @@ import { deleteSignInsIdleSince } from '../../data/accounts/sign-ins';
 import { deleteFailuresBefore } from '../../data/engine/throttles';
 import type { Job } from '../engine/jobs';
 import { addSeconds } from '../engine/time';
+import { deleteNoticesBefore } from '../../data/messages/notices';
 
 export const forgetExpired: Job = {
   kind: 'housekeeping.expired',
@@ -14,5 +15,6 @@ export const forgetExpired: Job = {
     await deleteSignInsIdleSince(db, addSeconds(now, -LIFETIMES.idleSignIn));
     await deleteFailuresBefore(db, addSeconds(now, -LIFETIMES.failedAttempts));
     await deleteStoredRepliesBefore(db, addSeconds(now, -LIFETIMES.storedReply));
+    await deleteNoticesBefore(db, addSeconds(now, -LIFETIMES.notification));
   },
 };
