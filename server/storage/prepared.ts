@@ -9,6 +9,7 @@ const MARK = '\0';
  * A query that is built and compiled once, for paths that run on every request: building costs more than running.
  * `build` receives placeholders, so it may pass its values on but must not branch on them or compute with them.
  * The first call, and in tests every call, is also built from its real values, and throws if that is another query.
+ * PostgreSQL also plans it only once, so it must be right on one plan whatever its values.
  * For a list, write `where('id', 'in', values.ids)` as usual.
  */
 export function prepared<Values extends object, Row>(
@@ -24,7 +25,7 @@ export function prepared<Values extends object, Row>(
       const mark: unknown = Array.isArray(parameter) ? parameter[0] : parameter;
       return typeof mark === 'string' && mark.startsWith(MARK) ? values[mark.slice(1) as keyof Values] : parameter;
     });
-    const query = { ...template, parameters };
+    const query = { ...template, parameters, hasFixedPlan: true };
     if (!known || isStrict()) {
       checkSame(query, build(db, values).compile());
       templates[engine] = template;

@@ -35,13 +35,14 @@ type Contents = Pick<CourseDetail, 'groups' | 'units' | 'materials' | 'readings'
 export async function courseContents(reader: Reader, courseId: string): Promise<Contents> {
   const { db, user } = reader;
   const studentId = user.role === 'student' ? user.id : undefined;
-  return {
-    groups: await groupsOf(db, courseId, studentId),
-    units: await unitsOf(reader, courseId),
-    ...(await materialsOf(reader, courseId)),
-    sessions: await selectSessions(reader, { courseId }),
-    assignments: studentId
-      ? await workInCourse(db, courseId, studentId)
-      : (await selectAssignments(db, { courseId })).map(withMaxMarks),
-  };
+  const [groups, units, materials, sessions, assignments] = await Promise.all([
+    groupsOf(db, courseId, studentId),
+    unitsOf(reader, courseId),
+    materialsOf(reader, courseId),
+    selectSessions(reader, { courseId }),
+    studentId
+      ? workInCourse(db, courseId, studentId)
+      : selectAssignments(db, { courseId }).then((rows) => rows.map(withMaxMarks)),
+  ]);
+  return { groups, units, ...materials, sessions, assignments };
 }

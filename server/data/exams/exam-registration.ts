@@ -1,11 +1,8 @@
 import { sql } from 'kysely';
-import { engineOf } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import { inChunks } from '../query/bulk';
 import { integerAt, jsonRows } from '../query/json-rows';
 import type { Viewer } from '../query/scopes';
-
-const FORMS_THAT_CHANGE_PLANS = 1000;
 
 const acceptForms = prepared(
   (db, { json, examId, now, adminId }: { json: string; examId: string; now: string; adminId: string }) => {
@@ -55,8 +52,5 @@ export async function registerStudents(
     const entries = chunk.flatMap((form) => (papersOf.get(form.studentId) ?? []).map((paper) => [form.id, paper.id]));
     for (const { formId } of await addPapers(db, { json: JSON.stringify(entries) })) changed.add(formId);
   });
-  // Until PostgreSQL notices so many rows by itself, it plans for a few, and a join on them can take minutes.
-  if (changed.size >= FORMS_THAT_CHANGE_PLANS && engineOf(db) === 'postgres')
-    await sql`analyze "examForms", "formPapers"`.execute(db);
   return forms.filter(({ id }) => changed.has(id)).map(({ studentId }) => studentId);
 }

@@ -3,7 +3,7 @@ import { groupBy } from '#models/base/group-by';
 import { hundredths } from '#models/results/mark';
 import type { Verdict } from '#models/results/rule/outcome';
 import type { Entry, Scheme } from '#models/results/rule/scheme';
-import { engineOf, type Db } from '../../storage/database';
+import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import { inChunks } from '../query/bulk';
@@ -24,7 +24,6 @@ export interface StoredResult extends Verdict {
 }
 
 const ROWS_AT_A_TIME = 2000;
-const ROWS_THAT_CHANGE_PLANS = 5000;
 
 /** By course, the earliest attempts first. */
 export async function storedResults(
@@ -117,9 +116,6 @@ export async function insertResults(
     return insertRows(db, { json: JSON.stringify(rows) });
   };
   await inChunks(results, write, ROWS_AT_A_TIME);
-  // Every student is about to read them, and PostgreSQL would plan for the table as it was.
-  if (results.length >= ROWS_THAT_CHANGE_PLANS && engineOf(db) === 'postgres')
-    await sql`analyze "resultSheets", "courseResults"`.execute(db);
 }
 
 export async function deleteResults(db: Db, results: { studentId: string; sheet: { id?: string } }[]): Promise<void> {

@@ -48,8 +48,11 @@ export const resultsHandlers: Handlers<typeof resultsApi> = {
     const { db, user } = context;
     if (user.role !== 'student') return listResults(await reporting(context), filter);
     const { examId } = filter;
-    const attempts = (await briefAttempts(db, user.id)).filter((attempt) => !examId || attempt.examId === examId);
-    return asResultList(await publishedResults(db, user.id, examId), attempts);
+    const [results, attempts] = await Promise.all([publishedResults(db, user.id, examId), briefAttempts(db, user.id)]);
+    return asResultList(
+      results,
+      attempts.filter((attempt) => !examId || attempt.examId === examId),
+    );
   },
 
   async report(context, { cohortId, format, limit, offset, ...filter }) {

@@ -1,5 +1,5 @@
 import {
-  CompiledQuery,
+  type CompiledQuery,
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
@@ -15,6 +15,8 @@ import pg from 'pg';
 import { inList } from './in-list';
 import { PostgresWatch } from './postgres-watch';
 import { rowReader, type RowReader } from '../rows';
+import { forgetPlanning, sendTogether, SharedLine, type Statement } from './postgres-line';
+import { WrittenRows } from './postgres-statistics';
 
 const MOST_NAMED_STATEMENTS = 1000;
 /** Longer statements are multi-row inserts, whose text seldom repeats. */
@@ -60,19 +62,31 @@ const readers = new LRUCache<string, RowReader>({
 class Connection implements DatabaseConnection {
   /** Held only for a transaction. */
   client: pg.PoolClient | undefined;
+  readonly written = new WrittenRows();
+  /** A transaction's `begin` travels with its first statement. */
+  opening: string | undefined;
 
   constructor(
-    private readonly singleQueries: pg.Pool,
+    private readonly shared: SharedLine,
     private readonly watch: PostgresWatch,
   ) {}
 
-  send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
-    return this.watch.over(() => (this.client ?? this.singleQueries).query(query));
+  send(query: Omit<pg.QueryArrayConfig, 'rowMode'>, hasFixedPlan = false): Promise<pg.QueryArrayResult> {
+    const { client, opening } = this;
+    const statement: Statement = { query: { ...query, rowMode: 'array' }, hasFixedPlan };
+    this.opening = undefined;
+    return this.watch.over(async () => {
+      if (!client) return this.shared.send(statement);
+      const before: Statement[] = opening ? [{ query: { text: opening, rowMode: 'array' }, hasFixedPlan }] : [];
+      return (await Promise.all(sendTogether(client, [...before, statement]))).pop() as pg.QueryArrayResult;
+    });
   }
 
-  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    const { sql, parameters } = query;
     const name = parameters.length > 0 ? nameFor(sql) : undefined;
-    const result = await this.send({ name, text: sql, values: [...parameters], rowMode: 'array' });
+    const result = await this.send({ name, text: sql, values: [...parameters] }, 'hasFixedPlan' in query);
+    if (this.client) this.written.note(result.command, sql, result.rowCount ?? 0);
     const read = readers.memo(result.fields.map((field) => field.name).join());
     return { rows: result.rows.map(read) as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
@@ -86,11 +100,13 @@ class Connection implements DatabaseConnection {
 class PooledDriver implements Driver {
   private readonly clients = new Set<pg.PoolClient>();
   private readonly singleQueries: pg.Pool;
+  private readonly shared: SharedLine;
   private readonly transactions: pg.Pool;
   private readonly watch: PostgresWatch;
 
   constructor(config: pg.ClientConfig) {
     this.singleQueries = this.openPool(config, 8);
+    this.shared = new SharedLine(this.singleQueries);
     this.transactions = this.openPool(config, 10);
     this.watch = new PostgresWatch(config, () => this.clients.forEach((client) => client.connection.stream.destroy()));
   }
@@ -100,24 +116,26 @@ class PooledDriver implements Driver {
   }
 
   async acquireConnection(): Promise<Connection> {
-    return new Connection(this.singleQueries, this.watch);
+    return new Connection(this.shared, this.watch);
   }
 
   async beginTransaction(connection: Connection, { isolationLevel }: TransactionSettings): Promise<void> {
     connection.client = await this.watch.over(() => this.transactions.connect());
-    await connection.executeQuery(
-      CompiledQuery.raw(isolationLevel ? `begin isolation level ${isolationLevel}` : 'begin'),
-    );
+    connection.opening = isolationLevel ? `begin isolation level ${isolationLevel}` : 'begin';
   }
 
   async commitTransaction(connection: Connection): Promise<void> {
-    const { command } = await connection.send({ text: 'commit', rowMode: 'array' });
+    const refresh = connection.written.refresh();
+    if (refresh) await connection.send({ text: refresh });
+    const { command } = await connection.send({ text: 'commit' });
     // After a statement has failed, PostgreSQL answers a commit by rolling back, without an error.
     if (command !== 'COMMIT') throw new Error('The transaction had failed, and was rolled back.');
   }
 
   async rollbackTransaction(connection: Connection): Promise<void> {
-    if (connection.client) await connection.send({ text: 'rollback', rowMode: 'array' });
+    if (!connection.client) return;
+    forgetPlanning(connection.client);
+    await connection.send({ text: 'rollback' });
   }
 
   async releaseConnection(connection: Connection): Promise<void> {
@@ -134,7 +152,7 @@ class PooledDriver implements Driver {
     // Compiling a large report's plan takes several times as long as running it.
     const onConnect = (client: pg.ClientBase): unknown => client.query('set jit = off');
     // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
-    return new pg.Pool({ ...config, types, max, onConnect })
+    return new pg.Pool({ ...config, types, max, onConnect, pipeline: true })
       .on('error', () => undefined)
       .on('connect', (client) => this.clients.add(client.on('error', () => undefined)))
       .on('remove', (client) => this.clients.delete(client));
