@@ -10,6 +10,7 @@ import { insights } from './areas/insights';
 import { messages } from './areas/messages';
 import { operations } from './areas/operations';
 import { people } from './areas/people';
+import { quizzes } from './areas/quizzes';
 import { results } from './areas/results';
 import { security } from './areas/security';
 import { timetable } from './areas/timetable';
@@ -27,6 +28,7 @@ export const AREAS: Area[] = [
   timetable,
   attendance,
   coursework,
+  quizzes,
   exams,
   results,
   timetabler,

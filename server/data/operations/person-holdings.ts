@@ -69,8 +69,17 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
     section: 'submissions',
     duty: 'records',
     where: () => sql`not (direct and ${GRADES_HELD})`,
-    veil: { columns: ['marks', 'gradedAt', 'feedback', 'feedbackFileId', 'rubric'], when: GRADES_HELD },
+    veil: { columns: ['marks', 'quizMarks', 'gradedAt', 'feedback', 'feedbackFileId', 'rubric'], when: GRADES_HELD },
     children: { 'submissionFiles.submissionId': { section: 'submittedFiles' } },
+  },
+  'quizAllowances.studentId': { section: 'quizAllowances', duty: 'records' },
+  'quizAttempts.studentId': {
+    section: 'quizAttempts',
+    duty: 'records',
+    // The shuffle would tell which choice was written first.
+    except: ['slots'],
+    veil: { columns: ['marks', 'handMarks'], when: GRADES_HELD },
+    children: { 'quizAnswers.attemptId': { section: 'quizAnswers' } },
   },
   'threads.authorId': { section: 'questionsAsked', duty: 'records', only: ['courseId', 'title', 'createdAt'] },
   'threads.studentId': { section: 'privateThreads', duty: 'records', only: ['courseId', 'title', 'createdAt'] },

@@ -12,6 +12,8 @@ export interface CourseCopy {
   courses: Copies;
   groups: Copies;
   assignments: Copies;
+  /** The course of each original assignment. */
+  courseOf: ReadonlyMap<string, string>;
   /** The same weekday and time, in the same week of the new term. Takes the original course's id. */
   shift(courseId: string, instant: string): string;
   /** That person, if they teach the copy of this course. */
@@ -21,6 +23,11 @@ export interface CourseCopy {
 /** What else belongs to a course or to its assignments, and comes with them. */
 const COPIERS: ((tx: Tx, copy: CourseCopy) => Promise<unknown>)[] = [
   ({ db }, { assignments }) => copyRows(db, 'assignmentFiles', ['assignmentId', assignments]),
+  ({ db }, copy) =>
+    copyRows(db, 'quizzes', ['assignmentId', copy.assignments], ({ assignmentId, opensAt }) => ({
+      opensAt: opensAt && copy.shift(copy.courseOf.get(assignmentId) ?? '', opensAt),
+    })),
+  ({ db }, { assignments }) => copyRows(db, 'quizQuestions', ['assignmentId', assignments]),
   ({ db }, { courses, assignments }) => copyPlans(db, courses, assignments),
 ];
 
@@ -94,7 +101,7 @@ export async function copyContent(
   });
   for (const courseId of timed) await applyGroupDueTimes(db, courseId);
 
-  const copy = { courses, groups, assignments, shift, teacherFor };
+  const copy = { courses, groups, assignments, courseOf, shift, teacherFor };
   for (const copier of COPIERS) await copier(tx, copy);
   return copy;
 }

@@ -1,3 +1,4 @@
+import type { Parsed } from '#models/base/contract';
 import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
 import { conflict, found, invalid } from '#models/base/refusal';
@@ -92,6 +93,52 @@ async function announceDueTimes(tx: Tx, assignment: AssignmentRow, before = new 
   }
 }
 
+export async function createAssignment(
+  tx: Tx,
+  { id: courseId, ...details }: Parsed<typeof assignmentsApi.create> & { isQuiz?: true },
+): Promise<Assignment> {
+  // The course's lock orders this with a change of its groups.
+  await lockRow(tx.db, 'courses', courseId);
+  found(await findOwnCourse(tx, courseId), 'course');
+  await checkSettings(tx, courseId, details);
+  const id = await insertAssignment(tx.db, courseId, details, tx.now);
+  await saveParts(tx, courseId, id, details);
+  const assignment = found(await findAssignment(tx, id), 'assignment');
+  await announceDueTimes(tx, assignment);
+  tell(tx, { courseId, only: 'faculty' });
+  return withParts(tx, assignment);
+}
+
+export async function editAssignment(tx: Tx, edit: Parsed<typeof assignmentsApi.update>): Promise<Assignment> {
+  const { courseId } = found(await findAssignment(tx, edit.id), 'assignment');
+  await lockRow(tx.db, 'courses', courseId);
+  const before = await withParts(tx, await lockAssignment(tx, edit.id));
+  const { id, rescale = false, ...changes } = mergeEdit(tx, assignmentsApi.update, edit, before);
+  const edited = { ...before, ...changes };
+  await checkSettings(tx, courseId, edited, before.fileIds);
+  const dueBefore = await dueTimes(tx, id);
+  await updateAssignment(tx.db, id, edited);
+  await saveParts(tx, courseId, id, edited);
+  // Marks that are rescaled as they are released are announced once.
+  const whileHeld = { ...edited, gradesHeld: before.gradesHeld || edited.gradesHeld };
+  if (edited.maxMarks !== before.maxMarks) await fitGrades(tx, whileHeld, before.maxMarks, rescale);
+
+  const isRelease = before.gradesHeld && !edited.gradesHeld;
+  const [was, is] = [before, edited].map(({ dueAt, maxMarks, groupId, practice, gradesHeld }) => ({
+    dueAt,
+    maxMarks,
+    groupId,
+    practice,
+    gradesHeld,
+  }));
+  const summary = isRelease ? `Released the grades of ${edited.title}` : `Edited the assignment ${edited.title}`;
+  await audit(tx, { action: 'assignment.update', recordId: id, summary, details: { before: was, after: is } });
+  await announceDueTimes(tx, edited, dueBefore);
+  if (isRelease) await announceGrades(tx, edited);
+  tell(tx, { courseId });
+  return withParts(tx, found(await findAssignment(tx, id), 'assignment'));
+}
+
 export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
   list: listAssignments,
 
@@ -108,47 +155,16 @@ export const assignmentsHandlers: Handlers<typeof assignmentsApi> = {
     return { ...(await withParts(context, assignment)), dueAt, extended, excused, submission, versions };
   },
 
-  async create(tx, { id: courseId, ...details }) {
-    // The course's lock orders this with a change of its groups.
-    await lockRow(tx.db, 'courses', courseId);
-    found(await findOwnCourse(tx, courseId), 'course');
-    await checkSettings(tx, courseId, details);
-    const id = await insertAssignment(tx.db, courseId, details, tx.now);
-    await saveParts(tx, courseId, id, details);
-    const assignment = found(await findAssignment(tx, id), 'assignment');
-    await announceDueTimes(tx, assignment);
-    tell(tx, { courseId, only: 'faculty' });
-    return withParts(tx, assignment);
-  },
+  create: createAssignment,
 
   async update(tx, edit) {
-    const { courseId } = found(await findAssignment(tx, edit.id), 'assignment');
-    await lockRow(tx.db, 'courses', courseId);
-    const before = await withParts(tx, await lockAssignment(tx, edit.id));
-    const { id, rescale = false, ...changes } = mergeEdit(tx, assignmentsApi.update, edit, before);
-    const edited = { ...before, ...changes };
-    await checkSettings(tx, courseId, edited, before.fileIds);
-    const dueBefore = await dueTimes(tx, id);
-    await updateAssignment(tx.db, id, edited);
-    await saveParts(tx, courseId, id, edited);
-    // Marks that are rescaled as they are released are announced once.
-    const whileHeld = { ...edited, gradesHeld: before.gradesHeld || edited.gradesHeld };
-    if (edited.maxMarks !== before.maxMarks) await fitGrades(tx, whileHeld, before.maxMarks, rescale);
-
-    const isRelease = before.gradesHeld && !edited.gradesHeld;
-    const [was, is] = [before, edited].map(({ dueAt, maxMarks, groupId, practice, gradesHeld }) => ({
-      dueAt,
-      maxMarks,
-      groupId,
-      practice,
-      gradesHeld,
-    }));
-    const summary = isRelease ? `Released the grades of ${edited.title}` : `Edited the assignment ${edited.title}`;
-    await audit(tx, { action: 'assignment.update', recordId: id, summary, details: { before: was, after: is } });
-    await announceDueTimes(tx, edited, dueBefore);
-    if (isRelease) await announceGrades(tx, edited);
-    tell(tx, { courseId });
-    return withParts(tx, found(await findAssignment(tx, id), 'assignment'));
+    const { isQuiz, maxMarks, practice } = found(await findAssignment(tx, edit.id), 'assignment');
+    if (isQuiz && ((edit.maxMarks ?? maxMarks) !== maxMarks || edit.rubric?.length))
+      throw invalid({ maxMarks: "A quiz's marks are those of its questions." });
+    // The answers of a practice quiz are already on its students' devices, and those of another must not get there.
+    if (isQuiz && (edit.practice ?? practice) !== practice)
+      throw invalid({ practice: 'A quiz cannot change between practice and counted. Set a new one.' });
+    return editAssignment(tx, edit);
   },
 
   async remove(tx, { id }) {

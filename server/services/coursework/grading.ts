@@ -27,7 +27,7 @@ const NO_GRADE: Grade = { marks: null, feedback: null, feedbackFileId: null, rub
 const SEE_MARKS = { body: 'Open it to see your marks and feedback.' };
 
 /** Orders a resubmission and a grade that arrive together, without making the rest of the class wait. */
-export function lockWork({ db }: Tx, assignmentId: string, studentId: string): Promise<void> {
+export function lockWork({ db }: Pick<Tx, 'db'>, assignmentId: string, studentId: string): Promise<void> {
   return lockName(db, `work ${assignmentId} ${studentId}`);
 }
 

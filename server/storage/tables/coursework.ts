@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
+import type { QuizzesTables } from './quizzes';
 
-export interface CourseworkTables {
+export interface CourseworkTables extends QuizzesTables {
   files: {
     id: Generated<string>;
     name: string;
@@ -84,6 +85,8 @@ export interface CourseworkTables {
     deviceTime: string | null;
     /** In hundredths, and null until it is graded. */
     marks: number | null;
+    /** What a quiz's attempts come to. `marks` differs from it where a lecturer has graded by hand. */
+    quizMarks: number | null;
     feedback: string | null;
     feedbackFileId: string | null;
     /** The criteria as they stood when it was graded, with their marks, as JSON. */
