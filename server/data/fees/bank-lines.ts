@@ -90,6 +90,8 @@ export interface DeskPayment {
   invoiceId: string | null;
   amount: number;
   method: string;
+  /** More than zero if it has bounced. */
+  reversed: number;
   reference: string | null;
   receivedOn: string;
 }
@@ -98,7 +100,7 @@ export interface DeskPayment {
 export function unmatchedDeskPayments(db: Db, { from, to }: DateSpan, studentId?: string): Promise<DeskPayment[]> {
   return db
     .selectFrom('payments')
-    .select(['id', 'studentId', 'invoiceId', 'amount', 'method', 'reference', 'receivedOn'])
+    .select(['id', 'studentId', 'invoiceId', 'amount', 'method', 'reversed', 'reference', 'receivedOn'])
     .where('recordedOn', '>=', from)
     .where((eb) => eb.between('receivedOn', from, to).and(eb.and({ studentId })))
     .where('method', 'in', ['transfer', 'cheque'])

@@ -3,6 +3,7 @@ import type { Db } from '../../storage/database';
 import { can, type Standing } from '#models/access/who';
 import type { Duty } from '#models/access/duties';
 import { auditReadBy } from './audit';
+import { CAUSE_KEEPERS, HOLD_CAUSES } from '#models/fees/holds';
 
 export interface Holding {
   /** Its name in the export. */
@@ -124,7 +125,7 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'cardIntents.studentId': { section: 'cardAttempts', duty: 'fees', only: ['amount', 'status', 'usedAt'] },
   'standingItems.studentId': { section: 'standingChargesAndConcessions', duty: 'fees' },
   'standingUses.studentId': { section: 'standingItemsBilled', duty: 'fees' },
-  'holdExceptions.studentId': { section: 'holdExceptions', duty: 'fees', where: () => sql`cause = 'dues'` },
+  'holdExceptions.studentId': { section: 'holdExceptions', where: (_, reader) => sql`cause in (${sql.join(['', ...HOLD_CAUSES.filter((cause) => can(reader, CAUSE_KEEPERS[cause]))])})` },
   'leaveRequests.userId': { section: 'leave', duty: 'hr' },
   'payslips.userId': { section: 'payslips', duty: 'hr', where: () => sql`"releasedAt" is not null` },
   'applicants.userId': { section: 'applications', duty: 'hr', except: ['notes'] },

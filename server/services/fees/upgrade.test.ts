@@ -1,7 +1,11 @@
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { collectionApi, creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi } from '#models/fees/payments.api';
-import { RECORDED, upgradedCampus } from '../operations/upgrade/upgrade.testing';
+import { readSettings } from '../../config/settings';
+import { openServer } from '../../serve';
+import { openDatabase } from '../../storage/database';
+import { RECORDED, releasedFolder, upgradedCampus } from '../operations/upgrade/upgrade.testing';
 import { accountOf } from './fees.testing';
 
 test('every account of 1.0.0 adds up to the balance that it had, and goes on from there', async () => {
@@ -31,4 +35,32 @@ test('every account of 1.0.0 adds up to the balance that it had, and goes on fro
     .selectAll()
     .execute();
   expect(intents.find(({ id }) => id === '1')).toMatchObject({ invoiceId: '7', status: 'succeeded', amount: 262_500 });
+});
+
+test('a failed card refund stays owed, and a cheque that bounced after a refund leaves the balance as it was', async () => {
+  const dataDir = releasedFolder();
+  const old = await openDatabase({ dataDir, databaseUrl: undefined });
+  for (const statement of [
+    `update payments set "stillOwed" = 1000 where id = 71`,
+    `insert into refunds ("paymentId", amount, method, status, reason, "refundedOn", "reversedOn", "madeGood") values
+      (71, 1000, 'card', 'failed', 'Agreed', '2026-11-13', '2026-11-14', 0),
+      (74, 700, 'cash', 'succeeded', 'Agreed', '2026-11-18', null, 0)`,
+    `update payments set refunded = 700 where id = 74`,
+  ])
+    await sql.raw(statement).execute(old);
+  await old.destroy();
+  const server = await openServer(readSettings({ DATA_DIR: dataDir, LOG_LEVEL: 'error' }));
+  onTestFinished(server.close);
+  const db = server.runtime.database;
+
+  const { rows } = await sql`select
+    (select sum(amount) from "accountEntries" where "studentId" = users.id) as entered,
+    (select total(total - credited) from invoices where "studentId" = users.id and state = 'issued')
+      - (select total(unspent) from payments where "studentId" = users.id) as standing
+    from users where id in (select "studentId" from payments where id in (71, 74))`.execute(db);
+  expect(rows.map(({ entered, standing }) => entered - standing)).toEqual([0, 0]);
+  const payments = await db.selectFrom('payments').selectAll().where('id', 'in', ['71', '74']).orderBy('id').execute();
+  expect(payments).toMatchObject([{ unspent: 1000, held: 1000 }, { unspent: 0 }]);
+  const invoices = await db.selectFrom('invoices').selectAll().where('id', 'in', ['94', '97']).orderBy('id').execute();
+  expect(invoices).toMatchObject([{ state: 'paid', credited: 1000 }, { total: 12_000, credited: 0 }]);
 });

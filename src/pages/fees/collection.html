@@ -40,7 +40,7 @@
     } @else {
       <div class="sheet figures compact">
         @for (figure of figures; track figure) {
-          <app-figure [label]="labels[figure]" [value]="data.totals[figure] | money" />
+          <app-figure class="third" [label]="labels[figure]" [value]="data.totals[figure] | money" />
         }
       </div>
       @let byMonth = charts().months;

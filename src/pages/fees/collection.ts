@@ -47,6 +47,7 @@ function seriesOf(rows: FiguresRow[], ...figures: (keyof typeof COLOURS)[]): Ser
     FORMAT_PIPES,
   ],
   templateUrl: './collection.html',
+  styles: '@media (min-width: 768px) { .figures > .third { flex-basis: 30%; } }',
 })
 export class CollectionPage {
   private readonly formats = inject(Formats);

@@ -72,7 +72,7 @@
             </tr>
           }
           <tr>
-            <th scope="row">Total</th>
+            <th scope="row">{{ creditUsed() > 0 ? 'To pay' : 'Total' }}</th>
             <td class="number">{{ bill.total - bill.credited - creditUsed() | money }}</td>
           </tr>
         </tfoot>

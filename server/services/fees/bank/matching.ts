@@ -86,7 +86,7 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
       ...credit,
       status: 'waiting',
       doubt,
-      suggested: index.suggest(credit, studentIds),
+      suggested: invoiceIds.length > 0 ? studentIds : index.suggest(credit, studentIds),
       invoiceIds,
     });
 
@@ -103,7 +103,7 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
     const isExplained = !isStillOwed || (account?.freeCredit ?? 0) >= amount;
     const same =
       near.find(({ reference }) => reference && reference.length >= LEAST_REFERENCE && quotes(credit, reference)) ??
-      (studentId && isExplained ? near.find(({ method }) => method === 'transfer') : undefined);
+      (studentId && isExplained ? near.find(({ method, reversed }) => method === 'transfer' && !reversed) : undefined);
     if (same) {
       claimed.add(same);
       return { ...credit, status: 'recorded', paymentId: same.id, suggested: [same.studentId], invoiceIds };
@@ -114,7 +114,8 @@ export async function planLines(db: Db, credits: BankCredit[]): Promise<PlannedL
       (!!studentId && line.studentId === studentId);
     if (earlier.get(`${date} ${amount}`)?.some(isRepeat)) return wait('repeat');
     if (!studentId || !account) return wait(studentIds.length > 1 ? 'several' : 'nobody');
-    if (near.length > 0) return wait('desk');
+    // The transfer that makes good a bounced cheque is for the same amount, and is new money.
+    if (near.some(({ method, reversed }) => method === 'transfer' || !reversed)) return wait('desk');
     const chosen = invoiceIds.length > 0 ? invoiceIds : fitsAccount(account, amount);
     if (!chosen) return wait('amount');
 

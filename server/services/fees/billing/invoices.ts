@@ -1,6 +1,6 @@
 import type { Parsed } from '#models/base/contract';
 import { totalOf } from '#models/base/money';
-import { conflict, found, invalid } from '#models/base/refusal';
+import { conflict, found, invalid, notFound } from '#models/base/refusal';
 import { type Heads, headsOf } from '#models/fees/heads';
 import { allows, type Invoice, titleFrom, type InvoiceDetail } from '#models/fees/invoice';
 import { invoicesApi } from '#models/fees/invoices.api';
@@ -18,6 +18,7 @@ import {
   updateInvoice,
 } from '../../../data/fees/invoices';
 import { paymentsOf } from '../../../data/fees/payments';
+import { asMember } from '../../../data/query/scopes';
 import { audit, type AuditEntry, changedFields } from '../../engine/audit';
 import type { Context, Tx } from '../../engine/context';
 import type { Handlers } from '../../engine/handlers';
@@ -39,6 +40,7 @@ type DraftRow = Omit<Draft, 'items'> &
 async function readInvoice(context: Context, id: string): Promise<InvoiceDetail> {
   const { db, today } = context;
   const invoice = found(await findInvoice(context, id), 'invoice');
+  if (!invoice.issuedOn && isDeskOnly(context)) throw notFound('invoice');
   const isPayable = allows(invoice.status, 'pay');
   return {
     ...invoice,
@@ -75,6 +77,8 @@ function checkNamesStudent(context: Context, studentId: string | undefined): voi
 export const invoicesHandlers: Handlers<typeof invoicesApi> = {
   async list(context, filters) {
     checkNamesStudent(context, filters.studentId);
+    // The desk sees what the student sees, so no drafts.
+    if (isDeskOnly(context)) return listInvoices(asMember(context, { id: filters.studentId ?? '', role: 'student' }), filters);
     return listInvoices(await reporting(context), filters);
   },
   read: (context, { id }) => readInvoice(context, id),

@@ -25,11 +25,10 @@ const PAGE = 50;
           text="Every invoice, payment and refund will be listed here."
         />
       } @else {
-        <section class="sheet rows" aria-label="Statement">
-          <div class="sheet-head">
-            <h2>Latest first</h2>
+        <div class="cluster end">
             <app-download-button label="Statement PDF" [route]="pdf" [input]="{ id: studentId() }" />
           </div>
+<section class="sheet rows" aria-label="Statement">
           @for (entry of it.entries; track entry.id) {
             <div class="row">
               <div class="what">

@@ -3,7 +3,7 @@
   <app-tabs #tabs [tabs]="sections">
     <div class="stack">
       @if (tabs.current() !== 'defaulters') {
-        <div class="cluster">
+        <div class="columns narrow" style="--least: 9.5rem">
           <app-field label="From" type="date" [value]="period().from" (valueChange)="from.set($event)" />
           <app-field label="To" type="date" [value]="period().to" (valueChange)="to.set($event)" />
         </div>

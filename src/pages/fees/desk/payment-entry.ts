@@ -19,6 +19,7 @@ import { DESK_METHODS, type DeskMethod, METHOD_LABELS, type Receipt } from '#mod
 import { paymentsApi } from '#models/fees/payments.api';
 import { dueOf, settledBy, toPayFor } from '#models/fees/settlement';
 import { Api } from '../../../data/api';
+import { Connection } from '../../../data/connection';
 import { Offline } from '../../../data/offline';
 import { Formats } from '../../../services/formats';
 import { Notice } from '../../shared/feedback/notice';
@@ -46,8 +47,7 @@ const ASK_AGAIN_MS = 3000;
         receipt as soon as the server answers.
       </app-notice>
     }
-    <div class="stack" [attr.inert]="unanswered() ? '' : null">
-      <app-account-figures [account]="it" />
+    <div class="columns" [attr.inert]="unanswered() ? '' : null">
       <form class="sheet" [appForm]="form" [action]="entered.amount ? 'Record ' + (entered.amount | money) : 'Record'">
         <div class="cluster between">
           <h2>2. Record the payment</h2>
@@ -84,12 +84,14 @@ const ASK_AGAIN_MS = 3000;
           <button formActions type="button" class="button" (click)="useCredit()">Pay these from credit</button>
         }
       </form>
-      @if (it.unpaid.length > 0) {
+<div class="stack"><app-account-figures [account]="it" />
+@if (it.unpaid.length > 0) {
         <p class="soft">The earliest due is paid first. Tick an invoice to put it ahead.</p>
         <app-invoice-ticks [invoices]="it.unpaid" [(chosen)]="tickedIds" />
-      }
+}</div>
     </div>
   `,
+  styles: ".columns { --least: 22rem; align-items: start; }",
 })
 export class PaymentEntry {
   readonly account = input.required<AccountView>();
@@ -99,6 +101,7 @@ export class PaymentEntry {
   private readonly api = inject(Api);
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
+  private readonly online = inject(Connection).online;
   private readonly life = inject(DestroyRef);
   protected readonly today = computed(() => this.formats.today());
   protected readonly methods = DESK_METHODS;
@@ -114,15 +117,22 @@ export class PaymentEntry {
     this.ticked().length > 0 ? toPayFor(this.ticked(), this.credit()) : this.account().toPay,
   );
   protected readonly isCovered = computed(() => this.ticked().length > 0 && this.asked() === 0);
-  protected readonly takenToday = computed(() =>
-    this.account().entries.find(({ kind, day, number }) => kind === 'payment' && number && day === this.today()),
-  );
+  protected readonly takenToday = computed(() => {
+ const today = this.account().entries.filter(({ day, method }) => day === this.today() && method !== 'opening');
+ const reversed = today.filter(({ kind }) => kind === 'reversal').map(({ paymentId }) => paymentId);
+ return today.find(({ kind, paymentId }) => kind === 'payment' && !reversed.includes(paymentId));
+});
 
   protected readonly form = routeForm(paymentsApi.take, {
     fields: { amount: null as number | null, method: 'cash' as DeskMethod, reference: '', receivedOn: this.today() },
     input: (value): object => ({ ...value, id: this.account().student.id, invoiceIds: this.chosenIds() }),
     askBeforeLeaving: false,
-    send: async (payment) => this.taken.emit(await this.sendUntilAnswered(payment)),
+    send: async (payment) => {
+ this.isTyped.set(true);
+ // With no connection to begin with, nothing is left to go through later by itself.
+ const receipt = await (this.online() ? this.sendUntilAnswered(payment) : this.api.call(paymentsApi.take, payment));
+ if (!this.life.destroyed) this.taken.emit(receipt);
+},
   });
 
   protected readonly outcome = computed(() => {

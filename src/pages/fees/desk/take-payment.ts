@@ -25,11 +25,11 @@ import { ReceiptSlip } from './receipt-slip';
   selector: 'app-take-payment',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Picker, State, PaymentEntry, ReceiptSlip],
-  host: { class: 'stack narrow' },
+  host: { class: 'stack' },
   template: `
     @if (receipt(); as payment) {
       <h2 class="no-print">3. Hand over the receipt</h2>
-      <app-receipt-slip [payment]="payment">
+      <app-receipt-slip class="narrow" [payment]="payment">
         <button type="button" class="button" (click)="serve(null)">Next student</button>
       </app-receipt-slip>
     } @else {

@@ -6,6 +6,6 @@ import type { PickerSource } from '../forms/picker-source';
 export const PAYERS: PickerSource<Payer> = {
   search: accountsApi.find,
   get: peopleApi.read,
-  prompt: 'Name, student number or invoice number',
+  prompt: 'Name, number or invoice',
   describe: ({ id, name, studentNo, email }) => ({ id, label: name, detail: studentNo ?? email }),
 };
