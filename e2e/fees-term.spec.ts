@@ -22,7 +22,9 @@ const test = base.extend<{ stripe: StripeStandIn }>({
 
 /** The app takes a `Stripe` that is already on the page in place of loading Stripe's script. */
 async function giveGoodCard(page: Page, stripe: StripeStandIn) {
-  await page.exposeFunction('confirmCard', (secret: string) => stripe.account.confirm(secret, TEST_CARDS.succeeds.number));
+  await page.exposeFunction('confirmCard', (secret: string) =>
+    stripe.account.confirm(secret, TEST_CARDS.succeeds.number),
+  );
   await page.addInitScript(`window.Stripe = () => ({
     elements: ({ clientSecret }) => ({
       clientSecret,
@@ -44,16 +46,32 @@ async function findAtDesk(page: Page, text: string) {
 const columnSum = (csv: Buffer, heading: string, only = /./) => {
   const [headings, ...rows] = csv.toString().trim().split('\r\n');
   const column = headings.split(',').indexOf(heading);
-  return rows.filter((row) => only.test(row)).reduce((sum, row) => sum + Math.round(100 * Number(row.split(',')[column])), 0);
+  return rows
+    .filter((row) => only.test(row))
+    .reduce((sum, row) => sum + Math.round(100 * Number(row.split(',')[column])), 0);
 };
 
-test('a term’s money goes from billing to the journal, and every book agrees', async ({ page, newPage, campus, stripe, consoleErrors }) => {
+test('a term’s money goes from billing to the journal, and every book agrees', async ({
+  page,
+  newPage,
+  campus,
+  stripe,
+  consoleErrors,
+}) => {
   test.slow();
-  const [ann, ben] = [await campus.person('student', { name: 'Ann Ames' }), await campus.person('student', { name: 'Ben Bell' })];
+  const [ann, ben] = [
+    await campus.person('student', { name: 'Ann Ames' }),
+    await campus.person('student', { name: 'Ben Bell' }),
+  ];
   const cy = await campus.newcomer('student', { name: 'Cy Cole' });
   const { id: headId } = await campus.admin.api.call(feeHeadsApi.create, { name: 'Tuition' });
   const items = [{ label: 'Tuition', amount: 90_000, headId }];
-  await campus.admin.api.call(feeRunsApi.run, { name: 'Spring', everyone: true, items, dueDates: [10, 40, 70].map(dayFromToday) });
+  await campus.admin.api.call(feeRunsApi.run, {
+    name: 'Spring',
+    everyone: true,
+    items,
+    dueDates: [10, 40, 70].map(dayFromToday),
+  });
   const receipt = page.getByRole('article', { name: 'Receipt' });
 
   await test.step('three invoices in cash, by keyboard alone, though the reply is lost', async () => {
@@ -99,8 +117,17 @@ test('a term’s money goes from billing to the journal, and every book agrees',
     await openScreen(page, 'Bank statements');
     await press(page, 'Import a statement');
     const today = dayFromToday(0);
-    await chooseFile(page, 'bank.csv', `Tag;Wer;Wofür;Wert\n${today};Sponsor;inv 000007;300,00\n${today};M Cole;school;50,25\n`);
-    for (const [field, label] of [['Date', 'Tag'], ['Payer', 'Wer'], ['Description', 'Wofür'], ['Amount, in or out', 'Wert']]) {
+    await chooseFile(
+      page,
+      'bank.csv',
+      `Tag;Wer;Wofür;Wert\n${today};Sponsor;inv 000007;300,00\n${today};M Cole;school;50,25\n`,
+    );
+    for (const [field, label] of [
+      ['Date', 'Tag'],
+      ['Payer', 'Wer'],
+      ['Description', 'Wofür'],
+      ['Amount, in or out', 'Wert'],
+    ]) {
       const select = page.getByRole('combobox', { name: field, exact: true });
       await select.selectOption({ label: await select.getByRole('option', { name: label + ' (' }).innerText() });
     }
@@ -126,7 +153,11 @@ test('a term’s money goes from billing to the journal, and every book agrees',
 
   await test.step('the statements, the day book, the report and the journal', async () => {
     const net = 90_000 + 12_050 + 47_950 + 30_000 + 5025 - 15_000;
-    const balances = { [ann.id]: ['In credit', '50.00'], [ben.id]: ['To pay', '300.00'], [cy.id]: ['To pay', '549.75'] };
+    const balances = {
+      [ann.id]: ['In credit', '50.00'],
+      [ben.id]: ['To pay', '300.00'],
+      [cy.id]: ['To pay', '549.75'],
+    };
     expect(270_000 - 20_000 - net).toBe(-5000 + 30_000 + 54_975);
     for (const [id, [label, amount]] of Object.entries(balances)) {
       await page.goto(`/accounts/${id}`);
@@ -135,17 +166,29 @@ test('a term’s money goes from billing to the journal, and every book agrees',
     }
     await page.goto('/books');
     const dayBook = await downloaded(page, 'Export CSV');
-    expect(['Amount', 'Tuition', 'On account'].map((heading) => columnSum(dayBook, heading))).toEqual([net, 160_000, 10_025]);
+    expect(['Amount', 'Tuition', 'On account'].map((heading) => columnSum(dayBook, heading))).toEqual([
+      net,
+      160_000,
+      10_025,
+    ]);
 
     await page.getByRole('tab', { name: 'Journal' }).click();
     await sees(page, 'Students’ accounts');
     const journal = await downloaded(page, 'Export CSV');
-    const movementOf = (accounts: RegExp) => columnSum(journal, 'Debit', accounts) - columnSum(journal, 'Credit', accounts);
+    const movementOf = (accounts: RegExp) =>
+      columnSum(journal, 'Debit', accounts) - columnSum(journal, 'Credit', accounts);
     expect([/./, /,(Cash|Cheques|Bank|Card service),/, /Students’ accounts/].map(movementOf)).toEqual([0, net, 79_975]);
 
     await page.goto('/reports/fees');
     const report = await downloaded(page, 'Export CSV');
     const figures = ['Billed', 'Credit notes', 'Collected', 'Refunded', 'Reversed', 'Outstanding'];
-    expect(figures.map((heading) => columnSum(report, heading))).toEqual([270_000, 20_000, net + 45_000, 15_000, 30_000, 84_975]);
+    expect(figures.map((heading) => columnSum(report, heading))).toEqual([
+      270_000,
+      20_000,
+      net + 45_000,
+      15_000,
+      30_000,
+      84_975,
+    ]);
   });
 });

@@ -221,8 +221,11 @@ export function invoicesWithoutLateFee(
     .execute();
 }
 
-export async function hasInvoices(db: Db): Promise<boolean> {
-  return (await db.selectFrom('invoices').select('id').limit(1).execute()).length > 0;
+export async function hasFeeAmounts(db: Db): Promise<boolean> {
+  // Money can be received before anything is billed.
+  for (const table of ['invoices', 'payments', 'standingItems'] as const)
+    if (await db.selectFrom(table).select('id').limit(1).executeTakeFirst()) return true;
+  return false;
 }
 
 /** Marks the unpaid invoices that are due a reminder, and gives them. One issued today has just been announced. */

@@ -125,7 +125,11 @@ export const PERSON_HOLDINGS: Record<`${string}.${string}`, Holding | string> = 
   'cardIntents.studentId': { section: 'cardAttempts', duty: 'fees', only: ['amount', 'status', 'usedAt'] },
   'standingItems.studentId': { section: 'standingChargesAndConcessions', duty: 'fees' },
   'standingUses.studentId': { section: 'standingItemsBilled', duty: 'fees' },
-  'holdExceptions.studentId': { section: 'holdExceptions', where: (_, reader) => sql`cause in (${sql.join(['', ...HOLD_CAUSES.filter((cause) => can(reader, CAUSE_KEEPERS[cause]))])})` },
+  'holdExceptions.studentId': {
+    section: 'holdExceptions',
+    where: (_, reader) =>
+      sql`cause in (${sql.join(['', ...HOLD_CAUSES.filter((cause) => can(reader, CAUSE_KEEPERS[cause]))])})`,
+  },
   'leaveRequests.userId': { section: 'leave', duty: 'hr' },
   'payslips.userId': { section: 'payslips', duty: 'hr', where: () => sql`"releasedAt" is not null` },
   'applicants.userId': { section: 'applications', duty: 'hr', except: ['notes'] },

@@ -62,5 +62,8 @@ test('a failed card refund stays owed, and a cheque that bounced after a refund 
   const payments = await db.selectFrom('payments').selectAll().where('id', 'in', ['71', '74']).orderBy('id').execute();
   expect(payments).toMatchObject([{ unspent: 1000, held: 1000 }, { unspent: 0 }]);
   const invoices = await db.selectFrom('invoices').selectAll().where('id', 'in', ['94', '97']).orderBy('id').execute();
-  expect(invoices).toMatchObject([{ state: 'paid', credited: 1000 }, { total: 12_000, credited: 0 }]);
+  expect(invoices).toMatchObject([
+    { state: 'paid', credited: 1000 },
+    { total: 12_000, credited: 0 },
+  ]);
 });

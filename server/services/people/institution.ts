@@ -2,7 +2,7 @@ import { institutionApi } from '#models/people/institution.api';
 import { found, invalid } from '#models/base/refusal';
 import { ROLES } from '#models/access/roles';
 import { findCampus, updateInstitution } from '../../data/people/institution';
-import { hasInvoices } from '../../data/fees/invoices';
+import { hasFeeAmounts } from '../../data/fees/invoices';
 import { hasPayslips } from '../../data/hr/payslips';
 import { audit } from '../engine/audit';
 import type { Handlers } from '../engine/handlers';
@@ -18,9 +18,9 @@ export const institutionHandlers: Handlers<typeof institutionApi> = {
     const before = found(await findCampus(tx.db), 'institution').institution;
     const institution = mergeEdit(tx, institutionApi.update, edit, before);
     if (!isKnownTimeZone(institution.timeZone)) throw invalid({ timeZone: 'Choose a time zone from the list.' });
-    if (institution.currency !== before.currency && ((await hasInvoices(tx.db)) || (await hasPayslips(tx.db)))) {
+    if (institution.currency !== before.currency && ((await hasFeeAmounts(tx.db)) || (await hasPayslips(tx.db)))) {
       throw invalid({
-        currency: `There are invoices or payslips in ${before.currency}, so the currency cannot change.`,
+        currency: `There are fees or payslips in ${before.currency}, so the currency cannot change.`,
       });
     }
     await updateInstitution(tx.db, institution);

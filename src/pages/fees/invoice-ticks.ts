@@ -14,13 +14,22 @@ import { FORMAT_PIPES } from '../shared/layout/format-pipes';
       <label class="row check">
         <input type="checkbox" [checked]="chosen().includes(invoice.id)" (change)="toggle(invoice.id)" />
         <span class="grow stack tight">
-          <span class="cluster between"><span class="title">{{ invoice.title }}</span><span class="number strong">{{ dueOf(invoice) | money }}</span></span>
-          <span class="soft small">{{ invoice.number }} · <span [class.bad]="invoice.status === 'overdue'">{{ invoice.status === 'overdue' ? 'Overdue since' : 'Due' }} {{ invoice.dueDate | day }}</span></span>
+          <span class="cluster between"
+            ><span class="title">{{ invoice.title }}</span
+            ><span class="number strong">{{ dueOf(invoice) | money }}</span></span
+          >
+          <span class="soft small"
+            >{{ invoice.number }} ·
+            <span [class.bad]="invoice.status === 'overdue'"
+              >{{ invoice.status === 'overdue' ? 'Overdue since' : 'Due' }} {{ invoice.dueDate | day }}</span
+            ></span
+          >
         </span>
       </label>
     }
   `,
-  styles: '.row { flex-wrap: nowrap; } .grow { min-inline-size: 0; } .cluster { row-gap: 0; } .title { flex: 1 1 8rem; }',
+  styles:
+    '.row { flex-wrap: nowrap; } .grow { min-inline-size: 0; } .cluster { row-gap: 0; } .title { flex: 1 1 8rem; }',
 })
 export class InvoiceTicks {
   readonly invoices = input.required<readonly Invoice[]>();

@@ -52,9 +52,16 @@ test('what the desk recorded is not posted again, once', async () => {
 
 test('the transfer that makes good a bounced cheque is posted, and the cheque’s own line is not', async () => {
   const { student, number, account } = await debtor();
-  const { id } = await take(campus, student, 10_000, { method: 'cheque', reference: '778899', receivedOn: '2027-03-05' });
+  const { id } = await take(campus, student, 10_000, {
+    method: 'cheque',
+    reference: '778899',
+    receivedOn: '2027-03-05',
+  });
   await campus.admin.call(paymentsApi.reverse, { id, reason: 'No funds', kind: 'bounced' });
-  expect(await upload(csv(`2027-03-07,Parent,${number},100.00`, '2027-03-06,,Cheque 778899,100.00'))).toMatchObject({ matched: 1, known: 1 });
+  expect(await upload(csv(`2027-03-07,Parent,${number},100.00`, '2027-03-06,,Cheque 778899,100.00'))).toMatchObject({
+    matched: 1,
+    known: 1,
+  });
   expect(await account()).toMatchObject({ owed: 0, credit: 0 });
 });
 

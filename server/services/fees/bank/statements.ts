@@ -86,7 +86,9 @@ async function reportOn(
 
 async function deskPaymentsLike({ db }: Context, { date, amount }: LineRow, studentId: string): Promise<DeskPayment[]> {
   const around = { from: addDays(date, -CLEARING_DAYS), to: addDays(date, CLEARING_DAYS) };
-  return (await unmatchedDeskPayments(db, around, studentId)).filter((payment) => payment.amount === amount && !payment.reversed);
+  return (await unmatchedDeskPayments(db, around, studentId)).filter(
+    (payment) => payment.amount === amount && !payment.reversed,
+  );
 }
 
 async function withSuggestions(context: Context, line: StoredLine): Promise<BankLine> {

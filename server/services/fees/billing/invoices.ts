@@ -78,7 +78,8 @@ export const invoicesHandlers: Handlers<typeof invoicesApi> = {
   async list(context, filters) {
     checkNamesStudent(context, filters.studentId);
     // The desk sees what the student sees, so no drafts.
-    if (isDeskOnly(context)) return listInvoices(asMember(context, { id: filters.studentId ?? '', role: 'student' }), filters);
+    if (isDeskOnly(context))
+      return listInvoices(asMember(context, { id: filters.studentId ?? '', role: 'student' }), filters);
     return listInvoices(await reporting(context), filters);
   },
   read: (context, { id }) => readInvoice(context, id),

@@ -26,9 +26,9 @@ const PAGE = 50;
         />
       } @else {
         <div class="cluster end">
-            <app-download-button label="Statement PDF" [route]="pdf" [input]="{ id: studentId() }" />
-          </div>
-<section class="sheet rows" aria-label="Statement">
+          <app-download-button label="Statement PDF" [route]="pdf" [input]="{ id: studentId() }" />
+        </div>
+        <section class="sheet rows" aria-label="Statement">
           @for (entry of it.entries; track entry.id) {
             <div class="row">
               <div class="what">

@@ -121,7 +121,9 @@ export class BankQueue {
     const shownId = computed(() => this.current()[0]?.id);
     effect(() => {
       if (shownId())
-        untracked(() => afterNextRender(() => this.card()?.nativeElement.focus({ preventScroll: true }), { injector: this.injector }));
+        untracked(() =>
+          afterNextRender(() => this.card()?.nativeElement.focus({ preventScroll: true }), { injector: this.injector }),
+        );
     });
     effect(() => {
       if (this.skipped() >= (this.lines.data()?.total ?? Infinity)) this.skipped.set(0);

@@ -94,8 +94,7 @@
                       <h2>{{ part.heading }}</h2>
                       @for (row of part.rows; track row.name) {
                         <p class="cluster between">
-                          <span>{{ row.name }}</span
-                          ><span class="number">{{ row.amount | money }}</span>
+                          <span>{{ row.name }}</span><span class="number">{{ row.amount | money }}</span>
                         </p>
                       }
                       <p class="total">

@@ -84,14 +84,16 @@ const ASK_AGAIN_MS = 3000;
           <button formActions type="button" class="button" (click)="useCredit()">Pay these from credit</button>
         }
       </form>
-<div class="stack"><app-account-figures [account]="it" />
-@if (it.unpaid.length > 0) {
-        <p class="soft">The earliest due is paid first. Tick an invoice to put it ahead.</p>
-        <app-invoice-ticks [invoices]="it.unpaid" [(chosen)]="tickedIds" />
-}</div>
+      <div class="stack">
+        <app-account-figures [account]="it" />
+        @if (it.unpaid.length > 0) {
+          <p class="soft">The earliest due is paid first. Tick an invoice to put it ahead.</p>
+          <app-invoice-ticks [invoices]="it.unpaid" [(chosen)]="tickedIds" />
+        }
+      </div>
     </div>
   `,
-  styles: ".columns { --least: 22rem; align-items: start; }",
+  styles: '.columns { --least: 22rem; align-items: start; }',
 })
 export class PaymentEntry {
   readonly account = input.required<AccountView>();
@@ -118,21 +120,23 @@ export class PaymentEntry {
   );
   protected readonly isCovered = computed(() => this.ticked().length > 0 && this.asked() === 0);
   protected readonly takenToday = computed(() => {
- const today = this.account().entries.filter(({ day, method }) => day === this.today() && method !== 'opening');
- const reversed = today.filter(({ kind }) => kind === 'reversal').map(({ paymentId }) => paymentId);
- return today.find(({ kind, paymentId }) => kind === 'payment' && !reversed.includes(paymentId));
-});
+    const today = this.account().entries.filter(({ day, method }) => day === this.today() && method !== 'opening');
+    const reversed = today.filter(({ kind }) => kind === 'reversal').map(({ paymentId }) => paymentId);
+    return today.find(({ kind, paymentId }) => kind === 'payment' && !reversed.includes(paymentId));
+  });
 
   protected readonly form = routeForm(paymentsApi.take, {
     fields: { amount: null as number | null, method: 'cash' as DeskMethod, reference: '', receivedOn: this.today() },
     input: (value): object => ({ ...value, id: this.account().student.id, invoiceIds: this.chosenIds() }),
     askBeforeLeaving: false,
     send: async (payment) => {
- this.isTyped.set(true);
- // With no connection to begin with, nothing is left to go through later by itself.
- const receipt = await (this.online() ? this.sendUntilAnswered(payment) : this.api.call(paymentsApi.take, payment));
- if (!this.life.destroyed) this.taken.emit(receipt);
-},
+      this.isTyped.set(true);
+      // With no connection to begin with, nothing is left to go through later by itself.
+      const receipt = await (this.online()
+        ? this.sendUntilAnswered(payment)
+        : this.api.call(paymentsApi.take, payment));
+      if (!this.life.destroyed) this.taken.emit(receipt);
+    },
   });
 
   protected readonly outcome = computed(() => {
