@@ -49,7 +49,7 @@ test('a phone finds its college, signs in, and keeps work done offline through a
   await press(page, 'Choose files');
   await expect(page.getByText('Not uploaded yet.')).toBeVisible();
   await press(page, 'Submit');
-  await expect(page.getByText('Not sent yet', { exact: true })).toBeVisible();
+  await expect(page.getByText('Not sent yet', { exact: true }).first()).toBeVisible();
 
   page = await app.start();
   await expect(page.getByRole('link', { name: /\d unsent/ })).toBeVisible();

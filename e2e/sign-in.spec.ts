@@ -103,14 +103,12 @@ mailTest('a mailed link resets a forgotten password, once', async ({ page, campu
   await press(page, 'Send link');
   await expect(page.getByText('Check your e-mail')).toBeVisible();
   await expect.poll(() => mail.received.length).toBe(1);
-  const choose = async () => {
-    await page.goto(/\/set-password#\S+/.exec(mail.received[0].text)![0]);
-    await field(page, 'New password').fill('meadow compass teapot');
-    await press(page, 'Save and sign in');
-  };
-  await choose();
+  const link = /\/set-password#\S+/.exec(mail.received[0].text)![0];
+  await page.goto(link);
+  await field(page, 'New password').fill('meadow compass teapot');
+  await press(page, 'Save and sign in');
   await expect(page).toHaveURL('/home');
-  await choose();
+  await page.goto(link);
   await expect(page.getByRole('link', { name: 'Ask for a new link' })).toBeVisible();
 });
 

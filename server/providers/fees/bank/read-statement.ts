@@ -1,4 +1,5 @@
 import { unusable } from '#models/sheets/sheet';
+import { checkFitsInMemory } from '../../sheets/markup-limit';
 import { readOfx } from './ofx';
 import { readStatementSheet } from './sheet';
 import { Statement } from './statement';
@@ -6,6 +7,7 @@ import { Statement } from './statement';
 const OPENING_BYTES = 2048;
 
 function decode(bytes: Uint8Array): string {
+  checkFitsInMemory(bytes);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
