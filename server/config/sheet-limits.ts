@@ -1,6 +1,8 @@
 import { totalmem } from 'node:os';
 import { getHeapStatistics } from 'node:v8';
 import { LIMITS } from '#models/base/limits';
+import type { TableFormat } from '#models/sheets/export';
+import { MOST_TABLE_ROWS } from '#models/sheets/list-table';
 import { MOST_CELLS } from '#models/sheets/sheet';
 
 export interface SheetLimits {
@@ -40,4 +42,14 @@ export function sheetLimits(mostRows: number = LIMITS.importRows, share = shareO
         Math.round((LIMITS.unpackedBytes / MB) * share),
       ) * MB,
   };
+}
+
+/** The most rows that a list may hold in memory at once, to sort or export them. */
+export function mostListRows(share = shareOfFullSize()): number {
+  return Math.round(MOST_TABLE_ROWS * share);
+}
+
+/** Half a million cells of a workbook take about 270 MB while they are written. */
+export function mostExportCells(format: TableFormat, share = shareOfFullSize()): number {
+  return Math.round({ csv: 8_000_000, xlsx: 1_000_000 }[format] * share);
 }
