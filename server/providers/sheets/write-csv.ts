@@ -16,6 +16,7 @@ function csvLines(rows: readonly (readonly CsvValue[])[]): string {
 export function writeCsv(headings: readonly string[], rows: readonly (readonly CsvValue[])[]): string {
   const pieces = [Buffer.from(`\ufeff${csvLines([headings])}`)];
   // As text, a piece is a tree of all its cells until something reads it, which takes ten times the memory.
-  for (let start = 0; start < rows.length; start += ROWS_A_PIECE) pieces.push(Buffer.from(csvLines(rows.slice(start, start + ROWS_A_PIECE))));
+  for (let start = 0; start < rows.length; start += ROWS_A_PIECE)
+    pieces.push(Buffer.from(csvLines(rows.slice(start, start + ROWS_A_PIECE))));
   return Buffer.concat(pieces).toString();
 }

@@ -38,7 +38,8 @@ async function withEveryRow<Result>(
 ): Promise<Result> {
   const { total } = await list(context, { ...input, limit: 1, offset: 0 });
   const most = mostListRows();
-  if (total > most) throw tooLarge(`This is more than ${most.toLocaleString('en')} rows. Narrow it with a filter first.`);
+  if (total > most)
+    throw tooLarge(`This is more than ${most.toLocaleString('en')} rows. Narrow it with a filter first.`);
   const run = async (): Promise<Result> => work(await list(context, { ...input, limit: 2 * most, offset: 0 }));
   return total > SHORT_LIST_ROWS ? longLists(run) : run();
 }
@@ -51,18 +52,18 @@ export function withTable(
   return async (context, { sort, format, ...input }) => {
     if (!sort && !format) return list(context, input);
     return withEveryRow(await reporting(context), list, input, async (reply) => {
-    const columns = Object.entries({ ...table.columns, ...table.moreColumns?.(reply as never) });
-    const sorting = columns.find(([field]) => sort === field || sort === `-${field}`);
-    if (sort && !sorting) throw invalid({ sort: `Sort by one of: ${columns.map(([field]) => field).join(', ')}.` });
-    const items = sorting ? sortedBy(reply.items, ...sorting, sort !== sorting[0]) : reply.items;
-    if (!format) return { ...reply, items: items.slice(input.offset, input.offset + input.limit) };
+      const columns = Object.entries({ ...table.columns, ...table.moreColumns?.(reply as never) });
+      const sorting = columns.find(([field]) => sort === field || sort === `-${field}`);
+      if (sort && !sorting) throw invalid({ sort: `Sort by one of: ${columns.map(([field]) => field).join(', ')}.` });
+      const items = sorting ? sortedBy(reply.items, ...sorting, sort !== sorting[0]) : reply.items;
+      if (!format) return { ...reply, items: items.slice(input.offset, input.offset + input.limit) };
 
-    checkExportSize(format, items.length * columns.length);
-    const rows: TableCell[][] = [];
-    await inChunks(items, async (chunk) => {
-      for (const item of chunk) rows.push(columns.map(([field, column]) => cellOf(context, item, field, column)));
-    });
-    return tableDownload(table.name, format, { headings: columns.map(([, { heading }]) => heading), rows });
+      checkExportSize(format, items.length * columns.length);
+      const rows: TableCell[][] = [];
+      await inChunks(items, async (chunk) => {
+        for (const item of chunk) rows.push(columns.map(([field, column]) => cellOf(context, item, field, column)));
+      });
+      return tableDownload(table.name, format, { headings: columns.map(([, { heading }]) => heading), rows });
     });
   };
 }
