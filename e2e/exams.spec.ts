@@ -20,6 +20,7 @@ test('an exam goes from a draft, through a rejected and an accepted form, to a h
   await page.getByLabel('Name').fill('Finals');
   await page.getByLabel('Forms open').fill(`${dayFromToday(-1)}T09:00`);
   await page.getByLabel('Forms close').fill(`${dayFromToday(5)}T17:00`);
+  await page.getByLabel('Kind').selectOption({ label: 'Final, or resits' });
   await pressLast(page, 'Add exam');
   await pressLast(page, 'Add all courses');
   await pressLast(page, 'Add papers');

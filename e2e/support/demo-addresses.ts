@@ -27,6 +27,7 @@ async function laidOut(faculty: Person): Promise<Addresses> {
     const page = readings.find(({ title }) => title === 'Reporting a measurement');
     if (!page) continue;
     return {
+      '/results/courses/:id': [`/results/courses/${await gradedCourse(demo)}?studentId=${student.id}`],
       '/courses/:id': [`/courses/${id}`],
       '/materials/:id': [`/materials/${page['id']}`],
       '/threads/:id': [`/threads/${await idAt(faculty, `/courses/${id}/threads?status=answered`)}`],
@@ -35,7 +36,8 @@ async function laidOut(faculty: Person): Promise<Addresses> {
   throw new Error('The demo has no course with pages');
 }
 
-async function common(person: Person, { faculty, student }: DemoCampus): Promise<Addresses> {
+async function common(person: Person, demo: DemoCampus): Promise<Addresses> {
+  const { faculty, student } = demo;
   const course = await idAt(person.role === 'admin' ? faculty : person, '/courses');
   return {
     '/**': ['/no-such-screen'],
@@ -46,6 +48,10 @@ async function common(person: Person, { faculty, student }: DemoCampus): Promise
     '/accounts/:id': [`/accounts/${student.id}`],
     '/invoices/:id': [`/invoices/${await idAt(student, '/invoices?status=unpaid')}`],
   };
+}
+
+async function gradedCourse({ faculty }: DemoCampus): Promise<unknown> {
+  return (await first(faculty, '/gradebooks?state=published'))['courseId'];
 }
 
 async function forStudent({ student }: DemoCampus): Promise<Addresses> {
@@ -71,6 +77,8 @@ async function forStaff({ faculty }: DemoCampus): Promise<Addresses> {
     '/assignments/:id': [`/assignments/${assignment}`],
     '/assignments/:id/grade': [`/assignments/${assignment}/grade?student=${studentId}`],
     '/sessions/:id/register': [`/sessions/${await idAt(faculty, '/timetable', (row) => !row['cancelled'])}/register`],
+    '/courses/:id/gradebook': [`/courses/${await idAt(faculty, '/courses')}/gradebook`],
+    '/courses/:id/plan': [`/courses/${await idAt(faculty, '/courses')}/plan`],
     '/papers/:id/marks': [`/papers/${paperId}/marks`],
     '/openings/:id': [`/openings/${await idAt(faculty, '/openings')}`],
   };
@@ -86,6 +94,8 @@ async function forAdmin({ admin, student }: DemoCampus): Promise<Addresses> {
     '/departments/:id': [`/departments/${await idAt(admin, '/groups/departments')}`],
     '/exams/:id/ticket': [`/exams/${await ticketedExam(student)}/ticket?studentId=${student.id}`],
     '/exams/:id/timetabler': [`/exams/${await idAt(admin, '/exams?status=scheduled')}/timetabler`],
+    '/courses/:id/publish': [`/courses/${await idAt(student, '/courses')}/publish`],
+    '/exams/:id/board': [`/exams/${await idAt(admin, '/exams?status=published')}/board`],
     '/exams/:id/publish': [`/exams/${await idAt(admin, '/exams?status=evaluating')}/publish`],
   };
 }

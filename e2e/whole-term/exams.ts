@@ -19,6 +19,7 @@ function gpa(student: Page) {
 export async function scheduleExam({ registrar }: College) {
   await openScreen(registrar, 'Schedule');
   await press(registrar, 'Add the first exam');
+  await registrar.getByLabel('Kind').selectOption({ label: 'Final, or resits' });
   await answer(registrar, 'Add exam', {
     Name: 'Finals',
     'Forms open': `${dayFromToday(-1)}T09:00`,

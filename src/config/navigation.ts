@@ -105,6 +105,7 @@ const SECTIONS: Section[] = [
       },
       { label: 'Absences', path: '/absences', icon: medkitOutline, who: ['head', 'records'] },
       { label: 'Early warning', path: '/early-warning', icon: pulseOutline, who: ['teacher', 'head', 'records'] },
+      { label: 'Subjects', path: '/subjects', icon: albumsOutline, who: ['records'] },
       { label: 'Terms', path: '/terms', icon: calendarNumberOutline, who: ['records'] },
     ],
   },
@@ -114,10 +115,18 @@ const SECTIONS: Section[] = [
     screens: [
       { label: 'Schedule', path: '/exams', icon: timeOutline, who: ['student', 'teacher', 'exams'] },
       { label: 'Marks', path: '/marks', icon: gridOutline, who: ['teacher', 'exams'], also: ['/papers', '/results'] },
+      {
+        label: 'Gradebooks',
+        path: '/gradebooks',
+        icon: readerOutline,
+        who: ['teacher', 'head', 'exams'],
+        also: ['/grading'],
+      },
       { label: 'Results', path: '/results', icon: ribbonOutline, who: ['student'] },
+      { label: 'What do I need?', path: '/standings', icon: calculatorOutline, who: ['student'] },
       { label: 'Academic record', path: '/transcript', icon: documentTextOutline, who: ['student'] },
       { label: 'Re-evaluations', path: '/re-evaluations', icon: repeatOutline, who: ['exams'] },
-      { label: 'Records', path: '/records', icon: folderOpenOutline, who: ['exams'] },
+      { label: 'Records', path: '/records', icon: folderOpenOutline, who: ['exams'], also: ['/result-reviews'] },
     ],
   },
   {
@@ -182,6 +191,7 @@ const SECTIONS: Section[] = [
     heading: 'Campus',
     screens: [
       { label: 'Institution', path: '/institution', icon: businessOutline, who: ['system'] },
+      { label: 'Letterhead', path: '/letterhead', icon: documentTextOutline, who: ['system', 'exams', 'records'] },
       { label: 'Audit log', path: '/audit', icon: readerOutline, who: ['records', 'exams', 'fees', 'hr', 'system'] },
       { label: 'Storage', path: '/storage', icon: archiveOutline, who: ['records', 'system'] },
       { label: 'Status', path: '/status', icon: serverOutline, who: ['system'] },

@@ -74,11 +74,11 @@ export interface Wanted {
 export function ordinaryPapersOf(
   db: Db,
   courseId: string,
-): Promise<Pick<CoursePaper, 'id' | 'name' | 'examName' | 'kind'>[]> {
+): Promise<Pick<CoursePaper, 'id' | 'name' | 'examName' | 'kind' | 'status'>[]> {
   return db
     .selectFrom('papers')
     .innerJoin('exams', 'exams.id', 'papers.examId')
-    .select(['papers.id', 'papers.name', 'exams.name as examName', 'kind'])
+    .select(['papers.id', 'papers.name', 'exams.name as examName', 'kind', 'status'])
     .where((eb) => eb.and({ courseId, retake: false }))
     .orderBy('papers.id')
     .execute();

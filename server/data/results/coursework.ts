@@ -12,7 +12,7 @@ export interface Work {
   title: string;
   dueAt: string;
   maxMarks: number;
-  groupId: string | null;
+  isQuiz: boolean;
   gradesHeld: boolean;
   /** Whether anyone has a grade in it. */
   isGraded: boolean;
@@ -33,7 +33,7 @@ export interface WorkRecord {
 export async function workOfCourses(db: Db, courseIds: string[]): Promise<Work[]> {
   const rows = await db
     .selectFrom('assignments')
-    .select(['id', 'courseId', 'title', 'dueAt', 'maxMarks', 'groupId', 'gradesHeld'])
+    .select(['id', 'courseId', 'title', 'dueAt', 'maxMarks', 'isQuiz', 'gradesHeld'])
     .select(({ selectFrom }) =>
       selectFrom('submissions')
         .select('marks')

@@ -1,4 +1,7 @@
 import { courseResultsApi } from '#models/results/course-results.api';
+import { assignmentsApi } from '#models/coursework/assignments.api';
+import { gradebookApi } from '#models/results/gradebook.api';
+import { plansApi } from '#models/results/plans.api';
 import { marksApi } from '#models/results/marks.api';
 import { resultsApi, revisionsApi } from '#models/results/results.api';
 import { markedExam, publishedExam } from '../../services/results/results.testing';
@@ -37,6 +40,21 @@ export const access: AccessTable = {
     'GET /exams/:id/kind': 'exams',
     'POST /exams/:id/kind': 'exams',
     'POST /courses/:id/students/:studentId/fail': 'exams',
+    'GET /gradebooks': 'faculty head exams',
+    'GET /courses/:id/gradebook': 'faculty head exams',
+    'GET /courses/:id/gradebook/sheet': 'faculty head exams',
+    'POST /courses/:id/gradebook/sheet': 'faculty head exams',
+    'PUT /assignments/:id/marks': 'faculty head records',
+    'POST /courses/:id/sign-off': 'faculty head',
+    'GET /standings': 'student',
+    'GET /courses/:id/plan': 'faculty head exams',
+    'PUT /courses/:id/plan': 'faculty head exams',
+    'DELETE /courses/:id/plan': 'faculty head exams',
+    'GET /plans': 'faculty head exams',
+    'POST /plans': 'exams',
+    'PUT /plans/:id': 'exams',
+    'DELETE /plans/:id': 'exams',
+    'POST /plans/:id/courses': 'exams',
     'GET /grade-scales': 'faculty head exams',
     'PUT /grade-scales': 'exams',
     'GET /subjects/:id/merge': 'records exams',
@@ -57,7 +75,27 @@ export const access: AccessTable = {
     const [published] = (await publishedExam(campus, [candidate], [{ courseId: course.id, marks: [50] }])).paperIds;
     await candidate.call(revisionsApi.request, { id: published, reason: 'Page 4 was not marked.' });
     const [id] = (await markedExam(campus, [], [{ courseId: course.id }])).paperIds;
+    const work = await campus.admin.call(assignmentsApi.create, {
+      id: course.id,
+      title: 'Essay',
+      brief: '',
+      dueAt: campus.clock.now(),
+      maxMarks: 10,
+    });
     return [
+      ...[gradebookApi.read, gradebookApi.export, gradebookApi.signOff, plansApi.read, plansApi.remove].map((route) => [
+        lecturer,
+        route,
+        { id: course.id },
+      ]),
+      [lecturer, plansApi.set, { id: course.id, components: [{ name: 'Final', weight: 100, source: 'final' }] }],
+      [
+        lecturer,
+        gradebookApi.import,
+        { id: course.id },
+        new File([`student,Essay\n${candidate.user.studentNo},1`], 'marks.csv'),
+      ],
+      [lecturer, gradebookApi.saveWork, { id: work.id, marks: [{ studentId: candidate.id, marks: 1, was: null }] }],
       [lecturer, marksApi.grid, { id }],
       [lecturer, marksApi.save, { id, marks: [{ studentId: candidate.id, marks: 1, was: null }] }],
       [lecturer, marksApi.sheet, { id }],

@@ -2,6 +2,10 @@ import { subjectMergeApi } from '#models/courses/subjects.api';
 import { subjectMergeHandlers } from '../../services/courses/subject-merge';
 import { letterheadApi } from '#models/documents/letterhead.api';
 import { courseResultsApi, outlookApi } from '#models/results/course-results.api';
+import { gradebookApi } from '#models/results/gradebook.api';
+import { plansApi } from '#models/results/plans.api';
+import { gradebookHandlers } from '../../services/results/gradebook/handlers';
+import { plansHandlers } from '../../services/results/plans';
 import { marksApi } from '#models/results/marks.api';
 import { publishingApi, resultsApi, revisionsApi } from '#models/results/results.api';
 import { scalesApi } from '#models/results/scales.api';
@@ -26,6 +30,8 @@ export const results: Area = {
     ...serve(courseResultsApi, courseResultsHandlers),
     ...serve(resultsApi, resultsHandlers),
     ...serve(revisionsApi, revisionsHandlers),
+    ...serve(gradebookApi, gradebookHandlers),
+    ...serve(plansApi, plansHandlers),
     ...serve(scalesApi, scalesHandlers),
     ...serve(subjectMergeApi, subjectMergeHandlers),
     ...serve(letterheadApi, letterheadHandlers),

@@ -16,6 +16,15 @@ export const consequences: ConsequencesTable = {
   'POST /courses/:id/revisions': 'audited, tells student faculty',
   'POST /exams/:id/kind': 'audited, tells student faculty',
   'POST /courses/:id/students/:studentId/fail': 'audited, tells student faculty',
+  'POST /courses/:id/gradebook/sheet': 'audited, tells student',
+  'PUT /assignments/:id/marks': 'audited, tells student',
+  'POST /courses/:id/sign-off': 'audited, tells admin',
+  'PUT /courses/:id/plan': 'audited, tells faculty',
+  'DELETE /courses/:id/plan': 'audited, tells faculty',
+  'POST /plans': 'silent',
+  'PUT /plans/:id': 'silent',
+  'DELETE /plans/:id': 'silent',
+  'POST /plans/:id/courses': 'audited, tells faculty',
   'PUT /grade-scales': 'audited',
   'POST /subjects/:id/merge': 'audited, tells student',
   'PUT /letterhead': 'audited',
@@ -23,6 +32,7 @@ export const consequences: ConsequencesTable = {
 
 export const queue: QueueTable = {
   'PUT /papers/:id/marks': ['faculty /marks', 'read'],
+  'PUT /assignments/:id/marks': ['faculty /gradebooks', 'read'],
   'POST /papers/:id/re-evaluation': ['student /results', 'read'],
   'DELETE /papers/:id/re-evaluation': ['student /results', 'retry'],
   'POST /re-evaluations/:id/uphold': ['admin /re-evaluations', 'read'],

@@ -1,18 +1,14 @@
-import { codeKey } from '#models/courses/course';
 import { paperLabel } from '#models/exams/exam';
 import { groupBy } from '#models/base/group-by';
 import { reportOf, type Counts } from '#models/imports/import-report';
 import { describeMark, MARK_CODE_WORDS, markOf, readMark } from '#models/results/mark';
 import type { MarkedPaper, marksApi } from '#models/results/marks.api';
 import { LIMITS } from '#models/base/limits';
-import { studentNoKey } from '#models/people/user';
 import { counted } from '#models/base/plural';
 import { found } from '#models/base/refusal';
-import { fold } from '#models/base/search';
-import { quoted, withoutLeadingZeros } from '#models/sheets/cells';
+import { quoted } from '#models/sheets/cells';
 import type { Columns } from '#models/sheets/columns';
-import { STUDENT_NO_HEADINGS } from '#models/sheets/headings';
-import { unusable, type Sheet, type SheetRow as Line } from '#models/sheets/sheet';
+import type { Sheet, SheetRow as Line } from '#models/sheets/sheet';
 import { findTaughtPaper } from '../../data/results/marked-papers';
 import { sheetRows, type CandidateRow } from '../../data/results/marks';
 import { readSheet } from '../../providers/sheets/read-sheet';
@@ -22,18 +18,10 @@ import { csvDownload, type Handler } from '../engine/handlers';
 import { importInTurn } from '../imports/in-turn';
 import { commit } from '../engine/transaction';
 import { checkIsBeingMarked, excusalObjection, lockForMarking, storeMarks, type NewMark } from './marking';
+import { checkScale, STUDENT_COLUMNS, studentReader } from './sheet-students';
 
 const COLUMNS = {
-  studentNo: {
-    type: 'code',
-    label: 'student number',
-    required: true,
-    unless: 'email',
-    synonyms: [...STUDENT_NO_HEADINGS, 'candidate number', 'candidate no', 'student', 'id'],
-  },
-  email: { synonyms: ['email address', 'student email', 'mail'] },
-  name: { synonyms: ['student name', 'full name'] },
-  courseCode: { synonyms: ['module code', 'paper code'] },
+  ...STUDENT_COLUMNS,
   marks: {
     type: 'decimal',
     required: 'heading',
@@ -44,62 +32,16 @@ const COLUMNS = {
 
 type Key = keyof typeof COLUMNS;
 
-/** Gives a row's candidate, or says why there is none. The address decides, since spreadsheets damage numbers. */
-function candidateFinder(candidates: CandidateRow[], paper: MarkedPaper): (line: Line<Key>) => CandidateRow | string {
-  const byEmail = new Map(candidates.map((row) => [row.email, row]));
-  const byNumber = new Map(candidates.map((row) => [row.studentNo, row]));
-  const byKey = new Map(candidates.map((row) => [row.studentNo && studentNoKey(row.studentNo), row]));
-  const byDamagedNumber = new Map(candidates.map((row) => [withoutLeadingZeros(row.studentNo ?? ''), row]));
-  return ({ cells: { studentNo, email } }) => {
-    if (!studentNo && !email) return 'This row has no student number.';
-    const addressed = byEmail.get((email || studentNo).toLowerCase());
-    const isOthers =
-      email && studentNo && withoutLeadingZeros(studentNo) !== withoutLeadingZeros(addressed?.studentNo ?? '');
-    if (addressed && isOthers) return `${email} is ${addressed.studentName}, whose number is not ${studentNo}.`;
-    const candidate = addressed ?? byNumber.get(studentNo) ?? byKey.get(studentNoKey(studentNo));
-    if (candidate) return candidate;
-    const likely = studentNo ? byDamagedNumber.get(withoutLeadingZeros(studentNo)) : undefined;
-    if (likely)
-      return `No candidate has the number ${studentNo}, but ${likely.studentName} has ${likely.studentNo}. Format the column as text to keep its zeros.`;
-    return `${quoted(studentNo || email)} is not a candidate in ${paperLabel(paper)}: withdrawn, not accepted, or mistyped.`;
-  };
-}
-
-/** Names are written in many ways, so one shared word is enough. None is what sorting a single column leaves. */
-function isSomeoneElse(name: string, { studentName }: CandidateRow): boolean {
-  const words = fold(name).match(/[\p{L}\p{M}]{2,}/gu) ?? [];
-  return words.length > 0 && !words.some((word) => fold(studentName).includes(word));
-}
-
-/** "out of 20", "max. 20", "/20" or "(20)". Not "(2027)", nor a share of the course such as "(30%)". */
-const STATED_MAXIMUM = /(?:out of|max\w*\W*|\/|[([](?=\d{1,3}[)\]]))\s*(\d+(?:[.,]\d+)?)/i;
-
-function checkScale({ headings }: Sheet<Key>, { maxMarks }: MarkedPaper): void {
-  const heading = headings.marks?.normalize('NFKC') ?? '';
-  const [, stated = /(?<!\d ?)%|percent/i.test(heading) ? '100' : ''] = STATED_MAXIMUM.exec(heading) ?? [];
-  if (stated && Number(stated.replace(',', '.')) !== maxMarks)
-    throw unusable(`This sheet's marks are out of ${stated}, but the paper is out of ${maxMarks}.`);
-}
-
 function readLines(
   sheet: Sheet<Key>,
   paper: MarkedPaper,
   candidates: CandidateRow[],
 ): (NewMark & { line: Line<Key> })[] {
-  const candidateOf = candidateFinder(candidates, paper);
+  const candidateOf = studentReader(sheet, candidates, { ...paper, label: paperLabel(paper) });
   return sheet.rows.flatMap((line) => {
     const reject = (key: Key, message: string): [] => (sheet.reject(line, key, message), []);
-    const { courseCode, marks, name, studentNo } = line.cells;
-    if (courseCode && codeKey(courseCode) !== codeKey(paper.courseCode))
-      return reject('courseCode', `This row is for ${courseCode}, and the paper is ${paper.courseCode}.`);
-    const candidate = candidateOf(line);
-    if (typeof candidate === 'string')
-      return reject(studentNo || !sheet.headings.email ? 'studentNo' : 'email', candidate);
-    if (isSomeoneElse(name, candidate))
-      return reject(
-        'name',
-        `That candidate is ${candidate.studentName}, not ${quoted(name)}. Check that the rows line up.`,
-      );
+    const [candidate, { marks }] = [candidateOf(line), line.cells];
+    if (!candidate) return [];
     const typed = readMark(marks, paper.maxMarks);
     if (typed.problem !== undefined) return reject('marks', `${quoted(marks)}: ${typed.problem}`);
     const objection = typed.mark !== null && excusalObjection(markOf(candidate), typed.mark);
@@ -112,7 +54,7 @@ async function plan(
   sheet: Sheet<Key>,
   paper: MarkedPaper,
 ): Promise<Counts & { marks: NewMark[] }> {
-  checkScale(sheet, paper);
+  checkScale(sheet.headings.marks, paper.maxMarks);
   const candidates = await sheetRows(db, today, paper);
   const planned = { created: 0, updated: 0, unchanged: 0, marks: [] as NewMark[] };
   for (const lines of groupBy(readLines(sheet, paper, candidates), ({ candidate }) => candidate).values()) {

@@ -10,12 +10,18 @@ import type { Handlers } from '../engine/handlers';
 import { downloadSheet, importSheet } from './marks-sheet';
 import { excusalObjection, lockForMarking, storeMarks, type NewMark } from './marking';
 
-function checkRange(changes: MarkChange[], maxMarks: number): void {
+export function checkRange(changes: MarkChange[], maxMarks: number): void {
   const problems = changes.flatMap(({ marks }, index) => {
     const problem = markProblem(marks, maxMarks);
     return problem ? [[`marks.${index}.marks`, problem] as const] : [];
   });
   if (problems.length > 0) throw invalid(Object.fromEntries(problems));
+}
+
+export function conflictOver({ studentId, marks, was }: MarkChange, current: Mark): MarkOutcome | undefined {
+  if (current === was || current === marks) return undefined;
+  const message = `Someone saved ${describeMark(current)} first, so your ${describeMark(marks)} was not saved.`;
+  return { studentId, outcome: 'conflict', message, current: fieldsOf(current) };
 }
 
 export const marksHandlers: Handlers<typeof marksApi> = {
@@ -49,10 +55,8 @@ export const marksHandlers: Handlers<typeof marksApi> = {
       const current: Mark = earlier ? earlier.to : markOf(candidate);
       const objection = excusalObjection(current, marks);
       if (objection) return { studentId, outcome: 'refused', message: objection };
-      if (current !== was && current !== marks) {
-        const message = `Someone saved ${describeMark(current)} first, so your ${describeMark(marks)} was not saved.`;
-        return { studentId, outcome: 'conflict', message, current: fieldsOf(current) };
-      }
+      const lost = conflictOver({ studentId, marks, was }, current);
+      if (lost) return lost;
       accepted.set(studentId, { candidate, to: marks });
       return { studentId, outcome: 'saved' };
     });

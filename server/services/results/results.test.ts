@@ -38,7 +38,8 @@ test('no route gives a student a mark, a grade or an average before publication'
         for (const asked of [{}, { examId: exam.id, paperId: exam.paperIds[0], published: false }]) {
           const { bytes, headers } = await student.send(route, { ...inPath, ...asked });
           const text = headers['content-type'] === 'application/pdf' ? await pdfText(bytes) : bytes.toString();
-          if (route.path !== '/openapi.json' && /(?<![\d:])93\.47|"A\+"|[gG]pa":\d/.test(text)) paths.add(route.path);
+          if (route.path !== '/openapi.json' && /(?<![\d:])93\.47|"A\+"(?!,"from")|[gG]pa":\d/.test(text))
+            paths.add(route.path);
         }
       }
     }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
+import { officeList } from '../sheets/office-list';
 import { asOpened, byId, id, ids, nothing, pageOf, paging } from '../base/fields';
 import { course } from './course';
 
@@ -36,13 +37,24 @@ const write = { who: ['records'], offline: 'online', tags: ['courses'] } as cons
 const merging = { who: ['records', 'exams'], offline: 'online', input: z.object({ id, intoId: id }) } as const;
 
 export const subjectsApi = {
-  list: {
-    ...read,
-    path: '/subjects',
-    summary: 'The catalogue of subjects, by code',
-    input: z.object({ ...paging, departmentId: z.optional(id), withoutCredits: z.optional(z.boolean()) }),
-    reply: pageOf(subject),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/subjects',
+      summary: 'The catalogue of subjects, by code',
+      input: z.object({ ...paging, departmentId: z.optional(id), withoutCredits: z.optional(z.boolean()) }),
+      reply: pageOf(subject),
+    },
+    'Subjects',
+    {
+      code: 'Code',
+      title: 'Title',
+      credits: 'Credits',
+      departmentName: 'Department',
+      prerequisites: { heading: 'Prerequisites', value: ({ prerequisiteCodes }) => prerequisiteCodes.join(', ') },
+      courseCount: 'Courses',
+    },
+  ),
   read: { ...read, path: '/subjects/:id', summary: 'A subject', input: byId, reply: subject },
   create: {
     ...write,

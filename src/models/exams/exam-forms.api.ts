@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
+import { officeList } from '../sheets/office-list';
 import { issuedDocument } from '../documents/document';
 import { examForm, formWarnings } from './exam';
 import { byId, id, ids, pageOf, paging, paragraph } from '../base/fields';
@@ -43,16 +44,27 @@ export const examFormsApi = {
     input: byId,
     reply: formWarnings,
   },
-  list: {
-    method: 'GET',
-    path: '/exams/:id/forms',
-    summary: "An exam's forms by name, with their warnings",
-    who: ['exams'],
-    offline: 'cache',
-    tags: ['exams', 'attendance', 'fees'],
-    input: z.object({ id, ...paging, status: z.optional(examForm.shape.status), warned: z.optional(z.boolean()) }),
-    reply: pageOf(listedForm),
-  },
+  list: officeList(
+    {
+      method: 'GET',
+      path: '/exams/:id/forms',
+      summary: "An exam's forms by name, with their warnings",
+      who: ['exams'],
+      offline: 'cache',
+      tags: ['exams', 'attendance', 'fees'],
+      input: z.object({ id, ...paging, status: z.optional(examForm.shape.status), warned: z.optional(z.boolean()) }),
+      reply: pageOf(listedForm),
+    },
+    'Exam forms',
+    {
+      name: 'Student',
+      studentNo: 'Number',
+      papers: { heading: 'Papers', value: ({ courseCodes }) => courseCodes.join(', ') },
+      status: 'Status',
+      reason: 'Reason',
+      submittedAt: { heading: 'Submitted', kind: 'instant' },
+    },
+  ),
   decide: {
     ...decision,
     path: '/exams/:id/form-decisions',

@@ -36,6 +36,12 @@ export const dashboard = z.partial(
       reEvaluations: count,
       forms: z.array(z.object({ examId: id, examName: z.string(), count })),
     }),
+    results: z.object({
+      exams: z.array(z.object({ examId: id, examName: z.string(), papersToMark: count })),
+      toSign: count,
+      toPublish: count,
+      toReview: count,
+    }),
     lowAttendance: z.object({ students: count }),
     announcements: z.array(
       z.object({ id, title: z.string(), audienceName: z.string(), pinned: z.boolean(), createdAt: instant }),

@@ -11,6 +11,7 @@ export const TILES = {
   leave: { label: 'Pending leave', who: ['teacher'] },
   collection: { label: 'Fee collection', who: ['fees'] },
   approvals: { label: 'Pending approvals', who: ['head', 'hr', 'exams'] },
+  results: { label: 'Results to come', who: ['exams'] },
   lowAttendance: { label: 'Low attendance', who: ['head', 'records'] },
   nextExam: { label: 'Next exam', who: ['student', 'teacher', 'exams'] },
   announcements: { label: 'Announcements', who: [...EVERYONE, 'office'] },

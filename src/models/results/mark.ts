@@ -52,12 +52,13 @@ export function markProblem(mark: Mark, maxMarks: number): string | undefined {
 export type TypedMark = { mark: Mark; problem?: undefined } | { problem: string };
 
 /** What someone typed or pasted into one cell. */
-export function readMark(text: string, maxMarks: number): TypedMark {
+export function readMark(text: string, maxMarks: number, takesCodes = true): TypedMark {
   const typed = text.normalize('NFKC').trim().toLowerCase();
   if (!typed) return { mark: null };
   const code = MARK_CODES.find((each) => [each.toLowerCase(), ...MARK_CODE_WORDS[each]].includes(typed));
-  if (code) return { mark: code };
-  if (!/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(typed)) return { problem: 'Enter a number, AB or WH.' };
+  if (code && takesCodes) return { mark: code };
+  if (!/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(typed))
+    return { problem: takesCodes ? 'Enter a number, AB or WH.' : 'Enter a number.' };
   // "1,000" could be one or a thousand.
   if (/[.,]\d{3}/.test(typed)) return { problem: 'Use at most two decimals.' };
   const mark = Number(typed.replace(',', '.')) + 0;

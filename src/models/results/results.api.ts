@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { academicRecord, attempt } from './academic-record';
 import type { Api } from '../base/contract';
+import { officeList } from '../sheets/office-list';
 import { distribution, paperDistribution } from './distribution';
-import { exam } from '../exams/exam';
+import { exam, paperLabel } from '../exams/exam';
 import { byId, id, instant, nothing, pageOf, paging, paragraph } from '../base/fields';
-import { givenMark, MARK_CODES, markFields } from './mark';
+import { givenMark, MARK_CODES, markFields, markOf } from './mark';
 import { examResult, paperHeading, RE_EVALUATION_STATUSES, result, studentFields } from './result';
 
 const resultList = z.extend(pageOf(result), {
@@ -37,26 +38,39 @@ const read = { method: 'GET', offline: 'cache', tags: ['results'] } as const;
 const write = { method: 'POST', offline: 'queue', tags: ['results'], reply: nothing } as const;
 
 export const resultsApi = {
-  list: {
-    ...read,
-    path: '/results',
-    summary: "A student's published results, whole; or a page of the marks in the courses that the caller teaches",
-    who: ['student', 'teacher', 'head', 'exams'],
-    tags: ['results', 'marks'],
-    input: z.object({
-      ...paging,
-      ...scope,
-      paperId: z.optional(id),
-      studentId: z.optional(id),
-      /** Searches as the report does, where `q` also searches students. */
-      papers: paging.q,
-      /** A grade, or AB, WH or EX. */
-      band: z.optional(paragraph(4)),
-      /** Leaves out marks that are not yet published. */
-      published: z.optional(z.boolean()),
-    }),
-    reply: resultList,
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/results',
+      summary: "A student's published results, whole; or a page of the marks in the courses that the caller teaches",
+      who: ['student', 'teacher', 'head', 'exams'],
+      tags: ['results', 'marks'],
+      input: z.object({
+        ...paging,
+        ...scope,
+        paperId: z.optional(id),
+        studentId: z.optional(id),
+        /** Searches as the report does, where `q` also searches students. */
+        papers: paging.q,
+        /** A grade, or AB, WH or EX. */
+        band: z.optional(paragraph(4)),
+        /** Leaves out marks that are not yet published. */
+        published: z.optional(z.boolean()),
+      }),
+      reply: resultList,
+    },
+    'Marks',
+    {
+      studentName: 'Student',
+      studentNo: 'Number',
+      paper: { heading: 'Paper', value: paperLabel },
+      examName: 'Exam',
+      termName: 'Term',
+      marks: { heading: 'Mark', value: markOf },
+      maxMarks: 'Out of',
+      grade: 'Grade',
+    },
+  ),
   report: {
     ...read,
     path: '/reports/results',
@@ -103,13 +117,25 @@ export const publishingApi = {
       emptyPapers: z.array(z.string()),
     }),
   },
-  candidates: {
-    ...beforePublishing,
-    path: '/exams/:id/candidates',
-    summary: "Each candidate's mark in each paper, or only the blank, absent or withheld",
-    input: z.object({ id, ...paging, only: z.optional(z.enum(['blank', ...MARK_CODES])) }),
-    reply: pageOf(z.object({ ...paperHeading, ...studentFields, ...markFields })),
-  },
+  candidates: officeList(
+    {
+      ...beforePublishing,
+      path: '/exams/:id/candidates',
+      summary: "Each candidate's mark in each paper, or only the blank, absent or withheld",
+      input: z.object({ id, ...paging, only: z.optional(z.enum(['blank', ...MARK_CODES])) }),
+      reply: pageOf(z.object({ ...paperHeading, ...studentFields, ...markFields })),
+    },
+    'Candidates',
+    {
+      studentName: 'Student',
+      studentNo: 'Number',
+      paper: { heading: 'Paper', value: paperLabel },
+      examName: 'Exam',
+      termName: 'Term',
+      marks: { heading: 'Mark', value: markOf },
+      maxMarks: 'Out of',
+    },
+  ),
   preview: {
     ...beforePublishing,
     path: '/exams/:id/preview/:studentId',
@@ -121,14 +147,30 @@ export const publishingApi = {
 } satisfies Api;
 
 export const revisionsApi = {
-  requests: {
-    ...read,
-    path: '/re-evaluations',
-    summary: 'Requests for re-evaluation, the longest waiting first',
-    who: ['exams'],
-    input: z.object({ ...paging, status: z.optional(reEvaluation.shape.status) }),
-    reply: pageOf(reEvaluation),
-  },
+  requests: officeList(
+    {
+      ...read,
+      path: '/re-evaluations',
+      summary: 'Requests for re-evaluation, the longest waiting first',
+      who: ['exams'],
+      input: z.object({ ...paging, status: z.optional(reEvaluation.shape.status) }),
+      reply: pageOf(reEvaluation),
+    },
+    'Re-evaluations',
+    {
+      studentName: 'Student',
+      studentNo: 'Number',
+      paper: { heading: 'Paper', value: paperLabel },
+      examName: 'Exam',
+      termName: 'Term',
+      marks: { heading: 'Mark', value: markOf },
+      maxMarks: 'Out of',
+      reason: 'Request',
+      requestedAt: { heading: 'Asked', kind: 'instant' },
+      status: 'Status',
+      answer: 'Answer',
+    },
+  ),
   request: {
     ...write,
     path: '/papers/:id/re-evaluation',

@@ -73,6 +73,7 @@ import { RosterTab } from './roster-tab';
 export class CoursePage {
   readonly id = input.required<string>();
 
+  private readonly session = inject(Session);
   private readonly writer = inject(Writer);
   private readonly navigation = inject(NavController);
   private readonly editor = viewChild(CourseForm);
@@ -102,15 +103,26 @@ export class CoursePage {
     const course = this.course.data();
     if (!course) return [];
     const attendance = { label: 'Attendance', minor: true, link: `/attendance/${course.id}` };
-    if (!this.isAdmin) return [attendance];
+    const gradebook = {
+      label: 'Gradebook',
+      minor: true,
+      hidden: !this.keepsGradebook(course),
+      link: `/courses/${course.id}/gradebook`,
+    };
+    if (!this.isAdmin) return [gradebook, attendance];
     return [
       { label: 'Edit course', run: () => this.editor()?.form.edit(course) },
+      gradebook,
       attendance,
       { label: 'Restore', hidden: !course.archived, run: () => this.setArchived(course, false) },
       { label: 'Archive', hidden: course.archived, run: () => this.setArchived(course, true) },
       { label: 'Delete', danger: true, run: () => this.remove(course) },
     ];
   });
+
+  private keepsGradebook({ facultyIds }: CourseDetail): boolean {
+    return this.session.can(['exams']) || facultyIds.includes(this.session.user()?.id ?? '');
+  }
 
   private setArchived({ id, code, studentCount }: CourseDetail, archived: boolean): Promise<unknown> {
     const message = `It moves to the archived courses of its staff and ${counted(studentCount, 'student')}. Its records stay, and you can restore it.`;

@@ -9,6 +9,7 @@ export const coursesRoutes: Routes = [
   screen('materials/:id', 'Page', ['student', 'teacher', 'records'], () =>
     import('./content/reading').then((m) => m.ReadingPage),
   ),
+  screen('subjects', 'Subjects', ['records'], () => import('./subjects').then((m) => m.SubjectsPage)),
   screen('terms', 'Terms', ['records'], () => import('./terms').then((m) => m.TermsPage)),
   screen('terms/:id/copy', 'Copy courses', ['records'], () => import('./copy-courses').then((m) => m.CopyCoursesPage)),
 ];

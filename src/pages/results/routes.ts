@@ -21,6 +21,22 @@ export const resultsRoutes: Routes = [
   screen('result-reviews', 'Results to review', ['exams'], () =>
     import('./revising/reviews').then((m) => m.ResultReviewsPage),
   ),
+  screen('gradebooks', 'Gradebooks', ['teacher', 'head', 'exams'], () =>
+    import('./gradebook/gradebooks').then((m) => m.GradebooksPage),
+  ),
+  screen('courses/:id/gradebook', 'Gradebook', ['teacher', 'head', 'exams'], () =>
+    import('./gradebook/gradebook').then((m) => m.GradebookPage),
+  ),
+  screen('courses/:id/plan', 'Assessment plan', ['teacher', 'exams'], () =>
+    import('./plans/course-plan').then((m) => m.CoursePlanPage),
+  ),
+  screen('grading', 'Plans and grade scale', ['exams'], () => import('./plans/grading').then((m) => m.GradingPage)),
+  screen('standings', 'What do I need?', ['student'], () =>
+    import('./gradebook/standings').then((m) => m.StandingsPage),
+  ),
+  screen('letterhead', 'Letterhead', ['system', 'exams', 'records'], () =>
+    import('./letterhead').then((m) => m.LetterheadPage),
+  ),
   screen('transcript', 'Academic record', ['student'], () => import('./record').then((m) => m.RecordPage)),
   screen('records', 'Records', ['exams'], () => import('./records').then((m) => m.RecordsPage)),
   screen('records/:id', 'Academic record', ['exams'], () => import('./record').then((m) => m.RecordPage)),

@@ -176,6 +176,21 @@
       }
     </app-tile>
   }
+  @case ('results') {
+    <app-tile tile="results" link="/gradebooks">
+      <div class="lines rows">
+        @for (queue of results(); track queue.label) {
+          <a class="row" [routerLink]="queue.link" [queryParams]="queue.params">
+            <span class="grow">{{ queue.label }}</span>
+            <span class="number strong">{{ queue.figure }}</span>
+          </a>
+        }
+      </div>
+      @if (results().length === 0) {
+        <p class="body soft">Nothing is waiting to be marked, signed off or published.</p>
+      }
+    </app-tile>
+  }
   @case ('lowAttendance') {
     <app-tile tile="lowAttendance" link="/attendance" [params]="{ tab: 'below' }">
       <div class="body counted">

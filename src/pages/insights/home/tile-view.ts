@@ -50,6 +50,27 @@ export class TileView {
     return queues.filter(({ count }) => count > 0);
   });
 
+  protected readonly results = computed(() => {
+    const { exams = [], toSign = 0, toPublish = 0, toReview = 0 } = this.data().results ?? {};
+    const queues = [
+      ...exams.map(({ examId, examName, papersToMark }) => ({
+        label: papersToMark > 0 ? `Papers to mark in ${examName}` : examName,
+        figure: papersToMark || 'To publish',
+        link: `/exams/${examId}/publish`,
+        params: { tab: papersToMark > 0 ? 'papers' : undefined },
+      })),
+      { label: 'Gradebooks to be signed off', figure: toSign, link: '/gradebooks', params: { state: 'to-sign' } },
+      {
+        label: 'Courses with no final to publish',
+        figure: toPublish,
+        link: '/gradebooks',
+        params: { state: 'to-publish' },
+      },
+      { label: 'Results from before the upgrade to review', figure: toReview, link: '/result-reviews', params: {} },
+    ];
+    return queues.filter(({ figure }) => figure);
+  });
+
   protected isPast(instant: string): boolean {
     return instant <= this.clock.now();
   }

@@ -1,37 +1,42 @@
 import { CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport } from '@angular/cdk/scrolling';
+import { NgTemplateOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  contentChild,
   DestroyRef,
   ElementRef,
   inject,
   input,
   signal,
+  TemplateRef,
   viewChild,
 } from '@angular/core';
 import { LIMITS } from '#models/base/limits';
-import type { GridRow } from '#models/results/marks.api';
 import { counted } from '#models/base/plural';
 import { Feedback } from '../../shared/feedback/feedback';
 import { measureRem } from '../../shared/layout/width';
-import { MarkBook } from './mark-book';
-import { MarkRow } from './mark-row';
+import { keyOfPlace, MarkBook, type Place, type Student } from './mark-book';
 
 const ROW_REM = 3.125;
 const LEAST_ROW_PX = 50;
 const MOVES: Record<string, number> = { Enter: 1, ArrowDown: 1, ArrowUp: -1, PageDown: 10, PageUp: -10 };
+const SIDESTEPS: Record<string, number> = { ArrowRight: 1, ArrowLeft: -1 };
 
 /** Measured, since the device's own text size counts as well as the app's. */
 function rowPixels(): number {
   return Math.max(LEAST_ROW_PX, Math.ceil(ROW_REM * measureRem()));
 }
 
-/** The column of cells, of which only those near the screen exist. */
+/**
+ * Rows of cells, of which only those near the screen exist. Its content is the heading row and a template for a student's,
+ * whose inputs each carry `data-cell`.
+ */
 @Component({
   selector: 'app-mark-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport, MarkRow],
+  imports: [CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport, NgTemplateOutlet],
   host: {
     class: 'sheet flush',
     '[style.--row-height.px]': 'rowHeight()',
@@ -41,77 +46,71 @@ function rowPixels(): number {
     '(document:visibilitychange)': 'book.commit()',
   },
   template: `
-    <div class="head soft small strong" aria-hidden="true">
-      <span>Student</span>
-      <span class="number">Out of {{ book.paper()?.maxMarks }}</span>
-      <span>Grade</span>
-    </div>
+    <div #head class="head soft small strong" aria-hidden="true"><ng-content /></div>
     <cdk-virtual-scroll-viewport
       role="list"
       aria-label="Marks"
       [itemSize]="rowHeight()"
       [minBufferPx]="4 * rowHeight()"
       [maxBufferPx]="6 * rowHeight()"
+      (scroll)="head.scrollLeft = $any($event.target).scrollLeft"
     >
-      <app-mark-row *cdkVirtualFor="let row of rows(); trackBy: idOf; templateCacheSize: 0" [row]="row" />
+      <ng-container *cdkVirtualFor="let row of rows(); trackBy: idOf; templateCacheSize: 0">
+        <ng-container *ngTemplateOutlet="rowTemplate(); context: { $implicit: row }" />
+      </ng-container>
     </cdk-virtual-scroll-viewport>
   `,
   styles: `
     :host {
-      --mark-columns: minmax(0, 1fr) min(4.75rem, 24vw) min(4.25rem, 21vw);
-
       display: flex;
       flex-direction: column;
       min-block-size: calc(2 * var(--row-height) + 2rem);
     }
     .head {
-      display: grid;
-      grid-template-columns: var(--mark-columns);
-      gap: 8px;
-      padding-block: 6px;
-      padding-inline: 12px 8px;
+      flex: none;
       overflow: hidden;
       font-size: min(var(--text-small), 4.25vw);
-      white-space: nowrap;
       background: var(--wash);
       scrollbar-gutter: stable;
     }
     cdk-virtual-scroll-viewport {
       flex: 1;
       scrollbar-gutter: stable;
-    }
-    @media (min-width: 992px) {
-      :host {
-        --mark-columns: minmax(0, 1fr) 6rem 11rem;
-      }
-      .head {
-        gap: 16px;
-        padding-inline: 16px;
-      }
+      scroll-padding-inline: var(--fixed-start, 0) var(--fixed-end, 0);
     }
   `,
 })
 export class MarkGrid {
-  readonly rows = input.required<readonly GridRow[]>();
+  readonly rows = input.required<readonly Student[]>();
 
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly feedback = inject(Feedback);
   private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
-  private readonly currentId = signal<string | undefined>(undefined);
-  private readonly index = computed(() => this.rows().findIndex(({ studentId }) => studentId === this.currentId()));
+  private readonly currentKey = signal('');
+  private readonly index = computed(() => {
+    const [, id] = this.currentKey().split(' ');
+    return this.rows().findIndex(({ studentId }) => studentId === id);
+  });
+  private readonly columnIndex = computed(() =>
+    Math.max(
+      0,
+      this.book.columns().findIndex(({ key }) => this.currentKey().startsWith(`${key} `)),
+    ),
+  );
   protected readonly book = inject(MarkBook);
+  protected readonly rowTemplate = contentChild.required(TemplateRef);
   protected readonly rowHeight = signal(rowPixels());
-  protected readonly idOf = (_: number, { studentId }: GridRow): string => studentId;
+  protected readonly idOf = (_: number, { studentId }: Student): string => studentId;
 
-  /** The row that has the focus, or had it last. */
-  readonly current = computed(() => this.rows()[this.index()]);
+  /** The cell that has the focus, or had it last. */
+  readonly current = computed(() => this.placeAt(this.index(), this.columnIndex()));
 
   constructor() {
     // A keyboard, a notice or the page's own arrival changes the height without resizing the window.
     const observer = new ResizeObserver(() => {
       this.rowHeight.set(rowPixels());
       this.viewport().checkViewportSize();
-      this.element.querySelector('app-mark-row:focus-within')?.scrollIntoView({ block: 'nearest' });
+      this.element.querySelector('[data-cell]:focus')?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
     });
     observer.observe(this.element);
     inject(DestroyRef).onDestroy(() => observer.disconnect());
@@ -125,36 +124,50 @@ export class MarkGrid {
 
   /** Puts this in the current cell, and goes on to the next. */
   enter(text: string): void {
-    const row = this.current();
-    if (row) this.book.type([[row, text]]);
+    const place = this.current();
+    if (place && this.book.isOpenAt(place)) this.book.type([[place, text]]);
     this.move(1);
   }
 
-  focus(index: number, triesLeft = 10): void {
-    const row = this.rows()[index];
-    if (!row) return;
-    const box = this.element.querySelector<HTMLInputElement>(`[data-student="${row.studentId}"]`);
+  goTo({ row, column }: Place): void {
+    this.focus(
+      this.rows().findIndex(({ studentId }) => studentId === row.studentId),
+      this.book.columns().findIndex(({ key }) => key === column.key),
+    );
+  }
+
+  focus(index: number, columnIndex = this.columnIndex(), triesLeft = 10): void {
+    const place = this.placeAt(index, columnIndex);
+    if (!place) return;
+    const box = this.element.querySelector<HTMLInputElement>(`[data-cell="${keyOfPlace(place)}"]`);
     if (box) {
       box.focus({ preventScroll: true });
       box.select();
-      box.parentElement?.scrollIntoView({ block: 'nearest' });
+      box.scrollIntoView({ block: 'nearest', inline: 'nearest' });
     } else if (triesLeft > 0) {
       // Until that row exists, a key must not land in the cell that was left.
       this.element.querySelector<HTMLElement>(':focus')?.blur();
       this.viewport().scrollToIndex(Math.max(0, index - 2));
-      requestAnimationFrame(() => this.focus(index, triesLeft - 1));
+      requestAnimationFrame(() => this.focus(index, columnIndex, triesLeft - 1));
     }
   }
 
   protected noteFocus({ target }: Event): void {
-    this.currentId.set((target as HTMLElement).dataset['student'] ?? this.currentId());
+    this.currentKey.set((target as HTMLElement).dataset['cell'] ?? this.currentKey());
   }
 
   protected press(event: KeyboardEvent): void {
-    const row = this.current();
-    if (event.key === 'Escape' && row) this.book.undo(row);
-    const by = MOVES[event.key];
-    if (by === undefined || event.isComposing) return;
+    const [place, box] = [this.current(), event.target];
+    if (!place || !(box instanceof HTMLInputElement) || event.isComposing) return;
+    if (event.key === 'Escape') this.book.undo(place);
+    const [by, across] = [MOVES[event.key], SIDESTEPS[event.key]];
+    // Within text that is being edited, left and right move the caret.
+    if (across && (across > 0 ? box.selectionEnd === box.value.length : box.selectionStart === 0)) {
+      if (!this.placeAt(this.index(), this.columnIndex() + across)) return;
+      event.preventDefault();
+      this.focus(this.index(), this.columnIndex() + across);
+    }
+    if (by === undefined) return;
     event.preventDefault();
     const toEnd = (event.ctrlKey || event.metaKey) && event.key.startsWith('Arrow');
     this.move(by * (toEnd ? this.rows().length : event.shiftKey && event.key === 'Enter' ? -1 : 1));
@@ -162,18 +175,39 @@ export class MarkGrid {
 
   protected paste(event: ClipboardEvent): void {
     const lines = (event.clipboardData?.getData('text') ?? '').trimEnd().split(/\r\n|\r|\n/);
-    if (!this.book.isOpen() || (lines.length === 1 && !lines[0]?.includes('\t'))) return;
+    if (!this.current()?.column.isOpen || (lines.length === 1 && !lines[0]?.includes('\t'))) return;
     event.preventDefault();
-    void this.pasteColumn(lines, this.index());
+    const isWide = this.book.columns().length > 1;
+    void this.pasteBlock(
+      lines.map((line) => (isWide ? line.trimEnd() : line.trim()).split('\t')),
+      this.index(),
+      this.columnIndex(),
+    );
   }
 
-  /** An empty line leaves its row as it is. */
-  private async pasteColumn(lines: string[], start: number): Promise<void> {
-    const rows = this.rows().slice(start, start + lines.length);
-    const problem = pasteProblem(lines, rows.length);
+  private placeAt(index: number, columnIndex: number): Place | undefined {
+    const [row, column] = [this.rows()[index], this.book.columns()[columnIndex]];
+    return row && column && { row, column };
+  }
+
+  /** An empty cell leaves its place as it is. */
+  private async pasteBlock(block: string[][], top: number, left: number): Promise<void> {
+    const rows = this.rows().slice(top, top + block.length);
+    const problem = pasteProblem(block, rows.length, this.book.columns().length - left);
     if (problem) return this.feedback.toast(problem, 'bad');
-    const typed = rows.map((row, offset) => [row, lines[offset]?.trim() ?? ''] as const).filter(([, text]) => text);
-    const replaced = typed.filter(([row, text]) => this.book.markOf(row) !== null && this.book.cell(row).text !== text);
+    const typed = block.flatMap((line, down) =>
+      line.flatMap((cell, across) => {
+        const [place, text] = [this.placeAt(top + down, left + across), cell.trim()];
+        return place && text && this.book.cell(place).text !== text ? [[place, text] as const] : [];
+      }),
+    );
+    const [closed] = typed.find(([place]) => !this.book.isOpenAt(place)) ?? [];
+    if (closed)
+      return this.feedback.toast(
+        `Nothing was pasted: ${closed.row.studentName} cannot be given a mark in ${closed.column.label}.`,
+        'bad',
+      );
+    const replaced = typed.filter(([place]) => this.book.markOf(place) !== null);
     const question = {
       title: `Replace ${counted(replaced.length, 'mark')}?`,
       message: `The pasted column runs from ${rows[0]?.studentName} to ${rows.at(-1)?.studentName}.`,
@@ -182,16 +216,18 @@ export class MarkGrid {
     if (replaced.length > 0 && !(await this.feedback.confirm(question))) return;
     this.book.type(typed);
     this.book.commit();
-    this.focus(start + rows.length - 1);
+    this.focus(top + rows.length - 1);
   }
 }
 
-function pasteProblem(lines: string[], room: number): string | undefined {
-  if (lines.some((line) => line.trim().includes('\t')))
-    return 'Paste one column of marks. To match marks by student number, import the sheet.';
-  if (lines.length > LIMITS.batchRows)
+function pasteProblem(block: string[][], rowRoom: number, columnRoom: number): string | undefined {
+  if (block.some((line) => line.length > columnRoom))
+    return columnRoom === 1
+      ? 'Paste one column of marks. To match marks by student number, import the sheet.'
+      : `Nothing was pasted: there is room for ${counted(columnRoom, 'column')} from here.`;
+  if (block.length > LIMITS.batchRows)
     return `Paste at most ${counted(LIMITS.batchRows, 'mark')} at a time, or import the sheet.`;
-  if (lines.length > room)
-    return `Nothing was pasted: that is ${counted(lines.length, 'line')}, with room for ${room} from here.`;
+  if (block.length > rowRoom)
+    return `Nothing was pasted: that is ${counted(block.length, 'line')}, with room for ${rowRoom} from here.`;
   return undefined;
 }

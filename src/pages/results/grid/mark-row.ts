@@ -1,13 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, input } from '@angular/core';
 import { gradedMark } from '#models/results/grades';
 import { fieldsOf, MARK_CODE_LABELS } from '#models/results/mark';
-import type { GridRow } from '#models/results/marks.api';
-import { MarkBook, type Cell } from './mark-book';
-
-/** Every key asks every row for its cell again, and only those that differ should be drawn. */
-function isSameCell(a: Cell, b: Cell): boolean {
-  return a.text === b.text && a.mark === b.mark && a.state === b.state && a.problem === b.problem && a.mine === b.mine;
-}
+import { isSameCell, keyOfPlace, type Column, type Student } from './mark-book';
+import { PaperBook } from './paper-book';
 
 @Component({
   selector: 'app-mark-row',
@@ -28,11 +23,12 @@ function isSameCell(a: Cell, b: Cell): boolean {
       maxlength="12"
       [id]="'mark-' + student.studentId"
       [attr.data-student]="student.studentId"
+      [attr.data-cell]="key()"
       [attr.aria-invalid]="cell().state === 'invalid'"
       [attr.aria-describedby]="'state-' + student.studentId"
-      [readOnly]="!book.isOpen()"
+      [readOnly]="!book.isOpenAt(place())"
       [value]="cell().text"
-      (input)="book.type([[student, box.value]])"
+      (input)="book.type([[place(), box.value]])"
       (focus)="box.select()"
       (blur)="book.commit()"
     />
@@ -44,10 +40,13 @@ function isSameCell(a: Cell, b: Cell): boolean {
   styleUrl: './mark-row.scss',
 })
 export class MarkRow {
-  readonly row = input.required<GridRow>();
+  readonly row = input.required<Student>();
+  readonly column = input.required<Column>();
 
-  protected readonly book = inject(MarkBook);
-  protected readonly cell = computed(() => this.book.cell(this.row()), { equal: isSameCell });
+  protected readonly book = inject(PaperBook);
+  protected readonly place = computed(() => ({ row: this.row(), column: this.column() }));
+  protected readonly key = computed(() => keyOfPlace(this.place()));
+  protected readonly cell = computed(() => this.book.cell(this.place()), { equal: isSameCell });
 
   protected readonly grade = computed(() => {
     const { mark, state } = this.cell();

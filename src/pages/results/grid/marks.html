@@ -12,26 +12,14 @@
   <app-state [of]="book.grid" />
 
   @if (paper) {
-    @if (book.disputes().size; as count) {
-      <app-notice tone="bad" [heading]="(count | counted: 'mark was' : 'marks were') + ' not saved'">
-        @for (dispute of firstDisputes(); track dispute.row.studentId) {
-          <p>
-            {{ dispute.row.studentName }}: {{ describe(dispute.saved) }} is saved, and you entered
-            {{ describe(dispute.mine) }}.
-          </p>
-        }
-        @if (count > firstDisputes().length) {
-          <p>The others are marked in the list.</p>
-        }
-        <span noticeAction class="cluster">
-          <button type="button" class="button" (click)="book.settleDisputes('saved')">Keep saved</button>
-          <button type="button" class="button" [hidden]="!book.isOpen()" (click)="book.settleDisputes('mine')">
-            Use mine
-          </button>
-        </span>
-      </app-notice>
+    @if (book.disputes().size > 0) {
+      <app-disputes />
     } @else if (paper.status === 'published') {
       <app-notice>These results are published. Only an administrator's revision can change a mark.</app-notice>
+    } @else if (paper.addedMarks > 0) {
+      <app-notice
+        >Enter raw marks. Moderation adds {{ paper.addedMarks | decimal }} to each when they are published.</app-notice
+      >
     } @else if (!book.isOpen()) {
       <app-notice>Marks can be entered once an administrator starts the marking of this exam.</app-notice>
     }
@@ -40,13 +28,24 @@
       <div class="tools cluster">
         <app-search-box class="grow" label="Search students" [(value)]="search" />
         @if (book.isOpen() && book.blankCount() > 0) {
-          <button type="button" class="button" (click)="goTo(isBlank)">Next blank</button>
+          <button type="button" class="button" (click)="nextBlank()">Next blank</button>
         }
       </div>
     }
 
     @if (rows().length > 0) {
-      <app-mark-grid class="grow" [rows]="rows()" />
+      <app-mark-grid class="grow" [rows]="rows()">
+        <div class="headings">
+          <span>Student</span>
+          <span class="number">Out of {{ paper.maxMarks }}</span>
+          <span>Grade</span>
+        </div>
+        <ng-template let-row>
+          @if (book.columns()[0]; as column) {
+            <app-mark-row [row]="row" [column]="column" />
+          }
+        </ng-template>
+      </app-mark-grid>
     } @else if (total > 0) {
       <app-empty role="status" heading="No students match" text="Check the name or number." [icon]="searchIcon" />
     } @else {
@@ -57,9 +56,9 @@
   @if (book.isOpen() && total > 0) {
     <div pageFooter class="foot cluster between">
       <p class="small" role="status">
-        @if (firstInvalid(); as invalid) {
-          <button type="button" class="problem bad" (click)="goTo(isInvalid)">
-            {{ invalid.name }}: {{ invalid.problem }}
+        @if (book.firstInvalid(); as invalid) {
+          <button type="button" class="problem bad" (click)="goTo(invalid)">
+            {{ invalid.row.studentName }}: {{ invalid.problem }}
           </button>
         } @else {
           <span class="strong">{{ total - book.blankCount() | decimal }} of {{ total | decimal }} marked</span>

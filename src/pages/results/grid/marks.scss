@@ -4,6 +4,28 @@ app-notice {
   flex: none;
 }
 
+app-mark-grid {
+  --mark-columns: minmax(0, 1fr) min(4.75rem, 24vw) min(4.25rem, 21vw);
+
+  @include breakpoints.desk {
+    --mark-columns: minmax(0, 1fr) 6rem 11rem;
+  }
+}
+
+.headings {
+  display: grid;
+  grid-template-columns: var(--mark-columns);
+  gap: 8px;
+  padding-block: 6px;
+  padding-inline: 12px 8px;
+  white-space: nowrap;
+
+  @include breakpoints.desk {
+    gap: 16px;
+    padding-inline: 16px;
+  }
+}
+
 app-search-box.grow {
   flex-basis: 5rem;
 }

@@ -11,30 +11,31 @@ import {
 } from '@angular/core';
 import { cloudUploadOutline, downloadOutline, searchOutline } from 'ionicons/icons';
 import { paperLabel } from '#models/exams/exam';
-import { describeMark } from '#models/results/mark';
-import { marksApi, type GridRow } from '#models/results/marks.api';
+import { marksApi } from '#models/results/marks.api';
 import { fold, matchesWords, searchWords } from '#models/base/search';
 import { Session } from '../../../services/accounts/session';
 import type { Action } from '../../shared/layout/action';
 import { Dialog } from '../../shared/layout/dialog';
 import { DownloadButton, injectDownload } from '../../shared/files/download-button';
 import { Empty } from '../../shared/feedback/empty';
-import { CountedPipe, DecimalPipe } from '../../shared/layout/format-pipes';
+import { DecimalPipe } from '../../shared/layout/format-pipes';
 import { ImportPanel } from '../../shared/imports/import-panel';
 import { Notice } from '../../shared/feedback/notice';
 import { Page } from '../../shared/layout/page';
 import { SearchBox } from '../../shared/lists/search-box';
 import { State } from '../../shared/feedback/state';
-import { MarkBook } from './mark-book';
+import { Disputes } from './disputes';
+import { MarkBook, type Place } from './mark-book';
+import { MarkRow } from './mark-row';
+import { PaperBook } from './paper-book';
 import { MarkGrid } from './mark-grid';
-
-const DISPUTES_SHOWN = 3;
 
 @Component({
   selector: 'app-marks',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    CountedPipe,
+    Disputes,
+    MarkRow,
     DecimalPipe,
     Dialog,
     DownloadButton,
@@ -46,7 +47,7 @@ const DISPUTES_SHOWN = 3;
     SearchBox,
     State,
   ],
-  providers: [MarkBook],
+  providers: [PaperBook, { provide: MarkBook, useExisting: PaperBook }],
   templateUrl: './marks.html',
   styleUrl: './marks.scss',
 })
@@ -56,12 +57,11 @@ export class MarksPage {
   private readonly session = inject(Session);
   private readonly download = injectDownload();
   protected readonly api = marksApi;
-  protected readonly book = inject(MarkBook);
+  protected readonly book = inject(PaperBook);
   protected readonly grid = viewChild(MarkGrid);
   protected readonly search = signal('');
   protected readonly importing = signal(false);
   protected readonly searchIcon = searchOutline;
-  protected readonly describe = describeMark;
   protected readonly afterImport: Action[] = [{ label: 'Done', primary: true, run: () => this.importing.set(false) }];
 
   protected readonly heading = computed(() => {
@@ -73,13 +73,6 @@ export class MarksPage {
     const words = searchWords(this.search());
     const rows = this.book.rows();
     return words.length > 0 ? rows.filter((row) => matchesWords(fold(row.studentName, row.studentNo), words)) : rows;
-  });
-
-  protected readonly firstDisputes = computed(() => [...this.book.disputes().values()].slice(0, DISPUTES_SHOWN));
-
-  protected readonly firstInvalid = computed(() => {
-    const row = this.book.invalidCount() > 0 ? this.book.rows().find((each) => this.isInvalid(each)) : undefined;
-    return row && { name: row.studentName, problem: this.book.cell(row).problem };
   });
 
   protected readonly actions = computed<Action[]>(() => {
@@ -111,15 +104,17 @@ export class MarksPage {
     });
   }
 
-  protected readonly isInvalid = (row: GridRow): boolean => this.book.cell(row).state === 'invalid';
-  protected readonly isBlank = (row: GridRow): boolean => this.book.markOf(row) === null;
+  /** The next after the current row, going round to the top. */
+  protected nextBlank(): void {
+    const [rows, [column]] = [this.book.rows(), this.book.columns()];
+    const from = rows.findIndex(({ studentId }) => studentId === this.grid()?.current()?.row.studentId);
+    const row =
+      column && [...rows.slice(from + 1), ...rows].find((each) => this.book.markOf({ row: each, column }) === null);
+    if (row) this.goTo({ row, column });
+  }
 
-  /** The next such row after the current one, going round to the top. */
-  protected goTo(wanted: (row: GridRow) => boolean): void {
-    const rows = this.book.rows();
-    const from = rows.findIndex((row) => row === this.grid()?.current());
-    const later = rows.findIndex((row, index) => index > from && wanted(row));
+  protected goTo(place: Place): void {
     this.search.set('');
-    requestAnimationFrame(() => this.grid()?.focus(later < 0 ? rows.findIndex(wanted) : later));
+    requestAnimationFrame(() => this.grid()?.goTo(place));
   }
 }
