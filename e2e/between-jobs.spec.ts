@@ -69,7 +69,7 @@ test('classes that are added and changed offline show at once, and a note outliv
   await expect(page.locator('app-class-row')).toHaveText([/Lab.*Not sent yet.*Bring a prism/]);
 
   await press(page, 'Add one class');
-  await page.getByLabel('Date').fill(dayFromToday(2));
+  await page.getByLabel('Date', { exact: true }).fill(dayFromToday(2));
   await page.getByLabel('Starts').fill('22:00');
   await page.getByLabel('Ends').fill('00:00');
   await pressLast(page, 'Add class');
@@ -78,7 +78,7 @@ test('classes that are added and changed offline show at once, and a note outliv
   await page.unrouteAll();
   await page.evaluate(() => dispatchEvent(new Event('online')));
   await expect(page.getByText('Not sent yet').locator('visible=true')).toHaveCount(0);
-  await expect(page.locator('app-class-row')).toHaveText([/Lab.*Bring a prism/, /10:00/]);
+  await expect(page.locator('app-class-row')).toHaveText([/Lab.*Bring a prism/, /22:00 to 00:00/]);
 });
 
 test('a post that is opened from Home is read, and a missing record is not "Loading"', async ({ page, campus }) => {

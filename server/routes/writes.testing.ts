@@ -1,5 +1,6 @@
 import { appendFileSync } from 'node:fs';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { inject } from 'vitest';
 import type { Server } from '../serve';
 
@@ -33,19 +34,9 @@ export function watchConsequences({ app, runtime: { database: db } }: Server): (
   // Rows cannot be told apart by request while writes overlap, so only a write that ran alone is judged.
   let alone: { request: FastifyRequest; auditId: string; noticeId: string } | undefined;
   const running = new Set<FastifyRequest>();
-  const latestIds = () =>
-    db
-      .selectNoFrom((eb) => [
-        eb
-          .selectFrom('auditLog')
-          .select(eb.fn.max<string>('id' as never).as('id'))
-          .as('auditId'),
-        eb
-          .selectFrom('notices')
-          .select(eb.fn.max<string>('id' as never).as('id'))
-          .as('noticeId'),
-      ])
-      .executeTakeFirstOrThrow();
+  const selectLatest = sql<{ auditId: string; noticeId: string }>`select
+    (select max(id) from "auditLog") as "auditId", (select max(id) from notices) as "noticeId"`.compile(db);
+  const latestIds = async () => (await db.executeQuery(selectLatest)).rows[0];
 
   async function judge(name: string, { request, auditId, noticeId }: NonNullable<typeof alone>) {
     const latest = await latestIds();

@@ -49,7 +49,7 @@ export const queue: QueueTable = {
   'POST /courses/:id/groups': ['faculty /courses/:id', 'read'],
   'PATCH /course-groups/:id': ['faculty /courses/:id', 'read'],
   'DELETE /course-groups/:id': ['faculty /courses/:id', 'retry'],
-  'POST /courses/:id/threads': ['student /courses/:id', 'read'],
+  'POST /courses/:id/threads': ['student /courses/:id?tab=questions', 'read'],
   'POST /threads/:id/posts': ['student /threads/:id', 'read'],
   'PUT /posts/:id/answer': ['faculty /threads/:id', 'retry'],
   'DELETE /posts/:id': ['student /threads/:id', 'retry'],

@@ -1,6 +1,8 @@
-import { ChangeDetectionStrategy, Component, computed, signal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import type { RiskLevel } from '#models/insights/early-warning';
 import { earlyWarningApi, type Warning } from '#models/insights/early-warning.api';
+import { listed } from '#models/base/plural';
+import { ScreenTags } from '../../../data/screen-tags';
 import { Field } from '../../shared/forms/field';
 import { optionsOf } from '../../shared/forms/field-types';
 import { Figure } from '../../shared/layout/figure';
@@ -64,10 +66,11 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
         <ng-template appColumn="Student" [of]="list" let-row>{{ row.name }}</ng-template>
         <ng-template appColumn="Number" kind="desk" [of]="list" let-row>{{ row.studentNo }}</ng-template>
         <ng-template appColumn="Why" [of]="list" let-row>
-          @for (course of row.courses; track course.courseId) {
-            <div>
-              <span class="strong">{{ course.code }}</span> {{ course.reasons.join('; ') }}
-            </div>
+          <div>
+            <span class="strong">{{ row.code }}</span> {{ row.reasons.join('; ') }}
+          </div>
+          @if (row.courses.length > 1) {
+            <div class="soft small">Also at risk in {{ otherCodes(row) }}</div>
           }
         </ng-template>
         <ng-template appColumn="Contacted" [of]="list" let-row>
@@ -87,7 +90,7 @@ const TONES: Record<RiskLevel, Tone> = { high: 'bad', medium: 'warn', low: 'good
             <p class="prose">{{ message.body ?? 'Its text is no longer kept.' }}</p>
           </div>
         }
-        <app-field name="id" label="About" type="select" [options]="subjects()" />
+        <app-field name="id" label="About" type="select" [options]="subjects()" [hint]="reasons()" />
         <app-field
           name="body"
           label="Message"
@@ -108,10 +111,7 @@ export class EarlyWarningPage {
   protected readonly chosen = signal<Warning | undefined>(undefined);
   protected readonly filters: Filter[] = [{ name: 'level', label: 'Risk', all: 'At risk', options: optionsOf(LABELS) }];
   protected readonly subjects = computed(() =>
-    (this.chosen()?.courses ?? []).map(({ courseId, code, reasons }) => ({
-      value: courseId,
-      label: [code, reasons.join('; ')].filter(Boolean).join(': '),
-    })),
+    (this.chosen()?.courses ?? []).map(({ courseId, code }) => ({ value: courseId, label: code })),
   );
 
   protected readonly form = routeForm(earlyWarningApi.message, {
@@ -126,6 +126,20 @@ export class EarlyWarningPage {
     this.chosen.set(warning);
     this.form.open({ id: warning.courseId }, { studentId: warning.studentId });
   };
+
+  constructor() {
+    // The ranking does not refresh with each message, yet one that is waiting to be sent belongs here.
+    inject(ScreenTags).add(earlyWarningApi.message.tags);
+  }
+
+  protected otherCodes({ courses }: Warning): string {
+    return listed(courses.slice(1).map(({ code }) => code));
+  }
+
+  protected reasons(): string | undefined {
+    const about = this.chosen()?.courses.find(({ courseId }) => courseId === this.form.value().id);
+    return about?.reasons.join('; ');
+  }
 
   protected isTooEarly(): boolean {
     return this.list()?.reply()?.levels.low === 0;

@@ -35,6 +35,9 @@ import { enteredIn } from './entered';
     .row > .grow {
       flex-basis: 12rem;
     }
+    .row > .grow:has(details) {
+      flex-basis: 100%;
+    }
   `,
 })
 export class OutboxPage {
