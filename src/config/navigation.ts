@@ -16,6 +16,7 @@ import {
   createOutline,
   documentOutline,
   documentTextOutline,
+  easelOutline,
   folderOpenOutline,
   gitNetworkOutline,
   gridOutline,
@@ -106,6 +107,7 @@ const SECTIONS: Section[] = [
       { label: 'Absences', path: '/absences', icon: medkitOutline, who: ['head', 'records'] },
       { label: 'Early warning', path: '/early-warning', icon: pulseOutline, who: ['teacher', 'head', 'records'] },
       { label: 'Subjects', path: '/subjects', icon: albumsOutline, who: ['records'] },
+      { label: 'Rooms', path: '/rooms', icon: easelOutline, who: ['records', 'exams'] },
       { label: 'Terms', path: '/terms', icon: calendarNumberOutline, who: ['records'] },
     ],
   },
@@ -113,7 +115,7 @@ const SECTIONS: Section[] = [
     heading: 'Exams',
     tabIcon: schoolOutline,
     screens: [
-      { label: 'Schedule', path: '/exams', icon: timeOutline, who: ['student', 'teacher', 'exams'] },
+      { label: 'Schedule', path: '/exams', icon: timeOutline, who: ['student', 'teacher', 'exams'], also: ['/halls', '/invigilation', '/exam-arrangements'] },
       { label: 'Marks', path: '/marks', icon: gridOutline, who: ['teacher', 'exams'], also: ['/papers', '/results'] },
       {
         label: 'Gradebooks',

@@ -4,7 +4,7 @@ import { LIMITS } from '#models/base/limits';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
-import { asPaper, concerns, selectPapers, type StoredPaper } from './papers';
+import { asPaper, concerns, inSeatedRoom, seatedRoom, selectPapers, type StoredPaper } from './papers';
 import { preparedForViewer } from '../query/prepared-for-viewer';
 import type { Viewer } from '../query/scopes';
 
@@ -27,7 +27,7 @@ const selectScheduled = preparedForViewer(
   (viewer, { from, until, limit }: { from: string; until: string; limit: number }) =>
     withOwnForm(viewer.db, viewer.user.id)
       .innerJoin('exams', 'exams.id', 'papers.examId')
-      .select(['exams.name as examName', 'examForms.status as formStatus'])
+      .select(['exams.name as examName', 'examForms.status as formStatus', seatedRoom(viewer)])
       .where(concerns(viewer))
       .where('exams.status', '<>', 'draft')
       .where('date', '>=', from)
@@ -49,12 +49,12 @@ const selectScheduled = preparedForViewer(
  * until they send one, the ordinary papers of their courses. Administrators have none.
  */
 export async function papersBetween(viewer: Viewer, from: string, until: string): Promise<ScheduledPaper[]> {
-  return (await selectScheduled(viewer, { from, until, limit: LIMITS.batchRows })).map(asPaper);
+  return (await selectScheduled(viewer, { from, until, limit: LIMITS.batchRows })).map(inSeatedRoom).map(asPaper);
 }
 
 /** The first of those papers after an instant. For an administrator, the college's next. */
 export async function nextPaper(viewer: Viewer, from: string): Promise<ScheduledPaper | undefined> {
-  return (await selectScheduled(viewer, { from, until: '9999', limit: 1 })).map(asPaper)[0];
+  return (await selectScheduled(viewer, { from, until: '9999', limit: 1 })).map(inSeatedRoom).map(asPaper)[0];
 }
 
 /** Every paper of a student's courses, with their form for its exam, if any, and whether the paper is on it. */

@@ -7,12 +7,12 @@ export const consequences: ConsequencesTable = {
   'POST /exams/:id/status': 'audited, tells student faculty',
   'POST /exams/:id/papers': 'tells student faculty?',
   'POST /exams/:id/term-papers': 'tells student? faculty?',
-  'PUT /papers/:id': 'audited, tells student faculty?',
+  'PUT /papers/:id': 'audited, tells student faculty? admin?',
   'DELETE /papers/:id': 'audited, tells student faculty',
   'POST /exams/:id/forms': 'silent',
-  'POST /exams/:id/form-decisions': 'audited, tells student',
-  'POST /exams/:id/accept-clear': 'audited, tells student',
-  'POST /exams/:id/register-enrolled': 'audited, tells student',
+  'POST /exams/:id/form-decisions': 'audited, tells student faculty? admin?',
+  'POST /exams/:id/accept-clear': 'audited, tells student faculty? admin?',
+  'POST /exams/:id/register-enrolled': 'audited, tells student faculty? admin?',
   'POST /documents/:id/revoke': 'audited',
 };
 

@@ -4,7 +4,7 @@ import { findDocumentSaying, insertDocument, type Subject } from '../../data/doc
 import { readLetterhead } from '../../data/documents/letterhead';
 import { lockRow } from '../../data/query/locks';
 import { randomToken } from '../../providers/accounts/tokens';
-import type { Block } from '../../providers/pdf/document';
+import type { Block, PdfDocument } from '../../providers/pdf/document';
 import { PDF_TYPE } from '../../providers/pdf/renderer';
 import type { SystemContext } from '../engine/context';
 import { Download } from '../engine/handlers';
@@ -15,6 +15,8 @@ export interface Draft {
   /** What it certifies, from `factsAbout`. A check compares only this, so the wording is free to change. */
   facts: string;
   statement: Statement;
+  /** Goes before the random part of its link. */
+  linkStart?: string;
 }
 
 /** What a document would say if it were issued now, or undefined when the student is no longer entitled to it. */
@@ -35,7 +37,7 @@ export function factsAbout(
 export async function issueDocument(
   context: SystemContext,
   subject: Subject,
-  { facts, statement }: Draft,
+  { facts, statement, linkStart = '' }: Draft,
 ): Promise<IssuedDocument> {
   const said = { facts, statement: JSON.stringify(statement) };
   const { id, kind, serial, issuedAt, token } =
@@ -44,7 +46,7 @@ export async function issueDocument(
       const { db, now } = tx;
       tell(tx, 'overseers', ['documents']);
       await lockRow(db, 'users', subject.studentId);
-      const row = { ...subject, ...said, token: randomToken(), issuedAt: now };
+      const row = { ...subject, ...said, token: linkStart + randomToken(), issuedAt: now };
       return (await findDocumentSaying(db, subject, said)) ?? insertDocument(db, row);
     }));
   return { id, kind, serial, issuedAt, statement, link: `${context.runtime.settings.publicUrl}/verify/${token}` };
@@ -61,12 +63,11 @@ export interface Finish {
 }
 
 /** On the college's letterhead. */
-export async function documentPdf(
-  { db, runtime, institution }: SystemContext,
+export async function layOutDocument(
+  { db, institution }: SystemContext,
   { kind, serial, issuedAt, link, statement }: IssuedDocument,
-  fileName: string,
   { note, signed, compact, closing = [] }: Finish = {},
-): Promise<Download> {
+): Promise<PdfDocument> {
   const title = DOCUMENT_TITLES[kind];
   const { address, crest, signatoryName, signatoryTitle } = await readLetterhead(db);
   const issued = { label: 'Issued', value: describeDate(dateIn(institution.timeZone, issuedAt)) };
@@ -82,7 +83,7 @@ export async function documentPdf(
     ...closing,
   ];
   const letterhead = { address, crest: crest ? Buffer.from(crest, 'base64') : undefined };
-  const document = {
+  return {
     institution,
     letterhead,
     title,
@@ -91,5 +92,8 @@ export async function documentPdf(
     person: statement.facts[0]?.value,
     blocks,
   };
-  return new Download(fileName, PDF_TYPE, await runtime.pdf.render(document));
+}
+
+export async function documentPdf(context: SystemContext, document: IssuedDocument, fileName: string, finish?: Finish): Promise<Download> {
+  return new Download(fileName, PDF_TYPE, await context.runtime.pdf.render(await layOutDocument(context, document, finish)));
 }

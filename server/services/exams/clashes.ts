@@ -11,6 +11,8 @@ import { namedStudents, type Sitters } from '../../data/exams/sitters';
 import type { SystemContext } from '../engine/context';
 import { addSeconds } from '../engine/time';
 import { expectedSitters, papersByStudent } from './sitters';
+import { extentOf } from '#models/base/intervals';
+import { paperRoomClashes } from '../timetable/rooms/room-clashes';
 
 const MOST_CLASHES_NAMED = 50;
 const MOST_STUDENTS_NAMED = 100;
@@ -78,4 +80,14 @@ export async function findPaperClashes(
   }));
   const paperIds = new Set([...clashes.values()].flatMap(({ pair }) => idsOf(pair)));
   return { items, total: clashes.size, studentCount: affected.size, paperIds };
+}
+
+/** Those of students, and those of rooms. */
+export async function findAllClashes(context: SystemContext, exam: Exam, papers: Paper[]): Promise<ClashReport & { rooms: string[] }> {
+  const dated = papers.flatMap(({ date, ...paper }) => (date ? [{ ...paper, date }] : []));
+  const sitters = await expectedSitters(context, exam, dated);
+  const time = extentOf(dated.map((paper) => ({ start: paper.date, end: paperEnd(paper) })));
+  const others = time ? (await neighbours(context, exam.id, time.start, time.end)).sitters : [];
+  const rooms = await paperRoomClashes(context, exam.id, dated, new Map([...sitters, ...others]));
+  return { ...(await findPaperClashes(context, exam, papers, sitters)), rooms };
 }

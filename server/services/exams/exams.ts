@@ -29,9 +29,10 @@ import { publishExam } from '../results/publishing';
 import { describeInstant, instantAt } from '../engine/time';
 import { tell } from '../engine/transaction';
 import { enterEveryone, noteDaysSat } from './entering';
-import { findPaperClashes } from './clashes';
+import { findAllClashes } from './clashes';
 import { everyoneIn, expectedSitters, ownSittings, papersOpenTo, peopleAt, withCandidateCounts } from './sitters';
 import { mergeEdit } from '../engine/merge-edit';
+import { followExamStatus } from './seating/absentees';
 
 const NO_PAPERS = { paperCount: 0, firstPaper: null, lastPaper: null };
 const DAYS_AHEAD = 730;
@@ -124,7 +125,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
   },
 
   async clashes(context, { id }) {
-    return findPaperClashes(context, found(await findExam(context.db, id), 'exam'), await papersOf(context.db, id));
+    return findAllClashes(context, found(await findExam(context.db, id), 'exam'), await papersOf(context.db, id));
   },
 
   async create(tx, { name, termId, kind = 'final', formOpen, formClose }) {
@@ -175,6 +176,7 @@ export const examsHandlers: Handlers<typeof examsApi> = {
       await setExamStatus(tx.db, id, status, tx.now);
       await (status === 'scheduled' ? announceSchedule : openMarking)(tx, { ...exam, status });
     }
+    await followExamStatus(tx, { ...exam, status });
     await audit(tx, { action: `exam.${status}`, recordId: id, summary: `Moved ${exam.name} to ${status}` });
     tell(tx, { roles: ROLES }, ['exams']);
     return found(await findExam(tx.db, id), 'exam');

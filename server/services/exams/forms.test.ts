@@ -101,8 +101,8 @@ test('low attendance and overdue fees warn the student and the office, and block
   const [absentee, debtor] = students;
   const courseId = courses[0].id;
   await addToTallies(campus.db, [
-    { courseId, studentId: absentee.id, present: 3, late: 1, absent: 4 },
-    { courseId, studentId: debtor.id, present: 3, late: 0, absent: 1 },
+    { courseId, studentId: absentee.id, present: 3, late: 1, absent: 4, excused: 0 },
+    { courseId, studentId: debtor.id, present: 3, late: 0, absent: 1, excused: 0 },
   ]);
   const invoice = await admin.call(invoicesApi.create, {
     studentId: debtor.id,

@@ -21,6 +21,7 @@ import { papersOpenTo } from './sitters';
 import { statusOf } from '../../data/people/statuses';
 import { checkNoHold } from '../fees/holds/holds';
 import { coursesSatIn } from '../../data/fees/holds';
+import { followSeating } from './seating/follow';
 
 type Verdict = 'accepted' | 'rejected';
 
@@ -68,6 +69,7 @@ async function decide(
     studentIds.map((personId) => ({ ...entry, personId })),
   );
   await announce(tx, exam, studentIds, status, reason);
+  await followSeating(tx, exam);
   return { decided: studentIds.length };
 }
 
@@ -152,6 +154,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
       summary: `Registered ${counted(changed.length, 'student')} for ${exam.name}`,
     });
     await announce(tx, exam, changed, 'accepted');
+    await followSeating(tx, exam);
     return { registered: changed.length, leftRejected };
   },
 

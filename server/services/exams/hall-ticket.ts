@@ -1,22 +1,32 @@
 import type { IssuedDocument } from '#models/documents/document';
-import { describeDuration, paperLabel } from '#models/exams/exam';
+import { describeDuration, paperLabel, type Paper } from '#models/exams/exam';
 import { found, invalid } from '#models/base/refusal';
 import type { Subject } from '../../data/documents/documents';
 import { findForm } from '../../data/exams/exam-forms';
 import { findExam } from '../../data/exams/exams';
 import { ownPapersOf } from '../../data/exams/papers';
 import { findUser } from '../../data/people/users';
-import type { Context } from '../engine/context';
-import { documentPdf, factsAbout, issueDocument, type Drafter } from '../documents/issue';
+import type { Context, SystemContext } from '../engine/context';
+import { documentPdf, factsAbout, issueDocument, layOutDocument, type Drafter, type Finish } from '../documents/issue';
 import type { Download } from '../engine/handlers';
-import { describeInstant, wallClockIn } from '../engine/time';
+import { describeInstant, secondsBetween, wallClockIn } from '../engine/time';
 import { asMember } from '../../data/query/scopes';
 import { coursesSatIn } from '../../data/fees/holds';
 import { checkNoHold } from '../fees/holds/holds';
+import { seatsOfStudent } from '../../data/exams/seating/seats';
+import type { PdfDocument } from '../../providers/pdf/document';
+import { passOf } from './seating/passes';
 
 const NOT_KNOWN = 'To be announced';
+const FINISH: Finish = {
+  closing: [
+    { kind: 'note', text: 'Bring this ticket, printed or on your phone, and proof of who you are to every paper.' },
+    { kind: 'signatures', labels: ['Candidate', 'Invigilator'] },
+  ],
+};
 
-export const draftHallTicket: Drafter = async ({ db, today, institution }, { studentId, examId }) => {
+export const draftHallTicket: Drafter = async (context, { studentId, examId }) => {
+  const { db, today, institution } = context;
   const exam = examId && (await findExam(db, examId));
   if (!exam || exam.status === 'draft') return undefined;
   const form = await findForm(db, today, exam.id, studentId);
@@ -25,25 +35,33 @@ export const draftHallTicket: Drafter = async ({ db, today, institution }, { stu
 
   const own = await ownPapersOf(asMember({ db, today }, student), exam.id);
   const papers = own.filter(({ id }) => form.paperIds.includes(id));
+  const seats = new Map((await seatsOfStudent(db, { studentId })).map((seat) => [seat.paperId, seat]));
+  const isSeated = papers.some(({ id }) => seats.has(id));
+  const minutesAt = ({ id, durationMinutes }: Paper): number => {
+    const seat = seats.get(id);
+    return seat ? secondsBetween(seat.start, seat.end) / 60 : durationMinutes;
+  };
   const lines = papers.map((paper) => [
     paperLabel(paper),
     paper.date ? wallClockIn(institution.timeZone, paper.date) : '',
-    paper.durationMinutes,
+    minutesAt(paper),
     paper.room,
+    ...(isSeated ? [seats.get(paper.id)?.seat ?? null] : []),
   ]);
   const rows = papers.map((paper) => [
     paperLabel(paper) + (paper.retake ? ', retake' : ''),
     paper.date ? describeInstant(institution.timeZone, paper.date) : NOT_KNOWN,
-    describeDuration(paper.durationMinutes),
+    describeDuration(minutesAt(paper)),
     paper.room || NOT_KNOWN,
+    ...(isSeated ? [String(seats.get(paper.id)?.seat ?? '')] : []),
   ]);
   const facts = [
     { label: 'Candidate', value: student.name },
     ...(student.studentNo ? [{ label: 'Student number', value: student.studentNo }] : []),
     { label: 'Exam', value: `${exam.name}, ${exam.termName}` },
   ];
-  const columns = ['Paper', 'Starts', 'Length', 'Room'].map((heading) => ({ heading }));
-  return { facts: factsAbout(student, lines), statement: { facts, tables: [{ columns, rows }], totals: [] } };
+  const columns = ['Paper', 'Starts', 'Length', 'Room', ...(isSeated ? ['Seat'] : [])].map((heading) => ({ heading }));
+  return { facts: factsAbout(student, lines), statement: { facts, tables: [{ columns, rows }], totals: [] }, linkStart: passOf(context, exam.id, studentId) };
 };
 
 export async function hallTicket(context: Context, input: { id: string; studentId?: string }): Promise<IssuedDocument> {
@@ -61,10 +79,12 @@ export async function hallTicket(context: Context, input: { id: string; studentI
 }
 
 export async function hallTicketPdf(context: Context, input: { id: string; studentId?: string }): Promise<Download> {
-  return documentPdf(context, await hallTicket(context, input), 'Hall ticket.pdf', {
-    closing: [
-      { kind: 'note', text: 'Bring this ticket, printed or on your phone, and proof of who you are to every paper.' },
-      { kind: 'signatures', labels: ['Candidate', 'Invigilator'] },
-    ],
-  });
+  return documentPdf(context, await hallTicket(context, input), 'Hall ticket.pdf', FINISH);
+}
+
+/** For a batch. Undefined for a student who has no ticket. */
+export async function hallTicketPage(context: SystemContext, examId: string, studentId: string): Promise<PdfDocument | undefined> {
+  const subject: Subject = { kind: 'hall-ticket', studentId, examId };
+  const draft = await draftHallTicket(context, subject);
+  return draft && layOutDocument(context, await issueDocument(context, subject, draft), FINISH);
 }

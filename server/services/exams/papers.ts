@@ -40,6 +40,8 @@ import { changeMaximum, checkResit, isResitByDefault, previewRescaling } from '.
 import { lockUnpublishedExam } from './exams';
 import { entitledSitters, everyoneIn, peopleAt, withCandidateCounts } from './sitters';
 import { mergeEdit } from '../engine/merge-edit';
+import { noteLatePapers } from '../../data/exams/late-papers';
+import { followSeating } from './seating/follow';
 
 function checkRoomFor(papers: number): void {
   if (papers > MOST_PAPERS) throw invalid({ courseId: `An exam has at most ${counted(MOST_PAPERS, 'paper')}.` });
@@ -94,6 +96,8 @@ async function catchUp(tx: Tx, exam: Exam, papers: Paper[]): Promise<void> {
   if (isMarking) await noteDaysSat(tx, papers);
   if (isMarking ? exam.kind === 'interim' : exam.status === 'scheduled' && !takesForms(exam))
     await enterEveryone(tx, exam, papers);
+  else await noteLatePapers(tx.db, exam.id, idsOf(papers), tx.now);
+  await followSeating(tx, exam);
 }
 
 function whenAndWhere({ institution }: Tx, { date, room }: Paper): string {
@@ -184,6 +188,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
       summary: `Edited ${paperLabel(paper)}`,
       details: { before, after: details, existingMarks },
     });
+    if ((['date', 'durationMinutes', 'retake'] as const).some((field) => paper[field] !== before[field])) await followSeating(tx, exam);
     if ((['date', 'room', 'durationMinutes'] as const).some((field) => paper[field] !== before[field])) {
       await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has a new time or room`, whenAndWhere(tx, paper));
     }
@@ -196,6 +201,7 @@ export const papersHandlers: Handlers<typeof papersApi> = {
     // It may have been their only paper, and then the exam is no longer theirs to open.
     await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has been removed from ${exam.name}`, '', '/exams');
     await deletePaper(tx.db, id);
+    await followSeating(tx, exam);
     await audit(tx, {
       action: 'paper.delete',
       recordId: id,

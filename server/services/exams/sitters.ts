@@ -6,6 +6,7 @@ import { ownPapersOf, teacherIds } from '../../data/exams/papers';
 import { enrolledSitters, formSitters, studentsWithForms, type Sitters } from '../../data/exams/sitters';
 import type { Context, SystemContext } from '../engine/context';
 import { passedCourses } from '../results/passed-courses';
+import { formsBeforePapers } from '../../data/exams/late-papers';
 
 type Sitting = Pick<Paper, 'courseId' | 'retake'>;
 
@@ -49,7 +50,7 @@ export async function entitledSitters(context: SystemContext, papers: Paper[]): 
 
 /**
  * Who is expected at each paper: those whose form names it and, while forms may still come or there are none,
- * those without a form who may sit it.
+ * those without a form who may sit it. So are those who sent their form before the paper was added.
  */
 export async function expectedSitters(context: SystemContext, exam: Exam, papers: Paper[]): Promise<Sitters> {
   const withForms = await studentsWithForms(context.db, exam.id);
@@ -57,9 +58,11 @@ export async function expectedSitters(context: SystemContext, exam: Exam, papers
   // A rejected form can be sent again until the window closes.
   const statuses = FORM_STATUSES.filter((status) => !isClosed || status !== 'rejected');
   const sitters = await formSitters(context.db, context.today, idsOf(papers), statuses);
-  if (withForms.size > 0 && isClosed) return sitters;
-  for (const [paperId, entitled] of await entitledSitters(context, papers)) {
-    sitters.set(paperId, [...(sitters.get(paperId) ?? []), ...entitled.filter((id) => !withForms.has(id))]);
+  const unasked = await formsBeforePapers(context.db, idsOf(papers), statuses);
+  const awaitsForms = withForms.size === 0 || !isClosed;
+  for (const [paperId, entitled] of await entitledSitters(context, papers.filter(({ id }) => awaitsForms || unasked.has(id)))) {
+    const likely = entitled.filter((id) => (withForms.has(id) ? unasked.get(paperId)?.has(id) : awaitsForms));
+    sitters.set(paperId, [...(sitters.get(paperId) ?? []), ...likely]);
   }
   return sitters;
 }

@@ -19,7 +19,7 @@ import {
 } from '../../data/timetable/classes';
 import { findUser } from '../../data/people/users';
 import { audit } from '../engine/audit';
-import { findClashes } from './clashes';
+import { findClashes, isSameRoom } from './clashes';
 import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { notify } from '../engine/notify';
@@ -34,6 +34,8 @@ import { checkNearTerm, outsideTerm } from '../courses/term-dates';
 import { forgetCancellation } from '../../data/hr/covers';
 import { recipientIds } from '../../data/messages/recipients';
 import { followCover } from '../hr/leave/cover';
+import { cohortClassIds } from '../../data/timetable/student-classes';
+import { obstaclesToMoving } from './free-places';
 
 async function withClashes(tx: Tx, id: string): Promise<Reply<typeof timetableApi.createSession>> {
   const session = found(await findOwnSession(tx, id), 'class');
@@ -68,7 +70,9 @@ async function announceChange(tx: Tx, before: ScheduledClass, after: ScheduledCl
 }
 
 export const timetableHandlers: Handlers<typeof timetableApi> = {
-  async list(context, { personId, courseId, q, ...given }) {
+  obstacles: obstaclesToMoving,
+
+  async list(context, { personId, courseId, cohortId, room, q, ...given }) {
     const { db, reach, today } = context;
     const person = personId && reach === 'campus' ? found(await findUser(db, 'id', personId), 'person') : undefined;
     if (courseId) found(await findOwnCourse(context, courseId), 'course');
@@ -78,7 +82,10 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
 
     const fits = searchFor(q);
     const classes = await listClasses(person ? asMember(context, person) : context, { from, to }, courseId);
-    const items = classes.filter(({ code, title, room, groupName }) => fits(code, title, room, groupName));
+    const ofCohort = cohortId && reach === 'campus' ? await cohortClassIds(db, today, cohortId, { from, to }) : undefined;
+    const items = classes.filter(
+      (each) => fits(each.code, each.title, each.room, each.groupName) && (!room || isSameRoom(room, each.room)) && (ofCohort?.has(each.id) ?? true),
+    );
     const holidays = (await listHolidays(db)).filter((holiday) => sharesADay(holiday, { from, to }));
     return { ...wholeList(items), holidays };
   },

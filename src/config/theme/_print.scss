@@ -4,6 +4,10 @@
     margin: 12mm;
   }
 
+  @page timetable {
+    size: landscape;
+  }
+
   body {
     container: none;
   }

@@ -5,6 +5,7 @@ import { SOURCES } from './attendance-marks';
 import type { Api } from '../base/contract';
 import { byId, id, instant, nothing, pageOf, paging } from '../base/fields';
 import { LIMITS } from '../base/limits';
+import { officeList } from '../sheets/office-list';
 
 const status = z.nullable(z.enum(STATUSES));
 const courseName = { courseId: id, code: z.string(), title: z.string() };
@@ -140,20 +141,20 @@ export const attendanceApi = {
     input: byId,
     reply: pageOf(z.extend(classTime, { status, excused: z.boolean() })),
   },
-  courses: {
+  courses: officeList({
     ...read,
     path: '/attendance/courses',
     summary: "Attendance in each of the caller's courses, and how many students are below the threshold",
     who: ['teacher', 'head', 'records'],
     input: scope,
     reply: pageOf(z.extend(figures, { ...courseName, termName: z.string(), students: z.number(), below: z.number() })),
-  },
-  below: {
+  }, 'Attendance by course', { title: 'Course', code: 'Code', students: 'Students', below: 'Students below the threshold', percent: 'Attendance', excused: 'Excused absences', rawPercent: 'Raw attendance' }),
+  below: officeList({
     ...read,
     path: '/attendance/below',
     summary: 'Each student and course below the threshold, the lowest first',
     who: ['teacher', 'head', 'records'],
     input: scope,
     reply: z.extend(pageOf(z.extend(figures, { ...student, ...courseName })), { students: z.number() }),
-  },
+  }, 'Below the threshold', { name: 'Student', studentNo: 'Number', code: 'Course', attended: 'Attended', held: 'Held', percent: 'Attendance', excused: 'Excused absences', rawPercent: 'Raw attendance' }),
 } satisfies Api;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { daysBetween } from '../base/days';
-import { date, id, wallClockTime } from '../base/fields';
+import { date, id, ids, wallClockTime } from '../base/fields';
 
 export const PLAN_LIMITS = { days: 60, sittings: 4, seconds: 600 } as const;
 
@@ -31,6 +31,8 @@ export const examPlan = z.object({
       ),
       z.overwrite((sittings) => [...sittings].sort((a, b) => a.time.localeCompare(b.time))),
     ),
+  /** A slot has the exam seats that these have free then. None sets no limit; left out, the server chooses. */
+  roomIds: z.optional(ids()),
   pins: z._default(z.array(z.object({ paperId: id, day: date, time: wallClockTime })).check(z.maxLength(5_000)), []),
   seconds: z._default(z.int().check(z.gte(1), z.lte(PLAN_LIMITS.seconds)), 60),
 });

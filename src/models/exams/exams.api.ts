@@ -87,12 +87,12 @@ export const examsApi = {
   clashes: {
     ...read,
     path: '/exams/:id/clashes',
-    summary: 'The students who have two papers at once, the largest clashes first',
+    summary: 'The students who have two papers at once, the largest clashes first, and the rooms that are taken or too small',
     who: ['exams'],
     // Costly, so it is not read again for each form that arrives.
-    tags: ['papers', 'courses'],
+    tags: ['papers', 'courses', 'timetable'],
     input: byId,
-    reply: z.extend(pageOf(clash), { studentCount: z.number() }),
+    reply: z.extend(pageOf(clash), { studentCount: z.number(), rooms: z.array(z.string()) }),
   },
   create: {
     ...write,

@@ -6,12 +6,15 @@ import {
   allowances,
   allowanceUse,
   heldLeave,
+  LEAVE_STATUS_LABELS,
   LEAVE_STATUSES,
+  LEAVE_TYPE_LABELS,
   LEAVE_TYPES,
   leaveRequest,
   leaveRules,
 } from './leave-request';
 import { coverChoice, MOST_COVERED, TIES } from './cover';
+import { officeList } from '../sheets/office-list';
 
 const awaitingLeave = z.extend(leaveRequest, {
   /** False for the caller's own request, while someone else may decide it. */
@@ -50,7 +53,7 @@ const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['leave'] 
 const write = { method: 'POST', offline: 'queue', tags: ['leave'] } as const;
 
 export const leaveApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/leave',
     who: ['staff', 'head', 'hr'],
@@ -62,7 +65,7 @@ export const leaveApi = {
       mine: z.optional(z.boolean()),
     }),
     reply: pageOf(z.extend(leaveRequest, { overAllowance: z.boolean() })),
-  },
+  }, 'Leave', { userName: 'Name', departmentName: 'Department', from: { heading: 'Dates', kind: 'date' }, to: { heading: 'Last day', kind: 'date' }, type: { heading: 'Leave', labels: LEAVE_TYPE_LABELS }, days: 'Days', reason: 'Reason', status: { heading: 'Status', labels: LEAVE_STATUS_LABELS } }),
   balance: {
     ...read,
     tags: ['leave', 'timetable'],

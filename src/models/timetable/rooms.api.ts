@@ -3,6 +3,7 @@ import type { Api } from '../base/contract';
 import { asOpened, byId, date, id, nothing, pageOf, paging, wallClockTime } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { examSeatsProblem, listedRoom, seatCount } from './rooms';
+import { officeList } from '../sheets/office-list';
 
 const details = { name: listedRoom.shape.name, seats: z.nullable(seatCount), examSeats: z.nullish(seatCount) };
 const seatsAgree = z.refine<{ seats: number | null; examSeats?: number | null }>((room) => !examSeatsProblem(room), {
@@ -14,13 +15,13 @@ const read = { method: 'GET', who: ['teacher', 'records', 'exams'], offline: 'ca
 const write = { who: ['records'], offline: 'queue', tags: ['rooms', 'timetable', 'exams', 'papers'] } as const;
 
 export const roomsApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/rooms',
     summary: 'Rooms by name',
     input: z.object({ ...paging, unmeasured: z.optional(z.boolean()) }),
     reply: pageOf(listedRoom),
-  },
+  }, 'Rooms', { name: 'Room', seats: 'Seats', examSeats: 'Exam seats' }),
   all: {
     ...read,
     path: '/room-choices',

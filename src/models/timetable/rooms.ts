@@ -52,12 +52,13 @@ export type RoomProblem =
  */
 export function roomProblems(room: Room | undefined, wanted: Booking, others: readonly Booking[]): RoomProblem[] {
   const during = others.filter((other) => overlaps(other, wanted));
-  const sharing = during.filter(({ kind }) => kind === 'paper' && wanted.kind === 'paper');
-  const problems = during.filter((by) => !sharing.includes(by)).map((by): RoomProblem => ({ kind: 'taken', by }));
+  const mayShare = ({ kind }: Booking): boolean => kind === 'paper' && wanted.kind === 'paper';
+  const sharing = during.filter(mayShare);
+  const problems = during.filter((by) => !mayShare(by)).map((by): RoomProblem => ({ kind: 'taken', by }));
 
   // The room is fullest just as one of them starts.
   let fullest = { people: wanted.people, sharedWith: [] as Booking[] };
-  for (const { start } of sharing) {
+  for (const start of new Set(sharing.map((other) => other.start))) {
     const moment = start > wanted.start ? start : wanted.start;
     const sharedWith = sharing.filter((other) => other.start <= moment && moment < other.end);
     const people = wanted.people + sumOf(sharedWith, (other) => other.people);

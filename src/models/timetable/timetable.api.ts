@@ -64,6 +64,8 @@ export const timetableApi = {
         to: z.optional(date),
         personId: z.optional(id),
         courseId: z.optional(id),
+        cohortId: z.optional(id),
+        room: z.optional(room),
         q: paging.q,
       })
       .check(datesInOrder),
@@ -79,6 +81,19 @@ export const timetableApi = {
       .object({ id, ...weekly, sessionId: z.optional(id), patternId: z.optional(id) })
       .check(timesInOrder, datesInOrder),
     reply: z.object({ clashes }),
+  },
+  obstacles: {
+    ...read,
+    path: '/sessions/:id/obstacles',
+    summary: "For moving a class within seven days from `week`: when its teacher or students are busy, and when each room is",
+    who: ['teacher', 'records'],
+    offline: 'online',
+    input: z.object({ id, week: date }),
+    reply: z.object({
+      size: z.number(),
+      people: z.array(z.object({ start: instant, end: instant })),
+      rooms: z.array(z.object({ room: z.string(), start: instant, end: instant })),
+    }),
   },
   createSession: {
     ...write,

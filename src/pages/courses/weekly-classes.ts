@@ -14,11 +14,12 @@ import { Field } from '../shared/forms/field';
 import { FormDialog } from '../shared/forms/form-dialog';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 import { routeForm } from '../shared/forms/route-form';
+import { RoomField } from '../shared/timetable/room-field';
 
 @Component({
   selector: 'app-weekly-classes',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionMenu, ClashWarning, Field, FormDialog, FORMAT_PIPES, WhoseFields],
+  imports: [RoomField, ActionMenu, ClashWarning, Field, FormDialog, FORMAT_PIPES, WhoseFields],
   template: `
     <section class="sheet rows">
       <div class="sheet-head">
@@ -55,7 +56,7 @@ import { routeForm } from '../shared/forms/route-form';
         <app-field name="startTime" label="Starts" type="time" />
         <app-field name="endTime" label="Ends" type="time" />
       </div>
-      <app-field name="room" label="Room" optional />
+      <app-room-field />
       <app-whose-fields [courseId]="course().id" />
       <app-clash-warning [plan]="plan()" />
       <div class="columns fields">

@@ -59,6 +59,7 @@ export class ExamOfficePage {
   private readonly isPlanned = computed(() => isBeingPlanned(this.exam.data() ?? { status: 'published' }));
   protected readonly clashes = query(examsApi.clashes, () => (this.isPlanned() ? { id: this.id() } : undefined));
   protected readonly studentsWithClashes = computed(() => (this.isPlanned() && this.clashes.data()?.studentCount) || 0);
+  protected readonly roomClashes = computed(() => (this.isPlanned() && this.clashes.data()?.rooms) || []);
   protected readonly undated = computed(() => this.exam.data()?.papers.filter(({ date }) => !date).length);
 
   protected readonly facts = computed(() => {
@@ -79,7 +80,7 @@ export class ExamOfficePage {
         label: 'Forms',
         count: sum(Object.values(exam?.formCounts ?? {})),
       },
-      { id: 'clashes', label: 'Clashes', count: this.clashes.data()?.total, hidden: !this.isPlanned() },
+      { id: 'clashes', label: 'Clashes', count: this.clashes.data() && (this.clashes.data()?.total ?? 0) + this.roomClashes().length, hidden: !this.isPlanned() },
     ];
   });
 
@@ -107,6 +108,7 @@ export class ExamOfficePage {
         primary: status !== 'scheduled' || hasBegun,
         hidden: papers.length === 0 && isBeingPlanned(exam),
       },
+      { label: 'Seating', hidden: papers.length === 0, link: `/exams/${id}/seating` },
       { label: 'Edit exam', hidden: status === 'published', run: () => this.editor().edit(exam) },
       {
         label: 'Delete',

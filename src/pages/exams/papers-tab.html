@@ -51,7 +51,7 @@
     <app-field name="durationMinutes" label="Length in minutes" type="number" />
   </div>
   <div class="columns fields">
-    <app-field name="room" label="Room" optional />
+    <app-room-field seats="examSeats" />
     <app-field name="maxMarks" label="Maximum marks" type="number" />
   </div>
   <div class="columns fields">

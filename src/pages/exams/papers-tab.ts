@@ -16,6 +16,7 @@ import { query } from '../../data/query';
 import { optionsOf } from '../shared/forms/field-types';
 import { RescaleChoice } from './rescale-choice';
 import { Stamp } from '../shared/feedback/stamp';
+import { RoomField } from '../shared/timetable/room-field';
 
 type ListedPaper = ItemOf<typeof papersApi.list>;
 
@@ -24,7 +25,7 @@ const USUAL_SITTING = { maxMarks: 100, durationMinutes: 120 };
 @Component({
   selector: 'app-papers-tab',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Field, FormDialog, FORMAT_PIPES, LIST, Picker, RescaleChoice, Stamp],
+  imports: [RoomField, Field, FormDialog, FORMAT_PIPES, LIST, Picker, RescaleChoice, Stamp],
   templateUrl: './papers-tab.html',
 })
 export class PapersTab {

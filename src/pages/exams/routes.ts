@@ -1,7 +1,9 @@
 import type { Routes } from '@angular/router';
 import { screen } from '../shared/layout/screen';
+import { seatingRoutes } from './seating/routes';
 
 export const examsRoutes: Routes = [
+  ...seatingRoutes,
   screen('exams', 'Exams', ['student', 'teacher', 'exams'], () => import('./exams').then((m) => m.ExamsPage)),
   screen('exams/:id', 'Exam', ['exams'], () => import('./exam-office').then((m) => m.ExamOfficePage)),
   screen('exams/:id', 'Exam', ['student', 'teacher'], () => import('./own-exam').then((m) => m.OwnExamPage)),

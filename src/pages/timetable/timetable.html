@@ -1,19 +1,18 @@
-<app-page heading="Timetable" [actions]="actions">
-  @if (isAdmin) {
-    <div class="columns">
-      <app-search-box label="Search by course or room" [value]="search() ?? ''" (valueChange)="search.set($event)" />
-      <app-picker
-        label="One person's timetable"
-        placeholder="Anyone's timetable"
-        hideLabel
-        [source]="people"
-        [value]="personId() ?? null"
-        (valueChange)="personId.set($event)"
-      />
+<app-page heading="Timetable" [actions]="actions()">
+  @if (seesCampus) {
+    <div class="columns fields" [class.no-print]="!personId()">
+      <app-search-box class="no-print" label="Search by course" [value]="search() ?? ''" (valueChange)="search.set($event)" />
+      <app-picker label="One person's timetable" placeholder="Anyone" hideLabel [source]="people" [value]="personId() ?? null" (valueChange)="personId.set($event)" />
+      @if (cohorts().length > 0) {
+        <app-field class="no-print" label="Cohort" type="select" placeholder="Any cohort" hideLabel [options]="cohorts()" [value]="cohortId()" (valueChange)="cohortId.set($event)" />
+      }
+      @if (roomOptions().length > 0) {
+        <app-field class="no-print" label="In room" type="select" placeholder="Any room" hideLabel [options]="roomOptions()" [value]="room()" (valueChange)="room.set($event)" />
+      }
     </div>
   }
 
-  <div class="cluster between">
+  <div class="cluster between no-print">
     <div class="cluster">
       <button
         type="button"
@@ -41,15 +40,32 @@
         (change)="show(jump.value)"
       />
     </div>
+    @if (seesCampus && isDesk()) {
+      <div class="segments layout" role="group" aria-label="Layout">
+        <button type="button" class="button" [attr.aria-pressed]="!isByRoom()" (click)="layoutParam.set('day')">By time</button>
+        <button type="button" class="button" [attr.aria-pressed]="isByRoom()" (click)="layoutParam.set('room')">By room</button>
+      </div>
+    }
     <div class="segments" role="group" aria-label="View">
       <button type="button" class="button" [attr.aria-pressed]="!isWeek()" (click)="viewParam.set('day')">Day</button>
       <button type="button" class="button" [attr.aria-pressed]="isWeek()" (click)="viewParam.set(null)">Week</button>
     </div>
   </div>
-  <h2 aria-live="polite">{{ title() }}</h2>
+  <div class="cluster between">
+    <h2 aria-live="polite">{{ title() }}{{ subject() ? ' · ' + subject() : '' }}</h2>
+    @if (isAway()) {
+      <p class="soft small">Campus time ({{ formats.timeZone().replaceAll('_', ' ') }})</p>
+    }
+  </div>
   <app-state [of]="timetable" />
-  @if (timetable.data()) {
-    <div class="sheet flush days" [class.week]="isWeek()">
+  @if (timetable.data(); as all) {
+    @if (isDesk()) {
+      <app-time-grid [tracks]="tracks()" [byRoom]="isByRoom()" [holidays]="all.holidays" [mayMove]="mayMove" (opened)="details.show($event)" (moved)="move($event)" />
+      @if (isStaff && all.total > 0) {
+        <p class="soft small no-print">Drag a class to move it, or press M on it and use the arrows.</p>
+      }
+    } @else {
+    <div class="sheet flush days">
       @for (entry of days(); track entry.day) {
         <section [class.today]="entry.day === today()">
           @if (isWeek()) {
@@ -66,14 +82,14 @@
             <p class="quiet soft">No classes</p>
           }
           <div>
-            @for (session of entry.classes; track session.id) {
+            @for (session of entry.classes; track session.key) {
               <app-class-row
                 [session]="session"
                 [heading]="session.title"
-                [detail]="session.room ? session.code + ' · ' + session.room : session.code"
+                [detail]="detailOf(session)"
                 [link]="linkTo(session)"
                 [now]="isRunning(session)"
-                [actions]="isStaff ? editor.actionsFor(session) : []"
+                [actions]="editsOf(session)"
               />
             }
           </div>
@@ -93,7 +109,8 @@
         </section>
       }
     </div>
-    @if (isStaff && timetable.data()?.total === 0 && !search() && !personId()) {
+    }
+    @if (isStaff && all.total === 0 && !isNarrowed()) {
       <p class="soft">
         To fill the timetable, open one of the <a routerLink="/courses">courses</a> and add a weekly class under
         Classes.
@@ -101,6 +118,7 @@
     }
   }
 
-  <app-class-editor #editor />
+  <app-entry-dialog #details [actionsFor]="actionsFor" />
+  <app-class-editor />
   <app-calendar-link [(open)]="calendarOpen" />
 </app-page>

@@ -28,23 +28,8 @@
   }
 }
 
-@media (width >= 992px) {
-  .week {
-    display: grid;
-    grid-auto-columns: minmax(0, 1fr);
-    grid-auto-flow: column;
-    min-block-size: 20rem;
-
-    section + section {
-      border-block-start: 0;
-      border-inline-start: 1px solid var(--rule);
-    }
-
-    h3,
-    .quiet {
-      padding-inline: 12px;
-    }
-  }
+.layout {
+  margin-inline-start: auto;
 }
 
 .jump {

@@ -13,6 +13,7 @@ import { recruitmentPrefetch } from './recruitment';
 import { resultsPrefetch } from './results';
 import { timetablePrefetch } from './timetable';
 import type { Prefetch } from './step';
+import { invigilationPrefetch } from './invigilation';
 
 export const PREFETCH: Prefetch[] = [
   ...homePrefetch,
@@ -25,6 +26,7 @@ export const PREFETCH: Prefetch[] = [
   ...examsPrefetch,
   ...resultsPrefetch,
   ...feesPrefetch,
+  ...invigilationPrefetch,
   ...leavePrefetch,
   ...recruitmentPrefetch,
   ...developmentPrefetch,

@@ -174,21 +174,18 @@ export function absenteesOf(db: Db, examId: string): Promise<SeatKey[]> {
 }
 
 export const seatsOfStudent = prepared((db, { studentId }: { studentId: string }) =>
-  selectSeats(db)
-    .innerJoin('rooms', 'rooms.id', 'halls.roomId')
-    .select('rooms.name as room')
-    .where('studentId', '=', studentId),
+  selectSeats(db).where('studentId', '=', studentId),
 );
 
-/** The students who have a seat, by number. */
-export async function seatedStudentIds(db: Db, examId: string): Promise<string[]> {
-  const seated = selectSeats(db).clearSelect().select('studentId').where('examId', '=', examId);
+/** The active students whose form has been accepted, by number. */
+export async function ticketHolderIds(db: Db, examId: string): Promise<string[]> {
   const rows = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', seated)
+    .selectFrom('examForms')
+    .innerJoin('users', 'users.id', 'examForms.studentId')
+    .select('users.id')
+    .where((eb) => eb.and({ examId, 'examForms.status': 'accepted', active: true }))
     .orderBy('studentNo', (order) => order.asc().nullsLast())
-    .orderBy('id')
+    .orderBy('users.id')
     .execute();
   return rows.map(({ id }) => id);
 }

@@ -12,6 +12,7 @@ import type { Tx } from '../../engine/context';
 import { tell } from '../../engine/transaction';
 import { storeMarks, type NewMark } from '../../results/marking';
 import { announceDuties } from './staffing';
+import { followSeating } from './follow';
 
 /**
  * Puts AB in the blank marks of absentees, and takes it from those who were there after all. A mark that a lecturer has
@@ -43,7 +44,10 @@ export async function enterAbsences(
 
 /** Call it once an exam has its new status. Invigilators hear of a draft only now, and marks exist only once marking starts. */
 export async function followExamStatus(tx: Tx, exam: Exam): Promise<void> {
-  if (exam.status === 'scheduled') await announceDuties(tx, exam, [], await dutiesIn(tx.db, { examId: exam.id }));
+  if (exam.status === 'scheduled') {
+ await announceDuties(tx, exam, [], await dutiesIn(tx.db, { examId: exam.id }));
+ await followSeating(tx, exam);
+}
   if (exam.status === 'published') await forgetPrints(tx.db, [exam.id]);
   if (exam.status !== 'evaluating') return;
   const absentees = await absenteesOf(tx.db, exam.id);

@@ -49,7 +49,7 @@ export async function storePlan(tx: SystemTx, exam: Exam, { placed, released }: 
  */
 export async function followSeating(tx: SystemTx, exam: Exam): Promise<void> {
   const choices = await findSeating(tx.db, exam.id);
-  if (!choices) return;
+  if (!choices) return forgetPrints(tx.db, [exam.id]);
   await lockRooms(tx);
   const rooms = (await allRooms(tx.db)).filter(({ id }) => choices.roomIds.includes(id));
   const plan = await planSeating(tx, exam.id, rooms, false);

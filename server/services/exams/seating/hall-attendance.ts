@@ -3,22 +3,18 @@ import type { Reply } from '#models/base/contract';
 import { counted } from '#models/base/plural';
 import { conflict, found } from '#models/base/refusal';
 import type { hallsApi } from '#models/exams/seating/halls.api';
-import { replacesHallMark } from '#models/exams/seating/seating';
+import { attendanceOpens, replacesHallMark } from '#models/exams/seating/seating';
 import { findHall } from '../../../data/exams/seating/halls';
 import { dutiesIn } from '../../../data/exams/seating/invigilators';
 import { rosterOf, seatKey, updateSeat, type RosterRow } from '../../../data/exams/seating/seats';
 import { lockRow, shareRow } from '../../../data/query/locks';
 import { audit } from '../../engine/audit';
 import type { Handler } from '../../engine/handlers';
-import { addSeconds, describeInstant } from '../../engine/time';
+import { describeInstant } from '../../engine/time';
 import { tell } from '../../engine/transaction';
-import { HOUR } from '../../../config/lifetimes';
 import { enterAbsences } from './absentees';
 
 type Result = Reply<typeof hallsApi.mark>['results'][number];
-
-/** Any earlier, and the wrong hall has been opened. */
-const OPENS_SECONDS_BEFORE = 3 * HOUR;
 
 export const markHall: Handler<typeof hallsApi.mark> = async (tx, { id, sentAt, records }) => {
   const { db } = tx;
@@ -27,7 +23,7 @@ export const markHall: Handler<typeof hallsApi.mark> = async (tx, { id, sentAt, 
   const hall = found(await findHall(tx, id), 'hall');
   if (hall.examStatus === 'published')
     throw conflict('published', 'These results are published. The exam office can record a revision.');
-  const opens = addSeconds(hall.start, -OPENS_SECONDS_BEFORE);
+  const opens = attendanceOpens(hall);
   if (tx.now < opens)
     throw conflict('too_early', `Attendance here is taken from ${describeInstant(tx.institution.timeZone, opens)}.`);
 

@@ -25,6 +25,9 @@ import { fileStoreOf } from '../../files/files';
 import { lockUnpublishedExam } from '../exams';
 import { doorList, signatureSheet } from './hall-sheets';
 import { hallReader } from './halls';
+import { ticketHolderIds } from '../../../data/exams/seating/seats';
+import { holdsOfMany } from '../../fees/holds/holds';
+import { hallTicketPage } from '../hall-ticket';
 
 /** Gives a way to make each document of a batch, in order. One may turn out to have nothing to print. */
 type Batch = (context: SystemContext, examId: string) => Promise<(() => Promise<PdfDocument | undefined>)[]>;
@@ -36,10 +39,17 @@ const ofHalls =
     return (await hallsOf(context.db, examId)).map((hall) => async () => sheet(context, await read(hall)));
   };
 
+const tickets: Batch = async (context, examId) => {
+  const studentIds = await ticketHolderIds(context.db, examId);
+  const held = await holdsOfMany({ ...context, user: null }, studentIds, { on: 'hall-ticket' });
+  return studentIds.map((id) => async () => (held.has(id) ? undefined : hallTicketPage(context, examId, id)));
+};
+
 /** A file holds about a thousand pages at most, which a printer and a phone can both take. */
 const BATCHES: Record<PrintKind, { documents: Batch; inAFile: number }> = {
   'door-lists': { documents: ofHalls(doorList), inAFile: 200 },
   'signature-sheets': { documents: ofHalls(signatureSheet), inAFile: 100 },
+  tickets: { documents: tickets, inAFile: 1000 },
 };
 
 const REPORT_EVERY_MS = 500;
@@ -106,10 +116,10 @@ export const printsHandlers: Handlers<typeof printsApi> = {
   },
 
   async start(tx, { id: examId, kind }) {
-    await lockUnpublishedExam(tx, examId);
+    const exam = await lockUnpublishedExam(tx, examId);
     const { documents, inAFile } = BATCHES[kind];
     const total = (await documents(tx, examId)).length;
-    if (total === 0)
+    if (total === 0 || exam.status === 'draft')
       throw conflict('nothing_to_print', 'There is nothing to print yet. Schedule and seat the exam first.');
     await forgetPrints(tx.db, [examId], kind);
     const parts = Array.from({ length: Math.ceil(total / inAFile) }, (_, index) => index * inAFile).map((skipped) => ({

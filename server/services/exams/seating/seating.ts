@@ -33,6 +33,8 @@ import { followSeatingOf, storePlan } from './follow';
 import { moveSeat } from './move-seat';
 import { planSeating } from './place';
 import { restaffHalls } from './staffing';
+import { takesForms } from '#models/exams/exam';
+import { enterEveryone } from '../entering';
 
 /** Names the time that is shortest of seats. */
 function shortage({ institution }: Tx, unplaced: Candidate[]): Refusal {
@@ -97,6 +99,8 @@ export const seatingHandlers: Handlers<typeof seatingApi> = {
     if (given.exemptIds?.some((each) => !staffIds.has(each)))
       throw invalid({ exemptIds: 'Choose staff from the list.' });
 
+    // An exam without forms has nobody to accept a student who has joined a course since it was scheduled.
+    if (!takesForms(exam)) await enterEveryone(tx, exam, await papersOf(tx.db, id));
     const plan = await planSeating(tx, id, rooms, afresh);
     if (plan.unplaced.length > 0) throw shortage(tx, plan.unplaced);
     const before = await findSeating(tx.db, id);

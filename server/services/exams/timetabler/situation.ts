@@ -16,6 +16,7 @@ import type { SystemContext } from '../../engine/context';
 import { neighbours } from '../clashes';
 import { expectedSitters, papersByStudent } from '../sitters';
 import { addSeconds, dateIn, instantAt } from '../../engine/time';
+import { freeSeatsAt } from './room-seats';
 
 export type TimedSlot = Slot & { start: string };
 
@@ -30,8 +31,16 @@ export interface Situation {
   students: number[][];
 }
 
-function timedSlots(timeZone: string, plan: ExamPlan): TimedSlot[] {
-  return slotsOf(plan).map((slot) => ({ ...slot, start: instantAt(timeZone, slot.day, slot.time) }));
+function longestOf(papers: Paper[]): number {
+  return Math.max(0, ...papers.map(({ durationMinutes }) => durationMinutes));
+}
+
+async function timedSlots(context: SystemContext, examId: string, plan: ExamPlan, papers: Paper[]): Promise<TimedSlot[]> {
+  const slots = slotsOf(plan).map((slot) => ({ ...slot, start: instantAt(context.institution.timeZone, slot.day, slot.time) }));
+  if (!plan.roomIds?.length) return slots;
+  const times = slots.map(({ start }) => ({ start, end: addSeconds(start, longestOf(papers) * 60) }));
+  const free = await freeSeatsAt(context, examId, plan.roomIds, times);
+  return slots.map((slot, place) => ({ ...slot, seats: Math.min(slot.seats ?? Infinity, free[place] ?? 0) }));
 }
 
 export async function readSituation(context: SystemContext, exam: Exam, plan: ExamPlan): Promise<Situation> {
@@ -43,7 +52,7 @@ export async function readSituation(context: SystemContext, exam: Exam, plan: Ex
     sitters,
   );
   const students = Array.from(byStudent.values(), (own) => own.map(({ place }) => place));
-  return { timeZone, papers, sitters, slots: timedSlots(timeZone, plan), studentIds: [...byStudent.keys()], students };
+  return { timeZone, papers, sitters, slots: await timedSlots(context, exam.id, plan, papers), studentIds: [...byStudent.keys()], students };
 }
 
 /** For each slot, the students who would be in a paper of another exam if they sat one of this length then. */
@@ -79,14 +88,13 @@ export async function problemOf(
     .filter(({ paper }) => paper >= 0);
 
   let paperCount = papers.length;
-  const longest = Math.max(0, ...papers.map(({ durationMinutes }) => durationMinutes));
-  for (const [slot, busy] of (await busyElsewhere(context, examId, slots, longest)).entries()) {
+  for (const [slot, busy] of (await busyElsewhere(context, examId, slots, longestOf(papers))).entries()) {
     const away = busy.size > 0 ? students.filter((_, student) => busy.has(studentIds[student] as string)) : [];
     if (away.length === 0) continue;
     for (const own of away) own.push(paperCount);
     pins.push({ paper: paperCount++, slot });
     // They sit elsewhere, so they must not use up this exam's seats.
-    seats[slot] &&= seats[slot] + away.length;
+    if (typeof seats[slot] === 'number') seats[slot] += away.length;
   }
   return { paperCount, students, proximity: proximityOf(slots), seats, pins };
 }

@@ -17,6 +17,8 @@ import { checkPlan } from './check-plan';
 import { checkAgreed, planPreview, proposedPapers, type Proposal } from './preview';
 import { timetableSearch } from './search-job';
 import { busyElsewhere, readSituation } from './situation';
+import { followSeating } from '../seating/follow';
+import { usualRoomIds } from './room-seats';
 
 async function lockPlannedExam(tx: Tx, id: string): Promise<Exam> {
   const exam = await lockUnpublishedExam(tx, id);
@@ -60,7 +62,8 @@ export const timetablerHandlers: Handlers<typeof timetablerApi> = {
     return { clashing: busy.map((then) => own.filter((studentId) => then.has(studentId)).length) };
   },
 
-  async start(tx, { id, ...plan }) {
+  async start(tx, { id, ...given }) {
+    const plan = { ...given, roomIds: given.roomIds ?? (await usualRoomIds(tx, id)) };
     checkPlan(await readSituation(tx, await lockPlannedExam(tx, id), plan), plan, tx.now);
     const runId = await replaceRun(tx.db, id, plan);
     await enqueue(tx, timetableSearch, [{ runId }]);
@@ -97,6 +100,7 @@ export const timetablerHandlers: Handlers<typeof timetablerApi> = {
       if (paperIds.length > 0) await setPaperDates(tx.db, paperIds, start);
     }
     await updateRun(tx.db, run, { state: 'applied' });
+    await followSeating(tx, exam);
     const summary = `Applied a timetable that moved ${counted(moved.length, 'paper')} of ${exam.name}`;
     await audit(tx, {
       action: 'exam.timetable',

@@ -89,7 +89,8 @@ export async function paperRoomClashes(
   const rooms = roomsByKey(await allRooms(db));
   const byRoom = groupBy<Booking, string>([...own, ...others], ({ room }) => roomKey(room));
   const sentences = new Map<string, string>();
-  for (const wanted of own) {
+  // Papers with the same room and times have the same problems.
+  for (const [wanted] of groupBy(own, ({ room, start, end }) => `${roomKey(room)} ${start} ${end}`).values()) {
     const key = roomKey(wanted.room);
     for (const problem of roomProblems(
       rooms.get(key),

@@ -4,6 +4,7 @@ import { asOpened, byId, date, id, ids, instant, nothing, pageOf, paging } from 
 import { LIMITS } from '../../base/limits';
 import { storedFile } from '../../files/files.api';
 import { hall, HALL_STATUSES, PRINT_KINDS } from './seating';
+import { officeList } from '../../sheets/office-list';
 
 const status = z.nullable(z.enum(HALL_STATUSES));
 const colleague = z.object({ id, name: z.string() });
@@ -47,14 +48,14 @@ const read = { method: 'GET', who: ['exams'], offline: 'cache', tags: ['seating'
 const write = { who: ['exams'], offline: 'online', tags: ['seating'] } as const;
 
 export const hallsApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/exams/:id/halls',
     summary: "An exam's rooms at each time, with their invigilators and attendance",
     tags: ['seating', 'hall-attendance'],
     input: z.object({ id, ...paging }),
     reply: pageOf(listedHall),
-  },
+  }, 'Halls', { room: 'Room', start: { heading: 'Starts', kind: 'instant' }, codes: { heading: 'Papers', value: ({ codes }) => codes.join(', ') }, invigilators: { heading: 'Invigilators', value: ({ invigilators }) => invigilators.map(({ name }) => name).join(', ') }, candidates: 'Candidates', present: 'Present', absent: 'Absent' }),
   own: {
     ...read,
     path: '/invigilation',

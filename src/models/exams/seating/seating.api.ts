@@ -3,7 +3,8 @@ import type { Api } from '../../base/contract';
 import { asOpened, byId, id, ids, instant, nothing, pageOf, paging } from '../../base/fields';
 import { MOST_ROOMS, MOST_SEATS } from '../../timetable/rooms';
 import { ROOM_NEEDS } from './floor';
-import { arrangement } from './seating';
+import { arrangement, ROOM_NEED_LABELS } from './seating';
+import { officeList } from '../../sheets/office-list';
 
 const student = { studentId: id, name: z.string(), studentNo: z.nullable(z.string()) };
 
@@ -44,13 +45,13 @@ const read = { method: 'GET', who: ['exams'], offline: 'cache', tags: ['seating'
 const write = { who: ['exams'], offline: 'online', tags: ['seating', 'exams', 'papers'] } as const;
 
 export const seatingApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/exams/:id/seating',
     summary: "An exam's seats, by time, room and number",
     input: z.object({ id, ...paging, paperId: z.optional(id), roomId: z.optional(id) }),
     reply: pageOf(listedSeat),
-  },
+  }, 'Seats', { name: 'Candidate', studentNo: 'Number', courseCode: 'Paper', start: { heading: 'Starts', kind: 'instant' }, room: 'Room', seat: 'Seat' }),
   summary: {
     ...read,
     path: '/exams/:id/seating-summary',
@@ -92,13 +93,13 @@ export const seatingApi = {
 } satisfies Api;
 
 export const arrangementsApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/exam-arrangements',
     summary: 'The students who have extra time or a separate room',
     input: z.object(paging),
     reply: pageOf(listedArrangement),
-  },
+  }, 'Exam arrangements', { name: 'Student', studentNo: 'Number', extraPercent: 'Extra time', need: { heading: 'Sits', labels: ROOM_NEED_LABELS } }),
   save: {
     ...write,
     method: 'PUT',

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { HOUR_MS } from '../../base/days';
 import { id, instant } from '../../base/fields';
 import { paperEnd } from '../exam';
 import { ROOM_NEEDS, type RoomNeed } from './floor';
@@ -40,6 +41,11 @@ export const hall = z.object({
 });
 export type Hall = z.output<typeof hall>;
 
+/** Three hours before it starts. Any earlier, and the wrong hall has been opened. */
+export function attendanceOpens({ start }: { start: string }): string {
+  return new Date(Date.parse(start) - 3 * HOUR_MS).toISOString();
+}
+
 export interface HallMark {
   status: HallStatus | null;
   /** Made by "Rest absent", by someone who may not have seen a colleague's marks. */
@@ -60,9 +66,10 @@ export function passIn(scanned: string): string | undefined {
   return new RegExp(`/verify/([\\w-]{${PASS_LENGTH}})[\\w-]+$`).exec(scanned.trim())?.[1];
 }
 
-export const PRINT_KINDS = ['door-lists', 'signature-sheets'] as const;
+export const PRINT_KINDS = ['door-lists', 'signature-sheets', 'tickets'] as const;
 export type PrintKind = (typeof PRINT_KINDS)[number];
 export const PRINT_LABELS: Record<PrintKind, string> = {
   'door-lists': 'Door lists',
   'signature-sheets': 'Signature sheets',
+  tickets: 'Hall tickets',
 };

@@ -27,7 +27,7 @@
           <app-field
             type="number"
             label="Seats in slot {{ index + 1 }}"
-            placeholder="No limit"
+            [placeholder]="form.value().roomIds.length > 0 ? 'As the rooms' : 'No limit'"
             [error]="form.errorAt('sittings.' + index + '.seats')"
             [value]="sitting.seats"
             (valueChange)="change('sittings', index, { seats: $event })"
@@ -56,6 +56,10 @@
       </div>
     </div>
   </div>
+
+  @if (roomTicks().length > 0) {
+    <app-tick-list name="roomIds" label="Rooms" hint="A slot has the exam seats that classes and other exams leave free in these." [options]="roomTicks()" />
+  }
 
   @for (pin of form.value().pins; track pin.paperId; let index = $index) {
     <div class="line">

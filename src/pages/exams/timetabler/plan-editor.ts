@@ -12,6 +12,8 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { routeForm } from '../../shared/forms/route-form';
 import { DayPicker, daysFromTo } from './day-picker';
 import { firstPlan, isWeekday } from './first-plan';
+import { TickList } from '../../shared/forms/tick-list';
+import { allRooms, examRoomTicks } from '../../shared/timetable/room-choices';
 
 type Sitting = ExamPlan['sittings'][number];
 /** `at` is the slot's wall-clock time, as `YYYY-MM-DDTHH:mm`. */
@@ -23,7 +25,7 @@ interface Pin {
 @Component({
   selector: 'app-plan-editor',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DayPicker, Field, FormDialog, FORMAT_PIPES],
+  imports: [TickList, DayPicker, Field, FormDialog, FORMAT_PIPES],
   host: { style: 'display: contents' },
   templateUrl: './plan-editor.html',
   styles: `
@@ -43,6 +45,8 @@ export class PlanEditor {
   readonly exam = input.required<ExamDetail>();
 
   private readonly formats = inject(Formats);
+  private readonly rooms = allRooms();
+  protected readonly roomTicks = computed(() => examRoomTicks(this.rooms()));
   protected readonly mostSittings = PLAN_LIMITS.sittings;
   protected readonly first = signal('');
   protected readonly last = signal('');
@@ -55,7 +59,7 @@ export class PlanEditor {
   ];
 
   protected readonly form = routeForm(timetablerApi.start, {
-    fields: { days: [] as string[], sittings: [] as Sitting[], pins: [] as Pin[], seconds: 60 },
+    fields: { days: [] as string[], sittings: [] as Sitting[], roomIds: [] as string[], pins: [] as Pin[], seconds: 60 },
     input: (plan) => ({
       ...plan,
       id: this.exam().id,
@@ -87,7 +91,8 @@ export class PlanEditor {
     this.first.set(plan.days[0] ?? '');
     this.last.set(plan.days.at(-1) ?? '');
     const pins = plan.pins.filter(({ paperId }) => this.labels().has(paperId));
-    this.form.open({ ...plan, pins: pins.map(({ paperId, day, time }) => ({ paperId, at: `${day}T${time}` })) });
+    const roomIds = plan.roomIds ?? this.roomTicks().map(({ value }) => value);
+    this.form.open({ ...plan, roomIds, pins: pins.map(({ paperId, day, time }) => ({ paperId, at: `${day}T${time}` })) });
   }
 
   protected setPeriod(first: string, last: string): void {

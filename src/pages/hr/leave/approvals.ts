@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed , inject, viewChild } from '@angular/core';
 import { LEAVE_TYPES } from '#models/hr/leave-request';
 import { leaveApi } from '#models/hr/leave.api';
 import { query } from '../../../data/query';
@@ -12,11 +12,13 @@ import { AwayCalendar } from './away-calendar';
 import { LeaveHistory } from './history';
 import { ApprovalQueue } from './queue';
 import { LeaveTypePipe } from './wording';
+import { RulesForm } from './rules-form';
+import { Session } from '../../../services/accounts/session';
 
 @Component({
   selector: 'app-leave-approvals',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ApprovalQueue, AwayCalendar, Field, FormDialog, LeaveHistory, LeaveTypePipe, Page, Tabs],
+  imports: [RulesForm, ApprovalQueue, AwayCalendar, Field, FormDialog, LeaveHistory, LeaveTypePipe, Page, Tabs],
   template: `
     <app-page heading="Leave approvals" [actions]="actions()">
       <app-tabs #sections [tabs]="tabs">
@@ -32,6 +34,7 @@ import { LeaveTypePipe } from './wording';
           }
         }
       </app-tabs>
+      <app-leave-rules-form />
       <app-form-dialog heading="Yearly allowances" [form]="allowances">
         <p class="soft">Days for each person in a calendar year. A request beyond it is flagged, not refused.</p>
         <div class="columns fields">
@@ -51,6 +54,8 @@ import { LeaveTypePipe } from './wording';
 })
 export class ApprovalsPage {
   private readonly balance = query(leaveApi.balance, () => ({}));
+  private readonly setsRules = inject(Session).can(leaveApi.setRules);
+  private readonly rulesForm = viewChild.required(RulesForm);
   protected readonly types = LEAVE_TYPES;
   protected readonly tabs: Tab[] = [
     { id: 'waiting', label: 'Waiting' },
@@ -64,6 +69,15 @@ export class ApprovalsPage {
 
   /** Not before the stored allowances are known, or saving would clear them. */
   protected readonly actions = computed<Action[]>(() => [
+    {
+      label: 'Working days',
+      hidden: !this.setsRules,
+      disabled: !this.balance.data()?.rules,
+      run: (): void => {
+        const rules = this.balance.data()?.rules;
+        if (rules) this.rulesForm().open(rules);
+      },
+    },
     {
       label: 'Allowances',
       disabled: !this.balance.data(),

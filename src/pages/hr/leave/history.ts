@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
 import { LEAVE_STATUS_LABELS, LEAVE_TYPE_LABELS, type LeaveRequest } from '#models/hr/leave-request';
 import { leaveApi } from '#models/hr/leave.api';
 import { Outbox } from '../../../data/outbox';
@@ -12,12 +12,16 @@ import { LIST, type Filter } from '../../shared/lists/list';
 import { Stamp } from '../../shared/feedback/stamp';
 import { LeaveStamp } from './leave-stamp';
 import { LeaveTypePipe, SpanPipe } from './wording';
+import { Field } from '../../shared/forms/field';
+import { FormDialog } from '../../shared/forms/form-dialog';
+import { routeForm } from '../../shared/forms/route-form';
+import { CoverDialog } from './cover-dialog';
 
 /** A person's own requests, or for an administrator everyone's. */
 @Component({
   selector: 'app-leave-history',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, LeaveStamp, LeaveTypePipe, LIST, SpanPipe, Stamp],
+  imports: [CoverDialog, Field, FormDialog, FORMAT_PIPES, LeaveStamp, LeaveTypePipe, LIST, SpanPipe, Stamp],
   template: `
     <app-list
       #list
@@ -36,10 +40,13 @@ import { LeaveTypePipe, SpanPipe } from './wording';
         <ng-template appColumn="Name" [of]="list" let-request>{{ request.userName }}</ng-template>
       }
       <ng-template appColumn="Dates" [of]="list" let-request
-        ><span class="nowrap">{{ request | span }}</span></ng-template
+        ><span [class.nowrap]="!request.fromMidday && !request.toMidday">{{ request | span }}</span></ng-template
       >
       <ng-template appColumn="Leave" [of]="list" let-request>
         <span class="nowrap">{{ request.type | leaveType }}, {{ request.days | counted: 'day' }}</span>
+        @if (request.overAllowance) {
+          &ngsp;<app-stamp tone="warn">Over allowance</app-stamp>
+        }
       </ng-template>
       <ng-template appColumn="Reason" [of]="list" let-request>
         {{ request.reason }}
@@ -50,11 +57,21 @@ import { LeaveTypePipe, SpanPipe } from './wording';
       <ng-template appColumn="Status" kind="end" [of]="list" let-request>
         @if (changing().has(request.id)) {
           <app-stamp tone="info">Change not sent yet</app-stamp>
+        } @else if (request.giveBackFrom) {
+ <app-stamp tone="warn">Asked to give back</app-stamp>
         } @else {
           <app-leave-stamp [status]="request.status" />
         }
       </ng-template>
     </app-list>
+    @if (mine()) {
+      <app-form-dialog heading="Give back leave" action="Send request" [form]="givingBack">
+        <app-field name="from" label="Back at work from" type="date" hint="The first day of the leave gives all of it back." />
+        <app-field name="reason" label="Reason" type="multiline" optional [rows]="2" />
+      </app-form-dialog>
+    } @else {
+      <app-cover-dialog />
+    }
   `,
 })
 export class LeaveHistory {
@@ -64,12 +81,18 @@ export class LeaveHistory {
   private readonly feedback = inject(Feedback);
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
-  private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide].map((route) =>
+  private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide, leaveApi.giveBack, leaveApi.decideGiveBack].map((route) =>
     inject(Outbox).pending(route),
   );
   protected readonly changing = computed(
     () => new Set(this.unsent.flatMap((entries) => entries().map(({ input }) => input.id))),
   );
+  private readonly coverDialog = viewChild(CoverDialog);
+  protected readonly givingBack = routeForm(leaveApi.giveBack, {
+    fields: { from: '', reason: '' },
+    queue: () => ({ label: 'Give back leave', record: 'leave' }),
+    done: 'Request sent',
+  });
   protected readonly api = leaveApi;
   protected readonly filters: Filter[] = [
     { name: 'status', label: 'Status', options: optionsOf(LEAVE_STATUS_LABELS) },
@@ -88,6 +111,17 @@ export class LeaveHistory {
         hidden: !this.mine() || request.status !== 'pending',
         run: () => this.cancel(request),
       },
+      {
+        label: 'Give back',
+        hidden: !this.mine() || request.status !== 'approved' || !!request.giveBackFrom,
+        run: () => this.givingBack.open({ from: request.from }, { id: request.id }),
+      },
+      {
+        label: 'Keep this leave after all',
+        hidden: !this.mine() || !request.giveBackFrom,
+        run: () => this.writer.write(leaveApi.giveBack, { id: request.id, withdraw: true }, { queue: { label: 'Keep leave', record: 'leave' }, done: 'Your leave stands' }),
+      },
+      { label: 'Arrange cover', hidden: this.mine() || request.status !== 'approved', run: () => this.coverDialog()?.show(request) },
       {
         label: 'Reverse approval',
         danger: true,
@@ -118,7 +152,7 @@ export class LeaveHistory {
 
   private async reverse(request: LeaveRequest): Promise<void> {
     const name = this.nameOf(request);
-    const message = 'The request becomes rejected, and they are told your reason.';
+    const message = 'The request becomes rejected, and they are told your reason. Its classes go back to them, also those that were cancelled.';
     const reason = await this.feedback.askReason({
       title: `Reverse the approval for ${name}?`,
       message,

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal, viewChild } from '@angular/core';
 import { add } from 'ionicons/icons';
 import { daysOver, daysUsed } from '#models/hr/leave';
 import { LEAVE_TYPES } from '#models/hr/leave-request';
@@ -19,6 +19,7 @@ import { LeaveTypePipe } from './wording';
   selector: 'app-leave',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [AwayCalendar, Figure, FORMAT_PIPES, LeaveHistory, LeaveTypePipe, Page, RequestForm, Tabs],
+  styles: '.segments { align-self: start; }',
   template: `
     <app-page heading="Leave" [actions]="actions">
       <app-tabs #sections [tabs]="tabs">
@@ -26,10 +27,15 @@ import { LeaveTypePipe } from './wording';
           <app-away-calendar />
         } @else {
           @if (balance.data()) {
+            <div class="segments" role="group" aria-label="Year">
+              @for (each of years; track each) {
+                <button type="button" class="button" [attr.aria-pressed]="each === year()" (click)="year.set(each)">{{ each }}</button>
+              }
+            </div>
             <div class="sheet figures">
               @for (use of uses(); track use.type) {
                 <app-figure
-                  [label]="(use.type | leaveType) + ', ' + year"
+                  [label]="(use.type | leaveType) + ', ' + year()"
                   [tone]="use.isOver ? 'warn' : 'neutral'"
                   [value]="use.used | counted: 'day'"
                 >
@@ -48,7 +54,8 @@ import { LeaveTypePipe } from './wording';
 export class LeavePage {
   protected readonly request = viewChild.required(RequestForm);
   protected readonly balance = query(leaveApi.balance, () => ({}));
-  protected readonly year = Number(inject(Formats).today().slice(0, 4));
+  protected readonly year = signal(Number(inject(Formats).today().slice(0, 4)));
+  protected readonly years = [this.year(), this.year() + 1];
   protected readonly tabs: Tab[] = [
     { id: 'requests', label: 'My requests' },
     { id: 'calendar', label: 'Who is away' },
@@ -60,7 +67,7 @@ export class LeavePage {
   protected readonly uses = computed(() =>
     LEAVE_TYPES.map((type) => {
       const balance = this.balance.data();
-      const use = { used: daysUsed(balance?.held ?? [], type, this.year), allowed: balance?.allowances[type] ?? null };
+      const use = { used: daysUsed(balance?.held ?? [], type, this.year(), balance?.holidays), allowed: balance?.allowances[type] ?? null };
       return { ...use, type, isOver: daysOver(use) > 0 };
     }),
   );

@@ -6,18 +6,20 @@
   [route]="api.approvals"
   [filters]="filters()"
   [bulk]="bulk"
-  [actions]="actionsFor"
+  [actions]="rowActionsFor"
   [open]="show"
   [nameOf]="nameOf"
 >
   <ng-template appColumn="Name" [of]="list" let-request>{{ request.userName }}</ng-template>
   <ng-template appColumn="Dates" [of]="list" let-request
-    ><span class="nowrap">{{ request | span }}</span></ng-template
+    ><span [class.nowrap]="!request.fromMidday && !request.toMidday">{{ request | span }}</span></ng-template
   >
   <ng-template appColumn="Leave" [of]="list" let-request>
     {{ request.type | leaveType }}, {{ request.days | counted: 'day' }}
     @if (decided().get(request.id); as status) {
       <app-stamp tone="info">{{ status === 'approved' ? 'Approval' : 'Rejection' }} not sent yet</app-stamp>
+    } @else if (request.giveBackFrom) {
+<app-stamp tone="info">Giving back</app-stamp>
     } @else if (request.allowance.some(daysOver)) {
       <app-stamp tone="warn">Over allowance</app-stamp>
     }
@@ -34,6 +36,11 @@
   @if (shown(); as request) {
     @if (!request.mayDecide) {
       <app-notice tone="info">Another administrator must decide your own request.</app-notice>
+    }
+    @if (request.giveBackFrom) {
+      <app-notice tone="info" heading="They ask to give back {{ givenBack(request) | span }}">
+        {{ request.giveBackReason }} If you approve, the classes on those days go back to them.
+      </app-notice>
     }
     <dl class="facts">
       <dt>Dates</dt>
@@ -58,8 +65,14 @@
         <p class="soft">{{ request.departmentName ? 'Nobody else on these days.' : 'They are in no department.' }}</p>
       }
     </section>
-    <section class="stack snug">
+    @if (request.hallCount > 0) {
+      <p>They were to invigilate in {{ request.hallCount | counted: 'hall' }}, which will pass to colleagues who are free.</p>
+    }
+    <section class="stack snug" [hidden]="!!request.giveBackFrom">
       <h3>Classes affected</h3>
+      @if (isOpen() && isOnline() && request.mayDecide && request.classCount > 0 && !request.giveBackFrom) {
+        <app-cover-picker [leaveId]="request.id" />
+      } @else {
       @for (session of request.classes; track session.id) {
         <p>
           <span class="soft">{{ session.start | day: 'weekday' }}, {{ session.start | time }}</span> ·
@@ -70,6 +83,7 @@
       }
       @if (request.classCount > request.classes.length) {
         <p class="soft">And {{ request.classCount - request.classes.length }} more.</p>
+      }
       }
     </section>
   }

@@ -1,5 +1,5 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import type { DateSpan } from '#models/base/days';
+import type { LeavePeriod } from '#models/hr/leave-days';
 import { daysOver } from '#models/hr/leave';
 import { LEAVE_TYPE_LABELS, type AllowanceUse, type LeaveType } from '#models/hr/leave-request';
 import { counted } from '#models/base/plural';
@@ -9,8 +9,12 @@ import { Formats } from '../../../services/formats';
 export class SpanPipe implements PipeTransform {
   private readonly formats = inject(Formats);
 
-  transform({ from, to }: DateSpan): string {
-    return this.formats.dayRange(from, to);
+  transform({ from, to, fromMidday, toMidday }: LeavePeriod): string {
+    const days = this.formats.dayRange(from, to);
+    if (fromMidday && toMidday) return `${days}, midday to midday`;
+    if (fromMidday) return from === to ? `${days}, afternoon` : `${days}, from midday`;
+    if (toMidday) return from === to ? `${days}, morning` : `${days}, until midday`;
+    return days;
   }
 }
 

@@ -71,6 +71,7 @@
           [attr.autocapitalize]="type() === 'text' ? null : 'off'"
           [attr.spellcheck]="type() === 'text' ? null : false"
           [attr.placeholder]="placeholder() ?? (type() === 'month' ? 'YYYY-MM' : null)"
+          [attr.list]="suggestions().length > 0 ? id + '-suggestions' : null"
           [attr.min]="min()"
           [attr.max]="max()"
           [attr.aria-invalid]="invalid"
@@ -79,6 +80,13 @@
           (focus)="left.set(false)"
           (blur)="leave(box)"
         />
+        @if (suggestions().length > 0) {
+          <datalist [id]="id + '-suggestions'">
+            @for (suggestion of suggestions(); track suggestion) {
+              <option [value]="suggestion"></option>
+            }
+          </datalist>
+        }
         @if (type() === 'password') {
           <button
             type="button"

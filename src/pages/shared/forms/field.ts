@@ -56,6 +56,8 @@ export class Field<Value = unknown> {
   /** Shown in place of the form's own error. */
   readonly error = input<string>();
   readonly options = input<readonly Option[]>([]);
+  /** For text: values to offer while it is typed. Any other is taken too. */
+  readonly suggestions = input<readonly string[]>([]);
   /** For a select, the label of the empty choice. */
   readonly placeholder = input<string>();
   readonly autocomplete = input('off');

@@ -1,5 +1,5 @@
 import { CdkScrollable } from '@angular/cdk/scrolling';
-import { ChangeDetectionStrategy, Component, booleanAttribute, inject, input, model } from '@angular/core';
+import { ChangeDetectionStrategy, Component, booleanAttribute, inject, input, model, output } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { GuardsCheckEnd, Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -24,6 +24,7 @@ import { pathOf } from '../lists/url-params';
       [canDismiss]="canDismiss"
       (didPresent)="focusFirstField($event)"
       (willDismiss)="open.set(false)"
+      (didDismiss)="closed.emit()"
     >
       <ng-template>
         <div class="dialog-head">
@@ -51,6 +52,8 @@ export class Dialog {
   readonly quick = input(false, { transform: booleanAttribute });
   /** Asked when the person closes it. */
   readonly mayClose = input<() => Promise<boolean>>();
+  /** Once it has gone from the screen. */
+  readonly closed = output();
 
   protected readonly closeIcon = close;
   protected readonly canDismiss = async (): Promise<boolean> => !this.open() || ((await this.mayClose()?.()) ?? true);

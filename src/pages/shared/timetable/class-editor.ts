@@ -11,6 +11,7 @@ import { Writer } from '../feedback/writer';
 import { Field } from '../forms/field';
 import { FormDialog } from '../forms/form-dialog';
 import { routeForm, type RouteForm } from '../forms/route-form';
+import { RoomField } from './room-field';
 
 type ClassForm = RouteForm<
   typeof timetableApi.createSession,
@@ -25,7 +26,7 @@ const recordOf = (id: string | undefined): string | undefined => id && `/session
 @Component({
   selector: 'app-class-editor',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ClashWarning, Field, FormDialog, WhoseFields],
+  imports: [RoomField, ClashWarning, Field, FormDialog, WhoseFields],
   template: `
     <app-form-dialog heading="Add one class" editHeading="Move this class" action="Add class" [form]="form">
       <app-field name="day" label="Date" type="date" />
@@ -33,7 +34,7 @@ const recordOf = (id: string | undefined): string | undefined => id && `/session
         <app-field name="start" label="Starts" type="time" />
         <app-field name="end" label="Ends" type="time" />
       </div>
-      <app-field name="room" label="Room" optional />
+      <app-room-field [when]="{ day: form.value().day, startTime: form.value().start, endTime: form.value().end, sessionId: form.editingId() }" />
       <app-whose-fields [courseId]="course().id" />
       <app-clash-warning [plan]="plan()" />
       @if (form.editingId()) {
@@ -128,7 +129,8 @@ export class ClassEditor {
     ];
   }
 
-  private move({ id, courseId, code, day, start, end, room, note, groupId, teacherId }: EditedClass): void {
+  /** Opens the form for a class, with any new place filled in. */
+  move({ id, courseId, code, day, start, end, room, note, groupId, teacherId }: EditedClass, place: Partial<Record<'day' | 'start' | 'end' | 'room', string>> = {}): void {
     const clock = (instant: string): string => wallClockAt(instant, this.formats.timeZone()).slice(11);
     this.course.set({ id: courseId, code });
     this.form.edit({
@@ -141,6 +143,7 @@ export class ClassEditor {
       groupId,
       teacherId,
     });
+    this.form.patch(place);
   }
 
   private cancel(id: string, name: string): void {
