@@ -56,7 +56,7 @@ export async function fillTimetable({ registrar }: College) {
   await sees(registrar, 'One row for each weekly class');
   await importSheet(registrar, TIMETABLE, '7 weekly classes');
   await follow(registrar, 'Open the timetable');
-  await expect(registrar.getByRole('link', { name: /Optics.*Hall A/ })).toHaveCount(7);
+  await expect(registrar.getByRole('button', { name: /Optics.*Hall A/ })).toHaveCount(7);
 }
 
 export async function invitePeople({ registrar, lecturer, student }: College) {

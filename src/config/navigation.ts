@@ -115,7 +115,13 @@ const SECTIONS: Section[] = [
     heading: 'Exams',
     tabIcon: schoolOutline,
     screens: [
-      { label: 'Schedule', path: '/exams', icon: timeOutline, who: ['student', 'teacher', 'exams'], also: ['/halls', '/invigilation', '/exam-arrangements'] },
+      {
+        label: 'Schedule',
+        path: '/exams',
+        icon: timeOutline,
+        who: ['student', 'teacher', 'exams'],
+        also: ['/halls', '/invigilation', '/exam-arrangements'],
+      },
       { label: 'Marks', path: '/marks', icon: gridOutline, who: ['teacher', 'exams'], also: ['/papers', '/results'] },
       {
         label: 'Gradebooks',

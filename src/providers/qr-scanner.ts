@@ -12,7 +12,9 @@ export class QrScanner {
   /** Shows the camera in `video`, and gives each code in each frame until `stop` is aborted. Throws if there is no camera. */
   async scan(video: HTMLVideoElement, onCode: (text: string) => void, stop: AbortSignal): Promise<void> {
     const { decodeQR } = await import('qr/decode.js');
-    const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: { ideal: 1280 } } });
+    const stream = await navigator.mediaDevices.getUserMedia({
+      video: { facingMode: 'environment', width: { ideal: 1280 } },
+    });
     const canvas = document.createElement('canvas');
     const pen = canvas.getContext('2d', { willReadFrequently: true });
     const read = (): string | undefined => {

@@ -10,7 +10,11 @@ export async function noteLatePapers(db: Db, examId: string, paperIds: string[],
 }
 
 /** For those of the papers that came late: the students of its course whose form was sent before, and so lacks it. */
-export async function formsBeforePapers(db: Db, paperIds: string[], statuses: readonly string[]): Promise<Map<string, Set<string>>> {
+export async function formsBeforePapers(
+  db: Db,
+  paperIds: string[],
+  statuses: readonly string[],
+): Promise<Map<string, Set<string>>> {
   const rows = await db
     .selectFrom('latePapers')
     .innerJoin('papers', 'papers.id', 'latePapers.paperId')
@@ -22,7 +26,9 @@ export async function formsBeforePapers(db: Db, paperIds: string[], statuses: re
     .where('latePapers.paperId', 'in', paperIds)
     .where(sql.ref('examForms.status'), 'in', statuses)
     .whereRef('submittedAt', '<=', 'addedAt')
-    .where(sql<boolean>`not exists (select 1 from "formPapers" where "formId" = "examForms".id and "formPapers"."paperId" = papers.id)`)
+    .where(
+      sql<boolean>`not exists (select 1 from "formPapers" where "formId" = "examForms".id and "formPapers"."paperId" = papers.id)`,
+    )
     .groupBy('papers.id')
     .execute();
   return new Map(rows.map(({ id, students }) => [id, new Set(students.split(','))]));

@@ -1,4 +1,11 @@
-import { sql, type AliasedRawBuilder, type Expression, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import type { Paper } from '#models/exams/exam';
 import type { Page, Paging } from '#models/base/fields';
 import { idsOf } from '#models/base/ids';
@@ -78,7 +85,10 @@ export async function listPapers(db: Db, examId: string, paging: Paging): Promis
 }
 
 /** Once a paper has been seated, the room that it names no longer says where anyone sits. Null for the office, which edits it. */
-export function seatedRoom({ user, reach }: Pick<Viewer, 'user' | 'reach'>): AliasedRawBuilder<string | null, 'seatedRoom'> {
+export function seatedRoom({
+  user,
+  reach,
+}: Pick<Viewer, 'user' | 'reach'>): AliasedRawBuilder<string | null, 'seatedRoom'> {
   const room = sql<string | null>`coalesce(
     (select rooms.name from seats join halls on halls.id = "hallId" join rooms on rooms.id = "roomId"
       where seats."paperId" = papers.id and seats."studentId" = ${user.id}),
@@ -91,7 +101,15 @@ export function inSeatedRoom<Row extends { room: string; seatedRoom: string | nu
 }
 
 export async function ownPapersOf(viewer: Viewer, examId: string): Promise<Paper[]> {
-  return (await selectPapers(viewer.db).select(seatedRoom(viewer)).where('examId', '=', examId).where(concerns(viewer)).execute()).map(inSeatedRoom).map(asPaper);
+  return (
+    await selectPapers(viewer.db)
+      .select(seatedRoom(viewer))
+      .where('examId', '=', examId)
+      .where(concerns(viewer))
+      .execute()
+  )
+    .map(inSeatedRoom)
+    .map(asPaper);
 }
 
 export async function insertPapers(db: Db, papers: NewPaper[]): Promise<string[]> {

@@ -28,7 +28,10 @@ function drawMasthead(pages: Pages, { institution, letterhead, title, reference 
   const indent = letterhead?.crest ? CREST_SIZE + 12 : 0;
   // As an address, which pdfkit remembers, so that a batch holds the picture once.
   if (letterhead?.crest)
-    pages.pdf.image(`data:image/jpeg;base64,${letterhead.crest.toString('base64')}`, PAGE.left, pages.y, { fit: [CREST_SIZE, CREST_SIZE], valign: 'center' });
+    pages.pdf.image(`data:image/jpeg;base64,${letterhead.crest.toString('base64')}`, PAGE.left, pages.y, {
+      fit: [CREST_SIZE, CREST_SIZE],
+      valign: 'center',
+    });
   const college = pages.cell(
     institution.name,
     { ...TEXT.heading, colour: accent },

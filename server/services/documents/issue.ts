@@ -94,6 +94,15 @@ export async function layOutDocument(
   };
 }
 
-export async function documentPdf(context: SystemContext, document: IssuedDocument, fileName: string, finish?: Finish): Promise<Download> {
-  return new Download(fileName, PDF_TYPE, await context.runtime.pdf.render(await layOutDocument(context, document, finish)));
+export async function documentPdf(
+  context: SystemContext,
+  document: IssuedDocument,
+  fileName: string,
+  finish?: Finish,
+): Promise<Download> {
+  return new Download(
+    fileName,
+    PDF_TYPE,
+    await context.runtime.pdf.render(await layOutDocument(context, document, finish)),
+  );
 }

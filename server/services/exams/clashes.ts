@@ -83,7 +83,11 @@ export async function findPaperClashes(
 }
 
 /** Those of students, and those of rooms. */
-export async function findAllClashes(context: SystemContext, exam: Exam, papers: Paper[]): Promise<ClashReport & { rooms: string[] }> {
+export async function findAllClashes(
+  context: SystemContext,
+  exam: Exam,
+  papers: Paper[],
+): Promise<ClashReport & { rooms: string[] }> {
   const dated = papers.flatMap(({ date, ...paper }) => (date ? [{ ...paper, date }] : []));
   const sitters = await expectedSitters(context, exam, dated);
   const time = extentOf(dated.map((paper) => ({ start: paper.date, end: paperEnd(paper) })));

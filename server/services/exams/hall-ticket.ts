@@ -12,7 +12,7 @@ import type { Download } from '../engine/handlers';
 import { describeInstant, secondsBetween, wallClockIn } from '../engine/time';
 import { asMember } from '../../data/query/scopes';
 import { coursesSatIn } from '../../data/fees/holds';
-import { checkNoHold } from '../fees/holds/holds';
+import { checkNoHold, holdsOf } from '../fees/holds/holds';
 import { seatsOfStudent } from '../../data/exams/seating/seats';
 import type { PdfDocument } from '../../providers/pdf/document';
 import { passOf } from './seating/passes';
@@ -61,8 +61,21 @@ export const draftHallTicket: Drafter = async (context, { studentId, examId }) =
     { label: 'Exam', value: `${exam.name}, ${exam.termName}` },
   ];
   const columns = ['Paper', 'Starts', 'Length', 'Room', ...(isSeated ? ['Seat'] : [])].map((heading) => ({ heading }));
-  return { facts: factsAbout(student, lines), statement: { facts, tables: [{ columns, rows }], totals: [] }, linkStart: passOf(context, exam.id, studentId) };
+  return {
+    facts: factsAbout(student, lines),
+    statement: { facts, tables: [{ columns, rows }], totals: [] },
+    linkStart: passOf(context, exam.id, studentId),
+  };
 };
+
+async function holdScope(
+  { db, today }: SystemContext,
+  examId: string,
+  studentId: string,
+): Promise<{ on: 'hall-ticket'; courseIds: string[] }> {
+  const { paperIds = [] } = (await findForm(db, today, examId, studentId)) ?? {};
+  return { on: 'hall-ticket', courseIds: await coursesSatIn(db, paperIds) };
+}
 
 export async function hallTicket(context: Context, input: { id: string; studentId?: string }): Promise<IssuedDocument> {
   const { user, reach } = context;
@@ -70,11 +83,7 @@ export async function hallTicket(context: Context, input: { id: string; studentI
   const subject: Subject = { kind: 'hall-ticket', studentId: input.studentId ?? user.id, examId: input.id };
   const allowed = reach === 'campus' || subject.studentId === user.id;
   const draft = found(allowed ? await draftHallTicket(context, subject) : null, 'hall ticket');
-  const { paperIds = [] } = (await findForm(context.db, context.today, input.id, subject.studentId)) ?? {};
-  await checkNoHold(context, subject.studentId, {
-    on: 'hall-ticket',
-    courseIds: await coursesSatIn(context.db, paperIds),
-  });
+  await checkNoHold(context, subject.studentId, await holdScope(context, input.id, subject.studentId));
   return issueDocument(context, subject, draft);
 }
 
@@ -82,9 +91,15 @@ export async function hallTicketPdf(context: Context, input: { id: string; stude
   return documentPdf(context, await hallTicket(context, input), 'Hall ticket.pdf', FINISH);
 }
 
-/** For a batch. Undefined for a student who has no ticket. */
-export async function hallTicketPage(context: SystemContext, examId: string, studentId: string): Promise<PdfDocument | undefined> {
+/** For a batch. Undefined for a student who has no ticket, or whose ticket is on hold. */
+export async function hallTicketPage(
+  context: SystemContext,
+  examId: string,
+  studentId: string,
+): Promise<PdfDocument | undefined> {
   const subject: Subject = { kind: 'hall-ticket', studentId, examId };
   const draft = await draftHallTicket(context, subject);
+  if ((await holdsOf(context as Context, studentId, await holdScope(context, examId, studentId))).length > 0)
+    return undefined;
   return draft && layOutDocument(context, await issueDocument(context, subject, draft), FINISH);
 }

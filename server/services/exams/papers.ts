@@ -188,7 +188,8 @@ export const papersHandlers: Handlers<typeof papersApi> = {
       summary: `Edited ${paperLabel(paper)}`,
       details: { before, after: details, existingMarks },
     });
-    if ((['date', 'durationMinutes', 'retake'] as const).some((field) => paper[field] !== before[field])) await followSeating(tx, exam);
+    if ((['date', 'durationMinutes', 'retake'] as const).some((field) => paper[field] !== before[field]))
+      await followSeating(tx, exam);
     if ((['date', 'room', 'durationMinutes'] as const).some((field) => paper[field] !== before[field])) {
       await announcePapers(tx, exam, [paper], `${paperLabel(paper)} has a new time or room`, whenAndWhere(tx, paper));
     }

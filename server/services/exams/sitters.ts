@@ -60,7 +60,10 @@ export async function expectedSitters(context: SystemContext, exam: Exam, papers
   const sitters = await formSitters(context.db, context.today, idsOf(papers), statuses);
   const unasked = await formsBeforePapers(context.db, idsOf(papers), statuses);
   const awaitsForms = withForms.size === 0 || !isClosed;
-  for (const [paperId, entitled] of await entitledSitters(context, papers.filter(({ id }) => awaitsForms || unasked.has(id)))) {
+  for (const [paperId, entitled] of await entitledSitters(
+    context,
+    papers.filter(({ id }) => awaitsForms || unasked.has(id)),
+  )) {
     const likely = entitled.filter((id) => (withForms.has(id) ? unasked.get(paperId)?.has(id) : awaitsForms));
     sitters.set(paperId, [...(sitters.get(paperId) ?? []), ...likely]);
   }

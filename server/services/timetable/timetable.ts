@@ -82,9 +82,13 @@ export const timetableHandlers: Handlers<typeof timetableApi> = {
 
     const fits = searchFor(q);
     const classes = await listClasses(person ? asMember(context, person) : context, { from, to }, courseId);
-    const ofCohort = cohortId && reach === 'campus' ? await cohortClassIds(db, today, cohortId, { from, to }) : undefined;
+    const ofCohort =
+      cohortId && reach === 'campus' ? await cohortClassIds(db, today, cohortId, { from, to }) : undefined;
     const items = classes.filter(
-      (each) => fits(each.code, each.title, each.room, each.groupName) && (!room || isSameRoom(room, each.room)) && (ofCohort?.has(each.id) ?? true),
+      (each) =>
+        fits(each.code, each.title, each.room, each.groupName) &&
+        (!room || isSameRoom(room, each.room)) &&
+        (ofCohort?.has(each.id) ?? true),
     );
     const holidays = (await listHolidays(db)).filter((holiday) => sharesADay(holiday, { from, to }));
     return { ...wholeList(items), holidays };

@@ -87,7 +87,8 @@ export const examsApi = {
   clashes: {
     ...read,
     path: '/exams/:id/clashes',
-    summary: 'The students who have two papers at once, the largest clashes first, and the rooms that are taken or too small',
+    summary:
+      'The students who have two papers at once, the largest clashes first, and the rooms that are taken or too small',
     who: ['exams'],
     // Costly, so it is not read again for each form that arrives.
     tags: ['papers', 'courses', 'timetable'],

@@ -53,19 +53,32 @@ const read = { method: 'GET', who: ['staff'], offline: 'cache', tags: ['leave'] 
 const write = { method: 'POST', offline: 'queue', tags: ['leave'] } as const;
 
 export const leaveApi = {
-  list: officeList({
-    ...read,
-    path: '/leave',
-    who: ['staff', 'head', 'hr'],
-    summary: "The caller's leave requests, the latest first; for an administrator everyone's, unless `mine`",
-    input: z.object({
-      ...narrowing,
-      status: z.optional(z.enum(LEAVE_STATUSES)),
-      userId: z.optional(id),
-      mine: z.optional(z.boolean()),
-    }),
-    reply: pageOf(z.extend(leaveRequest, { overAllowance: z.boolean() })),
-  }, 'Leave', { userName: 'Name', departmentName: 'Department', from: { heading: 'Dates', kind: 'date' }, to: { heading: 'Last day', kind: 'date' }, type: { heading: 'Leave', labels: LEAVE_TYPE_LABELS }, days: 'Days', reason: 'Reason', status: { heading: 'Status', labels: LEAVE_STATUS_LABELS } }),
+  list: officeList(
+    {
+      ...read,
+      path: '/leave',
+      who: ['staff', 'head', 'hr'],
+      summary: "The caller's leave requests, the latest first; for an administrator everyone's, unless `mine`",
+      input: z.object({
+        ...narrowing,
+        status: z.optional(z.enum(LEAVE_STATUSES)),
+        userId: z.optional(id),
+        mine: z.optional(z.boolean()),
+      }),
+      reply: pageOf(z.extend(leaveRequest, { overAllowance: z.boolean() })),
+    },
+    'Leave',
+    {
+      userName: 'Name',
+      departmentName: 'Department',
+      from: { heading: 'Dates', kind: 'date' },
+      to: { heading: 'Last day', kind: 'date' },
+      type: { heading: 'Leave', labels: LEAVE_TYPE_LABELS },
+      days: 'Days',
+      reason: 'Reason',
+      status: { heading: 'Status', labels: LEAVE_STATUS_LABELS },
+    },
+  ),
   balance: {
     ...read,
     tags: ['leave', 'timetable'],

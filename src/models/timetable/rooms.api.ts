@@ -15,13 +15,17 @@ const read = { method: 'GET', who: ['teacher', 'records', 'exams'], offline: 'ca
 const write = { who: ['records'], offline: 'queue', tags: ['rooms', 'timetable', 'exams', 'papers'] } as const;
 
 export const roomsApi = {
-  list: officeList({
-    ...read,
-    path: '/rooms',
-    summary: 'Rooms by name',
-    input: z.object({ ...paging, unmeasured: z.optional(z.boolean()) }),
-    reply: pageOf(listedRoom),
-  }, 'Rooms', { name: 'Room', seats: 'Seats', examSeats: 'Exam seats' }),
+  list: officeList(
+    {
+      ...read,
+      path: '/rooms',
+      summary: 'Rooms by name',
+      input: z.object({ ...paging, unmeasured: z.optional(z.boolean()) }),
+      reply: pageOf(listedRoom),
+    },
+    'Rooms',
+    { name: 'Room', seats: 'Seats', examSeats: 'Exam seats' },
+  ),
   all: {
     ...read,
     path: '/room-choices',

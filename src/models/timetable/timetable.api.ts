@@ -85,7 +85,8 @@ export const timetableApi = {
   obstacles: {
     ...read,
     path: '/sessions/:id/obstacles',
-    summary: "For moving a class within seven days from `week`: when its teacher or students are busy, and when each room is",
+    summary:
+      'For moving a class within seven days from `week`: when its teacher or students are busy, and when each room is',
     who: ['teacher', 'records'],
     offline: 'online',
     input: z.object({ id, week: date }),

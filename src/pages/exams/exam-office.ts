@@ -80,7 +80,12 @@ export class ExamOfficePage {
         label: 'Forms',
         count: sum(Object.values(exam?.formCounts ?? {})),
       },
-      { id: 'clashes', label: 'Clashes', count: this.clashes.data() && (this.clashes.data()?.total ?? 0) + this.roomClashes().length, hidden: !this.isPlanned() },
+      {
+        id: 'clashes',
+        label: 'Clashes',
+        count: this.clashes.data() && (this.clashes.data()?.total ?? 0) + this.roomClashes().length,
+        hidden: !this.isPlanned(),
+      },
     ];
   });
 

@@ -3,7 +3,9 @@ import { screen } from '../shared/layout/screen';
 
 export const timetableRoutes: Routes = [
   screen('rooms', 'Rooms', ['records', 'exams'], () => import('./rooms/rooms').then((m) => m.RoomsPage)),
-  screen('rooms/free', 'Find a free room', ['teacher', 'records', 'exams'], () => import('./rooms/free-rooms').then((m) => m.FreeRoomsPage)),
+  screen('rooms/free', 'Find a free room', ['teacher', 'records', 'exams'], () =>
+    import('./rooms/free-rooms').then((m) => m.FreeRoomsPage),
+  ),
   screen('rooms/import', 'Import rooms', ['records'], () => import('./rooms/import').then((m) => m.RoomsImportPage)),
   screen('timetable', 'Timetable', ['student', 'teacher', 'records'], () =>
     import('./timetable').then((m) => m.TimetablePage),

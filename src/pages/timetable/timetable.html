@@ -1,13 +1,43 @@
 <app-page heading="Timetable" [actions]="actions()">
   @if (seesCampus) {
     <div class="columns fields" [class.no-print]="!personId()">
-      <app-search-box class="no-print" label="Search by course" [value]="search() ?? ''" (valueChange)="search.set($event)" />
-      <app-picker label="One person's timetable" placeholder="Anyone" hideLabel [source]="people" [value]="personId() ?? null" (valueChange)="personId.set($event)" />
+      <app-search-box
+        class="no-print"
+        label="Search by course"
+        [value]="search() ?? ''"
+        (valueChange)="search.set($event)"
+      />
+      <app-picker
+        label="One person's timetable"
+        placeholder="Anyone"
+        hideLabel
+        [source]="people"
+        [value]="personId() ?? null"
+        (valueChange)="personId.set($event)"
+      />
       @if (cohorts().length > 0) {
-        <app-field class="no-print" label="Cohort" type="select" placeholder="Any cohort" hideLabel [options]="cohorts()" [value]="cohortId()" (valueChange)="cohortId.set($event)" />
+        <app-field
+          class="no-print"
+          label="Cohort"
+          type="select"
+          placeholder="Any cohort"
+          hideLabel
+          [options]="cohorts()"
+          [value]="cohortId()"
+          (valueChange)="cohortId.set($event)"
+        />
       }
       @if (roomOptions().length > 0) {
-        <app-field class="no-print" label="In room" type="select" placeholder="Any room" hideLabel [options]="roomOptions()" [value]="room()" (valueChange)="room.set($event)" />
+        <app-field
+          class="no-print"
+          label="In room"
+          type="select"
+          placeholder="Any room"
+          hideLabel
+          [options]="roomOptions()"
+          [value]="room()"
+          (valueChange)="room.set($event)"
+        />
       }
     </div>
   }
@@ -42,8 +72,12 @@
     </div>
     @if (seesCampus && isDesk()) {
       <div class="segments layout" role="group" aria-label="Layout">
-        <button type="button" class="button" [attr.aria-pressed]="!isByRoom()" (click)="layoutParam.set('day')">By time</button>
-        <button type="button" class="button" [attr.aria-pressed]="isByRoom()" (click)="layoutParam.set('room')">By room</button>
+        <button type="button" class="button" [attr.aria-pressed]="!isByRoom()" (click)="layoutParam.set('day')">
+          By time
+        </button>
+        <button type="button" class="button" [attr.aria-pressed]="isByRoom()" (click)="layoutParam.set('room')">
+          By room
+        </button>
       </div>
     }
     <div class="segments" role="group" aria-label="View">
@@ -60,55 +94,62 @@
   <app-state [of]="timetable" />
   @if (timetable.data(); as all) {
     @if (isDesk()) {
-      <app-time-grid [tracks]="tracks()" [byRoom]="isByRoom()" [holidays]="all.holidays" [mayMove]="mayMove" (opened)="details.show($event)" (moved)="move($event)" />
+      <app-time-grid
+        [tracks]="tracks()"
+        [byRoom]="isByRoom()"
+        [holidays]="all.holidays"
+        [mayMove]="mayMove"
+        (opened)="details.show($event)"
+        (moved)="move($event)"
+      />
       @if (isStaff && all.total > 0) {
         <p class="soft small no-print">Drag a class to move it, or press M on it and use the arrows.</p>
       }
     } @else {
-    <div class="sheet flush days">
-      @for (entry of days(); track entry.day) {
-        <section [class.today]="entry.day === today()">
-          @if (isWeek()) {
-            <h3>
-              {{ entry.day | day: 'weekday' }}
-              @if (entry.day === today()) {
-                <span class="small">Today</span>
-              }
-            </h3>
-          }
-          @if (entry.holiday) {
-            <p class="quiet info">{{ entry.holiday.name }}</p>
-          } @else if (entry.classes.length === 0) {
-            <p class="quiet soft">No classes</p>
-          }
-          <div>
-            @for (session of entry.classes; track session.key) {
-              <app-class-row
-                [session]="session"
-                [heading]="session.title"
-                [detail]="detailOf(session)"
-                [link]="linkTo(session)"
-                [now]="isRunning(session)"
-                [actions]="editsOf(session)"
-              />
-            }
-          </div>
-          @if (entry.more > 0) {
+      <div class="sheet flush days">
+        @for (entry of days(); track entry.day) {
+          <section [class.today]="entry.day === today()">
             @if (isWeek()) {
-              <a
-                class="button plain block"
-                routerLink="."
-                queryParamsHandling="merge"
-                [queryParams]="{ view: 'day', day: entry.day }"
-                >{{ entry.more }} more</a
-              >
-            } @else {
-              <p class="quiet soft">And {{ entry.more }} more. Search to find one.</p>
+              <h3>
+                {{ entry.day | day: 'weekday' }}
+                @if (entry.day === today()) {
+                  <span class="small">Today</span>
+                }
+              </h3>
             }
-          }
-        </section>
-      }
-    </div>
+            @if (entry.holiday) {
+              <p class="quiet info">{{ entry.holiday.name }}</p>
+            } @else if (entry.classes.length === 0) {
+              <p class="quiet soft">No classes</p>
+            }
+            <div>
+              @for (session of entry.classes; track session.key) {
+                <app-class-row
+                  [session]="session"
+                  [heading]="session.title"
+                  [detail]="detailOf(session)"
+                  [link]="linkTo(session)"
+                  [now]="isRunning(session)"
+                  [actions]="editsOf(session)"
+                />
+              }
+            </div>
+            @if (entry.more > 0) {
+              @if (isWeek()) {
+                <a
+                  class="button plain block"
+                  routerLink="."
+                  queryParamsHandling="merge"
+                  [queryParams]="{ view: 'day', day: entry.day }"
+                  >{{ entry.more }} more</a
+                >
+              } @else {
+                <p class="quiet soft">And {{ entry.more }} more. Search to find one.</p>
+              }
+            }
+          </section>
+        }
+      </div>
     }
     @if (isStaff && all.total === 0 && !isNarrowed()) {
       <p class="soft">

@@ -45,9 +45,9 @@ export async function enterAbsences(
 /** Call it once an exam has its new status. Invigilators hear of a draft only now, and marks exist only once marking starts. */
 export async function followExamStatus(tx: Tx, exam: Exam): Promise<void> {
   if (exam.status === 'scheduled') {
- await announceDuties(tx, exam, [], await dutiesIn(tx.db, { examId: exam.id }));
- await followSeating(tx, exam);
-}
+    await announceDuties(tx, exam, [], await dutiesIn(tx.db, { examId: exam.id }));
+    await followSeating(tx, exam);
+  }
   if (exam.status === 'published') await forgetPrints(tx.db, [exam.id]);
   if (exam.status !== 'evaluating') return;
   const absentees = await absenteesOf(tx.db, exam.id);

@@ -27,14 +27,18 @@ test('the seat is on the ticket and in the schedule, and the ticket can be known
   const { room, seat, hallId } = (await exam.seats()).find(({ studentId }) => studentId === student.id);
   expect(ticket.statement.tables[0].rows[0].slice(-2)).toEqual([room, String(seat)]);
   expect((await student.call(examsApi.schedule, {})).items).toMatchObject([{ room }]);
-  expect((await campus.visitor.call(documentsApi.verify, { token: unseated.link.split('/').pop() })).standing).toBe('superseded');
+  expect((await campus.visitor.call(documentsApi.verify, { token: unseated.link.split('/').pop() })).standing).toBe(
+    'superseded',
+  );
   const { seats } = await exam.lecturer.call(hallsApi.read, { id: hallId });
-  for (const { link } of [unseated, ticket]) expect(seats.filter(({ pass }) => pass === passIn(link))).toMatchObject([{ studentId: student.id }]);
+  for (const { link } of [unseated, ticket])
+    expect(seats.filter(({ pass }) => pass === passIn(link))).toMatchObject([{ studentId: student.id }]);
 
   await campus.admin.call(printsApi.start, { id: exam.id, kind: 'tickets' });
   await campus.runJobs();
   const [{ file }] = (await campus.admin.call(printsApi.list, exam)).items;
-  const pages = await pdfPages((await campus.admin.send(filesApi.download, file)).bytes);
+  const { bytes } = await campus.admin.send(filesApi.download, file);
+  const pages = (await pdfPages(bytes)).map((page) => page.map(({ text }) => text).join(' '));
   expect(pages).toEqual(exam.students.flat().map(({ user }) => expect.stringContaining(user.name)));
   expect(pages[3]).toContain(ticket.serial);
 });
@@ -64,11 +68,18 @@ test('absentees reach the marks as AB, whenever the attendance arrives, and neve
   const [paperId] = exam.paperIds;
   const send = (by, statuses, more = {}) => {
     const markedAt = campus.clock.now();
-    const all = exam.students[0].map((student, index) => ({ paperId, studentId: student.id, status: statuses[index], markedAt, ...more }));
+    const all = exam.students[0].map((student, index) => ({
+      paperId,
+      studentId: student.id,
+      status: statuses[index],
+      markedAt,
+      ...more,
+    }));
     campus.later(1);
     return by.send(hallsApi.mark, { id, sentAt: campus.clock.now(), records: all.filter(({ status }) => status) });
   };
-  const marks = async () => (await exam.lecturer.call(marksApi.grid, { id: paperId })).items.map((row) => row.code ?? row.marks);
+  const marks = async () =>
+    (await exam.lecturer.call(marksApi.grid, { id: paperId })).items.map((row) => row.code ?? row.marks);
   expect((await send(exam.lecturer, ['absent'])).body.code).toBe('too_early');
   campus.clock.set(exam.date);
   await send(exam.lecturer, ['present', 'present', 'present']);
@@ -77,7 +88,10 @@ test('absentees reach the marks as AB, whenever the attendance arrives, and neve
   await admin.call(examsApi.setStatus, { id: exam.id, status: 'evaluating' });
   expect(await marks()).toEqual([null, null, null, 'AB']);
 
-  await exam.lecturer.call(marksApi.save, { id: paperId, marks: [{ studentId: exam.students[0][0].id, marks: 61, was: null }] });
+  await exam.lecturer.call(marksApi.save, {
+    id: paperId,
+    marks: [{ studentId: exam.students[0][0].id, marks: 61, was: null }],
+  });
   const { body } = await send(exam.lecturer, ['absent', 'absent', undefined, 'present']);
   expect(body.results.map(({ outcome }) => outcome)).toEqual(['superseded', 'saved', 'saved']);
   expect(await marks()).toEqual([61, 'AB', null, null]);
@@ -89,10 +103,19 @@ test('papers that overfill a room, or meet a class in it, are clashes', async ()
   const campus = await open();
   const [{ name: room }] = await addRooms(campus, [5]);
   const courses = [];
-  for (const size of [3, 3, 1, 1]) courses.push(await campus.course({ students: await campus.people('student', size) }));
+  for (const size of [3, 3, 1, 1])
+    courses.push(await campus.course({ students: await campus.people('student', size) }));
   const date = '2027-03-15T09:00:00Z';
-  const exam = await examWith(campus, courses.map(({ id }, index) => ({ courseId: id, date, room: index < 2 ? room : 'Marquee' })));
-  await campus.admin.call(timetableApi.createSession, { id: courses[3].id, start: date, end: addSeconds(date, 60), room });
+  const exam = await examWith(
+    campus,
+    courses.map(({ id }, index) => ({ courseId: id, date, room: index < 2 ? room : 'Marquee' })),
+  );
+  await campus.admin.call(timetableApi.createSession, {
+    id: courses[3].id,
+    start: date,
+    end: addSeconds(date, 60),
+    room,
+  });
   expect((await campus.admin.call(examsApi.clashes, exam)).rooms.sort()).toEqual([
     expect.stringMatching(/^Marquee has 2 candidates .* is not known/),
     expect.stringContaining(`${room} has 5 exam seats for 6 candidates`),
@@ -112,12 +135,21 @@ test('the timetabler counts free rooms, and the students of a paper added after 
   await admin.call(papersApi.create, { id: exam.id, courseId: second.id, date: exam.papers[0].date, maxMarks: 10 });
   expect((await admin.call(examsApi.clashes, exam)).studentCount).toBe(3);
 
-  await admin.call(timetableApi.createSession, { id: first.id, start: '2027-03-23T10:00:00Z', end: '2027-03-23T11:00:00Z', room: hall.name });
+  await admin.call(timetableApi.createSession, {
+    id: first.id,
+    start: '2027-03-23T10:00:00Z',
+    end: '2027-03-23T11:00:00Z',
+    room: hall.name,
+  });
   const plan = { days: ['2027-03-22', '2027-03-23', '2027-03-24'], sittings: [{ time: '09:00' }], seconds: 1 };
   const { id: runId } = await admin.call(timetablerApi.start, { id: exam.id, ...plan });
   await campus.runJobs();
   expect(await admin.call(timetablerApi.preview, { id: exam.id, runId })).toMatchObject({
-    slots: [{ seats: 5, used: 3 }, { seats: 2, used: 0 }, { seats: 5, used: 3 }],
+    slots: [
+      { seats: 5, used: 3 },
+      { seats: 2, used: 0 },
+      { seats: 5, used: 3 },
+    ],
     clashes: { studentCount: 0 },
   });
 });

@@ -26,7 +26,6 @@ import { lockUnpublishedExam } from '../exams';
 import { doorList, signatureSheet } from './hall-sheets';
 import { hallReader } from './halls';
 import { ticketHolderIds } from '../../../data/exams/seating/seats';
-import { holdsOfMany } from '../../fees/holds/holds';
 import { hallTicketPage } from '../hall-ticket';
 
 /** Gives a way to make each document of a batch, in order. One may turn out to have nothing to print. */
@@ -39,11 +38,8 @@ const ofHalls =
     return (await hallsOf(context.db, examId)).map((hall) => async () => sheet(context, await read(hall)));
   };
 
-const tickets: Batch = async (context, examId) => {
-  const studentIds = await ticketHolderIds(context.db, examId);
-  const held = await holdsOfMany({ ...context, user: null }, studentIds, { on: 'hall-ticket' });
-  return studentIds.map((id) => async () => (held.has(id) ? undefined : hallTicketPage(context, examId, id)));
-};
+const tickets: Batch = async (context, examId) =>
+  (await ticketHolderIds(context.db, examId)).map((id) => () => hallTicketPage(context, examId, id));
 
 /** A file holds about a thousand pages at most, which a printer and a phone can both take. */
 const BATCHES: Record<PrintKind, { documents: Batch; inAFile: number }> = {

@@ -14,11 +14,19 @@ export async function usualRoomIds({ db }: SystemContext, examId: string): Promi
 }
 
 /** For each time, the exam seats of these rooms that classes and other exams leave free throughout. */
-export async function freeSeatsAt(context: SystemContext, examId: string, roomIds: string[], times: Interval[]): Promise<number[]> {
+export async function freeSeatsAt(
+  context: SystemContext,
+  examId: string,
+  roomIds: string[],
+  times: Interval[],
+): Promise<number[]> {
   const whole = extentOf(times);
   if (!whole) return [];
   const rooms = (await allRooms(context.db)).filter(({ id }) => roomIds.includes(id)).map(asExamRoom);
-  const floor = new Floor(await seatsDuring(context.db, roomIds, whole, examId), await closuresOf(context, examId, rooms, whole));
+  const floor = new Floor(
+    await seatsDuring(context.db, roomIds, whole, examId),
+    await closuresOf(context, examId, rooms, whole),
+  );
   return times.map((time) =>
     sumOf(rooms, ({ id, examSeats }) => {
       const others = floor.companyFor(id, { ...time, studentId: '', need: 'any' });

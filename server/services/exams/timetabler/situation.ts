@@ -35,8 +35,16 @@ function longestOf(papers: Paper[]): number {
   return Math.max(0, ...papers.map(({ durationMinutes }) => durationMinutes));
 }
 
-async function timedSlots(context: SystemContext, examId: string, plan: ExamPlan, papers: Paper[]): Promise<TimedSlot[]> {
-  const slots = slotsOf(plan).map((slot) => ({ ...slot, start: instantAt(context.institution.timeZone, slot.day, slot.time) }));
+async function timedSlots(
+  context: SystemContext,
+  examId: string,
+  plan: ExamPlan,
+  papers: Paper[],
+): Promise<TimedSlot[]> {
+  const slots = slotsOf(plan).map((slot) => ({
+    ...slot,
+    start: instantAt(context.institution.timeZone, slot.day, slot.time),
+  }));
   if (!plan.roomIds?.length) return slots;
   const times = slots.map(({ start }) => ({ start, end: addSeconds(start, longestOf(papers) * 60) }));
   const free = await freeSeatsAt(context, examId, plan.roomIds, times);
@@ -52,7 +60,14 @@ export async function readSituation(context: SystemContext, exam: Exam, plan: Ex
     sitters,
   );
   const students = Array.from(byStudent.values(), (own) => own.map(({ place }) => place));
-  return { timeZone, papers, sitters, slots: await timedSlots(context, exam.id, plan, papers), studentIds: [...byStudent.keys()], students };
+  return {
+    timeZone,
+    papers,
+    sitters,
+    slots: await timedSlots(context, exam.id, plan, papers),
+    studentIds: [...byStudent.keys()],
+    students,
+  };
 }
 
 /** For each slot, the students who would be in a paper of another exam if they sat one of this length then. */

@@ -48,14 +48,29 @@ const read = { method: 'GET', who: ['exams'], offline: 'cache', tags: ['seating'
 const write = { who: ['exams'], offline: 'online', tags: ['seating'] } as const;
 
 export const hallsApi = {
-  list: officeList({
-    ...read,
-    path: '/exams/:id/halls',
-    summary: "An exam's rooms at each time, with their invigilators and attendance",
-    tags: ['seating', 'hall-attendance'],
-    input: z.object({ id, ...paging }),
-    reply: pageOf(listedHall),
-  }, 'Halls', { room: 'Room', start: { heading: 'Starts', kind: 'instant' }, codes: { heading: 'Papers', value: ({ codes }) => codes.join(', ') }, invigilators: { heading: 'Invigilators', value: ({ invigilators }) => invigilators.map(({ name }) => name).join(', ') }, candidates: 'Candidates', present: 'Present', absent: 'Absent' }),
+  list: officeList(
+    {
+      ...read,
+      path: '/exams/:id/halls',
+      summary: "An exam's rooms at each time, with their invigilators and attendance",
+      tags: ['seating', 'hall-attendance'],
+      input: z.object({ id, ...paging }),
+      reply: pageOf(listedHall),
+    },
+    'Halls',
+    {
+      room: 'Room',
+      start: { heading: 'Starts', kind: 'instant' },
+      codes: { heading: 'Papers', value: ({ codes }) => codes.join(', ') },
+      invigilators: {
+        heading: 'Invigilators',
+        value: ({ invigilators }) => invigilators.map(({ name }) => name).join(', '),
+      },
+      candidates: 'Candidates',
+      present: 'Present',
+      absent: 'Absent',
+    },
+  ),
   own: {
     ...read,
     path: '/invigilation',

@@ -45,13 +45,24 @@ const read = { method: 'GET', who: ['exams'], offline: 'cache', tags: ['seating'
 const write = { who: ['exams'], offline: 'online', tags: ['seating', 'exams', 'papers'] } as const;
 
 export const seatingApi = {
-  list: officeList({
-    ...read,
-    path: '/exams/:id/seating',
-    summary: "An exam's seats, by time, room and number",
-    input: z.object({ id, ...paging, paperId: z.optional(id), roomId: z.optional(id) }),
-    reply: pageOf(listedSeat),
-  }, 'Seats', { name: 'Candidate', studentNo: 'Number', courseCode: 'Paper', start: { heading: 'Starts', kind: 'instant' }, room: 'Room', seat: 'Seat' }),
+  list: officeList(
+    {
+      ...read,
+      path: '/exams/:id/seating',
+      summary: "An exam's seats, by time, room and number",
+      input: z.object({ id, ...paging, paperId: z.optional(id), roomId: z.optional(id) }),
+      reply: pageOf(listedSeat),
+    },
+    'Seats',
+    {
+      name: 'Candidate',
+      studentNo: 'Number',
+      courseCode: 'Paper',
+      start: { heading: 'Starts', kind: 'instant' },
+      room: 'Room',
+      seat: 'Seat',
+    },
+  ),
   summary: {
     ...read,
     path: '/exams/:id/seating-summary',
@@ -93,13 +104,22 @@ export const seatingApi = {
 } satisfies Api;
 
 export const arrangementsApi = {
-  list: officeList({
-    ...read,
-    path: '/exam-arrangements',
-    summary: 'The students who have extra time or a separate room',
-    input: z.object(paging),
-    reply: pageOf(listedArrangement),
-  }, 'Exam arrangements', { name: 'Student', studentNo: 'Number', extraPercent: 'Extra time', need: { heading: 'Sits', labels: ROOM_NEED_LABELS } }),
+  list: officeList(
+    {
+      ...read,
+      path: '/exam-arrangements',
+      summary: 'The students who have extra time or a separate room',
+      input: z.object(paging),
+      reply: pageOf(listedArrangement),
+    },
+    'Exam arrangements',
+    {
+      name: 'Student',
+      studentNo: 'Number',
+      extraPercent: 'Extra time',
+      need: { heading: 'Sits', labels: ROOM_NEED_LABELS },
+    },
+  ),
   save: {
     ...write,
     method: 'PUT',

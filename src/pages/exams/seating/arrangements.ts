@@ -35,7 +35,9 @@ type Arrangement = ItemOf<typeof arrangementsApi.list>;
       >
         <ng-template appColumn="Student" [of]="list" let-row>{{ row.name }}</ng-template>
         <ng-template appColumn="Number" kind="desk" [of]="list" let-row>{{ row.studentNo }}</ng-template>
-        <ng-template appColumn="Extra time" labelled [of]="list" let-row>{{ row.extraPercent ? row.extraPercent + '%' : 'None' }}</ng-template>
+        <ng-template appColumn="Extra time" labelled [of]="list" let-row>{{
+          row.extraPercent ? row.extraPercent + '%' : 'None'
+        }}</ng-template>
         <ng-template appColumn="Sits" [of]="list" let-row>{{ needLabels[row.need] }}</ng-template>
       </app-list>
 
@@ -43,7 +45,12 @@ type Arrangement = ItemOf<typeof arrangementsApi.list>;
         @if (!editing()) {
           <app-picker name="studentId" label="Student" [source]="students" />
         }
-        <app-field name="extraPercent" label="Extra time, in percent" type="number" hint="25 makes two hours into two and a half." />
+        <app-field
+          name="extraPercent"
+          label="Extra time, in percent"
+          type="number"
+          hint="25 makes two hours into two and a half."
+        />
         <app-field name="need" label="Sits" type="select" [options]="needs" />
       </app-form-dialog>
     </app-page>
@@ -69,8 +76,19 @@ export class ArrangementsPage {
   };
 
   protected readonly rowActions = ({ studentId, name }: Arrangement): Action[] => {
-    const confirm = { title: `End the arrangements of ${name}?`, message: 'Their coming seats may change.', action: 'End them', danger: true };
-    return [{ label: 'End', danger: true, run: () => this.writer.write(arrangementsApi.save, { studentId }, { confirm, done: 'Saved' }) }];
+    const confirm = {
+      title: `End the arrangements of ${name}?`,
+      message: 'Their coming seats may change.',
+      action: 'End them',
+      danger: true,
+    };
+    return [
+      {
+        label: 'End',
+        danger: true,
+        run: () => this.writer.write(arrangementsApi.save, { studentId }, { confirm, done: 'Saved' }),
+      },
+    ];
   };
 
   protected add(): void {

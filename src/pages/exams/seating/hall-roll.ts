@@ -25,8 +25,13 @@ export class HallRoll {
   readonly hall = query(hallsApi.read, () => ({ id: this.id() }));
 
   readonly seats = computed(() => {
-    const seats = new Map(this.hall.data()?.seats.map((seat) => [keyOf(seat), { ...seat, isPending: false, isTapped: false }]));
-    const lay = (mark: Sitter & { status: HallStatus | null; filled?: boolean }, how: { isPending?: boolean; isTapped?: boolean }): void => {
+    const seats = new Map(
+      this.hall.data()?.seats.map((seat) => [keyOf(seat), { ...seat, isPending: false, isTapped: false }]),
+    );
+    const lay = (
+      mark: Sitter & { status: HallStatus | null; filled?: boolean },
+      how: { isPending?: boolean; isTapped?: boolean },
+    ): void => {
       const seat = seats.get(keyOf(mark));
       if (seat && !(mark.filled && seat.status)) Object.assign(seat, { status: mark.status, ...how });
     };
@@ -37,7 +42,8 @@ export class HallRoll {
   });
 
   readonly counts = computed(() => {
-    const count = (test: (seat: ReturnType<typeof this.seats>[number]) => boolean): number => this.seats().filter(test).length;
+    const count = (test: (seat: ReturnType<typeof this.seats>[number]) => boolean): number =>
+      this.seats().filter(test).length;
     return {
       present: count(({ status }) => status === 'present'),
       absent: count(({ status }) => status === 'absent'),
@@ -53,19 +59,28 @@ export class HallRoll {
       const key = this.draftKey();
       untracked(() => {
         this.taps.set(new Map());
-        void this.drafts.read<Tap[]>(key).then((kept = []) => this.taps.update((taps) => new Map([...kept.map((tap) => [keyOf(tap), tap] as const), ...taps])));
+        void this.drafts
+          .read<Tap[]>(key)
+          .then((kept = []) =>
+            this.taps.update((taps) => new Map([...kept.map((tap) => [keyOf(tap), tap] as const), ...taps])),
+          );
       });
     });
   }
 
   mark(sitters: readonly Sitter[], status: HallStatus | null, filled = false): void {
     const [taps, markedAt] = [new Map(this.taps()), new Date().toISOString()];
-    for (const { paperId, studentId } of sitters) taps.set(keyOf({ paperId, studentId }), { paperId, studentId, status, markedAt, filled });
+    for (const { paperId, studentId } of sitters)
+      taps.set(keyOf({ paperId, studentId }), { paperId, studentId, status, markedAt, filled });
     this.keep(taps);
   }
 
   markRest(status: HallStatus): void {
-    this.mark(this.seats().filter((seat) => !seat.status), status, true);
+    this.mark(
+      this.seats().filter((seat) => !seat.status),
+      status,
+      true,
+    );
   }
 
   discard(): void {
@@ -82,7 +97,10 @@ export class HallRoll {
         hallsApi.mark,
         { id, sentAt: new Date().toISOString(), records },
         {
-          done: ({ results }) => (results.every((row) => row.outcome === 'saved') ? 'Attendance saved' : 'Some marks were not saved. See Unsent work'),
+          done: ({ results }) =>
+            results.every((row) => row.outcome === 'saved')
+              ? 'Attendance saved'
+              : 'Some marks were not saved. See Unsent work',
           queue: { label: this.label(), restamp: 'sentAt', rows: { field: 'records', key: 'studentId', names } },
         },
       );

@@ -12,12 +12,17 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
   template: `
     @if (halls().length > 0) {
       <section class="sheet rows">
-        <div class="sheet-head"><h2>{{ heading() }}</h2></div>
+        <div class="sheet-head">
+          <h2>{{ heading() }}</h2>
+        </div>
         @for (hall of halls(); track hall.id) {
           <a class="row" [routerLink]="['/halls', hall.id]">
             <span class="grow stack tight">
               <span class="strong">{{ hall.room }}</span>
-              <span class="soft small">{{ hall.start | day: 'weekday' }}, {{ hall.start | time }} to {{ hall.end | time }} · {{ hall.examName }}</span>
+              <span class="soft small"
+                >{{ hall.start | day: 'weekday' }}, {{ hall.start | time }} to {{ hall.end | time }} ·
+                {{ hall.examName }}</span
+              >
             </span>
             <span class="soft">{{ hall.candidates | counted: 'candidate' }}</span>
           </a>

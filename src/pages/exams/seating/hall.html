@@ -38,18 +38,42 @@
           </span>
           @if (isMarking()) {
             <div class="segments">
-              <button type="button" class="button present" aria-label="Present" [attr.aria-pressed]="seat.status === 'present'" (click)="roll.mark([seat], seat.status === 'present' ? null : 'present')">
+              <button
+                type="button"
+                class="button present"
+                aria-label="Present"
+                [attr.aria-pressed]="seat.status === 'present'"
+                (click)="roll.mark([seat], seat.status === 'present' ? null : 'present')"
+              >
                 {{ isWide() ? 'Present' : 'P' }}
               </button>
-              <button type="button" class="button absent" aria-label="Absent" [attr.aria-pressed]="seat.status === 'absent'" (click)="roll.mark([seat], seat.status === 'absent' ? null : 'absent')">
+              <button
+                type="button"
+                class="button absent"
+                aria-label="Absent"
+                [attr.aria-pressed]="seat.status === 'absent'"
+                (click)="roll.mark([seat], seat.status === 'absent' ? null : 'absent')"
+              >
                 {{ isWide() ? 'Absent' : 'A' }}
               </button>
             </div>
           } @else if (seat.status) {
-            <app-stamp [tone]="seat.status === 'present' ? 'good' : 'bad'">{{ seat.status === 'present' ? 'Present' : 'Absent' }}</app-stamp>
+            <app-stamp [tone]="seat.status === 'present' ? 'good' : 'bad'">{{
+              seat.status === 'present' ? 'Present' : 'Absent'
+            }}</app-stamp>
           }
           @if (isOffice && !hall.isPublished) {
-            <app-action-menu [label]="'Change the seat of ' + seat.name" [actions]="mover.actionsFor({ paperId: seat.paperId, studentId: seat.studentId, name: seat.name, roomId: hall.roomId })" />
+            <app-action-menu
+              [label]="'Change the seat of ' + seat.name"
+              [actions]="
+                mover.actionsFor({
+                  paperId: seat.paperId,
+                  studentId: seat.studentId,
+                  name: seat.name,
+                  roomId: hall.roomId,
+                })
+              "
+            />
           }
         </li>
       } @empty {
@@ -61,7 +85,8 @@
   @if (isMarking()) {
     <div pageFooter class="cluster end footer">
       <p class="state small" role="status">
-        {{ counts.present | decimal }} present, {{ counts.absent | decimal }} absent, {{ counts.unmarked | decimal }} unmarked.
+        {{ counts.present | decimal }} present, {{ counts.absent | decimal }} absent,
+        {{ counts.unmarked | decimal }} unmarked.
         @if (counts.tapped > 0) {
           <span class="strong">{{ counts.tapped | counted: 'change' }} to save.</span>
         } @else if (counts.pending > 0) {
@@ -76,9 +101,18 @@
     </div>
   }
 
-  <app-ticket-scanner [admit]="admit" progress="{{ counts.present }} of {{ roll.seats().length }} present" [(open)]="isScanning" />
+  <app-ticket-scanner
+    [admit]="admit"
+    progress="{{ counts.present }} of {{ roll.seats().length }} present"
+    [(open)]="isScanning"
+  />
   <app-move-seat-form #mover [rooms]="rooms()" />
   <app-form-dialog heading="Invigilators" [form]="staffing">
-    <app-tick-list name="userIds" label="Staff who are free then" hint="Those with the fewest duties come first." [options]="staffTicks()" />
+    <app-tick-list
+      name="userIds"
+      label="Staff who are free then"
+      hint="Those with the fewest duties come first."
+      [options]="staffTicks()"
+    />
   </app-form-dialog>
 </app-page>

@@ -35,7 +35,20 @@ import { TicketScanner, type Verdict } from './ticket-scanner';
 @Component({
   selector: 'app-hall',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionButton, ActionMenu, FormDialog, FORMAT_PIPES, MoveSeatForm, Notice, Page, SearchBox, Stamp, State, TicketScanner, TickList],
+  imports: [
+    ActionButton,
+    ActionMenu,
+    FormDialog,
+    FORMAT_PIPES,
+    MoveSeatForm,
+    Notice,
+    Page,
+    SearchBox,
+    Stamp,
+    State,
+    TicketScanner,
+    TickList,
+  ],
   templateUrl: './hall.html',
   styleUrl: './hall.scss',
 })
@@ -63,26 +76,54 @@ export class HallPage {
     const hall = this.hall();
     return hall && `${hall.examName} · ${this.formats.dateTime(hall.start, 'weekday')}`;
   });
-  protected readonly invigilators = computed(() => this.hall()?.invigilators.map(({ name }) => name).join(', '));
+  protected readonly invigilators = computed(() =>
+    this.hall()
+      ?.invigilators.map(({ name }) => name)
+      .join(', '),
+  );
   protected readonly rows = computed(() => {
     const fits = searchFor(this.search());
-    return this.roll.seats().filter(({ name, studentNo, seat }) => fits(name, studentNo) || String(seat) === this.search());
+    return this.roll
+      .seats()
+      .filter(({ name, studentNo, seat }) => fits(name, studentNo) || String(seat) === this.search());
   });
 
-  protected readonly staffing = routeForm(hallsApi.setInvigilators, { fields: { userIds: [] as string[] }, done: 'Invigilators saved' });
-  private readonly freeStaff = query(hallsApi.freeStaff, () => (this.staffing.isOpen() ? { id: this.id() } : undefined));
+  protected readonly staffing = routeForm(hallsApi.setInvigilators, {
+    fields: { userIds: [] as string[] },
+    done: 'Invigilators saved',
+  });
+  private readonly freeStaff = query(hallsApi.freeStaff, () =>
+    this.staffing.isOpen() ? { id: this.id() } : undefined,
+  );
   protected readonly staffTicks = computed(
-    () => this.freeStaff.data()?.items.map(({ id, name, duties }) => ({ value: id, label: name, detail: counted(duties, 'duty') })) ?? [],
+    () =>
+      this.freeStaff
+        .data()
+        ?.items.map(({ id, name, duties }) => ({ value: id, label: name, detail: counted(duties, 'duty') })) ?? [],
   );
 
-  protected readonly save = computed((): Action => ({ label: 'Save', primary: true, disabled: !this.roll.dirty(), run: () => this.roll.save() }));
+  protected readonly save = computed((): Action => ({
+    label: 'Save',
+    primary: true,
+    disabled: !this.roll.dirty(),
+    run: () => this.roll.save(),
+  }));
   protected readonly actions = computed((): Action[] => {
     const hall = this.hall();
     if (!hall) return [];
     const userIds = hall.invigilators.map(({ id }) => id);
     return [
-      { label: 'Scan tickets', icon: qrCodeOutline, hidden: !this.hasCamera || !this.isMarking(), run: () => this.isScanning.set(true) },
-      { label: 'Invigilators', hidden: !this.isOffice || hall.isPublished, run: () => this.staffing.open({ userIds }, { id: hall.id }) },
+      {
+        label: 'Scan tickets',
+        icon: qrCodeOutline,
+        hidden: !this.hasCamera || !this.isMarking(),
+        run: () => this.isScanning.set(true),
+      },
+      {
+        label: 'Invigilators',
+        hidden: !this.isOffice || hall.isPublished,
+        run: () => this.staffing.open({ userIds }, { id: hall.id }),
+      },
       { label: 'Print sheets', minor: true, run: () => this.download(hallsApi.sheets, { id: hall.id }) },
     ];
   });
@@ -96,7 +137,12 @@ export class HallPage {
     if (!pass) return { tone: 'bad', heading: 'Not a hall ticket', text: 'Nobody was marked.' };
     const seats = this.roll.seats().filter((seat) => seat.pass === pass);
     const [first] = seats;
-    if (!first) return { tone: 'bad', heading: 'Not on this list', text: 'Check the room and time on the ticket, or look for them by name.' };
+    if (!first)
+      return {
+        tone: 'bad',
+        heading: 'Not on this list',
+        text: 'Check the room and time on the ticket, or look for them by name.',
+      };
     const text = `Seat ${first.seat} · ${[first.studentNo, this.papers().get(first.paperId)?.code].filter(Boolean).join(' · ')}`;
     if (first.status === 'present') return { tone: 'warn', heading: `${first.name} is already marked present`, text };
     this.roll.mark(seats, 'present');

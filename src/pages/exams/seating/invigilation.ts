@@ -15,7 +15,11 @@ import { HallRows } from './hall-rows';
     <app-page heading="Invigilation" back="/home" narrow>
       <app-state [of]="halls" />
       @if (halls.data()?.total === 0) {
-        <app-empty class="sheet" heading="You have no halls to watch" text="You are told when the exam office gives you one." />
+        <app-empty
+          class="sheet"
+          heading="You have no halls to watch"
+          text="You are told when the exam office gives you one."
+        />
       }
       <app-hall-rows heading="Coming up" [halls]="groups().coming" />
       <app-hall-rows heading="Earlier" [halls]="groups().past" />

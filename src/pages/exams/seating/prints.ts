@@ -41,7 +41,9 @@ const ABOUT: Record<PrintKind, string> = {
               @for (part of batch.parts; track part.id) {
                 @if (part.file) {
                   <app-download-button
-                    [label]="batch.parts.length > 1 ? part.skipped + 1 + '–' + (part.skipped + part.total) : 'Download PDF'"
+                    [label]="
+                      batch.parts.length > 1 ? part.skipped + 1 + '–' + (part.skipped + part.total) : 'Download PDF'
+                    "
                     [route]="download"
                     [input]="{ id: part.file.id }"
                   />

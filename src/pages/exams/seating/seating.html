@@ -13,25 +13,45 @@
         </app-notice>
       }
       @if (summary.shortHalls > 0) {
-        <app-notice tone="warn" heading="{{ summary.shortHalls | counted: 'hall is' : 'halls are' }} short of invigilators">
+        <app-notice
+          tone="warn"
+          heading="{{ summary.shortHalls | counted: 'hall is' : 'halls are' }} short of invigilators"
+        >
           Open a hall to choose from the staff who are free, administrators too.
         </app-notice>
       }
       <div class="sheet figures">
-        <app-figure label="Seats given" [value]="summary.seated | decimal">Latecomers are seated as they come</app-figure>
+        <app-figure label="Seats given" [value]="summary.seated | decimal"
+          >Latecomers are seated as they come</app-figure
+        >
         <app-figure label="Neighbours with one paper" [value]="summary.alikeNeighbours | decimal">
           of {{ summary.neighbours | counted: 'pair' }}
         </app-figure>
-        <app-figure label="Duties for each lecturer" value="{{ summary.fewestDuties }}{{ summary.mostDuties > summary.fewestDuties ? ' to ' + summary.mostDuties : '' }}" />
+        <app-figure
+          label="Duties for each lecturer"
+          value="{{ summary.fewestDuties }}{{
+            summary.mostDuties > summary.fewestDuties ? ' to ' + summary.mostDuties : ''
+          }}"
+        />
       </div>
       <app-tabs #sections [tabs]="tabs()">
         @switch (sections.current()) {
           @case ('seats') {
-            <app-list #seats noun="seat" prefix="seat" [route]="routes.seats" [input]="{ id: id() }" [keyOf]="seatKey" [actions]="isOpen() ? mover.actionsFor : undefined">
+            <app-list
+              #seats
+              noun="seat"
+              prefix="seat"
+              [route]="routes.seats"
+              [input]="{ id: id() }"
+              [keyOf]="seatKey"
+              [actions]="isOpen() ? mover.actionsFor : undefined"
+            >
               <ng-template appColumn="Candidate" [of]="seats" let-seat>{{ seat.name }}</ng-template>
               <ng-template appColumn="Number" kind="desk" [of]="seats" let-seat>{{ seat.studentNo }}</ng-template>
               <ng-template appColumn="Paper" [of]="seats" let-seat>{{ seat.courseCode }}</ng-template>
-              <ng-template appColumn="Starts" [of]="seats" let-seat>{{ seat.start | day: 'weekday' }}, {{ seat.start | time }}</ng-template>
+              <ng-template appColumn="Starts" [of]="seats" let-seat
+                >{{ seat.start | day: 'weekday' }}, {{ seat.start | time }}</ng-template
+              >
               <ng-template appColumn="Room" [of]="seats" let-seat>{{ seat.room }}</ng-template>
               <ng-template appColumn="Seat" kind="number" [of]="seats" let-seat>{{ seat.seat }}</ng-template>
             </app-list>
@@ -40,9 +60,18 @@
             <app-prints [examId]="id()" />
           }
           @default {
-            <app-list #halls noun="hall" emptyText="Halls appear once forms have been accepted." [route]="routes.halls" [input]="{ id: id() }" [link]="hallLink">
+            <app-list
+              #halls
+              noun="hall"
+              emptyText="Halls appear once forms have been accepted."
+              [route]="routes.halls"
+              [input]="{ id: id() }"
+              [link]="hallLink"
+            >
               <ng-template appColumn="Room" [of]="halls" let-hall>{{ hall.room }}</ng-template>
-              <ng-template appColumn="Starts" [of]="halls" let-hall>{{ hall.start | day: 'weekday' }}, {{ hall.start | time }}</ng-template>
+              <ng-template appColumn="Starts" [of]="halls" let-hall
+                >{{ hall.start | day: 'weekday' }}, {{ hall.start | time }}</ng-template
+              >
               <ng-template appColumn="Papers" [of]="halls" let-hall>{{ hall.codes.join(', ') }}</ng-template>
               <ng-template appColumn="Invigilators" [of]="halls" let-hall>
                 {{ namesIn(hall) }}
@@ -55,7 +84,9 @@
                   {{ hall.present | decimal }} present, {{ hall.absent | decimal }} absent
                 }
               </ng-template>
-              <ng-template appColumn="Candidates" kind="number" [of]="halls" let-hall>{{ hall.candidates | decimal }}</ng-template>
+              <ng-template appColumn="Candidates" kind="number" [of]="halls" let-hall>{{
+                hall.candidates | decimal
+              }}</ng-template>
             </app-list>
           }
         }
@@ -63,7 +94,11 @@
     } @else if (!isOpen()) {
       <app-empty class="sheet" heading="This exam was not seated here" />
     } @else if (rooms() && roomTicks().length === 0) {
-      <app-empty class="sheet" heading="No room has exam seats yet" text="The records office gives each room its seats.">
+      <app-empty
+        class="sheet"
+        heading="No room has exam seats yet"
+        text="The records office gives each room its seats."
+      >
         <a class="button" routerLink="/rooms">Open the rooms</a>
       </app-empty>
     } @else {
@@ -79,7 +114,12 @@
   }
 
   <app-form-dialog [heading]="isSeated() ? 'Change rooms' : 'Seat candidates'" action="Seat them" [form]="form">
-    <app-tick-list name="roomIds" label="Rooms" hint="As few of them as will do are used at each time." [options]="roomTicks()" />
+    <app-tick-list
+      name="roomIds"
+      label="Rooms"
+      hint="As few of them as will do are used at each time."
+      [options]="roomTicks()"
+    />
     <app-field name="candidatesEach" label="Candidates for each invigilator" type="number" hint="0 assigns nobody." />
     <app-picker name="exemptIds" label="Staff who do not invigilate" multiple optional [source]="employees" />
     @if (isSeated()) {

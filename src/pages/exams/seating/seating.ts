@@ -28,7 +28,24 @@ import { Prints } from './prints';
 @Component({
   selector: 'app-seating',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Empty, Field, Figure, FormDialog, FORMAT_PIPES, LIST, MoveSeatForm, Notice, Page, Picker, Prints, RouterLink, Stamp, State, Tabs, TickList],
+  imports: [
+    Empty,
+    Field,
+    Figure,
+    FormDialog,
+    FORMAT_PIPES,
+    LIST,
+    MoveSeatForm,
+    Notice,
+    Page,
+    Picker,
+    Prints,
+    RouterLink,
+    Stamp,
+    State,
+    Tabs,
+    TickList,
+  ],
   templateUrl: './seating.html',
 })
 export class SeatingPage {
@@ -49,7 +66,12 @@ export class SeatingPage {
   ]);
 
   protected readonly form = routeForm(seatingApi.seat, {
-    fields: { roomIds: [] as string[], candidatesEach: null as number | null, exemptIds: [] as string[], afresh: false },
+    fields: {
+      roomIds: [] as string[],
+      candidatesEach: null as number | null,
+      exemptIds: [] as string[],
+      afresh: false,
+    },
     done: ({ placed }) => (placed > 0 ? `${counted(placed, 'seat')} given` : 'Saved. No seat needed to change'),
   });
 
@@ -65,7 +87,8 @@ export class SeatingPage {
 
   protected readonly hallLink = ({ id }: ListedHall): string => `/halls/${id}`;
   protected readonly seatKey = ({ paperId, studentId }: ListedSeat): string => `${paperId} ${studentId}`;
-  protected readonly namesIn = ({ invigilators }: ListedHall): string => invigilators.map(({ name }) => name).join(', ');
+  protected readonly namesIn = ({ invigilators }: ListedHall): string =>
+    invigilators.map(({ name }) => name).join(', ');
 
   protected choose(): void {
     const { roomIds = [], candidatesEach, exemptIds } = this.summary.data() ?? {};

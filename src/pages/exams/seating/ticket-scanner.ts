@@ -1,4 +1,14 @@
-import { ChangeDetectionStrategy, Component, effect, inject, input, model, signal, viewChild, type ElementRef } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  effect,
+  inject,
+  input,
+  model,
+  signal,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
 import { QrScanner } from '../../../providers/qr-scanner';
 import { Notice } from '../../shared/feedback/notice';
 import type { Tone } from '../../shared/feedback/tone';
@@ -23,7 +33,9 @@ export interface Verdict {
       }
       <div aria-live="assertive">
         @if (hasFailed()) {
-          <app-notice tone="warn" heading="The camera could not be used">Allow it in the device's settings, or mark candidates by tap.</app-notice>
+          <app-notice tone="warn" heading="The camera could not be used"
+            >Allow it in the device's settings, or mark candidates by tap.</app-notice
+          >
         } @else if (verdict(); as verdict) {
           <app-notice [tone]="verdict.tone" [heading]="verdict.heading">{{ verdict.text }}</app-notice>
         } @else {

@@ -58,7 +58,12 @@
   </div>
 
   @if (roomTicks().length > 0) {
-    <app-tick-list name="roomIds" label="Rooms" hint="A slot has the exam seats that classes and other exams leave free in these." [options]="roomTicks()" />
+    <app-tick-list
+      name="roomIds"
+      label="Rooms"
+      hint="A slot has the exam seats that classes and other exams leave free in these."
+      [options]="roomTicks()"
+    />
   }
 
   @for (pin of form.value().pins; track pin.paperId; let index = $index) {

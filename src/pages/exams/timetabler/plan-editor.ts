@@ -59,7 +59,13 @@ export class PlanEditor {
   ];
 
   protected readonly form = routeForm(timetablerApi.start, {
-    fields: { days: [] as string[], sittings: [] as Sitting[], roomIds: [] as string[], pins: [] as Pin[], seconds: 60 },
+    fields: {
+      days: [] as string[],
+      sittings: [] as Sitting[],
+      roomIds: [] as string[],
+      pins: [] as Pin[],
+      seconds: 60,
+    },
     input: (plan) => ({
       ...plan,
       id: this.exam().id,
@@ -92,7 +98,11 @@ export class PlanEditor {
     this.last.set(plan.days.at(-1) ?? '');
     const pins = plan.pins.filter(({ paperId }) => this.labels().has(paperId));
     const roomIds = plan.roomIds ?? this.roomTicks().map(({ value }) => value);
-    this.form.open({ ...plan, roomIds, pins: pins.map(({ paperId, day, time }) => ({ paperId, at: `${day}T${time}` })) });
+    this.form.open({
+      ...plan,
+      roomIds,
+      pins: pins.map(({ paperId, day, time }) => ({ paperId, at: `${day}T${time}` })),
+    });
   }
 
   protected setPeriod(first: string, last: string): void {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed , inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { LEAVE_TYPES } from '#models/hr/leave-request';
 import { leaveApi } from '#models/hr/leave.api';
 import { query } from '../../../data/query';

@@ -33,7 +33,11 @@ export class CoverDialog {
     primary: true,
     run: async (): Promise<void> => {
       const [id, cover] = [this.request()?.id, this.picker()?.choices() ?? []];
-      if (!id || cover.length === 0 || (await this.writer.write(leaveApi.setCover, { id, cover }, { done: 'Cover saved' })))
+      if (
+        !id ||
+        cover.length === 0 ||
+        (await this.writer.write(leaveApi.setCover, { id, cover }, { done: 'Cover saved' }))
+      )
         this.isOpen.set(false);
     },
   };

@@ -49,7 +49,9 @@ function arranged({ substitute, cancel }: ClassToCover): string {
       } @else if (all.total > all.items.length) {
         <p class="soft">The other {{ all.total - all.items.length | decimal }} can be arranged nearer their time.</p>
       } @else {
-        <p class="soft small">Students are told. A substitute gets that class's register, and nothing else of the course.</p>
+        <p class="soft small">
+          Students are told. A substitute gets that class's register, and nothing else of the course.
+        </p>
       }
     }
   `,
@@ -58,12 +60,18 @@ export class CoverPicker {
   readonly leaveId = input.required<string>();
 
   protected readonly cover = query(leaveApi.cover, () => ({ id: this.leaveId() }));
-  protected readonly chosen = linkedSignal<string, Record<string, string>>({ source: this.leaveId, computation: () => ({}) });
+  protected readonly chosen = linkedSignal<string, Record<string, string>>({
+    source: this.leaveId,
+    computation: () => ({}),
+  });
 
   protected readonly rows = computed(() =>
     (this.cover.data()?.items ?? []).map((session) => {
       const { substitute, colleagues } = session;
-      const current = substitute && !colleagues.some(({ id }) => id === substitute.id) ? [{ ...substitute, tie: 'none' as const }] : [];
+      const current =
+        substitute && !colleagues.some(({ id }) => id === substitute.id)
+          ? [{ ...substitute, tie: 'none' as const }]
+          : [];
       const options: Option[] = [
         { value: AS_IT_IS, label: 'Leave it as it is' },
         ...[...current, ...colleagues].map(({ id, name, tie }) => ({ value: id, label: name + TIE_WORDS[tie] })),

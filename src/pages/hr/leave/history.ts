@@ -58,7 +58,7 @@ import { CoverDialog } from './cover-dialog';
         @if (changing().has(request.id)) {
           <app-stamp tone="info">Change not sent yet</app-stamp>
         } @else if (request.giveBackFrom) {
- <app-stamp tone="warn">Asked to give back</app-stamp>
+          <app-stamp tone="warn">Asked to give back</app-stamp>
         } @else {
           <app-leave-stamp [status]="request.status" />
         }
@@ -66,7 +66,12 @@ import { CoverDialog } from './cover-dialog';
     </app-list>
     @if (mine()) {
       <app-form-dialog heading="Give back leave" action="Send request" [form]="givingBack">
-        <app-field name="from" label="Back at work from" type="date" hint="The first day of the leave gives all of it back." />
+        <app-field
+          name="from"
+          label="Back at work from"
+          type="date"
+          hint="The first day of the leave gives all of it back."
+        />
         <app-field name="reason" label="Reason" type="multiline" optional [rows]="2" />
       </app-form-dialog>
     } @else {
@@ -81,9 +86,13 @@ export class LeaveHistory {
   private readonly feedback = inject(Feedback);
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
-  private readonly unsent = [leaveApi.cancel, leaveApi.reverse, leaveApi.decide, leaveApi.giveBack, leaveApi.decideGiveBack].map((route) =>
-    inject(Outbox).pending(route),
-  );
+  private readonly unsent = [
+    leaveApi.cancel,
+    leaveApi.reverse,
+    leaveApi.decide,
+    leaveApi.giveBack,
+    leaveApi.decideGiveBack,
+  ].map((route) => inject(Outbox).pending(route));
   protected readonly changing = computed(
     () => new Set(this.unsent.flatMap((entries) => entries().map(({ input }) => input.id))),
   );
@@ -119,9 +128,18 @@ export class LeaveHistory {
       {
         label: 'Keep this leave after all',
         hidden: !this.mine() || !request.giveBackFrom,
-        run: () => this.writer.write(leaveApi.giveBack, { id: request.id, withdraw: true }, { queue: { label: 'Keep leave', record: 'leave' }, done: 'Your leave stands' }),
+        run: () =>
+          this.writer.write(
+            leaveApi.giveBack,
+            { id: request.id, withdraw: true },
+            { queue: { label: 'Keep leave', record: 'leave' }, done: 'Your leave stands' },
+          ),
       },
-      { label: 'Arrange cover', hidden: this.mine() || request.status !== 'approved', run: () => this.coverDialog()?.show(request) },
+      {
+        label: 'Arrange cover',
+        hidden: this.mine() || request.status !== 'approved',
+        run: () => this.coverDialog()?.show(request),
+      },
       {
         label: 'Reverse approval',
         danger: true,
@@ -152,7 +170,8 @@ export class LeaveHistory {
 
   private async reverse(request: LeaveRequest): Promise<void> {
     const name = this.nameOf(request);
-    const message = 'The request becomes rejected, and they are told your reason. Its classes go back to them, also those that were cancelled.';
+    const message =
+      'The request becomes rejected, and they are told your reason. Its classes go back to them, also those that were cancelled.';
     const reason = await this.feedback.askReason({
       title: `Reverse the approval for ${name}?`,
       message,

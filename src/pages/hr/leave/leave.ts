@@ -29,7 +29,9 @@ import { LeaveTypePipe } from './wording';
           @if (balance.data()) {
             <div class="segments" role="group" aria-label="Year">
               @for (each of years; track each) {
-                <button type="button" class="button" [attr.aria-pressed]="each === year()" (click)="year.set(each)">{{ each }}</button>
+                <button type="button" class="button" [attr.aria-pressed]="each === year()" (click)="year.set(each)">
+                  {{ each }}
+                </button>
               }
             </div>
             <div class="sheet figures">
@@ -67,7 +69,10 @@ export class LeavePage {
   protected readonly uses = computed(() =>
     LEAVE_TYPES.map((type) => {
       const balance = this.balance.data();
-      const use = { used: daysUsed(balance?.held ?? [], type, this.year(), balance?.holidays), allowed: balance?.allowances[type] ?? null };
+      const use = {
+        used: daysUsed(balance?.held ?? [], type, this.year(), balance?.holidays),
+        allowed: balance?.allowances[type] ?? null,
+      };
       return { ...use, type, isOver: daysOver(use) > 0 };
     }),
   );

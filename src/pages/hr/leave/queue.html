@@ -19,7 +19,7 @@
     @if (decided().get(request.id); as status) {
       <app-stamp tone="info">{{ status === 'approved' ? 'Approval' : 'Rejection' }} not sent yet</app-stamp>
     } @else if (request.giveBackFrom) {
-<app-stamp tone="info">Giving back</app-stamp>
+      <app-stamp tone="info">Giving back</app-stamp>
     } @else if (request.allowance.some(daysOver)) {
       <app-stamp tone="warn">Over allowance</app-stamp>
     }
@@ -66,24 +66,27 @@
       }
     </section>
     @if (request.hallCount > 0) {
-      <p>They were to invigilate in {{ request.hallCount | counted: 'hall' }}, which will pass to colleagues who are free.</p>
+      <p>
+        They were to invigilate in {{ request.hallCount | counted: 'hall' }}, which will pass to colleagues who are
+        free.
+      </p>
     }
     <section class="stack snug" [hidden]="!!request.giveBackFrom">
       <h3>Classes affected</h3>
       @if (isOpen() && isOnline() && request.mayDecide && request.classCount > 0 && !request.giveBackFrom) {
         <app-cover-picker [leaveId]="request.id" />
       } @else {
-      @for (session of request.classes; track session.id) {
-        <p>
-          <span class="soft">{{ session.start | day: 'weekday' }}, {{ session.start | time }}</span> ·
-          {{ session.code }} {{ session.title }}
-        </p>
-      } @empty {
-        <p class="soft">They teach no class on these days.</p>
-      }
-      @if (request.classCount > request.classes.length) {
-        <p class="soft">And {{ request.classCount - request.classes.length }} more.</p>
-      }
+        @for (session of request.classes; track session.id) {
+          <p>
+            <span class="soft">{{ session.start | day: 'weekday' }}, {{ session.start | time }}</span> ·
+            {{ session.code }} {{ session.title }}
+          </p>
+        } @empty {
+          <p class="soft">They teach no class on these days.</p>
+        }
+        @if (request.classCount > request.classes.length) {
+          <p class="soft">And {{ request.classCount - request.classes.length }} more.</p>
+        }
       }
     </section>
   }

@@ -43,7 +43,9 @@ export class ApprovalQueue {
   protected readonly daysOver = daysOver;
   protected readonly shown = signal<AwaitingLeave | undefined>(undefined);
   protected readonly isOpen = signal(false);
-  protected readonly decided = computed(() => new Map(this.unsent.flatMap((entries) => entries().map(({ input }) => [input.id, input.status]))));
+  protected readonly decided = computed(
+    () => new Map(this.unsent.flatMap((entries) => entries().map(({ input }) => [input.id, input.status]))),
+  );
   protected readonly filters = computed<Filter[]>(() => [
     { name: 'departmentId', label: 'Department', options: this.departments() },
     { name: 'type', label: 'Type', options: optionsOf(LEAVE_TYPE_LABELS) },
@@ -71,7 +73,9 @@ export class ApprovalQueue {
   /** From its row, leave with classes is opened rather than approved, so that they are not forgotten. */
   protected readonly rowActionsFor = (request: AwaitingLeave): Action[] =>
     this.actionsFor(request).map((action) =>
-      action.primary && request.classCount > 0 && !request.giveBackFrom ? { ...action, run: () => this.show(request) } : action,
+      action.primary && request.classCount > 0 && !request.giveBackFrom
+        ? { ...action, run: () => this.show(request) }
+        : action,
     );
 
   protected namesAway({ alsoAway }: AwaitingLeave): string {
@@ -106,7 +110,10 @@ export class ApprovalQueue {
     const note = await this.noteFor(status, what);
     if (note === undefined) return undefined;
     const classes = sumOf(requests, ({ classCount, giveBackFrom }) => (giveBackFrom ? 0 : classCount));
-    const message = classes > 0 ? `${counted(classes, 'class')} will have no cover until you arrange it under All requests.` : undefined;
+    const message =
+      classes > 0
+        ? `${counted(classes, 'class')} will have no cover until you arrange it under All requests.`
+        : undefined;
     return this.writer.write(
       leaveApi.decideMany,
       { ids: idsOf(requests), status, note },

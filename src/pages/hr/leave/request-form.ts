@@ -33,7 +33,13 @@ import type { WorkingWeek } from '#models/hr/leave-days';
           <app-field name="toMidday" type="checkbox" [label]="isOneDay ? 'Only the morning' : 'Ends at midday'" />
         </div>
       }
-      <p class="soft small">{{ balance()?.rules?.workingWeek ? 'Only working days are charged.' : 'Every day is charged, weekends and holidays too.' }}</p>
+      <p class="soft small">
+        {{
+          balance()?.rules?.workingWeek
+            ? 'Only working days are charged.'
+            : 'Every day is charged, weekends and holidays too.'
+        }}
+      </p>
       @if (warning(); as warning) {
         <app-notice tone="bad">{{ warning }}</app-notice>
       } @else if (outlook(); as outlook) {
@@ -76,7 +82,8 @@ export class RequestForm {
 
   readonly form = routeForm(leaveApi.create, {
     fields: { type: 'casual' as LeaveType, from: '', to: '', fromMidday: false, toMidday: false, reason: '' },
-    check: (span) => (Number.isNaN(calendarDays(span)) ? undefined : leaveErrors(this.counted(span), this.held(), this.holidays())),
+    check: (span) =>
+      Number.isNaN(calendarDays(span)) ? undefined : leaveErrors(this.counted(span), this.held(), this.holidays()),
     queue: ({ type, from, to }) => ({
       label: `${LEAVE_TYPE_LABELS[type]} leave, ${this.formats.dayRange(from, to)}`,
       record: 'leave',
@@ -102,7 +109,11 @@ export class RequestForm {
     const request = this.request();
     if (!request || this.problem()) return undefined;
     const years = useOfAllowance(request, this.held(), this.balance()?.allowances ?? {}, this.holidays());
-    return { days: leaveDays(request, this.holidays()), use: years.map(describeUse).join('; '), isOver: years.some(daysOver) };
+    return {
+      days: leaveDays(request, this.holidays()),
+      use: years.map(describeUse).join('; '),
+      isOver: years.some(daysOver),
+    };
   });
 
   private counted<Period extends object>(period: Period): Period & { workingWeek: WorkingWeek } {

@@ -16,7 +16,11 @@ const USUAL_WEEK = [1, 2, 3, 4, 5];
   host: { style: 'display: contents' },
   template: `
     <app-form-dialog heading="How leave is counted" [form]="form">
-      <app-field name="inWorkingDays" label="Count working days only, so that weekends and holidays are free" type="checkbox" />
+      <app-field
+        name="inWorkingDays"
+        label="Count working days only, so that weekends and holidays are free"
+        type="checkbox"
+      />
       @if (form.value().inWorkingDays) {
         <app-tick-list name="workingWeek" label="Working days" [options]="weekdays" />
       }
@@ -29,7 +33,10 @@ export class RulesForm {
   protected readonly weekdays = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
   protected readonly form = routeForm(leaveApi.setRules, {
     fields: { inWorkingDays: false, workingWeek: USUAL_WEEK, halfDays: false },
-    input: ({ inWorkingDays, workingWeek, halfDays }) => ({ workingWeek: inWorkingDays ? workingWeek : null, halfDays }),
+    input: ({ inWorkingDays, workingWeek, halfDays }) => ({
+      workingWeek: inWorkingDays ? workingWeek : null,
+      halfDays,
+    }),
     done: 'Saved',
   });
 

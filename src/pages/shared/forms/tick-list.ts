@@ -35,7 +35,9 @@ const MANY = 7;
               [attr.aria-invalid]="binding.error() ? true : null"
               (change)="tick(option.value, box.checked)"
             />
-            <span>{{ option.label }}&ngsp;<span class="soft small">{{ option.detail }}</span></span>
+            <span
+              >{{ option.label }}&ngsp;<span class="soft small">{{ option.detail }}</span></span
+            >
           </label>
         }
       </div>
@@ -73,6 +75,10 @@ export class TickList<Value> {
   }
 
   private enter(isTicked: (value: Value) => boolean): void {
-    this.binding.enter(this.options().map(({ value }) => value).filter(isTicked));
+    this.binding.enter(
+      this.options()
+        .map(({ value }) => value)
+        .filter(isTicked),
+    );
   }
 }

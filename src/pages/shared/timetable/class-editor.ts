@@ -34,7 +34,14 @@ const recordOf = (id: string | undefined): string | undefined => id && `/session
         <app-field name="start" label="Starts" type="time" />
         <app-field name="end" label="Ends" type="time" />
       </div>
-      <app-room-field [when]="{ day: form.value().day, startTime: form.value().start, endTime: form.value().end, sessionId: form.editingId() }" />
+      <app-room-field
+        [when]="{
+          day: form.value().day,
+          startTime: form.value().start,
+          endTime: form.value().end,
+          sessionId: form.editingId(),
+        }"
+      />
       <app-whose-fields [courseId]="course().id" />
       <app-clash-warning [plan]="plan()" />
       @if (form.editingId()) {
@@ -130,7 +137,10 @@ export class ClassEditor {
   }
 
   /** Opens the form for a class, with any new place filled in. */
-  move({ id, courseId, code, day, start, end, room, note, groupId, teacherId }: EditedClass, place: Partial<Record<'day' | 'start' | 'end' | 'room', string>> = {}): void {
+  move(
+    { id, courseId, code, day, start, end, room, note, groupId, teacherId }: EditedClass,
+    place: Partial<Record<'day' | 'start' | 'end' | 'room', string>> = {},
+  ): void {
     const clock = (instant: string): string => wallClockAt(instant, this.formats.timeZone()).slice(11);
     this.course.set({ id: courseId, code });
     this.form.edit({

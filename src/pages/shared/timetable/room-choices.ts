@@ -13,5 +13,7 @@ export function allRooms(wanted = (): boolean => true): Signal<Room[] | undefine
 
 /** The rooms in which candidates can be seated. */
 export function examRoomTicks(rooms: readonly Room[] = []): Tick<string>[] {
-  return rooms.flatMap(({ id, name, examSeats }) => (examSeats ? { value: id, label: name, detail: counted(examSeats, 'seat') } : []));
+  return rooms.flatMap(({ id, name, examSeats }) =>
+    examSeats ? { value: id, label: name, detail: counted(examSeats, 'seat') } : [],
+  );
 }

@@ -50,7 +50,9 @@ export class RoomField {
     const given = Object.entries(this.when() ?? {}).filter(([, value]) => value);
     return roomsApi.free.input.safeParse({ ...Object.fromEntries(given), limit: MOST_OFFERED }).data;
   });
-  protected readonly free = query(roomsApi.free, () => (this.isFinding() && this.form().isOpen() ? this.time() : undefined));
+  protected readonly free = query(roomsApi.free, () =>
+    this.isFinding() && this.form().isOpen() ? this.time() : undefined,
+  );
 
   protected readonly hint = computed(() => {
     const { room: typed = '' } = this.form().value() as { room?: string };

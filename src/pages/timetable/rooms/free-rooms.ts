@@ -19,7 +19,12 @@ const onTheHour = (hour: number): string => `${String(hour).padStart(2, '0')}:00
       <div class="sheet columns fields">
         <app-field label="Date" type="date" [(value)]="day" />
         <app-field label="From" type="time" [(value)]="startTime" />
-        <app-field label="Until" type="time" [error]="endTime() && endTime() <= startTime() ? 'End after the start.' : undefined" [(value)]="endTime" />
+        <app-field
+          label="Until"
+          type="time"
+          [error]="endTime() && endTime() <= startTime() ? 'End after the start.' : undefined"
+          [(value)]="endTime"
+        />
         <app-field label="Seats needed" type="number" optional [(value)]="seats" />
       </div>
       @if (wanted(); as wanted) {
@@ -41,7 +46,10 @@ const onTheHour = (hour: number): string => `${String(hour).padStart(2, '0')}:00
 })
 export class FreeRoomsPage {
   private readonly formats = inject(Formats);
-  private readonly nextHour = Math.min(22, Number(wallClockAt(inject(Clock).now(), this.formats.timeZone()).slice(11, 13)) + 1);
+  private readonly nextHour = Math.min(
+    22,
+    Number(wallClockAt(inject(Clock).now(), this.formats.timeZone()).slice(11, 13)) + 1,
+  );
   protected readonly route = roomsApi.free;
   protected readonly day = signal(this.formats.today());
   protected readonly startTime = signal(onTheHour(this.nextHour));
@@ -49,7 +57,12 @@ export class FreeRoomsPage {
   protected readonly seats = signal<number | null>(null);
 
   protected readonly wanted = computed(() => {
-    const input = { day: this.day(), startTime: this.startTime(), endTime: this.endTime(), seats: this.seats() ?? undefined };
+    const input = {
+      day: this.day(),
+      startTime: this.startTime(),
+      endTime: this.endTime(),
+      seats: this.seats() ?? undefined,
+    };
     return roomsApi.free.input.safeParse(input).success ? input : undefined;
   });
 }

@@ -19,8 +19,15 @@ const COLUMNS: ImportPart[] = [
   template: `
     <app-page heading="Import rooms" back="/rooms">
       <app-import-panel noun="room" [route]="api.import" [next]="next">
-        <app-download-button importTemplate label="Download the rooms in use, to fill in" [route]="api.template" [input]="{}" />
-        <app-import-guide [parts]="columns">One row for each room. A known name changes that room, and nothing is removed.</app-import-guide>
+        <app-download-button
+          importTemplate
+          label="Download the rooms in use, to fill in"
+          [route]="api.template"
+          [input]="{}"
+        />
+        <app-import-guide [parts]="columns"
+          >One row for each room. A known name changes that room, and nothing is removed.</app-import-guide
+        >
       </app-import-panel>
     </app-page>
   `,

@@ -53,10 +53,20 @@ const NAMES_SHOWN = 5;
       </app-list>
 
       <app-form-dialog heading="Add a room" editHeading="Edit room" action="Add room" [form]="form">
-        <app-field name="name" label="Name" [hint]="form.editingId() ? 'Its classes and papers follow a new name.' : undefined" />
+        <app-field
+          name="name"
+          label="Name"
+          [hint]="form.editingId() ? 'Its classes and papers follow a new name.' : undefined"
+        />
         <div class="columns fields">
           <app-field name="seats" label="Seats" type="number" />
-          <app-field name="examSeats" label="Exam seats" type="number" optional hint="As many as its seats, if left empty. 0 keeps exams out." />
+          <app-field
+            name="examSeats"
+            label="Exam seats"
+            type="number"
+            optional
+            hint="As many as its seats, if left empty. 0 keeps exams out."
+          />
         </div>
       </app-form-dialog>
     </app-page>
@@ -69,7 +79,9 @@ export class RoomsPage {
   private readonly inUse = query(roomsApi.unlisted, () => (this.mayEdit ? {} : undefined));
   protected readonly unlisted = computed(() => {
     const names = this.inUse.data()?.names ?? [];
-    return listed(names.length > NAMES_SHOWN ? [...names.slice(0, NAMES_SHOWN), `${names.length - NAMES_SHOWN} more`] : names);
+    return listed(
+      names.length > NAMES_SHOWN ? [...names.slice(0, NAMES_SHOWN), `${names.length - NAMES_SHOWN} more`] : names,
+    );
   });
   protected readonly filters: Filter[] = [
     { name: 'unmeasured', label: 'Size', options: [{ value: true, label: 'Seats not known' }] },
@@ -91,7 +103,12 @@ export class RoomsPage {
   protected readonly link = ({ name }: Room): string => `/timetable?room=${encodeURIComponent(name)}`;
 
   protected readonly rowActions = (room: Room): Action[] => {
-    const confirm = { title: `Delete ${room.name}?`, message: 'Its classes and papers keep the name.', action: 'Delete', danger: true };
+    const confirm = {
+      title: `Delete ${room.name}?`,
+      message: 'Its classes and papers keep the name.',
+      action: 'Delete',
+      danger: true,
+    };
     const options = { confirm, queue: { label: `Delete ${room.name}` }, done: 'Room deleted' };
     return [
       { label: 'Edit', run: () => this.form.edit(room) },
