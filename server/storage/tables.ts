@@ -16,6 +16,7 @@ import type { ImportsTables } from './tables/imports';
 import type { StudentsTables } from './tables/students';
 import type { ProgrammesTables } from './tables/programmes';
 import type { SeatingTables } from './tables/seating';
+import type { CertificatesTables } from './tables/certificates';
 
 /** Ids are strings, instants are ISO 8601 in UTC, and dates are `YYYY-MM-DD`, just as in the API. */
 export interface Tables
@@ -23,6 +24,7 @@ export interface Tables
     CoreTables,
     PeopleTables,
     StudentsTables,
+    CertificatesTables,
     ProgrammesTables,
     SubjectsTables,
     TimetableTables,

@@ -32,6 +32,8 @@ import { MorePage } from './shell/more';
 import { NotFoundPage } from './shell/not-found';
 import { Shell } from './shell/shell';
 import { programmesRoutes } from './programmes/routes';
+import { certificateRoutes } from './documents/certificate-routes';
+import { trackRoutes } from './insights/track/routes';
 
 export const signedInRoutes: Routes = [
   {
@@ -44,6 +46,8 @@ export const signedInRoutes: Routes = [
       ...homeRoutes,
       ...peopleRoutes,
       ...programmesRoutes,
+      ...certificateRoutes,
+      ...trackRoutes,
       ...coursesRoutes,
       ...importsRoutes,
       ...timetableRoutes,

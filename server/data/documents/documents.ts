@@ -1,5 +1,5 @@
 import type { Insertable, Selectable } from 'kysely';
-import { SERIAL_PREFIXES, type DocumentKind } from '#models/documents/document';
+import { EXAM_DOCUMENT_KINDS, SERIAL_PREFIXES, type DocumentKind } from '#models/documents/document';
 import type { Page, Paging } from '#models/base/fields';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
@@ -46,6 +46,7 @@ export function listDocuments(
     .selectAll('documents')
     .select('exams.name as examName')
     .where('studentId', '=', studentId)
+    .where('documents.kind', 'in', EXAM_DOCUMENT_KINDS)
     .orderBy('documents.id', 'desc');
   return paged(documents, paging);
 }

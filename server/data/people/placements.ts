@@ -1,5 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../storage/database';
+import { idsOf } from '#models/base/ids';
+
+/** For a query on `enrolments`. */
+export const HAS_RESULT = sql<boolean>`exists (select 1 from "courseResults" join "resultSheets" on "resultSheets".id = "sheetId"
+  where "courseResults"."studentId" = enrolments."studentId" and "resultSheets"."courseId" = enrolments."courseId")`;
 
 /** The programme of the student in `column`. */
 export function programmeOf(column: string): RawBuilder<string | null> {
@@ -10,9 +15,10 @@ export function programmeOf(column: string): RawBuilder<string | null> {
 /** The cohort that the student in one column was in while they took the course in the other. */
 export function cohortInCourse(courseColumn: string, studentColumn: string): RawBuilder<string | null> {
   const student = sql.ref(studentColumn);
-  return sql`coalesce(
+  // Without the cast, SQLite would compare it with an id as a number with text.
+  return sql`cast(coalesce(
     (select past."cohortId" from "pastPlacements" as past where past."courseId" = ${sql.ref(courseColumn)} and past."studentId" = ${student}),
-    (select member."cohortId" from users as member where member.id = ${student}))`;
+    (select member."cohortId" from users as member where member.id = ${student})) as bigint)`;
 }
 
 /**
@@ -41,7 +47,7 @@ export async function keepPlacements(db: Db, studentIds: readonly string[], toda
           programmeOf('users.id').as('programmeId'),
         ])
         .where('users.id', 'in', studentIds)
-        .where((eb) => eb.or([eb('terms.end', '<', today), hasSat])),
+        .where((eb) => eb.or([eb('terms.end', '<', today), hasSat, HAS_RESULT])),
     )
     .onConflict((conflict) =>
       conflict
@@ -53,4 +59,17 @@ export async function keepPlacements(db: Db, studentIds: readonly string[], toda
         }),
     )
     .execute();
+}
+
+/** Those who were in a cohort for their courses of that term; or who are in it now, and took none. */
+export async function cohortInTerm(db: Db, cohortId: string, termId: string): Promise<Set<string>> {
+  const then = db
+    .selectFrom('pastPlacements')
+    .innerJoin('courses', 'courses.id', 'courseId')
+    .select('pastPlacements.cohortId')
+    .where('termId', '=', termId)
+    .where('studentId', '=', sql.ref<string>('users.id'))
+    .limit(1);
+  const members = db.selectFrom('users').select('id').where(sql`cast(coalesce(${then}, users."cohortId") as bigint)`, '=', cohortId);
+  return new Set(idsOf(await members.execute()));
 }

@@ -5,6 +5,7 @@ import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { inChunks } from '../query/bulk';
 import { prepared } from '../../storage/prepared';
+import { HAS_RESULT } from './placements';
 
 type Day = string | Expression<string>;
 
@@ -80,7 +81,7 @@ export interface Place {
   title: string;
 }
 
-/** The enrolments of these students that run to that day or beyond. */
+/** The enrolments of these students that run to that day or beyond, and have no result yet. */
 export function placesRunningOn(db: Db, studentIds: string[], day: string): Promise<Place[]> {
   return db
     .selectFrom('enrolments')
@@ -90,6 +91,7 @@ export function placesRunningOn(db: Db, studentIds: string[], day: string): Prom
     .where('studentId', 'in', studentIds)
     .where('terms.end', '>=', day)
     .where((eb) => eb.or([eb('to', 'is', null), eb('to', '>=', day)]))
+    .where(sql<SqlBool>`not ${HAS_RESULT}`)
     .orderBy('codeKey')
     .execute();
 }

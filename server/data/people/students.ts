@@ -115,3 +115,9 @@ export function unnumberedStudents(db: Db): Promise<{ id: string; name: string; 
     .orderBy('id')
     .execute();
 }
+
+/** The storage keys of the photos of those who have one. */
+export async function photoKeysOf(db: Db, studentIds: string[]): Promise<Map<string, string>> {
+  const photos = db.selectFrom('studentRecords').innerJoin('files', 'files.id', 'photoFileId').select(['studentId', 'storageKey']);
+  return new Map((await photos.where('studentId', 'in', studentIds).execute()).map((row) => [row.studentId, row.storageKey]));
+}

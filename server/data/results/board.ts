@@ -26,13 +26,12 @@ export async function boardCourseIds(viewer: Viewer, ids: string[]): Promise<str
 export function boardStudents(
   db: Db,
   ids: string[],
-  { cohortId, q }: { cohortId?: string; q?: string } = {},
+  q?: string,
 ): Promise<(NamedRow & { email: string })[]> {
   return db
     .selectFrom('users')
     .select([...STUDENT, 'email'])
     .where('id', 'in', ids)
-    .where((eb) => eb.and({ cohortId }))
     .where(matches(q, 'search'))
     .orderBy('studentNo', (order) => order.asc().nullsLast())
     .orderBy('search')

@@ -50,6 +50,8 @@ export interface Totals {
 
 export interface Note {
   kind: 'note';
+  /** In large type with room around it, as a certificate's own sentence. */
+  formal?: boolean;
   heading?: string;
   text: string;
 }

@@ -28,11 +28,14 @@ export function drawFacts(pages: Pages, { facts }: Facts): void {
   });
 }
 
-export function drawNote(pages: Pages, { heading, text }: Note): void {
-  const note = pages.cell(text, heading ? TEXT.body : TEXT.soft);
+export function drawNote(pages: Pages, { heading, text, formal }: Note): void {
+  const note = pages.cell(text, formal ? { ...TEXT.heading, size: 18 } : heading ? TEXT.body : TEXT.soft);
+  const room = formal ? SIGNING_ROOM : 0;
+  pages.y += room;
   if (heading) note.lines.unshift(...pages.typesetter.lines(heading, TEXT.heading, PAGE.width));
   pages.keepTogether(heightOf([note]));
   pages.write([note]);
+  pages.y += room;
 }
 
 export function drawSignatures(pages: Pages, { labels }: Signatures): void {
@@ -46,9 +49,16 @@ export function drawSignatures(pages: Pages, { labels }: Signatures): void {
   });
 }
 
-export function drawQr(pages: Pages, { value, heading, caption, note, signatory }: Qr): void {
-  // The gaps around the block are the code's quiet zone.
+/** The gaps around it are its quiet zone. */
+export function drawCode({ pdf }: Pages, value: string, left: number, top: number, width: number): void {
   const { data, size } = encode(value, { ecc: 'M', border: 0 });
+  // One path, so that no seams show between the squares.
+  const squares = data.flatMap((row, y) => row.flatMap((dark, x) => (dark ? `${x} ${y} 1 1 re` : [])));
+  pdf.save().translate(left, top).scale(width / size);
+  pdf.addContent(squares.join('\n')).fill('black').restore();
+}
+
+export function drawQr(pages: Pages, { value, heading, caption, note, signatory }: Qr): void {
   const width = PAGE.width - QR_SIZE - GUTTER - (signatory ? SIGNATORY_WIDTH + GUTTER : 0);
   const text = pages.cell(caption, note ? TEXT.label : TEXT.soft, PAGE.left + QR_SIZE + GUTTER, width);
   if (note) text.lines.push(...pages.typesetter.lines(note, TEXT.label, width));
@@ -56,13 +66,7 @@ export function drawQr(pages: Pages, { value, heading, caption, note, signatory 
   const height = Math.max(QR_SIZE, heightOf([text]));
   pages.keepTogether(height);
 
-  // One path, so that no seams show between the squares.
-  const squares = data.flatMap((row, y) => row.flatMap((dark, x) => (dark ? `${x} ${y} 1 1 re` : [])));
-  pages.pdf
-    .save()
-    .translate(PAGE.left, pages.y)
-    .scale(QR_SIZE / size);
-  pages.pdf.addContent(squares.join('\n')).fill('black').restore();
+  drawCode(pages, value, PAGE.left, pages.y, QR_SIZE);
 
   if (signatory) {
     const [top, signer] = [pages.y, pages.cell(signatory, TEXT.label, PAGE.right - SIGNATORY_WIDTH, SIGNATORY_WIDTH)];

@@ -20,7 +20,7 @@ export const consequences: ConsequencesTable = {
   'PUT /terms/:id': 'audited',
   'DELETE /terms/:id': 'audited',
   'POST /courses': 'audited',
-  'PATCH /courses/:id': 'audited',
+  'PATCH /courses/:id': 'audited, tells student',
   'DELETE /courses/:id': 'audited',
   'POST /courses/:id/enrolments': 'audited, tells student',
   'POST /enrolments': 'audited, tells student',

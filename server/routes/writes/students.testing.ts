@@ -11,9 +11,19 @@ export const consequences: ConsequencesTable = {
   'PUT /student-fields/:id': 'audited',
   'DELETE /student-fields/:id': 'audited',
   'PUT /student-numbering': 'audited',
+  'POST /guardian-links': 'audited',
+  'DELETE /guardian-links/:id': 'audited',
+  'POST /guardian/view': 'silent',
+  'POST /guardian/pay': 'silent',
+  'POST /certificates': 'tells admin',
+  'POST /certificates/approvals': 'audited, tells student',
+  'POST /certificates/refusals': 'audited, tells student',
+  'POST /certificates/issues': 'audited, tells student',
+  'POST /id-cards': 'audited, tells student',
 };
 
 export const queue: QueueTable = {
   'PATCH /students/:id/record': ['admin /people/:id', 'read'],
+  'POST /certificates': ['student /certificates', 'read'],
   'PUT /contact': ['student /my-record', 'read'],
 };

@@ -30,6 +30,7 @@ import type { Handlers } from '../engine/handlers';
 import { mergeEdit } from '../engine/merge-edit';
 import { tell } from '../engine/transaction';
 import { followTerm } from '../timetable/weekly-classes';
+import { fillSeats } from '../programmes/registration/waiting-lists';
 
 async function checkPlaceInTerm(
   { db }: Tx,
@@ -99,6 +100,7 @@ export const coursesHandlers: Handlers<typeof coursesApi> = {
     await fillUnknownCredits(tx.db);
     if (term.id !== before.termId) await followTerm(tx, [id], { start: before.termStart, end: before.termEnd }, term);
     if (facultyIds) await assignFaculty(tx, id, facultyIds);
+    if (changes.seats !== undefined) await fillSeats(tx, [id]);
     await audit(tx, {
       action: 'course.update',
       recordId: id,

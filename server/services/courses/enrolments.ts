@@ -25,6 +25,7 @@ import { lockCourses } from '../../data/query/locks';
 import { settleSeats } from '../programmes/seats';
 import { notify } from '../engine/notify';
 import { checkNearTerm, outsideTerm, type TermDates } from './term-dates';
+import { fillSeats } from '../programmes/registration/waiting-lists';
 
 type Joiners = Omit<Parsed<typeof enrolmentsApi.add>, 'id'>;
 
@@ -109,6 +110,7 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
     const yesterday = addDays(tx.today, -1);
     const lastDay = to ?? yesterday;
     if (lastDay !== yesterday && lastDay !== tx.today) checkNearTerm(course, { to });
+    await lockCourses(tx.db, [id]);
     const gone = await withdraw(tx, id, studentIds, lastDay);
     const entry = {
       action: 'enrolment.withdraw',
@@ -127,6 +129,7 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
       title: `You were withdrawn from ${code}`,
       link: '/courses',
     });
+    await fillSeats(tx, [id]);
     return { withdrawn: gone.length };
   },
 };

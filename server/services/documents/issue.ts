@@ -14,6 +14,8 @@ import { tell, transact } from '../engine/transaction';
 export interface Draft {
   /** What it certifies, from `factsAbout`. A check compares only this, so the wording is free to change. */
   facts: string;
+  /** The facts of earlier documents that this one adds to, and so does not supersede. */
+  alsoTrue?: string[];
   statement: Statement;
   /** Goes before the random part of its link. */
   linkStart?: string;
@@ -53,6 +55,8 @@ export async function issueDocument(
 }
 
 export interface Finish {
+  /** A sentence in large type, before the facts. */
+  opening?: string;
   /** Small print beside the QR code. */
   note?: string;
   /** With a line for the college's signatory. */
@@ -66,7 +70,7 @@ export interface Finish {
 export async function layOutDocument(
   { db, institution }: SystemContext,
   { kind, serial, issuedAt, link, statement }: IssuedDocument,
-  { note, signed, compact, closing = [] }: Finish = {},
+  { opening, note, signed, compact, closing = [] }: Finish = {},
 ): Promise<PdfDocument> {
   const title = DOCUMENT_TITLES[kind];
   const { address, crest, signatoryName, signatoryTitle } = await readLetterhead(db);
@@ -76,6 +80,7 @@ export async function layOutDocument(
     ? [signatoryName, signatoryTitle || (signatoryName ? '' : 'Registrar')].filter(Boolean).join('\n')
     : undefined;
   const blocks: Block[] = [
+    ...(opening ? [{ kind: 'note' as const, text: opening, formal: true }] : []),
     { kind: 'facts', facts: [...statement.facts, issued] },
     ...statement.tables.map((table) => ({ kind: 'table' as const, ...table })),
     ...(statement.totals.length > 0 ? [{ kind: 'totals' as const, totals: statement.totals }] : []),

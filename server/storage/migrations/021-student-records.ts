@@ -159,7 +159,6 @@ async function addCertificates(db: Db): Promise<void> {
     },
     { index: [['studentId'], ['status'], ['documentId']] },
   );
-  await createTable(db, 'logo', { id: 'integer', dataUrl: 'text' }, { primaryKey: ['id'] });
 }
 
 export async function addStudentRecords(db: Db): Promise<void> {

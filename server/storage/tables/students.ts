@@ -47,6 +47,4 @@ export interface StudentsTables {
     lastDay: string;
     openedAt: string | null;
   };
-  /** One row, with id 1, once there is a logo. */
-  logo: { id: string; dataUrl: string };
 }

@@ -1,13 +1,19 @@
 import * as z from 'zod/mini';
 import { id, instant } from '../base/fields';
 
-const DOCUMENT_KINDS = ['hall-ticket', 'transcript'] as const;
+/** The exam office's. */
+export const EXAM_DOCUMENT_KINDS = ['hall-ticket', 'transcript'] as const;
+/** The records office's, which are issued only once it has approved. */
+export const CERTIFICATE_KINDS = ['enrolment', 'fees-paid', 'leaving', 'degree', 'id-card'] as const;
+export type CertificateKind = (typeof CERTIFICATE_KINDS)[number];
+
+const DOCUMENT_KINDS = [...EXAM_DOCUMENT_KINDS, ...CERTIFICATE_KINDS] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
-export const DOCUMENT_TITLES: Record<DocumentKind, string> = { 'hall-ticket': 'Hall ticket', transcript: 'Transcript' };
+export const DOCUMENT_TITLES: Record<DocumentKind, string> = { 'hall-ticket': 'Hall ticket', transcript: 'Transcript', enrolment: 'Certificate of enrolment', 'fees-paid': 'Certificate of fees paid', leaving: 'Leaving certificate', degree: 'Degree certificate', 'id-card': 'ID card', };
 
 /** How each kind's serial numbers begin. */
-export const SERIAL_PREFIXES: Record<DocumentKind, string> = { 'hall-ticket': 'HT', transcript: 'TR' };
+export const SERIAL_PREFIXES: Record<DocumentKind, string> = { 'hall-ticket': 'HT', transcript: 'TR', enrolment: 'EN', 'fees-paid': 'FP', leaving: 'LV', degree: 'DG', 'id-card': 'ID', };
 
 const labelled = z.object({ label: z.string(), value: z.string() });
 

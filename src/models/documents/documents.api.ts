@@ -9,7 +9,7 @@ export const documentsApi = {
   verify: {
     method: 'GET',
     path: '/verify/:token',
-    summary: 'Check a hall ticket or transcript. A revoked one gives nothing of what it said',
+    summary: 'Check a hall ticket, transcript, certificate or ID card. A revoked one gives nothing of what it said',
     who: 'public',
     offline: 'online',
     tags: [],

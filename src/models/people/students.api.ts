@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { asOpened, byId, date, id, ids, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
-import { exportable } from '../sheets/export';
-import { numbering, student, studentDetails, studyStatus } from './student';
+import { officeList } from '../sheets/office-list';
+import { DETAIL_LABELS, numbering, student, studentDetails, STUDY_STATUS_LABELS, studyStatus, type Student } from './student';
 import { studentField } from './student-fields';
 import { MOST_PEOPLE } from './user';
 
@@ -36,14 +36,12 @@ const read = { ...office, method: 'GET', offline: 'cache' } as const;
 const contact = z.pick(studentDetails, { phone: true, address: true });
 
 export const studentsApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/students',
     summary: 'Students with their records, by name',
-    download: 'text/csv',
     input: z.object({
       ...paging,
-      ...exportable,
       status: z.optional(studyStatus),
       cohortId: z.optional(id),
       departmentId: z.optional(id),
@@ -51,8 +49,23 @@ export const studentsApi = {
       /** Values of the college's own fields, each as `fieldId=value`, on separate lines. */
       having: z.optional(paragraph(2000).check(z.regex(/^([1-9]\d{0,14}=.+(\n|$))*$/, 'Give lines such as 3=North.'))),
     }),
-    reply: pageOf(student),
+    reply: z.extend(pageOf(student), { fields: z.array(studentField) }),
   },
+  'Students',
+  // The import of people reads these headings, so the file can be edited and brought back.
+  {
+    studentNo: 'Student number',
+    name: 'Name',
+    email: 'E-mail',
+    status: { heading: 'Status', labels: STUDY_STATUS_LABELS },
+    programmeName: 'Programme',
+    cohortName: 'Cohort',
+    departmentName: 'Department',
+    ...DETAIL_LABELS,
+    birthDate: { heading: DETAIL_LABELS.birthDate, kind: 'date' },
+  },
+  ({ fields }) => Object.fromEntries(fields.map(({ id, name, kind }) => [`field${id}`, { heading: name, kind: kind === 'date' ? kind : undefined, value: (row: Student) => row.fields[id] }])),
+  ),
   read: {
     ...read,
     path: '/students/:id/record',

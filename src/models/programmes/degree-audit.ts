@@ -49,7 +49,7 @@ export interface Audit {
 export const NO_PROGRAMME: Shortfall = { kind: 'programme', message: 'No programme has been set.' };
 
 /** Two decimals, less one trailing zero, as on a transcript. */
-const shownGpa = (value: number): string => value.toFixed(2).replace(/0$/, '');
+export const shownGpa = (value: number): string => value.toFixed(2).replace(/0$/, '');
 
 const basketsTaking = new WeakMap<Curriculum, Map<string, number[]>>();
 
@@ -169,4 +169,10 @@ export function neededFor(curriculum: Curriculum, attainment: Attainment, subjec
     sumOf(missing, ({ kind, credits = 0 }) => (kind === 'basket' ? credits : 0));
   if (lacking(after) === lacking(before)) return undefined;
   return curriculum.baskets[after.baskets.findIndex(({ subjectIds }) => subjectIds.includes(subject.id))]?.name;
+}
+
+export function describeRemaining({ eligible, creditsRemaining }: Pick<Audit, 'eligible' | 'creditsRemaining'>): string {
+  if (eligible) return 'Every requirement is met';
+  if (creditsRemaining > 0) return creditsRemaining === 1 ? '1 credit remains' : `${counted(creditsRemaining, 'credit')} remain`;
+  return 'The credits are earned, and something else is missing';
 }

@@ -3,6 +3,7 @@ import type { Api } from '../base/contract';
 import { byId, id, nothing, pageOf, paging, text } from '../base/fields';
 import { someStudents } from '../people/students.api';
 import { curriculum, programmeRules } from './programme';
+import { officeList } from '../sheets/office-list';
 
 const name = text(120);
 
@@ -21,13 +22,13 @@ const read = { method: 'GET', who: ['office'], offline: 'cache', tags: ['program
 const write = { who: ['records'], offline: 'online', tags: ['programmes', 'people'] } as const;
 
 export const programmesApi = {
-  list: {
+  list: officeList({
     ...read,
     path: '/programmes',
     summary: 'Programmes, by name',
     input: z.object(paging),
     reply: pageOf(listedProgramme),
-  },
+  }, 'Programmes', { name: 'Name', credits: 'Credits', minimumGpa: 'Lowest GPA', studentCount: 'Students' }),
   read: { ...read, path: '/programmes/:id', summary: 'A programme with its versions', input: byId, reply: programme },
   create: {
     ...write,

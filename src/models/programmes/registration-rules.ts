@@ -43,7 +43,7 @@ export const registrant = z.object({
 export type Registrant = z.output<typeof registrant>;
 
 export interface Bar {
-  code: 'registration_closed' | 'not_studying' | 'hold' | 'same_subject' | 'prerequisite' | 'clash' | 'credit_limit';
+  code: 'registration_closed' | 'not_studying' | 'on_hold' | 'same_subject' | 'prerequisite' | 'clash' | 'credit_limit';
   message: string;
 }
 
@@ -101,7 +101,7 @@ export function judgeRegistration(
   const bars: Bar[] = student.studying
     ? []
     : [{ code: 'not_studying', message: 'Only a student who is studying can register.' }];
-  bars.push(...student.holds.map((message): Bar => ({ code: 'hold', message })));
+  bars.push(...student.holds.map((message): Bar => ({ code: 'on_hold', message })));
   if (lacking.length > 0) bars.push({ code: 'prerequisite', message: `${listed(lacking)} must be passed first.` });
   bars.push(...barsOfWeek(course, others));
   if (creditLimit !== null && credits > creditLimit)

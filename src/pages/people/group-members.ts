@@ -13,11 +13,12 @@ import { routeForm } from '../shared/forms/route-form';
 import { AccountStamp } from './account-stamp';
 import { EnrolForm } from './enrol-form';
 import { DepartmentHead } from './department-head';
+import { RouterLink } from '@angular/router';
 
 @Component({
   selector: 'app-group-members',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AccountStamp, DepartmentHead, EnrolForm, FormDialog, LIST, Picker],
+  imports: [AccountStamp, DepartmentHead, EnrolForm, FormDialog, LIST, Picker, RouterLink],
   host: { class: 'stack snug' },
   template: `
     @if (!isCohort()) {
@@ -38,6 +39,9 @@ import { DepartmentHead } from './department-head';
         <button listTools type="button" class="button" (click)="enrolment.open(group().name, { cohortId: group().id })">
           Enrol in courses
         </button>
+      }
+      @if (isCohort() && list.total() > 0) {
+        <a listTools class="button" [routerLink]="['/cohorts', group().id, 'promotion']">Promote</a>
       }
       <ng-template appColumn="Name" [of]="list" let-person>{{ person.name }}</ng-template>
       <ng-template appColumn="Number or e-mail" [of]="list" let-person>{{

@@ -10,6 +10,9 @@
   <app-state [of]="person" />
   @if (person.data(); as person) {
     @let isStudent = person.role === 'student';
+    @if (isStudent && session.can(trackRoute)) {
+      <app-student-overview [studentId]="person.id" />
+    }
     <div class="split">
       <div class="stack">
         @if (isStudent && isKept()) {
@@ -34,6 +37,9 @@
           <dd>{{ person.createdAt | day }}</dd>
         </dl>
         <nav class="cluster" aria-label="Their records">
+          @if (isStudent && session.can(['records', 'exams'])) {
+            <a class="button" [routerLink]="['/people', person.id, 'degree']">Degree</a>
+          }
           @if (isStudent && session.can(['exams'])) {
             <a class="button" [routerLink]="['/records', person.id]">Academic record</a>
           }

@@ -20,6 +20,8 @@ import { EnrolForm } from './enrol-form';
 import { PersonEditor } from './person-editor';
 import { Session } from '../../services/accounts/session';
 import { RecordPanel } from './students/record-panel';
+import { StudentOverview } from './students/overview';
+import { trackApi } from '#models/insights/track.api';
 
 @Component({
   selector: 'app-person',
@@ -36,6 +38,7 @@ import { RecordPanel } from './students/record-panel';
     RecordPanel,
     RouterLink,
     State,
+    StudentOverview,
   ],
   templateUrl: './person.html',
 })
@@ -54,6 +57,7 @@ export class PersonPage {
     const person = this.person.data();
     return person && isAdministrator(person.role) ? describeDuties(person.duties) : undefined;
   });
+  protected readonly trackRoute = trackApi.read;
   protected readonly auditRoute = auditApi.list;
   protected readonly roleLabels = ROLE_LABELS;
   protected readonly coursesRoute = coursesApi.list;

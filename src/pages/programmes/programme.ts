@@ -55,6 +55,7 @@ export class ProgrammePage {
     return [
       { label: 'Delete', danger: true, hidden: programme.studentCount > 0, run: () => this.remove(programme) },
       { label: 'Students', link: '/students', queryParams },
+      { label: 'Who can graduate', link: '/graduation', queryParams },
       { label: 'Edit', primary: true, run: () => this.editor().edit(programme) },
     ];
   });

@@ -8,17 +8,18 @@ import type { Section } from '../../config/navigation';
 import { Session } from '../../services/accounts/session';
 import { Count } from './count';
 import { keepCurrentLinkInView, Menu } from './menu';
+import { Logo } from '../shared/layout/logo';
 
 /** More links than this do not fit a laptop's screen. */
 const MOST_UNFOLDED = 20;
 
 @Component({
   selector: 'app-side-menu',
-  imports: [Count, IonIcon, IonRouterLinkWithHref, RouterLink],
+  imports: [Count, IonIcon, IonRouterLinkWithHref, Logo, RouterLink],
   styleUrl: './side-menu.scss',
   template: `
     <nav aria-label="Main">
-      <p class="institution serif">{{ session.institution()?.name }}</p>
+      <p class="institution serif"><app-logo />{{ session.institution()?.name }}</p>
       <div class="sections">
         @for (section of menu.sections(); track section.heading) {
           <div role="group" [attr.aria-label]="section.heading">

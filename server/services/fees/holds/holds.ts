@@ -1,4 +1,4 @@
-import { can } from '#models/access/who';
+import { can, type Who } from '#models/access/who';
 import { standingOf, thresholdOf } from '#models/attendance/attendance';
 import { groupBy } from '#models/base/group-by';
 import { listed } from '#models/base/plural';
@@ -11,7 +11,12 @@ import { currentAbsences, exceptionsOf } from '../../../data/fees/holds';
 import type { Context, SystemContext } from '../../engine/context';
 import { money } from '../records';
 
-type Asker = SystemContext & Partial<Pick<Context, 'user'>>;
+/** A job, or a visitor with a link, has no user. */
+type Asker = SystemContext & { user: Partial<Context['user']> | null };
+
+function holdsDuty({ user }: Asker, who: Who): boolean {
+  return !!user?.duties && can(user as Context['user'], who);
+}
 
 interface Scope {
   /** By default, all four. */
@@ -24,15 +29,15 @@ function duesMessage(context: Asker, studentId: string, overdue: number): string
   const { user } = context;
   if (user?.id === studentId)
     return `${money(context, overdue)} of your fees is overdue. Pay it, and this lifts by itself. If you cannot, ask the fees office.`;
-  return can(user, ['desk'])
+  return holdsDuty(context, ['desk'])
     ? `${money(context, overdue)} of their fees is overdue. This lifts once it is paid.`
     : 'They have overdue fees. This lifts once those are paid, or if the fees office makes an exception.';
 }
 
-function attendanceMessage({ user }: Asker, studentId: string, codes: string[]): string {
-  if (user?.id === studentId)
+function attendanceMessage(context: Asker, studentId: string, codes: string[]): string {
+  if (context.user?.id === studentId)
     return `Your attendance is too low in ${listed(codes)}. This lifts once it recovers or the absences are excused. Otherwise, ask the records office.`;
-  return can(user, ['records', 'exams'])
+  return holdsDuty(context, ['records', 'exams'])
     ? `Their attendance is too low in ${listed(codes)}. This lifts once it recovers, or by an exception.`
     : 'Their attendance is too low. The records office can say more.';
 }

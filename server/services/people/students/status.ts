@@ -12,6 +12,9 @@ import type { Context, Tx } from '../../engine/context';
 import { notify } from '../../engine/notify';
 import { describeDate } from '../../engine/time';
 import { tell } from '../../engine/transaction';
+import { leaveLists } from '../../../data/programmes/registration';
+import { lockCourses } from '../../../data/query/locks';
+import { fillSeats } from '../../programmes/registration/waiting-lists';
 
 type StatusChange = Omit<Parsed<typeof studentsApi.setStatus>, 'status'> & { status: StudyStatus };
 
@@ -58,6 +61,7 @@ export async function setStatus(tx: Tx, change: StatusChange): Promise<StatusEff
   const { status, from, reason = null } = change;
   const plan = await planOf(tx, change);
   const studentIds = idsOf(plan.students);
+  await lockCourses(tx.db, [...plan.places.keys()]);
   await recordStatus(tx.db, studentIds, { status, from, reason });
   await deleteDegrees(tx.db, plan.degreeIds);
   for (const [courseId, places] of plan.places) {
@@ -69,6 +73,8 @@ export async function setStatus(tx: Tx, change: StatusChange): Promise<StatusEff
     );
     tell(tx, { courseId, only: 'faculty' });
   }
+  if (hasGone(status)) await leaveLists(tx.db, { studentIds });
+  await fillSeats(tx, [...plan.places.keys()]);
   // The log can never be erased, so the reason, which may be personal, stays out of it.
   const entry = { action: 'student.status', details: { status, from } } as const;
   await audit(

@@ -1,9 +1,7 @@
-import { LIMITS } from '#models/base/limits';
 import { found, invalid } from '#models/base/refusal';
-import { DETAIL_LABELS, DETAILS, STUDY_STATUS_LABELS, type Student, type StudentDetails } from '#models/people/student';
+import { DETAIL_LABELS, type Student, type StudentDetails } from '#models/people/student';
 import { readFieldValue, type FieldValues, type StudentField } from '#models/people/student-fields';
 import { studentsApi, type StudentRecord } from '#models/people/students.api';
-import { dateCell, type ExportTable } from '#models/sheets/export';
 import { statusesOf } from '../../../data/people/statuses';
 import { listFields, storedValues } from '../../../data/people/student-fields';
 import { findStudent, listStudents, saveRecords } from '../../../data/people/students';
@@ -12,8 +10,6 @@ import { audit, changedFields } from '../../engine/audit';
 import type { Context, Tx } from '../../engine/context';
 import type { Handlers } from '../../engine/handlers';
 import { mergeEdit } from '../../engine/merge-edit';
-import { reporting } from '../../engine/reporting';
-import { tableDownload } from '../../engine/table-download';
 import { tell } from '../../engine/transaction';
 import { importPhotos, setPhoto } from './photos';
 import { lockedFields } from './settings';
@@ -26,29 +22,6 @@ async function readRecord(context: Context, id: string): Promise<StudentRecord> 
   return {
     ...student,
     statuses: context.reach === 'own' ? statuses.map((spell) => ({ ...spell, reason: null })) : statuses,
-  };
-}
-
-/** Its headings are ones that the import of people reads, so the file can be edited and brought back. */
-function tableOf(students: Student[], fields: StudentField[]): ExportTable {
-  return {
-    headings: [
-      'Student number',
-      'Name',
-      'E-mail',
-      'Status',
-      'Programme',
-      'Cohort',
-      'Department',
-      ...DETAILS.map((detail) => DETAIL_LABELS[detail]),
-      ...fields.map(({ name }) => name),
-    ],
-    rows: students.map((student) => [
-      ...[student.studentNo, student.name, student.email, STUDY_STATUS_LABELS[student.status]],
-      ...[student.programmeName, student.cohortName, student.departmentName],
-      ...DETAILS.map((detail) => (detail === 'birthDate' ? dateCell(student[detail]) : student[detail])),
-      ...fields.map(({ id, kind }) => (kind === 'date' ? dateCell(student.fields[id]) : student.fields[id])),
-    ]),
   };
 }
 
@@ -102,11 +75,7 @@ async function lockStudent(tx: Tx, id: string): Promise<Student> {
 }
 
 export const studentsHandlers: Handlers<typeof studentsApi> = {
-  async list(context, filter) {
-    if (!filter.format) return listStudents(context, filter);
-    const { items } = await listStudents(await reporting(context), { ...filter, limit: LIMITS.importRows, offset: 0 });
-    return tableDownload(`students-${context.today}`, filter.format, tableOf(items, await listFields(context.db)));
-  },
+  list: async (context, filter) => ({ ...(await listStudents(context, filter)), fields: await listFields(context.db) }),
 
   read: (context, { id }) => readRecord(context, id),
 

@@ -12,6 +12,7 @@ import type { Handler } from '../../engine/handlers';
 import { reporting } from '../../engine/reporting';
 import { tableDownload } from '../../engine/table-download';
 import { examPublications } from './outlook';
+import { cohortInTerm } from '../../../data/people/placements';
 
 /** Beyond this a sheet is no use to a board, and too large to build. */
 const MOST_CELLS = 500_000;
@@ -40,7 +41,9 @@ export const board: Handler<typeof outlookApi.board> = async (request, { id, coh
   const exam = found(await findExam(context.db, id), 'exam');
   found(exam.status !== 'draft' || context.reach === 'campus' || null, 'exam');
   const byStudent = groupBy(await cellsOf(context, id, exam.termId), ({ studentId }) => studentId);
-  const everyone = await boardStudents(context.db, [...byStudent.keys()], { cohortId, q: paging.q });
+  const members = cohortId ? await cohortInTerm(context.db, cohortId, exam.termId) : undefined;
+  const studentIds = [...byStudent.keys()].filter((studentId) => members?.has(studentId) ?? true);
+  const everyone = await boardStudents(context.db, studentIds, paging.q);
   const students = format ? everyone : pageFrom(everyone, paging).items;
 
   const columns = groupBy(

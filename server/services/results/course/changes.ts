@@ -8,6 +8,8 @@ import {
   type StoredResult,
 } from '../../../data/results/stored-results';
 import type { SystemTx } from '../../engine/context';
+import { earnsCredit } from '#models/results/academic-record';
+import { tellOfFailedPrerequisites } from '../../programmes/registration/prerequisites';
 
 /** One attempt that is made, replaced or withdrawn. */
 export interface Change {
@@ -65,6 +67,8 @@ export async function saveChanges(tx: SystemTx, changes: readonly Change[], revi
   });
   await deleteResults(tx.db, replaced);
   await insertResults(tx.db, made);
+  const unearned = made.filter((result) => !earnsCredit(result));
+  await tellOfFailedPrerequisites(tx, unearned.map(({ studentId, sheet }) => ({ studentId, subjectId: sheet.subjectId })));
   if (replaced.length > 0)
     await deleteEmptySheets(tx.db, [...new Set(replaced.flatMap(({ sheet }) => sheet.id ?? []))]);
 }

@@ -15,6 +15,7 @@ import { ActionMenu } from '../../shared/layout/action-menu';
 import { OwnField } from './own-field';
 import { RecordFacts } from './record-facts';
 import { StatusDialog } from './status-dialog';
+import { CertificateDesk } from '../../shared/documents/certificate-desk';
 
 /** A student's record, as the office keeps it. */
 @Component({
@@ -60,6 +61,7 @@ export class RecordPanel {
   private readonly api = inject(Api);
   private readonly feedback = inject(Feedback);
   private readonly writer = inject(Writer);
+  private readonly desk = inject(CertificateDesk);
   private readonly picker = inject(DeviceFilePicker);
   protected readonly record = query(studentsApi.read, () => ({ id: this.studentId() }));
   protected readonly fields = query(studentSettingsApi.fields, () => ({}));
@@ -91,8 +93,10 @@ export class RecordPanel {
     this.form.patch({ edits: [...this.form.value().edits.filter(([id]) => id !== fieldId), [fieldId, value]] });
   }
 
-  protected actionsFor({ id, photoId }: StudentRecord): Action[] {
+  protected actionsFor({ id, photoId, studentNo, email }: StudentRecord): Action[] {
     return [
+      { label: 'Print an ID card', run: () => this.desk.printCards([id]) },
+      { label: 'Certificates', link: '/certificates', queryParams: { q: studentNo ?? email } },
       {
         label: photoId ? 'Replace the photo' : 'Add a photo',
         run: () => this.feedback.run(() => this.choosePhoto(id)),

@@ -31,7 +31,7 @@
       />
     }
     <ng-template appColumn="Name" [of]="list" let-student>{{ student.name }}</ng-template>
-    <ng-template appColumn="Number" [of]="list" let-student>{{ student.studentNo }}</ng-template>
+    <ng-template appColumn="Student number" [of]="list" let-student>{{ student.studentNo }}</ng-template>
     <ng-template appColumn="Programme" [of]="list" let-student>{{ student.programmeName }}</ng-template>
     <ng-template appColumn="Cohort" kind="desk" [of]="list" let-student>{{ student.cohortName }}</ng-template>
     @if (field(); as field) {
@@ -59,5 +59,8 @@
       hint="They follow the version in force today. Those already on it keep theirs."
       [options]="programmes()"
     />
+  </app-form-dialog>
+  <app-form-dialog action="Issue" [heading]="'A certificate for ' + (list.selection.items().length | counted: 'student')" [form]="certificateForm">
+    <app-field name="kind" label="Document" type="select" hint="Anyone who is not entitled to it is left out." [options]="certificateKinds" />
   </app-form-dialog>
 </app-page>

@@ -1,11 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { idsOf } from '#models/base/ids';
 import { counted } from '#models/base/plural';
 import { STUDY_STATUS_LABELS, type Student } from '#models/people/student';
 import { studentsApi, studentSettingsApi } from '#models/people/students.api';
 import { programmesApi } from '#models/programmes/programmes.api';
 import { query } from '../../../data/query';
-import { injectExports } from '../../shared/files/download-button';
 import { groupOptions } from '../../shared/forms/choices';
 import { Field } from '../../shared/forms/field';
 import { namedOptions, optionsOf } from '../../shared/forms/field-types';
@@ -20,6 +19,8 @@ import { programmeOptions } from '../../shared/programmes/choices';
 import { OwnField } from './own-field';
 import { StatusDialog } from './status-dialog';
 import { StudyStamp } from './status-stamp';
+import { certificatesApi } from '#models/documents/certificates.api';
+import { CERTIFICATE_OPTIONS, CertificateDesk, describeIssue } from '../../shared/documents/certificate-desk';
 
 @Component({
   selector: 'app-students',
@@ -30,6 +31,7 @@ import { StudyStamp } from './status-stamp';
 export class StudentsPage {
   private readonly list = viewChild.required<List<typeof studentsApi.list>>(List);
   private readonly statusDialog = viewChild.required(StatusDialog);
+  private readonly desk = inject(CertificateDesk);
   private readonly params = injectUrlParams();
   private readonly cohorts = groupOptions('cohorts');
   private readonly departments = groupOptions('departments');
@@ -55,7 +57,6 @@ export class StudentsPage {
   );
 
   protected readonly actions: Action[] = [
-    ...injectExports()(this.route, () => this.list().matching()),
     { label: 'Import photos', link: '/students/photos', minor: true },
     { label: 'Fields and numbers', link: '/students/settings' },
     { label: 'Import', link: '/import', primary: true },
@@ -67,7 +68,12 @@ export class StudentsPage {
     after: () => this.list().selection.clear(),
   });
 
+  protected readonly certificateKinds = CERTIFICATE_OPTIONS;
+  protected readonly certificateForm = routeForm(certificatesApi.issue, { fields: { kind: '' }, done: describeIssue, after: () => this.list().selection.clear() });
+
   protected readonly bulk = computed<BulkAction<Student>[]>(() => [
+    { label: 'Print ID cards', run: (students) => this.desk.printCards(idsOf(students)) },
+    { label: 'Issue a certificate', run: (students) => this.certificateForm.open({}, { studentIds: idsOf(students) }) },
     { label: 'Change status', run: (students) => this.statusDialog().open(students) },
     ...(this.programmes().length > 0
       ? [

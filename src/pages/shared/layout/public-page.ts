@@ -5,13 +5,18 @@ import { Connection } from '../../../data/connection';
 import { query } from '../../../data/query';
 import { Look } from '../../../services/accounts/look';
 import { Session } from '../../../services/accounts/session';
+import { Logo } from './logo';
 
 /** The frame of a screen outside the shell: the institution's name over one sheet. */
 @Component({
   selector: 'app-public-page',
+  imports: [Logo],
   template: `
     <main class="stack loose">
       <header>
+        @defer (when campus.data()) {
+          <app-logo />
+        }
         <p class="name serif">{{ name() }}</p>
         <p class="soft">Campus portal</p>
       </header>
@@ -40,6 +45,7 @@ import { Session } from '../../../services/accounts/session';
       margin-inline: auto;
     }
     header {
+      --size: 64px;
       padding-block-end: 16px;
       border-block-end: 3px double var(--edge);
     }
