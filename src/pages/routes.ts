@@ -47,7 +47,11 @@ export const routes: Routes = [
     title: 'Single sign-on',
     loadComponent: () => import('./accounts/sign-in/sign-on').then((m) => m.SignOnPage),
   },
-  { path: 'guardian', title: 'Guardian’s link', loadComponent: () => import('./insights/track/guardian').then((m) => m.GuardianPage) },
+  {
+    path: 'guardian',
+    title: 'Guardian’s link',
+    loadComponent: () => import('./insights/track/guardian').then((m) => m.GuardianPage),
+  },
   ...verifyRoutes,
   {
     path: '',

@@ -67,3 +67,9 @@ export async function deleteUnattachedFiles(db: Db, holders: Referrer[], before:
   const stale = db.deleteFrom('files').where('createdAt', '<', before).where(heldByNone(holders));
   return (await stale.returning('storageKey').execute()).map(({ storageKey }) => storageKey);
 }
+
+/** Of these files, those that no record holds. Gives their storage keys. */
+export async function deleteFilesHeldByNone(db: Db, holders: Referrer[], ids: string[]): Promise<string[]> {
+  const loose = db.deleteFrom('files').where('id', 'in', ids).where(heldByNone(holders));
+  return (await loose.returning('storageKey').execute()).map(({ storageKey }) => storageKey);
+}

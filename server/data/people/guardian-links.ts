@@ -5,7 +5,11 @@ import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 
 /** Those that still work: they have not run out, and their student's account is active. */
-export async function liveLinks(db: Db, today: string, of: { studentId: string } | { tokenHash: string }): Promise<(GuardianLink & { studentId: string })[]> {
+export async function liveLinks(
+  db: Db,
+  today: string,
+  of: { studentId: string } | { tokenHash: string },
+): Promise<(GuardianLink & { studentId: string })[]> {
   const rows = await db
     .selectFrom('guardianLinks')
     .innerJoin('users', 'users.id', 'studentId')

@@ -50,13 +50,11 @@ export async function keepPlacements(db: Db, studentIds: readonly string[], toda
         .where((eb) => eb.or([eb('terms.end', '<', today), hasSat, HAS_RESULT])),
     )
     .onConflict((conflict) =>
-      conflict
-        .columns(['courseId', 'studentId'])
-        .doUpdateSet({
-          cohortId: kept('cohortId'),
-          departmentId: kept('departmentId'),
-          programmeId: kept('programmeId'),
-        }),
+      conflict.columns(['courseId', 'studentId']).doUpdateSet({
+        cohortId: kept('cohortId'),
+        departmentId: kept('departmentId'),
+        programmeId: kept('programmeId'),
+      }),
     )
     .execute();
 }
@@ -70,6 +68,9 @@ export async function cohortInTerm(db: Db, cohortId: string, termId: string): Pr
     .where('termId', '=', termId)
     .where('studentId', '=', sql.ref<string>('users.id'))
     .limit(1);
-  const members = db.selectFrom('users').select('id').where(sql`cast(coalesce(${then}, users."cohortId") as bigint)`, '=', cohortId);
+  const members = db
+    .selectFrom('users')
+    .select('id')
+    .where(sql`cast(coalesce(${then}, users."cohortId") as bigint)`, '=', cohortId);
   return new Set(idsOf(await members.execute()));
 }

@@ -118,6 +118,26 @@ export function unnumberedStudents(db: Db): Promise<{ id: string; name: string; 
 
 /** The storage keys of the photos of those who have one. */
 export async function photoKeysOf(db: Db, studentIds: string[]): Promise<Map<string, string>> {
-  const photos = db.selectFrom('studentRecords').innerJoin('files', 'files.id', 'photoFileId').select(['studentId', 'storageKey']);
-  return new Map((await photos.where('studentId', 'in', studentIds).execute()).map((row) => [row.studentId, row.storageKey]));
+  const photos = db
+    .selectFrom('studentRecords')
+    .innerJoin('files', 'files.id', 'photoFileId')
+    .select(['studentId', 'storageKey']);
+  return new Map(
+    (await photos.where('studentId', 'in', studentIds).execute()).map((row) => [row.studentId, row.storageKey]),
+  );
+}
+
+export function groupIdsOf(db: Db, id: string): Promise<{ cohortId: string | null; departmentId: string | null }> {
+  return db.selectFrom('users').select(['cohortId', 'departmentId']).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** Every course that any of them was ever enrolled in. */
+export async function courseIdsOf(db: Db, studentIds: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('enrolments')
+    .select('courseId')
+    .distinct()
+    .where('studentId', 'in', studentIds)
+    .execute();
+  return rows.map(({ courseId }) => courseId);
 }

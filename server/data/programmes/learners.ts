@@ -17,7 +17,11 @@ export interface Learner {
 }
 
 /** Students by name, with what an audit, a promotion or an enrolment asks of them first. */
-export function listLearners(db: Db, day: string, filter: { ids?: string[]; cohortId?: string; programmeId?: string; q?: string }): Promise<Learner[]> {
+export function listLearners(
+  db: Db,
+  day: string,
+  filter: { ids?: string[]; cohortId?: string; programmeId?: string; q?: string },
+): Promise<Learner[]> {
   const { ids, cohortId, programmeId, q } = filter;
   let students = db
     .selectFrom('users')
@@ -36,7 +40,15 @@ export const coursesTakenBy = prepared((db, { studentIds, today }: { studentIds:
     .selectFrom('enrolments')
     .innerJoin('courses', 'courses.id', 'enrolments.courseId')
     .innerJoin('terms', 'terms.id', 'courses.termId')
-    .select(['studentId', 'courseId', 'subjectId', 'code', 'title', 'terms.start as termStart', sql<number>`coalesce(credits, 0)`.as('credits')])
+    .select([
+      'studentId',
+      'courseId',
+      'subjectId',
+      'code',
+      'title',
+      'terms.start as termStart',
+      sql<number>`coalesce(credits, 0)`.as('credits'),
+    ])
     .where('studentId', 'in', studentIds)
     .where(notWithdrawn(today)),
 );

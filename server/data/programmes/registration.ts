@@ -19,11 +19,19 @@ function positionOf(studentId: string): RawBuilder<number> {
 }
 
 export function findWindow(db: Db, termId: string): Promise<RegistrationWindow | undefined> {
-  return db.selectFrom('registrationWindows').select(['opens', 'closes', 'creditLimit']).where('termId', '=', termId).executeTakeFirst();
+  return db
+    .selectFrom('registrationWindows')
+    .select(['opens', 'closes', 'creditLimit'])
+    .where('termId', '=', termId)
+    .executeTakeFirst();
 }
 
 export async function saveWindow(db: Db, termId: string, window: RegistrationWindow): Promise<void> {
-  await db.insertInto('registrationWindows').values({ termId, ...window }).onConflict((conflict) => conflict.column('termId').doUpdateSet(window)).execute();
+  await db
+    .insertInto('registrationWindows')
+    .values({ termId, ...window })
+    .onConflict((conflict) => conflict.column('termId').doUpdateSet(window))
+    .execute();
 }
 
 /** Those whose registration has not closed, or whose waiting lists still move as the term has not begun. */
@@ -41,7 +49,20 @@ const selectOffer = prepared((db, { id, today }: { id: string; today: string }) 
     .selectFrom('courses')
     .innerJoin('terms', 'terms.id', 'courses.termId')
     .leftJoin('registrationWindows', 'registrationWindows.termId', 'terms.id')
-    .select(['courses.id', 'subjectId', 'code', 'title', 'seats', 'archived', 'courses.termId', 'start', 'end', 'opens', 'closes', 'creditLimit'])
+    .select([
+      'courses.id',
+      'subjectId',
+      'code',
+      'title',
+      'seats',
+      'archived',
+      'courses.termId',
+      'start',
+      'end',
+      'opens',
+      'closes',
+      'creditLimit',
+    ])
     .select([CREDITS.as('credits'), seatsTaken(today).as('taken'), WAITING.as('waiting')])
     .where('courses.id', '=', id),
 );
@@ -54,22 +75,35 @@ export async function findOffer(db: Db, id: string, today: string): Promise<Offe
 }
 
 export const offeredSubjects = prepared((db, { termId }: { termId: string }) =>
-  db.selectFrom('courses').select(['id', 'subjectId']).where('termId', '=', termId).where('seats', 'is not', null).where('archived', '=', false),
-);
-
-export const offersAmong = prepared((db, { ids, studentId, today }: { ids: string[]; studentId: string; today: string }) =>
   db
     .selectFrom('courses')
-    .select(['id', 'subjectId', 'code', 'title', CREDITS.as('credits'), sql<number>`seats`.as('seats')])
-    .select([seatsTaken(today).as('taken'), WAITING.as('waiting'), positionOf(studentId).as('position')])
-    .where('id', 'in', ids)
-    .orderBy('codeKey'),
+    .select(['id', 'subjectId'])
+    .where('termId', '=', termId)
+    .where('seats', 'is not', null)
+    .where('archived', '=', false),
+);
+
+export const offersAmong = prepared(
+  (db, { ids, studentId, today }: { ids: string[]; studentId: string; today: string }) =>
+    db
+      .selectFrom('courses')
+      .select(['id', 'subjectId', 'code', 'title', CREDITS.as('credits'), sql<number>`seats`.as('seats')])
+      .select([seatsTaken(today).as('taken'), WAITING.as('waiting'), positionOf(studentId).as('position')])
+      .where('id', 'in', ids)
+      .orderBy('codeKey'),
 );
 
 export function listOffered(db: Db, termId: string, today: string, paging: Paging): Promise<Page<OfferedCourse>> {
   const courses = db
     .selectFrom('courses')
-    .select(['id', 'code', 'title', sql<number>`seats`.as('seats'), seatsTaken(today).as('taken'), WAITING.as('waiting')])
+    .select([
+      'id',
+      'code',
+      'title',
+      sql<number>`seats`.as('seats'),
+      seatsTaken(today).as('taken'),
+      WAITING.as('waiting'),
+    ])
     .where('termId', '=', termId)
     .where('seats', 'is not', null)
     .where('archived', '=', false)
@@ -78,36 +112,39 @@ export function listOffered(db: Db, termId: string, today: string, paging: Pagin
   return paged(courses, paging);
 }
 
-export const coursesInTerm = prepared((db, { studentId, termId, today }: { studentId: string; termId: string; today: string }) =>
-  db
-    .selectFrom('enrolments')
-    .innerJoin('courses', 'courses.id', 'enrolments.courseId')
-    .select(['courses.id', 'subjectId', 'code', 'title', CREDITS.as('credits')])
-    .where('studentId', '=', studentId)
-    // Written so, it is a filter: SQLite would otherwise start from all of the term's courses.
-    .where(sql`"termId" + 0`, '=', sql`cast(${termId} as bigint)`)
-    .where(stillEnrolled(today)),
+export const coursesInTerm = prepared(
+  (db, { studentId, termId, today }: { studentId: string; termId: string; today: string }) =>
+    db
+      .selectFrom('enrolments')
+      .innerJoin('courses', 'courses.id', 'enrolments.courseId')
+      .select(['courses.id', 'subjectId', 'code', 'title', CREDITS.as('credits')])
+      .where('studentId', '=', studentId)
+      // Written so, it is a filter: SQLite would otherwise start from all of the term's courses.
+      .where(sql`"termId" + 0`, '=', sql`cast(${termId} as bigint)`)
+      .where(stillEnrolled(today)),
 );
 
 /** A group's classes count only once the student is in that group. */
-export const weeklyClassesOf = prepared((db, { ids, studentId, today }: { ids: string[]; studentId: string; today: string }) =>
-  db
-    .selectFrom('patterns')
-    .select(['courseId', 'weekday', 'startTime', 'endTime', 'from', 'to'])
-    .where('courseId', 'in', ids)
-    .where('to', '>=', today)
-    .where(inGroup('patterns.groupId', studentId)),
+export const weeklyClassesOf = prepared(
+  (db, { ids, studentId, today }: { ids: string[]; studentId: string; today: string }) =>
+    db
+      .selectFrom('patterns')
+      .select(['courseId', 'weekday', 'startTime', 'endTime', 'from', 'to'])
+      .where('courseId', 'in', ids)
+      .where('to', '>=', today)
+      .where(inGroup('patterns.groupId', studentId)),
 );
 
-export const singleClassesOf = prepared((db, { ids, studentId, now }: { ids: string[]; studentId: string; now: string }) =>
-  db
-    .selectFrom('sessions')
-    .select(['courseId', 'start', 'end'])
-    .where('courseId', 'in', ids)
-    .where('patternId', 'is', null)
-    .where('cancelled', '=', false)
-    .where('end', '>', now)
-    .where(inGroup('sessions.groupId', studentId)),
+export const singleClassesOf = prepared(
+  (db, { ids, studentId, now }: { ids: string[]; studentId: string; now: string }) =>
+    db
+      .selectFrom('sessions')
+      .select(['courseId', 'start', 'end'])
+      .where('courseId', 'in', ids)
+      .where('patternId', 'is', null)
+      .where('cancelled', '=', false)
+      .where('end', '>', now)
+      .where(inGroup('sessions.groupId', studentId)),
 );
 
 export const prerequisitesAmong = prepared((db, { subjectIds }: { subjectIds: string[] }) =>
@@ -133,11 +170,17 @@ export const takeSeat = prepared((db, { courseId, studentId, from }: Place & { f
 );
 
 export async function deleteEnrolment(db: Db, place: Place): Promise<void> {
-  await db.deleteFrom('enrolments').where((eb) => eb.and(place)).execute();
+  await db
+    .deleteFrom('enrolments')
+    .where((eb) => eb.and(place))
+    .execute();
 }
 
 export const joinList = prepared((db, { courseId, studentId, joinedAt }: Place & { joinedAt: string }) =>
-  db.insertInto('waitingPlaces').values({ courseId, studentId, joinedAt }).onConflict((conflict) => conflict.doNothing()),
+  db
+    .insertInto('waitingPlaces')
+    .values({ courseId, studentId, joinedAt })
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
 export const positionOn = prepared((db, { courseId, studentId }: Place) =>
@@ -149,12 +192,20 @@ export function listsJoinedBy(db: Db, studentId: string): Promise<{ courseId: st
 }
 
 /** Gives those who were on it. */
-export async function leaveLists(db: Db, of: { courseId: string; studentId?: string } | { studentIds: string[] }): Promise<string[]> {
-  const places = db.deleteFrom('waitingPlaces').where((eb) => ('studentIds' in of ? eb('studentId', 'in', of.studentIds) : eb.and(of)));
+export async function leaveLists(
+  db: Db,
+  of: { courseId: string; studentId?: string } | { studentIds: string[] },
+): Promise<string[]> {
+  const places = db
+    .deleteFrom('waitingPlaces')
+    .where((eb) => ('studentIds' in of ? eb('studentId', 'in', of.studentIds) : eb.and(of)));
   return (await places.returning('studentId').execute()).map(({ studentId }) => studentId);
 }
 
-export function waitingFor(db: Db, courseId: string): Promise<{ studentId: string; name: string; studentNo: string | null; active: boolean; joinedAt: string }[]> {
+export function waitingFor(
+  db: Db,
+  courseId: string,
+): Promise<{ studentId: string; name: string; studentNo: string | null; active: boolean; joinedAt: string }[]> {
   return db
     .selectFrom('waitingPlaces')
     .innerJoin('users', 'users.id', 'studentId')
@@ -170,7 +221,11 @@ export async function coursesWithLists(db: Db, among?: string[]): Promise<string
 }
 
 export async function studyingIds(db: Db, today: string): Promise<string[]> {
-  const students = db.selectFrom('users').select('id').where('role', '=', 'student').where(isStudying('users.id', today));
+  const students = db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'student')
+    .where(isStudying('users.id', today));
   return (await students.execute()).map(({ id }) => id);
 }
 
@@ -185,7 +240,11 @@ export interface Requirement extends Place {
 }
 
 /** One row for each prerequisite of each present enrolment: in a term, or of these students in terms that have not ended. */
-export function prerequisitesInForce(db: Db, today: string, of: { termId: string; q?: string } | { studentIds: string[]; prerequisiteIds: string[] }): Promise<Requirement[]> {
+export function prerequisitesInForce(
+  db: Db,
+  today: string,
+  of: { termId: string; q?: string } | { studentIds: string[]; prerequisiteIds: string[] },
+): Promise<Requirement[]> {
   const all = db
     .selectFrom('subjectPrerequisites')
     .innerJoin('subjects', 'subjects.id', 'prerequisiteId')
@@ -198,6 +257,14 @@ export function prerequisitesInForce(db: Db, today: string, of: { termId: string
     .where(stillEnrolled(today))
     .orderBy('users.search')
     .orderBy('courses.codeKey');
-  if ('termId' in of) return all.where('termId', '=', of.termId).where(matches(of.q, 'users.search', 'courses.search')).execute();
-  return all.where('terms.end', '>=', today).where('prerequisiteId', 'in', of.prerequisiteIds).where('studentId', 'in', of.studentIds).execute();
+  if ('termId' in of)
+    return all
+      .where('termId', '=', of.termId)
+      .where(matches(of.q, 'users.search', 'courses.search'))
+      .execute();
+  return all
+    .where('terms.end', '>=', today)
+    .where('prerequisiteId', 'in', of.prerequisiteIds)
+    .where('studentId', 'in', of.studentIds)
+    .execute();
 }

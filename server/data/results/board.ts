@@ -23,11 +23,7 @@ export async function boardCourseIds(viewer: Viewer, ids: string[]): Promise<str
 }
 
 /** By student number, as scripts are bundled. */
-export function boardStudents(
-  db: Db,
-  ids: string[],
-  q?: string,
-): Promise<(NamedRow & { email: string })[]> {
+export function boardStudents(db: Db, ids: string[], q?: string): Promise<(NamedRow & { email: string })[]> {
   return db
     .selectFrom('users')
     .select([...STUDENT, 'email'])

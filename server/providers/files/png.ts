@@ -8,7 +8,7 @@ const MOST_PIXEL_BYTES = 32 * 2 ** 20;
 export async function isSoundPng(bytes: Buffer): Promise<boolean> {
   const pixels: Buffer[] = [];
   try {
-    for (let start = SIGNATURE_BYTES, type = ''; type !== 'IEND'; ) {
+    for (let start = SIGNATURE_BYTES, type = ''; type !== 'IEND';) {
       const end = start + 8 + bytes.readUInt32BE(start);
       if (crc32(bytes.subarray(start + 4, end)) !== bytes.readUInt32BE(end)) return false;
       type = bytes.toString('latin1', start + 4, start + 8);

@@ -54,7 +54,10 @@ export function drawCode({ pdf }: Pages, value: string, left: number, top: numbe
   const { data, size } = encode(value, { ecc: 'M', border: 0 });
   // One path, so that no seams show between the squares.
   const squares = data.flatMap((row, y) => row.flatMap((dark, x) => (dark ? `${x} ${y} 1 1 re` : [])));
-  pdf.save().translate(left, top).scale(width / size);
+  pdf
+    .save()
+    .translate(left, top)
+    .scale(width / size);
   pdf.addContent(squares.join('\n')).fill('black').restore();
 }
 

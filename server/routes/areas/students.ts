@@ -9,11 +9,15 @@ import { trackHandlers } from '../../services/insights/track';
 import { studentSettingsHandlers } from '../../services/people/students/settings';
 import { studentsHandlers } from '../../services/people/students/students';
 import { serve, type Area } from '../area';
+import { studentRemovalApi } from '#models/people/student-removal.api';
+import { erase } from '../../services/people/students/erase';
+import { merge, previewMerge } from '../../services/people/students/merge';
 
 export const students: Area = {
   endpoints: [
     ...serve(studentsApi, studentsHandlers),
     ...serve(studentSettingsApi, studentSettingsHandlers),
+    ...serve(studentRemovalApi, { previewMerge, merge, erase }),
     ...serve(trackApi, trackHandlers),
     ...serve(guardianApi, guardianHandlers),
     ...serve(certificatesApi, certificatesHandlers),

@@ -11,6 +11,8 @@ export const consequences: ConsequencesTable = {
   'PUT /student-fields/:id': 'audited',
   'DELETE /student-fields/:id': 'audited',
   'PUT /student-numbering': 'audited',
+  'POST /students/:id/merge': 'audited, tells student admin?',
+  'POST /students/:id/erase': 'audited?',
   'POST /guardian-links': 'audited',
   'DELETE /guardian-links/:id': 'audited',
   'POST /guardian/view': 'silent',

@@ -24,13 +24,19 @@ const DRAFTS: Record<CertificateKind, Drafting> = {
   async enrolment(_, student) {
     const { status, active, programmeId, programmeName } = student;
     if (status !== 'studying' || !active) return 'Only a student who is studying has a certificate of enrolment.';
-    return { facts: factsAbout(student, [[programmeId]]), statement: statementOf(student, { Programme: programmeName, Status: 'Studying' }) };
+    return {
+      facts: factsAbout(student, [[programmeId]]),
+      statement: statementOf(student, { Programme: programmeName, Status: 'Studying' }),
+    };
   },
 
   async 'id-card'(_, student) {
     const { status, active, programmeId, programmeName, photoId } = student;
     if (hasGone(status) || !active) return 'Someone who has left or graduated has no ID card.';
-    return { facts: factsAbout(student, [[programmeId, photoId]]), statement: statementOf(student, { Programme: programmeName }) };
+    return {
+      facts: factsAbout(student, [[programmeId, photoId]]),
+      statement: statementOf(student, { Programme: programmeName }),
+    };
   },
 
   async leaving({ db, today }, student) {
@@ -38,7 +44,10 @@ const DRAFTS: Record<CertificateKind, Drafting> = {
     if (!spell || !hasGone(spell.status)) return 'A leaving certificate is for someone who has left or graduated.';
     return {
       facts: factsAbout(student, [[spell.status, spell.from, student.programmeId]]),
-      statement: statementOf(student, { Programme: student.programmeName, [spell.status === 'left' ? 'Left on' : 'Graduated on']: describeDate(spell.from) }),
+      statement: statementOf(student, {
+        Programme: student.programmeName,
+        [spell.status === 'left' ? 'Left on' : 'Graduated on']: describeDate(spell.from),
+      }),
     };
   },
 
@@ -46,19 +55,29 @@ const DRAFTS: Record<CertificateKind, Drafting> = {
     const degrees = await degreesOf(db, [student.id]);
     const latest = degrees.at(-1);
     if (!latest) return 'No degree has been conferred yet.';
-    const factsOf = ({ programmeName, conferredOn, credits, gpa }: Degree): string => factsAbout(student, [[programmeName, conferredOn, credits, gpa]]);
+    const factsOf = ({ programmeName, conferredOn, credits, gpa }: Degree): string =>
+      factsAbout(student, [[programmeName, conferredOn, credits, gpa]]);
     const { programmeName, conferredOn, credits, gpa } = latest;
     return {
       facts: factsOf(latest),
       alsoTrue: degrees.map(factsOf),
-      statement: statementOf(student, { Degree: programmeName, 'Conferred on': describeDate(conferredOn), Credits: String(credits), 'Cumulative GPA': gpa === null ? null : shownGpa(gpa) }),
+      statement: statementOf(student, {
+        Degree: programmeName,
+        'Conferred on': describeDate(conferredOn),
+        Credits: String(credits),
+        'Cumulative GPA': gpa === null ? null : shownGpa(gpa),
+      }),
     };
   },
 
   async 'fees-paid'({ db, institution }, student) {
     const paid = await paidInvoices(db, student.id);
     if (paid.length === 0) return 'No invoice has been paid yet.';
-    const factsUpTo = (count: number): string => factsAbout(student, paid.slice(0, count).map(({ number, amount }) => [number, amount]));
+    const factsUpTo = (count: number): string =>
+      factsAbout(
+        student,
+        paid.slice(0, count).map(({ number, amount }) => [number, amount]),
+      );
     const money = (amount: number): string => formatMoney(amount, institution.currency);
     const columns = [{ heading: 'For' }, { heading: 'Invoice' }, { heading: 'Paid', figures: true }];
     return {
@@ -74,7 +93,11 @@ const DRAFTS: Record<CertificateKind, Drafting> = {
   },
 };
 
-export function draftCertificate(context: SystemContext, kind: CertificateKind, student: Student): Promise<Draft | string> {
+export function draftCertificate(
+  context: SystemContext,
+  kind: CertificateKind,
+  student: Student,
+): Promise<Draft | string> {
   return DRAFTS[kind](context, student);
 }
 

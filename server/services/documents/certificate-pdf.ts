@@ -15,16 +15,23 @@ const WORDING: Record<Exclude<CertificateKind, 'id-card'>, (name: string, colleg
   enrolment: (name, college) => `This is to certify that ${name} is enrolled as a student of ${college}.`,
   'fees-paid': (name, college) => `This is to certify that ${name} has paid the fees below to ${college}.`,
   leaving: (name, college) => `This is to certify that ${name} was a student of ${college}, and has left it.`,
-  degree: (name, college) => `This is to certify that ${name} has met every requirement of the programme below, and that ${college} has conferred its degree.`,
+  degree: (name, college) =>
+    `This is to certify that ${name} has met every requirement of the programme below, and that ${college} has conferred its degree.`,
 };
 
 async function canBeDrawn(photo: Buffer): Promise<boolean> {
   return (await contentTypeOf(photo)) !== 'image/png' || isSoundPng(photo);
 }
 
-export async function cardsPdf(context: SystemContext, documents: (IssuedDocument & { studentId: string })[]): Promise<Download> {
+export async function cardsPdf(
+  context: SystemContext,
+  documents: (IssuedDocument & { studentId: string })[],
+): Promise<Download> {
   const { db, institution, runtime } = context;
-  const photoKeys = await photoKeysOf(db, documents.map(({ studentId }) => studentId));
+  const photoKeys = await photoKeysOf(
+    db,
+    documents.map(({ studentId }) => studentId),
+  );
   async function* cards(): AsyncGenerator<Card> {
     for (const { studentId, statement, link, serial, issuedAt } of documents) {
       const [name = '', ...lines] = statement.facts.map(({ value }) => value);
@@ -34,11 +41,19 @@ export async function cardsPdf(context: SystemContext, documents: (IssuedDocumen
     }
   }
   const { crest } = await readLetterhead(db);
-  const bytes = await runtime.pdf.renderCards({ institution, crest: crest ? Buffer.from(crest, 'base64') : undefined, cards: cards() });
+  const bytes = await runtime.pdf.renderCards({
+    institution,
+    crest: crest ? Buffer.from(crest, 'base64') : undefined,
+    cards: cards(),
+  });
   return new Download('ID cards.pdf', PDF_TYPE, bytes);
 }
 
-export function certificatePdf(context: SystemContext, kind: CertificateKind, document: IssuedDocument & { studentId: string }): Promise<Download> {
+export function certificatePdf(
+  context: SystemContext,
+  kind: CertificateKind,
+  document: IssuedDocument & { studentId: string },
+): Promise<Download> {
   if (kind === 'id-card') return cardsPdf(context, [document]);
   const opening = WORDING[kind](document.statement.facts[0]?.value ?? '', context.institution.name);
   return documentPdf(context, document, `${DOCUMENT_TITLES[kind]} ${document.serial}.pdf`, { opening, signed: true });

@@ -27,12 +27,19 @@ test('a certificate of enrolment holds until the student leaves, and then a leav
   expect((await student.send(certificatesApi.request, { kind: 'leaving' })).body.code).toBe('not_entitled');
   const enrolment = await obtain(student, 'enrolment');
   expect(await enrolment.check()).toMatchObject({ standing: 'valid', serial: expect.stringMatching(/^EN-\d{6}$/) });
-  expect(await pdfText((await student.send(certificatesApi.pdf, enrolment)).bytes)).toContain(`${student.user.name} is enrolled`);
+  expect(await pdfText((await student.send(certificatesApi.pdf, enrolment)).bytes)).toContain(
+    `${student.user.name} is enrolled`,
+  );
   await campus.admin.call(studentsApi.setStatus, { studentIds: [student.id], status: 'left', from: today() });
-  expect([await enrolment.standing(), (await student.send(certificatesApi.pdf, enrolment)).status]).toEqual(['revoked', 409]);
+  expect([await enrolment.standing(), (await student.send(certificatesApi.pdf, enrolment)).status]).toEqual([
+    'revoked',
+    409,
+  ]);
 
   const leaving = await obtain(student, 'leaving');
-  expect((await (await campus.clerk('exams')).send(documentsApi.revoke, { id: leaving.document.id, reason: 'No' })).status).toBe(404);
+  expect(
+    (await (await campus.clerk('exams')).send(documentsApi.revoke, { id: leaving.document.id, reason: 'No' })).status,
+  ).toBe(404);
   await campus.admin.call(certificatesApi.refuse, { ids: [leaving.id], reason: 'Issued in error' });
   expect(await leaving.check()).toMatchObject({ standing: 'revoked', statement: null });
 });
@@ -56,7 +63,11 @@ test('a first degree stays genuine after a second', async () => {
 test('a certificate of fees is not shown to the clerk who issues it, and outlasts the next payment', async () => {
   const student = await campus.person('student');
   const payOne = async () => {
-    const { id } = await campus.admin.call(invoicesApi.create, { studentId: student.id, items: [{ label: 'Tuition', amount: 50_000 }], dueDate: today() });
+    const { id } = await campus.admin.call(invoicesApi.create, {
+      studentId: student.id,
+      items: [{ label: 'Tuition', amount: 50_000 }],
+      dueDate: today(),
+    });
     await campus.admin.call(invoicesApi.issue, { id });
     await campus.admin.send({ method: 'POST', path: '/invoices/:id/payments' } as never, { id, method: 'cash' });
   };
@@ -64,7 +75,10 @@ test('a certificate of fees is not shown to the clerk who issues it, and outlast
   const certificate = await obtain(student, 'fees-paid');
   expect(certificate.document.statement.totals).toEqual([{ label: 'Total paid', value: '$500.00' }]);
   const clerk = await campus.clerk('records');
-  expect([(await clerk.call(certificatesApi.read, certificate)).document, (await clerk.send(certificatesApi.pdf, certificate)).status]).toEqual([null, 404]);
+  expect([
+    (await clerk.call(certificatesApi.read, certificate)).document,
+    (await clerk.send(certificatesApi.pdf, certificate)).status,
+  ]).toEqual([null, 404]);
   await payOne();
   expect(await certificate.standing()).toBe('valid');
 });
@@ -81,6 +95,11 @@ test('cards print ten to a sheet, keep their serial numbers, and survive a damag
   const text = await pdfText(sheets);
   expect(text.match(/ID-\d{6}/g)).toHaveLength(11);
   expect(await pdfText(await print())).toBe(text);
-  expect(await admin.call(certificatesApi.issue, { kind: 'degree', studentIds: [students[0].id] })).toMatchObject({ issued: 0, leftOut: [{ reason: 'No degree has been conferred yet.' }] });
-  expect(await admin.call(certificatesApi.issue, { kind: 'enrolment', studentIds: idsOf(students) })).toMatchObject({ issued: 11 });
+  expect(await admin.call(certificatesApi.issue, { kind: 'degree', studentIds: [students[0].id] })).toMatchObject({
+    issued: 0,
+    leftOut: [{ reason: 'No degree has been conferred yet.' }],
+  });
+  expect(await admin.call(certificatesApi.issue, { kind: 'enrolment', studentIds: idsOf(students) })).toMatchObject({
+    issued: 11,
+  });
 });

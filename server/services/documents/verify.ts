@@ -1,4 +1,10 @@
-import { DOCUMENT_TITLES, EXAM_DOCUMENT_KINDS, type DocumentKind, type Standing, type Statement } from '#models/documents/document';
+import {
+  DOCUMENT_TITLES,
+  EXAM_DOCUMENT_KINDS,
+  type DocumentKind,
+  type Standing,
+  type Statement,
+} from '#models/documents/document';
 import type { documentsApi } from '#models/documents/documents.api';
 import { found, notFound } from '#models/base/refusal';
 import { findDocument, listDocuments, revokeDocument, type DocumentRow } from '../../data/documents/documents';
@@ -11,13 +17,15 @@ import { tell } from '../engine/transaction';
 import type { Drafter } from './issue';
 import { certificateDrafter } from './certificate-drafts';
 
-const DRAFTERS: Record<DocumentKind, Drafter> = { 'hall-ticket': draftHallTicket, transcript: draftTranscript,
-'enrolment': certificateDrafter('enrolment'),
-'fees-paid': certificateDrafter('fees-paid'),
-'leaving': certificateDrafter('leaving'),
-'degree': certificateDrafter('degree'),
-'id-card': certificateDrafter('id-card'),
- };
+const DRAFTERS: Record<DocumentKind, Drafter> = {
+  'hall-ticket': draftHallTicket,
+  transcript: draftTranscript,
+  enrolment: certificateDrafter('enrolment'),
+  'fees-paid': certificateDrafter('fees-paid'),
+  leaving: certificateDrafter('leaving'),
+  degree: certificateDrafter('degree'),
+  'id-card': certificateDrafter('id-card'),
+};
 
 /**
  * Judges one student's documents against the records at each check, so no change to them can leave a stale document
@@ -31,7 +39,9 @@ export function judgeOf(context: SystemContext): (document: DocumentRow) => Prom
     if (!drafts.has(subject)) drafts.set(subject, DRAFTERS[document.kind](context, document));
     const current = await drafts.get(subject);
     if (!current) return 'revoked';
-    return [current.facts, ...(current.alsoTrue ?? [])].some((facts) => facts === document.facts) ? 'valid' : 'superseded';
+    return [current.facts, ...(current.alsoTrue ?? [])].some((facts) => facts === document.facts)
+      ? 'valid'
+      : 'superseded';
   };
 }
 

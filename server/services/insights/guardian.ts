@@ -1,7 +1,12 @@
 import { addDays } from '#models/base/days';
 import { idsOf } from '#models/base/ids';
 import { conflict, found, invalid, Refusal } from '#models/base/refusal';
-import { LONGEST_LINK_DAYS, MOST_GUARDIAN_LINKS, type guardianApi, type GuardianLink } from '#models/insights/track.api';
+import {
+  LONGEST_LINK_DAYS,
+  MOST_GUARDIAN_LINKS,
+  type guardianApi,
+  type GuardianLink,
+} from '#models/insights/track.api';
 import { unpaidInvoices } from '../../data/fees/invoices';
 import { deleteLink, insertLink, liveLinks, noteOpening } from '../../data/people/guardian-links';
 import { lockRow } from '../../data/query/locks';
@@ -28,21 +33,50 @@ export const guardianHandlers: Handlers<typeof guardianApi> = {
   list: async ({ db, today, user }) => wholeList(await liveLinks(db, today, { studentId: user.id })),
 
   async create(tx, { label, parts, lastDay: chosen }) {
-    const { db, now, today, user: { id: studentId } } = tx;
+    const {
+      db,
+      now,
+      today,
+      user: { id: studentId },
+    } = tx;
     const latest = addDays(today, LONGEST_LINK_DAYS - 1);
     const lastDay = chosen ?? latest;
     if (lastDay < today || lastDay > latest) throw invalid({ lastDay: 'Choose a day within the coming year.' });
     await lockRow(db, 'users', studentId);
-    if ((await liveLinks(db, today, { studentId })).length >= MOST_GUARDIAN_LINKS) throw invalid({ label: `You can have ${MOST_GUARDIAN_LINKS} links at once. End one first.` });
+    if ((await liveLinks(db, today, { studentId })).length >= MOST_GUARDIAN_LINKS)
+      throw invalid({ label: `You can have ${MOST_GUARDIAN_LINKS} links at once. End one first.` });
     const token = randomToken();
-    const { id } = await insertLink(db, { studentId, tokenHash: digest(token), label, parts: parts.join(' '), createdAt: now, lastDay });
-    await audit(tx, { action: 'student.link', recordId: id, personId: studentId, summary: 'Made a guardian’s link', details: { parts, lastDay } });
-    return { id, label, parts, lastDay, openedAt: null, link: `${tx.runtime.settings.publicUrl}/guardian#token=${token}` };
+    const { id } = await insertLink(db, {
+      studentId,
+      tokenHash: digest(token),
+      label,
+      parts: parts.join(' '),
+      createdAt: now,
+      lastDay,
+    });
+    await audit(tx, {
+      action: 'student.link',
+      recordId: id,
+      personId: studentId,
+      summary: 'Made a guardian’s link',
+      details: { parts, lastDay },
+    });
+    return {
+      id,
+      label,
+      parts,
+      lastDay,
+      openedAt: null,
+      link: `${tx.runtime.settings.publicUrl}/guardian#token=${token}`,
+    };
   },
 
   async revoke(tx, { id }) {
     const { db, today, user } = tx;
-    found((await liveLinks(db, today, { studentId: user.id })).find((link) => link.id === id), 'link');
+    found(
+      (await liveLinks(db, today, { studentId: user.id })).find((link) => link.id === id),
+      'link',
+    );
     await deleteLink(db, id);
     await audit(tx, { action: 'student.link', recordId: id, personId: user.id, summary: 'Ended a guardian’s link' });
     return {};

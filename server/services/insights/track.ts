@@ -36,17 +36,25 @@ async function feesOf({ db, today }: SystemContext, studentId: string): Promise<
 
 function resultsOf({ gpa, creditsEarned, failed, underWay, attempts }: Studies): Track['results'] {
   const sat = attempts.filter(({ termId }) => termId).sort(inOrderSat);
-  const latest = new Map(sat.filter(({ termId }) => termId === sat.at(-1)?.termId).map((attempt) => [attempt.subjectId, attempt]));
+  const latest = new Map(
+    sat.filter(({ termId }) => termId === sat.at(-1)?.termId).map((attempt) => [attempt.subjectId, attempt]),
+  );
   return {
     ...{ gpa, creditsEarned },
-    failedCodes: failed.filter(({ subjectId }) => !underWay.some((course) => course.subjectId === subjectId)).map(({ subjectCode }) => subjectCode),
+    failedCodes: failed
+      .filter(({ subjectId }) => !underWay.some((course) => course.subjectId === subjectId))
+      .map(({ subjectCode }) => subjectCode),
     latest: Array.from(latest.values(), ({ courseCode: code, courseTitle: title, grade }) => ({ code, title, grade })),
   };
 }
 
 function degreeOf(curriculum: Curriculum, studies: Studies): Track['degree'] {
   const audit = auditDegree(curriculum, studies);
-  const then = auditIfPassed(curriculum, studies, studies.underWay.map(({ subjectId, credits }) => ({ id: subjectId, credits })));
+  const then = auditIfPassed(
+    curriculum,
+    studies,
+    studies.underWay.map(({ subjectId, credits }) => ({ id: subjectId, credits })),
+  );
   const isGpaShort = studies.gpa !== null && audit.missing.some(({ kind }) => kind === 'gpa');
   return {
     ...audit,
@@ -79,7 +87,13 @@ export async function trackOf(context: SystemContext, studentId: string, parts: 
 
   const tracked = current.map(({ courseId: id, code, title, ...standing }): TrackedCourse => {
     const remaining = left.find(({ courseId }) => courseId === id)?.remaining ?? 0;
-    return { id, code, title, attendance: shows('attendance') ? { ...standing, remaining } : undefined, marks: marks?.(id) };
+    return {
+      id,
+      code,
+      title,
+      attendance: shows('attendance') ? { ...standing, remaining } : undefined,
+      marks: marks?.(id),
+    };
   });
   return {
     ...{ name, status, courses: tracked },
@@ -104,6 +118,10 @@ const READERS = {
 export const trackHandlers: Handlers<typeof trackApi> = {
   read(context, { id }) {
     checkReaches(context, id);
-    return trackOf(context, id, (Object.keys(READERS) as Part[]).filter((part) => can(context.user, READERS[part])));
+    return trackOf(
+      context,
+      id,
+      (Object.keys(READERS) as Part[]).filter((part) => can(context.user, READERS[part])),
+    );
   },
 };

@@ -26,10 +26,23 @@ async function auditAll(context: Context, students: Learner[]): Promise<(Graduan
     const historyOf = await historiesOf(context, idsOf(chunk));
     for (const { id, name, studentNo, versionId } of chunk) {
       const [curriculum, history] = [curricula.get(versionId ?? ''), historyOf(id)];
-      if (!curriculum) throw invalid({ studentIds: `${name} cannot graduate. ${NO_PROGRAMME.message}` }, 'not_eligible');
+      if (!curriculum)
+        throw invalid({ studentIds: `${name} cannot graduate. ${NO_PROGRAMME.message}` }, 'not_eligible');
       const { eligible, missing, creditsEarned, creditsRemaining } = auditDegree(curriculum, history);
       const reasons = missing.slice(0, REASONS_SHOWN).map(({ message }) => message);
-      audited.push({ id, name, studentNo, versionId: curriculum.versionId, programmeName: curriculum.name, eligible, creditsEarned, creditsRemaining, gpa: history.gpa, reasons, missingCount: missing.length });
+      audited.push({
+        id,
+        name,
+        studentNo,
+        versionId: curriculum.versionId,
+        programmeName: curriculum.name,
+        eligible,
+        creditsEarned,
+        creditsRemaining,
+        gpa: history.gpa,
+        reasons,
+        missingCount: missing.length,
+      });
     }
   });
   return audited;
@@ -40,25 +53,46 @@ export async function listGraduands(
   { eligible, ...filter }: Parsed<typeof advancementApi.graduands>,
 ): Promise<Reply<typeof advancementApi.graduands>> {
   const reader = await reporting(context);
-  const students = (await listLearners(reader.db, reader.today, filter)).filter(({ status, versionId }) => versionId && !hasGone(status));
+  const students = (await listLearners(reader.db, reader.today, filter)).filter(
+    ({ status, versionId }) => versionId && !hasGone(status),
+  );
   const all = await auditAll(reader, students);
   const shown = all.filter((student) => student.eligible === (eligible ?? student.eligible));
   shown.sort((a, b) => Number(b.eligible) - Number(a.eligible) || a.creditsRemaining - b.creditsRemaining);
   return { ...pageFrom(shown, filter), eligibleCount: all.filter((student) => student.eligible).length };
 }
 
-export async function graduate(tx: Tx, { studentIds, on = tx.today }: Parsed<typeof advancementApi.graduate>): Promise<{ graduated: number }> {
+export async function graduate(
+  tx: Tx,
+  { studentIds, on = tx.today }: Parsed<typeof advancementApi.graduate>,
+): Promise<{ graduated: number }> {
   if (on > tx.today) throw invalid({ on: 'A degree cannot be dated in the future.' });
   await lockName(tx.db, 'programmes');
   const students = await listLearners(tx.db, tx.today, { ids: studentIds });
   if (students.length < studentIds.length) throw invalid({ studentIds: 'Only a student can graduate.' });
-  const graduands = await auditAll(tx, students.filter(({ status }) => status !== 'graduated'));
+  const graduands = await auditAll(
+    tx,
+    students.filter(({ status }) => status !== 'graduated'),
+  );
   const [unready, ...more] = graduands.filter(({ eligible }) => !eligible);
   if (unready) {
     const others = more.length > 0 ? [`Nor can ${counted(more.length, 'other')}.`] : [];
-    throw invalid({ studentIds: [`${unready.name} cannot graduate.`, ...unready.reasons, ...others].join(' ') }, 'not_eligible');
+    throw invalid(
+      { studentIds: [`${unready.name} cannot graduate.`, ...unready.reasons, ...others].join(' ') },
+      'not_eligible',
+    );
   }
   await setStatus(tx, { studentIds: idsOf(graduands), status: 'graduated', from: on });
-  await insertDegrees(tx.db, graduands.map(({ id, versionId, programmeName, creditsEarned, gpa }) => ({ studentId: id, versionId, programmeName, conferredOn: on, credits: creditsEarned, gpa })));
+  await insertDegrees(
+    tx.db,
+    graduands.map(({ id, versionId, programmeName, creditsEarned, gpa }) => ({
+      studentId: id,
+      versionId,
+      programmeName,
+      conferredOn: on,
+      credits: creditsEarned,
+      gpa,
+    })),
+  );
   return { graduated: graduands.length };
 }

@@ -26,7 +26,12 @@ export async function historiesOf({ db }: Reader, studentIds: string[]): Promise
     const attempts = attemptsBy.get(studentId) ?? [];
     const { passed, failed, cumulativeGpa, creditsEarned } = standingOf(attempts);
     return {
-      passed: passed.map(({ subjectId, subjectCode, courseTitle, credits }) => ({ id: subjectId, code: subjectCode, title: courseTitle, credits })),
+      passed: passed.map(({ subjectId, subjectCode, courseTitle, credits }) => ({
+        id: subjectId,
+        code: subjectCode,
+        title: courseTitle,
+        credits,
+      })),
       gpa: cumulativeGpa,
       exceptions: exceptions.get(studentId) ?? [],
       failed,
@@ -43,17 +48,30 @@ export interface Studies extends History {
 
 export async function studiesOf(reader: Reader, studentIds: string[]): Promise<(studentId: string) => Studies> {
   const historyOf = await historiesOf(reader, studentIds);
-  const taken = groupBy(await coursesTakenBy(reader.db, { studentIds, today: reader.today }), ({ studentId }) => studentId);
+  const taken = groupBy(
+    await coursesTakenBy(reader.db, { studentIds, today: reader.today }),
+    ({ studentId }) => studentId,
+  );
   return (studentId) => {
     const history = historyOf(studentId);
-    const decided = new Set(history.attempts.flatMap(({ courseId, outcome }) => (outcome === 'withheld' ? [] : courseId)));
+    const decided = new Set(
+      history.attempts.flatMap(({ courseId, outcome }) => (outcome === 'withheld' ? [] : courseId)),
+    );
     return { ...history, underWay: taken.get(studentId)?.filter(({ courseId }) => !decided.has(courseId)) ?? [] };
   };
 }
 
 /** For a course whose term starts on that day. A waived subject, or one whose substitute is passed, counts as passed. */
-export function readinessOf({ passed, exceptions, underWay }: Studies, termStart: string): { passedIds: string[]; awaitedIds: string[] } {
+export function readinessOf(
+  { passed, exceptions, underWay }: Studies,
+  termStart: string,
+): { passedIds: string[]; awaitedIds: string[] } {
   const own = passed.map(({ id }) => id);
-  const excused = exceptions.flatMap(({ subjectId, substituteId }) => (subjectId && (!substituteId || own.includes(substituteId)) ? subjectId : []));
-  return { passedIds: [...own, ...excused], awaitedIds: underWay.filter((course) => course.termStart < termStart).map(({ subjectId }) => subjectId) };
+  const excused = exceptions.flatMap(({ subjectId, substituteId }) =>
+    subjectId && (!substituteId || own.includes(substituteId)) ? subjectId : [],
+  );
+  return {
+    passedIds: [...own, ...excused],
+    awaitedIds: underWay.filter((course) => course.termStart < termStart).map(({ subjectId }) => subjectId),
+  };
 }

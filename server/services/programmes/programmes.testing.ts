@@ -10,7 +10,16 @@ let count = 0;
 export async function termOnOffer(campus: Campus, window = {}) {
   const now = campus.clock.now();
   const start = addDays(now.slice(0, 10), 61);
-  const term = await campus.admin.call(termsApi.create, { name: `Next term ${++count}`, start, end: addDays(start, 90) });
-  await campus.admin.call(registrationOfficeApi.setWindow, { id: term.id, opens: addSeconds(now, -60), closes: addSeconds(now, 7 * 86_400), ...window });
+  const term = await campus.admin.call(termsApi.create, {
+    name: `Next term ${++count}`,
+    start,
+    end: addDays(start, 90),
+  });
+  await campus.admin.call(registrationOfficeApi.setWindow, {
+    id: term.id,
+    opens: addSeconds(now, -60),
+    closes: addSeconds(now, 7 * 86_400),
+    ...window,
+  });
   return { term, offer: (details = {}) => campus.course({ termId: term.id, seats: 10, ...details }) };
 }

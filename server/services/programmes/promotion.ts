@@ -28,8 +28,15 @@ async function judgeCohort(context: Context, cohortId: string, rule: PromotionRu
     const studiesFor = await studiesOf(context, idsOf(chunk));
     for (const student of chunk) {
       const { failed, creditsEarned, gpa, underWay } = studiesFor(student.id);
-      const reasons = reasonsToHoldBack({ ...student, failedCodes: failed.map(({ subjectCode }) => subjectCode), creditsEarned, gpa }, rule);
-      rows.push({ ...student, reasons, awaited: underWay.filter(({ termStart }) => termStart <= context.today).length });
+      const reasons = reasonsToHoldBack(
+        { ...student, failedCodes: failed.map(({ subjectCode }) => subjectCode), creditsEarned, gpa },
+        rule,
+      );
+      rows.push({
+        ...student,
+        reasons,
+        awaited: underWay.filter(({ termStart }) => termStart <= context.today).length,
+      });
     }
   });
   return rows;
@@ -47,7 +54,10 @@ export async function previewPromotion(
   const shown = rows.filter((row) => isHeld(row) === (held ?? isHeld(row)) && fits(row.name, row.studentNo));
   const heldCount = rows.filter(isHeld).length;
   return {
-    ...pageFrom(shown.sort((a, b) => Number(isHeld(b)) - Number(isHeld(a))), input),
+    ...pageFrom(
+      shown.sort((a, b) => Number(isHeld(b)) - Number(isHeld(a))),
+      input,
+    ),
     moving: rows.length - heldCount,
     held: heldCount,
     awaiting: rows.filter(({ awaited }) => awaited > 0).length,
@@ -55,7 +65,10 @@ export async function previewPromotion(
   };
 }
 
-export async function promote(tx: Tx, input: Parsed<typeof advancementApi.promote>): Promise<Reply<typeof advancementApi.promote>> {
+export async function promote(
+  tx: Tx,
+  input: Parsed<typeof advancementApi.promote>,
+): Promise<Reply<typeof advancementApi.promote>> {
   const { id, toId, moving, exceptIds, reason, confirmed } = input;
   await lockName(tx.db, 'promotion');
   const from = found(await findGroup(tx.db, 'cohorts', id), 'cohort');
@@ -63,12 +76,16 @@ export async function promote(tx: Tx, input: Parsed<typeof advancementApi.promot
   if (!to) throw invalid({ toId: 'Choose another cohort.' });
   if (exceptIds.length > 0 && !reason) throw invalid({ reason: 'Say why these students are an exception.' });
   const rows = await judgeCohort(tx, id, input);
-  if (rows.filter((row) => !isHeld(row)).length !== moving) throw conflict('changed', `${from.name} or its results have changed since the preview. Look at it again.`);
+  if (rows.filter((row) => !isHeld(row)).length !== moving)
+    throw conflict('changed', `${from.name} or its results have changed since the preview. Look at it again.`);
   const exceptions = new Set(exceptIds);
   const movers = rows.filter((row) => isHeld(row) === exceptions.has(row.id));
   const there = (await membersOf(tx, toId)).length;
   if (there > 0 && !confirmed)
-    throw conflict(NEEDS_CONFIRMING, `${to.name} still has ${counted(there, 'student')}, whom these would join. To keep them apart, promote that cohort first.`);
+    throw conflict(
+      NEEDS_CONFIRMING,
+      `${to.name} still has ${counted(there, 'student')}, whom these would join. To keep them apart, promote that cohort first.`,
+    );
 
   await keepPlacements(tx.db, idsOf(movers), tx.today);
   await moveIntoGroup(tx.db, 'cohorts', toId, idsOf(movers));
@@ -78,10 +95,21 @@ export async function promote(tx: Tx, input: Parsed<typeof advancementApi.promot
       action: 'student.promotion' as const,
       recordId: id,
       personId: row.id,
-      summary: isHeld(row) === exceptions.has(row.id) ? `Promoted ${row.name} from ${from.name} to ${to.name}` : `Held ${row.name} back in ${from.name}`,
-      details: isHeld(row) || exceptions.has(row.id) ? { byTheRule: row.reasons, reason: exceptions.has(row.id) ? reason : undefined } : undefined,
+      summary:
+        isHeld(row) === exceptions.has(row.id)
+          ? `Promoted ${row.name} from ${from.name} to ${to.name}`
+          : `Held ${row.name} back in ${from.name}`,
+      details:
+        isHeld(row) || exceptions.has(row.id)
+          ? { byTheRule: row.reasons, reason: exceptions.has(row.id) ? reason : undefined }
+          : undefined,
     })),
   );
-  await notify(tx, { to: { userIds: idsOf(movers) }, topic: 'classes', title: `You have moved on to ${to.name}`, link: '/my-record' });
+  await notify(tx, {
+    to: { userIds: idsOf(movers) },
+    topic: 'classes',
+    title: `You have moved on to ${to.name}`,
+    link: '/my-record',
+  });
   return { moved: movers.length, held: rows.length - movers.length };
 }

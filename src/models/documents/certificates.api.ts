@@ -9,7 +9,12 @@ export const CARDS_A_BATCH = 100;
 
 const STATUSES = ['requested', 'issued', 'refused', 'revoked'] as const;
 export type CertificateStatus = (typeof STATUSES)[number];
-export const CERTIFICATE_STATUS_LABELS: Record<CertificateStatus, string> = { requested: 'Waiting', issued: 'Issued', refused: 'Refused', revoked: 'Revoked' };
+export const CERTIFICATE_STATUS_LABELS: Record<CertificateStatus, string> = {
+  requested: 'Waiting',
+  issued: 'Issued',
+  refused: 'Refused',
+  revoked: 'Revoked',
+};
 
 const kind = z.enum(CERTIFICATE_KINDS);
 
@@ -45,7 +50,12 @@ export const certificatesApi = {
       ...read,
       path: '/certificates',
       summary: 'Certificates and ID cards that were asked for or issued, the latest first',
-      input: z.object({ ...paging, status: z.optional(certificate.shape.status), kind: z.optional(kind), studentId: z.optional(id) }),
+      input: z.object({
+        ...paging,
+        status: z.optional(certificate.shape.status),
+        kind: z.optional(kind),
+        studentId: z.optional(id),
+      }),
       reply: pageOf(certificate),
     },
     'Certificates',
@@ -67,7 +77,15 @@ export const certificatesApi = {
     input: byId,
     reply: z.extend(certificate, { document: z.nullable(z.extend(issuedDocument, { standing })) }),
   },
-  pdf: { ...read, path: '/certificates/:id/pdf', summary: 'The same as a PDF', offline: 'online', download: 'application/pdf', input: byId, reply: nothing },
+  pdf: {
+    ...read,
+    path: '/certificates/:id/pdf',
+    summary: 'The same as a PDF',
+    offline: 'online',
+    download: 'application/pdf',
+    input: byId,
+    reply: nothing,
+  },
   request: {
     method: 'POST',
     path: '/certificates',
@@ -79,7 +97,13 @@ export const certificatesApi = {
     input: z.object({ kind, purpose: z.nullish(text()) }),
     reply: certificate,
   },
-  approve: { ...office, path: '/certificates/approvals', summary: 'Issue what was asked for', input: z.object({ ids: some(2000) }), reply: outcome },
+  approve: {
+    ...office,
+    path: '/certificates/approvals',
+    summary: 'Issue what was asked for',
+    input: z.object({ ids: some(2000) }),
+    reply: outcome,
+  },
   refuse: {
     ...office,
     path: '/certificates/refusals',
@@ -87,7 +111,13 @@ export const certificatesApi = {
     input: z.object({ ids: some(2000), reason: text(500) }),
     reply: z.object({ refused: z.number() }),
   },
-  issue: { ...office, path: '/certificates/issues', summary: 'Issue one kind to students who have not asked', input: z.object({ kind, studentIds: some(2000) }), reply: outcome },
+  issue: {
+    ...office,
+    path: '/certificates/issues',
+    summary: 'Issue one kind to students who have not asked',
+    input: z.object({ kind, studentIds: some(2000) }),
+    reply: outcome,
+  },
   cards: {
     ...office,
     path: '/id-cards',

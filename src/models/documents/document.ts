@@ -10,10 +10,26 @@ export type CertificateKind = (typeof CERTIFICATE_KINDS)[number];
 const DOCUMENT_KINDS = [...EXAM_DOCUMENT_KINDS, ...CERTIFICATE_KINDS] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
-export const DOCUMENT_TITLES: Record<DocumentKind, string> = { 'hall-ticket': 'Hall ticket', transcript: 'Transcript', enrolment: 'Certificate of enrolment', 'fees-paid': 'Certificate of fees paid', leaving: 'Leaving certificate', degree: 'Degree certificate', 'id-card': 'ID card', };
+export const DOCUMENT_TITLES: Record<DocumentKind, string> = {
+  'hall-ticket': 'Hall ticket',
+  transcript: 'Transcript',
+  enrolment: 'Certificate of enrolment',
+  'fees-paid': 'Certificate of fees paid',
+  leaving: 'Leaving certificate',
+  degree: 'Degree certificate',
+  'id-card': 'ID card',
+};
 
 /** How each kind's serial numbers begin. */
-export const SERIAL_PREFIXES: Record<DocumentKind, string> = { 'hall-ticket': 'HT', transcript: 'TR', enrolment: 'EN', 'fees-paid': 'FP', leaving: 'LV', degree: 'DG', 'id-card': 'ID', };
+export const SERIAL_PREFIXES: Record<DocumentKind, string> = {
+  'hall-ticket': 'HT',
+  transcript: 'TR',
+  enrolment: 'EN',
+  'fees-paid': 'FP',
+  leaving: 'LV',
+  degree: 'DG',
+  'id-card': 'ID',
+};
 
 const labelled = z.object({ label: z.string(), value: z.string() });
 

@@ -9,7 +9,15 @@ const needs = [
 ];
 const course = (attendance, marks) => ({ id: '1', code: 'PH1', title: 'Optics', attendance, marks });
 const outlook = { piece: { name: 'the final', maxMarks: 100 }, secured: 'F', needs };
-const student = (more) => ({ name: 'Asha', status: 'studying', courses: [], attendance: { threshold: 75 }, holds: [], toRegister: [], ...more });
+const student = (more) => ({
+  name: 'Asha',
+  status: 'studying',
+  courses: [],
+  attendance: { threshold: 75 },
+  holds: [],
+  toRegister: [],
+  ...more,
+});
 
 function answer(track) {
   const steps = nextSteps(track, words);
@@ -35,11 +43,24 @@ test('it answers with the next steps, the most pressing first', () => {
 test('it says yes only when something has been recorded, and nothing presses', () => {
   const fine = course({ attended: 10, held: 10, percent: 100, flagged: false, remaining: 10 });
   expect(answer(student({ courses: [course({ held: 0, percent: null })] }))).toEqual(['So far, so good.']);
-  expect(answer(student({ courses: [fine], fees: { next: { amount: 100, dueDate: '2027-03-01' } } }))).toEqual(['Yes.', 'Pay 1 by 2027-03-01']);
+  expect(answer(student({ courses: [fine], fees: { next: { amount: 100, dueDate: '2027-03-01' } } }))).toEqual([
+    'Yes.',
+    'Pay 1 by 2027-03-01',
+  ]);
 });
 
 test('what can no longer be reached is said so', () => {
-  const lost = course({ attended: 2, held: 10, percent: 20, flagged: true, remaining: 2 }, { percent: 5, outlook: { ...outlook, needs: [] } });
-  expect(answer(student({ courses: [lost] }))).toEqual(['Not yet.', 'Talk to your lecturer about Optics', 'Ask about a resit of Optics']);
-  expect(answer(student({ courses: [course(undefined, { percent: 5, outlook })] }))).toEqual(['Nearly.', 'You need 6 of 100 in the final to pass Optics']);
+  const lost = course(
+    { attended: 2, held: 10, percent: 20, flagged: true, remaining: 2 },
+    { percent: 5, outlook: { ...outlook, needs: [] } },
+  );
+  expect(answer(student({ courses: [lost] }))).toEqual([
+    'Not yet.',
+    'Talk to your lecturer about Optics',
+    'Ask about a resit of Optics',
+  ]);
+  expect(answer(student({ courses: [course(undefined, { percent: 5, outlook })] }))).toEqual([
+    'Nearly.',
+    'You need 6 of 100 in the final to pass Optics',
+  ]);
 });

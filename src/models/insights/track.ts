@@ -27,7 +27,9 @@ const trackedCourse = z.object({
   id,
   code: z.string(),
   title: z.string(),
-  attendance: z.optional(z.object({ attended: z.number(), held: z.number(), percent: figure, flagged: z.boolean(), remaining: z.number() })),
+  attendance: z.optional(
+    z.object({ attended: z.number(), held: z.number(), percent: figure, flagged: z.boolean(), remaining: z.number() }),
+  ),
   marks: z.optional(courseMarks),
 });
 export type TrackedCourse = z.output<typeof trackedCourse>;
@@ -47,7 +49,14 @@ export const track = z.object({
       latest: z.array(z.object({ code: z.string(), title: z.string(), grade: z.nullable(z.string()) })),
     }),
   ),
-  fees: z.optional(z.object({ toPay: z.number(), overdue: z.number(), credit: z.number(), next: z.nullable(z.object({ amount: z.number(), dueDate: date })) })),
+  fees: z.optional(
+    z.object({
+      toPay: z.number(),
+      overdue: z.number(),
+      credit: z.number(),
+      next: z.nullable(z.object({ amount: z.number(), dueDate: date })),
+    }),
+  ),
   holds: z.array(hold),
   degree: z.optional(
     z.object({
@@ -69,4 +78,8 @@ export type Track = z.output<typeof track>;
 
 export const GUARDIAN_PARTS = ['attendance', 'results', 'fees'] as const;
 export type GuardianPart = (typeof GUARDIAN_PARTS)[number];
-export const GUARDIAN_PART_LABELS: Record<GuardianPart, string> = { attendance: 'Attendance', results: 'Marks and results', fees: 'Fees, with Pay' };
+export const GUARDIAN_PART_LABELS: Record<GuardianPart, string> = {
+  attendance: 'Attendance',
+  results: 'Marks and results',
+  fees: 'Fees, with Pay',
+};

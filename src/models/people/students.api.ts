@@ -3,7 +3,15 @@ import type { Api } from '../base/contract';
 import { asOpened, byId, date, id, ids, nothing, pageOf, paging, paragraph, text } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { officeList } from '../sheets/office-list';
-import { DETAIL_LABELS, numbering, student, studentDetails, STUDY_STATUS_LABELS, studyStatus, type Student } from './student';
+import {
+  DETAIL_LABELS,
+  numbering,
+  student,
+  studentDetails,
+  STUDY_STATUS_LABELS,
+  studyStatus,
+  type Student,
+} from './student';
 import { studentField } from './student-fields';
 import { MOST_PEOPLE } from './user';
 
@@ -36,35 +44,44 @@ const read = { ...office, method: 'GET', offline: 'cache' } as const;
 const contact = z.pick(studentDetails, { phone: true, address: true });
 
 export const studentsApi = {
-  list: officeList({
-    ...read,
-    path: '/students',
-    summary: 'Students with their records, by name',
-    input: z.object({
-      ...paging,
-      status: z.optional(studyStatus),
-      cohortId: z.optional(id),
-      departmentId: z.optional(id),
-      programmeId: z.optional(id),
-      /** Values of the college's own fields, each as `fieldId=value`, on separate lines. */
-      having: z.optional(paragraph(2000).check(z.regex(/^([1-9]\d{0,14}=.+(\n|$))*$/, 'Give lines such as 3=North.'))),
-    }),
-    reply: z.extend(pageOf(student), { fields: z.array(studentField) }),
-  },
-  'Students',
-  // The import of people reads these headings, so the file can be edited and brought back.
-  {
-    studentNo: 'Student number',
-    name: 'Name',
-    email: 'E-mail',
-    status: { heading: 'Status', labels: STUDY_STATUS_LABELS },
-    programmeName: 'Programme',
-    cohortName: 'Cohort',
-    departmentName: 'Department',
-    ...DETAIL_LABELS,
-    birthDate: { heading: DETAIL_LABELS.birthDate, kind: 'date' },
-  },
-  ({ fields }) => Object.fromEntries(fields.map(({ id, name, kind }) => [`field${id}`, { heading: name, kind: kind === 'date' ? kind : undefined, value: (row: Student) => row.fields[id] }])),
+  list: officeList(
+    {
+      ...read,
+      path: '/students',
+      summary: 'Students with their records, by name',
+      input: z.object({
+        ...paging,
+        status: z.optional(studyStatus),
+        cohortId: z.optional(id),
+        departmentId: z.optional(id),
+        programmeId: z.optional(id),
+        /** Values of the college's own fields, each as `fieldId=value`, on separate lines. */
+        having: z.optional(
+          paragraph(2000).check(z.regex(/^([1-9]\d{0,14}=.+(\n|$))*$/, 'Give lines such as 3=North.')),
+        ),
+      }),
+      reply: z.extend(pageOf(student), { fields: z.array(studentField) }),
+    },
+    'Students',
+    // The import of people reads these headings, so the file can be edited and brought back.
+    {
+      studentNo: 'Student number',
+      name: 'Name',
+      email: 'E-mail',
+      status: { heading: 'Status', labels: STUDY_STATUS_LABELS },
+      programmeName: 'Programme',
+      cohortName: 'Cohort',
+      departmentName: 'Department',
+      ...DETAIL_LABELS,
+      birthDate: { heading: DETAIL_LABELS.birthDate, kind: 'date' },
+    },
+    ({ fields }) =>
+      Object.fromEntries(
+        fields.map(({ id, name, kind }) => [
+          `field${id}`,
+          { heading: name, kind: kind === 'date' ? kind : undefined, value: (row: Student) => row.fields[id] },
+        ]),
+      ),
   ),
   read: {
     ...read,

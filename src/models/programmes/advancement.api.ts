@@ -34,16 +34,32 @@ const read = { method: 'GET', who: ['records'], offline: 'online', tags: ['progr
 const write = { method: 'POST', who: ['records'], offline: 'online' } as const;
 
 export const advancementApi = {
-  graduands: officeList({
-    ...read,
-    path: '/graduation',
-    summary: 'Who can graduate: the audit of everyone who is on a programme and has not gone, the nearest first',
-    input: z.object({ ...paging, programmeId: z.optional(id), cohortId: z.optional(id), eligible: z.optional(z.boolean()) }),
-    reply: z.extend(pageOf(graduand), { eligibleCount: z.number() }),
-  }, 'Graduation', {
-    name: 'Name', studentNo: 'Number', programmeName: 'Programme', eligible: 'Can graduate', creditsEarned: 'Credits earned', creditsRemaining: 'Credits remaining', gpa: 'GPA', missingCount: 'Requirements unmet',
-    reasons: { heading: 'What is missing', value: ({ reasons }) => reasons.join(' ') },
-  }),
+  graduands: officeList(
+    {
+      ...read,
+      path: '/graduation',
+      summary: 'Who can graduate: the audit of everyone who is on a programme and has not gone, the nearest first',
+      input: z.object({
+        ...paging,
+        programmeId: z.optional(id),
+        cohortId: z.optional(id),
+        eligible: z.optional(z.boolean()),
+      }),
+      reply: z.extend(pageOf(graduand), { eligibleCount: z.number() }),
+    },
+    'Graduation',
+    {
+      name: 'Name',
+      studentNo: 'Number',
+      programmeName: 'Programme',
+      eligible: 'Can graduate',
+      creditsEarned: 'Credits earned',
+      creditsRemaining: 'Credits remaining',
+      gpa: 'GPA',
+      missingCount: 'Requirements unmet',
+      reasons: { heading: 'What is missing', value: ({ reasons }) => reasons.join(' ') },
+    },
+  ),
   graduate: {
     ...write,
     path: '/graduations',
@@ -52,16 +68,28 @@ export const advancementApi = {
     input: z.object({ studentIds: someStudents, on: z.optional(date) }),
     reply: z.object({ graduated: z.number() }),
   },
-  previewPromotion: officeList({
-    ...read,
-    path: '/cohorts/:id/promotion',
-    summary: 'Who would move on from a cohort, and who would be held back and why',
-    input: z.extend(promotionRule, { id, ...paging, toId: z.optional(id), held: z.optional(z.boolean()) }),
-    reply: z.extend(pageOf(promotee), { moving: z.number(), held: z.number(), awaiting: z.number(), alreadyThere: z.number() }),
-  }, 'Promotion', {
-    name: 'Name', studentNo: 'Number', meetsRule: { heading: 'Meets the rule', value: ({ reasons }) => reasons.length === 0 },
-    reasons: { heading: 'Why', value: ({ reasons }) => reasons.join(' ') }, awaited: 'Results to come',
-  }),
+  previewPromotion: officeList(
+    {
+      ...read,
+      path: '/cohorts/:id/promotion',
+      summary: 'Who would move on from a cohort, and who would be held back and why',
+      input: z.extend(promotionRule, { id, ...paging, toId: z.optional(id), held: z.optional(z.boolean()) }),
+      reply: z.extend(pageOf(promotee), {
+        moving: z.number(),
+        held: z.number(),
+        awaiting: z.number(),
+        alreadyThere: z.number(),
+      }),
+    },
+    'Promotion',
+    {
+      name: 'Name',
+      studentNo: 'Number',
+      meetsRule: { heading: 'Meets the rule', value: ({ reasons }) => reasons.length === 0 },
+      reasons: { heading: 'Why', value: ({ reasons }) => reasons.join(' ') },
+      awaited: 'Results to come',
+    },
+  ),
   promote: {
     ...write,
     path: '/cohorts/:id/promotion',

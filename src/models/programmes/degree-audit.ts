@@ -171,8 +171,12 @@ export function neededFor(curriculum: Curriculum, attainment: Attainment, subjec
   return curriculum.baskets[after.baskets.findIndex(({ subjectIds }) => subjectIds.includes(subject.id))]?.name;
 }
 
-export function describeRemaining({ eligible, creditsRemaining }: Pick<Audit, 'eligible' | 'creditsRemaining'>): string {
+export function describeRemaining({
+  eligible,
+  creditsRemaining,
+}: Pick<Audit, 'eligible' | 'creditsRemaining'>): string {
   if (eligible) return 'Every requirement is met';
-  if (creditsRemaining > 0) return creditsRemaining === 1 ? '1 credit remains' : `${counted(creditsRemaining, 'credit')} remain`;
+  if (creditsRemaining > 0)
+    return creditsRemaining === 1 ? '1 credit remains' : `${counted(creditsRemaining, 'credit')} remain`;
   return 'The credits are earned, and something else is missing';
 }

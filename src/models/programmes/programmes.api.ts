@@ -22,13 +22,17 @@ const read = { method: 'GET', who: ['office'], offline: 'cache', tags: ['program
 const write = { who: ['records'], offline: 'online', tags: ['programmes', 'people'] } as const;
 
 export const programmesApi = {
-  list: officeList({
-    ...read,
-    path: '/programmes',
-    summary: 'Programmes, by name',
-    input: z.object(paging),
-    reply: pageOf(listedProgramme),
-  }, 'Programmes', { name: 'Name', credits: 'Credits', minimumGpa: 'Lowest GPA', studentCount: 'Students' }),
+  list: officeList(
+    {
+      ...read,
+      path: '/programmes',
+      summary: 'Programmes, by name',
+      input: z.object(paging),
+      reply: pageOf(listedProgramme),
+    },
+    'Programmes',
+    { name: 'Name', credits: 'Credits', minimumGpa: 'Lowest GPA', studentCount: 'Students' },
+  ),
   read: { ...read, path: '/programmes/:id', summary: 'A programme with its versions', input: byId, reply: programme },
   create: {
     ...write,

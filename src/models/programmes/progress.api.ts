@@ -45,7 +45,13 @@ export const progressApi = {
     path: '/students/:id/exceptions',
     summary: 'Waive a required subject or a basket, or let `substituteId` stand in for a subject',
     status: 201,
-    input: z.object({ id, subjectId: z.nullish(id), basket: z.nullish(text(80)), substituteId: z.nullish(id), reason: text(500) }),
+    input: z.object({
+      id,
+      subjectId: z.nullish(id),
+      basket: z.nullish(text(80)),
+      substituteId: z.nullish(id),
+      reason: text(500),
+    }),
     reply: byId,
   },
   removeException: {

@@ -20,7 +20,12 @@ export interface Promotee {
   gpa: number | null;
 }
 
-const AWAY: Record<StudyStatus, string[]> = { studying: [], 'on-leave': ['On leave.'], left: ['Has left.'], graduated: ['Has graduated.'] };
+const AWAY: Record<StudyStatus, string[]> = {
+  studying: [],
+  'on-leave': ['On leave.'],
+  left: ['Has left.'],
+  graduated: ['Has graduated.'],
+};
 
 /** Empty for someone who moves on. */
 export function reasonsToHoldBack(student: Promotee, { mostFailed, leastCredits, leastGpa }: PromotionRule): string[] {
@@ -28,8 +33,11 @@ export function reasonsToHoldBack(student: Promotee, { mostFailed, leastCredits,
   const reasons = [...AWAY[student.status]];
   if (!student.active) reasons.push('The account is deactivated.');
   if (failedCodes.length > (mostFailed ?? Infinity)) reasons.push(`Has yet to pass ${listed(failedCodes)}.`);
-  if (inHundredths(creditsEarned) < inHundredths(leastCredits ?? 0)) reasons.push(`Has ${counted(creditsEarned, 'credit')}, and needs ${leastCredits}.`);
+  if (inHundredths(creditsEarned) < inHundredths(leastCredits ?? 0))
+    reasons.push(`Has ${counted(creditsEarned, 'credit')}, and needs ${leastCredits}.`);
   if ((student.gpa ?? 0) < (leastGpa ?? 0))
-    reasons.push(student.gpa === null ? 'Has no GPA to show yet.' : `Has a GPA of ${student.gpa}, and needs ${leastGpa}.`);
+    reasons.push(
+      student.gpa === null ? 'Has no GPA to show yet.' : `Has a GPA of ${student.gpa}, and needs ${leastGpa}.`,
+    );
   return reasons;
 }

@@ -36,7 +36,13 @@ const student = { studentId: id, name: z.string(), studentNo: z.nullable(z.strin
 export const PREREQUISITE_STATE_LABELS = { failed: 'Failed', 'not-taken': 'Not taken', 'under-way': 'Under way' };
 
 const CHANGES = ['registration', 'courses', 'timetable', 'attendance'] as const;
-const own = { path: '/courses/:id/registration', who: ['student'], offline: 'online', tags: CHANGES, input: byId } as const;
+const own = {
+  path: '/courses/:id/registration',
+  who: ['student'],
+  offline: 'online',
+  tags: CHANGES,
+  input: byId,
+} as const;
 
 export const registrationApi = {
   offers: {
@@ -60,20 +66,29 @@ export const registrationApi = {
       provisionalOn: z.array(z.string()),
     }),
   },
-  drop: { ...own, method: 'DELETE', summary: 'Give up a seat while registration is open, or leave a waiting list', reply: nothing },
+  drop: {
+    ...own,
+    method: 'DELETE',
+    summary: 'Give up a seat while registration is open, or leave a waiting list',
+    reply: nothing,
+  },
 } satisfies Api;
 
 const read = { method: 'GET', who: ['records'], offline: 'cache', tags: ['registration', 'courses'] } as const;
 const write = { who: ['records'], offline: 'online', tags: ['registration'], reply: nothing } as const;
 
 export const registrationOfficeApi = {
-  term: officeList({
-    ...read,
-    path: '/terms/:id/registration',
-    summary: "A term's window, and how full its courses with seats are",
-    input: z.object({ id, ...paging }),
-    reply: z.extend(pageOf(offeredCourse), { window: z.nullable(registrationWindow) }),
-  }, 'Seats', { code: 'Code', title: 'Course', seats: 'Seats', taken: 'Taken', waiting: 'Waiting' }),
+  term: officeList(
+    {
+      ...read,
+      path: '/terms/:id/registration',
+      summary: "A term's window, and how full its courses with seats are",
+      input: z.object({ id, ...paging }),
+      reply: z.extend(pageOf(offeredCourse), { window: z.nullable(registrationWindow) }),
+    },
+    'Seats',
+    { code: 'Code', title: 'Course', seats: 'Seats', taken: 'Taken', waiting: 'Waiting' },
+  ),
   setWindow: {
     ...write,
     method: 'PUT',
@@ -81,7 +96,12 @@ export const registrationOfficeApi = {
     summary: "Set a term's window and credit limit. Its courses with seats are then on offer",
     input: z
       .object({ id, opens: instant, closes: instant, creditLimit: z.nullish(manyCredits) })
-      .check(z.refine(({ opens, closes }) => opens < closes, { path: ['closes'], error: 'Registration must close after it opens.' })),
+      .check(
+        z.refine(({ opens, closes }) => opens < closes, {
+          path: ['closes'],
+          error: 'Registration must close after it opens.',
+        }),
+      ),
   },
   waitingList: {
     ...read,
@@ -98,21 +118,42 @@ export const registrationOfficeApi = {
     input: z.object({ id, studentId: id }),
     reply: z.object({ reasons: z.array(z.string()) }),
   },
-  unmet: officeList({
-    ...read,
-    path: '/terms/:id/unmet-prerequisites',
-    summary: 'Students who are enrolled in a course without having passed what it requires, the failures first',
-    tags: ['registration', 'courses', 'results'],
-    input: z.object({ id, ...paging }),
-    reply: pageOf(z.object({ ...student, courseId: id, courseCode: z.string(), prerequisiteCode: z.string(), state: z.enum(['failed', 'not-taken', 'under-way']) })),
-  }, 'Prerequisites not met', { name: 'Name', studentNo: 'Number', courseCode: 'Course', prerequisiteCode: 'Requires', state: { heading: 'State', labels: PREREQUISITE_STATE_LABELS } }),
+  unmet: officeList(
+    {
+      ...read,
+      path: '/terms/:id/unmet-prerequisites',
+      summary: 'Students who are enrolled in a course without having passed what it requires, the failures first',
+      tags: ['registration', 'courses', 'results'],
+      input: z.object({ id, ...paging }),
+      reply: pageOf(
+        z.object({
+          ...student,
+          courseId: id,
+          courseCode: z.string(),
+          prerequisiteCode: z.string(),
+          state: z.enum(['failed', 'not-taken', 'under-way']),
+        }),
+      ),
+    },
+    'Prerequisites not met',
+    {
+      name: 'Name',
+      studentNo: 'Number',
+      courseCode: 'Course',
+      prerequisiteCode: 'Requires',
+      state: { heading: 'State', labels: PREREQUISITE_STATE_LABELS },
+    },
+  ),
   previewRequired: {
     ...read,
     path: '/cohorts/:id/required-courses',
-    summary: "A term's courses that students of a cohort still require, with how many can join and how many lack a prerequisite",
+    summary:
+      "A term's courses that students of a cohort still require, with how many can join and how many lack a prerequisite",
     offline: 'online',
     input: z.object({ id, termId: id }),
-    reply: pageOf(z.object({ id, subjectId: id, code: z.string(), title: z.string(), joining: z.number(), unready: z.number() })),
+    reply: pageOf(
+      z.object({ id, subjectId: id, code: z.string(), title: z.string(), joining: z.number(), unready: z.number() }),
+    ),
   },
   enrolRequired: {
     ...write,

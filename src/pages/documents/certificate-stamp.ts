@@ -3,7 +3,12 @@ import { CERTIFICATE_STATUS_LABELS, type CertificateStatus } from '#models/docum
 import { Stamp } from '../shared/feedback/stamp';
 import type { Tone } from '../shared/feedback/tone';
 
-const TONES: Record<CertificateStatus, Tone> = { requested: 'info', issued: 'good', refused: 'bad', revoked: 'neutral' };
+const TONES: Record<CertificateStatus, Tone> = {
+  requested: 'info',
+  issued: 'good',
+  refused: 'bad',
+  revoked: 'neutral',
+};
 
 @Component({
   selector: 'app-certificate-stamp',

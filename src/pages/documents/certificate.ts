@@ -22,7 +22,13 @@ import { CertificateStamp } from './certificate-stamp';
   imports: [CertificateStamp, Copyable, FORMAT_PIPES, Notice, Page, QrCode, State, StatementView],
   template: `
     @let it = certificate.data();
-    <app-page back="/certificates" narrow [heading]="it ? titles[it.kind] : 'Certificate'" [subheading]="it?.serial ?? undefined" [actions]="actions()">
+    <app-page
+      back="/certificates"
+      narrow
+      [heading]="it ? titles[it.kind] : 'Certificate'"
+      [subheading]="it?.serial ?? undefined"
+      [actions]="actions()"
+    >
       @if (it) {
         <app-certificate-stamp pageStatus [status]="it.status" />
       }
@@ -31,7 +37,9 @@ import { CertificateStamp } from './certificate-stamp';
         @if (it.answer) {
           <app-notice tone="bad" heading="The reason given">{{ it.answer }}</app-notice>
         } @else if (it.document && it.document.standing !== 'valid') {
-          <app-notice tone="warn" heading="It no longer holds">The record has changed since it was issued, so a new one is needed.</app-notice>
+          <app-notice tone="warn" heading="It no longer holds"
+            >The record has changed since it was issued, so a new one is needed.</app-notice
+          >
         }
         @if (it.document?.standing === 'valid' && it.document; as document) {
           <section class="sheet stack">
@@ -73,9 +81,25 @@ export class CertificatePage {
     if (!certificate) return [];
     const { id, status, document } = certificate;
     return [
-      { label: status === 'issued' ? 'Revoke' : 'Refuse', danger: true, hidden: !this.isOffice || !['requested', 'issued'].includes(status), run: () => this.desk.refuse([certificate]) },
-      { label: 'Issue', primary: true, hidden: !this.isOffice || status !== 'requested', run: () => this.desk.approve([certificate]) },
-      { label: 'Download', icon: downloadOutline, primary: true, hidden: document?.standing !== 'valid', run: () => this.download(certificatesApi.pdf, { id }) },
+      {
+        label: status === 'issued' ? 'Revoke' : 'Refuse',
+        danger: true,
+        hidden: !this.isOffice || !['requested', 'issued'].includes(status),
+        run: () => this.desk.refuse([certificate]),
+      },
+      {
+        label: 'Issue',
+        primary: true,
+        hidden: !this.isOffice || status !== 'requested',
+        run: () => this.desk.approve([certificate]),
+      },
+      {
+        label: 'Download',
+        icon: downloadOutline,
+        primary: true,
+        hidden: document?.standing !== 'valid',
+        run: () => this.download(certificatesApi.pdf, { id }),
+      },
     ];
   });
 }

@@ -23,7 +23,11 @@ import { CertificateStamp } from './certificate-stamp';
       <app-list
         #list
         noun="certificate"
-        [emptyText]="isOffice ? 'Students ask for them here. To issue some unasked, tick the students under Students.' : 'Ask for proof of enrolment, of fees paid or of your degree, or for an ID card. Each has a code that anyone can check.'"
+        [emptyText]="
+          isOffice
+            ? 'Students ask for them here. To issue some unasked, tick the students under Students.'
+            : 'Ask for proof of enrolment, of fees paid or of your degree, or for an ID card. Each has a code that anyone can check.'
+        "
         [createLabel]="isOffice ? undefined : 'Ask for one'"
         [route]="route"
         [searchable]="isOffice"
@@ -39,11 +43,18 @@ import { CertificateStamp } from './certificate-stamp';
         <ng-template appColumn="Purpose" kind="desk" [of]="list" let-row>{{ row.purpose }}</ng-template>
         <ng-template appColumn="Asked" [of]="list" let-row>{{ row.requestedAt | day }}</ng-template>
         <ng-template appColumn="Serial" kind="desk" [of]="list" let-row>{{ row.serial }}</ng-template>
-        <ng-template appColumn="Status" kind="end" [of]="list" let-row><app-certificate-stamp [status]="row.status" /></ng-template>
+        <ng-template appColumn="Status" kind="end" [of]="list" let-row
+          ><app-certificate-stamp [status]="row.status"
+        /></ng-template>
       </app-list>
       <app-form-dialog heading="Ask for a certificate" action="Ask" [form]="form">
         <app-field name="kind" label="Document" type="select" [options]="kinds" />
-        <app-field name="purpose" label="What it is for" optional hint="The records office reads it. It is not printed." />
+        <app-field
+          name="purpose"
+          label="What it is for"
+          optional
+          hint="The records office reads it. It is not printed."
+        />
       </app-form-dialog>
     </app-page>
   `,
@@ -68,6 +79,8 @@ export class CertificatesPage {
     queue: () => ({ label: 'A request for a certificate' }),
     done: 'Asked for. You will be told when it is issued',
   });
-  protected readonly actions: Action[] = [{ label: 'Ask for one', icon: add, primary: true, hidden: this.isOffice, run: () => this.form.open() }];
+  protected readonly actions: Action[] = [
+    { label: 'Ask for one', icon: add, primary: true, hidden: this.isOffice, run: () => this.form.open() },
+  ];
   protected readonly link = ({ id }: Certificate): string => `/certificates/${id}`;
 }

@@ -14,7 +14,10 @@ import { routeForm } from '../shared/forms/route-form';
   template: `
     <app-form-dialog action="Graduate" [heading]="'Graduate ' + who() + '?'" [form]="form">
       <app-field name="on" label="Date of the degree" type="date" [max]="formats.today()" />
-      <p class="soft">From that day they are no longer billed or registered, and any course that they still take ends for them. They can still sign in, and ask for their degree certificate.</p>
+      <p class="soft">
+        From that day they are no longer billed or registered, and any course that they still take ends for them. They
+        can still sign in, and ask for their degree certificate.
+      </p>
     </app-form-dialog>
   `,
   styles: ':host { display: contents; }',

@@ -15,8 +15,19 @@ import { GraduateDialog } from './graduate-dialog';
   imports: [FORMAT_PIPES, GraduateDialog, LIST, Page, Stamp],
   template: `
     @let ready = list.reply()?.eligibleCount;
-    <app-page heading="Graduation" [subheading]="ready === undefined ? undefined : (ready | counted: 'student') + ' can graduate'">
-      <app-list #list noun="student" emptyText="Students who are on a programme are audited here." [route]="route" [filters]="filters()" [link]="link" [bulk]="bulk">
+    <app-page
+      heading="Graduation"
+      [subheading]="ready === undefined ? undefined : (ready | counted: 'student') + ' can graduate'"
+    >
+      <app-list
+        #list
+        noun="student"
+        emptyText="Students who are on a programme are audited here."
+        [route]="route"
+        [filters]="filters()"
+        [link]="link"
+        [bulk]="bulk"
+      >
         <ng-template appColumn="Name" [of]="list" let-student>{{ student.name }}</ng-template>
         <ng-template appColumn="Number" kind="desk" [of]="list" let-student>{{ student.studentNo }}</ng-template>
         <ng-template appColumn="Programme" [of]="list" let-student>{{ student.programmeName }}</ng-template>
@@ -46,7 +57,14 @@ export class GraduationPage {
   protected readonly route = advancementApi.graduands;
 
   protected readonly filters = computed<Filter[]>(() => [
-    { name: 'eligible', label: 'Standing', options: [{ value: true, label: 'Can graduate' }, { value: false, label: 'Cannot yet' }] },
+    {
+      name: 'eligible',
+      label: 'Standing',
+      options: [
+        { value: true, label: 'Can graduate' },
+        { value: false, label: 'Cannot yet' },
+      ],
+    },
     { name: 'programmeId', label: 'Programme', options: this.programmes() },
     { name: 'cohortId', label: 'Cohort', options: this.cohorts() },
   ]);

@@ -1,4 +1,13 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, viewChild, type Signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  viewChild,
+  type Signal,
+} from '@angular/core';
 import { Router } from '@angular/router';
 import { counted } from '#models/base/plural';
 import { sum } from '#models/base/sum';
@@ -32,20 +41,49 @@ export class PromotionPage {
   protected readonly route = advancementApi.previewPromotion;
   protected readonly cohortName = computed(() => this.cohorts().find(({ value }) => value === this.id())?.label);
   protected readonly targets = computed(() => this.cohorts().filter(({ value }) => value !== this.id()));
-  protected readonly filters: Filter[] = [{ name: 'held', label: 'Outcome', options: [{ value: false, label: 'Meets the rule' }, { value: true, label: 'Does not meet it' }] }];
+  protected readonly filters: Filter[] = [
+    {
+      name: 'held',
+      label: 'Outcome',
+      options: [
+        { value: false, label: 'Meets the rule' },
+        { value: true, label: 'Does not meet it' },
+      ],
+    },
+  ];
 
   protected readonly form = routeForm(advancementApi.promote, {
-    fields: { toId: '', mostFailed: 0 as number | null, leastCredits: null as number | null, leastGpa: null as number | null, reason: '' },
-    input: (fields): object => ({ ...fields, id: this.id(), moving: this.byTheRule(), exceptIds: [...this.exceptions().keys()] }),
+    fields: {
+      toId: '',
+      mostFailed: 0 as number | null,
+      leastCredits: null as number | null,
+      leastGpa: null as number | null,
+      reason: '',
+    },
+    input: (fields): object => ({
+      ...fields,
+      id: this.id(),
+      moving: this.byTheRule(),
+      exceptIds: [...this.exceptions().keys()],
+    }),
     askBeforeLeaving: false,
     done: ({ moved, held }) => `${counted(moved, 'student')} promoted, ${held} held back`,
     after: (): unknown => this.router.navigate(['/cohorts', this.form.value().toId]),
   });
 
-  private readonly criteria: Signal<string> = computed(() => JSON.stringify(promotionRule.safeParse(this.form.value()).data ?? {}));
-  protected readonly rule = computed(() => ({ ...(JSON.parse(this.criteria()) as object), id: this.id(), toId: this.form.value().toId || undefined }));
+  private readonly criteria: Signal<string> = computed(() =>
+    JSON.stringify(promotionRule.safeParse(this.form.value()).data ?? {}),
+  );
+  protected readonly rule = computed(() => ({
+    ...(JSON.parse(this.criteria()) as object),
+    id: this.id(),
+    toId: this.form.value().toId || undefined,
+  }));
   /** For each, what it adds to the number who move. They are exceptions to one rule, so a new rule drops them. */
-  protected readonly exceptions = linkedSignal<string, ReadonlyMap<string, number>>({ source: this.criteria, computation: () => new Map() });
+  protected readonly exceptions = linkedSignal<string, ReadonlyMap<string, number>>({
+    source: this.criteria,
+    computation: () => new Map(),
+  });
   protected readonly movingCount = computed(() => this.byTheRule() + sum(this.exceptions().values()));
 
   protected readonly rowActions = (student: PromotionRow): Action[] => [

@@ -7,7 +7,16 @@ import { findTerm } from '../../../data/courses/terms';
 import { findGroup } from '../../../data/people/groups';
 import { listLearners } from '../../../data/programmes/learners';
 import { curriculaOf } from '../../../data/programmes/programmes';
-import { findOffer, findWindow, listOffered, prerequisitesAmong, prerequisitesInForce, saveWindow, studyingIds, waitingFor } from '../../../data/programmes/registration';
+import {
+  findOffer,
+  findWindow,
+  listOffered,
+  prerequisitesAmong,
+  prerequisitesInForce,
+  saveWindow,
+  studyingIds,
+  waitingFor,
+} from '../../../data/programmes/registration';
 import { lockCourses } from '../../../data/query/locks';
 import { pageFrom, wholeList } from '../../../data/query/paging';
 import { admit } from '../../courses/enrolments';
@@ -30,7 +39,9 @@ async function requiredCourses(context: Context, cohortId: string, termId: strin
   const { db, today } = context;
   found(await findGroup(db, 'cohorts', cohortId), 'cohort');
   const { start } = found(await findTerm(db, termId), 'term');
-  const students = (await listLearners(db, start > today ? start : today, { cohortId })).filter(({ status, active }) => active && status === 'studying');
+  const students = (await listLearners(db, start > today ? start : today, { cohortId })).filter(
+    ({ status, active }) => active && status === 'studying',
+  );
   const curricula = await curriculaOf(db, [...new Set(students.flatMap(({ versionId }) => versionId ?? []))]);
   const studiesFor = await studiesOf(context, idsOf(students));
   const wanting = students.flatMap(({ id, versionId }) => {
@@ -38,7 +49,11 @@ async function requiredCourses(context: Context, cohortId: string, termId: strin
     if (!curriculum) return [];
     const { passedIds, awaitedIds } = readinessOf(studies, start);
     const lacking = auditDegree(curriculum, studies).missing.flatMap(({ subjectId }) => subjectId ?? []);
-    return { id, ready: new Set([...passedIds, ...awaitedIds]), lacking: lacking.filter((subjectId) => !studies.underWay.some((course) => course.subjectId === subjectId)) };
+    return {
+      id,
+      ready: new Set([...passedIds, ...awaitedIds]),
+      lacking: lacking.filter((subjectId) => !studies.underWay.some((course) => course.subjectId === subjectId)),
+    };
   });
   const wanted = new Set(wanting.flatMap(({ lacking }) => lacking));
   const prerequisites = await prerequisitesAmong(db, { subjectIds: [...wanted] });
@@ -62,12 +77,25 @@ export const registrationOfficeHandlers: Handlers<typeof registrationOfficeApi> 
     const { name } = found(await findTerm(tx.db, id), 'term');
     const [before, window] = [await findWindow(tx.db, id), { opens, closes, creditLimit }];
     await saveWindow(tx.db, id, window);
-    await audit(tx, { action: 'registration.window', recordId: id, summary: `Set registration for ${name}`, details: { from: before, to: window } });
+    await audit(tx, {
+      action: 'registration.window',
+      recordId: id,
+      summary: `Set registration for ${name}`,
+      details: { from: before, to: window },
+    });
     tell(tx, { roles: ['student'] });
     if (closes < tx.now || (before?.opens === opens && before.closes === closes)) return {};
     const when = (instant: string): string => describeInstant(tx.institution.timeZone, instant);
-    const title = opens > tx.now ? `Registration for ${name} opens on ${when(opens)}` : `Registration for ${name} is open until ${when(closes)}`;
-    await notify(tx, { to: { userIds: await studyingIds(tx.db, tx.today) }, topic: 'classes', title, link: '/registration' });
+    const title =
+      opens > tx.now
+        ? `Registration for ${name} opens on ${when(opens)}`
+        : `Registration for ${name} is open until ${when(closes)}`;
+    await notify(tx, {
+      to: { userIds: await studyingIds(tx.db, tx.today) },
+      topic: 'classes',
+      title,
+      link: '/registration',
+    });
     return {};
   },
 
@@ -81,24 +109,36 @@ export const registrationOfficeHandlers: Handlers<typeof registrationOfficeApi> 
     const course = found(await findOffer(db, id, today), 'course');
     found((await listLearners(db, today, { ids: [studentId] }))[0], 'student');
     // What is owed is the bursar's to know.
-    const reasons = (await verdictOn(context, studentId, course)).bars.map(({ code, message }) => (code === 'on_hold' ? 'Their registration is on hold.' : message));
+    const reasons = (await verdictOn(context, studentId, course)).bars.map(({ code, message }) =>
+      code === 'on_hold' ? 'Their registration is on hold.' : message,
+    );
     return { reasons: [...new Set(reasons), ...(freeSeats(course) > 0 ? [] : ['Every seat is taken.'])] };
   },
 
   async unmet(context, { id, ...paging }) {
     const reader = await reporting(context);
-    return pageFrom(await unmetAmong(reader, await prerequisitesInForce(reader.db, reader.today, { termId: id, q: paging.q })), paging);
+    return pageFrom(
+      await unmetAmong(reader, await prerequisitesInForce(reader.db, reader.today, { termId: id, q: paging.q })),
+      paging,
+    );
   },
 
   async previewRequired(context, { id, termId }) {
-    return wholeList((await requiredCourses(context, id, termId)).map((course) => ({ ...course, joining: course.studentIds.length })));
+    return wholeList(
+      (await requiredCourses(context, id, termId)).map((course) => ({ ...course, joining: course.studentIds.length })),
+    );
   },
 
   async enrolRequired(tx, { id, termId, courseIds }) {
     await lockCourses(tx.db, courseIds);
-    const courses = (await requiredCourses(tx, id, termId)).filter((course) => courseIds.includes(course.id) && course.studentIds.length > 0);
-    const twice = courses.find((course, index) => courses.findIndex(({ subjectId }) => subjectId === course.subjectId) < index);
-    if (twice) throw invalid({ courseIds: `${twice.code} is the same subject as another of these. Choose one of them.` });
+    const courses = (await requiredCourses(tx, id, termId)).filter(
+      (course) => courseIds.includes(course.id) && course.studentIds.length > 0,
+    );
+    const twice = courses.find(
+      (course, index) => courses.findIndex(({ subjectId }) => subjectId === course.subjectId) < index,
+    );
+    if (twice)
+      throw invalid({ courseIds: `${twice.code} is the same subject as another of these. Choose one of them.` });
     let enrolled = 0;
     for (const course of courses) enrolled += (await admit(tx, [course], { studentIds: course.studentIds })).enrolled;
     return { enrolled };

@@ -13,7 +13,10 @@ type Unmet = Requirement & { state: (typeof STATES)[number] };
 export async function unmetAmong(context: SystemContext, requirements: Requirement[]): Promise<Unmet[]> {
   const unmet: Unmet[] = [];
   await inChunks([...groupBy(requirements, ({ studentId }) => studentId)], async (chunk) => {
-    const studiesFor = await studiesOf(context, chunk.map(([studentId]) => studentId));
+    const studiesFor = await studiesOf(
+      context,
+      chunk.map(([studentId]) => studentId),
+    );
     for (const [studentId, own] of chunk) {
       const studies = studiesFor(studentId);
       for (const requirement of own) {
@@ -21,7 +24,10 @@ export async function unmetAmong(context: SystemContext, requirements: Requireme
         const { prerequisiteId } = requirement;
         if (passedIds.includes(prerequisiteId)) continue;
         const tried = studies.attempts.some(({ subjectId }) => subjectId === prerequisiteId);
-        unmet.push({ ...requirement, state: awaitedIds.includes(prerequisiteId) ? 'under-way' : tried ? 'failed' : 'not-taken' });
+        unmet.push({
+          ...requirement,
+          state: awaitedIds.includes(prerequisiteId) ? 'under-way' : tried ? 'failed' : 'not-taken',
+        });
       }
     }
   });
@@ -29,12 +35,21 @@ export async function unmetAmong(context: SystemContext, requirements: Requireme
 }
 
 /** Call it once results are stored. Nobody is withdrawn: a resit may be coming, and that is the office's to judge. */
-export async function tellOfFailedPrerequisites(tx: SystemTx, results: readonly { studentId: string; subjectId: string }[]): Promise<void> {
+export async function tellOfFailedPrerequisites(
+  tx: SystemTx,
+  results: readonly { studentId: string; subjectId: string }[],
+): Promise<void> {
   if (results.length === 0) return;
   const distinct = (field: 'studentId' | 'subjectId'): string[] => [...new Set(results.map((result) => result[field]))];
   const changed = new Set(results.map(({ studentId, subjectId }) => `${studentId} ${subjectId}`));
-  const relying = await prerequisitesInForce(tx.db, tx.today, { studentIds: distinct('studentId'), prerequisiteIds: distinct('subjectId') });
-  const unmet = await unmetAmong(tx, relying.filter(({ studentId, prerequisiteId }) => changed.has(`${studentId} ${prerequisiteId}`)));
+  const relying = await prerequisitesInForce(tx.db, tx.today, {
+    studentIds: distinct('studentId'),
+    prerequisiteIds: distinct('subjectId'),
+  });
+  const unmet = await unmetAmong(
+    tx,
+    relying.filter(({ studentId, prerequisiteId }) => changed.has(`${studentId} ${prerequisiteId}`)),
+  );
   const failed = unmet.filter(({ state }) => state === 'failed');
   for (const { studentId, courseId, courseCode, prerequisiteId, prerequisiteCode } of failed) {
     await notify(tx, {
@@ -48,6 +63,11 @@ export async function tellOfFailedPrerequisites(tx: SystemTx, results: readonly 
   }
   for (const [termId, own] of groupBy(failed, (each) => each.termId)) {
     const title = `A prerequisite was failed for ${counted(own.length, 'enrolment')}`;
-    await notify(tx, { to: { duty: 'records' }, topic: 'classes', title, link: `/registration?termId=${termId}&tab=unmet` });
+    await notify(tx, {
+      to: { duty: 'records' },
+      topic: 'classes',
+      title,
+      link: `/registration?termId=${termId}&tab=unmet`,
+    });
   }
 }

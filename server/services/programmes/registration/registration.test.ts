@@ -16,7 +16,8 @@ import { tendWaitingLists } from './waiting-lists';
 const campus = useCampus();
 const register = (student, { id }) => student.call(registrationApi.register, { id });
 const refusal = async (student, { id }) => (await student.send(registrationApi.register, { id })).body;
-const roster = async ({ id }, { admin } = campus) => (await admin.call(enrolmentsApi.list, { id })).items.map(({ studentId }) => studentId);
+const roster = async ({ id }, { admin } = campus) =>
+  (await admin.call(enrolmentsApi.list, { id })).items.map(({ studentId }) => studentId);
 
 test('a rush fills the seats exactly, and the rest wait in order', async () => {
   const course = await (await termOnOffer(campus)).offer({ seats: 3 });
@@ -46,7 +47,11 @@ test('a freed seat goes at once to the first who still qualifies, however it cam
   expect(await campus.noticesOf(second)).toEqual([`A seat came free, and you are now in ${course.code}`]);
   await admin.call(enrolmentsApi.withdraw, { id: course.id, studentIds: [second.id] });
   expect(await roster(course)).toEqual([third.id]);
-  await admin.call(studentsApi.setStatus, { studentIds: [third.id], status: 'left', from: campus.clock.now().slice(0, 10) });
+  await admin.call(studentsApi.setStatus, {
+    studentIds: [third.id],
+    status: 'left',
+    from: campus.clock.now().slice(0, 10),
+  });
   expect(await roster(course)).toEqual([fourth.id]);
   await admin.call(coursesApi.update, { id: course.id, seats: 2 });
   expect(await roster(course)).toEqual([fourth.id, fifth.id]);
@@ -59,7 +64,9 @@ test('the office fills more than the seats only with a reason', async () => {
   const student = await campus.person('student');
   await register(student, course);
   const admit = (reason) => campus.admin.send(enrolmentsApi.add, { id: course.id, studentIds: [student.id], reason });
-  expect(await campus.admin.call(registrationOfficeApi.check, { id: course.id, studentId: student.id })).toEqual({ reasons: ['Every seat is taken.'] });
+  expect(await campus.admin.call(registrationOfficeApi.check, { id: course.id, studentId: student.id })).toEqual({
+    reasons: ['Every seat is taken.'],
+  });
   expect((await admit(undefined)).body.code).toBe('full');
   expect((await admit('Final-year student')).status).toBe(201);
   expect((await campus.admin.call(registrationOfficeApi.waitingList, course)).total).toBe(0);
@@ -69,10 +76,24 @@ test('weekly and single classes both clash', async () => {
   const { offer, term } = await termOnOffer(campus);
   const [weekly, single, student] = [await offer(), await offer(), await campus.person('student')];
   const weekday = new Date(term.start).getUTCDay() || 7;
-  await campus.admin.call(patternsApi.create, { id: weekly.id, weekday, startTime: '09:00', endTime: '10:00', from: term.start, to: term.end });
-  await campus.admin.call(timetableApi.createSession, { id: single.id, start: `${term.start}T09:30:00Z`, end: `${term.start}T10:30:00Z` });
+  await campus.admin.call(patternsApi.create, {
+    id: weekly.id,
+    weekday,
+    startTime: '09:00',
+    endTime: '10:00',
+    from: term.start,
+    to: term.end,
+  });
+  await campus.admin.call(timetableApi.createSession, {
+    id: single.id,
+    start: `${term.start}T09:30:00Z`,
+    end: `${term.start}T10:30:00Z`,
+  });
   await register(student, weekly);
-  expect(await refusal(student, single)).toMatchObject({ code: 'clash', message: expect.stringContaining(weekly.code) });
+  expect(await refusal(student, single)).toMatchObject({
+    code: 'clash',
+    message: expect.stringContaining(weekly.code),
+  });
 });
 
 test('a prerequisite under way admits, and its failure is told to the student and the office', async () => {
@@ -80,17 +101,27 @@ test('a prerequisite under way admits, and its failure is told to the student an
   const first = await campus.course({ students: [failing, passing] });
   const { offer, term } = await termOnOffer(campus);
   const [second, spare] = [await offer(), await offer()];
-  for (const { subjectId } of [second, spare]) await campus.admin.call(subjectsApi.update, { id: subjectId, prerequisiteIds: [first.subjectId] });
-  expect(await refusal(stranger, second)).toMatchObject({ code: 'prerequisite', message: `${first.code} must be passed first.` });
-  for (const student of [failing, passing]) expect(await register(student, second)).toMatchObject({ status: 'enrolled', provisionalOn: [first.code] });
+  for (const { subjectId } of [second, spare])
+    await campus.admin.call(subjectsApi.update, { id: subjectId, prerequisiteIds: [first.subjectId] });
+  expect(await refusal(stranger, second)).toMatchObject({
+    code: 'prerequisite',
+    message: `${first.code} must be passed first.`,
+  });
+  for (const student of [failing, passing])
+    expect(await register(student, second)).toMatchObject({ status: 'enrolled', provisionalOn: [first.code] });
 
   const clerk = await campus.clerk('records');
   await publishedExam(campus, [failing, passing], [{ courseId: first.id, maxMarks: 100, marks: [20, 70] }]);
   expect(await campus.noticesOf(failing)).toContain(`Your place in ${second.code} needs attention`);
   expect((await campus.noticesOf(passing)).join()).not.toContain('attention');
   expect(await campus.noticesOf(clerk)).toEqual(['A prerequisite was failed for 1 enrolment']);
-  expect((await clerk.call(registrationOfficeApi.unmet, term)).items).toMatchObject([{ studentId: failing.id, state: 'failed' }]);
-  expect([(await refusal(failing, spare)).code, (await register(passing, spare)).provisionalOn]).toEqual(['prerequisite', []]);
+  expect((await clerk.call(registrationOfficeApi.unmet, term)).items).toMatchObject([
+    { studentId: failing.id, state: 'failed' },
+  ]);
+  expect([(await refusal(failing, spare)).code, (await register(passing, spare)).provisionalOn]).toEqual([
+    'prerequisite',
+    [],
+  ]);
 });
 
 test('only the window and courses with seats are open, and a list ends once the term has begun', async () => {
@@ -116,16 +147,33 @@ test("a cohort joins its required subjects in one step, and each sees their prog
   await offer();
   await admin.call(subjectsApi.update, { id: advanced.subjectId, prerequisiteIds: [required.subjectId] });
   const cohort = await admin.call(groupsApi.create, { kind: 'cohorts', name: 'Year 1' });
-  const [member, onLeave] = [await campus.person('student', { cohortId: cohort.id }), await campus.person('student', { cohortId: cohort.id })];
+  const [member, onLeave] = [
+    await campus.person('student', { cohortId: cohort.id }),
+    await campus.person('student', { cohortId: cohort.id }),
+  ];
   const baskets = [{ name: 'Options', credits: 3, subjectIds: [elective.subjectId] }];
-  const { id } = await admin.call(programmesApi.create, { name: 'BA', credits: 9, subjectIds: [required.subjectId, advanced.subjectId], baskets });
+  const { id } = await admin.call(programmesApi.create, {
+    name: 'BA',
+    credits: 9,
+    subjectIds: [required.subjectId, advanced.subjectId],
+    baskets,
+  });
   await admin.call(programmesApi.addStudents, { id, studentIds: idsOf([member, onLeave]) });
   await admin.call(studentsApi.setStatus, { studentIds: [onLeave.id], status: 'on-leave', from: term.start });
 
   const input = { id: cohort.id, termId: term.id };
   const { items } = await admin.call(registrationOfficeApi.previewRequired, input);
-  expect(items.map(({ id, joining, unready }) => [id, joining, unready])).toEqual([[required.id, 1, 0], [advanced.id, 0, 1]]);
-  for (const enrolled of [1, 0]) expect(await admin.call(registrationOfficeApi.enrolRequired, { ...input, courseIds: idsOf(items) })).toEqual({ enrolled });
-  expect((await member.call(registrationApi.offers, {})).items.find((each) => each.id === term.id)).toMatchObject({ offers: [{ need: 'Required' }, { need: 'Required' }, { need: 'Options' }], others: 1 });
+  expect(items.map(({ id, joining, unready }) => [id, joining, unready])).toEqual([
+    [required.id, 1, 0],
+    [advanced.id, 0, 1],
+  ]);
+  for (const enrolled of [1, 0])
+    expect(await admin.call(registrationOfficeApi.enrolRequired, { ...input, courseIds: idsOf(items) })).toEqual({
+      enrolled,
+    });
+  expect((await member.call(registrationApi.offers, {})).items.find((each) => each.id === term.id)).toMatchObject({
+    offers: [{ need: 'Required' }, { need: 'Required' }, { need: 'Options' }],
+    others: 1,
+  });
   expect((await refusal(onLeave, elective)).code).toBe('not_studying');
 });

@@ -7,7 +7,20 @@ import { barOfWindow, type Bar } from '#models/programmes/registration-rules';
 import type { registrationApi, TermOnOffer } from '#models/programmes/registration.api';
 import { endPlaces } from '../../../data/people/statuses';
 import { curriculaOf, followersAmong } from '../../../data/programmes/programmes';
-import { coursesInTerm, deleteEnrolment, findOffer, joinList, leaveLists, listsJoinedBy, offeredSubjects, offersAmong, positionOn, prerequisitesAmong, termsOnOffer, type OfferRow } from '../../../data/programmes/registration';
+import {
+  coursesInTerm,
+  deleteEnrolment,
+  findOffer,
+  joinList,
+  leaveLists,
+  listsJoinedBy,
+  offeredSubjects,
+  offersAmong,
+  positionOn,
+  prerequisitesAmong,
+  termsOnOffer,
+  type OfferRow,
+} from '../../../data/programmes/registration';
 import { lockCourses } from '../../../data/query/locks';
 import { wholeList } from '../../../data/query/paging';
 import { audit } from '../../engine/audit';
@@ -28,33 +41,69 @@ async function lockedCourse({ db, today }: Tx, id: string): Promise<OfferRow> {
 }
 
 function checkIsOpen({ now }: Tx, { seats, archived, opens, closes }: OfferRow): void {
-  if (seats === null || archived || !opens || !closes) throw invalid({ id: 'This course is not open for registration. Ask the records office.' }, 'not_offered');
+  if (seats === null || archived || !opens || !closes)
+    throw invalid({ id: 'This course is not open for registration. Ask the records office.' }, 'not_offered');
   const bar = barOfWindow({ opens, closes, creditLimit: null }, now);
   if (bar) throw refusalFor([bar]);
 }
 
 export async function termsOpenTo(context: Context, all = false): Promise<TermOnOffer[]> {
-  const { db, now, today, user: { id: studentId } } = context;
+  const {
+    db,
+    now,
+    today,
+    user: { id: studentId },
+  } = context;
   const terms = await termsOnOffer(db, { now, today });
   if (terms.length === 0) return [];
   const studies = (await studiesOf(context, [studentId]))(studentId);
-  const [curriculum] = (await curriculaOf(db, (await followersAmong(db, [studentId])).flatMap(({ versionId }) => versionId ?? []))).values();
-  const listed = new Set(idsOf([...(curriculum?.required ?? []), ...(curriculum?.baskets.flatMap(({ subjects }) => subjects) ?? [])]));
-  const joined = new Set([...studies.underWay, ...(await listsJoinedBy(db, studentId))].map(({ courseId }) => courseId));
+  const [curriculum] = (
+    await curriculaOf(
+      db,
+      (await followersAmong(db, [studentId])).flatMap(({ versionId }) => versionId ?? []),
+    )
+  ).values();
+  const listed = new Set(
+    idsOf([...(curriculum?.required ?? []), ...(curriculum?.baskets.flatMap(({ subjects }) => subjects) ?? [])]),
+  );
+  const joined = new Set(
+    [...studies.underWay, ...(await listsJoinedBy(db, studentId))].map(({ courseId }) => courseId),
+  );
 
   const open: TermOnOffer[] = [];
   for (const { id: termId, name, start, end, ...window } of terms) {
     const offered = await offeredSubjects(db, { termId });
-    const ids = idsOf(offered.filter(({ id, subjectId }) => all || listed.size === 0 || listed.has(subjectId) || joined.has(id)));
-    const { student, slotsIn } = await registrantFor(context, studentId, { termId, start, end }, { studies, alsoIds: ids });
+    const ids = idsOf(
+      offered.filter(({ id, subjectId }) => all || listed.size === 0 || listed.has(subjectId) || joined.has(id)),
+    );
+    const { student, slotsIn } = await registrantFor(
+      context,
+      studentId,
+      { termId, start, end },
+      { studies, alsoIds: ids },
+    );
     const courses = await offersAmong(db, { ids, studentId, today });
-    const prerequisites = groupBy(await prerequisitesAmong(db, { subjectIds: courses.map(({ subjectId }) => subjectId) }), ({ subjectId }) => subjectId);
+    const prerequisites = groupBy(
+      await prerequisitesAmong(db, { subjectIds: courses.map(({ subjectId }) => subjectId) }),
+      ({ subjectId }) => subjectId,
+    );
     const offers = courses.map((course) => {
       // What is under way is taken as passed, so that nothing is called needed twice.
-      const hoped = studies.underWay.filter(({ courseId }) => courseId !== course.id).map(({ subjectId, credits }) => ({ id: subjectId, credits }));
+      const hoped = studies.underWay
+        .filter(({ courseId }) => courseId !== course.id)
+        .map(({ subjectId, credits }) => ({ id: subjectId, credits }));
       const attainment = { ...studies, passed: [...hoped, ...studies.passed] };
-      const need = curriculum && listed.has(course.subjectId) ? neededFor(curriculum, attainment, { id: course.subjectId, credits: course.credits }) : undefined;
-      return { ...course, slots: slotsIn(course.id), prerequisites: prerequisites.get(course.subjectId) ?? [], need: need ?? null, position: course.position || null };
+      const need =
+        curriculum && listed.has(course.subjectId)
+          ? neededFor(curriculum, attainment, { id: course.subjectId, credits: course.credits })
+          : undefined;
+      return {
+        ...course,
+        slots: slotsIn(course.id),
+        prerequisites: prerequisites.get(course.subjectId) ?? [],
+        need: need ?? null,
+        position: course.position || null,
+      };
     });
     open.push({ id: termId, name, window, student, offers, others: offered.length - ids.length });
   }
@@ -71,7 +120,11 @@ export const registrationHandlers: Handlers<typeof registrationApi> = {
     const free = freeSeats(course) - (await moveList(tx, course));
     const place = { courseId: id, studentId: tx.user.id };
     await lockRegistrant(tx, tx.user.id);
-    const { bars: [bar, ...bars], provisionalOn, isEnrolled } = await verdictOn(tx, tx.user.id, course);
+    const {
+      bars: [bar, ...bars],
+      provisionalOn,
+      isEnrolled,
+    } = await verdictOn(tx, tx.user.id, course);
     if (bar && !isEnrolled) throw refusalFor([bar, ...bars]);
     if (!isEnrolled && free <= 0) {
       await joinList(tx.db, { ...place, joinedAt: tx.now });
@@ -89,7 +142,12 @@ export const registrationHandlers: Handlers<typeof registrationApi> = {
     if (!idsOf(await coursesInTerm(db, { studentId: user.id, termId: course.termId, today })).includes(id)) return {};
     checkIsOpen(tx, course);
     await (today < course.start ? deleteEnrolment(db, place) : endPlaces(db, id, [user.id], addDays(today, -1)));
-    await audit(tx, { action: 'enrolment.withdraw', recordId: id, personId: user.id, summary: `Dropped ${course.code}` });
+    await audit(tx, {
+      action: 'enrolment.withdraw',
+      recordId: id,
+      personId: user.id,
+      summary: `Dropped ${course.code}`,
+    });
     tell(tx, { courseId: id, only: 'faculty' });
     await fillSeats(tx, [id]);
     return {};

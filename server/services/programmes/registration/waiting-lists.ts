@@ -1,5 +1,12 @@
 import { MINUTE } from '../../../config/lifetimes';
-import { coursesWithLists, findOffer, leaveLists, takeSeat, waitingFor, type OfferRow } from '../../../data/programmes/registration';
+import {
+  coursesWithLists,
+  findOffer,
+  leaveLists,
+  takeSeat,
+  waitingFor,
+  type OfferRow,
+} from '../../../data/programmes/registration';
 import { lockCourses, lockName } from '../../../data/query/locks';
 import { audit } from '../../engine/audit';
 import type { SystemContext, SystemTx } from '../../engine/context';
@@ -48,7 +55,12 @@ export async function moveList(tx: SystemTx, course: OfferRow): Promise<number> 
     await seat(tx, course, studentId, `Enrolled in ${course.code} from its waiting list`);
     seated.push(studentId);
   }
-  await notify(tx, { to: { userIds: seated }, topic: 'classes', title: `A seat came free, and you are now in ${course.code}`, link: `/courses/${course.id}` });
+  await notify(tx, {
+    to: { userIds: seated },
+    topic: 'classes',
+    title: `A seat came free, and you are now in ${course.code}`,
+    link: `/courses/${course.id}`,
+  });
   if (seated.length > 0) tell(tx, { userIds: waiting.map(({ studentId }) => studentId) }, CHANGES);
   return seated.length;
 }
@@ -73,7 +85,12 @@ export const tendWaitingLists: Job = {
       await transact(context, async (tx) => {
         if (isLive(course, tx)) return fillSeats(tx, [id]);
         const to = { userIds: await leaveLists(tx.db, { courseId: id }) };
-        await notify(tx, { to, topic: 'classes', title: `The waiting list of ${course.code} has closed without a seat for you`, link: '/registration' });
+        await notify(tx, {
+          to,
+          topic: 'classes',
+          title: `The waiting list of ${course.code} has closed without a seat for you`,
+          link: '/registration',
+        });
       });
     }
   },

@@ -68,7 +68,10 @@ export async function saveChanges(tx: SystemTx, changes: readonly Change[], revi
   await deleteResults(tx.db, replaced);
   await insertResults(tx.db, made);
   const unearned = made.filter((result) => !earnsCredit(result));
-  await tellOfFailedPrerequisites(tx, unearned.map(({ studentId, sheet }) => ({ studentId, subjectId: sheet.subjectId })));
+  await tellOfFailedPrerequisites(
+    tx,
+    unearned.map(({ studentId, sheet }) => ({ studentId, subjectId: sheet.subjectId })),
+  );
   if (replaced.length > 0)
     await deleteEmptySheets(tx.db, [...new Set(replaced.flatMap(({ sheet }) => sheet.id ?? []))]);
 }

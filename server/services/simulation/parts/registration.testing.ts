@@ -26,7 +26,9 @@ export const part: Part = async (college) => {
   }
   /** A seat that is free while someone waits for it would go whenever the server's own job next ran, so it is settled now. */
   async function settle() {
-    for (const course of courses.filter(({ seats, seated, waiting }) => seated.length < seats && waiting.some(hasRoom))) {
+    for (const course of courses.filter(
+      ({ seats, seated, waiting }) => seated.length < seats && waiting.some(hasRoom),
+    )) {
       await campus.admin.call(coursesApi.update, { id: course.id, seats: course.seats });
       moveList(course);
     }
@@ -45,8 +47,10 @@ export const part: Part = async (college) => {
       },
       async drop() {
         const [student, course] = [college.pick(students), college.pick(courses)];
-        if (college.chance(0.3)) await college.attempt(campus.admin, enrolmentsApi.withdraw, { id: course.id, studentIds: [student.id] });
-        else if (await college.attempt(student, registrationApi.drop, { id: course.id })) course.waiting = without(course.waiting, student.id);
+        if (college.chance(0.3))
+          await college.attempt(campus.admin, enrolmentsApi.withdraw, { id: course.id, studentIds: [student.id] });
+        else if (await college.attempt(student, registrationApi.drop, { id: course.id }))
+          course.waiting = without(course.waiting, student.id);
         course.seated = without(course.seated, student.id);
         moveList(course);
         await settle();
@@ -61,7 +65,8 @@ export const part: Part = async (college) => {
     invariants: {
       async 'no seat is given twice, and each list keeps its order'() {
         for (const { id, seats, seated, waiting } of college.sample(courses)) {
-          const idsIn = async (route) => (await campus.admin.call(route, { id })).items.map(({ studentId }) => studentId);
+          const idsIn = async (route) =>
+            (await campus.admin.call(route, { id })).items.map(({ studentId }) => studentId);
           expect((await idsIn(enrolmentsApi.list)).sort()).toEqual(seated.toSorted());
           expect(await idsIn(registrationOfficeApi.waitingList)).toEqual(waiting);
           expect(seated.length).toBeLessThanOrEqual(seats);

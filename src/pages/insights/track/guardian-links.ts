@@ -25,12 +25,24 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
           <span class="grow stack tight">
             <span class="strong">{{ link.label }}</span>
             <span class="soft small">{{ describe(link) }} · until {{ link.lastDay | day }}</span>
-            <span class="soft small">{{ link.openedAt ? 'Last opened ' + (link.openedAt | dateTime) : 'Not opened yet' }}</span>
+            <span class="soft small">{{
+              link.openedAt ? 'Last opened ' + (link.openedAt | dateTime) : 'Not opened yet'
+            }}</span>
           </span>
-          <button type="button" class="button plain danger" [attr.aria-label]="'End the link for ' + link.label" (click)="revoke(link)">End</button>
+          <button
+            type="button"
+            class="button plain danger"
+            [attr.aria-label]="'End the link for ' + link.label"
+            (click)="revoke(link)"
+          >
+            End
+          </button>
         </div>
       } @empty {
-        <p class="row soft">Nobody outside the college sees this. A link shows only the parts that you choose, and you can end it at any time.</p>
+        <p class="row soft">
+          Nobody outside the college sees this. A link shows only the parts that you choose, and you can end it at any
+          time.
+        </p>
       }
     </section>
 
@@ -42,7 +54,13 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
           <app-field type="checkbox" [name]="part" [label]="labels[part]" />
         }
       </fieldset>
-      <app-field name="lastDay" label="Last day" type="date" optional hint="By default, and at most, a year from now." />
+      <app-field
+        name="lastDay"
+        label="Last day"
+        type="date"
+        optional
+        hint="By default, and at most, a year from now."
+      />
     </app-form-dialog>
     <app-dialog heading="Send them this link" [open]="!!made()" (openChange)="$event || made.set('')">
       <div class="stack">
@@ -70,7 +88,12 @@ export class GuardianLinks {
   }
 
   protected revoke({ id, label }: GuardianLink): Promise<unknown> {
-    const confirm = { title: `End the link for ${label}?`, message: 'It stops working at once.', action: 'End it', danger: true };
+    const confirm = {
+      title: `End the link for ${label}?`,
+      message: 'It stops working at once.',
+      action: 'End it',
+      danger: true,
+    };
     return this.writer.write(guardianApi.revoke, { id }, { confirm, done: 'Link ended' });
   }
 }

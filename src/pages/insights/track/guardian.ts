@@ -24,7 +24,9 @@ import { PublicPage } from '../../shared/layout/public-page';
       @if (view(); as view) {
         <app-track-figures class="compact" [track]="view" [currency]="view.currency" />
         @if (view.fees?.overdue || view.fees?.next?.amount; as amount) {
-          <button type="button" class="button primary block" (click)="pay()">Pay {{ amount | money: view.currency }}</button>
+          <button type="button" class="button primary block" (click)="pay()">
+            Pay {{ amount | money: view.currency }}
+          </button>
         }
         @if (view.courses.length > 0) {
           <section class="sheet rows">
@@ -38,11 +40,17 @@ import { PublicPage } from '../../shared/layout/public-page';
           <section class="sheet rows">
             <div class="sheet-head"><h2>Latest results</h2></div>
             @for (result of view.results?.latest; track result.code) {
-              <p class="row"><span class="grow">{{ result.title }}</span><span class="strong">{{ result.grade ?? '–' }}</span></p>
+              <p class="row">
+                <span class="grow">{{ result.title }}</span
+                ><span class="strong">{{ result.grade ?? '–' }}</span>
+              </p>
             }
           </section>
         }
-        <p class="soft small">{{ view.name }} chose what this shows, and can see when it was last opened. It works until {{ view.lastDay | day }}.</p>
+        <p class="soft small">
+          {{ view.name }} chose what this shows, and can see when it was last opened. It works until
+          {{ view.lastDay | day }}.
+        </p>
       }
     </app-public-page>
   `,

@@ -2,7 +2,11 @@
   <app-state [of]="track" />
   @if (track.data(); as track) {
     @if (verdict(); as verdict) {
-      <section class="sheet flush answer" aria-labelledby="answer" [style.--tone]="'var(--' + (verdict.urgency ?? 'good') + ')'">
+      <section
+        class="sheet flush answer"
+        aria-labelledby="answer"
+        [style.--tone]="'var(--' + (verdict.urgency ?? 'good') + ')'"
+      >
         <header>
           <h2 id="answer" class="serif">{{ verdict.answer }}</h2>
           <p>{{ verdict.because }}</p>
@@ -37,7 +41,11 @@
       <section class="sheet rows" aria-labelledby="courses">
         <div class="sheet-head"><h2 id="courses">Course by course</h2></div>
         @for (course of track.courses; track course.id) {
-          <app-course-track [course]="course" [threshold]="track.attendance?.threshold" [link]="'/courses/' + course.id" />
+          <app-course-track
+            [course]="course"
+            [threshold]="track.attendance?.threshold"
+            [link]="'/courses/' + course.id"
+          />
         }
       </section>
     }
@@ -49,7 +57,11 @@
             <h2 id="degree">{{ degree.name }}</h2>
             <a class="button" routerLink="/degree">What remains</a>
           </div>
-          <app-credit-bar [earned]="degree.creditsEarned" [hoped]="degree.creditsUnderWay" [remaining]="degree.remainingThen" />
+          <app-credit-bar
+            [earned]="degree.creditsEarned"
+            [hoped]="degree.creditsUnderWay"
+            [remaining]="degree.remainingThen"
+          />
         </section>
       }
       <app-guardian-links />

@@ -1,7 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { addCircleOutline, checkmarkDoneOutline, chevronForward, createOutline, schoolOutline, walletOutline } from 'ionicons/icons';
+import {
+  addCircleOutline,
+  checkmarkDoneOutline,
+  chevronForward,
+  createOutline,
+  schoolOutline,
+  walletOutline,
+} from 'ionicons/icons';
 import { nextSteps, verdictOf, type Step } from '#models/insights/next-steps';
 import { trackApi } from '#models/insights/track.api';
 import { query } from '../../../data/query';
@@ -41,7 +48,9 @@ export class TrackPage {
 
   protected readonly steps = computed(() => {
     const [track, formats] = [this.track.data(), this.formats];
-    const steps = track ? nextSteps(track, { money: (amount) => formats.money(amount), day: (day) => formats.day(day) }) : [];
+    const steps = track
+      ? nextSteps(track, { money: (amount) => formats.money(amount), day: (day) => formats.day(day) })
+      : [];
     return steps.map((step) => {
       const [path, search] = step.link.split('?');
       return { ...step, path, queryParams: Object.fromEntries(new URLSearchParams(search)) };

@@ -30,7 +30,11 @@ import { TrackFigures } from '../../shared/insights/track-figures';
         <section class="sheet rows" aria-label="This term">
           <div class="sheet-head"><h2>This term</h2></div>
           @for (course of track.courses; track course.id) {
-            <app-course-track [course]="course" [threshold]="track.attendance?.threshold" [link]="opensCourses ? '/courses/' + course.id : undefined" />
+            <app-course-track
+              [course]="course"
+              [threshold]="track.attendance?.threshold"
+              [link]="opensCourses ? '/courses/' + course.id : undefined"
+            />
           }
         </section>
       }
@@ -43,6 +47,9 @@ export class StudentOverview {
   protected readonly opensCourses = inject(Session).oversees(coursesApi.read);
   protected readonly track = query(trackApi.read, () => ({ id: this.studentId() }));
   protected readonly holds = computed(() =>
-    Array.from(groupBy(this.track.data()?.holds ?? [], ({ message }) => message), ([message, holds]) => ({ message, what: listed(holds.map(({ on }) => TARGET_LABELS[on].toLowerCase())) })),
+    Array.from(
+      groupBy(this.track.data()?.holds ?? [], ({ message }) => message),
+      ([message, holds]) => ({ message, what: listed(holds.map(({ on }) => TARGET_LABELS[on].toLowerCase())) }),
+    ),
   );
 }

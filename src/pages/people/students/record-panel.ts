@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { filesApi } from '#models/files/files.api';
 import { studentsApi, studentSettingsApi, type StudentRecord } from '#models/people/students.api';
 import { Api } from '../../../data/api';
@@ -16,12 +16,15 @@ import { OwnField } from './own-field';
 import { RecordFacts } from './record-facts';
 import { StatusDialog } from './status-dialog';
 import { CertificateDesk } from '../../shared/documents/certificate-desk';
+import { MergeDialog } from './merge-dialog';
+import { hasGone } from '#models/people/student';
+import { studentRemovalApi } from '#models/people/student-removal.api';
 
 /** A student's record, as the office keeps it. */
 @Component({
   selector: 'app-record-panel',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ActionMenu, Field, FormDialog, OwnField, RecordFacts, State, StatusDialog],
+  imports: [ActionMenu, Field, FormDialog, MergeDialog, OwnField, RecordFacts, State, StatusDialog],
   template: `
     <app-state [of]="record" />
     @if (record.data(); as record) {
@@ -53,6 +56,7 @@ import { CertificateDesk } from '../../shared/documents/certificate-desk';
       </div>
     </app-form-dialog>
     <app-status-dialog #status />
+    <app-merge-dialog [studentId]="studentId()" />
   `,
 })
 export class RecordPanel {
@@ -61,6 +65,7 @@ export class RecordPanel {
   private readonly api = inject(Api);
   private readonly feedback = inject(Feedback);
   private readonly writer = inject(Writer);
+  private readonly mergeDialog = viewChild.required(MergeDialog);
   private readonly desk = inject(CertificateDesk);
   private readonly picker = inject(DeviceFilePicker);
   protected readonly record = query(studentsApi.read, () => ({ id: this.studentId() }));
@@ -93,7 +98,7 @@ export class RecordPanel {
     this.form.patch({ edits: [...this.form.value().edits.filter(([id]) => id !== fieldId), [fieldId, value]] });
   }
 
-  protected actionsFor({ id, photoId, studentNo, email }: StudentRecord): Action[] {
+  protected actionsFor({ id, name, status, photoId, studentNo, email, erasedAt }: StudentRecord): Action[] {
     return [
       { label: 'Print an ID card', run: () => this.desk.printCards([id]) },
       { label: 'Certificates', link: '/certificates', queryParams: { q: studentNo ?? email } },
@@ -106,7 +111,21 @@ export class RecordPanel {
         hidden: !photoId,
         run: () => this.writer.write(studentsApi.setPhoto, { id, fileId: null }, { done: 'Photo removed' }),
       },
+      { label: 'Merge a second entry', run: () => this.mergeDialog().form.open() },
+      {
+        label: 'Erase personal details',
+        danger: true,
+        hidden: !hasGone(status) || !!erasedAt,
+        run: () => this.erase(id, name),
+      },
     ];
+  }
+
+  private erase(id: string, name: string): Promise<unknown> {
+    const message =
+      'Their e-mail address, sign-in, contact details, photo, own fields, files and written work go for good. Their name, number, attendance, results and money stay, so settle any debt first.';
+    const confirm = { title: `Erase the personal details of ${name}?`, message, action: 'Erase', danger: true };
+    return this.writer.write(studentRemovalApi.erase, { id }, { confirm, done: 'Erased' });
   }
 
   private async choosePhoto(id: string): Promise<void> {

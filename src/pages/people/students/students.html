@@ -60,7 +60,17 @@
       [options]="programmes()"
     />
   </app-form-dialog>
-  <app-form-dialog action="Issue" [heading]="'A certificate for ' + (list.selection.items().length | counted: 'student')" [form]="certificateForm">
-    <app-field name="kind" label="Document" type="select" hint="Anyone who is not entitled to it is left out." [options]="certificateKinds" />
+  <app-form-dialog
+    action="Issue"
+    [heading]="'A certificate for ' + (list.selection.items().length | counted: 'student')"
+    [form]="certificateForm"
+  >
+    <app-field
+      name="kind"
+      label="Document"
+      type="select"
+      hint="Anyone who is not entitled to it is left out."
+      [options]="certificateKinds"
+    />
   </app-form-dialog>
 </app-page>

@@ -69,7 +69,11 @@ export class StudentsPage {
   });
 
   protected readonly certificateKinds = CERTIFICATE_OPTIONS;
-  protected readonly certificateForm = routeForm(certificatesApi.issue, { fields: { kind: '' }, done: describeIssue, after: () => this.list().selection.clear() });
+  protected readonly certificateForm = routeForm(certificatesApi.issue, {
+    fields: { kind: '' },
+    done: describeIssue,
+    after: () => this.list().selection.clear(),
+  });
 
   protected readonly bulk = computed<BulkAction<Student>[]>(() => [
     { label: 'Print ID cards', run: (students) => this.desk.printCards(idsOf(students)) },

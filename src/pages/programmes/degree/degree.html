@@ -8,17 +8,27 @@
   <app-state [of]="progress" />
   @if (progress.data(); as progress) {
     @for (degree of progress.degrees; track $index) {
-      <app-notice tone="good" [heading]="degree.programmeName">Conferred on {{ degree.conferredOn | day: 'long' }}.</app-notice>
+      <app-notice tone="good" [heading]="degree.programmeName"
+        >Conferred on {{ degree.conferredOn | day: 'long' }}.</app-notice
+      >
     }
     @if (progress.curriculum; as curriculum) {
       <section class="sheet stack" aria-labelledby="standing">
         <div class="cluster between">
           <h2 id="standing" class="verdict">{{ verdictOn(progress) }}</h2>
           @if (curriculum.minimumGpa > 0) {
-            <span class="soft">GPA <span class="strong" [class.bad]="isGpaShort()">{{ shownGpa(progress.gpa) }}</span>, of {{ shownGpa(curriculum.minimumGpa) }} needed</span>
+            <span class="soft"
+              >GPA <span class="strong" [class.bad]="isGpaShort()">{{ shownGpa(progress.gpa) }}</span>, of
+              {{ shownGpa(curriculum.minimumGpa) }} needed</span
+            >
           }
         </div>
-        <app-credit-bar hopedLabel="ticked" [earned]="progress.creditsEarned" [hoped]="supposedCredits()" [remaining]="audit()?.creditsRemaining ?? 0" />
+        <app-credit-bar
+          hopedLabel="ticked"
+          [earned]="progress.creditsEarned"
+          [hoped]="supposedCredits()"
+          [remaining]="audit()?.creditsRemaining ?? 0"
+        />
         @if (!progress.eligible) {
           <div class="cluster between">
             <p class="soft grow hint">What if? Tick subjects below to see what would remain once they are passed.</p>
@@ -40,7 +50,10 @@
               <ng-template #words>
                 <span class="grow">
                   {{ line.title }}
-                  <span class="soft small detail">{{ line.code }} · {{ line.credits ?? 0 | counted: 'credit' }}{{ line.note ? ' · ' + line.note : '' }}</span>
+                  <span class="soft small detail"
+                    >{{ line.code }} · {{ line.credits ?? 0 | counted: 'credit'
+                    }}{{ line.note ? ' · ' + line.note : '' }}</span
+                  >
                 </span>
                 @if (line.stamp; as stamp) {
                   <app-stamp [tone]="stamp.tone">{{ stamp.text }}</app-stamp>
@@ -62,7 +75,15 @@
         }
       </div>
     } @else {
-      <app-empty class="sheet" heading="No programme" [text]="own ? 'Once the records office puts you on a programme, this shows what your degree still needs.' : 'Put them on a programme to audit their degree.'" />
+      <app-empty
+        class="sheet"
+        heading="No programme"
+        [text]="
+          own
+            ? 'Once the records office puts you on a programme, this shows what your degree still needs.'
+            : 'Put them on a programme to audit their degree.'
+        "
+      />
     }
     @if (id(); as id) {
       <app-degree-office [studentId]="id" [progress]="progress" />
@@ -71,7 +92,9 @@
   @if (supposed().size > 0 && audit(); as audit) {
     <div pageFooter class="cluster between">
       <p class="grow" role="status">
-        <span class="strong">{{ audit.eligible ? 'With these passed, every requirement is met.' : 'With these passed:' }}</span>
+        <span class="strong">{{
+          audit.eligible ? 'With these passed, every requirement is met.' : 'With these passed:'
+        }}</span>
         {{ remainderOf(audit) }}
       </p>
       <button type="button" class="button" (click)="clear()">Clear</button>

@@ -58,18 +58,26 @@ export class DegreePage {
   protected readonly audit = computed(() => {
     const progress = this.progress.data();
     if (!progress?.curriculum) return undefined;
-    return auditIfPassed(progress.curriculum, progress, Array.from(this.supposed(), ([id, credits]) => ({ id, credits })));
+    return auditIfPassed(
+      progress.curriculum,
+      progress,
+      Array.from(this.supposed(), ([id, credits]) => ({ id, credits })),
+    );
   });
-  protected readonly supposedCredits = computed(() => (this.audit()?.creditsEarned ?? 0) - (this.progress.data()?.creditsEarned ?? 0));
-  protected readonly isGpaShort = computed(() => this.progress.data()?.gpa !== null && this.audit()?.missing.some(({ kind }) => kind === 'gpa'));
+  protected readonly supposedCredits = computed(
+    () => (this.audit()?.creditsEarned ?? 0) - (this.progress.data()?.creditsEarned ?? 0),
+  );
+  protected readonly isGpaShort = computed(
+    () => this.progress.data()?.gpa !== null && this.audit()?.missing.some(({ kind }) => kind === 'gpa'),
+  );
   protected readonly parts = computed(() => {
     const [progress, audit] = [this.progress.data(), this.audit()];
     return progress?.curriculum && audit ? partsOf(progress, progress.curriculum, audit) : [];
   });
   protected readonly actions = computed(() => {
- const progress = this.progress.data();
- return (progress && this.office()?.actions(progress)) ?? [];
-});
+    const progress = this.progress.data();
+    return (progress && this.office()?.actions(progress)) ?? [];
+  });
   protected readonly verdictOn = describeRemaining;
 
   protected shownGpa(gpa: number | null): string {
@@ -77,7 +85,8 @@ export class DegreePage {
   }
 
   protected remainderOf({ missing, creditsRemaining }: Audit): string {
-    if (missing.length > REASONS_SHOWN) return `${counted(creditsRemaining, 'credit')} to earn, and ${counted(missing.length, 'requirement')} to meet.`;
+    if (missing.length > REASONS_SHOWN)
+      return `${counted(creditsRemaining, 'credit')} to earn, and ${counted(missing.length, 'requirement')} to meet.`;
     return missing.map(({ message }) => message).join(' ');
   }
 
@@ -88,7 +97,9 @@ export class DegreePage {
   }
 
   protected supposeUnderWay({ underWay }: Progress): void {
-    this.supposed.update((supposed) => new Map([...supposed, ...underWay.map(({ id, credits }) => [id, credits] as const)]));
+    this.supposed.update(
+      (supposed) => new Map([...supposed, ...underWay.map(({ id, credits }) => [id, credits] as const)]),
+    );
   }
 
   protected clear(): void {

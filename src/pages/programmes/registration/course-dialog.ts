@@ -21,8 +21,15 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
         <section class="sheet rows" aria-label="Waiting list">
           <div class="sheet-head"><h3>Waiting list</h3></div>
           @for (student of waiting.data()?.items; track student.studentId) {
-            <button type="button" class="row" [attr.aria-current]="student.studentId === form.value().studentIds" (click)="form.patch({ studentIds: student.studentId })">
-              <span class="grow">{{ $index + 1 }}. {{ student.name }} <span class="soft">{{ student.studentNo }}</span></span>
+            <button
+              type="button"
+              class="row"
+              [attr.aria-current]="student.studentId === form.value().studentIds"
+              (click)="form.patch({ studentIds: student.studentId })"
+            >
+              <span class="grow"
+                >{{ $index + 1 }}. {{ student.name }} <span class="soft">{{ student.studentNo }}</span></span
+              >
               <span class="soft small">{{ student.joinedAt | dateTime }}</span>
             </button>
           }
@@ -44,7 +51,10 @@ export class OfferedCourseDialog {
   protected readonly form = routeForm(enrolmentsApi.add, {
     fields: { studentIds: null as string | null, reason: '' },
     input: ({ studentIds, reason }) => ({ studentIds: [studentIds ?? []].flat(), reason }),
-    check: ({ studentIds, reason }) => ({ ...(!studentIds && { studentIds: 'Choose a student.' }), ...(!reason.trim() && { reason: 'Say why.' }) }),
+    check: ({ studentIds, reason }) => ({
+      ...(!studentIds && { studentIds: 'Choose a student.' }),
+      ...(!reason.trim() && { reason: 'Say why.' }),
+    }),
     about: [this.course],
     queue: () => ({ label: `Admit to ${this.course()?.code}` }),
     done: ({ enrolled }) => (enrolled ? 'Admitted' : 'They are already in it'),

@@ -20,18 +20,26 @@ import { TermOffers } from './term-offers';
       @if (terms().length > 1) {
         <div class="segments" role="group" aria-label="Term">
           @for (each of terms(); track each.id) {
-            <button type="button" [attr.aria-pressed]="each === term()" (click)="termId.set(each.id)">{{ each.name }}</button>
+            <button type="button" [attr.aria-pressed]="each === term()" (click)="termId.set(each.id)">
+              {{ each.name }}
+            </button>
           }
         </div>
       }
       @if (term(); as term) {
         <app-term-offers [term]="term">
           @if (term.others > 0) {
-            <button type="button" class="button" (click)="all.set('1')">Show {{ term.others | counted: 'course' }} outside my programme</button>
+            <button type="button" class="button" (click)="all.set('1')">
+              Show {{ term.others | counted: 'course' }} outside my programme
+            </button>
           }
         </app-term-offers>
       } @else if (offers.data()) {
-        <app-empty class="sheet" heading="Registration is not open" text="You will be told when it opens. Until then, the records office enrols you." />
+        <app-empty
+          class="sheet"
+          heading="Registration is not open"
+          text="You will be told when it opens. Until then, the records office enrols you."
+        />
       }
     </app-page>
   `,

@@ -1,7 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { enrolmentsApi } from '#models/courses/courses.api';
-import { PREREQUISITE_STATE_LABELS, registrationOfficeApi, type OfferedCourse } from '#models/programmes/registration.api';
+import {
+  PREREQUISITE_STATE_LABELS,
+  registrationOfficeApi,
+  type OfferedCourse,
+} from '#models/programmes/registration.api';
 import { Clock } from '../../../data/clock';
 import { query } from '../../../data/query';
 import { Empty } from '../../shared/feedback/empty';
@@ -25,7 +29,19 @@ type Unmet = ItemOf<typeof registrationOfficeApi.unmet>;
 @Component({
   selector: 'app-registration-office',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Empty, Field, FormDialog, FORMAT_PIPES, LIST, OfferedCourseDialog, Page, RequiredDialog, RouterLink, Stamp, Tabs],
+  imports: [
+    Empty,
+    Field,
+    FormDialog,
+    FORMAT_PIPES,
+    LIST,
+    OfferedCourseDialog,
+    Page,
+    RequiredDialog,
+    RouterLink,
+    Stamp,
+    Tabs,
+  ],
   templateUrl: './registration-office.html',
 })
 export class RegistrationOfficePage {
@@ -55,7 +71,12 @@ export class RegistrationOfficePage {
 
   protected readonly actions = computed((): Action[] => [
     { label: 'Enrol required subjects', hidden: !this.termId(), run: () => this.requiredDialog()?.form.open() },
-    { label: this.window() ? 'Change the window' : 'Set the window', primary: true, hidden: !this.termId(), run: () => this.form.open(this.window() ?? {}, { id: this.termId() }) },
+    {
+      label: this.window() ? 'Change the window' : 'Set the window',
+      primary: true,
+      hidden: !this.termId(),
+      run: () => this.form.open(this.window() ?? {}, { id: this.termId() }),
+    },
   ]);
 
   protected readonly openCourse = (course: OfferedCourse): void => this.courseDialog().open(course);
@@ -63,8 +84,18 @@ export class RegistrationOfficePage {
   protected readonly studentLink = ({ studentId }: Unmet): string => `/people/${studentId}/degree`;
   protected readonly unmetActions = ({ studentId, name, courseId, courseCode }: Unmet): Action[] => {
     const label = `Withdraw ${name} from ${courseCode}`;
-    const confirm = { title: `${label}?`, message: 'They are told, and their seat goes to anyone who is waiting.', action: 'Withdraw', danger: true };
-    const withdraw = (): unknown => this.writer.write(enrolmentsApi.withdraw, { id: courseId, studentIds: [studentId] }, { confirm, queue: { label }, done: 'Withdrawn' });
+    const confirm = {
+      title: `${label}?`,
+      message: 'They are told, and their seat goes to anyone who is waiting.',
+      action: 'Withdraw',
+      danger: true,
+    };
+    const withdraw = (): unknown =>
+      this.writer.write(
+        enrolmentsApi.withdraw,
+        { id: courseId, studentIds: [studentId] },
+        { confirm, queue: { label }, done: 'Withdrawn' },
+      );
     return [{ label: `Withdraw from ${courseCode}`, danger: true, run: withdraw }];
   };
 }

@@ -14,16 +14,36 @@ import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Field, FormDialog, FORMAT_PIPES],
   template: `
-    <app-form-dialog heading="Enrol a cohort in its required subjects" [action]="'Add ' + (count() | counted: 'enrolment')" [form]="form">
-      <app-field name="id" label="Cohort" type="select" hint="Each student joins only what their own programme still requires." [options]="cohorts()" (valueChange)="form.patch({ leftOut: [] })" />
+    <app-form-dialog
+      heading="Enrol a cohort in its required subjects"
+      [action]="'Add ' + (count() | counted: 'enrolment')"
+      [form]="form"
+    >
+      <app-field
+        name="id"
+        label="Cohort"
+        type="select"
+        hint="Each student joins only what their own programme still requires."
+        [options]="cohorts()"
+        (valueChange)="form.patch({ leftOut: [] })"
+      />
       @if (form.value().id && preview.data(); as preview) {
         <div class="sheet rows">
           @for (course of preview.items; track course.id) {
             <label class="row">
-              <input type="checkbox" [checked]="chosen().includes(course)" [disabled]="course.joining === 0" (change)="toggle(course.id)" />
+              <input
+                type="checkbox"
+                [checked]="chosen().includes(course)"
+                [disabled]="course.joining === 0"
+                (change)="toggle(course.id)"
+              />
               <span class="stack tight">
                 {{ course.code }} {{ course.title }}
-                <span class="soft small">{{ course.joining | decimal }} to join{{ course.unready ? ', ' + course.unready + ' left out for a prerequisite' : '' }}</span>
+                <span class="soft small"
+                  >{{ course.joining | decimal }} to join{{
+                    course.unready ? ', ' + course.unready + ' left out for a prerequisite' : ''
+                  }}</span
+                >
               </span>
             </label>
           } @empty {
@@ -50,8 +70,14 @@ export class RequiredDialog {
     const { id } = this.form.value();
     return id && this.form.isOpen() ? { id, termId: this.termId() } : undefined;
   });
-  protected readonly chosen = computed(() => (this.preview.data()?.items ?? []).filter(({ id, joining }) => joining > 0 && !this.form.value().leftOut.includes(id)));
-  protected readonly count = computed(() => (this.form.value().id ? sumOf(this.chosen(), ({ joining }) => joining) : 0));
+  protected readonly chosen = computed(() =>
+    (this.preview.data()?.items ?? []).filter(
+      ({ id, joining }) => joining > 0 && !this.form.value().leftOut.includes(id),
+    ),
+  );
+  protected readonly count = computed(() =>
+    this.form.value().id ? sumOf(this.chosen(), ({ joining }) => joining) : 0,
+  );
 
   protected toggle(id: string): void {
     const { leftOut } = this.form.value();

@@ -6,7 +6,9 @@
     }
     @for (group of groups(); track group.heading) {
       <section class="sheet rows" [attr.aria-label]="group.heading">
-        <div class="sheet-head"><h2>{{ group.heading }}</h2></div>
+        <div class="sheet-head">
+          <h2>{{ group.heading }}</h2>
+        </div>
         @for (offer of group.offers; track offer.id) {
           <button type="button" class="row" (click)="chosenId.set(offer.id)">
             <span class="grow stack tight">
@@ -29,7 +31,10 @@
   <section class="sheet stack snug week" aria-label="Your week">
     <div class="cluster between">
       <h2>Your week</h2>
-      <span class="soft">{{ it.window.creditLimit === null ? '' : credits() + ' of' }} {{ it.window.creditLimit ?? credits() | counted: 'credit' }}</span>
+      <span class="soft"
+        >{{ it.window.creditLimit === null ? '' : credits() + ' of' }}
+        {{ it.window.creditLimit ?? credits() | counted: 'credit' }}</span
+      >
     </div>
     <app-week [courses]="it.student.taking" />
   </section>
@@ -46,7 +51,10 @@
           <app-notice tone="warn">{{ offer.caution }}</app-notice>
         }
         @if (!offer.isEnrolled && offer.isFull) {
-          <app-notice>It is full, with {{ offer.waiting | decimal }} waiting. A seat that comes free goes to the first in line who still qualifies, and they are told.</app-notice>
+          <app-notice
+            >It is full, with {{ offer.waiting | decimal }} waiting. A seat that comes free goes to the first in line
+            who still qualifies, and they are told.</app-notice
+          >
         }
       }
       <app-week [courses]="others()" [added]="offer" />

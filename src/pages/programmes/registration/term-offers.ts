@@ -66,7 +66,8 @@ export class TermOffers {
   protected readonly groups = computed(() => {
     const hasNeeds = this.offers().some(({ need }) => need);
     const rest = hasNeeds ? 'Other courses' : 'On offer';
-    const headingOf = ({ isEnrolled, position, need }: JudgedOffer): string => (isEnrolled || position ? 'Your courses' : need ? 'Your programme needs' : rest);
+    const headingOf = ({ isEnrolled, position, need }: JudgedOffer): string =>
+      isEnrolled || position ? 'Your courses' : need ? 'Your programme needs' : rest;
     return ['Your courses', 'Your programme needs', rest]
       .map((heading) => ({ heading, offers: this.offers().filter((offer) => headingOf(offer) === heading) }))
       .filter(({ offers }) => offers.length > 0);
@@ -79,18 +80,43 @@ export class TermOffers {
     const closed = barOfWindow(this.term().window, this.clock.now());
     if (closed) return { label: closed.message, disabled: true };
     if (offer.isEnrolled) return { label: 'Give up my seat', danger: true, run: () => this.drop(offer) };
-    return { label: offer.isFull ? 'Join the waiting list' : 'Register', primary: true, disabled: offer.verdict.bars.length > 0, run: () => this.register(offer) };
+    return {
+      label: offer.isFull ? 'Join the waiting list' : 'Register',
+      primary: true,
+      disabled: offer.verdict.bars.length > 0,
+      run: () => this.register(offer),
+    };
   });
 
   private async register({ id, code }: Offer): Promise<void> {
-    const reply = await this.writer.write(registrationApi.register, { id }, { done: ({ position }) => (position ? `${code} is full. You are number ${position} on its waiting list` : `You are registered for ${code}`) });
+    const reply = await this.writer.write(
+      registrationApi.register,
+      { id },
+      {
+        done: ({ position }) =>
+          position
+            ? `${code} is full. You are number ${position} on its waiting list`
+            : `You are registered for ${code}`,
+      },
+    );
     if (reply) this.chosenId.set(undefined);
   }
 
   private async drop({ id, code, position }: Offer): Promise<void> {
     const confirm = position
-      ? { title: `Leave the waiting list of ${code}?`, message: 'If you join again, it is at the end.', action: 'Leave', danger: true }
-      : { title: `Give up your seat in ${code}?`, message: 'It goes at once to anyone who is waiting.', action: 'Give it up', danger: true };
-    if (await this.writer.write(registrationApi.drop, { id }, { confirm, done: `You are no longer down for ${code}` })) this.chosenId.set(undefined);
+      ? {
+          title: `Leave the waiting list of ${code}?`,
+          message: 'If you join again, it is at the end.',
+          action: 'Leave',
+          danger: true,
+        }
+      : {
+          title: `Give up your seat in ${code}?`,
+          message: 'It goes at once to anyone who is waiting.',
+          action: 'Give it up',
+          danger: true,
+        };
+    if (await this.writer.write(registrationApi.drop, { id }, { confirm, done: `You are no longer down for ${code}` }))
+      this.chosenId.set(undefined);
   }
 }

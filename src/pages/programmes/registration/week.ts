@@ -8,12 +8,16 @@ const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Numb
 /** A course's weekly classes, each time once; or its single classes, if it has no others. */
 function usualSlots({ slots }: PlannedCourse): Slot[] {
   const weekly = slots.filter(({ from, to }) => from !== to);
-  const distinct = new Map((weekly.length > 0 ? weekly : slots).map((slot) => [`${slot.weekday} ${slot.startTime}`, slot]));
+  const distinct = new Map(
+    (weekly.length > 0 ? weekly : slots).map((slot) => [`${slot.weekday} ${slot.startTime}`, slot]),
+  );
   return [...distinct].sort(([a], [b]) => a.localeCompare(b)).map(([, slot]) => slot);
 }
 
 export function describeTimes(course: PlannedCourse): string {
-  return usualSlots(course).map(({ weekday, startTime, endTime }) => `${WEEKDAYS[weekday - 1]?.slice(0, 3)} ${startTime}–${endTime}`).join(', ');
+  return usualSlots(course)
+    .map(({ weekday, startTime, endTime }) => `${WEEKDAYS[weekday - 1]?.slice(0, 3)} ${startTime}–${endTime}`)
+    .join(', ');
 }
 
 /** The week that these courses make, with one more drawn over it. */
@@ -29,7 +33,9 @@ export function describeTimes(course: PlannedCourse): string {
       <span class="hour soft" [style.grid-row]="2 + $index * 4 + ' / span 4'">{{ hour }}</span>
     }
     @for (block of blocks(); track $index) {
-      <span class="block" [class.added]="block.isAdded" [class.clash]="block.clashes" [style.grid-area]="block.area">{{ block.code }}</span>
+      <span class="block" [class.added]="block.isAdded" [class.clash]="block.clashes" [style.grid-area]="block.area">{{
+        block.code
+      }}</span>
     }
   `,
   styles: `
@@ -77,21 +83,38 @@ export class Week {
   readonly added = input<PlannedCourse>();
 
   private readonly all = computed(() => [...this.courses(), ...[this.added() ?? []].flat()]);
-  private readonly slots = computed(() => this.all().flatMap((course) => usualSlots(course).map((slot) => ({ ...slot, course }))));
-  private readonly firstHour = computed(() => Math.min(9, ...this.slots().map(({ startTime }) => Math.floor(minutesOf(startTime) / 60))));
+  private readonly slots = computed(() =>
+    this.all().flatMap((course) => usualSlots(course).map((slot) => ({ ...slot, course }))),
+  );
+  private readonly firstHour = computed(() =>
+    Math.min(9, ...this.slots().map(({ startTime }) => Math.floor(minutesOf(startTime) / 60))),
+  );
 
-  protected readonly days = computed(() => WEEKDAYS.slice(0, Math.max(5, ...this.slots().map(({ weekday }) => weekday))).map((day) => day.slice(0, 3)));
+  protected readonly days = computed(() =>
+    WEEKDAYS.slice(0, Math.max(5, ...this.slots().map(({ weekday }) => weekday))).map((day) => day.slice(0, 3)),
+  );
   protected readonly hours = computed(() => {
     const last = Math.max(13, ...this.slots().map(({ endTime }) => Math.ceil(minutesOf(endTime) / 60)));
-    return Array.from({ length: last - this.firstHour() }, (_, index) => String(this.firstHour() + index).padStart(2, '0'));
+    return Array.from({ length: last - this.firstHour() }, (_, index) =>
+      String(this.firstHour() + index).padStart(2, '0'),
+    );
   });
   protected readonly blocks = computed(() => {
     const rowOf = (time: string): number => 2 + Math.round((minutesOf(time) - this.firstHour() * 60) / STEP_MINUTES);
     return this.slots().map((slot) => {
       const isAdded = slot.course === this.added();
       const clashes = isAdded && this.courses().some(({ slots }) => slots.some((other) => slotsClash(slot, other)));
-      return { code: slot.course.code, isAdded, clashes, area: `${rowOf(slot.startTime)} / ${slot.weekday + 1} / ${rowOf(slot.endTime)}` };
+      return {
+        code: slot.course.code,
+        isAdded,
+        clashes,
+        area: `${rowOf(slot.startTime)} / ${slot.weekday + 1} / ${rowOf(slot.endTime)}`,
+      };
     });
   });
-  protected readonly description = computed(() => ['The week.', ...this.all().map((course) => `${course.code}: ${describeTimes(course) || 'no classes yet'}.`)].join(' '));
+  protected readonly description = computed(() =>
+    ['The week.', ...this.all().map((course) => `${course.code}: ${describeTimes(course) || 'no classes yet'}.`)].join(
+      ' ',
+    ),
+  );
 }

@@ -14,7 +14,12 @@
       <span class="soft">Attendance</span>
       <span class="strong" [class.bad]="attendance.flagged">{{ attendance.percent | percentage: 1 }}</span>
     </p>
-    <app-meter [label]="'Attendance in ' + it.code" [tone]="attendance.flagged ? 'bad' : 'neutral'" [value]="attendance.percent ?? 0" [mark]="threshold()" />
+    <app-meter
+      [label]="'Attendance in ' + it.code"
+      [tone]="attendance.flagged ? 'bad' : 'neutral'"
+      [value]="attendance.percent ?? 0"
+      [mark]="threshold()"
+    />
     <p class="small soft">{{ attendanceNote() }}</p>
   </div>
 }
@@ -34,7 +39,9 @@
         </p>
         <div class="grades" role="group" [attr.aria-label]="'Grade to aim for in ' + it.code">
           @for (need of outlook.needs; track need.grade) {
-            <button type="button" [attr.aria-pressed]="need === aim" (click)="chosen.set(need.grade)">{{ need.grade }}</button>
+            <button type="button" [attr.aria-pressed]="need === aim" (click)="chosen.set(need.grade)">
+              {{ need.grade }}
+            </button>
           }
         </div>
       } @else {

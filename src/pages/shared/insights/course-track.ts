@@ -78,7 +78,8 @@ export class CourseTrack {
     const { attended = 0, held = 0, remaining = 0 } = this.course().attendance ?? {};
     if (held === 0) return 'No class has been recorded yet';
     const [forecast, tally] = [forecastOf(attended, held, remaining, this.threshold() ?? 0), `${attended} of ${held}`];
-    if (forecast?.kind === 'attend') return `${tally}. Attending the next ${forecast.classes} reaches ${this.threshold()}%`;
+    if (forecast?.kind === 'attend')
+      return `${tally}. Attending the next ${forecast.classes} reaches ${this.threshold()}%`;
     if (forecast?.kind === 'spare') return `${tally}. Can miss ${forecast.classes || 'none'} of the ${remaining} left`;
     return forecast ? `${tally}. The best still possible is ${forecast.bestPercent.toFixed(1)}%` : tally;
   });

@@ -12,12 +12,18 @@ import { FORMAT_PIPES } from '../layout/format-pipes';
   host: { class: 'sheet figures' },
   template: `
     @if (track().attendance; as attendance) {
-      <app-figure label="Attendance" [tone]="attendance.flagged ? 'bad' : 'neutral'" [value]="attendance.percent | percentage: 1">
+      <app-figure
+        label="Attendance"
+        [tone]="attendance.flagged ? 'bad' : 'neutral'"
+        [value]="attendance.percent | percentage: 1"
+      >
         {{ lowCount() ? (lowCount() | counted: 'course') + ' below' : 'The least is' }} {{ attendance.threshold }}%
       </app-figure>
     }
     @if (track().results; as results) {
-      <app-figure label="GPA" [tone]="track().degree?.gpaNeeded ? 'bad' : 'neutral'" [value]="gpa()">{{ results.creditsEarned | counted: 'credit' }} earned</app-figure>
+      <app-figure label="GPA" [tone]="track().degree?.gpaNeeded ? 'bad' : 'neutral'" [value]="gpa()"
+        >{{ results.creditsEarned | counted: 'credit' }} earned</app-figure
+      >
     }
     @if (track().fees; as fees) {
       <app-figure label="To pay" [tone]="fees.overdue ? 'bad' : 'neutral'" [value]="fees.toPay | money: currency()">
@@ -33,7 +39,12 @@ import { FORMAT_PIPES } from '../layout/format-pipes';
       </app-figure>
     }
     @if (track().degree; as degree) {
-      <app-figure label="Credits to go" [tone]="degree.eligible ? 'good' : 'neutral'" [value]="degree.creditsRemaining | decimal">{{ degree.eligible ? 'Can graduate' : degree.name }}</app-figure>
+      <app-figure
+        label="Credits to go"
+        [tone]="degree.eligible ? 'good' : 'neutral'"
+        [value]="degree.creditsRemaining | decimal"
+        >{{ degree.eligible ? 'Can graduate' : degree.name }}</app-figure
+      >
     }
   `,
 })
@@ -41,7 +52,9 @@ export class TrackFigures {
   readonly track = input.required<Track>();
   readonly currency = input<string>();
 
-  protected readonly lowCount = computed(() => this.track().courses.filter(({ attendance }) => attendance?.flagged).length);
+  protected readonly lowCount = computed(
+    () => this.track().courses.filter(({ attendance }) => attendance?.flagged).length,
+  );
   protected readonly gpa = computed(() => {
     const gpa = this.track().results?.gpa;
     return typeof gpa === 'number' ? shownGpa(gpa) : null;
