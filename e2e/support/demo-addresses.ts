@@ -46,6 +46,7 @@ async function common(person: Person, demo: DemoCampus): Promise<Addresses> {
     '/attendance/:id': [`/attendance/${course}`],
     '/exams/:id': [`/exams/${await idAt(person, '/exams?status=scheduled')}`],
     '/accounts/:id': [`/accounts/${student.id}`],
+    '/certificates/:id': [`/certificates/${await idAt(student, '/certificates?status=issued')}`],
     '/invoices/:id': [`/invoices/${await idAt(student, '/invoices?status=unpaid')}`],
   };
 }
@@ -89,6 +90,8 @@ async function forAdmin({ admin, student }: DemoCampus): Promise<Addresses> {
     '/terms/:id/copy': [`/terms/${await idAt(admin, '/terms')}/copy`],
     '/people/:id': [`/people/${student.id}`],
     '/programmes/:id': [`/programmes/${await idAt(admin, '/programmes')}`],
+    '/people/:id/degree': [`/people/${student.id}/degree`],
+    '/cohorts/:id/promotion': [`/cohorts/${await idAt(admin, '/groups/cohorts')}/promotion`],
     '/records/:id': [`/records/${student.id}`],
     '/cohorts/:id': [`/cohorts/${await idAt(admin, '/groups/cohorts')}`],
     '/departments/:id': [`/departments/${await idAt(admin, '/groups/departments')}`],
@@ -112,7 +115,10 @@ export async function publicAddresses({ student }: DemoCampus): Promise<Addresse
   const ticket = await student.api.send<{ link: string }>('GET', `/exams/${await ticketedExam(student)}/ticket`);
   const invoice = await idAt(student, '/invoices?status=unpaid');
   const pay = new URL((await student.api.send<{ url: string }>('POST', `/invoices/${invoice}/pay-link`, {})).url);
+  const shared = { label: 'Grandmother', parts: ['attendance', 'results', 'fees'] };
+  const guardian = new URL((await student.api.send<{ link: string }>('POST', '/guardian-links', shared)).link);
   return {
+    '/guardian': [guardian.pathname + guardian.hash],
     '/verify/:token': [new URL(ticket.link).pathname],
     '/pay': [pay.pathname + pay.hash],
     '/set-password': ['/set-password#token=used-up', '/set-password'],

@@ -1,4 +1,5 @@
 import {
+  addCircleOutline,
   albumsOutline,
   analyticsOutline,
   archiveOutline,
@@ -13,6 +14,7 @@ import {
   checkboxOutline,
   checkmarkDoneOutline,
   cloudUploadOutline,
+  compassOutline,
   createOutline,
   documentOutline,
   documentTextOutline,
@@ -26,6 +28,7 @@ import {
   lockClosedOutline,
   mapOutline,
   medkitOutline,
+  medalOutline,
   megaphoneOutline,
   notificationsOutline,
   paperPlaneOutline,
@@ -174,6 +177,11 @@ const SECTIONS: Section[] = [
     screens: [
       { label: 'Students', path: '/students', icon: idCardOutline, who: ['records'] },
       { label: 'Programmes', path: '/programmes', icon: mapOutline, who: ['records'] },
+      { label: 'Am I on track?', path: '/on-track', icon: compassOutline, who: ['student'] },
+      { label: 'My degree', path: '/degree', icon: mapOutline, who: ['student'] },
+      { label: 'Registration', path: '/registration', icon: addCircleOutline, who: ['student', 'records'] },
+      { label: 'Graduation', path: '/graduation', icon: schoolOutline, who: ['records'] },
+      { label: 'Certificates', path: '/certificates', icon: medalOutline, who: ['student', 'records'] },
       { label: 'My record', path: '/my-record', icon: idCardOutline, who: ['student'] },
     ],
   },
@@ -243,7 +251,7 @@ export function isUnderMore(person: Standing | null, path: string): boolean {
 
 /** The first that fits a person gives their shortcuts, and the later ones make up the number. */
 const SHORTCUTS: [Who, string[]][] = [
-  [['student'], ['/timetable', '/check-in', '/results', '/assignments']],
+  [['student'], ['/timetable', '/check-in', '/on-track', '/assignments']],
   [['records'], ['/people', '/cashier', '/timetable', '/import', '/courses']],
   [['exams'], ['/exams', '/marks', '/records', '/re-evaluations']],
   [['desk'], ['/cashier', '/fees', '/fee-runs', '/reports/fees']],

@@ -4,7 +4,7 @@ export const consequences: ConsequencesTable = {
   'POST /exams': 'silent',
   'PUT /exams/:id': 'audited',
   'DELETE /exams/:id': 'audited, tells student faculty',
-  'POST /exams/:id/status': 'audited, tells student faculty',
+  'POST /exams/:id/status': 'audited, tells student faculty admin',
   'POST /exams/:id/papers': 'tells student faculty?',
   'POST /exams/:id/term-papers': 'tells student? faculty?',
   'PUT /papers/:id': 'audited, tells student faculty? admin?',

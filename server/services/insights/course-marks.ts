@@ -19,7 +19,11 @@ function outlookOf({ isForeseeable, scheme, entries }: CourseStanding): CourseMa
 }
 
 /** For each course, its result; or until then, the marks that the student has been shown and what the rest would take. */
-export async function marksInCourses(context: SystemContext, studentId: string, { attempts }: Studies): Promise<(courseId: string) => CourseMarks> {
+export async function marksInCourses(
+  context: SystemContext,
+  studentId: string,
+  { attempts }: Studies,
+): Promise<(courseId: string) => CourseMarks> {
   const standings = await standingsOf(context, studentId);
   return (courseId) => {
     const result = attempts.toSorted(inOrderSat).findLast((attempt) => attempt.courseId === courseId);

@@ -94,14 +94,12 @@ export const registrationOfficeApi = {
     method: 'PUT',
     path: '/terms/:id/registration',
     summary: "Set a term's window and credit limit. Its courses with seats are then on offer",
-    input: z
-      .object({ id, opens: instant, closes: instant, creditLimit: z.nullish(manyCredits) })
-      .check(
-        z.refine(({ opens, closes }) => opens < closes, {
-          path: ['closes'],
-          error: 'Registration must close after it opens.',
-        }),
-      ),
+    input: z.object({ id, opens: instant, closes: instant, creditLimit: z.nullish(manyCredits) }).check(
+      z.refine(({ opens, closes }) => opens < closes, {
+        path: ['closes'],
+        error: 'Registration must close after it opens.',
+      }),
+    ),
   },
   waitingList: {
     ...read,

@@ -41,8 +41,7 @@ import { PublicPage } from '../../shared/layout/public-page';
             <div class="sheet-head"><h2>Latest results</h2></div>
             @for (result of view.results?.latest; track result.code) {
               <p class="row">
-                <span class="grow">{{ result.title }}</span
-                ><span class="strong">{{ result.grade ?? '–' }}</span>
+                <span class="grow">{{ result.title }}</span><span class="strong">{{ result.grade ?? '–' }}</span>
               </p>
             }
           </section>
