@@ -52,11 +52,11 @@ test('work submitted with no server outlasts a full device and a reload, and is 
   await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('See the file.');
   await freeSpace();
   await submit();
-  await expect(page.getByText('Not sent yet', { exact: true })).toBeVisible();
+  await expect(page.getByText('Not sent yet', { exact: true }).first()).toBeVisible();
 
   await server.start();
   await page.reload();
-  await expect(page.getByText('Not sent yet', { exact: true })).toBeVisible();
+  await expect(page.getByText('Not sent yet', { exact: true }).first()).toBeVisible();
   await page.unroute('**/api/uploads/**');
   await page.reload();
   await expect(page.getByText('Version 1')).toBeVisible();

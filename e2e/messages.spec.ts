@@ -5,7 +5,7 @@ import { preferencesApi } from '#models/accounts/preferences.api';
 import { test } from './support/fixtures';
 import { PHONE, signIn } from './support/screens';
 
-test('an announcement reaches an open phone, is read there, and can be withdrawn; a private message opens in full', async ({
+test('an announcement reaches an open phone, is read there, and can be withdrawn; a private message can be answered', async ({
   page,
   newPage,
   campus,

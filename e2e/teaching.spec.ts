@@ -8,6 +8,7 @@ import { assignmentsApi } from '#models/coursework/assignments.api';
 import { materialsApi } from '#models/coursework/materials.api';
 import { filesApi } from '#models/files/files.api';
 import { dayFromToday } from './support/campus';
+import { downloaded } from './support/files';
 import { test } from './support/fixtures';
 import { field, PHONE, press, pressLast, signIn } from './support/screens';
 import { answer, chooseFromMenu, fill, follow, sees } from './whole-term/gestures';
@@ -156,12 +157,7 @@ test('a course of two sections is taught through the screens', async ({ page, ne
     await sees(page, 'Release 2 grades?');
     await pressLast(page, 'Release');
     await sees(phone, '17 / 20');
-    await press(page, 'More actions');
-    const [zip] = await Promise.all([
-      page.waitForEvent('download'),
-      page.getByRole('menuitem', { name: 'Download all work' }).click(),
-    ]);
-    expect(Object.keys(unzipSync(readFileSync(await zip.path())))).toEqual([
+    expect(Object.keys(unzipSync(await downloaded(page, 'Download all work')))).toEqual([
       'PH009 Ana/page-1.jpg',
       'PH009 Ana/page-2.heic',
     ]);

@@ -18,12 +18,17 @@ export interface Gathered {
 
 const MOST_IN_MEMORY = 200;
 
+/** Kept beside each read, since a read itself must be storable. */
+const routes = new WeakMap<Read, Route>();
+
 export function readOf(route: Route, input: object): Read {
   // With its defaults filled in, a prefetch of `{}` and a screen's `{ limit: 50 }` share one saved answer.
   const key = requestFor(route, route.input.safeParse(input).data ?? input).url;
   // Each keystroke of a search is a read, and would crowd out what is needed offline.
   const keep = route.offline !== 'cache' ? 'nowhere' : /[?&](q|sort)=/.test(key) ? 'memory' : 'device';
-  return { key, url: requestFor(route, input).url, isPublic: route.who === 'public', keep };
+  const read: Read = { key, url: requestFor(route, input).url, isPublic: route.who === 'public', keep };
+  routes.set(read, route);
+  return read;
 }
 
 export function withdrawsAccess(error: unknown): boolean {
@@ -71,7 +76,8 @@ export class Answers {
 
   async onDevice(read: Read): Promise<unknown> {
     const owner = this.identity.owner();
-    return owner && read.keep === 'device' ? this.saved.get(owner, read.key) : undefined;
+    const stillFits = (data: unknown): boolean => !!routes.get(read)?.reply.safeParse(data).success;
+    return owner && read.keep === 'device' ? this.saved.get(owner, read.key, stillFits) : undefined;
   }
 
   /** For an answer that is known to be no longer true, such as a hall ticket that was taken back. */

@@ -5,6 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { paging } from '#models/base/fields';
 import type { Tag } from '#models/base/tags';
+import { Stores } from '../storage/stores';
 import { Answers, readOf } from './answers';
 import { Changes } from './changes';
 import { Bench, refuse, withFakeClock } from './engine.testing';
@@ -33,6 +34,14 @@ beforeEach(() => {
   bench = new Bench();
   bench.signIn('1');
   bench.answer = ({ path }) => ({ path });
+});
+
+test('an answer that 1.0.0 saved is shown only if it has all that its screen now needs', async () => {
+  const store = await TestBed.inject(Stores).open(TestBed.inject(Identity).owner(), 'answers');
+  await store.set(readOf(route, { id: '1' }).key, { savedAt: 1, data: { title: 'Old' } });
+  const under = (shape) => TestBed.inject(Answers).onDevice(readOf({ ...route, reply: z.object(shape) }, { id: '1' }));
+  expect(await under({ title: z.string() })).toEqual({ title: 'Old' });
+  expect(await under({ title: z.string(), units: z.array(z.string()) })).toBeUndefined();
 });
 
 test('the saved answer shows after an offline restart, whether or not defaults are spelled out', async () => {

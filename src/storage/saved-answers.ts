@@ -4,8 +4,12 @@ import { Stores } from './stores';
 
 interface Saved {
   savedAt: number;
+  format?: number;
   data: unknown;
 }
+
+/** Raise it in a release whose screens need fields that the last release's replies lacked. 1.0.0 stored none. */
+const FORMAT = 2;
 
 const MOST_ANSWERS = 1000;
 const WRITES_BETWEEN_TRIMS = 100;
@@ -16,13 +20,15 @@ export class SavedAnswers {
   private readonly stores = inject(Stores);
   private writes = 0;
 
-  async get(owner: string, key: string): Promise<unknown> {
-    return (await this.use(owner, (store) => store.get<Saved>(key)))?.data;
+  /** An answer that an earlier release saved is given only if it `stillFits`. */
+  async get(owner: string, key: string, stillFits: (data: unknown) => boolean = () => false): Promise<unknown> {
+    const saved = await this.use(owner, (store) => store.get<Saved>(key));
+    return saved && (saved.format === FORMAT || stillFits(saved.data)) ? saved.data : undefined;
   }
 
   async set(owner: string, key: string, data: unknown): Promise<void> {
     await this.use(owner, async (store) => {
-      await store.set(key, { savedAt: Date.now(), data } satisfies Saved);
+      await store.set(key, { savedAt: Date.now(), format: FORMAT, data } satisfies Saved);
       if (this.writes++ % WRITES_BETWEEN_TRIMS === 0) await dropOldest(store);
     });
   }

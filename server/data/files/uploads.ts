@@ -12,6 +12,7 @@ export async function piecesOf(db: Db, uploadedBy: string, sha256: string, since
     .where('uploadedBy', '=', uploadedBy)
     .where('createdAt', '>=', since)
     .where('sha256', '=', sha256)
+    .where('removedAt', 'is', null)
     .orderBy('id')
     .execute();
   const whole = pieces.findLast(({ partOffset }) => partOffset === null);

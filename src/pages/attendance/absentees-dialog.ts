@@ -56,7 +56,7 @@ export class AbsenteesDialog {
     const { unknown, ambiguous } = this.read();
     if (unknown.length > 0) return `Not on this register: ${unknown.join(', ')}.`;
     return ambiguous.length > 0
-      ? `Type more of these, since several numbers end so: ${ambiguous.join(', ')}.`
+      ? `These fit more than one student, so type more digits: ${ambiguous.join(', ')}.`
       : undefined;
   });
 

@@ -1,11 +1,11 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, effect, inject, input, untracked } from '@angular/core';
 import { counted } from '#models/base/plural';
 import type { CourseDetail } from '#models/courses/courses.api';
-import { materialsApi, unitsApi, type Material, type Unit } from '#models/coursework/materials.api';
+import { materialsApi, unitsApi } from '#models/coursework/materials.api';
 import { Outbox } from '../../../data/outbox';
-import { Page } from '../../shared/layout/page';
 import { Feedback } from '../../shared/feedback/feedback';
 import { FilesField } from '../../shared/files/files-field';
+import { Attachment } from '../../shared/files/attachment';
 import { ChosenFiles } from '../../shared/files/chosen-files';
 import { Field } from '../../shared/forms/field';
 import { FormDialog } from '../../shared/forms/form-dialog';
@@ -40,6 +40,8 @@ export class MaterialForms {
 
   private readonly outbox = inject(Outbox);
   private readonly feedback = inject(Feedback);
+  /** The file of a refused entry that 1.0.0 queued, when it is opened for correction. */
+  private readonly refusedFile = new Attachment();
   protected readonly chosen = new ChosenFiles();
   protected readonly mostAtOnce = MOST_AT_ONCE;
   protected readonly courses = COURSES;
@@ -50,6 +52,7 @@ export class MaterialForms {
     input: (value) => ({ ...value, id: this.course().id, fileId: '1', title: value.title.trim() || 'File' }),
     check: ({ fileIds }) => (fileIds.length > 0 ? undefined : { fileIds: 'Choose at least one file.' }),
     send: (): Promise<void> => this.sendFiles(),
+    attachment: this.refusedFile,
   });
   readonly file = routeForm(materialsApi.update, {
     fields: PLACING,
@@ -78,6 +81,13 @@ export class MaterialForms {
     fields: { fromCourseId: null as string | null },
     done: 'Content copied',
   });
+
+  constructor() {
+    effect(() => {
+      const file = this.refusedFile.file();
+      if (file) untracked(() => this.files.patch({ fileIds: [this.chosen.add(file)] }));
+    });
+  }
 
   addFiles(unitId?: string, dropped: File[] = []): void {
     this.files.open({ unitId });

@@ -13,7 +13,7 @@ import { Meter } from '../../shared/layout/meter';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Feedback } from '../../shared/feedback/feedback';
 import { problemText } from '../../shared/feedback/problem-text';
-import { FileViewer } from '../../shared/files/file-viewer';
+import type { FileViewer } from '../../shared/files/file-viewer';
 import { NgTemplateOutlet } from '@angular/common';
 import { checkmarkCircle, cloudDownloadOutline, stopCircleOutline } from 'ionicons/icons';
 

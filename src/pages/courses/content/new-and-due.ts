@@ -3,7 +3,7 @@ import type { CourseDetail } from '#models/courses/courses.api';
 import { newAndDue } from '#models/courses/outline';
 import { Clock } from '../../../data/clock';
 import { Session } from '../../../services/accounts/session';
-import { FileViewer } from '../../shared/files/file-viewer';
+import type { FileViewer } from '../../shared/files/file-viewer';
 import { MaterialRow } from './material-row';
 import { WorkRow } from './work-row';
 

@@ -25,9 +25,9 @@ import { LinkedText } from '../../shared/layout/linked-text';
       <h3>How it is graded</h3>
       @for (criterion of it.rubric; track $index) {
         <div class="cluster between">
-          <span class="grow"
-            ><span class="strong">{{ criterion.name }}</span>
-            <span class="soft">&ngsp;{{ criterion.guide }}</span></span
+          <span class="grow stack tight"
+            ><span class="strong">{{ criterion.name }}</span
+            ><span class="soft small">{{ criterion.guide }}</span></span
           >
           <span class="number">{{ criterion.outOf | counted: 'mark' }}</span>
         </div>

@@ -1,7 +1,7 @@
 @let it = assignment.data();
 @let who = student();
 <app-page
-  [back]="'/assignments/' + id()"
+  [back]="classList()"
   [heading]="who?.name ?? 'Grading'"
   [subheading]="it && (who?.studentNo ? who?.studentNo + ' · ' : '') + it.title"
 >

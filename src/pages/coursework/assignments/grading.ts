@@ -34,6 +34,9 @@ export class GradingPage {
   private readonly studentId = urlParam('student');
   private readonly group = urlParam('group');
 
+  protected readonly classList = computed(
+    () => `/assignments/${this.id()}${this.group() ? `?group=${this.group()}` : ''}`,
+  );
   protected readonly icons = { chevronBack, chevronForward };
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
   protected readonly work = classWork(this.id);
@@ -69,7 +72,7 @@ export class GradingPage {
   protected moveOn(): void {
     const next = this.next();
     if (next) this.studentId.set(next.studentId);
-    else void this.navigation.navigateBack(`/assignments/${this.id()}`, { queryParams: { group: this.group() } });
+    else void this.navigation.navigateBack(this.classList());
   }
 
   private addressOf(student: ShownWork | undefined): { id: string; studentId: string } | undefined {

@@ -78,7 +78,7 @@ export interface DraftCriterion {
     }
     .line {
       display: grid;
-      grid-template-columns: minmax(0, 3fr) minmax(0, 1fr) auto;
+      grid-template-columns: minmax(0, 5fr) minmax(0, 2fr) auto;
       align-items: start;
       gap: 8px;
       padding-block-end: 8px;

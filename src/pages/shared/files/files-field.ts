@@ -145,7 +145,8 @@ export class FilesField {
       const storedId = this.files().add(await this.uploads.send(file, { signal: stop.signal, onProgress }));
       this.binding.enter(this.value().map((other) => (other === id ? storedId : other)));
     } catch (error) {
-      this.failures.update((all) => new Map(all).set(id, error instanceof Offline ? '' : problemText(error)));
+      const why = stop.signal.aborted || error instanceof Offline ? '' : problemText(error);
+      this.failures.update((all) => new Map(all).set(id, why));
     }
     this.running = undefined;
     this.progress.set(undefined);

@@ -1,11 +1,16 @@
 @let id = binding.id;
 @let error = binding.error();
 
-<div class="field-label">
-  <label [for]="id">{{ label() }}</label>
-  @if (optional()) {
-    <span class="optional small"> (optional)</span>
-  }
+<div class="cluster between">
+  <div class="field-label">
+    <label [for]="id">{{ label() }}</label>
+    @if (optional()) {
+      <span class="optional small"> (optional)</span>
+    }
+  </div>
+  <button type="button" class="button plain preview" (click)="isPreviewing.set(!isPreviewing())">
+    {{ isPreviewing() ? 'Write' : 'Preview' }}
+  </button>
 </div>
 <div class="cluster tools" role="group" aria-label="Formatting">
   @for (tool of tools; track tool.label) {
@@ -32,9 +37,6 @@
       Picture
     </button>
   }
-  <button type="button" class="button plain preview" (click)="isPreviewing.set(!isPreviewing())">
-    {{ isPreviewing() ? 'Write' : 'Preview' }}
-  </button>
 </div>
 <textarea
   #area

@@ -51,7 +51,7 @@ const TOOLS: Tool[] = [
       padding-inline: 8px;
     }
     .preview {
-      margin-inline-start: auto;
+      margin-block: -10px;
     }
     .sheet {
       min-block-size: 6rem;

@@ -73,7 +73,8 @@ export class OutboxPage {
   protected async saveFile(entry: Pending<Route>, index: number): Promise<void> {
     const name = this.fileNamesIn(entry)[index];
     const files = entry.file ? [await this.outbox.fileOf(entry)] : await this.outbox.filesOf(entry);
-    const file = files.find((each) => each instanceof File && each.name === name);
+    // A camera gives every photograph the same name.
+    const file = [files[index], ...files].find((each) => each instanceof File && each.name === name);
     if (file instanceof File) await this.feedback.run(() => this.device.share(file));
     else await this.feedback.toast('The file is no longer on this device.', 'bad');
   }
