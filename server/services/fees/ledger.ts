@@ -137,21 +137,25 @@ export function tellAccounts(tx: SystemTx, studentIds: readonly string[]): void 
 
 /** Has these students' credit settle what it can, and counts the rest against their first unpaid invoice. */
 export async function settleAccounts(tx: SystemTx, studentIds: readonly string[]): Promise<void> {
-  const inCredit = await studentsWithFreeCredit(tx.db, studentIds);
-  if (inCredit.length === 0) return;
-  await changeAccounts(tx, { studentIds: inCredit }, (accountOf) => {
-    for (const id of inCredit) accountOf(id).useCredit();
-  });
+  await inChunks(await studentsWithFreeCredit(tx.db, studentIds), (inCredit) =>
+    changeAccounts(tx, { studentIds: inCredit }, (accountOf) => {
+      for (const id of inCredit) accountOf(id).useCredit();
+    }),
+  );
 }
 
 /** Numbers, issues and charges new invoices, and gives their numbers. The accounts must be locked. */
 export async function issueInvoices(tx: SystemTx, invoices: readonly NewInvoice[]): Promise<string[]> {
   if (invoices.length === 0) return [];
   const numberAt = await takeNumbers(tx.db, 'invoice', invoices.length);
-  const numbered = invoices.map((invoice, index) => ({ ...invoice, number: numberAt(index) }));
-  await insertIssued(tx.db, numbered, { ...tx, currency: tx.institution.currency });
-  const numbers = numbered.map(({ number }) => number);
-  await inChunks(numbers, (chunk) => enterCharges(tx.db, chunk, tx.user?.id ?? null), 2000);
+  const numbers: string[] = [];
+  await inChunks(invoices, async (chunk) => {
+    const numbered = chunk.map((invoice, index) => ({ ...invoice, number: numberAt(numbers.length + index) }));
+    const own = numbered.map(({ number }) => number);
+    await insertIssued(tx.db, numbered, { ...tx, currency: tx.institution.currency });
+    await enterCharges(tx.db, own, tx.user?.id ?? null);
+    numbers.push(...own);
+  });
   const studentIds = [...new Set(invoices.map(({ studentId }) => studentId))];
   await settleAccounts(tx, studentIds);
   tellAccounts(tx, studentIds);

@@ -1,6 +1,7 @@
 import { methodLabel, type Reversal } from '#models/fees/payment';
 import { takeNumbers } from '../../data/fees/fee-numbers';
 import { insertReceived, type PaymentRow, type Received, updatePayment } from '../../data/fees/payments';
+import { inChunks } from '../../data/query/bulk';
 import { audit, type AuditEntry } from '../engine/audit';
 import type { SystemTx } from '../engine/context';
 import { changeAccount, changeAccounts } from './ledger';
@@ -20,7 +21,12 @@ export function auditOfReceipt(
 
 /** Takes money that came by hand or from an earlier system into accounts, which must be locked. */
 export async function receiveMoney(tx: SystemTx, sums: readonly Money[]): Promise<Taken[]> {
-  if (sums.length === 0) return [];
+  const taken: Taken[] = [];
+  await inChunks(sums, async (chunk) => taken.push(...(await receiveChunk(tx, chunk))));
+  return taken;
+}
+
+async function receiveChunk(tx: SystemTx, sums: readonly Money[]): Promise<Taken[]> {
   const receipted = sums.filter(({ method }) => method !== 'opening');
   const numberAt = await takeNumbers(tx.db, 'receipt', receipted.length);
   const numbers = new Map(receipted.map((sum, index) => [sum, numberAt(index)]));

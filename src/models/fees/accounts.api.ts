@@ -6,6 +6,8 @@ import { invoice } from './invoice';
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { MOST_CHOSEN } from './payments.api';
 
+export const STATEMENT_PAGE = 25;
+
 const payer = z.object({ id, name: z.string(), studentNo: z.nullable(z.string()), email: z.string() });
 export type Payer = z.output<typeof payer>;
 
@@ -44,7 +46,7 @@ export const accountsApi = {
     ...feesRead,
     path: '/students/:id/account',
     summary: 'What a student owes, their credit, and their latest entries',
-    input: z.object({ id, limit: paging.limit, offset: paging.offset }),
+    input: z.object({ id, limit: z._default(paging.limit.def.innerType, STATEMENT_PAGE), offset: paging.offset }),
     reply: account,
   },
   statement: {

@@ -8,6 +8,7 @@
   [actions]="actions()"
 >
   <app-state [of]="record" />
+  <app-hold-notice on="transcript" [studentId]="id()" />
 
   @if (data) {
     @if (data.terms.length > 0) {

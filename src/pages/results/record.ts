@@ -15,11 +15,13 @@ import { Stamp } from '../shared/feedback/stamp';
 import { State } from '../shared/feedback/state';
 import { AttemptRow } from './attempt-row';
 import { GpaPipe } from './result-pipes';
+import { HoldNotice } from '../shared/fees/hold-notice';
 
 @Component({
   selector: 'app-record',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    HoldNotice,
     AttemptRow,
     RouterLink,
     CountedPipe,

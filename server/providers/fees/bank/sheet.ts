@@ -169,8 +169,8 @@ export async function readStatementSheet(
       statement.skip('reversal');
     else if (direction && !INCOMING.test(foldWord(direction)))
       sheet.reject(row, 'direction', `${quoted(direction)} is neither credit nor debit.`);
-    else if (amount)
-      statement.add({
+    else if (!amount) sheet.remark(row, 'Rows without an amount are left out');
+ else statement.add({
         row: row.row,
         date,
         amount,

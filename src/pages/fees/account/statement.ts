@@ -1,14 +1,12 @@
 import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { accountsApi } from '#models/fees/accounts.api';
+import { accountsApi, STATEMENT_PAGE } from '#models/fees/accounts.api';
 import { entryLabel } from '#models/fees/entry';
 import { query } from '../../../data/query';
 import { Empty } from '../../shared/feedback/empty';
 import { State } from '../../shared/feedback/state';
 import { DownloadButton } from '../../shared/files/download-button';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
-
-const PAGE = 50;
 
 @Component({
   selector: 'app-statement',
@@ -78,6 +76,6 @@ export class Statement {
   protected readonly account = query(accountsApi.read, () => ({ id: this.studentId(), offset: this.offset() }));
 
   protected turn(pages: number): void {
-    this.offset.update((offset) => offset + pages * PAGE);
+    this.offset.update((offset) => offset + pages * STATEMENT_PAGE);
   }
 }
