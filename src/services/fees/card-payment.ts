@@ -1,6 +1,6 @@
 import { DestroyRef, Injectable, inject, signal } from '@angular/core';
 import { accountCardsApi, payLinkApi } from '#models/fees/cards.api';
-import { type CardSetup } from '#models/fees/payments.api';
+import type { CardSetup } from '#models/fees/payments.api';
 import { Refusal } from '#models/base/refusal';
 import { Api } from '../../data/api';
 import { Offline } from '../../data/offline';

@@ -170,7 +170,8 @@ export async function readStatementSheet(
     else if (direction && !INCOMING.test(foldWord(direction)))
       sheet.reject(row, 'direction', `${quoted(direction)} is neither credit nor debit.`);
     else if (!amount) sheet.remark(row, 'Rows without an amount are left out');
- else statement.add({
+    else
+      statement.add({
         row: row.row,
         date,
         amount,
