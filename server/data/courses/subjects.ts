@@ -1,4 +1,4 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Parsed } from '#models/base/contract';
 import type { Page } from '#models/base/fields';
 import { groupBy } from '#models/base/group-by';
@@ -126,4 +126,22 @@ export async function fillUnknownCredits(db: Db): Promise<void> {
     }))
     .where('credits', 'is', null)
     .execute();
+}
+
+/** Call it before courses are retitled in bulk: a subject that only mirrors its one course takes the new title too. */
+export async function followTitles(db: Db, courses: { id: string; title: string }[]): Promise<void> {
+  const titles = new Map(courses.map(({ id, title }) => [id, title]));
+  const mirrors = await db
+    .selectFrom('courses')
+    .innerJoin('subjects', 'subjects.id', 'courses.subjectId')
+    .select(['courses.id', 'subjectId', 'subjects.code', 'subjects.title'])
+    .where('courses.id', 'in', [...titles.keys()])
+    .whereRef('subjects.codeKey', '=', 'courses.codeKey')
+    .whereRef('subjects.title', '=', 'courses.title')
+    .where(sql<boolean>`not exists (select 1 from courses as other where other."subjectId" = subjects.id and other.id <> courses.id)`)
+    .execute();
+  for (const { id, subjectId, code, title: before } of mirrors) {
+    const title = titles.get(id) ?? before;
+    if (title !== before) await db.updateTable('subjects').set(withCourseKeys({ code, title })).where('id', '=', subjectId).execute();
+  }
 }

@@ -141,7 +141,7 @@ async function papersOfCourses(
   const rejected = await db
     .selectFrom('examForms')
     .select(['examId', 'studentId', 'reason'])
-    .where('status', '=', 'rejected')
+    .where((eb) => eb.and({ status: 'rejected', studentId }))
     .where('examId', 'in', [...new Set(rows.map(({ examId }) => examId))])
     .execute();
   const rejections = new Map<string, Map<string, string>>(rows.map(({ examId }) => [examId, new Map()]));

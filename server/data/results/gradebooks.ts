@@ -4,6 +4,7 @@ import type { Page } from '#models/base/fields';
 import { idsOf } from '#models/base/ids';
 import type { GRADEBOOK_STATES, gradebookApi } from '#models/results/gradebook.api';
 import type { Db } from '../../storage/database';
+import { prepared } from '../../storage/prepared';
 import { notWithdrawn } from '../exams/candidates';
 import { matches, paged } from '../query/paging';
 import { EVERY_ROW, inOwnCourse, type Viewer } from '../query/scopes';
@@ -91,17 +92,15 @@ export async function teaches(db: Db, courseId: string, userId: string): Promise
 }
 
 /** The student's courses that are still to give them a result. */
-export async function openCourseIds({ db, today }: Pick<Viewer, 'db' | 'today'>, studentId: string): Promise<string[]> {
-  const courses = db
+export const openCourses = prepared((db, { studentId, today }: { studentId: string; today: string }) =>
+  db
     .selectFrom('enrolments')
     .innerJoin('courses', 'courses.id', 'enrolments.courseId')
     .select('courses.id')
     .where('studentId', '=', studentId)
     .where(notWithdrawn(today))
-    .where('archived', '=', false)
-    .where((eb) => eb.and([eb.not(HAS_RESULTS), eb.or([HAS_PLAN, hasPaper(sql`exams.status <> 'draft'`)])]));
-  return idsOf(await courses.execute());
-}
+    .where(sql<SqlBool>`not archived and not ${HAS_RESULTS} and (${HAS_PLAN} or ${hasPaper(sql`exams.status <> 'draft'`)})`),
+);
 
 /** The exams that are being marked, each with its number of papers that still have a blank. */
 export async function examsBeingMarked(

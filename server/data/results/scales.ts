@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { TEN_POINT_SCALE, type Scale } from '#models/results/scale';
 import type { Db } from '../../storage/database';
+import { prepared } from '../../storage/prepared';
 
 const DEFAULT_TEXT = JSON.stringify(TEN_POINT_SCALE);
 
@@ -25,15 +26,18 @@ export interface DatedScale {
   bands: Scale;
 }
 
-/** The earliest first. The first has no term. */
-export async function listScales(db: Db): Promise<DatedScale[]> {
-  const rows = await db
+const selectScales = prepared((db) =>
+  db
     .selectFrom('gradeScales')
     .leftJoin('terms', 'terms.id', 'gradeScales.termId')
     .select(['termId', 'terms.name as termName', 'bands'])
     .orderBy('terms.start', (order) => order.asc().nullsFirst())
-    .orderBy('gradeScales.id')
-    .execute();
+    .orderBy('gradeScales.id'),
+);
+
+/** The earliest first. The first has no term. */
+export async function listScales(db: Db): Promise<DatedScale[]> {
+  const rows = await selectScales(db, {});
   const all = rows[0]?.termId === null ? rows : [{ termId: null, termName: null, bands: DEFAULT_TEXT }, ...rows];
   return all.map((row) => ({ ...row, bands: scaleFrom(row.bands) }));
 }

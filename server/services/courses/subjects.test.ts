@@ -51,6 +51,13 @@ test('the course import takes a subject column, and changes nothing when repeate
   ]);
 });
 
+test('a title that an import corrects reaches a subject that has no other course', async () => {
+  const { subjectId: id } = await campus.course({ code: 'AC1', title: 'Acustics' });
+  const file = new File(['code,title,term,credits\nAC1,Acoustics,This term,3'], 'c.csv');
+  await campus.admin.call(importsApi.importRoster, { kind: 'courses', apply: true }, { file });
+  expect((await campus.admin.call(subjectsApi.read, { id })).title).toBe('Acoustics');
+});
+
 test('each course code of 1.0.0 becomes one subject', async () => {
   const { db } = await upgradedCampus();
   const courses = await db.selectFrom('courses').select(['codeKey', 'subjectId']).execute();

@@ -1,7 +1,7 @@
 import { fold } from '#models/base/search';
 import { inChunks } from '../../data/query/bulk';
 import { withCourseKeys } from '../../data/courses/courses';
-import { fillUnknownCredits } from '../../data/courses/subjects';
+import { fillUnknownCredits, followTitles } from '../../data/courses/subjects';
 import {
   addTeachingPosts,
   insertRecords,
@@ -100,6 +100,7 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
       studentId: idOf(student),
     })),
   );
+  await followTitles(db, Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), title: course.title })));
   await updateCourses(
     db,
     Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), ...courseRow(course) })),

@@ -205,7 +205,7 @@ export const courseResultsApi = {
     offline: 'cache',
     tags: ['results'],
     input: z.object({ id, studentId: z.optional(id) }),
-    reply: pageOf(z.extend(attempt, { scheme, entries })),
+    reply: z.extend(pageOf(z.extend(attempt, { scheme, entries })), { studentName: z.nullable(z.string()) }),
   },
   reviews: {
     ...preview,

@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { courseResultsApi } from '#models/results/course-results.api';
 import { fieldsOf, MARK_CODES } from '#models/results/mark';
-import { resultsApi } from '#models/results/results.api';
 import { idOfPiece, type Entry, type Piece } from '#models/results/rule/scheme';
 import { query } from '../../data/query';
 import { Session } from '../../services/accounts/session';
@@ -24,9 +23,9 @@ import { WorkingView } from './working-view';
   template: `
     <app-page
       narrow
-      [back]="studentId() ? '/records/' + studentId() : '/results'"
+      [back]="back()"
       [heading]="first()?.courseTitle ?? 'Course result'"
-      [subheading]="record.data()?.studentName"
+      [subheading]="studentName()"
       [actions]="actions()"
     >
       <app-state [of]="attempts" />
@@ -66,9 +65,11 @@ export class CourseResultPage {
   private readonly revision = viewChild(CourseRevision);
   protected readonly isOffice = inject(Session).can(['exams']);
   protected readonly attempts = query(courseResultsApi.working, () => ({ id: this.id(), studentId: this.studentId() }));
-  protected readonly record = query(resultsApi.transcript, () =>
-    this.isOffice && this.studentId() ? { studentId: this.studentId() } : undefined,
-  );
+  protected readonly studentName = computed(() => this.attempts.data()?.studentName ?? undefined);
+  protected readonly back = computed(() => {
+    if (!this.studentId()) return '/results';
+    return this.isOffice ? `/records/${this.studentId()}` : `/courses/${this.id()}/gradebook`;
+  });
   protected readonly first = computed(
     () => this.attempts.data()?.items.findLast(({ resit }) => !resit) ?? this.attempts.data()?.items[0],
   );
@@ -99,7 +100,7 @@ export class CourseResultPage {
       courseCode,
       courseTitle,
     };
-    const student = { studentId: this.studentId() ?? '', studentName: this.record.data()?.studentName };
+    const student = { studentId: this.studentId() ?? '', studentName: this.studentName() };
     return [
       {
         label: was === null ? 'Add a mark' : 'Revise the mark',

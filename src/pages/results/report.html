@@ -1,4 +1,4 @@
-<app-page heading="Results report" [actions]="actions">
+<app-page heading="Results report" [actions]="actions()">
   <app-list
     #list
     noun="paper"

@@ -11,6 +11,7 @@ import { Figure } from '../shared/layout/figure';
 import { CountedPipe, DecimalPipe, PercentagePipe } from '../shared/layout/format-pipes';
 import { LIST, List, type Filter } from '../shared/lists/list';
 import { Page } from '../shared/layout/page';
+import { urlParam } from '../shared/lists/url-params';
 import { examOptions } from './exam-options';
 import { GradeBar } from './grade-bar';
 import { GradeChart } from './grade-chart';
@@ -67,14 +68,16 @@ export class ResultsReportPage {
     { name: 'cohortId', label: 'Cohort', options: this.cohorts() },
   ]);
 
-  protected readonly actions: Action[] = [
+  private readonly examId = urlParam('examId');
+  protected readonly actions = computed<Action[]>(() => [
+    { label: 'Results sheet', hidden: !this.examId(), link: `/exams/${this.examId()}/board` },
     {
       label: 'Export CSV',
       icon: downloadOutline,
       primary: true,
       run: () => this.download(resultsApi.report, { ...this.list()?.matching(), format: 'csv' }),
     },
-  ];
+  ]);
 
   protected readonly keyOf = ({ paperId }: PaperFigures): string => paperId;
 

@@ -9,6 +9,7 @@ import { resultOf } from '#models/results/rule/course-result';
 import { findOwnCourse, setCourseCredits } from '../../../data/courses/courses';
 import { findExam, updateExam } from '../../../data/exams/exams';
 import { setPaperFacts } from '../../../data/exams/papers';
+import { namedStudents } from '../../../data/exams/sitters';
 import { inChunks } from '../../../data/query/bulk';
 import { lockRow } from '../../../data/query/locks';
 import { wholeList } from '../../../data/query/paging';
@@ -92,7 +93,8 @@ export const courseResultsHandlers: Handlers<typeof courseResultsApi> = {
         .map((attempt) => ({ ...attempt, scheme: sheet.scheme, entries })),
     );
     if (isOwn && items.length === 0) found(await findOwnCourse(context, id), 'course');
-    return wholeList(items);
+    const [student] = isOwn || items.length === 0 ? [] : await namedStudents(db, [studentId]);
+    return { ...wholeList(items), studentName: student?.name ?? null };
   },
 
   async reviews(request, paging) {

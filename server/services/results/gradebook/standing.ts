@@ -1,8 +1,9 @@
+import { idsOf } from '#models/base/ids';
 import type { CourseStanding } from '#models/results/gradebook.api';
 import { needsPlacing } from '#models/results/rule/plan';
 import type { Entry, Piece } from '#models/results/rule/scheme';
 import { readCourseMarks, type CourseMarks } from '../../../data/results/course-marks';
-import { openCourseIds } from '../../../data/results/gradebooks';
+import { openCourses } from '../../../data/results/gradebooks';
 import type { SystemContext } from '../../engine/context';
 import { layoutOf } from '../course/layout';
 
@@ -29,10 +30,8 @@ function asReleased(course: CourseMarks): CourseMarks {
 
 /** Each of the student's courses that has no result yet. `forecastOf` says what they need in the rest. */
 export async function standingsOf(context: SystemContext, studentId: string): Promise<CourseStanding[]> {
-  const courses = await readCourseMarks(context, await openCourseIds(context, studentId), {
-    studentId,
-    withoutBlanks: true,
-  });
+  const ids = idsOf(await openCourses(context.db, { studentId, today: context.today }));
+  const courses = ids.length > 0 ? await readCourseMarks(context, ids, { studentId, withoutBlanks: true }) : [];
   return courses.map(asReleased).flatMap((course) => {
     const [student] = course.students;
     if (!student) return [];
