@@ -209,7 +209,7 @@ test('a re-evaluation leads to a revision, which the record and the report show'
   await office.getByLabel('New mark').fill('72');
   await office.getByLabel('Reason').fill('Page 4 adds seven.');
   await office.getByRole('button', { name: 'Record revision' }).click();
-  await expect(page.getByText('Revised from 65')).toBeVisible();
+  await expect(page.getByText('Revised from 65', { exact: true })).toBeVisible();
 
   await office.goto('/reports/results');
   await office.getByRole('link', { name: /^B\+\s*1$/ }).click();

@@ -138,10 +138,13 @@ export async function followTitles(db: Db, courses: { id: string; title: string 
     .where('courses.id', 'in', [...titles.keys()])
     .whereRef('subjects.codeKey', '=', 'courses.codeKey')
     .whereRef('subjects.title', '=', 'courses.title')
-    .where(sql<boolean>`not exists (select 1 from courses as other where other."subjectId" = subjects.id and other.id <> courses.id)`)
+    .where(
+      sql<boolean>`not exists (select 1 from courses as other where other."subjectId" = subjects.id and other.id <> courses.id)`,
+    )
     .execute();
   for (const { id, subjectId, code, title: before } of mirrors) {
     const title = titles.get(id) ?? before;
-    if (title !== before) await db.updateTable('subjects').set(withCourseKeys({ code, title })).where('id', '=', subjectId).execute();
+    if (title !== before)
+      await db.updateTable('subjects').set(withCourseKeys({ code, title })).where('id', '=', subjectId).execute();
   }
 }

@@ -99,7 +99,9 @@ export const openCourses = prepared((db, { studentId, today }: { studentId: stri
     .select('courses.id')
     .where('studentId', '=', studentId)
     .where(notWithdrawn(today))
-    .where(sql<SqlBool>`not archived and not ${HAS_RESULTS} and (${HAS_PLAN} or ${hasPaper(sql`exams.status <> 'draft'`)})`),
+    .where(
+      sql<SqlBool>`not archived and not ${HAS_RESULTS} and (${HAS_PLAN} or ${hasPaper(sql`exams.status <> 'draft'`)})`,
+    ),
 );
 
 /** The exams that are being marked, each with its number of papers that still have a blank. */

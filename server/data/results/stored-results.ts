@@ -24,6 +24,7 @@ export interface StoredResult extends Verdict {
 }
 
 const ROWS_AT_A_TIME = 2000;
+const SHEETS_AT_A_TIME = 25;
 
 /** By course, the earliest attempts first. */
 export async function storedResults(
@@ -52,13 +53,15 @@ export async function storedResults(
   const bySheet = groupBy(rows, ({ sheetId }) => sheetId);
   const results = stored.flatMap((row) => {
     const sheet = { ...row, scheme: JSON.parse(row.scheme ?? '') as Scheme };
-    return (bySheet.get(row.id) ?? []).map((result) => ({
-      ...result,
-      sheet,
-      entries: JSON.parse(result.entries) as Entry[],
-      percent: result.percent && result.percent / 100,
-      gradePoint: result.gradePoint && result.gradePoint / 100,
-    }));
+    // In place, since a publication may read a whole campus's.
+    return (bySheet.get(row.id) ?? []).map((result): StoredResult => {
+      result.percent &&= result.percent / 100;
+      result.gradePoint &&= result.gradePoint / 100;
+      return Object.assign(result as Omit<typeof result, 'entries'>, {
+        sheet,
+        entries: JSON.parse(result.entries) as Entry[],
+      });
+    });
   });
   return groupBy(results, ({ sheet }) => sheet.courseId);
 }
@@ -96,8 +99,10 @@ export async function insertResults(
   db: Db,
   results: (Omit<StoredResult, 'sheet'> & { sheet: Sheet | { id: string } })[],
 ): Promise<void> {
-  for (const sheet of new Set(results.map((result) => result.sheet)))
-    if ('scheme' in sheet) sheet.id ??= await insertSheet(db, sheet);
+  const store = async (sheets: (typeof results)[number]['sheet'][]): Promise<void> => {
+    for (const sheet of sheets) if ('scheme' in sheet) sheet.id ??= await insertSheet(db, sheet);
+  };
+  await inChunks([...new Set(results.map(({ sheet }) => sheet))], store, SHEETS_AT_A_TIME);
   const write = (chunk: typeof results): Promise<unknown> => {
     const rows = chunk.map((each) => [
       each.studentId,
@@ -115,20 +120,23 @@ export async function insertResults(
     ]);
     return insertRows(db, { json: JSON.stringify(rows) });
   };
-  await inChunks(results, write, ROWS_AT_A_TIME);
+  // In the table's own order, so that each of its pages is written once.
+  const inOrder = [...groupBy(results, ({ studentId }) => studentId)]
+    .sort(([a], [b]) => Number(a) - Number(b))
+    .flatMap(([, own]) => own);
+  await inChunks(inOrder, write, ROWS_AT_A_TIME);
 }
 
+const deleteRows = prepared((db, { sheetId, ids }: { sheetId: string; ids: string[] }) =>
+  db.deleteFrom('courseResults').where('sheetId', '=', sheetId).where('studentId', 'in', ids),
+);
+
 export async function deleteResults(db: Db, results: { studentId: string; sheet: { id?: string } }[]): Promise<void> {
-  for (const [sheetId = '', own] of groupBy(results, ({ sheet }) => sheet.id))
-    await db
-      .deleteFrom('courseResults')
-      .where('sheetId', '=', sheetId)
-      .where(
-        'studentId',
-        'in',
-        own.map(({ studentId }) => studentId),
-      )
-      .execute();
+  const remove = async (sheets: [string | undefined, typeof results][]): Promise<void> => {
+    for (const [sheetId = '', own] of sheets)
+      await deleteRows(db, { sheetId, ids: own.map(({ studentId }) => studentId) });
+  };
+  await inChunks([...groupBy(results, ({ sheet }) => sheet.id)], remove, SHEETS_AT_A_TIME);
 }
 
 export async function deleteEmptySheets(db: Db, sheetIds: string[]): Promise<void> {

@@ -100,7 +100,10 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
       studentId: idOf(student),
     })),
   );
-  await followTitles(db, Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), title: course.title })));
+  await followTitles(
+    db,
+    Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), title: course.title })),
+  );
   await updateCourses(
     db,
     Array.from(roster.changedCourses.keys(), (course) => ({ id: idOf(course), ...courseRow(course) })),

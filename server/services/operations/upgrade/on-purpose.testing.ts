@@ -13,6 +13,7 @@ export const RESHAPED: Record<string, string> = {
 
 /** A field of a stable reply, as `path field`: `/courses/:id sessions[].room`. It covers all that is inside the field. */
 export const ANSWERED_DIFFERENTLY: Record<string, string> = {
+  '/preferences tiles': 'The default tiles gain the exam office’s: results/course/course-results.test.ts',
   ...Object.fromEntries([
     ...['surplus', 'stillOwed'].map((field) => [
       `/invoices/:id payments[].${field}`,

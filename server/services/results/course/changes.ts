@@ -53,18 +53,24 @@ export function describeResult(result: StoredResult | undefined): string {
 
 /** Otherwise only its working is renewed, and nobody need be told. */
 export function isVisible({ before, after }: Change): boolean {
-  return !before || !after || describeResult(before) !== describeResult(after);
+  if (!before || !after) return true;
+  const [was, now] = [before.sheet, after.sheet];
+  const isSameSubject =
+    was.subjectCode === now.subjectCode && was.courseTitle === now.courseTitle && was.credits === now.credits;
+  const isSameMark = after.outcome !== 'graded' || before.percent === after.percent;
+  return !(isSameSubject && isSameMark && before.outcome === after.outcome && before.grade === after.grade);
 }
 
 /** The one way by which a stored result is made, revised or withdrawn. The caller holds `lockResults`. */
 export async function saveChanges(tx: SystemTx, changes: readonly Change[], revisionReason: string): Promise<void> {
   const replaced = changes.flatMap(({ before }) => before ?? []);
-  const made = changes.flatMap((change) => {
+  const made = changes.flatMap(({ after }) => after ?? []);
+  for (const change of changes) {
     const { before, after } = change;
-    if (!before || !after) return after ?? [];
-    if (!isVisible(change)) return { ...after, revisedFrom: before.revisedFrom, revisionReason: before.revisionReason };
-    return { ...after, revisedFrom: describeVerdict(before), revisionReason };
-  });
+    if (!before || !after) continue;
+    after.revisedFrom = isVisible(change) ? describeVerdict(before) : before.revisedFrom;
+    after.revisionReason = isVisible(change) ? revisionReason : before.revisionReason;
+  }
   await deleteResults(tx.db, replaced);
   await insertResults(tx.db, made);
   const unearned = made.filter((result) => !earnsCredit(result));

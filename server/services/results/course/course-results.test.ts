@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { preferencesApi } from '#models/accounts/preferences.api';
 import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
 import { subjectMergeApi, subjectsApi } from '#models/courses/subjects.api';
 import { termsApi } from '#models/courses/terms.api';
@@ -390,6 +391,7 @@ test('a transcript of eight courses in four terms fits one page, with its letter
 
 test('results of 1.0.0 stand until the office revises them, and an exam from before the upgrade must be called a part or a resit', async () => {
   const { admin, db, student } = await upgradedCampus();
+  expect((await admin.call(preferencesApi.read, {})).tiles).toContain('results');
   const { items } = await admin.call(courseResultsApi.reviews, {});
   const courseIds = (await db.selectFrom('resultSheets').select('courseId').distinct().execute()).map(
     ({ courseId }) => courseId,

@@ -29,18 +29,24 @@ export function headingOf(
 
 function resultFor({ studentId, hasLeft }: CourseStudent, sheet: Sheet, entries: Entry[]): StoredResult | undefined {
   const verdict = resultOf(sheet.scheme, entries, hasLeft);
-  return (
-    verdict && {
-      studentId,
-      sheet,
-      entries,
-      hadLeft: hasLeft,
-      note: null,
-      revisedFrom: null,
-      revisionReason: null,
-      ...verdict,
-    }
-  );
+  if (!verdict) return undefined;
+  // Spelled out, since spreading costs a second over a whole campus.
+  const { outcome, reason, percent, grade, gradePoint } = verdict;
+  const [note, revisedFrom, revisionReason] = [null, null, null];
+  return {
+    studentId,
+    sheet,
+    entries,
+    hadLeft: hasLeft,
+    outcome,
+    reason,
+    percent,
+    grade,
+    gradePoint,
+    note,
+    revisedFrom,
+    revisionReason,
+  };
 }
 
 function hasMarkedWork({ work }: CourseMarks, papers: readonly CoursePaper[], { studentId }: CourseStudent): boolean {

@@ -96,7 +96,8 @@ function graded({ scale, liftWithin }: Scheme, { components, percent }: Working)
   const passMark = passMarkOf(scale);
   const isLifted = percent < passMark && hundredths(percent) + hundredths(liftWithin) >= hundredths(passMark);
   const final = isLifted ? passMark : percent;
-  return { outcome: 'graded', reason: isLifted ? 'lifted' : null, percent: final, ...gradedAt(scale, final) };
+  const { grade, gradePoint } = gradedAt(scale, final);
+  return { outcome: 'graded', reason: isLifted ? 'lifted' : null, percent: final, grade, gradePoint };
 }
 
 /**
@@ -106,7 +107,8 @@ function graded({ scale, liftWithin }: Scheme, { components, percent }: Working)
 export function resultOf(scheme: Scheme, entries: readonly Entry[], hasLeft = false): Verdict | undefined {
   if (isExcusedFromResit(scheme, entries)) return ungraded('incomplete', 'excused');
   const parts = partsOf(scheme, entries);
-  const sittings = parts.flatMap((part) => part.sittings);
+  const sittings: Sitting[] = [];
+  for (const part of parts) sittings.push(...part.sittings);
   if (sittings.some(({ entry }) => entry === 'WH')) return ungraded('withheld');
 
   const finals = sittings.filter(({ piece }) => piece.source === 'final').map(({ entry }) => entry);

@@ -59,7 +59,7 @@
             }
             <span class="figure sum">Total %</span>
           </div>
-          <ng-template let-row><app-gradebook-row [of]="data" [row]="row" /></ng-template>
+          <ng-template #studentRow let-row><app-gradebook-row [of]="data" [row]="row" /></ng-template>
         </app-mark-grid>
       } @else {
         <app-empty role="status" heading="No students match" text="Check the name or number." />

@@ -3,7 +3,7 @@ app-notice {
 }
 
 app-mark-grid {
-  --cell-width: 5.5rem;
+  --cell-width: 6rem;
   --fixed-start: min(13rem, 36vw);
   --fixed-end: 6.5rem;
 }
@@ -14,7 +14,7 @@ app-mark-grid {
 
   > .figure {
     padding-block: 6px;
-    padding-inline: 0 8px;
+    padding-inline: 0 4px;
     line-height: 1.25;
     white-space: normal;
   }

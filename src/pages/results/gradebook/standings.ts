@@ -39,8 +39,9 @@ import { WorkingView } from '../working-view';
                 @if (course.forecast; as forecast) {
                   @if (forecast.secured !== 'F') {
                     <li class="row need">
-                      <span class="grade serif">{{ forecast.secured }}</span
-                      ><span class="grow">Yours already, as long as you sit every final paper</span>
+                      <span class="grade serif">{{ forecast.secured }}</span><span class="grow"
+                        >Yours already, as long as you sit every final paper</span
+                      >
                     </li>
                   }
                   @for (need of forecast.needs; track need.grade) {
@@ -115,8 +116,7 @@ export class StandingsPage {
 
   protected describe({ marks: [marks = 0], percent }: Need, { remaining }: Forecast): string {
     const [only] = remaining;
-    if (!only || remaining.length > 1)
-      return `${this.formats.decimal(percent)}% in each of the ${remaining.length} to come`;
+    if (!only || remaining.length > 1) return `${this.formats.decimal(percent)}% in all that is to come`;
     return `${this.formats.decimal(marks)} of ${this.formats.decimal(only.maxMarks)} in ${only.title}`;
   }
 }

@@ -10,7 +10,7 @@ import {
   inject,
   input,
   signal,
-  TemplateRef,
+  type TemplateRef,
   viewChild,
 } from '@angular/core';
 import { LIMITS } from '#models/base/limits';
@@ -30,7 +30,7 @@ function rowPixels(): number {
 }
 
 /**
- * Rows of cells, of which only those near the screen exist. Its content is the heading row and a template for a student's,
+ * Rows of cells, of which only those near the screen exist. Its content is the heading row and a template `#studentRow`,
  * whose inputs each carry `data-cell`.
  */
 @Component({
@@ -98,7 +98,7 @@ export class MarkGrid {
     ),
   );
   protected readonly book = inject(MarkBook);
-  protected readonly rowTemplate = contentChild.required(TemplateRef);
+  protected readonly rowTemplate = contentChild.required<TemplateRef<unknown>>('studentRow');
   protected readonly rowHeight = signal(rowPixels());
   protected readonly idOf = (_: number, { studentId }: Student): string => studentId;
 

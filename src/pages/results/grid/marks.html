@@ -40,7 +40,7 @@
           <span class="number">Out of {{ paper.maxMarks }}</span>
           <span>Grade</span>
         </div>
-        <ng-template let-row>
+        <ng-template #studentRow let-row>
           @if (book.columns()[0]; as column) {
             <app-mark-row [row]="row" [column]="column" />
           }
