@@ -85,7 +85,7 @@ const SECTIONS: Section[] = [
         path: '/courses',
         icon: bookOutline,
         who: ['student', 'teacher', 'records'],
-        also: ['/materials'],
+        also: ['/materials', '/threads'],
       },
       {
         label: 'Timetable',
