@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { STATUSES, type Status } from '#models/attendance/attendance';
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { checkInApi } from '#models/attendance/check-in.api';
+import { meetingDays, type Holiday, type Pattern } from '#models/timetable/timetable';
 import { holidaysApi, patternsApi, timetableApi } from '#models/timetable/timetable.api';
 import { DAY, HOUR } from '../../../config/lifetimes';
 import { addSeconds } from '../../engine/time';
@@ -11,6 +12,7 @@ import type { Part, SimulatedCourse } from '../college.testing';
 interface Class {
   id: string;
   course: SimulatedCourse;
+  patternId: string | null;
   /** For each student, the mark that should stand, and when it was truly made. */
   marks: Map<Person, { status: Status; madeAt: string; isCheckIn?: true }>;
   /** What someone set by hand, which no change of the weekly class may undo. */
@@ -28,10 +30,13 @@ export const part: Part = async (college) => {
     const times = { startTime: `${hour}:00`, endTime: `${hour + 1}:00` };
     return { weekday: college.between(1, 7), ...times, room: college.pick(['Hall', 'Lab']) };
   };
-  const patternIds: string[] = [];
-  for (const { id } of college.courses)
-    patternIds.push((await admin.call(patternsApi.create, { id, ...anyWeekly() })).id);
-  const holidayIds: string[] = [];
+  const patterns = new Map<string, Pattern>();
+  async function addWeeklyClass(id: string) {
+    const pattern = await college.attempt(admin, patternsApi.create, { id, ...anyWeekly(), from: college.day() });
+    if (pattern) patterns.set(pattern.id, pattern);
+  }
+  for (const { id } of college.courses) await addWeeklyClass(id);
+  const holidays: Holiday[] = [];
   /** Every class that a phone has ever saved. */
   const classes = new Map<string, Class>();
   const anyClass = () => college.pick([...classes.values()].slice(-8));
@@ -40,7 +45,8 @@ export const part: Part = async (college) => {
   async function saveTimetable() {
     for (const course of college.courses) {
       const near = (await timetableOf(course)).filter(({ day }) => day >= college.day(-3) && day <= college.day(12));
-      for (const { id } of near) if (!classes.has(id)) classes.set(id, { id, course, marks: new Map(), byHand: {} });
+      for (const { id, patternId } of near)
+        if (!classes.has(id)) classes.set(id, { id, course, patternId, marks: new Map(), byHand: {} });
     }
   }
   await saveTimetable();
@@ -94,14 +100,24 @@ export const part: Part = async (college) => {
         await college.attempt(admin, checkInApi.close, { id, markAbsent: false });
       },
       async changeHolidays() {
-        if (holidayIds.length > 0 && college.chance(0.5))
-          return college.attempt(admin, holidaysApi.remove, { id: holidayIds.splice(0, 1)[0] });
+        if (holidays.length > 0 && college.chance(0.5))
+          return college.attempt(admin, holidaysApi.remove, { id: holidays.splice(0, 1)[0].id });
         const first = college.between(0, 8);
         const days = { from: college.day(first), to: college.day(first + college.between(0, 3)) };
-        holidayIds.push((await college.attempt(admin, holidaysApi.create, { name: 'Holiday', ...days })).id);
+        holidays.push(await college.attempt(admin, holidaysApi.create, { name: 'Holiday', ...days }));
       },
       async changeWeeklyClass() {
-        college.queue(admin, patternsApi.update, { id: college.pick(patternIds), ...anyWeekly() });
+        const { id, courseId, from } = college.pick(patterns.values());
+        if (college.chance(0.85)) {
+          const to = college.chance(0.3) ? college.day(college.between(0, 20)) : undefined;
+          const change = { id, ...anyWeekly(), from, to };
+          return college.queue(admin, patternsApi.update, change, (reply) => reply && patterns.set(id, reply));
+        }
+        await college.attempt(admin, patternsApi.remove, { id });
+        patterns.delete(id);
+        // Stopping takes its coming classes with it, also those that were changed by hand.
+        for (const session of classes.values()) if (session.patternId === id) session.byHand = {};
+        await addWeeklyClass(courseId);
       },
       async changeOneClass() {
         const { id, course, byHand } = anyClass();
@@ -126,6 +142,20 @@ export const part: Part = async (college) => {
           const found = items.filter(({ status }) => status).map(({ studentId, status }) => [studentId, status]);
           const expected = [...marks].map(([student, { status }]) => [student.id, status]);
           expect(Object.fromEntries(found), `class ${id}`).toEqual(Object.fromEntries(expected));
+        }
+      },
+      async 'each coming week has its weekly class, at its time, unless it is a holiday'() {
+        for (const pattern of college.sample(patterns.values())) {
+          const all = await timetableOf({ id: pattern.courseId } as SimulatedCourse);
+          const isTouched = ({ id }) => classes.get(id)?.marks.size > 0 || Object.keys(classes.get(id)?.byHand ?? {}).length > 0;
+          const own = all.filter(({ patternId }) => patternId === pattern.id);
+          const plain = own.filter((session) => session.start > college.now() && !session.cancelled && !isTouched(session));
+          const planned = meetingDays(pattern, holidays)
+            .map((day) => `${day}T${pattern.startTime}:00.000Z`)
+            .filter((start) => start > college.now());
+          expect(planned, 'a class is off its pattern').toEqual(expect.arrayContaining(plain.map(({ start }) => start)));
+          const missing = planned.filter((start) => !all.some((session) => session.start === start && !session.cancelled));
+          expect(missing.length, `no class at ${missing}`).toBeLessThanOrEqual(own.filter(isTouched).length);
         }
       },
       async 'what was done by hand stays, and each figure follows from the marks'() {
