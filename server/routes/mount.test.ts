@@ -8,6 +8,7 @@ import { preferencesApi } from '#models/accounts/preferences.api';
 import { startCampus, useCampus } from '../campus.testing';
 import { replyWriter } from './output';
 import { attendanceBookApi } from '#models/attendance/attendance.api';
+import { filesApi } from '#models/files/files.api';
 
 const campus = useCampus();
 const keyed = (key: string) => ({ headers: { 'idempotency-key': key } });
@@ -37,6 +38,13 @@ describe('an Idempotency-Key', () => {
     const sync = (input) => campus.admin.send(attendanceBookApi.sync, input, keyed('d'));
     await sync({ sentAt: '2027-01-05T10:00:00Z', records: [] });
     expect((await sync({ records: [], sentAt: '2027-01-05T11:00:00Z' })).status).toBe(200);
+  });
+
+  test('gives an upload its first answer for the same file, and refuses another', async () => {
+    const upload = (text: string) =>
+      campus.admin.send(filesApi.upload, {}, { ...keyed('e'), file: new File([text], 'notes.txt') });
+    const [first, again, other] = [await upload('One'), await upload('One'), await upload('Two')];
+    expect([again.status, again.body, other.body.code]).toEqual([201, first.body, 'key_reused']);
   });
 
   test('belongs to one person, and does not remember a failure', async () => {

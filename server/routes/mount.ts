@@ -3,7 +3,6 @@ import { pathFields, type Route } from '#models/base/contract';
 import { nothing } from '#models/base/fields';
 import { LIMITS } from '#models/base/limits';
 import { findStoredReply } from '../data/engine/idempotency';
-import { digest } from '../providers/accounts/tokens';
 import { contextAt, systemContext, type Context, type PublicContext } from '../services/engine/context';
 import { Download } from '../services/engine/handlers';
 import { perRuntime, type Runtime } from '../services/engine/runtime';
@@ -11,6 +10,7 @@ import { AlreadyDone, commit } from '../services/engine/transaction';
 import type { Endpoint } from './area';
 import { HttpExchange } from './exchange';
 import type { Gate } from './gate';
+import { earlierReply, idempotencyOf } from './idempotency';
 import { inputReader } from './input';
 import { DocumentTurns } from './limits/document-turns';
 import { replyWriter, sendDownload, sendJson } from './output';
@@ -66,7 +66,7 @@ async function run({ route, handler }: Endpoint, context: Context, input: object
     return route.method === 'GET' ? handler(context, input) : commit(context, (tx) => handler(tx, input));
   }
   // What a staged handler does before its commit must not happen twice either.
-  const stored = context.idempotency && (await findStoredReply(context.db, context.idempotency.key));
+  const stored = await earlierReply(route, context);
   if (stored !== undefined) throw new AlreadyDone(stored);
   return handler.staged(context, input);
 }
@@ -81,33 +81,4 @@ export async function contextFor(
   if (!request.caller) return { ...(await systemContext(runtime)), tags, http };
   const { id: signInId, user, institution } = request.caller.signIn;
   return Object.assign(contextAt(runtime, institution), { user, reach: request.caller.reach, signInId, tags, http });
-}
-
-/** A repeat is restamped and may list its fields in another order. Nothing is kept from which a secret could be guessed. */
-function lastingPart(field: string, value: unknown): unknown {
-  if (/^sentAt$|password$|token$/i.test(field)) return undefined;
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
-}
-
-function idempotencyOf(
-  route: Route,
-  request: FastifyRequest,
-  writeReply: (reply: unknown) => string,
-): Context['idempotency'] {
-  const key = request.headers['idempotency-key'];
-  if (!key || !request.caller || route.method === 'GET') return undefined;
-  const { secrets } = route;
-  return {
-    key: {
-      userId: request.caller.signIn.user.id,
-      requestHash: digest(`${route.method} ${request.url} ${String(key)}`),
-      bodyHash: digest(JSON.stringify(request.body ?? {}, lastingPart)),
-    },
-    serialize(reply) {
-      const json = writeReply(reply);
-      if (!secrets) return json;
-      return JSON.stringify(JSON.parse(json), (field, value: unknown) => (secrets.includes(field) ? undefined : value));
-    },
-  };
 }

@@ -14,6 +14,10 @@ const selectReply = prepared((db, key: RepeatKey) =>
     .where('requestHash', '=', key.requestHash),
 );
 
+export async function hasStoredReply(db: Db, key: RepeatKey): Promise<boolean> {
+  return (await selectReply(db, key)).length > 0;
+}
+
 /** Refuses a key that was used with another body. */
 export async function findStoredReply(db: Db, key: RepeatKey): Promise<string | undefined> {
   const [stored] = await selectReply(db, key);

@@ -155,8 +155,8 @@ export async function handOverPattern(db: Db, before: Pattern, after: Pattern, n
 export function listSingleSessions(
   db: Db,
   courseIds: string[],
-): Promise<Pick<StoredSession, 'courseId' | 'groupId' | 'start'>[]> {
-  const sessions = db.selectFrom('sessions').select(['courseId', 'groupId', 'start']);
+): Promise<Pick<StoredSession, 'courseId' | 'groupId' | 'start' | 'cancelled'>[]> {
+  const sessions = db.selectFrom('sessions').select(['courseId', 'groupId', 'start', 'cancelled']);
   return sessions.where('courseId', 'in', courseIds).where('patternId', 'is', null).where(ON_TIMETABLE).execute();
 }
 

@@ -144,6 +144,29 @@ test('a note outlives a change of room, and everyone but the author hears of eac
   expect(await noticesOf(lecturer)).toEqual([]);
 });
 
+test('a class that was moved within its day keeps that time through a holiday and a new weekly day', async () => {
+  const { admin, lecturer, pattern, classes } = await optics();
+  const [first] = await classes();
+  const start = `${first.day}T18:00:00.000Z`;
+  await lecturer.call(timetableApi.moveSession, { ...first, start, end: addSeconds(start, 3600) });
+  const holiday = await admin.call(holidaysApi.create, { name: 'Snow', from: first.day });
+  await lecturer.call(patternsApi.update, { ...pattern, weekday: 3 });
+  await admin.call(holidaysApi.remove, { id: holiday.id });
+  expect((await classes()).slice(0, 2)).toMatchObject([
+    { id: first.id, start, cancelled: false },
+    { day: '2027-03-24' },
+  ]);
+});
+
+test('a cancelled class that a stopped weekly class left behind keeps no new one out', async () => {
+  const { id, lecturer, pattern, classes, mark } = await optics();
+  const [first] = await classes();
+  await lecturer.call(patternsApi.remove, { id: pattern.id });
+  await mark(lecturer, first.id, 'present');
+  await lecturer.call(patternsApi.create, { id, ...MONDAYS });
+  expect((await classes()).filter(({ cancelled }) => !cancelled)).toHaveLength(4);
+});
+
 test('a class can end at midnight', async () => {
   const { id, lecturer, classes } = await optics();
   await lecturer.call(patternsApi.create, { id, ...MONDAYS, startTime: '22:00', endTime: '00:00' });

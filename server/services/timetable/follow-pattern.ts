@@ -19,7 +19,8 @@ function followed(
   change: Change,
 ): StoredSession {
   const { displacement, cancelled } = session;
-  const isMovedByHand = !displacement && (session.start !== was.start || session.end !== was.end);
+  // A hidden class has not followed the pattern's times, so a difference says nothing.
+  const isMovedByHand = displacement !== 'change' && (session.start !== was.start || session.end !== was.end);
   // It stays as it is, and stands for its week's meeting so that the week does not get a second one.
   if (marked > 0 || isMovedByHand) return { ...session, patternDay: next?.day ?? session.patternDay };
 

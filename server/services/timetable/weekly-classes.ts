@@ -98,9 +98,10 @@ export async function scheduleClasses(
         patternDay: meeting.day,
       })),
   );
-  // Such as those that a stopped weekly class left behind, when it is added again.
+  // Such as those that a stopped weekly class left behind, when it is added again. A cancelled one keeps no coming class out.
   const singles = await listSingleSessions(tx.db, [...new Set(patterns.map(({ courseId }) => courseId))]);
-  const taken = new Set(singles.map(({ courseId, groupId, start }) => `${courseId} ${groupId} ${start}`));
+  const standing = singles.filter(({ cancelled, start }) => !cancelled || start <= tx.now);
+  const taken = new Set(standing.map(({ courseId, groupId, start }) => `${courseId} ${groupId} ${start}`));
   await insertPatternSessions(
     tx.db,
     sessions.filter(({ courseId, groupId, start }) => !taken.has(`${courseId} ${groupId} ${start}`)),

@@ -147,15 +147,23 @@ export const part: Part = async (college) => {
       async 'each coming week has its weekly class, at its time, unless it is a holiday'() {
         for (const pattern of college.sample(patterns.values())) {
           const all = await timetableOf({ id: pattern.courseId } as SimulatedCourse);
-          const isTouched = ({ id }) => classes.get(id)?.marks.size > 0 || Object.keys(classes.get(id)?.byHand ?? {}).length > 0;
+          const isTouched = ({ id }) =>
+            classes.get(id)?.marks.size > 0 || Object.keys(classes.get(id)?.byHand ?? {}).length > 0;
           const own = all.filter(({ patternId }) => patternId === pattern.id);
-          const plain = own.filter((session) => session.start > college.now() && !session.cancelled && !isTouched(session));
+          const plain = own.filter(
+            (session) => session.start > college.now() && !session.cancelled && !isTouched(session),
+          );
           const planned = meetingDays(pattern, holidays)
             .map((day) => `${day}T${pattern.startTime}:00.000Z`)
             .filter((start) => start > college.now());
-          expect(planned, 'a class is off its pattern').toEqual(expect.arrayContaining(plain.map(({ start }) => start)));
-          const missing = planned.filter((start) => !all.some((session) => session.start === start && !session.cancelled));
-          expect(missing.length, `no class at ${missing}`).toBeLessThanOrEqual(own.filter(isTouched).length);
+          expect(planned, 'a class is off its pattern').toEqual(
+            expect.arrayContaining(plain.map(({ start }) => start)),
+          );
+          const missing = planned.filter(
+            (start) => !all.some((session) => session.start === start && !session.cancelled),
+          );
+          // A class that a stopped pattern left behind can stand for its week too.
+          expect(missing.length, `no class at ${missing}`).toBeLessThanOrEqual(all.filter(isTouched).length);
         }
       },
       async 'what was done by hand stays, and each figure follows from the marks'() {
