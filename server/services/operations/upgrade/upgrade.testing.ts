@@ -46,14 +46,14 @@ export const isRestored = (source: (typeof SOURCES)[number]) =>
   source === 'backup' || !!process.env['TEST_DATABASE_URL'];
 
 /** A data folder reaches PostgreSQL as a college would move it: by a backup that today's program takes. */
-export async function upgradedSettings(source: (typeof SOURCES)[number], more: Record<string, string> = {}) {
+export async function upgradedSettings(source: (typeof SOURCES)[number], more: Record<string, string> = {}, folder?: string) {
   const { environment, remove } = await scratchStorage();
   onTestFinished(remove);
   const given = { LOG_LEVEL: 'error', RATE_LIMIT: '1000000', ...environment, ...more };
-  if (!isRestored(source)) return readSettings({ ...given, DATA_DIR: releasedFolder() });
+  if (!isRestored(source)) return readSettings({ ...given, DATA_DIR: folder ?? releasedFolder() });
 
   const file = source === 'backup' ? fixture('backup.tar.gz') : join(scratchFolder(), 'moving.tar.gz');
-  if (source === 'data folder') await backUp(readSettings({ DATA_DIR: releasedFolder() }), file);
+  if (source === 'data folder') await backUp(readSettings({ DATA_DIR: folder ?? releasedFolder() }), file);
   await restoreBackup(readSettings(given), file);
   return readSettings(given);
 }
@@ -61,11 +61,12 @@ export async function upgradedSettings(source: (typeof SOURCES)[number], more: R
 /**
  * The sample college that 1.0.0 stored, opened by today's code on the engine under test, for one test. The clock is
  * held at `RECORDED.now`, and its people are signed in by the refresh tokens that 1.0.0 gave them, unless it was restored.
+ * `folder` is a `releasedFolder` to which the test has added rows.
  */
-export async function upgradedCampus(source: (typeof SOURCES)[number] = 'data folder', environment = {}) {
+export async function upgradedCampus(source: (typeof SOURCES)[number] = 'data folder', environment = {}, folder?: string) {
   const clock = new StageClock();
   clock.set(RECORDED.now);
-  const server = await openServer(await upgradedSettings(source, environment), { clock: clock.now });
+  const server = await openServer(await upgradedSettings(source, environment, folder), { clock: clock.now });
   onTestFinished(server.close);
   const stage = new Stage(server, clock);
   const people = {} as Record<Name, Actor & { id: string }>;
