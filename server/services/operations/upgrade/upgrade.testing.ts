@@ -46,7 +46,11 @@ export const isRestored = (source: (typeof SOURCES)[number]) =>
   source === 'backup' || !!process.env['TEST_DATABASE_URL'];
 
 /** A data folder reaches PostgreSQL as a college would move it: by a backup that today's program takes. */
-export async function upgradedSettings(source: (typeof SOURCES)[number], more: Record<string, string> = {}, folder?: string) {
+export async function upgradedSettings(
+  source: (typeof SOURCES)[number],
+  more: Record<string, string> = {},
+  folder?: string,
+) {
   const { environment, remove } = await scratchStorage();
   onTestFinished(remove);
   const given = { LOG_LEVEL: 'error', RATE_LIMIT: '1000000', ...environment, ...more };
@@ -63,7 +67,11 @@ export async function upgradedSettings(source: (typeof SOURCES)[number], more: R
  * held at `RECORDED.now`, and its people are signed in by the refresh tokens that 1.0.0 gave them, unless it was restored.
  * `folder` is a `releasedFolder` to which the test has added rows.
  */
-export async function upgradedCampus(source: (typeof SOURCES)[number] = 'data folder', environment = {}, folder?: string) {
+export async function upgradedCampus(
+  source: (typeof SOURCES)[number] = 'data folder',
+  environment = {},
+  folder?: string,
+) {
   const clock = new StageClock();
   clock.set(RECORDED.now);
   const server = await openServer(await upgradedSettings(source, environment, folder), { clock: clock.now });

@@ -23,16 +23,25 @@ async function campusWithTwoExams() {
     await sql.raw(statement).execute(db);
   await db.destroy();
   const campus = await upgradedCampus('data folder', {}, dataDir);
-  const resultsOf = async (student) => (await student.call(resultsApi.transcript, {})).results.filter(({ subjectCode }) => subjectCode === 'CS202');
+  const resultsOf = async (student) =>
+    (await student.call(resultsApi.transcript, {})).results.filter(({ subjectCode }) => subjectCode === 'CS202');
   return { ...campus, resultsOf };
 }
 
 test('two exams of one course open as two attempts, are listed for review, and become one result when revised', async () => {
   const { admin, student, classmate, resultsOf } = await campusWithTwoExams();
-  expect(await resultsOf(student)).toMatchObject([{ grade: 'A+', counts: true }, { outcome: 'absent', counts: false }]);
-  expect(await resultsOf(classmate)).toMatchObject([{ grade: 'A+', counts: false }, { percent: 30, counts: true }]);
+  expect(await resultsOf(student)).toMatchObject([
+    { grade: 'A+', counts: true },
+    { outcome: 'absent', counts: false },
+  ]);
+  expect(await resultsOf(classmate)).toMatchObject([
+    { grade: 'A+', counts: false },
+    { percent: 30, counts: true },
+  ]);
   const listed = async () => (await admin.call(courseResultsApi.reviews, { q: 'CS202' })).items;
-  expect(await listed()).toMatchObject([{ courseId: DATABASES, changeCount: expect.toSatisfy((count) => count >= 16) }]);
+  expect(await listed()).toMatchObject([
+    { courseId: DATABASES, changeCount: expect.toSatisfy((count) => count >= 16) },
+  ]);
 
   await admin.call(revisionsApi.revise, { id: ITS_FINAL, studentId: classmate.id, marks: 42.5, was: 30, reason });
   expect(await resultsOf(classmate)).toMatchObject([{ grade: 'A+' }, { percent: 42.5, grade: 'D' }]);
@@ -45,6 +54,12 @@ test('two exams of one course open as two attempts, are listed for review, and b
 test('a second exam that was really a resit can be said to be one, and then alters no grade', async () => {
   const { admin, student, classmate, resultsOf } = await campusWithTwoExams();
   await admin.call(courseResultsApi.reviseCourse, { id: DATABASES, resitPaperIds: [ITS_FINAL], reason });
-  expect(await resultsOf(student)).toMatchObject([{ grade: 'A+', counts: true }, { outcome: 'absent', counts: false }]);
-  expect(await resultsOf(classmate)).toMatchObject([{ grade: 'A+', counts: false }, { percent: 30, counts: true }]);
+  expect(await resultsOf(student)).toMatchObject([
+    { grade: 'A+', counts: true },
+    { outcome: 'absent', counts: false },
+  ]);
+  expect(await resultsOf(classmate)).toMatchObject([
+    { grade: 'A+', counts: false },
+    { percent: 30, counts: true },
+  ]);
 });
