@@ -3,6 +3,7 @@ import { monthOf } from '#models/base/days';
 import { paperLabel } from '#models/exams/exam';
 import { TILES, tilesFor, type Tile } from '#models/insights/tiles';
 import { can } from '#models/access/who';
+import { absencesApi } from '#models/attendance/absences.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { firstAnnouncements } from '../../data/messages/announcements';
 import { countAwaitingGrading } from '../../data/coursework/assignments';
@@ -26,6 +27,7 @@ import { countDecidableLeave } from '../hr/leave/approvers';
 import { sumOf } from '#models/base/sum';
 import { netOf } from '#models/fees/payment';
 import { dayTotals } from '../../data/fees/day-totals';
+import { countPendingAbsences } from '../../data/attendance/absences';
 
 const LINES_IN_A_TILE = 3;
 
@@ -74,8 +76,10 @@ const READERS: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> 
   async approvals(context) {
     const { db, user } = context;
     const [decidesLeave, runsExams] = [can(user, leaveApi.approvals.who), can(user, ['exams'])];
+    const deciders = absencesApi.decide.who;
     return {
       leave: decidesLeave ? await countDecidableLeave(viewing(context, leaveApi.approvals.who)) : 0,
+      absences: can(user, deciders) ? await countPendingAbsences(viewing(context, deciders)) : 0,
       forms: runsExams ? await formsWaiting(db) : [],
       reEvaluations: runsExams ? (await listRequests(db, { status: 'pending', limit: 1, offset: 0 })).total : 0,
     };

@@ -6,6 +6,7 @@ import { found } from '#models/base/refusal';
 import { LONGEST_SPAN_DAYS, RECENT_DAYS } from '#models/timetable/timetable';
 import { deleteFeeds, findFeedCreatedAt, findFeedOwner, saveFeed } from '../../data/timetable/calendar-feeds';
 import { papersBetween } from '../../data/exams/exam-schedule';
+import { hallsWatchedBy } from '../../data/exams/seating/halls';
 import { findCampus } from '../../data/people/institution';
 import { asMember, type Viewer } from '../../data/query/scopes';
 import { listClasses } from '../../data/timetable/classes';
@@ -42,7 +43,15 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     start: dueAt,
     url: `${publicUrl}${screenOf({ id, isQuiz })}`,
   }));
-  return [...classes, ...papers, ...deadlines];
+  const halls = (await hallsWatchedBy(context.db, { userId: viewer.user.id, from: span.from })).map((hall) => ({
+    uid: `hall-${hall.id}@${campus}`,
+    title: `Invigilate: ${hall.examName}`,
+    start: hall.start,
+    end: hall.end,
+    location: hall.room,
+    url: `${publicUrl}/halls/${hall.id}`,
+  }));
+  return [...classes, ...papers, ...halls, ...deadlines];
 }
 
 export const calendarHandlers: Handlers<typeof calendarApi> = {

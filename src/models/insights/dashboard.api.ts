@@ -33,6 +33,7 @@ export const dashboard = z.partial(
     collection: z.object({ month, collected: count, outstanding: count, overdue: count }),
     approvals: z.object({
       leave: count,
+      absences: count,
       reEvaluations: count,
       forms: z.array(z.object({ examId: id, examName: z.string(), count })),
     }),

@@ -10,7 +10,7 @@ export const TILES = {
   grading: { label: 'Awaiting grading', who: ['teacher'] },
   leave: { label: 'Pending leave', who: ['teacher'] },
   collection: { label: 'Fee collection', who: ['fees'] },
-  approvals: { label: 'Pending approvals', who: ['head', 'hr', 'exams'] },
+  approvals: { label: 'Pending approvals', who: ['head', 'hr', 'exams', 'records'] },
   results: { label: 'Results to come', who: ['exams'] },
   lowAttendance: { label: 'Low attendance', who: ['head', 'records'] },
   nextExam: { label: 'Next exam', who: ['student', 'teacher', 'exams'] },

@@ -36,9 +36,10 @@ export class TileView {
   });
 
   protected readonly approvals = computed(() => {
-    const { leave = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
+    const { leave = 0, absences = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
     const queues = [
       { label: 'Leave requests', count: leave, link: '/leave/approvals', params: {} },
+      { label: 'Absences to excuse', count: absences, link: '/absences', params: { status: 'pending' } },
       ...forms.map(({ examId, examName, count }) => ({
         label: `Forms for ${examName}`,
         count,
