@@ -40,6 +40,7 @@ export class ExamsPage {
 
   protected readonly actions: Action[] = [
     { label: 'Add an exam', icon: add, primary: true, hidden: !this.isAdmin, run: () => this.editor()?.add() },
+    { label: 'Invigilation', hidden: this.role !== 'faculty', link: '/invigilation' },
   ];
   protected readonly filters: Filter[] = this.isAdmin
     ? [

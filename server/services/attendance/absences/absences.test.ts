@@ -6,7 +6,9 @@ import { standingIn } from '#models/attendance/attendance-book';
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { addDays } from '#models/base/days';
 import { assignmentsApi } from '#models/coursework/assignments.api';
+import { holdsApi } from '#models/fees/holds.api';
 import { filesApi } from '#models/files/files.api';
+import { dashboardApi } from '#models/insights/dashboard.api';
 import { notificationsApi } from '#models/messages/notifications.api';
 import { institutionApi } from '#models/people/institution.api';
 import { peopleApi } from '#models/people/people.api';
@@ -55,6 +57,7 @@ test('one approval does what its preview said, and the lecturer learns only the 
   const fileId = await upload(student, 'note.txt', 'Unfit for study');
   const { id } = await student.call(absencesApi.create, { ...days(-3, 1), fileId });
   expect(await figures()).toMatchObject({ percent: 40, flagged: true, remaining: 3 });
+  expect((await head.call(dashboardApi.read, {})).approvals.absences).toBe(1);
   // Five days on, at 23:59 still, though the clocks change.
   const movedTo = '2027-03-28T21:59:00.000Z';
   expect(await head.call(absencesApi.preview, { id })).toMatchObject({
@@ -97,6 +100,18 @@ test('one approval does what its preview said, and the lecturer learns only the 
   await head.call(absencesApi.withdraw, { id, reason: 'The note was for another week' });
   expect(await figures()).toMatchObject({ percent: 40, flagged: true, excused: 0 });
   expect(await dueFor(essay)).toBeUndefined();
+});
+
+test('an approval lifts an attendance hold, and withdrawing it brings the hold back', async () => {
+  const { campus, student, head } = await illness();
+  await campus.admin.call(holdsApi.setRules, { attendance: ['hall-ticket'] });
+  const holds = async () => (await student.call(holdsApi.ofStudent, { id: student.id })).items;
+  const { id } = await student.call(absencesApi.create, days(-3, 1));
+  expect(await holds()).toHaveLength(1);
+  await head.call(absencesApi.decide, { id, status: 'approved' });
+  expect(await holds()).toEqual([]);
+  await head.call(absencesApi.withdraw, { id, reason: 'The note was for another week' });
+  expect(await holds()).toHaveLength(1);
 });
 
 test('requests may not overlap, and only a pending one is cancelled or decided', async () => {

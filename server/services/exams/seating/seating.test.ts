@@ -3,6 +3,7 @@ import { hallsApi, printsApi } from '#models/exams/seating/halls.api';
 import { arrangementsApi, seatingApi } from '#models/exams/seating/seating.api';
 import { filesApi } from '#models/files/files.api';
 import { leaveApi } from '#models/hr/leave.api';
+import { calendarApi } from '#models/timetable/calendar.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { startCampus } from '../../../campus.testing';
 import { pdfText } from '../../../providers/pdf/read-pdf.testing';
@@ -25,6 +26,8 @@ test('one step seats everyone, alternating papers, and assigns and tells an invi
   expect((await campus.noticesOf(exam.students[0][0])).at(-1)).toBe('You have a seat for Finals');
   expect((await campus.noticesOf(exam.lecturer)).at(-1)).toBe('You are invigilating in Finals');
   expect((await exam.lecturer.call(hallsApi.own, {})).items).toMatchObject([{ start: exam.date, candidates: 6 }]);
+  const { url } = await exam.lecturer.call(calendarApi.create, {});
+  expect((await campus.app.inject(new URL(url).pathname)).body).toContain('Invigilate: Finals');
   expect(await campus.admin.call(seatingApi.seat, exam)).toEqual({ placed: 0 });
 });
 

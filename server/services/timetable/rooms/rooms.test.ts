@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { examsApi } from '#models/exams/exams.api';
+import { groupsApi } from '#models/people/groups.api';
 import { roomsApi } from '#models/timetable/rooms.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { startCampus } from '../../../campus.testing';
@@ -50,6 +51,27 @@ test('a new name reaches classes and papers, however they spelled the old one', 
   expect((await admin.call(examsApi.read, exam)).papers[0].room).toBe('Curie Hall');
   await admin.call(roomsApi.remove, room);
   expect((await admin.call(roomsApi.unlisted, {})).names).toEqual(['Curie Hall', 'Online']);
+});
+
+test("a class to be moved is shown when its students and each room are taken, and a cohort's timetable is its members'", async () => {
+  const campus = await startCampus({ now });
+  const { admin } = campus;
+  const [lecturer, student] = [await campus.person('faculty'), await campus.person('student')];
+  const own = await campus.course({ faculty: [lecturer], students: [student] });
+  const [shared, other] = [await campus.course({ students: [student] }), await campus.course()];
+  const { id } = await admin.call(timetableApi.createSession, { id: own.id, ...hour(10), room: 'Hall A' });
+  await admin.call(timetableApi.createSession, { id: shared.id, ...hour(12) });
+  await admin.call(timetableApi.createSession, { id: other.id, ...hour(14), room: 'Hall A' });
+  expect(await lecturer.call(timetableApi.obstacles, { id, week: '2027-03-08' })).toMatchObject({
+    size: 1,
+    people: [{ start: '2027-03-08T12:00:00.000Z' }],
+    rooms: [{ start: '2027-03-08T14:00:00.000Z' }],
+  });
+
+  const cohort = await admin.call(groupsApi.create, { kind: 'cohorts', name: 'First years' });
+  await admin.call(groupsApi.addMembers, { kind: 'cohorts', id: cohort.id, userIds: [student.id] });
+  const { items } = await admin.call(timetableApi.list, { cohortId: cohort.id, from: '2027-03-08', to: '2027-03-14' });
+  expect(items.map(({ courseId }) => courseId)).toEqual([own.id, shared.id]);
 });
 
 test('a room keeps the seats that have been given', async () => {

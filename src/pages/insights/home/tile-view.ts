@@ -37,7 +37,7 @@ export class TileView {
 
   protected readonly approvals = computed(() => {
     const { leave = 0, absences = 0, reEvaluations = 0, forms = [] } = this.data().approvals ?? {};
-    const queues = [
+    const queues: { label: string; count: number; link: string; params: Record<string, string> }[] = [
       { label: 'Leave requests', count: leave, link: '/leave/approvals', params: {} },
       { label: 'Absences to excuse', count: absences, link: '/absences', params: { status: 'pending' } },
       ...forms.map(({ examId, examName, count }) => ({
@@ -53,7 +53,7 @@ export class TileView {
 
   protected readonly results = computed(() => {
     const { exams = [], toSign = 0, toPublish = 0, toReview = 0 } = this.data().results ?? {};
-    const queues = [
+    const queues: { label: string; count: number; link: string; params: Record<string, string> }[] = [
       ...exams.map(({ examId, examName, papersToMark }) => ({
         label: papersToMark > 0 ? `Papers to mark in ${examName}` : examName,
         figure: papersToMark || 'To publish',
