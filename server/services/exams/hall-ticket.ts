@@ -99,7 +99,6 @@ export async function hallTicketPage(
 ): Promise<PdfDocument | undefined> {
   const subject: Subject = { kind: 'hall-ticket', studentId, examId };
   const draft = await draftHallTicket(context, subject);
-  if ((await holdsOf(context, studentId, await holdScope(context, examId, studentId))).length > 0)
-    return undefined;
+  if ((await holdsOf(context, studentId, await holdScope(context, examId, studentId))).length > 0) return undefined;
   return draft && layOutDocument(context, await issueDocument(context, subject, draft), FINISH);
 }

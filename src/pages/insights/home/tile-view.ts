@@ -53,7 +53,7 @@ export class TileView {
 
   protected readonly results = computed(() => {
     const { exams = [], toSign = 0, toPublish = 0, toReview = 0 } = this.data().results ?? {};
-    const queues: { label: string; count: number; link: string; params: Record<string, string> }[] = [
+    const queues = [
       ...exams.map(({ examId, examName, papersToMark }) => ({
         label: papersToMark > 0 ? `Papers to mark in ${examName}` : examName,
         figure: papersToMark || 'To publish',
