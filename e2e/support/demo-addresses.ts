@@ -27,7 +27,6 @@ async function laidOut(faculty: Person): Promise<Addresses> {
     const page = readings.find(({ title }) => title === 'Reporting a measurement');
     if (!page) continue;
     return {
-      '/results/courses/:id': [`/results/courses/${await gradedCourse(demo)}?studentId=${student.id}`],
       '/courses/:id': [`/courses/${id}`],
       '/materials/:id': [`/materials/${page['id']}`],
       '/threads/:id': [`/threads/${await idAt(faculty, `/courses/${id}/threads?status=answered`)}`],
@@ -35,6 +34,8 @@ async function laidOut(faculty: Person): Promise<Addresses> {
   }
   throw new Error('The demo has no course with pages');
 }
+
+const isAssignment = (row: Row): boolean => !row['isQuiz'];
 
 async function common(person: Person, demo: DemoCampus): Promise<Addresses> {
   const { faculty, student } = demo;
@@ -47,6 +48,7 @@ async function common(person: Person, demo: DemoCampus): Promise<Addresses> {
     '/exams/:id': [`/exams/${await idAt(person, '/exams?status=scheduled')}`],
     '/accounts/:id': [`/accounts/${student.id}`],
     '/certificates/:id': [`/certificates/${await idAt(student, '/certificates?status=issued')}`],
+    '/results/courses/:id': [`/results/courses/${await gradedCourse(demo)}?studentId=${student.id}`],
     '/invoices/:id': [`/invoices/${await idAt(student, '/invoices?status=unpaid')}`],
   };
 }
@@ -55,11 +57,33 @@ async function gradedCourse({ faculty }: DemoCampus): Promise<unknown> {
   return (await first(faculty, '/gradebooks?state=published'))['courseId'];
 }
 
+/** One that has closed with late answers and essays, one that is open, and one for practice. */
+async function quizzes(person: Person, { student }: DemoCampus): Promise<Addresses> {
+  const quiz = (title: string): Promise<Row> => first(student, '/assignments', (row) => row['title'] === title);
+  const [closed, open, practice] = await Promise.all(
+    ['Working with data', 'Checking your sources', 'Practice: citing sources'].map(quiz),
+  );
+  const address = `/quizzes/${closed?.['id']}`;
+  const attempt =
+    person.role === 'student'
+      ? (await person.api.send<{ own: { attempts: Row[] } }>('GET', address)).own.attempts[0]
+      : await first(person, `${address}/attempts`, (row) => row['lateAnswers']);
+  return {
+    '/quizzes/:id': [person.role === 'student' ? `/quizzes/${open?.['id']}` : address],
+    '/quiz-attempts/:id': [`/quiz-attempts/${attempt?.['id']}`],
+    '/quizzes/:id/practice': [`/quizzes/${practice?.['id']}/practice`],
+    '/quizzes/:id/questions': [`${address}/questions`],
+    '/quizzes/:id/edit': [`/quizzes/${open?.['id']}/edit`],
+    '/courses/:courseId/new-quiz': [`/courses/${open?.['courseId']}/new-quiz`],
+    '/courses/:id/bank': [`/courses/${open?.['courseId']}/bank`],
+  };
+}
+
 async function forStudent({ student }: DemoCampus): Promise<Addresses> {
   return {
     '/assignments/:id': [
-      `/assignments/${await idAt(student, '/assignments?status=due')}`,
-      `/assignments/${await idAt(student, '/assignments?status=graded')}`,
+      `/assignments/${await idAt(student, '/assignments?status=due', isAssignment)}`,
+      `/assignments/${await idAt(student, '/assignments?status=graded', isAssignment)}`,
     ],
     '/exams/:id/form': [`/exams/${await idAt(student, '/exams?status=scheduled')}/form`],
     '/exams/:id/ticket': [`/exams/${await ticketedExam(student)}/ticket`],
@@ -71,7 +95,7 @@ function ticketedExam(student: Person): Promise<string> {
 }
 
 async function forStaff({ faculty }: DemoCampus): Promise<Addresses> {
-  const assignment = await idAt(faculty, '/assignments?status=submitted');
+  const assignment = await idAt(faculty, '/assignments?status=submitted', isAssignment);
   const { studentId } = await first(faculty, `/assignments/${assignment}/students`, (row) => row['submission']);
   const { paperId } = await first(faculty, '/papers?status=evaluating');
   return {
@@ -80,6 +104,7 @@ async function forStaff({ faculty }: DemoCampus): Promise<Addresses> {
     '/sessions/:id/register': [`/sessions/${await idAt(faculty, '/timetable', (row) => !row['cancelled'])}/register`],
     '/courses/:id/gradebook': [`/courses/${await idAt(faculty, '/courses')}/gradebook`],
     '/courses/:id/plan': [`/courses/${await idAt(faculty, '/courses')}/plan`],
+    '/halls/:id': [`/halls/${await idAt(faculty, '/invigilation')}`],
     '/papers/:id/marks': [`/papers/${paperId}/marks`],
     '/openings/:id': [`/openings/${await idAt(faculty, '/openings')}`],
   };
@@ -96,6 +121,7 @@ async function forAdmin({ admin, student }: DemoCampus): Promise<Addresses> {
     '/cohorts/:id': [`/cohorts/${await idAt(admin, '/groups/cohorts')}`],
     '/departments/:id': [`/departments/${await idAt(admin, '/groups/departments')}`],
     '/exams/:id/ticket': [`/exams/${await ticketedExam(student)}/ticket?studentId=${student.id}`],
+    '/exams/:id/seating': [`/exams/${await idAt(admin, '/exams?status=scheduled')}/seating`],
     '/exams/:id/timetabler': [`/exams/${await idAt(admin, '/exams?status=scheduled')}/timetabler`],
     '/courses/:id/publish': [`/courses/${await idAt(student, '/courses')}/publish`],
     '/exams/:id/board': [`/exams/${await idAt(admin, '/exams?status=published')}/board`],
@@ -106,6 +132,7 @@ async function forAdmin({ admin, student }: DemoCampus): Promise<Addresses> {
 export async function addressesFor(role: Role, demo: DemoCampus): Promise<Addresses> {
   return {
     ...(await common(demo[role], demo)),
+    ...(await quizzes(demo[role], demo)),
     ...(role === 'student' ? await forStudent(demo) : await forStaff(demo)),
     ...(role === 'admin' && (await forAdmin(demo))),
   };

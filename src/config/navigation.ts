@@ -105,7 +105,7 @@ const SECTIONS: Section[] = [
         path: '/assignments',
         icon: createOutline,
         who: ['student', 'teacher', 'records'],
-        also: ['/submissions'],
+        also: ['/submissions', '/quizzes', '/quiz-attempts'],
       },
       { label: 'Absences', path: '/absences', icon: medkitOutline, who: ['head', 'records'] },
       { label: 'Early warning', path: '/early-warning', icon: pulseOutline, who: ['teacher', 'head', 'records'] },

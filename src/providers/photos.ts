@@ -3,6 +3,7 @@ const LONGEST_SIDE = 2000;
 const QUALITY = 0.75;
 /** A picture under this size is sent as it is, so that a small diagram stays sharp. */
 const SMALL_BYTES = 400_000;
+const EMBEDDED = { bytes: 150_000, side: 1000 };
 
 export function isHeic({ type, name = '' }: { type: string; name?: string }): boolean {
   return /^image\/hei[cf]/.test(type) || /\.hei[cf]$/i.test(name);
@@ -23,12 +24,12 @@ async function decodeHeic(photo: Blob): Promise<ImageBitmap> {
 }
 
 /** Upright, no larger than needed, and without its place and time. Rejects if it cannot be read. */
-export async function asSmallJpeg(photo: File): Promise<File> {
+export async function asSmallJpeg(photo: File, longestSide = LONGEST_SIDE): Promise<File> {
   const image = await createImageBitmap(photo).catch((error: unknown) => {
     if (isHeic(photo)) return decodeHeic(photo);
     throw error;
   });
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(image.width, image.height));
+  const scale = Math.min(1, longestSide / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(Math.ceil(image.width * scale), Math.ceil(image.height * scale));
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The photograph could not be drawn.');
@@ -46,4 +47,12 @@ export async function readyToSend(photo: File): Promise<File> {
   if (photo.size <= SMALL_BYTES && !isHeic(photo)) return photo;
   const small = await asSmallJpeg(photo).catch(() => photo);
   return isHeic(photo) || small.size < photo.size ? small : photo;
+}
+
+/** As a `data:` address, for a record that carries its pictures inside it and must fit in one JSON body. */
+export async function asEmbeddedPicture(photo: File): Promise<string> {
+  const isFit = photo.size <= EMBEDDED.bytes && /^image\/(png|jpeg|gif|webp)$/.test(photo.type);
+  const picture = isFit ? photo : await asSmallJpeg(photo, EMBEDDED.side);
+  const bytes = new Uint8Array(await picture.arrayBuffer());
+  return `data:${picture.type};base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
 }

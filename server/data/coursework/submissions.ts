@@ -12,7 +12,12 @@ import { filesById, fileUrlOf } from '../files/files';
 import { matches, paged } from '../query/paging';
 
 export type NewSubmission = Insertable<Tables['submissions']>;
-export type SubmissionRow = Omit<Submission, 'files'> & { files: AttachedFile[]; newest: boolean; studentName: string };
+export type SubmissionRow = Omit<Submission, 'files'> & {
+  files: AttachedFile[];
+  newest: boolean;
+  studentName: string;
+  quizMarks: number | null;
+};
 
 export function standingOf(
   { submittedAt, marks, direct }: Pick<SubmissionSummary, 'submittedAt' | 'marks' | 'direct'>,

@@ -60,7 +60,10 @@ export async function gradeWork(
   const changes = change({ ...before, id: work?.id });
   // The criteria's marks no longer explain a total that was changed by itself.
   const rubric = (changes.marks ?? before.marks) === before.marks ? before.rubric : [];
-  const after = changes.marks === null ? NO_GRADE : { ...before, rubric, ...changes };
+  // A quiz goes back to what its attempts earned.
+  const earned = work?.quizMarks ?? null;
+  const after =
+    changes.marks === null ? { ...NO_GRADE, marks: earned && earned / 100 } : { ...before, rubric, ...changes };
   const problem = marksProblem(after.marks ?? 0, assignment.maxMarks);
   if (problem) throw invalid({ marks: problem });
   if (isDeepStrictEqual(after, before)) return work;

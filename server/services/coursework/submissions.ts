@@ -20,7 +20,6 @@ import { tell } from '../engine/transaction';
 import { ownUploads } from '../files/files';
 import { notifyOf } from './assignment-notices';
 import { editedGrade, gradeWork, lockAssignment, lockWork } from './grading';
-import { markAgain } from './quizzes/marking';
 
 const MOST_VERSIONS = 100;
 const EVERY_VERSION = { limit: LIMITS.pageRows, offset: 0 };
@@ -100,14 +99,7 @@ export const submissionsHandlers: Handlers<typeof submissionsApi> = {
     return found(await gradeWork(tx, assignment, edit.studentId, change), 'submission');
   },
 
-  async removeGrade(tx, { id }) {
-    const { assignmentId, studentId } = found(await findSubmission(tx.db, { id }), 'submission');
-    const ungraded = await gradeVersion(tx, id, () => ({ marks: null }));
-    if (!(await findAssignment(tx, assignmentId))?.isQuiz) return ungraded;
-    // A quiz goes back to what its attempts earned.
-    await markAgain(tx, assignmentId, [studentId]);
-    return (await findSubmission(tx.db, { id })) ?? ungraded;
-  },
+  removeGrade: (tx, { id }) => gradeVersion(tx, id, () => ({ marks: null })),
 
   async acceptDeviceTime(tx, { id, accepted }) {
     const before = found(await findSubmission(tx.db, { id }), 'submission');

@@ -1,5 +1,6 @@
 import type { Routes } from '@angular/router';
 import { screen } from '../shared/layout/screen';
+import { quizRoutes } from './quizzes/routes';
 
 export const courseworkRoutes: Routes = [
   screen('assignments', 'Assignments', ['student', 'teacher', 'records'], () =>
@@ -14,6 +15,7 @@ export const courseworkRoutes: Routes = [
   screen('assignments/:id/grade', 'Grading', ['teacher', 'records'], () =>
     import('./assignments/grading').then((m) => m.GradingPage),
   ),
+  ...quizRoutes,
   screen('threads/:id', 'Question', ['student', 'teacher', 'records'], () =>
     import('./threads/thread').then((m) => m.ThreadPage),
   ),

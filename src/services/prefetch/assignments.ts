@@ -1,8 +1,10 @@
 import { assignmentsApi } from '#models/coursework/assignments.api';
 import { coursesApi } from '#models/courses/courses.api';
+import { quizzesPrefetch } from './quizzes';
 import type { Prefetch } from './step';
 
 export const assignmentsPrefetch: Prefetch[] = [
+  ...quizzesPrefetch,
   {
     who: ['student', 'teacher'],
     unless: ['office'],

@@ -161,7 +161,8 @@ export async function setHandMarks(db: Db, id: string, handMarks: HandMarks): Pr
 export const quizGrades = prepared((db, { quizId, studentIds }: { quizId: string; studentIds: string[] }) =>
   db
     .selectFrom('submissions')
-    .select(['id', 'studentId', 'marks', 'quizMarks', 'direct'])
+    .select(['id', 'studentId', 'version', 'marks', 'quizMarks', 'direct'])
+    .where(sql<boolean>`newest`)
     .where('assignmentId', '=', quizId)
     .where('studentId', 'in', studentIds),
 );
@@ -169,17 +170,18 @@ export const quizGrades = prepared((db, { quizId, studentIds }: { quizId: string
 interface QuizGrade {
   assignmentId: string;
   studentId: string;
+  version: number;
   submittedAt: string;
   marks: number | null;
   quizMarks: number | null;
   gradedAt: string | null;
 }
 
-/** A student has one version however many attempts they make, and it keeps the time of the first. */
+/** Further attempts add no version, and the time of the first stays. */
 export const saveQuizGrade = prepared((db, grade: QuizGrade) =>
   db
     .insertInto('submissions')
-    .values({ ...grade, version: 1, newest: true })
+    .values({ ...grade, newest: true })
     .onConflict((conflict) =>
       conflict.columns(['assignmentId', 'studentId', 'version']).doUpdateSet({
         ...{ marks: grade.marks, quizMarks: grade.quizMarks, gradedAt: grade.gradedAt, direct: false },

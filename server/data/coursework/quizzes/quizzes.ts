@@ -163,7 +163,10 @@ const selectTerms = prepared((db, { quizId, studentId }: { quizId: string; stude
       join.onRef('extra.assignmentId', '=', 'assignments.id').on('extra.studentId', '=', studentId),
     )
     .leftJoin('submissions', (join) =>
-      join.onRef('submissions.assignmentId', '=', 'assignments.id').on('submissions.studentId', '=', studentId),
+      join
+        .onRef('submissions.assignmentId', '=', 'assignments.id')
+        .on('submissions.studentId', '=', studentId)
+        .on(sql<boolean>`submissions.newest`),
     )
     .select(['extensions.dueAt as extendedTo', 'extraMinutes', 'extraAttempts', 'direct'])
     .where('assignments.id', '=', quizId),

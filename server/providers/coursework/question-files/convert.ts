@@ -60,11 +60,12 @@ export function convert(source: SourceQuestion, category: string): Converted {
     source.text.format === 'markdown' &&
     !texts.some((each) => each && each.format !== 'markdown' && TAG.test(each.text));
   const [pictures, missing] = [[], []] as [Picture[], string[]];
+  const numbers = new Map<string, number>();
   let hasRemotePicture = false;
 
   function addressOf(data: string): string {
-    const known = pictures.find((each) => each.data === data);
-    return `picture:${known?.number ?? pictures.push({ number: pictures.length + 1, data })}`;
+    if (!numbers.has(data)) numbers.set(data, pictures.push({ number: pictures.length + 1, data }));
+    return `picture:${numbers.get(data)}`;
   }
 
   function formatted(given: SourceText | undefined): string {

@@ -1,4 +1,5 @@
 import { readQuantity } from '#models/coursework/quizzes/quantity';
+import { MOST_ANSWERS } from '#models/coursework/quizzes/question';
 import {
   categoryAt,
   formatNamed,
@@ -47,7 +48,8 @@ function answerOf(typed: string, format: SourceText['format']): SourceAnswer {
   return { text: textOf(text, format), percent, feedback: textOf(feedback, format) };
 }
 
-const piecesOf = (body: string): string[] => body.split(/(?=[=~])/).filter((piece) => piece.trim());
+/** Enough of them for too many to be refused. */
+const piecesOf = (body: string): string[] => body.split(/(?=[=~])/, 2 * MOST_ANSWERS).filter((piece) => piece.trim());
 
 /** "3.14:0.01", "1..5", or a bare "~" for any other number. */
 function numericalAnswer(answer: SourceAnswer): SourceAnswer {
@@ -83,7 +85,7 @@ function kindAndAnswers(body: string, format: SourceText['format']): Omit<Source
       pairs: pairs.map(([stem, match]) => ({ stem: textOf(stem, format), match: restored(match) })),
     };
   }
-  const [truth = '', ...comments] = body.split('#');
+  const [truth = '', ...comments] = body.split('#', 3);
   if (!/^(T|TRUE|F|FALSE)$/.test(truth.trim())) return { kind: 'short', answers: answersIn(body) };
   const [ifWrong, ifRight] = comments.map((comment) => textOf(comment, format));
   return {
@@ -101,7 +103,7 @@ function questionOf(typed: string): { source: SourceQuestion } | { problem: stri
     return { problem: 'The answers must lie between { and }, with no blank line among them.' };
   const after = rest.slice(close + 1);
   // The later answers would be shown to students as part of the question.
-  if (/\{\s*(\d*:[A-Z_]+:|[=~#])/.test(after) || /^\d*:[A-Z_]+:/.test(rest.slice(open + 1)))
+  if (/\{\s*(\d*:[A-Z_]+:|[=~#])|\n[^]*\{/.test(after.slice(0, 10_000)) || /^\d*:[A-Z_]+:/.test(rest.slice(open + 1)))
     return {
       problem:
         /^\s*$/.test(title) && !after.includes('\n')

@@ -40,7 +40,7 @@ function decode(bytes: Uint8Array): string {
 
 /** By its content, since GIFT and Aiken are both usually named .txt. */
 function entriesOf(text: string): Iterable<Entry> {
-  if (/^\s*<(\?xml|quiz[\s>]|!--)/.test(text)) return readMoodleXml(text);
+  if (/^\s*<(\?xml|quiz\b|!--)/.test(text)) return readMoodleXml(text);
   const lines = text.split('\n', MOST_LINES + 1);
   if (lines.length > MOST_LINES) throw tooLarge('This file has too many lines. Split it.');
   if (lines.some((line) => AIKEN_KEY.test(line))) return readAiken(text);

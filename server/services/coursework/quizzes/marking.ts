@@ -92,6 +92,7 @@ export async function markAttempts(tx: SystemTx, quiz: QuizRow, studentIds: stri
     await saveQuizGrade(db, {
       assignmentId: quiz.id,
       studentId,
+      version: grade?.version ?? 1,
       submittedAt,
       marks,
       quizMarks,

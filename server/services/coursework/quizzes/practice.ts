@@ -39,6 +39,7 @@ export const practiceHandlers: Handlers<Pick<typeof quizzesApi, 'practice' | 'pr
     await saveQuizGrade(db, {
       assignmentId: id,
       studentId,
+      version: grade?.version ?? 1,
       submittedAt: now < dueAt ? now : dueAt,
       marks: best,
       quizMarks: best,

@@ -160,6 +160,7 @@ export class ContentTab {
       { label: 'Add a link', run: () => this.forms()?.link.open({ unitId }, { id }) },
       { label: 'Add a page', run: () => this.forms()?.page.open({ unitId }, { id }) },
       { label: 'Set an assignment', run: () => this.assignmentForm()?.open(unitId) },
+      { label: 'Set a quiz', link: `/courses/${id}/new-quiz`, queryParams: { unit: unitId } },
     ];
   }
 

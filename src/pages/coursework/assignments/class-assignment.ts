@@ -1,25 +1,20 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
-import { NavController } from '@ionic/angular/nav-controller';
-import type { Assignment } from '#models/coursework/assignment';
+import { ChangeDetectionStrategy, Component, computed, input, viewChild } from '@angular/core';
 import { assignmentsApi } from '#models/coursework/assignments.api';
-import { coursesApi } from '#models/courses/courses.api';
-import { counted } from '#models/base/plural';
 import { sum } from '#models/base/sum';
 import { query } from '../../../data/query';
 import type { Action } from '../../shared/layout/action';
 import { AssignmentForm } from '../../shared/coursework/assignment-form';
 import { injectDownload } from '../../shared/files/download-button';
-import { Writer } from '../../shared/feedback/writer';
 import { Figure } from '../../shared/layout/figure';
 import { FORMAT_PIPES } from '../../shared/layout/format-pipes';
 import { Page } from '../../shared/layout/page';
 import { State } from '../../shared/feedback/state';
 import { Notice } from '../../shared/feedback/notice';
-import { Field } from '../../shared/forms/field';
-import { namedOptions } from '../../shared/forms/field-types';
 import { urlParam } from '../../shared/lists/url-params';
 import { ThreadList } from '../../shared/coursework/thread-list';
 import { Brief, hasBrief } from './brief';
+import { injectAssignmentActions } from './assignment-actions';
+import { GroupFilter } from './group-filter';
 import { ClassList } from './class-list';
 import { classWork, needsGrading } from './class-work';
 import { injectAsEdited } from '../../shared/coursework/as-edited';
@@ -28,7 +23,7 @@ import { injectAsEdited } from '../../shared/coursework/as-edited';
 @Component({
   selector: 'app-class-assignment',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AssignmentForm, ClassList, Figure, FORMAT_PIPES, Brief, Field, Notice, Page, State, ThreadList],
+  imports: [AssignmentForm, ClassList, Figure, FORMAT_PIPES, Brief, GroupFilter, Notice, Page, State, ThreadList],
   template: `
     @let it = asEdited(assignment.data());
     <app-page
@@ -56,7 +51,9 @@ import { injectAsEdited } from '../../shared/coursework/as-edited';
         @if (it.gradesHeld) {
           <app-notice heading="Grades are held">
             Students see nothing of them until you release them.
-            <button noticeAction type="button" class="button" (click)="release(it)">Release grades</button>
+            <button noticeAction type="button" class="button" (click)="common.release(it, everyone())">
+              Release grades
+            </button>
           </app-notice>
         }
         @if (hasBrief(it)) {
@@ -65,18 +62,7 @@ import { injectAsEdited } from '../../shared/coursework/as-edited';
             <app-brief [assignment]="it" />
           </details>
         }
-        @if (groups().length > 0) {
-          <app-field
-            class="narrow"
-            label="Group"
-            type="select"
-            hideLabel
-            placeholder="Any group"
-            [options]="groups()"
-            [value]="group() ?? null"
-            (valueChange)="group.set($event)"
-          />
-        }
+        <app-group-filter [assignment]="it" />
         <app-state [of]="work.query" />
         @if (work.query.data()) {
           <app-class-list [assignment]="it" [rows]="work.rows()" />
@@ -101,8 +87,7 @@ import { injectAsEdited } from '../../shared/coursework/as-edited';
 export class ClassAssignmentPage {
   readonly id = input.required<string>();
 
-  private readonly writer = inject(Writer);
-  private readonly navigation = inject(NavController);
+  protected readonly common = injectAssignmentActions();
   private readonly download = injectDownload();
   private readonly editor = viewChild.required(AssignmentForm);
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));
@@ -111,15 +96,8 @@ export class ClassAssignmentPage {
 
   protected readonly hasBrief = hasBrief;
   protected readonly group = urlParam('group');
-  private readonly course = query(coursesApi.read, () => {
-    const id = this.assignment.data()?.courseId;
-    return id ? { id } : undefined;
-  });
-  protected readonly groups = computed(() =>
-    this.assignment.data()?.groupId ? [] : namedOptions(this.course.data()?.groups),
-  );
   /** Of the whole class, whichever group is shown. */
-  private readonly everyone = computed(() => this.work.query.data()?.items ?? []);
+  protected readonly everyone = computed(() => this.work.query.data()?.items ?? []);
   private readonly givenMarks = computed(() => this.everyone().flatMap(({ submission }) => submission?.marks ?? []));
 
   protected readonly tally = computed(() => {
@@ -154,37 +132,8 @@ export class ClassAssignmentPage {
         label: 'Delete',
         danger: true,
         hidden: this.everyone().some(({ submission }) => submission),
-        run: () => this.remove(assignment),
+        run: () => this.common.remove(assignment),
       },
     ];
   });
-
-  protected release({ id, title }: Assignment): Promise<unknown> {
-    const waiting = this.everyone().filter(needsGrading).length;
-    const confirm = {
-      title: `Release ${counted(this.givenMarks().length, 'grade')}?`,
-      message:
-        waiting > 0
-          ? `Still to grade: ${waiting}. Each of those will be seen as soon as you save it.`
-          : 'Each student is told.',
-      action: 'Release',
-    };
-    return this.writer.write(
-      assignmentsApi.update,
-      { id, gradesHeld: false },
-      { confirm, queue: { label: `Release the grades of ${title}` }, done: 'Grades released' },
-    );
-  }
-
-  private async remove({ id, title }: Assignment): Promise<void> {
-    const confirm = {
-      title: `Delete ${title}?`,
-      message: 'Nobody has submitted work for it.',
-      action: 'Delete',
-      danger: true,
-    };
-    const options = { confirm, queue: { label: `Delete ${title}` }, done: 'Assignment deleted' };
-    if (await this.writer.write(assignmentsApi.remove, { id }, options))
-      await this.navigation.navigateBack('/assignments');
-  }
 }

@@ -7,12 +7,15 @@
       <div class="row-with-tools">
         <a
           class="row"
-          [routerLink]="['/assignments', assignment().id, 'grade']"
-          [queryParams]="{ student: row.studentId, group: group() }"
+          [routerLink]="row.link ?? ['/assignments', assignment().id, 'grade']"
+          [queryParams]="row.link ? null : { student: row.studentId, group: group() }"
         >
           <span class="grow stack tight">
             <span class="strong">{{ row.name }}</span>
             <span class="soft small">{{ row.facts }}</span>
+            @if (row.note) {
+              <span class="info small">{{ row.note }}</span>
+            }
             @if (row.extended) {
               <span class="info small">Extended to {{ row.dueAt | dateTime: 'short' }}</span>
             }

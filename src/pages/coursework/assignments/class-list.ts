@@ -25,6 +25,13 @@ const VIEWS: (Tab & { has: (row: ShownWork) => boolean })[] = [
 ];
 const ROWS_AT_A_TIME = 100;
 
+/** What a quiz adds to a student's row. `link` replaces the way to the grading screen. */
+export interface RowExtras {
+  link?: string;
+  note?: string;
+  actions?: Action[];
+}
+
 /** Who has and has not submitted, with each student's extension. */
 @Component({
   selector: 'app-class-list',
@@ -57,6 +64,7 @@ const ROWS_AT_A_TIME = 100;
 export class ClassList {
   readonly assignment = input.required<Assignment>();
   readonly rows = input.required<ShownWork[]>();
+  readonly extras = input<(row: ShownWork) => RowExtras>(() => ({}));
 
   private readonly writer = inject(Writer);
   private readonly formats = inject(Formats);
@@ -76,7 +84,10 @@ export class ClassList {
   protected readonly shown = computed(() =>
     this.matching()
       .slice(0, this.room())
-      .map((row) => ({ ...row, facts: this.factsOf(row), actions: this.actionsFor(row) })),
+      .map((row) => {
+        const { link, note, actions = [] } = this.extras()(row);
+        return { ...row, link, note, facts: this.factsOf(row), actions: [...actions, ...this.actionsFor(row)] };
+      }),
   );
 
   protected readonly extension = routeForm(assignmentsApi.extend, {

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { NavController } from '@ionic/angular/nav-controller';
 import { chevronBack, chevronForward } from 'ionicons/icons';
+import { screenOf } from '#models/coursework/assignment';
 import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { query } from '../../../data/query';
 import { Empty } from '../../shared/feedback/empty';
@@ -35,7 +36,8 @@ export class GradingPage {
   private readonly group = urlParam('group');
 
   protected readonly classList = computed(
-    () => `/assignments/${this.id()}${this.group() ? `?group=${this.group()}` : ''}`,
+    () =>
+      `${screenOf({ id: this.id(), isQuiz: !!this.assignment.data()?.isQuiz })}${this.group() ? `?group=${this.group()}` : ''}`,
   );
   protected readonly icons = { chevronBack, chevronForward };
   protected readonly assignment = query(assignmentsApi.read, () => ({ id: this.id() }));

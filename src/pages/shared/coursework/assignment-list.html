@@ -16,6 +16,12 @@
   @if (courseId() && !isStudent && list.total() > 0) {
     <button listTools type="button" class="button primary" (click)="create.emit()">Set an assignment</button>
   }
+  @if (courseId() && !isStudent) {
+    <a listTools class="button" [routerLink]="['/courses', courseId(), 'new-quiz']">Set a quiz</a>
+  }
+  @if (courseId() && !isStudent) {
+    <a listTools class="button" [routerLink]="['/courses', courseId(), 'bank']">Question bank</a>
+  }
   @for (entry of unsentAssignments(); track entry.id) {
     <div class="sheet cluster between">
       <span class="strong">{{ entry.input.title }}</span>

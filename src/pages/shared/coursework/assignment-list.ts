@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { screenOf, type AssignmentSummary } from '#models/coursework/assignment';
 import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { Outbox } from '../../../data/outbox';
@@ -17,7 +18,7 @@ const STAFF_STATUSES = { due: 'Not yet due', submitted: 'To grade', graded: 'Fin
 @Component({
   selector: 'app-assignment-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FORMAT_PIPES, LIST, Stamp, WorkStamps],
+  imports: [FORMAT_PIPES, LIST, RouterLink, Stamp, WorkStamps],
   templateUrl: './assignment-list.html',
 })
 export class AssignmentList {
