@@ -20,6 +20,8 @@ const NAMES = {
   exam: sql`select id, name from exams`,
   opening: sql`select id, title as name from openings`,
   invoice: sql`select id, coalesce(number, title) as name from invoices`,
+  head: sql`select id, name from "feeHeads"`,
+  field: sql`select id, name from "studentFields"`,
   session: sql`select sessions.id, ${course} || ', ' || day as name from sessions join courses on courses.id = "courseId"`,
   assignment: sql`select assignments.id, courses.code || ', ' || assignments.title as name
     from assignments join courses on courses.id = "courseId"`,

@@ -19,7 +19,7 @@ const CHANGE_PAIRS = [
   ['before', 'after'],
 ] as const;
 const NOTHING = 'None';
-const MONEY_FIELDS = ['amount', 'total', 'gross', 'deductions', 'net'];
+const MONEY_FIELDS = ['amount', 'total', 'gross', 'deductions', 'net', 'cap', 'tolerated'];
 
 function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

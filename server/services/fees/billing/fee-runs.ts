@@ -44,7 +44,7 @@ export const feeRunsHandlers: Handlers<typeof feeRunsApi> = {
       action: 'feeRun.bill',
       recordId: runId,
       summary: `Billed ${money(tx, billing.total)} to ${counted(bills.length, 'student')} for ${plan.name}`,
-      details: { first: numbers[0], last: numbers.at(-1), discounts: plan.discounts },
+      details: { first: numbers[0], last: numbers.at(-1) },
     });
     await notify(tx, {
       to: { userIds: idsOf(bills) },
