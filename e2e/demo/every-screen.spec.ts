@@ -26,7 +26,15 @@ const USUAL_VIEW: Record<Role | 'visitor', View> = {
 };
 
 /** These are rightly empty until somebody acts. */
-const MAY_BE_EMPTY = ['/**', '/outbox', '/invigilation', '/status', '/people/invitations', '/exams/:id/timetabler'];
+const MAY_BE_EMPTY = [
+  '/accounts/:id',
+  '/**',
+  '/outbox',
+  '/invigilation',
+  '/status',
+  '/people/invitations',
+  '/exams/:id/timetabler',
+];
 /** Only a phone is asked for its college; a browser is led on to sign in. */
 const REDIRECTS = ['/college'];
 /** Outside the shell, yet only for someone who is signed in. */

@@ -50,7 +50,8 @@ import { FeeStamp } from './stamps';
     FORMAT_PIPES,
   ],
   templateUrl: './invoice.html',
-  styles: 'tfoot .less > * { border-block-start: 0; font-weight: normal; } tr > :first-child { overflow-wrap: anywhere; }',
+  styles:
+    'tfoot .less > * { border-block-start: 0; font-weight: normal; } tr > :first-child { overflow-wrap: anywhere; }',
 })
 export class InvoicePage {
   readonly id = input.required<string>();
