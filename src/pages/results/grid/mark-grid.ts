@@ -46,7 +46,9 @@ function rowPixels(): number {
     '(document:visibilitychange)': 'book.commit()',
   },
   template: `
-    <div #head class="head soft small strong" aria-hidden="true"><ng-content /></div>
+    <div class="head soft small strong" aria-hidden="true">
+      <div #head tabindex="-1"><ng-content /></div>
+    </div>
     <cdk-virtual-scroll-viewport
       role="list"
       aria-label="Marks"
@@ -72,6 +74,12 @@ function rowPixels(): number {
       font-size: min(var(--text-small), 4.25vw);
       background: var(--wash);
       scrollbar-gutter: stable;
+    }
+    /* It scrolls only with the rows, so that a heading is never over another column. */
+    .head > div {
+      overflow-x: auto;
+      pointer-events: none;
+      scrollbar-width: none;
     }
     cdk-virtual-scroll-viewport {
       flex: 1;
