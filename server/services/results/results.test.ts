@@ -38,10 +38,12 @@ test('no route gives a student a mark, a grade or an average before publication'
         for (const asked of [{}, { examId: exam.id, paperId: exam.paperIds[0], published: false }]) {
           const { body, bytes, headers } = await student.send(route, { ...inPath, ...asked });
           // A scale and a forecast name every grade. The gradebook's test shows that they move with no unreleased mark.
-          const json = JSON.stringify(body, (field, value) => (field === 'scale' || field === 'outlook' ? undefined : value));
-          const text = headers['content-type'] === 'application/pdf' ? await pdfText(bytes) : (json ?? bytes.toString());
-          if (route.path !== '/openapi.json' && /(?<![\d:])93\.47|"A\+"|[gG]pa":\d/.test(text))
-            paths.add(route.path);
+          const json = JSON.stringify(body, (field, value) =>
+            field === 'scale' || field === 'outlook' ? undefined : value,
+          );
+          const text =
+            headers['content-type'] === 'application/pdf' ? await pdfText(bytes) : (json ?? bytes.toString());
+          if (route.path !== '/openapi.json' && /(?<![\d:])93\.47|"A\+"|[gG]pa":\d/.test(text)) paths.add(route.path);
         }
       }
     }
