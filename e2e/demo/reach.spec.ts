@@ -8,7 +8,17 @@ import { Walker } from '../support/walker';
 const EVERYONE = ['/home', '/courses', '/courses/:id', '/timetable', '/attendance', '/attendance/:id', '/assignments'];
 const NEWS = ['/exams', '/exams/:id', '/announcements', '/announcements/:id', '/notifications'];
 const SAVED = {
-  student: [...EVERYONE, ...NEWS, '/exams/:id/ticket', '/results', '/transcript', '/on-track', '/degree', '/fees', '/invoices/:id'],
+  student: [
+    ...EVERYONE,
+    ...NEWS,
+    '/exams/:id/ticket',
+    '/results',
+    '/transcript',
+    '/on-track',
+    '/degree',
+    '/fees',
+    '/invoices/:id',
+  ],
   faculty: [...EVERYONE, ...NEWS, '/sessions/:id/register', '/marks', '/papers/:id/marks', '/leave', '/development'],
 };
 

@@ -4,6 +4,7 @@ import type { HoldTarget } from '../fees/holds';
 import { describeRemaining, shownGpa } from '../programmes/degree-audit';
 import { FAIL } from '../results/scale';
 import type { CourseMarks, Track, TrackedCourse } from './track';
+import { hasGone } from '../people/student';
 
 /** `bad` is already costing the student something, `warn` soon may, and `info` is only what comes next. */
 export type Urgency = 'bad' | 'warn' | 'info';
@@ -58,7 +59,14 @@ function attendanceSteps({ id, title, attendance }: TrackedCourse, threshold: nu
       forecast.classes === 1
         ? `Attend the next class of ${title}`
         : `Attend the next ${forecast.classes} classes of ${title}`;
-    return [{ ...step, urgency: 'warn', text, detail: `That lifts you from ${percent.toFixed(1)}% to ${threshold}%.` }];
+    return [
+      {
+        ...step,
+        urgency: 'warn',
+        text,
+        detail: `You are at ${percent.toFixed(1)}%, and that takes you back to ${threshold}% or more.`,
+      },
+    ];
   }
   if (flagged) {
     const detail = `You are at ${percent.toFixed(1)}%, and too few classes are left to reach ${threshold}%. An absence with good cause can be excused.`;
@@ -85,14 +93,21 @@ function marksStep({ id, title, marks }: TrackedCourse): Step[] {
       : [];
   const need = describeNeed(marks.outlook, aim);
   const text = aim.isPass ? `You need ${need} to pass ${title}` : `You need ${need} for grade ${aim.grade} in ${title}`;
-  return [{ ...step, urgency: isAtRisk(marks) ? 'warn' : 'info', text, detail: `You have ${marks.percent}% so far.` }];
+  return [
+    {
+      ...step,
+      urgency: isAtRisk(marks) ? 'warn' : 'info',
+      text,
+      detail: `You have ${marks.percent.toFixed(1)}% so far.`,
+    },
+  ];
 }
 
 /** Every course at risk, or else the weakest. */
-function marksSteps({ courses, results }: Track): Step[] {
+function marksSteps({ courses, results, degree, status }: Track): Step[] {
   const all = courses.toSorted((a, b) => (a.marks?.percent ?? 0) - (b.marks?.percent ?? 0)).flatMap(marksStep);
   const pressing = all.filter(({ urgency }) => urgency !== 'info');
-  const failed = results?.failedCodes ?? [];
+  const failed = (!degree?.eligible && !hasGone(status) && results?.failedCodes) || [];
   const resit: Step = {
     urgency: 'warn',
     area: 'marks',
@@ -129,11 +144,11 @@ function holdSteps({ holds }: Track): Step[] {
   const text = `Raise your attendance to release your ${listed(own.map(({ on }) => HELD[on]))}`;
   return own
     .slice(0, 1)
-    .map(({ message }) => ({ urgency: 'bad', area: 'attendance', text, detail: message, link: '/courses' }));
+    .map(({ message }) => ({ urgency: 'bad', area: 'attendance', text, detail: message, link: '/attendance' }));
 }
 
 function degreeSteps({ degree, status }: Track): Step[] {
-  if (!degree || status === 'left' || status === 'graduated') return [];
+  if (!degree || hasGone(status)) return [];
   const { name, gpaNeeded, creditsUnderWay, remainingThen, eligible } = degree;
   const step = { area: 'degree', link: '/degree' } as const;
   const then =

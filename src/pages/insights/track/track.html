@@ -43,6 +43,7 @@
         @for (course of track.courses; track course.id) {
           <app-course-track
             [course]="course"
+            [choosesGrade]="true"
             [threshold]="track.attendance?.threshold"
             [link]="'/courses/' + course.id"
           />

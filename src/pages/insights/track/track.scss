@@ -34,6 +34,14 @@ ol {
   flex-wrap: nowrap;
   padding-block: 12px;
 
+  &.bad {
+    color: var(--bad);
+  }
+
+  &.warn {
+    color: var(--warn);
+  }
+
   &.info {
     color: var(--ink-soft);
 

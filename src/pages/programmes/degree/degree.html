@@ -89,7 +89,7 @@
       <app-degree-office [studentId]="id" [progress]="progress" />
     }
   }
-  @if (supposed().size > 0 && audit(); as audit) {
+  @if (supposed().size > 0 && !progress.data()?.eligible && audit(); as audit) {
     <div pageFooter class="cluster between">
       <p class="grow" role="status">
         <span class="strong">{{

@@ -14,6 +14,9 @@
             <span class="grow stack tight">
               <span class="strong">{{ offer.title }}</span>
               <span class="soft small">{{ offer.details }}</span>
+              @if (offer.times) {
+                <span class="soft small">{{ offer.times }}</span>
+              }
               @if (offer.caution) {
                 <span class="small" [class]="offer.verdict.bars.length > 0 ? 'bad' : 'warn'">{{ offer.caution }}</span>
               }
@@ -52,12 +55,19 @@
         }
         @if (!offer.isEnrolled && offer.isFull) {
           <app-notice
-            >It is full, with {{ offer.waiting | decimal }} waiting. A seat that comes free goes to the first in line
-            who still qualifies, and they are told.</app-notice
+            >It is full.
+            {{ offer.position ? 'You are number ' + offer.position : 'You would be number ' + (offer.waiting + 1) }} on
+            its waiting list. A seat that comes free goes to the first in line who still qualifies, and they are
+            told.</app-notice
           >
         }
       }
-      <app-week [courses]="others()" [added]="offer" />
+      @if (offer.times) {
+        <app-week [courses]="others()" [added]="offer" />
+        <p class="soft small">{{ offer.times }}</p>
+      } @else {
+        <p class="soft">Its classes are not on the timetable yet.</p>
+      }
     </div>
   }
   <ng-container dialogActions>

@@ -19,6 +19,7 @@ interface JudgedOffer extends Offer {
   isEnrolled: boolean;
   isFull: boolean;
   details: string;
+  times: string;
   caution: string | undefined;
   standing: string;
   tone: Tone;
@@ -40,7 +41,8 @@ function judged(offer: Offer, { student, window }: TermOnOffer): JudgedOffer {
   const need = student.passedIds.includes(offer.subjectId) ? 'Already passed' : offer.need;
   return {
     ...{ ...offer, verdict, isEnrolled, standing, tone, isFull: offer.taken >= offer.seats },
-    details: [offer.code, counted(offer.credits, 'credit'), need, describeTimes(offer)].filter(Boolean).join(' · '),
+    details: [offer.code, counted(offer.credits, 'credit'), need].filter(Boolean).join(' · '),
+    times: describeTimes(offer),
     caution: verdict.bars.find(({ code }) => code !== 'on_hold')?.message ?? provisional,
   };
 }

@@ -37,13 +37,15 @@
           <span class="strong">{{ describeNeed(outlook, aim) }}</span>
           <span class="soft"> {{ aim.isPass ? 'passes, with grade' : 'gives grade' }} {{ aim.grade }}</span>
         </p>
-        <div class="grades" role="group" [attr.aria-label]="'Grade to aim for in ' + it.code">
-          @for (need of outlook.needs; track need.grade) {
-            <button type="button" [attr.aria-pressed]="need === aim" (click)="chosen.set(need.grade)">
-              {{ need.grade }}
-            </button>
-          }
-        </div>
+        @if (choosesGrade()) {
+          <div class="grades" role="group" [attr.aria-label]="'Grade to aim for in ' + it.code">
+            @for (need of outlook.needs; track need.grade) {
+              <button type="button" [attr.aria-pressed]="need === aim" (click)="chosen.set(need.grade)">
+                {{ need.grade }}
+              </button>
+            }
+          </div>
+        }
       } @else {
         <p class="small soft">Whatever is left, the grade is {{ outlook.secured }}</p>
       }

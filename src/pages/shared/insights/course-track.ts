@@ -62,6 +62,8 @@ export class CourseTrack {
   readonly course = input.required<TrackedCourse>();
   readonly threshold = input<number>();
   readonly link = input<string>();
+  /** Lets the student pick the grade to aim for. */
+  readonly choosesGrade = input(false);
 
   protected readonly describeNeed = describeNeed;
   protected readonly chosen = signal<string | undefined>(undefined);
