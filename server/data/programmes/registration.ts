@@ -243,7 +243,7 @@ export interface Requirement extends Place {
 export function prerequisitesInForce(
   db: Db,
   today: string,
-  of: { termId: string; q?: string } | { studentIds: string[]; prerequisiteIds: string[] },
+  of: { termId: string; q?: string } | { prerequisiteIds: string[] },
 ): Promise<Requirement[]> {
   const all = db
     .selectFrom('subjectPrerequisites')
@@ -262,9 +262,5 @@ export function prerequisitesInForce(
       .where('termId', '=', of.termId)
       .where(matches(of.q, 'users.search', 'courses.search'))
       .execute();
-  return all
-    .where('terms.end', '>=', today)
-    .where('prerequisiteId', 'in', of.prerequisiteIds)
-    .where('studentId', 'in', of.studentIds)
-    .execute();
+  return all.where('terms.end', '>=', today).where('prerequisiteId', 'in', of.prerequisiteIds).execute();
 }

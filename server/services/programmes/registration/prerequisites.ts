@@ -40,12 +40,10 @@ export async function tellOfFailedPrerequisites(
   results: readonly { studentId: string; subjectId: string }[],
 ): Promise<void> {
   if (results.length === 0) return;
-  const distinct = (field: 'studentId' | 'subjectId'): string[] => [...new Set(results.map((result) => result[field]))];
   const changed = new Set(results.map(({ studentId, subjectId }) => `${studentId} ${subjectId}`));
-  const relying = await prerequisitesInForce(tx.db, tx.today, {
-    studentIds: distinct('studentId'),
-    prerequisiteIds: distinct('subjectId'),
-  });
+  // By subject alone: given the students too, SQLite tries every pairing of the two lists.
+  const prerequisiteIds = [...new Set(results.map(({ subjectId }) => subjectId))];
+  const relying = await prerequisitesInForce(tx.db, tx.today, { prerequisiteIds });
   const unmet = await unmetAmong(
     tx,
     relying.filter(({ studentId, prerequisiteId }) => changed.has(`${studentId} ${prerequisiteId}`)),
