@@ -25,8 +25,13 @@ li > .grow {
 
 .footer {
   flex: 1;
+
+  > .button {
+    flex: 1 0 auto;
+    padding-inline: 10px;
+  }
 }
 
 .state {
-  flex: 1 1 16rem;
+  flex: 99 1 18rem;
 }

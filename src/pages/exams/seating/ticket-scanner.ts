@@ -43,12 +43,15 @@ export interface Verdict {
         }
       </div>
       <ng-container dialogActions>
-        <span class="grow strong">{{ progress() }}</span>
+        <span class="grow strong progress">{{ progress() }}</span>
         <button type="button" class="button primary" (click)="open.set(false)">Done</button>
       </ng-container>
     </app-dialog>
   `,
   styles: `
+    .progress {
+      align-self: center;
+    }
     video {
       flex: none;
       inline-size: 100%;
