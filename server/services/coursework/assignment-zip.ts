@@ -41,7 +41,7 @@ async function* entriesOf(
             bytes: [Buffer.from("It is missing from the server's storage.")],
           };
     }
-    if (work.text) yield { name: `${folder}/${nameOf('Answer.txt')}`, bytes: [Buffer.from(work.text)], compress: true };
+    if (work.text) yield { name: `${folder}/${nameOf('Answer.txt')}`, bytes: [Buffer.from(work.text)] };
   }
 }
 

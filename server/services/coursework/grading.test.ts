@@ -19,8 +19,10 @@ test('a program in three files is one submission, and the class downloads as a Z
   await tutor.call(assignmentsApi.update, { id, fileIds: [await upload(tutor, 'data.csv'), sheet] });
   expect((await ana.call(assignmentsApi.read, { id })).files.map(({ name }) => name)).toEqual(['data.csv', 'task.txt']);
   const forA = await upload(lecturer, 'a.txt');
-  await set({ fileIds: [forA], groupId: a.id });
+  const ofA = await set({ fileIds: [forA], groupId: a.id });
   expect([await download(ben, sheet), await download(ben, forA)]).toEqual([200, 404]);
+  await lecturer.call(assignmentsApi.remove, { id: ofA.id });
+  expect(await download(ana, forA)).toBe(404);
 
   const fileIds = [await upload(ana, 'main.c'), await upload(ana, 'Main.c'), await upload(ana, '../a?.h')];
   await ana.call(submissionsApi.submit, { id, text: 'Old' });
