@@ -13,7 +13,7 @@ export type ConsequencesTable = Record<string, string>;
 
 /**
  * For each write that can wait offline: a role and a screen that shows it as "Not sent yet" (null for a setting that
- * simply takes effect), and what is left if it is refused. `read` keeps what was entered; `retry` had nothing typed.
+ * simply takes effect, or a write without tags), and what is left if it is refused. `read` keeps what was entered; `retry` had nothing typed.
  */
 export type QueueTable = Record<string, [shownOn: `${string} /${string}` | null, ifRefused: 'read' | 'retry']>;
 

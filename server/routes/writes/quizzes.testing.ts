@@ -26,7 +26,8 @@ export const queue: QueueTable = {
   'PUT /quizzes/:id/questions/:questionId': ['faculty /quizzes/:id', 'read'],
   'PUT /quizzes/:id/students/:studentId/allowance': ['faculty /quizzes/:id', 'read'],
   'POST /quizzes/:id/practice': ['student /quizzes/:id', 'read'],
-  'PUT /quiz-attempts/:id/answers/:position': ['student /quiz-attempts/:id', 'read'],
+  // It has no tags, so that typing refreshes nothing. The attempt counts its own unsent answers.
+  'PUT /quiz-attempts/:id/answers/:position': [null, 'read'],
   'POST /quiz-attempts/:id/finish': ['student /quizzes/:id', 'retry'],
   'PUT /quiz-attempts/:id/marks/:position': ['faculty /quiz-attempts/:id', 'read'],
   'PUT /quizzes/:id/late-answers': ['faculty /quizzes/:id', 'read'],

@@ -32,7 +32,7 @@ export const consequences: ConsequencesTable = {
 
 export const queue: QueueTable = {
   'PUT /papers/:id/marks': ['faculty /marks', 'read'],
-  'PUT /assignments/:id/marks': ['faculty /gradebooks', 'read'],
+  'PUT /assignments/:id/marks': ['faculty /assignments', 'read'],
   'POST /papers/:id/re-evaluation': ['student /results', 'read'],
   'DELETE /papers/:id/re-evaluation': ['student /results', 'retry'],
   'POST /re-evaluations/:id/uphold': ['admin /re-evaluations', 'read'],
