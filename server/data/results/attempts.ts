@@ -59,11 +59,23 @@ export async function attemptsInTerm(db: Db, termId: string): Promise<OwnedAttem
   return (await selectAttempts(db).where('resultSheets.termId', '=', termId).execute()).map(asAttempt);
 }
 
+const COUNTABLE = [
+  'subjectId',
+  'examId',
+  'date',
+  'credits',
+  'outcome',
+  'grade',
+  'gradePoint',
+  'resit',
+  'carriedOver',
+] as const;
+
 const selectBrief = prepared((db, { studentId }: { studentId: string }) =>
   db
     .selectFrom('courseResults')
     .innerJoin('resultSheets', 'resultSheets.id', 'courseResults.sheetId')
-    .select(['subjectId', 'examId', 'date', 'credits', 'outcome', 'grade', 'gradePoint', 'resit', 'carriedOver'])
+    .select(COUNTABLE)
     .where('studentId', '=', studentId),
 );
 
@@ -72,6 +84,20 @@ export async function briefAttempts(db: Db, studentId: string): Promise<Countabl
   const rows = await selectBrief(db, { studentId });
   for (const row of rows) row.gradePoint &&= row.gradePoint / 100;
   return rows;
+}
+
+/** The same for many students, by student. */
+export async function briefAttemptsOf(db: Db, studentIds: string[]): Promise<Map<string, Countable[]>> {
+  const rows = await db
+    .selectFrom('courseResults')
+    .innerJoin('resultSheets', 'resultSheets.id', 'courseResults.sheetId')
+    .select(['studentId', ...COUNTABLE])
+    .where('studentId', 'in', studentIds)
+    .orderBy('studentId')
+    .orderBy('sheetId')
+    .execute();
+  for (const row of rows) row.gradePoint &&= row.gradePoint / 100;
+  return groupBy(rows, ({ studentId }) => studentId);
 }
 
 /** The scale of each of these sheets, the earliest first. */

@@ -36,6 +36,7 @@ test("a student's export has their records by name, their files, and only publis
   expect(data.account).toMatchObject([{ name: user.name, email: user.email }]);
   expect(data.attendance).toHaveLength((await own('attendance')).length);
   expect(data.enrolments[0].course).toMatch(/\w+ \w+/);
+  expect(data.studentRecord).toMatchObject([{ fields: { Hostel: 'Birch Hall' } }]);
   expect(data.payments.length).toBeGreaterThan(0);
   const published = (await db.selectFrom('publishedPapers').select('paperId').execute()).map(({ paperId }) => paperId);
   expect(data.marks).toHaveLength((await own('marks')).filter(({ paperId }) => published.includes(paperId)).length);

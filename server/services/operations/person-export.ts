@@ -8,6 +8,8 @@ import { fileStoreOf } from '../files/files';
 import { Download, type Handlers } from '../engine/handlers';
 import { reporting } from '../engine/reporting';
 import { keptPerson } from '../people/keepers';
+import type { FieldValues } from '#models/people/student-fields';
+import { listFields } from '../../data/people/student-fields';
 
 const NOTES = [
   'Times are in UTC. Money is in the smallest unit of its currency. Marks and hours are in hundredths.',
@@ -47,6 +49,13 @@ export const personExportHandlers: Handlers<typeof personExportApi> = {
       references.filter(([field]) => /^(file|photoFile|feedbackFile)Id$/.test(field)).map(([, fileId]) => fileId),
     );
     const records = sections.map(([section, rows]) => [section, rows.map((row) => readable(row, nameOf, section))]);
+    const fields = await listFields(db);
+    for (const record of records.flatMap(([section, rows]) =>
+      section === 'studentRecord' ? (rows as HeldRow[]) : [],
+    )) {
+      const values = (record['fields'] ?? {}) as FieldValues;
+      record['fields'] = Object.fromEntries(fields.map((field) => [field.name, values[field.id] ?? null]));
+    }
     const data = { institution: institution.name, exportedAt: now, notes: NOTES, ...Object.fromEntries(records) };
     await audit(context, { action: 'user.export', personId: id, summary: `Exported the data of ${person.name}` });
 

@@ -14,7 +14,7 @@ import { pageFrom } from '../../data/query/paging';
 import type { Context, Tx } from '../engine/context';
 import { reporting } from '../engine/reporting';
 import { setStatus } from '../people/students/status';
-import { historiesOf } from './histories';
+import { attainmentsOf } from './histories';
 
 const REASONS_SHOWN = 3;
 
@@ -23,12 +23,12 @@ async function auditAll(context: Context, students: Learner[]): Promise<(Graduan
   const curricula = await curriculaOf(context.db, [...new Set(students.flatMap(({ versionId }) => versionId ?? []))]);
   const audited: (Graduand & { versionId: string })[] = [];
   await inChunks(students, async (chunk) => {
-    const historyOf = await historiesOf(context, idsOf(chunk));
+    const attainmentOf = await attainmentsOf(context, idsOf(chunk));
     for (const { id, name, studentNo, versionId } of chunk) {
-      const [curriculum, history] = [curricula.get(versionId ?? ''), historyOf(id)];
+      const [curriculum, attainment] = [curricula.get(versionId ?? ''), attainmentOf(id)];
       if (!curriculum)
         throw invalid({ studentIds: `${name} cannot graduate. ${NO_PROGRAMME.message}` }, 'not_eligible');
-      const { eligible, missing, creditsEarned, creditsRemaining } = auditDegree(curriculum, history);
+      const { eligible, missing, creditsEarned, creditsRemaining } = auditDegree(curriculum, attainment);
       const reasons = missing.slice(0, REASONS_SHOWN).map(({ message }) => message);
       audited.push({
         id,
@@ -39,7 +39,7 @@ async function auditAll(context: Context, students: Learner[]): Promise<(Graduan
         eligible,
         creditsEarned,
         creditsRemaining,
-        gpa: history.gpa,
+        gpa: attainment.gpa,
         reasons,
         missingCount: missing.length,
       });

@@ -4,7 +4,7 @@ import type { Progress } from '#models/programmes/progress.api';
 import { standingOf, type Attempt } from '#models/results/academic-record';
 import { exceptionsOf, type ExceptionRow } from '../../data/programmes/exceptions';
 import { coursesTakenBy, type TakenCourse } from '../../data/programmes/learners';
-import { attemptsOfStudents } from '../../data/results/attempts';
+import { attemptsOfStudents, briefAttemptsOf } from '../../data/results/attempts';
 import type { SystemContext } from '../engine/context';
 
 /** What a student has done so far. */
@@ -18,8 +18,22 @@ export interface History extends Attainment {
 
 type Reader = Pick<SystemContext, 'db' | 'today'>;
 
+/** No more than an audit needs, for auditing a whole campus. */
+export async function attainmentsOf({ db }: Reader, studentIds: string[]): Promise<(studentId: string) => Attainment> {
+  const attempts = await briefAttemptsOf(db, studentIds);
+  const exceptions = groupBy(await exceptionsOf(db, { studentIds }), ({ studentId }) => studentId);
+  return (studentId) => {
+    const { passed, cumulativeGpa: gpa } = standingOf(attempts.get(studentId) ?? []);
+    return {
+      passed: passed.map(({ subjectId: id, credits }) => ({ id, credits })),
+      gpa,
+      exceptions: exceptions.get(studentId) ?? [],
+    };
+  };
+}
+
 /** Reads them all at once, and gives each when it is asked for. */
-export async function historiesOf({ db }: Reader, studentIds: string[]): Promise<(studentId: string) => History> {
+async function historiesOf({ db }: Reader, studentIds: string[]): Promise<(studentId: string) => History> {
   const attemptsBy = await attemptsOfStudents(db, studentIds);
   const exceptions = groupBy(await exceptionsOf(db, { studentIds }), ({ studentId }) => studentId);
   return (studentId) => {
