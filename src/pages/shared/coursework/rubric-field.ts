@@ -1,10 +1,9 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { MOST_CRITERIA, totalOf } from '#models/coursework/rubric';
 import { FORMAT_PIPES } from '../layout/format-pipes';
 import { Field } from '../forms/field';
-import { bindToForm, FormHost } from '../forms/form-binding';
-import { close } from 'ionicons/icons';
+import { RowsField } from '../forms/rows-field';
 
 export interface DraftCriterion {
   name: string;
@@ -28,7 +27,7 @@ export interface DraftCriterion {
             placeholder="Criterion"
             [label]="place"
             [value]="criterion.name"
-            [error]="errorAt(index + '.name')"
+            [error]="errorAt(index, 'name')"
             (valueChange)="change(index, { name: $event })"
           />
           <app-field
@@ -37,14 +36,14 @@ export interface DraftCriterion {
             placeholder="Marks"
             [label]="place + ': marks'"
             [value]="criterion.outOf"
-            [error]="errorAt(index + '.outOf')"
+            [error]="errorAt(index, 'outOf')"
             (valueChange)="change(index, { outOf: $event })"
           />
           <button
             type="button"
             class="button icon"
             [attr.aria-label]="'Remove ' + place"
-            (click)="binding.enter(value().toSpliced(index, 1))"
+            (click)="remove(index)"
           >
             <ion-icon [icon]="closeIcon" aria-hidden="true" />
           </button>
@@ -54,7 +53,7 @@ export interface DraftCriterion {
             placeholder="What earns the marks"
             [label]="place + ': what earns the marks'"
             [value]="criterion.guide"
-            [error]="errorAt(index + '.guide')"
+            [error]="errorAt(index, 'guide')"
             (valueChange)="change(index, { guide: $event })"
           />
         </div>
@@ -63,7 +62,7 @@ export interface DraftCriterion {
         <p class="field-error form-problem" tabindex="-1">{{ message }}</p>
       }
       <div class="cluster between">
-        <button type="button" class="button" [disabled]="value().length >= most" (click)="append()">
+        <button type="button" class="button" [disabled]="value().length >= most" (click)="append({ name: '', outOf: null, guide: '' })">
           Add a criterion
         </button>
         @if (value().length > 0) {
@@ -89,25 +88,7 @@ export interface DraftCriterion {
     }
   `,
 })
-export class RubricField {
-  readonly name = input.required<string>();
-  readonly value = model<readonly DraftCriterion[]>([]);
-
-  private readonly host = inject(FormHost);
-  protected readonly binding = bindToForm(this.name, this.value);
-  protected readonly closeIcon = close;
+export class RubricField extends RowsField<DraftCriterion> {
   protected readonly most = MOST_CRITERIA;
   protected readonly total = computed(() => totalOf(this.value().map(({ outOf }) => outOf ?? 0)));
-
-  protected errorAt(part?: string): string | undefined {
-    return this.host.form().errors()[part ? `${this.name()}.${part}` : this.name()];
-  }
-
-  protected change(index: number, change: Partial<DraftCriterion>): void {
-    this.binding.enter(this.value().map((criterion, at) => (at === index ? { ...criterion, ...change } : criterion)));
-  }
-
-  protected append(): void {
-    this.binding.enter([...this.value(), { name: '', outOf: null, guide: '' }]);
-  }
 }

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } fro
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { isChoice, type Answer, type Kind, type Question } from '#models/coursework/quizzes/question';
 import { Field } from '../../../shared/forms/field';
-import { RowsField } from './rows-field';
+import { RowsField } from '../../../shared/forms/rows-field';
 
 const answerOf = (percent: number, text = ''): Answer => ({ text, percent, tolerance: 0, feedback: '' });
 

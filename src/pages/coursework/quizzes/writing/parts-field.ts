@@ -9,7 +9,7 @@ import { Field } from '../../../shared/forms/field';
 import type { Action } from '../../../shared/layout/action';
 import { ActionMenu } from '../../../shared/layout/action-menu';
 import { FORMAT_PIPES } from '../../../shared/layout/format-pipes';
-import { RowsField } from './rows-field';
+import { RowsField } from '../../../shared/forms/rows-field';
 
 /** A quiz's questions and random draws, in order, with their marks. Its content goes under the list. */
 @Component({

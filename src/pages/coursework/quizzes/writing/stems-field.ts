@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { IonIcon } from '@ionic/angular/ion-icon';
 import type { Question } from '#models/coursework/quizzes/question';
 import { Field } from '../../../shared/forms/field';
-import { RowsField } from './rows-field';
+import { RowsField } from '../../../shared/forms/rows-field';
 
 /** What a matching question asks about, each with its match. */
 @Component({

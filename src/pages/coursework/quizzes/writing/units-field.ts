@@ -3,7 +3,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import type { Question } from '#models/coursework/quizzes/question';
 import { Field } from '../../../shared/forms/field';
 import { optionsOf } from '../../../shared/forms/field-types';
-import { RowsField } from './rows-field';
+import { RowsField } from '../../../shared/forms/rows-field';
 
 /** The units in which a numerical question may be answered. */
 @Component({

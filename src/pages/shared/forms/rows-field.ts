@@ -1,6 +1,6 @@
 import { Directive, inject, input, model } from '@angular/core';
 import { close } from 'ionicons/icons';
-import { bindToForm, FormHost } from '../../../shared/forms/form-binding';
+import { bindToForm, FormHost } from './form-binding';
 
 /** A form's field whose value is a list of rows. */
 @Directive()
