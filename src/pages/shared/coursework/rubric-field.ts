@@ -39,12 +39,7 @@ export interface DraftCriterion {
             [error]="errorAt(index, 'outOf')"
             (valueChange)="change(index, { outOf: $event })"
           />
-          <button
-            type="button"
-            class="button icon"
-            [attr.aria-label]="'Remove ' + place"
-            (click)="remove(index)"
-          >
+          <button type="button" class="button icon" [attr.aria-label]="'Remove ' + place" (click)="remove(index)">
             <ion-icon [icon]="closeIcon" aria-hidden="true" />
           </button>
           <app-field
@@ -62,7 +57,12 @@ export interface DraftCriterion {
         <p class="field-error form-problem" tabindex="-1">{{ message }}</p>
       }
       <div class="cluster between">
-        <button type="button" class="button" [disabled]="value().length >= most" (click)="append({ name: '', outOf: null, guide: '' })">
+        <button
+          type="button"
+          class="button"
+          [disabled]="value().length >= most"
+          (click)="append({ name: '', outOf: null, guide: '' })"
+        >
           Add a criterion
         </button>
         @if (value().length > 0) {

@@ -31,7 +31,8 @@
     }
     @if (late().length > 0) {
       <app-notice tone="warn" [heading]="'Late answers in ' + (late().length | counted: 'attempt')">
-        They arrived after the end, as when a connection is lost. Open a student to see theirs, and whether the right answers were showing by then.
+        They arrived after the end, as when a connection is lost. Open a student to see theirs, and whether the right
+        answers were showing by then.
         <div noticeAction class="cluster">
           <button type="button" class="button" (click)="decideLate(it.id, late(), true)">Accept all</button>
           <button type="button" class="button" (click)="decideLate(it.id, late(), false)">Decline all</button>
