@@ -161,6 +161,10 @@ test('a course of two sections is taught through the screens', async ({ page, ne
       'PH009 Ana/page-1.jpg',
       'PH009 Ana/page-2.heic',
     ]);
+    await page.goto(`/courses/${id}/gradebook`);
+    await page.getByRole('searchbox').fill('section b');
+    await expect(page.locator('app-mark-grid')).not.toContainText('Ana');
+    await expect(page.locator('app-mark-grid')).toContainText('Ben');
   });
 });
 

@@ -11,11 +11,13 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { counted } from '#models/base/plural';
-import { searchFor } from '#models/base/search';
+import { fold, searchFor } from '#models/base/search';
 import { sumOf } from '#models/base/sum';
+import { courseGroupsApi } from '#models/courses/groups.api';
 import { gradebookApi, type Gradebook } from '#models/results/gradebook.api';
 import { needsPlacing, weightsOf } from '#models/results/rule/plan';
 import { isAwaited } from '#models/results/rule/scheme';
+import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
 import { Empty } from '../../shared/feedback/empty';
 import { Notice } from '../../shared/feedback/notice';
@@ -77,7 +79,21 @@ export class GradebookPage {
   protected readonly afterImport: Action[] = [{ label: 'Done', primary: true, run: () => this.importing.set(false) }];
   protected readonly mayPlan = computed(() => this.isOffice || !!this.book.gradebook.data()?.maySign);
 
+  private readonly mayReadGroups = !this.isOffice || inject(Session).can(['records']);
+  private readonly groups = query(courseGroupsApi.list, () =>
+    this.mayReadGroups && this.search() ? { id: this.id() } : undefined,
+  );
+
+  /** A search for a group's whole name gives its students. */
   protected readonly rows = computed(() => {
+    const { items = [], students = [] } = this.groups.data() ?? {};
+    const group = items.find(({ name }) => fold(name) === fold(this.search()));
+    if (group) {
+      const members = new Set(
+        students.filter(({ groupIds }) => groupIds.includes(group.id)).map(({ studentId }) => studentId),
+      );
+      return this.book.rows().filter(({ studentId }) => members.has(studentId));
+    }
     const fits = searchFor(this.search());
     return this.book.rows().filter(({ studentName, studentNo }) => fits(studentName, studentNo));
   });
