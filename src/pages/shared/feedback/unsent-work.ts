@@ -42,8 +42,9 @@ export class UnsentWork {
       .flatMap(({ label, route, queuedAt }) => (isStuck(queuedAt) ? { label, ...route } : []));
     const leftElsewhere = this.drafts.listed().filter(({ link }) => link.split('?')[0] !== this.path);
     const read = this.reads().flat();
-    const here = [...queued, ...leftElsewhere].filter(({ tags }) =>
-      tags.some((tag) => read.includes(tag) && !IMMEDIATE.includes(tag)),
+    // A quiz's answers have no tags, and their time is running, so every page names them.
+    const here = [...queued, ...leftElsewhere].filter(
+      ({ tags }) => tags.length === 0 || tags.some((tag) => read.includes(tag) && !IMMEDIATE.includes(tag)),
     );
     return listedFew([...new Set(here.map(({ label }) => label))]);
   });
