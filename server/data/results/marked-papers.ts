@@ -86,11 +86,14 @@ export interface PaperFilter {
   q?: string;
 }
 
+/** Among those within the viewer's reach. */
 function papersMatching(
-  db: Db,
+  viewer: Viewer,
   { paperId, studentId = '', termId, examId, status, q }: PaperFilter,
 ): Papers<StoredPaper> {
+  const { db } = viewer;
   return selectMarkedPapers(db)
+    .where(inOwnCourse(viewer, 'papers.courseId'))
     .where((eb) => eb.and({ 'exams.termId': termId, 'papers.examId': examId, 'exams.status': status }))
     .where((eb) => eb.and({ 'papers.id': paperId }))
     .$if(studentId !== '', (papers) =>
@@ -104,17 +107,20 @@ function papersMatching(
     .orderBy('papers.id');
 }
 
-export async function allPapers(db: Db, filter: PaperFilter): Promise<MarkedPaper[]> {
-  return (await papersMatching(db, filter).execute()).map(asMarkedPaper);
+export async function allPapers(viewer: Viewer, filter: PaperFilter): Promise<MarkedPaper[]> {
+  return (await papersMatching(viewer, filter).execute()).map(asMarkedPaper);
+}
+
+/** The exam of the viewer's newest published paper. */
+export async function latestPublishedExamId(viewer: Viewer): Promise<string | undefined> {
+  return (await papersMatching(viewer, { status: 'published' }).limit(1).executeTakeFirst())?.examId;
 }
 
 export async function listMarkedPapers(
   viewer: Viewer,
   filter: Parsed<typeof marksApi.papers>,
 ): Promise<Page<MarkedPaper>> {
-  const papers = papersMatching(viewer.db, filter)
-    .where('exams.status', 'in', ['evaluating', 'published'])
-    .where(inOwnCourse(viewer, 'papers.courseId'));
+  const papers = papersMatching(viewer, filter).where('exams.status', 'in', ['evaluating', 'published']);
   const { items, total } = await paged(papers, filter);
   return { items: items.map(asMarkedPaper), total };
 }
@@ -129,7 +135,7 @@ export async function pagedByPaper<Schema, Table extends keyof Schema, Row>(
   { limit, offset }: Paging,
   rowsIn: (paperIds: string[]) => SelectQueryBuilder<Schema, Table, Row>,
 ): Promise<Page<Row>> {
-  const papers = papersMatching(viewer.db, filter).where(inOwnCourse(viewer, 'papers.courseId'));
+  const papers = papersMatching(viewer, filter);
   const paperIds = (await papers.clearSelect().select('papers.id').execute()).map(({ id }) => id);
   const page: Page<Row> = { items: [], total: 0 };
   const add = async (chunk: string[]): Promise<void> => {

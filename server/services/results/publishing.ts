@@ -35,7 +35,7 @@ import { asResultList } from './results';
 type Figures = MarkedPaper & PaperFigures;
 
 async function figuresOf(context: Context, examId: string): Promise<Figures[]> {
-  return withDistributions(context, await allPapers(context.db, { examId }));
+  return withDistributions(context, await allPapers(context, { examId }));
 }
 
 function checkNoBlanks(papers: PaperFigures[]): void {
@@ -119,7 +119,7 @@ export const publishingHandlers: Handlers<typeof publishingApi> = {
     const own = await candidatePaperIds(db, today, id, studentId);
     const figures = await withDistributions(
       context,
-      (await allPapers(db, { examId: id })).filter(({ paperId }) => own.includes(paperId)),
+      (await allPapers(context, { examId: id })).filter(({ paperId }) => own.includes(paperId)),
     );
     const items = figures.flatMap((paper) =>
       results.filter(({ paperId }) => paperId === paper.paperId).map((result) => asItWillBe(result, paper)),

@@ -57,7 +57,7 @@ export const resultsHandlers: Handlers<typeof resultsApi> = {
 
   async report(context, { cohortId, format, limit, offset, ...filter }) {
     const reader = await reporting(context);
-    const published = await allPapers(reader.db, { ...filter, status: 'published' });
+    const published = await allPapers(reader, { ...filter, status: 'published' });
     const papers = (await withDistributions(reader, published, cohortId)).filter(({ candidates }) => candidates > 0);
     if (format === 'csv') return reportCsv(papers, context.today);
     return { ...pageFrom(papers, { limit, offset }), overall: pooledDistribution(papers) };
