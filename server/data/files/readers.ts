@@ -1,3 +1,5 @@
+import { sql, type SqlBool } from 'kysely';
+import { isStaff } from '#models/access/roles';
 import { can, type Standing } from '#models/access/who';
 import type { StoredFile } from '#models/files/files.api';
 import { announcementsApi } from '#models/messages/announcements.api';
@@ -66,6 +68,12 @@ const HOLDERS: Holder[] = [
   },
 ];
 
+/** For a query on `files`: it is in another person's record, where a clerk who put it there reads it only by their duty. */
+const IS_FILED_BY_OFFICE = sql<SqlBool>`(exists (select 1 from applicants where "fileId" = files.id)
+  or exists (select 1 from absences where "fileId" = files.id)
+  or exists (select 1 from "studentRecords" where "photoFileId" = files.id)
+  or exists (select 1 from "examPrints" where "fileId" = files.id))`;
+
 export function findReadableFile(
   viewer: Viewer & { user: Standing; now: string },
   id: string,
@@ -78,6 +86,10 @@ export function findReadableFile(
     .selectFrom('files')
     .select([...FILE_COLUMNS, 'storageKey', 'removedAt'])
     .where('id', '=', id)
-    .where((eb) => eb.or([eb('uploadedBy', '=', user.id), ...holders.map((holder) => eb.exists(holder))]))
+    .where((eb) => {
+      const uploaded = eb('uploadedBy', '=', user.id);
+      const own = isStaff(user.role) ? uploaded.and(eb.not(IS_FILED_BY_OFFICE)) : uploaded;
+      return eb.or([own, ...holders.map((holder) => eb.exists(holder))]);
+    })
     .executeTakeFirst();
 }

@@ -64,7 +64,7 @@ export async function emptyInbox(db: Db, userId: string): Promise<void> {
 }
 
 /** Takes the notices that lead to one screen out of a person's list. */
-export async function deleteNoticesOf(db: Db, userId: string, link: string): Promise<void> {
-  const leadsThere = db.selectFrom('notices').select('id').where('link', '=', link);
+export async function deleteNoticesOf(db: Db, userId: string, links: string[]): Promise<void> {
+  const leadsThere = db.selectFrom('notices').select('id').where('link', 'in', links);
   await db.deleteFrom('inbox').where('userId', '=', userId).where('noticeId', 'in', leadsThere).execute();
 }

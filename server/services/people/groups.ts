@@ -104,8 +104,8 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
       [userId, `You are now head of ${before.name}`],
     ] as const) {
       if (!personId) continue;
-      // A head's notices name their colleagues' leave.
-      if (personId === before.headId) await deleteNoticesOf(tx.db, personId, '/leave/approvals');
+      // A head's notices name their colleagues' leave and their students' absences.
+      if (personId === before.headId) await deleteNoticesOf(tx.db, personId, ['/leave/approvals', '/absences']);
       await forgetChosenTiles(tx.db, personId);
       await notify(tx, { to: { userIds: [personId] }, topic: 'hr', title, link: '/home' });
     }

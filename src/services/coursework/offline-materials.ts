@@ -49,9 +49,12 @@ export class OfflineMaterials {
   constructor() {
     effect(() => {
       const owner = this.identity.owner();
+      // Loading asks for each course again, and drops those that a lost duty no longer opens.
+      this.identity.access();
       if (owner) untracked(() => (this.loading = this.load(owner)));
     });
     inject(Session).whenEnded((owner) => this.clear(owner));
+    this.identity.accessChanged.subscribe(() => void this.share.forget());
     this.answers.arrivals.subscribe(({ key, data }) => {
       // Nobody is waiting, and what fails is tried again with the course's next answer.
       if (/^\/courses\/\d+$/.test(key)) this.catchUp(data as Course).catch(() => undefined);
