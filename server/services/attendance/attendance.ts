@@ -8,6 +8,7 @@ import { findTaughtClasses, markHistory, type ClassRow } from '../../data/attend
 import { ownMarks, remainingClasses, studentStanding } from '../../data/attendance/attendance-student';
 import { findOwnCourse } from '../../data/courses/courses';
 import { wholeList } from '../../data/query/paging';
+import { asMember } from '../../data/query/scopes';
 import { writeCsv } from '../../providers/sheets/write-csv';
 import { syncAttendance } from './attendance-sync';
 import type { Context } from '../engine/context';
@@ -59,8 +60,13 @@ function bookAsCsv(book: Book, institution: Institution): string {
 
 export const attendanceBookHandlers: Handlers<typeof attendanceBookApi> = {
   sync: syncAttendance,
-  book: (context, { id }) => ownBook(context, id),
   classes: async (context) => wholeList(await taughtClasses(context)),
+
+  async book(context, { id }) {
+    const book = await ownBook(context, id);
+    const onlyOversees = context.reach === 'department' && !(await findOwnCourse(asMember(context, context.user), id));
+    return onlyOversees ? { ...book, isReadOnly: true } : book;
+  },
 
   async classBook(context, { id }) {
     const { courseId, code, title } = await taughtClass(context, id);

@@ -21,6 +21,7 @@ import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
 import { ownPapersOf, papersOf, teacherIds } from '../../data/exams/papers';
 import { findTerm } from '../../data/courses/terms';
+import { viewing } from '../../data/query/scopes';
 import { audit } from '../engine/audit';
 import type { Context, SystemTx, Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
@@ -95,8 +96,9 @@ async function staffDetail(context: Context, exam: Exam): Promise<ExamDetail> {
 }
 
 export const examsHandlers: Handlers<typeof examsApi> = {
-  async list(context, filter) {
-    const { db, user } = context;
+  async list(request, filter) {
+    const { db, user } = request;
+    const context = filter.withDepartment ? viewing(request, ['head', 'exams']) : request;
     const sittings = user.role === 'student' ? await ownSittings(context) : undefined;
     const paperIds = sittings?.map(({ id }) => id);
     const { items, total } = await listExams(context, filter, paperIds);

@@ -17,7 +17,7 @@ import { countOwnPendingLeave } from '../../data/hr/leave';
 import { listRequests } from '../../data/results/revisions';
 import { listClasses } from '../../data/timetable/classes';
 import { listAssignments } from '../coursework/assignment-lists';
-import { resultsWaiting } from '../results/waiting';
+import { departmentResults, resultsWaiting } from '../results/waiting';
 import type { Context } from '../engine/context';
 import { collectionFigures } from '../fees/books/collection';
 import type { Handlers } from '../engine/handlers';
@@ -86,6 +86,7 @@ const READERS: { [Name in Tile]: (context: Context) => Promise<Dashboard[Name]> 
   },
 
   results: resultsWaiting,
+  departmentResults,
   lowAttendance: (context) => countBelowThreshold(context),
   announcements: (context) => firstAnnouncements(context, LINES_IN_A_TILE),
 };

@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
 import { authApi } from '#models/accounts/auth.api';
 import { securityApi } from '#models/accounts/security.api';
-import { attendanceApi } from '#models/attendance/attendance.api';
+import { absencesApi } from '#models/attendance/absences.api';
+import { attendanceReportApi } from '#models/attendance/attendance-report.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { coursesApi } from '#models/courses/courses.api';
+import { examsApi } from '#models/exams/exams.api';
 import { filesApi } from '#models/files/files.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { payslipsApi } from '#models/hr/payroll.api';
@@ -12,8 +15,13 @@ import { dashboardApi } from '#models/insights/dashboard.api';
 import { auditApi } from '#models/operations/operations.api';
 import { groupsApi } from '#models/people/groups.api';
 import { peopleApi } from '#models/people/people.api';
+import { earlyWarningApi } from '#models/insights/early-warning.api';
+import { courseResultsApi, outlookApi } from '#models/results/course-results.api';
+import { gradebookApi } from '#models/results/gradebook.api';
+import { resultsApi } from '#models/results/results.api';
 import { startCampus, useCampus } from '../../campus.testing';
 import { upgradedCampus } from '../operations/upgrade/upgrade.testing';
+import { publishedExam } from '../results/results.testing';
 import { upload } from '../stage/actor';
 
 const campus = useCampus();
@@ -134,7 +142,12 @@ test("a head decides their department's leave and reads its attendance, until an
   expect((await head.call(attendanceApi.courses, {})).items).toMatchObject([{ courseId: course.id }]);
   expect((await head.send(coursesApi.read, { id: course.id })).status).toBe(404);
 
+  const student = await campus.person('student', { departmentId: department.id });
+  await student.call(absencesApi.create, { from: campus.term.start, to: campus.term.start, reason: 'Fever' });
+  expect((await campus.noticesOf(head)).join()).toContain(student.user.name);
+
   await campus.admin.call(groupsApi.setHead, { id: department.id, userId: member.id });
+  expect((await campus.noticesOf(head)).join()).not.toContain(student.user.name);
   expect((await head.send(leaveApi.approvals)).status).toBe(403);
   expect(await campus.noticesOf(head)).not.toContain(`${member.user.name} has requested leave`);
 });
@@ -155,4 +168,49 @@ test('someone in HR who has applied sees nothing of their rivals, and cannot jud
   expect((await insider.call(auditApi.list, { kind: 'staff', personId: rival.id })).items).toEqual([]);
   expect(await campus.noticesOf(insider)).not.toContain('New application for Dean');
   expect((await campus.admin.call(auditApi.list, { kind: 'staff', personId: rival.id })).total).toBeGreaterThan(0);
+});
+
+test("a head reads the marks and figures of their department's courses, and of no other", async () => {
+  const { head, department } = await campus.head();
+  const [member, students] = [await campus.person('faculty', { departmentId: department.id }), await campus.people('student', 2)];
+  const [own, other] = [await campus.course({ faculty: [member], students }), await campus.course({ students })];
+  const exam = await publishedExam(campus, students, [
+    { courseId: own.id, marks: [90, 10] },
+    { courseId: other.id, marks: [80, 70] },
+  ]);
+
+  const reports = [resultsApi.report, attendanceReportApi.read];
+  const reads = [
+    ...[...reports, resultsApi.list, attendanceApi.courses, gradebookApi.list].map((route) => head.send(route, {})),
+    ...reports.map((route) => head.send(route, { format: 'csv' })),
+    head.send(outlookApi.board, { id: exam.id }),
+  ];
+  for (const { bytes } of await Promise.all(reads)) {
+    expect(bytes.toString()).toContain(own.code);
+    expect(bytes.toString()).not.toContain(other.code);
+  }
+  expect((await head.call(examsApi.list, { withDepartment: true })).items).toMatchObject([{ paperCount: 1 }]);
+  expect((await head.call(resultsApi.report, {})).overall).toMatchObject({ sat: 2, passRate: 50 });
+  expect((await head.call(dashboardApi.read, {})).departmentResults).toMatchObject({
+    latest: { examId: exam.id, passRate: 50 },
+  });
+  for (const route of [gradebookApi.read, gradebookApi.export, courseResultsApi.working, attendanceBookApi.book])
+    expect((await head.send(route, { id: other.id })).status, route.path).toBe(404);
+  expect((await head.send(earlyWarningApi.list, { courseId: other.id })).status).toBe(404);
+
+  const taught = await campus.course({ faculty: [head] });
+  expect((await head.call(attendanceBookApi.book, { id: own.id })).isReadOnly).toBe(true);
+  expect((await head.call(attendanceBookApi.book, { id: taught.id })).isReadOnly).toBeUndefined();
+});
+
+test("whoever filed an applicant's CV loses it with the duty", async () => {
+  const clerk = await campus.clerk('hr');
+  const { id: departmentId } = await campus.admin.call(groupsApi.create, { kind: 'departments', name: 'Library' });
+  const { id } = await clerk.call(openingsApi.create, { title: 'Librarian', departmentId, closesAt: '2099-01-01' });
+  const [fileId, ownId] = [await upload(clerk, 'cv.txt', 'A life'), await upload(clerk, 'notes.txt', 'Own notes')];
+  await clerk.call(applicantsApi.create, { id, name: 'Outsider', email: 'outsider@elsewhere.example', fileId });
+  const opens = async (file: string) => (await clerk.send(filesApi.download, { id: file })).status;
+  expect(await opens(fileId)).toBe(200);
+  await campus.admin.call(peopleApi.update, { id: clerk.id, duties: [] });
+  expect([await opens(fileId), await opens(ownId)]).toEqual([404, 200]);
 });

@@ -22,6 +22,8 @@ export const book = z.object({
   courseId: id,
   code: z.string(),
   title: z.string(),
+  /** For a head who does not teach the course, and so has none of its registers. */
+  isReadOnly: z.optional(z.boolean()),
   students: z.array(
     z.object({
       id,

@@ -72,7 +72,13 @@ export const examsApi = {
     ...read,
     path: '/exams',
     summary: "The caller's exams, the latest first. Only administrators see drafts",
-    input: z.object({ ...paging, termId: z.optional(id), status: z.optional(exam.shape.status) }),
+    input: z.object({
+      ...paging,
+      termId: z.optional(id),
+      status: z.optional(exam.shape.status),
+      /** For a head, also those of their department, whose results they read. */
+      withDepartment: z.optional(z.boolean()),
+    }),
     reply: pageOf(examSummary),
   },
   read: { ...read, path: '/exams/:id', summary: 'An exam with its papers', input: byId, reply: examDetail },

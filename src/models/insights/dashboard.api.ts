@@ -43,6 +43,10 @@ export const dashboard = z.partial(
       toPublish: count,
       toReview: count,
     }),
+    departmentResults: z.object({
+      latest: z.nullable(z.object({ examId: id, examName: z.string(), termName: z.string(), passRate: percent })),
+      toSign: count,
+    }),
     lowAttendance: z.object({ students: count }),
     announcements: z.array(
       z.object({ id, title: z.string(), audienceName: z.string(), pinned: z.boolean(), createdAt: instant }),

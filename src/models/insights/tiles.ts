@@ -12,6 +12,7 @@ export const TILES = {
   collection: { label: 'Fee collection', who: ['fees'] },
   approvals: { label: 'Pending approvals', who: ['head', 'hr', 'exams', 'records'] },
   results: { label: 'Results to come', who: ['exams'] },
+  departmentResults: { label: 'Department results', who: ['head'] },
   lowAttendance: { label: 'Low attendance', who: ['head', 'records'] },
   nextExam: { label: 'Next exam', who: ['student', 'teacher', 'exams'] },
   announcements: { label: 'Announcements', who: [...EVERYONE, 'office'] },

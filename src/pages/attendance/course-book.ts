@@ -31,7 +31,9 @@ import { injectThreshold } from '../shared/attendance/threshold';
     >
       <app-state [of]="book" />
       @if (book.data(); as book) {
-        @if (book.sessions.length === 0) {
+        @if (book.isReadOnly && taken() === 0) {
+          <app-empty class="sheet" heading="No register yet" text="Attendance shows here once a register is taken." />
+        } @else if (book.sessions.length === 0) {
           <app-empty class="sheet" heading="No classes yet" text="Add the course's classes, and each has a register.">
             <a class="button" [routerLink]="['/courses', id()]" [queryParams]="{ tab: 'classes' }">Open the course</a>
           </app-empty>
@@ -98,7 +100,7 @@ export class CourseBookPage {
 
   protected readonly sections = computed((): Tab[] => [
     { id: 'students', label: 'Students', hidden: this.taken() === 0 },
-    { id: 'registers', label: 'Registers' },
+    { id: 'registers', label: 'Registers', hidden: this.book.data()?.isReadOnly },
   ]);
 
   protected readonly actions = computed((): Action[] => [

@@ -24,7 +24,7 @@
           <th scope="col" class="number">Total</th>
           @for (session of sessions(); track session.id) {
             <th scope="col" class="mark">
-              <a class="nowrap" [routerLink]="['/sessions', session.id, 'register']">
+              <a class="nowrap" [routerLink]="book().isReadOnly ? null : ['/sessions', session.id, 'register']">
                 {{ session.start | day: 'short' }}<br /><span class="time">{{ session.start | time }}</span>
               </a>
             </th>
@@ -52,6 +52,7 @@
                   type="button"
                   [class]="cell.tone"
                   [attr.aria-label]="cell.label"
+                  [disabled]="book().isReadOnly"
                   (click)="
                     history.show(book(), cell.session, row.student, '/sessions/' + cell.session.id + '/register')
                   "
@@ -67,7 +68,7 @@
     </table>
   </div>
   <div class="cluster between">
-    <p class="soft small">P present, L late, A absent, E excused. Press a mark for its history.</p>
+    <p class="soft small">P present, L late, A absent, E excused. {{ book().isReadOnly ? '' : 'Press a mark for its history.' }}</p>
     @if (matching().length > pageRows) {
       <div class="cluster">
         <span class="soft small" role="status">

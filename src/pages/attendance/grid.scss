@@ -43,7 +43,13 @@ app-search-box {
       text-align: center;
       text-decoration: none;
       outline-offset: -2px;
+    }
+
+    > :is([href], :enabled) {
       cursor: pointer;
+    }
+    > a:not([href]) {
+      color: inherit;
     }
 
     > .good {
@@ -53,8 +59,7 @@ app-search-box {
     > .warn {
       background: color-mix(in srgb, currentcolor 9%, transparent);
     }
-    > :hover,
-    > :active {
+    > :is([href], :enabled):is(:hover, :active) {
       background: var(--wash);
     }
   }

@@ -191,6 +191,27 @@
       }
     </app-tile>
   }
+  @case ('departmentResults') {
+    <app-tile tile="departmentResults" link="/reports/results">
+      <div class="lines rows">
+        @if (all.departmentResults?.latest; as exam) {
+          <a class="row" routerLink="/reports/results" [queryParams]="{ examId: exam.examId }">
+            <span class="grow">Pass rate in {{ exam.examName }}, {{ exam.termName }}</span>
+            <span class="number strong">{{ exam.passRate | percentage }}</span>
+          </a>
+        }
+        @if (all.departmentResults?.toSign; as toSign) {
+          <a class="row" routerLink="/gradebooks" [queryParams]="{ state: 'to-sign' }">
+            <span class="grow">Gradebooks to be signed off</span>
+            <span class="number strong">{{ toSign | decimal }}</span>
+          </a>
+        }
+      </div>
+      @if (!all.departmentResults?.latest) {
+        <p class="body soft">No exam results have been published for your department yet.</p>
+      }
+    </app-tile>
+  }
   @case ('lowAttendance') {
     <app-tile tile="lowAttendance" link="/attendance" [params]="{ tab: 'below' }">
       <div class="body counted">
