@@ -12,7 +12,7 @@ import { AREAS } from './areas';
 import { sendError } from './errors';
 import { mountEventStream } from './event-stream';
 import { createGate } from './gate';
-import { setBodyDeadlines } from './limits/bodies';
+import { allowSlowAnswers, setBodyDeadlines } from './limits/bodies';
 import { mountEndpoint } from './mount';
 import { openApiDocument } from './openapi';
 import { mountWebApp } from './web-app';
@@ -37,6 +37,7 @@ export async function createApp(runtime: Runtime, webAppFolder?: string): Promis
   }) as FastifyInstance;
 
   setBodyDeadlines(app);
+  allowSlowAnswers(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   await app.register((api) => mountApi(api, runtime), { prefix: '/api' });

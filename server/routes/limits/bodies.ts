@@ -29,6 +29,16 @@ export function setBodyDeadlines(app: FastifyInstance): void {
   });
 }
 
+/** Silence closes a connection, unless it is the server's own: a long import sends nothing until it is done. */
+export function allowSlowAnswers(app: FastifyInstance): void {
+  app.addHook('onRequest', ({ raw: request }, { raw: response }, done) => {
+    response.on('timeout', () => {
+      if (!request.complete || response.headersSent) request.socket.destroy();
+    });
+    done();
+  });
+}
+
 /** Sets memory aside for a signed-in caller's JSON until it has been answered, or refuses for the moment. */
 export function bodyAllowance(): (userId: string, request: FastifyRequest, reply: FastifyReply) => void {
   const byUser = new Map<string, number>();

@@ -1,11 +1,15 @@
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { setImmediate as pause } from 'node:timers/promises';
+import Fastify from 'fastify';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { authApi } from '#models/accounts/auth.api';
 import { startCampus } from '../../campus.testing';
 import { scratchFolder } from '../../services/operations/operations.testing';
 import { createApp } from '../app';
+import { allowSlowAnswers } from './bodies';
 import { DocumentTurns } from './document-turns';
 import { requestCounter } from './request-rate';
 
@@ -18,6 +22,20 @@ test('a route that needs no sign-in takes 16 kB, as does an address that is no r
   );
   for (const url of ['/api/nowhere', '/api/webhooks/stripe'])
     expect([404, 413]).toContain((await app.inject({ method: 'POST', url, payload: padded(200_000) })).statusCode);
+});
+
+test('a silent sender is hung up on, but not someone who is waiting for a slow answer', async () => {
+  const app = Fastify({ connectionTimeout: 500, forceCloseConnections: true });
+  onTestFinished(() => app.close());
+  allowSlowAnswers(app);
+  app.post('/', async ({ raw }) => once(raw.socket, 'timeout').then(() => 'Imported'));
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  expect(await (await fetch(url, { method: 'POST', body: 'Rows' })).text()).toBe('Imported');
+
+  const silent = connect(Number(new URL(url).port), '127.0.0.1').resume();
+  silent.write('POST / HTTP/1.1\r\nhost: portal\r\ncontent-type: text/plain\r\ncontent-length: 9\r\n\r\nRo');
+  await once(silent, 'close');
+  expect(silent.bytesRead).toBe(0);
 });
 
 test("a caller's count of requests ends after a minute, whatever the date does", () => {
