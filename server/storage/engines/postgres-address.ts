@@ -17,7 +17,9 @@ export function waysToConnect(address: string): pg.ClientConfig[] {
   const trustsSystem = given.get('sslrootcert') === 'system';
   const usualMode = !host || host.startsWith('/') || isLoopback(host) ? 'allow' : 'prefer';
   const isVerified = trustsSystem || ['true', '1'].includes(given.get('ssl') ?? '');
-  const mode = given.get('sslmode') ?? (isVerified ? 'verify-full' : usualMode);
+  // Whoever names a certificate authority does not mean to go without TLS.
+  const impliedMode = given.has('sslrootcert') ? 'verify-ca' : usualMode;
+  const mode = given.get('sslmode') ?? (isVerified ? 'verify-full' : process.env['PGSSLMODE'] || impliedMode);
   const modes = { allow: ['disable', 'require'], prefer: ['require', 'disable'], 'no-verify': ['require'] }[mode] ?? [
     mode,
   ];
