@@ -109,6 +109,9 @@ describe('push', () => {
     expect(fcm.delivered).toMatchObject([
       { token, notification: { title: 'Test College', body: 'News' }, data: { link: `/announcements/${id}` } },
     ]);
+    expect(fcm.delivered).toMatchObject([
+      { apns: { payload: { aps: { sound: 'default' } } }, android: { notification: { default_sound: true } } },
+    ]);
 
     await student.call(preferencesApi.save, { topics: ['results'] });
     await announce();
