@@ -172,7 +172,10 @@ test('someone in HR who has applied sees nothing of their rivals, and cannot jud
 
 test("a head reads the marks and figures of their department's courses, and of no other", async () => {
   const { head, department } = await campus.head();
-  const [member, students] = [await campus.person('faculty', { departmentId: department.id }), await campus.people('student', 2)];
+  const [member, students] = [
+    await campus.person('faculty', { departmentId: department.id }),
+    await campus.people('student', 2),
+  ];
   const [own, other] = [await campus.course({ faculty: [member], students }), await campus.course({ students })];
   const exam = await publishedExam(campus, students, [
     { courseId: own.id, marks: [90, 10] },

@@ -68,7 +68,9 @@
     </table>
   </div>
   <div class="cluster between">
-    <p class="soft small">P present, L late, A absent, E excused. {{ book().isReadOnly ? '' : 'Press a mark for its history.' }}</p>
+    <p class="soft small">
+      P present, L late, A absent, E excused. {{ book().isReadOnly ? '' : 'Press a mark for its history.' }}
+    </p>
     @if (matching().length > pageRows) {
       <div class="cluster">
         <span class="soft small" role="status">
