@@ -46,7 +46,8 @@ test("a student's export has their records by name, their files, and only publis
     .select('fileId')
     .where('submissionId', 'in', versions)
     .execute();
-  expect(Object.keys(files)).toHaveLength(new Set(handedIn.map(({ fileId }) => fileId)).size);
+  const fileIds = [...handedIn, ...(await own('absences'))].flatMap(({ fileId }) => fileId ?? []);
+  expect(Object.keys(files)).toHaveLength(new Set(fileIds).size);
   const [latest] = (await college.admin.call(auditApi.list, { personId: id, q: 'exported' })).items;
   expect(latest.actorId).toBe(college.admin.id);
 });
