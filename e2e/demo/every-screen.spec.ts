@@ -35,6 +35,8 @@ const MAY_BE_EMPTY = [
   '/people/invitations',
   '/exams/:id/timetabler',
 ];
+/** Parts of a screen that are empty when all is well. */
+const NOTHING_AMISS = ['No questions yet', 'Nobody to name', 'Nothing to review'];
 /** Only a phone is asked for its college; a browser is led on to sign in. */
 const REDIRECTS = ['/college'];
 /** Outside the shell, yet only for someone who is signed in. */
@@ -52,7 +54,8 @@ async function inspect(walker: Walker, view: View, route: string, name: string):
     faults.push(...(await overflows(page)));
     if (size === view) faults.push(...(await accessFaults(page)));
   }
-  if (!MAY_BE_EMPTY.includes(route)) faults.push(...(await emptyStates(page)).map((text) => `empty: ${text}`));
+  const empty = MAY_BE_EMPTY.includes(route) ? [] : await emptyStates(page);
+  faults.push(...empty.filter((text) => !NOTHING_AMISS.includes(text)).map((text) => `empty: ${text}`));
   if (FOLDER) {
     await page.mouse.move(0, 0);
     await page.screenshot({ path: `${FOLDER}/${demoTest.info().title.replace(/\W+/g, '-')}/${name}.png` });

@@ -36,7 +36,7 @@ import { PaperLabelPipe } from './result-pipes';
   styles: `
     .bands {
       display: grid;
-      grid-template-columns: repeat(3, 1fr);
+      grid-template-columns: repeat(auto-fit, minmax(max(5rem, 30%), 1fr));
     }
     .bands a {
       flex-direction: column;

@@ -4,6 +4,7 @@ import { add } from 'ionicons/icons';
 import { listed } from '#models/base/plural';
 import type { Room } from '#models/timetable/rooms';
 import { roomsApi } from '#models/timetable/rooms.api';
+import { timetableApi } from '#models/timetable/timetable.api';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
 import { Notice } from '../../shared/feedback/notice';
@@ -75,6 +76,7 @@ const NAMES_SHOWN = 5;
 export class RoomsPage {
   private readonly writer = inject(Writer);
   protected readonly api = roomsApi;
+  private readonly seesTimetable = inject(Session).oversees(timetableApi.list);
   protected readonly mayEdit = inject(Session).can(roomsApi.create);
   private readonly inUse = query(roomsApi.unlisted, () => (this.mayEdit ? {} : undefined));
   protected readonly unlisted = computed(() => {
@@ -100,7 +102,8 @@ export class RoomsPage {
     { label: 'Import', hidden: !this.mayEdit, link: '/rooms/import' },
   ];
 
-  protected readonly link = ({ name }: Room): string => `/timetable?room=${encodeURIComponent(name)}`;
+  protected readonly link = ({ name }: Room): string | undefined =>
+    this.seesTimetable ? `/timetable?room=${encodeURIComponent(name)}` : undefined;
 
   protected readonly rowActions = (room: Room): Action[] => {
     const confirm = {
