@@ -23,7 +23,7 @@ export const access: AccessTable = {
     'DELETE /units/:id': 'faculty head records',
     'PUT /courses/:id/order': 'faculty head records',
     'POST /courses/:id/copied-content': 'faculty head records',
-    'GET /courses/:id/groups': 'faculty head records',
+    'GET /courses/:id/groups': 'faculty head records exams',
     'POST /courses/:id/groups': 'faculty head records',
     'POST /courses/:id/groups/import': 'faculty head records',
     'PATCH /course-groups/:id': 'faculty head records',

@@ -27,7 +27,8 @@ export const courseGroupsApi = {
     method: 'GET',
     path: '/courses/:id/groups',
     summary: "A course's groups, and its whole roster with each student's groups",
-    who: ['teacher', 'records'],
+    // Those who read the gradebook narrow it by group.
+    who: ['teacher', 'head', 'records', 'exams'],
     offline: 'cache',
     tags: ['courses'],
     input: byId,

@@ -1,4 +1,5 @@
 import { coursesApi, enrolmentsApi, coursesOpenTo } from '#models/courses/courses.api';
+import { courseGroupsApi } from '#models/courses/groups.api';
 import { LIMITS } from '#models/base/limits';
 import { termsApi } from '#models/courses/terms.api';
 import { EVERYONE } from '#models/access/who';
@@ -13,7 +14,10 @@ export const coursesPrefetch: Prefetch[] = [
     async run(save, user) {
       const { items } = await save(coursesApi.list, coursesOpenTo(user) ?? {});
       await Promise.all(items.map(({ id }) => save(coursesApi.read, { id })));
-      if (user.teaches) await Promise.all(items.map(({ id }) => save(enrolmentsApi.list, { id })));
+      if (user.teaches)
+        await Promise.all(
+          items.flatMap(({ id }) => [save(enrolmentsApi.list, { id }), save(courseGroupsApi.list, { id })]),
+        );
     },
   },
 ];

@@ -36,7 +36,10 @@
         text="The gradebook has a row for each student, and a column for each assignment, quiz and exam paper."
       />
     } @else {
-      <div class="cluster"><app-search-box class="grow" label="Search students" [(value)]="search" /></div>
+      <div class="cluster">
+        <app-search-box class="grow" label="Search students" [(value)]="search" />
+        <app-group-select [groups]="groups.data()?.items" />
+      </div>
       @if (rows().length > 0) {
         <app-mark-grid class="grow" [rows]="rows()">
           <div class="headings">
@@ -62,7 +65,7 @@
           <ng-template #studentRow let-row><app-gradebook-row [of]="data" [row]="row" /></ng-template>
         </app-mark-grid>
       } @else {
-        <app-empty role="status" heading="No students match" text="Check the name or number." />
+        <app-empty role="status" heading="No students match" text="Check the name, the number or the group." />
       }
     }
   }

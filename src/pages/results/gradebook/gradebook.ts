@@ -11,7 +11,7 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { counted } from '#models/base/plural';
-import { fold, searchFor } from '#models/base/search';
+import { searchFor } from '#models/base/search';
 import { sumOf } from '#models/base/sum';
 import { courseGroupsApi } from '#models/courses/groups.api';
 import { gradebookApi, type Gradebook } from '#models/results/gradebook.api';
@@ -19,6 +19,7 @@ import { needsPlacing, weightsOf } from '#models/results/rule/plan';
 import { isAwaited } from '#models/results/rule/scheme';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
+import { GroupSelect } from '../../shared/courses/group-select';
 import { Empty } from '../../shared/feedback/empty';
 import { Notice } from '../../shared/feedback/notice';
 import { Stamp } from '../../shared/feedback/stamp';
@@ -31,6 +32,7 @@ import { Dialog } from '../../shared/layout/dialog';
 import { DecimalPipe } from '../../shared/layout/format-pipes';
 import { Page } from '../../shared/layout/page';
 import { SearchBox } from '../../shared/lists/search-box';
+import { urlParam } from '../../shared/lists/url-params';
 import { Disputes } from '../grid/disputes';
 import { MarkBook } from '../grid/mark-book';
 import { MarkGrid } from '../grid/mark-grid';
@@ -50,6 +52,7 @@ import { GradebookRowView } from './gradebook-row';
     DownloadButton,
     Empty,
     GradebookRowView,
+    GroupSelect,
     ImportPanel,
     MarkGrid,
     Notice,
@@ -79,23 +82,21 @@ export class GradebookPage {
   protected readonly afterImport: Action[] = [{ label: 'Done', primary: true, run: () => this.importing.set(false) }];
   protected readonly mayPlan = computed(() => this.isOffice || !!this.book.gradebook.data()?.maySign);
 
-  private readonly mayReadGroups = !this.isOffice || inject(Session).can(['records']);
-  private readonly groups = query(courseGroupsApi.list, () =>
-    this.mayReadGroups && this.search() ? { id: this.id() } : undefined,
-  );
+  protected readonly groups = query(courseGroupsApi.list, () => ({ id: this.id() }));
+  private readonly groupId = urlParam('group');
 
-  /** A search for a group's whole name gives its students. */
+  private readonly rowsOfGroup = computed(() => {
+    const [groupId, students] = [this.groupId(), this.groups.data()?.students];
+    if (!groupId || !students) return this.book.rows();
+    const members = new Set(
+      students.filter(({ groupIds }) => groupIds.includes(groupId)).map(({ studentId }) => studentId),
+    );
+    return this.book.rows().filter(({ studentId }) => members.has(studentId));
+  });
+
   protected readonly rows = computed(() => {
-    const { items = [], students = [] } = this.groups.data() ?? {};
-    const group = items.find(({ name }) => fold(name) === fold(this.search()));
-    if (group) {
-      const members = new Set(
-        students.filter(({ groupIds }) => groupIds.includes(group.id)).map(({ studentId }) => studentId),
-      );
-      return this.book.rows().filter(({ studentId }) => members.has(studentId));
-    }
     const fits = searchFor(this.search());
-    return this.book.rows().filter(({ studentName, studentNo }) => fits(studentName, studentNo));
+    return this.rowsOfGroup().filter(({ studentName, studentNo }) => fits(studentName, studentNo));
   });
 
   protected readonly weights = computed(() => {
