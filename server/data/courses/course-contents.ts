@@ -41,7 +41,7 @@ export async function courseContents(reader: Reader, courseId: string): Promise<
     materialsOf(reader, courseId),
     selectSessions(reader, { courseId }),
     studentId
-      ? workInCourse(db, courseId, studentId)
+      ? workInCourse(reader, courseId)
       : selectAssignments(db, { courseId }).then((rows) => rows.map(withMaxMarks)),
   ]);
   return { groups, units, ...materials, sessions, assignments };

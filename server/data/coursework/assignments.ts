@@ -12,6 +12,8 @@ import { assignmentIsFor, excusedFrom, inGroup } from '../courses/group-scopes';
 import { withMaxMarks } from '../results/max-marks';
 import { matches, paged } from '../query/paging';
 import { inOwnCourse, stillEnrolled, type Viewer } from '../query/scopes';
+import { awaitsUnit } from './awaited-work';
+import type { Reader } from './materials';
 
 export type AssignmentFilter = Parsed<typeof assignmentsApi.list>;
 /** An assignment without its files and its groups' due times. */
@@ -47,13 +49,14 @@ export const OUTLINE_COLUMNS = [
   'assignments.isQuiz',
 ] as const;
 
-/** For a query on `assignments`: it is in the viewer's course and, for a student, set for them. */
-export function isOwnAssignment(viewer: Viewer): Expression<SqlBool> {
+/** For a query on `assignments`: it is in the viewer's course and, for a student, set for them and not hidden. */
+export function isOwnAssignment(viewer: Reader): Expression<SqlBool> {
   const inCourse = inOwnCourse(viewer, 'assignments.courseId');
-  return viewer.user.role === 'student' ? sql`(${inCourse} and ${assignmentIsFor(viewer.user.id)})` : inCourse;
+  if (viewer.user.role !== 'student') return inCourse;
+  return sql`(${inCourse} and ${assignmentIsFor(viewer.user.id)} and not ${awaitsUnit(viewer.now)})`;
 }
 
-function ownAssignments(viewer: Viewer): SelectQueryBuilder<Tables, 'assignments' | 'courses', object> {
+function ownAssignments(viewer: Reader): SelectQueryBuilder<Tables, 'assignments' | 'courses', object> {
   return viewer.db
     .selectFrom('assignments')
     .innerJoin('courses', 'courses.id', 'assignments.courseId')
@@ -61,7 +64,7 @@ function ownAssignments(viewer: Viewer): SelectQueryBuilder<Tables, 'assignments
 }
 
 /** The row check behind every route on an assignment. Its `dueAt` is the class's, whoever asks. */
-export async function findAssignment(viewer: Viewer, id: string): Promise<AssignmentRow | undefined> {
+export async function findAssignment(viewer: Reader, id: string): Promise<AssignmentRow | undefined> {
   const query = ownAssignments(viewer)
     .select([...ASSIGNMENT_COLUMNS, 'unitId', 'brief', 'formatted', 'rubric'])
     .where('assignments.id', '=', id);
@@ -74,10 +77,7 @@ const HAS_WORK_TO_GRADE = sql<SqlBool>`exists (select 1 from submissions
   where submissions."assignmentId" = assignments.id and ${AWAITS_MARKS})`;
 
 /** For staff. An archived course's assignments are listed only when it is asked for by id. */
-export async function listSetAssignments(
-  viewer: Viewer & { now: string },
-  filter: AssignmentFilter,
-): Promise<Page<AssignmentSummary>> {
+export async function listSetAssignments(viewer: Reader, filter: AssignmentFilter): Promise<Page<AssignmentSummary>> {
   const { courseId, status, q } = filter;
   const isAhead = sql<SqlBool>`assignments."dueAt" >= ${viewer.now}`;
   const statuses = {
@@ -123,7 +123,7 @@ async function countWork({ db, today }: Viewer, ids: string[]): Promise<Map<stri
 }
 
 /** The sum of `toGrade` over the viewer's list of assignments. */
-export async function countAwaitingGrading(viewer: Viewer): Promise<number> {
+export async function countAwaitingGrading(viewer: Reader): Promise<number> {
   const { count } = await ownAssignments(viewer)
     .innerJoin('submissions', 'submissions.assignmentId', 'assignments.id')
     .select((eb) => eb.fn.countAll<number>().as('count'))
@@ -134,7 +134,7 @@ export async function countAwaitingGrading(viewer: Viewer): Promise<number> {
 }
 
 /** The class's own due times, from this instant on. */
-export async function setAssignmentsDueFrom(viewer: Viewer, from: string): Promise<AssignmentSummary[]> {
+export async function setAssignmentsDueFrom(viewer: Reader, from: string): Promise<AssignmentSummary[]> {
   const ahead = ownAssignments(viewer)
     .select(ASSIGNMENT_COLUMNS)
     .where('archived', '=', false)

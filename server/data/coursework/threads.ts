@@ -7,15 +7,18 @@ import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { assignmentIsFor } from '../courses/group-scopes';
 import { matches, paged } from '../query/paging';
-import { asMember, EVERY_ROW, inOwnCourse, type Viewer } from '../query/scopes';
+import { asMember, EVERY_ROW, inOwnCourse } from '../query/scopes';
+import { awaitsUnit } from './awaited-work';
+import type { Reader } from './materials';
 
 export type ThreadRow = ThreadSummary & { studentId: string | null };
 
 /** A private thread is read by its two sides alone, whatever duty anyone else holds. */
-function isReadBy(viewer: Viewer): Expression<SqlBool> {
+function isReadBy(viewer: Reader): Expression<SqlBool> {
   const { id, role } = viewer.user;
   const inCourse = inOwnCourse(viewer, 'threads.courseId');
-  const forClass = sql`threads."studentId" is null and ${role === 'student' ? assignmentIsFor(id) : EVERY_ROW}`;
+  const seesWork = role === 'student' ? sql`${assignmentIsFor(id)} and not ${awaitsUnit(viewer.now)}` : EVERY_ROW;
+  const forClass = sql`threads."studentId" is null and ${seesWork}`;
   if (role === 'student') return sql`(${inCourse} and (threads."studentId" = ${id} or (${forClass})))`;
   const teaches = inOwnCourse(asMember(viewer, viewer.user), 'threads.courseId');
   return sql`((${inCourse} and ${forClass})
@@ -35,7 +38,7 @@ type Filter = Partial<Parsed<typeof threadsApi.list>> & { threadId?: string; lim
 
 /** `id` is the course's. */
 export function listThreads(
-  viewer: Viewer,
+  viewer: Reader,
   { id, threadId, assignmentId, status, ...paging }: Filter,
 ): Promise<Page<ThreadRow>> {
   const threads = viewer.db
@@ -73,7 +76,7 @@ export function listThreads(
   return paged(threads, paging);
 }
 
-export async function findThread(viewer: Viewer, threadId: string): Promise<ThreadRow | undefined> {
+export async function findThread(viewer: Reader, threadId: string): Promise<ThreadRow | undefined> {
   return (await listThreads(viewer, { threadId, limit: 2, offset: 0 })).items[0];
 }
 

@@ -5,6 +5,8 @@ import { idsOf } from '#models/base/ids';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import { ASSIGNMENT_COLUMNS, OUTLINE_COLUMNS } from '../coursework/assignments';
+import { awaitsUnit } from '../coursework/awaited-work';
+import type { Reader } from '../coursework/materials';
 import { assignmentIsFor } from '../courses/group-scopes';
 import { withMaxMarks } from '../results/max-marks';
 import { stillEnrolled, type Viewer } from '../query/scopes';
@@ -80,11 +82,12 @@ function pairs(db: Db) {
 interface OfStudent {
   studentId: string;
   today: string;
+  now: string;
   from: string;
   onlyUnsubmitted: boolean;
 }
 
-const selectOfStudent = prepared((db, { studentId, today, from, onlyUnsubmitted }: OfStudent) =>
+const selectOfStudent = prepared((db, { studentId, today, now, from, onlyUnsubmitted }: OfStudent) =>
   pairs(db)
     .innerJoin('terms', 'terms.id', 'courses.termId')
     .select([
@@ -96,6 +99,7 @@ const selectOfStudent = prepared((db, { studentId, today, from, onlyUnsubmitted 
     ])
     .where('enrolments.studentId', '=', studentId)
     .where(stillEnrolled(today))
+    .where((eb) => eb.not(awaitsUnit(now)))
     .where((eb) =>
       eb.or([eb('terms.end', '>=', from), eb('assignments.dueAt', '>=', from), eb('extensions.dueAt', '>=', from)]),
     )
@@ -105,10 +109,10 @@ const selectOfStudent = prepared((db, { studentId, today, from, onlyUnsubmitted 
 
 /** One student's assignments, by their own due times. `from` leaves out those whose term and deadline ended before that date. */
 export async function assignmentsOfStudent(
-  { db, user, today }: Viewer,
+  { db, user, today, now }: Reader,
   { from = '', onlyUnsubmitted = false } = {},
 ): Promise<(AssignmentSummary & { archived: boolean; search: string })[]> {
-  const rows = await selectOfStudent(db, { studentId: user.id, today, from, onlyUnsubmitted });
+  const rows = await selectOfStudent(db, { studentId: user.id, today, now, from, onlyUnsubmitted });
   return rows.map((row) => {
     const { id, courseId, courseCode, courseTitle, title, groupId, groupName, isQuiz, practice, gradesHeld, archived } =
       row;
@@ -121,18 +125,20 @@ export async function assignmentsOfStudent(
   });
 }
 
-const selectInCourse = prepared((db, { studentId, courseId }: { studentId: string; courseId: string }) =>
-  pairs(db)
-    .select([...OUTLINE_COLUMNS, ...WORK_COLUMNS, 'gradesHeld'])
-    .where('enrolments.studentId', '=', studentId)
-    .where('enrolments.courseId', '=', courseId)
-    .orderBy('assignments.dueAt')
-    .orderBy('assignments.id'),
+const selectInCourse = prepared(
+  (db, { studentId, courseId, now }: { studentId: string; courseId: string; now: string }) =>
+    pairs(db)
+      .select([...OUTLINE_COLUMNS, ...WORK_COLUMNS, 'gradesHeld'])
+      .where('enrolments.studentId', '=', studentId)
+      .where('enrolments.courseId', '=', courseId)
+      .where((eb) => eb.not(awaitsUnit(now)))
+      .orderBy('assignments.dueAt')
+      .orderBy('assignments.id'),
 );
 
 /** A course's assignments as its screen lists them for one student. */
-export async function workInCourse(db: Db, courseId: string, studentId: string): Promise<CourseDetail['assignments']> {
-  return (await selectInCourse(db, { studentId, courseId })).map((row) => ({
+export async function workInCourse({ db, user, now }: Reader, courseId: string): Promise<CourseDetail['assignments']> {
+  return (await selectInCourse(db, { studentId: user.id, courseId, now })).map((row) => ({
     ...withMaxMarks(row),
     own: ownWorkIn(row),
   }));

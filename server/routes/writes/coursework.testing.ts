@@ -10,7 +10,7 @@ export const consequences: ConsequencesTable = {
   'POST /courses/:id/links': 'silent',
   'POST /courses/:id/pages': 'silent',
   'POST /courses/:id/units': 'silent',
-  'PATCH /units/:id': 'silent',
+  'PATCH /units/:id': 'tells student',
   'DELETE /units/:id': 'silent',
   'PUT /courses/:id/order': 'silent',
   'POST /courses/:id/copied-content': 'audited',

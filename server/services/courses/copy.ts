@@ -14,6 +14,8 @@ export interface CourseCopy {
   assignments: Copies;
   /** The course of each original assignment. */
   courseOf: ReadonlyMap<string, string>;
+  /** When each original assignment was set, if that was before it fell due. */
+  setAt: ReadonlyMap<string, string>;
   /** The same weekday and time, in the same week of the new term. Takes the original course's id. */
   shift(courseId: string, instant: string): string;
   /** That person, if they teach the copy of this course. */
@@ -24,9 +26,11 @@ export interface CourseCopy {
 const COPIERS: ((tx: Tx, copy: CourseCopy) => Promise<unknown>)[] = [
   ({ db }, { assignments }) => copyRows(db, 'assignmentFiles', ['assignmentId', assignments]),
   ({ db }, copy) =>
-    copyRows(db, 'quizzes', ['assignmentId', copy.assignments], ({ assignmentId, opensAt }) => ({
-      opensAt: opensAt && copy.shift(copy.courseOf.get(assignmentId) ?? '', opensAt),
-    })),
+    copyRows(db, 'quizzes', ['assignmentId', copy.assignments], ({ assignmentId, opensAt }) => {
+      // One that opened when it was set, in week 8, must not be open from the first day.
+      const opened = opensAt ?? copy.setAt.get(assignmentId);
+      return { opensAt: opened ? copy.shift(copy.courseOf.get(assignmentId) ?? '', opened) : null };
+    }),
   ({ db }, { assignments }) => copyRows(db, 'quizQuestions', ['assignmentId', assignments]),
   ({ db }, { courses, assignments }) => copyPlans(db, courses, assignments),
 ];
@@ -79,12 +83,14 @@ export async function copyContent(
   await copyRows(db, 'materialPictures', ['materialId', materials]);
 
   const courseOf = new Map<string, string>();
+  const setAt = new Map<string, string>();
   const assignments = await copyRows(
     db,
     'assignments',
     ['courseId', courses],
-    ({ id, courseId, unitId, groupId, dueAt }) => {
+    ({ id, courseId, unitId, groupId, dueAt, createdAt: set }) => {
       courseOf.set(id, courseId);
+      if (set < dueAt) setAt.set(id, set);
       return {
         unitId: copyOf(units, unitId),
         groupId: copyOf(groups, groupId),
@@ -101,7 +107,7 @@ export async function copyContent(
   });
   for (const courseId of timed) await applyGroupDueTimes(db, courseId);
 
-  const copy = { courses, groups, assignments, courseOf, shift, teacherFor };
+  const copy = { courses, groups, assignments, courseOf, setAt, shift, teacherFor };
   for (const copier of COPIERS) await copier(tx, copy);
   return copy;
 }

@@ -3,14 +3,11 @@ import type { Page } from '#models/base/fields';
 import { matchesWords, searchWords } from '#models/base/search';
 import { listSetAssignments, setAssignmentsDueFrom, type AssignmentFilter } from '../../data/coursework/assignments';
 import { pageFrom } from '../../data/query/paging';
-import type { Viewer } from '../../data/query/scopes';
+import type { Reader } from '../../data/coursework/materials';
 import { assignmentsOfStudent } from '../../data/insights/student-work';
 
 /** With `status: 'due'` it is a student's "Assignments due", and costs one prepared statement. */
-export async function listAssignments(
-  viewer: Viewer & { now: string },
-  filter: AssignmentFilter,
-): Promise<Page<AssignmentSummary>> {
+export async function listAssignments(viewer: Reader, filter: AssignmentFilter): Promise<Page<AssignmentSummary>> {
   if (viewer.user.role !== 'student') return listSetAssignments(viewer, filter);
 
   // A student has at most a few hundred, so one prepared statement and a filter here beat building a query each time.
@@ -28,7 +25,7 @@ export async function listAssignments(
 }
 
 /** For the calendar feed: the viewer's deadlines from a date on. A student's include their extensions. */
-export async function dueDatesFrom(viewer: Viewer, from: string): Promise<AssignmentSummary[]> {
+export async function dueDatesFrom(viewer: Reader, from: string): Promise<AssignmentSummary[]> {
   if (viewer.user.role !== 'student') return setAssignmentsDueFrom(viewer, from);
   return (await assignmentsOfStudent(viewer, { from })).filter(
     ({ archived, excused, dueAt }) => !archived && !excused && dueAt >= from,

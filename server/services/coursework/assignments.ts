@@ -14,6 +14,7 @@ import {
   updateAssignment,
   type AssignmentRow,
 } from '../../data/coursework/assignments';
+import { isAwaited } from '../../data/coursework/awaited-work';
 import { applyGroupDueTimes, groupDueTimesOf, setGroupDueTimes } from '../../data/coursework/due-times';
 import { hasSubmissions } from '../../data/coursework/submissions';
 import { attachedFiles, setAttachedFiles } from '../../data/files/attached';
@@ -31,7 +32,7 @@ import { tell } from '../engine/transaction';
 import { ownUploads } from '../files/files';
 import { listAssignments } from './assignment-lists';
 import { exportMarks } from './assignment-marks-csv';
-import { notifyOf } from './assignment-notices';
+import { dueTimes, newsOf, notifyOf } from './assignment-notices';
 import { exportWork } from './assignment-zip';
 import { announceGrades, fitGrades, lockAssignment } from './grading';
 import { studentExceptions, studentOn } from './student-exceptions';
@@ -75,12 +76,6 @@ async function saveParts(
     await followAbsences(tx, { id, courseId, dueAt: time });
 }
 
-/** Each student's own due time, for those of whom it is asked. */
-async function dueTimes(tx: Tx, id: string): Promise<Map<string, string>> {
-  const asked = (await classWork(tx, id)).filter(({ withdrawn, excused }) => !withdrawn && !excused);
-  return new Map(asked.map(({ studentId, dueAt }) => [studentId, dueAt]));
-}
-
 /** Tells those for whom it is new, and those whose due time has moved, each of their own time. */
 async function announceDueTimes(tx: Tx, assignment: AssignmentRow, before = new Map<string, string>()): Promise<void> {
   const changed = [...(await dueTimes(tx, assignment.id))].filter(
@@ -88,7 +83,7 @@ async function announceDueTimes(tx: Tx, assignment: AssignmentRow, before = new 
   );
   for (const alike of groupBy(changed, ([studentId, dueAt]) => `${before.has(studentId)} ${dueAt}`).values()) {
     const [[first, dueAt]] = alike;
-    const news = before.has(first) ? 'New due time' : assignment.isQuiz ? 'New quiz' : 'New assignment';
+    const news = before.has(first) ? 'New due time' : newsOf(assignment);
     await notifyOf(tx, { ...assignment, dueAt }, news, { userIds: alike.map(([studentId]) => studentId) });
   }
 }
@@ -116,7 +111,7 @@ export async function editAssignment(tx: Tx, edit: Parsed<typeof assignmentsApi.
   const { id, rescale = false, ...changes } = mergeEdit(tx, assignmentsApi.update, edit, before);
   const edited = { ...before, ...changes };
   await checkSettings(tx, courseId, edited, before.fileIds);
-  const dueBefore = await dueTimes(tx, id);
+  const dueBefore = (await isAwaited(tx.db, tx.now, id)) ? undefined : await dueTimes(tx, id);
   await updateAssignment(tx.db, id, edited);
   await saveParts(tx, courseId, id, edited);
   // Marks that are rescaled as they are released are announced once.

@@ -4,6 +4,7 @@ import type { Recipients } from '#models/messages/recipients';
 import { findOwnCourse } from '../../data/courses/courses';
 import { groupsOf } from '../../data/courses/groups';
 import { findAssignment } from '../../data/coursework/assignments';
+import { isAwaited } from '../../data/coursework/awaited-work';
 import {
   deletePost,
   deleteThread,
@@ -124,7 +125,8 @@ export const threadsHandlers: Handlers<typeof threadsApi> = {
       ? await lecturersOf(tx, courseId, user.id)
       : ({ courseId, only: 'student', groupId: assignment?.groupId } as const);
     const news = isStudent ? `${user.name} asked a question in ${code}` : `${user.name} started a thread in ${code}`;
-    await notify(tx, { to, topic: 'classes', title: news, body: title, link: linkTo(thread) });
+    if (!assignment || !(await isAwaited(tx.db, tx.now, assignment.id)))
+      await notify(tx, { to, topic: 'classes', title: news, body: title, link: linkTo(thread) });
     refresh(tx, thread);
     return thread;
   },

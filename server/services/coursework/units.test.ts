@@ -4,11 +4,14 @@ import { newAndDue, outlineOf } from '#models/courses/outline';
 import { termsApi } from '#models/courses/terms.api';
 import { assignmentsApi, submissionsApi } from '#models/coursework/assignments.api';
 import { materialsApi, unitsApi } from '#models/coursework/materials.api';
+import { threadsApi } from '#models/coursework/threads.api';
 import { filesApi } from '#models/files/files.api';
 import { newTermApi } from '#models/timetable/new-term.api';
 import { patternsApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
-import { twoSections, upload } from '../courses/teaching.testing';
+import { told, twoSections, upload } from '../courses/teaching.testing';
+import { systemContext } from '../engine/context';
+import { remindOfDeadlines } from './assignment-notices';
 
 const campus = useCampus({ institution: { timeZone: 'Europe/Warsaw' } });
 const outline = async (person, id: string) =>
@@ -60,6 +63,44 @@ test('content keeps its order, and what has yet to appear reaches a student by n
   expect([...due, ...fresh].map(({ title }) => title)).toEqual(['Essay', 'Answers', 'Page']);
 });
 
+test('work in a unit that has yet to appear is hidden with it, and announced once when it appears', async () => {
+  const { id, ana, lecturer, set } = await twoSections(campus);
+  const appearsAt = '2027-01-06T08:00:00.000Z';
+  const unit = await lecturer.call(unitsApi.create, { id, title: 'One', appearsAt });
+  const fileId = await upload(lecturer, 'paper.txt');
+  const paper = await set({ title: 'Take-home', unitId: unit.id, fileIds: [fileId] });
+  const thread = await lecturer.call(threadsApi.ask, { id, assignmentId: paper.id, title: 'Hint', body: 'Use Snell.' });
+  await lecturer.call(assignmentsApi.extend, { id: paper.id, studentId: ana.id, dueAt: '2027-01-12T12:00:00Z' });
+  await set({ title: 'Due sooner', unitId: unit.id, dueAt: '2027-01-05T12:00:00Z' });
+  const seen = async () => ({
+    statuses: [
+      (await ana.send(assignmentsApi.read, { id: paper.id })).status,
+      (await ana.send(filesApi.download, { id: fileId })).status,
+      (await ana.send(threadsApi.read, { id: thread.id })).status,
+    ],
+    listed: (await ana.call(assignmentsApi.list, { courseId: id })).total,
+    inCourse: (await ana.call(coursesApi.read, { id })).assignments.length,
+    notices: (await told(ana)).filter((title) => /Take-home|thread/.test(title)),
+  });
+  expect(await seen()).toEqual({ statuses: [404, 404, 404], listed: 1, inCourse: 1, notices: [] });
+  expect((await lecturer.send(unitsApi.remove, { id: unit.id })).status).toBe(409);
+
+  campus.clock.set(appearsAt);
+  for (let run = 0; run < 2; run++)
+    await remindOfDeadlines.run({
+      ...(await systemContext(campus.runtime)),
+      attempt: 1,
+      stopping: AbortSignal.any([]),
+    });
+  const notices = [expect.stringMatching(/^New assignment: Take-home/)];
+  expect(await seen()).toEqual({ statuses: [200, 200, 200], listed: 2, inCourse: 2, notices });
+
+  const later = await lecturer.call(unitsApi.create, { id, title: 'Two', appearsAt: '2027-01-08T08:00:00Z' });
+  await set({ title: 'Brought forward', unitId: later.id });
+  await lecturer.call(unitsApi.update, { id: later.id, appearsAt: null });
+  expect((await told(ana)).filter((title) => title.includes('Brought forward'))).toHaveLength(1);
+});
+
 test('a copy has the units, groups and assignments, at the same times of the same weeks, and nothing of the students', async () => {
   const { course, id, ana, lecturer, b, set } = await twoSections(campus);
   await campus.admin.call(termsApi.update, {
@@ -77,6 +118,7 @@ test('a copy has the units, groups and assignments, at the same times of the sam
     unitId: unit.id,
     groupDueTimes: [{ groupId: b.id, dueAt: '2027-01-13T12:00:00Z' }],
   });
+  campus.clock.set(unit.appearsAt);
   await ana.call(submissionsApi.submit, { id: essay.id, text: 'Mine' });
   await lecturer.call(patternsApi.create, {
     id,

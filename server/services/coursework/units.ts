@@ -1,6 +1,8 @@
 import { conflict, found, invalid } from '#models/base/refusal';
 import { unitsApi } from '#models/coursework/materials.api';
 import { findCourse, findOwnCourse } from '../../data/courses/courses';
+import { findAssignment } from '../../data/coursework/assignments';
+import { awaitedWorkIds } from '../../data/coursework/awaited-work';
 import { deleteUnit, findOwnUnit, hasContent, insertUnit, setOrder, updateUnit } from '../../data/coursework/units';
 import { lockRow } from '../../data/query/locks';
 import { copyContent } from '../courses/copy';
@@ -9,6 +11,7 @@ import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
 import { mergeEdit } from '../engine/merge-edit';
 import { tell } from '../engine/transaction';
+import { announceAppeared } from './assignment-notices';
 
 export async function checkUnit(tx: Tx, courseId: string, unitId: string | null | undefined): Promise<void> {
   if (unitId && (await findOwnUnit(tx, unitId))?.courseId !== courseId)
@@ -26,13 +29,20 @@ export const unitsHandlers: Handlers<typeof unitsApi> = {
     await lockRow(tx.db, 'units', edit.id);
     const before = found(await findOwnUnit(tx, edit.id), 'unit');
     const unit = { ...before, ...mergeEdit(tx, unitsApi.update, edit, before) };
+    const awaited = await awaitedWorkIds(tx.db, tx.now, { unitId: unit.id });
     await updateUnit(tx.db, unit);
-    tell(tx, { courseId: unit.courseId });
+    for (const id of awaited) await announceAppeared(tx, found(await findAssignment(tx, id), 'assignment'));
+    tell(tx, { courseId: unit.courseId }, [...tx.tags, 'assignments', 'quizzes']);
     return unit;
   },
 
   async remove(tx, { id }) {
     const unit = found(await findOwnUnit(tx, id), 'unit');
+    if ((await awaitedWorkIds(tx.db, tx.now, { unitId: id })).length > 0)
+      throw conflict(
+        'has_hidden_work',
+        `Students would see the assignments and quizzes of ${unit.title} at once. Move or delete those first.`,
+      );
     await deleteUnit(tx.db, unit);
     tell(tx, { courseId: unit.courseId });
     return {};

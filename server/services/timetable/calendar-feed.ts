@@ -37,12 +37,14 @@ async function eventsOf(context: PublicContext, viewer: Viewer): Promise<Calenda
     location: paper.room,
     url: `${publicUrl}/exams/${paper.examId}`,
   }));
-  const deadlines = (await dueDatesFrom(viewer, span.from)).map(({ id, isQuiz, title, courseCode, dueAt }) => ({
-    uid: `assignment-${id}@${campus}`,
-    title: `Due: ${title} (${courseCode})`,
-    start: dueAt,
-    url: `${publicUrl}${screenOf({ id, isQuiz })}`,
-  }));
+  const deadlines = (await dueDatesFrom({ ...viewer, now: context.now }, span.from)).map(
+    ({ id, isQuiz, title, courseCode, dueAt }) => ({
+      uid: `assignment-${id}@${campus}`,
+      title: `Due: ${title} (${courseCode})`,
+      start: dueAt,
+      url: `${publicUrl}${screenOf({ id, isQuiz })}`,
+    }),
+  );
   const halls = (await hallsWatchedBy(context.db, { userId: viewer.user.id, from: span.from })).map((hall) => ({
     uid: `hall-${hall.id}@${campus}`,
     title: `Invigilate: ${hall.examName}`,

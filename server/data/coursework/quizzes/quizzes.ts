@@ -10,8 +10,8 @@ import { prepared } from '../../../storage/prepared';
 import type { Tables } from '../../../storage/tables';
 import { inChunks } from '../../query/bulk';
 import { preparedForViewer } from '../../query/prepared-for-viewer';
-import type { Viewer } from '../../query/scopes';
 import { isOwnAssignment } from '../assignments';
+import type { Reader } from '../materials';
 
 export interface QuizRow extends QuizSettings {
   id: string;
@@ -40,13 +40,13 @@ function quizWithId(db: Db, id: string) {
 }
 
 const selectQuiz = prepared((db, { id }: { id: string }) => quizWithId(db, id));
-const selectOwnQuiz = preparedForViewer((viewer, { id }: { id: string }) =>
-  quizWithId(viewer.db, id).where(isOwnAssignment(viewer)),
+const selectOwnQuiz = preparedForViewer((viewer, { id, now }: { id: string; now: string }) =>
+  quizWithId(viewer.db, id).where(isOwnAssignment({ ...viewer, now })),
 );
 
 /** The row check behind every route on a quiz. */
-export async function findQuiz(viewer: Viewer, id: string): Promise<QuizRow | undefined> {
-  return (await selectOwnQuiz(viewer, { id }))[0];
+export async function findQuiz(viewer: Reader, id: string): Promise<QuizRow | undefined> {
+  return (await selectOwnQuiz(viewer, { id, now: viewer.now }))[0];
 }
 
 /** For an attempt, which has its own check: its student may since have left the group or the course. */
@@ -207,7 +207,9 @@ export async function saveAllowance(
 
 const selectLatest = prepared((db, { id }: { id: string }) =>
   db.selectNoFrom([
-    sql<string | null>`(select max("dueAt") from extensions where "assignmentId" = ${id})`.as('extendedTo'),
+    // A group's time counts even while it is empty: those who missed the quiz may be put in it later.
+    sql<string | null>`(select max("dueAt") from (select "dueAt" from extensions where "assignmentId" = ${id}
+      union all select "dueAt" from "groupDueTimes" where "assignmentId" = ${id}) as later)`.as('extendedTo'),
     sql<number | null>`(select max("extraMinutes") from "quizAllowances" where "assignmentId" = ${id})`.as(
       'extraMinutes',
     ),

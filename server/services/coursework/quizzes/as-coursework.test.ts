@@ -40,6 +40,41 @@ test('a quiz stands in its unit, and follows groups and their due times', async 
   expect((await early.read()).questions[0].review).toBeUndefined();
 });
 
+test('the key waits for a make-up group that has nobody in it yet', async () => {
+  const { id, course, student, lecturer, details, edit } = await classWithQuiz(campus, [CAPITAL]);
+  const groups = [{ name: 'Make-up', studentIds: [] }];
+  const [group] = (await lecturer.call(courseGroupsApi.arrange, { id: course.id, kind: 'Sitting', groups })).items;
+  await edit({ groupDueTimes: [{ groupId: group.id, dueAt: minutesAfter(details.dueAt, 60) }] });
+  const attempt = await sit(campus, student, id);
+  await attempt.finish();
+  campus.clock.set(minutesAfter(details.dueAt, 1));
+  expect((await attempt.read()).questions[0].review).toBeUndefined();
+  campus.clock.set(minutesAfter(details.dueAt, 61));
+  expect((await attempt.read()).questions[0].review).toBeDefined();
+});
+
+test('a quiz cannot be started before its unit appears', async () => {
+  const { id, course, student, lecturer, edit } = await classWithQuiz(campus, [CAPITAL]);
+  const appearsAt = minutesAfter(campus.clock.now(), 60);
+  await edit({ unitId: (await lecturer.call(unitsApi.create, { id: course.id, title: 'Week 2', appearsAt })).id });
+  for (const route of [quizzesApi.read, attemptsApi.start])
+    expect((await student.send(route, { id })).status).toBe(404);
+  campus.clock.set(appearsAt);
+  expect((await sit(campus, student, id)).questions).toHaveLength(1);
+});
+
+test('the copy of a quiz that opened when it was set opens in the same week of its own term', async () => {
+  const { course, student, lecturer } = await classWithQuiz(campus, [CAPITAL]);
+  const [start, end] = [campus.term.start, campus.term.end].map((day) => addDays(day, 280));
+  const term = await campus.admin.call(termsApi.create, { name: 'Next year', start, end });
+  const next = await campus.course({ faculty: [lecturer], students: [student], termId: term.id });
+  await lecturer.call(unitsApi.copyFrom, { id: next.id, fromCourseId: course.id });
+  const [{ id }] = (await lecturer.call(coursesApi.read, { id: next.id })).assignments;
+  expect((await student.send(attemptsApi.start, { id })).status).toBe(409);
+  campus.later(280 * 86_400);
+  expect((await sit(campus, student, id)).questions).toHaveLength(1);
+});
+
 test('its marks make the course result, without practice or what is excused', async () => {
   const { id, course, student, classmate, lecturer, details } = await classWithQuiz(campus, [CAPITAL, ROUND]);
   const other = await lecturer.call(quizzesApi.create, { ...details, id: course.id });
