@@ -11,6 +11,8 @@ export interface SavedMaterial {
   sizeBytes: number;
   courseId: string;
   courseCode: string;
+  /** For a page's picture or a brief's file: the key of the read that names it. */
+  heldBy?: string;
 }
 
 const FOLDER = 'downloads';

@@ -12,9 +12,10 @@ import { Identity } from '../../data/identity';
 import { DeviceShare } from '../../providers/share';
 import { SavedFiles, type SavedMaterial } from '../../storage/saved-files';
 import { Session } from '../accounts/session';
+import { attachedTo, HOLDER_KEY, holdersIn, type Holder } from './attached-files';
 
 export type { SavedMaterial };
-type Course = Pick<CourseDetail, 'id' | 'code' | 'materials'>;
+type Course = Pick<CourseDetail, 'id' | 'code' | 'materials' | 'readings' | 'assignments'>;
 
 function entryFor(course: Course, { id, fileId, title, sizeBytes }: Material): SavedMaterial {
   return { id, fileId, title, sizeBytes, courseId: course.id, courseCode: course.code };
@@ -24,7 +25,7 @@ function without<Value>(map: ReadonlyMap<string, Value>, key: string): Map<strin
   return new Map([...map].filter(([other]) => other !== key));
 }
 
-/** The materials that the signed-in person keeps on this device, singly or by the course. */
+/** The materials that the signed-in person keeps on this device, singly or by the course with its attached files. */
 @Injectable({ providedIn: 'root' })
 export class OfflineMaterials {
   private readonly api = inject(Api);
@@ -58,6 +59,7 @@ export class OfflineMaterials {
     this.answers.arrivals.subscribe(({ key, data }) => {
       // Nobody is waiting, and what fails is tried again with the course's next answer.
       if (/^\/courses\/\d+$/.test(key)) this.catchUp(data as Course).catch(() => undefined);
+      if (HOLDER_KEY.test(key)) this.catchUpWithHolder(key, data as Holder).catch(() => undefined);
     });
   }
 
@@ -72,17 +74,7 @@ export class OfflineMaterials {
 
   /** Resolves quietly if it is cancelled by `drop`. */
   keep(course: Course, material: Material): Promise<void> {
-    const { id } = material;
-    const running = this.transfers.get(id);
-    if (running || this.kept().has(id)) return running?.done ?? Promise.resolve();
-    const stop = new AbortController();
-    const owner = this.owner();
-    this.fractions.update((all) => new Map(all).set(id, 0));
-    const done = this.oneAtATime(() => this.download(owner, entryFor(course, material), stop.signal)).finally(() => {
-      if (!stop.signal.aborted) this.endTransfer(id);
-    });
-    this.transfers.set(id, { courseId: course.id, stop, done });
-    return done;
+    return this.save(entryFor(course, material));
   }
 
   /** Also stops following its course, which would fetch it again. */
@@ -93,11 +85,17 @@ export class OfflineMaterials {
   async keepCourse(course: Course): Promise<void> {
     await this.follow(course.id, true);
     try {
-      await Promise.all(course.materials.map((material) => this.keep(course, material)));
+      await Promise.all([
+        ...course.materials.map((material) => this.keep(course, material)),
+        ...holdersIn(course).map(async (read) => {
+          const holder = (await this.answers.held(read)) ?? (await this.answers.refresh(read));
+          await this.keepAttached(course, read.key, holder as Holder);
+        }),
+      ]);
     } catch (error) {
       if (!(error instanceof Refusal && error.code === 'device_full')) throw error;
       // Fetching the rest, now and after every refresh, would only spend the person's data.
-      for (const { id } of course.materials) this.endTransfer(id);
+      for (const [id, { courseId }] of [...this.transfers]) if (courseId === course.id) this.endTransfer(id);
       await this.follow(course.id, false);
       throw error;
     }
@@ -130,7 +128,9 @@ export class OfflineMaterials {
   /** Removes what the course no longer has, renames what it has renamed and, if it is followed, fetches the rest. */
   private async catchUp(course: Course): Promise<void> {
     await this.loading;
+    const holders = new Set(holdersIn(course).map(({ key }) => key));
     for (const saved of [...this.kept().values()].filter(({ courseId }) => courseId === course.id)) {
+      if (saved.heldBy && holders.has(saved.heldBy)) continue;
       const material = course.materials.find(({ id }) => id === saved.id);
       if (!material) await this.forget(saved.id);
       else if (material.title !== saved.title) await this.record(this.owner(), entryFor(course, material));
@@ -138,12 +138,41 @@ export class OfflineMaterials {
     if (this.followed().includes(course.id)) await this.keepCourse(course);
   }
 
+  private async catchUpWithHolder(key: string, holder: Holder): Promise<void> {
+    await this.loading;
+    if (!this.followed().includes(holder.courseId)) return;
+    const course = (await this.answers.held(readOf(coursesApi.read, { id: holder.courseId }))) as Course | undefined;
+    if (course) await this.keepAttached(course, key, holder);
+  }
+
+  private async keepAttached({ id, code }: Course, key: string, holder: Holder): Promise<void> {
+    const wanted = attachedTo(holder, key, code);
+    for (const saved of [...this.kept().values()])
+      if (saved.heldBy === key && !wanted.some((entry) => entry.id === saved.id)) await this.forget(saved.id);
+    // It may have been switched off while the holder was being read.
+    if (this.followed().includes(id)) await Promise.all(wanted.map((entry) => this.save(entry)));
+  }
+
+  private save(entry: SavedMaterial): Promise<void> {
+    const { id, courseId } = entry;
+    const running = this.transfers.get(id);
+    if (running || this.kept().has(id)) return running?.done ?? Promise.resolve();
+    const stop = new AbortController();
+    const owner = this.owner();
+    this.fractions.update((all) => new Map(all).set(id, 0));
+    const done = this.oneAtATime(() => this.download(owner, entry, stop.signal)).finally(() => {
+      if (!stop.signal.aborted) this.endTransfer(id);
+    });
+    this.transfers.set(id, { courseId, stop, done });
+    return done;
+  }
+
   private async download(owner: string, material: SavedMaterial, signal: AbortSignal): Promise<void> {
     const onProgress = (fraction: number): void =>
       this.fractions.update((all) => new Map(all).set(material.id, fraction));
     try {
       const bytes = await this.api.download(filesApi.download, { id: material.fileId }, { signal, onProgress });
-      await this.record(owner, material, bytes);
+      await this.record(owner, { ...material, sizeBytes: bytes.size }, bytes);
       if (signal.aborted) await this.unrecord(owner, material.id);
     } catch (error) {
       if (!signal.aborted) throw error;

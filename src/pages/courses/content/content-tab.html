@@ -1,6 +1,6 @@
 <app-new-and-due [course]="course()" [viewer]="viewer" />
 
-@if (isStaff || course().materials.length > 0) {
+@if (isStaff || hasAnyToKeep()) {
   <div class="cluster between">
     @if (isStaff) {
       <div class="cluster">
@@ -9,7 +9,7 @@
         <app-action-menu label="Add something else" [actions]="additions()" />
       </div>
     }
-    @if (course().materials.length > 0) {
+    @if (hasAnyToKeep()) {
       <label class="check">
         <input #all type="checkbox" role="switch" [checked]="isFollowed()" (change)="toggleCourse(all)" />
         Keep all offline

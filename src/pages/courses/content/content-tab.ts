@@ -10,6 +10,7 @@ import { Outbox } from '../../../data/outbox';
 import { Offline } from '../../../data/offline';
 import { Clock } from '../../../data/clock';
 import { Session } from '../../../services/accounts/session';
+import { holdersIn } from '../../../services/coursework/attached-files';
 import { OfflineMaterials } from '../../../services/coursework/offline-materials';
 import type { Action } from '../../shared/layout/action';
 import { ActionMenu } from '../../shared/layout/action-menu';
@@ -80,6 +81,9 @@ export class ContentTab {
   protected readonly search = signal('');
   protected readonly count = computed(() => this.course().materials.length + this.course().readings.length);
   protected readonly hasSearch = computed(() => this.count() >= SEARCH_FROM || !!this.search());
+  protected readonly hasAnyToKeep = computed(
+    () => this.course().materials.length + holdersIn(this.course()).length > 0,
+  );
   protected readonly isFollowed = computed(() => this.offline.courseIds().includes(this.course().id));
   protected readonly totalBytes = computed(() => sumOf(this.course().materials, ({ sizeBytes }) => sizeBytes));
   protected readonly unsent = computed(() =>
@@ -133,7 +137,7 @@ export class ContentTab {
   }
 
   protected async toggleCourse(control: HTMLInputElement): Promise<void> {
-    const copies = this.course().materials.filter(({ id }) => this.offline.saved().has(id)).length;
+    const copies = [...this.offline.saved().values()].filter(({ courseId }) => courseId === this.course().id).length;
     const question = {
       title: `Remove ${counted(copies, 'file')} from this device?`,
       message: 'They will no longer open without a connection.',
