@@ -7,10 +7,12 @@ import { buffer } from 'node:stream/consumers';
 import { assignmentsApi } from '#models/coursework/assignments.api';
 import { materialsApi } from '#models/coursework/materials.api';
 import { filesApi } from '#models/files/files.api';
+import { pictureMarkup } from '#models/files/formatted-text';
 import { dayFromToday } from './support/campus';
 import { downloaded } from './support/files';
 import { test } from './support/fixtures';
-import { field, PHONE, press, pressLast, signIn } from './support/screens';
+import { card, DOT, MOODLE_XML } from './support/quizzes';
+import { field, PHONE, press, pressLast, signIn, waitForPrecache } from './support/screens';
 import { answer, chooseFromMenu, fill, follow, sees } from './whole-term/gestures';
 
 /** 2400 by 1600, with its top left quarter dark. */
@@ -34,8 +36,16 @@ const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: t
 const select = (page: Page, name: string, label: string) =>
   page.getByRole('combobox', { name, exact: true }).selectOption({ label });
 
-test('a course of two sections is taught through the screens', async ({ page, newPage, campus }) => {
-  test.slow();
+test('a course of two sections is taught through the screens, from its groups to a quiz across a cut and the result', async ({
+  page,
+  newPage,
+  device,
+  campus,
+  server,
+  consoleErrors,
+}) => {
+  test.setTimeout(360_000);
+  consoleErrors.allow(/events|ERR_/);
   const lecturer = await campus.person('faculty');
   const ana = await campus.person('student', { name: 'Ana', studentNo: 'PH009' });
   const others = [
@@ -100,7 +110,7 @@ test('a course of two sections is taught through the screens', async ({ page, ne
     });
   });
 
-  const phone = await newPage();
+  let phone = await newPage();
   await test.step('a student reads it, asks offline, and hands in photographs', async () => {
     await phone.setViewportSize(PHONE);
     await signIn(phone, ana, `/courses/${id}`);
@@ -161,11 +171,139 @@ test('a course of two sections is taught through the screens', async ({ page, ne
       'PH009 Ana/page-1.jpg',
       'PH009 Ana/page-2.heic',
     ]);
-    await page.goto(`/courses/${id}/gradebook`);
-    await page.getByRole('searchbox').fill('section b');
-    await expect(page.locator('app-mark-grid')).not.toContainText('Ana');
-    await expect(page.locator('app-mark-grid')).toContainText('Ben');
   });
+
+  await test.step('the lecturer imports a bank, adds a question and sets the quiz', async () => {
+    await page.goto(`/courses/${id}?tab=assignments`);
+    await follow(page, 'Set a quiz');
+    await press(page, 'Import into the bank');
+    const chooser = page.waitForEvent('filechooser');
+    await press(page, 'Choose a file');
+    await (await chooser).setFiles({ name: 'optics.xml', mimeType: 'text/xml', buffer: Buffer.from(MOODLE_XML) });
+    await sees(page, /“Rays” is of the kind “ddwtos”/);
+    await press(page, 'Import 3 questions');
+    await answer(page, 'Done');
+    await press(page, 'Choose from the bank');
+    for (const name of ['Lens', 'Power', 'Rainbow']) await page.getByRole('checkbox', { name }).check();
+    await answer(page, 'Add each');
+
+    await press(page, 'Write a question');
+    await page.getByRole('combobox', { name: 'Kind' }).selectOption('Short answer');
+    await answer(page, 'Add question', { Question: 'Light bends by what?', 'Answer 1': 'refraction' });
+    await sees(page, '4 questions, 5 marks');
+    await fill(page, { Title: 'Lens quiz', Closes: `${dayFromToday(1)}T12:00`, 'Time limit in minutes': '30' });
+    await press(page, 'Set quiz');
+    await sees(page, 'of 4 students');
+  });
+  const address = new URL(page.url()).pathname;
+
+  await test.step('the student answers before, during and after the cut', async () => {
+    await phone.close();
+    phone = await device.open();
+    await phone.setViewportSize(PHONE);
+    await signIn(phone, ana, address);
+    await waitForPrecache(phone);
+    await press(phone, 'Start');
+    await press(phone, 'Start now');
+    await expect(phone.getByRole('img', { name: 'A lens' })).toHaveJSProperty('naturalWidth', 1);
+    await expect(phone.locator('math mfrac')).toBeVisible();
+    await phone.getByRole('radio', { name: 'Convex' }).check();
+    await sees(phone, '1 of 4 answered · All sent');
+
+    await server.stop();
+    await field(phone, 'Answer to question 2').fill('2,5');
+    await field(phone, 'Answer to question 3').fill('Each drop splits the light.');
+    await sees(phone, '3 of 4 answered · 2 not sent yet');
+    // The battery dies a moment later, before the essay has entered the outbox.
+    await phone.waitForTimeout(500);
+    const attempt = phone.url();
+    phone = await device.open();
+    await phone.goto(attempt);
+    await expect(phone.getByRole('radio', { name: 'Convex' })).toBeChecked();
+    await expect(field(phone, 'Answer to question 2')).toHaveValue('2,5');
+    await expect(field(phone, 'Answer to question 3')).toHaveValue('Each drop splits the light.');
+    await expect(phone.getByRole('timer')).toHaveText(/2\d:\d\d left/);
+    await field(phone, 'Answer to question 4').fill('bending');
+    await press(phone, 'Hand in');
+    await press(phone, 'Hand in now');
+    await sees(phone, 'Your answers are safe on this device');
+
+    await server.start();
+    await expect(phone.getByText('Your lecturer will give them')).toBeVisible({ timeout: 60_000 });
+    await expect(phone.getByText(/Right answer|Late answer/)).toHaveCount(0);
+  });
+
+  await test.step('the lecturer marks the essay and mends a key', async () => {
+    await page.goto(address);
+    await follow(page, 'Mark essays');
+    await expect(card(page, 3)).toContainText('Each drop splits the light.');
+    await fill(card(page, 3), { 'Marks out of 2': '1.5' });
+    await press(page, 'Save marks');
+    await sees(page, '3.5');
+    await page.goto(`${address}/questions`);
+    await press(page.getByRole('group', { name: 'Light bends by what?' }), 'Mend');
+    await press(page, 'Add an answer');
+    await answer(page, 'Save', { 'Answer 2': 'bend*' });
+    await sees(page, 'This changed 1 grade');
+  });
+
+  await test.step('the office publishes, and the result holds the report and the quiz', async () => {
+    const components = [{ name: 'Coursework', weight: 100, source: 'coursework' }];
+    await campus.admin.api.send('PUT', `/courses/${id}/plan`, { components });
+    for (const work of (await lecturer.api.call(assignmentsApi.list, {})).items)
+      await lecturer.api.call(assignmentsApi.update, {
+        id: work.id,
+        dueAt: new Date().toISOString(),
+        groupDueTimes: [],
+      });
+
+    await page.goto(`/courses/${id}/gradebook`);
+    await expect(page.getByRole('textbox', { name: 'Ana, Lens quiz' })).toHaveValue('4.5');
+    await select(page, 'Group', 'Section B');
+    await expect(page.locator('app-gradebook-row')).toHaveText([/Ben/, /Cy/]);
+
+    const office = await newPage();
+    await signIn(office, campus.admin, `/courses/${id}/publish`);
+    await sees(office, 'Ready to publish');
+    await press(office, 'Publish');
+    await answer(office, 'Publish');
+    await sees(office, 'Results published');
+    // 17 of 20 and 4.5 of 5.
+    expect(await ana.api.send('GET', '/transcript')).toMatchObject({ results: [{ percent: 86 }] });
+    await phone.goto('/results');
+    await follow(phone, /Optics/);
+    await sees(phone, /\b86(\.0+)?\s?%/);
+  });
+});
+
+test("a kept course opens its pages' pictures and its briefs' files with no connection", async ({ page, campus }) => {
+  const student = await campus.person('student');
+  const { id } = await campus.course({ students: [student] });
+  const { api } = campus.admin;
+  const picture = await api.call(filesApi.upload, {}, { name: 'lens.png', content: Buffer.from(DOT, 'base64') });
+  const task = await api.call(filesApi.upload, {}, { name: 'task.txt', content: Buffer.from('Measure the focus.') });
+  await api.call(materialsApi.addPage, { id, title: 'Thin lenses', body: pictureMarkup(picture.id, 'A lens') });
+  const report = { id, title: 'Report', brief: '', dueAt: `${dayFromToday(3)}T12:00:00Z`, maxMarks: 10 };
+  const work = await api.call(assignmentsApi.create, { ...report, fileIds: [task.id] });
+  await signIn(page, student, `/courses/${id}`);
+  const fetched = [picture, task].map((file) => page.waitForResponse(`**/api/files/${file.id}*`));
+  await page.getByRole('switch', { name: 'Keep all offline' }).check();
+  await Promise.all(fetched);
+  await page.goto('/settings');
+  await sees(page, /^2 files/);
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto(`/courses/${id}`);
+  await follow(page, /^Thin lenses/);
+  await expect(page.getByRole('img', { name: 'A lens' })).toHaveJSProperty('naturalWidth', 1);
+  await page.goto(`/assignments/${work.id}`);
+  await press(page, 'task.txt');
+  await sees(page, 'Measure the focus.');
+
+  await page.unroute('**/api/**');
+  await api.call(assignmentsApi.update, { id: work.id, fileIds: [] });
+  await page.goto('/settings');
+  await sees(page, /^1 file,/);
 });
 
 test('an upload that is cut goes on from there after a restart', async ({ page, campus }) => {
