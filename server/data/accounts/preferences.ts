@@ -1,13 +1,12 @@
-import type { Preferences } from '#models/accounts/preferences';
+import type { ChosenPreferences } from '#models/accounts/preferences';
 import type { Db } from '../../storage/database';
 
-/** Only what the person has chosen, so that a changed default reaches everyone else. */
-export async function findChosenPreferences(db: Db, userId: string): Promise<Partial<Preferences>> {
+export async function findChosenPreferences(db: Db, userId: string): Promise<ChosenPreferences> {
   const row = await db.selectFrom('preferences').select('json').where('userId', '=', userId).executeTakeFirst();
-  return row ? (JSON.parse(row.json) as Partial<Preferences>) : {};
+  return row ? (JSON.parse(row.json) as ChosenPreferences) : {};
 }
 
-export async function saveChosenPreferences(db: Db, userId: string, chosen: Partial<Preferences>): Promise<void> {
+export async function saveChosenPreferences(db: Db, userId: string, chosen: ChosenPreferences): Promise<void> {
   const json = JSON.stringify(chosen);
   await db
     .insertInto('preferences')
@@ -16,7 +15,7 @@ export async function saveChosenPreferences(db: Db, userId: string, chosen: Part
     .execute();
 }
 
-/** Tiles that are left out of a choice are hidden, so one made for another role would hide this one's. */
+/** For a new role, whose Home is another page. */
 export async function forgetChosenTiles(db: Db, userId: string): Promise<void> {
-  await saveChosenPreferences(db, userId, { ...(await findChosenPreferences(db, userId)), tiles: undefined });
+  await saveChosenPreferences(db, userId, { ...(await findChosenPreferences(db, userId)), tiles: undefined, hiddenTiles: undefined });
 }

@@ -1,4 +1,4 @@
-import { defaultPreferences } from '#models/accounts/preferences';
+import { preferencesOf, withChanges } from '#models/accounts/preferences';
 import type { preferencesApi } from '#models/accounts/preferences.api';
 import { lockRow } from '../../data/query/locks';
 import { findChosenPreferences, saveChosenPreferences } from '../../data/accounts/preferences';
@@ -6,13 +6,13 @@ import type { Handlers } from '../engine/handlers';
 
 export const preferencesHandlers: Handlers<typeof preferencesApi> = {
   async read({ db, user }) {
-    return { ...defaultPreferences(user), ...(await findChosenPreferences(db, user.id)) };
+    return preferencesOf(user, await findChosenPreferences(db, user.id));
   },
 
   async save({ db, user }, changes) {
     await lockRow(db, 'users', user.id);
-    const chosen = { ...(await findChosenPreferences(db, user.id)), ...changes };
+    const chosen = withChanges(user, await findChosenPreferences(db, user.id), changes);
     await saveChosenPreferences(db, user.id, chosen);
-    return { ...defaultPreferences(user), ...chosen };
+    return preferencesOf(user, chosen);
   },
 };

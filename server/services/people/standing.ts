@@ -72,7 +72,7 @@ export async function followChangeOfPost(tx: Tx, before: Person, after: Person):
   const dutiesChanged = lost || before.duties.length !== after.duties.length;
   // The notices of a duty name other people's leave, payments and applications.
   if (lost) await emptyInbox(tx.db, before.id);
-  if (dutiesChanged || after.role !== before.role) await forgetChosenTiles(tx.db, before.id);
+  if (after.role !== before.role) await forgetChosenTiles(tx.db, before.id);
   if (after.role !== before.role) await endHeadships(tx.db, before.id);
   if (dutiesChanged) await tellOfDuties(tx, after);
 }
