@@ -26,6 +26,7 @@ import { settleSeats } from '../programmes/seats';
 import { notify } from '../engine/notify';
 import { checkNearTerm, outsideTerm, type TermDates } from './term-dates';
 import { fillSeats } from '../programmes/registration/waiting-lists';
+import { keepTodaysSitters } from '../exams/entering';
 
 type Joiners = Omit<Parsed<typeof enrolmentsApi.add>, 'id'>;
 
@@ -112,6 +113,7 @@ export const enrolmentsHandlers: Handlers<typeof enrolmentsApi> = {
     if (lastDay !== yesterday && lastDay !== tx.today) checkNearTerm(course, { to });
     await lockCourses(tx.db, [id]);
     const gone = await withdraw(tx, id, studentIds, lastDay);
+    await keepTodaysSitters(tx, id, gone);
     const entry = {
       action: 'enrolment.withdraw',
       recordId: id,

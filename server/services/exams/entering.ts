@@ -2,10 +2,11 @@ import { groupBy } from '#models/base/group-by';
 import { idsOf } from '#models/base/ids';
 import type { Exam, Paper } from '#models/exams/exam';
 import { registerStudents } from '../../data/exams/exam-registration';
+import { keepSittersUntil } from '../../data/exams/leavers';
 import { setPaperFacts } from '../../data/exams/papers';
 import { studentsWithForms } from '../../data/exams/sitters';
 import type { Tx } from '../engine/context';
-import { dateIn } from '../engine/time';
+import { dateIn, instantAt } from '../engine/time';
 import { entitledSitters, papersByStudent } from './sitters';
 
 /** Accepts each student for those of the papers that they may sit. A rejected form stays rejected. */
@@ -24,4 +25,10 @@ export async function enterEveryone(
 export async function noteDaysSat({ db, institution }: Tx, papers: Paper[]): Promise<void> {
   for (const [satOn, own] of groupBy(papers, ({ date }) => date && dateIn(institution.timeZone, date)))
     await setPaperFacts(db, idsOf(own), { satOn });
+}
+
+/** Call it after students leave a course. Leaving at once ends it yesterday, which would undo a final sat this morning. */
+export function keepTodaysSitters(tx: Tx, courseId: string, studentIds: string[]): Promise<void> {
+  const hours = { from: instantAt(tx.institution.timeZone, tx.today), to: tx.now };
+  return keepSittersUntil(tx.db, tx.today, { courseId, studentIds }, hours);
 }

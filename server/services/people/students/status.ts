@@ -15,6 +15,7 @@ import { tell } from '../../engine/transaction';
 import { leaveLists } from '../../../data/programmes/registration';
 import { lockCourses } from '../../../data/query/locks';
 import { fillSeats } from '../../programmes/registration/waiting-lists';
+import { keepTodaysSitters } from '../../exams/entering';
 
 type StatusChange = Omit<Parsed<typeof studentsApi.setStatus>, 'status'> & { status: StudyStatus };
 
@@ -65,12 +66,9 @@ export async function setStatus(tx: Tx, change: StatusChange): Promise<StatusEff
   await recordStatus(tx.db, studentIds, { status, from, reason });
   await deleteDegrees(tx.db, plan.degreeIds);
   for (const [courseId, places] of plan.places) {
-    await endPlaces(
-      tx.db,
-      courseId,
-      places.map(({ studentId }) => studentId),
-      addDays(from, -1),
-    );
+    const leavers = places.map(({ studentId }) => studentId);
+    await endPlaces(tx.db, courseId, leavers, addDays(from, -1));
+    await keepTodaysSitters(tx, courseId, leavers);
     tell(tx, { courseId, only: 'faculty' });
   }
   if (hasGone(status)) await leaveLists(tx.db, { studentIds });

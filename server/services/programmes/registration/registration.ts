@@ -30,6 +30,7 @@ import { tell } from '../../engine/transaction';
 import { studiesOf } from '../histories';
 import { registrantFor, verdictOn } from './registrant';
 import { fillSeats, freeSeats, lockRegistrant, moveList, seat } from './waiting-lists';
+import { keepTodaysSitters } from '../../exams/entering';
 
 function refusalFor([first, ...others]: [Bar, ...Bar[]]): Refusal {
   return invalid({ id: [first, ...others].map(({ message }) => message).join(' ') }, first.code);
@@ -142,6 +143,7 @@ export const registrationHandlers: Handlers<typeof registrationApi> = {
     if (!idsOf(await coursesInTerm(db, { studentId: user.id, termId: course.termId, today })).includes(id)) return {};
     checkIsOpen(tx, course);
     await (today < course.start ? deleteEnrolment(db, place) : endPlaces(db, id, [user.id], addDays(today, -1)));
+    await keepTodaysSitters(tx, id, [user.id]);
     await audit(tx, {
       action: 'enrolment.withdraw',
       recordId: id,
