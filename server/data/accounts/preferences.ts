@@ -17,5 +17,9 @@ export async function saveChosenPreferences(db: Db, userId: string, chosen: Chos
 
 /** For a new role, whose Home is another page. */
 export async function forgetChosenTiles(db: Db, userId: string): Promise<void> {
-  await saveChosenPreferences(db, userId, { ...(await findChosenPreferences(db, userId)), tiles: undefined, hiddenTiles: undefined });
+  await saveChosenPreferences(db, userId, {
+    ...(await findChosenPreferences(db, userId)),
+    tiles: undefined,
+    hiddenTiles: undefined,
+  });
 }

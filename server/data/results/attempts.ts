@@ -69,6 +69,7 @@ const COUNTABLE = [
   'gradePoint',
   'resit',
   'carriedOver',
+  'revisedFrom',
 ] as const;
 
 const selectBrief = prepared((db, { studentId }: { studentId: string }) =>

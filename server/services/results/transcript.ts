@@ -27,7 +27,8 @@ const COLUMNS = [
 
 const HOW_IT_COUNTS =
   'AB: absent. I: incomplete. W: withdrawn. WH: withheld. TR: transfer credit. A GPA is the mean of the points, ' +
-  'weighted by credits. A subject counts once, by the latest attempt that was sat; rows marked “not counted” are in no GPA.';
+  'weighted by credits. A subject counts once, by the latest attempt that was sat, or a better pass on revision; ' +
+  'rows marked “not counted” are in no GPA.';
 
 const courseOf = ({ subjectCode, courseTitle }: ListedAttempt): string => `${subjectCode} ${courseTitle}`;
 

@@ -41,7 +41,8 @@ export type Attempt = z.output<typeof attempt>;
 export type Countable = Pick<
   Attempt,
   'subjectId' | 'examId' | 'date' | 'credits' | 'outcome' | 'grade' | 'gradePoint' | 'resit' | 'carriedOver'
->;
+> &
+  Partial<Pick<Attempt, 'revisedFrom'>>;
 
 /** `counts` says whether it is in the GPAs and the credits. `retake` is a resit, or a repeat after an F. */
 const listedAttempt = z.extend(attempt, { counts: z.boolean(), retake: z.boolean(), code: markFields.code });
@@ -85,9 +86,21 @@ export function earnsCredit(of: Pick<Attempt, 'outcome' | 'grade'>): boolean {
   return of.outcome === 'transfer' || isPass(of);
 }
 
+/** A resit is for those who failed, so it cannot take away a better pass that a revision has given since. */
+function latestSat<Each extends Countable>(all: Each[]): Each | undefined {
+  const latest = all.findLast(({ outcome }) => outcome === 'graded' || outcome === 'withheld');
+  if (!latest?.resit || latest.carriedOver || latest.outcome === 'withheld') return latest;
+  const before = all.slice(0, all.indexOf(latest));
+  const start = before.findLastIndex(({ resit }) => !resit);
+  return before
+    .slice(Math.max(0, start))
+    .filter((each) => isPass(each) && each.revisedFrom)
+    .reduceRight((best, each) => ((each.gradePoint ?? 0) > (best.gradePoint ?? 0) ? each : best), latest);
+}
+
 function countingInSubject<Each extends Countable>(all: Each[]): Each[] {
   const inGpa =
-    all.findLast(({ outcome }) => outcome === 'graded' || outcome === 'withheld') ??
+    latestSat(all) ??
     // Absence from a resit leaves the earlier result.
     all.findLast(
       ({ outcome, resit, carriedOver }, index) => outcome === 'absent' && (!resit || carriedOver || index === 0),

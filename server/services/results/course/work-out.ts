@@ -105,11 +105,18 @@ export function ordinaryAttempts(course: CourseMarks, given: readonly CoursePape
   return { results, obstacles: obstaclesIn(course, scheme, rows), scheme };
 }
 
+/** Its own papers decide, since a resit that was sat still gives no grade while another final paper is owed. */
+function wasSat({ sheet, outcome, entries }: StoredResult): boolean {
+  if (outcome === 'graded' || outcome === 'withheld') return true;
+  const { pieces } = sheet.scheme;
+  const round = pieces.at(-1)?.resit?.round;
+  const own = entries.filter((_, index) => !!round && pieces[index]?.resit?.round === round);
+  return own.some((entry) => typeof entry === 'number') && !own.includes('AB');
+}
+
 /** What a resit keeps. Absence from an earlier resit left the result before it. */
 function attemptToBuildOn(own: readonly StoredResult[] = []): StoredResult | undefined {
-  return (
-    own.findLast(({ sheet, outcome }) => !sheet.resit || outcome === 'graded' || outcome === 'withheld') ?? own.at(-1)
-  );
+  return own.findLast((attempt) => !attempt.sheet.resit || wasSat(attempt)) ?? own.at(-1);
 }
 
 /** The attempts of these papers' candidates, each built on the stored working of their own earlier one. */
