@@ -145,7 +145,8 @@ export class RouteForm<R extends Route, Fields extends object> {
       const delivery = sendAskingToReplace(this.feedback, input, (each) => this.deliver(each as Parsed<R>));
       this.saving = Promise.allSettled([delivery]);
       const outcome = await delivery;
-      this.start.set(sent);
+      // What was typed meanwhile is still unsaved in a page. A dialog closes, and leaves nothing to go back to.
+      this.start.set(this.isOpen() ? this.current() : sent);
       this.attempted.set(false);
       this.isOpen.set(false);
       await (outcome.state === 'queued' ? this.options.queued?.() : this.options.after?.(outcome.reply));
