@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { mkdir, rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { dayFromToday } from '../support/campus';
-import { openScreen, press, pressLast } from '../support/screens';
+import { dayFromToday, PASSWORD } from '../support/campus';
+import { openScreen, press, pressLast, signIn } from '../support/screens';
 import type { College } from './college';
 import { testClockEnvironment } from '../../scripts/test-clock.mjs';
 import { answer, follow, openTab, sees } from './gestures';
@@ -13,7 +13,14 @@ async function command(dataDir: string, ...args: string[]) {
   return (await promisify(execFile)(process.execPath, ['dist/server/main.js', ...args], options)).stdout;
 }
 
-export async function backUpAndRestore({ server, registrar }: College) {
+/** A restore signs everyone out. */
+async function signInAgain(page: Page, email: string) {
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Sign in', exact: true })).toBeVisible();
+  await signIn(page, { email, password: PASSWORD });
+}
+
+export async function backUpAndRestore({ server, registrar, student }: College) {
   const archive = test.info().outputPath('campus.tar.gz');
   expect(await command(server.dataDir, 'backup', archive)).toMatch(/Backed up Harbour College .*1 upload/);
 
@@ -22,9 +29,10 @@ export async function backUpAndRestore({ server, registrar }: College) {
   await mkdir(server.dataDir);
   expect(await command(server.dataDir, 'restore', archive)).toContain('Restored Harbour College');
   await server.start();
+  await signInAgain(registrar, 'amara@college.test');
+  await signInAgain(student, 'zoe@college.test');
 
   // A screen that has not been opened yet, so that what it shows cannot come from the device.
-  await registrar.reload();
   await openScreen(registrar, 'Records');
   await follow(registrar, 'Zoë Mensah');
   await expect(registrar.locator('app-figure', { hasText: 'Cumulative GPA' })).toContainText('9.33');
@@ -54,7 +62,9 @@ export async function openNextTerm({ registrar, student }: College) {
 
   await student.reload();
   await openTab(student, 'Academics', 'Courses');
-  await follow(student.getByRole('listitem').filter({ hasText: 'Second term' }), 'Optics');
+  const nextTerm = student.getByRole('group').filter({ hasText: 'Second term' });
+  await nextTerm.getByText('Second term').click();
+  await follow(nextTerm, 'Optics');
   await student.getByText('Week 1 notes', { exact: true }).filter({ visible: true }).click();
   await sees(student, 'Light bends at a boundary.');
 
