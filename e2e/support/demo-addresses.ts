@@ -37,6 +37,11 @@ async function laidOut(faculty: Person): Promise<Addresses> {
 
 const isAssignment = (row: Row): boolean => !row['isQuiz'];
 
+/** An unpaid one, unless an earlier test has paid them all. */
+function invoiceOf(student: Person): Promise<string> {
+  return idAt(student, '/invoices?status=unpaid').catch(() => idAt(student, '/invoices'));
+}
+
 async function common(person: Person, demo: DemoCampus): Promise<Addresses> {
   const { faculty, student } = demo;
   const course = await idAt(person.role === 'admin' ? faculty : person, '/courses');
@@ -49,7 +54,7 @@ async function common(person: Person, demo: DemoCampus): Promise<Addresses> {
     '/accounts/:id': [`/accounts/${student.id}`],
     '/certificates/:id': [`/certificates/${await idAt(student, '/certificates?status=issued')}`],
     '/results/courses/:id': [`/results/courses/${await gradedCourse(demo)}?studentId=${student.id}`],
-    '/invoices/:id': [`/invoices/${await idAt(student, '/invoices?status=unpaid')}`],
+    '/invoices/:id': [`/invoices/${await invoiceOf(student)}`],
   };
 }
 

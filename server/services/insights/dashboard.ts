@@ -95,7 +95,10 @@ export const dashboardHandlers: Handlers<typeof dashboardApi> = {
   async read(request) {
     const context = await reporting(request);
     const tiles: Partial<Record<Tile, unknown>> = {};
-    for (const tile of tilesFor(context.user)) tiles[tile] = await READERS[tile](viewing(context, TILES[tile].who));
+    const fill = async (tile: Tile): Promise<void> => {
+      tiles[tile] = await READERS[tile](viewing(context, TILES[tile].who));
+    };
+    await Promise.all(tilesFor(context.user).map(fill));
     return {
       ...(tiles as Dashboard),
       today: context.today,
