@@ -4,6 +4,7 @@ import { coursesApi } from '#models/courses/courses.api';
 import { filesApi } from '#models/files/files.api';
 import { LIMITS } from '#models/base/limits';
 import { materialsApi } from '#models/coursework/materials.api';
+import { peopleApi } from '#models/people/people.api';
 import type { Campus } from './support/campus';
 import { chooseFile, inkOn, limitStorage, pdfWith } from './support/files';
 import { test } from './support/fixtures';
@@ -15,6 +16,15 @@ async function addMaterial({ admin }: Campus, id: string, title: string, name: s
 }
 
 const material = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+
+const keptFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const result = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((done) => (request.onsuccess = () => done(request.result)));
+    const disc = await result(indexedDB.open('Disc'));
+    const entries = await result(disc.transaction('FileStorage').objectStore('FileStorage').getAll());
+    return entries.filter(({ type }) => type === 'file').length;
+  });
 
 test('acceptance 10: after a restart with no server, a kept PDF opens and another is not available', async ({
   device,
@@ -48,14 +58,6 @@ test('a kept course follows its materials, and Settings and signing out clear th
   const student = await campus.person('student');
   const { id } = await campus.course({ students: [student] });
   const first = await addMaterial(campus, id, 'Week 1', 'page.html', '<script>document.title = "ran"</script>');
-  const keptFiles = () =>
-    page.evaluate(async () => {
-      const result = <T>(request: IDBRequest<T>) =>
-        new Promise<T>((done) => (request.onsuccess = () => done(request.result)));
-      const disc = await result(indexedDB.open('Disc'));
-      const entries = await result(disc.transaction('FileStorage').objectStore('FileStorage').getAll());
-      return entries.filter(({ type }) => type === 'file').length;
-    });
 
   await signIn(page, student, `/courses/${id}`);
   await page.getByRole('switch', { name: 'Keep all offline' }).check();
@@ -67,7 +69,7 @@ test('a kept course follows its materials, and Settings and signing out clear th
   await addMaterial(campus, id, 'Week 2', 'notes.txt', 'n'.repeat(2048));
   await campus.admin.api.call(materialsApi.remove, { id: first.id });
   await expect(material(page, 'Week 2')).toContainText('Available offline');
-  await expect.poll(keptFiles).toBe(1);
+  await expect.poll(() => keptFiles(page)).toBe(1);
   await page.getByRole('switch', { name: 'Keep all offline' }).click();
   await expect(page.getByText('Remove 1 file from this device?')).toBeVisible();
   await page.getByRole('button', { name: 'Cancel', exact: true }).click();
@@ -78,14 +80,28 @@ test('a kept course follows its materials, and Settings and signing out clear th
   await page.getByRole('button', { name: 'Clear downloads' }).click();
   await page.getByRole('button', { name: 'Clear', exact: true }).click();
   await expect(page.getByText('Nothing is downloaded.')).toBeVisible();
-  await expect.poll(keptFiles).toBe(0);
+  await expect.poll(() => keptFiles(page)).toBe(0);
 
   await page.goto(`/courses/${id}`);
   await page.getByRole('switch', { name: 'Keep Week 2 offline' }).click();
   await expect(material(page, 'Week 2')).toContainText('Available offline');
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect.poll(keptFiles).toBe(0);
+  await expect.poll(() => keptFiles(page)).toBe(0);
+});
+
+test('downloads go with the duty that opened them', async ({ page, campus }) => {
+  const clerk = await campus.person('admin');
+  await campus.admin.api.call(peopleApi.update, { id: clerk.id, duties: ['records'] });
+  const { id } = await campus.course({});
+  await addMaterial(campus, id, 'Week 1', 'notes.txt', 'Notes');
+  await signIn(page, clerk, `/courses/${id}`);
+  await page.getByRole('switch', { name: 'Keep Week 1 offline' }).click();
+  await expect(material(page, 'Week 1')).toContainText('Available offline');
+  const reloaded = page.waitForEvent('load');
+  await campus.admin.api.call(peopleApi.update, { id: clerk.id, duties: [] });
+  await reloaded;
+  await expect.poll(() => keptFiles(page)).toBe(0);
 });
 
 test('a full device or a broken download says so, and keeps what was saved', async ({ page, campus }) => {

@@ -28,8 +28,6 @@ export class Sync {
       const owner = this.session.restricted() ? null : this.identity.owner();
       const followsGap = owner === lastOwner;
       lastOwner = owner;
-      // The server settles what a stream tells of when it is opened.
-      this.identity.access();
       // A change of network starts this again. Having none is only a hint, so the server is tried anyway.
       this.network.connected();
       if (!owner) return;
