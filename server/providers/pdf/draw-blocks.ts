@@ -53,12 +53,20 @@ export function drawSignatures(pages: Pages, { labels }: Signatures): void {
 export function drawCode({ pdf }: Pages, value: string, left: number, top: number, width: number): void {
   const { data, size } = encode(value, { ecc: 'M', border: 0 });
   // One path, so that no seams show between the squares.
-  const squares = data.flatMap((row, y) => row.flatMap((dark, x) => (dark ? `${x} ${y} 1 1 re` : [])));
+  const bars: string[] = [];
+  for (const [y, row] of data.entries()) {
+    for (let x = row.indexOf(true); x !== -1; ) {
+      const gap = row.indexOf(false, x);
+      const end = gap === -1 ? size : gap;
+      bars.push(`${x} ${y} ${end - x} 1 re`);
+      x = row.indexOf(true, end);
+    }
+  }
   pdf
     .save()
     .translate(left, top)
     .scale(width / size);
-  pdf.addContent(squares.join('\n')).fill('black').restore();
+  pdf.addContent(bars.join('\n')).fill('black').restore();
 }
 
 export function drawQr(pages: Pages, { value, heading, caption, note, signatory }: Qr): void {

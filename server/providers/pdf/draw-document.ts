@@ -89,6 +89,7 @@ export async function drawDocuments(
     displayTitle: true,
   });
   const typesetter = new Typesetter(fonts);
+  const parts: Buffer[] = [];
   let isFirst = true;
   for await (const document of documents) {
     const { institution, title, reference } = document;
@@ -96,6 +97,8 @@ export async function drawDocuments(
       Object.assign(pdf.info, { Title: [title, reference].filter(Boolean).join(' '), Author: institution.name });
     else {
       pdf.flushPages();
+      // Reading joins a page's many small pieces, which would otherwise take ten times its size until the end.
+      parts.push(pdf.read() as Buffer);
       await yieldToOthers();
       pdf.addPage();
     }
@@ -106,5 +109,5 @@ export async function drawDocuments(
     drawFooters(pages, document);
   }
   pdf.end();
-  return { bytes: await buffer(pdf), missing: typesetter.missing.size };
+  return { bytes: Buffer.concat([...parts, await buffer(pdf)]), missing: typesetter.missing.size };
 }

@@ -91,8 +91,8 @@ export class Pages {
       if (text === '') continue;
       // pdfkit takes a parsed font, which its type declarations leave out.
       this.pdf.font(face.embeddable as unknown as Buffer, style.size);
-      // With features, even none, pdfkit shapes the run whole instead of word by word from the left.
-      const features: PDFKit.Mixins.OpenTypeFeatures[] = level % 2 === 1 ? [RIGHT_TO_LEFT] : [];
+      // With features pdfkit shapes the run whole. Without, it goes word by word from the left, and remembers them.
+      const features: PDFKit.Mixins.OpenTypeFeatures[] | undefined = level % 2 === 1 ? [RIGHT_TO_LEFT] : undefined;
       const draw = (): unknown =>
         this.pdf.text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic', features });
       // Viewers put right-to-left text back in order by themselves.
