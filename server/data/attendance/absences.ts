@@ -175,21 +175,37 @@ export function workOwedBy(db: Db, studentIds: string[], { start, end }: Interva
     .execute();
 }
 
-export async function saveMovedDeadline(db: Db, move: Tables['movedDeadlines']): Promise<void> {
-  await db
+/** False if that absence has moved that deadline before. */
+export async function insertMovedDeadline(db: Db, move: Tables['movedDeadlines']): Promise<boolean> {
+  const insert = db
     .insertInto('movedDeadlines')
     .values(move)
-    .onConflict((conflict) => conflict.columns(['absenceId', 'assignmentId']).doUpdateSet({ dueAt: move.dueAt }))
+    .onConflict((conflict) => conflict.columns(['absenceId', 'assignmentId']).doNothing());
+  return (await insert.returning('absenceId').execute()).length > 0;
+}
+
+/** The work whose deadline any absence of the student has moved out of an absence's days, or past them. */
+export async function workMovedPast(db: Db, studentId: string, start: string, lastDay: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('movedDeadlines')
+    .innerJoin('absences', 'absences.id', 'movedDeadlines.absenceId')
+    .select('assignmentId')
+    .distinct()
+    .where('studentId', '=', studentId)
+    .where('from', '<=', lastDay)
+    .where('dueAt', '>=', start)
     .execute();
+  return rows.map(({ assignmentId }) => assignmentId);
 }
 
 /**
- * Forgets what an absence moved, and gives those deadlines with the extension that each has now. A later absence that
+ * Forgets an absence's moves of this work, and gives them with the extension that each has now. A later absence that
  * moved one further takes over what there was before, so that withdrawing both leaves nothing behind.
  */
 export async function takeMovedDeadlines(
   db: Db,
   { id, studentId }: { id: string; studentId: string },
+  assignmentIds: string[],
 ): Promise<(Tables['movedDeadlines'] & { courseId: string; ownDueAt: string | null })[]> {
   const moves = await db
     .selectFrom('movedDeadlines')
@@ -200,8 +216,9 @@ export async function takeMovedDeadlines(
     .selectAll('movedDeadlines')
     .select(['courseId', 'ownDueAt'])
     .where('absenceId', '=', id)
+    .where('assignments.id', 'in', assignmentIds)
     .execute();
-  await db.deleteFrom('movedDeadlines').where('absenceId', '=', id).execute();
+  await db.deleteFrom('movedDeadlines').where('absenceId', '=', id).where('assignmentId', 'in', assignmentIds).execute();
   for (const { assignmentId, dueAt, formerDueAt } of moves) {
     await db
       .updateTable('movedDeadlines')

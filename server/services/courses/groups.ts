@@ -26,6 +26,7 @@ import {
 import { applyGroupDueTimes } from '../../data/coursework/due-times';
 import { lockRow } from '../../data/query/locks';
 import { wholeList } from '../../data/query/paging';
+import { followAbsencesOf } from '../attendance/absences/consequences';
 import { audit } from '../engine/audit';
 import type { Context, Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
@@ -123,6 +124,7 @@ export async function arrangeGroups(
     }),
   );
   await applyGroupDueTimes(db, courseId);
+  await followAbsencesOf(tx, courseId, rewritten.map(({ studentId }) => studentId));
 
   await audit(
     tx,

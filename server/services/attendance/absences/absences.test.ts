@@ -13,6 +13,7 @@ import { notificationsApi } from '#models/messages/notifications.api';
 import { institutionApi } from '#models/people/institution.api';
 import { peopleApi } from '#models/people/people.api';
 import { startCampus } from '../../../campus.testing';
+import { twoSections } from '../../courses/teaching.testing';
 import { upload } from '../../stage/actor';
 import { teaching } from '../attendance.testing';
 
@@ -145,6 +146,46 @@ test("a team is previewed and excused, and withdrawing gives back a lecturer's o
   expect(own).toMatchObject({ status: 'approved', file: null });
   await campus.admin.call(absencesApi.withdraw, { id: own.id, reason: 'Stayed behind' });
   expect(await dueFor(essay)).toBe('2027-03-24T11:00:00.000Z');
+});
+
+test.each([
+  ['earlier', 'earlier', undefined],
+  ['earlier', 'later', '2027-03-25T11:00:00.000Z'],
+  ['later', 'earlier', undefined],
+  ['later', 'later', '2027-03-25T11:00:00.000Z'],
+])('a deadline passes two absences, the %s approved first, and returns without the %s', async (first, gone, left) => {
+  const { student, head, setWork, dueFor } = await illness();
+  const essay = await setWork('2027-03-23T11:00:00Z');
+  const asked = {
+    earlier: await student.call(absencesApi.create, days(0, 1)),
+    later: await student.call(absencesApi.create, days(3, 4)),
+  };
+  for (const which of new Set([first, 'earlier', 'later']))
+    await head.call(absencesApi.decide, { id: asked[which].id, status: 'approved' });
+  expect(await dueFor(essay)).toBe('2027-03-27T11:00:00.000Z');
+  await head.call(absencesApi.withdraw, { id: asked[gone].id, reason: 'The note was for another week' });
+  expect(await dueFor(essay)).toBe(left);
+});
+
+test('an edit of the work neither moves a deadline again nor brings back one that the lecturer removed', async () => {
+  const { lecturer, student, head, setWork, dueFor } = await illness();
+  await head.call(absencesApi.decide, { ...(await student.call(absencesApi.create, days(0, 1))), status: 'approved' });
+  const { id } = await setWork('2027-03-23T11:00:00Z');
+  await lecturer.call(assignmentsApi.update, { id, title: 'Long essay' });
+  expect(await dueFor({ id })).toBe('2027-03-25T11:00:00.000Z');
+  await lecturer.call(assignmentsApi.removeExtension, { id, studentId: student.id });
+  await lecturer.call(assignmentsApi.update, { id, title: 'Short essay' });
+  expect(await dueFor({ id })).toBeUndefined();
+});
+
+test("a new group's work does not fall due while the student is excused", async () => {
+  const campus = await startCampus();
+  const { ana, b, place, set } = await twoSections(campus);
+  const { id } = await set({ groupId: b.id });
+  const away = { from: '2027-01-11', to: '2027-01-12', reason: 'Regatta' };
+  await campus.admin.call(absencesApi.grant, { ...away, studentIds: [ana.id], apply: true });
+  await place('Section B', ana);
+  expect((await ana.call(assignmentsApi.read, { id })).dueAt).toBe('2027-01-13T12:00:00.000Z');
 });
 
 test('the threshold is a setting, which a request without it leaves alone', async () => {

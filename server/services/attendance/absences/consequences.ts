@@ -8,9 +8,10 @@ import {
   approvedInCourse,
   classesOfStudents,
   coursesOfStudents,
+  insertMovedDeadline,
   lecturersOf,
-  saveMovedDeadline,
   takeMovedDeadlines,
+  workMovedPast,
   workOwedBy,
   type OwedWork,
 } from '../../../data/attendance/absences';
@@ -100,11 +101,46 @@ async function tellLecturers(
   }
 }
 
+/** An absence moves a deadline once. If it is back in those days, a lecturer has put it there. */
 async function moveDeadlines({ db }: SystemTx, absenceId: string, deadlines: Outlook['deadlines']): Promise<void> {
   for (const { assignmentId, studentId, ownDueAt, movedTo: dueAt } of deadlines) {
-    await saveMovedDeadline(db, { absenceId, assignmentId, formerDueAt: ownDueAt, dueAt });
-    await saveExtension(db, { assignmentId, studentId, dueAt });
+    if (await insertMovedDeadline(db, { absenceId, assignmentId, formerDueAt: ownDueAt, dueAt }))
+      await saveExtension(db, { assignmentId, studentId, dueAt });
   }
+}
+
+type Approval = DateSpan & { id: string; studentId: string };
+
+/** Moves the chosen work out of absences that have been approved already. */
+async function moveOutOf(tx: SystemTx, approvals: Approval[], isChosen: (work: OwedWork) => boolean): Promise<void> {
+  for (const approval of approvals) {
+    const [outlook] = await outlookFor(tx, [{ ...approval, name: '' }], approval);
+    await moveDeadlines(tx, approval.id, outlook?.deadlines.filter(isChosen) ?? []);
+    tell(tx, { userIds: [approval.studentId] });
+  }
+}
+
+/**
+ * A deadline may have been carried through several absences, so it goes back to where it began, and those that remain
+ * move it afresh. An extension that a lecturer has changed since is theirs, and stays. Gives the courses concerned.
+ */
+async function putDeadlinesBack(tx: SystemTx, withdrawn: Approval): Promise<string[]> {
+  const { db, institution } = tx;
+  const { studentId, from, to } = withdrawn;
+  const assignmentIds = await workMovedPast(db, studentId, instantAt(institution.timeZone, from), to);
+  if (assignmentIds.length === 0) return [];
+  const others = await approvedAbsencesOf(db, { studentIds: [studentId] });
+  const restored = new Map<string, string>();
+  for (const absence of [withdrawn, ...others]) {
+    const moves = await takeMovedDeadlines(db, absence, assignmentIds);
+    for (const { assignmentId, courseId, formerDueAt } of moves.filter(({ ownDueAt, dueAt }) => ownDueAt === dueAt)) {
+      if (formerDueAt) await saveExtension(db, { assignmentId, studentId, dueAt: formerDueAt });
+      else await deleteExtension(db, assignmentId, studentId);
+      restored.set(assignmentId, courseId);
+    }
+  }
+  await moveOutOf(tx, others, ({ assignmentId }) => restored.has(assignmentId));
+  return [...restored.values()];
 }
 
 /** Call it once the approvals are stored, with the outlook that was worked out just before. */
@@ -141,16 +177,11 @@ export async function carryOut(tx: SystemTx, span: DateSpan, granted: (Outlook &
   });
 }
 
-/** Call it once the approval has been withdrawn. An extension that a lecturer has changed since is theirs, and stays. */
-export async function takeBack(tx: SystemTx, absence: Student & DateSpan & { id: string }): Promise<void> {
+/** Call it once the approval has been withdrawn. */
+export async function takeBack(tx: SystemTx, absence: Student & Approval): Promise<void> {
   const { studentId } = absence;
-  const moves = await takeMovedDeadlines(tx.db, absence);
-  for (const { assignmentId, formerDueAt } of moves.filter(({ ownDueAt, dueAt }) => ownDueAt === dueAt)) {
-    if (formerDueAt) await saveExtension(tx.db, { assignmentId, studentId, dueAt: formerDueAt });
-    else await deleteExtension(tx.db, assignmentId, studentId);
-  }
   const classes = await classesOfStudents(tx.db, [studentId], absence);
-  const courseIds = [...new Set([...classes, ...moves].map(({ courseId }) => courseId))];
+  const courseIds = [...classes.map(({ courseId }) => courseId), ...(await putDeadlinesBack(tx, absence))];
   await recountStudents(
     tx,
     (await coursesOfStudents(tx.db, [studentId])).filter(({ courseId }) => courseIds.includes(courseId)),
@@ -160,15 +191,6 @@ export async function takeBack(tx: SystemTx, absence: Student & DateSpan & { id:
     title,
     body: 'Their marks and deadlines count as before.',
   }));
-  // Another approval may cover some of the same deadlines.
-  for (const other of await approvedAbsencesOf(tx.db, { studentIds: [studentId] })) {
-    const [outlook] = await outlookFor(tx, [absence], other);
-    await moveDeadlines(
-      tx,
-      other.id,
-      outlook?.deadlines.filter((work) => moves.some((move) => move.assignmentId === work.assignmentId)) ?? [],
-    );
-  }
 }
 
 /** For work that is set, or moved, into dates for which some of its students are excused already. */
@@ -176,9 +198,13 @@ export async function followAbsences(
   tx: SystemTx,
   { id, courseId, dueAt }: { id: string; courseId: string; dueAt: string },
 ): Promise<void> {
-  for (const absence of await approvedInCourse(tx.db, courseId, dateIn(tx.institution.timeZone, dueAt))) {
-    const [outlook] = await outlookFor(tx, [{ ...absence, name: '' }], absence);
-    await moveDeadlines(tx, absence.id, outlook?.deadlines.filter(({ assignmentId }) => assignmentId === id) ?? []);
-    tell(tx, { userIds: [absence.studentId] });
-  }
+  const approvals = await approvedInCourse(tx.db, courseId, dateIn(tx.institution.timeZone, dueAt));
+  await moveOutOf(tx, approvals, ({ assignmentId }) => assignmentId === id);
+}
+
+/** For students who have joined a course or one of its groups, whose work may fall due while they are excused. */
+export async function followAbsencesOf(tx: SystemTx, courseId: string, studentIds: string[]): Promise<void> {
+  const joined = new Set(studentIds);
+  const approvals = (await approvedInCourse(tx.db, courseId, tx.today)).filter(({ studentId }) => joined.has(studentId));
+  await moveOutOf(tx, approvals, (work) => work.courseId === courseId);
 }
