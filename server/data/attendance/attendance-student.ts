@@ -4,6 +4,7 @@ import { prepared } from '../../storage/prepared';
 import { SESSION_COLUMNS } from './attendance-book';
 import { enrolmentTallies } from './attendance-tallies';
 import { classIsFor } from '../courses/group-scopes';
+import { isStudying } from '../people/statuses';
 import { enrolledOn, type Viewer } from '../query/scopes';
 import { ON_TIMETABLE } from '../timetable/classes';
 import type { Institution } from '#models/people/institution';
@@ -72,6 +73,7 @@ export const remainingClasses = prepared(
         sql<number>`(select count(*) from sessions
           where sessions."courseId" = enrolments."courseId" and sessions."end" > ${now} and not cancelled
             and ${enrolledOn(sql.ref('sessions.day'))} and ${classIsFor(studentId)}
+            and ${isStudying('enrolments.studentId', sql.ref('sessions.day'))}
             and not ${excusedOn('enrolments.studentId', sql.ref('sessions.day'))}
             and not exists (select 1 from attendance where "sessionId" = sessions.id
               and attendance."studentId" = enrolments."studentId" and status is not null))`.as('remaining'),

@@ -3,6 +3,7 @@ import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';
 import type { Tables } from '../../storage/tables';
 import { classIsFor } from '../courses/group-scopes';
+import { isStudying } from '../people/statuses';
 import { enrolledOn } from '../query/scopes';
 
 export type CheckIn = Tables['checkIns'];
@@ -35,10 +36,11 @@ export const checkInsOpenTo = prepared((db, { studentId, now }: { studentId: str
     .innerJoin('checkIns', 'checkIns.sessionId', 'sessions.id')
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(['sessions.id', 'sessions.courseId', 'start', 'day', 'cancelled', 'code', 'title', 'secret', 'marksAs'])
-    .select(['end', 'groupId'])
+    .select(['end', 'groupId', 'substituteId'])
     .where('studentId', '=', studentId)
     .where(enrolledOn(sql.ref('sessions.day')))
     .where(classIsFor(studentId))
+    .where(isStudying('enrolments.studentId', sql.ref('sessions.day')))
     .where('cancelled', '=', false)
     .where('expiresAt', '>', now),
 );

@@ -14,6 +14,7 @@ import {
   type ClassRow,
   type MarkRow,
 } from '../../data/attendance/attendance-marks';
+import { registerRows } from '../../data/attendance/attendance-book';
 import { applyChanges, keyOf, type AttendanceChange } from './attendance-changes';
 import type { Tx } from '../engine/context';
 
@@ -26,6 +27,8 @@ interface Known {
   enrolments: Map<string, { from: string | null; to: string | null }>;
   standing: Map<string, MarkRow>;
   past: Map<string, MarkRow[]>;
+  /** Who is on the register now, for the classes that have a mark which `needsRegister`. */
+  registers: Map<string, Set<string>>;
 }
 
 /** What a batch comes to: the rows that it changes, and the marks that go straight into the history. */
@@ -41,7 +44,7 @@ export async function syncAttendance(tx: Tx, { sentAt, records }: Batch): Promis
   const known = await readKnown(tx, records);
   const [sentMs, receivedMs] = [Date.parse(sentAt), Date.parse(tx.now)];
   const merged: Merged = { changes: new Map(), losers: [] };
-  const refusals = records.map((record) => refusalOf(known, record));
+  const refusals = records.map((record) => refusalOf(tx, known, record));
 
   for (const [index, { sessionId, studentId, status, markedAt, rest }] of records.entries()) {
     const session = known.classes.get(sessionId);
@@ -81,10 +84,21 @@ function whyItLost(kept: MarkRow | undefined): string {
     : `A later mark, ${label}, was kept.`;
 }
 
-function refusalOf(known: Known, { sessionId, studentId }: Batch['records'][number]): string | undefined {
+/**
+ * A lecturer may mark a visitor from another group. But "the rest", on a phone with an old register, must not make an
+ * absentee of someone who has changed group or gone on leave, and a substitute has that register and no more.
+ */
+function needsRegister({ user }: Tx, session: ClassRow, { rest, status }: Batch['records'][number]): boolean {
+  return (!!rest && status === 'absent') || session.substituteId === user.id;
+}
+
+function refusalOf(tx: Tx, known: Known, record: Batch['records'][number]): string | undefined {
+  const { sessionId, studentId } = record;
   const session = known.classes.get(sessionId);
   const enrolment = session && known.enrolments.get(keyOf(session.courseId, studentId));
-  return barToMarking(session, enrolment, known.standing.get(keyOf(sessionId, studentId)));
+  const bar = barToMarking(session, enrolment, known.standing.get(keyOf(sessionId, studentId)));
+  if (bar || !session || !needsRegister(tx, session, record)) return bar;
+  return known.registers.get(sessionId)?.has(studentId) ? undefined : 'Not on the register of this class.';
 }
 
 function mergeInto(
@@ -118,7 +132,13 @@ async function readKnown(tx: Tx, records: Batch['records']): Promise<Known> {
 
   const times = standing.length > 0 ? [...new Set(records.map(({ markedAt }) => Date.parse(markedAt)))] : [];
   const past = groupBy(times.length > 0 ? await pastMarksMadeAt(tx.db, { sessionIds, times }) : [], rowOf);
+  const registers = new Map<string, Set<string>>();
+  for (const session of classes) {
+    if (records.some((record) => record.sessionId === session.id && needsRegister(tx, session, record)))
+      registers.set(session.id, new Set((await registerRows(tx.db, session)).map(({ studentId }) => studentId)));
+  }
   return {
+    registers,
     classes: mapById(classes),
     enrolments: new Map(enrolments.map((row) => [keyOf(row.courseId, row.studentId), row])),
     standing: new Map(standing.map((mark) => [rowOf(mark), mark])),

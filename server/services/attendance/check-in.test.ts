@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
-import { attendanceBookApi } from '#models/attendance/attendance.api';
+import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { checkInApi } from '#models/attendance/check-in.api';
+import { studentsApi } from '#models/people/students.api';
 import { timetableApi } from '#models/timetable/timetable.api';
 import { useCampus } from '../../campus.testing';
 import { teaching } from './attendance.testing';
@@ -57,6 +58,18 @@ test('the code is no use to an outsider, or once the class is cancelled', async 
   await lecturer.call(timetableApi.cancelSession, { id });
   expect(await enter(students[0])).toBe(422);
   expect((await lecturer.send(checkInApi.open, { id })).status).toBe(409);
+});
+
+test('a student on leave cannot check in, is not among "the rest", and has no class to come', async () => {
+  const { lecturer, students, id, enter } = await opened(2);
+  const leave = { status: 'on-leave', from: '2027-03-08', reason: 'Surgery' };
+  await campus.admin.call(studentsApi.setStatus, { ...leave, studentIds: [students[0].id] });
+  expect(await enter(students[0])).toBe(422);
+  const markedAt = campus.clock.now();
+  const records = students.map((each) => ({ sessionId: id, studentId: each.id, status: 'absent', markedAt, rest: true }));
+  const { results } = await lecturer.call(attendanceBookApi.sync, { sentAt: markedAt, records });
+  expect(results.map(({ outcome }) => outcome)).toEqual(['refused', 'saved']);
+  expect((await students[0].call(attendanceApi.summary, {})).items).toMatchObject([{ held: 0, remaining: 0 }]);
 });
 
 test('guessing slows the guesser, and nobody else', async () => {

@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { attendanceBookApi } from '#models/attendance/attendance.api';
-import { coursesApi } from '#models/courses/courses.api';
+import { checkInApi } from '#models/attendance/check-in.api';
+import { coursesApi, enrolmentsApi } from '#models/courses/courses.api';
+import { courseGroupsApi } from '#models/courses/groups.api';
 import { leaveApi } from '#models/hr/leave.api';
 import { holidaysApi, timetableApi } from '#models/timetable/timetable.api';
 import { startCampus } from '../../../campus.testing';
@@ -85,6 +87,26 @@ test('the substitute gets that register and nothing else, students are told, and
   expect(await seen()).toMatchObject(classes.map(() => ({ substituteId: null, cancelled: false })));
   expect((await stranger.send(attendanceBookApi.classBook, { id: classes[0] })).status).toBe(404);
   expect((await campus.noticesOf(stranger)).at(-1)).toMatch(/no longer covering/);
+});
+
+test("a substitute's register fills as students check in, and takes nobody from another group", async () => {
+  const { campus, head, asker, stranger, student, course, classes, id } = await leaveAsked();
+  const other = await campus.person('student');
+  await campus.admin.call(enrolmentsApi.add, { id: course.id, studentIds: [other.id] });
+  const groups = [{ name: 'Section A', studentIds: [student.id] }];
+  const [group] = (await asker.call(courseGroupsApi.arrange, { id: course.id, kind: 'Section', groups })).items;
+  const [sessionId] = classes;
+  await asker.call(timetableApi.moveSession, { id: sessionId, start: at(2, 9), end: at(2, 10), groupId: group.id });
+  await head.call(leaveApi.decide, { id, status: 'approved', cover: [{ sessionId, substituteId: stranger.id }] });
+
+  const now = campus.clock.now();
+  const records = [{ sessionId, studentId: other.id, status: 'present', markedAt: now }];
+  expect((await stranger.call(attendanceBookApi.sync, { sentAt: now, records })).results[0].outcome).toBe('refused');
+
+  const { open } = await stranger.call(checkInApi.open, { id: sessionId });
+  const publish = vi.spyOn(campus.runtime.live, 'publish');
+  await student.call(checkInApi.enter, { code: open.code });
+  expect(publish.mock.calls.flatMap(([changes]) => changes.flatMap(({ to }) => to.userIds ?? []))).toContain(stranger.id);
 });
 
 test('cover passes on when the substitute goes on leave, and ends when the class moves out of the leave', async () => {
