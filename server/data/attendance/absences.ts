@@ -218,7 +218,11 @@ export async function takeMovedDeadlines(
     .where('absenceId', '=', id)
     .where('assignments.id', 'in', assignmentIds)
     .execute();
-  await db.deleteFrom('movedDeadlines').where('absenceId', '=', id).where('assignmentId', 'in', assignmentIds).execute();
+  await db
+    .deleteFrom('movedDeadlines')
+    .where('absenceId', '=', id)
+    .where('assignmentId', 'in', assignmentIds)
+    .execute();
   for (const { assignmentId, dueAt, formerDueAt } of moves) {
     await db
       .updateTable('movedDeadlines')

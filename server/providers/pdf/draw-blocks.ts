@@ -55,7 +55,7 @@ export function drawCode({ pdf }: Pages, value: string, left: number, top: numbe
   // One path, so that no seams show between the squares.
   const bars: string[] = [];
   for (const [y, row] of data.entries()) {
-    for (let x = row.indexOf(true); x !== -1; ) {
+    for (let x = row.indexOf(true); x !== -1;) {
       const gap = row.indexOf(false, x);
       const end = gap === -1 ? size : gap;
       bars.push(`${x} ${y} ${end - x} 1 re`);

@@ -66,7 +66,13 @@ test('a student on leave cannot check in, is not among "the rest", and has no cl
   await campus.admin.call(studentsApi.setStatus, { ...leave, studentIds: [students[0].id] });
   expect(await enter(students[0])).toBe(422);
   const markedAt = campus.clock.now();
-  const records = students.map((each) => ({ sessionId: id, studentId: each.id, status: 'absent', markedAt, rest: true }));
+  const records = students.map((each) => ({
+    sessionId: id,
+    studentId: each.id,
+    status: 'absent',
+    markedAt,
+    rest: true,
+  }));
   const { results } = await lecturer.call(attendanceBookApi.sync, { sentAt: markedAt, records });
   expect(results.map(({ outcome }) => outcome)).toEqual(['refused', 'saved']);
   expect((await students[0].call(attendanceApi.summary, {})).items).toMatchObject([{ held: 0, remaining: 0 }]);

@@ -124,7 +124,11 @@ export async function arrangeGroups(
     }),
   );
   await applyGroupDueTimes(db, courseId);
-  await followAbsencesOf(tx, courseId, rewritten.map(({ studentId }) => studentId));
+  await followAbsencesOf(
+    tx,
+    courseId,
+    rewritten.map(({ studentId }) => studentId),
+  );
 
   await audit(
     tx,

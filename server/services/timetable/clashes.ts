@@ -1,5 +1,7 @@
+import { extentOf, overlaps } from '#models/base/intervals';
 import { roomKey } from '#models/timetable/rooms';
 import type { Clash, ScheduledClass, Whose } from '#models/timetable/timetable';
+import { dutiesDuring } from '../../data/exams/seating/invigilators';
 import { listClassesDuring } from '../../data/timetable/classes';
 import { peopleByClass, type CoursePeople } from '../../data/people/shared-people';
 import type { SystemContext } from '../engine/context';
@@ -49,7 +51,37 @@ export async function findClashes(context: SystemContext, plan: Plan): Promise<C
   return [
     ...(await classRoomClashes(context, { courseId, groupId, meetings }, others)),
     ...rivals.flatMap((rival) => clashesWith(rival, sharedPeople(own, peopleOf(rival.first)))),
+    ...(own
+      ? await dutyClashes(
+          context,
+          own.lecturers,
+          meetings,
+          others.filter((other) => other.courseId !== courseId),
+        )
+      : []),
   ];
+}
+
+/** What the lecturers have taken on outside their own courses: a colleague's class, or a hall. */
+async function dutyClashes(
+  { db, institution }: SystemContext,
+  lecturers: CoursePeople['lecturers'],
+  meetings: Meeting[],
+  classes: ScheduledClass[],
+): Promise<Clash[]> {
+  const time = extentOf(meetings);
+  if (!time || lecturers.size === 0) return [];
+  const duties = await dutiesDuring(db, time, [...lecturers.keys()]);
+  const when = ({ start }: { start: string }): string => describeInstant(institution.timeZone, start);
+  return [...lecturers].flatMap(([id, name]) => {
+    const covered = classes.find(({ substituteId }) => substituteId === id);
+    const hall = duties.find((duty) => duty.userId === id && meetings.some((meeting) => overlaps(meeting, duty)));
+    const messages = [
+      ...(covered ? [`${name} covers ${covered.code} on ${when(covered)}.`] : []),
+      ...(hall ? [`${name} invigilates on ${when(hall)}.`] : []),
+    ];
+    return messages.map((message): Clash => ({ kind: 'lecturer', message }));
+  });
 }
 
 export function isSameRoom(a: string | null, b: string | null): boolean {

@@ -205,6 +205,8 @@ export async function followAbsences(
 /** For students who have joined a course or one of its groups, whose work may fall due while they are excused. */
 export async function followAbsencesOf(tx: SystemTx, courseId: string, studentIds: string[]): Promise<void> {
   const joined = new Set(studentIds);
-  const approvals = (await approvedInCourse(tx.db, courseId, tx.today)).filter(({ studentId }) => joined.has(studentId));
+  const approvals = (await approvedInCourse(tx.db, courseId, tx.today)).filter(({ studentId }) =>
+    joined.has(studentId),
+  );
   await moveOutOf(tx, approvals, (work) => work.courseId === courseId);
 }

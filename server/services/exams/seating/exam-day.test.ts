@@ -123,6 +123,15 @@ test('papers that overfill a room, or meet a class in it, are clashes', async ()
   ]);
 });
 
+test('a class that is added while its lecturer invigilates is a clash', async () => {
+  const campus = await open();
+  const { lecturer, courses, date } = await seatedExam(campus);
+  const meeting = { id: courses[0].id, start: date, end: addSeconds(date, 3600) };
+  expect((await lecturer.call(timetableApi.createSession, meeting)).clashes).toEqual([
+    { kind: 'lecturer', message: `${lecturer.user.name} invigilates on Thu 11 Mar 2027, 09:00.` },
+  ]);
+});
+
 test('the timetabler counts free rooms, and the students of a paper added after their forms', async () => {
   const campus = await open();
   const { admin } = campus;

@@ -106,7 +106,20 @@ test("a substitute's register fills as students check in, and takes nobody from 
   const { open } = await stranger.call(checkInApi.open, { id: sessionId });
   const publish = vi.spyOn(campus.runtime.live, 'publish');
   await student.call(checkInApi.enter, { code: open.code });
-  expect(publish.mock.calls.flatMap(([changes]) => changes.flatMap(({ to }) => to.userIds ?? []))).toContain(stranger.id);
+  expect(publish.mock.calls.flatMap(([changes]) => changes.flatMap(({ to }) => to.userIds ?? []))).toContain(
+    stranger.id,
+  );
+});
+
+test('a class that is added while its lecturer covers another is a clash', async () => {
+  const { campus, head, stranger, course, classes, id } = await leaveAsked();
+  const cover = [{ sessionId: classes[0], substituteId: stranger.id }];
+  await head.call(leaveApi.decide, { id, status: 'approved', cover });
+  const own = await campus.course({ faculty: [stranger] });
+  const { clashes } = await stranger.call(timetableApi.createSession, { id: own.id, start: at(2, 9), end: at(2, 10) });
+  expect(clashes).toEqual([
+    { kind: 'lecturer', message: `${stranger.user.name} covers ${course.code} on Wed 2 Jun 2027, 09:00.` },
+  ]);
 });
 
 test('cover passes on when the substitute goes on leave, and ends when the class moves out of the leave', async () => {
