@@ -2,7 +2,7 @@ import { conflict, invalid } from '#models/base/refusal';
 import { sumOf } from '#models/base/sum';
 import type { accountsApi } from '#models/fees/accounts.api';
 import type { Invoice } from '#models/fees/invoice';
-import { dueOf, toPayFor } from '#models/fees/settlement';
+import { dueOf, isCoveredBy, toPayFor } from '#models/fees/settlement';
 import { creditOf, lockAccount, searchPayers } from '../../data/fees/accounts';
 import { isConfirming } from '../../data/fees/card-intents';
 import { entriesUpTo, latestEntries } from '../../data/fees/entries';
@@ -52,7 +52,7 @@ export const accountsHandlers: Handlers<typeof accountsApi> = {
       owed,
       credit,
       toRefund: held,
-      toPay: sumOf(unpaid, ({ outstanding }) => outstanding),
+      toPay: toPayFor(unpaid),
       overdue: sumOf(unpaid, ({ status, outstanding }) => (status === 'overdue' ? outstanding : 0)),
       confirming: await isConfirming(db, id),
       unpaid,
@@ -71,8 +71,9 @@ export const accountsHandlers: Handlers<typeof accountsApi> = {
     await payerInReach(tx, id);
     await lockAccount(tx.db, id);
     const invoices = await chosenInvoices(tx, id, invoiceIds);
-    const lacking = toPayFor(invoices, (await creditOf(tx.db, id)).free);
-    if (lacking > 0) throw conflict('not_covered', `The credit is ${money(tx, lacking)} short of this.`);
+    const { free } = await creditOf(tx.db, id);
+    if (!isCoveredBy(free, invoices))
+      throw conflict('not_covered', `The credit of ${money(tx, free)} does not cover this.`);
     await changeAccount(tx, id, {}, (account) => account.useCredit(invoiceIds));
     const summary = `Paid ${invoices.map(({ number }) => number).join(', ')} from credit`;
     await audit(tx, { action: 'payment.credit', personId: id, summary });

@@ -48,15 +48,15 @@ async function download(
 }
 
 export async function invoicePdf(context: Context, invoice: InvoiceDetail): Promise<Download> {
-  const { number, title, status, issuedOn, dueDate, total, credited, toPay, items, schedule, payments } = invoice;
+  const { number, title, status, issuedOn, dueDate, total, credited, outstanding, items, schedule, payments } = invoice;
   const isPayable = allows(status, 'pay');
   const since: Amounts = [
     ['Credit notes', -credited],
-    ['Credit on the account', isPayable ? toPay - (total - credited) : 0],
+    ['Credit on the account', isPayable ? outstanding - (total - credited) : 0],
   ];
   const less = since.filter(([, amount]) => amount !== 0);
   const end: Amounts =
-    less.length > 0 ? [[isPayable ? 'To pay' : 'After credit notes', isPayable ? toPay : total - credited]] : [];
+    less.length > 0 ? [[isPayable ? 'To pay' : 'After credit notes', isPayable ? outstanding : total - credited]] : [];
   const blocks = [
     facts(invoice, { Issued: issuedOn && describeDate(issuedOn), Due: describeDate(dueDate) }),
     amounts(

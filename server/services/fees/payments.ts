@@ -2,9 +2,8 @@ import { STUDENT } from '#models/access/roles';
 import { found, invalid, throwIf } from '#models/base/refusal';
 import type { Receipt } from '#models/fees/payment';
 import { type paymentsApi, waysToPayApi } from '#models/fees/payments.api';
-import { toPayFor } from '#models/fees/settlement';
 import { barToReleasing, barToReversingPayment } from '#models/fees/taking-back';
-import { creditOf, lockAccount } from '../../data/fees/accounts';
+import { lockAccount } from '../../data/fees/accounts';
 import { balanceOf } from '../../data/fees/balances';
 import { reopenLineOf } from '../../data/fees/bank-lines';
 import { dayTotals } from '../../data/fees/day-totals';
@@ -22,7 +21,7 @@ import { cardSetup } from './cards/stripe';
 import { receiptPdf } from './documents';
 import { changeAccount } from './ledger';
 import { type Money, receiveMoney, takeBack } from './receiving';
-import { coveredByCredit, isDeskOnly, lockInvoice, lockPayment, money, notifyStudent, payerInReach } from './records';
+import { isDeskOnly, lockInvoice, lockPayment, money, notifyStudent, payerInReach } from './records';
 
 export async function receiptOf(context: Context, id: string): Promise<Receipt> {
   const payment = found(await findListedPayment(context, id), 'payment');
@@ -58,10 +57,7 @@ export const paymentsHandlers: Handlers<typeof paymentsApi> = {
   },
 
   async record(tx, { id, method, reference }) {
-    const invoice = await lockInvoice(tx, id, 'pay');
-    const { studentId } = invoice;
-    const amount = toPayFor([invoice], (await creditOf(tx.db, studentId)).free);
-    if (amount === 0) throw coveredByCredit();
+    const { studentId, outstanding: amount } = await lockInvoice(tx, id, 'pay');
     return takeAtDesk(tx, {
       studentId,
       amount,

@@ -1,6 +1,6 @@
 import { can } from '#models/access/who';
 import { formatMoney } from '#models/base/money';
-import { conflict, found, type Refusal } from '#models/base/refusal';
+import { conflict, found } from '#models/base/refusal';
 import { allows, INVOICE_LABELS, type Invoice, type InvoiceAction } from '#models/fees/invoice';
 import { findPayer, lockAccount, type StoredPayer } from '../../data/fees/accounts';
 import { findInvoice, type StoredInvoice } from '../../data/fees/invoices';
@@ -76,11 +76,4 @@ export function notifyStudent(tx: SystemTx, studentId: string, words: Words, inv
 
 export function notifyBursary(tx: SystemTx, studentId: string, words: Words): Promise<void> {
   return notify(tx, { ...words, to: { duty: 'fees' }, topic: 'fees', link: `/accounts/${studentId}?tab=payments` });
-}
-
-export function coveredByCredit(): Refusal {
-  return conflict(
-    'covered_by_credit',
-    'The credit on the account covers this, so there is nothing to pay. Use the credit.',
-  );
 }

@@ -3,7 +3,7 @@ import { Allocation, type Debt, freeOf, type Fund, type Settlement } from './all
 import type { NewEntry } from './entry';
 import { addHeads, BUILT_IN_HEADS, type Heads, shareOf } from './heads';
 import type { Method } from './payment';
-import { dueOf, earliestFirst, toPayFor } from './settlement';
+import { dueOf, earliestFirst } from './settlement';
 
 /** A credit note that stands. One that 1.0.0's refund of a bounced payment made is on no invoice. */
 export interface StandingNote {
@@ -34,10 +34,10 @@ export class Account extends Allocation {
     const fund = this.fund(paymentId);
     const chosen = this.unpaid.filter(({ id }) => chosenIds.includes(id));
     if (fund.method === 'card' && chosen.length < chosenIds.length)
-      fund.held = Math.max(0, fund.amount - toPayFor(chosen, this.freeCredit));
+      fund.held = Math.max(0, fund.amount - sumOf(chosen, (debt) => this.outstandingOf(debt)));
     fund.unspent = fund.amount;
     if (chosen.length === 0) this.replaceLateMoney(fund);
-    this.conclude(this.enter('payment', fund, -fund.amount, description), chosenIds);
+    this.conclude(this.enter('payment', fund, -fund.amount, description), chosenIds, fund);
   }
 
   credit(invoiceId: string, amount: number, reason: string, headId?: string | null): void {
@@ -201,9 +201,9 @@ export class Account extends Allocation {
     }
   }
 
-  private conclude(money?: NewEntry, chosenIds: readonly string[] = []): void {
+  private conclude(money?: NewEntry, chosenIds: readonly string[] = [], chooser?: Fund): void {
     for (;;) {
-      for (const { id } of this.settle(chosenIds)) this.cleared.add(id);
+      for (const { id } of this.settle(chosenIds, chooser)) this.cleared.add(id);
       const undeserved = this.lateFees().find(
         ({ invoice, late }) => this.cleared.has(invoice.id) && invoice.state !== 'issued' && late.length === 0,
       );

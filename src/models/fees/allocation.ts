@@ -86,12 +86,14 @@ export class Allocation {
       .sort((a, b) => earliestFirst(this.debt(b.invoiceId), this.debt(a.invoiceId)) || +b.paymentId - +a.paymentId);
   }
 
-  /** Gives the invoices that it paid. */
-  settle(chosenIds: readonly string[]): Debt[] {
+  /** Gives the invoices that it paid. A later invoice is paid by the payment that chose it, before any older credit. */
+  settle(chosenIds: readonly string[], chooser?: Fund): Debt[] {
+    const [first] = this.unpaid;
     const settled = settledBy(this.freeCredit, this.unpaid, chosenIds);
     for (const debt of settled) {
       let left = dueOf(debt);
-      for (const fund of this.funds) left -= this.shift(debt, fund, Math.min(left, freeOf(fund)));
+      const funds = chooser && debt !== first && chosenIds.includes(debt.id) ? [chooser, ...this.funds] : this.funds;
+      for (const fund of funds) left -= this.shift(debt, fund, Math.min(left, freeOf(fund)));
       debt.state = 'paid';
       this.moved = addHeads(this.moved, debt.heads);
     }

@@ -80,7 +80,7 @@ export const invoice = z.object({
   total: z.number(),
   /** The sum of its credit notes. */
   credited: z.number(),
-  /** What is left to pay. A student's credit counts against their earliest unpaid invoice. */
+  /** What is left to pay, and what Pay asks for. A student's credit counts against their earliest unpaid invoice. */
   outstanding: z.number(),
   currency: z.string(),
   dueDate: date,
@@ -95,8 +95,6 @@ export type Invoice = z.output<typeof invoice>;
 export const invoiceDetail = z.extend(invoice, {
   payments: z.array(payment),
   creditNotes: z.array(creditNote),
-  /** What Pay asks for, after all of the student's credit. */
-  toPay: z.number(),
   /** What is due, by the id of each fee head. */
   heads: z.record(z.string(), z.number()),
   /** All the instalments, if it is one. */

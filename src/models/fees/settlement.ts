@@ -38,7 +38,12 @@ export function settledBy<Debt extends Owing>(
   return [...settled];
 }
 
-/** What Pay asks for these invoices. Zero if the credit covers them. */
-export function toPayFor(invoices: readonly Pick<Owing, 'total' | 'credited'>[], credit: number): number {
-  return Math.max(0, sumOf(invoices, dueOf) - credit);
+/** What Pay asks for these invoices, which is what every list and document shows for them. */
+export function toPayFor(invoices: readonly { outstanding: number }[]): number {
+  return sumOf(invoices, ({ outstanding }) => outstanding);
+}
+
+/** Whether the credit could pay these invoices, if it were taken from the earlier one that it waits for. */
+export function isCoveredBy(credit: number, invoices: readonly Pick<Owing, 'total' | 'credited'>[]): boolean {
+  return invoices.length > 0 && sumOf(invoices, dueOf) <= credit;
 }

@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
 import type { Invoice } from '#models/fees/invoice';
-import { dueOf } from '#models/fees/settlement';
 import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 
 /** Unpaid invoices, of which any can be chosen. */
@@ -16,7 +15,7 @@ import { FORMAT_PIPES } from '../shared/layout/format-pipes';
         <span class="grow stack tight">
           <span class="cluster between"
             ><span class="title">{{ invoice.title }}</span
-            ><span class="number strong">{{ dueOf(invoice) | money }}</span></span
+            ><span class="number strong">{{ invoice.outstanding | money }}</span></span
           >
           <span class="soft small"
             >{{ invoice.number }} ·
@@ -34,8 +33,6 @@ import { FORMAT_PIPES } from '../shared/layout/format-pipes';
 export class InvoiceTicks {
   readonly invoices = input.required<readonly Invoice[]>();
   readonly chosen = model.required<string[]>();
-
-  protected readonly dueOf = dueOf;
 
   protected toggle(id: string): void {
     this.chosen.update((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));

@@ -13,7 +13,7 @@
     @if (isPaying()) {
       <app-pay-panel
         [payable]="payable()"
-        [amount]="bill.toPay"
+        [amount]="bill.outstanding"
         [quote]="bill.number ?? ''"
         (closed)="isPaying.set(false)"
       />
@@ -31,7 +31,7 @@
 
     @if (isPayable() && !isPaying()) {
       <div class="sheet figures compact">
-        <app-figure label="To pay" [value]="bill.toPay | money: bill.currency" />
+        <app-figure label="To pay" [value]="bill.outstanding | money: bill.currency" />
         <app-due-figure label="Due" [tone]="bill.status === 'overdue' ? 'bad' : 'neutral'" [date]="bill.dueDate" />
       </div>
     }

@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSign
 import { RouterLink } from '@angular/router';
 import { shareOutline } from 'ionicons/icons';
 import { sumOf } from '#models/base/sum';
-import { accountsApi } from '#models/fees/accounts.api';
 import { dueOf } from '#models/fees/settlement';
 import { allows, INVOICE_LABELS, type InvoiceDetail } from '#models/fees/invoice';
 import { creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
@@ -71,7 +70,7 @@ export class InvoicePage {
   protected readonly wholeFee = computed(() => sumOf(this.invoice.data()?.schedule ?? [], ({ total }) => total));
   private readonly due = computed(() => dueOf(this.invoice.data() ?? { total: 0, credited: 0 }));
   protected readonly creditUsed = computed(() =>
-    this.isPayable() ? this.due() - (this.invoice.data()?.toPay ?? 0) : 0,
+    this.isPayable() ? this.due() - (this.invoice.data()?.outstanding ?? 0) : 0,
   );
   private readonly heads = headOptions(() => this.isAdmin);
   protected readonly ownHeads = computed(() =>
@@ -115,12 +114,7 @@ export class InvoicePage {
     ];
   });
 
-  private payAction({ confirming, toPay }: InvoiceDetail): Action {
-    if (this.isPayable() && toPay === 0) {
-      const run = (): Promise<unknown> =>
-        this.writer.write(accountsApi.useCredit, this.payable(), { done: 'Paid from your credit' });
-      return { label: 'Pay from credit', primary: true, run };
-    }
+  private payAction({ confirming }: InvoiceDetail): Action {
     const hidden = !this.isPayable() || this.isPaying();
     return { label: 'Pay', primary: true, hidden, disabled: confirming, run: () => this.isPaying.set(true) };
   }

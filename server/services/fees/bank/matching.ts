@@ -47,10 +47,10 @@ function withoutKnown(credits: BankCredit[], stored: Stored[]): { fresh: BankCre
   return { fresh: [...fresh], others: [...others] };
 }
 
-function fitsAccount(account: Account | undefined, amount: number): string[] | undefined {
-  const { unpaid = [], freeCredit = 0 } = account ?? {};
+function fitsAccount(account: Account, amount: number): string[] | undefined {
+  const { unpaid, freeCredit } = account;
   if (amount === sumOf(unpaid, dueOf) - freeCredit) return [];
-  const invoice = unpaid.find((debt) => amount === dueOf(debt) || amount === dueOf(debt) - freeCredit);
+  const invoice = unpaid.find((debt) => amount === dueOf(debt) || amount === account.outstandingOf(debt));
   return invoice && [invoice.id];
 }
 

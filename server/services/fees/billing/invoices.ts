@@ -2,10 +2,10 @@ import type { Parsed } from '#models/base/contract';
 import { totalOf } from '#models/base/money';
 import { conflict, found, invalid, notFound } from '#models/base/refusal';
 import { type Heads, headsOf } from '#models/fees/heads';
-import { allows, type Invoice, titleFrom, type InvoiceDetail } from '#models/fees/invoice';
+import { type Invoice, titleFrom, type InvoiceDetail } from '#models/fees/invoice';
 import { invoicesApi } from '#models/fees/invoices.api';
-import { dueOf, toPayFor } from '#models/fees/settlement';
-import { creditOf, findPayer } from '../../../data/fees/accounts';
+import { dueOf } from '#models/fees/settlement';
+import { findPayer } from '../../../data/fees/accounts';
 import { balanceOf, collegeBalance } from '../../../data/fees/balances';
 import { enterCharges, notesOfInvoice } from '../../../data/fees/entries';
 import { takeNumber } from '../../../data/fees/fee-numbers';
@@ -41,11 +41,9 @@ async function readInvoice(context: Context, id: string): Promise<InvoiceDetail>
   const { db, today } = context;
   const invoice = found(await findInvoice(context, id), 'invoice');
   if (!invoice.issuedOn && isDeskOnly(context)) throw notFound('invoice');
-  const isPayable = allows(invoice.status, 'pay');
   return {
     ...invoice,
     heads: JSON.parse(invoice.heads) as Heads,
-    toPay: isPayable ? toPayFor([invoice], (await creditOf(db, invoice.studentId)).free) : 0,
     payments: await paymentsOf(db, id),
     creditNotes: await notesOfInvoice(db, id),
     schedule: await scheduleOf(db, id, today),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { accountCardsApi, payLinkApi, testMoneyApi } from '#models/fees/cards.api';
+import { accountCardsApi, cardsApi, payLinkApi, testMoneyApi } from '#models/fees/cards.api';
 import { creditNotesApi } from '#models/fees/invoices.api';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { TEST_CARDS } from '../../../providers/stand-ins/stripe/account';
@@ -36,6 +36,18 @@ test('a link pays a sum on account, once', async () => {
   expect((await campus.visitor.call(payLinkApi.check, { token })).status).toBe('paid');
   expect((await campus.visitor.send(payLinkApi.intent, { token })).status).toBe(409);
   expect(await accountOf(campus, student.id)).toMatchObject({ credit: 400, toPay: 600 });
+});
+
+test('two invoices paid by card at once count the credit once between them', async () => {
+  const { campus, stripe, debtor, deliver } = tools();
+  const { student, open } = await debtor(1000);
+  const { id } = await bill(campus, student, 800, '2099-01-01');
+  await take(campus, student, 250);
+  const secrets = [await open(), (await student.call(cardsApi.intent, { id })).client_secret];
+  expect(secrets.map((secret) => stripe.account.intent(secret).amount)).toEqual([750, 800]);
+  for (const secret of secrets.reverse()) stripe.account.confirm(secret, GOOD);
+  for (const event of stripe.account.events.slice(-2)) await deliver(event);
+  expect(await accountOf(campus, student.id)).toMatchObject({ owed: 0, credit: 0 });
 });
 
 test('whatever Stripe took is recorded, and a credit note ends an intent for the old amount', async () => {

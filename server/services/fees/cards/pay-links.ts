@@ -7,7 +7,7 @@ import type { payLinkApi } from '#models/fees/cards.api';
 import { allows, type Invoice } from '#models/fees/invoice';
 import { toPayFor } from '#models/fees/settlement';
 import { MINUTE } from '../../../config/lifetimes';
-import { creditOf, findPayer } from '../../../data/fees/accounts';
+import { findPayer } from '../../../data/fees/accounts';
 import { intentsUsedSince } from '../../../data/fees/card-intents';
 import { findInvoice } from '../../../data/fees/invoices';
 import { findPayment, paymentsOf } from '../../../data/fees/payments';
@@ -89,7 +89,7 @@ export async function describePurpose(
   return {
     ...(invoices.length > 1 ? { ...first, number: null, title: counted(invoices.length, 'invoice') } : first),
     total: sumOf(invoices, ({ total }) => total),
-    toPay: toPayFor(unpaid, (await creditOf(db, studentId)).free),
+    toPay: toPayFor(unpaid),
     failure: last && !last.receiptNumber ? last.failure : null,
   };
 }

@@ -2,7 +2,7 @@ import { conflict, found, invalid, Refusal } from '#models/base/refusal';
 import { CONFIRMING, LIVE } from '#models/fees/card-intent';
 import type { accountCardsApi, CardProgress, cardsApi, payLinkApi } from '#models/fees/cards.api';
 import { toPayFor } from '#models/fees/settlement';
-import { creditOf, lockAccount } from '../../../data/fees/accounts';
+import { lockAccount } from '../../../data/fees/accounts';
 import {
   deleteUnansweredIntent,
   findIntent,
@@ -21,7 +21,7 @@ import type { Handlers } from '../../engine/handlers';
 import { addSeconds } from '../../engine/time';
 import { transact } from '../../engine/transaction';
 import { chosenInvoices } from '../accounts';
-import { coveredByCredit, payerInReach } from '../records';
+import { payerInReach } from '../records';
 import { askStripe, CHECK_SECONDS, recordAnswer } from './checks';
 import { awaitCard } from './outcomes';
 import { describePurpose, linkFor, type Purpose, purposeOfLink } from './pay-links';
@@ -41,9 +41,8 @@ async function chargeFor(context: SystemContext, purpose: Purpose): Promise<Char
   const { studentId, invoiceIds, amount } = purpose;
   if (amount) return { studentId, invoiceIds, amount, description: 'Fees, on account' };
   const invoices = await chosenInvoices(context, studentId, invoiceIds);
-  const toPay = toPayFor(invoices, (await creditOf(context.db, studentId)).free);
-  if (toPay === 0) throw coveredByCredit();
-  return { studentId, invoiceIds, amount: toPay, description: invoices.map(({ number }) => number).join(', ') };
+  const description = invoices.map(({ number }) => number).join(', ');
+  return { studentId, invoiceIds, amount: toPayFor(invoices), description };
 }
 
 /** The live intents that share an invoice with this one, or like it are for a sum on account. */

@@ -17,7 +17,7 @@ import { sumOf } from '#models/base/sum';
 import { type AccountView, accountsApi } from '#models/fees/accounts.api';
 import { DESK_METHODS, type DeskMethod, METHOD_LABELS, type Receipt } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';
-import { dueOf, settledBy, toPayFor } from '#models/fees/settlement';
+import { dueOf, isCoveredBy, settledBy, toPayFor } from '#models/fees/settlement';
 import { Api } from '../../../data/api';
 import { Connection } from '../../../data/connection';
 import { Offline } from '../../../data/offline';
@@ -116,9 +116,9 @@ export class PaymentEntry {
   private readonly ticked = computed(() => this.account().unpaid.filter(({ id }) => this.tickedIds().includes(id)));
   private readonly chosenIds = computed(() => this.ticked().map(({ id }) => id));
   private readonly asked = computed(() =>
-    this.ticked().length > 0 ? toPayFor(this.ticked(), this.credit()) : this.account().toPay,
+    this.ticked().length > 0 ? toPayFor(this.ticked()) : this.account().toPay,
   );
-  protected readonly isCovered = computed(() => this.ticked().length > 0 && this.asked() === 0);
+  protected readonly isCovered = computed(() => isCoveredBy(this.credit(), this.ticked()));
   protected readonly takenToday = computed(() => {
     const today = this.account().entries.filter(({ day, method }) => day === this.today() && method !== 'opening');
     const reversed = today.filter(({ kind }) => kind === 'reversal').map(({ paymentId }) => paymentId);

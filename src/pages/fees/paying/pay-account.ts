@@ -11,7 +11,7 @@ import {
 } from '@angular/core';
 import { type AccountView, accountsApi } from '#models/fees/accounts.api';
 import { MOST_CHOSEN } from '#models/fees/payments.api';
-import { toPayFor } from '#models/fees/settlement';
+import { isCoveredBy, toPayFor } from '#models/fees/settlement';
 import type { OwnPayable } from '../../../services/fees/card-payment';
 import { Writer } from '../../shared/feedback/writer';
 import { Field } from '../../shared/forms/field';
@@ -53,12 +53,11 @@ import { PayPanel } from './pay-panel';
         } @else {
           <app-invoice-ticks [invoices]="account().unpaid" [(chosen)]="chosenIds" />
         }
-        @if (!isSum() && chosen().length > 0 && amount() === 0) {
-          <button type="button" class="button primary" (click)="useCredit()">Pay from my credit</button>
-        } @else {
-          <button type="button" class="button primary" [disabled]="amount() <= 0" (click)="decide()">
-            Continue with {{ amount() | money }}
-          </button>
+        <button type="button" class="button primary" [disabled]="amount() <= 0" (click)="decide()">
+          Continue with {{ amount() | money }}
+        </button>
+        @if (isCovered()) {
+          <button type="button" class="button" (click)="useCredit()">Pay from my credit instead</button>
         }
       </section>
     }
@@ -79,7 +78,10 @@ export class PayAccount {
   );
   protected readonly chosen = computed(() => this.account().unpaid.filter(({ id }) => this.chosenIds().includes(id)));
   protected readonly amount = computed(() =>
-    this.isSum() ? (this.sum() ?? 0) : toPayFor(this.chosen(), this.account().credit - this.account().toRefund),
+    this.isSum() ? (this.sum() ?? 0) : toPayFor(this.chosen()),
+  );
+  protected readonly isCovered = computed(
+    () => !this.isSum() && isCoveredBy(this.account().credit - this.account().toRefund, this.chosen()),
   );
   protected readonly decided = signal<{ payable: OwnPayable; amount: number; quote: string } | undefined>(undefined);
 
