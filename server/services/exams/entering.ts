@@ -5,20 +5,34 @@ import { registerStudents } from '../../data/exams/exam-registration';
 import { keepSittersUntil } from '../../data/exams/leavers';
 import { setPaperFacts } from '../../data/exams/papers';
 import { studentsWithForms } from '../../data/exams/sitters';
+import { coursesSatIn } from '../../data/fees/holds';
 import type { Tx } from '../engine/context';
 import { dateIn, instantAt } from '../engine/time';
+import { holdsOfMany } from '../fees/holds/holds';
 import { entitledSitters, papersByStudent } from './sitters';
 
-/** Accepts each student for those of the papers that they may sit. A rejected form stays rejected. */
+/** A hold is on the form, so it stops nobody whose form is accepted already, nor an interim exam, which enters all. */
+async function heldAmong(tx: Tx, exam: Exam, papers: Paper[], studentIds: string[]): Promise<string[]> {
+  if (exam.kind === 'interim') return [];
+  const courseIds = await coursesSatIn(tx.db, idsOf(papers));
+  const holds = await holdsOfMany(tx, studentIds, { on: 'exam-form', courseIds });
+  const accepted = await studentsWithForms(tx.db, exam.id, 'accepted');
+  return [...holds.keys()].filter((id) => !accepted.has(id));
+}
+
+/** Accepts each student for those of the papers that they may sit, unless their form is rejected or on hold. */
 export async function enterEveryone(
   tx: Tx,
   exam: Exam,
   papers: Paper[],
-): Promise<{ changed: string[]; leftRejected: number }> {
+): Promise<{ changed: string[]; leftRejected: number; leftOnHold: number }> {
   const entitled = papersByStudent(papers, await entitledSitters(tx, papers));
   const everyone = entitled.size;
   for (const studentId of await studentsWithForms(tx.db, exam.id, 'rejected')) entitled.delete(studentId);
-  return { changed: await registerStudents(tx, exam.id, entitled), leftRejected: everyone - entitled.size };
+  const leftRejected = everyone - entitled.size;
+  const held = await heldAmong(tx, exam, papers, [...entitled.keys()]);
+  for (const studentId of held) entitled.delete(studentId);
+  return { changed: await registerStudents(tx, exam.id, entitled), leftRejected, leftOnHold: held.length };
 }
 
 /** Whoever was enrolled on a paper's day stays its candidate, even if they leave before it is marked. */

@@ -81,8 +81,16 @@ test('registering everyone fills in forms, leaves rejections and leavers alone, 
   await campus.admin.call(api.decide, { id, formIds, status: 'rejected', reason: 'Suspended' });
   await campus.admin.call(enrolmentsApi.withdraw, { id: courses[1].id, studentIds: [leaver.id] });
 
-  expect(await campus.admin.call(api.registerEnrolled, { id })).toEqual({ registered: 3, leftRejected: 1 });
-  expect(await campus.admin.call(api.registerEnrolled, { id })).toEqual({ registered: 0, leftRejected: 1 });
+  expect(await campus.admin.call(api.registerEnrolled, { id })).toEqual({
+    registered: 3,
+    leftRejected: 1,
+    leftOnHold: 0,
+  });
+  expect(await campus.admin.call(api.registerEnrolled, { id })).toEqual({
+    registered: 0,
+    leftRejected: 1,
+    leftOnHold: 0,
+  });
   expect((await campus.admin.call(papersApi.list, { id })).items).toMatchObject([
     { candidateCount: 3 },
     { candidateCount: 2 },

@@ -147,7 +147,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
 
   async registerEnrolled(tx, { id }) {
     const exam = await lockUnpublishedExam(tx, id);
-    const { changed, leftRejected } = await enterEveryone(tx, exam, await papersOf(tx.db, id));
+    const { changed, ...left } = await enterEveryone(tx, exam, await papersOf(tx.db, id));
     await audit(tx, {
       action: 'exam.register',
       recordId: id,
@@ -155,7 +155,7 @@ export const examFormsHandlers: Handlers<typeof examFormsApi> = {
     });
     await announce(tx, exam, changed, 'accepted');
     await followSeating(tx, exam);
-    return { registered: changed.length, leftRejected };
+    return { registered: changed.length, ...left };
   },
 
   ticket: hallTicket,

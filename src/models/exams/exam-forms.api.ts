@@ -94,9 +94,9 @@ export const examFormsApi = {
   registerEnrolled: {
     ...decision,
     path: '/exams/:id/register-enrolled',
-    summary: 'Accept every enrolled student for their papers. A rejected form stays rejected',
+    summary: 'Accept every enrolled student for their papers. A form that is rejected or on hold is left out',
     input: byId,
-    reply: z.object({ registered: z.number(), leftRejected: z.number() }),
+    reply: z.object({ registered: z.number(), leftRejected: z.number(), leftOnHold: z.number() }),
   },
   ticket: {
     ...ticket,

@@ -99,11 +99,17 @@ export class FormsTab {
           confirm: {
             title: `Register everyone enrolled for ${counted(this.exam().papers.length, 'paper')}?`,
             message:
-              'Each student is accepted for every paper that they may sit, whatever their form says. Rejected forms stay rejected.',
+              'Each student is accepted for every paper that they may sit, whatever their form says. Rejected forms stay rejected, and students on hold are left out.',
             action: 'Register',
           },
-          done: ({ registered, leftRejected }) =>
-            `${counted(registered, 'student')} registered${leftRejected ? `, and ${counted(leftRejected, 'form')} left rejected` : ''}`,
+          done: ({ registered, leftRejected, leftOnHold }) =>
+            [
+              `${counted(registered, 'student')} registered`,
+              leftRejected > 0 && `${counted(leftRejected, 'form')} left rejected`,
+              leftOnHold > 0 && `${counted(leftOnHold, 'student')} on hold left out`,
+            ]
+              .filter(Boolean)
+              .join('. '),
         },
       ),
   };

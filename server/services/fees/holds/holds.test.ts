@@ -2,7 +2,10 @@ import { expect, test } from 'vitest';
 import { examFormsApi } from '#models/exams/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams/exams.api';
 import { holdsApi } from '#models/fees/holds.api';
-import { useCampus } from '../../../campus.testing';
+import { resultsApi } from '#models/results/results.api';
+import { startCampus, useCampus } from '../../../campus.testing';
+import { examWith } from '../../exams/exams.testing';
+import { publishedExam } from '../../results/results.testing';
 import { bill, take } from '../fees.testing';
 
 const campus = useCampus({ now: '2027-03-01T10:00:00Z' });
@@ -67,4 +70,44 @@ test('low attendance holds until it recovers', async () => {
   expect(await holds()).toEqual([{ on: 'registration', cause: 'attendance', message: expect.stringContaining(code) }]);
   await campus.db.updateTable('attendanceTallies').set({ present: 3 }).execute();
   expect(await holds()).toEqual([]);
+});
+
+test('registering everyone leaves out a form on hold until it lifts, but a mid-term enters all', async () => {
+  const own = await startCampus();
+  const [debtor, other] = await own.people('student', 2);
+  const { id: courseId } = await own.course({ students: [debtor, other] });
+  await bill(own, debtor, 5000, '2020-01-01');
+  await own.admin.call(holdsApi.setRules, { dues: ['exam-form'] });
+  const { id } = await examWith(own, [{ courseId }]);
+  const register = () => own.admin.call(examFormsApi.registerEnrolled, { id });
+  expect(await register()).toEqual({ registered: 1, leftRejected: 0, leftOnHold: 1 });
+  expect((await own.admin.call(examFormsApi.list, { id })).items).toMatchObject([{ studentId: other.id }]);
+
+  const midTerm = await examWith(own, [{ courseId }], 'evaluating', { name: 'Mid-term', kind: 'interim' });
+  expect((await own.admin.call(examFormsApi.list, { id: midTerm.id })).total).toBe(2);
+
+  await take(own, debtor, 5000);
+  await bill(own, other, 5000, '2020-01-01');
+  expect(await register()).toEqual({ registered: 1, leftRejected: 0, leftOnHold: 0 });
+});
+
+test('a transcript on hold is issued to nobody until the fees are paid, and the results stay readable', async () => {
+  const own = await startCampus();
+  const [student, officer] = [await own.person('student'), await own.clerk('exams')];
+  const { id: courseId } = await own.course({ students: [student] });
+  await publishedExam(own, [student], [{ courseId, marks: [80] }]);
+  await bill(own, student, 12_345, '2020-01-01');
+  await own.admin.call(holdsApi.setRules, { dues: ['transcript'] });
+  expect((await student.send(resultsApi.transcriptPdf)).body).toMatchObject({
+    code: 'on_hold',
+    message: expect.stringContaining('$123.45'),
+  });
+  expect((await officer.send(resultsApi.transcriptPdf, { studentId: student.id })).body).toMatchObject({
+    code: 'on_hold',
+    message: expect.not.stringContaining('123'),
+  });
+  expect(await own.db.selectFrom('documents').select('id').where('kind', '=', 'transcript').execute()).toEqual([]);
+  expect((await student.send(resultsApi.transcript)).status).toBe(200);
+  await take(own, student, 12_345);
+  expect((await student.send(resultsApi.transcriptPdf)).status).toBe(200);
 });
