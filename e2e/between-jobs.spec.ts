@@ -144,13 +144,25 @@ test('a link that has been replaced says so before any password is typed', async
   await expect(field(page, 'New password')).toBeHidden();
 });
 
-test('a payroll sheet asks what an unknown column of amounts is', async ({ page, campus }) => {
+test('a payroll sheet has its columns matched once, and asks what an unknown column of amounts is', async ({
+  page,
+  campus,
+}) => {
   const { email } = await campus.person('faculty');
   await signIn(page, campus.admin, '/payroll/import');
-  await chooseFile(page, 'pay.csv', Buffer.from(`email,Basic pay,Loan\n${email},3000,200`));
-  await page.getByLabel('Loan').selectOption('deduction');
+  await chooseFile(page, 'pay.csv', Buffer.from(`Postfach,Basic pay,Loan\n${email},3000,200`));
+  await page.getByRole('combobox', { name: 'E-mail' }).selectOption({ label: `Postfach (${email})` });
+  await press(page, 'Preview with these columns');
+  await page.getByRole('combobox', { name: 'What is “Loan”?' }).selectOption('deduction');
   await press(page, 'Preview with these columns');
   await expect(page.getByText(/Net .2,800\.00/)).toBeVisible();
+  await press(page, 'Import 1 payslip');
+  await page.getByRole('link', { name: 'Review the month' }).click();
+  await expect(page.locator('app-figure', { hasText: 'Net pay' })).toContainText('2,800.00');
+
+  await page.goto('/payroll/import?month=2031-01');
+  await chooseFile(page, 'next.csv', Buffer.from(`Postfach,Basic pay,Loan\n${email},3100,200`));
+  await expect(page.getByText(/Net .2,900\.00/)).toBeVisible();
 });
 
 test('coursework loses nothing offline or on a restart, and shows as it stands', async ({ page, newPage, campus }) => {

@@ -23,7 +23,8 @@ export class ColumnMatches {
 
   async recall(outline: SheetOutline): Promise<ColumnMatch | undefined> {
     const match = (await this.all()).get(keyOf(outline));
-    const known = outline.fields.map(({ key }) => key);
+    // An import may ask what a column holds only once it has found the others.
+    const known = [...outline.fields.map(({ key }) => key), ...outline.columns.map(({ heading }) => heading)];
     return match && Object.keys(match).every((key) => known.includes(key)) ? match : undefined;
   }
 

@@ -19,6 +19,8 @@ export const sheetOutline = z.object({
       /** The file cannot be read until this field has a source. */
       missing: z.boolean(),
       choices: z.optional(z.array(z.string())),
+      /** It is itself one of the file's columns, and its value says what that column holds. */
+      isColumn: z.optional(z.boolean()),
     }),
   ),
 });

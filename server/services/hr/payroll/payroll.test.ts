@@ -141,10 +141,26 @@ test('no column of amounts is dropped unasked, and the preview shows them', asyn
     );
   expect(await answering(undefined)).toMatchObject({
     status: 422,
-    body: { outline: { fields: [{ key: 'Phone loan' }] } },
+    body: {
+      outline: { fields: expect.arrayContaining([expect.objectContaining({ key: 'Phone loan', missing: true })]) },
+    },
   });
   expect((await answering('deduction')).body.additions[0].message).toContain('Net $80.00');
   expect((await answering('leave out')).body.additions[0].message).toContain('Net $100.00');
+});
+
+test('a sheet with unknown headings is read once its columns are matched', async () => {
+  const { user } = await campus.person('faculty');
+  const file = new File([`Postfach;Brutto;Abzüge;Darlehen\n${user.email};3.000,50;400,00;20,00`], 'pay.csv');
+  const matching = (match) =>
+    campus.admin.send(payrollApi.import, { month: '2018-03', columns: JSON.stringify(match) }, { file });
+  const missing = async (match) =>
+    (await matching(match)).body.outline.fields.filter(({ missing }) => missing).map(({ key }) => key);
+  expect(await missing({})).toEqual(['email']);
+  const match = { email: { heading: 'Postfach' }, gross: { heading: 'Brutto' }, deductions: { heading: 'Abzüge' } };
+  expect(await missing(match)).toEqual(['Darlehen']);
+  const { body } = await matching({ ...match, Darlehen: { value: 'leave out' } });
+  expect(body.additions[0].message).toContain('Net $2,600.50');
 });
 
 test.each([

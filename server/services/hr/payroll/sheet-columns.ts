@@ -6,7 +6,7 @@ import { foldWord, quoted } from '#models/sheets/cells';
 import type { Column } from '#models/sheets/columns';
 import { parseMatch, type ColumnMatch, type SheetOutline } from '#models/sheets/matching';
 import { UnmatchedColumns } from '#models/sheets/unmatched-columns';
-import { unusable, type Sheet } from '#models/sheets/sheet';
+import type { Sheet } from '#models/sheets/sheet';
 import { readSheet } from '../../../providers/sheets/read-sheet';
 
 export interface LineColumn {
@@ -61,51 +61,52 @@ function lineColumnOf(heading: string, match: ColumnMatch): LineColumn[] {
 }
 
 /** An amount that is left out changes someone's pay unseen, so each such column is put to the person. */
-function askAboutAmounts({ rows }: Sheet<string>, others: string[], match: ColumnMatch): SheetOutline | undefined {
+function questionsAbout({ rows }: Sheet<string>, others: string[], match: ColumnMatch): SheetOutline['fields'] {
   const doubtful = others.filter(
     (heading) =>
       lineColumnOf(heading, {}).length === 0 &&
       !NOT_MONEY.test(heading) &&
       rows.some((row) => LOOKS_LIKE_AMOUNT.test(row.others?.get(heading) ?? '')),
   );
-  const fields = doubtful.map((heading) => {
+  return doubtful.map((heading) => {
     const value = MEANINGS.find((meaning) => meaning === match[heading]?.value);
-    return { key: heading, label: heading, value, missing: !value, choices: MEANINGS };
+    return { key: heading, label: heading, value, missing: !value, choices: MEANINGS, isColumn: true };
   });
-  const outline = { columns: [], fields };
-  const stray = fields.find(({ missing }) => missing)?.key;
-  if (!stray) return fields.length > 0 ? outline : undefined;
-  const [earning, deduction] = SIDES.map((side) => quoted(lineHeading(side, stray)));
-  throw new UnmatchedColumns(
-    `The column ${quoted(stray)} may be an earning or a deduction. Say which, or head it ${earning} or ${deduction}.`,
-    outline,
-  );
+}
+
+function fixedColumns(amount: Column): Record<string, Column> {
+  const totals = Object.entries(TOTALS).map(([key, synonyms]): [string, Column] => [key, { ...amount, synonyms }]);
+  return { email: EMAIL, ...Object.fromEntries(totals), currency: {} };
 }
 
 /** Reads the sheet twice: first as text, to learn its own lines, and then with those as amounts. */
 export async function readPaySheet(bytes: Uint8Array, currency: string, columns: string): Promise<PaySheet> {
   const match = parseMatch(columns);
-  const columnsWith = (amount: Column, lines: LineColumn[] = []): Record<string, Column> => ({
-    ...Object.fromEntries(lines.map(({ heading }) => [heading, amount])),
-    ...Object.fromEntries(Object.entries(TOTALS).map(([key, synonyms]) => [key, { ...amount, synonyms }])),
-    email: EMAIL,
-    currency: {},
-  });
-  const mostRows = LIMITS.classRows;
-  const asText = await readSheet(bytes, columnsWith({}), { otherColumns: {}, mostRows });
-  const others = [...(asText.rows[0]?.others?.keys() ?? [])];
+  const fixed = fixedColumns({});
+  const isFixed = (key: string): boolean => Object.hasOwn(fixed, key);
+  const matching = JSON.stringify(Object.fromEntries(Object.entries(match).filter(([key]) => isFixed(key))));
+  const options = { matching, mostRows: LIMITS.classRows };
+  const asText = await readSheet(bytes, fixed, { ...options, otherColumns: {} });
+  const others = [...(asText.rows[0]?.others?.keys() ?? [])].filter((heading) => !isFixed(heading));
   const lineColumns = others.flatMap((heading) => lineColumnOf(heading, match));
-  const outline = askAboutAmounts(asText, others, match);
-  if (asText.rows.length > 0 && !asText.headings['gross'] && !lineColumns.some(({ side }) => side.total === 'gross'))
-    throw unusable('There is no gross column, and no earning such as “Earning: Basic pay”.');
+  const questions = questionsAbout(asText, others, match);
+  const { columns: offered = [], fields = [] } = asText.outline ?? {};
+  const outline = { columns: offered, fields: [...fields, ...questions] };
 
-  const sheet = await readSheet(
-    bytes,
-    columnsWith({ type: 'decimal', places: exponentOf(currency), currency }, lineColumns),
-    {
-      mostRows,
-    },
-  );
+  const stray = questions.find(({ missing }) => missing)?.key;
+  if (stray) {
+    const [earning, deduction] = SIDES.map((side) => quoted(lineHeading(side, stray)));
+    throw new UnmatchedColumns(
+      `The column ${quoted(stray)} may be an earning or a deduction. Say which, or head it ${earning} or ${deduction}.`,
+      outline,
+    );
+  }
+  if (asText.rows.length > 0 && !asText.headings['gross'] && !lineColumns.some(({ side }) => side.total === 'gross'))
+    throw new UnmatchedColumns('There is no gross column, and no earning such as “Earning: Basic pay”.', outline);
+
+  const amount: Column = { type: 'decimal', places: exponentOf(currency), currency };
+  const lines = Object.fromEntries(lineColumns.map(({ heading }) => [heading, amount]));
+  const sheet = await readSheet(bytes, { ...lines, ...fixedColumns(amount) }, options);
   sheet.outline = outline;
   return { sheet, lineColumns };
 }

@@ -16,15 +16,14 @@ const ONE_VALUE = ' ';
       <div class="stack tight">
         <h3>Match the columns</h3>
         <p class="soft">
-          {{ asksMeanings() ? 'Say what each of these columns holds.' : 'Say where each field is in your file.' }}
-          Files with the same headings will be read in the same way.
+          Say where each field is in your file. Files with the same headings will be read in the same way.
         </p>
       </div>
       <div class="columns fields">
-        @for (field of outline().fields; track field.key) {
+        @for (field of fields(); track field.key) {
           @let source = match()[field.key];
           <div class="stack snug">
-            @if (!asksMeanings()) {
+            @if (!field.isColumn) {
               <app-field
                 type="select"
                 placeholder="Not in this file"
@@ -39,12 +38,13 @@ const ONE_VALUE = ' ';
                 (valueChange)="choose(field.key, $event)"
               />
             }
-            @if (asksMeanings() || source?.value !== undefined) {
+            @if (field.isColumn || source?.value !== undefined) {
               <app-field
                 [placeholder]="field.choices ? 'Choose' : 'Type it'"
-                [label]="asksMeanings() ? field.label : field.label + ' in every row'"
+                [label]="field.isColumn ? 'What is “' + field.label + '”?' : field.label + ' in every row'"
                 [type]="field.choices ? 'select' : 'text'"
                 [options]="choices()[field.key] ?? []"
+                [error]="field.isColumn && !source?.value ? 'Say what this column holds.' : undefined"
                 [value]="source?.value"
                 (valueChange)="set(field.key, { value: $event ?? '' })"
               />
@@ -65,8 +65,11 @@ export class ColumnMatcher {
 
   protected readonly oneValue = ONE_VALUE;
   protected readonly match = linkedSignal(() => matchOf(this.outline()));
-  /** With no columns to choose from, each field is itself a column, and its value says what it holds. */
-  protected readonly asksMeanings = computed(() => this.outline().columns.length === 0);
+  /** Nothing is left to ask about a column that has been chosen for a field. */
+  protected readonly fields = computed(() => {
+    const chosen = Object.values(this.match()).map(({ heading }) => heading);
+    return this.outline().fields.filter(({ key, isColumn }) => !isColumn || !chosen.includes(key));
+  });
   protected readonly options = computed((): Option[] => [
     ...this.outline().columns.map(({ heading, example }) => ({
       value: heading,

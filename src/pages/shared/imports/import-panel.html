@@ -64,7 +64,15 @@
       <dl class="facts small">
         @for (field of matched(); track field.key) {
           <dt>{{ field.label }}</dt>
-          <dd>{{ field.heading ? 'Column “' + field.heading + '”' : '“' + field.value + '” in every row' }}</dd>
+          <dd>
+            {{
+              field.heading
+                ? 'Column “' + field.heading + '”'
+                : field.isColumn
+                  ? field.value
+                  : '“' + field.value + '” in every row'
+            }}
+          </dd>
         }
       </dl>
     }
