@@ -75,6 +75,12 @@ export async function itemsAimedLike(db: Db, { studentId, fieldId }: NewItem): P
   ).map(toItem);
 }
 
+/** The values of this field at which items are aimed. */
+export async function valuesAimedAt(db: Db, fieldId: string): Promise<string[]> {
+  const rows = await db.selectFrom('standingItems').select('fieldValue').where('fieldId', '=', fieldId).execute();
+  return rows.map(({ fieldValue }) => fieldValue ?? '');
+}
+
 export async function studentsWithValue(db: Db, fieldId: string, value: string): Promise<string[]> {
   const rows = await db
     .selectFrom('users')

@@ -52,6 +52,30 @@ test('a percentage applies in every run, and a charge or a fixed concession once
   expect(await all()).toEqual([16_500, 37_503, 10_002]);
 });
 
+test('a changed or ended item shapes only later runs, and a fee head in use can be renamed but not deleted', async () => {
+  const { campus, admin, tuition, plan, owed } = await college();
+  const student = await campus.person('student');
+  const merit = { kind: 'concession', label: 'Merit', studentId: student.id, headIds: [tuition] };
+  const { id } = await admin.call(standingApi.create, { ...merit, percent: 100 });
+  await admin.call(feeRunsApi.run, plan);
+  await admin.call(standingApi.update, { ...merit, id, percent: 50 });
+  await admin.call(feeRunsApi.run, { ...plan, name: 'Second' });
+  expect(await admin.call(standingApi.remove, { ids: [id] })).toEqual({ removed: 1 });
+  await admin.call(feeRunsApi.run, { ...plan, name: 'Third' });
+  expect(await owed(student)).toBe(500 + 5500 + 10_501);
+
+  await admin.call(feeHeadsApi.update, { id: tuition, name: 'Teaching', code: '4100' });
+  expect((await admin.call(booksApi.journal, { from: '2029-03-01', to: '2029-03-01' })).accounts).toContainEqual({
+    account: 'Teaching',
+    code: '4100',
+    debit: 0,
+    credit: 15_001,
+  });
+  expect((await admin.send(feeHeadsApi.remove, { id: tuition })).body.code).toBe('has_history');
+  await admin.call(feeHeadsApi.remove, await admin.call(feeHeadsApi.create, { name: 'Unused' }));
+  expect((await admin.call(feeHeadsApi.list, {})).items.map(({ name }) => name)).not.toContain('Unused');
+});
+
 test('a college’s own field aims a charge, and only those who study are billed', async () => {
   const { campus, admin, plan, owed } = await college();
   const [rider, walker, leaver] = await campus.people('student', 3);
@@ -70,6 +94,18 @@ test('a college’s own field aims a charge, and only those who study are billed
   });
   await admin.call(feeRunsApi.run, plan);
   expect([await owed(rider), await owed(walker), await owed(leaver)]).toEqual([11_201, 10_501, 0]);
+});
+
+test('a field or a choice that aims a charge stays until the charge has ended', async () => {
+  const { admin } = await college();
+  const field = await admin.call(studentSettingsApi.addField, { name: 'Hall', kind: 'choice', choices: ['East'] });
+  const charge = { kind: 'charge', label: 'Hostel', amount: 700, fieldId: field.id, fieldValue: 'East' };
+  const { id } = await admin.call(standingApi.create, charge);
+  const edit = async (choices) => (await admin.send(studentSettingsApi.editField, { ...field, choices })).status;
+  expect([await edit(['West']), await edit(['EAST', 'West'])]).toEqual([422, 200]);
+  expect((await admin.send(studentSettingsApi.removeField, { id: field.id })).body.code).toBe('in_use');
+  await admin.call(standingApi.remove, { ids: [id] });
+  await admin.call(studentSettingsApi.removeField, { id: field.id });
 });
 
 test('a student who changes cohort is not billed twice; a late newcomer gets a concession, and instalments in order', async () => {

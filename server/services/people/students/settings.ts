@@ -1,8 +1,9 @@
 import { counted } from '#models/base/plural';
-import { found, invalid } from '#models/base/refusal';
+import { conflict, found, invalid } from '#models/base/refusal';
 import { fold } from '#models/base/search';
 import { MOST_FIELDS, readFieldValue, type StudentField } from '#models/people/student-fields';
 import type { studentSettingsApi } from '#models/people/students.api';
+import { valuesAimedAt } from '../../../data/fees/standing-items';
 import { deleteField, holdersOf, listFields, saveField, storedValues } from '../../../data/people/student-fields';
 import { findNumbering, saveNumbering, saveRecords, unnumberedStudents } from '../../../data/people/students';
 import { updateUser } from '../../../data/people/users';
@@ -56,6 +57,9 @@ export const studentSettingsHandlers: Handlers<typeof studentSettingsApi> = {
       ...changes,
     });
     if (field.kind !== 'choice') return field;
+    const billed = (await valuesAimedAt(tx.db, field.id)).find((value) => 'problem' in readFieldValue(field, value));
+    if (billed)
+      throw invalid({ choices: `A charge or a concession goes by ${billed}. Ask the fees office to change it first.` });
     const rows = (await holdersOf(tx.db, field.id)).map(({ studentId, values }) => {
       const read = readFieldValue(field, values[field.id] ?? '');
       if ('problem' in read)
@@ -71,6 +75,8 @@ export const studentSettingsHandlers: Handlers<typeof studentSettingsApi> = {
       (await lockedFields(tx)).find((field) => field.id === id),
       'field',
     );
+    if ((await valuesAimedAt(tx.db, id)).length > 0)
+      throw conflict('in_use', `A charge or a concession goes by ${name}. Ask the fees office to end it first.`);
     const holders = await holdersOf(tx.db, id);
     await saveRecords(
       tx.db,
