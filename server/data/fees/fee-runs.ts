@@ -49,7 +49,7 @@ export async function listFeeRuns(db: Db, today: string, paging: Paging): Promis
       sql<number>`(select count(*) ${ofRun} and state <> 'void' and credited < total and not (${isVoidable}))`.as(
         'creditable',
       ),
-      sql<number>`(select coalesce(sum(total - credited), 0) ${ofRun} and state <> 'void')`.as('billed'),
+      sql<number>`(select coalesce(sum(total), 0) ${ofRun} and state <> 'void')`.as('billed'),
       sql<number>`(select coalesce(sum(outstanding), 0) ${ofRun})`.as('outstanding'),
       sql<number>`case
         when "voidedAt" is not null then 0

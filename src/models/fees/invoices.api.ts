@@ -169,6 +169,7 @@ export const feeRunsApi = {
           /** What voiding the run would void, and would credit because it is paid or overdue. */
           voidable: z.number(),
           creditable: z.number(),
+          /** As in the collection report: before credit notes, and without void invoices. */
           billed: z.number(),
           outstanding: z.number(),
           newcomers: z.number(),

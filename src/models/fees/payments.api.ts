@@ -5,6 +5,7 @@ import { asOpened, byId, date, id, ids, nothing, pageOf, paging, paragraph, text
 import { feesPdf, feesRead, feesWrite } from './invoices.api';
 import { positiveAmount } from '../base/money';
 import { dayTotal, DESK_METHODS, listedPayment, listedRefund, methodLabel, METHODS, receipt, refund } from './payment';
+import { PAYMENT_STANDINGS, REFUND_STANDINGS, standingOfPayment, standingOfRefund } from './payment-standing';
 
 export const MOST_CHOSEN = 50;
 
@@ -38,6 +39,7 @@ export const paymentsApi = {
       refunded: { heading: 'Refunded', kind: 'money' },
       reversed: { heading: 'Reversed', kind: 'money' },
       held: { heading: 'Owed back', kind: 'money' },
+      status: { heading: 'Status', value: (payment) => PAYMENT_STANDINGS[standingOfPayment(payment)] },
     },
   ),
   take: {
@@ -100,7 +102,7 @@ export const refundsApi = {
       method: { heading: 'Method', value: methodLabel },
       reason: 'Reason',
       amount: { heading: 'Amount', kind: 'money' },
-      status: 'Status',
+      status: { heading: 'Status', value: (refund) => REFUND_STANDINGS[standingOfRefund(refund)] },
     },
   ),
   create: {

@@ -1,6 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { INVOICE_LABELS, type Invoice, type InvoiceStatus } from '#models/fees/invoice';
-import type { Payment, Refund, Reversal } from '#models/fees/payment';
+import type { Payment, Refund } from '#models/fees/payment';
+import {
+  PAYMENT_STANDINGS,
+  type PaymentStanding,
+  REFUND_STANDINGS,
+  type RefundStanding,
+  standingOfPayment,
+  standingOfRefund,
+} from '#models/fees/payment-standing';
 import { Session } from '../../services/accounts/session';
 import { Stamp } from '../shared/feedback/stamp';
 import type { Tone } from '../shared/feedback/tone';
@@ -14,32 +22,29 @@ const INVOICE_TONES: Record<InvoiceStatus, Tone> = {
   paid: 'good',
   void: 'neutral',
 };
-const REFUND_MARKS: Record<Refund['status'], Mark> = {
-  pending: ['On its way', 'warn'],
-  succeeded: ['Refunded', 'info'],
-  failed: ['Failed', 'bad'],
+const MONEY_TONES: Record<PaymentStanding | RefundStanding, Tone> = {
+  pending: 'warn',
+  disputed: 'bad',
+  inquiry: 'warn',
+  held: 'warn',
+  reversed: 'bad',
+  bounced: 'bad',
+  lost: 'bad',
+  failed: 'bad',
+  refunded: 'info',
+  partRefunded: 'info',
+  won: 'good',
+  received: 'good',
 };
 
-const REVERSAL_LABELS: Record<Reversal, string> = {
-  mistaken: 'Reversed',
-  bounced: 'Bounced',
-  dispute: 'Dispute lost',
-  test: 'Reversed',
-};
-
-function refundMark({ method, status }: Refund): Mark {
-  return status === 'failed' && method !== 'card' ? ['Reversed', 'bad'] : REFUND_MARKS[status];
+function refundMark(refund: Refund): Mark {
+  const standing = standingOfRefund(refund);
+  return [REFUND_STANDINGS[standing], MONEY_TONES[standing]];
 }
 
-function paymentMark({ status, dispute, held, reversed, reversal, refunded }: Payment): Mark {
-  if (status === 'pending') return ['Confirming', 'warn'];
-  if (dispute === 'open') return ['Disputed', 'bad'];
-  if (dispute === 'inquiry') return ['Inquiry', 'warn'];
-  if (held > 0) return ['To refund', 'warn'];
-  if (reversed > 0) return [REVERSAL_LABELS[reversal ?? 'mistaken'], 'bad'];
-  if (status === 'failed') return ['Failed', 'bad'];
-  if (refunded > 0) return [status === 'refunded' ? 'Refunded' : 'Part refunded', 'info'];
-  return [dispute === 'won' ? 'Dispute won' : 'Received', 'good'];
+function paymentMark(payment: Payment): Mark {
+  const standing = standingOfPayment(payment);
+  return [PAYMENT_STANDINGS[standing], MONEY_TONES[standing]];
 }
 
 /** The state of an invoice, a payment or a refund. */

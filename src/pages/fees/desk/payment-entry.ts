@@ -115,9 +115,7 @@ export class PaymentEntry {
   private readonly credit = computed(() => this.account().credit - this.account().toRefund);
   private readonly ticked = computed(() => this.account().unpaid.filter(({ id }) => this.tickedIds().includes(id)));
   private readonly chosenIds = computed(() => this.ticked().map(({ id }) => id));
-  private readonly asked = computed(() =>
-    this.ticked().length > 0 ? toPayFor(this.ticked()) : this.account().toPay,
-  );
+  private readonly asked = computed(() => (this.ticked().length > 0 ? toPayFor(this.ticked()) : this.account().toPay));
   protected readonly isCovered = computed(() => isCoveredBy(this.credit(), this.ticked()));
   protected readonly takenToday = computed(() => {
     const today = this.account().entries.filter(({ day, method }) => day === this.today() && method !== 'opening');

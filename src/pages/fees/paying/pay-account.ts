@@ -77,9 +77,7 @@ export class PayAccount {
       .map(({ id }) => id),
   );
   protected readonly chosen = computed(() => this.account().unpaid.filter(({ id }) => this.chosenIds().includes(id)));
-  protected readonly amount = computed(() =>
-    this.isSum() ? (this.sum() ?? 0) : toPayFor(this.chosen()),
-  );
+  protected readonly amount = computed(() => (this.isSum() ? (this.sum() ?? 0) : toPayFor(this.chosen())));
   protected readonly isCovered = computed(
     () => !this.isSum() && isCoveredBy(this.account().credit - this.account().toRefund, this.chosen()),
   );
