@@ -61,7 +61,10 @@ test('a later invoice has one figure in the list, its PDF and its payment, and l
   await bill(campus, student, 10_000, '2027-04-01');
   const { id } = await bill(campus, student, 8000, '2027-05-01');
   await take(campus, student, 2500);
-  expect((await student.call(invoicesApi.list, {})).items).toMatchObject([{ outstanding: 7500 }, { outstanding: 8000 }]);
+  expect((await student.call(invoicesApi.list, {})).items).toMatchObject([
+    { outstanding: 7500 },
+    { outstanding: 8000 },
+  ]);
   expect(await pdfText((await student.send(invoicesApi.pdf, { id })).bytes)).not.toMatch(/55\.00/);
   expect(await campus.admin.call(paymentsApi.record, { id, method: 'cash' })).toMatchObject({
     amount: 8000,

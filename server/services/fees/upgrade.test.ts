@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { collectionApi, creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi } from '#models/fees/payments.api';
+import { TEST_CARDS } from '../../providers/stand-ins/stripe/account';
 import { readSettings } from '../../config/settings';
 import { openServer } from '../../serve';
 import { openDatabase } from '../../storage/database';
 import { RECORDED, releasedFolder, upgradedCampus } from '../operations/upgrade/upgrade.testing';
-import { accountOf } from './fees.testing';
+import { accountOf, startCardCampus } from './fees.testing';
 
 test('every account of 1.0.0 adds up to the balance that it had, and goes on from there', async () => {
   const campus = await upgradedCampus();
@@ -66,4 +67,37 @@ test('a failed card refund stays owed, and a cheque that bounced after a refund 
     { state: 'paid', credited: 1000 },
     { total: 12_000, credited: 0 },
   ]);
+});
+
+test('a script written for 1.0.0 bills, takes money and reads the report by the same addresses and fields', async () => {
+  const { campus, stripe, deliverLast } = await startCardCampus();
+  const student = await campus.person('student');
+  const http = async (person, line: string, payload?: object) => {
+    const [method, path] = line.split(' ');
+    const headers = { authorization: `Bearer ${person.accessToken()}` };
+    return campus.app.inject({ method, url: `/api${path}`, headers, payload });
+  };
+  const office = async (line: string, payload?: object) => (await http(campus.admin, line, payload)).json();
+  const issued = async () => {
+    const draft = { studentId: student.id, items: [{ label: 'Tuition', amount: 5000 }], dueDate: '2099-01-01' };
+    return office(`POST /invoices/${(await office('POST /invoices', draft)).id}/issue`, {});
+  };
+  const [byCheque, byCard, mistake] = [await issued(), await issued(), await issued()];
+  expect(await office('GET /invoices?status=issued')).toMatchObject({ total: 3 });
+  expect(await office(`POST /invoices/${mistake.id}/void`, {})).toMatchObject({ status: 'void' });
+  expect(await office(`POST /invoices/${byCheque.id}/payments`, { method: 'cheque', reference: '77' })).toMatchObject({
+    invoiceId: byCheque.id,
+    amount: 5000,
+    status: 'succeeded',
+    reference: '77',
+  });
+  const { client_secret } = (await http(student, `POST /invoices/${byCard.id}/payment-intent`, {})).json();
+  stripe.account.confirm(client_secret, TEST_CARDS.succeeds.number);
+  expect(await deliverLast()).toBe(200);
+  expect(await office(`GET /invoices/${byCard.id}`)).toMatchObject({ status: 'paid', payments: [{ amount: 5000 }] });
+  expect((await http(student, `GET /invoices/${byCard.id}/receipt`)).body).toMatch(/^%PDF/);
+  expect((await office('GET /reports/fees')).totals).toMatchObject({ billed: 10_000, collected: 10_000, refunded: 0 });
+  expect((await http(campus.admin, 'GET /reports/fees?format=csv')).body).toContain(
+    'Month,Billed,Collected,Refunded,Outstanding,Currency',
+  );
 });

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { bankApi } from '#models/fees/bank.api';
 import { paymentsApi } from '#models/fees/payments.api';
 import { useCampus } from '../../../campus.testing';
+import { workbook } from '../../../providers/sheets/workbook.testing';
 import { accountOf, bill, take } from '../fees.testing';
 
 const campus = useCampus({ now: '2027-03-20T10:00:00Z' });
@@ -106,4 +107,23 @@ test('OFX, and a sheet that needs its columns matched', async () => {
     total: 1000,
   });
   expect((await account()).credit).toBe(2250);
+});
+
+test('a workbook with a title, date cells and a total posts what its CSV would, and the CSV then nothing', async () => {
+  const { number, account } = await debtor();
+  const march15 = { n: 46_461, format: 'dd/mm/yyyy' };
+  const file = workbook({
+    Statement: [
+      ['Account 1234, March'],
+      [],
+      ['Txn Date', 'Narration', 'Withdrawal Amt', 'Deposit Amt', 'Closing Balance'],
+      [march15, `NEFT ${number}`, '', 40.1 + 0.2, 1040.3],
+      [march15, `Charges ${number}`, 5, '', 1035.3],
+      [march15, 'A workbook’s stranger', '', 19.99, 1055.29],
+      ['Total', '', 5, 60.29],
+    ],
+  });
+  expect(await upload(file)).toMatchObject({ total: 6029, matched: 1, waiting: 1, problemCount: 0 });
+  expect(await upload(csv(`2027-03-15,,NEFT ${number},40.30`))).toMatchObject({ matched: 0, waiting: 0, known: 1 });
+  expect((await account()).toPay).toBe(5970);
 });
