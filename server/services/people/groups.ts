@@ -21,7 +21,6 @@ import { lockRow } from '../../data/query/locks';
 import { setDepartmentHead } from '../../data/people/duties';
 import { audit } from '../engine/audit';
 import { notify } from '../engine/notify';
-import { forgetChosenTiles } from '../../data/accounts/preferences';
 import { deleteNoticesOf } from '../../data/messages/inbox';
 import { keepPlacements } from '../../data/people/placements';
 import { mergeEdit } from '../engine/merge-edit';
@@ -106,7 +105,6 @@ export const groupsHandlers: Handlers<typeof groupsApi> = {
       if (!personId) continue;
       // A head's notices name their colleagues' leave and their students' absences.
       if (personId === before.headId) await deleteNoticesOf(tx.db, personId, ['/leave/approvals', '/absences']);
-      await forgetChosenTiles(tx.db, personId);
       await notify(tx, { to: { userIds: [personId] }, topic: 'hr', title, link: '/home' });
     }
     return { ...before, headId: userId, headName: head?.name ?? null };

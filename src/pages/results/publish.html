@@ -133,7 +133,7 @@
                 <app-stamp tone="good">Complete</app-stamp>
               }
               @if (paper.addedMarks > 0 || paper.liftWithin > 0) {
-                <app-stamp tone="info">Moderated</app-stamp>
+                &ngsp;<app-stamp tone="info">Moderated</app-stamp>
               }
             </ng-template>
           </app-list>

@@ -53,8 +53,9 @@
       }
 
       <p class="soft small">
-        A subject counts once, by the latest attempt that was sat, even if an earlier one went better. What is not
-        counted is in no GPA. Open a course to see how its result was worked out.
+        A subject counts once, by the latest attempt that was sat, even if an earlier one went better. Only a pass given
+        on revision outranks a worse resit. What is not counted is in no GPA. Open a course to see how its result was
+        worked out.
       </p>
     } @else {
       <app-empty

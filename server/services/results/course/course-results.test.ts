@@ -362,6 +362,20 @@ test('a mid-term that was published as a final is corrected by a revision', asyn
   expect(await student.call(resultsApi.list, {})).toMatchObject({ gpa: null, items: [{ marks: 95 }] });
 });
 
+test('a change of kind, keeping results as they stand and deleting a subject are audited', async () => {
+  const exam = await examWith(campus, [], 'draft');
+  await campus.admin.call(examsApi.update, { ...exam, kind: 'interim' });
+  const { id: courseId } = await campus.course();
+  await campus.db.insertInto('resultReviews').values({ courseId }).execute();
+  await campus.admin.call(courseResultsApi.keep, { courseIds: [courseId], reason });
+  const { id } = await campus.admin.call(subjectsApi.create, { code: 'GONE1', title: 'Never taught', credits: 2 });
+  await campus.admin.call(subjectsApi.remove, { id });
+  const entries = await campus.db.selectFrom('auditLog').select('action').orderBy('id', 'desc').limit(8).execute();
+  expect(entries.map(({ action }) => action)).toEqual(
+    expect.arrayContaining(['exam.kind', 'result.keep', 'subject.delete']),
+  );
+});
+
 test('lecturers hear of re-evaluations, and a mark that was kept and then revised shows only that', async () => {
   const { students, student, lecturer, courseId } = await classOf(1);
   const [id] = (await publishedExam(campus, students, [{ courseId, marks: [35] }])).paperIds;
