@@ -264,7 +264,7 @@ test('a course of two sections is taught through the screens, from its groups to
 
     const office = await newPage();
     await signIn(office, campus.admin, `/courses/${id}/publish`);
-    await sees(office, 'Ready to publish');
+    await sees(office, 'missed, and will count as 0');
     await press(office, 'Publish');
     await answer(office, 'Publish');
     await sees(office, 'Results published');

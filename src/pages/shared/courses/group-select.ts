@@ -26,8 +26,8 @@ import { urlParam } from '../lists/url-params';
   styles: ':host { display: contents; }',
 })
 export class GroupSelect {
-  readonly groups = input<CourseGroup[]>();
+  readonly groups = input<CourseGroup[] | null>();
 
   protected readonly group = urlParam('group');
-  protected readonly options = computed(() => namedOptions(this.groups()));
+  protected readonly options = computed(() => namedOptions(this.groups() ?? []));
 }
