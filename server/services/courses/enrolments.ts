@@ -16,6 +16,7 @@ import {
 } from '../../data/courses/enrolments';
 import { listTermCourses, type TermCourse } from '../../data/courses/term-courses';
 import { idsWithRole } from '../../data/people/users';
+import { followAbsencesOf } from '../attendance/absences/consequences';
 import { audit } from '../engine/audit';
 import type { Tx } from '../engine/context';
 import type { Handlers } from '../engine/handlers';
@@ -88,6 +89,7 @@ export async function admit(
   for (const { id } of courses) tell(tx, { courseId: id, only: 'faculty' });
   for (const [courseId, seats] of groupBy(added, (seat) => seat.courseId)) {
     const to = { userIds: seats.map(({ studentId }) => studentId) };
+    await followAbsencesOf(tx, courseId, to.userIds);
     const title = `You were enrolled in ${byId.get(courseId)?.code}`;
     await notify(tx, { to, topic: 'classes', title, link: `/courses/${courseId}` });
   }

@@ -5,6 +5,7 @@ import { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import { standingIn } from '#models/attendance/attendance-book';
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { addDays } from '#models/base/days';
+import { enrolmentsApi } from '#models/courses/courses.api';
 import { assignmentsApi } from '#models/coursework/assignments.api';
 import { holdsApi } from '#models/fees/holds.api';
 import { filesApi } from '#models/files/files.api';
@@ -178,14 +179,19 @@ test('an edit of the work neither moves a deadline again nor brings back one tha
   expect(await dueFor({ id })).toBeUndefined();
 });
 
-test("a new group's work does not fall due while the student is excused", async () => {
+test('the work of a new group or course does not fall due while the student is excused', async () => {
   const campus = await startCampus();
-  const { ana, b, place, set } = await twoSections(campus);
+  const { course, ana, b, place, set } = await twoSections(campus);
   const { id } = await set({ groupId: b.id });
   const away = { from: '2027-01-11', to: '2027-01-12', reason: 'Regatta' };
   await campus.admin.call(absencesApi.grant, { ...away, studentIds: [ana.id], apply: true });
   await place('Section B', ana);
   expect((await ana.call(assignmentsApi.read, { id })).dueAt).toBe('2027-01-13T12:00:00.000Z');
+
+  const [latecomer, forAll] = [await campus.person('student'), await set()];
+  await campus.admin.call(absencesApi.grant, { ...away, studentIds: [latecomer.id], apply: true });
+  await campus.admin.call(enrolmentsApi.add, { id: course.id, studentIds: [latecomer.id] });
+  expect((await latecomer.call(assignmentsApi.read, { id: forAll.id })).dueAt).toBe('2027-01-13T12:00:00.000Z');
 });
 
 test('the threshold is a setting, which a request without it leaves alone', async () => {
