@@ -61,6 +61,7 @@ function degreeOf(curriculum: Curriculum, studies: Studies): Track['degree'] {
     name: curriculum.name,
     creditsUnderWay: Math.round((then.creditsEarned - audit.creditsEarned) * 100) / 100,
     remainingThen: then.creditsRemaining,
+    isUnsettled: audit.isUnsettled || then.isUnsettled,
     gpaNeeded: isGpaShort ? curriculum.minimumGpa : null,
   };
 }

@@ -28,7 +28,7 @@ async function auditAll(context: Context, students: Learner[]): Promise<(Graduan
       const [curriculum, attainment] = [curricula.get(versionId ?? ''), attainmentOf(id)];
       if (!curriculum)
         throw invalid({ studentIds: `${name} cannot graduate. ${NO_PROGRAMME.message}` }, 'not_eligible');
-      const { eligible, missing, creditsEarned, creditsRemaining } = auditDegree(curriculum, attainment);
+      const { eligible, missing, creditsEarned, creditsRemaining, isUnsettled } = auditDegree(curriculum, attainment);
       const reasons = missing.slice(0, REASONS_SHOWN).map(({ message }) => message);
       audited.push({
         id,
@@ -39,6 +39,7 @@ async function auditAll(context: Context, students: Learner[]): Promise<(Graduan
         eligible,
         creditsEarned,
         creditsRemaining,
+        isUnsettled,
         gpa: attainment.gpa,
         reasons,
         missingCount: missing.length,

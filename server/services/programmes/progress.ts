@@ -20,12 +20,12 @@ export async function progressOf(context: SystemContext, id: string): Promise<Pr
   const { name, versionId } = found((await listLearners(db, today, { ids: [id] }))[0], 'student');
   const studies = (await studiesOf(context, [id]))(id);
   const [curriculum = null] = (await curriculaOf(db, versionId ? [versionId] : [])).values();
-  const { eligible, missing, creditsRemaining } = curriculum
+  const { eligible, missing, creditsRemaining, isUnsettled } = curriculum
     ? auditDegree(curriculum, studies)
-    : { eligible: false, missing: [NO_PROGRAMME], creditsRemaining: 0 };
+    : { eligible: false, missing: [NO_PROGRAMME], creditsRemaining: 0, isUnsettled: false };
   return {
     ...studies,
-    ...{ name, curriculum, eligible, missing, creditsRemaining },
+    ...{ name, curriculum, eligible, missing, creditsRemaining, isUnsettled },
     underWay: studies.underWay.map(({ subjectId, code, title, credits }) => ({ id: subjectId, code, title, credits })),
     transfers: studies.attempts
       .filter(({ outcome }) => outcome === 'transfer')

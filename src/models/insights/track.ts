@@ -65,6 +65,8 @@ export const track = z.object({
       creditsEarned: z.number(),
       creditsUnderWay: z.number(),
       creditsRemaining: z.number(),
+      /** The audit gave up its search, so fewer credits may remain than it says. */
+      isUnsettled: z.optional(z.boolean()),
       /** Once the courses under way are passed. */
       remainingThen: z.number(),
       /** The lowest that the degree allows, while the student's is below it. */

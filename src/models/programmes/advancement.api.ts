@@ -14,6 +14,7 @@ const graduand = z.object({
   eligible: z.boolean(),
   creditsEarned: z.number(),
   creditsRemaining: z.number(),
+  isUnsettled: z.optional(z.boolean()),
   gpa: z.nullable(z.number()),
   /** The first few of `missingCount`. */
   reasons: z.array(z.string()),

@@ -1,9 +1,17 @@
 import { sum } from '../base/sum';
+import { tradeUntilFull } from './basket-trading';
 
 /** A passed subject, with the positions of the baskets that would take it. All credits here are whole hundredths. */
 export interface Candidate {
   credits: number;
   baskets: readonly number[];
+}
+
+export interface Assignment {
+  /** The basket of each candidate, or none. */
+  places: (number | undefined)[];
+  /** The search gave up, so a better assignment may exist. Never so when every basket is filled. */
+  isUnsettled: boolean;
 }
 
 /** The most baskets that could be filled, and the least that could be left to earn. */
@@ -12,10 +20,7 @@ interface Score {
   short: number;
 }
 
-/**
- * The problem is NP-hard. Real programmes take a few dozen steps; past this many the best assignment found so far stands,
- * which can only understate what has been met.
- */
+/** The problem is NP-hard. Real programmes take a few dozen steps. */
 const MOST_STEPS = 30_000;
 
 function beats(one: Score, other: Score): boolean {
@@ -32,7 +37,7 @@ function bestPossible(lacking: number[], within: number[], left: number): Score 
 }
 
 /** Branch and bound over the candidates that several baskets want, the largest first. */
-function placeContested(lacking: number[], contested: Candidate[]): (number | undefined)[] {
+function placeContested(lacking: number[], contested: Candidate[]): Assignment {
   const after = contested.map((_, index) => contested.slice(index));
   const left = after.map((rest) => sum(rest.map(({ credits }) => credits)));
   const within = after.map((rest) =>
@@ -82,14 +87,21 @@ function placeContested(lacking: number[], contested: Candidate[]): (number | un
     return best.path;
   };
   // Asking first whether every basket can be filled cuts off far more, and is the question that decides a degree.
-  return searchAbove({ filled: lacking.length - 1, short: -1 }) ?? searchAbove({ filled: -1, short: Infinity }) ?? [];
+  const gaveUp = (): boolean => seen.size > MOST_STEPS;
+  const full =
+    searchAbove({ filled: lacking.length - 1, short: -1 }) ??
+    (gaveUp() ? tradeUntilFull(lacking, contested) : undefined);
+  if (full) return { places: full, isUnsettled: false };
+  const places = searchAbove({ filled: -1, short: Infinity }) ?? [];
+  return { places, isUnsettled: gaveUp() && best!.short > 0 };
 }
 
 /**
  * Gives each candidate one basket or none, so that the most baskets are filled, and then the fewest credits are left to
  * earn. Filling them in order would spend a subject on one basket that only another could have used.
  */
-export function fillBaskets(needs: readonly number[], candidates: readonly Candidate[]): (number | undefined)[] {
+export function fillBaskets(needs: readonly number[], candidates: readonly Candidate[]): Assignment {
+  let isUnsettled = false;
   const lacking = [...needs];
   const places = new Map<Candidate, number | undefined>();
   const openTo = ({ baskets }: Candidate): number[] => baskets.filter((basket) => lacking[basket]);
@@ -116,11 +128,12 @@ export function fillBaskets(needs: readonly number[], candidates: readonly Candi
     const isLinked = ({ baskets }: Candidate): boolean => baskets.some((basket) => linked.has(basket));
     const group = undecided.filter(isLinked).sort((a, b) => b.credits - a.credits);
     undecided = undecided.filter((candidate) => !isLinked(candidate));
-    const path = placeContested(
+    const found = placeContested(
       lacking.map((credits, basket) => (linked.has(basket) ? credits : 0)),
-      group,
+      group.map((candidate) => ({ ...candidate, baskets: openTo(candidate) })),
     );
-    group.forEach((candidate, index) => places.set(candidate, path[index]));
+    group.forEach((candidate, index) => places.set(candidate, found.places[index]));
+    isUnsettled ||= found.isUnsettled;
   }
-  return candidates.map((candidate) => places.get(candidate));
+  return { places: candidates.map((candidate) => places.get(candidate)), isUnsettled };
 }

@@ -27,7 +27,7 @@ export interface Attainment {
 }
 
 export const shortfall = z.object({
-  kind: z.enum(['programme', 'subject', 'basket', 'credits', 'gpa']),
+  kind: z.enum(['programme', 'subject', 'basket', 'credits', 'gpa', 'unsettled']),
   message: z.string(),
   subjectId: z.optional(id),
   /** How many are still to be earned for it. */
@@ -44,9 +44,17 @@ export interface Audit {
   creditsEarned: number;
   /** No fewer will do: the larger of what the total lacks, and what the subjects and baskets lack together. */
   creditsRemaining: number;
+  /** The search gave up, so the baskets may lack less than is said, or nothing. */
+  isUnsettled: boolean;
 }
 
 export const NO_PROGRAMME: Shortfall = { kind: 'programme', message: 'No programme has been set.' };
+
+const UNSETTLED: Shortfall = {
+  kind: 'unsettled',
+  message:
+    'The passed subjects can be shared among the baskets in too many ways to try them all, so less may be missing. The records office can check by hand, and waive a basket that is met.',
+};
 
 /** Two decimals, less one trailing zero, as on a transcript. */
 export const shownGpa = (value: number): string => value.toFixed(2).replace(/0$/, '');
@@ -85,7 +93,7 @@ function meetBaskets(
   curriculum: Curriculum,
   { passed, exceptions }: Attainment,
   unspent: Map<string, number>,
-): Audit['baskets'] {
+): Pick<Audit, 'baskets' | 'isUnsettled'> {
   const taking = basketsBySubject(curriculum);
   const standingIn = exceptions.filter(({ subjectId }) => !passed.some((subject) => subject.id === subjectId));
   const candidates = Array.from(unspent, ([subjectId, credits]) => {
@@ -95,13 +103,14 @@ function meetBaskets(
   });
   const waived = curriculum.baskets.map(({ name }) => exceptions.some(({ basket }) => basket === name));
   const needs = curriculum.baskets.map(({ credits }, position) => (waived[position] ? 0 : inHundredths(credits)));
-  const places = fillBaskets(needs, candidates);
-  return needs.map((need, position) => {
+  const { places, isUnsettled } = fillBaskets(needs, candidates);
+  const baskets = needs.map((need, position) => {
     const own = candidates.filter((_, index) => places[index] === position);
     const earned = sumOf(own, ({ credits }) => credits);
     const subjectIds = own.map(({ subjectId }) => subjectId);
     return { met: earned >= need, waived: !!waived[position], earned: earned / 100, subjectIds };
   });
+  return { baskets, isUnsettled };
 }
 
 function gpaShortfall({ minimumGpa }: Curriculum, gpa: number | null): Shortfall[] {
@@ -120,9 +129,9 @@ export function auditDegree(curriculum: Curriculum, attainment: Attainment): Aud
   const unspent = new Map(attainment.passed.map((subject) => [subject.id, inHundredths(subject.credits)]));
   const creditsEarned = sumOf(unspent.values(), (credits) => credits) / 100;
   const required = meetRequired(curriculum, attainment, unspent);
-  const baskets = meetBaskets(curriculum, attainment, unspent);
+  const { baskets, isUnsettled } = meetBaskets(curriculum, attainment, unspent);
 
-  const missing: Shortfall[] = [];
+  const missing: Shortfall[] = isUnsettled ? [UNSETTLED] : [];
   for (const [position, { id: subjectId, code, title, credits }] of curriculum.required.entries()) {
     if (!required[position]?.met)
       missing.push({
@@ -134,7 +143,9 @@ export function auditDegree(curriculum: Curriculum, attainment: Attainment): Aud
   }
   for (const [position, { name, credits: need }] of curriculum.baskets.entries()) {
     const credits = baskets[position]?.met ? 0 : less(need, baskets[position]?.earned ?? 0);
-    if (credits > 0) missing.push({ kind: 'basket', credits, message: `${name} lacks ${counted(credits, 'credit')}.` });
+    const lack = counted(credits, 'credit');
+    const message = isUnsettled ? `${name} may lack ${lack}.` : `${name} lacks ${lack}.`;
+    if (credits > 0) missing.push({ kind: 'basket', credits, message });
   }
   const named = sumOf(missing, ({ credits = 0 }) => inHundredths(credits)) / 100;
   const credits = less(curriculum.credits, creditsEarned);
@@ -152,6 +163,7 @@ export function auditDegree(curriculum: Curriculum, attainment: Attainment): Aud
     baskets,
     creditsEarned,
     creditsRemaining: Math.max(named, credits),
+    isUnsettled,
   };
 }
 
@@ -174,8 +186,10 @@ export function neededFor(curriculum: Curriculum, attainment: Attainment, subjec
 export function describeRemaining({
   eligible,
   creditsRemaining,
-}: Pick<Audit, 'eligible' | 'creditsRemaining'>): string {
+  isUnsettled,
+}: Pick<Audit, 'eligible' | 'creditsRemaining'> & { isUnsettled?: boolean }): string {
   if (eligible) return 'Every requirement is met';
+  if (isUnsettled) return 'The records office must check what remains';
   if (creditsRemaining > 0)
     return creditsRemaining === 1 ? '1 credit remains' : `${counted(creditsRemaining, 'credit')} remain`;
   return 'The credits are earned, and something else is missing';

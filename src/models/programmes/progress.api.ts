@@ -13,6 +13,8 @@ export const progress = z.object({
   missing: z.array(shortfall),
   creditsEarned: z.number(),
   creditsRemaining: z.number(),
+  /** The audit gave up its search, so less may be missing than it says. */
+  isUnsettled: z.optional(z.boolean()),
   name: z.string(),
   curriculum: z.nullable(curriculum),
   gpa: z.nullable(z.number()),

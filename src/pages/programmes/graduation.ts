@@ -40,6 +40,8 @@ import { GraduateDialog } from './graduate-dialog';
         <ng-template appColumn="Credits remaining" kind="end" [of]="list" let-student>
           @if (student.eligible) {
             <app-stamp tone="good">Can graduate</app-stamp>
+          } @else if (student.isUnsettled) {
+            <app-stamp tone="warn">Check by hand</app-stamp>
           } @else {
             <span class="nowrap">{{ student.creditsRemaining | counted: 'credit' }}</span>
           }

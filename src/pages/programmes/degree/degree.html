@@ -12,6 +12,9 @@
         >Conferred on {{ degree.conferredOn | day: 'long' }}.</app-notice
       >
     }
+    @if (doubt(); as doubt) {
+      <app-notice tone="warn">{{ doubt.message }}</app-notice>
+    }
     @if (progress.curriculum; as curriculum) {
       <section class="sheet stack" aria-labelledby="standing">
         <div class="cluster between">

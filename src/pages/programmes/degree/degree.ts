@@ -70,6 +70,7 @@ export class DegreePage {
   protected readonly isGpaShort = computed(
     () => this.progress.data()?.gpa !== null && this.audit()?.missing.some(({ kind }) => kind === 'gpa'),
   );
+  protected readonly doubt = computed(() => this.audit()?.missing.find(({ kind }) => kind === 'unsettled'));
   protected readonly parts = computed(() => {
     const [progress, audit] = [this.progress.data(), this.audit()];
     return progress?.curriculum && audit ? partsOf(progress, progress.curriculum, audit) : [];
@@ -84,7 +85,8 @@ export class DegreePage {
     return gpa === null ? '–' : shownGpa(gpa);
   }
 
-  protected remainderOf({ missing, creditsRemaining }: Audit): string {
+  protected remainderOf({ missing, creditsRemaining, isUnsettled }: Audit): string {
+    if (isUnsettled) return `At most ${counted(creditsRemaining, 'credit')} to earn.`;
     if (missing.length > REASONS_SHOWN)
       return `${counted(creditsRemaining, 'credit')} to earn, and ${counted(missing.length, 'requirement')} to meet.`;
     return missing.map(({ message }) => message).join(' ');

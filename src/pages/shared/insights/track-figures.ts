@@ -40,7 +40,7 @@ import { FORMAT_PIPES } from '../layout/format-pipes';
     }
     @if (track().degree; as degree) {
       <app-figure
-        label="Credits to go"
+        [label]="degree.isUnsettled ? 'Credits to go, at most' : 'Credits to go'"
         [tone]="degree.eligible ? 'good' : 'neutral'"
         [value]="degree.creditsRemaining | decimal"
         >{{ degree.eligible ? 'Can graduate' : degree.name }}</app-figure
