@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { paperDistribution } from '../results/distribution';
-import { exam, examForm, paper, scheduledPaper } from './exam';
+import { exam, examForm, paper, paperLabel, scheduledPaper } from './exam';
 import { asOpened, byId, date, id, instant, nothing, pageOf, paging } from '../base/fields';
+import { officeList } from '../sheets/office-list';
 
 /** An interim exam that is given no window takes no forms. */
 const examDetails = {
@@ -68,19 +69,31 @@ const read = {
 const write = { who: ['exams'], offline: 'queue', tags: ['exams', 'papers'] } as const;
 
 export const examsApi = {
-  list: {
-    ...read,
-    path: '/exams',
-    summary: "The caller's exams, the latest first. Only administrators see drafts",
-    input: z.object({
-      ...paging,
-      termId: z.optional(id),
-      status: z.optional(exam.shape.status),
-      /** For a head, also those of their department, whose results they read. */
-      withDepartment: z.optional(z.boolean()),
-    }),
-    reply: pageOf(examSummary),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/exams',
+      summary: "The caller's exams, the latest first. Only administrators see drafts",
+      input: z.object({
+        ...paging,
+        termId: z.optional(id),
+        status: z.optional(exam.shape.status),
+        /** For a head, also those of their department, whose results they read. */
+        withDepartment: z.optional(z.boolean()),
+      }),
+      reply: pageOf(examSummary),
+    },
+    'Exams',
+    {
+      name: 'Exam',
+      termName: 'Term',
+      firstPaper: { heading: 'Dates', kind: 'instant' },
+      lastPaper: { heading: 'Last paper', kind: 'instant' },
+      paperCount: 'Papers',
+      formsWaiting: 'Forms',
+      status: 'Status',
+    },
+  ),
   read: { ...read, path: '/exams/:id', summary: 'An exam with its papers', input: byId, reply: examDetail },
   schedule: {
     ...read,
@@ -141,14 +154,26 @@ export const examsApi = {
 const paperWrite = { ...write, tags: ['exams', 'papers', 'marks'] } as const;
 
 export const papersApi = {
-  list: {
-    ...read,
-    path: '/exams/:id/papers',
-    summary: "An exam's papers in the order in which they are sat, with their numbers of candidates",
-    who: ['exams'],
-    input: z.object({ id, ...paging }),
-    reply: pageOf(z.extend(paper, { candidateCount: z.number() })),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/exams/:id/papers',
+      summary: "An exam's papers in the order in which they are sat, with their numbers of candidates",
+      who: ['exams'],
+      input: z.object({ id, ...paging }),
+      reply: pageOf(z.extend(paper, { candidateCount: z.number() })),
+    },
+    'Papers',
+    {
+      paper: { heading: 'Paper', value: paperLabel },
+      retake: 'Resit',
+      date: { heading: 'Starts', kind: 'instant' },
+      durationMinutes: 'Length',
+      room: 'Room',
+      maxMarks: 'Out of',
+      candidateCount: 'Candidates',
+    },
+  ),
   ofCourse: {
     ...read,
     path: '/courses/:id/papers',

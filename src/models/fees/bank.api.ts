@@ -4,6 +4,7 @@ import { byId, date, id, nothing, pageOf, paging } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { BANK_LINE_STATUSES } from './bank';
 import { feesRead, feesWrite } from './invoices.api';
+import { officeList } from '../sheets/office-list';
 
 const statementReport = z.extend(importReport, {
   /** The sum of the booked credits that are not reversals. */
@@ -49,14 +50,25 @@ export const bankApi = {
     input: z.object(applying),
     reply: statementReport,
   },
-  lines: {
-    ...feesRead,
-    who: ['fees'],
-    path: '/bank-lines',
-    summary: 'The credits of imported statements. Those that wait come with suggestions',
-    input: z.object({ ...paging, status: z._default(z.enum(BANK_LINE_STATUSES), 'waiting') }),
-    reply: pageOf(bankLine),
-  },
+  lines: officeList(
+    {
+      ...feesRead,
+      who: ['fees'],
+      path: '/bank-lines',
+      summary: 'The credits of imported statements. Those that wait come with suggestions',
+      input: z.object({ ...paging, status: z._default(z.enum(BANK_LINE_STATUSES), 'waiting') }),
+      reply: pageOf(bankLine),
+    },
+    'Bank lines',
+    {
+      payer: 'Line',
+      text: 'Reference',
+      date: { heading: 'Date', kind: 'date' },
+      studentName: 'Student',
+      receiptNumber: 'Receipt',
+      amount: { heading: 'Amount', kind: 'money' },
+    },
+  ),
   post: {
     ...feesWrite,
     path: '/bank-lines/:id/post',

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { byId, date, id, nothing, pageOf, paging, text } from '../base/fields';
-import { hold, HOLD_CAUSES, HOLD_TARGETS, holdException, holdRules } from './holds';
+import { hold, HOLD_CAUSES, HOLD_TARGETS, holdException, holdRules, liftedBy } from './holds';
+import { officeList } from '../sheets/office-list';
 
 const read = { method: 'GET', who: ['fees', 'records', 'exams'], offline: 'cache', tags: ['holds'] } as const;
 const write = { ...read, method: 'POST', offline: 'online', tags: ['holds', 'exams'] } as const;
@@ -31,13 +32,24 @@ export const holdsApi = {
     input: z.partial(holdRules),
     reply: holdRules,
   },
-  exceptions: {
-    ...read,
-    path: '/hold-exceptions',
-    summary: 'The exceptions that are in force',
-    input: z.object(paging),
-    reply: pageOf(holdException),
-  },
+  exceptions: officeList(
+    {
+      ...read,
+      path: '/hold-exceptions',
+      summary: 'The exceptions that are in force',
+      input: z.object(paging),
+      reply: pageOf(holdException),
+    },
+    'Exceptions to holds',
+    {
+      studentName: 'Student',
+      studentNo: 'Number',
+      lifts: { heading: 'Lifts', value: liftedBy },
+      until: { heading: 'Until', kind: 'date' },
+      reason: 'Reason',
+      grantorName: 'Granted by',
+    },
+  ),
   except: {
     ...write,
     path: '/hold-exceptions',

@@ -52,3 +52,7 @@ export const holdException = z.object({
   grantorName: z.string(),
 });
 export type HoldException = z.output<typeof holdException>;
+
+export function liftedBy({ cause, target }: Pick<HoldException, 'cause' | 'target'>): string {
+  return `${CAUSE_LABELS[cause]}: ${target ? TARGET_LABELS[target] : 'Everything'}`;
+}

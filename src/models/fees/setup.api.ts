@@ -5,13 +5,18 @@ import { applying, importReport } from '../imports/import-report';
 import { feeHead } from './heads';
 import { feesRead, feesWrite } from './invoices.api';
 import { lateFeeRule } from './late-fee';
-import { standingItem, standingTerms } from './standing';
+import { STANDING_LABELS, standingItem, standingTerms, whomOf } from './standing';
+import { officeList } from '../sheets/office-list';
 
 const bursaryRead = { ...feesRead, who: ['fees'] } as const;
 const head = { name: feeHead.shape.name, code: z.optional(feeHead.shape.code) };
 
 export const feeHeadsApi = {
-  list: { ...bursaryRead, path: '/fee-heads', summary: 'Fee heads', input: z.object(paging), reply: pageOf(feeHead) },
+  list: officeList(
+    { ...bursaryRead, path: '/fee-heads', summary: 'Fee heads', input: z.object(paging), reply: pageOf(feeHead) },
+    'Fee heads',
+    { name: 'Name', code: 'Account code' },
+  ),
   create: {
     ...feesWrite,
     path: '/fee-heads',
@@ -45,19 +50,31 @@ const aimed = z.extend(standingTerms, {
 });
 
 export const standingApi = {
-  list: {
-    ...bursaryRead,
-    path: '/standing-items',
-    summary: 'Standing charges and concessions',
-    input: z.object({ ...paging, studentId: z.optional(id), kind: z.optional(standingTerms.shape.kind) }),
-    reply: pageOf(
-      z.extend(standingItem, {
-        studentName: z.nullable(z.string()),
-        studentNo: z.nullable(z.string()),
-        fieldName: z.nullable(z.string()),
-      }),
-    ),
-  },
+  list: officeList(
+    {
+      ...bursaryRead,
+      path: '/standing-items',
+      summary: 'Standing charges and concessions',
+      input: z.object({ ...paging, studentId: z.optional(id), kind: z.optional(standingTerms.shape.kind) }),
+      reply: pageOf(
+        z.extend(standingItem, {
+          studentName: z.nullable(z.string()),
+          studentNo: z.nullable(z.string()),
+          fieldName: z.nullable(z.string()),
+        }),
+      ),
+    },
+    'Charges and concessions',
+    {
+      whom: { heading: 'For', value: whomOf },
+      studentNo: 'Number',
+      label: 'Item',
+      kind: { heading: 'Kind', labels: STANDING_LABELS },
+      until: { heading: 'Until', kind: 'date' },
+      amount: { heading: 'Each term', kind: 'money' },
+      percent: 'Percent',
+    },
+  ),
   create: {
     ...feesWrite,
     path: '/standing-items',

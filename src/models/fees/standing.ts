@@ -90,3 +90,8 @@ export const standingItem = z.extend(standingTerms, {
   fieldValue: z.nullable(z.string()),
 });
 export type StandingItem = z.output<typeof standingItem>;
+
+/** The student that an item is for, or the value of a field that it aims at. */
+export function whomOf(item: Record<'studentName' | 'fieldName' | 'fieldValue', string | null>): string {
+  return item.studentName ?? `${item.fieldName ?? 'A deleted field'}: ${item.fieldValue}`;
+}

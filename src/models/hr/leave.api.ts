@@ -100,16 +100,28 @@ export const leaveApi = {
     input: z.object({ month, departmentId: z.optional(id) }),
     reply: pageOf(absence),
   },
-  approvals: {
-    ...read,
-    who: ['head', 'hr'],
-    tags: ['leave', 'timetable'],
-    path: '/leave-approvals',
-    summary:
-      'Requests for leave and to give it back, the soonest first, with who else is away and the classes affected',
-    input: z.object(narrowing),
-    reply: pageOf(awaitingLeave),
-  },
+  approvals: officeList(
+    {
+      ...read,
+      who: ['head', 'hr'],
+      tags: ['leave', 'timetable'],
+      path: '/leave-approvals',
+      summary:
+        'Requests for leave and to give it back, the soonest first, with who else is away and the classes affected',
+      input: z.object(narrowing),
+      reply: pageOf(awaitingLeave),
+    },
+    'Leave to decide',
+    {
+      userName: 'Name',
+      departmentName: 'Department',
+      from: { heading: 'Dates', kind: 'date' },
+      to: { heading: 'Last day', kind: 'date' },
+      type: { heading: 'Leave', labels: LEAVE_TYPE_LABELS },
+      days: 'Days',
+      classCount: 'Classes affected',
+    },
+  ),
   cover: {
     ...read,
     who: ['head', 'hr'],

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { ROLES } from '../access/roles';
 import type { Api } from '../base/contract';
 import { id, nothing, pageOf, paging } from '../base/fields';
+import { officeList } from '../sheets/office-list';
 
 const MEGABYTES = 'Enter a whole number of megabytes, from 1 to 1,000,000.';
 
@@ -20,15 +21,19 @@ export type SpaceUser = z.output<typeof spaceUser>;
 const common = { who: ['records'], offline: 'online', tags: ['operations'] } as const;
 
 export const storageApi = {
-  list: {
-    ...common,
-    method: 'GET',
-    path: '/storage',
-    summary: 'Who has uploaded how much, the most first',
-    who: ['records', 'system'],
-    input: z.object(paging),
-    reply: z.extend(pageOf(spaceUser), { usedBytes: z.number(), usualBytes: z.number() }),
-  },
+  list: officeList(
+    {
+      ...common,
+      method: 'GET',
+      path: '/storage',
+      summary: 'Who has uploaded how much, the most first',
+      who: ['records', 'system'],
+      input: z.object(paging),
+      reply: z.extend(pageOf(spaceUser), { usedBytes: z.number(), usualBytes: z.number() }),
+    },
+    'Storage in bytes',
+    { name: 'Name', studentNo: 'Number', files: 'Files', usedBytes: 'Used', allowedBytes: 'Allowed' },
+  ),
   setAllowance: {
     ...common,
     method: 'PUT',

@@ -10,6 +10,7 @@ import { reason } from './results.api';
 import { verdict } from './rule/outcome';
 import { entries, scheme } from './rule/scheme';
 import { percentage } from './scale';
+import { officeList } from '../sheets/office-list';
 
 const courseName = { courseId: id, courseCode: z.string(), courseTitle: z.string() };
 
@@ -207,13 +208,17 @@ export const courseResultsApi = {
     input: z.object({ id, studentId: z.optional(id) }),
     reply: z.extend(pageOf(z.extend(attempt, { scheme, entries })), { studentName: z.nullable(z.string()) }),
   },
-  reviews: {
-    ...preview,
-    path: '/result-reviews',
-    summary: "Courses whose results from 1.0.0 today's rules would give otherwise",
-    input: z.object(paging),
-    reply: pageOf(z.object({ ...courseName, termName: z.string(), changeCount: z.number() })),
-  },
+  reviews: officeList(
+    {
+      ...preview,
+      path: '/result-reviews',
+      summary: "Courses whose results from 1.0.0 today's rules would give otherwise",
+      input: z.object(paging),
+      reply: pageOf(z.object({ ...courseName, termName: z.string(), changeCount: z.number() })),
+    },
+    'Results to review',
+    { courseCode: 'Course', courseTitle: 'Title', termName: 'Term', changeCount: 'Would change' },
+  ),
   keep: {
     ...decide,
     path: '/result-reviews/keep',

@@ -8,6 +8,7 @@ import { marksApi } from './marks.api';
 import { studentFields } from './result';
 import { verdict } from './rule/outcome';
 import { entries, scheme } from './rule/scheme';
+import { officeList } from '../sheets/office-list';
 
 const courseName = { courseId: id, courseCode: z.string(), courseTitle: z.string() };
 
@@ -56,23 +57,33 @@ const read = {
 } as const;
 
 export const gradebookApi = {
-  list: {
-    ...read,
-    path: '/gradebooks',
-    summary: "The caller's courses with their plans, sign-offs and publication, the latest term first",
-    tags: ['results', 'exams', 'courses'],
-    input: z.object({ ...paging, termId: z.optional(id), state: z.optional(z.enum(GRADEBOOK_STATES)) }),
-    reply: pageOf(
-      z.object({
-        ...courseName,
-        termName: z.string(),
-        termEnd: z.string(),
-        weights: z.array(z.object({ name: z.string(), weight: z.number() })),
-        signedAt: z.nullable(instant),
-        isPublished: z.boolean(),
-      }),
-    ),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/gradebooks',
+      summary: "The caller's courses with their plans, sign-offs and publication, the latest term first",
+      tags: ['results', 'exams', 'courses'],
+      input: z.object({ ...paging, termId: z.optional(id), state: z.optional(z.enum(GRADEBOOK_STATES)) }),
+      reply: pageOf(
+        z.object({
+          ...courseName,
+          termName: z.string(),
+          termEnd: z.string(),
+          weights: z.array(z.object({ name: z.string(), weight: z.number() })),
+          signedAt: z.nullable(instant),
+          isPublished: z.boolean(),
+        }),
+      ),
+    },
+    'Gradebooks',
+    {
+      courseCode: 'Course',
+      courseTitle: 'Title',
+      termName: 'Term',
+      signedAt: { heading: 'Signed off', kind: 'instant' },
+      isPublished: 'Published',
+    },
+  ),
   read: {
     ...read,
     path: '/courses/:id/gradebook',

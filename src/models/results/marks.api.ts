@@ -1,13 +1,14 @@
 import * as z from 'zod/mini';
 import type { Api } from '../base/contract';
 import { paperDistribution } from './distribution';
-import { exam } from '../exams/exam';
+import { exam, paperLabel } from '../exams/exam';
 import { byId, id, nothing, pageOf, paging } from '../base/fields';
 import { applying, importReport } from '../imports/import-report';
 import { LIMITS } from '../base/limits';
 import { givenMark, markFields } from './mark';
 import { scale } from './scale';
 import { paperHeading, studentFields } from './result';
+import { officeList } from '../sheets/office-list';
 
 const markedPaper = z.object({
   ...paperHeading,
@@ -47,13 +48,24 @@ const read = {
 } as const;
 
 export const marksApi = {
-  papers: {
-    ...read,
-    path: '/papers',
-    summary: "The caller's papers that are being marked, then those that are published",
-    input: z.object({ ...paging, examId: z.optional(id), status: z.optional(z.enum(['evaluating', 'published'])) }),
-    reply: pageOf(z.extend(paperDistribution, { ...paperHeading, status: exam.shape.status })),
-  },
+  papers: officeList(
+    {
+      ...read,
+      path: '/papers',
+      summary: "The caller's papers that are being marked, then those that are published",
+      input: z.object({ ...paging, examId: z.optional(id), status: z.optional(z.enum(['evaluating', 'published'])) }),
+      reply: pageOf(z.extend(paperDistribution, { ...paperHeading, status: exam.shape.status })),
+    },
+    'Marking',
+    {
+      paper: { heading: 'Paper', value: paperLabel },
+      examName: 'Exam',
+      termName: 'Term',
+      candidates: 'Candidates',
+      marked: { heading: 'Marked', value: ({ candidates, blank }) => candidates - blank },
+      status: 'Status',
+    },
+  ),
   grid: {
     ...read,
     path: '/papers/:id/marks',

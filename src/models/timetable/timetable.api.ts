@@ -16,6 +16,7 @@ import {
   whose,
 } from './timetable';
 import { EVERYONE } from '../access/who';
+import { officeList } from '../sheets/office-list';
 
 const lastsUpToADay = z.refine<{ start: string; end: string }>(
   ({ start, end }) => start < end && Date.parse(end) - Date.parse(start) <= DAY_MS,
@@ -189,14 +190,18 @@ export const patternsApi = {
 } satisfies Api;
 
 export const holidaysApi = {
-  list: {
-    ...read,
-    path: '/holidays',
-    summary: 'Holidays, the latest first',
-    who: EVERYONE,
-    input: z.object(paging),
-    reply: pageOf(holiday),
-  },
+  list: officeList(
+    {
+      ...read,
+      path: '/holidays',
+      summary: 'Holidays, the latest first',
+      who: EVERYONE,
+      input: z.object(paging),
+      reply: pageOf(holiday),
+    },
+    'Holidays',
+    { name: 'Holiday', from: { heading: 'Days', kind: 'date' }, to: { heading: 'Last day', kind: 'date' } },
+  ),
   create: {
     ...write,
     method: 'POST',

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, effect, inject, untracked } from '@
 import {
   CAUSE_KEEPERS,
   CAUSE_LABELS,
+  liftedBy,
   HOLD_CAUSES,
   HOLD_TARGETS,
   type HoldCause,
@@ -122,8 +123,7 @@ export class HoldsPage {
   });
   protected readonly actions: Action[] = [{ label: 'Make an exception', run: () => this.exception.open() }];
   protected readonly nameOf = ({ studentName }: HoldException): string => studentName;
-  protected readonly liftsOf = ({ cause, target }: HoldException): string =>
-    `${CAUSE_LABELS[cause]}: ${target ? TARGET_LABELS[target] : 'Everything'}`;
+  protected readonly liftsOf = liftedBy;
   protected readonly rowActions = ({ id, cause, studentName }: HoldException): Action[] => {
     const confirm = {
       title: `End the exception for ${studentName}?`,

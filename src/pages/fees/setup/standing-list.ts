@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { counted } from '#models/base/plural';
 import { standingApi } from '#models/fees/setup.api';
-import { STANDING_LABELS } from '#models/fees/standing';
+import { STANDING_LABELS, whomOf } from '#models/fees/standing';
 import { choicesOf } from '#models/people/student-fields';
 import { studentSettingsApi } from '#models/people/students.api';
 import { query } from '../../../data/query';
@@ -143,8 +143,7 @@ export class StandingList {
     return (field ? choicesOf(field) : []).map((value) => ({ value, label: value }));
   });
 
-  protected readonly whomOf = ({ studentName, fieldName, fieldValue }: Item): string =>
-    studentName ?? `${fieldName ?? 'A deleted field'}: ${fieldValue}`;
+  protected readonly whomOf = whomOf;
   protected readonly nameOf = (item: Item): string => `${item.label}, ${this.whomOf(item)}`;
   protected readonly bulk = [{ label: 'End', danger: true, run: (items: Item[]) => this.end(items) }];
   protected readonly actions = (item: Item): Action[] => [
