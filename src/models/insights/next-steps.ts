@@ -155,7 +155,12 @@ function degreeSteps({ degree, status }: Track): Step[] {
     remainingThen > 0
       ? `Passing your present courses leaves ${counted(remainingThen, 'credit')}.`
       : 'Passing your present courses earns them all.';
-  const detail = eligible ? 'The records office confers the degree.' : creditsUnderWay > 0 && !degree.isUnsettled ? then : undefined;
+  const outlook = degree.isUnsettled
+    ? 'It may be fewer, or none. Ask the records office to check.'
+    : creditsUnderWay > 0
+      ? then
+      : undefined;
+  const detail = eligible ? 'The records office confers the degree.' : outlook;
   return [
     ...(gpaNeeded
       ? [

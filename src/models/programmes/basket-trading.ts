@@ -15,7 +15,9 @@ export function tradeUntilFull(needs: readonly number[], candidates: readonly Ca
   const places = candidates.map(({ baskets }) => anyOf(baskets));
   const lacking = [...needs];
   for (const [index, { credits }] of candidates.entries()) lacking[places[index]!]! -= credits;
-  const takers = needs.map((_, basket) => candidates.flatMap(({ baskets }, at) => (baskets.includes(basket) ? at : [])));
+  const takers = needs.map((_, basket) =>
+    candidates.flatMap(({ baskets }, at) => (baskets.includes(basket) ? at : [])),
+  );
   const growth = (basket: number, given: number): number =>
     Math.max(0, lacking[basket]! - given) - Math.max(0, lacking[basket]!);
 

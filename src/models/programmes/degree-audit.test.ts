@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { auditDegree, auditIfPassed, neededFor } from './degree-audit';
+import { Random } from '../exams/timetabler/random';
+import { auditDegree, auditIfPassed, describeRemaining, neededFor } from './degree-audit';
 
 const subject = (id, credits = 4) => ({ id: String(id), code: `S${id}`, title: `Subject ${id}`, credits });
 const programme = (rules) => ({
@@ -67,6 +68,38 @@ test('fractions of credits add up exactly', () => {
   ).toBe(true);
 });
 
+/** Twelve overlapping baskets, which forty subjects fill with no credit to spare. */
+function tangle(seed, sizes) {
+  const random = new Random(seed);
+  const passed = Array.from({ length: 40 }, (_, at) => subject(at + 1, sizes[random.below(sizes.length)]));
+  const baskets = Array.from({ length: 12 }, (_, position) => ({
+    name: `Basket ${position}`,
+    credits: passed.reduce((all, { credits }, at) => all + (at % 12 === position ? credits : 0), 0),
+    subjects: passed.filter((_, at) => at % 12 === position || random.fraction() < 0.4),
+  }));
+  return { baskets, passed };
+}
+
+test.each([1, 2, 3])('a tangle that is too deep to search is still found to be met (%i)', (seed) => {
+  const { baskets, passed } = tangle(seed, [2, 3, 4, 5, 6]);
+  const audit = auditDegree(programme({ baskets }), student(passed));
+  expect(audit).toMatchObject({ eligible: true, isUnsettled: false });
+  for (const [position, { subjectIds }] of audit.baskets.entries())
+    expect(baskets[position].subjects.map(({ id }) => id)).toEqual(expect.arrayContaining(subjectIds));
+});
+
+test('an audit that gives up says so, and does not state a shortfall as a fact', () => {
+  // Even credits cannot make two odd totals without waste, which the search cannot see.
+  const { baskets, passed } = tangle(1, [2, 4, 6, 8]);
+  baskets[0].credits += 1;
+  baskets[1].credits -= 1;
+  const audit = auditDegree(programme({ baskets }), student(passed));
+  expect(audit).toMatchObject({ eligible: false, isUnsettled: true });
+  expect(audit.missing[0].kind).toBe('unsettled');
+  for (const { message } of audit.missing.slice(1)) expect(message).toContain('may lack');
+  expect(describeRemaining(audit)).toMatch(/^At most \d+ credits? to earn$/);
+});
+
 /** Tries every way of giving each passed subject to one requirement. */
 function mostSatisfied({ required, baskets }, passed) {
   const requirements = [...required.map((one) => ({ subjects: [one] })), ...baskets];
@@ -107,6 +140,7 @@ test('the audit satisfies as many requirements as a brute-force search', () => {
       const audit = auditDegree(programme(rules), student(passed));
       const most = mostSatisfied(rules, passed);
       expect([...audit.required, ...audit.baskets].filter(({ met }) => met)).toHaveLength(most);
+      expect(audit.isUnsettled).toBe(false);
       expect(audit.eligible).toBe(most === rules.required.length + rules.baskets.length);
       const spent = [
         ...audit.required.flatMap(({ by }) => by ?? []),

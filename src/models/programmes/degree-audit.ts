@@ -189,7 +189,7 @@ export function describeRemaining({
   isUnsettled,
 }: Pick<Audit, 'eligible' | 'creditsRemaining'> & { isUnsettled?: boolean }): string {
   if (eligible) return 'Every requirement is met';
-  if (isUnsettled) return 'The records office must check what remains';
+  if (isUnsettled) return `At most ${counted(creditsRemaining, 'credit')} to earn`;
   if (creditsRemaining > 0)
     return creditsRemaining === 1 ? '1 credit remains' : `${counted(creditsRemaining, 'credit')} remain`;
   return 'The credits are earned, and something else is missing';
