@@ -1,11 +1,16 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../storage/database';
 import { isStudying } from '../people/statuses';
+import { lockCourses } from '../query/locks';
 import { stillEnrolled } from '../query/scopes';
 
 /** For a query on `courses`. */
 export function seatsTaken(today: string): RawBuilder<number> {
   return sql`(select count(*) from enrolments where enrolments."courseId" = courses.id and ${stillEnrolled(today)})`;
+}
+
+export function lockCoursesWithSeats(db: Db): Promise<void> {
+  return lockCourses(db, db.selectFrom('courses').select('id').where('seats', 'is not', null));
 }
 
 export function overfullAmong(

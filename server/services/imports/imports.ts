@@ -4,6 +4,7 @@ import { ROLES } from '#models/access/roles';
 import { quoted } from '#models/sheets/cells';
 import { can } from '#models/access/who';
 import { forbidden } from '#models/base/refusal';
+import { lockCoursesWithSeats } from '../../data/programmes/seats';
 import { lockEveryRow, lockName } from '../../data/query/locks';
 import { readSheet } from '../../providers/sheets/read-sheet';
 import { writeCsv } from '../../providers/sheets/write-csv';
@@ -108,6 +109,8 @@ export const importHandlers: Handlers<typeof importsApi> = {
           await lockName(tx.db, 'roster import');
           // What it writes back is what it read, so an edit made in between would be lost.
           for (const table of OVERWRITTEN[kind]) await lockEveryRow(tx.db, table);
+          // The free seats that it counts must not go to someone who registers meanwhile.
+          if (kind === 'enrolments') await lockCoursesWithSeats(tx.db);
           const { roster, report } = await workOut(tx, source, true);
           await storeRoster(tx, roster);
           const { created, updated, unchanged, problemCount } = report;

@@ -10,6 +10,7 @@ import { patternsApi, timetableApi } from '#models/timetable/timetable.api';
 import { startCampus, useCampus } from '../../../campus.testing';
 import { publishedExam } from '../../results/results.testing';
 import { systemContext } from '../../engine/context';
+import { importFile } from '../../imports/imports.testing';
 import { termOnOffer } from '../programmes.testing';
 import { tendWaitingLists } from './waiting-lists';
 
@@ -24,6 +25,17 @@ test('a rush fills the seats exactly, and the rest wait in order', async () => {
   const replies = await Promise.all((await campus.people('student', 12)).map((student) => register(student, course)));
   expect(await roster(course)).toHaveLength(3);
   expect(replies.flatMap(({ position }) => position ?? []).sort((a, b) => a - b)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
+});
+
+test('an import and a rush together fill no more than the seats', async () => {
+  const { term, offer } = await termOnOffer(campus);
+  const course = await offer({ seats: 8 });
+  const [listed, rushing] = [await campus.people('student', 8), await campus.people('student', 8)];
+  const rows = listed.map(({ user }) => `${user.email},${course.code},${term.name}`);
+  const importing = importFile(campus, 'enrolments', ['student,course,term', ...rows].join('\n'));
+  for (const student of rushing) await register(student, course);
+  await importing;
+  expect(await roster(course)).toHaveLength(8);
 });
 
 test('two requests at once cannot pass the credit limit together', async () => {
