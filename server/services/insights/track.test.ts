@@ -54,6 +54,7 @@ test("a guardian's link shows what the student chose, until it is ended or runs 
     partsIn(await visitor.call(guardianApi.view, attendance)),
     partsIn(await visitor.call(guardianApi.view, fees)),
   ]).toEqual([['attendance'], ['fees']]);
+  expect((await visitor.send(guardianApi.view, fees)).body).not.toHaveProperty('status');
   expect((await student.call(guardianApi.list, {})).items[0].openedAt).not.toBeNull();
   expect((await visitor.send(guardianApi.pay, attendance)).status).toBe(409);
   const { url } = await visitor.call(guardianApi.pay, fees);

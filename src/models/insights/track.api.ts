@@ -67,7 +67,7 @@ export const guardianApi = {
     ...visit,
     path: '/guardian/view',
     summary: 'The parts that a link shows',
-    reply: z.extend(track, { currency: z.string(), lastDay: date }),
+    reply: z.extend(z.omit(track, { status: true }), { currency: z.string(), lastDay: date }),
   },
   pay: {
     ...visit,

@@ -49,7 +49,7 @@ import { FORMAT_PIPES } from '../layout/format-pipes';
   `,
 })
 export class TrackFigures {
-  readonly track = input.required<Track>();
+  readonly track = input.required<Omit<Track, 'status'>>();
   readonly currency = input<string>();
 
   protected readonly lowCount = computed(
