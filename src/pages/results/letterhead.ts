@@ -15,7 +15,7 @@ import { Page } from '../shared/layout/page';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Field, Page, RouteFormView, State],
   template: `
-    <app-page narrow heading="Letterhead" subheading="On transcripts, hall tickets and certificates">
+    <app-page narrow heading="Letterhead" subheading="On documents. The crest is also the app’s logo.">
       <app-state [of]="letterhead" />
       @if (letterhead.data()) {
         <form class="sheet" [appForm]="form" action="Save">

@@ -30,7 +30,7 @@ import { PublicPage } from '../../shared/layout/public-page';
         }
         @if (view.courses.length > 0) {
           <section class="sheet rows">
-            <div class="sheet-head"><h2>This term</h2></div>
+            <div class="sheet-head"><h2>Course by course</h2></div>
             @for (course of view.courses; track course.id) {
               <app-course-track [course]="course" [threshold]="view.attendance?.threshold" />
             }

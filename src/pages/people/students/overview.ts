@@ -27,8 +27,8 @@ import { TrackFigures } from '../../shared/insights/track-figures';
         <app-track-figures [track]="track" />
       }
       @if (track.courses.length > 0) {
-        <section class="sheet rows" aria-label="This term">
-          <div class="sheet-head"><h2>This term</h2></div>
+        <section class="sheet rows" aria-label="Course by course">
+          <div class="sheet-head"><h2>Course by course</h2></div>
           @for (course of track.courses; track course.id) {
             <app-course-track
               [course]="course"

@@ -98,7 +98,7 @@ export class RecordPanel {
     this.form.patch({ edits: [...this.form.value().edits.filter(([id]) => id !== fieldId), [fieldId, value]] });
   }
 
-  protected actionsFor({ id, name, status, photoId, studentNo, email, erasedAt }: StudentRecord): Action[] {
+  protected actionsFor({ id, name, status, photoId, studentNo, email }: StudentRecord): Action[] {
     return [
       { label: 'Print an ID card', run: () => this.desk.printCards([id]) },
       { label: 'Certificates', link: '/certificates', queryParams: { q: studentNo ?? email } },
@@ -115,7 +115,7 @@ export class RecordPanel {
       {
         label: 'Erase personal details',
         danger: true,
-        hidden: !hasGone(status) || !!erasedAt,
+        hidden: !hasGone(status),
         run: () => this.erase(id, name),
       },
     ];
