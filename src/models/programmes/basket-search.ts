@@ -50,7 +50,7 @@ function placeContested(lacking: number[], contested: Candidate[]): Assignment {
   });
   const seen = new Set<string>();
   const path: (number | undefined)[] = [];
-  let best: Score & { path?: typeof path };
+  let best: Score & { path?: typeof path } = { filled: -1, short: Infinity };
 
   function visit(index: number): void {
     const [candidate, reach = []] = [contested[index], within[index]];
@@ -93,7 +93,7 @@ function placeContested(lacking: number[], contested: Candidate[]): Assignment {
     (gaveUp() ? tradeUntilFull(lacking, contested) : undefined);
   if (full) return { places: full, isUnsettled: false };
   const places = searchAbove({ filled: -1, short: Infinity }) ?? [];
-  return { places, isUnsettled: gaveUp() && best!.short > 0 };
+  return { places, isUnsettled: gaveUp() && best.short > 0 };
 }
 
 /**

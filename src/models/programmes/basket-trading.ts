@@ -11,28 +11,30 @@ const SETBACK_CHANCE = 0.002;
  */
 export function tradeUntilFull(needs: readonly number[], candidates: readonly Candidate[]): number[] | undefined {
   const random = new Random(0);
-  const anyOf = (choices: readonly number[]): number => choices[random.below(choices.length)]!;
-  const places = candidates.map(({ baskets }) => anyOf(baskets));
+  const anyOf = (choices: readonly number[] = []): number => choices[random.below(choices.length)] ?? 0;
+  const creditsOf = (index: number): number => candidates[index]?.credits ?? 0;
   const lacking = [...needs];
-  for (const [index, { credits }] of candidates.entries()) lacking[places[index]!]! -= credits;
+  const lackAfter = (basket: number, given: number): number => (lacking[basket] ?? 0) - given;
+  const growth = (basket: number, given: number): number =>
+    Math.max(0, lackAfter(basket, given)) - Math.max(0, lackAfter(basket, 0));
+  const places = candidates.map(({ baskets }) => anyOf(baskets));
+  for (const [index, basket] of places.entries()) lacking[basket] = lackAfter(basket, creditsOf(index));
   const takers = needs.map((_, basket) =>
     candidates.flatMap(({ baskets }, at) => (baskets.includes(basket) ? at : [])),
   );
-  const growth = (basket: number, given: number): number =>
-    Math.max(0, lacking[basket]! - given) - Math.max(0, lacking[basket]!);
 
   for (let trade = 0; trade < MOST_TRADES; trade++) {
     const one = random.below(candidates.length);
-    const [from, to] = [places[one]!, anyOf(candidates[one]!.baskets)];
+    const [from, to] = [places[one] ?? 0, anyOf(candidates[one]?.baskets)];
     if (from === to) continue;
-    const other = anyOf(takers[from]!);
+    const other = anyOf(takers[from]);
     const isSwap = places[other] === to;
-    const moved = candidates[one]!.credits - (isSwap ? candidates[other]!.credits : 0);
+    const moved = creditsOf(one) - (isSwap ? creditsOf(other) : 0);
     if (growth(to, moved) + growth(from, -moved) > 0 && random.fraction() > SETBACK_CHANCE) continue;
     places[one] = to;
     if (isSwap) places[other] = from;
-    lacking[to]! -= moved;
-    lacking[from]! += moved;
+    lacking[to] = lackAfter(to, moved);
+    lacking[from] = lackAfter(from, -moved);
     if (lacking.every((credits) => credits <= 0)) return places;
   }
   return undefined;
