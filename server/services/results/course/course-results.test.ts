@@ -467,3 +467,18 @@ test('results of 1.0.0 stand until the office revises them, and an exam from bef
   expect(await recordOf(student)).toEqual(before);
   expect((await admin.call(outlookApi.ofExam, { id: finals })).questionCount).toBe(11);
 });
+
+test('leaving after a published final keeps its F and its pass, when the others sit a further part', async () => {
+  const own = await startCampus({ now: '2031-03-10T08:00:00Z' });
+  const [failed, passed, stayer] = await own.people('student', 3);
+  const { id: courseId } = await own.course({ students: [failed, passed, stayer] });
+  await publishedExam(own, [failed, passed, stayer], [{ courseId, date: '2031-03-10T07:00:00Z', marks: [12, 90, 50] }]);
+  own.later(2 * 86_400);
+  await own.admin.call(enrolmentsApi.withdraw, { id: courseId, studentIds: [failed.id, passed.id] });
+  own.later(2 * 86_400);
+  const part = await markedExam(own, [stayer], [{ courseId, date: '2031-03-14T07:00:00Z', marks: [70] }]);
+  await own.admin.call(outlookApi.sayRole, { id: part.id, courseIds: [courseId], role: 'part' });
+  await part.publish();
+  const results = await Promise.all([failed, passed, stayer].map(async (each) => (await recordOf(each)).results));
+  expect(results).toMatchObject([[{ grade: 'F', counts: true }], [{ grade: 'A+' }], [{ percent: 60 }]]);
+});
