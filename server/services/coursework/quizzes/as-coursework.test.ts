@@ -78,7 +78,12 @@ test('the copy of a quiz that opened when it was set opens in the same week of i
 test('its marks make the course result, without practice or what is excused', async () => {
   const { id, course, student, classmate, lecturer, details } = await classWithQuiz(campus, [CAPITAL, ROUND]);
   const other = await lecturer.call(quizzesApi.create, { ...details, id: course.id });
-  const practice = await lecturer.call(quizzesApi.create, { ...details, id: course.id, practice: true });
+  const practice = await lecturer.call(quizzesApi.create, {
+    ...details,
+    id: course.id,
+    practice: true,
+    confirmed: true,
+  });
   await student.call(quizzesApi.practised, { id: practice.id, marks: 2 });
   for (const person of [student, classmate]) {
     const attempt = await sit(campus, person, id);

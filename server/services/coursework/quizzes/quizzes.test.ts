@@ -118,7 +118,10 @@ test('the lecturer sees how each question did, and which practice quiz gives it 
     },
     { asked: 2, blank: 1, facility: 0, tallies: [{ text: 'term', count: 1, percent: 0 }] },
   ]);
-  await lecturer.call(quizzesApi.create, { ...details, id: course.id, title: 'Warm-up', practice: true });
+  const warmUp = { ...details, id: course.id, title: 'Warm-up', practice: true };
+  expect((await lecturer.send(quizzesApi.create, warmUp)).body).toMatchObject({ code: 'needs_confirming' });
+  expect((await lecturer.call(quizzesApi.read, { id })).design.sharedWith).toEqual([]);
+  await lecturer.call(quizzesApi.create, { ...warmUp, confirmed: true });
   expect((await lecturer.call(quizzesApi.read, { id })).design.sharedWith).toEqual(['Warm-up']);
 });
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { conflict, found, invalid } from '#models/base/refusal';
+import { conflict, found, invalid, NEEDS_CONFIRMING } from '#models/base/refusal';
 import { sumOf } from '#models/base/sum';
 import { keepsShape, question as questionShape } from '#models/coursework/quizzes/question';
 import { marksOfParts } from '#models/coursework/quizzes/quiz';
@@ -19,7 +19,7 @@ import {
 } from '../../../data/coursework/quizzes/quizzes';
 import { lockRow } from '../../../data/query/locks';
 import { audit, changedFields } from '../../engine/audit';
-import type { Context } from '../../engine/context';
+import type { Context, Tx } from '../../engine/context';
 import type { Handlers } from '../../engine/handlers';
 import { mergeEdit } from '../../engine/merge-edit';
 import { tell } from '../../engine/transaction';
@@ -60,12 +60,22 @@ function checkWindow({ opensAt, dueAt }: { opensAt: string | null; dueAt: string
   if (opensAt && opensAt >= dueAt) throw invalid({ dueAt: 'It must close after it opens.' });
 }
 
+/** A practice quiz sends its keys to every device, where they cannot be taken back. */
+async function checkKeysStaySecret(tx: Tx, id: string, sharedBefore: string[]): Promise<void> {
+  const sharing = await quizzesSharingWith(tx.db, found(await findQuiz(tx, id), 'quiz'));
+  const other = sharing.find((title) => !sharedBefore.includes(title));
+  if (other) {
+    const message = `This shares questions with “${other}”. A practice quiz shows its answers, so students would have them for the quiz that counts.`;
+    throw conflict(NEEDS_CONFIRMING, message);
+  }
+}
+
 export const quizzesHandlers: Handlers<typeof quizzesApi> = {
   ...practiceHandlers,
   read: readQuiz,
   analysis: analyseQuiz,
 
-  async create(tx, details) {
+  async create(tx, { confirmed, ...details }) {
     const subjectId = found(await subjectOfOwnCourse(tx, details.id), 'course');
     checkWindow(details);
     const parts = await placeParts(tx, subjectId, details.parts);
@@ -79,10 +89,11 @@ export const quizzesHandlers: Handlers<typeof quizzesApi> = {
     });
     await saveParts(tx.db, id, parts);
     await saveSettings(tx.db, id, details);
+    if (!confirmed) await checkKeysStaySecret(tx, id, []);
     return readQuiz(tx, { id });
   },
 
-  async update(tx, edit) {
+  async update(tx, { confirmed, ...edit }) {
     const { db } = tx;
     await lockRow(db, 'courses', found(await findQuiz(tx, edit.id), 'quiz').courseId);
     const quiz = await lockQuiz(tx, edit.id);
@@ -104,7 +115,9 @@ export const quizzesHandlers: Handlers<typeof quizzesApi> = {
       throw invalid({
         parts: 'Students have started this quiz, so its questions stay. You can change their marks, or mend one.',
       });
+    const sharedBefore = await quizzesSharingWith(db, quiz);
     await saveParts(db, id, await placeParts(tx, quiz.subjectId, parts, held));
+    if (!confirmed) await checkKeysStaySecret(tx, id, sharedBefore);
     await saveSettings(db, id, settings);
     if (settings.counts !== quiz.counts || !isDeepStrictEqual(parts, before.parts)) await markAgain(tx, id);
     const details = changedFields(quiz, settings);

@@ -81,7 +81,9 @@ export function ordinaryAttempts(course: CourseMarks, given: readonly CoursePape
   const counts = (_: unknown, index: number): boolean => scheme.pieces[index]?.component !== null;
   const sheet = sheetOf(course, papers, { ...scheme, pieces: scheme.pieces.filter(counts) }, moment);
   const madeF = new Set(course.stored.filter(({ reason }) => reason === 'made-f').map(({ studentId }) => studentId));
-  const hadGrade = new Set(course.stored.filter(({ outcome }) => outcome === 'graded').map(({ studentId }) => studentId));
+  const hadGrade = new Set(
+    course.stored.filter(({ outcome }) => outcome === 'graded').map(({ studentId }) => studentId),
+  );
 
   const results: StoredResult[] = [];
   const rows: Entry[][] = [];
@@ -91,7 +93,11 @@ export function ordinaryAttempts(course: CourseMarks, given: readonly CoursePape
     let result = resultFor(student, sheet, counted);
     // Leaving after a published final neither loses a pass nor escapes an F, so a further part is not asked of them.
     if (result?.outcome === 'withdrawn' && hadGrade.has(student.studentId))
-      result = resultFor(student, sheet, counted.map((entry) => (entry === 'unentered' ? 'EX' : entry)));
+      result = resultFor(
+        student,
+        sheet,
+        counted.map((entry) => (entry === 'unentered' ? 'EX' : entry)),
+      );
     if (result?.outcome !== 'withdrawn') rows.push(entries);
     if (!result || (result.outcome === 'withdrawn' && !hasMarkedWork(course, papers, student))) continue;
     if (result.reason === 'no-form') {

@@ -64,6 +64,9 @@ const read = {
 } as const;
 const write = { who: ['teacher', 'records'], offline: 'queue', tags: ['quizzes', 'assignments'] } as const;
 
+/** Needed to let a practice quiz share a question with a counted one. */
+const confirmed = z.optional(z.boolean());
+
 export const quizzesApi = {
   read: {
     ...read,
@@ -79,7 +82,7 @@ export const quizzesApi = {
     path: '/courses/:id/quizzes',
     summary: 'Set a quiz from questions in the bank, and tell its students',
     status: 201,
-    input: z.extend(details, { id, practice: z._default(z.boolean(), false) }),
+    input: z.extend(details, { id, confirmed, practice: z._default(z.boolean(), false) }),
     reply: quiz,
   },
   update: {
@@ -87,7 +90,7 @@ export const quizzesApi = {
     method: 'PUT',
     path: '/quizzes/:id',
     summary: 'Edit a quiz. Once it is started, its parts can change only their marks',
-    input: z.extend(details, { id, ...asOpened(details.shape) }),
+    input: z.extend(details, { id, confirmed, ...asOpened(details.shape) }),
     reply: quiz,
   },
   question: {
