@@ -1,4 +1,5 @@
 import { fold } from '#models/base/search';
+import { groupBy } from '#models/base/group-by';
 import { inChunks } from '../../data/query/bulk';
 import { withCourseKeys } from '../../data/courses/courses';
 import { fillUnknownCredits, followTitles } from '../../data/courses/subjects';
@@ -20,6 +21,7 @@ import { keepPlacements } from '../../data/people/placements';
 import { saveRecords } from '../../data/people/students';
 import { takeNumbers } from '../people/students/numbers';
 import { endLinksOf } from '../accounts/password-links';
+import { followAbsencesOf } from '../attendance/absences/consequences';
 
 interface Draft {
   id?: string;
@@ -122,6 +124,12 @@ export async function storeRoster(tx: Tx, roster: Roster): Promise<void> {
       to,
     })),
   );
+  for (const [courseId, joined] of groupBy(roster.enrolments, ({ course }) => idOf(course)))
+    await followAbsencesOf(
+      tx,
+      courseId,
+      joined.map(({ student }) => idOf(student)),
+    );
   await saveOneRosterIds(
     db,
     Array.from(roster.userSources, ([source, person]) => ({ source, userId: idOf(person) })),

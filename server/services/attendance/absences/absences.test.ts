@@ -5,7 +5,7 @@ import { attendanceReportApi } from '#models/attendance/attendance-report.api';
 import { standingIn } from '#models/attendance/attendance-book';
 import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.api';
 import { addDays } from '#models/base/days';
-import { enrolmentsApi } from '#models/courses/courses.api';
+import { enrolmentsApi, coursesApi } from '#models/courses/courses.api';
 import { assignmentsApi } from '#models/coursework/assignments.api';
 import { holdsApi } from '#models/fees/holds.api';
 import { filesApi } from '#models/files/files.api';
@@ -13,6 +13,8 @@ import { dashboardApi } from '#models/insights/dashboard.api';
 import { notificationsApi } from '#models/messages/notifications.api';
 import { institutionApi } from '#models/people/institution.api';
 import { peopleApi } from '#models/people/people.api';
+import { importsApi } from '#models/imports/imports.api';
+import { registrationApi, registrationOfficeApi } from '#models/programmes/registration.api';
 import { startCampus } from '../../../campus.testing';
 import { twoSections } from '../../courses/teaching.testing';
 import { upload } from '../../stage/actor';
@@ -192,6 +194,17 @@ test('the work of a new group or course does not fall due while the student is e
   await campus.admin.call(absencesApi.grant, { ...away, studentIds: [latecomer.id], apply: true });
   await campus.admin.call(enrolmentsApi.add, { id: course.id, studentIds: [latecomer.id] });
   expect((await latecomer.call(assignmentsApi.read, { id: forAll.id })).dueAt).toBe('2027-01-13T12:00:00.000Z');
+
+  const [imported, registered] = await campus.people('student', 2);
+  await campus.admin.call(absencesApi.grant, { ...away, studentIds: [imported.id, registered.id], apply: true });
+  const file = new File([`student,course,term\n${imported.user.email},${course.code},${campus.term.name}`], 'late.csv');
+  await campus.admin.call(importsApi.importRoster, { kind: 'enrolments', apply: true }, { file });
+  await campus.admin.call(coursesApi.update, { id: course.id, seats: 50 });
+  const window = { id: campus.term.id, opens: '2020-01-01T00:00:00Z', closes: '2099-01-01T00:00:00Z' };
+  await campus.admin.call(registrationOfficeApi.setWindow, window);
+  await registered.call(registrationApi.register, { id: course.id });
+  for (const student of [imported, registered])
+    expect((await student.call(assignmentsApi.read, { id: forAll.id })).dueAt).toBe('2027-01-13T12:00:00.000Z');
 });
 
 test('the threshold is a setting, which a request without it leaves alone', async () => {

@@ -14,6 +14,7 @@ import type { Job } from '../../engine/jobs';
 import { notify } from '../../engine/notify';
 import { tell, transact } from '../../engine/transaction';
 import { isRunning, verdictOn } from './registrant';
+import { followAbsencesOf } from '../../attendance/absences/consequences';
 
 const CHANGES = ['registration', 'courses', 'timetable', 'attendance'] as const;
 
@@ -25,6 +26,7 @@ export function lockRegistrant({ db }: SystemTx, studentId: string): Promise<voi
 export async function seat(tx: SystemTx, course: OfferRow, studentId: string, summary: string): Promise<void> {
   const place = { courseId: course.id, studentId };
   await takeSeat(tx.db, { ...place, from: isRunning(course, tx.today) ? tx.today : null });
+  await followAbsencesOf(tx, course.id, [studentId]);
   if (course.waiting > 0) await leaveLists(tx.db, place);
   await audit(tx, { action: 'enrolment.add', recordId: course.id, personId: studentId, summary });
   tell(tx, { courseId: course.id, only: 'faculty' }, CHANGES);
