@@ -24,12 +24,13 @@ import { bindToForm } from '../shared/forms/form-binding';
   `,
   styles: `
     fieldset {
+      gap: 12px;
       margin: 0;
       padding: 0;
       border: 0;
     }
     legend {
-      padding: 0;
+      padding: 0 0 8px;
     }
     .covers {
       display: block;

@@ -72,3 +72,10 @@ select {
 app-action-menu {
   margin-inline-start: auto;
 }
+
+// The search box gives way, so that the menu does not take a line of its own.
+@media (min-width: 768px) {
+  .tools:has(> app-action-menu) app-search-box {
+    flex-basis: 8rem;
+  }
+}
