@@ -26,7 +26,8 @@ interface Batch {
 class PushFailed extends Error {}
 
 const senderOf = perRuntime(
-  async ({ settings }) => settings.push && (await import('../../providers/messages/fcm')).createPushSender(settings.push),
+  async ({ settings }) =>
+    settings.push && (await import('../../providers/messages/fcm')).createPushSender(settings.push),
 );
 
 function wantsTopic({ preferences, topic }: PushTarget): boolean {

@@ -24,8 +24,8 @@ export function isClear({ obstacleCount, questionCount, namesakes }: Outlook): b
       <app-notice tone="bad" [heading]="(outlook.obstacleCount | counted: 'course is' : 'courses are') + ' not ready'">
         @for (course of blocked(); track course.courseId) {
           <p>
-            <a [routerLink]="['/courses', course.courseId, 'gradebook']">{{ course.courseCode }}</a
-            >: {{ course.obstacles.join(' ') }}
+            <a [routerLink]="['/courses', course.courseId, 'gradebook']">{{ course.courseCode }}</a>:
+            {{ course.obstacles.join(' ') }}
           </p>
         }
       </app-notice>

@@ -30,8 +30,7 @@ import { CountedPipe } from '../layout/format-pipes';
             <ul class="sheet rows">
               @for (student of preview.students; track student.id) {
                 <li class="row">
-                  <span class="grow">{{ student.name }}</span
-                  ><span
+                  <span class="grow">{{ student.name }}</span><span
                     >GPA {{ gpa(student.gpaBefore) }} → <strong>{{ gpa(student.gpaAfter) }}</strong></span
                   >
                 </li>
