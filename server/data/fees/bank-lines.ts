@@ -2,7 +2,7 @@ import { sql, type Selectable } from 'kysely';
 import type { DateSpan } from '#models/base/days';
 import type { Page, Paging } from '#models/base/fields';
 import { fold } from '#models/base/search';
-import type { BankCredit, BankLineStatus, Doubt } from '#models/fees/bank';
+import type { BankCredit, BankLineStatus, Doubt } from '#models/fees/bank/bank';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { insertMany } from '../query/many-rows';

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { DateSpan } from '#models/base/days';
 import type { Page, Paging } from '#models/base/fields';
-import type { DayBookLine, Defaulter } from '#models/fees/books.api';
+import type { DayBookLine, Defaulter } from '#models/fees/books/books.api';
 import { ENTRY_KINDS, type EntryKind, MONEY_KINDS } from '#models/fees/entry';
 import { addHeads, type Heads } from '#models/fees/heads';
-import { cashOf, type Movement } from '#models/fees/journal';
+import { cashOf, type Movement } from '#models/fees/books/journal';
 import type { Db } from '../../storage/database';
 import { matches, paged } from '../query/paging';
 import { inCohort } from './collection';

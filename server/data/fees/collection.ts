@@ -5,7 +5,7 @@ import {
   NO_COHORT,
   type CollectionScope,
   type Figures,
-} from '#models/fees/collection';
+} from '#models/fees/books/collection';
 import type { Db } from '../../storage/database';
 import { EVERY_ROW } from '../query/scopes';
 

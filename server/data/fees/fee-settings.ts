@@ -1,4 +1,4 @@
-import { type HoldRules, NO_HOLDS } from '#models/fees/holds';
+import { type HoldRules, NO_HOLDS } from '#models/fees/holds/holds';
 import type { LateFeeRule } from '#models/fees/late-fee';
 import type { Db } from '../../storage/database';
 import { prepared } from '../../storage/prepared';

@@ -1,7 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Tally } from '#models/attendance/attendance';
 import type { Page, Paging } from '#models/base/fields';
-import type { HoldException } from '#models/fees/holds';
+import type { HoldException } from '#models/fees/holds/holds';
 import type { Db } from '../../storage/database';
 import type { Tables } from '../../storage/tables';
 import { matches, paged } from '../query/paging';

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type SelectQueryBuilder, type SqlBool, type Updateable } from 'kysely';
-import { AGE_BANDS } from '#models/fees/collection';
+import { AGE_BANDS } from '#models/fees/books/collection';
 import type { Parsed } from '#models/base/contract';
 import { addDays, type DateSpan } from '#models/base/days';
 import type { Page } from '#models/base/fields';

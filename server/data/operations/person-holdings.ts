@@ -3,7 +3,7 @@ import type { Db } from '../../storage/database';
 import { can, type Standing } from '#models/access/who';
 import type { Duty } from '#models/access/duties';
 import { auditReadBy } from './audit';
-import { CAUSE_KEEPERS, HOLD_CAUSES } from '#models/fees/holds';
+import { CAUSE_KEEPERS, HOLD_CAUSES } from '#models/fees/holds/holds';
 
 export interface Holding {
   /** Its name in the export. */

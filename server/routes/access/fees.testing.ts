@@ -1,6 +1,6 @@
 import { accountsApi } from '#models/fees/accounts.api';
 import { accountCardsApi, cardsApi } from '#models/fees/cards.api';
-import { holdsApi } from '#models/fees/holds.api';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi } from '#models/fees/payments.api';
 import { bill } from '../../services/fees/fees.testing';

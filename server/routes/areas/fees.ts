@@ -1,8 +1,8 @@
 import { accountsApi } from '#models/fees/accounts.api';
 import { accountCardsApi, cardsApi, payLinkApi, testMoneyApi } from '#models/fees/cards.api';
-import { bankApi } from '#models/fees/bank.api';
-import { booksApi } from '#models/fees/books.api';
-import { holdsApi } from '#models/fees/holds.api';
+import { bankApi } from '#models/fees/bank/bank.api';
+import { booksApi } from '#models/fees/books/books.api';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { collectionApi, creditNotesApi, feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi, refundsApi, waysToPayApi } from '#models/fees/payments.api';
 import { feeHeadsApi, feeRulesApi, standingApi } from '#models/fees/setup.api';

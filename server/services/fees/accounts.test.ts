@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accountsApi } from '#models/fees/accounts.api';
-import { booksApi } from '#models/fees/books.api';
+import { booksApi } from '#models/fees/books/books.api';
 import { collectionApi, creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import { dashboardApi } from '#models/insights/dashboard.api';

@@ -1,9 +1,9 @@
 import type { Generated } from 'kysely';
 import type { Settlement } from '#models/fees/allocation';
-import type { BankLineStatus, Doubt } from '#models/fees/bank';
+import type { BankLineStatus, Doubt } from '#models/fees/bank/bank';
 import type { IntentStatus } from '#models/fees/card-intent';
 import type { EntryKind } from '#models/fees/entry';
-import type { HoldCause, HoldTarget } from '#models/fees/holds';
+import type { HoldCause, HoldTarget } from '#models/fees/holds/holds';
 import type { InvoiceKind, InvoiceState, Series } from '#models/fees/invoice';
 import type { Payment, PaymentMethod, Refund } from '#models/fees/payment';
 

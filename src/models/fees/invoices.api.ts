@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { AGES, collectionReport, collectionScope, INVOICE_FIGURES } from './collection';
+import { AGES, collectionReport, collectionScope, INVOICE_FIGURES } from './books/collection';
 import { officeList } from '../sheets/office-list';
 import type { Api } from '../base/contract';
 import { positiveAmount } from '../base/money';

@@ -1,6 +1,6 @@
 import { forecastOf } from '../attendance/attendance';
 import { counted, listed } from '../base/plural';
-import type { HoldTarget } from '../fees/holds';
+import type { HoldTarget } from '../fees/holds/holds';
 import { describeRemaining, shownGpa } from '../programmes/degree-audit';
 import { FAIL } from '../results/scale';
 import type { CourseMarks, Track, TrackedCourse } from './track';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { date, id, instant } from '../base/fields';
-import { hold } from '../fees/holds';
+import { hold } from '../fees/holds/holds';
 import { studyStatus } from '../people/student';
 
 const figure = z.nullable(z.number());

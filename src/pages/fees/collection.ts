@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { AGE_BANDS, FIGURE_LABELS, FIGURES, NO_COHORT, type CollectionScope } from '#models/fees/collection';
+import { AGE_BANDS, FIGURE_LABELS, FIGURES, NO_COHORT, type CollectionScope } from '#models/fees/books/collection';
 import { collectionApi } from '#models/fees/invoices.api';
 import { query } from '../../data/query';
 import type { Series } from '../../providers/charts';

@@ -7,7 +7,7 @@ import {
   type CollectionFigure,
   type CollectionScope,
   type Figures,
-} from '#models/fees/collection';
+} from '#models/fees/books/collection';
 import { addDays, addMonths } from '#models/base/days';
 import { MoneyPipe } from '../shared/layout/format-pipes';
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
-import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/fees/collection';
+import { AGE_BANDS, FIGURE_LABELS, NO_COHORT } from '#models/fees/books/collection';
 import type { Parsed } from '#models/base/contract';
 import { INVOICE_LABELS, type Invoice } from '#models/fees/invoice';
 import { invoicesApi } from '#models/fees/invoices.api';

@@ -1,5 +1,5 @@
 import { accountsApi } from '#models/fees/accounts.api';
-import { holdsApi } from '#models/fees/holds.api';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi, waysToPayApi } from '#models/fees/payments.api';
 import type { Prefetch } from './step';

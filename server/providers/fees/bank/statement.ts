@@ -1,7 +1,7 @@
 import { date as validDate } from '#models/base/fields';
 import { parseMoney } from '#models/base/money';
 import { counted } from '#models/base/plural';
-import type { BankCredit } from '#models/fees/bank';
+import type { BankCredit } from '#models/fees/bank/bank';
 import type { Findings, Problem } from '#models/imports/import-report';
 import { cellText, quoted } from '#models/sheets/cells';
 import type { SheetOutline } from '#models/sheets/matching';

@@ -7,7 +7,7 @@ import { attendanceApi, attendanceBookApi } from '#models/attendance/attendance.
 import { addDays } from '#models/base/days';
 import { enrolmentsApi, coursesApi } from '#models/courses/courses.api';
 import { assignmentsApi } from '#models/coursework/assignments.api';
-import { holdsApi } from '#models/fees/holds.api';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { filesApi } from '#models/files/files.api';
 import { dashboardApi } from '#models/insights/dashboard.api';
 import { notificationsApi } from '#models/messages/notifications.api';

@@ -2,8 +2,8 @@ import { addDays, daysBetween } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
 import { sumOf } from '#models/base/sum';
 import type { Account } from '#models/fees/account';
-import type { BankCredit, Doubt } from '#models/fees/bank';
-import { contentOf, invoiceNumbersIn, quotes, StudentIndex } from '#models/fees/bank-matching';
+import type { BankCredit, Doubt } from '#models/fees/bank/bank';
+import { contentOf, invoiceNumbersIn, quotes, StudentIndex } from '#models/fees/bank/bank-matching';
 import { dueOf } from '#models/fees/settlement';
 import {
   allStudents,

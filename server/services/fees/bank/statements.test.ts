@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { bankApi } from '#models/fees/bank.api';
+import { bankApi } from '#models/fees/bank/bank.api';
 import { paymentsApi } from '#models/fees/payments.api';
 import { useCampus } from '../../../campus.testing';
 import { workbook } from '../../../providers/sheets/workbook.testing';

@@ -1,9 +1,9 @@
 import { addDays } from '#models/base/days';
 import { conflict, found, invalid } from '#models/base/refusal';
 import { sumOf } from '#models/base/sum';
-import { type BankCredit, type BankLineStatus, DOUBTS } from '#models/fees/bank';
-import { invoiceNumbersIn } from '#models/fees/bank-matching';
-import type { bankApi, BankLine, StatementReport } from '#models/fees/bank.api';
+import { type BankCredit, type BankLineStatus, DOUBTS } from '#models/fees/bank/bank';
+import { invoiceNumbersIn } from '#models/fees/bank/bank-matching';
+import type { bankApi, BankLine, StatementReport } from '#models/fees/bank/bank.api';
 import { reportOf } from '#models/imports/import-report';
 import { quoted } from '#models/sheets/cells';
 import { findPayer, lockAllAccounts, payersWithIds } from '../../../data/fees/accounts';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { termsApi } from '#models/courses/terms.api';
-import { booksApi } from '#models/fees/books.api';
+import { booksApi } from '#models/fees/books/books.api';
 import { feeRunsApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi } from '#models/fees/payments.api';
 import { feeHeadsApi, feeRulesApi, standingApi } from '#models/fees/setup.api';

@@ -1,5 +1,5 @@
-import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, NO_COHORT, sumFigures } from '#models/fees/collection';
-import type { CollectionFigure, CollectionReport, CollectionScope } from '#models/fees/collection';
+import { AGE_BANDS, ageOf, AGES, FIGURE_LABELS, NO_COHORT, sumFigures } from '#models/fees/books/collection';
+import type { CollectionFigure, CollectionReport, CollectionScope } from '#models/fees/books/collection';
 import { addMonths, daysBetween, monthOf } from '#models/base/days';
 import { groupBy } from '#models/base/group-by';
 import type { collectionApi } from '#models/fees/invoices.api';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { examFormsApi } from '#models/exams/exam-forms.api';
 import { examsApi, papersApi } from '#models/exams/exams.api';
-import { holdsApi } from '#models/fees/holds.api';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { resultsApi } from '#models/results/results.api';
 import { startCampus, useCampus } from '../../../campus.testing';
 import { examWith } from '../../exams/exams.testing';

@@ -3,7 +3,7 @@ import { standingOf, thresholdOf } from '#models/attendance/attendance';
 import { groupBy } from '#models/base/group-by';
 import { listed } from '#models/base/plural';
 import { Refusal } from '#models/base/refusal';
-import { type Hold, HOLD_TARGETS, type HoldCause, type HoldTarget } from '#models/fees/holds';
+import { type Hold, HOLD_TARGETS, type HoldCause, type HoldTarget } from '#models/fees/holds/holds';
 import { currentTermsFrom } from '../../../data/attendance/attendance-figures';
 import { overdueFees } from '../../../data/fees/balances';
 import { holdRulesOf } from '../../../data/fees/fee-settings';

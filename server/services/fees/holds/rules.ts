@@ -1,8 +1,8 @@
 import { STUDENT } from '#models/access/roles';
 import { can } from '#models/access/who';
 import { found, invalid, Refusal } from '#models/base/refusal';
-import { CAUSE_KEEPERS, CAUSE_LABELS, type HoldCause, TARGET_LABELS } from '#models/fees/holds';
-import type { holdsApi } from '#models/fees/holds.api';
+import { CAUSE_KEEPERS, CAUSE_LABELS, type HoldCause, TARGET_LABELS } from '#models/fees/holds/holds';
+import type { holdsApi } from '#models/fees/holds/holds.api';
 import { findPayer } from '../../../data/fees/accounts';
 import { holdRulesOf, setHoldRules } from '../../../data/fees/fee-settings';
 import { deleteException, insertException, listExceptions } from '../../../data/fees/holds';

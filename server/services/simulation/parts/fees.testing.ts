@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { sumOf } from '#models/base/sum';
 import { accountsApi } from '#models/fees/accounts.api';
-import { booksApi } from '#models/fees/books.api';
+import { booksApi } from '#models/fees/books/books.api';
 import { collectionApi, creditNotesApi, invoicesApi } from '#models/fees/invoices.api';
 import { paymentsApi, refundsApi } from '#models/fees/payments.api';
 import type { Part } from '../college.testing';

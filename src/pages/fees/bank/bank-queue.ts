@@ -12,7 +12,7 @@ import {
   untracked,
   viewChild,
 } from '@angular/core';
-import { bankApi, type BankLine } from '#models/fees/bank.api';
+import { bankApi, type BankLine } from '#models/fees/bank/bank.api';
 import { query } from '../../../data/query';
 import { Formats } from '../../../services/formats';
 import { Empty } from '../../shared/feedback/empty';

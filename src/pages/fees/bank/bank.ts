@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
-import { bankApi, type BankLine, type StatementReport } from '#models/fees/bank.api';
+import { bankApi, type BankLine, type StatementReport } from '#models/fees/bank/bank.api';
 import type { ImportReport } from '#models/imports/import-report';
 import { Writer } from '../../shared/feedback/writer';
 import { ImportPanel, SHEET_EXTENSIONS } from '../../shared/imports/import-panel';

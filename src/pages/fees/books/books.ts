@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { monthOf } from '#models/base/days';
-import { booksApi, type DayBookLine, type Defaulter } from '#models/fees/books.api';
+import { booksApi, type DayBookLine, type Defaulter } from '#models/fees/books/books.api';
 import { entryLabel } from '#models/fees/entry';
 import { query } from '../../../data/query';
 import { Formats } from '../../../services/formats';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { sumFigures } from '#models/fees/collection';
+import { sumFigures } from '#models/fees/books/collection';
 import { groupBy } from '#models/base/group-by';
 import { methodLabel, netOf } from '#models/fees/payment';
 import { paymentsApi } from '#models/fees/payments.api';

@@ -9,8 +9,8 @@ import {
   type HoldException,
   type HoldTarget,
   TARGET_LABELS,
-} from '#models/fees/holds';
-import { holdsApi } from '#models/fees/holds.api';
+} from '#models/fees/holds/holds';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
 import { State } from '../../shared/feedback/state';

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { groupBy } from '#models/base/group-by';
 import { listed } from '#models/base/plural';
 import { coursesApi } from '#models/courses/courses.api';
-import { TARGET_LABELS } from '#models/fees/holds';
+import { TARGET_LABELS } from '#models/fees/holds/holds';
 import { trackApi } from '#models/insights/track.api';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { groupBy } from '#models/base/group-by';
-import { type HoldTarget, TARGET_LABELS } from '#models/fees/holds';
-import { holdsApi } from '#models/fees/holds.api';
+import { type HoldTarget, TARGET_LABELS } from '#models/fees/holds/holds';
+import { holdsApi } from '#models/fees/holds/holds.api';
 import { query } from '../../../data/query';
 import { Session } from '../../../services/accounts/session';
 import { Notice } from '../feedback/notice';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { id, month } from '../base/fields';
-import type { Entry, EntryKind } from './entry';
+import { id, month } from '../../base/fields';
+import type { Entry, EntryKind } from '../entry';
 
 export const FIGURES = ['billed', 'credited', 'collected', 'refunded', 'reversed', 'outstanding'] as const;
 /** Those that invoices lie behind. The others are money, which the day book lists. */

@@ -1,5 +1,5 @@
-import { fold } from '../base/search';
-import { groupBy } from '../base/group-by';
+import { fold } from '../../base/search';
+import { groupBy } from '../../base/group-by';
 import type { BankCredit } from './bank';
 
 /** Banks drop hyphens or turn them into spaces, and people type in any case. */

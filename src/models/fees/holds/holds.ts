@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import type { Duty } from '../access/duties';
-import { date, id } from '../base/fields';
-import { amount } from '../base/money';
+import type { Duty } from '../../access/duties';
+import { date, id } from '../../base/fields';
+import { amount } from '../../base/money';
 
 export const HOLD_TARGETS = ['exam-form', 'hall-ticket', 'registration', 'transcript'] as const;
 export type HoldTarget = (typeof HOLD_TARGETS)[number];

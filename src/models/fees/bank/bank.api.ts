@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import type { Api } from '../base/contract';
-import { byId, date, id, nothing, pageOf, paging } from '../base/fields';
-import { applying, importReport } from '../imports/import-report';
+import type { Api } from '../../base/contract';
+import { byId, date, id, nothing, pageOf, paging } from '../../base/fields';
+import { applying, importReport } from '../../imports/import-report';
 import { BANK_LINE_STATUSES } from './bank';
-import { feesRead, feesWrite } from './invoices.api';
-import { officeList } from '../sheets/office-list';
+import { feesRead, feesWrite } from '../invoices.api';
+import { officeList } from '../../sheets/office-list';
 
 const statementReport = z.extend(importReport, {
   /** The sum of the booked credits that are not reversals. */

@@ -1,8 +1,8 @@
-import { groupBy } from '../base/group-by';
-import { sumOf } from '../base/sum';
-import { type Entry, entryLabel, MONEY_KINDS } from './entry';
-import { BUILT_IN_HEADS, type FeeHead, type Heads } from './heads';
-import type { PaymentMethod } from './payment';
+import { groupBy } from '../../base/group-by';
+import { sumOf } from '../../base/sum';
+import { type Entry, entryLabel, MONEY_KINDS } from '../entry';
+import { BUILT_IN_HEADS, type FeeHead, type Heads } from '../heads';
+import type { PaymentMethod } from '../payment';
 
 /** Entries of one day and kind, added up. */
 export type Movement = Pick<Entry, 'day' | 'kind' | 'method' | 'test' | 'amount'> & { heads: Heads };

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
-import type { Api } from '../base/contract';
-import { date, id, pageOf, paging } from '../base/fields';
-import { exportable } from '../sheets/export';
-import { officeList } from '../sheets/office-list';
+import type { Api } from '../../base/contract';
+import { date, id, pageOf, paging } from '../../base/fields';
+import { exportable } from '../../sheets/export';
+import { officeList } from '../../sheets/office-list';
 import { collectionScope } from './collection';
-import { entry } from './entry';
-import { feesRead } from './invoices.api';
+import { entry } from '../entry';
+import { feesRead } from '../invoices.api';
 
 const read = { ...feesRead, who: ['fees'] } as const;
 /** Days of recording, both included. */

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import type { Api } from '../base/contract';
-import { byId, date, id, nothing, pageOf, paging, text } from '../base/fields';
+import type { Api } from '../../base/contract';
+import { byId, date, id, nothing, pageOf, paging, text } from '../../base/fields';
 import { hold, HOLD_CAUSES, HOLD_TARGETS, holdException, holdRules, liftedBy } from './holds';
-import { officeList } from '../sheets/office-list';
+import { officeList } from '../../sheets/office-list';
 
 const read = { method: 'GET', who: ['fees', 'records', 'exams'], offline: 'cache', tags: ['holds'] } as const;
 const write = { ...read, method: 'POST', offline: 'online', tags: ['holds', 'exams'] } as const;
